@@ -1,0 +1,52 @@
+"""The application factory."""
+
+from dataclasses import dataclass
+from importlib.metadata import version
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask_compress import Compress
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+
+from nipo.database.session import db, init_database
+from nipo.integrations.clock import Clock
+from nipo.integrations.mail import init_mail
+from nipo.integrations.notifier import Notifier
+from nipo.settings import Settings
+from nipo.views import register_views
+from nipo.views.rate_limits import init_rate_limits
+
+MAX_REQUEST_BYTES = 512 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+
+@dataclass(frozen=True)
+class Services:
+    """The dependencies that an entry point provides."""
+
+    clock: Clock
+    notifier: Notifier | None
+
+
+def create_app(settings: Settings, services: Services) -> APIFlask:
+    app = APIFlask(
+        __name__,
+        title="Nipo API",
+        version=version("nipo-server"),
+        enable_openapi=False,
+    )
+    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES)
+    app.extensions.update(clock=services.clock, notifier=services.notifier)
+
+    settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    init_database(app, settings.get_database_url())
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    JWTManager(app)
+    Compress(app)
+    register_views(app)
+    init_rate_limits(app, settings)
+    init_mail(app, settings)
+    SocketIO(app, async_mode="threading", message_queue=settings.redis_url)
+    return app

@@ -1,0 +1,69 @@
+"""PostgreSQL row-level security.
+
+The server connects as the tables' owner, which bypasses policies, and each transaction switches
+to REQUEST_ROLE, which does not.
+"""
+
+from collections.abc import Iterator
+
+from sqlalchemy import Connection, Dialect, text
+
+from nipo.database.identity import get_database_identity
+from nipo.database.policies import compile_condition, list_table_policies
+from nipo.database.scopes import SCOPE_VIEWS
+
+REQUEST_ROLE = "nipo_request"
+
+_SET_IDENTITY = text(
+    "SELECT set_config('nipo.user_id', :user_id, true), set_config('role', :role, true)"
+)
+_CREATE_ROLE = f"""
+    DO $$ BEGIN
+        IF to_regrole('{REQUEST_ROLE}') IS NULL THEN
+            CREATE ROLE {REQUEST_ROLE} NOLOGIN;
+            GRANT {REQUEST_ROLE} TO CURRENT_USER;
+        END IF;
+    -- Roles are cluster-wide: a migration of another database can create it concurrently.
+    EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+    END $$
+"""
+_CREATE_USER_FUNCTION = """
+    CREATE FUNCTION get_current_user_id() RETURNS uuid LANGUAGE sql STABLE
+    RETURN nullif(current_setting('nipo.user_id', true), '')::uuid
+"""
+
+
+def apply_identity(connection: Connection) -> None:
+    """Set the user id and the role for the rest of the connection's transaction."""
+    identity = get_database_identity()
+    role = "none" if identity.bypasses_policies else REQUEST_ROLE
+    connection.execute(_SET_IDENTITY, {"user_id": str(identity.user_id or ""), "role": role})
+
+
+def drop_policies(connection: Connection) -> None:
+    """Drop the scope views and policies, all of which depend on get_current_user_id()."""
+    connection.exec_driver_sql("DROP FUNCTION IF EXISTS get_current_user_id CASCADE")
+
+
+def install_policies(connection: Connection) -> None:
+    for statement in (_CREATE_ROLE, _CREATE_USER_FUNCTION, *_compile_policies(connection.dialect)):
+        connection.exec_driver_sql(statement)
+
+
+def _compile_policies(dialect: Dialect) -> Iterator[str]:
+    for view_name, definition in SCOPE_VIEWS.items():
+        view_sql = definition.compile(dialect=dialect, compile_kwargs={"literal_binds": True})
+        yield f"CREATE VIEW {view_name} AS {view_sql}"
+        yield f"GRANT SELECT ON {view_name} TO {REQUEST_ROLE}"
+
+    for table, policy in list_table_policies():
+        yield f"ALTER TABLE {table.name} ENABLE ROW LEVEL SECURITY"
+        yield f"GRANT SELECT, INSERT, UPDATE, DELETE ON {table.name} TO {REQUEST_ROLE}"
+        if policy.read:
+            condition = compile_condition(policy.read, table, table.name, dialect)
+            yield f"CREATE POLICY select_rows ON {table.name} FOR SELECT USING ({condition})"
+        if policy.write:
+            condition = compile_condition(policy.write, table, table.name, dialect)
+            yield f"CREATE POLICY insert_rows ON {table.name} FOR INSERT WITH CHECK ({condition})"
+            yield f"CREATE POLICY update_rows ON {table.name} FOR UPDATE USING ({condition})"
+            yield f"CREATE POLICY delete_rows ON {table.name} FOR DELETE USING ({condition})"

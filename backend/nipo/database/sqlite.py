@@ -1,0 +1,88 @@
+"""SQLite connection set-up and row policies.
+
+SQLite resolves an unqualified name in the temp schema first, so a TEMP view named after each
+table filters reads. Writes are redirected to main.<table>, where TEMP triggers check them.
+"""
+
+import re
+import sqlite3
+from collections.abc import Iterator
+
+from sqlalchemy import Connection, Dialect, Engine, event
+
+from nipo.database.identity import get_database_identity
+from nipo.database.policies import compile_condition, list_table_policies
+from nipo.database.scopes import SCOPE_VIEWS
+
+POLICY_VIOLATION_MESSAGE = "row policy violation"
+
+_PRAGMAS = (
+    "PRAGMA busy_timeout = 30000",
+    "PRAGMA journal_mode = WAL",
+    # FULL keeps a committed transaction through a power cut.
+    "PRAGMA synchronous = FULL",
+    "PRAGMA foreign_keys = ON",
+    "PRAGMA secure_delete = ON",
+    "PRAGMA temp_store = MEMORY",
+)
+_BYPASS_CONDITION = "(SELECT bypasses_policies())"
+_CHECKED_ROWS = (("INSERT", "NEW"), ("UPDATE", "OLD"), ("UPDATE", "NEW"), ("DELETE", "OLD"))
+_WRITE_PREFIX = re.compile(r"\A(INSERT INTO|UPDATE|DELETE FROM) ")
+
+
+def configure_sqlite_engine(engine: Engine) -> None:
+    setup_script = ";\n".join([*_PRAGMAS, *_compile_policies(engine.dialect)])
+
+    @event.listens_for(engine, "connect")
+    def prepare_connection(connection: sqlite3.Connection, _record: object) -> None:
+        # Disables the driver's implicit BEGIN; _begin_transaction emits it.
+        connection.isolation_level = None
+        connection.create_function("get_current_user_id", 0, _get_current_user_id)
+        connection.create_function(
+            "bypasses_policies", 0, lambda: get_database_identity().bypasses_policies
+        )
+        connection.executescript(setup_script)
+
+    event.listen(engine, "begin", _begin_transaction)
+    event.listen(engine, "before_cursor_execute", _qualify_write_target, retval=True, named=True)
+
+
+def _get_current_user_id() -> str | None:
+    user_id = get_database_identity().user_id
+    return user_id.hex if user_id else None
+
+
+def _begin_transaction(connection: Connection) -> None:
+    # A deferred transaction that later writes fails at once, regardless of busy_timeout.
+    is_write = connection.get_execution_options().get("is_write", False)
+    connection.exec_driver_sql("BEGIN IMMEDIATE" if is_write else "BEGIN")
+
+
+def _qualify_write_target(statement: str, parameters: object, **_: object) -> tuple[str, object]:
+    return _WRITE_PREFIX.sub(r"\1 main.", statement), parameters
+
+
+def _compile_policies(dialect: Dialect) -> Iterator[str]:
+    for view_name, definition in SCOPE_VIEWS.items():
+        view_sql = definition.compile(
+            dialect=dialect,
+            schema_translate_map={None: "main"},
+            render_schema_translate=True,
+            compile_kwargs={"literal_binds": True},
+        )
+        yield f"CREATE TEMP VIEW {view_name} AS {view_sql}"
+
+    for table, policy in list_table_policies():
+        read_condition = compile_condition(policy.read, table, "source", dialect)
+        yield (
+            f"CREATE TEMP VIEW {table.name} AS SELECT * FROM main.{table.name} AS source "
+            f"WHERE {_BYPASS_CONDITION} OR {read_condition}"
+        )
+        for operation, row_name in _CHECKED_ROWS:
+            write_condition = compile_condition(policy.write, table, row_name, dialect)
+            yield (
+                f"CREATE TEMP TRIGGER {table.name}_{operation}_{row_name} "
+                f"BEFORE {operation} ON main.{table.name} "
+                f"WHEN ({_BYPASS_CONDITION} OR {write_condition}) IS NOT TRUE "
+                f"BEGIN SELECT RAISE(ABORT, '{POLICY_VIOLATION_MESSAGE}'); END"
+            )

@@ -1,0 +1,50 @@
+"""Write transactions and the side effects that follow their commit."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager, nullcontext
+from threading import Lock
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from nipo.database.session import db, is_sqlite
+
+_CALLBACKS_KEY = "after_commit_callbacks"
+
+# SQLite admits one writer. Threads that wait on this lock resume sooner than in SQLite's
+# sleeping busy handler, and hold no pooled connection.
+_sqlite_write_lock = Lock()
+
+
+@contextmanager
+def open_write_transaction() -> Iterator[None]:
+    """Commit the block's writes together, or none of them. Also usable as a view decorator.
+
+    Entities loaded before the block are detached.
+    """
+    if _CALLBACKS_KEY in db.session.info:
+        raise RuntimeError("open_write_transaction() cannot be nested")
+
+    db.session.close()
+    callbacks: list[Callable[[], object]] = []
+    db.session.info[_CALLBACKS_KEY] = callbacks
+    try:
+        with _sqlite_write_lock if is_sqlite() else nullcontext(), db.session.begin():
+            db.session.connection(execution_options={"is_write": True})
+            yield
+    finally:
+        del db.session.info[_CALLBACKS_KEY]
+    for callback in callbacks:
+        callback()
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call callback after the open write transaction commits, and never after a rollback."""
+    db.session.info[_CALLBACKS_KEY].append(callback)
+
+
+def lock_school(school_id: UUID) -> None:
+    """Serialize the school's write transactions, as SQLite does for the whole database."""
+    if not is_sqlite():
+        lock_key = int.from_bytes(school_id.bytes[:8], signed=True)
+        db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))

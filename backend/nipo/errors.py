@@ -1,0 +1,56 @@
+"""Errors that the API reports to its caller."""
+
+from collections.abc import Mapping
+from http import HTTPStatus
+
+
+class ApiError(Exception):
+    """The app translates `code`, with `details` as its parameters; `message` is for programmers."""
+
+    status: HTTPStatus
+
+    def __init__(
+        self,
+        code: str,
+        message: str,
+        *,
+        field: str | None = None,
+        details: Mapping[str, str | int] | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.fields = {field: code} if field else {}
+        self.details = dict(details or {})
+
+
+class UnauthorizedError(ApiError):
+    status = HTTPStatus.UNAUTHORIZED
+
+    def __init__(self, message: str) -> None:
+        super().__init__("unauthorized", message)
+
+
+class ForbiddenError(ApiError):
+    """Also raised for a missing id, so that a response does not reveal which ids exist."""
+
+    status = HTTPStatus.FORBIDDEN
+
+    def __init__(self, message: str) -> None:
+        super().__init__("forbidden", message)
+
+
+class ConflictError(ApiError):
+    status = HTTPStatus.CONFLICT
+
+
+class PayloadTooLargeError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class InvalidInputError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class ServiceUnavailableError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE

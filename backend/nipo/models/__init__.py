@@ -1,0 +1,43 @@
+"""The database tables. Importing this package registers all of them on Base.metadata."""
+
+from nipo.models.accounts import SignInCode, User, UserSession
+from nipo.models.alerts import Alert, AlertNote
+from nipo.models.attendance import AttendanceDay, AttendanceRecord, Excuse, Roll
+from nipo.models.base import Base, SchoolEntity
+from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
+from nipo.models.notifications import AlertNotification, Notification
+from nipo.models.pupils import ClassGroup, Enrollment, Pupil
+from nipo.models.schools import CalendarPeriod, School, SchoolClosure, Term
+from nipo.models.submissions import RollChange, RollSubmission
+from nipo.models.timetable import Substitution, TimetableSlot
+
+__all__ = [
+    "Alert",
+    "AlertNote",
+    "AlertNotification",
+    "AttendanceDay",
+    "AttendanceRecord",
+    "Base",
+    "CalendarPeriod",
+    "ClassGroup",
+    "DeletionRequest",
+    "Enrollment",
+    "Excuse",
+    "Invite",
+    "Member",
+    "Notification",
+    "ParentLink",
+    "Pupil",
+    "Roll",
+    "RollChange",
+    "RollSubmission",
+    "School",
+    "SchoolClosure",
+    "SchoolEntity",
+    "SignInCode",
+    "Substitution",
+    "Term",
+    "TimetableSlot",
+    "User",
+    "UserSession",
+]

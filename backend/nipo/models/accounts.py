@@ -1,0 +1,37 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nipo.models.base import Base, PrimaryId
+from nipo.rules.enums import Language
+
+
+class User(Base):
+    __tablename__ = "user_account"
+
+    id: Mapped[PrimaryId]
+    email: Mapped[str] = mapped_column(unique=True)
+    language: Mapped[Language]
+    # A token identifies a device, so it is shared by all of the user's memberships.
+    push_token: Mapped[str | None] = mapped_column(unique=True)
+
+
+class SignInCode(Base):
+    __tablename__ = "sign_in_code"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+class UserSession(Base):
+    __tablename__ = "user_session"
+
+    id: Mapped[PrimaryId]
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("user_account.id", ondelete="CASCADE"), index=True
+    )
+    expires_at: Mapped[datetime]

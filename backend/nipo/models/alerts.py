@@ -1,0 +1,70 @@
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint, column
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nipo.models.base import SchoolEntity, build_school_foreign_key
+from nipo.rules.enums import (
+    AbsenceCause,
+    AlertCountUnit,
+    AlertKind,
+    AlertState,
+    FollowUpAction,
+    ResolutionReason,
+)
+
+_IS_UNRESOLVED = column("state") != AlertState.RESOLVED.value
+
+
+class Alert(SchoolEntity):
+    __tablename__ = "alert"
+    __table_args__ = (
+        UniqueConstraint("school_id", "id"),
+        build_school_foreign_key("pupil_id", "pupil", cascade=True),
+        build_school_foreign_key("resolved_by", "member"),
+        Index(None, "school_id", "created_at"),
+        Index(
+            "uq_alert_unresolved_kind",
+            "pupil_id",
+            "kind",
+            unique=True,
+            sqlite_where=_IS_UNRESOLVED,
+            postgresql_where=_IS_UNRESOLVED,
+        ),
+    )
+
+    pupil_id: Mapped[UUID] = mapped_column(index=True)
+    kind: Mapped[AlertKind]
+    state: Mapped[AlertState] = mapped_column(default=AlertState.OPEN)
+    created_at: Mapped[datetime]
+
+    # The figures and settings on the date when the alert opened.
+    opened_date: Mapped[date]
+    absence_count: Mapped[int]
+    count_unit: Mapped[AlertCountUnit]
+    window_days: Mapped[int]
+    attendance_rate: Mapped[Decimal | None]
+
+    acknowledged_at: Mapped[datetime | None]
+    resolved_at: Mapped[datetime | None]
+    resolved_by: Mapped[UUID | None]
+    resolution_reason: Mapped[ResolutionReason | None]
+
+
+class AlertNote(SchoolEntity):
+    __tablename__ = "alert_note"
+    __table_args__ = (
+        build_school_foreign_key("alert_id", "alert", cascade=True),
+        build_school_foreign_key("author_member_id", "member"),
+        Index(None, "school_id", "created_at"),
+    )
+
+    alert_id: Mapped[UUID] = mapped_column(index=True)
+    author_member_id: Mapped[UUID | None]
+    created_at: Mapped[datetime]
+    text: Mapped[str | None]
+    action: Mapped[FollowUpAction | None]
+    cause: Mapped[AbsenceCause | None]
+    next_follow_up_date: Mapped[date | None]

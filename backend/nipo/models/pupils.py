@@ -1,0 +1,69 @@
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nipo.models.base import SchoolEntity, SortKey, build_school_foreign_key
+from nipo.rules.enums import ExitReason, Gender, RiskLevel
+
+
+class ClassGroup(SchoolEntity):
+    __tablename__ = "class_group"
+    __table_args__ = (UniqueConstraint("school_id", "id"),)
+
+    name: Mapped[str]
+    sort_key: Mapped[SortKey]
+    level: Mapped[str]
+    year: Mapped[int]
+    archived: Mapped[bool] = mapped_column(default=False)
+
+
+class Pupil(SchoolEntity):
+    __tablename__ = "pupil"
+    __table_args__ = (
+        UniqueConstraint("school_id", "id"),
+        build_school_foreign_key("class_id", "class_group"),
+        Index(None, "class_id", "sort_key"),
+        Index(None, "school_id", "sort_key"),
+    )
+
+    first_name: Mapped[str]
+    last_name: Mapped[str]
+    sort_key: Mapped[SortKey]
+    gender: Mapped[Gender]
+    birth_date: Mapped[date]
+    parent_phone: Mapped[str | None]
+
+    # Derived from the latest enrollment.
+    class_id: Mapped[UUID]
+    withdrawn: Mapped[bool] = mapped_column(default=False)
+
+    # Derived from attendance days and alerts, as of School.figures_date.
+    risk: Mapped[RiskLevel] = mapped_column(default=RiskLevel.NONE)
+    attendance_rate: Mapped[Decimal | None]
+    term_record_count: Mapped[int] = mapped_column(default=0)
+    term_absent_count: Mapped[int] = mapped_column(default=0)
+    window_record_count: Mapped[int] = mapped_column(default=0)
+    window_absent_count: Mapped[int] = mapped_column(default=0)
+    consecutive_absent_day_count: Mapped[int] = mapped_column(default=0)
+
+
+class Enrollment(SchoolEntity):
+    """A pupil's time in a class: from start_date, inclusive, to end_date, exclusive.
+
+    A None bound is open. exit_reason is set by a withdrawal and None after a class move.
+    """
+
+    __tablename__ = "enrollment"
+    __table_args__ = (
+        build_school_foreign_key("pupil_id", "pupil", cascade=True),
+        build_school_foreign_key("class_id", "class_group", cascade=True),
+    )
+
+    pupil_id: Mapped[UUID] = mapped_column(index=True)
+    class_id: Mapped[UUID] = mapped_column(index=True)
+    start_date: Mapped[date | None]
+    end_date: Mapped[date | None]
+    exit_reason: Mapped[ExitReason | None]

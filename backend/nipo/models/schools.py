@@ -1,0 +1,47 @@
+from datetime import date
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nipo.models.base import Base, PrimaryId, SchoolEntity
+from nipo.rules.enums import AlertCountUnit, Language
+
+
+class School(Base):
+    __tablename__ = "school"
+
+    id: Mapped[PrimaryId]
+    name: Mapped[str]
+    country: Mapped[str]
+    city: Mapped[str]
+    timezone: Mapped[str]
+    language: Mapped[Language]
+
+    alert_absences: Mapped[int] = mapped_column(default=3)
+    alert_window_days: Mapped[int] = mapped_column(default=14)
+    alert_count_unit: Mapped[AlertCountUnit] = mapped_column(default=AlertCountUnit.LESSON)
+    risk_rate_pct: Mapped[int] = mapped_column(default=85)
+    gap_flag_pts: Mapped[int] = mapped_column(default=5)
+
+    # The local date for which term_start, term_end and the pupils' figures were derived.
+    figures_date: Mapped[date]
+    term_start: Mapped[date]
+    term_end: Mapped[date]
+
+
+class CalendarPeriod(SchoolEntity):
+    __abstract__ = True
+
+    name: Mapped[str]
+    start_date: Mapped[date]
+    end_date: Mapped[date]
+
+
+class Term(CalendarPeriod):
+    __tablename__ = "term"
+    __table_args__ = (Index(None, "school_id", "start_date"),)
+
+
+class SchoolClosure(CalendarPeriod):
+    __tablename__ = "school_closure"
+    __table_args__ = (Index(None, "school_id", "start_date"),)

@@ -1,0 +1,51 @@
+import datetime
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
+from nipo.rules.enums import ApprovalReason, AttendanceStatus, SubmissionOutcome
+
+
+class RollSubmission(SchoolEntity):
+    """One upload of a roll: its idempotency key, approval state and history entry."""
+
+    __tablename__ = "roll_submission"
+    __table_args__ = (
+        UniqueConstraint("school_id", "id"),
+        build_school_foreign_key("slot_id", "timetable_slot", cascade=True),
+        build_school_foreign_key("author_member_id", "member"),
+        build_school_foreign_key("decided_by", "member"),
+        Index(None, "slot_id", "date"),
+        Index(None, "school_id", "outcome", "created_at"),
+    )
+
+    client_id: Mapped[UUID] = mapped_column(unique=True)
+    slot_id: Mapped[UUID]
+    date: Mapped[datetime.date]
+    author_member_id: Mapped[UUID | None]
+    created_at: Mapped[datetime.datetime]
+    outcome: Mapped[SubmissionOutcome]
+    # The roll's revision after this submission; None until it is applied.
+    revision: Mapped[int | None]
+    approval_reason: Mapped[ApprovalReason | None]
+    decided_by: Mapped[UUID | None]
+    decided_at: Mapped[datetime.datetime | None]
+
+
+class RollChange(Base):
+    """One pupil's status in a submission, in its own row so that it is deleted with the pupil."""
+
+    __tablename__ = "roll_change"
+    __table_args__ = (
+        build_school_foreign_key("submission_id", "roll_submission", cascade=True),
+        build_school_foreign_key("pupil_id", "pupil", cascade=True),
+        {"sqlite_with_rowid": False},
+    )
+
+    submission_id: Mapped[UUID] = mapped_column(primary_key=True)
+    pupil_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    school_id: Mapped[UUID]
+    previous_status: Mapped[AttendanceStatus | None]
+    status: Mapped[AttendanceStatus]

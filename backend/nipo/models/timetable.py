@@ -1,0 +1,44 @@
+import datetime
+from uuid import UUID
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nipo.models.base import SchoolEntity, build_school_foreign_key
+
+
+class TimetableSlot(SchoolEntity):
+    __tablename__ = "timetable_slot"
+    __table_args__ = (
+        UniqueConstraint("school_id", "id"),
+        build_school_foreign_key("class_id", "class_group", cascade=True),
+        build_school_foreign_key("teacher_member_id", "member"),
+    )
+
+    class_id: Mapped[UUID] = mapped_column(index=True)
+    teacher_member_id: Mapped[UUID] = mapped_column(index=True)
+    subject: Mapped[str]
+    weekday: Mapped[int]
+    start: Mapped[datetime.time]
+    end: Mapped[datetime.time]
+    room: Mapped[str | None]
+
+    # No roll is expected before created_date.
+    created_date: Mapped[datetime.date]
+    # Inclusive bounds of the roll dates that the slot accepts. valid_until is None while the
+    # slot is on the timetable.
+    valid_from: Mapped[datetime.date | None]
+    valid_until: Mapped[datetime.date | None]
+
+
+class Substitution(SchoolEntity):
+    __tablename__ = "substitution"
+    __table_args__ = (
+        UniqueConstraint("school_id", "date", "slot_id"),
+        build_school_foreign_key("slot_id", "timetable_slot", cascade=True),
+        build_school_foreign_key("teacher_member_id", "member"),
+    )
+
+    slot_id: Mapped[UUID]
+    date: Mapped[datetime.date]
+    teacher_member_id: Mapped[UUID] = mapped_column(index=True)

@@ -1,0 +1,74 @@
+"""The signed-in user of a request and their memberships."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, select
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.errors import ForbiddenError
+from nipo.models import Member, School, User, UserSession
+from nipo.rules.enums import Role
+
+
+@dataclass(frozen=True)
+class Caller:
+    """The entities are detached snapshots: changing them writes nothing.
+
+    members holds the active memberships, each with its school loaded.
+    """
+
+    user: User
+    session: UserSession
+    members: list[Member]
+
+    def find_member(self, school_id: UUID, *roles: Role) -> Member | None:
+        """Return the caller's member in the school with the first of roles that they hold."""
+        members = {member.role: member for member in self.members if member.school_id == school_id}
+        return next((members[role] for role in roles if role in members), None)
+
+    def has_role(self, school_id: UUID, *roles: Role) -> bool:
+        return self.find_member(school_id, *roles) is not None
+
+    def require_role(self, school_id: UUID, *roles: Role) -> Member:
+        member = self.find_member(school_id, *roles)
+        if member is None:
+            raise ForbiddenError(f"school_id={school_id} requires role {' or '.join(roles)}")
+        return member
+
+    def require_schools(self, school_id: UUID | None, *roles: Role) -> list[School]:
+        """Return the schools that a read covers: school_id, or all where the caller has a role."""
+        if school_id is not None:
+            return [self.require_role(school_id, *roles).school]
+        schools = [member.school for member in self.members if member.role in roles]
+        if not schools:
+            raise ForbiddenError(f"the request requires role {' or '.join(roles)}")
+        return list(dict.fromkeys(schools))
+
+    def build_school_filter(
+        self, column: InstrumentedAttribute[UUID], school_id: UUID | None, *roles: Role
+    ) -> ColumnElement[bool]:
+        """Return a condition that confines column to require_schools(school_id, *roles)."""
+        return column.in_([school.id for school in self.require_schools(school_id, *roles)])
+
+
+_SELECT_CALLER = (
+    select(UserSession, User, Member)
+    .join(User, User.id == UserSession.user_id)
+    .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
+    .options(joinedload(Member.school))
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+def find_caller(session_id: UUID) -> Caller | None:
+    with bypass_row_policies():
+        rows = db.session.execute(_SELECT_CALLER, {"session_id": session_id}).all()
+    if not rows:
+        return None
+    session, user, _ = rows[0]
+    members = [member for _, _, member in rows if member is not None]
+    members.sort(key=lambda member: (member.school.name, member.school_id, member.role))
+    return Caller(user, session, members)

@@ -1,0 +1,62 @@
+"""Keyset pagination: a cursor holds the sort values of the previous page's last row."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from typing import TypeVarTuple
+
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, tuple_
+
+from nipo.database.session import db
+from nipo.errors import InvalidInputError
+from nipo.schemas.base import ListQuery
+
+ColumnTypes = TypeVarTuple("ColumnTypes")
+
+_CURSOR_VALUES = TypeAdapter(list[str | int])
+
+
+def fetch_page(
+    statement: Select[*ColumnTypes],
+    query: ListQuery,
+    order_by: Sequence[SQLColumnExpression[object]],
+    *,
+    descending: bool = False,
+) -> tuple[Sequence[Row[*ColumnTypes]], str | None]:
+    """Return one page of rows and the next cursor. order_by is unique and has no NULL value."""
+    sort_columns: list[ColumnElement[object]] = [
+        column.label(f"sort_{index}") for index, column in enumerate(order_by)
+    ]
+    if query.cursor:
+        position = tuple_(*order_by)
+        boundary = tuple_(*_decode_cursor(query.cursor, sort_columns))
+        statement = statement.where(position < boundary if descending else position > boundary)
+
+    rows = db.session.execute(
+        statement.add_columns(*sort_columns)
+        .order_by(*(column.desc() if descending else column for column in sort_columns))
+        .limit(query.limit + 1)
+    ).freeze()
+    page_rows: Sequence[Row[*ColumnTypes]] = (
+        rows().columns(*range(len(statement.column_descriptions))).fetchmany(query.limit)
+    )
+    all_rows = rows().all()
+    if len(all_rows) <= query.limit:
+        return page_rows, None
+    sort_values = all_rows[query.limit - 1][-len(sort_columns) :]
+    return page_rows, urlsafe_b64encode(to_json(sort_values)).decode()
+
+
+def _decode_cursor(
+    cursor: str, sort_columns: Sequence[ColumnElement[object]]
+) -> list[ColumnElement[object]]:
+    try:
+        values = _CURSOR_VALUES.validate_json(urlsafe_b64decode(cursor))
+        return [
+            literal(TypeAdapter(column.type.python_type).validate_python(value), column.type)
+            for column, value in zip(sort_columns, values, strict=True)
+        ]
+    except ValueError as error:
+        message = "cursor is not a next_cursor of this list"
+        raise InvalidInputError("cursor_invalid", message, field="cursor") from error

@@ -1,0 +1,130 @@
+"""Enumerations shared by the rules, the models and the API."""
+
+from enum import StrEnum, auto
+
+
+class Role(StrEnum):
+    ADMIN = auto()
+    TEACHER = auto()
+    OFFICIAL = auto()
+    PARENT = auto()
+
+
+STAFF_ROLES = (Role.ADMIN, Role.OFFICIAL, Role.TEACHER)
+
+
+class Language(StrEnum):
+    FRENCH = "fr"
+    ENGLISH = "en"
+
+
+class Gender(StrEnum):
+    FEMALE = "F"
+    MALE = "M"
+
+
+class ExitReason(StrEnum):
+    DROPOUT = auto()
+    TRANSFER = auto()
+    GRADUATION = auto()
+    OTHER = auto()
+
+
+class AttendanceStatus(StrEnum):
+    PRESENT = auto()
+    ABSENT = auto()
+    LATE = auto()
+
+
+class SubmissionOutcome(StrEnum):
+    APPLIED = auto()
+    PENDING_APPROVAL = auto()
+    REJECTED = auto()
+
+
+class ApprovalReason(StrEnum):
+    LATE = auto()
+    CONFLICT = auto()
+
+
+class ExcuseState(StrEnum):
+    PENDING = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
+
+
+class RiskLevel(StrEnum):
+    NONE = auto()
+    WATCH = auto()
+    HIGH = auto()
+
+
+class AlertCountUnit(StrEnum):
+    LESSON = auto()
+    DAY = auto()
+
+
+class AlertKind(StrEnum):
+    REPEATED_ABSENCE = auto()
+    LOW_RATE = auto()
+
+
+class AlertState(StrEnum):
+    OPEN = auto()
+    ACKNOWLEDGED = auto()
+    RESOLVED = auto()
+
+
+class ResolutionReason(StrEnum):
+    MANUAL = auto()
+    CORRECTED = auto()
+    WITHDRAWN = auto()
+
+
+class FollowUpAction(StrEnum):
+    CALL = auto()
+    MEETING = auto()
+    HOME_VISIT = auto()
+    REFERRAL = auto()
+
+
+class AbsenceCause(StrEnum):
+    ILLNESS = auto()
+    FEES = auto()
+    WORK = auto()
+    DISTANCE = auto()
+    FAMILY = auto()
+    PREGNANCY_OR_MARRIAGE = auto()
+    SAFETY = auto()
+    OTHER = auto()
+
+
+class NotificationChannel(StrEnum):
+    PUSH = auto()
+    SMS = auto()
+
+
+class NotificationState(StrEnum):
+    PENDING = auto()
+    SENT = auto()
+    NOT_SENT = auto()
+    CANCELLED = auto()
+
+
+class NotSentReason(StrEnum):
+    NO_NOTIFIER = auto()
+    NO_CONTACT = auto()
+    OPTED_OUT = auto()
+    UNLINKED = auto()
+    DELIVERY_FAILED = auto()
+
+
+class DeletionRequestState(StrEnum):
+    PENDING = auto()
+    DONE = auto()
+
+
+class Period(StrEnum):
+    WEEK = auto()
+    MONTH = auto()
+    TERM = auto()

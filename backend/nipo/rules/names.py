@@ -1,0 +1,36 @@
+"""Normalization of names for storage, sorting and search."""
+
+import unicodedata
+
+MAX_NAME_LENGTH = 60
+
+# Characters that have no Unicode decomposition but sort and match as ASCII.
+_ASCII_EQUIVALENTS = str.maketrans(
+    {
+        "’": "'",
+        "ʼ": "'",
+        "œ": "oe",
+        "æ": "ae",
+        "ɓ": "b",
+        "ɗ": "d",
+        "ɖ": "d",
+        "ɛ": "e",
+        "ƙ": "k",
+        "ŋ": "n",
+        "ɲ": "n",
+        "ɔ": "o",
+        "ƴ": "y",
+    }
+)
+
+
+def normalize_name(name: str) -> str:
+    """Return name in NFC, trimmed, with each run of whitespace replaced by one space."""
+    return unicodedata.normalize("NFC", " ".join(name.split()))
+
+
+def build_sort_key(*names: str) -> str:
+    """Return the names joined by a space, without letter case or accents."""
+    decomposed = unicodedata.normalize("NFKD", normalize_name(" ".join(names))).casefold()
+    unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
+    return unaccented.translate(_ASCII_EQUIVALENTS)

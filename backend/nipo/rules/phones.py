@@ -1,0 +1,27 @@
+"""Phone number parsing."""
+
+import phonenumbers
+
+from nipo.errors import InvalidInputError
+
+
+def parse_phone(text: str, country: str) -> str | None:
+    """Return text as an E.164 number, or None when it is not a valid number from country."""
+    try:
+        number = phonenumbers.parse(text, country)
+    except phonenumbers.NumberParseException:
+        return None
+    if not phonenumbers.is_valid_number(number):
+        return None
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def validate_optional_phone(text: str | None, country: str, *, field: str) -> str | None:
+    """Return the E.164 number, or None when text is blank."""
+    if text is None or not text.strip():
+        return None
+    phone = parse_phone(text, country)
+    if phone is None:
+        message = f"{field} is not a valid phone number for country={country}"
+        raise InvalidInputError("phone_invalid", message, field=field)
+    return phone

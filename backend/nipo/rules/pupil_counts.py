@@ -1,0 +1,22 @@
+"""The attendance counts from which a pupil's rate and alerts are derived."""
+
+from decimal import Decimal
+from typing import NamedTuple
+
+from nipo.rules.rates import calculate_attendance_rate
+
+
+class PupilCounts(NamedTuple):
+    term_day_count: int = 0
+    term_record_count: int = 0
+    term_absent_count: int = 0
+    window_record_count: int = 0
+    window_absent_count: int = 0
+    window_unexcused_count: int = 0
+    window_absent_day_count: int = 0
+
+    @property
+    def term_rate(self) -> Decimal | None:
+        return calculate_attendance_rate(
+            record_count=self.term_record_count, absent_count=self.term_absent_count
+        )

@@ -1,0 +1,57 @@
+"""Base classes of request and response models."""
+
+from typing import ClassVar, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import BaseModel, ConfigDict, Field
+
+DEFAULT_PAGE_SIZE = 200
+MAX_PAGE_SIZE = 1000
+
+
+class RequestModel(BaseModel):
+    model_config = ConfigDict(hide_input_in_errors=True)
+
+
+class UpdateModel(RequestModel):
+    """A PATCH body. null clears a field in nullable_fields and leaves any other unchanged."""
+
+    nullable_fields: ClassVar[frozenset[str]] = frozenset()
+
+    def get_changes(self) -> dict[str, object]:
+        return {
+            name: value
+            for name, value in self
+            if name in self.model_fields_set and (value is not None or name in self.nullable_fields)
+        }
+
+    def apply_changes(self, entity: object) -> None:
+        for name, value in self.get_changes().items():
+            setattr(entity, name, value)
+
+
+class ListQuery(RequestModel):
+    school_id: UUID | None = None
+    cursor: str | None = Field(default=None, max_length=2000)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class ResponseModel(BaseModel):
+    """The OpenAPI name of a subclass is its class name without the `Response` suffix."""
+
+    model_config = ConfigDict(from_attributes=True)
+
+
+ItemT = TypeVar("ItemT", bound=ResponseModel)
+
+
+class Page(ResponseModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+class ErrorBodyResponse(ResponseModel):
+    code: str
+    message: str
+    fields: dict[str, str]
+    details: dict[str, str | int]

@@ -1,0 +1,27 @@
+"""Role checks for writes. Each takes the school's write lock, so later reads are current."""
+
+from uuid import UUID
+
+from nipo.database.session import db
+from nipo.database.transactions import lock_school
+from nipo.models import Member
+from nipo.queries.caller import Caller
+from nipo.queries.entities import SchoolEntityT, get_entity
+from nipo.rules.enums import Role
+
+
+def authorize_write(caller: Caller, school_id: UUID, *roles: Role) -> Member:
+    """Return the caller's member with the first of roles that they hold in the school."""
+    member = caller.require_role(school_id, *roles)
+    lock_school(school_id)
+    return member
+
+
+def load_for_write(
+    caller: Caller, model: type[SchoolEntityT], entity_id: UUID, *roles: Role
+) -> tuple[SchoolEntityT, Member]:
+    """Return the entity, read under the school's write lock, and the caller's member."""
+    unlocked_entity = get_entity(model, entity_id)
+    member = authorize_write(caller, unlocked_entity.school_id, *roles)
+    db.session.expunge(unlocked_entity)
+    return get_entity(model, entity_id), member

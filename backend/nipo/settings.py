@@ -1,0 +1,28 @@
+"""Server configuration, read from environment variables."""
+
+from pathlib import Path
+
+from pydantic import Field
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    secret_key: str = Field(repr=False)
+    data_directory: Path = Path("data")
+    database_url: str | None = Field(default=None, repr=False)
+    redis_url: str | None = Field(default=None, repr=False)
+
+    mail_server: str
+    mail_default_sender: str
+    mail_port: int = 587
+    mail_username: str | None = None
+    mail_password: str | None = Field(default=None, repr=False)
+    mail_use_tls: bool = True
+
+    notifier_url: str | None = None
+    notifier_token: str | None = Field(default=None, repr=False)
+
+    def get_database_url(self) -> str:
+        return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'nipo.sqlite3'}"

@@ -1,0 +1,34 @@
+"""Requires a session token on every route that is not listed as public."""
+
+from uuid import UUID
+
+from flask import g, request
+from flask_jwt_extended import get_jwt_identity, verify_jwt_in_request
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+
+from nipo.errors import UnauthorizedError
+from nipo.queries.caller import Caller
+from nipo.services.sessions import authenticate_session
+
+PUBLIC_OPERATIONS = frozenset(
+    {("GET", "/health"), ("POST", "/auth/code"), ("POST", "/auth/session")}
+)
+
+
+def authenticate_request() -> None:
+    if request.url_rule is None or request.method == "OPTIONS":
+        return
+    method = "GET" if request.method == "HEAD" else request.method
+    if (method, request.url_rule.rule) in PUBLIC_OPERATIONS:
+        return
+    try:
+        verify_jwt_in_request()
+    except (JWTExtendedException, PyJWTError) as error:
+        raise UnauthorizedError("the Authorization header has no valid bearer token") from error
+    g.caller = authenticate_session(UUID(get_jwt_identity()))
+
+
+def get_caller() -> Caller:
+    caller: Caller = g.caller
+    return caller

@@ -1,0 +1,56 @@
+"""Converts exceptions to the API's error body."""
+
+from http import HTTPStatus
+
+from apiflask import APIFlask, HTTPError
+from flask import Response, make_response
+from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
+
+from nipo.database.access import is_policy_violation
+from nipo.errors import ApiError, ForbiddenError, InvalidInputError
+from nipo.schemas.base import ErrorBodyResponse
+
+_CODES_BY_STATUS: dict[int, str] = {
+    HTTPStatus.NOT_FOUND: "route_not_found",
+    HTTPStatus.METHOD_NOT_ALLOWED: "method_not_allowed",
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "request_too_large",
+    HTTPStatus.TOO_MANY_REQUESTS: "rate_limited",
+}
+
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(DBAPIError, _handle_database_error)
+    app.error_processor(_handle_http_error)
+
+
+def _handle_api_error(error: ApiError) -> Response:
+    return make_response(ErrorBodyResponse.model_validate(error).model_dump(), error.status)
+
+
+def _handle_database_error(error: DBAPIError) -> Response:
+    if not is_policy_violation(error):
+        raise error
+    return _handle_api_error(ForbiddenError("a row policy rejected the write"))
+
+
+def _handle_http_error(error: HTTPError) -> Response:
+    if isinstance(error.__cause__, ValidationError):
+        return _handle_validation_error(error.__cause__)
+    if error.status_code == HTTPStatus.BAD_REQUEST:
+        return _handle_api_error(InvalidInputError("body_invalid", "the request body is malformed"))
+    code = _CODES_BY_STATUS.get(error.status_code, "server_error")
+    body = ErrorBodyResponse(code=code, message=str(error.message), fields={}, details={})
+    return make_response(body.model_dump(), error.status_code, error.headers)
+
+
+def _handle_validation_error(error: ValidationError) -> Response:
+    errors_by_field = {".".join(map(str, item["loc"])) or "body": item for item in error.errors()}
+    body = ErrorBodyResponse(
+        code="validation_failed",
+        message="; ".join(f"{field}: {item['msg']}" for field, item in errors_by_field.items()),
+        fields={field: item["type"] for field, item in errors_by_field.items()},
+        details={},
+    )
+    return make_response(body.model_dump(), HTTPStatus.UNPROCESSABLE_ENTITY)

@@ -1,0 +1,51 @@
+from apiflask import APIBlueprint
+
+from nipo.database.transactions import open_write_transaction
+from nipo.errors import InvalidInputError
+from nipo.schemas.sign_in import SessionCreate, SessionResponse, SignInCodeCreate
+from nipo.services import sign_in as sign_in_service
+from nipo.views.authentication import get_caller
+from nipo.views.rate_limits import limiter
+
+blueprint = APIBlueprint("sign_in", __name__)
+
+CODE_LIMIT_PER_EMAIL = "5 per 15 minutes; 20 per day"
+# A whole staff room, or a carrier's NAT, shares one address.
+LIMIT_PER_ADDRESS = "600 per 15 minutes"
+
+
+@blueprint.post("/auth/code")
+@limiter.limit(LIMIT_PER_ADDRESS)
+@blueprint.input(SignInCodeCreate)
+@blueprint.output({}, status_code=204)
+def create_sign_in_code(json_data: SignInCodeCreate) -> str:
+    """Mail a 6-digit code."""
+    with (
+        limiter.limit(CODE_LIMIT_PER_EMAIL, key_func=lambda: json_data.email),
+        open_write_transaction(),
+    ):
+        sign_in_service.send_sign_in_code(json_data)
+    return ""
+
+
+@blueprint.post("/auth/session")
+@limiter.limit(LIMIT_PER_ADDRESS)
+@blueprint.input(SessionCreate)
+@blueprint.output(SessionResponse)
+def create_session(json_data: SessionCreate) -> SessionResponse:
+    """Exchange a mailed code for a session token. The first sign-in creates the account."""
+    with open_write_transaction():
+        token = sign_in_service.redeem_sign_in_code(json_data)
+    if token is None:
+        message = "code is wrong, expired, used or out of attempts"
+        raise InvalidInputError("code_invalid", message, field="code")
+    return SessionResponse(token=token)
+
+
+@blueprint.delete("/auth/session")
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def delete_session() -> str:
+    """End the token's session and clear the push token."""
+    sign_in_service.end_session(get_caller())
+    return ""

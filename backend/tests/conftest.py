@@ -1,0 +1,130 @@
+import pytest
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+
+from nipo.models import Base
+from nipo.views.rate_limits import limiter
+from nipo_dev.fake_notifier import FakeNotifier
+from nipo_dev.fixed_clock import FixedClock
+from tests.support import factories
+from tests.support.application import (
+    NOW,
+    application_under_test,
+    build_settings,
+    create_migrated_app,
+    create_temporary_database,
+    open_system_session,
+)
+
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[HealthCheck.too_slow, HealthCheck.function_scoped_fixture],
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def migrated_app(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        settings = build_settings(tmp_path_factory.mktemp("data"), database_url=database_url)
+        yield create_migrated_app(settings)
+
+
+@pytest.fixture
+def clock():
+    """The server's clock; assign clock.now to move it."""
+    return FixedClock(NOW)
+
+
+@pytest.fixture
+def notifier():
+    return FakeNotifier()
+
+
+@pytest.fixture
+def app(migrated_app, clock, notifier):
+    """The application, on an empty database."""
+    migrated_app.extensions.update(clock=clock, notifier=notifier)
+    application_under_test.set(migrated_app)
+    limiter.reset()
+    with open_system_session() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            session.execute(table.delete())
+    return migrated_app
+
+
+@pytest.fixture
+def school(app):
+    return factories.create_school()
+
+
+@pytest.fixture
+def other_school(app):
+    return factories.create_school(name="Lycée du Fleuve")
+
+
+@pytest.fixture
+def class_group(school):
+    return factories.create_class(school)
+
+
+@pytest.fixture
+def pupil(class_group):
+    return factories.create_pupil(class_group, "Fatou", "Diallo")
+
+
+@pytest.fixture
+def slot(class_group, teacher):
+    """The teacher's lesson with class_group today, 08:00-09:00."""
+    return factories.create_slot(class_group, teacher)
+
+
+@pytest.fixture
+def admin(school):
+    return factories.create_member(school, "admin", "Abdou Sarr")
+
+
+@pytest.fixture
+def teacher(school):
+    return factories.create_member(school, "teacher", "Mariama Ndiaye")
+
+
+@pytest.fixture
+def official(school):
+    return factories.create_member(school, "official", "Rokhaya Thiam")
+
+
+@pytest.fixture
+def parent(school, pupil):
+    """A parent who is linked to pupil."""
+    member = factories.create_member(school, "parent", "Khady Sow", phone="+221771234567")
+    factories.create_parent_link(member, pupil)
+    return member
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def admin_client(admin):
+    return factories.create_client(admin.user_id)
+
+
+@pytest.fixture
+def teacher_client(teacher):
+    return factories.create_client(teacher.user_id)
+
+
+@pytest.fixture
+def official_client(official):
+    return factories.create_client(official.user_id)
+
+
+@pytest.fixture
+def parent_client(parent):
+    return factories.create_client(parent.user_id)

@@ -1,0 +1,186 @@
+"""Functions that insert test data and return detached entities."""
+
+from datetime import date, time
+from itertools import count
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from nipo import models
+from nipo.database.session import insert_entity
+from nipo.queries.enrollments import is_enrolled_on
+from nipo.rules.enums import AlertKind, AttendanceStatus, Gender, Language, Role
+from nipo.rules.names import build_sort_key
+from nipo.rules.periods import DateRange
+from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
+from nipo.services.pupil_figures import refresh_pupil_figures
+from nipo.services.sessions import create_session_token
+from tests.support.application import NOW, TODAY, application_under_test, open_system_session
+
+TERM_START = date(2027, 1, 4)
+TERM_END = date(2027, 3, 27)
+
+_sequence = count(1)
+
+
+def insert_row(entity):
+    with open_system_session():
+        return insert_entity(entity)
+
+
+def list_rows(model, *conditions):
+    with open_system_session() as session:
+        return session.scalars(select(model).where(*conditions)).all()
+
+
+def create_user(**overrides):
+    values = {"email": f"user{next(_sequence)}@example.org", "language": Language.ENGLISH}
+    return insert_row(models.User(**values | overrides))
+
+
+def create_client(user_id):
+    """Return an HTTP test client that is signed in as the user."""
+    with open_system_session():
+        token = create_session_token(user_id)
+    client = application_under_test.get().test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
+    return client
+
+
+def create_school(**overrides):
+    values = {
+        "name": "Collège Baobab",
+        "country": "SN",
+        "city": "Thiès",
+        "timezone": "Africa/Dakar",
+        "language": Language.FRENCH,
+        "figures_date": TODAY,
+        "term_start": TERM_START,
+        "term_end": TERM_END,
+    }
+    school = insert_row(models.School(**values | overrides))
+    create_term(school, school.term_start, school.term_end)
+    return school
+
+
+def create_term(school, start_date, end_date, name="Term"):
+    return insert_row(
+        models.Term(school_id=school.id, name=name, start_date=start_date, end_date=end_date)
+    )
+
+
+def create_closure(school, start_date, end_date, name="Holiday"):
+    return insert_row(
+        models.SchoolClosure(
+            school_id=school.id, name=name, start_date=start_date, end_date=end_date
+        )
+    )
+
+
+def create_member(school, role, display_name="Abdou Sarr", **overrides):
+    """Pass user_id=None for a member without an account."""
+    if "user_id" not in overrides:
+        overrides["user_id"] = create_user().id
+    values = {
+        "school_id": school.id,
+        "role": Role(role),
+        "display_name": display_name,
+        "sort_key": build_sort_key(display_name),
+    }
+    return insert_row(models.Member(**values | overrides))
+
+
+def create_parent_link(parent, pupil):
+    return insert_row(
+        models.ParentLink(school_id=parent.school_id, parent_member_id=parent.id, pupil_id=pupil.id)
+    )
+
+
+def create_class(school, name="6e A", **overrides):
+    values = {"name": name, "sort_key": build_sort_key(name), "level": "6e", "year": 2026}
+    return insert_row(models.ClassGroup(school_id=school.id, **values | overrides))
+
+
+def create_pupil(class_group, first_name="Awa", last_name=None, start_date=None, **overrides):
+    last_name = last_name or f"Diallo {next(_sequence):05}"
+    class_key = {"school_id": class_group.school_id, "class_id": class_group.id}
+    values = {
+        "first_name": first_name,
+        "last_name": last_name,
+        "sort_key": build_sort_key(last_name, first_name),
+        "gender": Gender.FEMALE,
+        "birth_date": date(2014, 4, 3),
+    }
+    with open_system_session():
+        pupil = insert_entity(models.Pupil(**class_key | values | overrides))
+        insert_entity(models.Enrollment(**class_key, pupil_id=pupil.id, start_date=start_date))
+    return pupil
+
+
+def create_pupils(class_group, pupil_count, **overrides):
+    return [create_pupil(class_group, **overrides) for _ in range(pupil_count)]
+
+
+def create_slot(class_group, teacher, **overrides):
+    values = {
+        "school_id": class_group.school_id,
+        "class_id": class_group.id,
+        "teacher_member_id": teacher.id,
+        "subject": "Mathematics",
+        "weekday": TODAY.isoweekday(),
+        "start": time(8),
+        "end": time(9),
+        "created_date": TERM_START,
+    }
+    return insert_row(models.TimetableSlot(**values | overrides))
+
+
+def create_roll(slot, roll_date, absent=(), late=(), excused=()):
+    """Insert a roll of the enrolled pupils and derive its figures. It evaluates no alerts.
+
+    The pupils in `excused` are absent with an excuse.
+    """
+    statuses = {pupil.id: AttendanceStatus.ABSENT for pupil in (*absent, *excused)}
+    statuses |= {pupil.id: AttendanceStatus.LATE for pupil in late}
+    lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": roll_date}
+    with open_system_session() as session:
+        pupil_ids = session.scalars(
+            select(models.Enrollment.pupil_id).where(
+                models.Enrollment.class_id == slot.class_id, is_enrolled_on(roll_date)
+            )
+        ).all()
+        insert_entity(models.Roll(**lesson_key, class_id=slot.class_id, revision=1))
+        session.add_all(
+            models.AttendanceRecord(
+                **lesson_key,
+                pupil_id=pupil_id,
+                status=statuses.get(pupil_id, AttendanceStatus.PRESENT),
+                excused=any(pupil.id == pupil_id for pupil in excused),
+                taken_by=slot.teacher_member_id,
+                client_id=uuid4(),
+                synced_at=NOW,
+            )
+            for pupil_id in pupil_ids
+        )
+        session.flush()
+        recount_rolls(slot.school_id, models.Roll.slot_id == slot.id, models.Roll.date == roll_date)
+        recount_attendance_days(pupil_ids, DateRange(roll_date, roll_date))
+        refresh_pupil_figures(session.get_one(models.School, slot.school_id), pupil_ids)
+
+
+def create_alert(pupil, **overrides):
+    """Insert an alert and derive the pupil's risk."""
+    values = {
+        "school_id": pupil.school_id,
+        "pupil_id": pupil.id,
+        "kind": AlertKind.REPEATED_ABSENCE,
+        "created_at": NOW,
+        "opened_date": TODAY,
+        "absence_count": 3,
+        "count_unit": "lesson",
+        "window_days": 14,
+    }
+    with open_system_session() as session:
+        alert = insert_entity(models.Alert(**values | overrides))
+        refresh_pupil_figures(session.get_one(models.School, pupil.school_id), [pupil.id])
+    return alert

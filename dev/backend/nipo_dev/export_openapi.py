@@ -1,0 +1,26 @@
+"""Writes the server's OpenAPI document to the path given as the first argument."""
+
+import json
+import sys
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from nipo.app import Services, create_app
+from nipo.integrations.clock import read_system_clock
+from nipo.settings import Settings
+
+
+def export_openapi(output_path: Path) -> None:
+    with TemporaryDirectory() as data_directory:
+        settings = Settings(
+            secret_key="unused",
+            data_directory=Path(data_directory),
+            mail_server="localhost",
+            mail_default_sender="nipo@example.org",
+        )
+        app = create_app(settings, Services(clock=read_system_clock, notifier=None))
+        output_path.write_text(json.dumps(app.spec, indent=2) + "\n")
+
+
+if __name__ == "__main__":
+    export_openapi(Path(sys.argv[1]))
