@@ -1,0 +1,58 @@
+import { App } from '@/app/App';
+import { navigationRef } from '@/app/navigation/stack';
+import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
+import { queryClient } from '@/services/api/queryClient';
+import { nativeFilePicker } from '@/services/device/nativeFilePicker';
+import { nativeSharing } from '@/services/device/nativeSharing';
+import { secureTokenStorage } from '@/services/device/secureTokenStorage';
+import type { DeviceServices } from '@/services/device/types';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { browserFilePicker } from './browser/browserFilePicker';
+import { browserSharing } from './browser/browserSharing';
+import { browserTokenStorage } from './browser/browserTokenStorage';
+import { fakePush } from './fakePush';
+
+const API_PORT = 8000;
+
+const phoneServices: DeviceServices = {
+  tokenStorage: secureTokenStorage,
+  crashReporter: { recordError: console.error },
+  filePicker: nativeFilePicker,
+  sharing: nativeSharing,
+  push: fakePush,
+  DateTimePicker: NativeDateTimePicker,
+};
+
+const browserServices: DeviceServices = {
+  ...phoneServices,
+  tokenStorage: browserTokenStorage,
+  filePicker: browserFilePicker,
+  sharing: browserSharing,
+  DateTimePicker: BrowserDateTimePicker,
+};
+
+/** The API runs on the machine that serves the bundle. */
+function getPhoneApiUrl(): string {
+  return `http://${Constants.expoConfig?.hostUri?.split(':')[0]}:${API_PORT}`;
+}
+
+/** End-to-end tests store the address of their own server. */
+function getBrowserApiUrl(): string {
+  return localStorage.getItem('dev:apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
+}
+
+// Lets the screenshot suite open a screen, reload its data and switch the language.
+Object.assign(globalThis, { navigationRef, queryClient, usePreferencesStore });
+
+export function DevApp(): ReactElement {
+  return Platform.OS === 'web' ? (
+    <App apiUrl={getBrowserApiUrl()} services={browserServices} />
+  ) : (
+    <App apiUrl={getPhoneApiUrl()} services={phoneServices} />
+  );
+}

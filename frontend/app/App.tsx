@@ -1,0 +1,45 @@
+import '../global.css';
+
+import { loadAsync } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import type { DeviceServices } from '@/services/device/types';
+import { reportError } from '@/services/errorReporting';
+import { startServices } from '@/services/startup';
+import { useSessionStore } from '@/stores/sessionStore';
+import { FONT_ASSETS } from '@/theme/fonts';
+
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import { SessionEffects } from './SessionEffects';
+
+void preventAutoHideAsync();
+
+interface AppProps {
+  apiUrl: string;
+  services: DeviceServices;
+}
+
+export function App({ apiUrl, services }: AppProps): ReactElement | null {
+  const [isReady, setIsReady] = useState(false);
+  const accountId = useSessionStore((state) => state.account?.id);
+
+  useEffect(() => {
+    void Promise.all([
+      startServices(apiUrl, services),
+      loadAsync(FONT_ASSETS).catch(reportError),
+    ]).then(() => {
+      setIsReady(true);
+      hideSplashScreen();
+    });
+  }, [apiUrl, services]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders>
+      <RootNavigator />
+      {accountId !== undefined && <SessionEffects key={accountId} />}
+    </AppProviders>
+  );
+}

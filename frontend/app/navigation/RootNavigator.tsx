@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { authScreens, publicScreens } from '@/app/auth/routes';
+import { onboardingScreens } from '@/app/onboarding/routes';
+import { alertsScreens } from '@/app/screens/alerts/routes';
+import { analysisScreens } from '@/app/screens/analysis/routes';
+import { approvalsScreens } from '@/app/screens/approvals/routes';
+import { calendarScreens } from '@/app/screens/calendar/routes';
+import { classesScreens } from '@/app/screens/classes/routes';
+import { excusesScreens } from '@/app/screens/excuses/routes';
+import { historyScreens } from '@/app/screens/history/routes';
+import { membersScreens } from '@/app/screens/members/routes';
+import { pupilsScreens } from '@/app/screens/pupils/routes';
+import { rollsScreens } from '@/app/screens/rolls/routes';
+import { settingsScreens } from '@/app/screens/settings/routes';
+import { timetableScreens } from '@/app/screens/timetable/routes';
+import { selectMembership, useSessionStore } from '@/stores/sessionStore';
+
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function RootNavigator(): ReactElement {
+  const accountId = useSessionStore((state) => state.account?.id);
+  const memberId = useSessionStore((state) => selectMembership(state)?.id);
+
+  // A new navigationKey closes every screen of the previous account or membership.
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Group navigationKey={memberId ?? accountId ?? 'signed-out'}>
+        {memberId !== undefined && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {alertsScreens}
+            {analysisScreens}
+            {approvalsScreens}
+            {calendarScreens}
+            {classesScreens}
+            {excusesScreens}
+            {historyScreens}
+            {membersScreens}
+            {pupilsScreens}
+            {rollsScreens}
+            {settingsScreens}
+            {timetableScreens}
+          </>
+        )}
+        {accountId === undefined ? authScreens : onboardingScreens}
+        {publicScreens}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+export type AlertsParamList = {
+  AlertDetail: { alertId: string };
+  FollowUpPriority: { schoolId: string };
+  AlertThresholds: undefined;
+};
+
+export const alertsScreens = <></>;

@@ -1,0 +1,6 @@
+export type AnalysisParamList = {
+  SchoolOverview: { schoolId: string };
+  ClassAbsences: { classId: string };
+};
+
+export const analysisScreens = <></>;

@@ -1,0 +1,6 @@
+export type CalendarParamList = {
+  Calendar: undefined;
+  TermForm: { termId?: string } | undefined;
+};
+
+export const calendarScreens = <></>;

@@ -1,0 +1,6 @@
+export type ClassesParamList = {
+  ClassForm: { classId?: string } | undefined;
+  ClassDetail: { classId: string };
+};
+
+export const classesScreens = <></>;

@@ -1,0 +1,6 @@
+export type ExcusesParamList = {
+  ExcuseForm: { pupilId: string; date?: string; slotId?: string };
+  ExcuseReview: undefined;
+};
+
+export const excusesScreens = <></>;

@@ -1,0 +1,5 @@
+export type HistoryParamList = {
+  PupilDetail: { pupilId: string };
+};
+
+export const historyScreens = <></>;

@@ -1,0 +1,6 @@
+export type RollsParamList = {
+  TakeRoll: { slotId: string; date?: string };
+  SyncQueue: undefined;
+};
+
+export const rollsScreens = <></>;

@@ -1,0 +1,5 @@
+export type SettingsParamList = {
+  SchoolDetails: undefined;
+};
+
+export const settingsScreens = <></>;

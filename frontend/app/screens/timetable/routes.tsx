@@ -1,0 +1,5 @@
+export type TimetableParamList = {
+  ClassTimetable: { classId: string };
+};
+
+export const timetableScreens = <></>;

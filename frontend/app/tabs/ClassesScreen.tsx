@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/components/ui';
+
+export function ClassesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <TabScreen title={t('common.tabs.Classes')}>{null}</TabScreen>;
+}

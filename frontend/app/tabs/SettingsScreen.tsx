@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/components/ui';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <TabScreen title={t('common.tabs.Settings')}>{null}</TabScreen>;
+}

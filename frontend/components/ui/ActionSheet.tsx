@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconCircle, type IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet, type SheetProps } from './Sheet';
+
+export interface SheetAction {
+  icon: IconName;
+  label: string;
+  description?: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+/** A menu within thumb reach. It closes before it runs the selected action. */
+export function ActionSheet({
+  actions,
+  ...sheetProps
+}: Omit<SheetProps, 'children'> & { actions: SheetAction[] }): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      <View>
+        {actions.map(({ icon, label, description, isDestructive, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            titleColor={isDestructive ? 'danger' : 'foreground'}
+            subtitle={description}
+            leading={<IconCircle name={icon} tone={isDestructive ? 'danger' : 'accent'} />}
+            trailing={null}
+            onPress={() => {
+              sheetProps.onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { FILL_CLASSES, TINT_CLASSES, type Tone } from './tones';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  isSolid?: boolean;
+  className?: string;
+}
+
+export function Badge({
+  label,
+  tone = 'muted',
+  icon,
+  isSolid,
+  className,
+}: BadgeProps): ReactElement {
+  const color = isSolid ? 'page' : tone;
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center gap-1.5 rounded-full px-2.5 py-1',
+        isSolid ? FILL_CLASSES[tone] : TINT_CLASSES[tone],
+        className,
+      )}
+    >
+      {icon && <Icon name={icon} color={color} size={14} />}
+      <Text variant="caption" weight="semibold" color={color} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface RiskBadgeProps {
+  risk: 'none' | 'watch' | 'high' | null | undefined;
+}
+
+export function RiskBadge({ risk }: RiskBadgeProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!risk || risk === 'none') return null;
+  return <Badge label={t(`common.risk.${risk}`)} tone={risk === 'high' ? 'danger' : 'warning'} />;
+}

@@ -1,0 +1,65 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  /** A checkbox toggles by itself; a button opens a sheet or fills a field. */
+  role?: 'checkbox' | 'button';
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = 'checkbox',
+  trailingIcon,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
+  const color = isSelected ? 'on-primary' : 'foreground';
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'checkbox' ? isSelected : undefined}
+      onPress={onPress}
+      className="min-h-12 min-w-12 justify-center"
+    >
+      <View
+        className={clsx(
+          'flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-2',
+          isSelected ? 'border-primary bg-primary' : 'border-outline bg-transparent',
+        )}
+      >
+        <Text variant="secondary" weight="medium" color={color}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} color={color} size={14} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A row of chips that scrolls past the screen's gutters. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="-mx-5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-5"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

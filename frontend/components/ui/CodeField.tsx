@@ -1,0 +1,77 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
+
+import type { FieldBinding } from '@/hooks/useForm';
+
+import { BaseTextInput } from './BaseTextInput';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Text } from './Text';
+
+export const CODE_LENGTH = 6;
+
+interface CodeBoxesProps {
+  code: string;
+  hasError?: boolean;
+}
+
+export function CodeBoxes({ code, hasError }: CodeBoxesProps): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      {Array.from({ length: CODE_LENGTH }, (_, index) => (
+        <View
+          key={index}
+          className={clsx(
+            'h-16 flex-1 items-center justify-center rounded-input border bg-card',
+            hasError && 'border-danger',
+            !hasError && (index <= code.length ? 'border-primary' : 'border-outline'),
+          )}
+        >
+          <Text variant="metric">{code[index]}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type CodeFieldProps = FieldProps &
+  FieldBinding<string> &
+  Pick<TextInputProps, 'autoComplete' | 'autoFocus' | 'inputMode' | 'onSubmitEditing'>;
+
+/** One transparent input covers the boxes, so that paste and autofill work. */
+export function CodeField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  ...inputProps
+}: CodeFieldProps): ReactElement {
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View>
+        <View aria-hidden>
+          <CodeBoxes code={value} hasError={Boolean(error)} />
+        </View>
+        <BaseTextInput
+          aria-label={label}
+          value={value}
+          onChangeText={(text) =>
+            onChange(
+              text
+                .toUpperCase()
+                .replace(/[^A-Z0-9]/g, '')
+                .slice(0, CODE_LENGTH),
+            )
+          }
+          autoCapitalize="characters"
+          autoCorrect={false}
+          caretHidden
+          // iOS ignores touches on a view with an opacity of 0.01 or less.
+          style={[StyleSheet.absoluteFill, { opacity: 0.02, color: 'transparent' }]}
+          {...inputProps}
+        />
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from './Button';
+import { IconCircle, type IconName } from './Icon';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; icon?: IconName; onPress: () => void };
+}
+
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  return (
+    <View className="items-center gap-2 px-5 py-10">
+      <IconCircle name={icon} tone={tone} size={72} />
+      <Text variant="section" role="heading" className="mt-2 text-center">
+        {title}
+      </Text>
+      <Text color="muted" className="text-center">
+        {message}
+      </Text>
+      {action && <Button {...action} className="mt-3 min-w-48" />}
+    </View>
+  );
+}
+
+export function NoSearchResults(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search"
+      tone="muted"
+      title={t('common.noResultsTitle')}
+      message={t('common.noResultsMessage')}
+    />
+  );
+}
+
+export function ForbiddenState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="lock-closed"
+      tone="muted"
+      title={t('errors.forbidden')}
+      message={t('common.forbiddenMessage')}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import type { FormStatus } from '@/hooks/useForm';
+import { i18n } from '@/i18n';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { GUTTER } from '@/theme/tokens';
+
+import { Button } from './Button';
+import { ScreenFooter, type ScreenLayoutProps, StackScreen } from './Screen';
+import { Sheet, type SheetProps } from './Sheet';
+
+/** The footer's height, plus room for the focused field's error. */
+const KEYBOARD_OFFSET = 130;
+
+interface FormProps {
+  form: FormStatus;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+}
+
+function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t('common.discardTitle'),
+    message: i18n.t('common.discardMessage'),
+    confirmLabel: i18n.t('common.discard'),
+    cancelLabel: i18n.t('common.keepEditing'),
+    isDestructive: true,
+  });
+}
+
+function SubmitButton({ form, submitLabel }: FormProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={submitLabel ?? t('common.save')}
+      isBusy={form.isSubmitting}
+      onPress={form.submit}
+    />
+  );
+}
+
+interface FormScreenProps extends ScreenLayoutProps, FormProps {
+  /** False lets the user leave without confirming that the input is discarded. */
+  confirmsDiscard?: boolean;
+  secondaryAction?: ReactNode;
+}
+
+export function FormScreen({
+  form,
+  submitLabel,
+  confirmsDiscard = true,
+  secondaryAction,
+  children,
+  ...screenProps
+}: FormScreenProps): ReactElement {
+  const navigation = useNavigation();
+  usePreventRemove(confirmsDiscard && form.isDirty && !form.isSubmitting, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  return (
+    <StackScreen {...screenProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        contentContainerStyle={{
+          gap: 16,
+          paddingHorizontal: GUTTER,
+          paddingBottom: KEYBOARD_OFFSET,
+        }}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <ScreenFooter>
+        <SubmitButton form={form} submitLabel={submitLabel} />
+        {secondaryAction}
+      </ScreenFooter>
+    </StackScreen>
+  );
+}
+
+export function FormSheet({
+  form,
+  submitLabel,
+  onClose,
+  children,
+  ...sheetProps
+}: SheetProps & FormProps): ReactElement {
+  async function closeSheet(): Promise<void> {
+    if (!form.isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet {...sheetProps} isDismissible={!form.isDirty} onClose={closeSheet}>
+      {children}
+      <SubmitButton form={form} submitLabel={submitLabel} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
+import { formatSyncTime } from '@/utils/formatDates';
+
+import { Badge } from './Badge';
+import { EmptyState, ForbiddenState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+interface QueryState<Data> {
+  data: Data | undefined;
+  dataUpdatedAt: number;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+interface QueryBoundaryProps<Data> {
+  query: QueryState<Data>;
+  /** Skeleton blocks in the shape of the content. */
+  skeleton: ReactNode;
+  /** For a section inside a screen's content: no gutters and no offline badge. */
+  isInline?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's loading, offline, refused or failed state, or its content. */
+export function QueryBoundary<Data>({
+  query,
+  skeleton,
+  isInline,
+  children,
+}: QueryBoundaryProps<Data>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { data, dataUpdatedAt, error } = query;
+
+  if (hasErrorCode(error, 'forbidden')) return <ForbiddenState />;
+  if (data !== undefined) {
+    const isOffline = !isOnline || hasErrorCode(error, 'network', 'timeout');
+    return (
+      <>
+        {isOffline && !isInline && (
+          <Badge
+            icon="cloud-offline"
+            label={t('common.offlineSince', { time: formatSyncTime(dataUpdatedAt) })}
+            className="mx-5 mb-2 self-center"
+          />
+        )}
+        {children(data)}
+      </>
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <EmptyState
+        icon="alert-circle"
+        tone="danger"
+        title={t('common.loadFailedTitle')}
+        message={getErrorMessage(error)}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: query.refetch }}
+      />
+    );
+  }
+  return <Skeleton isInline={isInline}>{skeleton}</Skeleton>;
+}

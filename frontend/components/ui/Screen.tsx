@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+const LONG_TITLE_LENGTH = 18;
+
+export interface ScreenLayoutProps {
+  title: string;
+  subtitle?: string;
+  /** The header's trailing control, usually an IconButton. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A tab's root screen: a large title with its subtitle above it. */
+export function TabScreen({ title, subtitle, action, children }: ScreenLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 overflow-hidden bg-page" style={{ paddingTop: insets.top }}>
+      <View className="min-h-20 flex-row items-center gap-3 px-5 py-3">
+        <View className="flex-1">
+          {subtitle ? (
+            <Text color="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+          <Text
+            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+        </View>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A pushed screen: a back button and a centred title. */
+export function StackScreen({
+  title,
+  subtitle,
+  action,
+  children,
+}: ScreenLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-page"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <View className="flex-row items-center gap-2 px-5 py-3">
+        <View className="w-12">
+          {navigation.canGoBack() && (
+            <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+          )}
+        </View>
+        <View className="min-h-12 flex-1 justify-center">
+          <Text variant="section" role="heading" numberOfLines={2} className="text-center">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={2} className="text-center">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View className="min-w-12">{action}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The screen's main actions, within thumb reach and above the keyboard. Its last child. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View className="gap-2 border-t border-outline bg-page px-5 py-3">{children}</View>
+    </KeyboardStickyView>
+  );
+}

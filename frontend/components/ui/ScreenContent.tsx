@@ -1,0 +1,82 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, type RefreshControlProps, ScrollView, View } from 'react-native';
+
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePalette } from '@/hooks/useTheme';
+import { GUTTER } from '@/theme/tokens';
+
+import { Skeleton, SkeletonRows } from './Skeleton';
+
+const CONTENT_STYLE = { paddingHorizontal: GUTTER, paddingBottom: 24 };
+
+function useRefreshControl(): ReactElement<RefreshControlProps> {
+  const { accent, control } = usePalette();
+  return (
+    <RefreshControl
+      {...usePullToRefresh()}
+      colors={[accent]}
+      tintColor={accent}
+      progressBackgroundColor={control}
+    />
+  );
+}
+
+/** Scrolling content with gutters, 12 points between children and pull to refresh. */
+export function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      contentContainerStyle={[CONTENT_STYLE, { gap: 12 }]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl()}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function RowGap(): ReactElement {
+  return <View className="h-2.5" />;
+}
+
+interface ScreenListProps<Item> extends FlashListProps<Item> {
+  /** An infinite query whose next page loads at the end of the list. */
+  pagination?: {
+    hasNextPage: boolean;
+    isFetching: boolean;
+    isFetchingNextPage: boolean;
+    fetchNextPage: () => unknown;
+  };
+}
+
+/** A FlashList with gutters and pull to refresh. */
+export function ScreenList<Item>({
+  pagination,
+  ...listProps
+}: ScreenListProps<Item>): ReactElement {
+  function loadNextPage(): void {
+    if (pagination?.hasNextPage && !pagination.isFetching) pagination.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      contentContainerStyle={CONTENT_STYLE}
+      ItemSeparatorComponent={RowGap}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // The default would scroll past rows that a refetch or a search inserts at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={useRefreshControl()}
+      onEndReached={loadNextPage}
+      ListFooterComponent={
+        pagination?.isFetchingNextPage ? (
+          <Skeleton isInline>
+            <SkeletonRows rowCount={1} />
+          </Skeleton>
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+}

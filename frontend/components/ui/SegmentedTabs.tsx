@@ -1,0 +1,69 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedTabsProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  role?: 'tab' | 'radio';
+}
+
+export function SegmentedTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+  role = 'tab',
+}: SegmentedTabsProps<Value>): ReactElement {
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      className="flex-row rounded-button bg-control"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: isSelected }}
+            onPress={() => onChange(option.value)}
+            className="min-h-12 flex-1 p-1"
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-[12px] px-1',
+                isSelected ? 'bg-primary' : 'bg-transparent',
+              )}
+            >
+              <Text
+                weight="semibold"
+                color={isSelected ? 'on-primary' : 'muted'}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function SegmentedField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...frameProps
+}: FieldProps & Omit<SegmentedTabsProps<Value>, 'role'>): ReactElement {
+  return (
+    <FieldFrame {...frameProps}>
+      <SegmentedTabs role="radio" options={options} value={value} onChange={onChange} />
+    </FieldFrame>
+  );
+}

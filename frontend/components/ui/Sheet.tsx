@@ -1,0 +1,134 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { i18n } from '@/i18n';
+
+import { IsInSheetContext } from './BaseTextInput';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+const ANIMATION = { duration: 250 };
+const TOP_MARGIN = 24;
+
+function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={i18n.t('common.closeSheet')}
+      accessibilityHint={i18n.t('common.closeSheet')}
+    />
+  );
+}
+
+function InertBackdrop({ style }: BottomSheetBackdropProps): ReactElement {
+  return <View style={[style, { backgroundColor: 'black', opacity: 0.6 }]} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} className="rounded-t-card bg-card" />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View className="mb-1 mt-2.5 h-1 w-10 self-center rounded-full bg-muted" />;
+}
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  /** False keeps the sheet open on a swipe or a tap outside it. */
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. Its content has no screen's route context. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  isDismissible = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const modal = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => {
+    isMounted.current = true;
+    Keyboard.dismiss();
+    modal.current?.present();
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      backdropComponent={isDismissible ? ClosingBackdrop : InertBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      enablePanDownToClose={isDismissible}
+      keyboardBlurBehavior="restore"
+      maxDynamicContentSize={height - insets.top - TOP_MARGIN}
+      stackBehavior="push"
+      topInset={insets.top}
+      // An unmounted sheet also reports its dismissal, possibly after its successor has opened.
+      onDismiss={() => isMounted.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3 px-5"
+          style={{ paddingBottom: insets.bottom + 20 }}
+        >
+          <View className="-mr-2 flex-row items-start pl-10">
+            <View className="min-h-12 flex-1 justify-center">
+              <Text variant="section" weight="bold" role="heading" className="text-center">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="secondary" className="text-center">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

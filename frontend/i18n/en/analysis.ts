@@ -1,0 +1,3 @@
+export const analysis = {};
+
+export const analysisErrors = {};

@@ -1,0 +1,3 @@
+export const classes = {};
+
+export const classesErrors = {};

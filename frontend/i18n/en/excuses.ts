@@ -1,0 +1,3 @@
+export const excuses = {};
+
+export const excusesErrors = {};

@@ -1,0 +1,3 @@
+export const parents = {};
+
+export const parentsErrors = {};

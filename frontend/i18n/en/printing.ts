@@ -1,0 +1,3 @@
+export const printing = {};
+
+export const printingErrors = {};

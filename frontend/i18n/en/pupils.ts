@@ -1,0 +1,3 @@
+export const pupils = {};
+
+export const pupilsErrors = {};

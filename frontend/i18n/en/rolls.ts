@@ -1,0 +1,3 @@
+export const rolls = {};
+
+export const rollsErrors = {};

@@ -1,0 +1,3 @@
+export const timetable = {};
+
+export const timetableErrors = {};

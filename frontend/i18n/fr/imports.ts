@@ -1,0 +1,5 @@
+import type * as english from '../en/imports';
+
+export const imports: typeof english.imports = {};
+
+export const importsErrors: typeof english.importsErrors = {};

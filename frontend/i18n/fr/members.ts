@@ -1,0 +1,5 @@
+import type * as english from '../en/members';
+
+export const members: typeof english.members = {};
+
+export const membersErrors: typeof english.membersErrors = {};

@@ -1,0 +1,29 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { english } from './en';
+import { french } from './fr';
+
+export type Language = 'en' | 'fr';
+
+/** Each name is in its own language, so it is not translated. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français' };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: english }, fr: { translation: french } },
+  initAsync: false,
+  // React Native renders strings as text. Printed HTML escapes its own values.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
+import { getConfiguredApiUrl } from '@/config/api';
+import { createCrashlyticsReporter } from '@/services/device/crashlyticsReporter';
+import { nativeFilePicker } from '@/services/device/nativeFilePicker';
+import { nativePush } from '@/services/device/nativePush';
+import { nativeSharing } from '@/services/device/nativeSharing';
+import { secureTokenStorage } from '@/services/device/secureTokenStorage';
+import type { DeviceServices } from '@/services/device/types';
+
+const services: DeviceServices = {
+  tokenStorage: secureTokenStorage,
+  crashReporter: createCrashlyticsReporter(),
+  filePicker: nativeFilePicker,
+  sharing: nativeSharing,
+  push: nativePush,
+  DateTimePicker: NativeDateTimePicker,
+};
+
+registerRootComponent(() => createElement(App, { apiUrl: getConfiguredApiUrl(), services }));

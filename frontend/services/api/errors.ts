@@ -1,0 +1,61 @@
+import { AxiosError } from 'axios';
+
+import { i18n } from '@/i18n';
+import { english } from '@/i18n/en';
+
+import type { ErrorBody } from './generated';
+
+/** A failed request. It holds no URL, header or request body, so it is safe to report. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+
+  constructor(
+    /** The server's error code, or `network`, `timeout` or `unknown`. */
+    readonly code: string,
+    /** Undefined when no response came from the Nipo server. */
+    readonly status?: number,
+    readonly fields: ErrorBody['fields'] = {},
+    readonly details: ErrorBody['details'] = {},
+  ) {
+    super(`request failed with code=${code}, status=${status}`);
+  }
+}
+
+function isErrorBody(data: unknown): data is ErrorBody {
+  return typeof data === 'object' && data !== null && 'code' in data && 'fields' in data;
+}
+
+/** A response without Nipo's error body comes from a proxy or a carrier: it is a network error. */
+export function convertAxiosError({ code, response }: AxiosError): ApiError {
+  if (response && isErrorBody(response.data)) {
+    const { data, status } = response;
+    return new ApiError(data.code, status, data.fields, data.details);
+  }
+  return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+function isTranslatedCode(code: string): code is keyof typeof english.errors {
+  return code in english.errors;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError && isTranslatedCode(error.code)
+    ? i18n.t(`errors.${error.code}`, { replace: error.details })
+    : i18n.t('errors.unknown');
+}
+
+/** The message of each rejected field, by the API's field name. */
+export function getFieldErrorMessages(error: ApiError): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(error.fields).map(([field, code]) => [
+      field,
+      i18n.t(`errors.${isTranslatedCode(code) ? code : 'validation_failed'}`, {
+        replace: error.details,
+      }),
+    ]),
+  );
+}

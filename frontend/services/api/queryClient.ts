@@ -1,0 +1,41 @@
+import { MutationCache, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { reportError, showErrorToast } from '@/services/errorReporting';
+
+import { hasErrorCode } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** The stored cache evicts such a query last. */
+      isRequiredOffline?: boolean;
+    };
+  }
+}
+
+const STALE_TIME_MS = 60_000;
+
+function handleQueryError(error: Error, query: Query<unknown, unknown>): void {
+  if (hasErrorCode(error, 'forbidden')) {
+    query.setState({ data: undefined, dataUpdatedAt: 0 });
+  } else if (query.isActive() && !hasErrorCode(error, 'network')) {
+    // The screen itself shows a refusal or a missing network.
+    showErrorToast(error);
+  } else {
+    reportError(error);
+  }
+}
+
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: handleQueryError }),
+  mutationCache: new MutationCache({
+    onError: showErrorToast,
+    // Only the focused screen refetches at once; the others do when they regain focus.
+    onSuccess: () => void queryClient.invalidateQueries(),
+  }),
+  defaultOptions: {
+    queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: false },
+    // A save fails at once when offline, and its form keeps the input.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});

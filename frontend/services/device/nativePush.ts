@@ -1,0 +1,53 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { i18n } from '@/i18n';
+
+import type { PushPermission, PushService } from './types';
+
+/** app.config.ts names this as the default channel. */
+const ANDROID_CHANNEL_ID = 'alerts';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function convertPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Android 13 shows the permission prompt only after a channel exists. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('common.tabs.Alerts'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export const nativePush: PushService = {
+  getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+  async requestPermission() {
+    await createAndroidChannel();
+    return convertPermission(await Notifications.requestPermissionsAsync());
+  },
+  async getToken() {
+    await createAndroidChannel();
+    return String((await Notifications.getDevicePushTokenAsync()).data);
+  },
+  subscribeToTaps(onTap) {
+    function handleTap(): void {
+      Notifications.clearLastNotificationResponse();
+      onTap();
+    }
+    if (Notifications.getLastNotificationResponse()) handleTap();
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,77 @@
+import type { ComponentType } from 'react';
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface CrashReporter {
+  recordError(error: Error): void;
+}
+
+export interface DateTimePickerProps {
+  label: string;
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` in date mode, `HH:mm` in time mode. */
+  initialValue: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  /** Opens on the year list, where the platform has one. */
+  startsOnYear?: boolean;
+  onSelect: (value: string) => void;
+  onClose: () => void;
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  /** Adds the file to a multipart request body. */
+  appendTo(body: FormData, fieldName: string): void;
+}
+
+export interface FilePicker {
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface HtmlDocument {
+  /** Without an extension. */
+  fileName: string;
+  html: string;
+  orientation: 'portrait' | 'landscape';
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string | ArrayBuffer;
+}
+
+export interface DocumentSharing {
+  printDocument(document: HtmlDocument): Promise<void>;
+  sharePdf(document: HtmlDocument): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(message: string): Promise<void>;
+}
+
+/** `denied` means that only the system settings can grant the permission. */
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  getToken(): Promise<string>;
+  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
+  subscribeToTaps(onTap: () => void): () => void;
+}
+
+/** What only a phone can do. An entry point provides the implementations. */
+export interface DeviceServices {
+  tokenStorage: TokenStorage;
+  crashReporter: CrashReporter;
+  filePicker: FilePicker;
+  sharing: DocumentSharing;
+  push: PushService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

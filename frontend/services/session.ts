@@ -1,0 +1,55 @@
+/** Starts, restores and ends the signed-in session. */
+
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { i18n } from '@/i18n';
+import { useSessionStore } from '@/stores/sessionStore';
+import { showToast } from '@/stores/toastStore';
+
+import { type Account, getAccount } from './api/generated';
+import { queryClient } from './api/queryClient';
+import { getDeviceServices } from './device/deviceServices';
+import { closeQueryStorage, openQueryStorage } from './storage/queryStorage';
+
+/** Uses no network, so that the app opens offline. */
+export async function restoreSession(): Promise<void> {
+  await useSessionStore.persist.rehydrate();
+  const token = await getDeviceServices().tokenStorage.readToken();
+  const { account } = useSessionStore.getState();
+  if (token === null || account === null) return clearSession();
+
+  await openQueryStorage(account.id);
+  useSessionStore.setState({ token });
+}
+
+export async function startSession(token: string): Promise<void> {
+  const { data: account } = await getAccount({ auth: token });
+  await getDeviceServices().tokenStorage.writeToken(token);
+  await openQueryStorage(account.id);
+  useSessionStore.setState({ token, account });
+}
+
+/** Fetches the account into the session store, and resets the cache if a membership has gone. */
+export async function refreshAccount(): Promise<Account> {
+  const { data: account } = await getAccount();
+  const previousAccount = useSessionStore.getState().account;
+  if (previousAccount?.id !== account.id) return account;
+
+  useSessionStore.setState({ account: replaceEqualDeep(previousAccount, account) });
+  const memberIds = account.memberships.map(({ id }) => id);
+  if (previousAccount.memberships.some(({ id }) => !memberIds.includes(id))) {
+    void queryClient.resetQueries();
+  }
+  return account;
+}
+
+/** Removes the token and all cached data. The roll queue stays. */
+export async function clearSession(): Promise<void> {
+  useSessionStore.setState({ token: null, account: null, activeMemberId: null });
+  await Promise.all([getDeviceServices().tokenStorage.deleteToken(), closeQueryStorage()]);
+}
+
+export async function expireSession(): Promise<void> {
+  await clearSession();
+  showToast(i18n.t('errors.unauthorized'), 'error');
+}

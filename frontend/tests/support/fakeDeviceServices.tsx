@@ -1,0 +1,48 @@
+import { TextInput } from 'react-native';
+
+/** Selects the text that a test enters in the input labelled "<field label> picker". */
+function FakeDateTimePicker({ label, onSelect, onClose }) {
+  return (
+    <TextInput
+      aria-label={`${label} picker`}
+      onChangeText={(value) => {
+        onClose();
+        onSelect(value);
+      }}
+    />
+  );
+}
+
+function createFakeTokenStorage() {
+  let storedToken = null;
+  return {
+    readToken: async () => storedToken,
+    async writeToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
+
+export function createFakeDeviceServices() {
+  return {
+    tokenStorage: createFakeTokenStorage(),
+    crashReporter: { recordError: jest.fn() },
+    filePicker: { pickFile: jest.fn(async () => null) },
+    sharing: {
+      printDocument: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
+    push: {
+      getPermission: jest.fn(async () => 'undetermined'),
+      requestPermission: jest.fn(async () => 'granted'),
+      getToken: jest.fn(async () => 'device-token'),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
+    DateTimePicker: FakeDateTimePicker,
+  };
+}

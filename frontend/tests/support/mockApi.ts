@@ -1,0 +1,16 @@
+import MockAdapter from 'axios-mock-adapter';
+
+import { configureApiClient, httpClient } from '@/services/api/httpClient';
+
+configureApiClient('');
+
+/** Matches the path and query string: `mockApi.onGet(/^\/classes/).reply(200, buildPage([]))`. */
+export const mockApi = new MockAdapter(httpClient);
+
+export function buildPage(items) {
+  return { items, next_cursor: null };
+}
+
+export function buildErrorBody(code, overrides = {}) {
+  return { code, message: code, fields: {}, details: {}, ...overrides };
+}

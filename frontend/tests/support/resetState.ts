@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { registerDeviceServices } from '@/services/device/deviceServices';
+import { clearSession } from '@/services/session';
+import { useConfirmationStore } from '@/stores/confirmationStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { dismissToast } from '@/stores/toastStore';
+
+import { NOW } from './accounts';
+import { createFakeDeviceServices } from './fakeDeviceServices';
+import { mockApi } from './mockApi';
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  jest.clearAllMocks();
+  mockApi.reset();
+  registerDeviceServices(createFakeDeviceServices());
+  await clearSession();
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  usePreferencesStore.setState({ language: 'en', theme: 'system' });
+  useConfirmationStore.setState({ confirmation: null });
+  dismissToast();
+});

@@ -1,0 +1,54 @@
+/** The design tokens. Tailwind, Paper, React Navigation and the charts all read this file. */
+
+const DARK_PALETTE = {
+  page: '#181727',
+  card: '#1E1D33',
+  control: '#262748',
+  outline: '#2F3054',
+  foreground: '#FFFFFF',
+  muted: '#B0B0C0',
+  primary: '#5D3EDA',
+  'on-primary': '#FFFFFF',
+  accent: '#AE9DFF',
+  success: '#2EC4B6',
+  danger: '#F46D75',
+  warning: '#F3C44B',
+  info: '#4F9DDE',
+  girls: '#AE9DFF',
+  boys: '#3C86C4',
+};
+
+export type ColorName = keyof typeof DARK_PALETTE;
+export type Palette = Record<ColorName, string>;
+export type ColorScheme = 'dark' | 'light';
+
+const LIGHT_PALETTE: Palette = {
+  page: '#F7F6FC',
+  card: '#FFFFFF',
+  control: '#E9E7F7',
+  outline: '#DEDCEE',
+  foreground: '#181727',
+  muted: '#5C5B73',
+  primary: '#5D3EDA',
+  'on-primary': '#FFFFFF',
+  accent: '#5D3EDA',
+  success: '#08726A',
+  danger: '#B92E3C',
+  warning: '#875C00',
+  info: '#1F66A8',
+  girls: '#3F2E91',
+  boys: '#3C86C4',
+};
+
+export const PALETTES: Record<ColorScheme, Palette> = { dark: DARK_PALETTE, light: LIGHT_PALETTE };
+
+/** The fonts' PostScript names, which iOS requires for an embedded font. */
+export const FONT_FAMILIES = {
+  regular: 'Poppins-Regular',
+  medium: 'Poppins-Medium',
+  semibold: 'Poppins-SemiBold',
+  bold: 'Poppins-Bold',
+};
+
+export const RADII = { card: 32, row: 22, button: 16, input: 14 };
+export const GUTTER = 20;

@@ -1,0 +1,66 @@
+/** Dates as text in the reader's language. */
+
+import 'dayjs/locale/fr';
+
+import dayjs from 'dayjs';
+
+import { i18n } from '@/i18n';
+
+import { addDays, getLocalDateTime } from './dates';
+
+const DATE_FORMATS = {
+  /** 25 */
+  day: 'D',
+  /** 25 Feb */
+  dayMonth: 'D MMM',
+  /** Thu 25 Feb */
+  short: 'ddd D MMM',
+  /** Thursday 25 February */
+  long: 'dddd D MMMM',
+  /** 25 February 2027 */
+  full: 'D MMMM YYYY',
+  /** February 2027 */
+  month: 'MMMM YYYY',
+};
+
+export function formatDate(date: string, style: keyof typeof DATE_FORMATS): string {
+  return dayjs(date).locale(i18n.language).format(DATE_FORMATS[style]);
+}
+
+export function formatDateRange(startDate: string, endDate: string): string {
+  return startDate === endDate
+    ? formatDate(startDate, 'short')
+    : `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
+}
+
+export function formatRelativeDate(date: string, today: string): string {
+  if (date === today) return i18n.t('common.today');
+  if (date === addDays(today, -1)) return i18n.t('common.yesterday');
+  return capitalizeText(formatDate(date, 'short'));
+}
+
+/** An ISO 8601 instant as the day and time in timeZone. */
+export function formatInstant(instant: string, timeZone: string): string {
+  const { date, time } = getLocalDateTime(instant, timeZone);
+  return `${formatRelativeDate(date, getLocalDateTime(Date.now(), timeZone).date)} ${time}`;
+}
+
+/** A device timestamp as a time, with its day unless that is today. */
+export function formatSyncTime(timestamp: number): string {
+  const time = dayjs(timestamp).locale(i18n.language);
+  return time.format(time.isSame(dayjs(), 'day') ? 'HH:mm' : 'D MMM, HH:mm');
+}
+
+export function formatTimeRange(range: { start: string; end: string }): string {
+  return `${range.start}–${range.end}`;
+}
+
+export function formatWeekday(weekday: number, style: 'short' | 'long'): string {
+  const day = dayjs().isoWeekday(weekday).locale(i18n.language);
+  return capitalizeText(style === 'long' ? day.format('dddd') : day.format('ddd').replace('.', ''));
+}
+
+/** French day and month names are lowercase except at the start of a line. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

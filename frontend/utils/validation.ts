@@ -1,0 +1,28 @@
+/** Yup schemas of the fields that several forms share. */
+
+import { setLocale, string, type StringSchema } from 'yup';
+
+import { i18n } from '@/i18n';
+
+import { getPhoneError } from './phones';
+
+const MAX_NAME_LENGTH = 60;
+
+// A schema reads the locale when it is built, so forms import yup through this module.
+setLocale({
+  mixed: { required: () => i18n.t('common.validation.required') },
+  string: { max: ({ max }) => i18n.t('common.validation.tooLong', { max }) },
+});
+
+export { array, number, object, string } from 'yup';
+
+export const nameSchema = string().trim().required().max(MAX_NAME_LENGTH);
+
+export function buildOptionalPhoneSchema(country: string): StringSchema {
+  return string()
+    .trim()
+    .test('phone', (text, context) => {
+      const message = text ? getPhoneError(text, country) : undefined;
+      return message === undefined || context.createError({ message });
+    });
+}
