@@ -1,0 +1,31 @@
+import { spawn } from 'node:child_process';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
+
+/** The server's and the app's clock: a Thursday. Test schools are in Dakar, which is on UTC. */
+export const NOW = '2027-02-25T10:04:00+00:00';
+export const TODAY = '2027-02-25';
+
+export interface Server {
+  url: string;
+  stop: () => void;
+}
+
+/** Starts the real application on an in-memory database and a free port. */
+export async function startServer(...extraArguments: string[]): Promise<Server> {
+  const serverProcess = spawn(
+    path.join(ROOT_DIRECTORY, 'backend/.venv/bin/python'),
+    ['-m', 'nipo_dev', '--in-memory', '--port', '0', '--now', NOW, ...extraArguments],
+    { cwd: path.join(ROOT_DIRECTORY, 'dev/backend'), stdio: ['ignore', 'pipe', 'inherit'] },
+  );
+  const port = await new Promise((resolve, reject) => {
+    serverProcess.on('exit', (code) => reject(new Error(`the server exited with code ${code}`)));
+    createInterface(serverProcess.stdout).on('line', (line) => {
+      const match = /^API listening on port (\d+)/.exec(line);
+      if (match) resolve(match[1]);
+    });
+  });
+  return { url: `http://127.0.0.1:${port}`, stop: () => serverProcess.kill('SIGINT') };
+}

@@ -1,0 +1,36 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+const EXPORT_PORT = 8090;
+
+// APP_URL selects a running Expo server instead of the exported bundle.
+const appUrl = process.env.APP_URL;
+
+export default defineConfig({
+  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000 },
+  ],
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: appUrl ?? `http://127.0.0.1:${EXPORT_PORT}`,
+    actionTimeout: 30_000,
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    },
+  },
+  webServer: appUrl
+    ? undefined
+    : {
+        command: `sirv dev/frontend/dist --single --quiet --host 127.0.0.1 --port ${EXPORT_PORT}`,
+        port: EXPORT_PORT,
+      },
+});
