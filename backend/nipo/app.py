@@ -14,6 +14,7 @@ from nipo.database.session import db, init_database
 from nipo.integrations.clock import Clock
 from nipo.integrations.mail import init_mail
 from nipo.integrations.notifier import Notifier
+from nipo.integrations.task_queue import init_task_queue
 from nipo.settings import Settings
 from nipo.views import register_views
 from nipo.views.rate_limits import init_rate_limits
@@ -48,5 +49,6 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     register_views(app)
     init_rate_limits(app, settings)
     init_mail(app, settings)
+    init_task_queue(app, settings)
     SocketIO(app, async_mode="threading", message_queue=settings.redis_url)
     return app

@@ -26,3 +26,8 @@ class Settings(BaseSettings):
 
     def get_database_url(self) -> str:
         return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'nipo.sqlite3'}"
+
+    def get_broker_url(self) -> str:
+        return (
+            self.redis_url or f"sqla+sqlite:///{self.data_directory.resolve() / 'broker.sqlite3'}"
+        )

@@ -1,0 +1,55 @@
+"""The Celery application, and publishing to its broker."""
+
+from collections.abc import Collection
+from functools import partial
+from uuid import UUID
+
+from celery import Celery
+from flask import Flask, current_app
+from kombu.exceptions import OperationalError
+from sqlalchemy.exc import DBAPIError
+
+from nipo.database.transactions import run_after_commit
+from nipo.integrations.background_queue import BackgroundQueue
+from nipo.settings import Settings
+
+SEND_NOTIFICATION_TASK = "send_notification"
+BROKER_TIMEOUT_SECONDS = 5
+
+
+def init_task_queue(app: Flask, settings: Settings) -> Celery:
+    celery = Celery(app.name, set_as_current=False)
+    celery.conf.update(
+        broker_url=settings.get_broker_url(),
+        task_ignore_result=True,
+        # The outbox is swept periodically, so a failed publish needs no retry.
+        task_publish_retry=False,
+        beat_schedule_filename=str(settings.data_directory.resolve() / "beat-schedule"),
+    )
+    if settings.redis_url:
+        celery.conf.broker_transport_options = {
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+        }
+    app.extensions.update(
+        celery=celery,
+        task_publisher=BackgroundQueue("task_publisher", (OperationalError, DBAPIError)),
+    )
+    return celery
+
+
+def get_celery() -> Celery:
+    celery: Celery = current_app.extensions["celery"]
+    return celery
+
+
+def publish_send_tasks(celery: Celery, notification_ids: Collection[UUID]) -> None:
+    for notification_id in notification_ids:
+        celery.send_task(SEND_NOTIFICATION_TASK, [notification_id], ignore_result=True)
+
+
+def publish_send_tasks_after_commit(notification_ids: Collection[UUID]) -> None:
+    """Publish from another thread: a broker that is down or hanging does not affect the caller."""
+    publisher: BackgroundQueue = current_app.extensions["task_publisher"]
+    publish = partial(publish_send_tasks, get_celery(), notification_ids)
+    run_after_commit(lambda: publisher.submit(publish))

@@ -1,0 +1,114 @@
+"""Writes the outbox, inside the transaction that opens or resolves alerts."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, exists, insert, null, select, union_all, update
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.integrations.clock import get_now
+from nipo.integrations.notifier import get_notifier
+from nipo.integrations.task_queue import publish_send_tasks_after_commit
+from nipo.models import Alert, AlertNotification, Member, Notification, ParentLink
+from nipo.rules.enums import AlertState, NotificationState, NotSentReason, Role
+
+# An admin's row has no pupil_id.
+_SELECT_RECIPIENTS = union_all(
+    select(Member.id, Member.user_id, ParentLink.pupil_id)
+    .join(ParentLink, ParentLink.parent_member_id == Member.id)
+    .where(ParentLink.pupil_id.in_(bindparam("pupil_ids", expanding=True)), Member.active),
+    select(Member.id, Member.user_id, null()).where(
+        Member.school_id == bindparam("school_id"),
+        Member.role == Role.ADMIN,
+        Member.active,
+        Member.user_id.is_not(None),
+    ),
+)
+
+
+def create_notifications(school_id: UUID, alerts: Collection[Alert]) -> None:
+    """Add one message per pupil and recipient for alerts, which are inserted already."""
+    if not alerts:
+        return
+    with bypass_row_policies():
+        recipient_ids = _map_pupils_to_recipients(school_id, {alert.pupil_id for alert in alerts})
+        notification_ids = {
+            (pupil_id, member_id): uuid4()
+            for pupil_id, member_ids in recipient_ids.items()
+            for member_id in member_ids
+        }
+        if not notification_ids:
+            return
+        _insert_notifications(school_id, notification_ids)
+        db.session.execute(
+            insert(AlertNotification),
+            [
+                {
+                    "school_id": school_id,
+                    "alert_id": alert.id,
+                    "notification_id": notification_ids[alert.pupil_id, member_id],
+                }
+                for alert in alerts
+                for member_id in recipient_ids[alert.pupil_id]
+            ],
+        )
+
+
+def cancel_notifications(alert_ids: Collection[UUID]) -> None:
+    """Cancel the alerts' unsent messages, except those shared with another unresolved alert."""
+    if not alert_ids:
+        return
+    notification_ids = select(AlertNotification.notification_id).where(
+        AlertNotification.alert_id.in_(alert_ids)
+    )
+    has_other_alert = exists().where(
+        AlertNotification.notification_id == Notification.id,
+        AlertNotification.alert_id == Alert.id,
+        Alert.id.not_in(alert_ids),
+        Alert.state != AlertState.RESOLVED,
+    )
+    with bypass_row_policies():
+        db.session.execute(
+            update(Notification)
+            .where(
+                Notification.id.in_(notification_ids),
+                Notification.state == NotificationState.PENDING,
+                ~has_other_alert,
+            )
+            .values(state=NotificationState.CANCELLED),
+            execution_options={"synchronize_session": False},
+        )
+
+
+def _map_pupils_to_recipients(school_id: UUID, pupil_ids: set[UUID]) -> dict[UUID, list[UUID]]:
+    """Return member ids by pupil id. An admin who is the pupil's parent counts as the parent."""
+    rows = db.session.execute(
+        _SELECT_RECIPIENTS, {"school_id": school_id, "pupil_ids": list(pupil_ids)}
+    )
+    member_ids: defaultdict[UUID | None, dict[UUID, UUID]] = defaultdict(dict)
+    for member_id, user_id, pupil_id in rows:
+        member_ids[pupil_id][user_id or member_id] = member_id
+    return {
+        pupil_id: list((member_ids[None] | member_ids[pupil_id]).values()) for pupil_id in pupil_ids
+    }
+
+
+def _insert_notifications(school_id: UUID, notification_ids: dict[tuple[UUID, UUID], UUID]) -> None:
+    now = get_now()
+    values: dict[str, object] = {"school_id": school_id, "created_at": now, "next_attempt_at": now}
+    if get_notifier() is None:
+        values |= {
+            "state": NotificationState.NOT_SENT,
+            "not_sent_reason": NotSentReason.NO_NOTIFIER,
+        }
+    else:
+        publish_send_tasks_after_commit(notification_ids.values())
+    db.session.execute(
+        insert(Notification),
+        [
+            {"id": notification_id, "pupil_id": pupil_id, "recipient_member_id": member_id} | values
+            for (pupil_id, member_id), notification_id in notification_ids.items()
+        ],
+    )

@@ -1,0 +1,19 @@
+"""Builders and readers for the notification outbox."""
+
+from nipo.models import Notification
+from nipo.services.notifications import create_notifications
+from tests.support.application import open_system_session
+from tests.support.factories import create_alert, list_rows
+
+
+def open_alerts(pupil, kinds=("repeated_absence",)):
+    """Insert an alert of each kind, and the messages for them."""
+    alerts = [create_alert(pupil, kind=kind) for kind in kinds]
+    with open_system_session():
+        create_notifications(pupil.school_id, alerts)
+    return alerts
+
+
+def get_notification(member):
+    [notification] = list_rows(Notification, Notification.recipient_member_id == member.id)
+    return notification
