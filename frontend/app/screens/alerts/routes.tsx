@@ -1,5 +1,6 @@
 export type AlertsParamList = {
   AlertDetail: { alertId: string };
+  SchoolAlerts: { schoolId: string };
   FollowUpPriority: { schoolId: string };
   AlertThresholds: undefined;
 };

@@ -1,0 +1,188 @@
+"""Opens and resolves alerts in the transaction that changes attendance or enrollment."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, func, select, update
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.integrations.clock import get_now, get_today
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import Alert, AlertNote, Pupil, School
+from nipo.queries.pupil_counts import CountedPeriods, count_attendance_in_periods
+from nipo.queries.terms import list_term_ranges
+from nipo.rules.alerts import AlertThresholds, count_unexcused_absences, meets_alert_condition
+from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
+from nipo.rules.periods import DateRange, get_window_range, select_current_term
+from nipo.rules.pupil_counts import PupilCounts
+from nipo.services.notifications import cancel_notifications, create_notifications
+from nipo.services.pupil_figures import (
+    count_current_attendance,
+    refresh_pupil_figures,
+    store_pupil_figures,
+)
+
+_PUPIL_IDS = bindparam("pupil_ids", expanding=True, type_=Pupil.id.type)
+
+_SELECT_UNRESOLVED_COUNTS = (
+    select(Alert.pupil_id, Alert.kind, func.count().filter(Alert.state != AlertState.RESOLVED))
+    .where(Alert.pupil_id.in_(_PUPIL_IDS))
+    .group_by(Alert.pupil_id, Alert.kind)
+)
+_SELECT_ENROLLED_PUPIL_IDS = select(Pupil.id).where(Pupil.id.in_(_PUPIL_IDS), ~Pupil.withdrawn)
+_SELECT_UNHANDLED_ALERTS = select(Alert).where(
+    Alert.pupil_id.in_(_PUPIL_IDS),
+    Alert.state == AlertState.OPEN,
+    ~exists().where(AlertNote.alert_id == Alert.id),
+)
+
+
+@bypass_row_policies()
+def evaluate_attendance_change(
+    school: School,
+    pupil_ids: Collection[UUID],
+    *,
+    newly_absent_pupil_ids: Collection[UUID],
+    corrected_pupil_ids: Collection[UUID],
+) -> None:
+    """Update the alerts and figures of pupil_ids, whose attendance days are already recounted.
+
+    newly_absent_pupil_ids gained an unexcused absence. corrected_pupil_ids had an absence
+    excused, or changed to present or late. Both are subsets of pupil_ids.
+    """
+    counts = count_current_attendance(school, pupil_ids)
+
+    corrected_alerts = _find_alerts_without_cause(school, counts, corrected_pupil_ids)
+    if corrected_alerts:
+        _cancel_alerts(corrected_alerts, ResolutionReason.CORRECTED)
+
+    new_alerts = _build_new_alerts(school, counts, newly_absent_pupil_ids)
+    if new_alerts:
+        db.session.add_all(new_alerts)
+        db.session.flush()
+        create_notifications(school.id, new_alerts)
+
+    store_pupil_figures(counts)
+    changed_pupil_ids = {alert.pupil_id for alert in (*corrected_alerts, *new_alerts)}
+    if changed_pupil_ids:
+        publish_change(school.id, Topic.ALERTS, pupil_ids=changed_pupil_ids)
+
+
+@bypass_row_policies()
+def resolve_pupil_alerts(school: School, pupil_ids: Collection[UUID]) -> None:
+    """Resolve the alerts of withdrawn pupils."""
+    alerts = db.session.scalars(
+        select(Alert).where(Alert.pupil_id.in_(pupil_ids), Alert.state != AlertState.RESOLVED)
+    ).all()
+    if alerts:
+        _cancel_alerts(alerts, ResolutionReason.WITHDRAWN)
+        refresh_pupil_figures(school, pupil_ids)
+        publish_change(school.id, Topic.ALERTS, pupil_ids=pupil_ids)
+
+
+def mark_alerts_resolved(
+    alerts: Sequence[Alert], reason: ResolutionReason, *, resolved_by: UUID | None = None
+) -> None:
+    db.session.execute(
+        update(Alert)
+        .where(Alert.id.in_([alert.id for alert in alerts]), Alert.state != AlertState.RESOLVED)
+        .values(
+            state=AlertState.RESOLVED,
+            resolved_at=get_now(),
+            resolved_by=resolved_by,
+            resolution_reason=reason,
+        )
+    )
+
+
+def _cancel_alerts(alerts: Sequence[Alert], reason: ResolutionReason) -> None:
+    mark_alerts_resolved(alerts, reason)
+    cancel_notifications([alert.id for alert in alerts])
+
+
+def _get_thresholds(school: School) -> AlertThresholds:
+    return AlertThresholds(school.alert_absences, school.risk_rate_pct, school.alert_count_unit)
+
+
+def _find_alerts_without_cause(
+    school: School, counts: dict[UUID, PupilCounts], pupil_ids: Collection[UUID]
+) -> list[Alert]:
+    """Return the unhandled alerts whose condition holds neither today nor on opened_date."""
+    if not pupil_ids:
+        return []
+    thresholds = _get_thresholds(school)
+    alerts = [
+        alert
+        for alert in db.session.scalars(_SELECT_UNHANDLED_ALERTS, {"pupil_ids": list(pupil_ids)})
+        if not meets_alert_condition(alert.kind, counts[alert.pupil_id], thresholds)
+    ]
+    if not alerts:
+        return []
+
+    terms = list_term_ranges(school.id)
+    opening_counts = count_attendance_in_periods(
+        [_build_opening_periods(alert, terms, school.alert_window_days) for alert in alerts]
+    )
+    return [
+        alert
+        for alert, alert_counts in zip(alerts, opening_counts, strict=True)
+        if not meets_alert_condition(alert.kind, alert_counts, thresholds)
+    ]
+
+
+def _build_opening_periods(
+    alert: Alert, terms: Sequence[DateRange], window_day_count: int
+) -> CountedPeriods:
+    term = select_current_term(terms, alert.opened_date)
+    return CountedPeriods(
+        alert.pupil_id,
+        term=DateRange(term.start_date, min(term.end_date, alert.opened_date)),
+        window=get_window_range(alert.opened_date, window_day_count),
+    )
+
+
+def _build_new_alerts(
+    school: School, counts: dict[UUID, PupilCounts], newly_absent_pupil_ids: Collection[UUID]
+) -> list[Alert]:
+    thresholds = _get_thresholds(school)
+    candidates = {
+        (pupil_id, kind)
+        for pupil_id, pupil_counts in counts.items()
+        for kind in AlertKind
+        if meets_alert_condition(kind, pupil_counts, thresholds)
+    }
+    if not candidates:
+        return []
+
+    # The first alert of a kind needs only its condition; a later one also needs a new absence.
+    parameters = {"pupil_ids": list({pupil_id for pupil_id, _ in candidates})}
+    earlier_alerts = db.session.execute(_SELECT_UNRESOLVED_COUNTS, parameters)
+    candidates -= {
+        (pupil_id, kind)
+        for pupil_id, kind, unresolved_count in earlier_alerts
+        if unresolved_count > 0 or pupil_id not in newly_absent_pupil_ids
+    }
+    if not candidates:
+        return []
+
+    enrolled_pupil_ids = set(db.session.scalars(_SELECT_ENROLLED_PUPIL_IDS, parameters))
+    return [
+        _build_alert(school, pupil_id, kind, counts[pupil_id])
+        for pupil_id, kind in candidates
+        if pupil_id in enrolled_pupil_ids
+    ]
+
+
+def _build_alert(school: School, pupil_id: UUID, kind: AlertKind, counts: PupilCounts) -> Alert:
+    return Alert(
+        school_id=school.id,
+        pupil_id=pupil_id,
+        kind=kind,
+        created_at=get_now(),
+        opened_date=get_today(school.timezone),
+        absence_count=count_unexcused_absences(counts, school.alert_count_unit),
+        count_unit=school.alert_count_unit,
+        window_days=school.alert_window_days,
+        attendance_rate=counts.term_rate,
+    )
