@@ -1,0 +1,96 @@
+"""A pupil's absent and late records, with the excuses that the caller may read."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.models import AttendanceDay, AttendanceRecord, Excuse, Member, Pupil, TimetableSlot
+from nipo.queries.entities import get_entity
+from nipo.queries.excuses import covers_lesson
+from nipo.queries.pagination import fetch_page
+from nipo.rules.enums import AttendanceStatus, ExcuseState
+from nipo.schemas.excuses import ExcuseSummaryResponse
+from nipo.schemas.history import PupilAbsencePage, PupilAbsenceQuery, PupilAbsenceResponse
+
+_IS_ABSENT_OR_LATE = AttendanceRecord.status != AttendanceStatus.PRESENT
+_NOTE_PRECEDENCE = (ExcuseState.ACCEPTED, ExcuseState.PENDING, ExcuseState.DECLINED)
+
+_SELECT_ABSENCES = (
+    select(
+        AttendanceRecord.date,
+        AttendanceRecord.slot_id,
+        AttendanceRecord.status,
+        AttendanceRecord.excused,
+        TimetableSlot.subject,
+        TimetableSlot.start,
+        TimetableSlot.end,
+        AttendanceDay.record_count.label("day_record_count"),
+    )
+    .join(TimetableSlot, TimetableSlot.id == AttendanceRecord.slot_id)
+    .join(
+        AttendanceDay,
+        and_(
+            AttendanceDay.pupil_id == AttendanceRecord.pupil_id,
+            AttendanceDay.date == AttendanceRecord.date,
+        ),
+    )
+    .where(_IS_ABSENT_OR_LATE)
+)
+
+_SELECT_COVERING_EXCUSES = (
+    select(
+        AttendanceRecord.date.label("record_date"),
+        AttendanceRecord.slot_id.label("record_slot_id"),
+        Member.role.label("author_role"),
+        *Excuse.__table__.columns["id", "start_date", "end_date", "slot_id", "note", "state"],
+    )
+    .select_from(Excuse)
+    .join(
+        AttendanceRecord,
+        covers_lesson(AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id),
+    )
+    .outerjoin(Member, Member.id == Excuse.author_member_id)
+    .where(Excuse.pupil_id == bindparam("pupil_id"), _IS_ABSENT_OR_LATE)
+    .order_by(Excuse.created_at.desc(), Excuse.id)
+)
+
+
+def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsencePage:
+    pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
+    statement = _SELECT_ABSENCES.where(AttendanceRecord.pupil_id == pupil.id)
+    if query.date:
+        statement = statement.where(AttendanceRecord.date == query.date)
+
+    order_by = [AttendanceRecord.date, TimetableSlot.start, AttendanceRecord.slot_id]
+    # Whoever reads a pupil reads all their records, but a parent cannot read the slots of their
+    # child's former class, and the join would drop those absences.
+    with bypass_row_policies():
+        rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
+
+    excuses_by_lesson = _fetch_excuses_by_lesson(pupil.id)
+    items = []
+    for row in rows:
+        excuses = excuses_by_lesson[row.date, row.slot_id]
+        note = _select_note(excuses)
+        items.append(PupilAbsenceResponse(**row._asdict(), excuses=excuses, excuse_note=note))
+    return PupilAbsencePage(items=items, next_cursor=next_cursor)
+
+
+def _fetch_excuses_by_lesson(
+    pupil_id: UUID,
+) -> defaultdict[tuple[date, UUID], list[ExcuseSummaryResponse]]:
+    excuses_by_lesson = defaultdict(list)
+    for row in db.session.execute(_SELECT_COVERING_EXCUSES, {"pupil_id": pupil_id}):
+        excuse = ExcuseSummaryResponse.model_validate(row)
+        excuses_by_lesson[row.record_date, row.record_slot_id].append(excuse)
+    return excuses_by_lesson
+
+
+def _select_note(excuses: Sequence[ExcuseSummaryResponse]) -> str | None:
+    ranked_excuses = sorted(excuses, key=lambda excuse: _NOTE_PRECEDENCE.index(excuse.state))
+    return next((excuse.note for excuse in ranked_excuses if excuse.note), None)
