@@ -1,19 +1,111 @@
-from sqlalchemy import select
+from collections.abc import Sequence
+from uuid import UUID
 
-from nipo.models import ClassGroup
+from sqlalchemy import func, select
+
+from nipo.database.scopes import caller_class
+from nipo.database.session import db
+from nipo.models import ClassGroup, Pupil, Roll, School
 from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
+from nipo.queries.pupils import IS_AT_RISK
 from nipo.rules.enums import Role
-from nipo.schemas.classes import ClassGroupPage, ClassGroupQuery, ClassGroupResponse
+from nipo.rules.rates import calculate_attendance_rate
+from nipo.schemas.classes import (
+    ClassGroupPage,
+    ClassGroupQuery,
+    ClassGroupResponse,
+    ClassSummaryPage,
+    ClassSummaryResponse,
+)
+
+_SELECT_CLASSES = select(
+    ClassGroup.id,
+    ClassGroup.school_id,
+    ClassGroup.name,
+    ClassGroup.level,
+    ClassGroup.year,
+    ClassGroup.archived,
+    ClassGroup.id.in_(select(caller_class.c.id)).label("is_own_class"),
+)
 
 
 def list_classes(caller: Caller, query: ClassGroupQuery) -> ClassGroupPage:
-    statement = select(ClassGroup).where(
+    statement = _SELECT_CLASSES.where(
         caller.build_school_filter(ClassGroup.school_id, query.school_id, *Role)
     )
     if query.archived is not None:
         statement = statement.where(ClassGroup.archived == query.archived)
 
     rows, next_cursor = fetch_page(statement, query, [ClassGroup.sort_key, ClassGroup.id])
-    items = [ClassGroupResponse.model_validate(class_group) for (class_group,) in rows]
+    items = [ClassGroupResponse.model_validate(row) for row in rows]
     return ClassGroupPage(items=items, next_cursor=next_cursor)
+
+
+def list_class_summaries(caller: Caller, query: ClassGroupQuery) -> ClassSummaryPage:
+    page = list_classes(caller, query)
+    items = _summarize_classes(caller, page.items)
+    return ClassSummaryPage(items=items, next_cursor=page.next_cursor)
+
+
+def get_class_summary(caller: Caller, class_id: UUID) -> ClassSummaryResponse:
+    get_entity(ClassGroup, class_id)
+    row = db.session.execute(_SELECT_CLASSES.where(ClassGroup.id == class_id)).one()
+    [summary] = _summarize_classes(caller, [ClassGroupResponse.model_validate(row)])
+    return summary
+
+
+def _summarize_classes(
+    caller: Caller, classes: Sequence[ClassGroupResponse]
+) -> list[ClassSummaryResponse]:
+    visible_class_ids = {
+        class_group.id
+        for class_group in classes
+        if class_group.is_own_class
+        or caller.has_role(class_group.school_id, Role.ADMIN, Role.OFFICIAL)
+    }
+    pupil_counts = _count_pupils(visible_class_ids)
+    record_counts = _count_term_records(visible_class_ids)
+
+    summaries = []
+    for class_group in classes:
+        pupil_count, at_risk_count = pupil_counts.get(class_group.id, (None, None))
+        record_count, absent_count = record_counts.get(class_group.id, (0, 0))
+        rate = calculate_attendance_rate(record_count=record_count, absent_count=absent_count)
+        summaries.append(
+            ClassSummaryResponse(
+                **class_group.model_dump(),
+                pupil_count=pupil_count,
+                at_risk_count=at_risk_count,
+                attendance_rate=rate,
+            )
+        )
+    return summaries
+
+
+def _count_pupils(class_ids: set[UUID]) -> dict[UUID, tuple[int, int]]:
+    """Return the enrolled and at-risk pupil counts of every class in class_ids."""
+    rows = db.session.execute(
+        select(Pupil.class_id, func.count(), func.count().filter(IS_AT_RISK))
+        .where(Pupil.class_id.in_(class_ids), ~Pupil.withdrawn)
+        .group_by(Pupil.class_id)
+    )
+    counts = {class_id: (pupil_count, risk_count) for class_id, pupil_count, risk_count in rows}
+    return dict.fromkeys(class_ids, (0, 0)) | counts
+
+
+def _count_term_records(class_ids: set[UUID]) -> dict[UUID, tuple[int, int]]:
+    """Return the current term's record and absence counts of the classes that have rolls."""
+    rows = db.session.execute(
+        select(
+            ClassGroup.id,
+            func.sum(Roll.girls_record_count + Roll.boys_record_count),
+            func.sum(Roll.girls_absent_count + Roll.boys_absent_count),
+        )
+        .join(School, School.id == ClassGroup.school_id)
+        .join(Roll, (Roll.school_id == ClassGroup.school_id) & (Roll.class_id == ClassGroup.id))
+        .where(ClassGroup.id.in_(class_ids), Roll.date.between(School.term_start, School.term_end))
+        .group_by(ClassGroup.id)
+    )
+    return {class_id: (record_count, absent_count) for class_id, record_count, absent_count in rows}

@@ -1,8 +1,24 @@
+from collections.abc import Sequence
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, or_, select
+from sqlalchemy.orm import aliased
 
-from nipo.models import Enrollment
+from nipo.database.session import db
+from nipo.models import Enrollment, Pupil
+
+_candidate = aliased(Enrollment)
+
+# Joins Pupil to one Enrollment. A pupil's enrollments have distinct start dates.
+IS_LATEST_ENROLLMENT = Enrollment.id == (
+    select(_candidate.id)
+    .where(_candidate.pupil_id == Pupil.id)
+    .order_by(_candidate.start_date.desc().nulls_last())
+    .limit(1)
+    .correlate(Pupil)
+    .scalar_subquery()
+)
 
 
 def is_enrolled_on(day: date | SQLColumnExpression[date]) -> ColumnElement[bool]:
@@ -10,3 +26,26 @@ def is_enrolled_on(day: date | SQLColumnExpression[date]) -> ColumnElement[bool]
         or_(Enrollment.start_date.is_(None), Enrollment.start_date <= day),
         or_(Enrollment.end_date.is_(None), Enrollment.end_date > day),
     )
+
+
+def get_latest_enrollment(pupil_id: UUID) -> Enrollment:
+    statement = select(Enrollment).join(Pupil, IS_LATEST_ENROLLMENT).where(Pupil.id == pupil_id)
+    return db.session.scalars(statement).one()
+
+
+def find_previous_enrollment(latest_enrollment: Enrollment) -> Enrollment | None:
+    return db.session.scalar(
+        select(Enrollment)
+        .where(Enrollment.pupil_id == latest_enrollment.pupil_id)
+        .where(Enrollment.id != latest_enrollment.id)
+        .order_by(Enrollment.start_date.desc().nulls_last())
+    )
+
+
+def list_class_enrollments(class_id: UUID) -> Sequence[Row[Pupil, Enrollment]]:
+    """Return each pupil who is now in the class, with their open enrollment."""
+    return db.session.execute(
+        select(Pupil, Enrollment)
+        .join(Enrollment, IS_LATEST_ENROLLMENT)
+        .where(Pupil.class_id == class_id, ~Pupil.withdrawn)
+    ).all()

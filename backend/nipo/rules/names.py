@@ -1,14 +1,18 @@
 """Normalization of names for storage, sorting and search."""
 
+import re
 import unicodedata
 
 MAX_NAME_LENGTH = 60
 
-# Characters that have no Unicode decomposition but sort and match as ASCII.
+# Punctuation that varies between spellings of one name, and letters that have no Unicode
+# decomposition but sort and match as ASCII.
 _ASCII_EQUIVALENTS = str.maketrans(
     {
-        "’": "'",
-        "ʼ": "'",
+        "'": "",
+        "’": "",
+        "ʼ": "",
+        "-": " ",
         "œ": "oe",
         "æ": "ae",
         "ɓ": "b",
@@ -30,7 +34,12 @@ def normalize_name(name: str) -> str:
 
 
 def build_sort_key(*names: str) -> str:
-    """Return the names joined by a space, without letter case or accents."""
+    """Return the names joined by a space, without letter case, accents or apostrophes."""
     decomposed = unicodedata.normalize("NFKD", normalize_name(" ".join(names))).casefold()
     unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
     return unaccented.translate(_ASCII_EQUIVALENTS)
+
+
+def build_natural_sort_key(name: str) -> str:
+    """Return a sort key that orders numbers by value: "Form 2" before "Form 10"."""
+    return re.sub(r"\d+", lambda number: number[0].zfill(6), build_sort_key(name))

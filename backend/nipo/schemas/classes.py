@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
-from nipo.schemas.fields import Name
+from nipo.schemas.fields import Name, Rate
 
 SchoolYear = Annotated[int, Field(ge=2000, le=2100)]
 
@@ -24,6 +24,7 @@ class ClassGroupUpdate(UpdateModel):
     name: Name | None = None
     level: Name | None = None
     year: SchoolYear | None = None
+    archived: bool | None = None
 
 
 class ClassGroupResponse(ResponseModel):
@@ -33,7 +34,20 @@ class ClassGroupResponse(ResponseModel):
     level: str
     year: int
     archived: bool
+    is_own_class: bool = Field(description="The caller teaches it or recently substituted in it.")
 
 
 class ClassGroupPage(Page[ClassGroupResponse]):
+    pass
+
+
+class ClassSummaryResponse(ClassGroupResponse):
+    """The figures are null for a parent, and for a teacher outside their own classes."""
+
+    pupil_count: int | None
+    at_risk_count: int | None
+    attendance_rate: Rate | None
+
+
+class ClassSummaryPage(Page[ClassSummaryResponse]):
     pass

@@ -8,8 +8,9 @@ from nipo.schemas.classes import (
     ClassGroupCreate,
     ClassGroupPage,
     ClassGroupQuery,
-    ClassGroupResponse,
     ClassGroupUpdate,
+    ClassSummaryPage,
+    ClassSummaryResponse,
 )
 from nipo.services import classes as class_service
 from nipo.views.authentication import get_caller
@@ -24,18 +25,40 @@ def list_classes(query_data: ClassGroupQuery) -> ClassGroupPage:
     return class_queries.list_classes(get_caller(), query_data)
 
 
+@blueprint.get("/classes/summaries")
+@blueprint.input(ClassGroupQuery, location="query")
+@blueprint.output(ClassSummaryPage)
+def list_class_summaries(query_data: ClassGroupQuery) -> ClassSummaryPage:
+    return class_queries.list_class_summaries(get_caller(), query_data)
+
+
+@blueprint.get("/classes/<uuid:class_id>")
+@blueprint.output(ClassSummaryResponse)
+def get_class(class_id: UUID) -> ClassSummaryResponse:
+    return class_queries.get_class_summary(get_caller(), class_id)
+
+
 @blueprint.post("/classes")
 @blueprint.input(ClassGroupCreate)
-@blueprint.output(ClassGroupResponse, status_code=201)
+@blueprint.output(ClassSummaryResponse, status_code=201)
 @open_write_transaction()
-def create_class(json_data: ClassGroupCreate) -> ClassGroupResponse:
-    return ClassGroupResponse.model_validate(class_service.create_class(get_caller(), json_data))
+def create_class(json_data: ClassGroupCreate) -> ClassSummaryResponse:
+    class_group = class_service.create_class(get_caller(), json_data)
+    return class_queries.get_class_summary(get_caller(), class_group.id)
 
 
 @blueprint.patch("/classes/<uuid:class_id>")
 @blueprint.input(ClassGroupUpdate)
-@blueprint.output(ClassGroupResponse)
+@blueprint.output(ClassSummaryResponse)
 @open_write_transaction()
-def update_class(class_id: UUID, json_data: ClassGroupUpdate) -> ClassGroupResponse:
-    class_group = class_service.update_class(get_caller(), class_id, json_data)
-    return ClassGroupResponse.model_validate(class_group)
+def update_class(class_id: UUID, json_data: ClassGroupUpdate) -> ClassSummaryResponse:
+    class_service.update_class(get_caller(), class_id, json_data)
+    return class_queries.get_class_summary(get_caller(), class_id)
+
+
+@blueprint.delete("/classes/<uuid:class_id>")
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def delete_class(class_id: UUID) -> str:
+    class_service.delete_class(get_caller(), class_id)
+    return ""

@@ -1,0 +1,86 @@
+import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import Field
+
+from nipo.rules.enums import ExitReason, Gender, RiskLevel
+from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.fields import IsoDate, Name, Rate, ShortText
+
+
+class PupilFilter(StrEnum):
+    ALL = auto()
+    ENROLLED = auto()
+    AT_RISK = auto()
+    CHRONICALLY_ABSENT = auto()
+    WITHDRAWN = auto()
+    DROPOUTS = auto()
+
+
+class PupilQuery(ListQuery):
+    class_id: UUID | None = None
+    filter: PupilFilter = PupilFilter.ENROLLED
+    gender: Gender | None = None
+    search: ShortText = ""
+
+
+class PupilCreate(RequestModel):
+    class_id: UUID
+    first_name: Name
+    last_name: Name
+    gender: Gender
+    birth_date: IsoDate
+    parent_phone: ShortText | None = None
+    enrollment_start_date: IsoDate | None = None
+
+
+class PupilUpdate(UpdateModel):
+    nullable_fields = frozenset({"parent_phone", "enrollment_start_date"})
+
+    class_id: UUID | None = None
+    first_name: Name | None = None
+    last_name: Name | None = None
+    gender: Gender | None = None
+    birth_date: IsoDate | None = None
+    parent_phone: ShortText | None = None
+    enrollment_start_date: IsoDate | None = Field(
+        default=None,
+        description="With another class_id, the date of the move (default: today). "
+        "Otherwise, a correction of the current enrollment's start.",
+    )
+
+
+class WithdrawalCreate(RequestModel):
+    date: IsoDate = Field(description="The first date on which the pupil is on no roll.")
+    reason: ExitReason
+
+
+class ReenrollmentCreate(RequestModel):
+    class_id: UUID
+    date: IsoDate
+
+
+class PupilResponse(ResponseModel):
+    """risk is null for a parent. birth_date, age and parent_phone are for admins and parents."""
+
+    id: UUID
+    school_id: UUID
+    class_id: UUID
+    class_name: str
+    first_name: str
+    last_name: str
+    gender: Gender
+    birth_date: datetime.date | None
+    age: int | None
+    parent_phone: str | None
+    attendance_rate: Rate | None
+    risk: RiskLevel | None
+    enrollment_start_date: datetime.date | None
+    withdrawn: bool
+    withdrawal_date: datetime.date | None
+    withdrawal_reason: ExitReason | None
+
+
+class PupilPage(Page[PupilResponse]):
+    pass

@@ -1,0 +1,156 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, select
+
+from nipo.database.session import db, insert_entity
+from nipo.errors import ConflictError, InvalidInputError
+from nipo.integrations.clock import get_today
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import AttendanceRecord, ClassGroup, Member, ParentLink, Pupil, Roll
+from nipo.queries.caller import Caller
+from nipo.queries.enrollments import get_latest_enrollment
+from nipo.queries.entities import get_entity
+from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, is_pupil_age
+from nipo.rules.enums import Role
+from nipo.rules.names import build_sort_key
+from nipo.rules.phones import validate_optional_phone
+from nipo.schemas.pupils import PupilCreate, PupilUpdate, ReenrollmentCreate, WithdrawalCreate
+from nipo.services import enrollments
+from nipo.services.alert_evaluation import resolve_pupil_alerts
+from nipo.services.attendance_counts import recount_rolls
+from nipo.services.authorization import load_for_write
+
+
+def create_pupil(caller: Caller, request: PupilCreate) -> Pupil:
+    class_group, admin = load_for_write(caller, ClassGroup, request.class_id, Role.ADMIN)
+    enrollments.require_active_class(class_group)
+    school = admin.school
+    today = get_today(school.timezone)
+    _validate_birth_date(request.birth_date, today)
+    phone = validate_optional_phone(request.parent_phone, school.country, field="parent_phone")
+
+    pupil = insert_entity(
+        Pupil(
+            **request.model_dump(exclude={"parent_phone", "enrollment_start_date"}),
+            school_id=school.id,
+            sort_key=build_sort_key(request.last_name, request.first_name),
+            parent_phone=phone,
+        )
+    )
+    default_start_date = enrollments.get_default_start_date(class_group, today)
+    start_date = request.enrollment_start_date or default_start_date
+    enrollments.start_enrollment(pupil, class_group.id, start_date)
+    publish_change(school.id, Topic.PUPILS)
+    return pupil
+
+
+def update_pupil(caller: Caller, pupil_id: UUID, request: PupilUpdate) -> None:
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    today = get_today(admin.school.timezone)
+
+    pupil.first_name = request.first_name or pupil.first_name
+    pupil.last_name = request.last_name or pupil.last_name
+    pupil.sort_key = build_sort_key(pupil.last_name, pupil.first_name)
+    if request.birth_date and request.birth_date != pupil.birth_date:
+        _validate_birth_date(request.birth_date, today)
+        pupil.birth_date = request.birth_date
+    if "parent_phone" in request.model_fields_set:
+        pupil.parent_phone = validate_optional_phone(
+            request.parent_phone, admin.school.country, field="parent_phone"
+        )
+    if request.gender and request.gender != pupil.gender:
+        pupil.gender = request.gender
+        recount_rolls(pupil.school_id, _build_roll_filter(pupil.id))
+
+    if request.class_id and request.class_id != pupil.class_id:
+        _change_class(pupil, request.class_id, request.enrollment_start_date or today, today)
+    elif "enrollment_start_date" in request.model_fields_set:
+        enrollment = get_latest_enrollment(pupil.id)
+        enrollments.correct_start_date(enrollment, request.enrollment_start_date, today)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def withdraw_pupil(caller: Caller, pupil_id: UUID, request: WithdrawalCreate) -> None:
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    _require_enrolled(pupil)
+    enrollment = get_latest_enrollment(pupil.id)
+    today = get_today(admin.school.timezone)
+    enrollments.validate_change_date(request.date, enrollment.start_date, today, field="date")
+
+    enrollments.end_enrollment(pupil, enrollment, request.date, request.reason)
+    resolve_pupil_alerts(admin.school, [pupil.id])
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def reenroll_pupil(caller: Caller, pupil_id: UUID, request: ReenrollmentCreate) -> None:
+    """Re-enrolling on the withdrawal date cancels the withdrawal."""
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    class_group = get_entity(ClassGroup, request.class_id, school_id=pupil.school_id)
+    enrollments.require_active_class(class_group)
+    if not pupil.withdrawn:
+        raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
+    enrollment = get_latest_enrollment(pupil.id)
+    today = get_today(admin.school.timezone)
+    enrollments.validate_change_date(request.date, enrollment.end_date, today, field="date")
+
+    if request.date == enrollment.end_date:
+        enrollments.reopen_enrollment(pupil, enrollment)
+        enrollments.move_pupil(pupil, enrollment, class_group.id, request.date)
+    else:
+        enrollments.start_enrollment(pupil, class_group.id, request.date)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
+    """Foreign keys cascade to the pupil's enrollments, records, excuses, alerts and messages."""
+    pupil, _ = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+    roll_filter = _build_roll_filter(pupil.id)
+    _delete_exclusive_parents(pupil.id)
+    db.session.delete(pupil)
+    recount_rolls(pupil.school_id, roll_filter)
+
+
+def _validate_birth_date(birth_date: date, today: date) -> None:
+    if not is_pupil_age(birth_date, today):
+        message = f"birth_date must give an age from {MIN_PUPIL_AGE} to {MAX_PUPIL_AGE}"
+        raise InvalidInputError("age_out_of_range", message, field="birth_date")
+
+
+def _require_enrolled(pupil: Pupil) -> None:
+    if pupil.withdrawn:
+        raise ConflictError("pupil_withdrawn", f"pupil_id={pupil.id} is withdrawn")
+
+
+def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) -> None:
+    enrollments.require_active_class(get_entity(ClassGroup, class_id, school_id=pupil.school_id))
+    _require_enrolled(pupil)
+    enrollment = get_latest_enrollment(pupil.id)
+    enrollments.validate_change_date(
+        move_date, enrollment.start_date, today, field="enrollment_start_date"
+    )
+    enrollments.move_pupil(pupil, enrollment, class_id, move_date)
+
+
+def _build_roll_filter(pupil_id: UUID) -> ColumnElement[bool]:
+    """Return a condition that covers the pupil's rolls, also after their records are deleted."""
+    lessons = db.session.execute(
+        select(AttendanceRecord.slot_id, AttendanceRecord.date).where(
+            AttendanceRecord.pupil_id == pupil_id
+        )
+    ).all()
+    slot_ids = {slot_id for slot_id, _ in lessons}
+    roll_dates = {roll_date for _, roll_date in lessons}
+    return Roll.slot_id.in_(slot_ids) & Roll.date.in_(roll_dates)
+
+
+def _delete_exclusive_parents(pupil_id: UUID) -> None:
+    """Delete parents who have no account and no other child: they hold the pupil's parent_phone."""
+    parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id == pupil_id)
+    has_other_child = exists().where(
+        ParentLink.parent_member_id == Member.id, ParentLink.pupil_id != pupil_id
+    )
+    db.session.execute(
+        delete(Member).where(Member.id.in_(parent_ids), Member.user_id.is_(None), ~has_other_child)
+    )
