@@ -47,6 +47,9 @@ class Alert(SchoolEntity):
     window_days: Mapped[int]
     attendance_rate: Mapped[Decimal | None]
 
+    # Derived from the notes; None once the alert is resolved.
+    next_follow_up_date: Mapped[date | None]
+
     acknowledged_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
     resolved_by: Mapped[UUID | None]

@@ -20,3 +20,9 @@ class PupilCounts(NamedTuple):
         return calculate_attendance_rate(
             record_count=self.term_record_count, absent_count=self.term_absent_count
         )
+
+    @property
+    def window_rate(self) -> Decimal | None:
+        return calculate_attendance_rate(
+            record_count=self.window_record_count, absent_count=self.window_absent_count
+        )

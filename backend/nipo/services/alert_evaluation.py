@@ -92,6 +92,7 @@ def mark_alerts_resolved(
             resolved_at=get_now(),
             resolved_by=resolved_by,
             resolution_reason=reason,
+            next_follow_up_date=None,
         )
     )
 

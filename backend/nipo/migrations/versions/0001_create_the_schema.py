@@ -183,6 +183,7 @@ def upgrade() -> None:
             ["school_id"], ["school.id"], name=op.f("fk_deletion_request_school_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_request")),
+        sa.UniqueConstraint("member_id", name=op.f("uq_deletion_request_member_id")),
     )
     with op.batch_alter_table("deletion_request", schema=None) as batch_op:
         batch_op.create_index(
@@ -191,8 +192,9 @@ def upgrade() -> None:
 
     op.create_table(
         "invite",
-        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
         sa.Column(
             "role",
             sa.Enum(
@@ -214,10 +216,14 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["used_by"], ["user_account.id"], name=op.f("fk_invite_used_by"), ondelete="SET NULL"
         ),
-        sa.PrimaryKeyConstraint("code", name=op.f("pk_invite")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite")),
+        sa.UniqueConstraint("code", name=op.f("uq_invite_code")),
     )
     with op.batch_alter_table("invite", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_invite_school_id"), ["school_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_invite_member_id"), ["member_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_invite_school_id_expires_at"), ["school_id", "expires_at"], unique=False
+        )
 
     op.create_table(
         "pupil",
@@ -279,6 +285,7 @@ def upgrade() -> None:
         sa.Column("created_date", sa.Date(), nullable=False),
         sa.Column("valid_from", sa.Date(), nullable=True),
         sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column("cancelled_date", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["school_id", "class_id"],
             ["class_group.school_id", "class_group.id"],
@@ -297,7 +304,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("school_id", "id", name=op.f("uq_timetable_slot_school_id_id")),
     )
     with op.batch_alter_table("timetable_slot", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_timetable_slot_class_id"), ["class_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_timetable_slot_class_id_weekday"), ["class_id", "weekday"], unique=False
+        )
         batch_op.create_index(
             batch_op.f("ix_timetable_slot_teacher_member_id"), ["teacher_member_id"], unique=False
         )
@@ -329,6 +338,7 @@ def upgrade() -> None:
         ),
         sa.Column("window_days", sa.Integer(), nullable=False),
         sa.Column("attendance_rate", sa.Numeric(precision=4, scale=1), nullable=True),
+        sa.Column("next_follow_up_date", sa.Date(), nullable=True),
         sa.Column("acknowledged_at", sa.DateTime(), nullable=True),
         sa.Column("resolved_at", sa.DateTime(), nullable=True),
         sa.Column("resolved_by", sa.Uuid(), nullable=True),
@@ -573,6 +583,7 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("slot_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(), nullable=True),
         sa.Column("girls_record_count", sa.Integer(), nullable=False),
         sa.Column("girls_absent_count", sa.Integer(), nullable=False),
         sa.Column("boys_record_count", sa.Integer(), nullable=False),
@@ -604,6 +615,8 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("author_member_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("record_count", sa.Integer(), nullable=False),
         sa.Column(
             "outcome",
             sa.Enum(
@@ -644,7 +657,9 @@ def upgrade() -> None:
             ["school_id"], ["school.id"], name=op.f("fk_roll_submission_school_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_roll_submission")),
-        sa.UniqueConstraint("client_id", name=op.f("uq_roll_submission_client_id")),
+        sa.UniqueConstraint(
+            "school_id", "client_id", name=op.f("uq_roll_submission_school_id_client_id")
+        ),
         sa.UniqueConstraint("school_id", "id", name=op.f("uq_roll_submission_school_id_id")),
     )
     with op.batch_alter_table("roll_submission", schema=None) as batch_op:
@@ -807,7 +822,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("attendance_record", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_attendance_record_slot_id_date"), ["slot_id", "date"], unique=False
+            "ix_attendance_record_lesson",
+            ["slot_id", "date", "status", "excused", "school_id"],
+            unique=False,
         )
 
     op.create_table(
@@ -854,7 +871,7 @@ def downgrade() -> None:
 
     op.drop_table("roll_change")
     with op.batch_alter_table("attendance_record", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_attendance_record_slot_id_date"))
+        batch_op.drop_index("ix_attendance_record_lesson")
 
     op.drop_table("attendance_record")
     with op.batch_alter_table("alert_notification", schema=None) as batch_op:
@@ -908,7 +925,7 @@ def downgrade() -> None:
     op.drop_table("alert")
     with op.batch_alter_table("timetable_slot", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_timetable_slot_teacher_member_id"))
-        batch_op.drop_index(batch_op.f("ix_timetable_slot_class_id"))
+        batch_op.drop_index(batch_op.f("ix_timetable_slot_class_id_weekday"))
 
     op.drop_table("timetable_slot")
     with op.batch_alter_table("pupil", schema=None) as batch_op:
@@ -917,7 +934,8 @@ def downgrade() -> None:
 
     op.drop_table("pupil")
     with op.batch_alter_table("invite", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_invite_school_id"))
+        batch_op.drop_index(batch_op.f("ix_invite_school_id_expires_at"))
+        batch_op.drop_index(batch_op.f("ix_invite_member_id"))
 
     op.drop_table("invite")
     with op.batch_alter_table("deletion_request", schema=None) as batch_op:

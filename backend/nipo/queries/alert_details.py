@@ -1,0 +1,61 @@
+"""One alert with what an admin needs to follow it up."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.database.session import db
+from nipo.models import AlertNotification, Member, Notification, ParentLink, Pupil
+from nipo.queries.alerts import get_alert
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.queries.pupils import get_pupil
+from nipo.rules.enums import Role
+from nipo.schemas.alerts import AlertDeliveryResponse, AlertDetailResponse, ParentContactResponse
+
+
+def get_alert_detail(caller: Caller, alert_id: UUID) -> AlertDetailResponse:
+    alert = get_alert(caller, alert_id)
+    pupil = get_entity(Pupil, alert.pupil_id)
+    is_admin = caller.has_role(alert.school_id, Role.ADMIN)
+    return AlertDetailResponse(
+        **dict(alert),
+        pupil_age=get_pupil(caller, pupil.id).age,
+        term_rate=pupil.attendance_rate,
+        window_absent_count=pupil.window_absent_count,
+        consecutive_absent_day_count=pupil.consecutive_absent_day_count,
+        resolved_by_name=(
+            get_entity(Member, alert.resolved_by).display_name if alert.resolved_by else None
+        ),
+        deliveries=_list_deliveries(alert_id) if is_admin else None,
+        parent_contacts=_list_parent_contacts(pupil) if is_admin else None,
+    )
+
+
+def _list_deliveries(alert_id: UUID) -> list[AlertDeliveryResponse]:
+    rows = db.session.execute(
+        select(
+            *Notification.__table__.columns,
+            Member.display_name.label("recipient_name"),
+            Member.role.label("recipient_role"),
+        )
+        .select_from(AlertNotification)
+        .join(Notification, Notification.id == AlertNotification.notification_id)
+        .join(Member, Member.id == Notification.recipient_member_id)
+        .where(AlertNotification.alert_id == alert_id)
+        .order_by(Member.sort_key, Notification.id)
+    )
+    return [AlertDeliveryResponse.model_validate(row) for row in rows]
+
+
+def _list_parent_contacts(pupil: Pupil) -> list[ParentContactResponse]:
+    rows = db.session.execute(
+        select(Member.phone, Member.display_name)
+        .join(ParentLink, ParentLink.parent_member_id == Member.id)
+        .where(ParentLink.pupil_id == pupil.id, Member.active)
+        .order_by(Member.sort_key)
+    )
+    names_by_phone = {phone: name for phone, name in rows if phone}
+    if pupil.parent_phone:
+        names_by_phone.setdefault(pupil.parent_phone, None)
+    return [ParentContactResponse(name=name, phone=phone) for phone, name in names_by_phone.items()]

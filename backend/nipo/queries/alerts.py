@@ -1,0 +1,165 @@
+"""Alerts, with the fields that the caller's roles may see."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, and_, false, func, or_, select, true
+
+from nipo.database.session import db
+from nipo.errors import ForbiddenError
+from nipo.integrations.clock import get_today
+from nipo.models import Alert, AlertNote, ClassGroup, Member, Pupil, School
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.queries.pagination import fetch_page
+from nipo.queries.staff_scope import is_pupil_in_staff_scope
+from nipo.rules.enums import AlertState, Role
+from nipo.rules.follow_up import is_follow_up_due
+from nipo.schemas.alerts import (
+    AlertNoteResponse,
+    AlertPage,
+    AlertPupilResponse,
+    AlertQuery,
+    AlertResponse,
+    AlertStateFilter,
+    NextFollowUpResponse,
+)
+
+_STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
+    AlertStateFilter.UNRESOLVED: Alert.state != AlertState.RESOLVED,
+    AlertStateFilter.OPEN: Alert.state == AlertState.OPEN,
+    AlertStateFilter.ACKNOWLEDGED: Alert.state == AlertState.ACKNOWLEDGED,
+    AlertStateFilter.RESOLVED: Alert.state == AlertState.RESOLVED,
+    AlertStateFilter.ALL: true(),
+}
+
+
+def get_alert(caller: Caller, alert_id: UUID) -> AlertResponse:
+    rows = db.session.execute(_select_alerts(caller).where(Alert.id == alert_id)).all()
+    if not rows:
+        raise ForbiddenError(f"alert id={alert_id} is missing or not accessible")
+    return _build_responses(caller, rows)[0]
+
+
+def list_alerts(caller: Caller, query: AlertQuery) -> AlertPage:
+    statement = _select_alerts(caller).where(*_build_conditions(caller, query))
+    rows, next_cursor = fetch_page(statement, query, [Alert.created_at, Alert.id], descending=True)
+    return AlertPage(
+        items=_build_responses(caller, rows),
+        next_cursor=next_cursor,
+        total_count=db.session.execute(statement.with_only_columns(func.count())).scalar_one(),
+    )
+
+
+def has_due_follow_up(schools: Collection[School]) -> ColumnElement[bool]:
+    """Return the condition on Alert that matches is_follow_up_due in each school's time zone."""
+    return or_(
+        false(),
+        *(
+            and_(
+                Alert.school_id == school.id,
+                Alert.next_follow_up_date <= get_today(school.timezone),
+            )
+            for school in schools
+        ),
+    )
+
+
+def build_alert_pupil(pupil: Pupil, class_name: str, *, shows_risk: bool) -> AlertPupilResponse:
+    return AlertPupilResponse(
+        id=pupil.id,
+        first_name=pupil.first_name,
+        last_name=pupil.last_name,
+        gender=pupil.gender,
+        class_id=pupil.class_id,
+        class_name=class_name,
+        risk=pupil.risk if shows_risk else None,
+    )
+
+
+def build_next_follow_up(planned_date: date | None, school: School) -> NextFollowUpResponse | None:
+    if planned_date is None:
+        return None
+    is_due = is_follow_up_due(planned_date, get_today(school.timezone))
+    return NextFollowUpResponse(date=planned_date, is_due=is_due)
+
+
+def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
+    return (
+        select(Alert, Pupil, ClassGroup.name, is_pupil_in_staff_scope(caller))
+        .select_from(Alert)
+        .join(Pupil, Pupil.id == Alert.pupil_id)
+        .join(ClassGroup, ClassGroup.id == Pupil.class_id)
+    )
+
+
+def _build_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
+    conditions = [_STATE_CONDITIONS[query.state]]
+    if query.pupil_id:
+        get_entity(Pupil, query.pupil_id, school_id=query.school_id)
+        conditions.append(Alert.pupil_id == query.pupil_id)
+    else:
+        conditions.append(caller.build_school_filter(Alert.school_id, query.school_id, *Role))
+    if query.class_id:
+        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        conditions.append(Pupil.class_id == query.class_id)
+    if query.gender:
+        conditions.append(Pupil.gender == query.gender)
+    if query.level:
+        conditions.append(ClassGroup.level == query.level)
+    if query.risk:
+        # The filter would otherwise reveal a child's risk level to their parent.
+        conditions += [Pupil.risk == query.risk, is_pupil_in_staff_scope(caller)]
+    if query.due_only:
+        conditions.append(has_due_follow_up(caller.require_schools(query.school_id, Role.ADMIN)))
+    return conditions
+
+
+def _build_responses(
+    caller: Caller, rows: Sequence[Row[Alert, Pupil, str, bool]]
+) -> list[AlertResponse]:
+    notes = _list_notes([alert.id for alert, _, _, _ in rows])
+    responses = []
+    for alert, pupil, class_name, shows_risk in rows:
+        admin = caller.find_member(alert.school_id, Role.ADMIN)
+        responses.append(
+            AlertResponse(
+                id=alert.id,
+                school_id=alert.school_id,
+                pupil_id=alert.pupil_id,
+                pupil=build_alert_pupil(pupil, class_name, shows_risk=shows_risk),
+                kind=alert.kind,
+                state=alert.state,
+                created_at=alert.created_at,
+                opened_date=alert.opened_date,
+                absence_count=alert.absence_count,
+                count_unit=alert.count_unit,
+                window_days=alert.window_days,
+                attendance_rate=alert.attendance_rate,
+                acknowledged_at=alert.acknowledged_at,
+                resolved_at=alert.resolved_at,
+                resolved_by=alert.resolved_by if admin else None,
+                resolution_reason=alert.resolution_reason,
+                notes=notes[alert.id] if admin else None,
+                next_follow_up=(
+                    build_next_follow_up(alert.next_follow_up_date, admin.school) if admin else None
+                ),
+            )
+        )
+    return responses
+
+
+def _list_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNoteResponse]]:
+    """Return the notes by alert id, oldest first."""
+    author_name = select(Member.display_name).where(Member.id == AlertNote.author_member_id)
+    rows = db.session.execute(
+        select(*AlertNote.__table__.columns, author_name.label("author_name"))
+        .where(AlertNote.alert_id.in_(alert_ids))
+        .order_by(AlertNote.created_at)
+    )
+    notes = defaultdict(list)
+    for row in rows:
+        notes[row.alert_id].append(AlertNoteResponse.model_validate(row))
+    return notes

@@ -1,0 +1,196 @@
+"""Ranks a school's enrolled pupils by how urgently they need a follow-up."""
+
+from collections.abc import Collection, Iterator
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
+
+from nipo.database.session import db
+from nipo.models import Alert, AlertNote, ClassGroup, Pupil, School
+from nipo.queries.alerts import build_alert_pupil, build_next_follow_up, has_due_follow_up
+from nipo.queries.caller import Caller
+from nipo.queries.pagination import fetch_page
+from nipo.queries.staff_scope import is_pupil_in_staff_scope
+from nipo.rules.enums import STAFF_ROLES, AlertState, Role
+from nipo.rules.follow_up import (
+    MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
+    calculate_rate_drop,
+    calculate_years_over_median,
+)
+from nipo.rules.periods import DateRange, get_window_range
+from nipo.rules.pupil_counts import PupilCounts
+from nipo.schemas.follow_up_priority import (
+    ConsecutiveAbsenceReasonResponse,
+    FollowUpFilter,
+    FollowUpPriorityPage,
+    FollowUpPriorityQuery,
+    FollowUpPriorityResponse,
+    FollowUpStatusResponse,
+    LowWindowRateReasonResponse,
+    OverAgeReasonResponse,
+    PriorityReason,
+    RateDropReasonResponse,
+)
+
+_IS_CONSECUTIVELY_ABSENT = Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT
+
+# PupilCounts.window_rate in tenths of a point, in SQL so that the database ranks and pages.
+# Integer division rounds half up. A pupil with no records in the window gets 100%.
+_WINDOW_RATE_TENTHS = func.coalesce(
+    (2000 * (Pupil.window_record_count - Pupil.window_absent_count) + Pupil.window_record_count)
+    // case((Pupil.window_record_count > 0, 2 * Pupil.window_record_count)),
+    1000,
+)
+_RANKING = (
+    case((_IS_CONSECUTIVELY_ABSENT, -Pupil.consecutive_absent_day_count), else_=0),
+    _WINDOW_RATE_TENTHS,
+    Pupil.id,
+)
+
+
+def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> FollowUpPriorityPage:
+    roles = (Role.ADMIN,) if query.follow_up else STAFF_ROLES
+    schools = {school.id: school for school in caller.require_schools(query.school_id, *roles)}
+    conditions = [*_build_conditions(schools.values(), query), is_pupil_in_staff_scope(caller)]
+    rows, next_cursor = fetch_page(
+        select(Pupil, ClassGroup.name)
+        .join(ClassGroup, ClassGroup.id == Pupil.class_id)
+        .where(*conditions),
+        query,
+        _RANKING,
+    )
+
+    # Birth dates and notes are for admins only.
+    admin_school_ids = {member.school_id for member in caller.members if member.role == Role.ADMIN}
+    admin_pupils = [pupil for pupil, _ in rows if pupil.school_id in admin_school_ids]
+    median_birth_dates = _find_median_birth_dates({pupil.class_id for pupil in admin_pupils})
+    statuses = _find_follow_up_statuses(
+        {pupil.id: schools[pupil.school_id] for pupil in admin_pupils}
+    )
+
+    items = [
+        FollowUpPriorityResponse(
+            pupil_id=pupil.id,
+            pupil=build_alert_pupil(pupil, class_name, shows_risk=True),
+            reasons=list(
+                _generate_reasons(
+                    pupil, schools[pupil.school_id], median_birth_dates.get(pupil.class_id)
+                )
+            ),
+            follow_up=statuses.get(pupil.id),
+        )
+        for pupil, class_name in rows
+    ]
+    total_count = db.session.execute(select(func.count(Pupil.id)).where(*conditions)).scalar_one()
+    return FollowUpPriorityPage(items=items, next_cursor=next_cursor, total_count=total_count)
+
+
+def _build_conditions(
+    schools: Collection[School], query: FollowUpPriorityQuery
+) -> list[ColumnElement[bool]]:
+    conditions = [~Pupil.withdrawn, or_(*map(_needs_follow_up, schools))]
+    if query.gender:
+        conditions.append(Pupil.gender == query.gender)
+    if query.follow_up is FollowUpFilter.DUE:
+        conditions.append(Pupil.id.in_(select(Alert.pupil_id).where(has_due_follow_up(schools))))
+    if query.follow_up is FollowUpFilter.NONE:
+        notes = select(AlertNote.id).join(Alert, Alert.id == AlertNote.alert_id)
+        conditions.append(~notes.where(Alert.pupil_id == Pupil.id).exists())
+    return conditions
+
+
+def _needs_follow_up(school: School) -> ColumnElement[bool]:
+    has_low_window_rate = school.risk_rate_pct * 10 > _WINDOW_RATE_TENTHS
+    return and_(Pupil.school_id == school.id, or_(_IS_CONSECUTIVELY_ABSENT, has_low_window_rate))
+
+
+def _generate_reasons(
+    pupil: Pupil, school: School, median_birth_date: date | None
+) -> Iterator[PriorityReason]:
+    day_count = pupil.consecutive_absent_day_count
+    if day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT:
+        yield ConsecutiveAbsenceReasonResponse(code="consecutive_absence", day_count=day_count)
+
+    counts = PupilCounts(
+        term_record_count=pupil.term_record_count,
+        term_absent_count=pupil.term_absent_count,
+        window_record_count=pupil.window_record_count,
+        window_absent_count=pupil.window_absent_count,
+    )
+    rate = counts.window_rate
+    if rate is not None and rate < school.risk_rate_pct:
+        yield LowWindowRateReasonResponse(
+            code="low_window_rate", rate=rate, window_days=school.alert_window_days
+        )
+
+    if _is_window_inside_term(school) and (points := calculate_rate_drop(counts)):
+        yield RateDropReasonResponse(code="rate_drop", points=points)
+
+    if median_birth_date and (
+        year_count := calculate_years_over_median(pupil.birth_date, median_birth_date)
+    ):
+        yield OverAgeReasonResponse(code="over_age", year_count=year_count)
+
+
+def _is_window_inside_term(school: School) -> bool:
+    window = get_window_range(school.figures_date, school.alert_window_days)
+    term = DateRange(school.term_start, school.term_end)
+    return window.start_date in term and window.end_date in term
+
+
+def _find_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
+    ranked = (
+        select(
+            Pupil.class_id,
+            Pupil.birth_date,
+            func.row_number()
+            .over(partition_by=Pupil.class_id, order_by=Pupil.birth_date)
+            .label("position"),
+            func.count().over(partition_by=Pupil.class_id).label("pupil_count"),
+        )
+        .where(Pupil.class_id.in_(class_ids), ~Pupil.withdrawn)
+        .subquery()
+    )
+    # The middle row of an odd count, or the two middle rows of an even count.
+    is_middle = (2 * ranked.c.position).between(ranked.c.pupil_count, ranked.c.pupil_count + 2)
+    rows = db.session.execute(
+        select(ranked.c.class_id, func.min(ranked.c.birth_date), func.max(ranked.c.birth_date))
+        .where(is_middle)
+        .group_by(ranked.c.class_id)
+    )
+    return {class_id: lower + (upper - lower) / 2 for class_id, lower, upper in rows}
+
+
+def _find_follow_up_statuses(
+    schools_by_pupil_id: dict[UUID, School],
+) -> dict[UUID, FollowUpStatusResponse]:
+    last_note_at = (
+        select(func.max(AlertNote.created_at))
+        .where(AlertNote.alert_id == Alert.id)
+        .label("last_note_at")
+    )
+    rows = db.session.execute(
+        select(Alert.pupil_id, Alert.id, Alert.state, Alert.next_follow_up_date, last_note_at)
+        .where(Alert.pupil_id.in_(schools_by_pupil_id.keys()))
+        .order_by(
+            Alert.next_follow_up_date.nulls_last(),
+            last_note_at.desc().nulls_last(),
+            Alert.created_at.desc(),
+            Alert.id,
+        )
+    )
+    statuses = {
+        pupil_id: FollowUpStatusResponse(alert_id=None, last_note_at=None, next_follow_up=None)
+        for pupil_id in schools_by_pupil_id
+    }
+    for pupil_id, alert_id, state, planned_date, noted_at in rows:
+        status = statuses[pupil_id]
+        if noted_at is not None:
+            status.last_note_at = max(noted_at, status.last_note_at or noted_at)
+        if status.alert_id is None and state != AlertState.RESOLVED:
+            status.alert_id = alert_id
+            status.next_follow_up = build_next_follow_up(
+                planned_date, schools_by_pupil_id[pupil_id]
+            )
+    return statuses
