@@ -1,8 +1,15 @@
 """Gunicorn settings of the production server."""
 
+from nipo.settings import MAX_SOCKET_COUNT
+
+HTTP_THREAD_COUNT = 200
+
 wsgi_app = "nipo.wsgi:app"
 bind = "127.0.0.1:8000"
 worker_class = "gthread"
 workers = 1
-# Each open socket holds a thread.
-threads = 1000
+threads = MAX_SOCKET_COUNT + HTTP_THREAD_COUNT
+# Only connections beyond the thread count can be kept alive.
+worker_connections = 2 * threads
+# An open socket never finishes by itself, so a restart waits this many seconds.
+graceful_timeout = 5

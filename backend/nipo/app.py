@@ -8,16 +8,18 @@ from apiflask import APIFlask
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
-from flask_socketio import SocketIO
 
 from nipo.database.session import db, init_database
 from nipo.integrations.clock import Clock
+from nipo.integrations.live_events import init_live_events
 from nipo.integrations.mail import init_mail
 from nipo.integrations.notifier import Notifier
 from nipo.integrations.task_queue import init_task_queue
 from nipo.settings import Settings
+from nipo.tasks import register_tasks
 from nipo.views import register_views
 from nipo.views.rate_limits import init_rate_limits
+from nipo.views.sockets import register_socket_handlers
 
 MAX_REQUEST_BYTES = 512 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
@@ -49,6 +51,6 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     register_views(app)
     init_rate_limits(app, settings)
     init_mail(app, settings)
-    init_task_queue(app, settings)
-    SocketIO(app, async_mode="threading", message_queue=settings.redis_url)
+    register_tasks(app, init_task_queue(app, settings))
+    register_socket_handlers(app, init_live_events(app, settings))
     return app

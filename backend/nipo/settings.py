@@ -2,8 +2,11 @@
 
 from pathlib import Path
 
-from pydantic import Field
+from pydantic import Field, HttpUrl
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# Each open WebSocket holds one of gunicorn's threads.
+MAX_SOCKET_COUNT = 800
 
 
 class Settings(BaseSettings):
@@ -21,7 +24,7 @@ class Settings(BaseSettings):
     mail_password: str | None = Field(default=None, repr=False)
     mail_use_tls: bool = True
 
-    notifier_url: str | None = None
+    notifier_url: HttpUrl | None = Field(default=None, repr=False)
     notifier_token: str | None = Field(default=None, repr=False)
 
     def get_database_url(self) -> str:

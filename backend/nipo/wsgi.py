@@ -2,6 +2,13 @@
 
 from nipo.app import Services, create_app
 from nipo.integrations.clock import read_system_clock
+from nipo.integrations.webhook_notifier import WebhookNotifier
 from nipo.settings import Settings
 
-app = create_app(Settings(), Services(clock=read_system_clock, notifier=None))
+settings = Settings()
+notifier = (
+    WebhookNotifier(str(settings.notifier_url), settings.notifier_token)
+    if settings.notifier_url
+    else None
+)
+app = create_app(settings, Services(clock=read_system_clock, notifier=notifier))

@@ -5,6 +5,8 @@ from collections.abc import Callable
 from queue import Full, Queue
 from threading import Lock, Thread
 
+from nipo.database.transactions import run_after_commit
+
 MAX_QUEUED_CALL_COUNT = 1000
 
 logger = logging.getLogger(__name__)
@@ -13,23 +15,26 @@ logger = logging.getLogger(__name__)
 class BackgroundQueue:
     """Runs calls in order on one daemon thread. A call is lost on overflow, failure or exit."""
 
-    def __init__(self, name: str, expected_errors: tuple[type[Exception], ...]) -> None:
+    def __init__(self, name: str, expected_errors: tuple[type[Exception], ...] = ()) -> None:
         self._name = name
         self._expected_errors = expected_errors
         self._calls: Queue[Callable[[], object]] = Queue(MAX_QUEUED_CALL_COUNT)
         self._thread_lock = Lock()
         self._thread: Thread | None = None
 
-    def submit(self, call: Callable[[], object]) -> None:
+    def submit_after_commit(self, call: Callable[[], object]) -> None:
+        run_after_commit(lambda: self._submit_call(call))
+
+    def join(self) -> None:
+        """Block until every submitted call has returned."""
+        self._calls.join()
+
+    def _submit_call(self, call: Callable[[], object]) -> None:
         self._ensure_thread()
         try:
             self._calls.put_nowait(call)
         except Full:
             logger.warning("queue %s is full; a call was dropped", self._name)
-
-    def join(self) -> None:
-        """Block until every submitted call has returned."""
-        self._calls.join()
 
     def _ensure_thread(self) -> None:
         # The thread does not survive a fork or an unexpected exception.

@@ -2,16 +2,22 @@
 
 from collections.abc import Collection
 from enum import StrEnum, auto
+from functools import partial
 from uuid import UUID
 
-from flask import current_app
-from sqlalchemy import select, union_all
+from flask import Flask, current_app
+from flask_socketio import SocketIO
 
-from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
-from nipo.database.transactions import run_after_commit
-from nipo.models import Member, ParentLink, UserSession
+from nipo.integrations.background_queue import BackgroundQueue
+from nipo.queries.event_recipients import list_recipient_session_ids
 from nipo.rules.enums import STAFF_ROLES, Role
+from nipo.settings import Settings
+
+# Under the 60 s after which common proxies close an idle connection.
+PING_INTERVAL_SECONDS = 45
+PING_TIMEOUT_SECONDS = 20
+# A client sends only its token and heartbeats.
+MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 class Topic(StrEnum):
@@ -24,6 +30,23 @@ class Topic(StrEnum):
     ROLLS = auto()
     EXCUSES = auto()
     ALERTS = auto()
+    DELIVERIES = auto()
+
+
+def init_live_events(app: Flask, settings: Settings) -> SocketIO:
+    # The Redis manager logs its own failures, but it blocks while Redis hangs.
+    app.extensions["event_publisher"] = BackgroundQueue("event_publisher")
+    return SocketIO(
+        app,
+        async_mode="threading",
+        message_queue=settings.redis_url,
+        # The credential is a token and never a cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+        manage_session=False,
+        ping_interval=PING_INTERVAL_SECONDS,
+        ping_timeout=PING_TIMEOUT_SECONDS,
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+    )
 
 
 def publish_change(
@@ -32,28 +55,20 @@ def publish_change(
     *,
     roles: Collection[Role] = STAFF_ROLES,
     pupil_ids: Collection[UUID] = (),
+    class_id: UUID | None = None,
 ) -> None:
     """After the commit, send a `change` event to the roles and to the parents of pupil_ids.
+
+    class_id limits teachers to those who teach that class or substitute in it.
 
     Each socket is in the room named after its session id. Recipients are selected for each
     event, so a revoked member or a closed session receives nothing further.
     """
-    user_ids = union_all(
-        select(Member.user_id).where(
-            Member.school_id == school_id, Member.role.in_(roles), Member.active
-        ),
-        select(Member.user_id)
-        .join(ParentLink, ParentLink.parent_member_id == Member.id)
-        .where(ParentLink.pupil_id.in_(pupil_ids), Member.active),
-    )
-    with bypass_row_policies():
-        session_ids = db.session.scalars(
-            select(UserSession.id).where(UserSession.user_id.in_(user_ids))
-        )
-        rooms = [str(session_id) for session_id in session_ids]
-
-    # An empty recipient list would broadcast to every socket.
-    if rooms:
+    session_ids = list_recipient_session_ids(school_id, roles, pupil_ids, class_id)
+    # An empty room list would broadcast to every socket.
+    if session_ids:
         socketio = current_app.extensions["socketio"]
+        publisher: BackgroundQueue = current_app.extensions["event_publisher"]
         payload = {"school_id": str(school_id), "topic": topic.value}
-        run_after_commit(lambda: socketio.emit("change", payload, to=rooms))
+        rooms = [str(session_id) for session_id in session_ids]
+        publisher.submit_after_commit(partial(socketio.emit, "change", payload, to=rooms))

@@ -9,12 +9,12 @@ from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 from sqlalchemy.exc import DBAPIError
 
-from nipo.database.transactions import run_after_commit
 from nipo.integrations.background_queue import BackgroundQueue
 from nipo.settings import Settings
 
 SEND_NOTIFICATION_TASK = "send_notification"
 BROKER_TIMEOUT_SECONDS = 5
+WORKER_THREAD_COUNT = 8
 
 
 def init_task_queue(app: Flask, settings: Settings) -> Celery:
@@ -24,6 +24,12 @@ def init_task_queue(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         # The outbox is swept periodically, so a failed publish needs no retry.
         task_publish_retry=False,
+        broker_connection_max_retries=None,
+        # Tasks wait on the network, and threads share one database pool.
+        worker_pool="threads",
+        worker_concurrency=WORKER_THREAD_COUNT,
+        # At its prefetch limit, a thread pool's consumer pauses for up to 2 s.
+        worker_prefetch_multiplier=32,
         beat_schedule_filename=str(settings.data_directory.resolve() / "beat-schedule"),
     )
     if settings.redis_url:
@@ -51,5 +57,4 @@ def publish_send_tasks(celery: Celery, notification_ids: Collection[UUID]) -> No
 def publish_send_tasks_after_commit(notification_ids: Collection[UUID]) -> None:
     """Publish from another thread: a broker that is down or hanging does not affect the caller."""
     publisher: BackgroundQueue = current_app.extensions["task_publisher"]
-    publish = partial(publish_send_tasks, get_celery(), notification_ids)
-    run_after_commit(lambda: publisher.submit(publish))
+    publisher.submit_after_commit(partial(publish_send_tasks, get_celery(), notification_ids))

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, exists, insert, null, select, union_all, update
+from sqlalchemy import CompoundSelect, bindparam, exists, insert, null, select, union_all, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
@@ -15,7 +15,7 @@ from nipo.models import Alert, AlertNotification, Member, Notification, ParentLi
 from nipo.rules.enums import AlertState, NotificationState, NotSentReason, Role
 
 # An admin's row has no pupil_id.
-_SELECT_RECIPIENTS = union_all(
+_SELECT_RECIPIENTS: CompoundSelect[UUID, UUID | None, UUID | None] = union_all(
     select(Member.id, Member.user_id, ParentLink.pupil_id)
     .join(ParentLink, ParentLink.parent_member_id == Member.id)
     .where(ParentLink.pupil_id.in_(bindparam("pupil_ids", expanding=True)), Member.active),

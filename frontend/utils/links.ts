@@ -1,0 +1,49 @@
+/** Builds and parses links on the app's URL scheme. */
+
+import dayjs from 'dayjs';
+
+import { ISO_DATE_FORMAT } from './dates';
+
+const LINK_PREFIX = 'nipo://';
+
+// Not anchored at the start: a development client puts its own address before the path.
+const PATH_PATTERN = /\/(pupils|alerts|rolls|invites)(?:\/([\w-]*))?(?:\/([\w-]+))?(?![\w-])/;
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const INVITE_CODE_PATTERN = /^[\dA-Z]{6}$/;
+
+export type Link =
+  | { kind: 'pupil'; pupilId: string }
+  | { kind: 'alert'; alertId: string }
+  | { kind: 'roll'; slotId: string; date?: string }
+  | { kind: 'invite'; code: string }
+  | { kind: 'malformed' };
+
+export function buildPupilLink(pupilId: string): string {
+  return `${LINK_PREFIX}pupils/${pupilId}`;
+}
+
+export function buildInviteLink(code: string): string {
+  return `${LINK_PREFIX}invites/${code}`;
+}
+
+function isIsoDate(text: string): boolean {
+  return dayjs(text).format(ISO_DATE_FORMAT) === text;
+}
+
+/** Returns null for a URL that names no screen, such as the one of a plain launch. */
+export function parseLink(url: string): Link | null {
+  const [, resource, parameter = '', date] = PATH_PATTERN.exec(url) ?? [];
+  if (resource === undefined) return null;
+
+  if (resource === 'invites') {
+    const code = parameter.toUpperCase();
+    return INVITE_CODE_PATTERN.test(code) ? { kind: 'invite', code } : { kind: 'malformed' };
+  }
+  const id = parameter.toLowerCase();
+  if (!UUID_PATTERN.test(id)) return { kind: 'malformed' };
+  if (resource === 'pupils') return { kind: 'pupil', pupilId: id };
+  if (resource === 'alerts') return { kind: 'alert', alertId: id };
+  // Falling back to the default date would open another lesson's roll.
+  if (date !== undefined && !isIsoDate(date)) return { kind: 'malformed' };
+  return { kind: 'roll', slotId: id, date };
+}
