@@ -1,8 +1,21 @@
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import StringConstraints
+
 from nipo.rules.enums import Language, Role
-from nipo.schemas.base import ResponseModel
+from nipo.schemas.base import RequestModel, ResponseModel, UpdateModel
 from nipo.schemas.schools import SchoolResponse
+
+PushToken = Annotated[str, StringConstraints(max_length=1024, pattern=r"^[!-~]+$")]
+
+
+class AccountUpdate(UpdateModel):
+    language: Language | None = None
+
+
+class PushTokenUpdate(RequestModel):
+    push_token: PushToken | None
 
 
 class MembershipResponse(ResponseModel):

@@ -1,6 +1,14 @@
 from apiflask import APIBlueprint
 
-from nipo.schemas.accounts import AccountResponse, MembershipResponse
+from nipo.database.transactions import open_write_transaction
+from nipo.models import User
+from nipo.schemas.accounts import (
+    AccountResponse,
+    AccountUpdate,
+    MembershipResponse,
+    PushTokenUpdate,
+)
+from nipo.services import accounts as account_service
 from nipo.views.authentication import get_caller
 
 blueprint = APIBlueprint("accounts", __name__)
@@ -10,11 +18,32 @@ blueprint = APIBlueprint("accounts", __name__)
 @blueprint.output(AccountResponse)
 def get_account() -> AccountResponse:
     """Get the signed-in user and their active memberships."""
-    caller = get_caller()
+    return _build_account_response(get_caller().user)
+
+
+@blueprint.patch("/me")
+@blueprint.input(AccountUpdate)
+@blueprint.output(AccountResponse)
+@open_write_transaction()
+def update_account(json_data: AccountUpdate) -> AccountResponse:
+    return _build_account_response(account_service.update_account(get_caller(), json_data))
+
+
+@blueprint.put("/me/push-token")
+@blueprint.input(PushTokenUpdate)
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def set_push_token(json_data: PushTokenUpdate) -> str:
+    """Register the device's push token and remove it from any other account. null clears it."""
+    account_service.set_push_token(get_caller(), json_data.push_token)
+    return ""
+
+
+def _build_account_response(user: User) -> AccountResponse:
     return AccountResponse(
-        id=caller.user.id,
-        email=caller.user.email,
-        language=caller.user.language,
-        has_push_token=caller.user.push_token is not None,
-        memberships=[MembershipResponse.model_validate(member) for member in caller.members],
+        id=user.id,
+        email=user.email,
+        language=user.language,
+        has_push_token=user.push_token is not None,
+        memberships=[MembershipResponse.model_validate(member) for member in get_caller().members],
     )

@@ -1,0 +1,43 @@
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import and_, case, exists, select
+
+from nipo.database.session import db
+from nipo.models import ClassGroup, Member, ParentLink, Pupil, User
+from nipo.rules.enums import NotificationChannel
+from nipo.schemas.members import LinkedPupilResponse
+
+SELECT_LINKED_PUPIL = select(
+    Pupil.id,
+    Pupil.first_name,
+    Pupil.last_name,
+    ClassGroup.name.label("class_name"),
+    Pupil.parent_phone,
+).join(ClassGroup, ClassGroup.id == Pupil.class_id)
+
+# NULL for a member whom no message reaches. Reading another user requires bypass_row_policies().
+NOTIFICATION_CHANNEL = case(
+    (
+        exists().where(User.id == Member.user_id, User.push_token.is_not(None)),
+        NotificationChannel.PUSH.value,
+    ),
+    (and_(Member.phone.is_not(None), Member.sms_enabled), NotificationChannel.SMS.value),
+)
+
+
+def list_linked_pupils(
+    member_ids: Collection[UUID],
+) -> defaultdict[UUID, list[LinkedPupilResponse]]:
+    """Return each member's linked pupils by member id."""
+    rows = db.session.execute(
+        SELECT_LINKED_PUPIL.add_columns(ParentLink.parent_member_id)
+        .join(ParentLink, ParentLink.pupil_id == Pupil.id)
+        .where(ParentLink.parent_member_id.in_(member_ids))
+        .order_by(Pupil.sort_key)
+    )
+    pupils = defaultdict(list)
+    for row in rows:
+        pupils[row.parent_member_id].append(LinkedPupilResponse.model_validate(row))
+    return pupils

@@ -1,0 +1,86 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from nipo.rules.enums import NotificationChannel, Role
+from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.fields import Name, ShortText
+
+MAX_CHILD_COUNT = 200
+
+ChildIds = Annotated[list[UUID], Field(max_length=MAX_CHILD_COUNT)]
+
+
+class MemberQuery(ListQuery):
+    """search matches a name and, for an admin, a phone or a linked pupil's name."""
+
+    role: Role | None = None
+    is_staff: bool | None = None
+    active: bool | None = None
+    pupil_id: UUID | None = None
+    search: ShortText | None = None
+
+
+class MemberCreate(RequestModel):
+    school_id: UUID
+    role: Role
+    display_name: Name
+    phone: ShortText | None = None
+    pupil_ids: ChildIds | None = None
+
+
+class MemberUpdate(UpdateModel):
+    nullable_fields = frozenset({"phone"})
+
+    display_name: Name | None = None
+    phone: ShortText | None = None
+    sms_enabled: bool | None = None
+    active: bool | None = None
+
+
+class ParentLinksUpdate(RequestModel):
+    pupil_ids: ChildIds
+
+
+class LinkedPupilResponse(ResponseModel):
+    id: UUID
+    first_name: str
+    last_name: str
+    class_name: str
+    parent_phone: str | None
+
+
+class MemberResponse(ResponseModel):
+    """The fields after active are null, except for an admin of the member's school.
+
+    A member also receives their own user_id, phone and sms_enabled.
+    """
+
+    id: UUID
+    school_id: UUID
+    role: Role
+    display_name: str | None
+    active: bool
+    user_id: UUID | None
+    phone: str | None
+    sms_enabled: bool | None
+    notification_channel: NotificationChannel | None
+    has_deletion_request: bool | None
+    class_count: int | None
+    pupils: list[LinkedPupilResponse] | None
+
+
+class MemberPage(Page[MemberResponse]):
+    pass
+
+
+class MemberCountsQuery(RequestModel):
+    school_id: UUID
+
+
+class MemberCountsResponse(ResponseModel):
+    staff_count: int
+    parent_count: int
+    unreachable_pupil_count: int
+    pending_deletion_request_count: int

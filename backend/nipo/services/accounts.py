@@ -1,0 +1,20 @@
+from sqlalchemy import update
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.models import User
+from nipo.queries.caller import Caller
+from nipo.schemas.accounts import AccountUpdate
+
+
+def update_account(caller: Caller, request: AccountUpdate) -> User:
+    user = db.session.get_one(User, caller.user.id)
+    request.apply_changes(user)
+    return user
+
+
+@bypass_row_policies()
+def set_push_token(caller: Caller, push_token: str | None) -> None:
+    if push_token is not None:
+        db.session.execute(update(User).filter_by(push_token=push_token).values(push_token=None))
+    db.session.execute(update(User).filter_by(id=caller.user.id).values(push_token=push_token))

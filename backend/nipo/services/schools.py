@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db, insert_entity
+from nipo.errors import InvalidInputError
+from nipo.integrations.clock import get_today
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import Member, School, Term
+from nipo.queries.caller import Caller
+from nipo.rules.countries import COUNTRY_TIMEZONES, select_default_language
+from nipo.rules.enums import Language, Role
+from nipo.schemas.schools import SchoolCreate, SchoolUpdate
+from nipo.services.authorization import authorize_write
+from nipo.services.pupil_figures import has_stale_figures, refresh_school_figures
+
+_FIRST_TERM_NAMES = {Language.ENGLISH: "Term 1", Language.FRENCH: "Trimestre 1"}
+
+
+@bypass_row_policies()
+def create_school(caller: Caller, request: SchoolCreate) -> School:
+    if request.term_end < request.term_start:
+        message = f"term_end={request.term_end} is before term_start={request.term_start}"
+        raise InvalidInputError("date_range_invalid", message, field="term_end")
+
+    timezone = request.timezone or COUNTRY_TIMEZONES[request.country][0]
+    language = request.language or select_default_language(request.country, caller.user.language)
+    school = insert_entity(
+        School(
+            **request.model_dump(exclude={"display_name", "timezone", "language"}),
+            timezone=timezone,
+            language=language,
+            figures_date=get_today(timezone),
+        )
+    )
+    insert_entity(
+        Term(
+            school_id=school.id,
+            name=_FIRST_TERM_NAMES[language],
+            start_date=request.term_start,
+            end_date=request.term_end,
+        )
+    )
+    insert_entity(
+        Member(
+            school_id=school.id,
+            user_id=caller.user.id,
+            role=Role.ADMIN,
+            display_name=request.display_name,
+        )
+    )
+    return school
+
+
+def update_school(caller: Caller, school_id: UUID, request: SchoolUpdate) -> School:
+    authorize_write(caller, school_id, Role.ADMIN)
+    school = db.session.get_one(School, school_id)
+    previous_window_days = school.alert_window_days
+    if request.country and request.country != school.country:
+        school.timezone = COUNTRY_TIMEZONES[request.country][0]
+    request.apply_changes(school)
+    if has_stale_figures(school) or school.alert_window_days != previous_window_days:
+        refresh_school_figures(school)
+    publish_change(school_id, Topic.SCHOOL, roles=list(Role))
+    return school
