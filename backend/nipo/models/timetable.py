@@ -1,10 +1,11 @@
 import datetime
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import SchoolEntity, build_school_foreign_key
+from nipo.rules.periods import DateRange
 
 
 class TimetableSlot(SchoolEntity):
@@ -13,9 +14,10 @@ class TimetableSlot(SchoolEntity):
         UniqueConstraint("school_id", "id"),
         build_school_foreign_key("class_id", "class_group", cascade=True),
         build_school_foreign_key("teacher_member_id", "member"),
+        Index(None, "class_id", "weekday"),
     )
 
-    class_id: Mapped[UUID] = mapped_column(index=True)
+    class_id: Mapped[UUID]
     teacher_member_id: Mapped[UUID] = mapped_column(index=True)
     subject: Mapped[str]
     weekday: Mapped[int]
@@ -29,6 +31,15 @@ class TimetableSlot(SchoolEntity):
     # slot is on the timetable.
     valid_from: Mapped[datetime.date | None]
     valid_until: Mapped[datetime.date | None]
+    # Equals valid_until when the slot was deleted before that day's lesson took place. A roll
+    # for that date is accepted but not expected.
+    cancelled_date: Mapped[datetime.date | None]
+
+    @property
+    def valid_dates(self) -> DateRange:
+        return DateRange(
+            self.valid_from or datetime.date.min, self.valid_until or datetime.date.max
+        )
 
 
 class Substitution(SchoolEntity):

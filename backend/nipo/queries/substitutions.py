@@ -1,0 +1,58 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Row, select
+
+from nipo.database.session import db
+from nipo.models import Member, Substitution, TimetableSlot
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.queries.pagination import fetch_page
+from nipo.queries.slots import SELECT_SLOTS, is_recent
+from nipo.rules.enums import STAFF_ROLES
+from nipo.schemas.slots import TimetableSlotResponse
+from nipo.schemas.substitutions import SubstitutionPage, SubstitutionQuery, SubstitutionResponse
+
+_SELECT_SUBSTITUTIONS = select(Substitution, Member.display_name).join(
+    Member, Member.id == Substitution.teacher_member_id
+)
+
+
+def get_substitution(substitution_id: UUID) -> SubstitutionResponse:
+    row = db.session.execute(_SELECT_SUBSTITUTIONS.where(Substitution.id == substitution_id)).one()
+    return _build_responses([row])[0]
+
+
+def list_substitutions(caller: Caller, query: SubstitutionQuery) -> SubstitutionPage:
+    statement = _SELECT_SUBSTITUTIONS.where(
+        caller.build_school_filter(Substitution.school_id, query.school_id, *STAFF_ROLES)
+    )
+    if query.slot_id:
+        get_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
+        statement = statement.where(Substitution.slot_id == query.slot_id)
+    if query.teacher_member_id:
+        get_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        statement = statement.where(Substitution.teacher_member_id == query.teacher_member_id)
+    if query.recent:
+        statement = statement.where(is_recent(Substitution.date, Substitution.school_id))
+
+    rows, next_cursor = fetch_page(statement, query, [Substitution.date, Substitution.slot_id])
+    return SubstitutionPage(items=_build_responses(rows), next_cursor=next_cursor)
+
+
+def _build_responses(rows: Sequence[Row[Substitution, str | None]]) -> list[SubstitutionResponse]:
+    slot_ids = {substitution.slot_id for substitution, _ in rows}
+    slot_rows = db.session.execute(SELECT_SLOTS.where(TimetableSlot.id.in_(slot_ids)))
+    slots_by_id = {row.id: TimetableSlotResponse.model_validate(row) for row in slot_rows}
+    return [
+        SubstitutionResponse(
+            id=substitution.id,
+            school_id=substitution.school_id,
+            slot_id=substitution.slot_id,
+            date=substitution.date,
+            teacher_member_id=substitution.teacher_member_id,
+            teacher_name=teacher_name,
+            slot=slots_by_id[substitution.slot_id],
+        )
+        for substitution, teacher_name in rows
+    ]

@@ -1,0 +1,90 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from nipo.rules.names import MAX_NAME_LENGTH, normalize_name
+from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.fields import NORMALIZED, PRINTABLE, Name, TimeOfDay
+
+Weekday = Annotated[int, Field(ge=1, le=6, description="1 is Monday and 6 is Saturday.")]
+Room = Annotated[
+    str,
+    StringConstraints(max_length=MAX_NAME_LENGTH),
+    NORMALIZED,
+    PRINTABLE,
+    AfterValidator(lambda room: normalize_name(room) or None),
+]
+
+
+class TimetableSlotQuery(ListQuery):
+    class_id: UUID | None = None
+    teacher_member_id: UUID | None = None
+    include_recently_ended: bool = Field(
+        default=False, description="Also list the slots that ended today or in the 7 days before."
+    )
+
+
+class TimetableSlotCreate(RequestModel):
+    class_id: UUID
+    teacher_member_id: UUID
+    subject: Name
+    weekday: Weekday
+    start: TimeOfDay
+    end: TimeOfDay
+    room: Room | None = None
+    repeat_weekdays: list[Weekday] = Field(
+        default=[],
+        max_length=6,
+        description="Creates the same slot on these weekdays too. One overlap refuses them all.",
+    )
+
+
+class TimetableSlotUpdate(UpdateModel):
+    nullable_fields = frozenset({"room"})
+
+    class_id: UUID | None = None
+    teacher_member_id: UUID | None = None
+    subject: Name | None = None
+    weekday: Weekday | None = None
+    start: TimeOfDay | None = None
+    end: TimeOfDay | None = None
+    room: Room | None = None
+
+
+class TimetableSlotResponse(ResponseModel):
+    """The slot accepts rolls from valid_from to valid_until, both inclusive; null is unbounded.
+
+    It is on the timetable while valid_until is null. No roll is expected before created_date or
+    on cancelled_date. teacher_name is null once the teacher's data is erased.
+    """
+
+    id: UUID
+    school_id: UUID
+    class_id: UUID
+    class_name: str
+    teacher_member_id: UUID
+    teacher_name: str | None
+    subject: str
+    weekday: int
+    start: TimeOfDay
+    end: TimeOfDay
+    room: str | None
+    created_date: date
+    valid_from: date | None
+    valid_until: date | None
+    cancelled_date: date | None
+
+
+class TimetableSlotPage(Page[TimetableSlotResponse]):
+    pass
+
+
+class SubjectResponse(ResponseModel):
+    name: str
+    slot_count: int
+
+
+class SubjectPage(Page[SubjectResponse]):
+    pass
