@@ -10,6 +10,7 @@ from werkzeug.serving import make_server
 
 from nipo.integrations.clock import Clock, read_system_clock
 from nipo_dev.app import create_dev_app
+from nipo_dev.demo.seed import TEST_LOGINS, seed_demo
 from nipo_dev.fixed_clock import FixedClock
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
@@ -20,6 +21,7 @@ def main() -> None:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000, help="0 selects a free port")
     parser.add_argument("--in-memory", action="store_true", help="keep no data after exit")
+    parser.add_argument("--demo", action="store_true", help="seed an empty database")
     parser.add_argument("--now", type=datetime.fromisoformat, help="fix the clock (ISO 8601)")
     arguments = parser.parse_args()
 
@@ -27,7 +29,11 @@ def main() -> None:
     clock: Clock = FixedClock(arguments.now) if arguments.now else read_system_clock
     with TemporaryDirectory() as temporary_directory:
         data_directory = Path(temporary_directory) if arguments.in_memory else DATA_DIRECTORY
-        _, wsgi_app = create_dev_app(data_directory, clock, in_memory=arguments.in_memory)
+        api, wsgi_app = create_dev_app(data_directory, clock, in_memory=arguments.in_memory)
+        if arguments.demo:
+            with api.app_context():
+                seed_demo()
+            print(f"Test logins: {', '.join(TEST_LOGINS.values())}")
         server = make_server(arguments.host, arguments.port, wsgi_app, threaded=True)
         print(f"API listening on port {server.port}", flush=True)
         server.serve_forever()

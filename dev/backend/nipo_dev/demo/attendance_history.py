@@ -1,0 +1,148 @@
+"""Simulates a school's attendance day by day, so that its alerts open as they really would."""
+
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, time, timedelta
+from random import Random
+from uuid import UUID
+
+from flask import current_app
+from sqlalchemy import update
+
+from nipo.database.session import db
+from nipo.integrations.clock import get_now
+from nipo.models import Alert, Excuse, Pupil, TimetableSlot
+from nipo.rules.enums import AlertState, AttendanceStatus, ExcuseState, ResolutionReason
+from nipo.services.alert_evaluation import evaluate_attendance_change
+from nipo_dev.demo.roll_generator import insert_rolls
+from nipo_dev.demo.school_generator import GeneratedSchool
+from nipo_dev.fixed_clock import FixedClock
+
+ILLNESS_PROBABILITY = 0.035
+SKIPPED_LESSON_PROBABILITY = 0.004
+LATE_PROBABILITY = 0.02
+
+
+@dataclass(frozen=True)
+class AbsencePattern:
+    """The probability of missing a whole day without an excuse, at the term's start and today."""
+
+    initial_probability: float
+    final_probability: float
+    # The pupil is also absent on every one of this many latest days.
+    final_absent_day_count: int = 0
+
+
+def simulate_attendance(
+    generated: GeneratedSchool,
+    patterns: Mapping[UUID, AbsencePattern],
+    roll_probability: float,
+    random: Random,
+) -> None:
+    now = get_now().astimezone(UTC)
+    school = generated.school
+    day_count = (now.date() - school.term_start).days + 1
+    for day_index in range(day_count):
+        day = school.term_start + timedelta(days=day_index)
+        slots = [
+            slot
+            for slot in generated.slots
+            if slot.weekday == day.isoweekday()
+            and datetime.combine(day, slot.end, UTC) <= now
+            and random.random() < roll_probability
+        ]
+        absent_pupil_ids = {
+            pupil_id
+            for pupil_id, pattern in patterns.items()
+            if random.random() < _get_absence_probability(pattern, day_index, day_count)
+        }
+        if slots:
+            with _fix_clock(min(now, datetime.combine(day, time(12), UTC))):
+                _simulate_day(generated, slots, day, absent_pupil_ids, random)
+                _resolve_old_alerts(generated, patterns)
+
+
+def _get_absence_probability(pattern: AbsencePattern, day_index: int, day_count: int) -> float:
+    if day_count - day_index <= pattern.final_absent_day_count:
+        return 1
+    increase = pattern.final_probability - pattern.initial_probability
+    return pattern.initial_probability + increase * (day_index / day_count) ** 2
+
+
+def _simulate_day(
+    generated: GeneratedSchool,
+    slots: list[TimetableSlot],
+    day: date,
+    absent_pupil_ids: set[UUID],
+    random: Random,
+) -> None:
+    pupil_ids = [pupil.id for pupil in generated.pupils]
+    ill_pupil_ids = {
+        pupil_id for pupil_id in pupil_ids if random.random() < ILLNESS_PROBABILITY
+    } - absent_pupil_ids
+    db.session.add_all(
+        Excuse(
+            school_id=generated.school.id,
+            pupil_id=pupil_id,
+            start_date=day,
+            end_date=day,
+            note="Certificat médical.",
+            author_member_id=generated.admin.id,
+            state=ExcuseState.ACCEPTED,
+            created_at=get_now(),
+        )
+        for pupil_id in ill_pupil_ids
+    )
+
+    def generate_status(pupil: Pupil) -> tuple[AttendanceStatus, bool]:
+        if pupil.id in ill_pupil_ids:
+            return AttendanceStatus.ABSENT, True
+        if pupil.id in absent_pupil_ids or random.random() < SKIPPED_LESSON_PROBABILITY:
+            return AttendanceStatus.ABSENT, False
+        is_late = random.random() < LATE_PROBABILITY
+        return (AttendanceStatus.LATE if is_late else AttendanceStatus.PRESENT), False
+
+    newly_absent_pupil_ids = insert_rolls(generated, slots, day, generate_status)
+    evaluate_attendance_change(
+        generated.school,
+        pupil_ids,
+        newly_absent_pupil_ids=newly_absent_pupil_ids,
+        corrected_pupil_ids=(),
+    )
+
+
+def _resolve_old_alerts(
+    generated: GeneratedSchool, patterns: Mapping[UUID, AbsencePattern]
+) -> None:
+    """Resolve alerts after a week, as an admin would, unless the pupil's absences are rising."""
+    declining_pupil_ids = [
+        pupil_id
+        for pupil_id, pattern in patterns.items()
+        if pattern.final_probability > pattern.initial_probability
+    ]
+    db.session.execute(
+        update(Alert)
+        .where(
+            Alert.school_id == generated.school.id,
+            Alert.state == AlertState.OPEN,
+            Alert.created_at <= get_now() - timedelta(weeks=1),
+            Alert.pupil_id.not_in(declining_pupil_ids),
+        )
+        .values(
+            state=AlertState.RESOLVED,
+            resolved_at=get_now(),
+            resolved_by=generated.admin.id,
+            resolution_reason=ResolutionReason.MANUAL,
+        )
+    )
+
+
+@contextmanager
+def _fix_clock(now: datetime) -> Iterator[None]:
+    original_clock = current_app.extensions["clock"]
+    current_app.extensions["clock"] = FixedClock(now)
+    try:
+        yield
+    finally:
+        current_app.extensions["clock"] = original_clock

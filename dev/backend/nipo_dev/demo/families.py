@@ -1,0 +1,112 @@
+"""The demo's parents, their messages and one pupil's follow-up."""
+
+from collections.abc import Iterable
+from datetime import timedelta
+from random import Random
+
+from sqlalchemy import delete, select, update
+
+from nipo.database.session import db
+from nipo.integrations.clock import get_now
+from nipo.models import Alert, AlertNote, Excuse, Member, Notification, ParentLink, Pupil
+from nipo.rules.enums import (
+    AbsenceCause,
+    AlertState,
+    ExcuseState,
+    FollowUpAction,
+    Gender,
+    NotificationChannel,
+    NotificationState,
+    Role,
+)
+from nipo_dev.demo.names import FIRST_NAMES
+from nipo_dev.demo.school_generator import GeneratedSchool, insert_member
+
+
+def link_parent(parent: Member, pupils: Iterable[Pupil]) -> None:
+    db.session.add_all(
+        ParentLink(school_id=parent.school_id, parent_member_id=parent.id, pupil_id=pupil.id)
+        for pupil in pupils
+    )
+
+
+def insert_sms_parents(generated: GeneratedSchool, pupils: Iterable[Pupil], random: Random) -> None:
+    for pupil in pupils:
+        if pupil.parent_phone:
+            name = f"{random.choice(FIRST_NAMES[Gender.FEMALE])} {pupil.last_name}"
+            parent = insert_member(generated.school, Role.PARENT, name, pupil.parent_phone)
+            link_parent(parent, [pupil])
+
+
+def mark_notifications_sent() -> None:
+    """Record the simulated past's messages as delivered, so that the worker sends none."""
+    admin_ids = select(Member.id).where(Member.role == Role.ADMIN)
+    db.session.execute(delete(Notification).where(Notification.recipient_member_id.in_(admin_ids)))
+    db.session.execute(
+        update(Notification).values(
+            state=NotificationState.SENT,
+            channel=NotificationChannel.SMS,
+            attempt_count=1,
+            sent_at=Notification.created_at,
+        )
+    )
+
+
+def insert_follow_up(pupil: Pupil, admin: Member, parent: Member) -> None:
+    """Add an admin's notes to the pupil's first open alert, and a parent's note to review."""
+    alert = db.session.scalars(
+        select(Alert)
+        .where(Alert.pupil_id == pupil.id, Alert.state == AlertState.OPEN)
+        .order_by(Alert.created_at, Alert.kind.desc())
+        .limit(1)
+    ).one()
+    now = get_now()
+    alert.state = AlertState.ACKNOWLEDGED
+    alert.acknowledged_at = alert.created_at + timedelta(hours=2)
+    alert.next_follow_up_date = now.date() + timedelta(days=1)
+    note_key = {"school_id": pupil.school_id, "alert_id": alert.id, "author_member_id": admin.id}
+    call_note = AlertNote(
+        **note_key,
+        created_at=alert.created_at + timedelta(hours=3),
+        action=FollowUpAction.CALL,
+        cause=AbsenceCause.WORK,
+        text="Elle aide au marché cette semaine. Sa mère accepte un rendez-vous.",
+    )
+    visit_note = AlertNote(
+        **note_key,
+        created_at=now - timedelta(hours=20),
+        action=FollowUpAction.HOME_VISIT,
+        next_follow_up_date=alert.next_follow_up_date,
+    )
+    excuse = Excuse(
+        school_id=pupil.school_id,
+        pupil_id=pupil.id,
+        start_date=now.date() - timedelta(days=2),
+        end_date=now.date() - timedelta(days=1),
+        note=f"{pupil.first_name} a dû m’aider au marché.",
+        author_member_id=parent.id,
+        state=ExcuseState.PENDING,
+        created_at=now - timedelta(hours=2),
+    )
+    db.session.add_all([call_note, visit_note, excuse])
+
+
+def insert_call_notes(generated: GeneratedSchool, random: Random) -> None:
+    """Record a call and its cause on each resolved alert."""
+    causes = [AbsenceCause.WORK, AbsenceCause.ILLNESS, AbsenceCause.FEES, AbsenceCause.DISTANCE]
+    alerts = db.session.scalars(
+        select(Alert).where(
+            Alert.school_id == generated.school.id, Alert.state == AlertState.RESOLVED
+        )
+    )
+    db.session.add_all(
+        AlertNote(
+            school_id=alert.school_id,
+            alert_id=alert.id,
+            author_member_id=generated.admin.id,
+            created_at=alert.created_at + timedelta(hours=3),
+            action=FollowUpAction.CALL,
+            cause=random.choices(causes, weights=[5, 3, 2, 1])[0],
+        )
+        for alert in alerts.all()
+    )

@@ -1,0 +1,57 @@
+"""Inserts rolls in bulk, with the counts that the server derives from them."""
+
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from datetime import UTC, date, datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import insert
+
+from nipo.database.session import db
+from nipo.models import AttendanceRecord, Pupil, Roll, TimetableSlot
+from nipo.rules.enums import AttendanceStatus
+from nipo.rules.periods import DateRange
+from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
+from nipo_dev.demo.school_generator import GeneratedSchool
+
+# Returns a pupil's status in one lesson, and whether an excuse covers it.
+StatusGenerator = Callable[[Pupil], tuple[AttendanceStatus, bool]]
+
+
+def insert_rolls(
+    generated: GeneratedSchool,
+    slots: Sequence[TimetableSlot],
+    day: date,
+    generate_status: StatusGenerator,
+) -> set[UUID]:
+    """Insert a roll on day for each slot, and return the pupils with an unexcused absence."""
+    school_id = generated.school.id
+    pupils_by_class_id = defaultdict(list)
+    for pupil in generated.pupils:
+        pupils_by_class_id[pupil.class_id].append(pupil)
+
+    rolls = []
+    records = []
+    absent_pupil_ids = set()
+    for slot in slots:
+        lesson_key = {"school_id": school_id, "slot_id": slot.id, "date": day}
+        rolls.append({**lesson_key, "class_id": slot.class_id, "revision": 1})
+        common_values = {
+            **lesson_key,
+            "taken_by": slot.teacher_member_id,
+            "client_id": uuid4(),
+            "synced_at": datetime.combine(day, slot.end, UTC),
+        }
+        for pupil in pupils_by_class_id[slot.class_id]:
+            status, excused = generate_status(pupil)
+            records.append(
+                {**common_values, "pupil_id": pupil.id, "status": status, "excused": excused}
+            )
+            if status is AttendanceStatus.ABSENT and not excused:
+                absent_pupil_ids.add(pupil.id)
+
+    db.session.execute(insert(Roll), rolls)
+    db.session.connection().execute(insert(AttendanceRecord), records)
+    recount_rolls(school_id, Roll.date == day)
+    recount_attendance_days([pupil.id for pupil in generated.pupils], DateRange(day, day))
+    return absent_pupil_ids
