@@ -1,0 +1,115 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select, text, update
+
+from nipo import models
+from nipo.database.access import bypass_row_policies
+from nipo.database.policies import ROW_POLICIES
+from tests.support.application import TODAY, open_system_session, open_user_session
+from tests.support.factories import create_member, insert_row
+
+ROLES = ("admin", "official", "teacher", "parent")
+VISIBLE_ROW_COUNTS = {
+    "sign_in_code": (0, 0, 0, 0),
+    "user_account": (1, 1, 1, 1),
+    "user_session": (1, 1, 1, 1),
+    "school": (1, 1, 1, 1),
+    "term": (1, 1, 1, 1),
+    "school_closure": (1, 1, 1, 1),
+    "member": (6, 3, 2, 3),
+    "invite": (1, 0, 0, 0),
+    "parent_link": (2, 0, 0, 1),
+    "deletion_request": (1, 0, 0, 0),
+    "class_group": (2, 2, 2, 1),
+    "pupil": (2, 2, 1, 1),
+    "enrollment": (2, 2, 1, 1),
+    "timetable_slot": (2, 2, 2, 1),
+    "substitution": (2, 2, 2, 0),
+    "roll": (2, 2, 1, 0),
+    "attendance_record": (2, 2, 1, 1),
+    "attendance_day": (2, 2, 1, 1),
+    "roll_submission": (2, 0, 1, 0),
+    "roll_change": (2, 0, 0, 0),
+    "excuse": (2, 0, 0, 1),
+    "alert": (2, 2, 1, 1),
+    "alert_note": (2, 0, 0, 0),
+    "notification": (2, 0, 0, 0),
+    "alert_notification": (2, 0, 0, 0),
+}
+
+
+def count_visible_rows(user_id):
+    with open_user_session(user_id) as session:
+        return {
+            name: session.scalar(text(f"SELECT count(*) FROM {name}"))
+            for name in models.Base.metadata.tables
+        }
+
+
+def list_visible_pupil_ids(member):
+    with open_user_session(member.user_id) as session:
+        return session.scalars(select(models.Pupil.id)).all()
+
+
+def test_every_table_has_a_policy():
+    assert {model.__tablename__ for model in ROW_POLICIES} == set(models.Base.metadata.tables)
+
+
+@pytest.mark.parametrize("role", ROLES)
+def test_unfiltered_queries_return_only_the_roles_rows(populated_school, role):
+    expected = {name: counts[ROLES.index(role)] for name, counts in VISIBLE_ROW_COUNTS.items()}
+
+    assert count_visible_rows(populated_school.members[role].user_id) == expected
+
+
+@pytest.mark.usefixtures("populated_school")
+def test_session_without_a_user_reads_nothing():
+    assert set(count_visible_rows(None).values()) == {0}
+
+
+@pytest.mark.parametrize("role", ["teacher", "parent"])
+def test_teacher_and_parent_read_their_own_pupil(populated_school, role):
+    pupil_ids = list_visible_pupil_ids(populated_school.members[role])
+
+    assert pupil_ids == [populated_school.own_class.pupil.id]
+
+
+@pytest.mark.parametrize("role", ROLES)
+def test_revoked_member_reads_no_pupil(populated_school, role):
+    with open_system_session() as session:
+        session.execute(update(models.Member).values(active=False))
+
+    assert list_visible_pupil_ids(populated_school.members[role]) == []
+
+
+def test_teacher_reads_no_pupil_after_their_slot_ends(teacher, slot, pupil):
+    with open_system_session() as session:
+        session.execute(update(models.TimetableSlot).values(valid_until=TODAY - timedelta(days=1)))
+
+    assert list_visible_pupil_ids(teacher) == []
+
+
+@pytest.mark.parametrize(("age_days", "pupil_count"), [(7, 1), (8, 0)])
+def test_substitute_reads_the_class_for_seven_days(school, slot, pupil, age_days, pupil_count):
+    substitute = create_member(school, "teacher")
+    insert_row(
+        models.Substitution(
+            school_id=school.id,
+            slot_id=slot.id,
+            date=TODAY - timedelta(days=age_days),
+            teacher_member_id=substitute.id,
+        )
+    )
+
+    assert len(list_visible_pupil_ids(substitute)) == pupil_count
+
+
+def test_entity_loaded_under_bypass_is_not_returned_afterwards(populated_school):
+    pupil_id = populated_school.other_class.pupil.id
+
+    with open_user_session(populated_school.members["parent"].user_id) as session:
+        with bypass_row_policies():
+            loaded_pupil = session.get(models.Pupil, pupil_id)
+
+        assert (loaded_pupil.id, session.get(models.Pupil, pupil_id)) == (pupil_id, None)
