@@ -3,6 +3,7 @@ import '../global.css';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import type { DeviceServices } from '@/services/device/types';
 import { reportError } from '@/services/errorReporting';
@@ -11,6 +12,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { FONT_ASSETS } from '@/theme/fonts';
 
 import { AppProviders } from './AppProviders';
+import { CrashScreen } from './CrashScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SessionEffects } from './SessionEffects';
 
@@ -38,7 +40,9 @@ export function App({ apiUrl, services }: AppProps): ReactElement | null {
   if (!isReady) return null;
   return (
     <AppProviders>
-      <RootNavigator />
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+        <RootNavigator />
+      </ErrorBoundary>
       {accountId !== undefined && <SessionEffects key={accountId} />}
     </AppProviders>
   );

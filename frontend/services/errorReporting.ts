@@ -5,12 +5,18 @@ import { showToast } from '@/stores/toastStore';
 import { ApiError, getErrorMessage } from './api/errors';
 import { getDeviceServices } from './device/deviceServices';
 
+/** Keeps the type and the stack frames. A library's message can quote a name or a file name. */
+function redactError(error: unknown): Error {
+  if (!(error instanceof Error)) return new Error(`a value of type ${typeof error} was thrown`);
+  const redactedError = new Error(error instanceof ApiError ? error.message : error.name);
+  redactedError.stack = error.stack?.replace(error.message, redactedError.message);
+  return redactedError;
+}
+
 /** Records a non-fatal error, unless it is a refusal or a network failure. */
 export function reportError(error: unknown): void {
   if (error instanceof ApiError && error.status !== HttpStatusCode.InternalServerError) return;
-  getDeviceServices().crashReporter.recordError(
-    error instanceof Error ? error : new Error(`a value of type ${typeof error} was thrown`),
-  );
+  getDeviceServices().crashReporter.recordError(redactError(error));
 }
 
 export function showErrorToast(error: unknown): void {

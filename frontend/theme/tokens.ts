@@ -42,12 +42,12 @@ const LIGHT_PALETTE: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { dark: DARK_PALETTE, light: LIGHT_PALETTE };
 
-/** The fonts' PostScript names, which iOS requires for an embedded font. */
+/** The font files' names, under which Android finds the embedded fonts without loading them. */
 export const FONT_FAMILIES = {
-  regular: 'Poppins-Regular',
-  medium: 'Poppins-Medium',
-  semibold: 'Poppins-SemiBold',
-  bold: 'Poppins-Bold',
+  regular: 'Poppins_400Regular',
+  medium: 'Poppins_500Medium',
+  semibold: 'Poppins_600SemiBold',
+  bold: 'Poppins_700Bold',
 };
 
 export const RADII = { card: 32, row: 22, button: 16, input: 14 };

@@ -21,8 +21,8 @@ export function getInitials(name: string): string {
 function buildSearchKey(text: string): string {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('’', "'")
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replaceAll('-', ' ')
     .toLowerCase();
 }
 

@@ -5,7 +5,7 @@ import { english } from '@/i18n/en';
 
 import type { ErrorBody } from './generated';
 
-/** A failed request. It holds no URL, header or request body, so it is safe to report. */
+/** A failed request. It holds no URL, header or request body. */
 export class ApiError extends Error {
   override name = 'ApiError';
 

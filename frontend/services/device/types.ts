@@ -62,6 +62,8 @@ export interface PushService {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
   getToken(): Promise<string>;
+  /** Invalidates the device's token, without the Nipo server. */
+  unregister(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
   subscribeToTaps(onTap: () => void): () => void;
 }

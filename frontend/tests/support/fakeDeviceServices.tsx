@@ -41,6 +41,7 @@ export function createFakeDeviceServices() {
       getPermission: jest.fn(async () => 'undetermined'),
       requestPermission: jest.fn(async () => 'granted'),
       getToken: jest.fn(async () => 'device-token'),
+      unregister: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },
     DateTimePicker: FakeDateTimePicker,

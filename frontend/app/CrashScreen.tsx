@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/ui';
+
+/** Resetting the boundary mounts a new navigator, which starts on its first screen. */
+export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 justify-center bg-page">
+      <EmptyState
+        icon="construct"
+        tone="warning"
+        title={t('common.crashTitle')}
+        message={t('common.crashMessage')}
+        action={{ label: t('common.backToHome'), icon: 'home', onPress: resetErrorBoundary }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { getApps } from '@react-native-firebase/app';
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+
+import { createCrashlyticsReporter } from '@/services/device/crashlyticsReporter';
+
+jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn() }));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(() => 'crashlytics'),
+  recordError: jest.fn(),
+}));
+
+it('sends an error to Crashlytics', () => {
+  getApps.mockReturnValue([{ name: '[DEFAULT]' }]);
+  const error = new Error('TypeError');
+
+  createCrashlyticsReporter().recordError(error);
+
+  expect(recordError).toHaveBeenCalledWith('crashlytics', error);
+});
+
+it('does not start Crashlytics in a build without a Firebase app', () => {
+  getApps.mockReturnValue([]);
+
+  createCrashlyticsReporter().recordError(new Error('TypeError'));
+
+  expect(getCrashlytics).not.toHaveBeenCalled();
+});
