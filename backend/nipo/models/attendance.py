@@ -23,7 +23,9 @@ class Roll(Base):
     class_id: Mapped[UUID] = mapped_column(primary_key=True)
     date: Mapped[datetime.date] = mapped_column(primary_key=True)
     slot_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # Incremented, and changed_at set, by each submission that changes a status.
     revision: Mapped[int]
+    changed_at: Mapped[datetime.datetime | None]
 
     # Derived from attendance records.
     girls_record_count: Mapped[int] = mapped_column(default=0)
@@ -41,7 +43,8 @@ class AttendanceRecord(Base):
         ForeignKeyConstraint(
             ["school_id", "date", "slot_id"], ["roll.school_id", "roll.date", "roll.slot_id"]
         ),
-        Index(None, "slot_id", "date"),
+        # Covers the row policy's columns, so that reading a lesson visits no table row.
+        Index("ix_attendance_record_lesson", "slot_id", "date", "status", "excused", "school_id"),
         {"sqlite_with_rowid": False},
     )
 

@@ -14,6 +14,7 @@ class RollSubmission(SchoolEntity):
     __tablename__ = "roll_submission"
     __table_args__ = (
         UniqueConstraint("school_id", "id"),
+        UniqueConstraint("school_id", "client_id"),
         build_school_foreign_key("slot_id", "timetable_slot", cascade=True),
         build_school_foreign_key("author_member_id", "member"),
         build_school_foreign_key("decided_by", "member"),
@@ -21,13 +22,16 @@ class RollSubmission(SchoolEntity):
         Index(None, "school_id", "outcome", "created_at"),
     )
 
-    client_id: Mapped[UUID] = mapped_column(unique=True)
+    client_id: Mapped[UUID]
     slot_id: Mapped[UUID]
     date: Mapped[datetime.date]
     author_member_id: Mapped[UUID | None]
     created_at: Mapped[datetime.datetime]
+    # The order of arrival among the lesson's submissions, which can share a created_at.
+    sequence_number: Mapped[int] = mapped_column(default=1)
+    record_count: Mapped[int] = mapped_column(default=0)
     outcome: Mapped[SubmissionOutcome]
-    # The roll's revision after this submission; None until it is applied.
+    # The roll revision that this submission created; None when it has changed no status.
     revision: Mapped[int | None]
     approval_reason: Mapped[ApprovalReason | None]
     decided_by: Mapped[UUID | None]
@@ -35,7 +39,10 @@ class RollSubmission(SchoolEntity):
 
 
 class RollChange(Base):
-    """One pupil's status in a submission, in its own row so that it is deleted with the pupil."""
+    """One pupil's status in a submission, in its own row so that it is deleted with the pupil.
+
+    A submission that awaits approval has a row for every pupil; any other, for its changes only.
+    """
 
     __tablename__ = "roll_change"
     __table_args__ = (

@@ -1,0 +1,72 @@
+"""Which dates a roll accepts, when it needs approval, and what a submission changes."""
+
+from collections.abc import Mapping, Set
+from datetime import date
+from typing import NamedTuple
+from uuid import UUID
+
+from nipo.errors import InvalidInputError
+from nipo.rules.enums import ApprovalReason, AttendanceStatus
+from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS, DateRange, get_window_range
+
+PupilStatuses = Mapping[UUID, AttendanceStatus]
+
+
+class StatusChange(NamedTuple):
+    pupil_id: UUID
+    previous_status: AttendanceStatus | None
+    status: AttendanceStatus
+
+
+def get_teacher_roll_range(today: date) -> DateRange:
+    """Return the dates for which a teacher's submission is not late."""
+    return get_window_range(today, TEACHER_ROLL_MAX_AGE_DAYS + 1)
+
+
+def validate_roll_date(
+    roll_date: date, *, today: date, weekday: int, slot_dates: DateRange, closure_name: str | None
+) -> None:
+    """closure_name is the name of the closure that holds roll_date, if there is one."""
+    if roll_date > today:
+        message = f"date={roll_date} is after today={today}"
+        raise InvalidInputError("roll_date_future", message, field="date")
+    if roll_date.isoweekday() != weekday:
+        message = f"date={roll_date} is not on the slot's weekday={weekday}"
+        raise InvalidInputError("roll_weekday_mismatch", message, field="date")
+    if roll_date not in slot_dates:
+        message = f"date={roll_date} is outside the slot's valid_from and valid_until"
+        raise InvalidInputError("roll_slot_inactive", message, field="date")
+    if closure_name is not None:
+        message = f"date={roll_date} is in a school closure"
+        raise InvalidInputError(
+            "roll_date_closed", message, field="date", details={"closure_name": closure_name}
+        )
+
+
+def find_approval_reason(
+    roll_date: date,
+    *,
+    today: date,
+    base_revision: int | None,
+    current_revision: int,
+    own_revisions: Set[int],
+) -> ApprovalReason | None:
+    """Return why a teacher's submission needs an admin's approval, or None when it needs none.
+
+    own_revisions are those that the same teacher created. They are no conflict: submissions
+    queued offline for one lesson all have the same base_revision.
+    """
+    if roll_date not in get_teacher_roll_range(today):
+        return ApprovalReason.LATE
+    if base_revision is None:
+        return None
+    later_revisions = set(range(base_revision + 1, current_revision + 1))
+    return ApprovalReason.CONFLICT if later_revisions - own_revisions else None
+
+
+def list_status_changes(saved: PupilStatuses, submitted: PupilStatuses) -> list[StatusChange]:
+    return [
+        StatusChange(pupil_id, saved.get(pupil_id), status)
+        for pupil_id, status in submitted.items()
+        if status != saved.get(pupil_id)
+    ]

@@ -1,0 +1,131 @@
+"""Receives an uploaded roll and decides its outcome."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from nipo.database.session import db
+from nipo.errors import ForbiddenError
+from nipo.integrations.clock import get_now, get_today
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import Member, RollSubmission, TimetableSlot
+from nipo.queries.caller import Caller
+from nipo.queries.lessons import (
+    Lesson,
+    find_closure_name,
+    get_roll_revision,
+    is_lesson_teacher,
+    list_lesson_submissions,
+    load_lesson,
+)
+from nipo.rules.enums import Role, SubmissionOutcome
+from nipo.rules.periods import DateRange
+from nipo.rules.rolls import StatusChange, find_approval_reason, validate_roll_date
+from nipo.schemas.rolls import RollUpload, RollUploadResultResponse, UploadOutcome
+from nipo.services.authorization import load_for_write
+from nipo.services.roll_records import (
+    apply_submission,
+    filter_enrolled_statuses,
+    insert_roll_changes,
+)
+
+_SELECT_BY_CLIENT_ID = select(RollSubmission).where(
+    RollSubmission.school_id == bindparam("school_id"),
+    RollSubmission.client_id == bindparam("client_id"),
+)
+
+
+def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
+    slot, member = load_for_write(caller, TimetableSlot, upload.slot_id, Role.ADMIN, Role.TEACHER)
+
+    # Precedes validation: a retry is a duplicate even if its lesson has since become invalid.
+    stored_submission = db.session.scalar(
+        _SELECT_BY_CLIENT_ID, {"school_id": slot.school_id, "client_id": upload.client_id}
+    )
+    if stored_submission is not None:
+        revision = get_roll_revision(slot, upload.date)
+        return _build_result(stored_submission, UploadOutcome.DUPLICATE, revision, [])
+
+    _validate_lesson(member, slot, upload.date)
+    lesson = load_lesson(member.school, slot, upload.date)
+    uploaded_statuses = upload.get_statuses()
+    statuses = filter_enrolled_statuses(lesson, uploaded_statuses)
+    submission = _build_submission(member, lesson, upload, record_count=len(statuses))
+    db.session.add(submission)
+
+    if submission.outcome == SubmissionOutcome.APPLIED:
+        changed_pupil_ids = apply_submission(lesson, submission, statuses, taken_by=member.id)
+    else:
+        changed_pupil_ids = []
+        insert_roll_changes(
+            submission,
+            [StatusChange(pupil_id, None, status) for pupil_id, status in statuses.items()],
+        )
+    publish_change(slot.school_id, Topic.ROLLS, pupil_ids=changed_pupil_ids, class_id=slot.class_id)
+
+    return _build_result(
+        submission,
+        UploadOutcome(submission.outcome),
+        submission.revision or lesson.revision,
+        [pupil_id for pupil_id in uploaded_statuses if pupil_id not in statuses],
+    )
+
+
+def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:
+    if member.role != Role.ADMIN and not is_lesson_teacher(member.id, slot, roll_date):
+        raise ForbiddenError(f"slot_id={slot.id} is another teacher's on date={roll_date}")
+    validate_roll_date(
+        roll_date,
+        today=get_today(member.school.timezone),
+        weekday=slot.weekday,
+        slot_dates=DateRange(slot.valid_from or date.min, slot.valid_until or date.max),
+        closure_name=find_closure_name(slot, roll_date),
+    )
+
+
+def _build_submission(
+    member: Member, lesson: Lesson, upload: RollUpload, *, record_count: int
+) -> RollSubmission:
+    earlier_submissions = list_lesson_submissions(lesson.slot, lesson.date)
+    approval_reason = None
+    if member.role != Role.ADMIN:
+        own_revisions = {
+            submission.revision
+            for submission in earlier_submissions
+            if submission.author_member_id == member.id and submission.revision is not None
+        }
+        approval_reason = find_approval_reason(
+            lesson.date,
+            today=get_today(member.school.timezone),
+            base_revision=upload.base_revision,
+            current_revision=lesson.revision,
+            own_revisions=own_revisions,
+        )
+    return RollSubmission(
+        school_id=member.school_id,
+        client_id=upload.client_id,
+        slot_id=lesson.slot.id,
+        date=lesson.date,
+        author_member_id=member.id,
+        created_at=get_now(),
+        sequence_number=len(earlier_submissions) + 1,
+        record_count=record_count,
+        outcome=SubmissionOutcome.PENDING_APPROVAL
+        if approval_reason
+        else SubmissionOutcome.APPLIED,
+        approval_reason=approval_reason,
+    )
+
+
+def _build_result(
+    submission: RollSubmission, outcome: UploadOutcome, revision: int, skipped_pupil_ids: list[UUID]
+) -> RollUploadResultResponse:
+    return RollUploadResultResponse(
+        client_id=submission.client_id,
+        outcome=outcome,
+        revision=revision,
+        skipped_pupil_ids=skipped_pupil_ids,
+        submission_outcome=submission.outcome,
+        approval_reason=submission.approval_reason,
+    )

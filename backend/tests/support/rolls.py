@@ -1,0 +1,25 @@
+"""Submits and reads rolls through the API."""
+
+from uuid import uuid4
+
+from tests.support.application import TODAY
+
+
+def build_roll_payload(slot, pupils, roll_date=TODAY, absent=(), late=(), **overrides):
+    statuses = {pupil.id: "absent" for pupil in absent} | {pupil.id: "late" for pupil in late}
+    records = [
+        {"pupil_id": str(pupil.id), "status": statuses.get(pupil.id, "present")} for pupil in pupils
+    ]
+    payload = {"client_id": str(uuid4()), "slot_id": str(slot.id), "date": roll_date.isoformat()}
+    return payload | {"records": records} | overrides
+
+
+def submit_roll(client, slot, pupils, roll_date=TODAY, **options):
+    return client.put("/rolls", json=build_roll_payload(slot, pupils, roll_date, **options))
+
+
+def read_statuses(client, slot, pupils, roll_date=TODAY):
+    """Return the saved status of each of pupils, or None for one who has no record."""
+    rolls = client.get(f"/rolls?slot_id={slot.id}&date={roll_date}").json["items"]
+    statuses = {item["pupil_id"]: item["status"] for roll in rolls for item in roll["records"]}
+    return [statuses.get(str(pupil.id)) for pupil in pupils]
