@@ -1,0 +1,82 @@
+"""The absences and late arrivals recorded in one class, by day and by pupil."""
+
+from collections import defaultdict
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from nipo.errors import ForbiddenError
+from nipo.models import AttendanceRecord, ClassGroup, Pupil, Roll
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.queries.report_scope import (
+    IS_REPORTED_RECORD,
+    fetch_report_rows,
+    get_period_dates,
+    get_report_periods,
+    list_reported_class_ids,
+)
+from nipo.queries.roll_sums import SUMS_BY_DATE, sum_roll_counts
+from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
+from nipo.rules.gender_counts import sum_gender_counts
+from nipo.schemas.class_absences import (
+    ClassAbsenceDayResponse,
+    ClassAbsencesQuery,
+    ClassAbsencesResponse,
+    PupilAbsenceCountsResponse,
+)
+
+_IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
+_ABSENT_COUNT = func.count().filter(_IS_ABSENT).label("absent_count")
+_SELECT_PUPIL_COUNTS = (
+    select(
+        Pupil.id.label("pupil_id"),
+        Pupil.first_name,
+        Pupil.last_name,
+        _ABSENT_COUNT,
+        func.count().filter(_IS_ABSENT, AttendanceRecord.excused).label("excused_count"),
+        func.count().filter(~_IS_ABSENT).label("late_count"),
+    )
+    .where(
+        IS_REPORTED_RECORD,
+        AttendanceRecord.status.in_([AttendanceStatus.ABSENT, AttendanceStatus.LATE]),
+        Pupil.id == AttendanceRecord.pupil_id,
+    )
+    .group_by(Pupil.id)
+    .order_by(_ABSENT_COUNT.desc(), Pupil.sort_key, Pupil.id)
+)
+_SELECT_DAILY_PUPIL_COUNTS = _SELECT_PUPIL_COUNTS.add_columns(Roll.date).group_by(Roll.date)
+
+
+def get_class_absences(
+    caller: Caller, class_id: UUID, query: ClassAbsencesQuery
+) -> ClassAbsencesResponse:
+    class_group = get_entity(ClassGroup, class_id)
+    school = caller.require_role(class_group.school_id, *STAFF_ROLES).school
+    if class_id not in list_reported_class_ids([school]):
+        raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
+
+    is_class = ClassGroup.id == class_id
+    periods = get_report_periods([school], query.period, query.date)
+    dates = get_period_dates(periods)
+    counts_by_date = sum_roll_counts(SUMS_BY_DATE.where(is_class), dates)
+    total_counts = sum_gender_counts(counts_by_date.values())
+    pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
+    for row in fetch_report_rows(_SELECT_DAILY_PUPIL_COUNTS.where(is_class), dates):
+        pupils_by_date[row.date].append(PupilAbsenceCountsResponse.model_validate(row))
+
+    return ClassAbsencesResponse.from_period(
+        periods[school.id],
+        school_id=school.id,
+        class_name=class_group.name,
+        attendance_rate=total_counts.attendance_rate,
+        absent_count=total_counts.absent_count,
+        days=[
+            ClassAbsenceDayResponse(
+                date=day, attendance_rate=counts.attendance_rate, pupils=pupils_by_date[day]
+            )
+            for day, counts in sorted(counts_by_date.items(), reverse=True)
+        ],
+        pupils=list(fetch_report_rows(_SELECT_PUPIL_COUNTS.where(is_class), dates)),
+    )

@@ -1,0 +1,102 @@
+"""Today's figures, for whole schools and by class."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import distinct, func, select
+
+from nipo.database.session import db
+from nipo.integrations.clock import get_today
+from nipo.models import Alert, AttendanceRecord, ClassGroup, Pupil, School
+from nipo.queries.admin_tasks import count_pending_decisions, find_setup_progress
+from nipo.queries.caller import Caller
+from nipo.queries.report_scope import (
+    IS_REPORTED_CLASS,
+    IS_REPORTED_RECORD,
+    REPORTED_CLASS_IDS,
+    SCHOOL_IDS,
+    fetch_report_rows,
+    get_lowest_gap_threshold,
+)
+from nipo.queries.roll_coverage import count_reported_rolls
+from nipo.queries.roll_sums import SUMS_BY_CLASS, SUMS_BY_SCHOOL, sum_roll_counts
+from nipo.rules.enums import STAFF_ROLES, AlertState, AttendanceStatus, Role
+from nipo.rules.gender_counts import GenderCounts, is_gap_flagged, sum_gender_counts
+from nipo.rules.periods import DateRange
+from nipo.schemas.dashboard import ClassDayPage, ClassDayResponse, DashboardQuery, DashboardResponse
+
+_COUNT_ABSENT_PUPILS = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
+    IS_REPORTED_RECORD, AttendanceRecord.status == AttendanceStatus.ABSENT
+)
+_COUNT_ABSENT_PUPILS_BY_CLASS = _COUNT_ABSENT_PUPILS.add_columns(ClassGroup.id).group_by(
+    ClassGroup.school_id, ClassGroup.id
+)
+# A pupil is at risk exactly while they have an unresolved alert.
+_COUNT_ALERTS_AND_PUPILS_AT_RISK = (
+    select(func.count(), func.count(distinct(Alert.pupil_id)))
+    .join_from(Alert, Pupil, Pupil.id == Alert.pupil_id)
+    .where(
+        Alert.school_id.in_(SCHOOL_IDS),
+        Alert.state != AlertState.RESOLVED,
+        Pupil.class_id.in_(REPORTED_CLASS_IDS),
+    )
+)
+_SELECT_CLASSES = (
+    select(ClassGroup.id, ClassGroup.name, ClassGroup.archived)
+    .where(IS_REPORTED_CLASS)
+    .order_by(ClassGroup.sort_key, ClassGroup.id)
+)
+
+
+def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
+    schools = caller.require_schools(query.school_id, *STAFF_ROLES)
+    days = _get_today_ranges(schools)
+    terms = {school.id: DateRange(school.term_start, school.term_end) for school in schools}
+    today_counts = sum_gender_counts(sum_roll_counts(SUMS_BY_SCHOOL, days).values())
+    gender_gap = sum_gender_counts(sum_roll_counts(SUMS_BY_SCHOOL, terms).values()).gender_gap
+    roll_counts = count_reported_rolls(caller, schools, days).values()
+    open_alert_count, at_risk_count = db.session.execute(
+        _COUNT_ALERTS_AND_PUPILS_AT_RISK, {"school_ids": list(days)}
+    ).one()
+    admin_school_ids = [school.id for school in schools if caller.has_role(school.id, Role.ADMIN)]
+    is_own_school = len(schools) == len(admin_school_ids) == 1
+
+    return DashboardResponse(
+        date=max(days.values()).end_date,
+        attendance_rate=today_counts.attendance_rate,
+        absent_pupil_count=sum(count for (count,) in fetch_report_rows(_COUNT_ABSENT_PUPILS, days)),
+        taken_roll_count=sum(counts.taken_count for counts in roll_counts),
+        expected_roll_count=sum(counts.expected_count for counts in roll_counts),
+        open_alert_count=open_alert_count,
+        at_risk_count=at_risk_count,
+        gender_gap=gender_gap,
+        is_gap_flagged=is_gap_flagged(gender_gap, get_lowest_gap_threshold(schools)),
+        pending_decisions=count_pending_decisions(admin_school_ids) if admin_school_ids else None,
+        setup=find_setup_progress(schools[0].id) if is_own_school else None,
+    )
+
+
+def list_class_days(caller: Caller, query: DashboardQuery) -> ClassDayPage:
+    days = _get_today_ranges(caller.require_schools(query.school_id, *STAFF_ROLES))
+    counts = sum_roll_counts(SUMS_BY_CLASS, days)
+    absent_pupil_counts = {
+        class_id: pupil_count
+        for pupil_count, class_id in fetch_report_rows(_COUNT_ABSENT_PUPILS_BY_CLASS, days)
+    }
+    items = [
+        ClassDayResponse(
+            class_id=class_id,
+            class_name=name,
+            attendance_rate=counts.get(class_id, GenderCounts()).attendance_rate,
+            absent_pupil_count=absent_pupil_counts.get(class_id, 0),
+        )
+        for class_id, name, is_archived in fetch_report_rows(_SELECT_CLASSES, days)
+        if class_id in counts or not is_archived
+    ]
+    items.sort(key=lambda item: (item.attendance_rate is None, item.attendance_rate or 0))
+    return ClassDayPage(date=max(days.values()).end_date, items=items, next_cursor=None)
+
+
+def _get_today_ranges(schools: Collection[School]) -> dict[UUID, DateRange]:
+    days = {school.id: get_today(school.timezone) for school in schools}
+    return {school_id: DateRange(day, day) for school_id, day in days.items()}

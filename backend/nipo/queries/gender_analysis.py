@@ -1,0 +1,96 @@
+"""Girls' and boys' attendance by class."""
+
+from decimal import Decimal
+
+from sqlalchemy import distinct, exists, func, or_, select
+
+from nipo.models import ClassGroup, Enrollment, Pupil, Roll
+from nipo.queries.caller import Caller
+from nipo.queries.report_scope import (
+    END_DATE,
+    IS_REPORTED_CLASS,
+    REPORTED_CLASS_IDS,
+    START_DATE,
+    fetch_report_rows,
+    get_lowest_gap_threshold,
+    get_period_dates,
+    get_report_periods,
+)
+from nipo.queries.roll_sums import SUMS_BY_CLASS, sum_roll_counts
+from nipo.rules.enums import STAFF_ROLES, Gender
+from nipo.rules.gender_counts import GenderCounts, sum_gender_counts
+from nipo.rules.report_periods import merge_report_periods
+from nipo.schemas.analysis import (
+    ClassGenderRatesResponse,
+    GenderAnalysisResponse,
+    GenderRatesResponse,
+    PeriodReportQuery,
+)
+
+_SELECT_CLASSES = (
+    select(
+        ClassGroup.id,
+        ClassGroup.school_id,
+        ClassGroup.name,
+        exists().where(
+            Roll.school_id == ClassGroup.school_id,
+            Roll.class_id == ClassGroup.id,
+            Roll.date <= END_DATE,
+        ),
+    )
+    .where(IS_REPORTED_CLASS)
+    .order_by(ClassGroup.sort_key, ClassGroup.id)
+)
+
+_SELECT_GROUP_SIZES = (
+    select(
+        Enrollment.class_id,
+        func.count(distinct(Pupil.id)).filter(Pupil.gender == Gender.FEMALE),
+        func.count(distinct(Pupil.id)).filter(Pupil.gender == Gender.MALE),
+    )
+    .join(Pupil, Pupil.id == Enrollment.pupil_id)
+    .where(
+        Enrollment.class_id.in_(REPORTED_CLASS_IDS),
+        or_(Enrollment.start_date.is_(None), Enrollment.start_date <= END_DATE),
+        or_(Enrollment.end_date.is_(None), Enrollment.end_date > START_DATE),
+    )
+    .group_by(Enrollment.class_id)
+)
+
+
+def get_gender_analysis(caller: Caller, query: PeriodReportQuery) -> GenderAnalysisResponse:
+    schools = caller.require_schools(query.school_id, *STAFF_ROLES)
+    schools_by_id = {school.id: school for school in schools}
+    periods = get_report_periods(schools, query.period, query.date)
+    dates = get_period_dates(periods)
+    counts = sum_roll_counts(SUMS_BY_CLASS, dates)
+    group_sizes = {
+        class_id: (girls_count, boys_count)
+        for class_id, girls_count, boys_count in fetch_report_rows(_SELECT_GROUP_SIZES, dates)
+    }
+
+    classes = []
+    for class_id, school_id, name, has_started in fetch_report_rows(_SELECT_CLASSES, dates):
+        # A class's first pupils have no start date, which would list it in every earlier period.
+        is_active = has_started or periods[school_id].next_date is None
+        if class_id in counts or (is_active and class_id in group_sizes):
+            girls_count, boys_count = group_sizes.get(class_id, (0, 0))
+            classes.append(
+                ClassGenderRatesResponse.from_counts(
+                    counts.get(class_id, GenderCounts()),
+                    schools_by_id[school_id].gap_flag_pts,
+                    class_id=class_id,
+                    class_name=name,
+                    girls_count=girls_count,
+                    boys_count=boys_count,
+                )
+            )
+    classes.sort(key=lambda row: (row.gender_gap is None, -abs(row.gender_gap or Decimal())))
+
+    return GenderAnalysisResponse.from_period(
+        merge_report_periods(periods.values()),
+        classes=classes,
+        overall_rates=GenderRatesResponse.from_counts(
+            sum_gender_counts(counts.values()), get_lowest_gap_threshold(schools)
+        ),
+    )

@@ -1,0 +1,107 @@
+"""The classes and dates that a report covers.
+
+A report's statement is built once, over the bind parameters of this module.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterator, Mapping, Sequence
+from datetime import date
+from typing import TypeVarTuple
+from uuid import UUID
+
+from sqlalchemy import BindParameter, Date, Row, Select, and_, bindparam, or_, select
+
+from nipo.database.scopes import caller_class, caller_member
+from nipo.database.session import db
+from nipo.integrations.clock import get_today
+from nipo.models import AttendanceRecord, ClassGroup, Roll, School, Term
+from nipo.rules.enums import Period, Role
+from nipo.rules.periods import DateRange
+from nipo.rules.report_periods import ReportPeriod, select_report_period
+
+ColumnTypes = TypeVarTuple("ColumnTypes")
+
+SCHOOL_IDS: BindParameter[UUID] = bindparam("school_ids", expanding=True)
+START_DATE = bindparam("start_date", type_=Date())
+END_DATE = bindparam("end_date", type_=Date())
+
+_SUPERVISED_SCHOOL_IDS = select(caller_member.c.school_id).where(
+    caller_member.c.role.in_([Role.ADMIN.value, Role.OFFICIAL.value])
+)
+
+# Row policies alone would add a teacher's own children and former lessons to their figures.
+IS_REPORTED_CLASS = and_(
+    ClassGroup.school_id.in_(SCHOOL_IDS),
+    or_(
+        ClassGroup.school_id.in_(_SUPERVISED_SCHOOL_IDS),
+        ClassGroup.id.in_(select(caller_class.c.id)),
+    ),
+)
+REPORTED_CLASS_IDS = select(ClassGroup.id).where(IS_REPORTED_CLASS)
+
+# These two conditions also join the tables that they name.
+IS_REPORTED_ROLL = and_(
+    IS_REPORTED_CLASS,
+    Roll.school_id == ClassGroup.school_id,
+    Roll.class_id == ClassGroup.id,
+    Roll.date.between(START_DATE, END_DATE),
+)
+IS_REPORTED_RECORD = and_(
+    IS_REPORTED_ROLL, AttendanceRecord.slot_id == Roll.slot_id, AttendanceRecord.date == Roll.date
+)
+
+_SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
+    Term.school_id.in_(SCHOOL_IDS)
+)
+
+
+def list_reported_class_ids(schools: Collection[School]) -> Sequence[UUID]:
+    parameters = {"school_ids": [school.id for school in schools]}
+    return db.session.scalars(REPORTED_CLASS_IDS, parameters).all()
+
+
+def get_lowest_gap_threshold(schools: Collection[School]) -> int:
+    """Return the gap_flag_pts that applies to figures pooled over schools."""
+    return min(school.gap_flag_pts for school in schools)
+
+
+def get_report_periods(
+    schools: Collection[School], period: Period, day: date | None
+) -> dict[UUID, ReportPeriod]:
+    """Return each school's period that holds day, which defaults to the school's today."""
+    terms: defaultdict[UUID, list[DateRange]] = defaultdict(list)
+    rows = db.session.execute(_SELECT_TERMS, {"school_ids": [school.id for school in schools]})
+    for school_id, start_date, end_date in rows:
+        terms[school_id].append(DateRange(start_date, end_date))
+
+    periods = {}
+    for school in schools:
+        today = get_today(school.timezone)
+        periods[school.id] = select_report_period(
+            period, day or today, terms=terms[school.id], today=today
+        )
+    return periods
+
+
+def get_period_dates(periods: Mapping[UUID, ReportPeriod]) -> dict[UUID, DateRange]:
+    return {school_id: period.dates for school_id, period in periods.items()}
+
+
+def group_school_ids_by_dates(
+    dates_by_school_id: Mapping[UUID, DateRange],
+) -> dict[DateRange, list[UUID]]:
+    groups: defaultdict[DateRange, list[UUID]] = defaultdict(list)
+    for school_id, dates in dates_by_school_id.items():
+        groups[dates].append(school_id)
+    return groups
+
+
+def fetch_report_rows(
+    statement: Select[*ColumnTypes], dates_by_school_id: Mapping[UUID, DateRange]
+) -> Iterator[Row[*ColumnTypes]]:
+    """Execute statement once for each group of schools that share their dates."""
+    for dates, school_ids in group_school_ids_by_dates(dates_by_school_id).items():
+        yield from db.session.execute(
+            statement,
+            {"school_ids": school_ids, "start_date": dates.start_date, "end_date": dates.end_date},
+        )

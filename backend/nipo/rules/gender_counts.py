@@ -1,0 +1,62 @@
+"""Attendance counts by gender, and the rates and the gap that they give."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from decimal import Decimal
+from typing import NamedTuple, TypeVar
+
+from nipo.rules.rates import calculate_attendance_rate
+
+KeyT = TypeVar("KeyT")
+
+
+class GenderCounts(NamedTuple):
+    girls_record_count: int = 0
+    girls_absent_count: int = 0
+    boys_record_count: int = 0
+    boys_absent_count: int = 0
+
+    @property
+    def absent_count(self) -> int:
+        return self.girls_absent_count + self.boys_absent_count
+
+    @property
+    def attendance_rate(self) -> Decimal | None:
+        record_count = self.girls_record_count + self.boys_record_count
+        return calculate_attendance_rate(record_count=record_count, absent_count=self.absent_count)
+
+    @property
+    def girls_rate(self) -> Decimal | None:
+        return calculate_attendance_rate(
+            record_count=self.girls_record_count, absent_count=self.girls_absent_count
+        )
+
+    @property
+    def boys_rate(self) -> Decimal | None:
+        return calculate_attendance_rate(
+            record_count=self.boys_record_count, absent_count=self.boys_absent_count
+        )
+
+    @property
+    def gender_gap(self) -> Decimal | None:
+        """The girls' rounded rate minus the boys', or None when either gender has no records."""
+        girls_rate, boys_rate = self.girls_rate, self.boys_rate
+        if girls_rate is None or boys_rate is None:
+            return None
+        return girls_rate - boys_rate
+
+
+def sum_gender_counts(counts: Iterable[GenderCounts]) -> GenderCounts:
+    return GenderCounts(*map(sum, zip(*counts, strict=True)))
+
+
+def group_gender_counts(items: Iterable[tuple[KeyT, GenderCounts]]) -> dict[KeyT, GenderCounts]:
+    """Return the sum of the counts that share each key."""
+    groups: defaultdict[KeyT, list[GenderCounts]] = defaultdict(list)
+    for key, counts in items:
+        groups[key].append(counts)
+    return {key: sum_gender_counts(group) for key, group in groups.items()}
+
+
+def is_gap_flagged(gender_gap: Decimal | None, gap_flag_pts: int) -> bool:
+    return gender_gap is not None and abs(gender_gap) >= gap_flag_pts

@@ -1,0 +1,18 @@
+"""Chronic absence, and the disclosure limit of follow-up causes."""
+
+from decimal import Decimal
+
+# A pupil who misses 10% or more of their lessons has a rate of at most this.
+CHRONIC_ABSENCE_MAX_RATE_PCT = 90
+
+# A smaller group could identify a pupil.
+MIN_DISCLOSED_PUPIL_COUNT = 5
+
+
+def is_chronically_absent(attendance_rate: Decimal | None) -> bool:
+    return attendance_rate is not None and attendance_rate <= CHRONIC_ABSENCE_MAX_RATE_PCT
+
+
+def suppress_small_count(pupil_count: int) -> int | None:
+    """Return None for a count under the limit. That includes 0: None does not prove a case."""
+    return pupil_count if pupil_count >= MIN_DISCLOSED_PUPIL_COUNT else None

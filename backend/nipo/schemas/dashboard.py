@@ -1,0 +1,54 @@
+import datetime
+from uuid import UUID
+
+from nipo.schemas.base import Page, RequestModel, ResponseModel
+from nipo.schemas.fields import Rate
+
+
+class DashboardQuery(RequestModel):
+    school_id: UUID | None = None
+
+
+class SetupProgressResponse(ResponseModel):
+    first_class_id: UUID | None
+    has_pupils: bool
+    has_teachers: bool
+    has_slots: bool
+
+
+class PendingDecisionsResponse(ResponseModel):
+    roll_count: int
+    excuse_count: int
+    deletion_request_count: int
+
+
+class DashboardResponse(ResponseModel):
+    """The gender gap covers the current term; the rate, absences and rolls cover `date`.
+
+    pending_decisions is for admins. setup is for the admin of one school, until its first roll.
+    """
+
+    date: datetime.date
+    attendance_rate: Rate | None
+    absent_pupil_count: int
+    taken_roll_count: int
+    expected_roll_count: int
+    open_alert_count: int
+    at_risk_count: int
+    gender_gap: Rate | None
+    is_gap_flagged: bool
+    pending_decisions: PendingDecisionsResponse | None
+    setup: SetupProgressResponse | None
+
+
+class ClassDayResponse(ResponseModel):
+    class_id: UUID
+    class_name: str
+    attendance_rate: Rate | None
+    absent_pupil_count: int
+
+
+class ClassDayPage(Page[ClassDayResponse]):
+    """Every class on one page, lowest rate first."""
+
+    date: datetime.date

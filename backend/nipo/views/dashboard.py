@@ -1,0 +1,21 @@
+from apiflask import APIBlueprint
+
+from nipo.queries import dashboard as dashboard_queries
+from nipo.schemas.dashboard import ClassDayPage, DashboardQuery, DashboardResponse
+from nipo.views.authentication import get_caller
+
+blueprint = APIBlueprint("dashboard", __name__)
+
+
+@blueprint.get("/dashboard")
+@blueprint.input(DashboardQuery, location="query")
+@blueprint.output(DashboardResponse)
+def get_dashboard(query_data: DashboardQuery) -> DashboardResponse:
+    return dashboard_queries.get_dashboard(get_caller(), query_data)
+
+
+@blueprint.get("/dashboard/classes")
+@blueprint.input(DashboardQuery, location="query")
+@blueprint.output(ClassDayPage)
+def list_class_days(query_data: DashboardQuery) -> ClassDayPage:
+    return dashboard_queries.list_class_days(get_caller(), query_data)
