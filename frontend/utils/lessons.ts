@@ -1,0 +1,59 @@
+/** The dates on which a slot has a lesson, derived on the phone so that it works offline. */
+
+import type { CalendarPeriod, TimetableSlot } from '@/services/api/generated';
+
+import { addDays, getWeekday } from './dates';
+
+type SlotDates = Pick<TimetableSlot, 'weekday' | 'valid_from' | 'valid_until'>;
+
+/** The term or closure that holds date. */
+export function findPeriod(periods: CalendarPeriod[], date: string): CalendarPeriod | undefined {
+  return periods.find(({ start_date, end_date }) => start_date <= date && date <= end_date);
+}
+
+/** Whether the server accepts a roll for date once that date has come. */
+export function acceptsRollOn(slot: SlotDates, date: string, closures: CalendarPeriod[]): boolean {
+  return (
+    getWeekday(date) === slot.weekday &&
+    (slot.valid_from ?? date) <= date &&
+    date <= (slot.valid_until ?? date) &&
+    !findPeriod(closures, date)
+  );
+}
+
+/** Like acceptsRollOn, but false for the lesson that the slot's deletion cancelled. */
+export function hasLessonOn(
+  slot: TimetableSlot,
+  date: string,
+  closures: CalendarPeriod[],
+): boolean {
+  return date !== slot.cancelled_date && acceptsRollOn(slot, date, closures);
+}
+
+/** The latest date, on or before date, for which the slot accepts a roll. */
+export function findLatestLessonDate(
+  slot: SlotDates,
+  date: string,
+  closures: CalendarPeriod[],
+): string | undefined {
+  const lastDate = slot.valid_until && slot.valid_until < date ? slot.valid_until : date;
+  const candidate = addDays(lastDate, -((getWeekday(lastDate) - slot.weekday + 7) % 7));
+  const closure = findPeriod(closures, candidate);
+  if (closure) return findLatestLessonDate(slot, addDays(closure.start_date, -1), closures);
+  return acceptsRollOn(slot, candidate, closures) ? candidate : undefined;
+}
+
+/** The slot's lesson dates from startDate to endDate, both inclusive. */
+export function listLessonDates(
+  slot: TimetableSlot,
+  startDate: string,
+  endDate: string,
+  closures: CalendarPeriod[],
+): string[] {
+  const dates = [];
+  const firstDate = addDays(startDate, (slot.weekday - getWeekday(startDate) + 7) % 7);
+  for (let date = firstDate; date <= endDate; date = addDays(date, 7)) {
+    if (hasLessonOn(slot, date, closures)) dates.push(date);
+  }
+  return dates;
+}
