@@ -9,6 +9,7 @@ from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 
+from nipo.commands import register_commands
 from nipo.database.session import db, init_database
 from nipo.integrations.clock import Clock
 from nipo.integrations.live_events import init_live_events
@@ -49,6 +50,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     JWTManager(app)
     Compress(app)
     register_views(app)
+    register_commands(app)
     init_rate_limits(app, settings)
     init_mail(app, settings)
     register_tasks(app, init_task_queue(app, settings))

@@ -18,6 +18,7 @@ import { buildColorVariables, buildNavigationTheme, buildPaperTheme } from '@/th
 import { PALETTES } from '@/theme/tokens';
 
 import { navigationRef } from './navigation/stack';
+import { useDeepLinks } from './navigation/useDeepLinks';
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   const scheme = useColorScheme();
@@ -25,6 +26,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const paperTheme = useMemo(() => buildPaperTheme(scheme), [scheme]);
   const navigationTheme = useMemo(() => buildNavigationTheme(scheme), [scheme]);
 
+  useDeepLinks();
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[scheme].page);
   }, [scheme]);

@@ -1,7 +1,14 @@
+import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+
+import { useNotificationTaps } from './navigation/useNotificationTaps';
 
 /** Background work that runs while an account is signed in. */
 export function SessionEffects(): null {
   useAccountRefresh();
+  useLiveUpdates();
+  usePushRegistration();
+  useNotificationTaps();
   return null;
 }

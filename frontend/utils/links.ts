@@ -11,12 +11,12 @@ const PATH_PATTERN = /\/(pupils|alerts|rolls|invites)(?:\/([\w-]*))?(?:\/([\w-]+
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const INVITE_CODE_PATTERN = /^[\dA-Z]{6}$/;
 
+/** A screen of the root stack. */
 export type Link =
-  | { kind: 'pupil'; pupilId: string }
-  | { kind: 'alert'; alertId: string }
-  | { kind: 'roll'; slotId: string; date?: string }
-  | { kind: 'invite'; code: string }
-  | { kind: 'malformed' };
+  | { name: 'PupilDetail'; params: { pupilId: string } }
+  | { name: 'AlertDetail'; params: { alertId: string } }
+  | { name: 'TakeRoll'; params: { slotId: string; date?: string } }
+  | { name: 'JoinSchool'; params: { code: string } };
 
 export function buildPupilLink(pupilId: string): string {
   return `${LINK_PREFIX}pupils/${pupilId}`;
@@ -31,19 +31,19 @@ function isIsoDate(text: string): boolean {
 }
 
 /** Returns null for a URL that names no screen, such as the one of a plain launch. */
-export function parseLink(url: string): Link | null {
+export function parseLink(url: string): Link | 'malformed' | null {
   const [, resource, parameter = '', date] = PATH_PATTERN.exec(url) ?? [];
   if (resource === undefined) return null;
 
   if (resource === 'invites') {
     const code = parameter.toUpperCase();
-    return INVITE_CODE_PATTERN.test(code) ? { kind: 'invite', code } : { kind: 'malformed' };
+    return INVITE_CODE_PATTERN.test(code) ? { name: 'JoinSchool', params: { code } } : 'malformed';
   }
   const id = parameter.toLowerCase();
-  if (!UUID_PATTERN.test(id)) return { kind: 'malformed' };
-  if (resource === 'pupils') return { kind: 'pupil', pupilId: id };
-  if (resource === 'alerts') return { kind: 'alert', alertId: id };
+  if (!UUID_PATTERN.test(id)) return 'malformed';
+  if (resource === 'pupils') return { name: 'PupilDetail', params: { pupilId: id } };
+  if (resource === 'alerts') return { name: 'AlertDetail', params: { alertId: id } };
   // Falling back to the default date would open another lesson's roll.
-  if (date !== undefined && !isIsoDate(date)) return { kind: 'malformed' };
-  return { kind: 'roll', slotId: id, date };
+  if (date !== undefined && !isIsoDate(date)) return 'malformed';
+  return { name: 'TakeRoll', params: { slotId: id, date } };
 }

@@ -1,5 +1,29 @@
 import type * as english from '../en/notifications';
 
-export const notifications: typeof english.notifications = {};
+export const notifications: typeof english.notifications = {
+  title: 'Notifications d’alerte',
+  status: {
+    enabled: 'Activées sur ce téléphone',
+    disabled: 'Désactivées',
+    disabledWithSms: 'Désactivées. Les alertes arrivent par SMS.',
+    denied: 'Bloquées dans les réglages du téléphone',
+  },
+  optInTitle: 'Le savoir tout de suite',
+  explanation: {
+    admin: 'Recevez une notification quand les absences d’un élève déclenchent une alerte.',
+    parent: 'Recevez une notification si votre enfant manque plusieurs cours.',
+  },
+  contentNotice: 'Elle n’indique que l’école, un prénom et les dates.',
+  turnOn: 'Activer',
+  turnOnLabel: 'Activer les notifications',
+  notNow: 'Plus tard',
+  turnedOn: 'Les notifications sont activées.',
+  turnedOff: 'Les notifications sont désactivées.',
+  deniedTitle: 'Notifications bloquées',
+  deniedMessage:
+    'Autorisez les notifications de Nipo dans les réglages du téléphone, puis revenez ici.',
+  openSettings: 'Ouvrir les réglages',
+  malformedLink: 'Ce lien est incomplet. Demandez qu’on vous le renvoie.',
+};
 
 export const notificationsErrors: typeof english.notificationsErrors = {};

@@ -41,12 +41,14 @@ export const nativePush: PushService = {
     await createAndroidChannel();
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },
+  unregister: Notifications.unregisterForNotificationsAsync,
   subscribeToTaps(onTap) {
-    function handleTap(): void {
+    function handleTap({ notification }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      onTap();
+      onTap(notification.request.content.title);
     }
-    if (Notifications.getLastNotificationResponse()) handleTap();
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleTap(launchResponse);
     const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
     return () => subscription.remove();
   },

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+
+import { getDeviceServices } from '@/services/device/deviceServices';
+import { reportError } from '@/services/errorReporting';
+import { preferActiveMembership } from '@/services/linkMembership';
+import { useSessionStore } from '@/stores/sessionStore';
+import { isAlertRecipient } from '@/utils/alertRecipients';
+
+import { switchMembership } from './navigationState';
+import { navigationRef } from './stack';
+
+/** A push carries no ids; its title is the school's name. */
+async function openAlerts(title: string | null): Promise<void> {
+  const memberships = useSessionStore.getState().account?.memberships ?? [];
+  const recipients = memberships.filter(isAlertRecipient);
+  const membership =
+    preferActiveMembership(recipients.filter(({ school }) => school.name === title)) ??
+    preferActiveMembership(recipients);
+  if (!membership) return;
+  await switchMembership(membership.id);
+  navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
+}
+
+export function useNotificationTaps(): void {
+  useEffect(
+    () => getDeviceServices().push.subscribeToTaps((title) => openAlerts(title).catch(reportError)),
+    [],
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Card, IconCircle, Text } from '@/components/ui';
+import { usePushActions } from '@/hooks/notifications/usePushActions';
+import { usePushOptIn, usePushStatus } from '@/hooks/notifications/usePushStatus';
+import { useMembership } from '@/hooks/useMembership';
+import { isAlertRecipient } from '@/utils/alertRecipients';
+
+/** Shown to an admin or a parent until they answer it. */
+export function NotificationOptInCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const isOptedIn = usePushOptIn();
+  const status = usePushStatus();
+  const actions = usePushActions();
+  if (isOptedIn !== undefined || !isAlertRecipient(membership)) return null;
+
+  return (
+    <Card shape="row" className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconCircle name="notifications" />
+        <View className="flex-1">
+          <Text variant="row" role="heading">
+            {t('notifications.optInTitle')}
+          </Text>
+          <Text variant="secondary">{actions.explanation}</Text>
+        </View>
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          isCompact
+          variant="text"
+          label={t('notifications.notNow')}
+          onPress={actions.declineNotifications}
+          className="flex-1"
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('notifications.turnOn')}
+          accessibilityLabel={t('notifications.turnOnLabel')}
+          isBusy={actions.isPending}
+          onPress={status === 'denied' ? actions.offerSystemSettings : actions.enableNotifications}
+          className="flex-1"
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { useAccount } from '@/hooks/useMembership';
+import { showErrorToast } from '@/services/errorReporting';
+import { disablePush, enablePush } from '@/services/notifications/pushRegistration';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { setPushOptIn } from '@/stores/pushStore';
+import { showToast } from '@/stores/toastStore';
+
+interface PushActions {
+  /** To show before the system prompt. */
+  explanation: string;
+  isPending: boolean;
+  enableNotifications: () => void;
+  disableNotifications: () => void;
+  declineNotifications: () => void;
+  offerSystemSettings: () => Promise<void>;
+}
+
+export function usePushActions(): PushActions {
+  const { t } = useTranslation();
+  const { id: accountId, memberships } = useAccount();
+  const isAdmin = memberships.some(({ role }) => role === 'admin');
+
+  async function offerSystemSettings(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('notifications.deniedTitle'),
+      message: t('notifications.deniedMessage'),
+      confirmLabel: t('notifications.openSettings'),
+      cancelLabel: t('notifications.notNow'),
+    });
+    if (!isConfirmed) return;
+    // The token is then registered when the app returns with the permission.
+    setPushOptIn(accountId, true);
+    await Linking.openSettings().catch(showErrorToast);
+  }
+
+  const enableMutation = useMutation({
+    mutationFn: () => enablePush(accountId),
+    onSuccess(permission) {
+      if (permission === 'granted') showToast(t('notifications.turnedOn'));
+    },
+  });
+  const disableMutation = useMutation({
+    mutationFn: () => disablePush(accountId),
+    onSuccess: () => showToast(t('notifications.turnedOff')),
+  });
+
+  return {
+    explanation: t(`notifications.explanation.${isAdmin ? 'admin' : 'parent'}`),
+    isPending: enableMutation.isPending || disableMutation.isPending,
+    enableNotifications: enableMutation.mutate,
+    disableNotifications: disableMutation.mutate,
+    declineNotifications: () => setPushOptIn(accountId, false),
+    offerSystemSettings,
+  };
+}

@@ -1,0 +1,52 @@
+/** Finds the membership under which a link's target opens. */
+
+import { selectMembership, useSessionStore } from '@/stores/sessionStore';
+import type { Link } from '@/utils/links';
+
+import { ApiError } from './api/errors';
+import { getAlert, getPupil, getSlot, type Membership, type RiskLevel } from './api/generated';
+
+type MembershipFilter = (membership: Membership) => boolean;
+
+/** Returns the active membership if it is among candidates, else the first candidate. */
+export function preferActiveMembership(candidates: Membership[]): Membership | undefined {
+  const activeMemberId = selectMembership(useSessionStore.getState())?.id;
+  return candidates.find(({ id }) => id === activeMemberId) ?? candidates[0];
+}
+
+/** The server omits a pupil's risk when only a parent link gives access to that pupil. */
+function buildPupilFilter(schoolId: string, risk: RiskLevel | null): MembershipFilter {
+  return ({ school_id, role }) => school_id === schoolId && (role === 'parent') === (risk === null);
+}
+
+async function fetchMembershipFilter(link: Link): Promise<MembershipFilter> {
+  switch (link.name) {
+    case 'PupilDetail': {
+      const { data: pupil } = await getPupil({ path: { pupil_id: link.params.pupilId } });
+      return buildPupilFilter(pupil.school_id, pupil.risk);
+    }
+    case 'AlertDetail': {
+      const { data: alert } = await getAlert({ path: { alert_id: link.params.alertId } });
+      return buildPupilFilter(alert.school_id, alert.pupil.risk);
+    }
+    case 'TakeRoll': {
+      const { data: slot } = await getSlot({ path: { slot_id: link.params.slotId } });
+      return ({ school_id, role }) =>
+        school_id === slot.school_id && (role === 'admin' || role === 'teacher');
+    }
+    case 'JoinSchool':
+      return () => true;
+  }
+}
+
+/** Resolves to undefined when the request fails: the link's screen then shows why. */
+export async function findLinkMembership(link: Link): Promise<Membership | undefined> {
+  const memberships = useSessionStore.getState().account?.memberships ?? [];
+  if (memberships.length <= 1) return memberships[0];
+  try {
+    return preferActiveMembership(memberships.filter(await fetchMembershipFilter(link)));
+  } catch (error) {
+    if (error instanceof ApiError) return undefined;
+    throw error;
+  }
+}

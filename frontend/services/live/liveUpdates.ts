@@ -1,0 +1,76 @@
+/** Holds a socket while the app is in the foreground, and refreshes what its events name. */
+
+import { io } from 'socket.io-client';
+
+import { httpClient } from '@/services/api/httpClient';
+import { queryClient } from '@/services/api/queryClient';
+
+import { subscribeToActivity } from './activity';
+import { type ChangeEvent, isQueryAffected } from './changeEvents';
+
+const BATCH_DELAY_MS = 500;
+const MAX_RECONNECTION_DELAY_MS = 60_000;
+
+/** A batch waits for the previous one's refetch, which it would otherwise cancel. */
+function createEventBatcher(): (event: ChangeEvent) => void {
+  const events: ChangeEvent[] = [];
+  let isScheduled = false;
+
+  function scheduleBatch(): void {
+    isScheduled = events.length > 0;
+    if (isScheduled) setTimeout(invalidateBatch, BATCH_DELAY_MS);
+  }
+
+  function invalidateBatch(): void {
+    const batch = events.splice(0);
+    void queryClient
+      .invalidateQueries({
+        predicate: (query) => batch.some((event) => isQueryAffected(query, event)),
+      })
+      .then(scheduleBatch);
+  }
+
+  return (event) => {
+    events.push(event);
+    if (!isScheduled) scheduleBatch();
+  };
+}
+
+/** The roll sync refreshes the queries that are stored for offline use. */
+function invalidateAfterMissedEvents(): void {
+  void queryClient.invalidateQueries(
+    { predicate: (query) => query.isActive() || !query.meta?.isRequiredOffline },
+    { cancelRefetch: false },
+  );
+}
+
+/** Returns a function that stops the updates. */
+export function startLiveUpdates(token: string): () => void {
+  // Socket.IO would read a path in the address as a namespace.
+  const { origin, pathname } = new URL(httpClient.getUri({ url: '/socket.io' }));
+  const socket = io(origin, {
+    path: pathname,
+    auth: { token },
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+  });
+
+  let hasMissedEvents = false;
+  function recordInterruption(): void {
+    hasMissedEvents = true;
+  }
+  socket.on('disconnect', recordInterruption);
+  socket.on('connect_error', recordInterruption);
+  socket.on('connect', () => hasMissedEvents && invalidateAfterMissedEvents());
+  socket.on('change', createEventBatcher());
+
+  const unsubscribe = subscribeToActivity((isActive) =>
+    isActive ? socket.connect() : socket.disconnect(),
+  );
+  return () => {
+    unsubscribe();
+    socket.disconnect();
+  };
+}
