@@ -18,6 +18,7 @@ from nipo.models import (
     Substitution,
     TimetableSlot,
 )
+from nipo.queries.calendar import contains_date
 from nipo.queries.enrollments import is_enrolled_on
 from nipo.queries.excuses import is_excused
 from nipo.rules.enums import AttendanceStatus
@@ -50,8 +51,7 @@ _SELECT_ENROLLED_PUPILS = select(
     Enrollment.pupil_id, is_excused(Enrollment.pupil_id, _DATE, _SLOT_ID)
 ).where(Enrollment.class_id == bindparam("class_id"), is_enrolled_on(_DATE))
 _SELECT_CLOSURE_NAME = select(SchoolClosure.name).where(
-    SchoolClosure.school_id == _SCHOOL_ID,
-    _DATE.between(SchoolClosure.start_date, SchoolClosure.end_date),
+    contains_date(SchoolClosure, _SCHOOL_ID, _DATE)
 )
 _SELECT_SUBMISSIONS = select(RollSubmission).where(
     RollSubmission.slot_id == _SLOT_ID, RollSubmission.date == _DATE

@@ -20,7 +20,6 @@ from nipo.queries.lessons import (
     load_lesson,
 )
 from nipo.rules.enums import Role, SubmissionOutcome
-from nipo.rules.periods import DateRange
 from nipo.rules.rolls import StatusChange, find_approval_reason, validate_roll_date
 from nipo.schemas.rolls import RollUpload, RollUploadResultResponse, UploadOutcome
 from nipo.services.authorization import load_for_write
@@ -79,7 +78,7 @@ def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> No
         roll_date,
         today=get_today(member.school.timezone),
         weekday=slot.weekday,
-        slot_dates=DateRange(slot.valid_from or date.min, slot.valid_until or date.max),
+        slot_dates=slot.valid_dates,
         closure_name=find_closure_name(slot, roll_date),
     )
 

@@ -1,7 +1,16 @@
+from uuid import UUID
+
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
+from nipo.queries import roll_summaries as summary_queries
 from nipo.queries import rolls as roll_queries
+from nipo.schemas.roll_summaries import (
+    ClassRollQuery,
+    RecentRollPage,
+    RecentRollQuery,
+    RollSummaryPage,
+)
 from nipo.schemas.rolls import RollPage, RollQuery, RollUpload, RollUploadResultResponse
 from nipo.services import rolls as roll_service
 from nipo.views.authentication import get_caller
@@ -22,3 +31,19 @@ def submit_roll(json_data: RollUpload) -> RollUploadResultResponse:
 @blueprint.output(RollPage)
 def list_rolls(query_data: RollQuery) -> RollPage:
     return roll_queries.list_rolls(get_caller(), query_data)
+
+
+@blueprint.get("/rolls/recent")
+@blueprint.input(RecentRollQuery, location="query")
+@blueprint.output(RecentRollPage)
+def list_recent_rolls(query_data: RecentRollQuery) -> RecentRollPage:
+    """List today's rolls, and those of the caller's own slots in the 7 days before."""
+    return summary_queries.list_recent_rolls(get_caller(), query_data)
+
+
+@blueprint.get("/classes/<uuid:class_id>/rolls")
+@blueprint.input(ClassRollQuery, location="query")
+@blueprint.output(RollSummaryPage)
+def list_class_rolls(class_id: UUID, query_data: ClassRollQuery) -> RollSummaryPage:
+    """List the class's rolls on a date, preceded by its last roll before that date."""
+    return summary_queries.list_class_rolls(get_caller(), class_id, query_data.date)

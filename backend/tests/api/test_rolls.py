@@ -1,5 +1,4 @@
 from collections import Counter
-from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
@@ -7,8 +6,8 @@ import pytest
 from sqlalchemy import event
 
 from nipo.database.session import db
-from nipo.models import Alert, AttendanceRecord, Excuse, Pupil, Roll
-from tests.support.application import NOW, TODAY
+from nipo.models import Alert, AttendanceRecord, Pupil, Roll
+from tests.support.application import TODAY
 from tests.support.factories import (
     create_class,
     create_closure,
@@ -16,12 +15,15 @@ from tests.support.factories import (
     create_pupils,
     create_roll,
     create_slot,
-    insert_row,
     list_rows,
 )
-from tests.support.rolls import build_roll_payload, read_statuses, submit_roll
-
-LAST_WEEK = TODAY - timedelta(days=7)
+from tests.support.rolls import (
+    LAST_WEEK,
+    build_roll_payload,
+    create_week_excuse,
+    read_statuses,
+    submit_roll,
+)
 
 
 def test_teacher_submission_saves_one_record_per_pupil(teacher_client, slot, class_group):
@@ -125,16 +127,7 @@ def test_resubmission_keeps_an_excuse(teacher_client, slot, pupil):
 
 @pytest.mark.parametrize(("state", "expected"), [("accepted", True), ("pending", False)])
 def test_only_an_accepted_excuse_covers_a_later_roll(teacher_client, slot, pupil, state, expected):
-    insert_row(
-        Excuse(
-            school_id=pupil.school_id,
-            pupil_id=pupil.id,
-            start_date=LAST_WEEK,
-            end_date=TODAY,
-            state=state,
-            created_at=NOW,
-        )
-    )
+    create_week_excuse(pupil, state)
 
     submit_roll(teacher_client, slot, [pupil], absent=[pupil])
 

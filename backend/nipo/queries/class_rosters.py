@@ -1,0 +1,114 @@
+"""Class rosters, from which the app lists the pupils of any roll while offline."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from hashlib import blake2b
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, or_, select
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.scopes import caller_class
+from nipo.database.session import db
+from nipo.errors import ForbiddenError
+from nipo.integrations.clock import get_today
+from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.rules.enums import ExcuseState, Role
+from nipo.rules.rolls import get_teacher_roll_range
+from nipo.schemas.class_rosters import (
+    ClassRosterResponse,
+    RosterVersionPage,
+    RosterVersionQuery,
+    RosterVersionResponse,
+)
+
+
+@dataclass
+class _Roster:
+    class_id: UUID
+    enrollments: list[Sequence[object]] = field(default_factory=list)
+    excuses: list[Sequence[object]] = field(default_factory=list)
+
+    @property
+    def version(self) -> str:
+        content = to_json([tuple(row) for row in self.enrollments + self.excuses])
+        return blake2b(content, digest_size=8).hexdigest()
+
+
+def get_roll_class(caller: Caller, class_id: UUID) -> tuple[ClassGroup, Member]:
+    """Return the class and the caller's member, who is an admin or one of its teachers."""
+    class_group = get_entity(ClassGroup, class_id)
+    member = caller.require_role(class_group.school_id, Role.ADMIN, Role.TEACHER)
+    if member.role == Role.TEACHER and class_id not in _list_roll_class_ids(member):
+        raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
+    return class_group, member
+
+
+def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
+    _, member = get_roll_class(caller, class_id)
+    (roster,) = _load_rosters(member, [class_id])
+    return ClassRosterResponse.model_validate(roster)
+
+
+def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVersionPage:
+    member = caller.require_role(query.school_id, Role.ADMIN, Role.TEACHER)
+    if query.class_id is None:
+        class_ids = _list_roll_class_ids(member)
+    else:
+        class_group = get_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        get_roll_class(caller, class_group.id)
+        class_ids = [class_group.id]
+    items = map(RosterVersionResponse.model_validate, _load_rosters(member, class_ids))
+    return RosterVersionPage(items=list(items), next_cursor=None)
+
+
+def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
+    is_listed = (
+        ~ClassGroup.archived
+        if member.role == Role.ADMIN
+        else ClassGroup.id.in_(select(caller_class.c.id))
+    )
+    return db.session.scalars(
+        select(ClassGroup.id).where(ClassGroup.school_id == member.school_id, is_listed)
+    ).all()
+
+
+# A teacher's policies hide excuses, and a moved pupil who is still on last week's rolls.
+@bypass_row_policies()
+def _load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[_Roster]:
+    earliest_date = get_teacher_roll_range(get_today(member.school.timezone)).start_date
+    conditions: list[ColumnElement[bool]] = [Enrollment.class_id.in_(class_ids)]
+    if member.role == Role.TEACHER:
+        conditions.append(or_(Enrollment.end_date.is_(None), Enrollment.end_date > earliest_date))
+    select_enrollments = (
+        select(
+            Enrollment.class_id,
+            Enrollment.pupil_id,
+            Enrollment.start_date,
+            Enrollment.end_date,
+            Pupil.first_name,
+            Pupil.last_name,
+            Pupil.gender,
+        )
+        .join(Pupil, Pupil.id == Enrollment.pupil_id)
+        .where(*conditions)
+        .order_by(Pupil.sort_key, Pupil.id, Enrollment.id)
+    )
+    select_excuses = (
+        select(
+            Enrollment.class_id, Excuse.pupil_id, Excuse.start_date, Excuse.end_date, Excuse.slot_id
+        )
+        .join(Excuse, Excuse.pupil_id == Enrollment.pupil_id)
+        .where(*conditions, Excuse.state == ExcuseState.ACCEPTED, Excuse.end_date >= earliest_date)
+        .order_by(Excuse.id)
+    )
+
+    rosters = {class_id: _Roster(class_id) for class_id in class_ids}
+    for enrollment in db.session.execute(select_enrollments):
+        rosters[enrollment.class_id].enrollments.append(enrollment)
+    for excuse in db.session.execute(select_excuses):
+        rosters[excuse.class_id].excuses.append(excuse)
+    return list(rosters.values())

@@ -1,0 +1,46 @@
+from datetime import date
+from uuid import UUID
+
+from nipo.rules.enums import Gender
+from nipo.schemas.base import Page, RequestModel, ResponseModel
+
+
+class RosterVersionQuery(RequestModel):
+    school_id: UUID
+    class_id: UUID | None = None
+
+
+class RosterEnrollmentResponse(ResponseModel):
+    """From start_date, inclusive, to end_date, exclusive. A null bound is open."""
+
+    pupil_id: UUID
+    first_name: str
+    last_name: str
+    gender: Gender
+    start_date: date | None
+    end_date: date | None
+
+
+class RosterExcuseResponse(ResponseModel):
+    """An accepted excuse. Its dates are inclusive, and a null slot_id covers every lesson."""
+
+    pupil_id: UUID
+    start_date: date
+    end_date: date
+    slot_id: UUID | None
+
+
+class RosterVersionResponse(ResponseModel):
+    """version changes whenever the class's roster does."""
+
+    class_id: UUID
+    version: str
+
+
+class ClassRosterResponse(RosterVersionResponse):
+    enrollments: list[RosterEnrollmentResponse]
+    excuses: list[RosterExcuseResponse]
+
+
+class RosterVersionPage(Page[RosterVersionResponse]):
+    pass

@@ -1,0 +1,41 @@
+import datetime
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from nipo.schemas.base import Page, RequestModel, ResponseModel
+from nipo.schemas.fields import IsoDate, TimeOfDay
+
+
+class ClassRollQuery(RequestModel):
+    date: IsoDate
+
+
+class RecentRollQuery(RequestModel):
+    school_id: UUID
+    synced_at: AwareDatetime | None = Field(
+        default=None, description="The `synced_at` of the previous response."
+    )
+
+
+class RollSummaryResponse(ResponseModel):
+    """A roll without its present pupils."""
+
+    slot_id: UUID
+    class_id: UUID
+    date: datetime.date
+    start: TimeOfDay
+    revision: int
+    absent_pupil_ids: list[UUID]
+    late_pupil_ids: list[UUID]
+
+
+class RollSummaryPage(Page[RollSummaryResponse]):
+    pass
+
+
+class RecentRollPage(RollSummaryPage):
+    """When is_incremental, `items` holds only the rolls changed since the previous response."""
+
+    synced_at: datetime.datetime
+    is_incremental: bool

@@ -1,0 +1,81 @@
+"""An admin's decision on submissions that await approval."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from nipo.database.session import db
+from nipo.errors import ConflictError, ForbiddenError
+from nipo.integrations.clock import get_now
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import Member, RollChange, RollSubmission, TimetableSlot
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.queries.lessons import load_lesson
+from nipo.queries.roll_submissions import ARRIVAL_ORDER
+from nipo.rules.enums import Role, SubmissionOutcome
+from nipo.rules.rolls import PupilStatuses, list_status_changes
+from nipo.schemas.roll_submissions import RollSubmissionBatchUpdate, RollSubmissionUpdate
+from nipo.services.authorization import authorize_write, load_for_write
+from nipo.services.roll_records import apply_submission, filter_enrolled_statuses, insert_history
+
+
+def decide_submission(caller: Caller, submission_id: UUID, request: RollSubmissionUpdate) -> None:
+    submission, admin = load_for_write(caller, RollSubmission, submission_id, Role.ADMIN)
+    if submission.outcome not in (SubmissionOutcome.PENDING_APPROVAL, request.outcome):
+        message = f"submission_id={submission_id} already has outcome={submission.outcome}"
+        raise ConflictError("submission_already_decided", message)
+    _decide_pending_submissions(admin, [submission], SubmissionOutcome(request.outcome))
+
+
+def decide_submissions(caller: Caller, request: RollSubmissionBatchUpdate) -> None:
+    admin = authorize_write(caller, request.school_id, Role.ADMIN)
+    submissions = db.session.scalars(
+        select(RollSubmission)
+        .where(
+            RollSubmission.school_id == request.school_id,
+            RollSubmission.id.in_(request.submission_ids),
+        )
+        .order_by(*ARRIVAL_ORDER)
+    ).all()
+    if len(submissions) < len(set(request.submission_ids)):
+        raise ForbiddenError("submission_ids holds an id that is missing or not accessible")
+    _decide_pending_submissions(admin, submissions, SubmissionOutcome(request.outcome))
+
+
+def _decide_pending_submissions(
+    admin: Member, submissions: Sequence[RollSubmission], outcome: SubmissionOutcome
+) -> None:
+    changed_pupil_ids: set[UUID] = set()
+    for submission in submissions:
+        if submission.outcome == SubmissionOutcome.PENDING_APPROVAL:
+            changed_pupil_ids.update(_apply_decision(admin, submission, outcome))
+    publish_change(admin.school_id, Topic.ROLLS, pupil_ids=changed_pupil_ids)
+
+
+def _apply_decision(
+    admin: Member, submission: RollSubmission, outcome: SubmissionOutcome
+) -> list[UUID]:
+    """Return the ids of the pupils whose status changed."""
+    submission.outcome = outcome
+    submission.decided_by = admin.id
+    submission.decided_at = get_now()
+
+    slot = get_entity(TimetableSlot, submission.slot_id)
+    lesson = load_lesson(admin.school, slot, submission.date)
+    statuses = filter_enrolled_statuses(lesson, _pop_proposed_statuses(submission))
+    if outcome == SubmissionOutcome.REJECTED:
+        insert_history(lesson, submission, list_status_changes(lesson.saved_statuses, statuses))
+        return []
+    # author_member_id is None after the author's data is erased.
+    taken_by = submission.author_member_id or admin.id
+    return apply_submission(lesson, submission, statuses, taken_by=taken_by)
+
+
+def _pop_proposed_statuses(submission: RollSubmission) -> PupilStatuses:
+    is_proposed = RollChange.submission_id == submission.id
+    rows = db.session.execute(select(RollChange.pupil_id, RollChange.status).where(is_proposed))
+    statuses = dict(rows.all())
+    db.session.execute(delete(RollChange).where(is_proposed))
+    return statuses
