@@ -1,9 +1,31 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GenderReport } from '@/components/analysis/GenderReport';
+import { SchoolSwitcher } from '@/components/dashboard/SchoolSwitcher';
 import { TabScreen } from '@/components/ui';
+import { useGenderAnalysis } from '@/hooks/analysis/useGenderAnalysis';
+import { useSchool } from '@/hooks/useMembership';
+import { formatSyncSubtitle, type PeriodSelection } from '@/utils/reports';
 
 export function AnalysisScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Analysis')}>{null}</TabScreen>;
+  const [schoolId, setSchoolId] = useState<string>();
+  const [selection, setSelection] = useState<PeriodSelection>({ period: 'month' });
+  const school = useSchool(schoolId);
+  const query = useGenderAnalysis(school.id, selection);
+
+  return (
+    <TabScreen
+      title={t('analysis.title')}
+      subtitle={formatSyncSubtitle(query.dataUpdatedAt) || school.name}
+    >
+      <SchoolSwitcher
+        label={school.name}
+        schoolId={school.id}
+        onChange={({ school_id }) => setSchoolId(school_id)}
+      />
+      <GenderReport school={school} query={query} selection={selection} onChange={setSelection} />
+    </TabScreen>
+  );
 }

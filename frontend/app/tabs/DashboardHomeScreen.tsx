@@ -1,9 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui';
+import { DashboardFigures, DashboardSkeleton } from '@/components/dashboard/DashboardFigures';
+import { PendingDecisionList } from '@/components/dashboard/PendingDecisionList';
+import { SchoolSwitcher } from '@/components/dashboard/SchoolSwitcher';
+import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
+import { QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
+import { useDashboard } from '@/hooks/dashboard/useDashboard';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { setActiveMember } from '@/stores/sessionStore';
+import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatSyncSubtitle } from '@/utils/reports';
 
 export function DashboardHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Home')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const { school, role } = membership;
+  const today = useSchoolToday();
+  const query = useDashboard(school.id);
+  const subtitle = query.data?.setup
+    ? t('dashboard.welcome', { name: membership.display_name })
+    : formatSyncSubtitle(query.dataUpdatedAt, capitalizeText(formatDate(today, 'short')));
+
+  function openAlerts(): void {
+    if (role === 'admin') navigation.navigate('Tabs', { screen: 'Alerts' });
+    else navigation.navigate('SchoolAlerts', { schoolId: school.id });
+  }
+
+  return (
+    <TabScreen title={school.name} subtitle={subtitle}>
+      <SchoolSwitcher
+        label={t('dashboard.switchSchool')}
+        schoolId={school.id}
+        onChange={({ id }) => setActiveMember(id)}
+      />
+      <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
+        {(dashboard) => (
+          <ScreenScrollView>
+            {dashboard.setup ? (
+              <SetupChecklist progress={dashboard.setup} />
+            ) : (
+              <DashboardFigures school={school} dashboard={dashboard} onOpenAlerts={openAlerts} />
+            )}
+            {dashboard.pending_decisions && (
+              <PendingDecisionList counts={dashboard.pending_decisions} />
+            )}
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
 }

@@ -1,9 +1,47 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui';
+import { PeriodTabs } from '@/components/analysis/PeriodControls';
+import { ReportSkeleton } from '@/components/analysis/ReportSkeleton';
+import { SchoolComparison } from '@/components/analysis/SchoolComparison';
+import { QueryBoundary, SkeletonBlock, TabScreen } from '@/components/ui';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { compareSchoolsOptions } from '@/services/api/generated';
+import { formatSyncSubtitle, type PeriodSelection } from '@/utils/reports';
+import type { SchoolOrder } from '@/utils/schoolOrder';
+
+const SKELETON = (
+  <ReportSkeleton>
+    {[0, 1, 2].map((index) => (
+      <SkeletonBlock key={index} className="h-32 rounded-row" />
+    ))}
+  </ReportSkeleton>
+);
 
 export function SchoolsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Schools')}>{null}</TabScreen>;
+  const [selection, setSelection] = useState<PeriodSelection>({ period: 'term' });
+  const [order, setOrder] = useState<SchoolOrder>('gap');
+  const query = useScreenQuery(compareSchoolsOptions({ query: selection }));
+  const schoolCount = query.data && t('analysis.schools.count', { count: query.data.items.length });
+
+  return (
+    <TabScreen
+      title={t('common.tabs.Schools')}
+      subtitle={formatSyncSubtitle(query.dataUpdatedAt, schoolCount)}
+    >
+      <PeriodTabs selection={selection} onChange={setSelection} />
+      <QueryBoundary query={query} skeleton={SKELETON}>
+        {(comparison) => (
+          <SchoolComparison
+            comparison={comparison}
+            selection={selection}
+            onChange={setSelection}
+            order={order}
+            onChangeOrder={setOrder}
+          />
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
 }

@@ -1,3 +1,55 @@
-export const dashboard = {};
+export const dashboard = {
+  welcome: 'Welcome, {{name}}',
+  switchSchool: 'Switch school',
+  attendanceToday: 'Attendance today',
+  attendanceOn: 'Attendance on {{date}}',
+  openClasses: 'See each class',
+  absentPupils_zero: 'Nobody is absent',
+  absentPupils_one: '{{count, number}} pupil absent',
+  absentPupils_other: '{{count, number}} pupils absent',
+  noRollYet: 'No roll taken yet',
+  rollsTaken_one: '{{count, number}} of {{expectedCount, number}} rolls',
+  rollsTaken_other: '{{count, number}} of {{expectedCount, number}} rolls',
+  openMissingRolls: 'See the missing rolls',
+  attendance: 'Attendance',
+  alertThreshold: 'Alert threshold {{rate}}',
+  openAlerts: 'Open alerts',
+  pupilsAtRisk: 'Pupils at risk',
+  genderGap: 'Gender gap',
+  noClassesTitle: 'No classes yet',
+  noClassesMessage: 'Figures appear here once the school has classes with pupils.',
+  decisions: {
+    title: 'Waiting for you',
+    rolls_one: '{{count, number}} roll to approve',
+    rolls_other: '{{count, number}} rolls to approve',
+    excuses_one: '{{count, number}} excuse note to review',
+    excuses_other: '{{count, number}} excuse notes to review',
+    deletions_one: '{{count, number}} deletion request',
+    deletions_other: '{{count, number}} deletion requests',
+  },
+  setup: {
+    title: 'Your school is ready',
+    message: 'Attendance and alerts will appear here after the first roll.',
+    done: 'Done',
+    createSchool: 'Create the school',
+    takeFirstRoll: 'Take the first roll',
+    classes: { title: 'Add a class', hint: 'Its name and level', action: 'Add your first class' },
+    pupils: {
+      title: 'Add pupils',
+      hint: 'One by one, or from a spreadsheet',
+      action: 'Add your first pupils',
+    },
+    teachers: {
+      title: 'Invite teachers',
+      hint: 'Each joins with a code',
+      action: 'Invite your first teacher',
+    },
+    timetable: {
+      title: 'Fill in the timetable',
+      hint: 'Teachers then see their lessons',
+      action: 'Add the first lesson',
+    },
+  },
+};
 
 export const dashboardErrors = {};

@@ -1,0 +1,26 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { GenderReport } from '@/components/analysis/GenderReport';
+import { StackScreen } from '@/components/ui';
+import { useGenderAnalysis } from '@/hooks/analysis/useGenderAnalysis';
+import { useSchool } from '@/hooks/useMembership';
+import { formatSyncSubtitle } from '@/utils/reports';
+
+export function SchoolAnalysisScreen({ route }: ScreenProps<'SchoolAnalysis'>): ReactElement {
+  const { t } = useTranslation();
+  const { schoolId } = route.params;
+  const [selection, setSelection] = useState(route.params.selection);
+  const school = useSchool(schoolId);
+  const query = useGenderAnalysis(schoolId, selection);
+
+  return (
+    <StackScreen
+      title={t('analysis.title')}
+      subtitle={formatSyncSubtitle(query.dataUpdatedAt, school.name)}
+    >
+      <GenderReport school={school} query={query} selection={selection} onChange={setSelection} />
+    </StackScreen>
+  );
+}

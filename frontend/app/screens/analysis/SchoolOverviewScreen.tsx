@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { ClassGapSection } from '@/components/analysis/ClassGapSection';
+import { DashboardFigures, DashboardSkeleton } from '@/components/dashboard/DashboardFigures';
+import { QueryBoundary, ScreenScrollView, StackScreen } from '@/components/ui';
+import { useDashboard } from '@/hooks/dashboard/useDashboard';
+import { useSchool } from '@/hooks/useMembership';
+import { formatSyncSubtitle } from '@/utils/reports';
+
+export function SchoolOverviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'SchoolOverview'>): ReactElement {
+  const { schoolId, selection = { period: 'term' } } = route.params;
+  const school = useSchool(schoolId);
+  const query = useDashboard(schoolId);
+
+  return (
+    <StackScreen
+      title={school.name}
+      subtitle={formatSyncSubtitle(query.dataUpdatedAt, school.city)}
+    >
+      <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
+        {(dashboard) => (
+          <ScreenScrollView>
+            <DashboardFigures
+              school={school}
+              dashboard={dashboard}
+              onOpenAlerts={() => navigation.navigate('SchoolAlerts', { schoolId })}
+            />
+            <ClassGapSection schoolId={schoolId} selection={selection} />
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

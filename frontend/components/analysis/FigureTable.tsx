@@ -1,0 +1,105 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+
+// Columns have a fixed width, which limits how far their text can grow.
+const CELL_CLASSES = 'w-[72px] items-end';
+const CELL_FONT_SCALE = 1.2;
+
+export function TableHeader({
+  title,
+  columns,
+}: {
+  title?: string;
+  columns: string[];
+}): ReactElement {
+  return (
+    <View aria-hidden className="flex-row px-3 pb-1">
+      <Text variant="caption" className="flex-1">
+        {title}
+      </Text>
+      {columns.map((column) => (
+        <View key={column} className={CELL_CLASSES}>
+          <Text variant="caption" maxFontSizeMultiplier={CELL_FONT_SCALE}>
+            {column}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface TableRowProps {
+  title: string;
+  subtitle?: string;
+  /** The whole row in words: a screen reader does not see the column headers. */
+  accessibilityLabel: string;
+  isFlagged?: boolean;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+export function TableRow({
+  title,
+  subtitle,
+  accessibilityLabel,
+  isFlagged,
+  onPress,
+  children,
+}: TableRowProps): ReactElement {
+  const props = {
+    'aria-label': accessibilityLabel,
+    className: clsx(
+      'my-0.5 min-h-12 flex-row items-center rounded-button px-3 py-1.5',
+      isFlagged ? 'bg-danger/10' : 'bg-transparent',
+    ),
+  };
+  const content = (
+    <>
+      <View className="flex-1">
+        <Text weight="semibold">{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable {...props} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...props} accessible role="group">
+      {content}
+    </View>
+  );
+}
+
+interface TableCellProps {
+  value: string;
+  caption?: string;
+  isFlagged?: boolean;
+}
+
+export function TableCell({ value, caption, isFlagged }: TableCellProps): ReactElement {
+  return (
+    <View className={CELL_CLASSES}>
+      <View className="flex-row items-center gap-1">
+        {isFlagged && <Icon name="flag" color="danger" size={13} />}
+        <Text
+          color={isFlagged ? 'danger' : 'foreground'}
+          weight={isFlagged ? 'semibold' : 'regular'}
+          maxFontSizeMultiplier={CELL_FONT_SCALE}
+        >
+          {value}
+        </Text>
+      </View>
+      {caption ? (
+        <Text variant="caption" maxFontSizeMultiplier={CELL_FONT_SCALE} className="text-right">
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { QueryBoundary, SkeletonBlock } from '@/components/ui';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import {
+  getAttendanceTrendOptions,
+  getGenderOutcomesOptions,
+  type School,
+} from '@/services/api/generated';
+
+import { CausesCard, OutcomesCard } from './OutcomeCards';
+import { TrendCharts } from './TrendCharts';
+
+const SKELETON = <SkeletonBlock className="h-72 rounded-card" />;
+
+/** The trend and the outcomes of the term that holds date. */
+export function TermReports({ school, date }: { school: School; date: string }): ReactElement {
+  // Every period of the current term shares one cache entry.
+  const query = { school_id: school.id, date: date < school.term_start ? date : undefined };
+  const trendQuery = useScreenQuery(getAttendanceTrendOptions({ query }));
+  const outcomesQuery = useScreenQuery(getGenderOutcomesOptions({ query }));
+
+  return (
+    <>
+      <QueryBoundary isInline query={trendQuery} skeleton={SKELETON}>
+        {(trend) => <TrendCharts trend={trend} />}
+      </QueryBoundary>
+      <QueryBoundary isInline query={outcomesQuery} skeleton={SKELETON}>
+        {(outcomes) => (
+          <>
+            <OutcomesCard schoolId={school.id} outcomes={outcomes} />
+            <CausesCard causes={outcomes.causes} />
+          </>
+        )}
+      </QueryBoundary>
+    </>
+  );
+}

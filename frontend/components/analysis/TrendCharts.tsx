@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartCard } from '@/components/charts/ChartCard';
+import { GenderBarChart } from '@/components/charts/GenderBarChart';
+import { GenderLineChart } from '@/components/charts/GenderLineChart';
+import type { AttendanceTrend } from '@/services/api/generated';
+import { formatDate, formatWeekday } from '@/utils/formatDates';
+import { formatRate } from '@/utils/formatNumbers';
+import { formatTerm, sortAscending } from '@/utils/reports';
+
+export function TrendCharts({ trend }: { trend: AttendanceTrend }): ReactElement | null {
+  const { t } = useTranslation();
+  const [lowestWeekday] = sortAscending(trend.weekdays, (rates) => rates.attendance_rate);
+  if (!lowestWeekday) return null;
+
+  return (
+    <>
+      <ChartCard title={t('analysis.trend.title')} subtitle={formatTerm(trend)}>
+        <GenderLineChart
+          points={trend.weeks.map((rates) => {
+            const date = formatDate(rates.start_date, 'dayMonth');
+            return { label: date, description: t('analysis.trend.week', { date }), rates };
+          })}
+        />
+      </ChartCard>
+      <ChartCard
+        title={t('analysis.trend.weekdaysTitle')}
+        subtitle={t('analysis.trend.lowestWeekday', {
+          weekday: formatWeekday(lowestWeekday.weekday, 'long'),
+          rate: formatRate(lowestWeekday.attendance_rate),
+        })}
+      >
+        <GenderBarChart
+          points={trend.weekdays.map((rates) => ({
+            label: formatWeekday(rates.weekday, 'short'),
+            description: formatWeekday(rates.weekday, 'long'),
+            rates,
+          }))}
+        />
+      </ChartCard>
+    </>
+  );
+}

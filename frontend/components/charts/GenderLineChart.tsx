@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Line, Scatter } from 'victory-native';
+
+import { Text } from '@/components/ui';
+import { usePalette } from '@/hooks/useTheme';
+
+import { GenderChartFrame, type GenderChartPoint } from './GenderChartFrame';
+
+const MAX_LABEL_COUNT = 4;
+const AXIS_STEP = 10;
+
+function calculateMinRate(points: GenderChartPoint[]): number {
+  const values = points.flatMap(({ rates }) => [rates.girls_rate ?? 100, rates.boys_rate ?? 100]);
+  return Math.floor(Math.min(100 - AXIS_STEP, ...values) / AXIS_STEP) * AXIS_STEP;
+}
+
+/** A point without a rate interrupts its line. */
+export function GenderLineChart({ points }: { points: GenderChartPoint[] }): ReactElement {
+  const palette = usePalette();
+  const labelInterval = Math.ceil(points.length / MAX_LABEL_COUNT);
+
+  return (
+    <GenderChartFrame
+      points={points}
+      minRate={calculateMinRate(points)}
+      horizontalAxis={points.map(({ label }, index) => (
+        <View key={index} className="flex-1 items-center">
+          {index % labelInterval === 0 && (
+            <Text variant="caption" allowFontScaling={false} className="w-16 text-center">
+              {label}
+            </Text>
+          )}
+        </View>
+      ))}
+    >
+      {({ points: { girls_rate, boys_rate } }) => (
+        <>
+          <Line points={boys_rate} color={palette.boys} strokeWidth={2.5} />
+          <Scatter points={boys_rate} color={palette.boys} shape="square" radius={3.5} />
+          <Line points={girls_rate} color={palette.girls} strokeWidth={2.5} />
+          <Scatter points={girls_rate} color={palette.girls} radius={4} />
+        </>
+      )}
+    </GenderChartFrame>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RateGauge } from '@/components/charts/RateGauge';
+import { Badge, Card, Legend, Text, Touchable } from '@/components/ui';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import type { Dashboard, School } from '@/services/api/generated';
+import { formatPercentage, formatRate } from '@/utils/formatNumbers';
+import { formatAbsentPupils, formatAttendanceTitle } from '@/utils/reports';
+
+interface AttendanceCardProps {
+  school: School;
+  dashboard: Dashboard;
+}
+
+export function AttendanceCard({ school, dashboard }: AttendanceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = formatAttendanceTitle(dashboard.date, useSchoolToday(school.id));
+  const { attendance_rate, taken_roll_count, expected_roll_count } = dashboard;
+  const absences = formatAbsentPupils(dashboard);
+  const threshold = t('dashboard.alertThreshold', { rate: formatPercentage(school.risk_rate_pct) });
+  const rolls = t('dashboard.rollsTaken', {
+    count: taken_roll_count,
+    expectedCount: expected_roll_count,
+  });
+
+  return (
+    <Card outline="primary">
+      <View className="-mt-3 min-h-12 flex-row items-center justify-between gap-2">
+        <Text variant="section" role="heading" className="shrink">
+          {title}
+        </Text>
+        {expected_roll_count > 0 && (
+          <Touchable
+            accessibilityHint={t('dashboard.openMissingRolls')}
+            className="min-h-12 max-w-[50%] justify-center"
+            onPress={() => navigation.navigate('MissingRolls', { schoolId: school.id })}
+          >
+            <Badge
+              label={rolls}
+              tone={taken_roll_count < expected_roll_count ? 'warning' : 'success'}
+            />
+          </Touchable>
+        )}
+      </View>
+      <Touchable
+        aria-label={`${title}: ${formatRate(attendance_rate)}. ${absences}. ${threshold}`}
+        accessibilityHint={t('dashboard.openClasses')}
+        className="gap-3"
+        onPress={() => navigation.navigate('DayAttendance', { schoolId: school.id })}
+      >
+        <RateGauge rate={attendance_rate} threshold={school.risk_rate_pct} caption={absences} />
+        <Legend
+          items={[
+            { label: t('dashboard.attendance'), color: 'primary' },
+            { label: threshold, color: 'muted' },
+          ]}
+        />
+      </Touchable>
+    </Card>
+  );
+}

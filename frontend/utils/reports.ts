@@ -1,0 +1,68 @@
+/** The period that a report covers, and the texts that reports share. */
+
+import { i18n } from '@/i18n';
+import type { Period, School } from '@/services/api/generated';
+import type { ColorName } from '@/theme/tokens';
+
+import { capitalizeText, formatDate, formatDateRange, formatSyncTime } from './formatDates';
+import { formatRate } from './formatNumbers';
+
+export interface PeriodSelection {
+  period: Period;
+  /** A date in the period. Omitted for the current one, whose cache entry then outlasts the day. */
+  date?: string;
+}
+
+export interface PeriodDates {
+  start_date: string;
+  end_date: string;
+}
+
+export function formatPeriod(period: Period, { start_date, end_date }: PeriodDates): string {
+  if (period === 'month') return capitalizeText(formatDate(start_date, 'month'));
+  return `${formatDateRange(start_date, end_date)} ${end_date.slice(0, 4)}`;
+}
+
+export function formatTerm(term: PeriodDates): string {
+  return i18n.t('analysis.termDates', { dates: formatPeriod('term', term) });
+}
+
+/** "n/a" for a gender without pupils, and "—" for pupils without records. */
+export function formatGenderRate(rate: number | null, hasPupils: boolean): string {
+  return rate === null && !hasPupils ? i18n.t('analysis.notApplicable') : formatRate(rate);
+}
+
+/** Cached figures can be those of an earlier day. */
+export function formatAttendanceTitle(date: string, today: string): string {
+  return date === today
+    ? i18n.t('dashboard.attendanceToday')
+    : i18n.t('dashboard.attendanceOn', { date: formatDate(date, 'dayMonth') });
+}
+
+export function formatAbsentPupils(day: {
+  attendance_rate: number | null;
+  absent_pupil_count: number;
+}): string {
+  return day.attendance_rate === null
+    ? i18n.t('dashboard.noRollYet')
+    : i18n.t('dashboard.absentPupils', { count: day.absent_pupil_count });
+}
+
+/** Appends the time of a query's data to prefix. updatedAt is 0 until the query has data. */
+export function formatSyncSubtitle(updatedAt: number, prefix?: string): string {
+  const lastSync = updatedAt > 0 && i18n.t('common.lastSync', { time: formatSyncTime(updatedAt) });
+  return [prefix, lastSync].filter(Boolean).join(' · ');
+}
+
+/** Items whose value is null come last. */
+export function sortAscending<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number | null,
+): Item[] {
+  const getRank = (item: Item): number => getValue(item) ?? Number.MAX_SAFE_INTEGER;
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
+}
+
+export function getRateColor(rate: number | null, school: School): ColorName {
+  return rate !== null && rate < school.risk_rate_pct ? 'danger' : 'primary';
+}
