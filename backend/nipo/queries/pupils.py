@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, case, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, case, exists, select, true
 
 from nipo.database.scopes import caller_child, caller_class
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
-from nipo.models import ClassGroup, Enrollment, Pupil
+from nipo.models import ClassGroup, Enrollment, Pupil, School
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import IS_LATEST_ENROLLMENT
 from nipo.queries.entities import get_entity
@@ -31,7 +31,10 @@ _FILTER_CONDITIONS: dict[PupilFilter, ColumnElement[bool]] = {
     PupilFilter.AT_RISK: IS_AT_RISK,
     PupilFilter.CHRONICALLY_ABSENT: IS_CHRONICALLY_ABSENT,
     PupilFilter.WITHDRAWN: Pupil.withdrawn.is_(True),
-    PupilFilter.DROPOUTS: Enrollment.exit_reason == ExitReason.DROPOUT,
+    PupilFilter.DROPOUTS: and_(
+        Enrollment.exit_reason == ExitReason.DROPOUT,
+        exists().where(School.id == Pupil.school_id, School.term_start <= Enrollment.end_date),
+    ),
 }
 
 _SELECT_COMMON_FIELDS = (

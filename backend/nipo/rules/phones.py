@@ -1,5 +1,7 @@
 """Phone number parsing."""
 
+import re
+
 import phonenumbers
 
 from nipo.errors import InvalidInputError
@@ -7,8 +9,10 @@ from nipo.errors import InvalidInputError
 
 def parse_phone(text: str, country: str) -> str | None:
     """Return text as an E.164 number, or None when it is not a valid number from country."""
+    # phonenumbers would read letters as keypad digits: "77 123 Papa" as 77 123 72 72.
+    text_without_letters = re.sub("[A-Za-z]", "", text)
     try:
-        number = phonenumbers.parse(text, country)
+        number = phonenumbers.parse(text_without_letters, country)
     except phonenumbers.NumberParseException:
         return None
     if not phonenumbers.is_valid_number(number):

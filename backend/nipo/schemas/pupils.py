@@ -10,6 +10,8 @@ from nipo.schemas.fields import IsoDate, Name, Rate, ShortText
 
 
 class PupilFilter(StrEnum):
+    """chronically_absent and dropouts cover the current term."""
+
     ALL = auto()
     ENROLLED = auto()
     AT_RISK = auto()

@@ -5,12 +5,13 @@ from sqlalchemy import exists, select
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Pupil, Roll
+from nipo.models import ClassGroup, Pupil, Roll, School
 from nipo.queries.caller import Caller
 from nipo.rules.enums import Role
 from nipo.rules.names import build_natural_sort_key
 from nipo.schemas.classes import ClassGroupCreate, ClassGroupUpdate
 from nipo.services.authorization import authorize_write, load_for_write
+from nipo.services.slots import end_class_slots
 
 
 def create_class(caller: Caller, request: ClassGroupCreate) -> ClassGroup:
@@ -21,10 +22,17 @@ def create_class(caller: Caller, request: ClassGroupCreate) -> ClassGroup:
 
 
 def update_class(caller: Caller, class_id: UUID, request: ClassGroupUpdate) -> None:
-    class_group, _ = load_for_write(caller, ClassGroup, class_id, Role.ADMIN)
+    class_group, admin = load_for_write(caller, ClassGroup, class_id, Role.ADMIN)
+    if request.archived:
+        archive_class(admin.school, class_group)
     request.apply_changes(class_group)
     class_group.sort_key = build_natural_sort_key(class_group.name)
     publish_change(class_group.school_id, Topic.CLASSES, roles=list(Role))
+
+
+def archive_class(school: School, class_group: ClassGroup) -> None:
+    class_group.archived = True
+    end_class_slots(school, class_group.id)
 
 
 def delete_class(caller: Caller, class_id: UUID) -> None:

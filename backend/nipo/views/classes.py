@@ -12,7 +12,9 @@ from nipo.schemas.classes import (
     ClassSummaryPage,
     ClassSummaryResponse,
 )
+from nipo.schemas.promotions import PromotionCreate
 from nipo.services import classes as class_service
+from nipo.services import promotions as promotion_service
 from nipo.views.authentication import get_caller
 
 blueprint = APIBlueprint("classes", __name__)
@@ -53,6 +55,16 @@ def create_class(json_data: ClassGroupCreate) -> ClassSummaryResponse:
 @open_write_transaction()
 def update_class(class_id: UUID, json_data: ClassGroupUpdate) -> ClassSummaryResponse:
     class_service.update_class(get_caller(), class_id, json_data)
+    return class_queries.get_class_summary(get_caller(), class_id)
+
+
+@blueprint.post("/classes/<uuid:class_id>/promotion")
+@blueprint.input(PromotionCreate)
+@blueprint.output(ClassSummaryResponse)
+@open_write_transaction()
+def promote_class(class_id: UUID, json_data: PromotionCreate) -> ClassSummaryResponse:
+    """Move or withdraw every pupil for the new school year, and archive the class."""
+    promotion_service.promote_class(get_caller(), class_id, json_data)
     return class_queries.get_class_summary(get_caller(), class_id)
 
 
