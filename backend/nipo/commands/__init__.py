@@ -1,0 +1,9 @@
+"""Operator commands of the `flask` CLI."""
+
+from flask import Flask
+
+from nipo.commands.schools import schools_group
+
+
+def register_commands(app: Flask) -> None:
+    app.cli.add_command(schools_group)

@@ -16,6 +16,7 @@ class Member(SchoolEntity):
         UniqueConstraint("school_id", "id"),
         UniqueConstraint("user_id", "school_id", "role"),
         Index(None, "school_id", "role", "sort_key"),
+        Index(None, "school_id", "role", "phone"),
     )
 
     # None until an invite bound to this member is redeemed.
@@ -68,7 +69,7 @@ class ParentLink(Base):
 class DeletionRequest(SchoolEntity):
     __tablename__ = "deletion_request"
     __table_args__ = (
-        build_school_foreign_key("member_id", "member"),
+        build_school_foreign_key("member_id", "member", cascade=True),
         Index(None, "school_id", "state"),
     )
 

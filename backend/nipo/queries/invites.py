@@ -49,7 +49,7 @@ def build_invite_responses(invites: Sequence[Invite]) -> list[InviteResponse]:
             expires_at=invite.expires_at,
             used_by=invite.used_by,
             member_id=invite.member_id,
-            member_name=member_names.get(invite.member_id),
+            display_name=member_names.get(invite.member_id),
             pupils=pupils[invite.member_id] if invite.member_id else [],
         )
         for invite in invites

@@ -18,6 +18,7 @@ from nipo.schemas.members import MemberPage, MemberQuery, MemberResponse
 
 _PHONE_SEARCH = re.compile(r"[+\d\s.()-]+")
 
+IS_ACTING_ADMIN = and_(Member.role == Role.ADMIN, Member.active, Member.user_id.is_not(None))
 _IS_ERASED = exists().where(
     DeletionRequest.member_id == Member.id, DeletionRequest.state == DeletionRequestState.DONE
 )

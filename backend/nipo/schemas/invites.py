@@ -26,6 +26,8 @@ class InviteRedemption(RequestModel):
 
 
 class InviteResponse(ResponseModel):
+    """display_name and pupils are the bound member's."""
+
     id: UUID
     code: str
     school_id: UUID
@@ -33,7 +35,7 @@ class InviteResponse(ResponseModel):
     expires_at: datetime
     used_by: UUID | None
     member_id: UUID | None
-    member_name: str | None
+    display_name: str | None
     pupils: list[LinkedPupilResponse]
 
 

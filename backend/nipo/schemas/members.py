@@ -83,4 +83,3 @@ class MemberCountsResponse(ResponseModel):
     staff_count: int
     parent_count: int
     unreachable_pupil_count: int
-    pending_deletion_request_count: int

@@ -1,11 +1,20 @@
 from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, Field
+from pydantic_core import PydanticCustomError
 
 from nipo.rules.enums import Language
 from nipo.schemas.base import RequestModel, ResponseModel
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def _require_ascii_local_part(email: str) -> str:
+    # Flask-Mail encodes an internationalized domain, but does not support SMTPUTF8.
+    if not email.rpartition("@")[0].isascii():
+        raise PydanticCustomError("email_invalid", "the part before @ must be ASCII")
+    return email
+
+
+Email = Annotated[EmailStr, AfterValidator(_require_ascii_local_part), AfterValidator(str.lower)]
 
 
 class SignInCodeCreate(RequestModel):

@@ -1,10 +1,17 @@
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, insert_entity
 from nipo.models import User
 from nipo.queries.caller import Caller
+from nipo.rules.enums import Language
 from nipo.schemas.accounts import AccountUpdate
+
+
+@bypass_row_policies()
+def find_or_create_user(email: str, language: Language) -> User:
+    user = db.session.scalar(select(User).where(User.email == email))
+    return user or insert_entity(User(email=email, language=language))
 
 
 def update_account(caller: Caller, request: AccountUpdate) -> User:

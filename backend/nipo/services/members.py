@@ -8,6 +8,7 @@ from nipo.errors import ConflictError
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import DeletionRequest, Invite, Member
 from nipo.queries.caller import Caller
+from nipo.queries.members import IS_ACTING_ADMIN
 from nipo.rules.enums import Role
 from nipo.rules.phones import validate_optional_phone
 from nipo.schemas.members import MemberCreate, MemberUpdate, ParentLinksUpdate
@@ -108,10 +109,7 @@ def _revoke_member(member: Member) -> None:
 
 def _require_another_admin(admin: Member) -> None:
     has_another_admin = exists().where(
-        Member.school_id == admin.school_id,
-        Member.role == Role.ADMIN,
-        Member.active,
-        Member.user_id != admin.user_id,
+        Member.school_id == admin.school_id, Member.id != admin.id, IS_ACTING_ADMIN
     )
     if not db.session.scalar(select(has_another_admin)):
         message = f"member id={admin.id} is the school's last active admin with an account"

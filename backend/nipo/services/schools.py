@@ -20,7 +20,7 @@ _FIRST_TERM_NAMES = {Language.ENGLISH: "Term 1", Language.FRENCH: "Trimestre 1"}
 def create_school(caller: Caller, request: SchoolCreate) -> School:
     if request.term_end < request.term_start:
         message = f"term_end={request.term_end} is before term_start={request.term_start}"
-        raise InvalidInputError("date_range_invalid", message, field="term_end")
+        raise InvalidInputError("period_dates_invalid", message, field="term_end")
 
     timezone = request.timezone or COUNTRY_TIMEZONES[request.country][0]
     language = request.language or select_default_language(request.country, caller.user.language)

@@ -5,10 +5,10 @@ import secrets
 from datetime import timedelta
 
 from flask import current_app
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import build_upsert, db, insert_entity
+from nipo.database.session import build_upsert, db
 from nipo.database.transactions import run_after_commit
 from nipo.integrations.clock import get_now
 from nipo.integrations.mail import send_mail
@@ -16,6 +16,7 @@ from nipo.models import SignInCode, User, UserSession
 from nipo.queries.caller import Caller
 from nipo.rules.enums import Language
 from nipo.schemas.sign_in import SessionCreate, SignInCodeCreate
+from nipo.services.accounts import find_or_create_user
 from nipo.services.sessions import create_session_token
 
 CODE_LIFETIME_MINUTES = 10
@@ -72,10 +73,7 @@ def redeem_sign_in_code(request: SessionCreate) -> str | None:
         return None
 
     db.session.delete(stored_code)
-    user = db.session.scalar(select(User).where(User.email == request.email))
-    if user is None:
-        user = insert_entity(User(email=request.email, language=request.language))
-    return create_session_token(user.id)
+    return create_session_token(find_or_create_user(request.email, request.language).id)
 
 
 def end_session(caller: Caller) -> None:

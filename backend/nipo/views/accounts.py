@@ -9,6 +9,7 @@ from nipo.schemas.accounts import (
     PushTokenUpdate,
 )
 from nipo.services import accounts as account_service
+from nipo.services.deletion_requests import request_account_deletion
 from nipo.views.authentication import get_caller
 
 blueprint = APIBlueprint("accounts", __name__)
@@ -27,6 +28,18 @@ def get_account() -> AccountResponse:
 @open_write_transaction()
 def update_account(json_data: AccountUpdate) -> AccountResponse:
     return _build_account_response(account_service.update_account(get_caller(), json_data))
+
+
+@blueprint.delete("/me")
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def delete_account() -> str:
+    """Open a deletion request for each membership, revoked ones included.
+
+    The account is deleted when the last request is finished, or at once if it has no membership.
+    """
+    request_account_deletion(get_caller())
+    return ""
 
 
 @blueprint.put("/me/push-token")

@@ -4,7 +4,10 @@ from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
 from nipo.queries import members as member_queries
+from nipo.queries.member_counts import count_members
 from nipo.schemas.members import (
+    MemberCountsQuery,
+    MemberCountsResponse,
     MemberCreate,
     MemberPage,
     MemberQuery,
@@ -34,6 +37,14 @@ def create_member(json_data: MemberCreate) -> MemberResponse:
     """Create a member without an account."""
     member = member_service.create_member(get_caller(), json_data)
     return member_queries.build_member_response(get_caller(), member)
+
+
+@blueprint.get("/members/counts")
+@blueprint.input(MemberCountsQuery, location="query")
+@blueprint.output(MemberCountsResponse)
+def get_member_counts(query_data: MemberCountsQuery) -> MemberCountsResponse:
+    """Count the active members, and the pupils for whom an alert would reach no parent."""
+    return count_members(get_caller(), query_data.school_id)
 
 
 @blueprint.get("/members/<uuid:member_id>")

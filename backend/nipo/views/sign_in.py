@@ -1,4 +1,5 @@
 from apiflask import APIBlueprint
+from flask import request
 
 from nipo.database.transactions import open_write_transaction
 from nipo.errors import InvalidInputError
@@ -14,17 +15,20 @@ CODE_LIMIT_PER_EMAIL = "5 per 15 minutes; 20 per day"
 LIMIT_PER_ADDRESS = "600 per 15 minutes"
 
 
+def _get_request_email() -> str:
+    return SignInCodeCreate.model_validate(request.get_json()).email
+
+
+# The limits are checked after the input is validated, since one key is the normalized email.
 @blueprint.post("/auth/code")
-@limiter.limit(LIMIT_PER_ADDRESS)
 @blueprint.input(SignInCodeCreate)
 @blueprint.output({}, status_code=204)
+@limiter.limit(LIMIT_PER_ADDRESS)
+@limiter.limit(CODE_LIMIT_PER_EMAIL, key_func=_get_request_email)
+@open_write_transaction()
 def create_sign_in_code(json_data: SignInCodeCreate) -> str:
     """Mail a 6-digit code."""
-    with (
-        limiter.limit(CODE_LIMIT_PER_EMAIL, key_func=lambda: json_data.email),
-        open_write_transaction(),
-    ):
-        sign_in_service.send_sign_in_code(json_data)
+    sign_in_service.send_sign_in_code(json_data)
     return ""
 
 

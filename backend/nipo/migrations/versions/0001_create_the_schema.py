@@ -108,6 +108,11 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("member", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_member_school_id_role_phone"),
+            ["school_id", "role", "phone"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_member_school_id_role_sort_key"),
             ["school_id", "role", "sort_key"],
             unique=False,
@@ -178,6 +183,7 @@ def upgrade() -> None:
             ["school_id", "member_id"],
             ["member.school_id", "member.id"],
             name=op.f("fk_deletion_request_school_id_member_id"),
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["school_id"], ["school.id"], name=op.f("fk_deletion_request_school_id")
@@ -956,6 +962,7 @@ def downgrade() -> None:
     op.drop_table("school_closure")
     with op.batch_alter_table("member", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_member_school_id_role_sort_key"))
+        batch_op.drop_index(batch_op.f("ix_member_school_id_role_phone"))
 
     op.drop_table("member")
     op.drop_table("class_group")

@@ -1,0 +1,40 @@
+from datetime import date, datetime
+from typing import Literal
+from uuid import UUID
+
+from nipo.rules.enums import DeletionRequestState, Role
+from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.members import LinkedPupilResponse
+
+
+class DeletionRequestQuery(ListQuery):
+    state: DeletionRequestState | None = None
+
+
+class DeletionRequestCreate(RequestModel):
+    """successor_member_id, from an admin only, names a member whose user becomes an admin."""
+
+    member_id: UUID
+    successor_member_id: UUID | None = None
+
+
+class DeletionRequestUpdate(RequestModel):
+    state: Literal["done"]
+
+
+class DeletionRequestResponse(ResponseModel):
+    """display_name, role and pupils are the member's."""
+
+    id: UUID
+    school_id: UUID
+    member_id: UUID
+    state: DeletionRequestState
+    created_at: datetime
+    due_date: date
+    display_name: str | None
+    role: Role
+    pupils: list[LinkedPupilResponse]
+
+
+class DeletionRequestPage(Page[DeletionRequestResponse]):
+    pass
