@@ -3,17 +3,38 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import time
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import CTE, Date, Subquery, case, exists, func, literal, or_, select
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Date,
+    FromClause,
+    Integer,
+    Select,
+    Subquery,
+    Time,
+    and_,
+    bindparam,
+    case,
+    cast,
+    exists,
+    func,
+    select,
+)
 
 from nipo.database.scopes import SubtractDays
 from nipo.database.session import db
-from nipo.integrations.clock import get_local_now
-from nipo.models import ClassGroup, Enrollment, Roll, School, SchoolClosure, Term, TimetableSlot
+from nipo.integrations.clock import get_local_now, get_today
+from nipo.models import Enrollment, Roll, School, SchoolClosure, Term, TimetableSlot
 from nipo.queries.calendar import contains_date
 from nipo.queries.enrollments import is_enrolled_on
 from nipo.rules.periods import DateRange
+
+_SCHOOL_IDS = bindparam("school_ids", expanding=True, type_=School.id.type)
+_START_DATE = bindparam("start_date", type_=Date)
+_END_DATE = bindparam("end_date", type_=Date)
 
 
 @dataclass(frozen=True)
@@ -53,59 +74,99 @@ def count_expected_rolls(
 
 def select_missing_lessons(schools: Sequence[School], dates: DateRange) -> Subquery:
     """Return the columns of TimetableSlot and `date`, for each missing roll in dates."""
-    day = _select_school_days(schools, dates)
-    class_day = (
-        select(day, ClassGroup.id.label("class_id"))
-        .join(ClassGroup, ClassGroup.school_id == day.c.school_id)
-        .where(exists().where(Enrollment.class_id == ClassGroup.id, is_enrolled_on(day.c.date)))
-        .cte("class_day")
-        .prefix_with("MATERIALIZED")
+    timezones = tuple(sorted({school.timezone for school in schools}))
+    statement = _build_missing_lessons_statement(timezones).params(
+        school_ids=[school.id for school in schools],
+        start_date=dates.start_date,
+        start_weekday=dates.start_date.isoweekday(),
+        end_date=min(dates.end_date, max(map(get_today, timezones))),
     )
-    lesson_date = class_day.c.date
-    has_roll = exists().where(
+    return statement.subquery()
+
+
+# Building the statement takes longer than running it for one day.
+@lru_cache
+def _build_missing_lessons_statement(timezones: tuple[str, ...]) -> Select[*tuple[object, ...]]:
+    day = _select_incomplete_class_days(_select_school_days(timezones))
+    lesson = (
+        select(TimetableSlot, day.c.date)
+        .join(day, day.c.class_id == TimetableSlot.class_id)
+        .where(
+            TimetableSlot.weekday == day.c.weekday,
+            TimetableSlot.end <= day.c.elapsed_until,
+            TimetableSlot.created_date <= day.c.date,
+            func.coalesce(TimetableSlot.valid_from, day.c.date) <= day.c.date,
+            func.coalesce(TimetableSlot.valid_until, day.c.date) >= day.c.date,
+            TimetableSlot.cancelled_date.is_distinct_from(day.c.date),
+            exists().where(Enrollment.class_id == day.c.class_id, is_enrolled_on(day.c.date)),
+            ~exists().where(_is_roll_of_day(day), Roll.slot_id == TimetableSlot.id),
+        )
+    )
+    return select(lesson.cte("missing_lesson").prefix_with("MATERIALIZED"))
+
+
+def _select_incomplete_class_days(school_day: CTE) -> CTE:
+    """Return each class's school days that have fewer rolls than the weekday has slots.
+
+    One count per day is faster than a lookup for each of its lessons.
+    """
+    weekday_key = (TimetableSlot.school_id, TimetableSlot.class_id, TimetableSlot.weekday)
+    class_weekday = (
+        select(*weekday_key, func.count().label("slot_count"))
+        .where(
+            TimetableSlot.school_id.in_(_SCHOOL_IDS),
+            TimetableSlot.weekday.in_(select(school_day.c.weekday)),
+            func.coalesce(TimetableSlot.valid_until, _START_DATE) >= _START_DATE,
+        )
+        .group_by(*weekday_key)
+        .subquery()
+    )
+    day = (
+        select(school_day, class_weekday.c.class_id, class_weekday.c.slot_count)
+        .join(class_weekday, class_weekday.c.school_id == school_day.c.school_id)
+        .where(class_weekday.c.weekday == school_day.c.weekday)
+        .subquery()
+    )
+    roll_count = select(func.count()).where(_is_roll_of_day(day)).scalar_subquery()
+    incomplete_day = select(day).where(roll_count < day.c.slot_count)
+    return incomplete_day.cte("incomplete_day").prefix_with("MATERIALIZED")
+
+
+def _is_roll_of_day(class_day: FromClause) -> ColumnElement[bool]:
+    return and_(
         Roll.school_id == class_day.c.school_id,
         Roll.class_id == class_day.c.class_id,
-        Roll.date == lesson_date,
-        Roll.slot_id == TimetableSlot.id,
+        Roll.date == class_day.c.date,
     )
+
+
+def _select_school_days(timezones: Collection[str]) -> CTE:
+    """Return each school's dates that are in a term and in no closure."""
+    day = _select_calendar_days()
+    elapsed_times = {timezone: _build_elapsed_time(day, timezone) for timezone in timezones}
     return (
-        select(TimetableSlot, lesson_date)
-        .join(class_day, class_day.c.class_id == TimetableSlot.class_id)
-        .where(
-            TimetableSlot.weekday == class_day.c.weekday,
-            TimetableSlot.end <= class_day.c.elapsed_until,
-            TimetableSlot.created_date <= lesson_date,
-            or_(TimetableSlot.valid_from.is_(None), TimetableSlot.valid_from <= lesson_date),
-            or_(TimetableSlot.valid_until.is_(None), TimetableSlot.valid_until >= lesson_date),
-            TimetableSlot.cancelled_date.is_distinct_from(lesson_date),
-            ~has_roll,
+        select(
+            Term.school_id, day, case(elapsed_times, value=School.timezone).label("elapsed_until")
         )
-        .subquery("missing_lesson")
-    )
-
-
-def _select_school_days(schools: Sequence[School], dates: DateRange) -> CTE:
-    """Return the dates up to today that are in a term and in no closure."""
-    nows = {school.id: get_local_now(school.timezone) for school in schools}
-    today = case({key: now.date() for key, now in nows.items()}, value=Term.school_id)
-    local_time = case({key: now.time() for key, now in nows.items()}, value=Term.school_id)
-    end_date = min(dates.end_date, max(now.date() for now in nows.values()))
-    day = _select_days(DateRange(dates.start_date, end_date))
-    elapsed_until = case((day.c.date == today, local_time), else_=time.max)
-    return (
-        select(Term.school_id, day, elapsed_until.label("elapsed_until"))
+        .join(School, School.id == Term.school_id)
         .join(day, day.c.date.between(Term.start_date, Term.end_date))
-        .where(Term.school_id.in_(nows), day.c.date <= today, day.c.date <= end_date)
+        .where(Term.school_id.in_(_SCHOOL_IDS), day.c.date <= _END_DATE)
         .where(~exists().where(contains_date(SchoolClosure, Term.school_id, day.c.date)))
         .cte("school_day")
         .prefix_with("MATERIALIZED")
     )
 
 
-def _select_days(dates: DateRange) -> CTE:
-    day = select(
-        literal(dates.start_date, Date).label("date"),
-        literal(dates.start_date.isoweekday()).label("weekday"),
-    ).cte("calendar_day", recursive=True)
+def _build_elapsed_time(day: CTE, timezone: str) -> ColumnElement[time]:
+    """Return the end of the day for a past date, the local time for today, and NULL afterwards."""
+    today = bindparam(None, callable_=lambda: get_today(timezone), type_=Date)
+    local_time = bindparam(None, callable_=lambda: get_local_now(timezone).time(), type_=Time)
+    return case((day.c.date < today, time.max), (day.c.date == today, local_time))
+
+
+def _select_calendar_days() -> CTE:
+    start_weekday = cast(bindparam("start_weekday"), Integer)
+    first_day = select(_START_DATE.label("date"), start_weekday.label("weekday"))
+    day = first_day.cte("calendar_day", recursive=True)
     next_day = select(SubtractDays(day.c.date, -1), day.c.weekday % 7 + 1)
-    return day.union_all(next_day.where(day.c.date < dates.end_date))
+    return day.union_all(next_day.where(day.c.date < _END_DATE))

@@ -18,6 +18,7 @@ from nipo.rules.enums import Role
 from nipo.rules.periods import DateRange
 from nipo.schemas.slots import TimetableSlotCreate, TimetableSlotUpdate
 from nipo.services.authorization import load_for_write
+from nipo.services.enrollments import require_active_class
 from nipo.services.slot_references import (
     delete_obsolete_substitutions,
     transfer_future_references,
@@ -31,9 +32,9 @@ _SCHEDULE_FIELDS = _RECURRENCE_FIELDS | {"start", "end", "teacher_member_id"}
 
 def create_slots(caller: Caller, request: TimetableSlotCreate) -> TimetableSlot:
     """Create one slot for each requested weekday, and return that of request.weekday."""
-    _, admin = load_for_write(caller, ClassGroup, request.class_id, Role.ADMIN)
+    class_group, admin = load_for_write(caller, ClassGroup, request.class_id, Role.ADMIN)
     school = admin.school
-    _validate_class(request.class_id, school.id)
+    require_active_class(class_group)
     validate_teacher(request.teacher_member_id, school.id)
 
     values = request.model_dump(exclude={"weekday", "repeat_weekdays"})
@@ -59,7 +60,7 @@ def update_slot(caller: Caller, slot_id: UUID, request: TimetableSlotUpdate) -> 
         name for name, value in request.get_changes().items() if value != getattr(slot, name)
     }
     if request.class_id:
-        _validate_class(request.class_id, school.id)
+        require_active_class(get_entity(ClassGroup, request.class_id, school_id=school.id))
     if request.teacher_member_id and "teacher_member_id" in changed_fields:
         validate_teacher(request.teacher_member_id, school.id)
     _publish_timetable_change(school.id, {slot.class_id, request.class_id or slot.class_id})
@@ -99,12 +100,6 @@ def validate_teacher(member_id: UUID, school_id: UUID) -> None:
     if member.role != Role.TEACHER or not member.active:
         message = f"teacher_member_id={member_id} is not an active teacher"
         raise InvalidInputError("teacher_invalid", message, field="teacher_member_id")
-
-
-def _validate_class(class_id: UUID, school_id: UUID) -> None:
-    if get_entity(ClassGroup, class_id, school_id=school_id).archived:
-        message = f"class_id={class_id} is archived"
-        raise InvalidInputError("class_archived", message, field="class_id")
 
 
 def _validate_times(slot: TimetableSlot) -> None:

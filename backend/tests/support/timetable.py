@@ -1,0 +1,38 @@
+"""Requests for the tests of slots, substitutions and missing rolls."""
+
+from datetime import timedelta
+
+from tests.support.application import TODAY
+
+MONDAY = TODAY - timedelta(days=3)
+TOMORROW = TODAY + timedelta(days=1)
+NEXT_WEEK = TODAY + timedelta(weeks=1)
+
+
+def post_slot(client, class_group, teacher, **overrides):
+    payload = {
+        "class_id": str(class_group.id),
+        "teacher_member_id": str(teacher.id),
+        "subject": "Mathematics",
+        "weekday": 1,
+        "start": "08:00",
+        "end": "09:00",
+    }
+    return client.post("/slots", json=payload | overrides)
+
+
+def patch_slot(client, slot, **changes):
+    return client.patch(f"/slots/{slot.id}", json=changes)
+
+
+def post_substitution(client, slot, substitute, lesson_date=TODAY):
+    payload = {"slot_id": slot.id, "date": str(lesson_date), "teacher_member_id": substitute.id}
+    return client.post("/substitutions", json=payload)
+
+
+def list_values(client, path, field_name, **query):
+    return [item[field_name] for item in client.get(path, query_string=query).json["items"]]
+
+
+def list_missing_dates(client, **query):
+    return list_values(client, "/analysis/missing-rolls", "date", **query)
