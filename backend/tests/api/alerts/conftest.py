@@ -1,0 +1,14 @@
+import pytest
+
+from tests.support.alerts import RollSubmitter
+from tests.support.factories import create_alert
+
+
+@pytest.fixture
+def rolls(admin_client, class_group, teacher):
+    return RollSubmitter(admin_client, class_group, teacher)
+
+
+@pytest.fixture
+def alert(pupil):
+    return create_alert(pupil)

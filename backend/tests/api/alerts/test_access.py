@@ -1,0 +1,129 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.alerts import list_alerts, patch_alert
+from tests.support.factories import (
+    create_alert,
+    create_class,
+    create_member,
+    create_parent_link,
+    create_pupil,
+)
+
+NOTE_TEXT = "Her family plans a wedding."
+ADMIN_FIELDS = (
+    "notes",
+    "next_follow_up",
+    "resolved_by",
+    "resolved_by_name",
+    "deliveries",
+    "parent_contacts",
+)
+
+
+@pytest.fixture
+def annotated_alert(admin_client, rolls, pupil, alert):
+    rolls.submit_day([pupil], "AAA")
+    patch_alert(
+        admin_client,
+        alert.id,
+        note=NOTE_TEXT,
+        action="home_visit",
+        cause="pregnancy_or_marriage",
+        next_follow_up_date="2027-03-09",
+    )
+    return alert
+
+
+def read_every_route(app, client, alert, pupil):
+    """Return the joined bodies of every GET route, called with the ids around alert."""
+    ids = {
+        "school_id": pupil.school_id,
+        "class_id": pupil.class_id,
+        "pupil_id": pupil.id,
+        "alert_id": alert.id,
+    }
+    urls = app.url_map.bind("")
+    return "".join(
+        client.get(urls.build(rule.endpoint, ids, method="GET")).text
+        for rule in app.url_map.iter_rules()
+        if "GET" in rule.methods and rule.arguments <= ids.keys()
+    )
+
+
+@pytest.mark.parametrize(
+    ("role", "expected"),
+    [("admin", True), ("teacher", False), ("official", False), ("parent", False)],
+)
+def test_only_an_admin_finds_a_note_in_any_response(
+    request, app, pupil, annotated_alert, role, expected
+):
+    client = request.getfixturevalue(f"{role}_client")
+
+    bodies = read_every_route(app, client, annotated_alert, pupil)
+
+    assert str(annotated_alert.id) in bodies
+    assert (NOTE_TEXT in bodies, "home_visit" in bodies) == (expected, expected)
+
+
+@pytest.mark.parametrize("state", ["acknowledged", "resolved"])
+@pytest.mark.parametrize("role", ["teacher", "official", "parent"])
+def test_detail_hides_the_follow_up_from_other_roles(
+    request, admin_client, annotated_alert, role, state
+):
+    patch_alert(admin_client, annotated_alert.id, state=state)
+
+    detail = request.getfixturevalue(f"{role}_client").get(f"/alerts/{annotated_alert.id}").json
+
+    assert {field: detail[field] for field in ADMIN_FIELDS} == dict.fromkeys(ADMIN_FIELDS)
+
+
+@pytest.mark.usefixtures("slot")
+@pytest.mark.parametrize(
+    ("role", "expected_risk", "expected_age"),
+    [("teacher", "watch", None), ("official", "watch", None), ("parent", None, 12)],
+)
+def test_detail_shows_risk_to_staff_and_age_to_parents(
+    request, alert, role, expected_risk, expected_age
+):
+    detail = request.getfixturevalue(f"{role}_client").get(f"/alerts/{alert.id}").json
+
+    assert (detail["pupil"]["risk"], detail["pupil_age"]) == (expected_risk, expected_age)
+
+
+@pytest.mark.usefixtures("slot")
+@pytest.mark.parametrize("role", ["teacher", "parent"])
+def test_list_and_its_count_omit_pupils_outside_the_roles_scope(request, school, alert, role):
+    create_alert(create_pupil(create_class(school, "3e C")))
+
+    page = request.getfixturevalue(f"{role}_client").get("/alerts").json
+
+    assert ([item["id"] for item in page["items"]], page["total_count"]) == ([str(alert.id)], 1)
+
+
+@pytest.mark.usefixtures("alert")
+def test_parent_cannot_infer_the_risk_from_its_filter(parent_client):
+    assert list_alerts(parent_client, risk="watch") == []
+
+
+def test_parent_cannot_filter_by_due_follow_up(parent_client):
+    assert parent_client.get("/alerts?due_only=true").status_code == 403
+
+
+@pytest.mark.usefixtures("alert")
+def test_teacher_does_not_see_the_risk_of_their_own_child(teacher_client, teacher, school, pupil):
+    create_parent_link(create_member(school, "parent", user_id=teacher.user_id), pupil)
+
+    assert [item["pupil"]["risk"] for item in list_alerts(teacher_client)] == [None]
+
+
+def test_parent_gets_403_for_a_classmates_alert(parent_client, class_group):
+    alert = create_alert(create_pupil(class_group))
+
+    assert parent_client.get(f"/alerts/{alert.id}").status_code == 403
+    assert parent_client.get(f"/alerts?pupil_id={alert.pupil_id}").status_code == 403
+
+
+def test_missing_alert_returns_403(admin_client):
+    assert admin_client.get(f"/alerts/{uuid4()}").status_code == 403

@@ -1,0 +1,179 @@
+from datetime import date
+
+import pytest
+
+from tests.support.alerts import patch_alert, subtract_days
+from tests.support.application import TODAY
+from tests.support.excuses import post_excuse
+from tests.support.factories import (
+    create_alert,
+    create_class,
+    create_member,
+    create_parent_link,
+    create_pupil,
+    create_pupils,
+)
+
+PATH = "/analysis/follow-up-priority"
+
+
+def list_priorities(client, **filters):
+    return client.get(PATH, query_string=filters).json["items"]
+
+
+def list_names(client, **filters):
+    return [item["pupil"]["first_name"] for item in list_priorities(client, **filters)]
+
+
+def list_reason_codes(client):
+    [item] = list_priorities(client)
+    return [reason["code"] for reason in item["reasons"]]
+
+
+def create_absent_pupil(class_group, name="Awa", *, day_count=0, absent_count=50, **overrides):
+    figures = {
+        "consecutive_absent_day_count": day_count,
+        "window_record_count": 100,
+        "window_absent_count": absent_count,
+    }
+    return create_pupil(class_group, name, **figures | overrides)
+
+
+def test_longest_absences_rank_before_lowest_rates_across_pages(admin_client, class_group):
+    create_absent_pupil(class_group, "80%", absent_count=20, day_count=2)
+    create_absent_pupil(class_group, "10%", absent_count=90)
+    create_absent_pupil(class_group, "3 days", day_count=3, absent_count=60)
+    create_absent_pupil(class_group, "5 days", day_count=5, absent_count=5)
+    create_absent_pupil(class_group, "90%", absent_count=10, day_count=2)
+
+    first_page = admin_client.get(f"{PATH}?limit=1").json
+
+    assert (first_page["items"][0]["pupil"]["first_name"], first_page["total_count"]) == (
+        "5 days",
+        4,
+    )
+    assert list_names(admin_client, cursor=first_page["next_cursor"]) == ["3 days", "10%", "80%"]
+
+
+@pytest.mark.parametrize(("absent_count", "expected_rates"), [(301, []), (302, [84.9])])
+def test_threshold_applies_to_the_rounded_rate(
+    admin_client, class_group, absent_count, expected_rates
+):
+    create_absent_pupil(class_group, absent_count=absent_count, window_record_count=2000)
+
+    assert [item["reasons"][0]["rate"] for item in list_priorities(admin_client)] == expected_rates
+
+
+def test_consecutive_days_skip_days_without_a_roll(admin_client, rolls, pupil):
+    for day_count in (21, 20, 15):
+        rolls.submit_day([pupil], "A", subtract_days(day_count))
+
+    [item] = list_priorities(admin_client)
+
+    assert item["reasons"] == [{"code": "consecutive_absence", "day_count": 3}]
+
+
+def test_excused_day_ends_the_consecutive_days(admin_client, rolls, pupil):
+    for day_count in (2, 1, 0):
+        rolls.submit_day([pupil], "A", subtract_days(day_count))
+
+    post_excuse(admin_client, pupil, subtract_days(1))
+
+    assert list_reason_codes(admin_client) == ["low_window_rate"]
+
+
+def test_reasons_include_the_drop_from_the_earlier_rate(admin_client, rolls, pupil):
+    rolls.submit_day([pupil], "A" + "P" * 9, subtract_days(14))
+    rolls.submit_day([pupil], "APP")
+
+    assert list_priorities(admin_client)[0]["reasons"] == [
+        {"code": "low_window_rate", "rate": 66.7, "window_days": 14},
+        {"code": "rate_drop", "points": 23.3},
+    ]
+
+
+@pytest.mark.parametrize(
+    ("birth_date", "expected"),
+    [(date(2012, 4, 3), [{"code": "over_age", "year_count": 2}]), (date(2012, 4, 4), [])],
+)
+def test_reasons_include_two_years_over_the_class_median(
+    admin_client, class_group, birth_date, expected
+):
+    for classmate_birth_date in (date(2014, 4, 1), date(2014, 4, 5), date(2015, 1, 1)):
+        create_pupil(class_group, birth_date=classmate_birth_date)
+    create_absent_pupil(class_group, birth_date=birth_date)
+
+    assert list_priorities(admin_client)[0]["reasons"][1:] == expected
+
+
+@pytest.mark.usefixtures("slot")
+@pytest.mark.parametrize("role", ["teacher", "official"])
+def test_other_staff_get_no_age_reason_and_no_follow_up(request, class_group, role):
+    create_pupils(class_group, 2)
+    create_absent_pupil(class_group, birth_date=date(2010, 1, 1))
+    client = request.getfixturevalue(f"{role}_client")
+
+    assert list_reason_codes(client) == ["low_window_rate"]
+    assert list_priorities(client)[0]["follow_up"] is None
+
+
+def test_withdrawn_pupil_is_not_ranked(admin_client, class_group):
+    create_absent_pupil(class_group, withdrawn=True)
+
+    assert list_names(admin_client) == []
+
+
+def test_gender_filter_keeps_the_girls(admin_client, class_group):
+    create_absent_pupil(class_group, "Awa")
+    create_absent_pupil(class_group, "Moussa", gender="M")
+
+    assert list_names(admin_client, gender="F") == ["Awa"]
+
+
+@pytest.mark.parametrize(("follow_up", "expected"), [("none", ["No note"]), ("due", ["Due"])])
+def test_follow_up_filter_selects_by_notes(admin_client, rolls, class_group, follow_up, expected):
+    for name, planned_date in (("No note", None), ("Due", "2027-02-25"), ("Later", "2027-02-26")):
+        pupil = create_pupil(class_group, name)
+        rolls.submit_day([pupil], "A")
+        patch_alert(admin_client, create_alert(pupil).id, next_follow_up_date=planned_date)
+
+    assert list_names(admin_client, follow_up=follow_up) == expected
+
+
+def test_follow_up_continues_on_the_alert_that_has_a_planned_date(
+    admin_client, rolls, pupil, alert
+):
+    rolls.submit_day([pupil], "A")
+    create_alert(pupil, kind="low_rate")
+    patch_alert(admin_client, alert.id, next_follow_up_date=str(TODAY))
+
+    assert list_priorities(admin_client)[0]["follow_up"] == {
+        "alert_id": str(alert.id),
+        "last_note_at": "2027-02-25T10:04:00Z",
+        "next_follow_up": {"date": str(TODAY), "is_due": True},
+    }
+
+
+def test_pupil_stays_ranked_after_the_alert_is_resolved(admin_client, rolls, pupil, alert):
+    rolls.submit_day([pupil], "AAA")
+
+    patch_alert(admin_client, alert.id, state="resolved")
+
+    assert [item["follow_up"]["alert_id"] for item in list_priorities(admin_client)] == [None]
+
+
+@pytest.mark.usefixtures("slot")
+def test_teacher_ranks_own_classes_but_not_own_child(teacher_client, teacher, school, class_group):
+    create_absent_pupil(class_group, "Taught")
+    child = create_absent_pupil(create_class(school, "3e C"), "Child")
+    create_parent_link(create_member(school, "parent", user_id=teacher.user_id), child)
+
+    assert list_names(teacher_client) == ["Taught"]
+
+
+def test_parent_gets_403(parent_client):
+    assert parent_client.get(PATH).status_code == 403
+
+
+def test_official_cannot_filter_by_follow_up(official_client):
+    assert official_client.get(f"{PATH}?follow_up=due").status_code == 403

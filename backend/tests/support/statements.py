@@ -1,0 +1,23 @@
+from contextlib import contextmanager
+
+from sqlalchemy import event
+
+from nipo.database.session import db
+from tests.support.application import application_under_test
+
+
+@contextmanager
+def record_statements():
+    """Yield a list that receives each SQL statement executed in the block."""
+    statements = []
+
+    def append_statement(statement, **_):
+        statements.append(statement)
+
+    with application_under_test.get().app_context():
+        engine = db.engine
+    event.listen(engine, "after_cursor_execute", append_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "after_cursor_execute", append_statement)
