@@ -19,7 +19,10 @@ export function useScreenQuery<Response, QueryError, Key extends QueryKey, Data 
 }
 
 export function useScreenInfiniteQuery<Response, QueryError, Key extends QueryKey, PageParam>(
-  options: UseInfiniteQueryOptions<Response, QueryError, InfiniteData<Response>, Key, PageParam>,
+  options: Omit<
+    UseInfiniteQueryOptions<Response, QueryError, InfiniteData<Response>, Key, PageParam>,
+    'select'
+  >,
 ): UseInfiniteQueryResult<InfiniteData<Response>, QueryError> {
   return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
 }

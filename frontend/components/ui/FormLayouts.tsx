@@ -1,11 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { confirmDiscard, useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import type { FormStatus } from '@/hooks/useForm';
-import { i18n } from '@/i18n';
-import { requestConfirmation } from '@/stores/confirmationStore';
 import { GUTTER } from '@/theme/tokens';
 
 import { Button } from './Button';
@@ -19,16 +17,6 @@ interface FormProps {
   form: FormStatus;
   /** Defaults to "Save". */
   submitLabel?: string;
-}
-
-function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: i18n.t('common.discardTitle'),
-    message: i18n.t('common.discardMessage'),
-    confirmLabel: i18n.t('common.discard'),
-    cancelLabel: i18n.t('common.keepEditing'),
-    isDestructive: true,
-  });
 }
 
 function SubmitButton({ form, submitLabel }: FormProps): ReactElement {
@@ -56,10 +44,7 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps): ReactElement {
-  const navigation = useNavigation();
-  usePreventRemove(confirmsDiscard && form.isDirty && !form.isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(confirmsDiscard && form.isDirty && !form.isSubmitting);
 
   return (
     <StackScreen {...screenProps}>

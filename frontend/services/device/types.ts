@@ -65,7 +65,7 @@ export interface PushService {
   /** Invalidates the device's token, without the Nipo server. */
   unregister(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
-  subscribeToTaps(onTap: () => void): () => void;
+  subscribeToTaps(onTap: (title: string | null) => void): () => void;
 }
 
 /** What only a phone can do. An entry point provides the implementations. */
