@@ -7,7 +7,17 @@ from nipo.rules.names import build_sort_key
 _GSM_CHARACTERS = frozenset(
     ascii_letters + digits + "@£$¥èéùìòÇØøÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !\"#¤%&'()*+,-./:;<=>?¡ÄÖÑÜ§¿äöñüà\n\r"
 )
-_PUNCTUATION_EQUIVALENTS = str.maketrans("\u00a0\u202f‘“”«»–—°", '  \'""""--o')
+_PUNCTUATION_EQUIVALENTS = {
+    ord(character): equivalent
+    for equivalent, characters in {
+        " ": "\u00a0\u202f",
+        "'": "‘’ʼ",
+        '"': "“”«»",
+        "-": "‑–—",
+        "o": "°",
+    }.items()
+    for character in characters
+}
 
 
 def is_gsm_text(text: str) -> bool:

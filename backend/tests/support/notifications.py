@@ -1,8 +1,9 @@
 """Builders and readers for the notification outbox."""
 
+from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
 from nipo.models import Notification
 from nipo.services.notifications import create_notifications
-from tests.support.application import open_system_session
+from tests.support.application import application_under_test, open_system_session
 from tests.support.factories import create_alert, list_rows
 
 
@@ -17,3 +18,13 @@ def open_alerts(pupil, kinds=("repeated_absence",)):
 def get_notification(member):
     [notification] = list_rows(Notification, Notification.recipient_member_id == member.id)
     return notification
+
+
+def run_task(name, *arguments):
+    """Run a Celery task in this thread."""
+    application_under_test.get().extensions["celery"].tasks[name](*arguments)
+
+
+def send_notifications():
+    for notification in list_rows(Notification):
+        run_task(SEND_NOTIFICATION_TASK, notification.id)
