@@ -1,4 +1,5 @@
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
+import { useRollSync } from '@/hooks/sync/useRollSync';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 
@@ -7,6 +8,7 @@ import { useNotificationTaps } from './navigation/useNotificationTaps';
 /** Background work that runs while an account is signed in. */
 export function SessionEffects(): null {
   useAccountRefresh();
+  useRollSync();
   useLiveUpdates();
   usePushRegistration();
   useNotificationTaps();

@@ -86,6 +86,7 @@ class Excuse(SchoolEntity):
         build_school_foreign_key("slot_id", "timetable_slot", cascade=True),
         build_school_foreign_key("author_member_id", "member"),
         Index(None, "school_id", "state", "created_at"),
+        Index(None, "school_id", "created_at"),
     )
 
     pupil_id: Mapped[UUID] = mapped_column(index=True)

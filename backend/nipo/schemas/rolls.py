@@ -56,7 +56,9 @@ class RollUpload(RequestModel):
 class RollUploadResultResponse(ResponseModel):
     client_id: UUID
     outcome: UploadOutcome
-    revision: int = Field(description="The roll's current revision; 0 when there is no roll.")
+    revision: int = Field(
+        description="The revision that the submission created, else the current one, else 0."
+    )
     skipped_pupil_ids: list[UUID]
     submission_outcome: SubmissionOutcome = Field(
         description="The stored submission's outcome, which a `duplicate` would otherwise hide."

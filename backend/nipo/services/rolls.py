@@ -43,7 +43,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         _SELECT_BY_CLIENT_ID, {"school_id": slot.school_id, "client_id": upload.client_id}
     )
     if stored_submission is not None:
-        revision = get_roll_revision(slot, upload.date)
+        revision = stored_submission.revision or get_roll_revision(slot, upload.date)
         return _build_result(stored_submission, UploadOutcome.DUPLICATE, revision, [])
 
     _validate_lesson(member, slot, upload.date)

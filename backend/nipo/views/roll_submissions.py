@@ -14,7 +14,7 @@ from nipo.schemas.roll_submissions import (
 from nipo.services.roll_approvals import decide_submission, decide_submissions
 from nipo.views.authentication import get_caller
 
-blueprint = APIBlueprint("submissions", __name__)
+blueprint = APIBlueprint("roll_submissions", __name__)
 
 
 @blueprint.get("/roll-submissions")

@@ -1,9 +1,97 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui';
+import { MissingRollsRow } from '@/components/rolls/MissingRollsRow';
+import { TeacherDay } from '@/components/rolls/TeacherDay';
+import { WeekStrip } from '@/components/rolls/WeekStrip';
+import { PendingSyncChip } from '@/components/sync/PendingSyncChip';
+import {
+  Button,
+  EmptyState,
+  QueryBoundary,
+  ScreenScrollView,
+  SkeletonBlock,
+  TabScreen,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { useTeacherHome } from '@/hooks/rolls/useTeacherHome';
+import { useLastSyncLabel } from '@/hooks/sync/useLastSyncLabel';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolNow } from '@/hooks/useSchoolClock';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock className="h-[68px] rounded-row" />
+    <SkeletonBlock className="h-48 rounded-card" />
+    <SkeletonBlock className="h-[68px] rounded-row" />
+    <SkeletonBlock className="h-[68px] rounded-row" />
+  </>
+);
+
+function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
+}
 
 export function TeacherHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Home')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const { display_name, school } = useMembership();
+  const lastSyncLabel = useLastSyncLabel();
+  const now = useSchoolNow();
+  const today = now.date;
+  // A selection lasts until midnight, so that Home opens on the new day.
+  const [selection, setSelection] = useState({ date: today, today });
+  const date = selection.today === today ? selection.date : today;
+  const selectDate = (newDate: string): void => setSelection({ date: newDate, today });
+  const query = useTeacherHome(date, now);
+
+  return (
+    <TabScreen
+      title={display_name ?? school.name}
+      subtitle={t(`rolls.home.${getDayPeriod(now.time)}`)}
+      action={<PendingSyncChip />}
+    >
+      <QueryBoundary query={query} skeleton={SKELETON}>
+        {(home) => (
+          <ScreenScrollView>
+            {home.hasTimetable ? (
+              <>
+                <WeekStrip
+                  days={home.week}
+                  today={today}
+                  selectedDate={date}
+                  onSelect={selectDate}
+                />
+                <TeacherDay home={home} date={date} today={today} onSelectDate={selectDate} />
+              </>
+            ) : (
+              <EmptyState
+                icon="calendar"
+                title={t('rolls.home.noTimetableTitle')}
+                message={t('rolls.home.noTimetableMessage')}
+              />
+            )}
+            {date === today ? (
+              <MissingRollsRow lessons={home.missingLessons} onSelectDate={selectDate} />
+            ) : (
+              <Button
+                variant="text"
+                label={t('rolls.home.backToToday')}
+                onPress={() => selectDate(today)}
+              />
+            )}
+            <Touchable
+              className="min-h-12 items-center justify-center"
+              onPress={() => navigation.navigate('SyncQueue')}
+            >
+              <Text variant="caption">{lastSyncLabel}</Text>
+            </Touchable>
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
 }

@@ -1,5 +1,78 @@
 import type * as english from '../en/rolls';
 
-export const rolls: typeof english.rolls = {};
+export const rolls: typeof english.rolls = {
+  takeRoll: 'Faire l’appel',
+  continueRoll: 'Reprendre l’appel',
+  submit: 'Valider l’appel',
+  submitted: 'Appel validé',
+  submittedOffline: 'Appel enregistré. Il partira au retour du réseau.',
+  findPupil: 'Chercher un élève',
+  tapHint: 'Passe à « {{status}} »',
+  status: {
+    F: { present: 'Présente', absent: 'Absente', late: 'Retard' },
+    M: { present: 'Présent', absent: 'Absent', late: 'Retard' },
+  },
+  counts: { present: 'Présents', absent: 'Absents', late: 'Retards' },
+  allPresent: 'Tous présents',
+  absentCount_one: '{{count}} absence',
+  absentCount_other: '{{count}} absences',
+  lateCount_one: '{{count}} retard',
+  lateCount_other: '{{count}} retards',
+  hint: {
+    excused: 'Absence déjà justifiée',
+    absentAt: { F: 'Absente à {{time}}', M: 'Absent à {{time}}' },
+    alsoAbsentAt: { F: 'Déjà absente à {{time}}', M: 'Déjà absent à {{time}}' },
+    absentOn: { F: 'Absente le {{date}}', M: 'Absent le {{date}}' },
+  },
+  changeDate: 'Changer de date',
+  lessonDate: 'Date du cours',
+  otherDate: 'Choisir une autre date',
+  teacherDateLimit:
+    'Vous pouvez faire l’appel jusqu’à 7 jours après le cours. Au-delà, adressez-vous à l’administration.',
+  history: 'Historique',
+  otherTeacher:
+    'Ce cours n’est pas le vôtre. L’appel revient à son enseignant ou à l’administration.',
+  tooOld: 'Ce cours date de plus de 7 jours. Demandez à l’administration de faire l’appel.',
+  savedRollUnknown: 'Si cet appel a déjà été fait sur un autre téléphone, le vôtre le remplacera.',
+  hiddenPupilsMessage: 'Vous voyez les élèves des classes où vous enseignez.',
+  noPupilsTitle: 'Aucun élève à cette date',
+  noPupilsMessage: 'L’appel sera possible dès que l’administration aura inscrit des élèves.',
+  openClass: 'Ouvrir la classe',
+  laterArrivals: 'Inscrits après ce cours',
+  joinedOn: 'Dans la classe depuis le {{date}}',
+  laterArrivalsHint: 'Si un élève était déjà dans la classe ce jour-là, ajoutez-le à cet appel.',
+  addToRoll: 'Ajouter {{name}} à l’appel',
+  addedToRoll: '{{name}} fait partie de la classe depuis le {{date}}.',
+  home: {
+    morning: 'Bonjour,',
+    afternoon: 'Bonjour,',
+    evening: 'Bonsoir,',
+    timing: { ended: 'Plus tôt', current: 'En cours', upcoming: 'À venir' },
+    pending: 'À faire',
+    done: 'Fait',
+    room: 'Salle {{room}}',
+    substitution: 'Remplacement',
+    todaysLessons: 'Cours du jour',
+    takenCount: 'Appels : {{takenCount}} sur {{lessonCount}}',
+    backToToday: 'Revenir à aujourd’hui',
+    missingCount_one: '{{count}} appel à rattraper',
+    missingCount_other: '{{count}} appels à rattraper',
+    missingSince: 'Depuis le {{date}}',
+    day: { complete: 'tous les appels sont faits', incomplete: 'appels à faire' },
+    noLessonsToday: 'Pas de cours aujourd’hui',
+    noLessonsOnDate: 'Pas de cours ce jour-là',
+    noLessonsMessage: 'Il n’y a aucun appel à faire.',
+    closureMessage: 'L’école est fermée : {{name}} ({{dates}}).',
+    lastSchoolDay: 'Voir le dernier jour de cours',
+    noTimetableTitle: 'Pas encore de cours',
+    noTimetableMessage:
+      'Vos cours apparaîtront ici dès que l’administration les aura ajoutés à l’emploi du temps.',
+  },
+};
 
-export const rollsErrors: typeof english.rollsErrors = {};
+export const rollsErrors: typeof english.rollsErrors = {
+  roll_date_future: 'On ne peut pas faire l’appel pour une date à venir.',
+  roll_weekday_mismatch: 'Ce cours n’a pas lieu ce jour de la semaine.',
+  roll_slot_inactive: 'Ce cours ne figurait pas à l’emploi du temps à cette date.',
+  roll_date_closed: 'L’école était fermée à cette date : {{closure_name}}.',
+};

@@ -1,5 +1,61 @@
 import type * as english from '../en/sync';
 
-export const sync: typeof english.sync = {};
+export const sync: typeof english.sync = {
+  title: 'Appels sur ce téléphone',
+  neverSynced: 'Pas encore de mise à jour',
+  syncNow: 'Envoyer maintenant',
+  offline: 'Vous êtes hors ligne. Ces appels partiront au retour du réseau.',
+  retrying: 'Le serveur est injoignable. Nipo réessaie automatiquement.',
+  emptyTitle: 'Tout est envoyé',
+  emptyMessage: 'Les appels faits sans réseau attendent ici d’être transmis à l’école.',
+  state: {
+    draft: 'Non validé',
+    queued: 'À envoyer',
+    refused: 'Refusé',
+    pending_approval: 'À approuver',
+    approved: 'Approuvé',
+    rejected: 'Non approuvé',
+    partly_saved: 'Incomplet',
+  },
+  chip: {
+    queued_one: '{{count}} à envoyer',
+    queued_other: '{{count}} à envoyer',
+    refused_one: '{{count}} appel refusé',
+    refused_other: '{{count}} appels refusés',
+    pending_approval_one: '{{count}} à approuver',
+    pending_approval_other: '{{count}} à approuver',
+    approved_one: '{{count}} approuvé',
+    approved_other: '{{count}} approuvés',
+    rejected_one: '{{count}} non approuvé',
+    rejected_other: '{{count}} non approuvés',
+    partly_saved_one: '{{count}} incomplet',
+    partly_saved_other: '{{count}} incomplets',
+  },
+  toast: {
+    refused: 'L’appel en {{className}} a été refusé. Il reste sur ce téléphone.',
+    pending_approval: 'L’appel en {{className}} attend l’accord de l’administration.',
+    approved: 'L’appel en {{className}} a été approuvé.',
+    rejected: 'L’appel en {{className}} n’a pas été approuvé.',
+    partly_saved: 'L’appel en {{className}} est enregistré sans les élèves partis.',
+  },
+  explanation: {
+    draft: 'Votre saisie est conservée. Ouvrez l’appel pour le valider.',
+    queued: 'Conservé sur ce téléphone jusqu’à son envoi.',
+    late: 'Il est arrivé plus de 7 jours après le cours. L’administration décidera.',
+    conflict: 'Quelqu’un a modifié cet appel avant vous. L’administration décidera.',
+    approved: 'L’administration l’a approuvé. Il est pris en compte.',
+    rejected: 'Votre saisie n’a pas été retenue. Renseignez-vous auprès de l’administration.',
+    skipped_one: '{{count}} élève n’a pas été compté : pas dans cette classe ce jour-là.',
+    skipped_other: '{{count}} élèves n’ont pas été comptés : pas dans cette classe ce jour-là.',
+  },
+  openRoll: 'Ouvrir l’appel',
+  otherMembership: 'Pour l’ouvrir, changez d’école ou de rôle dans les Réglages.',
+  resend: 'Renvoyer',
+  copyToLesson: 'Copier vers le cours de {{time}}',
+  dismiss: 'Masquer',
+  dismissAll: 'Masquer les appels traités',
+  deleteTitle: 'Supprimer cette saisie ?',
+  deleteMessage: 'Elle n’existe que sur ce téléphone et l’école ne la recevra jamais.',
+};
 
 export const syncErrors: typeof english.syncErrors = {};

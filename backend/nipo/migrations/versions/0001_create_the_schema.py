@@ -487,6 +487,9 @@ def upgrade() -> None:
     with op.batch_alter_table("excuse", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_excuse_pupil_id"), ["pupil_id"], unique=False)
         batch_op.create_index(
+            batch_op.f("ix_excuse_school_id_created_at"), ["school_id", "created_at"], unique=False
+        )
+        batch_op.create_index(
             batch_op.f("ix_excuse_school_id_state_created_at"),
             ["school_id", "state", "created_at"],
             unique=False,
@@ -910,6 +913,7 @@ def downgrade() -> None:
     op.drop_table("notification")
     with op.batch_alter_table("excuse", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_excuse_school_id_state_created_at"))
+        batch_op.drop_index(batch_op.f("ix_excuse_school_id_created_at"))
         batch_op.drop_index(batch_op.f("ix_excuse_pupil_id"))
 
     op.drop_table("excuse")

@@ -1,6 +1,16 @@
+import { Stack } from '@/app/navigation/stack';
+
+import { SyncQueueScreen } from './SyncQueueScreen';
+import { TakeRollScreen } from './TakeRollScreen';
+
 export type RollsParamList = {
   TakeRoll: { slotId: string; date?: string };
   SyncQueue: undefined;
 };
 
-export const rollsScreens = <></>;
+export const rollsScreens = (
+  <>
+    <Stack.Screen name="TakeRoll" component={TakeRollScreen} />
+    <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+  </>
+);

@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { QueueEntryCard } from '@/components/sync/QueueEntryCard';
+import { QueueEntrySheet } from '@/components/sync/QueueEntrySheet';
+import { QueueFooter } from '@/components/sync/QueueFooter';
+import { EmptyState, ScreenList, StackScreen } from '@/components/ui';
+import { useLastSyncLabel } from '@/hooks/sync/useLastSyncLabel';
+import { type QueueEntry, useQueueEntries } from '@/hooks/sync/useQueueEntries';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { getLessonKey } from '@/utils/rolls';
+
+function getEntryKey(entry: QueueEntry): string {
+  return entry.state === 'draft' ? getLessonKey(entry) : entry.clientId;
+}
+
+export function SyncQueueScreen({ navigation }: ScreenProps<'SyncQueue'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useSchoolToday();
+  const lastSyncLabel = useLastSyncLabel();
+  const entries = useQueueEntries();
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const selectedEntry = entries.find((entry) => getEntryKey(entry) === selectedKey);
+
+  return (
+    <StackScreen title={t('sync.title')} subtitle={lastSyncLabel}>
+      <ScreenList
+        data={entries}
+        keyExtractor={getEntryKey}
+        renderItem={({ item }) => (
+          <QueueEntryCard
+            entry={item}
+            today={today}
+            onPress={() => setSelectedKey(getEntryKey(item))}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="cloud-done"
+            tone="success"
+            title={t('sync.emptyTitle')}
+            message={t('sync.emptyMessage')}
+            action={{ label: t('common.done'), onPress: navigation.goBack }}
+          />
+        }
+      />
+      <QueueFooter />
+      {selectedEntry && (
+        <QueueEntrySheet
+          entry={selectedEntry}
+          onOpenRoll={({ slot, date }) =>
+            navigation.navigate('TakeRoll', { slotId: slot.id, date })
+          }
+          onClose={() => setSelectedKey(undefined)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { RollDateButton } from '@/components/rolls/RollDateButton';
+import { RollEditor, RollSkeleton } from '@/components/rolls/RollEditor';
+import { ForbiddenState, QueryBoundary, StackScreen } from '@/components/ui';
+import { useRollLesson } from '@/hooks/rolls/useRollLesson';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { formatLessonTime, formatLessonTitle } from '@/utils/formatRolls';
+import { takesRolls } from '@/utils/rollAccess';
+import { getLessonKey } from '@/utils/rolls';
+
+export function TakeRollScreen({ navigation, route }: ScreenProps<'TakeRoll'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useSchoolToday();
+  const isAllowed = takesRolls(useMembership().role);
+  const query = useRollLesson(route.params.slotId, route.params.date);
+  const rollLesson = query.data;
+
+  if (!isAllowed || !rollLesson) {
+    return (
+      <StackScreen title={t('rolls.takeRoll')}>
+        {isAllowed ? (
+          <QueryBoundary query={query} skeleton={<RollSkeleton />}>
+            {() => null}
+          </QueryBoundary>
+        ) : (
+          <ForbiddenState />
+        )}
+      </StackScreen>
+    );
+  }
+
+  const { lesson } = rollLesson;
+  return (
+    <StackScreen
+      title={formatLessonTitle(lesson.slot)}
+      subtitle={formatLessonTime(lesson, today)}
+      action={
+        <RollDateButton
+          rollLesson={rollLesson}
+          onSelect={(date) => navigation.setParams({ date })}
+        />
+      }
+    >
+      <RollEditor key={getLessonKey(lesson)} rollLesson={rollLesson} />
+    </StackScreen>
+  );
+}

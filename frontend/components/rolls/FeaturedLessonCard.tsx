@@ -1,0 +1,54 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Button, Card, Text } from '@/components/ui';
+import { useHasDraft } from '@/hooks/rolls/useHasDraft';
+import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
+import { getRosterOptions } from '@/services/sync/offlineQueries';
+import { formatTimeRange } from '@/utils/formatDates';
+import { formatLessonTitle, formatRoom, joinDetails } from '@/utils/formatRolls';
+import { listEnrollmentsOn } from '@/utils/rollPupils';
+
+interface FeaturedLessonCardProps {
+  lesson: HomeLesson;
+  onPress: () => void;
+}
+
+export function FeaturedLessonCard({ lesson, onPress }: FeaturedLessonCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { slot, date, timing, isSubstitution } = lesson;
+  const hasDraft = useHasDraft(lesson);
+  // The sync keeps the roster current.
+  const { data: roster } = useQuery({
+    ...getRosterOptions(slot.school_id, slot.class_id),
+    enabled: false,
+  });
+
+  return (
+    <Card outline="primary" className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Badge
+          icon="time"
+          tone="accent"
+          label={joinDetails(t(`rolls.home.timing.${timing}`), formatTimeRange(slot))}
+        />
+        <Text variant="secondary">{t(hasDraft ? 'sync.state.draft' : 'rolls.home.pending')}</Text>
+      </View>
+      <View>
+        <Text variant="metric" role="heading">
+          {formatLessonTitle(slot)}
+        </Text>
+        <Text variant="secondary">
+          {joinDetails(
+            isSubstitution && t('rolls.home.substitution'),
+            slot.room && formatRoom(slot.room),
+            roster && t('common.pupilCount', { count: listEnrollmentsOn(roster, date).length }),
+          )}
+        </Text>
+      </View>
+      <Button label={t(hasDraft ? 'rolls.continueRoll' : 'rolls.takeRoll')} onPress={onPress} />
+    </Card>
+  );
+}

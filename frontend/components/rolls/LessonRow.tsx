@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SubmissionBadge } from '@/components/sync/SubmissionBadge';
+import { Badge, ListRow, Text } from '@/components/ui';
+import { useHasDraft } from '@/hooks/rolls/useHasDraft';
+import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
+import { formatRoom, formatStatusCounts, joinDetails } from '@/utils/formatRolls';
+
+interface LessonRowProps {
+  lesson: HomeLesson;
+  /** Undefined for a lesson on a future date, which has no roll yet. */
+  onPress?: () => void;
+}
+
+function RollBadge({ lesson }: { lesson: HomeLesson }): ReactElement {
+  const { t } = useTranslation();
+  const state = useHasDraft(lesson) ? 'draft' : lesson.submissionState;
+  if (state) return <SubmissionBadge state={state} />;
+  return lesson.statuses ? (
+    <Badge label={t('rolls.home.done')} icon="checkmark-circle" tone="success" />
+  ) : (
+    <Badge label={t('rolls.home.pending')} tone={lesson.isMissing ? 'warning' : 'muted'} />
+  );
+}
+
+export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { slot, statuses, isSubstitution } = lesson;
+  const details = statuses
+    ? formatStatusCounts(statuses)
+    : joinDetails(slot.subject, slot.room && formatRoom(slot.room));
+  return (
+    <ListRow
+      isOutlined
+      title={slot.class_name}
+      subtitle={joinDetails(isSubstitution && t('rolls.home.substitution'), details)}
+      leading={
+        <View className="min-w-12 pl-1">
+          <Text weight="semibold">{slot.start}</Text>
+          <Text variant="secondary">{slot.end}</Text>
+        </View>
+      }
+      trailing={
+        onPress && (
+          <View className="max-w-[40%]">
+            <RollBadge lesson={lesson} />
+          </View>
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Metric, MetricRow } from '@/components/ui';
+import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
+import { formatNumber } from '@/utils/formatNumbers';
+import { applyDraft, type RollPupil } from '@/utils/rollPupils';
+import { type Lesson, listPupilIds } from '@/utils/rolls';
+
+const COUNTS = [
+  { status: 'present', color: 'success' },
+  { status: 'absent', color: 'danger' },
+  { status: 'late', color: 'warning' },
+] as const;
+
+interface RollCountsProps {
+  lesson: Lesson;
+  pupils: RollPupil[];
+}
+
+export function RollCounts({ lesson, pupils }: RollCountsProps): ReactElement {
+  const { t } = useTranslation();
+  const draft = useRollQueueStore((state) => selectDraftStatuses(state, lesson));
+  const statuses = applyDraft(pupils, draft);
+  return (
+    <MetricRow>
+      {COUNTS.map(({ status, color }) => (
+        <Metric
+          key={status}
+          label={t(`rolls.counts.${status}`)}
+          value={formatNumber(listPupilIds(statuses, status).length)}
+          color={color}
+        />
+      ))}
+    </MetricRow>
+  );
+}

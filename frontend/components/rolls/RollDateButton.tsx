@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, CheckRow, DateTimePicker, IconButton, Sheet, Text } from '@/components/ui';
+import type { RollLesson } from '@/hooks/rolls/useRollLesson';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { addDays } from '@/utils/dates';
+import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { listLessonDates } from '@/utils/lessons';
+import { getEarliestTeacherRollDate } from '@/utils/rolls';
+
+const ADMIN_LISTED_DAY_COUNT = 27;
+
+interface RollDateButtonProps {
+  rollLesson: RollLesson;
+  onSelect: (date: string) => void;
+}
+
+/** Lists the slot's recent lessons, since a calendar would refuse six days in seven. */
+export function RollDateButton({ rollLesson, onSelect }: RollDateButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useSchoolToday();
+  const isAdmin = useMembership().role === 'admin';
+  const [openPicker, setOpenPicker] = useState<'list' | 'calendar'>();
+  const closePicker = (): void => setOpenPicker(undefined);
+
+  const { lesson, closures } = rollLesson;
+  const startDate = isAdmin
+    ? addDays(today, -ADMIN_LISTED_DAY_COUNT)
+    : getEarliestTeacherRollDate(today);
+  const dates = listLessonDates(lesson.slot, startDate, today, closures).reverse();
+
+  return (
+    <>
+      <IconButton
+        icon="calendar-outline"
+        label={t('rolls.changeDate')}
+        onPress={() => setOpenPicker('list')}
+      />
+      {openPicker === 'list' && (
+        <Sheet title={t('rolls.lessonDate')} onClose={closePicker}>
+          <View role="radiogroup">
+            {dates.map((date) => (
+              <CheckRow
+                key={date}
+                role="radio"
+                title={capitalizeText(formatDate(date, 'long'))}
+                subtitle={date === today ? t('common.today') : undefined}
+                value={date === lesson.date}
+                onChange={() => {
+                  closePicker();
+                  onSelect(date);
+                }}
+              />
+            ))}
+          </View>
+          {isAdmin ? (
+            <Button
+              variant="secondary"
+              label={t('rolls.otherDate')}
+              onPress={() => setOpenPicker('calendar')}
+            />
+          ) : (
+            <Text variant="secondary">{t('rolls.teacherDateLimit')}</Text>
+          )}
+        </Sheet>
+      )}
+      {openPicker === 'calendar' && (
+        <DateTimePicker
+          label={t('rolls.otherDate')}
+          mode="date"
+          initialValue={lesson.date}
+          maximumDate={today}
+          onSelect={onSelect}
+          onClose={closePicker}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SubmissionNotice } from '@/components/sync/SubmissionNotice';
+import { EmptyState, NoSearchResults, Notice, ScreenList, SearchField } from '@/components/ui';
+import type { EditableRoll } from '@/hooks/rolls/useRoll';
+import { useMembership } from '@/hooks/useMembership';
+import type { RosterEnrollment } from '@/services/api/generated';
+import { formatFullName, matchesSearch } from '@/utils/names';
+import type { Lesson } from '@/utils/rolls';
+
+import { LaterArrivals } from './LaterArrivals';
+import { RollCounts } from './RollCounts';
+import { RollPupilRow } from './RollPupilRow';
+
+interface RollPupilListProps {
+  lesson: Lesson;
+  roll: EditableRoll;
+  isReadOnly: boolean;
+}
+
+function NoPupilsState({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="people"
+      title={t('rolls.noPupilsTitle')}
+      message={t('rolls.noPupilsMessage')}
+      action={{
+        label: t('rolls.openClass'),
+        onPress: () => navigation.navigate('ClassDetail', { classId }),
+      }}
+    />
+  );
+}
+
+export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  const [search, setSearch] = useState('');
+  const isMatch = (pupil: RosterEnrollment): boolean =>
+    search === '' || matchesSearch(formatFullName(pupil), search);
+  const laterArrivals = roll.laterArrivals.filter(isMatch);
+  const hasPupils = roll.pupils.length > 0;
+  const showsPresence = roll.isTaken || !isReadOnly;
+
+  return (
+    <>
+      {hasPupils && (
+        <View className="gap-3 px-5 pb-3">
+          {showsPresence && <RollCounts lesson={lesson} pupils={roll.pupils} />}
+          <SearchField label={t('rolls.findPupil')} value={search} onChange={setSearch} />
+        </View>
+      )}
+      <ScreenList
+        data={roll.pupils.filter(isMatch)}
+        keyExtractor={({ pupil_id }) => pupil_id}
+        renderItem={({ item }) => (
+          <RollPupilRow
+            lesson={lesson}
+            pupil={item}
+            isReadOnly={isReadOnly}
+            showsPresence={showsPresence}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {roll.unsavedSubmission && (
+              <SubmissionNotice submission={roll.unsavedSubmission} className="mb-3" />
+            )}
+            {roll.mayReplaceUnseenRoll && !isReadOnly && (
+              <Notice
+                icon="warning"
+                tone="warning"
+                message={t('rolls.savedRollUnknown')}
+                className="mb-3"
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <>
+            {!hasPupils && <NoPupilsState classId={lesson.slot.class_id} />}
+            {hasPupils && laterArrivals.length === 0 && <NoSearchResults />}
+          </>
+        }
+        ListFooterComponent={
+          <LaterArrivals
+            arrivals={laterArrivals}
+            date={lesson.date}
+            canCorrect={role === 'admin' && !isReadOnly}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { clsx } from 'clsx';
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Icon, Text, Touchable } from '@/components/ui';
+import { cyclePupilStatus, NEXT_STATUS, usePupilStatus } from '@/hooks/rolls/usePupilStatus';
+import type { AttendanceStatus } from '@/services/api/generated';
+import { formatDate } from '@/utils/formatDates';
+import { formatRegisterName } from '@/utils/names';
+import type { RollPupil } from '@/utils/rollPupils';
+import type { Lesson } from '@/utils/rolls';
+
+const STATUS_STYLES = {
+  present: {
+    rowClass: 'border-outline bg-card',
+    markClass: 'bg-transparent',
+    icon: 'checkmark',
+    color: 'success',
+  },
+  absent: {
+    rowClass: 'border-danger bg-danger/10',
+    markClass: 'bg-danger',
+    icon: 'close',
+    color: 'page',
+  },
+  late: {
+    rowClass: 'border-warning bg-warning/10',
+    markClass: 'bg-warning',
+    icon: 'time',
+    color: 'page',
+  },
+} as const;
+
+function formatHint(
+  t: TFunction,
+  { isExcused, missedLesson, gender }: RollPupil,
+  date: string,
+  status: AttendanceStatus,
+): string | undefined {
+  if (isExcused) return t('rolls.hint.excused');
+  if (!missedLesson) return undefined;
+  if (missedLesson.date !== date) {
+    return t(`rolls.hint.absentOn.${gender}`, { date: formatDate(missedLesson.date, 'dayMonth') });
+  }
+  const hintName = status === 'absent' ? 'alsoAbsentAt' : 'absentAt';
+  return t(`rolls.hint.${hintName}.${gender}`, { time: missedLesson.start });
+}
+
+interface RollPupilRowProps {
+  lesson: Lesson;
+  pupil: RollPupil;
+  isReadOnly: boolean;
+  /** False for a read-only lesson without a roll, in which nobody is known to be present. */
+  showsPresence: boolean;
+}
+
+export const RollPupilRow = memo(function RollPupilRow({
+  lesson,
+  pupil,
+  isReadOnly,
+  showsPresence,
+}: RollPupilRowProps): ReactElement {
+  const { t } = useTranslation();
+  const status = usePupilStatus(lesson, pupil);
+  const { rowClass, markClass, icon, color } = STATUS_STYLES[status];
+  const showsStatus = showsPresence || status !== 'present';
+  const name = formatRegisterName(pupil);
+  const hint = formatHint(t, pupil, lesson.date, status);
+  const statusLabel = t(`rolls.status.${pupil.gender}.${status}`);
+  const nextStatusLabel = t(`rolls.status.${pupil.gender}.${NEXT_STATUS[status]}`);
+
+  return (
+    <Touchable
+      aria-label={hint ? `${name}, ${hint}` : name}
+      accessibilityValue={showsStatus ? { text: statusLabel } : undefined}
+      accessibilityHint={isReadOnly ? undefined : t('rolls.tapHint', { status: nextStatusLabel })}
+      disabled={isReadOnly}
+      onPress={() => cyclePupilStatus(lesson, pupil)}
+      className={clsx(
+        'min-h-16 flex-row items-center gap-3 rounded-row border px-3 py-2',
+        rowClass,
+      )}
+    >
+      <Avatar name={name} />
+      <View className="flex-1">
+        <Text variant="row">{name}</Text>
+        {hint ? <Text variant="secondary">{hint}</Text> : null}
+      </View>
+      {showsStatus && (
+        <View className={clsx('flex-row items-center gap-1 rounded-full px-2.5 py-1.5', markClass)}>
+          <Icon name={icon} color={color} size={16} />
+          <Text variant="secondary" weight="semibold" color={color}>
+            {statusLabel}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+import type { LocalSubmission } from '@/stores/rollQueueStore';
+
+import { explainSubmission } from './explainSubmission';
+import { STATE_STYLES } from './stateStyles';
+
+interface SubmissionNoticeProps {
+  submission: LocalSubmission;
+  className?: string;
+}
+
+export function SubmissionNotice({ submission, className }: SubmissionNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      {...STATE_STYLES[submission.state]}
+      title={`${t(`sync.state.${submission.state}`)}.`}
+      message={explainSubmission(submission)}
+      className={className}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { i18n } from '@/i18n';
+import { ApiError, getErrorMessage } from '@/services/api/errors';
+import type { LocalSubmission } from '@/stores/rollQueueStore';
+
+export function explainSubmission(submission: LocalSubmission): string {
+  switch (submission.state) {
+    case 'refused': {
+      const { code, details } = submission.refusal;
+      return getErrorMessage(new ApiError(code, undefined, {}, details));
+    }
+    case 'pending_approval':
+      return i18n.t(`sync.explanation.${submission.approvalReason}`);
+    case 'partly_saved':
+      return i18n.t('sync.explanation.skipped', { count: submission.skippedCount });
+    default:
+      return i18n.t(`sync.explanation.${submission.state}`);
+  }
+}

@@ -1,0 +1,19 @@
+export interface CombinedQuery<Data> {
+  data: Data | undefined;
+  dataUpdatedAt: number;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** The state of several queries, for one QueryBoundary around the data derived from them. */
+export function combineQueries<Data>(
+  queries: CombinedQuery<unknown>[],
+  data: Data | undefined,
+): CombinedQuery<Data> {
+  return {
+    data,
+    dataUpdatedAt: Math.max(...queries.map(({ dataUpdatedAt }) => dataUpdatedAt)),
+    error: queries.find(({ error }) => error)?.error,
+    refetch: () => queries.forEach((query) => query.refetch()),
+  };
+}

@@ -1,0 +1,6 @@
+import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
+import type { Lesson } from '@/utils/rolls';
+
+export function useHasDraft(lesson: Lesson): boolean {
+  return useRollQueueStore((state) => selectDraftStatuses(state, lesson) !== undefined);
+}

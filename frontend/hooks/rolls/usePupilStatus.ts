@@ -1,0 +1,31 @@
+import { selectionAsync } from 'expo-haptics';
+
+import type { AttendanceStatus } from '@/services/api/generated';
+import { showErrorToast } from '@/services/errorReporting';
+import { getQueueUserId, saveDraft } from '@/services/sync/rollQueue';
+import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
+import type { RollPupil } from '@/utils/rollPupils';
+import type { Lesson } from '@/utils/rolls';
+
+export const NEXT_STATUS: Record<AttendanceStatus, AttendanceStatus> = {
+  present: 'absent',
+  absent: 'late',
+  late: 'present',
+};
+
+/** Each row subscribes to its own status, so that a tap re-renders no other row. */
+export function usePupilStatus(lesson: Lesson, pupil: RollPupil): AttendanceStatus {
+  return useRollQueueStore(
+    (state) => selectDraftStatuses(state, lesson)?.[pupil.pupil_id] ?? pupil.baseStatus,
+  );
+}
+
+export function cyclePupilStatus(lesson: Lesson, { pupil_id, baseStatus }: RollPupil): void {
+  const statuses = { ...selectDraftStatuses(useRollQueueStore.getState(), lesson) };
+  const status = NEXT_STATUS[statuses[pupil_id] ?? baseStatus];
+  if (status === baseStatus) delete statuses[pupil_id];
+  else statuses[pupil_id] = status;
+
+  saveDraft(getQueueUserId(), { ...lesson, statuses }).catch(showErrorToast);
+  void selectionAsync();
+}

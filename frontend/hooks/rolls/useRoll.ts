@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+
+import { useMembership } from '@/hooks/useMembership';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { listClassRollsOptions } from '@/services/api/generated';
+import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
+import {
+  findUnsavedSubmission,
+  isUnsaved,
+  type LocalSubmission,
+  useRollQueueStore,
+} from '@/stores/rollQueueStore';
+import {
+  type LaterArrival,
+  listLaterArrivals,
+  listRollPupils,
+  type RollPupil,
+} from '@/utils/rollPupils';
+import {
+  findPreviousRoll,
+  findRoll,
+  getRollStatuses,
+  selectLatestRevisions,
+  summarizeRoll,
+} from '@/utils/rolls';
+
+import { combineQueries, type CombinedQuery } from './combineQueries';
+import type { RollLesson } from './useRollLesson';
+
+export interface EditableRoll {
+  pupils: RollPupil[];
+  laterArrivals: LaterArrival[];
+  /** The revision from which the pupils' base statuses descend. */
+  baseRevision: number;
+  unsavedSubmission?: LocalSubmission;
+  isTaken: boolean;
+  /** An admin's submission has no conflict check, and the phone cannot tell if a roll exists. */
+  mayReplaceUnseenRoll: boolean;
+}
+
+/** The lesson's pupils with their saved or queued statuses. It does not re-render on a tap. */
+export function useRoll({ lesson, refusalMessage }: RollLesson): CombinedQuery<EditableRoll> {
+  const { role } = useMembership();
+  const { school_id, class_id } = lesson.slot;
+  const roster = useScreenQuery(getRosterOptions(school_id, class_id));
+  const recentRolls = useScreenQuery({ ...getRecentRollOptions(school_id), enabled: false });
+  const classRolls = useScreenQuery(
+    listClassRollsOptions({ path: { class_id }, query: { date: lesson.date } }),
+  );
+  const isQueueOpen = useRollQueueStore(({ userId }) => userId !== null);
+  const submissions = useRollQueueStore((state) => state.submissions);
+
+  // The recent rolls hold every lesson that a teacher can submit, so a slow network delays none.
+  const isInRecentRolls = role === 'teacher' && !refusalMessage && recentRolls.data !== undefined;
+  const isReady = isQueueOpen && (isInRecentRolls || !classRolls.isLoading);
+
+  const roll = useMemo(() => {
+    if (!roster.data || !isReady) return undefined;
+    const savedRolls = selectLatestRevisions([
+      ...(recentRolls.data?.items ?? []),
+      ...(classRolls.data?.items ?? []),
+    ]);
+    const unsavedRolls = submissions
+      .filter(isUnsaved)
+      .map((submission) => summarizeRoll(submission, submission.baseRevision));
+    const savedRoll = findRoll(savedRolls, lesson);
+    const unsavedSubmission = findUnsavedSubmission(submissions, lesson);
+    const baseStatuses = { ...getRollStatuses(savedRoll), ...unsavedSubmission?.statuses };
+    const previousRoll = findPreviousRoll([...savedRolls, ...unsavedRolls], lesson);
+    return {
+      pupils: listRollPupils(roster.data, lesson, baseStatuses, previousRoll),
+      laterArrivals: listLaterArrivals(roster.data, lesson.date),
+      baseRevision: unsavedSubmission?.baseRevision ?? savedRoll?.revision ?? 0,
+      unsavedSubmission,
+      isTaken: (unsavedSubmission ?? savedRoll) !== undefined,
+      mayReplaceUnseenRoll: role === 'admin' && !classRolls.data && !savedRoll,
+    };
+  }, [roster.data, recentRolls.data, classRolls.data, submissions, lesson, role, isReady]);
+
+  return combineQueries([roster, classRolls, recentRolls], roll);
+}

@@ -1,0 +1,126 @@
+import { useMembership } from '@/hooks/useMembership';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import type { CalendarPeriod, RollSummary } from '@/services/api/generated';
+import { getRecentRollOptions } from '@/services/sync/offlineQueries';
+import {
+  findUnsavedSubmission,
+  type RollQueueState,
+  type SubmissionState,
+  useRollQueueStore,
+} from '@/stores/rollQueueStore';
+import { listSchoolWeekDates, type LocalDateTime } from '@/utils/dates';
+import { findPeriod } from '@/utils/lessons';
+import {
+  findRoll,
+  getEarliestTeacherRollDate,
+  getRollStatuses,
+  type Lesson,
+  type PupilStatuses,
+} from '@/utils/rolls';
+import {
+  getLessonTiming,
+  isRollExpected,
+  type LessonTiming,
+  listEarlierRollDates,
+  listTeacherLessons,
+  type TeacherSchedule,
+} from '@/utils/teacherSchedule';
+
+import { combineQueries, type CombinedQuery } from './combineQueries';
+import { useTeacherSchedule } from './useTeacherSchedule';
+
+export interface HomeLesson extends Lesson {
+  timing: LessonTiming;
+  /** Undefined until the roll is taken. */
+  statuses?: PupilStatuses;
+  /** Set while the roll is not saved on the server. */
+  submissionState?: SubmissionState;
+  isMissing: boolean;
+  isSubstitution: boolean;
+}
+
+export interface HomeDay {
+  date: string;
+  progress?: 'complete' | 'incomplete';
+  /** The teacher can no longer take its rolls, and the phone no longer holds them. */
+  isExpired: boolean;
+}
+
+export interface TeacherHome {
+  hasTimetable: boolean;
+  week: HomeDay[];
+  closure?: CalendarPeriod;
+  lessons: HomeLesson[];
+  /** Today's roll to take first. */
+  featuredLesson?: HomeLesson;
+  /** The missing rolls of the days before today, latest day first. */
+  missingLessons: HomeLesson[];
+  lastSchoolDate?: string;
+}
+
+interface HomeSources extends Pick<RollQueueState, 'submissions'> {
+  schedule: TeacherSchedule;
+  savedRolls: RollSummary[];
+  now: LocalDateTime;
+}
+
+function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
+  const { schedule, savedRolls, submissions, now } = sources;
+  return listTeacherLessons(schedule, date).map((lesson) => {
+    const submission = findUnsavedSubmission(submissions, lesson);
+    const savedRoll = findRoll(savedRolls, lesson);
+    const statuses = submission?.statuses ?? (savedRoll && getRollStatuses(savedRoll));
+    return {
+      ...lesson,
+      timing: getLessonTiming(lesson, now),
+      statuses,
+      submissionState: submission?.state,
+      isMissing: !statuses && isRollExpected(lesson, schedule.terms, now),
+      isSubstitution: !schedule.slots.includes(lesson.slot),
+    };
+  });
+}
+
+function buildHomeDay(sources: HomeSources, date: string): HomeDay {
+  const isExpired = date < getEarliestTeacherRollDate(sources.now.date);
+  const lessons = isExpired ? [] : listHomeLessons(sources, date);
+  if (lessons.some(({ isMissing }) => isMissing)) {
+    return { date, isExpired, progress: 'incomplete' };
+  }
+  const isComplete = lessons.length > 0 && lessons.every(({ statuses }) => statuses);
+  return { date, isExpired, progress: isComplete ? 'complete' : undefined };
+}
+
+function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
+  const { schedule, now } = sources;
+  const lessons = listHomeLessons(sources, date);
+  const untakenLessons = date === now.date ? lessons.filter(({ statuses }) => !statuses) : [];
+  const earlierLessons = listEarlierRollDates(now.date).flatMap((earlierDate) =>
+    listHomeLessons(sources, earlierDate),
+  );
+  return {
+    hasTimetable: schedule.slots.length + schedule.substitutions.length > 0,
+    week: listSchoolWeekDates(date).map((weekDate) => buildHomeDay(sources, weekDate)),
+    closure: findPeriod(schedule.closures, date),
+    lessons,
+    featuredLesson:
+      untakenLessons.find(({ timing }) => timing !== 'ended') ?? untakenLessons.at(-1),
+    missingLessons: earlierLessons.filter(({ isMissing }) => isMissing),
+    lastSchoolDate: earlierLessons.find((lesson) => lesson.date < date)?.date,
+  };
+}
+
+export function useTeacherHome(date: string, now: LocalDateTime): CombinedQuery<TeacherHome> {
+  const schedule = useTeacherSchedule();
+  const recentRolls = useScreenQuery(getRecentRollOptions(useMembership().school_id));
+  const submissions = useRollQueueStore((state) => state.submissions);
+
+  // The lessons matter more than their states: only a first fetch in progress delays them.
+  const savedRolls = recentRolls.isLoading ? undefined : (recentRolls.data?.items ?? []);
+  return combineQueries(
+    [schedule, recentRolls],
+    schedule.data &&
+      savedRolls &&
+      buildTeacherHome({ schedule: schedule.data, savedRolls, submissions, now }, date),
+  );
+}

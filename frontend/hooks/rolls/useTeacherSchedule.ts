@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+
+import { getCalendarOptions } from '@/hooks/calendar/useCalendar';
+import { SCHEDULE_STALE_TIME_MS } from '@/hooks/sync/prefetchOfflineData';
+import { getSlotListOptions } from '@/hooks/timetable/useSlots';
+import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
+import { useMembership } from '@/hooks/useMembership';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import type { TeacherSchedule } from '@/utils/teacherSchedule';
+
+import { combineQueries, type CombinedQuery } from './combineQueries';
+
+/** For a member who is not a teacher, it holds the calendar and no lessons. */
+export function useTeacherSchedule(): CombinedQuery<TeacherSchedule> {
+  const { id, role, school_id } = useMembership();
+  const isTeacher = role === 'teacher';
+  const filter = { teacher_member_id: id };
+  const staleTime = SCHEDULE_STALE_TIME_MS;
+  const calendar = useScreenQuery({ ...getCalendarOptions(school_id), staleTime });
+  const slots = useScreenQuery({
+    ...getSlotListOptions(school_id, filter),
+    staleTime,
+    enabled: isTeacher,
+  });
+  const substitutions = useScreenQuery({
+    ...getSubstitutionListOptions(school_id, filter),
+    staleTime,
+    enabled: isTeacher,
+  });
+
+  const schedule = useMemo(() => {
+    if (!calendar.data || (isTeacher && !(slots.data && substitutions.data))) return undefined;
+    return { ...calendar.data, slots: slots.data ?? [], substitutions: substitutions.data ?? [] };
+  }, [isTeacher, calendar.data, slots.data, substitutions.data]);
+  return combineQueries(isTeacher ? [calendar, slots, substitutions] : [calendar], schedule);
+}

@@ -1,0 +1,82 @@
+/** Downloads what a member needs to take any of their rolls offline. */
+
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+import { getCalendarOptions } from '@/hooks/calendar/useCalendar';
+import { getClassListOptions } from '@/hooks/classes/useClasses';
+import { getSlotListOptions } from '@/hooks/timetable/useSlots';
+import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
+import {
+  type ClassRoster,
+  listRosterVersionsOptions,
+  type Membership,
+} from '@/services/api/generated';
+import { queryClient } from '@/services/api/queryClient';
+import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
+import { takesRolls } from '@/utils/rollAccess';
+
+const HOUR_MS = 3_600_000;
+/** A live event or a restart of the app makes the data stale sooner. */
+export const SCHEDULE_STALE_TIME_MS = 3 * HOUR_MS;
+const ROLL_DATA_STALE_TIME_MS = HOUR_MS / 4;
+const CLASS_TIMETABLE_MAX_AGE_MS = 24 * HOUR_MS;
+
+function prefetchSchedule<Data>(options: UseQueryOptions<Data>): Promise<void> {
+  return queryClient.prefetchQuery({ ...options, staleTime: SCHEDULE_STALE_TIME_MS });
+}
+
+/** Fetches the rosters that changed, deletes those of lost classes, and returns the class ids. */
+async function syncRosters(schoolId: string): Promise<string[]> {
+  const options = listRosterVersionsOptions({ query: { school_id: schoolId } });
+  const previousVersions = queryClient.getQueryData(options.queryKey)?.items ?? [];
+  const { items: versions } = await queryClient.fetchQuery({
+    ...options,
+    staleTime: ROLL_DATA_STALE_TIME_MS,
+    meta: { isRequiredOffline: true },
+  });
+  const classIds = versions.map(({ class_id }) => class_id);
+
+  for (const { class_id } of previousVersions) {
+    if (classIds.includes(class_id)) continue;
+    queryClient.removeQueries({ queryKey: getRosterOptions(schoolId, class_id).queryKey });
+  }
+  // In sequence: on a slow network, 50 parallel requests would all time out.
+  for (const { class_id, version } of versions) {
+    const rosterOptions = getRosterOptions(schoolId, class_id);
+    if (queryClient.getQueryData<ClassRoster>(rosterOptions.queryKey)?.version === version)
+      continue;
+    await queryClient.fetchQuery({ ...rosterOptions, staleTime: 0 });
+  }
+  return classIds;
+}
+
+/** By age alone: each of an admin's saves invalidates every query, and these are the largest. */
+async function prefetchClassTimetables(schoolId: string, classIds: string[]): Promise<void> {
+  for (const classId of classIds) {
+    const options = getSlotListOptions(schoolId, { class_id: classId });
+    const updatedAt = queryClient.getQueryState(options.queryKey)?.dataUpdatedAt ?? 0;
+    if (Date.now() - updatedAt > CLASS_TIMETABLE_MAX_AGE_MS) await queryClient.fetchQuery(options);
+  }
+}
+
+/** Sends no request for data that is still fresh. */
+export async function prefetchOfflineData({ id, role, school_id }: Membership): Promise<void> {
+  if (!takesRolls(role)) return;
+
+  const teacherFilter = { teacher_member_id: id };
+  const [classIds] = await Promise.all([
+    syncRosters(school_id),
+    prefetchSchedule(getCalendarOptions(school_id)),
+    queryClient.prefetchQuery({
+      ...getRecentRollOptions(school_id),
+      staleTime: ROLL_DATA_STALE_TIME_MS,
+    }),
+    ...(role === 'teacher'
+      ? [
+          prefetchSchedule(getSlotListOptions(school_id, teacherFilter)),
+          prefetchSchedule(getSubstitutionListOptions(school_id, teacherFilter)),
+        ]
+      : [prefetchSchedule(getClassListOptions(school_id))]),
+  ]);
+  if (role === 'admin') await prefetchClassTimetables(school_id, classIds);
+}

@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useMembership } from '@/hooks/useMembership';
+import { getRecentRollOptions } from '@/services/sync/offlineQueries';
+import { formatSyncTime } from '@/utils/formatDates';
+
+/** When this phone last sent or received rolls. */
+export function useLastSyncLabel(): string {
+  const { t } = useTranslation();
+  const { school_id } = useMembership();
+  const { dataUpdatedAt } = useQuery({ ...getRecentRollOptions(school_id), enabled: false });
+  return dataUpdatedAt > 0
+    ? t('common.lastSync', { time: formatSyncTime(dataUpdatedAt) })
+    : t('sync.neverSynced');
+}

@@ -1,0 +1,57 @@
+import { CancelledError, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAccount } from '@/hooks/useMembership';
+import { listRollSubmissionsQueryKey, type Membership } from '@/services/api/generated';
+import { reportError } from '@/services/errorReporting';
+import { subscribeToActivity } from '@/services/live/activity';
+import { refreshApprovalOutcomes } from '@/services/sync/approvalOutcomes';
+import { startRollUploader } from '@/services/sync/rollUploader';
+import { useRollQueueStore } from '@/stores/rollQueueStore';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { prefetchOfflineData } from './prefetchOfflineData';
+
+/** A check uses the network only after an invalidation, a failure or the data's stale time. */
+const STALE_CHECK_INTERVAL_MS = 30_000;
+
+/** Returns a function that stops the prefetching. */
+function startPrefetching(memberships: Membership[]): () => void {
+  let intervalId: ReturnType<typeof setInterval> | undefined;
+
+  function prefetchMemberships(): void {
+    Promise.all(memberships.map(prefetchOfflineData)).catch((error: unknown) => {
+      // Signing out cancels the queries in flight.
+      if (!(error instanceof CancelledError)) reportError(error);
+    });
+  }
+
+  const unsubscribe = subscribeToActivity((isActive) => {
+    clearInterval(intervalId);
+    if (!isActive) return;
+    prefetchMemberships();
+    intervalId = setInterval(prefetchMemberships, STALE_CHECK_INTERVAL_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearInterval(intervalId);
+  };
+}
+
+/** Uploads the queue, follows its approvals and keeps the offline data current. */
+export function useRollSync(): void {
+  const { id: userId, memberships } = useAccount();
+  const token = useSessionStore((state) => state.token);
+  const awaitsApproval = useRollQueueStore(({ submissions }) =>
+    submissions.some(({ state }) => state === 'pending_approval'),
+  );
+
+  useEffect(() => (token ? startRollUploader({ userId, token }) : undefined), [userId, token]);
+  useEffect(() => startPrefetching(memberships), [memberships]);
+  useQuery({
+    queryKey: [...listRollSubmissionsQueryKey(), 'pendingClientIds'],
+    queryFn: refreshApprovalOutcomes,
+    enabled: awaitsApproval,
+    notifyOnChangeProps: [],
+  });
+}

@@ -1,0 +1,25 @@
+/** The server's checks, repeated so that a refusal shows before the first tap, offline too. */
+
+import { i18n } from '@/i18n';
+import type { CalendarPeriod, Role } from '@/services/api/generated';
+
+import { getWeekday } from './dates';
+import { acceptsRollOn, findPeriod } from './lessons';
+import type { Lesson } from './rolls';
+
+export function takesRolls(role: Role): boolean {
+  return role === 'teacher' || role === 'admin';
+}
+
+/** Why no member can take the lesson's roll, or undefined when its date is valid. */
+export function getDateRefusalMessage(
+  { slot, date }: Lesson,
+  today: string,
+  closures: CalendarPeriod[],
+): string | undefined {
+  const closure = findPeriod(closures, date);
+  if (date > today) return i18n.t('errors.roll_date_future');
+  if (getWeekday(date) !== slot.weekday) return i18n.t('errors.roll_weekday_mismatch');
+  if (closure) return i18n.t('errors.roll_date_closed', { closure_name: closure.name });
+  return acceptsRollOn(slot, date, closures) ? undefined : i18n.t('errors.roll_slot_inactive');
+}

@@ -1,0 +1,82 @@
+/** Pupil statuses, and their conversion from and to the server's compact rolls. */
+
+import type { AttendanceStatus, RollSummary, TimetableSlot } from '@/services/api/generated';
+
+import { addDays } from './dates';
+
+export const TEACHER_ROLL_MAX_AGE_DAYS = 7;
+
+export interface Lesson {
+  slot: TimetableSlot;
+  date: string;
+}
+
+/** By pupil id. */
+export type PupilStatuses = Record<string, AttendanceStatus>;
+
+export interface MarkedLesson extends Lesson {
+  statuses: PupilStatuses;
+}
+
+export function getLessonKey({ slot, date }: Lesson): string {
+  return `${slot.id}:${date}`;
+}
+
+export function getEarliestTeacherRollDate(today: string): string {
+  return addDays(today, -TEACHER_ROLL_MAX_AGE_DAYS);
+}
+
+export function listPupilIds(statuses: PupilStatuses, status: AttendanceStatus): string[] {
+  return Object.keys(statuses).filter((pupilId) => statuses[pupilId] === status);
+}
+
+/** The statuses of the absent and late pupils. */
+export function getRollStatuses(roll: RollSummary | undefined): PupilStatuses {
+  const statuses: PupilStatuses = {};
+  for (const pupilId of roll?.absent_pupil_ids ?? []) statuses[pupilId] = 'absent';
+  for (const pupilId of roll?.late_pupil_ids ?? []) statuses[pupilId] = 'late';
+  return statuses;
+}
+
+export function summarizeRoll(
+  { slot, date, statuses }: MarkedLesson,
+  revision: number,
+): RollSummary {
+  return {
+    slot_id: slot.id,
+    class_id: slot.class_id,
+    date,
+    start: slot.start,
+    revision,
+    absent_pupil_ids: listPupilIds(statuses, 'absent'),
+    late_pupil_ids: listPupilIds(statuses, 'late'),
+  };
+}
+
+/** Keeps each lesson's highest revision; of two equal ones, the later in rolls. */
+export function selectLatestRevisions(rolls: RollSummary[]): RollSummary[] {
+  const latestRolls = new Map<string, RollSummary>();
+  for (const roll of rolls) {
+    const key = roll.slot_id + roll.date;
+    if (roll.revision >= (latestRolls.get(key)?.revision ?? 0)) latestRolls.set(key, roll);
+  }
+  return [...latestRolls.values()];
+}
+
+export function findRoll(rolls: RollSummary[], { slot, date }: Lesson): RollSummary | undefined {
+  return rolls.find((roll) => roll.slot_id === slot.id && roll.date === date);
+}
+
+/** The class's last roll before the lesson. Of two rolls of one lesson, the later in rolls. */
+export function findPreviousRoll(
+  rolls: RollSummary[],
+  { slot, date }: Lesson,
+): RollSummary | undefined {
+  let previousRoll: RollSummary | undefined;
+  for (const roll of rolls) {
+    const startsAt = roll.date + roll.start;
+    if (roll.class_id !== slot.class_id || startsAt >= date + slot.start) continue;
+    if (!previousRoll || startsAt >= previousRoll.date + previousRoll.start) previousRoll = roll;
+  }
+  return previousRoll;
+}

@@ -1,0 +1,70 @@
+/** A teacher's lessons by date, derived from the cached timetable. */
+
+import type { CalendarPeriod, Substitution, TimetableSlot } from '@/services/api/generated';
+
+import { addDays, type LocalDateTime } from './dates';
+import { findPeriod, hasLessonOn } from './lessons';
+import { type Lesson, TEACHER_ROLL_MAX_AGE_DAYS } from './rolls';
+
+export interface TeacherSchedule {
+  slots: TimetableSlot[];
+  /** Those in which the teacher is the substitute. */
+  substitutions: Substitution[];
+  terms: CalendarPeriod[];
+  closures: CalendarPeriod[];
+}
+
+export type LessonTiming = 'ended' | 'current' | 'upcoming';
+
+/** By start time. An ended slot is omitted when the teacher no longer sees its class's pupils. */
+export function listTeacherLessons(schedule: TeacherSchedule, date: string): Lesson[] {
+  const { slots, substitutions, closures } = schedule;
+  const ownClassIds = [
+    ...slots.filter((slot) => slot.valid_until === null),
+    ...substitutions.map(({ slot }) => slot),
+  ].map((slot) => slot.class_id);
+  const substitutedSlots = substitutions
+    .filter((substitution) => substitution.date === date)
+    .filter(({ slot_id }) => !slots.some(({ id }) => id === slot_id))
+    .map(({ slot }) => slot);
+  return [...slots, ...substitutedSlots]
+    .filter((slot) => ownClassIds.includes(slot.class_id) && hasLessonOn(slot, date, closures))
+    .sort((first, second) => (first.start < second.start ? -1 : 1))
+    .map((slot) => ({ slot, date }));
+}
+
+/** The lesson that replaced `lesson` in a timetable change. */
+export function findSuccessorLesson(
+  schedule: TeacherSchedule,
+  { slot: replacedSlot, date }: Lesson,
+): Lesson | undefined {
+  const lessons = listTeacherLessons(schedule, date);
+  if (lessons.some(({ slot }) => slot.id === replacedSlot.id)) return undefined;
+  return lessons.find(
+    ({ slot }) => slot.valid_from !== null && slot.class_id === replacedSlot.class_id,
+  );
+}
+
+/** The dates before today for which a teacher can still take a roll, latest first. */
+export function listEarlierRollDates(today: string): string[] {
+  return Array.from({ length: TEACHER_ROLL_MAX_AGE_DAYS }, (_, index) =>
+    addDays(today, -index - 1),
+  );
+}
+
+export function getLessonTiming({ slot, date }: Lesson, now: LocalDateTime): LessonTiming {
+  if (date + slot.end <= now.date + now.time) return 'ended';
+  return date + slot.start <= now.date + now.time ? 'current' : 'upcoming';
+}
+
+export function isRollExpected(
+  lesson: Lesson,
+  terms: CalendarPeriod[],
+  now: LocalDateTime,
+): boolean {
+  return (
+    getLessonTiming(lesson, now) === 'ended' &&
+    lesson.date >= lesson.slot.created_date &&
+    findPeriod(terms, lesson.date) !== undefined
+  );
+}
