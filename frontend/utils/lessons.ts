@@ -43,6 +43,11 @@ export function findLatestLessonDate(
   return acceptsRollOn(slot, candidate, closures) ? candidate : undefined;
 }
 
+/** The first date, on or after date, that falls on weekday. */
+export function getNextOccurrence(weekday: number, date: string): string {
+  return addDays(date, (weekday - getWeekday(date) + 7) % 7);
+}
+
 /** The slot's lesson dates from startDate to endDate, both inclusive. */
 export function listLessonDates(
   slot: TimetableSlot,
@@ -51,7 +56,7 @@ export function listLessonDates(
   closures: CalendarPeriod[],
 ): string[] {
   const dates = [];
-  const firstDate = addDays(startDate, (slot.weekday - getWeekday(startDate) + 7) % 7);
+  const firstDate = getNextOccurrence(slot.weekday, startDate);
   for (let date = firstDate; date <= endDate; date = addDays(date, 7)) {
     if (hasLessonOn(slot, date, closures)) dates.push(date);
   }

@@ -1,9 +1,53 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui';
+import { TimetableTab } from '@/components/timetable/TimetableTab';
+import { WeekGridSkeleton } from '@/components/timetable/WeekGrid';
+import { EmptyState, QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
+import { useClasses } from '@/hooks/classes/useClasses';
+import { useChildren } from '@/hooks/parents/useChildren';
+import { useMembership } from '@/hooks/useMembership';
+
+function TeacherTimetable(): ReactElement {
+  const { t } = useTranslation();
+  const member = useMembership();
+  const { data: classes = [] } = useClasses(member.school_id);
+  const ownLessons = {
+    id: member.id,
+    label: t('timetable.ownLessons'),
+    filter: { teacher_member_id: member.id },
+  };
+  const ownClasses = classes
+    .filter(({ is_own_class }) => is_own_class)
+    .map(({ id, name }) => ({ id, label: name, filter: { class_id: id } }));
+  return <TimetableTab choices={[ownLessons, ...ownClasses]} />;
+}
+
+function ParentTimetable(): ReactElement {
+  const { t } = useTranslation();
+  const children = useChildren();
+  const [firstChoice, ...otherChoices] = (children.data ?? [])
+    .filter(({ withdrawn }) => !withdrawn)
+    .map(({ id, first_name, class_id }) => ({ id, label: first_name, filter: { class_id } }));
+
+  if (firstChoice) return <TimetableTab choices={[firstChoice, ...otherChoices]} />;
+  return (
+    <TabScreen title={t('timetable.title')}>
+      <QueryBoundary query={children} skeleton={<WeekGridSkeleton />}>
+        {() => (
+          <ScreenScrollView>
+            <EmptyState
+              icon="calendar"
+              title={t('timetable.noChildrenTitle')}
+              message={t('timetable.noChildrenMessage')}
+            />
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
+}
 
 export function TimetableScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Timetable')}>{null}</TabScreen>;
+  return useMembership().role === 'parent' ? <ParentTimetable /> : <TeacherTimetable />;
 }

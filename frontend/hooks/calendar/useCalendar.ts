@@ -15,6 +15,8 @@ export interface SchoolCalendar {
   closures: CalendarPeriod[];
 }
 
+export type PeriodKind = keyof SchoolCalendar;
+
 export function getCalendarOptions(schoolId: string): UseQueryOptions<SchoolCalendar> {
   const query = { school_id: schoolId };
   return {

@@ -1,3 +1,49 @@
-export const calendar = {};
+export const calendar = {
+  title: 'School calendar',
+  name: 'Name',
+  startDate: 'First day',
+  endDate: 'Last day',
+  current: 'Now',
+  weekOfTerm: 'Week {{weekNumber}} of {{weekCount}}',
+  showEarlier: 'Show earlier ones ({{periodCount}})',
+  nonePlanned: 'Nothing is planned.',
+  deleteTitle: 'Delete “{{name}}”?',
+  closedToday: 'The school is closed today.',
+  closedUntil: 'The school is closed up to and including {{date}}.',
+  betweenTerms: 'No term is in progress. {{name}} starts on {{date}}.',
+  termEndedTitle: 'The term has ended',
+  termEndedMessage: 'Enter the next term’s dates so that its rates and missing rolls are counted.',
+  addNextTerm: 'Add the next term',
+  terms: {
+    title: 'Terms',
+    add: 'Add a term',
+    empty: 'No term is planned. Add the next one.',
+    newTitle: 'New term',
+    editTitle: 'Edit term',
+    namePlaceholder: 'For example, Term 2',
+    explanation: 'Each pupil’s attendance rate starts again on the first day of a term.',
+    saved: 'Term saved',
+    delete: 'Delete this term',
+    deleteMessage: 'Its rolls are kept, but they will no longer count in any term’s figures.',
+    deleted: 'Term deleted',
+  },
+  closures: {
+    title: 'Holidays and closures',
+    add: 'Add a closure',
+    empty: 'Add holidays, exam days and strikes, so that no roll is counted as missing.',
+    newTitle: 'New closure',
+    editTitle: 'Edit closure',
+    namePlaceholder: 'For example, Easter holidays',
+    explanation: 'No roll is expected or can be taken on these days. Rolls already taken are kept.',
+    saved: 'Closure saved',
+    delete: 'Delete this closure',
+    deleteMessage: 'Rolls will be expected again on these days.',
+    deleted: 'Closure deleted',
+  },
+};
 
-export const calendarErrors = {};
+export const calendarErrors = {
+  period_dates_invalid: 'The last day cannot be before the first day.',
+  term_overlap: 'These dates overlap “{{name}}”.',
+  last_term: 'A school needs at least one term. Add another one first.',
+};

@@ -1,5 +1,56 @@
 import type * as english from '../en/approvals';
 
-export const approvals: typeof english.approvals = {};
+export const approvals: typeof english.approvals = {
+  missing: {
+    title: 'Appels manquants',
+    view: { day: 'Par jour', teacher: 'Par enseignant' },
+    period: { today: 'Aujourd’hui', week: 'Semaine', term: 'Trimestre' },
+    clearTeacher: 'Voir tous les enseignants, pas seulement {{name}}',
+    count_one: '{{count, number}} manquant',
+    count_other: '{{count, number}} manquants',
+    emptyTitle: 'Aucun appel ne manque',
+    emptyMessage: 'Un cours apparaît ici lorsqu’il se termine sans appel.',
+  },
+  title: 'Appels à valider',
+  emptyTitle: 'Rien à valider',
+  emptyMessage:
+    'Un appel attend ici s’il arrive avec plus de 7 jours de retard, ou si quelqu’un d’autre l’a modifié.',
+  reason: {
+    late: 'Il est arrivé plus de 7 jours après le cours.',
+    conflict: 'Quelqu’un d’autre a modifié cet appel entre-temps.',
+  },
+  sentBy: 'Envoyé par {{name}} · {{time}}',
+  proposedChanges: 'Si vous validez',
+  noProposedChanges: 'Aucune absence ni aucun retard n’est ajouté ou retiré.',
+  statusChange: '{{name}} : {{previousStatus}}, remplacé par {{status}}',
+  approve: 'Valider',
+  reject: 'Rejeter',
+  approveAll: 'Tout valider ({{rollCount}})',
+  approveAllTitle: 'Valider ces {{rollCount}} appels ?',
+  approveAllMessage: 'Ils compteront dans les taux et les alertes, dans leur ordre d’arrivée.',
+  rejectTitle: 'Rejeter cet appel ?',
+  rejectMessage: 'Il ne sera pas compté, et l’enseignant verra qu’il a été rejeté.',
+  applied_one: 'Appel validé',
+  applied_other: '{{count, number}} appels validés',
+  rejected_one: 'Appel rejeté',
+  rejected_other: '{{count, number}} appels rejetés',
+  history: {
+    title: 'Historique de l’appel',
+    emptyTitle: 'Pas encore d’appel',
+    emptyMessage: 'Une fois l’appel fait, chaque modification apparaîtra ici.',
+    event: {
+      taken: 'Appel fait',
+      corrected: 'Appel corrigé',
+      unchanged: 'Renvoyé sans modification',
+      pending: 'En attente de validation',
+      rejected: 'Rejeté, non compté',
+    },
+    approvedBy: 'Validé par {{name}} · {{time}}',
+    rejectedBy: 'Rejeté par {{name}} · {{time}}',
+    allPresent: 'Tout le monde était présent.',
+  },
+};
 
-export const approvalsErrors: typeof english.approvalsErrors = {};
+export const approvalsErrors: typeof english.approvalsErrors = {
+  submission_already_decided: 'Cet appel a déjà été validé ou rejeté.',
+};

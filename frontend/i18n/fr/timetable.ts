@@ -1,5 +1,107 @@
 import type * as english from '../en/timetable';
 
-export const timetable: typeof english.timetable = {};
+export const timetable: typeof english.timetable = {
+  title: 'Emploi du temps',
+  ownLessons: 'Mes cours',
+  weeklyHours_one: '{{hours}} h par semaine',
+  weeklyHours_other: '{{hours}} h par semaine',
+  hour: '{{hour}}h',
+  switchClass: 'Changer de classe',
+  previousClass: 'Classe précédente',
+  nextClass: 'Classe suivante',
+  addLesson: 'Ajouter un cours',
+  addLessonAt: 'Ajouter un cours : {{weekday}}, {{time}}',
+  emptyGridHint: 'Touchez une case vide pour ajouter un cours ce jour-là, à cette heure.',
+  emptyTitle: 'Pas encore de cours',
+  emptyMessage: {
+    class: 'L’emploi du temps apparaîtra ici dès que l’établissement l’aura saisi.',
+    teacher: 'Demandez à l’administration d’ajouter vos cours à l’emploi du temps.',
+  },
+  noChildrenTitle: 'Aucun emploi du temps',
+  noChildrenMessage:
+    'Aucun de vos enfants n’est dans une classe. En cas d’erreur, contactez l’établissement.',
+  lesson: {
+    takeRoll: 'Faire l’appel',
+    viewRoll: 'Voir l’appel',
+    startsOn: 'Ce changement s’applique à partir du {{date}}.',
+    delete: 'Supprimer le cours',
+    deleteTitle: 'Supprimer ce cours ?',
+    deleteMessage: 'Il quitte l’emploi du temps aujourd’hui. Ses appels passés sont conservés.',
+    deleted: 'Cours supprimé',
+  },
+  form: {
+    newTitle: 'Nouveau cours',
+    editTitle: 'Modifier le cours',
+    subject: 'Matière',
+    teacher: 'Enseignant',
+    weekday: 'Jour',
+    start: 'Début',
+    end: 'Fin',
+    room: 'Salle',
+    repeat: 'Répéter le',
+    editExplanation:
+      'Les appels passés ne changent jamais. Si un appel a déjà été fait, un changement de jour, d’heure ou d’enseignant s’applique dès demain.',
+    added_one: 'Cours ajouté',
+    added_other: '{{count}} cours ajoutés',
+    saved: 'Cours enregistré',
+    savedFromTomorrow: 'Enregistré. Le changement s’applique dès demain.',
+  },
+  newTeacher: {
+    open: 'Ajouter un enseignant sans compte',
+    title: 'Nouvel enseignant',
+    subtitle: 'Vous pourrez l’inviter plus tard, depuis Membres.',
+    name: 'Nom de l’enseignant',
+  },
+  substitute: {
+    label: 'Remplaçant',
+    title: 'Désigner un remplaçant',
+    date: 'Cours',
+    explanation: 'Le remplaçant pourra faire l’appel pour ce cours uniquement.',
+    assign: 'Désigner',
+    assigned: 'Remplacement enregistré',
+    onDate: 'Remplacement du {{date}}',
+    remove: 'Retirer le remplacement du {{date}}',
+    removeTitle: 'Retirer ce remplacement ?',
+    removeMessage: '{{name}} ne pourra plus faire cet appel.',
+    removeConfirm: 'Retirer',
+    removed: 'Remplacement retiré',
+  },
+  commonSubjects: [
+    'Mathématiques',
+    'Français',
+    'Anglais',
+    'SVT',
+    'Physique-Chimie',
+    'Histoire-Géo',
+    'Éducation civique',
+    'Philosophie',
+    'Informatique',
+    'Espagnol',
+    'Allemand',
+    'Arabe',
+    'Économie',
+    'EPS',
+  ],
+  onWeekday: {
+    1: 'le lundi',
+    2: 'le mardi',
+    3: 'le mercredi',
+    4: 'le jeudi',
+    5: 'le vendredi',
+    6: 'le samedi',
+  },
+  overlap: {
+    class:
+      '{{class_name}} a déjà {{subject}} $t(timetable.onWeekday.{{weekday}}), de {{start}} à {{end}}.',
+    teacher:
+      '{{teacher_name}} a déjà cours en {{class_name}} $t(timetable.onWeekday.{{weekday}}), de {{start}} à {{end}}.',
+  },
+};
 
-export const timetableErrors: typeof english.timetableErrors = {};
+export const timetableErrors: typeof english.timetableErrors = {
+  slot_overlap: '$t(timetable.overlap.{{conflict}})',
+  slot_times_invalid: 'La fin du cours doit suivre son début.',
+  slot_ended: 'Ce cours n’est plus à l’emploi du temps.',
+  teacher_invalid: 'Cet enseignant n’a plus accès à l’établissement. Choisissez-en un autre.',
+  substitute_is_teacher: 'Cet enseignant assure déjà ce cours.',
+};

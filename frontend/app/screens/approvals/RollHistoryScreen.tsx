@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { RollHistoryEntry } from '@/components/approvals/RollHistoryEntry';
+import { EmptyState, QueryBoundary, ScreenList, SkeletonRows, StackScreen } from '@/components/ui';
+import { useSubmissions } from '@/hooks/approvals/useSubmissions';
+import { capitalizeText, formatDate } from '@/utils/formatDates';
+
+export function RollHistoryScreen({ route }: ScreenProps<'RollHistory'>): ReactElement {
+  const { t } = useTranslation();
+  const { slotId, date } = route.params;
+  const query = useSubmissions({ slot_id: slotId, date });
+  const lesson = query.data?.[0];
+  const dateLabel = capitalizeText(formatDate(date, 'short'));
+
+  return (
+    <StackScreen
+      title={t('approvals.history.title')}
+      subtitle={lesson ? `${lesson.class_name} · ${lesson.subject} · ${dateLabel}` : dateLabel}
+    >
+      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
+        {(submissions) => (
+          <ScreenList
+            data={[...submissions].reverse()}
+            keyExtractor={({ id }) => id}
+            ListEmptyComponent={
+              <EmptyState
+                icon="time"
+                title={t('approvals.history.emptyTitle')}
+                message={t('approvals.history.emptyMessage')}
+              />
+            }
+            renderItem={({ item }) => <RollHistoryEntry submission={item} />}
+          />
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { PeriodSection } from '@/components/calendar/PeriodSection';
+import { TermProgressCard } from '@/components/calendar/TermProgressCard';
+import {
+  QueryBoundary,
+  ScreenScrollView,
+  SkeletonBlock,
+  SkeletonRows,
+  StackScreen,
+} from '@/components/ui';
+import { useCalendar } from '@/hooks/calendar/useCalendar';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { findPeriod } from '@/utils/lessons';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock className="h-36 rounded-card" />
+    <SkeletonRows rowCount={4} />
+  </>
+);
+
+export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
+  const { t } = useTranslation();
+  const { role, school } = useMembership();
+  const today = useSchoolToday();
+  const calendar = useCalendar(school.id);
+  const currentTerm = findPeriod(calendar.data?.terms ?? [], today);
+  const isAdmin = role === 'admin';
+
+  return (
+    <StackScreen title={t('calendar.title')} subtitle={school.name}>
+      <QueryBoundary query={calendar} skeleton={SKELETON}>
+        {({ terms, closures }) => (
+          <ScreenScrollView>
+            {currentTerm && <TermProgressCard term={currentTerm} today={today} />}
+            <PeriodSection
+              kind="terms"
+              periods={terms}
+              today={today}
+              onOpenForm={
+                isAdmin ? (termId) => navigation.navigate('TermForm', { termId }) : undefined
+              }
+            />
+            <PeriodSection
+              kind="closures"
+              periods={closures}
+              today={today}
+              onOpenForm={
+                isAdmin
+                  ? (closureId) => navigation.navigate('ClosureForm', { closureId })
+                  : undefined
+              }
+            />
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

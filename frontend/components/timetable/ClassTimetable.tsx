@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, IconButton, OptionSheet, StackScreen } from '@/components/ui';
+import { useClasses } from '@/hooks/classes/useClasses';
+import { useSlots } from '@/hooks/timetable/useSlots';
+import { useMembership, useSchool } from '@/hooks/useMembership';
+import type { ClassGroup } from '@/services/api/generated';
+import { formatSchoolYear } from '@/utils/schoolYears';
+import type { GridCell } from '@/utils/timetableGrid';
+import { formatWeeklyHours } from '@/utils/timetableLabels';
+
+import { WeekTimetable } from './WeekTimetable';
+
+interface ClassTimetableProps {
+  classGroup: ClassGroup;
+  onSwitchClass: (classId: string) => void;
+}
+
+function ClassSwitcher({ classGroup, onSwitchClass }: ClassTimetableProps): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  const { country } = useSchool(classGroup.school_id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { data: schoolClasses = [classGroup] } = useClasses(classGroup.school_id);
+  const classes = schoolClasses.filter(
+    ({ id, archived, is_own_class }) =>
+      id === classGroup.id || (!archived && (role !== 'teacher' || is_own_class)),
+  );
+  const index = classes.findIndex(({ id }) => id === classGroup.id);
+  const previousClass = classes[index - 1];
+  const nextClass = classes[index + 1];
+
+  return (
+    <View className="flex-row items-center px-5 pb-1">
+      <IconButton
+        isPlain
+        icon="chevron-back"
+        label={t('timetable.previousClass')}
+        isDisabled={!previousClass}
+        onPress={() => previousClass && onSwitchClass(previousClass.id)}
+      />
+      <View className="flex-1">
+        <Chip
+          role="button"
+          label={classGroup.name}
+          accessibilityLabel={`${t('timetable.switchClass')}: ${classGroup.name}`}
+          trailingIcon="chevron-down"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </View>
+      <IconButton
+        isPlain
+        icon="chevron-forward"
+        label={t('timetable.nextClass')}
+        isDisabled={!nextClass}
+        onPress={() => nextClass && onSwitchClass(nextClass.id)}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('timetable.switchClass')}
+          options={classes.map(({ id, name, year }) => ({
+            value: id,
+            label: name,
+            description: formatSchoolYear(year, country),
+          }))}
+          value={classGroup.id}
+          onChange={onSwitchClass}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ClassTimetable({ classGroup, onSwitchClass }: ClassTimetableProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const slots = useSlots(classGroup.school_id, { class_id: classGroup.id });
+  const isEditable = useMembership().role === 'admin' && !classGroup.archived;
+
+  function openNewSlotForm(cell?: GridCell): void {
+    navigation.navigate('SlotForm', { classId: classGroup.id, cell });
+  }
+
+  return (
+    <StackScreen
+      title={t('timetable.title')}
+      subtitle={formatWeeklyHours(slots.data)}
+      action={
+        isEditable && (
+          <IconButton icon="add" label={t('timetable.addLesson')} onPress={openNewSlotForm} />
+        )
+      }
+    >
+      <ClassSwitcher classGroup={classGroup} onSwitchClass={onSwitchClass} />
+      <WeekTimetable
+        query={slots}
+        owner="class"
+        onSelectFreeCell={isEditable ? openNewSlotForm : undefined}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Chip,
+  ChipRow,
+  FormScreen,
+  Notice,
+  QueryBoundary,
+  SkeletonFields,
+  TextField,
+} from '@/components/ui';
+import { useMembers } from '@/hooks/members/useMembers';
+import { type SlotFormTarget, useSlotForm } from '@/hooks/timetable/useSlotForm';
+import { useSlots } from '@/hooks/timetable/useSlots';
+import { useSubjectSuggestions } from '@/hooks/timetable/useSubjectSuggestions';
+import { useSchool } from '@/hooks/useMembership';
+
+import { RepeatWeekdaysField, SlotScheduleFields } from './SlotScheduleFields';
+import { TeacherField } from './TeacherField';
+
+interface SlotFormProps extends SlotFormTarget {
+  title: string;
+  subtitle?: string;
+}
+
+export function SlotForm({ title, subtitle, ...target }: SlotFormProps): ReactElement {
+  const { t } = useTranslation();
+  const school = useSchool();
+  const form = useSlotForm(target);
+  const teachers = useMembers(school.id, 'teacher');
+  const classSlots = useSlots(school.id, { class_id: target.classId });
+  const subjects = useSubjectSuggestions(form.values.subject);
+  const [isTeacherChosen, setIsTeacherChosen] = useState(target.slot !== undefined);
+
+  /** Until the admin chooses a teacher, the subject brings the one who teaches it to the class. */
+  function setSubject(subject: string): void {
+    const usualTeacherId = classSlots.data?.find(
+      (slot) => slot.subject === subject,
+    )?.teacher_member_id;
+    form.setValues(
+      isTeacherChosen ? { subject } : { subject, teacher_member_id: usualTeacherId ?? '' },
+    );
+  }
+
+  function setTeacher(memberId: string): void {
+    setIsTeacherChosen(true);
+    form.setValues({ teacher_member_id: memberId });
+  }
+
+  return (
+    <FormScreen title={title} subtitle={subtitle} form={form}>
+      <View className="gap-1">
+        <TextField
+          label={t('timetable.form.subject')}
+          {...form.bindField('subject')}
+          onChange={setSubject}
+        />
+        <ChipRow>
+          {subjects.map((subject) => (
+            <Chip
+              key={subject}
+              role="button"
+              label={subject}
+              isSelected={subject === form.values.subject}
+              onPress={() => setSubject(subject)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <QueryBoundary isInline query={teachers} skeleton={<SkeletonFields fieldCount={1} />}>
+        {(members) => (
+          <TeacherField
+            label={t('timetable.form.teacher')}
+            teachers={members}
+            {...form.bindField('teacher_member_id')}
+            onChange={setTeacher}
+          />
+        )}
+      </QueryBoundary>
+      <SlotScheduleFields form={form} />
+      {!target.slot && <RepeatWeekdaysField form={form} />}
+      <TextField
+        isOptional
+        label={t('timetable.form.room')}
+        onSubmit={form.submit}
+        {...form.bindField('room')}
+      />
+      {target.slot && (
+        <Notice icon="information-circle" message={t('timetable.form.editExplanation')} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, DateTimeField, FieldFrame, SegmentedTabs } from '@/components/ui';
+import type { SlotValues } from '@/hooks/timetable/useSlotForm';
+import type { Form } from '@/hooks/useForm';
+import { SCHOOL_WEEKDAYS } from '@/utils/dates';
+import { formatWeekday } from '@/utils/formatDates';
+import { formatMinutes, getDurationMinutes, parseMinutes } from '@/utils/timetableGrid';
+
+interface SlotFieldProps {
+  form: Form<SlotValues>;
+}
+
+/** The day and the two times share one error, since an overlap concerns all three. */
+export function SlotScheduleFields({ form }: SlotFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { weekday, start, end } = form.values;
+
+  function moveStart(time: string): void {
+    const duration = getDurationMinutes(form.values);
+    form.setValues({
+      start: time,
+      end: duration > 0 ? formatMinutes(parseMinutes(time) + duration) : end,
+    });
+  }
+
+  return (
+    <FieldFrame
+      label={t('timetable.form.weekday')}
+      error={form.bindField('start').error ?? form.bindField('end').error}
+    >
+      <SegmentedTabs
+        role="radio"
+        options={SCHOOL_WEEKDAYS.map((day) => ({
+          value: String(day),
+          label: formatWeekday(day, 'short'),
+        }))}
+        value={String(weekday)}
+        onChange={(value) => form.setValues({ weekday: Number(value) })}
+      />
+      <View className="mt-2.5 flex-row gap-3">
+        <View className="flex-1">
+          <DateTimeField
+            mode="time"
+            label={t('timetable.form.start')}
+            value={start}
+            defaultValue={start}
+            onChange={moveStart}
+          />
+        </View>
+        <View className="flex-1">
+          <DateTimeField
+            mode="time"
+            label={t('timetable.form.end')}
+            value={end}
+            defaultValue={end}
+            onChange={(time) => form.setValues({ end: time })}
+          />
+        </View>
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function RepeatWeekdaysField({ form }: SlotFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { value: weekdays, onChange } = form.bindField('repeat_weekdays');
+  return (
+    <FieldFrame isOptional label={t('timetable.form.repeat')}>
+      <View className="flex-row flex-wrap gap-x-2">
+        {SCHOOL_WEEKDAYS.filter((day) => day !== form.values.weekday).map((day) => {
+          const isSelected = weekdays.includes(day);
+          return (
+            <Chip
+              key={day}
+              label={formatWeekday(day, 'short')}
+              accessibilityLabel={formatWeekday(day, 'long')}
+              isSelected={isSelected}
+              onPress={() =>
+                onChange(
+                  isSelected ? weekdays.filter((other) => other !== day) : [...weekdays, day],
+                )
+              }
+            />
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+
+import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
+import {
+  countMissingRollsByTeacher,
+  countMissingRollsByTeacherQueryKey,
+  listMissingRollsInfiniteOptions,
+  type MissingRollPage,
+  type TeacherMissingRollCount,
+} from '@/services/api/generated';
+import { createFullListQuery, cursorPagination } from '@/services/api/pagination';
+
+const PAGE_SIZE = 50;
+
+export interface MissingRollFilter {
+  school_id: string;
+  start_date: string;
+}
+
+export function useMissingRolls(
+  filter: MissingRollFilter,
+  teacherMemberId?: string,
+): UseInfiniteQueryResult<InfiniteData<MissingRollPage>> {
+  const query = { ...filter, teacher_member_id: teacherMemberId, limit: PAGE_SIZE };
+  return useScreenInfiniteQuery({
+    ...listMissingRollsInfiniteOptions({ query }),
+    ...cursorPagination,
+  });
+}
+
+export function useMissingRollCounts(
+  filter: MissingRollFilter,
+): UseQueryResult<TeacherMissingRollCount[]> {
+  return useScreenQuery({
+    queryKey: [...countMissingRollsByTeacherQueryKey({ query: filter }), 'all'],
+    queryFn: createFullListQuery(countMissingRollsByTeacher, filter),
+  });
+}

@@ -1,0 +1,61 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useSchool } from '@/hooks/useMembership';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import {
+  listRollSubmissions,
+  listRollSubmissionsQueryKey,
+  type RollSubmission,
+  type RollSubmissionUpdate,
+  updateRollSubmissions,
+} from '@/services/api/generated';
+import { createFullListQuery } from '@/services/api/pagination';
+import { showToast } from '@/stores/toastStore';
+
+/** The server's limit on submission_ids. */
+const MAX_BATCH_SIZE = 200;
+
+type SubmissionFilter = { outcome: 'pending_approval' } | { slot_id: string; date: string };
+
+export interface Decision extends RollSubmissionUpdate {
+  submissionIds: string[];
+}
+
+/** The submissions in order of arrival. */
+export function useSubmissions(filter: SubmissionFilter): UseQueryResult<RollSubmission[]> {
+  const query = { school_id: useSchool().id, ...filter };
+  return useScreenQuery({
+    queryKey: [...listRollSubmissionsQueryKey({ query }), 'all'],
+    queryFn: createFullListQuery(listRollSubmissions, query),
+  });
+}
+
+export function useSubmissionDecision(): UseMutationResult<void, Error, Decision> {
+  const { t } = useTranslation();
+  const school = useSchool();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn({ submissionIds, outcome }) {
+      for (let offset = 0; offset < submissionIds.length; offset += MAX_BATCH_SIZE) {
+        const batch = submissionIds.slice(offset, offset + MAX_BATCH_SIZE);
+        await updateRollSubmissions({
+          body: { school_id: school.id, submission_ids: batch, outcome },
+        });
+      }
+    },
+    onSuccess: (_, { submissionIds, outcome }) =>
+      showToast(t(`approvals.${outcome}`, { count: submissionIds.length })),
+    // The buttons stay disabled until the list shows what the remaining submissions would change.
+    onSettled: () =>
+      queryClient.invalidateQueries(
+        { queryKey: listRollSubmissionsQueryKey() },
+        { cancelRefetch: false },
+      ),
+  });
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { type Form, useForm } from '@/hooks/useForm';
+import {
+  createSlotMutation,
+  type TimetableSlot,
+  updateSlotMutation,
+} from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+import type { GridCell } from '@/utils/timetableGrid';
+import { nameSchema, object, string } from '@/utils/validation';
+
+const DEFAULT_CELL: GridCell = { weekday: 1, start: '08:00', end: '09:00' };
+
+export interface SlotValues extends GridCell {
+  subject: string;
+  teacher_member_id: string;
+  room: string;
+  repeat_weekdays: number[];
+}
+
+export interface SlotFormTarget {
+  classId: string;
+  /** The slot to edit. */
+  slot?: TimetableSlot;
+  /** The day and times of a new slot. */
+  cell?: GridCell;
+}
+
+export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotValues> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const createSlot = useMutation(createSlotMutation());
+  const updateSlot = useMutation(updateSlotMutation());
+  const { weekday, start, end } = slot ?? cell ?? DEFAULT_CELL;
+
+  return useForm<SlotValues>({
+    initialValues: {
+      subject: slot?.subject ?? '',
+      teacher_member_id: slot?.teacher_member_id ?? '',
+      weekday,
+      start,
+      end,
+      room: slot?.room ?? '',
+      repeat_weekdays: [],
+    },
+    validationSchema: object({
+      subject: nameSchema,
+      teacher_member_id: string().required(),
+      room: nameSchema.notRequired(),
+    }),
+    async onSubmit({ repeat_weekdays, ...values }) {
+      if (slot) {
+        const { id } = await updateSlot.mutateAsync({ path: { slot_id: slot.id }, body: values });
+        showToast(t(`timetable.form.${id === slot.id ? 'saved' : 'savedFromTomorrow'}`));
+      } else {
+        await createSlot.mutateAsync({ body: { ...values, repeat_weekdays, class_id: classId } });
+        const weekdays = new Set([values.weekday, ...repeat_weekdays]);
+        showToast(t('timetable.form.added', { count: weekdays.size }));
+      }
+      navigation.goBack();
+    },
+  });
+}

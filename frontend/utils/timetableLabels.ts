@@ -1,0 +1,29 @@
+import { i18n } from '@/i18n';
+
+import { formatNumber } from './formatNumbers';
+import { type GridCell, sumHours } from './timetableGrid';
+
+const MAX_WORD_LENGTH = 5;
+
+/** Shortens each word that is wider than a grid column: "Histoire-Géo" gives "Hist. Géo". */
+export function abbreviateLabel(label: string): string {
+  const words = label.split(/[\s/-]+/).map((word) => [...word]);
+  return words
+    .map((letters) =>
+      letters.length > MAX_WORD_LENGTH
+        ? `${letters.slice(0, MAX_WORD_LENGTH - 1).join('')}.`
+        : letters.join(''),
+    )
+    .join(' ');
+}
+
+/** A room that is wider than a grid column keeps its last word: "Salle 12" gives "S12". */
+export function abbreviateRoom(room: string): string {
+  return abbreviateLabel(room.replace(/^(\S)\S{3,} (\S{1,3})$/u, '$1$2'));
+}
+
+export function formatWeeklyHours(slots: GridCell[] | undefined): string | undefined {
+  if (!slots?.length) return undefined;
+  const hours = sumHours(slots);
+  return i18n.t('timetable.weeklyHours', { count: hours, hours: formatNumber(hours) });
+}
