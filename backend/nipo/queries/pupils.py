@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, and_, case, exists, select, true
 
-from nipo.database.scopes import caller_child, caller_class
+from nipo.database.scopes import caller_child
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
@@ -14,6 +14,7 @@ from nipo.queries.caller import Caller
 from nipo.queries.enrollments import IS_LATEST_ENROLLMENT
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
+from nipo.queries.staff_scope import is_pupil_in_staff_scope
 from nipo.rules.ages import calculate_age
 from nipo.rules.enums import ExitReason, RiskLevel, Role
 from nipo.rules.names import build_sort_key
@@ -58,12 +59,6 @@ _SELECT_COMMON_FIELDS = (
 )
 
 
-def is_risk_visible(caller: Caller) -> ColumnElement[bool]:
-    """Return a condition on Pupil that holds where a staff role of the caller covers the pupil."""
-    is_in_own_class = Pupil.class_id.in_(select(caller_class.c.id))
-    return _has_school_role(caller, Role.ADMIN, Role.OFFICIAL) | is_in_own_class
-
-
 def get_pupil(caller: Caller, pupil_id: UUID) -> PupilResponse:
     row = db.session.execute(_select_pupils(caller).where(Pupil.id == pupil_id)).one_or_none()
     if row is None:
@@ -88,7 +83,7 @@ def list_pupils(caller: Caller, query: PupilQuery) -> PupilPage:
         statement = statement.where(Pupil.gender == query.gender)
     if query.filter is PupilFilter.AT_RISK:
         # The filter would otherwise reveal a child's risk level to their parent.
-        statement = statement.where(is_risk_visible(caller))
+        statement = statement.where(is_pupil_in_staff_scope(caller))
 
     rows, next_cursor = fetch_page(statement, query, [Pupil.sort_key, Pupil.id])
     return PupilPage(items=_build_responses(caller, rows), next_cursor=next_cursor)
@@ -104,7 +99,7 @@ def _select_pupils(caller: Caller) -> Select[*tuple[object, ...]]:
     is_own_child = Pupil.id.in_(select(caller_child.c.id))
     is_personal_data_visible = _has_school_role(caller, Role.ADMIN) | is_own_child
     return _SELECT_COMMON_FIELDS.add_columns(
-        case((is_risk_visible(caller), Pupil.risk)).label("risk"),
+        case((is_pupil_in_staff_scope(caller), Pupil.risk)).label("risk"),
         case((is_personal_data_visible, Pupil.birth_date)).label("birth_date"),
         case((is_personal_data_visible, Pupil.parent_phone)).label("parent_phone"),
     )

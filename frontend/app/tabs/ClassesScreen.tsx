@@ -1,9 +1,92 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { TabScreen } from '@/components/ui';
+import { ClassList } from '@/components/classes/ClassList';
+import {
+  EmptyState,
+  IconButton,
+  QueryBoundary,
+  SegmentedTabs,
+  SkeletonBlock,
+  TabScreen,
+} from '@/components/ui';
+import { useClassSummaries } from '@/hooks/classes/useClasses';
+import { useMembership } from '@/hooks/useMembership';
+import { i18n } from '@/i18n';
+import type { ClassSummary } from '@/services/api/generated';
+
+const TABS = ['current', 'archived'] as const;
+
+const skeleton = Array.from({ length: 5 }, (_, index) => (
+  <SkeletonBlock key={index} className="h-24 rounded-row" />
+));
+
+function formatTotals(classes: ClassSummary[]): string {
+  const pupilCount = classes.reduce((sum, { pupil_count }) => sum + (pupil_count ?? 0), 0);
+  return [
+    i18n.t('classes.classCount', { count: classes.length }),
+    i18n.t('common.pupilCount', { count: pupilCount }),
+  ].join(' · ');
+}
 
 export function ClassesScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Classes')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const { role, school } = useMembership();
+  const query = useClassSummaries(school.id);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('current');
+
+  const isAdmin = role === 'admin';
+  const classes = (query.data ?? []).filter(({ is_own_class }) => isAdmin || is_own_class);
+  const hasArchivedClasses = classes.some(({ archived }) => archived);
+  const showsArchived = hasArchivedClasses && tab === 'archived';
+  const visibleClasses = classes.filter(({ archived }) => archived === showsArchived);
+  const addAction = {
+    icon: 'add',
+    label: t('classes.list.add'),
+    onPress: () => navigation.navigate('ClassForm'),
+  } as const;
+
+  const emptyState = (
+    <EmptyState
+      icon="people"
+      title={t('classes.list.emptyTitle')}
+      message={t(isAdmin ? 'classes.list.emptyMessage' : 'classes.list.teacherEmptyMessage')}
+      action={isAdmin ? addAction : undefined}
+    />
+  );
+
+  return (
+    <TabScreen
+      title={t('common.tabs.Classes')}
+      subtitle={visibleClasses.length > 0 ? formatTotals(visibleClasses) : school.name}
+      action={
+        <View className="flex-row gap-2">
+          {classes.length > 0 && (
+            <IconButton
+              icon="search"
+              label={t('pupils.find')}
+              onPress={() => navigation.navigate('PupilSearch', { schoolId: school.id })}
+            />
+          )}
+          {isAdmin && <IconButton {...addAction} />}
+        </View>
+      }
+    >
+      {hasArchivedClasses && (
+        <View className="px-5 pb-2">
+          <SegmentedTabs
+            options={TABS.map((value) => ({ value, label: t(`classes.list.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+      )}
+      <QueryBoundary query={query} skeleton={skeleton}>
+        {() => <ClassList classes={visibleClasses} emptyState={emptyState} />}
+      </QueryBoundary>
+    </TabScreen>
+  );
 }

@@ -1,3 +1,89 @@
-export const pupils = {};
+export const pupils = {
+  find: 'Find a pupil',
+  age: '{{age}} years',
+  newPupil: { F: 'New', M: 'New' },
+  exitReasons: {
+    dropout: 'Dropout',
+    transfer: 'Transfer',
+    graduation: 'Graduation',
+    other: 'Other departure',
+  },
+  search: {
+    title: 'Pupils',
+    filters: {
+      all: 'All pupils',
+      at_risk: 'At risk',
+      chronically_absent: 'Chronically absent',
+      dropouts: 'Dropouts',
+      withdrawn: 'Former pupils',
+    },
+    descriptions: {
+      all: 'Current and former pupils of every class.',
+      at_risk: 'Pupils who have an open alert.',
+      chronically_absent: 'Pupils who missed 10% or more of this term’s lessons.',
+      dropouts: 'Pupils who dropped out this term and have not come back.',
+      withdrawn: 'Pupils who left the school, for any reason.',
+    },
+    emptyTitle: 'Nobody on this list',
+  },
+  form: {
+    createTitle: 'New pupil',
+    editTitle: 'Edit pupil',
+    firstName: 'First name',
+    lastName: 'Last name',
+    gender: 'Gender',
+    birthDate: 'Date of birth',
+    parentPhone: 'Parent’s phone',
+    moveHint: 'The pupil moves to this class from today.',
+    saveAndAddAnother: 'Save and add another',
+    saved: '{{name}} saved',
+  },
+  actions: { open: 'Manage pupil' },
+  move: {
+    title: 'Move to another class',
+    message: 'Earlier rolls stay with {{className}}. The rate and alerts follow the pupil.',
+    newClass: 'New class',
+    noOtherClass: 'The school has no other class. Add one from Classes first.',
+    submit: 'Move',
+    done: '{{name}} is now in {{className}}',
+  },
+  enrollmentDate: {
+    title: 'Correct the arrival date',
+    label: 'First day in the class',
+    hint: 'The pupil is on the class’s rolls from this day.',
+    done: 'Arrival date saved',
+  },
+  withdrawal: {
+    title: 'Withdraw from school',
+    description: 'Dropout, transfer or graduation',
+    reason: 'Reason',
+    date: 'Leaving date',
+    hint: 'From this day the pupil is on no roll. Alerts are resolved and the history is kept.',
+    submit: 'Withdraw',
+    done: '{{name}} withdrawn',
+  },
+  reenrollment: {
+    title: 'Re-enrol',
+    date: 'First day back',
+    hint: 'To cancel a withdrawal made by mistake, choose {{date}}.',
+  },
+  deletion: {
+    action: 'Delete pupil',
+    title: 'Delete {{name}}?',
+    message:
+      'This erases the pupil with every attendance record, excuse and alert, and changes the class’s past figures. It cannot be undone.',
+    withdrawalHint: 'If the pupil has left the school, a withdrawal keeps the history.',
+    withdrawInstead: 'Withdraw instead',
+    confirm: 'Delete everything',
+    done: 'Pupil deleted',
+  },
+};
 
-export const pupilsErrors = {};
+export const pupilsErrors = {
+  age_out_of_range: 'A pupil must be 9 to 25 years old.',
+  enrollment_date_in_future: 'Choose today or an earlier date.',
+  enrollment_date_too_early: 'This is before the pupil’s previous arrival or departure.',
+  enrollment_date_after_withdrawal: 'This is after the pupil left the school.',
+  pupil_withdrawn: 'This pupil has already left the school.',
+  pupil_not_withdrawn: 'This pupil is already enrolled.',
+};

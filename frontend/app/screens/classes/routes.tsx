@@ -1,6 +1,19 @@
+import { Stack } from '@/app/navigation/stack';
+
+import { ClassDetailScreen } from './ClassDetailScreen';
+import { ClassFormScreen } from './ClassFormScreen';
+import { NewYearScreen } from './NewYearScreen';
+
 export type ClassesParamList = {
   ClassForm: { classId?: string } | undefined;
   ClassDetail: { classId: string };
+  NewYear: { classId: string };
 };
 
-export const classesScreens = <></>;
+export const classesScreens = (
+  <>
+    <Stack.Screen name="ClassForm" component={ClassFormScreen} />
+    <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+    <Stack.Screen name="NewYear" component={NewYearScreen} />
+  </>
+);

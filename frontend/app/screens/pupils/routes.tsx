@@ -1,7 +1,19 @@
+import { Stack } from '@/app/navigation/stack';
+
+import { ImportPupilsScreen } from './ImportPupilsScreen';
+import { PupilFormScreen } from './PupilFormScreen';
+import { PupilSearchScreen } from './PupilSearchScreen';
+
 export type PupilsParamList = {
   PupilForm: { classId: string; pupilId?: string };
   ImportPupils: { classId: string };
   PupilSearch: { schoolId: string; filter?: 'atRisk' | 'chronicallyAbsent' | 'dropouts' };
 };
 
-export const pupilsScreens = <></>;
+export const pupilsScreens = (
+  <>
+    <Stack.Screen name="PupilForm" component={PupilFormScreen} />
+    <Stack.Screen name="ImportPupils" component={ImportPupilsScreen} />
+    <Stack.Screen name="PupilSearch" component={PupilSearchScreen} />
+  </>
+);

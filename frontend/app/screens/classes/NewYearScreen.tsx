@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { PromotionEditor } from '@/components/classes/PromotionEditor';
+import { QueryBoundary, SkeletonFields, SkeletonRows, StackScreen } from '@/components/ui';
+import { useClassWithPupils } from '@/hooks/classes/useClassWithPupils';
+
+const skeleton = (
+  <>
+    <SkeletonFields fieldCount={1} />
+    <SkeletonRows />
+  </>
+);
+
+export function NewYearScreen({ route }: ScreenProps<'NewYear'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useClassWithPupils(route.params.classId);
+  return (
+    <StackScreen title={t('classes.newYear.title')} subtitle={query.data?.classGroup.name}>
+      <QueryBoundary query={query} skeleton={skeleton}>
+        {(data) => <PromotionEditor {...data} />}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

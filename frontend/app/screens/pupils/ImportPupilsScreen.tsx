@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { ImportFileCard } from '@/components/imports/ImportFileCard';
+import { ImportFooter } from '@/components/imports/ImportFooter';
+import { ImportColumnGuide, ImportIntroduction } from '@/components/imports/ImportIntroduction';
+import { ImportPreview } from '@/components/imports/ImportPreview';
+import { Notice, ScreenScrollView, StackScreen } from '@/components/ui';
+import { useClassName } from '@/hooks/classes/useClasses';
+import { usePupilImport } from '@/hooks/pupils/usePupilImport';
+import { i18n } from '@/i18n';
+import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
+import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
+
+function formatPreviewError(error: Error): string {
+  if (!hasErrorCode(error, 'columns_missing')) return getErrorMessage(error);
+  const missingFields = String(error.details.columns).split(',');
+  const labels = IMPORT_FIELDS.filter((field) => missingFields.includes(field)).map(
+    formatImportField,
+  );
+  return i18n.t('imports.missingColumns', { columns: labels.join(', ') });
+}
+
+export function ImportPupilsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ImportPupils'>): ReactElement {
+  const { t } = useTranslation();
+  const className = useClassName(route.params.classId);
+  const state = usePupilImport(route.params.classId, navigation.goBack);
+
+  return (
+    <StackScreen
+      title={t('imports.title')}
+      subtitle={className && t('imports.subtitle', { className })}
+    >
+      {state.preview ? (
+        <ImportPreview state={state} preview={state.preview} />
+      ) : (
+        <ScreenScrollView>
+          {state.fileName ? <ImportFileCard state={state} /> : <ImportIntroduction />}
+          {state.previewError && (
+            <Notice
+              icon="alert-circle"
+              tone="danger"
+              message={formatPreviewError(state.previewError)}
+            />
+          )}
+          <ImportColumnGuide />
+        </ScreenScrollView>
+      )}
+      <ImportFooter state={state} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { PupilRow } from '@/components/pupils/PupilRow';
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  EmptyState,
+  NoSearchResults,
+  OptionSheet,
+  QueryBoundary,
+  ScreenList,
+  SearchField,
+  SkeletonRows,
+  StackScreen,
+} from '@/components/ui';
+import { usePupilSearch } from '@/hooks/pupils/usePupilSearch';
+import { useSchool } from '@/hooks/useMembership';
+import type { Gender, PupilFilter } from '@/services/api/generated';
+import { GENDERS } from '@/utils/pupilValues';
+
+type SearchFilter = Exclude<PupilFilter, 'enrolled'>;
+
+const FILTERS: SearchFilter[] = ['all', 'at_risk', 'chronically_absent', 'dropouts', 'withdrawn'];
+const FILTERS_BY_ROUTE_PARAM = {
+  atRisk: 'at_risk',
+  chronicallyAbsent: 'chronically_absent',
+  dropouts: 'dropouts',
+} as const;
+
+export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactElement {
+  const { t } = useTranslation();
+  const { schoolId, filter: routeFilter } = route.params;
+  const school = useSchool(schoolId);
+  const [search, setSearch] = useState('');
+  const [gender, setGender] = useState<Gender>();
+  const [filter, setFilter] = useState<SearchFilter>(
+    routeFilter ? FILTERS_BY_ROUTE_PARAM[routeFilter] : 'all',
+  );
+  const [isPickingFilter, setIsPickingFilter] = useState(false);
+  const query = usePupilSearch(search, { school_id: schoolId, filter, gender });
+
+  const emptyState = (
+    <EmptyState
+      icon="people"
+      title={t('pupils.search.emptyTitle')}
+      message={t(`pupils.search.descriptions.${filter}`)}
+      action={
+        filter === 'all'
+          ? undefined
+          : { label: t('common.seeAll'), onPress: () => setFilter('all') }
+      }
+    />
+  );
+
+  return (
+    <StackScreen title={t('pupils.search.title')} subtitle={school.name}>
+      <View className="gap-1 px-5">
+        <SearchField label={t('pupils.find')} value={search} onChange={setSearch} />
+        <ChipRow>
+          <Chip
+            role="button"
+            label={t(`pupils.search.filters.${filter}`)}
+            isSelected={filter !== 'all'}
+            trailingIcon="chevron-down"
+            onPress={() => setIsPickingFilter(true)}
+          />
+          {GENDERS.map((value) => (
+            <Chip
+              key={value}
+              label={t(`common.genderPlural.${value}`)}
+              isSelected={value === gender}
+              onPress={() => setGender(value === gender ? undefined : value)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={8} />}>
+        {({ pages }) => (
+          <ScreenList
+            data={pages.flatMap((page) => page.items)}
+            keyExtractor={(pupil) => pupil.id}
+            renderItem={({ item }) => <PupilRow pupil={item} showsClass />}
+            pagination={query}
+            ItemSeparatorComponent={Divider}
+            ListEmptyComponent={search ? <NoSearchResults /> : emptyState}
+          />
+        )}
+      </QueryBoundary>
+      {isPickingFilter && (
+        <OptionSheet
+          title={t('pupils.search.title')}
+          options={FILTERS.map((value) => ({
+            value,
+            label: t(`pupils.search.filters.${value}`),
+            description: t(`pupils.search.descriptions.${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+          onClose={() => setIsPickingFilter(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, ChipRow, SelectField, TextField } from '@/components/ui';
+import type { ClassForm } from '@/hooks/classes/useClassForm';
+import { useSchool } from '@/hooks/useMembership';
+import { formatSchoolYear } from '@/utils/schoolYears';
+
+export function ClassFields({ form, knownLevels }: ClassForm): ReactElement {
+  const { t } = useTranslation();
+  const { country } = useSchool();
+  const years = [form.values.year - 1, form.values.year, form.values.year + 1];
+  return (
+    <>
+      <TextField
+        label={t('classes.form.name')}
+        placeholder={t('classes.form.namePlaceholder')}
+        autoCapitalize="words"
+        {...form.bindField('name')}
+      />
+      <View className="gap-1">
+        <TextField
+          label={t('classes.form.level')}
+          placeholder={t('classes.form.levelPlaceholder')}
+          onSubmit={form.submit}
+          {...form.bindField('level')}
+        />
+        <ChipRow>
+          {knownLevels.map((level) => (
+            <Chip
+              key={level}
+              role="button"
+              label={level}
+              isSelected={level === form.values.level}
+              onPress={() => form.setValues({ level })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <SelectField
+        label={t('classes.form.year')}
+        options={years.map((year) => ({ value: year, label: formatSchoolYear(year, country) }))}
+        {...form.bindField('year')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { useClassActions } from '@/hooks/classes/useClassActions';
+import { useClassPermissions } from '@/hooks/classes/useClassPermissions';
+import type { ClassWithPupils } from '@/hooks/classes/useClassWithPupils';
+
+export function ClassMenuButton({
+  classGroup,
+  enrolledPupils,
+  withdrawnPupils,
+}: ClassWithPupils): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { canManage } = useClassPermissions(classGroup);
+  const { archiveClass, restoreClass, deleteClass } = useClassActions(classGroup);
+  if (!canManage) return null;
+
+  const { id: classId, archived, attendance_rate } = classGroup;
+  const hasPupils = enrolledPupils.length > 0;
+  const actions: (SheetAction & { isHidden?: boolean })[] = [
+    {
+      icon: 'create',
+      label: t('classes.form.editTitle'),
+      onPress: () => navigation.navigate('ClassForm', { classId }),
+    },
+    {
+      icon: 'stats-chart',
+      label: t('classes.actions.absences'),
+      onPress: () => navigation.navigate('ClassAbsences', { classId }),
+    },
+    {
+      icon: 'call',
+      label: t('classes.actions.unreachableFamilies'),
+      isHidden: !hasPupils,
+      onPress: () => navigation.navigate('UnreachableFamilies', { classId }),
+    },
+    {
+      icon: 'school',
+      label: t('classes.newYear.title'),
+      description: t('classes.actions.newYearDescription'),
+      isHidden: !hasPupils,
+      onPress: () => navigation.navigate('NewYear', { classId }),
+    },
+    archived
+      ? { icon: 'arrow-undo', label: t('classes.actions.restore'), onPress: restoreClass }
+      : { icon: 'archive', label: t('classes.actions.archive'), onPress: archiveClass },
+    {
+      icon: 'trash',
+      label: t('classes.actions.delete'),
+      isDestructive: true,
+      isHidden: hasPupils || withdrawnPupils.length > 0 || attendance_rate !== null,
+      onPress: deleteClass,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet
+          title={classGroup.name}
+          actions={actions.filter(({ isHidden }) => !isHidden)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

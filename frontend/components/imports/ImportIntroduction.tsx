@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconCircle, RowGroup, SectionHeader, Text } from '@/components/ui';
+import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
+
+export function ImportIntroduction(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center gap-2 py-2">
+      <IconCircle name="cloud-upload" size={64} />
+      <Text variant="section" role="heading" className="text-center">
+        {t('imports.introTitle')}
+      </Text>
+      <Text color="muted" className="text-center">
+        {t('imports.introMessage')}
+      </Text>
+    </View>
+  );
+}
+
+export function ImportColumnGuide(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('imports.columnsTitle')} />
+      <RowGroup>
+        {IMPORT_FIELDS.map((field) => (
+          <View key={field} className="flex-row items-center justify-between gap-3 py-3">
+            <Text weight="semibold" className="shrink">
+              {formatImportField(field)}
+            </Text>
+            <Text variant="secondary">{t(`imports.examples.${field}`)}</Text>
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Sheet, Text } from '@/components/ui';
+import { deletePupilMutation } from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+import { formatFullName } from '@/utils/names';
+
+import { type PupilSheetProps, WithdrawalSheet } from './EnrollmentSheets';
+
+export function DeletePupilSheet({
+  pupil,
+  onClose,
+  onDeleted,
+}: PupilSheetProps & { onDeleted: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const deletion = useMutation({
+    ...deletePupilMutation(),
+    onSuccess: () => showToast(t('pupils.deletion.done')),
+  });
+
+  if (isWithdrawing) return <WithdrawalSheet pupil={pupil} onClose={onClose} />;
+  return (
+    <Sheet title={t('pupils.deletion.title', { name: formatFullName(pupil) })} onClose={onClose}>
+      <Notice icon="warning" tone="danger" message={t('pupils.deletion.message')} />
+      {!pupil.withdrawn && (
+        <>
+          <Text color="muted" className="text-center">
+            {t('pupils.deletion.withdrawalHint')}
+          </Text>
+          <Button
+            label={t('pupils.deletion.withdrawInstead')}
+            isDisabled={deletion.isPending}
+            onPress={() => setIsWithdrawing(true)}
+          />
+        </>
+      )}
+      <Button
+        label={t('pupils.deletion.confirm')}
+        variant="danger"
+        isBusy={deletion.isPending}
+        onPress={() => deletion.mutate({ path: { pupil_id: pupil.id } }, { onSuccess: onDeleted })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormScreen,
+  IconButton,
+  QueryBoundary,
+  SkeletonFields,
+  StackScreen,
+} from '@/components/ui';
+import { usePupil } from '@/hooks/pupils/usePupil';
+import { usePupilForm } from '@/hooks/pupils/usePupilForm';
+import type { Pupil } from '@/services/api/generated';
+
+import { DeletePupilSheet } from './DeletePupilSheet';
+import { PupilFields } from './PupilFields';
+
+interface EditCallbacks {
+  onSaved: () => void;
+  onDeleted: () => void;
+}
+
+function LoadedForm({ pupil, onSaved, onDeleted }: EditCallbacks & { pupil: Pupil }): ReactElement {
+  const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = usePupilForm({ classId: pupil.class_id, pupil, onSaved });
+  return (
+    <FormScreen
+      title={t('pupils.form.editTitle')}
+      subtitle={pupil.class_name}
+      form={form}
+      confirmsDiscard={!isDeleting}
+      action={
+        <IconButton
+          icon="trash-outline"
+          label={t('pupils.deletion.action')}
+          onPress={() => setIsDeleting(true)}
+        />
+      }
+    >
+      <PupilFields form={form} pupil={pupil} />
+      {isDeleting && (
+        <DeletePupilSheet
+          pupil={pupil}
+          onClose={() => setIsDeleting(false)}
+          onDeleted={onDeleted}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function EditPupilForm({
+  pupilId,
+  ...callbacks
+}: EditCallbacks & { pupilId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = usePupil(pupilId);
+  if (query.data) return <LoadedForm pupil={query.data} {...callbacks} />;
+  return (
+    <StackScreen title={t('pupils.form.editTitle')}>
+      <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={6} />}>
+        {() => null}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import type { Pupil } from '@/services/api/generated';
+import { formatFullName } from '@/utils/names';
+
+import { DeletePupilSheet } from './DeletePupilSheet';
+import {
+  EnrollmentDateSheet,
+  MovePupilSheet,
+  ReenrollmentSheet,
+  WithdrawalSheet,
+} from './EnrollmentSheets';
+
+type SheetName = 'menu' | 'move' | 'enrollmentDate' | 'withdrawal' | 'reenrollment' | 'deletion';
+
+/** An admin's menu on a pupil's screen. It closes that screen after a deletion. */
+export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const sheetProps = { pupil, onClose: () => setSheetName(null) };
+
+  const enrolledActions: SheetAction[] = [
+    { icon: 'swap-horizontal', label: t('pupils.move.title'), onPress: () => setSheetName('move') },
+    {
+      icon: 'calendar',
+      label: t('pupils.enrollmentDate.title'),
+      onPress: () => setSheetName('enrollmentDate'),
+    },
+    {
+      icon: 'exit',
+      label: t('pupils.withdrawal.title'),
+      description: t('pupils.withdrawal.description'),
+      onPress: () => setSheetName('withdrawal'),
+    },
+  ];
+  const reenrollAction: SheetAction = {
+    icon: 'enter',
+    label: t('pupils.reenrollment.title'),
+    onPress: () => setSheetName('reenrollment'),
+  };
+  const actions: SheetAction[] = [
+    {
+      icon: 'create',
+      label: t('pupils.form.editTitle'),
+      onPress: () =>
+        navigation.navigate('PupilForm', { classId: pupil.class_id, pupilId: pupil.id }),
+    },
+    ...(pupil.withdrawn ? [reenrollAction] : enrolledActions),
+    {
+      icon: 'trash',
+      label: t('pupils.deletion.action'),
+      isDestructive: true,
+      onPress: () => setSheetName('deletion'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('pupils.actions.open')}
+        onPress={() => setSheetName('menu')}
+      />
+      {sheetName === 'menu' && (
+        <ActionSheet title={formatFullName(pupil)} actions={actions} onClose={sheetProps.onClose} />
+      )}
+      {sheetName === 'move' && <MovePupilSheet {...sheetProps} />}
+      {sheetName === 'enrollmentDate' && <EnrollmentDateSheet {...sheetProps} />}
+      {sheetName === 'withdrawal' && <WithdrawalSheet {...sheetProps} />}
+      {sheetName === 'reenrollment' && <ReenrollmentSheet {...sheetProps} />}
+      {sheetName === 'deletion' && (
+        <DeletePupilSheet {...sheetProps} onDeleted={() => navigation.goBack()} />
+      )}
+    </>
+  );
+}

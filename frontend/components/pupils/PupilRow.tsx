@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Badge, ListRow, RiskBadge, Text } from '@/components/ui';
+import { i18n } from '@/i18n';
+import type { Pupil } from '@/services/api/generated';
+import { formatDate } from '@/utils/formatDates';
+import { formatRate } from '@/utils/formatNumbers';
+import { formatRegisterName } from '@/utils/names';
+
+function formatPupilDetails(pupil: Pupil, showsClass: boolean): string {
+  const { gender, age, withdrawal_date } = pupil;
+  const isNew = pupil.attendance_rate === null && pupil.enrollment_start_date !== null;
+  const statusDetails = withdrawal_date
+    ? [formatDate(withdrawal_date, 'full')]
+    : [age && i18n.t('pupils.age', { age }), isNew && i18n.t(`pupils.newPupil.${gender}`)];
+  return [showsClass && pupil.class_name, i18n.t(`common.gender.${gender}`), ...statusDetails]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface PupilRowProps {
+  pupil: Pupil;
+  showsClass?: boolean;
+}
+
+export function PupilRow({ pupil, showsClass = false }: PupilRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = formatRegisterName(pupil);
+  return (
+    <ListRow
+      title={name}
+      subtitle={formatPupilDetails(pupil, showsClass)}
+      leading={<Avatar name={name} />}
+      trailing={
+        pupil.withdrawal_reason ? (
+          <Badge label={t(`pupils.exitReasons.${pupil.withdrawal_reason}`)} />
+        ) : (
+          <View className="items-end gap-0.5">
+            <Text weight="semibold">{formatRate(pupil.attendance_rate)}</Text>
+            <RiskBadge risk={pupil.risk} />
+          </View>
+        )
+      }
+      onPress={() => navigation.navigate('PupilDetail', { pupilId: pupil.id })}
+    />
+  );
+}

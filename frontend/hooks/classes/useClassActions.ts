@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type ClassGroup,
+  deleteClassMutation,
+  updateClassMutation,
+} from '@/services/api/generated';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { showToast } from '@/stores/toastStore';
+
+interface ClassActions {
+  archiveClass: () => Promise<void>;
+  restoreClass: () => void;
+  deleteClass: () => Promise<void>;
+}
+
+export function useClassActions({ id, name }: ClassGroup): ClassActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const path = { class_id: id };
+  const update = useMutation({
+    ...updateClassMutation(),
+    onSuccess: ({ archived }) =>
+      showToast(t(archived ? 'classes.actions.archived' : 'classes.actions.restored', { name })),
+  });
+  const deletion = useMutation({
+    ...deleteClassMutation(),
+    onSuccess: () => showToast(t('classes.actions.deleted', { name })),
+  });
+
+  function confirmAction(action: 'archive' | 'delete'): Promise<boolean> {
+    return requestConfirmation({
+      title: t(`classes.actions.${action}Title`, { name }),
+      message: t(`classes.actions.${action}Message`),
+      confirmLabel: t(`classes.actions.${action}`),
+      isDestructive: true,
+    });
+  }
+
+  return {
+    async archiveClass() {
+      if (await confirmAction('archive')) update.mutate({ path, body: { archived: true } });
+    },
+    restoreClass: () => update.mutate({ path, body: { archived: false } }),
+    async deleteClass() {
+      if (await confirmAction('delete')) {
+        deletion.mutate({ path }, { onSuccess: () => navigation.goBack() });
+      }
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useCalendar } from '@/hooks/calendar/useCalendar';
+import { useSlots } from '@/hooks/timetable/useSlots';
+import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import type { TimetableSlot } from '@/services/api/generated';
+import { findLatestLessonDate } from '@/utils/lessons';
+
+interface LatestLessons {
+  query: UseQueryResult<TimetableSlot[]>;
+  lessons: { slot: TimetableSlot; date: string }[];
+}
+
+/** The latest lesson of each slot of the class whose roll the member may take, newest day first. */
+export function useLatestLessons(classId: string): LatestLessons {
+  const { id: memberId, role, school_id: schoolId } = useMembership();
+  const today = useSchoolToday();
+  const isTeacher = role === 'teacher';
+  // A teacher's lists under this filter are prefetched, so they are available offline.
+  const teacherFilter = { teacher_member_id: memberId };
+  const query = useSlots(schoolId, isTeacher ? teacherFilter : { class_id: classId });
+  const { data: substitutions = [] } = useScreenQuery({
+    ...getSubstitutionListOptions(schoolId, teacherFilter),
+    enabled: isTeacher,
+  });
+  const closures = useCalendar(schoolId).data?.closures ?? [];
+
+  const slotLessons = (query.data ?? []).flatMap((slot) => {
+    const date = findLatestLessonDate(slot, today, closures);
+    return date ? [{ slot, date }] : [];
+  });
+  const lessons = [...slotLessons, ...substitutions]
+    .filter(({ slot, date }) => slot.class_id === classId && date <= today)
+    .sort(
+      (first, second) =>
+        second.date.localeCompare(first.date) || first.slot.start.localeCompare(second.slot.start),
+    );
+  return { query, lessons };
+}

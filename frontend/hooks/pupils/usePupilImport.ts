@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DateOrder, PupilImport } from '@/services/api/generated';
+import { getDeviceServices } from '@/services/device/deviceServices';
+import { showErrorToast } from '@/services/errorReporting';
+import { type ImportRequest, uploadPupilList } from '@/services/pupilImport';
+import { showToast } from '@/stores/toastStore';
+
+type FileSelection = Pick<ImportRequest, 'file' | 'dateOrder'>;
+
+export interface PupilImportState {
+  fileName: string | undefined;
+  /** The uploaded fraction; undefined while no request is pending. */
+  progress: number | undefined;
+  preview: PupilImport | undefined;
+  previewError: Error | null;
+  isSaving: boolean;
+  pickFile: () => void;
+  requestPreview: (dateOrder?: DateOrder) => void;
+  saveValidRows: () => void;
+}
+
+export function usePupilImport(classId: string, onSaved: () => void): PupilImportState {
+  const { t } = useTranslation();
+  const [progress, setProgress] = useState(0);
+  const preview = useMutation({
+    mutationFn: (selection: FileSelection) =>
+      uploadPupilList({ ...selection, classId, isDryRun: true, onProgress: setProgress }),
+  });
+  const save = useMutation({
+    mutationFn: (selection: FileSelection) =>
+      uploadPupilList({ ...selection, classId, isDryRun: false, onProgress: setProgress }),
+    onSuccess: ({ created_count }) => showToast(t('imports.done', { count: created_count })),
+  });
+  const selection = preview.variables;
+
+  return {
+    fileName: selection?.file.name,
+    progress: preview.isPending || save.isPending ? progress : undefined,
+    preview: preview.data,
+    previewError: preview.error,
+    isSaving: save.isPending,
+    pickFile() {
+      getDeviceServices()
+        .filePicker.pickFile()
+        .then((file) => file && preview.mutate({ file }), showErrorToast);
+    },
+    requestPreview(dateOrder = selection?.dateOrder) {
+      if (selection && !save.isPending) preview.mutate({ ...selection, dateOrder });
+    },
+    saveValidRows() {
+      if (selection) save.mutate(selection, { onSuccess: () => onSaved() });
+    },
+  };
+}
