@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { FormScreen, Notice, SegmentedField, TextField } from '@/components/ui';
+import { useAlertThresholdsForm } from '@/hooks/alerts/useAlertThresholdsForm';
+
+const COUNT_UNITS = ['lesson', 'day'] as const;
+const NUMBER_PROPS = { inputMode: 'numeric', maxLength: 3 } as const;
+
+export function AlertThresholdsScreen({
+  navigation,
+}: ScreenProps<'AlertThresholds'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useAlertThresholdsForm(navigation.goBack);
+  const unit = form.values.alert_count_unit;
+
+  return (
+    <FormScreen title={t('alerts.thresholds.title')} form={form}>
+      <SegmentedField
+        label={t('alerts.thresholds.unit')}
+        hint={t(`alerts.thresholds.unitHint.${unit}`)}
+        options={COUNT_UNITS.map((value) => ({
+          value,
+          label: t(`alerts.thresholds.units.${value}`),
+        }))}
+        {...form.bindField('alert_count_unit')}
+      />
+      <TextField
+        label={t('alerts.thresholds.absences')}
+        hint={t('alerts.thresholds.absencesHint')}
+        {...NUMBER_PROPS}
+        {...form.bindField('alert_absences')}
+      />
+      <TextField
+        label={t('alerts.thresholds.window')}
+        hint={t('alerts.thresholds.windowHint')}
+        {...NUMBER_PROPS}
+        {...form.bindField('alert_window_days')}
+      />
+      <TextField
+        label={t('alerts.thresholds.rate')}
+        hint={t(`alerts.thresholds.rateHint.${unit}`)}
+        {...NUMBER_PROPS}
+        {...form.bindField('risk_rate_pct')}
+      />
+      <TextField
+        label={t('alerts.thresholds.gap')}
+        hint={t('alerts.thresholds.gapHint')}
+        onSubmit={form.submit}
+        {...NUMBER_PROPS}
+        {...form.bindField('gap_flag_pts')}
+      />
+      <Notice icon="information-circle" message={t('alerts.thresholds.effect')} />
+    </FormScreen>
+  );
+}

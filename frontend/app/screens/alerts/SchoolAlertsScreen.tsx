@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { AlertInbox } from '@/components/alerts/AlertInbox';
+import { FollowUpPriorityButton } from '@/components/alerts/FollowUpPriorityButton';
+import { StackScreen } from '@/components/ui';
+import { useAlertInbox } from '@/hooks/alerts/useAlertInbox';
+import { useSchool } from '@/hooks/useMembership';
+
+export function SchoolAlertsScreen({ route }: ScreenProps<'SchoolAlerts'>): ReactElement {
+  const { t } = useTranslation();
+  const { schoolId } = route.params;
+  const school = useSchool(schoolId);
+  const inbox = useAlertInbox(schoolId);
+
+  return (
+    <StackScreen
+      title={`${t('common.tabs.Alerts')} · ${school.name}`}
+      subtitle={inbox.subtitle}
+      action={<FollowUpPriorityButton schoolId={schoolId} />}
+    >
+      <AlertInbox inbox={inbox} />
+    </StackScreen>
+  );
+}

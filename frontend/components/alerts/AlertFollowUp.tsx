@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenFooter, ScreenScrollView, SectionHeader } from '@/components/ui';
+import { useAlertActions } from '@/hooks/alerts/useAlertActions';
+import type { AlertDetail } from '@/services/api/generated';
+import { canActOnAlert } from '@/utils/alerts';
+
+import { AlertActionButtons } from './AlertActionButtons';
+import { AlertNoteSheet } from './AlertNoteSheet';
+import { AlertPupilCard } from './AlertPupilCard';
+import { AlertTimeline } from './AlertTimeline';
+import { NextFollowUpBadge } from './NextFollowUpBadge';
+
+export function AlertFollowUp({ alert }: { alert: AlertDetail }): ReactElement {
+  const { t } = useTranslation();
+  const actions = useAlertActions(alert.school_id);
+  const canAct = canActOnAlert(alert);
+
+  return (
+    <>
+      <ScreenScrollView>
+        <AlertPupilCard alert={alert} />
+        <SectionHeader
+          title={t(canAct ? 'alerts.detail.followUp' : 'alerts.detail.history')}
+          trailing={alert.next_follow_up && <NextFollowUpBadge followUp={alert.next_follow_up} />}
+        />
+        <AlertTimeline alert={alert} />
+      </ScreenScrollView>
+      {canAct && (
+        <ScreenFooter>
+          <AlertActionButtons isInFooter alerts={[alert]} actions={actions} />
+        </ScreenFooter>
+      )}
+      {actions.noteAlerts.length > 0 && <AlertNoteSheet actions={actions} />}
+    </>
+  );
+}

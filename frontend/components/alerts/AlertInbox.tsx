@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  EmptyState,
+  QueryBoundary,
+  ScreenFooter,
+  ScreenList,
+  SegmentedTabs,
+  Text,
+  TextLink,
+} from '@/components/ui';
+import { useAlertActions } from '@/hooks/alerts/useAlertActions';
+import { type AlertInboxState, INBOX_TABS } from '@/hooks/alerts/useAlertInbox';
+
+import { AlertActionButtons } from './AlertActionButtons';
+import { AlertCard } from './AlertCard';
+import { AlertCardSkeletons } from './AlertCardSkeletons';
+import { AlertFilterChips } from './AlertFilterChips';
+import { AlertNoteSheet } from './AlertNoteSheet';
+import { NoFilterMatches } from './NoFilterMatches';
+
+function EmptyInbox({ inbox }: { inbox: AlertInboxState }): ReactElement {
+  const { t } = useTranslation();
+  const { tab, filters, setFilters } = inbox;
+  if (Object.values(filters).some(Boolean))
+    return <NoFilterMatches onClear={() => setFilters({})} />;
+  return (
+    <EmptyState
+      icon={tab === 'unresolved' ? 'checkmark-circle' : 'file-tray'}
+      tone={tab === 'unresolved' ? 'success' : 'muted'}
+      title={t(`alerts.inbox.empty.${tab}.title`)}
+      message={t(`alerts.inbox.empty.${tab}.message`)}
+    />
+  );
+}
+
+export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement {
+  const { t } = useTranslation();
+  const { schoolId, query, items, tab, filters, selection } = inbox;
+  const actions = useAlertActions(schoolId, selection.stopSelecting);
+
+  return (
+    <>
+      <View className="gap-2 px-5 pb-2">
+        <SegmentedTabs
+          options={INBOX_TABS.map((value) => ({ value, label: t(`alerts.inbox.tabs.${value}`) }))}
+          value={tab}
+          onChange={inbox.selectTab}
+        />
+        <AlertFilterChips schoolId={schoolId} filters={filters} onChange={inbox.setFilters} />
+      </View>
+      <View className="flex-1 overflow-hidden">
+        <QueryBoundary query={query} skeleton={<AlertCardSkeletons />}>
+          {() => (
+            <ScreenList
+              // Another tab or filter starts at the top of its list.
+              key={JSON.stringify([tab, filters])}
+              data={items}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <AlertCard alert={item} actions={actions} selection={selection} />
+              )}
+              pagination={query}
+              ListEmptyComponent={<EmptyInbox inbox={inbox} />}
+            />
+          )}
+        </QueryBoundary>
+      </View>
+      {selection.isSelecting && (
+        <ScreenFooter>
+          <View className="-my-2 flex-row items-center justify-between gap-3">
+            <Text weight="semibold" aria-live="polite" className="shrink">
+              {t('alerts.inbox.selectedCount', { count: selection.selectedAlerts.length })}
+            </Text>
+            <TextLink
+              label={t('alerts.inbox.selectAll')}
+              onPress={() => selection.selectAlerts(items)}
+            />
+          </View>
+          <AlertActionButtons isInFooter alerts={selection.selectedAlerts} actions={actions} />
+        </ScreenFooter>
+      )}
+      {actions.noteAlerts.length > 0 && <AlertNoteSheet actions={actions} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/components/ui';
+import type { PriorityFilters } from '@/hooks/alerts/useFollowUpPriority';
+import { useMembership } from '@/hooks/useMembership';
+
+const FOLLOW_UP_FILTERS = ['none', 'due'] as const;
+
+interface PriorityFilterChipsProps {
+  schoolId: string;
+  filters: PriorityFilters;
+  onChange: (filters: PriorityFilters) => void;
+}
+
+export function PriorityFilterChips({
+  schoolId,
+  filters,
+  onChange,
+}: PriorityFilterChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const { role, school_id } = useMembership();
+  const { gender, follow_up } = filters;
+
+  return (
+    <ChipRow>
+      <Chip
+        label={t('common.genderPlural.F')}
+        isSelected={gender === 'F'}
+        onPress={() => onChange({ follow_up, gender: gender ? undefined : 'F' })}
+      />
+      {role === 'admin' &&
+        school_id === schoolId &&
+        FOLLOW_UP_FILTERS.map((value) => (
+          <Chip
+            key={value}
+            label={t(`alerts.filters.${value}`)}
+            isSelected={follow_up === value}
+            onPress={() => onChange({ gender, follow_up: follow_up === value ? undefined : value })}
+          />
+        ))}
+    </ChipRow>
+  );
+}

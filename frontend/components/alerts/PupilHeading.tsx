@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Avatar, RiskBadge, Text } from '@/components/ui';
+import type { AlertPupil } from '@/services/api/generated';
+import { formatFullName } from '@/utils/names';
+
+interface PupilHeadingProps {
+  pupil: AlertPupil;
+  /** Shown after the class name. */
+  details: string[];
+  /** Replaces the avatar. */
+  leading?: ReactNode;
+}
+
+export function PupilHeading({ pupil, details, leading }: PupilHeadingProps): ReactElement {
+  const name = formatFullName(pupil);
+  return (
+    <View className="flex-row items-center gap-3">
+      {leading ?? <Avatar name={name} />}
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="row" className="flex-1">
+            {name}
+          </Text>
+          <RiskBadge risk={pupil.risk} />
+        </View>
+        <Text variant="secondary">{[pupil.class_name, ...details].join(' · ')}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,122 @@
+import type { IconName, Tone } from '@/components/ui';
+import { i18n } from '@/i18n';
+import type { AlertDelivery, AlertDetail, AlertNote } from '@/services/api/generated';
+import { describeAlertCause } from '@/utils/alerts';
+import { formatDate } from '@/utils/formatDates';
+
+const ACTION_ICONS = {
+  call: 'call',
+  meeting: 'people',
+  home_visit: 'home',
+  referral: 'arrow-redo',
+} as const;
+
+const DELIVERY_STYLES = {
+  sent: { icon: 'checkmark-done', tone: 'success' },
+  pending: { icon: 'time', tone: 'warning' },
+  not_sent: { icon: 'alert-circle', tone: 'danger' },
+  cancelled: { icon: 'close-circle', tone: 'muted' },
+} as const;
+
+interface TimelineEvent {
+  key: string;
+  /** An ISO 8601 instant. */
+  time: string;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  /** A null item is omitted. */
+  details: (string | null)[];
+  text?: string | null;
+}
+
+function buildNoteEvent(note: AlertNote): TimelineEvent {
+  const { action, cause, next_follow_up_date: nextDate } = note;
+  return {
+    key: note.id,
+    time: note.created_at,
+    icon: action ? ACTION_ICONS[action] : 'document-text',
+    tone: 'accent',
+    title: i18n.t(action ? `alerts.note.actions.${action}` : 'alerts.note.title'),
+    details: [
+      note.author_name ?? i18n.t('common.formerMember'),
+      cause &&
+        i18n.t('alerts.timeline.cause', {
+          cause: i18n.t(`alerts.note.causes.${cause}`).toLowerCase(),
+        }),
+      nextDate && i18n.t('alerts.status.planned', { date: formatDate(nextDate, 'short') }),
+    ],
+    text: note.text,
+  };
+}
+
+function buildDeliveryEvent(delivery: AlertDelivery): TimelineEvent {
+  const { state, channel, not_sent_reason: reason } = delivery;
+  const name = delivery.recipient_name ?? i18n.t('alerts.timeline.theParent');
+  const isRetrying = state === 'pending' && delivery.attempt_count > 0;
+  return {
+    key: delivery.id,
+    time: delivery.sent_at ?? delivery.created_at,
+    ...DELIVERY_STYLES[state],
+    title: i18n.t(`alerts.timeline.delivery.${state === 'sent' ? (channel ?? 'sms') : state}`, {
+      name,
+    }),
+    details: [
+      reason && i18n.t(`alerts.timeline.notSentReason.${reason}`),
+      isRetrying ? i18n.t('alerts.timeline.retrying') : null,
+    ],
+  };
+}
+
+function listFamilyMessageEvents({ deliveries, created_at }: AlertDetail): TimelineEvent[] {
+  if (deliveries === null) return [];
+  const parentDeliveries = deliveries.filter(({ recipient_role }) => recipient_role === 'parent');
+  if (parentDeliveries.length > 0) return parentDeliveries.map(buildDeliveryEvent);
+  return [
+    {
+      key: 'no-parent',
+      time: created_at,
+      icon: 'alert-circle',
+      tone: 'warning',
+      title: i18n.t('alerts.timeline.noParentTitle'),
+      details: [i18n.t('alerts.timeline.noParentReason')],
+    },
+  ];
+}
+
+/** Newest first. Events with the same time keep the order in which they can happen. */
+export function listTimelineEvents(alert: AlertDetail): TimelineEvent[] {
+  const events: TimelineEvent[] = [
+    {
+      key: 'opened',
+      time: alert.created_at,
+      icon: 'notifications',
+      tone: 'danger',
+      title: i18n.t('alerts.timeline.opened'),
+      details: [describeAlertCause(alert)],
+    },
+    ...listFamilyMessageEvents(alert),
+    ...(alert.notes ?? []).map(buildNoteEvent),
+  ];
+  if (alert.acknowledged_at) {
+    events.push({
+      key: 'acknowledged',
+      time: alert.acknowledged_at,
+      icon: 'eye',
+      tone: 'accent',
+      title: i18n.t('alerts.timeline.acknowledged'),
+      details: [],
+    });
+  }
+  if (alert.resolved_at && alert.resolution_reason) {
+    events.push({
+      key: 'resolved',
+      time: alert.resolved_at,
+      icon: 'checkmark-circle',
+      tone: 'success',
+      title: i18n.t(`alerts.timeline.resolved.${alert.resolution_reason}`),
+      details: [alert.resolved_by_name],
+    });
+  }
+  return events.sort((first, second) => Date.parse(first.time) - Date.parse(second.time)).reverse();
+}

@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { StringSchema } from 'yup';
+
+import { type Form, useForm } from '@/hooks/useForm';
+import { useSchool } from '@/hooks/useMembership';
+import { i18n } from '@/i18n';
+import { type AlertCountUnit, updateSchoolMutation } from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+import { object, string } from '@/utils/validation';
+
+interface ThresholdValues {
+  alert_count_unit: AlertCountUnit;
+  alert_absences: string;
+  alert_window_days: string;
+  risk_rate_pct: string;
+  gap_flag_pts: string;
+}
+
+function buildThresholdSchema(max: number): StringSchema {
+  return string()
+    .trim()
+    .test(
+      'range',
+      () => i18n.t('alerts.thresholds.outOfRange', { max }),
+      (text = '') => /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= max,
+    );
+}
+
+const validationSchema = object({
+  alert_absences: buildThresholdSchema(100).test(
+    'reachable',
+    () => i18n.t('alerts.thresholds.unreachable'),
+    (text, { parent }) =>
+      parent.alert_count_unit === 'lesson' || !(Number(text) > Number(parent.alert_window_days)),
+  ),
+  alert_window_days: buildThresholdSchema(90),
+  risk_rate_pct: buildThresholdSchema(100),
+  gap_flag_pts: buildThresholdSchema(100),
+});
+
+export function useAlertThresholdsForm(onSaved: () => void): Form<ThresholdValues> {
+  const { t } = useTranslation();
+  const school = useSchool();
+  const updateSchool = useMutation(updateSchoolMutation());
+
+  return useForm({
+    initialValues: {
+      alert_count_unit: school.alert_count_unit,
+      alert_absences: String(school.alert_absences),
+      alert_window_days: String(school.alert_window_days),
+      risk_rate_pct: String(school.risk_rate_pct),
+      gap_flag_pts: String(school.gap_flag_pts),
+    },
+    validationSchema,
+    async onSubmit(values) {
+      await updateSchool.mutateAsync({
+        path: { school_id: school.id },
+        body: {
+          alert_count_unit: values.alert_count_unit,
+          alert_absences: Number(values.alert_absences),
+          alert_window_days: Number(values.alert_window_days),
+          risk_rate_pct: Number(values.risk_rate_pct),
+          gap_flag_pts: Number(values.gap_flag_pts),
+        },
+      });
+      showToast(t('alerts.thresholds.saved'));
+      onSaved();
+    },
+  });
+}
