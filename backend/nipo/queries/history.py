@@ -56,7 +56,7 @@ def fetch_open_alert_kinds_by_pupil_id(
     rows = db.session.execute(
         select(Alert.pupil_id, Alert.kind)
         .where(Alert.pupil_id.in_(pupil_ids), Alert.state != AlertState.RESOLVED)
-        .order_by(Alert.created_at.desc(), Alert.kind.desc())
+        .order_by(Alert.kind.desc())
     )
     kinds_by_pupil_id = defaultdict(list)
     for pupil_id, kind in rows:

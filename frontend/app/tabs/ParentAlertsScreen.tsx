@@ -1,9 +1,68 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { TabScreen } from '@/components/ui';
+import { ParentAlertCard } from '@/components/parents/ParentAlertCard';
+import {
+  EmptyState,
+  Notice,
+  QueryBoundary,
+  ScreenList,
+  SegmentedTabs,
+  SkeletonBlock,
+  TabScreen,
+} from '@/components/ui';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
+import { useSchool } from '@/hooks/useMembership';
+
+const STATES = ['unresolved', 'resolved'] as const;
 
 export function ParentAlertsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Alerts')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const school = useSchool();
+  const [state, setState] = useState<(typeof STATES)[number]>('unresolved');
+  const { query, items } = useAlerts({ school_id: school.id, state, children_only: true });
+
+  return (
+    <TabScreen title={t('common.tabs.Alerts')} subtitle={school.name}>
+      <View className="px-5 pb-3">
+        <SegmentedTabs
+          options={STATES.map((value) => ({ value, label: t(`parents.alerts.tabs.${value}`) }))}
+          value={state}
+          onChange={setState}
+        />
+      </View>
+      <QueryBoundary query={query} skeleton={<SkeletonBlock className="h-48 rounded-row" />}>
+        {() => (
+          <ScreenList
+            key={state}
+            data={items}
+            pagination={query}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <ParentAlertCard
+                alert={item}
+                onOpenPupil={() => navigation.navigate('PupilDetail', { pupilId: item.pupil_id })}
+              />
+            )}
+            ListHeaderComponent={
+              state === 'unresolved' && items.length > 0 ? (
+                <Notice icon="heart" message={t('parents.alerts.support')} className="mb-3" />
+              ) : null
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="checkmark-circle"
+                tone="success"
+                title={t(`parents.alerts.empty.${state}.title`)}
+                message={t(`parents.alerts.empty.${state}.message`)}
+              />
+            }
+          />
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
 }

@@ -1,9 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui';
+import { CalendarNotice } from '@/components/calendar/CalendarNotice';
+import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
+import { ChildCard } from '@/components/parents/ChildCard';
+import {
+  EmptyState,
+  QueryBoundary,
+  ScreenScrollView,
+  SkeletonBlock,
+  TabScreen,
+  Text,
+} from '@/components/ui';
+import { useChildren } from '@/hooks/parents/useChildren';
+import { useMembership } from '@/hooks/useMembership';
+import { formatSyncTime } from '@/utils/formatDates';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock className="h-60 rounded-card" />
+    <SkeletonBlock className="h-60 rounded-card" />
+  </>
+);
 
 export function ParentHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Home')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const { display_name, school } = useMembership();
+  const query = useChildren();
+
+  return (
+    <TabScreen
+      title={display_name}
+      subtitle={t('parents.greeting')}
+      action={
+        query.data && (
+          <Text variant="caption" className="max-w-20 text-right">
+            {t('common.lastSync', { time: formatSyncTime(query.dataUpdatedAt) })}
+          </Text>
+        )
+      }
+    >
+      <QueryBoundary query={query} skeleton={SKELETON}>
+        {(children) => (
+          <ScreenScrollView>
+            <CalendarNotice schoolId={school.id} />
+            {children.map((child) => (
+              <ChildCard
+                key={child.id}
+                child={child}
+                onOpen={() => navigation.navigate('PupilDetail', { pupilId: child.id })}
+                onOpenAlerts={() => navigation.navigate('Tabs', { screen: 'Alerts' })}
+                onExplain={(date) => navigation.navigate('ExcuseForm', { pupilId: child.id, date })}
+              />
+            ))}
+            {children.length > 0 ? (
+              <NotificationOptInCard />
+            ) : (
+              <EmptyState
+                icon="people"
+                title={t('parents.noChildrenTitle')}
+                message={t('parents.noChildrenMessage', { school: school.name })}
+                action={{ label: t('parents.checkAgain'), icon: 'refresh', onPress: query.refetch }}
+              />
+            )}
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
 }

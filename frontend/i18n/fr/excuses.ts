@@ -1,5 +1,88 @@
 import type * as english from '../en/excuses';
 
-export const excuses: typeof english.excuses = {};
+export const excuses: typeof english.excuses = {
+  form: {
+    admin: {
+      open: 'Justifier',
+      title: 'Justifier une absence',
+      noteLabel: 'Motif',
+      noteHint: 'Seule l’administration peut le lire.',
+      submit: 'Justifier l’absence',
+    },
+    parent: {
+      open: 'Écrire un mot',
+      title: 'Justifier une absence',
+      noteLabel: 'Votre mot',
+      noteHint: 'Seule l’administration peut le lire.',
+      submit: 'Envoyer à l’école',
+    },
+    scopeLabel: 'Durée de l’absence',
+    scope: { lesson: 'Un cours', day: 'Un jour', range: 'Une période' },
+    date: 'Date',
+    startDate: 'Premier jour',
+    endDate: 'Dernier jour',
+    lesson: 'Cours',
+    lessonRequired: 'Choisissez un cours.',
+    noLessons: 'Il n’y a pas cours ce jour-là. Choisissez une autre date.',
+    noteRequired: 'Choisissez un motif ou écrivez quelques mots.',
+    parentNotice: 'L’absence sera justifiée quand l’école aura accepté votre mot.',
+  },
+  reasons: {
+    illness: 'Maladie',
+    appointment: 'Visite médicale',
+    family: 'Événement familial',
+    transport: 'Pas de transport',
+  },
+  toast: {
+    pending: 'Votre mot a été envoyé à l’école.',
+    accepted: 'Absence justifiée.',
+    declined: 'Mot refusé.',
+    undone: 'Justification annulée.',
+  },
+  state: { pending: 'En attente', accepted: 'Accepté', declined: 'Refusé', undone: 'Annulé' },
+  parentStateHint: {
+    pending: 'L’école n’a pas encore répondu.',
+    accepted: 'L’absence est justifiée.',
+    declined: 'L’administration peut vous en donner la raison.',
+  },
+  author: {
+    self: 'Votre mot',
+    parent: 'Mot du parent',
+    admin: 'Saisi par l’administration',
+  },
+  oneLesson: 'Un cours',
+  accept: 'Accepter',
+  acceptAgain: 'Justifier finalement',
+  decline: 'Refuser',
+  undo: 'Annuler la justification',
+  keep: 'La garder',
+  undoTitle: 'Annuler cette justification ?',
+  undoMessage: 'Elle porte sur la période {{dates}}. Elle ne couvrira plus aucun de ces jours.',
+  sectionTitle: 'Mots et justifications',
+  reviewTitle: 'Mots d’absence',
+  reviewTabs: { pending: 'À traiter', decided: 'Traités' },
+  empty: {
+    pending: {
+      title: 'Aucun mot à traiter',
+      message: 'Les mots envoyés par les parents s’afficheront ici.',
+    },
+    decided: {
+      title: 'Aucun mot traité',
+      message: 'Les mots acceptés ou refusés et vos propres justifications s’afficheront ici.',
+    },
+    family: {
+      title: 'Aucun mot pour l’instant',
+      message: 'Les mots de la famille et vos justifications s’afficheront ici.',
+    },
+    notes: {
+      title: 'Aucun mot envoyé',
+      message: 'Écrivez un mot pour expliquer une absence passée ou à venir.',
+    },
+  },
+};
 
-export const excusesErrors: typeof english.excusesErrors = {};
+export const excusesErrors: typeof english.excusesErrors = {
+  excuse_dates_reversed: 'Le dernier jour ne peut pas précéder le premier.',
+  excuse_range_too_long: 'Une justification couvre {{max_day_count}} jours au maximum.',
+  excuse_lesson_not_in_range: 'Ce cours n’a pas lieu à cette date.',
+};

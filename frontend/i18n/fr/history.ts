@@ -1,5 +1,58 @@
 import type * as english from '../en/history';
 
-export const history: typeof english.history = {};
+export const history: typeof english.history = {
+  title: 'Élève',
+  age_one: '{{count}} an',
+  age_other: '{{count}} ans',
+  termRate: 'Assiduité ce trimestre',
+  noRecords: 'Aucun appel n’a encore été fait ce trimestre.',
+  noMissedLessons: 'Aucun cours manqué.',
+  missedLessons_one: '{{count, number}} cours manqué sur {{total}}.',
+  missedLessons_other: '{{count, number}} cours manqués sur {{total}}.',
+  riskReason: {
+    consecutiveDays: {
+      F: 'Absente {{dayCount}} jours de classe d’affilée.',
+      M: 'Absent {{dayCount}} jours de classe d’affilée.',
+    },
+    repeatedAbsence: 'Une alerte pour absences répétées est en cours.',
+    lowRate: 'Une alerte pour faible assiduité est en cours.',
+    highRiskRate: 'Assiduité sous {{threshold}} ce trimestre.',
+  },
+  withdrawn: 'A quitté l’école le {{date}}.',
+  withdrawalReason: 'Motif : {{reason}}.',
+  shareLink: 'Partager',
+  shareMessage: 'Consultez l’assiduité de l’élève dans Nipo : {{link}}',
+  timetable: 'Horaires',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  dayLabel: '{{date}} : {{status}}',
+  dayStatus: {
+    present: 'Présence',
+    late: 'Retard',
+    partly_absent: 'Absence partielle',
+    absent: 'Absence',
+    excused: 'Justifiée',
+    unrecorded: 'Pas d’appel',
+  },
+  tabs: { absences: 'Absences', alerts: 'Alertes', family: 'Famille', notes: 'Mes mots' },
+  noAbsencesTitle: 'Aucune absence',
+  noAbsencesMessage: 'Les cours manqués et les retards s’afficheront ici.',
+  allDay_one: '{{count}} cours manqué',
+  allDay_other: 'Journée · {{count}} cours',
+  partOfDay_one: '{{count}} cours manqué sur {{total}}',
+  partOfDay_other: '{{count}} cours manqués sur {{total}}',
+  lateLessons_one: 'En retard à {{count}} cours',
+  lateLessons_other: 'En retard à {{count}} cours',
+  dayBadge: {
+    late: 'Retard',
+    excused: 'Justifiée',
+    partlyExcused: 'En partie justifiée',
+    unexcused: 'Non justifiée',
+  },
+  excuseDay: 'Justifier la journée',
+  excuseLesson: 'Justifier',
+  excuseLessonLabel: 'Justifier {{subject}} à {{time}}',
+  explainDay: 'Justifier cette absence',
+};
 
 export const historyErrors: typeof english.historyErrors = {};

@@ -1,5 +1,46 @@
 import type * as english from '../en/parents';
 
-export const parents: typeof english.parents = {};
+export const parents: typeof english.parents = {
+  greeting: 'Bonjour,',
+  noChildrenTitle: 'Aucun enfant n’est encore lié à votre compte',
+  noChildrenMessage: 'Demandez à l’administration ({{school}}) d’y ajouter votre enfant.',
+  checkAgain: 'Vérifier à nouveau',
+  week: {
+    withdrawn: 'A quitté l’école',
+    noRolls: 'Pas encore d’appel cette semaine',
+    noAbsences: 'Aucune absence cette semaine',
+    missed_one: '{{count}} cours manqué cette semaine',
+    missed_other: '{{count}} cours manqués cette semaine',
+  },
+  alertKind: { repeated_absence: 'Absences répétées', low_rate: 'Assiduité faible' },
+  schoolWantsToTalk: 'L’école souhaite vous parler.',
+  pendingNotes_one: 'Votre mot attend une réponse.',
+  pendingNotes_other: 'Vos {{count}} mots attendent une réponse.',
+  alerts: {
+    tabs: { unresolved: 'En cours', resolved: 'Passées' },
+    absences: {
+      lesson_one: '{{name}} a manqué {{count}} cours sans justification en {{dayCount}} jours.',
+      lesson_other: '{{name}} a manqué {{count}} cours sans justification en {{dayCount}} jours.',
+      day_one: '{{name}} a manqué {{count}} journée sans justification en {{dayCount}} jours.',
+      day_other: '{{name}} a manqué {{count}} journées sans justification en {{dayCount}} jours.',
+    },
+    lowRate: 'À cette date, {{name}} avait suivi {{rate}} des cours du trimestre.',
+    support:
+      'Si votre enfant a du mal à venir en classe, parlez-en à l’école. Elle est là pour vous aider.',
+    resolution: {
+      manual: 'Clôturée par l’école',
+      corrected: 'Absences justifiées ou corrigées',
+      withdrawn: 'Clôturée au départ de l’école',
+    },
+    seeAbsences: 'Voir ses absences',
+    empty: {
+      unresolved: {
+        title: 'Aucune alerte',
+        message: 'L’école vous préviendra ici si votre enfant manque plusieurs cours.',
+      },
+      resolved: { title: 'Aucune alerte passée', message: 'Les alertes clôturées resteront ici.' },
+    },
+  },
+};
 
 export const parentsErrors: typeof english.parentsErrors = {};

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { PupilHistoryList } from '@/components/history/PupilHistoryList';
+import { PupilHistorySkeleton } from '@/components/history/PupilHistorySkeleton';
+import { PupilActionsButton } from '@/components/pupils/PupilActionsButton';
+import { IconButton, QueryBoundary, StackScreen } from '@/components/ui';
+import { usePupil } from '@/hooks/pupils/usePupil';
+import { useMembership } from '@/hooks/useMembership';
+import { i18n } from '@/i18n';
+import type { Pupil } from '@/services/api/generated';
+import { sharePupilLink } from '@/services/sharePupilLink';
+import { formatFullName } from '@/utils/names';
+
+function describePupil({ class_name, gender, age }: Pupil): string {
+  const ageLabels = age === null ? [] : [i18n.t('history.age', { count: age })];
+  return [class_name, i18n.t(`common.gender.${gender}`), ...ageLabels].join(' · ');
+}
+
+function HeaderAction({ pupil }: { pupil: Pupil }): ReactElement | null {
+  const { t } = useTranslation();
+  const { role, school_id } = useMembership();
+  if (role === 'parent') return null;
+  return role === 'admin' && school_id === pupil.school_id ? (
+    <PupilActionsButton pupil={pupil} />
+  ) : (
+    <IconButton
+      icon="share-social-outline"
+      label={t('history.shareLink')}
+      onPress={() => sharePupilLink(pupil.id)}
+    />
+  );
+}
+
+export function PupilDetailScreen({ route }: ScreenProps<'PupilDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = usePupil(route.params.pupilId);
+  return (
+    <StackScreen
+      title={query.data ? formatFullName(query.data) : t('history.title')}
+      subtitle={query.data && describePupil(query.data)}
+      action={query.data && <HeaderAction pupil={query.data} />}
+    >
+      <QueryBoundary query={query} skeleton={<PupilHistorySkeleton />}>
+        {(pupil) => <PupilHistoryList key={pupil.id} pupil={pupil} />}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Card, ListRow, Text } from '@/components/ui';
+import { useMembership, useSchool } from '@/hooks/useMembership';
+import type { Excuse } from '@/services/api/generated';
+import { capitalizeText, formatDateRange, formatInstant } from '@/utils/formatDates';
+import { formatFullName } from '@/utils/names';
+
+import { ExcuseDecisionButtons } from './ExcuseDecisionButtons';
+import { ExcuseNote } from './ExcuseNote';
+import { ExcuseStateBadge } from './ExcuseStateBadge';
+
+function formatExcuseScope({ start_date, end_date, slot_subject, slot_start }: Excuse): string {
+  const dates = capitalizeText(formatDateRange(start_date, end_date));
+  return slot_subject ? `${dates} · ${slot_subject}, ${slot_start}` : dates;
+}
+
+interface ExcuseCardProps {
+  excuse: Excuse;
+  /** Adds a row that names the pupil, for a list of several pupils. */
+  onOpenPupil?: () => void;
+}
+
+/** An excuse with the admin's decision buttons, or with what its state means for a parent. */
+export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useMembership().role === 'admin';
+  const { timezone } = useSchool(excuse.school_id);
+  const authorName = excuse.author_name ?? t('common.formerMember');
+  const pupilName = formatFullName({
+    first_name: excuse.pupil_first_name,
+    last_name: excuse.pupil_last_name,
+  });
+  return (
+    <Card shape="row" className="gap-2.5">
+      {onOpenPupil && (
+        <View className="-my-3">
+          <ListRow
+            title={pupilName}
+            subtitle={excuse.class_name}
+            leading={<Avatar name={pupilName} />}
+            onPress={onOpenPupil}
+          />
+        </View>
+      )}
+      <View className="flex-row items-center gap-3">
+        <Text weight="semibold" className="flex-1">
+          {formatExcuseScope(excuse)}
+        </Text>
+        <ExcuseStateBadge excuse={excuse} />
+      </View>
+      <ExcuseNote
+        caption={`${authorName} · ${formatInstant(excuse.created_at, timezone)}`}
+        note={excuse.note}
+      />
+      {isAdmin ? (
+        <ExcuseDecisionButtons excuse={excuse} />
+      ) : (
+        <Text variant="secondary">{t(`excuses.parentStateHint.${excuse.state}`)}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, ChipRow, TextField } from '@/components/ui';
+import type { FieldBinding } from '@/hooks/useForm';
+import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/excuses';
+
+const SUGGESTED_REASONS = ['illness', 'appointment', 'family', 'transport'] as const;
+
+export function ExcuseNoteField({
+  authorRole,
+  ...binding
+}: FieldBinding<string> & { authorRole: ExcuseAuthorRole }): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange } = binding;
+  const suggestions: string[] = SUGGESTED_REASONS.map((reason) => t(`excuses.reasons.${reason}`));
+  // A suggestion replaces the note, so none is offered once the note has typed text.
+  const showsSuggestions = value === '' || suggestions.includes(value);
+  const lengthLabel = `${value.length}/${MAX_EXCUSE_NOTE_LENGTH}`;
+  return (
+    <View className="gap-1">
+      <TextField
+        label={t(`excuses.form.${authorRole}.noteLabel`)}
+        hint={`${lengthLabel} · ${t(`excuses.form.${authorRole}.noteHint`)}`}
+        isOptional={authorRole === 'admin'}
+        multiline
+        autoCapitalize="sentences"
+        maxLength={MAX_EXCUSE_NOTE_LENGTH}
+        {...binding}
+      />
+      {showsSuggestions && (
+        <ChipRow>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              role="button"
+              label={suggestion}
+              isSelected={suggestion === value}
+              onPress={() => onChange(suggestion)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}

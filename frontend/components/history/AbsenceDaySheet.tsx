@@ -1,0 +1,110 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ExcuseDecisionButtons } from '@/components/excuses/ExcuseDecisionButtons';
+import {
+  Button,
+  IconCircle,
+  ListRow,
+  QueryBoundary,
+  Sheet,
+  SkeletonRows,
+  Text,
+} from '@/components/ui';
+import { useCreateExcuse } from '@/hooks/excuses/useCreateExcuse';
+import { useAbsencesOnDate } from '@/hooks/history/usePupilAbsences';
+import type { PupilAbsence } from '@/services/api/generated';
+import { describeAbsenceDay, getLessonStatus, groupAbsencesByDay } from '@/utils/absenceDays';
+import { capitalizeText, formatDate, formatTimeRange } from '@/utils/formatDates';
+
+import { AbsenceDayAction, type AbsenceDayActionProps } from './AbsenceDayAction';
+import { DayExcuseNote } from './DayExcuseNote';
+import { DAY_STATUS_ICONS } from './dayStatus';
+
+interface LessonRowProps {
+  pupilId: string;
+  lesson: PupilAbsence;
+  canExcuse: boolean;
+}
+
+function LessonRow({ pupilId, lesson, canExcuse }: LessonRowProps): ReactElement {
+  const { t } = useTranslation();
+  const creation = useCreateExcuse();
+  const { date, slot_id, subject, start } = lesson;
+  const status = getLessonStatus(lesson);
+  return (
+    <ListRow
+      title={subject}
+      subtitle={`${formatTimeRange(lesson)} · ${t(`history.dayStatus.${status}`)}`}
+      leading={<IconCircle {...DAY_STATUS_ICONS[status]} />}
+      trailing={
+        canExcuse &&
+        status === 'absent' && (
+          <Button
+            isCompact
+            variant="text"
+            className="-my-1"
+            label={t('history.excuseLesson')}
+            accessibilityLabel={t('history.excuseLessonLabel', { subject, time: start })}
+            isBusy={creation.isPending}
+            onPress={() =>
+              creation.mutate({ pupil_id: pupilId, start_date: date, end_date: date, slot_id })
+            }
+          />
+        )
+      }
+    />
+  );
+}
+
+function DayDetails(props: AbsenceDayActionProps): ReactElement {
+  const { pupilId, day, authorRole } = props;
+  const isAdmin = authorRole === 'admin';
+  return (
+    <>
+      <View>
+        {day.lessons.map((lesson) => (
+          <LessonRow key={lesson.slot_id} pupilId={pupilId} lesson={lesson} canExcuse={isAdmin} />
+        ))}
+      </View>
+      {day.excuses.map((excuse) => (
+        <Fragment key={excuse.id}>
+          <DayExcuseNote excuse={excuse} isOwnNote={authorRole === 'parent'} />
+          {isAdmin && <ExcuseDecisionButtons excuse={excuse} />}
+        </Fragment>
+      ))}
+      <AbsenceDayAction {...props} />
+    </>
+  );
+}
+
+interface AbsenceDaySheetProps extends Omit<AbsenceDayActionProps, 'day'> {
+  date: string;
+  onClose: () => void;
+}
+
+export function AbsenceDaySheet({ date, onClose, ...props }: AbsenceDaySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useAbsencesOnDate(props.pupilId, date);
+  const [day] = groupAbsencesByDay(query.data?.items ?? []);
+  return (
+    <Sheet
+      title={capitalizeText(formatDate(date, 'long'))}
+      subtitle={day && describeAbsenceDay(day)}
+      onClose={onClose}
+    >
+      <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={3} />}>
+        {() =>
+          day ? (
+            <DayDetails day={day} {...props} />
+          ) : (
+            <Text color="muted" className="text-center">
+              {t('history.noAbsencesTitle')}
+            </Text>
+          )
+        }
+      </QueryBoundary>
+    </Sheet>
+  );
+}

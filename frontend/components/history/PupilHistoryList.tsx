@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExcuseCard } from '@/components/excuses/ExcuseCard';
+import { EmptyState, QueryBoundary, ScreenList, SkeletonBlock } from '@/components/ui';
+import { type PupilHistory, usePupilHistory } from '@/hooks/history/usePupilHistory';
+import type { Pupil } from '@/services/api/generated';
+
+import { AbsenceDayCard } from './AbsenceDayCard';
+import { AbsenceDaySheet } from './AbsenceDaySheet';
+import { PupilHistoryHeader } from './PupilHistoryHeader';
+
+function EmptyList({ tab, list }: PupilHistory): ReactElement | null {
+  const { t } = useTranslation();
+  if (!list) return null;
+  return (
+    <QueryBoundary
+      isInline
+      query={list.query}
+      skeleton={<SkeletonBlock className="h-32 rounded-row" />}
+    >
+      {() =>
+        tab === 'family' || tab === 'notes' ? (
+          <EmptyState
+            icon="mail-open"
+            title={t(`excuses.empty.${tab}.title`)}
+            message={t(`excuses.empty.${tab}.message`)}
+          />
+        ) : (
+          <EmptyState
+            icon="checkmark-done"
+            tone="success"
+            title={t('history.noAbsencesTitle')}
+            message={t('history.noAbsencesMessage')}
+          />
+        )
+      }
+    </QueryBoundary>
+  );
+}
+
+export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
+  const navigation = useNavigation();
+  const history = usePupilHistory(pupil);
+  const [selectedDate, selectDate] = useState<string | null>(null);
+
+  const dayProps = {
+    pupilId: pupil.id,
+    authorRole: history.authorRole,
+    onExplain(date: string): void {
+      selectDate(null);
+      navigation.navigate('ExcuseForm', { pupilId: pupil.id, date });
+    },
+  };
+
+  return (
+    <>
+      <ScreenList
+        data={history.list?.items ?? []}
+        pagination={history.list?.query}
+        keyExtractor={(item) => ('lessons' in item ? item.date : item.id)}
+        getItemType={(item) => ('lessons' in item ? 'day' : 'excuse')}
+        renderItem={({ item }) =>
+          'lessons' in item ? (
+            <AbsenceDayCard {...dayProps} day={item} onOpen={() => selectDate(item.date)} />
+          ) : (
+            <ExcuseCard excuse={item} />
+          )
+        }
+        ListHeaderComponent={
+          <PupilHistoryHeader pupil={pupil} history={history} onSelectDate={selectDate} />
+        }
+        ListEmptyComponent={<EmptyList {...history} />}
+      />
+      {selectedDate !== null && (
+        <AbsenceDaySheet {...dayProps} date={selectedDate} onClose={() => selectDate(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { createExcuse, type Excuse, type ExcuseCreate } from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+
+import { waitForRefetch } from './waitForRefetch';
+
+export function useCreateExcuse(): UseMutationResult<Excuse, Error, ExcuseCreate> {
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: async (body) => (await createExcuse({ body })).data,
+    async onSuccess({ state }) {
+      showToast(t(`excuses.toast.${state}`));
+      await waitForRefetch();
+    },
+  });
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Form, useForm } from '@/hooks/useForm';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/excuses';
+import { object, string } from '@/utils/validation';
+
+import { useCreateExcuse } from './useCreateExcuse';
+
+export const EXCUSE_SCOPES = ['lesson', 'day', 'range'] as const;
+
+export interface ExcuseFormValues {
+  scope: (typeof EXCUSE_SCOPES)[number];
+  start_date: string;
+  end_date: string;
+  slot_id: string;
+  note: string;
+}
+
+interface ExcuseFormOptions {
+  pupilId: string;
+  date?: string;
+  slotId?: string;
+  authorRole: ExcuseAuthorRole;
+  onSaved: () => void;
+}
+
+export function useExcuseForm(options: ExcuseFormOptions): Form<ExcuseFormValues> {
+  const { t } = useTranslation();
+  const today = useSchoolToday();
+  const creation = useCreateExcuse();
+  const { pupilId, date = today, slotId = '', authorRole, onSaved } = options;
+  const noteSchema = string().trim().max(MAX_EXCUSE_NOTE_LENGTH);
+
+  return useForm<ExcuseFormValues>({
+    initialValues: {
+      scope: slotId ? 'lesson' : 'day',
+      start_date: date,
+      end_date: date,
+      slot_id: slotId,
+      note: '',
+    },
+    validationSchema: object({
+      slot_id: string().when('scope', ([scope], schema) =>
+        scope === 'lesson' ? schema.required(t('excuses.form.lessonRequired')) : schema,
+      ),
+      note:
+        authorRole === 'parent' ? noteSchema.required(t('excuses.form.noteRequired')) : noteSchema,
+    }),
+    async onSubmit({ scope, start_date, end_date, slot_id, note }) {
+      await creation.mutateAsync({
+        pupil_id: pupilId,
+        start_date,
+        end_date: scope === 'range' ? end_date : start_date,
+        slot_id: scope === 'lesson' ? slot_id : null,
+        note,
+      });
+      onSaved();
+    },
+  });
+}

@@ -1,0 +1,26 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
+import {
+  type Excuse,
+  type ExcusePage,
+  type ListExcusesData,
+  listExcusesInfiniteOptions,
+} from '@/services/api/generated';
+import { cursorPagination } from '@/services/api/pagination';
+
+const PAGE_SIZE = 30;
+
+interface ExcuseList {
+  query: UseInfiniteQueryResult<InfiniteData<ExcusePage>>;
+  items: Excuse[];
+}
+
+export function useExcuses(filters: ListExcusesData['query'], enabled = true): ExcuseList {
+  const query = useScreenInfiniteQuery({
+    ...listExcusesInfiniteOptions({ query: { ...filters, limit: PAGE_SIZE } }),
+    ...cursorPagination,
+    enabled,
+  });
+  return { query, items: query.data?.pages.flatMap((page) => page.items) ?? [] };
+}

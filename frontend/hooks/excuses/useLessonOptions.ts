@@ -1,0 +1,38 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useAbsencesOnDate } from '@/hooks/history/usePupilAbsences';
+import { getSlotListOptions } from '@/hooks/timetable/useSlots';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import type { Pupil, TimetableSlot } from '@/services/api/generated';
+import { getLessonStatus } from '@/utils/absenceDays';
+import { hasLessonOn } from '@/utils/lessons';
+
+interface LessonOption extends Pick<TimetableSlot, 'id' | 'subject' | 'start' | 'end'> {
+  /** Undefined unless the pupil was absent or late. */
+  status?: ReturnType<typeof getLessonStatus>;
+}
+
+interface LessonOptions {
+  query: UseQueryResult<TimetableSlot[]>;
+  lessons: LessonOption[];
+}
+
+/** The class's lessons on date, and those that the pupil missed in a former slot or class. */
+export function useLessonOptions(pupil: Pupil, date: string): LessonOptions {
+  const query = useScreenQuery(getSlotListOptions(pupil.school_id, { class_id: pupil.class_id }));
+  const absences = useAbsencesOnDate(pupil.id, date).data?.items ?? [];
+
+  const missedLessons = absences.map((absence) => ({
+    ...absence,
+    id: absence.slot_id,
+    status: getLessonStatus(absence),
+  }));
+  const otherLessons = (query.data ?? []).filter(
+    (slot) => hasLessonOn(slot, date, []) && !missedLessons.some(({ id }) => id === slot.id),
+  );
+  const lessons = [...missedLessons, ...otherLessons];
+  return {
+    query,
+    lessons: lessons.sort((first, second) => first.start.localeCompare(second.start)),
+  };
+}

@@ -1,0 +1,9 @@
+import { queryClient } from '@/services/api/queryClient';
+
+/**
+ * Resolves when the refetch that follows a mutation ends. Until then the screen shows the old
+ * state, and an idle button would invite a second, duplicate excuse.
+ */
+export function waitForRefetch(): Promise<void> {
+  return queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+}

@@ -1,0 +1,106 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ExcuseFormScreen } from '@/app/screens/excuses/ExcuseFormScreen';
+
+import { buildAccount, TODAY } from '../support/accounts';
+import { buildAbsence, buildExcuse, listWriteRequests, mockPupilHistory } from '../support/history';
+import { buildPage, mockApi } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+
+async function renderParentForm(params = {}) {
+  mockPupilHistory({ absences: [buildAbsence()] });
+  mockApi.onGet(/^\/slots/).reply(200, buildPage([]));
+  mockApi.onPost('/excuses').reply(201, buildExcuse());
+  const { user } = renderScreen(
+    ({ route }) => <ExcuseFormScreen route={route} navigation={{ goBack: jest.fn() }} />,
+    { params: { pupilId: 'pupil-1', ...params }, account: buildAccount('parent') },
+  );
+  await screen.findByLabelText('Your note');
+  return user;
+}
+
+async function pickDate(user, label, date) {
+  await user.press(screen.getByLabelText(new RegExp(`^${label}:`)));
+  fireEvent.changeText(screen.getByLabelText(`${label} picker`), date);
+}
+
+async function sendIllnessNote(user) {
+  await user.press(screen.getByText('Illness'));
+  await user.press(screen.getByText('Send to the school'));
+}
+
+async function findSentBody() {
+  await screen.findByText('Your note was sent to the school.');
+  return listWriteRequests()[0].body;
+}
+
+it('sends a suggested reason for today', async () => {
+  await sendIllnessNote(await renderParentForm());
+
+  expect(await findSentBody()).toEqual({
+    pupil_id: 'pupil-1',
+    start_date: TODAY,
+    end_date: TODAY,
+    slot_id: null,
+    note: 'Illness',
+  });
+});
+
+it('moves the last day when the first day passes it', async () => {
+  const user = await renderParentForm();
+  await user.press(screen.getByText('A period'));
+
+  await pickDate(user, 'First day', '2027-03-08');
+  await sendIllnessNote(user);
+
+  expect(await findSentBody()).toMatchObject({ start_date: '2027-03-08', end_date: '2027-03-08' });
+});
+
+it('ignores the last day after a change from a period to a day', async () => {
+  const user = await renderParentForm();
+  await user.press(screen.getByText('A period'));
+  await pickDate(user, 'Last day', '2027-03-08');
+
+  await user.press(screen.getByText('A day'));
+  await sendIllnessNote(user);
+
+  expect(await findSentBody()).toMatchObject({ end_date: TODAY });
+});
+
+it('offers a missed lesson that is no longer on the timetable', async () => {
+  const user = await renderParentForm();
+  await user.press(screen.getByText('A lesson'));
+
+  await user.press(await screen.findByText('Mathematics'));
+  await sendIllnessNote(user);
+
+  expect(await findSentBody()).toMatchObject({ slot_id: 'slot-1' });
+});
+
+it('asks for the lesson again after the date changes', async () => {
+  const user = await renderParentForm({ slotId: 'slot-1' });
+
+  await pickDate(user, 'Date', '2027-02-24');
+  await sendIllnessNote(user);
+
+  expect(await screen.findByText('Choose a lesson.')).toBeOnTheScreen();
+});
+
+it('requires a note from a parent', async () => {
+  const user = await renderParentForm();
+
+  await user.press(screen.getByText('Send to the school'));
+
+  expect(await screen.findByText('Choose a reason or write a few words.')).toBeOnTheScreen();
+  expect(listWriteRequests()).toEqual([]);
+});
+
+it('keeps the note when the server cannot be reached', async () => {
+  const user = await renderParentForm();
+  mockApi.onPost('/excuses').networkError();
+
+  await sendIllnessNote(user);
+
+  await screen.findByText('The server cannot be reached. Check your connection.');
+  expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Illness');
+});
