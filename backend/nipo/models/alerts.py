@@ -25,6 +25,7 @@ class Alert(SchoolEntity):
         build_school_foreign_key("pupil_id", "pupil", cascade=True),
         build_school_foreign_key("resolved_by", "member"),
         Index(None, "school_id", "created_at"),
+        Index(None, "school_id", "pupil_id", "state"),
         Index(
             "uq_alert_unresolved_kind",
             "pupil_id",

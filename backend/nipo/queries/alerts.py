@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, and_, false, func, or_, select, true
 
+from nipo.database.scopes import caller_child
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
@@ -112,6 +113,8 @@ def _build_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[b
     if query.risk:
         # The filter would otherwise reveal a child's risk level to their parent.
         conditions += [Pupil.risk == query.risk, is_pupil_in_staff_scope(caller)]
+    if query.children_only:
+        conditions.append(Alert.pupil_id.in_(select(caller_child.c.id)))
     if query.due_only:
         conditions.append(has_due_follow_up(caller.require_schools(query.school_id, Role.ADMIN)))
     return conditions

@@ -45,6 +45,7 @@ class AlertQuery(ListQuery):
     level: ShortText | None = None
     risk: RiskLevel | None = None
     state: AlertStateFilter = AlertStateFilter.UNRESOLVED
+    children_only: bool = Field(default=False, description="Only the caller's linked children.")
     due_only: bool = Field(default=False, description="Only alerts whose follow-up is due.")
 
 

@@ -381,6 +381,11 @@ def upgrade() -> None:
             batch_op.f("ix_alert_school_id_created_at"), ["school_id", "created_at"], unique=False
         )
         batch_op.create_index(
+            batch_op.f("ix_alert_school_id_pupil_id_state"),
+            ["school_id", "pupil_id", "state"],
+            unique=False,
+        )
+        batch_op.create_index(
             "uq_alert_unresolved_kind",
             ["pupil_id", "kind"],
             unique=True,
@@ -929,6 +934,7 @@ def downgrade() -> None:
             sqlite_where=sa.text("state != 'resolved'"),
             postgresql_where=sa.text("state != 'resolved'"),
         )
+        batch_op.drop_index(batch_op.f("ix_alert_school_id_pupil_id_state"))
         batch_op.drop_index(batch_op.f("ix_alert_school_id_created_at"))
         batch_op.drop_index(batch_op.f("ix_alert_pupil_id"))
 

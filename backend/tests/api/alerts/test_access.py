@@ -118,6 +118,18 @@ def test_teacher_does_not_see_the_risk_of_their_own_child(teacher_client, teache
     assert [item["pupil"]["risk"] for item in list_alerts(teacher_client)] == [None]
 
 
+@pytest.mark.usefixtures("slot")
+def test_teacher_can_list_their_own_childs_alerts_only(
+    teacher_client, teacher, school, class_group, pupil, alert
+):
+    create_parent_link(create_member(school, "parent", user_id=teacher.user_id), pupil)
+    create_alert(create_pupil(class_group))
+
+    items = list_alerts(teacher_client, children_only=True)
+
+    assert [item["id"] for item in items] == [str(alert.id)]
+
+
 def test_parent_gets_403_for_a_classmates_alert(parent_client, class_group):
     alert = create_alert(create_pupil(class_group))
 
