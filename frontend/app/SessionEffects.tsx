@@ -1,4 +1,3 @@
-import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useRollSync } from '@/hooks/sync/useRollSync';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -10,7 +9,6 @@ export function SessionEffects(): null {
   useAccountRefresh();
   useRollSync();
   useLiveUpdates();
-  usePushRegistration();
   useNotificationTaps();
   return null;
 }

@@ -4,6 +4,7 @@ from collections import defaultdict
 from importlib.resources import files
 
 from babel.languages import get_territory_language_info
+from phonenumbers import SUPPORTED_REGIONS
 
 from nipo.rules.enums import Language
 
@@ -29,10 +30,11 @@ def _read_country_timezones() -> dict[str, list[str]]:
     return {
         country: sorted(names, key=lambda name: name not in _PRINCIPAL_TIMEZONES)
         for country, names in timezones.items()
+        if country in SUPPORTED_REGIONS
     }
 
 
-# By ISO 3166-1 alpha-2 code. The first time zone is the country's default.
+# By ISO 3166-1 alpha-2 code, for countries with a numbering plan. The first zone is the default.
 COUNTRY_TIMEZONES = _read_country_timezones()
 TIMEZONES = frozenset({"UTC"}).union(*COUNTRY_TIMEZONES.values())
 

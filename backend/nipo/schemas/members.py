@@ -23,9 +23,11 @@ class MemberQuery(ListQuery):
 
 
 class MemberCreate(RequestModel):
+    """display_name is optional only for a parent with pupil_ids."""
+
     school_id: UUID
     role: Role
-    display_name: Name
+    display_name: Name | None = None
     phone: ShortText | None = None
     pupil_ids: ChildIds | None = None
 

@@ -4,7 +4,7 @@ from sqlalchemy import delete, exists, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
-from nipo.errors import ConflictError
+from nipo.errors import ConflictError, InvalidInputError
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import DeletionRequest, Invite, Member
 from nipo.queries.caller import Caller
@@ -18,6 +18,9 @@ from nipo.services.parent_links import list_linked_pupil_ids, replace_parent_lin
 
 def create_member(caller: Caller, request: MemberCreate) -> Member:
     school = authorize_write(caller, request.school_id, Role.ADMIN).school
+    if request.display_name is None and not request.pupil_ids:
+        message = "display_name is required without pupil_ids"
+        raise InvalidInputError("validation_failed", message, field="display_name")
     member = insert_entity(
         Member(
             school_id=school.id,

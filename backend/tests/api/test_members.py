@@ -47,6 +47,11 @@ def test_create_member_links_the_given_pupils(admin_client, school, pupil):
     assert (linked_pupil["first_name"], linked_pupil["class_name"]) == ("Fatou", "6e A")
 
 
+def test_create_member_requires_a_name_or_a_pupil(admin_client, school, pupil):
+    assert post_parent(admin_client, school, display_name=None).status_code == 422
+    assert post_parent(admin_client, school, display_name=None, pupil_ids=[pupil.id]).json["id"]
+
+
 def test_create_member_returns_422_for_an_invalid_phone(admin_client, school):
     response = post_parent(admin_client, school, phone="77 12")
 

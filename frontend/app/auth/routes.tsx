@@ -1,5 +1,6 @@
 import { Stack } from '@/app/navigation/stack';
 
+import { PrivacyScreen } from './PrivacyScreen';
 import { SignInCodeScreen } from './SignInCodeScreen';
 import { SignInEmailScreen } from './SignInEmailScreen';
 import { SignInScreen } from './SignInScreen';
@@ -12,4 +13,4 @@ export const authScreens = (
   </>
 );
 
-export const publicScreens = <></>;
+export const publicScreens = <Stack.Screen name="Privacy" component={PrivacyScreen} />;

@@ -1,9 +1,47 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { OptionRow } from '@/components/settings/OptionRow';
+import { PreferencesSection } from '@/components/settings/PreferencesSection';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+import { SchoolSection } from '@/components/settings/SchoolSection';
+import { RowGroup, ScreenScrollView, TabScreen, Text } from '@/components/ui';
+import { useAccount, useMembership } from '@/hooks/useMembership';
+import { setActiveMember } from '@/stores/sessionStore';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Settings')}>{null}</TabScreen>;
+  const { memberships } = useAccount();
+  const membership = useMembership();
+
+  return (
+    <TabScreen title={t('common.tabs.Settings')} subtitle={membership.school.name}>
+      <ScreenScrollView>
+        <ProfileCard />
+        {memberships.length > 1 && (
+          <RowGroup>
+            <OptionRow
+              icon="swap-horizontal"
+              title={t('settings.switchMembership')}
+              options={memberships.map(({ id, school, role }) => ({
+                value: id,
+                label: school.name,
+                description: t(`common.role.${role}`),
+              }))}
+              value={membership.id}
+              onChange={setActiveMember}
+            />
+          </RowGroup>
+        )}
+        <SchoolSection />
+        <PreferencesSection />
+        <AccountSection />
+        <Text variant="caption" className="text-center">
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </ScreenScrollView>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,47 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SchoolFields } from '@/components/settings/SchoolFields';
+import { DateTimeField, FormScreen, SectionHeader, TextField } from '@/components/ui';
+import { useCreateSchoolForm } from '@/hooks/auth/useOnboardingForms';
+import { addMonths, ISO_DATE_FORMAT } from '@/utils/dates';
+
+const TYPICAL_TERM_MONTHS = 3;
+
+export function CreateSchoolScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useCreateSchoolForm();
+  const termStart = form.values.term_start || dayjs().format(ISO_DATE_FORMAT);
+
+  return (
+    <FormScreen
+      title={t('auth.create.title')}
+      subtitle={t('auth.create.subtitle')}
+      form={form}
+      submitLabel={t('auth.create.submit')}
+    >
+      <TextField
+        label={t('auth.yourName')}
+        autoCapitalize="words"
+        autoComplete="name"
+        {...form.bindField('display_name')}
+      />
+      <SchoolFields form={form} />
+      <SectionHeader title={t('auth.create.termTitle')} />
+      <DateTimeField
+        mode="date"
+        label={t('auth.create.termStart')}
+        defaultValue={termStart}
+        {...form.bindField('term_start')}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('auth.create.termEnd')}
+        hint={t('auth.create.termHint')}
+        defaultValue={addMonths(termStart, TYPICAL_TERM_MONTHS)}
+        {...form.bindField('term_end')}
+      />
+    </FormScreen>
+  );
+}

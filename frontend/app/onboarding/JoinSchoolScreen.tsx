@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { AccountMenuButton } from '@/components/settings/AccountMenuButton';
+import { CodeField, FormScreen, IconCircle, ListRow, TextField } from '@/components/ui';
+import { useJoinSchoolForm } from '@/hooks/auth/useOnboardingForms';
+import { useAccount } from '@/hooks/useMembership';
+
+export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'>): ReactElement {
+  const { t } = useTranslation();
+  const { memberships } = useAccount();
+  const form = useJoinSchoolForm(route.params?.code ?? '', () =>
+    navigation.popTo('Tabs', { screen: 'Home' }),
+  );
+
+  return (
+    <FormScreen
+      title={t('auth.join.title')}
+      action={memberships.length === 0 && <AccountMenuButton />}
+      form={form}
+      submitLabel={t('auth.join.submit')}
+    >
+      <CodeField
+        label={t('auth.join.codeLabel')}
+        hint={t('auth.join.codeHint')}
+        {...form.bindField('code')}
+      />
+      <TextField
+        label={t('auth.yourName')}
+        autoCapitalize="words"
+        autoComplete="name"
+        {...form.bindField('display_name')}
+      />
+      <TextField
+        label={t('members.phone')}
+        hint={t('auth.join.phoneHint')}
+        isOptional
+        autoComplete="tel"
+        inputMode="tel"
+        onSubmit={form.submit}
+        {...form.bindField('phone')}
+      />
+      <ListRow
+        isOutlined
+        title={t('auth.join.createTitle')}
+        subtitle={t('auth.join.createDescription')}
+        leading={<IconCircle name="business" />}
+        onPress={() => navigation.navigate('CreateSchool')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeletionRequestCard } from '@/components/members/DeletionRequestCard';
+import { EmptyState, QueryBoundary, ScreenList, SkeletonBlock, StackScreen } from '@/components/ui';
+import { usePendingDeletionRequestPages } from '@/hooks/members/useMemberLists';
+import { type DeletionRequest, finishDeletionRequestMutation } from '@/services/api/generated';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { showToast } from '@/stores/toastStore';
+import { formatMemberName } from '@/utils/members';
+
+export function DeletionRequestsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = usePendingDeletionRequestPages();
+  const erasure = useMutation({
+    ...finishDeletionRequestMutation(),
+    onSuccess: () => showToast(t('members.deletion.finished')),
+  });
+
+  async function finishRequest(request: DeletionRequest): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('members.deletion.finishTitle'),
+      message: t('members.deletion.finishMessage', { name: formatMemberName(request) }),
+      confirmLabel: t('members.deletion.finish'),
+      isDestructive: true,
+    });
+    if (isConfirmed) erasure.mutate({ path: { request_id: request.id }, body: { state: 'done' } });
+  }
+
+  return (
+    <StackScreen title={t('members.deletion.title')}>
+      <QueryBoundary query={query} skeleton={<SkeletonBlock className="h-44 rounded-row" />}>
+        {({ pages }) => (
+          <ScreenList
+            data={pages.flatMap(({ items }) => items)}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <DeletionRequestCard
+                request={item}
+                isFinishing={erasure.isPending && erasure.variables.path.request_id === item.id}
+                onFinish={() => finishRequest(item)}
+              />
+            )}
+            pagination={query}
+            ListEmptyComponent={
+              <EmptyState
+                icon="shield-checkmark"
+                tone="success"
+                title={t('members.deletion.emptyTitle')}
+                message={t('members.deletion.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Button, Card, Text } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import type { DeletionRequest } from '@/services/api/generated';
+import { getLocalDateTime } from '@/utils/dates';
+import { formatDate } from '@/utils/formatDates';
+import { formatMemberName } from '@/utils/members';
+
+import { MemberAvatar } from './MemberAvatar';
+
+interface DeletionRequestCardProps {
+  request: DeletionRequest;
+  isFinishing: boolean;
+  onFinish: () => void;
+}
+
+export function DeletionRequestCard({
+  request,
+  isFinishing,
+  onFinish,
+}: DeletionRequestCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { date: createdDate } = getLocalDateTime(request.created_at, useSchool().timezone);
+  const isOverdue = request.due_date < useSchoolToday();
+  const name = formatMemberName(request);
+  const requestedText = t('members.deletion.requested', {
+    date: formatDate(createdDate, 'dayMonth'),
+  });
+
+  return (
+    <Card shape="row" className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <MemberAvatar member={request} />
+        <View className="flex-1">
+          <Text variant="row">{name}</Text>
+          <Text variant="secondary">{`${t(`common.role.${request.role}`)} · ${requestedText}`}</Text>
+        </View>
+      </View>
+      <Badge
+        icon="time"
+        tone={isOverdue ? 'danger' : 'warning'}
+        label={t(`members.deletion.${isOverdue ? 'overdue' : 'due'}`, {
+          date: formatDate(request.due_date, 'full'),
+        })}
+        className="self-start"
+      />
+      <View className="flex-row gap-2">
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('members.deletion.openMember')}
+          onPress={() => navigation.navigate('MemberDetail', { memberId: request.member_id })}
+          className="flex-1"
+        />
+        <Button
+          isCompact
+          variant="danger"
+          label={t('members.deletion.finish')}
+          accessibilityLabel={t('members.deletion.finishLabel', { name })}
+          isBusy={isFinishing}
+          onPress={onFinish}
+          className="flex-1"
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Divider,
+  EmptyState,
+  ListRow,
+  QueryBoundary,
+  ScreenList,
+  SkeletonRows,
+} from '@/components/ui';
+import type { InviteFlow } from '@/hooks/members/useInviteFlow';
+import { useInvitePages } from '@/hooks/members/useMemberLists';
+import { useSchool } from '@/hooks/useMembership';
+import type { Invite } from '@/services/api/generated';
+import { getLocalDateTime } from '@/utils/dates';
+import { formatDate } from '@/utils/formatDates';
+import { formatMemberName } from '@/utils/members';
+
+import { MemberAvatar } from './MemberAvatar';
+
+function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { date } = getLocalDateTime(invite.expires_at, useSchool().timezone);
+  const expiry = t('members.invite.expiry', { date: formatDate(date, 'dayMonth') });
+  return (
+    <ListRow
+      title={formatMemberName(invite)}
+      subtitle={invite.display_name ? `${t(`common.role.${invite.role}`)} · ${expiry}` : expiry}
+      leading={<MemberAvatar member={invite} />}
+      trailing={<Badge label={invite.code} tone="accent" />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function InviteList({ flow }: { flow: InviteFlow }): ReactElement {
+  const { t } = useTranslation();
+  const query = useInvitePages();
+
+  return (
+    <QueryBoundary query={query} skeleton={<SkeletonRows />}>
+      {({ pages }) => (
+        <ScreenList
+          data={pages.flatMap(({ items }) => items)}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: invite }) => (
+            <InviteRow
+              invite={invite}
+              onPress={() => flow.setStep({ name: 'code', role: invite.role, invite })}
+            />
+          )}
+          pagination={query}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <EmptyState
+              icon="ticket"
+              title={t('members.invite.emptyTitle')}
+              message={t('members.invite.emptyMessage')}
+              action={{
+                label: t('members.invite.label'),
+                onPress: () => flow.setStep({ name: 'role' }),
+              }}
+            />
+          }
+        />
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { useMemberAccess } from '@/hooks/members/useMemberAccess';
+import { useMembership } from '@/hooks/useMembership';
+import type { Member } from '@/services/api/generated';
+import { formatMemberName } from '@/utils/members';
+
+/** An admin has no actions on their own membership: they could be the school's last admin. */
+export function MemberActionsButton({ member }: { member: Member }): ReactElement | null {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const access = useMemberAccess(member);
+  const [isOpen, setIsOpen] = useState(false);
+  if (member.id === membership.id || member.has_deletion_request) return null;
+
+  const revokeAction: SheetAction = {
+    icon: 'lock-closed',
+    label: t('members.access.revoke'),
+    isDestructive: true,
+    onPress: access.revokeAccess,
+  };
+  const deletionAction: SheetAction = {
+    icon: 'trash',
+    label: t('members.access.recordDeletion'),
+    isDestructive: true,
+    onPress: access.recordDeletionRequest,
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet
+          title={formatMemberName(member)}
+          actions={member.active ? [revokeAction, deletionAction] : [deletionAction]}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import type { Member } from '@/services/api/generated';
+import { formatLinkedPupils, formatMemberName } from '@/utils/members';
+import { formatPhone } from '@/utils/phones';
+
+import { MemberAvatar } from './MemberAvatar';
+import { MemberStatusBadge } from './MemberStatusBadge';
+
+interface MemberRowProps {
+  member: Member;
+  /** Defaults to opening the member. */
+  onPress?: () => void;
+}
+
+export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role, display_name, phone, pupils, class_count } = member;
+  // The name of an unnamed parent already includes their first child.
+  const listedPupils = (pupils ?? []).slice(display_name ? 0 : 1);
+  const details =
+    role === 'parent'
+      ? [formatLinkedPupils(listedPupils), phone && formatPhone(phone)]
+      : [t(`common.role.${role}`), class_count && t('members.classCount', { count: class_count })];
+  const subtitle = details.filter(Boolean).join(role === 'parent' ? '\n' : ' · ');
+
+  return (
+    <Touchable
+      className="min-h-14 flex-row items-center gap-3 py-3"
+      onPress={onPress ?? (() => navigation.navigate('MemberDetail', { memberId: member.id }))}
+    >
+      <MemberAvatar member={member} />
+      <View className="flex-1">
+        <Text variant="row">{formatMemberName(member)}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        <MemberStatusBadge member={member} className="mt-1 self-start" />
+      </View>
+      <Icon name="chevron-forward" color="muted" size={18} />
+    </Touchable>
+  );
+}

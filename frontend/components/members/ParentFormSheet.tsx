@@ -1,0 +1,79 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet, PhoneField, TextField } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { useSchool } from '@/hooks/useMembership';
+import { createMemberMutation, type LinkedPupil, type Member } from '@/services/api/generated';
+import { formatLinkedPupils } from '@/utils/members';
+import { formatPhone } from '@/utils/phones';
+import { buildOptionalPhoneSchema, nameSchema, object } from '@/utils/validation';
+
+interface ParentFormSheetProps {
+  pupil: LinkedPupil;
+  /** `invite` proposes the pupil's parent_phone; `sms` requires a number to be typed. */
+  purpose: 'invite' | 'sms';
+  onCreated: (parent: Member) => void;
+  onClose: () => void;
+}
+
+export function ParentFormSheet({
+  pupil,
+  purpose,
+  onCreated,
+  onClose,
+}: ParentFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const school = useSchool();
+  const createMember = useMutation(createMemberMutation());
+  const isInvite = purpose === 'invite';
+  const phoneSchema = buildOptionalPhoneSchema(school.country);
+  const form = useForm({
+    initialValues: {
+      display_name: '',
+      phone: isInvite && pupil.parent_phone ? formatPhone(pupil.parent_phone) : '',
+    },
+    validationSchema: object({
+      display_name: nameSchema.notRequired(),
+      phone: isInvite ? phoneSchema : phoneSchema.required(),
+    }),
+    async onSubmit({ display_name, phone }) {
+      const parent = await createMember.mutateAsync({
+        body: {
+          school_id: school.id,
+          role: 'parent',
+          display_name: display_name.trim() || null,
+          phone,
+          pupil_ids: [pupil.id],
+        },
+      });
+      onCreated(parent);
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t('members.parents.formTitle')}
+      subtitle={formatLinkedPupils([pupil])}
+      form={form}
+      submitLabel={t(isInvite ? 'common.continue' : 'common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('members.name')}
+        isOptional
+        autoCapitalize="words"
+        {...form.bindField('display_name')}
+      />
+      <PhoneField
+        label={t('members.phone')}
+        hint={t('members.parents.phoneHint')}
+        isOptional={isInvite}
+        country={school.country}
+        onSubmit={form.submit}
+        {...form.bindField('phone')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CheckRow,
+  QueryBoundary,
+  RowGroup,
+  SectionHeader,
+  Sheet,
+  SkeletonRows,
+  Text,
+} from '@/components/ui';
+import { type SmsParentScope, useSmsParentPreview } from '@/hooks/members/useSmsParents';
+import { i18n } from '@/i18n';
+import { createSmsParentsMutation, type SharedPhone } from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+import { formatLinkedPupils } from '@/utils/members';
+import { formatPhone } from '@/utils/phones';
+
+function describeSharedPhone(group: SharedPhone): string {
+  const names = [group.parent_name, formatLinkedPupils(group.parent_pupils)]
+    .filter(Boolean)
+    .join(' · ');
+  return [
+    formatLinkedPupils(group.pupils),
+    names && i18n.t('members.smsParents.alreadyLinked', { names }),
+    group.parent_has_account && i18n.t('members.smsParents.accountWarning'),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function SmsParentsSheet({
+  scope,
+  onClose,
+}: {
+  scope: SmsParentScope;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const preview = useSmsParentPreview(scope);
+  const [confirmedPhones, setConfirmedPhones] = useState<string[]>([]);
+  const creation = useMutation({
+    ...createSmsParentsMutation(),
+    onSuccess({ linked_pupil_count }) {
+      showToast(t('members.smsParents.done', { count: linked_pupil_count }));
+      onClose();
+    },
+  });
+
+  function setPhoneConfirmed(phone: string, isConfirmed: boolean): void {
+    setConfirmedPhones((phones) =>
+      isConfirmed ? [...phones, phone] : phones.filter((item) => item !== phone),
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('members.smsParents.title')}
+      isDismissible={confirmedPhones.length === 0}
+      onClose={onClose}
+    >
+      <QueryBoundary isInline query={preview} skeleton={<SkeletonRows rowCount={2} />}>
+        {({ pupil_count: count, shared_phones }) => (
+          <>
+            <Text color="muted" className="text-center">
+              {count > 0
+                ? t('members.smsParents.explanation', { count })
+                : t('members.smsParents.nothingToLink')}
+            </Text>
+            {shared_phones.length > 0 && (
+              <>
+                <SectionHeader title={t('members.smsParents.sharedTitle')} />
+                <Text variant="secondary">{t('members.smsParents.sharedMessage')}</Text>
+                <RowGroup>
+                  {shared_phones.map((group) => (
+                    <CheckRow
+                      key={group.phone}
+                      title={formatPhone(group.phone)}
+                      subtitle={describeSharedPhone(group)}
+                      value={confirmedPhones.includes(group.phone)}
+                      onChange={(isConfirmed) => setPhoneConfirmed(group.phone, isConfirmed)}
+                    />
+                  ))}
+                </RowGroup>
+              </>
+            )}
+            <Button
+              label={t('members.smsParents.confirm')}
+              isBusy={creation.isPending}
+              isDisabled={count === 0}
+              onPress={() =>
+                creation.mutate({ body: { ...scope, confirmed_phones: confirmedPhones } })
+              }
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ListRow,
+  Notice,
+  QueryBoundary,
+  RowGroup,
+  SectionHeader,
+  SkeletonRows,
+  Text,
+} from '@/components/ui';
+import { useSlots } from '@/hooks/timetable/useSlots';
+import type { Member } from '@/services/api/generated';
+import { formatTimeRange, formatWeekday } from '@/utils/formatDates';
+
+export function TeacherSlotsSection({ teacher }: { teacher: Member }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useSlots(teacher.school_id, { teacher_member_id: teacher.id });
+
+  return (
+    <>
+      <SectionHeader
+        title={t(teacher.active ? 'members.slots.title' : 'members.slots.reassignTitle')}
+      />
+      <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={2} />}>
+        {(slots) =>
+          slots.length === 0 ? (
+            <Text color="muted">{t('members.slots.none')}</Text>
+          ) : (
+            <>
+              {!teacher.active && (
+                <Notice
+                  icon="swap-horizontal"
+                  tone="warning"
+                  message={t('members.slots.reassignMessage')}
+                />
+              )}
+              <RowGroup>
+                {slots.map((slot) => (
+                  <ListRow
+                    key={slot.id}
+                    title={`${slot.class_name} · ${slot.subject}`}
+                    subtitle={`${formatWeekday(slot.weekday, 'long')} · ${formatTimeRange(slot)}`}
+                    onPress={() =>
+                      navigation.navigate('SlotForm', { classId: slot.class_id, slotId: slot.id })
+                    }
+                  />
+                ))}
+              </RowGroup>
+            </>
+          )
+        }
+      </QueryBoundary>
+    </>
+  );
+}

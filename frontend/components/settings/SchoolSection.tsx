@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconCircle, ListRow, RowGroup, SectionHeader } from '@/components/ui';
+import { useQueuedRollCount } from '@/hooks/sync/useQueuedRollCount';
+import { useMembership } from '@/hooks/useMembership';
+
+const ADMIN_LINKS = [
+  { routeName: 'Members', icon: 'people' },
+  { routeName: 'Calendar', icon: 'calendar' },
+  { routeName: 'AlertThresholds', icon: 'options' },
+  { routeName: 'SchoolDetails', icon: 'business' },
+  { routeName: 'RollApprovals', icon: 'checkmark-done' },
+  { routeName: 'ExcuseReview', icon: 'document-text' },
+  { routeName: 'DeletionRequests', icon: 'person-remove' },
+] as const;
+
+export function SchoolSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useMembership();
+  const queuedRollCount = useQueuedRollCount();
+  if (role !== 'admin' && role !== 'teacher') return null;
+
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.school')} />
+      <RowGroup>
+        {role === 'admin' &&
+          ADMIN_LINKS.map(({ routeName, icon }) => (
+            <ListRow
+              key={routeName}
+              title={t(`settings.links.${routeName}.title`)}
+              subtitle={t(`settings.links.${routeName}.description`)}
+              leading={<IconCircle name={icon} />}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        <ListRow
+          title={t('settings.syncQueue')}
+          subtitle={t('settings.queuedRollCount', { count: queuedRollCount })}
+          leading={
+            <IconCircle name="cloud-upload" tone={queuedRollCount > 0 ? 'warning' : 'accent'} />
+          }
+          onPress={() => navigation.navigate('SyncQueue')}
+        />
+      </RowGroup>
+    </>
+  );
+}

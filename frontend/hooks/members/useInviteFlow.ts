@@ -1,0 +1,81 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useSchool } from '@/hooks/useMembership';
+import {
+  createInviteMutation,
+  type Invite,
+  type LinkedPupil,
+  listInvites,
+  type Member,
+  type Role,
+} from '@/services/api/generated';
+import { queryClient } from '@/services/api/queryClient';
+import { showErrorToast } from '@/services/errorReporting';
+import { isInvitable } from '@/utils/members';
+
+import { getMemberListOptions } from './useMembers';
+
+/** The sheet that is open. The code step has no invite while a request is pending. */
+type InviteStep =
+  | { name: 'role' }
+  | { name: 'pupil' }
+  | { name: 'recipient'; role: Role; pupil?: LinkedPupil; candidates: Member[] }
+  | { name: 'parentForm'; pupil: LinkedPupil }
+  | { name: 'code'; role: Role; invite?: Invite };
+
+export interface InviteFlow {
+  step: InviteStep | null;
+  setStep: (step: InviteStep | null) => void;
+  /** Offers the members who have not joined yet, so that a code claims their slots or links. */
+  selectRecipient: (role: Role, pupil?: LinkedPupil) => void;
+  inviteMember: (member: Member) => void;
+  inviteNewMember: (role: Role, pupil?: LinkedPupil) => void;
+}
+
+export function useInviteFlow(): InviteFlow {
+  const schoolId = useSchool().id;
+  const createInvite = useMutation(createInviteMutation());
+  const [step, setStep] = useState<InviteStep | null>(null);
+
+  async function loadStep(role: Role, fetchStep: () => Promise<InviteStep>): Promise<void> {
+    const pendingStep: InviteStep = { name: 'code', role };
+    setStep(pendingStep);
+    const nextStep = await fetchStep().catch(showErrorToast);
+    setStep((currentStep) => (currentStep === pendingStep ? (nextStep ?? null) : currentStep));
+  }
+
+  async function createCodeStep(role: Role, memberId?: string): Promise<InviteStep> {
+    const body = { school_id: schoolId, role, member_id: memberId };
+    return { name: 'code', role, invite: await createInvite.mutateAsync({ body }) };
+  }
+
+  async function fetchNewMemberStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {
+    return pupil ? { name: 'parentForm', pupil } : createCodeStep(role);
+  }
+
+  async function fetchRecipientStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {
+    const members = await queryClient.fetchQuery({
+      ...getMemberListOptions({ school_id: schoolId, role, pupil_id: pupil?.id }),
+      networkMode: 'always',
+    });
+    const candidates = members.filter(isInvitable);
+    return candidates.length > 0
+      ? { name: 'recipient', role, pupil, candidates }
+      : fetchNewMemberStep(role, pupil);
+  }
+
+  async function fetchMemberStep({ id, role }: Member): Promise<InviteStep> {
+    const { data } = await listInvites({ query: { school_id: schoolId, member_id: id, limit: 1 } });
+    const [invite] = data.items;
+    return invite ? { name: 'code', role, invite } : createCodeStep(role, id);
+  }
+
+  return {
+    step,
+    setStep,
+    selectRecipient: (role, pupil) => loadStep(role, () => fetchRecipientStep(role, pupil)),
+    inviteMember: (member) => loadStep(member.role, () => fetchMemberStep(member)),
+    inviteNewMember: (role, pupil) => loadStep(role, () => fetchNewMemberStep(role, pupil)),
+  };
+}

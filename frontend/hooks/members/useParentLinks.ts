@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import {
+  getMember,
+  type LinkedPupil,
+  type Member,
+  updateMemberMutation,
+  updateParentLinks,
+} from '@/services/api/generated';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { showToast } from '@/stores/toastStore';
+import { formatMemberName } from '@/utils/members';
+import { formatFullName } from '@/utils/names';
+import { formatPhone } from '@/utils/phones';
+
+interface LinkChange {
+  parent: Member;
+  pupil: LinkedPupil;
+  isLinked: boolean;
+}
+
+type LinkAction = (parent: Member, pupil: LinkedPupil) => Promise<void>;
+
+/** The request replaces every link, so a cached list could undo another admin's change. */
+async function saveLink({ parent, pupil, isLinked }: LinkChange): Promise<Member> {
+  const path = { member_id: parent.id };
+  const { pupils } = (await getMember({ path })).data;
+  const otherIds = (pupils ?? []).map(({ id }) => id).filter((id) => id !== pupil.id);
+  const body = { pupil_ids: isLinked ? [...otherIds, pupil.id] : otherIds };
+  return (await updateParentLinks({ path, body })).data;
+}
+
+/** Each action asks for confirmation first. */
+export function useParentLinks(): { linkPupil: LinkAction; unlinkPupil: LinkAction } {
+  const { t } = useTranslation();
+  const updateMember = useMutation(updateMemberMutation());
+  const linkMutation = useMutation({
+    mutationFn: saveLink,
+    onSuccess(parent, { pupil, isLinked }) {
+      showToast(t(isLinked ? 'members.children.linked' : 'members.children.unlinked'));
+      if (isLinked) void proposePhone(parent, pupil);
+    },
+  });
+
+  async function proposePhone(parent: Member, pupil: LinkedPupil): Promise<void> {
+    const phone = pupil.parent_phone;
+    if (parent.phone !== null || phone === null) return;
+    const isConfirmed = await requestConfirmation({
+      title: t('members.children.phoneTitle', { phone: formatPhone(phone) }),
+      message: t('members.children.phoneMessage', { pupil: formatFullName(pupil) }),
+      confirmLabel: t('members.children.phoneConfirm'),
+      cancelLabel: t('members.children.phoneDecline'),
+    });
+    if (isConfirmed) updateMember.mutate({ path: { member_id: parent.id }, body: { phone } });
+  }
+
+  async function confirmChange(change: LinkChange): Promise<void> {
+    const action = change.isLinked ? 'link' : 'unlink';
+    const isConfirmed = await requestConfirmation({
+      title: t(`members.children.${action}Title`, { pupil: formatFullName(change.pupil) }),
+      message: t(`members.children.${action}Message`, { parent: formatMemberName(change.parent) }),
+      confirmLabel: t(`members.children.${action}Confirm`),
+      isDestructive: !change.isLinked,
+    });
+    if (isConfirmed) linkMutation.mutate(change);
+  }
+
+  return {
+    linkPupil: (parent, pupil) => confirmChange({ parent, pupil, isLinked: true }),
+    unlinkPupil: (parent, pupil) => confirmChange({ parent, pupil, isLinked: false }),
+  };
+}

@@ -1,0 +1,12 @@
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { deleteSession } from './api/generated';
+import { reportError } from './errorReporting';
+import { clearSession } from './session';
+
+/** Clears the phone without waiting for the server, so that it works offline. */
+export async function signOut(): Promise<void> {
+  const { token } = useSessionStore.getState();
+  await clearSession();
+  if (token !== null) deleteSession({ auth: token }).catch(reportError);
+}

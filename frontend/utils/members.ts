@@ -1,0 +1,23 @@
+import { i18n } from '@/i18n';
+import type { LinkedPupil, Member } from '@/services/api/generated';
+
+import { formatFullName } from './names';
+import { formatPhone } from './phones';
+
+type NamedMember = Pick<Member, 'display_name' | 'role' | 'pupils'> & { phone?: string | null };
+
+/** A parent created from a pupil's phone number has no name until they join. */
+export function formatMemberName({ display_name, role, pupils, phone }: NamedMember): string {
+  if (display_name) return display_name;
+  if (pupils?.[0]) return i18n.t('members.parentOf', { name: formatFullName(pupils[0]) });
+  return phone ? formatPhone(phone) : i18n.t(`common.role.${role}`);
+}
+
+/** "Fatou Diallo (6e A), Omar Diallo (3e C)" */
+export function formatLinkedPupils(pupils: LinkedPupil[]): string {
+  return pupils.map((pupil) => `${formatFullName(pupil)} (${pupil.class_name})`).join(', ');
+}
+
+export function isInvitable(member: Member): boolean {
+  return member.active && member.user_id === null;
+}
