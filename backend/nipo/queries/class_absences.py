@@ -11,10 +11,10 @@ from nipo.models import AttendanceRecord, ClassGroup, Pupil, Roll
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.report_scope import (
-    IS_REPORTED_RECORD,
     fetch_report_rows,
     get_period_dates,
     get_report_periods,
+    join_reported_records,
     list_reported_class_ids,
 )
 from nipo.queries.roll_sums import SUMS_BY_DATE, sum_roll_counts
@@ -39,14 +39,15 @@ _SELECT_PUPIL_COUNTS = (
         func.count().filter(~_IS_ABSENT).label("late_count"),
     )
     .where(
-        IS_REPORTED_RECORD,
         AttendanceRecord.status.in_([AttendanceStatus.ABSENT, AttendanceStatus.LATE]),
         Pupil.id == AttendanceRecord.pupil_id,
     )
     .group_by(Pupil.id)
     .order_by(_ABSENT_COUNT.desc(), Pupil.sort_key, Pupil.id)
 )
-_SELECT_DAILY_PUPIL_COUNTS = _SELECT_PUPIL_COUNTS.add_columns(Roll.date).group_by(Roll.date)
+_SELECT_DAILY_PUPIL_COUNTS = _SELECT_PUPIL_COUNTS.add_columns(AttendanceRecord.date).group_by(
+    AttendanceRecord.date
+)
 
 
 def get_class_absences(
@@ -57,13 +58,14 @@ def get_class_absences(
     if class_id not in list_reported_class_ids([school]):
         raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
 
-    is_class = ClassGroup.id == class_id
+    is_class = Roll.class_id == class_id
     periods = get_report_periods([school], query.period, query.date)
     dates = get_period_dates(periods)
     counts_by_date = sum_roll_counts(SUMS_BY_DATE.where(is_class), dates)
     total_counts = sum_gender_counts(counts_by_date.values())
+    records, _ = join_reported_records(is_class)
     pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
-    for row in fetch_report_rows(_SELECT_DAILY_PUPIL_COUNTS.where(is_class), dates):
+    for row in fetch_report_rows(_SELECT_DAILY_PUPIL_COUNTS.select_from(records), dates):
         pupils_by_date[row.date].append(PupilAbsenceCountsResponse.model_validate(row))
 
     return ClassAbsencesResponse.from_period(
@@ -78,5 +80,5 @@ def get_class_absences(
             )
             for day, counts in sorted(counts_by_date.items(), reverse=True)
         ],
-        pupils=list(fetch_report_rows(_SELECT_PUPIL_COUNTS.where(is_class), dates)),
+        pupils=list(fetch_report_rows(_SELECT_PUPIL_COUNTS.select_from(records), dates)),
     )

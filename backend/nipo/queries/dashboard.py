@@ -12,11 +12,11 @@ from nipo.queries.admin_tasks import count_pending_decisions, find_setup_progres
 from nipo.queries.caller import Caller
 from nipo.queries.report_scope import (
     IS_REPORTED_CLASS,
-    IS_REPORTED_RECORD,
     REPORTED_CLASS_IDS,
     SCHOOL_IDS,
     fetch_report_rows,
     get_lowest_gap_threshold,
+    join_reported_records,
 )
 from nipo.queries.roll_coverage import count_reported_rolls
 from nipo.queries.roll_sums import SUMS_BY_CLASS, SUMS_BY_SCHOOL, sum_roll_counts
@@ -25,11 +25,14 @@ from nipo.rules.gender_counts import GenderCounts, is_gap_flagged, sum_gender_co
 from nipo.rules.periods import DateRange
 from nipo.schemas.dashboard import ClassDayPage, ClassDayResponse, DashboardQuery, DashboardResponse
 
-_COUNT_ABSENT_PUPILS = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
-    IS_REPORTED_RECORD, AttendanceRecord.status == AttendanceStatus.ABSENT
+_records, _roll = join_reported_records()
+_COUNT_ABSENT_PUPILS = (
+    select(func.count(distinct(AttendanceRecord.pupil_id)))
+    .select_from(_records)
+    .where(AttendanceRecord.status == AttendanceStatus.ABSENT)
 )
-_COUNT_ABSENT_PUPILS_BY_CLASS = _COUNT_ABSENT_PUPILS.add_columns(ClassGroup.id).group_by(
-    ClassGroup.school_id, ClassGroup.id
+_COUNT_ABSENT_PUPILS_BY_CLASS = _COUNT_ABSENT_PUPILS.add_columns(_roll.c.class_id).group_by(
+    _roll.c.class_id
 )
 # A pupil is at risk exactly while they have an unresolved alert.
 _COUNT_ALERTS_AND_PUPILS_AT_RISK = (

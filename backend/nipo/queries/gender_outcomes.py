@@ -7,7 +7,8 @@ from itertools import product
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, distinct, func, select
+from sqlalchemy import Select, distinct, exists, func, select
+from sqlalchemy.orm import aliased
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
@@ -15,6 +16,7 @@ from nipo.integrations.clock import get_today
 from nipo.models import Alert, AlertNote, AttendanceDay, Enrollment, Pupil, School
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import is_enrolled_on
+from nipo.queries.pupils import IS_AT_RISK, IS_CHRONICALLY_ABSENT
 from nipo.queries.report_scope import (
     END_DATE,
     SCHOOL_IDS,
@@ -23,7 +25,7 @@ from nipo.queries.report_scope import (
     get_period_dates,
     get_report_periods,
 )
-from nipo.rules.enums import AbsenceCause, ExitReason, Gender, Period, RiskLevel, Role
+from nipo.rules.enums import AbsenceCause, ExitReason, Gender, Period, Role
 from nipo.rules.outcomes import is_chronically_absent, suppress_small_count
 from nipo.rules.periods import DateRange
 from nipo.rules.rates import calculate_attendance_rate
@@ -40,17 +42,24 @@ CauseCounts = dict[tuple[AbsenceCause, Gender], int | None]
 _SELECT_GENDERS = select(Pupil.gender).where(Pupil.school_id.in_(SCHOOL_IDS))
 _SELECT_ENROLLMENTS = select(Enrollment.id).where(Enrollment.pupil_id == Pupil.id)
 
-_SELECT_AT_RISK = _SELECT_GENDERS.where(Pupil.risk != RiskLevel.NONE)
+_SELECT_AT_RISK = _SELECT_GENDERS.where(IS_AT_RISK)
+_SELECT_CHRONICALLY_ABSENT = _SELECT_GENDERS.where(IS_CHRONICALLY_ABSENT)
+
+_later_enrollment = aliased(Enrollment)
+_HAS_RETURNED = exists().where(
+    _later_enrollment.pupil_id == Enrollment.pupil_id,
+    _later_enrollment.id != Enrollment.id,
+    _later_enrollment.start_date.between(Enrollment.end_date, END_DATE),
+)
 _SELECT_DROPOUTS = _SELECT_GENDERS.where(
     _SELECT_ENROLLMENTS.where(
         Enrollment.exit_reason == ExitReason.DROPOUT,
         Enrollment.end_date.between(START_DATE, END_DATE),
+        ~_HAS_RETURNED,
     ).exists()
 )
-_SELECT_CURRENT_TERM_COUNTS = select(
-    Pupil.gender, Pupil.term_record_count, Pupil.term_absent_count
-).where(Pupil.school_id.in_(SCHOOL_IDS), ~Pupil.withdrawn)
-_SELECT_EARLIER_TERM_COUNTS = (
+
+_SELECT_TERM_COUNTS = (
     select(Pupil.gender, func.sum(AttendanceDay.record_count), func.sum(AttendanceDay.absent_count))
     .join(AttendanceDay, AttendanceDay.pupil_id == Pupil.id)
     .where(
@@ -77,9 +86,10 @@ def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcome
     return GenderOutcomesResponse.from_period(
         term,
         at_risk=_count_pupils(_SELECT_AT_RISK, term_dates) if is_current_term else None,
-        chronically_absent=_count_chronically_absent_pupils(
-            _SELECT_CURRENT_TERM_COUNTS if is_current_term else _SELECT_EARLIER_TERM_COUNTS,
-            term_dates,
+        chronically_absent=(
+            _count_pupils(_SELECT_CHRONICALLY_ABSENT, term_dates)
+            if is_current_term
+            else _count_earlier_chronic_absence(term_dates)
         ),
         dropouts=_count_pupils(_SELECT_DROPOUTS, extended_dates),
         causes=[
@@ -104,12 +114,11 @@ def _count_pupils(
     return _count_genders(gender for (gender,) in fetch_report_rows(statement, dates))
 
 
-def _count_chronically_absent_pupils(
-    statement: Select[Gender, int, int], dates: Mapping[UUID, DateRange]
-) -> GenderTotalsResponse:
+def _count_earlier_chronic_absence(dates: Mapping[UUID, DateRange]) -> GenderTotalsResponse:
+    """Pupil.attendance_rate covers the current term only, so this recounts attendance days."""
     return _count_genders(
         gender
-        for gender, record_count, absent_count in fetch_report_rows(statement, dates)
+        for gender, record_count, absent_count in fetch_report_rows(_SELECT_TERM_COUNTS, dates)
         if is_chronically_absent(
             calculate_attendance_rate(record_count=record_count, absent_count=absent_count)
         )

@@ -9,7 +9,19 @@ from datetime import date
 from typing import TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Date, Row, Select, and_, bindparam, or_, select
+from sqlalchemy import (
+    CTE,
+    BindParameter,
+    ColumnElement,
+    Date,
+    Join,
+    Row,
+    Select,
+    and_,
+    bindparam,
+    or_,
+    select,
+)
 
 from nipo.database.scopes import caller_class, caller_member
 from nipo.database.session import db
@@ -39,20 +51,31 @@ IS_REPORTED_CLASS = and_(
 )
 REPORTED_CLASS_IDS = select(ClassGroup.id).where(IS_REPORTED_CLASS)
 
-# These two conditions also join the tables that they name.
+# A join with ClassGroup instead makes SQLite read rolls through their date index, 6 times slower.
 IS_REPORTED_ROLL = and_(
-    IS_REPORTED_CLASS,
-    Roll.school_id == ClassGroup.school_id,
-    Roll.class_id == ClassGroup.id,
+    Roll.school_id.in_(SCHOOL_IDS),
+    Roll.class_id.in_(REPORTED_CLASS_IDS),
     Roll.date.between(START_DATE, END_DATE),
-)
-IS_REPORTED_RECORD = and_(
-    IS_REPORTED_ROLL, AttendanceRecord.slot_id == Roll.slot_id, AttendanceRecord.date == Roll.date
 )
 
 _SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
     Term.school_id.in_(SCHOOL_IDS)
 )
+
+
+def join_reported_records(*roll_conditions: ColumnElement[bool]) -> tuple[Join, CTE]:
+    """Return the reported rolls joined to their attendance records, and those rolls."""
+    # Unless the rolls are materialized, SQLite reads the whole date range again for each one.
+    roll = (
+        select(Roll.class_id, Roll.slot_id, Roll.date)
+        .where(IS_REPORTED_ROLL, *roll_conditions)
+        .cte("reported_roll")
+        .prefix_with("MATERIALIZED")
+    )
+    is_in_roll = and_(
+        AttendanceRecord.slot_id == roll.c.slot_id, AttendanceRecord.date == roll.c.date
+    )
+    return roll.join(AttendanceRecord, is_in_roll), roll
 
 
 def list_reported_class_ids(schools: Collection[School]) -> Sequence[UUID]:

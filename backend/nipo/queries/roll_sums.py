@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, func, select
 
-from nipo.models import ClassGroup, Roll
+from nipo.models import Roll
 from nipo.queries.report_scope import IS_REPORTED_ROLL, fetch_report_rows
 from nipo.rules.gender_counts import GenderCounts, group_gender_counts
 from nipo.rules.periods import DateRange
@@ -24,9 +24,9 @@ def _select_roll_sums(key: SQLColumnExpression[KeyT]) -> Select[KeyT, int, int, 
     ).where(IS_REPORTED_ROLL)
 
 
-SUMS_BY_SCHOOL = _select_roll_sums(ClassGroup.school_id).group_by(ClassGroup.school_id)
-# Grouping by both columns of the class index avoids a sort.
-SUMS_BY_CLASS = _select_roll_sums(ClassGroup.id).group_by(ClassGroup.school_id, ClassGroup.id)
+SUMS_BY_SCHOOL = _select_roll_sums(Roll.school_id).group_by(Roll.school_id)
+# Grouping by a prefix of the primary key avoids a sort.
+SUMS_BY_CLASS = _select_roll_sums(Roll.class_id).group_by(Roll.school_id, Roll.class_id)
 SUMS_BY_DATE = _select_roll_sums(Roll.date).group_by(Roll.date)
 
 

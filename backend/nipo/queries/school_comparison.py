@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 
 from nipo.models import Pupil
 from nipo.queries.caller import Caller
+from nipo.queries.pupils import IS_AT_RISK
 from nipo.queries.report_scope import (
     SCHOOL_IDS,
     fetch_report_rows,
@@ -28,7 +29,7 @@ _SELECT_PUPIL_COUNTS = (
     select(
         Pupil.school_id,
         func.count(),
-        func.count().filter(Pupil.risk != RiskLevel.NONE),
+        func.count().filter(IS_AT_RISK),
         func.count().filter(Pupil.risk == RiskLevel.HIGH),
     )
     .where(Pupil.school_id.in_(SCHOOL_IDS), ~Pupil.withdrawn)

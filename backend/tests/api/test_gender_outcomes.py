@@ -12,6 +12,7 @@ from tests.support.factories import (
     create_term,
     insert_row,
 )
+from tests.support.pupils import withdraw_pupil
 
 EARLIER_TERM = (date(2026, 10, 5), date(2026, 12, 19))
 EARLIER_OUTCOMES = "/analysis/outcomes?date=2026-11-01"
@@ -31,11 +32,6 @@ def record_cause(pupils, cause, note_count=1, created_at=NOW):
 def get_cause_counts(response, cause):
     row = next(row for row in response.json["causes"] if row["cause"] == cause)
     return row["girls_count"], row["boys_count"]
-
-
-def withdraw_pupil(client, pupil, day, reason):
-    payload = {"date": day.isoformat(), "reason": reason}
-    assert client.post(f"/pupils/{pupil.id}/withdrawal", json=payload).status_code == 200
 
 
 def test_outcomes_count_pupils_at_risk_by_gender(admin_client, class_group, pupil):
@@ -65,6 +61,14 @@ def test_outcomes_count_dropouts_but_not_transfers(admin_client, class_group, pu
     outcomes = admin_client.get("/analysis/outcomes").json
 
     assert outcomes["dropouts"] == {"girls_count": 1, "boys_count": 0}
+
+
+def test_outcomes_omit_a_dropout_who_returned_in_the_term(admin_client, class_group, pupil):
+    withdraw_pupil(admin_client, pupil, date(2027, 2, 1), "dropout")
+    payload = {"class_id": class_group.id, "date": TODAY.isoformat()}
+    admin_client.post(f"/pupils/{pupil.id}/reenrollment", json=payload)
+
+    assert admin_client.get("/analysis/outcomes").json["dropouts"]["girls_count"] == 0
 
 
 def test_outcomes_count_a_dropout_during_the_holiday_in_the_term_before(
