@@ -6,6 +6,7 @@ import type { ColorName } from '@/theme/tokens';
 
 import { capitalizeText, formatDate, formatDateRange, formatSyncTime } from './formatDates';
 import { formatRate } from './formatNumbers';
+import { joinDetails } from './formatRolls';
 
 export interface PeriodSelection {
   period: Period;
@@ -51,7 +52,7 @@ export function formatAbsentPupils(day: {
 /** Appends the time of a query's data to prefix. updatedAt is 0 until the query has data. */
 export function formatSyncSubtitle(updatedAt: number, prefix?: string): string {
   const lastSync = updatedAt > 0 && i18n.t('common.lastSync', { time: formatSyncTime(updatedAt) });
-  return [prefix, lastSync].filter(Boolean).join(' · ');
+  return joinDetails(prefix, lastSync);
 }
 
 /** Items whose value is null come last. */

@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
+import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { DashboardFigures, DashboardSkeleton } from '@/components/dashboard/DashboardFigures';
 import { PendingDecisionList } from '@/components/dashboard/PendingDecisionList';
 import { SchoolSwitcher } from '@/components/dashboard/SchoolSwitcher';
 import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
+import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
+import { PendingSyncChip } from '@/components/sync/PendingSyncChip';
 import { QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useMembership } from '@/hooks/useMembership';
@@ -31,7 +35,7 @@ export function DashboardHomeScreen(): ReactElement {
   }
 
   return (
-    <TabScreen title={school.name} subtitle={subtitle}>
+    <TabScreen title={school.name} subtitle={subtitle} action={<PendingSyncChip />}>
       <SchoolSwitcher
         label={t('dashboard.switchSchool')}
         schoolId={school.id}
@@ -40,6 +44,7 @@ export function DashboardHomeScreen(): ReactElement {
       <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => (
           <ScreenScrollView>
+            <CalendarNotice schoolId={school.id} />
             {dashboard.setup ? (
               <SetupChecklist progress={dashboard.setup} />
             ) : (
@@ -47,6 +52,12 @@ export function DashboardHomeScreen(): ReactElement {
             )}
             {dashboard.pending_decisions && (
               <PendingDecisionList counts={dashboard.pending_decisions} />
+            )}
+            {!dashboard.setup && (
+              <>
+                <FollowUpFirstSection schoolId={school.id} />
+                <NotificationOptInCard />
+              </>
             )}
           </ScreenScrollView>
         )}

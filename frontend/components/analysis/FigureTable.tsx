@@ -59,7 +59,12 @@ export function TableRow({
   const content = (
     <>
       <View className="flex-1">
-        <Text weight="semibold">{title}</Text>
+        <View className="flex-row items-center gap-0.5">
+          <Text weight="semibold" className="shrink">
+            {title}
+          </Text>
+          {onPress && <Icon name="chevron-forward" color="muted" size={13} />}
+        </View>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
       {children}

@@ -47,7 +47,7 @@ function GenderMetrics({ analysis }: { analysis: GenderAnalysis }): ReactElement
         color="info"
       />
       <Metric
-        label={t('analysis.gapPoints')}
+        label={t(rates.is_flagged ? 'analysis.wideGap' : 'analysis.gapPoints')}
         value={formatGap(rates.gender_gap)}
         color={rates.is_flagged ? 'danger' : 'foreground'}
       />
@@ -69,7 +69,7 @@ export function GenderReport({ school, query, ...periodProps }: GenderReportProp
         {(analysis) => (
           <ScreenScrollView>
             <PeriodStepper {...periodProps} report={analysis} />
-            <GenderMetrics analysis={analysis} />
+            {analysis.classes.length > 0 && <GenderMetrics analysis={analysis} />}
             {analysis.overall_rates.attendance_rate === null ? (
               <EmptyPeriod />
             ) : (
@@ -79,7 +79,7 @@ export function GenderReport({ school, query, ...periodProps }: GenderReportProp
               <>
                 <ClassGapTable classes={analysis.classes} />
                 <Text variant="caption" className="mb-2 px-3">
-                  {t('analysis.classes.note', { threshold: school.gap_flag_pts })}
+                  {t('analysis.classes.note', { count: school.gap_flag_pts })}
                 </Text>
                 <TermReports school={school} date={analysis.end_date} />
               </>

@@ -92,7 +92,7 @@ export function CausesCard({ causes }: { causes: CauseTotals[] }): ReactElement 
   );
   const rows = sortAscending(causes, (row) => -sumDisclosedCounts(row))
     .filter((row) => sumDisclosedCounts(row) > 0)
-    .map(({ cause, ...counts }) => ({ ...counts, title: t(`alerts.cause.${cause}`) }));
+    .map(({ cause, ...counts }) => ({ ...counts, title: t(`alerts.note.causes.${cause}`) }));
 
   return (
     <ChartCard

@@ -46,14 +46,12 @@ export function SchoolCard({ summary, onPress }: SchoolCardProps): ReactElement 
           icon={summary.is_flagged ? 'flag' : undefined}
         />
         <Badge
-          label={t('analysis.schools.atRiskCount', { total: formatNumber(at_risk_count) })}
+          label={t(`analysis.schools.${high_risk_count > 0 ? 'riskCounts' : 'atRiskCount'}`, {
+            total: formatNumber(at_risk_count),
+            high: formatNumber(high_risk_count),
+          })}
           tone={at_risk_count > 0 ? 'warning' : 'muted'}
         />
-        {high_risk_count > 0 && (
-          <Text variant="caption">
-            {t('analysis.schools.highRiskCount', { total: formatNumber(high_risk_count) })}
-          </Text>
-        )}
       </View>
     </Card>
   );

@@ -20,19 +20,18 @@ export function TermReports({ school, date }: { school: School; date: string }):
   const trendQuery = useScreenQuery(getAttendanceTrendOptions({ query }));
   const outcomesQuery = useScreenQuery(getGenderOutcomesOptions({ query }));
 
+  // Nested, so that a failure of both queries shows one message.
   return (
-    <>
-      <QueryBoundary isInline query={trendQuery} skeleton={SKELETON}>
-        {(trend) => <TrendCharts trend={trend} />}
-      </QueryBoundary>
-      <QueryBoundary isInline query={outcomesQuery} skeleton={SKELETON}>
-        {(outcomes) => (
-          <>
-            <OutcomesCard schoolId={school.id} outcomes={outcomes} />
-            <CausesCard causes={outcomes.causes} />
-          </>
-        )}
-      </QueryBoundary>
-    </>
+    <QueryBoundary isInline query={outcomesQuery} skeleton={SKELETON}>
+      {(outcomes) => (
+        <>
+          <QueryBoundary isInline query={trendQuery} skeleton={SKELETON}>
+            {(trend) => <TrendCharts trend={trend} />}
+          </QueryBoundary>
+          <OutcomesCard schoolId={school.id} outcomes={outcomes} />
+          <CausesCard causes={outcomes.causes} />
+        </>
+      )}
+    </QueryBoundary>
   );
 }

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '@/components/charts/ChartCard';
-import { GenderBarChart } from '@/components/charts/GenderBarChart';
 import { GenderLineChart } from '@/components/charts/GenderLineChart';
 import type { AttendanceTrend } from '@/services/api/generated';
 import { formatDate, formatWeekday } from '@/utils/formatDates';
 import { formatRate } from '@/utils/formatNumbers';
 import { formatTerm, sortAscending } from '@/utils/reports';
+
+const MAX_WEEK_LABEL_COUNT = 4;
 
 export function TrendCharts({ trend }: { trend: AttendanceTrend }): ReactElement | null {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function TrendCharts({ trend }: { trend: AttendanceTrend }): ReactElement
     <>
       <ChartCard title={t('analysis.trend.title')} subtitle={formatTerm(trend)}>
         <GenderLineChart
+          labelInterval={Math.ceil(trend.weeks.length / MAX_WEEK_LABEL_COUNT)}
           points={trend.weeks.map((rates) => {
             const date = formatDate(rates.start_date, 'dayMonth');
             return { label: date, description: t('analysis.trend.week', { date }), rates };
@@ -31,7 +33,7 @@ export function TrendCharts({ trend }: { trend: AttendanceTrend }): ReactElement
           rate: formatRate(lowestWeekday.attendance_rate),
         })}
       >
-        <GenderBarChart
+        <GenderLineChart
           points={trend.weekdays.map((rates) => ({
             label: formatWeekday(rates.weekday, 'short'),
             description: formatWeekday(rates.weekday, 'long'),

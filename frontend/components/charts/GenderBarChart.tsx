@@ -9,7 +9,7 @@ import { GenderChartFrame, type GenderChartPoint } from './GenderChartFrame';
 
 const BAR_CORNERS = { topLeft: 5, topRight: 5 };
 
-/** Readable with up to six points. Its bars start at 0, so their heights are comparable. */
+/** Readable with up to five points. Its bars start at 0, so their heights are comparable. */
 export function GenderBarChart({ points }: { points: GenderChartPoint[] }): ReactElement {
   const palette = usePalette();
   // A pair of bars takes 64% of its column, and at most a quarter of the chart.

@@ -7,7 +7,6 @@ import { usePalette } from '@/hooks/useTheme';
 
 import { GenderChartFrame, type GenderChartPoint } from './GenderChartFrame';
 
-const MAX_LABEL_COUNT = 4;
 const AXIS_STEP = 10;
 
 function calculateMinRate(points: GenderChartPoint[]): number {
@@ -15,10 +14,15 @@ function calculateMinRate(points: GenderChartPoint[]): number {
   return Math.floor(Math.min(100 - AXIS_STEP, ...values) / AXIS_STEP) * AXIS_STEP;
 }
 
-/** A point without a rate interrupts its line. */
-export function GenderLineChart({ points }: { points: GenderChartPoint[] }): ReactElement {
+interface GenderLineChartProps {
+  points: GenderChartPoint[];
+  /** The number of points from one axis label to the next. */
+  labelInterval?: number;
+}
+
+/** The axis starts near the lowest rate. A point without a rate interrupts its line. */
+export function GenderLineChart({ points, labelInterval = 1 }: GenderLineChartProps): ReactElement {
   const palette = usePalette();
-  const labelInterval = Math.ceil(points.length / MAX_LABEL_COUNT);
 
   return (
     <GenderChartFrame

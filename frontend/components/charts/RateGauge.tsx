@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import { formatRate } from '@/utils/formatNumbers';
 
-const RADIUS = 108;
+const RADIUS = 118;
 const STROKE_WIDTH = 18;
 const MARKER_REACH = 14;
 const CENTER = RADIUS + MARKER_REACH + 2;

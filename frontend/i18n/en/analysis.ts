@@ -5,6 +5,7 @@ export const analysis = {
   next: { week: 'Next week', month: 'Next month', term: 'Next term' },
   termDates: 'Term · {{dates}}',
   notApplicable: 'n/a',
+  wideGap: 'Wide gap',
   gapPoints: 'Gap, points',
   girlsAndBoys: '{{label}}: girls {{girls}}, boys {{boys}}',
   noRollsTitle: 'No rolls in this period',
@@ -28,7 +29,10 @@ export const analysis = {
     boyCount_other: '{{count, number}} boys',
     showAll: 'Show all {{total}} classes',
     showFewer: 'Show fewer classes',
-    note: 'The gap is the girls’ rate minus the boys’, flagged from {{threshold}} either way. In a small group, a gap is often chance.',
+    note_one:
+      'The gap is the girls’ rate minus the boys’, flagged from {{count}} point either way. In a small group, a gap is often chance.',
+    note_other:
+      'The gap is the girls’ rate minus the boys’, flagged from {{count}} points either way. In a small group, a gap is often chance.',
   },
   trend: {
     title: 'Week by week',
@@ -62,7 +66,7 @@ export const analysis = {
       name: 'By name',
     },
     atRiskCount: '{{total}} at risk',
-    highRiskCount: '{{total}} at high risk',
+    riskCounts: '{{total}} at risk · {{high}} high',
     rollsTaken: '{{rate}} of rolls taken',
     noRollsExpected: 'No rolls expected',
     openAnalysis: 'Full analysis',

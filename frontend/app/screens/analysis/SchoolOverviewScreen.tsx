@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
 import { ClassGapSection } from '@/components/analysis/ClassGapSection';
+import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { DashboardFigures, DashboardSkeleton } from '@/components/dashboard/DashboardFigures';
 import { QueryBoundary, ScreenScrollView, StackScreen } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
@@ -24,12 +26,14 @@ export function SchoolOverviewScreen({
       <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => (
           <ScreenScrollView>
+            <CalendarNotice schoolId={schoolId} />
             <DashboardFigures
               school={school}
               dashboard={dashboard}
               onOpenAlerts={() => navigation.navigate('SchoolAlerts', { schoolId })}
             />
             <ClassGapSection schoolId={schoolId} selection={selection} />
+            <FollowUpFirstSection schoolId={schoolId} />
           </ScreenScrollView>
         )}
       </QueryBoundary>
