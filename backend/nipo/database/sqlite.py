@@ -24,6 +24,8 @@ _PRAGMAS = (
     "PRAGMA foreign_keys = ON",
     "PRAGMA secure_delete = ON",
     "PRAGMA temp_store = MEMORY",
+    # Connections then share the operating system's page cache instead of copying from it.
+    "PRAGMA mmap_size = 1073741824",
 )
 _BYPASS_CONDITION = "(SELECT bypasses_policies())"
 _CHECKED_ROWS = (("INSERT", "NEW"), ("UPDATE", "OLD"), ("UPDATE", "NEW"), ("DELETE", "OLD"))
