@@ -2,22 +2,20 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, false, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, func, select, true
 
 from nipo.database.scopes import caller_child
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
-from nipo.integrations.clock import get_today
-from nipo.models import Alert, AlertNote, ClassGroup, Member, Pupil, School
+from nipo.models import Alert, AlertNote, ClassGroup, Member, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
+from nipo.queries.follow_up_statuses import build_next_follow_up, has_due_follow_up
 from nipo.queries.pagination import fetch_page
 from nipo.queries.staff_scope import is_pupil_in_staff_scope
 from nipo.rules.enums import AlertState, Role
-from nipo.rules.follow_up import is_follow_up_due
 from nipo.schemas.alerts import (
     AlertNoteResponse,
     AlertPage,
@@ -25,7 +23,6 @@ from nipo.schemas.alerts import (
     AlertQuery,
     AlertResponse,
     AlertStateFilter,
-    NextFollowUpResponse,
 )
 
 _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
@@ -45,26 +42,14 @@ def get_alert(caller: Caller, alert_id: UUID) -> AlertResponse:
 
 
 def list_alerts(caller: Caller, query: AlertQuery) -> AlertPage:
-    statement = _select_alerts(caller).where(*_build_conditions(caller, query))
+    conditions = _build_alert_conditions(caller, query)
+    statement = _select_alerts(caller).where(*conditions)
     rows, next_cursor = fetch_page(statement, query, [Alert.created_at, Alert.id], descending=True)
+    count_statement = select(func.count()).select_from(Alert).where(*conditions)
     return AlertPage(
         items=_build_responses(caller, rows),
         next_cursor=next_cursor,
-        total_count=db.session.execute(statement.with_only_columns(func.count())).scalar_one(),
-    )
-
-
-def has_due_follow_up(schools: Collection[School]) -> ColumnElement[bool]:
-    """Return the condition on Alert that matches is_follow_up_due in each school's time zone."""
-    return or_(
-        false(),
-        *(
-            and_(
-                Alert.school_id == school.id,
-                Alert.next_follow_up_date <= get_today(school.timezone),
-            )
-            for school in schools
-        ),
+        total_count=db.session.execute(count_statement).scalar_one(),
     )
 
 
@@ -80,13 +65,6 @@ def build_alert_pupil(pupil: Pupil, class_name: str, *, shows_risk: bool) -> Ale
     )
 
 
-def build_next_follow_up(planned_date: date | None, school: School) -> NextFollowUpResponse | None:
-    if planned_date is None:
-        return None
-    is_due = is_follow_up_due(planned_date, get_today(school.timezone))
-    return NextFollowUpResponse(date=planned_date, is_due=is_due)
-
-
 def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
     return (
         select(Alert, Pupil, ClassGroup.name, is_pupil_in_staff_scope(caller))
@@ -96,27 +74,39 @@ def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
     )
 
 
-def _build_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
-    conditions = [_STATE_CONDITIONS[query.state]]
+def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
+    conditions = [
+        caller.build_school_filter(Alert.school_id, query.school_id, *Role),
+        _STATE_CONDITIONS[query.state],
+    ]
     if query.pupil_id:
         get_entity(Pupil, query.pupil_id, school_id=query.school_id)
         conditions.append(Alert.pupil_id == query.pupil_id)
-    else:
-        conditions.append(caller.build_school_filter(Alert.school_id, query.school_id, *Role))
+    if query.children_only:
+        conditions.append(Alert.pupil_id.in_(select(caller_child.c.id)))
+    if query.due_only:
+        conditions.append(has_due_follow_up(caller.require_schools(query.school_id, Role.ADMIN)))
+    if pupil_conditions := _build_pupil_conditions(caller, query):
+        is_in_school = caller.build_school_filter(Pupil.school_id, query.school_id, *Role)
+        conditions.append(
+            Alert.pupil_id.in_(select(Pupil.id).where(is_in_school, *pupil_conditions))
+        )
+    return conditions
+
+
+def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
+    conditions = []
     if query.class_id:
         get_entity(ClassGroup, query.class_id, school_id=query.school_id)
         conditions.append(Pupil.class_id == query.class_id)
     if query.gender:
         conditions.append(Pupil.gender == query.gender)
     if query.level:
-        conditions.append(ClassGroup.level == query.level)
+        class_ids = select(ClassGroup.id).where(ClassGroup.level == query.level)
+        conditions.append(Pupil.class_id.in_(class_ids))
     if query.risk:
         # The filter would otherwise reveal a child's risk level to their parent.
         conditions += [Pupil.risk == query.risk, is_pupil_in_staff_scope(caller)]
-    if query.children_only:
-        conditions.append(Alert.pupil_id.in_(select(caller_child.c.id)))
-    if query.due_only:
-        conditions.append(has_due_follow_up(caller.require_schools(query.school_id, Role.ADMIN)))
     return conditions
 
 

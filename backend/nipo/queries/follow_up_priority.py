@@ -2,17 +2,18 @@
 
 from collections.abc import Collection, Iterator
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
 from nipo.database.session import db
 from nipo.models import Alert, AlertNote, ClassGroup, Pupil, School
-from nipo.queries.alerts import build_alert_pupil, build_next_follow_up, has_due_follow_up
+from nipo.queries.alerts import build_alert_pupil
 from nipo.queries.caller import Caller
+from nipo.queries.class_ages import find_median_birth_dates
+from nipo.queries.follow_up_statuses import find_follow_up_statuses, has_due_follow_up
 from nipo.queries.pagination import fetch_page
 from nipo.queries.staff_scope import is_pupil_in_staff_scope
-from nipo.rules.enums import STAFF_ROLES, AlertState, Role
+from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.rules.follow_up import (
     MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
     calculate_rate_drop,
@@ -26,7 +27,6 @@ from nipo.schemas.follow_up_priority import (
     FollowUpPriorityPage,
     FollowUpPriorityQuery,
     FollowUpPriorityResponse,
-    FollowUpStatusResponse,
     LowWindowRateReasonResponse,
     OverAgeReasonResponse,
     PriorityReason,
@@ -64,8 +64,8 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
     # Birth dates and notes are for admins only.
     admin_school_ids = {member.school_id for member in caller.members if member.role == Role.ADMIN}
     admin_pupils = [pupil for pupil, _ in rows if pupil.school_id in admin_school_ids]
-    median_birth_dates = _find_median_birth_dates({pupil.class_id for pupil in admin_pupils})
-    statuses = _find_follow_up_statuses(
+    median_birth_dates = find_median_birth_dates({pupil.class_id for pupil in admin_pupils})
+    statuses = find_follow_up_statuses(
         {pupil.id: schools[pupil.school_id] for pupil in admin_pupils}
     )
 
@@ -137,60 +137,3 @@ def _is_window_inside_term(school: School) -> bool:
     window = get_window_range(school.figures_date, school.alert_window_days)
     term = DateRange(school.term_start, school.term_end)
     return window.start_date in term and window.end_date in term
-
-
-def _find_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
-    ranked = (
-        select(
-            Pupil.class_id,
-            Pupil.birth_date,
-            func.row_number()
-            .over(partition_by=Pupil.class_id, order_by=Pupil.birth_date)
-            .label("position"),
-            func.count().over(partition_by=Pupil.class_id).label("pupil_count"),
-        )
-        .where(Pupil.class_id.in_(class_ids), ~Pupil.withdrawn)
-        .subquery()
-    )
-    # The middle row of an odd count, or the two middle rows of an even count.
-    is_middle = (2 * ranked.c.position).between(ranked.c.pupil_count, ranked.c.pupil_count + 2)
-    rows = db.session.execute(
-        select(ranked.c.class_id, func.min(ranked.c.birth_date), func.max(ranked.c.birth_date))
-        .where(is_middle)
-        .group_by(ranked.c.class_id)
-    )
-    return {class_id: lower + (upper - lower) / 2 for class_id, lower, upper in rows}
-
-
-def _find_follow_up_statuses(
-    schools_by_pupil_id: dict[UUID, School],
-) -> dict[UUID, FollowUpStatusResponse]:
-    last_note_at = (
-        select(func.max(AlertNote.created_at))
-        .where(AlertNote.alert_id == Alert.id)
-        .label("last_note_at")
-    )
-    rows = db.session.execute(
-        select(Alert.pupil_id, Alert.id, Alert.state, Alert.next_follow_up_date, last_note_at)
-        .where(Alert.pupil_id.in_(schools_by_pupil_id.keys()))
-        .order_by(
-            Alert.next_follow_up_date.nulls_last(),
-            last_note_at.desc().nulls_last(),
-            Alert.created_at.desc(),
-            Alert.id,
-        )
-    )
-    statuses = {
-        pupil_id: FollowUpStatusResponse(alert_id=None, last_note_at=None, next_follow_up=None)
-        for pupil_id in schools_by_pupil_id
-    }
-    for pupil_id, alert_id, state, planned_date, noted_at in rows:
-        status = statuses[pupil_id]
-        if noted_at is not None:
-            status.last_note_at = max(noted_at, status.last_note_at or noted_at)
-        if status.alert_id is None and state != AlertState.RESOLVED:
-            status.alert_id = alert_id
-            status.next_follow_up = build_next_follow_up(
-                planned_date, schools_by_pupil_id[pupil_id]
-            )
-    return statuses

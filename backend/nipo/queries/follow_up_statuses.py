@@ -1,0 +1,74 @@
+"""When a pupil was last followed up, and when the next follow-up is planned."""
+
+from collections.abc import Collection
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, false, func, or_, select
+
+from nipo.database.session import db
+from nipo.integrations.clock import get_today
+from nipo.models import Alert, AlertNote, School
+from nipo.rules.enums import AlertState
+from nipo.rules.follow_up import is_follow_up_due
+from nipo.schemas.alerts import NextFollowUpResponse
+from nipo.schemas.follow_up_priority import FollowUpStatusResponse
+
+_LAST_NOTE_AT = (
+    select(func.max(AlertNote.created_at))
+    .where(AlertNote.alert_id == Alert.id)
+    .label("last_note_at")
+)
+
+# The alert on which a follow-up is under way comes first.
+_SELECT_ALERTS = (
+    select(Alert.pupil_id, Alert.id, Alert.state, Alert.next_follow_up_date, _LAST_NOTE_AT)
+    .where(Alert.pupil_id.in_(bindparam("pupil_ids", expanding=True)))
+    .order_by(
+        Alert.next_follow_up_date.nulls_last(),
+        _LAST_NOTE_AT.desc().nulls_last(),
+        Alert.created_at.desc(),
+        Alert.id,
+    )
+)
+
+
+def find_follow_up_statuses(
+    schools_by_pupil_id: dict[UUID, School],
+) -> dict[UUID, FollowUpStatusResponse]:
+    statuses = {
+        pupil_id: FollowUpStatusResponse(alert_id=None, last_note_at=None, next_follow_up=None)
+        for pupil_id in schools_by_pupil_id
+    }
+    rows = db.session.execute(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)})
+    for pupil_id, alert_id, state, planned_date, last_note_at in rows:
+        status = statuses[pupil_id]
+        if last_note_at is not None:
+            status.last_note_at = max(last_note_at, status.last_note_at or last_note_at)
+        if status.alert_id is None and state != AlertState.RESOLVED:
+            status.alert_id = alert_id
+            status.next_follow_up = build_next_follow_up(
+                planned_date, schools_by_pupil_id[pupil_id]
+            )
+    return statuses
+
+
+def build_next_follow_up(planned_date: date | None, school: School) -> NextFollowUpResponse | None:
+    if planned_date is None:
+        return None
+    is_due = is_follow_up_due(planned_date, get_today(school.timezone))
+    return NextFollowUpResponse(date=planned_date, is_due=is_due)
+
+
+def has_due_follow_up(schools: Collection[School]) -> ColumnElement[bool]:
+    """Return the condition on Alert that matches is_follow_up_due in each school's time zone."""
+    return or_(
+        false(),
+        *(
+            and_(
+                Alert.school_id == school.id,
+                Alert.next_follow_up_date <= get_today(school.timezone),
+            )
+            for school in schools
+        ),
+    )
