@@ -6,8 +6,8 @@ import type { AlertFilters } from '@/hooks/alerts/useAlertInbox';
 import { useClasses } from '@/hooks/classes/useClasses';
 import { useClassOptions } from '@/hooks/classes/useClassOptions';
 import { useMembership } from '@/hooks/useMembership';
+import { GENDERS } from '@/utils/pupilValues';
 
-const GENDERS = ['F', 'M'] as const;
 const RISK_LEVELS = ['high', 'watch'] as const;
 
 interface FilterChipProps<Value> {

@@ -5,6 +5,7 @@ import { IconCircle, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
 import { formatInstant } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/formatRolls';
 
 import { listTimelineEvents } from './timelineEvents';
 
@@ -17,9 +18,7 @@ export function AlertTimeline({ alert }: { alert: AlertDetail }): ReactElement {
           <IconCircle name={icon} tone={tone} size={36} />
           <View className="flex-1">
             <Text weight="semibold">{title}</Text>
-            <Text variant="caption">
-              {[formatInstant(time, timezone), ...details].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="caption">{joinDetails(formatInstant(time, timezone), ...details)}</Text>
             {text ? (
               <View className="mt-2 rounded-input bg-control px-3 py-2.5">
                 <Text variant="secondary" color="foreground">
