@@ -12,6 +12,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useColorScheme } from '@/hooks/useTheme';
 import { queryClient } from '@/services/api/queryClient';
 import { buildColorVariables, buildNavigationTheme, buildPaperTheme } from '@/theme/libraryThemes';
@@ -26,7 +27,10 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const paperTheme = useMemo(() => buildPaperTheme(scheme), [scheme]);
   const navigationTheme = useMemo(() => buildNavigationTheme(scheme), [scheme]);
 
+  // Unlike SessionEffects, these also run while nobody is signed in.
   useDeepLinks();
+  usePushRegistration();
+
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[scheme].page);
   }, [scheme]);

@@ -1,31 +1,34 @@
 import { useEffect } from 'react';
 
-import { getDeviceServices } from '@/services/device/deviceServices';
 import { reportError } from '@/services/errorReporting';
 import { subscribeToActivity } from '@/services/live/activity';
-import { createTokenSynchronizer } from '@/services/notifications/pushRegistration';
+import { invalidateDeviceToken, synchronizeToken } from '@/services/notifications/pushRegistration';
+import { usePushStore } from '@/stores/pushStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { usePushOptIn } from './usePushStatus';
 
-/** Checks an opted-in account's token and permission on start, foreground and reconnection. */
-export function usePushRegistration(): void {
-  const isOptedIn = usePushOptIn();
-
+/** While isEnabled, runs task at once, on foreground and on reconnection. */
+function useActivityTask(isEnabled: boolean, task: (signal: AbortSignal) => Promise<void>): void {
   useEffect(() => {
-    if (!isOptedIn) return;
+    if (!isEnabled) return;
     const controller = new AbortController();
-    const synchronizeToken = createTokenSynchronizer(controller.signal);
     const unsubscribe = subscribeToActivity((isActive) => {
-      if (isActive) synchronizeToken().catch(reportError);
+      if (isActive) task(controller.signal).catch(reportError);
     });
     return () => {
       controller.abort();
       unsubscribe();
-      // After a 401 or an offline sign-out, the server still has the token.
-      if (useSessionStore.getState().account === null) {
-        getDeviceServices().push.unregister().catch(reportError);
-      }
     };
-  }, [isOptedIn]);
+  }, [isEnabled, task]);
+}
+
+export function usePushRegistration(): void {
+  const isOptedIn = usePushOptIn() ?? false;
+  const isSignedOut = useSessionStore((state) => state.account === null);
+  const hasDeviceToken = usePushStore((state) => state.hasDeviceToken);
+
+  useActivityTask(isOptedIn, synchronizeToken);
+  // After a 401 or an offline sign-out, the server still has the token.
+  useActivityTask(isSignedOut && hasDeviceToken, invalidateDeviceToken);
 }

@@ -1,24 +1,18 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useAccount } from '@/hooks/useMembership';
-import type { Account } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import type { PushPermission } from '@/services/device/types';
 import { reportError } from '@/services/errorReporting';
 import { usePushStore } from '@/stores/pushStore';
-import { isAlertRecipient } from '@/utils/alertRecipients';
+import { useSessionStore } from '@/stores/sessionStore';
 
 type PushStatus = 'enabled' | 'disabled' | 'denied';
 
-export function receivesAlertMessages(account: Account): boolean {
-  return account.memberships.some(isAlertRecipient);
-}
-
 /** Undefined until the account has answered on this phone. */
 export function usePushOptIn(): boolean | undefined {
-  const accountId = useAccount().id;
-  return usePushStore((state) => state.optInByAccountId[accountId]);
+  const accountId = useSessionStore((state) => state.account?.id);
+  return usePushStore((state) => (accountId ? state.optInByAccountId[accountId] : undefined));
 }
 
 export function usePushStatus(): PushStatus {

@@ -17,9 +17,14 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function convertPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+function convertPermission({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  // Android can hold the runtime permission while the app's notifications are disabled.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** Android 13 shows the permission prompt only after a channel exists. */

@@ -8,7 +8,7 @@ const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'History', 'Children'];
 const FIGURE_TAGS = ['Classes', 'Pupils', ...REPORT_TAGS];
 const SCHEDULE_TAGS = ['Slots', 'Substitutions', 'Missing_Rolls'];
 const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests'];
-const ROLL_TAGS = ['Rolls', 'Submissions', 'Missing_Rolls'];
+const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls'];
 
 export const TAGS_BY_TOPIC: Partial<Record<string, string[]>> = {
   school: ['Accounts', 'Calendar', 'Missing_Rolls', ...FIGURE_TAGS],

@@ -25,7 +25,7 @@ function createEventBatcher(): (event: ChangeEvent) => void {
     const batch = events.splice(0);
     void queryClient
       .invalidateQueries({
-        predicate: (query) => batch.some((event) => isQueryAffected(query, event)),
+        predicate: ({ queryKey }) => batch.some((event) => isQueryAffected(queryKey, event)),
       })
       .then(scheduleBatch);
   }
@@ -66,9 +66,11 @@ export function startLiveUpdates(token: string): () => void {
   socket.on('connect', () => hasMissedEvents && invalidateAfterMissedEvents());
   socket.on('change', createEventBatcher());
 
-  const unsubscribe = subscribeToActivity((isActive) =>
-    isActive ? socket.connect() : socket.disconnect(),
-  );
+  const unsubscribe = subscribeToActivity((isActive) => {
+    if (!isActive) socket.disconnect();
+    // A second connect() during the handshake would be refused, and would end the first.
+    else if (!socket.active) socket.connect();
+  });
   return () => {
     unsubscribe();
     socket.disconnect();

@@ -3,33 +3,41 @@
 import { setPushToken } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import type { PushPermission } from '@/services/device/types';
-import { setPushOptIn } from '@/stores/pushStore';
+import { setPushOptIn, usePushStore } from '@/stores/pushStore';
+
+async function getDeviceToken(): Promise<string> {
+  const token = await getDeviceServices().push.getToken();
+  usePushStore.setState({ hasDeviceToken: true });
+  return token;
+}
+
+async function sendToken(token: string | null): Promise<void> {
+  await setPushToken({ body: { push_token: token } });
+  usePushStore.setState({ sentToken: token });
+}
 
 /** Shows the system prompt where it can, and resolves to the resulting permission. */
 export async function enablePush(accountId: string): Promise<PushPermission> {
-  const { push } = getDeviceServices();
-  const permission = await push.requestPermission();
-  if (permission === 'granted') await setPushToken({ body: { push_token: await push.getToken() } });
+  const permission = await getDeviceServices().push.requestPermission();
+  if (permission === 'granted') await sendToken(await getDeviceToken());
   setPushOptIn(accountId, permission === 'granted');
   return permission;
 }
 
 export async function disablePush(accountId: string): Promise<void> {
-  await setPushToken({ body: { push_token: null } });
+  await sendToken(null);
   setPushOptIn(accountId, false);
 }
 
-/**
- * Returns a function that sends the device's token when it differs from the last one sent.
- * Without the permission it sends null, so that a parent's messages go by SMS.
- */
-export function createTokenSynchronizer(signal: AbortSignal): () => Promise<void> {
-  let sentToken: string | null | undefined;
-  return async () => {
-    const { push } = getDeviceServices();
-    const token = (await push.getPermission()) === 'granted' ? await push.getToken() : null;
-    if (token === sentToken || signal.aborted) return;
-    await setPushToken({ body: { push_token: token } });
-    sentToken = token;
-  };
+/** Without the permission it sends null, so that a parent's messages go by SMS. */
+export async function synchronizeToken(signal: AbortSignal): Promise<void> {
+  const permission = await getDeviceServices().push.getPermission();
+  const token = permission === 'granted' ? await getDeviceToken() : null;
+  if (token !== usePushStore.getState().sentToken && !signal.aborted) await sendToken(token);
+}
+
+export async function invalidateDeviceToken(): Promise<void> {
+  usePushStore.setState({ sentToken: undefined });
+  await getDeviceServices().push.unregister();
+  usePushStore.setState({ hasDeviceToken: false });
 }

@@ -1,0 +1,65 @@
+import { generateEmail, readSignInCode } from './support/api';
+import { fillField, getVisibleText, pressButton } from './support/device';
+import { createSchool, createStaffedSchool } from './support/factories';
+import { expect, test } from './support/fixtures';
+import { countSavedStatuses, getPupilRow } from './support/rolls';
+
+async function signIn(page, server, email: string) {
+  await pressButton(page, 'Continue with account');
+  await fillField(page, 'Email address', email);
+  await pressButton(page, 'Send code');
+  await page.getByRole('textbox', { name: 'Sign-in code' }).waitFor();
+  await fillField(page, 'Sign-in code', await readSignInCode(server, email));
+  await pressButton(page, 'Sign in');
+}
+
+test('a pupil link survives sign-in and has Home beneath it', async ({ server, openApp }) => {
+  const { teacher, pupils } = await createStaffedSchool(server, 1);
+  const page = await openApp({ path: `/pupils/${pupils[0].id}` });
+
+  await signIn(page, server, teacher.email);
+
+  await expect(page.getByRole('heading', { name: 'Aïssatou Ba' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test('a new user joins a school from an invite link', async ({ server, openApp }) => {
+  const { admin, school } = await createSchool(server);
+  const { code } = await admin.post('/invites', { school_id: school.id, role: 'teacher' });
+  const page = await openApp({ path: `/invites/${code}` });
+
+  await signIn(page, server, generateEmail());
+  await expect(page.getByRole('textbox', { name: 'Invite code' })).toHaveValue(code);
+  await fillField(page, 'Your name', 'Mariama Ndiaye');
+  await pressButton(page, 'Join');
+
+  await expect(page.getByRole('tab', { name: 'Timetable' })).toBeVisible();
+});
+
+test('a roll link opens its date under the membership of its school', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, teacher, slot } = await createStaffedSchool(server, 2);
+  const { admin: otherAdmin, school } = await createSchool(server, { name: 'Académie Kër' });
+  const { code } = await otherAdmin.post('/invites', { school_id: school.id, role: 'parent' });
+  await teacher.post('/invites/redeem', { code, display_name: 'Mariama Ndiaye' });
+  const page = await openApp({ user: teacher, path: `/rolls/${slot.id}/2027-02-18` });
+
+  await getPupilRow(page, 'BA Aïssatou').click();
+  await pressButton(page, 'Submit roll');
+
+  await expect
+    .poll(() => countSavedStatuses(admin, slot, '2027-02-18'))
+    .toEqual({ present: 1, absent: 1 });
+  await expect(page.getByRole('tab', { name: 'Classes' })).toBeVisible();
+});
+
+test('a truncated link says so', async ({ server, openApp }) => {
+  const { admin } = await createSchool(server);
+
+  const page = await openApp({ user: admin, path: '/pupils/3f2b8c1e' });
+
+  await expect(getVisibleText(page, /This link is incomplete/)).toBeVisible();
+});
