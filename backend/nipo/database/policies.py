@@ -131,6 +131,7 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
         read=[*_PUPIL_READERS, _is_own_lesson], write=[_is_own_lesson, _is_admin]
     ),
     models.AttendanceDay: RowPolicy(read=_PUPIL_READERS, write=[_is_admin]),
+    models.ClassDay: RowPolicy(read=[_is_admin_or_official, _is_own_class], write=[_is_admin]),
     models.RollSubmission: RowPolicy(
         read=[_is_admin, _is_author], write=[_is_admin, _is_own_submission]
     ),

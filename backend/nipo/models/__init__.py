@@ -4,6 +4,7 @@ from nipo.models.accounts import SignInCode, User, UserSession
 from nipo.models.alerts import Alert, AlertNote
 from nipo.models.attendance import AttendanceDay, AttendanceRecord, Excuse, Roll
 from nipo.models.base import Base, SchoolEntity
+from nipo.models.class_days import ClassDay
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.notifications import AlertNotification, Notification
 from nipo.models.pupils import ClassGroup, Enrollment, Pupil
@@ -19,6 +20,7 @@ __all__ = [
     "AttendanceRecord",
     "Base",
     "CalendarPeriod",
+    "ClassDay",
     "ClassGroup",
     "DeletionRequest",
     "Enrollment",

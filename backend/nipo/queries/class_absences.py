@@ -4,17 +4,19 @@ from collections import defaultdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Join, and_, func, select
 
 from nipo.errors import ForbiddenError
-from nipo.models import AttendanceRecord, ClassGroup, Pupil, Roll
+from nipo.models import AttendanceRecord, ClassDay, ClassGroup, Pupil, Roll
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.report_scope import (
+    END_DATE,
+    SCHOOL_IDS,
+    START_DATE,
     fetch_report_rows,
     get_period_dates,
     get_report_periods,
-    join_reported_records,
     list_reported_class_ids,
 )
 from nipo.queries.roll_sums import SUMS_BY_DATE, sum_roll_counts
@@ -58,12 +60,11 @@ def get_class_absences(
     if class_id not in list_reported_class_ids([school]):
         raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
 
-    is_class = Roll.class_id == class_id
     periods = get_report_periods([school], query.period, query.date)
     dates = get_period_dates(periods)
-    counts_by_date = sum_roll_counts(SUMS_BY_DATE.where(is_class), dates)
+    counts_by_date = sum_roll_counts(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
     total_counts = sum_gender_counts(counts_by_date.values())
-    records, _ = join_reported_records(is_class)
+    records = _join_class_records(class_id)
     pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
     for row in fetch_report_rows(_SELECT_DAILY_PUPIL_COUNTS.select_from(records), dates):
         pupils_by_date[row.date].append(PupilAbsenceCountsResponse.model_validate(row))
@@ -81,4 +82,19 @@ def get_class_absences(
             for day, counts in sorted(counts_by_date.items(), reverse=True)
         ],
         pupils=list(fetch_report_rows(_SELECT_PUPIL_COUNTS.select_from(records), dates)),
+    )
+
+
+def _join_class_records(class_id: UUID) -> Join:
+    # Unless the rolls are materialized, SQLite reads the whole date range again for each one.
+    roll = (
+        select(Roll.slot_id, Roll.date)
+        .where(Roll.school_id.in_(SCHOOL_IDS), Roll.class_id == class_id)
+        .where(Roll.date.between(START_DATE, END_DATE))
+        .cte("class_roll")
+        .prefix_with("MATERIALIZED")
+    )
+    return roll.join(
+        AttendanceRecord,
+        and_(AttendanceRecord.slot_id == roll.c.slot_id, AttendanceRecord.date == roll.c.date),
     )

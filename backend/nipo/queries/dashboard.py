@@ -3,46 +3,36 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import distinct, func, select
+from sqlalchemy import distinct, func, or_, select
 
+from nipo.database.scopes import caller_pupil
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, AttendanceRecord, ClassGroup, Pupil, School
+from nipo.models import Alert, ClassDay, ClassGroup, School
 from nipo.queries.admin_tasks import count_pending_decisions, find_setup_progress
 from nipo.queries.caller import Caller
 from nipo.queries.report_scope import (
     IS_REPORTED_CLASS,
-    REPORTED_CLASS_IDS,
     SCHOOL_IDS,
+    SUPERVISED_SCHOOL_IDS,
     fetch_report_rows,
     get_lowest_gap_threshold,
-    join_reported_records,
 )
 from nipo.queries.roll_coverage import count_reported_rolls
-from nipo.queries.roll_sums import SUMS_BY_CLASS, SUMS_BY_SCHOOL, sum_roll_counts
-from nipo.rules.enums import STAFF_ROLES, AlertState, AttendanceStatus, Role
+from nipo.queries.roll_sums import IS_REPORTED_DAY, SUMS_BY_CLASS, SUMS_BY_SCHOOL, sum_roll_counts
+from nipo.rules.enums import STAFF_ROLES, AlertState, Role
 from nipo.rules.gender_counts import GenderCounts, is_gap_flagged, sum_gender_counts
 from nipo.rules.periods import DateRange
 from nipo.schemas.dashboard import ClassDayPage, ClassDayResponse, DashboardQuery, DashboardResponse
 
-_records, _roll = join_reported_records()
-_COUNT_ABSENT_PUPILS = (
-    select(func.count(distinct(AttendanceRecord.pupil_id)))
-    .select_from(_records)
-    .where(AttendanceRecord.status == AttendanceStatus.ABSENT)
-)
-_COUNT_ABSENT_PUPILS_BY_CLASS = _COUNT_ABSENT_PUPILS.add_columns(_roll.c.class_id).group_by(
-    _roll.c.class_id
+_SELECT_ABSENT_PUPIL_COUNTS = select(ClassDay.class_id, ClassDay.absent_pupil_count).where(
+    IS_REPORTED_DAY
 )
 # A pupil is at risk exactly while they have an unresolved alert.
-_COUNT_ALERTS_AND_PUPILS_AT_RISK = (
-    select(func.count(), func.count(distinct(Alert.pupil_id)))
-    .join_from(Alert, Pupil, Pupil.id == Alert.pupil_id)
-    .where(
-        Alert.school_id.in_(SCHOOL_IDS),
-        Alert.state != AlertState.RESOLVED,
-        Pupil.class_id.in_(REPORTED_CLASS_IDS),
-    )
+_COUNT_ALERTS_AND_PUPILS_AT_RISK = select(func.count(), func.count(distinct(Alert.pupil_id))).where(
+    Alert.school_id.in_(SCHOOL_IDS),
+    Alert.state != AlertState.RESOLVED,
+    or_(Alert.school_id.in_(SUPERVISED_SCHOOL_IDS), Alert.pupil_id.in_(select(caller_pupil.c.id))),
 )
 _SELECT_CLASSES = (
     select(ClassGroup.id, ClassGroup.name, ClassGroup.archived)
@@ -57,6 +47,7 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     terms = {school.id: DateRange(school.term_start, school.term_end) for school in schools}
     today_counts = sum_gender_counts(sum_roll_counts(SUMS_BY_SCHOOL, days).values())
     gender_gap = sum_gender_counts(sum_roll_counts(SUMS_BY_SCHOOL, terms).values()).gender_gap
+    absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
     roll_counts = count_reported_rolls(caller, schools, days).values()
     open_alert_count, at_risk_count = db.session.execute(
         _COUNT_ALERTS_AND_PUPILS_AT_RISK, {"school_ids": list(days)}
@@ -67,7 +58,7 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     return DashboardResponse(
         date=max(days.values()).end_date,
         attendance_rate=today_counts.attendance_rate,
-        absent_pupil_count=sum(count for (count,) in fetch_report_rows(_COUNT_ABSENT_PUPILS, days)),
+        absent_pupil_count=sum(absent_pupil_counts.values()),
         taken_roll_count=sum(counts.taken_count for counts in roll_counts),
         expected_roll_count=sum(counts.expected_count for counts in roll_counts),
         open_alert_count=open_alert_count,
@@ -82,10 +73,7 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
 def list_class_days(caller: Caller, query: DashboardQuery) -> ClassDayPage:
     days = _get_today_ranges(caller.require_schools(query.school_id, *STAFF_ROLES))
     counts = sum_roll_counts(SUMS_BY_CLASS, days)
-    absent_pupil_counts = {
-        class_id: pupil_count
-        for pupil_count, class_id in fetch_report_rows(_COUNT_ABSENT_PUPILS_BY_CLASS, days)
-    }
+    absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
     items = [
         ClassDayResponse(
             class_id=class_id,

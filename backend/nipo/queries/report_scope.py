@@ -10,11 +10,8 @@ from typing import TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import (
-    CTE,
     BindParameter,
-    ColumnElement,
     Date,
-    Join,
     Row,
     Select,
     and_,
@@ -26,7 +23,7 @@ from sqlalchemy import (
 from nipo.database.scopes import caller_class, caller_member
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import AttendanceRecord, ClassGroup, Roll, School, Term
+from nipo.models import ClassGroup, School, Term
 from nipo.rules.enums import Period, Role
 from nipo.rules.periods import DateRange
 from nipo.rules.report_periods import ReportPeriod, select_report_period
@@ -37,7 +34,7 @@ SCHOOL_IDS: BindParameter[UUID] = bindparam("school_ids", expanding=True)
 START_DATE = bindparam("start_date", type_=Date())
 END_DATE = bindparam("end_date", type_=Date())
 
-_SUPERVISED_SCHOOL_IDS = select(caller_member.c.school_id).where(
+SUPERVISED_SCHOOL_IDS = select(caller_member.c.school_id).where(
     caller_member.c.role.in_([Role.ADMIN.value, Role.OFFICIAL.value])
 )
 
@@ -45,37 +42,15 @@ _SUPERVISED_SCHOOL_IDS = select(caller_member.c.school_id).where(
 IS_REPORTED_CLASS = and_(
     ClassGroup.school_id.in_(SCHOOL_IDS),
     or_(
-        ClassGroup.school_id.in_(_SUPERVISED_SCHOOL_IDS),
+        ClassGroup.school_id.in_(SUPERVISED_SCHOOL_IDS),
         ClassGroup.id.in_(select(caller_class.c.id)),
     ),
 )
 REPORTED_CLASS_IDS = select(ClassGroup.id).where(IS_REPORTED_CLASS)
 
-# A join with ClassGroup instead makes SQLite read rolls through their date index, 6 times slower.
-IS_REPORTED_ROLL = and_(
-    Roll.school_id.in_(SCHOOL_IDS),
-    Roll.class_id.in_(REPORTED_CLASS_IDS),
-    Roll.date.between(START_DATE, END_DATE),
-)
-
 _SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
     Term.school_id.in_(SCHOOL_IDS)
 )
-
-
-def join_reported_records(*roll_conditions: ColumnElement[bool]) -> tuple[Join, CTE]:
-    """Return the reported rolls joined to their attendance records, and those rolls."""
-    # Unless the rolls are materialized, SQLite reads the whole date range again for each one.
-    roll = (
-        select(Roll.class_id, Roll.slot_id, Roll.date)
-        .where(IS_REPORTED_ROLL, *roll_conditions)
-        .cte("reported_roll")
-        .prefix_with("MATERIALIZED")
-    )
-    is_in_roll = and_(
-        AttendanceRecord.slot_id == roll.c.slot_id, AttendanceRecord.date == roll.c.date
-    )
-    return roll.join(AttendanceRecord, is_in_roll), roll
 
 
 def list_reported_class_ids(schools: Collection[School]) -> Sequence[UUID]:

@@ -1,33 +1,41 @@
-"""Sums of the counts that are stored on each roll."""
+"""Sums of the rolls' counts, from their daily totals."""
 
 from collections.abc import Mapping
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, select
+from sqlalchemy import Select, SQLColumnExpression, and_, func, select
 
-from nipo.models import Roll
-from nipo.queries.report_scope import IS_REPORTED_ROLL, fetch_report_rows
+from nipo.models import ClassDay
+from nipo.queries.report_scope import END_DATE, REPORTED_CLASS_IDS, START_DATE, fetch_report_rows
 from nipo.rules.gender_counts import GenderCounts, group_gender_counts
 from nipo.rules.periods import DateRange
 
 KeyT = TypeVar("KeyT")
 
 
-def _select_roll_sums(key: SQLColumnExpression[KeyT]) -> Select[KeyT, int, int, int, int]:
-    return select(
-        key,
-        func.sum(Roll.girls_record_count),
-        func.sum(Roll.girls_absent_count),
-        func.sum(Roll.boys_record_count),
-        func.sum(Roll.boys_absent_count),
-    ).where(IS_REPORTED_ROLL)
+IS_REPORTED_DAY = and_(
+    ClassDay.class_id.in_(REPORTED_CLASS_IDS), ClassDay.date.between(START_DATE, END_DATE)
+)
 
 
-SUMS_BY_SCHOOL = _select_roll_sums(Roll.school_id).group_by(Roll.school_id)
-# Grouping by a prefix of the primary key avoids a sort.
-SUMS_BY_CLASS = _select_roll_sums(Roll.class_id).group_by(Roll.school_id, Roll.class_id)
-SUMS_BY_DATE = _select_roll_sums(Roll.date).group_by(Roll.date)
+def _select_sums(key: SQLColumnExpression[KeyT]) -> Select[KeyT, int, int, int, int]:
+    return (
+        select(
+            key,
+            func.sum(ClassDay.girls_record_count),
+            func.sum(ClassDay.girls_absent_count),
+            func.sum(ClassDay.boys_record_count),
+            func.sum(ClassDay.boys_absent_count),
+        )
+        .where(IS_REPORTED_DAY)
+        .group_by(key)
+    )
+
+
+SUMS_BY_SCHOOL = _select_sums(ClassDay.school_id)
+SUMS_BY_CLASS = _select_sums(ClassDay.class_id)
+SUMS_BY_DATE = _select_sums(ClassDay.date)
 
 
 def sum_roll_counts(

@@ -1,15 +1,18 @@
-"""Recounts the Roll and AttendanceDay counts from attendance records."""
+"""Recounts the Roll, ClassDay and AttendanceDay counts from attendance records."""
 
 from collections.abc import Collection
+from dataclasses import asdict
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import ColumnElement, Engine, Insert, and_, bindparam, func, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db
 from nipo.models import AttendanceDay, AttendanceRecord, Pupil, Roll
 from nipo.rules.enums import AttendanceStatus, Gender
 from nipo.rules.periods import DateRange
+from nipo.services.class_days import recount_class_days
 
 _IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
 _DAY_COUNTS = {
@@ -39,32 +42,38 @@ _RECOUNT_ROLLS = (
         boys_record_count=_count_roll_records(Gender.MALE),
         boys_absent_count=_count_roll_records(Gender.MALE, _IS_ABSENT),
     )
+    .returning(Roll.class_id, Roll.date)
     .execution_options(synchronize_session=False)
 )
 
 
 @bypass_row_policies()
 def recount_rolls(school_id: UUID, *roll_conditions: ColumnElement[bool]) -> None:
-    db.session.execute(_RECOUNT_ROLLS.where(Roll.school_id == school_id, *roll_conditions))
+    rolls = db.session.execute(_RECOUNT_ROLLS.where(Roll.school_id == school_id, *roll_conditions))
+    recount_class_days(school_id, set(rolls))
 
 
 @bypass_row_policies()
 def recount_attendance_days(pupil_ids: Collection[UUID], dates: DateRange) -> None:
+    db.session.execute(_build_day_upsert(db.engine), {"pupil_ids": list(pupil_ids)} | asdict(dates))
+
+
+@cache
+def _build_day_upsert(_engine: Engine) -> Insert:
+    """Cached per engine: the statement depends on the dialect, and is slow to build."""
     day_key = (AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.school_id)
     day_counts = (
         select(*day_key, *_DAY_COUNTS.values())
         .where(
-            AttendanceRecord.pupil_id.in_(pupil_ids),
-            AttendanceRecord.date.between(dates.start_date, dates.end_date),
+            AttendanceRecord.pupil_id.in_(bindparam("pupil_ids", expanding=True)),
+            AttendanceRecord.date.between(bindparam("start_date"), bindparam("end_date")),
         )
         .group_by(*day_key)
     )
     upsert = build_upsert(AttendanceDay).from_select(
         ["pupil_id", "date", "school_id", *_DAY_COUNTS], day_counts
     )
-    db.session.execute(
-        upsert.on_conflict_do_update(
-            index_elements=["pupil_id", "date"],
-            set_={name: upsert.excluded[name] for name in _DAY_COUNTS},
-        )
+    return upsert.on_conflict_do_update(
+        index_elements=["pupil_id", "date"],
+        set_={name: upsert.excluded[name] for name in _DAY_COUNTS},
     )

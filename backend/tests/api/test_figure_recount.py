@@ -6,7 +6,7 @@ from itertools import takewhile
 
 import pytest
 
-from nipo.models import Alert, AttendanceDay, Enrollment, Pupil, Roll
+from nipo.models import Alert, AttendanceDay, ClassDay, Enrollment, Pupil, Roll
 from tests.support.application import TODAY
 from tests.support.factories import TERM_END, TERM_START, list_rows
 from tests.support.random_school import RandomSchool
@@ -40,7 +40,8 @@ def test_every_figure_equals_a_recount_from_records(app, clock, seed):
     term_records = filter_by_dates(records, TERM_START, TERM_END)
 
     assert_stored_roll_counts(records)
-    assert_stored_day_counts(records)
+    assert_stored_class_day_counts(records)
+    assert_stored_pupil_day_counts(records)
     assert_stored_pupil_figures(records)
     assert_dashboard(client, term_records)
     assert_trend(client, term_records)
@@ -71,16 +72,28 @@ def list_unresolved_alerts():
     return list_rows(Alert, Alert.state != "resolved")
 
 
-def assert_stored_roll_counts(records):
+def assert_stored_gender_counts(row, records):
+    girls, boys = filter_records(records, gender="F"), filter_records(records, gender="M")
+    assert (row.girls_record_count, row.boys_record_count) == (len(girls), len(boys))
+    assert row.girls_absent_count == count_records(girls, status="absent")
+    assert row.boys_absent_count == count_records(boys, status="absent")
+
+
+def assert_stored_roll_counts(school_records):
     for roll in list_rows(Roll):
-        girls = filter_records(records, slot_id=roll.slot_id, date=roll.date, gender="F")
-        boys = filter_records(records, slot_id=roll.slot_id, date=roll.date, gender="M")
-        assert (roll.girls_record_count, roll.boys_record_count) == (len(girls), len(boys))
-        assert roll.girls_absent_count == count_records(girls, status="absent")
-        assert roll.boys_absent_count == count_records(boys, status="absent")
+        records = filter_records(school_records, slot_id=roll.slot_id, date=roll.date)
+        assert_stored_gender_counts(roll, records)
 
 
-def assert_stored_day_counts(records):
+def assert_stored_class_day_counts(school_records):
+    for day in list_rows(ClassDay):
+        records = filter_records(school_records, class_id=day.class_id, date=day.date)
+        assert_stored_gender_counts(day, records)
+        assert day.roll_count == len({record.slot_id for record in records})
+        assert day.absent_pupil_count == count_absent_pupils(records)
+
+
+def assert_stored_pupil_day_counts(records):
     stored_counts = {
         (day.pupil_id, day.date): {
             "record_count": day.record_count,

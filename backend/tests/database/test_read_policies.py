@@ -29,6 +29,7 @@ VISIBLE_ROW_COUNTS = {
     "roll": (2, 2, 1, 0),
     "attendance_record": (2, 2, 1, 1),
     "attendance_day": (2, 2, 1, 1),
+    "class_day": (2, 2, 1, 0),
     "roll_submission": (2, 0, 1, 0),
     "roll_change": (2, 0, 0, 0),
     "excuse": (2, 0, 0, 1),

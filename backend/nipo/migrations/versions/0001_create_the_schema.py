@@ -169,6 +169,26 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_user_session_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "class_day",
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("roll_count", sa.Integer(), nullable=False),
+        sa.Column("absent_pupil_count", sa.Integer(), nullable=False),
+        sa.Column("girls_record_count", sa.Integer(), nullable=False),
+        sa.Column("girls_absent_count", sa.Integer(), nullable=False),
+        sa.Column("boys_record_count", sa.Integer(), nullable=False),
+        sa.Column("boys_absent_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id", "class_id"],
+            ["class_group.school_id", "class_group.id"],
+            name=op.f("fk_class_day_school_id_class_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("class_id", "date", name=op.f("pk_class_day")),
+        sqlite_with_rowid=False,
+    )
+    op.create_table(
         "deletion_request",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -958,6 +978,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_deletion_request_school_id_state"))
 
     op.drop_table("deletion_request")
+    op.drop_table("class_day")
     with op.batch_alter_table("user_session", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_user_session_user_id"))
 
