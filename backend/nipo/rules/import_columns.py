@@ -21,21 +21,24 @@ _MAX_HEADER_LENGTH = 100
 _IGNORED_TEXT = re.compile(
     r"\(.*?\)|\b(de|du|des|of|the|l?eleves?|l?apprenants?|pupils?|students?|learners?)\b"
 )
+_PHONE_WORDS = "phone|mobile|portable|cellulaire|whatsapp"
+_HAS_PARENT_WORD = "(?=.*(parent|guardian|tuteur|mother|father|pere|mere))"
+_HAS_NO_TEXT_WORD = "(?!nom|.*(name|mail|adresse|address))"
 
 # Each field's patterns in order of preference, matched against a whole normalized header.
 _HEADER_PATTERNS = {
     ImportField.LAST_NAME: ["lastnames?|surnames?|familynames?|noms?famille|patronyme", "noms?"],
-    ImportField.FIRST_NAME: ["(first|given|fore|christian)names?|prenoms?", "othernames?"],
+    ImportField.FIRST_NAME: ["(first|given|fore|christian)names?|prenoms?", "(other)?names?"],
     ImportField.GENDER: ["(gender|sexe?|genre)(fm|mf|fg|gf)?", "fm|mf|fg|gf"],
     ImportField.BIRTH_DATE: [
         "birth(date|day)|datebirth|dob|datenaiss(ance)?|nee?s?le|ddn",
         "born(on)?|naissance",
     ],
     ImportField.PARENT_PHONE: [
-        ".*(phone|mobile|portable|cellulaire|whatsapp).*",
-        "(n|no|num|numero|parents?|guardians?)*(tel|cell|gsm).*",
-        "(?!.*(nom|name|mail|adresse|address))(.*contact.*|num(ero)?(parent|tuteur).*)",
-        "(parents?|guardians?)+(number|no)",
+        f"{_HAS_PARENT_WORD}{_HAS_NO_TEXT_WORD}.*({_PHONE_WORDS}|tel|contact).*",
+        f".*({_PHONE_WORDS}).*|(n|no|num|numero)?(tel|cell|gsm).*",
+        f"{_HAS_NO_TEXT_WORD}.*contact.*",
+        "num(ero)?(parent|tuteur)s?|(parent|guardian)s?(number|no)",
     ],
 }
 

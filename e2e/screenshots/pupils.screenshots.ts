@@ -1,0 +1,106 @@
+import { fillField, getVisibleText, pickDateTime, pressButton, selectOption } from '../support/device';
+import { createClass, createPupil, createSchool } from '../support/factories';
+import { chooseCsvFile } from '../support/imports';
+import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+
+test('pupil-form', async ({ demoUsers, openApp }) => {
+  const { items } = await demoUsers.admin.get('/pupils?search=fatou+diallo');
+  const [{ id: pupilId, class_id: classId }] = items;
+  const page = await openApp({ user: demoUsers.admin });
+  await navigateTo(page, 'PupilForm', { classId });
+  await fillField(page, 'First name', 'Aïssatou');
+  await fillField(page, 'Last name', 'N’Diaye');
+  await page.getByRole('radio', { name: 'Girl' }).click();
+  await pickDateTime(page, 'Date of birth', '2014-04-03');
+  await fillField(page, 'Parent’s phone', '77 123 45');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'pupil-form.invalid');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
+
+  await navigateTo(page, 'PupilForm', { classId, pupilId });
+  await captureScreen(page, 'pupil-form');
+  await captureLoadStates(page, 'pupil-form');
+});
+
+test('pupil-search', async ({ demoUsers, openApp }) => {
+  const { memberships } = await demoUsers.admin.get('/me');
+  const page = await openApp({ user: demoUsers.admin });
+  await navigateTo(page, 'PupilSearch', { schoolId: memberships[0].school_id, filter: 'atRisk' });
+  await captureScreen(page, 'pupil-search');
+
+  await page.getByRole('searchbox').fill('zzz');
+  await getVisibleText(page, 'No results').waitFor();
+  await captureScreen(page, 'pupil-search.no-results');
+  await pressButton(page, 'Clear');
+  await pressButton(page, 'At risk');
+  await captureScreen(page, 'pupil-search-filter');
+  await pressButton(page, 'Close');
+  await captureLoadStates(page, 'pupil-search');
+});
+
+test('pupil-actions', async ({ server, openApp }) => {
+  const { admin, school } = await createSchool(server);
+  const pupil = await createPupil(admin, await createClass(admin, school));
+  await createClass(admin, school, { name: '6e B' });
+  const page = await openApp({ user: admin });
+  await navigateTo(page, 'PupilSearch', { schoolId: school.id, filter: 'dropouts' });
+  await captureScreen(page, 'pupil-search.empty');
+  await navigateTo(page, 'PupilDetail', { pupilId: pupil.id });
+
+  for (const [actionName, screenshotName] of [
+    ['Move to another class', 'pupil-move'],
+    ['Correct the arrival date', 'pupil-arrival-date'],
+    ['Delete pupil', 'pupil-delete'],
+  ]) {
+    await pressButton(page, 'Manage pupil');
+    await pressButton(page, actionName);
+    await captureScreen(page, screenshotName);
+    await pressButton(page, 'Close');
+  }
+
+  await pressButton(page, 'Manage pupil');
+  await captureScreen(page, 'pupil-menu');
+  await pressButton(page, /^Withdraw from school/);
+  await selectOption(page, 'Reason', 'Dropout');
+  await captureScreen(page, 'pupil-withdrawal');
+  await pressButton(page, 'Withdraw');
+  await pressButton(page, 'Manage pupil');
+  await pressButton(page, 'Re-enrol');
+  await captureScreen(page, 'pupil-reenrollment');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'pupil-search.dropouts');
+});
+
+test('import-pupils', async ({ server, openApp }) => {
+  const { admin, school } = await createSchool(server);
+  const classGroup = await createClass(admin, school);
+  const page = await openApp({ user: admin });
+  await navigateTo(page, 'ImportPupils', { classId: classGroup.id });
+  await captureScreen(page, 'import-pupils');
+
+  await chooseCsvFile(page, 'Choose a file', ['Nom;Prénom;Moyenne', 'Ba;Awa;14']);
+  await getVisibleText(page, 'These columns were not found').waitFor();
+  await captureScreen(page, 'import-pupils.missing-columns');
+
+  await chooseCsvFile(page, 'Change', ['Nom;Prénom;Sexe;Naissance', 'Ba;Awa;F;03/04/2014']);
+  await getVisibleText(page, 'Month first').waitFor();
+  await captureScreen(page, 'import-pupils.date-order');
+
+  await chooseCsvFile(page, 'Change', [
+    'Nom;Prénom;Sexe;Date de naissance;Téléphone',
+    'Badji;Éloïse;F;03/04/2014;77 123 45 67',
+    'Barry;Mamadou;M;21/11/2013;',
+    'Coly;Noëlle;F;09/06/2014;',
+    'Kane;Adama;X;14/02/2014;',
+    'Seck;Bineta;F;30/01/2014;77 12',
+    'COLY;Noelle;F;09/06/2014;',
+  ]);
+  await getVisibleText(page, 'These rows will not be saved').waitFor();
+  await captureScreen(page, 'import-pupils.preview');
+
+  await page.route('**/pupils/import', () => {});
+  await pressButton(page, 'Import 3 pupils');
+  await captureScreen(page, 'import-pupils.uploading');
+});

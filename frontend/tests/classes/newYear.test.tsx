@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { NewYearScreen } from '@/app/screens/classes/NewYearScreen';
+
+import { buildPage, mockApi } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { buildClass, buildPupil } from './builders';
+
+function renderNewYear() {
+  const pupils = [buildPupil(), buildPupil({ id: 'pupil-2', first_name: 'Awa', last_name: 'Sy' })];
+  mockApi.onGet('/classes/class-1').reply(200, buildClass());
+  mockApi.onGet(/^\/classes\?/).reply(200, buildPage([buildClass()]));
+  mockApi.onGet(/^\/pupils/).reply(200, buildPage(pupils));
+  mockApi.onPost('/classes/class-1/promotion').networkError();
+  return renderScreen(NewYearScreen, { params: { classId: 'class-1' } });
+}
+
+async function submitNewYear(user) {
+  await user.press(await screen.findByRole('button', { name: 'Continue' }));
+  await user.press(await screen.findByRole('button', { name: 'End the year' }));
+}
+
+it('requires next year’s class while a pupil moves up', async () => {
+  const { user } = renderNewYear();
+
+  await submitNewYear(user);
+
+  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+});
+
+it('withdraws a graduating class with each pupil’s reason', async () => {
+  const { user } = renderNewYear();
+  await user.press(await screen.findByRole('radio', { name: 'Graduates' }));
+  await user.press(screen.getByRole('button', { name: /SY Awa/ }));
+  await user.press(await screen.findByRole('radio', { name: 'Dropout' }));
+
+  await submitNewYear(user);
+
+  await waitFor(() => expect(mockApi.history.post).toHaveLength(1));
+  expect(JSON.parse(mockApi.history.post[0].data)).toEqual({
+    moves: [],
+    withdrawals: [
+      { pupil_id: 'pupil-1', reason: 'graduation' },
+      { pupil_id: 'pupil-2', reason: 'dropout' },
+    ],
+  });
+});
