@@ -2,9 +2,10 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from typing import TypeVarTuple
+from datetime import UTC, datetime
+from typing import Annotated, TypeVarTuple
 
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, tuple_
 
@@ -15,6 +16,16 @@ from nipo.schemas.base import ListQuery
 ColumnTypes = TypeVarTuple("ColumnTypes")
 
 _CURSOR_VALUES = TypeAdapter(list[str | int])
+
+# Binding a value outside these bounds, or a NUL character, would raise.
+_BINDABLE_TYPES: dict[type, object] = {
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+    str: Annotated[str, Field(pattern=r"^[^\x00]*$")],
+    datetime: Annotated[
+        AwareDatetime,
+        Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    ],
+}
 
 
 def fetch_page(
@@ -54,9 +65,13 @@ def _decode_cursor(
     try:
         values = _CURSOR_VALUES.validate_json(urlsafe_b64decode(cursor))
         return [
-            literal(TypeAdapter(column.type.python_type).validate_python(value), column.type)
+            literal(_parse_sort_value(value, column.type.python_type), column.type)
             for column, value in zip(sort_columns, values, strict=True)
         ]
     except ValueError as error:
         message = "cursor is not a next_cursor of this list"
         raise InvalidInputError("cursor_invalid", message, field="cursor") from error
+
+
+def _parse_sort_value(value: str | int, python_type: type) -> object:
+    return TypeAdapter(_BINDABLE_TYPES.get(python_type, python_type)).validate_python(value)
