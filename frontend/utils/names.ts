@@ -13,6 +13,13 @@ export function formatRegisterName(pupil: PupilName): string {
   return `${pupil.last_name.toUpperCase()} ${pupil.first_name}`;
 }
 
+const TITLE_PATTERN = /^(\S*\.|\S{1,2}|mme|mlle|mrs|miss|madame?|monsieur|mwalimu) /i;
+
+/** The first word of a member's name, or the whole name when it starts with a title. */
+export function getGreetingName(displayName: string): string {
+  return TITLE_PATTERN.test(displayName) ? displayName : displayName.replace(/ .*/, '');
+}
+
 export function getInitials(name: string): string {
   const initials = name.split(' ').map((word) => [...word][0]);
   return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();

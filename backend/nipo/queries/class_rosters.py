@@ -107,7 +107,7 @@ def _load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[_Roster]:
     )
 
     rosters = {class_id: _Roster(class_id) for class_id in class_ids}
-    for enrollment in db.session.execute(select_enrollments):
+    for enrollment in db.session.execute(select_enrollments).all():
         rosters[enrollment.class_id].enrollments.append(enrollment)
     for excuse in db.session.execute(select_excuses):
         rosters[excuse.class_id].excuses.append(excuse)

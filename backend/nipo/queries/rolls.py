@@ -36,7 +36,7 @@ def group_lesson_records(
         )
     )
     records: defaultdict[LessonKey, list[RecordRow]] = defaultdict(list)
-    for row in rows:
+    for row in rows.all():
         records[row.slot_id, row.date].append(row)
     return records
 

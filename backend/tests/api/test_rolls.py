@@ -3,9 +3,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
-from nipo.database.session import db
 from nipo.models import Alert, AttendanceRecord, Pupil, Roll
 from tests.support.application import TODAY
 from tests.support.factories import (
@@ -24,6 +22,7 @@ from tests.support.rolls import (
     read_statuses,
     submit_roll,
 )
+from tests.support.statements import record_statements
 
 
 def test_teacher_submission_saves_one_record_per_pupil(teacher_client, slot, class_group):
@@ -165,22 +164,14 @@ def test_submission_returns_422_for_invalid_records(teacher_client, slot, pupil,
     assert (response.status_code, response.json["code"]) == (422, "validation_failed")
 
 
-def test_statement_count_does_not_grow_with_the_class(app, teacher_client, school, teacher):
+def test_statement_count_does_not_grow_with_the_class(teacher_client, school, teacher):
     def count_statements(pupil_count):
         class_group = create_class(school)
         pupils = create_pupils(class_group, pupil_count)
         slot = create_slot(class_group, teacher)
-        statements = []
-
-        def record_statement(statement, **_):
-            statements.append(statement)
-
-        with app.app_context():
-            engine = db.engine
-        event.listen(engine, "after_cursor_execute", record_statement, named=True)
-        submit_roll(teacher_client, slot, pupils, absent=pupils[::2])
-        submit_roll(teacher_client, slot, pupils, late=pupils)
-        event.remove(engine, "after_cursor_execute", record_statement)
+        with record_statements() as statements:
+            submit_roll(teacher_client, slot, pupils, absent=pupils[::2])
+            submit_roll(teacher_client, slot, pupils, late=pupils)
         return len(statements)
 
     assert count_statements(40) == count_statements(4)

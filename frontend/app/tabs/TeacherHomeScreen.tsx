@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { MissingRollsRow } from '@/components/rolls/MissingRollsRow';
 import { TeacherDay } from '@/components/rolls/TeacherDay';
 import { WeekStrip } from '@/components/rolls/WeekStrip';
@@ -20,6 +21,7 @@ import { useTeacherHome } from '@/hooks/rolls/useTeacherHome';
 import { useLastSyncLabel } from '@/hooks/sync/useLastSyncLabel';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolNow } from '@/hooks/useSchoolClock';
+import { getGreetingName } from '@/utils/names';
 
 const SKELETON = (
   <>
@@ -50,7 +52,7 @@ export function TeacherHomeScreen(): ReactElement {
 
   return (
     <TabScreen
-      title={display_name ?? school.name}
+      title={display_name ? getGreetingName(display_name) : school.name}
       subtitle={t(`rolls.home.${getDayPeriod(now.time)}`)}
       action={<PendingSyncChip />}
     >
@@ -65,6 +67,7 @@ export function TeacherHomeScreen(): ReactElement {
                   selectedDate={date}
                   onSelect={selectDate}
                 />
+                {home.isOutsideTerms && <CalendarNotice schoolId={school.id} />}
                 <TeacherDay home={home} date={date} today={today} onSelectDate={selectDate} />
               </>
             ) : (

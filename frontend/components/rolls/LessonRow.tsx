@@ -28,9 +28,8 @@ function RollBadge({ lesson }: { lesson: HomeLesson }): ReactElement {
 export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
   const { slot, statuses, isSubstitution } = lesson;
-  const details = statuses
-    ? formatStatusCounts(statuses)
-    : joinDetails(slot.subject, slot.room && formatRoom(slot.room));
+  const description = slot.room ? formatRoom(slot.room) : slot.subject;
+  const details = statuses ? formatStatusCounts(statuses) : description;
   return (
     <ListRow
       isOutlined
@@ -44,7 +43,7 @@ export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
       }
       trailing={
         onPress && (
-          <View className="max-w-[40%]">
+          <View className="max-w-[48%]">
             <RollBadge lesson={lesson} />
           </View>
         )

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SectionHeader, Text } from '@/components/ui';
 import type { TeacherHome } from '@/hooks/rolls/useTeacherHome';
-import { capitalizeText, formatDate, formatDateRange } from '@/utils/formatDates';
+import { capitalizeText, formatDate } from '@/utils/formatDates';
 import type { Lesson } from '@/utils/rolls';
 
 import { FeaturedLessonCard } from './FeaturedLessonCard';
@@ -22,10 +22,7 @@ function NoLessonsState({ home, date, today, onSelectDate }: TeacherDayProps): R
   const { closure, lastSchoolDate } = home;
   const title = t(date === today ? 'rolls.home.noLessonsToday' : 'rolls.home.noLessonsOnDate');
   const message = closure
-    ? t('rolls.home.closureMessage', {
-        name: closure.name,
-        dates: formatDateRange(closure.start_date, closure.end_date),
-      })
+    ? t('rolls.home.closureMessage', { name: closure.name })
     : t('rolls.home.noLessonsMessage');
   const action =
     lastSchoolDate && date <= today

@@ -1,19 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { type CalendarPeriod, getSlotOptions, type TimetableSlot } from '@/services/api/generated';
-import { queryClient } from '@/services/api/queryClient';
+import type { CalendarPeriod } from '@/services/api/generated';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
 import { addDays } from '@/utils/dates';
 import { findLatestLessonDate } from '@/utils/lessons';
 import { getDateRefusalMessage } from '@/utils/rollAccess';
 import { getEarliestTeacherRollDate, getLessonKey, type Lesson } from '@/utils/rolls';
 
-import { combineQueries, type CombinedQuery } from './combineQueries';
+import type { CombinedQuery } from './combineQueries';
+import { useRollSlot } from './useRollSlot';
 import { useTeacherSchedule } from './useTeacherSchedule';
 
 export interface RollLesson {
@@ -21,18 +19,6 @@ export interface RollLesson {
   closures: CalendarPeriod[];
   /** Why the member cannot submit this roll. */
   refusalMessage?: string;
-}
-
-/** Searches the cached timetables, then the queue, which outlasts a slot that has ended. */
-function findStoredSlot(schoolId: string, slotId: string): TimetableSlot | undefined {
-  const { queryKey } = getSlotListOptions(schoolId);
-  const { submissions, drafts } = useRollQueueStore.getState();
-  return [
-    ...queryClient
-      .getQueriesData<TimetableSlot[]>({ queryKey })
-      .flatMap(([, slots]) => slots ?? []),
-    ...[...submissions, ...Object.values(drafts)].map(({ slot }) => slot),
-  ].find(({ id }) => id === slotId);
 }
 
 /** Without requestedDate, the lesson is the slot's latest as of the screen's opening. */
@@ -43,13 +29,8 @@ export function useRollLesson(slotId: string, requestedDate?: string): CombinedQ
   const [openingDate] = useState(today);
   const scheduleQuery = useTeacherSchedule();
   const schedule = scheduleQuery.data;
-  const substitutions = schedule?.substitutions.filter(({ slot_id }) => slot_id === slotId) ?? [];
-  const ownSlot = schedule?.slots.find(({ id }) => id === slotId) ?? substitutions[0]?.slot;
-  const slotQuery = useScreenQuery({
-    ...getSlotOptions({ path: { slot_id: slotId } }),
-    enabled: !ownSlot,
-  });
-  const slot = ownSlot ?? slotQuery.data ?? findStoredSlot(member.school_id, slotId);
+  const slotQuery = useRollSlot(slotId, scheduleQuery);
+  const slot = slotQuery.data;
 
   const lesson = useMemo(() => {
     if (!slot || !schedule) return undefined;
@@ -72,15 +53,14 @@ export function useRollLesson(slotId: string, requestedDate?: string): CombinedQ
       !(getLessonKey(lesson) in drafts),
   );
 
-  const queries = ownSlot ? [scheduleQuery] : [slotQuery, scheduleQuery];
-  if (!lesson || !schedule) return combineQueries<RollLesson>(queries, undefined);
+  if (!lesson || !schedule) return { ...slotQuery, data: undefined };
 
   const isOtherTeachersLesson =
     isTeacher &&
     lesson.slot.teacher_member_id !== member.id &&
-    !substitutions.some(({ date }) => date === lesson.date);
+    !schedule.substitutions.some(({ slot_id, date }) => slot_id === slotId && date === lesson.date);
   let refusalMessage = getDateRefusalMessage(lesson, today, schedule.closures);
   if (isOtherTeachersLesson) refusalMessage = t('rolls.otherTeacher');
   if (isTooOld) refusalMessage ??= t('rolls.tooOld');
-  return combineQueries(queries, { lesson, closures: schedule.closures, refusalMessage });
+  return { ...slotQuery, data: { lesson, closures: schedule.closures, refusalMessage } };
 }

@@ -1,15 +1,16 @@
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { CalendarPeriod, RollSummary } from '@/services/api/generated';
-import { getRecentRollOptions } from '@/services/sync/offlineQueries';
+import { getCachedRoster, getRecentRollOptions } from '@/services/sync/offlineQueries';
 import {
   findUnsavedSubmission,
-  type RollQueueState,
+  type LocalSubmission,
   type SubmissionState,
   useRollQueueStore,
 } from '@/stores/rollQueueStore';
 import { listSchoolWeekDates, type LocalDateTime } from '@/utils/dates';
 import { findPeriod } from '@/utils/lessons';
+import { listEnrollmentsOn } from '@/utils/rollPupils';
 import {
   findRoll,
   getEarliestTeacherRollDate,
@@ -48,6 +49,8 @@ export interface HomeDay {
 
 export interface TeacherHome {
   hasTimetable: boolean;
+  /** Whether today is in no term. */
+  isOutsideTerms: boolean;
   week: HomeDay[];
   closure?: CalendarPeriod;
   lessons: HomeLesson[];
@@ -58,10 +61,16 @@ export interface TeacherHome {
   lastSchoolDate?: string;
 }
 
-interface HomeSources extends Pick<RollQueueState, 'submissions'> {
+interface HomeSources {
+  submissions: LocalSubmission[];
   schedule: TeacherSchedule;
   savedRolls: RollSummary[];
   now: LocalDateTime;
+}
+
+function isClassEmpty({ slot, date }: Lesson): boolean {
+  const roster = getCachedRoster(slot.class_id);
+  return roster !== undefined && listEnrollmentsOn(roster, date).length === 0;
 }
 
 function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
@@ -75,7 +84,7 @@ function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
       timing: getLessonTiming(lesson, now),
       statuses,
       submissionState: submission?.state,
-      isMissing: !statuses && isRollExpected(lesson, schedule.terms, now),
+      isMissing: !statuses && isRollExpected(lesson, schedule.terms, now) && !isClassEmpty(lesson),
       isSubstitution: !schedule.slots.includes(lesson.slot),
     };
   });
@@ -100,6 +109,7 @@ function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
   );
   return {
     hasTimetable: schedule.slots.length + schedule.substitutions.length > 0,
+    isOutsideTerms: !findPeriod(schedule.terms, now.date),
     week: listSchoolWeekDates(date).map((weekDate) => buildHomeDay(sources, weekDate)),
     closure: findPeriod(schedule.closures, date),
     lessons,

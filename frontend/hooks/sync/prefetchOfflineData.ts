@@ -6,19 +6,18 @@ import { getCalendarOptions } from '@/hooks/calendar/useCalendar';
 import { getClassListOptions } from '@/hooks/classes/useClasses';
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
-import {
-  type ClassRoster,
-  listRosterVersionsOptions,
-  type Membership,
-} from '@/services/api/generated';
+import { listRosterVersionsOptions, type Membership } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
-import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
+import {
+  getCachedRoster,
+  getRecentRollOptions,
+  getRosterOptions,
+} from '@/services/sync/offlineQueries';
 import { takesRolls } from '@/utils/rollAccess';
 
 const HOUR_MS = 3_600_000;
 /** A live event or a restart of the app makes the data stale sooner. */
 export const SCHEDULE_STALE_TIME_MS = 3 * HOUR_MS;
-const ROLL_DATA_STALE_TIME_MS = HOUR_MS / 4;
 const CLASS_TIMETABLE_MAX_AGE_MS = 24 * HOUR_MS;
 
 function prefetchSchedule<Data>(options: UseQueryOptions<Data>): Promise<void> {
@@ -26,12 +25,12 @@ function prefetchSchedule<Data>(options: UseQueryOptions<Data>): Promise<void> {
 }
 
 /** Fetches the rosters that changed, deletes those of lost classes, and returns the class ids. */
-async function syncRosters(schoolId: string): Promise<string[]> {
+async function syncRosters(schoolId: string, staleTime: number): Promise<string[]> {
   const options = listRosterVersionsOptions({ query: { school_id: schoolId } });
   const previousVersions = queryClient.getQueryData(options.queryKey)?.items ?? [];
   const { items: versions } = await queryClient.fetchQuery({
     ...options,
-    staleTime: ROLL_DATA_STALE_TIME_MS,
+    staleTime,
     meta: { isRequiredOffline: true },
   });
   const classIds = versions.map(({ class_id }) => class_id);
@@ -42,10 +41,8 @@ async function syncRosters(schoolId: string): Promise<string[]> {
   }
   // In sequence: on a slow network, 50 parallel requests would all time out.
   for (const { class_id, version } of versions) {
-    const rosterOptions = getRosterOptions(schoolId, class_id);
-    if (queryClient.getQueryData<ClassRoster>(rosterOptions.queryKey)?.version === version)
-      continue;
-    await queryClient.fetchQuery({ ...rosterOptions, staleTime: 0 });
+    if (getCachedRoster(class_id)?.version === version) continue;
+    await queryClient.fetchQuery({ ...getRosterOptions(schoolId, class_id), staleTime: 0 });
   }
   return classIds;
 }
@@ -59,18 +56,18 @@ async function prefetchClassTimetables(schoolId: string, classIds: string[]): Pr
   }
 }
 
-/** Sends no request for data that is still fresh. */
-export async function prefetchOfflineData({ id, role, school_id }: Membership): Promise<void> {
+/** Sends no request for fresh data. staleTime applies to the rosters and rolls. */
+export async function prefetchOfflineData(
+  { id, role, school_id }: Membership,
+  staleTime: number,
+): Promise<void> {
   if (!takesRolls(role)) return;
 
   const teacherFilter = { teacher_member_id: id };
   const [classIds] = await Promise.all([
-    syncRosters(school_id),
+    syncRosters(school_id, staleTime),
     prefetchSchedule(getCalendarOptions(school_id)),
-    queryClient.prefetchQuery({
-      ...getRecentRollOptions(school_id),
-      staleTime: ROLL_DATA_STALE_TIME_MS,
-    }),
+    queryClient.prefetchQuery({ ...getRecentRollOptions(school_id), staleTime }),
     ...(role === 'teacher'
       ? [
           prefetchSchedule(getSlotListOptions(school_id, teacherFilter)),

@@ -10,17 +10,20 @@ import { startRollUploader } from '@/services/sync/rollUploader';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { prefetchOfflineData } from './prefetchOfflineData';
+import { prefetchOfflineData, SCHEDULE_STALE_TIME_MS } from './prefetchOfflineData';
 
-/** A check uses the network only after an invalidation, a failure or the data's stale time. */
+/** A check uses the network only for data that is missing, invalidated or hours old. */
 const STALE_CHECK_INTERVAL_MS = 30_000;
+/** Short, because no live event arrives offline or in the background. */
+const RESUMPTION_STALE_TIME_MS = 60_000;
 
 /** Returns a function that stops the prefetching. */
 function startPrefetching(memberships: Membership[]): () => void {
   let intervalId: ReturnType<typeof setInterval> | undefined;
 
-  function prefetchMemberships(): void {
-    Promise.all(memberships.map(prefetchOfflineData)).catch((error: unknown) => {
+  function prefetchMemberships(staleTime: number): void {
+    const prefetches = memberships.map((membership) => prefetchOfflineData(membership, staleTime));
+    Promise.all(prefetches).catch((error: unknown) => {
       // Signing out cancels the queries in flight.
       if (!(error instanceof CancelledError)) reportError(error);
     });
@@ -29,8 +32,11 @@ function startPrefetching(memberships: Membership[]): () => void {
   const unsubscribe = subscribeToActivity((isActive) => {
     clearInterval(intervalId);
     if (!isActive) return;
-    prefetchMemberships();
-    intervalId = setInterval(prefetchMemberships, STALE_CHECK_INTERVAL_MS);
+    prefetchMemberships(RESUMPTION_STALE_TIME_MS);
+    intervalId = setInterval(
+      () => prefetchMemberships(SCHEDULE_STALE_TIME_MS),
+      STALE_CHECK_INTERVAL_MS,
+    );
   });
   return () => {
     unsubscribe();

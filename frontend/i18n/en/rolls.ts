@@ -17,7 +17,7 @@ export const rolls = {
   lateCount_one: '{{count}} late',
   lateCount_other: '{{count}} late',
   hint: {
-    excused: 'Absence already excused',
+    excused: 'Already excused',
     absentAt: { F: 'Absent at {{time}}', M: 'Absent at {{time}}' },
     alsoAbsentAt: { F: 'Also absent at {{time}}', M: 'Also absent at {{time}}' },
     absentOn: { F: 'Absent on {{date}}', M: 'Absent on {{date}}' },
@@ -60,7 +60,7 @@ export const rolls = {
     noLessonsToday: 'No lessons today',
     noLessonsOnDate: 'No lessons on this day',
     noLessonsMessage: 'There is no roll to take.',
-    closureMessage: 'The school is closed: {{name}} ({{dates}}).',
+    closureMessage: 'The school is closed: {{name}}.',
     lastSchoolDay: 'See the last school day',
     noTimetableTitle: 'No lessons yet',
     noTimetableMessage:

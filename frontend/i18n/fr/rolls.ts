@@ -19,9 +19,9 @@ export const rolls: typeof english.rolls = {
   lateCount_one: '{{count}} retard',
   lateCount_other: '{{count}} retards',
   hint: {
-    excused: 'Absence déjà justifiée',
+    excused: 'Absence justifiée',
     absentAt: { F: 'Absente à {{time}}', M: 'Absent à {{time}}' },
-    alsoAbsentAt: { F: 'Déjà absente à {{time}}', M: 'Déjà absent à {{time}}' },
+    alsoAbsentAt: { F: 'Absente à {{time}}', M: 'Absent à {{time}}' },
     absentOn: { F: 'Absente le {{date}}', M: 'Absent le {{date}}' },
   },
   changeDate: 'Changer de date',
@@ -62,7 +62,7 @@ export const rolls: typeof english.rolls = {
     noLessonsToday: 'Pas de cours aujourd’hui',
     noLessonsOnDate: 'Pas de cours ce jour-là',
     noLessonsMessage: 'Il n’y a aucun appel à faire.',
-    closureMessage: 'L’école est fermée : {{name}} ({{dates}}).',
+    closureMessage: 'L’école est fermée : {{name}}.',
     lastSchoolDay: 'Voir le dernier jour de cours',
     noTimetableTitle: 'Pas encore de cours',
     noTimetableMessage:

@@ -15,6 +15,13 @@ import {
 import { queryClient } from '@/services/api/queryClient';
 import { selectLatestRevisions } from '@/utils/rolls';
 
+const UNSYNCED_PAGE: RecentRollPage = {
+  items: [],
+  next_cursor: null,
+  synced_at: new Date(0).toISOString(),
+  is_incremental: false,
+};
+
 export function getRecentRollOptions(schoolId: string): UseQueryOptions<RecentRollPage> {
   const queryKey = listRecentRollsQueryKey({ query: { school_id: schoolId } });
   const getCachedPage = (): RecentRollPage | undefined => queryClient.getQueryData(queryKey);
@@ -35,19 +42,22 @@ export async function cacheSavedRoll(schoolId: string, roll: RollSummary): Promi
   const { queryKey } = getRecentRollOptions(schoolId);
   // A response in flight can predate the roll.
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<RecentRollPage>(
-    queryKey,
-    (page) => page && { ...page, items: selectLatestRevisions([...page.items, roll]) },
-  );
+  queryClient.setQueryData<RecentRollPage>(queryKey, (page = UNSYNCED_PAGE) => ({
+    ...page,
+    items: selectLatestRevisions([...page.items, roll]),
+  }));
+}
+
+export function getCachedRoster(classId: string): ClassRoster | undefined {
+  return queryClient.getQueryData(getClassRosterQueryKey({ path: { class_id: classId } }));
 }
 
 export function getRosterOptions(schoolId: string, classId: string): UseQueryOptions<ClassRoster> {
   const path = { class_id: classId };
-  const queryKey = getClassRosterQueryKey({ path });
   return {
-    queryKey,
+    queryKey: getClassRosterQueryKey({ path }),
     async queryFn({ signal }) {
-      const cachedRoster = queryClient.getQueryData<ClassRoster>(queryKey);
+      const cachedRoster = getCachedRoster(classId);
       if (cachedRoster) {
         const query = { school_id: schoolId, class_id: classId };
         const { data: versions } = await listRosterVersions({ query, signal });

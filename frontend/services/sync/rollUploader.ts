@@ -74,7 +74,7 @@ async function runUploader(uploader: Uploader): Promise<void> {
 
   for (const school_id of schoolIds) {
     void queryClient.invalidateQueries({
-      predicate: (query) => isQueryAffected(query, { school_id, topic: 'rolls' }),
+      predicate: ({ queryKey }) => isQueryAffected(queryKey, { school_id, topic: 'rolls' }),
     });
   }
   if (listQueuedSubmissions().length > 0) {

@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+import type { ApiUser } from './api';
+import { TODAY } from './server';
+
+/** name is as the roll lists it: "DIALLO Fatou". */
+export function getPupilRow(page: Page, name: string) {
+  return page.getByRole('button', { name: new RegExp(`^${name}`) });
+}
+
+/** The number of saved records of each status. */
+export async function countSavedStatuses(user: ApiUser, slot, date = TODAY) {
+  const { items } = await user.get(`/rolls?slot_id=${slot.id}&date=${date}`);
+  const counts = {};
+  for (const { status } of items.flatMap(({ records }) => records)) {
+    counts[status] = (counts[status] ?? 0) + 1;
+  }
+  return counts;
+}
+
+/** Waits until the app has stored the rosters of classCount classes. */
+export function waitForPrefetch(page: Page, classCount = 1) {
+  return page.waitForFunction(
+    (count) =>
+      globalThis.queryClient?.isFetching() === 0 &&
+      Object.keys(localStorage).filter((key) => key.includes('getClassRoster')).length === count,
+    classCount,
+  );
+}

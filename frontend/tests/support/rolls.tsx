@@ -1,0 +1,133 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+
+import { AppProviders } from '@/app/AppProviders';
+import { navigationRef, Stack } from '@/app/navigation/stack';
+import { rollsScreens } from '@/app/screens/rolls/routes';
+import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
+import { useRollSync } from '@/hooks/sync/useRollSync';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { buildAccount, NOW, TODAY } from './accounts';
+import { buildPage, mockApi } from './mockApi';
+import { buildSlot, mockCalendar } from './timetable';
+
+export const LAST_WEEK = '2027-02-18';
+
+/** The pupil's id is firstName. */
+export function buildEnrollment(firstName, overrides = {}) {
+  return {
+    pupil_id: firstName,
+    first_name: firstName,
+    last_name: 'Ba',
+    gender: 'F',
+    start_date: null,
+    end_date: null,
+    ...overrides,
+  };
+}
+
+export function buildRollSummary(overrides = {}) {
+  return {
+    slot_id: 'slot-1',
+    class_id: 'class-1',
+    date: TODAY,
+    start: '10:00',
+    revision: 1,
+    absent_pupil_ids: [],
+    late_pupil_ids: [],
+    ...overrides,
+  };
+}
+
+/** Returns a PUT /rolls handler that echoes the client id. */
+export function createUploadHandler(overrides = {}) {
+  return ({ data }) => [
+    200,
+    {
+      client_id: JSON.parse(data).client_id,
+      outcome: 'applied',
+      submission_outcome: 'applied',
+      approval_reason: null,
+      revision: 1,
+      skipped_pupil_ids: [],
+      ...overrides,
+    },
+  ];
+}
+
+export function listUploads() {
+  return mockApi.history.put.map(({ data }) => JSON.parse(data));
+}
+
+export function mockRollData({
+  slots = [buildSlot()],
+  substitutions = [],
+  closures = [],
+  enrollments = ['Awa', 'Binta', 'Coumba'].map((name) => buildEnrollment(name)),
+  excuses = [],
+  rolls = [],
+} = {}) {
+  const rosterVersion = { class_id: 'class-1', version: JSON.stringify(enrollments) };
+  const ownSlots = slots.filter((slot) => slot.teacher_member_id === 'member-teacher');
+  for (const slot of slots) mockApi.onGet(`/slots/${slot.id}`).reply(200, slot);
+  mockApi.onGet(/^\/slots\?/).reply(200, buildPage(ownSlots));
+  mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
+  mockCalendar({ closures });
+  mockApi.onGet(/^\/classes\?/).reply(200, buildPage([]));
+  mockApi.onGet(/^\/roster-versions/).reply(200, buildPage([rosterVersion]));
+  mockApi.onGet('/classes/class-1/roster').reply(200, { ...rosterVersion, enrollments, excuses });
+  mockApi.onGet(/^\/classes\/class-1\/rolls/).reply(200, buildPage(rolls));
+  mockApi
+    .onGet(/^\/rolls\/recent/)
+    .reply(({ url }) => [
+      200,
+      { ...buildPage(rolls), synced_at: NOW, is_incremental: url.includes('synced_at') },
+    ]);
+}
+
+export function advanceTime(durationMs = 100) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function setOnline(isOnline) {
+  act(() => onlineManager.setOnline(isOnline));
+  await advanceTime();
+}
+
+function RollSync() {
+  useRollSync();
+  return null;
+}
+
+/** Starts on the teacher's Home, or on a blank screen for another role, after the first sync. */
+export async function renderRollScreens(role = 'teacher') {
+  useSessionStore.setState({ account: buildAccount(role), token: `token-${role}` });
+  render(
+    <AppProviders>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs">{() => role === 'teacher' && <TeacherHomeScreen />}</Stack.Screen>
+        {rollsScreens}
+      </Stack.Navigator>
+      <RollSync />
+    </AppProviders>,
+  );
+  await advanceTime();
+  return { user: userEvent.setup() };
+}
+
+export async function openRoll(params = {}) {
+  act(() => navigationRef.navigate('TakeRoll', { slotId: 'slot-1', ...params }));
+  await advanceTime();
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export async function pressButtons(user, ...names) {
+  for (const name of names) {
+    await user.press(getButton(name));
+    await advanceTime();
+  }
+}

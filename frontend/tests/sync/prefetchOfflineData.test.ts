@@ -1,0 +1,76 @@
+import { prefetchOfflineData } from '@/hooks/sync/prefetchOfflineData';
+import { queryClient } from '@/services/api/queryClient';
+import { getCachedRoster, getRecentRollOptions } from '@/services/sync/offlineQueries';
+
+import { buildAccount } from '../support/accounts';
+import { buildPage, mockApi } from '../support/mockApi';
+import { buildEnrollment, buildRollSummary, LAST_WEEK, mockRollData } from '../support/rolls';
+
+/** Returns the requested paths. */
+async function runPrefetch(role = 'teacher') {
+  mockApi.resetHistory();
+  await prefetchOfflineData(buildAccount(role).memberships[0], 60_000);
+  return mockApi.history.get.map(({ url }) => url.split('?')[0]);
+}
+
+async function cacheStaleData(role = 'teacher', data = {}) {
+  mockRollData(data);
+  await runPrefetch(role);
+  await queryClient.invalidateQueries();
+}
+
+it('requests nothing while the data is fresh', async () => {
+  mockRollData();
+  await runPrefetch();
+
+  expect(await runPrefetch()).toEqual([]);
+});
+
+it('requests nothing for a parent', async () => {
+  expect(await runPrefetch('parent')).toEqual([]);
+});
+
+it('does not download an unchanged roster again', async () => {
+  await cacheStaleData();
+
+  expect((await runPrefetch()).filter((path) => path.includes('roster'))).toEqual([
+    '/roster-versions',
+  ]);
+});
+
+it('downloads a roster whose version has changed', async () => {
+  await cacheStaleData();
+  const enrollments = [buildEnrollment('Dieynaba')];
+  mockRollData({ enrollments });
+
+  await runPrefetch();
+
+  expect(getCachedRoster('class-1').enrollments).toEqual(enrollments);
+});
+
+it('deletes the roster of a class that the teacher no longer teaches', async () => {
+  await cacheStaleData();
+  mockApi.onGet(/^\/roster-versions/).reply(200, buildPage([]));
+
+  await runPrefetch();
+
+  expect(getCachedRoster('class-1')).toBeUndefined();
+});
+
+it('merges an incremental response into the cached rolls', async () => {
+  const earlierRoll = buildRollSummary({ date: LAST_WEEK });
+  const changedRoll = buildRollSummary({ revision: 2 });
+  await cacheStaleData('teacher', { rolls: [earlierRoll, buildRollSummary()] });
+  mockRollData({ rolls: [changedRoll] });
+
+  await runPrefetch();
+
+  const { items } = queryClient.getQueryData(getRecentRollOptions('school-1').queryKey);
+  expect(items).toEqual([earlierRoll, changedRoll]);
+});
+
+it('does not download the class timetables again after an admin’s save', async () => {
+  await cacheStaleData('admin');
+
+  expect(await runPrefetch('admin')).not.toContain('/slots');
+});
