@@ -89,7 +89,7 @@ export function SmsParentsSheet({
             )}
             <Button
               label={t('members.smsParents.confirm')}
-              isBusy={creation.isPending}
+              isBusy={creation.isPending || preview.isFetching}
               isDisabled={count === 0}
               onPress={() =>
                 creation.mutate({ body: { ...scope, confirmed_phones: confirmedPhones } })

@@ -20,7 +20,7 @@ export const settings = {
   themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
   switchMembership: 'Switch school or role',
   joinAnother: 'Join or create a school',
-  joinAnotherDescription: 'Or enter a code for another child or role',
+  joinAnotherDescription: 'Or add a child or a role',
   version: 'Nipo {{version}}',
   school: {
     title: 'School details',

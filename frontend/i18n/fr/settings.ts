@@ -22,7 +22,7 @@ export const settings: typeof english.settings = {
   themes: { system: 'Comme le téléphone', light: 'Claire', dark: 'Sombre' },
   switchMembership: 'Changer d’école ou de rôle',
   joinAnother: 'Rejoindre ou créer une école',
-  joinAnotherDescription: 'Ou saisir un code pour un autre enfant ou un autre rôle',
+  joinAnotherDescription: 'Ou ajouter un enfant, un rôle',
   version: 'Nipo {{version}}',
   school: {
     title: 'Fiche de l’école',
@@ -43,7 +43,7 @@ export const settings: typeof english.settings = {
       'Les appels non envoyés restent sur ce téléphone. L’école ne les recevra qu’à votre prochaine connexion ici.',
   },
   deletion: {
-    label: 'Faire supprimer mes données',
+    label: 'Supprimer mes données',
     effects: {
       access: {
         title: 'Votre accès prend fin aussitôt',

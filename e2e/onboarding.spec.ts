@@ -1,0 +1,90 @@
+import { generateEmail, readSignInCode, signInUser } from './support/api';
+import {
+  fillField,
+  getVisibleText,
+  openTab,
+  pickDateTime,
+  pressButton,
+  selectOption,
+} from './support/device';
+import { createSchool, inviteMember } from './support/factories';
+import { expect, test } from './support/fixtures';
+import {
+  createSchoolWithFamilies,
+  openSettingsRow,
+  readInviteCode,
+  submitInviteCode,
+} from './support/members';
+
+test('a new user creates a school and becomes its admin', async ({ openApp, server }) => {
+  const email = generateEmail();
+  const page = await openApp();
+  await pressButton(page, 'Continue with account');
+  await fillField(page, 'Email address', email);
+  await pressButton(page, 'Send code');
+  await getVisibleText(page, 'Check your email').waitFor();
+  await fillField(page, 'Sign-in code', await readSignInCode(server, email));
+  await pressButton(page, 'Sign in');
+
+  await pressButton(page, /^Create school/);
+  await fillField(page, 'School name', 'Collège Baobab');
+  await fillField(page, 'Your name', 'Abdou Sarr');
+  await selectOption(page, 'Country', 'Senegal');
+  await fillField(page, 'City', 'Thiès');
+  await pickDateTime(page, 'First day of term', '2027-01-04');
+  await pickDateTime(page, 'Last day of term', '2027-03-27');
+  await pressButton(page, 'Create school');
+
+  await expect(getVisibleText(page, 'Add your first class')).toBeVisible();
+  await openTab(page, 'Settings');
+  await expect(getVisibleText(page, /^Administrator$/)).toBeVisible();
+});
+
+test('an invite code admits its first user and refuses the second', async ({ openApp, server }) => {
+  const { admin } = await createSchool(server);
+  const adminPage = await openApp({ user: admin });
+  await openSettingsRow(adminPage, 'Members');
+  await pressButton(adminPage, 'Invite someone');
+  await pressButton(adminPage, /^Teacher/);
+  const code = await readInviteCode(adminPage);
+
+  const firstPage = await openApp({ user: await signInUser(server) });
+  await submitInviteCode(firstPage, code.toLowerCase(), 'Mariama Ndiaye');
+  await expect(firstPage.getByRole('tab', { name: 'Timetable' })).toBeVisible();
+  const secondPage = await openApp({ user: await signInUser(server) });
+  await submitInviteCode(secondPage, code, 'Paul Mendy');
+
+  await expect(getVisibleText(secondPage, 'Code invalid or used')).toBeVisible();
+});
+
+test('a parent adds a child with a second code', async ({ openApp, server }) => {
+  const { admin, school, pupils } = await createSchoolWithFamilies(server);
+  const { user } = await inviteMember(admin, school, 'parent', 'Awa Sy');
+  const role = { school_id: school.id, role: 'parent' };
+  const member = await admin.post('/members', { ...role, pupil_ids: [pupils[3].id] });
+  const { code } = await admin.post('/invites', { ...role, member_id: member.id });
+  const page = await openApp({ user });
+
+  await openSettingsRow(page, 'Join or create a school');
+  await submitInviteCode(page, code, 'Awa Sy');
+
+  await expect(getVisibleText(page, 'Moussa')).toBeVisible();
+});
+
+test('an admin joins another school and switches back', async ({ openApp, server }) => {
+  const { admin } = await createSchool(server);
+  const other = await createSchool(server, { name: 'Lycée du Fleuve' });
+  const { code } = await other.admin.post('/invites', {
+    school_id: other.school.id,
+    role: 'teacher',
+  });
+  const page = await openApp({ user: admin });
+
+  await openSettingsRow(page, 'Join or create a school');
+  await submitInviteCode(page, code, 'Abdou Sarr');
+  await expect(page.getByRole('tab', { name: 'Timetable' })).toBeVisible();
+  await openSettingsRow(page, 'Switch school or role');
+  await page.getByRole('radio', { name: 'Collège Baobab' }).click();
+
+  await expect(getVisibleText(page, 'Add your first class')).toBeVisible();
+});

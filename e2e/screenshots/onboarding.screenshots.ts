@@ -1,0 +1,34 @@
+import { signInUser } from '../support/api';
+import { getVisibleText, pressButton } from '../support/device';
+import { submitInviteCode } from '../support/members';
+import { captureScreen, navigateTo, test } from '../support/screenshots';
+
+test('join school', async ({ openApp, server }) => {
+  const page = await openApp({ user: await signInUser(server) });
+  await captureScreen(page, 'join-school');
+
+  await pressButton(page, 'Account');
+  await captureScreen(page, 'join-school.account');
+  await pressButton(page, 'Delete my account');
+  await captureScreen(page, 'join-school.delete-account');
+  await pressButton(page, 'Cancel');
+
+  await submitInviteCode(page, 'K7M4XR', 'Paul Mendy');
+  await getVisibleText(page, 'Code invalid or used').waitFor();
+  await captureScreen(page, 'join-school.invalid');
+});
+
+test('create school and privacy', async ({ openApp, server }) => {
+  const page = await openApp({ user: await signInUser(server) });
+  await pressButton(page, /^Create school/);
+  await captureScreen(page, 'create-school');
+
+  await pressButton(page, /^Country:/);
+  await captureScreen(page, 'create-school.country');
+  await page.getByRole('radio', { name: 'Democratic Republic of the Congo' }).click();
+  await pressButton(page, 'Create school');
+  await captureScreen(page, 'create-school.invalid');
+
+  await navigateTo(page, 'Privacy');
+  await captureScreen(page, 'privacy');
+});

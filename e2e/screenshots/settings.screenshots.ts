@@ -1,0 +1,56 @@
+import { getVisibleText, openTab, pressButton } from '../support/device';
+import { createSchool, createStaffedSchool, inviteMember } from '../support/factories';
+import { openSettingsRow } from '../support/members';
+import { captureLoadStates, captureScreen, test } from '../support/screenshots';
+
+for (const role of ['admin', 'teacher', 'official', 'parent']) {
+  test(`settings of the ${role}`, async ({ openApp, server }) => {
+    const { admin, school } = await createSchool(server);
+    const { user } = await inviteMember(admin, school, role, 'Mariama Ndiaye');
+    const page = await openApp({ user });
+    await openTab(page, 'Settings');
+    await captureScreen(page, `settings.${role}`);
+  });
+}
+
+test('settings sheets', async ({ openApp, server }) => {
+  const { admin, school } = await createSchool(server, {
+    name: 'Collège d’enseignement moyen Cheikh Ahmadou Bamba de Touba',
+    display_name: 'Marie-Joséphine Ndèye Aïssatou Bineta Diallo Ndiaye Sarr Sow',
+  });
+  const { code } = await admin.post('/invites', { school_id: school.id, role: 'parent' });
+  await admin.post('/invites/redeem', { code, display_name: 'Marie Diallo' });
+  const page = await openApp({ user: admin });
+
+  for (const [title, name] of [
+    ['Edit your profile', 'profile'],
+    ['Switch school or role', 'switch'],
+    ['Language', 'language'],
+    ['Appearance', 'theme'],
+  ]) {
+    await openSettingsRow(page, title);
+    await captureScreen(page, `settings.${name}`);
+    await pressButton(page, 'Close');
+  }
+  await getVisibleText(page, /^Nipo \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings.account');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings.sign-out');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /^School details/);
+  await captureScreen(page, 'school-details');
+});
+
+test('request deletion', async ({ openApp, server }) => {
+  const { admin, teacher } = await createStaffedSchool(server, 0);
+  const teacherPage = await openApp({ user: teacher });
+  await openSettingsRow(teacherPage, 'Request data deletion');
+  await captureScreen(teacherPage, 'request-deletion');
+  await pressButton(teacherPage, 'Request data deletion');
+  await captureScreen(teacherPage, 'request-deletion.confirm');
+
+  const adminPage = await openApp({ user: admin });
+  await openSettingsRow(adminPage, 'Request data deletion');
+  await captureScreen(adminPage, 'request-deletion.last-admin');
+  await captureLoadStates(adminPage, 'request-deletion');
+});

@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, openTab, pressButton } from './device';
+import { createClass, createPupil, createSchool } from './factories';
+import type { Server } from './server';
+
+/** Fatou and Omar share a parent_phone, Khady has her own and Moussa has none. */
+export async function createSchoolWithFamilies(server: Server) {
+  const { admin, school } = await createSchool(server);
+  const classGroup = await createClass(admin, school);
+  const pupils = [];
+  for (const overrides of [
+    { parent_phone: '77 123 45 67' },
+    { first_name: 'Omar', gender: 'M', parent_phone: '77 123 45 67' },
+    { first_name: 'Khady', last_name: 'Cissé', parent_phone: '78 111 22 33' },
+    { first_name: 'Moussa', last_name: 'Sy', gender: 'M' },
+  ]) {
+    pupils.push(await createPupil(admin, classGroup, overrides));
+  }
+  return { admin, school, classGroup, pupils };
+}
+
+export async function openSettingsRow(page: Page, title: string) {
+  await openTab(page, 'Settings');
+  await pressButton(page, new RegExp(`^${title}`));
+}
+
+/** Reads the open invite sheet. */
+export async function readInviteCode(page: Page) {
+  return page.getByRole('img', { name: /^Invite code/ }).textContent();
+}
+
+export async function submitInviteCode(page: Page, code: string, displayName: string) {
+  await fillField(page, 'Invite code', code);
+  await fillField(page, 'Your name', displayName);
+  await pressButton(page, 'Join');
+}
