@@ -13,3 +13,5 @@ threads = MAX_SOCKET_COUNT + HTTP_THREAD_COUNT
 worker_connections = 2 * threads
 # An open socket never finishes by itself, so a restart waits this many seconds.
 graceful_timeout = 5
+# Its default path, in the home directory, would be shared by every server process.
+control_socket_disable = True

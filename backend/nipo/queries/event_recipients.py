@@ -20,6 +20,7 @@ _SELECT_CLASS_TEACHER_IDS = union_all(
     .join(School, School.id == Substitution.school_id)
     .where(
         _IS_CLASS_SLOT,
+        Substitution.school_id == bindparam("school_id"),
         Substitution.date >= SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS),
     ),
 )
