@@ -1,23 +1,15 @@
-import { generateEmail, readSignInCode } from './support/api';
+import { generateEmail } from './support/api';
 import { fillField, getVisibleText, pressButton } from './support/device';
 import { createSchool, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { countSavedStatuses, getPupilRow } from './support/rolls';
-
-async function signIn(page, server, email: string) {
-  await pressButton(page, 'Continue with account');
-  await fillField(page, 'Email address', email);
-  await pressButton(page, 'Send code');
-  await page.getByRole('textbox', { name: 'Sign-in code' }).waitFor();
-  await fillField(page, 'Sign-in code', await readSignInCode(server, email));
-  await pressButton(page, 'Sign in');
-}
+import { completeSignIn } from './support/signIn';
 
 test('a pupil link survives sign-in and has Home beneath it', async ({ server, openApp }) => {
   const { teacher, pupils } = await createStaffedSchool(server, 1);
   const page = await openApp({ path: `/pupils/${pupils[0].id}` });
 
-  await signIn(page, server, teacher.email);
+  await completeSignIn(page, server, teacher.email);
 
   await expect(page.getByRole('heading', { name: 'Aïssatou Ba' })).toBeVisible();
   await pressButton(page, 'Back');
@@ -29,7 +21,7 @@ test('a new user joins a school from an invite link', async ({ server, openApp }
   const { code } = await admin.post('/invites', { school_id: school.id, role: 'teacher' });
   const page = await openApp({ path: `/invites/${code}` });
 
-  await signIn(page, server, generateEmail());
+  await completeSignIn(page, server, generateEmail());
   await expect(page.getByRole('textbox', { name: 'Invite code' })).toHaveValue(code);
   await fillField(page, 'Your name', 'Mariama Ndiaye');
   await pressButton(page, 'Join');

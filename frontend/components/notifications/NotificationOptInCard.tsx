@@ -18,7 +18,7 @@ export function NotificationOptInCard(): ReactElement | null {
   if (isOptedIn !== undefined || !isAlertRecipient(membership)) return null;
 
   return (
-    <Card shape="row" className="gap-3">
+    <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconCircle name="notifications" />
         <View className="flex-1">

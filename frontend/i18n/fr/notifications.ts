@@ -8,7 +8,7 @@ export const notifications: typeof english.notifications = {
     disabledWithSms: 'Désactivées. Les alertes arrivent par SMS.',
     denied: 'Bloquées dans les réglages du téléphone',
   },
-  optInTitle: 'Le savoir tout de suite',
+  optInTitle: 'Ne manquez aucune alerte',
   explanation: {
     admin: 'Recevez une notification quand les absences d’un élève déclenchent une alerte.',
     parent: 'Recevez une notification si votre enfant manque plusieurs cours.',
