@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from sqlalchemy import distinct, exists, func, or_, select
 
+from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll
 from nipo.queries.caller import Caller
 from nipo.queries.report_scope import (
@@ -71,14 +72,15 @@ def get_gender_analysis(caller: Caller, query: PeriodReportQuery) -> GenderAnaly
 
     classes = []
     for class_id, school_id, name, has_started in fetch_report_rows(_SELECT_CLASSES, dates):
+        school = schools_by_id[school_id]
         # A class's first pupils have no start date, which would list it in every earlier period.
-        is_active = has_started or periods[school_id].next_date is None
+        is_active = has_started or dates[school_id].end_date >= get_today(school.timezone)
         if class_id in counts or (is_active and class_id in group_sizes):
             girls_count, boys_count = group_sizes.get(class_id, (0, 0))
             classes.append(
                 ClassGenderRatesResponse.from_counts(
                     counts.get(class_id, GenderCounts()),
-                    schools_by_id[school_id].gap_flag_pts,
+                    school.gap_flag_pts,
                     class_id=class_id,
                     class_name=name,
                     girls_count=girls_count,

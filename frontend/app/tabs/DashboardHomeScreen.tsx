@@ -16,6 +16,7 @@ import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { setActiveMember } from '@/stores/sessionStore';
 import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { getGreetingName } from '@/utils/names';
 import { formatSyncSubtitle } from '@/utils/reports';
 
 export function DashboardHomeScreen(): ReactElement {
@@ -26,7 +27,7 @@ export function DashboardHomeScreen(): ReactElement {
   const today = useSchoolToday();
   const query = useDashboard(school.id);
   const subtitle = query.data?.setup
-    ? t('dashboard.welcome', { name: membership.display_name })
+    ? t('dashboard.welcome', { name: getGreetingName(membership.display_name) })
     : formatSyncSubtitle(query.dataUpdatedAt, capitalizeText(formatDate(today, 'short')));
 
   function openAlerts(): void {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 
 // Columns have a fixed width, which limits how far their text can grow.
-const CELL_CLASSES = 'w-[72px] items-end';
+const CELL_CLASSES = 'w-[76px] items-end';
 const CELL_FONT_SCALE = 1.2;
 
 export function TableHeader({
@@ -52,13 +52,14 @@ export function TableRow({
   const props = {
     'aria-label': accessibilityLabel,
     className: clsx(
-      'my-0.5 min-h-12 flex-row items-center rounded-button px-3 py-1.5',
+      'my-0.5 min-h-12 flex-row flex-wrap content-center items-center rounded-button px-3 py-1.5',
       isFlagged ? 'bg-danger/10' : 'bg-transparent',
     ),
   };
   const content = (
     <>
-      <View className="flex-1">
+      {/* A long title with no subtitle takes a line of its own, above the cells. */}
+      <View className={subtitle ? 'flex-1' : 'max-w-full'}>
         <View className="flex-row items-center gap-0.5">
           <Text weight="semibold" className="shrink">
             {title}
@@ -67,7 +68,7 @@ export function TableRow({
         </View>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
-      {children}
+      <View className="ml-auto flex-row items-center">{children}</View>
     </>
   );
   return onPress ? (

@@ -10,6 +10,22 @@ import type { Dashboard, School } from '@/services/api/generated';
 import { formatPercentage, formatRate } from '@/utils/formatNumbers';
 import { formatAbsentPupils, formatAttendanceTitle } from '@/utils/reports';
 
+interface RollCountBadgeProps {
+  takenCount: number;
+  expectedCount: number;
+}
+
+function RollCountBadge({ takenCount, expectedCount }: RollCountBadgeProps): ReactElement {
+  const { t } = useTranslation();
+  if (expectedCount === 0) return <Badge label={t('dashboard.noRollDue')} />;
+  return (
+    <Badge
+      label={t('dashboard.rollsTaken', { count: takenCount, expectedCount })}
+      tone={takenCount < expectedCount ? 'warning' : 'success'}
+    />
+  );
+}
+
 interface AttendanceCardProps {
   school: School;
   dashboard: Dashboard;
@@ -19,13 +35,9 @@ export function AttendanceCard({ school, dashboard }: AttendanceCardProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = formatAttendanceTitle(dashboard.date, useSchoolToday(school.id));
-  const { attendance_rate, taken_roll_count, expected_roll_count } = dashboard;
+  const { attendance_rate } = dashboard;
   const absences = formatAbsentPupils(dashboard);
   const threshold = t('dashboard.alertThreshold', { rate: formatPercentage(school.risk_rate_pct) });
-  const rolls = t('dashboard.rollsTaken', {
-    count: taken_roll_count,
-    expectedCount: expected_roll_count,
-  });
 
   return (
     <Card outline="primary">
@@ -33,18 +45,16 @@ export function AttendanceCard({ school, dashboard }: AttendanceCardProps): Reac
         <Text variant="section" role="heading" className="shrink">
           {title}
         </Text>
-        {expected_roll_count > 0 && (
-          <Touchable
-            accessibilityHint={t('dashboard.openMissingRolls')}
-            className="min-h-12 max-w-[50%] justify-center"
-            onPress={() => navigation.navigate('MissingRolls', { schoolId: school.id })}
-          >
-            <Badge
-              label={rolls}
-              tone={taken_roll_count < expected_roll_count ? 'warning' : 'success'}
-            />
-          </Touchable>
-        )}
+        <Touchable
+          accessibilityHint={t('dashboard.openMissingRolls')}
+          className="min-h-12 max-w-[55%] justify-center"
+          onPress={() => navigation.navigate('MissingRolls', { schoolId: school.id })}
+        >
+          <RollCountBadge
+            takenCount={dashboard.taken_roll_count}
+            expectedCount={dashboard.expected_roll_count}
+          />
+        </Touchable>
       </View>
       <Touchable
         aria-label={`${title}: ${formatRate(attendance_rate)}. ${absences}. ${threshold}`}

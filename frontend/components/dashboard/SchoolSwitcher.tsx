@@ -11,7 +11,7 @@ interface SchoolSwitcherProps {
   onChange: (membership: Membership) => void;
 }
 
-/** Selects among the schools where the user has the active role. Hidden when there is only one. */
+/** Selects among an official's schools. Hidden for other roles, and for a single school. */
 export function SchoolSwitcher({
   label,
   schoolId,
@@ -20,8 +20,8 @@ export function SchoolSwitcher({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const activeRole = useMembership().role;
-  const memberships = useAccount().memberships.filter(({ role }) => role === activeRole);
-  if (memberships.length < 2) return null;
+  const memberships = useAccount().memberships.filter(({ role }) => role === 'official');
+  if (activeRole !== 'official' || memberships.length < 2) return null;
 
   function selectSchool(selectedId: string): void {
     const membership = memberships.find(({ school_id }) => school_id === selectedId);

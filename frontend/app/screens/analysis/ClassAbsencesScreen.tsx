@@ -20,7 +20,7 @@ import {
 } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type ClassAbsences, getClassAbsencesOptions } from '@/services/api/generated';
-import { formatNumber, formatRate } from '@/utils/formatNumbers';
+import { formatNumber, formatRate, MISSING_VALUE } from '@/utils/formatNumbers';
 import { formatSyncSubtitle, type PeriodSelection } from '@/utils/reports';
 
 const SKELETON = (
@@ -45,7 +45,7 @@ export function ClassAbsencesScreen({ route }: ScreenProps<'ClassAbsences'>): Re
           <Metric label={t('dashboard.attendance')} value={formatRate(absences.attendance_rate)} />
           <Metric
             label={t('analysis.absences.title')}
-            value={formatNumber(absences.absent_count)}
+            value={absences.days.length > 0 ? formatNumber(absences.absent_count) : MISSING_VALUE}
           />
         </MetricRow>
         <SegmentedTabs

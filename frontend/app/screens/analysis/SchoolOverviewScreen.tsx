@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
@@ -14,6 +15,8 @@ export function SchoolOverviewScreen({
   navigation,
   route,
 }: ScreenProps<'SchoolOverview'>): ReactElement {
+  // Re-renders the subtitle when the language changes.
+  useTranslation();
   const { schoolId, selection = { period: 'term' } } = route.params;
   const school = useSchool(schoolId);
   const query = useDashboard(schoolId);
