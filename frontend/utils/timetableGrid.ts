@@ -13,7 +13,7 @@ export interface GridScale {
 const HOUR_MINUTES = 60;
 const LAST_MINUTE_OF_DAY = 24 * HOUR_MINUTES - 1;
 const MIN_PERIOD_MINUTES = 30;
-const PERIOD_HEIGHT = 56;
+const PERIOD_HEIGHT = 60;
 const DEFAULT_START_HOUR = 8;
 const DEFAULT_END_HOUR = 17;
 

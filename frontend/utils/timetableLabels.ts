@@ -4,17 +4,25 @@ import { formatNumber } from './formatNumbers';
 import { type GridCell, sumHours } from './timetableGrid';
 
 const MAX_WORD_LENGTH = 5;
+const MAX_LABEL_LENGTH = 20;
 
-/** Shortens each word that is wider than a grid column: "Histoire-Géo" gives "Hist. Géo". */
+function abbreviateWord(word: string): string {
+  const letters = [...word];
+  return letters.length > MAX_WORD_LENGTH
+    ? `${letters.slice(0, MAX_WORD_LENGTH - 1).join('')}.`
+    : word;
+}
+
+/** Fits a grid cell: "Histoire-Géo" gives "Hist. Géo", and a long title gives its initials. */
 export function abbreviateLabel(label: string): string {
-  const words = label.split(/[\s/-]+/).map((word) => [...word]);
-  return words
-    .map((letters) =>
-      letters.length > MAX_WORD_LENGTH
-        ? `${letters.slice(0, MAX_WORD_LENGTH - 1).join('')}.`
-        : letters.join(''),
-    )
-    .join(' ');
+  const words = label.split(/[\s/-]+/);
+  const initials = words.filter((word) => word.length > 2).map(([initial]) => initial);
+  return label.length > MAX_LABEL_LENGTH && initials.length > 2
+    ? initials
+        .slice(0, MAX_WORD_LENGTH - 1)
+        .join('')
+        .toUpperCase()
+    : words.map(abbreviateWord).join(' ');
 }
 
 /** A room that is wider than a grid column keeps its last word: "Salle 12" gives "S12". */

@@ -45,7 +45,7 @@ export function ApprovalCard({
       </View>
       {reason ? (
         <Notice
-          icon={reason === 'late' ? 'time' : 'git-compare'}
+          icon={reason === 'late' ? 'time' : 'people'}
           tone="warning"
           message={t(`approvals.reason.${reason}`)}
         />

@@ -32,28 +32,30 @@ export function RollHistoryEntry({ submission }: { submission: RollSubmission })
   const authorName = submission.author_name ?? t('common.formerMember');
 
   return (
-    <View className="flex-row gap-3 pb-2">
-      <IconCircle {...EVENT_ICONS[eventName]} size={36} />
-      <View className="flex-1">
-        <Text variant="row">{t(`approvals.history.event.${eventName}`)}</Text>
-        <Text variant="secondary">{`${authorName} · ${formatInstant(submission.created_at, timezone)}`}</Text>
-        {decidedAt ? (
-          <Text variant="secondary">
-            {t(`approvals.history.${eventName === 'rejected' ? 'rejectedBy' : 'approvedBy'}`, {
-              name: submission.decided_by_name ?? t('common.formerMember'),
-              time: formatInstant(decidedAt, timezone),
-            })}
-          </Text>
-        ) : null}
-        {changes.length > 0 && (
-          <Card shape="row" className="mt-2">
-            <RollChangeList changes={changes} />
-          </Card>
-        )}
-        {changes.length === 0 && eventName === 'taken' && (
-          <Text className="mt-1">{t('approvals.history.allPresent')}</Text>
-        )}
+    <View className="gap-2 pb-2">
+      <View className="flex-row gap-3">
+        <IconCircle {...EVENT_ICONS[eventName]} size={36} />
+        <View className="flex-1">
+          <Text variant="row">{t(`approvals.history.event.${eventName}`)}</Text>
+          <Text variant="secondary">{`${authorName} · ${formatInstant(submission.created_at, timezone)}`}</Text>
+          {decidedAt ? (
+            <Text variant="secondary">
+              {t(`approvals.history.${eventName === 'rejected' ? 'rejectedBy' : 'approvedBy'}`, {
+                name: submission.decided_by_name ?? t('common.formerMember'),
+                time: formatInstant(decidedAt, timezone),
+              })}
+            </Text>
+          ) : null}
+          {changes.length === 0 && eventName === 'taken' && (
+            <Text className="mt-1">{t('approvals.history.allPresent')}</Text>
+          )}
+        </View>
       </View>
+      {changes.length > 0 && (
+        <Card shape="row">
+          <RollChangeList changes={changes} />
+        </Card>
+      )}
     </View>
   );
 }

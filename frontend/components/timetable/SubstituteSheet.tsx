@@ -17,7 +17,9 @@ import { object, string } from '@/utils/validation';
 
 import { TeacherField } from './TeacherField';
 
-const FUTURE_MONTH_COUNT = 3;
+const MAX_DATE_COUNT = 8;
+// Longer than the closure between two school years.
+const FUTURE_MONTH_COUNT = 6;
 
 interface SubstituteSheetProps {
   slot: TimetableSlot;
@@ -34,7 +36,7 @@ export function SubstituteSheet({ slot, onClose }: SubstituteSheetProps): ReactE
     getEarliestTeacherRollDate(today),
     addMonths(today, FUTURE_MONTH_COUNT),
     closures,
-  );
+  ).slice(0, MAX_DATE_COUNT);
   // The closures can load after the form is initialized, so the default stays outside its values.
   const defaultDate = dates.find((date) => date >= today) ?? '';
 

@@ -12,7 +12,7 @@ import { getGridScale, type GridCell, type GridScale, listFreeCells } from '@/ut
 
 import { FreeCell, GRID_MAX_FONT_SCALE, LessonCell } from './GridCells';
 
-const CELL_TONES: Tone[] = ['accent', 'success', 'info', 'warning', 'danger', 'muted'];
+const CELL_TONES: Tone[] = ['accent', 'success', 'info', 'warning', 'muted'];
 
 function WeekdayHeader({ currentWeekday }: { currentWeekday: number }): ReactElement {
   return (

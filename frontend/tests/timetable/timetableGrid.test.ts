@@ -40,6 +40,7 @@ it('ends the last free cell before midnight', () => {
 it.each([
   ['Mathématiques', 'Math.'],
   ['Histoire-Géo', 'Hist. Géo'],
+  ['Sciences de la vie et de la Terre', 'SVT'],
   ['6e A', '6e A'],
 ])('abbreviates the label %s as %s', (label, expectedLabel) => {
   expect(abbreviateLabel(label)).toBe(expectedLabel);

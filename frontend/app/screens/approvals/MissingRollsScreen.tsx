@@ -40,16 +40,6 @@ export function MissingRollsScreen({ route }: ScreenProps<'MissingRolls'>): Reac
           onChange={setView}
         />
         <ChipRow>
-          {teacher && view === 'day' && (
-            <Chip
-              isSelected
-              role="button"
-              label={teacherName}
-              accessibilityLabel={t('approvals.missing.clearTeacher', { name: teacherName })}
-              trailingIcon="close"
-              onPress={() => setTeacher(undefined)}
-            />
-          )}
           {PERIODS.map((value) => (
             <Chip
               key={value}
@@ -59,6 +49,18 @@ export function MissingRollsScreen({ route }: ScreenProps<'MissingRolls'>): Reac
             />
           ))}
         </ChipRow>
+        {teacher && view === 'day' && (
+          <ChipRow>
+            <Chip
+              isSelected
+              role="button"
+              label={teacherName}
+              accessibilityLabel={t('approvals.missing.clearTeacher', { name: teacherName })}
+              trailingIcon="close"
+              onPress={() => setTeacher(undefined)}
+            />
+          </ChipRow>
+        )}
       </View>
       {view === 'day' ? (
         <MissingRollsByDay filter={filter} teacherMemberId={teacher?.teacher_member_id} />

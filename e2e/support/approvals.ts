@@ -1,0 +1,18 @@
+import { buildRollPayload, createStaffedSchool } from './factories';
+import type { Server } from './server';
+
+export const LATE_ROLL_DATE = '2027-02-11';
+export const CONFLICTING_ROLL_DATE = '2027-02-18';
+
+/** A school in which one late roll and one conflicting roll await approval. */
+export async function createSchoolWithPendingRolls(server: Server) {
+  const staffedSchool = await createStaffedSchool(server, 6);
+  const { admin, teacher, slot, pupils } = staffedSchool;
+  await teacher.put('/rolls', buildRollPayload(slot, LATE_ROLL_DATE, pupils, [pupils[2]]));
+  await admin.put('/rolls', buildRollPayload(slot, CONFLICTING_ROLL_DATE, pupils, [pupils[0]]));
+  await teacher.put('/rolls', {
+    ...buildRollPayload(slot, CONFLICTING_ROLL_DATE, pupils, [pupils[1]]),
+    base_revision: 0,
+  });
+  return staffedSchool;
+}
