@@ -1,4 +1,5 @@
 import { fillField, getVisibleText, pickDateTime, pressButton } from './support/device';
+import { buildRollPayload, createSlot } from './support/factories';
 import { createFamily } from './support/families';
 import { expect, test } from './support/fixtures';
 import { navigateTo } from './support/screenshots';
@@ -39,7 +40,7 @@ test('a parent’s note excuses an absence once an admin accepts it', async ({ s
   await expect(parentPage.getByText(/^Unexcused$/)).toHaveCount(0);
 });
 
-test('an admin excuses a period, which clears the risk, and undoes it', async ({
+test('an admin excuses a range, which clears the risk, and undoes it', async ({
   server,
   openApp,
 }) => {
@@ -48,19 +49,22 @@ test('an admin excuses a period, which clears the risk, and undoes it', async ({
   await expect(getVisibleText(page, 'Absent 2 school days in a row.')).toBeVisible();
 
   await pressButton(page, 'Add excuse');
-  await page.getByRole('radio', { name: 'A period' }).click();
+  await page.getByRole('radio', { name: 'Longer' }).click();
   await pickDateTime(page, 'First day', '2027-02-18');
   await pressButton(page, 'Mark as excused');
   await expect(getVisibleText(page, '2 lessons missed out of 2.')).toBeVisible();
 
-  await pressButton(page, 'Undo excuse');
+  await pressButton(page, 'Thursday 18 February: Excused');
+  await page.getByRole('dialog').getByRole('button', { name: 'Undo excuse' }).click();
   await expect(getVisibleText(page, 'It covers 18 Feb – 25 Feb.')).toBeVisible();
   await pressButton(page, 'Undo excuse');
   await expect(page.getByText(/^Unexcused$/)).toHaveCount(2);
 });
 
 test('an absence keeps its date on a phone set to UTC−5', async ({ server, openApp }) => {
-  const { parent, child } = await createFamily(server, ['2027-01-28']);
+  const { admin, parent, child, classGroup, teacherMember } = await createFamily(server, []);
+  const wednesdaySlot = await createSlot(admin, classGroup, teacherMember, { weekday: 3 });
+  await admin.put('/rolls', buildRollPayload(wednesdaySlot, '2027-01-27', [child], [child]));
 
   const page = await openApp({
     user: parent,
@@ -68,7 +72,7 @@ test('an absence keeps its date on a phone set to UTC−5', async ({ server, ope
     timezoneId: 'America/Bogota',
   });
 
-  await expect(getVisibleText(page, 'Thu 28 Jan')).toBeVisible();
+  await expect(getVisibleText(page, 'Wed 27 Jan')).toBeVisible();
 });
 
 test('removing a link removes the child from the parent’s phone', async ({ server, openApp }) => {

@@ -81,7 +81,7 @@ test('excuse form for a parent', async ({ openApp, demoUsers }) => {
   await pressButton(page, 'Explain an absence');
   await captureScreen(page, 'excuse-form.parent');
 
-  await page.getByRole('radio', { name: 'A period' }).click();
+  await page.getByRole('radio', { name: 'Longer' }).click();
   await pressButton(page, 'Send to the school');
   await getVisibleText(page, 'Choose a reason').waitFor();
   await captureScreen(page, 'excuse-form.invalid');

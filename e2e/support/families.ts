@@ -3,7 +3,8 @@ import type { Server } from './server';
 
 /** Aïssatou Ba, absent on absenceDates, with her parent and her classmate Ibrahima Ba. */
 export async function createFamily(server: Server, absenceDates: string[], thresholds = {}) {
-  const { admin, school, pupils, slot } = await createStaffedSchool(server, 2);
+  const staffedSchool = await createStaffedSchool(server, 2);
+  const { admin, school, pupils, slot } = staffedSchool;
   await admin.patch(`/schools/${school.id}`, thresholds);
   const [child, classmate] = pupils;
   const { user: parent, member } = await inviteMember(admin, school, 'parent', 'Khady Ba');
@@ -11,5 +12,5 @@ export async function createFamily(server: Server, absenceDates: string[], thres
   for (const date of absenceDates) {
     await admin.put('/rolls', buildRollPayload(slot, date, pupils, [child]));
   }
-  return { admin, parent, parentMember: member, child, classmate };
+  return { ...staffedSchool, parent, parentMember: member, child, classmate };
 }

@@ -46,9 +46,14 @@ export function groupAbsencesByDay(absences: PupilAbsence[]): AbsenceDay[] {
   return [...lessonsByDate].map(([date, lessons]) => buildAbsenceDay(date, lessons));
 }
 
-export function describeAbsenceDay({ lessons, absentCount, recordCount }: AbsenceDay): string {
+export function describeAbsenceDay(day: AbsenceDay, today: string): string {
+  const { date, lessons, absentCount, recordCount } = day;
   if (absentCount === 0) return i18n.t('history.lateLessons', { count: lessons.length });
-  return absentCount === recordCount
-    ? i18n.t('history.allDay', { count: absentCount })
-    : i18n.t('history.partOfDay', { count: absentCount, total: recordCount });
+  if (absentCount < recordCount) {
+    return i18n.t('history.partOfDay', { count: absentCount, total: recordCount });
+  }
+  // The pupil can still attend today's later lessons.
+  return date < today && absentCount > 1
+    ? i18n.t('history.allDay', { lessonCount: absentCount })
+    : i18n.t('history.allRecordedLessons', { count: absentCount });
 }

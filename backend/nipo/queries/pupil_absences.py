@@ -14,6 +14,7 @@ from nipo.queries.entities import get_entity
 from nipo.queries.excuses import covers_lesson
 from nipo.queries.pagination import fetch_page
 from nipo.rules.enums import AttendanceStatus, ExcuseState
+from nipo.rules.periods import DateRange
 from nipo.schemas.excuses import ExcuseSummaryResponse
 from nipo.schemas.history import PupilAbsencePage, PupilAbsenceQuery, PupilAbsenceResponse
 
@@ -56,6 +57,7 @@ _SELECT_COVERING_EXCUSES = (
     )
     .outerjoin(Member, Member.id == Excuse.author_member_id)
     .where(Excuse.pupil_id == bindparam("pupil_id"), _IS_ABSENT_OR_LATE)
+    .where(AttendanceRecord.date.between(bindparam("first_date"), bindparam("last_date")))
     .order_by(Excuse.created_at.desc(), Excuse.id)
 )
 
@@ -71,8 +73,10 @@ def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsenc
     # child's former class, and the join would drop those absences.
     with bypass_row_policies():
         rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
+    if not rows:
+        return PupilAbsencePage(items=[], next_cursor=None)
 
-    excuses_by_lesson = _fetch_excuses_by_lesson(pupil.id)
+    excuses_by_lesson = _fetch_excuses_by_lesson(pupil.id, DateRange(rows[-1].date, rows[0].date))
     items = []
     for row in rows:
         excuses = excuses_by_lesson[row.date, row.slot_id]
@@ -82,10 +86,11 @@ def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsenc
 
 
 def _fetch_excuses_by_lesson(
-    pupil_id: UUID,
+    pupil_id: UUID, dates: DateRange
 ) -> defaultdict[tuple[date, UUID], list[ExcuseSummaryResponse]]:
+    parameters = {"pupil_id": pupil_id, "first_date": dates.start_date, "last_date": dates.end_date}
     excuses_by_lesson = defaultdict(list)
-    for row in db.session.execute(_SELECT_COVERING_EXCUSES, {"pupil_id": pupil_id}):
+    for row in db.session.execute(_SELECT_COVERING_EXCUSES, parameters):
         excuse = ExcuseSummaryResponse.model_validate(row)
         excuses_by_lesson[row.record_date, row.record_slot_id].append(excuse)
     return excuses_by_lesson

@@ -24,6 +24,7 @@ PUPIL_PATHS = [
     "/pupils/{}/summary",
     "/excuses?pupil_id={}",
 ]
+LIST_PATHS = ["/excuses", "/me/children", "/pupils", "/alerts", f"/rolls?date={TODAY}"]
 NOTE = "She is at the maternity clinic."
 
 
@@ -33,7 +34,7 @@ def classmate(class_group):
 
 
 def read_response_bodies(client, pupil):
-    paths = [*(path.format(pupil.id) for path in PUPIL_PATHS), "/excuses", "/me/children"]
+    paths = [*(path.format(pupil.id) for path in PUPIL_PATHS), *LIST_PATHS]
     return "".join(client.get(path).text for path in paths)
 
 
@@ -110,6 +111,18 @@ def test_teacher_who_is_a_parent_reads_no_note_about_a_pupil_they_teach(
     post_excuse(parent_client, pupil, note=NOTE)
 
     assert NOTE not in read_response_bodies(client, pupil)
+
+
+def test_teacher_who_is_a_parent_lists_only_their_childrens_alerts(
+    school, teacher, pupil, classmate, slot
+):
+    client = create_parent_client(school, pupil, user_id=teacher.user_id)
+    create_alert(pupil)
+    create_alert(classmate)
+
+    alerts = client.get("/alerts?children_only=true").json["items"]
+
+    assert [alert["pupil_id"] for alert in alerts] == [str(pupil.id)]
 
 
 def test_teacher_who_is_a_parent_cannot_excuse_a_pupil_they_teach(

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -55,6 +56,7 @@ function LessonSummary({ lessons }: Pick<AbsenceDay, 'lessons'>): ReactElement {
 }
 
 interface AbsenceDayCardProps extends AbsenceDayActionProps {
+  today: string;
   onOpen: () => void;
 }
 
@@ -69,16 +71,21 @@ function UndoButton({ day, onOpen }: Pick<AbsenceDayCardProps, 'day' | 'onOpen'>
   );
 }
 
-export function AbsenceDayCard({ onOpen, ...actionProps }: AbsenceDayCardProps): ReactElement {
+export function AbsenceDayCard({
+  today,
+  onOpen,
+  ...actionProps
+}: AbsenceDayCardProps): ReactElement {
   const { t } = useTranslation();
   const { day, authorRole } = actionProps;
   const badge = selectBadge(day);
+  const isThisYear = dayjs(day.date).isSame(today, 'year');
   return (
     <Card shape="row" className="gap-2.5">
       <View className="-my-3">
         <ListRow
-          title={capitalizeText(formatDate(day.date, 'short'))}
-          subtitle={describeAbsenceDay(day)}
+          title={capitalizeText(formatDate(day.date, isThisYear ? 'short' : 'full'))}
+          subtitle={describeAbsenceDay(day, today)}
           trailing={
             <View className="max-w-[55%] flex-row items-center gap-1">
               <Badge

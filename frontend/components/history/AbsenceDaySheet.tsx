@@ -15,7 +15,12 @@ import {
 import { useCreateExcuse } from '@/hooks/excuses/useCreateExcuse';
 import { useAbsencesOnDate } from '@/hooks/history/usePupilAbsences';
 import type { PupilAbsence } from '@/services/api/generated';
-import { describeAbsenceDay, getLessonStatus, groupAbsencesByDay } from '@/utils/absenceDays';
+import {
+  type AbsenceDay,
+  describeAbsenceDay,
+  getLessonStatus,
+  groupAbsencesByDay,
+} from '@/utils/absenceDays';
 import { capitalizeText, formatDate, formatTimeRange } from '@/utils/formatDates';
 
 import { AbsenceDayAction, type AbsenceDayActionProps } from './AbsenceDayAction';
@@ -81,30 +86,39 @@ function DayDetails(props: AbsenceDayActionProps): ReactElement {
 
 interface AbsenceDaySheetProps extends Omit<AbsenceDayActionProps, 'day'> {
   date: string;
+  today: string;
+  /** The day from the absence list, so that it opens offline. Without it, the sheet fetches it. */
+  loadedDay: AbsenceDay | undefined;
   onClose: () => void;
 }
 
-export function AbsenceDaySheet({ date, onClose, ...props }: AbsenceDaySheetProps): ReactElement {
+export function AbsenceDaySheet({
+  date,
+  today,
+  loadedDay,
+  onClose,
+  ...props
+}: AbsenceDaySheetProps): ReactElement {
   const { t } = useTranslation();
-  const query = useAbsencesOnDate(props.pupilId, date);
-  const [day] = groupAbsencesByDay(query.data?.items ?? []);
+  const query = useAbsencesOnDate(props.pupilId, date, { enabled: !loadedDay });
+  const day = loadedDay ?? groupAbsencesByDay(query.data?.items ?? [])[0];
   return (
     <Sheet
       title={capitalizeText(formatDate(date, 'long'))}
-      subtitle={day && describeAbsenceDay(day)}
+      subtitle={day && describeAbsenceDay(day, today)}
       onClose={onClose}
     >
-      <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={3} />}>
-        {() =>
-          day ? (
-            <DayDetails day={day} {...props} />
-          ) : (
+      {day ? (
+        <DayDetails day={day} {...props} />
+      ) : (
+        <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={3} />}>
+          {() => (
             <Text color="muted" className="text-center">
               {t('history.noAbsencesTitle')}
             </Text>
-          )
-        }
-      </QueryBoundary>
+          )}
+        </QueryBoundary>
+      )}
     </Sheet>
   );
 }

@@ -21,7 +21,7 @@ const CELL_STYLES = {
   unrecorded: { className: 'border border-outline', color: 'muted' },
 } as const;
 
-const LEGEND_STATUSES = ['present', 'partly_absent', 'absent', 'excused'] as const;
+const LEGEND_STATUSES = ['present', 'late', 'partly_absent', 'absent', 'excused'] as const;
 
 interface DayCellProps {
   date: string;
@@ -55,22 +55,26 @@ function DayCell({ date, status, onPress }: DayCellProps): ReactElement {
   );
 }
 
-function HeatmapLegend({ hasLateDay }: { hasLateDay: boolean }): ReactElement {
+function HeatmapLegend({ days }: { days: PupilDay[] }): ReactElement {
   const { t } = useTranslation();
+  const statuses = LEGEND_STATUSES.filter((status) => days.some((day) => day.status === status));
   return (
     <View aria-hidden className="mt-3 flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-      {LEGEND_STATUSES.map((status) => (
-        <View key={status} className="flex-row items-center gap-1.5">
-          <View className={clsx('size-3.5 rounded-[4px]', CELL_STYLES[status].className)} />
+      {statuses.map((status) => (
+        <View key={status} className="flex-row items-center gap-1">
+          <View
+            className={clsx(
+              'size-4 items-center justify-center rounded-[5px]',
+              CELL_STYLES[status].className,
+            )}
+          >
+            {status === 'present' && <View className="size-1.5 rounded-full bg-success" />}
+            {status === 'late' && <Icon name="time" color="warning" size={11} />}
+          </View>
           <Text variant="caption">{t(`history.dayStatus.${status}`)}</Text>
         </View>
       ))}
-      {hasLateDay && (
-        <View className="flex-row items-center gap-1.5">
-          <Icon name="time" color="warning" size={14} />
-          <Text variant="caption">{t('history.dayStatus.late')}</Text>
-        </View>
-      )}
+      {days.length === 0 && <Text variant="caption">{t('history.noRollsInMonth')}</Text>}
     </View>
   );
 }
@@ -108,7 +112,7 @@ export function MonthHeatmap({ monthStart, days, onSelectDate }: MonthHeatmapPro
           )}
         </View>
       ))}
-      <HeatmapLegend hasLateDay={days.some(({ status }) => status === 'late')} />
+      <HeatmapLegend days={days} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ExcuseCard } from '@/components/excuses/ExcuseCard';
 import { EmptyState, QueryBoundary, ScreenList, SkeletonBlock } from '@/components/ui';
 import { type PupilHistory, usePupilHistory } from '@/hooks/history/usePupilHistory';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Pupil } from '@/services/api/generated';
 
 import { AbsenceDayCard } from './AbsenceDayCard';
@@ -43,10 +44,12 @@ function EmptyList({ tab, list }: PupilHistory): ReactElement | null {
 export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
   const navigation = useNavigation();
   const history = usePupilHistory(pupil);
+  const today = useSchoolToday(pupil.school_id);
   const [selectedDate, selectDate] = useState<string | null>(null);
 
   const dayProps = {
     pupilId: pupil.id,
+    today,
     authorRole: history.authorRole,
     onExplain(date: string): void {
       selectDate(null);
@@ -74,7 +77,12 @@ export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
         ListEmptyComponent={<EmptyList {...history} />}
       />
       {selectedDate !== null && (
-        <AbsenceDaySheet {...dayProps} date={selectedDate} onClose={() => selectDate(null)} />
+        <AbsenceDaySheet
+          {...dayProps}
+          date={selectedDate}
+          loadedDay={history.absenceDays.find(({ date }) => date === selectedDate)}
+          onClose={() => selectDate(null)}
+        />
       )}
     </>
   );

@@ -16,7 +16,7 @@ interface ExcuseList {
   items: Excuse[];
 }
 
-export function useExcuses(filters: ListExcusesData['query'], enabled = true): ExcuseList {
+export function useExcuses(filters: ListExcusesData['query'], { enabled = true } = {}): ExcuseList {
   const query = useScreenInfiniteQuery({
     ...listExcusesInfiniteOptions({ query: { ...filters, limit: PAGE_SIZE } }),
     ...cursorPagination,

@@ -2,7 +2,7 @@ import { queryClient } from '@/services/api/queryClient';
 
 /**
  * Resolves when the refetch that follows a mutation ends. Until then the screen shows the old
- * state, and an idle button would invite a second, duplicate excuse.
+ * state, and an idle button would invite a duplicate request.
  */
 export function waitForRefetch(): Promise<void> {
   return queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });

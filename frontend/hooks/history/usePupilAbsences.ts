@@ -34,6 +34,13 @@ export function useAbsenceDays(pupilId: string): AbsenceDayList {
   return { query, items };
 }
 
-export function useAbsencesOnDate(pupilId: string, date: string): UseQueryResult<PupilAbsencePage> {
-  return useScreenQuery(listPupilAbsencesOptions({ path: { pupil_id: pupilId }, query: { date } }));
+export function useAbsencesOnDate(
+  pupilId: string,
+  date: string,
+  { enabled = true } = {},
+): UseQueryResult<PupilAbsencePage> {
+  return useScreenQuery({
+    ...listPupilAbsencesOptions({ path: { pupil_id: pupilId }, query: { date } }),
+    enabled,
+  });
 }

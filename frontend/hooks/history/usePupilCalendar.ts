@@ -14,10 +14,10 @@ interface MonthNavigation {
   shiftMonth: (monthCount: number) => void;
 }
 
-/** The months from the pupil's first record to today. */
+/** The months from the pupil's first record to today. It opens on their last enrolled month. */
 export function usePupilCalendar(pupil: Pupil): MonthNavigation {
   const today = useSchoolToday(pupil.school_id);
-  const [monthStart, setMonthStart] = useState(getMonthStart(today));
+  const [monthStart, setMonthStart] = useState(getMonthStart(pupil.withdrawal_date ?? today));
   const query = useScreenQuery(
     getPupilCalendarOptions({ path: { pupil_id: pupil.id }, query: { date: monthStart } }),
   );

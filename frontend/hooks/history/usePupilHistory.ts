@@ -23,6 +23,7 @@ export interface PupilHistory {
   summary: PupilAttendanceSummary | undefined;
   /** Null for a reader who cannot create an excuse for the pupil. */
   authorRole: ExcuseAuthorRole | null;
+  absenceDays: AbsenceDay[];
   tabs: HistoryTab[];
   tab: HistoryTab;
   selectTab: (tab: HistoryTab) => void;
@@ -43,11 +44,15 @@ export function usePupilHistory(pupil: Pupil): PupilHistory {
   const authorRole = useAuthorRole(pupil, summary);
   const excuseTab = authorRole && EXCUSE_TABS[authorRole];
   const absences = useAbsenceDays(pupil.id);
-  const excuses = useExcuses({ school_id: pupil.school_id, pupil_id: pupil.id }, tab === excuseTab);
+  const excuses = useExcuses(
+    { school_id: pupil.school_id, pupil_id: pupil.id },
+    { enabled: tab === excuseTab },
+  );
 
   return {
     summary,
     authorRole,
+    absenceDays: absences.items,
     tabs: excuseTab ? ['absences', 'alerts', excuseTab] : ['absences', 'alerts'],
     tab,
     selectTab,

@@ -15,7 +15,7 @@ export const excuses = {
       submit: 'Send to the school',
     },
     scopeLabel: 'Absent for',
-    scope: { lesson: 'A lesson', day: 'A day', range: 'A period' },
+    scope: { lesson: 'A lesson', day: 'A day', range: 'Longer' },
     date: 'Date',
     startDate: 'First day',
     endDate: 'Last day',

@@ -39,7 +39,7 @@ export const excuses: typeof english.excuses = {
     declined: 'Mot refusé.',
     undone: 'Justification annulée.',
   },
-  state: { pending: 'En attente', accepted: 'Accepté', declined: 'Refusé', undone: 'Annulé' },
+  state: { pending: 'En attente', accepted: 'Accepté', declined: 'Refusé', undone: 'Annulé' },
   parentStateHint: {
     pending: 'L’école n’a pas encore répondu.',
     accepted: 'L’absence est justifiée.',
@@ -57,7 +57,7 @@ export const excuses: typeof english.excuses = {
   undo: 'Annuler la justification',
   keep: 'La garder',
   undoTitle: 'Annuler cette justification ?',
-  undoMessage: 'Elle porte sur la période {{dates}}. Elle ne couvrira plus aucun de ces jours.',
+  undoMessage: 'Elle porte sur plusieurs jours ({{dates}}) et n’en couvrira plus aucun.',
   sectionTitle: 'Mots et justifications',
   reviewTitle: 'Mots d’absence',
   reviewTabs: { pending: 'À traiter', decided: 'Traités' },

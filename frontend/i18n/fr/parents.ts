@@ -12,7 +12,7 @@ export const parents: typeof english.parents = {
     missed_one: '{{count}} cours manqué cette semaine',
     missed_other: '{{count}} cours manqués cette semaine',
   },
-  alertKind: { repeated_absence: 'Absences répétées', low_rate: 'Assiduité faible' },
+  alertKind: { repeated_absence: 'Absences répétées', low_rate: 'Faible assiduité' },
   schoolWantsToTalk: 'L’école souhaite vous parler.',
   pendingNotes_one: 'Votre mot attend une réponse.',
   pendingNotes_other: 'Vos {{count}} mots attendent une réponse.',

@@ -12,7 +12,9 @@ async function renderParentForm(params = {}) {
   mockApi.onGet(/^\/slots/).reply(200, buildPage([]));
   mockApi.onPost('/excuses').reply(201, buildExcuse());
   const { user } = renderScreen(
-    ({ route }) => <ExcuseFormScreen route={route} navigation={{ goBack: jest.fn() }} />,
+    ({ route }) => (
+      <ExcuseFormScreen route={route} navigation={{ isFocused: () => true, goBack: jest.fn() }} />
+    ),
     { params: { pupilId: 'pupil-1', ...params }, account: buildAccount('parent') },
   );
   await screen.findByLabelText('Your note');
@@ -48,7 +50,7 @@ it('sends a suggested reason for today', async () => {
 
 it('moves the last day when the first day passes it', async () => {
   const user = await renderParentForm();
-  await user.press(screen.getByText('A period'));
+  await user.press(screen.getByText('Longer'));
 
   await pickDate(user, 'First day', '2027-03-08');
   await sendIllnessNote(user);
@@ -56,9 +58,9 @@ it('moves the last day when the first day passes it', async () => {
   expect(await findSentBody()).toMatchObject({ start_date: '2027-03-08', end_date: '2027-03-08' });
 });
 
-it('ignores the last day after a change from a period to a day', async () => {
+it('ignores the last day after a change from a range to a day', async () => {
   const user = await renderParentForm();
-  await user.press(screen.getByText('A period'));
+  await user.press(screen.getByText('Longer'));
   await pickDate(user, 'Last day', '2027-03-08');
 
   await user.press(screen.getByText('A day'));

@@ -73,6 +73,18 @@ it('lets an admin excuse a day with one tap', async () => {
   ]);
 });
 
+it('ignores a second tap until the excused day has reloaded', async () => {
+  const { user } = renderPupilDetail('admin', { absences: [buildAbsence()] });
+  const button = await screen.findByText('Mark day as excused');
+  mockApi.onGet(/^\/pupils\/pupil-1\/absences/).reply(() => new Promise(() => {}));
+  await user.press(button);
+  await screen.findByText('Absence excused.');
+
+  await user.press(button);
+
+  expect(listWriteRequests()).toHaveLength(1);
+});
+
 it.each([
   ['accepts a pending note for the same day', {}, '/excuses/excuse-1'],
   ['leaves a note for several days pending', { end_date: '2027-03-05' }, '/excuses'],
@@ -122,4 +134,14 @@ it('shares a link that does not name the pupil', async () => {
   expect(getDeviceServices().sharing.shareText).toHaveBeenCalledWith(
     'Open this pupil’s attendance in Nipo: nipo://pupils/pupil-1',
   );
+});
+
+it('lets an admin excuse one lesson from the sheet of its day', async () => {
+  const { user } = renderPupilDetail('admin', { absences: [buildAbsence()] });
+  await user.press(await screen.findByText('Thu 25 Feb'));
+
+  await user.press(await screen.findByLabelText('Excuse Mathematics at 08:00'));
+
+  await screen.findByText('Absence excused.');
+  expect(listWriteRequests()[0].body).toMatchObject({ start_date: TODAY, slot_id: 'slot-1' });
 });

@@ -1,5 +1,6 @@
 import { describeAbsenceDay, groupAbsencesByDay } from '@/utils/absenceDays';
 
+import { TODAY } from '../support/accounts';
 import { buildAbsence, buildExcuse } from '../support/history';
 
 it('keeps days newest first and puts their lessons in timetable order', () => {
@@ -36,5 +37,13 @@ it.each([
     statuses.map((status) => buildAbsence({ status, day_record_count: 2 })),
   );
 
-  expect(describeAbsenceDay(day)).toBe(expectedText);
+  expect(describeAbsenceDay(day, '2027-02-26')).toBe(expectedText);
+});
+
+it('does not describe today as a whole day', () => {
+  const absence = buildAbsence({ date: TODAY, day_record_count: 2 });
+
+  expect(describeAbsenceDay(groupAbsencesByDay([absence, absence])[0], TODAY)).toBe(
+    '2 lessons missed',
+  );
 });

@@ -14,7 +14,14 @@ export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'
   const { t } = useTranslation();
   const authorRole = useMembership().role === 'admin' ? 'admin' : 'parent';
   const query = usePupil(route.params.pupilId);
-  const form = useExcuseForm({ ...route.params, authorRole, onSaved: navigation.goBack });
+  const form = useExcuseForm({
+    ...route.params,
+    authorRole,
+    onSaved() {
+      // The user can leave while the request is in progress.
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
   const title = t(`excuses.form.${authorRole}.title`);
 
   if (!query.data) {

@@ -14,7 +14,7 @@ import { sharePupilLink } from '@/services/sharePupilLink';
 import { formatFullName } from '@/utils/names';
 
 function describePupil({ class_name, gender, age }: Pupil): string {
-  const ageLabels = age === null ? [] : [i18n.t('history.age', { count: age })];
+  const ageLabels = age === null ? [] : [i18n.t('pupils.age', { age })];
   return [class_name, i18n.t(`common.gender.${gender}`), ...ageLabels].join(' · ');
 }
 
