@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import { fillField, getVisibleText, openTab, pickDateTime, pressButton, selectOption } from './support/device';
+import {
+  fillField,
+  getVisibleText,
+  openTab,
+  pickDateTime,
+  pressButton,
+  selectOption,
+} from './support/device';
 import { createClass, createPupil, createSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { chooseCsvFile } from './support/imports';
@@ -17,7 +24,10 @@ async function openClass(openApp, user, language = 'en') {
   return page;
 }
 
-test('an admin adds a class and a pupil, who is listed with no rate', async ({ server, openApp }) => {
+test('an admin adds a class and a pupil, who is listed with no rate', async ({
+  server,
+  openApp,
+}) => {
   const { admin } = await createSchool(server);
   const page = await openApp({ user: admin });
 
@@ -108,7 +118,7 @@ test('deleting a pupil from her form returns to the class', async ({ server, ope
   await expect(page.getByRole('dialog')).toBeHidden();
   await fillField(page, 'First name', 'Fatoumata');
   await pressButton(page, 'Delete pupil');
-  await pressButton(page, 'Delete everything');
+  await pressButton(page, 'Delete for good');
 
   await expect(getVisibleText(page, 'No pupils in this class')).toBeVisible();
 });

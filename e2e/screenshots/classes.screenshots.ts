@@ -1,5 +1,11 @@
 import { fillField, openTab, pressButton } from '../support/device';
-import { createClass, createPupil, createPupils, createSchool, inviteMember } from '../support/factories';
+import {
+  createClass,
+  createPupil,
+  createPupils,
+  createSchool,
+  inviteMember,
+} from '../support/factories';
 import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
 
 test('classes', async ({ demoUsers, openApp }) => {

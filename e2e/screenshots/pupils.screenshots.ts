@@ -1,4 +1,10 @@
-import { fillField, getVisibleText, pickDateTime, pressButton, selectOption } from '../support/device';
+import {
+  fillField,
+  getVisibleText,
+  pickDateTime,
+  pressButton,
+  selectOption,
+} from '../support/device';
 import { createClass, createPupil, createSchool } from '../support/factories';
 import { chooseCsvFile } from '../support/imports';
 import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';

@@ -5,13 +5,15 @@ from sqlalchemy import func, select
 
 from nipo.database.scopes import caller_class
 from nipo.database.session import db
-from nipo.models import ClassGroup, Pupil, Roll, School
+from nipo.models import ClassDay, ClassGroup, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
 from nipo.queries.pupils import IS_AT_RISK
+from nipo.queries.roll_sums import SUMS_BY_CLASS, sum_roll_counts
 from nipo.rules.enums import Role
-from nipo.rules.rates import calculate_attendance_rate
+from nipo.rules.gender_counts import GenderCounts
+from nipo.rules.periods import DateRange
 from nipo.schemas.classes import (
     ClassGroupPage,
     ClassGroupQuery,
@@ -59,20 +61,24 @@ def get_class_summary(caller: Caller, class_id: UUID) -> ClassSummaryResponse:
 def _summarize_classes(
     caller: Caller, classes: Sequence[ClassGroupResponse]
 ) -> list[ClassSummaryResponse]:
-    visible_class_ids = {
-        class_group.id
+    visible_classes = [
+        class_group
         for class_group in classes
         if class_group.is_own_class
         or caller.has_role(class_group.school_id, Role.ADMIN, Role.OFFICIAL)
-    }
+    ]
+    visible_class_ids = {class_group.id for class_group in visible_classes}
+    schools = {caller.require_role(item.school_id, *Role).school for item in visible_classes}
     pupil_counts = _count_pupils(visible_class_ids)
-    record_counts = _count_term_records(visible_class_ids)
+    term_counts = sum_roll_counts(
+        SUMS_BY_CLASS.where(ClassDay.class_id.in_(visible_class_ids)),
+        {school.id: DateRange(school.term_start, school.term_end) for school in schools},
+    )
 
     summaries = []
     for class_group in classes:
         pupil_count, at_risk_count = pupil_counts.get(class_group.id, (None, None))
-        record_count, absent_count = record_counts.get(class_group.id, (0, 0))
-        rate = calculate_attendance_rate(record_count=record_count, absent_count=absent_count)
+        rate = term_counts.get(class_group.id, GenderCounts()).attendance_rate
         summaries.append(
             ClassSummaryResponse(
                 **class_group.model_dump(),
@@ -93,19 +99,3 @@ def _count_pupils(class_ids: set[UUID]) -> dict[UUID, tuple[int, int]]:
     )
     counts = {class_id: (pupil_count, risk_count) for class_id, pupil_count, risk_count in rows}
     return dict.fromkeys(class_ids, (0, 0)) | counts
-
-
-def _count_term_records(class_ids: set[UUID]) -> dict[UUID, tuple[int, int]]:
-    """Return the current term's record and absence counts of the classes that have rolls."""
-    rows = db.session.execute(
-        select(
-            ClassGroup.id,
-            func.sum(Roll.girls_record_count + Roll.boys_record_count),
-            func.sum(Roll.girls_absent_count + Roll.boys_absent_count),
-        )
-        .join(School, School.id == ClassGroup.school_id)
-        .join(Roll, (Roll.school_id == ClassGroup.school_id) & (Roll.class_id == ClassGroup.id))
-        .where(ClassGroup.id.in_(class_ids), Roll.date.between(School.term_start, School.term_end))
-        .group_by(ClassGroup.id)
-    )
-    return {class_id: (record_count, absent_count) for class_id, record_count, absent_count in rows}

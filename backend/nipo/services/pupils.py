@@ -7,7 +7,15 @@ from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import AttendanceRecord, ClassGroup, Member, ParentLink, Pupil, Roll
+from nipo.models import (
+    AttendanceRecord,
+    ClassGroup,
+    DeletionRequest,
+    Member,
+    ParentLink,
+    Pupil,
+    Roll,
+)
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import get_latest_enrollment
 from nipo.queries.entities import get_entity
@@ -151,6 +159,10 @@ def _delete_exclusive_parents(pupil_id: UUID) -> None:
     has_other_child = exists().where(
         ParentLink.parent_member_id == Member.id, ParentLink.pupil_id != pupil_id
     )
-    db.session.execute(
-        delete(Member).where(Member.id.in_(parent_ids), Member.user_id.is_(None), ~has_other_child)
-    )
+    member_ids = db.session.scalars(
+        select(Member.id).where(
+            Member.id.in_(parent_ids), Member.user_id.is_(None), ~has_other_child
+        )
+    ).all()
+    db.session.execute(delete(DeletionRequest).where(DeletionRequest.member_id.in_(member_ids)))
+    db.session.execute(delete(Member).where(Member.id.in_(member_ids)))

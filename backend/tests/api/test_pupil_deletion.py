@@ -1,13 +1,14 @@
 from datetime import date
 from uuid import uuid4
 
-from nipo.models import Member
-from tests.support.application import TODAY
+from nipo.models import DeletionRequest, Member
+from tests.support.application import NOW, TODAY
 from tests.support.factories import (
     create_member,
     create_parent_link,
     create_pupil,
     create_roll,
+    insert_row,
     list_rows,
 )
 from tests.support.pupils import get_roll_counts
@@ -62,6 +63,16 @@ def test_delete_pupil_keeps_the_parent_of_a_sibling(admin_client, school, class_
     admin_client.delete(f"/pupils/{pupil.id}")
 
     assert len(list_rows(Member, Member.id == sms_parent.id)) == 1
+
+
+def test_delete_pupil_removes_an_sms_parent_with_a_deletion_request(admin_client, school, pupil):
+    sms_parent = create_member(school, "parent", user_id=None, phone=PHONE)
+    create_parent_link(sms_parent, pupil)
+    insert_row(DeletionRequest(school_id=school.id, member_id=sms_parent.id, created_at=NOW))
+
+    admin_client.delete(f"/pupils/{pupil.id}")
+
+    assert find_tables_containing(PHONE) == set()
 
 
 def test_delete_pupil_keeps_a_parent_with_an_account(admin_client, pupil, parent):

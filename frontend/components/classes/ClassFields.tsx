@@ -2,15 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, SelectField, TextField } from '@/components/ui';
+import { Chip, ChipRow, TextField } from '@/components/ui';
 import type { ClassForm } from '@/hooks/classes/useClassForm';
-import { useSchool } from '@/hooks/useMembership';
-import { formatSchoolYear } from '@/utils/schoolYears';
 
 export function ClassFields({ form, knownLevels }: ClassForm): ReactElement {
   const { t } = useTranslation();
-  const { country } = useSchool();
-  const years = [form.values.year - 1, form.values.year, form.values.year + 1];
   return (
     <>
       <TextField
@@ -38,11 +34,6 @@ export function ClassFields({ form, knownLevels }: ClassForm): ReactElement {
           ))}
         </ChipRow>
       </View>
-      <SelectField
-        label={t('classes.form.year')}
-        options={years.map((year) => ({ value: year, label: formatSchoolYear(year, country) }))}
-        {...form.bindField('year')}
-      />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge, Card, RateRing, ScreenList, SectionHeader, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
+import { getRateColor } from '@/utils/reports';
 import { formatSchoolYear } from '@/utils/schoolYears';
 
 function ClassCard({ classGroup }: { classGroup: ClassSummary }): ReactElement {
@@ -34,7 +35,7 @@ function ClassCard({ classGroup }: { classGroup: ClassSummary }): ReactElement {
       <RateRing
         label={t('classes.detail.termRate')}
         rate={rate}
-        color={rate !== null && rate < school.risk_rate_pct ? 'danger' : 'primary'}
+        color={getRateColor(rate, school)}
         size={64}
       />
     </Card>

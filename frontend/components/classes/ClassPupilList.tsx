@@ -19,9 +19,11 @@ import {
 } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/classes/useClassPermissions';
 import type { ClassWithPupils } from '@/hooks/classes/useClassWithPupils';
+import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
 import { formatNumber } from '@/utils/formatNumbers';
 import { formatFullName, matchesSearch } from '@/utils/names';
+import { getRateColor } from '@/utils/reports';
 
 import { ClassShortcuts } from './ClassShortcuts';
 
@@ -33,6 +35,7 @@ interface ClassFiguresProps {
 function ClassFigures({ classGroup, onRiskFilterChange }: ClassFiguresProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const school = useSchool(classGroup.school_id);
   const atRiskCount = classGroup.at_risk_count ?? 0;
   return (
     <View className="flex-row items-center gap-2.5">
@@ -51,7 +54,11 @@ function ClassFigures({ classGroup, onRiskFilterChange }: ClassFiguresProps): Re
         className="flex-1 items-center"
         onPress={() => navigation.navigate('ClassAbsences', { classId: classGroup.id })}
       >
-        <RateRing label={t('classes.detail.termRate')} rate={classGroup.attendance_rate} />
+        <RateRing
+          label={t('classes.detail.termRate')}
+          rate={classGroup.attendance_rate}
+          color={getRateColor(classGroup.attendance_rate, school)}
+        />
       </Touchable>
     </View>
   );

@@ -6,6 +6,7 @@ import { type ClassValues, useClassForm } from '@/hooks/classes/useClassForm';
 import { useClassOptions } from '@/hooks/classes/useClassOptions';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
+import { formatSchoolYear } from '@/utils/schoolYears';
 
 import { ClassFields } from './ClassFields';
 
@@ -23,6 +24,7 @@ function CreateClassSheet({
   onClose,
 }: CreateClassSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { country } = useSchool();
   const classForm = useClassForm({
     initialValues,
     onSaved({ id }) {
@@ -31,7 +33,12 @@ function CreateClassSheet({
     },
   });
   return (
-    <FormSheet title={t('classes.form.createTitle')} form={classForm.form} onClose={onClose}>
+    <FormSheet
+      title={t('classes.form.createTitle')}
+      subtitle={formatSchoolYear(initialValues.year, country)}
+      form={classForm.form}
+      onClose={onClose}
+    >
       <ClassFields {...classForm} />
     </FormSheet>
   );

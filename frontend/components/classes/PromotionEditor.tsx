@@ -30,8 +30,8 @@ import {
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { i18n } from '@/i18n';
 import type { ClassGroup } from '@/services/api/generated';
-import { EXIT_REASONS } from '@/utils/pupilValues';
 import { formatFullName, formatRegisterName } from '@/utils/names';
+import { EXIT_REASONS } from '@/utils/pupilValues';
 
 import { NextYearClassField } from './NextYearClassField';
 
@@ -66,11 +66,10 @@ function TargetClassSheet({
   const { t } = useTranslation();
   const { name, level, year } = classGroup;
   return (
-    <Sheet
-      title={t('classes.newYear.confirmTitle', { name })}
-      subtitle={t('classes.newYear.summary', counts)}
-      onClose={onClose}
-    >
+    <Sheet title={t('classes.newYear.confirmTitle', { name })} onClose={onClose}>
+      <Text variant="secondary" className="text-center">
+        {t('classes.newYear.summary', counts)}
+      </Text>
       {counts.promotion > 0 && (
         <NextYearClassField
           label={t('classes.newYear.nextClass')}

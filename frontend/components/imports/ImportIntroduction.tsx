@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconCircle, RowGroup, SectionHeader, Text } from '@/components/ui';
+import { Button, IconCircle, RowGroup, SectionHeader, Text } from '@/components/ui';
+import { showErrorToast } from '@/services/errorReporting';
+import { shareImportTemplate } from '@/services/pupilImport';
 import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
 
 export function ImportIntroduction(): ReactElement {
@@ -35,6 +37,13 @@ export function ImportColumnGuide(): ReactElement {
           </View>
         ))}
       </RowGroup>
+      <Button
+        variant="secondary"
+        icon="share-social"
+        isCompact
+        label={t('imports.shareTemplate')}
+        onPress={() => shareImportTemplate().catch(showErrorToast)}
+      />
     </>
   );
 }

@@ -15,9 +15,9 @@ import {
   withdrawPupilMutation,
 } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { EXIT_REASONS } from '@/utils/pupilValues';
 import { formatDate } from '@/utils/formatDates';
 import { formatFullName } from '@/utils/names';
+import { EXIT_REASONS } from '@/utils/pupilValues';
 import { object, string } from '@/utils/validation';
 
 export interface PupilSheetProps {

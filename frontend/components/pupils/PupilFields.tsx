@@ -79,6 +79,7 @@ export function PupilFields({ form, pupil, defaultBirthDate }: PupilFieldsProps)
       <PhoneField
         label={t('pupils.form.parentPhone')}
         isOptional
+        hint={pupil && t('pupils.form.phoneHint')}
         autoComplete="off"
         country={school.country}
         onSubmit={() => Keyboard.dismiss()}

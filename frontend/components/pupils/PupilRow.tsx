@@ -4,21 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Badge, ListRow, RiskBadge, Text } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatDates';
 import { formatRate } from '@/utils/formatNumbers';
+import { joinDetails } from '@/utils/formatRolls';
 import { formatRegisterName } from '@/utils/names';
 
-function formatPupilDetails(pupil: Pupil, showsClass: boolean): string {
+function formatPupilDetails(pupil: Pupil, termStart: string, showsClass: boolean): string {
   const { gender, age, withdrawal_date } = pupil;
-  const isNew = pupil.attendance_rate === null && pupil.enrollment_start_date !== null;
-  const statusDetails = withdrawal_date
-    ? [formatDate(withdrawal_date, 'full')]
-    : [age && i18n.t('pupils.age', { age }), isNew && i18n.t(`pupils.newPupil.${gender}`)];
-  return [showsClass && pupil.class_name, i18n.t(`common.gender.${gender}`), ...statusDetails]
-    .filter(Boolean)
-    .join(' · ');
+  const className = showsClass && pupil.class_name;
+  if (withdrawal_date) {
+    const date = formatDate(withdrawal_date, 'full');
+    return joinDetails(className, i18n.t(`pupils.leftOn.${gender}`, { date }));
+  }
+  const isNew = pupil.attendance_rate === null && (pupil.enrollment_start_date ?? '') >= termStart;
+  return joinDetails(
+    className,
+    i18n.t(`common.gender.${gender}`),
+    age !== null && i18n.t('pupils.age', { age }),
+    isNew && i18n.t(`pupils.newPupil.${gender}`),
+  );
 }
 
 interface PupilRowProps {
@@ -29,11 +36,12 @@ interface PupilRowProps {
 export function PupilRow({ pupil, showsClass = false }: PupilRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const school = useSchool(pupil.school_id);
   const name = formatRegisterName(pupil);
   return (
     <ListRow
       title={name}
-      subtitle={formatPupilDetails(pupil, showsClass)}
+      subtitle={formatPupilDetails(pupil, school.term_start, showsClass)}
       leading={<Avatar name={name} />}
       trailing={
         pupil.withdrawal_reason ? (

@@ -1,3 +1,4 @@
+import { type CombinedQuery, combineQueries } from '@/hooks/rolls/combineQueries';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   type ClassSummary,
@@ -15,14 +16,7 @@ export interface ClassWithPupils {
   withdrawnPupils: Pupil[];
 }
 
-interface ClassWithPupilsQuery {
-  data: ClassWithPupils | undefined;
-  dataUpdatedAt: number;
-  error: unknown;
-  refetch: () => unknown;
-}
-
-export function useClassWithPupils(classId: string): ClassWithPupilsQuery {
+export function useClassWithPupils(classId: string): CombinedQuery<ClassWithPupils> {
   const query = { class_id: classId, filter: 'all' } as const;
   const classQuery = useClassSummary(classId);
   const pupilsQuery = useScreenQuery({
@@ -32,17 +26,11 @@ export function useClassWithPupils(classId: string): ClassWithPupilsQuery {
   const { data: classGroup } = classQuery;
   const { data: pupils } = pupilsQuery;
 
-  return {
-    data:
-      classGroup && pupils
-        ? {
-            classGroup,
-            enrolledPupils: pupils.filter((pupil) => !pupil.withdrawn),
-            withdrawnPupils: pupils.filter((pupil) => pupil.withdrawn),
-          }
-        : undefined,
-    dataUpdatedAt: Math.min(classQuery.dataUpdatedAt, pupilsQuery.dataUpdatedAt),
-    error: classQuery.error ?? pupilsQuery.error,
-    refetch: () => Promise.all([classQuery.refetch(), pupilsQuery.refetch()]),
-  };
+  const data = classGroup &&
+    pupils && {
+      classGroup,
+      enrolledPupils: pupils.filter((pupil) => !pupil.withdrawn),
+      withdrawnPupils: pupils.filter((pupil) => pupil.withdrawn),
+    };
+  return combineQueries([classQuery, pupilsQuery], data);
 }

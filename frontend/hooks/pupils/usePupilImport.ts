@@ -6,7 +6,7 @@ import type { DateOrder, PupilImport } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import { showErrorToast } from '@/services/errorReporting';
 import { type ImportRequest, uploadPupilList } from '@/services/pupilImport';
-import { showToast } from '@/stores/toastStore';
+import { dismissToast, showToast } from '@/stores/toastStore';
 
 type FileSelection = Pick<ImportRequest, 'file' | 'dateOrder'>;
 
@@ -28,6 +28,7 @@ export function usePupilImport(classId: string, onSaved: () => void): PupilImpor
   const preview = useMutation({
     mutationFn: (selection: FileSelection) =>
       uploadPupilList({ ...selection, classId, isDryRun: true, onProgress: setProgress }),
+    onMutate: dismissToast,
   });
   const save = useMutation({
     mutationFn: (selection: FileSelection) =>

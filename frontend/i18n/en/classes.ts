@@ -32,7 +32,7 @@ export const classes = {
     archivedNotice: 'This class is archived. Its attendance history is kept.',
     emptyTitle: 'No pupils in this class',
     emptyMessage: 'Add them one by one, or import the class list from a spreadsheet.',
-    readOnlyEmptyMessage: 'Pupils appear here while they are enrolled in it.',
+    readOnlyEmptyMessage: 'Only its current pupils are listed here.',
   },
   lessons: {
     subtitle: 'Choose the lesson.',

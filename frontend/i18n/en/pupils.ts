@@ -2,6 +2,7 @@ export const pupils = {
   find: 'Find a pupil',
   age: '{{age}} years',
   newPupil: { F: 'New', M: 'New' },
+  leftOn: { F: 'Left {{date}}', M: 'Left {{date}}' },
   exitReasons: {
     dropout: 'Dropout',
     transfer: 'Transfer',
@@ -34,6 +35,7 @@ export const pupils = {
     gender: 'Gender',
     birthDate: 'Date of birth',
     parentPhone: 'Parent’s phone',
+    phoneHint: 'Alerts go to the parents listed under Family. Change their number there too.',
     moveHint: 'The pupil moves to this class from today.',
     saveAndAddAnother: 'Save and add another',
     saved: '{{name}} saved',
@@ -74,7 +76,7 @@ export const pupils = {
       'This erases the pupil with every attendance record, excuse and alert, and changes the class’s past figures. It cannot be undone.',
     withdrawalHint: 'If the pupil has left the school, a withdrawal keeps the history.',
     withdrawInstead: 'Withdraw instead',
-    confirm: 'Delete everything',
+    confirm: 'Delete for good',
     done: 'Pupil deleted',
   },
 };

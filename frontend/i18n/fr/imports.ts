@@ -6,7 +6,7 @@ export const imports: typeof english.imports = {
   introTitle: 'Toute la classe en une fois',
   introMessage:
     'Choisissez une liste Excel (.xlsx) ou CSV. Vous vérifiez chaque ligne avant l’enregistrement.',
-  columnsTitle: 'Colonnes, dans l’ordre de votre choix',
+  columnsTitle: 'Colonnes (ordre libre)',
   examples: {
     last_name: 'Diallo',
     first_name: 'Fatou',

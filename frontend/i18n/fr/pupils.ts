@@ -4,6 +4,7 @@ export const pupils: typeof english.pupils = {
   find: 'Trouver un élève',
   age: '{{age}} ans',
   newPupil: { F: 'Nouvelle', M: 'Nouveau' },
+  leftOn: { F: 'Partie le {{date}}', M: 'Parti le {{date}}' },
   exitReasons: {
     dropout: 'Abandon',
     transfer: 'Transfert',
@@ -36,6 +37,7 @@ export const pupils: typeof english.pupils = {
     gender: 'Sexe',
     birthDate: 'Date de naissance',
     parentPhone: 'Téléphone du parent',
+    phoneHint: 'Les alertes vont aux parents de l’onglet Famille. Changez-y aussi leur numéro.',
     moveHint: 'L’élève rejoint cette classe dès aujourd’hui.',
     saveAndAddAnother: 'Enregistrer et saisir le suivant',
     saved: 'Fiche enregistrée : {{name}}',
@@ -77,7 +79,7 @@ export const pupils: typeof english.pupils = {
       'La fiche sera définitivement effacée avec ses présences, justificatifs et alertes. Les chiffres passés de la classe changeront.',
     withdrawalHint: 'Si l’élève a quitté l’école, déclarez son départ pour garder son historique.',
     withdrawInstead: 'Déclarer plutôt un départ',
-    confirm: 'Tout supprimer',
+    confirm: 'Supprimer définitivement',
     done: 'Fiche supprimée',
   },
 };

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { ClassDetailScreen } from '@/app/screens/classes/ClassDetailScreen';
 
+import { buildClass, buildPupil } from './builders';
 import { buildAccount } from '../support/accounts';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
-import { buildClass, buildPupil } from './builders';
+import { buildSlot, mockCalendar } from '../support/timetable';
 
 const PUPIL_NAME = /BA Aïssatou|DIALLO Fatou/;
 
@@ -16,12 +17,10 @@ function renderClassDetail(role, classOverrides = {}) {
   ];
   mockApi.onGet('/classes/class-1').reply(200, buildClass({ at_risk_count: 1, ...classOverrides }));
   mockApi.onGet(/^\/pupils/).reply(200, buildPage(pupils));
-  return renderScreen(ClassDetailScreen, { params: { classId: 'class-1' }, account: buildAccount(role) });
-}
-
-function buildSlot(subject, overrides = {}) {
-  const times = { weekday: 4, start: '08:00', end: '09:00', valid_from: null, valid_until: null };
-  return { id: subject, subject, class_id: 'class-1', teacher_name: 'Paul', ...times, ...overrides };
+  return renderScreen(ClassDetailScreen, {
+    params: { classId: 'class-1' },
+    account: buildAccount(role),
+  });
 }
 
 it('finds a pupil without accents', async () => {
@@ -55,14 +54,14 @@ it('refuses a teacher a class that is not their own', async () => {
 });
 
 it('offers a teacher their lessons and past substitutions in the class', async () => {
-  const slots = [buildSlot('Mathematics'), buildSlot('Physics', { class_id: 'class-2' })];
+  const slots = [buildSlot(), buildSlot({ subject: 'Physics', class_id: 'class-2' })];
   const substitutions = [
-    { date: '2027-02-18', slot: buildSlot('History') },
-    { date: '2027-03-04', slot: buildSlot('English') },
+    { date: '2027-02-18', slot: buildSlot({ subject: 'History' }) },
+    { date: '2027-03-04', slot: buildSlot({ subject: 'English' }) },
   ];
   mockApi.onGet(/^\/slots/).reply(200, buildPage(slots));
   mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
-  mockApi.onGet(/^\/(terms|closures)/).reply(200, buildPage([]));
+  mockCalendar();
   const { user } = renderClassDetail('teacher', { is_own_class: true });
 
   await user.press(await screen.findByRole('button', { name: 'Take roll' }));

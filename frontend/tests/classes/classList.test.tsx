@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { ClassFormScreen } from '@/app/screens/classes/ClassFormScreen';
 import { ClassesScreen } from '@/app/tabs/ClassesScreen';
 
+import { buildClass } from './builders';
 import { buildAccount, buildSchool } from '../support/accounts';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
-import { buildClass } from './builders';
 
 beforeEach(() => {
   const classes = [
@@ -47,5 +47,7 @@ it.each([
 ])('proposes the current school year of country %s', async (country, expectedYear) => {
   renderScreen(ClassFormScreen, { account: buildAccount('admin', buildSchool({ country })) });
 
-  expect(await screen.findByRole('button', { name: `School year: ${expectedYear}` })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: `School year: ${expectedYear}` }),
+  ).toBeOnTheScreen();
 });

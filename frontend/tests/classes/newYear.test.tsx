@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { NewYearScreen } from '@/app/screens/classes/NewYearScreen';
 
+import { buildClass, buildPupil } from './builders';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
-import { buildClass, buildPupil } from './builders';
 
 function renderNewYear() {
   const pupils = [buildPupil(), buildPupil({ id: 'pupil-2', first_name: 'Awa', last_name: 'Sy' })];

@@ -3,20 +3,36 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ClassFields } from '@/components/classes/ClassFields';
-import { FormScreen, QueryBoundary, SkeletonFields, StackScreen } from '@/components/ui';
+import {
+  FormScreen,
+  QueryBoundary,
+  SelectField,
+  SkeletonFields,
+  StackScreen,
+} from '@/components/ui';
 import { useClassSummary } from '@/hooks/classes/useClasses';
 import { type ClassFormOptions, useClassForm } from '@/hooks/classes/useClassForm';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { getSchoolYear } from '@/utils/schoolYears';
+import { formatSchoolYear, getSchoolYear } from '@/utils/schoolYears';
 
 function ClassForm(options: ClassFormOptions): ReactElement {
   const { t } = useTranslation();
   const classForm = useClassForm(options);
+  const { country } = useSchool();
+  const { year } = options.initialValues;
   const title = t(options.classId ? 'classes.form.editTitle' : 'classes.form.createTitle');
   return (
     <FormScreen title={title} form={classForm.form}>
       <ClassFields {...classForm} />
+      <SelectField
+        label={t('classes.form.year')}
+        options={[year - 1, year, year + 1].map((value) => ({
+          value,
+          label: formatSchoolYear(value, country),
+        }))}
+        {...classForm.form.bindField('year')}
+      />
     </FormScreen>
   );
 }

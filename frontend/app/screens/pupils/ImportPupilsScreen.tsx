@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { ImportFileCard } from '@/components/imports/ImportFileCard';
-import { ImportFooter } from '@/components/imports/ImportFooter';
 import { ImportColumnGuide, ImportIntroduction } from '@/components/imports/ImportIntroduction';
 import { ImportPreview } from '@/components/imports/ImportPreview';
-import { Notice, ScreenScrollView, StackScreen } from '@/components/ui';
+import { Notice, ScreenFooter, ScreenScrollView, StackScreen } from '@/components/ui';
 import { useClassName } from '@/hooks/classes/useClasses';
 import { usePupilImport } from '@/hooks/pupils/usePupilImport';
 import { i18n } from '@/i18n';
@@ -50,7 +50,9 @@ export function ImportPupilsScreen({
           <ImportColumnGuide />
         </ScreenScrollView>
       )}
-      <ImportFooter state={state} />
+      <ScreenFooter>
+        <ImportButton state={state} />
+      </ScreenFooter>
     </StackScreen>
   );
 }
