@@ -1,7 +1,7 @@
 """Keyset pagination: a cursor holds the sort values of the previous page's last row."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
 from typing import Annotated, TypeVarTuple
 
@@ -16,15 +16,13 @@ from nipo.schemas.base import ListQuery
 ColumnTypes = TypeVarTuple("ColumnTypes")
 
 _CURSOR_VALUES = TypeAdapter(list[str | int])
+_TIME_BOUNDS = Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
 
 # Binding a value outside these bounds, or a NUL character, would raise.
-_BINDABLE_TYPES: dict[type, object] = {
-    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
-    str: Annotated[str, Field(pattern=r"^[^\x00]*$")],
-    datetime: Annotated[
-        AwareDatetime,
-        Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
-    ],
+_BOUNDED_VALIDATORS: dict[type, Callable[[object], object]] = {
+    int: TypeAdapter(Annotated[int, Field(ge=-(2**31), lt=2**31)]).validate_python,
+    str: TypeAdapter(Annotated[str, Field(pattern=r"^[^\x00]*$")]).validate_python,
+    datetime: TypeAdapter(Annotated[AwareDatetime, _TIME_BOUNDS]).validate_python,
 }
 
 
@@ -74,4 +72,6 @@ def _decode_cursor(
 
 
 def _parse_sort_value(value: str | int, python_type: type) -> object:
-    return TypeAdapter(_BINDABLE_TYPES.get(python_type, python_type)).validate_python(value)
+    if python_type in _BOUNDED_VALIDATORS:
+        return _BOUNDED_VALIDATORS[python_type](value)
+    return TypeAdapter(python_type).validate_python(value)
