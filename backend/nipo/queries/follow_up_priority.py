@@ -1,16 +1,20 @@
 """Ranks a school's enrolled pupils by how urgently they need a follow-up."""
 
-from collections.abc import Collection, Iterator
+from collections.abc import Iterator
 from datetime import date
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
 from nipo.database.session import db
-from nipo.models import Alert, AlertNote, ClassGroup, Pupil, School
+from nipo.models import Alert, ClassGroup, Pupil, School
 from nipo.queries.alerts import build_alert_pupil
 from nipo.queries.caller import Caller
 from nipo.queries.class_ages import find_median_birth_dates
-from nipo.queries.follow_up_statuses import find_follow_up_statuses, has_due_follow_up
+from nipo.queries.follow_up_statuses import (
+    find_follow_up_statuses,
+    has_due_follow_up,
+    has_note_this_term,
+)
 from nipo.queries.pagination import fetch_page
 from nipo.queries.staff_scope import is_pupil_in_staff_scope
 from nipo.rules.enums import STAFF_ROLES, Role
@@ -52,7 +56,10 @@ _RANKING = (
 def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> FollowUpPriorityPage:
     roles = (Role.ADMIN,) if query.follow_up else STAFF_ROLES
     schools = {school.id: school for school in caller.require_schools(query.school_id, *roles)}
-    conditions = [*_build_conditions(schools.values(), query), is_pupil_in_staff_scope(caller)]
+    conditions = [
+        or_(*(_build_school_condition(school, query) for school in schools.values())),
+        is_pupil_in_staff_scope(caller),
+    ]
     rows, next_cursor = fetch_page(
         select(Pupil, ClassGroup.name)
         .join(ClassGroup, ClassGroup.id == Pupil.class_id)
@@ -86,23 +93,20 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
     return FollowUpPriorityPage(items=items, next_cursor=next_cursor, total_count=total_count)
 
 
-def _build_conditions(
-    schools: Collection[School], query: FollowUpPriorityQuery
-) -> list[ColumnElement[bool]]:
-    conditions = [~Pupil.withdrawn, or_(*map(_needs_follow_up, schools))]
+def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> ColumnElement[bool]:
+    has_low_window_rate = school.risk_rate_pct * 10 > _WINDOW_RATE_TENTHS
+    conditions = [
+        Pupil.school_id == school.id,
+        ~Pupil.withdrawn,
+        or_(_IS_CONSECUTIVELY_ABSENT, has_low_window_rate),
+    ]
     if query.gender:
         conditions.append(Pupil.gender == query.gender)
     if query.follow_up is FollowUpFilter.DUE:
-        conditions.append(Pupil.id.in_(select(Alert.pupil_id).where(has_due_follow_up(schools))))
+        conditions.append(Pupil.id.in_(select(Alert.pupil_id).where(has_due_follow_up([school]))))
     if query.follow_up is FollowUpFilter.NONE:
-        notes = select(AlertNote.id).join(Alert, Alert.id == AlertNote.alert_id)
-        conditions.append(~notes.where(Alert.pupil_id == Pupil.id).exists())
-    return conditions
-
-
-def _needs_follow_up(school: School) -> ColumnElement[bool]:
-    has_low_window_rate = school.risk_rate_pct * 10 > _WINDOW_RATE_TENTHS
-    return and_(Pupil.school_id == school.id, or_(_IS_CONSECUTIVELY_ABSENT, has_low_window_rate))
+        conditions.append(~has_note_this_term(school))
+    return and_(*conditions)
 
 
 def _generate_reasons(

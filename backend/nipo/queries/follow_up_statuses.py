@@ -1,14 +1,15 @@
 """When a pupil was last followed up, and when the next follow-up is planned."""
 
 from collections.abc import Collection
-from datetime import date
+from datetime import date, datetime, time
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, bindparam, false, func, or_, select
 
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, AlertNote, School
+from nipo.models import Alert, AlertNote, Pupil, School
 from nipo.rules.enums import AlertState
 from nipo.rules.follow_up import is_follow_up_due
 from nipo.schemas.alerts import NextFollowUpResponse
@@ -22,9 +23,10 @@ _LAST_NOTE_AT = (
 
 # The alert on which a follow-up is under way comes first.
 _SELECT_ALERTS = (
-    select(Alert.pupil_id, Alert.id, Alert.state, Alert.next_follow_up_date, _LAST_NOTE_AT)
+    select(Alert.pupil_id, Alert.id, Alert.next_follow_up_date, _LAST_NOTE_AT)
     .where(Alert.pupil_id.in_(bindparam("pupil_ids", expanding=True)))
     .order_by(
+        Alert.state == AlertState.RESOLVED,
         Alert.next_follow_up_date.nulls_last(),
         _LAST_NOTE_AT.desc().nulls_last(),
         Alert.created_at.desc(),
@@ -41,15 +43,13 @@ def find_follow_up_statuses(
         for pupil_id in schools_by_pupil_id
     }
     rows = db.session.execute(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)})
-    for pupil_id, alert_id, state, planned_date, last_note_at in rows:
-        status = statuses[pupil_id]
-        if last_note_at is not None:
+    for pupil_id, alert_id, planned_date, last_note_at in rows:
+        status, school = statuses[pupil_id], schools_by_pupil_id[pupil_id]
+        if last_note_at is not None and last_note_at >= _get_term_start_time(school):
             status.last_note_at = max(last_note_at, status.last_note_at or last_note_at)
-        if status.alert_id is None and state != AlertState.RESOLVED:
+        if status.alert_id is None:
             status.alert_id = alert_id
-            status.next_follow_up = build_next_follow_up(
-                planned_date, schools_by_pupil_id[pupil_id]
-            )
+            status.next_follow_up = build_next_follow_up(planned_date, school)
     return statuses
 
 
@@ -72,3 +72,17 @@ def has_due_follow_up(schools: Collection[School]) -> ColumnElement[bool]:
             for school in schools
         ),
     )
+
+
+def has_note_this_term(school: School) -> ColumnElement[bool]:
+    """Return a condition on the enclosing query's Pupil, who belongs to school."""
+    return (
+        select(AlertNote.id)
+        .join(Alert, Alert.id == AlertNote.alert_id)
+        .where(Alert.pupil_id == Pupil.id, AlertNote.created_at >= _get_term_start_time(school))
+        .exists()
+    )
+
+
+def _get_term_start_time(school: School) -> datetime:
+    return datetime.combine(school.term_start, time.min, ZoneInfo(school.timezone))

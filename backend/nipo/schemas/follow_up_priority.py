@@ -51,7 +51,10 @@ PriorityReason = (
 
 
 class FollowUpStatusResponse(ResponseModel):
-    """alert_id is the unresolved alert on which the follow-up continues."""
+    """alert_id is the alert on which the follow-up continues: an unresolved one, if any.
+
+    last_note_at is null when no note was written since the current term started.
+    """
 
     alert_id: UUID | None
     last_note_at: datetime | None

@@ -36,7 +36,7 @@ export function AlertsScreen(): ReactElement {
   return (
     <TabScreen
       title={t('common.tabs.Alerts')}
-      subtitle={inbox.subtitle}
+      subtitle={inbox.totalLabel && t('alerts.inbox.subtitle', { total: inbox.totalLabel })}
       action={<HeaderActions inbox={inbox} />}
     >
       <AlertInbox inbox={inbox} />

@@ -39,8 +39,7 @@ export function AlertCard({ alert, actions, selection }: AlertCardProps): ReactE
   const { isSelecting } = selection;
   const isSelected = selection.selectedAlerts.includes(alert);
   const isSelectable = canActOnAlert(alert) && alert.state !== 'resolved';
-  const showsButtons =
-    isSelectable && !isSelecting && alert.state === 'open' && !alert.notes?.length;
+  const isUnhandled = alert.state === 'open' && !alert.notes?.length;
   const toggleAlert = (): void => selection.toggleAlert(alert);
   const openAlert = (): void => navigation.navigate('AlertDetail', { alertId: alert.id });
 
@@ -59,9 +58,11 @@ export function AlertCard({ alert, actions, selection }: AlertCardProps): ReactE
           leading={isSelecting ? <SelectionMark isSelected={isSelected} /> : undefined}
         />
         <AlertCauseLine alert={alert} />
-        {!showsButtons && <AlertStatusBadges alert={alert} />}
+        {!isUnhandled && <AlertStatusBadges alert={alert} />}
       </Touchable>
-      {showsButtons && <AlertActionButtons alerts={[alert]} actions={actions} />}
+      {isUnhandled && isSelectable && !isSelecting && (
+        <AlertActionButtons alerts={[alert]} actions={actions} />
+      )}
     </Card>
   );
 }

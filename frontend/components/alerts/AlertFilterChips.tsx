@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, type Option, OptionSheet } from '@/components/ui';
-import type { AlertFilters } from '@/hooks/alerts/useAlertInbox';
+import type { AlertInboxState } from '@/hooks/alerts/useAlertInbox';
 import { useClasses } from '@/hooks/classes/useClasses';
 import { useClassOptions } from '@/hooks/classes/useClassOptions';
 import { useMembership } from '@/hooks/useMembership';
@@ -51,18 +51,9 @@ function FilterChip<Value extends string>({
   );
 }
 
-interface AlertFilterChipsProps {
-  schoolId: string;
-  filters: AlertFilters;
-  onChange: (filters: AlertFilters) => void;
-}
-
-export function AlertFilterChips({
-  schoolId,
-  filters,
-  onChange,
-}: AlertFilterChipsProps): ReactElement {
+export function AlertFilterChips({ inbox }: { inbox: AlertInboxState }): ReactElement {
   const { t } = useTranslation();
+  const { schoolId, tab, filters, setFilters } = inbox;
   const { role, school_id } = useMembership();
   const classOptions = useClassOptions(schoolId);
   const { data: classes = [] } = useClasses(schoolId);
@@ -75,34 +66,34 @@ export function AlertFilterChips({
           label={t('alerts.filters.class')}
           options={classOptions}
           value={filters.class_id}
-          onChange={(class_id) => onChange({ ...filters, class_id })}
+          onChange={(class_id) => setFilters({ ...filters, class_id })}
         />
       )}
       <FilterChip
         label={t('alerts.filters.gender')}
         options={GENDERS.map((value) => ({ value, label: t(`common.genderPlural.${value}`) }))}
         value={filters.gender}
-        onChange={(gender) => onChange({ ...filters, gender })}
+        onChange={(gender) => setFilters({ ...filters, gender })}
       />
       {levels.size > 0 && (
         <FilterChip
           label={t('alerts.filters.level')}
           options={[...levels].map((value) => ({ value, label: value }))}
           value={filters.level}
-          onChange={(level) => onChange({ ...filters, level })}
+          onChange={(level) => setFilters({ ...filters, level })}
         />
       )}
       <FilterChip
         label={t('alerts.filters.risk')}
         options={RISK_LEVELS.map((value) => ({ value, label: t(`common.risk.${value}`) }))}
         value={filters.risk}
-        onChange={(risk) => onChange({ ...filters, risk })}
+        onChange={(risk) => setFilters({ ...filters, risk })}
       />
-      {role === 'admin' && school_id === schoolId && (
+      {tab === 'unresolved' && role === 'admin' && school_id === schoolId && (
         <Chip
           label={t('alerts.filters.due')}
           isSelected={filters.due_only}
-          onPress={() => onChange({ ...filters, due_only: filters.due_only ? undefined : true })}
+          onPress={() => setFilters({ ...filters, due_only: filters.due_only ? undefined : true })}
         />
       )}
     </ChipRow>

@@ -49,7 +49,7 @@ export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement 
           value={tab}
           onChange={inbox.selectTab}
         />
-        <AlertFilterChips schoolId={schoolId} filters={filters} onChange={inbox.setFilters} />
+        <AlertFilterChips inbox={inbox} />
       </View>
       <View className="flex-1 overflow-hidden">
         <QueryBoundary query={query} skeleton={<AlertCardSkeletons />}>

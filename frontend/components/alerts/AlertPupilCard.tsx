@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, Metric, MetricRow } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
-import { formatDayCount } from '@/utils/alerts';
 import { formatNumber, formatRate } from '@/utils/formatNumbers';
 
 import { ParentContactButtons } from './ParentContactButtons';
@@ -14,7 +13,7 @@ export function AlertPupilCard({ alert }: { alert: AlertDetail }): ReactElement 
   const { t } = useTranslation();
   const school = useSchool(alert.school_id);
   const { pupil, pupil_age, consecutive_absent_day_count: dayCount } = alert;
-  const ageLabels = pupil_age === null ? [] : [t('history.age', { count: pupil_age })];
+  const ageLabels = pupil_age === null ? [] : [t('pupils.age', { age: pupil_age })];
 
   return (
     <Card className="gap-4">
@@ -27,9 +26,7 @@ export function AlertPupilCard({ alert }: { alert: AlertDetail }): ReactElement 
         />
         <Metric
           value={formatNumber(alert.window_absent_count)}
-          label={t('alerts.detail.missedLessons', {
-            window: formatDayCount(school.alert_window_days),
-          })}
+          label={t('alerts.detail.windowAbsences', { count: school.alert_window_days })}
         />
         <Metric value={formatRate(alert.term_rate)} label={t('alerts.detail.termRate')} />
       </MetricRow>

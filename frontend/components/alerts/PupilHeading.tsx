@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Avatar, RiskBadge, Text } from '@/components/ui';
 import type { AlertPupil } from '@/services/api/generated';
+import { joinDetails } from '@/utils/formatRolls';
 import { formatFullName } from '@/utils/names';
 
 interface PupilHeadingProps {
@@ -19,13 +20,13 @@ export function PupilHeading({ pupil, details, leading }: PupilHeadingProps): Re
     <View className="flex-row items-center gap-3">
       {leading ?? <Avatar name={name} />}
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="row" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="row" className="max-w-full">
             {name}
           </Text>
           <RiskBadge risk={pupil.risk} />
         </View>
-        <Text variant="secondary">{[pupil.class_name, ...details].join(' · ')}</Text>
+        <Text variant="secondary">{joinDetails(pupil.class_name, ...details)}</Text>
       </View>
     </View>
   );

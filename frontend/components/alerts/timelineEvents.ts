@@ -3,6 +3,7 @@ import { i18n } from '@/i18n';
 import type { AlertDelivery, AlertDetail, AlertNote } from '@/services/api/generated';
 import { describeAlertCause } from '@/utils/alerts';
 import { formatDate } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/formatRolls';
 
 const ACTION_ICONS = {
   call: 'call',
@@ -25,8 +26,8 @@ interface TimelineEvent {
   icon: IconName;
   tone: Tone;
   title: string;
-  /** A null item is omitted. */
-  details: (string | null)[];
+  author?: string | null;
+  details?: string;
   text?: string | null;
 }
 
@@ -38,14 +39,14 @@ function buildNoteEvent(note: AlertNote): TimelineEvent {
     icon: action ? ACTION_ICONS[action] : 'document-text',
     tone: 'accent',
     title: i18n.t(action ? `alerts.note.actions.${action}` : 'alerts.note.title'),
-    details: [
-      note.author_name ?? i18n.t('common.formerMember'),
+    author: note.author_name ?? i18n.t('common.formerMember'),
+    details: joinDetails(
       cause &&
         i18n.t('alerts.timeline.cause', {
           cause: i18n.t(`alerts.note.causes.${cause}`).toLowerCase(),
         }),
       nextDate && i18n.t('alerts.status.planned', { date: formatDate(nextDate, 'short') }),
-    ],
+    ),
     text: note.text,
   };
 }
@@ -61,10 +62,10 @@ function buildDeliveryEvent(delivery: AlertDelivery): TimelineEvent {
     title: i18n.t(`alerts.timeline.delivery.${state === 'sent' ? (channel ?? 'sms') : state}`, {
       name,
     }),
-    details: [
+    details: joinDetails(
       reason && i18n.t(`alerts.timeline.notSentReason.${reason}`),
-      isRetrying ? i18n.t('alerts.timeline.retrying') : null,
-    ],
+      isRetrying && i18n.t('alerts.timeline.retrying'),
+    ),
   };
 }
 
@@ -79,7 +80,7 @@ function listFamilyMessageEvents({ deliveries, created_at }: AlertDetail): Timel
       icon: 'alert-circle',
       tone: 'warning',
       title: i18n.t('alerts.timeline.noParentTitle'),
-      details: [i18n.t('alerts.timeline.noParentReason')],
+      details: i18n.t('alerts.timeline.noParentReason'),
     },
   ];
 }
@@ -93,7 +94,7 @@ export function listTimelineEvents(alert: AlertDetail): TimelineEvent[] {
       icon: 'notifications',
       tone: 'danger',
       title: i18n.t('alerts.timeline.opened'),
-      details: [describeAlertCause(alert)],
+      details: describeAlertCause(alert),
     },
     ...listFamilyMessageEvents(alert),
     ...(alert.notes ?? []).map(buildNoteEvent),
@@ -105,7 +106,6 @@ export function listTimelineEvents(alert: AlertDetail): TimelineEvent[] {
       icon: 'eye',
       tone: 'accent',
       title: i18n.t('alerts.timeline.acknowledged'),
-      details: [],
     });
   }
   if (alert.resolved_at && alert.resolution_reason) {
@@ -115,7 +115,7 @@ export function listTimelineEvents(alert: AlertDetail): TimelineEvent[] {
       icon: 'checkmark-circle',
       tone: 'success',
       title: i18n.t(`alerts.timeline.resolved.${alert.resolution_reason}`),
-      details: [alert.resolved_by_name],
+      author: alert.resolved_by_name,
     });
   }
   return events.sort((first, second) => Date.parse(first.time) - Date.parse(second.time)).reverse();

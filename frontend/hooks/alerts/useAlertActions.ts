@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { waitForRefetch } from '@/hooks/excuses/waitForRefetch';
 import { type Alert, type AlertUpdate, updateAlerts } from '@/services/api/generated';
+import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 

@@ -9,7 +9,7 @@ import { type AlertSelection, useAlertSelection } from './useAlertSelection';
 export const INBOX_TABS = ['unresolved', 'resolved'] as const;
 type InboxTab = (typeof INBOX_TABS)[number];
 
-export interface AlertFilters {
+interface AlertFilters {
   class_id?: string;
   gender?: Gender;
   level?: string;
@@ -19,7 +19,7 @@ export interface AlertFilters {
 
 export interface AlertInboxState extends AlertList {
   schoolId: string;
-  subtitle: string | undefined;
+  totalLabel: string | undefined;
   tab: InboxTab;
   selectTab: (tab: InboxTab) => void;
   filters: AlertFilters;
@@ -39,11 +39,12 @@ export function useAlertInbox(schoolId: string): AlertInboxState {
     schoolId,
     query,
     items,
-    subtitle: count ? t(`alerts.inbox.total.${tab}`, { count }) : undefined,
+    totalLabel: count ? t(`alerts.inbox.total.${tab}`, { count }) : undefined,
     tab,
     selectTab(selectedTab) {
       selection.stopSelecting();
       setTab(selectedTab);
+      setFilters({ ...filters, due_only: undefined });
     },
     filters,
     setFilters,

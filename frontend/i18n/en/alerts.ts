@@ -21,16 +21,17 @@ export const alerts = {
     noteCount_other: '{{count, number}} notes',
     due: 'Follow-up due {{date}}',
     planned: 'Next step {{date}}',
-    noFollowUp: 'No follow-up yet',
+    noFollowUp: 'No follow-up this term',
     lastFollowUp: 'Followed up {{date}}',
   },
   inbox: {
     tabs: { unresolved: 'Open', resolved: 'Resolved' },
+    subtitle: '{{total}} · newest first',
     total: {
       unresolved_one: '{{count, number}} open',
-      unresolved_other: '{{count, number}} open · newest first',
+      unresolved_other: '{{count, number}} open',
       resolved_one: '{{count, number}} resolved',
-      resolved_other: '{{count, number}} resolved · newest first',
+      resolved_other: '{{count, number}} resolved',
     },
     empty: {
       unresolved: {
@@ -105,7 +106,8 @@ export const alerts = {
     openPupil: 'See the pupil’s absences',
     consecutiveDays_one: 'Day in a row',
     consecutiveDays_other: 'Days in a row',
-    missedLessons: 'Absences in {{window}}',
+    windowAbsences_one: 'Absences in {{count}} day',
+    windowAbsences_other: 'Absences in {{count}} days',
     termRate: 'This term',
     followUp: 'Follow-up',
     history: 'History',

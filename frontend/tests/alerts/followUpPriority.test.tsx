@@ -38,7 +38,7 @@ it('uses the French feminine form for a girl', async () => {
 });
 
 it.each([
-  [{}, 'No follow-up yet'],
+  [{}, 'No follow-up this term'],
   [{ last_note_at: '2027-02-23T14:10:00Z' }, 'Followed up Tue 23 Feb'],
   [{ next_follow_up: { date: '2027-02-26', is_due: false } }, 'Next step Fri 26 Feb'],
   [{ next_follow_up: { date: '2027-02-24', is_due: true } }, 'Follow-up due Wed 24 Feb'],

@@ -1,9 +1,9 @@
-from datetime import date
+from datetime import UTC, date, datetime
 
 import pytest
 
 from tests.support.alerts import patch_alert, subtract_days
-from tests.support.application import TODAY
+from tests.support.application import NOW, TODAY
 from tests.support.excuses import post_excuse
 from tests.support.factories import (
     create_alert,
@@ -154,12 +154,33 @@ def test_follow_up_continues_on_the_alert_that_has_a_planned_date(
     }
 
 
+def test_note_of_an_earlier_term_is_not_a_follow_up(admin_client, rolls, pupil, alert, clock):
+    clock.now = datetime(2026, 12, 18, tzinfo=UTC)
+    patch_alert(admin_client, alert.id, action="call")
+    clock.now = NOW
+    rolls.submit_day([pupil], "A")
+
+    [item] = list_priorities(admin_client, follow_up="none")
+
+    assert item["follow_up"]["last_note_at"] is None
+
+
+def test_follow_up_moves_from_a_resolved_alert_to_a_new_one(admin_client, rolls, pupil, alert):
+    patch_alert(admin_client, alert.id, action="call", state="resolved")
+    rolls.submit_day([pupil], "A")
+    new_alert = create_alert(pupil)
+
+    assert list_priorities(admin_client)[0]["follow_up"]["alert_id"] == str(new_alert.id)
+
+
 def test_pupil_stays_ranked_after_the_alert_is_resolved(admin_client, rolls, pupil, alert):
     rolls.submit_day([pupil], "AAA")
 
     patch_alert(admin_client, alert.id, state="resolved")
 
-    assert [item["follow_up"]["alert_id"] for item in list_priorities(admin_client)] == [None]
+    assert [item["follow_up"]["alert_id"] for item in list_priorities(admin_client)] == [
+        str(alert.id)
+    ]
 
 
 @pytest.mark.usefixtures("slot")

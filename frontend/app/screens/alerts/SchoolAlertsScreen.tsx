@@ -7,6 +7,7 @@ import { FollowUpPriorityButton } from '@/components/alerts/FollowUpPriorityButt
 import { StackScreen } from '@/components/ui';
 import { useAlertInbox } from '@/hooks/alerts/useAlertInbox';
 import { useSchool } from '@/hooks/useMembership';
+import { joinDetails } from '@/utils/formatRolls';
 
 export function SchoolAlertsScreen({ route }: ScreenProps<'SchoolAlerts'>): ReactElement {
   const { t } = useTranslation();
@@ -16,8 +17,8 @@ export function SchoolAlertsScreen({ route }: ScreenProps<'SchoolAlerts'>): Reac
 
   return (
     <StackScreen
-      title={`${t('common.tabs.Alerts')} · ${school.name}`}
-      subtitle={inbox.subtitle}
+      title={t('common.tabs.Alerts')}
+      subtitle={joinDetails(school.name, inbox.totalLabel)}
       action={<FollowUpPriorityButton schoolId={schoolId} />}
     >
       <AlertInbox inbox={inbox} />
