@@ -10,31 +10,39 @@ from sqlalchemy import (
     CTE,
     ColumnElement,
     Date,
-    FromClause,
     Integer,
     Select,
     Subquery,
     Time,
-    and_,
+    Uuid,
     bindparam,
     case,
     cast,
+    column,
     exists,
     func,
+    literal,
     select,
+    union_all,
 )
 
 from nipo.database.scopes import SubtractDays
 from nipo.database.session import db
 from nipo.integrations.clock import get_local_now, get_today
-from nipo.models import Enrollment, Roll, School, SchoolClosure, Term, TimetableSlot
+from nipo.models import (
+    ClassDay,
+    ClassGroup,
+    Enrollment,
+    Roll,
+    School,
+    SchoolClosure,
+    Term,
+    TimetableSlot,
+)
 from nipo.queries.calendar import contains_date
 from nipo.queries.enrollments import is_enrolled_on
+from nipo.queries.report_scope import END_DATE, SCHOOL_IDS, START_DATE
 from nipo.rules.periods import DateRange
-
-_SCHOOL_IDS = bindparam("school_ids", expanding=True, type_=School.id.type)
-_START_DATE = bindparam("start_date", type_=Date)
-_END_DATE = bindparam("end_date", type_=Date)
 
 
 @dataclass(frozen=True)
@@ -52,41 +60,53 @@ def count_expected_rolls(
     schools: Sequence[School], dates: DateRange, class_ids: Collection[UUID] | None = None
 ) -> dict[UUID, RollCounts]:
     """Return each school's counts. The caller can read the rolls of every counted class."""
-    lesson = select_missing_lessons(schools, dates)
-    missing = select(lesson.c.school_id, func.count()).group_by(lesson.c.school_id)
-    taken = (
-        select(Roll.school_id, func.count())
-        .where(Roll.school_id.in_([school.id for school in schools]))
-        .where(Roll.date.between(dates.start_date, dates.end_date))
-        .group_by(Roll.school_id)
-    )
+    statement = _build_count_statement(_list_timezones(schools))
     if class_ids is not None:
-        missing = missing.where(lesson.c.class_id.in_(class_ids))
-        taken = taken.where(Roll.class_id.in_(class_ids))
-
-    taken_counts = dict(db.session.execute(taken).all())
-    missing_counts = dict(db.session.execute(missing).all())
-    return {
-        school.id: RollCounts(taken_counts.get(school.id, 0), missing_counts.get(school.id, 0))
-        for school in schools
-    }
+        statement = statement.where(column("class_id", Uuid).in_(class_ids))
+    rows = db.session.execute(statement, _build_parameters(schools, dates))
+    counts = {school_id: RollCounts(*values) for school_id, *values in rows}
+    return {school.id: counts.get(school.id, RollCounts(0, 0)) for school in schools}
 
 
 def select_missing_lessons(schools: Sequence[School], dates: DateRange) -> Subquery:
     """Return the columns of TimetableSlot and `date`, for each missing roll in dates."""
-    timezones = tuple(sorted({school.timezone for school in schools}))
-    statement = _build_missing_lessons_statement(timezones).params(
-        school_ids=[school.id for school in schools],
-        start_date=dates.start_date,
-        start_weekday=dates.start_date.isoweekday(),
-        end_date=min(dates.end_date, max(map(get_today, timezones))),
-    )
-    return statement.subquery()
+    lesson = _build_missing_lessons(_list_timezones(schools))
+    return select(lesson).params(_build_parameters(schools, dates)).subquery()
 
 
-# Building the statement takes longer than running it for one day.
+def _list_timezones(schools: Sequence[School]) -> tuple[str, ...]:
+    return tuple(sorted({school.timezone for school in schools}))
+
+
+def _build_parameters(schools: Sequence[School], dates: DateRange) -> dict[str, object]:
+    return {
+        "school_ids": [school.id for school in schools],
+        "start_date": dates.start_date,
+        "start_weekday": dates.start_date.isoweekday(),
+        "end_date": min(dates.end_date, max(map(get_today, _list_timezones(schools)))),
+    }
+
+
+# Building either statement takes longer than running it for one day.
 @lru_cache
-def _build_missing_lessons_statement(timezones: tuple[str, ...]) -> Select[*tuple[object, ...]]:
+def _build_count_statement(timezones: tuple[str, ...]) -> Select[UUID, int, int]:
+    lesson = _build_missing_lessons(timezones)
+    class_ids = select(ClassGroup.id).where(ClassGroup.school_id.in_(SCHOOL_IDS))
+    taken = select(
+        ClassDay.school_id,
+        ClassDay.class_id,
+        ClassDay.roll_count,
+        literal(0).label("missing_count"),
+    ).where(ClassDay.class_id.in_(class_ids), ClassDay.date.between(START_DATE, END_DATE))
+    missing = select(lesson.c.school_id, lesson.c.class_id, literal(0), literal(1))
+    counts = union_all(taken, missing).subquery()
+    return select(
+        counts.c.school_id, func.sum(counts.c.roll_count), func.sum(counts.c.missing_count)
+    ).group_by(counts.c.school_id)
+
+
+@lru_cache
+def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
     day = _select_incomplete_class_days(_select_school_days(timezones))
     lesson = (
         select(TimetableSlot, day.c.date)
@@ -99,24 +119,28 @@ def _build_missing_lessons_statement(timezones: tuple[str, ...]) -> Select[*tupl
             func.coalesce(TimetableSlot.valid_until, day.c.date) >= day.c.date,
             TimetableSlot.cancelled_date.is_distinct_from(day.c.date),
             exists().where(Enrollment.class_id == day.c.class_id, is_enrolled_on(day.c.date)),
-            ~exists().where(_is_roll_of_day(day), Roll.slot_id == TimetableSlot.id),
+            ~exists().where(
+                Roll.school_id == day.c.school_id,
+                Roll.date == day.c.date,
+                Roll.slot_id == TimetableSlot.id,
+            ),
         )
     )
-    return select(lesson.cte("missing_lesson").prefix_with("MATERIALIZED"))
+    return lesson.cte("missing_lesson").prefix_with("MATERIALIZED")
 
 
 def _select_incomplete_class_days(school_day: CTE) -> CTE:
     """Return each class's school days that have fewer rolls than the weekday has slots.
 
-    One count per day is faster than a lookup for each of its lessons.
+    Only these days need a lookup for each of their lessons.
     """
     weekday_key = (TimetableSlot.school_id, TimetableSlot.class_id, TimetableSlot.weekday)
     class_weekday = (
         select(*weekday_key, func.count().label("slot_count"))
         .where(
-            TimetableSlot.school_id.in_(_SCHOOL_IDS),
+            TimetableSlot.school_id.in_(SCHOOL_IDS),
             TimetableSlot.weekday.in_(select(school_day.c.weekday)),
-            func.coalesce(TimetableSlot.valid_until, _START_DATE) >= _START_DATE,
+            func.coalesce(TimetableSlot.valid_until, START_DATE) >= START_DATE,
         )
         .group_by(*weekday_key)
         .subquery()
@@ -127,17 +151,11 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
         .where(class_weekday.c.weekday == school_day.c.weekday)
         .subquery()
     )
-    roll_count = select(func.count()).where(_is_roll_of_day(day)).scalar_subquery()
-    incomplete_day = select(day).where(roll_count < day.c.slot_count)
-    return incomplete_day.cte("incomplete_day").prefix_with("MATERIALIZED")
-
-
-def _is_roll_of_day(class_day: FromClause) -> ColumnElement[bool]:
-    return and_(
-        Roll.school_id == class_day.c.school_id,
-        Roll.class_id == class_day.c.class_id,
-        Roll.date == class_day.c.date,
+    roll_count = select(ClassDay.roll_count).filter_by(class_id=day.c.class_id, date=day.c.date)
+    incomplete_day = select(day).where(
+        func.coalesce(roll_count.scalar_subquery(), 0) < day.c.slot_count
     )
+    return incomplete_day.cte("incomplete_day").prefix_with("MATERIALIZED")
 
 
 def _select_school_days(timezones: Collection[str]) -> CTE:
@@ -150,7 +168,7 @@ def _select_school_days(timezones: Collection[str]) -> CTE:
         )
         .join(School, School.id == Term.school_id)
         .join(day, day.c.date.between(Term.start_date, Term.end_date))
-        .where(Term.school_id.in_(_SCHOOL_IDS), day.c.date <= _END_DATE)
+        .where(Term.school_id.in_(SCHOOL_IDS), day.c.date <= END_DATE)
         .where(~exists().where(contains_date(SchoolClosure, Term.school_id, day.c.date)))
         .cte("school_day")
         .prefix_with("MATERIALIZED")
@@ -166,7 +184,7 @@ def _build_elapsed_time(day: CTE, timezone: str) -> ColumnElement[time]:
 
 def _select_calendar_days() -> CTE:
     start_weekday = cast(bindparam("start_weekday"), Integer)
-    first_day = select(_START_DATE.label("date"), start_weekday.label("weekday"))
+    first_day = select(START_DATE.label("date"), start_weekday.label("weekday"))
     day = first_day.cte("calendar_day", recursive=True)
     next_day = select(SubtractDays(day.c.date, -1), day.c.weekday % 7 + 1)
-    return day.union_all(next_day.where(day.c.date < _END_DATE))
+    return day.union_all(next_day.where(day.c.date < END_DATE))

@@ -118,3 +118,13 @@ def test_count_expected_rolls_splits_a_term_into_taken_and_missing(admin, school
         counts = count_expected_rolls([school], DateRange(TERM_START, TERM_END))
 
     assert counts == {school.id: RollCounts(taken_count=1, missing_count=7)}
+
+
+def test_count_expected_rolls_omits_the_classes_outside_class_ids(admin, school, slot):
+    create_roll(slot, LAST_WEEK)
+    class_ids = [create_class(school, "5e B").id]
+
+    with open_user_session(admin.user_id):
+        counts = count_expected_rolls([school], DateRange(TERM_START, TERM_END), class_ids)
+
+    assert counts == {school.id: RollCounts(taken_count=0, missing_count=0)}
