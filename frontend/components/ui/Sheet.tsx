@@ -71,9 +71,12 @@ export function Sheet({
   useEffect(() => {
     isMounted.current = true;
     Keyboard.dismiss();
-    modal.current?.present();
+    const sheet = modal.current;
+    sheet?.present();
     return () => {
       isMounted.current = false;
+      // BottomSheetModal stays on screen if it unmounts before its opening animation starts.
+      sheet?.dismiss();
     };
   }, []);
 
