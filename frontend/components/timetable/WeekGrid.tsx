@@ -12,7 +12,7 @@ import { getGridScale, type GridCell, type GridScale, listFreeCells } from '@/ut
 
 import { FreeCell, GRID_MAX_FONT_SCALE, LessonCell } from './GridCells';
 
-const CELL_TONES: Tone[] = ['accent', 'success', 'info', 'warning', 'muted'];
+const CELL_TONES: Tone[] = ['accent', 'success', 'info', 'warning'];
 
 function WeekdayHeader({ currentWeekday }: { currentWeekday: number }): ReactElement {
   return (
@@ -99,7 +99,7 @@ export function WeekGrid({
                     slot={slot}
                     label={slot[labelField]}
                     tone={
-                      CELL_TONES[labels.indexOf(slot[labelField]) % CELL_TONES.length] ?? 'muted'
+                      CELL_TONES[labels.indexOf(slot[labelField]) % CELL_TONES.length] ?? 'accent'
                     }
                     scale={scale}
                     isInProgress={

@@ -23,7 +23,7 @@ const MAX_BATCH_SIZE = 200;
 
 type SubmissionFilter = { outcome: 'pending_approval' } | { slot_id: string; date: string };
 
-export interface Decision extends RollSubmissionUpdate {
+interface Decision extends RollSubmissionUpdate {
   submissionIds: string[];
 }
 
