@@ -1,0 +1,72 @@
+"""The attendance records that were taken in one class."""
+
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Join, Row, Select, and_, func, select
+
+from nipo.errors import ForbiddenError
+from nipo.models import AttendanceRecord, ClassDay, ClassGroup, Roll, School
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.queries.report_scope import (
+    END_DATE,
+    SCHOOL_IDS,
+    START_DATE,
+    ColumnTypes,
+    fetch_report_rows,
+    list_reported_class_ids,
+)
+from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
+from nipo.rules.periods import DateRange
+
+_IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
+_IS_LATE = AttendanceRecord.status == AttendanceStatus.LATE
+RECORD_COUNT = func.count().label("record_count")
+ABSENT_COUNT = func.count().filter(_IS_ABSENT).label("absent_count")
+EXCUSED_COUNT = func.count().filter(_IS_ABSENT, AttendanceRecord.excused).label("excused_count")
+LATE_COUNT = func.count().filter(_IS_LATE).label("late_count")
+
+
+def get_reported_class(
+    caller: Caller, class_id: UUID, school_id: UUID | None = None
+) -> tuple[ClassGroup, School]:
+    """Return the class and its school if the caller may read the class's figures."""
+    class_group = get_entity(ClassGroup, class_id, school_id=school_id)
+    school = caller.require_role(class_group.school_id, *STAFF_ROLES).school
+    if class_id not in list_reported_class_ids([school]):
+        raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
+    return class_group, school
+
+
+def join_class_records(class_id: UUID) -> Join:
+    # Unless the rolls are materialized, SQLite reads the whole date range again for each one.
+    roll = (
+        select(Roll.slot_id, Roll.date)
+        .where(Roll.school_id.in_(SCHOOL_IDS), Roll.class_id == class_id)
+        .where(Roll.date.between(START_DATE, END_DATE))
+        .cte("class_roll")
+        .prefix_with("MATERIALIZED")
+    )
+    return roll.join(
+        AttendanceRecord,
+        and_(AttendanceRecord.slot_id == roll.c.slot_id, AttendanceRecord.date == roll.c.date),
+    )
+
+
+def fetch_class_records(
+    statement: Select[*ColumnTypes], class_group: ClassGroup, dates: DateRange
+) -> Sequence[Row[*ColumnTypes]]:
+    """Execute statement, which selects from AttendanceRecord, over the class's records in dates."""
+    statement = statement.select_from(join_class_records(class_group.id))
+    return list(fetch_report_rows(statement, {class_group.school_id: dates}))
+
+
+def list_roll_dates(class_group: ClassGroup, dates: DateRange) -> list[date]:
+    statement = (
+        select(ClassDay.date)
+        .where(ClassDay.class_id == class_group.id, ClassDay.date.between(START_DATE, END_DATE))
+        .order_by(ClassDay.date)
+    )
+    return [day for (day,) in fetch_report_rows(statement, {class_group.school_id: dates})]
