@@ -6,6 +6,7 @@ import { expect, type Page, type Route } from '@playwright/test';
 import { type ApiUser, signInUser } from './api';
 import { setAirplaneMode } from './device';
 import { test as base } from './fixtures';
+import { translateOpenMessages } from './openMessages';
 import { startServer } from './server';
 
 const LARGE_PHONE = { width: 390, height: 844 };
@@ -59,6 +60,7 @@ async function takeStableScreenshot(page: Page, path?: string) {
 async function applyVariant(page: Page, { viewport, ...preferences }) {
   await page.setViewportSize(viewport);
   await page.evaluate((state) => globalThis.usePreferencesStore.setState(state), preferences);
+  await translateOpenMessages(page, preferences.language);
 }
 
 async function checkAccessibility(page: Page, name: string) {

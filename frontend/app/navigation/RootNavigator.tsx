@@ -17,6 +17,7 @@ import { timetableScreens } from '@/app/screens/timetable/routes';
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 
 import { Stack } from './stack';
+import { ignoreClosedScreenActions } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactElement {
@@ -25,7 +26,10 @@ export function RootNavigator(): ReactElement {
 
   // A new navigationKey closes every screen of the previous account or membership.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      UNSTABLE_router={ignoreClosedScreenActions}
+    >
       <Stack.Group navigationKey={memberId ?? accountId ?? 'signed-out'}>
         {memberId !== undefined && (
           <>

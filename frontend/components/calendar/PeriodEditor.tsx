@@ -37,9 +37,7 @@ export function PeriodEditor({ kind, periodId }: PeriodEditorProps): ReactElemen
   }
   return (
     <StackScreen title={title}>
-      <QueryBoundary query={calendar} skeleton={<SkeletonFields fieldCount={3} />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={calendar} skeleton={<SkeletonFields fieldCount={3} />} />
     </StackScreen>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, SwitchRow } from '@/components/ui';
-import { waitForRefetch } from '@/hooks/excuses/waitForRefetch';
 import { type Member, updateMemberMutation } from '@/services/api/generated';
+import { waitForRefetch } from '@/services/api/waitForRefetch';
 
 export function SmsSwitchRow({
   member,

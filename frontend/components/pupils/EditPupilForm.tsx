@@ -59,9 +59,7 @@ export function EditPupilForm({
   if (query.data) return <LoadedForm pupil={query.data} {...callbacks} />;
   return (
     <StackScreen title={t('pupils.form.editTitle')}>
-      <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={6} />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={6} />} />
     </StackScreen>
   );
 }

@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+
+/** The views of the enclosing form's fields that show an error. */
+export const InvalidFieldsContext = createContext<Set<View> | null>(null);
 
 export interface FieldProps {
   label: string;
@@ -20,8 +23,17 @@ export function FieldFrame({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const frame = useRef<View>(null);
+  const invalidFields = use(InvalidFieldsContext);
+  useEffect(() => {
+    const view = frame.current;
+    if (!error || !view) return;
+    invalidFields?.add(view);
+    return () => void invalidFields?.delete(view);
+  }, [error, invalidFields]);
+
   return (
-    <View className="gap-1.5">
+    <View ref={frame} collapsable={false} className="gap-1.5">
       <Text variant="secondary" weight="medium" color="foreground">
         {isOptional ? t('common.optionalLabel', { label }) : label}
       </Text>

@@ -1,17 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { confirmDiscard, useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import type { FormStatus } from '@/hooks/useForm';
-import { GUTTER } from '@/theme/tokens';
 
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { ScreenFooter, type ScreenLayoutProps, StackScreen } from './Screen';
 import { Sheet, type SheetProps } from './Sheet';
-
-/** The footer's height, plus room for the focused field's error. */
-const KEYBOARD_OFFSET = 130;
 
 interface FormProps {
   form: FormStatus;
@@ -48,17 +44,7 @@ export function FormScreen({
 
   return (
     <StackScreen {...screenProps}>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_OFFSET}
-        contentContainerStyle={{
-          gap: 16,
-          paddingHorizontal: GUTTER,
-          paddingBottom: KEYBOARD_OFFSET,
-        }}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <FormScrollView form={form}>{children}</FormScrollView>
       <ScreenFooter>
         <SubmitButton form={form} submitLabel={submitLabel} />
         {secondaryAction}

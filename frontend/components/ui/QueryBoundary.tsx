@@ -22,7 +22,8 @@ interface QueryBoundaryProps<Data> {
   skeleton: ReactNode;
   /** For a section inside a screen's content: no gutters and no offline badge. */
   isInline?: boolean;
-  children: (data: Data) => ReactNode;
+  /** Omitted by a screen that renders the boundary only while it has no data. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Shows a query's loading, offline, refused or failed state, or its content. */
@@ -48,7 +49,7 @@ export function QueryBoundary<Data>({
             className="mx-5 mb-2 self-center"
           />
         )}
-        {children(data)}
+        {children?.(data)}
       </>
     );
   }

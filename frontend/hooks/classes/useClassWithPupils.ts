@@ -1,5 +1,5 @@
-import { type CombinedQuery, combineQueries } from '@/hooks/rolls/combineQueries';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { type CombinedQuery, combineQueries } from '@/services/api/combineQueries';
 import {
   type ClassSummary,
   listPupils,

@@ -2,9 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { createExcuse, type Excuse, type ExcuseCreate } from '@/services/api/generated';
+import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { showToast } from '@/stores/toastStore';
-
-import { waitForRefetch } from './waitForRefetch';
 
 export function useCreateExcuse(): UseMutationResult<Excuse, Error, ExcuseCreate> {
   const { t } = useTranslation();

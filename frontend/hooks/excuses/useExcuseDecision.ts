@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { type ExcuseSummary, type ExcuseUpdate, updateExcuse } from '@/services/api/generated';
+import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { formatDateRange } from '@/utils/formatDates';
-
-import { waitForRefetch } from './waitForRefetch';
 
 type Decision = ExcuseUpdate['state'];
 

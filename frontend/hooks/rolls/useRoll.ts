@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
 import { listClassRollsOptions } from '@/services/api/generated';
 import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
 import {
@@ -24,7 +25,6 @@ import {
   summarizeRoll,
 } from '@/utils/rolls';
 
-import { combineQueries, type CombinedQuery } from './combineQueries';
 import type { RollLesson } from './useRollLesson';
 
 export interface EditableRoll {

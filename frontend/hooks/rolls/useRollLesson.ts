@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
+import type { CombinedQuery } from '@/services/api/combineQueries';
 import type { CalendarPeriod } from '@/services/api/generated';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
 import { addDays } from '@/utils/dates';
@@ -10,7 +11,6 @@ import { findLatestLessonDate } from '@/utils/lessons';
 import { getDateRefusalMessage } from '@/utils/rollAccess';
 import { getEarliestTeacherRollDate, getLessonKey, type Lesson } from '@/utils/rolls';
 
-import type { CombinedQuery } from './combineQueries';
 import { useRollSlot } from './useRollSlot';
 import { useTeacherSchedule } from './useTeacherSchedule';
 

@@ -1,12 +1,11 @@
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
 import { getSlotOptions, type TimetableSlot } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
 import type { TeacherSchedule } from '@/utils/teacherSchedule';
-
-import { combineQueries, type CombinedQuery } from './combineQueries';
 
 /** Searches the cached timetables, then the queue, which outlasts a slot that has ended. */
 function findStoredSlot(schoolId: string, slotId: string): TimetableSlot | undefined {

@@ -1,5 +1,6 @@
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
 import type { CalendarPeriod, RollSummary } from '@/services/api/generated';
 import { getCachedRoster, getRecentRollOptions } from '@/services/sync/offlineQueries';
 import {
@@ -27,7 +28,6 @@ import {
   type TeacherSchedule,
 } from '@/utils/teacherSchedule';
 
-import { combineQueries, type CombinedQuery } from './combineQueries';
 import { useTeacherSchedule } from './useTeacherSchedule';
 
 export interface HomeLesson extends Lesson {

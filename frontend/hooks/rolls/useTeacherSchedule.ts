@@ -6,9 +6,8 @@ import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
 import type { TeacherSchedule } from '@/utils/teacherSchedule';
-
-import { combineQueries, type CombinedQuery } from './combineQueries';
 
 /** For a member who is not a teacher, it holds the calendar and no lessons. */
 export function useTeacherSchedule(): CombinedQuery<TeacherSchedule> {

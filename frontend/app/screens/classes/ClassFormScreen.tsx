@@ -43,9 +43,7 @@ function EditClassForm(props: { classId: string; onSaved: () => void }): ReactEl
   if (query.data) return <ClassForm {...props} initialValues={query.data} />;
   return (
     <StackScreen title={t('classes.form.editTitle')}>
-      <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={3} />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={3} />} />
     </StackScreen>
   );
 }

@@ -27,9 +27,7 @@ export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'
   if (!query.data) {
     return (
       <StackScreen title={title}>
-        <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={3} />}>
-          {() => null}
-        </QueryBoundary>
+        <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={3} />} />
       </StackScreen>
     );
   }

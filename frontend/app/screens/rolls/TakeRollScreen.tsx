@@ -23,9 +23,7 @@ export function TakeRollScreen({ navigation, route }: ScreenProps<'TakeRoll'>): 
     return (
       <StackScreen title={t('rolls.takeRoll')}>
         {isAllowed ? (
-          <QueryBoundary query={query} skeleton={<RollSkeleton />}>
-            {() => null}
-          </QueryBoundary>
+          <QueryBoundary query={query} skeleton={<RollSkeleton />} />
         ) : (
           <ForbiddenState />
         )}

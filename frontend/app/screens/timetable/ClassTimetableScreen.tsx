@@ -29,9 +29,7 @@ export function ClassTimetableScreen({
   }
   return (
     <StackScreen title={t('timetable.title')}>
-      <QueryBoundary query={summary} skeleton={<WeekGridSkeleton />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={summary} skeleton={<WeekGridSkeleton />} />
     </StackScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { queryClient } from '@/services/api/queryClient';
+import { queryClient } from './queryClient';
 
 /**
  * Resolves when the refetch that follows a mutation ends. Until then the screen shows the old
