@@ -12,7 +12,7 @@ import { CheckRow } from './SelectionRows';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-const MIN_SEARCHABLE_OPTION_COUNT = 9;
+const MIN_SEARCHABLE_OPTION_COUNT = 12;
 const MAX_VISIBLE_OPTION_COUNT = 60;
 
 export interface Option<Value> {
