@@ -63,9 +63,9 @@ export function SchoolComparison({
 
   return (
     <>
+      {/* With a keyExtractor, FlashList moves sorted rows without reordering the view tree. */}
       <ScreenList
         data={sortSchools(comparison.items, order)}
-        keyExtractor={({ school_id }) => school_id}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
           <SchoolCard
