@@ -1,4 +1,4 @@
-import { generateEmail, readSignInCode, signInUser } from './support/api';
+import { generateEmail, signInUser } from './support/api';
 import {
   fillField,
   getVisibleText,
@@ -15,16 +15,11 @@ import {
   readInviteCode,
   submitInviteCode,
 } from './support/members';
+import { completeSignIn } from './support/signIn';
 
 test('a new user creates a school and becomes its admin', async ({ openApp, server }) => {
-  const email = generateEmail();
   const page = await openApp();
-  await pressButton(page, 'Continue with account');
-  await fillField(page, 'Email address', email);
-  await pressButton(page, 'Send code');
-  await getVisibleText(page, 'Check your email').waitFor();
-  await fillField(page, 'Sign-in code', await readSignInCode(server, email));
-  await pressButton(page, 'Sign in');
+  await completeSignIn(page, server, generateEmail());
 
   await pressButton(page, /^Create school/);
   await fillField(page, 'School name', 'Collège Baobab');

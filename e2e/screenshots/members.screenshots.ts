@@ -94,7 +94,7 @@ test('parents of a pupil', async ({ openApp, server }) => {
   await captureScreen(page, 'pupil-parents');
   await pressButton(page, 'Add a parent');
   await captureScreen(page, 'pupil-parents.add');
-  await pressButton(page, /^Link a parent already here/);
+  await pressButton(page, /^Link an existing parent/);
   await captureScreen(page, 'pupil-parents.picker');
 });
 

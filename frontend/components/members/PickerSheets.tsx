@@ -1,6 +1,6 @@
 /** Sheets that search on the server, since a school has thousands of pupils and parents. */
 
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ import {
   SkeletonRows,
   Text,
 } from '@/components/ui';
+import { keepResultsWhileOnline } from '@/hooks/members/useMemberLists';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSchool } from '@/hooks/useMembership';
 import {
@@ -102,7 +103,7 @@ export function PupilPickerSheet(props: PickerProps<Pupil>): ReactElement {
   const search = useSearch();
   const query = useQuery({
     ...listPupilsOptions({ query: search.parameters }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepResultsWhileOnline,
   });
 
   return (
@@ -131,7 +132,7 @@ export function ParentPickerSheet(props: PickerProps<Member>): ReactElement {
   const search = useSearch();
   const query = useQuery({
     ...listMembersOptions({ query: { ...search.parameters, role: 'parent', active: true } }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepResultsWhileOnline,
   });
 
   return (

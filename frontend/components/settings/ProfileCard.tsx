@@ -21,7 +21,9 @@ export function ProfileCard(): ReactElement {
         <Text variant="secondary" weight="medium" color="accent">
           {t(`common.role.${membership.role}`)}
         </Text>
-        <Text variant="secondary">{email}</Text>
+        <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
         {membership.phone !== null && (
           <Text variant="secondary">{formatPhone(membership.phone)}</Text>
         )}

@@ -2,7 +2,7 @@
 
 import {
   type InfiniteData,
-  keepPreviousData,
+  onlineManager,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
@@ -25,6 +25,11 @@ const PAGE_SIZE = 50;
 
 type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>, unknown>;
 
+/** Offline, the previous results would stay and appear to match the new search. */
+export function keepResultsWhileOnline<Data>(previousData: Data | undefined): Data | undefined {
+  return onlineManager.isOnline() ? previousData : undefined;
+}
+
 function usePageParameters(): { school_id: string; limit: number } {
   return { school_id: useSchool().id, limit: PAGE_SIZE };
 }
@@ -34,7 +39,7 @@ export function useMemberPages(isStaff: boolean, search: string): PagedQuery<Mem
   return useScreenInfiniteQuery({
     ...listMembersInfiniteOptions({ query }),
     ...cursorPagination,
-    placeholderData: keepPreviousData,
+    placeholderData: keepResultsWhileOnline,
   });
 }
 

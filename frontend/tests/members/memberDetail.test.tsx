@@ -89,7 +89,7 @@ it('turns the SMS switch back on when the opt-out is not saved', async () => {
   fireEvent(await screen.findByLabelText('SMS alerts'), 'valueChange', false);
 
   await screen.findByText('The server cannot be reached. Check your connection.');
-  expect(screen.getByText('Sent when app notifications are off')).toBeOnTheScreen();
+  expect(await screen.findByText('When notifications are off')).toBeOnTheScreen();
 });
 
 it('names an SMS-only parent after their child', async () => {
