@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from importlib.metadata import version
-from pathlib import Path
 
 from apiflask import APIFlask
 from flask_compress import Compress
@@ -10,6 +9,7 @@ from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 
 from nipo.commands import register_commands
+from nipo.database.revisions import MIGRATIONS_DIRECTORY
 from nipo.database.session import db, init_database
 from nipo.integrations.clock import Clock
 from nipo.integrations.live_events import init_live_events
@@ -19,11 +19,12 @@ from nipo.integrations.task_queue import init_task_queue
 from nipo.settings import Settings
 from nipo.tasks import register_tasks
 from nipo.views import register_views
+from nipo.views.proxies import TrustedProxyFix
 from nipo.views.rate_limits import init_rate_limits
+from nipo.views.request_log import init_request_log
 from nipo.views.sockets import register_socket_handlers
 
 MAX_REQUEST_BYTES = 512 * 1024
-MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 
 @dataclass(frozen=True)
@@ -45,9 +46,15 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.extensions.update(clock=services.clock, notifier=services.notifier)
 
     settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
-    init_database(app, settings.get_database_url())
+    init_request_log(app)
+    init_database(app, settings)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
+    app.config.update(
+        COMPRESS_MIMETYPES=["application/json", "text/csv"],
+        # The default omits gzip, the only encoding that Android's HTTP client accepts.
+        COMPRESS_ALGORITHM_STREAMING=["br", "gzip"],
+    )
     Compress(app)
     register_views(app)
     register_commands(app)
@@ -55,4 +62,5 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_mail(app, settings)
     register_tasks(app, init_task_queue(app, settings))
     register_socket_handlers(app, init_live_events(app, settings))
+    app.wsgi_app = TrustedProxyFix(app.wsgi_app, settings.trusted_proxy_network)
     return app

@@ -1,8 +1,9 @@
 """Server configuration, read from environment variables."""
 
+from ipaddress import ip_network
 from pathlib import Path
 
-from pydantic import Field, HttpUrl
+from pydantic import Field, HttpUrl, IPvAnyNetwork, PositiveInt
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 # Each open WebSocket holds one of gunicorn's threads.
@@ -12,10 +13,14 @@ MAX_SOCKET_COUNT = 800
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    secret_key: str = Field(repr=False)
+    secret_key: str = Field(min_length=32, repr=False)
     data_directory: Path = Path("data")
-    database_url: str | None = Field(default=None, repr=False)
-    redis_url: str | None = Field(default=None, repr=False)
+    database_url: str | None = Field(
+        default=None, pattern=r"^(postgres|postgresql|postgresql\+psycopg|sqlite)://", repr=False
+    )
+    database_pool_size: PositiveInt = 16
+    redis_url: str | None = Field(default=None, pattern="^rediss?://", repr=False)
+    trusted_proxy_network: IPvAnyNetwork = ip_network("127.0.0.1")
 
     mail_server: str
     mail_default_sender: str

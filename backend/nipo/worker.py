@@ -1,7 +1,23 @@
 """The production entry point of the worker: `celery -A nipo.worker worker --beat`."""
 
-from celery import Celery
+from celery import Celery, Task, signals
+from structlog.contextvars import bind_contextvars
 
 from nipo import wsgi
+from nipo.integrations.logs import configure_logging
+from nipo.startup import require_migrated_database
 
+require_migrated_database(wsgi.settings)
 app: Celery = wsgi.app.extensions["celery"]
+
+
+# The first signal precedes Celery's start-up warnings; the second disables its own handlers.
+@signals.celeryd_init.connect
+@signals.setup_logging.connect
+def replace_celery_logging(**_: object) -> None:
+    configure_logging()
+
+
+@signals.task_prerun.connect
+def bind_task_to_logs(task_id: str, task: "Task[..., None]", **_: object) -> None:
+    bind_contextvars(task_id=task_id, task=task.name)

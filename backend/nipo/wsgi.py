@@ -3,9 +3,9 @@
 from nipo.app import Services, create_app
 from nipo.integrations.clock import read_system_clock
 from nipo.integrations.webhook_notifier import WebhookNotifier
-from nipo.settings import Settings
+from nipo.startup import load_settings
 
-settings = Settings()
+settings = load_settings()
 notifier = (
     WebhookNotifier(str(settings.notifier_url), settings.notifier_token)
     if settings.notifier_url

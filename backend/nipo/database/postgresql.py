@@ -6,13 +6,25 @@ to REQUEST_ROLE, which does not.
 
 from collections.abc import Iterator
 
+from psycopg.errors import InsufficientPrivilege
 from sqlalchemy import Connection, Dialect, text
+from sqlalchemy.exc import ProgrammingError
 
 from nipo.database.identity import get_database_identity
 from nipo.database.policies import compile_condition, list_table_policies
 from nipo.database.scopes import SCOPE_VIEWS
 
 REQUEST_ROLE = "nipo_request"
+
+# libpq parameters, which the query string of DATABASE_URL overrides.
+CONNECTION_DEFAULTS = {
+    "connect_timeout": "5",
+    # Milliseconds until a statement sent to an unreachable host fails.
+    "tcp_user_timeout": "5000",
+    # The policies inflate cost estimates, so JIT would compile queries that run in milliseconds.
+    # The keepalives release the locks of a client machine that has lost power.
+    "options": "-c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5",
+}
 
 _SET_IDENTITY = text(
     "SELECT set_config('nipo.user_id', :user_id, true), set_config('role', :role, true)"
@@ -21,6 +33,8 @@ _CREATE_ROLE = f"""
     DO $$ BEGIN
         IF to_regrole('{REQUEST_ROLE}') IS NULL THEN
             CREATE ROLE {REQUEST_ROLE} NOLOGIN;
+            GRANT {REQUEST_ROLE} TO CURRENT_USER;
+        ELSIF NOT pg_has_role('{REQUEST_ROLE}', 'MEMBER') THEN
             GRANT {REQUEST_ROLE} TO CURRENT_USER;
         END IF;
     -- Roles are cluster-wide: a migration of another database can create it concurrently.
@@ -46,8 +60,24 @@ def drop_policies(connection: Connection) -> None:
 
 
 def install_policies(connection: Connection) -> None:
-    for statement in (_CREATE_ROLE, _CREATE_USER_FUNCTION, *_compile_policies(connection.dialect)):
+    _ensure_request_role(connection)
+    for statement in (_CREATE_USER_FUNCTION, *_compile_policies(connection.dialect)):
         connection.exec_driver_sql(statement)
+
+
+def _ensure_request_role(connection: Connection) -> None:
+    owner_name = connection.scalar(text("SELECT quote_ident(current_user)"))
+    try:
+        connection.exec_driver_sql(_CREATE_ROLE)
+    except ProgrammingError as error:
+        if not isinstance(error.orig, InsufficientPrivilege):
+            raise
+        # Flask-Migrate prints a RuntimeError without its traceback.
+        raise RuntimeError(
+            f"{owner_name} is not a member of the role {REQUEST_ROLE}. As a superuser, run "
+            f"`CREATE ROLE {REQUEST_ROLE}` unless it exists, "
+            f"then `GRANT {REQUEST_ROLE} TO {owner_name}`."
+        ) from error
 
 
 def _compile_policies(dialect: Dialect) -> Iterator[str]:

@@ -4,27 +4,32 @@ from typing import TypeVar
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import event, make_url
+from sqlalchemy import URL, event, make_url
 from sqlalchemy.dialects import postgresql, sqlite
 
-from nipo.database.postgresql import apply_identity
+from nipo.database.postgresql import CONNECTION_DEFAULTS, apply_identity
 from nipo.database.sqlite import configure_sqlite_engine
 from nipo.models import Base
+from nipo.settings import Settings
 
 EntityT = TypeVar("EntityT", bound=Base)
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
-def init_database(app: Flask, database_url: str) -> None:
-    url = make_url(database_url)
-    if url.get_backend_name() != "sqlite":
-        url = url.set(drivername="postgresql+psycopg")
-    app.config["SQLALCHEMY_DATABASE_URI"] = url
+def build_engine_url(settings: Settings) -> URL:
+    url = make_url(settings.get_database_url())
+    if url.get_backend_name() == "sqlite":
+        return url
+    return url.set(drivername="postgresql+psycopg", query={**CONNECTION_DEFAULTS, **url.query})
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         # Keeps names and phone numbers out of exception messages.
         "hide_parameters": True,
-        "pool_size": 16,
+        "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_use_lifo": True,
         "pool_pre_ping": True,

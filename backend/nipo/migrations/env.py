@@ -23,6 +23,8 @@ with create_engine(db.engine.url, poolclass=NullPool).begin() as connection:
         render_item=render_item,
     )
     if is_sqlite():
+        # Otherwise the server's first connections would race to change the mode.
+        connection.exec_driver_sql("PRAGMA journal_mode = WAL")
         # The driver does not begin a transaction before DDL.
         connection.exec_driver_sql("BEGIN IMMEDIATE")
         context.run_migrations()

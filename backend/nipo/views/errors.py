@@ -3,12 +3,14 @@
 from http import HTTPStatus
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, make_response
+from flask import Response, current_app, make_response
+from psycopg import OperationalError
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from nipo.database.access import is_policy_violation
-from nipo.errors import ApiError, ForbiddenError, InvalidInputError
+from nipo.errors import ApiError, ForbiddenError, InvalidInputError, ServiceUnavailableError
 from nipo.schemas.base import ErrorBodyResponse
 
 _CODES_BY_STATUS: dict[int, str] = {
@@ -22,6 +24,7 @@ _CODES_BY_STATUS: dict[int, str] = {
 def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(DBAPIError, _handle_database_error)
+    app.register_error_handler(PoolTimeoutError, _handle_database_outage)
     app.error_processor(_handle_http_error)
 
 
@@ -30,9 +33,17 @@ def _handle_api_error(error: ApiError) -> Response:
 
 
 def _handle_database_error(error: DBAPIError) -> Response:
+    if isinstance(error.orig, OperationalError):
+        return _handle_database_outage(error)
     if not is_policy_violation(error):
         raise error
     return _handle_api_error(ForbiddenError("a row policy rejected the write"))
+
+
+def _handle_database_outage(error: Exception) -> Response:
+    message = "the database is unreachable or overloaded"
+    current_app.logger.error(message, exc_info=error)
+    return _handle_api_error(ServiceUnavailableError("database_unavailable", message))
 
 
 def _handle_http_error(error: HTTPError) -> Response:

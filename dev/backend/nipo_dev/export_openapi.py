@@ -13,7 +13,7 @@ from nipo.settings import Settings
 def export_openapi(output_path: Path) -> None:
     with TemporaryDirectory() as data_directory:
         settings = Settings(
-            secret_key="unused",
+            secret_key="an-unused-key-of-at-least-32-characters",
             data_directory=Path(data_directory),
             mail_server="localhost",
             mail_default_sender="nipo@example.org",

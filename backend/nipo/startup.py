@@ -1,0 +1,36 @@
+"""Checks that end a misconfigured production process with a message instead of a traceback."""
+
+import sys
+from typing import NoReturn
+
+from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
+
+from nipo.database.revisions import list_known_revisions, read_database_revision
+from nipo.database.session import build_engine_url
+from nipo.settings import Settings
+
+
+def abort_startup(reason: str) -> NoReturn:
+    sys.exit(f"Nipo cannot start: {reason}")
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        abort_startup(
+            "; ".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        )
+
+
+def require_migrated_database(settings: Settings) -> None:
+    try:
+        revision = read_database_revision(build_engine_url(settings))
+    except DBAPIError as error:
+        abort_startup(f"the database cannot be read: {error.orig}")
+    head_revision, *earlier_revisions = list_known_revisions()
+    if revision is None or revision in earlier_revisions:
+        abort_startup(f"the database is not at revision {head_revision}; run `flask db upgrade`")
+    if revision != head_revision:
+        abort_startup(f"the database is at revision {revision}, from a newer version of Nipo")
