@@ -33,7 +33,7 @@ export const common: typeof english.common = {
   backToHome: 'Retour à l’accueil',
   noResultsTitle: 'Aucun résultat',
   noResultsMessage: 'Vérifiez l’orthographe ou tapez moins de lettres.',
-  discardTitle: 'Abandonner les modifications ?',
+  discardTitle: 'Abandonner les modifications ?',
   discardMessage: 'Votre saisie n’a pas été enregistrée.',
   discard: 'Abandonner',
   keepEditing: 'Continuer la saisie',
@@ -62,8 +62,8 @@ export const common: typeof english.common = {
   validation: {
     required: 'Ce champ est obligatoire.',
     tooLong: '{{max}} caractères au maximum.',
-    phoneIncomplete: 'Ce numéro est incomplet. Exemple : {{example}}',
-    phoneInvalid: 'Ce numéro n’est pas valide. Exemple : {{example}}',
+    phoneIncomplete: 'Ce numéro est incomplet. Exemple : {{example}}',
+    phoneInvalid: 'Ce numéro n’est pas valide. Exemple : {{example}}',
   },
 };
 

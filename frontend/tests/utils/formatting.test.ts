@@ -1,0 +1,46 @@
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { getLocalDateTime, getWeekStart } from '@/utils/dates';
+import { formatGap, formatNumber, formatRate } from '@/utils/formatNumbers';
+import { matchesSearch } from '@/utils/names';
+
+it.each([
+  ['en', '20.0%'],
+  ['fr', '20,0\u00a0%'],
+])('formats a rate in %s as %s', (language, expected) => {
+  usePreferencesStore.setState({ language });
+
+  expect(formatRate(20)).toBe(expected);
+});
+
+it('formats a missing rate as a dash', () => {
+  expect(formatRate(null)).toBe('—');
+});
+
+it.each([
+  [-10, '−10'],
+  [1.2, '+1.2'],
+  [0, '0'],
+])('formats a gap of %d as %s', (gap, expected) => {
+  expect(formatGap(gap)).toBe(expected);
+});
+
+it('groups French digits with a space that Poppins has', () => {
+  usePreferencesStore.setState({ language: 'fr' });
+
+  expect(formatNumber(1420)).toBe('1\u00a0420');
+});
+
+it('reads Monday 22:30 UTC as Tuesday in Nairobi', () => {
+  expect(getLocalDateTime('2027-02-22T22:30:00Z', 'Africa/Nairobi')).toEqual({
+    date: '2027-02-23',
+    time: '01:30',
+  });
+});
+
+it('puts a Sunday in the week of the preceding Monday', () => {
+  expect(getWeekStart('2027-02-28')).toBe('2027-02-22');
+});
+
+it.each(['aissatou', 'NDIAYE', 'aïssa n’dia'])('finds N’DIAYE Aïssatou by "%s"', (search) => {
+  expect(matchesSearch('N’DIAYE Aïssatou', search)).toBe(true);
+});
