@@ -6,6 +6,7 @@ from nipo.models import Base
 from nipo.views.rate_limits import limiter
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
+from nipo_dev.smtp_server import start_smtp_server
 from tests.support import factories
 from tests.support.application import (
     NOW,
@@ -54,6 +55,20 @@ def app(migrated_app, clock, notifier):
         for table in reversed(Base.metadata.sorted_tables):
             session.execute(table.delete())
     return migrated_app
+
+
+@pytest.fixture(scope="session")
+def smtp_server():
+    messages = []
+    return start_smtp_server(messages.append), messages
+
+
+@pytest.fixture
+def inbox(app, smtp_server, monkeypatch):
+    port, messages = smtp_server
+    messages.clear()
+    monkeypatch.setattr(app.extensions["mail"], "port", port)
+    return messages
 
 
 @pytest.fixture

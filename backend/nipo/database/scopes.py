@@ -71,8 +71,9 @@ caller_class = _define_scope(
         .join(caller_substitution, caller_substitution.c.slot_id == TimetableSlot.id)
         .join(School, School.id == caller_substitution.c.school_id)
         .where(
-            caller_substitution.c.date
-            >= SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS)
+            caller_substitution.c.date.between(
+                SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS), School.figures_date
+            )
         ),
     ),
 )

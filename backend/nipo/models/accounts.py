@@ -13,7 +13,8 @@ class User(Base):
 
     id: Mapped[PrimaryId]
     email: Mapped[str] = mapped_column(unique=True)
-    language: Mapped[Language]
+    # None until a client sets it. Messages are then in each school's language.
+    language: Mapped[Language | None]
     # A token identifies a device, so it is shared by all of the user's memberships.
     push_token: Mapped[str | None] = mapped_column(unique=True)
 

@@ -10,7 +10,8 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.models import Member, School, User, UserSession
-from nipo.rules.enums import Role
+from nipo.rules.enums import DEFAULT_LANGUAGE, Language, Role
+from nipo.rules.names import build_sort_key
 
 
 @dataclass(frozen=True)
@@ -23,6 +24,12 @@ class Caller:
     user: User
     session: UserSession
     members: list[Member]
+
+    @property
+    def language(self) -> Language:
+        """The language that the user chose, else that of their first school."""
+        school_languages = (member.school.language for member in self.members)
+        return self.user.language or next(school_languages, DEFAULT_LANGUAGE)
 
     def find_member(self, school_id: UUID, *roles: Role) -> Member | None:
         """Return the caller's member in the school with the first of roles that they hold."""
@@ -70,5 +77,7 @@ def find_caller(session_id: UUID) -> Caller | None:
         return None
     session, user, _ = rows[0]
     members = [member for _, _, member in rows if member is not None]
-    members.sort(key=lambda member: (member.school.name, member.school_id, member.role))
+    members.sort(
+        key=lambda member: (build_sort_key(member.school.name), member.school_id, member.role)
+    )
     return Caller(user, session, members)

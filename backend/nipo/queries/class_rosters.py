@@ -9,11 +9,11 @@ from pydantic_core import to_json
 from sqlalchemy import ColumnElement, or_, select
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.scopes import caller_class
+from nipo.database.scopes import caller_class, caller_substitution
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
-from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil
+from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.rules.enums import ExcuseState, Role
@@ -66,10 +66,16 @@ def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVer
 
 
 def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
+    # A substitute can be offline on the day, so their phone stores the roster beforehand.
+    upcoming_class_ids = (
+        select(TimetableSlot.class_id)
+        .join(caller_substitution, caller_substitution.c.slot_id == TimetableSlot.id)
+        .where(caller_substitution.c.date > member.school.figures_date)
+    )
     is_listed = (
         ~ClassGroup.archived
         if member.role == Role.ADMIN
-        else ClassGroup.id.in_(select(caller_class.c.id))
+        else ClassGroup.id.in_(upcoming_class_ids.union_all(select(caller_class.c.id)))
     )
     return db.session.scalars(
         select(ClassGroup.id).where(ClassGroup.school_id == member.school_id, is_listed)

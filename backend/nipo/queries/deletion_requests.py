@@ -30,18 +30,18 @@ def list_deletion_requests(caller: Caller, query: DeletionRequestQuery) -> Delet
     return DeletionRequestPage(items=items, next_cursor=next_cursor)
 
 
-@bypass_row_policies()
 def build_deletion_request_responses(
     requests: Sequence[DeletionRequest],
 ) -> list[DeletionRequestResponse]:
-    """Bypasses row policies because a requester has already lost access to their own member."""
     member_ids = [request.member_id for request in requests]
-    rows = db.session.execute(
-        select(Member.id, Member.display_name, Member.role, School.timezone)
-        .join(School, School.id == Member.school_id)
-        .where(Member.id.in_(member_ids))
-    )
-    members = {row.id: row for row in rows}
+    # A requester has already lost access to their own member.
+    with bypass_row_policies():
+        rows = db.session.execute(
+            select(Member.id, Member.display_name, Member.role, School.timezone)
+            .join(School, School.id == Member.school_id)
+            .where(Member.id.in_(member_ids))
+        )
+        members = {row.id: row for row in rows}
     pupils = list_linked_pupils(member_ids)
     return [
         DeletionRequestResponse(

@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from sqlalchemy import distinct, exists, func, or_, select
 
+from nipo.database.access import bypass_row_policies
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll
 from nipo.queries.caller import Caller
@@ -65,10 +66,12 @@ def get_gender_analysis(caller: Caller, query: PeriodReportQuery) -> GenderAnaly
     periods = get_report_periods(schools, query.period, query.date)
     dates = get_period_dates(periods)
     counts = sum_roll_counts(SUMS_BY_CLASS, dates)
-    group_sizes = {
-        class_id: (girls_count, boys_count)
-        for class_id, girls_count, boys_count in fetch_report_rows(_SELECT_GROUP_SIZES, dates)
-    }
+    # A teacher cannot read a pupil who has left the class, yet the class's rates include them.
+    with bypass_row_policies():
+        group_sizes = {
+            class_id: (girls_count, boys_count)
+            for class_id, girls_count, boys_count in fetch_report_rows(_SELECT_GROUP_SIZES, dates)
+        }
 
     classes = []
     for class_id, school_id, name, has_started in fetch_report_rows(_SELECT_CLASSES, dates):

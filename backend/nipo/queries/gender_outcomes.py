@@ -75,7 +75,7 @@ def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcome
     schools = caller.require_schools(query.school_id, Role.ADMIN, Role.OFFICIAL)
     terms = get_report_periods(schools, Period.TERM, query.date)
     term = merge_report_periods(terms.values())
-    is_current_term = term.next_date is None
+    is_current_term = all(school.term_start in terms[school.id].dates for school in schools)
     term_dates = get_period_dates(terms)
     extended_dates = {
         school.id: extend_term_over_holidays(terms[school.id], get_today(school.timezone))
@@ -89,7 +89,7 @@ def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcome
         chronically_absent=(
             _count_pupils(_SELECT_CHRONICALLY_ABSENT, term_dates)
             if is_current_term
-            else _count_earlier_chronic_absence(term_dates)
+            else _recount_chronic_absence(term_dates)
         ),
         dropouts=_count_pupils(_SELECT_DROPOUTS, extended_dates),
         causes=[
@@ -114,7 +114,7 @@ def _count_pupils(
     return _count_genders(gender for (gender,) in fetch_report_rows(statement, dates))
 
 
-def _count_earlier_chronic_absence(dates: Mapping[UUID, DateRange]) -> GenderTotalsResponse:
+def _recount_chronic_absence(dates: Mapping[UUID, DateRange]) -> GenderTotalsResponse:
     """Pupil.attendance_rate covers the current term only, so this recounts attendance days."""
     return _count_genders(
         gender

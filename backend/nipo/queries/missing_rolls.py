@@ -2,7 +2,7 @@ from datetime import date
 
 from sqlalchemy import Subquery, func, select
 
-from nipo.models import ClassGroup, Member, Substitution
+from nipo.models import ClassGroup, Member, School, Substitution
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.expected_rolls import select_missing_lessons
@@ -60,13 +60,13 @@ def _select_missing_rolls(caller: Caller, query: MissingRollRangeQuery) -> Subqu
         Substitution.slot_id == lesson.c.id,
     )
     teacher_id = func.coalesce(substitute_id.scalar_subquery(), lesson.c.teacher_member_id)
-    return (
-        select(
-            *lesson.c["school_id", "class_id", "date", "subject", "start", "end"],
-            lesson.c.id.label("slot_id"),
-            Member.id.label("teacher_member_id"),
-            Member.display_name.label("teacher_name"),
-        )
-        .join_from(lesson, Member, Member.id == teacher_id)
-        .subquery()
-    )
+    statement = select(
+        *lesson.c["school_id", "class_id", "date", "subject", "start", "end"],
+        lesson.c.id.label("slot_id"),
+        Member.id.label("teacher_member_id"),
+        Member.display_name.label("teacher_name"),
+    ).join_from(lesson, Member, Member.id == teacher_id)
+    if query.start_date is None:
+        term_start = select(School.term_start).where(School.id == lesson.c.school_id)
+        statement = statement.where(lesson.c.date >= term_start.scalar_subquery())
+    return statement.subquery()

@@ -36,7 +36,7 @@ def _read_country_timezones() -> dict[str, list[str]]:
 
 # By ISO 3166-1 alpha-2 code, for countries with a numbering plan. The first zone is the default.
 COUNTRY_TIMEZONES = _read_country_timezones()
-TIMEZONES = frozenset({"UTC"}).union(*COUNTRY_TIMEZONES.values())
+TIMEZONES = frozenset(files("tzdata").joinpath("zones").read_text("utf-8").split())
 
 
 def select_default_language(country: str, fallback: Language) -> Language:

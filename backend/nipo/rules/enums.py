@@ -18,6 +18,9 @@ class Language(StrEnum):
     ENGLISH = "en"
 
 
+DEFAULT_LANGUAGE = Language.FRENCH
+
+
 class Gender(StrEnum):
     FEMALE = "F"
     MALE = "M"

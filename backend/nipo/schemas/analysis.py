@@ -104,7 +104,7 @@ class CauseTotalsResponse(ResponseModel):
 
 
 class GenderOutcomesResponse(PeriodReportResponse):
-    """at_risk is null for an earlier term: only the present risk level is stored."""
+    """at_risk is null outside the current term: only the present risk level is stored."""
 
     at_risk: GenderTotalsResponse | None
     chronically_absent: GenderTotalsResponse

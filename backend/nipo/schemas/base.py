@@ -1,5 +1,6 @@
 """Base classes of request and response models."""
 
+from collections.abc import Container
 from typing import ClassVar, Generic, TypeVar
 from uuid import UUID
 
@@ -25,9 +26,10 @@ class UpdateModel(RequestModel):
             if name in self.model_fields_set and (value is not None or name in self.nullable_fields)
         }
 
-    def apply_changes(self, entity: object) -> None:
+    def apply_changes(self, entity: object, *, exclude: Container[str] = ()) -> None:
         for name, value in self.get_changes().items():
-            setattr(entity, name, value)
+            if name not in exclude:
+                setattr(entity, name, value)
 
 
 class ListQuery(RequestModel):

@@ -23,7 +23,7 @@ class DeletionRequestUpdate(RequestModel):
 
 
 class DeletionRequestResponse(ResponseModel):
-    """display_name, role and pupils are the member's."""
+    """display_name, role and pupils are the member's. Only an admin receives any pupils."""
 
     id: UUID
     school_id: UUID

@@ -41,13 +41,18 @@ class SchoolCreate(RequestModel):
 
 
 class SchoolUpdate(UpdateModel):
-    """A new country without a timezone selects that country's default time zone."""
+    """A new country without a timezone selects that country's default time zone.
+
+    term_start and term_end change the current term, as PATCH /terms/{term_id} does.
+    """
 
     name: Name | None = None
     country: CountryCode | None = None
     city: Name | None = None
     timezone: Timezone | None = None
     language: Language | None = None
+    term_start: IsoDate | None = None
+    term_end: IsoDate | None = None
     alert_absences: int | None = Field(default=None, ge=1, le=100)
     alert_window_days: int | None = Field(default=None, ge=1, le=90)
     alert_count_unit: AlertCountUnit | None = None

@@ -19,7 +19,7 @@ Email = Annotated[EmailStr, AfterValidator(_require_ascii_local_part), AfterVali
 
 class SignInCodeCreate(RequestModel):
     email: Email
-    language: Language = Language.FRENCH
+    language: Language | None = None
 
 
 class SessionCreate(SignInCodeCreate):

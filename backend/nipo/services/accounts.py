@@ -9,7 +9,7 @@ from nipo.schemas.accounts import AccountUpdate
 
 
 @bypass_row_policies()
-def find_or_create_user(email: str, language: Language) -> User:
+def find_or_create_user(email: str, language: Language | None) -> User:
     user = db.session.scalar(select(User).where(User.email == email))
     return user or insert_entity(User(email=email, language=language))
 

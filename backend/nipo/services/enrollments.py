@@ -28,7 +28,7 @@ def get_default_start_date(class_group: ClassGroup, today: date) -> date | None:
     return today if db.session.scalar(select(has_roll)) else None
 
 
-def validate_change_date(day: date, min_date: date | None, today: date, *, field: str) -> None:
+def _validate_change_date(day: date, min_date: date | None, today: date, *, field: str) -> None:
     """Refuse a future date: a move or withdrawal changes the pupil's class and access at once."""
     if day > today:
         message = f"{field}={day} is after today ({today})"
@@ -40,6 +40,14 @@ def validate_change_date(day: date, min_date: date | None, today: date, *, field
             field=field,
             details={"min_date": min_date.isoformat()},
         )
+
+
+def resolve_change_date(day: date, min_date: date | None, today: date, *, field: str) -> date:
+    """Return day once validated, or min_date for a pupil whose enrollment has yet to start."""
+    if min_date and min_date > today:
+        return min_date
+    _validate_change_date(day, min_date, today, field=field)
+    return day
 
 
 def start_enrollment(pupil: Pupil, class_id: UUID, start_date: date | None) -> None:
@@ -88,7 +96,7 @@ def correct_start_date(enrollment: Enrollment, start_date: date | None, today: d
         min_date = (previous.start_date or date.min) + timedelta(days=1)
         if previous.exit_reason and previous.end_date:
             min_date = max(min_date, previous.end_date)
-        validate_change_date(start_date or date.min, min_date, today, field=field)
+        _validate_change_date(start_date or date.min, min_date, today, field=field)
         if previous.exit_reason is None:
             previous.end_date = start_date
     enrollment.start_date = start_date

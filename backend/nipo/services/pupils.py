@@ -84,9 +84,11 @@ def withdraw_pupil(caller: Caller, pupil_id: UUID, request: WithdrawalCreate) ->
     _require_enrolled(pupil)
     enrollment = get_latest_enrollment(pupil.id)
     today = get_today(admin.school.timezone)
-    enrollments.validate_change_date(request.date, enrollment.start_date, today, field="date")
+    end_date = enrollments.resolve_change_date(
+        request.date, enrollment.start_date, today, field="date"
+    )
 
-    enrollments.end_enrollment(pupil, enrollment, request.date, request.reason)
+    enrollments.end_enrollment(pupil, enrollment, end_date, request.reason)
     resolve_pupil_alerts(admin.school, [pupil.id])
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
@@ -100,13 +102,15 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, request: ReenrollmentCreate) 
         raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
     enrollment = get_latest_enrollment(pupil.id)
     today = get_today(admin.school.timezone)
-    enrollments.validate_change_date(request.date, enrollment.end_date, today, field="date")
+    start_date = enrollments.resolve_change_date(
+        request.date, enrollment.end_date, today, field="date"
+    )
 
-    if request.date == enrollment.end_date:
+    if start_date == enrollment.end_date:
         enrollments.reopen_enrollment(pupil, enrollment)
-        enrollments.move_pupil(pupil, enrollment, class_group.id, request.date)
+        enrollments.move_pupil(pupil, enrollment, class_group.id, start_date)
     else:
-        enrollments.start_enrollment(pupil, class_group.id, request.date)
+        enrollments.start_enrollment(pupil, class_group.id, start_date)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
 
@@ -135,7 +139,7 @@ def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) ->
     enrollments.require_active_class(get_entity(ClassGroup, class_id, school_id=pupil.school_id))
     _require_enrolled(pupil)
     enrollment = get_latest_enrollment(pupil.id)
-    enrollments.validate_change_date(
+    move_date = enrollments.resolve_change_date(
         move_date, enrollment.start_date, today, field="enrollment_start_date"
     )
     enrollments.move_pupil(pupil, enrollment, class_id, move_date)

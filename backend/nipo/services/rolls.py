@@ -1,7 +1,6 @@
 """Receives an uploaded roll and decides its outcome."""
 
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
@@ -11,10 +10,10 @@ from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollSubmission, TimetableSlot
 from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
 from nipo.queries.lessons import (
     Lesson,
     find_closure_name,
-    get_roll_revision,
     is_lesson_teacher,
     list_lesson_submissions,
     load_lesson,
@@ -43,13 +42,13 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         _SELECT_BY_CLIENT_ID, {"school_id": slot.school_id, "client_id": upload.client_id}
     )
     if stored_submission is not None:
-        revision = stored_submission.revision or get_roll_revision(slot, upload.date)
-        return _build_result(stored_submission, UploadOutcome.DUPLICATE, revision, [])
+        stored_slot = get_entity(TimetableSlot, stored_submission.slot_id)
+        lesson = load_lesson(member.school, stored_slot, stored_submission.date)
+        return _build_result(stored_submission, UploadOutcome.DUPLICATE, lesson, upload)
 
     _validate_lesson(member, slot, upload.date)
     lesson = load_lesson(member.school, slot, upload.date)
-    uploaded_statuses = upload.get_statuses()
-    statuses = filter_enrolled_statuses(lesson, uploaded_statuses)
+    statuses = filter_enrolled_statuses(lesson, upload.get_statuses())
     submission = _build_submission(member, lesson, upload, record_count=len(statuses))
     db.session.add(submission)
 
@@ -63,12 +62,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         )
     publish_change(slot.school_id, Topic.ROLLS, pupil_ids=changed_pupil_ids, class_id=slot.class_id)
 
-    return _build_result(
-        submission,
-        UploadOutcome(submission.outcome),
-        submission.revision or lesson.revision,
-        [pupil_id for pupil_id in uploaded_statuses if pupil_id not in statuses],
-    )
+    return _build_result(submission, UploadOutcome(submission.outcome), lesson, upload)
 
 
 def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:
@@ -118,13 +112,17 @@ def _build_submission(
 
 
 def _build_result(
-    submission: RollSubmission, outcome: UploadOutcome, revision: int, skipped_pupil_ids: list[UUID]
+    submission: RollSubmission, outcome: UploadOutcome, lesson: Lesson, upload: RollUpload
 ) -> RollUploadResultResponse:
     return RollUploadResultResponse(
         client_id=submission.client_id,
         outcome=outcome,
-        revision=revision,
-        skipped_pupil_ids=skipped_pupil_ids,
+        revision=submission.revision or lesson.revision,
+        skipped_pupil_ids=[
+            pupil_id
+            for pupil_id in upload.get_statuses()
+            if pupil_id not in lesson.enrolled_pupil_ids
+        ],
         submission_outcome=submission.outcome,
         approval_reason=submission.approval_reason,
     )

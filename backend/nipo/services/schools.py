@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import InvalidInputError
@@ -9,8 +11,10 @@ from nipo.models import Member, School, Term
 from nipo.queries.caller import Caller
 from nipo.rules.countries import COUNTRY_TIMEZONES, select_default_language
 from nipo.rules.enums import Language, Role
+from nipo.schemas.calendar import CalendarPeriodUpdate
 from nipo.schemas.schools import SchoolCreate, SchoolUpdate
 from nipo.services.authorization import authorize_write
+from nipo.services.calendar import update_period
 from nipo.services.pupil_figures import has_stale_figures, refresh_school_figures
 
 _FIRST_TERM_NAMES = {Language.ENGLISH: "Term 1", Language.FRENCH: "Trimestre 1"}
@@ -23,7 +27,7 @@ def create_school(caller: Caller, request: SchoolCreate) -> School:
         raise InvalidInputError("period_dates_invalid", message, field="term_end")
 
     timezone = request.timezone or COUNTRY_TIMEZONES[request.country][0]
-    language = request.language or select_default_language(request.country, caller.user.language)
+    language = request.language or select_default_language(request.country, caller.language)
     school = insert_entity(
         School(
             **request.model_dump(exclude={"display_name", "timezone", "language"}),
@@ -57,8 +61,16 @@ def update_school(caller: Caller, school_id: UUID, request: SchoolUpdate) -> Sch
     previous_window_days = school.alert_window_days
     if request.country and request.country != school.country:
         school.timezone = COUNTRY_TIMEZONES[request.country][0]
-    request.apply_changes(school)
+    request.apply_changes(school, exclude={"term_start", "term_end"})
     if has_stale_figures(school) or school.alert_window_days != previous_window_days:
         refresh_school_figures(school)
+    if request.term_start or request.term_end:
+        _update_current_term(caller, school, request)
     publish_change(school_id, Topic.SCHOOL, roles=list(Role))
     return school
+
+
+def _update_current_term(caller: Caller, school: School, request: SchoolUpdate) -> None:
+    statement = select(Term.id).filter_by(school_id=school.id, start_date=school.term_start)
+    changes = CalendarPeriodUpdate(start_date=request.term_start, end_date=request.term_end)
+    update_period(caller, Term, db.session.scalars(statement).one(), changes)

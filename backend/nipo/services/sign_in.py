@@ -14,7 +14,7 @@ from nipo.integrations.clock import get_now
 from nipo.integrations.mail import send_mail
 from nipo.models import SignInCode, User, UserSession
 from nipo.queries.caller import Caller
-from nipo.rules.enums import Language
+from nipo.rules.enums import DEFAULT_LANGUAGE, Language
 from nipo.schemas.sign_in import SessionCreate, SignInCodeCreate
 from nipo.services.accounts import find_or_create_user
 from nipo.services.sessions import create_session_token
@@ -53,7 +53,7 @@ def send_sign_in_code(request: SignInCodeCreate) -> None:
     )
     subject, body = (
         template.format(code=code, minutes=CODE_LIFETIME_MINUTES)
-        for template in _MAIL_TEMPLATES[request.language]
+        for template in _MAIL_TEMPLATES[request.language or DEFAULT_LANGUAGE]
     )
     run_after_commit(lambda: send_mail(request.email, subject, body))
 

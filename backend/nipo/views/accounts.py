@@ -56,7 +56,7 @@ def _build_account_response(user: User) -> AccountResponse:
     return AccountResponse(
         id=user.id,
         email=user.email,
-        language=user.language,
+        language=user.language or get_caller().language,
         has_push_token=user.push_token is not None,
         memberships=[MembershipResponse.model_validate(member) for member in get_caller().members],
     )

@@ -26,7 +26,8 @@ FAILED_REDEMPTION_LIMIT_PER_ADDRESS = "300 per 15 minutes"
 
 
 def _is_failure(response: Response) -> bool:
-    return response.status_code >= HTTPStatus.BAD_REQUEST
+    """Omit 429: a limited account would otherwise use up the limit of its whole address."""
+    return response.status_code in (HTTPStatus.CONFLICT, HTTPStatus.UNPROCESSABLE_ENTITY)
 
 
 @blueprint.get("/invites")

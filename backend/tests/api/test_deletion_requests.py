@@ -199,3 +199,15 @@ def test_deleting_a_pupil_removes_their_sms_only_parents_request(admin_client, s
     admin_client.delete(f"/pupils/{pupil.id}")
 
     assert find_tables_containing(PHONE, str(member.id)) == set()
+
+
+def test_revoked_parents_request_names_their_child_to_the_admin_only(
+    admin_client, parent_client, parent
+):
+    admin_client.patch(f"/members/{parent.id}", json={"active": False})
+
+    response = post_request(parent_client, parent)
+
+    [request] = admin_client.get("/deletion-requests").json["items"]
+    assert response.json["pupils"] == []
+    assert [pupil["first_name"] for pupil in request["pupils"]] == ["Fatou"]

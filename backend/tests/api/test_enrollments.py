@@ -194,3 +194,19 @@ def test_reenrollment_returns_422_before_the_withdrawal(admin_client, class_grou
 
 def test_reenrollment_returns_409_for_an_enrolled_pupil(admin_client, class_group, pupil):
     assert reenroll_pupil(admin_client, pupil, class_group, TODAY).status_code == 409
+
+
+def test_move_before_the_pupils_first_day_keeps_her_start_date(admin_client, pupil, other_class):
+    correct_start_date(admin_client, pupil, TOMORROW)
+
+    move_pupil(admin_client, pupil, other_class)
+
+    assert list_enrollments(pupil) == [(other_class.id, TOMORROW, None)]
+
+
+def test_withdrawal_before_the_pupils_first_day_leaves_her_on_no_roll(admin_client, pupil):
+    correct_start_date(admin_client, pupil, TOMORROW)
+
+    withdraw_pupil(admin_client, pupil)
+
+    assert list_enrollments(pupil) == [(pupil.class_id, TOMORROW, TOMORROW)]

@@ -108,3 +108,15 @@ def test_trend_pools_each_weekday_over_the_term(admin_client, pupil, slot):
     weekdays = admin_client.get("/analysis/trend").json["weekdays"]
 
     assert [(day["weekday"], day["attendance_rate"]) for day in weekdays] == [(1, 100), (4, 50)]
+
+
+def test_teachers_analysis_counts_a_girl_who_moved_to_another_class(
+    admin_client, teacher_client, school, slot, pupil
+):
+    create_roll(slot, TODAY - timedelta(weeks=1))
+    other_class, _ = create_taught_class(school, "6e B")
+    admin_client.patch(f"/pupils/{pupil.id}", json={"class_id": other_class.id})
+
+    response = teacher_client.get("/analysis/gender")
+
+    assert list_class_values(response, "girls_count", "girls_rate") == [(1, 100)]

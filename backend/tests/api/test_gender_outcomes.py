@@ -122,3 +122,13 @@ def test_an_official_gets_no_total_that_includes_a_suppressed_count(
     record_cause([create_pupil(create_class(other_school))], "safety")
 
     assert get_cause_counts(official_client.get("/analysis/outcomes"), "safety") == (None, None)
+
+
+def test_outcomes_of_a_future_term_omit_the_current_terms_pupils(admin_client, school, slot, pupil):
+    create_term(school, date(2027, 4, 12), date(2027, 6, 30))
+    create_roll(slot, TODAY, absent=[pupil])
+    create_alert(pupil)
+
+    outcomes = admin_client.get("/analysis/outcomes?date=2027-04-12").json
+
+    assert (outcomes["at_risk"], outcomes["chronically_absent"]["girls_count"]) == (None, 0)

@@ -128,3 +128,14 @@ def test_count_expected_rolls_omits_the_classes_outside_class_ids(admin, school,
         counts = count_expected_rolls([school], DateRange(TERM_START, TERM_END), class_ids)
 
     assert counts == {school.id: RollCounts(taken_count=0, missing_count=0)}
+
+
+def test_missing_rolls_of_two_schools_start_with_each_schools_own_term(official, official_client):
+    later_school = create_school(term_start=TODAY)
+    create_term(later_school, TERM_START, LAST_WEEK)
+    create_member(later_school, "official", user_id=official.user_id)
+    class_group = create_class(later_school)
+    create_pupil(class_group)
+    create_slot(class_group, create_member(later_school, "teacher"))
+
+    assert list_missing_dates(official_client) == [str(TODAY)]

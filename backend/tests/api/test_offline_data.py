@@ -172,3 +172,11 @@ def test_class_rolls_start_with_the_last_earlier_roll(
         (LAST_WEEK.isoformat(), "09:00"),
         (TODAY.isoformat(), "08:00"),
     ]
+
+
+def test_future_substitute_reads_the_roster_but_no_rate_or_risk(school, slot, class_group, pupil):
+    client = create_substitute_client(school, slot, TODAY + timedelta(weeks=1))
+
+    assert list(list_roster_versions(client, school)) == [str(class_group.id)]
+    assert get_roster(client, class_group).status_code == 200
+    assert client.get(f"/pupils/{pupil.id}").status_code == 403

@@ -191,3 +191,13 @@ def test_list_rolls_returns_the_newest_first(admin_client, slot, pupil):
 
 def test_list_rolls_returns_403_for_a_parent(parent_client, slot):
     assert parent_client.get(f"/rolls?slot_id={slot.id}").status_code == 403
+
+
+def test_retry_reports_the_skipped_pupils_again(teacher_client, slot, class_group, pupil):
+    new_pupil = create_pupil(class_group, start_date=TODAY)
+    payload = build_roll_payload(slot, [pupil, new_pupil], LAST_WEEK)
+    teacher_client.put("/rolls", json=payload)
+
+    result = teacher_client.put("/rolls", json=payload).json
+
+    assert (result["outcome"], result["skipped_pupil_ids"]) == ("duplicate", [str(new_pupil.id)])

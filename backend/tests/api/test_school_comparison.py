@@ -52,3 +52,12 @@ def test_comparison_pools_each_schools_own_term(official_client, official, pupil
 
     assert [item["attendance_rate"] for item in comparison["items"]] == [0, 100]
     assert comparison["overall_rates"]["attendance_rate"] == 75
+
+
+def test_comparison_sorts_schools_without_case_or_accents(official, official_client):
+    for name in ("Lycée du Fleuve", "École des Dunes", "cem Abéné"):
+        create_member(create_school(name=name), "official", user_id=official.user_id)
+
+    items = official_client.get("/analysis/schools").json["items"]
+
+    assert [item["name"].split()[0] for item in items] == ["cem", "Collège", "École", "Lycée"]

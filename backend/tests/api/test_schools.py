@@ -138,3 +138,20 @@ def test_update_school_returns_403_for_an_official(official_client, school):
 
 def test_update_school_returns_403_for_another_schools_admin(admin_client, other_school):
     assert admin_client.patch(f"/schools/{other_school.id}", json={}).status_code == 403
+
+
+def test_create_school_accepts_an_alias_of_a_time_zone(founder_client):
+    response = post_school(founder_client, country="ER", timezone="Africa/Asmera")
+
+    assert response.json["timezone"] == "Africa/Asmera"
+
+
+def test_update_school_changes_the_current_terms_dates(admin_client, school, slot, pupil):
+    create_roll(slot, TODAY - timedelta(weeks=1), absent=[pupil])
+    create_roll(slot, TODAY)
+
+    response = admin_client.patch(f"/schools/{school.id}", json={"term_start": str(TODAY)})
+
+    assert response.json["term_start"] == str(TODAY)
+    assert [term.start_date for term in list_rows(Term)] == [TODAY]
+    assert admin_client.get(f"/pupils/{pupil.id}").json["attendance_rate"] == 100

@@ -7,24 +7,9 @@ from datetime import timedelta
 import pytest
 
 from nipo.models import SignInCode
-from nipo_dev.smtp_server import start_smtp_server
 from tests.support.factories import list_rows
 
 EMAIL = "awa@example.org"
-
-
-@pytest.fixture(scope="module")
-def smtp_server():
-    messages = []
-    return start_smtp_server(messages.append), messages
-
-
-@pytest.fixture
-def inbox(app, smtp_server, monkeypatch):
-    port, messages = smtp_server
-    messages.clear()
-    monkeypatch.setattr(app.extensions["mail"], "port", port)
-    return messages
 
 
 @pytest.fixture

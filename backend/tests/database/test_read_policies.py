@@ -91,7 +91,7 @@ def test_teacher_reads_no_pupil_after_their_slot_ends(teacher, slot, pupil):
     assert list_visible_pupil_ids(teacher) == []
 
 
-@pytest.mark.parametrize(("age_days", "pupil_count"), [(7, 1), (8, 0)])
+@pytest.mark.parametrize(("age_days", "pupil_count"), [(-1, 0), (0, 1), (7, 1), (8, 0)])
 def test_substitute_reads_the_class_for_seven_days(school, slot, pupil, age_days, pupil_count):
     substitute = create_member(school, "teacher")
     insert_row(

@@ -49,7 +49,7 @@ def upgrade() -> None:
         sa.Column(
             "language",
             sa.Enum("fr", "en", name="language", native_enum=False, length=32),
-            nullable=False,
+            nullable=True,
         ),
         sa.Column("push_token", sa.String(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_account")),
