@@ -46,7 +46,8 @@ export async function refreshAccount(): Promise<Account> {
 /** Removes the token and all cached data. The roll queue stays. */
 export async function clearSession(): Promise<void> {
   useSessionStore.setState({ token: null, account: null, activeMemberId: null });
-  await Promise.all([getDeviceServices().tokenStorage.deleteToken(), closeQueryStorage()]);
+  const { tokenStorage, sharing } = getDeviceServices();
+  await Promise.all([tokenStorage.deleteToken(), closeQueryStorage(), sharing.deleteCachedFiles()]);
 }
 
 export async function expireSession(): Promise<void> {

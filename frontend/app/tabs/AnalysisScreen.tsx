@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GenderReport } from '@/components/analysis/GenderReport';
 import { SchoolSwitcher } from '@/components/dashboard/SchoolSwitcher';
+import { GenderPrintButton } from '@/components/printing/GenderPrintButton';
 import { TabScreen } from '@/components/ui';
 import { useGenderAnalysis } from '@/hooks/analysis/useGenderAnalysis';
 import { useSchool } from '@/hooks/useMembership';
@@ -19,6 +20,7 @@ export function AnalysisScreen(): ReactElement {
     <TabScreen
       title={t('analysis.title')}
       subtitle={formatSyncSubtitle(query.dataUpdatedAt) || school.name}
+      action={<GenderPrintButton school={school} period={selection.period} query={query} />}
     >
       <SchoolSwitcher
         label={school.name}

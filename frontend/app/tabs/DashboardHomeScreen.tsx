@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
 import { CalendarNotice } from '@/components/calendar/CalendarNotice';
@@ -9,6 +10,7 @@ import { PendingDecisionList } from '@/components/dashboard/PendingDecisionList'
 import { SchoolSwitcher } from '@/components/dashboard/SchoolSwitcher';
 import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
+import { DashboardPrintButton } from '@/components/printing/DashboardPrintButton';
 import { PendingSyncChip } from '@/components/sync/PendingSyncChip';
 import { QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
@@ -36,7 +38,16 @@ export function DashboardHomeScreen(): ReactElement {
   }
 
   return (
-    <TabScreen title={school.name} subtitle={subtitle} action={<PendingSyncChip />}>
+    <TabScreen
+      title={school.name}
+      subtitle={subtitle}
+      action={
+        <View className="flex-row items-center gap-2">
+          <PendingSyncChip />
+          <DashboardPrintButton school={school} query={query} />
+        </View>
+      }
+    >
       <SchoolSwitcher
         label={t('dashboard.switchSchool')}
         schoolId={school.id}

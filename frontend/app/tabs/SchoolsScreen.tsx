@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PeriodTabs } from '@/components/analysis/PeriodControls';
 import { ReportSkeleton } from '@/components/analysis/ReportSkeleton';
 import { SchoolComparison } from '@/components/analysis/SchoolComparison';
+import { ComparisonPrintButton } from '@/components/printing/ComparisonPrintButton';
 import { QueryBoundary, SkeletonBlock, TabScreen } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { compareSchoolsOptions } from '@/services/api/generated';
@@ -29,6 +30,7 @@ export function SchoolsScreen(): ReactElement {
     <TabScreen
       title={t('common.tabs.Schools')}
       subtitle={formatSyncSubtitle(query.dataUpdatedAt, schoolCount)}
+      action={<ComparisonPrintButton period={selection.period} order={order} query={query} />}
     >
       <PeriodTabs selection={selection} onChange={setSelection} />
       <QueryBoundary query={query} skeleton={SKELETON}>

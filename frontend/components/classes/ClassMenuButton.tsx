@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RegisterPrintButton } from '@/components/printing/RegisterPrintButton';
+import { RegisterSheet } from '@/components/printing/RegisterSheet';
 import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
 import { useClassActions } from '@/hooks/classes/useClassActions';
 import { useClassPermissions } from '@/hooks/classes/useClassPermissions';
@@ -11,13 +13,14 @@ export function ClassMenuButton({
   classGroup,
   enrolledPupils,
   withdrawnPupils,
-}: ClassWithPupils): ReactElement | null {
+}: ClassWithPupils): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  const [isRegisterOpen, setIsRegisterOpen] = useState(false);
   const { canManage } = useClassPermissions(classGroup);
   const { archiveClass, restoreClass, deleteClass } = useClassActions(classGroup);
-  if (!canManage) return null;
+  if (!canManage) return <RegisterPrintButton classGroup={classGroup} />;
 
   const { id: classId, archived, attendance_rate } = classGroup;
   const hasPupils = enrolledPupils.length > 0;
@@ -31,6 +34,12 @@ export function ClassMenuButton({
       icon: 'stats-chart',
       label: t('classes.actions.absences'),
       onPress: () => navigation.navigate('ClassAbsences', { classId }),
+    },
+    {
+      icon: 'print',
+      label: t('printing.registers.title'),
+      description: t('printing.registers.hint'),
+      onPress: () => setIsRegisterOpen(true),
     },
     {
       icon: 'call',
@@ -70,6 +79,9 @@ export function ClassMenuButton({
           actions={actions.filter(({ isHidden }) => !isHidden)}
           onClose={() => setIsOpen(false)}
         />
+      )}
+      {isRegisterOpen && (
+        <RegisterSheet classGroup={classGroup} onClose={() => setIsRegisterOpen(false)} />
       )}
     </>
   );

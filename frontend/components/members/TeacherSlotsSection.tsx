@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton';
 import {
   ListRow,
   Notice,
@@ -24,6 +25,7 @@ export function TeacherSlotsSection({ teacher }: { teacher: Member }): ReactElem
     <>
       <SectionHeader
         title={t(teacher.active ? 'members.slots.title' : 'members.slots.reassignTitle')}
+        trailing={<TimetablePrintButton query={query} owner="teacher" />}
       />
       <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={2} />}>
         {(slots) =>

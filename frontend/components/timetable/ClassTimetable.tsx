@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton';
 import { Chip, IconButton, OptionSheet, StackScreen } from '@/components/ui';
 import { useClasses } from '@/hooks/classes/useClasses';
 import { useSlots } from '@/hooks/timetable/useSlots';
@@ -90,9 +91,12 @@ export function ClassTimetable({ classGroup, onSwitchClass }: ClassTimetableProp
       title={t('timetable.title')}
       subtitle={formatWeeklyHours(slots.data)}
       action={
-        isEditable && (
-          <IconButton icon="add" label={t('timetable.addLesson')} onPress={openNewSlotForm} />
-        )
+        <View className="flex-row gap-2">
+          <TimetablePrintButton query={slots} owner="class" />
+          {isEditable && (
+            <IconButton icon="add" label={t('timetable.addLesson')} onPress={openNewSlotForm} />
+          )}
+        </View>
       }
     >
       <ClassSwitcher classGroup={classGroup} onSwitchClass={onSwitchClass} />

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton';
 import { Chip, ChipRow, TabScreen } from '@/components/ui';
 import { type SlotFilter, useSlots } from '@/hooks/timetable/useSlots';
 import { useSchool } from '@/hooks/useMembership';
@@ -37,6 +38,7 @@ export function TimetableTab({ choices }: TimetableTabProps): ReactElement {
       subtitle={
         names.size === 1 ? [...names, weeklyHours].join(' · ') : (weeklyHours ?? choice.label)
       }
+      action={<TimetablePrintButton query={slots} owner={owner} />}
     >
       {choices.length > 1 && (
         <View className="-mt-2 px-5 pb-1">

@@ -1,40 +1,98 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { DocumentSharing, HtmlDocument } from './types';
+import type { HtmlDocument } from '@/utils/documents/document';
+
+import { DownloadError } from './downloadError';
+import type { DocumentSharing, FileDownload } from './types';
 
 const A4_SIZES = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
+const SHARED_DIRECTORY = 'shared';
+/** Where expo-print and expo-document-picker write their files. */
+const LIBRARY_DIRECTORIES = ['Print', 'DocumentPicker'];
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
 
 /** The receiving app reads a file after the share sheet closes, so the next share deletes it. */
 function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  deleteCacheDirectory(SHARED_DIRECTORY);
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY);
   directory.create();
-  return new File(directory, fileName.replace(/[\\/:*?"<>|%#[\]]/g, '-'));
+  return new File(directory, fileName.replace(/[\\/:*?"<>|%#^`{}[\]]/g, '-'));
 }
 
 async function renderPdf({ fileName, html, orientation }: HtmlDocument): Promise<File> {
-  const { uri } = await printToFileAsync({ html, ...A4_SIZES[orientation] });
+  // Android's WebView otherwise applies the phone's font scale, which would overflow the pages.
+  const { uri } = await printToFileAsync({ html, ...A4_SIZES[orientation], textZoom: 100 });
   const file = prepareSharedFile(`${fileName}.pdf`);
   await new File(uri).move(file);
   return file;
 }
 
+/** iOS rejects printAsync when the user closes the print dialog. */
+function isPrintCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
+
+function hasSignature(file: File, signature: number[]): boolean {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const bytes = handle.readBytes(signature.length);
+    return signature.every((byte, index) => bytes[index] === byte);
+  } finally {
+    handle.close();
+  }
+}
+
+async function downloadFile(download: FileDownload): Promise<File> {
+  const { url, headers, signal, onProgress } = download;
+  const file = prepareSharedFile(download.fileName);
+  try {
+    await File.downloadFileAsync(url, file, {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    if (!hasSignature(file, download.signature)) throw new Error('the file has another signature');
+    return file;
+  } catch (error) {
+    // Android keeps the part that it has received.
+    deleteCacheDirectory(SHARED_DIRECTORY);
+    // expo-file-system reports the HTTP status in the message only.
+    const status = /has status:? (\d+)/.exec(String(error))?.[1];
+    throw new DownloadError(status ? Number(status) : undefined);
+  }
+}
+
 export const nativeSharing: DocumentSharing = {
   async printDocument(document) {
-    await printAsync({ uri: (await renderPdf(document)).uri });
+    const { uri } = await renderPdf(document);
+    try {
+      await printAsync({ uri, orientation: document.orientation });
+    } catch (error) {
+      if (!isPrintCancellation(error)) throw error;
+    }
   },
   async sharePdf(document) {
     await shareAsync((await renderPdf(document)).uri, { mimeType: 'application/pdf' });
   },
   async shareFile({ fileName, mimeType, content }) {
     const file = prepareSharedFile(fileName);
-    file.write(typeof content === 'string' ? content : new Uint8Array(content));
+    file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+  async shareDownload(download) {
+    await shareAsync((await downloadFile(download)).uri, { mimeType: download.mimeType });
   },
   async shareText(message) {
     await Share.share({ message });
+  },
+  async deleteCachedFiles() {
+    [SHARED_DIRECTORY, ...LIBRARY_DIRECTORIES].forEach(deleteCacheDirectory);
   },
 };

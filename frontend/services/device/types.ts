@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { HtmlDocument } from '@/utils/documents/document';
+
 export interface TokenStorage {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
@@ -35,24 +37,31 @@ export interface FilePicker {
   pickFile(): Promise<PickedFile | null>;
 }
 
-export interface HtmlDocument {
-  /** Without an extension. */
-  fileName: string;
-  html: string;
-  orientation: 'portrait' | 'landscape';
-}
-
 export interface SharedFile {
   fileName: string;
   mimeType: string;
-  content: string | ArrayBuffer;
+  content: string;
+}
+
+export interface FileDownload extends Omit<SharedFile, 'content'> {
+  url: string;
+  headers: Record<string, string>;
+  /** The file's first bytes, which tell it from a carrier's top-up page. */
+  signature: number[];
+  signal: AbortSignal;
+  onProgress: (byteCount: number) => void;
 }
 
 export interface DocumentSharing {
+  /** Also resolves when the user cancels. */
   printDocument(document: HtmlDocument): Promise<void>;
   sharePdf(document: HtmlDocument): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Streams the response to a file and shares it. A failed transfer throws a DownloadError. */
+  shareDownload(download: FileDownload): Promise<void>;
   shareText(message: string): Promise<void>;
+  /** Deletes the app's copies of the files that were printed, shared or picked. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 /** `denied` means that only the system settings can grant the permission. */

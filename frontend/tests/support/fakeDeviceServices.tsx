@@ -35,7 +35,9 @@ export function createFakeDeviceServices() {
       printDocument: jest.fn(async () => {}),
       sharePdf: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
+      shareDownload: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      deleteCachedFiles: jest.fn(async () => {}),
     },
     push: {
       getPermission: jest.fn(async () => 'undetermined'),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { GenderReport } from '@/components/analysis/GenderReport';
+import { GenderPrintButton } from '@/components/printing/GenderPrintButton';
 import { StackScreen } from '@/components/ui';
 import { useGenderAnalysis } from '@/hooks/analysis/useGenderAnalysis';
 import { useSchool } from '@/hooks/useMembership';
@@ -19,6 +20,7 @@ export function SchoolAnalysisScreen({ route }: ScreenProps<'SchoolAnalysis'>): 
     <StackScreen
       title={t('analysis.title')}
       subtitle={formatSyncSubtitle(query.dataUpdatedAt, school.name)}
+      action={<GenderPrintButton school={school} period={selection.period} query={query} />}
     >
       <GenderReport school={school} query={query} selection={selection} onChange={setSelection} />
     </StackScreen>

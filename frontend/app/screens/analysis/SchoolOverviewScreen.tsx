@@ -6,6 +6,7 @@ import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
 import { ClassGapSection } from '@/components/analysis/ClassGapSection';
 import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { DashboardFigures, DashboardSkeleton } from '@/components/dashboard/DashboardFigures';
+import { DashboardPrintButton } from '@/components/printing/DashboardPrintButton';
 import { QueryBoundary, ScreenScrollView, StackScreen } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useSchool } from '@/hooks/useMembership';
@@ -25,6 +26,7 @@ export function SchoolOverviewScreen({
     <StackScreen
       title={school.name}
       subtitle={formatSyncSubtitle(query.dataUpdatedAt, school.city)}
+      action={<DashboardPrintButton school={school} query={query} />}
     >
       <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ClassMenuButton } from '@/components/classes/ClassMenuButton';
 import { ClassPupilList } from '@/components/classes/ClassPupilList';
+import { CachedRegisterPrintButton } from '@/components/printing/RegisterPrintButton';
 import {
   ForbiddenState,
   QueryBoundary,
@@ -12,7 +13,9 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { useClassWithPupils } from '@/hooks/classes/useClassWithPupils';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
+import { hasErrorCode } from '@/services/api/errors';
 import { formatSchoolYear } from '@/utils/schoolYears';
 
 const skeleton = (
@@ -29,12 +32,19 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactE
   const query = useClassWithPupils(route.params.classId);
   const classGroup = query.data?.classGroup;
   const { country } = useSchool(classGroup?.school_id);
+  const isUnreachable = !useIsOnline() || hasErrorCode(query.error, 'network', 'timeout');
 
   return (
     <StackScreen
       title={classGroup?.name ?? t('classes.title')}
       subtitle={classGroup && `${classGroup.level} · ${formatSchoolYear(classGroup.year, country)}`}
-      action={query.data && <ClassMenuButton {...query.data} />}
+      action={
+        query.data ? (
+          <ClassMenuButton {...query.data} />
+        ) : (
+          isUnreachable && <CachedRegisterPrintButton classId={route.params.classId} />
+        )
+      }
     >
       <QueryBoundary query={query} skeleton={skeleton}>
         {(data) =>

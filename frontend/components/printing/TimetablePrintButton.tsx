@@ -1,0 +1,45 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
+import type { TimetableSlot } from '@/services/api/generated';
+import {
+  buildTimetableDocument,
+  getTimetableOwnerName,
+  type TimetableDocumentData,
+} from '@/utils/documents/timetableDocument';
+
+import { DocumentActions } from './DocumentActions';
+import { PrintButton } from './PrintButton';
+
+interface TimetablePrintButtonProps {
+  query: UseQueryResult<TimetableSlot[]>;
+  owner: TimetableDocumentData['owner'];
+}
+
+export function TimetablePrintButton({
+  query,
+  owner,
+}: TimetablePrintButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: slots = [], dataUpdatedAt: updatedAt } = query;
+  const school = useSchool(slots[0]?.school_id);
+  if (slots.length === 0) return null;
+
+  const data = { school, slots, owner, updatedAt };
+  return (
+    <PrintButton
+      renderSheet={(onClose) => (
+        <Sheet
+          title={t('timetable.title')}
+          subtitle={getTimetableOwnerName(data)}
+          onClose={onClose}
+        >
+          <DocumentActions buildDocument={() => buildTimetableDocument(data)} onClose={onClose} />
+        </Sheet>
+      )}
+    />
+  );
+}

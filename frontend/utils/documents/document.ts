@@ -1,0 +1,111 @@
+/** Lays sections out on A4 pages, each with a header and a footer. Lengths are in millimetres. */
+
+import dayjs from 'dayjs';
+
+import { i18n } from '@/i18n';
+import { PALETTES } from '@/theme/tokens';
+import { ISO_DATE_FORMAT } from '@/utils/dates';
+import { formatDate } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/formatRolls';
+
+import { type Markup, markup, type MarkupValue } from './markup';
+import { estimateCellHeight, paginateSections, type Section } from './pagination';
+import { COLORS, PAGE_MARGIN, STYLESHEET } from './stylesheet';
+
+// The bottom margin is left out, so that rounding in a print engine cannot add a blank page.
+const PAGE_SIZES = {
+  portrait: { width: 210, height: 287 },
+  landscape: { width: 297, height: 200 },
+};
+const TITLE_HEIGHT = 10;
+const FOOTER_HEIGHT = 8;
+const NOTE_HEIGHT = 8;
+const LOGO_SIZE = 11;
+// File systems limit a name to 255 bytes.
+const MAX_FILE_SUBJECT_LENGTH = 40;
+
+const LOGO = markup`
+  <svg width="${LOGO_SIZE}mm" height="${LOGO_SIZE}mm" viewBox="0 0 96 96" aria-hidden="true">
+    <rect width="96" height="96" rx="26" fill="${COLORS.primary}"/>
+    <circle cx="42" cy="37" r="10" fill="${COLORS.card}"/>
+    <path d="M26 74c0-11 6-18 16-18 14 0 24-9 26-24" fill="none" stroke="${COLORS.card}" stroke-width="9" stroke-linecap="round"/>
+    <circle cx="69" cy="18" r="5.5" fill="${PALETTES.dark.success}"/>
+  </svg>`;
+
+export interface HtmlDocument {
+  /** Without an extension. */
+  fileName: string;
+  html: string;
+  orientation: keyof typeof PAGE_SIZES;
+}
+
+interface DocumentContent {
+  title: string;
+  /** The school, class or teacher that the document describes. */
+  subject: string;
+  period?: string;
+  details?: string;
+  orientation: HtmlDocument['orientation'];
+  /** When the phone received the data. */
+  updatedAt: number;
+  sections: Section[];
+  /** At most two lines, at the bottom of every page. */
+  note?: MarkupValue;
+  styles?: Markup;
+}
+
+export function buildFileName(title: string, subject: string, period?: string): string {
+  const shortSubject = [...subject].slice(0, MAX_FILE_SUBJECT_LENGTH).join('');
+  return [title, shortSubject, period].filter(Boolean).join(' - ');
+}
+
+function formatDataTime(timestamp: number): string {
+  const time = dayjs(timestamp);
+  const date = formatDate(time.format(ISO_DATE_FORMAT), 'full');
+  return i18n.t('printing.dataTime', { date, time: time.format('HH:mm') });
+}
+
+export function buildDocument(content: DocumentContent): HtmlDocument {
+  const { title, subject, period, details, orientation, note } = content;
+  const { width, height } = PAGE_SIZES[orientation];
+  const headerHeight =
+    TITLE_HEIGHT +
+    estimateCellHeight(width - 2 * PAGE_MARGIN - LOGO_SIZE, joinDetails(subject, details));
+  const footerHeight = FOOTER_HEIGHT + (note ? NOTE_HEIGHT : 0);
+  const pages = paginateSections(
+    content.sections,
+    height - PAGE_MARGIN - headerHeight - footerHeight,
+  );
+  const fileName = buildFileName(title, subject, period);
+
+  const renderPage = (sections: Markup[], index: number): Markup => markup`
+    <div class="page" style="width: ${width}mm; min-height: ${height}mm; padding-bottom: ${footerHeight}mm">
+      <header>
+        <div>
+          <h1>${title} <span>${period}</span></h1>
+          <p><b>${subject}</b>${details && ` · ${details}`}</p>
+        </div>
+        ${LOGO}
+      </header>
+      ${sections}
+      <footer>
+        ${note}
+        <div>
+          <span>Nipo · ${formatDataTime(content.updatedAt)}</span>
+          <span>${i18n.t('printing.pageNumber', { page: index + 1, total: pages.length })}</span>
+        </div>
+      </footer>
+    </div>`;
+
+  const { source } = markup`<!DOCTYPE html>
+    <html lang="${i18n.language}">
+      <head>
+        <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+        <title>${fileName}</title>
+        <style>@page { size: A4 ${orientation}; margin: 0; } ${STYLESHEET} ${content.styles}</style>
+      </head>
+      <body>${pages.map(renderPage)}</body>
+    </html>`;
+  return { fileName, html: source, orientation };
+}

@@ -1,0 +1,99 @@
+import { clsx } from 'clsx';
+
+import { i18n } from '@/i18n';
+import type { ClassRegister, DayStatus, RegisterPupil, School } from '@/services/api/generated';
+import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
+import { formatDate, formatWeekday } from '@/utils/formatDates';
+import { formatRate } from '@/utils/formatNumbers';
+import { joinDetails } from '@/utils/formatRolls';
+import { formatPeriod } from '@/utils/reports';
+
+import { buildDocument, type HtmlDocument } from './document';
+import { type Markup, markup } from './markup';
+import { buildPupilColumns } from './registerColumns';
+import { buildNumberColumn, buildTableSection, type Column } from './sections';
+import { COLORS } from './stylesheet';
+
+const MONDAY = 1;
+const STATUSES: DayStatus[] = ['present', 'late', 'partly_absent', 'absent', 'excused'];
+
+const STYLES = markup`
+  .grid .week-start { border-left: 0.55mm solid ${COLORS.foreground}; }
+  .present { font-weight: normal; color: ${COLORS.muted}; }
+  .legend span { margin-right: 5mm; }
+`;
+
+interface MonthlyRegisterData {
+  school: School;
+  className: string;
+  register: ClassRegister;
+  updatedAt: number;
+}
+
+function renderMark(status: DayStatus): Markup {
+  return markup`<b class="${status}">${i18n.t(`printing.registers.marks.${status}`)}</b>`;
+}
+
+function listSchoolDates({ start_date, end_date }: ClassRegister): string[] {
+  const dates = [];
+  for (let date = start_date; date <= end_date; date = addDays(date, 1)) dates.push(date);
+  return dates.filter((date) => SCHOOL_WEEKDAYS.includes(getWeekday(date)));
+}
+
+function buildDayColumns(register: ClassRegister): Column<RegisterPupil>[] {
+  // A class of 120 has over 3,000 cells, and a translation lookup is slow on Hermes.
+  const marks = new Map(STATUSES.map((status) => [status, renderMark(status)]));
+  return listSchoolDates(register).map((date) => {
+    const weekday = getWeekday(date);
+    const rollIndex = register.roll_dates.indexOf(date);
+    return {
+      label: markup`<small>${formatWeekday(weekday, 'short').charAt(0)}</small>${formatDate(date, 'day')}`,
+      width: 5.4,
+      className: clsx('centered', weekday === MONDAY && 'week-start', rollIndex < 0 && 'shaded'),
+      renderCell({ day_statuses }) {
+        const status = day_statuses[rollIndex];
+        return status && marks.get(status);
+      },
+    };
+  });
+}
+
+function renderLegend(): Markup {
+  const items = STATUSES.map(
+    (status) =>
+      markup`<span>${renderMark(status)} ${i18n.t(`printing.registers.legend.${status}`)}</span>`,
+  );
+  return markup`<p class="legend">${items}</p><p>${i18n.t('printing.registers.totalsNote')}</p>`;
+}
+
+export function buildMonthlyRegisterDocument(data: MonthlyRegisterData): HtmlDocument {
+  const { t } = i18n;
+  const { school, className, register, updatedAt } = data;
+  const columns: Column<RegisterPupil>[] = [
+    ...buildPupilColumns(62),
+    ...buildDayColumns(register),
+    buildNumberColumn(t('printing.registers.absences'), 10, (pupil) => pupil.absent_count),
+    buildNumberColumn(t('printing.registers.excused'), 10.5, (pupil) => pupil.excused_count),
+    buildNumberColumn(t('printing.registers.lateArrivals'), 10, (pupil) => pupil.late_count),
+    buildNumberColumn(t('printing.registers.rate'), 16, (pupil) =>
+      formatRate(pupil.attendance_rate),
+    ),
+  ];
+  return buildDocument({
+    title: t('printing.registers.monthlyTitle'),
+    subject: className,
+    period: formatPeriod('month', register),
+    details: joinDetails(
+      school.name,
+      t('common.pupilCount', { count: register.pupils.length }),
+      t('printing.registers.classRate', { rate: formatRate(register.attendance_rate) }),
+    ),
+    orientation: 'landscape',
+    updatedAt,
+    sections: [
+      buildTableSection(register.pupils, columns, { className: 'grid', minRowHeight: 5.4 }),
+    ],
+    note: renderLegend(),
+    styles: STYLES,
+  });
+}
