@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Row, or_, select
+from sqlalchemy import Row, select
 
 from nipo.database.session import db
 from nipo.models import AttendanceRecord, ClassDay, Enrollment, Pupil
@@ -19,7 +19,11 @@ from nipo.queries.class_records import (
     get_reported_class,
     list_roll_dates,
 )
-from nipo.queries.report_scope import END_DATE, START_DATE, fetch_report_rows, get_report_periods
+from nipo.queries.report_scope import (
+    IS_ENROLLED_IN_PERIOD,
+    fetch_report_rows,
+    get_report_periods,
+)
 from nipo.queries.roll_sums import SUMS_BY_DATE, sum_roll_counts
 from nipo.rules.attendance_days import classify_attendance_day
 from nipo.rules.enums import Period
@@ -37,10 +41,7 @@ _SELECT_DAY_COUNTS = select(
     EXCUSED_COUNT,
     LATE_COUNT,
 ).group_by(AttendanceRecord.pupil_id, AttendanceRecord.date)
-_SELECT_ENROLLED_PUPIL_IDS = select(Enrollment.pupil_id).where(
-    or_(Enrollment.start_date.is_(None), Enrollment.start_date <= END_DATE),
-    or_(Enrollment.end_date.is_(None), Enrollment.end_date > START_DATE),
-)
+_SELECT_ENROLLED_PUPIL_IDS = select(Enrollment.pupil_id).where(IS_ENROLLED_IN_PERIOD)
 
 
 def get_class_register(

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from sqlalchemy import distinct, exists, func, or_, select
+from sqlalchemy import distinct, exists, func, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.integrations.clock import get_today
@@ -10,9 +10,9 @@ from nipo.models import ClassGroup, Enrollment, Pupil, Roll
 from nipo.queries.caller import Caller
 from nipo.queries.report_scope import (
     END_DATE,
+    IS_ENROLLED_IN_PERIOD,
     IS_REPORTED_CLASS,
     REPORTED_CLASS_IDS,
-    START_DATE,
     fetch_report_rows,
     get_lowest_gap_threshold,
     get_period_dates,
@@ -51,11 +51,7 @@ _SELECT_GROUP_SIZES = (
         func.count(distinct(Pupil.id)).filter(Pupil.gender == Gender.MALE),
     )
     .join(Pupil, Pupil.id == Enrollment.pupil_id)
-    .where(
-        Enrollment.class_id.in_(REPORTED_CLASS_IDS),
-        or_(Enrollment.start_date.is_(None), Enrollment.start_date <= END_DATE),
-        or_(Enrollment.end_date.is_(None), Enrollment.end_date > START_DATE),
-    )
+    .where(Enrollment.class_id.in_(REPORTED_CLASS_IDS), IS_ENROLLED_IN_PERIOD)
     .group_by(Enrollment.class_id)
 )
 

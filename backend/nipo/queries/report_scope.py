@@ -23,7 +23,7 @@ from sqlalchemy import (
 from nipo.database.scopes import caller_class, caller_member
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import ClassGroup, School, Term
+from nipo.models import ClassGroup, Enrollment, School, Term
 from nipo.rules.enums import Period, Role
 from nipo.rules.periods import DateRange
 from nipo.rules.report_periods import ReportPeriod, select_report_period
@@ -47,6 +47,10 @@ IS_REPORTED_CLASS = and_(
     ),
 )
 REPORTED_CLASS_IDS = select(ClassGroup.id).where(IS_REPORTED_CLASS)
+IS_ENROLLED_IN_PERIOD = and_(
+    or_(Enrollment.start_date.is_(None), Enrollment.start_date <= END_DATE),
+    or_(Enrollment.end_date.is_(None), Enrollment.end_date > START_DATE),
+)
 
 _SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
     Term.school_id.in_(SCHOOL_IDS)
