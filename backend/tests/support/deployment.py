@@ -10,6 +10,7 @@ from pathlib import Path
 
 import httpx
 
+from nipo.database.session import db
 from nipo.integrations.clock import read_system_clock
 from tests.support.application import (
     application_under_test,
@@ -20,26 +21,44 @@ from tests.support.application import (
 from tests.support.network import TIMEOUT_SECONDS
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
+WORKER_COMMAND = ("celery", "--quiet", "-A", "nipo.worker", "worker")
 
 
 class Deployment:
     def __init__(self, settings, exit_stack):
         self.settings = settings
+        self.log_path = settings.data_directory / "processes.log"
+        self._log_file = exit_stack.enter_context(self.log_path.open("a"))
         self._exit_stack = exit_stack
 
     def start_server(self, **environment):
         """Start gunicorn, and return its URL once it answers."""
-        with socket.create_server(("127.0.0.1", 0)) as listener:
-            arguments = ["gunicorn", "--bind", f"fd://{listener.fileno()}"]
-            self._start_process(arguments, environment, pass_fds=[listener.fileno()])
-            url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        listener, url = self.open_listener()
+        with listener:
+            self.spawn_server(listener, **environment)
         httpx.get(f"{url}/health", timeout=TIMEOUT_SECONDS).raise_for_status()
         return url
 
-    def start_worker(self, *arguments, **environment):
-        self._start_process(["celery", "-A", "nipo.worker", "worker", *arguments], environment)
+    def open_listener(self):
+        """Return a listening socket, which can outlive a server, and its URL."""
+        listener = self._exit_stack.enter_context(socket.create_server(("127.0.0.1", 0)))
+        return listener, f"http://127.0.0.1:{listener.getsockname()[1]}"
 
-    def _start_process(self, arguments, environment, **options):
+    def spawn_server(self, listener, **environment):
+        """Start gunicorn on listener, and return its process without waiting."""
+        arguments = ["gunicorn", "--bind", f"fd://{listener.fileno()}"]
+        return self._start_process(arguments, environment, pass_fds=[listener.fileno()])
+
+    def start_worker(self, *arguments, **environment):
+        self._start_process([*WORKER_COMMAND, *arguments], environment)
+
+    def run_command(self, *arguments, **environment):
+        """Run a module until it exits, and return its exit status and output."""
+        process = self._start_process(arguments, environment, stdout=subprocess.PIPE, text=True)
+        output, _ = process.communicate(timeout=TIMEOUT_SECONDS)
+        return process.returncode, output
+
+    def _start_process(self, arguments, environment, stdout=None, **options):
         variables = {
             name.upper(): "" if value is None else str(value) for name, value in self.settings
         }
@@ -47,11 +66,19 @@ class Deployment:
             [sys.executable, "-m", *arguments],
             cwd=BACKEND_DIRECTORY,
             env=os.environ | variables | environment,
+            stdout=stdout or self._log_file,
+            stderr=subprocess.STDOUT,
             start_new_session=True,
             **options,
         )
-        self._exit_stack.callback(process.wait)
-        self._exit_stack.callback(os.killpg, process.pid, signal.SIGKILL)
+        self._exit_stack.callback(kill_process_group, process)
+        return process
+
+
+def kill_process_group(process):
+    if process.returncode is None:
+        os.killpg(process.pid, signal.SIGKILL)
+        process.wait()
 
 
 @contextmanager
@@ -62,4 +89,6 @@ def create_deployment(data_directory, **overrides):
         app = create_migrated_app(settings)
         app.extensions["clock"] = read_system_clock
         application_under_test.set(app)
+        with app.app_context():
+            exit_stack.callback(db.engine.dispose)
         yield Deployment(settings, exit_stack)

@@ -14,6 +14,8 @@ from werkzeug.serving import make_server
 
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
+PING_PACKET = "2"
+PONG_PACKET = "3"
 
 
 def wait_until(condition):
@@ -95,7 +97,9 @@ def authenticate_socket(connection, auth):
 
 
 def receive_event(connection):
-    return json.loads(connection.recv().removeprefix("42"))
+    while (packet := connection.recv()) == PING_PACKET:
+        connection.send(PONG_PACKET)
+    return json.loads(packet.removeprefix("42"))
 
 
 def get_client_token(client):

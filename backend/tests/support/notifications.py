@@ -20,6 +20,10 @@ def get_notification(member):
     return notification
 
 
+def count_sent_messages():
+    return len(list_rows(Notification, Notification.state == "sent"))
+
+
 def run_task(name, *arguments):
     """Run a Celery task in this thread."""
     application_under_test.get().extensions["celery"].tasks[name](*arguments)

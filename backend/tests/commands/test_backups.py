@@ -1,0 +1,102 @@
+import sqlite3
+from contextlib import closing
+
+import pytest
+
+from nipo.database.session import db
+from nipo.models import School
+from tests.support.application import application_under_test, build_settings, create_migrated_app
+from tests.support.factories import create_school, list_rows
+
+
+@pytest.fixture
+def app(tmp_path):
+    """An application on its own SQLite file, which a test can replace."""
+    app = create_migrated_app(build_settings(tmp_path))
+    application_under_test.set(app)
+    return app
+
+
+@pytest.fixture
+def backup_path(app, tmp_path):
+    """A backup that holds the school "Earlier". The database also holds "Later"."""
+    path = tmp_path / "école #1?.sqlite3"
+    create_school(name="Earlier")
+    run_backup_command(app, "create", path)
+    create_school(name="Later")
+    return path
+
+
+def run_backup_command(app, name, path):
+    return app.test_cli_runner().invoke(args=["backup", name, str(path)], catch_exceptions=False)
+
+
+def close_connections(app):
+    with app.app_context():
+        db.engine.dispose()
+
+
+def list_school_names():
+    return sorted(school.name for school in list_rows(School))
+
+
+def test_backup_is_readable_only_by_its_owner(backup_path):
+    assert backup_path.stat().st_mode & 0o777 == 0o600
+
+
+def test_create_does_not_overwrite_a_file(app, backup_path):
+    assert "already exists" in run_backup_command(app, "create", backup_path).output
+
+
+def test_create_reports_a_missing_directory(app, tmp_path):
+    result = run_backup_command(app, "create", tmp_path / "missing" / "backup.sqlite3")
+
+    assert "No such file or directory" in result.output
+
+
+def test_restore_replaces_the_database_and_archives_it(app, backup_path, tmp_path):
+    close_connections(app)
+
+    run_backup_command(app, "restore", backup_path)
+
+    (archived_path,) = tmp_path.glob("replaced-*/nipo.sqlite3")
+    assert list_school_names() == ["Earlier"]
+    with closing(sqlite3.connect(archived_path)) as archive:
+        assert archive.execute("SELECT count(*) FROM school").fetchone() == (2,)
+
+
+def test_restore_replaces_a_corrupt_database(app, backup_path, tmp_path):
+    close_connections(app)
+    (tmp_path / "nipo.sqlite3").write_bytes(b"corrupt" * 1000)
+
+    run_backup_command(app, "restore", backup_path)
+
+    assert list_school_names() == ["Earlier"]
+
+
+def test_restore_ignores_the_wal_of_a_deleted_database(app, backup_path, tmp_path):
+    wal_path = tmp_path / "nipo.sqlite3-wal"
+    wal_content = wal_path.read_bytes()
+    close_connections(app)
+    (tmp_path / "nipo.sqlite3").unlink()
+    wal_path.write_bytes(wal_content)
+
+    run_backup_command(app, "restore", backup_path)
+
+    assert list_school_names() == ["Earlier"]
+
+
+def test_restore_refuses_a_database_in_use(app, backup_path):
+    result = run_backup_command(app, "restore", backup_path)
+
+    assert "stop the server and the worker" in result.output
+    assert list_school_names() == ["Earlier", "Later"]
+
+
+@pytest.mark.parametrize("byte_count", [0, 50, 100_000])
+def test_restore_refuses_a_truncated_backup(app, backup_path, byte_count):
+    close_connections(app)
+    backup_path.write_bytes(backup_path.read_bytes()[:byte_count])
+
+    assert run_backup_command(app, "restore", backup_path).exit_code == 1
+    assert list_school_names() == ["Earlier", "Later"]

@@ -1,0 +1,87 @@
+from datetime import timedelta
+
+import httpx
+import pytest
+
+from nipo.integrations.clock import read_system_clock
+from nipo.integrations.task_queue import BROKER_TIMEOUT_SECONDS
+from nipo.rules.periods import get_week_range
+from nipo_dev.smtp_server import start_smtp_server
+from tests.support import factories
+from tests.support.deployment import create_deployment
+from tests.support.load import build_headers, create_token
+from tests.support.network import TIMEOUT_SECONDS, serve_gateway
+from tests.support.rolls import build_roll_payload
+
+# A roll that waited for the broker or the gateway would exceed this.
+ROLL_TIMEOUT_SECONDS = BROKER_TIMEOUT_SECONDS - 0.5
+
+
+@pytest.fixture(scope="session")
+def smtp_port():
+    return start_smtp_server(lambda _message: None)
+
+
+@pytest.fixture
+def gateway():
+    with serve_gateway() as gateway:
+        yield gateway
+
+
+@pytest.fixture
+def deployment(tmp_path, gateway, smtp_port):
+    with create_deployment(tmp_path, notifier_url=gateway.url, mail_port=smtp_port) as deployment:
+        yield deployment
+        # pytest shows it when the test has failed.
+        print(deployment.log_path.read_text())
+
+
+@pytest.fixture
+def http():
+    """A client that threads can share."""
+    with httpx.Client(timeout=TIMEOUT_SECONDS, limits=httpx.Limits()) as client:
+        yield client
+
+
+@pytest.fixture
+def put_roll(http):
+    return lambda server_url, lesson, payload: http.put(
+        f"{server_url}/rolls", json=payload, headers=build_headers(lesson.token)
+    )
+
+
+@pytest.fixture
+def school(deployment):
+    """A school in term, before its first request of the day, where one absence opens an alert."""
+    today = read_system_clock().date()
+    return factories.create_school(
+        term_start=today - timedelta(days=30),
+        term_end=today + timedelta(days=30),
+        figures_date=today - timedelta(days=1),
+        alert_absences=1,
+    )
+
+
+@pytest.fixture
+def admin_token(admin):
+    return create_token(admin.user_id)
+
+
+@pytest.fixture
+def submit_absence(school, class_group, teacher, admin_token, http):
+    """A function that opens an alert for a new pupil, whose parent gets an SMS."""
+    slot = factories.create_slot(class_group, teacher, weekday=1)
+    monday = get_week_range(read_system_clock().date()).start_date
+    parent = factories.create_member(school, "parent", user_id=None, phone="+221771234567")
+
+    def submit_roll(server_url):
+        pupil = factories.create_pupil(class_group, "Fatou")
+        factories.create_parent_link(parent, pupil)
+        http.put(
+            f"{server_url}/rolls",
+            json=build_roll_payload(slot, [pupil], monday, absent=[pupil]),
+            headers=build_headers(admin_token),
+            timeout=ROLL_TIMEOUT_SECONDS,
+        ).raise_for_status()
+
+    return submit_roll

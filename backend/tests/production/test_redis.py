@@ -1,0 +1,117 @@
+"""Several processes that share Redis, and a Redis that fails."""
+
+import signal
+from functools import partial
+
+import pytest
+from celery import Celery
+
+from nipo.integrations.task_queue import publish_send_tasks
+from nipo.models import Notification
+from tests.production.conftest import ROLL_TIMEOUT_SECONDS
+from tests.support.factories import list_rows
+from tests.support.load import build_headers, run_simultaneously
+from tests.support.network import (
+    authenticate_socket,
+    open_socket,
+    receive_event,
+    reserve_faulty_port,
+    wait_until,
+)
+from tests.support.notifications import count_sent_messages
+from tests.support.redis_server import serve_redis
+
+TASK_COPY_COUNT = 20
+
+
+@pytest.fixture
+def redis(tmp_path):
+    with serve_redis(tmp_path) as server:
+        yield server
+
+
+@pytest.fixture
+def request_code(http):
+    def post_code_request(server_url, email):
+        url = f"{server_url}/auth/code"
+        return http.post(url, json={"email": email}, timeout=ROLL_TIMEOUT_SECONDS).status_code
+
+    return post_code_request
+
+
+def count_idle_workers(redis):
+    return sum(client["cmd"] == "brpop" for client in redis.client.client_list())
+
+
+def test_roll_on_one_server_reaches_a_socket_on_another(
+    redis, deployment, submit_absence, admin_token
+):
+    roll_url, socket_url = (deployment.start_server(REDIS_URL=redis.url) for _ in range(2))
+    with open_socket(socket_url) as connection:
+        authenticate_socket(connection, {"token": admin_token})
+        wait_until(redis.client.pubsub_channels)
+
+        submit_absence(roll_url)
+
+        assert {receive_event(connection)[1]["topic"] for _ in range(2)} == {"alerts", "rolls"}
+
+
+def test_servers_share_a_rate_limit(redis, deployment, request_code):
+    server_urls = [deployment.start_server(REDIS_URL=redis.url) for _ in range(2)]
+
+    statuses = [request_code(url, "awa@example.org") for url in server_urls * 3]
+
+    assert statuses == [204] * 5 + [429]
+
+
+def test_two_workers_send_a_repeatedly_queued_message_once(
+    redis, deployment, gateway, submit_absence
+):
+    submit_absence(deployment.start_server())
+    for name in ("first", "second"):
+        deployment.start_worker("--hostname", name, REDIS_URL=redis.url)
+    wait_until(lambda: count_idle_workers(redis) == 2)
+
+    with Celery(broker=redis.url, set_as_current=False) as celery:
+        publish_send_tasks(celery, [row.id for row in list_rows(Notification)] * TASK_COPY_COUNT)
+
+    wait_until(lambda: count_sent_messages() == 1 and redis.client.llen("celery") == 0)
+    assert gateway.requests.qsize() == 1
+
+
+@pytest.mark.parametrize("fault", ["down", "hanging"])
+def test_requests_succeed_without_redis(deployment, submit_absence, request_code, fault):
+    with reserve_faulty_port(fault) as port:
+        server_url = deployment.start_server(REDIS_URL=f"redis://127.0.0.1:{port}")
+        calls = [partial(request_code, server_url, f"{index}@example.org") for index in range(8)]
+
+        assert set(run_simultaneously(calls)) == {204}
+        submit_absence(server_url)
+
+    assert {row.state for row in list_rows(Notification)} == {"pending"}
+
+
+def test_rate_limit_applies_after_redis_stops(redis, deployment, http, admin_token):
+    redeem_invite = partial(
+        http.post,
+        f"{deployment.start_server(REDIS_URL=redis.url)}/invites/redeem",
+        json={"code": "AAAAAA", "display_name": "Paul Mendy"},
+        headers=build_headers(admin_token),
+    )
+    redis.process.kill()
+    redis.process.wait()
+
+    assert [redeem_invite().status_code for _ in range(11)] == [422] * 10 + [429]
+
+
+def test_message_goes_out_after_redis_resumes(redis, deployment, gateway, submit_absence):
+    deployment.start_worker("--beat", REDIS_URL=redis.url)
+    server_url = deployment.start_server(REDIS_URL=redis.url)
+    wait_until(lambda: count_idle_workers(redis) == 1)
+    redis.process.send_signal(signal.SIGSTOP)
+    submit_absence(server_url)
+    wait_until(lambda: "a call in queue task_publisher failed" in deployment.log_path.read_text())
+
+    redis.process.send_signal(signal.SIGCONT)
+
+    assert gateway.receive_request().json["channel"] == "sms"

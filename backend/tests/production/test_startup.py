@@ -1,0 +1,53 @@
+import pytest
+from sqlalchemy import text
+
+from nipo.startup import require_migrated_database
+from tests.support.application import build_settings, open_system_session
+from tests.support.deployment import WORKER_COMMAND
+from tests.support.network import reserve_faulty_port
+
+SERVER_COMMAND = ("gunicorn", "--bind", "127.0.0.1:0")
+
+
+def test_server_names_each_invalid_variable_without_its_value(deployment):
+    exit_status, output = deployment.run_command(*SERVER_COMMAND, SECRET_KEY="", REDIS_URL="host")
+
+    assert (exit_status, output.splitlines()[-1]) == (
+        1,
+        "Nipo cannot start: SECRET_KEY: Field required; "
+        "REDIS_URL: String should match pattern '^rediss?://'",
+    )
+
+
+@pytest.mark.parametrize("command", [SERVER_COMMAND, WORKER_COMMAND], ids=["server", "worker"])
+def test_process_refuses_an_unmigrated_database(deployment, tmp_path, command):
+    exit_status, output = deployment.run_command(
+        *command, DATABASE_URL="", DATA_DIRECTORY=tmp_path / "empty"
+    )
+
+    assert exit_status == 1
+    assert output.endswith("run `flask db upgrade`\n")
+
+
+def test_server_refuses_several_workers_without_redis(deployment):
+    exit_status, output = deployment.run_command(*SERVER_COMMAND, "--workers", "2")
+
+    assert exit_status == 1
+    assert "workers=2 needs REDIS_URL" in output
+
+
+def test_startup_refuses_the_database_of_a_newer_version(deployment):
+    with open_system_session() as session:
+        session.execute(text("UPDATE alembic_version SET version_num = '9999'"))
+
+    with pytest.raises(SystemExit, match="revision 9999, from a newer version"):
+        require_migrated_database(deployment.settings)
+
+
+def test_startup_reports_an_unreachable_database_without_its_password(tmp_path):
+    with reserve_faulty_port("down") as port:
+        url = f"postgresql://nipo:database-password@127.0.0.1:{port}/nipo"
+        with pytest.raises(SystemExit, match="the database cannot be read") as exit_info:
+            require_migrated_database(build_settings(tmp_path, database_url=url))
+
+    assert "database-password" not in str(exit_info.value)
