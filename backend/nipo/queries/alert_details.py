@@ -5,13 +5,14 @@ from uuid import UUID
 from sqlalchemy import select
 
 from nipo.database.session import db
-from nipo.models import AlertNotification, Member, Notification, ParentLink, Pupil
+from nipo.models import AlertNotification, Member, Notification, Pupil
 from nipo.queries.alerts import get_alert
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
+from nipo.queries.parent_contacts import list_parent_contacts
 from nipo.queries.pupils import get_pupil
 from nipo.rules.enums import Role
-from nipo.schemas.alerts import AlertDeliveryResponse, AlertDetailResponse, ParentContactResponse
+from nipo.schemas.alerts import AlertDeliveryResponse, AlertDetailResponse
 
 
 def get_alert_detail(caller: Caller, alert_id: UUID) -> AlertDetailResponse:
@@ -28,7 +29,7 @@ def get_alert_detail(caller: Caller, alert_id: UUID) -> AlertDetailResponse:
             get_entity(Member, alert.resolved_by).display_name if alert.resolved_by else None
         ),
         deliveries=_list_deliveries(alert_id) if is_admin else None,
-        parent_contacts=_list_parent_contacts(pupil) if is_admin else None,
+        parent_contacts=list_parent_contacts(caller, pupil),
     )
 
 
@@ -46,16 +47,3 @@ def _list_deliveries(alert_id: UUID) -> list[AlertDeliveryResponse]:
         .order_by(Member.sort_key, Notification.id)
     )
     return [AlertDeliveryResponse.model_validate(row) for row in rows]
-
-
-def _list_parent_contacts(pupil: Pupil) -> list[ParentContactResponse]:
-    rows = db.session.execute(
-        select(Member.phone, Member.display_name)
-        .join(ParentLink, ParentLink.parent_member_id == Member.id)
-        .where(ParentLink.pupil_id == pupil.id, Member.active)
-        .order_by(Member.sort_key)
-    )
-    names_by_phone = {phone: name for phone, name in rows if phone}
-    if pupil.parent_phone:
-        names_by_phone.setdefault(pupil.parent_phone, None)
-    return [ParentContactResponse(name=name, phone=phone) for phone, name in names_by_phone.items()]

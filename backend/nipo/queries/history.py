@@ -8,12 +8,13 @@ from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, AttendanceDay, Pupil
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, AttendanceDay, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.excuses import can_create_excuse
+from nipo.queries.parent_contacts import list_parent_contacts
 from nipo.rules.attendance_days import classify_attendance_day
-from nipo.rules.enums import AlertKind, AlertState, Role
+from nipo.rules.enums import AlertKind, Role
 from nipo.rules.periods import DateRange, get_month_range
 from nipo.rules.risk import HIGH_RISK_RATE_PCT
 from nipo.schemas.history import (
@@ -55,7 +56,7 @@ def fetch_open_alert_kinds_by_pupil_id(
 ) -> defaultdict[UUID, list[AlertKind]]:
     rows = db.session.execute(
         select(Alert.pupil_id, Alert.kind)
-        .where(Alert.pupil_id.in_(pupil_ids), Alert.state != AlertState.RESOLVED)
+        .where(Alert.pupil_id.in_(pupil_ids), IS_UNRESOLVED_ALERT)
         .order_by(Alert.kind.desc())
     )
     kinds_by_pupil_id = defaultdict(list)
@@ -93,4 +94,5 @@ def get_pupil_summary(
         open_alert_kinds=fetch_open_alert_kinds_by_pupil_id([pupil.id])[pupil.id],
         high_risk_rate_pct=HIGH_RISK_RATE_PCT,
         can_create_excuse=can_create_excuse(caller, pupil),
+        parent_contacts=list_parent_contacts(caller, pupil),
     )

@@ -5,6 +5,7 @@ from pydantic import Field
 
 from nipo.rules.attendance_days import DayStatus
 from nipo.rules.enums import AlertKind, AttendanceStatus
+from nipo.schemas.alerts import ParentContactResponse
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.excuses import ExcuseSummaryResponse
 from nipo.schemas.fields import IsoDate, TimeOfDay
@@ -67,3 +68,4 @@ class PupilAttendanceSummaryResponse(ResponseModel):
     open_alert_kinds: list[AlertKind]
     high_risk_rate_pct: int
     can_create_excuse: bool
+    parent_contacts: list[ParentContactResponse] | None = Field(description="For an admin only.")

@@ -133,4 +133,13 @@ def test_summary_gives_the_figures_behind_the_risk(teacher_client, pupil, slot):
         "open_alert_kinds": ["repeated_absence"],
         "high_risk_rate_pct": 75,
         "can_create_excuse": False,
+        "parent_contacts": None,
     }
+
+
+def test_summary_gives_an_admin_the_phone_of_a_pupil_without_an_alert(admin_client, pupil):
+    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": "78 111 22 33"})
+
+    summary = admin_client.get(f"/pupils/{pupil.id}/summary").json
+
+    assert summary["parent_contacts"] == [{"name": None, "phone": "+221781112233"}]

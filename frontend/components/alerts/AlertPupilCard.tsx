@@ -31,7 +31,11 @@ export function AlertPupilCard({ alert }: { alert: AlertDetail }): ReactElement 
         <Metric value={formatRate(alert.term_rate)} label={t('alerts.detail.termRate')} />
       </MetricRow>
       {alert.parent_contacts && (
-        <ParentContactButtons alert={alert} contacts={alert.parent_contacts} />
+        <ParentContactButtons
+          schoolId={alert.school_id}
+          pupilFirstName={pupil.first_name}
+          contacts={alert.parent_contacts}
+        />
       )}
     </Card>
   );

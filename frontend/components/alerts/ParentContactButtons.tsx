@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ActionSheet, Button, Notice } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
-import type { Alert, ParentContact } from '@/services/api/generated';
+import type { ParentContact } from '@/services/api/generated';
 import { openDialer, openSmsComposer } from '@/services/phoneApps';
 import { formatPhone } from '@/utils/phones';
 
@@ -14,13 +14,18 @@ type ContactMethod = (typeof METHODS)[number];
 const METHOD_ICONS = { call: 'call', text: 'chatbubble' } as const;
 
 interface ParentContactButtonsProps {
-  alert: Alert;
+  schoolId: string;
+  pupilFirstName: string;
   contacts: ParentContact[];
 }
 
-export function ParentContactButtons({ alert, contacts }: ParentContactButtonsProps): ReactElement {
+export function ParentContactButtons({
+  schoolId,
+  pupilFirstName,
+  contacts,
+}: ParentContactButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const school = useSchool(alert.school_id);
+  const school = useSchool(schoolId);
   const [sheetMethod, setSheetMethod] = useState<ContactMethod | null>(null);
   const [firstContact] = contacts;
   if (!firstContact)
@@ -28,7 +33,7 @@ export function ParentContactButtons({ alert, contacts }: ParentContactButtonsPr
 
   function contactParent(method: ContactMethod, { phone }: ParentContact): Promise<void> {
     if (method === 'call') return openDialer(phone);
-    const names = { school: school.name, name: alert.pupil.first_name };
+    const names = { school: school.name, name: pupilFirstName };
     return openSmsComposer(phone, t('alerts.contact.message', { ...names, lng: school.language }));
   }
 

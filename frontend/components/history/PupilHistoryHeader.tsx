@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ParentContactButtons } from '@/components/alerts/ParentContactButtons';
 import { PupilAlertHistory } from '@/components/alerts/PupilAlertHistory';
 import { PupilParentsSection } from '@/components/members/PupilParentsSection';
 import { Notice, SectionHeader, SegmentedTabs } from '@/components/ui';
@@ -41,10 +42,18 @@ export function PupilHistoryHeader({
 }: PupilHistoryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { summary, authorRole, tabs, tab, selectTab } = history;
+  const contacts = summary?.parent_contacts ?? [];
   return (
     <View className="gap-3 pb-3">
       <WithdrawalNotice pupil={pupil} />
       <PupilOverview pupil={pupil} summary={summary} />
+      {authorRole === 'admin' && contacts.length > 0 && (
+        <ParentContactButtons
+          schoolId={pupil.school_id}
+          pupilFirstName={pupil.first_name}
+          contacts={contacts}
+        />
+      )}
       <PupilCalendarCard pupil={pupil} onSelectDate={onSelectDate} />
       {authorRole && <PupilQuickActions pupil={pupil} authorRole={authorRole} />}
       <SegmentedTabs

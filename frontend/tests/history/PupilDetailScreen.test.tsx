@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { PupilDetailScreen } from '@/app/screens/history/PupilDetailScreen';
 import { getDeviceServices } from '@/services/device/deviceServices';
@@ -35,6 +36,17 @@ it('hides the risk level from a staff member who acts as a parent', async () => 
 
   await screen.findByText('4 lessons missed out of 100.');
   expect(screen.queryByText('High risk')).toBeNull();
+});
+
+it('lets an admin call the family of a pupil who has no alert', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { user } = renderPupilDetail('admin', {
+    summary: { parent_contacts: [{ name: null, phone: '+221781112233' }] },
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Call parent' }));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+221781112233');
 });
 
 it('gives each calendar day a text alternative', async () => {
