@@ -10,6 +10,8 @@ export interface TeacherSchedule {
   slots: TimetableSlot[];
   /** Those in which the teacher is the substitute. */
   substitutions: Substitution[];
+  /** Those in which a colleague replaces the teacher. */
+  replacements: Substitution[];
   terms: CalendarPeriod[];
   closures: CalendarPeriod[];
 }

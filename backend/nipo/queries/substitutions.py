@@ -33,6 +33,12 @@ def list_substitutions(caller: Caller, query: SubstitutionQuery) -> Substitution
     if query.teacher_member_id:
         get_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(Substitution.teacher_member_id == query.teacher_member_id)
+    if member_id := query.involved_member_id:
+        get_entity(Member, member_id, school_id=query.school_id)
+        own_slot_ids = select(TimetableSlot.id).filter_by(teacher_member_id=member_id)
+        statement = statement.where(
+            (Substitution.teacher_member_id == member_id) | Substitution.slot_id.in_(own_slot_ids)
+        )
     if query.recent:
         statement = statement.where(is_recent(Substitution.date, Substitution.school_id))
 

@@ -11,6 +11,9 @@ from nipo.schemas.slots import TimetableSlotResponse
 class SubstitutionQuery(ListQuery):
     slot_id: UUID | None = None
     teacher_member_id: UUID | None = Field(default=None, description="The substitute.")
+    involved_member_id: UUID | None = Field(
+        default=None, description="The substitute or the slot's teacher."
+    )
     recent: bool = Field(default=False, description="Omit dates more than 7 days ago.")
 
 

@@ -78,6 +78,19 @@ def test_list_substitutions_filters_by_substitute(admin_client, school, slot, su
     assert dates == [str(TODAY)]
 
 
+def test_list_substitutions_involves_the_substitute_and_the_slots_teacher(
+    admin_client, school, slot, teacher, substitute
+):
+    post_substitution(admin_client, slot, substitute)
+
+    dates_by_member = [
+        list_values(admin_client, "/substitutions", "date", involved_member_id=member.id)
+        for member in (teacher, substitute, create_member(school, "teacher"))
+    ]
+
+    assert dates_by_member == [[str(TODAY)], [str(TODAY)], []]
+
+
 @pytest.fixture
 def substituted_slot(admin_client, slot, substitute):
     """A slot with a roll, and with substitute assigned today and next week."""

@@ -27,14 +27,21 @@ function RollBadge({ lesson }: { lesson: HomeLesson }): ReactElement {
 
 export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
-  const { slot, statuses, isSubstitution } = lesson;
+  const { slot, statuses, isSubstitution, replacement } = lesson;
   const description = slot.room ? formatRoom(slot.room) : slot.subject;
   const details = statuses ? formatStatusCounts(statuses) : description;
+  const replacementLabel =
+    replacement &&
+    t('rolls.home.replacement', { name: replacement.teacher_name ?? t('common.formerMember') });
   return (
     <ListRow
       isOutlined
       title={slot.class_name}
-      subtitle={joinDetails(isSubstitution && t('rolls.home.substitution'), details)}
+      subtitle={joinDetails(
+        isSubstitution && t('rolls.home.substitution'),
+        replacementLabel,
+        details,
+      )}
       leading={
         <View className="min-w-12 pl-1">
           <Text weight="semibold">{slot.start}</Text>

@@ -19,11 +19,13 @@ export function useLatestLessons(classId: string): LatestLessons {
   const { id: memberId, role, school_id: schoolId } = useMembership();
   const today = useSchoolToday();
   const isTeacher = role === 'teacher';
-  // A teacher's lists under this filter are prefetched, so they are available offline.
-  const teacherFilter = { teacher_member_id: memberId };
-  const query = useSlots(schoolId, isTeacher ? teacherFilter : { class_id: classId });
+  // A teacher's lists under these filters are prefetched, so they are available offline.
+  const query = useSlots(
+    schoolId,
+    isTeacher ? { teacher_member_id: memberId } : { class_id: classId },
+  );
   const { data: substitutions = [] } = useScreenQuery({
-    ...getSubstitutionListOptions(schoolId, teacherFilter),
+    ...getSubstitutionListOptions(schoolId, { involved_member_id: memberId }),
     enabled: isTeacher,
   });
   const closures = useCalendar(schoolId).data?.closures ?? [];
@@ -32,7 +34,8 @@ export function useLatestLessons(classId: string): LatestLessons {
     const date = findLatestLessonDate(slot, today, closures);
     return date ? [{ slot, date }] : [];
   });
-  const lessons = [...slotLessons, ...substitutions]
+  const ownSubstitutions = substitutions.filter((item) => item.teacher_member_id === memberId);
+  const lessons = [...slotLessons, ...ownSubstitutions]
     .filter(({ slot, date }) => slot.class_id === classId && date <= today)
     .sort(
       (first, second) =>

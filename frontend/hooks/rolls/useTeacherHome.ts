@@ -1,7 +1,7 @@
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
-import type { CalendarPeriod, RollSummary } from '@/services/api/generated';
+import type { CalendarPeriod, RollSummary, Substitution } from '@/services/api/generated';
 import { getCachedRoster, getRecentRollOptions } from '@/services/sync/offlineQueries';
 import {
   findUnsavedSubmission,
@@ -38,6 +38,8 @@ export interface HomeLesson extends Lesson {
   submissionState?: SubmissionState;
   isMissing: boolean;
   isSubstitution: boolean;
+  /** Set when a colleague teaches the lesson, and so takes its roll. */
+  replacement?: Substitution;
 }
 
 export interface HomeDay {
@@ -79,13 +81,18 @@ function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
     const submission = findUnsavedSubmission(submissions, lesson);
     const savedRoll = findRoll(savedRolls, lesson);
     const statuses = submission?.statuses ?? (savedRoll && getRollStatuses(savedRoll));
+    const replacement = schedule.replacements.find(
+      (item) => item.slot_id === lesson.slot.id && item.date === date,
+    );
+    const isExpected = !replacement && isRollExpected(lesson, schedule.terms, now);
     return {
       ...lesson,
       timing: getLessonTiming(lesson, now),
       statuses,
       submissionState: submission?.state,
-      isMissing: !statuses && isRollExpected(lesson, schedule.terms, now) && !isClassEmpty(lesson),
+      isMissing: !statuses && isExpected && !isClassEmpty(lesson),
       isSubstitution: !schedule.slots.includes(lesson.slot),
+      replacement,
     };
   });
 }
@@ -103,7 +110,10 @@ function buildHomeDay(sources: HomeSources, date: string): HomeDay {
 function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
   const { schedule, now } = sources;
   const lessons = listHomeLessons(sources, date);
-  const untakenLessons = date === now.date ? lessons.filter(({ statuses }) => !statuses) : [];
+  const untakenLessons =
+    date === now.date
+      ? lessons.filter(({ statuses, replacement }) => !statuses && !replacement)
+      : [];
   const earlierLessons = listEarlierRollDates(now.date).flatMap((earlierDate) =>
     listHomeLessons(sources, earlierDate),
   );

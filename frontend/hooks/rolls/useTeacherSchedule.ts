@@ -13,23 +13,27 @@ import type { TeacherSchedule } from '@/utils/teacherSchedule';
 export function useTeacherSchedule(): CombinedQuery<TeacherSchedule> {
   const { id, role, school_id } = useMembership();
   const isTeacher = role === 'teacher';
-  const filter = { teacher_member_id: id };
   const staleTime = SCHEDULE_STALE_TIME_MS;
   const calendar = useScreenQuery({ ...getCalendarOptions(school_id), staleTime });
   const slots = useScreenQuery({
-    ...getSlotListOptions(school_id, filter),
+    ...getSlotListOptions(school_id, { teacher_member_id: id }),
     staleTime,
     enabled: isTeacher,
   });
   const substitutions = useScreenQuery({
-    ...getSubstitutionListOptions(school_id, filter),
+    ...getSubstitutionListOptions(school_id, { involved_member_id: id }),
     staleTime,
     enabled: isTeacher,
   });
 
   const schedule = useMemo(() => {
     if (!calendar.data || (isTeacher && !(slots.data && substitutions.data))) return undefined;
-    return { ...calendar.data, slots: slots.data ?? [], substitutions: substitutions.data ?? [] };
-  }, [isTeacher, calendar.data, slots.data, substitutions.data]);
+    return {
+      ...calendar.data,
+      slots: slots.data ?? [],
+      substitutions: substitutions.data?.filter((item) => item.teacher_member_id === id) ?? [],
+      replacements: substitutions.data?.filter((item) => item.teacher_member_id !== id) ?? [],
+    };
+  }, [id, isTeacher, calendar.data, slots.data, substitutions.data]);
   return combineQueries(isTeacher ? [calendar, slots, substitutions] : [calendar], schedule);
 }

@@ -63,15 +63,14 @@ export async function prefetchOfflineData(
 ): Promise<void> {
   if (!takesRolls(role)) return;
 
-  const teacherFilter = { teacher_member_id: id };
   const [classIds] = await Promise.all([
     syncRosters(school_id, staleTime),
     prefetchSchedule(getCalendarOptions(school_id)),
     queryClient.prefetchQuery({ ...getRecentRollOptions(school_id), staleTime }),
     ...(role === 'teacher'
       ? [
-          prefetchSchedule(getSlotListOptions(school_id, teacherFilter)),
-          prefetchSchedule(getSubstitutionListOptions(school_id, teacherFilter)),
+          prefetchSchedule(getSlotListOptions(school_id, { teacher_member_id: id })),
+          prefetchSchedule(getSubstitutionListOptions(school_id, { involved_member_id: id })),
         ]
       : [prefetchSchedule(getClassListOptions(school_id))]),
   ]);

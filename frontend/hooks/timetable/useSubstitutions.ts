@@ -10,8 +10,8 @@ import { createFullListQuery } from '@/services/api/pagination';
 
 interface SubstitutionFilter {
   slot_id?: string;
-  /** The substitute. */
-  teacher_member_id?: string;
+  /** The substitute or the slot's teacher. */
+  involved_member_id?: string;
 }
 
 /** The substitutions of the last 7 days and the future ones, by date. Staff only. */

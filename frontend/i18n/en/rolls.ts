@@ -50,6 +50,7 @@ export const rolls = {
     done: 'Done',
     room: 'Room {{room}}',
     substitution: 'Substitution',
+    replacement: 'Covered by {{name}}',
     todaysLessons: 'Today’s lessons',
     takenCount: '{{takenCount}} of {{lessonCount}} taken',
     backToToday: 'Back to today',

@@ -52,6 +52,7 @@ export const rolls: typeof english.rolls = {
     done: 'Fait',
     room: 'Salle {{room}}',
     substitution: 'Remplacement',
+    replacement: 'Assuré par {{name}}',
     todaysLessons: 'Cours du jour',
     takenCount: 'Appels : {{takenCount}} sur {{lessonCount}}',
     backToToday: 'Revenir à aujourd’hui',

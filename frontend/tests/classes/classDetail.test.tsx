@@ -58,7 +58,7 @@ it('offers a teacher their lessons and past substitutions in the class', async (
   const substitutions = [
     { date: '2027-02-18', slot: buildSlot({ subject: 'History' }) },
     { date: '2027-03-04', slot: buildSlot({ subject: 'English' }) },
-  ];
+  ].map((lesson) => ({ ...lesson, teacher_member_id: 'member-teacher' }));
   mockApi.onGet(/^\/slots/).reply(200, buildPage(slots));
   mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
   mockCalendar();

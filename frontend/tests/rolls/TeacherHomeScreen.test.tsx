@@ -63,13 +63,26 @@ it('shows a roll taken offline as pending sync', async () => {
 
 it('lets a substitute take the assigned lesson', async () => {
   const slot = buildSlot({ teacher_member_id: 'member-2' });
-  const substitutions = [{ slot_id: slot.id, date: TODAY, slot }];
+  const substitutions = [
+    { slot_id: slot.id, date: TODAY, slot, teacher_member_id: 'member-teacher' },
+  ];
   const { user } = await renderHome({ slots: [], substitutions });
   expect(screen.getByText('Substitution · 3 pupils')).toBeOnTheScreen();
 
   await pressButtons(user, 'Take roll');
 
   expect(getButton('Submit roll')).toBeEnabled();
+});
+
+it('names the substitute and features the teacher’s next own lesson', async () => {
+  const slot = buildSlot();
+  const substitute = { teacher_member_id: 'member-2', teacher_name: 'Paul Mendy' };
+  const substitutions = [{ slot_id: slot.id, date: TODAY, slot, ...substitute }];
+
+  await renderHome({ slots: [slot, LATER_SLOT], substitutions });
+
+  expect(getButton(/^10:00/)).toHaveTextContent(/Covered by Paul Mendy/);
+  expect(screen.getByText('Next · 15:00–16:00')).toBeOnTheScreen();
 });
 
 it('names a closure', async () => {
