@@ -1,12 +1,5 @@
 import { generateEmail, signInUser } from './support/api';
-import {
-  fillField,
-  getVisibleText,
-  openTab,
-  pickDateTime,
-  pressButton,
-  selectOption,
-} from './support/device';
+import { fillField, getVisibleText, openTab, pressButton } from './support/device';
 import { createSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
 import {
@@ -14,6 +7,7 @@ import {
   openSettingsRow,
   readInviteCode,
   submitInviteCode,
+  submitNewSchool,
 } from './support/members';
 import { completeSignIn } from './support/signIn';
 
@@ -21,14 +15,7 @@ test('a new user creates a school and becomes its admin', async ({ openApp, serv
   const page = await openApp();
   await completeSignIn(page, server, generateEmail());
 
-  await pressButton(page, /^Create school/);
-  await fillField(page, 'School name', 'Collège Baobab');
-  await fillField(page, 'Your name', 'Abdou Sarr');
-  await selectOption(page, 'Country', 'Senegal');
-  await fillField(page, 'City', 'Thiès');
-  await pickDateTime(page, 'First day of term', '2027-01-04');
-  await pickDateTime(page, 'Last day of term', '2027-03-27');
-  await pressButton(page, 'Create school');
+  await submitNewSchool(page);
 
   await expect(getVisibleText(page, 'Add your first class')).toBeVisible();
   await openTab(page, 'Settings');
@@ -41,6 +28,8 @@ test('an invite code admits its first user and refuses the second', async ({ ope
   await openSettingsRow(adminPage, 'Members');
   await pressButton(adminPage, 'Invite someone');
   await pressButton(adminPage, /^Teacher/);
+  await fillField(adminPage, 'Teacher’s name', 'Mariama Ndiaye');
+  await pressButton(adminPage, 'Continue');
   const code = await readInviteCode(adminPage);
 
   const firstPage = await openApp({ user: await signInUser(server) });

@@ -7,19 +7,14 @@ import {
   inviteMember,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { countSavedStatuses, getPupilRow, waitForPrefetch } from './support/rolls';
+import {
+  countSavedStatuses,
+  getAttendanceGauge,
+  getPupilRow,
+  submitTwoAbsencesInFourTaps,
+  waitForPrefetch,
+} from './support/rolls';
 import { TODAY } from './support/server';
-
-async function submitTwoAbsencesInFourTaps(page) {
-  await pressButton(page, 'Take roll');
-  await getPupilRow(page, 'BA Fatou').click();
-  await getPupilRow(page, 'BA Khady').click();
-  await pressButton(page, 'Submit roll');
-}
-
-function getAttendanceGauge(page) {
-  return page.getByRole('button', { name: /^Attendance today/ });
-}
 
 test('a teacher marks 2 of 30 absent, and an open dashboard shows 93.3%', async ({
   server,

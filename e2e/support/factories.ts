@@ -47,16 +47,19 @@ export function createPupil(admin: ApiUser, classGroup, overrides = {}) {
   return admin.post('/pupils', { class_id: classGroup.id, ...values, ...overrides });
 }
 
-/** Up to 120 pupils with distinct names, alternately girls and boys. */
+/** Distinct names for an index under 120, alternately girls and boys. */
+export function buildPupilIdentity(index: number) {
+  return {
+    first_name: FIRST_NAMES[index % FIRST_NAMES.length],
+    last_name: LAST_NAMES[Math.floor(index / FIRST_NAMES.length)],
+    gender: index % 2 === 0 ? 'F' : 'M',
+  };
+}
+
 export async function createPupils(admin: ApiUser, classGroup, pupilCount: number) {
   const pupils = [];
   for (let index = 0; index < pupilCount; index += 1) {
-    const pupil = await createPupil(admin, classGroup, {
-      first_name: FIRST_NAMES[index % FIRST_NAMES.length],
-      last_name: LAST_NAMES[Math.floor(index / FIRST_NAMES.length)],
-      gender: index % 2 === 0 ? 'F' : 'M',
-    });
-    pupils.push(pupil);
+    pupils.push(await createPupil(admin, classGroup, buildPupilIdentity(index)));
   }
   return pupils;
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, openTab, pressButton } from './device';
+import { fillField, openTab, pickDateTime, pressButton, selectOption } from './device';
 import { createClass, createPupil, createSchool } from './factories';
 import type { Server } from './server';
 
@@ -34,4 +34,15 @@ export async function submitInviteCode(page: Page, code: string, displayName: st
   await fillField(page, 'Invite code', code);
   await fillField(page, 'Your name', displayName);
   await pressButton(page, 'Join');
+}
+
+export async function submitNewSchool(page: Page) {
+  await pressButton(page, /^Create school/);
+  await fillField(page, 'School name', 'Collège Baobab');
+  await fillField(page, 'Your name', 'Abdou Sarr');
+  await selectOption(page, 'Country', 'Senegal');
+  await fillField(page, 'City', 'Thiès');
+  await pickDateTime(page, 'First day of term', '2027-01-04');
+  await pickDateTime(page, 'Last day of term', '2027-03-27');
+  await pressButton(page, 'Create school');
 }

@@ -1,11 +1,23 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from './api';
+import { pressButton } from './device';
 import { TODAY } from './server';
 
 /** name is as the roll lists it: "DIALLO Fatou". */
 export function getPupilRow(page: Page, name: string) {
   return page.getByRole('button', { name: new RegExp(`^${name}`) });
+}
+
+export async function submitTwoAbsencesInFourTaps(page: Page) {
+  await pressButton(page, 'Take roll');
+  await getPupilRow(page, 'BA Fatou').click();
+  await getPupilRow(page, 'BA Khady').click();
+  await pressButton(page, 'Submit roll');
+}
+
+export function getAttendanceGauge(page: Page) {
+  return page.getByRole('button', { name: /^Attendance today/ });
 }
 
 /** The number of saved records of each status. */

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LessonPickerSheet } from '@/components/classes/LessonPickerSheet';
+import { InviteFlowSheets } from '@/components/members/InviteFlowSheets';
 import { Button, Card, IconCircle, ListRow, Text } from '@/components/ui';
+import { useInviteFlow } from '@/hooks/members/useInviteFlow';
 import type { SetupProgress } from '@/services/api/generated';
 
 const STEPS = ['classes', 'pupils', 'teachers', 'timetable'] as const;
@@ -40,6 +43,8 @@ function StepNumber({ value, isNext }: { value: number; isNext: boolean }): Reac
 export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const inviteFlow = useInviteFlow();
+  const [isPickingLesson, setIsPickingLesson] = useState(false);
   const classId = progress.first_class_id;
   const isDone: Record<Step, boolean> = {
     classes: classId !== null,
@@ -50,9 +55,10 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
   const nextStep = STEPS.find((step) => !isDone[step]);
 
   function openStep(step: Step | 'roll'): void {
-    if (step === 'teachers') navigation.navigate('Members');
+    if (step === 'teachers') inviteFlow.selectRecipient('teacher');
     else if (step === 'classes' || classId === null) navigation.navigate('ClassForm');
     else if (step === 'timetable') navigation.navigate('ClassTimetable', { classId });
+    else if (step === 'roll') setIsPickingLesson(true);
     else navigation.navigate('ClassDetail', { classId });
   }
 
@@ -93,6 +99,10 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
           />
         ))}
       </View>
+      <InviteFlowSheets flow={inviteFlow} />
+      {isPickingLesson && classId !== null && (
+        <LessonPickerSheet classId={classId} onClose={() => setIsPickingLesson(false)} />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { Role } from '@/services/api/generated';
 import { InviteSheet } from './InviteSheet';
 import { ROLE_ICONS } from './MemberAvatar';
 import { MemberRow } from './MemberRow';
+import { NewTeacherSheet } from './NewTeacherSheet';
 import { ParentFormSheet } from './ParentFormSheet';
 import { PupilPickerSheet } from './PickerSheets';
 
@@ -69,6 +70,10 @@ export function InviteFlowSheets({ flow }: { flow: InviteFlow }): ReactElement |
           onCreated={flow.inviteMember}
           onClose={closeSheet}
         />
+      );
+    case 'teacherForm':
+      return (
+        <NewTeacherSheet purpose="invite" onCreated={flow.inviteMember} onClose={closeSheet} />
       );
     case 'code':
       return <InviteSheet role={step.role} invite={step.invite} onClose={closeSheet} />;

@@ -22,6 +22,7 @@ type InviteStep =
   | { name: 'pupil' }
   | { name: 'recipient'; role: Role; pupil?: LinkedPupil; candidates: Member[] }
   | { name: 'parentForm'; pupil: LinkedPupil }
+  | { name: 'teacherForm' }
   | { name: 'code'; role: Role; invite?: Invite };
 
 export interface InviteFlow {
@@ -51,6 +52,8 @@ export function useInviteFlow(): InviteFlow {
   }
 
   async function fetchNewMemberStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {
+    // The code is bound to a member, so that slots assigned before it is redeemed are the teacher's.
+    if (role === 'teacher') return { name: 'teacherForm' };
     return pupil ? { name: 'parentForm', pupil } : createCodeStep(role);
   }
 

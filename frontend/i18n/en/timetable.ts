@@ -31,6 +31,7 @@ export const timetable = {
     editTitle: 'Edit lesson',
     subject: 'Subject',
     teacher: 'Teacher',
+    selfDescription: 'Myself: I also teach',
     weekday: 'Day',
     start: 'Start',
     end: 'End',
@@ -46,7 +47,10 @@ export const timetable = {
   newTeacher: {
     open: 'Add a teacher who has not joined yet',
     title: 'New teacher',
-    subtitle: 'You can invite them later, from Members.',
+    subtitles: {
+      invite: 'You can put them on the timetable before they join.',
+      timetable: 'You can invite them later, from Members.',
+    },
     name: 'Teacher’s name',
   },
   substitute: {

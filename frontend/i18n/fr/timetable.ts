@@ -34,6 +34,7 @@ export const timetable: typeof english.timetable = {
     editTitle: 'Modifier le cours',
     subject: 'Matière',
     teacher: 'Enseignant',
+    selfDescription: 'Moi-même : j’enseigne aussi',
     weekday: 'Jour',
     start: 'Début',
     end: 'Fin',
@@ -49,7 +50,10 @@ export const timetable: typeof english.timetable = {
   newTeacher: {
     open: 'Ajouter un enseignant sans compte',
     title: 'Nouvel enseignant',
-    subtitle: 'Vous pourrez l’inviter plus tard, depuis Membres.',
+    subtitles: {
+      invite: 'Vous pourrez lui attribuer des cours sans attendre son inscription.',
+      timetable: 'Vous pourrez l’inviter plus tard, depuis Membres.',
+    },
     name: 'Nom de l’enseignant',
   },
   substitute: {
