@@ -1,6 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import { hasErrorCode } from '@/services/api/errors';
+
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** True also on a network that carries no data, which only a failed request reveals. */
+export function useIsServerUnreachable(queryError: unknown): boolean {
+  return !useIsOnline() || hasErrorCode(queryError, 'network', 'timeout');
 }

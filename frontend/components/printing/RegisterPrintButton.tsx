@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useClassSummaries } from '@/hooks/classes/useClasses';
-import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
 
 import { PrintButton } from './PrintButton';
@@ -19,10 +17,4 @@ export function RegisterPrintButton({
       renderSheet={(onClose) => <RegisterSheet classGroup={classGroup} onClose={onClose} />}
     />
   );
-}
-
-/** For a class whose own page cannot load: the class list and the roster are cached. */
-export function CachedRegisterPrintButton({ classId }: { classId: string }): ReactElement | null {
-  const classGroup = useClassSummaries(useSchool().id).data?.find(({ id }) => id === classId);
-  return classGroup ? <RegisterPrintButton classGroup={classGroup} /> : null;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline, useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
 import { formatSyncTime } from '@/utils/formatDates';
 
@@ -36,13 +36,13 @@ export function QueryBoundary<Data>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data, dataUpdatedAt, error } = query;
+  const isServerUnreachable = useIsServerUnreachable(error);
 
   if (hasErrorCode(error, 'forbidden')) return <ForbiddenState />;
   if (data !== undefined) {
-    const isOffline = !isOnline || hasErrorCode(error, 'network', 'timeout');
     return (
       <>
-        {isOffline && !isInline && (
+        {isServerUnreachable && !isInline && (
           <Badge
             icon="cloud-offline"
             label={t('common.offlineSince', { time: formatSyncTime(dataUpdatedAt) })}

@@ -1,7 +1,10 @@
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 
+import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { type CombinedQuery, combineQueries } from '@/services/api/combineQueries';
 import {
   type ClassGroup,
   type ClassSummary,
@@ -12,6 +15,8 @@ import {
   listClassSummariesQueryKey,
 } from '@/services/api/generated';
 import { createFullListQuery } from '@/services/api/pagination';
+import { getCachedRoster } from '@/services/sync/offlineQueries';
+import { listEnrollmentsOn } from '@/utils/rollPupils';
 
 /** The school's classes, archived ones included, without figures. */
 export function getClassListOptions(schoolId: string): UseQueryOptions<ClassGroup[]> {
@@ -27,12 +32,31 @@ export function useClasses(schoolId: string): UseQueryResult<ClassGroup[]> {
   return useScreenQuery(getClassListOptions(schoolId));
 }
 
-export function useClassSummaries(schoolId: string): UseQueryResult<ClassSummary[]> {
+function buildOfflineSummary(classGroup: ClassGroup, today: string): ClassSummary {
+  const roster = getCachedRoster(classGroup.id);
+  return {
+    ...classGroup,
+    pupil_count: roster ? listEnrollmentsOn(roster, today).length : null,
+    at_risk_count: null,
+    attendance_rate: null,
+  };
+}
+
+/** Offline and never fetched, it falls back on the prefetched classes, which have no rates. */
+export function useClassSummaries(schoolId: string): CombinedQuery<ClassSummary[]> {
   const query = { school_id: schoolId };
-  return useScreenQuery({
+  const today = useSchoolToday(schoolId);
+  const summaries = useScreenQuery({
     queryKey: [...listClassSummariesQueryKey({ query }), 'all'],
     queryFn: createFullListQuery(listClassSummaries, query),
   });
+  const classes = useScreenQuery({ ...getClassListOptions(schoolId), enabled: false });
+  const isServerUnreachable = useIsServerUnreachable(summaries.error);
+  if (summaries.data || !isServerUnreachable) return summaries;
+  return combineQueries(
+    [summaries, classes],
+    classes.data?.map((classGroup) => buildOfflineSummary(classGroup, today)),
+  );
 }
 
 export function useClassSummary(classId: string): UseQueryResult<ClassSummary> {

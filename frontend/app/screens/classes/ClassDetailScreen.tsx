@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ClassMenuButton } from '@/components/classes/ClassMenuButton';
 import { ClassPupilList } from '@/components/classes/ClassPupilList';
-import { CachedRegisterPrintButton } from '@/components/printing/RegisterPrintButton';
+import { OfflineClassDetail } from '@/components/classes/OfflineClassDetail';
 import {
   ForbiddenState,
   QueryBoundary,
@@ -13,9 +13,8 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { useClassWithPupils } from '@/hooks/classes/useClassWithPupils';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
-import { hasErrorCode } from '@/services/api/errors';
 import { formatSchoolYear } from '@/utils/schoolYears';
 
 const skeleton = (
@@ -32,19 +31,21 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactE
   const query = useClassWithPupils(route.params.classId);
   const classGroup = query.data?.classGroup;
   const { country } = useSchool(classGroup?.school_id);
-  const isUnreachable = !useIsOnline() || hasErrorCode(query.error, 'network', 'timeout');
+  const isServerUnreachable = useIsServerUnreachable(query.error);
+
+  if (!query.data && isServerUnreachable) {
+    return (
+      <OfflineClassDetail classId={route.params.classId}>
+        <QueryBoundary isInline query={query} skeleton={skeleton} />
+      </OfflineClassDetail>
+    );
+  }
 
   return (
     <StackScreen
       title={classGroup?.name ?? t('classes.title')}
       subtitle={classGroup && `${classGroup.level} · ${formatSchoolYear(classGroup.year, country)}`}
-      action={
-        query.data ? (
-          <ClassMenuButton {...query.data} />
-        ) : (
-          isUnreachable && <CachedRegisterPrintButton classId={route.params.classId} />
-        )
-      }
+      action={query.data && <ClassMenuButton {...query.data} />}
     >
       <QueryBoundary query={query} skeleton={skeleton}>
         {(data) =>
