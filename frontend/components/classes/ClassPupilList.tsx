@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SmsSetupButton } from '@/components/members/SmsSetupButton';
 import { PupilRow } from '@/components/pupils/PupilRow';
 import {
   Button,
@@ -92,6 +93,13 @@ export function ClassPupilList({
       )}
       <ClassFigures classGroup={classGroup} onRiskFilterChange={setIsRiskFiltered} />
       <ClassShortcuts classGroup={classGroup} />
+      {canAddPupils && (
+        <SmsSetupButton
+          variant="secondary"
+          scope={{ school_id: classGroup.school_id, class_id: classGroup.id }}
+          formatLabel={(count) => t('members.unreachable.setUp', { count })}
+        />
+      )}
       {pupils.length > 0 && (
         <View className="flex-row gap-2.5">
           <SearchField

@@ -1,32 +1,23 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  Notice,
-  QueryBoundary,
-  RowGroup,
-  SectionHeader,
-  SkeletonRows,
-} from '@/components/ui';
+import { Notice, QueryBoundary, RowGroup, SectionHeader, SkeletonRows } from '@/components/ui';
 import { getMemberListOptions } from '@/hooks/members/useMembers';
-import { useSmsParentPreview } from '@/hooks/members/useSmsParents';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { Pupil } from '@/services/api/generated';
 import { formatPhone } from '@/utils/phones';
 
 import { AddParentButton } from './AddParentButton';
 import { MemberRow } from './MemberRow';
-import { SmsParentsSheet } from './SmsParentsSheet';
+import { SmsSetupButton } from './SmsSetupButton';
 
 /** For an admin only. */
 export function PupilParentsSection({ pupil }: { pupil: Pupil }): ReactElement {
   const { t } = useTranslation();
   const scope = { school_id: pupil.school_id, pupil_id: pupil.id };
   const parentsQuery = useScreenQuery(getMemberListOptions({ ...scope, role: 'parent' }));
-  const isPhoneLinkable = Boolean(useSmsParentPreview(scope).data?.pupil_count);
-  const [isSmsSheetOpen, setIsSmsSheetOpen] = useState(false);
+  const phone = pupil.parent_phone;
 
   return (
     <View className="gap-3">
@@ -48,19 +39,16 @@ export function PupilParentsSection({ pupil }: { pupil: Pupil }): ReactElement {
                 ))}
               </RowGroup>
             )}
-            {isPhoneLinkable && pupil.parent_phone !== null && (
-              <Button
-                isCompact
-                icon="chatbubble"
-                label={t('members.parents.usePhone', { phone: formatPhone(pupil.parent_phone) })}
-                onPress={() => setIsSmsSheetOpen(true)}
+            {phone !== null && (
+              <SmsSetupButton
+                scope={scope}
+                formatLabel={() => t('members.parents.usePhone', { phone: formatPhone(phone) })}
               />
             )}
             <AddParentButton pupil={pupil} parents={parents} />
           </>
         )}
       </QueryBoundary>
-      {isSmsSheetOpen && <SmsParentsSheet scope={scope} onClose={() => setIsSmsSheetOpen(false)} />}
     </View>
   );
 }
