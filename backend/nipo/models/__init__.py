@@ -1,7 +1,7 @@
 """The database tables. Importing this package registers all of them on Base.metadata."""
 
 from nipo.models.accounts import SignInCode, User, UserSession
-from nipo.models.alerts import Alert, AlertNote
+from nipo.models.alerts import IS_UNRESOLVED_ALERT, Alert, AlertNote
 from nipo.models.attendance import AttendanceDay, AttendanceRecord, Excuse, Roll
 from nipo.models.base import Base, SchoolEntity
 from nipo.models.class_days import ClassDay
@@ -13,6 +13,7 @@ from nipo.models.submissions import RollChange, RollSubmission
 from nipo.models.timetable import Substitution, TimetableSlot
 
 __all__ = [
+    "IS_UNRESOLVED_ALERT",
     "Alert",
     "AlertNote",
     "AlertNotification",

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, column
+from sqlalchemy import Index, String, UniqueConstraint, column, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import SchoolEntity, build_school_foreign_key
@@ -15,7 +15,10 @@ from nipo.rules.enums import (
     ResolutionReason,
 )
 
-_IS_UNRESOLVED = column("state") != AlertState.RESOLVED.value
+# Not a bound parameter: SQLite compiles a statement again at each execution when a parameter's
+# value decides whether a partial index applies.
+_RESOLVED = literal_column(f"'{AlertState.RESOLVED}'", String)
+_IS_UNRESOLVED = column("state") != _RESOLVED
 
 
 class Alert(SchoolEntity):
@@ -26,6 +29,14 @@ class Alert(SchoolEntity):
         build_school_foreign_key("resolved_by", "member"),
         Index(None, "school_id", "created_at"),
         Index(None, "school_id", "pupil_id", "state"),
+        Index(None, "resolved_by", "school_id"),
+        Index(
+            "ix_alert_unresolved",
+            "school_id",
+            "created_at",
+            sqlite_where=_IS_UNRESOLVED,
+            postgresql_where=_IS_UNRESOLVED,
+        ),
         Index(
             "uq_alert_unresolved_kind",
             "pupil_id",
@@ -57,15 +68,20 @@ class Alert(SchoolEntity):
     resolution_reason: Mapped[ResolutionReason | None]
 
 
+IS_UNRESOLVED_ALERT = Alert.state != _RESOLVED
+
+
 class AlertNote(SchoolEntity):
     __tablename__ = "alert_note"
     __table_args__ = (
         build_school_foreign_key("alert_id", "alert", cascade=True),
         build_school_foreign_key("author_member_id", "member"),
         Index(None, "school_id", "created_at"),
+        Index(None, "alert_id", "school_id", "created_at"),
+        Index(None, "author_member_id", "school_id"),
     )
 
-    alert_id: Mapped[UUID] = mapped_column(index=True)
+    alert_id: Mapped[UUID]
     author_member_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     text: Mapped[str | None]

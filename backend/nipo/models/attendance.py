@@ -87,9 +87,11 @@ class Excuse(SchoolEntity):
         build_school_foreign_key("author_member_id", "member"),
         Index(None, "school_id", "state", "created_at"),
         Index(None, "school_id", "created_at"),
+        Index(None, "pupil_id", "school_id", "end_date"),
+        Index(None, "author_member_id", "school_id"),
     )
 
-    pupil_id: Mapped[UUID] = mapped_column(index=True)
+    pupil_id: Mapped[UUID]
     start_date: Mapped[datetime.date]
     end_date: Mapped[datetime.date]
     # None covers every lesson in the date range.

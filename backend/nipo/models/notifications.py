@@ -17,6 +17,7 @@ class Notification(SchoolEntity):
         build_school_foreign_key("pupil_id", "pupil", cascade=True),
         build_school_foreign_key("recipient_member_id", "member", cascade=True),
         Index(None, "state", "next_attempt_at"),
+        Index(None, "recipient_member_id", "school_id"),
     )
 
     pupil_id: Mapped[UUID] = mapped_column(index=True)

@@ -60,6 +60,7 @@ class Enrollment(SchoolEntity):
     __table_args__ = (
         build_school_foreign_key("pupil_id", "pupil", cascade=True),
         build_school_foreign_key("class_id", "class_group", cascade=True),
+        Index(None, "exit_reason", "school_id"),
     )
 
     pupil_id: Mapped[UUID] = mapped_column(index=True)

@@ -20,6 +20,8 @@ class RollSubmission(SchoolEntity):
         build_school_foreign_key("decided_by", "member"),
         Index(None, "slot_id", "date"),
         Index(None, "school_id", "outcome", "created_at"),
+        Index(None, "author_member_id", "school_id"),
+        Index(None, "decided_by", "school_id"),
     )
 
     client_id: Mapped[UUID]

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Row, Select, func, select, true
 from nipo.database.scopes import caller_child
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
-from nipo.models import Alert, AlertNote, ClassGroup, Member, Pupil
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, ClassGroup, Member, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.follow_up_statuses import build_next_follow_up, has_due_follow_up
@@ -26,7 +26,7 @@ from nipo.schemas.alerts import (
 )
 
 _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
-    AlertStateFilter.UNRESOLVED: Alert.state != AlertState.RESOLVED,
+    AlertStateFilter.UNRESOLVED: IS_UNRESOLVED_ALERT,
     AlertStateFilter.OPEN: Alert.state == AlertState.OPEN,
     AlertStateFilter.ACKNOWLEDGED: Alert.state == AlertState.ACKNOWLEDGED,
     AlertStateFilter.RESOLVED: Alert.state == AlertState.RESOLVED,

@@ -8,7 +8,7 @@ from sqlalchemy import distinct, func, or_, select
 from nipo.database.scopes import caller_pupil
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, ClassDay, ClassGroup, School
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, ClassDay, ClassGroup, School
 from nipo.queries.admin_tasks import count_pending_decisions, find_setup_progress
 from nipo.queries.caller import Caller
 from nipo.queries.report_scope import (
@@ -20,7 +20,7 @@ from nipo.queries.report_scope import (
 )
 from nipo.queries.roll_coverage import count_reported_rolls
 from nipo.queries.roll_sums import IS_REPORTED_DAY, SUMS_BY_CLASS, SUMS_BY_SCHOOL, sum_roll_counts
-from nipo.rules.enums import STAFF_ROLES, AlertState, Role
+from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.rules.gender_counts import GenderCounts, is_gap_flagged, sum_gender_counts
 from nipo.rules.periods import DateRange
 from nipo.schemas.dashboard import ClassDayPage, ClassDayResponse, DashboardQuery, DashboardResponse
@@ -31,7 +31,7 @@ _SELECT_ABSENT_PUPIL_COUNTS = select(ClassDay.class_id, ClassDay.absent_pupil_co
 # A pupil is at risk exactly while they have an unresolved alert.
 _COUNT_ALERTS_AND_PUPILS_AT_RISK = select(func.count(), func.count(distinct(Alert.pupil_id))).where(
     Alert.school_id.in_(SCHOOL_IDS),
-    Alert.state != AlertState.RESOLVED,
+    IS_UNRESOLVED_ALERT,
     or_(Alert.school_id.in_(SUPERVISED_SCHOOL_IDS), Alert.pupil_id.in_(select(caller_pupil.c.id))),
 )
 _SELECT_CLASSES = (

@@ -9,7 +9,7 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Alert, AlertNote, Pupil, School
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, Pupil, School
 from nipo.queries.pupil_counts import CountedPeriods, count_attendance_in_periods
 from nipo.queries.terms import list_term_ranges
 from nipo.rules.alerts import AlertThresholds, count_unexcused_absences, meets_alert_condition
@@ -26,7 +26,7 @@ from nipo.services.pupil_figures import (
 _PUPIL_IDS = bindparam("pupil_ids", expanding=True, type_=Pupil.id.type)
 
 _SELECT_UNRESOLVED_COUNTS = (
-    select(Alert.pupil_id, Alert.kind, func.count().filter(Alert.state != AlertState.RESOLVED))
+    select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
     .where(Alert.pupil_id.in_(_PUPIL_IDS))
     .group_by(Alert.pupil_id, Alert.kind)
 )
@@ -73,7 +73,7 @@ def evaluate_attendance_change(
 def resolve_pupil_alerts(school: School, pupil_ids: Collection[UUID]) -> None:
     """Resolve the alerts of withdrawn pupils."""
     alerts = db.session.scalars(
-        select(Alert).where(Alert.pupil_id.in_(pupil_ids), Alert.state != AlertState.RESOLVED)
+        select(Alert).where(Alert.pupil_id.in_(pupil_ids), IS_UNRESOLVED_ALERT)
     ).all()
     if alerts:
         _cancel_alerts(alerts, ResolutionReason.WITHDRAWN)
@@ -86,7 +86,7 @@ def mark_alerts_resolved(
 ) -> None:
     db.session.execute(
         update(Alert)
-        .where(Alert.id.in_([alert.id for alert in alerts]), Alert.state != AlertState.RESOLVED)
+        .where(Alert.id.in_([alert.id for alert in alerts]), IS_UNRESOLVED_ALERT)
         .values(
             state=AlertState.RESOLVED,
             resolved_at=get_now(),

@@ -11,8 +11,15 @@ from nipo.database.session import db
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import get_notifier
 from nipo.integrations.task_queue import publish_send_tasks_after_commit
-from nipo.models import Alert, AlertNotification, Member, Notification, ParentLink
-from nipo.rules.enums import AlertState, NotificationState, NotSentReason, Role
+from nipo.models import (
+    IS_UNRESOLVED_ALERT,
+    Alert,
+    AlertNotification,
+    Member,
+    Notification,
+    ParentLink,
+)
+from nipo.rules.enums import NotificationState, NotSentReason, Role
 
 # An admin's row has no pupil_id.
 _SELECT_RECIPIENTS: CompoundSelect[UUID, UUID | None, UUID | None] = union_all(
@@ -67,7 +74,7 @@ def cancel_notifications(alert_ids: Collection[UUID]) -> None:
         AlertNotification.notification_id == Notification.id,
         AlertNotification.alert_id == Alert.id,
         Alert.id.not_in(alert_ids),
-        Alert.state != AlertState.RESOLVED,
+        IS_UNRESOLVED_ALERT,
     )
     with bypass_row_policies():
         db.session.execute(

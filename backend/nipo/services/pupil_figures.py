@@ -9,17 +9,16 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.database.transactions import lock_school
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, Pupil, School
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, School
 from nipo.queries.pupil_counts import count_pupil_attendance, select_consecutive_absent_day_count
 from nipo.queries.terms import list_term_ranges
-from nipo.rules.enums import AlertState
 from nipo.rules.periods import DateRange, get_window_range, select_current_term
 from nipo.rules.pupil_counts import PupilCounts
 from nipo.rules.risk import calculate_risk
 
 _SELECT_PUPIL_STATES = select(
     Pupil.id,
-    exists().where(Alert.pupil_id == Pupil.id, Alert.state != AlertState.RESOLVED),
+    exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
     select_consecutive_absent_day_count(),
 ).where(Pupil.id.in_(bindparam("pupil_ids", expanding=True)))
 

@@ -398,12 +398,22 @@ def upgrade() -> None:
     with op.batch_alter_table("alert", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_alert_pupil_id"), ["pupil_id"], unique=False)
         batch_op.create_index(
+            batch_op.f("ix_alert_resolved_by_school_id"), ["resolved_by", "school_id"], unique=False
+        )
+        batch_op.create_index(
             batch_op.f("ix_alert_school_id_created_at"), ["school_id", "created_at"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_alert_school_id_pupil_id_state"),
             ["school_id", "pupil_id", "state"],
             unique=False,
+        )
+        batch_op.create_index(
+            "ix_alert_unresolved",
+            ["school_id", "created_at"],
+            unique=False,
+            sqlite_where=sa.text("state != 'resolved'"),
+            postgresql_where=sa.text("state != 'resolved'"),
         )
         batch_op.create_index(
             "uq_alert_unresolved_kind",
@@ -469,6 +479,11 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("enrollment", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_enrollment_class_id"), ["class_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_enrollment_exit_reason_school_id"),
+            ["exit_reason", "school_id"],
+            unique=False,
+        )
         batch_op.create_index(batch_op.f("ix_enrollment_pupil_id"), ["pupil_id"], unique=False)
 
     op.create_table(
@@ -510,7 +525,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_excuse")),
     )
     with op.batch_alter_table("excuse", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_excuse_pupil_id"), ["pupil_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_excuse_author_member_id_school_id"),
+            ["author_member_id", "school_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_excuse_pupil_id_school_id_end_date"),
+            ["pupil_id", "school_id", "end_date"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_excuse_school_id_created_at"), ["school_id", "created_at"], unique=False
         )
@@ -582,6 +606,11 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("notification", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_notification_pupil_id"), ["pupil_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_notification_recipient_member_id_school_id"),
+            ["recipient_member_id", "school_id"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_notification_state_next_attempt_at"),
             ["state", "next_attempt_at"],
@@ -698,6 +727,16 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("roll_submission", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_roll_submission_author_member_id_school_id"),
+            ["author_member_id", "school_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_roll_submission_decided_by_school_id"),
+            ["decided_by", "school_id"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_roll_submission_school_id_outcome_created_at"),
             ["school_id", "outcome", "created_at"],
             unique=False,
@@ -791,7 +830,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_note")),
     )
     with op.batch_alter_table("alert_note", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_alert_note_alert_id"), ["alert_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_alert_note_alert_id_school_id_created_at"),
+            ["alert_id", "school_id", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_alert_note_author_member_id_school_id"),
+            ["author_member_id", "school_id"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_alert_note_school_id_created_at"),
             ["school_id", "created_at"],
@@ -914,7 +962,8 @@ def downgrade() -> None:
     op.drop_table("alert_notification")
     with op.batch_alter_table("alert_note", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_alert_note_school_id_created_at"))
-        batch_op.drop_index(batch_op.f("ix_alert_note_alert_id"))
+        batch_op.drop_index(batch_op.f("ix_alert_note_author_member_id_school_id"))
+        batch_op.drop_index(batch_op.f("ix_alert_note_alert_id_school_id_created_at"))
 
     op.drop_table("alert_note")
     with op.batch_alter_table("substitution", schema=None) as batch_op:
@@ -924,6 +973,8 @@ def downgrade() -> None:
     with op.batch_alter_table("roll_submission", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_roll_submission_slot_id_date"))
         batch_op.drop_index(batch_op.f("ix_roll_submission_school_id_outcome_created_at"))
+        batch_op.drop_index(batch_op.f("ix_roll_submission_decided_by_school_id"))
+        batch_op.drop_index(batch_op.f("ix_roll_submission_author_member_id_school_id"))
 
     op.drop_table("roll_submission")
     op.drop_table("roll")
@@ -933,17 +984,20 @@ def downgrade() -> None:
     op.drop_table("parent_link")
     with op.batch_alter_table("notification", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_notification_state_next_attempt_at"))
+        batch_op.drop_index(batch_op.f("ix_notification_recipient_member_id_school_id"))
         batch_op.drop_index(batch_op.f("ix_notification_pupil_id"))
 
     op.drop_table("notification")
     with op.batch_alter_table("excuse", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_excuse_school_id_state_created_at"))
         batch_op.drop_index(batch_op.f("ix_excuse_school_id_created_at"))
-        batch_op.drop_index(batch_op.f("ix_excuse_pupil_id"))
+        batch_op.drop_index(batch_op.f("ix_excuse_pupil_id_school_id_end_date"))
+        batch_op.drop_index(batch_op.f("ix_excuse_author_member_id_school_id"))
 
     op.drop_table("excuse")
     with op.batch_alter_table("enrollment", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_enrollment_pupil_id"))
+        batch_op.drop_index(batch_op.f("ix_enrollment_exit_reason_school_id"))
         batch_op.drop_index(batch_op.f("ix_enrollment_class_id"))
 
     op.drop_table("enrollment")
@@ -954,8 +1008,14 @@ def downgrade() -> None:
             sqlite_where=sa.text("state != 'resolved'"),
             postgresql_where=sa.text("state != 'resolved'"),
         )
+        batch_op.drop_index(
+            "ix_alert_unresolved",
+            sqlite_where=sa.text("state != 'resolved'"),
+            postgresql_where=sa.text("state != 'resolved'"),
+        )
         batch_op.drop_index(batch_op.f("ix_alert_school_id_pupil_id_state"))
         batch_op.drop_index(batch_op.f("ix_alert_school_id_created_at"))
+        batch_op.drop_index(batch_op.f("ix_alert_resolved_by_school_id"))
         batch_op.drop_index(batch_op.f("ix_alert_pupil_id"))
 
     op.drop_table("alert")
