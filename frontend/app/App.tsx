@@ -5,6 +5,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { Layer } from '@/components/ui/Layer';
 import type { DeviceServices } from '@/services/device/types';
 import { reportError } from '@/services/errorReporting';
 import { startServices } from '@/services/startup';
@@ -40,9 +41,11 @@ export function App({ apiUrl, services }: AppProps): ReactElement | null {
   if (!isReady) return null;
   return (
     <AppProviders>
-      <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
-        <RootNavigator />
-      </ErrorBoundary>
+      <Layer>
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+          <RootNavigator />
+        </ErrorBoundary>
+      </Layer>
       {accountId !== undefined && <SessionEffects key={accountId} />}
     </AppProviders>
   );

@@ -5,15 +5,27 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { i18n } from '@/i18n';
+import { registerOpenSheet } from '@/stores/sheetStore';
 
 import { IsInSheetContext } from './BaseTextInput';
 import { IconButton } from './Button';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 250 };
@@ -54,8 +66,7 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted. Its content has no screen's route context. */
-export function Sheet({
+function PresentedSheet({
   title,
   subtitle,
   onClose,
@@ -67,7 +78,13 @@ export function Sheet({
   const isMounted = useRef(false);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const sheetId = useId();
+  const renderContainer = useCallback(
+    (props: PropsWithChildren) => <Layer sheetId={sheetId} {...props} />,
+    [sheetId],
+  );
 
+  useEffect(() => registerOpenSheet(sheetId), [sheetId]);
   useEffect(() => {
     isMounted.current = true;
     Keyboard.dismiss();
@@ -99,6 +116,7 @@ export function Sheet({
       animationConfigs={ANIMATION}
       backdropComponent={isDismissible ? ClosingBackdrop : InertBackdrop}
       backgroundComponent={SheetBackground}
+      containerComponent={renderContainer}
       handleComponent={SheetHandle}
       enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
@@ -113,6 +131,7 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           className="gap-3 px-5"
           style={{ paddingBottom: insets.bottom + 20 }}
         >
@@ -134,4 +153,10 @@ export function Sheet({
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet that is open while it is mounted. Its content has no screen's route context. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  // A link or a notification can open another screen, which the sheet would cover.
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }

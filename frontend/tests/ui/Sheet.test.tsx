@@ -1,9 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { Sheet } from '@/components/ui';
+import { navigationRef } from '@/app/navigation/stack';
+import { SearchField, Sheet } from '@/components/ui';
 
 import { renderScreen } from '../support/renderScreen';
+
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function ScreenWithSheet() {
   const [isOpen, setIsOpen] = useState(true);
@@ -16,5 +20,38 @@ it('removes a sheet that is closed before its opening animation starts', async (
 
   await user.press(await screen.findByRole('button', { name: 'Close' }));
 
-  await waitFor(() => expect(screen.queryByText('Invite')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Invite', INCLUDE_HIDDEN)).toBeNull());
+});
+
+it('hides a sheet while another screen covers its own', async () => {
+  renderScreen(({ route }) => !route.params && <ScreenWithSheet />);
+  await screen.findByText('Invite');
+
+  act(() => navigationRef.dispatch(StackActions.push('ScreenUnderTest', {})));
+
+  await waitFor(() => expect(screen.queryByText('Invite', INCLUDE_HIDDEN)).toBeNull());
+});
+
+it('hides a sheet from screen readers while another sheet covers it', async () => {
+  renderScreen(() => (
+    <Sheet title="Members" onClose={() => {}}>
+      <ScreenWithSheet />
+    </Sheet>
+  ));
+
+  await screen.findByText('Invite');
+
+  expect(isHiddenFromAccessibility(screen.getByText('Members', INCLUDE_HIDDEN))).toBe(true);
+});
+
+it('shows typed text before its owner’s value arrives through the portal', async () => {
+  const { user } = renderScreen(() => (
+    <Sheet title="Pupils" onClose={() => {}}>
+      <SearchField label="Search" value="" onChange={() => {}} />
+    </Sheet>
+  ));
+
+  await user.type(await screen.findByLabelText('Search'), 'Awa');
+
+  expect(screen.getByLabelText('Search')).toHaveDisplayValue('Awa');
 });

@@ -1,0 +1,13 @@
+import { create } from 'zustand';
+
+/** The ids are in opening order, so the last is the topmost sheet's. */
+export const useSheetStore = create<{ openSheetIds: string[] }>(() => ({ openSheetIds: [] }));
+
+/** Returns a function that unregisters the sheet. */
+export function registerOpenSheet(sheetId: string): () => void {
+  useSheetStore.setState(({ openSheetIds }) => ({ openSheetIds: [...openSheetIds, sheetId] }));
+  return () =>
+    useSheetStore.setState(({ openSheetIds }) => ({
+      openSheetIds: openSheetIds.filter((id) => id !== sheetId),
+    }));
+}
