@@ -46,19 +46,19 @@ export function Button({
   return (
     <View
       className={clsx(
-        'overflow-hidden rounded-button',
+        'justify-center overflow-hidden rounded-button',
         fillClass,
         isDisabled && 'opacity-40',
         className,
       )}
     >
+      {/* With flexGrow here, Yoga would give a button of automatic width the screen's height. */}
       <TouchableRipple
         role="button"
         aria-label={accessibilityLabel}
         aria-busy={isBusy}
         disabled={isDisabled || isBusy}
         onPress={() => onPress()}
-        style={{ flexGrow: 1, justifyContent: 'center' }}
       >
         <View
           className={clsx(

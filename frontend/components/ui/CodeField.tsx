@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps, View } from 'react-native';
 
 import type { FieldBinding } from '@/hooks/useForm';
 
@@ -67,6 +67,8 @@ export function CodeField({
           autoCapitalize="characters"
           autoCorrect={false}
           caretHidden
+          // Android's predictive keyboards repeat a word when onChangeText changes its case.
+          keyboardType={Platform.select({ android: 'visible-password', ios: 'ascii-capable' })}
           // iOS ignores touches on a view with an opacity of 0.01 or less.
           style={[StyleSheet.absoluteFill, { opacity: 0.02, color: 'transparent' }]}
           {...inputProps}

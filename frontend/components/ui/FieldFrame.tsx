@@ -39,7 +39,7 @@ export function FieldFrame({
       </Text>
       {children}
       {error ? (
-        <Text variant="secondary" color="danger" role="alert" aria-live="polite">
+        <Text variant="secondary" color="danger" role="alert" accessibilityLiveRegion="polite">
           {error}
         </Text>
       ) : null}

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { confirmDiscard, useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import type { FormStatus } from '@/hooks/useForm';
@@ -40,15 +42,18 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
   useDiscardConfirmation(confirmsDiscard && form.isDirty && !form.isSubmitting);
 
   return (
     <StackScreen {...screenProps}>
       <FormScrollView form={form}>{children}</FormScrollView>
-      <ScreenFooter>
-        <SubmitButton form={form} submitLabel={submitLabel} />
-        {secondaryAction}
-      </ScreenFooter>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <ScreenFooter>
+          <SubmitButton form={form} submitLabel={submitLabel} />
+          {secondaryAction}
+        </ScreenFooter>
+      </KeyboardStickyView>
     </StackScreen>
   );
 }

@@ -2,7 +2,7 @@ import RNDateTimePicker, { DateTimePickerAndroid } from '@react-native-community
 import dayjs from 'dayjs';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { useColorScheme } from '@/hooks/useTheme';
 import type { DateTimePickerProps } from '@/services/device/types';
@@ -24,19 +24,33 @@ function formatValue(date: Date, mode: Mode): string {
 
 function getDateBounds(props: DateTimePickerProps): { minimumDate?: Date; maximumDate?: Date } {
   const { minimumDate, maximumDate } = props;
+  // A wrong device clock can cross the bounds, and the native pickers would throw.
+  if (minimumDate && maximumDate && minimumDate > maximumDate) return {};
   return {
     minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,
     maximumDate: maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined,
   };
 }
 
+/** The iOS spinner displays the nearest allowed date without reporting it as a change. */
+function getInitialDate({
+  mode,
+  initialValue,
+  minimumDate,
+  maximumDate,
+}: DateTimePickerProps): Date {
+  if (minimumDate && initialValue < minimumDate) return parseValue(minimumDate, mode);
+  if (maximumDate && initialValue > maximumDate) return parseValue(maximumDate, mode);
+  return parseValue(initialValue, mode);
+}
+
 function AndroidPicker(props: DateTimePickerProps): null {
-  const { mode, initialValue, startsOnYear, onSelect, onClose } = props;
+  const { mode, startsOnYear, onSelect, onClose } = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       ...getDateBounds(props),
       mode,
-      value: parseValue(initialValue, mode),
+      value: getInitialDate(props),
       is24Hour: true,
       startOnYearSelection: startsOnYear,
       onDismiss: onClose,
@@ -47,6 +61,7 @@ function AndroidPicker(props: DateTimePickerProps): null {
     }),
   );
   useEffect(() => {
+    Keyboard.dismiss();
     openDialog();
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);
@@ -54,9 +69,9 @@ function AndroidPicker(props: DateTimePickerProps): null {
 }
 
 function IosPicker(props: DateTimePickerProps): ReactElement {
-  const { label, mode, initialValue, onSelect, onClose } = props;
+  const { label, mode, onSelect, onClose } = props;
   const { t, i18n } = useTranslation();
-  const [date, setDate] = useState(() => parseValue(initialValue, mode));
+  const [date, setDate] = useState(() => getInitialDate(props));
   return (
     <Sheet title={label} onClose={onClose} isDismissible={false}>
       <RNDateTimePicker

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
@@ -83,12 +82,7 @@ export function StackScreen({
   );
 }
 
-/** The screen's main actions, within thumb reach and above the keyboard. Its last child. */
+/** The screen's main actions, within thumb reach. Its last child. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View className="gap-2 border-t border-outline bg-page px-5 py-3">{children}</View>
-    </KeyboardStickyView>
-  );
+  return <View className="gap-2 border-t border-outline bg-page px-5 py-3">{children}</View>;
 }

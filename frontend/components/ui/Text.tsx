@@ -25,6 +25,9 @@ const VARIANTS = {
   caption: { sizeClass: 'text-caption', weight: 'regular', maxScale: MAX_FONT_SCALE },
 } as const;
 
+// With a line height, iOS can shrink fitted text to 4 points although it has room.
+const FITTED_TEXT_STYLE = { lineHeight: undefined, includeFontPadding: false };
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHT_CLASSES;
@@ -44,6 +47,7 @@ export function Text({
     <NativeText
       className={clsx(sizeClass, WEIGHT_CLASSES[weight], TEXT_CLASSES[color], className)}
       maxFontSizeMultiplier={maxScale}
+      style={props.adjustsFontSizeToFit && FITTED_TEXT_STYLE}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 
@@ -22,6 +22,12 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const palette = usePalette();
+
+  useEffect(() => {
+    // Snackbar is a live region, which only Android supports.
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
   if (!toast) return null;
 
   const { icon, color, durationMs } = KINDS[toast.kind];

@@ -12,16 +12,22 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-async function selectDate(mode, initialValue, date) {
+/** Without date, it confirms the value at which the picker opened. */
+async function selectDate(mode, initialValue, date, bounds = {}) {
   const onSelect = jest.fn();
   const { user } = renderScreen(() => (
-    <NativeDateTimePicker label="When" {...{ mode, initialValue, onSelect }} onClose={() => {}} />
+    <NativeDateTimePicker
+      label="When"
+      {...{ mode, initialValue, onSelect, ...bounds }}
+      onClose={() => {}}
+    />
   ));
   if (Platform.OS === 'android') {
-    DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date);
+    const [{ value, onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
+    onValueChange({}, date ?? value);
   } else {
     const doneButton = await screen.findByRole('button', { name: 'Done' });
-    fireEvent(screen.UNSAFE_getByType('IosSpinner'), 'valueChange', {}, date);
+    if (date) fireEvent(screen.UNSAFE_getByType('IosSpinner'), 'valueChange', {}, date);
     await user.press(doneButton);
   }
   return onSelect.mock.lastCall[0];
@@ -33,4 +39,10 @@ it('returns the local calendar date', async () => {
 
 it('returns a 24-hour time', async () => {
   expect(await selectDate('time', '08:00', new Date(2000, 0, 1, 15, 5))).toBe('15:05');
+});
+
+it('opens on minimumDate when initialValue is earlier', async () => {
+  const bounds = { minimumDate: '2027-03-01' };
+
+  expect(await selectDate('date', '2027-01-01', undefined, bounds)).toBe('2027-03-01');
 });
