@@ -4,7 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { View } from 'react-native';
+import { Appearance, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -15,6 +15,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useColorScheme } from '@/hooks/useTheme';
 import { queryClient } from '@/services/api/queryClient';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 import { buildColorVariables, buildNavigationTheme, buildPaperTheme } from '@/theme/libraryThemes';
 import { PALETTES } from '@/theme/tokens';
 
@@ -22,6 +23,7 @@ import { navigationRef } from './navigation/stack';
 import { useDeepLinks } from './navigation/useDeepLinks';
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  const theme = usePreferencesStore((state) => state.theme);
   const scheme = useColorScheme();
   const colorVariables = useMemo(() => buildColorVariables(scheme), [scheme]);
   const paperTheme = useMemo(() => buildPaperTheme(scheme), [scheme]);
@@ -34,6 +36,10 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[scheme].page);
   }, [scheme]);
+  useEffect(() => {
+    // Themes what the system draws for the app, such as the date picker and the share sheet.
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   // The colour variables are above PaperProvider, so that its portals inherit them.
   return (

@@ -6,7 +6,7 @@ import { ApiError, getErrorMessage } from './api/errors';
 import { getDeviceServices } from './device/deviceServices';
 
 /** Keeps the type and the stack frames. A library's message can quote a name or a file name. */
-function redactError(error: unknown): Error {
+export function redactError(error: unknown): Error {
   if (!(error instanceof Error)) return new Error(`a value of type ${typeof error} was thrown`);
   const redactedError = new Error(error instanceof ApiError ? error.message : error.name);
   redactedError.stack = error.stack?.replace(error.message, redactedError.message);

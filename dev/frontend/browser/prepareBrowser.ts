@@ -1,9 +1,11 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 export async function prepareBrowser(): Promise<void> {
   // The bottom sheet's input calls this React Native function, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // react-native-web has no native dialog or system bar to theme.
+  Object.assign(Appearance, { setColorScheme: () => {} });
   // A phone draws neither of these.
   document.head.insertAdjacentHTML(
     'beforeend',

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { selectionAsync } from 'expo-haptics';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +17,7 @@ import { Icon } from '@/components/ui';
 import { useMembership } from '@/hooks/useMembership';
 import { usePalette } from '@/hooks/useTheme';
 import type { Role } from '@/services/api/generated';
+import { playSelectionHaptic } from '@/services/haptics';
 import { FONT_FAMILIES } from '@/theme/tokens';
 
 import type { TabParamList } from './stack';
@@ -68,7 +68,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
-      screenListeners={{ tabPress: () => void selectionAsync() }}
+      screenListeners={{ tabPress: () => void playSelectionHaptic() }}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),

@@ -1,7 +1,6 @@
-import { selectionAsync } from 'expo-haptics';
-
 import type { AttendanceStatus } from '@/services/api/generated';
 import { showErrorToast } from '@/services/errorReporting';
+import { playSelectionHaptic } from '@/services/haptics';
 import { getQueueUserId, saveDraft } from '@/services/sync/rollQueue';
 import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
 import type { RollPupil } from '@/utils/rollPupils';
@@ -27,5 +26,5 @@ export function cyclePupilStatus(lesson: Lesson, { pupil_id, baseStatus }: RollP
   else statuses[pupil_id] = status;
 
   saveDraft(getQueueUserId(), { ...lesson, statuses }).catch(showErrorToast);
-  void selectionAsync();
+  void playSelectionHaptic();
 }

@@ -10,9 +10,12 @@ export function monitorConnectivity(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS is `inactive` under its own prompts and panels, which must not close the socket.
+      setFocused(state !== 'background');
+      // iOS does not report a change of network that happened in the background.
+      if (state === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

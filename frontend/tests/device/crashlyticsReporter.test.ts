@@ -25,3 +25,15 @@ it('does not start Crashlytics in a build without a Firebase app', () => {
 
   expect(getCrashlytics).not.toHaveBeenCalled();
 });
+
+it('removes the message of an uncaught error', () => {
+  getApps.mockReturnValue([{ name: '[DEFAULT]' }]);
+  const crashlyticsHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
+  createCrashlyticsReporter();
+
+  ErrorUtils.reportFatalError(new TypeError('cannot read Awa Diallo'));
+
+  const [error] = crashlyticsHandler.mock.lastCall;
+  expect(error.message + error.stack).not.toContain('Awa');
+});

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 
@@ -50,7 +51,8 @@ it.each([
   await pressButtons(user, ...Array(tapCount).fill(/Awa/));
 
   expect(getButton(/Awa/)).toHaveAccessibilityValue({ text: expectedStatus });
-  expect(selectionAsync).toHaveBeenCalledTimes(tapCount);
+  const playHaptic = Platform.select({ android: performAndroidHapticsAsync, ios: selectionAsync });
+  expect(playHaptic).toHaveBeenCalledTimes(tapCount);
 });
 
 it('re-renders only the tapped row and the counts in a class of 120', async () => {
