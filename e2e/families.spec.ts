@@ -56,7 +56,7 @@ test('an admin excuses a range, which clears the risk, and undoes it', async ({
 
   await pressButton(page, 'Thursday 18 February: Excused');
   await page.getByRole('dialog').getByRole('button', { name: 'Undo excuse' }).click();
-  await expect(getVisibleText(page, 'It covers 18 Feb – 25 Feb.')).toBeVisible();
+  await expect(getVisibleText(page, 'It covers 18–25 Feb.')).toBeVisible();
   await pressButton(page, 'Undo excuse');
   await expect(page.getByText(/^Unexcused$/)).toHaveCount(2);
 });

@@ -1,7 +1,13 @@
 import { linkSmsParent, openAbsenceAlerts } from '../support/alerts';
 import { fillField, getVisibleText, openTab, pickDateTime, pressButton } from '../support/device';
 import { createPupil, createStaffedSchool } from '../support/factories';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import {
+  captureLoadStates,
+  captureScreen,
+  navigateTo,
+  test,
+  waitForToastToHide,
+} from '../support/screenshots';
 
 test('alert inbox', async ({ openApp, demoUsers }) => {
   const page = await openApp({ user: demoUsers.admin });
@@ -106,6 +112,7 @@ test('follow-up of a pupil with a long name', async ({ openApp, server }) => {
   await page.getByRole('radio', { name: 'Work' }).click();
   await pressButton(page, 'Save');
   await getVisibleText(page, 'Note added').waitFor();
+  await waitForToastToHide(page);
   await captureScreen(page, 'alert-detail.long-name');
 
   await pressButton(page, 'See the pupil’s absences');

@@ -26,6 +26,19 @@ test('calendar', async ({ openApp, server }) => {
 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Add a closure');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'closure-form.invalid');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /3e trimestre/);
+  await captureScreen(page, 'term-form');
+
+  await pressButton(page, 'Delete this term');
+  await captureScreen(page, 'term-deletion');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await captureLoadStates(page, 'calendar');
 });
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getVisibleText, openTab, pressButton } from '../support/device';
 import {
@@ -14,9 +14,19 @@ import { captureLoadStates, captureScreen, navigateTo, test } from '../support/s
 import { TODAY } from '../support/server';
 
 const LONG_NAME = 'Lycée d’enseignement technique Cheikh Ahmadou Bamba de Thiès';
+const MAX_BLANK_CANVAS_BYTE_COUNT = 800;
 
 function scrollToText(page: Page, text: string | RegExp) {
   return getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+/** Skia paints after layout, and a blank canvas already counts as a stable screenshot. */
+async function captureChartScreen(page: Page, name: string) {
+  const canvas = page.locator('canvas:visible').first();
+  await expect
+    .poll(async () => (await canvas.screenshot()).length)
+    .toBeGreaterThan(MAX_BLANK_CANVAS_BYTE_COUNT);
+  await captureScreen(page, name);
 }
 
 test('admin home', async ({ openApp, demoUsers }) => {
@@ -37,7 +47,7 @@ test('attendance of the day', async ({ openApp, demoUsers }) => {
 test('gender analysis', async ({ openApp, demoUsers }) => {
   const page = await openApp({ user: demoUsers.admin });
   await openTab(page, 'Analysis');
-  await captureScreen(page, 'analysis');
+  await captureChartScreen(page, 'analysis');
   await scrollToText(page, 'Week by week');
   await captureScreen(page, 'analysis.trend');
   await scrollToText(page, 'Risk and dropout');
@@ -53,7 +63,7 @@ test('official tabs', async ({ openApp, demoUsers }) => {
   await pressButton(page, 'Close');
 
   await openTab(page, 'Analysis');
-  await captureScreen(page, 'official-analysis');
+  await captureChartScreen(page, 'official-analysis');
 
   await openTab(page, 'Schools');
   await captureScreen(page, 'schools');
@@ -74,7 +84,7 @@ test('school overview', async ({ openApp, demoUsers }) => {
 test('school analysis', async ({ openApp, demoUsers }) => {
   const page = await openApp({ user: demoUsers.official });
   await pressButton(page, /^Gender gap/);
-  await captureScreen(page, 'school-analysis');
+  await captureChartScreen(page, 'school-analysis');
   await scrollToText(page, 'Risk and dropout');
   await captureScreen(page, 'school-analysis.outcomes');
   await captureLoadStates(page, 'school-analysis');
@@ -118,7 +128,7 @@ test('reports of one class', async ({ openApp, server }) => {
 
   await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils, [pupils[0]]));
   await openTab(page, 'Analysis');
-  await captureScreen(page, 'analysis.one-class');
+  await captureChartScreen(page, 'analysis.one-class');
   await scrollToText(page, 'Week by week');
   await captureScreen(page, 'analysis.one-week');
 });
@@ -136,7 +146,7 @@ test('reports of 50 classes', async ({ openApp, server }) => {
   const page = await openApp({ user: admin });
   await captureScreen(page, 'admin-home.long-name');
   await openTab(page, 'Analysis');
-  await captureScreen(page, 'analysis.50-classes');
+  await captureChartScreen(page, 'analysis.50-classes');
   await scrollToText(page, 'Classes 1–5 of 50');
   await captureScreen(page, 'analysis.50-classes-table');
 });

@@ -12,7 +12,13 @@ import {
   inviteMember,
 } from '../support/factories';
 import { getPupilRow, waitForPrefetch } from '../support/rolls';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import {
+  captureLoadStates,
+  captureScreen,
+  navigateTo,
+  test,
+  waitForToastToHide,
+} from '../support/screenshots';
 import { TODAY } from '../support/server';
 
 const LAST_WEEK = '2027-02-18';
@@ -28,16 +34,24 @@ async function submitAbsence(page, slot, date = TODAY) {
   await expect(page.getByRole('button', { name: 'Submit roll' })).toBeHidden();
 }
 
-function waitForToastToHide(page) {
-  return expect(page.getByRole('alert')).toBeHidden({ timeout: 15_000 });
-}
-
 test('teacher home', async ({ demoUsers, openApp }) => {
   const page = await openApp({ user: demoUsers.teacher });
   await captureScreen(page, 'teacher-home');
   await page.getByRole('radio', { name: /^Wednesday/ }).click();
   await captureScreen(page, 'teacher-home.earlier-day');
+  await page.getByRole('radio', { name: /^Friday/ }).click();
+  await captureScreen(page, 'teacher-home.later-day');
   await captureLoadStates(page, 'teacher-home');
+});
+
+test('roll of a demo class', async ({ demoUsers, openApp }) => {
+  const page = await openApp({ user: demoUsers.teacher });
+  await pressButton(page, 'Take roll');
+  const rows = page.getByRole('button').filter({ hasText: /(Present|Absent|Late)$/ });
+  await rows.nth(2).dblclick();
+  await rows.nth(3).click();
+  await rows.nth(5).click();
+  await captureScreen(page, 'take-roll.demo');
 });
 
 test('teacher home without lessons', async ({ server, openApp }) => {
@@ -135,6 +149,9 @@ test('sync queue', async ({ server, openApp }) => {
   await pressButton(page, 'Back');
   await waitForToastToHide(page);
   await captureScreen(page, 'teacher-home.pending-sync');
+  await pressButton(page, /Pending sync$/);
+  await captureScreen(page, 'take-roll.pending-sync');
+  await pressButton(page, 'Back');
   await pressButton(page, '1 pending sync');
   await captureScreen(page, 'sync-queue');
   await pressButton(page, /Refused/);

@@ -13,7 +13,13 @@ import {
   createStaffedSchool,
   inviteMember,
 } from '../support/factories';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import {
+  captureLoadStates,
+  captureScreen,
+  navigateTo,
+  test,
+  waitForToastToHide,
+} from '../support/screenshots';
 
 const LONG_SUBJECT = 'Sciences de la vie et de la Terre, travaux pratiques dirigés';
 
@@ -70,6 +76,13 @@ test('slot form', async ({ openApp, server }) => {
   await pressButton(page, 'Add a lesson: Thursday, 09:00–10:00');
   await captureScreen(page, 'slot-form');
 
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'slot-form.invalid');
+
+  await pressButton(page, /^Teacher:/);
+  await captureScreen(page, 'slot-form.teachers');
+  await pressButton(page, 'Close');
+
   await pressButton(page, 'Add a teacher who has not joined yet');
   await fillField(page, 'Teacher’s name', 'Paul Mendy');
   await captureScreen(page, 'slot-form.new-teacher');
@@ -80,6 +93,9 @@ test('slot form', async ({ openApp, server }) => {
   await pressButton(page, 'Save');
   await getVisibleText(page, 'already has').waitFor();
   await captureScreen(page, 'slot-form.overlap');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'slot-form.discard');
 });
 
 test('substitute and slot edit', async ({ openApp, server }) => {
@@ -103,6 +119,7 @@ test('substitute and slot edit', async ({ openApp, server }) => {
 
   await pressButton(page, 'Assign');
   await pressButton(page, /, Friday, 07:40/);
+  await waitForToastToHide(page);
   await captureScreen(page, 'lesson-sheet.substituted');
 
   await pressButton(page, /^Remove the substitute/);

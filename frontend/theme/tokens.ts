@@ -14,6 +14,13 @@ const DARK_PALETTE = {
   danger: '#F46D75',
   warning: '#F3C44B',
   info: '#4F9DDE',
+  // Tints are opaque, so that a tone's text keeps its contrast on every surface.
+  'muted-tint': '#35354A',
+  'accent-tint': '#353154',
+  'success-tint': '#1D3A46',
+  'danger-tint': '#41273A',
+  'warning-tint': '#433932',
+  'info-tint': '#1F2F4C',
   girls: '#AE9DFF',
   boys: '#3C86C4',
 };
@@ -36,6 +43,12 @@ const LIGHT_PALETTE: Palette = {
   danger: '#B92E3C',
   warning: '#875C00',
   info: '#1F66A8',
+  'muted-tint': '#E9E9EF',
+  'accent-tint': '#E8E3FA',
+  'success-tint': '#D9EEEB',
+  'danger-tint': '#F9E2E5',
+  'warning-tint': '#F8ECCF',
+  'info-tint': '#DEEAF7',
   girls: '#3F2E91',
   boys: '#3C86C4',
 };

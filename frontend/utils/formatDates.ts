@@ -23,14 +23,24 @@ const DATE_FORMATS = {
   month: 'MMMM YYYY',
 };
 
+/** French writes "1er février", and keeps a day on the same line as its month. */
+function formatWithTemplate(value: string | number, template: string): string {
+  const date = dayjs(value).locale(i18n.language);
+  if (i18n.language !== 'fr') return date.format(template);
+  const suffix = date.date() === 1 ? '[er]' : '';
+  return date.format(template.replace('D MMM', `D${suffix}\u00a0MMM`));
+}
+
 export function formatDate(date: string, style: keyof typeof DATE_FORMATS): string {
-  return dayjs(date).locale(i18n.language).format(DATE_FORMATS[style]);
+  return formatWithTemplate(date, DATE_FORMATS[style]);
 }
 
 export function formatDateRange(startDate: string, endDate: string): string {
-  return startDate === endDate
-    ? formatDate(startDate, 'short')
-    : `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
+  if (startDate === endDate) return formatDate(startDate, 'short');
+  const endLabel = formatDate(endDate, 'dayMonth');
+  return dayjs(startDate).isSame(endDate, 'month')
+    ? `${formatDate(startDate, 'day')}–${endLabel}`
+    : `${formatDate(startDate, 'dayMonth')} – ${endLabel}`;
 }
 
 export function formatRelativeDate(date: string, today: string): string {
@@ -47,8 +57,8 @@ export function formatInstant(instant: string, timeZone: string): string {
 
 /** A device timestamp as a time, with its day unless that is today. */
 export function formatSyncTime(timestamp: number): string {
-  const time = dayjs(timestamp).locale(i18n.language);
-  return time.format(time.isSame(dayjs(), 'day') ? 'HH:mm' : 'D MMM, HH:mm');
+  const day = dayjs().isSame(timestamp, 'day') ? 'today' : 'earlier';
+  return formatWithTemplate(timestamp, i18n.t(`common.syncTimeFormat.${day}`));
 }
 
 export function formatTimeRange(range: { start: string; end: string }): string {

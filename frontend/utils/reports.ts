@@ -4,9 +4,8 @@ import { i18n } from '@/i18n';
 import type { Period, School } from '@/services/api/generated';
 import type { ColorName } from '@/theme/tokens';
 
-import { capitalizeText, formatDate, formatDateRange, formatSyncTime } from './formatDates';
+import { capitalizeText, formatDate, formatDateRange } from './formatDates';
 import { formatRate } from './formatNumbers';
-import { joinDetails } from './formatRolls';
 
 export interface PeriodSelection {
   period: Period;
@@ -47,12 +46,6 @@ export function formatAbsentPupils(day: {
   return day.attendance_rate === null
     ? i18n.t('dashboard.noRollYet')
     : i18n.t('dashboard.absentPupils', { count: day.absent_pupil_count });
-}
-
-/** Appends the time of a query's data to prefix. updatedAt is 0 until the query has data. */
-export function formatSyncSubtitle(updatedAt: number, prefix?: string): string {
-  const lastSync = updatedAt > 0 && i18n.t('common.lastSync', { time: formatSyncTime(updatedAt) });
-  return joinDetails(prefix, lastSync);
 }
 
 /** Items whose value is null come last. */

@@ -10,7 +10,7 @@ export interface GridScale {
   hourHeight: number;
 }
 
-const HOUR_MINUTES = 60;
+export const HOUR_MINUTES = 60;
 const LAST_MINUTE_OF_DAY = 24 * HOUR_MINUTES - 1;
 const MIN_PERIOD_MINUTES = 30;
 const PERIOD_HEIGHT = 60;
@@ -32,8 +32,8 @@ export function getDurationMinutes({ start, end }: Omit<GridCell, 'weekday'>): n
   return parseMinutes(end) - parseMinutes(start);
 }
 
-export function sumHours(cells: GridCell[]): number {
-  return cells.reduce((total, cell) => total + getDurationMinutes(cell), 0) / HOUR_MINUTES;
+export function sumMinutes(cells: GridCell[]): number {
+  return cells.reduce((total, cell) => total + getDurationMinutes(cell), 0);
 }
 
 /** The shortest lesson's duration, clamped between half an hour and an hour. */

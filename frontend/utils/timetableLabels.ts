@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 
 import { formatNumber } from './formatNumbers';
-import { type GridCell, sumHours } from './timetableGrid';
+import { type GridCell, HOUR_MINUTES, sumMinutes } from './timetableGrid';
 
 const MAX_WORD_LENGTH = 5;
 const MAX_LABEL_LENGTH = 20;
@@ -32,6 +32,10 @@ export function abbreviateRoom(room: string): string {
 
 export function formatWeeklyHours(slots: GridCell[] | undefined): string | undefined {
   if (!slots?.length) return undefined;
-  const hours = sumHours(slots);
-  return i18n.t('timetable.weeklyHours', { count: hours, hours: formatNumber(hours) });
+  const totalMinutes = sumMinutes(slots);
+  const hours = Math.floor(totalMinutes / HOUR_MINUTES);
+  const minutes = totalMinutes % HOUR_MINUTES;
+  return minutes === 0
+    ? i18n.t('timetable.weeklyHours', { count: hours })
+    : i18n.t('timetable.weeklyDuration', { hours, minutes });
 }

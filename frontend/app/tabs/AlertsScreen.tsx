@@ -32,11 +32,14 @@ function HeaderActions({ inbox }: { inbox: AlertInboxState }): ReactElement {
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation();
-  const inbox = useAlertInbox(useMembership().school_id);
+  const { school } = useMembership();
+  const inbox = useAlertInbox(school.id);
   return (
     <TabScreen
       title={t('common.tabs.Alerts')}
-      subtitle={inbox.totalLabel && t('alerts.inbox.subtitle', { total: inbox.totalLabel })}
+      subtitle={
+        inbox.totalLabel ? t('alerts.inbox.subtitle', { total: inbox.totalLabel }) : school.name
+      }
       action={<HeaderActions inbox={inbox} />}
     >
       <AlertInbox inbox={inbox} />

@@ -7,7 +7,8 @@ import { GenderPrintButton } from '@/components/printing/GenderPrintButton';
 import { TabScreen } from '@/components/ui';
 import { useGenderAnalysis } from '@/hooks/analysis/useGenderAnalysis';
 import { useSchool } from '@/hooks/useMembership';
-import { formatSyncSubtitle, type PeriodSelection } from '@/utils/reports';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
+import { type PeriodSelection } from '@/utils/reports';
 
 export function AnalysisScreen(): ReactElement {
   const { t } = useTranslation();
@@ -15,11 +16,12 @@ export function AnalysisScreen(): ReactElement {
   const [selection, setSelection] = useState<PeriodSelection>({ period: 'month' });
   const school = useSchool(schoolId);
   const query = useGenderAnalysis(school.id, selection);
+  const subtitle = useSyncSubtitle(query) || school.name;
 
   return (
     <TabScreen
       title={t('analysis.title')}
-      subtitle={formatSyncSubtitle(query.dataUpdatedAt) || school.name}
+      subtitle={subtitle}
       action={<GenderPrintButton school={school} period={selection.period} query={query} />}
     >
       <SchoolSwitcher

@@ -16,10 +16,10 @@ import { QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { setActiveMember } from '@/stores/sessionStore';
 import { capitalizeText, formatDate } from '@/utils/formatDates';
 import { getGreetingName } from '@/utils/names';
-import { formatSyncSubtitle } from '@/utils/reports';
 
 export function DashboardHomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,9 +28,10 @@ export function DashboardHomeScreen(): ReactElement {
   const { school, role } = membership;
   const today = useSchoolToday();
   const query = useDashboard(school.id);
+  const syncSubtitle = useSyncSubtitle(query, capitalizeText(formatDate(today, 'short')));
   const subtitle = query.data?.setup
     ? t('dashboard.welcome', { name: getGreetingName(membership.display_name) })
-    : formatSyncSubtitle(query.dataUpdatedAt, capitalizeText(formatDate(today, 'short')));
+    : syncSubtitle;
 
   function openAlerts(): void {
     if (role === 'admin') navigation.navigate('Tabs', { screen: 'Alerts' });

@@ -5,17 +5,16 @@ import { PeriodTabs } from '@/components/analysis/PeriodControls';
 import { ReportSkeleton } from '@/components/analysis/ReportSkeleton';
 import { SchoolComparison } from '@/components/analysis/SchoolComparison';
 import { ComparisonPrintButton } from '@/components/printing/ComparisonPrintButton';
-import { QueryBoundary, SkeletonBlock, TabScreen } from '@/components/ui';
+import { QueryBoundary, SkeletonCards, TabScreen } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { compareSchoolsOptions } from '@/services/api/generated';
-import { formatSyncSubtitle, type PeriodSelection } from '@/utils/reports';
+import { type PeriodSelection } from '@/utils/reports';
 import type { SchoolOrder } from '@/utils/schoolOrder';
 
 const SKELETON = (
   <ReportSkeleton>
-    {[0, 1, 2].map((index) => (
-      <SkeletonBlock key={index} className="h-32 rounded-row" />
-    ))}
+    <SkeletonCards cardCount={3} />
   </ReportSkeleton>
 );
 
@@ -25,11 +24,12 @@ export function SchoolsScreen(): ReactElement {
   const [order, setOrder] = useState<SchoolOrder>('gap');
   const query = useScreenQuery(compareSchoolsOptions({ query: selection }));
   const schoolCount = query.data && t('analysis.schools.count', { count: query.data.items.length });
+  const subtitle = useSyncSubtitle(query, schoolCount);
 
   return (
     <TabScreen
       title={t('common.tabs.Schools')}
-      subtitle={formatSyncSubtitle(query.dataUpdatedAt, schoolCount)}
+      subtitle={subtitle}
       action={<ComparisonPrintButton period={selection.period} order={order} query={query} />}
     >
       <PeriodTabs selection={selection} onChange={setSelection} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { MissingRollsRow } from '@/components/rolls/MissingRollsRow';
 import { TeacherDay } from '@/components/rolls/TeacherDay';
-import { WeekStrip } from '@/components/rolls/WeekStrip';
+import { WeekStrip, WeekStripSkeleton } from '@/components/rolls/WeekStrip';
 import { PendingSyncChip } from '@/components/sync/PendingSyncChip';
 import {
   Button,
@@ -13,6 +13,7 @@ import {
   QueryBoundary,
   ScreenScrollView,
   SkeletonBlock,
+  SkeletonRows,
   TabScreen,
   Text,
   Touchable,
@@ -25,10 +26,10 @@ import { getGreetingName } from '@/utils/names';
 
 const SKELETON = (
   <>
-    <SkeletonBlock className="h-[68px] rounded-row" />
+    <WeekStripSkeleton />
     <SkeletonBlock className="h-48 rounded-card" />
-    <SkeletonBlock className="h-[68px] rounded-row" />
-    <SkeletonBlock className="h-[68px] rounded-row" />
+    <SkeletonBlock className="my-2.5 h-4 w-2/5 rounded-full" />
+    <SkeletonRows isOutlined rowCount={2} />
   </>
 );
 
@@ -73,8 +74,8 @@ export function TeacherHomeScreen(): ReactElement {
             ) : (
               <EmptyState
                 icon="calendar"
-                title={t('rolls.home.noTimetableTitle')}
-                message={t('rolls.home.noTimetableMessage')}
+                title={t('timetable.emptyTitle')}
+                message={t('timetable.emptyMessage.teacher')}
               />
             )}
             {date === today ? (

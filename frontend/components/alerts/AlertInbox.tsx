@@ -8,6 +8,7 @@ import {
   ScreenFooter,
   ScreenList,
   SegmentedTabs,
+  SkeletonCards,
   Text,
   TextLink,
 } from '@/components/ui';
@@ -16,7 +17,6 @@ import { type AlertInboxState, INBOX_TABS } from '@/hooks/alerts/useAlertInbox';
 
 import { AlertActionButtons } from './AlertActionButtons';
 import { AlertCard } from './AlertCard';
-import { AlertCardSkeletons } from './AlertCardSkeletons';
 import { AlertFilterChips } from './AlertFilterChips';
 import { AlertNoteSheet } from './AlertNoteSheet';
 import { NoFilterMatches } from './NoFilterMatches';
@@ -32,6 +32,10 @@ function EmptyInbox({ inbox }: { inbox: AlertInboxState }): ReactElement {
       tone={tab === 'unresolved' ? 'success' : 'muted'}
       title={t(`alerts.inbox.empty.${tab}.title`)}
       message={t(`alerts.inbox.empty.${tab}.message`)}
+      action={{
+        label: t(`alerts.inbox.empty.${tab}.action`),
+        onPress: () => inbox.selectTab(tab === 'resolved' ? 'unresolved' : 'resolved'),
+      }}
     />
   );
 }
@@ -52,7 +56,7 @@ export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement 
         <AlertFilterChips inbox={inbox} />
       </View>
       <View className="flex-1 overflow-hidden">
-        <QueryBoundary query={query} skeleton={<AlertCardSkeletons />}>
+        <QueryBoundary query={query} skeleton={<SkeletonCards />}>
           {() => (
             <ScreenList
               // Another tab or filter starts at the top of its list.
@@ -71,7 +75,7 @@ export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement 
       {selection.isSelecting && (
         <ScreenFooter>
           <View className="-my-2 flex-row items-center justify-between gap-3">
-            <Text weight="semibold" aria-live="polite" className="shrink">
+            <Text weight="semibold" accessibilityLiveRegion="polite" className="shrink">
               {t('alerts.inbox.selectedCount', { count: selection.selectedAlerts.length })}
             </Text>
             <TextLink

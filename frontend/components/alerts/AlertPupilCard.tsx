@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Metric, MetricRow } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
+import { formatDayCount } from '@/utils/alerts';
 import { formatNumber, formatRate } from '@/utils/formatNumbers';
 
 import { ParentContactButtons } from './ParentContactButtons';
@@ -26,7 +27,10 @@ export function AlertPupilCard({ alert }: { alert: AlertDetail }): ReactElement 
         />
         <Metric
           value={formatNumber(alert.window_absent_count)}
-          label={t('alerts.detail.windowAbsences', { count: school.alert_window_days })}
+          label={t('alerts.detail.windowAbsences', {
+            count: alert.window_absent_count,
+            window: formatDayCount(school.alert_window_days),
+          })}
         />
         <Metric value={formatRate(alert.term_rate)} label={t('alerts.detail.termRate')} />
       </MetricRow>

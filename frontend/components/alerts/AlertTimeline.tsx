@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconCircle, Text } from '@/components/ui';
+import { Text, TimelineItem } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
 import { formatInstant } from '@/utils/formatDates';
@@ -14,20 +14,19 @@ export function AlertTimeline({ alert }: { alert: AlertDetail }): ReactElement {
   return (
     <View role="list" className="gap-4">
       {listTimelineEvents(alert).map(({ key, time, icon, tone, title, author, details, text }) => (
-        <View key={key} accessible role="listitem" className="flex-row gap-3">
-          <IconCircle name={icon} tone={tone} size={36} />
-          <View className="flex-1">
-            <Text weight="semibold">{title}</Text>
-            <Text variant="caption">{joinDetails(formatInstant(time, timezone), author)}</Text>
-            {details ? <Text variant="caption">{details}</Text> : null}
+        <View key={key} accessible role="listitem">
+          <TimelineItem
+            icon={icon}
+            tone={tone}
+            title={title}
+            captions={[joinDetails(author, formatInstant(time, timezone)), details]}
+          >
             {text ? (
-              <View className="mt-2 rounded-input bg-control px-3 py-2.5">
-                <Text variant="secondary" color="foreground">
-                  {text}
-                </Text>
-              </View>
+              <Text variant="secondary" color="foreground">
+                {text}
+              </Text>
             ) : null}
-          </View>
+          </TimelineItem>
         </View>
       ))}
     </View>

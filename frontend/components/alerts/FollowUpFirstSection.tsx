@@ -35,7 +35,7 @@ export function FollowUpFirstSection({ schoolId }: { schoolId: string }): ReactE
       <QueryBoundary
         isInline
         query={query}
-        skeleton={<SkeletonRows rowCount={VISIBLE_PUPIL_COUNT} />}
+        skeleton={<SkeletonRows isOutlined rowCount={VISIBLE_PUPIL_COUNT} />}
       >
         {({ items }) =>
           items.length > 0 ? (

@@ -57,8 +57,8 @@ export function ParentContactButtons({
           title={t(`alerts.contact.choose.${sheetMethod}`)}
           actions={contacts.map((contact) => ({
             icon: METHOD_ICONS[sheetMethod],
-            label: formatPhone(contact.phone),
-            description: contact.name ?? t('common.role.parent'),
+            label: contact.name ?? t('common.role.parent'),
+            description: formatPhone(contact.phone),
             onPress: () => contactParent(sheetMethod, contact),
           }))}
           onClose={() => setSheetMethod(null)}

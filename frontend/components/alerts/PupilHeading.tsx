@@ -17,10 +17,10 @@ interface PupilHeadingProps {
 export function PupilHeading({ pupil, details, leading }: PupilHeadingProps): ReactElement {
   const name = formatFullName(pupil);
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-start gap-3">
       {leading ?? <Avatar name={name} />}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="row" className="max-w-full">
             {name}
           </Text>

@@ -18,7 +18,7 @@ import { formatRelativeDate } from '@/utils/formatDates';
 import { formatRate } from '@/utils/formatNumbers';
 import { formatFullName } from '@/utils/names';
 
-import { EmptyPeriod } from './PeriodControls';
+import { EmptyPeriod, type PeriodControlProps } from './PeriodControls';
 
 export const ABSENCE_GROUPINGS = ['byDay', 'byPupil'] as const;
 export type AbsenceGrouping = (typeof ABSENCE_GROUPINGS)[number];
@@ -28,7 +28,7 @@ function DayHeader({ day, today }: { day: ClassAbsenceDay; today: string }): Rea
   const rate = `${t('dashboard.attendance')} ${formatRate(day.attendance_rate)}`;
   const emptyReason = day.attendance_rate === 100 ? 'everyonePresent' : 'formerPupilsOnly';
   return (
-    <View className="pt-3">
+    <View className="pt-2">
       <SectionHeader
         title={formatRelativeDate(day.date, today)}
         trailing={<Badge label={rate} />}
@@ -75,7 +75,7 @@ function NoAbsencesState(): ReactElement {
   );
 }
 
-interface ClassAbsenceListProps {
+interface ClassAbsenceListProps extends PeriodControlProps {
   absences: ClassAbsences;
   grouping: AbsenceGrouping;
   header: ReactElement;
@@ -85,6 +85,7 @@ export function ClassAbsenceList({
   absences,
   grouping,
   header,
+  ...periodProps
 }: ClassAbsenceListProps): ReactElement {
   const today = useSchoolToday(absences.school_id);
   const { days, pupils } = absences;
@@ -95,7 +96,9 @@ export function ClassAbsenceList({
       getItemType={(item) => ('date' in item ? 'day' : 'pupil')}
       ItemSeparatorComponent={null}
       ListHeaderComponent={header}
-      ListEmptyComponent={days.length === 0 ? EmptyPeriod : NoAbsencesState}
+      ListEmptyComponent={
+        days.length === 0 ? <EmptyPeriod {...periodProps} report={absences} /> : <NoAbsencesState />
+      }
       renderItem={({ item }) =>
         'date' in item ? <DayHeader day={item} today={today} /> : <PupilAbsenceRow pupil={item} />
       }

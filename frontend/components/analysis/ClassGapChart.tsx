@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '@/components/charts/ChartCard';
 import { GenderBarChart } from '@/components/charts/GenderBarChart';
+import { Stepper } from '@/components/ui';
 import type { ClassGenderRates } from '@/services/api/generated';
-
-import { Stepper } from './Stepper';
 
 const PAGE_SIZE = 5;
 

@@ -52,8 +52,8 @@ export function TableRow({
   const props = {
     'aria-label': accessibilityLabel,
     className: clsx(
-      'my-0.5 min-h-12 flex-row flex-wrap content-center items-center rounded-button px-3 py-1.5',
-      isFlagged ? 'bg-danger/10' : 'bg-transparent',
+      'my-0.5 min-h-12 flex-row flex-wrap content-center items-center gap-y-1 rounded-button px-3 py-1.5',
+      isFlagged ? 'bg-danger-tint' : 'bg-transparent',
     ),
   };
   const content = (

@@ -71,7 +71,7 @@ export function GenderReport({ school, query, ...periodProps }: GenderReportProp
             <PeriodStepper {...periodProps} report={analysis} />
             {analysis.classes.length > 0 && <GenderMetrics analysis={analysis} />}
             {analysis.overall_rates.attendance_rate === null ? (
-              <EmptyPeriod />
+              <EmptyPeriod {...periodProps} report={analysis} />
             ) : (
               <ClassGapChart classes={analysis.classes} gapThreshold={school.gap_flag_pts} />
             )}

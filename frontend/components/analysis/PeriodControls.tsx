@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, SegmentedTabs } from '@/components/ui';
+import { EmptyState, SegmentedTabs, Stepper } from '@/components/ui';
 import { formatPeriod, type PeriodDates, type PeriodSelection } from '@/utils/reports';
-
-import { Stepper } from './Stepper';
 
 const PERIODS = ['week', 'month', 'term'] as const;
 
@@ -45,13 +43,23 @@ export function PeriodStepper({ selection, onChange, report }: PeriodStepperProp
   );
 }
 
-export function EmptyPeriod(): ReactElement {
+export function EmptyPeriod({ selection, onChange, report }: PeriodStepperProps): ReactElement {
   const { t } = useTranslation();
+  const { period } = selection;
+  const date = report.previous_date;
   return (
     <EmptyState
       icon="stats-chart"
       title={t('analysis.noRollsTitle')}
       message={t('analysis.noRollsMessage')}
+      action={
+        date
+          ? {
+              label: t(`analysis.seePrevious.${period}`),
+              onPress: () => onChange({ period, date }),
+            }
+          : undefined
+      }
     />
   );
 }

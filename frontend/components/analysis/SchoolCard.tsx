@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Badge, Card, RateRing, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { SchoolSummary } from '@/services/api/generated';
-import { formatGap, formatNumber, formatPercentage } from '@/utils/formatNumbers';
+import { formatGap, formatPercentage } from '@/utils/formatNumbers';
 import { getRateColor } from '@/utils/reports';
 
 interface SchoolCardProps {
@@ -46,12 +46,14 @@ export function SchoolCard({ summary, onPress }: SchoolCardProps): ReactElement 
           icon={summary.is_flagged ? 'flag' : undefined}
         />
         <Badge
-          label={t(`analysis.schools.${high_risk_count > 0 ? 'riskCounts' : 'atRiskCount'}`, {
-            total: formatNumber(at_risk_count),
-            high: formatNumber(high_risk_count),
-          })}
+          label={t('classes.atRiskCount', { count: at_risk_count })}
           tone={at_risk_count > 0 ? 'warning' : 'muted'}
         />
+        {high_risk_count > 0 && (
+          <Text variant="caption" className="min-w-20 flex-1">
+            {t('analysis.schools.highRiskCount', { count: high_risk_count })}
+          </Text>
+        )}
       </View>
     </Card>
   );

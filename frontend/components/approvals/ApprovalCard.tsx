@@ -6,6 +6,7 @@ import { Button, Card, Notice, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { RollSubmission } from '@/services/api/generated';
 import { capitalizeText, formatDate, formatInstant, formatTimeRange } from '@/utils/formatDates';
+import { formatLessonTitle } from '@/utils/formatRolls';
 
 import { RollChangeList } from './RollChangeList';
 
@@ -34,7 +35,7 @@ export function ApprovalCard({
   return (
     <Card shape="row" className="gap-3">
       <View>
-        <Text variant="section">{`${submission.class_name} · ${submission.subject}`}</Text>
+        <Text variant="section">{formatLessonTitle(submission)}</Text>
         <Text variant="secondary">{lessonDetails.join(' · ')}</Text>
         <Text variant="secondary">
           {t('approvals.sentBy', {

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { LessonTimes } from '@/components/rolls/LessonTimes';
 import {
   Avatar,
   Badge,
-  EmptyState,
+  CompletedState,
   ListRow,
   QueryBoundary,
   ScreenList,
   SectionHeader,
   SkeletonRows,
-  Text,
 } from '@/components/ui';
 import {
   type MissingRollFilter,
@@ -23,13 +22,13 @@ import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { MissingRoll, TeacherMissingRollCount } from '@/services/api/generated';
 import { formatRelativeDate } from '@/utils/formatDates';
+import { formatLessonTitle } from '@/utils/formatRolls';
 
 function NoMissingRolls(): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <CompletedState
       icon="checkmark-done"
-      tone="success"
       title={t('approvals.missing.emptyTitle')}
       message={t('approvals.missing.emptyMessage')}
     />
@@ -45,14 +44,9 @@ function MissingRollRow({ roll }: { roll: MissingRoll }): ReactElement {
   return (
     <ListRow
       isOutlined
-      title={`${roll.class_name} · ${roll.subject}`}
+      title={formatLessonTitle(roll)}
       subtitle={roll.teacher_name ?? t('common.formerMember')}
-      leading={
-        <View className="min-w-12">
-          <Text weight="semibold">{roll.start}</Text>
-          <Text variant="caption">{roll.end}</Text>
-        </View>
-      }
+      leading={<LessonTimes start={roll.start} end={roll.end} />}
       onPress={isAdmin ? openRoll : undefined}
     />
   );
@@ -77,7 +71,7 @@ export function MissingRollsByDay({
   const today = useSchoolToday(filter.school_id);
   const query = useMissingRolls(filter, teacherMemberId);
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonRows />}>
+    <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
       {({ pages }) => (
         <ScreenList
           data={insertDateHeadings(pages.flatMap((page) => page.items))}
@@ -110,7 +104,7 @@ export function MissingRollsByTeacher({
   const { t } = useTranslation();
   const query = useMissingRollCounts(filter);
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonRows />}>
+    <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
       {(teachers) => (
         <ScreenList
           data={teachers}

@@ -2,22 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconCircle, Text } from '@/components/ui';
+import { TimelineItem } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { RollSubmission } from '@/services/api/generated';
 import { formatInstant } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/formatRolls';
 
 import { RollChangeList } from './RollChangeList';
 
-const EVENT_ICONS = {
-  taken: { name: 'checkmark-done', tone: 'success' },
-  corrected: { name: 'create', tone: 'accent' },
-  unchanged: { name: 'repeat', tone: 'muted' },
-  pending: { name: 'hourglass', tone: 'warning' },
-  rejected: { name: 'close', tone: 'danger' },
+const EVENT_STYLES = {
+  taken: { icon: 'checkmark-done', tone: 'success' },
+  corrected: { icon: 'create', tone: 'accent' },
+  unchanged: { icon: 'repeat', tone: 'muted' },
+  pending: { icon: 'hourglass', tone: 'warning' },
+  rejected: { icon: 'close', tone: 'danger' },
 } as const;
 
-function getEventName({ outcome, revision }: RollSubmission): keyof typeof EVENT_ICONS {
+function getEventName({ outcome, revision }: RollSubmission): keyof typeof EVENT_STYLES {
   if (outcome === 'pending_approval') return 'pending';
   if (outcome === 'rejected') return 'rejected';
   if (revision === null) return 'unchanged';
@@ -30,32 +31,26 @@ export function RollHistoryEntry({ submission }: { submission: RollSubmission })
   const { changes, decided_at: decidedAt } = submission;
   const eventName = getEventName(submission);
   const authorName = submission.author_name ?? t('common.formerMember');
+  const decision =
+    decidedAt &&
+    t(`approvals.history.${eventName === 'rejected' ? 'rejectedBy' : 'approvedBy'}`, {
+      name: submission.decided_by_name ?? t('common.formerMember'),
+      time: formatInstant(decidedAt, timezone),
+    });
 
   return (
-    <View className="gap-2 pb-2">
-      <View className="flex-row gap-3">
-        <IconCircle {...EVENT_ICONS[eventName]} size={36} />
-        <View className="flex-1">
-          <Text variant="row">{t(`approvals.history.event.${eventName}`)}</Text>
-          <Text variant="secondary">{`${authorName} · ${formatInstant(submission.created_at, timezone)}`}</Text>
-          {decidedAt ? (
-            <Text variant="secondary">
-              {t(`approvals.history.${eventName === 'rejected' ? 'rejectedBy' : 'approvedBy'}`, {
-                name: submission.decided_by_name ?? t('common.formerMember'),
-                time: formatInstant(decidedAt, timezone),
-              })}
-            </Text>
-          ) : null}
-          {changes.length === 0 && eventName === 'taken' && (
-            <Text className="mt-1">{t('approvals.history.allPresent')}</Text>
-          )}
-        </View>
-      </View>
-      {changes.length > 0 && (
-        <Card shape="row">
-          <RollChangeList changes={changes} />
-        </Card>
-      )}
+    <View className="py-1">
+      <TimelineItem
+        {...EVENT_STYLES[eventName]}
+        title={t(`approvals.history.event.${eventName}`)}
+        captions={[
+          joinDetails(authorName, formatInstant(submission.created_at, timezone)),
+          decision,
+          changes.length === 0 && eventName === 'taken' && t('approvals.history.allPresent'),
+        ]}
+      >
+        {changes.length > 0 && <RollChangeList changes={changes} />}
+      </TimelineItem>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { CartesianChart, type CartesianChartRenderArg } from 'victory-native';
 import { Legend, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { GenderRates } from '@/services/api/generated';
-import { formatNumber, formatRate } from '@/utils/formatNumbers';
+import { formatPercentage, formatRate } from '@/utils/formatNumbers';
 
 const CHART_HEIGHT = 156;
 // Half a caption's line height, which centres each axis label on its grid line.
@@ -58,7 +58,7 @@ export function GenderChartFrame({
         <View className="items-end justify-between" style={{ height: CHART_HEIGHT }}>
           {tickValues.map((value) => (
             <Text key={value} variant="caption" allowFontScaling={false}>
-              {formatNumber(value)}
+              {formatPercentage(value)}
             </Text>
           ))}
         </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { G, Line, Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
@@ -17,6 +17,13 @@ const ARC = {
   fill: 'none',
   strokeLinecap: 'round',
   strokeWidth: STROKE_WIDTH,
+} as const;
+const MARKER = {
+  x1: CENTER - RADIUS - MARKER_REACH,
+  x2: CENTER - RADIUS + MARKER_REACH,
+  y1: CENTER,
+  y2: CENTER,
+  strokeLinecap: 'round',
 } as const;
 
 interface RateGaugeProps {
@@ -39,16 +46,10 @@ export function RateGauge({ rate, threshold, caption }: RateGaugeProps): ReactEl
             strokeDasharray={[(ARC_LENGTH * rate) / 100, 2 * ARC_LENGTH]}
           />
         ) : null}
-        <Line
-          x1={CENTER - RADIUS - MARKER_REACH}
-          x2={CENTER - RADIUS + MARKER_REACH}
-          y1={CENTER}
-          y2={CENTER}
-          stroke={palette.muted}
-          strokeLinecap="round"
-          strokeWidth={3}
-          transform={`rotate(${(180 * threshold) / 100} ${CENTER} ${CENTER})`}
-        />
+        <G transform={`rotate(${(180 * threshold) / 100} ${CENTER} ${CENTER})`}>
+          <Line {...MARKER} stroke={palette.card} strokeWidth={7} />
+          <Line {...MARKER} stroke={palette.muted} strokeWidth={3} />
+        </G>
       </Svg>
       <Text variant="display">{formatRate(rate)}</Text>
       <Text variant="secondary" className="text-center" maxFontSizeMultiplier={1.3}>

@@ -99,7 +99,7 @@ export function DashboardSkeleton(): ReactElement {
           <SkeletonBlock key={index} className="h-28 flex-1 rounded-row" />
         ))}
       </View>
-      <SkeletonRows rowCount={3} />
+      <SkeletonRows isOutlined rowCount={3} />
     </>
   );
 }

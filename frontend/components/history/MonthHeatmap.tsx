@@ -13,11 +13,11 @@ import { findDayStatus, formatDayLabel } from './dayStatus';
 
 /** The statuses differ in fill or border as well as in colour. */
 const CELL_STYLES = {
-  present: { className: 'border-0 bg-success/10', color: 'success' },
-  late: { className: 'border-0 bg-success/10', color: 'success' },
-  partly_absent: { className: 'border-b-[3px] border-warning bg-warning/10', color: 'warning' },
+  present: { className: 'border-0 bg-success-tint', color: 'success' },
+  late: { className: 'border-0 bg-success-tint', color: 'success' },
+  partly_absent: { className: 'border-b-[3px] border-warning bg-warning-tint', color: 'warning' },
   absent: { className: 'border-0 bg-danger', color: 'page' },
-  excused: { className: 'border border-dashed border-info bg-info/10', color: 'info' },
+  excused: { className: 'border border-dashed border-info bg-info-tint', color: 'info' },
   unrecorded: { className: 'border border-outline', color: 'muted' },
 } as const;
 

@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Stepper } from '@/components/analysis/Stepper';
-import { QueryBoundary, SegmentedTabs, Sheet, SkeletonRows, Text } from '@/components/ui';
+import { QueryBoundary, SegmentedTabs, Sheet, SkeletonRows, Stepper, Text } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/classes/useClassPermissions';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';

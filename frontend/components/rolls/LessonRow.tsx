@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubmissionBadge } from '@/components/sync/SubmissionBadge';
-import { Badge, ListRow, Text } from '@/components/ui';
+import { Badge, ListRow } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
 import { formatRoom, formatStatusCounts, joinDetails } from '@/utils/formatRolls';
+
+import { LessonTimes } from './LessonTimes';
 
 interface LessonRowProps {
   lesson: HomeLesson;
@@ -42,12 +44,7 @@ export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
         replacementLabel,
         details,
       )}
-      leading={
-        <View className="min-w-12 pl-1">
-          <Text weight="semibold">{slot.start}</Text>
-          <Text variant="secondary">{slot.end}</Text>
-        </View>
-      }
+      leading={<LessonTimes start={slot.start} end={slot.end} />}
       trailing={
         onPress && (
           <View className="max-w-[48%]">

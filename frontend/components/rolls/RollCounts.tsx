@@ -24,14 +24,17 @@ export function RollCounts({ lesson, pupils }: RollCountsProps): ReactElement {
   const statuses = applyDraft(pupils, draft);
   return (
     <MetricRow>
-      {COUNTS.map(({ status, color }) => (
-        <Metric
-          key={status}
-          label={t(`rolls.counts.${status}`)}
-          value={formatNumber(listPupilIds(statuses, status).length)}
-          color={color}
-        />
-      ))}
+      {COUNTS.map(({ status, color }) => {
+        const count = listPupilIds(statuses, status).length;
+        return (
+          <Metric
+            key={status}
+            label={t(`rolls.counts.${status}`, { count })}
+            value={formatNumber(count)}
+            color={color}
+          />
+        );
+      })}
     </MetricRow>
   );
 }

@@ -10,6 +10,7 @@ import {
   QueryBoundary,
   ScreenFooter,
   SkeletonBlock,
+  SkeletonMetrics,
   SkeletonRows,
 } from '@/components/ui';
 import { useRoll } from '@/hooks/rolls/useRoll';
@@ -23,9 +24,9 @@ import { RollPupilList } from './RollPupilList';
 export function RollSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock className="mx-6 h-12 rounded-input" />
+      <SkeletonMetrics />
       <SkeletonBlock className="h-12 rounded-input" />
-      <SkeletonRows />
+      <SkeletonRows isOutlined />
     </>
   );
 }

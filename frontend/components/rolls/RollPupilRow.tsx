@@ -20,14 +20,14 @@ const STATUS_STYLES = {
     color: 'success',
   },
   absent: {
-    rowClass: 'border-danger bg-danger/10',
-    markClass: 'bg-danger',
+    rowClass: 'border-danger bg-danger-tint',
+    markClass: 'bg-danger pl-2.5',
     icon: 'close',
     color: 'page',
   },
   late: {
-    rowClass: 'border-warning bg-warning/10',
-    markClass: 'bg-warning',
+    rowClass: 'border-warning bg-warning-tint',
+    markClass: 'bg-warning pl-2.5',
     icon: 'time',
     color: 'page',
   },
@@ -39,7 +39,7 @@ function formatHint(
   date: string,
   status: AttendanceStatus,
 ): string | undefined {
-  if (isExcused) return t('rolls.hint.excused');
+  if (isExcused) return t(`rolls.hint.excused.${gender}`);
   if (!missedLesson) return undefined;
   if (missedLesson.date !== date) {
     return t(`rolls.hint.absentOn.${gender}`, { date: formatDate(missedLesson.date, 'dayMonth') });
@@ -89,7 +89,7 @@ export const RollPupilRow = memo(function RollPupilRow({
         {hint ? <Text variant="secondary">{hint}</Text> : null}
       </View>
       {showsStatus && (
-        <View className={clsx('flex-row items-center gap-1 rounded-full px-2.5 py-1.5', markClass)}>
+        <View className={clsx('flex-row items-center gap-1 rounded-full py-1.5 pr-2.5', markClass)}>
           <Icon name={icon} color={color} size={16} />
           <Text variant="secondary" weight="semibold" color={color}>
             {statusLabel}

@@ -58,7 +58,7 @@ export function TeacherDay(props: TeacherDayProps): ReactElement {
           trailing={
             date <= today && (
               <Text variant="secondary">
-                {t('rolls.home.takenCount', { takenCount, lessonCount: lessons.length })}
+                {t('rolls.home.takenCount', { count: takenCount, lessonCount: lessons.length })}
               </Text>
             )
           }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text, Touchable } from '@/components/ui';
+import { SkeletonBlock, Text, Touchable } from '@/components/ui';
 import type { HomeDay } from '@/hooks/rolls/useTeacherHome';
-import { getWeekday } from '@/utils/dates';
+import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
 import { formatDate, formatWeekday } from '@/utils/formatDates';
 
 interface WeekStripProps {
@@ -59,6 +59,16 @@ export function WeekStrip({ days, today, selectedDate, onSelect }: WeekStripProp
           </Touchable>
         );
       })}
+    </View>
+  );
+}
+
+export function WeekStripSkeleton(): ReactElement {
+  return (
+    <View className="flex-row gap-1.5">
+      {SCHOOL_WEEKDAYS.map((weekday) => (
+        <SkeletonBlock key={weekday} className="h-[68px] flex-1 rounded-row" />
+      ))}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui';
 import { useTeacherSchedule } from '@/hooks/rolls/useTeacherSchedule';
 import type { QueueEntry } from '@/hooks/sync/useQueueEntries';
 import { useAccount, useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { showErrorToast } from '@/services/errorReporting';
 import {
   deleteDraft,
@@ -15,7 +16,7 @@ import {
 import { requestUpload } from '@/services/sync/rollUploader';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { isUnsaved } from '@/stores/rollQueueStore';
-import { formatLessonTitle } from '@/utils/formatRolls';
+import { formatLessonTime, formatLessonTitle } from '@/utils/formatRolls';
 import { takesRolls } from '@/utils/rollAccess';
 import type { Lesson } from '@/utils/rolls';
 import { findSuccessorLesson } from '@/utils/teacherSchedule';
@@ -34,6 +35,7 @@ export function QueueEntrySheet({
   const { t } = useTranslation();
   const { id: userId } = useAccount();
   const { role, school_id } = useMembership();
+  const today = useSchoolToday();
   const { data: schedule } = useTeacherSchedule();
   const actions: SheetAction[] = [];
 
@@ -82,7 +84,7 @@ export function QueueEntrySheet({
   return (
     <ActionSheet
       title={formatLessonTitle(entry.slot)}
-      subtitle={canOpenRoll ? undefined : t('sync.otherMembership')}
+      subtitle={canOpenRoll ? formatLessonTime(entry, today) : t('sync.otherMembership')}
       actions={actions}
       onClose={onClose}
     />

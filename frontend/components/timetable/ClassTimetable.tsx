@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton';
-import { Chip, IconButton, OptionSheet, StackScreen } from '@/components/ui';
+import { Button, Chip, OptionSheet, ScreenFooter, StackScreen, Stepper } from '@/components/ui';
 import { useClasses } from '@/hooks/classes/useClasses';
 import { useSlots } from '@/hooks/timetable/useSlots';
 import { useMembership, useSchool } from '@/hooks/useMembership';
@@ -31,33 +31,22 @@ function ClassSwitcher({ classGroup, onSwitchClass }: ClassTimetableProps): Reac
       id === classGroup.id || (!archived && (role !== 'teacher' || is_own_class)),
   );
   const index = classes.findIndex(({ id }) => id === classGroup.id);
-  const previousClass = classes[index - 1];
-  const nextClass = classes[index + 1];
 
   return (
-    <View className="flex-row items-center px-5 pb-1">
-      <IconButton
-        isPlain
-        icon="chevron-back"
-        label={t('timetable.previousClass')}
-        isDisabled={!previousClass}
-        onPress={() => previousClass && onSwitchClass(previousClass.id)}
-      />
-      <View className="flex-1">
-        <Chip
-          role="button"
-          label={classGroup.name}
-          accessibilityLabel={`${t('timetable.switchClass')}: ${classGroup.name}`}
-          trailingIcon="chevron-down"
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </View>
-      <IconButton
-        isPlain
-        icon="chevron-forward"
-        label={t('timetable.nextClass')}
-        isDisabled={!nextClass}
-        onPress={() => nextClass && onSwitchClass(nextClass.id)}
+    <View className="px-5 pb-3">
+      <Stepper
+        label={
+          <Chip
+            role="button"
+            label={classGroup.name}
+            accessibilityLabel={`${t('timetable.switchClass')}: ${classGroup.name}`}
+            trailingIcon="chevron-down"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+        previous={{ label: t('timetable.previousClass'), value: classes[index - 1]?.id ?? null }}
+        next={{ label: t('timetable.nextClass'), value: classes[index + 1]?.id ?? null }}
+        onChange={onSwitchClass}
       />
       {isSheetOpen && (
         <OptionSheet
@@ -90,21 +79,21 @@ export function ClassTimetable({ classGroup, onSwitchClass }: ClassTimetableProp
     <StackScreen
       title={t('timetable.title')}
       subtitle={formatWeeklyHours(slots.data)}
-      action={
-        <View className="flex-row gap-2">
-          <TimetablePrintButton query={slots} owner="class" />
-          {isEditable && (
-            <IconButton icon="add" label={t('timetable.addLesson')} onPress={openNewSlotForm} />
-          )}
-        </View>
-      }
+      action={<TimetablePrintButton query={slots} owner="class" />}
     >
       <ClassSwitcher classGroup={classGroup} onSwitchClass={onSwitchClass} />
-      <WeekTimetable
-        query={slots}
-        owner="class"
-        onSelectFreeCell={isEditable ? openNewSlotForm : undefined}
-      />
+      <View className="flex-1 overflow-hidden">
+        <WeekTimetable
+          query={slots}
+          owner="class"
+          onSelectFreeCell={isEditable ? openNewSlotForm : undefined}
+        />
+      </View>
+      {isEditable && (
+        <ScreenFooter>
+          <Button icon="add" label={t('timetable.addLesson')} onPress={openNewSlotForm} />
+        </ScreenFooter>
+      )}
     </StackScreen>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FILL_CLASSES, Icon, Text, type Tone, Touchable } from '@/components/ui';
-import { useColorScheme, usePalette } from '@/hooks/useTheme';
+import { Icon, Text, TINT_CLASSES, type Tone, Touchable } from '@/components/ui';
+import { usePalette } from '@/hooks/useTheme';
 import type { TimetableSlot } from '@/services/api/generated';
 import { formatTimeRange, formatWeekday } from '@/utils/formatDates';
 import { getCellFrame, type GridCell, type GridScale } from '@/utils/timetableGrid';
@@ -13,8 +13,6 @@ import { abbreviateLabel, abbreviateRoom } from '@/utils/timetableLabels';
 /** Six columns leave no room for larger text; the lesson sheet scales fully. */
 export const GRID_MAX_FONT_SCALE = 1.1;
 
-// The strongest tints on which every tone's text keeps a contrast of 4.5.
-const TINT_OPACITIES = { dark: 0.18, light: 0.11 };
 const THREE_LINE_HEIGHT = 68;
 const MAX_LINE_LENGTH = 6;
 
@@ -36,7 +34,6 @@ export function LessonCell({
   onPress,
 }: LessonCellProps): ReactElement {
   const palette = usePalette();
-  const opacity = TINT_OPACITIES[useColorScheme()];
   const frame = getCellFrame(slot, scale);
   const shortLabel = abbreviateLabel(label);
   const hasRoomLine = frame.height >= THREE_LINE_HEIGHT || shortLabel.length <= MAX_LINE_LENGTH;
@@ -54,8 +51,7 @@ export function LessonCell({
       style={frame}
       onPress={onPress}
     >
-      <View className="flex-1 overflow-hidden rounded-[12px] bg-page pt-2">
-        <View className={clsx('absolute inset-0', FILL_CLASSES[tone])} style={{ opacity }} />
+      <View className={clsx('flex-1 overflow-hidden rounded-[12px] pt-2', TINT_CLASSES[tone])}>
         {isInProgress && (
           <View
             className="absolute inset-0 rounded-[12px] border-2"

@@ -20,6 +20,7 @@ import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { TimetableSlot } from '@/services/api/generated';
 import { formatDate, formatTimeRange, formatWeekday } from '@/utils/formatDates';
+import { formatRoom } from '@/utils/formatRolls';
 import { getNextOccurrence } from '@/utils/lessons';
 
 import { SubstituteSheet } from './SubstituteSheet';
@@ -70,7 +71,7 @@ function LessonDetailsSheet({
           text={`${formatWeekday(slot.weekday, 'long')} · ${formatTimeRange(slot)}`}
         />
         <DetailLine icon="person" text={slot.teacher_name ?? t('common.formerMember')} />
-        {slot.room ? <DetailLine icon="location" text={slot.room} /> : null}
+        {slot.room ? <DetailLine icon="location" text={formatRoom(slot.room)} /> : null}
       </View>
       {firstDate > today && (
         <Notice

@@ -21,9 +21,9 @@ export function ActionSheet({
   return (
     <Sheet {...sheetProps}>
       <View>
-        {actions.map(({ icon, label, description, isDestructive, onPress }) => (
+        {actions.map(({ icon, label, description, isDestructive, onPress }, index) => (
           <ListRow
-            key={label}
+            key={index}
             title={label}
             titleColor={isDestructive ? 'danger' : 'foreground'}
             subtitle={description}

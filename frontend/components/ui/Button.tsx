@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { fillClass: 'bg-primary', color: 'on-primary' },
   secondary: { fillClass: 'bg-control', color: 'foreground' },
-  danger: { fillClass: 'bg-danger/10', color: 'danger' },
+  danger: { fillClass: 'bg-danger-tint', color: 'danger' },
   text: { fillClass: 'bg-transparent', color: 'accent' },
 } as const;
 

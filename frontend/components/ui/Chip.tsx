@@ -11,7 +11,7 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   /** A checkbox toggles by itself; a button opens a sheet or fills a field. */
-  role?: 'checkbox' | 'button';
+  role?: 'checkbox' | 'button' | 'tab';
   trailingIcon?: IconName;
   accessibilityLabel?: string;
 }
@@ -30,6 +30,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'checkbox' ? isSelected : undefined}
+      aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={onPress}
       className="min-h-12 min-w-12 justify-center"
     >
@@ -39,12 +40,39 @@ export function Chip({
           isSelected ? 'border-primary bg-primary' : 'border-outline bg-transparent',
         )}
       >
-        <Text variant="secondary" weight="medium" color={color}>
+        <Text variant="secondary" weight="medium" color={color} className="shrink">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} color={color} size={14} />}
       </View>
     </Touchable>
+  );
+}
+
+interface ChipTabsProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A second level of tabs, under SegmentedTabs. */
+export function ChipTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ChipTabsProps<Value>): ReactElement {
+  return (
+    <View role="tablist" className="flex-row flex-wrap gap-x-2">
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="tab"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
   );
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useConfirmationStore } from '@/stores/confirmationStore';
+import { GUTTER } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ export function ConfirmationHost(): ReactElement | null {
         visible
         onDismiss={() => resolve(false)}
         overlayAccessibilityLabel={t('common.closeSheet')}
-        contentContainerStyle={{ margin: 24, shadowColor: 'transparent' }}
+        contentContainerStyle={{ margin: GUTTER, shadowColor: 'transparent' }}
       >
         <View
           role="alertdialog"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +28,19 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
       </Text>
       {action && <Button {...action} className="mt-3 min-w-48" />}
     </View>
+  );
+}
+
+/** For a pushed screen whose list of tasks is empty. Its action leaves the screen. */
+export function CompletedState(props: Omit<EmptyStateProps, 'tone' | 'action'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      {...props}
+      tone="success"
+      action={{ label: t('common.done'), onPress: navigation.goBack }}
+    />
   );
 }
 

@@ -17,6 +17,8 @@ interface ListRowProps {
   onPress?: () => void;
   /** Draws the row as an outlined card. */
   isOutlined?: boolean;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -27,6 +29,7 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon name="chevron-forward" color="muted" size={18} />,
   isOutlined,
+  children,
 }: ListRowProps): ReactElement {
   const className = clsx(
     'min-h-14 flex-row items-center gap-3 py-3',
@@ -40,6 +43,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {children}
       </View>
       {trailing}
     </>

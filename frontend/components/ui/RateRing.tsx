@@ -8,7 +8,7 @@ import { formatRate } from '@/utils/formatNumbers';
 
 import { Text } from './Text';
 
-const STROKE_WIDTH = 6;
+const DEFAULT_SIZE = 72;
 
 interface RateRingProps {
   /** What the rate measures, for screen readers. */
@@ -22,13 +22,15 @@ export function RateRing({
   label,
   rate,
   color = 'primary',
-  size = 72,
+  size = DEFAULT_SIZE,
 }: RateRingProps): ReactElement {
   const palette = usePalette();
+  const isSmall = size < DEFAULT_SIZE;
+  const strokeWidth = isSmall ? 5 : 6;
   const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
+  const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth };
 
   return (
     <View
@@ -51,7 +53,7 @@ export function RateRing({
         ) : null}
       </Svg>
       <Text
-        variant={size < 72 ? 'caption' : 'body'}
+        variant={isSmall ? 'caption' : 'body'}
         weight="bold"
         color="foreground"
         allowFontScaling={false}

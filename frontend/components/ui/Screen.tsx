@@ -8,6 +8,12 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 
 const LONG_TITLE_LENGTH = 18;
+const THREE_LINE_TITLE_LENGTH = 36;
+
+function getTabTitleVariant(title: string): 'title' | 'heading' | 'section' {
+  if (title.length > THREE_LINE_TITLE_LENGTH) return 'section';
+  return title.length > LONG_TITLE_LENGTH ? 'heading' : 'title';
+}
 
 export interface ScreenLayoutProps {
   title: string;
@@ -29,11 +35,7 @@ export function TabScreen({ title, subtitle, action, children }: ScreenLayoutPro
               {subtitle}
             </Text>
           ) : null}
-          <Text
-            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-            role="heading"
-            numberOfLines={2}
-          >
+          <Text variant={getTabTitleVariant(title)} weight="bold" role="heading" numberOfLines={3}>
             {title}
           </Text>
         </View>
@@ -66,7 +68,12 @@ export function StackScreen({
           )}
         </View>
         <View className="min-h-12 flex-1 justify-center">
-          <Text variant="section" role="heading" numberOfLines={2} className="text-center">
+          <Text
+            variant={title.length > THREE_LINE_TITLE_LENGTH ? 'row' : 'section'}
+            role="heading"
+            numberOfLines={3}
+            className="text-center"
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { usePalette } from '@/hooks/useTheme';
@@ -23,12 +24,17 @@ interface SwitchRowProps {
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { accent } = usePalette();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch aria-label={rowProps.title} color={accent} value={value} onValueChange={onChange} />
-      }
-    />
+    <View className="flex-row items-center gap-3">
+      {/* The label extends the touch target. A screen reader operates the switch itself. */}
+      <Pressable
+        accessible={false}
+        className="flex-1 active:opacity-60"
+        onPress={() => onChange(!value)}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <Switch aria-label={rowProps.title} color={accent} value={value} onValueChange={onChange} />
+    </View>
   );
 }
 

@@ -53,7 +53,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 function SheetHandle(): ReactElement {
-  return <View className="mb-1 mt-2.5 h-1 w-10 self-center rounded-full bg-muted" />;
+  return <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-muted" />;
 }
 
 export interface SheetProps {
@@ -136,7 +136,7 @@ function PresentedSheet({
           style={{ paddingBottom: insets.bottom + 20 }}
         >
           <View className="-mr-2 flex-row items-start pl-10">
-            <View className="min-h-12 flex-1 justify-center">
+            <View className="flex-1 pt-3">
               <Text variant="section" weight="bold" role="heading" className="text-center">
                 {title}
               </Text>

@@ -11,6 +11,9 @@ import Animated, {
 
 import { GUTTER } from '@/theme/tokens';
 
+import { Card } from './Card';
+import { MetricRow } from './Metric';
+
 const PULSE_DURATION_MS = 800;
 
 interface SkeletonProps {
@@ -44,11 +47,21 @@ export function SkeletonBlock({ className }: { className: string }): ReactElemen
   return <View className={clsx('bg-control', className)} />;
 }
 
-export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+interface SkeletonRowsProps {
+  rowCount?: number;
+  /** Matches an outlined ListRow. */
+  isOutlined?: boolean;
+}
+
+export function SkeletonRows({ rowCount = 6, isOutlined }: SkeletonRowsProps): ReactElement {
+  const className = clsx(
+    'flex-row items-center gap-3',
+    isOutlined ? 'h-16 rounded-row border border-outline bg-card px-3.5' : 'h-14',
+  );
   return (
     <>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} className="h-14 flex-row items-center gap-3">
+        <View key={index} className={className}>
           <SkeletonBlock className="size-10 rounded-full" />
           <View className="flex-1 gap-2">
             <SkeletonBlock className="h-3.5 w-3/5 rounded-full" />
@@ -57,6 +70,34 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElem
         </View>
       ))}
     </>
+  );
+}
+
+/** Cards with a heading, a line of text and a badge. */
+export function SkeletonCards({ cardCount = 4 }: { cardCount?: number }): ReactElement {
+  return (
+    <>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index} shape="row" className="gap-3">
+          <SkeletonRows rowCount={1} />
+          <SkeletonBlock className="h-3.5 w-4/5 rounded-full" />
+          <SkeletonBlock className="h-6 w-2/5 rounded-full" />
+        </Card>
+      ))}
+    </>
+  );
+}
+
+export function SkeletonMetrics({ metricCount = 3 }: { metricCount?: number }): ReactElement {
+  return (
+    <MetricRow>
+      {Array.from({ length: metricCount }, (_, index) => (
+        <View key={index} className="flex-1 items-center gap-2 py-1">
+          <SkeletonBlock className="h-6 w-12 rounded-full" />
+          <SkeletonBlock className="h-3 w-16 rounded-full" />
+        </View>
+      ))}
+    </MetricRow>
   );
 }
 

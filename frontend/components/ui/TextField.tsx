@@ -52,6 +52,7 @@ export function TextField({
     <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error}>
       <TextInput
         mode="outlined"
+        dense
         aria-label={label}
         error={Boolean(error)}
         onChangeText={onChange}
@@ -69,7 +70,7 @@ export function TextField({
             ) : null}
             <BaseTextInput {...props} />
             {error ? (
-              <View className="pr-4">
+              <View className={inputProps.multiline ? 'self-start pr-4 pt-4' : 'pr-4'}>
                 <Icon name="alert-circle" color="danger" />
               </View>
             ) : null}

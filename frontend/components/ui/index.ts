@@ -3,10 +3,10 @@ export { Avatar } from './Avatar';
 export { Badge, RiskBadge } from './Badge';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
-export { Chip, ChipRow } from './Chip';
+export { Chip, ChipRow, ChipTabs } from './Chip';
 export { CODE_LENGTH, CodeBoxes, CodeField } from './CodeField';
 export { DateTimeField, DateTimePicker } from './DateTimeField';
-export { EmptyState, ForbiddenState, NoSearchResults } from './EmptyState';
+export { CompletedState, EmptyState, ForbiddenState, NoSearchResults } from './EmptyState';
 export { FieldFrame } from './FieldFrame';
 export { FormScreen, FormSheet } from './FormLayouts';
 export { Icon, IconCircle, type IconName } from './Icon';
@@ -26,8 +26,16 @@ export { SegmentedField, SegmentedTabs } from './SegmentedTabs';
 export { type Option, OptionSheet, SelectField } from './SelectField';
 export { CheckRow, SwitchRow } from './SelectionRows';
 export { Sheet } from './Sheet';
-export { SkeletonBlock, SkeletonFields, SkeletonRows } from './Skeleton';
+export {
+  SkeletonBlock,
+  SkeletonCards,
+  SkeletonFields,
+  SkeletonMetrics,
+  SkeletonRows,
+} from './Skeleton';
+export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { PhoneField, TextField } from './TextField';
-export { FILL_CLASSES, type TextColor, TINT_CLASSES, type Tone } from './tones';
+export { TimelineItem } from './TimelineItem';
+export { type TextColor, TINT_CLASSES, type Tone } from './tones';
 export { Touchable } from './Touchable';

@@ -20,12 +20,12 @@ export const TEXT_CLASSES = {
 export type TextColor = keyof typeof TEXT_CLASSES;
 
 export const TINT_CLASSES: Record<Tone, string> = {
-  muted: 'bg-muted/10',
-  accent: 'bg-accent/10',
-  success: 'bg-success/10',
-  danger: 'bg-danger/10',
-  warning: 'bg-warning/10',
-  info: 'bg-info/10',
+  muted: 'bg-muted-tint',
+  accent: 'bg-accent-tint',
+  success: 'bg-success-tint',
+  danger: 'bg-danger-tint',
+  warning: 'bg-warning-tint',
+  info: 'bg-info-tint',
 };
 
 export const FILL_CLASSES: Record<Tone, string> = {

@@ -3,13 +3,18 @@ export const analysis = {
   period: { week: 'Week', month: 'Month', term: 'Term' },
   previous: { week: 'Previous week', month: 'Previous month', term: 'Previous term' },
   next: { week: 'Next week', month: 'Next month', term: 'Next term' },
+  seePrevious: {
+    week: 'See the week before',
+    month: 'See the month before',
+    term: 'See the term before',
+  },
   termDates: 'Term · {{dates}}',
   notApplicable: 'n/a',
   wideGap: 'Wide gap',
-  gapPoints: 'Gap, points',
+  gapPoints: 'Gap (points)',
   girlsAndBoys: '{{label}}: girls {{girls}}, boys {{boys}}',
   noRollsTitle: 'No rolls in this period',
-  noRollsMessage: 'Figures appear after the first roll. You can also choose another period.',
+  noRollsMessage: 'Figures appear once a roll has been taken.',
   classes: {
     title: 'Attendance by class',
     girlsTrail: 'Girls trail most in {{className}}',
@@ -30,9 +35,9 @@ export const analysis = {
     showAll: 'Show all {{total}} classes',
     showFewer: 'Show fewer classes',
     note_one:
-      'The gap is the girls’ rate minus the boys’, flagged from {{count}} point either way. In a small group, a gap is often chance.',
+      'The gap is the girls’ rate minus the boys’, flagged from {{count}} point either way. In a small group, a gap is often due to chance.',
     note_other:
-      'The gap is the girls’ rate minus the boys’, flagged from {{count}} points either way. In a small group, a gap is often chance.',
+      'The gap is the girls’ rate minus the boys’, flagged from {{count}} points either way. In a small group, a gap is often due to chance.',
   },
   trend: {
     title: 'Week by week',
@@ -65,8 +70,7 @@ export const analysis = {
       rolls: 'Fewest rolls taken first',
       name: 'By name',
     },
-    atRiskCount: '{{total}} at risk',
-    riskCounts: '{{total}} at risk · {{high}} high',
+    highRiskCount: '{{count, number}} at high risk',
     rollsTaken: '{{rate}} of rolls taken',
     noRollsExpected: 'No rolls expected',
     openAnalysis: 'Full analysis',

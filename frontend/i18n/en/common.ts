@@ -21,11 +21,13 @@ export const common = {
   yesterday: 'Yesterday',
   optionalLabel: '{{label}} (optional)',
   lastSync: 'Last sync {{time}}',
+  // Day.js format strings.
+  syncTimeFormat: { today: 'HH:mm', earlier: 'D MMM, HH:mm' },
   offlineSince: 'Offline · Last sync {{time}}',
   offlineTitle: 'You are offline',
   offlineMessage: 'This page will load when the network is back.',
   loadFailedTitle: 'This page did not load',
-  forbiddenMessage: 'Ask your school’s administrator if you think you should.',
+  forbiddenMessage: 'If this is a mistake, contact your school’s administrator.',
   crashTitle: 'Something went wrong',
   crashMessage: 'The rolls you took are safe on this phone.',
   backToHome: 'Back to Home',
@@ -58,7 +60,7 @@ export const common = {
     Settings: 'Settings',
   },
   validation: {
-    required: 'This is required.',
+    required: 'This field is required.',
     tooLong: 'Use {{max}} characters at most.',
     phoneIncomplete: 'This number is incomplete. Example: {{example}}',
     phoneInvalid: 'This is not a valid number. Example: {{example}}',

@@ -1,8 +1,9 @@
 export const timetable = {
   title: 'Timetable',
   ownLessons: 'My lessons',
-  weeklyHours_one: '{{hours}} hour a week',
-  weeklyHours_other: '{{hours}} hours a week',
+  weeklyHours_one: '{{count}} hour a week',
+  weeklyHours_other: '{{count}} hours a week',
+  weeklyDuration: '{{hours}} h {{minutes}} min a week',
   hour: '{{hour}}h',
   switchClass: 'Switch class',
   previousClass: 'Previous class',
@@ -13,7 +14,7 @@ export const timetable = {
   emptyTitle: 'No lessons yet',
   emptyMessage: {
     class: 'The timetable appears here once the school has entered it.',
-    teacher: 'Ask your administrator to add your lessons to the timetable.',
+    teacher: 'Ask an administrator to add your lessons to the timetable.',
   },
   noChildrenTitle: 'No timetable to show',
   noChildrenMessage: 'None of your children is in a class. Ask the school if this is a mistake.',
@@ -56,7 +57,7 @@ export const timetable = {
   substitute: {
     label: 'Substitute',
     title: 'Assign a substitute',
-    date: 'Lesson',
+    date: 'Lesson date',
     explanation: 'The substitute can take the roll for this lesson only.',
     assign: 'Assign',
     assigned: 'Substitute assigned',

@@ -10,12 +10,12 @@ export const calendar: typeof english.calendar = {
   showEarlier: 'Voir les dates passées ({{periodCount}})',
   nonePlanned: 'Rien n’est prévu.',
   deleteTitle: 'Supprimer « {{name}} » ?',
-  closedToday: 'L’établissement est fermé aujourd’hui.',
-  closedUntil: 'L’établissement est fermé jusqu’au {{date}} inclus.',
+  closedToday: 'L’école est fermée aujourd’hui.',
+  closedUntil: 'L’école est fermée jusqu’au {{date}} inclus.',
   betweenTerms: 'Aucun trimestre en cours. « {{name}} » commence le {{date}}.',
   termEndedTitle: 'Le trimestre est terminé',
   termEndedMessage:
-    'Saisissez les dates du suivant pour que ses taux et ses appels manquants soient comptés.',
+    'Ajoutez le suivant pour continuer à suivre la présence et les appels manquants.',
   addNextTerm: 'Ajouter le trimestre suivant',
   terms: {
     title: 'Trimestres',
@@ -25,7 +25,7 @@ export const calendar: typeof english.calendar = {
     editTitle: 'Modifier le trimestre',
     namePlaceholder: 'Par exemple, 2e trimestre',
     explanation:
-      'Le calcul du taux de présence de chaque élève recommence au premier jour du trimestre.',
+      'Le taux de présence de chaque élève est calculé à partir du premier jour du trimestre.',
     saved: 'Trimestre enregistré',
     delete: 'Supprimer ce trimestre',
     deleteMessage: 'Ses appels sont conservés, mais ne compteront plus dans aucun trimestre.',

@@ -22,14 +22,15 @@ export const common: typeof english.common = {
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   optionalLabel: '{{label}} (facultatif)',
-  lastSync: 'Mise à jour {{time}}',
-  offlineSince: 'Hors ligne · Mise à jour {{time}}',
+  lastSync: 'À jour {{time}}',
+  syncTimeFormat: { today: '[à] HH:mm', earlier: '[au] D MMM, HH:mm' },
+  offlineSince: 'Hors ligne · À jour {{time}}',
   offlineTitle: 'Vous êtes hors ligne',
   offlineMessage: 'Cette page s’affichera au retour du réseau.',
   loadFailedTitle: 'Cette page n’a pas pu s’afficher',
   forbiddenMessage: 'S’il s’agit d’une erreur, contactez l’administration de l’école.',
   crashTitle: 'Un problème est survenu',
-  crashMessage: 'Vos appels sont conservés sur ce téléphone.',
+  crashMessage: 'Les appels faits en classe sont bien conservés.',
   backToHome: 'Retour à l’accueil',
   noResultsTitle: 'Aucun résultat',
   noResultsMessage: 'Vérifiez l’orthographe ou tapez moins de lettres.',
@@ -43,7 +44,7 @@ export const common: typeof english.common = {
   gender: { F: 'Fille', M: 'Garçon' },
   genderPlural: { F: 'Filles', M: 'Garçons' },
   status: { present: 'Présent', absent: 'Absent', late: 'Retard' },
-  risk: { none: 'Aucun risque', watch: 'À suivre', high: 'Risque élevé' },
+  risk: { none: 'Aucun risque', watch: 'À surveiller', high: 'Risque élevé' },
   role: {
     admin: 'Administration',
     teacher: 'Enseignant',
@@ -68,7 +69,7 @@ export const common: typeof english.common = {
 };
 
 export const commonErrors: typeof english.commonErrors = {
-  forbidden: 'Vous n’avez pas accès à ceci',
+  forbidden: 'Vous n’avez pas accès à ce contenu',
   unauthorized: 'Votre session a pris fin. Reconnectez-vous.',
   network: 'Le serveur est injoignable. Vérifiez votre connexion.',
   timeout: 'Le serveur met trop de temps à répondre. Réessayez.',

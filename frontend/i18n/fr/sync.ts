@@ -1,12 +1,12 @@
 import type * as english from '../en/sync';
 
 export const sync: typeof english.sync = {
-  title: 'Appels sur ce téléphone',
+  title: 'Envoi des appels',
   neverSynced: 'Pas encore de mise à jour',
   syncNow: 'Envoyer maintenant',
   offline: 'Vous êtes hors ligne. Ces appels partiront au retour du réseau.',
   retrying: 'Le serveur est injoignable. Nipo réessaie automatiquement.',
-  emptyTitle: 'Tout est envoyé',
+  emptyTitle: 'Tout a été envoyé',
   emptyMessage: 'Les appels faits sans réseau attendent ici d’être transmis à l’école.',
   state: {
     draft: 'Non validé',
@@ -14,7 +14,7 @@ export const sync: typeof english.sync = {
     refused: 'Refusé',
     pending_approval: 'À approuver',
     approved: 'Approuvé',
-    rejected: 'Non approuvé',
+    rejected: 'Rejeté',
     partly_saved: 'Incomplet',
   },
   chip: {
@@ -26,8 +26,8 @@ export const sync: typeof english.sync = {
     pending_approval_other: '{{count}} à approuver',
     approved_one: '{{count}} approuvé',
     approved_other: '{{count}} approuvés',
-    rejected_one: '{{count}} non approuvé',
-    rejected_other: '{{count}} non approuvés',
+    rejected_one: '{{count}} appel rejeté',
+    rejected_other: '{{count}} appels rejetés',
     partly_saved_one: '{{count}} incomplet',
     partly_saved_other: '{{count}} incomplets',
   },
@@ -35,18 +35,20 @@ export const sync: typeof english.sync = {
     refused: 'L’appel en {{className}} a été refusé. Il reste sur ce téléphone.',
     pending_approval: 'L’appel en {{className}} attend l’accord de l’administration.',
     approved: 'L’appel en {{className}} a été approuvé.',
-    rejected: 'L’appel en {{className}} n’a pas été approuvé.',
+    rejected: 'L’appel en {{className}} a été rejeté.',
     partly_saved: 'L’appel en {{className}} est enregistré sans les élèves partis.',
   },
   explanation: {
     draft: 'Votre saisie est conservée. Ouvrez l’appel pour le valider.',
-    queued: 'Conservé sur ce téléphone jusqu’à son envoi.',
+    queued: 'Conservé ici jusqu’à son envoi.',
     late: 'Il est arrivé plus de 7 jours après le cours. L’administration décidera.',
     conflict: 'Quelqu’un a modifié cet appel avant vous. L’administration décidera.',
     approved: 'L’administration l’a approuvé. Il est pris en compte.',
     rejected: 'Votre saisie n’a pas été retenue. Renseignez-vous auprès de l’administration.',
-    skipped_one: '{{count}} élève n’a pas été compté : pas dans cette classe ce jour-là.',
-    skipped_other: '{{count}} élèves n’ont pas été comptés : pas dans cette classe ce jour-là.',
+    skipped_one:
+      '{{count}} élève ne faisait pas partie de la classe ce jour-là et n’a pas été compté.',
+    skipped_other:
+      '{{count}} élèves ne faisaient pas partie de la classe ce jour-là et n’ont pas été comptés.',
   },
   openRoll: 'Ouvrir l’appel',
   otherMembership: 'Pour l’ouvrir, changez d’école ou de rôle dans les Réglages.',

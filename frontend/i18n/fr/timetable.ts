@@ -3,8 +3,9 @@ import type * as english from '../en/timetable';
 export const timetable: typeof english.timetable = {
   title: 'Emploi du temps',
   ownLessons: 'Mes cours',
-  weeklyHours_one: '{{hours}} h par semaine',
-  weeklyHours_other: '{{hours}} h par semaine',
+  weeklyHours_one: '{{count}} h par semaine',
+  weeklyHours_other: '{{count}} h par semaine',
+  weeklyDuration: '{{hours}} h {{minutes}} min par semaine',
   hour: '{{hour}}h',
   switchClass: 'Changer de classe',
   previousClass: 'Classe précédente',
@@ -14,19 +15,20 @@ export const timetable: typeof english.timetable = {
   emptyGridHint: 'Touchez une case vide pour ajouter un cours ce jour-là, à cette heure.',
   emptyTitle: 'Pas encore de cours',
   emptyMessage: {
-    class: 'L’emploi du temps apparaîtra ici dès que l’établissement l’aura saisi.',
+    class: 'L’emploi du temps apparaîtra ici dès que l’école l’aura saisi.',
     teacher: 'Demandez à l’administration d’ajouter vos cours à l’emploi du temps.',
   },
   noChildrenTitle: 'Aucun emploi du temps',
   noChildrenMessage:
-    'Aucun de vos enfants n’est dans une classe. En cas d’erreur, contactez l’établissement.',
+    'Aucun de vos enfants n’est dans une classe. En cas d’erreur, contactez l’école.',
   lesson: {
     takeRoll: 'Faire l’appel',
     viewRoll: 'Voir l’appel',
     startsOn: 'Ce changement s’applique à partir du {{date}}.',
     delete: 'Supprimer le cours',
     deleteTitle: 'Supprimer ce cours ?',
-    deleteMessage: 'Il quitte l’emploi du temps aujourd’hui. Ses appels passés sont conservés.',
+    deleteMessage:
+      'Il sera retiré de l’emploi du temps dès aujourd’hui. Les appels déjà faits sont conservés.',
     deleted: 'Cours supprimé',
   },
   form: {
@@ -39,7 +41,7 @@ export const timetable: typeof english.timetable = {
     start: 'Début',
     end: 'Fin',
     room: 'Salle',
-    repeat: 'Répéter le',
+    repeat: 'Autres jours',
     editExplanation:
       'Les appels passés ne changent jamais. Si un appel a déjà été fait, un changement de jour, d’heure ou d’enseignant s’applique dès demain.',
     added_one: 'Cours ajouté',
@@ -52,14 +54,14 @@ export const timetable: typeof english.timetable = {
     title: 'Nouvel enseignant',
     subtitles: {
       invite: 'Vous pourrez lui attribuer des cours sans attendre son inscription.',
-      timetable: 'Vous pourrez l’inviter plus tard, depuis Membres.',
+      timetable: 'Vous pourrez l’inviter plus tard, depuis la page Membres.',
     },
     name: 'Nom de l’enseignant',
   },
   substitute: {
     label: 'Remplaçant',
     title: 'Désigner un remplaçant',
-    date: 'Cours',
+    date: 'Date du cours',
     explanation: 'Le remplaçant pourra faire l’appel pour ce cours uniquement.',
     assign: 'Désigner',
     assigned: 'Remplacement enregistré',
@@ -104,8 +106,8 @@ export const timetable: typeof english.timetable = {
 
 export const timetableErrors: typeof english.timetableErrors = {
   slot_overlap: '$t(timetable.overlap.{{conflict}})',
-  slot_times_invalid: 'La fin du cours doit suivre son début.',
+  slot_times_invalid: 'L’heure de fin doit être après l’heure de début.',
   slot_ended: 'Ce cours n’est plus à l’emploi du temps.',
-  teacher_invalid: 'Cet enseignant n’a plus accès à l’établissement. Choisissez-en un autre.',
+  teacher_invalid: 'Cet enseignant n’a plus accès à l’école. Choisissez-en un autre.',
   substitute_is_teacher: 'Cet enseignant assure déjà ce cours.',
 };

@@ -50,7 +50,7 @@ it('lists past terms on request', async () => {
   mockCalendar({ terms: [PAST_TERM] });
   const { user } = renderScreen(CalendarScreen);
 
-  await user.press(await screen.findByRole('button', { name: 'Show earlier ones (1)' }));
+  await user.press(await screen.findByRole('button', { name: 'Show past dates (1)' }));
 
   expect(screen.getByText('5 Oct – 19 Dec 2026')).toBeOnTheScreen();
 });

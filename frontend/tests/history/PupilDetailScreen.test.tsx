@@ -117,7 +117,7 @@ it('asks an admin before undoing an excuse that covers other days too', async ()
 
   await user.press(await screen.findByText('Undo excuse'));
 
-  expect(await screen.findByText(/It covers 22 Feb – 25 Feb/)).toBeOnTheScreen();
+  expect(await screen.findByText(/It covers 22–25 Feb/)).toBeOnTheScreen();
   expect(listWriteRequests()).toEqual([]);
 });
 

@@ -21,7 +21,7 @@ it('asks the last admin for a successor first', async () => {
 
   await pressControl('Request data deletion');
 
-  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+  expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
 });
 
 it('lets the last admin leave without a successor', async () => {

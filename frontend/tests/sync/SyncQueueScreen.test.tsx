@@ -48,7 +48,7 @@ it.each([
 
 it.each([
   ['applied', 'Approved'],
-  ['rejected', 'Not approved'],
+  ['rejected', 'Rejected'],
 ])('shows the admin’s decision %s as "%s"', async (outcome, expectedText) => {
   await submitAndOpenQueue(createUploadHandler(PENDING_RESULT));
   mockApi

@@ -74,7 +74,7 @@ it('shows an admin the next class in one tap', async () => {
 it('sums a teacher’s weekly hours', async () => {
   renderTimetable(TimetableScreen, 'teacher', buildSlot({ end: '11:30' }));
 
-  expect(await screen.findByText('Mathematics · 1.5 hours a week')).toBeOnTheScreen();
+  expect(await screen.findByText('Mathematics · 1 h 30 min a week')).toBeOnTheScreen();
 });
 
 it('leaves an ended slot off the grid', async () => {

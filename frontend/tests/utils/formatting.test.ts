@@ -1,5 +1,6 @@
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { getLocalDateTime, getWeekStart } from '@/utils/dates';
+import { formatDate, formatDateRange } from '@/utils/formatDates';
 import { formatGap, formatNumber, formatRate } from '@/utils/formatNumbers';
 import { matchesSearch } from '@/utils/names';
 
@@ -28,6 +29,23 @@ it('groups French digits with a space that Poppins has', () => {
   usePreferencesStore.setState({ language: 'fr' });
 
   expect(formatNumber(1420)).toBe('1\u00a0420');
+});
+
+it.each([
+  ['2027-02-01', '1er\u00a0février 2027'],
+  ['2027-02-21', '21\u00a0février 2027'],
+])('formats %s in French as %s', (date, expected) => {
+  usePreferencesStore.setState({ language: 'fr' });
+
+  expect(formatDate(date, 'full')).toBe(expected);
+});
+
+it.each([
+  ['2027-02-23', 'Tue 23 Feb'],
+  ['2027-02-24', '23–24 Feb'],
+  ['2027-03-02', '23 Feb – 2 Mar'],
+])('formats the range from 23 February to %s as %s', (endDate, expected) => {
+  expect(formatDateRange('2027-02-23', endDate)).toBe(expected);
 });
 
 it('reads Monday 22:30 UTC as Tuesday in Nairobi', () => {

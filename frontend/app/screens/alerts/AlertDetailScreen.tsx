@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { AlertFollowUp } from '@/components/alerts/AlertFollowUp';
 import {
+  Card,
   IconButton,
   QueryBoundary,
-  SkeletonBlock,
+  SkeletonMetrics,
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
@@ -14,9 +15,12 @@ import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getAlertOptions } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatDates';
 
-const skeleton = (
+const SKELETON = (
   <>
-    <SkeletonBlock className="h-56 rounded-card" />
+    <Card className="gap-4">
+      <SkeletonRows rowCount={1} />
+      <SkeletonMetrics />
+    </Card>
     <SkeletonRows rowCount={4} />
   </>
 );
@@ -42,7 +46,7 @@ export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetai
         )
       }
     >
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {(alert) => <AlertFollowUp key={alert.id} alert={alert} />}
       </QueryBoundary>
     </StackScreen>

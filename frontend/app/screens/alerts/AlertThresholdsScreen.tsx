@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { FormScreen, Notice, SegmentedField, TextField } from '@/components/ui';
+import {
+  Divider,
+  FormScreen,
+  Notice,
+  SectionHeader,
+  SegmentedField,
+  TextField,
+} from '@/components/ui';
 import { useAlertThresholdsForm } from '@/hooks/alerts/useAlertThresholdsForm';
 
 const COUNT_UNITS = ['lesson', 'day'] as const;
@@ -17,6 +24,7 @@ export function AlertThresholdsScreen({
 
   return (
     <FormScreen title={t('alerts.thresholds.title')} form={form}>
+      <SectionHeader title={t('alerts.kind.repeated_absence')} />
       <SegmentedField
         label={t('alerts.thresholds.unit')}
         hint={t(`alerts.thresholds.unitHint.${unit}`)}
@@ -38,12 +46,16 @@ export function AlertThresholdsScreen({
         {...NUMBER_PROPS}
         {...form.bindField('alert_window_days')}
       />
+      <Divider />
+      <SectionHeader title={t('alerts.kind.low_rate')} />
       <TextField
         label={t('alerts.thresholds.rate')}
         hint={t(`alerts.thresholds.rateHint.${unit}`)}
         {...NUMBER_PROPS}
         {...form.bindField('risk_rate_pct')}
       />
+      <Divider />
+      <SectionHeader title={t('analysis.title')} />
       <TextField
         label={t('alerts.thresholds.gap')}
         hint={t('alerts.thresholds.gapHint')}

@@ -3,11 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { AlertCardSkeletons } from '@/components/alerts/AlertCardSkeletons';
 import { FollowUpCard } from '@/components/alerts/FollowUpCard';
 import { NoFilterMatches } from '@/components/alerts/NoFilterMatches';
 import { PriorityFilterChips } from '@/components/alerts/PriorityFilterChips';
-import { EmptyState, QueryBoundary, ScreenList, StackScreen, Text } from '@/components/ui';
+import {
+  CompletedState,
+  QueryBoundary,
+  ScreenList,
+  SkeletonCards,
+  StackScreen,
+  Text,
+} from '@/components/ui';
 import { useFollowUpPriority } from '@/hooks/alerts/useFollowUpPriority';
 import { useSchool } from '@/hooks/useMembership';
 import { describeEmptyPriorityList, formatDayCount } from '@/utils/alerts';
@@ -26,9 +32,8 @@ export function FollowUpPriorityScreen({ route }: ScreenProps<'FollowUpPriority'
   const emptyState = Object.values(filters).some(Boolean) ? (
     <NoFilterMatches onClear={() => setFilters({})} />
   ) : (
-    <EmptyState
-      icon="checkmark-circle"
-      tone="success"
+    <CompletedState
+      icon="checkmark-done"
       title={t('alerts.priority.emptyTitle')}
       message={describeEmptyPriorityList(school)}
     />
@@ -42,7 +47,7 @@ export function FollowUpPriorityScreen({ route }: ScreenProps<'FollowUpPriority'
       <View className="px-5 pb-1">
         <PriorityFilterChips schoolId={schoolId} filters={filters} onChange={setFilters} />
       </View>
-      <QueryBoundary query={query} skeleton={<AlertCardSkeletons />}>
+      <QueryBoundary query={query} skeleton={<SkeletonCards />}>
         {() => (
           <ScreenList
             key={JSON.stringify(filters)}

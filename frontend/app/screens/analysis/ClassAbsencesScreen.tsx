@@ -11,20 +11,21 @@ import {
 import { PeriodStepper, PeriodTabs } from '@/components/analysis/PeriodControls';
 import { ReportSkeleton } from '@/components/analysis/ReportSkeleton';
 import {
+  ChipTabs,
   Metric,
   MetricRow,
   QueryBoundary,
-  SegmentedTabs,
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { type ClassAbsences, getClassAbsencesOptions } from '@/services/api/generated';
-import { formatNumber, formatRate, MISSING_VALUE } from '@/utils/formatNumbers';
-import { formatSyncSubtitle, type PeriodSelection } from '@/utils/reports';
+import { formatNumber, formatRate } from '@/utils/formatNumbers';
+import { type PeriodSelection } from '@/utils/reports';
 
 const SKELETON = (
-  <ReportSkeleton>
+  <ReportSkeleton metricCount={2}>
     <SkeletonRows />
   </ReportSkeleton>
 );
@@ -36,35 +37,40 @@ export function ClassAbsencesScreen({ route }: ScreenProps<'ClassAbsences'>): Re
   const query = useScreenQuery(
     getClassAbsencesOptions({ path: { class_id: route.params.classId }, query: selection }),
   );
+  const subtitle = useSyncSubtitle(query, query.data?.class_name);
 
   function renderHeader(absences: ClassAbsences): ReactElement {
     return (
-      <View className="gap-3 pb-1">
+      <View className="gap-3">
         <PeriodStepper selection={selection} onChange={setSelection} report={absences} />
-        <MetricRow>
-          <Metric label={t('dashboard.attendance')} value={formatRate(absences.attendance_rate)} />
-          <Metric
-            label={t('analysis.absences.title')}
-            value={absences.days.length > 0 ? formatNumber(absences.absent_count) : MISSING_VALUE}
-          />
-        </MetricRow>
-        <SegmentedTabs
-          options={ABSENCE_GROUPINGS.map((value) => ({
-            value,
-            label: t(`analysis.absences.${value}`),
-          }))}
-          value={grouping}
-          onChange={setGrouping}
-        />
+        {absences.days.length > 0 && (
+          <>
+            <MetricRow>
+              <Metric
+                label={t('dashboard.attendance')}
+                value={formatRate(absences.attendance_rate)}
+              />
+              <Metric
+                label={t('analysis.absences.title')}
+                value={formatNumber(absences.absent_count)}
+              />
+            </MetricRow>
+            <ChipTabs
+              options={ABSENCE_GROUPINGS.map((value) => ({
+                value,
+                label: t(`analysis.absences.${value}`),
+              }))}
+              value={grouping}
+              onChange={setGrouping}
+            />
+          </>
+        )}
       </View>
     );
   }
 
   return (
-    <StackScreen
-      title={t('analysis.absences.title')}
-      subtitle={formatSyncSubtitle(query.dataUpdatedAt, query.data?.class_name)}
-    >
+    <StackScreen title={t('analysis.absences.title')} subtitle={subtitle}>
       <PeriodTabs selection={selection} onChange={setSelection} />
       <QueryBoundary query={query} skeleton={SKELETON}>
         {(absences) => (
@@ -72,6 +78,8 @@ export function ClassAbsencesScreen({ route }: ScreenProps<'ClassAbsences'>): Re
             absences={absences}
             grouping={grouping}
             header={renderHeader(absences)}
+            selection={selection}
+            onChange={setSelection}
           />
         )}
       </QueryBoundary>

@@ -14,13 +14,9 @@ import {
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { type ClassDay, listClassDaysOptions } from '@/services/api/generated';
-import {
-  formatAbsentPupils,
-  formatAttendanceTitle,
-  formatSyncSubtitle,
-  getRateColor,
-} from '@/utils/reports';
+import { formatAbsentPupils, formatAttendanceTitle, getRateColor } from '@/utils/reports';
 
 export function DayAttendanceScreen({
   navigation,
@@ -31,6 +27,7 @@ export function DayAttendanceScreen({
   const school = useSchool(schoolId);
   const today = useSchoolToday(schoolId);
   const query = useScreenQuery(listClassDaysOptions({ query: { school_id: schoolId } }));
+  const subtitle = useSyncSubtitle(query, school.name);
 
   function renderClass({ item }: { item: ClassDay }): ReactElement {
     return (
@@ -54,9 +51,9 @@ export function DayAttendanceScreen({
   return (
     <StackScreen
       title={formatAttendanceTitle(query.data?.date ?? today, today)}
-      subtitle={formatSyncSubtitle(query.dataUpdatedAt, school.name)}
+      subtitle={subtitle}
     >
-      <QueryBoundary query={query} skeleton={<SkeletonRows />}>
+      <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
         {({ items }) => (
           <ScreenList
             data={items}

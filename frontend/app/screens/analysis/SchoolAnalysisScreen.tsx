@@ -7,7 +7,7 @@ import { GenderPrintButton } from '@/components/printing/GenderPrintButton';
 import { StackScreen } from '@/components/ui';
 import { useGenderAnalysis } from '@/hooks/analysis/useGenderAnalysis';
 import { useSchool } from '@/hooks/useMembership';
-import { formatSyncSubtitle } from '@/utils/reports';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 
 export function SchoolAnalysisScreen({ route }: ScreenProps<'SchoolAnalysis'>): ReactElement {
   const { t } = useTranslation();
@@ -15,11 +15,12 @@ export function SchoolAnalysisScreen({ route }: ScreenProps<'SchoolAnalysis'>): 
   const [selection, setSelection] = useState(route.params.selection);
   const school = useSchool(schoolId);
   const query = useGenderAnalysis(schoolId, selection);
+  const subtitle = useSyncSubtitle(query, school.name);
 
   return (
     <StackScreen
       title={t('analysis.title')}
-      subtitle={formatSyncSubtitle(query.dataUpdatedAt, school.name)}
+      subtitle={subtitle}
       action={<GenderPrintButton school={school} period={selection.period} query={query} />}
     >
       <GenderReport school={school} query={query} selection={selection} onChange={setSelection} />

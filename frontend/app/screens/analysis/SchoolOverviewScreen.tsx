@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
@@ -10,22 +9,21 @@ import { DashboardPrintButton } from '@/components/printing/DashboardPrintButton
 import { QueryBoundary, ScreenScrollView, StackScreen } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useSchool } from '@/hooks/useMembership';
-import { formatSyncSubtitle } from '@/utils/reports';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 
 export function SchoolOverviewScreen({
   navigation,
   route,
 }: ScreenProps<'SchoolOverview'>): ReactElement {
-  // Re-renders the subtitle when the language changes.
-  useTranslation();
   const { schoolId, selection = { period: 'term' } } = route.params;
   const school = useSchool(schoolId);
   const query = useDashboard(schoolId);
+  const subtitle = useSyncSubtitle(query, school.city);
 
   return (
     <StackScreen
       title={school.name}
-      subtitle={formatSyncSubtitle(query.dataUpdatedAt, school.city)}
+      subtitle={subtitle}
       action={<DashboardPrintButton school={school} query={query} />}
     >
       <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>

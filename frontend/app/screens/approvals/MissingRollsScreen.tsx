@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { MissingRollsByDay, MissingRollsByTeacher } from '@/components/approvals/MissingRollLists';
-import { Chip, ChipRow, SegmentedTabs, StackScreen } from '@/components/ui';
+import { Chip, ChipRow, ChipTabs, SegmentedTabs, StackScreen } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { TeacherMissingRollCount } from '@/services/api/generated';
@@ -26,30 +26,18 @@ export function MissingRollsScreen({ route }: ScreenProps<'MissingRolls'>): Reac
   const filter = { school_id: schoolId, start_date: startDates[period] };
   const teacherName = teacher?.teacher_name ?? t('common.formerMember');
 
-  function selectTeacher(selectedTeacher: TeacherMissingRollCount): void {
-    setTeacher(selectedTeacher);
-    setView('day');
-  }
-
   return (
     <StackScreen title={t('approvals.missing.title')} subtitle={school.name}>
-      <View className="gap-1 px-5 pb-2">
+      <View className="gap-2 px-5 pb-2">
         <SegmentedTabs
-          options={VIEWS.map((value) => ({ value, label: t(`approvals.missing.view.${value}`) }))}
-          value={view}
-          onChange={setView}
+          options={PERIODS.map((value) => ({
+            value,
+            label: t(`approvals.missing.period.${value}`),
+          }))}
+          value={period}
+          onChange={setPeriod}
         />
-        <ChipRow>
-          {PERIODS.map((value) => (
-            <Chip
-              key={value}
-              label={t(`approvals.missing.period.${value}`)}
-              isSelected={value === period}
-              onPress={() => setPeriod(value)}
-            />
-          ))}
-        </ChipRow>
-        {teacher && view === 'day' && (
+        {teacher ? (
           <ChipRow>
             <Chip
               isSelected
@@ -60,12 +48,18 @@ export function MissingRollsScreen({ route }: ScreenProps<'MissingRolls'>): Reac
               onPress={() => setTeacher(undefined)}
             />
           </ChipRow>
+        ) : (
+          <ChipTabs
+            options={VIEWS.map((value) => ({ value, label: t(`approvals.missing.view.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
         )}
       </View>
-      {view === 'day' ? (
+      {view === 'day' || teacher ? (
         <MissingRollsByDay filter={filter} teacherMemberId={teacher?.teacher_member_id} />
       ) : (
-        <MissingRollsByTeacher filter={filter} onSelectTeacher={selectTeacher} />
+        <MissingRollsByTeacher filter={filter} onSelectTeacher={setTeacher} />
       )}
     </StackScreen>
   );

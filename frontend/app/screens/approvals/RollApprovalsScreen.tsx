@@ -4,22 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ApprovalCard } from '@/components/approvals/ApprovalCard';
 import {
   Button,
-  EmptyState,
+  CompletedState,
   QueryBoundary,
   ScreenFooter,
   ScreenList,
-  SkeletonBlock,
+  SkeletonCards,
   StackScreen,
 } from '@/components/ui';
 import { useSubmissionDecision, useSubmissions } from '@/hooks/approvals/useSubmissions';
 import { requestConfirmation } from '@/stores/confirmationStore';
-
-const SKELETON = (
-  <>
-    <SkeletonBlock className="h-64 rounded-row" />
-    <SkeletonBlock className="h-64 rounded-row" />
-  </>
-);
 
 export function RollApprovalsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,15 +42,14 @@ export function RollApprovalsScreen(): ReactElement {
 
   return (
     <StackScreen title={t('approvals.title')}>
-      <QueryBoundary query={query} skeleton={SKELETON}>
+      <QueryBoundary query={query} skeleton={<SkeletonCards />}>
         {(submissions) => (
           <ScreenList
             data={submissions}
             keyExtractor={({ id }) => id}
             ListEmptyComponent={
-              <EmptyState
+              <CompletedState
                 icon="checkmark-done"
-                tone="success"
                 title={t('approvals.emptyTitle')}
                 message={t('approvals.emptyMessage')}
               />

@@ -7,7 +7,7 @@ import { EmptyState, QueryBoundary, ScreenList, SkeletonRows, StackScreen } from
 import { useSubmissions } from '@/hooks/approvals/useSubmissions';
 import { capitalizeText, formatDate } from '@/utils/formatDates';
 
-export function RollHistoryScreen({ route }: ScreenProps<'RollHistory'>): ReactElement {
+export function RollHistoryScreen({ navigation, route }: ScreenProps<'RollHistory'>): ReactElement {
   const { t } = useTranslation();
   const { slotId, date } = route.params;
   const query = useSubmissions({ slot_id: slotId, date });
@@ -29,6 +29,10 @@ export function RollHistoryScreen({ route }: ScreenProps<'RollHistory'>): ReactE
                 icon="time"
                 title={t('approvals.history.emptyTitle')}
                 message={t('approvals.history.emptyMessage')}
+                action={{
+                  label: t('rolls.takeRoll'),
+                  onPress: () => navigation.navigate('TakeRoll', { slotId, date }, { pop: true }),
+                }}
               />
             }
             renderItem={({ item }) => <RollHistoryEntry submission={item} />}

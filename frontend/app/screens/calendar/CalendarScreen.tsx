@@ -19,7 +19,8 @@ import { findPeriod } from '@/utils/lessons';
 const SKELETON = (
   <>
     <SkeletonBlock className="h-36 rounded-card" />
-    <SkeletonRows rowCount={4} />
+    <SkeletonBlock className="my-4 h-4 w-1/4 rounded-full" />
+    <SkeletonRows isOutlined rowCount={4} />
   </>
 );
 

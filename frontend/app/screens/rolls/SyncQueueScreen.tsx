@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { QueueEntryCard } from '@/components/sync/QueueEntryCard';
 import { QueueEntrySheet } from '@/components/sync/QueueEntrySheet';
 import { QueueFooter } from '@/components/sync/QueueFooter';
-import { EmptyState, ScreenList, StackScreen } from '@/components/ui';
+import { CompletedState, ScreenList, StackScreen } from '@/components/ui';
 import { useLastSyncLabel } from '@/hooks/sync/useLastSyncLabel';
 import { type QueueEntry, useQueueEntries } from '@/hooks/sync/useQueueEntries';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
@@ -36,12 +36,10 @@ export function SyncQueueScreen({ navigation }: ScreenProps<'SyncQueue'>): React
           />
         )}
         ListEmptyComponent={
-          <EmptyState
+          <CompletedState
             icon="cloud-done"
-            tone="success"
             title={t('sync.emptyTitle')}
             message={t('sync.emptyMessage')}
-            action={{ label: t('common.done'), onPress: navigation.goBack }}
           />
         }
       />

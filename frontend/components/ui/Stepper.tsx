@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, type IconName, Text } from '@/components/ui';
+import { IconButton } from './Button';
+import type { IconName } from './Icon';
+import { Text } from './Text';
 
 interface Step<Value> {
   label: string;
@@ -10,7 +12,8 @@ interface Step<Value> {
 }
 
 interface StepperProps<Value> {
-  label: string;
+  /** The current value as text, or a control that shows it. */
+  label: string | ReactElement;
   previous: Step<Value>;
   next: Step<Value>;
   onChange: (value: Value) => void;
@@ -37,9 +40,15 @@ export function Stepper<Value>({
   return (
     <View className="-mb-2 flex-row items-center">
       {renderButton('chevron-back', previous)}
-      <Text variant="row" aria-live="polite" className="flex-1 text-center">
-        {label}
-      </Text>
+      <View className="flex-1">
+        {typeof label === 'string' ? (
+          <Text variant="row" accessibilityLiveRegion="polite" className="text-center">
+            {label}
+          </Text>
+        ) : (
+          label
+        )}
+      </View>
       {renderButton('chevron-forward', next)}
     </View>
   );
