@@ -12,6 +12,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000 },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -1,3 +1,4 @@
+import { recordDataUsage } from './support/dataUsage';
 import { pressButton, restartApp } from './support/device';
 import {
   createClass,
@@ -13,18 +14,6 @@ import { TODAY } from './support/server';
 
 const ABSENT_NAMES = ['BA Aïssatou', 'BA Fatou', 'BA Ibrahima', 'BA Khady', 'BA Moussa'];
 
-/** Returns a function that sums the API's request and response bodies, as transferred. */
-function recordDataUsage(page, server) {
-  const sizes = [];
-  page.on('requestfinished', (request) => {
-    if (request.url().startsWith(server.url)) sizes.push(request.sizes());
-  });
-  return async () => {
-    const transfers = await Promise.all(sizes);
-    return transfers.reduce((sum, size) => sum + size.requestBodySize + size.responseBodySize, 0);
-  };
-}
-
 async function takeRoll(page, className: string) {
   await pressButton(page, 'Take roll');
   for (const name of ABSENT_NAMES) await getPupilRow(page, name).click();
@@ -37,11 +26,11 @@ test('opening and saving a roll of 60 pupils uses under 6 kB', async ({ server, 
   const { teacher } = await createStaffedSchool(server, 60);
   const page = await openApp({ user: teacher });
   await waitForPrefetch(page);
-  const countBytes = recordDataUsage(page, server);
+  const readDataUsage = recordDataUsage(page, server);
 
   await takeRoll(page, '6e A');
 
-  expect(await countBytes()).toBeLessThan(6000);
+  expect((await readDataUsage()).byteCount).toBeLessThan(6000);
 });
 
 test('a first sync and six rolls, each after a restart, use under 100 kB', async ({
@@ -62,7 +51,7 @@ test('a first sync and six rolls, each after a restart, use under 100 kB', async
     });
   }
   const page = await openApp({ user });
-  const countBytes = recordDataUsage(page, server);
+  const readDataUsage = recordDataUsage(page, server);
   await waitForPrefetch(page, hours.length);
 
   for (const hour of hours) {
@@ -73,5 +62,5 @@ test('a first sync and six rolls, each after a restart, use under 100 kB', async
     await takeRoll(page, `Class ${hour}`);
   }
 
-  expect(await countBytes()).toBeLessThan(100_000);
+  expect((await readDataUsage()).byteCount).toBeLessThan(100_000);
 });

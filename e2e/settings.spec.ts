@@ -18,7 +18,7 @@ test('the last admin names a successor, who erases their data', async ({ openApp
   await pressButton(successorPage, 'Erase data: Abdou Sarr');
   await pressButton(successorPage, 'Erase data');
 
-  await expect(getVisibleText(successorPage, 'No request waiting')).toBeVisible();
+  await expect(getVisibleText(successorPage, 'No requests waiting')).toBeVisible();
   expect((await admin.sendRequest('GET', '/me')).status).toBe(401);
 });
 

@@ -1,4 +1,4 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
@@ -16,7 +16,7 @@ const API_URL = process.env.API_URL;
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
-if (API_URL && process.env.NODE_ENV === 'production' && !API_URL.startsWith('https://')) {
+if (process.env.NODE_ENV === 'production' && !API_URL?.startsWith('https://')) {
   throw new Error(`API_URL=${API_URL} must start with https:// in a release build`);
 }
 
@@ -26,13 +26,8 @@ const firebasePlugins =
     ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
     : [];
 
-const config: ExpoConfig = {
-  name: 'Nipo',
-  slug: 'nipo',
-  scheme: 'nipo',
+const releaseConfig: Partial<ExpoConfig> = {
   version,
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
   platforms: ['android', 'ios'],
   icon: './assets/icon.png',
   primaryColor: PRIMARY_COLOR,
@@ -44,6 +39,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
@@ -92,4 +88,7 @@ const config: ExpoConfig = {
   extra: { apiUrl: API_URL },
 };
 
-export default config;
+/** config is the content of app.json, which the development entry also uses. */
+export default function buildConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  return { ...config, ...releaseConfig };
+}

@@ -8,7 +8,7 @@ import { secureTokenStorage } from '@/services/device/secureTokenStorage';
 import type { DeviceServices } from '@/services/device/types';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import { Profiler, type ProfilerOnRenderCallback, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
@@ -46,12 +46,21 @@ function getBrowserApiUrl(): string {
   return localStorage.getItem('dev:apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
 }
 
-// Lets the screenshot suite open a screen, reload its data and switch the language.
-Object.assign(globalThis, { navigationRef, queryClient, usePreferencesStore });
+const renderTotals = { commitCount: 0, durationMs: 0 };
+
+const recordRender: ProfilerOnRenderCallback = (_id, _phase, durationMs) => {
+  renderTotals.commitCount += 1;
+  renderTotals.durationMs += durationMs;
+};
+
+// Lets Playwright open a screen, reload its data, switch the language and read the profiler.
+Object.assign(globalThis, { navigationRef, queryClient, renderTotals, usePreferencesStore });
 
 export function DevApp(): ReactElement {
   return Platform.OS === 'web' ? (
-    <App apiUrl={getBrowserApiUrl()} services={browserServices} />
+    <Profiler id="app" onRender={recordRender}>
+      <App apiUrl={getBrowserApiUrl()} services={browserServices} />
+    </Profiler>
   ) : (
     <App apiUrl={getPhoneApiUrl()} services={phoneServices} />
   );

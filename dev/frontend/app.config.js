@@ -1,18 +1,12 @@
-const path = require('node:path');
+const { expo: sharedConfig } = require('../../frontend/app.json');
+const { version } = require('../../frontend/package.json');
 
-const { getConfig } = require('expo/config');
-
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = getConfig(
-  path.join(__dirname, '../../frontend'),
-  { skipPlugins: true },
-).exp;
+const BUNDLE_ID = 'org.nipo.app.dev';
 
 module.exports = {
-  name,
-  slug,
-  scheme,
+  ...sharedConfig,
   version,
-  orientation,
-  userInterfaceStyle,
   platforms: ['android', 'ios', 'web'],
+  android: { package: BUNDLE_ID },
+  ios: { bundleIdentifier: BUNDLE_ID },
 };

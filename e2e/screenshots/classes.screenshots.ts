@@ -6,7 +6,13 @@ import {
   createSchool,
   inviteMember,
 } from '../support/factories';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import {
+  captureLoadStates,
+  captureScreen,
+  navigateTo,
+  test,
+  waitForToastToHide,
+} from '../support/screenshots';
 
 test('classes', async ({ demoUsers, openApp }) => {
   const page = await openApp({ user: demoUsers.admin });
@@ -39,6 +45,9 @@ test('class-form', async ({ demoUsers, openApp }) => {
   const page = await openApp({ user: demoUsers.admin });
   await navigateTo(page, 'ClassForm', { classId: items[0].id });
   await captureScreen(page, 'class-form');
+  await pressButton(page, /^School year:/);
+  await captureScreen(page, 'class-form.year');
+  await pressButton(page, 'Close');
   await captureLoadStates(page, 'class-form');
 });
 
@@ -74,6 +83,7 @@ test('classes-empty', async ({ server, openApp }) => {
   await fillField(page, 'Level', 'Sixième');
   await pressButton(page, 'Save');
   await pressButton(page, 'Take roll');
+  await waitForToastToHide(page);
   await captureScreen(page, 'class-lessons.empty');
   await pressButton(page, 'Close');
   await captureScreen(page, 'class-detail.empty');
@@ -87,6 +97,7 @@ test('classes-empty', async ({ server, openApp }) => {
   await captureScreen(page, 'class-archive');
   await pressButton(page, 'Archive class');
   await page.getByText('This class is archived.').waitFor();
+  await waitForToastToHide(page);
   await captureScreen(page, 'class-detail.archived');
   await pressButton(page, 'Back');
   await openTab(page, 'Archived');

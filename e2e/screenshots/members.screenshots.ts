@@ -1,7 +1,13 @@
 import { getVisibleText, openTab, pressButton } from '../support/device';
 import { createSchool, createSlot, inviteMember } from '../support/factories';
 import { createSchoolWithFamilies, readInviteCode } from '../support/members';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import {
+  captureLoadStates,
+  captureScreen,
+  navigateTo,
+  test,
+  waitForToastToHide,
+} from '../support/screenshots';
 
 async function createSchoolWithMembers(server) {
   const { admin, school, classGroup, pupils } = await createSchoolWithFamilies(server);
@@ -77,12 +83,31 @@ test('member detail', async ({ openApp, server }) => {
   await captureScreen(page, 'member.teacher');
   await pressButton(page, 'More actions');
   await captureScreen(page, 'member.actions');
+  await pressButton(page, 'Record a deletion request');
+  await captureScreen(page, 'member.record-deletion');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Revoke access');
   await captureScreen(page, 'member.revoke');
   await pressButton(page, 'Revoke access');
   await getVisibleText(page, 'Restore access').waitFor();
+  await waitForToastToHide(page);
   await captureScreen(page, 'member.revoked');
   await captureLoadStates(page, 'member');
+});
+
+test('linking a child', async ({ openApp, server }) => {
+  const { admin, school } = await createSchoolWithFamilies(server);
+  const { member } = await inviteMember(admin, school, 'parent', 'Aminata Diallo');
+  const page = await openApp({ user: admin });
+  await navigateTo(page, 'MemberDetail', { memberId: member.id });
+  await captureScreen(page, 'member.no-children');
+  await pressButton(page, 'Link a child');
+  await pressButton(page, /^DIALLO Fatou/);
+  await captureScreen(page, 'member.link-child');
+  await pressButton(page, 'Link');
+  await getVisibleText(page, 'Use this number').waitFor();
+  await captureScreen(page, 'member.proposed-phone');
 });
 
 test('parents of a pupil', async ({ openApp, server }) => {
@@ -94,6 +119,10 @@ test('parents of a pupil', async ({ openApp, server }) => {
   await captureScreen(page, 'pupil-parents');
   await pressButton(page, 'Add a parent');
   await captureScreen(page, 'pupil-parents.add');
+  await pressButton(page, /^Add a number for SMS/);
+  await captureScreen(page, 'pupil-parents.sms-form');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add a parent');
   await pressButton(page, /^Link an existing parent/);
   await captureScreen(page, 'pupil-parents.picker');
 });
@@ -120,6 +149,9 @@ test('deletion requests', async ({ openApp, server }) => {
   await pressButton(page, /^Erase data: Marie/);
   await captureScreen(page, 'deletion-requests.confirm');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Details');
+  await captureScreen(page, 'member.deletion-requested');
+  await pressButton(page, 'Back');
   await captureLoadStates(page, 'deletion-requests');
 });
 

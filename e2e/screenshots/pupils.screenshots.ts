@@ -7,7 +7,13 @@ import {
 } from '../support/device';
 import { createClass, createPupil, createSchool } from '../support/factories';
 import { chooseCsvFile } from '../support/imports';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import {
+  captureLoadStates,
+  captureScreen,
+  navigateTo,
+  test,
+  waitForToastToHide,
+} from '../support/screenshots';
 
 test('pupil-form', async ({ demoUsers, openApp }) => {
   const { items } = await demoUsers.admin.get('/pupils?search=fatou+diallo');
@@ -22,6 +28,7 @@ test('pupil-form', async ({ demoUsers, openApp }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'pupil-form.invalid');
   await pressButton(page, 'Back');
+  await captureScreen(page, 'discard-changes');
   await pressButton(page, 'Discard');
 
   await navigateTo(page, 'PupilForm', { classId, pupilId });
@@ -35,13 +42,14 @@ test('pupil-search', async ({ demoUsers, openApp }) => {
   await navigateTo(page, 'PupilSearch', { schoolId: memberships[0].school_id, filter: 'atRisk' });
   await captureScreen(page, 'pupil-search');
 
+  await pressButton(page, 'At risk');
+  await captureScreen(page, 'pupil-search-filter');
+  await page.getByRole('radio', { name: 'All pupils' }).click();
   await page.getByRole('searchbox').fill('zzz');
   await getVisibleText(page, 'No results').waitFor();
   await captureScreen(page, 'pupil-search.no-results');
   await pressButton(page, 'Clear');
-  await pressButton(page, 'At risk');
-  await captureScreen(page, 'pupil-search-filter');
-  await pressButton(page, 'Close');
+  await getVisibleText(page, 'No results').waitFor({ state: 'hidden' });
   await captureLoadStates(page, 'pupil-search');
 });
 
@@ -73,6 +81,7 @@ test('pupil-actions', async ({ server, openApp }) => {
   await pressButton(page, 'Withdraw');
   await pressButton(page, 'Manage pupil');
   await pressButton(page, 'Re-enrol');
+  await waitForToastToHide(page);
   await captureScreen(page, 'pupil-reenrollment');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
@@ -88,6 +97,7 @@ test('import-pupils', async ({ server, openApp }) => {
 
   await chooseCsvFile(page, 'Choose a file', ['Nom;Prénom;Moyenne', 'Ba;Awa;14']);
   await getVisibleText(page, 'These columns were not found').waitFor();
+  await waitForToastToHide(page);
   await captureScreen(page, 'import-pupils.missing-columns');
 
   await chooseCsvFile(page, 'Change', ['Nom;Prénom;Sexe;Naissance', 'Ba;Awa;F;03/04/2014']);

@@ -1,7 +1,8 @@
-import { getVisibleText, openTab, pressButton } from '../support/device';
+import { getVisibleText, openTab, pressButton, setAirplaneMode } from '../support/device';
 import { createSchool, createStaffedSchool, inviteMember } from '../support/factories';
 import { openSettingsRow } from '../support/members';
-import { captureLoadStates, captureScreen, test } from '../support/screenshots';
+import { submitTwoAbsencesInFourTaps, waitForPrefetch } from '../support/rolls';
+import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 for (const role of ['admin', 'teacher', 'official', 'parent']) {
   test(`settings of the ${role}`, async ({ openApp, server }) => {
@@ -39,6 +40,19 @@ test('settings sheets', async ({ openApp, server }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, /^School details/);
   await captureScreen(page, 'school-details');
+});
+
+test('sign-out with a queued roll', async ({ openApp, server }) => {
+  const { teacher } = await createStaffedSchool(server, 6);
+  const page = await openApp({ user: teacher });
+  await waitForPrefetch(page);
+  await setAirplaneMode(page, true);
+  await submitTwoAbsencesInFourTaps(page);
+  await openTab(page, 'Settings');
+  await waitForToastToHide(page);
+  await captureScreen(page, 'settings.queued-roll');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings.sign-out.queued-roll');
 });
 
 test('request deletion', async ({ openApp, server }) => {

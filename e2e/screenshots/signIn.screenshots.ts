@@ -11,6 +11,8 @@ test('sign-in', async ({ openApp }) => {
   await captureScreen(page, 'sign-in-email');
 
   await pressButton(page, 'Send code');
+  await getVisibleText(page, 'Check your email').waitFor();
+  await captureScreen(page, 'sign-in-code');
   await fillField(page, 'Sign-in code', '123');
   await pressButton(page, 'Sign in');
   await getVisibleText(page, 'Enter the 6 digits.').waitFor();

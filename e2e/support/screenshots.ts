@@ -41,6 +41,10 @@ export async function navigateTo(page: Page, routeName: string, params?: object)
   await page.evaluate((route) => globalThis.navigationRef.navigate(...route), [routeName, params]);
 }
 
+export function waitForToastToHide(page: Page) {
+  return expect(page.getByRole('alert')).toBeHidden({ timeout: 15_000 });
+}
+
 /** Returns a screenshot once two consecutive ones are identical. */
 async function takeStableScreenshot(page: Page, path?: string) {
   let previousImage = Buffer.alloc(0);

@@ -13,9 +13,11 @@ export function formatMemberName({ display_name, role, pupils, phone }: NamedMem
   return phone ? formatPhone(phone) : i18n.t(`common.role.${role}`);
 }
 
-/** "Fatou Diallo (6e A), Omar Diallo (3e C)" */
+/** "Fatou Diallo (6e A), Omar Diallo (3e C)", with no line break inside a class name. */
 export function formatLinkedPupils(pupils: LinkedPupil[]): string {
-  return pupils.map((pupil) => `${formatFullName(pupil)} (${pupil.class_name})`).join(', ');
+  return pupils
+    .map((pupil) => `${formatFullName(pupil)} (${pupil.class_name.replaceAll(' ', '\u00a0')})`)
+    .join(', ');
 }
 
 export function isInvitable(member: Member): boolean {

@@ -64,12 +64,11 @@ def _build_formatter() -> logging.Formatter:
 
 def _redact_message(_logger: object, _level: str, event: EventDict) -> EventDict:
     record: logging.LogRecord = event["_record"]
-    is_lifecycle_message = record.name == "gunicorn.error" and record.levelno == logging.INFO
-    if record.name.startswith("nipo.") or is_lifecycle_message:
-        return event
-
-    template = record.msg if isinstance(record.msg, str) else type(record.msg).__name__
-    event["event"] = _INVALID_REQUEST_DETAILS.sub("", template)
+    # Gunicorn passes a request's URI as an argument only together with an exception.
+    is_lifecycle_message = record.name == "gunicorn.error" and not record.exc_info
+    if not (record.name.startswith("nipo.") or is_lifecycle_message):
+        event["event"] = record.msg if isinstance(record.msg, str) else type(record.msg).__name__
+    event["event"] = _INVALID_REQUEST_DETAILS.sub("", event["event"])
     return event
 
 

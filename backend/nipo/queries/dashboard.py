@@ -1,6 +1,7 @@
 """Today's figures, for whole schools and by class."""
 
 from collections.abc import Collection
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import distinct, func, or_, select
@@ -23,7 +24,13 @@ from nipo.queries.roll_sums import IS_REPORTED_DAY, SUMS_BY_CLASS, SUMS_BY_SCHOO
 from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.rules.gender_counts import GenderCounts, is_gap_flagged, sum_gender_counts
 from nipo.rules.periods import DateRange
-from nipo.schemas.dashboard import ClassDayPage, ClassDayResponse, DashboardQuery, DashboardResponse
+from nipo.schemas.dashboard import (
+    ClassDayPage,
+    ClassDayQuery,
+    ClassDayResponse,
+    DashboardQuery,
+    DashboardResponse,
+)
 
 _SELECT_ABSENT_PUPIL_COUNTS = select(ClassDay.class_id, ClassDay.absent_pupil_count).where(
     IS_REPORTED_DAY
@@ -38,6 +45,20 @@ _SELECT_CLASSES = (
     select(ClassGroup.id, ClassGroup.name, ClassGroup.archived)
     .where(IS_REPORTED_CLASS)
     .order_by(ClassGroup.sort_key, ClassGroup.id)
+)
+# One index lookup per class.
+_SELECT_LAST_ROLL_DATE = (
+    select(
+        func.max(
+            select(ClassDay.date)
+            .where(ClassDay.class_id == ClassGroup.id)
+            .order_by(ClassDay.date.desc())
+            .limit(1)
+            .scalar_subquery()
+        )
+    )
+    .select_from(ClassGroup)
+    .where(IS_REPORTED_CLASS)
 )
 
 
@@ -54,11 +75,14 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     ).one()
     admin_school_ids = [school.id for school in schools if caller.has_role(school.id, Role.ADMIN)]
     is_own_school = len(schools) == len(admin_school_ids) == 1
+    today = max(days.values()).end_date
+    has_roll_today = today_counts.attendance_rate is not None
 
     return DashboardResponse(
-        date=max(days.values()).end_date,
+        date=today,
         attendance_rate=today_counts.attendance_rate,
         absent_pupil_count=sum(absent_pupil_counts.values()),
+        last_roll_date=today if has_roll_today else _find_last_roll_date(list(days)),
         taken_roll_count=sum(counts.taken_count for counts in roll_counts),
         expected_roll_count=sum(counts.expected_count for counts in roll_counts),
         open_alert_count=open_alert_count,
@@ -70,8 +94,10 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     )
 
 
-def list_class_days(caller: Caller, query: DashboardQuery) -> ClassDayPage:
+def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
     days = _get_today_ranges(caller.require_schools(query.school_id, *STAFF_ROLES))
+    if query.date:
+        days = dict.fromkeys(days, DateRange(query.date, query.date))
     counts = sum_roll_counts(SUMS_BY_CLASS, days)
     absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
     items = [
@@ -86,6 +112,10 @@ def list_class_days(caller: Caller, query: DashboardQuery) -> ClassDayPage:
     ]
     items.sort(key=lambda item: (item.attendance_rate is None, item.attendance_rate or 0))
     return ClassDayPage(date=max(days.values()).end_date, items=items, next_cursor=None)
+
+
+def _find_last_roll_date(school_ids: list[UUID]) -> date | None:
+    return db.session.scalar(_SELECT_LAST_ROLL_DATE, {"school_ids": school_ids})
 
 
 def _get_today_ranges(schools: Collection[School]) -> dict[UUID, DateRange]:

@@ -11,7 +11,12 @@ from nipo.rules.ages import is_pupil_age
 from nipo.rules.enums import Gender
 from nipo.rules.import_columns import ImportField
 from nipo.rules.import_dates import DateOrder, parse_date
-from nipo.rules.names import MAX_NAME_LENGTH, build_sort_key, normalize_name
+from nipo.rules.names import (
+    MAX_NAME_LENGTH,
+    build_sort_key,
+    normalize_name,
+    remove_invisible_characters,
+)
 from nipo.rules.phones import parse_phone
 
 _GENDER_WORDS = {
@@ -19,7 +24,6 @@ _GENDER_WORDS = {
     Gender.MALE: ["m", "b", "h", "garcon", "masculin", "masculine", "masc", "homme", "male", "boy"],
 }
 _NO_PHONE_WORDS = {"", "–", "—", "/", "n/a", "na", "none", "null", "neant", "aucun"}
-_INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
 
 
 class ImportErrorCode(StrEnum):
@@ -57,7 +61,7 @@ class ParsedRow:
 
 
 def normalize_cell(cell: str) -> str:
-    text = normalize_name(_INVISIBLE_CHARACTERS.sub("", cell))
+    text = normalize_name(remove_invisible_characters(cell))
     # A phone number or a date that passed through a floating-point column.
     return re.sub(r"^([0-9]+)[.,]0+$", r"\1", text)
 

@@ -5,6 +5,8 @@ import unicodedata
 
 MAX_NAME_LENGTH = 60
 
+_INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+
 # Punctuation that varies between spellings of one name, and letters that have no Unicode
 # decomposition but sort and match as ASCII.
 _ASCII_EQUIVALENTS = str.maketrans(
@@ -26,6 +28,11 @@ _ASCII_EQUIVALENTS = str.maketrans(
         "ƴ": "y",
     }
 )
+
+
+def remove_invisible_characters(text: str) -> str:
+    """Remove the zero-width and direction marks that come with pasted text."""
+    return _INVISIBLE_CHARACTERS.sub("", text)
 
 
 def normalize_name(name: str) -> str:

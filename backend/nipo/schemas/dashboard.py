@@ -1,12 +1,18 @@
 import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from nipo.schemas.base import Page, RequestModel, ResponseModel
-from nipo.schemas.fields import Rate
+from nipo.schemas.fields import IsoDate, Rate
 
 
 class DashboardQuery(RequestModel):
     school_id: UUID | None = None
+
+
+class ClassDayQuery(DashboardQuery):
+    date: IsoDate | None = Field(default=None, description="Defaults to today.")
 
 
 class SetupProgressResponse(ResponseModel):
@@ -31,6 +37,7 @@ class DashboardResponse(ResponseModel):
     date: datetime.date
     attendance_rate: Rate | None
     absent_pupil_count: int
+    last_roll_date: datetime.date | None = Field(description="The latest date that has a roll.")
     taken_roll_count: int
     expected_roll_count: int
     open_alert_count: int

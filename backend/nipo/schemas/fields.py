@@ -16,7 +16,7 @@ from pydantic import (
 )
 from pydantic_core import PydanticCustomError
 
-from nipo.rules.names import MAX_NAME_LENGTH, normalize_name
+from nipo.rules.names import MAX_NAME_LENGTH, normalize_name, remove_invisible_characters
 
 _DATE_PATTERN = r"^\d{4}-\d{2}-\d{2}$"
 _TIME_PATTERN = r"^([01]\d|2[0-3]):[0-5]\d$"
@@ -38,6 +38,10 @@ def _normalize_text(value: object) -> object:
     return unicodedata.normalize("NFC", value.strip()) if isinstance(value, str) else value
 
 
+def _normalize_name_input(value: object) -> object:
+    return _normalize_text(remove_invisible_characters(value)) if isinstance(value, str) else value
+
+
 def _reject_control_characters(text: str) -> str:
     if _CONTROL_CHARACTER.search(text):
         raise PydanticCustomError("text_invalid", "value contains a control character")
@@ -51,7 +55,7 @@ PRINTABLE = AfterValidator(_reject_control_characters)
 Name = Annotated[
     str,
     StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH),
-    NORMALIZED,
+    BeforeValidator(_normalize_name_input),
     PRINTABLE,
     AfterValidator(normalize_name),
 ]

@@ -1,9 +1,11 @@
 """Receives an uploaded roll and decides its outcome."""
 
 from datetime import date
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
+from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_now, get_today
@@ -38,9 +40,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     slot, member = load_for_write(caller, TimetableSlot, upload.slot_id, Role.ADMIN, Role.TEACHER)
 
     # Precedes validation: a retry is a duplicate even if its lesson has since become invalid.
-    stored_submission = db.session.scalar(
-        _SELECT_BY_CLIENT_ID, {"school_id": slot.school_id, "client_id": upload.client_id}
-    )
+    stored_submission = _find_submission(slot.school_id, upload.client_id)
     if stored_submission is not None:
         stored_slot = get_entity(TimetableSlot, stored_submission.slot_id)
         lesson = load_lesson(member.school, stored_slot, stored_submission.date)
@@ -63,6 +63,12 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     publish_change(slot.school_id, Topic.ROLLS, pupil_ids=changed_pupil_ids, class_id=slot.class_id)
 
     return _build_result(submission, UploadOutcome(submission.outcome), lesson, upload)
+
+
+# A teacher reads only their own submissions, but client_id is unique in the whole school.
+@bypass_row_policies()
+def _find_submission(school_id: UUID, client_id: UUID) -> RollSubmission | None:
+    return db.session.scalar(_SELECT_BY_CLIENT_ID, {"school_id": school_id, "client_id": client_id})
 
 
 def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:

@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from nipo.queries import dashboard as dashboard_queries
-from nipo.schemas.dashboard import ClassDayPage, DashboardQuery, DashboardResponse
+from nipo.schemas.dashboard import ClassDayPage, ClassDayQuery, DashboardQuery, DashboardResponse
 from nipo.views.authentication import get_caller
 
 blueprint = APIBlueprint("dashboard", __name__)
@@ -15,7 +15,7 @@ def get_dashboard(query_data: DashboardQuery) -> DashboardResponse:
 
 
 @blueprint.get("/dashboard/classes")
-@blueprint.input(DashboardQuery, location="query")
+@blueprint.input(ClassDayQuery, location="query")
 @blueprint.output(ClassDayPage)
-def list_class_days(query_data: DashboardQuery) -> ClassDayPage:
+def list_class_days(query_data: ClassDayQuery) -> ClassDayPage:
     return dashboard_queries.list_class_days(get_caller(), query_data)

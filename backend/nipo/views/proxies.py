@@ -22,7 +22,7 @@ class TrustedProxyFix:
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         # A dual-stack listener prefixes IPv4 peers, and a Unix socket's peer has no address.
-        peer_address = ip_address(environ["REMOTE_ADDR"].removeprefix("::ffff:") or "127.0.0.1")
-        if peer_address in self._trusted_network:
+        peer_address = environ.get("REMOTE_ADDR", "").removeprefix("::ffff:") or "127.0.0.1"
+        if ip_address(peer_address) in self._trusted_network:
             return self._proxied_app(environ, start_response)
         return self._direct_app(environ, start_response)

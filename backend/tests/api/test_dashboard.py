@@ -43,6 +43,17 @@ def test_dashboard_has_no_rate_before_the_days_first_roll(admin_client, pupil, s
     assert admin_client.get("/dashboard").json["attendance_rate"] is None
 
 
+def test_dashboard_leads_to_the_last_day_with_a_roll(admin_client, pupil, slot):
+    last_week = TODAY - timedelta(weeks=1)
+    create_roll(slot, TODAY - timedelta(weeks=2))
+    create_roll(slot, last_week, absent=[pupil])
+
+    last_roll_date = admin_client.get("/dashboard").json["last_roll_date"]
+    page = admin_client.get(f"/dashboard/classes?date={last_roll_date}").json
+
+    assert (page["date"], page["items"][0]["absent_pupil_count"]) == (str(last_week), 1)
+
+
 def test_dashboard_counts_a_pupil_absent_from_two_lessons_once(
     admin_client, class_group, teacher, pupil, slot
 ):

@@ -236,3 +236,15 @@ def test_list_pupils_filters_withdrawals(
     withdraw_pupil(admin_client, create_pupil(class_group, "Coumba", "Ba"), date(2026, 12, 1))
 
     assert list_first_names(admin_client, filter=pupil_filter) == expected_names
+
+
+def test_update_pupil_removes_the_invisible_characters_of_a_pasted_name(admin_client, pupil):
+    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": "\u200e Awa\u200b"})
+
+    assert response.json["first_name"] == "Awa"
+
+
+def test_update_pupil_returns_422_for_an_invisible_name(admin_client, pupil):
+    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": "\u200b"})
+
+    assert response.status_code == 422

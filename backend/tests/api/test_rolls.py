@@ -201,3 +201,14 @@ def test_retry_reports_the_skipped_pupils_again(teacher_client, slot, class_grou
     result = teacher_client.put("/rolls", json=payload).json
 
     assert (result["outcome"], result["skipped_pupil_ids"]) == ("duplicate", [str(new_pupil.id)])
+
+
+def test_client_id_of_another_members_submission_is_a_duplicate(
+    admin_client, teacher_client, slot, pupil
+):
+    client_id = submit_roll(admin_client, slot, [pupil], absent=[pupil]).json["client_id"]
+
+    response = submit_roll(teacher_client, slot, [pupil], client_id=client_id)
+
+    assert response.json["outcome"] == "duplicate"
+    assert read_statuses(teacher_client, slot, [pupil]) == ["absent"]

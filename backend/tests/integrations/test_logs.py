@@ -20,6 +20,7 @@ logger = logging.getLogger("library")
         ("logger.error('row %d: %r', 3, name)", "row %d: %r"),
         ("logger.error('%(error)s', {'error': KeyError(name)})", "%(error)s"),
         ("logger.error(KeyError(name))", "KeyError"),
+        ("logging.getLogger('gunicorn.error').error('%s', name, exc_info=OSError())", "%s"),
         ("warnings.warn(name)", "UserWarning at <string>:7"),
         ("threading.Thread(target=int, args=[name]).start()", "uncaught exception in a thread"),
     ],

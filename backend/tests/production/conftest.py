@@ -4,17 +4,13 @@ import httpx
 import pytest
 
 from nipo.integrations.clock import read_system_clock
-from nipo.integrations.task_queue import BROKER_TIMEOUT_SECONDS
 from nipo.rules.periods import get_week_range
 from nipo_dev.smtp_server import start_smtp_server
 from tests.support import factories
 from tests.support.deployment import create_deployment
 from tests.support.load import build_headers, create_token
-from tests.support.network import TIMEOUT_SECONDS, serve_gateway
+from tests.support.network import SHORT_TIMEOUT_SECONDS, TIMEOUT_SECONDS, serve_gateway
 from tests.support.rolls import build_roll_payload
-
-# A roll that waited for the broker or the gateway would exceed this.
-ROLL_TIMEOUT_SECONDS = BROKER_TIMEOUT_SECONDS - 0.5
 
 
 @pytest.fixture(scope="session")
@@ -81,7 +77,7 @@ def submit_absence(school, class_group, teacher, admin_token, http):
             f"{server_url}/rolls",
             json=build_roll_payload(slot, [pupil], monday, absent=[pupil]),
             headers=build_headers(admin_token),
-            timeout=ROLL_TIMEOUT_SECONDS,
+            timeout=SHORT_TIMEOUT_SECONDS,
         ).raise_for_status()
 
     return submit_roll

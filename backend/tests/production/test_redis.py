@@ -8,10 +8,10 @@ from celery import Celery
 
 from nipo.integrations.task_queue import publish_send_tasks
 from nipo.models import Notification
-from tests.production.conftest import ROLL_TIMEOUT_SECONDS
 from tests.support.factories import list_rows
 from tests.support.load import build_headers, run_simultaneously
 from tests.support.network import (
+    SHORT_TIMEOUT_SECONDS,
     authenticate_socket,
     open_socket,
     receive_event,
@@ -34,7 +34,7 @@ def redis(tmp_path):
 def request_code(http):
     def post_code_request(server_url, email):
         url = f"{server_url}/auth/code"
-        return http.post(url, json={"email": email}, timeout=ROLL_TIMEOUT_SECONDS).status_code
+        return http.post(url, json={"email": email}, timeout=SHORT_TIMEOUT_SECONDS).status_code
 
     return post_code_request
 

@@ -12,7 +12,11 @@ import websocket
 from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
+from nipo.integrations.task_queue import BROKER_TIMEOUT_SECONDS
+
 TIMEOUT_SECONDS = 60
+# A request that waited for the broker or the gateway would exceed this.
+SHORT_TIMEOUT_SECONDS = BROKER_TIMEOUT_SECONDS - 0.5
 POLL_INTERVAL_SECONDS = 0.02
 PING_PACKET = "2"
 PONG_PACKET = "3"

@@ -21,6 +21,7 @@ def main() -> None:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000, help="0 selects a free port")
     parser.add_argument("--in-memory", action="store_true", help="keep no data after exit")
+    parser.add_argument("--data-directory", type=Path, default=DATA_DIRECTORY)
     parser.add_argument("--demo", action="store_true", help="seed an empty database")
     parser.add_argument("--now", type=datetime.fromisoformat, help="fix the clock (ISO 8601)")
     arguments = parser.parse_args()
@@ -28,7 +29,7 @@ def main() -> None:
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     clock: Clock = FixedClock(arguments.now) if arguments.now else read_system_clock
     with TemporaryDirectory() as temporary_directory:
-        data_directory = Path(temporary_directory) if arguments.in_memory else DATA_DIRECTORY
+        data_directory = Path(temporary_directory) if arguments.in_memory else arguments.data_directory.resolve()
         api, wsgi_app = create_dev_app(data_directory, clock, in_memory=arguments.in_memory)
         if arguments.demo:
             with api.app_context():

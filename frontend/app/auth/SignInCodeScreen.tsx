@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { Button, CodeField, FormScreen, IconCircle, Text } from '@/components/ui';
+import { SignInIntroduction } from '@/components/auth/SignInIntroduction';
+import { Button, CodeField, FormScreen } from '@/components/ui';
 import { useRequestSignInCode, useSignIn } from '@/hooks/auth/useSignIn';
 import { useForm } from '@/hooks/useForm';
 import { showToast } from '@/stores/toastStore';
@@ -30,10 +31,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
       submitLabel={t('auth.signIn')}
       confirmsDiscard={false}
     >
-      <IconCircle name="mail-unread" size={56} />
-      <Text color="muted">{t('auth.codeIntroduction', { email })}</Text>
+      <SignInIntroduction icon="mail-unread" message={t('auth.codeIntroduction', { email })} />
       <CodeField
         label={t('auth.codeLabel')}
+        hint={t('auth.codeHint')}
         autoComplete="one-time-code"
         autoFocus
         inputMode="numeric"

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { FormScreen, IconCircle, Text, TextField } from '@/components/ui';
+import { SignInIntroduction } from '@/components/auth/SignInIntroduction';
+import { FormScreen, TextField } from '@/components/ui';
 import { useRequestSignInCode } from '@/hooks/auth/useSignIn';
 import { useForm } from '@/hooks/useForm';
 import { object, string } from '@/utils/validation';
@@ -27,8 +28,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
       submitLabel={t('auth.sendCode')}
       confirmsDiscard={false}
     >
-      <IconCircle name="mail" size={56} />
-      <Text color="muted">{t('auth.emailIntroduction')}</Text>
+      <SignInIntroduction icon="mail" message={t('auth.emailIntroduction')} />
       <TextField
         label={t('auth.emailLabel')}
         autoCapitalize="none"

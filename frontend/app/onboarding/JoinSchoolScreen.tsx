@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { AccountMenuButton } from '@/components/settings/AccountMenuButton';
-import { CodeField, FormScreen, IconCircle, ListRow, TextField } from '@/components/ui';
+import { CodeField, FormScreen, IconCircle, ListRow, Text, TextField } from '@/components/ui';
 import { useJoinSchoolForm } from '@/hooks/auth/useOnboardingForms';
 import { useAccount } from '@/hooks/useMembership';
 
@@ -41,6 +42,11 @@ export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'
         onSubmit={form.submit}
         {...form.bindField('phone')}
       />
+      <View className="flex-row items-center gap-3">
+        <View className="h-px flex-1 bg-outline" />
+        <Text variant="secondary">{t('auth.join.alternative')}</Text>
+        <View className="h-px flex-1 bg-outline" />
+      </View>
       <ListRow
         isOutlined
         title={t('auth.join.createTitle')}

@@ -14,8 +14,10 @@ import {
   Text,
 } from '@/components/ui';
 import { useChildren } from '@/hooks/parents/useChildren';
+import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useMembership } from '@/hooks/useMembership';
 import { formatSyncTime } from '@/utils/formatDates';
+import { getGreetingName } from '@/utils/names';
 
 const SKELETON = (
   <>
@@ -29,14 +31,16 @@ export function ParentHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const { display_name, school } = useMembership();
   const query = useChildren();
+  const isServerUnreachable = useIsServerUnreachable(query.error);
 
   return (
     <TabScreen
-      title={display_name}
+      title={getGreetingName(display_name)}
       subtitle={t('parents.greeting')}
       action={
-        query.data && (
-          <Text variant="caption" className="max-w-20 text-right">
+        query.data &&
+        !isServerUnreachable && (
+          <Text variant="caption" className="max-w-28 text-right">
             {t('common.lastSync', { time: formatSyncTime(query.dataUpdatedAt) })}
           </Text>
         )

@@ -42,8 +42,8 @@ export function ClassMenuButton({
       onPress: () => setIsRegisterOpen(true),
     },
     {
-      icon: 'call',
-      label: t('classes.actions.unreachableFamilies'),
+      icon: 'notifications-off',
+      label: t('members.unreachable.title'),
       isHidden: !hasPupils,
       onPress: () => navigation.navigate('UnreachableFamilies', { classId }),
     },

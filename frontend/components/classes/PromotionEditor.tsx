@@ -9,6 +9,8 @@ import {
   Button,
   Divider,
   ListRow,
+  Metric,
+  MetricRow,
   OptionSheet,
   ScreenFooter,
   ScreenList,
@@ -21,15 +23,14 @@ import {
 import type { ClassWithPupils } from '@/hooks/classes/useClassWithPupils';
 import {
   type ClassOutcome,
-  isExitReason,
   type PromotionForm,
   type PupilDecision,
   type PupilOutcome,
   usePromotionForm,
 } from '@/hooks/classes/usePromotionForm';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { i18n } from '@/i18n';
 import type { ClassGroup } from '@/services/api/generated';
+import { formatNumber } from '@/utils/formatNumbers';
 import { formatFullName, formatRegisterName } from '@/utils/names';
 import { EXIT_REASONS } from '@/utils/pupilValues';
 
@@ -37,6 +38,7 @@ import { NextYearClassField } from './NextYearClassField';
 
 const CLASS_OUTCOMES: ClassOutcome[] = ['promotion', 'graduation'];
 const PUPIL_OUTCOMES: PupilOutcome[] = ['promotion', 'repetition', ...EXIT_REASONS];
+const COUNT_KEYS = ['promotion', 'repetition', 'withdrawal'] as const;
 const OUTCOME_TONES: Record<PupilOutcome, Tone> = {
   promotion: 'success',
   repetition: 'warning',
@@ -46,10 +48,20 @@ const OUTCOME_TONES: Record<PupilOutcome, Tone> = {
   other: 'muted',
 };
 
-function formatOutcome(outcome: PupilOutcome): string {
-  return isExitReason(outcome)
-    ? i18n.t(`pupils.exitReasons.${outcome}`)
-    : i18n.t(`classes.newYear.outcomes.${outcome}`);
+function OutcomeCounts({ counts }: Pick<PromotionForm, 'counts'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MetricRow>
+      {COUNT_KEYS.map((key) => (
+        <Metric
+          key={key}
+          value={formatNumber(counts[key])}
+          label={t(`classes.newYear.counts.${key}`)}
+          color={counts[key] > 0 ? 'foreground' : 'muted'}
+        />
+      ))}
+    </MetricRow>
+  );
 }
 
 interface TargetClassSheetProps extends Pick<PromotionForm, 'form' | 'counts'> {
@@ -67,9 +79,7 @@ function TargetClassSheet({
   const { name, level, year } = classGroup;
   return (
     <Sheet title={t('classes.newYear.confirmTitle', { name })} onClose={onClose}>
-      <Text variant="secondary" className="text-center">
-        {t('classes.newYear.summary', counts)}
-      </Text>
+      <OutcomeCounts counts={counts} />
       {counts.promotion > 0 && (
         <NextYearClassField
           label={t('classes.newYear.nextClass')}
@@ -105,7 +115,7 @@ export function PromotionEditor({ classGroup, enrolledPupils }: ClassWithPupils)
   useDiscardConfirmation(promotion.isDirty && !promotion.form.isSubmitting);
 
   const header = (
-    <View className="pb-1">
+    <View className="gap-3 pb-1">
       <SegmentedField
         label={t('classes.newYear.classOutcome')}
         options={CLASS_OUTCOMES.map((value) => ({
@@ -115,7 +125,8 @@ export function PromotionEditor({ classGroup, enrolledPupils }: ClassWithPupils)
         value={promotion.classOutcome}
         onChange={promotion.setClassOutcome}
       />
-      <View className="pt-4">
+      <OutcomeCounts counts={promotion.counts} />
+      <View>
         <SectionHeader title={t('classes.newYear.pupilsTitle')} />
         <Text variant="secondary">{t('classes.newYear.pupilsHint')}</Text>
       </View>
@@ -132,7 +143,10 @@ export function PromotionEditor({ classGroup, enrolledPupils }: ClassWithPupils)
             title={formatRegisterName(item.pupil)}
             leading={<Avatar name={formatRegisterName(item.pupil)} />}
             trailing={
-              <Badge label={formatOutcome(item.outcome)} tone={OUTCOME_TONES[item.outcome]} />
+              <Badge
+                label={t(`classes.newYear.outcomes.${item.outcome}`)}
+                tone={OUTCOME_TONES[item.outcome]}
+              />
             }
             onPress={() => setEditedDecision(item)}
           />
@@ -141,15 +155,15 @@ export function PromotionEditor({ classGroup, enrolledPupils }: ClassWithPupils)
         ListHeaderComponent={header}
       />
       <ScreenFooter>
-        <Text variant="secondary" className="text-center">
-          {t('classes.newYear.summary', promotion.counts)}
-        </Text>
         <Button label={t('common.continue')} onPress={() => setIsConfirming(true)} />
       </ScreenFooter>
       {editedDecision && (
         <OptionSheet
           title={formatFullName(editedDecision.pupil)}
-          options={PUPIL_OUTCOMES.map((value) => ({ value, label: formatOutcome(value) }))}
+          options={PUPIL_OUTCOMES.map((value) => ({
+            value,
+            label: t(`classes.newYear.outcomes.${value}`),
+          }))}
           value={editedDecision.outcome}
           onChange={(outcome) => promotion.setPupilOutcome(editedDecision.pupil.id, outcome)}
           onClose={() => setEditedDecision(null)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, TextField } from '@/components/ui';
+import { Chip, TextField } from '@/components/ui';
 import type { FieldBinding } from '@/hooks/useForm';
 import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/excuses';
 
@@ -30,7 +30,7 @@ export function ExcuseNoteField({
         {...binding}
       />
       {showsSuggestions && (
-        <ChipRow>
+        <View className="flex-row flex-wrap gap-x-2">
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -40,7 +40,7 @@ export function ExcuseNoteField({
               onPress={() => onChange(suggestion)}
             />
           ))}
-        </ChipRow>
+        </View>
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, Text } from '@/components/ui';
+import { Badge, Button, Card, ListRow } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { DeletionRequest } from '@/services/api/generated';
@@ -35,12 +35,12 @@ export function DeletionRequestCard({
 
   return (
     <Card shape="row" className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <MemberAvatar member={request} />
-        <View className="flex-1">
-          <Text variant="row">{name}</Text>
-          <Text variant="secondary">{`${t(`common.role.${request.role}`)} · ${requestedText}`}</Text>
-        </View>
+      <View className="-my-3">
+        <ListRow
+          title={name}
+          subtitle={`${t(`common.role.${request.role}`)} · ${requestedText}`}
+          leading={<MemberAvatar member={request} />}
+        />
       </View>
       <Badge
         icon="time"

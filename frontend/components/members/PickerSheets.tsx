@@ -110,7 +110,7 @@ export function PupilPickerSheet(props: PickerProps<Pupil>): ReactElement {
     <PickerSheet
       {...props}
       title={t('members.children.pickerTitle')}
-      searchLabel={t('members.children.search')}
+      searchLabel={t('pupils.find')}
       emptyMessage={t('members.children.noPupils')}
       search={search}
       query={query}

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Button,
@@ -72,8 +73,10 @@ export function SmsParentsSheet({
             </Text>
             {shared_phones.length > 0 && (
               <>
-                <SectionHeader title={t('members.smsParents.sharedTitle')} />
-                <Text variant="secondary">{t('members.smsParents.sharedMessage')}</Text>
+                <View>
+                  <SectionHeader title={t('members.smsParents.sharedTitle')} />
+                  <Text variant="secondary">{t('members.smsParents.sharedMessage')}</Text>
+                </View>
                 <RowGroup>
                   {shared_phones.map((group) => (
                     <CheckRow

@@ -1,25 +1,45 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle, SwitchRow } from '@/components/ui';
+import { IconCircle, ListRow, SwitchRow } from '@/components/ui';
 import { type Member, updateMemberMutation } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 
+import { ProfileSheet } from './ProfileSheet';
+
+/** Asks for a phone number instead while the member has none. */
 export function SmsSwitchRow({
   member,
 }: {
-  member: Pick<Member, 'id' | 'phone' | 'sms_enabled'>;
+  member: Pick<Member, 'id' | 'display_name' | 'phone' | 'sms_enabled'>;
 }): ReactElement {
   const { t } = useTranslation();
   const update = useMutation({ ...updateMemberMutation(), onSuccess: waitForRefetch });
   const isEnabled = Boolean((update.isPending ? update.variables.body : member)?.sms_enabled);
-  const enabledStatus = member.phone === null ? 'needsPhone' : 'enabled';
+  const [isAddingPhone, setIsAddingPhone] = useState(false);
+  const title = t('members.sms.title');
+
+  if (member.phone === null) {
+    return (
+      <>
+        <ListRow
+          title={title}
+          subtitle={t('members.sms.needsPhone')}
+          leading={<IconCircle name="chatbubble" tone="warning" />}
+          onPress={() => setIsAddingPhone(true)}
+        />
+        {isAddingPhone && (
+          <ProfileSheet title={title} member={member} onClose={() => setIsAddingPhone(false)} />
+        )}
+      </>
+    );
+  }
 
   return (
     <SwitchRow
-      title={t('members.sms.title')}
-      subtitle={t(`members.sms.${isEnabled ? enabledStatus : 'disabled'}`)}
+      title={title}
+      subtitle={t(isEnabled ? 'members.sms.enabled' : 'members.sms.disabled')}
       leading={<IconCircle name="chatbubble" />}
       value={isEnabled}
       onChange={(value) =>

@@ -31,7 +31,7 @@ export function ChildCard({
   onExplain,
 }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
-  const alertTitles = child.open_alert_kinds.map((kind) => `${t(`parents.alertKind.${kind}`)}.`);
+  const alertTitles = child.open_alert_kinds.map((kind) => `${t(`alerts.kind.${kind}`)}.`);
   const hasAlert = alertTitles.length > 0;
   const unexcusedDate = child.week_days
     .filter(({ status }) => status === 'absent' || status === 'partly_absent')

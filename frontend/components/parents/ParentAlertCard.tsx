@@ -33,8 +33,8 @@ export function ParentAlertCard({ alert, onOpenPupil }: ParentAlertCardProps): R
     <Card shape="row" className="gap-3">
       <View className="-my-3">
         <ListRow
-          title={t(`parents.alertKind.${alert.kind}`)}
-          subtitle={`${alert.pupil.first_name} · ${formatRelativeDate(alert.opened_date, today)}`}
+          title={t(`alerts.kind.${alert.kind}`)}
+          subtitle={formatRelativeDate(alert.opened_date, today)}
           leading={<Avatar name={formatFullName(alert.pupil)} />}
         />
       </View>

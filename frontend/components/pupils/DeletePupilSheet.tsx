@@ -23,7 +23,7 @@ export function DeletePupilSheet({
 
   if (isWithdrawing) return <WithdrawalSheet pupil={pupil} onClose={onClose} />;
   return (
-    <Sheet title={t('pupils.deletion.title', { name: formatFullName(pupil) })} onClose={onClose}>
+    <Sheet title={t('pupils.deletion.title')} subtitle={formatFullName(pupil)} onClose={onClose}>
       <Notice icon="warning" tone="danger" message={t('pupils.deletion.message')} />
       {!pupil.withdrawn && (
         <>

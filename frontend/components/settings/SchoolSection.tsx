@@ -6,15 +6,20 @@ import { IconCircle, ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import { useQueuedRollCount } from '@/hooks/sync/useQueuedRollCount';
 import { useMembership } from '@/hooks/useMembership';
 
-const ADMIN_LINKS = [
+const SCHOOL_LINKS = [
   { routeName: 'Members', icon: 'people' },
   { routeName: 'Calendar', icon: 'calendar' },
   { routeName: 'AlertThresholds', icon: 'options' },
   { routeName: 'SchoolDetails', icon: 'business' },
+] as const;
+
+const REVIEW_LINKS = [
   { routeName: 'RollApprovals', icon: 'checkmark-done' },
   { routeName: 'ExcuseReview', icon: 'document-text' },
   { routeName: 'DeletionRequests', icon: 'person-remove' },
 ] as const;
+
+type AdminLink = (typeof SCHOOL_LINKS | typeof REVIEW_LINKS)[number];
 
 export function SchoolSection(): ReactElement | null {
   const { t } = useTranslation();
@@ -23,20 +28,23 @@ export function SchoolSection(): ReactElement | null {
   const queuedRollCount = useQueuedRollCount();
   if (role !== 'admin' && role !== 'teacher') return null;
 
+  function renderLink({ routeName, icon }: AdminLink): ReactElement {
+    return (
+      <ListRow
+        key={routeName}
+        title={t(`settings.links.${routeName}.title`)}
+        subtitle={t(`settings.links.${routeName}.description`)}
+        leading={<IconCircle name={icon} />}
+        onPress={() => navigation.navigate(routeName)}
+      />
+    );
+  }
+
   return (
     <>
       <SectionHeader title={t('settings.sections.school')} />
       <RowGroup>
-        {role === 'admin' &&
-          ADMIN_LINKS.map(({ routeName, icon }) => (
-            <ListRow
-              key={routeName}
-              title={t(`settings.links.${routeName}.title`)}
-              subtitle={t(`settings.links.${routeName}.description`)}
-              leading={<IconCircle name={icon} />}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
+        {role === 'admin' && SCHOOL_LINKS.map(renderLink)}
         <ListRow
           title={t('settings.syncQueue')}
           subtitle={t('settings.queuedRollCount', { count: queuedRollCount })}
@@ -46,6 +54,12 @@ export function SchoolSection(): ReactElement | null {
           onPress={() => navigation.navigate('SyncQueue')}
         />
       </RowGroup>
+      {role === 'admin' && (
+        <>
+          <SectionHeader title={t('settings.sections.review')} />
+          <RowGroup>{REVIEW_LINKS.map(renderLink)}</RowGroup>
+        </>
+      )}
     </>
   );
 }

@@ -34,7 +34,7 @@ export interface PromotionForm {
   counts: Record<'promotion' | 'repetition' | 'withdrawal', number>;
 }
 
-export function isExitReason(outcome: PupilOutcome): outcome is ExitReason {
+function isExitReason(outcome: PupilOutcome): outcome is ExitReason {
   return outcome !== 'promotion' && outcome !== 'repetition';
 }
 

@@ -34,8 +34,8 @@ export const excuses = {
   toast: {
     pending: 'Your note was sent to the school.',
     accepted: 'Absence excused.',
-    declined: 'Note declined.',
-    undone: 'Excuse undone.',
+    declined: 'Note declined',
+    undone: 'Excuse undone',
   },
   state: { pending: 'Waiting', accepted: 'Accepted', declined: 'Declined', undone: 'Undone' },
   parentStateHint: {

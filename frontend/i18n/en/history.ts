@@ -1,8 +1,8 @@
 export const history = {
   title: 'Pupil',
   termRate: 'Attendance this term',
-  noRecords: 'No roll has been taken yet this term.',
-  noMissedLessons: 'No lesson missed.',
+  noRecords: 'No roll taken yet.',
+  noMissedLessons: 'No lessons missed.',
   missedLessons_one: '{{count, number}} lesson missed out of {{total}}.',
   missedLessons_other: '{{count, number}} lessons missed out of {{total}}.',
   riskReason: {

@@ -2,7 +2,7 @@ export const imports = {
   title: 'Import pupils',
   subtitle: 'Into {{className}}',
   introTitle: 'Add the whole class at once',
-  introMessage: 'Choose an Excel (.xlsx) or CSV list. You check every row before it is saved.',
+  introMessage: 'Choose an Excel (.xlsx) or CSV list. You can check every row before it is saved.',
   columnsTitle: 'Columns, in any order',
   examples: {
     last_name: 'Diallo',

@@ -10,7 +10,6 @@ export const parents = {
     missed_one: '{{count}} lesson missed this week',
     missed_other: '{{count}} lessons missed this week',
   },
-  alertKind: { repeated_absence: 'Repeated absences', low_rate: 'Low attendance' },
   schoolWantsToTalk: 'The school would like to talk with you.',
   pendingNotes_one: 'Your note awaits an answer.',
   pendingNotes_other: 'Your {{count}} notes await an answer.',
@@ -22,13 +21,13 @@ export const parents = {
       day_one: '{{name}} missed {{count}} day of school without an excuse in {{dayCount}} days.',
       day_other: '{{name}} missed {{count}} days of school without an excuse in {{dayCount}} days.',
     },
-    lowRate: '{{name}} had attended {{rate}} of the term’s lessons on that date.',
+    lowRate: 'By that date, {{name}} had attended {{rate}} of the term’s lessons.',
     support:
-      'If something makes it hard to come to school, please tell the school office. They are there to help.',
+      'If your child finds it hard to come to class, talk to the school. It is there to help.',
     resolution: {
       manual: 'Closed by the school',
       corrected: 'Absences excused or corrected',
-      withdrawn: 'Closed on leaving the school',
+      withdrawn: 'Closed when your child left',
     },
     seeAbsences: 'See the absences',
     empty: {

@@ -25,7 +25,8 @@ export const pupils = {
       dropouts: 'Pupils who dropped out this term and have not come back.',
       withdrawn: 'Pupils who left the school, for any reason.',
     },
-    emptyTitle: 'Nobody on this list',
+    emptyTitle: 'No pupils yet',
+    emptyMessage: 'Pupils appear here once they are added to a class.',
   },
   form: {
     createTitle: 'New pupil',
@@ -60,18 +61,18 @@ export const pupils = {
     description: 'Dropout, transfer or graduation',
     reason: 'Reason',
     date: 'Leaving date',
-    hint: 'From this day the pupil is on no roll. Alerts are resolved and the history is kept.',
+    hint: 'From this day the pupil is no longer on the roll. Alerts are resolved and the history is kept.',
     submit: 'Withdraw',
     done: '{{name}} withdrawn',
   },
   reenrollment: {
     title: 'Re-enrol',
     date: 'First day back',
-    hint: 'To cancel a withdrawal made by mistake, choose {{date}}.',
+    hint: 'To undo a withdrawal made by mistake, choose {{date}}.',
   },
   deletion: {
     action: 'Delete pupil',
-    title: 'Delete {{name}}?',
+    title: 'Delete this pupil?',
     message:
       'This erases the pupil with every attendance record, excuse and alert, and changes the class’s past figures. It cannot be undone.',
     withdrawalHint: 'If the pupil has left the school, a withdrawal keeps the history.',

@@ -1,7 +1,12 @@
 export const settings = {
   profileTitle: 'Your profile',
   editProfile: 'Edit your profile',
-  sections: { school: 'School', preferences: 'Preferences', account: 'Account' },
+  sections: {
+    school: 'School',
+    review: 'To review',
+    preferences: 'Preferences',
+    account: 'Account',
+  },
   links: {
     Members: { title: 'Members', description: 'Staff, parents and invites' },
     Calendar: { title: 'Calendar', description: 'Terms and holidays' },
@@ -29,14 +34,14 @@ export const settings = {
     city: 'City',
     timezone: 'Time zone',
     timezoneHint: 'Choose a city that has the same time as the school.',
-    language: 'Language of SMS',
+    language: 'SMS language',
     languageHint: 'For parents who do not use the app.',
-    saved: 'School details saved.',
+    saved: 'School details saved',
   },
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message: 'To sign in again, you will need a network and a code sent by email.',
+    message: 'To sign in again, you will need a connection and a code sent by email.',
     queuedMessage:
       'Unsent rolls stay on this phone. The school gets them only when you sign in here again.',
   },

@@ -17,7 +17,7 @@ export const excuses: typeof english.excuses = {
       submit: 'Envoyer à l’école',
     },
     scopeLabel: 'Durée de l’absence',
-    scope: { lesson: 'Un cours', day: 'Un jour', range: 'Une période' },
+    scope: { lesson: 'Cours', day: 'Journée', range: 'Période' },
     date: 'Date',
     startDate: 'Premier jour',
     endDate: 'Dernier jour',
@@ -35,9 +35,9 @@ export const excuses: typeof english.excuses = {
   },
   toast: {
     pending: 'Votre mot a été envoyé à l’école.',
-    accepted: 'Absence justifiée.',
-    declined: 'Mot refusé.',
-    undone: 'Justification annulée.',
+    accepted: 'Absence justifiée',
+    declined: 'Mot refusé',
+    undone: 'Justification annulée',
   },
   state: { pending: 'En attente', accepted: 'Accepté', declined: 'Refusé', undone: 'Annulé' },
   parentStateHint: {
@@ -55,11 +55,11 @@ export const excuses: typeof english.excuses = {
   acceptAgain: 'Justifier finalement',
   decline: 'Refuser',
   undo: 'Annuler la justification',
-  keep: 'La garder',
+  keep: 'La conserver',
   undoTitle: 'Annuler cette justification ?',
   undoMessage: 'Elle porte sur plusieurs jours ({{dates}}) et n’en couvrira plus aucun.',
   sectionTitle: 'Mots et justifications',
-  reviewTitle: 'Mots d’absence',
+  reviewTitle: 'Mots d’excuse',
   reviewTabs: { pending: 'À traiter', decided: 'Traités' },
   empty: {
     pending: {

@@ -5,7 +5,7 @@ export const imports: typeof english.imports = {
   subtitle: 'En {{className}}',
   introTitle: 'Toute la classe en une fois',
   introMessage:
-    'Choisissez une liste Excel (.xlsx) ou CSV. Vous vérifiez chaque ligne avant l’enregistrement.',
+    'Choisissez une liste Excel (.xlsx) ou CSV. Vous vérifierez chaque ligne avant d’importer.',
   columnsTitle: 'Colonnes (ordre libre)',
   examples: {
     last_name: 'Diallo',
@@ -32,7 +32,7 @@ export const imports: typeof english.imports = {
   },
   dateOrder: {
     label: 'Les dates peuvent se lire de deux façons',
-    hint: 'Vérifiez une date de naissance ci-dessous et changez si elle est fausse.',
+    hint: 'Vérifiez une date de naissance ci-dessous et changez d’ordre si elle est fausse.',
     day_first: 'Jour d’abord',
     month_first: 'Mois d’abord',
   },
@@ -48,8 +48,8 @@ export const imports: typeof english.imports = {
     value_missing: 'La case « {{field}} » est vide.',
     name_too_long: 'La case « {{field}} » dépasse 60 caractères.',
     name_invalid: '« {{value}} » n’est pas un nom.',
-    gender_invalid: 'Le sexe indiqué est « {{value}} ». Mettez F ou M.',
-    gender_ambiguous: '« {{value}} » peut signifier garçon ou girl. Mettez F ou M.',
+    gender_invalid: 'Sexe « {{value}} » : indiquez F ou M.',
+    gender_ambiguous: '« {{value}} » est ambigu (garçon ou girl) : indiquez F ou M.',
     date_invalid: '« {{value}} » n’est pas une date valide.',
     age_out_of_range: 'Naissance « {{value}} » : l’élève doit avoir entre 9 et 25 ans.',
     phone_invalid: '« {{value}} » n’est pas un numéro valide.',

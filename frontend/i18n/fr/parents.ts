@@ -2,8 +2,9 @@ import type * as english from '../en/parents';
 
 export const parents: typeof english.parents = {
   greeting: 'Bonjour,',
-  noChildrenTitle: 'Aucun enfant n’est encore lié à votre compte',
-  noChildrenMessage: 'Demandez à l’administration ({{school}}) d’y ajouter votre enfant.',
+  noChildrenTitle: 'Aucun enfant rattaché',
+  noChildrenMessage:
+    'Demandez à l’administration ({{school}}) de rattacher votre enfant à votre compte.',
   checkAgain: 'Vérifier à nouveau',
   week: {
     withdrawn: 'A quitté l’école',
@@ -12,7 +13,6 @@ export const parents: typeof english.parents = {
     missed_one: '{{count}} cours manqué cette semaine',
     missed_other: '{{count}} cours manqués cette semaine',
   },
-  alertKind: { repeated_absence: 'Absences répétées', low_rate: 'Faible assiduité' },
   schoolWantsToTalk: 'L’école souhaite vous parler.',
   pendingNotes_one: 'Votre mot attend une réponse.',
   pendingNotes_other: 'Vos {{count}} mots attendent une réponse.',
@@ -30,7 +30,7 @@ export const parents: typeof english.parents = {
     resolution: {
       manual: 'Clôturée par l’école',
       corrected: 'Absences justifiées ou corrigées',
-      withdrawn: 'Clôturée au départ de l’école',
+      withdrawn: 'Clôturée au départ de l’enfant',
     },
     seeAbsences: 'Voir ses absences',
     empty: {

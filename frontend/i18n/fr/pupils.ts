@@ -1,7 +1,7 @@
 import type * as english from '../en/pupils';
 
 export const pupils: typeof english.pupils = {
-  find: 'Trouver un élève',
+  find: 'Chercher un élève',
   age: '{{age}} ans',
   newPupil: { F: 'Nouvelle', M: 'Nouveau' },
   leftOn: { F: 'Partie le {{date}}', M: 'Parti le {{date}}' },
@@ -27,7 +27,8 @@ export const pupils: typeof english.pupils = {
       dropouts: 'Élèves qui ont abandonné ce trimestre et ne sont pas revenus.',
       withdrawn: 'Élèves qui ont quitté l’école, quel qu’en soit le motif.',
     },
-    emptyTitle: 'Personne dans cette liste',
+    emptyTitle: 'Aucun élève pour l’instant',
+    emptyMessage: 'Les élèves s’affichent ici dès leur inscription dans une classe.',
   },
   form: {
     createTitle: 'Nouvel élève',
@@ -37,7 +38,8 @@ export const pupils: typeof english.pupils = {
     gender: 'Sexe',
     birthDate: 'Date de naissance',
     parentPhone: 'Téléphone du parent',
-    phoneHint: 'Les alertes vont aux parents de l’onglet Famille. Changez-y aussi leur numéro.',
+    phoneHint:
+      'Les alertes vont aux parents de l’onglet Famille. Pensez à y modifier aussi leur numéro.',
     moveHint: 'L’élève rejoint cette classe dès aujourd’hui.',
     saveAndAddAnother: 'Enregistrer et saisir le suivant',
     saved: 'Fiche enregistrée : {{name}}',
@@ -46,7 +48,7 @@ export const pupils: typeof english.pupils = {
   move: {
     title: 'Changer de classe',
     message:
-      'Les appels passés restent en {{className}}. Le taux d’assiduité et les alertes suivent l’élève.',
+      'Les appels passés restent en {{className}}. Le taux de présence et les alertes suivent l’élève.',
     newClass: 'Nouvelle classe',
     noOtherClass: 'L’école n’a pas d’autre classe. Ajoutez-en d’abord une dans Classes.',
     submit: 'Changer de classe',
@@ -74,9 +76,9 @@ export const pupils: typeof english.pupils = {
   },
   deletion: {
     action: 'Supprimer la fiche',
-    title: 'Supprimer la fiche « {{name}} » ?',
+    title: 'Supprimer cette fiche ?',
     message:
-      'La fiche sera définitivement effacée avec ses présences, justificatifs et alertes. Les chiffres passés de la classe changeront.',
+      'La fiche sera définitivement effacée avec ses présences, justifications et alertes. Les chiffres passés de la classe changeront.',
     withdrawalHint: 'Si l’élève a quitté l’école, déclarez son départ pour garder son historique.',
     withdrawInstead: 'Déclarer plutôt un départ',
     confirm: 'Supprimer définitivement',

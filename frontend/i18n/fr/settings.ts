@@ -3,7 +3,7 @@ import type * as english from '../en/settings';
 export const settings: typeof english.settings = {
   profileTitle: 'Votre profil',
   editProfile: 'Modifier votre profil',
-  sections: { school: 'École', preferences: 'Préférences', account: 'Compte' },
+  sections: { school: 'École', review: 'À traiter', preferences: 'Préférences', account: 'Compte' },
   links: {
     Members: { title: 'Membres', description: 'Personnel, parents, invitations' },
     Calendar: { title: 'Calendrier', description: 'Trimestres et congés' },
@@ -11,7 +11,7 @@ export const settings: typeof english.settings = {
     SchoolDetails: { title: 'Fiche de l’école', description: 'Nom, ville et langue' },
     RollApprovals: { title: 'Appels à valider', description: 'Tardifs ou en conflit' },
     ExcuseReview: { title: 'Mots d’excuse', description: 'Envoyés par les parents' },
-    DeletionRequests: { title: 'Demandes de suppression', description: 'À traiter sous 30 jours' },
+    DeletionRequests: { title: 'Données à supprimer', description: 'Sur demande, sous 30 jours' },
   },
   syncQueue: 'Appels sur ce téléphone',
   queuedRollCount_zero: 'Aucun envoi en attente',
@@ -21,8 +21,8 @@ export const settings: typeof english.settings = {
   theme: 'Apparence',
   themes: { system: 'Comme le téléphone', light: 'Claire', dark: 'Sombre' },
   switchMembership: 'Changer d’école ou de rôle',
-  joinAnother: 'Rejoindre ou créer une école',
-  joinAnotherDescription: 'Ou ajouter un enfant, un rôle',
+  joinAnother: 'Ajouter une école',
+  joinAnotherDescription: 'Ou un enfant, ou un autre rôle',
   version: 'Nipo {{version}}',
   school: {
     title: 'Fiche de l’école',
@@ -33,7 +33,7 @@ export const settings: typeof english.settings = {
     timezoneHint: 'Choisissez une ville à la même heure que l’école.',
     language: 'Langue des SMS',
     languageHint: 'Pour les parents qui n’utilisent pas l’application.',
-    saved: 'Fiche de l’école enregistrée.',
+    saved: 'Fiche de l’école enregistrée',
   },
   signOut: {
     label: 'Se déconnecter',
@@ -50,17 +50,18 @@ export const settings: typeof english.settings = {
         description: 'Vous ne recevrez plus d’alertes. C’est définitif.',
       },
       erasure: {
-        title: 'Effacés sous 30 jours',
+        title: 'Effacement sous 30 jours',
         description: 'Votre nom, votre numéro, vos liens avec des élèves et vos mots d’excuse.',
       },
       records: {
-        title: 'Les dossiers des élèves restent',
+        title: 'Dossiers d’élèves conservés',
         description: 'Ils appartiennent à l’école et ne porteront plus votre nom.',
       },
     },
-    lastMembership: 'Votre compte sera aussi supprimé dès qu’aucune école n’aura vos données.',
+    lastMembership:
+      'Votre compte sera aussi supprimé dès qu’aucune école ne détiendra plus vos données.',
     otherMemberships:
-      'Vos autres écoles et rôles sont conservés. Passez à chacun pour y faire la même demande.',
+      'Vos autres écoles et rôles sont conservés. Refaites la demande depuis chacun d’eux.',
     lastAdmin: 'Personne d’autre n’administre l’école.',
     successorRequest: 'Choisissez qui la gérera sur Nipo après vous.',
     noCandidate:
@@ -78,7 +79,7 @@ export const settings: typeof english.settings = {
     label: 'Supprimer mon compte',
     title: 'Supprimer votre compte ?',
     message:
-      'Si une école a encore vos données, elle a 30 jours pour les effacer, et votre compte avec. C’est définitif.',
+      'Si une école a encore vos données, elle a 30 jours pour les effacer, ainsi que votre compte. C’est définitif.',
     sent: 'La suppression de votre compte est en cours.',
   },
 };

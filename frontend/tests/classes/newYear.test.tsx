@@ -32,7 +32,7 @@ it('withdraws a graduating class with each pupil’s reason', async () => {
   const { user } = renderNewYear();
   await user.press(await screen.findByRole('radio', { name: 'Graduates' }));
   await user.press(screen.getByRole('button', { name: /SY Awa/ }));
-  await user.press(await screen.findByRole('radio', { name: 'Dropout' }));
+  await user.press(await screen.findByRole('radio', { name: 'Drops out' }));
 
   await submitNewYear(user);
 

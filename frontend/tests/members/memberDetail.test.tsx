@@ -48,7 +48,7 @@ it('keeps a link that another admin added when it unlinks a child', async () => 
 
   await pressButton('Unlink');
 
-  await screen.findByText('Child unlinked.');
+  await screen.findByText('Child unlinked');
   expect(listRequestBodies('put')).toEqual([{ pupil_ids: ['pupil-2'] }]);
 });
 
@@ -90,6 +90,14 @@ it('turns the SMS switch back on when the opt-out is not saved', async () => {
 
   await screen.findByText('The server cannot be reached. Check your connection.');
   expect(await screen.findByText('When notifications are off')).toBeOnTheScreen();
+});
+
+it('asks for a phone number from the SMS row of a parent who has none', async () => {
+  const { pressButton } = renderMember({ phone: null });
+
+  await pressButton(/SMS alerts/);
+
+  expect(await screen.findByLabelText('Phone')).toBeOnTheScreen();
 });
 
 it('names an SMS-only parent after their child', async () => {

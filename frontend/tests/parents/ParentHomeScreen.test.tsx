@@ -38,7 +38,7 @@ it('tells a parent about an open alert', async () => {
   renderParentHome([buildChild({ open_alert_kinds: ['repeated_absence'] })]);
 
   expect(
-    await screen.findByText('Repeated absences. The school would like to talk with you.'),
+    await screen.findByText('Repeated absence. The school would like to talk with you.'),
   ).toBeOnTheScreen();
 });
 

@@ -37,7 +37,9 @@ export function UnreachableFamiliesScreen({
   return (
     <StackScreen
       title={t('members.unreachable.title')}
-      subtitle={counts && t('common.pupilCount', { count: counts.total_count })}
+      subtitle={
+        counts?.total_count ? t('common.pupilCount', { count: counts.total_count }) : undefined
+      }
     >
       <View className="px-5 pb-3">
         <SelectField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { NoFilterMatches } from '@/components/alerts/NoFilterMatches';
 import { PupilRow } from '@/components/pupils/PupilRow';
 import {
   Chip,
@@ -43,22 +44,26 @@ export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactE
   const [isPickingFilter, setIsPickingFilter] = useState(false);
   const query = usePupilSearch(search, { school_id: schoolId, filter, gender });
 
-  const emptyState = (
-    <EmptyState
-      icon="people"
-      title={t('pupils.search.emptyTitle')}
-      message={t(`pupils.search.descriptions.${filter}`)}
-      action={
-        filter === 'all'
-          ? undefined
-          : { label: t('common.seeAll'), onPress: () => setFilter('all') }
-      }
-    />
-  );
+  function clearFilters(): void {
+    setFilter('all');
+    setGender(undefined);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (filter !== 'all' || gender) return <NoFilterMatches onClear={clearFilters} />;
+    if (search) return <NoSearchResults />;
+    return (
+      <EmptyState
+        icon="people"
+        title={t('pupils.search.emptyTitle')}
+        message={t('pupils.search.emptyMessage')}
+      />
+    );
+  }
 
   return (
     <StackScreen title={t('pupils.search.title')} subtitle={school.name}>
-      <View className="gap-1 px-5">
+      <View className="gap-1 px-5 pb-1">
         <SearchField label={t('pupils.find')} value={search} onChange={setSearch} />
         <ChipRow>
           <Chip
@@ -86,7 +91,7 @@ export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactE
             renderItem={({ item }) => <PupilRow pupil={item} showsClass />}
             pagination={query}
             ItemSeparatorComponent={Divider}
-            ListEmptyComponent={search ? <NoSearchResults /> : emptyState}
+            ListEmptyComponent={renderEmptyState()}
           />
         )}
       </QueryBoundary>

@@ -1,0 +1,19 @@
+import pytest
+
+from tests.contract.operations import map_operations
+from tests.contract.sample_school import create_sample_school
+
+
+@pytest.fixture(scope="session")
+def openapi_document(migrated_app):
+    return migrated_app.spec
+
+
+@pytest.fixture(scope="session")
+def operations(openapi_document):
+    return map_operations(openapi_document)
+
+
+@pytest.fixture
+def sample(app, inbox):
+    return create_sample_school()

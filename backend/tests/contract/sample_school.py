@@ -1,0 +1,147 @@
+"""A school with one resource of each kind, and a valid value for each request field."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import uuid4
+
+from nipo import models
+from nipo.rules.invites import generate_invite_code
+from tests.support import factories
+from tests.support.application import NOW, TODAY
+
+BIRTH_DATE = date(2013, 11, 17)
+PARENT_PHONE = "+221771234567"
+TEACHER_PHONE = "+221781112233"
+CLASSMATE_NAME = "Coumba"
+OTHER_CLASS_PUPIL_NAME = "Ndeye"
+EXCUSE_TEXT = "Malaria"
+FOLLOW_UP_TEXT = "Plans to marry"
+
+
+@dataclass(frozen=True)
+class SampleSchool:
+    """values names the teacher's own class and slot, and the parent's own child."""
+
+    school: models.School
+    members: dict[str, models.Member]
+    ids: dict[str, str]
+    values: dict[str, object]
+
+    def create_client(self, role):
+        return factories.create_client(self.members[role].user_id)
+
+
+def create_sample_school():
+    school = factories.create_school()
+    members = {
+        "admin": factories.create_member(school, "admin"),
+        "teacher": factories.create_member(school, "teacher", phone=TEACHER_PHONE),
+        "official": factories.create_member(school, "official"),
+        "parent": factories.create_member(school, "parent", phone=PARENT_PHONE),
+    }
+    resources = _create_resources(school, members["teacher"], members["parent"])
+    ids = {f"{name}_id": str(resource.id) for name, resource in resources.items()}
+    return SampleSchool(
+        school, members, ids, _build_values(ids) | {"code": resources["invite"].code}
+    )
+
+
+def _create_resources(school, teacher, parent):
+    def insert_school_row(model, **values):
+        return factories.insert_row(model(school_id=school.id, **values))
+
+    colleague = factories.create_member(school, "teacher", user_id=None)
+    former_member = factories.create_member(school, "teacher", user_id=None, active=False)
+    class_group = factories.create_class(school)
+    other_class = factories.create_class(school, "5e B")
+    pupil = factories.create_pupil(class_group, birth_date=BIRTH_DATE, parent_phone=PARENT_PHONE)
+    classmate = factories.create_pupil(class_group, CLASSMATE_NAME)
+    other_pupil = factories.create_pupil(other_class, OTHER_CLASS_PUPIL_NAME)
+    factories.create_parent_link(parent, pupil)
+
+    slot = factories.create_slot(class_group, teacher)
+    factories.create_roll(slot, TODAY, absent=[pupil, classmate])
+    factories.create_roll(
+        factories.create_slot(other_class, colleague), TODAY, absent=[other_pupil]
+    )
+    alert, _, _ = map(factories.create_alert, [pupil, classmate, other_pupil])
+    insert_school_row(models.AlertNote, alert_id=alert.id, created_at=NOW, text=FOLLOW_UP_TEXT)
+
+    return {
+        "school": school,
+        "class": class_group,
+        "pupil": pupil,
+        "classmate": classmate,
+        "slot": slot,
+        "alert": alert,
+        "member": parent,
+        "teacher_member": colleague,
+        "successor_member": teacher,
+        "term": factories.create_term(school, date(2027, 4, 12), date(2027, 6, 30)),
+        "closure": factories.create_closure(school, date(2027, 3, 8), date(2027, 3, 9)),
+        "invite": insert_school_row(
+            models.Invite,
+            code=generate_invite_code(),
+            role="teacher",
+            expires_at=NOW + timedelta(days=1),
+        ),
+        "request": insert_school_row(
+            models.DeletionRequest, member_id=former_member.id, created_at=NOW
+        ),
+        "substitution": insert_school_row(
+            models.Substitution, slot_id=slot.id, date=TODAY, teacher_member_id=colleague.id
+        ),
+        "submission": insert_school_row(
+            models.RollSubmission,
+            client_id=uuid4(),
+            slot_id=slot.id,
+            date=TODAY,
+            author_member_id=teacher.id,
+            created_at=NOW,
+            outcome="pending_approval",
+        ),
+        "excuse": insert_school_row(
+            models.Excuse,
+            pupil_id=pupil.id,
+            start_date=TODAY,
+            end_date=TODAY,
+            note=EXCUSE_TEXT,
+            author_member_id=parent.id,
+            state="pending",
+            created_at=NOW,
+        ),
+    }
+
+
+def _build_values(ids):
+    return ids | {
+        "alert_ids": [ids["alert_id"]],
+        "pupil_ids": [ids["pupil_id"]],
+        "submission_ids": [ids["submission_id"]],
+        "records": [{"pupil_id": ids["pupil_id"], "status": "late"}],
+        "moves": [],
+        "withdrawals": [
+            {"pupil_id": ids[name], "reason": "graduation"} for name in ("pupil_id", "classmate_id")
+        ],
+        "client_id": str(uuid4()),
+        "email": "awa@example.org",
+        "push_token": "device-token",
+        "country": "SN",
+        "timezone": "Africa/Nairobi",
+        "role": "teacher",
+        "gender": "F",
+        "reason": "dropout",
+        "outcome": "applied",
+        "dry_run": False,
+        "year": 2026,
+        "weekday": 1,
+        "start": "10:00",
+        "end": "11:00",
+        "date": str(TODAY),
+        "birth_date": "2014-04-03",
+        **dict.fromkeys(["start_date", "term_start"], "2027-10-04"),
+        **dict.fromkeys(["end_date", "term_end"], "2027-12-18"),
+        **dict.fromkeys(["phone", "parent_phone"], "77 000 11 22"),
+        **dict.fromkeys(["name", "first_name", "last_name", "display_name"], "Awa"),
+        **dict.fromkeys(["city", "level", "subject"], "Text"),
+    }

@@ -1,0 +1,92 @@
+import re
+from uuid import uuid4
+
+import pytest
+
+from nipo.views.rate_limits import limiter
+from tests.contract.operations import read_every_route
+from tests.contract.route_access import COLUMNS, EXPECTED_STATUSES, ROLES, list_permitted_roles
+from tests.contract.sample_school import create_sample_school
+from tests.support.factories import create_client, create_member
+
+
+def test_table_lists_every_route(app):
+    routes = {
+        f"{method} " + re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)
+        for rule in app.url_map.iter_rules()
+        for method in rule.methods - {"HEAD", "OPTIONS"}
+        if rule.endpoint != "static"
+    }
+
+    assert set(EXPECTED_STATUSES) == routes
+
+
+@pytest.mark.parametrize("route", EXPECTED_STATUSES)
+def test_route_answers_each_caller_as_the_table_says(operations, sample, other_school, route):
+    operation = operations[route]
+    statuses = {}
+    is_modified = False
+
+    # In reverse, most writes succeed only in the last column and need no second school.
+    for membership, role in reversed(COLUMNS):
+        if is_modified:
+            sample = create_sample_school()
+        if membership == "own_school":
+            member = sample.members[role]
+        elif membership == "other_school":
+            member = create_member(other_school, role)
+        else:
+            member = create_member(sample.school, role, active=False)
+        limiter.reset()
+        response = operation.send_request(
+            create_client(member.user_id), sample.values, ["school_id", "display_name"]
+        )
+        statuses[membership, role] = response.status_code
+        is_modified = response.status_code < 300 and not operation.is_read
+
+    assert statuses == EXPECTED_STATUSES[route]
+
+
+@pytest.mark.parametrize("role", ROLES)
+def test_unfiltered_reads_hold_no_id_of_another_school(operations, sample, role):
+    client = sample.create_client(role)
+    other_ids = create_sample_school().ids.values()
+
+    routes = [
+        route
+        for route, text in read_every_route(operations, client, sample.values).items()
+        if any(other_id in text for other_id in other_ids)
+    ]
+
+    assert routes == []
+
+
+def test_missing_id_returns_403_in_every_field(operations, sample):
+    clients = {role: sample.create_client(role) for role in ROLES}
+    statuses = {}
+
+    for route, operation in operations.items():
+        client = clients[list_permitted_roles(route)[0]]
+        for field in operation.id_fields:
+            missing_id = [str(uuid4())] if field.endswith("_ids") else str(uuid4())
+            values = sample.values | {"role": "parent", field: missing_id}
+            statuses[route, field] = operation.send_request(client, values, [field]).status_code
+
+    assert statuses == dict.fromkeys(statuses, 403)
+
+
+def test_admin_of_two_schools_gets_403_for_a_request_that_mixes_their_ids(operations, sample):
+    other_sample = create_sample_school()
+    create_member(other_sample.school, "admin", user_id=sample.members["admin"].user_id)
+    client = sample.create_client("admin")
+    statuses = {}
+
+    for route, operation in operations.items():
+        sent_id_fields = operation.id_fields & (operation.required_fields | {"school_id"})
+        for field in operation.id_fields:
+            if sent_id_fields - {field}:
+                values = sample.values | {"role": "parent", field: other_sample.values[field]}
+                response = operation.send_request(client, values, ["school_id", field])
+                statuses[route, field] = response.status_code
+
+    assert statuses == dict.fromkeys(statuses, 403)
