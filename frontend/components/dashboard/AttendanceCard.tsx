@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RateGauge } from '@/components/charts/RateGauge';
-import { Badge, Card, Legend, Text, Touchable } from '@/components/ui';
+import { Badge, Button, Card, Legend, Text, Touchable } from '@/components/ui';
+import { useCalendar } from '@/hooks/calendar/useCalendar';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Dashboard, School } from '@/services/api/generated';
+import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
 import { formatPercentage, formatRate } from '@/utils/formatNumbers';
+import { findPeriod } from '@/utils/lessons';
 import { formatAbsentPupils, formatAttendanceTitle } from '@/utils/reports';
 
 interface RollCountBadgeProps {
@@ -35,8 +38,11 @@ export function AttendanceCard({ school, dashboard }: AttendanceCardProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = formatAttendanceTitle(dashboard.date, useSchoolToday(school.id));
-  const { attendance_rate } = dashboard;
-  const absences = formatAbsentPupils(dashboard);
+  const { attendance_rate, date, last_roll_date } = dashboard;
+  const closure = findPeriod(useCalendar(school.id).data?.closures ?? [], date);
+  const isSchoolDay = !closure && SCHOOL_WEEKDAYS.includes(getWeekday(date));
+  const hasNoLessons = !isSchoolDay && attendance_rate === null;
+  const absences = hasNoLessons ? t('dashboard.noLessons') : formatAbsentPupils(dashboard);
   const threshold = t('dashboard.alertThreshold', { rate: formatPercentage(school.risk_rate_pct) });
 
   return (
@@ -70,6 +76,17 @@ export function AttendanceCard({ school, dashboard }: AttendanceCardProps): Reac
           ]}
         />
       </Touchable>
+      {hasNoLessons && last_roll_date !== null && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('rolls.home.lastSchoolDay')}
+          className="mt-3"
+          onPress={() =>
+            navigation.navigate('DayAttendance', { schoolId: school.id, date: last_roll_date })
+          }
+        />
+      )}
     </Card>
   );
 }

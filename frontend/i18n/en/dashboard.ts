@@ -8,6 +8,7 @@ export const dashboard = {
   absentPupils_one: '{{count, number}} pupil absent',
   absentPupils_other: '{{count, number}} pupils absent',
   noRollYet: 'No roll taken yet',
+  noLessons: 'No lessons',
   noRollDue: 'No roll due',
   rollsTaken_one: '{{count, number}} of {{expectedCount, number}} rolls',
   rollsTaken_other: '{{count, number}} of {{expectedCount, number}} rolls',

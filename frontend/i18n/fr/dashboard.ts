@@ -10,6 +10,7 @@ export const dashboard: typeof english.dashboard = {
   absentPupils_one: '{{count, number}} élève absent',
   absentPupils_other: '{{count, number}} élèves absents',
   noRollYet: 'Pas encore d’appel',
+  noLessons: 'Pas de cours',
   noRollDue: 'Appels à jour',
   rollsTaken_one: '{{count, number}} appel sur {{expectedCount, number}}',
   rollsTaken_other: '{{count, number}} appels sur {{expectedCount, number}}',

@@ -29,6 +29,13 @@ it('shows a dash and a sentence before the day’s first roll', async () => {
   expect(await screen.findByLabelText(/^Attendance today: —. No roll taken yet/)).toBeVisible();
 });
 
+it('says that a Sunday has no lessons and offers the last school day', async () => {
+  renderHome({ date: '2027-02-21', last_roll_date: '2027-02-19', attendance_rate: null });
+
+  expect(await screen.findByText('No lessons')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'See the last school day' })).toBeVisible();
+});
+
 it('shows 0% when every pupil is absent', async () => {
   renderHome({ attendance_rate: 0 });
 

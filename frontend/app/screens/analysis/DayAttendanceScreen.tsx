@@ -23,10 +23,10 @@ export function DayAttendanceScreen({
   route,
 }: ScreenProps<'DayAttendance'>): ReactElement {
   const { t } = useTranslation();
-  const { schoolId } = route.params;
+  const { schoolId, date } = route.params;
   const school = useSchool(schoolId);
   const today = useSchoolToday(schoolId);
-  const query = useScreenQuery(listClassDaysOptions({ query: { school_id: schoolId } }));
+  const query = useScreenQuery(listClassDaysOptions({ query: { school_id: schoolId, date } }));
   const subtitle = useSyncSubtitle(query, school.name);
 
   function renderClass({ item }: { item: ClassDay }): ReactElement {
@@ -50,7 +50,7 @@ export function DayAttendanceScreen({
 
   return (
     <StackScreen
-      title={formatAttendanceTitle(query.data?.date ?? today, today)}
+      title={formatAttendanceTitle(query.data?.date ?? date ?? today, today)}
       subtitle={subtitle}
     >
       <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>

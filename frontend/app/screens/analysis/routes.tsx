@@ -9,7 +9,7 @@ import { SchoolOverviewScreen } from './SchoolOverviewScreen';
 export type AnalysisParamList = {
   SchoolOverview: { schoolId: string; selection?: PeriodSelection };
   SchoolAnalysis: { schoolId: string; selection: PeriodSelection };
-  DayAttendance: { schoolId: string };
+  DayAttendance: { schoolId: string; date?: string };
   ClassAbsences: { classId: string };
 };
 
