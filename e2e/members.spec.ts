@@ -42,6 +42,19 @@ test('an admin sets up SMS and confirms that two pupils are one family', async (
   ]);
 });
 
+test('Class detail offers SMS set-up until every phone is linked', async ({ openApp, server }) => {
+  const { admin } = await createSchoolWithFamilies(server);
+  const page = await openApp({ user: admin });
+  await openTab(page, 'Classes');
+  await pressButton(page, /^6e A/);
+
+  await pressButton(page, 'Set up SMS for 3 pupils');
+  await pressButton(page, 'Turn on SMS alerts');
+
+  await expect(getVisibleText(page, 'Set up SMS for 3 pupils')).toBeHidden();
+  expect((await admin.get('/members?role=parent')).items).toHaveLength(3);
+});
+
 test('revoking a teacher closes their app and lists their lessons', async ({ openApp, server }) => {
   const { admin, teacher } = await createStaffedSchool(server, 1);
   const teacherPage = await openApp({ user: teacher });
@@ -54,6 +67,7 @@ test('revoking a teacher closes their app and lists their lessons', async ({ ope
   await pressButton(page, 'Revoke access');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Revoke access' }).click();
 
+  await expect(getVisibleText(teacherPage, /^Your access to Collège Baobab/)).toBeVisible();
   await expect(getVisibleText(page, /^Lessons to reassign$/)).toBeVisible();
   await expect(page.getByRole('button', { name: '6e A · Mathematics' })).toBeVisible();
   await expect(getVisibleText(teacherPage, 'Join school')).toBeVisible();

@@ -37,8 +37,11 @@ export async function refreshAccount(): Promise<Account> {
 
   useSessionStore.setState({ account: replaceEqualDeep(previousAccount, account) });
   const memberIds = account.memberships.map(({ id }) => id);
-  if (previousAccount.memberships.some(({ id }) => !memberIds.includes(id))) {
+  const endedMembership = previousAccount.memberships.find(({ id }) => !memberIds.includes(id));
+  if (endedMembership) {
     void queryClient.resetQueries();
+    const role = i18n.t(`common.role.${endedMembership.role}`);
+    showToast(i18n.t('common.accessEnded', { school: endedMembership.school.name, role }), 'error');
   }
   return account;
 }

@@ -37,6 +37,7 @@ export const common = {
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  accessEnded: 'Your access to {{school}} ({{role}}) has ended.',
   formerMember: 'Former member',
   pupilCount_one: '{{count, number}} pupil',
   pupilCount_other: '{{count, number}} pupils',

@@ -38,6 +38,7 @@ export const common: typeof english.common = {
   discardMessage: 'Votre saisie n’a pas été enregistrée.',
   discard: 'Abandonner',
   keepEditing: 'Continuer la saisie',
+  accessEnded: 'Votre accès a pris fin : {{school}} ({{role}}).',
   formerMember: 'Ancien membre',
   pupilCount_one: '{{count, number}} élève',
   pupilCount_other: '{{count, number}} élèves',
