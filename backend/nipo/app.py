@@ -49,6 +49,8 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_request_log(app)
     init_database(app, settings)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    # Omits two unused claims from the token, which every request carries in a header.
+    app.config.update(JWT_ENCODE_NBF=False, JWT_COOKIE_CSRF_PROTECT=False)
     JWTManager(app)
     app.config.update(
         COMPRESS_MIMETYPES=["application/json", "text/csv"],

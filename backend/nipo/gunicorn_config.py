@@ -1,5 +1,7 @@
 """Gunicorn settings of the production server: `gunicorn -c python:nipo.gunicorn_config`."""
 
+import gc
+
 from gunicorn.arbiter import Arbiter
 
 from nipo.integrations.logs import build_logging_config, configure_logging
@@ -31,3 +33,8 @@ def on_starting(server: Arbiter) -> None:
     require_migrated_database(settings)
     if server.cfg.workers > 1 and not settings.redis_url:
         abort_startup(f"workers={server.cfg.workers} needs REDIS_URL to share events and limits")
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exclude the loaded modules from garbage collection, which would scan them in requests."""
+    gc.freeze()

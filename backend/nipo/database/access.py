@@ -8,14 +8,12 @@ from psycopg.errors import InsufficientPrivilege
 from sqlalchemy.exc import DBAPIError
 
 from nipo.database.identity import get_database_identity
-from nipo.database.postgresql import apply_identity
-from nipo.database.session import db, is_sqlite
+from nipo.database.session import db
 from nipo.database.sqlite import POLICY_VIOLATION_MESSAGE
 
 
 def set_database_user(user_id: UUID) -> None:
     get_database_identity().user_id = user_id
-    _synchronize_identity()
 
 
 @contextmanager
@@ -35,7 +33,6 @@ def bypass_row_policies() -> Iterator[None]:
     caller_entities = set(db.session)
     identity.bypasses_policies = True
     try:
-        _synchronize_identity()
         yield
         db.session.flush()
     except BaseException:
@@ -43,7 +40,6 @@ def bypass_row_policies() -> Iterator[None]:
         raise
     finally:
         identity.bypasses_policies = False
-    _synchronize_identity()
     for entity in set(db.session) - caller_entities:
         db.session.expunge(entity)
 
@@ -51,9 +47,3 @@ def bypass_row_policies() -> Iterator[None]:
 def is_policy_violation(error: DBAPIError) -> bool:
     cause = error.orig
     return isinstance(cause, InsufficientPrivilege) or str(cause) == POLICY_VIOLATION_MESSAGE
-
-
-def _synchronize_identity() -> None:
-    # SQLite reads the identity through SQL functions; PostgreSQL holds a copy per transaction.
-    if not is_sqlite() and db.session().in_transaction():
-        apply_identity(db.session.connection())

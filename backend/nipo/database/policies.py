@@ -24,6 +24,7 @@ from nipo.database.scopes import (
     caller_slot,
     caller_substitution,
     current_user_id,
+    select_caller_school_ids,
 )
 from nipo.rules.enums import STAFF_ROLES, ExcuseState, Role
 
@@ -40,9 +41,7 @@ class RowPolicy:
 
 
 def _has_role(*roles: Role, column_name: str = "school_id") -> Predicate:
-    school_ids = select(caller_member.c.school_id).where(
-        caller_member.c.role.in_([role.value for role in roles])
-    )
+    school_ids = select_caller_school_ids(*roles)
     return lambda row: row[column_name].in_(school_ids)
 
 

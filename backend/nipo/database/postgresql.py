@@ -5,9 +5,11 @@ to REQUEST_ROLE, which does not.
 """
 
 from collections.abc import Iterator
+from copy import copy
 
+import psycopg
 from psycopg.errors import InsufficientPrivilege
-from sqlalchemy import Connection, Dialect, text
+from sqlalchemy import Connection, Dialect, Engine, event, text
 from sqlalchemy.exc import ProgrammingError
 
 from nipo.database.identity import get_database_identity
@@ -15,6 +17,8 @@ from nipo.database.policies import compile_condition, list_table_policies
 from nipo.database.scopes import SCOPE_VIEWS
 
 REQUEST_ROLE = "nipo_request"
+# Per connection. The driver's default of 100 is fewer statements than the server has.
+MAX_PREPARED_STATEMENT_COUNT = 256
 
 # libpq parameters, which the query string of DATABASE_URL overrides.
 CONNECTION_DEFAULTS = {
@@ -26,6 +30,7 @@ CONNECTION_DEFAULTS = {
     "options": "-c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5",
 }
 
+_APPLIED_IDENTITY_KEY = "applied_identity"
 _SET_IDENTITY = text(
     "SELECT set_config('nipo.user_id', :user_id, true), set_config('role', :role, true)"
 )
@@ -47,11 +52,26 @@ _CREATE_USER_FUNCTION = """
 """
 
 
-def apply_identity(connection: Connection) -> None:
+def configure_postgresql_engine(engine: Engine) -> None:
+    event.listen(engine, "connect", _configure_connection)
+    event.listen(engine, "begin", _apply_identity)
+    event.listen(engine, "before_cursor_execute", _apply_changed_identity)
+
+
+def _configure_connection(connection: psycopg.Connection, _record: object) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
+
+
+def _apply_identity(connection: Connection) -> None:
     """Set the user id and the role for the rest of the connection's transaction."""
-    identity = get_database_identity()
+    identity = connection.info[_APPLIED_IDENTITY_KEY] = copy(get_database_identity())
     role = "none" if identity.bypasses_policies else REQUEST_ROLE
     connection.execute(_SET_IDENTITY, {"user_id": str(identity.user_id or ""), "role": role})
+
+
+def _apply_changed_identity(connection: Connection, *_: object) -> None:
+    if connection.info.get(_APPLIED_IDENTITY_KEY) != get_database_identity():
+        _apply_identity(connection)
 
 
 def drop_policies(connection: Connection) -> None:

@@ -4,8 +4,9 @@ They read the base tables, so a row policy can use them without recursion.
 """
 
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy import Date, SelectBase, TableClause, column, func, select, table, union_all
+from sqlalchemy import Date, Select, SelectBase, TableClause, column, func, select, table, union_all
 from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.sql.compiler import SQLCompiler
 from sqlalchemy.sql.functions import FunctionElement
@@ -89,3 +90,10 @@ caller_child = _define_scope(
     .join(caller_member, caller_member.c.id == ParentLink.parent_member_id)
     .where(caller_member.c.role == Role.PARENT.value),
 )
+
+
+def select_caller_school_ids(*roles: Role) -> Select[UUID]:
+    """Select the schools in which the current user holds one of roles."""
+    return select(caller_member.c.school_id).where(
+        caller_member.c.role.in_([role.value for role in roles])
+    )

@@ -4,11 +4,11 @@ from typing import TypeVar
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, event, make_url
+from sqlalchemy import URL, make_url
 from sqlalchemy.dialects import postgresql, sqlite
 
-from nipo.database.postgresql import CONNECTION_DEFAULTS, apply_identity
-from nipo.database.sqlite import configure_sqlite_engine
+from nipo.database.postgresql import CONNECTION_DEFAULTS, configure_postgresql_engine
+from nipo.database.sqlite import CONNECTION_ARGUMENTS, configure_sqlite_engine
 from nipo.models import Base
 from nipo.settings import Settings
 
@@ -20,7 +20,7 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 def build_engine_url(settings: Settings) -> URL:
     url = make_url(settings.get_database_url())
     if url.get_backend_name() == "sqlite":
-        return url
+        return url.update_query_dict(CONNECTION_ARGUMENTS)
     return url.set(drivername="postgresql+psycopg", query={**CONNECTION_DEFAULTS, **url.query})
 
 
@@ -39,7 +39,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         if is_sqlite():
             configure_sqlite_engine(db.engine)
         else:
-            event.listen(db.engine, "begin", apply_identity)
+            configure_postgresql_engine(db.engine)
 
 
 def is_sqlite() -> bool:

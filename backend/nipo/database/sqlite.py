@@ -9,12 +9,17 @@ import sqlite3
 from collections.abc import Iterator
 
 from sqlalchemy import Connection, Dialect, Engine, event
+from sqlalchemy.pool import ConnectionPoolEntry
 
-from nipo.database.identity import get_database_identity
+from nipo.database.identity import DatabaseIdentity, get_database_identity
 from nipo.database.policies import compile_condition, list_table_policies
 from nipo.database.scopes import SCOPE_VIEWS
 
 POLICY_VIOLATION_MESSAGE = "row policy violation"
+
+# Compiling a statement over the policy views often takes longer than running it, and the driver's
+# default of 128 is fewer statements than the server has.
+CONNECTION_ARGUMENTS = {"cached_statements": "512"}
 
 _PRAGMAS = (
     "PRAGMA busy_timeout = 30000",
@@ -27,6 +32,7 @@ _PRAGMAS = (
     # Connections then share the operating system's page cache instead of copying from it.
     "PRAGMA mmap_size = 1073741824",
 )
+_IDENTITY_KEY = "database_identity"
 _BYPASS_CONDITION = "(SELECT bypasses_policies())"
 _CHECKED_ROWS = (("INSERT", "NEW"), ("UPDATE", "OLD"), ("UPDATE", "NEW"), ("DELETE", "OLD"))
 _WRITE_PREFIX = re.compile(r"\A(INSERT INTO|UPDATE|DELETE FROM) ")
@@ -36,12 +42,16 @@ def configure_sqlite_engine(engine: Engine) -> None:
     setup_script = ";\n".join([*_PRAGMAS, *_compile_policies(engine.dialect)])
 
     @event.listens_for(engine, "connect")
-    def prepare_connection(connection: sqlite3.Connection, _record: object) -> None:
+    def prepare_connection(connection: sqlite3.Connection, record: ConnectionPoolEntry) -> None:
         # Disables the driver's implicit BEGIN; _begin_transaction emits it.
         connection.isolation_level = None
-        connection.create_function("get_current_user_id", 0, _get_current_user_id)
+        # Triggers call these functions for each row, so they avoid a lookup in Flask's context.
+        info = record.info
         connection.create_function(
-            "bypasses_policies", 0, lambda: get_database_identity().bypasses_policies
+            "get_current_user_id", 0, lambda: _format_user_id(info[_IDENTITY_KEY])
+        )
+        connection.create_function(
+            "bypasses_policies", 0, lambda: info[_IDENTITY_KEY].bypasses_policies
         )
         connection.executescript(setup_script)
 
@@ -49,12 +59,12 @@ def configure_sqlite_engine(engine: Engine) -> None:
     event.listen(engine, "before_cursor_execute", _qualify_write_target, retval=True, named=True)
 
 
-def _get_current_user_id() -> str | None:
-    user_id = get_database_identity().user_id
-    return user_id.hex if user_id else None
+def _format_user_id(identity: DatabaseIdentity) -> str | None:
+    return identity.user_id.hex if identity.user_id else None
 
 
 def _begin_transaction(connection: Connection) -> None:
+    connection.info[_IDENTITY_KEY] = get_database_identity()
     # A deferred transaction that later writes fails at once, regardless of busy_timeout.
     is_write = connection.get_execution_options().get("is_write", False)
     connection.exec_driver_sql("BEGIN IMMEDIATE" if is_write else "BEGIN")

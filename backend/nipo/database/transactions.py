@@ -25,7 +25,7 @@ def open_write_transaction() -> Iterator[None]:
     if _CALLBACKS_KEY in db.session.info:
         raise RuntimeError("open_write_transaction() cannot be nested")
 
-    db.session.close()
+    end_read_transaction()
     callbacks: list[Callable[[], object]] = []
     db.session.info[_CALLBACKS_KEY] = callbacks
     try:
@@ -36,6 +36,14 @@ def open_write_transaction() -> Iterator[None]:
         del db.session.info[_CALLBACKS_KEY]
     for callback in callbacks:
         callback()
+
+
+def end_read_transaction() -> None:
+    """Detach the session's entities, unsaved changes included, and release its connection."""
+    db.session.expunge_all()
+    # A rollback makes psycopg discard the connection's prepared statements, and PostgreSQL takes
+    # longer to plan a statement with its row policies than to run it.
+    db.session.commit()
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

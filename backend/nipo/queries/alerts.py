@@ -14,7 +14,7 @@ from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.follow_up_statuses import build_next_follow_up, has_due_follow_up
 from nipo.queries.pagination import fetch_page
-from nipo.queries.staff_scope import is_pupil_in_staff_scope
+from nipo.queries.staff_scope import IS_PUPIL_IN_STAFF_SCOPE
 from nipo.rules.enums import AlertState, Role
 from nipo.schemas.alerts import (
     AlertNoteResponse,
@@ -67,7 +67,7 @@ def build_alert_pupil(pupil: Pupil, class_name: str, *, shows_risk: bool) -> Ale
 
 def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
     return (
-        select(Alert, Pupil, ClassGroup.name, is_pupil_in_staff_scope(caller))
+        select(Alert, Pupil, ClassGroup.name, IS_PUPIL_IN_STAFF_SCOPE)
         .select_from(Alert)
         .join(Pupil, Pupil.id == Alert.pupil_id)
         .join(ClassGroup, ClassGroup.id == Pupil.class_id)
@@ -106,7 +106,7 @@ def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
         conditions.append(Pupil.class_id.in_(class_ids))
     if query.risk:
         # The filter would otherwise reveal a child's risk level to their parent.
-        conditions += [Pupil.risk == query.risk, is_pupil_in_staff_scope(caller)]
+        conditions += [Pupil.risk == query.risk, IS_PUPIL_IN_STAFF_SCOPE]
     return conditions
 
 

@@ -2,11 +2,14 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from datetime import date
 from hashlib import blake2b
+from itertools import groupby
+from operator import itemgetter
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import Date, String, and_, bindparam, cast, or_, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.scopes import caller_class, caller_substitution
@@ -23,6 +26,50 @@ from nipo.schemas.class_rosters import (
     RosterVersionPage,
     RosterVersionQuery,
     RosterVersionResponse,
+)
+
+_SELECT_CLASS_IDS = select(ClassGroup.id).where(ClassGroup.school_id == bindparam("school_id"))
+# A substitute can be offline on the day, so their phone stores the roster beforehand.
+_SELECT_UPCOMING_CLASS_IDS = (
+    select(TimetableSlot.class_id)
+    .join(caller_substitution, caller_substitution.c.slot_id == TimetableSlot.id)
+    .where(caller_substitution.c.date > bindparam("today", type_=Date))
+)
+_SELECT_ROLL_CLASS_IDS = {
+    Role.ADMIN: _SELECT_CLASS_IDS.where(~ClassGroup.archived),
+    Role.TEACHER: _SELECT_CLASS_IDS.where(
+        ClassGroup.id.in_(_SELECT_UPCOMING_CLASS_IDS.union_all(select(caller_class.c.id)))
+    ),
+}
+
+_IS_LISTED_ENROLLMENT = and_(
+    Enrollment.class_id.in_(bindparam("class_ids", expanding=True)),
+    or_(Enrollment.end_date.is_(None), Enrollment.end_date > bindparam("enrolled_since")),
+)
+# The ids are text because parsing those of a whole school would take longer than the query.
+_SELECT_ENROLLMENTS = (
+    select(
+        cast(Enrollment.class_id, String).label("class_id"),
+        cast(Enrollment.pupil_id, String).label("pupil_id"),
+        Enrollment.start_date,
+        Enrollment.end_date,
+        Pupil.first_name,
+        Pupil.last_name,
+        Pupil.gender,
+    )
+    .join(Pupil, Pupil.id == Enrollment.pupil_id)
+    .where(_IS_LISTED_ENROLLMENT)
+    .order_by(Enrollment.class_id, Pupil.sort_key, Pupil.id, Enrollment.id)
+)
+_SELECT_EXCUSES = (
+    select(Enrollment.class_id, Excuse.pupil_id, Excuse.start_date, Excuse.end_date, Excuse.slot_id)
+    .join(Excuse, Excuse.pupil_id == Enrollment.pupil_id)
+    .where(
+        _IS_LISTED_ENROLLMENT,
+        Excuse.state == ExcuseState.ACCEPTED,
+        Excuse.end_date >= bindparam("earliest_date"),
+    )
+    .order_by(Excuse.id)
 )
 
 
@@ -66,55 +113,23 @@ def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVer
 
 
 def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
-    # A substitute can be offline on the day, so their phone stores the roster beforehand.
-    upcoming_class_ids = (
-        select(TimetableSlot.class_id)
-        .join(caller_substitution, caller_substitution.c.slot_id == TimetableSlot.id)
-        .where(caller_substitution.c.date > member.school.figures_date)
-    )
-    is_listed = (
-        ~ClassGroup.archived
-        if member.role == Role.ADMIN
-        else ClassGroup.id.in_(upcoming_class_ids.union_all(select(caller_class.c.id)))
-    )
-    return db.session.scalars(
-        select(ClassGroup.id).where(ClassGroup.school_id == member.school_id, is_listed)
-    ).all()
+    parameters = {"school_id": member.school_id, "today": member.school.figures_date}
+    return db.session.scalars(_SELECT_ROLL_CLASS_IDS[member.role], parameters).all()
 
 
 # A teacher's policies hide excuses, and a moved pupil who is still on last week's rolls.
 @bypass_row_policies()
 def _load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[_Roster]:
     earliest_date = get_teacher_roll_range(get_today(member.school.timezone)).start_date
-    conditions: list[ColumnElement[bool]] = [Enrollment.class_id.in_(class_ids)]
-    if member.role == Role.TEACHER:
-        conditions.append(or_(Enrollment.end_date.is_(None), Enrollment.end_date > earliest_date))
-    select_enrollments = (
-        select(
-            Enrollment.class_id,
-            Enrollment.pupil_id,
-            Enrollment.start_date,
-            Enrollment.end_date,
-            Pupil.first_name,
-            Pupil.last_name,
-            Pupil.gender,
-        )
-        .join(Pupil, Pupil.id == Enrollment.pupil_id)
-        .where(*conditions)
-        .order_by(Pupil.sort_key, Pupil.id, Enrollment.id)
-    )
-    select_excuses = (
-        select(
-            Enrollment.class_id, Excuse.pupil_id, Excuse.start_date, Excuse.end_date, Excuse.slot_id
-        )
-        .join(Excuse, Excuse.pupil_id == Enrollment.pupil_id)
-        .where(*conditions, Excuse.state == ExcuseState.ACCEPTED, Excuse.end_date >= earliest_date)
-        .order_by(Excuse.id)
-    )
-
+    parameters = {
+        "class_ids": class_ids,
+        "earliest_date": earliest_date,
+        "enrolled_since": earliest_date if member.role == Role.TEACHER else date.min,
+    }
     rosters = {class_id: _Roster(class_id) for class_id in class_ids}
-    for enrollment in db.session.execute(select_enrollments).all():
-        rosters[enrollment.class_id].enrollments.append(enrollment)
-    for excuse in db.session.execute(select_excuses):
+    enrollments = db.session.execute(_SELECT_ENROLLMENTS, parameters).all()
+    for class_id, class_enrollments in groupby(enrollments, key=itemgetter(0)):
+        rosters[UUID(class_id)].enrollments.extend(class_enrollments)
+    for excuse in db.session.execute(_SELECT_EXCUSES, parameters):
         rosters[excuse.class_id].excuses.append(excuse)
     return list(rosters.values())

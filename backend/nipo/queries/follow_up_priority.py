@@ -16,7 +16,7 @@ from nipo.queries.follow_up_statuses import (
     has_note_this_term,
 )
 from nipo.queries.pagination import fetch_page
-from nipo.queries.staff_scope import is_pupil_in_staff_scope
+from nipo.queries.staff_scope import IS_PUPIL_IN_STAFF_SCOPE
 from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.rules.follow_up import (
     MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
@@ -58,7 +58,7 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
     schools = {school.id: school for school in caller.require_schools(query.school_id, *roles)}
     conditions = [
         or_(*(_build_school_condition(school, query) for school in schools.values())),
-        is_pupil_in_staff_scope(caller),
+        IS_PUPIL_IN_STAFF_SCOPE,
     ]
     rows, next_cursor = fetch_page(
         select(Pupil, ClassGroup.name)

@@ -52,11 +52,14 @@ _HAS_RETURNED = exists().where(
     _later_enrollment.start_date.between(Enrollment.end_date, END_DATE),
 )
 _SELECT_DROPOUTS = _SELECT_GENDERS.where(
-    _SELECT_ENROLLMENTS.where(
-        Enrollment.exit_reason == ExitReason.DROPOUT,
-        Enrollment.end_date.between(START_DATE, END_DATE),
-        ~_HAS_RETURNED,
-    ).exists()
+    Pupil.id.in_(
+        select(Enrollment.pupil_id).where(
+            Enrollment.school_id.in_(SCHOOL_IDS),
+            Enrollment.exit_reason == ExitReason.DROPOUT,
+            Enrollment.end_date.between(START_DATE, END_DATE),
+            ~_HAS_RETURNED,
+        )
+    )
 )
 
 _SELECT_TERM_COUNTS = (

@@ -71,14 +71,15 @@ def _build_parameters(slot: TimetableSlot, lesson_date: date) -> dict[str, UUID 
 @bypass_row_policies()
 def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesson:
     parameters = _build_parameters(slot, lesson_date)
-    records = db.session.execute(_SELECT_SAVED_RECORDS, parameters).all()
+    revision = get_roll_revision(slot, lesson_date)
+    records = db.session.execute(_SELECT_SAVED_RECORDS, parameters).all() if revision else []
     enrolled_pupils = dict(db.session.execute(_SELECT_ENROLLED_PUPILS, parameters).all())
     excused_flags = enrolled_pupils | {pupil_id: excused for pupil_id, _, excused in records}
     return Lesson(
         school=school,
         slot=slot,
         date=lesson_date,
-        revision=get_roll_revision(slot, lesson_date),
+        revision=revision,
         saved_statuses={pupil_id: status for pupil_id, status, _ in records},
         enrolled_pupil_ids=set(enrolled_pupils),
         excused_pupil_ids={pupil_id for pupil_id, excused in excused_flags.items() if excused},

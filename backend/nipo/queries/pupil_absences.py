@@ -12,13 +12,14 @@ from nipo.database.session import db
 from nipo.models import AttendanceDay, AttendanceRecord, Excuse, Member, Pupil, TimetableSlot
 from nipo.queries.entities import get_entity
 from nipo.queries.excuses import covers_lesson
-from nipo.queries.pagination import fetch_page
+from nipo.queries.pagination import PagedSelect
 from nipo.rules.enums import AttendanceStatus, ExcuseState
 from nipo.rules.periods import DateRange
 from nipo.schemas.excuses import ExcuseSummaryResponse
 from nipo.schemas.history import PupilAbsencePage, PupilAbsenceQuery, PupilAbsenceResponse
 
 _IS_ABSENT_OR_LATE = AttendanceRecord.status != AttendanceStatus.PRESENT
+_IS_IN_DATES = AttendanceRecord.date.between(bindparam("first_date"), bindparam("last_date"))
 _NOTE_PRECEDENCE = (ExcuseState.ACCEPTED, ExcuseState.PENDING, ExcuseState.DECLINED)
 
 _SELECT_ABSENCES = (
@@ -40,7 +41,12 @@ _SELECT_ABSENCES = (
             AttendanceDay.date == AttendanceRecord.date,
         ),
     )
-    .where(_IS_ABSENT_OR_LATE)
+    .where(AttendanceRecord.pupil_id == bindparam("pupil_id"), _IS_ABSENT_OR_LATE, _IS_IN_DATES)
+)
+_PAGED_ABSENCES = PagedSelect(
+    _SELECT_ABSENCES,
+    [AttendanceRecord.date, TimetableSlot.start, AttendanceRecord.slot_id],
+    descending=True,
 )
 
 _SELECT_COVERING_EXCUSES = (
@@ -56,23 +62,22 @@ _SELECT_COVERING_EXCUSES = (
         covers_lesson(AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id),
     )
     .outerjoin(Member, Member.id == Excuse.author_member_id)
-    .where(Excuse.pupil_id == bindparam("pupil_id"), _IS_ABSENT_OR_LATE)
-    .where(AttendanceRecord.date.between(bindparam("first_date"), bindparam("last_date")))
+    .where(Excuse.pupil_id == bindparam("pupil_id"), _IS_ABSENT_OR_LATE, _IS_IN_DATES)
     .order_by(Excuse.created_at.desc(), Excuse.id)
 )
 
 
 def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsencePage:
     pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
-    statement = _SELECT_ABSENCES.where(AttendanceRecord.pupil_id == pupil.id)
-    if query.date:
-        statement = statement.where(AttendanceRecord.date == query.date)
-
-    order_by = [AttendanceRecord.date, TimetableSlot.start, AttendanceRecord.slot_id]
+    parameters = {
+        "pupil_id": pupil.id,
+        "first_date": query.date or date.min,
+        "last_date": query.date or date.max,
+    }
     # Whoever reads a pupil reads all their records, but a parent cannot read the slots of their
     # child's former class, and the join would drop those absences.
     with bypass_row_policies():
-        rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
+        rows, next_cursor = _PAGED_ABSENCES.fetch_page(query, parameters)
     if not rows:
         return PupilAbsencePage(items=[], next_cursor=None)
 

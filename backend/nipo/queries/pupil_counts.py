@@ -1,16 +1,16 @@
 """Per-pupil aggregates of attendance days."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
-from dataclasses import astuple, dataclass
+from dataclasses import asdict, astuple, dataclass
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     Date,
+    Executable,
     Integer,
     ScalarSelect,
-    SQLColumnExpression,
     Uuid,
     bindparam,
     column,
@@ -38,58 +38,50 @@ class CountedPeriods:
     window: DateRange
 
 
-def _sum_where(
-    count_column: SQLColumnExpression[int], condition: ColumnElement[bool]
-) -> ColumnElement[int]:
-    return func.coalesce(func.sum(count_column).filter(condition), 0)
+# The aggregates of AttendanceDay, in the field order of PupilCounts.
+_TERM_COUNTS = (
+    func.count(),
+    func.sum(AttendanceDay.record_count),
+    func.sum(AttendanceDay.absent_count),
+)
+_WINDOW_COUNTS = (
+    func.sum(AttendanceDay.record_count),
+    func.sum(AttendanceDay.absent_count),
+    func.sum(AttendanceDay.unexcused_count),
+    func.count().filter(IS_ABSENT_DAY),
+)
 
-
-def _build_count_columns(
-    in_term: ColumnElement[bool], in_window: ColumnElement[bool]
-) -> list[ColumnElement[int]]:
-    """Return the aggregates of AttendanceDay in the field order of PupilCounts."""
-    return [
-        func.count().filter(in_term),
-        _sum_where(AttendanceDay.record_count, in_term),
-        _sum_where(AttendanceDay.absent_count, in_term),
-        _sum_where(AttendanceDay.record_count, in_window),
-        _sum_where(AttendanceDay.absent_count, in_window),
-        _sum_where(AttendanceDay.unexcused_count, in_window),
-        func.count().filter(in_window, IS_ABSENT_DAY),
-    ]
-
-
-_SELECT_PUPIL_COUNTS = (
-    select(
-        AttendanceDay.pupil_id,
-        *_build_count_columns(
-            AttendanceDay.date.between(bindparam("term_start"), bindparam("term_end")),
-            AttendanceDay.date.between(bindparam("window_start"), bindparam("window_end")),
-        ),
-    )
+_SELECT_PUPILS = (
+    select(AttendanceDay.pupil_id)
     .where(
         AttendanceDay.pupil_id.in_(bindparam("pupil_ids", expanding=True)),
-        AttendanceDay.date >= bindparam("first_date"),
+        AttendanceDay.date.between(bindparam("start_date"), bindparam("end_date")),
     )
     .group_by(AttendanceDay.pupil_id)
 )
+# One statement per period is faster than one that filters each aggregate by date.
+_SELECT_TERM_COUNTS = _SELECT_PUPILS.add_columns(*_TERM_COUNTS)
+_SELECT_WINDOW_COUNTS = _SELECT_PUPILS.add_columns(*_WINDOW_COUNTS)
 
 
 def count_pupil_attendance(
     pupil_ids: Collection[UUID], term: DateRange, window: DateRange
 ) -> dict[UUID, PupilCounts]:
     """Return the counts of every pupil in pupil_ids, with zeros for one who has no records."""
-    parameters = {
-        "pupil_ids": list(pupil_ids),
-        "term_start": term.start_date,
-        "term_end": term.end_date,
-        "window_start": window.start_date,
-        "window_end": window.end_date,
-        "first_date": min(term.start_date, window.start_date),
+    term_counts = _fetch_counts(_SELECT_TERM_COUNTS, pupil_ids, term)
+    window_counts = _fetch_counts(_SELECT_WINDOW_COUNTS, pupil_ids, window)
+    return {
+        pupil_id: PupilCounts(*term_counts[pupil_id], *window_counts[pupil_id])
+        for pupil_id in pupil_ids
     }
-    rows = db.session.execute(_SELECT_PUPIL_COUNTS, parameters)
-    counts = {pupil_id: PupilCounts(*row_counts) for pupil_id, *row_counts in rows}
-    return dict.fromkeys(pupil_ids, PupilCounts()) | counts
+
+
+def _fetch_counts(
+    statement: Executable, pupil_ids: Collection[UUID], dates: DateRange
+) -> defaultdict[UUID, list[int]]:
+    rows = db.session.execute(statement, {"pupil_ids": list(pupil_ids)} | asdict(dates))
+    zero_counts = [0] * (len(rows.keys()) - 1)
+    return defaultdict(lambda: zero_counts, {pupil_id: counts for pupil_id, *counts in rows.all()})
 
 
 def count_attendance_in_periods(periods: Sequence[CountedPeriods]) -> list[PupilCounts]:
@@ -111,8 +103,10 @@ def count_attendance_in_periods(periods: Sequence[CountedPeriods]) -> list[Pupil
     )
     in_term = AttendanceDay.date.between(period.c.term_start, period.c.term_end)
     in_window = AttendanceDay.date.between(period.c.window_start, period.c.window_end)
+    term_counts = (func.coalesce(count.filter(in_term), 0) for count in _TERM_COUNTS)
+    window_counts = (func.coalesce(count.filter(in_window), 0) for count in _WINDOW_COUNTS)
     rows = db.session.execute(
-        select(period.c.item_index, *_build_count_columns(in_term, in_window))
+        select(period.c.item_index, *term_counts, *window_counts)
         .join_from(period, AttendanceDay, AttendanceDay.pupil_id == period.c.pupil_id)
         .group_by(period.c.item_index)
     )

@@ -1,11 +1,13 @@
 """Pupils, with the fields that the caller's roles may see."""
 
+import re
 from collections.abc import Sequence
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, case, exists, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, case, exists, or_, select, true
 
-from nipo.database.scopes import caller_child
+from nipo.database.scopes import caller_child, select_caller_school_ids
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
@@ -13,10 +15,11 @@ from nipo.models import ClassGroup, Enrollment, Pupil, School
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import IS_LATEST_ENROLLMENT
 from nipo.queries.entities import get_entity
-from nipo.queries.pagination import fetch_page
-from nipo.queries.staff_scope import is_pupil_in_staff_scope
+from nipo.queries.pagination import PagedSelect
+from nipo.queries.report_scope import SCHOOL_IDS
+from nipo.queries.staff_scope import IS_PUPIL_IN_STAFF_SCOPE
 from nipo.rules.ages import calculate_age
-from nipo.rules.enums import ExitReason, RiskLevel, Role
+from nipo.rules.enums import ExitReason, Gender, RiskLevel, Role
 from nipo.rules.names import build_sort_key
 from nipo.rules.outcomes import CHRONIC_ABSENCE_MAX_RATE_PCT
 from nipo.schemas.pupils import PupilFilter, PupilPage, PupilQuery, PupilResponse
@@ -29,7 +32,8 @@ IS_CHRONICALLY_ABSENT = and_(
 _FILTER_CONDITIONS: dict[PupilFilter, ColumnElement[bool]] = {
     PupilFilter.ALL: true(),
     PupilFilter.ENROLLED: ~Pupil.withdrawn,
-    PupilFilter.AT_RISK: IS_AT_RISK,
+    # Without the scope, the filter would reveal a child's risk level to their parent.
+    PupilFilter.AT_RISK: and_(IS_AT_RISK, IS_PUPIL_IN_STAFF_SCOPE),
     PupilFilter.CHRONICALLY_ABSENT: IS_CHRONICALLY_ABSENT,
     PupilFilter.WITHDRAWN: Pupil.withdrawn.is_(True),
     PupilFilter.DROPOUTS: and_(
@@ -38,7 +42,13 @@ _FILTER_CONDITIONS: dict[PupilFilter, ColumnElement[bool]] = {
     ),
 }
 
-_SELECT_COMMON_FIELDS = (
+_IS_PERSONAL_DATA_VISIBLE = or_(
+    Pupil.school_id.in_(select_caller_school_ids(Role.ADMIN)),
+    Pupil.id.in_(select(caller_child.c.id)),
+)
+_LIKE_SPECIAL_CHARACTER = re.compile(r"[/%_]")
+
+_SELECT_PUPILS: Select[*tuple[object, ...]] = (
     select(
         Pupil.id,
         Pupil.school_id,
@@ -52,57 +62,58 @@ _SELECT_COMMON_FIELDS = (
         Enrollment.start_date.label("enrollment_start_date"),
         Enrollment.end_date.label("withdrawal_date"),
         Enrollment.exit_reason.label("withdrawal_reason"),
+        case((IS_PUPIL_IN_STAFF_SCOPE, Pupil.risk)).label("risk"),
+        case((_IS_PERSONAL_DATA_VISIBLE, Pupil.birth_date)).label("birth_date"),
+        case((_IS_PERSONAL_DATA_VISIBLE, Pupil.parent_phone)).label("parent_phone"),
     )
     .select_from(Pupil)
     .join(Enrollment, IS_LATEST_ENROLLMENT)
     .join(ClassGroup, ClassGroup.id == Pupil.class_id)
 )
+_SELECT_PUPIL = _SELECT_PUPILS.where(Pupil.id == bindparam("pupil_id"))
 
 
 def get_pupil(caller: Caller, pupil_id: UUID) -> PupilResponse:
-    row = db.session.execute(_select_pupils(caller).where(Pupil.id == pupil_id)).one_or_none()
+    row = db.session.execute(_SELECT_PUPIL, {"pupil_id": pupil_id}).one_or_none()
     if row is None:
         raise ForbiddenError(f"pupil id={pupil_id} is missing or not accessible")
     return _build_responses(caller, [row])[0]
 
 
 def list_pupils(caller: Caller, query: PupilQuery) -> PupilPage:
-    search_words = build_sort_key(query.search).split()
-    statement = _select_pupils(caller).where(
-        _FILTER_CONDITIONS[query.filter],
-        *(Pupil.sort_key.contains(word, autoescape=True) for word in search_words),
-    )
+    search_words = _LIKE_SPECIAL_CHARACTER.sub(r"/\g<0>", build_sort_key(query.search)).split()
+    parameters: dict[str, object] = {
+        f"word_{index}": word for index, word in enumerate(search_words)
+    }
     if query.class_id:
         get_entity(ClassGroup, query.class_id, school_id=query.school_id)
-        statement = statement.where(Pupil.class_id == query.class_id)
+        parameters["class_id"] = query.class_id
     else:
-        statement = statement.where(
-            caller.build_school_filter(Pupil.school_id, query.school_id, *Role)
-        )
-    if query.gender:
-        statement = statement.where(Pupil.gender == query.gender)
-    if query.filter is PupilFilter.AT_RISK:
-        # The filter would otherwise reveal a child's risk level to their parent.
-        statement = statement.where(is_pupil_in_staff_scope(caller))
+        schools = caller.require_schools(query.school_id, *Role)
+        parameters["school_ids"] = [school.id for school in schools]
 
-    rows, next_cursor = fetch_page(statement, query, [Pupil.sort_key, Pupil.id])
+    statement = _build_list_statement(
+        query.filter, query.gender, len(search_words), has_class=query.class_id is not None
+    )
+    rows, next_cursor = statement.fetch_page(query, parameters)
     return PupilPage(items=_build_responses(caller, rows), next_cursor=next_cursor)
 
 
-def _has_school_role(caller: Caller, *roles: Role) -> ColumnElement[bool]:
-    return Pupil.school_id.in_(
-        [member.school_id for member in caller.members if member.role in roles]
+@lru_cache
+def _build_list_statement(
+    pupil_filter: PupilFilter, gender: Gender | None, word_count: int, *, has_class: bool
+) -> PagedSelect[*tuple[object, ...]]:
+    statement = _SELECT_PUPILS.where(
+        Pupil.class_id == bindparam("class_id") if has_class else Pupil.school_id.in_(SCHOOL_IDS),
+        _FILTER_CONDITIONS[pupil_filter],
+        *(
+            Pupil.sort_key.contains(bindparam(f"word_{index}"), escape="/")
+            for index in range(word_count)
+        ),
     )
-
-
-def _select_pupils(caller: Caller) -> Select[*tuple[object, ...]]:
-    is_own_child = Pupil.id.in_(select(caller_child.c.id))
-    is_personal_data_visible = _has_school_role(caller, Role.ADMIN) | is_own_child
-    return _SELECT_COMMON_FIELDS.add_columns(
-        case((is_pupil_in_staff_scope(caller), Pupil.risk)).label("risk"),
-        case((is_personal_data_visible, Pupil.birth_date)).label("birth_date"),
-        case((is_personal_data_visible, Pupil.parent_phone)).label("parent_phone"),
-    )
+    if gender:
+        statement = statement.where(Pupil.gender == gender)
+    return PagedSelect(statement, [Pupil.sort_key, Pupil.id])
 
 
 def _build_responses(

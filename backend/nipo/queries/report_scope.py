@@ -20,7 +20,7 @@ from sqlalchemy import (
     select,
 )
 
-from nipo.database.scopes import caller_class, caller_member
+from nipo.database.scopes import caller_class, select_caller_school_ids
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, School, Term
@@ -34,9 +34,7 @@ SCHOOL_IDS: BindParameter[UUID] = bindparam("school_ids", expanding=True)
 START_DATE = bindparam("start_date", type_=Date())
 END_DATE = bindparam("end_date", type_=Date())
 
-SUPERVISED_SCHOOL_IDS = select(caller_member.c.school_id).where(
-    caller_member.c.role.in_([Role.ADMIN.value, Role.OFFICIAL.value])
-)
+SUPERVISED_SCHOOL_IDS = select_caller_school_ids(Role.ADMIN, Role.OFFICIAL)
 
 # Row policies alone would add a teacher's own children and former lessons to their figures.
 IS_REPORTED_CLASS = and_(

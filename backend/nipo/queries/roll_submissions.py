@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, exists, func, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
 
 from nipo.database.session import db
 from nipo.models import (
@@ -61,11 +61,16 @@ _SAVED_STATUS = (
     )
     .scalar_subquery()
 )
-_WAS_IN_CLASS = exists().where(
-    TimetableSlot.id == RollSubmission.slot_id,
-    Enrollment.class_id == TimetableSlot.class_id,
-    Enrollment.pupil_id == RollChange.pupil_id,
-    is_enrolled_on(RollSubmission.date),
+# Looks the enrollment up by pupil: a join on the class would read the whole class for each change.
+_PUPIL_CLASS_ID = (
+    select(Enrollment.class_id)
+    .where(Enrollment.pupil_id == RollChange.pupil_id, is_enrolled_on(RollSubmission.date))
+    .scalar_subquery()
+)
+_LESSON_CLASS_ID = (
+    select(TimetableSlot.class_id)
+    .where(TimetableSlot.id == RollSubmission.slot_id)
+    .scalar_subquery()
 )
 _SELECT_CHANGES = (
     select(
@@ -86,7 +91,7 @@ _SELECT_PROPOSED_CHANGES = _SELECT_CHANGES.add_columns(
 ).where(
     _IS_PENDING,
     RollChange.status != func.coalesce(_SAVED_STATUS, AttendanceStatus.PRESENT.value),
-    _WAS_IN_CLASS,
+    _PUPIL_CLASS_ID == _LESSON_CLASS_ID,
 )
 
 

@@ -3,23 +3,22 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select
+from sqlalchemy import ColumnElement, select
 
 from nipo.database.session import db
 from nipo.models import AttendanceRecord, Roll, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
-from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
+from nipo.rules.enums import STAFF_ROLES
 from nipo.schemas.rolls import RollPage, RollQuery, RollRecordResponse, RollResponse
 
 LessonKey = tuple[UUID, date]
-RecordRow = Row[UUID, date, UUID, AttendanceStatus, bool]
 
 
 def group_lesson_records(
     lesson_keys: Sequence[LessonKey], *conditions: ColumnElement[bool]
-) -> defaultdict[LessonKey, list[RecordRow]]:
+) -> defaultdict[LessonKey, list[RollRecordResponse]]:
     """Return the records that meet conditions, by slot id and date."""
     # Two IN lists use the index on both databases; one IN list of pairs does not on SQLite.
     rows = db.session.execute(
@@ -35,9 +34,10 @@ def group_lesson_records(
             *conditions,
         )
     )
-    records: defaultdict[LessonKey, list[RecordRow]] = defaultdict(list)
-    for row in rows.all():
-        records[row.slot_id, row.date].append(row)
+    records: defaultdict[LessonKey, list[RollRecordResponse]] = defaultdict(list)
+    for slot_id, lesson_date, pupil_id, status, excused in rows.all():
+        record = RollRecordResponse(pupil_id=pupil_id, status=status, excused=excused)
+        records[slot_id, lesson_date].append(record)
     return records
 
 
@@ -54,10 +54,6 @@ def list_rolls(caller: Caller, query: RollQuery) -> RollPage:
     rolls, next_cursor = fetch_page(statement, query, [Roll.date, Roll.slot_id], descending=True)
     records = group_lesson_records([(roll.slot_id, roll.date) for roll in rolls])
     items = [
-        RollResponse(
-            **roll._asdict(),
-            records=list(map(RollRecordResponse.model_validate, records[roll.slot_id, roll.date])),
-        )
-        for roll in rolls
+        RollResponse(**roll._asdict(), records=records[roll.slot_id, roll.date]) for roll in rolls
     ]
     return RollPage(items=items, next_cursor=next_cursor)

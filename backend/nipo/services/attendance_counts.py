@@ -2,10 +2,11 @@
 
 from collections.abc import Collection
 from dataclasses import asdict
+from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Engine, Insert, and_, bindparam, func, select, update
+from sqlalchemy import Engine, Insert, and_, bindparam, func, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db
@@ -22,35 +23,36 @@ _DAY_COUNTS = {
     "late_count": func.count().filter(AttendanceRecord.status == AttendanceStatus.LATE),
 }
 
-
-def _count_roll_records(gender: Gender, *conditions: ColumnElement[bool]) -> ColumnElement[int]:
-    return (
-        select(func.count())
-        .select_from(AttendanceRecord)
-        .join(Pupil, Pupil.id == AttendanceRecord.pupil_id)
-        .where(AttendanceRecord.slot_id == Roll.slot_id, AttendanceRecord.date == Roll.date)
-        .where(Pupil.gender == gender, *conditions)
-        .scalar_subquery()
-    )
-
-
+_IS_GIRL = Pupil.gender == Gender.FEMALE
+_ROLL_COUNTS = {
+    Roll.girls_record_count: func.count().filter(_IS_GIRL),
+    Roll.girls_absent_count: func.count().filter(_IS_GIRL, _IS_ABSENT),
+    Roll.boys_record_count: func.count().filter(~_IS_GIRL),
+    Roll.boys_absent_count: func.count().filter(~_IS_GIRL, _IS_ABSENT),
+}
+_SELECT_ROLL_COUNTS = (
+    select(*_ROLL_COUNTS.values())
+    .join_from(AttendanceRecord, Pupil, Pupil.id == AttendanceRecord.pupil_id)
+    .where(AttendanceRecord.slot_id == Roll.slot_id, AttendanceRecord.date == Roll.date)
+)
 _RECOUNT_ROLLS = (
     update(Roll)
-    .values(
-        girls_record_count=_count_roll_records(Gender.FEMALE),
-        girls_absent_count=_count_roll_records(Gender.FEMALE, _IS_ABSENT),
-        boys_record_count=_count_roll_records(Gender.MALE),
-        boys_absent_count=_count_roll_records(Gender.MALE, _IS_ABSENT),
+    .values({tuple_(*_ROLL_COUNTS): _SELECT_ROLL_COUNTS.scalar_subquery()})
+    .where(
+        Roll.school_id == bindparam("roll_school_id"),
+        Roll.slot_id.in_(bindparam("slot_ids", expanding=True)),
+        Roll.date.in_(bindparam("dates", expanding=True)),
     )
     .returning(Roll.class_id, Roll.date)
-    .execution_options(synchronize_session=False)
+    .execution_options(dml_strategy="core_only")
 )
 
 
 @bypass_row_policies()
-def recount_rolls(school_id: UUID, *roll_conditions: ColumnElement[bool]) -> None:
-    rolls = db.session.execute(_RECOUNT_ROLLS.where(Roll.school_id == school_id, *roll_conditions))
-    recount_class_days(school_id, set(rolls))
+def recount_rolls(school_id: UUID, slot_ids: Collection[UUID], dates: Collection[date]) -> None:
+    """Recount each roll that has one of slot_ids and one of dates."""
+    parameters = {"roll_school_id": school_id, "slot_ids": list(slot_ids), "dates": list(dates)}
+    recount_class_days(school_id, set(db.session.execute(_RECOUNT_ROLLS, parameters)))
 
 
 @bypass_row_policies()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from nipo.database.session import db
+from nipo.database.session import db, is_sqlite
 from nipo.database.transactions import lock_school
 from nipo.models import Member
 from nipo.queries.caller import Caller
@@ -21,7 +21,10 @@ def load_for_write(
     caller: Caller, model: type[SchoolEntityT], entity_id: UUID, *roles: Role
 ) -> tuple[SchoolEntityT, Member]:
     """Return the entity, read under the school's write lock, and the caller's member."""
-    unlocked_entity = get_entity(model, entity_id)
-    member = authorize_write(caller, unlocked_entity.school_id, *roles)
-    db.session.expunge(unlocked_entity)
+    entity = get_entity(model, entity_id)
+    member = authorize_write(caller, entity.school_id, *roles)
+    # On SQLite, the transaction has held the write lock since its start.
+    if is_sqlite():
+        return entity, member
+    db.session.expunge(entity)
     return get_entity(model, entity_id), member

@@ -21,6 +21,12 @@ _SELECT_PUPIL_STATES = select(
     exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
     select_consecutive_absent_day_count(),
 ).where(Pupil.id.in_(bindparam("pupil_ids", expanding=True)))
+# "core_only" skips the ORM's processing of each row, which takes longer than the update.
+_UPDATE_FIGURES = (
+    update(Pupil)
+    .where(Pupil.id == bindparam("pupil_id"))
+    .execution_options(dml_strategy="core_only")
+)
 
 
 @bypass_row_policies()
@@ -42,7 +48,7 @@ def store_pupil_figures(counts_by_pupil_id: dict[UUID, PupilCounts]) -> None:
         rate = counts.term_rate
         figures.append(
             {
-                "id": pupil_id,
+                "pupil_id": pupil_id,
                 "attendance_rate": rate,
                 "risk": calculate_risk(rate, has_open_alert=has_open_alert),
                 "term_record_count": counts.term_record_count,
@@ -52,7 +58,8 @@ def store_pupil_figures(counts_by_pupil_id: dict[UUID, PupilCounts]) -> None:
                 "consecutive_absent_day_count": consecutive_absent_day_count,
             }
         )
-    db.session.execute(update(Pupil), figures)
+    if figures:
+        db.session.execute(_UPDATE_FIGURES, figures)
 
 
 def refresh_pupil_figures(school: School, pupil_ids: Collection[UUID]) -> None:

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import delete, exists, select
 
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
@@ -14,7 +14,6 @@ from nipo.models import (
     Member,
     ParentLink,
     Pupil,
-    Roll,
 )
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import get_latest_enrollment
@@ -69,7 +68,7 @@ def update_pupil(caller: Caller, pupil_id: UUID, request: PupilUpdate) -> None:
         )
     if request.gender and request.gender != pupil.gender:
         pupil.gender = request.gender
-        recount_rolls(pupil.school_id, _build_roll_filter(pupil.id))
+        recount_rolls(pupil.school_id, *_list_recorded_slots_and_dates(pupil.id))
 
     if request.class_id and request.class_id != pupil.class_id:
         _change_class(pupil, request.class_id, request.enrollment_start_date or today, today)
@@ -118,10 +117,10 @@ def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
     """Foreign keys cascade to the pupil's enrollments, records, excuses, alerts and messages."""
     pupil, _ = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
-    roll_filter = _build_roll_filter(pupil.id)
+    slot_ids, dates = _list_recorded_slots_and_dates(pupil.id)
     _delete_exclusive_parents(pupil.id)
     db.session.delete(pupil)
-    recount_rolls(pupil.school_id, roll_filter)
+    recount_rolls(pupil.school_id, slot_ids, dates)
 
 
 def _validate_birth_date(birth_date: date, today: date) -> None:
@@ -145,16 +144,13 @@ def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) ->
     enrollments.move_pupil(pupil, enrollment, class_id, move_date)
 
 
-def _build_roll_filter(pupil_id: UUID) -> ColumnElement[bool]:
-    """Return a condition that covers the pupil's rolls, also after their records are deleted."""
+def _list_recorded_slots_and_dates(pupil_id: UUID) -> tuple[set[UUID], set[date]]:
     lessons = db.session.execute(
         select(AttendanceRecord.slot_id, AttendanceRecord.date).where(
             AttendanceRecord.pupil_id == pupil_id
         )
     ).all()
-    slot_ids = {slot_id for slot_id, _ in lessons}
-    roll_dates = {roll_date for _, roll_date in lessons}
-    return Roll.slot_id.in_(slot_ids) & Roll.date.in_(roll_dates)
+    return {slot_id for slot_id, _ in lessons}, {roll_date for _, roll_date in lessons}
 
 
 def _delete_exclusive_parents(pupil_id: UUID) -> None:

@@ -16,6 +16,11 @@ from nipo.rules.rolls import PupilStatuses, StatusChange, list_status_changes
 from nipo.services.alert_evaluation import evaluate_attendance_change
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
 
+# "raw" skips the ORM's processing of each row, which takes longer than the insertion.
+_INSERT_RECORDS = insert(AttendanceRecord).execution_options(dml_strategy="raw")
+_INSERT_CHANGES = insert(RollChange).execution_options(dml_strategy="raw")
+_INSERT_ROLL = insert(Roll).execution_options(dml_strategy="raw")
+
 
 def filter_enrolled_statuses(lesson: Lesson, statuses: PupilStatuses) -> PupilStatuses:
     return {
@@ -55,9 +60,7 @@ def insert_history(
 def insert_roll_changes(submission: RollSubmission, changes: Sequence[StatusChange]) -> None:
     if changes:
         key = {"school_id": submission.school_id, "submission_id": submission.id}
-        # Without render_nulls, each run of rows with a null previous_status is its own statement.
-        statement = insert(RollChange).execution_options(render_nulls=True)
-        db.session.execute(statement, [key | change._asdict() for change in changes])
+        db.session.execute(_INSERT_CHANGES, [key | change._asdict() for change in changes])
 
 
 def _write_roll(lesson: Lesson, revision: int) -> None:
@@ -69,7 +72,7 @@ def _write_roll(lesson: Lesson, revision: int) -> None:
         "revision": revision,
         "changed_at": get_now(),
     }
-    db.session.execute(insert(Roll) if lesson.revision == 0 else update(Roll), [values])
+    db.session.execute(_INSERT_ROLL if lesson.revision == 0 else update(Roll), [values])
 
 
 def _write_records(
@@ -92,7 +95,7 @@ def _write_records(
             changed_records.append(record)
 
     if new_records:
-        db.session.execute(insert(AttendanceRecord), new_records)
+        db.session.execute(_INSERT_RECORDS, new_records)
     if changed_records:
         db.session.execute(update(AttendanceRecord), changed_records)
 
@@ -105,7 +108,7 @@ def _update_derived_data(lesson: Lesson, changes: Sequence[StatusChange]) -> Non
     corrected_pupil_ids = {
         change.pupil_id for change in changes if change.previous_status == AttendanceStatus.ABSENT
     }
-    recount_rolls(lesson.school.id, Roll.date == lesson.date, Roll.slot_id == lesson.slot.id)
+    recount_rolls(lesson.school.id, [lesson.slot.id], [lesson.date])
     recount_attendance_days(pupil_ids, DateRange(lesson.date, lesson.date))
     evaluate_attendance_change(
         lesson.school,

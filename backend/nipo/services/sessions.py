@@ -45,8 +45,6 @@ def authenticate_session(session_id: UUID) -> Caller:
 
 def _get_caller(session_id: UUID) -> Caller:
     caller = find_caller(session_id)
-    # Releases the connection: the request can wait for its body or for the write lock next.
-    db.session.close()
     if caller is None or caller.session.expires_at <= get_now():
         raise UnauthorizedError("the token's session has ended or expired")
     return caller

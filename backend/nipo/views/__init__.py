@@ -1,8 +1,12 @@
 """HTTP routes. A module of this package exposes its routes as `blueprint`."""
 
+from http import HTTPStatus
+
 from apiflask import APIFlask
+from flask import Response
 from werkzeug.utils import find_modules, import_string
 
+from nipo.database.transactions import end_read_transaction
 from nipo.views.authentication import authenticate_request
 from nipo.views.errors import register_error_handlers
 from nipo.views.json_provider import DepthLimitedJsonProvider
@@ -14,6 +18,14 @@ def register_views(app: APIFlask) -> None:
     configure_openapi(app)
     register_error_handlers(app)
     app.before_request(authenticate_request)
+    app.after_request(_end_transaction)
     for module in map(import_string, find_modules(__name__)):
         if hasattr(module, "blueprint"):
             app.register_blueprint(module.blueprint)
+
+
+def _end_transaction(response: Response) -> Response:
+    """After an error, the transaction is left to be rolled back. A stream still reads from it."""
+    if response.status_code < HTTPStatus.BAD_REQUEST and not response.is_streamed:
+        end_read_transaction()
+    return response

@@ -7,6 +7,7 @@ from flask_jwt_extended import get_jwt_identity, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 
+from nipo.database.transactions import end_read_transaction
 from nipo.errors import UnauthorizedError
 from nipo.queries.caller import Caller
 from nipo.services.sessions import authenticate_session
@@ -27,6 +28,9 @@ def authenticate_request() -> None:
     except (JWTExtendedException, PyJWTError) as error:
         raise UnauthorizedError("the Authorization header has no valid bearer token") from error
     g.caller = authenticate_session(UUID(get_jwt_identity()))
+    if method != "GET":
+        # Releases the connection, since the request can wait for its body next.
+        end_read_transaction()
 
 
 def get_caller() -> Caller:
