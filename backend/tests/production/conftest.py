@@ -5,17 +5,11 @@ import pytest
 
 from nipo.integrations.clock import read_system_clock
 from nipo.rules.periods import get_week_range
-from nipo_dev.smtp_server import start_smtp_server
 from tests.support import factories
 from tests.support.deployment import create_deployment
 from tests.support.load import build_headers, create_token
 from tests.support.network import SHORT_TIMEOUT_SECONDS, TIMEOUT_SECONDS, serve_gateway
 from tests.support.rolls import build_roll_payload
-
-
-@pytest.fixture(scope="session")
-def smtp_port():
-    return start_smtp_server(lambda _message: None)
 
 
 @pytest.fixture
@@ -25,7 +19,8 @@ def gateway():
 
 
 @pytest.fixture
-def deployment(tmp_path, gateway, smtp_port):
+def deployment(tmp_path, gateway, smtp_server):
+    smtp_port, _ = smtp_server
     with create_deployment(tmp_path, notifier_url=gateway.url, mail_port=smtp_port) as deployment:
         yield deployment
         # pytest shows it when the test has failed.
