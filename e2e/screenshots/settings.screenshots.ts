@@ -55,6 +55,22 @@ test('sign-out with a queued roll', async ({ openApp, server }) => {
   await captureScreen(page, 'settings.sign-out.queued-roll');
 });
 
+test('toast', async ({ openApp, server }) => {
+  const { admin } = await createSchool(server);
+  const page = await openApp({ user: admin });
+  await openSettingsRow(page, 'Edit your profile');
+  // Drops timers as long as the toast's, so that it stays open for every variant.
+  await page.evaluate(() => {
+    const { setTimeout } = globalThis;
+    Object.assign(globalThis, {
+      setTimeout: (callback, delayMs = 0) => delayMs < 3000 && setTimeout(callback, delayMs),
+    });
+  });
+  await pressButton(page, 'Save');
+  await getVisibleText(page, 'Changes saved').waitFor();
+  await captureScreen(page, 'toast');
+});
+
 test('request deletion', async ({ openApp, server }) => {
   const { admin, teacher } = await createStaffedSchool(server, 0);
   const teacherPage = await openApp({ user: teacher });

@@ -32,7 +32,11 @@ const TRANSLATIONS = buildTranslations(english, french);
 
 function translateToFrench(text: string) {
   const translation = TRANSLATIONS.find(({ pattern }) => pattern.test(text));
-  if (!translation) return text;
+  if (!translation) {
+    // A message can join several templates.
+    const sentences = text.split(/(?<=\.) /);
+    return sentences.length > 1 ? sentences.map(translateToFrench).join(' ') : text;
+  }
   const [, ...values] = translation.pattern.exec(text);
   return translation.targetTemplate.replace(
     PLACEHOLDER,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ClassList } from '@/components/classes/ClassList';
 import {
+  Card,
   EmptyState,
   IconButton,
   QueryBoundary,
@@ -20,7 +21,13 @@ import type { ClassSummary } from '@/services/api/generated';
 const TABS = ['current', 'archived'] as const;
 
 const skeleton = Array.from({ length: 5 }, (_, index) => (
-  <SkeletonBlock key={index} className="h-24 rounded-row" />
+  <Card key={index} shape="row" className="flex-row items-center gap-3">
+    <View className="flex-1 gap-3">
+      <SkeletonBlock className="h-5 w-1/4 rounded-full" />
+      <SkeletonBlock className="h-3 w-3/5 rounded-full" />
+    </View>
+    <SkeletonBlock className="size-16 rounded-full" />
+  </Card>
 ));
 
 function formatTotals(classes: ClassSummary[]): string {
@@ -54,7 +61,11 @@ export function ClassesScreen(): ReactElement {
       icon="people"
       title={t('classes.list.emptyTitle')}
       message={t(isAdmin ? 'classes.list.emptyMessage' : 'classes.list.teacherEmptyMessage')}
-      action={isAdmin ? addAction : undefined}
+      action={
+        isAdmin
+          ? addAction
+          : { icon: 'refresh', label: t('parents.checkAgain'), onPress: query.refetch }
+      }
     />
   );
 

@@ -10,7 +10,7 @@ import {
   QueryBoundary,
   ScreenList,
   SegmentedTabs,
-  SkeletonBlock,
+  SkeletonCards,
   TabScreen,
 } from '@/components/ui';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
@@ -34,7 +34,7 @@ export function ParentAlertsScreen(): ReactElement {
           onChange={setState}
         />
       </View>
-      <QueryBoundary query={query} skeleton={<SkeletonBlock className="h-48 rounded-row" />}>
+      <QueryBoundary query={query} skeleton={<SkeletonCards cardCount={2} />}>
         {() => (
           <ScreenList
             key={state}

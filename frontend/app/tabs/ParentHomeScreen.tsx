@@ -5,26 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
 import { ChildCard } from '@/components/parents/ChildCard';
-import {
-  EmptyState,
-  QueryBoundary,
-  ScreenScrollView,
-  SkeletonBlock,
-  TabScreen,
-  Text,
-} from '@/components/ui';
+import { ChildCardSkeleton } from '@/components/parents/ChildCardSkeleton';
+import { EmptyState, QueryBoundary, ScreenScrollView, TabScreen, Text } from '@/components/ui';
 import { useChildren } from '@/hooks/parents/useChildren';
 import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useMembership } from '@/hooks/useMembership';
 import { formatSyncTime } from '@/utils/formatDates';
 import { getGreetingName } from '@/utils/names';
-
-const SKELETON = (
-  <>
-    <SkeletonBlock className="h-60 rounded-card" />
-    <SkeletonBlock className="h-60 rounded-card" />
-  </>
-);
 
 export function ParentHomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +33,7 @@ export function ParentHomeScreen(): ReactElement {
         )
       }
     >
-      <QueryBoundary query={query} skeleton={SKELETON}>
+      <QueryBoundary query={query} skeleton={<ChildCardSkeleton />}>
         {(children) => (
           <ScreenScrollView>
             <CalendarNotice schoolId={school.id} />

@@ -33,7 +33,7 @@ function ClassCard({ classGroup }: { classGroup: ClassSummary }): ReactElement {
         <Text variant="secondary">{`${pupilCount} · ${formatSchoolYear(year, school.country)}`}</Text>
       </View>
       <RateRing
-        label={t('classes.detail.termRate')}
+        label={t('history.termRate')}
         rate={rate}
         color={getRateColor(rate, school)}
         size={64}

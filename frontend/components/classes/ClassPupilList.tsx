@@ -56,7 +56,7 @@ function ClassFigures({ classGroup, onRiskFilterChange }: ClassFiguresProps): Re
         onPress={() => navigation.navigate('ClassAbsences', { classId: classGroup.id })}
       >
         <RateRing
-          label={t('classes.detail.termRate')}
+          label={t('history.termRate')}
           rate={classGroup.attendance_rate}
           color={getRateColor(classGroup.attendance_rate, school)}
         />

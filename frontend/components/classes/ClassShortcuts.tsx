@@ -23,11 +23,9 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactElement {
       className="flex-1 items-center gap-1 rounded-row border border-outline bg-card px-1.5 py-3"
     >
       <Icon name={icon} color="accent" size={22} />
-      <View className="grow justify-center">
-        <Text variant="secondary" weight="semibold" color="foreground" className="text-center">
-          {label}
-        </Text>
-      </View>
+      <Text variant="secondary" weight="semibold" color="foreground" className="text-center">
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -58,7 +56,7 @@ export function ClassShortcuts({ classGroup }: { classGroup: ClassGroup }): Reac
       {canAddPupils ? (
         <Shortcut
           icon="cloud-upload"
-          label={t('imports.title')}
+          label={t('classes.detail.importPupils')}
           onPress={() => navigation.navigate('ImportPupils', { classId })}
         />
       ) : (

@@ -59,12 +59,12 @@ function HeatmapLegend({ days }: { days: PupilDay[] }): ReactElement {
   const { t } = useTranslation();
   const statuses = LEGEND_STATUSES.filter((status) => days.some((day) => day.status === status));
   return (
-    <View aria-hidden className="mt-3 flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+    <View aria-hidden className="mt-3 flex-row flex-wrap justify-evenly gap-x-1.5 gap-y-1">
       {statuses.map((status) => (
         <View key={status} className="flex-row items-center gap-1">
           <View
             className={clsx(
-              'size-4 items-center justify-center rounded-[5px]',
+              'size-3.5 items-center justify-center rounded-[5px]',
               CELL_STYLES[status].className,
             )}
           >

@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ParentContactButtons } from '@/components/alerts/ParentContactButtons';
 import { PupilAlertHistory } from '@/components/alerts/PupilAlertHistory';
 import { PupilParentsSection } from '@/components/members/PupilParentsSection';
-import { Notice, SectionHeader, SegmentedTabs } from '@/components/ui';
+import { Notice, SectionHeader, SegmentedTabs, Text } from '@/components/ui';
 import type { PupilHistory } from '@/hooks/history/usePupilHistory';
 import type { Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatDates';
+import { formatFullName } from '@/utils/names';
 
 import { PupilCalendarCard } from './PupilCalendarCard';
 import { PupilOverview } from './PupilOverview';
 import { PupilQuickActions } from './PupilQuickActions';
+
+/** The screen's title may truncate a longer name. */
+const MAX_TITLE_LENGTH = 36;
 
 function WithdrawalNotice({ pupil }: { pupil: Pupil }): ReactElement | null {
   const { t } = useTranslation();
@@ -32,6 +36,8 @@ interface PupilHistoryHeaderProps {
   pupil: Pupil;
   history: PupilHistory;
   onSelectDate: (date: string) => void;
+  /** On a small phone, a newly selected tab's content is below the viewport. */
+  onRequestScroll: (offset: number) => void;
 }
 
 /** Everything above the selected tab's list. */
@@ -39,12 +45,20 @@ export function PupilHistoryHeader({
   pupil,
   history,
   onSelectDate,
+  onRequestScroll,
 }: PupilHistoryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { summary, authorRole, tabs, tab, selectTab } = history;
+  const tabsOffset = useRef(0);
+  const name = formatFullName(pupil);
   const contacts = summary?.parent_contacts ?? [];
   return (
     <View className="gap-3 pb-3">
+      {name.length > MAX_TITLE_LENGTH && (
+        <Text variant="secondary" className="text-center">
+          {name}
+        </Text>
+      )}
       <WithdrawalNotice pupil={pupil} />
       <PupilOverview pupil={pupil} summary={summary} />
       {authorRole === 'admin' && contacts.length > 0 && (
@@ -56,11 +70,20 @@ export function PupilHistoryHeader({
       )}
       <PupilCalendarCard pupil={pupil} onSelectDate={onSelectDate} />
       {authorRole && <PupilQuickActions pupil={pupil} authorRole={authorRole} />}
-      <SegmentedTabs
-        options={tabs.map((value) => ({ value, label: t(`history.tabs.${value}`) }))}
-        value={tab}
-        onChange={selectTab}
-      />
+      <View
+        onLayout={({ nativeEvent }) => {
+          tabsOffset.current = nativeEvent.layout.y;
+        }}
+      >
+        <SegmentedTabs
+          options={tabs.map((value) => ({ value, label: t(`history.tabs.${value}`) }))}
+          value={tab}
+          onChange={(value) => {
+            selectTab(value);
+            onRequestScroll(tabsOffset.current);
+          }}
+        />
+      </View>
       {tab === 'alerts' && <PupilAlertHistory pupil={pupil} />}
       {tab === 'family' && (
         <>

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExcuseCard } from '@/components/excuses/ExcuseCard';
-import { EmptyState, QueryBoundary, ScreenList, SkeletonBlock } from '@/components/ui';
+import { EmptyState, QueryBoundary, ScreenList, SkeletonCards } from '@/components/ui';
 import { type PupilHistory, usePupilHistory } from '@/hooks/history/usePupilHistory';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import type { Pupil } from '@/services/api/generated';
+import type { Excuse, Pupil } from '@/services/api/generated';
+import type { AbsenceDay } from '@/utils/absenceDays';
 
 import { AbsenceDayCard } from './AbsenceDayCard';
 import { AbsenceDaySheet } from './AbsenceDaySheet';
@@ -16,11 +18,7 @@ function EmptyList({ tab, list }: PupilHistory): ReactElement | null {
   const { t } = useTranslation();
   if (!list) return null;
   return (
-    <QueryBoundary
-      isInline
-      query={list.query}
-      skeleton={<SkeletonBlock className="h-32 rounded-row" />}
-    >
+    <QueryBoundary isInline query={list.query} skeleton={<SkeletonCards cardCount={1} />}>
       {() =>
         tab === 'family' || tab === 'notes' ? (
           <EmptyState
@@ -46,6 +44,7 @@ export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
   const history = usePupilHistory(pupil);
   const today = useSchoolToday(pupil.school_id);
   const [selectedDate, selectDate] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<AbsenceDay | Excuse>>(null);
 
   const dayProps = {
     pupilId: pupil.id,
@@ -60,6 +59,7 @@ export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
   return (
     <>
       <ScreenList
+        ref={listRef}
         data={history.list?.items ?? []}
         pagination={history.list?.query}
         keyExtractor={(item) => ('lessons' in item ? item.date : item.id)}
@@ -72,7 +72,14 @@ export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
           )
         }
         ListHeaderComponent={
-          <PupilHistoryHeader pupil={pupil} history={history} onSelectDate={selectDate} />
+          <PupilHistoryHeader
+            pupil={pupil}
+            history={history}
+            onSelectDate={selectDate}
+            onRequestScroll={(offset) =>
+              listRef.current?.scrollToOffset({ offset, animated: true })
+            }
+          />
         }
         ListEmptyComponent={<EmptyList {...history} />}
       />

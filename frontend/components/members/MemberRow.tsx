@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import type { Member } from '@/services/api/generated';
 import { formatLinkedPupils, formatMemberName } from '@/utils/members';
 import { formatPhone } from '@/utils/phones';
@@ -30,17 +29,13 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const subtitle = details.filter(Boolean).join(role === 'parent' ? '\n' : ' · ');
 
   return (
-    <Touchable
-      className="min-h-14 flex-row items-center gap-3 py-3"
+    <ListRow
+      title={formatMemberName(member)}
+      subtitle={subtitle}
+      leading={<MemberAvatar member={member} />}
       onPress={onPress ?? (() => navigation.navigate('MemberDetail', { memberId: member.id }))}
     >
-      <MemberAvatar member={member} />
-      <View className="flex-1">
-        <Text variant="row">{formatMemberName(member)}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        <MemberStatusBadge member={member} className="mt-1 self-start" />
-      </View>
-      <Icon name="chevron-forward" color="muted" size={18} />
-    </Touchable>
+      <MemberStatusBadge member={member} className="mt-1 self-start" />
+    </ListRow>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, type RefreshControlProps, ScrollView, View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -40,6 +40,7 @@ function RowGap(): ReactElement {
 }
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   /** An infinite query whose next page loads at the end of the list. */
   pagination?: {
     hasNextPage: boolean;

@@ -9,9 +9,9 @@ import { addMonths, getMonthStart } from '@/utils/dates';
 interface MonthNavigation {
   query: UseQueryResult<PupilCalendar>;
   monthStart: string;
-  hasPreviousMonth: boolean;
-  hasNextMonth: boolean;
-  shiftMonth: (monthCount: number) => void;
+  previousMonthStart: string | null;
+  nextMonthStart: string | null;
+  setMonthStart: (monthStart: string) => void;
 }
 
 /** The months from the pupil's first record to today. It opens on their last enrolled month. */
@@ -21,11 +21,13 @@ export function usePupilCalendar(pupil: Pupil): MonthNavigation {
   const query = useScreenQuery(
     getPupilCalendarOptions({ path: { pupil_id: pupil.id }, query: { date: monthStart } }),
   );
+  const hasPreviousMonth = (query.data?.first_record_date ?? monthStart) < monthStart;
+  const hasNextMonth = monthStart < getMonthStart(today);
   return {
     query,
     monthStart,
-    hasPreviousMonth: (query.data?.first_record_date ?? monthStart) < monthStart,
-    hasNextMonth: monthStart < getMonthStart(today),
-    shiftMonth: (monthCount) => setMonthStart(addMonths(monthStart, monthCount)),
+    previousMonthStart: hasPreviousMonth ? addMonths(monthStart, -1) : null,
+    nextMonthStart: hasNextMonth ? addMonths(monthStart, 1) : null,
+    setMonthStart,
   };
 }

@@ -25,7 +25,6 @@ export const classes = {
   detail: {
     pupils: 'Pupils',
     atRisk: 'At risk',
-    termRate: 'Attendance this term',
     takeRoll: 'Take roll',
     timetable: 'Timetable',
     importPupils: 'Import pupils',

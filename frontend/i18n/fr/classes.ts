@@ -28,7 +28,6 @@ export const classes: typeof english.classes = {
   detail: {
     pupils: 'Élèves',
     atRisk: 'À risque',
-    termRate: 'Présence ce trimestre',
     takeRoll: 'Faire l’appel',
     timetable: 'Horaires',
     importPupils: 'Importer',

@@ -9,7 +9,7 @@ export const settings: typeof english.settings = {
     Calendar: { title: 'Calendrier', description: 'Trimestres et congés' },
     AlertThresholds: { title: 'Seuils d’alerte', description: 'Quand une alerte s’ouvre' },
     SchoolDetails: { title: 'Fiche de l’école', description: 'Nom, ville et langue' },
-    RollApprovals: { title: 'Appels à valider', description: 'Tardifs ou en conflit' },
+    RollApprovals: { title: 'Appels à approuver', description: 'Tardifs ou en conflit' },
     ExcuseReview: { title: 'Mots d’excuse', description: 'Envoyés par les parents' },
     DeletionRequests: { title: 'Données à supprimer', description: 'Sur demande, sous 30 jours' },
   },

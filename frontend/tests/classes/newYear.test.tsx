@@ -25,7 +25,7 @@ it('requires next year’s class while a pupil moves up', async () => {
 
   await submitNewYear(user);
 
-  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+  expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
 });
 
 it('withdraws a graduating class with each pupil’s reason', async () => {

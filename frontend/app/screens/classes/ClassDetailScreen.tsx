@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ClassMenuButton } from '@/components/classes/ClassMenuButton';
@@ -9,6 +10,7 @@ import {
   ForbiddenState,
   QueryBoundary,
   SkeletonBlock,
+  SkeletonMetrics,
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
@@ -19,8 +21,14 @@ import { formatSchoolYear } from '@/utils/schoolYears';
 
 const skeleton = (
   <>
-    <SkeletonBlock className="h-[72px] rounded-row" />
-    <SkeletonBlock className="h-[72px] rounded-row" />
+    <View className="py-2.5">
+      <SkeletonMetrics />
+    </View>
+    <View className="flex-row gap-2.5">
+      {Array.from({ length: 3 }, (_, index) => (
+        <SkeletonBlock key={index} className="h-[72px] flex-1 rounded-row" />
+      ))}
+    </View>
     <SkeletonBlock className="h-12 rounded-input" />
     <SkeletonRows />
   </>

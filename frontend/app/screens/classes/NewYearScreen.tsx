@@ -3,12 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { PromotionEditor } from '@/components/classes/PromotionEditor';
-import { QueryBoundary, SkeletonFields, SkeletonRows, StackScreen } from '@/components/ui';
+import {
+  QueryBoundary,
+  SkeletonFields,
+  SkeletonMetrics,
+  SkeletonRows,
+  StackScreen,
+} from '@/components/ui';
 import { useClassWithPupils } from '@/hooks/classes/useClassWithPupils';
 
 const skeleton = (
   <>
     <SkeletonFields fieldCount={1} />
+    <SkeletonMetrics />
     <SkeletonRows />
   </>
 );

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ExcuseCard } from '@/components/excuses/ExcuseCard';
 import {
+  CompletedState,
   EmptyState,
   QueryBoundary,
   ScreenList,
   SegmentedTabs,
-  SkeletonBlock,
+  SkeletonCards,
   StackScreen,
 } from '@/components/ui';
 import { useExcuses } from '@/hooks/excuses/useExcuses';
@@ -18,17 +19,11 @@ import { useSchool } from '@/hooks/useMembership';
 const TABS = ['pending', 'decided'] as const;
 const TAB_FILTERS = { pending: { state: 'pending' }, decided: { decided: true } } as const;
 
-const SKELETON = (
-  <>
-    <SkeletonBlock className="h-60 rounded-row" />
-    <SkeletonBlock className="h-60 rounded-row" />
-  </>
-);
-
 export function ExcuseReviewScreen({ navigation }: ScreenProps<'ExcuseReview'>): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('pending');
   const { query, items } = useExcuses({ school_id: useSchool().id, ...TAB_FILTERS[tab] });
+  const EmptyList = tab === 'pending' ? CompletedState : EmptyState;
 
   return (
     <StackScreen title={t('excuses.reviewTitle')}>
@@ -39,7 +34,7 @@ export function ExcuseReviewScreen({ navigation }: ScreenProps<'ExcuseReview'>):
           onChange={setTab}
         />
       </View>
-      <QueryBoundary query={query} skeleton={SKELETON}>
+      <QueryBoundary query={query} skeleton={<SkeletonCards cardCount={2} />}>
         {() => (
           <ScreenList
             key={tab}
@@ -53,7 +48,7 @@ export function ExcuseReviewScreen({ navigation }: ScreenProps<'ExcuseReview'>):
               />
             )}
             ListEmptyComponent={
-              <EmptyState
+              <EmptyList
                 icon="mail-open"
                 title={t(`excuses.empty.${tab}.title`)}
                 message={t(`excuses.empty.${tab}.message`)}

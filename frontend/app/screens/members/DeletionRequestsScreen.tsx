@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionRequestCard } from '@/components/members/DeletionRequestCard';
-import { EmptyState, QueryBoundary, ScreenList, SkeletonBlock, StackScreen } from '@/components/ui';
+import {
+  CompletedState,
+  QueryBoundary,
+  ScreenList,
+  SkeletonCards,
+  StackScreen,
+} from '@/components/ui';
 import { usePendingDeletionRequestPages } from '@/hooks/members/useMemberLists';
 import { type DeletionRequest, finishDeletionRequestMutation } from '@/services/api/generated';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -30,7 +36,7 @@ export function DeletionRequestsScreen(): ReactElement {
 
   return (
     <StackScreen title={t('members.deletion.title')}>
-      <QueryBoundary query={query} skeleton={<SkeletonBlock className="h-44 rounded-row" />}>
+      <QueryBoundary query={query} skeleton={<SkeletonCards cardCount={2} />}>
         {({ pages }) => (
           <ScreenList
             data={pages.flatMap(({ items }) => items)}
@@ -44,9 +50,8 @@ export function DeletionRequestsScreen(): ReactElement {
             )}
             pagination={query}
             ListEmptyComponent={
-              <EmptyState
+              <CompletedState
                 icon="shield-checkmark"
-                tone="success"
                 title={t('members.deletion.emptyTitle')}
                 message={t('members.deletion.emptyMessage')}
               />

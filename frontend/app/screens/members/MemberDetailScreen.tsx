@@ -20,7 +20,7 @@ const skeleton = (
   <>
     <SkeletonBlock className="size-[72px] self-center rounded-full" />
     <SkeletonBlock className="mb-8 h-6 w-1/2 self-center rounded-full" />
-    <SkeletonRows rowCount={4} />
+    <SkeletonRows rowCount={4} isOutlined />
   </>
 );
 

@@ -7,8 +7,8 @@ import { SmsParentsSheet } from '@/components/members/SmsParentsSheet';
 import {
   Avatar,
   Button,
+  CompletedState,
   Divider,
-  EmptyState,
   ListRow,
   QueryBoundary,
   ScreenFooter,
@@ -65,9 +65,8 @@ export function UnreachableFamiliesScreen({
             pagination={query}
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={
-              <EmptyState
+              <CompletedState
                 icon="checkmark-done"
-                tone="success"
                 title={t('members.unreachable.emptyTitle')}
                 message={t('members.unreachable.emptyMessage')}
               />

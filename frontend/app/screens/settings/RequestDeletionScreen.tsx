@@ -22,7 +22,7 @@ export function RequestDeletionScreen(): ReactElement {
       subtitle={`${school.name} · ${t(`common.role.${role}`)}`}
     >
       {isAdmin ? (
-        <QueryBoundary query={staffQuery} skeleton={<SkeletonRows rowCount={3} />}>
+        <QueryBoundary query={staffQuery} skeleton={<SkeletonRows rowCount={3} isOutlined />}>
           {(staff) => <DeletionRequestForm staff={staff} />}
         </QueryBoundary>
       ) : (
