@@ -12,6 +12,7 @@ from nipo.integrations.clock import Clock, read_system_clock
 from nipo_dev.app import create_dev_app
 from nipo_dev.demo.seed import TEST_LOGINS, seed_demo
 from nipo_dev.fixed_clock import FixedClock
+from nipo_dev.worker import start_worker
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
 
@@ -29,12 +30,15 @@ def main() -> None:
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     clock: Clock = FixedClock(arguments.now) if arguments.now else read_system_clock
     with TemporaryDirectory() as temporary_directory:
-        data_directory = Path(temporary_directory) if arguments.in_memory else arguments.data_directory.resolve()
+        data_directory = (
+            Path(temporary_directory) if arguments.in_memory else arguments.data_directory.resolve()
+        )
         api, wsgi_app = create_dev_app(data_directory, clock, in_memory=arguments.in_memory)
         if arguments.demo:
             with api.app_context():
                 seed_demo()
             print(f"Test logins: {', '.join(TEST_LOGINS.values())}")
+        start_worker(api.extensions["celery"])
         server = make_server(arguments.host, arguments.port, wsgi_app, threaded=True)
         print(f"API listening on port {server.port}", flush=True)
         server.serve_forever()

@@ -14,7 +14,6 @@ from nipo.settings import Settings
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.routes import create_dev_routes
 from nipo_dev.smtp_server import MailMessage, start_smtp_server
-from nipo_dev.worker import start_worker
 
 IN_MEMORY_DATABASE_URI = "file:/nipo?vfs=memdb"
 
@@ -48,6 +47,5 @@ def create_dev_app(
         api.extensions["database_connection"] = sqlite3.connect(IN_MEMORY_DATABASE_URI, uri=True)
     with api.app_context():
         upgrade()
-    start_worker(api.extensions["celery"])
 
     return api, DispatcherMiddleware(api, {"/dev": create_dev_routes(api, mail_messages, notifier)})
