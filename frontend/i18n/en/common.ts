@@ -73,6 +73,7 @@ export const commonErrors = {
   unauthorized: 'Your session has ended. Sign in again.',
   network: 'The server cannot be reached. Check your connection.',
   timeout: 'The server is taking too long. Try again.',
+  database_unavailable: 'The server is unavailable. Try again in a moment.',
   rate_limited: 'Too many attempts. Try again later.',
   request_too_large: 'This is too large to send.',
   validation_failed: 'Check what you entered.',

@@ -74,6 +74,7 @@ export const commonErrors: typeof english.commonErrors = {
   unauthorized: 'Votre session a pris fin. Reconnectez-vous.',
   network: 'Le serveur est injoignable. Vérifiez votre connexion.',
   timeout: 'Le serveur met trop de temps à répondre. Réessayez.',
+  database_unavailable: 'Le serveur est indisponible. Réessayez dans un instant.',
   rate_limited: 'Trop de tentatives. Réessayez plus tard.',
   request_too_large: 'Cet envoi est trop volumineux.',
   validation_failed: 'Vérifiez votre saisie.',
