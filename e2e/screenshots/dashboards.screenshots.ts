@@ -14,7 +14,7 @@ import { captureLoadStates, captureScreen, navigateTo, test } from '../support/s
 import { TODAY } from '../support/server';
 
 const LONG_NAME = 'Lycée d’enseignement technique Cheikh Ahmadou Bamba de Thiès';
-const MAX_BLANK_CANVAS_BYTE_COUNT = 800;
+const MAX_BLANK_CANVAS_BYTE_COUNT = 600;
 
 function scrollToText(page: Page, text: string | RegExp) {
   return getVisibleText(page, text).evaluate((element) => element.scrollIntoView());

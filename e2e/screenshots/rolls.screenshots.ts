@@ -48,9 +48,9 @@ test('roll of a demo class', async ({ demoUsers, openApp }) => {
   const page = await openApp({ user: demoUsers.teacher });
   await pressButton(page, 'Take roll');
   const rows = page.getByRole('button').filter({ hasText: /(Present|Absent|Late)$/ });
+  await rows.nth(0).click();
   await rows.nth(2).dblclick();
   await rows.nth(3).click();
-  await rows.nth(5).click();
   await captureScreen(page, 'take-roll.demo');
 });
 
