@@ -1,13 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, RateRing, ScreenList, SectionHeader, Text } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Chip,
+  ChipRow,
+  RateRing,
+  ScreenList,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
 import { getRateColor } from '@/utils/reports';
 import { formatSchoolYear } from '@/utils/schoolYears';
+
+const MIN_FILTERABLE_CLASS_COUNT = 12;
 
 function ClassCard({ classGroup }: { classGroup: ClassSummary }): ReactElement {
   const { t } = useTranslation();
@@ -43,8 +54,7 @@ function ClassCard({ classGroup }: { classGroup: ClassSummary }): ReactElement {
 }
 
 /** Returns each level's name followed by its classes. */
-function groupByLevel(classes: ClassSummary[]): (string | ClassSummary)[] {
-  const levels = [...new Set(classes.map(({ level }) => level))];
+function groupByLevel(classes: ClassSummary[], levels: string[]): (string | ClassSummary)[] {
   return levels.flatMap((level) => [level, ...classes.filter((item) => item.level === level)]);
 }
 
@@ -54,9 +64,27 @@ interface ClassListProps {
 }
 
 export function ClassList({ classes, emptyState }: ClassListProps): ReactElement {
+  const [selectedLevel, setSelectedLevel] = useState('');
+  const levels = [...new Set(classes.map(({ level }) => level))];
+  const isFilterable = classes.length >= MIN_FILTERABLE_CLASS_COUNT && levels.length > 1;
+  const isFiltered = isFilterable && levels.includes(selectedLevel);
+  const levelChips = (
+    <ChipRow>
+      {levels.map((level) => (
+        <Chip
+          key={level}
+          label={level}
+          isSelected={level === selectedLevel}
+          onPress={() => setSelectedLevel(level === selectedLevel ? '' : level)}
+        />
+      ))}
+    </ChipRow>
+  );
+
   return (
     <ScreenList
-      data={groupByLevel(classes)}
+      data={groupByLevel(classes, isFiltered ? [selectedLevel] : levels)}
+      ListHeaderComponent={isFilterable ? levelChips : null}
       getItemType={(item) => typeof item}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       renderItem={({ item }) =>

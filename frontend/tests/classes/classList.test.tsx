@@ -31,6 +31,19 @@ it('shows an admin archived classes on their own tab', async () => {
   expect(screen.getByText(/^6e [ABC]$/)).toHaveTextContent('6e C');
 });
 
+it('narrows a long list to one level', async () => {
+  const classes = Array.from({ length: 12 }, (_, index) => {
+    const level = index === 11 ? '6e' : '5e';
+    return buildClass({ id: `class-${index}`, name: `${level} ${index}`, level });
+  });
+  mockApi.onGet(/^\/classes/).reply(200, buildPage(classes));
+  const { user } = renderScreen(ClassesScreen);
+
+  await user.press(await screen.findByRole('checkbox', { name: '6e' }));
+
+  expect(screen.getByText(/^\de \d+$/)).toHaveTextContent('6e 11');
+});
+
 it('refuses a second class with the same name and year', async () => {
   const { user } = renderScreen(ClassFormScreen);
 
