@@ -72,3 +72,17 @@ test('an admin joins another school and switches back', async ({ openApp, server
 
   await expect(getVisibleText(page, 'Add your first class')).toBeVisible();
 });
+
+test('a 401 on an unsaved form returns to Sign-in with the reason', async ({ openApp, server }) => {
+  const { admin } = await createSchool(server);
+  const page = await openApp({ user: admin });
+  await pressButton(page, 'Add your first class');
+  await fillField(page, 'Name', '6e A');
+
+  await admin.delete('/auth/session');
+  await page.evaluate(() => void globalThis.queryClient.invalidateQueries());
+
+  await expect(getVisibleText(page, 'Your session has ended.')).toBeVisible();
+  await expect(getVisibleText(page, 'Continue with account')).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});

@@ -1,4 +1,10 @@
-import { getVisibleText, pressButton, restartApp, setAirplaneMode } from './support/device';
+import {
+  getVisibleText,
+  openTab,
+  pressButton,
+  restartApp,
+  setAirplaneMode,
+} from './support/device';
 import {
   buildRollPayload,
   createPupil,
@@ -51,6 +57,22 @@ test('a roll taken after an offline restart reaches a second device once', async
   await expect(getAttendanceGauge(await openApp({ user: admin }))).toContainText('93.3%');
   expect(await countSavedStatuses(admin, slot)).toEqual({ present: 28, absent: 2 });
   expect((await admin.get('/roll-submissions')).items).toHaveLength(1);
+});
+
+test('an admin takes a roll offline in a class never opened', async ({ server, openApp }) => {
+  const { admin, slot } = await createStaffedSchool(server, 6);
+  const page = await openApp({ user: admin });
+  await waitForPrefetch(page);
+  await setAirplaneMode(page, true);
+
+  await openTab(page, 'Classes');
+  await pressButton(page, /^6e A.*6 pupils/);
+  await pressButton(page, 'Take roll');
+  await pressButton(page, /^Mathematics/);
+  await pressButton(page, 'Submit roll');
+  await setAirplaneMode(page, false);
+
+  await expect.poll(() => countSavedStatuses(admin, slot)).toEqual({ present: 6 });
 });
 
 test('after five weeks offline, a new roll applies and the first awaits approval', async ({

@@ -10,6 +10,7 @@ import {
 } from './support/device';
 import { createSlot, createStaffedSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { openSettingsRow } from './support/members';
 
 async function openClassTimetable(page: Page) {
   await openTab(page, 'Classes');
@@ -70,4 +71,26 @@ test('a substitute finds the assigned lesson on Home', async ({ openApp, server 
 
   const substitutePage = await openApp({ user: substitute });
   await expect(getVisibleText(substitutePage, '6e A · Mathematics')).toBeVisible();
+});
+
+test('an admin who also teaches finds their lesson under the teacher role', async ({
+  openApp,
+  server,
+}) => {
+  const { admin } = await createStaffedSchool(server, 1);
+  const page = await openApp({ user: admin });
+  await openClassTimetable(page);
+
+  await pressButton(page, 'Add a lesson: Thursday, 11:00–12:00');
+  await pressButton(page, 'English');
+  await selectOption(page, 'Teacher', 'Abdou Sarr');
+  await page.getByRole('button', { name: 'Teacher: Abdou Sarr' }).waitFor();
+  await pressButton(page, 'Save');
+  await getVisibleText(page, 'Lesson added').waitFor();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openSettingsRow(page, 'Switch school or role');
+  await page.getByRole('radio', { name: 'Teacher' }).click();
+
+  await expect(getVisibleText(page, '6e A · English')).toBeVisible();
 });
