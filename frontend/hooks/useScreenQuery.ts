@@ -2,7 +2,9 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import {
+  hashKey,
   type InfiniteData,
+  onlineManager,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryOptions,
@@ -11,11 +13,24 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useLayoutEffect } from 'react';
+
+import { queryClient } from '@/services/api/queryClient';
 
 export function useScreenQuery<Response, QueryError, Key extends QueryKey, Data = Response>(
   options: UseQueryOptions<Response, QueryError, Data, Key>,
 ): UseQueryResult<Data, QueryError> {
   return useQuery({ ...options, subscribed: useIsFocused() });
+}
+
+/** A refetch requests every cached page in turn, although a list opens on its first. */
+function removeLaterPages(queryHash: string): void {
+  const query = queryClient.getQueryCache().get<InfiniteData<unknown>>(queryHash);
+  const data = query?.state.data;
+  if (!data || data.pages.length === 1 || !onlineManager.isOnline()) return;
+  query.setState({
+    data: { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+  });
 }
 
 export function useScreenInfiniteQuery<Response, QueryError, Key extends QueryKey, PageParam>(
@@ -24,5 +39,8 @@ export function useScreenInfiniteQuery<Response, QueryError, Key extends QueryKe
     'select'
   >,
 ): UseInfiniteQueryResult<InfiniteData<Response>, QueryError> {
+  const queryHash = hashKey(options.queryKey);
+  // A layout effect runs before the subscription that starts the refetch.
+  useLayoutEffect(() => removeLaterPages(queryHash), [queryHash]);
   return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
 }

@@ -1,6 +1,6 @@
 /** Downloads what a member needs to take any of their rolls offline. */
 
-import type { UseQueryOptions } from '@tanstack/react-query';
+import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 import { getCalendarOptions } from '@/hooks/calendar/useCalendar';
 import { getClassListOptions } from '@/hooks/classes/useClasses';
@@ -49,10 +49,20 @@ async function syncRosters(schoolId: string, staleTime: number): Promise<string[
 
 /** By age alone: each of an admin's saves invalidates every query, and these are the largest. */
 async function prefetchClassTimetables(schoolId: string, classIds: string[]): Promise<void> {
-  for (const classId of classIds) {
-    const options = getSlotListOptions(schoolId, { class_id: classId });
-    const updatedAt = queryClient.getQueryState(options.queryKey)?.dataUpdatedAt ?? 0;
-    if (Date.now() - updatedAt > CLASS_TIMETABLE_MAX_AGE_MS) await queryClient.fetchQuery(options);
+  const getQueryKey = (classId: string): QueryKey =>
+    getSlotListOptions(schoolId, { class_id: classId }).queryKey;
+  const isOutdated = (classId: string): boolean =>
+    Date.now() - (queryClient.getQueryState(getQueryKey(classId))?.dataUpdatedAt ?? 0) >
+    CLASS_TIMETABLE_MAX_AGE_MS;
+  if (!classIds.some(isOutdated)) return;
+
+  // One list replaces a request for each class. Only its parts stay in the cache.
+  const slots = await queryClient.fetchQuery({ ...getSlotListOptions(schoolId), staleTime: 0 });
+  queryClient.removeQueries({ queryKey: getSlotListOptions(schoolId).queryKey, exact: true });
+  for (const classId of classIds.filter(isOutdated)) {
+    const classSlots = slots.filter(({ class_id }) => class_id === classId);
+    queryClient.setQueryDefaults(getQueryKey(classId), { meta: { isRequiredOffline: true } });
+    queryClient.setQueryData(getQueryKey(classId), classSlots);
   }
 }
 

@@ -1,10 +1,12 @@
 import { prefetchOfflineData } from '@/hooks/sync/prefetchOfflineData';
+import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { queryClient } from '@/services/api/queryClient';
 import { getCachedRoster, getRecentRollOptions } from '@/services/sync/offlineQueries';
 
 import { buildAccount } from '../support/accounts';
 import { buildPage, mockApi } from '../support/mockApi';
 import { buildEnrollment, buildRollSummary, LAST_WEEK, mockRollData } from '../support/rolls';
+import { buildSlot } from '../support/timetable';
 
 /** Returns the requested paths. */
 async function runPrefetch(role = 'teacher') {
@@ -73,4 +75,16 @@ it('does not download the class timetables again after an admin’s save', async
   await cacheStaleData('admin');
 
   expect(await runPrefetch('admin')).not.toContain('/slots');
+});
+
+it('stores each class’s part of the school’s timetable for an admin', async () => {
+  const slots = [buildSlot(), buildSlot({ id: 'slot-2', class_id: 'class-2' })];
+
+  await cacheStaleData('admin', { slots });
+
+  const { queryKey } = getSlotListOptions('school-1', { class_id: 'class-1' });
+  expect(queryClient.getQueryCache().find({ queryKey })).toMatchObject({
+    state: { data: [slots[0]] },
+    meta: { isRequiredOffline: true },
+  });
 });
