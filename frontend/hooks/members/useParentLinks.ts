@@ -50,7 +50,7 @@ export function useParentLinks(): { linkPupil: LinkAction; unlinkPupil: LinkActi
       title: t('members.children.phoneTitle', { phone: formatPhone(phone) }),
       message: t('members.children.phoneMessage', { pupil: formatFullName(pupil) }),
       confirmLabel: t('members.children.phoneConfirm'),
-      cancelLabel: t('members.children.phoneDecline'),
+      cancelLabel: t('common.notNow'),
     });
     if (isConfirmed) updateMember.mutate({ path: { member_id: parent.id }, body: { phone } });
   }

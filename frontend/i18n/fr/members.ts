@@ -73,7 +73,7 @@ export const members: typeof english.members = {
     pickerTitle: 'Choisir l’élève',
     noPupils: 'Ajoutez d’abord des élèves à une classe.',
     linkTitle: 'Rattacher {{pupil}} ?',
-    linkMessage: '{{parent}} verra ses absences et recevra ses alertes.',
+    linkMessage: '{{parent}} verra les absences de l’élève et recevra les alertes.',
     linkConfirm: 'Rattacher',
     linked: 'Rattachement enregistré',
     unlinkLabel: 'Détacher {{pupil}}',
@@ -84,7 +84,6 @@ export const members: typeof english.members = {
     phoneTitle: 'Utiliser le {{phone}} ?',
     phoneMessage: 'Ce parent n’a pas de numéro. Celui-ci est enregistré pour {{pupil}}.',
     phoneConfirm: 'Utiliser ce numéro',
-    phoneDecline: 'Plus tard',
   },
   parents: {
     title: 'Parents',
