@@ -2,6 +2,7 @@ import { linkSmsParent, openAbsenceAlerts, selectAlert } from './support/alerts'
 import {
   fillField,
   getVisibleText,
+  openSettingsRow,
   openTab,
   pickDateTime,
   pressButton,
@@ -10,6 +11,7 @@ import {
 import { buildRollPayload, createSlot, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { getPupilRow } from './support/rolls';
+import { LAST_WEEK, TODAY } from './support/server';
 
 test('a third absence opens no alert once the admin has excused an earlier one', async ({
   server,
@@ -21,7 +23,7 @@ test('a third absence opens no alert once the admin has excused an earlier one',
   );
   const [pupil] = pupils;
   const mondaySlot = await createSlot(admin, classGroup, teacherMember, { weekday: 1 });
-  await admin.put('/rolls', buildRollPayload(slot, '2027-02-18', pupils, [pupil]));
+  await admin.put('/rolls', buildRollPayload(slot, LAST_WEEK, pupils, [pupil]));
   await admin.put('/rolls', buildRollPayload(mondaySlot, '2027-02-22', pupils, [pupil]));
   const listExcusedFlags = async () =>
     (await admin.get(`/pupils/${pupil.id}/absences`)).items.map(({ excused }) => excused);
@@ -97,13 +99,12 @@ test('a threshold saved in Settings applies to the next roll', async ({ server, 
   const { admin, pupils, slot } = await createStaffedSchool(server, 1);
   const page = await openApp({ user: admin });
 
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Alert thresholds/);
+  await openSettingsRow(page, 'Alert thresholds');
   await page.getByRole('radio', { name: 'Day', exact: true }).click();
   await fillField(page, 'Number of absences', '1');
   await pressButton(page, 'Save');
   await getVisibleText(page, 'Thresholds saved').waitFor();
-  await admin.put('/rolls', buildRollPayload(slot, '2027-02-25', pupils, pupils));
+  await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils, pupils));
   await openTab(page, 'Alerts');
 
   await expect(getVisibleText(page, '1 unexcused day of absence in 14 days')).toBeVisible();

@@ -1,11 +1,12 @@
 import { createSchoolWithPendingRolls, LATE_ROLL_DATE } from './support/approvals';
-import { getVisibleText, pressButton } from './support/device';
+import { getVisibleText, pressButton, pressDialogButton } from './support/device';
 import { buildRollPayload, createSlot, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { TODAY } from './support/server';
 
 test('an admin takes a missing roll from its row', async ({ openApp, server }) => {
   const { admin, classGroup, teacherMember, slot, pupils } = await createStaffedSchool(server, 2);
-  await admin.put('/rolls', buildRollPayload(slot, '2027-02-25', pupils));
+  await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils));
   await createSlot(admin, classGroup, teacherMember, { start: '08:00', end: '09:00' });
   const page = await openApp({ user: admin });
 
@@ -22,7 +23,7 @@ test('an admin approves every waiting roll at once', async ({ openApp, server })
 
   await pressButton(page, /to approve/);
   await pressButton(page, 'Approve all (2)');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Approve' }).click();
+  await pressDialogButton(page, 'Approve');
 
   await expect(getVisibleText(page, 'Nothing to approve')).toBeVisible();
   const { items } = await admin.get(`/rolls?slot_id=${slot.id}&date=${LATE_ROLL_DATE}`);

@@ -1,6 +1,7 @@
 import { fillField, getVisibleText, openTab, pickDateTime, pressButton } from './support/device';
 import { createClass, createSchool, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { TODAY } from './support/server';
 
 test('a teacher’s Home names the holiday that the admin added', async ({ openApp, server }) => {
   const { admin, teacher } = await createStaffedSchool(server, 1);
@@ -10,7 +11,7 @@ test('a teacher’s Home names the holiday that the admin added', async ({ openA
   await pressButton(page, /calendar/i);
   await pressButton(page, 'Add a closure');
   await fillField(page, 'Name', 'Korité');
-  await pickDateTime(page, 'First day', '2027-02-25');
+  await pickDateTime(page, 'First day', TODAY);
   await pressButton(page, 'Save');
   await expect(getVisibleText(page, 'Closure saved')).toBeVisible();
 

@@ -56,9 +56,7 @@ test('an official goes from the comparison to a pupil of their second school', a
   const first = await createSchool(server, { name: 'CEM Acacia' });
   const second = await createSchoolWithGap(server);
   const { user } = await inviteMember(first.admin, first.school, 'official', 'Rokhaya Thiam');
-  const invite = { school_id: second.school.id, role: 'official' };
-  const { code } = await second.admin.post('/invites', invite);
-  await user.post('/invites/redeem', { code, display_name: 'Rokhaya Thiam' });
+  await inviteMember(second.admin, second.school, 'official', 'Rokhaya Thiam', user);
   const page = await openApp({ user });
 
   await openTab(page, 'Schools');

@@ -13,7 +13,7 @@ import {
 } from './support/device';
 import { buildPupilIdentity } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { chooseCsvFile } from './support/imports';
+import { pickCsvFile } from './support/imports';
 import { readInviteCode, submitInviteCode, submitNewSchool } from './support/members';
 import {
   getAttendanceGauge,
@@ -33,7 +33,7 @@ async function addClassOfThirty(page: Page) {
   await fillField(page, 'Level', '6e');
   await pressButton(page, 'Save');
   await pressButton(page, 'Import pupils');
-  await chooseCsvFile(page, 'Choose a file', ['last_name,first_name,gender,birth_date', ...rows]);
+  await pickCsvFile(page, 'Choose a file', ['last_name,first_name,gender,birth_date', ...rows]);
   await pressButton(page, 'Import 30 pupils');
   await getPupilRow(page, 'BA Fatou').waitFor();
   await pressButton(page, 'Back');

@@ -1,8 +1,9 @@
 import { generateEmail } from './support/api';
 import { fillField, getVisibleText, pressButton } from './support/device';
-import { createSchool, createStaffedSchool } from './support/factories';
+import { createSchool, createStaffedSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { countSavedStatuses, getPupilRow } from './support/rolls';
+import { LAST_WEEK } from './support/server';
 import { completeSignIn } from './support/signIn';
 
 test('a pupil link survives sign-in and has Home beneath it', async ({ server, openApp }) => {
@@ -35,15 +36,14 @@ test('a roll link opens its date under the membership of its school', async ({
 }) => {
   const { admin, teacher, slot } = await createStaffedSchool(server, 2);
   const { admin: otherAdmin, school } = await createSchool(server, { name: 'Académie Kër' });
-  const { code } = await otherAdmin.post('/invites', { school_id: school.id, role: 'parent' });
-  await teacher.post('/invites/redeem', { code, display_name: 'Mariama Ndiaye' });
-  const page = await openApp({ user: teacher, path: `/rolls/${slot.id}/2027-02-18` });
+  await inviteMember(otherAdmin, school, 'parent', 'Mariama Ndiaye', teacher);
+  const page = await openApp({ user: teacher, path: `/rolls/${slot.id}/${LAST_WEEK}` });
 
   await getPupilRow(page, 'BA Aïssatou').click();
   await pressButton(page, 'Submit roll');
 
   await expect
-    .poll(() => countSavedStatuses(admin, slot, '2027-02-18'))
+    .poll(() => countSavedStatuses(admin, slot, LAST_WEEK))
     .toEqual({ present: 1, absent: 1 });
   await expect(page.getByRole('tab', { name: 'Classes' })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { setAirplaneMode } from './support/device';
 import { buildRollPayload, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { waitForPrefetch } from './support/rolls';
+import { getAttendanceGauge, waitForPrefetch } from './support/rolls';
 import { TODAY } from './support/server';
 
 /** Opens an admin's Home after a roll with nobody absent out of 30. */
@@ -9,7 +9,7 @@ async function openDashboard(server, openApp) {
   const { admin, teacher, pupils, slot } = await createStaffedSchool(server, 30);
   await teacher.put('/rolls', buildRollPayload(slot, TODAY, pupils));
   const page = await openApp({ user: admin });
-  const gauge = page.getByRole('button', { name: /^Attendance today/ });
+  const gauge = getAttendanceGauge(page);
   await expect(gauge).toContainText('100.0%');
   await waitForPrefetch(page);
   const submitTwoAbsences = () =>

@@ -1,8 +1,15 @@
 import { signInUser } from './support/api';
-import { fillField, getVisibleText, openTab, pressButton } from './support/device';
+import {
+  fillField,
+  getVisibleText,
+  openSettingsRow,
+  openTab,
+  pressButton,
+  pressDialogButton,
+} from './support/device';
 import { createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { createSchoolWithFamilies, openSettingsRow, readInviteCode } from './support/members';
+import { createSchoolWithFamilies, readInviteCode } from './support/members';
 
 test('a parent invited for a pupil sees only that pupil', async ({ openApp, server }) => {
   const { admin } = await createSchoolWithFamilies(server);
@@ -65,7 +72,7 @@ test('revoking a teacher closes their app and lists their lessons', async ({ ope
   await pressButton(page, /^Mariama Ndiaye/);
   await pressButton(page, 'More actions');
   await pressButton(page, 'Revoke access');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Revoke access' }).click();
+  await pressDialogButton(page, 'Revoke access');
 
   await expect(getVisibleText(teacherPage, /^Your access to Collège Baobab/)).toBeVisible();
   await expect(getVisibleText(page, /^Lessons to reassign$/)).toBeVisible();

@@ -8,6 +8,7 @@ import {
 } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { getPupilRow } from './support/rolls';
+import { LAST_WEEK } from './support/server';
 
 /** Fatou Ba has two unexcused absences in the window, and a linked parent with this phone. */
 async function createPupilWithTwoAbsences(server, phone: string) {
@@ -18,7 +19,7 @@ async function createPupilWithTwoAbsences(server, phone: string) {
   await admin.patch(`/members/${member.id}`, { phone });
   await admin.put(`/members/${member.id}/pupils`, { pupil_ids: [child.id] });
   const mondaySlot = await createSlot(admin, classGroup, teacherMember, { weekday: 1 });
-  await admin.put('/rolls', buildRollPayload(slot, '2027-02-18', pupils, [child]));
+  await admin.put('/rolls', buildRollPayload(slot, LAST_WEEK, pupils, [child]));
   await admin.put('/rolls', buildRollPayload(mondaySlot, '2027-02-22', pupils, [child]));
   return { admin, teacher, parent };
 }

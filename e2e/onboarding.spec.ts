@@ -1,10 +1,9 @@
 import { generateEmail, signInUser } from './support/api';
-import { fillField, getVisibleText, openTab, pressButton } from './support/device';
+import { fillField, getVisibleText, openSettingsRow, openTab, pressButton } from './support/device';
 import { createSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
 import {
   createSchoolWithFamilies,
-  openSettingsRow,
   readInviteCode,
   submitInviteCode,
   submitNewSchool,

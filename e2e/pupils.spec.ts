@@ -10,7 +10,7 @@ import {
 } from './support/device';
 import { createClass, createPupil, createSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { chooseCsvFile } from './support/imports';
+import { pickCsvFile } from './support/imports';
 
 async function createSchoolWithClass(server) {
   const { admin, school } = await createSchool(server);
@@ -51,7 +51,7 @@ test('an import flags a row with gender X and saves the others', async ({ server
   const page = await openClass(openApp, admin);
 
   await pressButton(page, 'Import pupils');
-  await chooseCsvFile(page, 'Choose a file', [
+  await pickCsvFile(page, 'Choose a file', [
     'last_name,first_name,gender,birth_date,parent_phone',
     'Ba,Awa,F,2014-04-03,',
     'Kane,Adama,X,2014-05-06,',

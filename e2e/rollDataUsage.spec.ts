@@ -1,5 +1,5 @@
 import { recordDataUsage } from './support/dataUsage';
-import { pressButton, restartApp } from './support/device';
+import { pressButton, restartApp, waitForFetches } from './support/device';
 import {
   createClass,
   createPupils,
@@ -19,7 +19,7 @@ async function takeRoll(page, className: string) {
   for (const name of ABSENT_NAMES) await getPupilRow(page, name).click();
   await pressButton(page, 'Submit roll');
   await expect(page.getByRole('button', { name: new RegExp(`${className}.*Done`) })).toBeVisible();
-  await page.waitForFunction(() => globalThis.queryClient.isFetching() === 0);
+  await waitForFetches(page);
 }
 
 test('opening and saving a roll of 60 pupils uses under 6 kB', async ({ server, openApp }) => {

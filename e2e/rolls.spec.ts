@@ -20,7 +20,7 @@ import {
   submitTwoAbsencesInFourTaps,
   waitForPrefetch,
 } from './support/rolls';
-import { TODAY } from './support/server';
+import { LAST_WEEK, TODAY } from './support/server';
 
 test('a teacher marks 2 of 30 absent, and an open dashboard shows 93.3%', async ({
   server,
@@ -118,17 +118,16 @@ test('a teacher cannot submit the roll of another teacher’s slot', async ({ se
 });
 
 test('an admin adds a later arrival to a past roll with one tap', async ({ server, openApp }) => {
-  const lastWeek = '2027-02-18';
   const { admin, classGroup, pupils, slot } = await createStaffedSchool(server, 2);
-  await admin.put('/rolls', buildRollPayload(slot, lastWeek, pupils));
+  await admin.put('/rolls', buildRollPayload(slot, LAST_WEEK, pupils));
   await createPupil(admin, classGroup);
-  const page = await openApp({ user: admin, path: `/rolls/${slot.id}/${lastWeek}` });
+  const page = await openApp({ user: admin, path: `/rolls/${slot.id}/${LAST_WEEK}` });
 
   await pressButton(page, 'Add Fatou Diallo to the roll');
   await getPupilRow(page, 'DIALLO Fatou').click();
   await pressButton(page, 'Submit roll');
 
   await expect
-    .poll(() => countSavedStatuses(admin, slot, lastWeek))
+    .poll(() => countSavedStatuses(admin, slot, LAST_WEEK))
     .toEqual({ present: 2, absent: 1 });
 });

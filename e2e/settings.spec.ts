@@ -1,7 +1,13 @@
-import { getVisibleText, pressButton, selectOption, setAirplaneMode } from './support/device';
+import {
+  getVisibleText,
+  openSettingsRow,
+  pressButton,
+  pressDialogButton,
+  selectOption,
+  setAirplaneMode,
+} from './support/device';
 import { createSchool, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { openSettingsRow } from './support/members';
 
 test('the last admin names a successor, who erases their data', async ({ openApp, server }) => {
   const { admin, teacher } = await createStaffedSchool(server, 0);
@@ -49,7 +55,7 @@ test('signing out offline removes the school’s data from the phone', async ({
   await setAirplaneMode(page, true);
 
   await openSettingsRow(page, 'Sign out');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressDialogButton(page, 'Sign out');
 
   await expect(getVisibleText(page, 'Continue with account')).toBeVisible();
   await expect.poll(readStorage).not.toMatch(/Aïssatou|Baobab/);

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   fillField,
   getVisibleText,
+  openSettingsRow,
   openTab,
   pickDateTime,
   pressButton,
@@ -10,7 +11,6 @@ import {
 } from './support/device';
 import { createSlot, createStaffedSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { openSettingsRow } from './support/members';
 
 async function openClassTimetable(page: Page) {
   await openTab(page, 'Classes');

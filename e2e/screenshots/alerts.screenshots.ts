@@ -8,6 +8,7 @@ import {
   test,
   waitForToastToHide,
 } from '../support/screenshots';
+import { TODAY } from '../support/server';
 
 test('alert inbox', async ({ openApp, demoUsers }) => {
   const page = await openApp({ user: demoUsers.admin });
@@ -105,7 +106,7 @@ test('follow-up of a pupil with a long name', async ({ openApp, server }) => {
   await pressButton(page, 'Add note');
   await page.getByRole('checkbox', { name: 'Home visit' }).click();
   await fillField(page, 'Note', 'Helping at the market this week. Her mother agrees to meet.');
-  await pickDateTime(page, 'Next step', '2027-02-25');
+  await pickDateTime(page, 'Next step', TODAY);
   await captureScreen(page, 'alert-note-sheet');
   await pressButton(page, /^Cause:/);
   await captureScreen(page, 'alert-cause-sheet');

@@ -2,6 +2,7 @@ import { CONFLICTING_ROLL_DATE, createSchoolWithPendingRolls } from '../support/
 import { getVisibleText, pressButton } from '../support/device';
 import { createStaffedSchool } from '../support/factories';
 import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import { TODAY } from '../support/server';
 
 test('missing rolls', async ({ openApp, demoUsers }) => {
   const { memberships } = await demoUsers.admin.get('/me');
@@ -59,6 +60,6 @@ test('empty roll oversight', async ({ openApp, server }) => {
   await navigateTo(page, 'RollApprovals');
   await captureScreen(page, 'roll-approvals.empty');
 
-  await navigateTo(page, 'RollHistory', { slotId: slot.id, date: '2027-02-25' });
+  await navigateTo(page, 'RollHistory', { slotId: slot.id, date: TODAY });
   await captureScreen(page, 'roll-history.empty');
 });

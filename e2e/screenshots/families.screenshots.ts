@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from '../support/api';
-import { getVisibleText, openTab, pressButton } from '../support/device';
+import { getVisibleText, openTab, pressButton, waitForFetches } from '../support/device';
 import { createFamily } from '../support/families';
 import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
-import { TODAY } from '../support/server';
+import { LAST_WEEK, TODAY } from '../support/server';
 
-const LAST_WEEK = '2027-02-18';
 const LONG_FIRST_NAME = 'Mame Diarra Bousso Aïssatou Marie-Madeleine Khadidiatou Anta';
 
 async function findDemoChild(parent: ApiUser) {
@@ -18,7 +17,7 @@ async function findDemoChild(parent: ApiUser) {
 async function captureHistoryTab(page: Page, tabName: string, name: string) {
   const tab = page.getByRole('tab', { name: tabName, exact: true });
   await tab.click();
-  await page.waitForFunction(() => globalThis.queryClient.isFetching() === 0);
+  await waitForFetches(page);
   await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
   await tab.evaluate((element) => element.scrollIntoView());
   await captureScreen(page, name);

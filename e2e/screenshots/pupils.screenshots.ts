@@ -6,7 +6,7 @@ import {
   selectOption,
 } from '../support/device';
 import { createClass, createPupil, createSchool } from '../support/factories';
-import { chooseCsvFile } from '../support/imports';
+import { pickCsvFile } from '../support/imports';
 import {
   captureLoadStates,
   captureScreen,
@@ -39,7 +39,7 @@ test('pupil-form', async ({ demoUsers, openApp }) => {
 test('pupil-search', async ({ demoUsers, openApp }) => {
   const { memberships } = await demoUsers.admin.get('/me');
   const page = await openApp({ user: demoUsers.admin });
-  await navigateTo(page, 'PupilSearch', { schoolId: memberships[0].school_id, filter: 'atRisk' });
+  await navigateTo(page, 'PupilSearch', { schoolId: memberships[0].school_id, filter: 'at_risk' });
   await captureScreen(page, 'pupil-search');
 
   await pressButton(page, 'At risk');
@@ -95,16 +95,16 @@ test('import-pupils', async ({ server, openApp }) => {
   await navigateTo(page, 'ImportPupils', { classId: classGroup.id });
   await captureScreen(page, 'import-pupils');
 
-  await chooseCsvFile(page, 'Choose a file', ['Nom;Prénom;Moyenne', 'Ba;Awa;14']);
+  await pickCsvFile(page, 'Choose a file', ['Nom;Prénom;Moyenne', 'Ba;Awa;14']);
   await getVisibleText(page, 'These columns were not found').waitFor();
   await waitForToastToHide(page);
   await captureScreen(page, 'import-pupils.missing-columns');
 
-  await chooseCsvFile(page, 'Change', ['Nom;Prénom;Sexe;Naissance', 'Ba;Awa;F;03/04/2014']);
+  await pickCsvFile(page, 'Change', ['Nom;Prénom;Sexe;Naissance', 'Ba;Awa;F;03/04/2014']);
   await getVisibleText(page, 'Month first').waitFor();
   await captureScreen(page, 'import-pupils.date-order');
 
-  await chooseCsvFile(page, 'Change', [
+  await pickCsvFile(page, 'Change', [
     'Nom;Prénom;Sexe;Date de naissance;Téléphone',
     'Badji;Éloïse;F;03/04/2014;77 123 45 67',
     'Barry;Mamadou;M;21/11/2013;',

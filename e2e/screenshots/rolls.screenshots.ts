@@ -19,9 +19,7 @@ import {
   test,
   waitForToastToHide,
 } from '../support/screenshots';
-import { TODAY } from '../support/server';
-
-const LAST_WEEK = '2027-02-18';
+import { LAST_WEEK, TODAY } from '../support/server';
 
 async function markAbsent(page, slot, date = TODAY) {
   await navigateTo(page, 'TakeRoll', { slotId: slot.id, date });

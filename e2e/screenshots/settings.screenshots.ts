@@ -1,6 +1,11 @@
-import { getVisibleText, openTab, pressButton, setAirplaneMode } from '../support/device';
+import {
+  getVisibleText,
+  openSettingsRow,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+} from '../support/device';
 import { createSchool, createStaffedSchool, inviteMember } from '../support/factories';
-import { openSettingsRow } from '../support/members';
 import { submitTwoAbsencesInFourTaps, waitForPrefetch } from '../support/rolls';
 import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
@@ -19,8 +24,7 @@ test('settings sheets', async ({ openApp, server }) => {
     name: 'Collège d’enseignement moyen Cheikh Ahmadou Bamba de Touba',
     display_name: 'Marie-Joséphine Ndèye Aïssatou Bineta Diallo Ndiaye Sarr Sow',
   });
-  const { code } = await admin.post('/invites', { school_id: school.id, role: 'parent' });
-  await admin.post('/invites/redeem', { code, display_name: 'Marie Diallo' });
+  await inviteMember(admin, school, 'parent', 'Marie Diallo', admin);
   const page = await openApp({ user: admin });
 
   for (const [title, name] of [

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import type { ApiUser } from './api';
 import { buildRollPayload } from './factories';
+import { LAST_WEEK, TODAY } from './server';
 
 /** The default slot's weekday: today, and one week earlier. */
-const LESSON_DATES = ['2027-02-25', '2027-02-18'];
+const LESSON_DATES = [TODAY, LAST_WEEK];
 
 /** Lowers a staffed school's threshold to two absences, and records them for absentPupils. */
 export async function openAbsenceAlerts({ admin, school, slot, pupils }, absentPupils) {

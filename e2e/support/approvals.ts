@@ -1,8 +1,8 @@
 import { buildRollPayload, createStaffedSchool } from './factories';
-import type { Server } from './server';
+import { LAST_WEEK, type Server } from './server';
 
 export const LATE_ROLL_DATE = '2027-02-11';
-export const CONFLICTING_ROLL_DATE = '2027-02-18';
+export const CONFLICTING_ROLL_DATE = LAST_WEEK;
 
 /** A school in which one late roll and one conflicting roll await approval. */
 export async function createSchoolWithPendingRolls(server: Server) {

@@ -94,3 +94,16 @@ export async function pickDateTime(page: Page, label: string, value: string) {
   await sheet.getByRole('button').last().click();
   await expect(sheet).toBeHidden();
 }
+
+export function waitForFetches(page: Page) {
+  return page.waitForFunction(() => globalThis.queryClient.isFetching() === 0);
+}
+
+export async function openSettingsRow(page: Page, title: string) {
+  await openTab(page, 'Settings');
+  await pressButton(page, new RegExp(`^${title}`));
+}
+
+export function pressDialogButton(page: Page, name: string) {
+  return page.getByRole('alertdialog').getByRole('button', { name }).click();
+}

@@ -44,8 +44,8 @@ function buildRates(index: number) {
 
 /** Uses name for the school, and for one row in nameInterval. */
 export function buildLargeDocuments(name: string, nameInterval: number) {
-  const selectName = (index: number, usualName: string) =>
-    index % nameInterval === 0 ? name : usualName;
+  const selectName = (index: number, defaultName: string) =>
+    index % nameInterval === 0 ? name : defaultName;
   const shared = {
     school: buildSchool({ name }),
     className: '6e A',

@@ -25,9 +25,16 @@ export async function createSchool(server: Server, overrides = {}) {
   return { admin, school };
 }
 
-export async function inviteMember(admin: ApiUser, school, role: string, displayName: string) {
+/** Without existingUser, a new account redeems the invite. */
+export async function inviteMember(
+  admin: ApiUser,
+  school,
+  role: string,
+  displayName: string,
+  existingUser?: ApiUser,
+) {
   const { code } = await admin.post('/invites', { school_id: school.id, role });
-  const user = await signInUser(admin.server);
+  const user = existingUser ?? (await signInUser(admin.server));
   const member = await user.post('/invites/redeem', { code, display_name: displayName });
   return { user, member };
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { pressButton } from './device';
 
-export async function chooseCsvFile(page: Page, buttonName: string, lines: string[]) {
+export async function pickCsvFile(page: Page, buttonName: string, lines: string[]) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   const buffer = Buffer.from(lines.join('\r\n'));

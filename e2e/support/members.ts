@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, openTab, pickDateTime, pressButton, selectOption } from './device';
+import { fillField, pickDateTime, pressButton, selectOption } from './device';
 import { createClass, createPupil, createSchool } from './factories';
 import type { Server } from './server';
 
@@ -18,11 +18,6 @@ export async function createSchoolWithFamilies(server: Server) {
     pupils.push(await createPupil(admin, classGroup, overrides));
   }
   return { admin, school, classGroup, pupils };
-}
-
-export async function openSettingsRow(page: Page, title: string) {
-  await openTab(page, 'Settings');
-  await pressButton(page, new RegExp(`^${title}`));
 }
 
 /** Reads the open invite sheet. */

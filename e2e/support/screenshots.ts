@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, type Route } from '@playwright/test';
 
 import { type ApiUser, signInUser } from './api';
-import { setAirplaneMode } from './device';
+import { setAirplaneMode, waitForFetches } from './device';
 import { test as base } from './fixtures';
 import { translateOpenMessages } from './openMessages';
 import { startServer } from './server';
@@ -12,13 +12,15 @@ import { startServer } from './server';
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
 const DEFAULT_VARIANT = { theme: 'dark', language: 'en', viewport: LARGE_PHONE };
-const STRESS_VARIANT = { theme: 'light', language: 'fr', viewport: SMALL_PHONE };
+const SMALL_FRENCH_VARIANT = { theme: 'light', language: 'fr', viewport: SMALL_PHONE };
 const ALL_VARIANTS = ['dark', 'light'].flatMap((theme) =>
   ['en', 'fr'].flatMap((language) =>
     [LARGE_PHONE, SMALL_PHONE].map((viewport) => ({ theme, language, viewport })),
   ),
 );
-const VARIANTS = process.env.QUICK_SCREENSHOTS ? [DEFAULT_VARIANT, STRESS_VARIANT] : ALL_VARIANTS;
+const VARIANTS = process.env.QUICK_SCREENSHOTS
+  ? [DEFAULT_VARIANT, SMALL_FRENCH_VARIANT]
+  : ALL_VARIANTS;
 
 /** Adds a server with the demo schools, and its test login for each role. */
 export const test = base.extend<object, { demoUsers: Record<string, ApiUser> }>({
@@ -99,7 +101,7 @@ async function captureVariants(page: Page, name: string) {
 async function waitForQueries(page: Page) {
   await page.waitForFunction(() => globalThis.navigationRef?.isReady());
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await page.waitForFunction(() => globalThis.queryClient.isFetching() === 0);
+  await waitForFetches(page);
 }
 
 /** Captures the current screen, sheet or dialog once its data has loaded. */

@@ -9,6 +9,7 @@ export const DEV_BACKEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/backend');
 /** The server's and the app's clock: a Thursday. Test schools are in Dakar, which is on UTC. */
 export const NOW = '2027-02-25T10:04:00+00:00';
 export const TODAY = '2027-02-25';
+export const LAST_WEEK = '2027-02-18';
 
 export interface Server {
   url: string;

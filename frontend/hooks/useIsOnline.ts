@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { hasErrorCode } from '@/services/api/errors';
+import { isConnectionError } from '@/services/api/errors';
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
@@ -9,5 +9,5 @@ export function useIsOnline(): boolean {
 
 /** True also on a network that carries no data, which only a failed request reveals. */
 export function useIsServerUnreachable(queryError: unknown): boolean {
-  return !useIsOnline() || hasErrorCode(queryError, 'network', 'timeout');
+  return !useIsOnline() || isConnectionError(queryError);
 }

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { formatSyncTime } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/formatRolls';
+import { formatLastSync } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/text';
 
 import { useIsServerUnreachable } from './useIsOnline';
 
@@ -10,10 +8,6 @@ export function useSyncSubtitle(
   { dataUpdatedAt, error }: { dataUpdatedAt: number; error: unknown },
   prefix?: string,
 ): string {
-  const { t } = useTranslation();
   const showsTime = !useIsServerUnreachable(error) && dataUpdatedAt > 0;
-  return joinDetails(
-    prefix,
-    showsTime && t('common.lastSync', { time: formatSyncTime(dataUpdatedAt) }),
-  );
+  return joinDetails(prefix, showsTime && formatLastSync(dataUpdatedAt));
 }

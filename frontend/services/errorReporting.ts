@@ -1,9 +1,10 @@
-import { HttpStatusCode } from 'axios';
-
 import { showToast } from '@/stores/toastStore';
 
-import { ApiError, getErrorMessage } from './api/errors';
+import { ApiError, getErrorMessage, isServerError } from './api/errors';
 import { getDeviceServices } from './device/deviceServices';
+
+// A failed save reaches both the mutation cache's handler and its form's.
+let lastReportedError: unknown;
 
 /** Keeps the type and the stack frames. A library's message can quote a name or a file name. */
 export function redactError(error: unknown): Error {
@@ -15,7 +16,8 @@ export function redactError(error: unknown): Error {
 
 /** Records a non-fatal error, unless it is a refusal or a network failure. */
 export function reportError(error: unknown): void {
-  if (error instanceof ApiError && error.status !== HttpStatusCode.InternalServerError) return;
+  if (error === lastReportedError || (error instanceof ApiError && !isServerError(error))) return;
+  lastReportedError = error;
   getDeviceServices().crashReporter.recordError(redactError(error));
 }
 

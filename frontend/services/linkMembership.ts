@@ -2,6 +2,7 @@
 
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 import type { Link } from '@/utils/links';
+import { takesRolls } from '@/utils/rollAccess';
 
 import { ApiError } from './api/errors';
 import { getAlert, getPupil, getSlot, type Membership, type RiskLevel } from './api/generated';
@@ -31,8 +32,7 @@ async function fetchMembershipFilter(link: Link): Promise<MembershipFilter> {
     }
     case 'TakeRoll': {
       const { data: slot } = await getSlot({ path: { slot_id: link.params.slotId } });
-      return ({ school_id, role }) =>
-        school_id === slot.school_id && (role === 'admin' || role === 'teacher');
+      return ({ school_id, role }) => school_id === slot.school_id && takesRolls(role);
     }
     case 'JoinSchool':
       return () => true;

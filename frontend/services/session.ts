@@ -3,10 +3,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n';
-import { useSessionStore } from '@/stores/sessionStore';
+import { cancelConfirmation } from '@/stores/confirmationStore';
+import { setActiveMember, useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
 
-import { type Account, getAccount } from './api/generated';
+import { type Account, getAccount, type Membership, type Role } from './api/generated';
 import { queryClient } from './api/queryClient';
 import { getDeviceServices } from './device/deviceServices';
 import { closeQueryStorage, openQueryStorage } from './storage/queryStorage';
@@ -49,6 +50,8 @@ export async function refreshAccount(): Promise<Account> {
 /** Removes the token and all cached data. The roll queue stays. */
 export async function clearSession(): Promise<void> {
   useSessionStore.setState({ token: null, account: null, activeMemberId: null });
+  // An open dialog can name a pupil, and would stay above Sign-in.
+  cancelConfirmation();
   const { tokenStorage, sharing } = getDeviceServices();
   await Promise.all([tokenStorage.deleteToken(), closeQueryStorage(), sharing.deleteCachedFiles()]);
 }
@@ -56,4 +59,15 @@ export async function clearSession(): Promise<void> {
 export async function expireSession(): Promise<void> {
   await clearSession();
   showToast(i18n.t('errors.unauthorized'), 'error');
+}
+
+/** When the active membership changes, the navigator opens its Home. */
+export async function activateMembership(
+  schoolId: string,
+  role: Role,
+): Promise<Membership | undefined> {
+  const { memberships } = await refreshAccount();
+  const membership = memberships.find((item) => item.school_id === schoolId && item.role === role);
+  if (membership) setActiveMember(membership.id);
+  return membership;
 }

@@ -16,8 +16,13 @@ export const useConfirmationStore = create<{ confirmation: Confirmation | null }
   confirmation: null,
 }));
 
+export function cancelConfirmation(): void {
+  useConfirmationStore.getState().confirmation?.resolve(false);
+}
+
 /** Opens a dialog and resolves to true when the user confirms. */
 export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  cancelConfirmation();
   return new Promise((resolvePromise) => {
     const resolve = (isConfirmed: boolean): void => {
       useConfirmationStore.setState({ confirmation: null });

@@ -18,7 +18,7 @@ export const COUNTRIES: string[] = Object.keys(getAlpha2Codes()).filter(
   (country) => isSupportedCountry(country) && country !== 'XK',
 );
 
-export function getCountryName(country: string, language: string): string {
+function getCountryName(country: string, language: string): string {
   const select = AMBIGUOUS_COUNTRIES.has(country) ? 'official' : 'alias';
   return getName(country, language, { select }) ?? country;
 }

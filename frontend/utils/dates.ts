@@ -71,7 +71,3 @@ export function getMonthEnd(date: string): string {
 export function listSchoolWeekDates(date: string): string[] {
   return SCHOOL_WEEKDAYS.map((weekday) => addDays(getWeekStart(date), weekday - 1));
 }
-
-export function calculateAge(birthDate: string, date: string): number {
-  return dayjs(date).diff(birthDate, 'year');
-}

@@ -5,7 +5,7 @@ export const MAX_EXCUSE_NOTE_LENGTH = 300;
 /** The roles that can create an excuse. */
 export type ExcuseAuthorRole = 'admin' | 'parent';
 
-export type ExcuseDisplayState = ExcuseState | 'undone';
+type ExcuseDisplayState = ExcuseState | 'undone';
 
 /** An admin's excuse starts as accepted, so a declined one was undone. */
 export function getExcuseDisplayState({ state, author_role }: ExcuseSummary): ExcuseDisplayState {

@@ -7,6 +7,7 @@ import dayjs from 'dayjs';
 import { i18n } from '@/i18n';
 
 import { addDays, getLocalDateTime } from './dates';
+import { capitalizeText } from './text';
 
 const DATE_FORMATS = {
   /** 25 */
@@ -23,6 +24,8 @@ const DATE_FORMATS = {
   month: 'MMMM YYYY',
 };
 
+type DateStyle = keyof typeof DATE_FORMATS;
+
 /** French writes "1er février", and keeps a day on the same line as its month. */
 function formatWithTemplate(value: string | number, template: string): string {
   const date = dayjs(value).locale(i18n.language);
@@ -31,7 +34,7 @@ function formatWithTemplate(value: string | number, template: string): string {
   return date.format(template.replace('D MMM', `D${suffix}\u00a0MMM`));
 }
 
-export function formatDate(date: string, style: keyof typeof DATE_FORMATS): string {
+export function formatDate(date: string, style: DateStyle): string {
   return formatWithTemplate(date, DATE_FORMATS[style]);
 }
 
@@ -55,10 +58,18 @@ export function formatInstant(instant: string, timeZone: string): string {
   return `${formatRelativeDate(date, getLocalDateTime(Date.now(), timeZone).date)} ${time}`;
 }
 
+export function formatInstantDate(instant: string, timeZone: string, style: DateStyle): string {
+  return formatDate(getLocalDateTime(instant, timeZone).date, style);
+}
+
 /** A device timestamp as a time, with its day unless that is today. */
 export function formatSyncTime(timestamp: number): string {
   const day = dayjs().isSame(timestamp, 'day') ? 'today' : 'earlier';
   return formatWithTemplate(timestamp, i18n.t(`common.syncTimeFormat.${day}`));
+}
+
+export function formatLastSync(timestamp: number): string {
+  return i18n.t('common.lastSync', { time: formatSyncTime(timestamp) });
 }
 
 export function formatTimeRange(range: { start: string; end: string }): string {
@@ -68,9 +79,4 @@ export function formatTimeRange(range: { start: string; end: string }): string {
 export function formatWeekday(weekday: number, style: 'short' | 'long'): string {
   const day = dayjs().isoWeekday(weekday).locale(i18n.language);
   return capitalizeText(style === 'long' ? day.format('dddd') : day.format('ddd').replace('.', ''));
-}
-
-/** French day and month names are lowercase except at the start of a line. */
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,16 +1,18 @@
 import { i18n } from '@/i18n';
 import type { TimetableSlot } from '@/services/api/generated';
 
-import { formatDate, formatTimeRange, capitalizeText } from './formatDates';
+import { formatDate, formatTimeRange, formatWeekday } from './formatDates';
 import { type Lesson, listPupilIds, type PupilStatuses } from './rolls';
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
+import { capitalizeText, joinDetails } from './text';
 
 /** "6e A · Mathematics" */
 export function formatLessonTitle(slot: Pick<TimetableSlot, 'class_name' | 'subject'>): string {
   return joinDetails(slot.class_name, slot.subject);
+}
+
+/** "Thursday · 10:00–11:00" */
+export function formatSlotTime(slot: TimetableSlot): string {
+  return joinDetails(formatWeekday(slot.weekday, 'long'), formatTimeRange(slot));
 }
 
 /** "Today, 25 Feb · 10:00–11:00" */

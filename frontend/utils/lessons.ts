@@ -7,7 +7,10 @@ import { addDays, getWeekday } from './dates';
 type SlotDates = Pick<TimetableSlot, 'weekday' | 'valid_from' | 'valid_until'>;
 
 /** The term or closure that holds date. */
-export function findPeriod(periods: CalendarPeriod[], date: string): CalendarPeriod | undefined {
+export function findCalendarPeriod(
+  periods: CalendarPeriod[],
+  date: string,
+): CalendarPeriod | undefined {
   return periods.find(({ start_date, end_date }) => start_date <= date && date <= end_date);
 }
 
@@ -17,7 +20,7 @@ export function acceptsRollOn(slot: SlotDates, date: string, closures: CalendarP
     getWeekday(date) === slot.weekday &&
     (slot.valid_from ?? date) <= date &&
     date <= (slot.valid_until ?? date) &&
-    !findPeriod(closures, date)
+    !findCalendarPeriod(closures, date)
   );
 }
 
@@ -38,7 +41,7 @@ export function findLatestLessonDate(
 ): string | undefined {
   const lastDate = slot.valid_until && slot.valid_until < date ? slot.valid_until : date;
   const candidate = addDays(lastDate, -((getWeekday(lastDate) - slot.weekday + 7) % 7));
-  const closure = findPeriod(closures, candidate);
+  const closure = findCalendarPeriod(closures, candidate);
   if (closure) return findLatestLessonDate(slot, addDays(closure.start_date, -1), closures);
   return acceptsRollOn(slot, candidate, closures) ? candidate : undefined;
 }

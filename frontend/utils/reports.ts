@@ -4,8 +4,9 @@ import { i18n } from '@/i18n';
 import type { Period, School } from '@/services/api/generated';
 import type { ColorName } from '@/theme/tokens';
 
-import { capitalizeText, formatDate, formatDateRange } from './formatDates';
+import { formatDate, formatDateRange } from './formatDates';
 import { formatRate } from './formatNumbers';
+import { capitalizeText } from './text';
 
 export interface PeriodSelection {
   period: Period;
@@ -46,15 +47,6 @@ export function formatAbsentPupils(day: {
   return day.attendance_rate === null
     ? i18n.t('dashboard.noRollYet')
     : i18n.t('dashboard.absentPupils', { count: day.absent_pupil_count });
-}
-
-/** Items whose value is null come last. */
-export function sortAscending<Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number | null,
-): Item[] {
-  const getRank = (item: Item): number => getValue(item) ?? Number.MAX_SAFE_INTEGER;
-  return [...items].sort((first, second) => getRank(first) - getRank(second));
 }
 
 export function getRateColor(rate: number | null, school: School): ColorName {

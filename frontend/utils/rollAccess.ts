@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import type { CalendarPeriod, Role } from '@/services/api/generated';
 
 import { getWeekday } from './dates';
-import { acceptsRollOn, findPeriod } from './lessons';
+import { acceptsRollOn, findCalendarPeriod } from './lessons';
 import type { Lesson } from './rolls';
 
 export function takesRolls(role: Role): boolean {
@@ -17,7 +17,7 @@ export function getDateRefusalMessage(
   today: string,
   closures: CalendarPeriod[],
 ): string | undefined {
-  const closure = findPeriod(closures, date);
+  const closure = findCalendarPeriod(closures, date);
   if (date > today) return i18n.t('errors.roll_date_future');
   if (getWeekday(date) !== slot.weekday) return i18n.t('errors.roll_weekday_mismatch');
   if (closure) return i18n.t('errors.roll_date_closed', { closure_name: closure.name });

@@ -44,13 +44,13 @@ export function listRollPupils(
   }));
 }
 
-export type LaterArrival = RosterEnrollment & { start_date: string };
+export type LaterEnrollment = RosterEnrollment & { start_date: string };
 
 /** The class's current pupils who were not in it on date. */
-export function listLaterArrivals(roster: ClassRoster, date: string): LaterArrival[] {
+export function listLaterEnrollments(roster: ClassRoster, date: string): LaterEnrollment[] {
   const enrolledPupilIds = listEnrollmentsOn(roster, date).map(({ pupil_id }) => pupil_id);
   return roster.enrollments.filter(
-    (enrollment): enrollment is LaterArrival =>
+    (enrollment): enrollment is LaterEnrollment =>
       enrollment.start_date !== null &&
       enrollment.end_date === null &&
       !enrolledPupilIds.includes(enrollment.pupil_id),

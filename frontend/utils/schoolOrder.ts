@@ -1,6 +1,6 @@
 import type { SchoolSummary } from '@/services/api/generated';
 
-import { sortAscending } from './reports';
+import { sortAscending } from './sorting';
 
 export const SCHOOL_ORDERS = ['gap', 'attendance', 'risk', 'rolls', 'name'] as const;
 export type SchoolOrder = (typeof SCHOOL_ORDERS)[number];

@@ -3,7 +3,7 @@
 import type { CalendarPeriod, Substitution, TimetableSlot } from '@/services/api/generated';
 
 import { addDays, type LocalDateTime } from './dates';
-import { findPeriod, hasLessonOn } from './lessons';
+import { findCalendarPeriod, hasLessonOn } from './lessons';
 import { type Lesson, TEACHER_ROLL_MAX_AGE_DAYS } from './rolls';
 
 export interface TeacherSchedule {
@@ -67,6 +67,6 @@ export function isRollExpected(
   return (
     getLessonTiming(lesson, now) === 'ended' &&
     lesson.date >= lesson.slot.created_date &&
-    findPeriod(terms, lesson.date) !== undefined
+    findCalendarPeriod(terms, lesson.date) !== undefined
   );
 }

@@ -10,21 +10,21 @@ export interface GridScale {
   hourHeight: number;
 }
 
-export const HOUR_MINUTES = 60;
-const LAST_MINUTE_OF_DAY = 24 * HOUR_MINUTES - 1;
-const MIN_PERIOD_MINUTES = 30;
-const PERIOD_HEIGHT = 60;
+export const MINUTES_PER_HOUR = 60;
+const LAST_MINUTE_OF_DAY = 24 * MINUTES_PER_HOUR - 1;
+const MIN_CELL_MINUTES = 30;
+const UNIT_CELL_HEIGHT = 60;
 const DEFAULT_START_HOUR = 8;
 const DEFAULT_END_HOUR = 17;
 
 export function parseMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * HOUR_MINUTES + Number(time.slice(3));
+  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }
 
-/** An offset after midnight of the next day gives 23:59. */
+/** Clamps offset to 23:59. */
 export function formatMinutes(offset: number): string {
   const minutes = Math.min(offset, LAST_MINUTE_OF_DAY);
-  const parts = [Math.floor(minutes / HOUR_MINUTES), minutes % HOUR_MINUTES];
+  const parts = [Math.floor(minutes / MINUTES_PER_HOUR), minutes % MINUTES_PER_HOUR];
   return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
 
@@ -37,33 +37,33 @@ export function sumMinutes(cells: GridCell[]): number {
 }
 
 /** The shortest lesson's duration, clamped between half an hour and an hour. */
-function getPeriodMinutes(slots: GridCell[]): number {
-  return Math.max(MIN_PERIOD_MINUTES, Math.min(HOUR_MINUTES, ...slots.map(getDurationMinutes)));
+function getUnitCellMinutes(slots: GridCell[]): number {
+  return Math.max(MIN_CELL_MINUTES, Math.min(MINUTES_PER_HOUR, ...slots.map(getDurationMinutes)));
 }
 
 /** A scale that holds every slot and keeps short lessons tall enough to tap. */
 export function getGridScale(slots: GridCell[]): GridScale {
-  const startHours = slots.map(({ start }) => parseMinutes(start) / HOUR_MINUTES);
-  const endHours = slots.map(({ end }) => parseMinutes(end) / HOUR_MINUTES);
+  const startHours = slots.map(({ start }) => parseMinutes(start) / MINUTES_PER_HOUR);
+  const endHours = slots.map(({ end }) => parseMinutes(end) / MINUTES_PER_HOUR);
   return {
     startHour: Math.floor(Math.min(DEFAULT_START_HOUR, ...startHours)),
     endHour: Math.ceil(Math.max(DEFAULT_END_HOUR, ...endHours)),
-    hourHeight: (PERIOD_HEIGHT * HOUR_MINUTES) / getPeriodMinutes(slots),
+    hourHeight: (UNIT_CELL_HEIGHT * MINUTES_PER_HOUR) / getUnitCellMinutes(slots),
   };
 }
 
 export function getCellFrame(cell: GridCell, scale: GridScale): { top: number; height: number } {
   return {
-    top: (parseMinutes(cell.start) / HOUR_MINUTES - scale.startHour) * scale.hourHeight,
-    height: (getDurationMinutes(cell) / HOUR_MINUTES) * scale.hourHeight,
+    top: (parseMinutes(cell.start) / MINUTES_PER_HOUR - scale.startHour) * scale.hourHeight,
+    height: (getDurationMinutes(cell) / MINUTES_PER_HOUR) * scale.hourHeight,
   };
 }
 
 /** Splits the weekday's free time into cells that follow the lesson times of the other days. */
 export function listFreeCells(slots: GridCell[], weekday: number): GridCell[] {
   const { startHour, endHour } = getGridScale(slots);
-  const gridEnd = endHour * HOUR_MINUTES;
-  const periodMinutes = getPeriodMinutes(slots);
+  const gridEnd = endHour * MINUTES_PER_HOUR;
+  const unitCellMinutes = getUnitCellMinutes(slots);
   const lessons = slots.map((slot) => ({
     isOnWeekday: slot.weekday === weekday,
     start: parseMinutes(slot.start),
@@ -71,20 +71,22 @@ export function listFreeCells(slots: GridCell[], weekday: number): GridCell[] {
   }));
 
   function getFreeCellEnd(offset: number): number {
-    const usualEnds = lessons.filter(({ start }) => start === offset).map(({ end }) => end);
+    const matchingEnds = lessons.filter(({ start }) => start === offset).map(({ end }) => end);
     const nextStarts = lessons
-      .filter(({ start, isOnWeekday }) => start > offset && (isOnWeekday || usualEnds.length === 0))
+      .filter(
+        ({ start, isOnWeekday }) => start > offset && (isOnWeekday || matchingEnds.length === 0),
+      )
       .map(({ start }) => start);
-    const ends = usualEnds.length > 0 ? usualEnds : [offset + periodMinutes];
+    const ends = matchingEnds.length > 0 ? matchingEnds : [offset + unitCellMinutes];
     return Math.min(gridEnd, ...ends, ...nextStarts);
   }
 
   const cells: GridCell[] = [];
-  let offset = startHour * HOUR_MINUTES;
+  let offset = startHour * MINUTES_PER_HOUR;
   while (offset < gridEnd) {
     const lesson = lessons.find(({ isOnWeekday, start }) => isOnWeekday && start === offset);
     const end = lesson?.end ?? getFreeCellEnd(offset);
-    if (!lesson && end - offset >= MIN_PERIOD_MINUTES) {
+    if (!lesson && end - offset >= MIN_CELL_MINUTES) {
       cells.push({ weekday, start: formatMinutes(offset), end: formatMinutes(end) });
     }
     offset = end;

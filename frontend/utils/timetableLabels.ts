@@ -1,7 +1,6 @@
 import { i18n } from '@/i18n';
 
-import { formatNumber } from './formatNumbers';
-import { type GridCell, HOUR_MINUTES, sumMinutes } from './timetableGrid';
+import { type GridCell, MINUTES_PER_HOUR, sumMinutes } from './timetableGrid';
 
 const MAX_WORD_LENGTH = 5;
 const MAX_LABEL_LENGTH = 20;
@@ -33,8 +32,8 @@ export function abbreviateRoom(room: string): string {
 export function formatWeeklyHours(slots: GridCell[] | undefined): string | undefined {
   if (!slots?.length) return undefined;
   const totalMinutes = sumMinutes(slots);
-  const hours = Math.floor(totalMinutes / HOUR_MINUTES);
-  const minutes = totalMinutes % HOUR_MINUTES;
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
   return minutes === 0
     ? i18n.t('timetable.weeklyHours', { count: hours })
     : i18n.t('timetable.weeklyDuration', { hours, minutes });

@@ -14,7 +14,7 @@ setLocale({
   string: { max: ({ max }) => i18n.t('common.validation.tooLong', { max }) },
 });
 
-export { array, number, object, string } from 'yup';
+export { object, string } from 'yup';
 
 export const nameSchema = string().trim().required().max(MAX_NAME_LENGTH);
 

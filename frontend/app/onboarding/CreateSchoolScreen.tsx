@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SchoolFields } from '@/components/settings/SchoolFields';
 import { DateTimeField, FormScreen, SectionHeader, TextField } from '@/components/ui';
-import { useCreateSchoolForm } from '@/hooks/auth/useOnboardingForms';
-import { addMonths, ISO_DATE_FORMAT } from '@/utils/dates';
-
-const TYPICAL_TERM_MONTHS = 3;
+import { useCreateSchoolForm } from '@/hooks/auth/useCreateSchoolForm';
+import { getDefaultTermEnd } from '@/utils/calendar';
+import { ISO_DATE_FORMAT } from '@/utils/dates';
 
 export function CreateSchoolScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +38,7 @@ export function CreateSchoolScreen(): ReactElement {
         mode="date"
         label={t('auth.create.termEnd')}
         hint={t('auth.create.termHint')}
-        defaultValue={addMonths(termStart, TYPICAL_TERM_MONTHS)}
+        defaultValue={getDefaultTermEnd(termStart)}
         {...form.bindField('term_end')}
       />
     </FormScreen>

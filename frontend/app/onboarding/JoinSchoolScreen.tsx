@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { AccountMenuButton } from '@/components/settings/AccountMenuButton';
 import { CodeField, FormScreen, IconCircle, ListRow, Text, TextField } from '@/components/ui';
-import { useJoinSchoolForm } from '@/hooks/auth/useOnboardingForms';
+import { useJoinSchoolForm } from '@/hooks/auth/useJoinSchoolForm';
 import { useAccount } from '@/hooks/useMembership';
 
 export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'>): ReactElement {

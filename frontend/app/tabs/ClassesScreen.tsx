@@ -17,10 +17,11 @@ import { useClassSummaries } from '@/hooks/classes/useClasses';
 import { useMembership } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { ClassSummary } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
 
 const TABS = ['current', 'archived'] as const;
 
-const skeleton = Array.from({ length: 5 }, (_, index) => (
+const SKELETON = Array.from({ length: 5 }, (_, index) => (
   <Card key={index} shape="row" className="flex-row items-center gap-3">
     <View className="flex-1 gap-3">
       <SkeletonBlock className="h-5 w-1/4 rounded-full" />
@@ -32,10 +33,10 @@ const skeleton = Array.from({ length: 5 }, (_, index) => (
 
 function formatTotals(classes: ClassSummary[]): string {
   const pupilCount = classes.reduce((sum, { pupil_count }) => sum + (pupil_count ?? 0), 0);
-  return [
+  return joinDetails(
     i18n.t('classes.classCount', { count: classes.length }),
     i18n.t('common.pupilCount', { count: pupilCount }),
-  ].join(' · ');
+  );
 }
 
 export function ClassesScreen(): ReactElement {
@@ -64,7 +65,7 @@ export function ClassesScreen(): ReactElement {
       action={
         isAdmin
           ? addAction
-          : { icon: 'refresh', label: t('parents.checkAgain'), onPress: query.refetch }
+          : { icon: 'refresh', label: t('common.checkAgain'), onPress: query.refetch }
       }
     />
   );
@@ -95,7 +96,7 @@ export function ClassesScreen(): ReactElement {
           />
         </View>
       )}
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {() => <ClassList classes={visibleClasses} emptyState={emptyState} />}
       </QueryBoundary>
     </TabScreen>

@@ -18,8 +18,9 @@ import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { setActiveMember } from '@/stores/sessionStore';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
 import { getGreetingName } from '@/utils/names';
+import { capitalizeText } from '@/utils/text';
 
 export function DashboardHomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { EmptyState, QueryBoundary, ScreenScrollView, TabScreen, Text } from '@/
 import { useChildren } from '@/hooks/parents/useChildren';
 import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useMembership } from '@/hooks/useMembership';
-import { formatSyncTime } from '@/utils/formatDates';
+import { formatLastSync } from '@/utils/formatDates';
 import { getGreetingName } from '@/utils/names';
 
 export function ParentHomeScreen(): ReactElement {
@@ -28,7 +28,7 @@ export function ParentHomeScreen(): ReactElement {
         query.data &&
         !isServerUnreachable && (
           <Text variant="caption" className="max-w-28 text-right">
-            {t('common.lastSync', { time: formatSyncTime(query.dataUpdatedAt) })}
+            {formatLastSync(query.dataUpdatedAt)}
           </Text>
         )
       }
@@ -53,7 +53,7 @@ export function ParentHomeScreen(): ReactElement {
                 icon="people"
                 title={t('parents.noChildrenTitle')}
                 message={t('parents.noChildrenMessage', { school: school.name })}
-                action={{ label: t('parents.checkAgain'), icon: 'refresh', onPress: query.refetch }}
+                action={{ label: t('common.checkAgain'), icon: 'refresh', onPress: query.refetch }}
               />
             )}
           </ScreenScrollView>

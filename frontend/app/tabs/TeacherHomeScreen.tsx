@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarNotice } from '@/components/calendar/CalendarNotice';
-import { MissingRollsRow } from '@/components/rolls/MissingRollsRow';
+import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
+import { MissingRollReminder } from '@/components/rolls/MissingRollReminder';
 import { TeacherDay } from '@/components/rolls/TeacherDay';
-import { WeekStrip, WeekStripSkeleton } from '@/components/rolls/WeekStrip';
 import { PendingSyncChip } from '@/components/sync/PendingSyncChip';
 import {
   Button,
@@ -26,14 +26,14 @@ import { getGreetingName } from '@/utils/names';
 
 const SKELETON = (
   <>
-    <WeekStripSkeleton />
+    <LessonDayPickerSkeleton />
     <SkeletonBlock className="h-48 rounded-card" />
     <SkeletonBlock className="my-2.5 h-4 w-2/5 rounded-full" />
     <SkeletonRows isOutlined rowCount={2} />
   </>
 );
 
-function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
+function getTimeOfDay(time: string): 'morning' | 'afternoon' | 'evening' {
   if (time < '12:00') return 'morning';
   return time < '18:00' ? 'afternoon' : 'evening';
 }
@@ -54,7 +54,7 @@ export function TeacherHomeScreen(): ReactElement {
   return (
     <TabScreen
       title={display_name ? getGreetingName(display_name) : school.name}
-      subtitle={t(`rolls.home.${getDayPeriod(now.time)}`)}
+      subtitle={t(`rolls.home.${getTimeOfDay(now.time)}`)}
       action={<PendingSyncChip />}
     >
       <QueryBoundary query={query} skeleton={SKELETON}>
@@ -62,7 +62,7 @@ export function TeacherHomeScreen(): ReactElement {
           <ScreenScrollView>
             {home.hasTimetable ? (
               <>
-                <WeekStrip
+                <LessonDayPicker
                   days={home.week}
                   today={today}
                   selectedDate={date}
@@ -79,7 +79,7 @@ export function TeacherHomeScreen(): ReactElement {
               />
             )}
             {date === today ? (
-              <MissingRollsRow lessons={home.missingLessons} onSelectDate={selectDate} />
+              <MissingRollReminder lessons={home.missingLessons} onSelectDate={selectDate} />
             ) : (
               <Button
                 variant="text"

@@ -11,9 +11,9 @@ import { canActOnAlert } from '@/utils/alerts';
 import { formatInstant } from '@/utils/formatDates';
 
 import { AlertActionButtons } from './AlertActionButtons';
+import { AlertCauseLine } from './AlertCauseLine';
 import { AlertStatusBadges } from './AlertStatusBadges';
 import { PupilHeading } from './PupilHeading';
-import { AlertCauseLine } from './ReasonLine';
 
 function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
   return (

@@ -5,7 +5,7 @@ import { Chip, ChipRow, type Option, OptionSheet } from '@/components/ui';
 import type { AlertInboxState } from '@/hooks/alerts/useAlertInbox';
 import { useClasses } from '@/hooks/classes/useClasses';
 import { useClassOptions } from '@/hooks/classes/useClassOptions';
-import { useMembership } from '@/hooks/useMembership';
+import { useIsSchoolAdmin } from '@/hooks/useMembership';
 import { GENDERS } from '@/utils/pupilValues';
 
 const RISK_LEVELS = ['high', 'watch'] as const;
@@ -54,7 +54,7 @@ function FilterChip<Value extends string>({
 export function AlertFilterChips({ inbox }: { inbox: AlertInboxState }): ReactElement {
   const { t } = useTranslation();
   const { schoolId, tab, filters, setFilters } = inbox;
-  const { role, school_id } = useMembership();
+  const isAdmin = useIsSchoolAdmin(schoolId);
   const classOptions = useClassOptions(schoolId);
   const { data: classes = [] } = useClasses(schoolId);
   const levels = new Set(classes.filter(({ archived }) => !archived).map(({ level }) => level));
@@ -89,7 +89,7 @@ export function AlertFilterChips({ inbox }: { inbox: AlertInboxState }): ReactEl
         value={filters.risk}
         onChange={(risk) => setFilters({ ...filters, risk })}
       />
-      {tab === 'unresolved' && role === 'admin' && school_id === schoolId && (
+      {tab === 'unresolved' && isAdmin && (
         <Chip
           label={t('alerts.filters.due')}
           isSelected={filters.due_only}

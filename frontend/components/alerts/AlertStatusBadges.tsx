@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui';
 import type { Alert } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
 
 import { NextFollowUpBadge } from './NextFollowUpBadge';
 
@@ -16,14 +17,15 @@ const STATE_STYLES = {
 export function AlertStatusBadges({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
   const { state, resolution_reason, notes, next_follow_up } = alert;
-  const labels = [
+  const noteCount = notes?.length ?? 0;
+  const label = joinDetails(
     t(`alerts.status.${state === 'resolved' ? (resolution_reason ?? 'manual') : state}`),
-  ];
-  if (notes?.length) labels.push(t('alerts.status.noteCount', { count: notes.length }));
+    noteCount > 0 && t('alerts.status.noteCount', { count: noteCount }),
+  );
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Badge {...STATE_STYLES[state]} label={labels.join(' · ')} className="shrink" />
+      <Badge {...STATE_STYLES[state]} label={label} className="shrink" />
       {next_follow_up && <NextFollowUpBadge followUp={next_follow_up} />}
     </View>
   );

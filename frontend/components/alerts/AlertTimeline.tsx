@@ -5,7 +5,7 @@ import { Text, TimelineItem } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
 import { formatInstant } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/formatRolls';
+import { joinDetails } from '@/utils/text';
 
 import { listTimelineEvents } from './timelineEvents';
 

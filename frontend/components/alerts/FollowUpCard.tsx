@@ -7,8 +7,7 @@ import { Badge, Card } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { FollowUpPriority, FollowUpStatus } from '@/services/api/generated';
 import { describePriorityReason } from '@/utils/alerts';
-import { getLocalDateTime } from '@/utils/dates';
-import { formatDate } from '@/utils/formatDates';
+import { formatInstantDate } from '@/utils/formatDates';
 
 import { NextFollowUpBadge } from './NextFollowUpBadge';
 import { PupilHeading } from './PupilHeading';
@@ -28,7 +27,7 @@ function FollowUpStatusBadge({ status }: { status: FollowUpStatus }): ReactEleme
   if (!status.last_note_at)
     return <Badge icon="flag" tone="accent" label={t('alerts.status.noFollowUp')} />;
 
-  const date = formatDate(getLocalDateTime(status.last_note_at, timezone).date, 'short');
+  const date = formatInstantDate(status.last_note_at, timezone, 'short');
   return (
     <Badge icon="checkmark" label={t('alerts.status.lastFollowUp', { date })} className="shrink" />
   );

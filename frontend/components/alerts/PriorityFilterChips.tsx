@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui';
 import type { PriorityFilters } from '@/hooks/alerts/useFollowUpPriority';
-import { useMembership } from '@/hooks/useMembership';
+import { useIsSchoolAdmin } from '@/hooks/useMembership';
 
 const FOLLOW_UP_FILTERS = ['none', 'due'] as const;
 
@@ -19,7 +19,7 @@ export function PriorityFilterChips({
   onChange,
 }: PriorityFilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { role, school_id } = useMembership();
+  const isAdmin = useIsSchoolAdmin(schoolId);
   const { gender, follow_up } = filters;
 
   return (
@@ -29,8 +29,7 @@ export function PriorityFilterChips({
         isSelected={gender === 'F'}
         onPress={() => onChange({ follow_up, gender: gender ? undefined : 'F' })}
       />
-      {role === 'admin' &&
-        school_id === schoolId &&
+      {isAdmin &&
         FOLLOW_UP_FILTERS.map((value) => (
           <Chip
             key={value}

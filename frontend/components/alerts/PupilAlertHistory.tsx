@@ -8,8 +8,8 @@ import { useAlerts } from '@/hooks/alerts/useAlerts';
 import type { Alert, Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatDates';
 
+import { AlertCauseLine } from './AlertCauseLine';
 import { AlertStatusBadges } from './AlertStatusBadges';
-import { AlertCauseLine } from './ReasonLine';
 
 function AlertHistoryCard({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();

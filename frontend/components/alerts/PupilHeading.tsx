@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Avatar, RiskBadge, Text } from '@/components/ui';
 import type { AlertPupil } from '@/services/api/generated';
-import { joinDetails } from '@/utils/formatRolls';
 import { formatFullName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 interface PupilHeadingProps {
   pupil: AlertPupil;

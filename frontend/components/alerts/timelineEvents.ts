@@ -3,7 +3,7 @@ import { i18n } from '@/i18n';
 import type { AlertDelivery, AlertDetail, AlertNote } from '@/services/api/generated';
 import { describeAlertCause } from '@/utils/alerts';
 import { formatDate } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/formatRolls';
+import { joinDetails } from '@/utils/text';
 
 const ACTION_ICONS = {
   call: 'call',

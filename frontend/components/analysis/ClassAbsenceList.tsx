@@ -17,6 +17,7 @@ import type { ClassAbsenceDay, ClassAbsences, PupilAbsenceCounts } from '@/servi
 import { formatRelativeDate } from '@/utils/formatDates';
 import { formatRate } from '@/utils/formatNumbers';
 import { formatFullName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 import { EmptyPeriod, type PeriodControlProps } from './PeriodControls';
 
@@ -53,10 +54,9 @@ function PupilAbsenceRow({ pupil }: { pupil: PupilAbsenceCounts }): ReactElement
   return (
     <ListRow
       title={name}
-      subtitle={counts
-        .filter(([, count]) => count > 0)
-        .map(([key, count]) => t(`analysis.absences.${key}`, { count }))
-        .join(' · ')}
+      subtitle={joinDetails(
+        ...counts.map(([key, count]) => count > 0 && t(`analysis.absences.${key}`, { count })),
+      )}
       leading={<Avatar name={name} />}
       onPress={() => navigation.navigate('PupilDetail', { pupilId: pupil.pupil_id })}
     />

@@ -7,14 +7,15 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { Notice } from '@/components/ui';
 import type { CauseTotals, GenderOutcomes } from '@/services/api/generated';
 import { formatNumber } from '@/utils/formatNumbers';
-import { formatTerm, sortAscending } from '@/utils/reports';
+import { formatTerm } from '@/utils/reports';
+import { sortAscending } from '@/utils/sorting';
 
 import { TableCell, TableHeader, TableRow } from './FigureTable';
 
 const OUTCOMES = [
-  { filter: 'atRisk', field: 'at_risk' },
-  { filter: 'chronicallyAbsent', field: 'chronically_absent' },
-  { filter: 'dropouts', field: 'dropouts' },
+  { labelKey: 'atRisk', field: 'at_risk' },
+  { labelKey: 'chronicallyAbsent', field: 'chronically_absent' },
+  { labelKey: 'dropouts', field: 'dropouts' },
 ] as const;
 
 interface CountRow extends Omit<CauseTotals, 'cause'> {
@@ -60,15 +61,15 @@ export function OutcomesCard({ schoolId, outcomes }: OutcomesCardProps): ReactEl
   const navigation = useNavigation();
   // The pupil lists describe the present, so an earlier term's counts open none.
   const isCurrentTerm = outcomes.next_date === null;
-  const rows = OUTCOMES.flatMap(({ filter, field }): CountRow[] => {
+  const rows = OUTCOMES.flatMap(({ labelKey, field }): CountRow[] => {
     const counts = outcomes[field];
     if (!counts) return [];
-    const openPupils = (): void => navigation.navigate('PupilSearch', { schoolId, filter });
+    const openPupils = (): void => navigation.navigate('PupilSearch', { schoolId, filter: field });
     return [
       {
         ...counts,
-        title: t(`analysis.outcomes.${filter}`),
-        subtitle: t(`analysis.outcomes.${filter}Hint`),
+        title: t(`analysis.outcomes.${labelKey}`),
+        subtitle: t(`analysis.outcomes.${labelKey}Hint`),
         onPress: isCurrentTerm ? openPupils : undefined,
       },
     ];

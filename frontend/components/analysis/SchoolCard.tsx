@@ -7,6 +7,7 @@ import { useSchool } from '@/hooks/useMembership';
 import type { SchoolSummary } from '@/services/api/generated';
 import { formatGap, formatPercentage } from '@/utils/formatNumbers';
 import { getRateColor } from '@/utils/reports';
+import { joinDetails } from '@/utils/text';
 
 interface SchoolCardProps {
   summary: SchoolSummary;
@@ -24,7 +25,7 @@ export function SchoolCard({ summary, onPress }: SchoolCardProps): ReactElement 
         <View className="flex-1">
           <Text variant="row">{summary.name}</Text>
           <Text variant="secondary">
-            {`${summary.city} · ${t('common.pupilCount', { count: summary.pupil_count })}`}
+            {joinDetails(summary.city, t('common.pupilCount', { count: summary.pupil_count }))}
           </Text>
           <Text variant="secondary">
             {taken_roll_rate === null

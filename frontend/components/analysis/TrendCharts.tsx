@@ -6,7 +6,8 @@ import { GenderLineChart } from '@/components/charts/GenderLineChart';
 import type { AttendanceTrend } from '@/services/api/generated';
 import { formatDate, formatWeekday } from '@/utils/formatDates';
 import { formatRate } from '@/utils/formatNumbers';
-import { formatTerm, sortAscending } from '@/utils/reports';
+import { formatTerm } from '@/utils/reports';
+import { sortAscending } from '@/utils/sorting';
 
 const MAX_WEEK_LABEL_COUNT = 4;
 

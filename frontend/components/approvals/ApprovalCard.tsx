@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { Button, Card, Notice, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { RollSubmission } from '@/services/api/generated';
-import { capitalizeText, formatDate, formatInstant, formatTimeRange } from '@/utils/formatDates';
+import { formatDate, formatInstant, formatTimeRange } from '@/utils/formatDates';
 import { formatLessonTitle } from '@/utils/formatRolls';
+import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { RollChangeList } from './RollChangeList';
 
@@ -26,17 +27,17 @@ export function ApprovalCard({
   const { t } = useTranslation();
   const { timezone } = useSchool();
   const { approval_reason: reason, changes } = submission;
-  const lessonDetails = [
+  const lessonDetails = joinDetails(
     capitalizeText(formatDate(submission.date, 'short')),
     formatTimeRange(submission),
     t('common.pupilCount', { count: submission.record_count }),
-  ];
+  );
 
   return (
     <Card shape="row" className="gap-3">
       <View>
         <Text variant="section">{formatLessonTitle(submission)}</Text>
-        <Text variant="secondary">{lessonDetails.join(' · ')}</Text>
+        <Text variant="secondary">{lessonDetails}</Text>
         <Text variant="secondary">
           {t('approvals.sentBy', {
             name: submission.author_name ?? t('common.formerMember'),

@@ -21,6 +21,7 @@ import {
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { MissingRoll, TeacherMissingRollCount } from '@/services/api/generated';
+import { listPageItems } from '@/services/api/pagination';
 import { formatRelativeDate } from '@/utils/formatDates';
 import { formatLessonTitle } from '@/utils/formatRolls';
 
@@ -74,7 +75,7 @@ export function MissingRollsByDay({
     <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
       {({ pages }) => (
         <ScreenList
-          data={insertDateHeadings(pages.flatMap((page) => page.items))}
+          data={insertDateHeadings(listPageItems(pages))}
           pagination={query}
           getItemType={(item) => typeof item}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.slot_id + item.date)}

@@ -6,7 +6,7 @@ import { TimelineItem } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { RollSubmission } from '@/services/api/generated';
 import { formatInstant } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/formatRolls';
+import { joinDetails } from '@/utils/text';
 
 import { RollChangeList } from './RollChangeList';
 
@@ -46,7 +46,7 @@ export function RollHistoryEntry({ submission }: { submission: RollSubmission })
         captions={[
           joinDetails(authorName, formatInstant(submission.created_at, timezone)),
           decision,
-          changes.length === 0 && eventName === 'taken' && t('approvals.history.allPresent'),
+          changes.length === 0 && eventName === 'taken' && t('analysis.absences.everyonePresent'),
         ]}
       >
         {changes.length > 0 && <RollChangeList changes={changes} />}

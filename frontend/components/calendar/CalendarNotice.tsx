@@ -7,7 +7,7 @@ import { useCalendar } from '@/hooks/calendar/useCalendar';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { formatDate } from '@/utils/formatDates';
-import { findPeriod } from '@/utils/lessons';
+import { findCalendarPeriod } from '@/utils/lessons';
 
 /** Says why no roll is expected today. It renders nothing on a school day. */
 export function CalendarNotice({ schoolId }: { schoolId: string }): ReactElement | null {
@@ -18,7 +18,7 @@ export function CalendarNotice({ schoolId }: { schoolId: string }): ReactElement
   const { data: calendar } = useCalendar(schoolId);
   if (!calendar) return null;
 
-  const closure = findPeriod(calendar.closures, today);
+  const closure = findCalendarPeriod(calendar.closures, today);
   const term = calendar.terms.find(({ end_date }) => end_date >= today);
   return (
     <>

@@ -8,8 +8,8 @@ import { formatRate } from '@/utils/formatNumbers';
 
 const RADIUS = 118;
 const STROKE_WIDTH = 18;
-const MARKER_REACH = 14;
-const CENTER = RADIUS + MARKER_REACH + 2;
+const MARKER_HALF_LENGTH = 14;
+const CENTER = RADIUS + MARKER_HALF_LENGTH + 2;
 const SIZE = { width: 2 * CENTER, height: CENTER + STROKE_WIDTH / 2 };
 const ARC_LENGTH = Math.PI * RADIUS;
 const ARC = {
@@ -19,8 +19,8 @@ const ARC = {
   strokeWidth: STROKE_WIDTH,
 } as const;
 const MARKER = {
-  x1: CENTER - RADIUS - MARKER_REACH,
-  x2: CENTER - RADIUS + MARKER_REACH,
+  x1: CENTER - RADIUS - MARKER_HALF_LENGTH,
+  x2: CENTER - RADIUS + MARKER_HALF_LENGTH,
   y1: CENTER,
   y2: CENTER,
   strokeLinecap: 'round',

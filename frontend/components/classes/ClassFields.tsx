@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipRow, TextField } from '@/components/ui';
-import type { ClassForm } from '@/hooks/classes/useClassForm';
+import type { ClassFormState } from '@/hooks/classes/useClassForm';
 
-export function ClassFields({ form, knownLevels }: ClassForm): ReactElement {
+export function ClassFields({ form, knownLevels }: ClassFormState): ReactElement {
   const { t } = useTranslation();
   return (
     <>

@@ -17,6 +17,7 @@ import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
 import { getRateColor } from '@/utils/reports';
 import { formatSchoolYear } from '@/utils/schoolYears';
+import { joinDetails } from '@/utils/text';
 
 const MIN_FILTERABLE_CLASS_COUNT = 12;
 
@@ -41,7 +42,9 @@ function ClassCard({ classGroup }: { classGroup: ClassSummary }): ReactElement {
             <Badge tone="warning" label={t('classes.atRiskCount', { count: at_risk_count })} />
           ) : null}
         </View>
-        <Text variant="secondary">{`${pupilCount} · ${formatSchoolYear(year, school.country)}`}</Text>
+        <Text variant="secondary">
+          {joinDetails(pupilCount, formatSchoolYear(year, school.country))}
+        </Text>
       </View>
       <RateRing
         label={t('history.termRate')}

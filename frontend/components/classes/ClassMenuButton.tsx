@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RegisterPrintButton } from '@/components/printing/RegisterPrintButton';
 import { RegisterSheet } from '@/components/printing/RegisterSheet';
-import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { MoreActionsButton, type SheetAction } from '@/components/ui';
 import { useClassActions } from '@/hooks/classes/useClassActions';
 import { useClassPermissions } from '@/hooks/classes/useClassPermissions';
 import type { ClassWithPupils } from '@/hooks/classes/useClassWithPupils';
@@ -16,7 +16,6 @@ export function ClassMenuButton({
 }: ClassWithPupils): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const [isRegisterOpen, setIsRegisterOpen] = useState(false);
   const { canManage } = useClassPermissions(classGroup);
   const { archiveClass, restoreClass, deleteClass } = useClassActions(classGroup);
@@ -68,18 +67,10 @@ export function ClassMenuButton({
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
+      <MoreActionsButton
+        title={classGroup.name}
+        actions={actions.filter(({ isHidden }) => !isHidden)}
       />
-      {isOpen && (
-        <ActionSheet
-          title={classGroup.name}
-          actions={actions.filter(({ isHidden }) => !isHidden)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
       {isRegisterOpen && (
         <RegisterSheet classGroup={classGroup} onClose={() => setIsRegisterOpen(false)} />
       )}

@@ -42,7 +42,7 @@ export function ClassShortcuts({ classGroup }: { classGroup: ClassGroup }): Reac
       {canTakeRoll && (
         <Shortcut
           icon="checkmark-done"
-          label={t('classes.detail.takeRoll')}
+          label={t('rolls.takeRoll')}
           onPress={() => setIsPickingLesson(true)}
         />
       )}

@@ -7,6 +7,8 @@ import { EmptyState, ListRow, QueryBoundary, Sheet, SkeletonRows, Text } from '@
 import { useLatestLessons } from '@/hooks/classes/useLatestLessons';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { formatRelativeDate, formatTimeRange } from '@/utils/formatDates';
+import { getLessonKey } from '@/utils/rolls';
+import { joinDetails } from '@/utils/text';
 
 interface LessonPickerSheetProps {
   classId: string;
@@ -38,7 +40,7 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
     />
   );
   const lessonRows = lessons.map(({ slot, date }, index) => (
-    <View key={`${slot.id}:${date}`}>
+    <View key={getLessonKey({ slot, date })}>
       {date !== lessons[index - 1]?.date && (
         <Text role="heading" weight="semibold" color="accent" className="pt-2">
           {formatRelativeDate(date, today)}
@@ -46,18 +48,14 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
       )}
       <ListRow
         title={slot.subject}
-        subtitle={`${formatTimeRange(slot)} · ${slot.teacher_name ?? t('common.formerMember')}`}
+        subtitle={joinDetails(formatTimeRange(slot), slot.teacher_name ?? t('common.formerMember'))}
         onPress={() => openRoll(slot.id, date)}
       />
     </View>
   ));
 
   return (
-    <Sheet
-      title={t('classes.detail.takeRoll')}
-      subtitle={t('classes.lessons.subtitle')}
-      onClose={onClose}
-    >
+    <Sheet title={t('rolls.takeRoll')} subtitle={t('classes.lessons.subtitle')} onClose={onClose}>
       <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={4} />}>
         {() => (lessons.length === 0 ? emptyState : <View>{lessonRows}</View>)}
       </QueryBoundary>

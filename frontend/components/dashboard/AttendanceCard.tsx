@@ -10,7 +10,7 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Dashboard, School } from '@/services/api/generated';
 import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
 import { formatPercentage, formatRate } from '@/utils/formatNumbers';
-import { findPeriod } from '@/utils/lessons';
+import { findCalendarPeriod } from '@/utils/lessons';
 import { formatAbsentPupils, formatAttendanceTitle } from '@/utils/reports';
 
 interface RollCountBadgeProps {
@@ -39,7 +39,7 @@ export function AttendanceCard({ school, dashboard }: AttendanceCardProps): Reac
   const navigation = useNavigation();
   const title = formatAttendanceTitle(dashboard.date, useSchoolToday(school.id));
   const { attendance_rate, date, last_roll_date } = dashboard;
-  const closure = findPeriod(useCalendar(school.id).data?.closures ?? [], date);
+  const closure = findCalendarPeriod(useCalendar(school.id).data?.closures ?? [], date);
   const isSchoolDay = !closure && SCHOOL_WEEKDAYS.includes(getWeekday(date));
   const hasNoLessons = !isSchoolDay && attendance_rate === null;
   const absences = hasNoLessons ? t('dashboard.noLessons') : formatAbsentPupils(dashboard);

@@ -74,7 +74,7 @@ export function DashboardFigures({
           tone="warning"
           value={formatNumber(dashboard.at_risk_count)}
           label={t('dashboard.pupilsAtRisk')}
-          onPress={() => navigation.navigate('PupilSearch', { schoolId, filter: 'atRisk' })}
+          onPress={() => navigation.navigate('PupilSearch', { schoolId, filter: 'at_risk' })}
         />
         <FigureCard
           icon={dashboard.is_gap_flagged ? 'flag' : 'male-female'}

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { Avatar, Card, ListRow, Text } from '@/components/ui';
 import { useMembership, useSchool } from '@/hooks/useMembership';
 import type { Excuse } from '@/services/api/generated';
-import { capitalizeText, formatDateRange, formatInstant } from '@/utils/formatDates';
+import { formatDateRange, formatInstant } from '@/utils/formatDates';
 import { formatFullName } from '@/utils/names';
+import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { ExcuseDecisionButtons } from './ExcuseDecisionButtons';
 import { ExcuseNote } from './ExcuseNote';
@@ -14,7 +15,7 @@ import { ExcuseStateBadge } from './ExcuseStateBadge';
 
 function formatExcuseScope({ start_date, end_date, slot_subject, slot_start }: Excuse): string {
   const dates = capitalizeText(formatDateRange(start_date, end_date));
-  return slot_subject ? `${dates} · ${slot_subject}, ${slot_start}` : dates;
+  return joinDetails(dates, slot_subject && `${slot_subject}, ${slot_start}`);
 }
 
 interface ExcuseCardProps {
@@ -52,7 +53,7 @@ export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactEleme
         <ExcuseStateBadge excuse={excuse} />
       </View>
       <ExcuseNote
-        caption={`${authorName} · ${formatInstant(excuse.created_at, timezone)}`}
+        caption={joinDetails(authorName, formatInstant(excuse.created_at, timezone))}
         note={excuse.note}
       />
       {isAdmin ? (

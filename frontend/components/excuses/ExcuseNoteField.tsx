@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Chip, TextField } from '@/components/ui';
 import type { FieldBinding } from '@/hooks/useForm';
 import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/excuses';
+import { joinDetails } from '@/utils/text';
 
 const SUGGESTED_REASONS = ['illness', 'appointment', 'family', 'transport'] as const;
 
@@ -22,7 +23,7 @@ export function ExcuseNoteField({
     <View className="gap-1">
       <TextField
         label={t(`excuses.form.${authorRole}.noteLabel`)}
-        hint={`${lengthLabel} · ${t(`excuses.form.${authorRole}.noteHint`)}`}
+        hint={joinDetails(lengthLabel, t(`excuses.form.${authorRole}.noteHint`))}
         isOptional={authorRole === 'admin'}
         multiline
         autoCapitalize="sentences"

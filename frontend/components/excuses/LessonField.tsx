@@ -14,6 +14,7 @@ import { useLessonOptions } from '@/hooks/excuses/useLessonOptions';
 import type { FieldBinding } from '@/hooks/useForm';
 import type { Pupil } from '@/services/api/generated';
 import { formatTimeRange } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/text';
 
 interface LessonFieldProps extends FieldBinding<string> {
   pupil: Pupil;
@@ -44,9 +45,10 @@ export function LessonField({
                     key={id}
                     role="radio"
                     title={subject}
-                    subtitle={[formatTimeRange(times), status && t(`history.dayStatus.${status}`)]
-                      .filter(Boolean)
-                      .join(' · ')}
+                    subtitle={joinDetails(
+                      formatTimeRange(times),
+                      status && t(`history.dayStatus.${status}`),
+                    )}
                     value={id === value}
                     onChange={() => onChange(id)}
                   />

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { ExcuseDecisionButtons } from '@/components/excuses/ExcuseDecisionButtons';
 import { Badge, Button, Card, Icon, ListRow, Text } from '@/components/ui';
 import { type AbsenceDay, describeAbsenceDay, getLessonStatus } from '@/utils/absenceDays';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
+import { capitalizeText } from '@/utils/text';
 
 import { AbsenceDayAction, type AbsenceDayActionProps } from './AbsenceDayAction';
 import { DayExcuseNote } from './DayExcuseNote';

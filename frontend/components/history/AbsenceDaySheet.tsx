@@ -21,19 +21,20 @@ import {
   getLessonStatus,
   groupAbsencesByDay,
 } from '@/utils/absenceDays';
-import { capitalizeText, formatDate, formatTimeRange } from '@/utils/formatDates';
+import { formatDate, formatTimeRange } from '@/utils/formatDates';
+import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { AbsenceDayAction, type AbsenceDayActionProps } from './AbsenceDayAction';
 import { DayExcuseNote } from './DayExcuseNote';
 import { DAY_STATUS_ICONS } from './dayStatus';
 
-interface LessonRowProps {
+interface AbsenceRowProps {
   pupilId: string;
   lesson: PupilAbsence;
   canExcuse: boolean;
 }
 
-function LessonRow({ pupilId, lesson, canExcuse }: LessonRowProps): ReactElement {
+function AbsenceRow({ pupilId, lesson, canExcuse }: AbsenceRowProps): ReactElement {
   const { t } = useTranslation();
   const creation = useCreateExcuse();
   const { date, slot_id, subject, start } = lesson;
@@ -41,7 +42,7 @@ function LessonRow({ pupilId, lesson, canExcuse }: LessonRowProps): ReactElement
   return (
     <ListRow
       title={subject}
-      subtitle={`${formatTimeRange(lesson)} · ${t(`history.dayStatus.${status}`)}`}
+      subtitle={joinDetails(formatTimeRange(lesson), t(`history.dayStatus.${status}`))}
       leading={<IconCircle {...DAY_STATUS_ICONS[status]} />}
       trailing={
         canExcuse &&
@@ -70,7 +71,7 @@ function DayDetails(props: AbsenceDayActionProps): ReactElement {
     <>
       <View>
         {day.lessons.map((lesson) => (
-          <LessonRow key={lesson.slot_id} pupilId={pupilId} lesson={lesson} canExcuse={isAdmin} />
+          <AbsenceRow key={lesson.slot_id} pupilId={pupilId} lesson={lesson} canExcuse={isAdmin} />
         ))}
       </View>
       {day.excuses.map((excuse) => (

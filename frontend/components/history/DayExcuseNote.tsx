@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExcuseNote } from '@/components/excuses/ExcuseNote';
 import type { ExcuseSummary } from '@/services/api/generated';
 import { formatDateRange } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/text';
 
 interface DayExcuseNoteProps {
   excuse: ExcuseSummary;
@@ -15,13 +16,13 @@ export function DayExcuseNote({ excuse, isOwnNote }: DayExcuseNoteProps): ReactE
   const { t } = useTranslation();
   const { author_role, start_date, end_date, slot_id, state } = excuse;
   const otherAuthor = author_role === 'admin' ? 'admin' : 'parent';
-  const captionParts = [
+  const caption = joinDetails(
     author_role
       ? t(`excuses.author.${isOwnNote ? 'self' : otherAuthor}`)
       : t('common.formerMember'),
     start_date !== end_date && formatDateRange(start_date, end_date),
     slot_id !== null && t('excuses.oneLesson'),
     author_role !== 'admin' && t(`excuses.state.${state}`),
-  ];
-  return <ExcuseNote caption={captionParts.filter(Boolean).join(' · ')} note={excuse.note} />;
+  );
+  return <ExcuseNote caption={caption} note={excuse.note} />;
 }

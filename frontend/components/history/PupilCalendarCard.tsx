@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Card, QueryBoundary, Stepper } from '@/components/ui';
 import { usePupilCalendar } from '@/hooks/history/usePupilCalendar';
 import type { Pupil } from '@/services/api/generated';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
+import { capitalizeText } from '@/utils/text';
 
 import { MonthHeatmap } from './MonthHeatmap';
 import { MonthHeatmapSkeleton } from './PupilHistorySkeleton';
@@ -25,8 +26,8 @@ export function PupilCalendarCard({ pupil, onSelectDate }: PupilCalendarCardProp
       <View className="-mx-1.5 -mb-1 -mt-3 gap-2">
         <Stepper
           label={capitalizeText(formatDate(monthStart, 'month'))}
-          previous={{ label: t('history.previousMonth'), value: previousMonthStart }}
-          next={{ label: t('history.nextMonth'), value: nextMonthStart }}
+          previous={{ label: t('analysis.previous.month'), value: previousMonthStart }}
+          next={{ label: t('analysis.next.month'), value: nextMonthStart }}
           onChange={setMonthStart}
         />
         <QueryBoundary isInline query={query} skeleton={<MonthHeatmapSkeleton />}>

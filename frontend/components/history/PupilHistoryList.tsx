@@ -14,7 +14,7 @@ import { AbsenceDayCard } from './AbsenceDayCard';
 import { AbsenceDaySheet } from './AbsenceDaySheet';
 import { PupilHistoryHeader } from './PupilHistoryHeader';
 
-function EmptyList({ tab, list }: PupilHistory): ReactElement | null {
+function EmptyHistory({ tab, list }: PupilHistory): ReactElement | null {
   const { t } = useTranslation();
   if (!list) return null;
   return (
@@ -81,7 +81,7 @@ export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
             }
           />
         }
-        ListEmptyComponent={<EmptyList {...history} />}
+        ListEmptyComponent={<EmptyHistory {...history} />}
       />
       {selectedDate !== null && (
         <AbsenceDaySheet

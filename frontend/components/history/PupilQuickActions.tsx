@@ -37,7 +37,7 @@ export function PupilQuickActions({ pupil, authorRole }: PupilQuickActionsProps)
         <Button
           {...buttonProps}
           icon="calendar"
-          label={t('history.timetable')}
+          label={t('classes.detail.timetable')}
           onPress={() => navigation.navigate('ClassTimetable', { classId: pupil.class_id })}
         />
       )}

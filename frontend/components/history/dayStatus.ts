@@ -1,7 +1,8 @@
 import type { IconName, Tone } from '@/components/ui';
 import { i18n } from '@/i18n';
 import type { DayStatus, PupilDay } from '@/services/api/generated';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
+import { capitalizeText } from '@/utils/text';
 
 export const DAY_STATUS_ICONS: Record<DayStatus, { name: IconName; tone: Tone }> = {
   present: { name: 'checkmark', tone: 'success' },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import type { PupilImportState } from '@/hooks/pupils/usePupilImport';
-import { hasErrorCode } from '@/services/api/errors';
+import { isConnectionError } from '@/services/api/errors';
 
 /** The import's next step: choose a file, retry its upload, or save its valid rows. */
 export function ImportButton({ state }: { state: PupilImportState }): ReactElement {
@@ -19,7 +19,7 @@ export function ImportButton({ state }: { state: PupilImportState }): ReactEleme
       />
     );
   }
-  if (hasErrorCode(state.previewError, 'network', 'timeout')) {
+  if (isConnectionError(state.previewError)) {
     return <Button icon="refresh" label={t('common.retry')} onPress={state.requestPreview} />;
   }
   return (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card, IconCircle, Text, TextLink } from '@/components/ui';
 import type { PupilImportState } from '@/hooks/pupils/usePupilImport';
 import { formatPercentage } from '@/utils/formatNumbers';
+import { joinDetails } from '@/utils/text';
 
 function UploadProgress({ progress }: { progress: number }): ReactElement {
   const { t } = useTranslation();
@@ -26,10 +27,12 @@ function UploadProgress({ progress }: { progress: number }): ReactElement {
 export function ImportFileCard({ state }: { state: PupilImportState }): ReactElement {
   const { t } = useTranslation();
   const { fileName, preview, progress, pickFile } = state;
-  const details = preview && [
-    t('imports.rowCount', { count: preview.rows.length }),
-    ...(preview.sheet_name ? [t('imports.sheetName', { name: preview.sheet_name })] : []),
-  ];
+  const details =
+    preview &&
+    joinDetails(
+      t('imports.rowCount', { count: preview.rows.length }),
+      preview.sheet_name && t('imports.sheetName', { name: preview.sheet_name }),
+    );
   return (
     <Card shape="row" className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -38,7 +41,7 @@ export function ImportFileCard({ state }: { state: PupilImportState }): ReactEle
           <Text variant="row" numberOfLines={2}>
             {fileName}
           </Text>
-          {details && <Text variant="secondary">{details.join(' · ')}</Text>}
+          {preview && <Text variant="secondary">{details}</Text>}
         </View>
         {progress === undefined && <TextLink label={t('imports.change')} onPress={pickFile} />}
       </View>

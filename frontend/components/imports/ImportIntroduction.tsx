@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconCircle, RowGroup, SectionHeader, Text } from '@/components/ui';
-import { showErrorToast } from '@/services/errorReporting';
-import { shareImportTemplate } from '@/services/pupilImport';
-import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
+import { IconCircle, Text } from '@/components/ui';
 
 export function ImportIntroduction(): ReactElement {
   const { t } = useTranslation();
@@ -19,31 +16,5 @@ export function ImportIntroduction(): ReactElement {
         {t('imports.introMessage')}
       </Text>
     </View>
-  );
-}
-
-export function ImportColumnGuide(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionHeader title={t('imports.columnsTitle')} />
-      <RowGroup>
-        {IMPORT_FIELDS.map((field) => (
-          <View key={field} className="flex-row items-center justify-between gap-3 py-3">
-            <Text weight="semibold" className="shrink">
-              {formatImportField(field)}
-            </Text>
-            <Text variant="secondary">{t(`imports.examples.${field}`)}</Text>
-          </View>
-        ))}
-      </RowGroup>
-      <Button
-        variant="secondary"
-        icon="share-social"
-        isCompact
-        label={t('imports.shareTemplate')}
-        onPress={() => shareImportTemplate().catch(showErrorToast)}
-      />
-    </>
   );
 }

@@ -7,6 +7,7 @@ import type { ImportRow, ImportRowStatus } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatDates';
 import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
 import { formatRegisterName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 const STATUS_ICONS: Record<ImportRowStatus, { name: IconName; color: Tone }> = {
   valid: { name: 'checkmark-circle', color: 'success' },
@@ -17,7 +18,7 @@ const STATUS_ICONS: Record<ImportRowStatus, { name: IconName; color: Tone }> = {
 /** Returns the row's errors, or what was read from a row that has none. */
 function listDetailLines(row: ImportRow): string[] {
   if (row.status !== 'invalid' && row.gender && row.birth_date) {
-    return [`${i18n.t(`common.gender.${row.gender}`)} · ${formatDate(row.birth_date, 'full')}`];
+    return [joinDetails(i18n.t(`common.gender.${row.gender}`), formatDate(row.birth_date, 'full'))];
   }
   return IMPORT_FIELDS.flatMap((field) => {
     const code = row.errors[field];

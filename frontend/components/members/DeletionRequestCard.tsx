@@ -7,9 +7,9 @@ import { Badge, Button, Card, ListRow } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { DeletionRequest } from '@/services/api/generated';
-import { getLocalDateTime } from '@/utils/dates';
-import { formatDate } from '@/utils/formatDates';
+import { formatDate, formatInstantDate } from '@/utils/formatDates';
 import { formatMemberName } from '@/utils/members';
+import { joinDetails } from '@/utils/text';
 
 import { MemberAvatar } from './MemberAvatar';
 
@@ -26,11 +26,11 @@ export function DeletionRequestCard({
 }: DeletionRequestCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { date: createdDate } = getLocalDateTime(request.created_at, useSchool().timezone);
+  const { timezone } = useSchool();
   const isOverdue = request.due_date < useSchoolToday();
   const name = formatMemberName(request);
   const requestedText = t('members.deletion.requested', {
-    date: formatDate(createdDate, 'dayMonth'),
+    date: formatInstantDate(request.created_at, timezone, 'dayMonth'),
   });
 
   return (
@@ -38,7 +38,7 @@ export function DeletionRequestCard({
       <View className="-my-3">
         <ListRow
           title={name}
-          subtitle={`${t(`common.role.${request.role}`)} · ${requestedText}`}
+          subtitle={joinDetails(t(`common.role.${request.role}`), requestedText)}
           leading={<MemberAvatar member={request} />}
         />
       </View>

@@ -14,20 +14,21 @@ import type { InviteFlow } from '@/hooks/members/useInviteFlow';
 import { useInvitePages } from '@/hooks/members/useMemberLists';
 import { useSchool } from '@/hooks/useMembership';
 import type { Invite } from '@/services/api/generated';
-import { getLocalDateTime } from '@/utils/dates';
-import { formatDate } from '@/utils/formatDates';
+import { listPageItems } from '@/services/api/pagination';
+import { formatInstantDate } from '@/utils/formatDates';
 import { formatMemberName } from '@/utils/members';
+import { joinDetails } from '@/utils/text';
 
 import { MemberAvatar } from './MemberAvatar';
 
 function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { date } = getLocalDateTime(invite.expires_at, useSchool().timezone);
-  const expiry = t('members.invite.expiry', { date: formatDate(date, 'dayMonth') });
+  const date = formatInstantDate(invite.expires_at, useSchool().timezone, 'dayMonth');
+  const expiry = t('members.invite.expiry', { date });
   return (
     <ListRow
       title={formatMemberName(invite)}
-      subtitle={invite.display_name ? `${t(`common.role.${invite.role}`)} · ${expiry}` : expiry}
+      subtitle={joinDetails(invite.display_name && t(`common.role.${invite.role}`), expiry)}
       leading={<MemberAvatar member={invite} />}
       trailing={<Badge label={invite.code} tone="accent" />}
       onPress={onPress}
@@ -43,7 +44,7 @@ export function InviteList({ flow }: { flow: InviteFlow }): ReactElement {
     <QueryBoundary query={query} skeleton={<SkeletonRows />}>
       {({ pages }) => (
         <ScreenList
-          data={pages.flatMap(({ items }) => items)}
+          data={listPageItems(pages)}
           keyExtractor={({ id }) => id}
           renderItem={({ item: invite }) => (
             <InviteRow

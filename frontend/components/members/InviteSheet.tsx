@@ -19,8 +19,7 @@ import { getDeviceServices } from '@/services/device/deviceServices';
 import { showErrorToast } from '@/services/errorReporting';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { getLocalDateTime } from '@/utils/dates';
-import { formatDate } from '@/utils/formatDates';
+import { formatInstantDate } from '@/utils/formatDates';
 import { buildInviteLink } from '@/utils/links';
 import { formatFullName } from '@/utils/names';
 
@@ -56,7 +55,7 @@ function InviteContent({
   const { t } = useTranslation();
   const school = useSchool();
   const { code } = invite;
-  const date = formatDate(getLocalDateTime(invite.expires_at, school.timezone).date, 'long');
+  const date = formatInstantDate(invite.expires_at, school.timezone, 'long');
   const revocation = useMutation({
     ...revokeInviteMutation(),
     onSuccess() {

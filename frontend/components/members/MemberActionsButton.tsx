@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { MoreActionsButton, type SheetAction } from '@/components/ui';
 import { useMemberAccess } from '@/hooks/members/useMemberAccess';
 import { useMembership } from '@/hooks/useMembership';
 import type { Member } from '@/services/api/generated';
@@ -12,7 +12,6 @@ export function MemberActionsButton({ member }: { member: Member }): ReactElemen
   const { t } = useTranslation();
   const membership = useMembership();
   const access = useMemberAccess(member);
-  const [isOpen, setIsOpen] = useState(false);
   if (member.id === membership.id || member.has_deletion_request) return null;
 
   const revokeAction: SheetAction = {
@@ -29,19 +28,9 @@ export function MemberActionsButton({ member }: { member: Member }): ReactElemen
   };
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
-          title={formatMemberName(member)}
-          actions={member.active ? [revokeAction, deletionAction] : [deletionAction]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <MoreActionsButton
+      title={formatMemberName(member)}
+      actions={member.active ? [revokeAction, deletionAction] : [deletionAction]}
+    />
   );
 }

@@ -11,6 +11,7 @@ import {
   SkeletonRows,
 } from '@/components/ui';
 import { useMemberPages } from '@/hooks/members/useMemberLists';
+import { listPageItems } from '@/services/api/pagination';
 
 import { MemberRow } from './MemberRow';
 
@@ -37,7 +38,7 @@ export function MemberList({ isStaff, header, onInviteParent }: MemberListProps)
       <QueryBoundary query={query} skeleton={<SkeletonRows />}>
         {({ pages }) => (
           <ScreenList
-            data={pages.flatMap(({ items }) => items)}
+            data={listPageItems(pages)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <MemberRow member={item} />}
             pagination={query}

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui';
 import type { Member } from '@/services/api/generated';
 import { formatLinkedPupils, formatMemberName } from '@/utils/members';
 import { formatPhone } from '@/utils/phones';
+import { joinDetails } from '@/utils/text';
 
 import { MemberAvatar } from './MemberAvatar';
 import { MemberStatusBadge } from './MemberStatusBadge';
@@ -22,11 +23,13 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { role, display_name, phone, pupils, class_count } = member;
   // The name of an unnamed parent already includes their first child.
   const listedPupils = (pupils ?? []).slice(display_name ? 0 : 1);
-  const details =
+  const subtitle =
     role === 'parent'
-      ? [formatLinkedPupils(listedPupils), phone && formatPhone(phone)]
-      : [t(`common.role.${role}`), class_count && t('members.classCount', { count: class_count })];
-  const subtitle = details.filter(Boolean).join(role === 'parent' ? '\n' : ' · ');
+      ? [formatLinkedPupils(listedPupils), phone && formatPhone(phone)].filter(Boolean).join('\n')
+      : joinDetails(
+          t(`common.role.${role}`),
+          class_count ? t('members.classCount', { count: class_count }) : null,
+        );
 
   return (
     <ListRow

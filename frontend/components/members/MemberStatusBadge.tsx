@@ -13,7 +13,7 @@ const STATUS_STYLES = {
   sms: { tone: 'muted', icon: 'chatbubble' },
 } as const;
 
-function getStatus(member: Member): keyof typeof STATUS_STYLES | undefined {
+function getMemberStatus(member: Member): keyof typeof STATUS_STYLES | undefined {
   if (member.has_deletion_request) return 'deletionRequested';
   if (!member.active) return 'revoked';
   if (member.role === 'parent') {
@@ -30,7 +30,7 @@ export function MemberStatusBadge({
   className?: string;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const status = getStatus(member);
+  const status = getMemberStatus(member);
   if (!status) return null;
   return (
     <Badge label={t(`members.status.${status}`)} className={className} {...STATUS_STYLES[status]} />

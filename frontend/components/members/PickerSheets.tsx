@@ -16,7 +16,6 @@ import {
   SkeletonRows,
   Text,
 } from '@/components/ui';
-import { keepResultsWhileOnline } from '@/hooks/members/useMemberLists';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSchool } from '@/hooks/useMembership';
 import {
@@ -25,6 +24,7 @@ import {
   type Member,
   type Pupil,
 } from '@/services/api/generated';
+import { keepResultsWhileOnline } from '@/services/api/keepResultsWhileOnline';
 import type { Page } from '@/services/api/pagination';
 import { formatRegisterName } from '@/utils/names';
 

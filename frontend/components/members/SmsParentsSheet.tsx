@@ -19,11 +19,10 @@ import { createSmsParentsMutation, type SharedPhone } from '@/services/api/gener
 import { showToast } from '@/stores/toastStore';
 import { formatLinkedPupils } from '@/utils/members';
 import { formatPhone } from '@/utils/phones';
+import { joinDetails } from '@/utils/text';
 
 function describeSharedPhone(group: SharedPhone): string {
-  const names = [group.parent_name, formatLinkedPupils(group.parent_pupils)]
-    .filter(Boolean)
-    .join(' · ');
+  const names = joinDetails(group.parent_name, formatLinkedPupils(group.parent_pupils));
   return [
     formatLinkedPupils(group.pupils),
     names && i18n.t('members.smsParents.alreadyLinked', { names }),

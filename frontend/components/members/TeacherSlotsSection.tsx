@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { useSlots } from '@/hooks/timetable/useSlots';
 import type { Member } from '@/services/api/generated';
-import { formatTimeRange, formatWeekday } from '@/utils/formatDates';
+import { formatLessonTitle, formatSlotTime } from '@/utils/formatRolls';
 
 export function TeacherSlotsSection({ teacher }: { teacher: Member }): ReactElement {
   const { t } = useTranslation();
@@ -44,8 +44,8 @@ export function TeacherSlotsSection({ teacher }: { teacher: Member }): ReactElem
                 {slots.map((slot) => (
                   <ListRow
                     key={slot.id}
-                    title={`${slot.class_name} · ${slot.subject}`}
-                    subtitle={`${formatWeekday(slot.weekday, 'long')} · ${formatTimeRange(slot)}`}
+                    title={formatLessonTitle(slot)}
+                    subtitle={formatSlotTime(slot)}
                     onPress={() =>
                       navigation.navigate('SlotForm', { classId: slot.class_id, slotId: slot.id })
                     }

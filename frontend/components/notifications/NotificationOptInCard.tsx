@@ -32,7 +32,7 @@ export function NotificationOptInCard(): ReactElement | null {
         <Button
           isCompact
           variant="text"
-          label={t('notifications.notNow')}
+          label={t('common.notNow')}
           onPress={actions.declineNotifications}
           className="flex-1"
         />

@@ -20,7 +20,7 @@ export function NotificationSettingsRow(): ReactElement {
       title: t('notifications.optInTitle'),
       message: `${actions.explanation} ${t('notifications.contentNotice')}`,
       confirmLabel: t('notifications.turnOnLabel'),
-      cancelLabel: t('notifications.notNow'),
+      cancelLabel: t('common.notNow'),
     });
     if (isConfirmed) actions.enableNotifications();
   }

@@ -6,8 +6,9 @@ import { Avatar, Button, Card, ListRow, Notice, Touchable } from '@/components/u
 import { i18n } from '@/i18n';
 import type { Child } from '@/services/api/generated';
 import { formatFullName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
-import { WeekStrip } from './WeekStrip';
+import { ChildWeekStrip } from './ChildWeekStrip';
 
 function describeWeek({ withdrawn, week_days, week_absent_count }: Child): string {
   if (withdrawn) return i18n.t('parents.week.withdrawn');
@@ -41,12 +42,14 @@ export function ChildCard({
       <View className="-my-3">
         <ListRow
           title={child.first_name}
-          subtitle={`${child.class_name} · ${describeWeek(child)}`}
+          subtitle={joinDetails(child.class_name, describeWeek(child))}
           leading={<Avatar name={formatFullName(child)} size={52} />}
           onPress={onOpen}
         />
       </View>
-      {!child.withdrawn && <WeekStrip startDate={child.week_start_date} days={child.week_days} />}
+      {!child.withdrawn && (
+        <ChildWeekStrip startDate={child.week_start_date} days={child.week_days} />
+      )}
       {hasAlert && (
         <Touchable onPress={onOpenAlerts}>
           <Notice

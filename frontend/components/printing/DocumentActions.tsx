@@ -23,7 +23,7 @@ interface DocumentAction {
   task: DocumentTask;
 }
 
-export interface DocumentActionsProps {
+interface DocumentActionsProps {
   buildDocument: () => HtmlDocument;
   /** Adds the CSV exports. */
   exportScope?: ExportScope;

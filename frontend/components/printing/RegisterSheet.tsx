@@ -12,8 +12,9 @@ import { getRosterOptions } from '@/services/sync/offlineQueries';
 import { addMonths, getMonthStart } from '@/utils/dates';
 import { buildBlankRegisterDocument } from '@/utils/documents/blankRegisterDocument';
 import { buildMonthlyRegisterDocument } from '@/utils/documents/monthlyRegisterDocument';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
 import { listEnrollmentsOn } from '@/utils/rollPupils';
+import { capitalizeText } from '@/utils/text';
 
 import { DocumentActions } from './DocumentActions';
 

@@ -20,7 +20,11 @@ interface EditCallbacks {
   onDeleted: () => void;
 }
 
-function LoadedForm({ pupil, onSaved, onDeleted }: EditCallbacks & { pupil: Pupil }): ReactElement {
+function LoadedPupilForm({
+  pupil,
+  onSaved,
+  onDeleted,
+}: EditCallbacks & { pupil: Pupil }): ReactElement {
   const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
   const form = usePupilForm({ classId: pupil.class_id, pupil, onSaved });
@@ -56,7 +60,7 @@ export function EditPupilForm({
 }: EditCallbacks & { pupilId: string }): ReactElement {
   const { t } = useTranslation();
   const query = usePupil(pupilId);
-  if (query.data) return <LoadedForm pupil={query.data} {...callbacks} />;
+  if (query.data) return <LoadedPupilForm pupil={query.data} {...callbacks} />;
   return (
     <StackScreen title={t('pupils.form.editTitle')}>
       <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={6} />} />

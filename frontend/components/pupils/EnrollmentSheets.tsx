@@ -18,6 +18,7 @@ import { showToast } from '@/stores/toastStore';
 import { formatDate } from '@/utils/formatDates';
 import { formatFullName } from '@/utils/names';
 import { EXIT_REASONS } from '@/utils/pupilValues';
+import { joinDetails } from '@/utils/text';
 import { object, string } from '@/utils/validation';
 
 export interface PupilSheetProps {
@@ -93,7 +94,7 @@ export function EnrollmentDateSheet({ pupil, onClose }: PupilSheetProps): ReactE
   return (
     <FormSheet
       title={t('pupils.enrollmentDate.title')}
-      subtitle={`${formatFullName(pupil)} · ${pupil.class_name}`}
+      subtitle={joinDetails(formatFullName(pupil), pupil.class_name)}
       form={form}
       onClose={onClose}
     >

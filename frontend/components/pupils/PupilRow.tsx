@@ -9,8 +9,8 @@ import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatDates';
 import { formatRate } from '@/utils/formatNumbers';
-import { joinDetails } from '@/utils/formatRolls';
 import { formatRegisterName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 function formatPupilDetails(pupil: Pupil, termStart: string, showsClass: boolean): string {
   const { gender, age, withdrawal_date } = pupil;

@@ -8,8 +8,9 @@ import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
 import { getRosterOptions } from '@/services/sync/offlineQueries';
 import { formatTimeRange } from '@/utils/formatDates';
-import { formatLessonTitle, formatRoom, joinDetails } from '@/utils/formatRolls';
+import { formatLessonTitle, formatRoom } from '@/utils/formatRolls';
 import { listEnrollmentsOn } from '@/utils/rollPupils';
+import { joinDetails } from '@/utils/text';
 
 interface FeaturedLessonCardProps {
   lesson: HomeLesson;

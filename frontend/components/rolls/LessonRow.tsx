@@ -6,7 +6,8 @@ import { SubmissionBadge } from '@/components/sync/SubmissionBadge';
 import { Badge, ListRow } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
-import { formatRoom, formatStatusCounts, joinDetails } from '@/utils/formatRolls';
+import { formatRoom, formatStatusCounts } from '@/utils/formatRolls';
+import { joinDetails } from '@/utils/text';
 
 import { LessonTimes } from './LessonTimes';
 

@@ -7,9 +7,10 @@ import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { addDays } from '@/utils/dates';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
 import { listLessonDates } from '@/utils/lessons';
 import { getEarliestTeacherRollDate } from '@/utils/rolls';
+import { capitalizeText } from '@/utils/text';
 
 const ADMIN_LISTED_DAY_COUNT = 27;
 

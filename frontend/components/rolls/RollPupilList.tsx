@@ -11,7 +11,7 @@ import type { RosterEnrollment } from '@/services/api/generated';
 import { formatFullName, matchesSearch } from '@/utils/names';
 import type { Lesson } from '@/utils/rolls';
 
-import { LaterArrivals } from './LaterArrivals';
+import { LaterEnrollments } from './LaterEnrollments';
 import { RollCounts } from './RollCounts';
 import { RollPupilRow } from './RollPupilRow';
 
@@ -43,7 +43,7 @@ export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps):
   const [search, setSearch] = useState('');
   const isMatch = (pupil: RosterEnrollment): boolean =>
     search === '' || matchesSearch(formatFullName(pupil), search);
-  const laterArrivals = roll.laterArrivals.filter(isMatch);
+  const laterEnrollments = roll.laterEnrollments.filter(isMatch);
   const hasPupils = roll.pupils.length > 0;
   const showsPresence = roll.isTaken || !isReadOnly;
 
@@ -52,7 +52,7 @@ export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps):
       {hasPupils && (
         <View className="gap-3 px-5 pb-3">
           {showsPresence && <RollCounts lesson={lesson} pupils={roll.pupils} />}
-          <SearchField label={t('rolls.findPupil')} value={search} onChange={setSearch} />
+          <SearchField label={t('pupils.find')} value={search} onChange={setSearch} />
         </View>
       )}
       <ScreenList
@@ -84,12 +84,12 @@ export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps):
         ListEmptyComponent={
           <>
             {!hasPupils && <NoPupilsState classId={lesson.slot.class_id} />}
-            {hasPupils && laterArrivals.length === 0 && <NoSearchResults />}
+            {hasPupils && laterEnrollments.length === 0 && <NoSearchResults />}
           </>
         }
         ListFooterComponent={
-          <LaterArrivals
-            arrivals={laterArrivals}
+          <LaterEnrollments
+            enrollments={laterEnrollments}
             date={lesson.date}
             canCorrect={role === 'admin' && !isReadOnly}
           />

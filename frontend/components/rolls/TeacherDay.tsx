@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SectionHeader, Text } from '@/components/ui';
 import type { TeacherHome } from '@/hooks/rolls/useTeacherHome';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
 import type { Lesson } from '@/utils/rolls';
+import { capitalizeText } from '@/utils/text';
 
 import { FeaturedLessonCard } from './FeaturedLessonCard';
 import { LessonRow } from './LessonRow';

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton } from '@/components/ui';
-import { useDeleteAccount, useSignOut } from '@/hooks/auth/useSignOut';
+import { useDeleteAccount } from '@/hooks/auth/useDeleteAccount';
+import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useAccount } from '@/hooks/useMembership';
 
 /** Replaces Settings for an account that has no membership. */

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle, ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import { useQueuedRollCount } from '@/hooks/sync/useQueuedRollCount';
 import { useMembership } from '@/hooks/useMembership';
+import { takesRolls } from '@/utils/rollAccess';
 
 const SCHOOL_LINKS = [
   { routeName: 'Members', icon: 'people' },
@@ -26,7 +27,7 @@ export function SchoolSection(): ReactElement | null {
   const navigation = useNavigation();
   const { role } = useMembership();
   const queuedRollCount = useQueuedRollCount();
-  if (role !== 'admin' && role !== 'teacher') return null;
+  if (!takesRolls(role)) return null;
 
   function renderLink({ routeName, icon }: AdminLink): ReactElement {
     return (

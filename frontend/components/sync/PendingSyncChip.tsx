@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Touchable } from '@/components/ui';
 import { type SubmissionState, useRollQueueStore } from '@/stores/rollQueueStore';
 
-import { STATE_STYLES } from './stateStyles';
+import { SUBMISSION_STYLES } from './submissionStyles';
 
 const STATES_BY_PRIORITY: SubmissionState[] = [
   'queued',
@@ -32,7 +32,7 @@ export function PendingSyncChip(): ReactElement | null {
       className="min-h-12 max-w-44 justify-center"
       onPress={() => navigation.navigate('SyncQueue')}
     >
-      <Badge label={label} {...STATE_STYLES[shownState]} />
+      <Badge label={label} {...SUBMISSION_STYLES[shownState]} />
     </Touchable>
   );
 }

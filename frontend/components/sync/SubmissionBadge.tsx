@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui';
 
-import { STATE_STYLES } from './stateStyles';
+import { SUBMISSION_STYLES } from './submissionStyles';
 
-export function SubmissionBadge({ state }: { state: keyof typeof STATE_STYLES }): ReactElement {
+export function SubmissionBadge({
+  state,
+}: {
+  state: keyof typeof SUBMISSION_STYLES;
+}): ReactElement {
   const { t } = useTranslation();
-  return <Badge label={t(`sync.state.${state}`)} {...STATE_STYLES[state]} />;
+  return <Badge label={t(`sync.state.${state}`)} {...SUBMISSION_STYLES[state]} />;
 }

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui';
 import type { LocalSubmission } from '@/stores/rollQueueStore';
 
 import { explainSubmission } from './explainSubmission';
-import { STATE_STYLES } from './stateStyles';
+import { SUBMISSION_STYLES } from './submissionStyles';
 
 interface SubmissionNoticeProps {
   submission: LocalSubmission;
@@ -16,7 +16,7 @@ export function SubmissionNotice({ submission, className }: SubmissionNoticeProp
   const { t } = useTranslation();
   return (
     <Notice
-      {...STATE_STYLES[submission.state]}
+      {...SUBMISSION_STYLES[submission.state]}
       title={`${t(`sync.state.${submission.state}`)}.`}
       message={explainSubmission(submission)}
       className={className}

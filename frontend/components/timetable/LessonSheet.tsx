@@ -19,8 +19,8 @@ import { useSubstitutions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { TimetableSlot } from '@/services/api/generated';
-import { formatDate, formatTimeRange, formatWeekday } from '@/utils/formatDates';
-import { formatRoom } from '@/utils/formatRolls';
+import { formatDate } from '@/utils/formatDates';
+import { formatRoom, formatSlotTime } from '@/utils/formatRolls';
 import { getNextOccurrence } from '@/utils/lessons';
 
 import { SubstituteSheet } from './SubstituteSheet';
@@ -66,10 +66,7 @@ function LessonDetailsSheet({
   return (
     <Sheet title={slot.subject} subtitle={slot.class_name} onClose={onClose}>
       <View className="gap-3 rounded-row bg-control p-4">
-        <DetailLine
-          icon="time"
-          text={`${formatWeekday(slot.weekday, 'long')} · ${formatTimeRange(slot)}`}
-        />
+        <DetailLine icon="time" text={formatSlotTime(slot)} />
         <DetailLine icon="person" text={slot.teacher_name ?? t('common.formerMember')} />
         {slot.room ? <DetailLine icon="location" text={formatRoom(slot.room)} /> : null}
       </View>
@@ -83,7 +80,7 @@ function LessonDetailsSheet({
       {firstDate <= today && (canTakeRoll || member.role === 'teacher') && (
         <Button
           variant={canTakeRoll ? 'primary' : 'secondary'}
-          label={t(`timetable.lesson.${canTakeRoll ? 'takeRoll' : 'viewRoll'}`)}
+          label={t(canTakeRoll ? 'rolls.takeRoll' : 'timetable.lesson.viewRoll')}
           onPress={openRoll}
         />
       )}

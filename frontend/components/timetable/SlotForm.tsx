@@ -32,20 +32,20 @@ export function SlotForm({ title, subtitle, ...target }: SlotFormProps): ReactEl
   const teachers = useMembers(school.id, 'teacher');
   const classSlots = useSlots(school.id, { class_id: target.classId });
   const subjects = useSubjectSuggestions(form.values.subject);
-  const [isTeacherChosen, setIsTeacherChosen] = useState(target.slot !== undefined);
+  const [isTeacherSelected, setIsTeacherSelected] = useState(target.slot !== undefined);
 
-  /** Until the admin chooses a teacher, the subject brings the one who teaches it to the class. */
+  /** Until the admin selects a teacher, the class's teacher of subject is the default. */
   function setSubject(subject: string): void {
-    const usualTeacherId = classSlots.data?.find(
+    const defaultTeacherId = classSlots.data?.find(
       (slot) => slot.subject === subject,
     )?.teacher_member_id;
     form.setValues(
-      isTeacherChosen ? { subject } : { subject, teacher_member_id: usualTeacherId ?? '' },
+      isTeacherSelected ? { subject } : { subject, teacher_member_id: defaultTeacherId ?? '' },
     );
   }
 
   function setTeacher(memberId: string): void {
-    setIsTeacherChosen(true);
+    setIsTeacherSelected(true);
     form.setValues({ teacher_member_id: memberId });
   }
 

@@ -18,7 +18,7 @@ export function SlotScheduleFields({ form }: SlotFieldProps): ReactElement {
   const { t } = useTranslation();
   const { weekday, start, end } = form.values;
 
-  function moveStart(time: string): void {
+  function setStartTime(time: string): void {
     const duration = getDurationMinutes(form.values);
     form.setValues({
       start: time,
@@ -47,7 +47,7 @@ export function SlotScheduleFields({ form }: SlotFieldProps): ReactElement {
             label={t('timetable.form.start')}
             value={start}
             defaultValue={start}
-            onChange={moveStart}
+            onChange={setStartTime}
           />
         </View>
         <View className="flex-1">

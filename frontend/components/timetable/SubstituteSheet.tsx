@@ -10,9 +10,11 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { createSubstitutionMutation, type TimetableSlot } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
 import { addMonths } from '@/utils/dates';
-import { capitalizeText, formatDate, formatTimeRange } from '@/utils/formatDates';
+import { formatDate, formatTimeRange } from '@/utils/formatDates';
+import { formatLessonTitle } from '@/utils/formatRolls';
 import { listLessonDates } from '@/utils/lessons';
 import { getEarliestTeacherRollDate } from '@/utils/rolls';
+import { capitalizeText, joinDetails } from '@/utils/text';
 import { object, string } from '@/utils/validation';
 
 import { TeacherField } from './TeacherField';
@@ -55,7 +57,7 @@ export function SubstituteSheet({ slot, onClose }: SubstituteSheetProps): ReactE
   return (
     <FormSheet
       title={t('timetable.substitute.title')}
-      subtitle={`${slot.class_name} · ${slot.subject} · ${formatTimeRange(slot)}`}
+      subtitle={joinDetails(formatLessonTitle(slot), formatTimeRange(slot))}
       form={form}
       submitLabel={t('timetable.substitute.assign')}
       onClose={onClose}

@@ -6,6 +6,7 @@ import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton
 import { Chip, ChipRow, TabScreen } from '@/components/ui';
 import { type SlotFilter, useSlots } from '@/hooks/timetable/useSlots';
 import { useSchool } from '@/hooks/useMembership';
+import { joinDetails } from '@/utils/text';
 import { formatWeeklyHours } from '@/utils/timetableLabels';
 
 import { WeekTimetable } from './WeekTimetable';
@@ -36,7 +37,7 @@ export function TimetableTab({ choices }: TimetableTabProps): ReactElement {
     <TabScreen
       title={t('timetable.title')}
       subtitle={
-        names.size === 1 ? [...names, weeklyHours].join(' · ') : (weeklyHours ?? choice.label)
+        names.size === 1 ? joinDetails(...names, weeklyHours) : (weeklyHours ?? choice.label)
       }
       action={<TimetablePrintButton query={slots} owner={owner} />}
     >

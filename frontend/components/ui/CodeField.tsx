@@ -8,7 +8,7 @@ import { BaseTextInput } from './BaseTextInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Text } from './Text';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 interface CodeBoxesProps {
   code: string;

@@ -2,19 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline, useIsServerUnreachable } from '@/hooks/useIsOnline';
+import type { QueryState } from '@/services/api/combineQueries';
 import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
 import { formatSyncTime } from '@/utils/formatDates';
 
 import { Badge } from './Badge';
 import { EmptyState, ForbiddenState } from './EmptyState';
 import { Skeleton } from './Skeleton';
-
-interface QueryState<Data> {
-  data: Data | undefined;
-  dataUpdatedAt: number;
-  error: unknown;
-  refetch: () => unknown;
-}
 
 interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;

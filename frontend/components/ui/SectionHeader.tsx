@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface SectionHeaderProps {
   title: string;
@@ -17,15 +16,5 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactEle
       </Text>
       {trailing}
     </View>
-  );
-}
-
-export function TextLink({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
-  return (
-    <Touchable className="min-h-12 min-w-12 items-center justify-center" onPress={onPress}>
-      <Text weight="semibold" color="accent">
-        {label}
-      </Text>
-    </Touchable>
   );
 }

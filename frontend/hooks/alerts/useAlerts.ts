@@ -7,7 +7,7 @@ import {
   type ListAlertsData,
   listAlertsInfiniteOptions,
 } from '@/services/api/generated';
-import { cursorPagination } from '@/services/api/pagination';
+import { cursorPagination, listPageItems } from '@/services/api/pagination';
 
 const PAGE_SIZE = 30;
 
@@ -21,5 +21,5 @@ export function useAlerts(filters: ListAlertsData['query']): AlertList {
     ...listAlertsInfiniteOptions({ query: { ...filters, limit: PAGE_SIZE } }),
     ...cursorPagination,
   });
-  return { query, items: query.data?.pages.flatMap((page) => page.items) ?? [] };
+  return { query, items: listPageItems(query.data?.pages) };
 }

@@ -9,7 +9,7 @@ import {
   type Gender,
   listFollowUpPriorityInfiniteOptions,
 } from '@/services/api/generated';
-import { cursorPagination } from '@/services/api/pagination';
+import { cursorPagination, listPageItems } from '@/services/api/pagination';
 
 const PAGE_SIZE = 30;
 
@@ -37,7 +37,7 @@ export function useFollowUpPriority(schoolId: string): PriorityList {
   const pages = query.data?.pages ?? [];
   return {
     query,
-    items: pages.flatMap((page) => page.items),
+    items: listPageItems(pages),
     totalCount: pages[0]?.total_count,
     filters,
     setFilters,

@@ -15,7 +15,7 @@ export interface SchoolCalendar {
   closures: CalendarPeriod[];
 }
 
-export type PeriodKind = keyof SchoolCalendar;
+export type CalendarPeriodKind = keyof SchoolCalendar;
 
 export function getCalendarOptions(schoolId: string): UseQueryOptions<SchoolCalendar> {
   const query = { school_id: schoolId };

@@ -22,12 +22,16 @@ export interface ClassFormOptions {
   onSaved: (classGroup: ClassGroup) => void;
 }
 
-export interface ClassForm {
+export interface ClassFormState {
   form: Form<ClassValues>;
   knownLevels: string[];
 }
 
-export function useClassForm({ classId, initialValues, onSaved }: ClassFormOptions): ClassForm {
+export function useClassForm({
+  classId,
+  initialValues,
+  onSaved,
+}: ClassFormOptions): ClassFormState {
   const { t } = useTranslation();
   const school = useSchool();
   const { data: classes = [] } = useQuery(getClassListOptions(school.id));

@@ -1,4 +1,4 @@
-import { useMembership } from '@/hooks/useMembership';
+import { useIsSchoolAdmin, useMembership } from '@/hooks/useMembership';
 import type { ClassGroup } from '@/services/api/generated';
 
 interface ClassPermissions {
@@ -8,8 +8,8 @@ interface ClassPermissions {
 }
 
 export function useClassPermissions(classGroup: ClassGroup): ClassPermissions {
-  const { role, school_id } = useMembership();
-  const canManage = role === 'admin' && school_id === classGroup.school_id;
+  const { role } = useMembership();
+  const canManage = useIsSchoolAdmin(classGroup.school_id);
   const isTeacher = role === 'teacher' && classGroup.is_own_class;
   return {
     canManage,

@@ -1,5 +1,5 @@
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { type CombinedQuery, combineQueries } from '@/services/api/combineQueries';
+import { type QueryState, combineQueries } from '@/services/api/combineQueries';
 import {
   type ClassSummary,
   listPupils,
@@ -16,7 +16,7 @@ export interface ClassWithPupils {
   withdrawnPupils: Pupil[];
 }
 
-export function useClassWithPupils(classId: string): CombinedQuery<ClassWithPupils> {
+export function useClassWithPupils(classId: string): QueryState<ClassWithPupils> {
   const query = { class_id: classId, filter: 'all' } as const;
   const classQuery = useClassSummary(classId);
   const pupilsQuery = useScreenQuery({

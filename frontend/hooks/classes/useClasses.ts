@@ -4,7 +4,7 @@ import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { type CombinedQuery, combineQueries } from '@/services/api/combineQueries';
+import { type QueryState, combineQueries } from '@/services/api/combineQueries';
 import {
   type ClassGroup,
   type ClassSummary,
@@ -43,7 +43,7 @@ function buildOfflineSummary(classGroup: ClassGroup, today: string): ClassSummar
 }
 
 /** Offline and never fetched, it falls back on the prefetched classes, which have no rates. */
-export function useClassSummaries(schoolId: string): CombinedQuery<ClassSummary[]> {
+export function useClassSummaries(schoolId: string): QueryState<ClassSummary[]> {
   const query = { school_id: schoolId };
   const today = useSchoolToday(schoolId);
   const summaries = useScreenQuery({

@@ -8,10 +8,11 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { TimetableSlot } from '@/services/api/generated';
 import { findLatestLessonDate } from '@/utils/lessons';
+import type { Lesson } from '@/utils/rolls';
 
 interface LatestLessons {
   query: UseQueryResult<TimetableSlot[]>;
-  lessons: { slot: TimetableSlot; date: string }[];
+  lessons: Lesson[];
 }
 
 /** The latest lesson of each slot of the class whose roll the member may take, newest day first. */

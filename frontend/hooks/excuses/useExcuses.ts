@@ -7,7 +7,7 @@ import {
   type ListExcusesData,
   listExcusesInfiniteOptions,
 } from '@/services/api/generated';
-import { cursorPagination } from '@/services/api/pagination';
+import { cursorPagination, listPageItems } from '@/services/api/pagination';
 
 const PAGE_SIZE = 30;
 
@@ -22,5 +22,5 @@ export function useExcuses(filters: ListExcusesData['query'], { enabled = true }
     ...cursorPagination,
     enabled,
   });
-  return { query, items: query.data?.pages.flatMap((page) => page.items) ?? [] };
+  return { query, items: listPageItems(query.data?.pages) };
 }

@@ -7,7 +7,7 @@ import {
   listPupilAbsencesOptions,
   type PupilAbsencePage,
 } from '@/services/api/generated';
-import { cursorPagination } from '@/services/api/pagination';
+import { cursorPagination, listPageItems } from '@/services/api/pagination';
 import { type AbsenceDay, groupAbsencesByDay } from '@/utils/absenceDays';
 
 const PAGE_SIZE = 100;
@@ -27,7 +27,7 @@ export function useAbsenceDays(pupilId: string): AbsenceDayList {
   });
   const { data, hasNextPage } = query;
   const items = useMemo(() => {
-    const loadedDays = groupAbsencesByDay(data?.pages.flatMap((page) => page.items) ?? []);
+    const loadedDays = groupAbsencesByDay(listPageItems(data?.pages));
     // The next page can hold more lessons of the last loaded day.
     return hasNextPage ? loadedDays.slice(0, -1) : loadedDays;
   }, [data, hasNextPage]);

@@ -1,10 +1,6 @@
 /** The admin's paged lists, for the active school. */
 
-import {
-  type InfiniteData,
-  onlineManager,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSchool } from '@/hooks/useMembership';
@@ -19,16 +15,12 @@ import {
   type MemberPage,
   type UnreachablePupilPage,
 } from '@/services/api/generated';
+import { keepResultsWhileOnline } from '@/services/api/keepResultsWhileOnline';
 import { cursorPagination } from '@/services/api/pagination';
 
 const PAGE_SIZE = 50;
 
 type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>, unknown>;
-
-/** Offline, the previous results would stay and appear to match the new search. */
-export function keepResultsWhileOnline<Data>(previousData: Data | undefined): Data | undefined {
-  return onlineManager.isOnline() ? previousData : undefined;
-}
 
 function usePageParameters(): { school_id: string; limit: number } {
   return { school_id: useSchool().id, limit: PAGE_SIZE };

@@ -29,7 +29,7 @@ export function usePushActions(): PushActions {
       title: t('notifications.deniedTitle'),
       message: t('notifications.deniedMessage'),
       confirmLabel: t('notifications.openSettings'),
-      cancelLabel: t('notifications.notNow'),
+      cancelLabel: t('common.notNow'),
     });
     if (!isConfirmed) return;
     // The token is then registered when the app returns with the permission.

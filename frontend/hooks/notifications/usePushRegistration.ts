@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { reportError } from '@/services/errorReporting';
 import { subscribeToActivity } from '@/services/live/activity';
-import { invalidateDeviceToken, synchronizeToken } from '@/services/notifications/pushRegistration';
+import { invalidateDeviceToken, syncPushToken } from '@/services/notifications/pushRegistration';
 import { usePushStore } from '@/stores/pushStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -28,7 +28,7 @@ export function usePushRegistration(): void {
   const isSignedOut = useSessionStore((state) => state.account === null);
   const hasDeviceToken = usePushStore((state) => state.hasDeviceToken);
 
-  useActivityTask(isOptedIn, synchronizeToken);
+  useActivityTask(isOptedIn, syncPushToken);
   // After a 401 or an offline sign-out, the server still has the token.
   useActivityTask(isSignedOut && hasDeviceToken, invalidateDeviceToken);
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
+import { combineQueries, type QueryState } from '@/services/api/combineQueries';
 import { listClassRollsOptions } from '@/services/api/generated';
 import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
 import {
@@ -12,8 +12,8 @@ import {
   useRollQueueStore,
 } from '@/stores/rollQueueStore';
 import {
-  type LaterArrival,
-  listLaterArrivals,
+  type LaterEnrollment,
+  listLaterEnrollments,
   listRollPupils,
   type RollPupil,
 } from '@/utils/rollPupils';
@@ -29,7 +29,7 @@ import type { RollLesson } from './useRollLesson';
 
 export interface EditableRoll {
   pupils: RollPupil[];
-  laterArrivals: LaterArrival[];
+  laterEnrollments: LaterEnrollment[];
   /** The revision from which the pupils' base statuses descend. */
   baseRevision: number;
   unsavedSubmission?: LocalSubmission;
@@ -39,7 +39,7 @@ export interface EditableRoll {
 }
 
 /** The lesson's pupils with their saved or queued statuses. It does not re-render on a tap. */
-export function useRoll({ lesson, refusalMessage }: RollLesson): CombinedQuery<EditableRoll> {
+export function useRoll({ lesson, refusalMessage }: RollLesson): QueryState<EditableRoll> {
   const { role } = useMembership();
   const { school_id, class_id } = lesson.slot;
   const roster = useScreenQuery(getRosterOptions(school_id, class_id));
@@ -69,7 +69,7 @@ export function useRoll({ lesson, refusalMessage }: RollLesson): CombinedQuery<E
     const previousRoll = findPreviousRoll([...savedRolls, ...unsavedRolls], lesson);
     return {
       pupils: listRollPupils(roster.data, lesson, baseStatuses, previousRoll),
-      laterArrivals: listLaterArrivals(roster.data, lesson.date),
+      laterEnrollments: listLaterEnrollments(roster.data, lesson.date),
       baseRevision: unsavedSubmission?.baseRevision ?? savedRoll?.revision ?? 0,
       unsavedSubmission,
       isTaken: (unsavedSubmission ?? savedRoll) !== undefined,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import type { CombinedQuery } from '@/services/api/combineQueries';
+import type { QueryState } from '@/services/api/combineQueries';
 import type { CalendarPeriod } from '@/services/api/generated';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
 import { addDays } from '@/utils/dates';
@@ -22,7 +22,7 @@ export interface RollLesson {
 }
 
 /** Without requestedDate, the lesson is the slot's latest as of the screen's opening. */
-export function useRollLesson(slotId: string, requestedDate?: string): CombinedQuery<RollLesson> {
+export function useRollLesson(slotId: string, requestedDate?: string): QueryState<RollLesson> {
   const { t } = useTranslation();
   const member = useMembership();
   const today = useSchoolToday();

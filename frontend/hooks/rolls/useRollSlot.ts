@@ -1,7 +1,7 @@
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
+import { combineQueries, type QueryState } from '@/services/api/combineQueries';
 import { getSlotOptions, type TimetableSlot } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
@@ -22,8 +22,8 @@ function findStoredSlot(schoolId: string, slotId: string): TimetableSlot | undef
 /** Requests only a slot that is not in the member's own schedule. */
 export function useRollSlot(
   slotId: string,
-  schedule: CombinedQuery<TeacherSchedule>,
-): CombinedQuery<TimetableSlot> {
+  schedule: QueryState<TeacherSchedule>,
+): QueryState<TimetableSlot> {
   const { school_id } = useMembership();
   const ownSlot =
     schedule.data?.slots.find(({ id }) => id === slotId) ??

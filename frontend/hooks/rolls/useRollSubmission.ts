@@ -13,13 +13,13 @@ import type { Lesson } from '@/utils/rolls';
 
 import type { EditableRoll } from './useRoll';
 
-interface RollSubmission {
+interface RollSubmitter {
   isSubmitting: boolean;
   submitRoll: (roll: EditableRoll) => void;
 }
 
 /** Queues the roll and leaves the screen without waiting for the network. */
-export function useRollSubmission(lesson: Lesson): RollSubmission {
+export function useRollSubmission(lesson: Lesson): RollSubmitter {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSubmitting, setIsSubmitting] = useState(false);

@@ -1,8 +1,15 @@
+import { useQueries } from '@tanstack/react-query';
+
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
-import type { CalendarPeriod, RollSummary, Substitution } from '@/services/api/generated';
-import { getCachedRoster, getRecentRollOptions } from '@/services/sync/offlineQueries';
+import { combineQueries, type QueryState } from '@/services/api/combineQueries';
+import type {
+  CalendarPeriod,
+  ClassRoster,
+  RollSummary,
+  Substitution,
+} from '@/services/api/generated';
+import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
 import {
   findUnsavedSubmission,
   type LocalSubmission,
@@ -10,7 +17,7 @@ import {
   useRollQueueStore,
 } from '@/stores/rollQueueStore';
 import { listSchoolWeekDates, type LocalDateTime } from '@/utils/dates';
-import { findPeriod } from '@/utils/lessons';
+import { findCalendarPeriod } from '@/utils/lessons';
 import { listEnrollmentsOn } from '@/utils/rollPupils';
 import {
   findRoll,
@@ -67,16 +74,17 @@ interface HomeSources {
   submissions: LocalSubmission[];
   schedule: TeacherSchedule;
   savedRolls: RollSummary[];
+  rosters: ClassRoster[];
   now: LocalDateTime;
 }
 
-function isClassEmpty({ slot, date }: Lesson): boolean {
-  const roster = getCachedRoster(slot.class_id);
+function isClassEmpty(rosters: ClassRoster[], { slot, date }: Lesson): boolean {
+  const roster = rosters.find(({ class_id }) => class_id === slot.class_id);
   return roster !== undefined && listEnrollmentsOn(roster, date).length === 0;
 }
 
 function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
-  const { schedule, savedRolls, submissions, now } = sources;
+  const { schedule, savedRolls, rosters, submissions, now } = sources;
   return listTeacherLessons(schedule, date).map((lesson) => {
     const submission = findUnsavedSubmission(submissions, lesson);
     const savedRoll = findRoll(savedRolls, lesson);
@@ -90,7 +98,7 @@ function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
       timing: getLessonTiming(lesson, now),
       statuses,
       submissionState: submission?.state,
-      isMissing: !statuses && isExpected && !isClassEmpty(lesson),
+      isMissing: !statuses && isExpected && !isClassEmpty(rosters, lesson),
       isSubstitution: !schedule.slots.includes(lesson.slot),
       replacement,
     };
@@ -119,9 +127,9 @@ function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
   );
   return {
     hasTimetable: schedule.slots.length + schedule.substitutions.length > 0,
-    isOutsideTerms: !findPeriod(schedule.terms, now.date),
+    isOutsideTerms: !findCalendarPeriod(schedule.terms, now.date),
     week: listSchoolWeekDates(date).map((weekDate) => buildHomeDay(sources, weekDate)),
-    closure: findPeriod(schedule.closures, date),
+    closure: findCalendarPeriod(schedule.closures, date),
     lessons,
     featuredLesson:
       untakenLessons.find(({ timing }) => timing !== 'ended') ?? untakenLessons.at(-1),
@@ -130,17 +138,34 @@ function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
   };
 }
 
-export function useTeacherHome(date: string, now: LocalDateTime): CombinedQuery<TeacherHome> {
+/** Subscribes without fetching: the roll sync downloads the rosters after Home has rendered. */
+function usePrefetchedRosters(schedule: TeacherSchedule | undefined): ClassRoster[] {
+  const { school_id } = useMembership();
+  const slots = schedule
+    ? [...schedule.slots, ...schedule.substitutions.map(({ slot }) => slot)]
+    : [];
+  const classIds = [...new Set(slots.map(({ class_id }) => class_id))];
+  const queries = useQueries({
+    queries: classIds.map((classId) => ({
+      ...getRosterOptions(school_id, classId),
+      enabled: false,
+    })),
+  });
+  return queries.flatMap(({ data }) => data ?? []);
+}
+
+export function useTeacherHome(date: string, now: LocalDateTime): QueryState<TeacherHome> {
   const schedule = useTeacherSchedule();
   const recentRolls = useScreenQuery(getRecentRollOptions(useMembership().school_id));
+  const rosters = usePrefetchedRosters(schedule.data);
   const submissions = useRollQueueStore((state) => state.submissions);
 
-  // The lessons matter more than their states: only a first fetch in progress delays them.
+  // Only a first fetch in progress delays the lessons; a failed or paused one does not.
   const savedRolls = recentRolls.isLoading ? undefined : (recentRolls.data?.items ?? []);
   return combineQueries(
     [schedule, recentRolls],
     schedule.data &&
       savedRolls &&
-      buildTeacherHome({ schedule: schedule.data, savedRolls, submissions, now }, date),
+      buildTeacherHome({ schedule: schedule.data, savedRolls, rosters, submissions, now }, date),
   );
 }

@@ -6,11 +6,11 @@ import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { combineQueries, type CombinedQuery } from '@/services/api/combineQueries';
+import { combineQueries, type QueryState } from '@/services/api/combineQueries';
 import type { TeacherSchedule } from '@/utils/teacherSchedule';
 
 /** For a member who is not a teacher, it holds the calendar and no lessons. */
-export function useTeacherSchedule(): CombinedQuery<TeacherSchedule> {
+export function useTeacherSchedule(): QueryState<TeacherSchedule> {
   const { id, role, school_id } = useMembership();
   const isTeacher = role === 'teacher';
   const staleTime = SCHEDULE_STALE_TIME_MS;

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/hooks/useMembership';
 import { getRecentRollOptions } from '@/services/sync/offlineQueries';
-import { formatSyncTime } from '@/utils/formatDates';
+import { formatLastSync } from '@/utils/formatDates';
 
 /** When this phone last sent or received rolls. */
 export function useLastSyncLabel(): string {
   const { t } = useTranslation();
   const { school_id } = useMembership();
   const { dataUpdatedAt } = useQuery({ ...getRecentRollOptions(school_id), enabled: false });
-  return dataUpdatedAt > 0
-    ? t('common.lastSync', { time: formatSyncTime(dataUpdatedAt) })
-    : t('sync.neverSynced');
+  return dataUpdatedAt > 0 ? formatLastSync(dataUpdatedAt) : t('sync.neverSynced');
 }

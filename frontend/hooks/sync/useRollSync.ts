@@ -48,7 +48,7 @@ function startPrefetching(memberships: Membership[]): () => void {
 export function useRollSync(): void {
   const { id: userId, memberships } = useAccount();
   const token = useSessionStore((state) => state.token);
-  const awaitsApproval = useRollQueueStore(({ submissions }) =>
+  const hasPendingApproval = useRollQueueStore(({ submissions }) =>
     submissions.some(({ state }) => state === 'pending_approval'),
   );
 
@@ -57,7 +57,7 @@ export function useRollSync(): void {
   useQuery({
     queryKey: [...listRollSubmissionsQueryKey(), 'pendingClientIds'],
     queryFn: refreshApprovalOutcomes,
-    enabled: awaitsApproval,
+    enabled: hasPendingApproval,
     notifyOnChangeProps: [],
   });
 }

@@ -91,5 +91,3 @@ export const analysis = {
     noneMessage: 'No pupil of this class was absent or late in this period.',
   },
 };
-
-export const analysisErrors = {};

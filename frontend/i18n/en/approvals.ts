@@ -45,7 +45,6 @@ export const approvals = {
     },
     approvedBy: 'Approved by {{name}} · {{time}}',
     rejectedBy: 'Rejected by {{name}} · {{time}}',
-    allPresent: 'Everyone was present.',
   },
 };
 

@@ -25,7 +25,6 @@ export const classes = {
   detail: {
     pupils: 'Pupils',
     atRisk: 'At risk',
-    takeRoll: 'Take roll',
     timetable: 'Timetable',
     importPupils: 'Import pupils',
     addPupil: 'Add a pupil',

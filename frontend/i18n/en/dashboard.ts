@@ -53,5 +53,3 @@ export const dashboard = {
     },
   },
 };
-
-export const dashboardErrors = {};

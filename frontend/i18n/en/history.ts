@@ -18,9 +18,6 @@ export const history = {
   withdrawalReason: 'Reason: {{reason}}.',
   shareLink: 'Share link',
   shareMessage: 'Open this pupil’s attendance in Nipo: {{link}}',
-  timetable: 'Timetable',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   noRollsInMonth: 'No roll was taken this month.',
   dayLabel: '{{date}}: {{status}}',
   dayStatus: {
@@ -52,5 +49,3 @@ export const history = {
   excuseLessonLabel: 'Excuse {{subject}} at {{time}}',
   explainDay: 'Explain this absence',
 };
-
-export const historyErrors = {};

@@ -82,7 +82,6 @@ export const members = {
     phoneTitle: 'Use {{phone}}?',
     phoneMessage: 'This parent has no phone number. This one is on the record of {{pupil}}.',
     phoneConfirm: 'Use this number',
-    phoneDecline: 'Not now',
   },
   parents: {
     title: 'Parents',

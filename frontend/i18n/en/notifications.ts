@@ -14,7 +14,6 @@ export const notifications = {
   contentNotice: 'It shows only the school, a first name and the dates.',
   turnOn: 'Turn on',
   turnOnLabel: 'Turn on notifications',
-  notNow: 'Not now',
   turnedOn: 'Notifications are on.',
   turnedOff: 'Notifications are off.',
   deniedTitle: 'Notifications are blocked',
@@ -22,5 +21,3 @@ export const notifications = {
   openSettings: 'Open phone settings',
   malformedLink: 'This link is incomplete. Ask for it to be sent again.',
 };
-
-export const notificationsErrors = {};

@@ -2,7 +2,6 @@ export const parents = {
   greeting: 'Hello,',
   noChildrenTitle: 'No child is linked to you yet',
   noChildrenMessage: 'Ask the office at {{school}} to link your child to your account.',
-  checkAgain: 'Check again',
   week: {
     withdrawn: 'Has left the school',
     noRolls: 'No roll taken yet this week',
@@ -39,5 +38,3 @@ export const parents = {
     },
   },
 };
-
-export const parentsErrors = {};

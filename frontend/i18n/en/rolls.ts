@@ -4,7 +4,6 @@ export const rolls = {
   submit: 'Submit roll',
   submitted: 'Roll submitted',
   submittedOffline: 'Roll saved. It will be sent when the network is back.',
-  findPupil: 'Find a pupil',
   tapHint: 'Changes to {{status}}',
   status: {
     F: { present: 'Present', absent: 'Absent', late: 'Late' },
@@ -43,9 +42,9 @@ export const rolls = {
   noPupilsTitle: 'No pupils on this date',
   noPupilsMessage: 'The roll opens once an administrator has added pupils to the class.',
   openClass: 'Open the class',
-  laterArrivals: 'Joined after this lesson',
+  laterEnrollments: 'Joined after this lesson',
   joinedOn: 'In the class since {{date}}',
-  laterArrivalsHint: 'If a pupil was already in the class that day, add them to this roll.',
+  laterEnrollmentsHint: 'If a pupil was already in the class that day, add them to this roll.',
   addToRoll: 'Add {{name}} to the roll',
   addedToRoll: '{{name}} is now in the class from {{date}}.',
   home: {

@@ -55,5 +55,3 @@ export const sync = {
   deleteTitle: 'Delete this roll?',
   deleteMessage: 'It is only on this phone, and the school will never receive it.',
 };
-
-export const syncErrors = {};

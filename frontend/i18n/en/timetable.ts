@@ -19,7 +19,6 @@ export const timetable = {
   noChildrenTitle: 'No timetable to show',
   noChildrenMessage: 'None of your children is in a class. Ask the school if this is a mistake.',
   lesson: {
-    takeRoll: 'Take roll',
     viewRoll: 'View roll',
     startsOn: 'This change applies from {{date}}.',
     delete: 'Delete lesson',

@@ -93,5 +93,3 @@ export const analysis: typeof english.analysis = {
     noneMessage: 'Aucun élève de cette classe n’a été absent ou en retard sur cette période.',
   },
 };
-
-export const analysisErrors: typeof english.analysisErrors = {};

@@ -47,7 +47,6 @@ export const approvals: typeof english.approvals = {
     },
     approvedBy: 'Approuvé par {{name}} · {{time}}',
     rejectedBy: 'Rejeté par {{name}} · {{time}}',
-    allPresent: 'Tout le monde était présent.',
   },
 };
 

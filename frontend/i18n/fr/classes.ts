@@ -28,7 +28,6 @@ export const classes: typeof english.classes = {
   detail: {
     pupils: 'Élèves',
     atRisk: 'À risque',
-    takeRoll: 'Faire l’appel',
     timetable: 'Horaires',
     importPupils: 'Importer',
     addPupil: 'Ajouter un élève',

@@ -59,5 +59,3 @@ export const dashboard: typeof english.dashboard = {
     },
   },
 };
-
-export const dashboardErrors: typeof english.dashboardErrors = {};

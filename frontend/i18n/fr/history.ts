@@ -20,9 +20,6 @@ export const history: typeof english.history = {
   withdrawalReason: 'Motif : {{reason}}.',
   shareLink: 'Partager',
   shareMessage: 'Consultez les absences de l’élève dans Nipo : {{link}}',
-  timetable: 'Horaires',
-  previousMonth: 'Mois précédent',
-  nextMonth: 'Mois suivant',
   noRollsInMonth: 'Aucun appel ce mois-ci.',
   dayLabel: '{{date}} : {{status}}',
   dayStatus: {
@@ -54,5 +51,3 @@ export const history: typeof english.history = {
   excuseLessonLabel: 'Justifier {{subject}} à {{time}}',
   explainDay: 'Justifier cette absence',
 };
-
-export const historyErrors: typeof english.historyErrors = {};

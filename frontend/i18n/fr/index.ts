@@ -1,22 +1,22 @@
 import { alerts, alertsErrors } from './alerts';
-import { analysis, analysisErrors } from './analysis';
+import { analysis } from './analysis';
 import { approvals, approvalsErrors } from './approvals';
 import { auth, authErrors } from './auth';
 import { calendar, calendarErrors } from './calendar';
 import { classes, classesErrors } from './classes';
 import { common, commonErrors } from './common';
-import { dashboard, dashboardErrors } from './dashboard';
+import { dashboard } from './dashboard';
 import { excuses, excusesErrors } from './excuses';
-import { history, historyErrors } from './history';
+import { history } from './history';
 import { imports, importsErrors } from './imports';
 import { members, membersErrors } from './members';
-import { notifications, notificationsErrors } from './notifications';
-import { parents, parentsErrors } from './parents';
+import { notifications } from './notifications';
+import { parents } from './parents';
 import { printing, printingErrors } from './printing';
 import { pupils, pupilsErrors } from './pupils';
 import { rolls, rollsErrors } from './rolls';
 import { settings, settingsErrors } from './settings';
-import { sync, syncErrors } from './sync';
+import { sync } from './sync';
 import { timetable, timetableErrors } from './timetable';
 
 export const french = {
@@ -42,24 +42,18 @@ export const french = {
   timetable,
   errors: {
     ...alertsErrors,
-    ...analysisErrors,
     ...approvalsErrors,
     ...authErrors,
     ...calendarErrors,
     ...classesErrors,
     ...commonErrors,
-    ...dashboardErrors,
     ...excusesErrors,
-    ...historyErrors,
     ...importsErrors,
     ...membersErrors,
-    ...notificationsErrors,
-    ...parentsErrors,
     ...printingErrors,
     ...pupilsErrors,
     ...rollsErrors,
     ...settingsErrors,
-    ...syncErrors,
     ...timetableErrors,
   },
 };

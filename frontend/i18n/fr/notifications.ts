@@ -16,7 +16,6 @@ export const notifications: typeof english.notifications = {
   contentNotice: 'Elle n’indique que l’école, un prénom et les dates.',
   turnOn: 'Activer',
   turnOnLabel: 'Activer les notifications',
-  notNow: 'Plus tard',
   turnedOn: 'Les notifications sont activées.',
   turnedOff: 'Les notifications sont désactivées.',
   deniedTitle: 'Notifications bloquées',
@@ -25,5 +24,3 @@ export const notifications: typeof english.notifications = {
   openSettings: 'Ouvrir les réglages',
   malformedLink: 'Ce lien est incomplet. Demandez qu’on vous le renvoie.',
 };
-
-export const notificationsErrors: typeof english.notificationsErrors = {};

@@ -5,7 +5,6 @@ export const parents: typeof english.parents = {
   noChildrenTitle: 'Aucun enfant rattaché',
   noChildrenMessage:
     'Demandez à l’administration ({{school}}) de rattacher votre enfant à votre compte.',
-  checkAgain: 'Vérifier à nouveau',
   week: {
     withdrawn: 'A quitté l’école',
     noRolls: 'Pas encore d’appel cette semaine',
@@ -42,5 +41,3 @@ export const parents: typeof english.parents = {
     },
   },
 };
-
-export const parentsErrors: typeof english.parentsErrors = {};

@@ -6,7 +6,6 @@ export const rolls: typeof english.rolls = {
   submit: 'Valider l’appel',
   submitted: 'Appel validé',
   submittedOffline: 'Appel enregistré. Il partira au retour du réseau.',
-  findPupil: 'Chercher un élève',
   tapHint: 'Passe à « {{status}} »',
   status: {
     F: { present: 'Présente', absent: 'Absente', late: 'Retard' },
@@ -45,9 +44,9 @@ export const rolls: typeof english.rolls = {
   noPupilsTitle: 'Aucun élève à cette date',
   noPupilsMessage: 'L’appel sera possible dès que l’administration aura inscrit des élèves.',
   openClass: 'Ouvrir la classe',
-  laterArrivals: 'Inscrits après ce cours',
+  laterEnrollments: 'Inscrits après ce cours',
   joinedOn: 'Depuis le {{date}}',
-  laterArrivalsHint: 'Si un élève était déjà dans la classe ce jour-là, ajoutez-le à cet appel.',
+  laterEnrollmentsHint: 'Si un élève était déjà dans la classe ce jour-là, ajoutez-le à cet appel.',
   addToRoll: 'Ajouter {{name}} à l’appel',
   addedToRoll: '{{name}} fait partie de la classe depuis le {{date}}.',
   home: {

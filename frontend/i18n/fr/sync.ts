@@ -59,5 +59,3 @@ export const sync: typeof english.sync = {
   deleteTitle: 'Supprimer cette saisie ?',
   deleteMessage: 'Elle n’existe que sur ce téléphone et l’école ne la recevra jamais.',
 };
-
-export const syncErrors: typeof english.syncErrors = {};

@@ -22,7 +22,6 @@ export const timetable: typeof english.timetable = {
   noChildrenMessage:
     'Aucun de vos enfants n’est dans une classe. En cas d’erreur, contactez l’école.',
   lesson: {
-    takeRoll: 'Faire l’appel',
     viewRoll: 'Voir l’appel',
     startsOn: 'Ce changement s’applique à partir du {{date}}.',
     delete: 'Supprimer le cours',

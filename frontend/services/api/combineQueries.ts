@@ -1,4 +1,4 @@
-export interface CombinedQuery<Data> {
+export interface QueryState<Data> {
   data: Data | undefined;
   dataUpdatedAt: number;
   error: unknown;
@@ -7,9 +7,9 @@ export interface CombinedQuery<Data> {
 
 /** The state of several queries, for one QueryBoundary around the data derived from them. */
 export function combineQueries<Data>(
-  queries: CombinedQuery<unknown>[],
+  queries: QueryState<unknown>[],
   data: Data | undefined,
-): CombinedQuery<Data> {
+): QueryState<Data> {
   return {
     data,
     dataUpdatedAt: Math.max(...queries.map(({ dataUpdatedAt }) => dataUpdatedAt)),

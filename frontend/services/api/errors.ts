@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, HttpStatusCode } from 'axios';
 
 import { i18n } from '@/i18n';
 import { english } from '@/i18n/en';
@@ -36,6 +36,14 @@ export function convertAxiosError({ code, response }: AxiosError): ApiError {
 
 export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'network', 'timeout');
+}
+
+export function isServerError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === HttpStatusCode.InternalServerError;
 }
 
 function isTranslatedCode(code: string): code is keyof typeof english.errors {

@@ -1,4 +1,4 @@
-import { type AxiosResponse, create, HttpStatusCode, isAxiosError, isCancel } from 'axios';
+import { AxiosError, type AxiosResponse, create, HttpStatusCode, isAxiosError } from 'axios';
 
 import { REQUEST_TIMEOUT_MS } from '@/config/api';
 import { expireSession } from '@/services/session';
@@ -18,7 +18,7 @@ function getSessionAuthorization(): string | undefined {
 }
 
 /** A carrier's top-up page answers any request with 200 and HTML. */
-function rejectForeignResponse(response: AxiosResponse): AxiosResponse {
+function rejectCaptivePortalResponse(response: AxiosResponse): AxiosResponse {
   const expectsJson = response.config.responseType === 'json';
   const isHtml = String(response.headers['content-type']).includes('text/html');
   const hasContent = response.status !== HttpStatusCode.NoContent;
@@ -28,10 +28,9 @@ function rejectForeignResponse(response: AxiosResponse): AxiosResponse {
 }
 
 async function handleRequestError(error: unknown): Promise<never> {
-  if (!isAxiosError(error)) throw error;
+  if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
   const apiError = convertAxiosError(error);
   const authorization = error.config?.headers.Authorization;
-  if (isCancel(error)) throw error;
   // A late 401 for an earlier token must not end the session that replaced it.
   if (
     apiError.code === 'unauthorized' &&
@@ -47,7 +46,7 @@ httpClient.interceptors.request.use((config) => {
   config.headers.Authorization ??= getSessionAuthorization();
   return config;
 });
-httpClient.interceptors.response.use(rejectForeignResponse, handleRequestError);
+httpClient.interceptors.response.use(rejectCaptivePortalResponse, handleRequestError);
 
 export function configureApiClient(apiUrl: string): void {
   httpClient.defaults.baseURL = apiUrl;

@@ -18,6 +18,10 @@ export const cursorPagination = {
   getNextPageParam: (page: Page<unknown>): string | null => page.next_cursor,
 };
 
+export function listPageItems<Item>(pages: Page<Item>[] = []): Item[] {
+  return pages.flatMap(({ items }) => items);
+}
+
 /** Returns a query function that fetches every page of a list that a screen needs whole. */
 export function createFullListQuery<Filters extends object, Item>(
   fetchPage: (options: {

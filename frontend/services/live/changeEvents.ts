@@ -4,7 +4,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 // A tag is the name of a server blueprint, as it appears in the generated query keys.
 const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'History', 'Children', 'Exports'];
-/** Whatever shows a rate or a risk level. */
+/** The responses that contain a rate or a risk level. */
 const FIGURE_TAGS = ['Classes', 'Pupils', ...REPORT_TAGS];
 const SCHEDULE_TAGS = ['Slots', 'Substitutions', 'Missing_Rolls'];
 const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests'];

@@ -30,7 +30,7 @@ export async function disablePush(accountId: string): Promise<void> {
 }
 
 /** Without the permission it sends null, so that a parent's messages go by SMS. */
-export async function synchronizeToken(signal: AbortSignal): Promise<void> {
+export async function syncPushToken(signal: AbortSignal): Promise<void> {
   const permission = await getDeviceServices().push.getPermission();
   const token = permission === 'granted' ? await getDeviceToken() : null;
   if (token !== usePushStore.getState().sentToken && !signal.aborted) await sendToken(token);

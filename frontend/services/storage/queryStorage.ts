@@ -23,22 +23,22 @@ interface StoredQuery {
 
 type IndexEntry = Pick<StoredQuery, 'updatedAt' | 'isRequiredOffline'> & { length: number };
 
-const index = new Map<string, IndexEntry>();
+const entryIndex = new Map<string, IndexEntry>();
 let unsubscribeFromCache: (() => void) | undefined;
 
 function addToIndex(key: string, storedQuery: StoredQuery, length: number): void {
   const { updatedAt, isRequiredOffline } = storedQuery;
-  index.set(key, { updatedAt, isRequiredOffline, length });
+  entryIndex.set(key, { updatedAt, isRequiredOffline, length });
 }
 
 async function removeEntries(keys: readonly string[]): Promise<void> {
-  keys.forEach((key) => index.delete(key));
+  keys.forEach((key) => entryIndex.delete(key));
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
 /** Queries that are required offline are kept first, then the most recent. */
 function listKeysOverLimit(): string[] {
-  const entries = [...index].sort(
+  const entries = [...entryIndex].sort(
     ([, first], [, second]) =>
       Number(second.isRequiredOffline) - Number(first.isRequiredOffline) ||
       second.updatedAt - first.updatedAt,
@@ -57,14 +57,15 @@ async function storeQuery(key: string, query: Query): Promise<void> {
     queryKey: query.queryKey,
     data: query.state.data,
     updatedAt: query.state.dataUpdatedAt,
-    isRequiredOffline: query.meta?.isRequiredOffline ?? index.get(key)?.isRequiredOffline ?? false,
+    isRequiredOffline:
+      query.meta?.isRequiredOffline ?? entryIndex.get(key)?.isRequiredOffline ?? false,
   };
   const json = JSON.stringify(storedQuery);
   if (storedQuery.data === undefined || json.length > MAX_ENTRY_LENGTH) return removeEntries([key]);
 
   addToIndex(key, storedQuery, json.length);
   const eviction = removeEntries(listKeysOverLimit());
-  await Promise.all([eviction, index.has(key) && AsyncStorage.setItem(key, json)]);
+  await Promise.all([eviction, entryIndex.has(key) && AsyncStorage.setItem(key, json)]);
 }
 
 async function listStoredKeys(): Promise<string[]> {
@@ -100,7 +101,7 @@ export async function openQueryStorage(userId: string): Promise<void> {
 }
 
 export async function deleteStoredQueries(): Promise<void> {
-  index.clear();
+  entryIndex.clear();
   await removeEntries(await listStoredKeys());
 }
 

@@ -1,9 +1,8 @@
 /** Uploads the queue in order: on submit, reconnection and foreground, then with backoff. */
 
 import { onlineManager } from '@tanstack/react-query';
-import { HttpStatusCode } from 'axios';
 
-import { ApiError } from '@/services/api/errors';
+import { isServerError } from '@/services/api/errors';
 import { queryClient } from '@/services/api/queryClient';
 import { reportError, showErrorToast } from '@/services/errorReporting';
 import { subscribeToActivity } from '@/services/live/activity';
@@ -54,8 +53,7 @@ async function uploadInOrder(uploader: Uploader): Promise<Set<string>> {
     } catch (error) {
       reportError(error);
       // A server error can be specific to one roll, so it delays only that lesson's submissions.
-      if (!(error instanceof ApiError && error.status === HttpStatusCode.InternalServerError))
-        break;
+      if (!isServerError(error)) break;
       failedLessonKeys.add(getLessonKey(submission));
     }
   }

@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { SchoolAlertsScreen } from '@/app/screens/alerts/SchoolAlertsScreen';
 import { AlertsScreen } from '@/app/tabs/AlertsScreen';
 
-import { buildAlert, buildAlertPupil, buildCountedPage, listPatchBodies } from './builders';
 import { buildAccount } from '../support/accounts';
-import { buildPage, mockApi } from '../support/mockApi';
+import { buildAlert, buildAlertPupil } from '../support/alerts';
+import { pressButton, selectRadio } from '../support/interactions';
+import { buildCountedPage, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 const boyAlert = buildAlert({
@@ -36,10 +37,10 @@ it('acknowledges an alert from its card', async () => {
   mockAlerts([buildAlert()]);
   const { user } = renderScreen(AlertsScreen);
 
-  await user.press(await screen.findByRole('button', { name: 'Acknowledge' }));
+  await pressButton(user, 'Acknowledge');
 
   await screen.findByText('Alert acknowledged');
-  expect(listPatchBodies()).toEqual([
+  expect(listRequestBodies('patch')).toEqual([
     { school_id: 'school-1', alert_ids: ['alert-1'], state: 'acknowledged' },
   ]);
 });
@@ -48,10 +49,10 @@ it('resolves nothing when the admin cancels the confirmation', async () => {
   mockAlerts([buildAlert()]);
   const { user } = renderScreen(AlertsScreen);
 
-  await user.press(await screen.findByRole('button', { name: 'Resolve' }));
-  await user.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await pressButton(user, 'Resolve');
+  await pressButton(user, 'Cancel');
 
-  expect(listPatchBodies()).toEqual([]);
+  expect(listRequestBodies('patch')).toEqual([]);
 });
 
 it('starts a selection on a long press', async () => {
@@ -68,16 +69,16 @@ it('does not act on a selected alert that a filter has hidden', async () => {
   mockApi.onGet(/^\/alerts.*gender=M/).reply(200, buildCountedPage([boyAlert]));
   mockAlerts([buildAlert(), boyAlert]);
   const { user } = renderScreen(AlertsScreen);
-  await user.press(await screen.findByRole('button', { name: 'Select alerts' }));
-  await user.press(screen.getByRole('button', { name: 'Select all shown' }));
+  await pressButton(user, 'Select alerts');
+  await pressButton(user, 'Select all shown');
 
-  await user.press(screen.getByRole('button', { name: 'Gender' }));
-  await user.press(await screen.findByRole('radio', { name: /Boys/ }));
+  await pressButton(user, 'Gender');
+  await selectRadio(user, /Boys/);
   await screen.findByText('1 selected');
-  await user.press(screen.getByRole('button', { name: 'Acknowledge' }));
+  await pressButton(user, 'Acknowledge');
 
   await screen.findByText('Alert acknowledged');
-  expect(listPatchBodies()[0].alert_ids).toEqual(['alert-2']);
+  expect(listRequestBodies('patch')[0].alert_ids).toEqual(['alert-2']);
 });
 
 it('offers to clear a filter that matches nothing', async () => {
@@ -86,7 +87,7 @@ it('offers to clear a filter that matches nothing', async () => {
   const { user } = renderScreen(AlertsScreen);
 
   await user.press(screen.getByRole('checkbox', { name: 'Follow-up due' }));
-  await user.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await pressButton(user, 'Clear filters');
 
   expect(await screen.findByText('Fatou Diallo')).toBeOnTheScreen();
 });

@@ -4,7 +4,8 @@ import { RollApprovalsScreen } from '@/app/screens/approvals/RollApprovalsScreen
 import { RollHistoryScreen } from '@/app/screens/approvals/RollHistoryScreen';
 
 import { NOW } from '../support/accounts';
-import { buildPage, mockApi } from '../support/mockApi';
+import { pressButton } from '../support/interactions';
+import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 function buildSubmission(id, overrides = {}) {
@@ -36,13 +37,9 @@ function renderSubmissions(Screen, submissions) {
 }
 
 async function confirmAction(user, buttonName, confirmationName) {
-  await user.press(await screen.findByRole('button', { name: buttonName }));
+  await pressButton(user, buttonName);
   await screen.findByRole('button', { name: 'Cancel' });
   await user.press(screen.getAllByRole('button', { name: confirmationName }).at(-1));
-}
-
-function listDecisions() {
-  return mockApi.history.patch.map(({ data }) => JSON.parse(data));
 }
 
 it('shows what an approval would change', async () => {
@@ -57,7 +54,9 @@ it('rejects a roll after the admin confirms', async () => {
   await confirmAction(user, 'Reject', 'Reject');
 
   await screen.findByText('Roll rejected');
-  expect(listDecisions()).toMatchObject([{ submission_ids: ['1'], outcome: 'rejected' }]);
+  expect(listRequestBodies('patch')).toMatchObject([
+    { submission_ids: ['1'], outcome: 'rejected' },
+  ]);
 });
 
 it('approves all rolls in batches within the server’s limit', async () => {
@@ -67,7 +66,9 @@ it('approves all rolls in batches within the server’s limit', async () => {
   await confirmAction(user, 'Approve all (201)', 'Approve');
 
   await screen.findByText('201 rolls approved');
-  expect(listDecisions().map(({ submission_ids }) => submission_ids.length)).toEqual([200, 1]);
+  expect(listRequestBodies('patch').map(({ submission_ids }) => submission_ids.length)).toEqual([
+    200, 1,
+  ]);
 });
 
 it('lists a roll’s history, latest first', async () => {

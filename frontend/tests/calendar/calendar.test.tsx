@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { CalendarScreen } from '@/app/screens/calendar/CalendarScreen';
 import { ClosureFormScreen } from '@/app/screens/calendar/ClosureFormScreen';
@@ -6,11 +6,12 @@ import { TermFormScreen } from '@/app/screens/calendar/TermFormScreen';
 import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 
 import { buildAccount } from '../support/accounts';
+import { pickDateTime, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
-import { buildPeriod, mockCalendar } from '../support/timetable';
+import { buildCalendarPeriod, mockCalendar } from '../support/timetable';
 
-const PAST_TERM = buildPeriod('Term 1', '2026-10-05', '2026-12-19');
-const STRIKE = buildPeriod('Strike', '2027-02-24', '2027-02-26');
+const PAST_TERM = buildCalendarPeriod('Term 1', '2026-10-05', '2026-12-19');
+const STRIKE = buildCalendarPeriod('Strike', '2027-02-24', '2027-02-26');
 
 function renderNotice(role) {
   renderScreen(() => <CalendarNotice schoolId="school-1" />, { account: buildAccount(role) });
@@ -50,7 +51,7 @@ it('lists past terms on request', async () => {
   mockCalendar({ terms: [PAST_TERM] });
   const { user } = renderScreen(CalendarScreen);
 
-  await user.press(await screen.findByRole('button', { name: 'Show past dates (1)' }));
+  await pressButton(user, 'Show past dates (1)');
 
   expect(screen.getByText('5 Oct – 19 Dec 2026')).toBeOnTheScreen();
 });
@@ -59,8 +60,7 @@ it('ends a new closure on its first day by default', async () => {
   mockCalendar();
   const { user } = renderScreen(ClosureFormScreen);
 
-  await user.press(await screen.findByRole('button', { name: 'First day: Choose' }));
-  fireEvent.changeText(screen.getByLabelText('First day picker'), '2027-03-10');
+  await pickDateTime(user, 'First day', '2027-03-10');
 
   expect(await screen.findByRole('button', { name: 'Last day: 10 March 2027' })).toBeOnTheScreen();
 });

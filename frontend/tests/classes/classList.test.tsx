@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { ClassFormScreen } from '@/app/screens/classes/ClassFormScreen';
 import { ClassesScreen } from '@/app/tabs/ClassesScreen';
 
-import { buildClass } from './builders';
 import { buildAccount, buildSchool } from '../support/accounts';
+import { buildClass } from '../support/classes';
+import { pressButton } from '../support/interactions';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -47,9 +48,9 @@ it('narrows a long list to one level', async () => {
 it('refuses a second class with the same name and year', async () => {
   const { user } = renderScreen(ClassFormScreen);
 
-  await user.press(await screen.findByRole('button', { name: '6e' }));
+  await pressButton(user, '6e');
   await user.paste(screen.getByLabelText('Name'), '6E a ');
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText('A class already has this name for this year.')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ExcuseFormScreen } from '@/app/screens/excuses/ExcuseFormScreen';
 
 import { buildAccount, TODAY } from '../support/accounts';
 import { buildAbsence, buildExcuse, listWriteRequests, mockPupilHistory } from '../support/history';
+import { pickDateTime } from '../support/interactions';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -19,11 +20,6 @@ async function renderParentForm(params = {}) {
   );
   await screen.findByLabelText('Your note');
   return user;
-}
-
-async function pickDate(user, label, date) {
-  await user.press(screen.getByLabelText(new RegExp(`^${label}:`)));
-  fireEvent.changeText(screen.getByLabelText(`${label} picker`), date);
 }
 
 async function sendIllnessNote(user) {
@@ -52,7 +48,7 @@ it('moves the last day when the first day passes it', async () => {
   const user = await renderParentForm();
   await user.press(screen.getByText('Longer'));
 
-  await pickDate(user, 'First day', '2027-03-08');
+  await pickDateTime(user, 'First day', '2027-03-08');
   await sendIllnessNote(user);
 
   expect(await findSentBody()).toMatchObject({ start_date: '2027-03-08', end_date: '2027-03-08' });
@@ -61,7 +57,7 @@ it('moves the last day when the first day passes it', async () => {
 it('ignores the last day after a change from a range to a day', async () => {
   const user = await renderParentForm();
   await user.press(screen.getByText('Longer'));
-  await pickDate(user, 'Last day', '2027-03-08');
+  await pickDateTime(user, 'Last day', '2027-03-08');
 
   await user.press(screen.getByText('A day'));
   await sendIllnessNote(user);
@@ -82,7 +78,7 @@ it('offers a missed lesson that is no longer on the timetable', async () => {
 it('asks for the lesson again after the date changes', async () => {
   const user = await renderParentForm({ slotId: 'slot-1' });
 
-  await pickDate(user, 'Date', '2027-02-24');
+  await pickDateTime(user, 'Date', '2027-02-24');
   await sendIllnessNote(user);
 
   expect(await screen.findByText('Choose a lesson.')).toBeOnTheScreen();

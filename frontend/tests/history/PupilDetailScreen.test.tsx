@@ -6,6 +6,7 @@ import { getDeviceServices } from '@/services/device/deviceServices';
 
 import { buildAccount, TODAY } from '../support/accounts';
 import { buildAbsence, buildExcuse, listWriteRequests, mockPupilHistory } from '../support/history';
+import { pressButton } from '../support/interactions';
 import { mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -44,7 +45,7 @@ it('lets an admin call the family of a pupil who has no alert', async () => {
     summary: { parent_contacts: [{ name: null, phone: '+221781112233' }] },
   });
 
-  await user.press(await screen.findByRole('button', { name: 'Call parent' }));
+  await pressButton(user, 'Call parent');
 
   expect(openUrl).toHaveBeenCalledWith('tel:+221781112233');
 });
@@ -60,7 +61,7 @@ it('stops the calendar at the month of the first record', async () => {
   const { user } = renderPupilDetail('official');
   await screen.findByLabelText(/^Monday 1 February/);
 
-  await user.press(screen.getByRole('button', { name: 'Previous month' }));
+  await pressButton(user, 'Previous month');
 
   await screen.findByLabelText(/^Monday 4 January/);
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();

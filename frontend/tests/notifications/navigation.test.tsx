@@ -8,7 +8,7 @@ import { useNotificationTaps } from '@/app/navigation/useNotificationTaps';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 
-import { buildAccount, buildSchool } from '../support/accounts';
+import { addMembership, buildAccount, buildSchool } from '../support/accounts';
 import { buildErrorBody, mockApi } from '../support/mockApi';
 
 const ID = '3f2b8c1e-5a47-4d09-9c6e-71b0d2a4e8f5';
@@ -45,12 +45,7 @@ function tapNotification(title) {
   return act(async () => void listener(title));
 }
 
-function addMembership(account, role, school = buildSchool()) {
-  const membership = { ...buildAccount(role, school).memberships[0], id: 'second-member' };
-  return { ...account, memberships: [...account.memberships, membership] };
-}
-
-function waitForStack(...routeNames) {
+function expectStack(...routeNames) {
   return waitFor(() =>
     expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(routeNames),
   );
@@ -64,7 +59,7 @@ describe('a link', () => {
   it('opens above Home when it launches the app', async () => {
     await launchApp(buildAccount('teacher'), `nipo://rolls/${ID}/2027-02-18`);
 
-    await waitForStack('Tabs', 'TakeRoll');
+    await expectStack('Tabs', 'TakeRoll');
     expect(navigationRef.getCurrentRoute().params).toEqual({ slotId: ID, date: '2027-02-18' });
   });
 
@@ -73,7 +68,7 @@ describe('a link', () => {
 
     await receiveLink(`nipo://alerts/${ID}`);
 
-    await waitForStack('Tabs', 'AlertDetail');
+    await expectStack('Tabs', 'AlertDetail');
   });
 
   it('opens after sign-in, unless a later link has replaced it', async () => {
@@ -82,31 +77,31 @@ describe('a link', () => {
 
     act(() => setAccount(buildAccount('parent')));
 
-    await waitForStack('Tabs', 'PupilDetail');
+    await expectStack('Tabs', 'PupilDetail');
   });
 
   it('does not open again for the next account', async () => {
     await launchApp(buildAccount('parent'), `nipo://pupils/${ID}`);
-    await waitForStack('Tabs', 'PupilDetail');
+    await expectStack('Tabs', 'PupilDetail');
 
     await act(async () => setAccount(null));
     await act(async () => setAccount(buildAccount('teacher')));
 
-    await waitForStack('Tabs');
+    await expectStack('Tabs');
   });
 
   it('fills in the invite code of a new user', async () => {
     await launchApp({ ...buildAccount('parent'), memberships: [] }, 'nipo://invites/k7m4xr');
 
     expect(await screen.findByDisplayValue('K7M4XR')).toBeOnTheScreen();
-    await waitForStack('JoinSchool');
+    await expectStack('JoinSchool');
   });
 
   it('stays on Home with a toast when it is malformed', async () => {
     await launchApp(buildAccount('admin'), 'nipo://pupils/3f2b');
 
     expect(await screen.findByText(/This link is incomplete/)).toBeOnTheScreen();
-    await waitForStack('Tabs');
+    await expectStack('Tabs');
   });
 
   it.each([
@@ -117,7 +112,7 @@ describe('a link', () => {
 
     await launchApp(addMembership(buildAccount('teacher'), role, school), `nipo://pupils/${ID}`);
 
-    await waitForStack('Tabs', 'PupilDetail');
+    await expectStack('Tabs', 'PupilDetail');
     expect(getActiveMemberId()).toBe('second-member');
   });
 
@@ -133,11 +128,11 @@ describe('a link', () => {
 describe('a notification tap', () => {
   it('returns to the Alerts tab from another screen', async () => {
     await launchApp(buildAccount('parent'), `nipo://pupils/${ID}`);
-    await waitForStack('Tabs', 'PupilDetail');
+    await expectStack('Tabs', 'PupilDetail');
 
     await tapNotification('Collège Baobab');
 
-    await waitForStack('Tabs');
+    await expectStack('Tabs');
     expect(screen.getByLabelText('Alerts')).toBeSelected();
   });
 

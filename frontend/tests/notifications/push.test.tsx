@@ -9,7 +9,8 @@ import { clearSession } from '@/services/session';
 import { setPushOptIn, usePushStore } from '@/stores/pushStore';
 
 import { buildAccount } from '../support/accounts';
-import { mockApi } from '../support/mockApi';
+import { pressButton } from '../support/interactions';
+import { listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 const account = buildAccount('parent');
@@ -19,7 +20,7 @@ function getPush() {
 }
 
 function listSentTokens() {
-  return mockApi.history.put.map(({ data }) => JSON.parse(data).push_token);
+  return listRequestBodies('put').map(({ push_token }) => push_token);
 }
 
 async function renderAsParent(Component) {
@@ -57,7 +58,7 @@ describe('the opt-in card', () => {
   it('registers the token after Turn on', async () => {
     const { user } = await renderAsParent(NotificationOptInCard);
 
-    await user.press(screen.getByRole('button', { name: 'Turn on notifications' }));
+    await pressButton(user, 'Turn on notifications');
 
     await screen.findByText('Notifications are on.');
     expect(listSentTokens()).toEqual(['device-token']);
@@ -66,7 +67,7 @@ describe('the opt-in card', () => {
   it('closes without the system prompt after Not now', async () => {
     const { user } = await renderAsParent(NotificationOptInCard);
 
-    await user.press(screen.getByRole('button', { name: 'Not now' }));
+    await pressButton(user, 'Not now');
 
     expect(screen.queryByText('Know straight away')).toBeNull();
     expect(getPush().requestPermission).not.toHaveBeenCalled();
@@ -76,7 +77,7 @@ describe('the opt-in card', () => {
     mockApi.onPut('/me/push-token').networkError();
     const { user } = await renderAsParent(NotificationOptInCard);
 
-    await user.press(screen.getByRole('button', { name: 'Turn on notifications' }));
+    await pressButton(user, 'Turn on notifications');
 
     await screen.findByText(/The server cannot be reached/);
     expect(screen.getByText('Know straight away')).toBeOnTheScreen();
@@ -107,7 +108,7 @@ describe('the settings row', () => {
     getPush().getPermission.mockResolvedValue('denied');
 
     setSwitch(true);
-    await user.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+    await pressButton(user, 'Turn on notifications');
 
     await screen.findByText('Blocked in this phone’s settings');
     expect(listSentTokens()).toEqual([]);
@@ -121,7 +122,7 @@ describe('the settings row', () => {
     const { user } = await renderAsParent(NotificationSettingsRow);
 
     await user.press(screen.getByText('Blocked in this phone’s settings'));
-    await user.press(await screen.findByRole('button', { name: 'Open phone settings' }));
+    await pressButton(user, 'Open phone settings');
     await returnToForeground();
 
     await screen.findByText('On for this phone');

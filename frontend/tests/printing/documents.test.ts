@@ -49,15 +49,20 @@ it.each([
   expect(pages.map((page) => markup`${page}`.source)).toEqual(expectedPages);
 });
 
-it('prints a flag beside a wide gap, and n/a for a gender without pupils', () => {
-  const girlsOnly = { boys_count: 0, boys_rate: null, gender_gap: null, is_flagged: false };
-  const classes = [buildClassRates('3e C'), buildClassRates('6e A', girlsOnly)];
+it.each([
+  ['a flag beside a wide gap', {}, ['3e C 12 girls · 9 boys', '', '80.0%', '90.0%', '◆\u00a0−10']],
+  [
+    'n/a for a gender without pupils',
+    { boys_count: 0, boys_rate: null, gender_gap: null, is_flagged: false },
+    ['3e C 12 girls · 0 boys', '', '80.0%', 'n/a', '—'],
+  ],
+])('prints %s', (_description, overrides, expectedCells) => {
+  const classes = [buildClassRates('3e C', overrides)];
   const analysis = { ...FEBRUARY, classes, overall_rates: buildGenderRates() };
 
-  expect(readRows(buildGenderDocument({ ...SHARED_DATA, period: 'month', analysis }))).toEqual([
-    ['3e C 12 girls · 9 boys', '', '80.0%', '90.0%', '◆\u00a0−10'],
-    ['6e A 12 girls · 0 boys', '', '80.0%', 'n/a', '—'],
-  ]);
+  const rows = readRows(buildGenderDocument({ ...SHARED_DATA, period: 'month', analysis }));
+
+  expect(rows).toEqual([expectedCells]);
 });
 
 it('omits the classes of another day from the dashboard', () => {

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { PupilActionsButton } from '@/components/pupils/PupilActionsButton';
 
-import { buildClass, buildPupil } from '../classes/builders';
 import { TODAY } from '../support/accounts';
-import { buildPage, mockApi } from '../support/mockApi';
+import { buildClass, buildPupil } from '../support/classes';
+import { pressButton, selectRadio } from '../support/interactions';
+import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 async function submitClassChange(pupil, { actionName, fieldName, submitName }) {
@@ -13,9 +14,9 @@ async function submitClassChange(pupil, { actionName, fieldName, submitName }) {
   mockApi.onAny(/^\/pupils/).reply(200, buildPupil({ class_name: '6e B' }));
   const { user } = renderScreen(() => <PupilActionsButton pupil={pupil} />);
   for (const name of ['Manage pupil', actionName, fieldName]) {
-    await user.press(await screen.findByRole('button', { name }));
+    await pressButton(user, name);
   }
-  await user.press(await screen.findByRole('radio', { name: /6e B/ }));
+  await selectRadio(user, /6e B/);
   await user.press(screen.getAllByRole('button', { name: submitName }).at(-1));
   await screen.findByText('Fatou is now in 6e B');
 }
@@ -27,7 +28,7 @@ it('moves a pupil to another class from today', async () => {
     submitName: 'Move',
   });
 
-  expect(JSON.parse(mockApi.history.patch[0].data)).toEqual({
+  expect(listRequestBodies('patch')[0]).toEqual({
     class_id: 'class-2',
     enrollment_start_date: TODAY,
   });
@@ -40,5 +41,5 @@ it('re-enrols a withdrawn pupil from today', async () => {
     submitName: 'Re-enrol',
   });
 
-  expect(JSON.parse(mockApi.history.post[0].data)).toEqual({ class_id: 'class-2', date: TODAY });
+  expect(listRequestBodies('post')[0]).toEqual({ class_id: 'class-2', date: TODAY });
 });

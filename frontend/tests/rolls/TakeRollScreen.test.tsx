@@ -6,20 +6,17 @@ import { Platform } from 'react-native';
 import { Text } from '@/components/ui/Text';
 
 import { TODAY } from '../support/accounts';
+import { getButton, pressButtons, selectRadio, setOnline } from '../support/interactions';
 import { mockApi } from '../support/mockApi';
 import {
   buildEnrollment,
   buildRollSummary,
   createUploadHandler,
-  getButton,
   LAST_WEEK,
   listUploads,
   mockRollData,
-  openRoll,
-  pressButtons,
-  renderRollScreens,
-  setOnline,
 } from '../support/rolls';
+import { openRoll, renderRollScreens } from '../support/rollScreens';
 import { buildSlot } from '../support/timetable';
 
 // Counts renders.
@@ -51,8 +48,15 @@ it.each([
   await pressButtons(user, ...Array(tapCount).fill(/Awa/));
 
   expect(getButton(/Awa/)).toHaveAccessibilityValue({ text: expectedStatus });
+});
+
+it('plays a haptic on each tap', async () => {
   const playHaptic = Platform.select({ android: performAndroidHapticsAsync, ios: selectionAsync });
-  expect(playHaptic).toHaveBeenCalledTimes(tapCount);
+  const { user } = await renderRoll();
+
+  await pressButtons(user, /Awa/, /Binta/);
+
+  expect(playHaptic).toHaveBeenCalledTimes(2);
 });
 
 it('re-renders only the tapped row and the counts in a class of 120', async () => {
@@ -161,7 +165,7 @@ it('submits the date that the teacher picks', async () => {
   const { user } = await renderRoll();
 
   await pressButtons(user, 'Change the date');
-  await user.press(await screen.findByRole('radio', { name: 'Thursday 18 February' }));
+  await selectRadio(user, 'Thursday 18 February');
   await pressButtons(user, 'Submit roll');
 
   expect(listUploads()).toMatchObject([{ date: LAST_WEEK }]);
@@ -241,9 +245,16 @@ it('submits a past roll with the pupils who were in the class on its date', asyn
     buildEnrollment('Coumba', { start_date: TODAY }),
   ];
   const { user } = await renderRoll({ enrollments, params: { date: LAST_WEEK } });
-  expect(screen.getByText('In the class since 25 Feb')).toBeOnTheScreen();
 
   await pressButtons(user, 'Submit roll');
 
   expect(listUploads()).toMatchObject([{ present_pupil_ids: ['Awa'] }]);
+});
+
+it('lists a later enrollment apart on a past roll', async () => {
+  const enrollments = [buildEnrollment('Coumba', { start_date: TODAY })];
+
+  await renderRoll({ enrollments, params: { date: LAST_WEEK } });
+
+  expect(screen.getByText('In the class since 25 Feb')).toBeOnTheScreen();
 });

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { getGreetingName } from '@/utils/names';
+import { queryClient } from '@/services/api/queryClient';
+import { getRosterOptions } from '@/services/sync/offlineQueries';
 
 import { TODAY } from '../support/accounts';
-import {
-  buildRollSummary,
-  getButton,
-  mockRollData,
-  pressButtons,
-  renderRollScreens,
-  setOnline,
-} from '../support/rolls';
+import { advanceTime, getButton, pressButtons, setOnline } from '../support/interactions';
+import { buildRollSummary, mockRollData } from '../support/rolls';
+import { renderRollScreens } from '../support/rollScreens';
 import { buildSlot } from '../support/timetable';
 
 const EARLIER_SLOT = buildSlot({ id: 'slot-8', start: '08:00', end: '09:00' });
@@ -20,14 +16,6 @@ function renderHome(data) {
   mockRollData(data);
   return renderRollScreens();
 }
-
-it.each([
-  ['Mariama Ndiaye', 'Mariama'],
-  ['Mme Diallo', 'Mme Diallo'],
-  ['M. Sarr', 'M. Sarr'],
-])('greets %s as %s', (displayName, expectedName) => {
-  expect(getGreetingName(displayName)).toBe(expectedName);
-});
 
 it.each([
   ['Now · 10:00–11:00', [EARLIER_SLOT, buildSlot(), LATER_SLOT]],
@@ -107,9 +95,18 @@ it('counts an earlier roll as missing only since its slot was created', async ()
 });
 
 it('counts no missing roll for a class without pupils', async () => {
-  const { user } = await renderHome({ enrollments: [] });
+  await renderHome({ enrollments: [] });
 
-  await pressButtons(user, 'Take roll', 'Back');
+  expect(screen.queryByText(/earlier roll/)).toBeNull();
+});
+
+it('stops counting a missing roll when a later roster shows that the class was empty', async () => {
+  await renderHome();
+  expect(screen.getByText(/earlier roll/)).toBeOnTheScreen();
+  const { queryKey } = getRosterOptions('school-1', 'class-1');
+
+  queryClient.setQueryData(queryKey, (roster) => ({ ...roster, enrollments: [] }));
+  await advanceTime();
 
   expect(screen.queryByText(/earlier roll/)).toBeNull();
 });

@@ -39,3 +39,8 @@ export function buildAccount(role, school = buildSchool()) {
     memberships: [membership],
   };
 }
+
+export function addMembership(account, role, school = buildSchool()) {
+  const membership = { ...buildAccount(role, school).memberships[0], id: 'second-member' };
+  return { ...account, memberships: [...account.memberships, membership] };
+}

@@ -14,3 +14,11 @@ export function buildPage(items) {
 export function buildErrorBody(code, overrides = {}) {
   return { code, message: code, fields: {}, details: {}, ...overrides };
 }
+
+export function buildCountedPage(items) {
+  return { ...buildPage(items), total_count: items.length };
+}
+
+export function listRequestBodies(method) {
+  return mockApi.history[method].map(({ data }) => JSON.parse(data));
+}

@@ -3,7 +3,6 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { registerDeviceServices } from '@/services/device/deviceServices';
 import { clearSession } from '@/services/session';
-import { useConfirmationStore } from '@/stores/confirmationStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { dismissToast } from '@/stores/toastStore';
 
@@ -20,6 +19,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   usePreferencesStore.setState({ language: 'en', theme: 'system' });
-  useConfirmationStore.setState({ confirmation: null });
   dismissToast();
 });

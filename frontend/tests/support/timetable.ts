@@ -22,12 +22,12 @@ export function buildSlot(overrides = {}) {
   };
 }
 
-export function buildPeriod(name, start_date, end_date) {
+export function buildCalendarPeriod(name, start_date, end_date) {
   return { id: name, school_id: 'school-1', name, start_date, end_date };
 }
 
 export function mockCalendar({
-  terms = [buildPeriod('Term 2', '2027-01-04', '2027-03-27')],
+  terms = [buildCalendarPeriod('Term 2', '2027-01-04', '2027-03-27')],
   closures = [],
 } = {}) {
   mockApi.onGet(/^\/terms/).reply(200, buildPage(terms));

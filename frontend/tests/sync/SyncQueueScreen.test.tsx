@@ -3,16 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { queryClient } from '@/services/api/queryClient';
 
 import { TODAY } from '../support/accounts';
+import { advanceTime, getButton, pressButtons } from '../support/interactions';
 import { buildErrorBody, buildPage, mockApi } from '../support/mockApi';
-import {
-  advanceTime,
-  createUploadHandler,
-  getButton,
-  listUploads,
-  mockRollData,
-  pressButtons,
-  renderRollScreens,
-} from '../support/rolls';
+import { createUploadHandler, listUploads, mockRollData } from '../support/rolls';
+import { renderRollScreens } from '../support/rollScreens';
 import { buildSlot } from '../support/timetable';
 
 const PENDING_RESULT = { submission_outcome: 'pending_approval', approval_reason: 'conflict' };

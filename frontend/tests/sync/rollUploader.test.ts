@@ -8,8 +8,9 @@ import { useRollQueueStore } from '@/stores/rollQueueStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildAccount, TODAY } from '../support/accounts';
+import { advanceTime, setOnline } from '../support/interactions';
 import { buildErrorBody, mockApi } from '../support/mockApi';
-import { advanceTime, createUploadHandler, listUploads, setOnline } from '../support/rolls';
+import { createUploadHandler, listUploads } from '../support/rolls';
 import { buildSlot } from '../support/timetable';
 
 let stopUploader;

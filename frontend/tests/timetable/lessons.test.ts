@@ -1,9 +1,9 @@
 import { acceptsRollOn, findLatestLessonDate, hasLessonOn, listLessonDates } from '@/utils/lessons';
 
 import { TODAY } from '../support/accounts';
-import { buildPeriod, buildSlot } from '../support/timetable';
+import { buildCalendarPeriod, buildSlot } from '../support/timetable';
 
-const HOLIDAY = buildPeriod('Holiday', '2027-02-11', TODAY);
+const HOLIDAY = buildCalendarPeriod('Holiday', '2027-02-11', TODAY);
 
 it.each([
   ['today for a slot taught today', {}, [], TODAY],

@@ -4,6 +4,7 @@ import { ClassTimetableScreen } from '@/app/screens/timetable/ClassTimetableScre
 import { TimetableScreen } from '@/app/tabs/TimetableScreen';
 
 import { buildAccount } from '../support/accounts';
+import { pressButton } from '../support/interactions';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { buildSlot } from '../support/timetable';
@@ -32,7 +33,7 @@ function renderTimetable(Screen, role, slot = buildSlot()) {
 
 async function openLessonSheet(role, slot = buildSlot()) {
   const { user } = renderTimetable(ClassTimetableScreen, role, slot);
-  await user.press(await screen.findByRole('button', { name: /^Mathematics, 6e A/ }));
+  await pressButton(user, /^Mathematics, 6e A/);
   await screen.findByText('Thursday · 10:00–11:00');
   return user;
 }
@@ -56,8 +57,8 @@ it('deletes a lesson after the admin confirms', async () => {
   mockApi.onDelete('/slots/slot-1').reply(204);
   const user = await openLessonSheet('admin');
 
-  await user.press(screen.getByRole('button', { name: 'Delete lesson' }));
-  await user.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton(user, 'Delete lesson');
+  await pressButton(user, 'Delete');
 
   await waitFor(() => expect(mockApi.history.delete).toHaveLength(1));
 });

@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
 import { SelectField } from '@/components/ui';
 
+import { pressButton, selectRadio } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 it('reports the option that is selected in the sheet', async () => {
@@ -11,8 +10,8 @@ it('reports the option that is selected in the sheet', async () => {
     <SelectField label="Class" options={options} value="" onChange={onChange} />
   ));
 
-  await user.press(screen.getByRole('button', { name: 'Class: Choose' }));
-  await user.press(await screen.findByRole('radio', { name: /6e A/ }));
+  await pressButton(user, 'Class: Choose');
+  await selectRadio(user, /6e A/);
 
   expect(onChange).toHaveBeenCalledWith('class-1');
 });

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { navigationRef } from '@/app/navigation/stack';
 import { SearchField, Sheet } from '@/components/ui';
 
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -18,7 +19,7 @@ function ScreenWithSheet() {
 it('removes a sheet that is closed before its opening animation starts', async () => {
   const { user } = renderScreen(ScreenWithSheet);
 
-  await user.press(await screen.findByRole('button', { name: 'Close' }));
+  await pressButton(user, 'Close');
 
   await waitFor(() => expect(screen.queryByText('Invite', INCLUDE_HIDDEN)).toBeNull());
 });

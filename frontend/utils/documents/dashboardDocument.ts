@@ -2,8 +2,8 @@ import { i18n } from '@/i18n';
 import type { ClassDayPage, Dashboard, GenderOutcomes, School } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatDates';
 import { formatNumber, formatRate, MISSING_VALUE } from '@/utils/formatNumbers';
-import { joinDetails } from '@/utils/formatRolls';
 import { formatTerm } from '@/utils/reports';
+import { joinDetails } from '@/utils/text';
 
 import { buildDocument, type HtmlDocument } from './document';
 import type { Section } from './pagination';

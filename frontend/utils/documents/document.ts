@@ -3,14 +3,14 @@
 import dayjs from 'dayjs';
 
 import { i18n } from '@/i18n';
-import { PALETTES } from '@/theme/tokens';
+import { LOGO } from '@/theme/logo';
 import { ISO_DATE_FORMAT } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/formatRolls';
+import { joinDetails } from '@/utils/text';
 
 import { type Markup, markup, type MarkupValue } from './markup';
 import { estimateCellHeight, paginateSections, type Section } from './pagination';
-import { COLORS, PAGE_MARGIN, STYLESHEET } from './stylesheet';
+import { PAGE_MARGIN, STYLESHEET } from './stylesheet';
 
 // The bottom margin is left out, so that rounding in a print engine cannot add a blank page.
 const PAGE_SIZES = {
@@ -23,14 +23,6 @@ const NOTE_HEIGHT = 8;
 const LOGO_SIZE = 11;
 // File systems limit a name to 255 bytes.
 const MAX_FILE_SUBJECT_LENGTH = 40;
-
-const LOGO = markup`
-  <svg width="${LOGO_SIZE}mm" height="${LOGO_SIZE}mm" viewBox="0 0 96 96" aria-hidden="true">
-    <rect width="96" height="96" rx="26" fill="${COLORS.primary}"/>
-    <circle cx="42" cy="37" r="10" fill="${COLORS.card}"/>
-    <path d="M26 74c0-11 6-18 16-18 14 0 24-9 26-24" fill="none" stroke="${COLORS.card}" stroke-width="9" stroke-linecap="round"/>
-    <circle cx="69" cy="18" r="5.5" fill="${PALETTES.dark.success}"/>
-  </svg>`;
 
 export interface HtmlDocument {
   /** Without an extension. */
@@ -59,6 +51,17 @@ export function buildFileName(title: string, subject: string, period?: string): 
   return [title, shortSubject, period].filter(Boolean).join(' - ');
 }
 
+function renderLogo(): Markup {
+  const { viewBox, tile, head, arm, hand } = LOGO;
+  return markup`
+    <svg width="${LOGO_SIZE}mm" height="${LOGO_SIZE}mm" viewBox="${viewBox}" aria-hidden="true">
+      <rect width="${tile.width}" height="${tile.height}" rx="${tile.rx}" fill="${tile.fill}"/>
+      <circle cx="${head.cx}" cy="${head.cy}" r="${head.r}" fill="${head.fill}"/>
+      <path d="${arm.d}" fill="none" stroke="${arm.stroke}" stroke-width="${arm.strokeWidth}" stroke-linecap="round"/>
+      <circle cx="${hand.cx}" cy="${hand.cy}" r="${hand.r}" fill="${hand.fill}"/>
+    </svg>`;
+}
+
 function formatDataTime(timestamp: number): string {
   const time = dayjs(timestamp);
   const date = formatDate(time.format(ISO_DATE_FORMAT), 'full');
@@ -85,7 +88,7 @@ export function buildDocument(content: DocumentContent): HtmlDocument {
           <h1>${title} <span>${period}</span></h1>
           <p><b>${subject}</b>${details && ` · ${details}`}</p>
         </div>
-        ${LOGO}
+        ${renderLogo()}
       </header>
       ${sections}
       <footer>

@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n';
 import type { ClassGenderRates, GenderAnalysis, Period, School } from '@/services/api/generated';
 import { formatRate } from '@/utils/formatNumbers';
-import { joinDetails } from '@/utils/formatRolls';
 import { formatGenderRate, formatPeriod } from '@/utils/reports';
+import { joinDetails } from '@/utils/text';
 
 import { buildDocument, type HtmlDocument } from './document';
 import { buildGenderChartColumn } from './genderChart';

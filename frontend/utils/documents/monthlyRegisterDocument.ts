@@ -5,8 +5,8 @@ import type { ClassRegister, DayStatus, RegisterPupil, School } from '@/services
 import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
 import { formatDate, formatWeekday } from '@/utils/formatDates';
 import { formatRate } from '@/utils/formatNumbers';
-import { joinDetails } from '@/utils/formatRolls';
 import { formatPeriod } from '@/utils/reports';
+import { joinDetails } from '@/utils/text';
 
 import { buildDocument, type HtmlDocument } from './document';
 import { type Markup, markup } from './markup';

@@ -2,7 +2,8 @@ import { i18n } from '@/i18n';
 import type { School, TimetableSlot } from '@/services/api/generated';
 import { SCHOOL_WEEKDAYS } from '@/utils/dates';
 import { formatTimeRange, formatWeekday } from '@/utils/formatDates';
-import { formatRoom, joinDetails } from '@/utils/formatRolls';
+import { formatRoom } from '@/utils/formatRolls';
+import { joinDetails } from '@/utils/text';
 import { formatWeeklyHours } from '@/utils/timetableLabels';
 
 import { buildDocument, type HtmlDocument } from './document';

@@ -5,7 +5,9 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { RollHistoryEntry } from '@/components/approvals/RollHistoryEntry';
 import { EmptyState, QueryBoundary, ScreenList, SkeletonRows, StackScreen } from '@/components/ui';
 import { useSubmissions } from '@/hooks/approvals/useSubmissions';
-import { capitalizeText, formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatDates';
+import { formatLessonTitle } from '@/utils/formatRolls';
+import { capitalizeText, joinDetails } from '@/utils/text';
 
 export function RollHistoryScreen({ navigation, route }: ScreenProps<'RollHistory'>): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +19,7 @@ export function RollHistoryScreen({ navigation, route }: ScreenProps<'RollHistor
   return (
     <StackScreen
       title={t('approvals.history.title')}
-      subtitle={lesson ? `${lesson.class_name} · ${lesson.subject} · ${dateLabel}` : dateLabel}
+      subtitle={joinDetails(lesson && formatLessonTitle(lesson), dateLabel)}
     >
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {(submissions) => (

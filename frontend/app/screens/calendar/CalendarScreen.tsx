@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { PeriodSection } from '@/components/calendar/PeriodSection';
+import { CalendarPeriodSection } from '@/components/calendar/CalendarPeriodSection';
 import { TermProgressCard } from '@/components/calendar/TermProgressCard';
 import {
   QueryBoundary,
@@ -14,7 +14,7 @@ import {
 import { useCalendar } from '@/hooks/calendar/useCalendar';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { findPeriod } from '@/utils/lessons';
+import { findCalendarPeriod } from '@/utils/lessons';
 
 const SKELETON = (
   <>
@@ -29,7 +29,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const { role, school } = useMembership();
   const today = useSchoolToday();
   const calendar = useCalendar(school.id);
-  const currentTerm = findPeriod(calendar.data?.terms ?? [], today);
+  const currentTerm = findCalendarPeriod(calendar.data?.terms ?? [], today);
   const isAdmin = role === 'admin';
 
   return (
@@ -38,7 +38,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
         {({ terms, closures }) => (
           <ScreenScrollView>
             {currentTerm && <TermProgressCard term={currentTerm} today={today} />}
-            <PeriodSection
+            <CalendarPeriodSection
               kind="terms"
               periods={terms}
               today={today}
@@ -46,7 +46,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
                 isAdmin ? (termId) => navigation.navigate('TermForm', { termId }) : undefined
               }
             />
-            <PeriodSection
+            <CalendarPeriodSection
               kind="closures"
               periods={closures}
               today={today}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { PeriodEditor } from '@/components/calendar/PeriodEditor';
+import { CalendarPeriodEditor } from '@/components/calendar/CalendarPeriodEditor';
 
 export function ClosureFormScreen({ route }: ScreenProps<'ClosureForm'>): ReactElement {
-  return <PeriodEditor kind="closures" periodId={route.params?.closureId} />;
+  return <CalendarPeriodEditor kind="closures" periodId={route.params?.closureId} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { PeriodEditor } from '@/components/calendar/PeriodEditor';
+import { CalendarPeriodEditor } from '@/components/calendar/CalendarPeriodEditor';
 
 export function TermFormScreen({ route }: ScreenProps<'TermForm'>): ReactElement {
-  return <PeriodEditor kind="terms" periodId={route.params?.termId} />;
+  return <CalendarPeriodEditor kind="terms" periodId={route.params?.termId} />;
 }

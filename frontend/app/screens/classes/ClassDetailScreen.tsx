@@ -18,8 +18,9 @@ import { useClassWithPupils } from '@/hooks/classes/useClassWithPupils';
 import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
 import { formatSchoolYear } from '@/utils/schoolYears';
+import { joinDetails } from '@/utils/text';
 
-const skeleton = (
+const SKELETON = (
   <>
     <View className="py-2.5">
       <SkeletonMetrics />
@@ -44,7 +45,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactE
   if (!query.data && isServerUnreachable) {
     return (
       <OfflineClassDetail classId={route.params.classId}>
-        <QueryBoundary isInline query={query} skeleton={skeleton} />
+        <QueryBoundary isInline query={query} skeleton={SKELETON} />
       </OfflineClassDetail>
     );
   }
@@ -52,10 +53,12 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactE
   return (
     <StackScreen
       title={classGroup?.name ?? t('classes.title')}
-      subtitle={classGroup && `${classGroup.level} · ${formatSchoolYear(classGroup.year, country)}`}
+      subtitle={
+        classGroup && joinDetails(classGroup.level, formatSchoolYear(classGroup.year, country))
+      }
       action={query.data && <ClassMenuButton {...query.data} />}
     >
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {(data) =>
           data.classGroup.pupil_count === null ? <ForbiddenState /> : <ClassPupilList {...data} />
         }

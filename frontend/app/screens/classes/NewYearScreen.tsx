@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useClassWithPupils } from '@/hooks/classes/useClassWithPupils';
 
-const skeleton = (
+const SKELETON = (
   <>
     <SkeletonFields fieldCount={1} />
     <SkeletonMetrics />
@@ -25,7 +25,7 @@ export function NewYearScreen({ route }: ScreenProps<'NewYear'>): ReactElement {
   const query = useClassWithPupils(route.params.classId);
   return (
     <StackScreen title={t('classes.newYear.title')} subtitle={query.data?.classGroup.name}>
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {(data) => <PromotionEditor {...data} />}
       </QueryBoundary>
     </StackScreen>

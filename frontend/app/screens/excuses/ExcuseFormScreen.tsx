@@ -9,6 +9,7 @@ import { useExcuseForm } from '@/hooks/excuses/useExcuseForm';
 import { usePupil } from '@/hooks/pupils/usePupil';
 import { useMembership } from '@/hooks/useMembership';
 import { formatFullName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'>): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'
   return (
     <FormScreen
       title={title}
-      subtitle={`${formatFullName(query.data)} · ${query.data.class_name}`}
+      subtitle={joinDetails(formatFullName(query.data), query.data.class_name)}
       form={form}
       submitLabel={t(`excuses.form.${authorRole}.submit`)}
     >

@@ -23,7 +23,7 @@ export function ExcuseReviewScreen({ navigation }: ScreenProps<'ExcuseReview'>):
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('pending');
   const { query, items } = useExcuses({ school_id: useSchool().id, ...TAB_FILTERS[tab] });
-  const EmptyList = tab === 'pending' ? CompletedState : EmptyState;
+  const EmptyComponent = tab === 'pending' ? CompletedState : EmptyState;
 
   return (
     <StackScreen title={t('excuses.reviewTitle')}>
@@ -48,7 +48,7 @@ export function ExcuseReviewScreen({ navigation }: ScreenProps<'ExcuseReview'>):
               />
             )}
             ListEmptyComponent={
-              <EmptyList
+              <EmptyComponent
                 icon="mail-open"
                 title={t(`excuses.empty.${tab}.title`)}
                 message={t(`excuses.empty.${tab}.message`)}

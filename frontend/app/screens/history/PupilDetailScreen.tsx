@@ -7,22 +7,27 @@ import { PupilHistorySkeleton } from '@/components/history/PupilHistorySkeleton'
 import { PupilActionsButton } from '@/components/pupils/PupilActionsButton';
 import { IconButton, QueryBoundary, StackScreen } from '@/components/ui';
 import { usePupil } from '@/hooks/pupils/usePupil';
-import { useMembership } from '@/hooks/useMembership';
+import { useIsSchoolAdmin, useMembership } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
 import { sharePupilLink } from '@/services/sharePupilLink';
 import { formatFullName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 function describePupil({ class_name, gender, age }: Pupil): string {
-  const ageLabels = age === null ? [] : [i18n.t('pupils.age', { age })];
-  return [class_name, i18n.t(`common.gender.${gender}`), ...ageLabels].join(' · ');
+  return joinDetails(
+    class_name,
+    i18n.t(`common.gender.${gender}`),
+    age !== null && i18n.t('pupils.age', { age }),
+  );
 }
 
 function HeaderAction({ pupil }: { pupil: Pupil }): ReactElement | null {
   const { t } = useTranslation();
-  const { role, school_id } = useMembership();
+  const { role } = useMembership();
+  const isAdmin = useIsSchoolAdmin(pupil.school_id);
   if (role === 'parent') return null;
-  return role === 'admin' && school_id === pupil.school_id ? (
+  return isAdmin ? (
     <PupilActionsButton pupil={pupil} />
   ) : (
     <IconButton

@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { usePendingDeletionRequestPages } from '@/hooks/members/useMemberLists';
 import { type DeletionRequest, finishDeletionRequestMutation } from '@/services/api/generated';
+import { listPageItems } from '@/services/api/pagination';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { formatMemberName } from '@/utils/members';
@@ -39,7 +40,7 @@ export function DeletionRequestsScreen(): ReactElement {
       <QueryBoundary query={query} skeleton={<SkeletonCards cardCount={2} />}>
         {({ pages }) => (
           <ScreenList
-            data={pages.flatMap(({ items }) => items)}
+            data={listPageItems(pages)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <DeletionRequestCard

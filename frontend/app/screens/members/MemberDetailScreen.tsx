@@ -16,7 +16,7 @@ import {
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getMemberOptions } from '@/services/api/generated';
 
-const skeleton = (
+const SKELETON = (
   <>
     <SkeletonBlock className="size-[72px] self-center rounded-full" />
     <SkeletonBlock className="mb-8 h-6 w-1/2 self-center rounded-full" />
@@ -33,7 +33,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): Reac
       title={t('members.detailTitle')}
       action={query.data && <MemberActionsButton member={query.data} />}
     >
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {(member) => (
           <ScreenScrollView>
             <MemberProfile member={member} />

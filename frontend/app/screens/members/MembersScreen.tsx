@@ -11,6 +11,7 @@ import { useInviteFlow } from '@/hooks/members/useInviteFlow';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getMemberCountsOptions } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
 
 const TABS = ['staff', 'parents', 'invites'] as const;
 
@@ -36,10 +37,10 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>): Re
       title={t('members.title')}
       subtitle={
         counts &&
-        [
+        joinDetails(
           t('members.staffCount', { count: counts.staff_count }),
           t('members.parentCount', { count: counts.parent_count }),
-        ].join(' · ')
+        )
       }
       action={
         <IconButton

@@ -20,7 +20,9 @@ import {
 import { useClassOptions } from '@/hooks/classes/useClassOptions';
 import { useUnreachablePupilPages } from '@/hooks/members/useMemberLists';
 import { useSchool } from '@/hooks/useMembership';
+import { listPageItems } from '@/services/api/pagination';
 import { formatRegisterName } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 export function UnreachableFamiliesScreen({
   navigation,
@@ -52,12 +54,15 @@ export function UnreachableFamiliesScreen({
       <QueryBoundary query={query} skeleton={<SkeletonRows />}>
         {({ pages }) => (
           <ScreenList
-            data={pages.flatMap(({ items }) => items)}
+            data={listPageItems(pages)}
             keyExtractor={({ id }) => id}
             renderItem={({ item: pupil }) => (
               <ListRow
                 title={formatRegisterName(pupil)}
-                subtitle={`${pupil.class_name} · ${t(`members.unreachable.reasons.${pupil.reason}`)}`}
+                subtitle={joinDetails(
+                  pupil.class_name,
+                  t(`members.unreachable.reasons.${pupil.reason}`),
+                )}
                 leading={<Avatar name={formatRegisterName(pupil)} />}
                 onPress={() => navigation.navigate('PupilDetail', { pupilId: pupil.id })}
               />

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ImportButton } from '@/components/imports/ImportButton';
+import { ImportColumnGuide } from '@/components/imports/ImportColumnGuide';
 import { ImportFileCard } from '@/components/imports/ImportFileCard';
-import { ImportColumnGuide, ImportIntroduction } from '@/components/imports/ImportIntroduction';
+import { ImportIntroduction } from '@/components/imports/ImportIntroduction';
 import { ImportPreview } from '@/components/imports/ImportPreview';
 import { Notice, ScreenFooter, ScreenScrollView, StackScreen } from '@/components/ui';
 import { useClassName } from '@/hooks/classes/useClasses';

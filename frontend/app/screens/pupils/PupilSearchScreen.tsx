@@ -21,26 +21,20 @@ import {
 import { usePupilSearch } from '@/hooks/pupils/usePupilSearch';
 import { useSchool } from '@/hooks/useMembership';
 import type { Gender, PupilFilter } from '@/services/api/generated';
+import { listPageItems } from '@/services/api/pagination';
 import { GENDERS } from '@/utils/pupilValues';
 
 type SearchFilter = Exclude<PupilFilter, 'enrolled'>;
 
 const FILTERS: SearchFilter[] = ['all', 'at_risk', 'chronically_absent', 'dropouts', 'withdrawn'];
-const FILTERS_BY_ROUTE_PARAM = {
-  atRisk: 'at_risk',
-  chronicallyAbsent: 'chronically_absent',
-  dropouts: 'dropouts',
-} as const;
 
 export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactElement {
   const { t } = useTranslation();
-  const { schoolId, filter: routeFilter } = route.params;
+  const { schoolId, filter: initialFilter = 'all' } = route.params;
   const school = useSchool(schoolId);
   const [search, setSearch] = useState('');
   const [gender, setGender] = useState<Gender>();
-  const [filter, setFilter] = useState<SearchFilter>(
-    routeFilter ? FILTERS_BY_ROUTE_PARAM[routeFilter] : 'all',
-  );
+  const [filter, setFilter] = useState<SearchFilter>(initialFilter);
   const [isPickingFilter, setIsPickingFilter] = useState(false);
   const query = usePupilSearch(search, { school_id: schoolId, filter, gender });
 
@@ -86,7 +80,7 @@ export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactE
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={8} />}>
         {({ pages }) => (
           <ScreenList
-            data={pages.flatMap((page) => page.items)}
+            data={listPageItems(pages)}
             keyExtractor={(pupil) => pupil.id}
             renderItem={({ item }) => <PupilRow pupil={item} showsClass />}
             pagination={query}

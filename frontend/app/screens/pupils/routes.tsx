@@ -7,7 +7,7 @@ import { PupilSearchScreen } from './PupilSearchScreen';
 export type PupilsParamList = {
   PupilForm: { classId: string; pupilId?: string };
   ImportPupils: { classId: string };
-  PupilSearch: { schoolId: string; filter?: 'atRisk' | 'chronicallyAbsent' | 'dropouts' };
+  PupilSearch: { schoolId: string; filter?: 'at_risk' | 'chronically_absent' | 'dropouts' };
 };
 
 export const pupilsScreens = (

@@ -6,6 +6,7 @@ import { QueryBoundary, SkeletonRows, StackScreen } from '@/components/ui';
 import { getMemberListOptions } from '@/hooks/members/useMembers';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { joinDetails } from '@/utils/text';
 
 export function RequestDeletionScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function RequestDeletionScreen(): ReactElement {
   return (
     <StackScreen
       title={t('settings.deletion.label')}
-      subtitle={`${school.name} · ${t(`common.role.${role}`)}`}
+      subtitle={joinDetails(school.name, t(`common.role.${role}`))}
     >
       {isAdmin ? (
         <QueryBoundary query={staffQuery} skeleton={<SkeletonRows rowCount={3} isOutlined />}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { SlotForm } from '@/components/timetable/SlotForm';
 import { ForbiddenState, QueryBoundary, SkeletonFields, StackScreen } from '@/components/ui';
-import { useClasses } from '@/hooks/classes/useClasses';
+import { useClassName } from '@/hooks/classes/useClasses';
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
@@ -18,7 +18,7 @@ export function SlotFormScreen({ route }: ScreenProps<'SlotForm'>): ReactElement
   const slot = slots.data?.find(({ id }) => id === slotId);
   const header = {
     title: t(`timetable.form.${slotId ? 'editTitle' : 'newTitle'}`),
-    subtitle: useClasses(school.id).data?.find(({ id }) => id === classId)?.name,
+    subtitle: useClassName(classId),
   };
 
   if (slot || !slotId) return <SlotForm {...header} classId={classId} slot={slot} cell={cell} />;

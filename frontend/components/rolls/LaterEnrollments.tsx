@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Button, ListRow, SectionHeader, Text } from '@/components/ui';
+import { updatePupilMutation } from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+import { formatDate } from '@/utils/formatDates';
+import { formatFullName, formatRegisterName } from '@/utils/names';
+import type { LaterEnrollment } from '@/utils/rollPupils';
+
+interface LaterEnrollmentsProps {
+  enrollments: LaterEnrollment[];
+  date: string;
+  canCorrect: boolean;
+}
+
+function AddToRollButton({
+  enrollment,
+  date,
+}: {
+  enrollment: LaterEnrollment;
+  date: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const name = formatFullName(enrollment);
+  const { mutate, isPending } = useMutation({
+    ...updatePupilMutation(),
+    onSuccess: () => showToast(t('rolls.addedToRoll', { name, date: formatDate(date, 'full') })),
+  });
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      label={t('common.add')}
+      accessibilityLabel={t('rolls.addToRoll', { name })}
+      isBusy={isPending}
+      onPress={() =>
+        mutate({ path: { pupil_id: enrollment.pupil_id }, body: { enrollment_start_date: date } })
+      }
+    />
+  );
+}
+
+/** The pupils who joined after date. A correction moves a pupil's enrollment back to it. */
+export function LaterEnrollments({
+  enrollments,
+  date,
+  canCorrect,
+}: LaterEnrollmentsProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (enrollments.length === 0) return null;
+  return (
+    <View className="pt-4">
+      <SectionHeader title={t('rolls.laterEnrollments')} />
+      {canCorrect && <Text variant="secondary">{t('rolls.laterEnrollmentsHint')}</Text>}
+      {enrollments.map((enrollment) => (
+        <ListRow
+          key={enrollment.pupil_id}
+          title={formatRegisterName(enrollment)}
+          subtitle={t('rolls.joinedOn', { date: formatDate(enrollment.start_date, 'dayMonth') })}
+          leading={<Avatar name={formatRegisterName(enrollment)} />}
+          trailing={canCorrect && <AddToRollButton enrollment={enrollment} date={date} />}
+        />
+      ))}
+    </View>
+  );
+}

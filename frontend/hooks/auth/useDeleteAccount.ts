@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { deleteAccount } from '@/services/api/generated';
+import { signOut } from '@/services/signOut';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { showToast } from '@/stores/toastStore';
+
+/** Returns a function that asks for confirmation, then deletes the account and signs out. */
+export function useDeleteAccount(): () => Promise<void> {
+  const { t } = useTranslation();
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount().then(signOut),
+    onSuccess: () => showToast(t('settings.accountDeletion.sent')),
+  });
+
+  return async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.accountDeletion.title'),
+      message: t('settings.accountDeletion.message'),
+      confirmLabel: t('settings.accountDeletion.label'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  };
+}

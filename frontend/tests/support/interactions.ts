@@ -1,0 +1,38 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+export function advanceTime(durationMs = 100) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function setOnline(isOnline) {
+  act(() => onlineManager.setOnline(isOnline));
+  await advanceTime();
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+/** Lets storage writes, requests and navigation finish after each press. */
+export async function pressButtons(user, ...names) {
+  for (const name of names) {
+    await user.press(getButton(name));
+    await advanceTime();
+  }
+}
+
+export async function selectRadio(user, name) {
+  await user.press(await screen.findByRole('radio', { name }));
+}
+
+/** value is `YYYY-MM-DD` or `HH:mm`. */
+export async function pickDateTime(user, label, value) {
+  await pressButton(user, new RegExp(`^${label}:`));
+  const picker = screen.getByLabelText(`${label} picker`);
+  await act(async () => fireEvent.changeText(picker, value));
+}

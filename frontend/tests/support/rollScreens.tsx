@@ -1,0 +1,37 @@
+import { act, render, userEvent } from '@testing-library/react-native';
+
+import { AppProviders } from '@/app/AppProviders';
+import { navigationRef, Stack } from '@/app/navigation/stack';
+import { rollsScreens } from '@/app/screens/rolls/routes';
+import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
+import { useRollSync } from '@/hooks/sync/useRollSync';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { buildAccount } from './accounts';
+import { advanceTime } from './interactions';
+
+function RollSync() {
+  useRollSync();
+  return null;
+}
+
+/** Starts on the teacher's Home, or on a blank screen for another role, after the first sync. */
+export async function renderRollScreens(role = 'teacher') {
+  useSessionStore.setState({ account: buildAccount(role), token: `token-${role}` });
+  render(
+    <AppProviders>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs">{() => role === 'teacher' && <TeacherHomeScreen />}</Stack.Screen>
+        {rollsScreens}
+      </Stack.Navigator>
+      <RollSync />
+    </AppProviders>,
+  );
+  await advanceTime();
+  return { user: userEvent.setup() };
+}
+
+export async function openRoll(params = {}) {
+  act(() => navigationRef.navigate('TakeRoll', { slotId: 'slot-1', ...params }));
+  await advanceTime();
+}

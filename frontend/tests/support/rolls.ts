@@ -1,0 +1,77 @@
+import { NOW, TODAY } from './accounts';
+import { buildPage, listRequestBodies, mockApi } from './mockApi';
+import { buildSlot, mockCalendar } from './timetable';
+
+export const LAST_WEEK = '2027-02-18';
+
+/** The pupil's id is firstName. */
+export function buildEnrollment(firstName, overrides = {}) {
+  return {
+    pupil_id: firstName,
+    first_name: firstName,
+    last_name: 'Ba',
+    gender: 'F',
+    start_date: null,
+    end_date: null,
+    ...overrides,
+  };
+}
+
+export function buildRollSummary(overrides = {}) {
+  return {
+    slot_id: 'slot-1',
+    class_id: 'class-1',
+    date: TODAY,
+    start: '10:00',
+    revision: 1,
+    absent_pupil_ids: [],
+    late_pupil_ids: [],
+    ...overrides,
+  };
+}
+
+/** Returns a PUT /rolls handler that echoes the client id. */
+export function createUploadHandler(overrides = {}) {
+  return ({ data }) => [
+    200,
+    {
+      client_id: JSON.parse(data).client_id,
+      outcome: 'applied',
+      submission_outcome: 'applied',
+      approval_reason: null,
+      revision: 1,
+      skipped_pupil_ids: [],
+      ...overrides,
+    },
+  ];
+}
+
+export function listUploads() {
+  return listRequestBodies('put');
+}
+
+export function mockRollData({
+  slots = [buildSlot()],
+  substitutions = [],
+  closures = [],
+  enrollments = ['Awa', 'Binta', 'Coumba'].map((name) => buildEnrollment(name)),
+  excuses = [],
+  rolls = [],
+} = {}) {
+  const rosterVersion = { class_id: 'class-1', version: JSON.stringify(enrollments) };
+  const ownSlots = slots.filter((slot) => slot.teacher_member_id === 'member-teacher');
+  for (const slot of slots) mockApi.onGet(`/slots/${slot.id}`).reply(200, slot);
+  mockApi.onGet(/^\/slots\?/).reply(200, buildPage(ownSlots));
+  mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
+  mockCalendar({ closures });
+  mockApi.onGet(/^\/classes\?/).reply(200, buildPage([]));
+  mockApi.onGet(/^\/roster-versions/).reply(200, buildPage([rosterVersion]));
+  mockApi.onGet('/classes/class-1/roster').reply(200, { ...rosterVersion, enrollments, excuses });
+  mockApi.onGet(/^\/classes\/class-1\/rolls/).reply(200, buildPage(rolls));
+  mockApi
+    .onGet(/^\/rolls\/recent/)
+    .reply(({ url }) => [
+      200,
+      { ...buildPage(rolls), synced_at: NOW, is_incremental: url.includes('synced_at') },
+    ]);
+}

@@ -1,0 +1,13 @@
+import { getGreetingName, matchesSearch } from '@/utils/names';
+
+it.each([
+  ['Mariama Ndiaye', 'Mariama'],
+  ['Mme Diallo', 'Mme Diallo'],
+  ['M. Sarr', 'M. Sarr'],
+])('greets %s as %s', (displayName, expectedName) => {
+  expect(getGreetingName(displayName)).toBe(expectedName);
+});
+
+it.each(['aissatou', 'NDIAYE', 'aïssa n’dia'])('finds N’DIAYE Aïssatou by "%s"', (search) => {
+  expect(matchesSearch('N’DIAYE Aïssatou', search)).toBe(true);
+});
