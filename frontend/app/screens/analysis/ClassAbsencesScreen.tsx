@@ -32,10 +32,11 @@ const SKELETON = (
 
 export function ClassAbsencesScreen({ route }: ScreenProps<'ClassAbsences'>): ReactElement {
   const { t } = useTranslation();
-  const [selection, setSelection] = useState<PeriodSelection>({ period: 'week' });
+  const { classId, date } = route.params;
+  const [selection, setSelection] = useState<PeriodSelection>({ period: 'week', date });
   const [grouping, setGrouping] = useState<AbsenceGrouping>('byDay');
   const query = useScreenQuery(
-    getClassAbsencesOptions({ path: { class_id: route.params.classId }, query: selection }),
+    getClassAbsencesOptions({ path: { class_id: classId }, query: selection }),
   );
   const subtitle = useSyncSubtitle(query, query.data?.class_name);
 

@@ -43,7 +43,7 @@ export function DayAttendanceScreen({
             size={64}
           />
         }
-        onPress={() => navigation.navigate('ClassAbsences', { classId: item.class_id })}
+        onPress={() => navigation.navigate('ClassAbsences', { classId: item.class_id, date })}
       />
     );
   }

@@ -10,7 +10,7 @@ export type AnalysisParamList = {
   SchoolOverview: { schoolId: string; selection?: PeriodSelection };
   SchoolAnalysis: { schoolId: string; selection: PeriodSelection };
   DayAttendance: { schoolId: string; date?: string };
-  ClassAbsences: { classId: string };
+  ClassAbsences: { classId: string; date?: string };
 };
 
 export const analysisScreens = (
