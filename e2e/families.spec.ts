@@ -1,4 +1,4 @@
-import { fillField, getVisibleText, pickDateTime, pressButton } from './support/device';
+import { fillField, getVisibleText, openTab, pickDateTime, pressButton } from './support/device';
 import { buildRollPayload, createSlot } from './support/factories';
 import { createFamily } from './support/families';
 import { expect, test } from './support/fixtures';
@@ -88,4 +88,14 @@ test('removing a link removes the child from the parent’s phone', async ({ ser
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain(child.id);
+});
+
+test('Pupil detail scrolls to the selected tab on a small phone', async ({ openApp, server }) => {
+  const { parent } = await createFamily(server, []);
+  const page = await openApp({ user: parent, viewport: { width: 360, height: 640 } });
+  await pressButton(page, /^Aïssatou/);
+
+  await openTab(page, 'My notes');
+
+  await expect(getVisibleText(page, 'No notes sent')).toBeInViewport();
 });

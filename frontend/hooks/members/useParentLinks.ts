@@ -46,8 +46,9 @@ export function useParentLinks(): { linkPupil: LinkAction; unlinkPupil: LinkActi
   async function proposePhone(parent: Member, pupil: LinkedPupil): Promise<void> {
     const phone = pupil.parent_phone;
     if (parent.phone !== null || phone === null) return;
+    const nonBreakingPhone = formatPhone(phone).replaceAll(' ', '\u00a0');
     const isConfirmed = await requestConfirmation({
-      title: t('members.children.phoneTitle', { phone: formatPhone(phone) }),
+      title: t('members.children.phoneTitle', { phone: nonBreakingPhone }),
       message: t('members.children.phoneMessage', { pupil: formatFullName(pupil) }),
       confirmLabel: t('members.children.phoneConfirm'),
       cancelLabel: t('common.notNow'),
