@@ -45,8 +45,3 @@ def build_sort_key(*names: str) -> str:
     decomposed = unicodedata.normalize("NFKD", normalize_name(" ".join(names))).casefold()
     unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
     return unaccented.translate(_ASCII_EQUIVALENTS)
-
-
-def build_natural_sort_key(name: str) -> str:
-    """Return a sort key that orders numbers by value: "Form 2" before "Form 10"."""
-    return re.sub(r"\d+", lambda number: number[0].zfill(6), build_sort_key(name))

@@ -7,8 +7,8 @@ from nipo.errors import ConflictError
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, Pupil, Roll, School
 from nipo.queries.caller import Caller
+from nipo.rules.class_names import build_class_sort_key
 from nipo.rules.enums import Role
-from nipo.rules.names import build_natural_sort_key
 from nipo.schemas.classes import ClassGroupCreate, ClassGroupUpdate
 from nipo.services.authorization import authorize_write, load_for_write
 from nipo.services.slots import end_class_slots
@@ -17,7 +17,7 @@ from nipo.services.slots import end_class_slots
 def create_class(caller: Caller, request: ClassGroupCreate) -> ClassGroup:
     authorize_write(caller, request.school_id, Role.ADMIN)
     publish_change(request.school_id, Topic.CLASSES)
-    sort_key = build_natural_sort_key(request.name)
+    sort_key = build_class_sort_key(request.name)
     return insert_entity(ClassGroup(**request.model_dump(), sort_key=sort_key))
 
 
@@ -26,7 +26,7 @@ def update_class(caller: Caller, class_id: UUID, request: ClassGroupUpdate) -> N
     if request.archived:
         archive_class(admin.school, class_group)
     request.apply_changes(class_group)
-    class_group.sort_key = build_natural_sort_key(class_group.name)
+    class_group.sort_key = build_class_sort_key(class_group.name)
     publish_change(class_group.school_id, Topic.CLASSES, roles=list(Role))
 
 

@@ -9,8 +9,9 @@ from sqlalchemy import select
 from nipo import models
 from nipo.database.session import insert_entity
 from nipo.queries.enrollments import is_enrolled_on
+from nipo.rules.class_names import build_class_sort_key
 from nipo.rules.enums import AlertKind, AttendanceStatus, Gender, Language, Role
-from nipo.rules.names import build_natural_sort_key, build_sort_key
+from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
 from nipo.services.pupil_figures import refresh_pupil_figures
@@ -97,7 +98,7 @@ def create_parent_link(parent, pupil):
 
 
 def create_class(school, name="6e A", **overrides):
-    values = {"name": name, "sort_key": build_natural_sort_key(name), "level": "6e", "year": 2026}
+    values = {"name": name, "sort_key": build_class_sort_key(name), "level": "6e", "year": 2026}
     return insert_row(models.ClassGroup(school_id=school.id, **values | overrides))
 
 

@@ -9,8 +9,9 @@ from uuid import uuid4
 
 from nipo.database.session import db, insert_entity
 from nipo.models import ClassGroup, Enrollment, Member, Pupil, School, Term, TimetableSlot
+from nipo.rules.class_names import build_class_sort_key
 from nipo.rules.enums import Gender, Language, Role
-from nipo.rules.names import build_natural_sort_key, build_sort_key
+from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange
 from nipo_dev.demo.names import FIRST_NAMES, LAST_NAMES
 
@@ -120,7 +121,7 @@ def _insert_class(school: School, name: str) -> ClassGroup:
         ClassGroup(
             school_id=school.id,
             name=name,
-            sort_key=build_natural_sort_key(name),
+            sort_key=build_class_sort_key(name),
             level=name.split()[0],
             year=_get_school_year(school.term_start),
         )
