@@ -33,7 +33,7 @@ for (const role of ['teacher', 'parent']) {
     await captureScreen(page, `lesson-sheet.${role}`);
 
     await pressButton(page, 'Close');
-    await page.getByRole('checkbox').last().click();
+    await page.getByRole('radio').last().click();
     await captureScreen(page, `timetable.${role}.other-class`);
     await captureLoadStates(page, `timetable.${role}`);
   });

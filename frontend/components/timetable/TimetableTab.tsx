@@ -48,6 +48,7 @@ export function TimetableTab({ choices }: TimetableTabProps): ReactElement {
               <Chip
                 key={id}
                 label={label}
+                role="radio"
                 isSelected={id === choice.id}
                 onPress={() => setSelectedId(id)}
               />

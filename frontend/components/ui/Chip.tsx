@@ -11,7 +11,7 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   /** A checkbox toggles by itself; a button opens a sheet or fills a field. */
-  role?: 'checkbox' | 'button' | 'tab';
+  role?: 'checkbox' | 'radio' | 'button' | 'tab';
   trailingIcon?: IconName;
   accessibilityLabel?: string;
 }
@@ -29,7 +29,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
-      aria-checked={role === 'checkbox' ? isSelected : undefined}
+      aria-checked={role === 'checkbox' || role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={onPress}
       className="min-h-12 min-w-12 justify-center"

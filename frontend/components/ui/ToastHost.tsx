@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/useTheme';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
@@ -10,17 +10,15 @@ import { GUTTER, RADII } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
-
 const KINDS = {
   success: { icon: 'checkmark-circle', color: 'success', durationMs: 3000 },
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6000 },
 } as const;
 
+/** At the top, a toast covers no field, footer or sheet, and the keyboard cannot cover it. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const insets = useSafeAreaInsets();
   const palette = usePalette();
 
   useEffect(() => {
@@ -42,9 +40,10 @@ export function ToastHost(): ReactElement | null {
           onDismiss={dismissToast}
           elevation={0}
           pointerEvents="none"
-          wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+          wrapperStyle={{ top: insets.top }}
           style={{
-            marginHorizontal: GUTTER,
+            minHeight: 64,
+            marginHorizontal: GUTTER / 2,
             borderRadius: RADII.button,
             borderWidth: 1,
             borderColor: palette[color],

@@ -92,7 +92,7 @@ it('shows a parent the class of the selected child', async () => {
   mockApi.onGet(/^\/me\/children/).reply(200, buildPage(children));
   const { user } = renderTimetable(TimetableScreen, 'parent');
 
-  await user.press(await screen.findByRole('checkbox', { name: 'Omar' }));
+  await user.press(await screen.findByRole('radio', { name: 'Omar' }));
 
   expect(await screen.findByText('6e B · 1 hour a week')).toBeOnTheScreen();
 });
