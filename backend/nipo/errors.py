@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from http import HTTPStatus
+from uuid import UUID
 
 
 class ApiError(Exception):
@@ -32,12 +33,17 @@ class UnauthorizedError(ApiError):
 
 
 class ForbiddenError(ApiError):
-    """Also raised for a missing id, so that a response does not reveal which ids exist."""
-
     status = HTTPStatus.FORBIDDEN
 
     def __init__(self, message: str) -> None:
         super().__init__("forbidden", message)
+
+
+class InaccessibleIdError(ForbiddenError):
+    """Also raised for a missing id, so that a response does not reveal which ids exist."""
+
+    def __init__(self, table_name: str, entity_id: UUID) -> None:
+        super().__init__(f"{table_name} id={entity_id} is missing or not accessible")
 
 
 class ConflictError(ApiError):

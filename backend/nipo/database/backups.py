@@ -21,7 +21,7 @@ def create_backup(database_path: Path, backup_path: Path) -> None:
     if backup_path.exists():
         raise BackupError(f"{backup_path} already exists")
     with _create_verified_copy(database_path, backup_path.parent) as copy_path:
-        _move_durably(copy_path, backup_path)
+        _move_file_durably(copy_path, backup_path)
 
 
 def restore_backup(backup_path: Path, database_path: Path) -> Path | None:
@@ -33,7 +33,7 @@ def restore_backup(backup_path: Path, database_path: Path) -> Path | None:
         if _is_in_use(database_path):
             raise BackupError(f"{database_path} is in use; stop the server and the worker first")
         archive_directory = _archive_database(database_path)
-        _move_durably(copy_path, database_path)
+        _move_file_durably(copy_path, database_path)
     return archive_directory
 
 
@@ -87,7 +87,7 @@ def _archive_database(database_path: Path) -> Path | None:
     return archive_directory
 
 
-def _move_durably(source_path: Path, target_path: Path) -> None:
+def _move_file_durably(source_path: Path, target_path: Path) -> None:
     _sync_path(source_path)
     source_path.rename(target_path)
     _sync_path(target_path.parent)

@@ -26,7 +26,7 @@ from nipo.database.scopes import (
     current_user_id,
     select_caller_school_ids,
 )
-from nipo.rules.enums import STAFF_ROLES, ExcuseState, Role
+from nipo.rules.enums import STAFF_ROLES, SUPERVISOR_ROLES, ExcuseState, Role
 
 RowColumns = Mapping[str, ColumnElement[object]]
 Predicate = Callable[[RowColumns], ColumnElement[bool]]
@@ -68,12 +68,12 @@ def _is_teacher_in_own_school(row: RowColumns) -> ColumnElement[bool]:
 _is_member = _has_role(*Role)
 _is_staff = _has_role(*STAFF_ROLES)
 _is_admin = _has_role(Role.ADMIN)
-_is_admin_or_official = _has_role(Role.ADMIN, Role.OFFICIAL)
+_is_supervisor = _has_role(*SUPERVISOR_ROLES)
 _is_author = _is_in_scope("author_member_id", caller_member.c.id)
 _is_own_class = _is_in_scope("class_id", caller_class.c.id)
 _is_own_child = _is_in_scope("pupil_id", caller_child.c.id)
 _is_own_membership = _is_in_scope("member_id", caller_member.c.id)
-_PUPIL_READERS = (_is_admin_or_official, _is_in_scope("pupil_id", caller_pupil.c.id), _is_own_child)
+_PUPIL_READERS = (_is_supervisor, _is_in_scope("pupil_id", caller_pupil.c.id), _is_own_child)
 
 
 def _is_own_submission(row: RowColumns) -> ColumnElement[bool]:
@@ -114,7 +114,7 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
         read=[_is_staff, _is_in_scope("id", caller_child.c.class_id)], write=[_is_admin]
     ),
     models.Pupil: RowPolicy(
-        read=[_is_admin_or_official, _is_own_class, _is_in_scope("id", caller_child.c.id)],
+        read=[_is_supervisor, _is_own_class, _is_in_scope("id", caller_child.c.id)],
         write=[_is_admin],
     ),
     models.Enrollment: RowPolicy(read=[*_PUPIL_READERS, _is_own_class], write=[_is_admin]),
@@ -123,14 +123,14 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     ),
     models.Substitution: RowPolicy(read=[_is_staff], write=[_is_admin]),
     models.Roll: RowPolicy(
-        read=[_is_admin_or_official, _is_own_class, _is_own_lesson],
+        read=[_is_supervisor, _is_own_class, _is_own_lesson],
         write=[_is_admin, _is_own_lesson],
     ),
     models.AttendanceRecord: RowPolicy(
         read=[*_PUPIL_READERS, _is_own_lesson], write=[_is_own_lesson, _is_admin]
     ),
     models.AttendanceDay: RowPolicy(read=_PUPIL_READERS, write=[_is_admin]),
-    models.ClassDay: RowPolicy(read=[_is_admin_or_official, _is_own_class], write=[_is_admin]),
+    models.ClassDay: RowPolicy(read=[_is_supervisor, _is_own_class], write=[_is_admin]),
     models.RollSubmission: RowPolicy(
         read=[_is_admin, _is_author], write=[_is_admin, _is_own_submission]
     ),

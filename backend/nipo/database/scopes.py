@@ -1,35 +1,16 @@
-"""Views of what belongs to the current user.
+"""Views of the current user's members, slots, classes and pupils.
 
 They read the base tables, so a row policy can use them without recursion.
 """
 
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, Select, SelectBase, TableClause, column, func, select, table, union_all
-from sqlalchemy.ext.compiler import compiles
-from sqlalchemy.sql.compiler import SQLCompiler
-from sqlalchemy.sql.functions import FunctionElement
+from sqlalchemy import Select, SelectBase, TableClause, column, func, select, table, union_all
 
+from nipo.database.sql_functions import SubtractDays
 from nipo.models import Member, ParentLink, Pupil, School, Substitution, TimetableSlot
 from nipo.rules.enums import Role
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
-
-
-class SubtractDays(FunctionElement[date]):
-    """SubtractDays(date, day_count)"""
-
-    type = Date()
-    inherit_cache = True
-
-
-@compiles(SubtractDays)
-def _compile_subtract_days(element: SubtractDays, compiler: SQLCompiler, **options: object) -> str:
-    day, day_count = (compiler.process(argument, **options) for argument in element.clauses)
-    if compiler.dialect.name == "sqlite":
-        return f"date(julianday({day}) - {day_count})"
-    return f"({day} - {day_count})"
-
 
 # As a subquery, the function runs once per statement instead of once per row.
 current_user_id = select(func.get_current_user_id()).scalar_subquery()

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, PrimaryId, SchoolEntity
 from nipo.rules.enums import AlertCountUnit, Language
+from nipo.rules.periods import DateRange
 
 
 class School(Base):
@@ -27,6 +28,10 @@ class School(Base):
     figures_date: Mapped[date]
     term_start: Mapped[date]
     term_end: Mapped[date]
+
+    @property
+    def term_dates(self) -> DateRange:
+        return DateRange(self.term_start, self.term_end)
 
 
 class CalendarPeriod(SchoolEntity):

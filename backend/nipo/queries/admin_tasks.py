@@ -1,4 +1,4 @@
-"""What an admin still has to do: set up the school, and decide on pending requests."""
+"""A school's set-up progress, and the counts of requests that await an admin's decision."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -18,7 +18,7 @@ from nipo.models import (
     SchoolEntity,
     TimetableSlot,
 )
-from nipo.queries.report_scope import SCHOOL_IDS
+from nipo.queries.parameters import SCHOOL_IDS
 from nipo.rules.enums import DeletionRequestState, ExcuseState, Role, SubmissionOutcome
 from nipo.schemas.dashboard import PendingDecisionsResponse, SetupProgressResponse
 

@@ -1,4 +1,4 @@
-"""One alert with what an admin needs to follow it up."""
+"""One alert, with its pupil's current figures, its deliveries and the parents' contacts."""
 
 from uuid import UUID
 

@@ -6,15 +6,14 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, func, select, true
 
-from nipo.database.scopes import caller_child
 from nipo.database.session import db
-from nipo.errors import ForbiddenError
+from nipo.errors import InaccessibleIdError
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, ClassGroup, Member, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.follow_up_statuses import build_next_follow_up, has_due_follow_up
 from nipo.queries.pagination import fetch_page
-from nipo.queries.staff_scope import IS_PUPIL_IN_STAFF_SCOPE
+from nipo.queries.role_scopes import IS_PUPIL_IN_STAFF_SCOPE, OWN_CHILD_IDS
 from nipo.rules.enums import AlertState, Role
 from nipo.schemas.alerts import (
     AlertNoteResponse,
@@ -37,7 +36,7 @@ _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
 def get_alert(caller: Caller, alert_id: UUID) -> AlertResponse:
     rows = db.session.execute(_select_alerts(caller).where(Alert.id == alert_id)).all()
     if not rows:
-        raise ForbiddenError(f"alert id={alert_id} is missing or not accessible")
+        raise InaccessibleIdError(Alert.__tablename__, alert_id)
     return _build_responses(caller, rows)[0]
 
 
@@ -83,7 +82,7 @@ def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
         get_entity(Pupil, query.pupil_id, school_id=query.school_id)
         conditions.append(Alert.pupil_id == query.pupil_id)
     if query.children_only:
-        conditions.append(Alert.pupil_id.in_(select(caller_child.c.id)))
+        conditions.append(Alert.pupil_id.in_(OWN_CHILD_IDS))
     if query.due_only:
         conditions.append(has_due_follow_up(caller.require_schools(query.school_id, Role.ADMIN)))
     if pupil_conditions := _build_pupil_conditions(caller, query):
@@ -113,7 +112,7 @@ def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
 def _build_responses(
     caller: Caller, rows: Sequence[Row[Alert, Pupil, str, bool]]
 ) -> list[AlertResponse]:
-    notes = _list_notes([alert.id for alert, _, _, _ in rows])
+    notes = _fetch_notes([alert.id for alert, _, _, _ in rows])
     responses = []
     for alert, pupil, class_name, shows_risk in rows:
         admin = caller.find_member(alert.school_id, Role.ADMIN)
@@ -144,7 +143,7 @@ def _build_responses(
     return responses
 
 
-def _list_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNoteResponse]]:
+def _fetch_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNoteResponse]]:
     """Return the notes by alert id, oldest first."""
     author_name = select(Member.display_name).where(Member.id == AlertNote.author_member_id)
     rows = db.session.execute(

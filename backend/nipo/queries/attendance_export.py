@@ -7,17 +7,11 @@ from functools import cache
 from sqlalchemy import select
 
 from nipo.database.session import db
+from nipo.database.transactions import end_read_transaction
 from nipo.models import AttendanceRecord, ClassGroup, Pupil, School, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.class_records import (
-    ABSENT_COUNT,
-    EXCUSED_COUNT,
-    LATE_COUNT,
-    RECORD_COUNT,
-    fetch_class_records,
-    get_reported_class,
-    list_roll_dates,
-)
+from nipo.queries.class_records import fetch_class_records, get_reported_class, list_roll_dates
+from nipo.queries.record_counts import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
 from nipo.queries.report_scope import IS_REPORTED_CLASS, get_report_periods
 from nipo.rules.csv_export import BYTE_ORDER_MARK, CSV_LOCALES, CsvLocale, escape_text_cell
 from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
@@ -117,7 +111,7 @@ def _generate_chunks(
     for exported_class in classes:
         for batch in generate_batches(exported_class, locale):
             # A slow client would otherwise hold a pooled connection and block WAL checkpoints.
-            db.session.close()
+            end_read_transaction()
             yield locale.format_rows(batch)
 
 

@@ -4,8 +4,8 @@ from collections.abc import Collection
 from datetime import date, timedelta
 
 from nipo.queries.caller import Caller
+from nipo.queries.class_day_sums import SUMS_BY_DATE, sum_class_days
 from nipo.queries.report_scope import get_lowest_gap_threshold, get_period_dates, get_report_periods
-from nipo.queries.roll_sums import SUMS_BY_DATE, sum_roll_counts
 from nipo.rules.enums import STAFF_ROLES, Period
 from nipo.rules.gender_counts import GenderCounts, group_gender_counts
 from nipo.rules.periods import get_week_range
@@ -23,7 +23,7 @@ def get_attendance_trend(caller: Caller, query: TermReportQuery) -> AttendanceTr
     terms = get_report_periods(schools, Period.TERM, query.date)
     gap_flag_pts = get_lowest_gap_threshold(schools)
 
-    days = sum_roll_counts(SUMS_BY_DATE, get_period_dates(terms)).items()
+    days = sum_class_days(SUMS_BY_DATE, get_period_dates(terms)).items()
     weeks = group_gender_counts((get_week_range(day).start_date, counts) for day, counts in days)
     weekdays = group_gender_counts((day.isoweekday(), counts) for day, counts in days)
 

@@ -39,6 +39,9 @@ class Caller:
     def has_role(self, school_id: UUID, *roles: Role) -> bool:
         return self.find_member(school_id, *roles) is not None
 
+    def list_school_ids(self, role: Role) -> list[UUID]:
+        return [member.school_id for member in self.members if member.role == role]
+
     def require_role(self, school_id: UUID, *roles: Role) -> Member:
         member = self.find_member(school_id, *roles)
         if member is None:

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Excuse, ParentLink, Pupil
 from nipo.queries.caller import Caller
-from nipo.queries.history import fetch_days_by_pupil_id, fetch_open_alert_kinds_by_pupil_id
+from nipo.queries.history import fetch_days_by_pupil_id, fetch_unresolved_alert_kinds
 from nipo.queries.pagination import fetch_page
 from nipo.rules.enums import ExcuseState, Role
 from nipo.rules.periods import DateRange, get_week_range
@@ -51,7 +51,7 @@ def list_children(caller: Caller, query: ListQuery) -> ChildPage:
     dates = DateRange(min(weeks.values()).start_date, max(weeks.values()).end_date)
     pupil_ids = [row.id for row in rows]
     days_by_pupil_id = fetch_days_by_pupil_id(pupil_ids, dates)
-    alert_kinds_by_pupil_id = fetch_open_alert_kinds_by_pupil_id(pupil_ids)
+    alert_kinds_by_pupil_id = fetch_unresolved_alert_kinds(pupil_ids)
 
     items = []
     for row in rows:

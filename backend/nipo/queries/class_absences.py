@@ -8,20 +8,14 @@ from sqlalchemy import select
 
 from nipo.models import AttendanceRecord, ClassDay, Pupil
 from nipo.queries.caller import Caller
-from nipo.queries.class_records import (
-    ABSENT_COUNT,
-    EXCUSED_COUNT,
-    LATE_COUNT,
-    get_reported_class,
-    join_class_records,
-)
+from nipo.queries.class_day_sums import SUMS_BY_DATE, sum_class_days
+from nipo.queries.class_records import get_reported_class, join_class_records
+from nipo.queries.record_counts import ABSENT_COUNT, EXCUSED_COUNT, IS_ABSENT_OR_LATE, LATE_COUNT
 from nipo.queries.report_scope import (
     fetch_report_rows,
     get_period_dates,
     get_report_periods,
 )
-from nipo.queries.roll_sums import SUMS_BY_DATE, sum_roll_counts
-from nipo.rules.enums import AttendanceStatus
 from nipo.rules.gender_counts import sum_gender_counts
 from nipo.schemas.class_absences import (
     ClassAbsenceDayResponse,
@@ -39,10 +33,7 @@ _SELECT_PUPIL_COUNTS = (
         EXCUSED_COUNT,
         LATE_COUNT,
     )
-    .where(
-        AttendanceRecord.status.in_([AttendanceStatus.ABSENT, AttendanceStatus.LATE]),
-        Pupil.id == AttendanceRecord.pupil_id,
-    )
+    .where(IS_ABSENT_OR_LATE, Pupil.id == AttendanceRecord.pupil_id)
     .group_by(Pupil.id)
     .order_by(ABSENT_COUNT.desc(), Pupil.sort_key, Pupil.id)
 )
@@ -57,7 +48,7 @@ def get_class_absences(
     class_group, school = get_reported_class(caller, class_id)
     periods = get_report_periods([school], query.period, query.date)
     dates = get_period_dates(periods)
-    counts_by_date = sum_roll_counts(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
+    counts_by_date = sum_class_days(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
     total_counts = sum_gender_counts(counts_by_date.values())
     records = join_class_records(class_id)
     pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)

@@ -3,21 +3,22 @@ from datetime import date
 from statistics import median
 from uuid import UUID
 
-from sqlalchemy import String, bindparam, cast, func, select
+from sqlalchemy import String, cast, func, select
 
 from nipo.database.session import db
 from nipo.models import Pupil
+from nipo.queries.parameters import CLASS_IDS
 
 # SQLite has no median aggregate. One joined string per class is faster than a window function
 # or one row per pupil.
 _SELECT_BIRTH_DATES = (
     select(Pupil.class_id, func.aggregate_strings(cast(Pupil.birth_date, String), ","))
-    .where(Pupil.class_id.in_(bindparam("class_ids", expanding=True)), ~Pupil.withdrawn)
+    .where(Pupil.class_id.in_(CLASS_IDS), ~Pupil.withdrawn)
     .group_by(Pupil.class_id)
 )
 
 
-def find_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
+def fetch_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
     """Return the median birth date of each class's enrolled pupils."""
     rows = db.session.execute(_SELECT_BIRTH_DATES, {"class_ids": list(class_ids)})
     return {class_id: _calculate_median_date(dates.split(",")) for class_id, dates in rows}

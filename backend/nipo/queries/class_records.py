@@ -4,29 +4,16 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Join, Row, Select, and_, func, select
+from sqlalchemy import Join, Row, Select, and_, select
 
 from nipo.errors import ForbiddenError
 from nipo.models import AttendanceRecord, ClassDay, ClassGroup, Roll, School
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
-from nipo.queries.report_scope import (
-    END_DATE,
-    SCHOOL_IDS,
-    START_DATE,
-    ColumnTypes,
-    fetch_report_rows,
-    list_reported_class_ids,
-)
-from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
+from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
+from nipo.queries.report_scope import ColumnTypes, fetch_report_rows, list_reported_class_ids
+from nipo.rules.enums import STAFF_ROLES
 from nipo.rules.periods import DateRange
-
-_IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
-_IS_LATE = AttendanceRecord.status == AttendanceStatus.LATE
-RECORD_COUNT = func.count().label("record_count")
-ABSENT_COUNT = func.count().filter(_IS_ABSENT).label("absent_count")
-EXCUSED_COUNT = func.count().filter(_IS_ABSENT, AttendanceRecord.excused).label("excused_count")
-LATE_COUNT = func.count().filter(_IS_LATE).label("late_count")
 
 
 def get_reported_class(

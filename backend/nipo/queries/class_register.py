@@ -10,21 +10,14 @@ from sqlalchemy import Row, select
 from nipo.database.session import db
 from nipo.models import AttendanceRecord, ClassDay, Enrollment, Pupil
 from nipo.queries.caller import Caller
-from nipo.queries.class_records import (
-    ABSENT_COUNT,
-    EXCUSED_COUNT,
-    LATE_COUNT,
-    RECORD_COUNT,
-    fetch_class_records,
-    get_reported_class,
-    list_roll_dates,
-)
+from nipo.queries.class_day_sums import SUMS_BY_DATE, sum_class_days
+from nipo.queries.class_records import fetch_class_records, get_reported_class, list_roll_dates
+from nipo.queries.record_counts import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
 from nipo.queries.report_scope import (
     IS_ENROLLED_IN_PERIOD,
     fetch_report_rows,
     get_report_periods,
 )
-from nipo.queries.roll_sums import SUMS_BY_DATE, sum_roll_counts
 from nipo.rules.attendance_days import classify_attendance_day
 from nipo.rules.enums import Period
 from nipo.rules.gender_counts import sum_gender_counts
@@ -51,7 +44,7 @@ def get_class_register(
     month = get_report_periods([school], Period.MONTH, query.date)[school.id]
     dates = {school.id: month.dates}
     roll_dates = list_roll_dates(class_group, month.dates)
-    counts_by_date = sum_roll_counts(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
+    counts_by_date = sum_class_days(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
 
     days_by_pupil_id: defaultdict[UUID, list[_DayCounts]] = defaultdict(list)
     for day in fetch_class_records(_SELECT_DAY_COUNTS, class_group, month.dates):

@@ -12,13 +12,15 @@ from pydantic_core import to_json
 from sqlalchemy import Date, String, and_, bindparam, cast, or_, select
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.scopes import caller_class, caller_substitution
+from nipo.database.scopes import caller_substitution
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
+from nipo.queries.parameters import CLASS_IDS
+from nipo.queries.role_scopes import OWN_CLASS_IDS
 from nipo.rules.enums import ExcuseState, Role
 from nipo.rules.rolls import get_teacher_roll_range
 from nipo.schemas.class_rosters import (
@@ -38,12 +40,12 @@ _SELECT_UPCOMING_CLASS_IDS = (
 _SELECT_ROLL_CLASS_IDS = {
     Role.ADMIN: _SELECT_CLASS_IDS.where(~ClassGroup.archived),
     Role.TEACHER: _SELECT_CLASS_IDS.where(
-        ClassGroup.id.in_(_SELECT_UPCOMING_CLASS_IDS.union_all(select(caller_class.c.id)))
+        ClassGroup.id.in_(_SELECT_UPCOMING_CLASS_IDS.union_all(OWN_CLASS_IDS))
     ),
 }
 
 _IS_LISTED_ENROLLMENT = and_(
-    Enrollment.class_id.in_(bindparam("class_ids", expanding=True)),
+    Enrollment.class_id.in_(CLASS_IDS),
     or_(Enrollment.end_date.is_(None), Enrollment.end_date > bindparam("enrolled_since")),
 )
 # The ids are text because parsing those of a whole school would take longer than the query.

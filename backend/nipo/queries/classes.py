@@ -3,17 +3,16 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from nipo.database.scopes import caller_class
 from nipo.database.session import db
 from nipo.models import ClassDay, ClassGroup, Pupil
 from nipo.queries.caller import Caller
+from nipo.queries.class_day_sums import SUMS_BY_CLASS, sum_class_days
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
 from nipo.queries.pupils import IS_AT_RISK
-from nipo.queries.roll_sums import SUMS_BY_CLASS, sum_roll_counts
-from nipo.rules.enums import Role
+from nipo.queries.role_scopes import OWN_CLASS_IDS
+from nipo.rules.enums import SUPERVISOR_ROLES, Role
 from nipo.rules.gender_counts import GenderCounts
-from nipo.rules.periods import DateRange
 from nipo.schemas.classes import (
     ClassGroupPage,
     ClassGroupQuery,
@@ -29,7 +28,7 @@ _SELECT_CLASSES = select(
     ClassGroup.level,
     ClassGroup.year,
     ClassGroup.archived,
-    ClassGroup.id.in_(select(caller_class.c.id)).label("is_own_class"),
+    ClassGroup.id.in_(OWN_CLASS_IDS).label("is_own_class"),
 )
 
 
@@ -64,15 +63,14 @@ def _summarize_classes(
     visible_classes = [
         class_group
         for class_group in classes
-        if class_group.is_own_class
-        or caller.has_role(class_group.school_id, Role.ADMIN, Role.OFFICIAL)
+        if class_group.is_own_class or caller.has_role(class_group.school_id, *SUPERVISOR_ROLES)
     ]
     visible_class_ids = {class_group.id for class_group in visible_classes}
     schools = {caller.require_role(item.school_id, *Role).school for item in visible_classes}
     pupil_counts = _count_pupils(visible_class_ids)
-    term_counts = sum_roll_counts(
+    term_counts = sum_class_days(
         SUMS_BY_CLASS.where(ClassDay.class_id.in_(visible_class_ids)),
-        {school.id: DateRange(school.term_start, school.term_end) for school in schools},
+        {school.id: school.term_dates for school in schools},
     )
 
     summaries = []

@@ -4,23 +4,27 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import distinct, func, or_, select
+from sqlalchemy import distinct, func, select
 
-from nipo.database.scopes import caller_pupil
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, ClassDay, ClassGroup, School
 from nipo.queries.admin_tasks import count_pending_decisions, find_setup_progress
 from nipo.queries.caller import Caller
+from nipo.queries.class_day_sums import (
+    IS_REPORTED_DAY,
+    SUMS_BY_CLASS,
+    SUMS_BY_SCHOOL,
+    sum_class_days,
+)
+from nipo.queries.parameters import SCHOOL_IDS
 from nipo.queries.report_scope import (
     IS_REPORTED_CLASS,
-    SCHOOL_IDS,
-    SUPERVISED_SCHOOL_IDS,
     fetch_report_rows,
     get_lowest_gap_threshold,
 )
+from nipo.queries.role_scopes import IS_ALERT_IN_STAFF_SCOPE
 from nipo.queries.roll_coverage import count_reported_rolls
-from nipo.queries.roll_sums import IS_REPORTED_DAY, SUMS_BY_CLASS, SUMS_BY_SCHOOL, sum_roll_counts
 from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.rules.gender_counts import GenderCounts, is_gap_flagged, sum_gender_counts
 from nipo.rules.periods import DateRange
@@ -37,9 +41,7 @@ _SELECT_ABSENT_PUPIL_COUNTS = select(ClassDay.class_id, ClassDay.absent_pupil_co
 )
 # A pupil is at risk exactly while they have an unresolved alert.
 _COUNT_ALERTS_AND_PUPILS_AT_RISK = select(func.count(), func.count(distinct(Alert.pupil_id))).where(
-    Alert.school_id.in_(SCHOOL_IDS),
-    IS_UNRESOLVED_ALERT,
-    or_(Alert.school_id.in_(SUPERVISED_SCHOOL_IDS), Alert.pupil_id.in_(select(caller_pupil.c.id))),
+    Alert.school_id.in_(SCHOOL_IDS), IS_UNRESOLVED_ALERT, IS_ALERT_IN_STAFF_SCOPE
 )
 _SELECT_CLASSES = (
     select(ClassGroup.id, ClassGroup.name, ClassGroup.archived)
@@ -65,16 +67,16 @@ _SELECT_LAST_ROLL_DATE = (
 def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     schools = caller.require_schools(query.school_id, *STAFF_ROLES)
     days = _get_today_ranges(schools)
-    terms = {school.id: DateRange(school.term_start, school.term_end) for school in schools}
-    today_counts = sum_gender_counts(sum_roll_counts(SUMS_BY_SCHOOL, days).values())
-    gender_gap = sum_gender_counts(sum_roll_counts(SUMS_BY_SCHOOL, terms).values()).gender_gap
+    terms = {school.id: school.term_dates for school in schools}
+    today_counts = sum_gender_counts(sum_class_days(SUMS_BY_SCHOOL, days).values())
+    gender_gap = sum_gender_counts(sum_class_days(SUMS_BY_SCHOOL, terms).values()).gender_gap
     absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
-    roll_counts = count_reported_rolls(caller, schools, days).values()
+    roll_coverages = count_reported_rolls(caller, schools, days).values()
     open_alert_count, at_risk_count = db.session.execute(
         _COUNT_ALERTS_AND_PUPILS_AT_RISK, {"school_ids": list(days)}
     ).one()
     admin_school_ids = [school.id for school in schools if caller.has_role(school.id, Role.ADMIN)]
-    is_own_school = len(schools) == len(admin_school_ids) == 1
+    is_single_school_admin = len(schools) == len(admin_school_ids) == 1
     today = max(days.values()).end_date
     has_roll_today = today_counts.attendance_rate is not None
 
@@ -83,14 +85,14 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
         attendance_rate=today_counts.attendance_rate,
         absent_pupil_count=sum(absent_pupil_counts.values()),
         last_roll_date=today if has_roll_today else _find_last_roll_date(list(days)),
-        taken_roll_count=sum(counts.taken_count for counts in roll_counts),
-        expected_roll_count=sum(counts.expected_count for counts in roll_counts),
+        taken_roll_count=sum(coverage.taken_count for coverage in roll_coverages),
+        expected_roll_count=sum(coverage.expected_count for coverage in roll_coverages),
         open_alert_count=open_alert_count,
         at_risk_count=at_risk_count,
         gender_gap=gender_gap,
         is_gap_flagged=is_gap_flagged(gender_gap, get_lowest_gap_threshold(schools)),
         pending_decisions=count_pending_decisions(admin_school_ids) if admin_school_ids else None,
-        setup=find_setup_progress(schools[0].id) if is_own_school else None,
+        setup=find_setup_progress(schools[0].id) if is_single_school_admin else None,
     )
 
 
@@ -98,7 +100,7 @@ def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
     days = _get_today_ranges(caller.require_schools(query.school_id, *STAFF_ROLES))
     if query.date:
         days = dict.fromkeys(days, DateRange(query.date, query.date))
-    counts = sum_roll_counts(SUMS_BY_CLASS, days)
+    counts = sum_class_days(SUMS_BY_CLASS, days)
     absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
     items = [
         ClassDayResponse(

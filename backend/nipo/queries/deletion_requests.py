@@ -7,7 +7,7 @@ from nipo.database.session import db
 from nipo.models import DeletionRequest, Member, School
 from nipo.queries.caller import Caller
 from nipo.queries.pagination import fetch_page
-from nipo.queries.parent_links import list_linked_pupils
+from nipo.queries.parent_links import fetch_linked_pupils
 from nipo.rules.deletion_requests import calculate_due_date
 from nipo.rules.enums import Role
 from nipo.schemas.deletion_requests import (
@@ -42,7 +42,7 @@ def build_deletion_request_responses(
             .where(Member.id.in_(member_ids))
         )
         members = {row.id: row for row in rows}
-    pupils = list_linked_pupils(member_ids)
+    pupils = fetch_linked_pupils(member_ids)
     return [
         DeletionRequestResponse(
             id=request.id,

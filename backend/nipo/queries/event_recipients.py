@@ -6,9 +6,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, union_all
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.scopes import SubtractDays
 from nipo.database.session import db
+from nipo.database.sql_functions import SubtractDays
 from nipo.models import Member, ParentLink, School, Substitution, TimetableSlot, UserSession
+from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import Role
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 
@@ -24,9 +25,7 @@ _SELECT_CLASS_TEACHER_IDS = union_all(
         Substitution.date >= SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS),
     ),
 )
-_SELECT_PARENT_IDS = select(ParentLink.parent_member_id).where(
-    ParentLink.pupil_id.in_(bindparam("pupil_ids", expanding=True))
-)
+_SELECT_PARENT_IDS = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(PUPIL_IDS))
 _SELECT_USER_IDS = select(Member.user_id).where(Member.active)
 _SELECT_SESSION_IDS = select(UserSession.id).where(
     UserSession.user_id.in_(

@@ -26,8 +26,8 @@ from sqlalchemy import (
     union_all,
 )
 
-from nipo.database.scopes import SubtractDays
 from nipo.database.session import db
+from nipo.database.sql_functions import SubtractDays
 from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import (
     ClassDay,
@@ -41,12 +41,12 @@ from nipo.models import (
 )
 from nipo.queries.calendar import contains_date
 from nipo.queries.enrollments import is_enrolled_on
-from nipo.queries.report_scope import END_DATE, SCHOOL_IDS, START_DATE
+from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
 from nipo.rules.periods import DateRange
 
 
 @dataclass(frozen=True)
-class RollCounts:
+class RollCoverage:
     taken_count: int
     missing_count: int
 
@@ -58,14 +58,14 @@ class RollCounts:
 
 def count_expected_rolls(
     schools: Sequence[School], dates: DateRange, class_ids: Collection[UUID] | None = None
-) -> dict[UUID, RollCounts]:
+) -> dict[UUID, RollCoverage]:
     """Return each school's counts. The caller can read the rolls of every counted class."""
     statement = _build_count_statement(_list_timezones(schools))
     if class_ids is not None:
         statement = statement.where(column("class_id", Uuid).in_(class_ids))
     rows = db.session.execute(statement, _build_parameters(schools, dates))
-    counts = {school_id: RollCounts(*values) for school_id, *values in rows}
-    return {school.id: counts.get(school.id, RollCounts(0, 0)) for school in schools}
+    counts = {school_id: RollCoverage(*values) for school_id, *values in rows}
+    return {school.id: counts.get(school.id, RollCoverage(0, 0)) for school in schools}
 
 
 def select_missing_lessons(schools: Sequence[School], dates: DateRange) -> Subquery:

@@ -9,21 +9,21 @@ from nipo.database.session import db
 from nipo.models import Alert, ClassGroup, Pupil, School
 from nipo.queries.alerts import build_alert_pupil
 from nipo.queries.caller import Caller
-from nipo.queries.class_ages import find_median_birth_dates
+from nipo.queries.class_ages import fetch_median_birth_dates
 from nipo.queries.follow_up_statuses import (
-    find_follow_up_statuses,
+    fetch_follow_up_statuses,
     has_due_follow_up,
     has_note_this_term,
 )
 from nipo.queries.pagination import fetch_page
-from nipo.queries.staff_scope import IS_PUPIL_IN_STAFF_SCOPE
+from nipo.queries.role_scopes import IS_PUPIL_IN_STAFF_SCOPE
 from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.rules.follow_up import (
     MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
     calculate_rate_drop,
     calculate_years_over_median,
 )
-from nipo.rules.periods import DateRange, get_window_range
+from nipo.rules.periods import get_window_range
 from nipo.rules.pupil_counts import PupilCounts
 from nipo.schemas.follow_up_priority import (
     ConsecutiveAbsenceReasonResponse,
@@ -69,10 +69,10 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
     )
 
     # Birth dates and notes are for admins only.
-    admin_school_ids = {member.school_id for member in caller.members if member.role == Role.ADMIN}
+    admin_school_ids = caller.list_school_ids(Role.ADMIN)
     admin_pupils = [pupil for pupil, _ in rows if pupil.school_id in admin_school_ids]
-    median_birth_dates = find_median_birth_dates({pupil.class_id for pupil in admin_pupils})
-    statuses = find_follow_up_statuses(
+    median_birth_dates = fetch_median_birth_dates({pupil.class_id for pupil in admin_pupils})
+    statuses = fetch_follow_up_statuses(
         {pupil.id: schools[pupil.school_id] for pupil in admin_pupils}
     )
 
@@ -139,5 +139,4 @@ def _generate_reasons(
 
 def _is_window_inside_term(school: School) -> bool:
     window = get_window_range(school.figures_date, school.alert_window_days)
-    term = DateRange(school.term_start, school.term_end)
-    return window.start_date in term and window.end_date in term
+    return window.start_date in school.term_dates and window.end_date in school.term_dates

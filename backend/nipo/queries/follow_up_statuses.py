@@ -5,11 +5,12 @@ from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, bindparam, false, func, or_, select
+from sqlalchemy import ColumnElement, and_, false, func, or_, select
 
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
 from nipo.models import Alert, AlertNote, Pupil, School
+from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import AlertState
 from nipo.rules.follow_up import is_follow_up_due
 from nipo.schemas.alerts import NextFollowUpResponse
@@ -24,7 +25,7 @@ _LAST_NOTE_AT = (
 # The alert on which a follow-up is under way comes first.
 _SELECT_ALERTS = (
     select(Alert.pupil_id, Alert.id, Alert.next_follow_up_date, _LAST_NOTE_AT)
-    .where(Alert.pupil_id.in_(bindparam("pupil_ids", expanding=True)))
+    .where(Alert.pupil_id.in_(PUPIL_IDS))
     .order_by(
         Alert.state == AlertState.RESOLVED,
         Alert.next_follow_up_date.nulls_last(),
@@ -35,7 +36,7 @@ _SELECT_ALERTS = (
 )
 
 
-def find_follow_up_statuses(
+def fetch_follow_up_statuses(
     schools_by_pupil_id: dict[UUID, School],
 ) -> dict[UUID, FollowUpStatusResponse]:
     statuses = {

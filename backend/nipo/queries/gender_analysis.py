@@ -8,8 +8,9 @@ from nipo.database.access import bypass_row_policies
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll
 from nipo.queries.caller import Caller
+from nipo.queries.class_day_sums import SUMS_BY_CLASS, sum_class_days
+from nipo.queries.parameters import END_DATE
 from nipo.queries.report_scope import (
-    END_DATE,
     IS_ENROLLED_IN_PERIOD,
     IS_REPORTED_CLASS,
     REPORTED_CLASS_IDS,
@@ -18,7 +19,6 @@ from nipo.queries.report_scope import (
     get_period_dates,
     get_report_periods,
 )
-from nipo.queries.roll_sums import SUMS_BY_CLASS, sum_roll_counts
 from nipo.rules.enums import STAFF_ROLES, Gender
 from nipo.rules.gender_counts import GenderCounts, sum_gender_counts
 from nipo.rules.report_periods import merge_report_periods
@@ -61,7 +61,7 @@ def get_gender_analysis(caller: Caller, query: PeriodReportQuery) -> GenderAnaly
     schools_by_id = {school.id: school for school in schools}
     periods = get_report_periods(schools, query.period, query.date)
     dates = get_period_dates(periods)
-    counts = sum_roll_counts(SUMS_BY_CLASS, dates)
+    counts = sum_class_days(SUMS_BY_CLASS, dates)
     # A teacher cannot read a pupil who has left the class, yet the class's rates include them.
     with bypass_row_policies():
         group_sizes = {

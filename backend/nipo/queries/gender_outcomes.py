@@ -1,43 +1,30 @@
 """Pupils at risk, chronically absent pupils, dropouts and follow-up causes, by gender."""
 
 from collections import Counter
-from collections.abc import Collection, Iterable, Mapping
-from datetime import datetime, time
-from itertools import product
+from collections.abc import Iterable, Mapping
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, distinct, exists, func, select
+from sqlalchemy import Select, exists, func, select
 from sqlalchemy.orm import aliased
 
-from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, AlertNote, AttendanceDay, Enrollment, Pupil, School
+from nipo.models import AttendanceDay, Enrollment, Pupil
+from nipo.queries.absence_causes import list_cause_totals
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import is_enrolled_on
+from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
 from nipo.queries.pupils import IS_AT_RISK, IS_CHRONICALLY_ABSENT
-from nipo.queries.report_scope import (
-    END_DATE,
-    SCHOOL_IDS,
-    START_DATE,
-    fetch_report_rows,
-    get_period_dates,
-    get_report_periods,
-)
-from nipo.rules.enums import AbsenceCause, ExitReason, Gender, Period, Role
-from nipo.rules.outcomes import is_chronically_absent, suppress_small_count
+from nipo.queries.report_scope import fetch_report_rows, get_period_dates, get_report_periods
+from nipo.rules.enums import SUPERVISOR_ROLES, ExitReason, Gender, Period
+from nipo.rules.outcomes import is_chronically_absent
 from nipo.rules.periods import DateRange
 from nipo.rules.rates import calculate_attendance_rate
 from nipo.rules.report_periods import extend_term_over_holidays, merge_report_periods
 from nipo.schemas.analysis import (
-    CauseTotalsResponse,
     GenderOutcomesResponse,
     GenderTotalsResponse,
     TermReportQuery,
 )
-
-CauseCounts = dict[tuple[AbsenceCause, Gender], int | None]
 
 _SELECT_GENDERS = select(Pupil.gender).where(Pupil.school_id.in_(SCHOOL_IDS))
 _SELECT_ENROLLMENTS = select(Enrollment.id).where(Enrollment.pupil_id == Pupil.id)
@@ -75,7 +62,7 @@ _SELECT_TERM_COUNTS = (
 
 
 def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcomesResponse:
-    schools = caller.require_schools(query.school_id, Role.ADMIN, Role.OFFICIAL)
+    schools = caller.require_schools(query.school_id, *SUPERVISOR_ROLES)
     terms = get_report_periods(schools, Period.TERM, query.date)
     term = merge_report_periods(terms.values())
     is_current_term = all(school.term_start in terms[school.id].dates for school in schools)
@@ -84,25 +71,17 @@ def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcome
         school.id: extend_term_over_holidays(terms[school.id], get_today(school.timezone))
         for school in schools
     }
-    cause_counts = [_count_causes(caller, school, extended_dates[school.id]) for school in schools]
 
     return GenderOutcomesResponse.from_period(
         term,
-        at_risk=_count_pupils(_SELECT_AT_RISK, term_dates) if is_current_term else None,
+        at_risk=_count_pupils_by_gender(_SELECT_AT_RISK, term_dates) if is_current_term else None,
         chronically_absent=(
-            _count_pupils(_SELECT_CHRONICALLY_ABSENT, term_dates)
+            _count_pupils_by_gender(_SELECT_CHRONICALLY_ABSENT, term_dates)
             if is_current_term
             else _recount_chronic_absence(term_dates)
         ),
-        dropouts=_count_pupils(_SELECT_DROPOUTS, extended_dates),
-        causes=[
-            CauseTotalsResponse(
-                cause=cause,
-                girls_count=_sum_disclosed_counts(cause_counts, cause, Gender.FEMALE),
-                boys_count=_sum_disclosed_counts(cause_counts, cause, Gender.MALE),
-            )
-            for cause in AbsenceCause
-        ],
+        dropouts=_count_pupils_by_gender(_SELECT_DROPOUTS, extended_dates),
+        causes=list_cause_totals(caller, schools, extended_dates),
     )
 
 
@@ -111,7 +90,7 @@ def _count_genders(genders: Iterable[Gender]) -> GenderTotalsResponse:
     return GenderTotalsResponse(girls_count=counts[Gender.FEMALE], boys_count=counts[Gender.MALE])
 
 
-def _count_pupils(
+def _count_pupils_by_gender(
     statement: Select[Gender], dates: Mapping[UUID, DateRange]
 ) -> GenderTotalsResponse:
     return _count_genders(gender for (gender,) in fetch_report_rows(statement, dates))
@@ -126,39 +105,3 @@ def _recount_chronic_absence(dates: Mapping[UUID, DateRange]) -> GenderTotalsRes
             calculate_attendance_rate(record_count=record_count, absent_count=absent_count)
         )
     )
-
-
-def _count_causes(caller: Caller, school: School, dates: DateRange) -> CauseCounts:
-    """Count pupils, not notes: five notes about one pupil must not pass the disclosure limit."""
-    timezone = ZoneInfo(school.timezone)
-    statement = (
-        select(AlertNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
-        .join(Alert, Alert.id == AlertNote.alert_id)
-        .join(Pupil, Pupil.id == Alert.pupil_id)
-        .where(
-            AlertNote.school_id == school.id,
-            AlertNote.created_at.between(
-                datetime.combine(dates.start_date, time.min, timezone),
-                datetime.combine(dates.end_date, time.max, timezone),
-            ),
-        )
-        .group_by(AlertNote.cause, Pupil.gender)
-    )
-    # An official may see these counts but no note.
-    with bypass_row_policies():
-        rows = db.session.execute(statement)
-        counts = Counter({(cause, gender): pupil_count for cause, gender, pupil_count in rows})
-
-    is_admin = caller.has_role(school.id, Role.ADMIN)
-    return {
-        key: counts[key] if is_admin else suppress_small_count(counts[key])
-        for key in product(AbsenceCause, Gender)
-    }
-
-
-def _sum_disclosed_counts(
-    counts_by_school: Collection[CauseCounts], cause: AbsenceCause, gender: Gender
-) -> int | None:
-    """Return None when any school's count is suppressed: a subtraction would reveal it."""
-    counts = [school_counts[cause, gender] for school_counts in counts_by_school]
-    return None if None in counts else sum(filter(None, counts))

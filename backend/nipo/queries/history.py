@@ -51,7 +51,7 @@ def fetch_days_by_pupil_id(
     return days_by_pupil_id
 
 
-def fetch_open_alert_kinds_by_pupil_id(
+def fetch_unresolved_alert_kinds(
     pupil_ids: Collection[UUID],
 ) -> defaultdict[UUID, list[AlertKind]]:
     rows = db.session.execute(
@@ -91,7 +91,7 @@ def get_pupil_summary(
         term_record_count=pupil.term_record_count,
         term_absent_count=pupil.term_absent_count,
         consecutive_absent_day_count=pupil.consecutive_absent_day_count,
-        open_alert_kinds=fetch_open_alert_kinds_by_pupil_id([pupil.id])[pupil.id],
+        open_alert_kinds=fetch_unresolved_alert_kinds([pupil.id])[pupil.id],
         high_risk_rate_pct=HIGH_RISK_RATE_PCT,
         can_create_excuse=can_create_excuse(caller, pupil),
         parent_contacts=list_parent_contacts(caller, pupil),

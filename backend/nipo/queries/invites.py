@@ -8,7 +8,7 @@ from nipo.models import Invite, Member
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
-from nipo.queries.parent_links import list_linked_pupils
+from nipo.queries.parent_links import fetch_linked_pupils
 from nipo.rules.enums import Role
 from nipo.schemas.invites import InvitePage, InviteQuery, InviteResponse
 
@@ -39,7 +39,7 @@ def build_invite_responses(invites: Sequence[Invite]) -> list[InviteResponse]:
         select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
     )
     member_names = {row.id: row.display_name for row in rows}
-    pupils = list_linked_pupils(member_ids)
+    pupils = fetch_linked_pupils(member_ids)
     return [
         InviteResponse(
             id=invite.id,

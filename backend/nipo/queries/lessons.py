@@ -1,4 +1,4 @@
-"""What a submission needs to know about its lesson."""
+"""A lesson's roll, enrolled pupils, closure and submissions, read to process an upload."""
 
 from dataclasses import dataclass
 from datetime import date

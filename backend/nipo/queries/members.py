@@ -6,12 +6,12 @@ from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.errors import ForbiddenError
+from nipo.errors import InaccessibleIdError
 from nipo.models import DeletionRequest, Member, ParentLink, Pupil, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
-from nipo.queries.parent_links import NOTIFICATION_CHANNEL, list_linked_pupils
+from nipo.queries.parent_links import NOTIFICATION_CHANNEL, fetch_linked_pupils
 from nipo.rules.enums import STAFF_ROLES, DeletionRequestState, Role
 from nipo.rules.names import build_sort_key
 from nipo.schemas.members import MemberPage, MemberQuery, MemberResponse
@@ -68,7 +68,7 @@ def list_members(caller: Caller, query: MemberQuery) -> MemberPage:
 def get_member(caller: Caller, member_id: UUID) -> MemberResponse:
     member = db.session.scalar(select(Member).where(Member.id == member_id, ~_IS_ERASED))
     if member is None:
-        raise ForbiddenError(f"member id={member_id} is missing or not accessible")
+        raise InaccessibleIdError(Member.__tablename__, member_id)
     return build_member_response(caller, member)
 
 
@@ -77,7 +77,7 @@ def build_member_response(caller: Caller, member: Member) -> MemberResponse:
 
 
 def build_member_responses(caller: Caller, members: Sequence[Member]) -> list[MemberResponse]:
-    admin_school_ids = _list_admin_school_ids(caller)
+    admin_school_ids = caller.list_school_ids(Role.ADMIN)
     admin_fields = _fetch_admin_fields(
         [member.id for member in members if member.school_id in admin_school_ids]
     )
@@ -95,13 +95,9 @@ def build_member_responses(caller: Caller, members: Sequence[Member]) -> list[Me
 
 @bypass_row_policies()
 def _fetch_admin_fields(member_ids: Collection[UUID]) -> dict[UUID, dict[str, object]]:
-    pupils = list_linked_pupils(member_ids)
+    pupils = fetch_linked_pupils(member_ids)
     rows = db.session.execute(select(Member.id, *_ADMIN_COLUMNS).where(Member.id.in_(member_ids)))
     return {row.id: row._asdict() | {"pupils": pupils[row.id]} for row in rows}
-
-
-def _list_admin_school_ids(caller: Caller) -> list[UUID]:
-    return [member.school_id for member in caller.members if member.role == Role.ADMIN]
 
 
 def _is_parent_of(*pupil_conditions: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -118,7 +114,7 @@ def _build_search_filter(
     if _PHONE_SEARCH.fullmatch(search):
         # E.164 omits the leading zero of a national number.
         digits = re.sub(r"\D", "", search).lstrip("0")
-        is_admin = Member.school_id.in_(_list_admin_school_ids(caller))
+        is_admin = Member.school_id.in_(caller.list_school_ids(Role.ADMIN))
         return and_(is_admin, Member.phone.contains(digits))
 
     words = build_sort_key(search).split(" ")

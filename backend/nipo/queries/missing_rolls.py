@@ -7,7 +7,7 @@ from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.expected_rolls import select_missing_lessons
 from nipo.queries.pagination import fetch_page
-from nipo.rules.enums import Role
+from nipo.rules.enums import SUPERVISOR_ROLES
 from nipo.rules.periods import DateRange
 from nipo.schemas.missing_rolls import (
     MissingRollPage,
@@ -51,7 +51,7 @@ def count_missing_rolls_by_teacher(
 
 
 def _select_missing_rolls(caller: Caller, query: MissingRollRangeQuery) -> Subquery:
-    schools = caller.require_schools(query.school_id, Role.ADMIN, Role.OFFICIAL)
+    schools = caller.require_schools(query.school_id, *SUPERVISOR_ROLES)
     start_date = query.start_date or min(school.term_start for school in schools)
     lesson = select_missing_lessons(schools, DateRange(start_date, query.end_date or date.max))
     substitute_id = select(Substitution.teacher_member_id).where(

@@ -1,4 +1,4 @@
-"""What a send needs to know. Callers bypass row policies."""
+"""Due notifications, with their recipients and texts. Callers bypass row policies."""
 
 from collections.abc import Sequence
 from datetime import date, datetime
@@ -25,7 +25,7 @@ from nipo.rules.enums import AlertKind, NotificationState, ResolutionReason, Rol
 from nipo.rules.messages import AlertMessage, build_alert_message
 from nipo.rules.periods import get_window_range, select_current_term
 
-MAX_DUE_COUNT = 500
+MAX_DUE_NOTIFICATION_COUNT = 500
 
 
 def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
@@ -33,7 +33,7 @@ def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
         select(Notification.id)
         .where(Notification.state == NotificationState.PENDING, Notification.next_attempt_at <= now)
         .order_by(Notification.next_attempt_at)
-        .limit(MAX_DUE_COUNT)
+        .limit(MAX_DUE_NOTIFICATION_COUNT)
     ).all()
 
 
@@ -78,7 +78,10 @@ def _list_absence_dates(notification: Notification) -> Sequence[date]:
         )
         .order_by(Alert.kind == AlertKind.LOW_RATE)
     ).all()
-    return next(filter(None, map(_list_alert_dates, alerts)), [])
+    for alert in alerts:
+        if dates := _list_alert_dates(alert):
+            return dates
+    return []
 
 
 def _list_alert_dates(alert: Alert) -> Sequence[date]:

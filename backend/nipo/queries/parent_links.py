@@ -9,7 +9,7 @@ from nipo.models import ClassGroup, Member, ParentLink, Pupil, User
 from nipo.rules.enums import NotificationChannel
 from nipo.schemas.members import LinkedPupilResponse
 
-SELECT_LINKED_PUPIL = select(
+SELECT_LINKED_PUPILS = select(
     Pupil.id,
     Pupil.first_name,
     Pupil.last_name,
@@ -27,12 +27,12 @@ NOTIFICATION_CHANNEL = case(
 )
 
 
-def list_linked_pupils(
+def fetch_linked_pupils(
     member_ids: Collection[UUID],
 ) -> defaultdict[UUID, list[LinkedPupilResponse]]:
     """Return each member's linked pupils by member id."""
     rows = db.session.execute(
-        SELECT_LINKED_PUPIL.add_columns(ParentLink.parent_member_id)
+        SELECT_LINKED_PUPILS.add_columns(ParentLink.parent_member_id)
         .join(ParentLink, ParentLink.pupil_id == Pupil.id)
         .where(ParentLink.parent_member_id.in_(member_ids))
         .order_by(Pupil.sort_key)

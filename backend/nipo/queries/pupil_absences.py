@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import asdict
 from datetime import date
 from uuid import UUID
 
@@ -13,13 +14,14 @@ from nipo.models import AttendanceDay, AttendanceRecord, Excuse, Member, Pupil, 
 from nipo.queries.entities import get_entity
 from nipo.queries.excuses import covers_lesson
 from nipo.queries.pagination import PagedSelect
+from nipo.queries.parameters import END_DATE, START_DATE
 from nipo.rules.enums import AttendanceStatus, ExcuseState
 from nipo.rules.periods import DateRange
 from nipo.schemas.excuses import ExcuseSummaryResponse
 from nipo.schemas.history import PupilAbsencePage, PupilAbsenceQuery, PupilAbsenceResponse
 
-_IS_ABSENT_OR_LATE = AttendanceRecord.status != AttendanceStatus.PRESENT
-_IS_IN_DATES = AttendanceRecord.date.between(bindparam("first_date"), bindparam("last_date"))
+_IS_NOT_PRESENT = AttendanceRecord.status != AttendanceStatus.PRESENT
+_IS_IN_DATES = AttendanceRecord.date.between(START_DATE, END_DATE)
 _NOTE_PRECEDENCE = (ExcuseState.ACCEPTED, ExcuseState.PENDING, ExcuseState.DECLINED)
 
 _SELECT_ABSENCES = (
@@ -41,7 +43,7 @@ _SELECT_ABSENCES = (
             AttendanceDay.date == AttendanceRecord.date,
         ),
     )
-    .where(AttendanceRecord.pupil_id == bindparam("pupil_id"), _IS_ABSENT_OR_LATE, _IS_IN_DATES)
+    .where(AttendanceRecord.pupil_id == bindparam("pupil_id"), _IS_NOT_PRESENT, _IS_IN_DATES)
 )
 _PAGED_ABSENCES = PagedSelect(
     _SELECT_ABSENCES,
@@ -62,7 +64,7 @@ _SELECT_COVERING_EXCUSES = (
         covers_lesson(AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id),
     )
     .outerjoin(Member, Member.id == Excuse.author_member_id)
-    .where(Excuse.pupil_id == bindparam("pupil_id"), _IS_ABSENT_OR_LATE, _IS_IN_DATES)
+    .where(Excuse.pupil_id == bindparam("pupil_id"), _IS_NOT_PRESENT, _IS_IN_DATES)
     .order_by(Excuse.created_at.desc(), Excuse.id)
 )
 
@@ -71,8 +73,8 @@ def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsenc
     pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
     parameters = {
         "pupil_id": pupil.id,
-        "first_date": query.date or date.min,
-        "last_date": query.date or date.max,
+        "start_date": query.date or date.min,
+        "end_date": query.date or date.max,
     }
     # Whoever reads a pupil reads all their records, but a parent cannot read the slots of their
     # child's former class, and the join would drop those absences.
@@ -93,7 +95,7 @@ def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsenc
 def _fetch_excuses_by_lesson(
     pupil_id: UUID, dates: DateRange
 ) -> defaultdict[tuple[date, UUID], list[ExcuseSummaryResponse]]:
-    parameters = {"pupil_id": pupil_id, "first_date": dates.start_date, "last_date": dates.end_date}
+    parameters = {"pupil_id": pupil_id} | asdict(dates)
     excuses_by_lesson = defaultdict(list)
     for row in db.session.execute(_SELECT_COVERING_EXCUSES, parameters):
         excuse = ExcuseSummaryResponse.model_validate(row)

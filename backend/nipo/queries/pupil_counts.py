@@ -12,7 +12,6 @@ from sqlalchemy import (
     Integer,
     ScalarSelect,
     Uuid,
-    bindparam,
     column,
     func,
     select,
@@ -22,6 +21,7 @@ from sqlalchemy.orm import aliased
 
 from nipo.database.session import db
 from nipo.models import AttendanceDay, Pupil
+from nipo.queries.parameters import END_DATE, PUPIL_IDS, START_DATE
 from nipo.rules.periods import DateRange
 from nipo.rules.pupil_counts import PupilCounts
 
@@ -51,17 +51,17 @@ _WINDOW_COUNTS = (
     func.count().filter(IS_ABSENT_DAY),
 )
 
-_SELECT_PUPILS = (
+_SELECT_GROUPED_DAYS = (
     select(AttendanceDay.pupil_id)
     .where(
-        AttendanceDay.pupil_id.in_(bindparam("pupil_ids", expanding=True)),
-        AttendanceDay.date.between(bindparam("start_date"), bindparam("end_date")),
+        AttendanceDay.pupil_id.in_(PUPIL_IDS),
+        AttendanceDay.date.between(START_DATE, END_DATE),
     )
     .group_by(AttendanceDay.pupil_id)
 )
 # One statement per period is faster than one that filters each aggregate by date.
-_SELECT_TERM_COUNTS = _SELECT_PUPILS.add_columns(*_TERM_COUNTS)
-_SELECT_WINDOW_COUNTS = _SELECT_PUPILS.add_columns(*_WINDOW_COUNTS)
+_SELECT_TERM_COUNTS = _SELECT_GROUPED_DAYS.add_columns(*_TERM_COUNTS)
+_SELECT_WINDOW_COUNTS = _SELECT_GROUPED_DAYS.add_columns(*_WINDOW_COUNTS)
 
 
 def count_pupil_attendance(
@@ -80,7 +80,8 @@ def _fetch_counts(
     statement: Executable, pupil_ids: Collection[UUID], dates: DateRange
 ) -> defaultdict[UUID, list[int]]:
     rows = db.session.execute(statement, {"pupil_ids": list(pupil_ids)} | asdict(dates))
-    zero_counts = [0] * (len(rows.keys()) - 1)
+    aggregate_count = len(rows.keys()) - 1
+    zero_counts = [0] * aggregate_count
     return defaultdict(lambda: zero_counts, {pupil_id: counts for pupil_id, *counts in rows.all()})
 
 

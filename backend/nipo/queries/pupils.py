@@ -5,19 +5,18 @@ from collections.abc import Sequence
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, case, exists, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, case, exists, select, true
 
-from nipo.database.scopes import caller_child, select_caller_school_ids
 from nipo.database.session import db
-from nipo.errors import ForbiddenError
+from nipo.errors import InaccessibleIdError
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, School
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import IS_LATEST_ENROLLMENT
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import PagedSelect
-from nipo.queries.report_scope import SCHOOL_IDS
-from nipo.queries.staff_scope import IS_PUPIL_IN_STAFF_SCOPE
+from nipo.queries.parameters import SCHOOL_IDS
+from nipo.queries.role_scopes import IS_PUPIL_IN_ADMIN_OR_PARENT_SCOPE, IS_PUPIL_IN_STAFF_SCOPE
 from nipo.rules.ages import calculate_age
 from nipo.rules.enums import ExitReason, Gender, RiskLevel, Role
 from nipo.rules.names import build_sort_key
@@ -42,10 +41,6 @@ _FILTER_CONDITIONS: dict[PupilFilter, ColumnElement[bool]] = {
     ),
 }
 
-_IS_PERSONAL_DATA_VISIBLE = or_(
-    Pupil.school_id.in_(select_caller_school_ids(Role.ADMIN)),
-    Pupil.id.in_(select(caller_child.c.id)),
-)
 _LIKE_SPECIAL_CHARACTER = re.compile(r"[/%_]")
 
 _SELECT_PUPILS: Select[*tuple[object, ...]] = (
@@ -63,8 +58,8 @@ _SELECT_PUPILS: Select[*tuple[object, ...]] = (
         Enrollment.end_date.label("withdrawal_date"),
         Enrollment.exit_reason.label("withdrawal_reason"),
         case((IS_PUPIL_IN_STAFF_SCOPE, Pupil.risk)).label("risk"),
-        case((_IS_PERSONAL_DATA_VISIBLE, Pupil.birth_date)).label("birth_date"),
-        case((_IS_PERSONAL_DATA_VISIBLE, Pupil.parent_phone)).label("parent_phone"),
+        case((IS_PUPIL_IN_ADMIN_OR_PARENT_SCOPE, Pupil.birth_date)).label("birth_date"),
+        case((IS_PUPIL_IN_ADMIN_OR_PARENT_SCOPE, Pupil.parent_phone)).label("parent_phone"),
     )
     .select_from(Pupil)
     .join(Enrollment, IS_LATEST_ENROLLMENT)
@@ -76,7 +71,7 @@ _SELECT_PUPIL = _SELECT_PUPILS.where(Pupil.id == bindparam("pupil_id"))
 def get_pupil(caller: Caller, pupil_id: UUID) -> PupilResponse:
     row = db.session.execute(_SELECT_PUPIL, {"pupil_id": pupil_id}).one_or_none()
     if row is None:
-        raise ForbiddenError(f"pupil id={pupil_id} is missing or not accessible")
+        raise InaccessibleIdError(Pupil.__tablename__, pupil_id)
     return _build_responses(caller, [row])[0]
 
 

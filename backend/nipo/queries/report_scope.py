@@ -1,6 +1,6 @@
 """The classes and dates that a report covers.
 
-A report's statement is built once, over the bind parameters of this module.
+A report's statement is built once, over SCHOOL_IDS, START_DATE and END_DATE.
 """
 
 from collections import defaultdict
@@ -10,48 +10,32 @@ from typing import TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import (
-    BindParameter,
-    Date,
     Row,
     Select,
     and_,
-    bindparam,
     or_,
     select,
 )
 
-from nipo.database.scopes import caller_class, select_caller_school_ids
 from nipo.database.session import db
 from nipo.integrations.clock import get_today
-from nipo.models import ClassGroup, Enrollment, School, Term
-from nipo.rules.enums import Period, Role
+from nipo.models import ClassGroup, Enrollment, School
+from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
+from nipo.queries.role_scopes import IS_CLASS_IN_STAFF_SCOPE
+from nipo.queries.terms import fetch_terms_by_school_id
+from nipo.rules.enums import Period
 from nipo.rules.periods import DateRange
 from nipo.rules.report_periods import ReportPeriod, select_report_period
 
 ColumnTypes = TypeVarTuple("ColumnTypes")
 
-SCHOOL_IDS: BindParameter[UUID] = bindparam("school_ids", expanding=True)
-START_DATE = bindparam("start_date", type_=Date())
-END_DATE = bindparam("end_date", type_=Date())
-
-SUPERVISED_SCHOOL_IDS = select_caller_school_ids(Role.ADMIN, Role.OFFICIAL)
 
 # Row policies alone would add a teacher's own children and former lessons to their figures.
-IS_REPORTED_CLASS = and_(
-    ClassGroup.school_id.in_(SCHOOL_IDS),
-    or_(
-        ClassGroup.school_id.in_(SUPERVISED_SCHOOL_IDS),
-        ClassGroup.id.in_(select(caller_class.c.id)),
-    ),
-)
+IS_REPORTED_CLASS = and_(ClassGroup.school_id.in_(SCHOOL_IDS), IS_CLASS_IN_STAFF_SCOPE)
 REPORTED_CLASS_IDS = select(ClassGroup.id).where(IS_REPORTED_CLASS)
 IS_ENROLLED_IN_PERIOD = and_(
     or_(Enrollment.start_date.is_(None), Enrollment.start_date <= END_DATE),
     or_(Enrollment.end_date.is_(None), Enrollment.end_date > START_DATE),
-)
-
-_SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
-    Term.school_id.in_(SCHOOL_IDS)
 )
 
 
@@ -69,10 +53,7 @@ def get_report_periods(
     schools: Collection[School], period: Period, day: date | None
 ) -> dict[UUID, ReportPeriod]:
     """Return each school's period that holds day, which defaults to the school's today."""
-    terms: defaultdict[UUID, list[DateRange]] = defaultdict(list)
-    rows = db.session.execute(_SELECT_TERMS, {"school_ids": [school.id for school in schools]})
-    for school_id, start_date, end_date in rows:
-        terms[school_id].append(DateRange(start_date, end_date))
+    terms = fetch_terms_by_school_id([school.id for school in schools])
 
     periods = {}
     for school in schools:

@@ -5,18 +5,18 @@ from uuid import UUID
 
 from nipo.models import School
 from nipo.queries.caller import Caller
-from nipo.queries.expected_rolls import RollCounts, count_expected_rolls
+from nipo.queries.expected_rolls import RollCoverage, count_expected_rolls
 from nipo.queries.report_scope import group_school_ids_by_dates, list_reported_class_ids
-from nipo.rules.enums import Role
+from nipo.rules.enums import SUPERVISOR_ROLES
 from nipo.rules.periods import DateRange
 
 
 def count_reported_rolls(
     caller: Caller, schools: Collection[School], dates_by_school_id: Mapping[UUID, DateRange]
-) -> dict[UUID, RollCounts]:
-    sees_all = all(caller.has_role(school.id, Role.ADMIN, Role.OFFICIAL) for school in schools)
-    class_ids = None if sees_all else list_reported_class_ids(schools)
-    counts: dict[UUID, RollCounts] = {}
+) -> dict[UUID, RollCoverage]:
+    is_supervisor = all(caller.has_role(school.id, *SUPERVISOR_ROLES) for school in schools)
+    class_ids = None if is_supervisor else list_reported_class_ids(schools)
+    counts: dict[UUID, RollCoverage] = {}
     for dates, school_ids in group_school_ids_by_dates(dates_by_school_id).items():
         group = [school for school in schools if school.id in school_ids]
         counts |= count_expected_rolls(group, dates, class_ids)

@@ -8,9 +8,10 @@ from sqlalchemy import ColumnElement, func, or_, select
 from nipo.database.scopes import caller_slot, caller_substitution
 from nipo.database.session import db
 from nipo.integrations.clock import get_local_now
-from nipo.models import AttendanceRecord, Roll, TimetableSlot
+from nipo.models import Roll, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.class_rosters import get_roll_class
+from nipo.queries.record_counts import IS_ABSENT_OR_LATE
 from nipo.queries.rolls import group_lesson_records
 from nipo.rules.enums import AttendanceStatus, Role
 from nipo.rules.rolls import get_teacher_roll_range
@@ -71,10 +72,7 @@ def _fetch_summaries(*conditions: ColumnElement[bool]) -> list[RollSummaryRespon
         .where(*conditions)
         .order_by(Roll.date, TimetableSlot.start)
     ).all()
-    records = group_lesson_records(
-        [(roll.slot_id, roll.date) for roll in rolls],
-        AttendanceRecord.status.in_([AttendanceStatus.ABSENT, AttendanceStatus.LATE]),
-    )
+    records = group_lesson_records([(roll.slot_id, roll.date) for roll in rolls], IS_ABSENT_OR_LATE)
     summaries = []
     for roll in rolls:
         summary = RollSummaryResponse(**roll._asdict(), absent_pupil_ids=[], late_pupil_ids=[])

@@ -1,20 +1,20 @@
-"""The figures of several schools, side by side."""
+"""One summary of attendance, risk and roll coverage for each of the caller's schools."""
 
 from sqlalchemy import func, select
 
 from nipo.models import Pupil
 from nipo.queries.caller import Caller
+from nipo.queries.class_day_sums import SUMS_BY_SCHOOL, sum_class_days
+from nipo.queries.parameters import SCHOOL_IDS
 from nipo.queries.pupils import IS_AT_RISK
 from nipo.queries.report_scope import (
-    SCHOOL_IDS,
     fetch_report_rows,
     get_lowest_gap_threshold,
     get_period_dates,
     get_report_periods,
 )
 from nipo.queries.roll_coverage import count_reported_rolls
-from nipo.queries.roll_sums import SUMS_BY_SCHOOL, sum_roll_counts
-from nipo.rules.enums import RiskLevel, Role
+from nipo.rules.enums import SUPERVISOR_ROLES, RiskLevel
 from nipo.rules.gender_counts import GenderCounts, sum_gender_counts
 from nipo.rules.rates import calculate_percentage
 from nipo.rules.report_periods import merge_report_periods
@@ -38,18 +38,18 @@ _SELECT_PUPIL_COUNTS = (
 
 
 def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPage:
-    schools = caller.require_schools(query.school_id, Role.ADMIN, Role.OFFICIAL)
+    schools = caller.require_schools(query.school_id, *SUPERVISOR_ROLES)
     periods = get_report_periods(schools, query.period, query.date)
     dates = get_period_dates(periods)
-    gender_counts = sum_roll_counts(SUMS_BY_SCHOOL, dates)
-    roll_counts = count_reported_rolls(caller, schools, dates)
+    gender_counts = sum_class_days(SUMS_BY_SCHOOL, dates)
+    roll_coverages = count_reported_rolls(caller, schools, dates)
     pupil_counts = {
         school_id: counts for school_id, *counts in fetch_report_rows(_SELECT_PUPIL_COUNTS, dates)
     }
 
     items = []
     for school in schools:
-        rolls = roll_counts[school.id]
+        coverage = roll_coverages[school.id]
         pupil_count, at_risk_count, high_risk_count = pupil_counts.get(school.id, (0, 0, 0))
         items.append(
             SchoolSummaryResponse.from_counts(
@@ -61,9 +61,9 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
                 pupil_count=pupil_count,
                 at_risk_count=at_risk_count,
                 high_risk_count=high_risk_count,
-                taken_roll_count=rolls.taken_count,
-                expected_roll_count=rolls.expected_count,
-                taken_roll_rate=calculate_percentage(rolls.taken_count, rolls.expected_count),
+                taken_roll_count=coverage.taken_count,
+                expected_roll_count=coverage.expected_count,
+                taken_roll_rate=calculate_percentage(coverage.taken_count, coverage.expected_count),
             )
         )
 

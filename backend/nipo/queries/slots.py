@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
 
-from nipo.database.scopes import SubtractDays
 from nipo.database.session import db
-from nipo.errors import ForbiddenError
+from nipo.database.sql_functions import SubtractDays
+from nipo.errors import InaccessibleIdError
 from nipo.models import ClassGroup, Member, School, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
@@ -35,14 +35,14 @@ SELECT_SLOTS = (
 def get_slot(slot_id: UUID) -> TimetableSlotResponse:
     row = db.session.execute(SELECT_SLOTS.where(TimetableSlot.id == slot_id)).one_or_none()
     if row is None:
-        raise ForbiddenError(f"slot_id={slot_id} is missing or not accessible")
+        raise InaccessibleIdError(TimetableSlot.__tablename__, slot_id)
     return TimetableSlotResponse.model_validate(row)
 
 
 def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
     is_listed: ColumnElement[bool] = TimetableSlot.valid_until.is_(None)
     if query.include_recently_ended:
-        is_listed |= is_recent(TimetableSlot.valid_until, TimetableSlot.school_id)
+        is_listed |= is_recent_or_future(TimetableSlot.valid_until, TimetableSlot.school_id)
     statement = SELECT_SLOTS.where(
         caller.build_school_filter(TimetableSlot.school_id, query.school_id, *Role), is_listed
     )
@@ -96,7 +96,7 @@ def overlaps_slot(slot: TimetableSlot) -> ColumnElement[bool]:
     )
 
 
-def is_recent(
+def is_recent_or_future(
     day: SQLColumnExpression[date | None], school_id: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Match the dates for which a teacher can still submit a roll, and later ones."""

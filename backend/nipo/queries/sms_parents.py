@@ -9,7 +9,7 @@ from nipo.database.session import db
 from nipo.models import ClassGroup, Member, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
-from nipo.queries.parent_links import SELECT_LINKED_PUPIL, list_linked_pupils
+from nipo.queries.parent_links import SELECT_LINKED_PUPILS, fetch_linked_pupils
 from nipo.queries.unreachable_pupils import IS_LINKABLE, build_unreachable_filter
 from nipo.rules.enums import Role
 from nipo.schemas.members import LinkedPupilResponse
@@ -39,7 +39,7 @@ def list_phone_groups(scope: SmsParentScope) -> list[PhoneGroup]:
         condition &= Pupil.id == get_entity(Pupil, scope.pupil_id, school_id=scope.school_id).id
 
     groups: dict[str | None, PhoneGroup] = {}
-    statement = SELECT_LINKED_PUPIL.where(condition).order_by(Pupil.sort_key)
+    statement = SELECT_LINKED_PUPILS.where(condition).order_by(Pupil.sort_key)
     with bypass_row_policies():
         for row in db.session.execute(statement):
             group = groups.setdefault(row.parent_phone, PhoneGroup(row.parent_phone))
@@ -59,7 +59,7 @@ def list_phone_groups(scope: SmsParentScope) -> list[PhoneGroup]:
 def preview_sms_parents(caller: Caller, scope: SmsParentScope) -> SmsParentPreviewResponse:
     caller.require_role(scope.school_id, Role.ADMIN)
     groups = list_phone_groups(scope)
-    linked_pupils = list_linked_pupils([group.parent.id for group in groups if group.parent])
+    linked_pupils = fetch_linked_pupils([group.parent.id for group in groups if group.parent])
     return SmsParentPreviewResponse(
         pupil_count=sum(len(group.pupils) for group in groups),
         shared_phones=[

@@ -8,7 +8,7 @@ from nipo.models import Member, Substitution, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
-from nipo.queries.slots import SELECT_SLOTS, is_recent
+from nipo.queries.slots import SELECT_SLOTS, is_recent_or_future
 from nipo.rules.enums import STAFF_ROLES
 from nipo.schemas.slots import TimetableSlotResponse
 from nipo.schemas.substitutions import SubstitutionPage, SubstitutionQuery, SubstitutionResponse
@@ -40,7 +40,7 @@ def list_substitutions(caller: Caller, query: SubstitutionQuery) -> Substitution
             (Substitution.teacher_member_id == member_id) | Substitution.slot_id.in_(own_slot_ids)
         )
     if query.recent:
-        statement = statement.where(is_recent(Substitution.date, Substitution.school_id))
+        statement = statement.where(is_recent_or_future(Substitution.date, Substitution.school_id))
 
     rows, next_cursor = fetch_page(statement, query, [Substitution.date, Substitution.slot_id])
     return SubstitutionPage(items=_build_responses(rows), next_cursor=next_cursor)

@@ -1,16 +1,25 @@
+from collections import defaultdict
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.models import Term
+from nipo.queries.parameters import SCHOOL_IDS
 from nipo.rules.periods import DateRange
+
+_SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
+    Term.school_id.in_(SCHOOL_IDS)
+)
+
+
+def fetch_terms_by_school_id(school_ids: Sequence[UUID]) -> defaultdict[UUID, list[DateRange]]:
+    terms = defaultdict(list)
+    for school_id, *dates in db.session.execute(_SELECT_TERMS, {"school_ids": school_ids}):
+        terms[school_id].append(DateRange(*dates))
+    return terms
 
 
 def list_term_ranges(school_id: UUID) -> list[DateRange]:
-    rows = db.session.execute(
-        select(Term.start_date, Term.end_date)
-        .where(Term.school_id == school_id)
-        .order_by(Term.start_date)
-    )
-    return [DateRange(start_date, end_date) for start_date, end_date in rows]
+    return fetch_terms_by_school_id([school_id])[school_id]

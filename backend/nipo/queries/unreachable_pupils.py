@@ -11,7 +11,7 @@ from nipo.models import ClassGroup, Member, ParentLink, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
-from nipo.queries.parent_links import NOTIFICATION_CHANNEL, SELECT_LINKED_PUPIL
+from nipo.queries.parent_links import NOTIFICATION_CHANNEL, SELECT_LINKED_PUPILS
 from nipo.rules.enums import Role
 from nipo.schemas.sms_parents import (
     UnreachablePupilPage,
@@ -64,7 +64,7 @@ def list_unreachable_pupils(caller: Caller, query: UnreachablePupilQuery) -> Unr
         caller.require_role(class_group.school_id, Role.ADMIN)
         condition &= Pupil.class_id == class_group.id
 
-    statement = SELECT_LINKED_PUPIL.add_columns(_REASON.label("reason")).where(condition)
+    statement = SELECT_LINKED_PUPILS.add_columns(_REASON.label("reason")).where(condition)
     with bypass_row_policies():
         rows, next_cursor = fetch_page(statement, query, [Pupil.sort_key, Pupil.id])
         total_count, linkable_count = db.session.execute(

@@ -1,4 +1,4 @@
-"""The one-word summary of a pupil's attendance on a date."""
+"""The status of a pupil's day, derived from its record counts."""
 
 from enum import StrEnum, auto
 

@@ -10,7 +10,9 @@ class Role(StrEnum):
     PARENT = auto()
 
 
-STAFF_ROLES = (Role.ADMIN, Role.OFFICIAL, Role.TEACHER)
+# The roles that read every class of their school.
+SUPERVISOR_ROLES = (Role.ADMIN, Role.OFFICIAL)
+STAFF_ROLES = (*SUPERVISOR_ROLES, Role.TEACHER)
 
 
 class Language(StrEnum):

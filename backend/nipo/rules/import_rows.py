@@ -39,7 +39,7 @@ class ImportErrorCode(StrEnum):
 
 @dataclass(frozen=True)
 class ParsingContext:
-    """What is decided once for a whole file."""
+    """The parsing parameters that every row of a file shares."""
 
     country: str
     today: date

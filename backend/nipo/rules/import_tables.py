@@ -47,7 +47,7 @@ class PupilList:
     rows: list[ParsedRow]
 
 
-def find_pupil_table(sheets: Iterable[Sheet]) -> PupilTable:
+def extract_pupil_table(sheets: Iterable[Sheet]) -> PupilTable:
     """Return the rows under the first header that names every required field."""
     fewest_missing_fields = REQUIRED_FIELDS
     for sheet in sheets:

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+ONE_DAY = timedelta(days=1)
 # The maximum age of a roll that a teacher submits without approval, and of a substitution
 # that still gives access to its class.
 TEACHER_ROLL_MAX_AGE_DAYS = 7

@@ -1,13 +1,17 @@
-"""The week, month or term that a report covers, and its neighbours."""
+"""The week, month or term that a report covers, and the adjacent periods."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 
 from nipo.rules.enums import Period
-from nipo.rules.periods import DateRange, get_month_range, get_week_range, select_current_term
-
-_ONE_DAY = timedelta(days=1)
+from nipo.rules.periods import (
+    ONE_DAY,
+    DateRange,
+    get_month_range,
+    get_week_range,
+    select_current_term,
+)
 
 
 @dataclass(frozen=True)
@@ -30,17 +34,17 @@ def select_report_period(
         next_date = min((term.start_date for term in terms if term > dates), default=date.max)
     else:
         dates = get_week_range(day) if period is Period.WEEK else get_month_range(day)
-        next_date = dates.end_date + _ONE_DAY
+        next_date = dates.end_date + ONE_DAY
     has_previous = min(terms).start_date < dates.start_date
     return ReportPeriod(
         dates,
-        previous_date=dates.start_date - _ONE_DAY if has_previous else None,
+        previous_date=dates.start_date - ONE_DAY if has_previous else None,
         next_date=next_date if next_date <= today else None,
     )
 
 
 def merge_report_periods(periods: Collection[ReportPeriod]) -> ReportPeriod:
-    """Return the span of several schools' periods, with neighbours that move every school."""
+    """Return the span of periods, with the earliest previous_date and the latest next_date."""
     previous_dates = [period.previous_date for period in periods if period.previous_date]
     next_dates = [period.next_date for period in periods if period.next_date]
     return ReportPeriod(
@@ -55,5 +59,5 @@ def merge_report_periods(periods: Collection[ReportPeriod]) -> ReportPeriod:
 
 def extend_term_over_holidays(term: ReportPeriod, today: date) -> DateRange:
     """Return the term's dates and those that follow it, up to the next term or to today."""
-    end_date = term.next_date - _ONE_DAY if term.next_date else max(term.dates.end_date, today)
+    end_date = term.next_date - ONE_DAY if term.next_date else max(term.dates.end_date, today)
     return DateRange(term.dates.start_date, end_date)

@@ -3,13 +3,14 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select, update
+from sqlalchemy import exists, func, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, Pupil, School
+from nipo.queries.parameters import PUPIL_IDS
 from nipo.queries.pupil_counts import CountedPeriods, count_attendance_in_periods
 from nipo.queries.terms import list_term_ranges
 from nipo.rules.alerts import AlertThresholds, count_unexcused_absences, meets_alert_condition
@@ -23,16 +24,14 @@ from nipo.services.pupil_figures import (
     store_pupil_figures,
 )
 
-_PUPIL_IDS = bindparam("pupil_ids", expanding=True, type_=Pupil.id.type)
-
 _SELECT_UNRESOLVED_COUNTS = (
     select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
-    .where(Alert.pupil_id.in_(_PUPIL_IDS))
+    .where(Alert.pupil_id.in_(PUPIL_IDS))
     .group_by(Alert.pupil_id, Alert.kind)
 )
-_SELECT_ENROLLED_PUPIL_IDS = select(Pupil.id).where(Pupil.id.in_(_PUPIL_IDS), ~Pupil.withdrawn)
+_SELECT_ENROLLED_PUPIL_IDS = select(Pupil.id).where(Pupil.id.in_(PUPIL_IDS), ~Pupil.withdrawn)
 _SELECT_UNHANDLED_ALERTS = select(Alert).where(
-    Alert.pupil_id.in_(_PUPIL_IDS),
+    Alert.pupil_id.in_(PUPIL_IDS),
     Alert.state == AlertState.OPEN,
     ~exists().where(AlertNote.alert_id == Alert.id),
 )

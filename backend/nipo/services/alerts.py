@@ -3,14 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-
 from nipo.database.session import db
-from nipo.errors import ConflictError, ForbiddenError
+from nipo.errors import ConflictError
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Alert, AlertNote, Member
 from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entities
 from nipo.rules.enums import AlertState, ResolutionReason, Role
 from nipo.rules.follow_up import select_next_follow_up_date
 from nipo.schemas.alerts import AlertBatchUpdate, AlertUpdate
@@ -26,11 +25,7 @@ def update_alert(caller: Caller, alert_id: UUID, request: AlertUpdate) -> None:
 
 def update_alerts(caller: Caller, request: AlertBatchUpdate) -> None:
     admin = authorize_write(caller, request.school_id, Role.ADMIN)
-    alerts = db.session.scalars(
-        select(Alert).where(Alert.school_id == request.school_id, Alert.id.in_(request.alert_ids))
-    ).all()
-    if len(alerts) < len(set(request.alert_ids)):
-        raise ForbiddenError("an id in alert_ids is missing or not accessible")
+    alerts = get_entities(Alert, request.alert_ids, school_id=request.school_id)
     _apply_update(admin, alerts, request)
 
 
@@ -77,7 +72,7 @@ def _add_note(admin: Member, alert: Alert, request: AlertUpdate) -> None:
 
 def _acknowledge_alert(alert: Alert) -> None:
     if alert.state == AlertState.RESOLVED:
-        raise ConflictError("alert_resolved", f"alert id={alert.id} is already resolved")
+        raise ConflictError("alert_resolved", f"alert_id={alert.id} is already resolved")
     if alert.state == AlertState.OPEN:
         alert.state = AlertState.ACKNOWLEDGED
         alert.acknowledged_at = get_now()

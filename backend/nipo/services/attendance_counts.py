@@ -6,29 +6,33 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Engine, Insert, and_, bindparam, func, select, tuple_, update
+from sqlalchemy import Engine, Insert, bindparam, func, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db
 from nipo.models import AttendanceDay, AttendanceRecord, Pupil, Roll
-from nipo.rules.enums import AttendanceStatus, Gender
+from nipo.queries.parameters import END_DATE, PUPIL_IDS, START_DATE
+from nipo.queries.record_counts import (
+    ABSENT_COUNT,
+    IS_ABSENT,
+    LATE_COUNT,
+    RECORD_COUNT,
+    UNEXCUSED_COUNT,
+)
+from nipo.rules.enums import Gender
 from nipo.rules.periods import DateRange
 from nipo.services.class_days import recount_class_days
 
-_IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
 _DAY_COUNTS = {
-    "record_count": func.count(),
-    "absent_count": func.count().filter(_IS_ABSENT),
-    "unexcused_count": func.count().filter(and_(_IS_ABSENT, ~AttendanceRecord.excused)),
-    "late_count": func.count().filter(AttendanceRecord.status == AttendanceStatus.LATE),
+    count.name: count for count in (RECORD_COUNT, ABSENT_COUNT, UNEXCUSED_COUNT, LATE_COUNT)
 }
 
 _IS_GIRL = Pupil.gender == Gender.FEMALE
 _ROLL_COUNTS = {
     Roll.girls_record_count: func.count().filter(_IS_GIRL),
-    Roll.girls_absent_count: func.count().filter(_IS_GIRL, _IS_ABSENT),
+    Roll.girls_absent_count: func.count().filter(_IS_GIRL, IS_ABSENT),
     Roll.boys_record_count: func.count().filter(~_IS_GIRL),
-    Roll.boys_absent_count: func.count().filter(~_IS_GIRL, _IS_ABSENT),
+    Roll.boys_absent_count: func.count().filter(~_IS_GIRL, IS_ABSENT),
 }
 _SELECT_ROLL_COUNTS = (
     select(*_ROLL_COUNTS.values())
@@ -67,8 +71,8 @@ def _build_day_upsert(_engine: Engine) -> Insert:
     day_counts = (
         select(*day_key, *_DAY_COUNTS.values())
         .where(
-            AttendanceRecord.pupil_id.in_(bindparam("pupil_ids", expanding=True)),
-            AttendanceRecord.date.between(bindparam("start_date"), bindparam("end_date")),
+            AttendanceRecord.pupil_id.in_(PUPIL_IDS),
+            AttendanceRecord.date.between(START_DATE, END_DATE),
         )
         .group_by(*day_key)
     )

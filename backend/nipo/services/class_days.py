@@ -9,7 +9,7 @@ from sqlalchemy import Engine, Insert, and_, bindparam, distinct, func, select
 
 from nipo.database.session import build_upsert, db
 from nipo.models import AttendanceRecord, ClassDay, Roll
-from nipo.rules.enums import AttendanceStatus
+from nipo.queries.record_counts import IS_ABSENT
 
 
 def recount_class_days(school_id: UUID, keys: Collection[tuple[UUID, date]]) -> None:
@@ -33,7 +33,7 @@ def _build_class_day_upsert(_engine: Engine) -> Insert:
     absent_pupil_count = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
         AttendanceRecord.slot_id.in_(select(Roll.slot_id).where(is_roll_of_day)),
         AttendanceRecord.date == bindparam("roll_date"),
-        AttendanceRecord.status == AttendanceStatus.ABSENT,
+        IS_ABSENT,
     )
     counts = {
         "roll_count": func.count(),

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import lock_school
-from nipo.errors import ForbiddenError, InvalidInputError
+from nipo.errors import InaccessibleIdError, InvalidInputError
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import DeletionRequest, Member
@@ -23,9 +23,9 @@ def create_deletion_request(caller: Caller, request: DeletionRequestCreate) -> D
     """Bypasses row policies because they hide a revoked member from their own user."""
     member = get_entity(Member, request.member_id)
     if member.user_id != caller.user.id and not caller.has_role(member.school_id, Role.ADMIN):
-        raise ForbiddenError(f"member id={member.id} is missing or not accessible")
+        raise InaccessibleIdError(Member.__tablename__, member.id)
 
-    deletion_request = _open_request(member)
+    deletion_request = _open_deletion_request(member)
     if request.successor_member_id is not None:
         caller.require_role(member.school_id, Role.ADMIN)
         _appoint_successor(member, request.successor_member_id)
@@ -37,7 +37,7 @@ def request_account_deletion(caller: Caller) -> None:
     # Concurrent transactions lock the schools in the same order, so they cannot deadlock.
     statement = select(Member).filter_by(user_id=caller.user.id).order_by(Member.school_id)
     for member in db.session.scalars(statement).all():
-        _open_request(member)
+        _open_deletion_request(member)
     delete_user_without_members(caller.user.id)
 
 
@@ -49,7 +49,7 @@ def finish_deletion_request(caller: Caller, request_id: UUID) -> DeletionRequest
     return deletion_request
 
 
-def _open_request(member: Member) -> DeletionRequest:
+def _open_deletion_request(member: Member) -> DeletionRequest:
     """End the member's access. Return their request, which is the existing one on a retry."""
     lock_school(member.school_id)
     db.session.refresh(member)

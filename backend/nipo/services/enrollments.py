@@ -3,7 +3,7 @@
 A pupil's enrollments never overlap, and their start dates strictly increase.
 """
 
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -13,6 +13,7 @@ from nipo.errors import ConflictError, InvalidInputError
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll
 from nipo.queries.enrollments import find_previous_enrollment
 from nipo.rules.enums import ExitReason
+from nipo.rules.periods import ONE_DAY
 
 
 def require_active_class(class_group: ClassGroup) -> None:
@@ -93,7 +94,7 @@ def correct_start_date(enrollment: Enrollment, start_date: date | None, today: d
 
     previous = find_previous_enrollment(enrollment)
     if previous:
-        min_date = (previous.start_date or date.min) + timedelta(days=1)
+        min_date = (previous.start_date or date.min) + ONE_DAY
         if previous.exit_reason and previous.end_date:
             min_date = max(min_date, previous.end_date)
         _validate_change_date(start_date or date.min, min_date, today, field=field)

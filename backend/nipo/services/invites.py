@@ -39,7 +39,7 @@ def create_invite(caller: Caller, request: InviteCreate) -> Invite:
 def revoke_invite(caller: Caller, invite_id: UUID) -> None:
     invite, _ = load_for_write(caller, Invite, invite_id, Role.ADMIN)
     if invite.used_at is not None:
-        raise ConflictError("invite_used", f"invite id={invite_id} has been redeemed")
+        raise ConflictError("invite_used", f"invite_id={invite_id} has been redeemed")
     db.session.delete(invite)
     publish_change(invite.school_id, Topic.MEMBERS, roles=[Role.ADMIN])
 
@@ -94,9 +94,9 @@ def _extend_membership(member: Member, bound_member: Member | None) -> None:
     if bound_member is not None and not is_parent:
         # Merging two teachers could give one of them overlapping slots.
         code = "already_member" if member.active else "membership_revoked"
-        raise ConflictError(code, f"the user is member id={member.id}", field="code")
+        raise ConflictError(code, f"the user has member_id={member.id}", field="code")
     if bound_member is None and member.active:
-        raise ConflictError("already_member", f"the user is member id={member.id}", field="code")
+        raise ConflictError("already_member", f"the user has member_id={member.id}", field="code")
 
     if is_parent and not member.active:
         # The invite grants only its own pupils, not those linked before the revocation.

@@ -9,7 +9,7 @@ from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import DeletionRequest, Invite, Member
 from nipo.queries.caller import Caller
 from nipo.queries.members import IS_ACTING_ADMIN
-from nipo.rules.enums import Role
+from nipo.rules.enums import SUPERVISOR_ROLES, Role
 from nipo.rules.phones import validate_optional_phone
 from nipo.schemas.members import MemberCreate, MemberUpdate, ParentLinksUpdate
 from nipo.services.authorization import authorize_write, load_for_write
@@ -89,7 +89,7 @@ def deactivate_member(member: Member) -> None:
 
 def require_no_deletion_request(member: Member) -> None:
     if db.session.scalar(select(exists().where(DeletionRequest.member_id == member.id))):
-        raise ConflictError("deletion_requested", f"member id={member.id} has a deletion request")
+        raise ConflictError("deletion_requested", f"member_id={member.id} has a deletion request")
 
 
 def _publish_member_change(member: Member) -> None:
@@ -103,7 +103,7 @@ def _revoke_member(member: Member) -> None:
         db.session.execute(
             delete(Invite).where(
                 Invite.school_id == member.school_id,
-                Invite.role.in_([Role.ADMIN, Role.OFFICIAL]),
+                Invite.role.in_(SUPERVISOR_ROLES),
                 Invite.used_at.is_(None),
             )
         )
@@ -115,5 +115,5 @@ def _require_another_admin(admin: Member) -> None:
         Member.school_id == admin.school_id, Member.id != admin.id, IS_ACTING_ADMIN
     )
     if not db.session.scalar(select(has_another_admin)):
-        message = f"member id={admin.id} is the school's last active admin with an account"
+        message = f"member_id={admin.id} is the school's last active admin with an account"
         raise ConflictError("last_admin", message, field="active")

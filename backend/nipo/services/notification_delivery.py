@@ -120,7 +120,7 @@ def _record_failure(notification: Notification) -> None:
 
 @_open_system_transaction()
 def _record_success(notification: Notification) -> None:
-    # Also overrides a cancellation that came during the send: the message has gone out.
+    # Also overrides a cancellation that came during the send: the message has been sent.
     db.session.execute(
         update(Notification)
         .where(Notification.id == notification.id)

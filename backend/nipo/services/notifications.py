@@ -19,13 +19,14 @@ from nipo.models import (
     Notification,
     ParentLink,
 )
+from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import NotificationState, NotSentReason, Role
 
 # An admin's row has no pupil_id.
 _SELECT_RECIPIENTS: CompoundSelect[UUID, UUID | None, UUID | None] = union_all(
     select(Member.id, Member.user_id, ParentLink.pupil_id)
     .join(ParentLink, ParentLink.parent_member_id == Member.id)
-    .where(ParentLink.pupil_id.in_(bindparam("pupil_ids", expanding=True)), Member.active),
+    .where(ParentLink.pupil_id.in_(PUPIL_IDS), Member.active),
     select(Member.id, Member.user_id, null()).where(
         Member.school_id == bindparam("school_id"),
         Member.role == Role.ADMIN,
@@ -35,38 +36,35 @@ _SELECT_RECIPIENTS: CompoundSelect[UUID, UUID | None, UUID | None] = union_all(
 )
 
 
+@bypass_row_policies()
 def create_notifications(school_id: UUID, alerts: Collection[Alert]) -> None:
     """Add one message per pupil and recipient for alerts, which are inserted already."""
-    if not alerts:
+    recipient_ids = _map_pupils_to_recipients(school_id, {alert.pupil_id for alert in alerts})
+    notification_ids = {
+        (pupil_id, member_id): uuid4()
+        for pupil_id, member_ids in recipient_ids.items()
+        for member_id in member_ids
+    }
+    if not notification_ids:
         return
-    with bypass_row_policies():
-        recipient_ids = _map_pupils_to_recipients(school_id, {alert.pupil_id for alert in alerts})
-        notification_ids = {
-            (pupil_id, member_id): uuid4()
-            for pupil_id, member_ids in recipient_ids.items()
-            for member_id in member_ids
-        }
-        if not notification_ids:
-            return
-        _insert_notifications(school_id, notification_ids)
-        db.session.execute(
-            insert(AlertNotification),
-            [
-                {
-                    "school_id": school_id,
-                    "alert_id": alert.id,
-                    "notification_id": notification_ids[alert.pupil_id, member_id],
-                }
-                for alert in alerts
-                for member_id in recipient_ids[alert.pupil_id]
-            ],
-        )
+    _insert_notifications(school_id, notification_ids)
+    db.session.execute(
+        insert(AlertNotification),
+        [
+            {
+                "school_id": school_id,
+                "alert_id": alert.id,
+                "notification_id": notification_ids[alert.pupil_id, member_id],
+            }
+            for alert in alerts
+            for member_id in recipient_ids[alert.pupil_id]
+        ],
+    )
 
 
+@bypass_row_policies()
 def cancel_notifications(alert_ids: Collection[UUID]) -> None:
     """Cancel the alerts' unsent messages, except those shared with another unresolved alert."""
-    if not alert_ids:
-        return
     notification_ids = select(AlertNotification.notification_id).where(
         AlertNotification.alert_id.in_(alert_ids)
     )
@@ -76,17 +74,16 @@ def cancel_notifications(alert_ids: Collection[UUID]) -> None:
         Alert.id.not_in(alert_ids),
         IS_UNRESOLVED_ALERT,
     )
-    with bypass_row_policies():
-        db.session.execute(
-            update(Notification)
-            .where(
-                Notification.id.in_(notification_ids),
-                Notification.state == NotificationState.PENDING,
-                ~has_other_alert,
-            )
-            .values(state=NotificationState.CANCELLED),
-            execution_options={"synchronize_session": False},
+    db.session.execute(
+        update(Notification)
+        .where(
+            Notification.id.in_(notification_ids),
+            Notification.state == NotificationState.PENDING,
+            ~has_other_alert,
         )
+        .values(state=NotificationState.CANCELLED),
+        execution_options={"synchronize_session": False},
+    )
 
 
 def _map_pupils_to_recipients(school_id: UUID, pupil_ids: set[UUID]) -> dict[UUID, list[UUID]]:
@@ -94,12 +91,13 @@ def _map_pupils_to_recipients(school_id: UUID, pupil_ids: set[UUID]) -> dict[UUI
     rows = db.session.execute(
         _SELECT_RECIPIENTS, {"school_id": school_id, "pupil_ids": list(pupil_ids)}
     )
-    member_ids: defaultdict[UUID | None, dict[UUID, UUID]] = defaultdict(dict)
+    # Keyed by user id, so that a parent replaces an admin with the same account.
+    admin_ids: dict[UUID, UUID] = {}
+    parent_ids: defaultdict[UUID, dict[UUID, UUID]] = defaultdict(dict)
     for member_id, user_id, pupil_id in rows:
-        member_ids[pupil_id][user_id or member_id] = member_id
-    return {
-        pupil_id: list((member_ids[None] | member_ids[pupil_id]).values()) for pupil_id in pupil_ids
-    }
+        member_ids = admin_ids if pupil_id is None else parent_ids[pupil_id]
+        member_ids[user_id or member_id] = member_id
+    return {pupil_id: list((admin_ids | parent_ids[pupil_id]).values()) for pupil_id in pupil_ids}
 
 
 def _insert_notifications(school_id: UUID, notification_ids: dict[tuple[UUID, UUID], UUID]) -> None:

@@ -18,7 +18,7 @@ def list_linked_pupil_ids(member: Member) -> set[UUID]:
 
 def replace_parent_links(member: Member, pupil_ids: Collection[UUID]) -> None:
     if member.role != Role.PARENT:
-        message = f"member id={member.id} has role={member.role}; only a parent has linked pupils"
+        message = f"member_id={member.id} has role={member.role}; only a parent has linked pupils"
         raise InvalidInputError("member_not_parent", message, field="pupil_ids")
 
     previous_ids = list_linked_pupil_ids(member)

@@ -22,6 +22,7 @@ def promote_class(caller: Caller, class_id: UUID, request: PromotionCreate) -> N
     """Move or withdraw each of the class's pupils from today, and archive the class."""
     class_group, admin = load_for_write(caller, ClassGroup, class_id, Role.ADMIN)
     school = admin.school
+    # Archiving first makes the class itself an invalid target.
     archive_class(school, class_group)
     for target_class_id in {move.class_id for move in request.moves}:
         require_active_class(get_entity(ClassGroup, target_class_id, school_id=school.id))

@@ -10,9 +10,10 @@ from nipo.database.session import db
 from nipo.database.transactions import lock_school
 from nipo.integrations.clock import get_today
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, School
+from nipo.queries.parameters import PUPIL_IDS
 from nipo.queries.pupil_counts import count_pupil_attendance, select_consecutive_absent_day_count
 from nipo.queries.terms import list_term_ranges
-from nipo.rules.periods import DateRange, get_window_range, select_current_term
+from nipo.rules.periods import get_window_range, select_current_term
 from nipo.rules.pupil_counts import PupilCounts
 from nipo.rules.risk import calculate_risk
 
@@ -20,7 +21,7 @@ _SELECT_PUPIL_STATES = select(
     Pupil.id,
     exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
     select_consecutive_absent_day_count(),
-).where(Pupil.id.in_(bindparam("pupil_ids", expanding=True)))
+).where(Pupil.id.in_(PUPIL_IDS))
 # "core_only" skips the ORM's processing of each row, which takes longer than the update.
 _UPDATE_FIGURES = (
     update(Pupil)
@@ -34,23 +35,22 @@ def count_current_attendance(
     school: School, pupil_ids: Collection[UUID]
 ) -> dict[UUID, PupilCounts]:
     """Return each pupil's counts over the current term and today's alert window."""
-    term = DateRange(school.term_start, school.term_end)
     window = get_window_range(get_today(school.timezone), school.alert_window_days)
-    return count_pupil_attendance(pupil_ids, term, window)
+    return count_pupil_attendance(pupil_ids, school.term_dates, window)
 
 
 @bypass_row_policies()
 def store_pupil_figures(counts_by_pupil_id: dict[UUID, PupilCounts]) -> None:
     pupil_states = db.session.execute(_SELECT_PUPIL_STATES, {"pupil_ids": list(counts_by_pupil_id)})
     figures = []
-    for pupil_id, has_open_alert, consecutive_absent_day_count in pupil_states:
+    for pupil_id, has_unresolved_alert, consecutive_absent_day_count in pupil_states:
         counts = counts_by_pupil_id[pupil_id]
         rate = counts.term_rate
         figures.append(
             {
                 "pupil_id": pupil_id,
                 "attendance_rate": rate,
-                "risk": calculate_risk(rate, has_open_alert=has_open_alert),
+                "risk": calculate_risk(rate, has_unresolved_alert=has_unresolved_alert),
                 "term_record_count": counts.term_record_count,
                 "term_absent_count": counts.term_absent_count,
                 "window_record_count": counts.window_record_count,

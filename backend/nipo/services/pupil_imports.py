@@ -14,7 +14,7 @@ from nipo.models import ClassGroup, Enrollment, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.rules.enums import Role
-from nipo.rules.import_tables import PupilList, find_pupil_table, parse_pupil_table
+from nipo.rules.import_tables import PupilList, extract_pupil_table, parse_pupil_table
 from nipo.rules.names import build_sort_key
 from nipo.schemas.pupil_imports import (
     ImportRowResponse,
@@ -29,7 +29,7 @@ from nipo.services.enrollments import get_default_start_date, require_active_cla
 def read_pupil_list(caller: Caller, request: PupilImportCreate) -> PupilList:
     class_group = get_entity(ClassGroup, request.class_id)
     school = caller.require_role(class_group.school_id, Role.ADMIN).school
-    table = find_pupil_table(read_sheets(request.file.read()))
+    table = extract_pupil_table(read_sheets(request.file.read()))
     return parse_pupil_table(table, school.country, get_today(school.timezone), request.date_order)
 
 

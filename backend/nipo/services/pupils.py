@@ -10,7 +10,6 @@ from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import (
     AttendanceRecord,
     ClassGroup,
-    DeletionRequest,
     Member,
     ParentLink,
     Pupil,
@@ -164,5 +163,4 @@ def _delete_exclusive_parents(pupil_id: UUID) -> None:
             Member.id.in_(parent_ids), Member.user_id.is_(None), ~has_other_child
         )
     ).all()
-    db.session.execute(delete(DeletionRequest).where(DeletionRequest.member_id.in_(member_ids)))
     db.session.execute(delete(Member).where(Member.id.in_(member_ids)))

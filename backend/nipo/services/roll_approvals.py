@@ -6,19 +6,23 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from nipo.database.session import db
-from nipo.errors import ConflictError, ForbiddenError
+from nipo.errors import ConflictError
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollChange, RollSubmission, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import get_entities, get_entity
 from nipo.queries.lessons import load_lesson
 from nipo.queries.roll_submissions import ARRIVAL_ORDER
 from nipo.rules.enums import Role, SubmissionOutcome
 from nipo.rules.rolls import PupilStatuses, list_status_changes
 from nipo.schemas.roll_submissions import RollSubmissionBatchUpdate, RollSubmissionUpdate
 from nipo.services.authorization import authorize_write, load_for_write
-from nipo.services.roll_records import apply_submission, filter_enrolled_statuses, insert_history
+from nipo.services.roll_records import (
+    apply_submission,
+    filter_enrolled_statuses,
+    insert_roll_history,
+)
 
 
 def decide_submission(caller: Caller, submission_id: UUID, request: RollSubmissionUpdate) -> None:
@@ -31,16 +35,9 @@ def decide_submission(caller: Caller, submission_id: UUID, request: RollSubmissi
 
 def decide_submissions(caller: Caller, request: RollSubmissionBatchUpdate) -> None:
     admin = authorize_write(caller, request.school_id, Role.ADMIN)
-    submissions = db.session.scalars(
-        select(RollSubmission)
-        .where(
-            RollSubmission.school_id == request.school_id,
-            RollSubmission.id.in_(request.submission_ids),
-        )
-        .order_by(*ARRIVAL_ORDER)
-    ).all()
-    if len(submissions) < len(set(request.submission_ids)):
-        raise ForbiddenError("submission_ids holds an id that is missing or not accessible")
+    submissions = get_entities(
+        RollSubmission, request.submission_ids, school_id=request.school_id, order_by=ARRIVAL_ORDER
+    )
     _decide_pending_submissions(admin, submissions, SubmissionOutcome(request.outcome))
 
 
@@ -66,7 +63,9 @@ def _apply_decision(
     lesson = load_lesson(admin.school, slot, submission.date)
     statuses = filter_enrolled_statuses(lesson, _pop_proposed_statuses(submission))
     if outcome == SubmissionOutcome.REJECTED:
-        insert_history(lesson, submission, list_status_changes(lesson.saved_statuses, statuses))
+        insert_roll_history(
+            lesson, submission, list_status_changes(lesson.saved_statuses, statuses)
+        )
         return []
     # author_member_id is None after the author's data is erased.
     taken_by = submission.author_member_id or admin.id

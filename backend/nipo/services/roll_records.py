@@ -42,12 +42,12 @@ def apply_submission(
     _write_roll(lesson, submission.revision)
     _write_records(lesson, changes, client_id=submission.client_id, taken_by=taken_by)
     with bypass_row_policies():
-        insert_history(lesson, submission, changes)
+        insert_roll_history(lesson, submission, changes)
         _update_derived_data(lesson, changes)
     return [change.pupil_id for change in changes]
 
 
-def insert_history(
+def insert_roll_history(
     lesson: Lesson, submission: RollSubmission, changes: Sequence[StatusChange]
 ) -> None:
     """A new roll's history omits its present pupils, whose rows would duplicate every record."""

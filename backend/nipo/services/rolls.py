@@ -101,6 +101,7 @@ def _build_submission(
             current_revision=lesson.revision,
             own_revisions=own_revisions,
         )
+    outcome = SubmissionOutcome.PENDING_APPROVAL if approval_reason else SubmissionOutcome.APPLIED
     return RollSubmission(
         school_id=member.school_id,
         client_id=upload.client_id,
@@ -110,9 +111,7 @@ def _build_submission(
         created_at=get_now(),
         sequence_number=len(earlier_submissions) + 1,
         record_count=record_count,
-        outcome=SubmissionOutcome.PENDING_APPROVAL
-        if approval_reason
-        else SubmissionOutcome.APPLIED,
+        outcome=outcome,
         approval_reason=approval_reason,
     )
 

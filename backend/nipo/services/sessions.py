@@ -4,14 +4,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from nipo.database.access import bypass_row_policies, set_database_user
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import open_write_transaction
 from nipo.errors import UnauthorizedError
 from nipo.integrations.clock import get_now
-from nipo.models import UserSession
+from nipo.models import User, UserSession
 from nipo.queries.caller import Caller, find_caller
 from nipo.services.pupil_figures import has_stale_figures, refresh_stale_figures
 
@@ -41,6 +41,11 @@ def authenticate_session(session_id: UUID) -> Caller:
         with open_write_transaction():
             refresh_stale_figures(school_id)
     return _get_caller(session_id) if stale_school_ids else caller
+
+
+def end_session(caller: Caller) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.id == caller.session.id))
+    db.session.get_one(User, caller.user.id).push_token = None
 
 
 def _get_caller(session_id: UUID) -> Caller:

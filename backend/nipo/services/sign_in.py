@@ -12,8 +12,7 @@ from nipo.database.session import build_upsert, db
 from nipo.database.transactions import run_after_commit
 from nipo.integrations.clock import get_now
 from nipo.integrations.mail import send_mail
-from nipo.models import SignInCode, User, UserSession
-from nipo.queries.caller import Caller
+from nipo.models import SignInCode
 from nipo.rules.enums import DEFAULT_LANGUAGE, Language
 from nipo.schemas.sign_in import SessionCreate, SignInCodeCreate
 from nipo.services.accounts import find_or_create_user
@@ -74,11 +73,6 @@ def redeem_sign_in_code(request: SessionCreate) -> str | None:
 
     db.session.delete(stored_code)
     return create_session_token(find_or_create_user(request.email, request.language).id)
-
-
-def end_session(caller: Caller) -> None:
-    db.session.execute(delete(UserSession).where(UserSession.id == caller.session.id))
-    db.session.get_one(User, caller.user.id).push_token = None
 
 
 def _hash_code(email: str, code: str) -> str:

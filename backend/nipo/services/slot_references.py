@@ -1,13 +1,14 @@
 """Keeps substitutions and lesson excuses consistent with a slot that changes."""
 
 from collections.abc import Collection
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select, update
 
 from nipo.database.session import db
 from nipo.models import Excuse, Substitution, TimetableSlot
+from nipo.rules.periods import ONE_DAY
 
 
 def transfer_future_references(slot: TimetableSlot, successor: TimetableSlot, today: date) -> None:
@@ -54,7 +55,7 @@ def _split_excuse(excuse: Excuse, today: date) -> Excuse:
     future_excuse = Excuse(
         school_id=excuse.school_id,
         pupil_id=excuse.pupil_id,
-        start_date=today + timedelta(days=1),
+        start_date=today + ONE_DAY,
         end_date=excuse.end_date,
         note=excuse.note,
         author_member_id=excuse.author_member_id,

@@ -1,6 +1,6 @@
 """Timetable changes. None of them alters a past roll or a past count of missing rolls."""
 
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import exists, or_, select
@@ -15,7 +15,7 @@ from nipo.queries.entities import get_entity
 from nipo.queries.expected_rolls import select_missing_lessons
 from nipo.queries.slots import find_overlapping_slot, overlaps_slot
 from nipo.rules.enums import Role
-from nipo.rules.periods import DateRange
+from nipo.rules.periods import ONE_DAY, DateRange
 from nipo.schemas.slots import TimetableSlotCreate, TimetableSlotUpdate
 from nipo.services.authorization import load_for_write
 from nipo.services.enrollments import require_active_class
@@ -24,7 +24,6 @@ from nipo.services.slot_references import (
     transfer_future_references,
 )
 
-_ONE_DAY = timedelta(days=1)
 # A change to one of these fields changes which dates expect a roll.
 _RECURRENCE_FIELDS = frozenset({"class_id", "weekday"})
 _SCHEDULE_FIELDS = _RECURRENCE_FIELDS | {"start", "end", "teacher_member_id"}
@@ -135,7 +134,7 @@ def _needs_successor(school: School, slot: TimetableSlot, changed_fields: set[st
         exists().where(RollSubmission.slot_id == slot.id),
     ]
     if changed_fields & _RECURRENCE_FIELDS:
-        past_dates = DateRange(slot.created_date, get_today(school.timezone) - _ONE_DAY)
+        past_dates = DateRange(slot.created_date, get_today(school.timezone) - ONE_DAY)
         missing_lesson = select_missing_lessons([school], past_dates)
         history_conditions.append(exists().where(missing_lesson.c.id == slot.id))
     return db.session.scalars(select(or_(*history_conditions))).one()
@@ -149,7 +148,7 @@ def _create_successor(
         **values | request.get_changes(),
         school_id=slot.school_id,
         created_date=today,
-        valid_from=today + _ONE_DAY,
+        valid_from=today + ONE_DAY,
     )
     slot.valid_until = today
     insert_entity(successor)
@@ -166,7 +165,7 @@ def _defer_replacement(slot: TimetableSlot, today: date) -> None:
         overlaps_slot(slot),
     )
     if slot.weekday == today.isoweekday() and db.session.scalar(select(replaces_lesson)):
-        slot.created_date = today + _ONE_DAY
+        slot.created_date = today + ONE_DAY
 
 
 def _end_slots(school: School, class_id: UUID, slots: list[TimetableSlot]) -> None:

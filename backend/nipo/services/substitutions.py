@@ -6,9 +6,9 @@ from sqlalchemy import select
 from nipo.database.session import db, insert_entity
 from nipo.errors import InvalidInputError
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import SchoolClosure, Substitution, TimetableSlot
-from nipo.queries.calendar import contains_date
+from nipo.models import Substitution, TimetableSlot
 from nipo.queries.caller import Caller
+from nipo.queries.lessons import find_closure_name
 from nipo.rules.enums import Role
 from nipo.rules.rolls import validate_roll_date
 from nipo.schemas.substitutions import SubstitutionCreate
@@ -23,14 +23,13 @@ def assign_substitute(caller: Caller, request: SubstitutionCreate) -> Substituti
     if request.teacher_member_id == slot.teacher_member_id:
         message = f"teacher_member_id={request.teacher_member_id} already teaches slot_id={slot.id}"
         raise InvalidInputError("substitute_is_teacher", message, field="teacher_member_id")
-    is_closed = contains_date(SchoolClosure, slot.school_id, request.date)
     # Unlike a roll, a substitution can be for any future date.
     validate_roll_date(
         request.date,
         today=date.max,
         weekday=slot.weekday,
         slot_dates=slot.valid_dates,
-        closure_name=db.session.scalar(select(SchoolClosure.name).where(is_closed)),
+        closure_name=find_closure_name(slot, request.date),
     )
 
     publish_change(slot.school_id, Topic.TIMETABLE)

@@ -1,4 +1,4 @@
-"""Periodic upkeep of derived data and of the broker."""
+"""Periodic maintenance of derived data and of the broker."""
 
 from sqlalchemy import NullPool, create_engine, select, text
 

@@ -1,7 +1,7 @@
 """The periodic sweep of the outbox."""
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.transactions import end_read_transaction
 from nipo.integrations.clock import get_now
 from nipo.integrations.task_queue import get_celery, publish_send_tasks
 from nipo.queries.notifications import list_due_notification_ids
@@ -11,5 +11,5 @@ def queue_due_notifications() -> None:
     """Queue retries, and rows whose task was lost with a broker or a worker."""
     with bypass_row_policies():
         notification_ids = list_due_notification_ids(get_now())
-    db.session.close()
+    end_read_transaction()
     publish_send_tasks(get_celery(), notification_ids)

@@ -3,13 +3,9 @@ from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.models import School
-from nipo.schemas.base import ResponseModel
+from nipo.schemas.health import HealthResponse
 
 blueprint = APIBlueprint("health", __name__)
-
-
-class HealthResponse(ResponseModel):
-    status: str
 
 
 @blueprint.get("/health")

@@ -10,7 +10,7 @@ from flask_limiter.util import get_remote_address
 
 from nipo.settings import Settings
 
-# The longest that a Redis which hangs can delay a request.
+# The maximum delay that an unresponsive Redis adds to a request.
 REDIS_TIMEOUT_SECONDS = 0.5
 
 limiter = Limiter(get_remote_address)
@@ -24,7 +24,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
-        # The fallback rescues only the first of the requests that are waiting when Redis fails.
+        # The fallback handles only the first of the requests that are waiting when Redis fails.
         RATELIMIT_SWALLOW_ERRORS=True,
     )
     limiter.init_app(app)

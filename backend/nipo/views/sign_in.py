@@ -5,6 +5,7 @@ from nipo.database.transactions import open_write_transaction
 from nipo.errors import InvalidInputError
 from nipo.schemas.sign_in import SessionCreate, SessionResponse, SignInCodeCreate
 from nipo.services import sign_in as sign_in_service
+from nipo.services.sessions import end_session
 from nipo.views.authentication import get_caller
 from nipo.views.rate_limits import limiter
 
@@ -41,7 +42,7 @@ def create_session(json_data: SessionCreate) -> SessionResponse:
     with open_write_transaction():
         token = sign_in_service.redeem_sign_in_code(json_data)
     if token is None:
-        message = "code is wrong, expired, used or out of attempts"
+        message = "code is incorrect, expired, used or over its attempt limit"
         raise InvalidInputError("code_invalid", message, field="code")
     return SessionResponse(token=token)
 
@@ -51,5 +52,5 @@ def create_session(json_data: SessionCreate) -> SessionResponse:
 @open_write_transaction()
 def delete_session() -> str:
     """End the token's session and clear the push token."""
-    sign_in_service.end_session(get_caller())
+    end_session(get_caller())
     return ""

@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime, time, timedelta
 
 import pytest
 
-from nipo.queries.expected_rolls import RollCounts, count_expected_rolls
+from nipo.queries.expected_rolls import RollCoverage, count_expected_rolls
 from nipo.rules.periods import DateRange
 from tests.support.application import TODAY, open_user_session
 from tests.support.factories import (
@@ -117,7 +117,7 @@ def test_count_expected_rolls_splits_a_term_into_taken_and_missing(admin, school
     with open_user_session(admin.user_id):
         counts = count_expected_rolls([school], DateRange(TERM_START, TERM_END))
 
-    assert counts == {school.id: RollCounts(taken_count=1, missing_count=7)}
+    assert counts == {school.id: RollCoverage(taken_count=1, missing_count=7)}
 
 
 def test_count_expected_rolls_omits_the_classes_outside_class_ids(admin, school, slot):
@@ -127,7 +127,7 @@ def test_count_expected_rolls_omits_the_classes_outside_class_ids(admin, school,
     with open_user_session(admin.user_id):
         counts = count_expected_rolls([school], DateRange(TERM_START, TERM_END), class_ids)
 
-    assert counts == {school.id: RollCounts(taken_count=0, missing_count=0)}
+    assert counts == {school.id: RollCoverage(taken_count=0, missing_count=0)}
 
 
 def test_missing_rolls_of_two_schools_start_with_each_schools_own_term(official, official_client):

@@ -2,7 +2,7 @@ import httpx
 import pytest
 from websocket import WebSocketBadStatusException
 
-from nipo.views import sockets
+from nipo.views import socket_limiter
 from tests.support.application import build_settings, create_migrated_app
 from tests.support.network import (
     authenticate_socket,
@@ -16,7 +16,7 @@ from tests.support.network import (
 
 @pytest.fixture
 def single_socket_server_url(monkeypatch, tmp_path):
-    monkeypatch.setattr(sockets, "MAX_SOCKET_COUNT", 1)
+    monkeypatch.setattr(socket_limiter, "MAX_SOCKET_COUNT", 1)
     with serve_wsgi_app(create_migrated_app(build_settings(tmp_path))) as url:
         yield url
 
@@ -61,7 +61,7 @@ def test_long_polling_returns_400(anonymous_client):
 def test_authentication_timeout_closes_only_an_anonymous_socket(
     app, server_url, admin_client, monkeypatch
 ):
-    monkeypatch.setattr(sockets, "AUTHENTICATION_TIMEOUT_SECONDS", 2)
+    monkeypatch.setattr(socket_limiter, "AUTHENTICATION_TIMEOUT_SECONDS", 2)
 
     with open_socket(server_url) as connection, open_socket(server_url) as anonymous_connection:
         authenticate_socket(connection, {"token": get_client_token(admin_client)})
@@ -72,8 +72,8 @@ def test_authentication_timeout_closes_only_an_anonymous_socket(
 
 
 def test_silent_socket_is_closed(server_url, monkeypatch):
-    monkeypatch.setattr(sockets, "AUTHENTICATION_TIMEOUT_SECONDS", 3600)
-    monkeypatch.setattr(sockets, "READ_TIMEOUT_SECONDS", 0.5)
+    monkeypatch.setattr(socket_limiter, "AUTHENTICATION_TIMEOUT_SECONDS", 3600)
+    monkeypatch.setattr(socket_limiter, "READ_TIMEOUT_SECONDS", 0.5)
 
     with open_socket(server_url) as connection:
         assert is_closed_by_server(connection)

@@ -10,8 +10,8 @@ from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 from nipo.app import Services, create_app
 from nipo.integrations.clock import Clock
-from nipo.settings import Settings
 from nipo_dev.fake_notifier import FakeNotifier
+from nipo_dev.local_settings import build_local_settings
 from nipo_dev.routes import create_dev_routes
 from nipo_dev.smtp_server import MailMessage, start_smtp_server
 
@@ -28,15 +28,10 @@ def create_dev_app(
         mail_messages.append(message)
         print(f"Mail to {message.recipient}: {message.subject}", flush=True)
 
-    settings = Settings(
-        secret_key="a-development-key-that-protects-nothing",
-        data_directory=data_directory,
+    settings = build_local_settings(
+        data_directory,
         database_url=f"sqlite:///{IN_MEMORY_DATABASE_URI}&uri=true" if in_memory else None,
-        redis_url=None,
-        mail_server="127.0.0.1",
         mail_port=start_smtp_server(record_mail),
-        mail_use_tls=False,
-        mail_default_sender="nipo@example.org",
     )
     notifier = FakeNotifier()
     api = create_app(settings, Services(clock=clock, notifier=notifier))

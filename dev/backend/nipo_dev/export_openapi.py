@@ -7,17 +7,12 @@ from tempfile import TemporaryDirectory
 
 from nipo.app import Services, create_app
 from nipo.integrations.clock import read_system_clock
-from nipo.settings import Settings
+from nipo_dev.local_settings import build_local_settings
 
 
 def export_openapi(output_path: Path) -> None:
     with TemporaryDirectory() as data_directory:
-        settings = Settings(
-            secret_key="an-unused-key-of-at-least-32-characters",
-            data_directory=Path(data_directory),
-            mail_server="localhost",
-            mail_default_sender="nipo@example.org",
-        )
+        settings = build_local_settings(Path(data_directory))
         app = create_app(settings, Services(clock=read_system_clock, notifier=None))
         output_path.write_text(json.dumps(app.spec, indent=2) + "\n")
 

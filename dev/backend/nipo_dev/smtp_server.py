@@ -17,7 +17,7 @@ class MailMessage:
 
 
 @dataclass
-class _Handler:
+class _MessageHandler:
     on_message: Callable[[MailMessage], None]
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:
@@ -33,7 +33,9 @@ def start_smtp_server(on_message: Callable[[MailMessage], None]) -> int:
     loop = asyncio.new_event_loop()
     server = loop.run_until_complete(
         loop.create_server(
-            lambda: SMTP(_Handler(on_message), hostname="localhost", loop=loop), "127.0.0.1", 0
+            lambda: SMTP(_MessageHandler(on_message), hostname="localhost", loop=loop),
+            "127.0.0.1",
+            0,
         )
     )
     Thread(target=loop.run_until_complete, args=[server.serve_forever()], daemon=True).start()

@@ -1,4 +1,4 @@
-"""Simulates a school's attendance day by day, so that its alerts open as they really would."""
+"""Simulates a school's attendance day by day, through the server's alert evaluation."""
 
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
@@ -58,7 +58,7 @@ def simulate_attendance(
             if random.random() < _get_absence_probability(pattern, day_index, day_count)
         }
         if slots:
-            with _fix_clock(min(now, datetime.combine(day, time(12), UTC))):
+            with _freeze_clock(min(now, datetime.combine(day, time(12), UTC))):
                 _simulate_day(generated, slots, day, absent_pupil_ids, random)
                 _resolve_old_alerts(generated, patterns)
 
@@ -139,7 +139,7 @@ def _resolve_old_alerts(
 
 
 @contextmanager
-def _fix_clock(now: datetime) -> Iterator[None]:
+def _freeze_clock(now: datetime) -> Iterator[None]:
     original_clock = current_app.extensions["clock"]
     current_app.extensions["clock"] = FixedClock(now)
     try:

@@ -1,6 +1,6 @@
 """Generates a school with its terms, classes, pupils, teachers and timetable."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, time, timedelta
 from itertools import product
@@ -49,28 +49,12 @@ def generate_school(plan: SchoolPlan, term: DateRange, random: Random) -> Genera
         generated.classes.append(class_group)
         generated.pupils += _insert_pupils(school, class_group, plan.class_sizes, random)
 
-        # One teacher per subject serves len(SUBJECTS) classes, each at a different offset.
-        subject_offset = class_index % len(SUBJECTS)
-        if subject_offset == 0:
+        # One teacher per subject serves len(SUBJECTS) classes.
+        if class_index % len(SUBJECTS) == 0:
             generated.teachers += [
                 insert_member(school, Role.TEACHER, generate_name(random)) for _ in SUBJECTS
             ]
-        teachers = generated.teachers[-len(SUBJECTS) :]
-        for weekday, hours in plan.lesson_hours.items():
-            for lesson_index, (start_hour, end_hour) in enumerate(hours):
-                subject_index = (subject_offset + lesson_index + 3 * weekday) % len(SUBJECTS)
-                slot = TimetableSlot(
-                    school_id=school.id,
-                    class_id=class_group.id,
-                    teacher_member_id=teachers[subject_index].id,
-                    subject=SUBJECTS[subject_index],
-                    weekday=weekday,
-                    start=time(start_hour),
-                    end=time(end_hour),
-                    room=f"S{class_index + 1}",
-                    created_date=term.start_date,
-                )
-                generated.slots.append(slot)
+        generated.slots += _build_slots(generated, plan, class_index)
     db.session.add_all(generated.slots)
     db.session.flush()
     return generated
@@ -81,15 +65,7 @@ def generate_name(random: Random) -> str:
 
 
 def insert_member(school: School, role: Role, name: str, phone: str | None = None) -> Member:
-    return insert_entity(
-        Member(
-            school_id=school.id,
-            role=role,
-            display_name=name,
-            sort_key=build_sort_key(name),
-            phone=phone,
-        )
-    )
+    return insert_entity(Member(school_id=school.id, role=role, display_name=name, phone=phone))
 
 
 def _insert_school(plan: SchoolPlan, term: DateRange) -> School:
@@ -126,6 +102,27 @@ def _insert_class(school: School, name: str) -> ClassGroup:
             year=_get_school_year(school.term_start),
         )
     )
+
+
+def _build_slots(
+    generated: GeneratedSchool, plan: SchoolPlan, class_index: int
+) -> Iterator[TimetableSlot]:
+    teachers = generated.teachers[-len(SUBJECTS) :]
+    for weekday, hours in plan.lesson_hours.items():
+        for lesson_index, (start_hour, end_hour) in enumerate(hours):
+            # Adding class_index keeps a teacher out of two classes at once.
+            subject_index = (class_index + lesson_index + 3 * weekday) % len(SUBJECTS)
+            yield TimetableSlot(
+                school_id=generated.school.id,
+                class_id=generated.classes[class_index].id,
+                teacher_member_id=teachers[subject_index].id,
+                subject=SUBJECTS[subject_index],
+                weekday=weekday,
+                start=time(start_hour),
+                end=time(end_hour),
+                room=f"S{class_index + 1}",
+                created_date=generated.school.term_start,
+            )
 
 
 def _get_school_year(day: date) -> int:

@@ -120,7 +120,6 @@ def _seed_main_school(
 def _assign_account(member: Member, user_id: UUID, display_name: str) -> None:
     member.user_id = user_id
     member.display_name = display_name
-    member.sort_key = build_sort_key(display_name)
 
 
 def _select_absence_patterns(

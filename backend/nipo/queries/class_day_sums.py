@@ -1,4 +1,4 @@
-"""Sums of the rolls' counts, from their daily totals."""
+"""Sums of the ClassDay counts that a report covers, by school, class or date."""
 
 from collections.abc import Mapping
 from typing import TypeVar
@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlalchemy import Select, SQLColumnExpression, and_, func, select
 
 from nipo.models import ClassDay
-from nipo.queries.report_scope import END_DATE, REPORTED_CLASS_IDS, START_DATE, fetch_report_rows
+from nipo.queries.parameters import END_DATE, START_DATE
+from nipo.queries.report_scope import REPORTED_CLASS_IDS, fetch_report_rows
 from nipo.rules.gender_counts import GenderCounts, group_gender_counts
 from nipo.rules.periods import DateRange
 
@@ -38,7 +39,7 @@ SUMS_BY_CLASS = _select_sums(ClassDay.class_id)
 SUMS_BY_DATE = _select_sums(ClassDay.date)
 
 
-def sum_roll_counts(
+def sum_class_days(
     statement: Select[KeyT, int, int, int, int], dates_by_school_id: Mapping[UUID, DateRange]
 ) -> dict[KeyT, GenderCounts]:
     """Return the counts of each key that has a roll."""

@@ -1,0 +1,5 @@
+from nipo.schemas.base import ResponseModel
+
+
+class HealthResponse(ResponseModel):
+    status: str
