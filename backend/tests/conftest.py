@@ -1,3 +1,5 @@
+from contextlib import ExitStack
+
 import pytest
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
@@ -6,16 +8,18 @@ from nipo.models import Base
 from nipo.views.rate_limits import limiter
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
+from nipo_dev.local_settings import build_local_settings
 from nipo_dev.smtp_server import start_smtp_server
 from tests.support import factories
 from tests.support.application import (
-    NOW,
     application_under_test,
-    build_settings,
     create_migrated_app,
     create_temporary_database,
     open_system_session,
 )
+from tests.support.dates import NOW
+from tests.support.gateway import serve_gateway
+from tests.support.sockets import authenticate_socket, open_socket
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -28,9 +32,12 @@ hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")
-def migrated_app(tmp_path_factory):
+def migrated_app(tmp_path_factory, smtp_server):
+    smtp_port, _ = smtp_server
     with create_temporary_database() as database_url:
-        settings = build_settings(tmp_path_factory.mktemp("data"), database_url=database_url)
+        settings = build_local_settings(
+            tmp_path_factory.mktemp("data"), database_url=database_url, mail_port=smtp_port
+        )
         yield create_migrated_app(settings)
 
 
@@ -64,10 +71,9 @@ def smtp_server():
 
 
 @pytest.fixture
-def inbox(app, smtp_server, monkeypatch):
-    port, messages = smtp_server
+def mail_messages(smtp_server):
+    _, messages = smtp_server
     messages.clear()
-    monkeypatch.setattr(app.extensions["mail"], "port", port)
     return messages
 
 
@@ -143,3 +149,33 @@ def official_client(official):
 @pytest.fixture
 def parent_client(parent):
     return factories.create_client(parent.user_id)
+
+
+@pytest.fixture
+def role_client(request, role):
+    """The client of the test's `role` parameter."""
+    return request.getfixturevalue(f"{role}_client")
+
+
+@pytest.fixture
+def new_user_client(app):
+    """The client of a user who has no membership."""
+    return factories.create_client(factories.create_user().id)
+
+
+@pytest.fixture
+def gateway():
+    with serve_gateway() as gateway:
+        yield gateway
+
+
+@pytest.fixture
+def connect_socket():
+    with ExitStack() as exit_stack:
+
+        def open_authenticated_socket(server_url, token):
+            connection = exit_stack.enter_context(open_socket(server_url))
+            assert authenticate_socket(connection, {"token": token})
+            return connection
+
+        yield open_authenticated_socket

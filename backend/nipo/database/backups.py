@@ -51,7 +51,7 @@ def _create_verified_copy(source_path: Path, output_directory: Path) -> Iterator
             with _open_database(source_path) as source:
                 source.execute("VACUUM INTO ?", [str(copy_path)])
             with _open_database(copy_path) as copy:
-                (integrity,) = copy.execute("PRAGMA integrity_check(1)").fetchone()
+                [integrity] = copy.execute("PRAGMA integrity_check(1)").fetchone()
         except sqlite3.DatabaseError as error:
             raise BackupError(f"cannot copy {source_path}: {error}") from error
         if integrity != "ok":

@@ -98,7 +98,7 @@ def get_roll_class(caller: Caller, class_id: UUID) -> tuple[ClassGroup, Member]:
 
 def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
     _, member = get_roll_class(caller, class_id)
-    (roster,) = _load_rosters(member, [class_id])
+    [roster] = _load_rosters(member, [class_id])
     return ClassRosterResponse.model_validate(roster)
 
 

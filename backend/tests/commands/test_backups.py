@@ -5,14 +5,15 @@ import pytest
 
 from nipo.database.session import db
 from nipo.models import School
-from tests.support.application import application_under_test, build_settings, create_migrated_app
+from nipo_dev.local_settings import build_local_settings
+from tests.support.application import application_under_test, create_migrated_app
 from tests.support.factories import create_school, list_rows
 
 
 @pytest.fixture
 def app(tmp_path):
     """An application on its own SQLite file, which a test can replace."""
-    app = create_migrated_app(build_settings(tmp_path))
+    app = create_migrated_app(build_local_settings(tmp_path))
     application_under_test.set(app)
     return app
 
@@ -54,13 +55,20 @@ def test_create_reports_a_missing_directory(app, tmp_path):
     assert "No such file or directory" in result.output
 
 
-def test_restore_replaces_the_database_and_archives_it(app, backup_path, tmp_path):
+def test_restore_replaces_the_database(app, backup_path):
     close_connections(app)
 
     run_backup_command(app, "restore", backup_path)
 
-    (archived_path,) = tmp_path.glob("replaced-*/nipo.sqlite3")
     assert list_school_names() == ["Earlier"]
+
+
+def test_restore_archives_the_replaced_database(app, backup_path, tmp_path):
+    close_connections(app)
+
+    run_backup_command(app, "restore", backup_path)
+
+    [archived_path] = tmp_path.glob("replaced-*/nipo.sqlite3")
     with closing(sqlite3.connect(archived_path)) as archive:
         assert archive.execute("SELECT count(*) FROM school").fetchone() == (2,)
 

@@ -23,8 +23,8 @@ def test_list_schools_prints_each_admin_count(app, school, admin, other_school):
 def test_appoint_admin_creates_the_account_and_membership(app, school):
     run_appoint_admin(app, school.id, "Awa@Example.org")
 
-    (user,) = list_rows(User, User.email == "awa@example.org")
-    (membership,) = create_client(user.id).get("/me").json["memberships"]
+    [user] = list_rows(User, User.email == "awa@example.org")
+    [membership] = create_client(user.id).get("/me").json["memberships"]
     assert (membership["role"], membership["display_name"]) == ("admin", "Awa Sy")
 
 

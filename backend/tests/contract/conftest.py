@@ -15,5 +15,5 @@ def operations(openapi_document):
 
 
 @pytest.fixture
-def sample(app, inbox):
+def sample(app):
     return create_sample_school()

@@ -1,13 +1,12 @@
 """A school with one resource of each kind, and a valid value for each request field."""
 
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from uuid import uuid4
 
 from nipo import models
-from nipo.rules.invites import generate_invite_code
 from tests.support import factories
-from tests.support.application import NOW, TODAY
+from tests.support.dates import TODAY
 
 BIRTH_DATE = date(2013, 11, 17)
 PARENT_PHONE = "+221771234567"
@@ -16,6 +15,7 @@ CLASSMATE_NAME = "Coumba"
 OTHER_CLASS_PUPIL_NAME = "Ndeye"
 EXCUSE_TEXT = "Malaria"
 FOLLOW_UP_TEXT = "Plans to marry"
+FOLLOW_UP_ACTION = "home_visit"
 
 
 @dataclass(frozen=True)
@@ -47,9 +47,6 @@ def create_sample_school():
 
 
 def _create_resources(school, teacher, parent):
-    def insert_school_row(model, **values):
-        return factories.insert_row(model(school_id=school.id, **values))
-
     colleague = factories.create_member(school, "teacher", user_id=None)
     former_member = factories.create_member(school, "teacher", user_id=None, active=False)
     class_group = factories.create_class(school)
@@ -65,7 +62,7 @@ def _create_resources(school, teacher, parent):
         factories.create_slot(other_class, colleague), TODAY, absent=[other_pupil]
     )
     alert, _, _ = map(factories.create_alert, [pupil, classmate, other_pupil])
-    insert_school_row(models.AlertNote, alert_id=alert.id, created_at=NOW, text=FOLLOW_UP_TEXT)
+    factories.create_alert_note(alert, text=FOLLOW_UP_TEXT, action=FOLLOW_UP_ACTION)
 
     return {
         "school": school,
@@ -80,36 +77,12 @@ def _create_resources(school, teacher, parent):
         "involved_member": teacher,
         "term": factories.create_term(school, date(2027, 4, 12), date(2027, 6, 30)),
         "closure": factories.create_closure(school, date(2027, 3, 8), date(2027, 3, 9)),
-        "invite": insert_school_row(
-            models.Invite,
-            code=generate_invite_code(),
-            role="teacher",
-            expires_at=NOW + timedelta(days=1),
-        ),
-        "request": insert_school_row(
-            models.DeletionRequest, member_id=former_member.id, created_at=NOW
-        ),
-        "substitution": insert_school_row(
-            models.Substitution, slot_id=slot.id, date=TODAY, teacher_member_id=colleague.id
-        ),
-        "submission": insert_school_row(
-            models.RollSubmission,
-            client_id=uuid4(),
-            slot_id=slot.id,
-            date=TODAY,
-            author_member_id=teacher.id,
-            created_at=NOW,
-            outcome="pending_approval",
-        ),
-        "excuse": insert_school_row(
-            models.Excuse,
-            pupil_id=pupil.id,
-            start_date=TODAY,
-            end_date=TODAY,
-            note=EXCUSE_TEXT,
-            author_member_id=parent.id,
-            state="pending",
-            created_at=NOW,
+        "invite": factories.create_invite(school),
+        "request": factories.create_deletion_request(former_member),
+        "substitution": factories.create_substitution(slot, colleague),
+        "submission": factories.create_submission(slot, "pending_approval"),
+        "excuse": factories.create_excuse(
+            pupil, "pending", note=EXCUSE_TEXT, author_member_id=parent.id
         ),
     }
 

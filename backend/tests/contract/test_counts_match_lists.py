@@ -4,9 +4,10 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.application import TODAY
+from tests.support.dates import TODAY
 from tests.support.pupils import withdraw_pupil
 from tests.support.random_school import RandomSchool
+from tests.support.responses import list_items
 
 
 def count_items(client, path, **query):
@@ -31,8 +32,8 @@ def test_counts_match_lists_after_a_dropout_returns(app, clock, elapsed_days):
 
     dashboard = client.get("/dashboard").json
     outcomes = client.get("/analysis/outcomes").json
-    [summary] = client.get("/analysis/schools").json["items"]
-    classes = client.get("/classes/summaries").json["items"]
+    [summary] = list_items(client, "/analysis/schools")
+    classes = list_items(client, "/classes/summaries")
 
     for name in ("at_risk", "chronically_absent", "dropouts"):
         assert sum(outcomes[name].values()) == count_items(client, "/pupils", filter=name) > 0

@@ -10,6 +10,7 @@ import pytest
 
 from tests.support.imports import build_csv
 from tests.support.notifications import send_notifications
+from tests.support.responses import read_json
 
 # 01:30 on Tuesday 2 March in Nairobi, while it is still Monday in UTC.
 NOW = datetime(2027, 3, 1, 22, 30, tzinfo=UTC)
@@ -17,19 +18,17 @@ TODAY = "2027-03-02"
 
 
 def post_resource(client, path, **fields):
-    response = client.post(path, json=fields)
-    assert response.status_code < 300, response.json
-    return response.json
+    return read_json(client.post(path, json=fields))
 
 
 @pytest.fixture
-def sign_in(app, clock, inbox):
+def sign_in(app, clock, mail_messages):
     clock.now = NOW
 
     def create_signed_in_client(email):
         client = app.test_client()
         client.post("/auth/code", json={"email": email})
-        code = re.search(r"\d{6}", inbox[-1].body)[0]
+        code = re.search(r"\d{6}", mail_messages[-1].body)[0]
         token = post_resource(client, "/auth/session", email=email, code=code)["token"]
         client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
         return client

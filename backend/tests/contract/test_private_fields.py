@@ -19,6 +19,7 @@ READERS_BY_PATTERN = {
     re.escape(sample_school.TEACHER_PHONE): {"admin", "teacher"},
     sample_school.EXCUSE_TEXT: {"admin", "parent"},
     sample_school.FOLLOW_UP_TEXT: {"admin"},
+    sample_school.FOLLOW_UP_ACTION: {"admin"},
 }
 
 

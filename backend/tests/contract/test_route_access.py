@@ -22,7 +22,7 @@ def test_table_lists_every_route(app):
 
 
 @pytest.mark.parametrize("route", EXPECTED_STATUSES)
-def test_route_answers_each_caller_as_the_table_says(operations, sample, other_school, route):
+def test_route_returns_the_expected_status_for_each_caller(operations, sample, other_school, route):
     operation = operations[route]
     statuses = {}
     is_modified = False

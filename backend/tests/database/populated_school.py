@@ -6,20 +6,16 @@ from uuid import uuid4
 
 from nipo import models
 from tests.support import factories
-from tests.support.application import NOW, TODAY
+from tests.support.dates import NOW, TODAY, TOMORROW
 
 
 def create_populated_school():
     school = factories.create_school()
     admin = factories.create_member(school, "admin")
     official = factories.create_member(school, "official")
-    factories.create_closure(school, TODAY + timedelta(days=1), TODAY + timedelta(days=2))
-    factories.insert_row(
-        models.Invite(school_id=school.id, code=uuid4().hex[:6], role="teacher", expires_at=NOW)
-    )
-    factories.insert_row(
-        models.DeletionRequest(school_id=school.id, member_id=admin.id, created_at=NOW)
-    )
+    factories.create_closure(school, TOMORROW, TODAY + timedelta(days=2))
+    factories.create_invite(school)
+    factories.create_deletion_request(admin)
     factories.insert_row(models.SignInCode(email=uuid4().hex, code_hash="hash", expires_at=NOW))
     own_class, other_class = (_create_populated_class(school) for _ in range(2))
     members = {
@@ -46,32 +42,14 @@ def _create_populated_class(school):
     slot = factories.create_slot(class_group, teacher)
     factories.create_parent_link(parent, pupil)
     factories.create_roll(slot, TODAY, absent=[pupil])
-    insert_school_row(
-        models.Substitution, slot_id=slot.id, date=TODAY, teacher_member_id=teacher.id
-    )
-    submission = insert_school_row(
-        models.RollSubmission,
-        client_id=uuid4(),
-        slot_id=slot.id,
-        date=TODAY,
-        author_member_id=teacher.id,
-        created_at=NOW,
-        outcome="applied",
-    )
+    factories.create_substitution(slot, teacher)
+    submission = factories.create_submission(slot, "applied")
     insert_school_row(
         models.RollChange, submission_id=submission.id, pupil_id=pupil.id, status="absent"
     )
-    insert_school_row(
-        models.Excuse,
-        pupil_id=pupil.id,
-        start_date=TODAY,
-        end_date=TODAY,
-        author_member_id=parent.id,
-        state="pending",
-        created_at=NOW,
-    )
+    factories.create_excuse(pupil, "pending", author_member_id=parent.id)
     alert = factories.create_alert(pupil)
-    insert_school_row(models.AlertNote, alert_id=alert.id, created_at=NOW, text="Confidential")
+    factories.create_alert_note(alert)
     notification = insert_school_row(
         models.Notification,
         pupil_id=pupil.id,

@@ -1,13 +1,16 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import select, text, update
 
 from nipo import models
 from nipo.database.access import bypass_row_policies
 from nipo.database.policies import ROW_POLICIES
-from tests.support.application import TODAY, open_system_session, open_user_session
-from tests.support.factories import create_member, insert_row
+from tests.support.application import open_user_session
+from tests.support.dates import YESTERDAY, subtract_days
+from tests.support.factories import (
+    create_member,
+    create_substitution,
+    execute_statement,
+)
 
 ROLES = ("admin", "official", "teacher", "parent")
 VISIBLE_ROW_COUNTS = {
@@ -78,15 +81,13 @@ def test_teacher_and_parent_read_their_own_pupil(populated_school, role):
 
 @pytest.mark.parametrize("role", ROLES)
 def test_revoked_member_reads_no_pupil(populated_school, role):
-    with open_system_session() as session:
-        session.execute(update(models.Member).values(active=False))
+    execute_statement(update(models.Member).values(active=False))
 
     assert list_visible_pupil_ids(populated_school.members[role]) == []
 
 
 def test_teacher_reads_no_pupil_after_their_slot_ends(teacher, slot, pupil):
-    with open_system_session() as session:
-        session.execute(update(models.TimetableSlot).values(valid_until=TODAY - timedelta(days=1)))
+    execute_statement(update(models.TimetableSlot).values(valid_until=YESTERDAY))
 
     assert list_visible_pupil_ids(teacher) == []
 
@@ -94,14 +95,7 @@ def test_teacher_reads_no_pupil_after_their_slot_ends(teacher, slot, pupil):
 @pytest.mark.parametrize(("age_days", "pupil_count"), [(-1, 0), (0, 1), (7, 1), (8, 0)])
 def test_substitute_reads_the_class_for_seven_days(school, slot, pupil, age_days, pupil_count):
     substitute = create_member(school, "teacher")
-    insert_row(
-        models.Substitution(
-            school_id=school.id,
-            slot_id=slot.id,
-            date=TODAY - timedelta(days=age_days),
-            teacher_member_id=substitute.id,
-        )
-    )
+    create_substitution(slot, substitute, subtract_days(age_days))
 
     assert len(list_visible_pupil_ids(substitute)) == pupil_count
 

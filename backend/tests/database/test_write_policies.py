@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import delete, insert, select, update
 from sqlalchemy.exc import DBAPIError, IntegrityError
@@ -7,7 +5,8 @@ from sqlalchemy.exc import DBAPIError, IntegrityError
 from nipo import models
 from nipo.database.access import is_policy_violation
 from nipo.database.session import build_upsert
-from tests.support.application import TODAY, open_system_session, open_user_session
+from tests.support.application import open_system_session, open_user_session
+from tests.support.dates import LAST_WEEK
 from tests.support.factories import create_class, create_parent_link, create_pupil
 
 TABLES = models.Base.metadata.sorted_tables
@@ -36,7 +35,7 @@ def build_roll_insert(slot):
         school_id=slot.school_id,
         class_id=slot.class_id,
         slot_id=slot.id,
-        date=TODAY - timedelta(weeks=1),
+        date=LAST_WEEK,
         revision=1,
     )
 

@@ -1,9 +1,9 @@
-from contextlib import ExitStack
 from datetime import timedelta
 
 import pytest
 
-from tests.support.application import TODAY
+from tests.support.accounts import get_client_token
+from tests.support.dates import TODAY
 from tests.support.factories import (
     create_class,
     create_client,
@@ -12,21 +12,15 @@ from tests.support.factories import (
     create_roll,
     create_slot,
 )
-from tests.support.network import authenticate_socket, get_client_token, open_socket, receive_event
+from tests.support.members import patch_member
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.rolls import create_substitute_client, submit_roll
+from tests.support.sockets import receive_event
 
 
 @pytest.fixture
-def connect_socket(server_url):
-    with ExitStack() as stack:
-
-        def connect_client_socket(client):
-            connection = stack.enter_context(open_socket(server_url))
-            assert authenticate_socket(connection, {"token": get_client_token(client)})
-            return connection
-
-        yield connect_client_socket
+def connect_client(server_url, connect_socket):
+    return lambda client: connect_socket(server_url, get_client_token(client))
 
 
 @pytest.fixture
@@ -46,9 +40,9 @@ def build_event(school, topic):
 
 @pytest.mark.parametrize("role", ["admin", "teacher", "official", "parent"])
 def test_roll_sends_each_role_only_the_school_and_the_topic(
-    request, role, connect_socket, list_events, teacher_client, school, slot, pupil
+    role_client, connect_client, list_events, teacher_client, school, slot, pupil
 ):
-    connection = connect_socket(request.getfixturevalue(f"{role}_client"))
+    connection = connect_client(role_client)
 
     submit_roll(teacher_client, slot, [pupil], absent=[pupil])
 
@@ -57,11 +51,11 @@ def test_roll_sends_each_role_only_the_school_and_the_topic(
 
 @pytest.mark.parametrize("role", ["teacher", "parent"])
 def test_roll_of_another_class_sends_nothing(
-    request, role, connect_socket, list_events, admin_client, school, slot
+    role_client, connect_client, list_events, admin_client, school, slot
 ):
     other_class = create_class(school, "5e B")
     other_slot = create_slot(other_class, create_member(school, "teacher"))
-    connection = connect_socket(request.getfixturevalue(f"{role}_client"))
+    connection = connect_client(role_client)
 
     response = submit_roll(admin_client, other_slot, [create_pupil(other_class)])
 
@@ -70,10 +64,10 @@ def test_roll_of_another_class_sends_nothing(
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(7, 1), (14, 0)])
 def test_roll_reaches_a_recent_substitute(
-    connect_socket, list_events, teacher_client, school, slot, pupil, age_days, expected_count
+    connect_client, list_events, teacher_client, school, slot, pupil, age_days, expected_count
 ):
     substitute_client = create_substitute_client(school, slot, TODAY - timedelta(days=age_days))
-    connection = connect_socket(substitute_client)
+    connection = connect_client(substitute_client)
 
     submit_roll(teacher_client, slot, [pupil])
 
@@ -81,9 +75,9 @@ def test_roll_reaches_a_recent_substitute(
 
 
 def test_roll_sends_nothing_to_another_school(
-    connect_socket, list_events, teacher_client, other_school, slot, pupil
+    connect_client, list_events, teacher_client, other_school, slot, pupil
 ):
-    connection = connect_socket(create_client(create_member(other_school, "admin").user_id))
+    connection = connect_client(create_client(create_member(other_school, "admin").user_id))
 
     submit_roll(teacher_client, slot, [pupil])
 
@@ -91,10 +85,10 @@ def test_roll_sends_nothing_to_another_school(
 
 
 def test_revoked_members_open_socket_receives_nothing_further(
-    connect_socket, list_events, admin_client, official, official_client, slot, pupil
+    connect_client, list_events, admin_client, official, official_client, slot, pupil
 ):
-    connection = connect_socket(official_client)
-    admin_client.patch(f"/members/{official.id}", json={"active": False})
+    connection = connect_client(official_client)
+    patch_member(admin_client, official, active=False)
     list_events(connection)
 
     submit_roll(admin_client, slot, [pupil])
@@ -103,9 +97,9 @@ def test_revoked_members_open_socket_receives_nothing_further(
 
 
 def test_socket_of_an_ended_session_receives_nothing(
-    connect_socket, list_events, admin_client, teacher_client, slot, pupil
+    connect_client, list_events, admin_client, teacher_client, slot, pupil
 ):
-    connection = connect_socket(admin_client)
+    connection = connect_client(admin_client)
     admin_client.delete("/auth/session")
 
     submit_roll(teacher_client, slot, [pupil])
@@ -114,11 +108,11 @@ def test_socket_of_an_ended_session_receives_nothing(
 
 
 def test_delivery_is_announced_to_admins(
-    connect_socket, list_events, admin_client, school, slot, pupil
+    connect_client, list_events, admin_client, school, slot, pupil
 ):
     create_roll(slot, TODAY, absent=[pupil])
     open_alerts(pupil)
-    connection = connect_socket(admin_client)
+    connection = connect_client(admin_client)
 
     send_notifications()
 

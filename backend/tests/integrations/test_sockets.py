@@ -3,21 +3,18 @@ import pytest
 from websocket import WebSocketBadStatusException
 
 from nipo.views import socket_limiter
-from tests.support.application import build_settings, create_migrated_app
-from tests.support.network import (
-    authenticate_socket,
-    get_client_token,
-    open_socket,
-    receive_event,
-    serve_wsgi_app,
-    wait_until,
-)
+from nipo_dev.local_settings import build_local_settings
+from tests.support.accounts import get_client_token
+from tests.support.application import create_migrated_app
+from tests.support.network import serve_wsgi_app
+from tests.support.sockets import authenticate_socket, open_socket, receive_event
+from tests.support.timeouts import wait_until
 
 
 @pytest.fixture
 def single_socket_server_url(monkeypatch, tmp_path):
     monkeypatch.setattr(socket_limiter, "MAX_SOCKET_COUNT", 1)
-    with serve_wsgi_app(create_migrated_app(build_settings(tmp_path))) as url:
+    with serve_wsgi_app(create_migrated_app(build_local_settings(tmp_path))) as url:
         yield url
 
 
@@ -71,7 +68,7 @@ def test_authentication_timeout_closes_only_an_anonymous_socket(
         assert receive_event(connection) == ["sentinel"]
 
 
-def test_silent_socket_is_closed(server_url, monkeypatch):
+def test_idle_socket_is_closed(server_url, monkeypatch):
     monkeypatch.setattr(socket_limiter, "AUTHENTICATION_TIMEOUT_SECONDS", 3600)
     monkeypatch.setattr(socket_limiter, "READ_TIMEOUT_SECONDS", 0.5)
 

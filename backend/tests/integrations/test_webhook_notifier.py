@@ -2,15 +2,9 @@ import pytest
 
 from nipo.integrations.notifier import NotifierError, PushTokenRejectedError
 from nipo.integrations.webhook_notifier import WebhookNotifier
-from tests.support.network import reserve_faulty_port, serve_gateway
+from tests.support.network import reserve_faulty_port
 
 PHONE = "+221771234567"
-
-
-@pytest.fixture
-def gateway():
-    with serve_gateway() as gateway:
-        yield gateway
 
 
 @pytest.fixture

@@ -6,16 +6,10 @@ import pytest
 from nipo.integrations.clock import read_system_clock
 from nipo.rules.periods import get_week_range
 from tests.support import factories
+from tests.support.accounts import build_headers, create_token
 from tests.support.deployment import create_deployment
-from tests.support.load import build_headers, create_token
-from tests.support.network import SHORT_TIMEOUT_SECONDS, TIMEOUT_SECONDS, serve_gateway
 from tests.support.rolls import build_roll_payload
-
-
-@pytest.fixture
-def gateway():
-    with serve_gateway() as gateway:
-        yield gateway
+from tests.support.timeouts import SHORT_TIMEOUT_SECONDS, TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -28,15 +22,15 @@ def deployment(tmp_path, gateway, smtp_server):
 
 
 @pytest.fixture
-def http():
+def http_client():
     """A client that threads can share."""
     with httpx.Client(timeout=TIMEOUT_SECONDS, limits=httpx.Limits()) as client:
         yield client
 
 
 @pytest.fixture
-def put_roll(http):
-    return lambda server_url, lesson, payload: http.put(
+def put_roll(http_client):
+    return lambda server_url, lesson, payload: http_client.put(
         f"{server_url}/rolls", json=payload, headers=build_headers(lesson.token)
     )
 
@@ -59,7 +53,7 @@ def admin_token(admin):
 
 
 @pytest.fixture
-def submit_absence(school, class_group, teacher, admin_token, http):
+def submit_absence(school, class_group, teacher, admin_token, http_client):
     """A function that opens an alert for a new pupil, whose parent gets an SMS."""
     slot = factories.create_slot(class_group, teacher, weekday=1)
     monday = get_week_range(read_system_clock().date()).start_date
@@ -68,7 +62,7 @@ def submit_absence(school, class_group, teacher, admin_token, http):
     def submit_roll(server_url):
         pupil = factories.create_pupil(class_group, "Fatou")
         factories.create_parent_link(parent, pupil)
-        http.put(
+        http_client.put(
             f"{server_url}/rolls",
             json=build_roll_payload(slot, [pupil], monday, absent=[pupil]),
             headers=build_headers(admin_token),

@@ -5,10 +5,11 @@ from threading import Event
 
 import pytest
 
-from tests.support.application import application_under_test, build_settings, create_migrated_app
+from nipo_dev.local_settings import build_local_settings
+from tests.support.accounts import build_headers
+from tests.support.application import application_under_test, create_migrated_app
 from tests.support.load import (
-    assert_rolls_are_whole,
-    build_headers,
+    assert_rolls_match_payloads,
     create_timetables,
     list_stored_client_ids,
 )
@@ -19,7 +20,7 @@ pytestmark = pytest.mark.skipif(
 
 
 def test_backup_under_load_restores_to_the_same_figures(
-    deployment, school, http, put_roll, admin_token, tmp_path
+    deployment, school, http_client, put_roll, admin_token, tmp_path
 ):
     lessons = [lesson for (lesson,) in create_timetables(school, teacher_count=10, day_count=1)]
     server_url = deployment.start_server()
@@ -39,7 +40,7 @@ def test_backup_under_load_restores_to_the_same_figures(
             submit_roll(lesson, next(indexes))
 
     def fetch_analysis(url):
-        response = http.get(f"{url}/analysis/gender", headers=build_headers(admin_token))
+        response = http_client.get(f"{url}/analysis/gender", headers=build_headers(admin_token))
         return response.raise_for_status().json()
 
     for lesson in lessons:
@@ -57,8 +58,8 @@ def test_backup_under_load_restores_to_the_same_figures(
     )
 
     restored_url = deployment.start_server(DATA_DIRECTORY=restored_directory)
-    application_under_test.set(create_migrated_app(build_settings(restored_directory)))
+    application_under_test.set(create_migrated_app(build_local_settings(restored_directory)))
     assert {future.exception() for future in futures} == {None}
     assert fetch_analysis(restored_url) == expected_analysis
     assert earlier_ids < set(list_stored_client_ids()) < {item["client_id"] for item in payloads}
-    assert_rolls_are_whole(school, payloads)
+    assert_rolls_match_payloads(school, payloads)

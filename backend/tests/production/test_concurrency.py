@@ -1,45 +1,31 @@
 from collections import Counter
-from contextlib import ExitStack
 from functools import partial
 
 import pytest
 
 from nipo.models import Alert, Member, Notification, TimetableSlot
 from tests.support import factories
+from tests.support.accounts import build_headers, create_token
 from tests.support.load import (
-    assert_rolls_are_whole,
-    build_headers,
+    assert_rolls_match_payloads,
     create_timetables,
-    create_token,
     list_stored_client_ids,
     run_simultaneously,
 )
-from tests.support.network import authenticate_socket, open_socket, receive_event
+from tests.support.sockets import receive_event
 
 SOCKETS_PER_TEACHER = 6
 RACE_COUNT = 10
 
 
 @pytest.fixture
-def connect_socket():
-    with ExitStack() as exit_stack:
-
-        def open_authenticated_socket(server_url, token):
-            connection = exit_stack.enter_context(open_socket(server_url))
-            assert authenticate_socket(connection, {"token": token})
-            return connection
-
-        yield open_authenticated_socket
-
-
-@pytest.fixture
-def race_requests(deployment, http):
+def race_requests(deployment, http_client):
     """A function that posts two (token, payload) pairs at once, each to its own server process."""
     server_urls = [deployment.start_server(), deployment.start_server()]
 
     def post_simultaneously(path, requests):
         calls = [
-            partial(http.post, f"{url}{path}", json=payload, headers=build_headers(token))
+            partial(http_client.post, f"{url}{path}", json=payload, headers=build_headers(token))
             for url, (token, payload) in zip(server_urls, requests, strict=True)
         ]
         return {(item.status_code, item.json().get("code")) for item in run_simultaneously(calls)}
@@ -66,14 +52,14 @@ def test_50_teachers_submit_at_once_with_300_sockets_open(
     alert_counts = Counter(alert.kind for alert in factories.list_rows(Alert))
     assert outcomes == {"applied": 60, "duplicate": 10}
     assert list_stored_client_ids() == sorted(payload["client_id"] for payload in payloads)
-    assert_rolls_are_whole(school, payloads)
+    assert_rolls_match_payloads(school, payloads)
     # One girl in each of the five classes has missed ten lessons.
     assert alert_counts == {"repeated_absence": 5, "low_rate": 5}
     assert [row.recipient_member_id for row in factories.list_rows(Notification)] == [admin.id] * 10
     assert {receive_event(connection)[0] for connection in sockets} == {"change"}
 
 
-def test_one_of_two_users_wins_an_invite(school, admin_client, race_requests):
+def test_only_one_of_two_concurrent_users_redeems_an_invite(school, admin_client, race_requests):
     for _ in range(RACE_COUNT):
         invite = admin_client.post("/invites", json={"school_id": school.id, "role": "teacher"})
         payload = {"code": invite.json["code"], "display_name": "Paul Mendy"}
@@ -84,7 +70,9 @@ def test_one_of_two_users_wins_an_invite(school, admin_client, race_requests):
     assert len(factories.list_rows(Member, Member.role == "teacher")) == RACE_COUNT
 
 
-def test_one_of_two_admins_wins_overlapping_slots(school, class_group, teacher, race_requests):
+def test_only_one_of_two_concurrent_overlapping_slots_is_created(
+    school, class_group, teacher, race_requests
+):
     tokens = [create_token(factories.create_member(school, "admin").user_id) for _ in range(2)]
     slot_fields = {
         "class_id": str(class_group.id),

@@ -2,9 +2,13 @@ from concurrent.futures import ThreadPoolExecutor
 
 import httpx
 
-from tests.support.deployment import kill_process_group
-from tests.support.load import assert_rolls_are_whole, create_timetables, list_stored_client_ids
-from tests.support.network import wait_until
+from nipo_dev.processes import kill_process_group
+from tests.support.load import (
+    assert_rolls_match_payloads,
+    create_timetables,
+    list_stored_client_ids,
+)
+from tests.support.timeouts import wait_until
 
 # The server is killed when this many of the 120 rolls have been acknowledged.
 KILL_THRESHOLDS = (10, 45, 80)
@@ -44,4 +48,4 @@ def test_acknowledged_rolls_survive_repeated_sigkill(deployment, school, put_rol
     assert {future.exception() for future in futures} == {None}
     assert len(connection_errors) >= len(KILL_THRESHOLDS)
     assert list_stored_client_ids() == sorted(item["client_id"] for item in acknowledged_payloads)
-    assert_rolls_are_whole(school, acknowledged_payloads)
+    assert_rolls_match_payloads(school, acknowledged_payloads)

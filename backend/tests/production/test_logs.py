@@ -7,9 +7,9 @@ import httpx
 from sqlalchemy import text
 
 from nipo.integrations.task_queue import publish_send_tasks
+from tests.support.accounts import build_headers
 from tests.support.application import application_under_test, open_system_session
-from tests.support.load import build_headers
-from tests.support.network import wait_until
+from tests.support.timeouts import wait_until
 
 NAME = "aissatou"
 
@@ -26,14 +26,14 @@ def send_malformed_request(server_url):
         connection.recv(1)
 
 
-def test_server_logs_requests_without_their_input(deployment, http, admin_token):
+def test_server_logs_requests_without_their_input(deployment, http_client, admin_token):
     server_url = deployment.start_server()
 
-    http.get(f"{server_url}/pupils?search={NAME}", headers=build_headers(admin_token))
-    http.get(f"{server_url}/{NAME}")
+    http_client.get(f"{server_url}/pupils?search={NAME}", headers=build_headers(admin_token))
+    http_client.get(f"{server_url}/{NAME}")
     for _ in range(6):
-        http.post(f"{server_url}/auth/code", json={"email": f"{NAME}@example.org"})
-    http.get(f"{server_url}/socket.io/?sid={NAME}", headers={"Upgrade": "websocket"})
+        http_client.post(f"{server_url}/auth/code", json={"email": f"{NAME}@example.org"})
+    http_client.get(f"{server_url}/socket.io/?sid={NAME}", headers={"Upgrade": "websocket"})
     send_malformed_request(server_url)
 
     entries = read_log_entries(deployment, event="request")
@@ -46,13 +46,13 @@ def test_server_logs_requests_without_their_input(deployment, http, admin_token)
     assert NAME not in deployment.log_path.read_text()
 
 
-def test_server_logs_an_exception_under_the_request_id(deployment, http, admin_token):
+def test_server_logs_an_exception_under_the_request_id(deployment, http_client, admin_token):
     server_url = deployment.start_server()
     with open_system_session() as session:
         # Loading the row raises an error that quotes this value.
         session.execute(text("UPDATE school SET timezone = :name"), {"name": NAME})
 
-    response = http.get(f"{server_url}/me", headers=build_headers(admin_token))
+    response = http_client.get(f"{server_url}/me", headers=build_headers(admin_token))
 
     error, request = read_log_entries(deployment, request_id=response.headers["X-Request-ID"])
     assert (error["exceptions"][0]["type"], request["status"]) == ("ZoneInfoNotFoundError", 500)

@@ -3,17 +3,13 @@
 import sqlite3
 from contextlib import closing
 
-from tests.support.network import (
-    authenticate_socket,
-    get_client_token,
-    open_socket,
-    receive_event,
-    wait_until,
-)
+from tests.support.accounts import get_client_token
 from tests.support.notifications import count_sent_messages
+from tests.support.sockets import authenticate_socket, open_socket, receive_event
+from tests.support.timeouts import wait_until
 
 
-def test_message_goes_out_once_after_two_workers_start(deployment, gateway, submit_absence):
+def test_message_is_sent_once_after_two_workers_start(deployment, gateway, submit_absence):
     submit_absence(deployment.start_server())
 
     deployment.start_worker("--beat")
@@ -23,7 +19,7 @@ def test_message_goes_out_once_after_two_workers_start(deployment, gateway, subm
     assert [request.json["phone"] for request in gateway.requests.queue] == ["+221771234567"]
 
 
-def test_message_goes_out_after_the_gateway_recovers(deployment, gateway, submit_absence):
+def test_message_is_sent_after_the_gateway_recovers(deployment, gateway, submit_absence):
     deployment.start_worker("--beat")
     gateway.status = 500
     submit_absence(deployment.start_server())
@@ -38,14 +34,14 @@ def test_message_goes_out_after_the_gateway_recovers(deployment, gateway, submit
 def test_roll_saves_while_the_gateway_hangs(deployment, gateway, submit_absence):
     deployment.start_worker()
     server_url = deployment.start_server()
-    gateway.can_answer.clear()
+    gateway.can_respond.clear()
     submit_absence(server_url)
     gateway.receive_request()
 
     submit_absence(server_url)
 
     assert count_sent_messages() == 0
-    gateway.can_answer.set()
+    gateway.can_respond.set()
     wait_until(lambda: count_sent_messages() == 2)
 
 

@@ -4,19 +4,21 @@ import os
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import NullPool, create_engine, make_url, text
+from sqlalchemy import make_url, text
 
 from nipo.database.postgresql import REQUEST_ROLE
 from nipo.models import School
+from nipo_dev.local_settings import build_local_settings
+from nipo_dev.postgresql import connect_postgresql
 from tests.support import factories
 from tests.support.application import (
     application_under_test,
-    build_settings,
     create_migrated_app,
     create_temporary_database,
     open_system_session,
     open_user_session,
 )
+from tests.support.responses import get_error
 from tests.support.rolls import submit_roll
 
 pytestmark = pytest.mark.skipif(
@@ -27,9 +29,7 @@ pytestmark = pytest.mark.skipif(
 @pytest.fixture
 def superuser(migrated_app):
     """A connection to a cluster that already has REQUEST_ROLE."""
-    url = migrated_app.config["SQLALCHEMY_DATABASE_URI"]
-    engine = create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
-    with engine.connect() as connection:
+    with connect_postgresql(migrated_app.config["SQLALCHEMY_DATABASE_URI"]) as connection:
         yield connection
 
 
@@ -50,7 +50,7 @@ def owner_url(superuser):
 def school(superuser, owner_url, tmp_path):
     superuser.exec_driver_sql(f"GRANT {REQUEST_ROLE} TO {owner_url.username}")
     database_url = owner_url.render_as_string(hide_password=False)
-    app = create_migrated_app(build_settings(tmp_path, database_url=database_url))
+    app = create_migrated_app(build_local_settings(tmp_path, database_url=database_url))
     application_under_test.set(app)
     return factories.create_school()
 
@@ -90,5 +90,5 @@ def test_requests_return_503_only_while_the_database_refuses_connections(
     response = admin_client.get("/me")
     superuser.exec_driver_sql(f"ALTER ROLE {owner_url.username} LOGIN")
 
-    assert (response.status_code, response.json["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
     assert admin_client.get("/me").status_code == 200

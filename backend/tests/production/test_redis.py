@@ -8,18 +8,14 @@ from celery import Celery
 
 from nipo.integrations.task_queue import publish_send_tasks
 from nipo.models import Notification
+from tests.support.accounts import build_headers
 from tests.support.factories import list_rows
-from tests.support.load import build_headers, run_simultaneously
-from tests.support.network import (
-    SHORT_TIMEOUT_SECONDS,
-    authenticate_socket,
-    open_socket,
-    receive_event,
-    reserve_faulty_port,
-    wait_until,
-)
+from tests.support.load import run_simultaneously
+from tests.support.network import reserve_faulty_port
 from tests.support.notifications import count_sent_messages
 from tests.support.redis_server import serve_redis
+from tests.support.sockets import authenticate_socket, open_socket, receive_event
+from tests.support.timeouts import SHORT_TIMEOUT_SECONDS, wait_until
 
 TASK_COPY_COUNT = 20
 
@@ -31,10 +27,12 @@ def redis(tmp_path):
 
 
 @pytest.fixture
-def request_code(http):
+def request_code(http_client):
     def post_code_request(server_url, email):
         url = f"{server_url}/auth/code"
-        return http.post(url, json={"email": email}, timeout=SHORT_TIMEOUT_SECONDS).status_code
+        return http_client.post(
+            url, json={"email": email}, timeout=SHORT_TIMEOUT_SECONDS
+        ).status_code
 
     return post_code_request
 
@@ -91,9 +89,9 @@ def test_requests_succeed_without_redis(deployment, submit_absence, request_code
     assert {row.state for row in list_rows(Notification)} == {"pending"}
 
 
-def test_rate_limit_applies_after_redis_stops(redis, deployment, http, admin_token):
+def test_rate_limit_applies_after_redis_stops(redis, deployment, http_client, admin_token):
     redeem_invite = partial(
-        http.post,
+        http_client.post,
         f"{deployment.start_server(REDIS_URL=redis.url)}/invites/redeem",
         json={"code": "AAAAAA", "display_name": "Paul Mendy"},
         headers=build_headers(admin_token),
@@ -104,7 +102,7 @@ def test_rate_limit_applies_after_redis_stops(redis, deployment, http, admin_tok
     assert [redeem_invite().status_code for _ in range(11)] == [422] * 10 + [429]
 
 
-def test_message_goes_out_after_redis_resumes(redis, deployment, gateway, submit_absence):
+def test_message_is_sent_after_redis_resumes(redis, deployment, gateway, submit_absence):
     deployment.start_worker("--beat", REDIS_URL=redis.url)
     server_url = deployment.start_server(REDIS_URL=redis.url)
     wait_until(lambda: count_idle_workers(redis) == 1)

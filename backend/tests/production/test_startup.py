@@ -2,8 +2,9 @@ import pytest
 from sqlalchemy import text
 
 from nipo.startup import require_migrated_database
-from tests.support.application import build_settings, open_system_session
+from nipo_dev.local_settings import build_local_settings
 from tests.support.deployment import WORKER_COMMAND
+from tests.support.factories import execute_statement
 from tests.support.network import reserve_faulty_port
 
 SERVER_COMMAND = ("gunicorn", "--bind", "127.0.0.1:0")
@@ -37,8 +38,7 @@ def test_server_refuses_several_workers_without_redis(deployment):
 
 
 def test_startup_refuses_the_database_of_a_newer_version(deployment):
-    with open_system_session() as session:
-        session.execute(text("UPDATE alembic_version SET version_num = '9999'"))
+    execute_statement(text("UPDATE alembic_version SET version_num = '9999'"))
 
     with pytest.raises(SystemExit, match="revision 9999, from a newer version"):
         require_migrated_database(deployment.settings)
@@ -48,6 +48,6 @@ def test_startup_reports_an_unreachable_database_without_its_password(tmp_path):
     with reserve_faulty_port("down") as port:
         url = f"postgresql://nipo:database-password@127.0.0.1:{port}/nipo"
         with pytest.raises(SystemExit, match="the database cannot be read") as exit_info:
-            require_migrated_database(build_settings(tmp_path, database_url=url))
+            require_migrated_database(build_local_settings(tmp_path, database_url=url))
 
     assert "database-password" not in str(exit_info.value)

@@ -81,5 +81,5 @@ def test_sms_with_the_longest_dates_of_a_window_fits_one_segment(language):
         ("فاطمة, 2 août", "فاطمة, 2 août"),
     ],
 )
-def test_convert_to_gsm(text, expected):
+def test_convert_to_gsm_replaces_latin_characters_only(text, expected):
     assert convert_to_gsm(text) == expected

@@ -1,26 +1,27 @@
 """The production server and worker, as child processes on a database of their own."""
 
-import os
-import signal
-import socket
 import subprocess
-import sys
 from contextlib import ExitStack, contextmanager
-from pathlib import Path
 
 import httpx
 
 from nipo.database.session import db
 from nipo.integrations.clock import read_system_clock
+from nipo_dev.local_settings import build_local_settings
+from nipo_dev.processes import (
+    build_environment,
+    kill_process_group,
+    open_listener,
+    spawn_gunicorn,
+    spawn_module,
+)
 from tests.support.application import (
     application_under_test,
-    build_settings,
     create_migrated_app,
     create_temporary_database,
 )
-from tests.support.network import TIMEOUT_SECONDS
+from tests.support.timeouts import TIMEOUT_SECONDS
 
-BACKEND_DIRECTORY = Path(__file__).parents[2]
 WORKER_COMMAND = ("celery", "--quiet", "-A", "nipo.worker", "worker")
 
 
@@ -31,61 +32,46 @@ class Deployment:
         self._log_file = exit_stack.enter_context(self.log_path.open("a"))
         self._exit_stack = exit_stack
 
-    def start_server(self, **environment):
+    def start_server(self, **variables):
         """Start gunicorn, and return its URL once it answers."""
         listener, url = self.open_listener()
         with listener:
-            self.spawn_server(listener, **environment)
+            self.spawn_server(listener, **variables)
         httpx.get(f"{url}/health", timeout=TIMEOUT_SECONDS).raise_for_status()
         return url
 
     def open_listener(self):
-        """Return a listening socket, which can outlive a server, and its URL."""
-        listener = self._exit_stack.enter_context(socket.create_server(("127.0.0.1", 0)))
-        return listener, f"http://127.0.0.1:{listener.getsockname()[1]}"
+        listener, url = open_listener()
+        return self._exit_stack.enter_context(listener), url
 
-    def spawn_server(self, listener, **environment):
+    def spawn_server(self, listener, **variables):
         """Start gunicorn on listener, and return its process without waiting."""
-        arguments = ["gunicorn", "--bind", f"fd://{listener.fileno()}"]
-        return self._start_process(arguments, environment, pass_fds=[listener.fileno()])
+        environment = build_environment(self.settings) | variables
+        return self._register_process(spawn_gunicorn(listener, environment, self._log_file))
 
-    def start_worker(self, *arguments, **environment):
-        self._start_process([*WORKER_COMMAND, *arguments], environment)
+    def start_worker(self, *arguments, **variables):
+        self._spawn_module([*WORKER_COMMAND, *arguments], variables, self._log_file)
 
-    def run_command(self, *arguments, **environment):
+    def run_command(self, *arguments, **variables):
         """Run a module until it exits, and return its exit status and output."""
-        process = self._start_process(arguments, environment, stdout=subprocess.PIPE, text=True)
+        process = self._spawn_module(arguments, variables, subprocess.PIPE)
         output, _ = process.communicate(timeout=TIMEOUT_SECONDS)
         return process.returncode, output
 
-    def _start_process(self, arguments, environment, stdout=None, **options):
-        variables = {
-            name.upper(): "" if value is None else str(value) for name, value in self.settings
-        }
-        process = subprocess.Popen(
-            [sys.executable, "-m", *arguments],
-            cwd=BACKEND_DIRECTORY,
-            env=os.environ | variables | environment,
-            stdout=stdout or self._log_file,
-            stderr=subprocess.STDOUT,
-            start_new_session=True,
-            **options,
-        )
+    def _spawn_module(self, arguments, variables, output):
+        environment = build_environment(self.settings) | variables
+        return self._register_process(spawn_module(arguments, environment, output))
+
+    def _register_process(self, process):
         self._exit_stack.callback(kill_process_group, process)
         return process
-
-
-def kill_process_group(process):
-    if process.returncode is None:
-        os.killpg(process.pid, signal.SIGKILL)
-        process.wait()
 
 
 @contextmanager
 def create_deployment(data_directory, **overrides):
     """Yield a Deployment with no process yet. Factories write to its database, in real time."""
     with create_temporary_database() as database_url, ExitStack() as exit_stack:
-        settings = build_settings(data_directory, database_url=database_url, **overrides)
+        settings = build_local_settings(data_directory, database_url=database_url, **overrides)
         app = create_migrated_app(settings)
         app.extensions["clock"] = read_system_clock
         application_under_test.set(app)

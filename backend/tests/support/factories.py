@@ -11,15 +11,14 @@ from nipo.database.session import insert_entity
 from nipo.queries.enrollments import is_enrolled_on
 from nipo.rules.class_names import build_class_sort_key
 from nipo.rules.enums import AlertKind, AttendanceStatus, Gender, Language, Role
+from nipo.rules.invites import INVITE_LIFETIME, generate_invite_code
 from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
 from nipo.services.pupil_figures import refresh_pupil_figures
 from nipo.services.sessions import create_session_token
-from tests.support.application import NOW, TODAY, application_under_test, open_system_session
-
-TERM_START = date(2027, 1, 4)
-TERM_END = date(2027, 3, 27)
+from tests.support.application import application_under_test, open_system_session
+from tests.support.dates import NOW, TERM_END, TERM_START, TODAY
 
 _sequence = count(1)
 
@@ -32,6 +31,11 @@ def insert_row(entity):
 def list_rows(model, *conditions):
     with open_system_session() as session:
         return session.scalars(select(model).where(*conditions)).all()
+
+
+def execute_statement(statement):
+    with open_system_session() as session:
+        session.execute(statement)
 
 
 def create_user(**overrides):
@@ -82,12 +86,7 @@ def create_member(school, role, display_name="Abdou Sarr", **overrides):
     """Pass user_id=None for a member without an account."""
     if "user_id" not in overrides:
         overrides["user_id"] = create_user().id
-    values = {
-        "school_id": school.id,
-        "role": Role(role),
-        "display_name": display_name,
-        "sort_key": build_sort_key(display_name),
-    }
+    values = {"school_id": school.id, "role": Role(role), "display_name": display_name}
     return insert_row(models.Member(**values | overrides))
 
 
@@ -95,6 +94,18 @@ def create_parent_link(parent, pupil):
     return insert_row(
         models.ParentLink(school_id=parent.school_id, parent_member_id=parent.id, pupil_id=pupil.id)
     )
+
+
+def create_invite(school):
+    values = {"code": generate_invite_code(), "role": Role.TEACHER}
+    return insert_row(
+        models.Invite(**values, school_id=school.id, expires_at=NOW + INVITE_LIFETIME)
+    )
+
+
+def create_deletion_request(member, state="pending"):
+    values = {"school_id": member.school_id, "member_id": member.id, "created_at": NOW}
+    return insert_row(models.DeletionRequest(**values, state=state))
 
 
 def create_class(school, name="6e A", **overrides):
@@ -134,6 +145,31 @@ def create_slot(class_group, teacher, **overrides):
         "created_date": TERM_START,
     }
     return insert_row(models.TimetableSlot(**values | overrides))
+
+
+def create_taught_class(school, name="6e A"):
+    """Return a class and its slot, which has a teacher of its own."""
+    class_group = create_class(school, name)
+    return class_group, create_slot(class_group, create_member(school, "teacher", user_id=None))
+
+
+def create_substitution(slot, substitute, lesson_date=TODAY):
+    lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": lesson_date}
+    return insert_row(models.Substitution(**lesson_key, teacher_member_id=substitute.id))
+
+
+def create_submission(slot, outcome):
+    return insert_row(
+        models.RollSubmission(
+            school_id=slot.school_id,
+            client_id=uuid4(),
+            slot_id=slot.id,
+            date=TODAY,
+            author_member_id=slot.teacher_member_id,
+            created_at=NOW,
+            outcome=outcome,
+        )
+    )
 
 
 def create_roll(slot, roll_date, absent=(), late=(), excused=()):
@@ -185,3 +221,21 @@ def create_alert(pupil, **overrides):
         alert = insert_entity(models.Alert(**values | overrides))
         refresh_pupil_figures(session.get_one(models.School, pupil.school_id), [pupil.id])
     return alert
+
+
+def create_alert_note(alert, **overrides):
+    values = {"school_id": alert.school_id, "alert_id": alert.id, "created_at": NOW}
+    return insert_row(models.AlertNote(**values | overrides))
+
+
+def create_excuse(pupil, state, **overrides):
+    """Insert an excuse for today. It changes no existing record."""
+    values = {
+        "school_id": pupil.school_id,
+        "pupil_id": pupil.id,
+        "start_date": TODAY,
+        "end_date": TODAY,
+        "state": state,
+        "created_at": NOW,
+    }
+    return insert_row(models.Excuse(**values | overrides))

@@ -8,9 +8,10 @@ from threading import Barrier
 from nipo.integrations.clock import read_system_clock
 from nipo.models import Pupil, RollSubmission, TimetableSlot
 from tests.support import factories
-from tests.support.network import TIMEOUT_SECONDS, get_client_token
+from tests.support.accounts import create_token
 from tests.support.recount import list_records, recount_groups, recount_rate
 from tests.support.rolls import build_roll_payload
+from tests.support.timeouts import TIMEOUT_SECONDS
 
 TEACHERS_PER_CLASS = 10
 PUPILS_PER_GENDER = 15
@@ -28,14 +29,6 @@ class Lesson:
     def build_payload(self, absent_index=0):
         absent_girl = self.pupils[absent_index % PUPILS_PER_GENDER]
         return build_roll_payload(self.slot, self.pupils, self.date, absent=[absent_girl])
-
-
-def create_token(user_id):
-    return get_client_token(factories.create_client(user_id))
-
-
-def build_headers(token):
-    return {"Authorization": f"Bearer {token}"}
 
 
 def create_timetables(school, teacher_count, day_count):
@@ -82,7 +75,7 @@ def list_stored_client_ids():
     return sorted(str(row.client_id) for row in factories.list_rows(RollSubmission))
 
 
-def assert_rolls_are_whole(school, payloads):
+def assert_rolls_match_payloads(school, payloads):
     """Each roll holds the payload of its last stored submission, and each rate is current."""
     payloads_by_client_id = {payload["client_id"]: payload for payload in payloads}
     submissions = sorted(factories.list_rows(RollSubmission), key=lambda row: row.sequence_number)

@@ -3,8 +3,19 @@
 from datetime import date
 
 from nipo.models import Enrollment, Roll
-from tests.support.application import TODAY
+from tests.support.dates import TODAY
 from tests.support.factories import list_rows
+from tests.support.responses import list_values
+
+
+def move_pupil(client, pupil, class_group, move_date=None):
+    payload = {"class_id": class_group.id, "enrollment_start_date": move_date and str(move_date)}
+    return client.patch(f"/pupils/{pupil.id}", json=payload)
+
+
+def reenroll_pupil(client, pupil, class_group, start_date):
+    payload = {"class_id": class_group.id, "date": str(start_date)}
+    return client.post(f"/pupils/{pupil.id}/reenrollment", json=payload)
 
 
 def withdraw_pupil(client, pupil, withdrawal_date=TODAY, reason="dropout"):
@@ -13,7 +24,7 @@ def withdraw_pupil(client, pupil, withdrawal_date=TODAY, reason="dropout"):
 
 
 def list_first_names(client, **query):
-    return [item["first_name"] for item in client.get("/pupils", query_string=query).json["items"]]
+    return list_values(client, "/pupils", "first_name", **query)
 
 
 def list_enrollments(pupil):

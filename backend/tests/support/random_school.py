@@ -6,7 +6,7 @@ from random import Random
 
 from nipo.models import Pupil
 from tests.support import factories
-from tests.support.application import NOW
+from tests.support.dates import NOW
 from tests.support.pupils import withdraw_pupil
 from tests.support.rolls import submit_roll
 

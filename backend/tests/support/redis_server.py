@@ -9,7 +9,8 @@ from dataclasses import dataclass
 import pytest
 from redis import Redis
 
-from tests.support.network import reserve_faulty_port, wait_until
+from tests.support.network import reserve_faulty_port
+from tests.support.timeouts import wait_until
 
 
 @dataclass

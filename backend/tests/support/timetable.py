@@ -1,12 +1,7 @@
 """Requests for the tests of slots, substitutions and missing rolls."""
 
-from datetime import timedelta
-
-from tests.support.application import TODAY
-
-MONDAY = TODAY - timedelta(days=3)
-TOMORROW = TODAY + timedelta(days=1)
-NEXT_WEEK = TODAY + timedelta(weeks=1)
+from tests.support.dates import TODAY
+from tests.support.responses import list_values
 
 
 def post_slot(client, class_group, teacher, **overrides):
@@ -28,10 +23,6 @@ def patch_slot(client, slot, **changes):
 def post_substitution(client, slot, substitute, lesson_date=TODAY):
     payload = {"slot_id": slot.id, "date": str(lesson_date), "teacher_member_id": substitute.id}
     return client.post("/substitutions", json=payload)
-
-
-def list_values(client, path, field_name, **query):
-    return [item[field_name] for item in client.get(path, query_string=query).json["items"]]
 
 
 def list_missing_dates(client, **query):

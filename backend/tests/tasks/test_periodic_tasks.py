@@ -5,7 +5,7 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 
 from nipo.models import School
-from tests.support.application import TODAY
+from tests.support.dates import TODAY
 from tests.support.factories import create_school, list_rows
 from tests.support.notifications import get_notification, open_alerts, run_task
 

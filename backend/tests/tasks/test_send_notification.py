@@ -13,8 +13,9 @@ from nipo.rules.delivery import FIRST_RETRY_DELAY, MAX_ATTEMPT_COUNT, MAX_RETRY_
 from nipo.services.notification_delivery import CLAIM_DURATION
 from nipo.services.sessions import SESSION_IDLE_TIMEOUT
 from nipo_dev.fake_notifier import PushMessage, SmsMessage
-from tests.support.application import NOW, TODAY, open_system_session
-from tests.support.factories import create_roll
+from tests.support.accounts import put_push_token
+from tests.support.dates import LAST_WEEK, NOW, TODAY, TWO_WEEKS_AGO
+from tests.support.factories import create_roll, execute_statement
 from tests.support.notifications import get_notification, open_alerts, run_task, send_notifications
 from tests.support.rolls import submit_roll
 
@@ -28,15 +29,6 @@ def alert(slot, pupil, parent, admin):
     return open_alerts(pupil)[0]
 
 
-def register_push_token(client, push_token="device-token"):
-    client.put("/me/push-token", json={"push_token": push_token})
-
-
-def execute_statement(statement):
-    with open_system_session() as session:
-        session.execute(statement)
-
-
 def update_member(member, **values):
     execute_statement(update(Member).where(Member.id == member.id).values(**values))
 
@@ -47,7 +39,7 @@ def get_outcome(member):
 
 
 def test_parent_with_a_push_token_gets_only_a_push(alert, parent_client, notifier):
-    register_push_token(parent_client)
+    put_push_token(parent_client)
 
     send_notifications()
 
@@ -77,7 +69,7 @@ def test_parent_without_an_account_gets_the_schools_language(alert, parent, noti
 
 
 def test_parent_whose_session_expired_gets_an_sms(alert, parent, parent_client, clock):
-    register_push_token(parent_client)
+    put_push_token(parent_client)
     clock.now += SESSION_IDLE_TIMEOUT
 
     send_notifications()
@@ -86,7 +78,7 @@ def test_parent_whose_session_expired_gets_an_sms(alert, parent, parent_client, 
 
 
 def test_rejected_push_token_is_replaced_by_an_sms(alert, parent_client, notifier):
-    register_push_token(parent_client)
+    put_push_token(parent_client)
     notifier.send_push = Mock(side_effect=PushTokenRejectedError)
 
     send_notifications()
@@ -96,7 +88,7 @@ def test_rejected_push_token_is_replaced_by_an_sms(alert, parent_client, notifie
 
 
 def test_admin_gets_a_push(alert, admin_client, notifier):
-    register_push_token(admin_client)
+    put_push_token(admin_client)
 
     send_notifications()
 
@@ -180,8 +172,8 @@ def test_task_for_a_deleted_pupil_sends_nothing(alert, pupil, parent, admin_clie
 def test_message_names_the_absences_that_the_alert_counts(
     slot, pupil, parent, notifier, kinds, expected_dates
 ):
-    create_roll(slot, TODAY - timedelta(days=14), absent=[pupil])
-    create_roll(slot, TODAY - timedelta(days=7), excused=[pupil])
+    create_roll(slot, TWO_WEEKS_AGO, absent=[pupil])
+    create_roll(slot, LAST_WEEK, excused=[pupil])
     create_roll(slot, TODAY, absent=[pupil])
     open_alerts(pupil, kinds)
 
@@ -200,7 +192,7 @@ def test_failed_send_is_not_retried_before_its_delay(alert, notifier, clock):
     assert notifier.send_sms.call_count == 1
 
 
-def test_failed_send_goes_out_after_recovery(alert, parent, notifier, clock):
+def test_failed_message_is_sent_after_recovery(alert, parent, notifier, clock):
     notifier.send_sms = Mock(side_effect=[NotifierError, None])
     send_notifications()
 

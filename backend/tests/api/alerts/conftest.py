@@ -5,7 +5,7 @@ from tests.support.factories import create_alert
 
 
 @pytest.fixture
-def rolls(admin_client, class_group, teacher):
+def roll_submitter(admin_client, class_group, teacher):
     return RollSubmitter(admin_client, class_group, teacher)
 
 

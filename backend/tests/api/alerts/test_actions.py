@@ -3,10 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tests.support.alerts import list_alerts, patch_alert
-from tests.support.application import NOW
+from tests.support.dates import NOW, TOMORROW
 from tests.support.factories import create_alert, create_class, create_pupil, create_pupils
-
-TOMORROW = "2027-02-26"
+from tests.support.responses import get_error
 
 
 def patch_alerts(client, school, alerts, **changes):
@@ -48,7 +47,7 @@ def test_acknowledging_a_resolved_alert_returns_409(admin_client, pupil):
 
     response = patch_alert(admin_client, alert.id, state="acknowledged")
 
-    assert (response.status_code, response.json["code"]) == (409, "alert_resolved")
+    assert get_error(response) == (409, "alert_resolved")
 
 
 def test_note_is_stored_with_its_author_action_and_cause(admin_client, alert):
@@ -82,27 +81,29 @@ def test_invalid_update_returns_422_for_its_field(admin_client, alert, changes):
 
 
 def test_follow_up_becomes_due_on_its_date(admin_client, alert, clock):
-    planned = patch_alert(admin_client, alert.id, next_follow_up_date=TOMORROW).json
+    planned = patch_alert(admin_client, alert.id, next_follow_up_date=str(TOMORROW)).json
     clock.now = NOW + timedelta(days=1)
 
-    assert planned["next_follow_up"] == {"date": TOMORROW, "is_due": False}
-    assert list_alerts(admin_client)[0]["next_follow_up"] == {"date": TOMORROW, "is_due": True}
+    assert planned["next_follow_up"] == {"date": str(TOMORROW), "is_due": False}
+    assert list_alerts(admin_client)[0]["next_follow_up"] == {"date": str(TOMORROW), "is_due": True}
 
 
 @pytest.mark.parametrize(
-    ("day_count", "expected"), [(0, {"date": TOMORROW, "is_due": False}), (1, None)]
+    ("day_count", "expected"), [(0, {"date": str(TOMORROW), "is_due": False}), (1, None)]
 )
 def test_note_completes_a_follow_up_only_once_it_is_due(
     admin_client, alert, clock, day_count, expected
 ):
-    patch_alert(admin_client, alert.id, next_follow_up_date=TOMORROW)
+    patch_alert(admin_client, alert.id, next_follow_up_date=str(TOMORROW))
     clock.now = NOW + timedelta(days=day_count)
 
     assert patch_alert(admin_client, alert.id, action="call").json["next_follow_up"] == expected
 
 
 def test_resolving_clears_the_planned_follow_up(admin_client, alert):
-    response = patch_alert(admin_client, alert.id, next_follow_up_date=TOMORROW, state="resolved")
+    response = patch_alert(
+        admin_client, alert.id, next_follow_up_date=str(TOMORROW), state="resolved"
+    )
 
     assert response.json["next_follow_up"] is None
 
@@ -129,8 +130,7 @@ def test_batch_with_another_schools_alert_changes_nothing(
 
 @pytest.mark.usefixtures("slot")
 @pytest.mark.parametrize("role", ["teacher", "official", "parent"])
-def test_updates_return_403_for_a_role_that_only_reads(request, school, alert, role):
-    client = request.getfixturevalue(f"{role}_client")
+def test_updates_return_403_for_a_role_that_only_reads(role_client, school, alert):
 
-    assert patch_alert(client, alert.id, state="resolved").status_code == 403
-    assert patch_alerts(client, school, [alert], state="resolved").status_code == 403
+    assert patch_alert(role_client, alert.id, state="resolved").status_code == 403
+    assert patch_alerts(role_client, school, [alert], state="resolved").status_code == 403

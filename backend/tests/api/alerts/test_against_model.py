@@ -7,32 +7,24 @@ import pytest
 
 from tests.api.alerts.reference_model import PupilModel
 from tests.support.alerts import list_alerts, patch_alert
+from tests.support.dates import TERM_END, TERM_START
 from tests.support.excuses import patch_excuse, post_excuse
-from tests.support.factories import TERM_END, TERM_START, create_pupils, create_term
+from tests.support.factories import create_pupils, create_term
 from tests.support.rolls import build_roll_payload
 
 NEXT_TERM = (date(2027, 4, 1), date(2027, 7, 3))
 OPERATION_COUNT = 160
-OPERATION_WEIGHTS = {
-    "submit_roll": 10,
-    "correct_roll": 4,
-    "replay_roll": 1,
-    "accept_excuse": 1,
-    "undo_excuse": 1,
-    "update_alert": 3,
-    "advance_clock": 4,
-}
 
 
 class Simulation:
-    def __init__(self, seed, rolls, clock, count_unit):
+    def __init__(self, seed, roll_submitter, clock, count_unit):
         self.random = Random(seed)
-        self.rolls = rolls
-        self.client = rolls.client
+        self.roll_submitter = roll_submitter
+        self.client = roll_submitter.client
         self.clock = clock
         self.models = {
             pupil: PupilModel(count_unit, [(TERM_START, TERM_END), NEXT_TERM])
-            for pupil in create_pupils(rolls.class_group, 5)
+            for pupil in create_pupils(roll_submitter.class_group, 5)
         }
         self.submissions = []
         self.excuses = []
@@ -42,8 +34,17 @@ class Simulation:
         return self.clock.now.date()
 
     def run_random_operation(self):
-        [name] = self.random.choices(list(OPERATION_WEIGHTS), OPERATION_WEIGHTS.values())
-        getattr(self, name)()
+        weights = {
+            self.submit_roll: 10,
+            self.correct_roll: 4,
+            self.replay_roll: 1,
+            self.accept_excuse: 1,
+            self.undo_excuse: 1,
+            self.update_alert: 3,
+            self.advance_clock: 4,
+        }
+        [run_operation] = self.random.choices(list(weights), weights.values())
+        run_operation()
 
     def choose_school_day(self):
         day = self.today - timedelta(days=self.random.choice([0, 0, 0, 1, 2, 5, 13, 14, 20]))
@@ -57,7 +58,7 @@ class Simulation:
             pupils_by_status[status].append(pupil)
             model.set_status(lesson, status, self.today)
         payload = build_roll_payload(
-            self.rolls.get_slot(*lesson),
+            self.roll_submitter.get_or_create_slot(*lesson),
             self.models,
             lesson[0],
             absent=pupils_by_status["absent"],
@@ -148,11 +149,11 @@ class Simulation:
 @pytest.mark.parametrize("seed", [1, 2])
 @pytest.mark.parametrize("count_unit", ["lesson", "day"])
 def test_server_agrees_with_the_reference_model(
-    admin_client, rolls, school, clock, count_unit, seed
+    admin_client, roll_submitter, school, clock, count_unit, seed
 ):
     create_term(school, *NEXT_TERM)
     admin_client.patch(f"/schools/{school.id}", json={"alert_count_unit": count_unit})
-    simulation = Simulation(seed, rolls, clock, count_unit)
+    simulation = Simulation(seed, roll_submitter, clock, count_unit)
 
     for _ in range(OPERATION_COUNT):
         simulation.run_random_operation()

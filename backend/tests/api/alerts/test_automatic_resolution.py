@@ -2,11 +2,12 @@ from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
-from tests.support.alerts import RollSubmitter, list_alerts, patch_alert, subtract_days
-from tests.support.application import NOW, TODAY
+from tests.support.alerts import RollSubmitter, list_alerts, patch_alert
+from tests.support.dates import NOW, subtract_days
 from tests.support.excuses import post_excuse
 from tests.support.factories import create_class, create_pupils, create_term
 from tests.support.notifications import get_notification
+from tests.support.pupils import withdraw_pupil
 from tests.support.statements import record_statements
 
 
@@ -14,81 +15,87 @@ def list_resolutions(client):
     return [alert["resolution_reason"] for alert in list_alerts(client, state="all")]
 
 
-def test_correction_resolves_the_alert_that_it_invalidates(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "AAA")
+def test_correction_resolves_the_alert_that_it_invalidates(admin_client, roll_submitter, pupil):
+    roll_submitter.submit_day([pupil], "AAA")
 
-    rolls.submit_day([pupil], "P")
+    roll_submitter.submit_day([pupil], "P")
 
     assert list_resolutions(admin_client) == ["corrected"]
 
 
-def test_excuse_resolves_the_alert_that_it_invalidates(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "AAA")
+def test_excuse_resolves_the_alert_that_it_invalidates(admin_client, roll_submitter, pupil):
+    roll_submitter.submit_day([pupil], "AAA")
 
     post_excuse(admin_client, pupil)
 
     assert list_resolutions(admin_client) == ["corrected"]
 
 
-def test_correction_cancels_the_unsent_message(rolls, pupil, parent):
-    rolls.submit_day([pupil], "AAA")
+def test_correction_cancels_the_unsent_message(roll_submitter, pupil, parent):
+    roll_submitter.submit_day([pupil], "AAA")
 
-    rolls.submit_day([pupil], "P")
+    roll_submitter.submit_day([pupil], "P")
 
     assert get_notification(parent).state == "cancelled"
 
 
 @pytest.mark.parametrize("changes", [{"state": "acknowledged"}, {"note": "Called the mother."}])
-def test_correction_keeps_an_alert_that_an_admin_has_handled(admin_client, rolls, pupil, changes):
-    rolls.submit_day([pupil], "AAA")
+def test_correction_keeps_an_alert_that_an_admin_has_handled(
+    admin_client, roll_submitter, pupil, changes
+):
+    roll_submitter.submit_day([pupil], "AAA")
     patch_alert(admin_client, list_alerts(admin_client)[0]["id"], **changes)
 
-    rolls.submit_day([pupil], "P")
+    roll_submitter.submit_day([pupil], "P")
 
     assert list_resolutions(admin_client) == [None]
 
 
-def test_correction_keeps_an_alert_whose_condition_holds_today(admin_client, rolls, pupil, clock):
+def test_correction_keeps_an_alert_whose_condition_holds_today(
+    admin_client, roll_submitter, pupil, clock
+):
     clock.now = NOW - timedelta(days=1)
-    rolls.submit_day([pupil], "AAA", subtract_days(1))
+    roll_submitter.submit_day([pupil], "AAA", subtract_days(1))
     clock.now = NOW
-    rolls.submit_day([pupil], "A")
+    roll_submitter.submit_day([pupil], "A")
 
-    rolls.submit_day([pupil], "P", subtract_days(1))
+    roll_submitter.submit_day([pupil], "P", subtract_days(1))
 
     assert list_resolutions(admin_client) == [None]
 
 
 @pytest.mark.parametrize(("correction", "expected"), [("P", None), ("PP", "corrected")])
 def test_late_correction_is_judged_on_the_opening_date(
-    admin_client, rolls, pupil, clock, correction, expected
+    admin_client, roll_submitter, pupil, clock, correction, expected
 ):
-    rolls.submit_day([pupil], "AAAA")
+    roll_submitter.submit_day([pupil], "AAAA")
     clock.now = NOW + timedelta(days=21)
 
-    rolls.submit_day([pupil], correction)
+    roll_submitter.submit_day([pupil], correction)
 
     assert list_resolutions(admin_client) == [expected]
 
 
 def test_correction_in_a_new_term_keeps_the_previous_terms_alert(
-    admin_client, rolls, school, pupil, clock
+    admin_client, roll_submitter, school, pupil, clock
 ):
-    rolls.submit_day([pupil], "AA" + "P" * 8)
+    roll_submitter.submit_day([pupil], "AA" + "P" * 8)
     create_term(school, date(2027, 4, 12), date(2027, 7, 3))
     clock.now = datetime(2027, 4, 12, 12, tzinfo=UTC)
-    rolls.submit_day([pupil], "A", date(2027, 4, 12))
+    roll_submitter.submit_day([pupil], "A", date(2027, 4, 12))
 
-    rolls.submit_day([pupil], "P", date(2027, 4, 12))
+    roll_submitter.submit_day([pupil], "P", date(2027, 4, 12))
 
     assert list_resolutions(admin_client) == [None]
 
 
-def test_alert_stays_open_when_its_absences_leave_the_window(admin_client, rolls, pupil, clock):
-    rolls.submit_day([pupil], "AAA")
+def test_alert_stays_open_when_its_absences_leave_the_window(
+    admin_client, roll_submitter, pupil, clock
+):
+    roll_submitter.submit_day([pupil], "AAA")
     clock.now = NOW + timedelta(days=21)
 
-    rolls.submit_day([pupil], "P", clock.now.date())
+    roll_submitter.submit_day([pupil], "P", clock.now.date())
 
     assert list_resolutions(admin_client) == [None]
 
@@ -96,8 +103,7 @@ def test_alert_stays_open_when_its_absences_leave_the_window(admin_client, rolls
 def test_withdrawal_resolves_an_acknowledged_alert(admin_client, pupil, alert):
     patch_alert(admin_client, alert.id, state="acknowledged")
 
-    withdrawal = {"date": str(TODAY), "reason": "dropout"}
-    admin_client.post(f"/pupils/{pupil.id}/withdrawal", json=withdrawal)
+    withdraw_pupil(admin_client, pupil)
 
     assert list_resolutions(admin_client) == ["withdrawn"]
 
@@ -108,10 +114,10 @@ def test_opening_and_resolving_take_no_more_statements_for_a_larger_class(
     def count_statements(pupil_count):
         class_group = create_class(school, f"Class of {pupil_count}")
         pupils = create_pupils(class_group, pupil_count)
-        rolls = RollSubmitter(teacher_client, class_group, teacher)
+        roll_submitter = RollSubmitter(teacher_client, class_group, teacher)
         with record_statements() as statements:
-            rolls.submit_day(pupils, "AAA")
-            rolls.submit_day(pupils, "P")
+            roll_submitter.submit_day(pupils, "AAA")
+            roll_submitter.submit_day(pupils, "P")
         return len(statements)
 
     assert count_statements(2) == count_statements(40)

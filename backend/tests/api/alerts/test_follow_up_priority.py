@@ -2,8 +2,8 @@ from datetime import UTC, date, datetime
 
 import pytest
 
-from tests.support.alerts import patch_alert, subtract_days
-from tests.support.application import NOW, TODAY
+from tests.support.alerts import patch_alert
+from tests.support.dates import NOW, TODAY, subtract_days
 from tests.support.excuses import post_excuse
 from tests.support.factories import (
     create_alert,
@@ -13,12 +13,13 @@ from tests.support.factories import (
     create_pupil,
     create_pupils,
 )
+from tests.support.responses import list_items
 
 PATH = "/analysis/follow-up-priority"
 
 
 def list_priorities(client, **filters):
-    return client.get(PATH, query_string=filters).json["items"]
+    return list_items(client, PATH, **filters)
 
 
 def list_names(client, **filters):
@@ -64,27 +65,27 @@ def test_threshold_applies_to_the_rounded_rate(
     assert [item["reasons"][0]["rate"] for item in list_priorities(admin_client)] == expected_rates
 
 
-def test_consecutive_days_skip_days_without_a_roll(admin_client, rolls, pupil):
+def test_consecutive_days_skip_days_without_a_roll(admin_client, roll_submitter, pupil):
     for day_count in (21, 20, 15):
-        rolls.submit_day([pupil], "A", subtract_days(day_count))
+        roll_submitter.submit_day([pupil], "A", subtract_days(day_count))
 
     [item] = list_priorities(admin_client)
 
     assert item["reasons"] == [{"code": "consecutive_absence", "day_count": 3}]
 
 
-def test_excused_day_ends_the_consecutive_days(admin_client, rolls, pupil):
+def test_excused_day_ends_the_consecutive_days(admin_client, roll_submitter, pupil):
     for day_count in (2, 1, 0):
-        rolls.submit_day([pupil], "A", subtract_days(day_count))
+        roll_submitter.submit_day([pupil], "A", subtract_days(day_count))
 
     post_excuse(admin_client, pupil, subtract_days(1))
 
     assert list_reason_codes(admin_client) == ["low_window_rate"]
 
 
-def test_reasons_include_the_drop_from_the_earlier_rate(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "A" + "P" * 9, subtract_days(14))
-    rolls.submit_day([pupil], "APP")
+def test_reasons_include_the_drop_from_the_earlier_rate(admin_client, roll_submitter, pupil):
+    roll_submitter.submit_day([pupil], "A" + "P" * 9, subtract_days(14))
+    roll_submitter.submit_day([pupil], "APP")
 
     assert list_priorities(admin_client)[0]["reasons"] == [
         {"code": "low_window_rate", "rate": 66.7, "window_days": 14},
@@ -108,13 +109,12 @@ def test_reasons_include_two_years_over_the_class_median(
 
 @pytest.mark.usefixtures("slot")
 @pytest.mark.parametrize("role", ["teacher", "official"])
-def test_other_staff_get_no_age_reason_and_no_follow_up(request, class_group, role):
+def test_other_staff_get_no_age_reason_and_no_follow_up(role_client, class_group):
     create_pupils(class_group, 2)
     create_absent_pupil(class_group, birth_date=date(2010, 1, 1))
-    client = request.getfixturevalue(f"{role}_client")
 
-    assert list_reason_codes(client) == ["low_window_rate"]
-    assert list_priorities(client)[0]["follow_up"] is None
+    assert list_reason_codes(role_client) == ["low_window_rate"]
+    assert list_priorities(role_client)[0]["follow_up"] is None
 
 
 def test_withdrawn_pupil_is_not_ranked(admin_client, class_group):
@@ -131,19 +131,21 @@ def test_gender_filter_keeps_the_girls(admin_client, class_group):
 
 
 @pytest.mark.parametrize(("follow_up", "expected"), [("none", ["No note"]), ("due", ["Due"])])
-def test_follow_up_filter_selects_by_notes(admin_client, rolls, class_group, follow_up, expected):
+def test_follow_up_filter_selects_by_notes(
+    admin_client, roll_submitter, class_group, follow_up, expected
+):
     for name, planned_date in (("No note", None), ("Due", "2027-02-25"), ("Later", "2027-02-26")):
         pupil = create_pupil(class_group, name)
-        rolls.submit_day([pupil], "A")
+        roll_submitter.submit_day([pupil], "A")
         patch_alert(admin_client, create_alert(pupil).id, next_follow_up_date=planned_date)
 
     assert list_names(admin_client, follow_up=follow_up) == expected
 
 
 def test_follow_up_continues_on_the_alert_that_has_a_planned_date(
-    admin_client, rolls, pupil, alert
+    admin_client, roll_submitter, pupil, alert
 ):
-    rolls.submit_day([pupil], "A")
+    roll_submitter.submit_day([pupil], "A")
     create_alert(pupil, kind="low_rate")
     patch_alert(admin_client, alert.id, next_follow_up_date=str(TODAY))
 
@@ -154,27 +156,31 @@ def test_follow_up_continues_on_the_alert_that_has_a_planned_date(
     }
 
 
-def test_note_of_an_earlier_term_is_not_a_follow_up(admin_client, rolls, pupil, alert, clock):
+def test_note_of_an_earlier_term_is_not_a_follow_up(
+    admin_client, roll_submitter, pupil, alert, clock
+):
     clock.now = datetime(2026, 12, 18, tzinfo=UTC)
     patch_alert(admin_client, alert.id, action="call")
     clock.now = NOW
-    rolls.submit_day([pupil], "A")
+    roll_submitter.submit_day([pupil], "A")
 
     [item] = list_priorities(admin_client, follow_up="none")
 
     assert item["follow_up"]["last_note_at"] is None
 
 
-def test_follow_up_moves_from_a_resolved_alert_to_a_new_one(admin_client, rolls, pupil, alert):
+def test_follow_up_moves_from_a_resolved_alert_to_a_new_one(
+    admin_client, roll_submitter, pupil, alert
+):
     patch_alert(admin_client, alert.id, action="call", state="resolved")
-    rolls.submit_day([pupil], "A")
+    roll_submitter.submit_day([pupil], "A")
     new_alert = create_alert(pupil)
 
     assert list_priorities(admin_client)[0]["follow_up"]["alert_id"] == str(new_alert.id)
 
 
-def test_pupil_stays_ranked_after_the_alert_is_resolved(admin_client, rolls, pupil, alert):
-    rolls.submit_day([pupil], "AAA")
+def test_pupil_stays_ranked_after_the_alert_is_resolved(admin_client, roll_submitter, pupil, alert):
+    roll_submitter.submit_day([pupil], "AAA")
 
     patch_alert(admin_client, alert.id, state="resolved")
 

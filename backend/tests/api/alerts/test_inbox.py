@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.alerts import list_alerts, patch_alert
-from tests.support.application import NOW, TODAY
+from tests.support.dates import NOW, TODAY, TOMORROW
 from tests.support.factories import create_alert, create_class, create_pupil, create_pupils
 from tests.support.notifications import open_alerts
 
@@ -51,22 +51,22 @@ def test_list_filters_by_pupil_attribute(admin_client, school, filter_name):
     assert ([item["pupil_id"] for item in page["items"]], page["total_count"]) == ([str(boy.id)], 1)
 
 
-def test_list_filters_by_risk(admin_client, rolls, class_group, pupil):
+def test_list_filters_by_risk(admin_client, roll_submitter, class_group, pupil):
     create_alert(create_pupil(class_group))
-    rolls.submit_day([pupil], "AAA")
+    roll_submitter.submit_day([pupil], "AAA")
 
     assert [item["pupil_id"] for item in list_alerts(admin_client, risk="high")] == [str(pupil.id)]
 
 
 def test_list_filters_by_due_follow_up(admin_client, class_group):
     due_alert = create_alert(create_pupil(class_group), next_follow_up_date=TODAY)
-    create_alert(create_pupil(class_group), next_follow_up_date=TODAY + timedelta(days=1))
+    create_alert(create_pupil(class_group), next_follow_up_date=TOMORROW)
 
     assert [item["id"] for item in list_alerts(admin_client, due_only=True)] == [str(due_alert.id)]
 
 
-def test_detail_gives_the_pupils_current_figures(admin_client, rolls, pupil, alert):
-    rolls.submit_day([pupil], "AAPA")
+def test_detail_gives_the_pupils_current_figures(admin_client, roll_submitter, pupil, alert):
+    roll_submitter.submit_day([pupil], "AAPA")
 
     detail = admin_client.get(f"/alerts/{alert.id}").json
 

@@ -3,10 +3,11 @@ from datetime import UTC, date, datetime
 
 import pytest
 
-from tests.support.alerts import list_alerts, patch_alert, subtract_days
-from tests.support.application import TODAY
+from tests.support.alerts import list_alerts, patch_alert
+from tests.support.dates import TODAY, subtract_days
 from tests.support.excuses import patch_excuse, post_excuse
 from tests.support.factories import create_client, create_term
+from tests.support.pupils import withdraw_pupil
 from tests.support.rolls import submit_roll
 
 
@@ -24,8 +25,8 @@ def day_unit(admin_client, school):
     admin_client.patch(f"/schools/{school.id}", json={"alert_count_unit": "day"})
 
 
-def test_third_absence_opens_an_alert_that_records_its_cause(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "APAA")
+def test_third_absence_opens_an_alert_that_records_its_cause(admin_client, roll_submitter, pupil):
+    roll_submitter.submit_day([pupil], "APAA")
 
     [alert] = list_alerts(admin_client)
     assert (alert["kind"], alert["state"]) == ("repeated_absence", "open")
@@ -33,27 +34,31 @@ def test_third_absence_opens_an_alert_that_records_its_cause(admin_client, rolls
 
 
 @pytest.mark.parametrize(("day_count", "expected"), [(13, ["repeated_absence"]), (14, [])])
-def test_window_is_today_and_the_13_days_before(admin_client, rolls, pupil, day_count, expected):
-    rolls.submit_day([pupil], "A", subtract_days(day_count))
+def test_window_is_today_and_the_13_days_before(
+    admin_client, roll_submitter, pupil, day_count, expected
+):
+    roll_submitter.submit_day([pupil], "A", subtract_days(day_count))
 
-    rolls.submit_day([pupil], "AA")
+    roll_submitter.submit_day([pupil], "AA")
 
     assert list_kinds(admin_client) == expected
 
 
-def test_third_absence_opens_no_alert_when_an_earlier_one_is_excused(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "A", subtract_days(2))
-    rolls.submit_day([pupil], "A", subtract_days(1))
+def test_third_absence_opens_no_alert_when_an_earlier_one_is_excused(
+    admin_client, roll_submitter, pupil
+):
+    roll_submitter.submit_day([pupil], "A", subtract_days(2))
+    roll_submitter.submit_day([pupil], "A", subtract_days(1))
     post_excuse(admin_client, pupil, subtract_days(2))
 
-    rolls.submit_day([pupil], "A")
+    roll_submitter.submit_day([pupil], "A")
 
     assert list_alerts(admin_client, state="all") == []
 
 
-def test_undoing_an_excuse_opens_the_alert(admin_client, rolls, pupil):
+def test_undoing_an_excuse_opens_the_alert(admin_client, roll_submitter, pupil):
     excuse = post_excuse(admin_client, pupil)
-    rolls.submit_day([pupil], "AAA")
+    roll_submitter.submit_day([pupil], "AAA")
 
     patch_excuse(admin_client, excuse, "declined")
 
@@ -62,9 +67,9 @@ def test_undoing_an_excuse_opens_the_alert(admin_client, rolls, pupil):
 
 @pytest.mark.parametrize(("present_count", "expected"), [(7, []), (8, ["low_rate"])])
 def test_low_rate_alert_waits_for_the_tenth_record(
-    admin_client, rolls, pupil, present_count, expected
+    admin_client, roll_submitter, pupil, present_count, expected
 ):
-    rolls.submit_day([pupil], "AA" + "P" * present_count)
+    roll_submitter.submit_day([pupil], "AA" + "P" * present_count)
 
     assert list_kinds(admin_client) == expected
 
@@ -74,25 +79,27 @@ def test_low_rate_alert_waits_for_the_tenth_record(
     [(16, ["low_rate", "repeated_absence"]), (17, ["repeated_absence"])],
 )
 def test_three_absences_also_open_a_low_rate_alert_up_to_19_records(
-    admin_client, rolls, pupil, present_count, expected
+    admin_client, roll_submitter, pupil, present_count, expected
 ):
-    rolls.submit_day([pupil], "P" * present_count + "AAA")
+    roll_submitter.submit_day([pupil], "P" * present_count + "AAA")
 
     assert list_kinds(admin_client) == expected
 
 
-def test_excused_absences_open_a_low_rate_alert_only(admin_client, rolls, pupil):
+def test_excused_absences_open_a_low_rate_alert_only(admin_client, roll_submitter, pupil):
     post_excuse(admin_client, pupil)
 
-    rolls.submit_day([pupil], "P" * 7 + "AAA")
+    roll_submitter.submit_day([pupil], "P" * 7 + "AAA")
 
     assert list_kinds(admin_client) == ["low_rate"]
 
 
-def test_acknowledged_alert_prevents_a_second_of_its_kind(admin_client, rolls, pupil, alert):
+def test_acknowledged_alert_prevents_a_second_of_its_kind(
+    admin_client, roll_submitter, pupil, alert
+):
     patch_alert(admin_client, alert.id, state="acknowledged")
 
-    rolls.submit_day([pupil], "AAAA")
+    roll_submitter.submit_day([pupil], "AAAA")
 
     assert [item["id"] for item in list_alerts(admin_client)] == [str(alert.id)]
 
@@ -100,79 +107,86 @@ def test_acknowledged_alert_prevents_a_second_of_its_kind(admin_client, rolls, p
 @pytest.mark.parametrize(
     ("status", "expected"), [("P", []), ("A", ["low_rate", "repeated_absence"])]
 )
-def test_resolved_alert_reopens_only_on_a_new_absence(admin_client, rolls, pupil, status, expected):
-    rolls.submit_day([pupil], "P" * 7 + "AAA", subtract_days(1))
+def test_resolved_alert_reopens_only_on_a_new_absence(
+    admin_client, roll_submitter, pupil, status, expected
+):
+    roll_submitter.submit_day([pupil], "P" * 7 + "AAA", subtract_days(1))
     resolve_all_alerts(admin_client)
 
-    rolls.submit_day([pupil], status)
+    roll_submitter.submit_day([pupil], status)
 
     assert list_kinds(admin_client) == expected
 
 
-def test_resolved_alert_does_not_reopen_on_an_excused_absence(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "AAA", subtract_days(1))
+def test_resolved_alert_does_not_reopen_on_an_excused_absence(admin_client, roll_submitter, pupil):
+    roll_submitter.submit_day([pupil], "AAA", subtract_days(1))
     resolve_all_alerts(admin_client)
     post_excuse(admin_client, pupil)
 
-    rolls.submit_day([pupil], "A")
+    roll_submitter.submit_day([pupil], "A")
 
     assert list_kinds(admin_client) == []
 
 
-def test_resolved_alert_does_not_reopen_on_a_resubmitted_absence(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "AAA")
+def test_resolved_alert_does_not_reopen_on_a_resubmitted_absence(
+    admin_client, roll_submitter, pupil
+):
+    roll_submitter.submit_day([pupil], "AAA")
     resolve_all_alerts(admin_client)
 
-    rolls.submit_day([pupil], "AAA")
+    roll_submitter.submit_day([pupil], "AAA")
 
     assert list_kinds(admin_client) == []
 
 
-def test_late_roll_opens_no_alert_for_a_withdrawn_pupil(admin_client, rolls, pupil):
-    withdrawal = {"date": str(TODAY), "reason": "transfer"}
-    admin_client.post(f"/pupils/{pupil.id}/withdrawal", json=withdrawal)
+def test_late_roll_opens_no_alert_for_a_withdrawn_pupil(admin_client, roll_submitter, pupil):
+    withdraw_pupil(admin_client, pupil)
 
-    rolls.submit_day([pupil], "AAA", subtract_days(1))
+    roll_submitter.submit_day([pupil], "AAA", subtract_days(1))
 
     assert list_kinds(admin_client) == []
 
 
-def test_ten_record_minimum_restarts_with_the_term(admin_client, rolls, school, pupil, clock):
-    rolls.submit_day([pupil], "AA" + "P" * 7)
+def test_ten_record_minimum_restarts_with_the_term(
+    admin_client, roll_submitter, school, pupil, clock
+):
+    roll_submitter.submit_day([pupil], "AA" + "P" * 7)
     create_term(school, date(2027, 4, 12), date(2027, 7, 3))
     clock.now = datetime(2027, 4, 12, 12, tzinfo=UTC)
 
-    rolls.submit_day([pupil], "AP", date(2027, 4, 12))
+    roll_submitter.submit_day([pupil], "AP", date(2027, 4, 12))
 
     assert list_kinds(admin_client) == []
 
 
 @pytest.mark.usefixtures("day_unit")
 @pytest.mark.parametrize(("statuses", "expected"), [("PA", ["repeated_absence"]), ("PPA", [])])
-def test_day_counts_once_when_half_of_it_is_missed(admin_client, rolls, pupil, statuses, expected):
-    rolls.submit_day([pupil], "AAA", subtract_days(2))
-    rolls.submit_day([pupil], "AAA", subtract_days(1))
+def test_day_counts_once_when_half_of_it_is_missed(
+    admin_client, roll_submitter, pupil, statuses, expected
+):
+    roll_submitter.submit_day([pupil], "AAA", subtract_days(2))
+    roll_submitter.submit_day([pupil], "AAA", subtract_days(1))
 
-    rolls.submit_day([pupil], statuses)
+    roll_submitter.submit_day([pupil], statuses)
 
     assert list_kinds(admin_client) == expected
 
 
 @pytest.mark.usefixtures("day_unit")
-def test_day_unit_waits_for_ten_recorded_days(admin_client, rolls, pupil):
-    rolls.submit_day([pupil], "AAA", subtract_days(10))
+def test_day_unit_waits_for_ten_recorded_days(admin_client, roll_submitter, pupil):
+    roll_submitter.submit_day([pupil], "AAA", subtract_days(10))
     for day_count in (9, 8, 7, 6, 5, 3, 2, 1):
-        rolls.submit_day([pupil], "P", subtract_days(day_count))
+        roll_submitter.submit_day([pupil], "P", subtract_days(day_count))
     kinds_after_nine_days = list_kinds(admin_client)
 
-    rolls.submit_day([pupil], "P")
+    roll_submitter.submit_day([pupil], "P")
 
     assert (kinds_after_nine_days, list_kinds(admin_client)) == ([], ["low_rate"])
 
 
-def test_simultaneous_rolls_open_one_alert(admin_client, teacher, rolls, pupil):
-    rolls.submit_day([pupil], "AA", subtract_days(1))
-    slots = [rolls.get_slot(TODAY, lesson_index) for lesson_index in range(4)]
+def test_simultaneous_rolls_open_one_alert(admin_client, teacher, roll_submitter, pupil):
+    roll_submitter.submit_day([pupil], "AA", subtract_days(1))
+    slots = [roll_submitter.get_or_create_slot(TODAY, lesson_index) for lesson_index in range(4)]
     clients = [create_client(teacher.user_id) for _ in slots]
 
     def submit_absence(client, slot):

@@ -1,0 +1,103 @@
+from datetime import timedelta
+
+import pytest
+
+from nipo.models import User
+from tests.support.accounts import put_push_token
+from tests.support.factories import create_client, create_member, create_user, list_rows
+from tests.support.responses import list_items
+
+
+def has_push_token(client):
+    return client.get("/me").json["has_push_token"]
+
+
+def test_get_account_lists_only_active_memberships(teacher_client, teacher, school, other_school):
+    create_member(school, "parent", user_id=teacher.user_id, active=False)
+    create_member(other_school, "official", user_id=teacher.user_id)
+
+    memberships = teacher_client.get("/me").json["memberships"]
+
+    assert [(item["school"]["name"], item["role"]) for item in memberships] == [
+        ("Collège Baobab", "teacher"),
+        ("Lycée du Fleuve", "official"),
+    ]
+
+
+def test_update_account_saves_the_language(teacher_client):
+    response = teacher_client.patch("/me", json={"language": "fr"})
+
+    assert response.json["language"] == teacher_client.get("/me").json["language"] == "fr"
+
+
+def test_push_token_moves_to_the_account_that_registers_it(teacher_client, parent_client):
+    put_push_token(teacher_client, "device-token")
+
+    put_push_token(parent_client, "device-token")
+
+    assert (has_push_token(teacher_client), has_push_token(parent_client)) == (False, True)
+
+
+@pytest.mark.parametrize(("push_token", "expected"), [("device-token", True), (None, False)])
+def test_push_token_can_be_repeated_or_cleared(parent_client, push_token, expected):
+    put_push_token(parent_client, "device-token")
+
+    put_push_token(parent_client, push_token)
+
+    assert has_push_token(parent_client) is expected
+
+
+@pytest.mark.parametrize("push_token", ["", "a\x00b", "a" * 1025], ids=["empty", "NUL", "long"])
+def test_invalid_push_token_returns_422(parent_client, push_token):
+    assert put_push_token(parent_client, push_token).status_code == 422
+
+
+def test_sign_out_ends_only_its_own_session(teacher_client, teacher):
+    other_client = create_client(teacher.user_id)
+
+    teacher_client.delete("/auth/session")
+
+    assert teacher_client.get("/me").status_code == 401
+    assert other_client.get("/me").status_code == 200
+
+
+def test_sign_out_clears_the_push_token(parent_client, parent):
+    put_push_token(parent_client, "device-token")
+
+    parent_client.delete("/auth/session")
+
+    assert not has_push_token(create_client(parent.user_id))
+
+
+@pytest.mark.parametrize(("idle_days", "expected_status"), [(179, 200), (180, 401)])
+def test_session_expires_after_180_idle_days(teacher_client, clock, idle_days, expected_status):
+    clock.now += timedelta(days=idle_days)
+
+    assert teacher_client.get("/me").status_code == expected_status
+
+
+def test_request_renews_the_session(teacher_client, clock):
+    clock.now += timedelta(days=170)
+    teacher_client.get("/me")
+    clock.now += timedelta(days=170)
+
+    assert teacher_client.get("/me").status_code == 200
+
+
+def test_delete_account_without_a_membership_deletes_it_at_once(app):
+    client = create_client(create_user().id)
+
+    client.delete("/me")
+
+    assert (client.get("/me").status_code, list_rows(User)) == (401, [])
+
+
+def test_delete_account_opens_a_request_for_each_membership(
+    admin_client, teacher_client, teacher, school
+):
+    create_member(school, "parent", user_id=teacher.user_id, active=False)
+
+    teacher_client.delete("/me")
+
+    requests = list_items(admin_client, "/deletion-requests")
+    assert {request["role"] for request in requests} == {"teacher", "parent"}

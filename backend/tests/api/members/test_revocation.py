@@ -1,0 +1,70 @@
+from concurrent.futures import ThreadPoolExecutor
+
+from nipo.models import Member
+from tests.support.factories import create_client, create_member, list_rows
+from tests.support.members import patch_member
+from tests.support.responses import get_error, list_items
+
+
+def test_revocation_ends_access_at_once(admin_client, teacher_client, teacher):
+    patch_member(admin_client, teacher, active=False)
+
+    assert teacher_client.get("/classes").status_code == 403
+
+
+def test_revoked_member_cannot_restore_themselves(admin_client, teacher_client, teacher):
+    patch_member(admin_client, teacher, active=False)
+
+    assert patch_member(teacher_client, teacher, active=True).status_code == 403
+
+
+def test_restored_parent_sees_their_child_again(admin_client, parent_client, parent, pupil):
+    patch_member(admin_client, parent, active=False)
+
+    patch_member(admin_client, parent, active=True)
+
+    assert parent_client.get(f"/pupils/{pupil.id}").status_code == 200
+
+
+def test_last_admin_with_an_account_cannot_be_revoked(admin_client, admin, school):
+    create_member(school, "admin", user_id=None)
+    create_member(school, "admin", active=False)
+
+    response = patch_member(admin_client, admin, active=False)
+
+    assert get_error(response) == (409, "last_admin")
+
+
+def test_admin_can_revoke_themselves_when_another_remains(admin_client, admin, school):
+    create_member(school, "admin")
+
+    assert patch_member(admin_client, admin, active=False).json["active"] is False
+
+
+def test_two_admins_revoking_each_other_leave_one(admin_client, admin, school):
+    other_admin = create_member(school, "admin")
+    requests = [(admin_client, other_admin), (create_client(other_admin.user_id), admin)]
+
+    with ThreadPoolExecutor(2) as executor:
+        list(executor.map(lambda request: patch_member(*request, active=False), requests))
+
+    assert len(list_rows(Member, Member.active)) == 1
+
+
+def test_revoking_an_admin_cancels_admin_and_official_invites(admin_client, school):
+    for role in ("admin", "official", "teacher"):
+        admin_client.post("/invites", json={"school_id": school.id, "role": role})
+
+    patch_member(admin_client, create_member(school, "admin"), active=False)
+
+    assert [item["role"] for item in list_items(admin_client, "/invites")] == ["teacher"]
+
+
+def test_revoking_a_member_cancels_their_invite(admin_client, school):
+    member = create_member(school, "teacher", user_id=None)
+    payload = {"school_id": school.id, "role": "teacher", "member_id": member.id}
+    admin_client.post("/invites", json=payload)
+
+    patch_member(admin_client, member, active=False)
+
+    assert list_items(admin_client, "/invites") == []

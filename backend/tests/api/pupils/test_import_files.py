@@ -1,0 +1,143 @@
+"""The file formats, layouts and limits of a pupil import."""
+
+from datetime import date
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from nipo.integrations.spreadsheets import MAX_FILE_BYTES, MAX_UNPACKED_BYTES
+from tests.support.imports import HEADER, build_csv, build_workbook, upload_file
+from tests.support.responses import get_error
+
+FIELD_NAMES = HEADER.split(",")
+EXPECTED_PUPILS = [
+    ["Guèye", "Maïmouna", "F", "2013-06-05", "+221781112233"],
+    ["M’Baye", "Chérif", "M", "2012-12-24", None],
+]
+PLAIN_LINES = ["Guèye,Maïmouna,F,2013-06-05,+221781112233", "M’Baye,Chérif,M,2012-12-24,"]
+FRENCH_TEXT = (
+    "Collège Baobab, Thiès\r\n;;;;;;\r\n"
+    "N°;Prénom(s);NOM DE L’ÉLÈVE;Né(e) le;Lieu de naissance;Sexe (F/G);Nom tuteur;Tél. tuteur\r\n"
+    "1;Maïmouna; Guèye ;05/06/2013;Mbour;f;Sow;78 111 22 33\r\n;;;;;;\r\n"
+    "2;Chérif;M’Baye;24/12/2012;Dakar;G\r\n3;;;;;;\r\n"
+)
+WORKSHEET_ROWS = [
+    ["Class list"],
+    [],
+    [None, "Surname", "Given names", "Sex", "D.O.B.", "Guardian's contact"],
+    [None, "Guèye", "Maïmouna", "Female", date(2013, 6, 5), 781112233],
+    [None, "M’Baye", "Chérif", "Male", "24 Dec 2012", "-"],
+]
+WORKBOOK = build_workbook({"6e A": WORKSHEET_ROWS})
+EQUIVALENT_FILES = {
+    "plain": build_csv(*PLAIN_LINES),
+    "carriage-returns": build_csv(*PLAIN_LINES).replace(b"\n", b"\r"),
+    "separator-hint": b"sep=,\n" + build_csv(*PLAIN_LINES),
+    "repeated-header": build_csv(PLAIN_LINES[0], HEADER, PLAIN_LINES[1]),
+    "quoted": build_csv('"Guèye", "Maïmouna\u200b",F,2013-06-05,781112233.0', PLAIN_LINES[1]),
+    "utf-8-bom": FRENCH_TEXT.encode("utf-8-sig"),
+    "windows-1252": FRENCH_TEXT.encode("windows-1252"),
+    "utf-16-tabs": FRENCH_TEXT.replace(";", "\t").encode("utf-16"),
+    "workbook": WORKBOOK,
+    "workbook-cover-sheet": build_workbook({"Cover": [["2026"]], "6e A": WORKSHEET_ROWS}),
+    "workbook-active-sheet": build_workbook({"5e": [FIELD_NAMES], "6e A": WORKSHEET_ROWS}, 1),
+}
+
+
+def build_archive(entry_content):
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("content.xml", entry_content)
+    return output.getvalue()
+
+
+@pytest.mark.parametrize("content", EQUIVALENT_FILES.values(), ids=EQUIVALENT_FILES)
+def test_import_reads_the_same_pupils_from_each_format(admin_client, class_group, content):
+    rows = upload_file(admin_client, class_group, content).json["rows"]
+
+    assert [[row[name] for name in FIELD_NAMES] for row in rows] == EXPECTED_PUPILS
+    assert [row["status"] for row in rows] == ["valid", "valid"]
+
+
+@pytest.mark.parametrize(
+    ("file_name", "expected_numbers"), [("windows-1252", [4, 6]), ("workbook", [4, 5])]
+)
+def test_import_numbers_rows_as_a_spreadsheet_does(
+    admin_client, class_group, file_name, expected_numbers
+):
+    rows = upload_file(admin_client, class_group, EQUIVALENT_FILES[file_name]).json["rows"]
+
+    assert [row["line_number"] for row in rows] == expected_numbers
+
+
+def test_import_accepts_a_file_with_no_phone_column(admin_client, class_group):
+    content = b"Nom,Prenom,Sexe,Date de naissance\nBa,Awa,F,2013-06-05"
+
+    body = upload_file(admin_client, class_group, content).json
+
+    assert (body["has_phone_column"], body["rows"][0]["status"]) == (False, "valid")
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_columns"),
+    [
+        (b"Notes\nNom;Prenom;Moyenne\nBa;Awa;14", "gender,birth_date"),
+        (b"Nom et prenoms;Sexe;Naissance", "last_name,first_name"),
+        (b"", "last_name,first_name,gender,birth_date"),
+    ],
+)
+def test_import_names_the_missing_columns(admin_client, class_group, content, expected_columns):
+    body = upload_file(admin_client, class_group, content).json
+
+    assert (body["code"], body["details"]) == ("columns_missing", {"columns": expected_columns})
+
+
+def test_import_names_the_line_of_an_unclosed_quotation_mark(admin_client, class_group):
+    content = build_csv(PLAIN_LINES[0], '"Ba,Awa,F,2013-06-05,', PLAIN_LINES[1])
+
+    body = upload_file(admin_client, class_group, content).json
+
+    assert (body["code"], body["details"]) == ("csv_malformed", {"line_number": 3})
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_error"),
+    [
+        pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1\0\0", (422, "file_unreadable"), id="xls"),
+        pytest.param(build_archive("<a/>"), (422, "file_unreadable"), id="other-archive"),
+        pytest.param(WORKBOOK[:1000], (422, "file_unreadable"), id="truncated-workbook"),
+        pytest.param(b"a" * (MAX_FILE_BYTES + 1), (413, "file_too_large"), id="large-file"),
+        pytest.param(b"a" * (MAX_FILE_BYTES * 2), (413, "request_too_large"), id="large-request"),
+        pytest.param(
+            build_archive(bytes(MAX_UNPACKED_BYTES + 1)), (413, "workbook_too_large"), id="unpacked"
+        ),
+        pytest.param(build_csv(*PLAIN_LINES[1:] * 5001), (422, "too_many_rows"), id="row-count"),
+    ],
+)
+def test_import_refuses_an_unusable_file(admin_client, class_group, content, expected_error):
+    response = upload_file(admin_client, class_group, content)
+
+    assert get_error(response) == expected_error
+
+
+def test_import_saves_5000_rows_of_almost_2_megabytes(admin_client, class_group):
+    lines = [f"Ba {index},Awa,F,2013-06-05,,{'a' * 380}" for index in range(5000)]
+
+    response = upload_file(admin_client, class_group, build_csv(*lines), dry_run="false")
+
+    assert response.json["created_count"] == 5000
+
+
+@settings(max_examples=60)
+@given(data=st.data(), file_name=st.sampled_from(list(EQUIVALENT_FILES)), patch=st.binary())
+def test_import_returns_no_server_error_for_a_corrupt_file(
+    admin_client, class_group, data, file_name, patch
+):
+    content = EQUIVALENT_FILES[file_name]
+    offset = data.draw(st.integers(0, len(content)))
+    corrupt_content = content[:offset] + patch + content[offset + len(patch) :]
+
+    assert upload_file(admin_client, class_group, corrupt_content).status_code in (200, 413, 422)

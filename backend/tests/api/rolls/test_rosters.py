@@ -1,0 +1,102 @@
+"""The rosters that the app stores for offline use."""
+
+from datetime import timedelta
+
+import pytest
+
+from tests.support.dates import LAST_WEEK, NEXT_WEEK, NOW, TODAY
+from tests.support.factories import create_class, create_excuse, create_pupil, create_roll
+from tests.support.pupils import move_pupil
+from tests.support.responses import list_items
+from tests.support.rolls import create_substitute_client
+
+
+def get_roster(client, class_group):
+    return client.get(f"/classes/{class_group.id}/roster")
+
+
+def list_roster_versions(client, school):
+    items = list_items(client, f"/roster-versions?school_id={school.id}")
+    return {item["class_id"]: item["version"] for item in items}
+
+
+def test_roster_lists_enrollments_by_name(teacher_client, slot, class_group):
+    create_pupil(class_group, "Awa", "Fall")
+    create_pupil(class_group, "Awa", "Édou", start_date=TODAY)
+
+    enrollments = get_roster(teacher_client, class_group).json["enrollments"]
+
+    assert [(item["last_name"], item["start_date"]) for item in enrollments] == [
+        ("Édou", TODAY.isoformat()),
+        ("Fall", None),
+    ]
+
+
+@pytest.mark.parametrize(("days_since_move", "expected_count"), [(6, 1), (7, 0)])
+def test_teachers_roster_lists_a_moved_pupil_while_her_rolls_can_be_taken(
+    admin_client,
+    teacher_client,
+    clock,
+    school,
+    slot,
+    class_group,
+    pupil,
+    days_since_move,
+    expected_count,
+):
+    create_roll(slot, LAST_WEEK)
+    move_pupil(admin_client, pupil, create_class(school, "6e B"))
+    clock.now = NOW + timedelta(days=days_since_move)
+
+    assert len(get_roster(teacher_client, class_group).json["enrollments"]) == expected_count
+
+
+def test_roster_lists_accepted_excuses_without_their_text(teacher_client, slot, class_group, pupil):
+    create_excuse(pupil, "accepted", start_date=LAST_WEEK, note="Malaria")
+    create_excuse(pupil, "pending", start_date=LAST_WEEK, note="Malaria")
+
+    assert get_roster(teacher_client, class_group).json["excuses"] == [
+        {
+            "pupil_id": str(pupil.id),
+            "start_date": LAST_WEEK.isoformat(),
+            "end_date": TODAY.isoformat(),
+            "slot_id": None,
+        }
+    ]
+
+
+@pytest.mark.parametrize("role", ["teacher", "official", "parent"])
+def test_roster_returns_403_for_a_member_who_does_not_teach_the_class(role_client, class_group):
+    assert get_roster(role_client, class_group).status_code == 403
+
+
+def test_substitute_reads_the_roster(school, slot, class_group):
+    client = create_substitute_client(school, slot, TODAY)
+
+    assert get_roster(client, class_group).status_code == 200
+
+
+def test_teacher_lists_the_roster_versions_of_own_classes(
+    teacher_client, school, slot, class_group, pupil
+):
+    create_class(school, "6e B")
+
+    version = get_roster(teacher_client, class_group).json["version"]
+
+    assert list_roster_versions(teacher_client, school) == {str(class_group.id): version}
+
+
+def test_roster_version_changes_with_a_pupils_name(admin_client, school, pupil):
+    versions = list_roster_versions(admin_client, school)
+
+    admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": "Fatoumata"})
+
+    assert list_roster_versions(admin_client, school) != versions
+
+
+def test_future_substitute_reads_the_roster_but_no_rate_or_risk(school, slot, class_group, pupil):
+    client = create_substitute_client(school, slot, NEXT_WEEK)
+
+    assert list(list_roster_versions(client, school)) == [str(class_group.id)]
+    assert get_roster(client, class_group).status_code == 200
+    assert client.get(f"/pupils/{pupil.id}").status_code == 403

@@ -1,0 +1,182 @@
+from datetime import time, timedelta
+
+import pytest
+
+from nipo.models import Roll
+from tests.support.dates import LAST_WEEK, MONDAY, NEXT_WEEK, TODAY, TOMORROW, TWO_WEEKS_AGO
+from tests.support.excuses import list_absences, post_excuse
+from tests.support.factories import create_member, create_roll, create_slot, list_rows
+from tests.support.responses import list_items, list_values
+from tests.support.rolls import submit_roll
+from tests.support.timetable import list_missing_dates, patch_slot, post_slot
+
+pytestmark = pytest.mark.usefixtures("pupil")
+
+
+def test_moving_a_slot_keeps_its_rolls_and_makes_no_past_day_missing(
+    admin_client, class_group, teacher
+):
+    mondays = [MONDAY - timedelta(weeks=week_count) for week_count in range(4)]
+    slot = create_slot(class_group, teacher, weekday=1, created_date=min(mondays))
+    for monday in mondays:
+        create_roll(slot, monday)
+
+    patch_slot(admin_client, slot, weekday=3)
+
+    assert list_values(admin_client, "/slots", "weekday") == [3]
+    assert len(list_rows(Roll, Roll.slot_id == slot.id)) == 4
+    assert list_missing_dates(admin_client) == []
+
+
+@pytest.mark.parametrize("changes", [{"weekday": 5}, {"start": "07:30"}, {"end": "09:30"}])
+def test_rescheduling_a_slot_with_rolls_creates_a_successor(admin_client, slot, changes):
+    create_roll(slot, LAST_WEEK)
+
+    successor = patch_slot(admin_client, slot, **changes).json
+
+    assert admin_client.get(f"/slots/{slot.id}").json["valid_until"] == str(TODAY)
+    assert (successor["valid_from"], successor["valid_until"]) == (str(TOMORROW), None)
+
+
+def test_replaced_teacher_still_submits_todays_roll(
+    admin_client, teacher_client, school, slot, pupil
+):
+    create_roll(slot, LAST_WEEK)
+    patch_slot(admin_client, slot, teacher_member_id=create_member(school, "teacher").id)
+
+    assert submit_roll(teacher_client, slot, [pupil]).json["outcome"] == "applied"
+
+
+def test_submission_awaiting_approval_keeps_its_slot(
+    admin_client, teacher_client, class_group, teacher, pupil
+):
+    slot = create_slot(class_group, teacher, created_date=TODAY)
+    submit_roll(teacher_client, slot, [pupil], TWO_WEEKS_AGO)
+
+    assert patch_slot(admin_client, slot, weekday=1).json["id"] != str(slot.id)
+
+
+def test_editing_subject_and_room_is_in_place_beside_unchanged_times(admin_client, slot):
+    create_roll(slot, LAST_WEEK)
+
+    response = patch_slot(admin_client, slot, subject="Algebra", room="R4", start="08:00")
+
+    assert (response.json["id"], response.json["subject"]) == (str(slot.id), "Algebra")
+
+
+def test_changing_the_teacher_of_a_slot_without_rolls_is_in_place(admin_client, school, slot):
+    response = patch_slot(admin_client, slot, teacher_member_id=create_member(school, "teacher").id)
+
+    assert response.json["id"] == str(slot.id)
+
+
+def test_moving_a_slot_without_rolls_keeps_its_missing_rolls(admin_client, slot):
+    missing_dates = list_missing_dates(admin_client)
+
+    response = patch_slot(admin_client, slot, weekday=1)
+
+    assert (response.status_code, list_missing_dates(admin_client)) == (200, missing_dates)
+
+
+def test_moving_a_slot_in_place_makes_no_past_day_missing(admin_client, class_group, teacher):
+    slot = create_slot(class_group, teacher, weekday=5, created_date=MONDAY)
+
+    response = patch_slot(admin_client, slot, weekday=2)
+
+    assert (response.json["id"], list_missing_dates(admin_client)) == (str(slot.id), [])
+
+
+def test_overlapping_edit_leaves_the_slot_on_the_timetable(
+    admin_client, class_group, teacher, slot
+):
+    create_roll(slot, LAST_WEEK)
+    create_slot(class_group, teacher, weekday=1)
+
+    response = patch_slot(admin_client, slot, weekday=1)
+
+    assert response.json["code"] == "slot_overlap"
+    assert admin_client.get(f"/slots/{slot.id}").json["valid_until"] is None
+
+
+def test_update_slot_clears_the_room(admin_client, class_group, teacher):
+    slot = create_slot(class_group, teacher, room="R4")
+
+    assert patch_slot(admin_client, slot, room=None).json["room"] is None
+
+
+def test_update_slot_returns_409_for_an_ended_slot(admin_client, slot):
+    admin_client.delete(f"/slots/{slot.id}")
+
+    assert patch_slot(admin_client, slot, room="R4").json["code"] == "slot_ended"
+
+
+def test_deleted_slot_leaves_the_timetable(admin_client, slot):
+    admin_client.delete(f"/slots/{slot.id}")
+
+    assert list_items(admin_client, "/slots") == []
+
+
+def test_deleted_slot_accepts_todays_roll(admin_client, teacher_client, slot, pupil):
+    admin_client.delete(f"/slots/{slot.id}")
+
+    assert submit_roll(teacher_client, slot, [pupil]).json["outcome"] == "applied"
+
+
+def test_deleting_a_slot_again_keeps_its_end_date(admin_client, class_group, teacher):
+    slot = create_slot(class_group, teacher, valid_until=MONDAY)
+
+    admin_client.delete(f"/slots/{slot.id}")
+
+    assert admin_client.get(f"/slots/{slot.id}").json["valid_until"] == str(MONDAY)
+
+
+def test_deleting_a_slot_keeps_its_missing_rolls_and_adds_none(admin_client, clock, slot):
+    missing_dates = list_missing_dates(admin_client)
+
+    admin_client.delete(f"/slots/{slot.id}")
+    clock.now += timedelta(weeks=1)
+
+    assert list_missing_dates(admin_client) == missing_dates
+
+
+@pytest.mark.parametrize("overrides", [{"end": time(11)}, {"created_date": TODAY}])
+def test_deleting_a_slot_cancels_a_lesson_that_has_not_taken_place(
+    admin_client, clock, class_group, teacher, overrides
+):
+    admin_client.delete(f"/slots/{create_slot(class_group, teacher, **overrides).id}")
+    clock.now += timedelta(days=1)
+
+    assert list_missing_dates(admin_client, start_date=TODAY) == []
+
+
+def test_slot_entered_again_after_its_roll_expects_no_second_roll(
+    admin_client, class_group, teacher, slot
+):
+    create_roll(slot, TODAY)
+    admin_client.delete(f"/slots/{slot.id}")
+
+    response = post_slot(admin_client, class_group, teacher, weekday=slot.weekday)
+
+    assert (response.status_code, list_missing_dates(admin_client, start_date=TODAY)) == (201, [])
+
+
+@pytest.mark.parametrize("start_date", [NEXT_WEEK, LAST_WEEK])
+def test_lesson_excuse_covers_the_successors_lesson(admin_client, clock, slot, pupil, start_date):
+    create_roll(slot, TODAY)
+    post_excuse(admin_client, pupil, start_date, NEXT_WEEK, slot)
+    successor_id = patch_slot(admin_client, slot, end="10:00").json["id"]
+    clock.now += timedelta(weeks=1)
+
+    submit_roll(admin_client, slot, [pupil], NEXT_WEEK, absent=[pupil], slot_id=successor_id)
+
+    assert [absence["excused"] for absence in list_absences(admin_client, pupil)] == [True]
+
+
+def test_lesson_excuse_still_covers_the_replaced_slots_lessons(admin_client, slot, pupil):
+    create_roll(slot, TODAY)
+    post_excuse(admin_client, pupil, LAST_WEEK, NEXT_WEEK, slot)
+    patch_slot(admin_client, slot, end="10:00")
+
+    submit_roll(admin_client, slot, [pupil], LAST_WEEK, absent=[pupil])
+
+    assert [absence["excused"] for absence in list_absences(admin_client, pupil)] == [True]

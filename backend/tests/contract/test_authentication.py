@@ -1,0 +1,24 @@
+import re
+from uuid import uuid4
+
+from tests.support.responses import get_error
+
+
+def test_only_the_public_routes_answer_without_a_token(app, anonymous_client):
+    public_operations = {
+        f"{method} {rule.rule}"
+        for rule in app.url_map.iter_rules()
+        for method in rule.methods - {"HEAD", "OPTIONS"}
+        if anonymous_client.open(
+            re.sub(r"<.+?>", str(uuid4()), rule.rule), method=method
+        ).status_code
+        != 401
+    }
+
+    assert public_operations == {"GET /health", "POST /auth/code", "POST /auth/session"}
+
+
+def test_malformed_token_returns_401(anonymous_client):
+    response = anonymous_client.get("/me", headers={"Authorization": "Bearer not.a.token"})
+
+    assert get_error(response) == (401, "unauthorized")

@@ -1,0 +1,19 @@
+"""Session tokens and push tokens."""
+
+from tests.support import factories
+
+
+def get_client_token(client):
+    return client.environ_base["HTTP_AUTHORIZATION"].removeprefix("Bearer ")
+
+
+def create_token(user_id):
+    return get_client_token(factories.create_client(user_id))
+
+
+def build_headers(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
+def put_push_token(client, push_token="device-token"):
+    return client.put("/me/push-token", json={"push_token": push_token})
