@@ -15,17 +15,27 @@ from nipo.rules.enums import DeletionRequestState, Role
 from nipo.schemas.deletion_requests import DeletionRequestCreate
 from nipo.services.authorization import load_for_write
 from nipo.services.erasure import delete_user_without_members, erase_member
-from nipo.services.members import appoint_admin, deactivate_member
+from nipo.services.members import (
+    appoint_admin,
+    cancel_supervisor_invites,
+    deactivate_member,
+    is_acting_admin,
+)
 
 
 @bypass_row_policies()
 def create_deletion_request(caller: Caller, request: DeletionRequestCreate) -> DeletionRequest:
     """Bypasses row policies because they hide a revoked member from their own user."""
     member = get_entity(Member, request.member_id)
-    if member.user_id != caller.user.id and not caller.has_role(member.school_id, Role.ADMIN):
+    is_own_request = member.user_id == caller.user.id
+    if not is_own_request and not caller.has_role(member.school_id, Role.ADMIN):
         raise InaccessibleIdError(Member.__tablename__, member.id)
 
+    # An admin who leaves by choice can have given an unused code to their successor.
+    removes_admin = is_acting_admin(member) and not is_own_request
     deletion_request = _open_deletion_request(member)
+    if removes_admin:
+        cancel_supervisor_invites(member.school_id)
     if request.successor_member_id is not None:
         caller.require_role(member.school_id, Role.ADMIN)
         _appoint_successor(member, request.successor_member_id)

@@ -87,6 +87,21 @@ def deactivate_member(member: Member) -> None:
     member.active = False
 
 
+def is_acting_admin(member: Member) -> bool:
+    return member.role == Role.ADMIN and member.active and member.user_id is not None
+
+
+def cancel_supervisor_invites(school_id: UUID) -> None:
+    """A removed admin has seen every unused code, and these would restore their access."""
+    db.session.execute(
+        delete(Invite).where(
+            Invite.school_id == school_id,
+            Invite.role.in_(SUPERVISOR_ROLES),
+            Invite.used_at.is_(None),
+        )
+    )
+
+
 def require_no_deletion_request(member: Member) -> None:
     if db.session.scalar(select(exists().where(DeletionRequest.member_id == member.id))):
         raise ConflictError("deletion_requested", f"member_id={member.id} has a deletion request")
@@ -97,16 +112,9 @@ def _publish_member_change(member: Member) -> None:
 
 
 def _revoke_member(member: Member) -> None:
-    if member.role == Role.ADMIN and member.user_id is not None:
+    if is_acting_admin(member):
         _require_another_admin(member)
-        # An admin has seen every unused code, and these would reopen the whole school to them.
-        db.session.execute(
-            delete(Invite).where(
-                Invite.school_id == member.school_id,
-                Invite.role.in_(SUPERVISOR_ROLES),
-                Invite.used_at.is_(None),
-            )
-        )
+        cancel_supervisor_invites(member.school_id)
     deactivate_member(member)
 
 
