@@ -10,8 +10,9 @@ from nipo.errors import InaccessibleIdError
 from nipo.models import DeletionRequest, Member, ParentLink, Pupil, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
+from nipo.queries.notification_channels import NOTIFICATION_CHANNEL
 from nipo.queries.pagination import fetch_page
-from nipo.queries.parent_links import NOTIFICATION_CHANNEL, fetch_linked_pupils
+from nipo.queries.parent_links import fetch_linked_pupils
 from nipo.rules.enums import STAFF_ROLES, DeletionRequestState, Role
 from nipo.rules.names import build_sort_key
 from nipo.schemas.members import MemberPage, MemberQuery, MemberResponse

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.models import (
@@ -17,8 +17,8 @@ from nipo.models import (
     Pupil,
     School,
     User,
-    UserSession,
 )
+from nipo.queries.notification_channels import HAS_USABLE_PUSH_TOKEN
 from nipo.queries.terms import list_term_ranges
 from nipo.rules.delivery import Recipient
 from nipo.rules.enums import AlertKind, NotificationState, ResolutionReason, Role
@@ -37,16 +37,14 @@ def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
     ).all()
 
 
-def get_recipient(notification: Notification, now: datetime) -> Recipient:
+def get_recipient(notification: Notification) -> Recipient:
     member = db.session.get_one(Member, notification.recipient_member_id)
     is_linked = db.session.get(ParentLink, (member.id, notification.pupil_id)) is not None
-    # An app whose session has expired cannot clear its token itself.
-    is_signed_in = exists().where(UserSession.user_id == User.id, UserSession.expires_at > now)
     return Recipient(
         role=member.role,
         has_access=member.active and (member.role == Role.ADMIN or is_linked),
         push_token=db.session.scalar(
-            select(User.push_token).where(User.id == member.user_id, is_signed_in)
+            select(User.push_token).where(User.id == member.user_id, HAS_USABLE_PUSH_TOKEN)
         ),
         phone=member.phone,
         sms_enabled=member.sms_enabled,

@@ -2,11 +2,10 @@ from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import and_, case, exists, select
+from sqlalchemy import select
 
 from nipo.database.session import db
-from nipo.models import ClassGroup, Member, ParentLink, Pupil, User
-from nipo.rules.enums import NotificationChannel
+from nipo.models import ClassGroup, ParentLink, Pupil
 from nipo.schemas.members import LinkedPupilResponse
 
 SELECT_LINKED_PUPILS = select(
@@ -16,15 +15,6 @@ SELECT_LINKED_PUPILS = select(
     ClassGroup.name.label("class_name"),
     Pupil.parent_phone,
 ).join(ClassGroup, ClassGroup.id == Pupil.class_id)
-
-# NULL for a member whom no message reaches. Reading another user requires bypass_row_policies().
-NOTIFICATION_CHANNEL = case(
-    (
-        exists().where(User.id == Member.user_id, User.push_token.is_not(None)),
-        NotificationChannel.PUSH.value,
-    ),
-    (and_(Member.phone.is_not(None), Member.sms_enabled), NotificationChannel.SMS.value),
-)
 
 
 def fetch_linked_pupils(

@@ -10,8 +10,9 @@ from nipo.database.session import db
 from nipo.models import ClassGroup, Member, ParentLink, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
+from nipo.queries.notification_channels import NOTIFICATION_CHANNEL
 from nipo.queries.pagination import fetch_page
-from nipo.queries.parent_links import NOTIFICATION_CHANNEL, SELECT_LINKED_PUPILS
+from nipo.queries.parent_links import SELECT_LINKED_PUPILS
 from nipo.rules.enums import Role
 from nipo.schemas.sms_parents import (
     UnreachablePupilPage,

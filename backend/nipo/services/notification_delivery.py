@@ -75,7 +75,7 @@ def _claim_notification(notification_id: UUID) -> _Attempt | None:
         return None
 
     notifier = get_notifier()
-    destination = select_destination(get_recipient(notification, now))
+    destination = select_destination(get_recipient(notification))
     if notifier is None:
         _record_not_sent(notification, NotSentReason.NO_NOTIFIER)
     elif isinstance(destination, NotSentReason):

@@ -1,7 +1,14 @@
 import pytest
 
+from nipo.services.sessions import SESSION_IDLE_TIMEOUT
 from tests.support.accounts import put_push_token
-from tests.support.factories import create_class, create_member, create_parent_link, create_pupil
+from tests.support.factories import (
+    create_class,
+    create_client,
+    create_member,
+    create_parent_link,
+    create_pupil,
+)
 from tests.support.members import patch_member
 from tests.support.responses import list_items
 
@@ -144,6 +151,15 @@ def test_parent_with_only_a_push_token_is_reachable(admin_client, parent_client,
     put_push_token(parent_client, "device-token")
 
     assert map_unreachable_reasons(admin_client) == {}
+
+
+def test_push_token_of_an_expired_session_is_not_reachable(admin, parent_client, parent, clock):
+    patch_member(parent_client, parent, phone=None)
+    put_push_token(parent_client)
+
+    clock.now += SESSION_IDLE_TIMEOUT
+
+    assert map_unreachable_reasons(create_client(admin.user_id)) == {"Fatou": "no_phone"}
 
 
 def test_unreachable_pupil_counts_cover_all_pages(admin_client, class_group, pupil, siblings):
