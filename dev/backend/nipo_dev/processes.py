@@ -23,6 +23,9 @@ def build_environment(settings: Settings) -> dict[str, str]:
 def open_listener() -> tuple[socket.socket, str]:
     """Return a listening loopback socket, which can outlive a server, and its URL."""
     listener = socket.create_server(("127.0.0.1", 0))
+    # Gunicorn sets this too, but after the first connection has been queued. Without it, each
+    # response on that connection waits 40 ms for a delayed acknowledgment.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     return listener, f"http://127.0.0.1:{listener.getsockname()[1]}"
 
 
