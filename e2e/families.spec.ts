@@ -1,8 +1,14 @@
-import { fillField, getVisibleText, openTab, pickDateTime, pressButton } from './support/device';
+import {
+  fillField,
+  getVisibleText,
+  navigateTo,
+  openTab,
+  pickDateTime,
+  pressButton,
+} from './support/device';
 import { buildRollPayload, createSlot } from './support/factories';
 import { createFamily } from './support/families';
 import { expect, test } from './support/fixtures';
-import { navigateTo } from './support/screenshots';
 import { TODAY } from './support/server';
 
 test('a parent sees only their child and is refused another pupil’s link', async ({

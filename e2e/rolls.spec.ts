@@ -117,7 +117,10 @@ test('a teacher cannot submit the roll of another teacher’s slot', async ({ se
   expect(response.status).toBe(403);
 });
 
-test('an admin adds a later arrival to a past roll with one tap', async ({ server, openApp }) => {
+test('an admin adds a later enrollment to a past roll with one tap', async ({
+  server,
+  openApp,
+}) => {
   const { admin, classGroup, pupils, slot } = await createStaffedSchool(server, 2);
   await admin.put('/rolls', buildRollPayload(slot, LAST_WEEK, pupils));
   await createPupil(admin, classGroup);

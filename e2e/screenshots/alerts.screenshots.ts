@@ -1,13 +1,14 @@
 import { linkSmsParent, openAbsenceAlerts } from '../support/alerts';
-import { fillField, getVisibleText, openTab, pickDateTime, pressButton } from '../support/device';
-import { createPupil, createStaffedSchool } from '../support/factories';
 import {
-  captureLoadStates,
-  captureScreen,
+  fillField,
+  getVisibleText,
   navigateTo,
-  test,
-  waitForToastToHide,
-} from '../support/screenshots';
+  openTab,
+  pickDateTime,
+  pressButton,
+} from '../support/device';
+import { createPupil, createStaffedSchool } from '../support/factories';
+import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 import { TODAY } from '../support/server';
 
 test('alert inbox', async ({ openApp, demoUsers }) => {

@@ -1,7 +1,7 @@
 import { CONFLICTING_ROLL_DATE, createSchoolWithPendingRolls } from '../support/approvals';
-import { getVisibleText, pressButton } from '../support/device';
+import { getVisibleText, navigateTo, pressButton } from '../support/device';
 import { createStaffedSchool } from '../support/factories';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import { captureLoadStates, captureScreen, test } from '../support/screenshots';
 import { TODAY } from '../support/server';
 
 test('missing rolls', async ({ openApp, demoUsers }) => {

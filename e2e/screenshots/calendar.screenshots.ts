@@ -1,6 +1,12 @@
-import { fillField, getVisibleText, pickDateTime, pressButton } from '../support/device';
+import {
+  fillField,
+  getVisibleText,
+  navigateTo,
+  pickDateTime,
+  pressButton,
+} from '../support/device';
 import { createClass, createSchool } from '../support/factories';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import { captureLoadStates, captureScreen, test } from '../support/screenshots';
 
 const PERIODS = [
   ['/terms', 'Trimestre de rentrée', '2026-10-05', '2026-12-19'],

@@ -1,4 +1,4 @@
-import { fillField, openTab, pressButton } from '../support/device';
+import { fillField, navigateTo, openTab, pressButton } from '../support/device';
 import {
   createClass,
   createPupil,
@@ -6,13 +6,7 @@ import {
   createSchool,
   inviteMember,
 } from '../support/factories';
-import {
-  captureLoadStates,
-  captureScreen,
-  navigateTo,
-  test,
-  waitForToastToHide,
-} from '../support/screenshots';
+import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 test('classes', async ({ demoUsers, openApp }) => {
   const page = await openApp({ user: demoUsers.admin });

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getVisibleText, openTab, pressButton } from '../support/device';
+import { getVisibleText, navigateTo, openTab, pressButton } from '../support/device';
 import {
   buildRollPayload,
   createClass,
@@ -10,7 +10,7 @@ import {
   createStaffedSchool,
   inviteMember,
 } from '../support/factories';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import { captureLoadStates, captureScreen, test } from '../support/screenshots';
 import { TODAY } from '../support/server';
 
 const LONG_NAME = 'Lycée d’enseignement technique Cheikh Ahmadou Bamba de Thiès';

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from '../support/api';
-import { getVisibleText, openTab, pressButton, waitForFetches } from '../support/device';
+import {
+  getVisibleText,
+  navigateTo,
+  openTab,
+  pressButton,
+  waitForFetches,
+} from '../support/device';
 import { createFamily } from '../support/families';
-import { captureLoadStates, captureScreen, navigateTo, test } from '../support/screenshots';
+import { captureLoadStates, captureScreen, test } from '../support/screenshots';
 import { LAST_WEEK, TODAY } from '../support/server';
 
 const LONG_FIRST_NAME = 'Mame Diarra Bousso Aïssatou Marie-Madeleine Khadidiatou Anta';

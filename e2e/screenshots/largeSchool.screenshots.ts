@@ -1,4 +1,4 @@
-import { openTab, pressButton } from '../support/device';
+import { navigateTo, openTab, pressButton } from '../support/device';
 import {
   buildRollPayload,
   createClass,
@@ -6,7 +6,7 @@ import {
   createStaffedSchool,
 } from '../support/factories';
 import { getPupilRow } from '../support/rolls';
-import { captureScreen, navigateTo, test } from '../support/screenshots';
+import { captureScreen, test } from '../support/screenshots';
 import { TODAY } from '../support/server';
 
 const LEVELS = ['6e', '5e', '4e', '3e', '2nde', '1re', 'Terminale'];

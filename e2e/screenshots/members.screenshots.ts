@@ -1,13 +1,7 @@
-import { getVisibleText, openTab, pressButton } from '../support/device';
+import { getVisibleText, navigateTo, openTab, pressButton } from '../support/device';
 import { createSchool, createSlot, inviteMember } from '../support/factories';
 import { createSchoolWithFamilies, readInviteCode } from '../support/members';
-import {
-  captureLoadStates,
-  captureScreen,
-  navigateTo,
-  test,
-  waitForToastToHide,
-} from '../support/screenshots';
+import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 async function createSchoolWithMembers(server) {
   const { admin, school, classGroup, pupils } = await createSchoolWithFamilies(server);

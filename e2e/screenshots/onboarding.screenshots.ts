@@ -1,7 +1,7 @@
 import { signInUser } from '../support/api';
-import { getVisibleText, pressButton } from '../support/device';
+import { getVisibleText, navigateTo, pressButton } from '../support/device';
 import { submitInviteCode } from '../support/members';
-import { captureScreen, navigateTo, test } from '../support/screenshots';
+import { captureScreen, test } from '../support/screenshots';
 
 test('join school', async ({ openApp, server }) => {
   const page = await openApp({ user: await signInUser(server) });

@@ -1,19 +1,14 @@
 import {
   fillField,
   getVisibleText,
+  navigateTo,
   pickDateTime,
   pressButton,
   selectOption,
 } from '../support/device';
 import { createClass, createPupil, createSchool } from '../support/factories';
 import { pickCsvFile } from '../support/imports';
-import {
-  captureLoadStates,
-  captureScreen,
-  navigateTo,
-  test,
-  waitForToastToHide,
-} from '../support/screenshots';
+import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 test('pupil-form', async ({ demoUsers, openApp }) => {
   const { items } = await demoUsers.admin.get('/pupils?search=fatou+diallo');

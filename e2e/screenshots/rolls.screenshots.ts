@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getVisibleText, pressButton, setAirplaneMode } from '../support/device';
+import { getVisibleText, navigateTo, pressButton, setAirplaneMode } from '../support/device';
 import {
   buildRollPayload,
   createClass,
@@ -12,13 +12,7 @@ import {
   inviteMember,
 } from '../support/factories';
 import { getPupilRow, waitForPrefetch } from '../support/rolls';
-import {
-  captureLoadStates,
-  captureScreen,
-  navigateTo,
-  test,
-  waitForToastToHide,
-} from '../support/screenshots';
+import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 import { LAST_WEEK, TODAY } from '../support/server';
 
 async function markAbsent(page, slot, date = TODAY) {

@@ -1,6 +1,7 @@
 import {
   fillField,
   getVisibleText,
+  navigateTo,
   openTab,
   pickDateTime,
   pressButton,
@@ -13,13 +14,7 @@ import {
   createStaffedSchool,
   inviteMember,
 } from '../support/factories';
-import {
-  captureLoadStates,
-  captureScreen,
-  navigateTo,
-  test,
-  waitForToastToHide,
-} from '../support/screenshots';
+import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 const LONG_SUBJECT = 'Sciences de la vie et de la Terre, travaux pratiques dirigés';
 

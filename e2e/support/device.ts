@@ -107,3 +107,8 @@ export async function openSettingsRow(page: Page, title: string) {
 export function pressDialogButton(page: Page, name: string) {
   return page.getByRole('alertdialog').getByRole('button', { name }).click();
 }
+
+export async function navigateTo(page: Page, routeName: string, params?: object) {
+  await page.waitForFunction(() => globalThis.navigationRef?.isReady());
+  await page.evaluate((route) => globalThis.navigationRef.navigate(...route), [routeName, params]);
+}

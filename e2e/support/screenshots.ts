@@ -38,11 +38,6 @@ export const test = base.extend<object, { demoUsers: Record<string, ApiUser> }>(
   ],
 });
 
-export async function navigateTo(page: Page, routeName: string, params?: object) {
-  await page.waitForFunction(() => globalThis.navigationRef?.isReady());
-  await page.evaluate((route) => globalThis.navigationRef.navigate(...route), [routeName, params]);
-}
-
 export function waitForToastToHide(page: Page) {
   return expect(page.getByRole('alert')).toBeHidden({ timeout: 15_000 });
 }
