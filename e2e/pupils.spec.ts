@@ -67,7 +67,7 @@ test('an import flags a row with gender X and saves the others', async ({ server
 
 for (const [language, importLabel, templateLabel] of [
   ['en', 'Import pupils', 'Share a blank template'],
-  ['fr', 'Importer des élèves', 'Partager un modèle vierge'],
+  ['fr', 'Importer', 'Partager un modèle vierge'],
 ]) {
   test(`the server reads every column of the ${language} template`, async ({ server, openApp }) => {
     const { admin, classGroup } = await createSchoolWithClass(server);
