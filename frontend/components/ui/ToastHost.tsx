@@ -43,6 +43,7 @@ export function ToastHost(): ReactElement | null {
           wrapperStyle={{ top: insets.top }}
           style={{
             minHeight: 64,
+            alignItems: 'center',
             marginHorizontal: GUTTER / 2,
             borderRadius: RADII.button,
             borderWidth: 1,
