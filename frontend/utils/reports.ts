@@ -1,7 +1,7 @@
 /** The period that a report covers, and the texts that reports share. */
 
 import { i18n } from '@/i18n';
-import type { Period, School } from '@/services/api/generated';
+import type { GenderAnalysis, Period, School } from '@/services/api/generated';
 import type { ColorName } from '@/theme/tokens';
 
 import { formatDate, formatDateRange } from './formatDates';
@@ -31,6 +31,18 @@ export function formatTerm(term: PeriodDates): string {
 /** "n/a" for a gender without pupils, and "—" for pupils without records. */
 export function formatGenderRate(rate: number | null, hasPupils: boolean): string {
   return rate === null && !hasPupils ? i18n.t('analysis.notApplicable') : formatRate(rate);
+}
+
+export function formatOverallGenderRates(
+  rates: GenderAnalysis['overall_rates'],
+  classes: GenderAnalysis['classes'],
+): { girls: string; boys: string } {
+  const hasGirls = classes.some(({ girls_count }) => girls_count > 0);
+  const hasBoys = classes.some(({ boys_count }) => boys_count > 0);
+  return {
+    girls: formatGenderRate(rates.girls_rate, hasGirls),
+    boys: formatGenderRate(rates.boys_rate, hasBoys),
+  };
 }
 
 /** Cached figures can be those of an earlier day. */

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import type { GenderAnalysis, School } from '@/services/api/generated';
 import { formatGap } from '@/utils/formatNumbers';
-import { formatGenderRate } from '@/utils/reports';
+import { formatOverallGenderRates } from '@/utils/reports';
 
 import { ClassGapChart } from './ClassGapChart';
 import { ClassGapTable } from './ClassGapTable';
@@ -32,20 +32,11 @@ const SKELETON = (
 function GenderMetrics({ analysis }: { analysis: GenderAnalysis }): ReactElement {
   const { t } = useTranslation();
   const { classes, overall_rates: rates } = analysis;
-  const hasGirls = classes.some(({ girls_count }) => girls_count > 0);
-  const hasBoys = classes.some(({ boys_count }) => boys_count > 0);
+  const rateLabels = formatOverallGenderRates(rates, classes);
   return (
     <MetricRow>
-      <Metric
-        label={t('common.genderPlural.F')}
-        value={formatGenderRate(rates.girls_rate, hasGirls)}
-        color="girls"
-      />
-      <Metric
-        label={t('common.genderPlural.M')}
-        value={formatGenderRate(rates.boys_rate, hasBoys)}
-        color="info"
-      />
+      <Metric label={t('common.genderPlural.F')} value={rateLabels.girls} color="girls" />
+      <Metric label={t('common.genderPlural.M')} value={rateLabels.boys} color="info" />
       <Metric
         label={t(rates.is_flagged ? 'analysis.wideGap' : 'analysis.gapPoints')}
         value={formatGap(rates.gender_gap)}

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import type { ClassGenderRates, GenderAnalysis, Period, School } from '@/services/api/generated';
 import { formatRate } from '@/utils/formatNumbers';
-import { formatGenderRate, formatPeriod } from '@/utils/reports';
+import { formatGenderRate, formatOverallGenderRates, formatPeriod } from '@/utils/reports';
 import { joinDetails } from '@/utils/text';
 
 import { buildDocument, type HtmlDocument } from './document';
@@ -26,12 +26,11 @@ interface GenderDocumentData {
 
 function buildOverallSection({ classes, overall_rates: rates }: GenderAnalysis): Section {
   const { t } = i18n;
-  const hasGirls = classes.some(({ girls_count }) => girls_count > 0);
-  const hasBoys = classes.some(({ boys_count }) => boys_count > 0);
+  const rateLabels = formatOverallGenderRates(rates, classes);
   return buildMetricSection([
     { label: t('dashboard.attendance'), value: formatRate(rates.attendance_rate) },
-    { label: t('common.genderPlural.F'), value: formatGenderRate(rates.girls_rate, hasGirls) },
-    { label: t('common.genderPlural.M'), value: formatGenderRate(rates.boys_rate, hasBoys) },
+    { label: t('common.genderPlural.F'), value: rateLabels.girls },
+    { label: t('common.genderPlural.M'), value: rateLabels.boys },
     { label: t('analysis.gapPoints'), value: formatFlaggedGap(rates.gender_gap, rates.is_flagged) },
   ]);
 }
