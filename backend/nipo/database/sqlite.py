@@ -34,7 +34,7 @@ _PRAGMAS = (
 )
 _IDENTITY_KEY = "database_identity"
 _BYPASS_CONDITION = "(SELECT bypasses_policies())"
-_CHECKED_ROWS = (("INSERT", "NEW"), ("UPDATE", "OLD"), ("UPDATE", "NEW"), ("DELETE", "OLD"))
+_CHECKED_ROW_NAMES = {"INSERT": ["NEW"], "UPDATE": ["OLD", "NEW"], "DELETE": ["OLD"]}
 _WRITE_PREFIX = re.compile(r"\A(INSERT INTO|UPDATE|DELETE FROM) ")
 
 
@@ -90,10 +90,12 @@ def _compile_policies(dialect: Dialect) -> Iterator[str]:
             f"CREATE TEMP VIEW {table.name} AS SELECT * FROM main.{table.name} AS source "
             f"WHERE {_BYPASS_CONDITION} OR {read_condition}"
         )
-        for operation, row_name in _CHECKED_ROWS:
-            write_condition = compile_condition(policy.write, table, row_name, dialect)
+        for operation, row_names in _CHECKED_ROW_NAMES.items():
+            write_condition = " AND ".join(
+                f"({compile_condition(policy.write, table, name, dialect)})" for name in row_names
+            )
             yield (
-                f"CREATE TEMP TRIGGER {table.name}_{operation}_{row_name} "
+                f"CREATE TEMP TRIGGER {table.name}_{operation} "
                 f"BEFORE {operation} ON main.{table.name} "
                 f"WHEN ({_BYPASS_CONDITION} OR {write_condition}) IS NOT TRUE "
                 f"BEGIN SELECT RAISE(ABORT, '{POLICY_VIOLATION_MESSAGE}'); END"

@@ -1,10 +1,11 @@
 """Lookup of school-owned entities by id."""
 
 from collections.abc import Collection, Sequence
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, select
+from sqlalchemy import Executable, SQLColumnExpression, bindparam, select
 
 from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
@@ -17,10 +18,16 @@ def get_entity(
     model: type[SchoolEntityT], entity_id: UUID, *, school_id: UUID | None = None
 ) -> SchoolEntityT:
     """Raise unless the row policy admits the entity and it belongs to school_id, when given."""
-    entity = db.session.get(model, entity_id)
+    entity: SchoolEntityT | None = db.session.scalar(_select_by_id(model), {"id": entity_id})
     if entity is None or school_id not in (None, entity.school_id):
         raise InaccessibleIdError(model.__tablename__, entity_id)
     return entity
+
+
+# Session.get builds its statement at each call.
+@cache
+def _select_by_id(model: type[SchoolEntity]) -> Executable:
+    return select(model).where(model.id == bindparam("id"))
 
 
 def get_entities(

@@ -9,12 +9,12 @@ from werkzeug.utils import find_modules, import_string
 from nipo.database.transactions import end_read_transaction
 from nipo.views.authentication import authenticate_request
 from nipo.views.errors import register_error_handlers
-from nipo.views.json_provider import DepthLimitedJsonProvider
+from nipo.views.json_provider import PydanticJsonProvider
 from nipo.views.openapi import configure_openapi
 
 
 def register_views(app: APIFlask) -> None:
-    app.json = DepthLimitedJsonProvider(app)
+    app.json = PydanticJsonProvider(app)
     configure_openapi(app)
     register_error_handlers(app)
     app.before_request(authenticate_request)
