@@ -1,11 +1,13 @@
 """The database session and its engine."""
 
-from typing import TypeVar
+from collections.abc import Iterable, Mapping, Sequence
+from typing import TypeVar, TypeVarTuple, overload
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, CursorResult, Executable, Insert, Select, make_url
 from sqlalchemy.dialects import postgresql, sqlite
+from sqlalchemy.sql.selectable import TypedReturnsRows
 
 from nipo.database.postgresql import CONNECTION_DEFAULTS, configure_postgresql_engine
 from nipo.database.sqlite import CONNECTION_ARGUMENTS, configure_sqlite_engine
@@ -13,6 +15,8 @@ from nipo.models import Base
 from nipo.settings import Settings
 
 EntityT = TypeVar("EntityT", bound=Base)
+ColumnTypes = TypeVarTuple("ColumnTypes")
+Parameters = Mapping[str, object] | Sequence[Mapping[str, object]]
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
@@ -25,14 +29,15 @@ def build_engine_url(settings: Settings) -> URL:
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings)
+    url = build_engine_url(settings)
+    app.config["SQLALCHEMY_DATABASE_URI"] = url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         # Keeps names and phone numbers out of exception messages.
         "hide_parameters": True,
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_use_lifo": True,
-        "pool_pre_ping": True,
+        "pool_pre_ping": url.get_backend_name() == "postgresql",
     }
     db.init_app(app)
     with app.app_context():
@@ -46,6 +51,24 @@ def is_sqlite() -> bool:
     return db.engine.dialect.name == "sqlite"
 
 
+@overload
+def execute_core(
+    statement: TypedReturnsRows[*ColumnTypes], parameters: Parameters | None = None
+) -> CursorResult[*ColumnTypes]: ...
+@overload
+def execute_core(
+    statement: Executable, parameters: Parameters | None = None
+) -> CursorResult[*tuple[object, ...]]: ...
+def execute_core(statement: Executable, parameters: Parameters | None = None) -> object:
+    """Flush, then run a statement that loads no entity, without the ORM's overhead.
+
+    A write does not update the entities that the session has loaded.
+    """
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters)
+
+
 def insert_entity(entity: EntityT) -> EntityT:
     """Insert entity at once, so that its id is set and later rows can reference it."""
     db.session.add(entity)
@@ -53,7 +76,19 @@ def insert_entity(entity: EntityT) -> EntityT:
     return entity
 
 
-def build_upsert(model: type[Base]) -> sqlite.Insert | postgresql.Insert:
-    """Return an INSERT into model's table that supports on_conflict_do_update."""
+def build_upsert(
+    model: type[Base], updated_names: Iterable[str], rows: Select[*tuple[object, ...]] | None = None
+) -> Insert:
+    """Return an INSERT that sets updated_names in each row whose primary key exists.
+
+    The columns of rows are named after those of model. Without rows, values are parameters.
+    The statement depends on the dialect and is slow to build, so callers cache it per engine.
+    """
     table = Base.metadata.tables[model.__tablename__]
-    return sqlite.insert(table) if is_sqlite() else postgresql.insert(table)
+    insert = sqlite.insert(table) if is_sqlite() else postgresql.insert(table)
+    if rows is not None:
+        insert = insert.from_select(rows.selected_columns.keys(), rows)
+    return insert.on_conflict_do_update(
+        index_elements=table.primary_key,
+        set_={name: insert.excluded[name] for name in updated_names},
+    )

@@ -30,6 +30,15 @@ class Alert(SchoolEntity):
         Index(None, "school_id", "created_at"),
         Index(None, "school_id", "pupil_id", "state"),
         Index(None, "resolved_by", "school_id"),
+        Index(None, "pupil_id", "kind", "state", "school_id"),
+        Index(
+            "ix_alert_unresolved_pupil",
+            "school_id",
+            "pupil_id",
+            "state",
+            sqlite_where=_IS_UNRESOLVED,
+            postgresql_where=_IS_UNRESOLVED,
+        ),
         Index(
             "ix_alert_unresolved",
             "school_id",
@@ -47,7 +56,7 @@ class Alert(SchoolEntity):
         ),
     )
 
-    pupil_id: Mapped[UUID] = mapped_column(index=True)
+    pupil_id: Mapped[UUID]
     kind: Mapped[AlertKind]
     state: Mapped[AlertState] = mapped_column(default=AlertState.OPEN)
     created_at: Mapped[datetime]

@@ -88,6 +88,7 @@ class Excuse(SchoolEntity):
         Index(None, "school_id", "state", "created_at"),
         Index(None, "school_id", "created_at"),
         Index(None, "pupil_id", "school_id", "end_date"),
+        Index(None, "pupil_id", "end_date"),
         Index(None, "author_member_id", "school_id"),
     )
 

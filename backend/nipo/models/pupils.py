@@ -43,10 +43,14 @@ class Pupil(SchoolEntity):
     # Derived from attendance days and alerts, as of School.figures_date.
     risk: Mapped[RiskLevel] = mapped_column(default=RiskLevel.NONE)
     attendance_rate: Mapped[Decimal | None]
+    has_unresolved_alert: Mapped[bool] = mapped_column(default=False)
+    term_day_count: Mapped[int] = mapped_column(default=0)
     term_record_count: Mapped[int] = mapped_column(default=0)
     term_absent_count: Mapped[int] = mapped_column(default=0)
     window_record_count: Mapped[int] = mapped_column(default=0)
     window_absent_count: Mapped[int] = mapped_column(default=0)
+    window_unexcused_count: Mapped[int] = mapped_column(default=0)
+    window_absent_day_count: Mapped[int] = mapped_column(default=0)
     consecutive_absent_day_count: Mapped[int] = mapped_column(default=0)
 
 

@@ -15,10 +15,12 @@ class TimetableSlot(SchoolEntity):
         build_school_foreign_key("class_id", "class_group", cascade=True),
         build_school_foreign_key("teacher_member_id", "member"),
         Index(None, "class_id", "weekday"),
+        Index(None, "teacher_member_id", "school_id"),
+        Index(None, "school_id", "weekday", "class_id", "valid_until"),
     )
 
     class_id: Mapped[UUID]
-    teacher_member_id: Mapped[UUID] = mapped_column(index=True)
+    teacher_member_id: Mapped[UUID]
     subject: Mapped[str]
     weekday: Mapped[int]
     start: Mapped[datetime.time]

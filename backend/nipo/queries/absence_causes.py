@@ -7,10 +7,10 @@ from itertools import product
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import distinct, func, select
+from sqlalchemy import bindparam, distinct, func, select
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import Alert, AlertNote, Pupil, School
 from nipo.queries.caller import Caller
 from nipo.rules.enums import AbsenceCause, Gender, Role
@@ -19,6 +19,19 @@ from nipo.rules.periods import DateRange
 from nipo.schemas.analysis import CauseTotalsResponse
 
 _CauseCounts = dict[tuple[AbsenceCause, Gender], int | None]
+
+# Pupils, not notes: five notes about one pupil must not pass the disclosure limit.
+_COUNT_PUPILS = (
+    select(AlertNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
+    .join(Alert, Alert.id == AlertNote.alert_id)
+    .join(Pupil, Pupil.id == Alert.pupil_id)
+    .where(
+        AlertNote.school_id == bindparam("school_id"),
+        AlertNote.created_at.between(bindparam("start_time"), bindparam("end_time")),
+        AlertNote.cause.is_not(None),
+    )
+    .group_by(AlertNote.cause, Pupil.gender)
+)
 
 
 def list_cause_totals(
@@ -36,24 +49,15 @@ def list_cause_totals(
 
 
 def _count_causes(caller: Caller, school: School, dates: DateRange) -> _CauseCounts:
-    """Count pupils, not notes: five notes about one pupil must not pass the disclosure limit."""
     timezone = ZoneInfo(school.timezone)
-    statement = (
-        select(AlertNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
-        .join(Alert, Alert.id == AlertNote.alert_id)
-        .join(Pupil, Pupil.id == Alert.pupil_id)
-        .where(
-            AlertNote.school_id == school.id,
-            AlertNote.created_at.between(
-                datetime.combine(dates.start_date, time.min, timezone),
-                datetime.combine(dates.end_date, time.max, timezone),
-            ),
-        )
-        .group_by(AlertNote.cause, Pupil.gender)
-    )
+    parameters = {
+        "school_id": school.id,
+        "start_time": datetime.combine(dates.start_date, time.min, timezone),
+        "end_time": datetime.combine(dates.end_date, time.max, timezone),
+    }
     # An official may see these counts but no note.
     with bypass_row_policies():
-        rows = db.session.execute(statement)
+        rows = execute_core(_COUNT_PUPILS, parameters)
         counts = Counter({(cause, gender): pupil_count for cause, gender, pupil_count in rows})
 
     is_admin = caller.has_role(school.id, Role.ADMIN)

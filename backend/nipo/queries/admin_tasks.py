@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, bindparam, exists, func, or_, select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import (
     ClassGroup,
     DeletionRequest,
@@ -52,7 +52,7 @@ _SELECT_SETUP_PROGRESS = select(
 
 
 def count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsResponse:
-    roll_count, excuse_count, deletion_request_count = db.session.execute(
+    roll_count, excuse_count, deletion_request_count = execute_core(
         _SELECT_PENDING_DECISIONS, {"school_ids": school_ids}
     ).one()
     return PendingDecisionsResponse(
@@ -64,5 +64,5 @@ def count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsRes
 
 def find_setup_progress(school_id: UUID) -> SetupProgressResponse | None:
     """Return None once the school has a roll."""
-    row = db.session.execute(_SELECT_SETUP_PROGRESS, {"school_id": school_id}).one_or_none()
+    row = execute_core(_SELECT_SETUP_PROGRESS, {"school_id": school_id}).one_or_none()
     return None if row is None else SetupProgressResponse.model_validate(row)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import String, cast, func, select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import Pupil
 from nipo.queries.parameters import CLASS_IDS
 
@@ -20,7 +20,7 @@ _SELECT_BIRTH_DATES = (
 
 def fetch_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
     """Return the median birth date of each class's enrolled pupils."""
-    rows = db.session.execute(_SELECT_BIRTH_DATES, {"class_ids": list(class_ids)})
+    rows = execute_core(_SELECT_BIRTH_DATES, {"class_ids": list(class_ids)})
     return {class_id: _calculate_median_date(dates.split(",")) for class_id, dates in rows}
 
 

@@ -6,12 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import Join, Row, Select, and_, select
 
+from nipo.database.session import ColumnTypes
 from nipo.errors import ForbiddenError
 from nipo.models import AttendanceRecord, ClassDay, ClassGroup, Roll, School
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
-from nipo.queries.report_scope import ColumnTypes, fetch_report_rows, list_reported_class_ids
+from nipo.queries.report_scope import fetch_report_rows, list_reported_class_ids
 from nipo.rules.enums import STAFF_ROLES
 from nipo.rules.periods import DateRange
 

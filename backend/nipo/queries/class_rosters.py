@@ -13,7 +13,7 @@ from sqlalchemy import Date, String, and_, bindparam, cast, or_, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.scopes import caller_substitution
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil, TimetableSlot
@@ -116,7 +116,7 @@ def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVer
 
 def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
     parameters = {"school_id": member.school_id, "today": member.school.figures_date}
-    return db.session.scalars(_SELECT_ROLL_CLASS_IDS[member.role], parameters).all()
+    return execute_core(_SELECT_ROLL_CLASS_IDS[member.role], parameters).scalars().all()
 
 
 # A teacher's policies hide excuses, and a moved pupil who is still on last week's rolls.
@@ -129,9 +129,9 @@ def _load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[_Roster]:
         "enrolled_since": earliest_date if member.role == Role.TEACHER else date.min,
     }
     rosters = {class_id: _Roster(class_id) for class_id in class_ids}
-    enrollments = db.session.execute(_SELECT_ENROLLMENTS, parameters).all()
+    enrollments = execute_core(_SELECT_ENROLLMENTS, parameters).all()
     for class_id, class_enrollments in groupby(enrollments, key=itemgetter(0)):
         rosters[UUID(class_id)].enrollments.extend(class_enrollments)
-    for excuse in db.session.execute(_SELECT_EXCUSES, parameters):
+    for excuse in execute_core(_SELECT_EXCUSES, parameters):
         rosters[excuse.class_id].excuses.append(excuse)
     return list(rosters.values())

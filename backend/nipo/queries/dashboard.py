@@ -6,17 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import distinct, func, select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.integrations.clock import get_today
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, ClassDay, ClassGroup, School
 from nipo.queries.admin_tasks import count_pending_decisions, find_setup_progress
 from nipo.queries.caller import Caller
-from nipo.queries.class_day_sums import (
-    IS_REPORTED_DAY,
-    SUMS_BY_CLASS,
-    SUMS_BY_SCHOOL,
-    sum_class_days,
-)
+from nipo.queries.class_day_sums import IS_REPORTED_DAY, SUMS_BY_CLASS, sum_class_days
 from nipo.queries.parameters import SCHOOL_IDS
 from nipo.queries.report_scope import (
     IS_REPORTED_CLASS,
@@ -68,11 +63,11 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     schools = caller.require_schools(query.school_id, *STAFF_ROLES)
     days = _get_today_ranges(schools)
     terms = {school.id: school.term_dates for school in schools}
-    today_counts = sum_gender_counts(sum_class_days(SUMS_BY_SCHOOL, days).values())
-    gender_gap = sum_gender_counts(sum_class_days(SUMS_BY_SCHOOL, terms).values()).gender_gap
+    today_counts = sum_gender_counts(sum_class_days(SUMS_BY_CLASS, days).values())
+    gender_gap = sum_gender_counts(sum_class_days(SUMS_BY_CLASS, terms).values()).gender_gap
     absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
     roll_coverages = count_reported_rolls(caller, schools, days).values()
-    open_alert_count, at_risk_count = db.session.execute(
+    open_alert_count, at_risk_count = execute_core(
         _COUNT_ALERTS_AND_PUPILS_AT_RISK, {"school_ids": list(days)}
     ).one()
     admin_school_ids = [school.id for school in schools if caller.has_role(school.id, Role.ADMIN)]
@@ -117,7 +112,7 @@ def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
 
 
 def _find_last_roll_date(school_ids: list[UUID]) -> date | None:
-    return db.session.scalar(_SELECT_LAST_ROLL_DATE, {"school_ids": school_ids})
+    return execute_core(_SELECT_LAST_ROLL_DATE, {"school_ids": school_ids}).scalar()
 
 
 def _get_today_ranges(schools: Collection[School]) -> dict[UUID, DateRange]:

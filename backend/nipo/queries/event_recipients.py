@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, union_all
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.database.sql_functions import SubtractDays
 from nipo.models import Member, ParentLink, School, Substitution, TimetableSlot, UserSession
 from nipo.queries.parameters import PUPIL_IDS
@@ -51,4 +51,4 @@ def list_recipient_session_ids(
         "pupil_ids": list(pupil_ids),
         "class_id": class_id if Role.TEACHER in roles else None,
     }
-    return db.session.scalars(_SELECT_SESSION_IDS, parameters).all()
+    return execute_core(_SELECT_SESSION_IDS, parameters).scalars().all()

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, or_, select
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, execute_core
 from nipo.models import ClassGroup, Excuse, Member, ParentLink, Pupil, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
@@ -76,7 +76,7 @@ _SELECT_EXCUSE_DETAILS = (
 @bypass_row_policies()
 def fetch_excuse_details(excuse_ids: Sequence[UUID]) -> list[ExcuseResponse]:
     """Return the excuses, newest first. The caller may read each of excuse_ids."""
-    rows = db.session.execute(_SELECT_EXCUSE_DETAILS, {"excuse_ids": excuse_ids})
+    rows = execute_core(_SELECT_EXCUSE_DETAILS, {"excuse_ids": excuse_ids})
     return [ExcuseResponse.model_validate(row) for row in rows]
 
 

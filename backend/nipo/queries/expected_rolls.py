@@ -26,7 +26,7 @@ from sqlalchemy import (
     union_all,
 )
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.database.sql_functions import SubtractDays
 from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import (
@@ -63,7 +63,7 @@ def count_expected_rolls(
     statement = _build_count_statement(_list_timezones(schools))
     if class_ids is not None:
         statement = statement.where(column("class_id", Uuid).in_(class_ids))
-    rows = db.session.execute(statement, _build_parameters(schools, dates))
+    rows = execute_core(statement, _build_parameters(schools, dates))
     counts = {school_id: RollCoverage(*values) for school_id, *values in rows}
     return {school.id: counts.get(school.id, RollCoverage(0, 0)) for school in schools}
 
@@ -134,7 +134,7 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
 
     Only these days need a lookup for each of their lessons.
     """
-    weekday_key = (TimetableSlot.school_id, TimetableSlot.class_id, TimetableSlot.weekday)
+    weekday_key = (TimetableSlot.school_id, TimetableSlot.weekday, TimetableSlot.class_id)
     class_weekday = (
         select(*weekday_key, func.count().label("slot_count"))
         .where(

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, false, func, or_, select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.integrations.clock import get_today
 from nipo.models import Alert, AlertNote, Pupil, School
 from nipo.queries.parameters import PUPIL_IDS
@@ -43,7 +43,7 @@ def fetch_follow_up_statuses(
         pupil_id: FollowUpStatusResponse(alert_id=None, last_note_at=None, next_follow_up=None)
         for pupil_id in schools_by_pupil_id
     }
-    rows = db.session.execute(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)})
+    rows = execute_core(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)})
     for pupil_id, alert_id, planned_date, last_note_at in rows:
         status, school = statuses[pupil_id], schools_by_pupil_id[pupil_id]
         if last_note_at is not None and last_note_at >= _get_term_start_time(school):

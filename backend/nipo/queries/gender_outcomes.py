@@ -1,7 +1,7 @@
 """Pupils at risk, chronically absent pupils, dropouts and follow-up causes, by gender."""
 
 from collections import Counter
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import Select, exists, func, select
@@ -26,11 +26,14 @@ from nipo.schemas.analysis import (
     TermReportQuery,
 )
 
-_SELECT_GENDERS = select(Pupil.gender).where(Pupil.school_id.in_(SCHOOL_IDS))
+_COUNT_PUPILS = select(
+    func.count().filter(Pupil.gender == Gender.FEMALE),
+    func.count().filter(Pupil.gender == Gender.MALE),
+).where(Pupil.school_id.in_(SCHOOL_IDS))
 _SELECT_ENROLLMENTS = select(Enrollment.id).where(Enrollment.pupil_id == Pupil.id)
 
-_SELECT_AT_RISK = _SELECT_GENDERS.where(IS_AT_RISK)
-_SELECT_CHRONICALLY_ABSENT = _SELECT_GENDERS.where(IS_CHRONICALLY_ABSENT)
+_COUNT_AT_RISK = _COUNT_PUPILS.where(IS_AT_RISK)
+_COUNT_CHRONICALLY_ABSENT = _COUNT_PUPILS.where(IS_CHRONICALLY_ABSENT)
 
 _later_enrollment = aliased(Enrollment)
 _HAS_RETURNED = exists().where(
@@ -38,7 +41,7 @@ _HAS_RETURNED = exists().where(
     _later_enrollment.id != Enrollment.id,
     _later_enrollment.start_date.between(Enrollment.end_date, END_DATE),
 )
-_SELECT_DROPOUTS = _SELECT_GENDERS.where(
+_COUNT_DROPOUTS = _COUNT_PUPILS.where(
     Pupil.id.in_(
         select(Enrollment.pupil_id).where(
             Enrollment.school_id.in_(SCHOOL_IDS),
@@ -74,34 +77,31 @@ def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcome
 
     return GenderOutcomesResponse.from_period(
         term,
-        at_risk=_count_pupils_by_gender(_SELECT_AT_RISK, term_dates) if is_current_term else None,
+        at_risk=_count_pupils_by_gender(_COUNT_AT_RISK, term_dates) if is_current_term else None,
         chronically_absent=(
-            _count_pupils_by_gender(_SELECT_CHRONICALLY_ABSENT, term_dates)
+            _count_pupils_by_gender(_COUNT_CHRONICALLY_ABSENT, term_dates)
             if is_current_term
             else _recount_chronic_absence(term_dates)
         ),
-        dropouts=_count_pupils_by_gender(_SELECT_DROPOUTS, extended_dates),
+        dropouts=_count_pupils_by_gender(_COUNT_DROPOUTS, extended_dates),
         causes=list_cause_totals(caller, schools, extended_dates),
     )
 
 
-def _count_genders(genders: Iterable[Gender]) -> GenderTotalsResponse:
-    counts = Counter(genders)
-    return GenderTotalsResponse(girls_count=counts[Gender.FEMALE], boys_count=counts[Gender.MALE])
-
-
 def _count_pupils_by_gender(
-    statement: Select[Gender], dates: Mapping[UUID, DateRange]
+    statement: Select[int, int], dates: Mapping[UUID, DateRange]
 ) -> GenderTotalsResponse:
-    return _count_genders(gender for (gender,) in fetch_report_rows(statement, dates))
+    girls_counts, boys_counts = zip(*fetch_report_rows(statement, dates), strict=True)
+    return GenderTotalsResponse(girls_count=sum(girls_counts), boys_count=sum(boys_counts))
 
 
 def _recount_chronic_absence(dates: Mapping[UUID, DateRange]) -> GenderTotalsResponse:
     """Pupil.attendance_rate covers the current term only, so this recounts attendance days."""
-    return _count_genders(
+    counts = Counter(
         gender
         for gender, record_count, absent_count in fetch_report_rows(_SELECT_TERM_COUNTS, dates)
         if is_chronically_absent(
             calculate_attendance_rate(record_count=record_count, absent_count=absent_count)
         )
     )
+    return GenderTotalsResponse(girls_count=counts[Gender.FEMALE], boys_count=counts[Gender.MALE])

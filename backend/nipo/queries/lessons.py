@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Date, Uuid, bindparam, exists, select
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, execute_core
 from nipo.models import (
     AttendanceRecord,
     Enrollment,
@@ -72,8 +72,8 @@ def _build_parameters(slot: TimetableSlot, lesson_date: date) -> dict[str, UUID 
 def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesson:
     parameters = _build_parameters(slot, lesson_date)
     revision = get_roll_revision(slot, lesson_date)
-    records = db.session.execute(_SELECT_SAVED_RECORDS, parameters).all() if revision else []
-    enrolled_pupils = dict(db.session.execute(_SELECT_ENROLLED_PUPILS, parameters).all())
+    records = execute_core(_SELECT_SAVED_RECORDS, parameters).all() if revision else []
+    enrolled_pupils = dict(execute_core(_SELECT_ENROLLED_PUPILS, parameters).all())
     excused_flags = enrolled_pupils | {pupil_id: excused for pupil_id, _, excused in records}
     return Lesson(
         school=school,
@@ -88,11 +88,11 @@ def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesso
 
 def get_roll_revision(slot: TimetableSlot, lesson_date: date) -> int:
     """Return 0 when the lesson has no roll."""
-    return db.session.scalar(_SELECT_REVISION, _build_parameters(slot, lesson_date)) or 0
+    return execute_core(_SELECT_REVISION, _build_parameters(slot, lesson_date)).scalar() or 0
 
 
 def find_closure_name(slot: TimetableSlot, lesson_date: date) -> str | None:
-    return db.session.scalar(_SELECT_CLOSURE_NAME, _build_parameters(slot, lesson_date))
+    return execute_core(_SELECT_CLOSURE_NAME, _build_parameters(slot, lesson_date)).scalar()
 
 
 @bypass_row_policies()

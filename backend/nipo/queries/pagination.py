@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Mapping, Sequence
 from datetime import UTC, datetime
-from typing import Annotated, Generic, TypeVarTuple
+from typing import Annotated, Generic
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
@@ -18,11 +18,9 @@ from sqlalchemy import (
     tuple_,
 )
 
-from nipo.database.session import db
+from nipo.database.session import ColumnTypes, db
 from nipo.errors import InvalidInputError
 from nipo.schemas.base import ListQuery
-
-ColumnTypes = TypeVarTuple("ColumnTypes")
 
 _CURSOR_VALUES = TypeAdapter(list[str | int])
 _TIME_BOUNDS = Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
@@ -72,15 +70,12 @@ class PagedSelect(Generic[*ColumnTypes]):
 
         result = db.session.execute(statement, {**parameters, "row_limit": query.limit + 1})
         column_count = len(result.keys()) - len(self._sort_columns)
-        rows = result.freeze()
-        page_rows: Sequence[Row[*ColumnTypes]] = (
-            rows().columns(*range(column_count)).fetchmany(query.limit)
-        )
-        all_rows = rows().all()
-        if len(all_rows) <= query.limit:
-            return page_rows, None
-        sort_values = all_rows[query.limit - 1][column_count:]
-        return page_rows, urlsafe_b64encode(to_json(sort_values)).decode()
+        frozen_result = result.freeze()
+        rows: Sequence[Row[*ColumnTypes]] = frozen_result().columns(*range(column_count)).all()
+        if len(rows) <= query.limit:
+            return rows, None
+        sort_values = frozen_result().all()[query.limit - 1][column_count:]
+        return rows[: query.limit], urlsafe_b64encode(to_json(sort_values)).decode()
 
 
 def fetch_page(

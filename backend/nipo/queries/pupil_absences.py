@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, select
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import AttendanceDay, AttendanceRecord, Excuse, Member, Pupil, TimetableSlot
 from nipo.queries.entities import get_entity
 from nipo.queries.excuses import covers_lesson
@@ -97,7 +97,7 @@ def _fetch_excuses_by_lesson(
 ) -> defaultdict[tuple[date, UUID], list[ExcuseSummaryResponse]]:
     parameters = {"pupil_id": pupil_id} | asdict(dates)
     excuses_by_lesson = defaultdict(list)
-    for row in db.session.execute(_SELECT_COVERING_EXCUSES, parameters):
+    for row in execute_core(_SELECT_COVERING_EXCUSES, parameters):
         excuse = ExcuseSummaryResponse.model_validate(row)
         excuses_by_lesson[row.record_date, row.record_slot_id].append(excuse)
     return excuses_by_lesson

@@ -1,27 +1,27 @@
 """Per-pupil aggregates of attendance days."""
 
-from collections import defaultdict
-from collections.abc import Collection, Sequence
-from dataclasses import asdict, astuple, dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import astuple, dataclass
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import (
     Date,
-    Executable,
+    FunctionElement,
+    FunctionFilter,
     Integer,
     ScalarSelect,
     Uuid,
+    bindparam,
     column,
     func,
     select,
     values,
 )
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from nipo.database.session import db
 from nipo.models import AttendanceDay, Pupil
-from nipo.queries.parameters import END_DATE, PUPIL_IDS, START_DATE
 from nipo.rules.periods import DateRange
 from nipo.rules.pupil_counts import PupilCounts
 
@@ -38,51 +38,33 @@ class CountedPeriods:
     window: DateRange
 
 
-# The aggregates of AttendanceDay, in the field order of PupilCounts.
-_TERM_COUNTS = (
-    func.count(),
-    func.sum(AttendanceDay.record_count),
-    func.sum(AttendanceDay.absent_count),
-)
-_WINDOW_COUNTS = (
-    func.sum(AttendanceDay.record_count),
-    func.sum(AttendanceDay.absent_count),
-    func.sum(AttendanceDay.unexcused_count),
-    func.count().filter(IS_ABSENT_DAY),
-)
+# Each column of Pupil with its aggregate of AttendanceDay, in the field order of PupilCounts.
+CountAggregates = Mapping[InstrumentedAttribute[int], FunctionElement[int] | FunctionFilter[int]]
+TERM_COUNTS: CountAggregates = {
+    Pupil.term_day_count: func.count(),
+    Pupil.term_record_count: func.sum(AttendanceDay.record_count),
+    Pupil.term_absent_count: func.sum(AttendanceDay.absent_count),
+}
+WINDOW_COUNTS: CountAggregates = {
+    Pupil.window_record_count: func.sum(AttendanceDay.record_count),
+    Pupil.window_absent_count: func.sum(AttendanceDay.absent_count),
+    Pupil.window_unexcused_count: func.sum(AttendanceDay.unexcused_count),
+    Pupil.window_absent_day_count: func.count().filter(IS_ABSENT_DAY),
+}
 
-_SELECT_GROUPED_DAYS = (
-    select(AttendanceDay.pupil_id)
-    .where(
-        AttendanceDay.pupil_id.in_(PUPIL_IDS),
-        AttendanceDay.date.between(START_DATE, END_DATE),
+
+def select_period_counts(counts: CountAggregates, period_name: str) -> ScalarSelect[int]:
+    """Aggregate the days of the enclosing statement's Pupil.
+
+    The bounds are the parameters <period_name>_start and <period_name>_end.
+    """
+    start_date = bindparam(f"{period_name}_start", type_=Date)
+    end_date = bindparam(f"{period_name}_end", type_=Date)
+    return (
+        select(*(func.coalesce(count, 0) for count in counts.values()))
+        .where(AttendanceDay.pupil_id == Pupil.id, AttendanceDay.date.between(start_date, end_date))
+        .scalar_subquery()
     )
-    .group_by(AttendanceDay.pupil_id)
-)
-# One statement per period is faster than one that filters each aggregate by date.
-_SELECT_TERM_COUNTS = _SELECT_GROUPED_DAYS.add_columns(*_TERM_COUNTS)
-_SELECT_WINDOW_COUNTS = _SELECT_GROUPED_DAYS.add_columns(*_WINDOW_COUNTS)
-
-
-def count_pupil_attendance(
-    pupil_ids: Collection[UUID], term: DateRange, window: DateRange
-) -> dict[UUID, PupilCounts]:
-    """Return the counts of every pupil in pupil_ids, with zeros for one who has no records."""
-    term_counts = _fetch_counts(_SELECT_TERM_COUNTS, pupil_ids, term)
-    window_counts = _fetch_counts(_SELECT_WINDOW_COUNTS, pupil_ids, window)
-    return {
-        pupil_id: PupilCounts(*term_counts[pupil_id], *window_counts[pupil_id])
-        for pupil_id in pupil_ids
-    }
-
-
-def _fetch_counts(
-    statement: Executable, pupil_ids: Collection[UUID], dates: DateRange
-) -> defaultdict[UUID, list[int]]:
-    rows = db.session.execute(statement, {"pupil_ids": list(pupil_ids)} | asdict(dates))
-    aggregate_count = len(rows.keys()) - 1
-    zero_counts = [0] * aggregate_count
-    return defaultdict(lambda: zero_counts, {pupil_id: counts for pupil_id, *counts in rows.all()})
 
 
 def count_attendance_in_periods(periods: Sequence[CountedPeriods]) -> list[PupilCounts]:
@@ -104,8 +86,8 @@ def count_attendance_in_periods(periods: Sequence[CountedPeriods]) -> list[Pupil
     )
     in_term = AttendanceDay.date.between(period.c.term_start, period.c.term_end)
     in_window = AttendanceDay.date.between(period.c.window_start, period.c.window_end)
-    term_counts = (func.coalesce(count.filter(in_term), 0) for count in _TERM_COUNTS)
-    window_counts = (func.coalesce(count.filter(in_window), 0) for count in _WINDOW_COUNTS)
+    term_counts = (func.coalesce(count.filter(in_term), 0) for count in TERM_COUNTS.values())
+    window_counts = (func.coalesce(count.filter(in_window), 0) for count in WINDOW_COUNTS.values())
     rows = db.session.execute(
         select(period.c.item_index, *term_counts, *window_counts)
         .join_from(period, AttendanceDay, AttendanceDay.pupil_id == period.c.pupil_id)

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, case, exists, select, true
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.errors import InaccessibleIdError
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, School
@@ -69,7 +69,7 @@ _SELECT_PUPIL = _SELECT_PUPILS.where(Pupil.id == bindparam("pupil_id"))
 
 
 def get_pupil(caller: Caller, pupil_id: UUID) -> PupilResponse:
-    row = db.session.execute(_SELECT_PUPIL, {"pupil_id": pupil_id}).one_or_none()
+    row = execute_core(_SELECT_PUPIL, {"pupil_id": pupil_id}).one_or_none()
     if row is None:
         raise InaccessibleIdError(Pupil.__tablename__, pupil_id)
     return _build_responses(caller, [row])[0]

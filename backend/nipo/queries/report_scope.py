@@ -6,7 +6,6 @@ A report's statement is built once, over SCHOOL_IDS, START_DATE and END_DATE.
 from collections import defaultdict
 from collections.abc import Collection, Iterator, Mapping, Sequence
 from datetime import date
-from typing import TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -17,7 +16,7 @@ from sqlalchemy import (
     select,
 )
 
-from nipo.database.session import db
+from nipo.database.session import ColumnTypes, execute_core
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, School
 from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
@@ -26,9 +25,6 @@ from nipo.queries.terms import fetch_terms_by_school_id
 from nipo.rules.enums import Period
 from nipo.rules.periods import DateRange
 from nipo.rules.report_periods import ReportPeriod, select_report_period
-
-ColumnTypes = TypeVarTuple("ColumnTypes")
-
 
 # Row policies alone would add a teacher's own children and former lessons to their figures.
 IS_REPORTED_CLASS = and_(ClassGroup.school_id.in_(SCHOOL_IDS), IS_CLASS_IN_STAFF_SCOPE)
@@ -41,7 +37,7 @@ IS_ENROLLED_IN_PERIOD = and_(
 
 def list_reported_class_ids(schools: Collection[School]) -> Sequence[UUID]:
     parameters = {"school_ids": [school.id for school in schools]}
-    return db.session.scalars(REPORTED_CLASS_IDS, parameters).all()
+    return execute_core(REPORTED_CLASS_IDS, parameters).scalars().all()
 
 
 def get_lowest_gap_threshold(schools: Collection[School]) -> int:
@@ -82,7 +78,7 @@ def fetch_report_rows(
 ) -> Iterator[Row[*ColumnTypes]]:
     """Execute statement once for each group of schools that share their dates."""
     for dates, school_ids in group_school_ids_by_dates(dates_by_school_id).items():
-        yield from db.session.execute(
+        yield from execute_core(
             statement,
             {"school_ids": school_ids, "start_date": dates.start_date, "end_date": dates.end_date},
         )

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import AttendanceRecord, Roll, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
@@ -21,7 +21,7 @@ def group_lesson_records(
 ) -> defaultdict[LessonKey, list[RollRecordResponse]]:
     """Return the records that meet conditions, by slot id and date."""
     # Two IN lists use the index on both databases; one IN list of pairs does not on SQLite.
-    rows = db.session.execute(
+    rows = execute_core(
         select(
             AttendanceRecord.slot_id,
             AttendanceRecord.date,

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import Term
 from nipo.queries.parameters import SCHOOL_IDS
 from nipo.rules.periods import DateRange
@@ -16,7 +16,7 @@ _SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
 
 def fetch_terms_by_school_id(school_ids: Sequence[UUID]) -> defaultdict[UUID, list[DateRange]]:
     terms = defaultdict(list)
-    for school_id, *dates in db.session.execute(_SELECT_TERMS, {"school_ids": school_ids}):
+    for school_id, *dates in execute_core(_SELECT_TERMS, {"school_ids": school_ids}):
         terms[school_id].append(DateRange(*dates))
     return terms
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, execute_core
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, Pupil, School
@@ -18,11 +18,7 @@ from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
 from nipo.rules.periods import DateRange, get_window_range, select_current_term
 from nipo.rules.pupil_counts import PupilCounts
 from nipo.services.notifications import cancel_notifications, create_notifications
-from nipo.services.pupil_figures import (
-    count_current_attendance,
-    refresh_pupil_figures,
-    store_pupil_figures,
-)
+from nipo.services.pupil_figures import refresh_pupil_figures
 
 _SELECT_UNRESOLVED_COUNTS = (
     select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
@@ -50,7 +46,7 @@ def evaluate_attendance_change(
     newly_absent_pupil_ids gained an unexcused absence. corrected_pupil_ids had an absence
     excused, or changed to present or late. Both are subsets of pupil_ids.
     """
-    counts = count_current_attendance(school, pupil_ids)
+    counts = refresh_pupil_figures(school, pupil_ids)
 
     corrected_alerts = _find_alerts_without_cause(school, counts, corrected_pupil_ids)
     if corrected_alerts:
@@ -62,9 +58,9 @@ def evaluate_attendance_change(
         db.session.flush()
         create_notifications(school.id, new_alerts)
 
-    store_pupil_figures(counts)
     changed_pupil_ids = {alert.pupil_id for alert in (*corrected_alerts, *new_alerts)}
     if changed_pupil_ids:
+        refresh_pupil_figures(school, changed_pupil_ids)
         publish_change(school.id, Topic.ALERTS, pupil_ids=changed_pupil_ids)
 
 
@@ -157,7 +153,7 @@ def _build_new_alerts(
 
     # The first alert of a kind needs only its condition; a later one also needs a new absence.
     parameters = {"pupil_ids": list({pupil_id for pupil_id, _ in candidates})}
-    earlier_alerts = db.session.execute(_SELECT_UNRESOLVED_COUNTS, parameters)
+    earlier_alerts = execute_core(_SELECT_UNRESOLVED_COUNTS, parameters)
     candidates -= {
         (pupil_id, kind)
         for pupil_id, kind, unresolved_count in earlier_alerts
@@ -166,7 +162,7 @@ def _build_new_alerts(
     if not candidates:
         return []
 
-    enrolled_pupil_ids = set(db.session.scalars(_SELECT_ENROLLED_PUPIL_IDS, parameters))
+    enrolled_pupil_ids = set(execute_core(_SELECT_ENROLLED_PUPIL_IDS, parameters).scalars())
     return [
         _build_alert(school, pupil_id, kind, counts[pupil_id])
         for pupil_id, kind in candidates

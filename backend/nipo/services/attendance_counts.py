@@ -1,15 +1,15 @@
 """Recounts the Roll, ClassDay and AttendanceDay counts from attendance records."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import asdict
 from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Engine, Insert, bindparam, func, select, tuple_, update
+from sqlalchemy import Engine, Insert, Integer, bindparam, cast, func, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import build_upsert, db
+from nipo.database.session import build_upsert, db, execute_core
 from nipo.models import AttendanceDay, AttendanceRecord, Pupil, Roll
 from nipo.queries.parameters import END_DATE, PUPIL_IDS, START_DATE
 from nipo.queries.record_counts import (
@@ -45,28 +45,53 @@ _RECOUNT_ROLLS = (
     .where(
         Roll.school_id == bindparam("roll_school_id"),
         Roll.slot_id.in_(bindparam("slot_ids", expanding=True)),
-        Roll.date.in_(bindparam("dates", expanding=True)),
+        Roll.date == bindparam("roll_date"),
     )
     .returning(Roll.class_id, Roll.date)
-    .execution_options(dml_strategy="core_only")
 )
 
 
 @bypass_row_policies()
-def recount_rolls(school_id: UUID, slot_ids: Collection[UUID], dates: Collection[date]) -> None:
-    """Recount each roll that has one of slot_ids and one of dates."""
-    parameters = {"roll_school_id": school_id, "slot_ids": list(slot_ids), "dates": list(dates)}
-    recount_class_days(school_id, set(db.session.execute(_RECOUNT_ROLLS, parameters)))
+def recount_rolls(school_id: UUID, slot_ids: Collection[UUID], roll_date: date) -> None:
+    parameters = {"roll_school_id": school_id, "slot_ids": list(slot_ids), "roll_date": roll_date}
+    recount_class_days(school_id, set(execute_core(_RECOUNT_ROLLS, parameters)))
+
+
+@bypass_row_policies()
+def adjust_roll_counts(pupil: Pupil, increments: Mapping[Gender, int]) -> set[tuple[UUID, date]]:
+    """Add each of the pupil's records, times its gender's increment, to the counts of its roll.
+
+    A recount would read every classmate's records. Return the keys for recount_class_days.
+    """
+    absent_count = cast(IS_ABSENT, Integer)
+    girls_increment = increments.get(Gender.FEMALE, 0)
+    boys_increment = increments.get(Gender.MALE, 0)
+    statement = (
+        update(Roll)
+        .where(
+            AttendanceRecord.pupil_id == pupil.id,
+            Roll.school_id == AttendanceRecord.school_id,
+            Roll.date == AttendanceRecord.date,
+            Roll.slot_id == AttendanceRecord.slot_id,
+        )
+        .values(
+            girls_record_count=Roll.girls_record_count + girls_increment,
+            girls_absent_count=Roll.girls_absent_count + girls_increment * absent_count,
+            boys_record_count=Roll.boys_record_count + boys_increment,
+            boys_absent_count=Roll.boys_absent_count + boys_increment * absent_count,
+        )
+        .returning(Roll.class_id, Roll.date)
+    )
+    return set(execute_core(statement))
 
 
 @bypass_row_policies()
 def recount_attendance_days(pupil_ids: Collection[UUID], dates: DateRange) -> None:
-    db.session.execute(_build_day_upsert(db.engine), {"pupil_ids": list(pupil_ids)} | asdict(dates))
+    execute_core(_build_day_upsert(db.engine), {"pupil_ids": list(pupil_ids)} | asdict(dates))
 
 
 @cache
 def _build_day_upsert(_engine: Engine) -> Insert:
-    """Cached per engine: the statement depends on the dialect, and is slow to build."""
     day_key = (AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.school_id)
     day_counts = (
         select(*day_key, *_DAY_COUNTS.values())
@@ -76,10 +101,4 @@ def _build_day_upsert(_engine: Engine) -> Insert:
         )
         .group_by(*day_key)
     )
-    upsert = build_upsert(AttendanceDay).from_select(
-        ["pupil_id", "date", "school_id", *_DAY_COUNTS], day_counts
-    )
-    return upsert.on_conflict_do_update(
-        index_elements=["pupil_id", "date"],
-        set_={name: upsert.excluded[name] for name in _DAY_COUNTS},
-    )
+    return build_upsert(AttendanceDay, _DAY_COUNTS, day_counts)

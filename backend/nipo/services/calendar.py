@@ -11,10 +11,9 @@ from nipo.models import CalendarPeriod, School, Term
 from nipo.queries.caller import Caller
 from nipo.queries.terms import list_term_ranges
 from nipo.rules.enums import Role
-from nipo.rules.periods import select_current_term
 from nipo.schemas.calendar import CalendarPeriodCreate, CalendarPeriodUpdate
 from nipo.services.authorization import authorize_write, load_for_write
-from nipo.services.pupil_figures import refresh_school_figures
+from nipo.services.pupil_figures import refresh_term_figures
 
 
 def create_period(
@@ -71,8 +70,5 @@ def _reject_term_overlap(term: Term) -> None:
 
 
 def _propagate_change(school_id: UUID) -> None:
-    school = db.session.get_one(School, school_id)
-    current_term = select_current_term(list_term_ranges(school_id), school.figures_date)
-    if current_term != school.term_dates:
-        refresh_school_figures(school)
+    refresh_term_figures(db.session.get_one(School, school_id))
     publish_change(school_id, Topic.CALENDAR, roles=list(Role))

@@ -7,11 +7,13 @@ from uuid import UUID
 
 from sqlalchemy import Engine, Insert, and_, bindparam, distinct, func, select
 
-from nipo.database.session import build_upsert, db
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import build_upsert, db, execute_core
 from nipo.models import AttendanceRecord, ClassDay, Roll
 from nipo.queries.record_counts import IS_ABSENT
 
 
+@bypass_row_policies()
 def recount_class_days(school_id: UUID, keys: Collection[tuple[UUID, date]]) -> None:
     """keys holds the class_id and the date of each roll whose counts have changed."""
     parameters = [
@@ -19,12 +21,11 @@ def recount_class_days(school_id: UUID, keys: Collection[tuple[UUID, date]]) -> 
         for class_id, roll_date in keys
     ]
     if parameters:
-        db.session.execute(_build_class_day_upsert(db.engine), parameters)
+        execute_core(_build_class_day_upsert(db.engine), parameters)
 
 
 @cache
 def _build_class_day_upsert(_engine: Engine) -> Insert:
-    """Cached per engine, because the statement depends on the dialect."""
     is_roll_of_day = and_(
         Roll.school_id == bindparam("roll_school_id"),
         Roll.class_id == bindparam("roll_class_id"),
@@ -44,10 +45,6 @@ def _build_class_day_upsert(_engine: Engine) -> Insert:
         "boys_absent_count": func.sum(Roll.boys_absent_count),
     }
     day_key = (Roll.school_id, Roll.class_id, Roll.date)
-    upsert = build_upsert(ClassDay).from_select(
-        ["school_id", "class_id", "date", *counts],
-        select(*day_key, *counts.values()).where(is_roll_of_day).group_by(*day_key),
-    )
-    return upsert.on_conflict_do_update(
-        index_elements=["class_id", "date"], set_={name: upsert.excluded[name] for name in counts}
-    )
+    labeled_counts = (count.label(name) for name, count in counts.items())
+    rows = select(*day_key, *labeled_counts).where(is_roll_of_day).group_by(*day_key)
+    return build_upsert(ClassDay, counts, rows)

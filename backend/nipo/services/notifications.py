@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import CompoundSelect, bindparam, exists, insert, null, select, union_all, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, execute_core
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import get_notifier
 from nipo.integrations.task_queue import publish_send_tasks_after_commit
@@ -22,6 +22,8 @@ from nipo.models import (
 from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import NotificationState, NotSentReason, Role
 
+_INSERT_NOTIFICATIONS = insert(Notification)
+_INSERT_ALERT_LINKS = insert(AlertNotification)
 # An admin's row has no pupil_id.
 _SELECT_RECIPIENTS: CompoundSelect[UUID, UUID | None, UUID | None] = union_all(
     select(Member.id, Member.user_id, ParentLink.pupil_id)
@@ -48,8 +50,8 @@ def create_notifications(school_id: UUID, alerts: Collection[Alert]) -> None:
     if not notification_ids:
         return
     _insert_notifications(school_id, notification_ids)
-    db.session.execute(
-        insert(AlertNotification),
+    execute_core(
+        _INSERT_ALERT_LINKS,
         [
             {
                 "school_id": school_id,
@@ -88,9 +90,7 @@ def cancel_notifications(alert_ids: Collection[UUID]) -> None:
 
 def _map_pupils_to_recipients(school_id: UUID, pupil_ids: set[UUID]) -> dict[UUID, list[UUID]]:
     """Return member ids by pupil id. An admin who is the pupil's parent counts as the parent."""
-    rows = db.session.execute(
-        _SELECT_RECIPIENTS, {"school_id": school_id, "pupil_ids": list(pupil_ids)}
-    )
+    rows = execute_core(_SELECT_RECIPIENTS, {"school_id": school_id, "pupil_ids": list(pupil_ids)})
     # Keyed by user id, so that a parent replaces an admin with the same account.
     admin_ids: dict[UUID, UUID] = {}
     parent_ids: defaultdict[UUID, dict[UUID, UUID]] = defaultdict(dict)
@@ -110,8 +110,8 @@ def _insert_notifications(school_id: UUID, notification_ids: dict[tuple[UUID, UU
         }
     else:
         publish_send_tasks_after_commit(notification_ids.values())
-    db.session.execute(
-        insert(Notification),
+    execute_core(
+        _INSERT_NOTIFICATIONS,
         [
             {"id": notification_id, "pupil_id": pupil_id, "recipient_member_id": member_id} | values
             for (pupil_id, member_id), notification_id in notification_ids.items()

@@ -3,77 +3,80 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, update
+from sqlalchemy import Update, bindparam, exists, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, execute_core
 from nipo.database.transactions import lock_school
 from nipo.integrations.clock import get_today
-from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, School
-from nipo.queries.parameters import PUPIL_IDS
-from nipo.queries.pupil_counts import count_pupil_attendance, select_consecutive_absent_day_count
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, Roll, School
+from nipo.queries.parameters import PUPIL_IDS, SCHOOL_IDS
+from nipo.queries.pupil_counts import (
+    TERM_COUNTS,
+    WINDOW_COUNTS,
+    select_consecutive_absent_day_count,
+    select_period_counts,
+)
 from nipo.queries.terms import list_term_ranges
-from nipo.rules.periods import get_window_range, select_current_term
+from nipo.rules.periods import (
+    DateRange,
+    get_window_range,
+    list_unshared_ranges,
+    select_current_term,
+)
 from nipo.rules.pupil_counts import PupilCounts
 from nipo.rules.risk import calculate_risk
 
-_SELECT_PUPIL_STATES = select(
+_UPDATE_WINDOW_COUNTS = update(Pupil).values(
+    {tuple_(*WINDOW_COUNTS): select_period_counts(WINDOW_COUNTS, "window")}
+)
+_UPDATE_COUNTS = _UPDATE_WINDOW_COUNTS.values(
+    {
+        tuple_(*TERM_COUNTS): select_period_counts(TERM_COUNTS, "term"),
+        Pupil.consecutive_absent_day_count: select_consecutive_absent_day_count(),
+        Pupil.has_unresolved_alert: exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
+    }
+).returning(
+    *TERM_COUNTS,
+    *WINDOW_COUNTS,
     Pupil.id,
-    exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
-    select_consecutive_absent_day_count(),
-).where(Pupil.id.in_(PUPIL_IDS))
-# "core_only" skips the ORM's processing of each row, which takes longer than the update.
-_UPDATE_FIGURES = (
-    update(Pupil)
-    .where(Pupil.id == bindparam("pupil_id"))
-    .execution_options(dml_strategy="core_only")
+    Pupil.attendance_rate,
+    Pupil.risk,
+    Pupil.has_unresolved_alert,
 )
 
+_RECOUNT_PUPILS = _UPDATE_COUNTS.where(Pupil.id.in_(PUPIL_IDS))
+_RECOUNT_SCHOOL = _UPDATE_COUNTS.where(Pupil.school_id.in_(SCHOOL_IDS))
+_RECOUNT_SCHOOL_WINDOW = _UPDATE_WINDOW_COUNTS.where(Pupil.school_id.in_(SCHOOL_IDS))
+_UPDATE_PUPIL = update(Pupil).where(Pupil.id == bindparam("pupil_id"))
 
-@bypass_row_policies()
-def count_current_attendance(
-    school: School, pupil_ids: Collection[UUID]
-) -> dict[UUID, PupilCounts]:
+
+def refresh_pupil_figures(school: School, pupil_ids: Collection[UUID]) -> dict[UUID, PupilCounts]:
     """Return each pupil's counts over the current term and today's alert window."""
-    window = get_window_range(get_today(school.timezone), school.alert_window_days)
-    return count_pupil_attendance(pupil_ids, school.term_dates, window)
-
-
-@bypass_row_policies()
-def store_pupil_figures(counts_by_pupil_id: dict[UUID, PupilCounts]) -> None:
-    pupil_states = db.session.execute(_SELECT_PUPIL_STATES, {"pupil_ids": list(counts_by_pupil_id)})
-    figures = []
-    for pupil_id, has_unresolved_alert, consecutive_absent_day_count in pupil_states:
-        counts = counts_by_pupil_id[pupil_id]
-        rate = counts.term_rate
-        figures.append(
-            {
-                "pupil_id": pupil_id,
-                "attendance_rate": rate,
-                "risk": calculate_risk(rate, has_unresolved_alert=has_unresolved_alert),
-                "term_record_count": counts.term_record_count,
-                "term_absent_count": counts.term_absent_count,
-                "window_record_count": counts.window_record_count,
-                "window_absent_count": counts.window_absent_count,
-                "consecutive_absent_day_count": consecutive_absent_day_count,
-            }
-        )
-    if figures:
-        db.session.execute(_UPDATE_FIGURES, figures)
-
-
-def refresh_pupil_figures(school: School, pupil_ids: Collection[UUID]) -> None:
-    store_pupil_figures(count_current_attendance(school, pupil_ids))
+    return _store_figures(_RECOUNT_PUPILS, _build_parameters(school, pupil_ids=list(pupil_ids)))
 
 
 @bypass_row_policies()
 def refresh_school_figures(school: School) -> None:
     """Select today's term and derive every pupil's figures. school is attached to the session."""
     school.figures_date = get_today(school.timezone)
-    term = select_current_term(list_term_ranges(school.id), school.figures_date)
-    school.term_start, school.term_end = term.start_date, term.end_date
-    pupil_ids = db.session.scalars(select(Pupil.id).where(Pupil.school_id == school.id)).all()
-    refresh_pupil_figures(school, pupil_ids)
+    _store_current_term(school)
+    _store_figures(_RECOUNT_SCHOOL, _build_parameters(school, school_ids=[school.id]))
+
+
+def refresh_term_figures(school: School) -> None:
+    """Follow a change of the school's terms. Dates that have no roll affect no pupil."""
+    previous_term = school.term_dates
+    _store_current_term(school)
+    changed_ranges = list_unshared_ranges(previous_term, school.term_dates)
+    if any(_has_roll(school, dates) for dates in changed_ranges):
+        refresh_school_figures(school)
+
+
+@bypass_row_policies()
+def refresh_window_figures(school: School) -> None:
+    """Follow a change of alert_window_days, on which no rate or risk depends."""
+    execute_core(_RECOUNT_SCHOOL_WINDOW, _build_parameters(school, school_ids=[school.id]))
 
 
 def has_stale_figures(school: School) -> bool:
@@ -87,3 +90,42 @@ def refresh_stale_figures(school_id: UUID) -> None:
     school = db.session.get_one(School, school_id)
     if has_stale_figures(school):
         refresh_school_figures(school)
+
+
+def _store_current_term(school: School) -> None:
+    term = select_current_term(list_term_ranges(school.id), school.figures_date)
+    school.term_start, school.term_end = term.start_date, term.end_date
+
+
+def _has_roll(school: School, dates: DateRange) -> bool:
+    has_roll = exists().where(
+        Roll.school_id == school.id, Roll.date.between(dates.start_date, dates.end_date)
+    )
+    return execute_core(select(has_roll)).scalar_one()
+
+
+def _build_parameters(school: School, **id_lists: list[UUID]) -> dict[str, object]:
+    window = get_window_range(get_today(school.timezone), school.alert_window_days)
+    return {
+        "term_start": school.term_start,
+        "term_end": school.term_end,
+        "window_start": window.start_date,
+        "window_end": window.end_date,
+        **id_lists,
+    }
+
+
+@bypass_row_policies()
+def _store_figures(recount: Update, parameters: dict[str, object]) -> dict[UUID, PupilCounts]:
+    """Execute recount, then store each rate and risk that its counts change."""
+    counts_by_pupil_id, changes = {}, []
+    for pupil in execute_core(recount, parameters).all():
+        counts = PupilCounts._make(pupil[: len(PupilCounts._fields)])
+        counts_by_pupil_id[pupil.id] = counts
+        rate = counts.term_rate
+        risk = calculate_risk(rate, has_unresolved_alert=pupil.has_unresolved_alert)
+        if (rate, risk) != (pupil.attendance_rate, pupil.risk):
+            changes.append({"pupil_id": pupil.id, "attendance_rate": rate, "risk": risk})
+    if changes:
+        execute_core(_UPDATE_PUPIL, changes)
+    return counts_by_pupil_id

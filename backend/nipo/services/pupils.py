@@ -7,13 +7,7 @@ from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import (
-    AttendanceRecord,
-    ClassGroup,
-    Member,
-    ParentLink,
-    Pupil,
-)
+from nipo.models import ClassGroup, Member, ParentLink, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import get_latest_enrollment
 from nipo.queries.entities import get_entity
@@ -24,8 +18,9 @@ from nipo.rules.phones import validate_optional_phone
 from nipo.schemas.pupils import PupilCreate, PupilUpdate, ReenrollmentCreate, WithdrawalCreate
 from nipo.services import enrollments
 from nipo.services.alert_evaluation import resolve_pupil_alerts
-from nipo.services.attendance_counts import recount_rolls
+from nipo.services.attendance_counts import adjust_roll_counts
 from nipo.services.authorization import load_for_write
+from nipo.services.class_days import recount_class_days
 
 
 def create_pupil(caller: Caller, request: PupilCreate) -> Pupil:
@@ -66,8 +61,9 @@ def update_pupil(caller: Caller, pupil_id: UUID, request: PupilUpdate) -> None:
             request.parent_phone, admin.school.country, field="parent_phone"
         )
     if request.gender and request.gender != pupil.gender:
+        class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1, request.gender: 1})
         pupil.gender = request.gender
-        recount_rolls(pupil.school_id, *_list_recorded_slots_and_dates(pupil.id))
+        recount_class_days(pupil.school_id, class_day_keys)
 
     if request.class_id and request.class_id != pupil.class_id:
         _change_class(pupil, request.class_id, request.enrollment_start_date or today, today)
@@ -116,10 +112,10 @@ def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
     """Foreign keys cascade to the pupil's enrollments, records, excuses, alerts and messages."""
     pupil, _ = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
-    slot_ids, dates = _list_recorded_slots_and_dates(pupil.id)
+    class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
     _delete_exclusive_parents(pupil.id)
     db.session.delete(pupil)
-    recount_rolls(pupil.school_id, slot_ids, dates)
+    recount_class_days(pupil.school_id, class_day_keys)
 
 
 def _validate_birth_date(birth_date: date, today: date) -> None:
@@ -143,24 +139,15 @@ def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) ->
     enrollments.move_pupil(pupil, enrollment, class_id, move_date)
 
 
-def _list_recorded_slots_and_dates(pupil_id: UUID) -> tuple[set[UUID], set[date]]:
-    lessons = db.session.execute(
-        select(AttendanceRecord.slot_id, AttendanceRecord.date).where(
-            AttendanceRecord.pupil_id == pupil_id
-        )
-    ).all()
-    return {slot_id for slot_id, _ in lessons}, {roll_date for _, roll_date in lessons}
-
-
 def _delete_exclusive_parents(pupil_id: UUID) -> None:
     """Delete parents who have no account and no other child: they hold the pupil's parent_phone."""
     parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id == pupil_id)
     has_other_child = exists().where(
         ParentLink.parent_member_id == Member.id, ParentLink.pupil_id != pupil_id
     )
-    member_ids = db.session.scalars(
-        select(Member.id).where(
-            Member.id.in_(parent_ids), Member.user_id.is_(None), ~has_other_child
-        )
-    ).all()
+    # With `user_id IS NULL` in the statement, SQLite scans every school's SMS-only parents.
+    parents = db.session.execute(
+        select(Member.id, Member.user_id).where(Member.id.in_(parent_ids), ~has_other_child)
+    )
+    member_ids = [member_id for member_id, user_id in parents if user_id is None]
     db.session.execute(delete(Member).where(Member.id.in_(member_ids)))

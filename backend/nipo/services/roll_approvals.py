@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.errors import ConflictError
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
@@ -19,9 +19,17 @@ from nipo.rules.rolls import PupilStatuses, list_status_changes
 from nipo.schemas.roll_submissions import RollSubmissionBatchUpdate, RollSubmissionUpdate
 from nipo.services.authorization import authorize_write, load_for_write
 from nipo.services.roll_records import (
-    apply_submission,
+    LessonChanges,
     filter_enrolled_statuses,
     insert_roll_history,
+    update_derived_data,
+    write_submission,
+)
+
+_DELETE_CHANGES = (
+    delete(RollChange)
+    .where(RollChange.submission_id == bindparam("submission_id"))
+    .returning(RollChange.pupil_id, RollChange.status)
 )
 
 
@@ -44,37 +52,34 @@ def decide_submissions(caller: Caller, request: RollSubmissionBatchUpdate) -> No
 def _decide_pending_submissions(
     admin: Member, submissions: Sequence[RollSubmission], outcome: SubmissionOutcome
 ) -> None:
-    changed_pupil_ids: set[UUID] = set()
-    for submission in submissions:
-        if submission.outcome == SubmissionOutcome.PENDING_APPROVAL:
-            changed_pupil_ids.update(_apply_decision(admin, submission, outcome))
+    lesson_changes = [
+        _apply_decision(admin, submission, outcome)
+        for submission in submissions
+        if submission.outcome == SubmissionOutcome.PENDING_APPROVAL
+    ]
+    changed_pupil_ids = update_derived_data(admin.school, lesson_changes)
     publish_change(admin.school_id, Topic.ROLLS, pupil_ids=changed_pupil_ids)
 
 
 def _apply_decision(
     admin: Member, submission: RollSubmission, outcome: SubmissionOutcome
-) -> list[UUID]:
-    """Return the ids of the pupils whose status changed."""
-    submission.outcome = outcome
-    submission.decided_by = admin.id
-    submission.decided_at = get_now()
-
+) -> LessonChanges:
     slot = get_entity(TimetableSlot, submission.slot_id)
     lesson = load_lesson(admin.school, slot, submission.date)
     statuses = filter_enrolled_statuses(lesson, _pop_proposed_statuses(submission))
+
+    submission.outcome = outcome
+    submission.decided_by = admin.id
+    submission.decided_at = get_now()
     if outcome == SubmissionOutcome.REJECTED:
         insert_roll_history(
             lesson, submission, list_status_changes(lesson.saved_statuses, statuses)
         )
-        return []
+        return LessonChanges(lesson, [])
     # author_member_id is None after the author's data is erased.
     taken_by = submission.author_member_id or admin.id
-    return apply_submission(lesson, submission, statuses, taken_by=taken_by)
+    return write_submission(lesson, submission, statuses, taken_by=taken_by)
 
 
 def _pop_proposed_statuses(submission: RollSubmission) -> PupilStatuses:
-    is_proposed = RollChange.submission_id == submission.id
-    rows = db.session.execute(select(RollChange.pupil_id, RollChange.status).where(is_proposed))
-    statuses = dict(rows.all())
-    db.session.execute(delete(RollChange).where(is_proposed))
-    return statuses
+    return dict(execute_core(_DELETE_CHANGES, {"submission_id": submission.id}).all())

@@ -1,14 +1,18 @@
 """Writes a submission's statuses to its roll and updates what is derived from them."""
 
+from collections import defaultdict
 from collections.abc import Sequence
+from datetime import date
+from functools import cache
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import insert, update
+from sqlalchemy import Engine, Insert, insert
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import build_upsert, db, execute_core
 from nipo.integrations.clock import get_now
-from nipo.models import AttendanceRecord, Roll, RollChange, RollSubmission
+from nipo.models import AttendanceRecord, Roll, RollChange, RollSubmission, School
 from nipo.queries.lessons import Lesson
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
@@ -16,10 +20,12 @@ from nipo.rules.rolls import PupilStatuses, StatusChange, list_status_changes
 from nipo.services.alert_evaluation import evaluate_attendance_change
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
 
-# "raw" skips the ORM's processing of each row, which takes longer than the insertion.
-_INSERT_RECORDS = insert(AttendanceRecord).execution_options(dml_strategy="raw")
-_INSERT_CHANGES = insert(RollChange).execution_options(dml_strategy="raw")
-_INSERT_ROLL = insert(Roll).execution_options(dml_strategy="raw")
+_INSERT_CHANGES = insert(RollChange)
+
+
+class LessonChanges(NamedTuple):
+    lesson: Lesson
+    changes: Sequence[StatusChange]
 
 
 def filter_enrolled_statuses(lesson: Lesson, statuses: PupilStatuses) -> PupilStatuses:
@@ -30,21 +36,44 @@ def filter_enrolled_statuses(lesson: Lesson, statuses: PupilStatuses) -> PupilSt
     }
 
 
-def apply_submission(
+def write_submission(
     lesson: Lesson, submission: RollSubmission, statuses: PupilStatuses, *, taken_by: UUID
-) -> list[UUID]:
-    """Save the statuses that differ from the roll's, and return the ids of their pupils."""
+) -> LessonChanges:
+    """Save the statuses that differ from the roll's. Pass the result to update_derived_data."""
     changes = list_status_changes(lesson.saved_statuses, statuses)
-    if not changes:
-        return []
-
-    submission.revision = lesson.revision + 1
-    _write_roll(lesson, submission.revision)
-    _write_records(lesson, changes, client_id=submission.client_id, taken_by=taken_by)
-    with bypass_row_policies():
+    if changes:
+        submission.revision = lesson.revision + 1
+        _write_roll(lesson, submission.revision)
+        _write_records(lesson, changes, client_id=submission.client_id, taken_by=taken_by)
         insert_roll_history(lesson, submission, changes)
-        _update_derived_data(lesson, changes)
-    return [change.pupil_id for change in changes]
+    return LessonChanges(lesson, changes)
+
+
+@bypass_row_policies()
+def update_derived_data(school: School, lesson_changes: Sequence[LessonChanges]) -> set[UUID]:
+    """Update the counts, figures and alerts, and return the ids of the changed pupils."""
+    pupil_ids_by_date: defaultdict[date, set[UUID]] = defaultdict(set)
+    newly_absent_pupil_ids, corrected_pupil_ids = set(), set()
+    for lesson, changes in lesson_changes:
+        for pupil_id, previous_status, status in changes:
+            pupil_ids_by_date[lesson.date].add(pupil_id)
+            if status == AttendanceStatus.ABSENT and pupil_id not in lesson.excused_pupil_ids:
+                newly_absent_pupil_ids.add(pupil_id)
+            if previous_status == AttendanceStatus.ABSENT:
+                corrected_pupil_ids.add(pupil_id)
+
+    for day, day_pupil_ids in pupil_ids_by_date.items():
+        slot_ids = [lesson.slot.id for lesson, _ in lesson_changes if lesson.date == day]
+        recount_rolls(school.id, slot_ids, day)
+        recount_attendance_days(day_pupil_ids, DateRange(day, day))
+    pupil_ids: set[UUID] = set().union(*pupil_ids_by_date.values())
+    evaluate_attendance_change(
+        school,
+        pupil_ids,
+        newly_absent_pupil_ids=newly_absent_pupil_ids,
+        corrected_pupil_ids=corrected_pupil_ids,
+    )
+    return pupil_ids
 
 
 def insert_roll_history(
@@ -60,7 +89,7 @@ def insert_roll_history(
 def insert_roll_changes(submission: RollSubmission, changes: Sequence[StatusChange]) -> None:
     if changes:
         key = {"school_id": submission.school_id, "submission_id": submission.id}
-        db.session.execute(_INSERT_CHANGES, [key | change._asdict() for change in changes])
+        execute_core(_INSERT_CHANGES, [key | change._asdict() for change in changes])
 
 
 def _write_roll(lesson: Lesson, revision: int) -> None:
@@ -72,7 +101,7 @@ def _write_roll(lesson: Lesson, revision: int) -> None:
         "revision": revision,
         "changed_at": get_now(),
     }
-    db.session.execute(_INSERT_ROLL if lesson.revision == 0 else update(Roll), [values])
+    execute_core(_build_roll_upsert(db.engine), values)
 
 
 def _write_records(
@@ -86,33 +115,19 @@ def _write_records(
         "taken_by": taken_by,
         "synced_at": get_now(),
     }
-    new_records, changed_records = [], []
-    for pupil_id, previous_status, status in changes:
-        record = shared_values | {"pupil_id": pupil_id, "status": status}
-        if previous_status is None:
-            new_records.append(record | {"excused": pupil_id in lesson.excused_pupil_ids})
-        else:
-            changed_records.append(record)
-
-    if new_records:
-        db.session.execute(_INSERT_RECORDS, new_records)
-    if changed_records:
-        db.session.execute(update(AttendanceRecord), changed_records)
+    records = [
+        shared_values
+        | {"pupil_id": pupil_id, "status": status, "excused": pupil_id in lesson.excused_pupil_ids}
+        for pupil_id, _, status in changes
+    ]
+    execute_core(_build_record_upsert(db.engine), records)
 
 
-def _update_derived_data(lesson: Lesson, changes: Sequence[StatusChange]) -> None:
-    pupil_ids = [change.pupil_id for change in changes]
-    absent_pupil_ids = {
-        change.pupil_id for change in changes if change.status == AttendanceStatus.ABSENT
-    }
-    corrected_pupil_ids = {
-        change.pupil_id for change in changes if change.previous_status == AttendanceStatus.ABSENT
-    }
-    recount_rolls(lesson.school.id, [lesson.slot.id], [lesson.date])
-    recount_attendance_days(pupil_ids, DateRange(lesson.date, lesson.date))
-    evaluate_attendance_change(
-        lesson.school,
-        pupil_ids,
-        newly_absent_pupil_ids=absent_pupil_ids - lesson.excused_pupil_ids,
-        corrected_pupil_ids=corrected_pupil_ids,
-    )
+@cache
+def _build_roll_upsert(_engine: Engine) -> Insert:
+    return build_upsert(Roll, ["revision", "changed_at"])
+
+
+@cache
+def _build_record_upsert(_engine: Engine) -> Insert:
+    return build_upsert(AttendanceRecord, ["status", "client_id", "taken_by", "synced_at"])

@@ -25,9 +25,10 @@ from nipo.rules.rolls import StatusChange, find_approval_reason, validate_roll_d
 from nipo.schemas.rolls import RollUpload, RollUploadResultResponse, UploadOutcome
 from nipo.services.authorization import load_for_write
 from nipo.services.roll_records import (
-    apply_submission,
     filter_enrolled_statuses,
     insert_roll_changes,
+    update_derived_data,
+    write_submission,
 )
 
 _SELECT_BY_CLIENT_ID = select(RollSubmission).where(
@@ -53,9 +54,10 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     db.session.add(submission)
 
     if submission.outcome == SubmissionOutcome.APPLIED:
-        changed_pupil_ids = apply_submission(lesson, submission, statuses, taken_by=member.id)
+        changes = write_submission(lesson, submission, statuses, taken_by=member.id)
+        changed_pupil_ids = update_derived_data(member.school, [changes])
     else:
-        changed_pupil_ids = []
+        changed_pupil_ids = set()
         insert_roll_changes(
             submission,
             [StatusChange(pupil_id, None, status) for pupil_id, status in statuses.items()],

@@ -15,7 +15,11 @@ from nipo.schemas.calendar import CalendarPeriodUpdate
 from nipo.schemas.schools import SchoolCreate, SchoolUpdate
 from nipo.services.authorization import authorize_write
 from nipo.services.calendar import update_period
-from nipo.services.pupil_figures import has_stale_figures, refresh_school_figures
+from nipo.services.pupil_figures import (
+    has_stale_figures,
+    refresh_school_figures,
+    refresh_window_figures,
+)
 
 _FIRST_TERM_NAMES = {Language.ENGLISH: "Term 1", Language.FRENCH: "Trimestre 1"}
 
@@ -62,8 +66,10 @@ def update_school(caller: Caller, school_id: UUID, request: SchoolUpdate) -> Sch
     if request.country and request.country != school.country:
         school.timezone = COUNTRY_TIMEZONES[request.country][0]
     request.apply_changes(school, exclude={"term_start", "term_end"})
-    if has_stale_figures(school) or school.alert_window_days != previous_window_days:
+    if has_stale_figures(school):
         refresh_school_figures(school)
+    elif school.alert_window_days != previous_window_days:
+        refresh_window_figures(school)
     if request.term_start or request.term_end:
         _update_current_term(caller, school, request)
     publish_change(school_id, Topic.SCHOOL, roles=list(Role))

@@ -45,11 +45,7 @@ def send_sign_in_code(request: SignInCodeCreate) -> None:
         "attempt_count": 0,
     }
     db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= get_now()))
-    db.session.execute(
-        build_upsert(SignInCode)
-        .values(email=request.email, **values)
-        .on_conflict_do_update(index_elements=["email"], set_=values)
-    )
+    db.session.execute(build_upsert(SignInCode, values).values(email=request.email, **values))
     subject, body = (
         template.format(code=code, minutes=CODE_LIFETIME_MINUTES)
         for template in _MAIL_TEMPLATES[request.language or DEFAULT_LANGUAGE]

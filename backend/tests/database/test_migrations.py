@@ -1,8 +1,20 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from flask_migrate import downgrade, upgrade
 from sqlalchemy import NullPool, create_engine
 
+from nipo.database.session import db
 from nipo.models import Base
+from nipo.tasks.maintenance import refresh_stale_schools
+from tests.support.application import open_system_session
+
+
+def read_all_rows():
+    with open_system_session() as session:
+        return {
+            name: set(session.execute(table.select()))
+            for name, table in Base.metadata.tables.items()
+        }
 
 
 def test_migrated_schema_matches_the_models(migrated_app):
@@ -12,3 +24,15 @@ def test_migrated_schema_matches_the_models(migrated_app):
         differences = compare_metadata(MigrationContext.configure(connection), Base.metadata)
 
     assert differences == []
+
+
+def test_upgrade_from_the_first_revision_keeps_every_row_and_figure(app, populated_school):
+    expected_rows = read_all_rows()
+
+    with app.app_context():
+        db.engine.dispose()
+        downgrade(revision="0001")
+        upgrade()
+        refresh_stale_schools()
+
+    assert read_all_rows() == expected_rows

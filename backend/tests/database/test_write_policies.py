@@ -60,11 +60,8 @@ def test_teacher_cannot_upsert_a_record_of_another_teachers_slot(populated_schoo
                 record_table.c.slot_id == populated_school.other_class.slot.id
             )
         )
-        statement = (
-            build_upsert(models.AttendanceRecord)
-            .values(**record.mappings().one())
-            .on_conflict_do_update(index_elements=record_table.primary_key, set_={"status": "late"})
-        )
+        values = {**record.mappings().one(), "status": "late"}
+        statement = build_upsert(models.AttendanceRecord, ["status"]).values(values)
 
     assert not is_write_applied(populated_school.members["teacher"], statement)
 

@@ -200,7 +200,7 @@ def create_roll(slot, roll_date, absent=(), late=(), excused=()):
             for pupil_id in pupil_ids
         )
         session.flush()
-        recount_rolls(slot.school_id, [slot.id], [roll_date])
+        recount_rolls(slot.school_id, [slot.id], roll_date)
         recount_attendance_days(pupil_ids, DateRange(roll_date, roll_date))
         refresh_pupil_figures(session.get_one(models.School, slot.school_id), pupil_ids)
 

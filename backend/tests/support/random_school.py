@@ -8,6 +8,7 @@ from nipo.models import Pupil
 from tests.support import factories
 from tests.support.dates import NOW
 from tests.support.pupils import withdraw_pupil
+from tests.support.responses import list_values
 from tests.support.rolls import submit_roll
 
 # The history starts before the term, so that some rolls fall outside it.
@@ -23,6 +24,7 @@ class RandomSchool:
         self.client = factories.create_client(factories.create_member(self.school, "admin").user_id)
         self.classes = [factories.create_class(self.school, name) for name in ("6e A", "6e B")]
         teacher = factories.create_member(self.school, "teacher")
+        self.teacher_client = factories.create_client(teacher.user_id)
         self.slots = [
             factories.create_slot(group, teacher, weekday=day, start=time(hour), end=time(hour + 1))
             for group, day, hour in product(self.classes, (1, 4), (8, 9))
@@ -34,7 +36,7 @@ class RandomSchool:
     def send_requests(self):
         """Send each kind of request several times, while the clock advances to NOW."""
         changes = [self.move_pupil, self.correct_gender, self.excuse_absences, self.correct_roll]
-        senders = changes * 8 + [self.delete_pupil, self.withdraw_pupil] * 3
+        senders = changes * 8 + [self.delete_pupil, self.withdraw_pupil, self.approve_rolls] * 3
         senders += [self.take_roll] * (REQUEST_COUNT - len(senders))
         self.random.shuffle(senders)
         for index, send_request in enumerate([self.take_roll, *senders]):
@@ -52,21 +54,31 @@ class RandomSchool:
     def choose_pupil(self):
         return self.random.choice(self.list_enrolled_pupils())
 
-    def submit_random_statuses(self, slot, roll_date):
+    def submit_random_statuses(self, client, slot, roll_date, **options):
         """Submit every pupil of the school: the server skips those of other classes."""
         pupils = self.list_enrolled_pupils()
         absent, late = self.random.sample(pupils, 3), self.random.sample(pupils, 2)
-        return submit_roll(self.client, slot, pupils, roll_date, absent=absent, late=late)
+        return submit_roll(client, slot, pupils, roll_date, absent=absent, late=late, **options)
 
     def take_roll(self, slot=None):
         slot = slot or self.random.choice(self.slots)
         today = self.clock.now.date()
         roll_date = today - timedelta(days=(today.isoweekday() - slot.weekday) % 7)
         self.lessons.append((slot, roll_date))
-        return self.submit_random_statuses(slot, roll_date)
+        return self.submit_random_statuses(self.client, slot, roll_date)
 
     def correct_roll(self):
-        return self.submit_random_statuses(*self.random.choice(self.lessons))
+        return self.submit_random_statuses(self.client, *self.random.choice(self.lessons))
+
+    def approve_rolls(self):
+        """The teacher's submissions conflict with the admin's rolls, so they await approval."""
+        for lesson in self.random.choices(self.lessons, k=4):
+            self.submit_random_statuses(self.teacher_client, *lesson, base_revision=0)
+        submission_ids = list_values(
+            self.client, "/roll-submissions", "id", outcome="pending_approval"
+        )
+        payload = {"school_id": self.school.id, "submission_ids": submission_ids}
+        return self.client.patch("/roll-submissions", json=payload | {"outcome": "applied"})
 
     def move_pupil(self):
         pupil = self.choose_pupil()

@@ -212,6 +212,20 @@ def test_batch_approval_applies_in_order_of_arrival(
     assert read_statuses(admin_client, slot, [pupil], LATE_DATE) == ["late"]
 
 
+def test_batch_approval_opens_an_alert_from_rolls_of_several_dates(
+    admin_client, teacher_client, school, slot, pupil
+):
+    admin_client.patch(f"/schools/{school.id}", json={"alert_window_days": 30})
+    for week_count in (2, 3, 4):
+        roll_date = TODAY - timedelta(weeks=week_count)
+        submit_roll(teacher_client, slot, [pupil], roll_date, absent=[pupil])
+    submission_ids = [submission["id"] for submission in list_submissions(admin_client)]
+
+    approve_submissions(admin_client, school, submission_ids)
+
+    assert [alert["absence_count"] for alert in list_items(admin_client, "/alerts")] == [3]
+
+
 def test_batch_approval_leaves_a_rejected_submission(admin_client, school, late_submission):
     decide_submission(admin_client, late_submission, "rejected")
 

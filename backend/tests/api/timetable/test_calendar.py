@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.dates import LAST_WEEK, TODAY
+from tests.support.dates import LAST_WEEK, TODAY, YESTERDAY
 from tests.support.factories import create_closure, create_roll
 from tests.support.responses import get_error, list_values
 
@@ -84,6 +84,17 @@ def test_changing_the_current_terms_dates_recomputes_rates(admin_client, term_pa
     admin_client.patch(term_path, json={"start_date": str(TODAY)})
 
     assert admin_client.get(f"/pupils/{pupil.id}").json["attendance_rate"] == 100
+
+
+def test_ending_the_current_term_before_a_roll_recomputes_rates(
+    admin_client, term_path, slot, pupil
+):
+    create_roll(slot, LAST_WEEK, absent=[pupil])
+    create_roll(slot, TODAY)
+
+    admin_client.patch(term_path, json={"end_date": str(YESTERDAY)})
+
+    assert admin_client.get(f"/pupils/{pupil.id}").json["attendance_rate"] == 0
 
 
 def test_closures_can_overlap(admin_client, school):

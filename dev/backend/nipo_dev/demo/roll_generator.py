@@ -52,6 +52,6 @@ def insert_rolls(
 
     db.session.execute(insert(Roll), rolls)
     db.session.connection().execute(insert(AttendanceRecord), records)
-    recount_rolls(school_id, [slot.id for slot in slots], [day])
+    recount_rolls(school_id, [slot.id for slot in slots], day)
     recount_attendance_days([pupil.id for pupil in generated.pupils], DateRange(day, day))
     return absent_pupil_ids
