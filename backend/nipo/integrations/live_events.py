@@ -56,6 +56,7 @@ def publish_change(
     roles: Collection[Role] = STAFF_ROLES,
     pupil_ids: Collection[UUID] = (),
     class_id: UUID | None = None,
+    excluded_socket_id: str | None = None,
 ) -> None:
     """After the commit, send a `change` event to the roles and to the parents of pupil_ids.
 
@@ -71,4 +72,6 @@ def publish_change(
         publisher: BackgroundQueue = current_app.extensions["event_publisher"]
         payload = {"school_id": str(school_id), "topic": topic.value}
         rooms = [str(session_id) for session_id in session_ids]
-        publisher.submit_after_commit(partial(socketio.emit, "change", payload, to=rooms))
+        publisher.submit_after_commit(
+            partial(socketio.emit, "change", payload, to=rooms, skip_sid=excluded_socket_id)
+        )

@@ -8,17 +8,19 @@ from sqlalchemy import ColumnElement, func, or_, select
 from nipo.database.scopes import caller_slot, caller_substitution
 from nipo.database.session import db
 from nipo.integrations.clock import get_local_now
-from nipo.models import Roll, TimetableSlot
+from nipo.models import ClassGroup, Roll, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.class_rosters import get_roll_class
+from nipo.queries.class_rosters import get_class_roster
+from nipo.queries.entities import get_entity
 from nipo.queries.record_counts import IS_ABSENT_OR_LATE
 from nipo.queries.rolls import group_lesson_records
 from nipo.rules.enums import AttendanceStatus, Role
 from nipo.rules.rolls import get_teacher_roll_range
 from nipo.schemas.roll_summaries import (
+    ClassRollPage,
+    ClassRollQuery,
     RecentRollPage,
     RecentRollQuery,
-    RollSummaryPage,
     RollSummaryResponse,
 )
 
@@ -54,15 +56,25 @@ def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
     )
 
 
-def list_class_rolls(caller: Caller, class_id: UUID, roll_date: date) -> RollSummaryPage:
-    class_group, _ = get_roll_class(caller, class_id)
-    is_in_class = (Roll.school_id == class_group.school_id) & (Roll.class_id == class_id)
+def list_class_rolls(caller: Caller, class_id: UUID, query: ClassRollQuery) -> ClassRollPage:
+    class_group = get_entity(ClassGroup, class_id)
+    # Raises unless the caller takes rolls in the class.
+    roster = get_class_roster(caller, class_id)
+    return ClassRollPage(
+        items=_fetch_class_summaries(class_group, query.date),
+        next_cursor=None,
+        roster=None if roster.version == query.roster_version else roster,
+    )
+
+
+def _fetch_class_summaries(class_group: ClassGroup, roll_date: date) -> list[RollSummaryResponse]:
+    is_in_class = (Roll.school_id == class_group.school_id) & (Roll.class_id == class_group.id)
     previous_date = db.session.scalar(
         select(func.max(Roll.date)).where(is_in_class, Roll.date < roll_date)
     )
     rolls = _fetch_summaries(is_in_class, Roll.date.in_([previous_date or roll_date, roll_date]))
     earlier_roll_count = sum(roll.date < roll_date for roll in rolls)
-    return RollSummaryPage(items=rolls[max(earlier_roll_count - 1, 0) :], next_cursor=None)
+    return rolls[max(earlier_roll_count - 1, 0) :]
 
 
 def _fetch_summaries(*conditions: ColumnElement[bool]) -> list[RollSummaryResponse]:

@@ -2,12 +2,15 @@
 
 from collections.abc import Mapping, Set
 from datetime import date
+from hashlib import sha256
 from typing import NamedTuple
 from uuid import UUID
 
-from nipo.errors import InvalidInputError
+from nipo.errors import ConflictError, InvalidInputError
 from nipo.rules.enums import ApprovalReason, AttendanceStatus
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS, DateRange, get_window_range
+
+PUPIL_DIGEST_LENGTH = 32
 
 PupilStatuses = Mapping[UUID, AttendanceStatus]
 
@@ -62,6 +65,21 @@ def find_approval_reason(
         return None
     later_revisions = set(range(base_revision + 1, current_revision + 1))
     return ApprovalReason.CONFLICT if later_revisions - own_revisions else None
+
+
+def calculate_pupil_digest(pupil_ids: Set[UUID]) -> str:
+    content = ",".join(sorted(map(str, pupil_ids)))
+    return sha256(content.encode()).hexdigest()[:PUPIL_DIGEST_LENGTH]
+
+
+def add_present_pupils(
+    statuses: PupilStatuses, *, pupil_digest: str, enrolled_pupil_ids: Set[UUID]
+) -> PupilStatuses:
+    """Mark the other enrolled pupils present, if pupil_digest shows that the roll listed them."""
+    if pupil_digest != calculate_pupil_digest(enrolled_pupil_ids):
+        message = f"pupil_digest={pupil_digest} is not that of the enrolled pupils; list each pupil"
+        raise ConflictError("pupil_digest_mismatch", message, field="pupil_digest")
+    return {**dict.fromkeys(enrolled_pupil_ids, AttendanceStatus.PRESENT), **statuses}
 
 
 def list_status_changes(saved: PupilStatuses, submitted: PupilStatuses) -> list[StatusChange]:

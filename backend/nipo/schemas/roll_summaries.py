@@ -4,11 +4,15 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from nipo.schemas.base import Page, RequestModel, ResponseModel
+from nipo.schemas.class_rosters import ClassRosterResponse
 from nipo.schemas.fields import IsoDate, TimeOfDay
 
 
 class ClassRollQuery(RequestModel):
     date: IsoDate
+    roster_version: str | None = Field(
+        default=None, description="That of the caller's stored roster."
+    )
 
 
 class RecentRollQuery(RequestModel):
@@ -30,11 +34,13 @@ class RollSummaryResponse(ResponseModel):
     late_pupil_ids: list[UUID]
 
 
-class RollSummaryPage(Page[RollSummaryResponse]):
-    pass
+class ClassRollPage(Page[RollSummaryResponse]):
+    roster: ClassRosterResponse | None = Field(
+        description="Null when the request's `roster_version` is current."
+    )
 
 
-class RecentRollPage(RollSummaryPage):
+class RecentRollPage(Page[RollSummaryResponse]):
     """When is_incremental, `items` holds only the rolls changed since the previous response."""
 
     synced_at: datetime.datetime

@@ -7,11 +7,13 @@ from pydantic import Field, model_validator
 from pydantic_core import PydanticCustomError
 
 from nipo.rules.enums import ApprovalReason, AttendanceStatus, SubmissionOutcome
+from nipo.rules.rolls import PUPIL_DIGEST_LENGTH
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import IsoDate
 
 MAX_ROLL_SIZE = 5000
 MAX_REVISION = 2**31 - 1
+MAX_SOCKET_ID_LENGTH = 64
 
 
 class UploadOutcome(StrEnum):
@@ -38,6 +40,21 @@ class RollUpload(RequestModel):
         max_length=MAX_ROLL_SIZE,
         description="Further records with status `present`, in half the bytes.",
     )
+    pupil_digest: str | None = Field(
+        default=None,
+        max_length=PUPIL_DIGEST_LENGTH,
+        description=(
+            f"The first {PUPIL_DIGEST_LENGTH} lowercase hex digits of the SHA-256 of all the "
+            "roll's pupil ids, in lowercase, sorted and joined by commas. If they are the pupils "
+            "enrolled on `date`, each unlisted one is present. Otherwise the answer is 409 "
+            "`pupil_digest_mismatch`."
+        ),
+    )
+    socket_id: str | None = Field(
+        default=None,
+        max_length=MAX_SOCKET_ID_LENGTH,
+        description="The sender's Socket.IO id. That socket gets no `rolls` event for this upload.",
+    )
 
     def get_statuses(self) -> dict[UUID, AttendanceStatus]:
         statuses = {record.pupil_id: record.status for record in self.records}
@@ -46,7 +63,7 @@ class RollUpload(RequestModel):
     @model_validator(mode="after")
     def validate_pupil_ids(self) -> Self:
         pupil_count = len(self.get_statuses())
-        if pupil_count == 0:
+        if pupil_count == 0 and self.pupil_digest is None:
             raise PydanticCustomError("too_short", "records and present_pupil_ids are both empty")
         if pupil_count < len(self.records) + len(self.present_pupil_ids):
             raise PydanticCustomError("pupil_repeated", "a pupil_id occurs more than once")

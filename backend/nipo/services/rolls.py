@@ -21,7 +21,13 @@ from nipo.queries.lessons import (
     load_lesson,
 )
 from nipo.rules.enums import Role, SubmissionOutcome
-from nipo.rules.rolls import StatusChange, find_approval_reason, validate_roll_date
+from nipo.rules.rolls import (
+    PupilStatuses,
+    StatusChange,
+    add_present_pupils,
+    find_approval_reason,
+    validate_roll_date,
+)
 from nipo.schemas.rolls import RollUpload, RollUploadResultResponse, UploadOutcome
 from nipo.services.authorization import load_for_write
 from nipo.services.roll_records import (
@@ -45,11 +51,13 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     if stored_submission is not None:
         stored_slot = get_entity(TimetableSlot, stored_submission.slot_id)
         lesson = load_lesson(member.school, stored_slot, stored_submission.date)
-        return _build_result(stored_submission, UploadOutcome.DUPLICATE, lesson, upload)
+        uploaded_statuses = _resolve_statuses(lesson, upload)
+        return _build_result(stored_submission, UploadOutcome.DUPLICATE, lesson, uploaded_statuses)
 
     _validate_lesson(member, slot, upload.date)
     lesson = load_lesson(member.school, slot, upload.date)
-    statuses = filter_enrolled_statuses(lesson, upload.get_statuses())
+    uploaded_statuses = _resolve_statuses(lesson, upload)
+    statuses = filter_enrolled_statuses(lesson, uploaded_statuses)
     submission = _build_submission(member, lesson, upload, record_count=len(statuses))
     db.session.add(submission)
 
@@ -62,9 +70,15 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
             submission,
             [StatusChange(pupil_id, None, status) for pupil_id, status in statuses.items()],
         )
-    publish_change(slot.school_id, Topic.ROLLS, pupil_ids=changed_pupil_ids, class_id=slot.class_id)
+    publish_change(
+        slot.school_id,
+        Topic.ROLLS,
+        pupil_ids=changed_pupil_ids,
+        class_id=slot.class_id,
+        excluded_socket_id=upload.socket_id,
+    )
 
-    return _build_result(submission, UploadOutcome(submission.outcome), lesson, upload)
+    return _build_result(submission, UploadOutcome(submission.outcome), lesson, uploaded_statuses)
 
 
 # A teacher reads only their own submissions, but client_id is unique in the whole school.
@@ -82,6 +96,15 @@ def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> No
         weekday=slot.weekday,
         slot_dates=slot.valid_dates,
         closure_name=find_closure_name(slot, roll_date),
+    )
+
+
+def _resolve_statuses(lesson: Lesson, upload: RollUpload) -> PupilStatuses:
+    statuses = upload.get_statuses()
+    if upload.pupil_digest is None:
+        return statuses
+    return add_present_pupils(
+        statuses, pupil_digest=upload.pupil_digest, enrolled_pupil_ids=lesson.enrolled_pupil_ids
     )
 
 
@@ -119,16 +142,17 @@ def _build_submission(
 
 
 def _build_result(
-    submission: RollSubmission, outcome: UploadOutcome, lesson: Lesson, upload: RollUpload
+    submission: RollSubmission,
+    outcome: UploadOutcome,
+    lesson: Lesson,
+    uploaded_statuses: PupilStatuses,
 ) -> RollUploadResultResponse:
     return RollUploadResultResponse(
         client_id=submission.client_id,
         outcome=outcome,
         revision=submission.revision or lesson.revision,
         skipped_pupil_ids=[
-            pupil_id
-            for pupil_id in upload.get_statuses()
-            if pupil_id not in lesson.enrolled_pupil_ids
+            pupil_id for pupil_id in uploaded_statuses if pupil_id not in lesson.enrolled_pupil_ids
         ],
         submission_outcome=submission.outcome,
         approval_reason=submission.approval_reason,

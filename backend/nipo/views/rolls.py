@@ -6,10 +6,10 @@ from nipo.database.transactions import open_write_transaction
 from nipo.queries import roll_summaries as summary_queries
 from nipo.queries import rolls as roll_queries
 from nipo.schemas.roll_summaries import (
+    ClassRollPage,
     ClassRollQuery,
     RecentRollPage,
     RecentRollQuery,
-    RollSummaryPage,
 )
 from nipo.schemas.rolls import RollPage, RollQuery, RollUpload, RollUploadResultResponse
 from nipo.services import rolls as roll_service
@@ -43,7 +43,7 @@ def list_recent_rolls(query_data: RecentRollQuery) -> RecentRollPage:
 
 @blueprint.get("/classes/<uuid:class_id>/rolls")
 @blueprint.input(ClassRollQuery, location="query")
-@blueprint.output(RollSummaryPage)
-def list_class_rolls(class_id: UUID, query_data: ClassRollQuery) -> RollSummaryPage:
+@blueprint.output(ClassRollPage)
+def list_class_rolls(class_id: UUID, query_data: ClassRollQuery) -> ClassRollPage:
     """List the class's rolls on a date, preceded by its last roll before that date."""
-    return summary_queries.list_class_rolls(get_caller(), class_id, query_data.date)
+    return summary_queries.list_class_rolls(get_caller(), class_id, query_data)

@@ -29,7 +29,7 @@ class Operation:
         """The fields that must name a resource. A roll skips an unknown pupil instead."""
         fields = self.required_fields | self.query_fields | self.body_fields
         id_fields = {name for name in fields if name.endswith(("_id", "_ids"))}
-        return id_fields - {"client_id", "present_pupil_ids"}
+        return id_fields - {"client_id", "socket_id", "present_pupil_ids"}
 
     def send_request(self, client, values, optional_fields=()):
         """Send the required fields, and those of optional_fields that the operation has."""

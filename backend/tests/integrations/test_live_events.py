@@ -1,3 +1,4 @@
+import json
 from datetime import timedelta
 
 import pytest
@@ -15,7 +16,7 @@ from tests.support.factories import (
 from tests.support.members import patch_member
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.rolls import create_substitute_client, submit_roll
-from tests.support.sockets import receive_event
+from tests.support.sockets import CONNECT_PREFIX, open_socket, receive_event
 
 
 @pytest.fixture
@@ -47,6 +48,20 @@ def test_roll_sends_each_role_only_the_school_and_the_topic(
     submit_roll(teacher_client, slot, [pupil], absent=[pupil])
 
     assert list_events(connection) == [build_event(school, "rolls")]
+
+
+def test_roll_skips_only_the_socket_that_it_names(
+    server_url, connect_client, list_events, teacher_client, school, slot, pupil
+):
+    other_connection = connect_client(teacher_client)
+    with open_socket(server_url) as connection:
+        connection.send(CONNECT_PREFIX + json.dumps({"token": get_client_token(teacher_client)}))
+        socket_id = json.loads(connection.recv().removeprefix(CONNECT_PREFIX))["sid"]
+
+        submit_roll(teacher_client, slot, [pupil], socket_id=socket_id)
+
+        assert list_events(connection) == []
+    assert list_events(other_connection) == [build_event(school, "rolls")]
 
 
 @pytest.mark.parametrize("role", ["teacher", "parent"])
