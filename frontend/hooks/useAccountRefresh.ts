@@ -3,7 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { getAccountQueryKey } from '@/services/api/generated';
 import { refreshAccount } from '@/services/session';
 
-/** Keeps the stored account current: on start, foreground, reconnection and invalidation. */
+/** Keeps the stored account current: on start, reconnection and invalidation. */
 export function useAccountRefresh(): void {
-  useQuery({ queryKey: getAccountQueryKey(), queryFn: refreshAccount, notifyOnChangeProps: [] });
+  useQuery({
+    queryKey: getAccountQueryKey(),
+    queryFn: refreshAccount,
+    // On return to the foreground, the live updates refetch it once the socket connects or fails.
+    refetchOnWindowFocus: false,
+    notifyOnChangeProps: [],
+  });
 }

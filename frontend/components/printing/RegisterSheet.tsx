@@ -70,7 +70,7 @@ function BlankRegisterActions({ classGroup, onClose }: RegisterSheetProps): Reac
   const { t } = useTranslation();
   const school = useSchool(classGroup.school_id);
   const today = useSchoolToday(school.id);
-  const query = useQuery(getRosterOptions(school.id, classGroup.id));
+  const query = useQuery(getRosterOptions(classGroup.id));
   const data = { school, className: classGroup.name, updatedAt: query.dataUpdatedAt };
 
   return (

@@ -23,7 +23,7 @@ export function FeaturedLessonCard({ lesson, onPress }: FeaturedLessonCardProps)
   const hasDraft = useHasDraft(lesson);
   // The sync keeps the roster current.
   const { data: roster } = useQuery({
-    ...getRosterOptions(slot.school_id, slot.class_id),
+    ...getRosterOptions(slot.class_id),
     enabled: false,
   });
 

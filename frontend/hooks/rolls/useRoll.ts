@@ -3,8 +3,11 @@ import { useMemo } from 'react';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { combineQueries, type QueryState } from '@/services/api/combineQueries';
-import { listClassRollsOptions } from '@/services/api/generated';
-import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
+import {
+  getClassRollOptions,
+  getRecentRollOptions,
+  getRosterOptions,
+} from '@/services/sync/offlineQueries';
 import {
   findUnsavedSubmission,
   isUnsaved,
@@ -42,11 +45,9 @@ export interface EditableRoll {
 export function useRoll({ lesson, refusalMessage }: RollLesson): QueryState<EditableRoll> {
   const { role } = useMembership();
   const { school_id, class_id } = lesson.slot;
-  const roster = useScreenQuery(getRosterOptions(school_id, class_id));
+  const roster = useScreenQuery({ ...getRosterOptions(class_id), enabled: false });
   const recentRolls = useScreenQuery({ ...getRecentRollOptions(school_id), enabled: false });
-  const classRolls = useScreenQuery(
-    listClassRollsOptions({ path: { class_id }, query: { date: lesson.date } }),
-  );
+  const classRolls = useScreenQuery(getClassRollOptions(class_id, lesson.date));
   const isQueueOpen = useRollQueueStore(({ userId }) => userId !== null);
   const submissions = useRollQueueStore((state) => state.submissions);
 
@@ -77,5 +78,5 @@ export function useRoll({ lesson, refusalMessage }: RollLesson): QueryState<Edit
     };
   }, [roster.data, recentRolls.data, classRolls.data, submissions, lesson, role, isReady]);
 
-  return combineQueries([roster, classRolls, recentRolls], roll);
+  return combineQueries([classRolls, roster, recentRolls], roll);
 }

@@ -1,5 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 
+import { SCHEDULE_STALE_TIME_MS } from '@/hooks/sync/prefetchOfflineData';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { combineQueries, type QueryState } from '@/services/api/combineQueries';
@@ -140,14 +141,13 @@ function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
 
 /** Subscribes without fetching: the roll sync downloads the rosters after Home has rendered. */
 function usePrefetchedRosters(schedule: TeacherSchedule | undefined): ClassRoster[] {
-  const { school_id } = useMembership();
   const slots = schedule
     ? [...schedule.slots, ...schedule.substitutions.map(({ slot }) => slot)]
     : [];
   const classIds = [...new Set(slots.map(({ class_id }) => class_id))];
   const queries = useQueries({
     queries: classIds.map((classId) => ({
-      ...getRosterOptions(school_id, classId),
+      ...getRosterOptions(classId),
       enabled: false,
     })),
   });
@@ -156,7 +156,11 @@ function usePrefetchedRosters(schedule: TeacherSchedule | undefined): ClassRoste
 
 export function useTeacherHome(date: string, now: LocalDateTime): QueryState<TeacherHome> {
   const schedule = useTeacherSchedule();
-  const recentRolls = useScreenQuery(getRecentRollOptions(useMembership().school_id));
+  // Live events and the roll sync refresh them sooner, so a return from a roll sends no request.
+  const recentRolls = useScreenQuery({
+    ...getRecentRollOptions(useMembership().school_id),
+    staleTime: SCHEDULE_STALE_TIME_MS,
+  });
   const rosters = usePrefetchedRosters(schedule.data);
   const submissions = useRollQueueStore((state) => state.submissions);
 

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { getCalendarOptions } from '@/hooks/calendar/useCalendar';
 import { SCHEDULE_STALE_TIME_MS } from '@/hooks/sync/prefetchOfflineData';
+import { getScheduleSyncOptions } from '@/hooks/sync/scheduleQuery';
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
@@ -14,16 +15,24 @@ export function useTeacherSchedule(): QueryState<TeacherSchedule> {
   const { id, role, school_id } = useMembership();
   const isTeacher = role === 'teacher';
   const staleTime = SCHEDULE_STALE_TIME_MS;
-  const calendar = useScreenQuery({ ...getCalendarOptions(school_id), staleTime });
-  const slots = useScreenQuery({
-    ...getSlotListOptions(school_id, { teacher_member_id: id }),
+  // For a teacher, this query fills the three that follow.
+  const scheduleSync = useScreenQuery({
+    ...getScheduleSyncOptions(school_id, id),
     staleTime,
     enabled: isTeacher,
   });
+  const calendar = useScreenQuery({
+    ...getCalendarOptions(school_id),
+    staleTime,
+    enabled: !isTeacher,
+  });
+  const slots = useScreenQuery({
+    ...getSlotListOptions(school_id, { teacher_member_id: id }),
+    enabled: false,
+  });
   const substitutions = useScreenQuery({
     ...getSubstitutionListOptions(school_id, { involved_member_id: id }),
-    staleTime,
-    enabled: isTeacher,
+    enabled: false,
   });
 
   const schedule = useMemo(() => {
@@ -35,5 +44,5 @@ export function useTeacherSchedule(): QueryState<TeacherSchedule> {
       replacements: substitutions.data?.filter((item) => item.teacher_member_id !== id) ?? [],
     };
   }, [id, isTeacher, calendar.data, slots.data, substitutions.data]);
-  return combineQueries(isTeacher ? [calendar, slots, substitutions] : [calendar], schedule);
+  return combineQueries([isTeacher ? scheduleSync : calendar], schedule);
 }

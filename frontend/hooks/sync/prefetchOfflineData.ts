@@ -1,19 +1,25 @@
 /** Downloads what a member needs to take any of their rolls offline. */
 
-import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { getCalendarOptions } from '@/hooks/calendar/useCalendar';
 import { getClassListOptions } from '@/hooks/classes/useClasses';
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
-import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
-import { listRosterVersionsOptions, type Membership } from '@/services/api/generated';
+import {
+  listRosterVersionsOptions,
+  type Membership,
+  type TimetableSlot,
+} from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
 import {
+  cacheOfflineData,
   getCachedRoster,
   getRecentRollOptions,
   getRosterOptions,
 } from '@/services/sync/offlineQueries';
 import { takesRolls } from '@/utils/rollAccess';
+
+import { getScheduleSyncOptions } from './scheduleQuery';
 
 const HOUR_MS = 3_600_000;
 /** A live event or a restart of the app makes the data stale sooner. */
@@ -37,22 +43,22 @@ async function syncRosters(schoolId: string, staleTime: number): Promise<string[
 
   for (const { class_id } of previousVersions) {
     if (classIds.includes(class_id)) continue;
-    queryClient.removeQueries({ queryKey: getRosterOptions(schoolId, class_id).queryKey });
+    queryClient.removeQueries({ queryKey: getRosterOptions(class_id).queryKey });
   }
   // In sequence: on a slow network, 50 parallel requests would all time out.
   for (const { class_id, version } of versions) {
     if (getCachedRoster(class_id)?.version === version) continue;
-    await queryClient.fetchQuery({ ...getRosterOptions(schoolId, class_id), staleTime: 0 });
+    await queryClient.fetchQuery({ ...getRosterOptions(class_id), staleTime: 0 });
   }
   return classIds;
 }
 
 /** By age alone: each of an admin's saves invalidates every query, and these are the largest. */
 async function prefetchClassTimetables(schoolId: string, classIds: string[]): Promise<void> {
-  const getQueryKey = (classId: string): QueryKey =>
-    getSlotListOptions(schoolId, { class_id: classId }).queryKey;
+  const getOptions = (classId: string): UseQueryOptions<TimetableSlot[]> =>
+    getSlotListOptions(schoolId, { class_id: classId });
   const isOutdated = (classId: string): boolean =>
-    Date.now() - (queryClient.getQueryState(getQueryKey(classId))?.dataUpdatedAt ?? 0) >
+    Date.now() - (queryClient.getQueryState(getOptions(classId).queryKey)?.dataUpdatedAt ?? 0) >
     CLASS_TIMETABLE_MAX_AGE_MS;
   if (!classIds.some(isOutdated)) return;
 
@@ -61,8 +67,7 @@ async function prefetchClassTimetables(schoolId: string, classIds: string[]): Pr
   queryClient.removeQueries({ queryKey: getSlotListOptions(schoolId).queryKey, exact: true });
   for (const classId of classIds.filter(isOutdated)) {
     const classSlots = slots.filter(({ class_id }) => class_id === classId);
-    queryClient.setQueryDefaults(getQueryKey(classId), { meta: { isRequiredOffline: true } });
-    queryClient.setQueryData(getQueryKey(classId), classSlots);
+    cacheOfflineData(getOptions(classId), classSlots);
   }
 }
 
@@ -75,14 +80,13 @@ export async function prefetchOfflineData(
 
   const [classIds] = await Promise.all([
     syncRosters(school_id, staleTime),
-    prefetchSchedule(getCalendarOptions(school_id)),
     queryClient.prefetchQuery({ ...getRecentRollOptions(school_id), staleTime }),
     ...(role === 'teacher'
-      ? [
-          prefetchSchedule(getSlotListOptions(school_id, { teacher_member_id: id })),
-          prefetchSchedule(getSubstitutionListOptions(school_id, { involved_member_id: id })),
-        ]
-      : [prefetchSchedule(getClassListOptions(school_id))]),
+      ? [prefetchSchedule(getScheduleSyncOptions(school_id, id))]
+      : [
+          prefetchSchedule(getCalendarOptions(school_id)),
+          prefetchSchedule(getClassListOptions(school_id)),
+        ]),
   ]);
   if (role === 'admin') await prefetchClassTimetables(school_id, classIds);
 }

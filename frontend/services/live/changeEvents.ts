@@ -6,13 +6,14 @@ import type { QueryKey } from '@tanstack/react-query';
 const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'History', 'Children', 'Exports'];
 /** The responses that contain a rate or a risk level. */
 const FIGURE_TAGS = ['Classes', 'Pupils', ...REPORT_TAGS];
-const SCHEDULE_TAGS = ['Slots', 'Substitutions', 'Missing_Rolls'];
+const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Substitutions', 'Missing_Rolls'];
+const CALENDAR_TAGS = ['Schedules', 'Calendar', 'Missing_Rolls'];
 const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests'];
 const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls'];
 
 export const TAGS_BY_TOPIC: Partial<Record<string, string[]>> = {
-  school: ['Accounts', 'Calendar', 'Missing_Rolls', ...FIGURE_TAGS],
-  calendar: ['Accounts', 'Calendar', 'Missing_Rolls', ...FIGURE_TAGS],
+  school: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],
+  calendar: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],
   members: ['Accounts', 'Excuses', ...MEMBER_TAGS, ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   classes: ['Rosters', ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   pupils: ['Rosters', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
@@ -35,6 +36,10 @@ interface GeneratedKey {
 
 function isGeneratedKey(value: unknown): value is GeneratedKey {
   return typeof value === 'object' && value !== null && 'tags' in value;
+}
+
+export function hasQueryTag([key]: QueryKey, tag: string): boolean {
+  return isGeneratedKey(key) && key.tags.includes(tag);
 }
 
 export function isQueryAffected([key]: QueryKey, { school_id, topic }: ChangeEvent): boolean {

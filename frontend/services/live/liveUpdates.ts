@@ -1,15 +1,23 @@
 /** Holds a socket while the app is in the foreground, and refreshes what its events name. */
 
-import { io } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 
+import { getAccountQueryKey } from '@/services/api/generated';
 import { httpClient } from '@/services/api/httpClient';
 import { queryClient } from '@/services/api/queryClient';
 
 import { subscribeToActivity } from './activity';
-import { type ChangeEvent, isQueryAffected } from './changeEvents';
+import { type ChangeEvent, hasQueryTag, isQueryAffected } from './changeEvents';
 
 const BATCH_DELAY_MS = 500;
 const MAX_RECONNECTION_DELAY_MS = 60_000;
+
+let activeSocket: Socket | undefined;
+
+/** Undefined while no socket is connected. */
+export function getSocketId(): string | undefined {
+  return activeSocket?.id;
+}
 
 /** A batch waits for the previous one's refetch, which it would otherwise cancel. */
 function createEventBatcher(): (event: ChangeEvent) => void {
@@ -36,12 +44,21 @@ function createEventBatcher(): (event: ChangeEvent) => void {
   };
 }
 
-/** The roll sync refreshes the queries that are stored for offline use. */
+/** The roll sync refreshes the other queries that are stored for offline use. */
 function invalidateAfterMissedEvents(): void {
   void queryClient.invalidateQueries(
-    { predicate: (query) => query.isActive() || !query.meta?.isRequiredOffline },
+    {
+      predicate: (query) =>
+        query.isActive() ||
+        !query.meta?.isRequiredOffline ||
+        hasQueryTag(query.queryKey, 'Schedules'),
+    },
     { cancelRefetch: false },
   );
+}
+
+function invalidateAccount(): void {
+  void queryClient.invalidateQueries({ queryKey: getAccountQueryKey() }, { cancelRefetch: false });
 }
 
 /** Returns a function that stops the updates. */
@@ -56,6 +73,7 @@ export function startLiveUpdates(token: string): () => void {
     forceNew: true,
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
+  activeSocket = socket;
 
   let hasMissedEvents = false;
   function recordInterruption(): void {
@@ -67,9 +85,16 @@ export function startLiveUpdates(token: string): () => void {
   socket.on('change', createEventBatcher());
 
   const unsubscribe = subscribeToActivity((isActive) => {
-    if (!isActive) socket.disconnect();
+    if (!isActive) {
+      recordInterruption();
+      socket.disconnect();
+      return;
+    }
     // A second connect() during the handshake would be refused, and would end the first.
-    else if (!socket.active) socket.connect();
+    if (socket.active) return;
+    // A revocation must also be detected on a network that blocks the socket.
+    socket.off('connect_error', invalidateAccount).once('connect_error', invalidateAccount);
+    socket.connect();
   });
   return () => {
     unsubscribe();

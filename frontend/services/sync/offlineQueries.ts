@@ -1,14 +1,16 @@
 /** Queries that download only what has changed since their cached data. */
 
-import type { UseQueryOptions } from '@tanstack/react-query';
+import { hashKey, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 
 import {
+  type ClassRollPage,
   type ClassRoster,
   getClassRoster,
   getClassRosterQueryKey,
+  listClassRolls,
+  listClassRollsQueryKey,
   listRecentRolls,
   listRecentRollsQueryKey,
-  listRosterVersions,
   type RecentRollPage,
   type RollSummary,
 } from '@/services/api/generated';
@@ -22,14 +24,21 @@ const UNSYNCED_PAGE: RecentRollPage = {
   is_incremental: false,
 };
 
+/** Fills a query from the response to another. */
+export function cacheOfflineData<Data>({ queryKey }: UseQueryOptions<Data>, data: Data): void {
+  queryClient.setQueryDefaults(queryKey, { meta: { isRequiredOffline: true } });
+  queryClient.setQueryData(queryKey, data);
+}
+
 export function getRecentRollOptions(schoolId: string): UseQueryOptions<RecentRollPage> {
   const queryKey = listRecentRollsQueryKey({ query: { school_id: schoolId } });
   const getCachedPage = (): RecentRollPage | undefined => queryClient.getQueryData(queryKey);
   return {
     queryKey,
-    async queryFn({ signal }) {
+    // It takes no abort signal, so that leaving Home does not discard a response that is needed.
+    async queryFn() {
       const query = { school_id: schoolId, synced_at: getCachedPage()?.synced_at };
-      const { data: page } = await listRecentRolls({ query, signal });
+      const { data: page } = await listRecentRolls({ query });
       const cachedRolls = page.is_incremental ? (getCachedPage()?.items ?? []) : [];
       return { ...page, items: selectLatestRevisions([...cachedRolls, ...page.items]) };
     },
@@ -37,34 +46,58 @@ export function getRecentRollOptions(schoolId: string): UseQueryOptions<RecentRo
   };
 }
 
+export function isRecentRollKey(queryKey: QueryKey, schoolId: string): boolean {
+  return hashKey(queryKey) === hashKey(getRecentRollOptions(schoolId).queryKey);
+}
+
+export function invalidateRecentRolls(schoolId: string): void {
+  void queryClient.invalidateQueries({ queryKey: getRecentRollOptions(schoolId).queryKey });
+}
+
 /** Lets an uploaded roll reopen with its statuses even if the network fails before a refetch. */
 export async function cacheSavedRoll(schoolId: string, roll: RollSummary): Promise<void> {
   const { queryKey } = getRecentRollOptions(schoolId);
+  const state = queryClient.getQueryState(queryKey);
+  const wasCurrent =
+    state?.status === 'success' && state.fetchStatus === 'idle' && !state.isInvalidated;
   // A response in flight can predate the roll.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<RecentRollPage>(queryKey, (page = UNSYNCED_PAGE) => ({
     ...page,
     items: selectLatestRevisions([...page.items, roll]),
   }));
+  // setQueryData marks the query as fresh, which would drop a refetch that was due.
+  if (!wasCurrent) invalidateRecentRolls(schoolId);
 }
 
 export function getCachedRoster(classId: string): ClassRoster | undefined {
   return queryClient.getQueryData(getClassRosterQueryKey({ path: { class_id: classId } }));
 }
 
-export function getRosterOptions(schoolId: string, classId: string): UseQueryOptions<ClassRoster> {
+export function getRosterOptions(classId: string): UseQueryOptions<ClassRoster> {
   const path = { class_id: classId };
   return {
     queryKey: getClassRosterQueryKey({ path }),
-    async queryFn({ signal }) {
-      const cachedRoster = getCachedRoster(classId);
-      if (cachedRoster) {
-        const query = { school_id: schoolId, class_id: classId };
-        const { data: versions } = await listRosterVersions({ query, signal });
-        if (versions.items[0]?.version === cachedRoster.version) return cachedRoster;
-      }
-      return (await getClassRoster({ path, signal })).data;
-    },
+    queryFn: async ({ signal }) => (await getClassRoster({ path, signal })).data,
     meta: { isRequiredOffline: true },
+  };
+}
+
+/** The same request replaces the class's cached roster, if that is missing or outdated. */
+export function getClassRollOptions(
+  classId: string,
+  date: string,
+): UseQueryOptions<Omit<ClassRollPage, 'roster'>> {
+  const path = { class_id: classId };
+  const [generatedKey] = listClassRollsQueryKey({ path, query: { date } });
+  return {
+    // The tags select the live events that invalidate the query.
+    queryKey: [{ ...generatedKey, tags: ['Rolls', 'Rosters'] }],
+    async queryFn({ signal }) {
+      const query = { date, roster_version: getCachedRoster(classId)?.version };
+      const { roster, ...page } = (await listClassRolls({ path, query, signal })).data;
+      if (roster) cacheOfflineData(getRosterOptions(classId), roster);
+      return page;
+    },
   };
 }

@@ -11,6 +11,7 @@ import { type LocalSubmission, useRollQueueStore } from '@/stores/rollQueueStore
 import { useSessionStore } from '@/stores/sessionStore';
 import { getLessonKey } from '@/utils/rolls';
 
+import { isRecentRollKey } from './offlineQueries';
 import { closeRollQueue, openRollQueue } from './rollQueue';
 import { type QueueSession, uploadSubmission } from './uploadSubmission';
 
@@ -72,7 +73,10 @@ async function runUploader(uploader: Uploader): Promise<void> {
 
   for (const school_id of schoolIds) {
     void queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => isQueryAffected(queryKey, { school_id, topic: 'rolls' }),
+      // uploadSubmission has updated the recent rolls.
+      predicate: ({ queryKey }) =>
+        isQueryAffected(queryKey, { school_id, topic: 'rolls' }) &&
+        !isRecentRollKey(queryKey, school_id),
     });
   }
   if (listQueuedSubmissions().length > 0) {

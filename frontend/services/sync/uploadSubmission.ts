@@ -4,13 +4,14 @@ import { HttpStatusCode } from 'axios';
 
 import { i18n } from '@/i18n';
 import { ApiError } from '@/services/api/errors';
-import { type RollUpload, type RollUploadResult, submitRoll } from '@/services/api/generated';
+import type { RollUploadResult } from '@/services/api/generated';
 import type { LocalSubmission, ReportedOutcome } from '@/stores/rollQueueStore';
 import { showToast } from '@/stores/toastStore';
-import { listPupilIds, summarizeRoll } from '@/utils/rolls';
+import { summarizeRoll } from '@/utils/rolls';
 
-import { cacheSavedRoll } from './offlineQueries';
+import { cacheSavedRoll, invalidateRecentRolls } from './offlineQueries';
 import { deleteSubmission, saveSubmission } from './rollQueue';
+import { sendRoll } from './sendRoll';
 
 export interface QueueSession {
   userId: string;
@@ -27,19 +28,6 @@ const REFUSAL_STATUSES = [
 
 function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && REFUSAL_STATUSES.some((status) => status === error.status);
-}
-
-function buildUpload(submission: LocalSubmission): RollUpload {
-  return {
-    client_id: submission.clientId,
-    slot_id: submission.slot.id,
-    date: submission.date,
-    base_revision: submission.baseRevision,
-    records: Object.entries(submission.statuses)
-      .filter(([, status]) => status !== 'present')
-      .map(([pupil_id, status]) => ({ pupil_id, status })),
-    present_pupil_ids: listPupilIds(submission.statuses, 'present'),
-  };
 }
 
 /** Undefined when the roll was saved whole, which leaves nothing to report. */
@@ -71,10 +59,15 @@ async function recordResult(
   submission: LocalSubmission,
   result: RollUploadResult,
 ): Promise<void> {
+  const schoolId = submission.slot.school_id;
   if (result.submission_outcome === 'applied' && result.revision > 0) {
-    await cacheSavedRoll(submission.slot.school_id, summarizeRoll(submission, result.revision));
+    await cacheSavedRoll(schoolId, summarizeRoll(submission, result.revision));
   }
   const outcome = findReportedOutcome(result);
+  // Only a new roll that was saved whole is known to equal its submission.
+  const isNewRoll =
+    result.outcome === 'applied' && submission.baseRevision === 0 && result.revision === 1;
+  if (outcome || !isNewRoll) invalidateRecentRolls(schoolId);
   if (outcome) await reportOutcome(userId, submission, outcome);
   else await deleteSubmission(userId, submission);
 }
@@ -85,7 +78,7 @@ export async function uploadSubmission(
   submission: LocalSubmission,
 ): Promise<void> {
   try {
-    const { data: result } = await submitRoll({ auth: token, body: buildUpload(submission) });
+    const result = await sendRoll(token, submission);
     // A captive portal can answer any request with 200.
     if (result.client_id !== submission.clientId) throw new ApiError('network');
     await recordResult(userId, submission, result);

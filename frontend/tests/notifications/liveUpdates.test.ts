@@ -3,7 +3,12 @@ import { EventEmitter } from 'node:events';
 import { focusManager, QueryObserver } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
-import { getClassRosterQueryKey, getDashboardQueryKey } from '@/services/api/generated';
+import {
+  getAccountQueryKey,
+  getClassRosterQueryKey,
+  getDashboardQueryKey,
+  getScheduleQueryKey,
+} from '@/services/api/generated';
 import { configureApiClient } from '@/services/api/httpClient';
 import { queryClient } from '@/services/api/queryClient';
 import { TAGS_BY_TOPIC } from '@/services/live/changeEvents';
@@ -106,6 +111,33 @@ it('refetches after a reconnection, since events can have been missed', () => {
   focusManager.setFocused(true);
 
   expect(fetchDashboard).toHaveBeenCalledTimes(1);
+});
+
+it('makes the schedule stale after a reconnection, whichever screen is open', async () => {
+  const queryKey = getScheduleQueryKey({ query: { school_id: 'school-1' } });
+  await queryClient.fetchQuery({
+    queryKey,
+    queryFn: () => ({}),
+    meta: { isRequiredOffline: true },
+  });
+
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+});
+
+it('refetches the account once in the foreground when the socket cannot connect', async () => {
+  const fetchAccount = observeQuery(getAccountQueryKey());
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(120_000);
+  socket.connect = () => socket.emit('connect_error');
+
+  focusManager.setFocused(true);
+  await jest.advanceTimersByTimeAsync(120_000);
+  socket.emit('connect_error');
+
+  expect(fetchAccount).toHaveBeenCalledTimes(1);
 });
 
 it('has a topic for the tag of every read whose data can change', () => {

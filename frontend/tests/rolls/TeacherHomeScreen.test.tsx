@@ -103,7 +103,7 @@ it('counts no missing roll for a class without pupils', async () => {
 it('stops counting a missing roll when a later roster shows that the class was empty', async () => {
   await renderHome();
   expect(screen.getByText(/earlier roll/)).toBeOnTheScreen();
-  const { queryKey } = getRosterOptions('school-1', 'class-1');
+  const { queryKey } = getRosterOptions('class-1');
 
   queryClient.setQueryData(queryKey, (roster) => ({ ...roster, enrollments: [] }));
   await advanceTime();

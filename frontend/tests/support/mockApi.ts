@@ -22,3 +22,11 @@ export function buildCountedPage(items) {
 export function listRequestBodies(method) {
   return mockApi.history[method].map(({ data }) => JSON.parse(data));
 }
+
+export function delayHandler(handler, delayMs) {
+  return (request) => new Promise((resolve) => setTimeout(resolve, delayMs, handler(request)));
+}
+
+export function listRequestedPaths() {
+  return mockApi.history.get.map(({ url }) => url.split('?')[0]);
+}

@@ -15,7 +15,16 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('expo-haptics');
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digestStringAsync: jest.fn(async (algorithm, content) =>
+      createHash(algorithm).update(content).digest('hex'),
+    ),
+  };
+});
 
 // FlashList's own jestSetup does not work with version 2.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -1,6 +1,8 @@
+import { createHash } from 'node:crypto';
+
 import { NOW, TODAY } from './accounts';
 import { buildPage, listRequestBodies, mockApi } from './mockApi';
-import { buildSlot, mockCalendar } from './timetable';
+import { buildSlot, mockCalendar, TERMS } from './timetable';
 
 export const LAST_WEEK = '2027-02-18';
 
@@ -50,6 +52,10 @@ export function listUploads() {
   return listRequestBodies('put');
 }
 
+export function calculateDigest(content) {
+  return createHash('sha256').update(content).digest('hex').slice(0, 32);
+}
+
 export function mockRollData({
   slots = [buildSlot()],
   substitutions = [],
@@ -58,16 +64,30 @@ export function mockRollData({
   excuses = [],
   rolls = [],
 } = {}) {
-  const rosterVersion = { class_id: 'class-1', version: JSON.stringify(enrollments) };
+  const rosterVersion = {
+    class_id: 'class-1',
+    version: calculateDigest(JSON.stringify([enrollments, excuses])),
+  };
+  const roster = { ...rosterVersion, enrollments, excuses };
   const ownSlots = slots.filter((slot) => slot.teacher_member_id === 'member-teacher');
+  const schedule = { terms: TERMS, closures, slots: ownSlots, substitutions };
+  const version = calculateDigest(JSON.stringify(schedule));
+  mockApi
+    .onGet(/^\/me\/schedule/)
+    .reply(({ url }) => [200, { version, schedule: url.includes(version) ? null : schedule }]);
   for (const slot of slots) mockApi.onGet(`/slots/${slot.id}`).reply(200, slot);
   mockApi.onGet(/^\/slots\?/).reply(200, buildPage(ownSlots));
   mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
   mockCalendar({ closures });
   mockApi.onGet(/^\/classes\?/).reply(200, buildPage([]));
   mockApi.onGet(/^\/roster-versions/).reply(200, buildPage([rosterVersion]));
-  mockApi.onGet('/classes/class-1/roster').reply(200, { ...rosterVersion, enrollments, excuses });
-  mockApi.onGet(/^\/classes\/class-1\/rolls/).reply(200, buildPage(rolls));
+  mockApi.onGet('/classes/class-1/roster').reply(200, roster);
+  mockApi
+    .onGet(/^\/classes\/class-1\/rolls/)
+    .reply(({ url }) => [
+      200,
+      { ...buildPage(rolls), roster: url.includes(roster.version) ? null : roster },
+    ]);
   mockApi
     .onGet(/^\/rolls\/recent/)
     .reply(({ url }) => [

@@ -26,10 +26,9 @@ export function buildCalendarPeriod(name, start_date, end_date) {
   return { id: name, school_id: 'school-1', name, start_date, end_date };
 }
 
-export function mockCalendar({
-  terms = [buildCalendarPeriod('Term 2', '2027-01-04', '2027-03-27')],
-  closures = [],
-} = {}) {
+export const TERMS = [buildCalendarPeriod('Term 2', '2027-01-04', '2027-03-27')];
+
+export function mockCalendar({ terms = TERMS, closures = [] } = {}) {
   mockApi.onGet(/^\/terms/).reply(200, buildPage(terms));
   mockApi.onGet(/^\/closures/).reply(200, buildPage(closures));
 }

@@ -4,7 +4,7 @@ import { queryClient } from '@/services/api/queryClient';
 import { getCachedRoster, getRecentRollOptions } from '@/services/sync/offlineQueries';
 
 import { buildAccount } from '../support/accounts';
-import { buildPage, mockApi } from '../support/mockApi';
+import { buildPage, listRequestedPaths, mockApi } from '../support/mockApi';
 import { buildEnrollment, buildRollSummary, LAST_WEEK, mockRollData } from '../support/rolls';
 import { buildSlot } from '../support/timetable';
 
@@ -12,7 +12,7 @@ import { buildSlot } from '../support/timetable';
 async function runPrefetch(role = 'teacher') {
   mockApi.resetHistory();
   await prefetchOfflineData(buildAccount(role).memberships[0], 60_000);
-  return mockApi.history.get.map(({ url }) => url.split('?')[0]);
+  return listRequestedPaths();
 }
 
 async function cacheStaleData(role = 'teacher', data = {}) {
@@ -38,6 +38,36 @@ it('does not download an unchanged roster again', async () => {
   expect((await runPrefetch()).filter((path) => path.includes('roster'))).toEqual([
     '/roster-versions',
   ]);
+});
+
+it('checks a teacher’s stale data in three requests', async () => {
+  await cacheStaleData();
+
+  expect((await runPrefetch()).sort()).toEqual([
+    '/me/schedule',
+    '/rolls/recent',
+    '/roster-versions',
+  ]);
+});
+
+it('sends the version of the stored schedule', async () => {
+  await cacheStaleData();
+
+  await runPrefetch();
+
+  expect(mockApi.history.get.find(({ url }) => url.startsWith('/me/schedule')).url).toMatch(
+    /&version=\w+$/,
+  );
+});
+
+it('restores a list that was refetched during a change that is now undone', async () => {
+  const { queryKey } = getSlotListOptions('school-1', { teacher_member_id: 'member-teacher' });
+  await cacheStaleData();
+  queryClient.setQueryData(queryKey, [buildSlot({ room: 'B12' })]);
+
+  await runPrefetch();
+
+  expect(queryClient.getQueryData(queryKey)).toEqual([buildSlot()]);
 });
 
 it('downloads a roster whose version has changed', async () => {

@@ -1,0 +1,60 @@
+/** The `PUT /rolls` requests of one submission. */
+
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
+import { hasErrorCode } from '@/services/api/errors';
+import { type RollUpload, type RollUploadResult, submitRoll } from '@/services/api/generated';
+import { reportError } from '@/services/errorReporting';
+import { getSocketId } from '@/services/live/liveUpdates';
+import type { LocalSubmission } from '@/stores/rollQueueStore';
+import { listPupilIds } from '@/utils/rolls';
+
+const PUPIL_DIGEST_LENGTH = 32;
+
+/** Undefined when the platform cannot calculate it. */
+async function calculatePupilDigest(pupilIds: string[]): Promise<string | undefined> {
+  try {
+    const content = [...pupilIds].sort().join(',');
+    const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, content);
+    return digest.slice(0, PUPIL_DIGEST_LENGTH);
+  } catch (error) {
+    reportError(error);
+    return undefined;
+  }
+}
+
+async function sendUpload(
+  token: string,
+  submission: LocalSubmission,
+  presentPupils: Pick<RollUpload, 'pupil_digest' | 'present_pupil_ids'>,
+): Promise<RollUploadResult> {
+  const body: RollUpload = {
+    client_id: submission.clientId,
+    slot_id: submission.slot.id,
+    date: submission.date,
+    base_revision: submission.baseRevision,
+    socket_id: getSocketId(),
+    records: Object.entries(submission.statuses)
+      .filter(([, status]) => status !== 'present')
+      .map(([pupil_id, status]) => ({ pupil_id, status })),
+    ...presentPupils,
+  };
+  return (await submitRoll({ auth: token, body })).data;
+}
+
+/** Lists the present pupils only when the server cannot infer them from the digest. */
+export async function sendRoll(
+  token: string,
+  submission: LocalSubmission,
+): Promise<RollUploadResult> {
+  const { statuses } = submission;
+  const pupilDigest = await calculatePupilDigest(Object.keys(statuses));
+  if (pupilDigest) {
+    try {
+      return await sendUpload(token, submission, { pupil_digest: pupilDigest });
+    } catch (error) {
+      if (!hasErrorCode(error, 'pupil_digest_mismatch')) throw error;
+    }
+  }
+  return sendUpload(token, submission, { present_pupil_ids: listPupilIds(statuses, 'present') });
+}
