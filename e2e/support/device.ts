@@ -10,6 +10,8 @@ export interface DeviceOptions {
   user?: ApiUser;
   /** The path that the app opens on, as a deep link would. */
   path?: string;
+  /** Replaces the server's address, such as with a proxy's. */
+  apiUrl?: string;
   language?: 'en' | 'fr';
   colorScheme?: 'dark' | 'light';
   viewport?: { width: number; height: number };
@@ -22,8 +24,8 @@ export async function openDevice(
   baseURL: string,
   options: DeviceOptions,
 ) {
-  const { user, path = '/', language = 'en', ...contextOptions } = options;
-  const localStorage = [{ name: 'dev:apiUrl', value: (user?.server ?? server).url }];
+  const { user, path = '/', apiUrl, language = 'en', ...contextOptions } = options;
+  const localStorage = [{ name: 'dev:apiUrl', value: apiUrl ?? (user?.server ?? server).url }];
   if (user) {
     const state = { account: await user.get('/me'), activeMemberId: null };
     localStorage.push(
@@ -51,6 +53,16 @@ export async function openDevice(
 
 export function setAirplaneMode(page: Page, isEnabled: boolean) {
   return page.context().setOffline(isEnabled);
+}
+
+export function setBackground(page: Page, isBackground: boolean) {
+  return page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isBackground ? 'hidden' : 'visible',
+  );
 }
 
 /** Reloads the app. Its own files stay available in airplane mode, as on a phone. */
