@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping, Sequence
 from typing import TypeVar, TypeVarTuple, overload
 
+from filelock import FileLock
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, CursorResult, Executable, Insert, Select, make_url
@@ -43,6 +44,9 @@ def init_database(app: Flask, settings: Settings) -> None:
     with app.app_context():
         if is_sqlite():
             configure_sqlite_engine(db.engine)
+            app.extensions["sqlite_process_lock"] = FileLock(
+                settings.data_directory.resolve() / "write.lock", timeout=30, poll_interval=0.001
+            )
         else:
             configure_postgresql_engine(db.engine)
 

@@ -5,15 +5,14 @@ from contextlib import contextmanager, nullcontext
 from threading import Lock
 from uuid import UUID
 
+from flask import current_app
 from sqlalchemy import func, select
 
 from nipo.database.session import db, is_sqlite
 
 _CALLBACKS_KEY = "after_commit_callbacks"
 
-# SQLite admits one writer. Threads that wait on this lock resume sooner than in SQLite's
-# sleeping busy handler, and hold no pooled connection.
-_sqlite_write_lock = Lock()
+_sqlite_thread_lock = Lock()
 
 
 @contextmanager
@@ -29,13 +28,25 @@ def open_write_transaction() -> Iterator[None]:
     callbacks: list[Callable[[], object]] = []
     db.session.info[_CALLBACKS_KEY] = callbacks
     try:
-        with _sqlite_write_lock if is_sqlite() else nullcontext(), db.session.begin():
+        with _lock_sqlite_writes() if is_sqlite() else nullcontext(), db.session.begin():
             db.session.connection(execution_options={"is_write": True})
             yield
     finally:
         del db.session.info[_CALLBACKS_KEY]
     for callback in callbacks:
         callback()
+
+
+@contextmanager
+def _lock_sqlite_writes() -> Iterator[None]:
+    """Admit one writer of any process, until its commit and that commit's checkpoint have ended.
+
+    SQLite before 3.51.3 can lose a transaction that commits during another connection's
+    checkpoint: https://sqlite.org/wal.html#the_wal_reset_bug. The file lock polls, so threads
+    queue on their own lock first.
+    """
+    with _sqlite_thread_lock, current_app.extensions["sqlite_process_lock"]:
+        yield
 
 
 def end_read_transaction() -> None:

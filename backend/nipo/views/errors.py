@@ -3,6 +3,7 @@
 from http import HTTPStatus
 
 from apiflask import APIFlask, HTTPError
+from filelock import Timeout as LockTimeoutError
 from flask import Response, current_app, make_response
 from psycopg import OperationalError
 from pydantic import ValidationError
@@ -25,6 +26,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(DBAPIError, _handle_database_error)
     app.register_error_handler(PoolTimeoutError, _handle_database_outage)
+    app.register_error_handler(LockTimeoutError, _handle_database_outage)
     app.error_processor(_handle_http_error)
 
 
