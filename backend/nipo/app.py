@@ -54,6 +54,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     JWTManager(app)
     app.config.update(
         COMPRESS_MIMETYPES=["application/json", "text/csv"],
+        COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
         # The default omits gzip, the only encoding that Android's HTTP client accepts.
         COMPRESS_ALGORITHM_STREAMING=["br", "gzip"],
     )

@@ -1,9 +1,13 @@
 """Session tokens. A token is a JWT whose subject is the id of a revocable UserSession."""
 
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
-from flask_jwt_extended import create_access_token
+from flask import current_app
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
 from sqlalchemy import delete, update
 
 from nipo.database.access import bypass_row_policies, set_database_user
@@ -28,8 +32,9 @@ def create_session_token(user_id: UUID) -> str:
     return token
 
 
-def authenticate_session(session_id: UUID) -> Caller:
+def authenticate_session(token: str) -> Caller:
     """Return the session's caller, with current school figures, and apply their row policies."""
+    session_id = _decode_session_id(token, current_app.secret_key)
     caller = _get_caller(session_id)
     set_database_user(caller.user.id)
     _renew_session(caller.session)
@@ -46,6 +51,15 @@ def authenticate_session(session_id: UUID) -> Caller:
 def end_session(caller: Caller) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == caller.session.id))
     db.session.get_one(User, caller.user.id).push_token = None
+
+
+@lru_cache(maxsize=4096)
+def _decode_session_id(token: str, _secret_key: str) -> UUID:
+    """Cached per signing key. A token has no expiry: each request checks its session instead."""
+    try:
+        return UUID(decode_token(token)["sub"])
+    except (JWTExtendedException, PyJWTError, UnicodeEncodeError) as error:
+        raise UnauthorizedError("the session token is not valid") from error
 
 
 def _get_caller(session_id: UUID) -> Caller:

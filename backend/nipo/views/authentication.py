@@ -1,11 +1,6 @@
 """Requires a session token on every route that is not listed as public."""
 
-from uuid import UUID
-
 from flask import g, request
-from flask_jwt_extended import get_jwt_identity, verify_jwt_in_request
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
 
 from nipo.database.transactions import end_read_transaction
 from nipo.errors import UnauthorizedError
@@ -23,11 +18,10 @@ def authenticate_request() -> None:
     method = "GET" if request.method == "HEAD" else request.method
     if (method, request.url_rule.rule) in PUBLIC_OPERATIONS:
         return
-    try:
-        verify_jwt_in_request()
-    except (JWTExtendedException, PyJWTError) as error:
-        raise UnauthorizedError("the Authorization header has no valid bearer token") from error
-    g.caller = authenticate_session(UUID(get_jwt_identity()))
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError("the Authorization header has no bearer token")
+    g.caller = authenticate_session(authorization.token)
     if method != "GET":
         # Releases the connection, since the request can wait for its body next.
         end_read_transaction()

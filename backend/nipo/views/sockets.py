@@ -1,12 +1,7 @@
 """Accepts and authenticates Socket.IO connections."""
 
-from uuid import UUID
-
 from flask import Flask, request
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import SocketIO, join_room
-from jwt import PyJWTError
 
 from nipo.errors import UnauthorizedError
 from nipo.services.sessions import authenticate_session
@@ -20,11 +15,11 @@ def register_socket_handlers(app: Flask, socketio: SocketIO) -> None:
 
 def _authenticate_connection(auth: object = None) -> bool:
     token = auth.get("token") if isinstance(auth, dict) else None
-    if not isinstance(token, str) or not token.isascii():
+    if not isinstance(token, str):
         return False
     try:
-        caller = authenticate_session(UUID(decode_token(token)["sub"]))
-    except (JWTExtendedException, PyJWTError, UnauthorizedError):
+        caller = authenticate_session(token)
+    except UnauthorizedError:
         return False
     join_room(str(caller.session.id))
     cancel_authentication_timeout(request.environ)
