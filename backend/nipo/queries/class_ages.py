@@ -1,6 +1,6 @@
 from collections.abc import Collection
 from datetime import date
-from statistics import median
+from statistics import median_high, median_low
 from uuid import UUID
 
 from sqlalchemy import String, cast, func, select
@@ -25,4 +25,5 @@ def fetch_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
 
 
 def _calculate_median_date(iso_dates: list[str]) -> date:
-    return date.fromordinal(int(median(date.fromisoformat(text).toordinal() for text in iso_dates)))
+    low, high = map(date.fromisoformat, (median_low(iso_dates), median_high(iso_dates)))
+    return low + (high - low) // 2

@@ -76,7 +76,7 @@ _SELECT_EXCUSES = (
 
 
 @dataclass
-class _Roster:
+class Roster:
     class_id: UUID
     enrollments: list[Sequence[object]] = field(default_factory=list)
     excuses: list[Sequence[object]] = field(default_factory=list)
@@ -98,7 +98,7 @@ def get_roll_class(caller: Caller, class_id: UUID) -> tuple[ClassGroup, Member]:
 
 def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
     _, member = get_roll_class(caller, class_id)
-    [roster] = _load_rosters(member, [class_id])
+    [roster] = load_rosters(member, [class_id])
     return ClassRosterResponse.model_validate(roster)
 
 
@@ -110,7 +110,7 @@ def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVer
         class_group = get_entity(ClassGroup, query.class_id, school_id=query.school_id)
         get_roll_class(caller, class_group.id)
         class_ids = [class_group.id]
-    items = map(RosterVersionResponse.model_validate, _load_rosters(member, class_ids))
+    items = map(RosterVersionResponse.model_validate, load_rosters(member, class_ids))
     return RosterVersionPage(items=list(items), next_cursor=None)
 
 
@@ -121,14 +121,14 @@ def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
 
 # A teacher's policies hide excuses, and a moved pupil who is still on last week's rolls.
 @bypass_row_policies()
-def _load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[_Roster]:
+def load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[Roster]:
     earliest_date = get_teacher_roll_range(get_today(member.school.timezone)).start_date
     parameters = {
         "class_ids": class_ids,
         "earliest_date": earliest_date,
         "enrolled_since": earliest_date if member.role == Role.TEACHER else date.min,
     }
-    rosters = {class_id: _Roster(class_id) for class_id in class_ids}
+    rosters = {class_id: Roster(class_id) for class_id in class_ids}
     enrollments = execute_core(_SELECT_ENROLLMENTS, parameters).all()
     for class_id, class_enrollments in groupby(enrollments, key=itemgetter(0)):
         rosters[UUID(class_id)].enrollments.extend(class_enrollments)

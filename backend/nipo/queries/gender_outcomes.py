@@ -13,7 +13,7 @@ from nipo.queries.absence_causes import list_cause_totals
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import is_enrolled_on
 from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
-from nipo.queries.pupils import IS_AT_RISK, IS_CHRONICALLY_ABSENT
+from nipo.queries.pupils import IS_AT_RISK, IS_CHRONICALLY_ABSENT, PUPIL_COUNTS_BY_GENDER
 from nipo.queries.report_scope import fetch_report_rows, get_period_dates, get_report_periods
 from nipo.rules.enums import SUPERVISOR_ROLES, ExitReason, Gender, Period
 from nipo.rules.outcomes import is_chronically_absent
@@ -26,10 +26,7 @@ from nipo.schemas.analysis import (
     TermReportQuery,
 )
 
-_COUNT_PUPILS = select(
-    func.count().filter(Pupil.gender == Gender.FEMALE),
-    func.count().filter(Pupil.gender == Gender.MALE),
-).where(Pupil.school_id.in_(SCHOOL_IDS))
+_COUNT_PUPILS = select(*PUPIL_COUNTS_BY_GENDER).where(Pupil.school_id.in_(SCHOOL_IDS))
 _SELECT_ENROLLMENTS = select(Enrollment.id).where(Enrollment.pupil_id == Pupil.id)
 
 _COUNT_AT_RISK = _COUNT_PUPILS.where(IS_AT_RISK)

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, case, exists, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, case, exists, func, select, true
 
 from nipo.database.session import execute_core
 from nipo.errors import InaccessibleIdError
@@ -26,6 +26,10 @@ from nipo.schemas.pupils import PupilFilter, PupilPage, PupilQuery, PupilRespons
 IS_AT_RISK = and_(~Pupil.withdrawn, Pupil.risk != RiskLevel.NONE)
 IS_CHRONICALLY_ABSENT = and_(
     ~Pupil.withdrawn, Pupil.attendance_rate <= CHRONIC_ABSENCE_MAX_RATE_PCT
+)
+PUPIL_COUNTS_BY_GENDER = (
+    func.count().filter(Pupil.gender == Gender.FEMALE),
+    func.count().filter(Pupil.gender == Gender.MALE),
 )
 
 _FILTER_CONDITIONS: dict[PupilFilter, ColumnElement[bool]] = {

@@ -1,21 +1,22 @@
 """Compact rolls, which the app stores for offline use."""
 
-from datetime import date, datetime, timedelta
+from collections.abc import Sequence
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import Date, Row, bindparam, func, or_, select
 
 from nipo.database.scopes import caller_slot, caller_substitution
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.integrations.clock import get_local_now
-from nipo.models import ClassGroup, Roll, TimetableSlot
+from nipo.models import Roll, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.class_rosters import get_class_roster
-from nipo.queries.entities import get_entity
+from nipo.queries.class_rosters import get_roll_class, load_rosters
 from nipo.queries.record_counts import IS_ABSENT_OR_LATE
-from nipo.queries.rolls import group_lesson_records
+from nipo.queries.rolls import SELECT_LESSON_RECORDS, group_lesson_records
 from nipo.rules.enums import AttendanceStatus, Role
 from nipo.rules.rolls import get_teacher_roll_range
+from nipo.schemas.class_rosters import ClassRosterResponse
 from nipo.schemas.roll_summaries import (
     ClassRollPage,
     ClassRollQuery,
@@ -31,6 +32,26 @@ _IS_OWN_SLOT = or_(
     Roll.slot_id.in_(select(caller_slot.c.id)),
     Roll.slot_id.in_(select(caller_substitution.c.slot_id)),
 )
+_SELECT_ABSENT_OR_LATE = SELECT_LESSON_RECORDS.where(IS_ABSENT_OR_LATE)
+_SELECT_ROLLS = (
+    select(Roll.slot_id, Roll.date, Roll.class_id, Roll.revision, TimetableSlot.start)
+    .join(TimetableSlot, TimetableSlot.id == Roll.slot_id)
+    .order_by(Roll.date, TimetableSlot.start)
+)
+
+_DATE = bindparam("date", type_=Date)
+_IS_IN_CLASS = (Roll.school_id == bindparam("school_id")) & (Roll.class_id == bindparam("class_id"))
+_PREVIOUS_DATE = (
+    select(Roll.date)
+    .where(_IS_IN_CLASS, Roll.date < _DATE)
+    .order_by(Roll.date.desc())
+    .limit(1)
+    .correlate(None)
+    .scalar_subquery()
+)
+_SELECT_CLASS_ROLLS = _SELECT_ROLLS.where(
+    _IS_IN_CLASS, Roll.date.between(func.coalesce(_PREVIOUS_DATE, _DATE), _DATE)
+)
 
 
 def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
@@ -43,13 +64,13 @@ def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
         Roll.date.between(get_teacher_roll_range(today).start_date, today),
         or_(Roll.date == today, _IS_OWN_SLOT),
     ]
-    midnight = datetime.combine(today, datetime.min.time(), now.tzinfo)
+    midnight = datetime.combine(today, time.min, now.tzinfo)
     is_incremental = False
     if query.synced_at is not None and midnight <= query.synced_at <= now:
         is_incremental = True
         conditions.append(Roll.changed_at >= query.synced_at - _SYNC_OVERLAP)
     return RecentRollPage(
-        items=_fetch_summaries(*conditions),
+        items=_summarize_rolls(execute_core(_SELECT_ROLLS.where(*conditions)).all()),
         next_cursor=None,
         synced_at=now,
         is_incremental=is_incremental,
@@ -57,34 +78,25 @@ def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
 
 
 def list_class_rolls(caller: Caller, class_id: UUID, query: ClassRollQuery) -> ClassRollPage:
-    class_group = get_entity(ClassGroup, class_id)
-    # Raises unless the caller takes rolls in the class.
-    roster = get_class_roster(caller, class_id)
+    _, member = get_roll_class(caller, class_id)
+    [roster] = load_rosters(member, [class_id])
+    parameters = {"school_id": member.school_id, "class_id": class_id, "date": query.date}
+    rolls = execute_core(_SELECT_CLASS_ROLLS, parameters).all()
+    earlier_roll_count = sum(roll.date < query.date for roll in rolls)
     return ClassRollPage(
-        items=_fetch_class_summaries(class_group, query.date),
+        items=_summarize_rolls(rolls[max(earlier_roll_count - 1, 0) :]),
         next_cursor=None,
-        roster=None if roster.version == query.roster_version else roster,
+        roster=None
+        if roster.version == query.roster_version
+        else ClassRosterResponse.model_validate(roster),
     )
 
 
-def _fetch_class_summaries(class_group: ClassGroup, roll_date: date) -> list[RollSummaryResponse]:
-    is_in_class = (Roll.school_id == class_group.school_id) & (Roll.class_id == class_group.id)
-    previous_date = db.session.scalar(
-        select(func.max(Roll.date)).where(is_in_class, Roll.date < roll_date)
-    )
-    rolls = _fetch_summaries(is_in_class, Roll.date.in_([previous_date or roll_date, roll_date]))
-    earlier_roll_count = sum(roll.date < roll_date for roll in rolls)
-    return rolls[max(earlier_roll_count - 1, 0) :]
-
-
-def _fetch_summaries(*conditions: ColumnElement[bool]) -> list[RollSummaryResponse]:
-    rolls = db.session.execute(
-        select(Roll.slot_id, Roll.date, Roll.class_id, Roll.revision, TimetableSlot.start)
-        .join(TimetableSlot, TimetableSlot.id == Roll.slot_id)
-        .where(*conditions)
-        .order_by(Roll.date, TimetableSlot.start)
-    ).all()
-    records = group_lesson_records([(roll.slot_id, roll.date) for roll in rolls], IS_ABSENT_OR_LATE)
+def _summarize_rolls(
+    rolls: Sequence[Row[UUID, date, UUID, int, time]],
+) -> list[RollSummaryResponse]:
+    lesson_keys = [(roll.slot_id, roll.date) for roll in rolls]
+    records = group_lesson_records(_SELECT_ABSENT_OR_LATE, lesson_keys)
     summaries = []
     for roll in rolls:
         summary = RollSummaryResponse(**roll._asdict(), absent_pupil_ids=[], late_pupil_ids=[])

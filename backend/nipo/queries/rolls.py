@@ -3,41 +3,43 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Row, Select, bindparam, select
 
 from nipo.database.session import execute_core
 from nipo.models import AttendanceRecord, Roll, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
-from nipo.rules.enums import STAFF_ROLES
-from nipo.schemas.rolls import RollPage, RollQuery, RollRecordResponse, RollResponse
+from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
+from nipo.schemas.rolls import RollPage, RollQuery, RollResponse
+
+# Two IN lists use the index on both databases; one IN list of pairs does not on SQLite.
+SELECT_LESSON_RECORDS = select(
+    AttendanceRecord.slot_id,
+    AttendanceRecord.date,
+    AttendanceRecord.pupil_id,
+    AttendanceRecord.status,
+    AttendanceRecord.excused,
+).where(
+    AttendanceRecord.slot_id.in_(bindparam("slot_ids", expanding=True)),
+    AttendanceRecord.date.in_(bindparam("dates", expanding=True)),
+)
 
 LessonKey = tuple[UUID, date]
+_Record = Row[UUID, date, UUID, AttendanceStatus, bool]
 
 
 def group_lesson_records(
-    lesson_keys: Sequence[LessonKey], *conditions: ColumnElement[bool]
-) -> defaultdict[LessonKey, list[RollRecordResponse]]:
-    """Return the records that meet conditions, by slot id and date."""
-    # Two IN lists use the index on both databases; one IN list of pairs does not on SQLite.
-    rows = execute_core(
-        select(
-            AttendanceRecord.slot_id,
-            AttendanceRecord.date,
-            AttendanceRecord.pupil_id,
-            AttendanceRecord.status,
-            AttendanceRecord.excused,
-        ).where(
-            AttendanceRecord.slot_id.in_({slot_id for slot_id, _ in lesson_keys}),
-            AttendanceRecord.date.in_({lesson_date for _, lesson_date in lesson_keys}),
-            *conditions,
-        )
-    )
-    records: defaultdict[LessonKey, list[RollRecordResponse]] = defaultdict(list)
-    for slot_id, lesson_date, pupil_id, status, excused in rows.all():
-        record = RollRecordResponse(pupil_id=pupil_id, status=status, excused=excused)
-        records[slot_id, lesson_date].append(record)
+    statement: Select[UUID, date, UUID, AttendanceStatus, bool], lesson_keys: Sequence[LessonKey]
+) -> defaultdict[LessonKey, list[_Record]]:
+    """Execute statement, which extends SELECT_LESSON_RECORDS, and group its rows by lesson."""
+    parameters = {
+        "slot_ids": list({slot_id for slot_id, _ in lesson_keys}),
+        "dates": list({lesson_date for _, lesson_date in lesson_keys}),
+    }
+    records = defaultdict(list)
+    for record in execute_core(statement, parameters).all():
+        records[record.slot_id, record.date].append(record)
     return records
 
 
@@ -52,8 +54,11 @@ def list_rolls(caller: Caller, query: RollQuery) -> RollPage:
         statement = statement.where(Roll.date == query.date)
 
     rolls, next_cursor = fetch_page(statement, query, [Roll.date, Roll.slot_id], descending=True)
-    records = group_lesson_records([(roll.slot_id, roll.date) for roll in rolls])
+    records = group_lesson_records(
+        SELECT_LESSON_RECORDS, [(roll.slot_id, roll.date) for roll in rolls]
+    )
     items = [
-        RollResponse(**roll._asdict(), records=records[roll.slot_id, roll.date]) for roll in rolls
+        RollResponse.model_validate(roll._asdict() | {"records": records[roll.slot_id, roll.date]})
+        for roll in rolls
     ]
     return RollPage(items=items, next_cursor=next_cursor)

@@ -130,4 +130,6 @@ def _build_roll_upsert(_engine: Engine) -> Insert:
 
 @cache
 def _build_record_upsert(_engine: Engine) -> Insert:
-    return build_upsert(AttendanceRecord, ["status", "client_id", "taken_by", "synced_at"])
+    upsert = build_upsert(AttendanceRecord, ["status", "client_id", "taken_by", "synced_at"])
+    # With RETURNING, SQLAlchemy sends every row in one statement instead of one for each.
+    return upsert.returning(AttendanceRecord.excused)

@@ -10,11 +10,17 @@ COUNT_COLUMN_NAMES = ("term_day_count", "window_unexcused_count", "window_absent
 # Each is a table name and its column names.
 NEW_INDEXES = (
     ("alert", ["pupil_id", "kind", "state", "school_id"]),
+    ("enrollment", ["class_id", "pupil_id", "start_date", "end_date", "school_id"]),
     ("excuse", ["pupil_id", "end_date"]),
+    ("pupil", ["school_id", "withdrawn"]),
     ("timetable_slot", ["school_id", "weekday", "class_id", "valid_until"]),
     ("timetable_slot", ["teacher_member_id", "school_id"]),
 )
-OLD_INDEXES = (("alert", ["pupil_id"]), ("timetable_slot", ["teacher_member_id"]))
+OLD_INDEXES = (
+    ("alert", ["pupil_id"]),
+    ("enrollment", ["class_id"]),
+    ("timetable_slot", ["teacher_member_id"]),
+)
 
 
 def format_index_name(table_name: str, column_names: list[str]) -> str:

@@ -120,3 +120,17 @@ def test_teachers_analysis_counts_a_girl_who_moved_to_another_class(
     response = teacher_client.get("/analysis/gender")
 
     assert list_class_values(response, "girls_count", "girls_rate") == [(1, 100)]
+
+
+@pytest.mark.parametrize("query", ["period=month", f"period=week&date={LAST_WEEK}"])
+def test_girl_who_left_the_class_and_returned_counts_once(
+    admin_client, teacher_client, school, class_group, slot, pupil, query
+):
+    create_roll(slot, TWO_WEEKS_AGO)
+    other_class, _ = create_taught_class(school, "6e B")
+    move_pupil(admin_client, pupil, other_class, LAST_WEEK)
+    move_pupil(admin_client, pupil, class_group, TODAY)
+
+    response = teacher_client.get(f"/analysis/gender?{query}")
+
+    assert list_class_values(response, "girls_count") == [(1,)]
