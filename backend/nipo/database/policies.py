@@ -129,6 +129,7 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.AttendanceRecord: RowPolicy(
         read=[*_PUPIL_READERS, _is_own_lesson], write=[_is_own_lesson, _is_admin]
     ),
+    models.RecordedClass: RowPolicy(read=[_is_admin], write=[_is_admin]),
     models.AttendanceDay: RowPolicy(read=_PUPIL_READERS, write=[_is_admin]),
     models.ClassDay: RowPolicy(read=[_is_supervisor, _is_own_class], write=[_is_admin]),
     models.RollSubmission: RowPolicy(

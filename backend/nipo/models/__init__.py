@@ -2,7 +2,14 @@
 
 from nipo.models.accounts import SignInCode, User, UserSession
 from nipo.models.alerts import IS_UNRESOLVED_ALERT, Alert, AlertNote
-from nipo.models.attendance import AttendanceDay, AttendanceRecord, Excuse, Roll
+from nipo.models.attendance import (
+    IS_ABSENT_OR_LATE,
+    AttendanceDay,
+    AttendanceRecord,
+    Excuse,
+    RecordedClass,
+    Roll,
+)
 from nipo.models.base import Base, SchoolEntity
 from nipo.models.class_days import ClassDay
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
@@ -13,6 +20,7 @@ from nipo.models.submissions import RollChange, RollSubmission
 from nipo.models.timetable import Substitution, TimetableSlot
 
 __all__ = [
+    "IS_ABSENT_OR_LATE",
     "IS_UNRESOLVED_ALERT",
     "Alert",
     "AlertNote",
@@ -31,6 +39,7 @@ __all__ = [
     "Notification",
     "ParentLink",
     "Pupil",
+    "RecordedClass",
     "Roll",
     "RollChange",
     "RollSubmission",

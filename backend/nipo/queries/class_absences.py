@@ -6,16 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from nipo.models import AttendanceRecord, ClassDay, Pupil
+from nipo.models import IS_ABSENT_OR_LATE, AttendanceRecord, ClassDay, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.class_day_sums import SUMS_BY_DATE, sum_class_days
-from nipo.queries.class_records import get_reported_class, join_class_records
-from nipo.queries.record_counts import ABSENT_COUNT, EXCUSED_COUNT, IS_ABSENT_OR_LATE, LATE_COUNT
-from nipo.queries.report_scope import (
-    fetch_report_rows,
-    get_period_dates,
-    get_report_periods,
-)
+from nipo.queries.class_records import fetch_class_records, get_reported_class
+from nipo.queries.record_counts import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT
+from nipo.queries.report_scope import get_period_dates, get_report_periods
 from nipo.rules.gender_counts import sum_gender_counts
 from nipo.schemas.class_absences import (
     ClassAbsenceDayResponse,
@@ -50,9 +46,8 @@ def get_class_absences(
     dates = get_period_dates(periods)
     counts_by_date = sum_class_days(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
     total_counts = sum_gender_counts(counts_by_date.values())
-    records = join_class_records(class_id)
     pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
-    for row in fetch_report_rows(_SELECT_DAILY_PUPIL_COUNTS.select_from(records), dates):
+    for row in fetch_class_records(_SELECT_DAILY_PUPIL_COUNTS, class_group, dates[school.id]):
         pupils_by_date[row.date].append(PupilAbsenceCountsResponse.model_validate(row))
 
     return ClassAbsencesResponse.from_period(
@@ -67,5 +62,5 @@ def get_class_absences(
             )
             for day, counts in sorted(counts_by_date.items(), reverse=True)
         ],
-        pupils=list(fetch_report_rows(_SELECT_PUPIL_COUNTS.select_from(records), dates)),
+        pupils=list(fetch_class_records(_SELECT_PUPIL_COUNTS, class_group, dates[school.id])),
     )

@@ -4,14 +4,14 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Join, Row, Select, and_, select
+from sqlalchemy import Row, Select, select
 
 from nipo.database.session import ColumnTypes
 from nipo.errors import ForbiddenError
-from nipo.models import AttendanceRecord, ClassDay, ClassGroup, Roll, School
+from nipo.models import AttendanceRecord, ClassDay, ClassGroup, School
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
-from nipo.queries.parameters import END_DATE, SCHOOL_IDS, START_DATE
+from nipo.queries.parameters import END_DATE, START_DATE
 from nipo.queries.report_scope import fetch_report_rows, list_reported_class_ids
 from nipo.rules.enums import STAFF_ROLES
 from nipo.rules.periods import DateRange
@@ -28,26 +28,14 @@ def get_reported_class(
     return class_group, school
 
 
-def join_class_records(class_id: UUID) -> Join:
-    # Unless the rolls are materialized, SQLite reads the whole date range again for each one.
-    roll = (
-        select(Roll.slot_id, Roll.date)
-        .where(Roll.school_id.in_(SCHOOL_IDS), Roll.class_id == class_id)
-        .where(Roll.date.between(START_DATE, END_DATE))
-        .cte("class_roll")
-        .prefix_with("MATERIALIZED")
-    )
-    return roll.join(
-        AttendanceRecord,
-        and_(AttendanceRecord.slot_id == roll.c.slot_id, AttendanceRecord.date == roll.c.date),
-    )
-
-
 def fetch_class_records(
     statement: Select[*ColumnTypes], class_group: ClassGroup, dates: DateRange
 ) -> Sequence[Row[*ColumnTypes]]:
     """Execute statement, which selects from AttendanceRecord, over the class's records in dates."""
-    statement = statement.select_from(join_class_records(class_group.id))
+    statement = statement.where(
+        AttendanceRecord.class_id == class_group.id,
+        AttendanceRecord.date.between(START_DATE, END_DATE),
+    )
     return list(fetch_report_rows(statement, {class_group.school_id: dates}))
 
 

@@ -38,6 +38,7 @@ class Lesson:
 
 
 _SCHOOL_ID = bindparam("school_id", type_=Uuid())
+_CLASS_ID = bindparam("class_id", type_=Uuid())
 _SLOT_ID = bindparam("slot_id", type_=Uuid())
 _DATE = bindparam("date", type_=Date())
 
@@ -46,10 +47,10 @@ _SELECT_REVISION = select(Roll.revision).where(
 )
 _SELECT_SAVED_RECORDS = select(
     AttendanceRecord.pupil_id, AttendanceRecord.status, AttendanceRecord.excused
-).where(AttendanceRecord.slot_id == _SLOT_ID, AttendanceRecord.date == _DATE)
+).filter_by(class_id=_CLASS_ID, date=_DATE, slot_id=_SLOT_ID)
 _SELECT_ENROLLED_PUPILS = select(
     Enrollment.pupil_id, is_excused(Enrollment.pupil_id, _DATE, _SLOT_ID)
-).where(Enrollment.class_id == bindparam("class_id"), is_enrolled_on(_DATE))
+).where(Enrollment.class_id == _CLASS_ID, is_enrolled_on(_DATE))
 _SELECT_CLOSURE_NAME = select(SchoolClosure.name).where(
     contains_date(SchoolClosure, _SCHOOL_ID, _DATE)
 )

@@ -10,17 +10,24 @@ from sqlalchemy import and_, bindparam, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import execute_core
-from nipo.models import AttendanceDay, AttendanceRecord, Excuse, Member, Pupil, TimetableSlot
+from nipo.models import (
+    IS_ABSENT_OR_LATE,
+    AttendanceDay,
+    AttendanceRecord,
+    Excuse,
+    Member,
+    Pupil,
+    TimetableSlot,
+)
 from nipo.queries.entities import get_entity
 from nipo.queries.excuses import covers_lesson
 from nipo.queries.pagination import PagedSelect
 from nipo.queries.parameters import END_DATE, START_DATE
-from nipo.rules.enums import AttendanceStatus, ExcuseState
+from nipo.rules.enums import ExcuseState
 from nipo.rules.periods import DateRange
 from nipo.schemas.excuses import ExcuseSummaryResponse
 from nipo.schemas.history import PupilAbsencePage, PupilAbsenceQuery, PupilAbsenceResponse
 
-_IS_NOT_PRESENT = AttendanceRecord.status != AttendanceStatus.PRESENT
 _IS_IN_DATES = AttendanceRecord.date.between(START_DATE, END_DATE)
 _NOTE_PRECEDENCE = (ExcuseState.ACCEPTED, ExcuseState.PENDING, ExcuseState.DECLINED)
 
@@ -43,7 +50,7 @@ _SELECT_ABSENCES = (
             AttendanceDay.date == AttendanceRecord.date,
         ),
     )
-    .where(AttendanceRecord.pupil_id == bindparam("pupil_id"), _IS_NOT_PRESENT, _IS_IN_DATES)
+    .where(AttendanceRecord.pupil_id == bindparam("pupil_id"), IS_ABSENT_OR_LATE, _IS_IN_DATES)
 )
 _PAGED_ABSENCES = PagedSelect(
     _SELECT_ABSENCES,
@@ -64,7 +71,7 @@ _SELECT_COVERING_EXCUSES = (
         covers_lesson(AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id),
     )
     .outerjoin(Member, Member.id == Excuse.author_member_id)
-    .where(Excuse.pupil_id == bindparam("pupil_id"), _IS_NOT_PRESENT, _IS_IN_DATES)
+    .where(Excuse.pupil_id == bindparam("pupil_id"), IS_ABSENT_OR_LATE, _IS_IN_DATES)
     .order_by(Excuse.created_at.desc(), Excuse.id)
 )
 

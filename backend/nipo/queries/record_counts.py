@@ -1,12 +1,20 @@
 """Conditions and aggregates over attendance records."""
 
-from sqlalchemy import func
+from sqlalchemy import and_, func, select
 
-from nipo.models import AttendanceRecord
+from nipo.models import AttendanceRecord, RecordedClass
+from nipo.queries.parameters import END_DATE, PUPIL_IDS, START_DATE
 from nipo.rules.enums import AttendanceStatus
 
+# The classes lead to the records' primary key.
+IS_PUPIL_RECORD_IN_DATES = and_(
+    AttendanceRecord.class_id.in_(
+        select(RecordedClass.class_id).where(RecordedClass.pupil_id.in_(PUPIL_IDS))
+    ),
+    AttendanceRecord.date.between(START_DATE, END_DATE),
+    AttendanceRecord.pupil_id.in_(PUPIL_IDS),
+)
 IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
-IS_ABSENT_OR_LATE = AttendanceRecord.status.in_([AttendanceStatus.ABSENT, AttendanceStatus.LATE])
 _IS_LATE = AttendanceRecord.status == AttendanceStatus.LATE
 
 RECORD_COUNT = func.count().label("record_count")

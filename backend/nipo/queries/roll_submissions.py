@@ -52,9 +52,16 @@ _SELECT_SUBMISSIONS = (
 )
 
 _IS_PENDING = RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL
+_LESSON_CLASS_ID = (
+    select(TimetableSlot.class_id)
+    .where(TimetableSlot.id == RollSubmission.slot_id)
+    .correlate(RollSubmission)
+    .scalar_subquery()
+)
 _SAVED_STATUS = (
     select(AttendanceRecord.status)
     .where(
+        AttendanceRecord.class_id == _LESSON_CLASS_ID,
         AttendanceRecord.pupil_id == RollChange.pupil_id,
         AttendanceRecord.date == RollSubmission.date,
         AttendanceRecord.slot_id == RollSubmission.slot_id,
@@ -65,11 +72,6 @@ _SAVED_STATUS = (
 _PUPIL_CLASS_ID = (
     select(Enrollment.class_id)
     .where(Enrollment.pupil_id == RollChange.pupil_id, is_enrolled_on(RollSubmission.date))
-    .scalar_subquery()
-)
-_LESSON_CLASS_ID = (
-    select(TimetableSlot.class_id)
-    .where(TimetableSlot.id == RollSubmission.slot_id)
     .scalar_subquery()
 )
 _SELECT_CHANGES = (

@@ -9,10 +9,9 @@ from sqlalchemy import Date, Row, bindparam, func, or_, select
 from nipo.database.scopes import caller_slot, caller_substitution
 from nipo.database.session import execute_core
 from nipo.integrations.clock import get_local_now
-from nipo.models import Roll, TimetableSlot
+from nipo.models import IS_ABSENT_OR_LATE, Roll, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.class_rosters import get_roll_class, load_rosters
-from nipo.queries.record_counts import IS_ABSENT_OR_LATE
 from nipo.queries.rolls import SELECT_LESSON_RECORDS, group_lesson_records
 from nipo.rules.enums import AttendanceStatus, Role
 from nipo.rules.rolls import get_teacher_roll_range
@@ -95,8 +94,8 @@ def list_class_rolls(caller: Caller, class_id: UUID, query: ClassRollQuery) -> C
 def _summarize_rolls(
     rolls: Sequence[Row[UUID, date, UUID, int, time]],
 ) -> list[RollSummaryResponse]:
-    lesson_keys = [(roll.slot_id, roll.date) for roll in rolls]
-    records = group_lesson_records(_SELECT_ABSENT_OR_LATE, lesson_keys)
+    class_days = [(roll.class_id, roll.date) for roll in rolls]
+    records = group_lesson_records(_SELECT_ABSENT_OR_LATE, class_days)
     summaries = []
     for roll in rolls:
         summary = RollSummaryResponse(**roll._asdict(), absent_pupil_ids=[], late_pupil_ids=[])

@@ -10,10 +10,11 @@ from nipo.models import AttendanceRecord, Roll, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
 from nipo.queries.pagination import fetch_page
+from nipo.queries.parameters import CLASS_IDS
 from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
 from nipo.schemas.rolls import RollPage, RollQuery, RollResponse
 
-# Two IN lists use the index on both databases; one IN list of pairs does not on SQLite.
+# An IN list for each column uses the index on both databases; one of tuples does not on SQLite.
 SELECT_LESSON_RECORDS = select(
     AttendanceRecord.slot_id,
     AttendanceRecord.date,
@@ -21,7 +22,7 @@ SELECT_LESSON_RECORDS = select(
     AttendanceRecord.status,
     AttendanceRecord.excused,
 ).where(
-    AttendanceRecord.slot_id.in_(bindparam("slot_ids", expanding=True)),
+    AttendanceRecord.class_id.in_(CLASS_IDS),
     AttendanceRecord.date.in_(bindparam("dates", expanding=True)),
 )
 
@@ -30,12 +31,13 @@ _Record = Row[UUID, date, UUID, AttendanceStatus, bool]
 
 
 def group_lesson_records(
-    statement: Select[UUID, date, UUID, AttendanceStatus, bool], lesson_keys: Sequence[LessonKey]
+    statement: Select[UUID, date, UUID, AttendanceStatus, bool],
+    class_days: Sequence[tuple[UUID, date]],
 ) -> defaultdict[LessonKey, list[_Record]]:
     """Execute statement, which extends SELECT_LESSON_RECORDS, and group its rows by lesson."""
     parameters = {
-        "slot_ids": list({slot_id for slot_id, _ in lesson_keys}),
-        "dates": list({lesson_date for _, lesson_date in lesson_keys}),
+        "class_ids": list({class_id for class_id, _ in class_days}),
+        "dates": list({lesson_date for _, lesson_date in class_days}),
     }
     records = defaultdict(list)
     for record in execute_core(statement, parameters).all():
@@ -55,7 +57,7 @@ def list_rolls(caller: Caller, query: RollQuery) -> RollPage:
 
     rolls, next_cursor = fetch_page(statement, query, [Roll.date, Roll.slot_id], descending=True)
     records = group_lesson_records(
-        SELECT_LESSON_RECORDS, [(roll.slot_id, roll.date) for roll in rolls]
+        SELECT_LESSON_RECORDS, [(roll.class_id, roll.date) for roll in rolls]
     )
     items = [
         RollResponse.model_validate(roll._asdict() | {"records": records[roll.slot_id, roll.date]})

@@ -6,15 +6,15 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Engine, Insert, Integer, bindparam, cast, func, select, tuple_, update
+from sqlalchemy import Engine, Insert, Integer, and_, bindparam, cast, func, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db, execute_core
-from nipo.models import AttendanceDay, AttendanceRecord, Pupil, Roll
-from nipo.queries.parameters import END_DATE, PUPIL_IDS, START_DATE
+from nipo.models import AttendanceDay, AttendanceRecord, Pupil, RecordedClass, Roll
 from nipo.queries.record_counts import (
     ABSENT_COUNT,
     IS_ABSENT,
+    IS_PUPIL_RECORD_IN_DATES,
     LATE_COUNT,
     RECORD_COUNT,
     UNEXCUSED_COUNT,
@@ -27,6 +27,11 @@ _DAY_COUNTS = {
     count.name: count for count in (RECORD_COUNT, ABSENT_COUNT, UNEXCUSED_COUNT, LATE_COUNT)
 }
 
+_IS_RECORD_OF_ROLL = and_(
+    AttendanceRecord.class_id == Roll.class_id,
+    AttendanceRecord.date == Roll.date,
+    AttendanceRecord.slot_id == Roll.slot_id,
+)
 _IS_GIRL = Pupil.gender == Gender.FEMALE
 _ROLL_COUNTS = {
     Roll.girls_record_count: func.count().filter(_IS_GIRL),
@@ -37,7 +42,7 @@ _ROLL_COUNTS = {
 _SELECT_ROLL_COUNTS = (
     select(*_ROLL_COUNTS.values())
     .join_from(AttendanceRecord, Pupil, Pupil.id == AttendanceRecord.pupil_id)
-    .where(AttendanceRecord.slot_id == Roll.slot_id, AttendanceRecord.date == Roll.date)
+    .where(_IS_RECORD_OF_ROLL)
 )
 _RECOUNT_ROLLS = (
     update(Roll)
@@ -63,17 +68,14 @@ def adjust_roll_counts(pupil: Pupil, increments: Mapping[Gender, int]) -> set[tu
 
     A recount would read every classmate's records. Return the keys for recount_class_days.
     """
+    class_ids = select(RecordedClass.class_id).where(RecordedClass.pupil_id == pupil.id)
     absent_count = cast(IS_ABSENT, Integer)
     girls_increment = increments.get(Gender.FEMALE, 0)
     boys_increment = increments.get(Gender.MALE, 0)
     statement = (
         update(Roll)
-        .where(
-            AttendanceRecord.pupil_id == pupil.id,
-            Roll.school_id == AttendanceRecord.school_id,
-            Roll.date == AttendanceRecord.date,
-            Roll.slot_id == AttendanceRecord.slot_id,
-        )
+        .where(Roll.school_id == pupil.school_id, Roll.class_id.in_(class_ids))
+        .where(_IS_RECORD_OF_ROLL, AttendanceRecord.pupil_id == pupil.id)
         .values(
             girls_record_count=Roll.girls_record_count + girls_increment,
             girls_absent_count=Roll.girls_absent_count + girls_increment * absent_count,
@@ -94,11 +96,6 @@ def recount_attendance_days(pupil_ids: Collection[UUID], dates: DateRange) -> No
 def _build_day_upsert(_engine: Engine) -> Insert:
     day_key = (AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.school_id)
     day_counts = (
-        select(*day_key, *_DAY_COUNTS.values())
-        .where(
-            AttendanceRecord.pupil_id.in_(PUPIL_IDS),
-            AttendanceRecord.date.between(START_DATE, END_DATE),
-        )
-        .group_by(*day_key)
+        select(*day_key, *_DAY_COUNTS.values()).where(IS_PUPIL_RECORD_IN_DATES).group_by(*day_key)
     )
     return build_upsert(AttendanceDay, _DAY_COUNTS, day_counts)

@@ -9,7 +9,7 @@ from sqlalchemy import Engine, Insert, and_, bindparam, distinct, func, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db, execute_core
-from nipo.models import AttendanceRecord, ClassDay, Roll
+from nipo.models import IS_ABSENT_OR_LATE, AttendanceRecord, ClassDay, Roll
 from nipo.queries.record_counts import IS_ABSENT
 
 
@@ -32,8 +32,10 @@ def _build_class_day_upsert(_engine: Engine) -> Insert:
         Roll.date == bindparam("roll_date"),
     )
     absent_pupil_count = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
-        AttendanceRecord.slot_id.in_(select(Roll.slot_id).where(is_roll_of_day)),
+        AttendanceRecord.class_id == bindparam("roll_class_id"),
         AttendanceRecord.date == bindparam("roll_date"),
+        # The wider condition selects the partial index.
+        IS_ABSENT_OR_LATE,
         IS_ABSENT,
     )
     counts = {

@@ -1,15 +1,17 @@
+from dataclasses import asdict
 from uuid import UUID
 
 from sqlalchemy import exists, select, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db, insert_entity
+from nipo.database.session import db, execute_core, insert_entity
 from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import AttendanceRecord, Enrollment, Excuse, Pupil, School, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.excuses import can_create_excuse, is_excused
+from nipo.queries.record_counts import IS_PUPIL_RECORD_IN_DATES
 from nipo.rules.enums import AttendanceStatus, ExcuseState, Role
 from nipo.rules.excuses import validate_excuse_dates
 from nipo.rules.periods import DateRange
@@ -86,15 +88,10 @@ def _update_excused_flags(pupil_id: UUID, dates: DateRange) -> set[AttendanceSta
     is_covered = is_excused(
         AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id
     )
-    statuses = db.session.scalars(
+    statement = (
         update(AttendanceRecord)
-        .where(
-            AttendanceRecord.pupil_id == pupil_id,
-            AttendanceRecord.date.between(dates.start_date, dates.end_date),
-            AttendanceRecord.excused != is_covered,
-        )
+        .where(IS_PUPIL_RECORD_IN_DATES, AttendanceRecord.excused != is_covered)
         .values(excused=~AttendanceRecord.excused)
         .returning(AttendanceRecord.status)
-        .execution_options(synchronize_session=False)
     )
-    return set(statuses)
+    return set(execute_core(statement, {"pupil_ids": [pupil_id]} | asdict(dates)).scalars())

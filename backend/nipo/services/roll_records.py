@@ -1,19 +1,28 @@
 """Writes a submission's statuses to its roll and updates what is derived from them."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import date
 from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Engine, Insert, insert
+from sqlalchemy import Engine, Insert, Uuid, bindparam, exists, insert, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db, execute_core
 from nipo.integrations.clock import get_now
-from nipo.models import AttendanceRecord, Roll, RollChange, RollSubmission, School
+from nipo.models import (
+    AttendanceRecord,
+    Pupil,
+    RecordedClass,
+    Roll,
+    RollChange,
+    RollSubmission,
+    School,
+)
 from nipo.queries.lessons import Lesson
+from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 from nipo.rules.rolls import PupilStatuses, StatusChange, list_status_changes
@@ -21,6 +30,14 @@ from nipo.services.alert_evaluation import evaluate_attendance_change
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
 
 _INSERT_CHANGES = insert(RollChange)
+_CLASS_ID = bindparam("roll_class_id", type_=Uuid())
+_INSERT_RECORDED_CLASSES = insert(RecordedClass).from_select(
+    ["pupil_id", "class_id", "school_id"],
+    select(Pupil.id, _CLASS_ID, Pupil.school_id).where(
+        Pupil.id.in_(PUPIL_IDS),
+        ~exists().where(RecordedClass.pupil_id == Pupil.id, RecordedClass.class_id == _CLASS_ID),
+    ),
+)
 
 
 class LessonChanges(NamedTuple):
@@ -43,6 +60,7 @@ def write_submission(
     changes = list_status_changes(lesson.saved_statuses, statuses)
     if changes:
         submission.revision = lesson.revision + 1
+        insert_recorded_classes(lesson.slot.class_id, [change.pupil_id for change in changes])
         _write_roll(lesson, submission.revision)
         _write_records(lesson, changes, client_id=submission.client_id, taken_by=taken_by)
         insert_roll_history(lesson, submission, changes)
@@ -74,6 +92,14 @@ def update_derived_data(school: School, lesson_changes: Sequence[LessonChanges])
         corrected_pupil_ids=corrected_pupil_ids,
     )
     return pupil_ids
+
+
+@bypass_row_policies()
+def insert_recorded_classes(class_id: UUID, pupil_ids: Collection[UUID]) -> None:
+    """Insert the missing rows that the pupils' records in the class will reference."""
+    execute_core(
+        _INSERT_RECORDED_CLASSES, {"roll_class_id": class_id, "pupil_ids": list(pupil_ids)}
+    )
 
 
 def insert_roll_history(
@@ -109,6 +135,7 @@ def _write_records(
 ) -> None:
     shared_values = {
         "school_id": lesson.school.id,
+        "class_id": lesson.slot.class_id,
         "date": lesson.date,
         "slot_id": lesson.slot.id,
         "client_id": client_id,

@@ -31,6 +31,7 @@ VISIBLE_ROW_COUNTS = {
     "substitution": (2, 2, 2, 0),
     "roll": (2, 2, 1, 0),
     "attendance_record": (2, 2, 1, 1),
+    "recorded_class": (2, 0, 0, 0),
     "attendance_day": (2, 2, 1, 1),
     "class_day": (2, 2, 1, 0),
     "roll_submission": (2, 0, 1, 0),

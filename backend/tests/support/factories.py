@@ -16,6 +16,7 @@ from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
 from nipo.services.pupil_figures import refresh_pupil_figures
+from nipo.services.roll_records import insert_recorded_classes
 from nipo.services.sessions import create_session_token
 from tests.support.application import application_under_test, open_system_session
 from tests.support.dates import NOW, TERM_END, TERM_START, TODAY
@@ -187,9 +188,11 @@ def create_roll(slot, roll_date, absent=(), late=(), excused=()):
             )
         ).all()
         insert_entity(models.Roll(**lesson_key, class_id=slot.class_id, revision=1))
+        insert_recorded_classes(slot.class_id, pupil_ids)
         session.add_all(
             models.AttendanceRecord(
                 **lesson_key,
+                class_id=slot.class_id,
                 pupil_id=pupil_id,
                 status=statuses.get(pupil_id, AttendanceStatus.PRESENT),
                 excused=any(pupil.id == pupil_id for pupil in excused),

@@ -6,16 +6,15 @@ from fractions import Fraction
 
 from sqlalchemy import select
 
-from nipo.models import AttendanceRecord, Pupil, TimetableSlot
+from nipo.models import AttendanceRecord, Pupil
 from tests.support.application import open_system_session
 
 
 def list_records(school):
-    """Return the school's records, each with its pupil's gender and its slot's class."""
+    """Return the school's records, each with its pupil's gender."""
     statement = (
-        select(*AttendanceRecord.__table__.columns, Pupil.gender, TimetableSlot.class_id)
+        select(*AttendanceRecord.__table__.columns, Pupil.gender)
         .join_from(AttendanceRecord, Pupil, Pupil.id == AttendanceRecord.pupil_id)
-        .join(TimetableSlot, TimetableSlot.id == AttendanceRecord.slot_id)
         .where(AttendanceRecord.school_id == school.id)
     )
     with open_system_session() as session:

@@ -12,6 +12,7 @@ from nipo.models import AttendanceRecord, Pupil, Roll, TimetableSlot
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
+from nipo.services.roll_records import insert_recorded_classes
 from nipo_dev.demo.school_generator import GeneratedSchool
 
 # Returns a pupil's status in one lesson, and whether an excuse covers it.
@@ -34,8 +35,13 @@ def insert_rolls(
     records = []
     absent_pupil_ids = set()
     for slot in slots:
-        lesson_key = {"school_id": school_id, "slot_id": slot.id, "date": day}
-        rolls.append({**lesson_key, "class_id": slot.class_id, "revision": 1})
+        lesson_key = {
+            "school_id": school_id,
+            "class_id": slot.class_id,
+            "slot_id": slot.id,
+            "date": day,
+        }
+        rolls.append({**lesson_key, "revision": 1})
         common_values = {
             **lesson_key,
             "taken_by": slot.teacher_member_id,
@@ -50,6 +56,8 @@ def insert_rolls(
             if status is AttendanceStatus.ABSENT and not excused:
                 absent_pupil_ids.add(pupil.id)
 
+    for class_id in {slot.class_id for slot in slots}:
+        insert_recorded_classes(class_id, [pupil.id for pupil in pupils_by_class_id[class_id]])
     db.session.execute(insert(Roll), rolls)
     db.session.connection().execute(insert(AttendanceRecord), records)
     recount_rolls(school_id, [slot.id for slot in slots], day)
