@@ -12,7 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from nipo.integrations.background_queue import BackgroundQueue
 from nipo.settings import Settings
 
-SEND_NOTIFICATION_TASK = "send_notification"
+SEND_NOTIFICATIONS_TASK = "send_notifications"
 BROKER_TIMEOUT_SECONDS = 5
 WORKER_THREAD_COUNT = 8
 
@@ -49,12 +49,11 @@ def get_celery() -> Celery:
     return celery
 
 
-def publish_send_tasks(celery: Celery, notification_ids: Collection[UUID]) -> None:
-    for notification_id in notification_ids:
-        celery.send_task(SEND_NOTIFICATION_TASK, [notification_id], ignore_result=True)
+def publish_send_task(celery: Celery, *notification_ids: UUID) -> None:
+    celery.send_task(SEND_NOTIFICATIONS_TASK, notification_ids, ignore_result=True)
 
 
-def publish_send_tasks_after_commit(notification_ids: Collection[UUID]) -> None:
+def publish_send_task_after_commit(notification_ids: Collection[UUID]) -> None:
     """Publish from another thread: a broker that is down or hanging does not affect the caller."""
     publisher: BackgroundQueue = current_app.extensions["task_publisher"]
-    publisher.submit_after_commit(partial(publish_send_tasks, get_celery(), notification_ids))
+    publisher.submit_after_commit(partial(publish_send_task, get_celery(), *notification_ids))

@@ -10,7 +10,7 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, execute_core
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import get_notifier
-from nipo.integrations.task_queue import publish_send_tasks_after_commit
+from nipo.integrations.task_queue import publish_send_task_after_commit
 from nipo.models import (
     IS_UNRESOLVED_ALERT,
     Alert,
@@ -109,7 +109,7 @@ def _insert_notifications(school_id: UUID, notification_ids: dict[tuple[UUID, UU
             "not_sent_reason": NotSentReason.NO_NOTIFIER,
         }
     else:
-        publish_send_tasks_after_commit(notification_ids.values())
+        publish_send_task_after_commit(notification_ids.values())
     execute_core(
         _INSERT_NOTIFICATIONS,
         [

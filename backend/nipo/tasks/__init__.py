@@ -6,10 +6,9 @@ from datetime import timedelta
 from celery import Celery
 from flask import Flask
 
-from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
-from nipo.services.notification_delivery import send_notification
+from nipo.integrations.task_queue import SEND_NOTIFICATIONS_TASK
 from nipo.tasks.maintenance import prune_broker, refresh_stale_schools
-from nipo.tasks.notifications import queue_due_notifications
+from nipo.tasks.notifications import queue_due_notifications, send_notifications
 
 PERIODIC_TASKS = {
     queue_due_notifications: timedelta(seconds=10),
@@ -25,7 +24,7 @@ def register_tasks(app: Flask, celery: Celery) -> None:
             with app.app_context():
                 function(*arguments)
 
-    register_task(SEND_NOTIFICATION_TASK, send_notification)
+    register_task(SEND_NOTIFICATIONS_TASK, send_notifications)
     for function in PERIODIC_TASKS:
         register_task(function.__name__, function)
     celery.conf.beat_schedule = {

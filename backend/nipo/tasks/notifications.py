@@ -1,10 +1,19 @@
-"""The periodic sweep of the outbox."""
+"""The tasks that send and sweep the outbox."""
+
+from uuid import UUID
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.transactions import end_read_transaction
 from nipo.integrations.clock import get_now
-from nipo.integrations.task_queue import get_celery, publish_send_tasks
+from nipo.integrations.task_queue import get_celery, publish_send_task
 from nipo.queries.notifications import list_due_notification_ids
+from nipo.services.notification_delivery import send_notification
+
+
+def send_notifications(*notification_ids: UUID) -> None:
+    """Send in order. The sweep queues each row that a slow or failed send leaves waiting."""
+    for notification_id in notification_ids:
+        send_notification(notification_id)
 
 
 def queue_due_notifications() -> None:
@@ -12,4 +21,5 @@ def queue_due_notifications() -> None:
     with bypass_row_policies():
         notification_ids = list_due_notification_ids(get_now())
     end_read_transaction()
-    publish_send_tasks(get_celery(), notification_ids)
+    for notification_id in notification_ids:
+        publish_send_task(get_celery(), notification_id)

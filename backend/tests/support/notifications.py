@@ -1,6 +1,6 @@
 """Builders and readers for the notification outbox."""
 
-from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
+from nipo.integrations.task_queue import SEND_NOTIFICATIONS_TASK
 from nipo.models import Notification
 from nipo.services.notifications import create_notifications
 from tests.support.application import application_under_test, open_system_session
@@ -30,5 +30,4 @@ def run_task(name, *arguments):
 
 
 def send_notifications():
-    for notification in list_rows(Notification):
-        run_task(SEND_NOTIFICATION_TASK, notification.id)
+    run_task(SEND_NOTIFICATIONS_TASK, *(row.id for row in list_rows(Notification)))

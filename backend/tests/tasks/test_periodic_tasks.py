@@ -44,6 +44,15 @@ def test_commit_queues_a_task_with_the_rows_id(broker_queue, notification):
     assert consume_task_arguments(broker_queue) == [[notification.id]]
 
 
+def test_commit_queues_one_task_for_all_of_its_rows(app, broker_queue, pupil, parent, admin):
+    open_alerts(pupil)
+    app.extensions["task_publisher"].join()
+
+    [notification_ids] = consume_task_arguments(broker_queue)
+
+    assert set(notification_ids) == {get_notification(parent).id, get_notification(admin).id}
+
+
 def test_sweep_queues_a_row_whose_task_was_lost(broker_queue, notification):
     broker_queue.clear()
 
