@@ -66,10 +66,11 @@ class Enrollment(SchoolEntity):
         build_school_foreign_key("pupil_id", "pupil", cascade=True),
         build_school_foreign_key("class_id", "class_group", cascade=True),
         Index(None, "exit_reason", "school_id"),
+        Index(None, "pupil_id", "start_date"),
         Index(None, "class_id", "pupil_id", "start_date", "end_date", "school_id"),
     )
 
-    pupil_id: Mapped[UUID] = mapped_column(index=True)
+    pupil_id: Mapped[UUID]
     class_id: Mapped[UUID]
     start_date: Mapped[date | None]
     end_date: Mapped[date | None]

@@ -11,6 +11,7 @@ COUNT_COLUMN_NAMES = ("term_day_count", "window_unexcused_count", "window_absent
 NEW_INDEXES = (
     ("alert", ["pupil_id", "kind", "state", "school_id"]),
     ("enrollment", ["class_id", "pupil_id", "start_date", "end_date", "school_id"]),
+    ("enrollment", ["pupil_id", "start_date"]),
     ("excuse", ["pupil_id", "end_date"]),
     ("pupil", ["school_id", "withdrawn"]),
     ("timetable_slot", ["school_id", "weekday", "class_id", "valid_until"]),
@@ -19,6 +20,7 @@ NEW_INDEXES = (
 OLD_INDEXES = (
     ("alert", ["pupil_id"]),
     ("enrollment", ["class_id"]),
+    ("enrollment", ["pupil_id"]),
     ("timetable_slot", ["teacher_member_id"]),
 )
 
