@@ -7,6 +7,7 @@ from nipo.database.session import db
 from nipo.models import Base
 from nipo.tasks.maintenance import refresh_stale_schools
 from tests.support.application import open_system_session
+from tests.support.random_school import RandomSchool
 
 
 def read_all_rows():
@@ -26,7 +27,8 @@ def test_migrated_schema_matches_the_models(migrated_app):
     assert differences == []
 
 
-def test_upgrade_from_the_first_revision_keeps_every_row_and_figure(app, populated_school):
+def test_upgrade_from_the_first_revision_keeps_every_row_and_figure(app, clock, populated_school):
+    RandomSchool(0, clock).send_requests()
     expected_rows = read_all_rows()
 
     with app.app_context():

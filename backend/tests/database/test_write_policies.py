@@ -7,7 +7,13 @@ from nipo.database.access import is_policy_violation
 from nipo.database.session import build_upsert
 from tests.support.application import open_system_session, open_user_session
 from tests.support.dates import LAST_WEEK
-from tests.support.factories import create_class, create_parent_link, create_pupil
+from tests.support.factories import (
+    create_class,
+    create_parent_link,
+    create_pupil,
+    create_roll,
+    execute_statement,
+)
 
 TABLES = models.Base.metadata.sorted_tables
 SCHOOL_TABLES = [table for table in TABLES if "school_id" in table.columns]
@@ -118,3 +124,11 @@ def test_parent_link_cannot_reference_another_schools_pupil(parent, other_school
 
     with pytest.raises(IntegrityError):
         create_parent_link(parent, other_pupil)
+
+
+def test_record_cannot_reference_another_schools_pupil(slot, pupil, other_school):
+    create_roll(slot, LAST_WEEK)
+    other_pupil = create_pupil(create_class(other_school))
+
+    with pytest.raises(IntegrityError):
+        execute_statement(update(models.AttendanceRecord).values(pupil_id=other_pupil.id))

@@ -5,6 +5,7 @@ from tests.support.alerts import list_alerts, patch_alert
 from tests.support.dates import LAST_WEEK, NEXT_WEEK, TODAY, TWO_WEEKS_AGO
 from tests.support.excuses import post_excuse
 from tests.support.factories import (
+    create_class,
     create_deletion_request,
     create_member,
     create_parent_link,
@@ -12,7 +13,7 @@ from tests.support.factories import (
     create_roll,
     list_rows,
 )
-from tests.support.pupils import get_roll_counts
+from tests.support.pupils import get_roll_counts, move_pupil
 from tests.support.rolls import submit_roll
 from tests.support.table_search import find_tables_containing
 
@@ -52,6 +53,18 @@ def test_delete_pupil_recounts_her_rolls(admin_client, class_group, pupil, slot)
     admin_client.delete(f"/pupils/{pupil.id}")
 
     assert get_roll_counts() == {"F": (1, 0), "M": (0, 0)}
+
+
+def test_delete_pupil_recounts_a_class_that_her_enrollment_no_longer_names(
+    admin_client, school, class_group, slot
+):
+    pupil = create_pupil(class_group, start_date=TODAY)
+    submit_roll(admin_client, slot, [pupil], absent=[pupil])
+    move_pupil(admin_client, pupil, create_class(school, "6e B"))
+
+    admin_client.delete(f"/pupils/{pupil.id}")
+
+    assert get_roll_counts() == {"F": (0, 0), "M": (0, 0)}
 
 
 def test_delete_pupil_keeps_the_parent_of_a_sibling(admin_client, school, class_group, pupil):
