@@ -27,27 +27,25 @@ from nipo.rules.periods import (
 from nipo.rules.pupil_counts import PupilCounts
 from nipo.rules.risk import calculate_risk
 
-_UPDATE_WINDOW_COUNTS = update(Pupil).values(
-    {tuple_(*WINDOW_COUNTS): select_period_counts(WINDOW_COUNTS, "window")}
+_TERM_VALUES = {tuple_(*TERM_COUNTS): select_period_counts(TERM_COUNTS, "term")}
+_WINDOW_VALUES = {tuple_(*WINDOW_COUNTS): select_period_counts(WINDOW_COUNTS, "window")}
+
+_UPDATE_TERM_COUNTS = (
+    update(Pupil)
+    .values(_TERM_VALUES)
+    .returning(*TERM_COUNTS, *WINDOW_COUNTS)
+    .returning(Pupil.id, Pupil.attendance_rate, Pupil.risk, Pupil.has_unresolved_alert)
 )
-_UPDATE_COUNTS = _UPDATE_WINDOW_COUNTS.values(
-    {
-        tuple_(*TERM_COUNTS): select_period_counts(TERM_COUNTS, "term"),
-        Pupil.consecutive_absent_day_count: select_consecutive_absent_day_count(),
-        Pupil.has_unresolved_alert: exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
-    }
-).returning(
-    *TERM_COUNTS,
-    *WINDOW_COUNTS,
-    Pupil.id,
-    Pupil.attendance_rate,
-    Pupil.risk,
-    Pupil.has_unresolved_alert,
+_UPDATE_COUNTS = _UPDATE_TERM_COUNTS.values(_WINDOW_VALUES).values(
+    consecutive_absent_day_count=select_consecutive_absent_day_count(),
+    has_unresolved_alert=exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
 )
 
+_IS_IN_SCHOOL = Pupil.school_id.in_(SCHOOL_IDS)
 _RECOUNT_PUPILS = _UPDATE_COUNTS.where(Pupil.id.in_(PUPIL_IDS))
-_RECOUNT_SCHOOL = _UPDATE_COUNTS.where(Pupil.school_id.in_(SCHOOL_IDS))
-_RECOUNT_SCHOOL_WINDOW = _UPDATE_WINDOW_COUNTS.where(Pupil.school_id.in_(SCHOOL_IDS))
+_RECOUNT_SCHOOL = _UPDATE_COUNTS.where(_IS_IN_SCHOOL)
+_RECOUNT_SCHOOL_TERM = _UPDATE_TERM_COUNTS.where(_IS_IN_SCHOOL)
+_RECOUNT_SCHOOL_WINDOW = update(Pupil).values(_WINDOW_VALUES).where(_IS_IN_SCHOOL)
 _UPDATE_PUPIL = update(Pupil).where(Pupil.id == bindparam("pupil_id"))
 
 
@@ -70,7 +68,7 @@ def refresh_term_figures(school: School) -> None:
     _store_current_term(school)
     changed_ranges = list_unshared_ranges(previous_term, school.term_dates)
     if any(_has_roll(school, dates) for dates in changed_ranges):
-        refresh_school_figures(school)
+        _store_figures(_RECOUNT_SCHOOL_TERM, _build_parameters(school, school_ids=[school.id]))
 
 
 @bypass_row_policies()

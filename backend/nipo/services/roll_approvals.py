@@ -18,11 +18,11 @@ from nipo.rules.enums import Role, SubmissionOutcome
 from nipo.rules.rolls import PupilStatuses, list_status_changes
 from nipo.schemas.roll_submissions import RollSubmissionBatchUpdate, RollSubmissionUpdate
 from nipo.services.authorization import authorize_write, load_for_write
+from nipo.services.derived_data import update_derived_data
 from nipo.services.roll_records import (
     LessonChanges,
     filter_enrolled_statuses,
     insert_roll_history,
-    update_derived_data,
     write_submission,
 )
 

@@ -1,8 +1,6 @@
-"""Writes a submission's statuses to its roll and updates what is derived from them."""
+"""Writes a submission's statuses to its roll and to the roll's history."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import date
 from functools import cache
 from typing import NamedTuple
 from uuid import UUID
@@ -19,15 +17,15 @@ from nipo.models import (
     Roll,
     RollChange,
     RollSubmission,
-    School,
 )
 from nipo.queries.lessons import Lesson
 from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import AttendanceStatus
-from nipo.rules.periods import DateRange
 from nipo.rules.rolls import PupilStatuses, StatusChange, list_status_changes
-from nipo.services.alert_evaluation import evaluate_attendance_change
-from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
+
+# For a new roll. On PostgreSQL, an upsert would also evaluate the read and update policies.
+_INSERT_ROLL = insert(Roll)
+_INSERT_RECORDS = insert(AttendanceRecord)
 
 _INSERT_CHANGES = insert(RollChange)
 _CLASS_ID = bindparam("roll_class_id", type_=Uuid())
@@ -68,33 +66,6 @@ def write_submission(
 
 
 @bypass_row_policies()
-def update_derived_data(school: School, lesson_changes: Sequence[LessonChanges]) -> set[UUID]:
-    """Update the counts, figures and alerts, and return the ids of the changed pupils."""
-    pupil_ids_by_date: defaultdict[date, set[UUID]] = defaultdict(set)
-    newly_absent_pupil_ids, corrected_pupil_ids = set(), set()
-    for lesson, changes in lesson_changes:
-        for pupil_id, previous_status, status in changes:
-            pupil_ids_by_date[lesson.date].add(pupil_id)
-            if status == AttendanceStatus.ABSENT and pupil_id not in lesson.excused_pupil_ids:
-                newly_absent_pupil_ids.add(pupil_id)
-            if previous_status == AttendanceStatus.ABSENT:
-                corrected_pupil_ids.add(pupil_id)
-
-    for day, day_pupil_ids in pupil_ids_by_date.items():
-        slot_ids = [lesson.slot.id for lesson, _ in lesson_changes if lesson.date == day]
-        recount_rolls(school.id, slot_ids, day)
-        recount_attendance_days(day_pupil_ids, DateRange(day, day))
-    pupil_ids: set[UUID] = set().union(*pupil_ids_by_date.values())
-    evaluate_attendance_change(
-        school,
-        pupil_ids,
-        newly_absent_pupil_ids=newly_absent_pupil_ids,
-        corrected_pupil_ids=corrected_pupil_ids,
-    )
-    return pupil_ids
-
-
-@bypass_row_policies()
 def insert_recorded_classes(class_id: UUID, pupil_ids: Collection[UUID]) -> None:
     """Insert the missing rows that the pupils' records in the class will reference."""
     execute_core(
@@ -127,7 +98,7 @@ def _write_roll(lesson: Lesson, revision: int) -> None:
         "revision": revision,
         "changed_at": get_now(),
     }
-    execute_core(_build_roll_upsert(db.engine), values)
+    execute_core(_build_roll_upsert(db.engine) if lesson.revision else _INSERT_ROLL, values)
 
 
 def _write_records(
@@ -147,7 +118,7 @@ def _write_records(
         | {"pupil_id": pupil_id, "status": status, "excused": pupil_id in lesson.excused_pupil_ids}
         for pupil_id, _, status in changes
     ]
-    execute_core(_build_record_upsert(db.engine), records)
+    execute_core(_build_record_upsert(db.engine) if lesson.revision else _INSERT_RECORDS, records)
 
 
 @cache

@@ -30,10 +30,10 @@ from nipo.rules.rolls import (
 )
 from nipo.schemas.rolls import RollUpload, RollUploadResultResponse, UploadOutcome
 from nipo.services.authorization import load_for_write
+from nipo.services.derived_data import update_derived_data
 from nipo.services.roll_records import (
     filter_enrolled_statuses,
     insert_roll_changes,
-    update_derived_data,
     write_submission,
 )
 
