@@ -5,7 +5,9 @@ import os
 import sys
 
 from gunicorn.arbiter import Arbiter
+from gunicorn.workers.base import Worker
 
+from nipo.database.session import fill_connection_pool, is_sqlite
 from nipo.integrations.logs import build_logging_config, configure_logging
 from nipo.settings import MAX_SOCKET_COUNT
 from nipo.startup import abort_startup, load_settings, require_migrated_database
@@ -48,6 +50,10 @@ def post_fork(_server: Arbiter, _worker: object) -> None:
         os.sched_setaffinity(0, {core_ids[os.getpid() % len(core_ids)]})
 
 
-def post_worker_init(_worker: object) -> None:
-    """Exclude the loaded modules from garbage collection, which would scan them in requests."""
+def post_worker_init(worker: Worker) -> None:
+    with worker.wsgi.app_context():
+        if is_sqlite():
+            # A connection installs its row policies, which would delay the first burst of requests.
+            fill_connection_pool(load_settings().database_pool_size)
+    # Excludes the loaded modules from garbage collection, which would scan them in requests.
     gc.freeze()

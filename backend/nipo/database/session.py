@@ -1,6 +1,7 @@
 """The database session and its engine."""
 
 from collections.abc import Iterable, Mapping, Sequence
+from contextlib import ExitStack
 from typing import TypeVar, TypeVarTuple, overload
 
 from filelock import FileLock
@@ -49,6 +50,12 @@ def init_database(app: Flask, settings: Settings) -> None:
             )
         else:
             configure_postgresql_engine(db.engine)
+
+
+def fill_connection_pool(pool_size: int) -> None:
+    with ExitStack() as connections:
+        for _ in range(pool_size):
+            connections.enter_context(db.engine.connect())
 
 
 def is_sqlite() -> bool:
