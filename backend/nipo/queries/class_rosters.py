@@ -104,12 +104,7 @@ def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
 
 def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVersionPage:
     member = caller.require_role(query.school_id, Role.ADMIN, Role.TEACHER)
-    if query.class_id is None:
-        class_ids = _list_roll_class_ids(member)
-    else:
-        class_group = get_entity(ClassGroup, query.class_id, school_id=query.school_id)
-        get_roll_class(caller, class_group.id)
-        class_ids = [class_group.id]
+    class_ids = _list_roll_class_ids(member)
     items = map(RosterVersionResponse.model_validate, load_rosters(member, class_ids))
     return RosterVersionPage(items=list(items), next_cursor=None)
 

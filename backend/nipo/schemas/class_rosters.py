@@ -7,7 +7,6 @@ from nipo.schemas.base import Page, RequestModel, ResponseModel
 
 class RosterVersionQuery(RequestModel):
     school_id: UUID
-    class_id: UUID | None = None
 
 
 class RosterEnrollmentResponse(ResponseModel):
