@@ -25,6 +25,7 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 # The "C" collation makes PostgreSQL order sort keys as SQLite does.
 SortKey = Annotated[str, mapped_column(String().with_variant(String(collation="C"), "postgresql"))]
 PrimaryId = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-2)]
+PERCENTAGE_TYPE = Numeric[Decimal](4, 1)
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -62,6 +63,10 @@ def _list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
 
 
+def build_enum_type(enum_class: type[enum.StrEnum]) -> Enum:
+    return Enum(enum_class, native_enum=False, length=32, values_callable=_list_enum_values)
+
+
 class Base(DeclarativeBase):
     registry = registry(
         metadata=MetaData(
@@ -76,10 +81,8 @@ class Base(DeclarativeBase):
         type_annotation_map={
             UUID: Uuid().with_variant(SqliteUuid(), "sqlite"),
             datetime: UtcDateTime,
-            Decimal: Numeric(4, 1),
-            enum.StrEnum: Enum(
-                enum.StrEnum, native_enum=False, length=32, values_callable=_list_enum_values
-            ),
+            Decimal: PERCENTAGE_TYPE,
+            enum.StrEnum: build_enum_type(enum.StrEnum),
         },
     )
 

@@ -3,9 +3,10 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from nipo.models.base import SchoolEntity, SortKey, build_school_foreign_key
+from nipo.models.figures import build_attendance_rate, build_risk_level
 from nipo.rules.enums import ExitReason, Gender, RiskLevel
 
 
@@ -42,8 +43,6 @@ class Pupil(SchoolEntity):
     withdrawn: Mapped[bool] = mapped_column(default=False)
 
     # Derived from attendance days and alerts, as of School.figures_date.
-    risk: Mapped[RiskLevel] = mapped_column(default=RiskLevel.NONE)
-    attendance_rate: Mapped[Decimal | None]
     has_unresolved_alert: Mapped[bool] = mapped_column(default=False)
     term_day_count: Mapped[int] = mapped_column(default=0)
     term_record_count: Mapped[int] = mapped_column(default=0)
@@ -53,6 +52,15 @@ class Pupil(SchoolEntity):
     window_unexcused_count: Mapped[int] = mapped_column(default=0)
     window_absent_day_count: Mapped[int] = mapped_column(default=0)
     consecutive_absent_day_count: Mapped[int] = mapped_column(default=0)
+
+    attendance_rate: Mapped[Decimal | None] = column_property(
+        build_attendance_rate(term_record_count, term_absent_count)
+    )
+    risk: Mapped[RiskLevel] = column_property(
+        build_risk_level(
+            build_attendance_rate(term_record_count, term_absent_count), has_unresolved_alert
+        )
+    )
 
 
 class Enrollment(SchoolEntity):

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
 from nipo.database.session import db
 from nipo.models import Alert, ClassGroup, Pupil, School
+from nipo.models.figures import build_attendance_permille
 from nipo.queries.alerts import build_alert_pupil
 from nipo.queries.caller import Caller
 from nipo.queries.class_ages import fetch_median_birth_dates
@@ -39,16 +40,13 @@ from nipo.schemas.follow_up_priority import (
 
 _IS_CONSECUTIVELY_ABSENT = Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT
 
-# PupilCounts.window_rate in tenths of a point, in SQL so that the database ranks and pages.
-# Integer division rounds half up. A pupil with no records in the window gets 100%.
-_WINDOW_RATE_TENTHS = func.coalesce(
-    (2000 * (Pupil.window_record_count - Pupil.window_absent_count) + Pupil.window_record_count)
-    // case((Pupil.window_record_count > 0, 2 * Pupil.window_record_count)),
-    1000,
+# A pupil with no records in the window ranks as fully present.
+_WINDOW_PERMILLE = func.coalesce(
+    build_attendance_permille(Pupil.window_record_count, Pupil.window_absent_count), 1000
 )
 _RANKING = (
     case((_IS_CONSECUTIVELY_ABSENT, -Pupil.consecutive_absent_day_count), else_=0),
-    _WINDOW_RATE_TENTHS,
+    _WINDOW_PERMILLE,
     Pupil.id,
 )
 
@@ -94,7 +92,7 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
 
 
 def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> ColumnElement[bool]:
-    has_low_window_rate = school.risk_rate_pct * 10 > _WINDOW_RATE_TENTHS
+    has_low_window_rate = school.risk_rate_pct * 10 > _WINDOW_PERMILLE
     conditions = [
         Pupil.school_id == school.id,
         ~Pupil.withdrawn,

@@ -15,8 +15,8 @@ from nipo.queries.excuses import can_create_excuse
 from nipo.queries.parent_contacts import list_parent_contacts
 from nipo.rules.attendance_days import classify_attendance_day
 from nipo.rules.enums import AlertKind, Role
+from nipo.rules.outcomes import HIGH_RISK_RATE_PCT
 from nipo.rules.periods import DateRange, get_month_range
-from nipo.rules.risk import HIGH_RISK_RATE_PCT
 from nipo.schemas.history import (
     PupilAttendanceSummaryResponse,
     PupilCalendarQuery,

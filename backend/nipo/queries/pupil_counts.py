@@ -11,6 +11,7 @@ from sqlalchemy import (
     FunctionFilter,
     Integer,
     ScalarSelect,
+    Select,
     Uuid,
     bindparam,
     column,
@@ -53,7 +54,7 @@ WINDOW_COUNTS: CountAggregates = {
 }
 
 
-def select_period_counts(counts: CountAggregates, period_name: str) -> ScalarSelect[int]:
+def select_period_counts(counts: CountAggregates, period_name: str) -> Select[*tuple[int, ...]]:
     """Aggregate the days of the enclosing statement's Pupil.
 
     The bounds are the parameters <period_name>_start and <period_name>_end.
@@ -63,7 +64,7 @@ def select_period_counts(counts: CountAggregates, period_name: str) -> ScalarSel
     return (
         select(*(func.coalesce(count, 0) for count in counts.values()))
         .where(AttendanceDay.pupil_id == Pupil.id, AttendanceDay.date.between(start_date, end_date))
-        .scalar_subquery()
+        .correlate(Pupil)
     )
 
 

@@ -56,7 +56,7 @@ _SELECT_PUPILS: Select[*tuple[object, ...]] = (
         Pupil.first_name,
         Pupil.last_name,
         Pupil.gender,
-        Pupil.attendance_rate,
+        Pupil.attendance_rate.label("attendance_rate"),
         Pupil.withdrawn,
         Enrollment.start_date.label("enrollment_start_date"),
         Enrollment.end_date.label("withdrawal_date"),

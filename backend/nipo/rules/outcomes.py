@@ -1,6 +1,9 @@
-"""Chronic absence, and the disclosure limit of follow-up causes."""
+"""High risk, chronic absence, and the disclosure limit of follow-up causes."""
 
 from decimal import Decimal
+
+# A pupil with an unresolved alert and a rate under this is at high risk.
+HIGH_RISK_RATE_PCT = 75
 
 # A pupil who misses 10% or more of their lessons has a rate of at most this.
 CHRONIC_ABSENCE_MAX_RATE_PCT = 90

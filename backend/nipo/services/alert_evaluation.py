@@ -18,7 +18,7 @@ from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
 from nipo.rules.periods import DateRange, get_window_range, select_current_term
 from nipo.rules.pupil_counts import PupilCounts
 from nipo.services.notifications import cancel_notifications, create_notifications
-from nipo.services.pupil_figures import refresh_pupil_figures
+from nipo.services.pupil_figures import refresh_alert_flags, refresh_pupil_counts
 
 _SELECT_UNRESOLVED_COUNTS = (
     select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
@@ -46,7 +46,7 @@ def evaluate_attendance_change(
     newly_absent_pupil_ids gained an unexcused absence. corrected_pupil_ids had an absence
     excused, or changed to present or late. Both are subsets of pupil_ids.
     """
-    counts = refresh_pupil_figures(school, pupil_ids)
+    counts = refresh_pupil_counts(school, pupil_ids)
 
     corrected_alerts = _find_alerts_without_cause(school, counts, corrected_pupil_ids)
     if corrected_alerts:
@@ -60,7 +60,7 @@ def evaluate_attendance_change(
 
     changed_pupil_ids = {alert.pupil_id for alert in (*corrected_alerts, *new_alerts)}
     if changed_pupil_ids:
-        refresh_pupil_figures(school, changed_pupil_ids)
+        refresh_alert_flags(changed_pupil_ids)
         publish_change(school.id, Topic.ALERTS, pupil_ids=changed_pupil_ids)
 
 
@@ -72,7 +72,7 @@ def resolve_pupil_alerts(school: School, pupil_ids: Collection[UUID]) -> None:
     ).all()
     if alerts:
         _cancel_alerts(alerts, ResolutionReason.WITHDRAWN)
-        refresh_pupil_figures(school, pupil_ids)
+        refresh_alert_flags(pupil_ids)
         publish_change(school.id, Topic.ALERTS, pupil_ids=pupil_ids)
 
 

@@ -15,7 +15,7 @@ from nipo.rules.follow_up import select_next_follow_up_date
 from nipo.schemas.alerts import AlertBatchUpdate, AlertUpdate
 from nipo.services.alert_evaluation import mark_alerts_resolved
 from nipo.services.authorization import authorize_write, load_for_write
-from nipo.services.pupil_figures import refresh_pupil_figures
+from nipo.services.pupil_figures import refresh_alert_flags
 
 
 def update_alert(caller: Caller, alert_id: UUID, request: AlertUpdate) -> None:
@@ -40,7 +40,7 @@ def _apply_update(admin: Member, alerts: Sequence[Alert], request: AlertUpdate) 
             _acknowledge_alert(alert)
     elif request.state == AlertState.RESOLVED:
         mark_alerts_resolved(alerts, ResolutionReason.MANUAL, resolved_by=admin.id)
-        refresh_pupil_figures(admin.school, pupil_ids)
+        refresh_alert_flags(pupil_ids)
 
     if request.state:
         publish_change(admin.school_id, Topic.ALERTS, pupil_ids=pupil_ids)

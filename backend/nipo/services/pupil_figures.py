@@ -1,9 +1,9 @@
-"""Derives the rate, risk and counts that are stored on each pupil."""
+"""Derives the counts that are stored on each pupil."""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Update, bindparam, exists, select, tuple_, update
+from sqlalchemy import Integer, Update, bindparam, exists, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, execute_core
@@ -14,6 +14,7 @@ from nipo.queries.parameters import PUPIL_IDS, SCHOOL_IDS
 from nipo.queries.pupil_counts import (
     TERM_COUNTS,
     WINDOW_COUNTS,
+    CountAggregates,
     select_consecutive_absent_day_count,
     select_period_counts,
 )
@@ -25,33 +26,57 @@ from nipo.rules.periods import (
     select_current_term,
 )
 from nipo.rules.pupil_counts import PupilCounts
-from nipo.rules.risk import calculate_risk
-
-_TERM_VALUES = {tuple_(*TERM_COUNTS): select_period_counts(TERM_COUNTS, "term")}
-_WINDOW_VALUES = {tuple_(*WINDOW_COUNTS): select_period_counts(WINDOW_COUNTS, "window")}
-
-_UPDATE_TERM_COUNTS = (
-    update(Pupil)
-    .values(_TERM_VALUES)
-    .returning(*TERM_COUNTS, *WINDOW_COUNTS)
-    .returning(Pupil.id, Pupil.attendance_rate, Pupil.risk, Pupil.has_unresolved_alert)
-)
-_UPDATE_COUNTS = _UPDATE_TERM_COUNTS.values(_WINDOW_VALUES).values(
-    consecutive_absent_day_count=select_consecutive_absent_day_count(),
-    has_unresolved_alert=exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT),
-)
 
 _IS_IN_SCHOOL = Pupil.school_id.in_(SCHOOL_IDS)
-_RECOUNT_PUPILS = _UPDATE_COUNTS.where(Pupil.id.in_(PUPIL_IDS))
-_RECOUNT_SCHOOL = _UPDATE_COUNTS.where(_IS_IN_SCHOOL)
-_RECOUNT_SCHOOL_TERM = _UPDATE_TERM_COUNTS.where(_IS_IN_SCHOOL)
-_RECOUNT_SCHOOL_WINDOW = update(Pupil).values(_WINDOW_VALUES).where(_IS_IN_SCHOOL)
-_UPDATE_PUPIL = update(Pupil).where(Pupil.id == bindparam("pupil_id"))
+_IS_LISTED_PUPIL = Pupil.id.in_(PUPIL_IDS)
 
 
-def refresh_pupil_figures(school: School, pupil_ids: Collection[UUID]) -> dict[UUID, PupilCounts]:
+def _build_count_adjustment(counts: CountAggregates) -> Update:
+    """Return an UPDATE that adds the days of the period `changed`, times the parameter sign."""
+    changed_counts = select_period_counts(counts, "changed")
+    sign = bindparam("sign", type_=Integer)
+    totals = changed_counts.with_only_columns(
+        *(
+            stored_count + sign * changed_count
+            for stored_count, changed_count in zip(
+                counts, changed_counts.selected_columns, strict=True
+            )
+        )
+    )
+    return update(Pupil).values({tuple_(*counts): totals.scalar_subquery()}).where(_IS_IN_SCHOOL)
+
+
+_ADJUST_TERM_COUNTS = _build_count_adjustment(TERM_COUNTS)
+_ADJUST_WINDOW_COUNTS = _build_count_adjustment(WINDOW_COUNTS)
+
+_UPDATE_COUNTS = update(Pupil).values(
+    {
+        tuple_(*TERM_COUNTS): select_period_counts(TERM_COUNTS, "term").scalar_subquery(),
+        tuple_(*WINDOW_COUNTS): select_period_counts(WINDOW_COUNTS, "window").scalar_subquery(),
+        Pupil.consecutive_absent_day_count: select_consecutive_absent_day_count(),
+    }
+)
+_ALERT_FLAG_VALUES = {
+    Pupil.has_unresolved_alert: exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT)
+}
+_RECOUNT_PUPILS = _UPDATE_COUNTS.where(_IS_LISTED_PUPIL).returning(
+    Pupil.id, *TERM_COUNTS, *WINDOW_COUNTS
+)
+_RECOUNT_SCHOOL = _UPDATE_COUNTS.values(_ALERT_FLAG_VALUES).where(_IS_IN_SCHOOL)
+_UPDATE_ALERT_FLAGS = update(Pupil).values(_ALERT_FLAG_VALUES).where(_IS_LISTED_PUPIL)
+
+
+@bypass_row_policies()
+def refresh_pupil_counts(school: School, pupil_ids: Collection[UUID]) -> dict[UUID, PupilCounts]:
     """Return each pupil's counts over the current term and today's alert window."""
-    return _store_figures(_RECOUNT_PUPILS, _build_parameters(school, pupil_ids=list(pupil_ids)))
+    rows = execute_core(_RECOUNT_PUPILS, _build_parameters(school, pupil_ids=list(pupil_ids)))
+    return {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows.all()}
+
+
+@bypass_row_policies()
+def refresh_alert_flags(pupil_ids: Collection[UUID]) -> None:
+    """Follow the opening or the resolution of the pupils' alerts."""
+    execute_core(_UPDATE_ALERT_FLAGS, {"pupil_ids": list(pupil_ids)})
 
 
 @bypass_row_policies()
@@ -59,22 +84,21 @@ def refresh_school_figures(school: School) -> None:
     """Select today's term and derive every pupil's figures. school is attached to the session."""
     school.figures_date = get_today(school.timezone)
     _store_current_term(school)
-    _store_figures(_RECOUNT_SCHOOL, _build_parameters(school, school_ids=[school.id]))
+    execute_core(_RECOUNT_SCHOOL, _build_parameters(school, school_ids=[school.id]))
 
 
 def refresh_term_figures(school: School) -> None:
-    """Follow a change of the school's terms. Dates that have no roll affect no pupil."""
+    """Follow a change of the school's terms."""
     previous_term = school.term_dates
     _store_current_term(school)
-    changed_ranges = list_unshared_ranges(previous_term, school.term_dates)
-    if any(_has_roll(school, dates) for dates in changed_ranges):
-        _store_figures(_RECOUNT_SCHOOL_TERM, _build_parameters(school, school_ids=[school.id]))
+    _adjust_counts(_ADJUST_TERM_COUNTS, school, previous_term, school.term_dates)
 
 
-@bypass_row_policies()
-def refresh_window_figures(school: School) -> None:
-    """Follow a change of alert_window_days, on which no rate or risk depends."""
-    execute_core(_RECOUNT_SCHOOL_WINDOW, _build_parameters(school, school_ids=[school.id]))
+def refresh_window_figures(school: School, previous_day_count: int) -> None:
+    """Follow a change of alert_window_days from previous_day_count."""
+    previous_window = get_window_range(school.figures_date, previous_day_count)
+    window = get_window_range(school.figures_date, school.alert_window_days)
+    _adjust_counts(_ADJUST_WINDOW_COUNTS, school, previous_window, window)
 
 
 def has_stale_figures(school: School) -> bool:
@@ -95,6 +119,22 @@ def _store_current_term(school: School) -> None:
     school.term_start, school.term_end = term.start_date, term.end_date
 
 
+@bypass_row_policies()
+def _adjust_counts(
+    adjustment: Update, school: School, previous_period: DateRange, period: DateRange
+) -> None:
+    """Add the dates that the period has gained, and subtract those that it has lost."""
+    for dates in list_unshared_ranges(previous_period, period):
+        if _has_roll(school, dates):
+            parameters = {
+                "school_ids": [school.id],
+                "changed_start": dates.start_date,
+                "changed_end": dates.end_date,
+                "sign": 1 if dates.start_date in period else -1,
+            }
+            execute_core(adjustment, parameters)
+
+
 def _has_roll(school: School, dates: DateRange) -> bool:
     has_roll = exists().where(
         Roll.school_id == school.id, Roll.date.between(dates.start_date, dates.end_date)
@@ -111,19 +151,3 @@ def _build_parameters(school: School, **id_lists: list[UUID]) -> dict[str, objec
         "window_end": window.end_date,
         **id_lists,
     }
-
-
-@bypass_row_policies()
-def _store_figures(recount: Update, parameters: dict[str, object]) -> dict[UUID, PupilCounts]:
-    """Execute recount, then store each rate and risk that its counts change."""
-    counts_by_pupil_id, changes = {}, []
-    for pupil in execute_core(recount, parameters).all():
-        counts = PupilCounts._make(pupil[: len(PupilCounts._fields)])
-        counts_by_pupil_id[pupil.id] = counts
-        rate = counts.term_rate
-        risk = calculate_risk(rate, has_unresolved_alert=pupil.has_unresolved_alert)
-        if (rate, risk) != (pupil.attendance_rate, pupil.risk):
-            changes.append({"pupil_id": pupil.id, "attendance_rate": rate, "risk": risk})
-    if changes:
-        execute_core(_UPDATE_PUPIL, changes)
-    return counts_by_pupil_id

@@ -69,7 +69,7 @@ def update_school(caller: Caller, school_id: UUID, request: SchoolUpdate) -> Sch
     if has_stale_figures(school):
         refresh_school_figures(school)
     elif school.alert_window_days != previous_window_days:
-        refresh_window_figures(school)
+        refresh_window_figures(school, previous_window_days)
     if request.term_start or request.term_end:
         _update_current_term(caller, school, request)
     publish_change(school_id, Topic.SCHOOL, roles=list(Role))

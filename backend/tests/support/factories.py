@@ -15,7 +15,7 @@ from nipo.rules.invites import INVITE_LIFETIME, generate_invite_code
 from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
-from nipo.services.pupil_figures import refresh_pupil_figures
+from nipo.services.pupil_figures import refresh_alert_flags, refresh_pupil_counts
 from nipo.services.roll_records import insert_recorded_classes
 from nipo.services.sessions import create_session_token
 from tests.support.application import application_under_test, open_system_session
@@ -205,7 +205,7 @@ def create_roll(slot, roll_date, absent=(), late=(), excused=()):
         session.flush()
         recount_rolls(slot.school_id, [slot.id], roll_date)
         recount_attendance_days(pupil_ids, DateRange(roll_date, roll_date))
-        refresh_pupil_figures(session.get_one(models.School, slot.school_id), pupil_ids)
+        refresh_pupil_counts(session.get_one(models.School, slot.school_id), pupil_ids)
 
 
 def create_alert(pupil, **overrides):
@@ -220,9 +220,9 @@ def create_alert(pupil, **overrides):
         "count_unit": "lesson",
         "window_days": 14,
     }
-    with open_system_session() as session:
+    with open_system_session():
         alert = insert_entity(models.Alert(**values | overrides))
-        refresh_pupil_figures(session.get_one(models.School, pupil.school_id), [pupil.id])
+        refresh_alert_flags([pupil.id])
     return alert
 
 

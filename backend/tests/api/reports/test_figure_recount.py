@@ -43,7 +43,7 @@ def test_every_figure_equals_a_recount_from_records(app, clock, seed):
     assert_stored_roll_counts(records)
     assert_stored_class_day_counts(records)
     assert_stored_pupil_day_counts(records)
-    assert_stored_pupil_figures(records)
+    assert_stored_pupil_figures(records, TERM_START, TERM_END, window_days=14)
     assert_dashboard(client, term_records)
     assert_trend(client, term_records)
     assert_outcomes(client, term_records)
@@ -54,6 +54,25 @@ def test_every_figure_equals_a_recount_from_records(app, clock, seed):
         for class_group in history.classes:
             absences = client.get(f"/classes/{class_group.id}/absences?{query}").json
             assert_class_absences(absences, filter_records(period_records, class_id=class_group.id))
+
+
+def test_pupil_figures_equal_a_recount_after_each_change_of_term_and_window(app, clock):
+    history = RandomSchool(0, clock)
+    history.send_requests()
+    records = list_records(history.school)
+    dates = sorted({record.date for record in records})
+
+    for _ in range(20):
+        term_start, term_end = sorted(history.random.choices(dates, k=2))
+        window_days = history.random.randint(1, 60)
+        changes = {
+            "term_start": str(term_start),
+            "term_end": str(term_end),
+            "alert_window_days": window_days,
+        }
+        history.client.patch(f"/schools/{history.school.id}", json=changes)
+
+        assert_stored_pupil_figures(records, term_start, term_end, window_days)
 
 
 def index_items(items, key_name, value_names):
@@ -115,11 +134,11 @@ def is_absent_day(records):
     return 2 * count_records(records, status="absent", excused=False) >= len(records)
 
 
-def assert_stored_pupil_figures(school_records):
+def assert_stored_pupil_figures(school_records, term_start, term_end, window_days):
     for pupil in list_rows(Pupil):
         records = filter_records(school_records, pupil_id=pupil.id)
-        term = filter_by_dates(records, TERM_START, TERM_END)
-        window = filter_by_dates(records, TODAY - timedelta(days=13), TODAY)
+        term = filter_by_dates(records, term_start, term_end)
+        window = filter_by_dates(records, TODAY - timedelta(days=window_days - 1), TODAY)
         absent_days = recount_groups(records, lambda record: record.date, is_absent_day)
         latest_absent_days = list(takewhile(absent_days.get, sorted(absent_days, reverse=True)))
 
@@ -127,6 +146,11 @@ def assert_stored_pupil_figures(school_records):
         assert (pupil.term_record_count, pupil.window_record_count) == (len(term), len(window))
         assert pupil.term_absent_count == count_records(term, status="absent")
         assert pupil.window_absent_count == count_records(window, status="absent")
+        assert pupil.window_unexcused_count == count_records(window, status="absent", excused=False)
+        assert pupil.term_day_count == len({record.date for record in term})
+        assert pupil.window_absent_day_count == len(
+            {record.date for record in window if absent_days[record.date]}
+        )
         assert pupil.consecutive_absent_day_count == len(latest_absent_days)
 
 
