@@ -49,7 +49,7 @@ class Roll(Base):
 
 
 class RecordedClass(Base):
-    """A class in which a pupil has records. A corrected enrollment can stop naming that class."""
+    """A class whose submissions name a pupil. A corrected enrollment can stop naming that class."""
 
     __tablename__ = "recorded_class"
     __table_args__ = (
@@ -64,6 +64,14 @@ class RecordedClass(Base):
     school_id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
+def build_recorded_class_key() -> ForeignKeyConstraint:
+    """Return the key that deletes a row with its pupil, through an index on class_id."""
+    column_names = ["pupil_id", "class_id", "school_id"]
+    return ForeignKeyConstraint(
+        column_names, [f"recorded_class.{name}" for name in column_names], ondelete="CASCADE"
+    )
+
+
 class AttendanceRecord(Base):
     """The primary key order keeps a roll's records on a few adjacent pages.
 
@@ -73,11 +81,7 @@ class AttendanceRecord(Base):
 
     __tablename__ = "attendance_record"
     __table_args__ = (
-        ForeignKeyConstraint(
-            ["pupil_id", "class_id", "school_id"],
-            ["recorded_class.pupil_id", "recorded_class.class_id", "recorded_class.school_id"],
-            ondelete="CASCADE",
-        ),
+        build_recorded_class_key(),
         ForeignKeyConstraint(
             ["school_id", "class_id", "date", "slot_id"],
             ["roll.school_id", "roll.class_id", "roll.date", "roll.slot_id"],

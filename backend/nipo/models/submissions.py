@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from nipo.models.attendance import build_recorded_class_key
 from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
 from nipo.rules.enums import ApprovalReason, AttendanceStatus, SubmissionOutcome
 
@@ -49,12 +50,14 @@ class RollChange(Base):
     __tablename__ = "roll_change"
     __table_args__ = (
         build_school_foreign_key("submission_id", "roll_submission", cascade=True),
-        build_school_foreign_key("pupil_id", "pupil", cascade=True),
+        build_recorded_class_key(),
+        Index("ix_roll_change_class", "class_id", "submission_id", "pupil_id", "school_id"),
         {"sqlite_with_rowid": False},
     )
 
     submission_id: Mapped[UUID] = mapped_column(primary_key=True)
-    pupil_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    pupil_id: Mapped[UUID] = mapped_column(primary_key=True)
+    class_id: Mapped[UUID]
     school_id: Mapped[UUID]
     previous_status: Mapped[AttendanceStatus | None]
     status: Mapped[AttendanceStatus]

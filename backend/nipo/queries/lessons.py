@@ -11,6 +11,7 @@ from nipo.database.session import db, execute_core
 from nipo.models import (
     AttendanceRecord,
     Enrollment,
+    RecordedClass,
     Roll,
     RollSubmission,
     School,
@@ -35,6 +36,8 @@ class Lesson:
     saved_statuses: dict[UUID, AttendanceStatus]
     enrolled_pupil_ids: set[UUID]
     excused_pupil_ids: set[UUID]
+    # Those of the enrolled pupils who have no RecordedClass row for the class.
+    unrecorded_pupil_ids: set[UUID]
 
 
 _SCHOOL_ID = bindparam("school_id", type_=Uuid())
@@ -49,7 +52,11 @@ _SELECT_SAVED_RECORDS = select(
     AttendanceRecord.pupil_id, AttendanceRecord.status, AttendanceRecord.excused
 ).filter_by(class_id=_CLASS_ID, date=_DATE, slot_id=_SLOT_ID)
 _SELECT_ENROLLED_PUPILS = select(
-    Enrollment.pupil_id, is_excused(Enrollment.pupil_id, _DATE, _SLOT_ID)
+    Enrollment.pupil_id,
+    is_excused(Enrollment.pupil_id, _DATE, _SLOT_ID),
+    exists().where(
+        RecordedClass.pupil_id == Enrollment.pupil_id, RecordedClass.class_id == _CLASS_ID
+    ),
 ).where(Enrollment.class_id == _CLASS_ID, is_enrolled_on(_DATE))
 _SELECT_CLOSURE_NAME = select(SchoolClosure.name).where(
     contains_date(SchoolClosure, _SCHOOL_ID, _DATE)
@@ -74,16 +81,18 @@ def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesso
     parameters = _build_parameters(slot, lesson_date)
     revision = get_roll_revision(slot, lesson_date)
     records = execute_core(_SELECT_SAVED_RECORDS, parameters).all() if revision else []
-    enrolled_pupils = dict(execute_core(_SELECT_ENROLLED_PUPILS, parameters).all())
-    excused_flags = enrolled_pupils | {pupil_id: excused for pupil_id, _, excused in records}
+    pupils = execute_core(_SELECT_ENROLLED_PUPILS, parameters).all()
+    excused_flags = {pupil_id: excused for pupil_id, excused, _ in pupils}
+    excused_flags |= {pupil_id: excused for pupil_id, _, excused in records}
     return Lesson(
         school=school,
         slot=slot,
         date=lesson_date,
         revision=revision,
         saved_statuses={pupil_id: status for pupil_id, status, _ in records},
-        enrolled_pupil_ids=set(enrolled_pupils),
+        enrolled_pupil_ids={pupil_id for pupil_id, _, _ in pupils},
         excused_pupil_ids={pupil_id for pupil_id, excused in excused_flags.items() if excused},
+        unrecorded_pupil_ids={pupil_id for pupil_id, _, is_recorded in pupils if not is_recorded},
     )
 
 

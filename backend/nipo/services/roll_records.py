@@ -5,37 +5,44 @@ from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Engine, Insert, Uuid, bindparam, exists, insert, select
+from sqlalchemy import JSON, Engine, Insert, Uuid, bindparam, cast, insert, select, true
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db, execute_core
+from nipo.database.sql_functions import JsonEntries, RandomUuid
 from nipo.integrations.clock import get_now
 from nipo.models import (
     AttendanceRecord,
-    Pupil,
     RecordedClass,
     Roll,
     RollChange,
     RollSubmission,
 )
 from nipo.queries.lessons import Lesson
-from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.rolls import PupilStatuses, StatusChange, list_status_changes
 
+# One JSON parameter, since binding each value of each record takes longer than inserting them.
+_STATUS_ENTRY = JsonEntries(bindparam("statuses", type_=JSON)).table_valued("key", "value")
+_PUPIL_ID = cast(_STATUS_ENTRY.c.key, Uuid)
+_SHARED_COLUMNS = AttendanceRecord.__table__.columns[
+    "school_id", "class_id", "date", "slot_id", "client_id", "taken_by", "synced_at"
+]
+_SELECT_SUBMITTED_RECORDS = select(
+    *(bindparam(column.name, type_=column.type).label(column.name) for column in _SHARED_COLUMNS),
+    RandomUuid().label("id"),
+    _PUPIL_ID.label("pupil_id"),
+    _STATUS_ENTRY.c.value.label("status"),
+    _PUPIL_ID.in_(bindparam("excused_pupil_ids", expanding=True)).label("excused"),
+)
+
 # For a new roll. On PostgreSQL, an upsert would also evaluate the read and update policies.
 _INSERT_ROLL = insert(Roll)
-_INSERT_RECORDS = insert(AttendanceRecord)
+_INSERT_RECORDS = insert(AttendanceRecord).from_select(
+    _SELECT_SUBMITTED_RECORDS.selected_columns.keys(), _SELECT_SUBMITTED_RECORDS
+)
 
 _INSERT_CHANGES = insert(RollChange)
-_CLASS_ID = bindparam("roll_class_id", type_=Uuid())
-_INSERT_RECORDED_CLASSES = insert(RecordedClass).from_select(
-    ["pupil_id", "class_id", "school_id"],
-    select(Pupil.id, _CLASS_ID, Pupil.school_id).where(
-        Pupil.id.in_(PUPIL_IDS),
-        ~exists().where(RecordedClass.pupil_id == Pupil.id, RecordedClass.class_id == _CLASS_ID),
-    ),
-)
 
 
 class LessonChanges(NamedTuple):
@@ -58,19 +65,19 @@ def write_submission(
     changes = list_status_changes(lesson.saved_statuses, statuses)
     if changes:
         submission.revision = lesson.revision + 1
-        insert_recorded_classes(lesson.slot.class_id, [change.pupil_id for change in changes])
         _write_roll(lesson, submission.revision)
         _write_records(lesson, changes, client_id=submission.client_id, taken_by=taken_by)
         insert_roll_history(lesson, submission, changes)
     return LessonChanges(lesson, changes)
 
 
-@bypass_row_policies()
-def insert_recorded_classes(class_id: UUID, pupil_ids: Collection[UUID]) -> None:
-    """Insert the missing rows that the pupils' records in the class will reference."""
-    execute_core(
-        _INSERT_RECORDED_CLASSES, {"roll_class_id": class_id, "pupil_ids": list(pupil_ids)}
-    )
+def insert_recorded_classes(lesson: Lesson, pupil_ids: Collection[UUID]) -> None:
+    """Insert the missing rows that the pupils' records and changes in lesson will reference."""
+    if new_pupil_ids := lesson.unrecorded_pupil_ids.intersection(pupil_ids):
+        key = {"school_id": lesson.school.id, "class_id": lesson.slot.class_id}
+        rows = [key | {"pupil_id": pupil_id} for pupil_id in new_pupil_ids]
+        with bypass_row_policies():
+            execute_core(insert(RecordedClass), rows)
 
 
 def insert_roll_history(
@@ -79,13 +86,19 @@ def insert_roll_history(
     """A new roll's history omits its present pupils, whose rows would duplicate every record."""
     if lesson.revision == 0:
         changes = [change for change in changes if change.status != AttendanceStatus.PRESENT]
-    insert_roll_changes(submission, changes)
+    insert_roll_changes(lesson, submission, changes)
 
 
 @bypass_row_policies()
-def insert_roll_changes(submission: RollSubmission, changes: Sequence[StatusChange]) -> None:
+def insert_roll_changes(
+    lesson: Lesson, submission: RollSubmission, changes: Sequence[StatusChange]
+) -> None:
     if changes:
-        key = {"school_id": submission.school_id, "submission_id": submission.id}
+        key = {
+            "school_id": submission.school_id,
+            "class_id": lesson.slot.class_id,
+            "submission_id": submission.id,
+        }
         execute_core(_INSERT_CHANGES, [key | change._asdict() for change in changes])
 
 
@@ -104,7 +117,7 @@ def _write_roll(lesson: Lesson, revision: int) -> None:
 def _write_records(
     lesson: Lesson, changes: Sequence[StatusChange], *, client_id: UUID, taken_by: UUID
 ) -> None:
-    shared_values = {
+    parameters = {
         "school_id": lesson.school.id,
         "class_id": lesson.slot.class_id,
         "date": lesson.date,
@@ -112,13 +125,11 @@ def _write_records(
         "client_id": client_id,
         "taken_by": taken_by,
         "synced_at": get_now(),
+        "statuses": {change.pupil_id.hex: change.status for change in changes},
+        "excused_pupil_ids": list(lesson.excused_pupil_ids),
     }
-    records = [
-        shared_values
-        | {"pupil_id": pupil_id, "status": status, "excused": pupil_id in lesson.excused_pupil_ids}
-        for pupil_id, _, status in changes
-    ]
-    execute_core(_build_record_upsert(db.engine) if lesson.revision else _INSERT_RECORDS, records)
+    statement = _build_record_upsert(db.engine) if lesson.revision else _INSERT_RECORDS
+    execute_core(statement, parameters)
 
 
 @cache
@@ -128,6 +139,6 @@ def _build_roll_upsert(_engine: Engine) -> Insert:
 
 @cache
 def _build_record_upsert(_engine: Engine) -> Insert:
-    upsert = build_upsert(AttendanceRecord, ["status", "client_id", "taken_by", "synced_at"])
-    # With RETURNING, SQLAlchemy sends every row in one statement instead of one for each.
-    return upsert.returning(AttendanceRecord.excused)
+    # Without a WHERE clause, SQLite parses ON CONFLICT as a join condition.
+    rows = _SELECT_SUBMITTED_RECORDS.where(true())
+    return build_upsert(AttendanceRecord, ["status", "client_id", "taken_by", "synced_at"], rows)

@@ -33,6 +33,7 @@ from nipo.services.authorization import load_for_write
 from nipo.services.derived_data import update_derived_data
 from nipo.services.roll_records import (
     filter_enrolled_statuses,
+    insert_recorded_classes,
     insert_roll_changes,
     write_submission,
 )
@@ -59,6 +60,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     uploaded_statuses = _resolve_statuses(lesson, upload)
     statuses = filter_enrolled_statuses(lesson, uploaded_statuses)
     submission = _build_submission(member, lesson, upload, record_count=len(statuses))
+    insert_recorded_classes(lesson, statuses)
     db.session.add(submission)
 
     if submission.outcome == SubmissionOutcome.APPLIED:
@@ -67,6 +69,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     else:
         changed_pupil_ids = set()
         insert_roll_changes(
+            lesson,
             submission,
             [StatusChange(pupil_id, None, status) for pupil_id, status in statuses.items()],
         )

@@ -45,7 +45,11 @@ def _create_populated_class(school):
     factories.create_substitution(slot, teacher)
     submission = factories.create_submission(slot, "applied")
     insert_school_row(
-        models.RollChange, submission_id=submission.id, pupil_id=pupil.id, status="absent"
+        models.RollChange,
+        submission_id=submission.id,
+        class_id=class_group.id,
+        pupil_id=pupil.id,
+        status="absent",
     )
     factories.create_excuse(pupil, "pending", author_member_id=parent.id)
     alert = factories.create_alert(pupil)

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from nipo import models
 from nipo.database.session import insert_entity
-from nipo.queries.enrollments import is_enrolled_on
+from nipo.queries.lessons import load_lesson
 from nipo.rules.class_names import build_class_sort_key
 from nipo.rules.enums import AlertKind, AttendanceStatus, Gender, Language, Role
 from nipo.rules.invites import INVITE_LIFETIME, generate_invite_code
@@ -182,13 +182,10 @@ def create_roll(slot, roll_date, absent=(), late=(), excused=()):
     statuses |= {pupil.id: AttendanceStatus.LATE for pupil in late}
     lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": roll_date}
     with open_system_session() as session:
-        pupil_ids = session.scalars(
-            select(models.Enrollment.pupil_id).where(
-                models.Enrollment.class_id == slot.class_id, is_enrolled_on(roll_date)
-            )
-        ).all()
+        lesson = load_lesson(session.get_one(models.School, slot.school_id), slot, roll_date)
+        pupil_ids = lesson.enrolled_pupil_ids
         insert_entity(models.Roll(**lesson_key, class_id=slot.class_id, revision=1))
-        insert_recorded_classes(slot.class_id, pupil_ids)
+        insert_recorded_classes(lesson, pupil_ids)
         session.add_all(
             models.AttendanceRecord(
                 **lesson_key,
@@ -205,7 +202,7 @@ def create_roll(slot, roll_date, absent=(), late=(), excused=()):
         session.flush()
         recount_rolls(slot.school_id, [slot.id], roll_date)
         recount_attendance_days(pupil_ids, DateRange(roll_date, roll_date))
-        refresh_pupil_counts(session.get_one(models.School, slot.school_id), pupil_ids)
+        refresh_pupil_counts(lesson.school, pupil_ids)
 
 
 def create_alert(pupil, **overrides):

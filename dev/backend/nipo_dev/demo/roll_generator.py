@@ -12,7 +12,6 @@ from nipo.models import AttendanceRecord, Pupil, Roll, TimetableSlot
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
-from nipo.services.roll_records import insert_recorded_classes
 from nipo_dev.demo.school_generator import GeneratedSchool
 
 # Returns a pupil's status in one lesson, and whether an excuse covers it.
@@ -56,8 +55,6 @@ def insert_rolls(
             if status is AttendanceStatus.ABSENT and not excused:
                 absent_pupil_ids.add(pupil.id)
 
-    for class_id in {slot.class_id for slot in slots}:
-        insert_recorded_classes(class_id, [pupil.id for pupil in pupils_by_class_id[class_id]])
     db.session.execute(insert(Roll), rolls)
     db.session.connection().execute(insert(AttendanceRecord), records)
     recount_rolls(school_id, [slot.id for slot in slots], day)

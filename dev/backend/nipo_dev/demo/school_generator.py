@@ -8,7 +8,16 @@ from random import Random
 from uuid import uuid4
 
 from nipo.database.session import db, insert_entity
-from nipo.models import ClassGroup, Enrollment, Member, Pupil, School, Term, TimetableSlot
+from nipo.models import (
+    ClassGroup,
+    Enrollment,
+    Member,
+    Pupil,
+    RecordedClass,
+    School,
+    Term,
+    TimetableSlot,
+)
 from nipo.rules.class_names import build_class_sort_key
 from nipo.rules.enums import Gender, Language, Role
 from nipo.rules.names import build_sort_key
@@ -156,4 +165,5 @@ def _insert_pupils(
     db.session.add_all(pupils)
     db.session.flush()
     db.session.add_all(Enrollment(**class_key, pupil_id=pupil.id) for pupil in pupils)
+    db.session.add_all(RecordedClass(**class_key, pupil_id=pupil.id) for pupil in pupils)
     return pupils
