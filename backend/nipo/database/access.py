@@ -29,19 +29,20 @@ def bypass_row_policies() -> Iterator[None]:
         yield
         return
 
-    db.session.flush()
-    caller_entities = set(db.session)
+    session = db.session()
+    session.flush()
+    caller_entities = set(session)
     identity.bypasses_policies = True
     try:
         yield
-        db.session.flush()
+        session.flush()
     except BaseException:
-        db.session.rollback()
+        session.rollback()
         raise
     finally:
         identity.bypasses_policies = False
-    for entity in set(db.session) - caller_entities:
-        db.session.expunge(entity)
+    for entity in set(session) - caller_entities:
+        session.expunge(entity)
 
 
 def is_policy_violation(error: DBAPIError) -> bool:

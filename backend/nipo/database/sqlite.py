@@ -35,7 +35,7 @@ _PRAGMAS = (
 _IDENTITY_KEY = "database_identity"
 _BYPASS_CONDITION = "(SELECT bypasses_policies())"
 _CHECKED_ROW_NAMES = {"INSERT": ["NEW"], "UPDATE": ["OLD", "NEW"], "DELETE": ["OLD"]}
-_WRITE_PREFIX = re.compile(r"\A(INSERT INTO|UPDATE|DELETE FROM) ")
+_WRITE_PREFIX = re.compile("(INSERT INTO|UPDATE|DELETE FROM) ")
 
 
 def configure_sqlite_engine(engine: Engine) -> None:
@@ -71,7 +71,9 @@ def _begin_transaction(connection: Connection) -> None:
 
 
 def _qualify_write_target(statement: str, parameters: object, **_: object) -> tuple[str, object]:
-    return _WRITE_PREFIX.sub(r"\1 main.", statement), parameters
+    if prefix := _WRITE_PREFIX.match(statement):
+        statement = f"{prefix[0]}main.{statement[prefix.end() :]}"
+    return statement, parameters
 
 
 def _compile_policies(dialect: Dialect) -> Iterator[str]:

@@ -10,7 +10,7 @@ from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, ClassGroup, Member, Pupil
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.follow_up_statuses import build_next_follow_up, has_due_follow_up
 from nipo.queries.pagination import fetch_page
 from nipo.queries.role_scopes import IS_PUPIL_IN_STAFF_SCOPE, OWN_CHILD_IDS
@@ -79,7 +79,7 @@ def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
         _STATE_CONDITIONS[query.state],
     ]
     if query.pupil_id:
-        get_entity(Pupil, query.pupil_id, school_id=query.school_id)
+        require_entity(Pupil, query.pupil_id, school_id=query.school_id)
         conditions.append(Alert.pupil_id == query.pupil_id)
     if query.children_only:
         conditions.append(Alert.pupil_id.in_(OWN_CHILD_IDS))
@@ -96,7 +96,7 @@ def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
 def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
     conditions = []
     if query.class_id:
-        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        require_entity(ClassGroup, query.class_id, school_id=query.school_id)
         conditions.append(Pupil.class_id == query.class_id)
     if query.gender:
         conditions.append(Pupil.gender == query.gender)

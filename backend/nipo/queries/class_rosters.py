@@ -18,7 +18,7 @@ from nipo.errors import ForbiddenError
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.parameters import CLASS_IDS
 from nipo.queries.role_scopes import OWN_CLASS_IDS
 from nipo.rules.enums import ExcuseState, Role
@@ -87,17 +87,16 @@ class Roster:
         return blake2b(content, digest_size=8).hexdigest()
 
 
-def get_roll_class(caller: Caller, class_id: UUID) -> tuple[ClassGroup, Member]:
-    """Return the class and the caller's member, who is an admin or one of its teachers."""
-    class_group = get_entity(ClassGroup, class_id)
-    member = caller.require_role(class_group.school_id, Role.ADMIN, Role.TEACHER)
+def require_roll_member(caller: Caller, class_id: UUID) -> Member:
+    """Return the caller's member who is an admin of the class's school, or one of its teachers."""
+    member = caller.require_role(require_entity(ClassGroup, class_id), Role.ADMIN, Role.TEACHER)
     if member.role == Role.TEACHER and class_id not in _list_roll_class_ids(member):
         raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
-    return class_group, member
+    return member
 
 
 def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
-    _, member = get_roll_class(caller, class_id)
+    member = require_roll_member(caller, class_id)
     [roster] = load_rosters(member, [class_id])
     return ClassRosterResponse.model_validate(roster)
 

@@ -7,7 +7,7 @@ from nipo.database.session import db
 from nipo.models import ClassDay, ClassGroup, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.class_day_sums import SUMS_BY_CLASS, sum_class_days
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.pagination import fetch_page
 from nipo.queries.pupils import IS_AT_RISK
 from nipo.queries.role_scopes import OWN_CLASS_IDS
@@ -51,7 +51,7 @@ def list_class_summaries(caller: Caller, query: ClassGroupQuery) -> ClassSummary
 
 
 def get_class_summary(caller: Caller, class_id: UUID) -> ClassSummaryResponse:
-    get_entity(ClassGroup, class_id)
+    require_entity(ClassGroup, class_id)
     row = db.session.execute(_SELECT_CLASSES.where(ClassGroup.id == class_id)).one()
     [summary] = _summarize_classes(caller, [ClassGroupResponse.model_validate(row)])
     return summary

@@ -5,9 +5,9 @@ from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, SQLColumnExpression, bindparam, select
+from sqlalchemy import Executable, Select, SQLColumnExpression, bindparam, select
 
-from nipo.database.session import db
+from nipo.database.session import db, execute_core
 from nipo.errors import InaccessibleIdError
 from nipo.models import SchoolEntity
 
@@ -28,6 +28,21 @@ def get_entity(
 @cache
 def _select_by_id(model: type[SchoolEntity]) -> Executable:
     return select(model).where(model.id == bindparam("id"))
+
+
+def require_entity(
+    model: type[SchoolEntity], entity_id: UUID, *, school_id: UUID | None = None
+) -> UUID:
+    """Raise as get_entity does, without loading the entity. Return the id of its school."""
+    entity_school_id = execute_core(_select_school_id(model), {"id": entity_id}).scalar()
+    if entity_school_id is None or school_id not in (None, entity_school_id):
+        raise InaccessibleIdError(model.__tablename__, entity_id)
+    return entity_school_id
+
+
+@cache
+def _select_school_id(model: type[SchoolEntity]) -> Select[UUID]:
+    return select(model.school_id).where(model.id == bindparam("id"))
 
 
 def get_entities(

@@ -4,7 +4,7 @@ from sqlalchemy import Subquery, func, select
 
 from nipo.models import ClassGroup, Member, School, Substitution
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.expected_rolls import select_missing_lessons
 from nipo.queries.pagination import fetch_page
 from nipo.rules.enums import SUPERVISOR_ROLES
@@ -25,7 +25,7 @@ def list_missing_rolls(caller: Caller, query: MissingRollQuery) -> MissingRollPa
         ClassGroup, ClassGroup.id == missing_roll.c.class_id
     )
     if query.teacher_member_id:
-        get_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        require_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(missing_roll.c.teacher_member_id == query.teacher_member_id)
 
     order_by = [missing_roll.c.date, missing_roll.c.start, missing_roll.c.slot_id]

@@ -19,7 +19,7 @@ from nipo.models import (
     Pupil,
     TimetableSlot,
 )
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.excuses import covers_lesson
 from nipo.queries.pagination import PagedSelect
 from nipo.queries.parameters import END_DATE, START_DATE
@@ -77,9 +77,9 @@ _SELECT_COVERING_EXCUSES = (
 
 
 def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsencePage:
-    pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
+    require_entity(Pupil, pupil_id, school_id=query.school_id)
     parameters = {
-        "pupil_id": pupil.id,
+        "pupil_id": pupil_id,
         "start_date": query.date or date.min,
         "end_date": query.date or date.max,
     }
@@ -90,7 +90,7 @@ def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsenc
     if not rows:
         return PupilAbsencePage(items=[], next_cursor=None)
 
-    excuses_by_lesson = _fetch_excuses_by_lesson(pupil.id, DateRange(rows[-1].date, rows[0].date))
+    excuses_by_lesson = _fetch_excuses_by_lesson(pupil_id, DateRange(rows[-1].date, rows[0].date))
     items = []
     for row in rows:
         excuses = excuses_by_lesson[row.date, row.slot_id]

@@ -13,7 +13,7 @@ from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, School
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import IS_LATEST_ENROLLMENT
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.pagination import PagedSelect
 from nipo.queries.parameters import SCHOOL_IDS
 from nipo.queries.role_scopes import IS_PUPIL_IN_ADMIN_OR_PARENT_SCOPE, IS_PUPIL_IN_STAFF_SCOPE
@@ -85,7 +85,7 @@ def list_pupils(caller: Caller, query: PupilQuery) -> PupilPage:
         f"word_{index}": word for index, word in enumerate(search_words)
     }
     if query.class_id:
-        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        require_entity(ClassGroup, query.class_id, school_id=query.school_id)
         parameters["class_id"] = query.class_id
     else:
         schools = caller.require_schools(query.school_id, *Role)

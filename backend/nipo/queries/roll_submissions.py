@@ -17,7 +17,7 @@ from nipo.models import (
 )
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import is_enrolled_on
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.pagination import fetch_page
 from nipo.rules.enums import AttendanceStatus, Role, SubmissionOutcome
 from nipo.schemas.roll_submissions import (
@@ -104,7 +104,7 @@ def list_submissions(caller: Caller, query: RollSubmissionQuery) -> RollSubmissi
         )
     )
     if query.slot_id:
-        get_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
+        require_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
     filters = query.model_dump(
         include={"outcome", "slot_id", "date", "client_id"}, exclude_none=True
     )

@@ -11,7 +11,7 @@ from nipo.database.session import execute_core
 from nipo.integrations.clock import get_local_now
 from nipo.models import IS_ABSENT_OR_LATE, Roll, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.class_rosters import get_roll_class, load_rosters
+from nipo.queries.class_rosters import load_rosters, require_roll_member
 from nipo.queries.rolls import SELECT_LESSON_RECORDS, group_lesson_records
 from nipo.rules.enums import AttendanceStatus, Role
 from nipo.rules.rolls import get_teacher_roll_range
@@ -77,7 +77,7 @@ def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
 
 
 def list_class_rolls(caller: Caller, class_id: UUID, query: ClassRollQuery) -> ClassRollPage:
-    _, member = get_roll_class(caller, class_id)
+    member = require_roll_member(caller, class_id)
     [roster] = load_rosters(member, [class_id])
     parameters = {"school_id": member.school_id, "class_id": class_id, "date": query.date}
     rolls = execute_core(_SELECT_CLASS_ROLLS, parameters).all()

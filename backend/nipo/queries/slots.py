@@ -8,7 +8,7 @@ from nipo.database.sql_functions import SubtractDays
 from nipo.errors import InaccessibleIdError
 from nipo.models import ClassGroup, Member, School, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.pagination import fetch_page
 from nipo.rules.enums import Role
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
@@ -47,10 +47,10 @@ def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
         caller.build_school_filter(TimetableSlot.school_id, query.school_id, *Role), is_listed
     )
     if query.class_id:
-        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        require_entity(ClassGroup, query.class_id, school_id=query.school_id)
         statement = statement.where(TimetableSlot.class_id == query.class_id)
     if query.teacher_member_id:
-        get_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        require_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(TimetableSlot.teacher_member_id == query.teacher_member_id)
 
     order_by = [TimetableSlot.weekday, TimetableSlot.start, TimetableSlot.id]

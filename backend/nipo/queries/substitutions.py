@@ -6,7 +6,7 @@ from sqlalchemy import Row, select
 from nipo.database.session import db
 from nipo.models import Member, Substitution, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.queries.pagination import fetch_page
 from nipo.queries.slots import SELECT_SLOTS, is_recent_or_future
 from nipo.rules.enums import STAFF_ROLES
@@ -28,13 +28,13 @@ def list_substitutions(caller: Caller, query: SubstitutionQuery) -> Substitution
         caller.build_school_filter(Substitution.school_id, query.school_id, *STAFF_ROLES)
     )
     if query.slot_id:
-        get_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
+        require_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
         statement = statement.where(Substitution.slot_id == query.slot_id)
     if query.teacher_member_id:
-        get_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        require_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(Substitution.teacher_member_id == query.teacher_member_id)
     if member_id := query.involved_member_id:
-        get_entity(Member, member_id, school_id=query.school_id)
+        require_entity(Member, member_id, school_id=query.school_id)
         own_slot_ids = select(TimetableSlot.id).filter_by(teacher_member_id=member_id)
         statement = statement.where(
             (Substitution.teacher_member_id == member_id) | Substitution.slot_id.in_(own_slot_ids)

@@ -7,7 +7,7 @@ from nipo.database.session import db
 from nipo.errors import InvalidInputError
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, ParentLink, Pupil
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import require_entity
 from nipo.rules.enums import Role
 
 
@@ -23,7 +23,7 @@ def replace_parent_links(member: Member, pupil_ids: Collection[UUID]) -> None:
 
     previous_ids = list_linked_pupil_ids(member)
     for pupil_id in set(pupil_ids) - previous_ids:
-        get_entity(Pupil, pupil_id, school_id=member.school_id)
+        require_entity(Pupil, pupil_id, school_id=member.school_id)
         db.session.add(
             ParentLink(school_id=member.school_id, parent_member_id=member.id, pupil_id=pupil_id)
         )
