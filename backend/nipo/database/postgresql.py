@@ -25,9 +25,14 @@ CONNECTION_DEFAULTS = {
     "connect_timeout": "5",
     # Milliseconds until a statement sent to an unreachable host fails.
     "tcp_user_timeout": "5000",
-    # The policies inflate cost estimates, so JIT would compile queries that run in milliseconds.
-    # The keepalives release the locks of a client machine that has lost power.
-    "options": "-c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5",
+    "options": (
+        # The policies inflate cost estimates, so JIT would compile queries that take milliseconds.
+        "-c jit=off "
+        # The default suits a spinning disk, and makes a class's queries scan whole tables.
+        "-c random_page_cost=1.1 "
+        # These release the locks of a client machine that has lost power.
+        "-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5"
+    ),
 }
 
 _APPLIED_IDENTITY_KEY = "applied_identity"

@@ -1,7 +1,15 @@
 import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKeyConstraint, Index, String, UniqueConstraint, column, literal_column
+from sqlalchemy import (
+    ForeignKeyConstraint,
+    Index,
+    PrimaryKeyConstraint,
+    String,
+    UniqueConstraint,
+    column,
+    literal_column,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
@@ -113,12 +121,18 @@ class AttendanceDay(Base):
 
     __tablename__ = "attendance_day"
     __table_args__ = (
+        # PostgreSQL stores a pupil's days on as many pages, so their sums read the index instead.
+        PrimaryKeyConstraint(
+            "pupil_id",
+            "date",
+            postgresql_include=["record_count", "absent_count", "unexcused_count"],
+        ),
         build_school_foreign_key("pupil_id", "pupil", cascade=True),
         {"sqlite_with_rowid": False},
     )
 
-    pupil_id: Mapped[UUID] = mapped_column(primary_key=True)
-    date: Mapped[datetime.date] = mapped_column(primary_key=True)
+    pupil_id: Mapped[UUID]
+    date: Mapped[datetime.date]
     school_id: Mapped[UUID]
     record_count: Mapped[int]
     absent_count: Mapped[int]
