@@ -2,22 +2,25 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, or_, select
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from nipo.database.session import db
 from nipo.models import Enrollment, Pupil
 
-_candidate = aliased(Enrollment)
+_later_enrollment = aliased(Enrollment)
 
-# Joins Pupil to one Enrollment. A pupil's enrollments have distinct start dates.
-IS_LATEST_ENROLLMENT = Enrollment.id == (
-    select(_candidate.id)
-    .where(_candidate.pupil_id == Pupil.id)
-    .order_by(_candidate.start_date.desc().nulls_last())
-    .limit(1)
-    .correlate(Pupil)
-    .scalar_subquery()
+# Joins Pupil to one Enrollment. A pupil's enrollments have distinct start dates, and only the
+# latest can be open.
+IS_LATEST_ENROLLMENT = and_(
+    Enrollment.pupil_id == Pupil.id,
+    or_(
+        Enrollment.end_date.is_(None),
+        ~exists().where(
+            _later_enrollment.pupil_id == Enrollment.pupil_id,
+            _later_enrollment.start_date > func.coalesce(Enrollment.start_date, date.min),
+        ),
+    ),
 )
 
 

@@ -5,7 +5,7 @@ from datetime import date
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import Alert, ClassGroup, Pupil, School
 from nipo.models.figures import build_attendance_permille
 from nipo.queries.alerts import build_alert_pupil
@@ -54,21 +54,27 @@ _RANKING = (
 def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> FollowUpPriorityPage:
     roles = (Role.ADMIN,) if query.follow_up else STAFF_ROLES
     schools = {school.id: school for school in caller.require_schools(query.school_id, *roles)}
-    conditions = [
-        or_(*(_build_school_condition(school, query) for school in schools.values())),
-        IS_PUPIL_IN_STAFF_SCOPE,
-    ]
+    ranked_pupil = (
+        select(Pupil.id, func.count().over().label("total_count"))
+        .where(or_(*(_build_school_condition(school, query) for school in schools.values())))
+        .where(IS_PUPIL_IN_STAFF_SCOPE)
+        .subquery()
+    )
     rows, next_cursor = fetch_page(
-        select(Pupil, ClassGroup.name)
-        .join(ClassGroup, ClassGroup.id == Pupil.class_id)
-        .where(*conditions),
+        select(Pupil, ClassGroup.name, ranked_pupil.c.total_count)
+        .join(ranked_pupil, ranked_pupil.c.id == Pupil.id)
+        .join(ClassGroup, ClassGroup.id == Pupil.class_id),
         query,
         _RANKING,
     )
+    if not rows:
+        # Pupils can still precede the cursor.
+        total_count = execute_core(select(func.count(ranked_pupil.c.id))).scalar_one()
+        return FollowUpPriorityPage(items=[], next_cursor=None, total_count=total_count)
 
     # Birth dates and notes are for admins only.
     admin_school_ids = caller.list_school_ids(Role.ADMIN)
-    admin_pupils = [pupil for pupil, _ in rows if pupil.school_id in admin_school_ids]
+    admin_pupils = [pupil for pupil, _, _ in rows if pupil.school_id in admin_school_ids]
     median_birth_dates = fetch_median_birth_dates({pupil.class_id for pupil in admin_pupils})
     statuses = fetch_follow_up_statuses(
         {pupil.id: schools[pupil.school_id] for pupil in admin_pupils}
@@ -85,10 +91,11 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
             ),
             follow_up=statuses.get(pupil.id),
         )
-        for pupil, class_name in rows
+        for pupil, class_name, _ in rows
     ]
-    total_count = db.session.execute(select(func.count(Pupil.id)).where(*conditions)).scalar_one()
-    return FollowUpPriorityPage(items=items, next_cursor=next_cursor, total_count=total_count)
+    return FollowUpPriorityPage(
+        items=items, next_cursor=next_cursor, total_count=rows[0].total_count
+    )
 
 
 def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> ColumnElement[bool]:

@@ -1,11 +1,12 @@
 """When a pupil was last followed up, and when the next follow-up is planned."""
 
-from collections.abc import Collection
+from collections import defaultdict
+from collections.abc import Collection, Sequence
 from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, false, func, or_, select
+from sqlalchemy import ColumnElement, Row, and_, false, func, or_, select
 
 from nipo.database.session import execute_core
 from nipo.integrations.clock import get_today
@@ -39,19 +40,27 @@ _SELECT_ALERTS = (
 def fetch_follow_up_statuses(
     schools_by_pupil_id: dict[UUID, School],
 ) -> dict[UUID, FollowUpStatusResponse]:
-    statuses = {
-        pupil_id: FollowUpStatusResponse(alert_id=None, last_note_at=None, next_follow_up=None)
-        for pupil_id in schools_by_pupil_id
+    alerts_by_pupil_id = defaultdict(list)
+    for alert in execute_core(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)}).all():
+        alerts_by_pupil_id[alert.pupil_id].append(alert)
+    return {
+        pupil_id: _build_status(alerts_by_pupil_id[pupil_id], school)
+        for pupil_id, school in schools_by_pupil_id.items()
     }
-    rows = execute_core(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)})
-    for pupil_id, alert_id, planned_date, last_note_at in rows:
-        status, school = statuses[pupil_id], schools_by_pupil_id[pupil_id]
-        if last_note_at is not None and last_note_at >= _get_term_start_time(school):
-            status.last_note_at = max(last_note_at, status.last_note_at or last_note_at)
-        if status.alert_id is None:
-            status.alert_id = alert_id
-            status.next_follow_up = build_next_follow_up(planned_date, school)
-    return statuses
+
+
+def _build_status(
+    alerts: Sequence[Row[UUID, UUID, date | None, datetime]], school: School
+) -> FollowUpStatusResponse:
+    if not alerts:
+        return FollowUpStatusResponse(alert_id=None, last_note_at=None, next_follow_up=None)
+    last_note_at = max(filter(None, (alert.last_note_at for alert in alerts)), default=None)
+    is_note_of_term = last_note_at is not None and last_note_at >= _get_term_start_time(school)
+    return FollowUpStatusResponse(
+        alert_id=alerts[0].id,
+        last_note_at=last_note_at if is_note_of_term else None,
+        next_follow_up=build_next_follow_up(alerts[0].next_follow_up_date, school),
+    )
 
 
 def build_next_follow_up(planned_date: date | None, school: School) -> NextFollowUpResponse | None:

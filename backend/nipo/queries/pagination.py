@@ -18,7 +18,7 @@ from sqlalchemy import (
     tuple_,
 )
 
-from nipo.database.session import ColumnTypes, db
+from nipo.database.session import ColumnTypes, db, execute_core
 from nipo.errors import InvalidInputError
 from nipo.schemas.base import ListQuery
 
@@ -48,6 +48,9 @@ class PagedSelect(Generic[*ColumnTypes]):
     ) -> None:
         self._order_by = order_by
         self._descending = descending
+        self._loads_entities = any(
+            column["expr"] is column.get("entity") for column in statement.column_descriptions
+        )
         self._sort_columns: list[ColumnElement[object]] = [
             column.label(f"sort_{index}") for index, column in enumerate(order_by)
         ]
@@ -68,7 +71,12 @@ class PagedSelect(Generic[*ColumnTypes]):
             is_after_cursor = position < boundary if self._descending else position > boundary
             statement = statement.where(is_after_cursor)
 
-        result = db.session.execute(statement, {**parameters, "row_limit": query.limit + 1})
+        parameters = {**parameters, "row_limit": query.limit + 1}
+        result = (
+            db.session.execute(statement, parameters)
+            if self._loads_entities
+            else execute_core(statement, parameters)
+        )
         column_count = len(result.keys()) - len(self._sort_columns)
         frozen_result = result.freeze()
         rows: Sequence[Row[*ColumnTypes]] = frozen_result().columns(*range(column_count)).all()
