@@ -1,4 +1,3 @@
-import json
 from datetime import timedelta
 
 import pytest
@@ -16,7 +15,7 @@ from tests.support.factories import (
 from tests.support.members import patch_member
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.rolls import create_substitute_client, submit_roll
-from tests.support.sockets import CONNECT_PREFIX, open_socket, receive_event
+from tests.support.sockets import open_socket, receive_event, request_socket_id
 
 
 @pytest.fixture
@@ -55,8 +54,7 @@ def test_roll_skips_only_the_socket_that_it_names(
 ):
     other_connection = connect_client(teacher_client)
     with open_socket(server_url) as connection:
-        connection.send(CONNECT_PREFIX + json.dumps({"token": get_client_token(teacher_client)}))
-        socket_id = json.loads(connection.recv().removeprefix(CONNECT_PREFIX))["sid"]
+        socket_id = request_socket_id(connection, get_client_token(teacher_client))
 
         submit_roll(teacher_client, slot, [pupil], socket_id=socket_id)
 

@@ -59,12 +59,12 @@ def submit_absence(school, class_group, teacher, admin_token, http_client):
     monday = get_week_range(read_system_clock().date()).start_date
     parent = factories.create_member(school, "parent", user_id=None, phone="+221771234567")
 
-    def submit_roll(server_url):
+    def submit_roll(server_url, **overrides):
         pupil = factories.create_pupil(class_group, "Fatou")
         factories.create_parent_link(parent, pupil)
         http_client.put(
             f"{server_url}/rolls",
-            json=build_roll_payload(slot, [pupil], monday, absent=[pupil]),
+            json=build_roll_payload(slot, [pupil], monday, absent=[pupil], **overrides),
             headers=build_headers(admin_token),
             timeout=SHORT_TIMEOUT_SECONDS,
         ).raise_for_status()

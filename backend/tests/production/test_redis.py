@@ -14,7 +14,7 @@ from tests.support.load import run_simultaneously
 from tests.support.network import reserve_faulty_port
 from tests.support.notifications import count_sent_messages
 from tests.support.redis_server import serve_redis
-from tests.support.sockets import authenticate_socket, open_socket, receive_event
+from tests.support.sockets import authenticate_socket, open_socket, receive_event, request_socket_id
 from tests.support.timeouts import SHORT_TIMEOUT_SECONDS, wait_until
 
 TASK_COPY_COUNT = 20
@@ -52,6 +52,21 @@ def test_roll_on_one_server_reaches_a_socket_on_another(
         submit_absence(roll_url)
 
         assert {receive_event(connection)[1]["topic"] for _ in range(2)} == {"alerts", "rolls"}
+
+
+def test_roll_skips_its_own_socket_on_another_server(
+    redis, deployment, submit_absence, admin_token
+):
+    roll_url, socket_url = (deployment.start_server(REDIS_URL=redis.url) for _ in range(2))
+    with open_socket(socket_url) as connection:
+        socket_id = request_socket_id(connection, admin_token)
+        wait_until(redis.client.pubsub_channels)
+
+        submit_absence(roll_url, socket_id=socket_id)
+        submit_absence(roll_url)
+
+        topics = [receive_event(connection)[1]["topic"] for _ in range(3)]
+        assert topics == ["alerts", "alerts", "rolls"]
 
 
 def test_servers_share_a_rate_limit(redis, deployment, request_code):

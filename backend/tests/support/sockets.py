@@ -31,6 +31,12 @@ def authenticate_socket(connection, auth):
     return connection.recv().startswith(CONNECT_PREFIX)
 
 
+def request_socket_id(connection, token):
+    """Authenticate the connection, and return the id that the server assigns to it."""
+    connection.send(CONNECT_PREFIX + json.dumps({"token": token}))
+    return json.loads(connection.recv().removeprefix(CONNECT_PREFIX))["sid"]
+
+
 def receive_event(connection):
     while (packet := connection.recv()) == PING_PACKET:
         connection.send(PONG_PACKET)

@@ -1,10 +1,12 @@
 import sqlite3
 from contextlib import closing
 from datetime import UTC, date, datetime, timedelta
+from threading import Event
 
 import pytest
 
 from nipo.models import School
+from tests.support.application import open_system_session
 from tests.support.dates import TODAY
 from tests.support.factories import create_school, list_rows
 from tests.support.notifications import get_notification, open_alerts, run_task
@@ -51,6 +53,20 @@ def test_commit_queues_one_task_for_all_of_its_rows(app, broker_queue, pupil, pa
     [notification_ids] = consume_task_arguments(broker_queue)
 
     assert set(notification_ids) == {get_notification(parent).id, get_notification(admin).id}
+
+
+def test_commits_share_a_task_while_the_publisher_is_busy(app, broker_queue, pupil, parent):
+    is_released = Event()
+    with open_system_session():
+        app.extensions["task_publisher"].submit_after_commit(is_released.wait)
+    open_alerts(pupil, ["repeated_absence"])
+    open_alerts(pupil, ["low_rate"])
+
+    is_released.set()
+    app.extensions["task_publisher"].join()
+
+    [notification_ids] = consume_task_arguments(broker_queue)
+    assert len(notification_ids) == 2
 
 
 def test_sweep_queues_a_row_whose_task_was_lost(broker_queue, notification):

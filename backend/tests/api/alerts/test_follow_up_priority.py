@@ -56,6 +56,27 @@ def test_longest_absences_rank_before_lowest_rates_across_pages(admin_client, cl
     assert list_names(admin_client, cursor=first_page["next_cursor"]) == ["3 days", "10%", "80%"]
 
 
+def test_total_count_includes_the_pupils_before_the_cursor(admin_client, class_group):
+    create_absent_pupil(class_group, "10%", absent_count=90)
+    create_absent_pupil(class_group, "80%", absent_count=20)
+    cursor = admin_client.get(f"{PATH}?limit=1").json["next_cursor"]
+
+    page = admin_client.get(PATH, query_string={"cursor": cursor}).json
+
+    assert (len(page["items"]), page["total_count"]) == (1, 2)
+
+
+def test_empty_last_page_has_the_total_count(admin_client, class_group):
+    create_absent_pupil(class_group, "10%", absent_count=90)
+    last_pupil = create_absent_pupil(class_group, "80%", absent_count=20)
+    cursor = admin_client.get(f"{PATH}?limit=1").json["next_cursor"]
+    admin_client.delete(f"/pupils/{last_pupil.id}")
+
+    page = admin_client.get(PATH, query_string={"cursor": cursor}).json
+
+    assert (page["items"], page["total_count"]) == ([], 1)
+
+
 @pytest.mark.parametrize(("absent_count", "expected_rates"), [(301, []), (302, [84.9])])
 def test_threshold_applies_to_the_rounded_rate(
     admin_client, class_group, absent_count, expected_rates

@@ -1,10 +1,11 @@
 from collections import Counter
+from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
 import pytest
 
-from nipo.models import Alert, AttendanceRecord, Pupil, Roll
+from nipo.models import Alert, AttendanceRecord, Pupil, Roll, RollChange
 from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import (
     create_class,
@@ -135,6 +136,17 @@ def test_submission_skips_a_pupil_who_joined_after_its_date(teacher_client, slot
 
     assert response.json["skipped_pupil_ids"] == [str(pupils[1].id)]
     assert read_statuses(teacher_client, slot, pupils, LAST_WEEK) == ["present", None]
+
+
+def test_deleting_a_pupil_removes_their_status_from_a_pending_submission(
+    teacher_client, admin_client, slot, pupil
+):
+    submit_roll(teacher_client, slot, [pupil], TODAY - timedelta(days=14), absent=[pupil])
+    assert len(list_rows(RollChange)) == 1
+
+    admin_client.delete(f"/pupils/{pupil.id}")
+
+    assert list_rows(RollChange) == []
 
 
 def test_submission_skips_deleted_and_foreign_pupils(teacher_client, slot, pupil, other_school):
