@@ -61,6 +61,15 @@ def _is_own_lesson(row: RowColumns) -> ColumnElement[bool]:
     return or_(is_own_slot, is_own_substitution)
 
 
+def _is_admin_of_row(row: RowColumns) -> ColumnElement[bool]:
+    """_is_admin for writes: a SQLite trigger would build its list of schools again for each row."""
+    return (
+        select_caller_school_ids(Role.ADMIN)
+        .where(caller_member.c.school_id == row["school_id"])
+        .exists()
+    )
+
+
 def _is_teacher_in_own_school(row: RowColumns) -> ColumnElement[bool]:
     return and_(row["role"] == Role.TEACHER.value, _is_member(row))
 
@@ -97,52 +106,54 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.School: RowPolicy(
         read=[_has_role(*Role, column_name="id")], write=[_has_role(Role.ADMIN, column_name="id")]
     ),
-    models.Term: RowPolicy(read=[_is_member], write=[_is_admin]),
-    models.SchoolClosure: RowPolicy(read=[_is_member], write=[_is_admin]),
+    models.Term: RowPolicy(read=[_is_member], write=[_is_admin_of_row]),
+    models.SchoolClosure: RowPolicy(read=[_is_member], write=[_is_admin_of_row]),
     models.Member: RowPolicy(
         read=[_is_admin, _is_in_scope("id", caller_member.c.id), _is_teacher_in_own_school],
-        write=[_is_admin],
+        write=[_is_admin_of_row],
     ),
-    models.Invite: RowPolicy(read=[_is_admin], write=[_is_admin]),
+    models.Invite: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
     models.ParentLink: RowPolicy(
-        read=[_is_admin, _is_in_scope("parent_member_id", caller_member.c.id)], write=[_is_admin]
+        read=[_is_admin, _is_in_scope("parent_member_id", caller_member.c.id)],
+        write=[_is_admin_of_row],
     ),
     models.DeletionRequest: RowPolicy(
-        read=[_is_admin, _is_own_membership], write=[_is_admin, _is_own_membership]
+        read=[_is_admin, _is_own_membership], write=[_is_admin_of_row, _is_own_membership]
     ),
     models.ClassGroup: RowPolicy(
-        read=[_is_staff, _is_in_scope("id", caller_child.c.class_id)], write=[_is_admin]
+        read=[_is_staff, _is_in_scope("id", caller_child.c.class_id)], write=[_is_admin_of_row]
     ),
     models.Pupil: RowPolicy(
         read=[_is_supervisor, _is_own_class, _is_in_scope("id", caller_child.c.id)],
-        write=[_is_admin],
+        write=[_is_admin_of_row],
     ),
-    models.Enrollment: RowPolicy(read=[*_PUPIL_READERS, _is_own_class], write=[_is_admin]),
+    models.Enrollment: RowPolicy(read=[*_PUPIL_READERS, _is_own_class], write=[_is_admin_of_row]),
     models.TimetableSlot: RowPolicy(
-        read=[_is_staff, _is_in_scope("class_id", caller_child.c.class_id)], write=[_is_admin]
+        read=[_is_staff, _is_in_scope("class_id", caller_child.c.class_id)],
+        write=[_is_admin_of_row],
     ),
-    models.Substitution: RowPolicy(read=[_is_staff], write=[_is_admin]),
+    models.Substitution: RowPolicy(read=[_is_staff], write=[_is_admin_of_row]),
     models.Roll: RowPolicy(
         read=[_is_supervisor, _is_own_class, _is_own_lesson],
-        write=[_is_admin, _is_own_lesson],
+        write=[_is_admin_of_row, _is_own_lesson],
     ),
     models.AttendanceRecord: RowPolicy(
-        read=[*_PUPIL_READERS, _is_own_lesson], write=[_is_own_lesson, _is_admin]
+        read=[*_PUPIL_READERS, _is_own_lesson], write=[_is_own_lesson, _is_admin_of_row]
     ),
-    models.RecordedClass: RowPolicy(read=[_is_admin], write=[_is_admin]),
-    models.AttendanceDay: RowPolicy(read=_PUPIL_READERS, write=[_is_admin]),
-    models.ClassDay: RowPolicy(read=[_is_supervisor, _is_own_class], write=[_is_admin]),
+    models.RecordedClass: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
+    models.AttendanceDay: RowPolicy(read=_PUPIL_READERS, write=[_is_admin_of_row]),
+    models.ClassDay: RowPolicy(read=[_is_supervisor, _is_own_class], write=[_is_admin_of_row]),
     models.RollSubmission: RowPolicy(
-        read=[_is_admin, _is_author], write=[_is_admin, _is_own_submission]
+        read=[_is_admin, _is_author], write=[_is_admin_of_row, _is_own_submission]
     ),
-    models.RollChange: RowPolicy(read=[_is_admin], write=[_is_admin]),
+    models.RollChange: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
     models.Excuse: RowPolicy(
-        read=[_is_admin, _is_own_excuse], write=[_is_admin, _is_own_pending_excuse]
+        read=[_is_admin, _is_own_excuse], write=[_is_admin_of_row, _is_own_pending_excuse]
     ),
-    models.Alert: RowPolicy(read=_PUPIL_READERS, write=[_is_admin]),
-    models.AlertNote: RowPolicy(read=[_is_admin], write=[_is_admin]),
-    models.Notification: RowPolicy(read=[_is_admin], write=[_is_admin]),
-    models.AlertNotification: RowPolicy(read=[_is_admin], write=[_is_admin]),
+    models.Alert: RowPolicy(read=_PUPIL_READERS, write=[_is_admin_of_row]),
+    models.AlertNote: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
+    models.Notification: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
+    models.AlertNotification: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
 }
 
 

@@ -1,42 +1,30 @@
 """Per-pupil aggregates of attendance days."""
 
-from collections.abc import Mapping, Sequence
-from dataclasses import astuple, dataclass
+from collections.abc import Collection, Mapping
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import (
+    ColumnElement,
     Date,
     FunctionElement,
     FunctionFilter,
-    Integer,
     ScalarSelect,
     Select,
-    Uuid,
     bindparam,
-    column,
     func,
     select,
-    values,
 )
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import AttendanceDay, Pupil
+from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.periods import DateRange
 from nipo.rules.pupil_counts import PupilCounts
 
 # A day counts as absent when at least half of its records are unexcused absences.
 IS_ABSENT_DAY = AttendanceDay.unexcused_count * 2 >= AttendanceDay.record_count
-
-
-@dataclass(frozen=True)
-class CountedPeriods:
-    """The term and the alert window over which one pupil's attendance is counted."""
-
-    pupil_id: UUID
-    term: DateRange
-    window: DateRange
 
 
 # Each column of Pupil with its aggregate of AttendanceDay, in the field order of PupilCounts.
@@ -54,48 +42,50 @@ WINDOW_COUNTS: CountAggregates = {
 }
 
 
-def select_period_counts(counts: CountAggregates, period_name: str) -> Select[*tuple[int, ...]]:
-    """Aggregate the days of the enclosing statement's Pupil.
+def _is_in_period(period_name: str) -> ColumnElement[bool]:
+    """The bounds are the parameters <period_name>_start and <period_name>_end."""
+    return AttendanceDay.date.between(
+        bindparam(f"{period_name}_start", type_=Date), bindparam(f"{period_name}_end", type_=Date)
+    )
 
-    The bounds are the parameters <period_name>_start and <period_name>_end.
-    """
-    start_date = bindparam(f"{period_name}_start", type_=Date)
-    end_date = bindparam(f"{period_name}_end", type_=Date)
+
+def select_period_counts(counts: CountAggregates, period_name: str) -> Select[*tuple[int, ...]]:
+    """Aggregate the days of the enclosing statement's Pupil."""
     return (
         select(*(func.coalesce(count, 0) for count in counts.values()))
-        .where(AttendanceDay.pupil_id == Pupil.id, AttendanceDay.date.between(start_date, end_date))
+        .where(AttendanceDay.pupil_id == Pupil.id, _is_in_period(period_name))
         .correlate(Pupil)
     )
 
 
-def count_attendance_in_periods(periods: Sequence[CountedPeriods]) -> list[PupilCounts]:
-    """Return the counts for each item of periods, which is not empty, in one query."""
-    bound_names = ("term_start", "term_end", "window_start", "window_end")
-    period = (
-        values(
-            column("item_index", Integer),
-            column("pupil_id", Uuid),
-            *(column(name, Date) for name in bound_names),
+def build_period_parameters(**periods: DateRange) -> dict[str, object]:
+    parameters: dict[str, object] = {}
+    for name, period in periods.items():
+        parameters |= {f"{name}_start": period.start_date, f"{name}_end": period.end_date}
+    return parameters
+
+
+_SELECT_PUPIL_COUNTS = (
+    select(AttendanceDay.pupil_id)
+    .add_columns(
+        *(
+            func.coalesce(count.filter(_is_in_period(period_name)), 0)
+            for period_name, counts in (("term", TERM_COUNTS), ("window", WINDOW_COUNTS))
+            for count in counts.values()
         )
-        .data(
-            [
-                (index, item.pupil_id, *astuple(item.term), *astuple(item.window))
-                for index, item in enumerate(periods)
-            ]
-        )
-        .cte("period")
     )
-    in_term = AttendanceDay.date.between(period.c.term_start, period.c.term_end)
-    in_window = AttendanceDay.date.between(period.c.window_start, period.c.window_end)
-    term_counts = (func.coalesce(count.filter(in_term), 0) for count in TERM_COUNTS.values())
-    window_counts = (func.coalesce(count.filter(in_window), 0) for count in WINDOW_COUNTS.values())
-    rows = db.session.execute(
-        select(period.c.item_index, *term_counts, *window_counts)
-        .join_from(period, AttendanceDay, AttendanceDay.pupil_id == period.c.pupil_id)
-        .group_by(period.c.item_index)
-    )
-    counts = {index: PupilCounts(*row_counts) for index, *row_counts in rows}
-    return [counts.get(index, PupilCounts()) for index in range(len(periods))]
+    .where(AttendanceDay.pupil_id.in_(PUPIL_IDS))
+    .group_by(AttendanceDay.pupil_id)
+)
+
+
+def count_attendance(
+    pupil_ids: Collection[UUID], *, term: DateRange, window: DateRange
+) -> dict[UUID, PupilCounts]:
+    parameters = {"pupil_ids": list(pupil_ids)} | build_period_parameters(term=term, window=window)
+    rows = execute_core(_SELECT_PUPIL_COUNTS, parameters)
+    recorded_counts = {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows}
+    return dict.fromkeys(pupil_ids, PupilCounts()) | recorded_counts
 
 
 def select_consecutive_absent_day_count() -> ScalarSelect[int]:

@@ -2,9 +2,9 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, func, select
 
-from nipo.database.session import db
+from nipo.database.session import execute_core
 from nipo.models import (
     AttendanceRecord,
     ClassGroup,
@@ -29,6 +29,8 @@ from nipo.schemas.roll_submissions import (
 
 ARRIVAL_ORDER = (RollSubmission.created_at, RollSubmission.sequence_number, RollSubmission.id)
 
+_IS_REQUESTED = RollSubmission.id.in_(bindparam("submission_ids", expanding=True))
+
 
 def _select_member_name(member_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str | None]:
     return select(Member.display_name).where(Member.id == member_id).scalar_subquery()
@@ -48,6 +50,7 @@ _SELECT_SUBMISSIONS = (
     .select_from(RollSubmission)
     .join(TimetableSlot, TimetableSlot.id == RollSubmission.slot_id)
     .join(ClassGroup, ClassGroup.id == TimetableSlot.class_id)
+    .where(_IS_REQUESTED)
     .order_by(*ARRIVAL_ORDER)
 )
 
@@ -85,6 +88,7 @@ _SELECT_CHANGES = (
     )
     .join(RollSubmission, RollSubmission.id == RollChange.submission_id)
     .join(Pupil, Pupil.id == RollChange.pupil_id)
+    .where(_IS_REQUESTED)
     .order_by(Pupil.sort_key, Pupil.id)
 )
 _SELECT_STORED_CHANGES = _SELECT_CHANGES.add_columns(RollChange.previous_status).where(~_IS_PENDING)
@@ -118,12 +122,12 @@ def fetch_submissions(submission_ids: Sequence[UUID]) -> list[RollSubmissionResp
     """Return the submissions in order of arrival."""
     if not submission_ids:
         return []
-    is_requested = RollSubmission.id.in_(submission_ids)
+    parameters = {"submission_ids": submission_ids}
     changes = defaultdict(list)
     for statement in (_SELECT_STORED_CHANGES, _SELECT_PROPOSED_CHANGES):
-        for change in db.session.execute(statement.where(is_requested)):
+        for change in execute_core(statement, parameters):
             changes[change.submission_id].append(RollChangeResponse.model_validate(change))
     return [
         RollSubmissionResponse.model_validate(row._asdict() | {"changes": changes[row.id]})
-        for row in db.session.execute(_SELECT_SUBMISSIONS.where(is_requested))
+        for row in execute_core(_SELECT_SUBMISSIONS, parameters)
     ]

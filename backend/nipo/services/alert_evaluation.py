@@ -1,6 +1,7 @@
 """Opens and resolves alerts in the transaction that changes attendance or enrollment."""
 
 from collections.abc import Collection, Sequence
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import exists, func, select, update
@@ -11,7 +12,7 @@ from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, Pupil, School
 from nipo.queries.parameters import PUPIL_IDS
-from nipo.queries.pupil_counts import CountedPeriods, count_attendance_in_periods
+from nipo.queries.pupil_counts import count_attendance
 from nipo.queries.terms import list_term_ranges
 from nipo.rules.alerts import AlertThresholds, count_unexcused_absences, meets_alert_condition
 from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
@@ -117,24 +118,29 @@ def _find_alerts_without_cause(
         return []
 
     terms = list_term_ranges(school.id)
-    opening_counts = count_attendance_in_periods(
-        [_build_opening_periods(alert, terms, school.alert_window_days) for alert in alerts]
-    )
+    opening_counts = {
+        day: _count_attendance_as_of(
+            day, school, terms, [alert.pupil_id for alert in alerts if alert.opened_date == day]
+        )
+        for day in {alert.opened_date for alert in alerts}
+    }
     return [
         alert
-        for alert, alert_counts in zip(alerts, opening_counts, strict=True)
-        if not meets_alert_condition(alert.kind, alert_counts, thresholds)
+        for alert in alerts
+        if not meets_alert_condition(
+            alert.kind, opening_counts[alert.opened_date][alert.pupil_id], thresholds
+        )
     ]
 
 
-def _build_opening_periods(
-    alert: Alert, terms: Sequence[DateRange], window_day_count: int
-) -> CountedPeriods:
-    term = select_current_term(terms, alert.opened_date)
-    return CountedPeriods(
-        alert.pupil_id,
-        term=DateRange(term.start_date, min(term.end_date, alert.opened_date)),
-        window=get_window_range(alert.opened_date, window_day_count),
+def _count_attendance_as_of(
+    day: date, school: School, terms: Sequence[DateRange], pupil_ids: Collection[UUID]
+) -> dict[UUID, PupilCounts]:
+    term = select_current_term(terms, day)
+    return count_attendance(
+        pupil_ids,
+        term=DateRange(term.start_date, min(term.end_date, day)),
+        window=get_window_range(day, school.alert_window_days),
     )
 
 

@@ -6,7 +6,19 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Engine, Insert, Integer, and_, bindparam, cast, func, select, tuple_, update
+from sqlalchemy import (
+    Engine,
+    Insert,
+    Integer,
+    Uuid,
+    and_,
+    bindparam,
+    cast,
+    func,
+    select,
+    tuple_,
+    update,
+)
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db, execute_core
@@ -55,6 +67,26 @@ _RECOUNT_ROLLS = (
     .returning(Roll.class_id, Roll.date)
 )
 
+_PUPIL_ID = bindparam("pupil_id", type_=Uuid())
+_GIRLS_INCREMENT = bindparam("girls_increment", type_=Integer)
+_BOYS_INCREMENT = bindparam("boys_increment", type_=Integer)
+_ADJUST_ROLLS = (
+    update(Roll)
+    .where(
+        Roll.school_id == bindparam("roll_school_id"),
+        Roll.class_id.in_(select(RecordedClass.class_id).filter_by(pupil_id=_PUPIL_ID)),
+        _IS_RECORD_OF_ROLL,
+        AttendanceRecord.pupil_id == _PUPIL_ID,
+    )
+    .values(
+        girls_record_count=Roll.girls_record_count + _GIRLS_INCREMENT,
+        girls_absent_count=Roll.girls_absent_count + _GIRLS_INCREMENT * cast(IS_ABSENT, Integer),
+        boys_record_count=Roll.boys_record_count + _BOYS_INCREMENT,
+        boys_absent_count=Roll.boys_absent_count + _BOYS_INCREMENT * cast(IS_ABSENT, Integer),
+    )
+    .returning(Roll.class_id, Roll.date)
+)
+
 
 @bypass_row_policies()
 def recount_rolls(school_id: UUID, slot_ids: Collection[UUID], roll_date: date) -> None:
@@ -68,23 +100,13 @@ def adjust_roll_counts(pupil: Pupil, increments: Mapping[Gender, int]) -> set[tu
 
     A recount would read every classmate's records. Return the keys for recount_class_days.
     """
-    class_ids = select(RecordedClass.class_id).where(RecordedClass.pupil_id == pupil.id)
-    absent_count = cast(IS_ABSENT, Integer)
-    girls_increment = increments.get(Gender.FEMALE, 0)
-    boys_increment = increments.get(Gender.MALE, 0)
-    statement = (
-        update(Roll)
-        .where(Roll.school_id == pupil.school_id, Roll.class_id.in_(class_ids))
-        .where(_IS_RECORD_OF_ROLL, AttendanceRecord.pupil_id == pupil.id)
-        .values(
-            girls_record_count=Roll.girls_record_count + girls_increment,
-            girls_absent_count=Roll.girls_absent_count + girls_increment * absent_count,
-            boys_record_count=Roll.boys_record_count + boys_increment,
-            boys_absent_count=Roll.boys_absent_count + boys_increment * absent_count,
-        )
-        .returning(Roll.class_id, Roll.date)
-    )
-    return set(execute_core(statement))
+    parameters = {
+        "roll_school_id": pupil.school_id,
+        "pupil_id": pupil.id,
+        "girls_increment": increments.get(Gender.FEMALE, 0),
+        "boys_increment": increments.get(Gender.MALE, 0),
+    }
+    return set(execute_core(_ADJUST_ROLLS, parameters).all())
 
 
 @bypass_row_policies()

@@ -15,6 +15,7 @@ from nipo.queries.pupil_counts import (
     TERM_COUNTS,
     WINDOW_COUNTS,
     CountAggregates,
+    build_period_parameters,
     select_consecutive_absent_day_count,
     select_period_counts,
 )
@@ -126,13 +127,9 @@ def _adjust_counts(
     """Add the dates that the period has gained, and subtract those that it has lost."""
     for dates in list_unshared_ranges(previous_period, period):
         if _has_roll(school, dates):
-            parameters = {
-                "school_ids": [school.id],
-                "changed_start": dates.start_date,
-                "changed_end": dates.end_date,
-                "sign": 1 if dates.start_date in period else -1,
-            }
-            execute_core(adjustment, parameters)
+            sign = 1 if dates.start_date in period else -1
+            parameters = {"school_ids": [school.id], "sign": sign}
+            execute_core(adjustment, parameters | build_period_parameters(changed=dates))
 
 
 def _has_roll(school: School, dates: DateRange) -> bool:
@@ -144,10 +141,4 @@ def _has_roll(school: School, dates: DateRange) -> bool:
 
 def _build_parameters(school: School, **id_lists: list[UUID]) -> dict[str, object]:
     window = get_window_range(get_today(school.timezone), school.alert_window_days)
-    return {
-        "term_start": school.term_start,
-        "term_end": school.term_end,
-        "window_start": window.start_date,
-        "window_end": window.end_date,
-        **id_lists,
-    }
+    return id_lists | build_period_parameters(term=school.term_dates, window=window)

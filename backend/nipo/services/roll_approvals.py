@@ -11,7 +11,7 @@ from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollChange, RollSubmission, TimetableSlot
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entities, get_entity
+from nipo.queries.entities import get_entities
 from nipo.queries.lessons import load_lesson
 from nipo.queries.roll_submissions import ARRIVAL_ORDER
 from nipo.rules.enums import Role, SubmissionOutcome
@@ -52,8 +52,12 @@ def decide_submissions(caller: Caller, request: RollSubmissionBatchUpdate) -> No
 def _decide_pending_submissions(
     admin: Member, submissions: Sequence[RollSubmission], outcome: SubmissionOutcome
 ) -> None:
+    slot_ids = {submission.slot_id for submission in submissions}
+    slots = {
+        slot.id: slot for slot in get_entities(TimetableSlot, slot_ids, school_id=admin.school_id)
+    }
     lesson_changes = [
-        _apply_decision(admin, submission, outcome)
+        _apply_decision(admin, submission, slots[submission.slot_id], outcome)
         for submission in submissions
         if submission.outcome == SubmissionOutcome.PENDING_APPROVAL
     ]
@@ -62,9 +66,8 @@ def _decide_pending_submissions(
 
 
 def _apply_decision(
-    admin: Member, submission: RollSubmission, outcome: SubmissionOutcome
+    admin: Member, submission: RollSubmission, slot: TimetableSlot, outcome: SubmissionOutcome
 ) -> LessonChanges:
-    slot = get_entity(TimetableSlot, submission.slot_id)
     lesson = load_lesson(admin.school, slot, submission.date)
     statuses = filter_enrolled_statuses(lesson, _pop_proposed_statuses(submission))
 

@@ -22,18 +22,18 @@ from nipo.queries.lessons import Lesson
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.rolls import PupilStatuses, StatusChange, list_status_changes
 
-# One JSON parameter, since binding each value of each record takes longer than inserting them.
+# JSON objects keyed by pupil id: binding each value of each record takes longer than the insert.
 _STATUS_ENTRY = JsonEntries(bindparam("statuses", type_=JSON)).table_valued("key", "value")
-_PUPIL_ID = cast(_STATUS_ENTRY.c.key, Uuid)
+_EXCUSED_ENTRY = JsonEntries(bindparam("excused_pupils", type_=JSON)).table_valued("key")
 _SHARED_COLUMNS = AttendanceRecord.__table__.columns[
     "school_id", "class_id", "date", "slot_id", "client_id", "taken_by", "synced_at"
 ]
 _SELECT_SUBMITTED_RECORDS = select(
     *(bindparam(column.name, type_=column.type).label(column.name) for column in _SHARED_COLUMNS),
     RandomUuid().label("id"),
-    _PUPIL_ID.label("pupil_id"),
+    cast(_STATUS_ENTRY.c.key, Uuid).label("pupil_id"),
     _STATUS_ENTRY.c.value.label("status"),
-    _PUPIL_ID.in_(bindparam("excused_pupil_ids", expanding=True)).label("excused"),
+    _STATUS_ENTRY.c.key.in_(select(_EXCUSED_ENTRY.c.key)).label("excused"),
 )
 
 # For a new roll. On PostgreSQL, an upsert would also evaluate the read and update policies.
@@ -126,7 +126,7 @@ def _write_records(
         "taken_by": taken_by,
         "synced_at": get_now(),
         "statuses": {change.pupil_id.hex: change.status for change in changes},
-        "excused_pupil_ids": list(lesson.excused_pupil_ids),
+        "excused_pupils": {pupil_id.hex: True for pupil_id in lesson.excused_pupil_ids},
     }
     statement = _build_record_upsert(db.engine) if lesson.revision else _INSERT_RECORDS
     execute_core(statement, parameters)
