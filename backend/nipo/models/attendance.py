@@ -121,7 +121,7 @@ class AttendanceDay(Base):
 
     __tablename__ = "attendance_day"
     __table_args__ = (
-        # PostgreSQL stores a pupil's days on as many pages, so their sums read the index instead.
+        # On PostgreSQL, each of a pupil's days is on another page. Sums then read only the index.
         PrimaryKeyConstraint(
             "pupil_id",
             "date",

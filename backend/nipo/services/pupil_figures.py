@@ -70,7 +70,9 @@ _UPDATE_ALERT_FLAGS = update(Pupil).values(_ALERT_FLAG_VALUES).where(_IS_LISTED_
 @bypass_row_policies()
 def refresh_pupil_counts(school: School, pupil_ids: Collection[UUID]) -> dict[UUID, PupilCounts]:
     """Return each pupil's counts over the current term and today's alert window."""
-    rows = execute_core(_RECOUNT_PUPILS, _build_parameters(school, pupil_ids=list(pupil_ids)))
+    rows = execute_core(
+        _RECOUNT_PUPILS, {"pupil_ids": list(pupil_ids)} | _build_recount_periods(school)
+    )
     return {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows.all()}
 
 
@@ -85,7 +87,7 @@ def refresh_school_figures(school: School) -> None:
     """Select today's term and derive every pupil's figures. school is attached to the session."""
     school.figures_date = get_today(school.timezone)
     _store_current_term(school)
-    execute_core(_RECOUNT_SCHOOL, _build_parameters(school, school_ids=[school.id]))
+    execute_core(_RECOUNT_SCHOOL, {"school_ids": [school.id]} | _build_recount_periods(school))
 
 
 def refresh_term_figures(school: School) -> None:
@@ -139,6 +141,6 @@ def _has_roll(school: School, dates: DateRange) -> bool:
     return execute_core(select(has_roll)).scalar_one()
 
 
-def _build_parameters(school: School, **id_lists: list[UUID]) -> dict[str, object]:
+def _build_recount_periods(school: School) -> dict[str, object]:
     window = get_window_range(get_today(school.timezone), school.alert_window_days)
-    return id_lists | build_period_parameters(term=school.term_dates, window=window)
+    return build_period_parameters(term=school.term_dates, window=window)
