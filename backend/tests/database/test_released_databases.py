@@ -1,0 +1,75 @@
+"""Upgrades a database that each release wrote, and compares the API's responses.
+
+`released/<revision>/` holds a dump for each database, with a row in every table, and each account's
+token and responses at NOW. That release wrote all three files.
+"""
+
+import json
+import sqlite3
+from contextlib import closing
+from operator import itemgetter
+from pathlib import Path
+
+import psycopg
+import pytest
+
+from nipo.database.session import db
+from nipo_dev.local_settings import build_local_settings
+from tests.support.accounts import build_headers
+from tests.support.application import create_migrated_app, create_temporary_database
+
+RELEASES_DIRECTORY = Path(__file__).with_name("released")
+RECORDED_RESPONSES = [
+    pytest.param(directory, account["token"], path, body, id=f"{directory.name}-{role}-{path}")
+    for directory in sorted(RELEASES_DIRECTORY.iterdir())
+    for role, account in json.loads((directory / "accounts.json").read_bytes()).items()
+    for path, body in account["responses"].items()
+]
+
+
+def restore_dump(release_directory, settings):
+    if settings.database_url:
+        with psycopg.connect(settings.database_url) as connection:
+            connection.execute((release_directory / "postgresql.sql").read_bytes())
+    else:
+        with closing(sqlite3.connect(settings.data_directory / "nipo.sqlite3")) as connection:
+            connection.executescript((release_directory / "sqlite.sql").read_text("utf-8"))
+
+
+@pytest.fixture(scope="module")
+def upgraded_client(request, tmp_path_factory):
+    with create_temporary_database() as database_url:
+        settings = build_local_settings(tmp_path_factory.mktemp("data"), database_url=database_url)
+        restore_dump(request.param, settings)
+        app = create_migrated_app(settings)
+        yield app.test_client()
+        with app.app_context():
+            db.engine.dispose()
+
+
+def remove_added_fields(value, expected):
+    if isinstance(value, dict) and isinstance(expected, dict):
+        return {key: remove_added_fields(value[key], expected[key]) for key in expected}
+    if isinstance(value, list) and isinstance(expected, list) and len(value) == len(expected):
+        return list(map(remove_added_fields, value, expected))
+    return value
+
+
+@pytest.mark.parametrize(
+    ("upgraded_client", "token", "path", "expected_body"),
+    RECORDED_RESPONSES,
+    indirect=["upgraded_client"],
+    scope="module",
+)
+def test_upgraded_database_returns_the_recorded_response(
+    upgraded_client, token, path, expected_body
+):
+    response = upgraded_client.get(path, headers=build_headers(token))
+
+    assert response.status_code == 200
+    body = response.json if response.is_json else response.text
+    if path == "/rolls":
+        # The API defines no order for a roll's records.
+        for roll in body["items"]:
+            roll["records"].sort(key=itemgetter("pupil_id"))
+    assert remove_added_fields(body, expected_body) == expected_body
