@@ -8,13 +8,13 @@ import {
   buildSchoolSummary,
   FEBRUARY,
 } from '../../frontend/tests/support/reports';
-import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '../../frontend/utils/dates';
 import { buildBlankRegisterDocument } from '../../frontend/utils/documents/blankRegisterDocument';
 import { buildComparisonDocument } from '../../frontend/utils/documents/comparisonDocument';
 import { buildDashboardDocument } from '../../frontend/utils/documents/dashboardDocument';
 import { buildGenderDocument } from '../../frontend/utils/documents/genderDocument';
 import { buildMonthlyRegisterDocument } from '../../frontend/utils/documents/monthlyRegisterDocument';
 import { buildTimetableDocument } from '../../frontend/utils/documents/timetableDocument';
+import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '../../frontend/utils/domain/dates';
 
 // It has 27 school days, the most that a month can have.
 const MARCH = { start_date: '2027-03-01', end_date: '2027-03-31' };

@@ -1,5 +1,5 @@
-import { useLanguageSync } from '@/hooks/settings/useLanguageSync';
-import { useRollSync } from '@/hooks/sync/useRollSync';
+import { useLanguageSync } from '@/hooks/accounts/settings/useLanguageSync';
+import { useRollSync } from '@/hooks/rolls/sync/useRollSync';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 

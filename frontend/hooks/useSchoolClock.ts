@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { getLocalDateTime, type LocalDateTime } from '@/utils/dates';
+import { getLocalDateTime, type LocalDateTime } from '@/utils/domain/dates';
 
 import { useSchool } from './useMembership';
 

@@ -1,5 +1,5 @@
-import { formatLastSync } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/text';
+import { formatLastSync } from '@/utils/formatting/dates';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { useIsServerUnreachable } from './useIsOnline';
 

@@ -3,7 +3,7 @@ import { HttpStatusCode } from 'axios';
 import { i18n } from '@/i18n';
 import { useSessionStore } from '@/stores/sessionStore';
 import { buildFileName } from '@/utils/documents/document';
-import { formatPeriod, type PeriodDates } from '@/utils/reports';
+import { formatPeriod, type PeriodDates } from '@/utils/domain/reports';
 
 import { ApiError } from './api/errors';
 import type { ExportAttendanceData, ExportGranularity, Period } from './api/generated';

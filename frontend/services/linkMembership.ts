@@ -1,8 +1,8 @@
 /** Finds the membership under which a link's target opens. */
 
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
-import type { Link } from '@/utils/links';
-import { takesRolls } from '@/utils/rollAccess';
+import type { Link } from '@/utils/domain/links';
+import { takesRolls } from '@/utils/domain/rollAccess';
 
 import { ApiError } from './api/errors';
 import { getAlert, getPupil, getSlot, type Membership, type RiskLevel } from './api/generated';

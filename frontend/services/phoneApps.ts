@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 import { showToast } from '@/stores/toastStore';
-import { formatPhone } from '@/utils/phones';
+import { formatPhone } from '@/utils/domain/phones';
 
 // openURL rejects on a device that has no such app, such as a tablet.
 function openPhoneUrl(url: string, phone: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
+import { formatImportField, IMPORT_FIELDS } from '@/utils/domain/importFields';
 
 import { ApiError } from './api/errors';
 import type { DateOrder, PupilImport } from './api/generated';

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { buildPupilLink } from '@/utils/links';
+import { buildPupilLink } from '@/utils/domain/links';
 
 import { getDeviceServices } from './device/deviceServices';
 import { showErrorToast } from './errorReporting';

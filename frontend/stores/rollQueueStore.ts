@@ -1,7 +1,12 @@
 import { create } from 'zustand';
 
 import type { ApprovalReason, ErrorBody } from '@/services/api/generated';
-import { getLessonKey, type Lesson, type MarkedLesson, type PupilStatuses } from '@/utils/rolls';
+import {
+  getLessonKey,
+  type Lesson,
+  type MarkedLesson,
+  type PupilStatuses,
+} from '@/utils/domain/rolls';
 
 /** What the server or an admin answered, unless the roll was simply saved. */
 export type ReportedOutcome =

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { SignInIntroduction } from '@/components/auth/SignInIntroduction';
+import { SignInIntroduction } from '@/components/accounts/auth/SignInIntroduction';
 import { Button, CodeField, FormScreen } from '@/components/ui';
-import { useRequestSignInCode, useSignIn } from '@/hooks/auth/useSignIn';
+import { useRequestSignInCode, useSignIn } from '@/hooks/accounts/auth/useSignIn';
 import { useForm } from '@/hooks/useForm';
 import { showToast } from '@/stores/toastStore';
-import { object, string } from '@/utils/validation';
+import { object, string } from '@/utils/domain/validation';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
   const { email } = route.params;

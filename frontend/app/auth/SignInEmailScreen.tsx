@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { SignInIntroduction } from '@/components/auth/SignInIntroduction';
+import { SignInIntroduction } from '@/components/accounts/auth/SignInIntroduction';
 import { FormScreen, TextField } from '@/components/ui';
-import { useRequestSignInCode } from '@/hooks/auth/useSignIn';
+import { useRequestSignInCode } from '@/hooks/accounts/auth/useSignIn';
 import { useForm } from '@/hooks/useForm';
-import { object, string } from '@/utils/validation';
+import { object, string } from '@/utils/domain/validation';
 
 export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactElement {
   const { t } = useTranslation();

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 
 import { authScreens, publicScreens } from '@/app/auth/routes';
 import { onboardingScreens } from '@/app/onboarding/routes';
+import { settingsScreens } from '@/app/screens/accounts/settings/routes';
 import { alertsScreens } from '@/app/screens/alerts/routes';
-import { analysisScreens } from '@/app/screens/analysis/routes';
-import { approvalsScreens } from '@/app/screens/approvals/routes';
-import { calendarScreens } from '@/app/screens/calendar/routes';
-import { classesScreens } from '@/app/screens/classes/routes';
 import { excusesScreens } from '@/app/screens/excuses/routes';
-import { historyScreens } from '@/app/screens/history/routes';
 import { membersScreens } from '@/app/screens/members/routes';
+import { classesScreens } from '@/app/screens/pupils/classes/routes';
 import { pupilsScreens } from '@/app/screens/pupils/routes';
+import { analysisScreens } from '@/app/screens/reports/analysis/routes';
+import { historyScreens } from '@/app/screens/reports/history/routes';
+import { approvalsScreens } from '@/app/screens/rolls/approvals/routes';
 import { rollsScreens } from '@/app/screens/rolls/routes';
-import { settingsScreens } from '@/app/screens/settings/routes';
+import { calendarScreens } from '@/app/screens/schools/calendar/routes';
 import { timetableScreens } from '@/app/screens/timetable/routes';
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 

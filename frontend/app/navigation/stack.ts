@@ -4,17 +4,17 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { SettingsParamList } from '@/app/screens/accounts/settings/routes';
 import type { AlertsParamList } from '@/app/screens/alerts/routes';
-import type { AnalysisParamList } from '@/app/screens/analysis/routes';
-import type { ApprovalsParamList } from '@/app/screens/approvals/routes';
-import type { CalendarParamList } from '@/app/screens/calendar/routes';
-import type { ClassesParamList } from '@/app/screens/classes/routes';
 import type { ExcusesParamList } from '@/app/screens/excuses/routes';
-import type { HistoryParamList } from '@/app/screens/history/routes';
 import type { MembersParamList } from '@/app/screens/members/routes';
+import type { ClassesParamList } from '@/app/screens/pupils/classes/routes';
 import type { PupilsParamList } from '@/app/screens/pupils/routes';
+import type { AnalysisParamList } from '@/app/screens/reports/analysis/routes';
+import type { HistoryParamList } from '@/app/screens/reports/history/routes';
+import type { ApprovalsParamList } from '@/app/screens/rolls/approvals/routes';
 import type { RollsParamList } from '@/app/screens/rolls/routes';
-import type { SettingsParamList } from '@/app/screens/settings/routes';
+import type { CalendarParamList } from '@/app/screens/schools/calendar/routes';
 import type { TimetableParamList } from '@/app/screens/timetable/routes';
 
 export type TabParamList = {

@@ -8,7 +8,7 @@ import { i18n } from '@/i18n';
 import { reportError } from '@/services/errorReporting';
 import { findLinkMembership } from '@/services/linkMembership';
 import { showToast } from '@/stores/toastStore';
-import { type Link, parseLink } from '@/utils/links';
+import { type Link, parseLink } from '@/utils/domain/links';
 
 import { switchMembership, waitForRoute } from './navigationState';
 import { navigationRef, type StackParamList } from './stack';

@@ -4,7 +4,7 @@ import { getDeviceServices } from '@/services/device/deviceServices';
 import { reportError } from '@/services/errorReporting';
 import { preferActiveMembership } from '@/services/linkMembership';
 import { useSessionStore } from '@/stores/sessionStore';
-import { isAlertRecipient } from '@/utils/alertRecipients';
+import { isAlertRecipient } from '@/utils/domain/alertRecipients';
 
 import { switchMembership } from './navigationState';
 import { navigationRef } from './stack';

@@ -2,11 +2,11 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SchoolFields } from '@/components/settings/SchoolFields';
+import { SchoolFields } from '@/components/accounts/settings/SchoolFields';
 import { DateTimeField, FormScreen, SectionHeader, TextField } from '@/components/ui';
-import { useCreateSchoolForm } from '@/hooks/auth/useCreateSchoolForm';
-import { getDefaultTermEnd } from '@/utils/calendar';
-import { ISO_DATE_FORMAT } from '@/utils/dates';
+import { useCreateSchoolForm } from '@/hooks/accounts/auth/useCreateSchoolForm';
+import { getDefaultTermEnd } from '@/utils/domain/calendar';
+import { ISO_DATE_FORMAT } from '@/utils/domain/dates';
 
 export function CreateSchoolScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { AccountMenuButton } from '@/components/settings/AccountMenuButton';
+import { AccountMenuButton } from '@/components/accounts/settings/AccountMenuButton';
 import { CodeField, FormScreen, IconCircle, ListRow, Text, TextField } from '@/components/ui';
-import { useJoinSchoolForm } from '@/hooks/auth/useJoinSchoolForm';
+import { useJoinSchoolForm } from '@/hooks/accounts/auth/useJoinSchoolForm';
 import { useAccount } from '@/hooks/useMembership';
 
 export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'>): ReactElement {

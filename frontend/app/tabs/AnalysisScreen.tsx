@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GenderReport } from '@/components/analysis/GenderReport';
-import { SchoolSwitcher } from '@/components/dashboard/SchoolSwitcher';
-import { GenderPrintButton } from '@/components/printing/GenderPrintButton';
+import { GenderReport } from '@/components/reports/analysis/GenderReport';
+import { SchoolSwitcher } from '@/components/reports/dashboard/SchoolSwitcher';
+import { GenderPrintButton } from '@/components/reports/printing/GenderPrintButton';
 import { TabScreen } from '@/components/ui';
-import { useGenderAnalysis } from '@/hooks/analysis/useGenderAnalysis';
+import { useGenderAnalysis } from '@/hooks/reports/analysis/useGenderAnalysis';
 import { useSchool } from '@/hooks/useMembership';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
-import { type PeriodSelection } from '@/utils/reports';
+import { type PeriodSelection } from '@/utils/domain/reports';
 
 export function AnalysisScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ClassList } from '@/components/classes/ClassList';
+import { ClassList } from '@/components/pupils/classes/ClassList';
 import {
   Card,
   EmptyState,
@@ -13,11 +13,11 @@ import {
   SkeletonBlock,
   TabScreen,
 } from '@/components/ui';
-import { useClassSummaries } from '@/hooks/classes/useClasses';
+import { useClassSummaries } from '@/hooks/pupils/classes/useClasses';
 import { useMembership } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { ClassSummary } from '@/services/api/generated';
-import { joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/formatting/text';
 
 const TABS = ['current', 'archived'] as const;
 

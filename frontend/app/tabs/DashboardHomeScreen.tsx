@@ -4,23 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
-import { CalendarNotice } from '@/components/calendar/CalendarNotice';
-import { DashboardFigures, DashboardSkeleton } from '@/components/dashboard/DashboardFigures';
-import { PendingDecisionList } from '@/components/dashboard/PendingDecisionList';
-import { SchoolSwitcher } from '@/components/dashboard/SchoolSwitcher';
-import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
-import { DashboardPrintButton } from '@/components/printing/DashboardPrintButton';
-import { PendingSyncChip } from '@/components/sync/PendingSyncChip';
+import {
+  DashboardFigures,
+  DashboardSkeleton,
+} from '@/components/reports/dashboard/DashboardFigures';
+import { PendingDecisionList } from '@/components/reports/dashboard/PendingDecisionList';
+import { SchoolSwitcher } from '@/components/reports/dashboard/SchoolSwitcher';
+import { SetupChecklist } from '@/components/reports/dashboard/SetupChecklist';
+import { DashboardPrintButton } from '@/components/reports/printing/DashboardPrintButton';
+import { PendingSyncChip } from '@/components/rolls/sync/PendingSyncChip';
+import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 import { QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
-import { useDashboard } from '@/hooks/dashboard/useDashboard';
+import { useDashboard } from '@/hooks/reports/dashboard/useDashboard';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { setActiveMember } from '@/stores/sessionStore';
-import { formatDate } from '@/utils/formatDates';
-import { getGreetingName } from '@/utils/names';
-import { capitalizeText } from '@/utils/text';
+import { formatDate } from '@/utils/formatting/dates';
+import { getGreetingName } from '@/utils/formatting/names';
+import { capitalizeText } from '@/utils/formatting/text';
 
 export function DashboardHomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ParentAlertCard } from '@/components/parents/ParentAlertCard';
+import { ParentAlertCard } from '@/components/reports/parents/ParentAlertCard';
 import {
   EmptyState,
   Notice,

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
-import { ChildCard } from '@/components/parents/ChildCard';
-import { ChildCardSkeleton } from '@/components/parents/ChildCardSkeleton';
+import { ChildCard } from '@/components/reports/parents/ChildCard';
+import { ChildCardSkeleton } from '@/components/reports/parents/ChildCardSkeleton';
+import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 import { EmptyState, QueryBoundary, ScreenScrollView, TabScreen, Text } from '@/components/ui';
-import { useChildren } from '@/hooks/parents/useChildren';
+import { useChildren } from '@/hooks/reports/parents/useChildren';
 import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useMembership } from '@/hooks/useMembership';
-import { formatLastSync } from '@/utils/formatDates';
-import { getGreetingName } from '@/utils/names';
+import { formatLastSync } from '@/utils/formatting/dates';
+import { getGreetingName } from '@/utils/formatting/names';
 
 export function ParentHomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PeriodTabs } from '@/components/analysis/PeriodControls';
-import { ReportSkeleton } from '@/components/analysis/ReportSkeleton';
-import { SchoolComparison } from '@/components/analysis/SchoolComparison';
-import { ComparisonPrintButton } from '@/components/printing/ComparisonPrintButton';
+import { PeriodTabs } from '@/components/reports/analysis/PeriodControls';
+import { ReportSkeleton } from '@/components/reports/analysis/ReportSkeleton';
+import { SchoolComparison } from '@/components/reports/analysis/SchoolComparison';
+import { ComparisonPrintButton } from '@/components/reports/printing/ComparisonPrintButton';
 import { QueryBoundary, SkeletonCards, TabScreen } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { compareSchoolsOptions } from '@/services/api/generated';
-import { type PeriodSelection } from '@/utils/reports';
-import type { SchoolOrder } from '@/utils/schoolOrder';
+import { type PeriodSelection } from '@/utils/domain/reports';
+import type { SchoolOrder } from '@/utils/domain/schoolOrder';
 
 const SKELETON = (
   <ReportSkeleton>

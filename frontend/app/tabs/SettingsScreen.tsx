@@ -2,11 +2,11 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountSection } from '@/components/settings/AccountSection';
-import { OptionRow } from '@/components/settings/OptionRow';
-import { PreferencesSection } from '@/components/settings/PreferencesSection';
-import { ProfileCard } from '@/components/settings/ProfileCard';
-import { SchoolSection } from '@/components/settings/SchoolSection';
+import { AccountSection } from '@/components/accounts/settings/AccountSection';
+import { OptionRow } from '@/components/accounts/settings/OptionRow';
+import { PreferencesSection } from '@/components/accounts/settings/PreferencesSection';
+import { ProfileCard } from '@/components/accounts/settings/ProfileCard';
+import { SchoolSection } from '@/components/accounts/settings/SchoolSection';
 import { RowGroup, ScreenScrollView, TabScreen, Text } from '@/components/ui';
 import { useAccount, useMembership } from '@/hooks/useMembership';
 import { setActiveMember } from '@/stores/sessionStore';

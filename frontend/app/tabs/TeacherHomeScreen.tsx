@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarNotice } from '@/components/calendar/CalendarNotice';
 import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
 import { MissingRollReminder } from '@/components/rolls/MissingRollReminder';
+import { PendingSyncChip } from '@/components/rolls/sync/PendingSyncChip';
 import { TeacherDay } from '@/components/rolls/TeacherDay';
-import { PendingSyncChip } from '@/components/sync/PendingSyncChip';
+import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 import {
   Button,
   EmptyState,
@@ -18,11 +18,11 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { useLastSyncLabel } from '@/hooks/rolls/sync/useLastSyncLabel';
 import { useTeacherHome } from '@/hooks/rolls/useTeacherHome';
-import { useLastSyncLabel } from '@/hooks/sync/useLastSyncLabel';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolNow } from '@/hooks/useSchoolClock';
-import { getGreetingName } from '@/utils/names';
+import { getGreetingName } from '@/utils/formatting/names';
 
 const SKELETON = (
   <>

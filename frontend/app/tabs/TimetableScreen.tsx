@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TimetableTab } from '@/components/timetable/TimetableTab';
 import { WeekGridSkeleton } from '@/components/timetable/WeekGrid';
 import { EmptyState, QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
-import { useClasses } from '@/hooks/classes/useClasses';
-import { useChildren } from '@/hooks/parents/useChildren';
+import { useClasses } from '@/hooks/pupils/classes/useClasses';
+import { useChildren } from '@/hooks/reports/parents/useChildren';
 import { useMembership } from '@/hooks/useMembership';
 
 function TeacherTimetable(): ReactElement {

@@ -7,8 +7,8 @@ import type { AlertActions } from '@/hooks/alerts/useAlertActions';
 import type { AlertSelection } from '@/hooks/alerts/useAlertSelection';
 import { useSchool } from '@/hooks/useMembership';
 import type { Alert } from '@/services/api/generated';
-import { canActOnAlert } from '@/utils/alerts';
-import { formatInstant } from '@/utils/formatDates';
+import { canActOnAlert } from '@/utils/domain/alerts';
+import { formatInstant } from '@/utils/formatting/dates';
 
 import { AlertActionButtons } from './AlertActionButtons';
 import { AlertCauseLine } from './AlertCauseLine';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Alert } from '@/services/api/generated';
-import { describeAlertCause } from '@/utils/alerts';
+import { describeAlertCause } from '@/utils/domain/alerts';
 
 import { ReasonLine } from './ReasonLine';
 

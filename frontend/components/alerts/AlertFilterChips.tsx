@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, type Option, OptionSheet } from '@/components/ui';
 import type { AlertInboxState } from '@/hooks/alerts/useAlertInbox';
-import { useClasses } from '@/hooks/classes/useClasses';
-import { useClassOptions } from '@/hooks/classes/useClassOptions';
+import { useClasses } from '@/hooks/pupils/classes/useClasses';
+import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import { useIsSchoolAdmin } from '@/hooks/useMembership';
-import { GENDERS } from '@/utils/pupilValues';
+import { GENDERS } from '@/utils/domain/pupilValues';
 
 const RISK_LEVELS = ['high', 'watch'] as const;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFooter, ScreenScrollView, SectionHeader } from '@/components/ui';
 import { useAlertActions } from '@/hooks/alerts/useAlertActions';
 import type { AlertDetail } from '@/services/api/generated';
-import { canActOnAlert } from '@/utils/alerts';
+import { canActOnAlert } from '@/utils/domain/alerts';
 
 import { AlertActionButtons } from './AlertActionButtons';
 import { AlertNoteSheet } from './AlertNoteSheet';

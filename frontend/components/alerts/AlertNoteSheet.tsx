@@ -16,9 +16,9 @@ import { useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
 import type { AbsenceCause, Alert, FollowUpAction } from '@/services/api/generated';
-import { addDays } from '@/utils/dates';
-import { formatFullName } from '@/utils/names';
-import { object, string } from '@/utils/validation';
+import { addDays } from '@/utils/domain/dates';
+import { object, string } from '@/utils/domain/validation';
+import { formatFullName } from '@/utils/formatting/names';
 
 const MAX_NOTE_LENGTH = 1000;
 const ACTIONS: FollowUpAction[] = ['call', 'meeting', 'home_visit', 'referral'];

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Metric, MetricRow } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
-import { formatDayCount } from '@/utils/alerts';
-import { formatNumber, formatRate } from '@/utils/formatNumbers';
+import { formatDayCount } from '@/utils/domain/alerts';
+import { formatNumber, formatRate } from '@/utils/formatting/numbers';
 
 import { ParentContactButtons } from './ParentContactButtons';
 import { PupilHeading } from './PupilHeading';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui';
 import type { Alert } from '@/services/api/generated';
-import { joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { NextFollowUpBadge } from './NextFollowUpBadge';
 

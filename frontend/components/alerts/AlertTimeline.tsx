@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Text, TimelineItem } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
-import { formatInstant } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/text';
+import { formatInstant } from '@/utils/formatting/dates';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { listTimelineEvents } from './timelineEvents';
 

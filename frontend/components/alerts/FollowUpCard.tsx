@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Badge, Card } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { FollowUpPriority, FollowUpStatus } from '@/services/api/generated';
-import { describePriorityReason } from '@/utils/alerts';
-import { formatInstantDate } from '@/utils/formatDates';
+import { describePriorityReason } from '@/utils/domain/alerts';
+import { formatInstantDate } from '@/utils/formatting/dates';
 
 import { NextFollowUpBadge } from './NextFollowUpBadge';
 import { PupilHeading } from './PupilHeading';

@@ -7,7 +7,7 @@ import { Notice, QueryBoundary, SectionHeader, SkeletonRows, TextLink } from '@/
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { listFollowUpPriorityOptions } from '@/services/api/generated';
-import { describeEmptyPriorityList } from '@/utils/alerts';
+import { describeEmptyPriorityList } from '@/utils/domain/alerts';
 
 import { FollowUpCard } from './FollowUpCard';
 

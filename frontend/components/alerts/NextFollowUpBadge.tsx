@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui';
 import type { NextFollowUp } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatting/dates';
 
 export function NextFollowUpBadge({ followUp }: { followUp: NextFollowUp }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { ActionSheet, Button, Notice } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { ParentContact } from '@/services/api/generated';
 import { openDialer, openSmsComposer } from '@/services/phoneApps';
-import { formatPhone } from '@/utils/phones';
+import { formatPhone } from '@/utils/domain/phones';
 
 const METHODS = ['call', 'text'] as const;
 type ContactMethod = (typeof METHODS)[number];

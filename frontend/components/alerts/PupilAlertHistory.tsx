@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button, Card, EmptyState, QueryBoundary, SkeletonRows, Text } from '@/components/ui';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
 import type { Alert, Pupil } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatting/dates';
 
 import { AlertCauseLine } from './AlertCauseLine';
 import { AlertStatusBadges } from './AlertStatusBadges';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Avatar, RiskBadge, Text } from '@/components/ui';
 import type { AlertPupil } from '@/services/api/generated';
-import { formatFullName } from '@/utils/names';
-import { joinDetails } from '@/utils/text';
+import { formatFullName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
 
 interface PupilHeadingProps {
   pupil: AlertPupil;

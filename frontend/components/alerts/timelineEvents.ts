@@ -1,9 +1,9 @@
 import type { IconName, Tone } from '@/components/ui';
 import { i18n } from '@/i18n';
 import type { AlertDelivery, AlertDetail, AlertNote } from '@/services/api/generated';
-import { describeAlertCause } from '@/utils/alerts';
-import { formatDate } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/text';
+import { describeAlertCause } from '@/utils/domain/alerts';
+import { formatDate } from '@/utils/formatting/dates';
+import { joinDetails } from '@/utils/formatting/text';
 
 const ACTION_ICONS = {
   call: 'call',

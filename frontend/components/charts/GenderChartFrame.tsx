@@ -6,7 +6,7 @@ import { CartesianChart, type CartesianChartRenderArg } from 'victory-native';
 import { Legend, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { GenderRates } from '@/services/api/generated';
-import { formatPercentage, formatRate } from '@/utils/formatNumbers';
+import { formatPercentage, formatRate } from '@/utils/formatting/numbers';
 
 const CHART_HEIGHT = 156;
 // Half a caption's line height, which centres each axis label on its grid line.

@@ -4,7 +4,7 @@ import Svg, { G, Line, Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
-import { formatRate } from '@/utils/formatNumbers';
+import { formatRate } from '@/utils/formatting/numbers';
 
 const RADIUS = 118;
 const STROKE_WIDTH = 18;

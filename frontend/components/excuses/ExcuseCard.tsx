@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Avatar, Card, ListRow, Text } from '@/components/ui';
 import { useMembership, useSchool } from '@/hooks/useMembership';
 import type { Excuse } from '@/services/api/generated';
-import { formatDateRange, formatInstant } from '@/utils/formatDates';
-import { formatFullName } from '@/utils/names';
-import { capitalizeText, joinDetails } from '@/utils/text';
+import { formatDateRange, formatInstant } from '@/utils/formatting/dates';
+import { formatFullName } from '@/utils/formatting/names';
+import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
 import { ExcuseDecisionButtons } from './ExcuseDecisionButtons';
 import { ExcuseNote } from './ExcuseNote';

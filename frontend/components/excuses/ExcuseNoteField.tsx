@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Chip, TextField } from '@/components/ui';
 import type { FieldBinding } from '@/hooks/useForm';
-import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/excuses';
-import { joinDetails } from '@/utils/text';
+import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/domain/excuses';
+import { joinDetails } from '@/utils/formatting/text';
 
 const SUGGESTED_REASONS = ['illness', 'appointment', 'family', 'transport'] as const;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui';
 import type { ExcuseSummary } from '@/services/api/generated';
-import { getExcuseDisplayState } from '@/utils/excuses';
+import { getExcuseDisplayState } from '@/utils/domain/excuses';
 
 const TONES = { pending: 'warning', accepted: 'info', declined: 'muted', undone: 'muted' } as const;
 

@@ -13,8 +13,8 @@ import {
 import { useLessonOptions } from '@/hooks/excuses/useLessonOptions';
 import type { FieldBinding } from '@/hooks/useForm';
 import type { Pupil } from '@/services/api/generated';
-import { formatTimeRange } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/text';
+import { formatTimeRange } from '@/utils/formatting/dates';
+import { joinDetails } from '@/utils/formatting/text';
 
 interface LessonFieldProps extends FieldBinding<string> {
   pupil: Pupil;

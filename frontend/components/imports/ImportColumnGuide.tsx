@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, RowGroup, SectionHeader, Text } from '@/components/ui';
 import { showErrorToast } from '@/services/errorReporting';
 import { shareImportTemplate } from '@/services/pupilImport';
-import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
+import { formatImportField, IMPORT_FIELDS } from '@/utils/domain/importFields';
 
 export function ImportColumnGuide(): ReactElement {
   const { t } = useTranslation();

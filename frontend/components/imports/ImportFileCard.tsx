@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Card, IconCircle, Text, TextLink } from '@/components/ui';
 import type { PupilImportState } from '@/hooks/pupils/usePupilImport';
-import { formatPercentage } from '@/utils/formatNumbers';
-import { joinDetails } from '@/utils/text';
+import { formatPercentage } from '@/utils/formatting/numbers';
+import { joinDetails } from '@/utils/formatting/text';
 
 function UploadProgress({ progress }: { progress: number }): ReactElement {
   const { t } = useTranslation();

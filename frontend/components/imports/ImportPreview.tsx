@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import type { PupilImportState } from '@/hooks/pupils/usePupilImport';
 import type { DateOrder, ImportRow, ImportRowStatus, PupilImport } from '@/services/api/generated';
-import { formatNumber } from '@/utils/formatNumbers';
+import { formatNumber } from '@/utils/formatting/numbers';
 
 import { ImportFileCard } from './ImportFileCard';
 import { ImportRowCard } from './ImportRowCard';

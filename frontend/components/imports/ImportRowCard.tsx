@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Card, Icon, type IconName, Text, type Tone } from '@/components/ui';
 import { i18n } from '@/i18n';
 import type { ImportRow, ImportRowStatus } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
-import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
-import { formatRegisterName } from '@/utils/names';
-import { joinDetails } from '@/utils/text';
+import { formatImportField, IMPORT_FIELDS } from '@/utils/domain/importFields';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatRegisterName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
 
 const STATUS_ICONS: Record<ImportRowStatus, { name: IconName; color: Tone }> = {
   valid: { name: 'checkmark-circle', color: 'success' },

@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { useParentLinks } from '@/hooks/members/useParentLinks';
 import type { Member } from '@/services/api/generated';
-import { formatFullName } from '@/utils/names';
+import { formatFullName } from '@/utils/formatting/names';
 
 import { PupilPickerSheet } from './PickerSheets';
 

@@ -7,9 +7,9 @@ import { Badge, Button, Card, ListRow } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { DeletionRequest } from '@/services/api/generated';
-import { formatDate, formatInstantDate } from '@/utils/formatDates';
-import { formatMemberName } from '@/utils/members';
-import { joinDetails } from '@/utils/text';
+import { formatDate, formatInstantDate } from '@/utils/formatting/dates';
+import { formatMemberName } from '@/utils/formatting/members';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { MemberAvatar } from './MemberAvatar';
 

@@ -15,9 +15,9 @@ import { useInvitePages } from '@/hooks/members/useMemberLists';
 import { useSchool } from '@/hooks/useMembership';
 import type { Invite } from '@/services/api/generated';
 import { listPageItems } from '@/services/api/pagination';
-import { formatInstantDate } from '@/utils/formatDates';
-import { formatMemberName } from '@/utils/members';
-import { joinDetails } from '@/utils/text';
+import { formatInstantDate } from '@/utils/formatting/dates';
+import { formatMemberName } from '@/utils/formatting/members';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { MemberAvatar } from './MemberAvatar';
 

@@ -19,9 +19,9 @@ import { getDeviceServices } from '@/services/device/deviceServices';
 import { showErrorToast } from '@/services/errorReporting';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { formatInstantDate } from '@/utils/formatDates';
-import { buildInviteLink } from '@/utils/links';
-import { formatFullName } from '@/utils/names';
+import { buildInviteLink } from '@/utils/domain/links';
+import { formatInstantDate } from '@/utils/formatting/dates';
+import { formatFullName } from '@/utils/formatting/names';
 
 import { ROLE_ICONS } from './MemberAvatar';
 

@@ -5,7 +5,7 @@ import { MoreActionsButton, type SheetAction } from '@/components/ui';
 import { useMemberAccess } from '@/hooks/members/useMemberAccess';
 import { useMembership } from '@/hooks/useMembership';
 import type { Member } from '@/services/api/generated';
-import { formatMemberName } from '@/utils/members';
+import { formatMemberName } from '@/utils/formatting/members';
 
 /** An admin has no actions on their own membership: they could be the school's last admin. */
 export function MemberActionsButton({ member }: { member: Member }): ReactElement | null {

@@ -7,8 +7,8 @@ import { Button, Icon, IconCircle, ListRow, RowGroup, Text } from '@/components/
 import { useInviteFlow } from '@/hooks/members/useInviteFlow';
 import { useMemberAccess } from '@/hooks/members/useMemberAccess';
 import type { Member } from '@/services/api/generated';
-import { formatMemberName, isInvitable } from '@/utils/members';
-import { formatPhone } from '@/utils/phones';
+import { formatPhone } from '@/utils/domain/phones';
+import { formatMemberName, isInvitable } from '@/utils/formatting/members';
 
 import { InviteFlowSheets } from './InviteFlowSheets';
 import { MemberAvatar } from './MemberAvatar';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui';
 import type { Member } from '@/services/api/generated';
-import { formatLinkedPupils, formatMemberName } from '@/utils/members';
-import { formatPhone } from '@/utils/phones';
-import { joinDetails } from '@/utils/text';
+import { formatPhone } from '@/utils/domain/phones';
+import { formatLinkedPupils, formatMemberName } from '@/utils/formatting/members';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { MemberAvatar } from './MemberAvatar';
 import { MemberStatusBadge } from './MemberStatusBadge';

@@ -6,7 +6,7 @@ import { FormSheet, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { createMemberMutation, type Member } from '@/services/api/generated';
-import { nameSchema, object } from '@/utils/validation';
+import { nameSchema, object } from '@/utils/domain/validation';
 
 interface NewTeacherSheetProps {
   purpose: 'invite' | 'timetable';

@@ -6,9 +6,9 @@ import { FormSheet, PhoneField, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { createMemberMutation, type LinkedPupil, type Member } from '@/services/api/generated';
-import { formatLinkedPupils } from '@/utils/members';
-import { formatPhone } from '@/utils/phones';
-import { buildOptionalPhoneSchema, nameSchema, object } from '@/utils/validation';
+import { formatPhone } from '@/utils/domain/phones';
+import { buildOptionalPhoneSchema, nameSchema, object } from '@/utils/domain/validation';
+import { formatLinkedPupils } from '@/utils/formatting/members';
 
 interface ParentFormSheetProps {
   pupil: LinkedPupil;

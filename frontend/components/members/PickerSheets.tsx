@@ -26,7 +26,7 @@ import {
 } from '@/services/api/generated';
 import { keepResultsWhileOnline } from '@/services/api/keepResultsWhileOnline';
 import type { Page } from '@/services/api/pagination';
-import { formatRegisterName } from '@/utils/names';
+import { formatRegisterName } from '@/utils/formatting/names';
 
 import { MemberRow } from './MemberRow';
 

@@ -7,8 +7,8 @@ import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { type Member, updateMemberMutation } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { formatPhone } from '@/utils/phones';
-import { buildOptionalPhoneSchema, nameSchema, object } from '@/utils/validation';
+import { formatPhone } from '@/utils/domain/phones';
+import { buildOptionalPhoneSchema, nameSchema, object } from '@/utils/domain/validation';
 
 interface ProfileSheetProps {
   title: string;

@@ -6,7 +6,7 @@ import { Notice, QueryBoundary, RowGroup, SectionHeader, SkeletonRows } from '@/
 import { getMemberListOptions } from '@/hooks/members/useMembers';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { Pupil } from '@/services/api/generated';
-import { formatPhone } from '@/utils/phones';
+import { formatPhone } from '@/utils/domain/phones';
 
 import { AddParentButton } from './AddParentButton';
 import { MemberRow } from './MemberRow';

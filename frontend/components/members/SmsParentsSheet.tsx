@@ -17,9 +17,9 @@ import { type SmsParentScope, useSmsParentPreview } from '@/hooks/members/useSms
 import { i18n } from '@/i18n';
 import { createSmsParentsMutation, type SharedPhone } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { formatLinkedPupils } from '@/utils/members';
-import { formatPhone } from '@/utils/phones';
-import { joinDetails } from '@/utils/text';
+import { formatPhone } from '@/utils/domain/phones';
+import { formatLinkedPupils } from '@/utils/formatting/members';
+import { joinDetails } from '@/utils/formatting/text';
 
 function describeSharedPhone(group: SharedPhone): string {
   const names = joinDetails(group.parent_name, formatLinkedPupils(group.parent_pupils));

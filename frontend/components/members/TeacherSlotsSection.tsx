@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton';
+import { TimetablePrintButton } from '@/components/reports/printing/TimetablePrintButton';
 import {
   ListRow,
   Notice,
@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { useSlots } from '@/hooks/timetable/useSlots';
 import type { Member } from '@/services/api/generated';
-import { formatLessonTitle, formatSlotTime } from '@/utils/formatRolls';
+import { formatLessonTitle, formatSlotTime } from '@/utils/formatting/rolls';
 
 export function TeacherSlotsSection({ teacher }: { teacher: Member }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Button, Card, IconCircle, Text } from '@/components/ui';
 import { usePushActions } from '@/hooks/notifications/usePushActions';
 import { usePushOptIn, usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useMembership } from '@/hooks/useMembership';
-import { isAlertRecipient } from '@/utils/alertRecipients';
+import { isAlertRecipient } from '@/utils/domain/alertRecipients';
 
 /** Shown to an admin or a parent until they answer it. */
 export function NotificationOptInCard(): ReactElement | null {

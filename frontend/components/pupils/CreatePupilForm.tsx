@@ -3,7 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormScreen } from '@/components/ui';
-import { useClassName } from '@/hooks/classes/useClasses';
+import { useClassName } from '@/hooks/pupils/classes/useClasses';
 import { usePupilForm } from '@/hooks/pupils/usePupilForm';
 import type { Pupil } from '@/services/api/generated';
 

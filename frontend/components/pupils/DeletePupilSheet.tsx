@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { deletePupilMutation } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { formatFullName } from '@/utils/names';
+import { formatFullName } from '@/utils/formatting/names';
 
 import { type PupilSheetProps, WithdrawalSheet } from './EnrollmentSheets';
 

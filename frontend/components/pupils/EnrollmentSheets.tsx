@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField, FormSheet, SelectField } from '@/components/ui';
-import { useClassOptions } from '@/hooks/classes/useClassOptions';
+import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import { useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
@@ -15,11 +15,11 @@ import {
   withdrawPupilMutation,
 } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { formatDate } from '@/utils/formatDates';
-import { formatFullName } from '@/utils/names';
-import { EXIT_REASONS } from '@/utils/pupilValues';
-import { joinDetails } from '@/utils/text';
-import { object, string } from '@/utils/validation';
+import { EXIT_REASONS } from '@/utils/domain/pupilValues';
+import { object, string } from '@/utils/domain/validation';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatFullName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
 
 export interface PupilSheetProps {
   pupil: Pupil;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
 import type { Pupil } from '@/services/api/generated';
-import { formatFullName } from '@/utils/names';
+import { formatFullName } from '@/utils/formatting/names';
 
 import { DeletePupilSheet } from './DeletePupilSheet';
 import {

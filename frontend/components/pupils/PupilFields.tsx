@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { DateTimeField, PhoneField, SegmentedField, SelectField, TextField } from '@/components/ui';
-import { useClassOptions } from '@/hooks/classes/useClassOptions';
+import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import type { PupilValues } from '@/hooks/pupils/usePupilForm';
 import type { Form } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Pupil } from '@/services/api/generated';
-import { addDays, addMonths } from '@/utils/dates';
-import { GENDERS } from '@/utils/pupilValues';
+import { addDays, addMonths } from '@/utils/domain/dates';
+import { GENDERS } from '@/utils/domain/pupilValues';
 
 const MIN_AGE = 9;
 const MAX_AGE = 25;

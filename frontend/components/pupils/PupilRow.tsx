@@ -7,10 +7,10 @@ import { Avatar, Badge, ListRow, RiskBadge, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
-import { formatRate } from '@/utils/formatNumbers';
-import { formatRegisterName } from '@/utils/names';
-import { joinDetails } from '@/utils/text';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatRegisterName } from '@/utils/formatting/names';
+import { formatRate } from '@/utils/formatting/numbers';
+import { joinDetails } from '@/utils/formatting/text';
 
 function formatPupilDetails(pupil: Pupil, termStart: string, showsClass: boolean): string {
   const { gender, age, withdrawal_date } = pupil;

@@ -7,10 +7,10 @@ import { Badge, Button, Card, Text } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
 import { getRosterOptions } from '@/services/sync/offlineQueries';
-import { formatTimeRange } from '@/utils/formatDates';
-import { formatLessonTitle, formatRoom } from '@/utils/formatRolls';
-import { listEnrollmentsOn } from '@/utils/rollPupils';
-import { joinDetails } from '@/utils/text';
+import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
+import { formatTimeRange } from '@/utils/formatting/dates';
+import { formatLessonTitle, formatRoom } from '@/utils/formatting/rolls';
+import { joinDetails } from '@/utils/formatting/text';
 
 interface FeaturedLessonCardProps {
   lesson: HomeLesson;

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Avatar, Button, ListRow, SectionHeader, Text } from '@/components/ui';
 import { updatePupilMutation } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { formatDate } from '@/utils/formatDates';
-import { formatFullName, formatRegisterName } from '@/utils/names';
-import type { LaterEnrollment } from '@/utils/rollPupils';
+import type { LaterEnrollment } from '@/utils/domain/rollPupils';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatFullName, formatRegisterName } from '@/utils/formatting/names';
 
 interface LaterEnrollmentsProps {
   enrollments: LaterEnrollment[];

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { SkeletonBlock, Text, Touchable } from '@/components/ui';
 import type { HomeDay } from '@/hooks/rolls/useTeacherHome';
-import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
-import { formatDate, formatWeekday } from '@/utils/formatDates';
+import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
+import { formatDate, formatWeekday } from '@/utils/formatting/dates';
 
 interface LessonDayPickerProps {
   days: HomeDay[];

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmissionBadge } from '@/components/sync/SubmissionBadge';
+import { SubmissionBadge } from '@/components/rolls/sync/SubmissionBadge';
 import { Badge, ListRow } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
-import { formatRoom, formatStatusCounts } from '@/utils/formatRolls';
-import { joinDetails } from '@/utils/text';
+import { formatRoom, formatStatusCounts } from '@/utils/formatting/rolls';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { LessonTimes } from './LessonTimes';
 

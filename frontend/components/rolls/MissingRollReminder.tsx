@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow } from '@/components/ui';
-import { formatDate } from '@/utils/formatDates';
-import type { Lesson } from '@/utils/rolls';
+import type { Lesson } from '@/utils/domain/rolls';
+import { formatDate } from '@/utils/formatting/dates';
 
 interface MissingRollReminderProps {
   /** Latest first. */

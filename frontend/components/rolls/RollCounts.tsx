@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Metric, MetricRow } from '@/components/ui';
 import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
-import { formatNumber } from '@/utils/formatNumbers';
-import { applyDraft, type RollPupil } from '@/utils/rollPupils';
-import { type Lesson, listPupilIds } from '@/utils/rolls';
+import { applyDraft, type RollPupil } from '@/utils/domain/rollPupils';
+import { type Lesson, listPupilIds } from '@/utils/domain/rolls';
+import { formatNumber } from '@/utils/formatting/numbers';
 
 const COUNTS = [
   { status: 'present', color: 'success' },

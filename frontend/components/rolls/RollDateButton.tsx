@@ -6,11 +6,11 @@ import { Button, CheckRow, DateTimePicker, IconButton, Sheet, Text } from '@/com
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { addDays } from '@/utils/dates';
-import { formatDate } from '@/utils/formatDates';
-import { listLessonDates } from '@/utils/lessons';
-import { getEarliestTeacherRollDate } from '@/utils/rolls';
-import { capitalizeText } from '@/utils/text';
+import { addDays } from '@/utils/domain/dates';
+import { listLessonDates } from '@/utils/domain/lessons';
+import { getEarliestTeacherRollDate } from '@/utils/domain/rolls';
+import { formatDate } from '@/utils/formatting/dates';
+import { capitalizeText } from '@/utils/formatting/text';
 
 const ADMIN_LISTED_DAY_COUNT = 27;
 

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmissionNotice } from '@/components/sync/SubmissionNotice';
+import { SubmissionNotice } from '@/components/rolls/sync/SubmissionNotice';
 import { EmptyState, NoSearchResults, Notice, ScreenList, SearchField } from '@/components/ui';
 import type { EditableRoll } from '@/hooks/rolls/useRoll';
 import { useMembership } from '@/hooks/useMembership';
 import type { RosterEnrollment } from '@/services/api/generated';
-import { formatFullName, matchesSearch } from '@/utils/names';
-import type { Lesson } from '@/utils/rolls';
+import type { Lesson } from '@/utils/domain/rolls';
+import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 
 import { LaterEnrollments } from './LaterEnrollments';
 import { RollCounts } from './RollCounts';

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
 import { cyclePupilStatus, NEXT_STATUS, usePupilStatus } from '@/hooks/rolls/usePupilStatus';
 import type { AttendanceStatus } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
-import { formatRegisterName } from '@/utils/names';
-import type { RollPupil } from '@/utils/rollPupils';
-import type { Lesson } from '@/utils/rolls';
+import type { RollPupil } from '@/utils/domain/rollPupils';
+import type { Lesson } from '@/utils/domain/rolls';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatRegisterName } from '@/utils/formatting/names';
 
 const STATUS_STYLES = {
   present: {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SectionHeader, Text } from '@/components/ui';
 import type { TeacherHome } from '@/hooks/rolls/useTeacherHome';
-import { formatDate } from '@/utils/formatDates';
-import type { Lesson } from '@/utils/rolls';
-import { capitalizeText } from '@/utils/text';
+import type { Lesson } from '@/utils/domain/rolls';
+import { formatDate } from '@/utils/formatting/dates';
+import { capitalizeText } from '@/utils/formatting/text';
 
 import { FeaturedLessonCard } from './FeaturedLessonCard';
 import { LessonRow } from './LessonRow';

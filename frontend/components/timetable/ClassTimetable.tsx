@@ -3,15 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton';
+import { TimetablePrintButton } from '@/components/reports/printing/TimetablePrintButton';
 import { Button, Chip, OptionSheet, ScreenFooter, StackScreen, Stepper } from '@/components/ui';
-import { useClasses } from '@/hooks/classes/useClasses';
+import { useClasses } from '@/hooks/pupils/classes/useClasses';
 import { useSlots } from '@/hooks/timetable/useSlots';
 import { useMembership, useSchool } from '@/hooks/useMembership';
 import type { ClassGroup } from '@/services/api/generated';
-import { formatSchoolYear } from '@/utils/schoolYears';
-import type { GridCell } from '@/utils/timetableGrid';
-import { formatWeeklyHours } from '@/utils/timetableLabels';
+import type { GridCell } from '@/utils/domain/timetableGrid';
+import { formatSchoolYear } from '@/utils/formatting/schoolYears';
+import { formatWeeklyHours } from '@/utils/formatting/timetableLabels';
 
 import { WeekTimetable } from './WeekTimetable';
 

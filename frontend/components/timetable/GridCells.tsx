@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Icon, Text, TINT_CLASSES, type Tone, Touchable } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { TimetableSlot } from '@/services/api/generated';
-import { formatTimeRange, formatWeekday } from '@/utils/formatDates';
-import { getCellFrame, type GridCell, type GridScale } from '@/utils/timetableGrid';
-import { abbreviateLabel, abbreviateRoom } from '@/utils/timetableLabels';
+import { getCellFrame, type GridCell, type GridScale } from '@/utils/domain/timetableGrid';
+import { formatTimeRange, formatWeekday } from '@/utils/formatting/dates';
+import { abbreviateLabel, abbreviateRoom } from '@/utils/formatting/timetableLabels';
 
 /** Six columns leave no room for larger text; the lesson sheet scales fully. */
 export const GRID_MAX_FONT_SCALE = 1.1;

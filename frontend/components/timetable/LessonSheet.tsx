@@ -19,9 +19,9 @@ import { useSubstitutions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { TimetableSlot } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
-import { formatRoom, formatSlotTime } from '@/utils/formatRolls';
-import { getNextOccurrence } from '@/utils/lessons';
+import { getNextOccurrence } from '@/utils/domain/lessons';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatRoom, formatSlotTime } from '@/utils/formatting/rolls';
 
 import { SubstituteSheet } from './SubstituteSheet';
 

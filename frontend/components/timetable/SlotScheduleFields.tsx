@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Chip, DateTimeField, FieldFrame, SegmentedTabs } from '@/components/ui';
 import type { SlotValues } from '@/hooks/timetable/useSlotForm';
 import type { Form } from '@/hooks/useForm';
-import { SCHOOL_WEEKDAYS } from '@/utils/dates';
-import { formatWeekday } from '@/utils/formatDates';
-import { formatMinutes, getDurationMinutes, parseMinutes } from '@/utils/timetableGrid';
+import { SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
+import { formatMinutes, getDurationMinutes, parseMinutes } from '@/utils/domain/timetableGrid';
+import { formatWeekday } from '@/utils/formatting/dates';
 
 interface SlotFieldProps {
   form: Form<SlotValues>;

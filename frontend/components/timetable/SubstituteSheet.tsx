@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, Notice, QueryBoundary, SelectField, SkeletonFields } from '@/components/ui';
-import { useCalendar } from '@/hooks/calendar/useCalendar';
 import { useMembers } from '@/hooks/members/useMembers';
+import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
 import { useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { createSubstitutionMutation, type TimetableSlot } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { addMonths } from '@/utils/dates';
-import { formatDate, formatTimeRange } from '@/utils/formatDates';
-import { formatLessonTitle } from '@/utils/formatRolls';
-import { listLessonDates } from '@/utils/lessons';
-import { getEarliestTeacherRollDate } from '@/utils/rolls';
-import { capitalizeText, joinDetails } from '@/utils/text';
-import { object, string } from '@/utils/validation';
+import { addMonths } from '@/utils/domain/dates';
+import { listLessonDates } from '@/utils/domain/lessons';
+import { getEarliestTeacherRollDate } from '@/utils/domain/rolls';
+import { object, string } from '@/utils/domain/validation';
+import { formatDate, formatTimeRange } from '@/utils/formatting/dates';
+import { formatLessonTitle } from '@/utils/formatting/rolls';
+import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
 import { TeacherField } from './TeacherField';
 

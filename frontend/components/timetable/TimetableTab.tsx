@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TimetablePrintButton } from '@/components/printing/TimetablePrintButton';
+import { TimetablePrintButton } from '@/components/reports/printing/TimetablePrintButton';
 import { Chip, ChipRow, TabScreen } from '@/components/ui';
 import { type SlotFilter, useSlots } from '@/hooks/timetable/useSlots';
 import { useSchool } from '@/hooks/useMembership';
-import { joinDetails } from '@/utils/text';
-import { formatWeeklyHours } from '@/utils/timetableLabels';
+import { joinDetails } from '@/utils/formatting/text';
+import { formatWeeklyHours } from '@/utils/formatting/timetableLabels';
 
 import { WeekTimetable } from './WeekTimetable';
 

@@ -6,9 +6,14 @@ import { View } from 'react-native';
 import { ScreenScrollView, SkeletonBlock, Text, type Tone } from '@/components/ui';
 import { useSchoolNow } from '@/hooks/useSchoolClock';
 import type { TimetableSlot } from '@/services/api/generated';
-import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
-import { formatWeekday } from '@/utils/formatDates';
-import { getGridScale, type GridCell, type GridScale, listFreeCells } from '@/utils/timetableGrid';
+import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
+import {
+  getGridScale,
+  type GridCell,
+  type GridScale,
+  listFreeCells,
+} from '@/utils/domain/timetableGrid';
+import { formatWeekday } from '@/utils/formatting/dates';
 
 import { FreeCell, GRID_MAX_FONT_SCALE, LessonCell } from './GridCells';
 

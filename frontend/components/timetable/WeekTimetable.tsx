@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Notice, QueryBoundary, ScreenScrollView } from '@/components/ui';
 import type { TimetableSlot } from '@/services/api/generated';
-import type { GridCell } from '@/utils/timetableGrid';
+import type { GridCell } from '@/utils/domain/timetableGrid';
 
 import { LessonSheet } from './LessonSheet';
 import { WeekGrid, WeekGridSkeleton } from './WeekGrid';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getInitials } from '@/utils/names';
+import { getInitials } from '@/utils/formatting/names';
 
 import { Text } from './Text';
 

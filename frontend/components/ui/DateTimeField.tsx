@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { FieldBinding } from '@/hooks/useForm';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import type { DateTimePickerProps } from '@/services/device/types';
-import { formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatting/dates';
 
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';

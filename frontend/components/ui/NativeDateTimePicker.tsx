@@ -6,7 +6,7 @@ import { Keyboard, Platform } from 'react-native';
 
 import { useColorScheme } from '@/hooks/useTheme';
 import type { DateTimePickerProps } from '@/services/device/types';
-import { ISO_DATE_FORMAT } from '@/utils/dates';
+import { ISO_DATE_FORMAT } from '@/utils/domain/dates';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';

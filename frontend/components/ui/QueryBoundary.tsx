@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline, useIsServerUnreachable } from '@/hooks/useIsOnline';
 import type { QueryState } from '@/services/api/combineQueries';
 import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
-import { formatSyncTime } from '@/utils/formatDates';
+import { formatSyncTime } from '@/utils/formatting/dates';
 
 import { Badge } from './Badge';
 import { EmptyState, ForbiddenState } from './EmptyState';

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/tokens';
-import { formatRate } from '@/utils/formatNumbers';
+import { formatRate } from '@/utils/formatting/numbers';
 
 import { Text } from './Text';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { matchesSearch } from '@/utils/names';
+import { matchesSearch } from '@/utils/formatting/names';
 
 import { NoSearchResults } from './EmptyState';
 import type { FieldProps } from './FieldFrame';

@@ -6,7 +6,7 @@ import { TextInput } from 'react-native-paper';
 import type { FieldBinding } from '@/hooks/useForm';
 import { usePalette } from '@/hooks/useTheme';
 import { RADII } from '@/theme/tokens';
-import { getCallingCode } from '@/utils/phones';
+import { getCallingCode } from '@/utils/domain/phones';
 
 import { BaseTextInput } from './BaseTextInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';

@@ -7,7 +7,7 @@ import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import { type AlertCountUnit, updateSchoolMutation } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { object, string } from '@/utils/validation';
+import { object, string } from '@/utils/domain/validation';
 
 interface ThresholdValues {
   alert_count_unit: AlertCountUnit;

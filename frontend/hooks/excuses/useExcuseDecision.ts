@@ -5,7 +5,7 @@ import { type ExcuseSummary, type ExcuseUpdate, updateExcuse } from '@/services/
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { formatDateRange } from '@/utils/formatDates';
+import { formatDateRange } from '@/utils/formatting/dates';
 
 type Decision = ExcuseUpdate['state'];
 

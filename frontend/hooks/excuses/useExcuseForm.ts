@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/excuses';
-import { object, string } from '@/utils/validation';
+import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/domain/excuses';
+import { object, string } from '@/utils/domain/validation';
 
 import { useCreateExcuse } from './useCreateExcuse';
 

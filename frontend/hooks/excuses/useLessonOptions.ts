@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useAbsencesOnDate } from '@/hooks/history/usePupilAbsences';
+import { useAbsencesOnDate } from '@/hooks/reports/history/usePupilAbsences';
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { Pupil, TimetableSlot } from '@/services/api/generated';
-import { getLessonStatus } from '@/utils/absenceDays';
-import { hasLessonOn } from '@/utils/lessons';
+import { getLessonStatus } from '@/utils/domain/absenceDays';
+import { hasLessonOn } from '@/utils/domain/lessons';
 
 interface LessonOption extends Pick<TimetableSlot, 'id' | 'subject' | 'start' | 'end'> {
   /** Undefined unless the pupil was absent or late. */

@@ -12,7 +12,7 @@ import {
 } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
 import { showErrorToast } from '@/services/errorReporting';
-import { isInvitable } from '@/utils/members';
+import { isInvitable } from '@/utils/formatting/members';
 
 import { getMemberListOptions } from './useMembers';
 

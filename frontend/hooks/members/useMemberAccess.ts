@@ -8,7 +8,7 @@ import {
 } from '@/services/api/generated';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { formatMemberName } from '@/utils/members';
+import { formatMemberName } from '@/utils/formatting/members';
 
 interface MemberAccess {
   isPending: boolean;

@@ -10,9 +10,9 @@ import {
 } from '@/services/api/generated';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { formatMemberName } from '@/utils/members';
-import { formatFullName } from '@/utils/names';
-import { formatPhone } from '@/utils/phones';
+import { formatPhone } from '@/utils/domain/phones';
+import { formatMemberName } from '@/utils/formatting/members';
+import { formatFullName } from '@/utils/formatting/names';
 
 interface LinkChange {
   parent: Member;

@@ -10,9 +10,9 @@ import {
   updatePupilMutation,
 } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { formatFullName } from '@/utils/names';
-import { formatPhone } from '@/utils/phones';
-import { buildOptionalPhoneSchema, nameSchema, object, string } from '@/utils/validation';
+import { formatPhone } from '@/utils/domain/phones';
+import { buildOptionalPhoneSchema, nameSchema, object, string } from '@/utils/domain/validation';
+import { formatFullName } from '@/utils/formatting/names';
 
 export interface PupilValues {
   first_name: string;

@@ -3,8 +3,8 @@ import { showErrorToast } from '@/services/errorReporting';
 import { playSelectionHaptic } from '@/services/haptics';
 import { getQueueUserId, saveDraft } from '@/services/sync/rollQueue';
 import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
-import type { RollPupil } from '@/utils/rollPupils';
-import type { Lesson } from '@/utils/rolls';
+import type { RollPupil } from '@/utils/domain/rollPupils';
+import type { Lesson } from '@/utils/domain/rolls';
 
 export const NEXT_STATUS: Record<AttendanceStatus, AttendanceStatus> = {
   present: 'absent',

@@ -19,14 +19,14 @@ import {
   listLaterEnrollments,
   listRollPupils,
   type RollPupil,
-} from '@/utils/rollPupils';
+} from '@/utils/domain/rollPupils';
 import {
   findPreviousRoll,
   findRoll,
   getRollStatuses,
   selectLatestRevisions,
   summarizeRoll,
-} from '@/utils/rolls';
+} from '@/utils/domain/rolls';
 
 import type { RollLesson } from './useRollLesson';
 

@@ -6,10 +6,10 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { CalendarPeriod } from '@/services/api/generated';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
-import { addDays } from '@/utils/dates';
-import { findLatestLessonDate } from '@/utils/lessons';
-import { getDateRefusalMessage } from '@/utils/rollAccess';
-import { getEarliestTeacherRollDate, getLessonKey, type Lesson } from '@/utils/rolls';
+import { addDays } from '@/utils/domain/dates';
+import { findLatestLessonDate } from '@/utils/domain/lessons';
+import { getDateRefusalMessage } from '@/utils/domain/rollAccess';
+import { getEarliestTeacherRollDate, getLessonKey, type Lesson } from '@/utils/domain/rolls';
 
 import { useRollSlot } from './useRollSlot';
 import { useTeacherSchedule } from './useTeacherSchedule';

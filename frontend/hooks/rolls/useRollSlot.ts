@@ -5,7 +5,7 @@ import { combineQueries, type QueryState } from '@/services/api/combineQueries';
 import { getSlotOptions, type TimetableSlot } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
 import { useRollQueueStore } from '@/stores/rollQueueStore';
-import type { TeacherSchedule } from '@/utils/teacherSchedule';
+import type { TeacherSchedule } from '@/utils/domain/teacherSchedule';
 
 /** Searches the cached timetables, then the queue, which outlasts a slot that has ended. */
 function findStoredSlot(schoolId: string, slotId: string): TimetableSlot | undefined {

@@ -8,8 +8,8 @@ import { enqueueRoll } from '@/services/sync/rollQueue';
 import { requestUpload } from '@/services/sync/rollUploader';
 import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
 import { showToast } from '@/stores/toastStore';
-import { applyDraft } from '@/utils/rollPupils';
-import type { Lesson } from '@/utils/rolls';
+import { applyDraft } from '@/utils/domain/rollPupils';
+import type { Lesson } from '@/utils/domain/rolls';
 
 import type { EditableRoll } from './useRoll';
 

@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 
-import { SCHEDULE_STALE_TIME_MS } from '@/hooks/sync/prefetchOfflineData';
+import { SCHEDULE_STALE_TIME_MS } from '@/hooks/rolls/sync/prefetchOfflineData';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { combineQueries, type QueryState } from '@/services/api/combineQueries';
@@ -17,16 +17,16 @@ import {
   type SubmissionState,
   useRollQueueStore,
 } from '@/stores/rollQueueStore';
-import { listSchoolWeekDates, type LocalDateTime } from '@/utils/dates';
-import { findCalendarPeriod } from '@/utils/lessons';
-import { listEnrollmentsOn } from '@/utils/rollPupils';
+import { listSchoolWeekDates, type LocalDateTime } from '@/utils/domain/dates';
+import { findCalendarPeriod } from '@/utils/domain/lessons';
+import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
 import {
   findRoll,
   getEarliestTeacherRollDate,
   getRollStatuses,
   type Lesson,
   type PupilStatuses,
-} from '@/utils/rolls';
+} from '@/utils/domain/rolls';
 import {
   getLessonTiming,
   isRollExpected,
@@ -34,7 +34,7 @@ import {
   listEarlierRollDates,
   listTeacherLessons,
   type TeacherSchedule,
-} from '@/utils/teacherSchedule';
+} from '@/utils/domain/teacherSchedule';
 
 import { useTeacherSchedule } from './useTeacherSchedule';
 

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
-import { getCalendarOptions } from '@/hooks/calendar/useCalendar';
-import { SCHEDULE_STALE_TIME_MS } from '@/hooks/sync/prefetchOfflineData';
-import { getScheduleSyncOptions } from '@/hooks/sync/scheduleQuery';
+import { SCHEDULE_STALE_TIME_MS } from '@/hooks/rolls/sync/prefetchOfflineData';
+import { getScheduleSyncOptions } from '@/hooks/rolls/sync/scheduleQuery';
+import { getCalendarOptions } from '@/hooks/schools/calendar/useCalendar';
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { combineQueries, type QueryState } from '@/services/api/combineQueries';
-import type { TeacherSchedule } from '@/utils/teacherSchedule';
+import type { TeacherSchedule } from '@/utils/domain/teacherSchedule';
 
 /** For a member who is not a teacher, it holds the calendar and no lessons. */
 export function useTeacherSchedule(): QueryState<TeacherSchedule> {

@@ -9,8 +9,8 @@ import {
   updateSlotMutation,
 } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import type { GridCell } from '@/utils/timetableGrid';
-import { nameSchema, object, string } from '@/utils/validation';
+import type { GridCell } from '@/utils/domain/timetableGrid';
+import { nameSchema, object, string } from '@/utils/domain/validation';
 
 const DEFAULT_CELL: GridCell = { weekday: 1, start: '08:00', end: '09:00' };
 

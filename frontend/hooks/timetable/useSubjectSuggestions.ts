@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { listSubjectsOptions } from '@/services/api/generated';
-import { matchesSearch } from '@/utils/names';
+import { matchesSearch } from '@/utils/formatting/names';
 
 /** The school's subjects that match search, most frequent first, then other common ones. */
 export function useSubjectSuggestions(search: string): string[] {

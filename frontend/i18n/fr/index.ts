@@ -1,22 +1,22 @@
+import { auth, authErrors } from './accounts/auth';
+import { settings, settingsErrors } from './accounts/settings';
 import { alerts, alertsErrors } from './alerts';
-import { analysis } from './analysis';
-import { approvals, approvalsErrors } from './approvals';
-import { auth, authErrors } from './auth';
-import { calendar, calendarErrors } from './calendar';
-import { classes, classesErrors } from './classes';
 import { common, commonErrors } from './common';
-import { dashboard } from './dashboard';
 import { excuses, excusesErrors } from './excuses';
-import { history } from './history';
 import { imports, importsErrors } from './imports';
 import { members, membersErrors } from './members';
 import { notifications } from './notifications';
-import { parents } from './parents';
-import { printing, printingErrors } from './printing';
 import { pupils, pupilsErrors } from './pupils';
+import { classes, classesErrors } from './pupils/classes';
+import { analysis } from './reports/analysis';
+import { dashboard } from './reports/dashboard';
+import { history } from './reports/history';
+import { parents } from './reports/parents';
+import { printing, printingErrors } from './reports/printing';
 import { rolls, rollsErrors } from './rolls';
-import { settings, settingsErrors } from './settings';
-import { sync } from './sync';
+import { approvals, approvalsErrors } from './rolls/approvals';
+import { sync } from './rolls/sync';
+import { calendar, calendarErrors } from './schools/calendar';
 import { timetable, timetableErrors } from './timetable';
 
 export const french = {

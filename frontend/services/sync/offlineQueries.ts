@@ -15,7 +15,7 @@ import {
   type RollSummary,
 } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
-import { selectLatestRevisions } from '@/utils/rolls';
+import { selectLatestRevisions } from '@/utils/domain/rolls';
 
 const UNSYNCED_PAGE: RecentRollPage = {
   items: [],

@@ -8,7 +8,7 @@ import {
   useRollQueueStore,
 } from '@/stores/rollQueueStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { getLessonKey, type Lesson, type MarkedLesson } from '@/utils/rolls';
+import { getLessonKey, type Lesson, type MarkedLesson } from '@/utils/domain/rolls';
 
 import { deleteEntry, readEntries, writeEntry } from './rollStorage';
 

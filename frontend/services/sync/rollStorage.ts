@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reportError } from '@/services/errorReporting';
 import { deleteStoredQueries } from '@/services/storage/queryStorage';
 import type { LocalSubmission } from '@/stores/rollQueueStore';
-import type { MarkedLesson } from '@/utils/rolls';
+import type { MarkedLesson } from '@/utils/domain/rolls';
 
 interface EntryTypes {
   submission: LocalSubmission;

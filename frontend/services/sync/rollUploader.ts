@@ -9,7 +9,7 @@ import { subscribeToActivity } from '@/services/live/activity';
 import { isQueryAffected } from '@/services/live/changeEvents';
 import { type LocalSubmission, useRollQueueStore } from '@/stores/rollQueueStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { getLessonKey } from '@/utils/rolls';
+import { getLessonKey } from '@/utils/domain/rolls';
 
 import { isRecentRollKey } from './offlineQueries';
 import { closeRollQueue, openRollQueue } from './rollQueue';

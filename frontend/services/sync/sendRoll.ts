@@ -7,7 +7,7 @@ import { type RollUpload, type RollUploadResult, submitRoll } from '@/services/a
 import { reportError } from '@/services/errorReporting';
 import { getSocketId } from '@/services/live/liveUpdates';
 import type { LocalSubmission } from '@/stores/rollQueueStore';
-import { listPupilIds } from '@/utils/rolls';
+import { listPupilIds } from '@/utils/domain/rolls';
 
 const PUPIL_DIGEST_LENGTH = 32;
 

@@ -7,7 +7,7 @@ import { ApiError } from '@/services/api/errors';
 import type { RollUploadResult } from '@/services/api/generated';
 import type { LocalSubmission, ReportedOutcome } from '@/stores/rollQueueStore';
 import { showToast } from '@/stores/toastStore';
-import { summarizeRoll } from '@/utils/rolls';
+import { summarizeRoll } from '@/utils/domain/rolls';
 
 import { cacheSavedRoll, invalidateRecentRolls } from './offlineQueries';
 import { deleteSubmission, saveSubmission } from './rollQueue';

@@ -1,4 +1,4 @@
-import { buildInviteLink, buildPupilLink, parseLink } from '@/utils/links';
+import { buildInviteLink, buildPupilLink, parseLink } from '@/utils/domain/links';
 
 const ID = '3f2b8c1e-5a47-4d09-9c6e-71b0d2a4e8f5';
 const PUPIL_LINK = { name: 'PupilDetail', params: { pupilId: ID } };

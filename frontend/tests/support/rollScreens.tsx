@@ -4,7 +4,7 @@ import { AppProviders } from '@/app/AppProviders';
 import { navigationRef, Stack } from '@/app/navigation/stack';
 import { rollsScreens } from '@/app/screens/rolls/routes';
 import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
-import { useRollSync } from '@/hooks/sync/useRollSync';
+import { useRollSync } from '@/hooks/rolls/sync/useRollSync';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildAccount } from './accounts';

@@ -1,4 +1,9 @@
-import { acceptsRollOn, findLatestLessonDate, hasLessonOn, listLessonDates } from '@/utils/lessons';
+import {
+  acceptsRollOn,
+  findLatestLessonDate,
+  hasLessonOn,
+  listLessonDates,
+} from '@/utils/domain/lessons';
 
 import { TODAY } from '../support/accounts';
 import { buildCalendarPeriod, buildSlot } from '../support/timetable';

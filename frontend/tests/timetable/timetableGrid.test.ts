@@ -1,6 +1,6 @@
-import { formatTimeRange } from '@/utils/formatDates';
-import { getCellFrame, getGridScale, listFreeCells } from '@/utils/timetableGrid';
-import { abbreviateLabel, abbreviateRoom } from '@/utils/timetableLabels';
+import { getCellFrame, getGridScale, listFreeCells } from '@/utils/domain/timetableGrid';
+import { formatTimeRange } from '@/utils/formatting/dates';
+import { abbreviateLabel, abbreviateRoom } from '@/utils/formatting/timetableLabels';
 
 function buildCell(weekday, timeRange) {
   const [start, end] = timeRange.split('–');

@@ -1,4 +1,4 @@
-import { listCountryOptions } from '@/utils/countries';
+import { listCountryOptions } from '@/utils/formatting/countries';
 
 it('lists African countries first, in the reader’s language', () => {
   const labels = listCountryOptions('fr').map(({ label }) => label);

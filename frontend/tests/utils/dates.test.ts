@@ -1,4 +1,4 @@
-import { getLocalDateTime, getWeekStart } from '@/utils/dates';
+import { getLocalDateTime, getWeekStart } from '@/utils/domain/dates';
 
 it('reads Monday 22:30 UTC as Tuesday in Nairobi', () => {
   expect(getLocalDateTime('2027-02-22T22:30:00Z', 'Africa/Nairobi')).toEqual({

@@ -1,6 +1,6 @@
 import { usePreferencesStore } from '@/stores/preferencesStore';
-import { formatDate, formatDateRange } from '@/utils/formatDates';
-import { formatGap, formatNumber, formatRate } from '@/utils/formatNumbers';
+import { formatDate, formatDateRange } from '@/utils/formatting/dates';
+import { formatGap, formatNumber, formatRate } from '@/utils/formatting/numbers';
 
 it.each([
   ['en', '20.0%'],

@@ -1,4 +1,4 @@
-import { getGreetingName, matchesSearch } from '@/utils/names';
+import { getGreetingName, matchesSearch } from '@/utils/formatting/names';
 
 it.each([
   ['Mariama Ndiaye', 'Mariama'],

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import type { RosterEnrollment, School } from '@/services/api/generated';
-import { joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { buildDocument, type HtmlDocument } from './document';
 import { markup } from './markup';

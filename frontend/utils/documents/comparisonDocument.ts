@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n';
 import type { Period, SchoolSummary, SchoolSummaryPage } from '@/services/api/generated';
-import { formatNumber, formatRate } from '@/utils/formatNumbers';
-import { formatPeriod } from '@/utils/reports';
-import { type SchoolOrder, sortSchools } from '@/utils/schoolOrder';
+import { formatPeriod } from '@/utils/domain/reports';
+import { type SchoolOrder, sortSchools } from '@/utils/domain/schoolOrder';
+import { formatNumber, formatRate } from '@/utils/formatting/numbers';
 
 import { buildDocument, type HtmlDocument } from './document';
 import type { Section } from './pagination';

@@ -1,9 +1,9 @@
 import { i18n } from '@/i18n';
 import type { ClassDayPage, Dashboard, GenderOutcomes, School } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
-import { formatNumber, formatRate, MISSING_VALUE } from '@/utils/formatNumbers';
-import { formatTerm } from '@/utils/reports';
-import { joinDetails } from '@/utils/text';
+import { formatTerm } from '@/utils/domain/reports';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatNumber, formatRate, MISSING_VALUE } from '@/utils/formatting/numbers';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { buildDocument, type HtmlDocument } from './document';
 import type { Section } from './pagination';

@@ -4,9 +4,9 @@ import dayjs from 'dayjs';
 
 import { i18n } from '@/i18n';
 import { LOGO } from '@/theme/logo';
-import { ISO_DATE_FORMAT } from '@/utils/dates';
-import { formatDate } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/text';
+import { ISO_DATE_FORMAT } from '@/utils/domain/dates';
+import { formatDate } from '@/utils/formatting/dates';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { type Markup, markup, type MarkupValue } from './markup';
 import { estimateCellHeight, paginateSections, type Section } from './pagination';

@@ -2,7 +2,7 @@
 
 import { i18n } from '@/i18n';
 import type { Gender, GenderRates } from '@/services/api/generated';
-import { formatPercentage } from '@/utils/formatNumbers';
+import { formatPercentage } from '@/utils/formatting/numbers';
 
 import { type Markup, markup, type MarkupValue } from './markup';
 import type { Column } from './sections';

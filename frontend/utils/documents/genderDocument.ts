@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n';
 import type { ClassGenderRates, GenderAnalysis, Period, School } from '@/services/api/generated';
-import { formatRate } from '@/utils/formatNumbers';
-import { formatGenderRate, formatOverallGenderRates, formatPeriod } from '@/utils/reports';
-import { joinDetails } from '@/utils/text';
+import { formatGenderRate, formatOverallGenderRates, formatPeriod } from '@/utils/domain/reports';
+import { formatRate } from '@/utils/formatting/numbers';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { buildDocument, type HtmlDocument } from './document';
 import { buildGenderChartColumn } from './genderChart';

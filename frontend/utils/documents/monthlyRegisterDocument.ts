@@ -2,11 +2,11 @@ import { clsx } from 'clsx';
 
 import { i18n } from '@/i18n';
 import type { ClassRegister, DayStatus, RegisterPupil, School } from '@/services/api/generated';
-import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '@/utils/dates';
-import { formatDate, formatWeekday } from '@/utils/formatDates';
-import { formatRate } from '@/utils/formatNumbers';
-import { formatPeriod } from '@/utils/reports';
-import { joinDetails } from '@/utils/text';
+import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
+import { formatPeriod } from '@/utils/domain/reports';
+import { formatDate, formatWeekday } from '@/utils/formatting/dates';
+import { formatRate } from '@/utils/formatting/numbers';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { buildDocument, type HtmlDocument } from './document';
 import { type Markup, markup } from './markup';

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
-import { formatRegisterName } from '@/utils/names';
+import { formatRegisterName } from '@/utils/formatting/names';
 
 import { buildNumberColumn, type Column } from './sections';
 

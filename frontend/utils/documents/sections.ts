@@ -2,7 +2,7 @@
 
 import { i18n } from '@/i18n';
 import type { School } from '@/services/api/generated';
-import { formatGap } from '@/utils/formatNumbers';
+import { formatGap } from '@/utils/formatting/numbers';
 
 import { type Markup, markup, type MarkupValue } from './markup';
 import { type Block, estimateCellHeight, type Section } from './pagination';

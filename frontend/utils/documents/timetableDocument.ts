@@ -1,10 +1,10 @@
 import { i18n } from '@/i18n';
 import type { School, TimetableSlot } from '@/services/api/generated';
-import { SCHOOL_WEEKDAYS } from '@/utils/dates';
-import { formatTimeRange, formatWeekday } from '@/utils/formatDates';
-import { formatRoom } from '@/utils/formatRolls';
-import { joinDetails } from '@/utils/text';
-import { formatWeeklyHours } from '@/utils/timetableLabels';
+import { SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
+import { formatTimeRange, formatWeekday } from '@/utils/formatting/dates';
+import { formatRoom } from '@/utils/formatting/rolls';
+import { joinDetails } from '@/utils/formatting/text';
+import { formatWeeklyHours } from '@/utils/formatting/timetableLabels';
 
 import { buildDocument, type HtmlDocument } from './document';
 import { markup } from './markup';

@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getAlertOptions } from '@/services/api/generated';
-import { formatDate } from '@/utils/formatDates';
+import { formatDate } from '@/utils/formatting/dates';
 
 const SKELETON = (
   <>

@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { useFollowUpPriority } from '@/hooks/alerts/useFollowUpPriority';
 import { useSchool } from '@/hooks/useMembership';
-import { describeEmptyPriorityList, formatDayCount } from '@/utils/alerts';
+import { describeEmptyPriorityList, formatDayCount } from '@/utils/domain/alerts';
 
 export function FollowUpPriorityScreen({ route }: ScreenProps<'FollowUpPriority'>): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { FollowUpPriorityButton } from '@/components/alerts/FollowUpPriorityButt
 import { StackScreen } from '@/components/ui';
 import { useAlertInbox } from '@/hooks/alerts/useAlertInbox';
 import { useSchool } from '@/hooks/useMembership';
-import { joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/formatting/text';
 
 export function SchoolAlertsScreen({ route }: ScreenProps<'SchoolAlerts'>): ReactElement {
   const { t } = useTranslation();

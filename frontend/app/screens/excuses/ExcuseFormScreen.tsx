@@ -8,8 +8,8 @@ import { FormScreen, Notice, QueryBoundary, SkeletonFields, StackScreen } from '
 import { useExcuseForm } from '@/hooks/excuses/useExcuseForm';
 import { usePupil } from '@/hooks/pupils/usePupil';
 import { useMembership } from '@/hooks/useMembership';
-import { formatFullName } from '@/utils/names';
-import { joinDetails } from '@/utils/text';
+import { formatFullName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
 
 export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'>): ReactElement {
   const { t } = useTranslation();

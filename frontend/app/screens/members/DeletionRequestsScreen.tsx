@@ -15,7 +15,7 @@ import { type DeletionRequest, finishDeletionRequestMutation } from '@/services/
 import { listPageItems } from '@/services/api/pagination';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { formatMemberName } from '@/utils/members';
+import { formatMemberName } from '@/utils/formatting/members';
 
 export function DeletionRequestsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useInviteFlow } from '@/hooks/members/useInviteFlow';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getMemberCountsOptions } from '@/services/api/generated';
-import { joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/formatting/text';
 
 const TABS = ['staff', 'parents', 'invites'] as const;
 

@@ -17,12 +17,12 @@ import {
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
-import { useClassOptions } from '@/hooks/classes/useClassOptions';
 import { useUnreachablePupilPages } from '@/hooks/members/useMemberLists';
+import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import { useSchool } from '@/hooks/useMembership';
 import { listPageItems } from '@/services/api/pagination';
-import { formatRegisterName } from '@/utils/names';
-import { joinDetails } from '@/utils/text';
+import { formatRegisterName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
 
 export function UnreachableFamiliesScreen({
   navigation,

@@ -8,11 +8,11 @@ import { ImportFileCard } from '@/components/imports/ImportFileCard';
 import { ImportIntroduction } from '@/components/imports/ImportIntroduction';
 import { ImportPreview } from '@/components/imports/ImportPreview';
 import { Notice, ScreenFooter, ScreenScrollView, StackScreen } from '@/components/ui';
-import { useClassName } from '@/hooks/classes/useClasses';
+import { useClassName } from '@/hooks/pupils/classes/useClasses';
 import { usePupilImport } from '@/hooks/pupils/usePupilImport';
 import { i18n } from '@/i18n';
 import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
-import { formatImportField, IMPORT_FIELDS } from '@/utils/importFields';
+import { formatImportField, IMPORT_FIELDS } from '@/utils/domain/importFields';
 
 function formatPreviewError(error: Error): string {
   if (!hasErrorCode(error, 'columns_missing')) return getErrorMessage(error);

@@ -22,7 +22,7 @@ import { usePupilSearch } from '@/hooks/pupils/usePupilSearch';
 import { useSchool } from '@/hooks/useMembership';
 import type { Gender, PupilFilter } from '@/services/api/generated';
 import { listPageItems } from '@/services/api/pagination';
-import { GENDERS } from '@/utils/pupilValues';
+import { GENDERS } from '@/utils/domain/pupilValues';
 
 type SearchFilter = Exclude<PupilFilter, 'enrolled'>;
 

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { QueueEntryCard } from '@/components/sync/QueueEntryCard';
-import { QueueEntrySheet } from '@/components/sync/QueueEntrySheet';
-import { QueueFooter } from '@/components/sync/QueueFooter';
+import { QueueEntryCard } from '@/components/rolls/sync/QueueEntryCard';
+import { QueueEntrySheet } from '@/components/rolls/sync/QueueEntrySheet';
+import { QueueFooter } from '@/components/rolls/sync/QueueFooter';
 import { CompletedState, ScreenList, StackScreen } from '@/components/ui';
-import { useLastSyncLabel } from '@/hooks/sync/useLastSyncLabel';
-import { type QueueEntry, useQueueEntries } from '@/hooks/sync/useQueueEntries';
+import { useLastSyncLabel } from '@/hooks/rolls/sync/useLastSyncLabel';
+import { type QueueEntry, useQueueEntries } from '@/hooks/rolls/sync/useQueueEntries';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { getLessonKey } from '@/utils/rolls';
+import { getLessonKey } from '@/utils/domain/rolls';
 
 function getEntryKey(entry: QueueEntry): string {
   return entry.state === 'draft' ? getLessonKey(entry) : entry.clientId;

@@ -8,9 +8,9 @@ import { ForbiddenState, QueryBoundary, StackScreen } from '@/components/ui';
 import { useRollLesson } from '@/hooks/rolls/useRollLesson';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { formatLessonTime, formatLessonTitle } from '@/utils/formatRolls';
-import { takesRolls } from '@/utils/rollAccess';
-import { getLessonKey } from '@/utils/rolls';
+import { takesRolls } from '@/utils/domain/rollAccess';
+import { getLessonKey } from '@/utils/domain/rolls';
+import { formatLessonTime, formatLessonTitle } from '@/utils/formatting/rolls';
 
 export function TakeRollScreen({ navigation, route }: ScreenProps<'TakeRoll'>): ReactElement {
   const { t } = useTranslation();

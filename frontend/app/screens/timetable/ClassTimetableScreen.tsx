@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { ClassTimetable } from '@/components/timetable/ClassTimetable';
 import { WeekGridSkeleton } from '@/components/timetable/WeekGrid';
 import { QueryBoundary, StackScreen } from '@/components/ui';
-import { useClasses, useClassSummary } from '@/hooks/classes/useClasses';
+import { useClasses, useClassSummary } from '@/hooks/pupils/classes/useClasses';
 import { useSchool } from '@/hooks/useMembership';
 
 export function ClassTimetableScreen({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { SlotForm } from '@/components/timetable/SlotForm';
 import { ForbiddenState, QueryBoundary, SkeletonFields, StackScreen } from '@/components/ui';
-import { useClassName } from '@/hooks/classes/useClasses';
+import { useClassName } from '@/hooks/pupils/classes/useClasses';
 import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';

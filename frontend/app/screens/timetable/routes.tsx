@@ -1,5 +1,5 @@
 import { Stack } from '@/app/navigation/stack';
-import type { GridCell } from '@/utils/timetableGrid';
+import type { GridCell } from '@/utils/domain/timetableGrid';
 
 import { ClassTimetableScreen } from './ClassTimetableScreen';
 import { SlotFormScreen } from './SlotFormScreen';

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { NoClassesState } from '@/components/reports/dashboard/NoClassesState';
+import {
+  ListRow,
+  QueryBoundary,
+  RateRing,
+  ScreenList,
+  SkeletonRows,
+  StackScreen,
+} from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
+import { type ClassDay, listClassDaysOptions } from '@/services/api/generated';
+import { formatAbsentPupils, formatAttendanceTitle, getRateColor } from '@/utils/domain/reports';
+
+export function DayAttendanceScreen({
+  navigation,
+  route,
+}: ScreenProps<'DayAttendance'>): ReactElement {
+  const { t } = useTranslation();
+  const { schoolId, date } = route.params;
+  const school = useSchool(schoolId);
+  const today = useSchoolToday(schoolId);
+  const query = useScreenQuery(listClassDaysOptions({ query: { school_id: schoolId, date } }));
+  const subtitle = useSyncSubtitle(query, school.name);
+
+  function renderClass({ item }: { item: ClassDay }): ReactElement {
+    return (
+      <ListRow
+        isOutlined
+        title={item.class_name}
+        subtitle={formatAbsentPupils(item)}
+        trailing={
+          <RateRing
+            label={t('dashboard.attendance')}
+            rate={item.attendance_rate}
+            color={getRateColor(item.attendance_rate, school)}
+            size={64}
+          />
+        }
+        onPress={() => navigation.navigate('ClassAbsences', { classId: item.class_id, date })}
+      />
+    );
+  }
+
+  return (
+    <StackScreen
+      title={formatAttendanceTitle(query.data?.date ?? date ?? today, today)}
+      subtitle={subtitle}
+    >
+      <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
+        {({ items }) => (
+          <ScreenList
+            data={items}
+            keyExtractor={({ class_id }) => class_id}
+            ListEmptyComponent={NoClassesState}
+            renderItem={renderClass}
+          />
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

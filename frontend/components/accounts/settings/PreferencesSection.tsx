@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SmsSwitchRow } from '@/components/members/SmsSwitchRow';
+import { NotificationSettingsRow } from '@/components/notifications/NotificationSettingsRow';
+import { type Option, RowGroup, SectionHeader } from '@/components/ui';
+import { useAccount, useMembership } from '@/hooks/useMembership';
+import { type Language, LANGUAGE_NAMES } from '@/i18n';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { isAlertRecipient } from '@/utils/domain/alertRecipients';
+
+import { OptionRow } from './OptionRow';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+export const LANGUAGE_OPTIONS: Option<Language>[] = [
+  { value: 'fr', label: LANGUAGE_NAMES.fr },
+  { value: 'en', label: LANGUAGE_NAMES.en },
+];
+
+export function PreferencesSection(): ReactElement {
+  const { t } = useTranslation();
+  const { memberships } = useAccount();
+  const membership = useMembership();
+  const preferences = usePreferencesStore();
+
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.preferences')} />
+      <RowGroup>
+        {memberships.some(isAlertRecipient) && <NotificationSettingsRow />}
+        {membership.role === 'parent' && <SmsSwitchRow member={membership} />}
+        <OptionRow
+          icon="language"
+          title={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={preferences.language}
+          onChange={(language) => usePreferencesStore.setState({ language })}
+        />
+        <OptionRow
+          icon="contrast"
+          title={t('settings.theme')}
+          options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+          value={preferences.theme}
+          onChange={(theme) => usePreferencesStore.setState({ theme })}
+        />
+      </RowGroup>
+    </>
+  );
+}

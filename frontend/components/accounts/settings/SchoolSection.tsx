@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconCircle, ListRow, RowGroup, SectionHeader } from '@/components/ui';
+import { useQueuedRollCount } from '@/hooks/rolls/sync/useQueuedRollCount';
+import { useMembership } from '@/hooks/useMembership';
+import { takesRolls } from '@/utils/domain/rollAccess';
+
+const SCHOOL_LINKS = [
+  { routeName: 'Members', icon: 'people' },
+  { routeName: 'Calendar', icon: 'calendar' },
+  { routeName: 'AlertThresholds', icon: 'options' },
+  { routeName: 'SchoolDetails', icon: 'business' },
+] as const;
+
+const REVIEW_LINKS = [
+  { routeName: 'RollApprovals', icon: 'checkmark-done' },
+  { routeName: 'ExcuseReview', icon: 'document-text' },
+  { routeName: 'DeletionRequests', icon: 'person-remove' },
+] as const;
+
+type AdminLink = (typeof SCHOOL_LINKS | typeof REVIEW_LINKS)[number];
+
+export function SchoolSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useMembership();
+  const queuedRollCount = useQueuedRollCount();
+  if (!takesRolls(role)) return null;
+
+  function renderLink({ routeName, icon }: AdminLink): ReactElement {
+    return (
+      <ListRow
+        key={routeName}
+        title={t(`settings.links.${routeName}.title`)}
+        subtitle={t(`settings.links.${routeName}.description`)}
+        leading={<IconCircle name={icon} />}
+        onPress={() => navigation.navigate(routeName)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.school')} />
+      <RowGroup>
+        {role === 'admin' && SCHOOL_LINKS.map(renderLink)}
+        <ListRow
+          title={t('settings.syncQueue')}
+          subtitle={t('settings.queuedRollCount', { count: queuedRollCount })}
+          leading={
+            <IconCircle name="cloud-upload" tone={queuedRollCount > 0 ? 'warning' : 'accent'} />
+          }
+          onPress={() => navigation.navigate('SyncQueue')}
+        />
+      </RowGroup>
+      {role === 'admin' && (
+        <>
+          <SectionHeader title={t('settings.sections.review')} />
+          <RowGroup>{REVIEW_LINKS.map(renderLink)}</RowGroup>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, type IconName, Text, Touchable } from '@/components/ui';
+import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
+import type { ClassGroup } from '@/services/api/generated';
+
+import { LessonPickerSheet } from './LessonPickerSheet';
+
+interface ShortcutProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function Shortcut({ icon, label, onPress }: ShortcutProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      className="flex-1 items-center gap-1 rounded-row border border-outline bg-card px-1.5 py-3"
+    >
+      <Icon name={icon} color="accent" size={22} />
+      <Text variant="secondary" weight="semibold" color="foreground" className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ClassShortcuts({ classGroup }: { classGroup: ClassGroup }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canTakeRoll, canAddPupils } = useClassPermissions(classGroup);
+  const [isPickingLesson, setIsPickingLesson] = useState(false);
+  const classId = classGroup.id;
+
+  return (
+    <View className="flex-row gap-2.5">
+      {canTakeRoll && (
+        <Shortcut
+          icon="checkmark-done"
+          label={t('rolls.takeRoll')}
+          onPress={() => setIsPickingLesson(true)}
+        />
+      )}
+      {!classGroup.archived && (
+        <Shortcut
+          icon="calendar"
+          label={t('classes.detail.timetable')}
+          onPress={() => navigation.navigate('ClassTimetable', { classId })}
+        />
+      )}
+      {canAddPupils ? (
+        <Shortcut
+          icon="cloud-upload"
+          label={t('classes.detail.importPupils')}
+          onPress={() => navigation.navigate('ImportPupils', { classId })}
+        />
+      ) : (
+        <Shortcut
+          icon="stats-chart"
+          label={t('classes.actions.absences')}
+          onPress={() => navigation.navigate('ClassAbsences', { classId })}
+        />
+      )}
+      {isPickingLesson && (
+        <LessonPickerSheet classId={classId} onClose={() => setIsPickingLesson(false)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChartCard } from '@/components/charts/ChartCard';
+import { Notice } from '@/components/ui';
+import type { CauseTotals, GenderOutcomes } from '@/services/api/generated';
+import { formatTerm } from '@/utils/domain/reports';
+import { formatNumber } from '@/utils/formatting/numbers';
+import { sortAscending } from '@/utils/formatting/sorting';
+
+import { TableCell, TableHeader, TableRow } from './FigureTable';
+
+const OUTCOMES = [
+  { labelKey: 'atRisk', field: 'at_risk' },
+  { labelKey: 'chronicallyAbsent', field: 'chronically_absent' },
+  { labelKey: 'dropouts', field: 'dropouts' },
+] as const;
+
+interface CountRow extends Omit<CauseTotals, 'cause'> {
+  title: string;
+  subtitle?: string;
+  onPress?: () => void;
+}
+
+function CountTable({ rows }: { rows: CountRow[] }): ReactElement {
+  const { t } = useTranslation();
+
+  function formatCount(count: number | null): string {
+    return count === null ? t('analysis.outcomes.suppressedCount') : formatNumber(count);
+  }
+
+  return (
+    <View className="-mx-3">
+      <TableHeader columns={[t('common.genderPlural.F'), t('common.genderPlural.M')]} />
+      {rows.map(({ girls_count, boys_count, ...row }) => {
+        const counts = { girls: formatCount(girls_count), boys: formatCount(boys_count) };
+        return (
+          <TableRow
+            key={row.title}
+            {...row}
+            accessibilityLabel={t('analysis.girlsAndBoys', { label: row.title, ...counts })}
+          >
+            <TableCell value={counts.girls} />
+            <TableCell value={counts.boys} />
+          </TableRow>
+        );
+      })}
+    </View>
+  );
+}
+
+interface OutcomesCardProps {
+  schoolId: string;
+  outcomes: GenderOutcomes;
+}
+
+export function OutcomesCard({ schoolId, outcomes }: OutcomesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // The pupil lists describe the present, so an earlier term's counts open none.
+  const isCurrentTerm = outcomes.next_date === null;
+  const rows = OUTCOMES.flatMap(({ labelKey, field }): CountRow[] => {
+    const counts = outcomes[field];
+    if (!counts) return [];
+    const openPupils = (): void => navigation.navigate('PupilSearch', { schoolId, filter: field });
+    return [
+      {
+        ...counts,
+        title: t(`analysis.outcomes.${labelKey}`),
+        subtitle: t(`analysis.outcomes.${labelKey}Hint`),
+        onPress: isCurrentTerm ? openPupils : undefined,
+      },
+    ];
+  });
+
+  return (
+    <ChartCard title={t('analysis.outcomes.title')} subtitle={formatTerm(outcomes)}>
+      <CountTable rows={rows} />
+    </ChartCard>
+  );
+}
+
+function sumDisclosedCounts({ girls_count, boys_count }: CauseTotals): number {
+  return (girls_count ?? 0) + (boys_count ?? 0);
+}
+
+export function CausesCard({ causes }: { causes: CauseTotals[] }): ReactElement {
+  const { t } = useTranslation();
+  const hasSuppressedCount = causes.some(
+    (row) => row.girls_count === null || row.boys_count === null,
+  );
+  const rows = sortAscending(causes, (row) => -sumDisclosedCounts(row))
+    .filter((row) => sumDisclosedCounts(row) > 0)
+    .map(({ cause, ...counts }) => ({ ...counts, title: t(`alerts.note.causes.${cause}`) }));
+
+  return (
+    <ChartCard
+      title={t('analysis.outcomes.causesTitle')}
+      subtitle={t('analysis.outcomes.causesSubtitle')}
+    >
+      {rows.length > 0 && <CountTable rows={rows} />}
+      {hasSuppressedCount && (
+        <Notice icon="lock-closed" tone="muted" message={t('analysis.outcomes.suppressionNote')} />
+      )}
+      {!hasSuppressedCount && rows.length === 0 && (
+        <Notice icon="create" tone="muted" message={t('analysis.outcomes.noCauses')} />
+      )}
+    </ChartCard>
+  );
+}

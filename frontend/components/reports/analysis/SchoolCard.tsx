@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Card, RateRing, Text } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
+import type { SchoolSummary } from '@/services/api/generated';
+import { getRateColor } from '@/utils/domain/reports';
+import { formatGap, formatPercentage } from '@/utils/formatting/numbers';
+import { joinDetails } from '@/utils/formatting/text';
+
+interface SchoolCardProps {
+  summary: SchoolSummary;
+  onPress: () => void;
+}
+
+export function SchoolCard({ summary, onPress }: SchoolCardProps): ReactElement {
+  const { t } = useTranslation();
+  const school = useSchool(summary.school_id);
+  const { at_risk_count, high_risk_count, taken_roll_rate } = summary;
+
+  return (
+    <Card shape="row" className="gap-2.5" onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="row">{summary.name}</Text>
+          <Text variant="secondary">
+            {joinDetails(summary.city, t('common.pupilCount', { count: summary.pupil_count }))}
+          </Text>
+          <Text variant="secondary">
+            {taken_roll_rate === null
+              ? t('analysis.schools.noRollsExpected')
+              : t('analysis.schools.rollsTaken', { rate: formatPercentage(taken_roll_rate) })}
+          </Text>
+        </View>
+        <RateRing
+          label={t('dashboard.attendance')}
+          rate={summary.attendance_rate}
+          color={getRateColor(summary.attendance_rate, school)}
+          size={64}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Badge
+          label={t('analysis.classes.gapValue', { gap: formatGap(summary.gender_gap) })}
+          tone={summary.is_flagged ? 'danger' : 'muted'}
+          icon={summary.is_flagged ? 'flag' : undefined}
+        />
+        <Badge
+          label={t('classes.atRiskCount', { count: at_risk_count })}
+          tone={at_risk_count > 0 ? 'warning' : 'muted'}
+        />
+        {high_risk_count > 0 && (
+          <Text variant="caption" className="min-w-20 flex-1">
+            {t('analysis.schools.highRiskCount', { count: high_risk_count })}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}

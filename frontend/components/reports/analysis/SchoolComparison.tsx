@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  IconButton,
+  Metric,
+  MetricRow,
+  OptionSheet,
+  ScreenList,
+  SectionHeader,
+} from '@/components/ui';
+import type { SchoolSummaryPage } from '@/services/api/generated';
+import { SCHOOL_ORDERS, type SchoolOrder, sortSchools } from '@/utils/domain/schoolOrder';
+import { formatGap, formatNumber, formatRate } from '@/utils/formatting/numbers';
+
+import { type PeriodControlProps, PeriodStepper } from './PeriodControls';
+import { SchoolCard } from './SchoolCard';
+
+interface SchoolComparisonProps extends PeriodControlProps {
+  comparison: SchoolSummaryPage;
+  order: SchoolOrder;
+  onChangeOrder: (order: SchoolOrder) => void;
+}
+
+export function SchoolComparison({
+  comparison,
+  order,
+  onChangeOrder,
+  ...periodProps
+}: SchoolComparisonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
+  const { selection } = periodProps;
+  const rates = comparison.overall_rates;
+
+  const header = (
+    <View className="gap-3">
+      <PeriodStepper {...periodProps} report={comparison} />
+      <MetricRow>
+        <Metric label={t('dashboard.attendance')} value={formatRate(rates.attendance_rate)} />
+        <Metric label={t('analysis.gapPoints')} value={formatGap(rates.gender_gap)} />
+        <Metric
+          label={t('analysis.outcomes.atRisk')}
+          value={formatNumber(comparison.at_risk_count)}
+        />
+      </MetricRow>
+      <SectionHeader
+        title={t(`analysis.schools.order.${order}`)}
+        trailing={
+          <IconButton
+            isPlain
+            icon="swap-vertical"
+            label={t('analysis.schools.sort')}
+            onPress={() => setIsOrderSheetOpen(true)}
+          />
+        }
+      />
+    </View>
+  );
+
+  return (
+    <>
+      {/* With a keyExtractor, FlashList moves sorted rows without reordering the view tree. */}
+      <ScreenList
+        data={sortSchools(comparison.items, order)}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <SchoolCard
+            summary={item}
+            onPress={() =>
+              navigation.navigate('SchoolOverview', { schoolId: item.school_id, selection })
+            }
+          />
+        )}
+      />
+      {isOrderSheetOpen && (
+        <OptionSheet
+          title={t('analysis.schools.sort')}
+          options={SCHOOL_ORDERS.map((value) => ({
+            value,
+            label: t(`analysis.schools.order.${value}`),
+          }))}
+          value={order}
+          onChange={onChangeOrder}
+          onClose={() => setIsOrderSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

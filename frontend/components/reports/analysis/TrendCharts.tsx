@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartCard } from '@/components/charts/ChartCard';
+import { GenderLineChart } from '@/components/charts/GenderLineChart';
+import type { AttendanceTrend } from '@/services/api/generated';
+import { formatTerm } from '@/utils/domain/reports';
+import { formatDate, formatWeekday } from '@/utils/formatting/dates';
+import { formatRate } from '@/utils/formatting/numbers';
+import { sortAscending } from '@/utils/formatting/sorting';
+
+const MAX_WEEK_LABEL_COUNT = 4;
+
+export function TrendCharts({ trend }: { trend: AttendanceTrend }): ReactElement | null {
+  const { t } = useTranslation();
+  const [lowestWeekday] = sortAscending(trend.weekdays, (rates) => rates.attendance_rate);
+  if (!lowestWeekday) return null;
+
+  return (
+    <>
+      <ChartCard title={t('analysis.trend.title')} subtitle={formatTerm(trend)}>
+        <GenderLineChart
+          labelInterval={Math.ceil(trend.weeks.length / MAX_WEEK_LABEL_COUNT)}
+          points={trend.weeks.map((rates) => {
+            const date = formatDate(rates.start_date, 'dayMonth');
+            return { label: date, description: t('analysis.trend.week', { date }), rates };
+          })}
+        />
+      </ChartCard>
+      <ChartCard
+        title={t('analysis.trend.weekdaysTitle')}
+        subtitle={t('analysis.trend.lowestWeekday', {
+          weekday: formatWeekday(lowestWeekday.weekday, 'long'),
+          rate: formatRate(lowestWeekday.attendance_rate),
+        })}
+      >
+        <GenderLineChart
+          points={trend.weekdays.map((rates) => ({
+            label: formatWeekday(rates.weekday, 'short'),
+            description: formatWeekday(rates.weekday, 'long'),
+            rates,
+          }))}
+        />
+      </ChartCard>
+    </>
+  );
+}

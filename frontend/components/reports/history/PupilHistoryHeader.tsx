@@ -1,0 +1,96 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ParentContactButtons } from '@/components/alerts/ParentContactButtons';
+import { PupilAlertHistory } from '@/components/alerts/PupilAlertHistory';
+import { PupilParentsSection } from '@/components/members/PupilParentsSection';
+import { Notice, SectionHeader, SegmentedTabs, Text } from '@/components/ui';
+import type { PupilHistory } from '@/hooks/reports/history/usePupilHistory';
+import type { Pupil } from '@/services/api/generated';
+import { formatDate } from '@/utils/formatting/dates';
+import { formatFullName } from '@/utils/formatting/names';
+
+import { PupilCalendarCard } from './PupilCalendarCard';
+import { PupilOverview } from './PupilOverview';
+import { PupilQuickActions } from './PupilQuickActions';
+
+/** The screen's title may truncate a longer name. */
+const MAX_TITLE_LENGTH = 36;
+
+function WithdrawalNotice({ pupil }: { pupil: Pupil }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!pupil.withdrawal_date || !pupil.withdrawal_reason) return null;
+  const reason = t(`pupils.exitReasons.${pupil.withdrawal_reason}`).toLowerCase();
+  return (
+    <Notice
+      icon="exit-outline"
+      tone="warning"
+      title={t('history.withdrawn', { date: formatDate(pupil.withdrawal_date, 'full') })}
+      message={t('history.withdrawalReason', { reason })}
+    />
+  );
+}
+
+interface PupilHistoryHeaderProps {
+  pupil: Pupil;
+  history: PupilHistory;
+  onSelectDate: (date: string) => void;
+  /** On a small phone, a newly selected tab's content is below the viewport. */
+  onRequestScroll: (offset: number) => void;
+}
+
+/** Everything above the selected tab's list. */
+export function PupilHistoryHeader({
+  pupil,
+  history,
+  onSelectDate,
+  onRequestScroll,
+}: PupilHistoryHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { summary, authorRole, tabs, tab, selectTab } = history;
+  const tabsOffset = useRef(0);
+  const name = formatFullName(pupil);
+  const contacts = summary?.parent_contacts ?? [];
+  return (
+    <View className="gap-3 pb-3">
+      {name.length > MAX_TITLE_LENGTH && (
+        <Text variant="secondary" className="text-center">
+          {name}
+        </Text>
+      )}
+      <WithdrawalNotice pupil={pupil} />
+      <PupilOverview pupil={pupil} summary={summary} />
+      {authorRole === 'admin' && contacts.length > 0 && (
+        <ParentContactButtons
+          schoolId={pupil.school_id}
+          pupilFirstName={pupil.first_name}
+          contacts={contacts}
+        />
+      )}
+      <PupilCalendarCard pupil={pupil} onSelectDate={onSelectDate} />
+      {authorRole && <PupilQuickActions pupil={pupil} authorRole={authorRole} />}
+      <View
+        onLayout={({ nativeEvent }) => {
+          tabsOffset.current = nativeEvent.layout.y;
+        }}
+      >
+        <SegmentedTabs
+          options={tabs.map((value) => ({ value, label: t(`history.tabs.${value}`) }))}
+          value={tab}
+          onChange={(value) => {
+            selectTab(value);
+            onRequestScroll(tabsOffset.current);
+          }}
+        />
+      </View>
+      {tab === 'alerts' && <PupilAlertHistory pupil={pupil} />}
+      {tab === 'family' && (
+        <>
+          <PupilParentsSection pupil={pupil} />
+          <SectionHeader title={t('excuses.sectionTitle')} />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { IconName, Tone } from '@/components/ui';
+import { i18n } from '@/i18n';
+import type { DayStatus, PupilDay } from '@/services/api/generated';
+import { formatDate } from '@/utils/formatting/dates';
+import { capitalizeText } from '@/utils/formatting/text';
+
+export const DAY_STATUS_ICONS: Record<DayStatus, { name: IconName; tone: Tone }> = {
+  present: { name: 'checkmark', tone: 'success' },
+  late: { name: 'time', tone: 'warning' },
+  partly_absent: { name: 'contrast', tone: 'warning' },
+  absent: { name: 'close', tone: 'danger' },
+  excused: { name: 'document-text', tone: 'info' },
+};
+
+export function findDayStatus(days: PupilDay[], date: string): DayStatus | 'unrecorded' {
+  return days.find((day) => day.date === date)?.status ?? 'unrecorded';
+}
+
+/** The text alternative of a day's mark. */
+export function formatDayLabel(date: string, status: DayStatus | 'unrecorded'): string {
+  return i18n.t('history.dayLabel', {
+    date: capitalizeText(formatDate(date, 'long')),
+    status: i18n.t(`history.dayStatus.${status}`),
+  });
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Button, Card, ListRow, Notice, Touchable } from '@/components/ui';
+import { i18n } from '@/i18n';
+import type { Child } from '@/services/api/generated';
+import { formatFullName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
+
+import { ChildWeekStrip } from './ChildWeekStrip';
+
+function describeWeek({ withdrawn, week_days, week_absent_count }: Child): string {
+  if (withdrawn) return i18n.t('parents.week.withdrawn');
+  if (week_days.length === 0) return i18n.t('parents.week.noRolls');
+  if (week_absent_count === 0) return i18n.t('parents.week.noAbsences');
+  return i18n.t('parents.week.missed', { count: week_absent_count });
+}
+
+interface ChildCardProps {
+  child: Child;
+  onOpen: () => void;
+  onOpenAlerts: () => void;
+  /** date is this week's latest unexcused absence, if there is one. */
+  onExplain: (date: string | undefined) => void;
+}
+
+export function ChildCard({
+  child,
+  onOpen,
+  onOpenAlerts,
+  onExplain,
+}: ChildCardProps): ReactElement {
+  const { t } = useTranslation();
+  const alertTitles = child.open_alert_kinds.map((kind) => `${t(`alerts.kind.${kind}`)}.`);
+  const hasAlert = alertTitles.length > 0;
+  const unexcusedDate = child.week_days
+    .filter(({ status }) => status === 'absent' || status === 'partly_absent')
+    .at(-1)?.date;
+  return (
+    <Card className="gap-3">
+      <View className="-my-3">
+        <ListRow
+          title={child.first_name}
+          subtitle={joinDetails(child.class_name, describeWeek(child))}
+          leading={<Avatar name={formatFullName(child)} size={52} />}
+          onPress={onOpen}
+        />
+      </View>
+      {!child.withdrawn && (
+        <ChildWeekStrip startDate={child.week_start_date} days={child.week_days} />
+      )}
+      {hasAlert && (
+        <Touchable onPress={onOpenAlerts}>
+          <Notice
+            icon="notifications"
+            tone="danger"
+            title={alertTitles.join(' ')}
+            message={t('parents.schoolWantsToTalk')}
+            className="min-h-12"
+          />
+        </Touchable>
+      )}
+      {child.pending_excuse_count > 0 && (
+        <Notice
+          icon="mail"
+          message={t('parents.pendingNotes', { count: child.pending_excuse_count })}
+        />
+      )}
+      {!child.withdrawn && (
+        <Button
+          isCompact
+          variant={hasAlert || unexcusedDate ? 'primary' : 'secondary'}
+          label={t('excuses.form.parent.title')}
+          onPress={() => onExplain(unexcusedDate)}
+        />
+      )}
+    </Card>
+  );
+}

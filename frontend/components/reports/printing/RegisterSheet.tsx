@@ -1,0 +1,126 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary, SegmentedTabs, Sheet, SkeletonRows, Stepper, Text } from '@/components/ui';
+import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { type ClassGroup, getClassRegisterOptions } from '@/services/api/generated';
+import { getRosterOptions } from '@/services/sync/offlineQueries';
+import { buildBlankRegisterDocument } from '@/utils/documents/blankRegisterDocument';
+import { buildMonthlyRegisterDocument } from '@/utils/documents/monthlyRegisterDocument';
+import { addMonths, getMonthStart } from '@/utils/domain/dates';
+import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
+import { formatDate } from '@/utils/formatting/dates';
+import { capitalizeText } from '@/utils/formatting/text';
+
+import { DocumentActions } from './DocumentActions';
+
+const REGISTER_KINDS = ['monthly', 'blank'] as const;
+
+interface RegisterSheetProps {
+  classGroup: ClassGroup;
+  onClose: () => void;
+}
+
+function MonthlyRegisterActions({ classGroup, onClose }: RegisterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { id: classId, school_id: schoolId, name } = classGroup;
+  const school = useSchool(schoolId);
+  const currentMonth = getMonthStart(useSchoolToday(schoolId));
+  const [month, setMonth] = useState(currentMonth);
+  const query = useQuery(
+    getClassRegisterOptions({
+      path: { class_id: classId },
+      query: { school_id: schoolId, date: month },
+    }),
+  );
+  const data = { school, className: name, updatedAt: query.dataUpdatedAt };
+
+  return (
+    <>
+      <Stepper
+        label={capitalizeText(formatDate(month, 'month'))}
+        previous={{
+          label: t('analysis.previous.month'),
+          value: query.data ? query.data.previous_date : addMonths(month, -1),
+        }}
+        next={{
+          label: t('analysis.next.month'),
+          value: month < currentMonth ? addMonths(month, 1) : null,
+        }}
+        onChange={(date) => setMonth(getMonthStart(date))}
+      />
+      <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={4} />}>
+        {(register) => (
+          <DocumentActions
+            buildDocument={() => buildMonthlyRegisterDocument({ ...data, register })}
+            exportScope={{ schoolId, classId, name, period: 'month', dates: register }}
+            onClose={onClose}
+          />
+        )}
+      </QueryBoundary>
+    </>
+  );
+}
+
+function BlankRegisterActions({ classGroup, onClose }: RegisterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const school = useSchool(classGroup.school_id);
+  const today = useSchoolToday(school.id);
+  const query = useQuery(getRosterOptions(classGroup.id));
+  const data = { school, className: classGroup.name, updatedAt: query.dataUpdatedAt };
+
+  return (
+    <>
+      <Text variant="secondary" className="text-center">
+        {t('printing.registers.blankHint')}
+      </Text>
+      <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={2} />}>
+        {(roster) => (
+          <DocumentActions
+            buildDocument={() =>
+              buildBlankRegisterDocument({ ...data, pupils: listEnrollmentsOn(roster, today) })
+            }
+            onClose={onClose}
+          />
+        )}
+      </QueryBoundary>
+    </>
+  );
+}
+
+export function RegisterSheet(props: RegisterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { canTakeRoll } = useClassPermissions(props.classGroup);
+  const isOnline = useIsOnline();
+  const [kind, setKind] = useState<(typeof REGISTER_KINDS)[number]>(
+    canTakeRoll && !isOnline ? 'blank' : 'monthly',
+  );
+
+  return (
+    <Sheet
+      title={t('printing.registers.title')}
+      subtitle={props.classGroup.name}
+      onClose={props.onClose}
+    >
+      {canTakeRoll && (
+        <SegmentedTabs
+          options={REGISTER_KINDS.map((value) => ({
+            value,
+            label: t(`printing.registers.${value}Tab`),
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      {kind === 'monthly' ? (
+        <MonthlyRegisterActions {...props} />
+      ) : (
+        <BlankRegisterActions {...props} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LessonTimes } from '@/components/rolls/LessonTimes';
+import {
+  Avatar,
+  Badge,
+  CompletedState,
+  ListRow,
+  QueryBoundary,
+  ScreenList,
+  SectionHeader,
+  SkeletonRows,
+} from '@/components/ui';
+import {
+  type MissingRollFilter,
+  useMissingRollCounts,
+  useMissingRolls,
+} from '@/hooks/rolls/approvals/useMissingRolls';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import type { MissingRoll, TeacherMissingRollCount } from '@/services/api/generated';
+import { listPageItems } from '@/services/api/pagination';
+import { formatRelativeDate } from '@/utils/formatting/dates';
+import { formatLessonTitle } from '@/utils/formatting/rolls';
+
+function NoMissingRolls(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CompletedState
+      icon="checkmark-done"
+      title={t('approvals.missing.emptyTitle')}
+      message={t('approvals.missing.emptyMessage')}
+    />
+  );
+}
+
+function MissingRollRow({ roll }: { roll: MissingRoll }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useMembership().role === 'admin';
+  const openRoll = (): void =>
+    navigation.navigate('TakeRoll', { slotId: roll.slot_id, date: roll.date });
+  return (
+    <ListRow
+      isOutlined
+      title={formatLessonTitle(roll)}
+      subtitle={roll.teacher_name ?? t('common.formerMember')}
+      leading={<LessonTimes start={roll.start} end={roll.end} />}
+      onPress={isAdmin ? openRoll : undefined}
+    />
+  );
+}
+
+/** Returns the rolls, with each date before its first roll. */
+function insertDateHeadings(rolls: MissingRoll[]): (MissingRoll | string)[] {
+  return rolls.flatMap((roll, index) =>
+    roll.date === rolls[index - 1]?.date ? [roll] : [roll.date, roll],
+  );
+}
+
+interface MissingRollsByDayProps {
+  filter: MissingRollFilter;
+  teacherMemberId?: string;
+}
+
+export function MissingRollsByDay({
+  filter,
+  teacherMemberId,
+}: MissingRollsByDayProps): ReactElement {
+  const today = useSchoolToday(filter.school_id);
+  const query = useMissingRolls(filter, teacherMemberId);
+  return (
+    <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
+      {({ pages }) => (
+        <ScreenList
+          data={insertDateHeadings(listPageItems(pages))}
+          pagination={query}
+          getItemType={(item) => typeof item}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.slot_id + item.date)}
+          ListEmptyComponent={NoMissingRolls}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionHeader title={formatRelativeDate(item, today)} />
+            ) : (
+              <MissingRollRow roll={item} />
+            )
+          }
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+interface MissingRollsByTeacherProps {
+  filter: MissingRollFilter;
+  onSelectTeacher: (teacher: TeacherMissingRollCount) => void;
+}
+
+export function MissingRollsByTeacher({
+  filter,
+  onSelectTeacher,
+}: MissingRollsByTeacherProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useMissingRollCounts(filter);
+  return (
+    <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
+      {(teachers) => (
+        <ScreenList
+          data={teachers}
+          keyExtractor={(teacher) => teacher.teacher_member_id}
+          ListEmptyComponent={NoMissingRolls}
+          renderItem={({ item: teacher }) => {
+            const name = teacher.teacher_name ?? t('common.formerMember');
+            const countLabel = t('approvals.missing.count', { count: teacher.missing_count });
+            return (
+              <ListRow
+                isOutlined
+                title={name}
+                leading={<Avatar name={name} />}
+                trailing={<Badge tone="warning" label={countLabel} />}
+                onPress={() => onSelectTeacher(teacher)}
+              />
+            );
+          }}
+        />
+      )}
+    </QueryBoundary>
+  );
+}

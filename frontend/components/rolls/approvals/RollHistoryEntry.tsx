@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TimelineItem } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
+import type { RollSubmission } from '@/services/api/generated';
+import { formatInstant } from '@/utils/formatting/dates';
+import { joinDetails } from '@/utils/formatting/text';
+
+import { RollChangeList } from './RollChangeList';
+
+const EVENT_STYLES = {
+  taken: { icon: 'checkmark-done', tone: 'success' },
+  corrected: { icon: 'create', tone: 'accent' },
+  unchanged: { icon: 'repeat', tone: 'muted' },
+  pending: { icon: 'hourglass', tone: 'warning' },
+  rejected: { icon: 'close', tone: 'danger' },
+} as const;
+
+function getEventName({ outcome, revision }: RollSubmission): keyof typeof EVENT_STYLES {
+  if (outcome === 'pending_approval') return 'pending';
+  if (outcome === 'rejected') return 'rejected';
+  if (revision === null) return 'unchanged';
+  return revision === 1 ? 'taken' : 'corrected';
+}
+
+export function RollHistoryEntry({ submission }: { submission: RollSubmission }): ReactElement {
+  const { t } = useTranslation();
+  const { timezone } = useSchool();
+  const { changes, decided_at: decidedAt } = submission;
+  const eventName = getEventName(submission);
+  const authorName = submission.author_name ?? t('common.formerMember');
+  const decision =
+    decidedAt &&
+    t(`approvals.history.${eventName === 'rejected' ? 'rejectedBy' : 'approvedBy'}`, {
+      name: submission.decided_by_name ?? t('common.formerMember'),
+      time: formatInstant(decidedAt, timezone),
+    });
+
+  return (
+    <View className="py-1">
+      <TimelineItem
+        {...EVENT_STYLES[eventName]}
+        title={t(`approvals.history.event.${eventName}`)}
+        captions={[
+          joinDetails(authorName, formatInstant(submission.created_at, timezone)),
+          decision,
+          changes.length === 0 && eventName === 'taken' && t('analysis.absences.everyonePresent'),
+        ]}
+      >
+        {changes.length > 0 && <RollChangeList changes={changes} />}
+      </TimelineItem>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Icon, Text } from '@/components/ui';
+import type { QueueEntry } from '@/hooks/rolls/sync/useQueueEntries';
+import { formatLessonTime, formatLessonTitle, formatStatusCounts } from '@/utils/formatting/rolls';
+
+import { explainSubmission } from './explainSubmission';
+import { SubmissionBadge } from './SubmissionBadge';
+
+interface QueueEntryCardProps {
+  entry: QueueEntry;
+  today: string;
+  onPress: () => void;
+}
+
+export function QueueEntryCard({ entry, today, onPress }: QueueEntryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isDraft = entry.state === 'draft';
+  return (
+    <Card
+      shape="row"
+      outline={entry.state === 'refused' ? 'danger' : 'default'}
+      className="gap-2"
+      onPress={onPress}
+    >
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="row">{formatLessonTitle(entry.slot)}</Text>
+          <Text variant="secondary">{formatLessonTime(entry, today)}</Text>
+        </View>
+        <Icon name="ellipsis-horizontal" color="muted" />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <SubmissionBadge state={entry.state} />
+        {!isDraft && <Text variant="secondary">{formatStatusCounts(entry.statuses)}</Text>}
+      </View>
+      <Text variant="secondary" color="foreground">
+        {isDraft ? t('sync.explanation.draft') : explainSubmission(entry)}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/ui';
+import type { QueueEntry } from '@/hooks/rolls/sync/useQueueEntries';
+import { useTeacherSchedule } from '@/hooks/rolls/useTeacherSchedule';
+import { useAccount, useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { showErrorToast } from '@/services/errorReporting';
+import {
+  deleteDraft,
+  deleteSubmission,
+  saveDraft,
+  saveSubmission,
+} from '@/services/sync/rollQueue';
+import { requestUpload } from '@/services/sync/rollUploader';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { isUnsaved } from '@/stores/rollQueueStore';
+import { takesRolls } from '@/utils/domain/rollAccess';
+import type { Lesson } from '@/utils/domain/rolls';
+import { findSuccessorLesson } from '@/utils/domain/teacherSchedule';
+import { formatLessonTime, formatLessonTitle } from '@/utils/formatting/rolls';
+
+interface QueueEntrySheetProps {
+  entry: QueueEntry;
+  onOpenRoll: (lesson: Lesson) => void;
+  onClose: () => void;
+}
+
+export function QueueEntrySheet({
+  entry,
+  onOpenRoll,
+  onClose,
+}: QueueEntrySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { id: userId } = useAccount();
+  const { role, school_id } = useMembership();
+  const today = useSchoolToday();
+  const { data: schedule } = useTeacherSchedule();
+  const actions: SheetAction[] = [];
+
+  function addAction(action: Omit<SheetAction, 'onPress'>, run: () => Promise<void>): void {
+    actions.push({ ...action, onPress: () => void run().catch(showErrorToast) });
+  }
+
+  async function deleteAfterConfirmation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('sync.deleteTitle'),
+      message: t('sync.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await (entry.state === 'draft' ? deleteDraft(userId, entry) : deleteSubmission(userId, entry));
+  }
+
+  const canOpenRoll = entry.slot.school_id === school_id && takesRolls(role);
+  if (canOpenRoll) {
+    actions.push({ icon: 'list', label: t('sync.openRoll'), onPress: () => onOpenRoll(entry) });
+  }
+  if (entry.state === 'refused') {
+    addAction({ icon: 'refresh', label: t('sync.resend') }, async () => {
+      await saveSubmission(userId, { ...entry, state: 'queued' });
+      requestUpload();
+    });
+  }
+  if (entry.state === 'refused' || entry.state === 'draft') {
+    const successor = schedule && findSuccessorLesson(schedule, entry);
+    if (successor) {
+      const label = t('sync.copyToLesson', { time: successor.slot.start });
+      addAction({ icon: 'copy', label }, async () => {
+        await saveDraft(userId, { ...successor, statuses: entry.statuses });
+        onOpenRoll(successor);
+      });
+    }
+    const label = t('common.delete');
+    addAction({ icon: 'trash', label, isDestructive: true }, deleteAfterConfirmation);
+  } else if (!isUnsaved(entry)) {
+    addAction({ icon: 'checkmark', label: t('sync.dismiss') }, () =>
+      deleteSubmission(userId, entry),
+    );
+  }
+
+  return (
+    <ActionSheet
+      title={formatLessonTitle(entry.slot)}
+      subtitle={canOpenRoll ? formatLessonTime(entry, today) : t('sync.otherMembership')}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Notice, Text } from '@/components/ui';
+import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
+import { useMembership } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { findCalendarPeriod } from '@/utils/domain/lessons';
+import { formatDate } from '@/utils/formatting/dates';
+
+/** Says why no roll is expected today. It renders nothing on a school day. */
+export function CalendarNotice({ schoolId }: { schoolId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useMembership();
+  const today = useSchoolToday(schoolId);
+  const { data: calendar } = useCalendar(schoolId);
+  if (!calendar) return null;
+
+  const closure = findCalendarPeriod(calendar.closures, today);
+  const term = calendar.terms.find(({ end_date }) => end_date >= today);
+  return (
+    <>
+      {closure && (
+        <Notice
+          icon="sunny"
+          tone="info"
+          title={`${closure.name}.`}
+          message={
+            closure.end_date === today
+              ? t('calendar.closedToday')
+              : t('calendar.closedUntil', { date: formatDate(closure.end_date, 'long') })
+          }
+        />
+      )}
+      {!closure && term && term.start_date > today && (
+        <Notice
+          icon="calendar"
+          tone="info"
+          message={t('calendar.betweenTerms', {
+            name: term.name,
+            date: formatDate(term.start_date, 'long'),
+          })}
+        />
+      )}
+      {!term && role === 'admin' && (
+        <Card shape="row" outline="warning" className="gap-1">
+          <Text variant="row">{t('calendar.termEndedTitle')}</Text>
+          <Text variant="secondary">{t('calendar.termEndedMessage')}</Text>
+          <Button
+            isCompact
+            icon="add"
+            label={t('calendar.addNextTerm')}
+            className="mt-2"
+            onPress={() => navigation.navigate('TermForm')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  DateTimeField,
+  FormScreen,
+  IconButton,
+  Notice,
+  QueryBoundary,
+  SkeletonFields,
+  StackScreen,
+  TextField,
+} from '@/components/ui';
+import { type CalendarPeriodKind, useCalendar } from '@/hooks/schools/calendar/useCalendar';
+import {
+  useCalendarPeriodDeletion,
+  useCalendarPeriodForm,
+} from '@/hooks/schools/calendar/useCalendarPeriodForm';
+import { useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import type { CalendarPeriod } from '@/services/api/generated';
+import { getDefaultTermEnd } from '@/utils/domain/calendar';
+import { addDays } from '@/utils/domain/dates';
+
+interface CalendarPeriodEditorProps {
+  kind: CalendarPeriodKind;
+  periodId?: string;
+}
+
+/** The screen that creates or edits a term or a closure. */
+export function CalendarPeriodEditor({ kind, periodId }: CalendarPeriodEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const calendar = useCalendar(useSchool().id);
+  const title = t(`calendar.${kind}.${periodId ? 'editTitle' : 'newTitle'}`);
+  if (calendar.data) {
+    return (
+      <CalendarPeriodForm
+        title={title}
+        kind={kind}
+        periodId={periodId}
+        periods={calendar.data[kind]}
+      />
+    );
+  }
+  return (
+    <StackScreen title={title}>
+      <QueryBoundary query={calendar} skeleton={<SkeletonFields fieldCount={3} />} />
+    </StackScreen>
+  );
+}
+
+interface CalendarPeriodFormProps extends CalendarPeriodEditorProps {
+  title: string;
+  periods: CalendarPeriod[];
+}
+
+function CalendarPeriodForm({
+  title,
+  kind,
+  periodId,
+  periods,
+}: CalendarPeriodFormProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useSchoolToday();
+  // A refetch after another admin's deletion must not turn this edit into a creation.
+  const [period] = useState(periods.find(({ id }) => id === periodId));
+  const form = useCalendarPeriodForm(kind, period);
+  const { isDeleting, deletePeriod } = useCalendarPeriodDeletion(kind);
+
+  const isTerm = kind === 'terms';
+  const isDeletable = period && (!isTerm || periods.length > 1);
+  const lastPeriod = periods.at(-1);
+  const defaultStartDate =
+    isTerm && lastPeriod && lastPeriod.end_date >= today ? addDays(lastPeriod.end_date, 1) : today;
+  const startDate = form.values.start_date || defaultStartDate;
+
+  function setStartDate(date: string): void {
+    const isSingleDay = !isTerm && form.values.end_date < date;
+    form.setValues({ start_date: date, end_date: isSingleDay ? date : form.values.end_date });
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      confirmsDiscard={!isDeleting}
+      action={
+        isDeletable && (
+          <IconButton
+            icon="trash-outline"
+            label={t(`calendar.${kind}.delete`)}
+            isDisabled={isDeleting}
+            onPress={() => deletePeriod(period)}
+          />
+        )
+      }
+    >
+      <TextField
+        label={t('calendar.name')}
+        placeholder={t(`calendar.${kind}.namePlaceholder`)}
+        {...form.bindField('name')}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('calendar.startDate')}
+        defaultValue={defaultStartDate}
+        {...form.bindField('start_date')}
+        onChange={setStartDate}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('calendar.endDate')}
+        defaultValue={isTerm ? getDefaultTermEnd(startDate) : startDate}
+        minimumDate={form.values.start_date || undefined}
+        {...form.bindField('end_date')}
+      />
+      <Notice icon="information-circle" message={t(`calendar.${kind}.explanation`)} />
+    </FormScreen>
+  );
+}

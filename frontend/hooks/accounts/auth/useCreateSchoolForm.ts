@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+
+import { SCHOOL_SCHEMAS, type SchoolValues } from '@/hooks/accounts/settings/useSchoolDetailsForm';
+import { type Form, useForm } from '@/hooks/useForm';
+import { useAccount } from '@/hooks/useMembership';
+import { createSchoolMutation } from '@/services/api/generated';
+import { activateMembership } from '@/services/session';
+import { nameSchema, object, string } from '@/utils/domain/validation';
+import { COUNTRIES } from '@/utils/formatting/countries';
+
+interface CreateSchoolValues extends SchoolValues {
+  term_start: string;
+  term_end: string;
+  display_name: string;
+}
+
+export function useCreateSchoolForm(): Form<CreateSchoolValues> {
+  const { t } = useTranslation();
+  const { memberships } = useAccount();
+  const createSchool = useMutation(createSchoolMutation());
+  const { regionCode } = getLocales()[0];
+
+  return useForm({
+    initialValues: {
+      name: '',
+      country: COUNTRIES.find((country) => country === regionCode) ?? '',
+      city: '',
+      timezone: '',
+      term_start: '',
+      term_end: '',
+      display_name: memberships[0]?.display_name ?? '',
+    },
+    validationSchema: object({
+      ...SCHOOL_SCHEMAS,
+      term_start: string().required(),
+      term_end: string()
+        .required()
+        .test(
+          'order',
+          t('auth.create.termEndInvalid'),
+          (termEnd, { parent }) => !(termEnd < parent.term_start),
+        ),
+      display_name: nameSchema,
+    }),
+    async onSubmit(values) {
+      const body = { ...values, timezone: values.timezone || undefined };
+      // If only the account refresh failed, a retry must not create a second school.
+      const school = createSchool.data ?? (await createSchool.mutateAsync({ body }));
+      await activateMembership(school.id, 'admin');
+    },
+  });
+}

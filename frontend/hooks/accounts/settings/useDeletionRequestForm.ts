@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Form, useForm } from '@/hooks/useForm';
+import { useAccount, useMembership } from '@/hooks/useMembership';
+import { createDeletionRequest, type Member } from '@/services/api/generated';
+import { refreshAccount } from '@/services/session';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { showToast } from '@/stores/toastStore';
+import { object, string } from '@/utils/domain/validation';
+
+export const NO_SUCCESSOR = 'none';
+
+interface DeletionRequestState {
+  form: Form<{ successor_member_id: string }>;
+  isLastAdmin: boolean;
+  /** Empty unless the member is the last admin. */
+  candidates: Member[];
+}
+
+export function useDeletionRequestForm(staff: Member[]): DeletionRequestState {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const membership = useMembership();
+  const colleagues = staff.filter(
+    ({ active, user_id }) => active && user_id !== null && user_id !== account.id,
+  );
+  const isLastAdmin =
+    membership.role === 'admin' && !colleagues.some(({ role }) => role === 'admin');
+  const candidates = isLastAdmin ? colleagues : [];
+
+  const form = useForm({
+    initialValues: { successor_member_id: '' },
+    validationSchema: object({
+      successor_member_id: candidates.length > 0 ? string().required() : string(),
+    }),
+    async onSubmit(values) {
+      const isConfirmed = await requestConfirmation({
+        title: t('settings.deletion.confirmTitle'),
+        message: t('settings.deletion.confirmMessage', { school: membership.school.name }),
+        confirmLabel: t('settings.deletion.confirm'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      const successor = candidates.find(({ id }) => id === values.successor_member_id);
+      // Not a mutation: its invalidation would refetch queries that the server now refuses.
+      await createDeletionRequest({
+        body: { member_id: membership.id, successor_member_id: successor?.id },
+      });
+      await refreshAccount();
+      showToast(t('settings.deletion.sent'));
+    },
+  });
+  return { form, isLastAdmin, candidates };
+}

@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { type Form, useForm } from '@/hooks/useForm';
+import { useSchool } from '@/hooks/useMembership';
+import type { Language } from '@/i18n';
+import { updateSchoolMutation } from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+import { nameSchema, object, string } from '@/utils/domain/validation';
+
+export interface SchoolValues {
+  name: string;
+  country: string;
+  city: string;
+  /** Empty selects the country's default. */
+  timezone: string;
+}
+
+export const SCHOOL_SCHEMAS = { name: nameSchema, country: string().required(), city: nameSchema };
+
+export function useSchoolDetailsForm(
+  onSaved: () => void,
+): Form<SchoolValues & { language: Language }> {
+  const { t } = useTranslation();
+  const { id, name, country, city, timezone, language } = useSchool();
+  const updateSchool = useMutation(updateSchoolMutation());
+
+  return useForm({
+    initialValues: { name, country, city, timezone, language },
+    validationSchema: object(SCHOOL_SCHEMAS),
+    async onSubmit(values) {
+      const body = { ...values, timezone: values.timezone || undefined };
+      await updateSchool.mutateAsync({ path: { school_id: id }, body });
+      showToast(t('settings.school.saved'));
+      onSaved();
+    },
+  });
+}

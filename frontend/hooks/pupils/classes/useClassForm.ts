@@ -1,0 +1,67 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { type Form, useForm } from '@/hooks/useForm';
+import { useSchool } from '@/hooks/useMembership';
+import {
+  type ClassGroup,
+  createClassMutation,
+  updateClassMutation,
+} from '@/services/api/generated';
+import { showToast } from '@/stores/toastStore';
+import { nameSchema, object } from '@/utils/domain/validation';
+
+import { getClassListOptions } from './useClasses';
+
+export type ClassValues = Pick<ClassGroup, 'name' | 'level' | 'year'>;
+
+export interface ClassFormOptions {
+  /** Undefined creates a class. */
+  classId?: string;
+  initialValues: ClassValues;
+  onSaved: (classGroup: ClassGroup) => void;
+}
+
+export interface ClassFormState {
+  form: Form<ClassValues>;
+  knownLevels: string[];
+}
+
+export function useClassForm({
+  classId,
+  initialValues,
+  onSaved,
+}: ClassFormOptions): ClassFormState {
+  const { t } = useTranslation();
+  const school = useSchool();
+  const { data: classes = [] } = useQuery(getClassListOptions(school.id));
+  const createClass = useMutation(createClassMutation());
+  const updateClass = useMutation(updateClassMutation());
+
+  function isNameTaken(name: string, year: number): boolean {
+    return classes
+      .filter((other) => other.id !== classId && other.year === year && !other.archived)
+      .some((other) => other.name.toLowerCase() === name.toLowerCase());
+  }
+
+  const form = useForm({
+    initialValues,
+    validationSchema: object({
+      name: nameSchema.test(
+        'unique',
+        t('classes.form.nameTaken'),
+        (name, { parent }) => !name || !isNameTaken(name, parent.year),
+      ),
+      level: nameSchema,
+    }),
+    async onSubmit({ name, level, year }) {
+      const body = { name, level, year };
+      const classGroup = await (classId
+        ? updateClass.mutateAsync({ path: { class_id: classId }, body })
+        : createClass.mutateAsync({ body: { ...body, school_id: school.id } }));
+      showToast(t('classes.form.saved', { name: classGroup.name }));
+      onSaved(classGroup);
+    },
+  });
+  return { form, knownLevels: [...new Set(classes.map(({ level }) => level))] };
+}

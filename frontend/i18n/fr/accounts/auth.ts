@@ -1,0 +1,88 @@
+import type * as english from '../../en/accounts/auth';
+
+export const auth: typeof english.auth = {
+  appName: 'Nipo',
+  tagline: 'Chaque élève compte.\nChaque absence est suivie.',
+  benefits: {
+    roll: { title: 'L’appel en quelques secondes', description: 'Même sans réseau' },
+    alerts: {
+      title: 'Agir avant le décrochage',
+      description: 'École et parents alertés à temps',
+    },
+    girls: { title: 'Garder les filles à l’école', description: 'L’écart, classe par classe' },
+  },
+  continueWithAccount: 'Continuer avec un compte',
+  dataUse: 'Les données des élèves ne servent qu’à l’éducation.',
+  privacy: 'Confidentialité',
+  emailTitle: 'Connexion',
+  emailIntroduction: 'Vous recevrez un code à 6 chiffres.\nAucun mot de passe à retenir.',
+  emailLabel: 'Adresse e-mail',
+  emailInvalid: 'Saisissez une adresse comme awa@example.org.',
+  sendCode: 'Envoyer le code',
+  codeTitle: 'Consultez vos e-mails',
+  codeIntroduction: 'Un code à 6 chiffres a été envoyé à\n{{email}}',
+  codeHint: 'Il est valable 10 minutes.',
+  codeLabel: 'Code de connexion',
+  codeIncomplete: 'Saisissez les 6 chiffres.',
+  signIn: 'Se connecter',
+  resendCode: 'Envoyer un nouveau code',
+  codeResent: 'Un nouveau code vient d’être envoyé.',
+  yourName: 'Votre nom',
+  join: {
+    title: 'Rejoindre une école',
+    codeLabel: 'Code d’invitation',
+    codeHint: 'L’administration de l’école vous remet ce code.',
+    codeIncomplete: 'Saisissez les 6 caractères.',
+    phoneHint: 'Parents : pour recevoir les alertes par SMS.',
+    submit: 'Rejoindre',
+    alternative: 'ou',
+    createTitle: 'Créer une école',
+    createDescription: 'Si elle n’est pas encore sur Nipo',
+    joined: 'Bienvenue ! Vous avez rejoint {{school}}.',
+  },
+  create: {
+    title: 'Créer une école',
+    subtitle: 'Vous en assurerez l’administration',
+    termTitle: 'Trimestre en cours',
+    termStart: 'Premier jour du trimestre',
+    termEnd: 'Dernier jour du trimestre',
+    termEndInvalid: 'Le trimestre ne peut pas finir avant son début.',
+    termHint: 'Vous ajouterez ensuite les autres trimestres et les congés.',
+    submit: 'Créer l’école',
+  },
+  privacyNotice: {
+    purpose: {
+      title: 'Pour l’éducation, rien d’autre',
+      text: 'Votre école utilise Nipo pour suivre l’assiduité et aider les élèves à rester à l’école. Nipo n’affiche aucune publicité et ne vend aucune donnée.',
+    },
+    content: {
+      title: 'Ce que l’école conserve',
+      text: 'Sur vous : nom, e-mail, téléphone, langue et rôle. Sur un élève : nom, sexe, date de naissance, classe, téléphone d’un parent, présences, mots d’excuse, alertes et notes de suivi.',
+    },
+    access: {
+      title: 'Qui y a accès',
+      text: 'Les parents voient leurs enfants, les enseignants leurs classes, et l’inspection les écoles dont elle a la charge. Seule l’administration de l’école lit les notes de suivi.',
+    },
+    messages: {
+      title: 'Messages',
+      text: 'Une notification ou un SMS indique l’école, le prénom de l’enfant et les dates, jamais un motif. Vous pouvez les désactiver dans les réglages, ou demander à l’école d’arrêter les SMS.',
+    },
+    device: {
+      title: 'Sur ce téléphone',
+      text: 'Nipo garde une copie de ce que vous consultez pour fonctionner hors ligne. La déconnexion l’efface, sauf les appels pas encore envoyés. Les rapports d’erreur ne contiennent ni nom ni numéro.',
+    },
+    deletion: {
+      title: 'Supprimer vos données',
+      text: 'Demandez-le dans les réglages ou au secrétariat. Votre accès prend fin aussitôt et l’école efface vos données sous 30 jours. Les dossiers des élèves restent jusqu’à ce que l’école les supprime.',
+    },
+  },
+};
+
+export const authErrors: typeof english.authErrors = {
+  code_invalid: 'Ce code est incorrect ou a expiré.',
+  mail_unavailable: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',
+  email_invalid: 'Saisissez l’adresse sans accents.',
+  invite_invalid: 'Code invalide ou déjà utilisé',
+  already_member: 'Vous avez déjà ce rôle dans cette école.',
+  membership_revoked: 'Demandez à l’administration de l’école de rétablir votre accès.',
+};

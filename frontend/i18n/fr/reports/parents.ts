@@ -1,0 +1,43 @@
+import type * as english from '../../en/reports/parents';
+
+export const parents: typeof english.parents = {
+  greeting: 'Bonjour,',
+  noChildrenTitle: 'Aucun enfant rattaché',
+  noChildrenMessage:
+    'Demandez à l’administration ({{school}}) de rattacher votre enfant à votre compte.',
+  week: {
+    withdrawn: 'A quitté l’école',
+    noRolls: 'Pas encore d’appel cette semaine',
+    noAbsences: 'Aucune absence cette semaine',
+    missed_one: '{{count}} cours manqué cette semaine',
+    missed_other: '{{count}} cours manqués cette semaine',
+  },
+  schoolWantsToTalk: 'L’école souhaite vous parler.',
+  pendingNotes_one: 'Votre mot attend une réponse.',
+  pendingNotes_other: 'Vos {{count}} mots attendent une réponse.',
+  alerts: {
+    tabs: { unresolved: 'En cours', resolved: 'Passées' },
+    absences: {
+      lesson_one: '{{name}} a manqué {{count}} cours sans justification en {{dayCount}} jours.',
+      lesson_other: '{{name}} a manqué {{count}} cours sans justification en {{dayCount}} jours.',
+      day_one: '{{name}} a manqué {{count}} journée sans justification en {{dayCount}} jours.',
+      day_other: '{{name}} a manqué {{count}} journées sans justification en {{dayCount}} jours.',
+    },
+    lowRate: 'À cette date, {{name}} avait suivi {{rate}} des cours du trimestre.',
+    support:
+      'Si votre enfant a du mal à venir en classe, parlez-en à l’école. Elle est là pour vous aider.',
+    resolution: {
+      manual: 'Clôturée par l’école',
+      corrected: 'Absences justifiées ou corrigées',
+      withdrawn: 'Clôturée au départ de l’enfant',
+    },
+    seeAbsences: 'Voir ses absences',
+    empty: {
+      unresolved: {
+        title: 'Aucune alerte',
+        message: 'L’école vous préviendra ici si votre enfant manque plusieurs cours.',
+      },
+      resolved: { title: 'Aucune alerte passée', message: 'Les alertes clôturées resteront ici.' },
+    },
+  },
+};

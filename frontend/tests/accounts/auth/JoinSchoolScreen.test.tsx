@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { JoinSchoolScreen } from '@/app/onboarding/JoinSchoolScreen';
+
+import { buildAccount } from '../../support/accounts';
+import { pressButton } from '../../support/interactions';
+import { buildMember } from '../../support/members';
+import { buildErrorBody, listRequestBodies, mockApi } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+
+async function submitLinkedCode(code) {
+  const account = { ...buildAccount('teacher'), memberships: [] };
+  const { user } = renderScreen(JoinSchoolScreen, { account, params: { code } });
+  await user.paste(screen.getByLabelText('Your name'), 'Paul Mendy');
+  await pressButton(user, 'Join');
+  return user;
+}
+
+it('sends no request for an incomplete code', async () => {
+  await submitLinkedCode('K7M');
+
+  expect(await screen.findByText('Enter the 6 characters.')).toBeOnTheScreen();
+  expect(mockApi.history.post).toEqual([]);
+});
+
+it('keeps the input after a rejected code', async () => {
+  const error = buildErrorBody('invite_invalid', { fields: { code: 'invite_invalid' } });
+  mockApi.onPost('/invites/redeem').reply(422, error);
+
+  await submitLinkedCode('K7M4XR');
+
+  await screen.findAllByText('Code invalid or used');
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4XR');
+});
+
+it('redeems the code once when the account refresh has to be retried', async () => {
+  mockApi.onPost('/invites/redeem').reply(200, buildMember());
+  mockApi.onGet('/me').timeoutOnce().onGet('/me').reply(200, buildAccount('teacher'));
+  const user = await submitLinkedCode('K7M4XR');
+  await screen.findByText('The server is taking too long. Try again.');
+
+  await pressButton(user, 'Join');
+
+  await screen.findByText('Welcome to Collège Baobab.');
+  expect(mockApi.history.post).toHaveLength(1);
+});
+
+it('redeems another code that is typed after a failed account refresh', async () => {
+  mockApi.onPost('/invites/redeem').reply(200, buildMember());
+  mockApi.onGet('/me').timeoutOnce().onGet('/me').reply(200, buildAccount('teacher'));
+  const user = await submitLinkedCode('K7M4XR');
+  await screen.findByText('The server is taking too long. Try again.');
+
+  await user.paste(screen.getByLabelText('Invite code'), 'P3N8WT');
+  await pressButton(user, 'Join');
+  await screen.findByText('Welcome to Collège Baobab.');
+
+  expect(listRequestBodies('post').map(({ code }) => code)).toEqual(['K7M4XR', 'P3N8WT']);
+});

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { ClassDetailScreen } from '@/app/screens/pupils/classes/ClassDetailScreen';
+
+import { buildAccount } from '../../support/accounts';
+import { buildClass, buildPupil } from '../../support/classes';
+import { pressButton } from '../../support/interactions';
+import { buildPage, mockApi } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { buildSlot, mockCalendar } from '../../support/timetable';
+
+const PUPIL_NAME = /BA Aïssatou|DIALLO Fatou/;
+
+function renderClassDetail(role, classOverrides = {}) {
+  const pupils = [
+    buildPupil({ id: 'pupil-2', first_name: 'Aïssatou', last_name: 'Ba' }),
+    buildPupil({ risk: 'high' }),
+  ];
+  mockApi.onGet('/classes/class-1').reply(200, buildClass({ at_risk_count: 1, ...classOverrides }));
+  mockApi.onGet(/^\/pupils/).reply(200, buildPage(pupils));
+  return renderScreen(ClassDetailScreen, {
+    params: { classId: 'class-1' },
+    account: buildAccount(role),
+  });
+}
+
+it('finds a pupil without accents', async () => {
+  const { user } = renderClassDetail('admin');
+
+  await user.paste(await screen.findByLabelText('Find a pupil'), 'aissa');
+
+  expect(screen.getByText(PUPIL_NAME)).toHaveTextContent('BA Aïssatou');
+});
+
+it('lists the pupils behind the at-risk count', async () => {
+  const { user } = renderClassDetail('admin');
+
+  await pressButton(user, 'At risk: 1');
+
+  expect(screen.getByText(PUPIL_NAME)).toHaveTextContent('DIALLO Fatou');
+});
+
+it('shows an official no control that writes', async () => {
+  renderClassDetail('official');
+
+  await screen.findByText('DIALLO Fatou');
+
+  expect(screen.queryByRole('button', { name: /Take roll|Import|Add|More actions/ })).toBeNull();
+});
+
+it('refuses a teacher a class that is not their own', async () => {
+  renderClassDetail('teacher', { pupil_count: null });
+
+  expect(await screen.findByText('You do not have access to this')).toBeOnTheScreen();
+});
+
+it('offers a teacher their lessons and past substitutions in the class', async () => {
+  const slots = [buildSlot(), buildSlot({ subject: 'Physics', class_id: 'class-2' })];
+  const substitutions = [
+    { date: '2027-02-18', slot: buildSlot({ subject: 'History' }) },
+    { date: '2027-03-04', slot: buildSlot({ subject: 'English' }) },
+  ].map((lesson) => ({ ...lesson, teacher_member_id: 'member-teacher' }));
+  mockApi.onGet(/^\/slots/).reply(200, buildPage(slots));
+  mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
+  mockCalendar();
+  const { user } = renderClassDetail('teacher', { is_own_class: true });
+
+  await pressButton(user, 'Take roll');
+
+  await screen.findByText('History');
+  const subjects = screen.getAllByText(/Mathematics|Physics|History|English/);
+  expect(subjects.map(({ props }) => props.children)).toEqual(['Mathematics', 'History']);
+});

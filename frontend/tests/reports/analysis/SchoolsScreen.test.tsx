@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { SchoolsScreen } from '@/app/tabs/SchoolsScreen';
+
+import { buildAccount } from '../../support/accounts';
+import { selectRadio } from '../../support/interactions';
+import { buildPage, mockApi } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { buildGenderRates, buildSchoolSummary, FEBRUARY } from '../../support/reports';
+
+const NO_FIGURES = { attendance_rate: null, gender_gap: null, taken_roll_rate: null };
+const SCHOOLS = [
+  buildSchoolSummary('A', { ...NO_FIGURES, at_risk_count: 0 }),
+  buildSchoolSummary('B', { gender_gap: -2, taken_roll_rate: 71 }),
+  buildSchoolSummary('C', { gender_gap: -4, attendance_rate: 70 }),
+  buildSchoolSummary('D', { gender_gap: 9, at_risk_count: 64 }),
+];
+
+it.each([
+  ['Widest gap first', 'DCBA'],
+  ['Lowest attendance first', 'CBDA'],
+  ['Most pupils at risk first', 'DBCA'],
+  ['Fewest rolls taken first', 'BCDA'],
+  ['By name', 'ABCD'],
+])('sorts an official’s schools: %s', async (name, expectedOrder) => {
+  const totals = { overall_rates: buildGenderRates(), at_risk_count: 86 };
+  mockApi
+    .onGet(/^\/analysis\/schools/)
+    .reply(200, { ...FEBRUARY, ...buildPage(SCHOOLS), ...totals });
+  const { user } = renderScreen(SchoolsScreen, { account: buildAccount('official') });
+
+  await user.press(await screen.findByLabelText('Sort schools'));
+  await selectRadio(user, name);
+
+  const names = screen.getAllByText(/^[A-D]$/).map((element) => element.props.children);
+  expect(names.join('')).toBe(expectedOrder);
+});

@@ -1,0 +1,106 @@
+import { digestStringAsync } from 'expo-crypto';
+
+import { enqueueRoll } from '@/services/sync/rollQueue';
+import { requestUpload, startRollUploader } from '@/services/sync/rollUploader';
+import { useRollQueueStore } from '@/stores/rollQueueStore';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { buildAccount, TODAY } from '../../support/accounts';
+import { advanceTime } from '../../support/interactions';
+import { buildErrorBody, mockApi } from '../../support/mockApi';
+import { calculateDigest, createUploadHandler, listUploads } from '../../support/rolls';
+import { buildSlot } from '../../support/timetable';
+
+let stopUploader;
+
+async function uploadRoll() {
+  const statuses = { Coumba: 'present', Awa: 'absent', Binta: 'late' };
+  await enqueueRoll({ slot: buildSlot(), date: TODAY, statuses }, 0);
+  requestUpload();
+  await advanceTime();
+}
+
+function mockDigestMismatch() {
+  mockApi.onPut('/rolls').replyOnce(409, buildErrorBody('pupil_digest_mismatch'));
+}
+
+function listSubmissions() {
+  return useRollQueueStore.getState().submissions;
+}
+
+beforeEach(async () => {
+  const account = buildAccount('teacher');
+  useSessionStore.setState({ account, token: 'token' });
+  stopUploader = startRollUploader({ userId: account.id, token: 'token' });
+  await advanceTime();
+});
+
+afterEach(() => stopUploader());
+
+it('sends a digest of the sorted pupil ids in place of the present pupils', async () => {
+  mockApi.onPut('/rolls').reply(createUploadHandler());
+
+  await uploadRoll();
+
+  expect(listUploads()).toEqual([
+    {
+      client_id: expect.any(String),
+      slot_id: 'slot-1',
+      date: TODAY,
+      base_revision: 0,
+      records: [
+        { pupil_id: 'Awa', status: 'absent' },
+        { pupil_id: 'Binta', status: 'late' },
+      ],
+      pupil_digest: calculateDigest('Awa,Binta,Coumba'),
+    },
+  ]);
+});
+
+it('sends the full list at once, with the same client id, when the class has changed', async () => {
+  mockDigestMismatch();
+  mockApi.onPut('/rolls').reply(createUploadHandler());
+
+  await uploadRoll();
+
+  const [upload, fullUpload] = listUploads();
+  expect(fullUpload).toEqual({ ...upload, pupil_digest: undefined, present_pupil_ids: ['Coumba'] });
+  expect(listSubmissions()).toEqual([]);
+});
+
+it('reports a skipped pupil after the response to the full list is lost', async () => {
+  mockDigestMismatch();
+  mockApi.onPut('/rolls').networkErrorOnce();
+  mockDigestMismatch();
+  mockApi
+    .onPut('/rolls')
+    .replyOnce(createUploadHandler({ outcome: 'duplicate', skipped_pupil_ids: ['Coumba'] }));
+
+  await uploadRoll();
+  await advanceTime(2000);
+
+  expect(listSubmissions()).toMatchObject([{ state: 'partly_saved', skippedCount: 1 }]);
+});
+
+it('keeps every status of a roll that awaits approval', async () => {
+  const outcome = 'pending_approval';
+  mockApi
+    .onPut('/rolls')
+    .reply(createUploadHandler({ outcome, submission_outcome: outcome, approval_reason: 'late' }));
+
+  await uploadRoll();
+
+  expect(listSubmissions()).toMatchObject([
+    { state: outcome, statuses: { Awa: 'absent', Binta: 'late', Coumba: 'present' } },
+  ]);
+});
+
+it('sends the full list when the digest cannot be calculated', async () => {
+  digestStringAsync.mockRejectedValueOnce(new Error('SHA-256 is unavailable'));
+  mockApi.onPut('/rolls').reply(createUploadHandler());
+
+  await uploadRoll();
+
+  expect(listUploads()).toMatchObject([{ present_pupil_ids: ['Coumba'] }]);
+  expect(listSubmissions()).toEqual([]);
+});

@@ -1,0 +1,51 @@
+/** The fixture is a teacher's AsyncStorage as version 1.0.0 wrote it. Never edit it. */
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import storedEntries from '../../fixtures/storageFormat1.json';
+import { TODAY } from '../../support/accounts';
+import { getButton } from '../../support/interactions';
+import { mockApi } from '../../support/mockApi';
+import { renderApp } from '../../support/renderApp';
+import { createUploadHandler, LAST_WEEK, listUploads, mockRollData } from '../../support/rolls';
+import { openRoll } from '../../support/rollScreens';
+
+beforeEach(() => AsyncStorage.multiSet(Object.entries(storedEntries)));
+
+it('shows the unsent roll on Home while the server is unreachable', async () => {
+  mockApi.onAny().networkError();
+
+  await renderApp();
+
+  expect(getButton(/^10:00/)).toHaveTextContent(/1 absent.*Pending sync/);
+});
+
+it('opens the draft over its saved roll while the server is unreachable', async () => {
+  mockApi.onAny().networkError();
+  await renderApp();
+
+  await openRoll({ date: LAST_WEEK });
+
+  expect(getButton(/Binta/)).toHaveAccessibilityValue({ text: 'Late' });
+  expect(getButton(/Coumba/)).toHaveAccessibilityValue({ text: 'Absent' });
+});
+
+it('uploads the unsent roll once, under its client id, across two starts', async () => {
+  mockRollData();
+  mockApi.onPut('/rolls').reply(createUploadHandler());
+
+  await renderApp();
+  screen.unmount();
+  await renderApp();
+
+  expect(listUploads()).toMatchObject([
+    {
+      client_id: '21cb856a-ae6f-4081-9712-e0c78db02869',
+      slot_id: 'slot-1',
+      date: TODAY,
+      base_revision: 0,
+      records: [{ pupil_id: 'Awa', status: 'absent' }],
+    },
+  ]);
+});

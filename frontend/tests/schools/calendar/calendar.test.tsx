@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { CalendarScreen } from '@/app/screens/schools/calendar/CalendarScreen';
+import { ClosureFormScreen } from '@/app/screens/schools/calendar/ClosureFormScreen';
+import { TermFormScreen } from '@/app/screens/schools/calendar/TermFormScreen';
+import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
+
+import { buildAccount } from '../../support/accounts';
+import { pickDateTime, pressButton } from '../../support/interactions';
+import { renderScreen } from '../../support/renderScreen';
+import { buildCalendarPeriod, mockCalendar } from '../../support/timetable';
+
+const PAST_TERM = buildCalendarPeriod('Term 1', '2026-10-05', '2026-12-19');
+const STRIKE = buildCalendarPeriod('Strike', '2027-02-24', '2027-02-26');
+
+function renderNotice(role) {
+  renderScreen(() => <CalendarNotice schoolId="school-1" />, { account: buildAccount(role) });
+}
+
+it('names today’s closure and its last day', async () => {
+  mockCalendar({ closures: [STRIKE] });
+
+  renderNotice('teacher');
+
+  expect(await screen.findByText(/^Strike\. .* Friday 26 February\.$/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['admin', 1],
+  ['official', 0],
+])('after the last term, shows the %s %i prompts for the next', async (role, expectedCount) => {
+  mockCalendar({ terms: [PAST_TERM], closures: [STRIKE] });
+
+  renderNotice(role);
+
+  await screen.findByText(/closed/);
+  expect(screen.queryAllByRole('button', { name: 'Add the next term' })).toHaveLength(
+    expectedCount,
+  );
+});
+
+it('shows the week of the current term', async () => {
+  mockCalendar();
+
+  renderScreen(CalendarScreen);
+
+  expect(await screen.findByText('Week 8 of 12')).toBeOnTheScreen();
+});
+
+it('lists past terms on request', async () => {
+  mockCalendar({ terms: [PAST_TERM] });
+  const { user } = renderScreen(CalendarScreen);
+
+  await pressButton(user, 'Show past dates (1)');
+
+  expect(screen.getByText('5 Oct – 19 Dec 2026')).toBeOnTheScreen();
+});
+
+it('ends a new closure on its first day by default', async () => {
+  mockCalendar();
+  const { user } = renderScreen(ClosureFormScreen);
+
+  await pickDateTime(user, 'First day', '2027-03-10');
+
+  expect(await screen.findByRole('button', { name: 'Last day: 10 March 2027' })).toBeOnTheScreen();
+});
+
+it('offers no deletion of the only term', async () => {
+  mockCalendar();
+
+  renderScreen(TermFormScreen, { params: { termId: 'Term 2' } });
+
+  await screen.findByDisplayValue('Term 2');
+  expect(screen.queryByRole('button', { name: 'Delete this term' })).toBeNull();
+});

@@ -1,0 +1,25 @@
+import { i18n } from '@/i18n';
+import type { LinkedPupil, Member } from '@/services/api/generated';
+import { formatPhone } from '@/utils/domain/phones';
+
+import { formatFullName } from './names';
+
+type NamedMember = Pick<Member, 'display_name' | 'role' | 'pupils'> & { phone?: string | null };
+
+/** A parent created from a pupil's phone number has no name until they join. */
+export function formatMemberName({ display_name, role, pupils, phone }: NamedMember): string {
+  if (display_name) return display_name;
+  if (pupils?.[0]) return i18n.t('members.parentOf', { name: formatFullName(pupils[0]) });
+  return phone ? formatPhone(phone) : i18n.t(`common.role.${role}`);
+}
+
+/** "Fatou Diallo (6e A), Omar Diallo (3e C)", with no line break inside a class name. */
+export function formatLinkedPupils(pupils: LinkedPupil[]): string {
+  return pupils
+    .map((pupil) => `${formatFullName(pupil)} (${pupil.class_name.replaceAll(' ', '\u00a0')})`)
+    .join(', ');
+}
+
+export function isInvitable(member: Member): boolean {
+  return member.active && member.user_id === null;
+}
