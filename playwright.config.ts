@@ -2,7 +2,17 @@ import { execFileSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-const EXPORT_PORT = 8090;
+function findFreePort(): string {
+  const script = `const server = net.createServer().listen(0, () => {
+    process.stdout.write(String(server.address().port));
+    server.close();
+  })`;
+  return execFileSync(process.execPath, ['--eval', script], { encoding: 'utf8' });
+}
+
+// Each worker loads this file again, and inherits the variable from the runner.
+process.env.EXPORT_PORT ??= findFreePort();
+const EXPORT_PORT = Number(process.env.EXPORT_PORT);
 
 // APP_URL selects a running Expo server instead of the exported bundle.
 const appUrl = process.env.APP_URL;
