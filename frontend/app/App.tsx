@@ -42,7 +42,11 @@ export function App({ apiUrl, services }: AppProps): ReactElement | null {
   return (
     <AppProviders>
       <Layer>
-        <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+        <ErrorBoundary
+          FallbackComponent={CrashScreen}
+          onError={reportError}
+          resetKeys={[accountId]}
+        >
           <RootNavigator />
         </ErrorBoundary>
       </Layer>

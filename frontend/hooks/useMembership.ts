@@ -27,8 +27,3 @@ export function useSchool(schoolId?: string): School {
   const activeMembership = useMembership();
   return (memberships.find(({ school_id }) => school_id === schoolId) ?? activeMembership).school;
 }
-
-export function useIsSchoolAdmin(schoolId: string): boolean {
-  const { role, school_id } = useMembership();
-  return role === 'admin' && school_id === schoolId;
-}

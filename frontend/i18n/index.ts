@@ -24,6 +24,8 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: english }, fr: { translation: french } },
   initAsync: false,
+  // Only an enum value from a newer server has no key. It is shown as the server names it.
+  parseMissingKeyHandler: (key) => key.slice(key.lastIndexOf('.') + 1).replaceAll('_', ' '),
   // React Native renders strings as text. Printed HTML escapes its own values.
   interpolation: { escapeValue: false },
 });

@@ -2,7 +2,7 @@
 
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 import type { Link } from '@/utils/domain/links';
-import { takesRolls } from '@/utils/domain/rollAccess';
+import { hasPermission } from '@/utils/domain/permissions';
 
 import { ApiError } from './api/errors';
 import { getAlert, getPupil, getSlot, type Membership, type RiskLevel } from './api/generated';
@@ -17,7 +17,8 @@ export function preferActiveMembership(candidates: Membership[]): Membership | u
 
 /** The server omits a pupil's risk when only a parent link gives access to that pupil. */
 function buildPupilFilter(schoolId: string, risk: RiskLevel | null): MembershipFilter {
-  return ({ school_id, role }) => school_id === schoolId && (role === 'parent') === (risk === null);
+  return (membership) =>
+    membership.school_id === schoolId && hasPermission(membership, 'viewRisk') === (risk !== null);
 }
 
 async function fetchMembershipFilter(link: Link): Promise<MembershipFilter> {
@@ -32,7 +33,8 @@ async function fetchMembershipFilter(link: Link): Promise<MembershipFilter> {
     }
     case 'TakeRoll': {
       const { data: slot } = await getSlot({ path: { slot_id: link.params.slotId } });
-      return ({ school_id, role }) => school_id === slot.school_id && takesRolls(role);
+      return (membership) =>
+        membership.school_id === slot.school_id && hasPermission(membership, 'takeRoll');
     }
     case 'JoinSchool':
       return () => true;

@@ -13,6 +13,7 @@ import { SchoolsScreen } from '@/app/tabs/SchoolsScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
 import { TimetableScreen } from '@/app/tabs/TimetableScreen';
+import { UnknownRoleScreen } from '@/app/tabs/UnknownRoleScreen';
 import { Icon } from '@/components/ui';
 import { useMembership } from '@/hooks/useMembership';
 import { usePalette } from '@/hooks/useTheme';
@@ -34,7 +35,11 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const;
 
-const TABS_BY_ROLE: Record<Role, [keyof TabParamList, ComponentType][]> = {
+type TabList = [keyof TabParamList, ComponentType][];
+
+const UNKNOWN_ROLE_TABS: TabList = [['Home', UnknownRoleScreen]];
+
+const TABS_BY_ROLE: Record<Role, TabList> = {
   admin: [
     ['Home', DashboardHomeScreen],
     ['Classes', ClassesScreen],
@@ -93,7 +98,7 @@ export function TabNavigator(): ReactElement {
         ),
       })}
     >
-      {TABS_BY_ROLE[role].map(([name, component]) => (
+      {(TABS_BY_ROLE[role] ?? UNKNOWN_ROLE_TABS).map(([name, component]) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -14,7 +14,8 @@ import {
   TabScreen,
 } from '@/components/ui';
 import { useClassSummaries } from '@/hooks/pupils/classes/useClasses';
-import { useMembership } from '@/hooks/useMembership';
+import { useSchool } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { i18n } from '@/i18n';
 import type { ClassSummary } from '@/services/api/generated';
 import { joinDetails } from '@/utils/formatting/text';
@@ -42,12 +43,15 @@ function formatTotals(classes: ClassSummary[]): string {
 export function ClassesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, school } = useMembership();
+  const school = useSchool();
+  const { can } = usePermissions();
   const query = useClassSummaries(school.id);
   const [tab, setTab] = useState<(typeof TABS)[number]>('current');
 
-  const isAdmin = role === 'admin';
-  const classes = (query.data ?? []).filter(({ is_own_class }) => isAdmin || is_own_class);
+  const canAdd = can('manageClasses');
+  const classes = (query.data ?? []).filter(
+    ({ is_own_class }) => can('viewAllClasses') || is_own_class,
+  );
   const hasArchivedClasses = classes.some(({ archived }) => archived);
   const showsArchived = hasArchivedClasses && tab === 'archived';
   const visibleClasses = classes.filter(({ archived }) => archived === showsArchived);
@@ -61,9 +65,9 @@ export function ClassesScreen(): ReactElement {
     <EmptyState
       icon="people"
       title={t('classes.list.emptyTitle')}
-      message={t(isAdmin ? 'classes.list.emptyMessage' : 'classes.list.teacherEmptyMessage')}
+      message={t(canAdd ? 'classes.list.emptyMessage' : 'classes.list.teacherEmptyMessage')}
       action={
-        isAdmin
+        canAdd
           ? addAction
           : { icon: 'refresh', label: t('common.checkAgain'), onPress: query.refetch }
       }
@@ -83,7 +87,7 @@ export function ClassesScreen(): ReactElement {
               onPress={() => navigation.navigate('PupilSearch', { schoolId: school.id })}
             />
           )}
-          {isAdmin && <IconButton {...addAction} />}
+          {canAdd && <IconButton {...addAction} />}
         </View>
       }
     >

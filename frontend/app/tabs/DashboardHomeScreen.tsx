@@ -18,6 +18,7 @@ import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 import { QueryBoundary, ScreenScrollView, TabScreen } from '@/components/ui';
 import { useDashboard } from '@/hooks/reports/dashboard/useDashboard';
 import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { setActiveMember } from '@/stores/sessionStore';
@@ -29,7 +30,8 @@ export function DashboardHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useMembership();
-  const { school, role } = membership;
+  const { school } = membership;
+  const { can } = usePermissions();
   const today = useSchoolToday();
   const query = useDashboard(school.id);
   const syncSubtitle = useSyncSubtitle(query, capitalizeText(formatDate(today, 'short')));
@@ -38,7 +40,7 @@ export function DashboardHomeScreen(): ReactElement {
     : syncSubtitle;
 
   function openAlerts(): void {
-    if (role === 'admin') navigation.navigate('Tabs', { screen: 'Alerts' });
+    if (can('manageAlerts')) navigation.navigate('Tabs', { screen: 'Alerts' });
     else navigation.navigate('SchoolAlerts', { schoolId: school.id });
   }
 

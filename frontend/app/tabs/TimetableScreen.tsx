@@ -7,6 +7,7 @@ import { EmptyState, QueryBoundary, ScreenScrollView, TabScreen } from '@/compon
 import { useClasses } from '@/hooks/pupils/classes/useClasses';
 import { useChildren } from '@/hooks/reports/parents/useChildren';
 import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 
 function TeacherTimetable(): ReactElement {
   const { t } = useTranslation();
@@ -49,5 +50,5 @@ function ParentTimetable(): ReactElement {
 }
 
 export function TimetableScreen(): ReactElement {
-  return useMembership().role === 'parent' ? <ParentTimetable /> : <TeacherTimetable />;
+  return usePermissions().can('viewChildren') ? <ParentTimetable /> : <TeacherTimetable />;
 }

@@ -5,7 +5,7 @@ import { Chip, ChipRow, type Option, OptionSheet } from '@/components/ui';
 import type { AlertInboxState } from '@/hooks/alerts/useAlertInbox';
 import { useClasses } from '@/hooks/pupils/classes/useClasses';
 import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
-import { useIsSchoolAdmin } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { GENDERS } from '@/utils/domain/pupilValues';
 
 const RISK_LEVELS = ['high', 'watch'] as const;
@@ -54,7 +54,7 @@ function FilterChip<Value extends string>({
 export function AlertFilterChips({ inbox }: { inbox: AlertInboxState }): ReactElement {
   const { t } = useTranslation();
   const { schoolId, tab, filters, setFilters } = inbox;
-  const isAdmin = useIsSchoolAdmin(schoolId);
+  const canManageAlerts = usePermissions(schoolId).can('manageAlerts');
   const classOptions = useClassOptions(schoolId);
   const { data: classes = [] } = useClasses(schoolId);
   const levels = new Set(classes.filter(({ archived }) => !archived).map(({ level }) => level));
@@ -89,7 +89,7 @@ export function AlertFilterChips({ inbox }: { inbox: AlertInboxState }): ReactEl
         value={filters.risk}
         onChange={(risk) => setFilters({ ...filters, risk })}
       />
-      {tab === 'unresolved' && isAdmin && (
+      {tab === 'unresolved' && canManageAlerts && (
         <Chip
           label={t('alerts.filters.due')}
           isSelected={filters.due_only}

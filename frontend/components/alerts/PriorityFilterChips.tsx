@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui';
 import type { PriorityFilters } from '@/hooks/alerts/useFollowUpPriority';
-import { useIsSchoolAdmin } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 
 const FOLLOW_UP_FILTERS = ['none', 'due'] as const;
 
@@ -19,7 +19,7 @@ export function PriorityFilterChips({
   onChange,
 }: PriorityFilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const isAdmin = useIsSchoolAdmin(schoolId);
+  const canManageAlerts = usePermissions(schoolId).can('manageAlerts');
   const { gender, follow_up } = filters;
 
   return (
@@ -29,7 +29,7 @@ export function PriorityFilterChips({
         isSelected={gender === 'F'}
         onPress={() => onChange({ follow_up, gender: gender ? undefined : 'F' })}
       />
-      {isAdmin &&
+      {canManageAlerts &&
         FOLLOW_UP_FILTERS.map((value) => (
           <Chip
             key={value}

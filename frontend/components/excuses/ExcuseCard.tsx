@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Card, ListRow, Text } from '@/components/ui';
-import { useMembership, useSchool } from '@/hooks/useMembership';
+import { useSchool } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { Excuse } from '@/services/api/generated';
 import { formatDateRange, formatInstant } from '@/utils/formatting/dates';
 import { formatFullName } from '@/utils/formatting/names';
@@ -27,7 +28,7 @@ interface ExcuseCardProps {
 /** An excuse with the admin's decision buttons, or with what its state means for a parent. */
 export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactElement {
   const { t } = useTranslation();
-  const isAdmin = useMembership().role === 'admin';
+  const canExcuse = usePermissions().can('excuseAbsence');
   const { timezone } = useSchool(excuse.school_id);
   const authorName = excuse.author_name ?? t('common.formerMember');
   const pupilName = formatFullName({
@@ -56,7 +57,7 @@ export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactEleme
         caption={joinDetails(authorName, formatInstant(excuse.created_at, timezone))}
         note={excuse.note}
       />
-      {isAdmin ? (
+      {canExcuse ? (
         <ExcuseDecisionButtons excuse={excuse} />
       ) : (
         <Text variant="secondary">{t(`excuses.parentStateHint.${excuse.state}`)}</Text>

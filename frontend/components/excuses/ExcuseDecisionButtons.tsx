@@ -22,7 +22,7 @@ export function ExcuseDecisionButtons({ excuse }: { excuse: ExcuseSummary }): Re
   const pendingDecision = getPendingDecision(excuse);
   return (
     <View className="flex-row gap-2">
-      {BUTTONS_BY_STATE[excuse.state].map(({ decision, labelKey, variant }) => (
+      {BUTTONS_BY_STATE[excuse.state]?.map(({ decision, labelKey, variant }) => (
         <Button
           key={labelKey}
           isCompact

@@ -5,11 +5,13 @@ import { IconCircle, ListRow, SwitchRow } from '@/components/ui';
 import { usePushActions } from '@/hooks/notifications/usePushActions';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { requestConfirmation } from '@/stores/confirmationStore';
 
 export function NotificationSettingsRow(): ReactElement {
   const { t } = useTranslation();
-  const { role, phone, sms_enabled } = useMembership();
+  const { phone, sms_enabled } = useMembership();
+  const { can } = usePermissions();
   const status = usePushStatus();
   const actions = usePushActions();
 
@@ -35,7 +37,7 @@ export function NotificationSettingsRow(): ReactElement {
       />
     );
   }
-  const usesSms = status === 'disabled' && role === 'parent' && phone !== null && sms_enabled;
+  const usesSms = status === 'disabled' && can('receiveSms') && phone !== null && sms_enabled;
   return (
     <SwitchRow
       title={t('notifications.title')}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button, CheckRow, DateTimePicker, IconButton, Sheet, Text } from '@/components/ui';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { addDays } from '@/utils/domain/dates';
 import { listLessonDates } from '@/utils/domain/lessons';
@@ -23,12 +23,12 @@ interface RollDateButtonProps {
 export function RollDateButton({ rollLesson, onSelect }: RollDateButtonProps): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
-  const isAdmin = useMembership().role === 'admin';
+  const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
   const [openPicker, setOpenPicker] = useState<'list' | 'calendar'>();
   const closePicker = (): void => setOpenPicker(undefined);
 
   const { lesson, closures } = rollLesson;
-  const startDate = isAdmin
+  const startDate = canTakeAnyRoll
     ? addDays(today, -ADMIN_LISTED_DAY_COUNT)
     : getEarliestTeacherRollDate(today);
   const dates = listLessonDates(lesson.slot, startDate, today, closures).reverse();
@@ -57,7 +57,7 @@ export function RollDateButton({ rollLesson, onSelect }: RollDateButtonProps): R
               />
             ))}
           </View>
-          {isAdmin ? (
+          {canTakeAnyRoll ? (
             <Button
               variant="secondary"
               label={t('rolls.otherDate')}

@@ -16,7 +16,7 @@ import {
 import { useRoll } from '@/hooks/rolls/useRoll';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useRollSubmission } from '@/hooks/rolls/useRollSubmission';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { hasErrorCode } from '@/services/api/errors';
 
 import { RollPupilList } from './RollPupilList';
@@ -34,7 +34,7 @@ export function RollSkeleton(): ReactElement {
 export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useMembership().role === 'admin';
+  const canViewHistory = usePermissions().can('viewRollHistory');
   const { lesson, refusalMessage } = rollLesson;
   const query = useRoll(rollLesson);
   const roll = query.data;
@@ -60,7 +60,7 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
       <ScreenFooter>
         {isReadOnly && <Notice icon="lock-closed" tone="warning" message={refusalMessage} />}
         <View className="flex-row gap-2">
-          {isAdmin && roll?.isTaken && (
+          {canViewHistory && roll?.isTaken && (
             <Button
               variant="secondary"
               label={t('rolls.history')}

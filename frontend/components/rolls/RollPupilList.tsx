@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { SubmissionNotice } from '@/components/rolls/sync/SubmissionNotice';
 import { EmptyState, NoSearchResults, Notice, ScreenList, SearchField } from '@/components/ui';
 import type { EditableRoll } from '@/hooks/rolls/useRoll';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { RosterEnrollment } from '@/services/api/generated';
 import type { Lesson } from '@/utils/domain/rolls';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
@@ -39,7 +39,7 @@ function NoPupilsState({ classId }: { classId: string }): ReactElement {
 
 export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps): ReactElement {
   const { t } = useTranslation();
-  const { role } = useMembership();
+  const { can } = usePermissions();
   const [search, setSearch] = useState('');
   const isMatch = (pupil: RosterEnrollment): boolean =>
     search === '' || matchesSearch(formatFullName(pupil), search);
@@ -91,7 +91,7 @@ export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps):
           <LaterEnrollments
             enrollments={laterEnrollments}
             date={lesson.date}
-            canCorrect={role === 'admin' && !isReadOnly}
+            canCorrect={can('managePupils') && !isReadOnly}
           />
         }
       />

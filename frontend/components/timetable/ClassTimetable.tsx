@@ -7,7 +7,8 @@ import { TimetablePrintButton } from '@/components/reports/printing/TimetablePri
 import { Button, Chip, OptionSheet, ScreenFooter, StackScreen, Stepper } from '@/components/ui';
 import { useClasses } from '@/hooks/pupils/classes/useClasses';
 import { useSlots } from '@/hooks/timetable/useSlots';
-import { useMembership, useSchool } from '@/hooks/useMembership';
+import { useSchool } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { ClassGroup } from '@/services/api/generated';
 import type { GridCell } from '@/utils/domain/timetableGrid';
 import { formatSchoolYear } from '@/utils/formatting/schoolYears';
@@ -22,13 +23,13 @@ interface ClassTimetableProps {
 
 function ClassSwitcher({ classGroup, onSwitchClass }: ClassTimetableProps): ReactElement {
   const { t } = useTranslation();
-  const { role } = useMembership();
+  const { can } = usePermissions();
   const { country } = useSchool(classGroup.school_id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data: schoolClasses = [classGroup] } = useClasses(classGroup.school_id);
   const classes = schoolClasses.filter(
     ({ id, archived, is_own_class }) =>
-      id === classGroup.id || (!archived && (role !== 'teacher' || is_own_class)),
+      id === classGroup.id || (!archived && (can('viewAllClasses') || is_own_class)),
   );
   const index = classes.findIndex(({ id }) => id === classGroup.id);
 
@@ -69,7 +70,7 @@ export function ClassTimetable({ classGroup, onSwitchClass }: ClassTimetableProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const slots = useSlots(classGroup.school_id, { class_id: classGroup.id });
-  const isEditable = useMembership().role === 'admin' && !classGroup.archived;
+  const isEditable = usePermissions().can('editTimetable') && !classGroup.archived;
 
   function openNewSlotForm(cell?: GridCell): void {
     navigation.navigate('SlotForm', { classId: classGroup.id, cell });

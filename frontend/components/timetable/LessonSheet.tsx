@@ -17,6 +17,7 @@ import {
 import { useLessonDeletions } from '@/hooks/timetable/useLessonDeletions';
 import { useSubstitutions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { TimetableSlot } from '@/services/api/generated';
 import { getNextOccurrence } from '@/utils/domain/lessons';
@@ -31,8 +32,8 @@ interface LessonSheetProps {
 }
 
 export function LessonSheet(props: LessonSheetProps): ReactElement {
-  const { role } = useMembership();
-  return role === 'admin' ? <AdminLessonSheet {...props} /> : <LessonDetailsSheet {...props} />;
+  const { can } = usePermissions();
+  return can('editTimetable') ? <AdminLessonSheet {...props} /> : <LessonDetailsSheet {...props} />;
 }
 
 function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -54,9 +55,10 @@ function LessonDetailsSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useMembership();
+  const { can } = usePermissions();
   const today = useSchoolToday(slot.school_id);
   const firstDate = slot.valid_from ? getNextOccurrence(slot.weekday, slot.valid_from) : today;
-  const canTakeRoll = member.role === 'admin' || member.id === slot.teacher_member_id;
+  const canTakeRoll = can('takeAnyRoll') || member.id === slot.teacher_member_id;
 
   function openRoll(): void {
     onClose();
@@ -77,7 +79,7 @@ function LessonDetailsSheet({
           message={t('timetable.lesson.startsOn', { date: formatDate(firstDate, 'long') })}
         />
       )}
-      {firstDate <= today && (canTakeRoll || member.role === 'teacher') && (
+      {firstDate <= today && can('takeRoll') && (
         <Button
           variant={canTakeRoll ? 'primary' : 'secondary'}
           label={t(canTakeRoll ? 'rolls.takeRoll' : 'timetable.lesson.viewRoll')}

@@ -8,6 +8,7 @@ import { useJoinAsTeacher } from '@/hooks/members/useJoinAsTeacher';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useAccount, useMembership } from '@/hooks/useMembership';
 import type { Member } from '@/services/api/generated';
+import { hasPermission } from '@/utils/domain/permissions';
 
 interface TeacherFieldProps extends FieldBinding<string> {
   label: string;
@@ -19,7 +20,8 @@ export function TeacherField({ teachers, onChange, ...field }: TeacherFieldProps
   const { t } = useTranslation();
   const admin = useMembership();
   const hasTeacherRole = useAccount().memberships.some(
-    ({ role, school_id }) => role === 'teacher' && school_id === admin.school_id,
+    (membership) =>
+      hasPermission(membership, 'teachLessons') && membership.school_id === admin.school_id,
   );
   const joinAsTeacher = useJoinAsTeacher();
   const [isCreating, setIsCreating] = useState(false);

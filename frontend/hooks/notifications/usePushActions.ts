@@ -8,6 +8,7 @@ import { disablePush, enablePush } from '@/services/notifications/pushRegistrati
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { setPushOptIn } from '@/stores/pushStore';
 import { showToast } from '@/stores/toastStore';
+import { hasPermission } from '@/utils/domain/permissions';
 
 interface PushActions {
   /** To show before the system prompt. */
@@ -22,7 +23,9 @@ interface PushActions {
 export function usePushActions(): PushActions {
   const { t } = useTranslation();
   const { id: accountId, memberships } = useAccount();
-  const isAdmin = memberships.some(({ role }) => role === 'admin');
+  const canManageAlerts = memberships.some((membership) =>
+    hasPermission(membership, 'manageAlerts'),
+  );
 
   async function offerSystemSettings(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -49,7 +52,7 @@ export function usePushActions(): PushActions {
   });
 
   return {
-    explanation: t(`notifications.explanation.${isAdmin ? 'admin' : 'parent'}`),
+    explanation: t(`notifications.explanation.${canManageAlerts ? 'admin' : 'parent'}`),
     isPending: enableMutation.isPending || disableMutation.isPending,
     enableNotifications: enableMutation.mutate,
     disableNotifications: disableMutation.mutate,

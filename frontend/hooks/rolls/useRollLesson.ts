@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { CalendarPeriod } from '@/services/api/generated';
@@ -43,11 +44,11 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
     return { slot, date };
   }, [slot, schedule, requestedDate, openingDate]);
 
-  const isTeacher = member.role === 'teacher';
+  const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
   // Marks that were made in time can still be submitted; they then await approval.
-  const isTooOld = useRollQueueStore(
+  const exceedsMaxRollAge = useRollQueueStore(
     ({ drafts }) =>
-      isTeacher &&
+      !canTakeAnyRoll &&
       lesson !== undefined &&
       lesson.date < getEarliestTeacherRollDate(today) &&
       !(getLessonKey(lesson) in drafts),
@@ -56,11 +57,11 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
   if (!lesson || !schedule) return { ...slotQuery, data: undefined };
 
   const isOtherTeachersLesson =
-    isTeacher &&
+    !canTakeAnyRoll &&
     lesson.slot.teacher_member_id !== member.id &&
     !schedule.substitutions.some(({ slot_id, date }) => slot_id === slotId && date === lesson.date);
   let refusalMessage = getDateRefusalMessage(lesson, today, schedule.closures);
   if (isOtherTeachersLesson) refusalMessage = t('rolls.otherTeacher');
-  if (isTooOld) refusalMessage ??= t('rolls.tooOld');
+  if (exceedsMaxRollAge) refusalMessage ??= t('rolls.tooOld');
   return { ...slotQuery, data: { lesson, closures: schedule.closures, refusalMessage } };
 }

@@ -30,6 +30,8 @@ export const common = {
   offlineMessage: 'This page will load when the network is back.',
   loadFailedTitle: 'This page did not load',
   forbiddenMessage: 'If this is a mistake, contact your school’s administrator.',
+  unknownRoleTitle: 'Update Nipo',
+  unknownRoleMessage: 'Your role in this school needs a newer version of the app.',
   crashTitle: 'Something went wrong',
   crashMessage: 'The rolls you took are safe on this phone.',
   backToHome: 'Back to Home',

@@ -31,6 +31,9 @@ export const common: typeof english.common = {
   offlineMessage: 'Cette page s’affichera au retour du réseau.',
   loadFailedTitle: 'Cette page n’a pas pu s’afficher',
   forbiddenMessage: 'S’il s’agit d’une erreur, contactez l’administration de l’école.',
+  unknownRoleTitle: 'Mettez Nipo à jour',
+  unknownRoleMessage:
+    'Votre rôle dans cet établissement demande une version plus récente de l’application.',
   crashTitle: 'Un problème est survenu',
   crashMessage: 'Les appels faits en classe sont bien conservés.',
   backToHome: 'Retour à l’accueil',

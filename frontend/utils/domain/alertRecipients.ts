@@ -1,6 +1,8 @@
 import type { Membership } from '@/services/api/generated';
 
+import { hasPermission } from './permissions';
+
 /** These roles receive alert messages and have an Alerts tab. */
-export function isAlertRecipient({ role }: Membership): boolean {
-  return role === 'admin' || role === 'parent';
+export function isAlertRecipient(membership: Membership): boolean {
+  return hasPermission(membership, 'receiveAlerts');
 }

@@ -1,15 +1,11 @@
 /** The server's checks, repeated so that a refusal shows before the first tap, offline too. */
 
 import { i18n } from '@/i18n';
-import type { CalendarPeriod, Role } from '@/services/api/generated';
+import type { CalendarPeriod } from '@/services/api/generated';
 
 import { getWeekday } from './dates';
 import { acceptsRollOn, findCalendarPeriod } from './lessons';
 import type { Lesson } from './rolls';
-
-export function takesRolls(role: Role): boolean {
-  return role === 'teacher' || role === 'admin';
-}
 
 /** Why no member can take the lesson's roll, or undefined when its date is valid. */
 export function getDateRefusalMessage(

@@ -7,13 +7,13 @@ import { ExcuseScopeFields } from '@/components/excuses/ExcuseScopeFields';
 import { FormScreen, Notice, QueryBoundary, SkeletonFields, StackScreen } from '@/components/ui';
 import { useExcuseForm } from '@/hooks/excuses/useExcuseForm';
 import { usePupil } from '@/hooks/pupils/usePupil';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { formatFullName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
 
 export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'>): ReactElement {
   const { t } = useTranslation();
-  const authorRole = useMembership().role === 'admin' ? 'admin' : 'parent';
+  const authorRole = usePermissions().can('excuseAbsence') ? 'admin' : 'parent';
   const query = usePupil(route.params.pupilId);
   const form = useExcuseForm({
     ...route.params,

@@ -6,16 +6,15 @@ import { RollDateButton } from '@/components/rolls/RollDateButton';
 import { RollEditor, RollSkeleton } from '@/components/rolls/RollEditor';
 import { ForbiddenState, QueryBoundary, StackScreen } from '@/components/ui';
 import { useRollLesson } from '@/hooks/rolls/useRollLesson';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { takesRolls } from '@/utils/domain/rollAccess';
 import { getLessonKey } from '@/utils/domain/rolls';
 import { formatLessonTime, formatLessonTitle } from '@/utils/formatting/rolls';
 
 export function TakeRollScreen({ navigation, route }: ScreenProps<'TakeRoll'>): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
-  const isAllowed = takesRolls(useMembership().role);
+  const isAllowed = usePermissions().can('takeRoll');
   const query = useRollLesson(route.params.slotId, route.params.date);
   const rollLesson = query.data;
 

@@ -8,6 +8,7 @@ import { useAccount, useMembership } from '@/hooks/useMembership';
 import { type Language, LANGUAGE_NAMES } from '@/i18n';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { isAlertRecipient } from '@/utils/domain/alertRecipients';
+import { hasPermission } from '@/utils/domain/permissions';
 
 import { OptionRow } from './OptionRow';
 
@@ -29,7 +30,7 @@ export function PreferencesSection(): ReactElement {
       <SectionHeader title={t('settings.sections.preferences')} />
       <RowGroup>
         {memberships.some(isAlertRecipient) && <NotificationSettingsRow />}
-        {membership.role === 'parent' && <SmsSwitchRow member={membership} />}
+        {hasPermission(membership, 'receiveSms') && <SmsSwitchRow member={membership} />}
         <OptionRow
           icon="language"
           title={t('settings.language')}

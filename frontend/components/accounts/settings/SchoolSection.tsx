@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import { useQueuedRollCount } from '@/hooks/rolls/sync/useQueuedRollCount';
-import { useMembership } from '@/hooks/useMembership';
-import { takesRolls } from '@/utils/domain/rollAccess';
+import { usePermissions } from '@/hooks/usePermissions';
 
 const SCHOOL_LINKS = [
   { routeName: 'Members', icon: 'people' },
@@ -25,9 +24,9 @@ type AdminLink = (typeof SCHOOL_LINKS | typeof REVIEW_LINKS)[number];
 export function SchoolSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useMembership();
+  const { can } = usePermissions();
   const queuedRollCount = useQueuedRollCount();
-  if (!takesRolls(role)) return null;
+  if (!can('takeRoll')) return null;
 
   function renderLink({ routeName, icon }: AdminLink): ReactElement {
     return (
@@ -45,7 +44,7 @@ export function SchoolSection(): ReactElement | null {
     <>
       <SectionHeader title={t('settings.sections.school')} />
       <RowGroup>
-        {role === 'admin' && SCHOOL_LINKS.map(renderLink)}
+        {can('manageSchool') && SCHOOL_LINKS.map(renderLink)}
         <ListRow
           title={t('settings.syncQueue')}
           subtitle={t('settings.queuedRollCount', { count: queuedRollCount })}
@@ -55,7 +54,7 @@ export function SchoolSection(): ReactElement | null {
           onPress={() => navigation.navigate('SyncQueue')}
         />
       </RowGroup>
-      {role === 'admin' && (
+      {can('manageSchool') && (
         <>
           <SectionHeader title={t('settings.sections.review')} />
           <RowGroup>{REVIEW_LINKS.map(renderLink)}</RowGroup>

@@ -2,8 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, OptionSheet, Text, Touchable } from '@/components/ui';
-import { useAccount, useMembership } from '@/hooks/useMembership';
+import { useAccount } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { Membership } from '@/services/api/generated';
+import { hasPermission } from '@/utils/domain/permissions';
 
 interface SchoolSwitcherProps {
   label: string;
@@ -19,9 +21,11 @@ export function SchoolSwitcher({
 }: SchoolSwitcherProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const activeRole = useMembership().role;
-  const memberships = useAccount().memberships.filter(({ role }) => role === 'official');
-  if (activeRole !== 'official' || memberships.length < 2) return null;
+  const { can } = usePermissions();
+  const memberships = useAccount().memberships.filter((membership) =>
+    hasPermission(membership, 'compareSchools'),
+  );
+  if (!can('compareSchools') || memberships.length < 2) return null;
 
   function selectSchool(selectedId: string): void {
     const membership = memberships.find(({ school_id }) => school_id === selectedId);

@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useCreateExcuse } from '@/hooks/excuses/useCreateExcuse';
 import { useAbsencesOnDate } from '@/hooks/reports/history/usePupilAbsences';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { PupilAbsence } from '@/services/api/generated';
 import {
   type AbsenceDay,
@@ -66,18 +67,23 @@ function AbsenceRow({ pupilId, lesson, canExcuse }: AbsenceRowProps): ReactEleme
 
 function DayDetails(props: AbsenceDayActionProps): ReactElement {
   const { pupilId, day, authorRole } = props;
-  const isAdmin = authorRole === 'admin';
+  const canExcuse = usePermissions().can('excuseAbsence') && authorRole !== null;
   return (
     <>
       <View>
         {day.lessons.map((lesson) => (
-          <AbsenceRow key={lesson.slot_id} pupilId={pupilId} lesson={lesson} canExcuse={isAdmin} />
+          <AbsenceRow
+            key={lesson.slot_id}
+            pupilId={pupilId}
+            lesson={lesson}
+            canExcuse={canExcuse}
+          />
         ))}
       </View>
       {day.excuses.map((excuse) => (
         <Fragment key={excuse.id}>
           <DayExcuseNote excuse={excuse} isOwnNote={authorRole === 'parent'} />
-          {isAdmin && <ExcuseDecisionButtons excuse={excuse} />}
+          {canExcuse && <ExcuseDecisionButtons excuse={excuse} />}
         </Fragment>
       ))}
       <AbsenceDayAction {...props} />

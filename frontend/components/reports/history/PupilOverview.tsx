@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RateRing, RiskBadge, Text } from '@/components/ui';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { i18n } from '@/i18n';
 import type { Pupil, PupilAttendanceSummary } from '@/services/api/generated';
 import { formatNumber, formatPercentage } from '@/utils/formatting/numbers';
@@ -45,9 +45,9 @@ interface PupilOverviewProps {
 /** The term rate, and for staff the risk level with its reasons. */
 export function PupilOverview({ pupil, summary }: PupilOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const { role } = useMembership();
+  const { can } = usePermissions();
   // A parent who is also on the staff receives the risk level.
-  const risk = role === 'parent' ? 'none' : (pupil.risk ?? 'none');
+  const risk = can('viewRisk') ? (pupil.risk ?? 'none') : 'none';
   return (
     <View className="flex-row items-center gap-4">
       <RateRing

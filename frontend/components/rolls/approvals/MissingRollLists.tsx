@@ -18,7 +18,7 @@ import {
   useMissingRollCounts,
   useMissingRolls,
 } from '@/hooks/rolls/approvals/useMissingRolls';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { MissingRoll, TeacherMissingRollCount } from '@/services/api/generated';
 import { listPageItems } from '@/services/api/pagination';
@@ -39,7 +39,7 @@ function NoMissingRolls(): ReactElement {
 function MissingRollRow({ roll }: { roll: MissingRoll }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useMembership().role === 'admin';
+  const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
   const openRoll = (): void =>
     navigation.navigate('TakeRoll', { slotId: roll.slot_id, date: roll.date });
   return (
@@ -48,7 +48,7 @@ function MissingRollRow({ roll }: { roll: MissingRoll }): ReactElement {
       title={formatLessonTitle(roll)}
       subtitle={roll.teacher_name ?? t('common.formerMember')}
       leading={<LessonTimes start={roll.start} end={roll.end} />}
-      onPress={isAdmin ? openRoll : undefined}
+      onPress={canTakeAnyRoll ? openRoll : undefined}
     />
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/rolls/sync/useQueueEntries';
 import { useTeacherSchedule } from '@/hooks/rolls/useTeacherSchedule';
-import { useAccount, useMembership } from '@/hooks/useMembership';
+import { useAccount } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { showErrorToast } from '@/services/errorReporting';
 import {
@@ -16,7 +17,6 @@ import {
 import { requestUpload } from '@/services/sync/rollUploader';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { isUnsaved } from '@/stores/rollQueueStore';
-import { takesRolls } from '@/utils/domain/rollAccess';
 import type { Lesson } from '@/utils/domain/rolls';
 import { findSuccessorLesson } from '@/utils/domain/teacherSchedule';
 import { formatLessonTime, formatLessonTitle } from '@/utils/formatting/rolls';
@@ -34,7 +34,6 @@ export function QueueEntrySheet({
 }: QueueEntrySheetProps): ReactElement {
   const { t } = useTranslation();
   const { id: userId } = useAccount();
-  const { role, school_id } = useMembership();
   const today = useSchoolToday();
   const { data: schedule } = useTeacherSchedule();
   const actions: SheetAction[] = [];
@@ -54,7 +53,7 @@ export function QueueEntrySheet({
     await (entry.state === 'draft' ? deleteDraft(userId, entry) : deleteSubmission(userId, entry));
   }
 
-  const canOpenRoll = entry.slot.school_id === school_id && takesRolls(role);
+  const canOpenRoll = usePermissions(entry.slot.school_id).can('takeRoll');
   if (canOpenRoll) {
     actions.push({ icon: 'list', label: t('sync.openRoll'), onPress: () => onOpenRoll(entry) });
   }

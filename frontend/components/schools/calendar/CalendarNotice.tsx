@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice, Text } from '@/components/ui';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { findCalendarPeriod } from '@/utils/domain/lessons';
 import { formatDate } from '@/utils/formatting/dates';
@@ -13,7 +13,7 @@ import { formatDate } from '@/utils/formatting/dates';
 export function CalendarNotice({ schoolId }: { schoolId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useMembership();
+  const { can } = usePermissions();
   const today = useSchoolToday(schoolId);
   const { data: calendar } = useCalendar(schoolId);
   if (!calendar) return null;
@@ -44,7 +44,7 @@ export function CalendarNotice({ schoolId }: { schoolId: string }): ReactElement
           })}
         />
       )}
-      {!term && role === 'admin' && (
+      {!term && can('manageCalendar') && (
         <Card shape="row" outline="warning" className="gap-1">
           <Text variant="row">{t('calendar.termEndedTitle')}</Text>
           <Text variant="secondary">{t('calendar.termEndedMessage')}</Text>

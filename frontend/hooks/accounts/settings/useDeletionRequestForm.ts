@@ -6,6 +6,7 @@ import { createDeletionRequest, type Member } from '@/services/api/generated';
 import { refreshAccount } from '@/services/session';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
+import { hasPermission } from '@/utils/domain/permissions';
 import { object, string } from '@/utils/domain/validation';
 
 export const NO_SUCCESSOR = 'none';
@@ -21,12 +22,13 @@ export function useDeletionRequestForm(staff: Member[]): DeletionRequestState {
   const { t } = useTranslation();
   const account = useAccount();
   const membership = useMembership();
-  const colleagues = staff.filter(
+  const otherStaffMembers = staff.filter(
     ({ active, user_id }) => active && user_id !== null && user_id !== account.id,
   );
   const isLastAdmin =
-    membership.role === 'admin' && !colleagues.some(({ role }) => role === 'admin');
-  const candidates = isLastAdmin ? colleagues : [];
+    hasPermission(membership, 'manageMembers') &&
+    !otherStaffMembers.some((member) => hasPermission(member, 'manageMembers'));
+  const candidates = isLastAdmin ? otherStaffMembers : [];
 
   const form = useForm({
     initialValues: { successor_member_id: '' },

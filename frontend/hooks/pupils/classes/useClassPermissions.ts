@@ -1,4 +1,4 @@
-import { useIsSchoolAdmin, useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { ClassGroup } from '@/services/api/generated';
 
 interface ClassPermissions {
@@ -8,12 +8,11 @@ interface ClassPermissions {
 }
 
 export function useClassPermissions(classGroup: ClassGroup): ClassPermissions {
-  const { role } = useMembership();
-  const canManage = useIsSchoolAdmin(classGroup.school_id);
-  const isTeacher = role === 'teacher' && classGroup.is_own_class;
+  const { can } = usePermissions(classGroup.school_id);
+  const canTakeRoll = can('takeAnyRoll') || (can('takeRoll') && classGroup.is_own_class);
   return {
-    canManage,
-    canAddPupils: canManage && !classGroup.archived,
-    canTakeRoll: (canManage || isTeacher) && !classGroup.archived,
+    canManage: can('manageClasses'),
+    canAddPupils: can('managePupils') && !classGroup.archived,
+    canTakeRoll: canTakeRoll && !classGroup.archived,
   };
 }

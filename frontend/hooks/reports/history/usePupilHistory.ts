@@ -2,7 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useExcuses } from '@/hooks/excuses/useExcuses';
-import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
   type Excuse,
@@ -32,10 +32,9 @@ export interface PupilHistory {
 }
 
 function useAuthorRole(pupil: Pupil, summary?: PupilAttendanceSummary): ExcuseAuthorRole | null {
-  const { role, school_id } = useMembership();
-  if (school_id !== pupil.school_id) return null;
-  if (role === 'admin') return role;
-  return role === 'parent' && summary?.can_create_excuse ? role : null;
+  const { can } = usePermissions(pupil.school_id);
+  if (can('excuseAbsence')) return 'admin';
+  return can('explainAbsence') && summary?.can_create_excuse ? 'parent' : null;
 }
 
 export function usePupilHistory(pupil: Pupil): PupilHistory {

@@ -17,7 +17,7 @@ import {
   getRecentRollOptions,
   getRosterOptions,
 } from '@/services/sync/offlineQueries';
-import { takesRolls } from '@/utils/domain/rollAccess';
+import { hasPermission } from '@/utils/domain/permissions';
 
 import { getScheduleSyncOptions } from './scheduleQuery';
 
@@ -76,7 +76,7 @@ export async function prefetchOfflineData(
   { id, role, school_id }: Membership,
   staleTime: number,
 ): Promise<void> {
-  if (!takesRolls(role)) return;
+  if (!hasPermission({ role }, 'takeRoll')) return;
 
   const [classIds] = await Promise.all([
     syncRosters(school_id, staleTime),

@@ -5,16 +5,17 @@ import { DeletionRequestForm } from '@/components/accounts/settings/DeletionRequ
 import { QueryBoundary, SkeletonRows, StackScreen } from '@/components/ui';
 import { getMemberListOptions } from '@/hooks/members/useMembers';
 import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { joinDetails } from '@/utils/formatting/text';
 
 export function RequestDeletionScreen(): ReactElement {
   const { t } = useTranslation();
   const { school, role } = useMembership();
-  const isAdmin = role === 'admin';
+  const canNameSuccessor = usePermissions().can('manageMembers');
   const staffQuery = useScreenQuery({
     ...getMemberListOptions({ school_id: school.id, is_staff: true }),
-    enabled: isAdmin,
+    enabled: canNameSuccessor,
   });
 
   return (
@@ -22,7 +23,7 @@ export function RequestDeletionScreen(): ReactElement {
       title={t('settings.deletion.label')}
       subtitle={joinDetails(school.name, t(`common.role.${role}`))}
     >
-      {isAdmin ? (
+      {canNameSuccessor ? (
         <QueryBoundary query={staffQuery} skeleton={<SkeletonRows rowCount={3} isOutlined />}>
           {(staff) => <DeletionRequestForm staff={staff} />}
         </QueryBoundary>

@@ -7,7 +7,7 @@ import { PupilHistoryList } from '@/components/reports/history/PupilHistoryList'
 import { PupilHistorySkeleton } from '@/components/reports/history/PupilHistorySkeleton';
 import { IconButton, QueryBoundary, StackScreen } from '@/components/ui';
 import { usePupil } from '@/hooks/pupils/usePupil';
-import { useIsSchoolAdmin, useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
 import { sharePupilLink } from '@/services/sharePupilLink';
@@ -24,10 +24,10 @@ function describePupil({ class_name, gender, age }: Pupil): string {
 
 function HeaderAction({ pupil }: { pupil: Pupil }): ReactElement | null {
   const { t } = useTranslation();
-  const { role } = useMembership();
-  const isAdmin = useIsSchoolAdmin(pupil.school_id);
-  if (role === 'parent') return null;
-  return isAdmin ? (
+  const { can } = usePermissions();
+  const canManage = usePermissions(pupil.school_id).can('managePupils');
+  if (!can('sharePupilLink')) return null;
+  return canManage ? (
     <PupilActionsButton pupil={pupil} />
   ) : (
     <IconButton

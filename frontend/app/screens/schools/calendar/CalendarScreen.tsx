@@ -12,7 +12,8 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
-import { useMembership } from '@/hooks/useMembership';
+import { useSchool } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { findCalendarPeriod } from '@/utils/domain/lessons';
 
@@ -26,11 +27,11 @@ const SKELETON = (
 
 export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
   const { t } = useTranslation();
-  const { role, school } = useMembership();
+  const school = useSchool();
   const today = useSchoolToday();
   const calendar = useCalendar(school.id);
   const currentTerm = findCalendarPeriod(calendar.data?.terms ?? [], today);
-  const isAdmin = role === 'admin';
+  const canEdit = usePermissions().can('manageCalendar');
 
   return (
     <StackScreen title={t('calendar.title')} subtitle={school.name}>
@@ -43,7 +44,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
               periods={terms}
               today={today}
               onOpenForm={
-                isAdmin ? (termId) => navigation.navigate('TermForm', { termId }) : undefined
+                canEdit ? (termId) => navigation.navigate('TermForm', { termId }) : undefined
               }
             />
             <CalendarPeriodSection
@@ -51,7 +52,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
               periods={closures}
               today={today}
               onOpenForm={
-                isAdmin
+                canEdit
                   ? (closureId) => navigation.navigate('ClosureForm', { closureId })
                   : undefined
               }
