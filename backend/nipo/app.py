@@ -43,7 +43,12 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         enable_openapi=False,
     )
     app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES)
-    app.extensions.update(clock=services.clock, notifier=services.notifier)
+    app.extensions.update(
+        settings=settings,
+        clock=services.clock,
+        notifier=services.notifier,
+        started_at=services.clock(),
+    )
 
     settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
     init_request_log(app)

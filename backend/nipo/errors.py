@@ -35,8 +35,8 @@ class UnauthorizedError(ApiError):
 class ForbiddenError(ApiError):
     status = HTTPStatus.FORBIDDEN
 
-    def __init__(self, message: str) -> None:
-        super().__init__("forbidden", message)
+    def __init__(self, message: str, *, code: str = "forbidden") -> None:
+        super().__init__(code, message)
 
 
 class InaccessibleIdError(ForbiddenError):

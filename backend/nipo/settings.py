@@ -3,7 +3,9 @@
 from ipaddress import ip_network
 from pathlib import Path
 
-from pydantic import Field, HttpUrl, IPvAnyNetwork, PositiveInt
+from flask import current_app
+from pydantic import Field, HttpUrl, IPvAnyNetwork, PositiveInt, field_validator
+from pydantic_core import PydanticCustomError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 # Each open WebSocket holds one of gunicorn's threads.
@@ -20,6 +22,7 @@ class Settings(BaseSettings):
     )
     database_pool_size: PositiveInt = 16
     redis_url: str | None = Field(default=None, pattern="^rediss?://", repr=False)
+    allow_public_school_creation: bool = False
     trusted_proxy_network: IPvAnyNetwork = ip_network("127.0.0.1")
 
     mail_server: str
@@ -28,6 +31,8 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
     mail_use_tls: bool = True
+    # TLS from the first byte, instead of STARTTLS. None selects it for port 465.
+    mail_use_ssl: bool | None = None
 
     notifier_url: HttpUrl | None = Field(default=None, repr=False)
     notifier_token: str | None = Field(default=None, repr=False)
@@ -36,6 +41,20 @@ class Settings(BaseSettings):
         return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'nipo.sqlite3'}"
 
     def get_broker_url(self) -> str:
-        return (
-            self.redis_url or f"sqla+sqlite:///{self.data_directory.resolve() / 'broker.sqlite3'}"
-        )
+        return self.redis_url or f"sqla+sqlite:///{self.broker_path}"
+
+    @property
+    def broker_path(self) -> Path:
+        return self.data_directory.resolve() / "broker.sqlite3"
+
+    @field_validator("mail_username", "mail_password")
+    @classmethod
+    def require_ascii(cls, value: str | None) -> str | None:
+        if value is not None and not value.isascii():
+            raise PydanticCustomError("not_ascii", "SMTP login supports only ASCII characters")
+        return value
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

@@ -1,6 +1,8 @@
 """Checks that end a misconfigured production process with a message instead of a traceback."""
 
+import sqlite3
 import sys
+from contextlib import closing
 from typing import NoReturn
 
 from pydantic import ValidationError
@@ -34,3 +36,18 @@ def require_migrated_database(settings: Settings) -> None:
         abort_startup(f"the database is not at revision {head_revision}; run `flask db upgrade`")
     if revision != head_revision:
         abort_startup(f"the database is at revision {revision}, from a newer version of Nipo")
+
+
+def require_readable_broker(settings: Settings) -> None:
+    if settings.redis_url or not settings.broker_path.exists():
+        return
+    try:
+        with closing(sqlite3.connect(settings.broker_path)) as connection:
+            [result] = connection.execute("PRAGMA integrity_check(1)").fetchone()
+    except sqlite3.DatabaseError as error:
+        result = str(error)
+    if result != "ok":
+        abort_startup(
+            f"{settings.broker_path} cannot be read ({result}). Stop the server, delete that file "
+            "and start both again; unsent messages are in the database and are queued again"
+        )

@@ -5,9 +5,10 @@ from structlog.contextvars import bind_contextvars
 
 from nipo import wsgi
 from nipo.integrations.logs import configure_logging
-from nipo.startup import require_migrated_database
+from nipo.startup import require_migrated_database, require_readable_broker
 
 require_migrated_database(wsgi.settings)
+require_readable_broker(wsgi.settings)
 app: Celery = wsgi.app.extensions["celery"]
 
 

@@ -1,14 +1,17 @@
 """Operator commands for the SQLite database's backups."""
 
+import signal
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 
 import click
+from filelock import FileLock
 from flask.cli import AppGroup
 
 from nipo.database import backups
 from nipo.database.session import db, is_sqlite
+from nipo.settings import get_settings
 
 backup_group = AppGroup("backup", help="Back up and restore the SQLite database.")
 
@@ -20,18 +23,24 @@ def _get_database_path() -> Path:
 
 
 @contextmanager
-def _report_errors() -> Iterator[None]:
-    try:
-        yield
-    except (backups.BackupError, OSError) as error:
-        raise click.ClickException(str(error)) from error
+def _run_backup_operation() -> Iterator[None]:
+    """Admit one operation at a time. A termination signal unwinds it, which deletes its copy."""
+    with ExitStack() as exit_stack:
+        for signal_number in (signal.SIGTERM, signal.SIGHUP):
+            previous_handler = signal.signal(signal_number, signal.default_int_handler)
+            exit_stack.callback(signal.signal, signal_number, previous_handler)
+        try:
+            with FileLock(get_settings().data_directory / "backup.lock"):
+                yield
+        except (backups.BackupError, OSError) as error:
+            raise click.ClickException(str(error)) from error
 
 
 @backup_group.command("create")
 @click.argument("backup_path", type=click.Path(dir_okay=False, path_type=Path))
 def create_backup(backup_path: Path) -> None:
     """Write a verified copy of the database to BACKUP_PATH. The server can keep running."""
-    with _report_errors():
+    with _run_backup_operation():
         backups.create_backup(_get_database_path(), backup_path)
     click.echo(f"Created {backup_path}")
 
@@ -40,7 +49,7 @@ def create_backup(backup_path: Path) -> None:
 @click.argument("backup_path", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 def restore_backup(backup_path: Path) -> None:
     """Replace the database with BACKUP_PATH. Stop the server and the worker first."""
-    with _report_errors():
+    with _run_backup_operation():
         archive_directory = backups.restore_backup(backup_path, _get_database_path())
     click.echo(f"Restored {backup_path}")
     if archive_directory:

@@ -5,11 +5,14 @@ import sqlite3
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from pathlib import Path
+from shutil import rmtree
 from tempfile import TemporaryDirectory, mkdtemp
 
 from sqlalchemy import URL
 
 from nipo.database.revisions import list_known_revisions, read_database_revision
+
+_INCOMPLETE_PREFIX = ".incomplete-"
 
 
 class BackupError(Exception):
@@ -44,7 +47,10 @@ def _open_database(path: Path) -> closing[sqlite3.Connection]:
 
 @contextmanager
 def _create_verified_copy(source_path: Path, output_directory: Path) -> Iterator[Path]:
-    with TemporaryDirectory(prefix=".incomplete-", dir=output_directory) as temporary_directory:
+    # Left by a process that was killed, or by a power cut.
+    for stale_directory in output_directory.glob(f"{_INCOMPLETE_PREFIX}*"):
+        rmtree(stale_directory)
+    with TemporaryDirectory(prefix=_INCOMPLETE_PREFIX, dir=output_directory) as temporary_directory:
         copy_path = Path(temporary_directory).resolve() / "copy.sqlite3"
         copy_path.touch(mode=0o600)
         try:

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
+from functools import partial
 
 from sqlalchemy import (
     ColumnElement,
@@ -53,12 +54,18 @@ def _is_current_user(column_name: str) -> Predicate:
     return lambda row: row[column_name] == current_user_id
 
 
-def _is_own_lesson(row: RowColumns) -> ColumnElement[bool]:
+def _is_own_lesson(row: RowColumns, *, recent_only: bool = False) -> ColumnElement[bool]:
     is_own_slot = exists().where(caller_slot.c.id == row["slot_id"])
     is_own_substitution = exists().where(
         caller_substitution.c.slot_id == row["slot_id"], caller_substitution.c.date == row["date"]
     )
+    if recent_only:
+        is_own_slot = is_own_slot.where(caller_slot.c.is_recent)
+        is_own_substitution = is_own_substitution.where(caller_substitution.c.is_recent)
     return or_(is_own_slot, is_own_substitution)
+
+
+_is_recent_own_lesson = partial(_is_own_lesson, recent_only=True)
 
 
 def _is_admin_of_row(row: RowColumns) -> ColumnElement[bool]:
@@ -98,6 +105,7 @@ def _is_own_excuse(row: RowColumns) -> ColumnElement[bool]:
 
 
 ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
+    models.ServerTimestamp: RowPolicy(),
     models.SignInCode: RowPolicy(),
     models.User: RowPolicy(read=[_is_current_user("id")], write=[_is_current_user("id")]),
     models.UserSession: RowPolicy(
@@ -134,11 +142,12 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     ),
     models.Substitution: RowPolicy(read=[_is_staff], write=[_is_admin_of_row]),
     models.Roll: RowPolicy(
-        read=[_is_supervisor, _is_own_class, _is_own_lesson],
-        write=[_is_admin_of_row, _is_own_lesson],
+        read=[_is_supervisor, _is_own_class, _is_recent_own_lesson],
+        write=[_is_admin_of_row, _is_recent_own_lesson],
     ),
     models.AttendanceRecord: RowPolicy(
-        read=[*_PUPIL_READERS, _is_own_lesson], write=[_is_own_lesson, _is_admin_of_row]
+        read=[*_PUPIL_READERS, _is_recent_own_lesson],
+        write=[_is_recent_own_lesson, _is_admin_of_row],
     ),
     models.RecordedClass: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
     models.AttendanceDay: RowPolicy(read=_PUPIL_READERS, write=[_is_admin_of_row]),
@@ -153,6 +162,8 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.Alert: RowPolicy(read=_PUPIL_READERS, write=[_is_admin_of_row]),
     models.AlertNote: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
     models.Notification: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
+    models.SmsOptOut: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
+    models.SmsUsage: RowPolicy(read=[_is_admin]),
     models.AlertNotification: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
 }
 

@@ -5,7 +5,17 @@ They read the base tables, so a row policy can use them without recursion.
 
 from uuid import UUID
 
-from sqlalchemy import Select, SelectBase, TableClause, column, func, select, table, union_all
+from sqlalchemy import (
+    Select,
+    SelectBase,
+    Subquery,
+    TableClause,
+    column,
+    func,
+    select,
+    table,
+    union_all,
+)
 
 from nipo.database.sql_functions import SubtractDays
 from nipo.models import Member, ParentLink, Pupil, School, Substitution, TimetableSlot
@@ -31,33 +41,48 @@ caller_member = _define_scope(
     ),
 )
 
+# The earliest date of a lesson that still gives its teacher access.
+_MIN_ACCESS_DATE = SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS)
+_IS_RECENT_SLOT = func.coalesce(TimetableSlot.valid_until, School.figures_date) >= _MIN_ACCESS_DATE
+
+
+def select_teacher_classes(member_ids: Select[UUID]) -> Subquery:
+    """Select member_id and class_id for each class that a teacher teaches, or recently taught."""
+    # A slot that is deleted on the day of its creation is an entry error.
+    was_taught = TimetableSlot.valid_until.is_distinct_from(TimetableSlot.created_date)
+    return union_all(
+        select(TimetableSlot.teacher_member_id.label("member_id"), TimetableSlot.class_id)
+        .join(School, School.id == TimetableSlot.school_id)
+        .where(TimetableSlot.teacher_member_id.in_(member_ids), _IS_RECENT_SLOT, was_taught),
+        select(Substitution.teacher_member_id, TimetableSlot.class_id)
+        .join(TimetableSlot, TimetableSlot.id == Substitution.slot_id)
+        .join(School, School.id == Substitution.school_id)
+        .where(Substitution.teacher_member_id.in_(member_ids))
+        .where(Substitution.date.between(_MIN_ACCESS_DATE, School.figures_date)),
+    ).subquery()
+
+
 caller_slot = _define_scope(
     "caller_slot",
-    select(TimetableSlot.id, TimetableSlot.class_id, TimetableSlot.valid_until).join(
-        caller_member, caller_member.c.id == TimetableSlot.teacher_member_id
-    ),
+    select(TimetableSlot.id, _IS_RECENT_SLOT.label("is_recent"))
+    .join(caller_member, caller_member.c.id == TimetableSlot.teacher_member_id)
+    .join(School, School.id == TimetableSlot.school_id),
 )
 
 caller_substitution = _define_scope(
     "caller_substitution",
-    select(Substitution.school_id, Substitution.slot_id, Substitution.date).join(
-        caller_member, caller_member.c.id == Substitution.teacher_member_id
-    ),
+    select(
+        Substitution.slot_id,
+        Substitution.date,
+        (Substitution.date >= _MIN_ACCESS_DATE).label("is_recent"),
+    )
+    .join(caller_member, caller_member.c.id == Substitution.teacher_member_id)
+    .join(School, School.id == Substitution.school_id),
 )
 
 caller_class = _define_scope(
     "caller_class",
-    union_all(
-        select(caller_slot.c.class_id.label("id")).where(caller_slot.c.valid_until.is_(None)),
-        select(TimetableSlot.class_id)
-        .join(caller_substitution, caller_substitution.c.slot_id == TimetableSlot.id)
-        .join(School, School.id == caller_substitution.c.school_id)
-        .where(
-            caller_substitution.c.date.between(
-                SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS), School.figures_date
-            )
-        ),
-    ),
+    select(select_teacher_classes(select(caller_member.c.id)).c.class_id.label("id")),
 )
 
 caller_pupil = _define_scope(

@@ -8,6 +8,7 @@ from uuid import UUID
 from flask import current_app
 from sqlalchemy import func, select
 
+from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, is_sqlite
 
 _CALLBACKS_KEY = "after_commit_callbacks"
@@ -28,7 +29,7 @@ def open_write_transaction() -> Iterator[None]:
     callbacks: list[Callable[[], object]] = []
     db.session.info[_CALLBACKS_KEY] = callbacks
     try:
-        with _lock_sqlite_writes() if is_sqlite() else nullcontext(), db.session.begin():
+        with lock_sqlite_writes() if is_sqlite() else nullcontext(), db.session.begin():
             db.session.connection(execution_options={"is_write": True})
             yield
     finally:
@@ -38,7 +39,14 @@ def open_write_transaction() -> Iterator[None]:
 
 
 @contextmanager
-def _lock_sqlite_writes() -> Iterator[None]:
+def open_system_transaction() -> Iterator[None]:
+    """Open a write transaction that has no caller, and so no row policies."""
+    with open_write_transaction(), bypass_row_policies():
+        yield
+
+
+@contextmanager
+def lock_sqlite_writes() -> Iterator[None]:
     """Admit one writer of any process, until its commit and that commit's checkpoint have ended.
 
     SQLite before 3.51.3 can lose a transaction that commits during another connection's

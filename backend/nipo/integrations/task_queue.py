@@ -13,6 +13,7 @@ from sqlalchemy.exc import DBAPIError
 
 from nipo.database.transactions import run_after_commit
 from nipo.integrations.background_queue import BackgroundQueue
+from nipo.integrations.task_scheduler import MonotonicScheduler
 from nipo.settings import Settings
 
 SEND_NOTIFICATIONS_TASK = "send_notifications"
@@ -35,7 +36,7 @@ def init_task_queue(app: Flask, settings: Settings) -> Celery:
         worker_concurrency=WORKER_THREAD_COUNT,
         # At its prefetch limit, a thread pool's consumer pauses for up to 2 s.
         worker_prefetch_multiplier=32,
-        beat_schedule_filename=str(settings.data_directory.resolve() / "beat-schedule"),
+        beat_scheduler=MonotonicScheduler,
     )
     if settings.redis_url:
         celery.conf.broker_transport_options = {

@@ -16,6 +16,8 @@ from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.notifications import AlertNotification, Notification
 from nipo.models.pupils import ClassGroup, Enrollment, Pupil
 from nipo.models.schools import CalendarPeriod, School, SchoolClosure, Term
+from nipo.models.server_status import ServerTimestamp
+from nipo.models.sms import SmsOptOut, SmsUsage
 from nipo.models.submissions import RollChange, RollSubmission
 from nipo.models.timetable import Substitution, TimetableSlot
 
@@ -46,7 +48,10 @@ __all__ = [
     "School",
     "SchoolClosure",
     "SchoolEntity",
+    "ServerTimestamp",
     "SignInCode",
+    "SmsOptOut",
+    "SmsUsage",
     "Substitution",
     "Term",
     "TimetableSlot",

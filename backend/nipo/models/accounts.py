@@ -15,8 +15,7 @@ class User(Base):
     email: Mapped[str] = mapped_column(unique=True)
     # None until a client sets it. Messages are then in each school's language.
     language: Mapped[Language | None]
-    # A token identifies a device, so it is shared by all of the user's memberships.
-    push_token: Mapped[str | None] = mapped_column(unique=True)
+    is_allowed_school_creator: Mapped[bool] = mapped_column(default=False)
 
 
 class SignInCode(Base):
@@ -36,3 +35,4 @@ class UserSession(Base):
         ForeignKey("user_account.id", ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime]
+    push_token: Mapped[str | None] = mapped_column(unique=True)

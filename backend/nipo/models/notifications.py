@@ -27,6 +27,8 @@ class Notification(SchoolEntity):
     # None until the first attempt selects a channel.
     channel: Mapped[NotificationChannel | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # Added to SmsUsage at the first SMS attempt.
+    sms_segment_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime]
     sent_at: Mapped[datetime | None]
     not_sent_reason: Mapped[NotSentReason | None]

@@ -23,6 +23,8 @@ class School(Base):
     alert_count_unit: Mapped[AlertCountUnit] = mapped_column(default=AlertCountUnit.LESSON)
     risk_rate_pct: Mapped[int] = mapped_column(default=85)
     gap_flag_pts: Mapped[int] = mapped_column(default=5)
+    # In segments, set by the operator. None selects the default for the school's size.
+    monthly_sms_limit: Mapped[int | None]
 
     # The local date for which term_start, term_end and the pupils' figures were derived.
     figures_date: Mapped[date]

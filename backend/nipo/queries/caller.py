@@ -8,7 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.errors import ForbiddenError
+from nipo.errors import ForbiddenError, UnauthorizedError
 from nipo.models import Member, School, User, UserSession
 from nipo.rules.enums import DEFAULT_LANGUAGE, Language, Role
 from nipo.rules.names import build_sort_key
@@ -69,6 +69,7 @@ _SELECT_CALLER = (
     .join(User, User.id == UserSession.user_id)
     .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
     .options(joinedload(Member.school))
+    .execution_options(populate_existing=True)
     .where(UserSession.id == bindparam("session_id"))
 )
 
@@ -84,3 +85,11 @@ def find_caller(session_id: UUID) -> Caller | None:
         key=lambda member: (build_sort_key(member.school.name), member.school_id, member.role)
     )
     return Caller(user, session, members)
+
+
+def reload_memberships(caller: Caller) -> None:
+    """Replace caller.members, which can be outdated once a request has waited for its body."""
+    current_caller = find_caller(caller.session.id)
+    if current_caller is None:
+        raise UnauthorizedError(f"session_id={caller.session.id} has ended")
+    caller.members[:] = current_caller.members

@@ -6,24 +6,17 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, union_all
 
 from nipo.database.access import bypass_row_policies
+from nipo.database.scopes import select_teacher_classes
 from nipo.database.session import execute_core
-from nipo.database.sql_functions import SubtractDays
-from nipo.models import Member, ParentLink, School, Substitution, TimetableSlot, UserSession
+from nipo.models import Member, ParentLink, UserSession
 from nipo.queries.parameters import PUPIL_IDS
 from nipo.rules.enums import Role
-from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 
-_IS_CLASS_SLOT = TimetableSlot.class_id == bindparam("class_id")
-_SELECT_CLASS_TEACHER_IDS = union_all(
-    select(TimetableSlot.teacher_member_id).where(_IS_CLASS_SLOT),
-    select(Substitution.teacher_member_id)
-    .join(TimetableSlot, TimetableSlot.id == Substitution.slot_id)
-    .join(School, School.id == Substitution.school_id)
-    .where(
-        _IS_CLASS_SLOT,
-        Substitution.school_id == bindparam("school_id"),
-        Substitution.date >= SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS),
-    ),
+_teacher_class = select_teacher_classes(
+    select(Member.id).filter_by(school_id=bindparam("school_id"), role=Role.TEACHER)
+)
+_SELECT_CLASS_TEACHER_IDS = select(_teacher_class.c.member_id).where(
+    _teacher_class.c.class_id == bindparam("class_id")
 )
 _SELECT_PARENT_IDS = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(PUPIL_IDS))
 _SELECT_USER_IDS = select(Member.user_id).where(Member.active)

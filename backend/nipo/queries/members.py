@@ -10,7 +10,7 @@ from nipo.errors import InaccessibleIdError
 from nipo.models import DeletionRequest, Member, ParentLink, Pupil, TimetableSlot
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
-from nipo.queries.notification_channels import NOTIFICATION_CHANNEL
+from nipo.queries.notification_channels import build_channel_expression
 from nipo.queries.pagination import fetch_page
 from nipo.queries.parent_links import fetch_linked_pupils
 from nipo.rules.enums import STAFF_ROLES, DeletionRequestState, Role
@@ -34,7 +34,6 @@ _SORT_KEY = case(
     (Member.display_name.is_not(None), Member.sort_key), else_="~" + _FIRST_CHILD_SORT_KEY
 )
 _ADMIN_COLUMNS = (
-    NOTIFICATION_CHANNEL.label("notification_channel"),
     exists().where(DeletionRequest.member_id == Member.id).label("has_deletion_request"),
     select(func.count(TimetableSlot.class_id.distinct()))
     .where(TimetableSlot.teacher_member_id == Member.id, TimetableSlot.valid_until.is_(None))
@@ -97,7 +96,10 @@ def build_member_responses(caller: Caller, members: Sequence[Member]) -> list[Me
 @bypass_row_policies()
 def _fetch_admin_fields(member_ids: Collection[UUID]) -> dict[UUID, dict[str, object]]:
     pupils = fetch_linked_pupils(member_ids)
-    rows = db.session.execute(select(Member.id, *_ADMIN_COLUMNS).where(Member.id.in_(member_ids)))
+    channel = build_channel_expression().label("notification_channel")
+    rows = db.session.execute(
+        select(Member.id, channel, *_ADMIN_COLUMNS).where(Member.id.in_(member_ids))
+    )
     return {row.id: row._asdict() | {"pupils": pupils[row.id]} for row in rows}
 
 

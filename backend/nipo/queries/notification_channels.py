@@ -1,24 +1,35 @@
-"""How a message reaches a member. Reading another user requires bypass_row_policies()."""
+"""How a message reaches a Member row. Reading another user requires bypass_row_policies()."""
 
-from sqlalchemy import and_, bindparam, case, exists
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, or_, select
 
 from nipo.integrations.clock import get_now
-from nipo.models import Member, User, UserSession
-from nipo.rules.enums import NotificationChannel
+from nipo.models import Member, UserSession
+from nipo.rules.enums import NotificationChannel, NotSentReason, Role
 
-_NOW = bindparam("now", callable_=get_now, type_=UserSession.expires_at.type)
-
-# A condition on User. An app whose session has expired cannot clear its token itself.
-HAS_USABLE_PUSH_TOKEN = and_(
-    User.push_token.is_not(None),
-    exists().where(UserSession.user_id == User.id, UserSession.expires_at > _NOW),
+# NULL for a member who receives SMS.
+SMS_REFUSAL_REASON = case(
+    (or_(Member.role != Role.PARENT, Member.phone.is_(None)), NotSentReason.NO_CONTACT.value),
+    (~Member.sms_enabled, NotSentReason.OPTED_OUT.value),
+    (~Member.has_mobile_phone, NotSentReason.NOT_MOBILE.value),
 )
 
-# NULL for a member whom no message reaches.
-NOTIFICATION_CHANNEL = case(
-    (
-        exists().where(User.id == Member.user_id, HAS_USABLE_PUSH_TOKEN),
-        NotificationChannel.PUSH.value,
-    ),
-    (and_(Member.phone.is_not(None), Member.sms_enabled), NotificationChannel.SMS.value),
-)
+
+def select_push_tokens(
+    user_id: UUID | SQLColumnExpression[UUID | None] | None,
+) -> Select[str | None]:
+    """Select the token of each of the user's phones. An expired session cannot clear its own."""
+    return select(UserSession.push_token).where(
+        UserSession.user_id == user_id,
+        UserSession.push_token.is_not(None),
+        UserSession.expires_at > get_now(),
+    )
+
+
+def build_channel_expression() -> ColumnElement[str | None]:
+    """The value is NULL for a member whom no message reaches."""
+    return case(
+        (select_push_tokens(Member.user_id).exists(), NotificationChannel.PUSH.value),
+        (SMS_REFUSAL_REASON.is_(None), NotificationChannel.SMS.value),
+    )

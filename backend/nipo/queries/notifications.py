@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 
 from nipo.database.session import db
 from nipo.models import (
@@ -13,42 +13,34 @@ from nipo.models import (
     AttendanceDay,
     Member,
     Notification,
-    ParentLink,
     Pupil,
     School,
     User,
 )
-from nipo.queries.notification_channels import HAS_USABLE_PUSH_TOKEN
 from nipo.queries.terms import list_term_ranges
-from nipo.rules.delivery import Recipient
-from nipo.rules.enums import AlertKind, NotificationState, ResolutionReason, Role
+from nipo.rules.delivery import MAX_RETRY_DELAY
+from nipo.rules.enums import AlertKind, NotificationState, ResolutionReason
 from nipo.rules.messages import AlertMessage, build_alert_message
 from nipo.rules.periods import get_window_range, select_current_term
 
 MAX_DUE_NOTIFICATION_COUNT = 500
 
 
+def build_due_condition(now: datetime) -> ColumnElement[bool]:
+    # Only a clock that was ahead can have scheduled an attempt beyond the maximum delay.
+    is_waiting = and_(
+        Notification.next_attempt_at > now, Notification.next_attempt_at <= now + MAX_RETRY_DELAY
+    )
+    return and_(Notification.state == NotificationState.PENDING, ~is_waiting)
+
+
 def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
     return db.session.scalars(
         select(Notification.id)
-        .where(Notification.state == NotificationState.PENDING, Notification.next_attempt_at <= now)
+        .where(build_due_condition(now))
         .order_by(Notification.next_attempt_at)
         .limit(MAX_DUE_NOTIFICATION_COUNT)
     ).all()
-
-
-def get_recipient(notification: Notification) -> Recipient:
-    member = db.session.get_one(Member, notification.recipient_member_id)
-    is_linked = db.session.get(ParentLink, (member.id, notification.pupil_id)) is not None
-    return Recipient(
-        role=member.role,
-        has_access=member.active and (member.role == Role.ADMIN or is_linked),
-        push_token=db.session.scalar(
-            select(User.push_token).where(User.id == member.user_id, HAS_USABLE_PUSH_TOKEN)
-        ),
-        phone=member.phone,
-        sms_enabled=member.sms_enabled,
-    )
 
 
 def find_message(notification: Notification) -> AlertMessage | None:

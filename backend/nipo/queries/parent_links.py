@@ -6,7 +6,10 @@ from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.models import ClassGroup, ParentLink, Pupil
-from nipo.schemas.members import LinkedPupilResponse
+from nipo.queries.caller import Caller
+from nipo.queries.entities import get_entity
+from nipo.rules.enums import Role
+from nipo.schemas.members import LinkedPupilResponse, SiblingPage
 
 SELECT_LINKED_PUPILS = select(
     Pupil.id,
@@ -31,3 +34,17 @@ def fetch_linked_pupils(
     for row in rows:
         pupils[row.parent_member_id].append(LinkedPupilResponse.model_validate(row))
     return pupils
+
+
+def list_siblings(caller: Caller, pupil_id: UUID) -> SiblingPage:
+    pupil = get_entity(Pupil, pupil_id)
+    caller.require_role(pupil.school_id, Role.ADMIN)
+    rows = db.session.execute(
+        SELECT_LINKED_PUPILS.where(
+            Pupil.school_id == pupil.school_id,
+            Pupil.id != pupil.id,
+            Pupil.parent_phone.is_not(None),
+            Pupil.parent_phone == pupil.parent_phone,
+        ).order_by(Pupil.sort_key, Pupil.id)
+    )
+    return SiblingPage(items=list(map(LinkedPupilResponse.model_validate, rows)), next_cursor=None)

@@ -91,6 +91,12 @@ def list_class_rolls(caller: Caller, class_id: UUID, query: ClassRollQuery) -> C
     )
 
 
+def find_roll_summary(slot: TimetableSlot, lesson_date: date) -> RollSummaryResponse | None:
+    statement = _SELECT_ROLLS.where(_IS_IN_CLASS, Roll.date == _DATE, Roll.slot_id == slot.id)
+    parameters = {"school_id": slot.school_id, "class_id": slot.class_id, "date": lesson_date}
+    return next(iter(_summarize_rolls(execute_core(statement, parameters).all())), None)
+
+
 def _summarize_rolls(
     rolls: Sequence[Row[UUID, date, UUID, int, time]],
 ) -> list[RollSummaryResponse]:

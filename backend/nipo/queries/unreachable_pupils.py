@@ -7,13 +7,13 @@ from sqlalchemy import ColumnElement, and_, case, exists, func, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.models import ClassGroup, Member, ParentLink, Pupil
+from nipo.models import ClassGroup, Member, ParentLink, Pupil, SmsOptOut
 from nipo.queries.caller import Caller
 from nipo.queries.entities import get_entity
-from nipo.queries.notification_channels import NOTIFICATION_CHANNEL
+from nipo.queries.notification_channels import build_channel_expression
 from nipo.queries.pagination import fetch_page
 from nipo.queries.parent_links import SELECT_LINKED_PUPILS
-from nipo.rules.enums import Role
+from nipo.rules.enums import OptOutReason, Role
 from nipo.schemas.sms_parents import (
     UnreachablePupilPage,
     UnreachablePupilQuery,
@@ -31,18 +31,17 @@ def _has_active_parent(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     )
 
 
-# Linking such a number again would undo a revocation or a deletion request.
 _HAS_REVOKED_PHONE = exists().where(
-    Member.school_id == Pupil.school_id,
-    Member.phone == Pupil.parent_phone,
-    Member.role == Role.PARENT,
-    ~Member.active,
+    SmsOptOut.school_id == Pupil.school_id,
+    SmsOptOut.phone == Pupil.parent_phone,
+    SmsOptOut.reason == OptOutReason.ACCESS_ENDED,
 )
 
 _REASON = case(
     (_has_active_parent(~Member.sms_enabled), UnreachableReason.OPTED_OUT.value),
     (Pupil.parent_phone.is_(None), UnreachableReason.NO_PHONE.value),
     (_HAS_REVOKED_PHONE, UnreachableReason.REVOKED.value),
+    (_has_active_parent(Member.phone == Pupil.parent_phone), UnreachableReason.NOT_MOBILE.value),
     else_=UnreachableReason.NOT_LINKED.value,
 )
 IS_LINKABLE = _REASON.in_([UnreachableReason.NOT_LINKED.value])
@@ -53,7 +52,7 @@ def build_unreachable_filter(school_ids: Collection[UUID]) -> ColumnElement[bool
     return and_(
         Pupil.school_id.in_(school_ids),
         ~Pupil.withdrawn,
-        ~_has_active_parent(NOTIFICATION_CHANNEL.is_not(None)),
+        ~_has_active_parent(build_channel_expression().is_not(None)),
     )
 
 

@@ -1,9 +1,6 @@
-"""Which channel a message takes, and when a failed attempt is repeated."""
+"""How many SMS a school may send, and when a failed attempt is repeated."""
 
-from dataclasses import dataclass
 from datetime import timedelta
-
-from nipo.rules.enums import NotificationChannel, NotSentReason, Role
 
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=30)
@@ -11,33 +8,15 @@ MAX_RETRY_DELAY = timedelta(minutes=30)
 MAX_ATTEMPT_COUNT = 57
 
 
-@dataclass(frozen=True)
-class Recipient:
-    role: Role
-    # True for an active member who is an admin or is linked to the pupil.
-    has_access: bool
-    push_token: str | None
-    phone: str | None
-    sms_enabled: bool
+# After this many failed pushes, a parent gets an SMS.
+MAX_PUSH_ATTEMPT_COUNT = 3
+
+DEFAULT_SMS_SEGMENTS_PER_PUPIL = 5
+MIN_DEFAULT_SMS_LIMIT = 200
 
 
-@dataclass(frozen=True)
-class Destination:
-    channel: NotificationChannel
-    # A push token or a phone number.
-    address: str
-
-
-def select_destination(recipient: Recipient) -> Destination | NotSentReason:
-    if not recipient.has_access:
-        return NotSentReason.UNLINKED
-    if recipient.push_token is not None:
-        return Destination(NotificationChannel.PUSH, recipient.push_token)
-    if recipient.role != Role.PARENT or recipient.phone is None:
-        return NotSentReason.NO_CONTACT
-    if not recipient.sms_enabled:
-        return NotSentReason.OPTED_OUT
-    return Destination(NotificationChannel.SMS, recipient.phone)
+def calculate_default_sms_limit(pupil_count: int) -> int:
+    return max(MIN_DEFAULT_SMS_LIMIT, DEFAULT_SMS_SEGMENTS_PER_PUPIL * pupil_count)
 
 
 def calculate_retry_delay(attempt_count: int) -> timedelta | None:

@@ -122,6 +122,23 @@ class NotSentReason(StrEnum):
     OPTED_OUT = auto()
     UNLINKED = auto()
     DELIVERY_FAILED = auto()
+    NOT_MOBILE = auto()
+    SMS_LIMIT_REACHED = auto()
+    DUPLICATE = auto()
+
+
+class OptOutReason(StrEnum):
+    REQUESTED = auto()
+    # Lasts until the parent's access is restored.
+    ACCESS_ENDED = auto()
+
+
+class ServerEvent(StrEnum):
+    USER_WRITE = auto()
+    WORKER_HEARTBEAT = auto()
+    HEALTH_CHECK = auto()
+    # Its row exists only until the erased data is purged.
+    ERASURE = auto()
 
 
 class DeletionRequestState(StrEnum):

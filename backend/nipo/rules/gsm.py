@@ -1,5 +1,6 @@
 """The GSM 03.38 alphabet. One character outside it cuts an SMS segment from 160 to 70."""
 
+from math import ceil
 from string import ascii_letters, digits
 
 from nipo.rules.names import build_sort_key
@@ -22,6 +23,14 @@ _PUNCTUATION_EQUIVALENTS = {
 
 def is_gsm_text(text: str) -> bool:
     return _GSM_CHARACTERS.issuperset(text)
+
+
+def count_sms_segments(text: str) -> int:
+    """Each segment of a multipart SMS loses 7 GSM-7 characters, or 3 UTF-16 units, to a header."""
+    if is_gsm_text(text):
+        return 1 if len(text) <= 160 else ceil(len(text) / 153)
+    unit_count = len(text.encode("utf-16-be")) // 2
+    return 1 if unit_count <= 70 else ceil(unit_count / 67)
 
 
 def convert_to_gsm(text: str) -> str:

@@ -1,7 +1,6 @@
 """Parsing and validation of the rows of an imported pupil list."""
 
 import re
-import unicodedata
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date
@@ -122,10 +121,8 @@ def _normalize_gender(text: str) -> str:
 
 def _is_name(text: str) -> bool:
     """Refuse text with no letter, a formula or its error ("#REF!"), or undecodable bytes."""
-    categories = {unicodedata.category(character) for character in text}
-    has_letter = any(category.startswith("L") for category in categories)
-    is_corrupt = "Cc" in categories or "\N{REPLACEMENT CHARACTER}" in text
-    return has_letter and not is_corrupt and not text.startswith(("#", "="))
+    is_corrupt = "\N{REPLACEMENT CHARACTER}" in text
+    return any(map(str.isalpha, text)) and not is_corrupt and not text.startswith(("#", "="))
 
 
 def _parse_spreadsheet_phone(text: str, country: str) -> str | None:

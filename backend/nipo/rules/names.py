@@ -1,11 +1,15 @@
 """Normalization of names for storage, sorting and search."""
 
-import re
 import unicodedata
+
+import regex
 
 MAX_NAME_LENGTH = 60
 
-_INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+# Control, format and ignorable characters and the blank Braille pattern, but no whitespace.
+_INVISIBLE_CHARACTERS = regex.compile(
+    r"(?V1)[[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]--\s]"
+)
 
 # Punctuation that varies between spellings of one name, and letters that have no Unicode
 # decomposition but sort and match as ASCII.
@@ -31,7 +35,7 @@ _ASCII_EQUIVALENTS = str.maketrans(
 
 
 def remove_invisible_characters(text: str) -> str:
-    """Remove the zero-width and direction marks that come with pasted text."""
+    """Remove the characters that display nothing, as come with pasted text."""
     return _INVISIBLE_CHARACTERS.sub("", text)
 
 

@@ -3,6 +3,7 @@
 import re
 
 import phonenumbers
+from phonenumbers import PhoneNumberType
 
 from nipo.errors import InvalidInputError
 
@@ -29,3 +30,11 @@ def validate_optional_phone(text: str | None, country: str, *, field: str) -> st
         message = f"{field} is not a valid phone number for country={country}"
         raise InvalidInputError("phone_invalid", message, field=field)
     return phone
+
+
+def can_be_mobile(phone: str) -> bool:
+    """Return whether the E.164 number can be a mobile. A satellite mobile has no country."""
+    number = phonenumbers.parse(phone)
+    mobile_types = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
+    has_country = phonenumbers.region_code_for_number(number) in phonenumbers.SUPPORTED_REGIONS
+    return has_country and phonenumbers.number_type(number) in mobile_types

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from nipo.rules.enums import Language, Role
 from nipo.schemas.base import RequestModel, ResponseModel, UpdateModel
@@ -34,5 +34,6 @@ class AccountResponse(ResponseModel):
     id: UUID
     email: str
     language: Language
-    has_push_token: bool
+    has_push_token: bool = Field(description="Whether this session has one.")
+    can_create_school: bool
     memberships: list[MembershipResponse]

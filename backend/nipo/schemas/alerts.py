@@ -19,11 +19,11 @@ from nipo.rules.enums import (
     RiskLevel,
     Role,
 )
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.base import MAX_BATCH_SIZE, ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import NORMALIZED, PRINTABLE, IsoDate, Rate, ShortText
 
 MAX_NOTE_LENGTH = 1000
-MAX_BATCH_SIZE = 200
+
 
 NoteText = Annotated[
     str, StringConstraints(min_length=1, max_length=MAX_NOTE_LENGTH), NORMALIZED, PRINTABLE

@@ -8,6 +8,7 @@ from pydantic import BaseModel, ConfigDict, Field
 
 DEFAULT_PAGE_SIZE = 200
 MAX_PAGE_SIZE = 1000
+MAX_BATCH_SIZE = 200
 
 
 class RequestModel(BaseModel):

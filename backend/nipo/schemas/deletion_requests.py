@@ -4,7 +4,7 @@ from uuid import UUID
 
 from nipo.rules.enums import DeletionRequestState, Role
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
-from nipo.schemas.members import LinkedPupilResponse
+from nipo.schemas.members import LinkedPupilResponse, RelatedMemberIds
 
 
 class DeletionRequestQuery(ListQuery):
@@ -20,6 +20,7 @@ class DeletionRequestCreate(RequestModel):
 
 class DeletionRequestUpdate(RequestModel):
     state: Literal["done"]
+    related_member_ids: RelatedMemberIds = None
 
 
 class DeletionRequestResponse(ResponseModel):

@@ -18,6 +18,8 @@ from pydantic_core import PydanticCustomError
 
 from nipo.rules.names import MAX_NAME_LENGTH, normalize_name, remove_invisible_characters
 
+MAX_SHORT_TEXT_LENGTH = 120
+
 _DATE_PATTERN = r"^\d{4}-\d{2}-\d{2}$"
 _TIME_PATTERN = r"^([01]\d|2[0-3]):[0-5]\d$"
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]")
@@ -39,7 +41,7 @@ def _normalize_text(value: object) -> object:
 
 
 def _normalize_name_input(value: object) -> object:
-    return _normalize_text(remove_invisible_characters(value)) if isinstance(value, str) else value
+    return normalize_name(remove_invisible_characters(value)) if isinstance(value, str) else value
 
 
 def _reject_control_characters(text: str) -> str:
@@ -48,20 +50,21 @@ def _reject_control_characters(text: str) -> str:
     return text
 
 
-# Place these two after a length constraint, so that it applies to the normalized text.
+# Place these after a length constraint, so that it applies to the normalized text.
 NORMALIZED = BeforeValidator(_normalize_text)
+NORMALIZED_NAME = BeforeValidator(_normalize_name_input)
 PRINTABLE = AfterValidator(_reject_control_characters)
 
 Name = Annotated[
     str,
     StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH),
-    BeforeValidator(_normalize_name_input),
-    PRINTABLE,
-    AfterValidator(normalize_name),
+    NORMALIZED_NAME,
 ]
 
 # Free text that may be empty: a search, a filter value or a phone number as typed.
-ShortText = Annotated[str, StringConstraints(max_length=120), NORMALIZED, PRINTABLE]
+ShortText = Annotated[
+    str, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH), NORMALIZED, PRINTABLE
+]
 
 # The bounds keep date arithmetic far from date.min and date.max.
 IsoDate = Annotated[

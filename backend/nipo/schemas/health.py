@@ -1,5 +1,14 @@
+from enum import StrEnum, auto
+from typing import Literal
+
 from nipo.schemas.base import ResponseModel
 
 
+class HealthProblem(StrEnum):
+    CLOCK_BEHIND = auto()
+    WORKER_STOPPED = auto()
+
+
 class HealthResponse(ResponseModel):
-    status: str
+    status: Literal["ok", "degraded"]
+    problems: list[HealthProblem]

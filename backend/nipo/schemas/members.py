@@ -1,15 +1,38 @@
+from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from nipo.rules.enums import NotificationChannel, Role
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.base import (
+    MAX_PAGE_SIZE,
+    ListQuery,
+    Page,
+    RequestModel,
+    ResponseModel,
+    UpdateModel,
+)
 from nipo.schemas.fields import Name, ShortText
 
 MAX_CHILD_COUNT = 200
 
 ChildIds = Annotated[list[UUID], Field(max_length=MAX_CHILD_COUNT)]
+
+
+RelatedMemberIds = Annotated[
+    list[UUID] | None,
+    Field(
+        max_length=MAX_PAGE_SIZE,
+        description="Those of GET /members/{member_id}/related to revoke or erase too. "
+        "The default for a parent is every other parent with one of their numbers.",
+    ),
+]
+
+
+class MemberRelation(StrEnum):
+    SAME_ACCOUNT = auto()
+    SAME_PHONE = auto()
 
 
 class MemberQuery(ListQuery):
@@ -23,13 +46,20 @@ class MemberQuery(ListQuery):
 
 
 class MemberCreate(RequestModel):
-    """display_name is optional only for a parent with pupil_ids."""
+    """display_name is optional only for a parent with pupil_ids.
+
+    If one of the pupils has a parent with this phone, no account and no other name, that parent is
+    updated and returned.
+    """
 
     school_id: UUID
     role: Role
     display_name: Name | None = None
     phone: ShortText | None = None
     pupil_ids: ChildIds | None = None
+    is_sms_contact: bool = Field(
+        default=False, description="Keeps the parent when their invite is revoked."
+    )
 
 
 class MemberUpdate(UpdateModel):
@@ -37,8 +67,9 @@ class MemberUpdate(UpdateModel):
 
     display_name: Name | None = None
     phone: ShortText | None = None
-    sms_enabled: bool | None = None
+    sms_enabled: bool | None = Field(default=None, description="For each parent with the phone.")
     active: bool | None = None
+    related_member_ids: RelatedMemberIds = None
 
 
 class ParentLinksUpdate(RequestModel):
@@ -51,6 +82,10 @@ class LinkedPupilResponse(ResponseModel):
     last_name: str
     class_name: str
     parent_phone: str | None
+
+
+class SiblingPage(Page[LinkedPupilResponse]):
+    pass
 
 
 class MemberResponse(ResponseModel):
@@ -74,6 +109,14 @@ class MemberResponse(ResponseModel):
 
 
 class MemberPage(Page[MemberResponse]):
+    pass
+
+
+class RelatedMemberResponse(MemberResponse):
+    relation: MemberRelation
+
+
+class RelatedMemberPage(Page[RelatedMemberResponse]):
     pass
 
 

@@ -5,7 +5,14 @@ from uuid import UUID
 from pydantic import Field
 
 from nipo.rules.enums import ExitReason, Gender, RiskLevel
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.base import (
+    MAX_PAGE_SIZE,
+    ListQuery,
+    Page,
+    RequestModel,
+    ResponseModel,
+    UpdateModel,
+)
 from nipo.schemas.fields import IsoDate, Name, Rate, ShortText
 
 
@@ -45,7 +52,14 @@ class PupilUpdate(UpdateModel):
     last_name: Name | None = None
     gender: Gender | None = None
     birth_date: IsoDate | None = None
-    parent_phone: ShortText | None = None
+    parent_phone: ShortText | None = Field(
+        default=None, description="A parent without an account at the earlier number moves to it."
+    )
+    sibling_ids: list[UUID] = Field(
+        default=[],
+        max_length=MAX_PAGE_SIZE,
+        description="Those of GET /pupils/{pupil_id}/siblings whose parent_phone changes too.",
+    )
     enrollment_start_date: IsoDate | None = Field(
         default=None,
         description="With another class_id, the date of the move (default: today). "

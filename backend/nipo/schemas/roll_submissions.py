@@ -5,7 +5,13 @@ from uuid import UUID
 from pydantic import Field
 
 from nipo.rules.enums import ApprovalReason, AttendanceStatus, Gender, SubmissionOutcome
-from nipo.schemas.base import DEFAULT_PAGE_SIZE, ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.base import (
+    MAX_BATCH_SIZE,
+    ListQuery,
+    Page,
+    RequestModel,
+    ResponseModel,
+)
 from nipo.schemas.fields import IsoDate, TimeOfDay
 
 
@@ -22,7 +28,7 @@ class RollSubmissionUpdate(RequestModel):
 
 class RollSubmissionBatchUpdate(RollSubmissionUpdate):
     school_id: UUID
-    submission_ids: list[UUID] = Field(min_length=1, max_length=DEFAULT_PAGE_SIZE)
+    submission_ids: list[UUID] = Field(min_length=1, max_length=MAX_BATCH_SIZE)
 
 
 class RollChangeResponse(ResponseModel):

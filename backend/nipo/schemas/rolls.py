@@ -10,6 +10,7 @@ from nipo.rules.enums import ApprovalReason, AttendanceStatus, SubmissionOutcome
 from nipo.rules.rolls import PUPIL_DIGEST_LENGTH
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import IsoDate
+from nipo.schemas.roll_summaries import RollSummaryResponse
 
 MAX_ROLL_SIZE = 5000
 MAX_REVISION = 2**31 - 1
@@ -81,6 +82,9 @@ class RollUploadResultResponse(ResponseModel):
         description="The stored submission's outcome, which a `duplicate` would otherwise hide."
     )
     approval_reason: ApprovalReason | None
+    roll: RollSummaryResponse | None = Field(
+        description="The lesson's saved roll, if it has one that the caller may read."
+    )
 
 
 class RollQuery(ListQuery):

@@ -6,6 +6,8 @@ from pydantic_core import PydanticCustomError
 from nipo.rules.enums import Language
 from nipo.schemas.base import RequestModel, ResponseModel
 
+SIGN_IN_CODE_LENGTH = 6
+
 
 def _require_ascii_local_part(email: str) -> str:
     # Flask-Mail encodes an internationalized domain, but does not support SMTPUTF8.
@@ -23,7 +25,7 @@ class SignInCodeCreate(RequestModel):
 
 
 class SessionCreate(SignInCodeCreate):
-    code: str = Field(pattern=r"^[0-9]{6}$")
+    code: str = Field(pattern=f"^[0-9]{{{SIGN_IN_CODE_LENGTH}}}$")
 
 
 class SessionResponse(ResponseModel):

@@ -4,17 +4,16 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
-from nipo.rules.names import MAX_NAME_LENGTH, normalize_name
+from nipo.rules.names import MAX_NAME_LENGTH
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
-from nipo.schemas.fields import NORMALIZED, PRINTABLE, Name, TimeOfDay
+from nipo.schemas.fields import NORMALIZED_NAME, Name, TimeOfDay
 
 Weekday = Annotated[int, Field(ge=1, le=6, description="1 is Monday and 6 is Saturday.")]
 Room = Annotated[
     str,
     StringConstraints(max_length=MAX_NAME_LENGTH),
-    NORMALIZED,
-    PRINTABLE,
-    AfterValidator(lambda room: normalize_name(room) or None),
+    NORMALIZED_NAME,
+    AfterValidator(lambda room: room or None),
 ]
 
 

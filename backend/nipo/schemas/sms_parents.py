@@ -15,6 +15,7 @@ class UnreachableReason(StrEnum):
     OPTED_OUT = auto()
     REVOKED = auto()
     NO_PHONE = auto()
+    NOT_MOBILE = auto()
 
 
 class UnreachablePupilQuery(ListQuery):

@@ -1,8 +1,10 @@
+from collections.abc import Collection
+
 from sqlalchemy import select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
-from nipo.models import User
+from nipo.models import User, UserSession
 from nipo.queries.caller import Caller
 from nipo.rules.enums import Language
 from nipo.schemas.accounts import AccountUpdate
@@ -23,5 +25,14 @@ def update_account(caller: Caller, request: AccountUpdate) -> User:
 @bypass_row_policies()
 def set_push_token(caller: Caller, push_token: str | None) -> None:
     if push_token is not None:
-        db.session.execute(update(User).filter_by(push_token=push_token).values(push_token=None))
-    db.session.execute(update(User).filter_by(id=caller.user.id).values(push_token=push_token))
+        delete_push_tokens([push_token])
+    db.session.execute(
+        update(UserSession).filter_by(id=caller.session.id).values(push_token=push_token)
+    )
+
+
+@bypass_row_policies()
+def delete_push_tokens(push_tokens: Collection[str]) -> None:
+    db.session.execute(
+        update(UserSession).where(UserSession.push_token.in_(push_tokens)).values(push_token=None)
+    )

@@ -2,30 +2,26 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm.attributes import set_committed_value
-
 from nipo.database.session import db, is_sqlite
 from nipo.database.transactions import lock_school
-from nipo.errors import ForbiddenError
-from nipo.models import Member, School
-from nipo.queries.caller import Caller
+from nipo.models import Member
+from nipo.queries.caller import Caller, reload_memberships
 from nipo.queries.entities import SchoolEntityT, get_entity
 from nipo.rules.enums import Role
 
-_SELECT_SCHOOL = select(School).where(School.id == bindparam("school_id"))
+
+def lock_school_for_caller(caller: Caller, school_id: UUID) -> None:
+    """Take the school's write lock, then read the caller's memberships and schools again."""
+    lock_school(school_id)
+    reload_memberships(caller)
 
 
 def authorize_write(caller: Caller, school_id: UUID, *roles: Role) -> Member:
     """Return the caller's member with the first of roles that they hold in the school."""
-    member = caller.require_role(school_id, *roles)
-    lock_school(school_id)
-    # Another transaction can have changed the term or the thresholds since authentication.
-    school = db.session.scalar(_SELECT_SCHOOL, {"school_id": school_id})
-    if school is None:
-        raise ForbiddenError(f"the caller's access to school_id={school_id} has been revoked")
-    set_committed_value(member, "school", school)
-    return member
+    # Checked first too, so that another school's user cannot hold the lock.
+    caller.require_role(school_id, *roles)
+    lock_school_for_caller(caller, school_id)
+    return caller.require_role(school_id, *roles)
 
 
 def load_for_write(

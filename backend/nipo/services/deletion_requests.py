@@ -3,43 +3,36 @@ from uuid import UUID
 from sqlalchemy import select
 
 from nipo.database.access import bypass_row_policies
+from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import lock_school
 from nipo.errors import InaccessibleIdError, InvalidInputError
 from nipo.integrations.clock import get_now
-from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import DeletionRequest, Member
 from nipo.queries.caller import Caller
-from nipo.queries.entities import get_entity
-from nipo.rules.enums import DeletionRequestState, Role
-from nipo.schemas.deletion_requests import DeletionRequestCreate
-from nipo.services.authorization import load_for_write
-from nipo.services.erasure import delete_user_without_members, erase_member
-from nipo.services.members import (
-    appoint_admin,
-    cancel_supervisor_invites,
-    deactivate_member,
-    is_acting_admin,
-)
+from nipo.queries.entities import get_entity, require_entity
+from nipo.queries.related_members import list_included_members
+from nipo.rules.enums import DeletionRequestState, OptOutReason, Role
+from nipo.schemas.deletion_requests import DeletionRequestCreate, DeletionRequestUpdate
+from nipo.services.authorization import load_for_write, lock_school_for_caller
+from nipo.services.erasure import delete_user_without_members, erase_members
+from nipo.services.member_phones import insert_opt_outs
+from nipo.services.members import appoint_admin
+from nipo.services.revocation import deactivate_member, revoke_members
 
 
 @bypass_row_policies()
 def create_deletion_request(caller: Caller, request: DeletionRequestCreate) -> DeletionRequest:
     """Bypasses row policies because they hide a revoked member from their own user."""
+    lock_school_for_caller(caller, require_entity(Member, request.member_id))
     member = get_entity(Member, request.member_id)
-    is_own_request = member.user_id == caller.user.id
-    if not is_own_request and not caller.has_role(member.school_id, Role.ADMIN):
+    if member.user_id != caller.user.id and not caller.has_role(member.school_id, Role.ADMIN):
         raise InaccessibleIdError(Member.__tablename__, member.id)
 
-    # An admin who leaves by choice can have given an unused code to their successor.
-    removes_admin = is_acting_admin(member) and not is_own_request
-    deletion_request = _open_deletion_request(member)
-    if removes_admin:
-        cancel_supervisor_invites(member.school_id)
     if request.successor_member_id is not None:
         caller.require_role(member.school_id, Role.ADMIN)
         _appoint_successor(member, request.successor_member_id)
-    return deletion_request
+    return _open_deletion_request(member)
 
 
 @bypass_row_policies()
@@ -47,23 +40,36 @@ def request_account_deletion(caller: Caller) -> None:
     # Concurrent transactions lock the schools in the same order, so they cannot deadlock.
     statement = select(Member).filter_by(user_id=caller.user.id).order_by(Member.school_id)
     for member in db.session.scalars(statement).all():
+        lock_school(member.school_id)
+        db.session.refresh(member)
         _open_deletion_request(member)
     delete_user_without_members(caller.user.id)
+    purge_after_commit()
 
 
-def finish_deletion_request(caller: Caller, request_id: UUID) -> DeletionRequest:
+def finish_deletion_request(
+    caller: Caller, request_id: UUID, request: DeletionRequestUpdate
+) -> DeletionRequest:
     deletion_request, _ = load_for_write(caller, DeletionRequest, request_id, Role.ADMIN)
-    deletion_request.state = DeletionRequestState.DONE
-    erase_member(get_entity(Member, deletion_request.member_id))
-    publish_change(deletion_request.school_id, Topic.MEMBERS)
+    if deletion_request.state == DeletionRequestState.DONE:
+        return deletion_request
+
+    requester = get_entity(Member, deletion_request.member_id)
+    members = [requester, *list_included_members(requester, request.related_member_ids)]
+    with bypass_row_policies():
+        revoke_members(members)
+        for member in members:
+            _open_deletion_request(member).state = DeletionRequestState.DONE
+        erase_members(requester.school_id, members)
     return deletion_request
 
 
 def _open_deletion_request(member: Member) -> DeletionRequest:
     """End the member's access. Return their request, which is the existing one on a retry."""
-    lock_school(member.school_id)
-    db.session.refresh(member)
-    deactivate_member(member)
+    if member.active:
+        deactivate_member(member)
+    if member.role == Role.PARENT:
+        insert_opt_outs(member.school_id, member.phones, OptOutReason.ACCESS_ENDED)
     existing_request = db.session.scalar(select(DeletionRequest).filter_by(member_id=member.id))
     return existing_request or insert_entity(
         DeletionRequest(school_id=member.school_id, member_id=member.id, created_at=get_now())

@@ -1,10 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, exists, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
-from nipo.database.transactions import lock_school
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
@@ -16,9 +15,11 @@ from nipo.rules.enums import Role
 from nipo.rules.invites import INVITE_LIFETIME, generate_invite_code, normalize_invite_code
 from nipo.rules.phones import validate_optional_phone
 from nipo.schemas.invites import InviteCreate, InviteRedemption
-from nipo.services.authorization import authorize_write, load_for_write
+from nipo.services.authorization import authorize_write, load_for_write, lock_school_for_caller
+from nipo.services.member_phones import assign_phone, change_phone
 from nipo.services.members import find_user_member, require_no_deletion_request
 from nipo.services.parent_links import list_linked_pupil_ids, replace_parent_links
+from nipo.services.revocation import restore_member
 
 
 def create_invite(caller: Caller, request: InviteCreate) -> Invite:
@@ -41,12 +42,14 @@ def revoke_invite(caller: Caller, invite_id: UUID) -> None:
     if invite.used_at is not None:
         raise ConflictError("invite_used", f"invite_id={invite_id} has been redeemed")
     db.session.delete(invite)
+    if invite.member_id is not None:
+        _delete_unclaimed_parent(invite.member_id)
     publish_change(invite.school_id, Topic.MEMBERS, roles=[Role.ADMIN])
 
 
 @bypass_row_policies()
 def redeem_invite(caller: Caller, request: InviteRedemption) -> Member:
-    invite = _lock_redeemable_invite(normalize_invite_code(request.code))
+    invite = _lock_redeemable_invite(caller, normalize_invite_code(request.code))
     invite.used_at, invite.used_by = get_now(), caller.user.id
 
     own_member = find_user_member(invite.school_id, caller.user.id, invite.role)
@@ -62,7 +65,8 @@ def redeem_invite(caller: Caller, request: InviteRedemption) -> Member:
     country = db.session.get_one(School, invite.school_id).country
     member.user_id = caller.user.id
     member.display_name = request.display_name
-    member.phone = validate_optional_phone(request.phone, country, field="phone") or member.phone
+    if phone := validate_optional_phone(request.phone, country, field="phone"):
+        change_phone(member, phone)
     db.session.execute(delete(Invite).filter_by(member_id=member.id, used_at=None))
     publish_change(invite.school_id, Topic.MEMBERS)
     return member
@@ -76,11 +80,11 @@ def _generate_unique_code() -> str:
     return code
 
 
-def _lock_redeemable_invite(code: str) -> Invite:
+def _lock_redeemable_invite(caller: Caller, code: str) -> Invite:
     """Return the invite as read under its school's write lock."""
     school_id = db.session.scalar(select(Invite.school_id).where(Invite.code == code))
     if school_id is not None:
-        lock_school(school_id)
+        lock_school_for_caller(caller, school_id)
         statement = select(Invite).where(Invite.code == code, is_invite_redeemable())
         if invite := db.session.scalar(statement):
             return invite
@@ -101,7 +105,7 @@ def _extend_membership(member: Member, bound_member: Member | None) -> None:
     if is_parent and not member.active:
         # The invite grants only its own pupils, not those linked before the revocation.
         replace_parent_links(member, [])
-    member.active = True
+    restore_member(member)
     if bound_member is not None:
         _merge_parents(bound_member, member)
 
@@ -109,11 +113,20 @@ def _extend_membership(member: Member, bound_member: Member | None) -> None:
 def _merge_parents(source: Member, target: Member) -> None:
     replace_parent_links(target, list_linked_pupil_ids(target) | list_linked_pupil_ids(source))
     if target.phone is None:
-        target.phone = source.phone
-        target.sms_enabled = target.sms_enabled and source.sms_enabled
+        assign_phone(target, source.phone)
+    target.previous_phones = sorted((target.phones | source.phones) - {target.phone})
     db.session.execute(
         update(Notification)
         .filter_by(school_id=source.school_id, recipient_member_id=source.id)
         .values(recipient_member_id=target.id)
     )
     db.session.delete(source)
+
+
+def _delete_unclaimed_parent(member_id: UUID) -> None:
+    """A parent who was added only to be invited would otherwise keep receiving SMS."""
+    db.session.execute(
+        delete(Member)
+        .filter_by(id=member_id, role=Role.PARENT, user_id=None, is_sms_contact=False)
+        .where(~exists().where(Invite.member_id == member_id, is_invite_redeemable()))
+    )

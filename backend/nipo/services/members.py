@@ -1,19 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import exists, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import DeletionRequest, Invite, Member
+from nipo.models import DeletionRequest, Member, ParentLink
 from nipo.queries.caller import Caller
-from nipo.queries.members import IS_ACTING_ADMIN
-from nipo.rules.enums import SUPERVISOR_ROLES, Role
+from nipo.queries.related_members import list_included_members
+from nipo.rules.enums import Role
+from nipo.rules.names import build_sort_key
 from nipo.rules.phones import validate_optional_phone
 from nipo.schemas.members import MemberCreate, MemberUpdate, ParentLinksUpdate
 from nipo.services.authorization import authorize_write, load_for_write
+from nipo.services.member_phones import assign_phone, change_phone, set_sms_enabled
 from nipo.services.parent_links import list_linked_pupil_ids, replace_parent_links
+from nipo.services.revocation import publish_member_change, restore_member, revoke_members
 
 
 def create_member(caller: Caller, request: MemberCreate) -> Member:
@@ -21,18 +24,33 @@ def create_member(caller: Caller, request: MemberCreate) -> Member:
     if request.display_name is None and not request.pupil_ids:
         message = "display_name is required without pupil_ids"
         raise InvalidInputError("validation_failed", message, field="display_name")
-    member = insert_entity(
-        Member(
-            school_id=school.id,
-            role=request.role,
-            display_name=request.display_name,
-            phone=validate_optional_phone(request.phone, school.country, field="phone"),
-        )
+
+    phone = validate_optional_phone(request.phone, school.country, field="phone")
+    member = _find_same_parent(request, phone) or insert_entity(
+        Member(school_id=school.id, role=request.role)
     )
+    member.display_name = request.display_name or member.display_name
+    member.is_sms_contact |= request.is_sms_contact
+    assign_phone(member, phone)
     if request.pupil_ids:
-        replace_parent_links(member, request.pupil_ids)
+        replace_parent_links(member, list_linked_pupil_ids(member).union(request.pupil_ids))
     publish_change(school.id, Topic.MEMBERS)
     return member
+
+
+def _find_same_parent(request: MemberCreate, phone: str | None) -> Member | None:
+    """Find a parent without an account who has phone and one of the pupils, and no other name."""
+    if phone is None or not request.pupil_ids:
+        return None
+    statement = (
+        select(Member)
+        .filter_by(school_id=request.school_id, role=request.role, phone=phone, active=True)
+        .join(ParentLink, ParentLink.parent_member_id == Member.id)
+        .where(ParentLink.pupil_id.in_(request.pupil_ids), Member.user_id.is_(None))
+    )
+    if request.display_name:
+        statement = statement.where(Member.sort_key.in_(["", build_sort_key(request.display_name)]))
+    return db.session.scalar(statement)
 
 
 def update_member(caller: Caller, member_id: UUID, request: MemberUpdate) -> Member:
@@ -40,18 +58,23 @@ def update_member(caller: Caller, member_id: UUID, request: MemberUpdate) -> Mem
     if member.user_id != caller.user.id or request.active is not None:
         caller.require_role(member.school_id, Role.ADMIN)
     require_no_deletion_request(member)
-    if request.phone is not None:
-        country = caller_member.school.country
-        request.phone = validate_optional_phone(request.phone, country, field="phone")
+    included_members = list_included_members(member, request.related_member_ids)
 
     # The row policy lets only an admin write a member, since it cannot restrict columns.
     with bypass_row_policies():
-        is_revocation = member.active and request.active is False
-        if is_revocation:
-            _revoke_member(member)
-        request.apply_changes(member)
-        if not is_revocation:
-            _publish_member_change(member)
+        member.display_name = request.display_name or member.display_name
+        if "phone" in request.model_fields_set:
+            country = caller_member.school.country
+            change_phone(member, validate_optional_phone(request.phone, country, field="phone"))
+        if request.sms_enabled is not None:
+            set_sms_enabled(member, is_enabled=request.sms_enabled)
+
+        if member.active and request.active is False:
+            revoke_members([member, *included_members])
+            return member
+        if request.active:
+            restore_member(member)
+        publish_member_change(member)
     return member
 
 
@@ -76,52 +99,10 @@ def appoint_admin(school_id: UUID, user_id: UUID, display_name: str | None) -> N
         Member(school_id=school_id, user_id=user_id, role=Role.ADMIN, display_name=display_name)
     )
     require_no_deletion_request(member)
-    member.active = True
-    _publish_member_change(member)
-
-
-def deactivate_member(member: Member) -> None:
-    # Published while the member is active, so that their open app drops the school's data.
-    _publish_member_change(member)
-    db.session.execute(delete(Invite).where(Invite.member_id == member.id))
-    member.active = False
-
-
-def is_acting_admin(member: Member) -> bool:
-    return member.role == Role.ADMIN and member.active and member.user_id is not None
-
-
-def cancel_supervisor_invites(school_id: UUID) -> None:
-    """A removed admin has seen every unused code, and these would restore their access."""
-    db.session.execute(
-        delete(Invite).where(
-            Invite.school_id == school_id,
-            Invite.role.in_(SUPERVISOR_ROLES),
-            Invite.used_at.is_(None),
-        )
-    )
+    restore_member(member)
+    publish_member_change(member)
 
 
 def require_no_deletion_request(member: Member) -> None:
     if db.session.scalar(select(exists().where(DeletionRequest.member_id == member.id))):
         raise ConflictError("deletion_requested", f"member_id={member.id} has a deletion request")
-
-
-def _publish_member_change(member: Member) -> None:
-    publish_change(member.school_id, Topic.MEMBERS, pupil_ids=list_linked_pupil_ids(member))
-
-
-def _revoke_member(member: Member) -> None:
-    if is_acting_admin(member):
-        _require_another_admin(member)
-        cancel_supervisor_invites(member.school_id)
-    deactivate_member(member)
-
-
-def _require_another_admin(admin: Member) -> None:
-    has_another_admin = exists().where(
-        Member.school_id == admin.school_id, Member.id != admin.id, IS_ACTING_ADMIN
-    )
-    if not db.session.scalar(select(has_another_admin)):
-        message = f"member_id={admin.id} is the school's last active admin with an account"
-        raise ConflictError("last_admin", message, field="active")

@@ -1,30 +1,27 @@
 """Sends one outbox row: a transaction claims it, the notifier runs, a transaction records it."""
 
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from enum import Enum, auto
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
-from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.database.transactions import open_write_transaction
+from nipo.database.transactions import lock_school, open_system_transaction, open_write_transaction
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.integrations.notifier import Notifier, NotifierError, PushTokenRejectedError, get_notifier
-from nipo.models import Notification, User
-from nipo.queries.notifications import find_message, get_recipient
-from nipo.rules.delivery import (
-    MAX_ATTEMPT_COUNT,
-    Destination,
-    calculate_retry_delay,
-    select_destination,
-)
+from nipo.models import Notification, School
+from nipo.queries.destinations import Destination, find_destination
+from nipo.queries.notifications import build_due_condition, find_message
+from nipo.rules.delivery import MAX_ATTEMPT_COUNT, calculate_retry_delay
 from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason, Role
+from nipo.rules.gsm import count_sms_segments
 from nipo.rules.messages import AlertMessage
+from nipo.services.accounts import delete_push_tokens
+from nipo.services.sms_usage import reserve_sms_segments
 
 # Longer than a notifier call. The row of a killed worker is due again after this time.
 CLAIM_DURATION = timedelta(minutes=1)
@@ -40,42 +37,35 @@ class _Attempt:
     message: AlertMessage
 
 
+class _SendResult(Enum):
+    ACCEPTED = auto()
+    FAILED = auto()
+    TOKEN_REJECTED = auto()
+
+
 def send_notification(notification_id: UUID) -> None:
     """Make one attempt, unless the row is deleted, finished, claimed or not yet due."""
     attempt = _claim_notification(notification_id)
     if attempt is None:
         return
-    try:
-        _call_notifier(attempt)
-    except PushTokenRejectedError:
-        _discard_push_token(attempt)
-        send_notification(notification_id)
-    except NotifierError as error:
-        logger.warning("notification_id=%s was not sent: %s", notification_id, error)
+    results = {_send_to_address(attempt, address) for address in attempt.destination.addresses}
+    if _SendResult.ACCEPTED in results:
+        _record_success(attempt.notification)
+    elif _SendResult.FAILED in results:
         _record_failure(attempt.notification)
     else:
-        _record_success(attempt.notification)
+        _release_claim(attempt.notification)
+        send_notification(notification_id)
 
 
-@contextmanager
-def _open_system_transaction() -> Iterator[None]:
-    with open_write_transaction(), bypass_row_policies():
-        yield
-
-
-@_open_system_transaction()
+@open_system_transaction()
 def _claim_notification(notification_id: UUID) -> _Attempt | None:
-    now = get_now()
-    notification = db.session.get(Notification, notification_id, with_for_update=True)
-    if (
-        notification is None
-        or notification.state != NotificationState.PENDING
-        or notification.next_attempt_at > now
-    ):
+    notification = _lock_due_notification(notification_id)
+    if notification is None:
         return None
 
     notifier = get_notifier()
-    destination = select_destination(get_recipient(notification))
+    destination = find_destination(notification)
     if notifier is None:
         _record_not_sent(notification, NotSentReason.NO_NOTIFIER)
     elif isinstance(destination, NotSentReason):
@@ -84,32 +74,59 @@ def _claim_notification(notification_id: UUID) -> _Attempt | None:
         _record_not_sent(notification, NotSentReason.DELIVERY_FAILED)
     elif (message := find_message(notification)) is None:
         notification.state = NotificationState.CANCELLED
+    elif destination.channel == NotificationChannel.SMS and not _charge_sms(notification, message):
+        _record_not_sent(notification, NotSentReason.SMS_LIMIT_REACHED)
     else:
         notification.channel = destination.channel
         notification.attempt_count += 1
-        notification.next_attempt_at = now + CLAIM_DURATION
+        notification.next_attempt_at = get_now() + CLAIM_DURATION
         return _Attempt(notification, notifier, destination, message)
     return None
 
 
-def _call_notifier(attempt: _Attempt) -> None:
-    address, message = attempt.destination.address, attempt.message
-    if attempt.destination.channel == NotificationChannel.PUSH:
-        attempt.notifier.send_push(address, message.push_title, message.push_body)
-    else:
-        attempt.notifier.send_sms(address, message.sms_body)
-
-
-@_open_system_transaction()
-def _discard_push_token(attempt: _Attempt) -> None:
-    """Remove the token from its user, and release the claim."""
-    db.session.execute(
-        update(User).where(User.push_token == attempt.destination.address).values(push_token=None)
+def _lock_due_notification(notification_id: UUID) -> Notification | None:
+    """The school's lock serializes the checks for a duplicate and for the SMS limit."""
+    school_id = db.session.scalar(select(Notification.school_id).filter_by(id=notification_id))
+    if school_id is None:
+        return None
+    lock_school(school_id)
+    return db.session.scalar(
+        select(Notification).filter_by(id=notification_id).where(build_due_condition(get_now()))
     )
-    _update_pending_notification(attempt.notification, next_attempt_at=get_now())
 
 
-@_open_system_transaction()
+def _charge_sms(notification: Notification, message: AlertMessage) -> bool:
+    """Count the SMS once, whatever its number of attempts. Return False if it exceeds the limit."""
+    if notification.sms_segment_count == 0:
+        segment_count = count_sms_segments(message.sms_body)
+        if reserve_sms_segments(db.session.get_one(School, notification.school_id), segment_count):
+            notification.sms_segment_count = segment_count
+    return notification.sms_segment_count > 0
+
+
+def _send_to_address(attempt: _Attempt, address: str) -> _SendResult:
+    message = attempt.message
+    try:
+        if attempt.destination.channel == NotificationChannel.PUSH:
+            attempt.notifier.send_push(address, message.push_title, message.push_body)
+        else:
+            attempt.notifier.send_sms(address, message.sms_body)
+    except PushTokenRejectedError:
+        with open_write_transaction():
+            delete_push_tokens([address])
+        return _SendResult.TOKEN_REJECTED
+    except NotifierError as error:
+        logger.warning("notification_id=%s was not sent: %s", attempt.notification.id, error)
+        return _SendResult.FAILED
+    return _SendResult.ACCEPTED
+
+
+@open_system_transaction()
+def _release_claim(notification: Notification) -> None:
+    _update_pending_notification(notification, next_attempt_at=get_now())
+
+
+@open_system_transaction()
 def _record_failure(notification: Notification) -> None:
     delay = calculate_retry_delay(notification.attempt_count)
     if delay is None:
@@ -118,7 +135,7 @@ def _record_failure(notification: Notification) -> None:
         _update_pending_notification(notification, next_attempt_at=get_now() + delay)
 
 
-@_open_system_transaction()
+@open_system_transaction()
 def _record_success(notification: Notification) -> None:
     # Also overrides a cancellation that came during the send: the message has been sent.
     db.session.execute(

@@ -11,7 +11,7 @@ from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.integrations.spreadsheets import read_sheets
 from nipo.models import ClassGroup, Enrollment, Pupil
-from nipo.queries.caller import Caller
+from nipo.queries.caller import Caller, reload_memberships
 from nipo.queries.entities import get_entity
 from nipo.rules.enums import Role
 from nipo.rules.import_tables import PupilList, extract_pupil_table, parse_pupil_table
@@ -27,6 +27,7 @@ from nipo.services.enrollments import get_default_start_date, require_active_cla
 
 
 def read_pupil_list(caller: Caller, request: PupilImportCreate) -> PupilList:
+    reload_memberships(caller)
     class_group = get_entity(ClassGroup, request.class_id)
     school = caller.require_role(class_group.school_id, Role.ADMIN).school
     table = extract_pupil_table(read_sheets(request.file.read()))

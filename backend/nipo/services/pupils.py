@@ -1,8 +1,10 @@
+from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
 
+from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.integrations.clock import get_today
@@ -10,7 +12,7 @@ from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, Member, ParentLink, Pupil
 from nipo.queries.caller import Caller
 from nipo.queries.enrollments import get_latest_enrollment
-from nipo.queries.entities import get_entity
+from nipo.queries.entities import get_entities, get_entity
 from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, is_pupil_age
 from nipo.rules.enums import Role
 from nipo.rules.names import build_sort_key
@@ -21,6 +23,7 @@ from nipo.services.alert_evaluation import resolve_pupil_alerts
 from nipo.services.attendance_counts import adjust_roll_counts
 from nipo.services.authorization import load_for_write
 from nipo.services.class_days import recount_class_days
+from nipo.services.sms_parents import move_sms_parents
 
 
 def create_pupil(caller: Caller, request: PupilCreate) -> Pupil:
@@ -56,10 +59,11 @@ def update_pupil(caller: Caller, pupil_id: UUID, request: PupilUpdate) -> None:
     if request.birth_date and request.birth_date != pupil.birth_date:
         _validate_birth_date(request.birth_date, today)
         pupil.birth_date = request.birth_date
+    siblings = get_entities(Pupil, request.sibling_ids, school_id=pupil.school_id)
     if "parent_phone" in request.model_fields_set:
-        pupil.parent_phone = validate_optional_phone(
-            request.parent_phone, admin.school.country, field="parent_phone"
-        )
+        country = admin.school.country
+        phone = validate_optional_phone(request.parent_phone, country, field="parent_phone")
+        _change_parent_phone(pupil, siblings, phone)
     if request.gender and request.gender != pupil.gender:
         class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1, request.gender: 1})
         pupil.gender = request.gender
@@ -116,6 +120,16 @@ def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
     _delete_exclusive_parents(pupil.id)
     db.session.delete(pupil)
     recount_class_days(pupil.school_id, class_day_keys)
+    purge_after_commit()
+
+
+def _change_parent_phone(pupil: Pupil, siblings: Iterable[Pupil], phone: str | None) -> None:
+    previous_phone = pupil.parent_phone
+    family = [child for child in (pupil, *siblings) if child.parent_phone == previous_phone]
+    for child in family:
+        child.parent_phone = phone
+    if previous_phone is not None and previous_phone != phone:
+        move_sms_parents({child.id for child in family}, previous_phone, phone)
 
 
 def _validate_birth_date(birth_date: date, today: date) -> None:

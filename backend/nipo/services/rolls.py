@@ -20,6 +20,7 @@ from nipo.queries.lessons import (
     list_lesson_submissions,
     load_lesson,
 )
+from nipo.queries.roll_summaries import find_roll_summary
 from nipo.rules.enums import Role, SubmissionOutcome
 from nipo.rules.rolls import (
     PupilStatuses,
@@ -159,4 +160,5 @@ def _build_result(
         ],
         submission_outcome=submission.outcome,
         approval_reason=submission.approval_reason,
+        roll=find_roll_summary(lesson.slot, lesson.date),
     )

@@ -4,28 +4,44 @@ from sqlalchemy import select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
-from nipo.errors import InvalidInputError
+from nipo.errors import ForbiddenError, InvalidInputError
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Member, School, Term
+from nipo.models import Member, School, Term, User
 from nipo.queries.caller import Caller
 from nipo.rules.countries import COUNTRY_TIMEZONES, select_default_language
 from nipo.rules.enums import Language, Role
 from nipo.schemas.calendar import CalendarPeriodUpdate
 from nipo.schemas.schools import SchoolCreate, SchoolUpdate
-from nipo.services.authorization import authorize_write
+from nipo.services.authorization import authorize_write, lock_school_for_caller
 from nipo.services.calendar import update_period
 from nipo.services.pupil_figures import (
     has_stale_figures,
     refresh_school_figures,
     refresh_window_figures,
 )
+from nipo.settings import get_settings
 
 _FIRST_TERM_NAMES = {Language.ENGLISH: "Term 1", Language.FRENCH: "Trimestre 1"}
 
 
+# No school has this id. Its lock lets only one of two concurrent users create the first school.
+_SCHOOL_CREATION_LOCK_ID = UUID(int=0)
+
+
+@bypass_row_policies()
+def can_create_school(user: User) -> bool:
+    if get_settings().allow_public_school_creation or user.is_allowed_school_creator:
+        return True
+    return db.session.scalar(select(School.id).limit(1)) is None
+
+
 @bypass_row_policies()
 def create_school(caller: Caller, request: SchoolCreate) -> School:
+    lock_school_for_caller(caller, _SCHOOL_CREATION_LOCK_ID)
+    if not can_create_school(db.session.get_one(User, caller.user.id)):
+        message = f"user_id={caller.user.id} needs `flask schools allow-creator` for another school"
+        raise ForbiddenError(message, code="school_creation_disabled")
     if request.term_end < request.term_start:
         message = f"term_end={request.term_end} is before term_start={request.term_start}"
         raise InvalidInputError("period_dates_invalid", message, field="term_end")

@@ -15,7 +15,7 @@ from nipo.database.session import db, insert_entity
 from nipo.database.transactions import open_write_transaction
 from nipo.errors import UnauthorizedError
 from nipo.integrations.clock import get_now
-from nipo.models import User, UserSession
+from nipo.models import UserSession
 from nipo.queries.caller import Caller, find_caller
 from nipo.services.pupil_figures import has_stale_figures, refresh_stale_figures
 
@@ -50,7 +50,6 @@ def authenticate_session(token: str) -> Caller:
 
 def end_session(caller: Caller) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == caller.session.id))
-    db.session.get_one(User, caller.user.id).push_token = None
 
 
 @lru_cache(maxsize=4096)

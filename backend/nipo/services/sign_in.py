@@ -14,8 +14,9 @@ from nipo.integrations.clock import get_now
 from nipo.integrations.mail import send_mail
 from nipo.models import SignInCode
 from nipo.rules.enums import DEFAULT_LANGUAGE, Language
-from nipo.schemas.sign_in import SessionCreate, SignInCodeCreate
+from nipo.schemas.sign_in import SIGN_IN_CODE_LENGTH, SessionCreate, SignInCodeCreate
 from nipo.services.accounts import find_or_create_user
+from nipo.services.server_status import MAX_CLOCK_LAG
 from nipo.services.sessions import create_session_token
 
 CODE_LIFETIME_MINUTES = 10
@@ -38,7 +39,7 @@ _MAIL_TEMPLATES = {
 
 @bypass_row_policies()
 def send_sign_in_code(request: SignInCodeCreate) -> None:
-    code = f"{secrets.randbelow(1_000_000):06}"
+    code = str(secrets.randbelow(10**SIGN_IN_CODE_LENGTH)).zfill(SIGN_IN_CODE_LENGTH)
     values = {
         "code_hash": _hash_code(request.email, code),
         "expires_at": get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
@@ -59,7 +60,8 @@ def redeem_sign_in_code(request: SessionCreate) -> str | None:
     stored_code = db.session.get(SignInCode, request.email, with_for_update=True)
     if (
         stored_code is None
-        or stored_code.expires_at <= get_now()
+        # The upper bound ends a code that was created while the clock was ahead.
+        or not timedelta() < stored_code.expires_at - get_now() < MAX_CLOCK_LAG
         or stored_code.attempt_count >= MAX_ATTEMPT_COUNT
     ):
         return None

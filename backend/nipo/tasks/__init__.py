@@ -6,12 +6,15 @@ from datetime import timedelta
 from celery import Celery
 from flask import Flask
 
+from nipo.database.purging import purge_erased_data
 from nipo.integrations.task_queue import SEND_NOTIFICATIONS_TASK
-from nipo.tasks.maintenance import prune_broker, refresh_stale_schools
+from nipo.tasks.maintenance import prune_broker, record_heartbeat, refresh_stale_schools
 from nipo.tasks.notifications import queue_due_notifications, send_notifications
 
 PERIODIC_TASKS = {
     queue_due_notifications: timedelta(seconds=10),
+    record_heartbeat: timedelta(seconds=30),
+    purge_erased_data: timedelta(minutes=1),
     refresh_stale_schools: timedelta(minutes=5),
     prune_broker: timedelta(minutes=10),
 }

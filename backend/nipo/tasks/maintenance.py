@@ -1,15 +1,22 @@
 """Periodic maintenance of derived data and of the broker."""
 
-from sqlalchemy import NullPool, create_engine, select, text
+import sqlite3
+from contextlib import closing
+
+from sqlalchemy import select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.database.transactions import open_write_transaction
-from nipo.integrations.task_queue import get_celery
 from nipo.models import School
+from nipo.rules.enums import ServerEvent
 from nipo.services.pupil_figures import has_stale_figures, refresh_stale_figures
+from nipo.services.server_status import record_event
+from nipo.settings import get_settings
 
-_SQLALCHEMY_TRANSPORT_PREFIX = "sqla+"
+
+def record_heartbeat() -> None:
+    record_event(ServerEvent.WORKER_HEARTBEAT)
 
 
 def refresh_stale_schools() -> None:
@@ -23,8 +30,7 @@ def refresh_stale_schools() -> None:
 
 def prune_broker() -> None:
     """Delete consumed messages, which Kombu's SQLAlchemy transport only marks as invisible."""
-    broker_url: str = get_celery().conf.broker_url
-    if broker_url.startswith(_SQLALCHEMY_TRANSPORT_PREFIX):
-        database_url = broker_url.removeprefix(_SQLALCHEMY_TRANSPORT_PREFIX)
-        with create_engine(database_url, poolclass=NullPool).begin() as connection:
-            connection.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+    settings = get_settings()
+    if not settings.redis_url:
+        with closing(sqlite3.connect(settings.broker_path)) as connection, connection:
+            connection.execute("DELETE FROM kombu_message WHERE NOT visible")

@@ -19,6 +19,7 @@ def register_views(app: APIFlask) -> None:
     register_error_handlers(app)
     app.before_request(authenticate_request)
     app.after_request(_end_transaction)
+    app.after_request(_disable_caching)
     for module in map(import_string, find_modules(__name__)):
         if hasattr(module, "blueprint"):
             app.register_blueprint(module.blueprint)
@@ -28,4 +29,10 @@ def _end_transaction(response: Response) -> Response:
     """After an error, the transaction is left to be rolled back. A stream still reads from it."""
     if response.status_code < HTTPStatus.BAD_REQUEST and not response.is_streamed:
         end_read_transaction()
+    return response
+
+
+def _disable_caching(response: Response) -> Response:
+    """A phone's HTTP client would otherwise keep pupil data on disk after a sign-out."""
+    response.cache_control.no_store = True
     return response

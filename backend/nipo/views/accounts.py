@@ -10,6 +10,7 @@ from nipo.schemas.accounts import (
 )
 from nipo.services import accounts as account_service
 from nipo.services.deletion_requests import request_account_deletion
+from nipo.services.schools import can_create_school
 from nipo.views.authentication import get_caller
 
 blueprint = APIBlueprint("accounts", __name__)
@@ -47,7 +48,7 @@ def delete_account() -> str:
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def set_push_token(json_data: PushTokenUpdate) -> str:
-    """Register the device's push token and remove it from any other account. null clears it."""
+    """Register this session's push token and remove it from any other session. null clears it."""
     account_service.set_push_token(get_caller(), json_data.push_token)
     return ""
 
@@ -57,6 +58,7 @@ def _build_account_response(user: User) -> AccountResponse:
         id=user.id,
         email=user.email,
         language=user.language or get_caller().language,
-        has_push_token=user.push_token is not None,
+        has_push_token=get_caller().session.push_token is not None,
+        can_create_school=can_create_school(user),
         memberships=[MembershipResponse.model_validate(member) for member in get_caller().members],
     )

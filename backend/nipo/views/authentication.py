@@ -5,11 +5,16 @@ from flask import g, request
 from nipo.database.transactions import end_read_transaction
 from nipo.errors import UnauthorizedError
 from nipo.queries.caller import Caller
+from nipo.services.server_status import validate_clock_for_write
 from nipo.services.sessions import authenticate_session
 
 PUBLIC_OPERATIONS = frozenset(
     {("GET", "/health"), ("POST", "/auth/code"), ("POST", "/auth/session")}
 )
+
+
+# The app does not retry it, and it depends on no date.
+_SIGN_OUT_OPERATION = ("DELETE", "/auth/session")
 
 
 def authenticate_request() -> None:
@@ -23,6 +28,8 @@ def authenticate_request() -> None:
         raise UnauthorizedError("the Authorization header has no bearer token")
     g.caller = authenticate_session(authorization.token)
     if method != "GET":
+        if (method, request.url_rule.rule) != _SIGN_OUT_OPERATION:
+            validate_clock_for_write()
         # Releases the connection, since the request can wait for its body next.
         end_read_transaction()
 

@@ -36,12 +36,12 @@ def create_deletion_request(json_data: DeletionRequestCreate) -> DeletionRequest
 
 
 @blueprint.patch("/deletion-requests/<uuid:request_id>")
-@blueprint.input(DeletionRequestUpdate, arg_name="_update")
+@blueprint.input(DeletionRequestUpdate)
 @blueprint.output(DeletionRequestResponse)
 @open_write_transaction()
 def finish_deletion_request(
-    request_id: UUID, _update: DeletionRequestUpdate
+    request_id: UUID, json_data: DeletionRequestUpdate
 ) -> DeletionRequestResponse:
     """Erase the member's personal data, and the account with its last membership."""
-    request = deletion_service.finish_deletion_request(get_caller(), request_id)
+    request = deletion_service.finish_deletion_request(get_caller(), request_id, json_data)
     return deletion_queries.build_deletion_request_responses([request])[0]

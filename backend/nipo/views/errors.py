@@ -1,11 +1,13 @@
 """Converts exceptions to the API's error body."""
 
+import errno
 from http import HTTPStatus
 
 from apiflask import APIFlask, HTTPError
 from filelock import Timeout as LockTimeoutError
 from flask import Response, current_app, make_response
 from psycopg import OperationalError
+from psycopg.errors import DiskFull, ReadOnlySqlTransaction
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -22,11 +24,25 @@ _CODES_BY_STATUS: dict[int, str] = {
 }
 
 
+_STORAGE_ERROR_NUMBERS = {
+    errno.ENOSPC,
+    errno.EDQUOT,
+    errno.EROFS,
+    errno.EACCES,
+    errno.EPERM,
+    errno.EIO,
+    errno.EFBIG,
+}
+_SQLITE_STORAGE_ERRORS = ("SQLITE_FULL", "SQLITE_READONLY", "SQLITE_IOERR", "SQLITE_CANTOPEN")
+_SQLITE_OUTAGE_ERRORS = ("SQLITE_BUSY", "SQLITE_CORRUPT", "SQLITE_NOTADB")
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(DBAPIError, _handle_database_error)
     app.register_error_handler(PoolTimeoutError, _handle_database_outage)
     app.register_error_handler(LockTimeoutError, _handle_database_outage)
+    app.register_error_handler(OSError, _handle_os_error)
     app.error_processor(_handle_http_error)
 
 
@@ -35,7 +51,15 @@ def _handle_api_error(error: ApiError) -> Response:
 
 
 def _handle_database_error(error: DBAPIError) -> Response:
-    if isinstance(error.orig, OperationalError):
+    cause = error.orig
+    sqlite_code = getattr(cause, "sqlite_errorname", "")
+    if sqlite_code.startswith(_SQLITE_STORAGE_ERRORS) or isinstance(
+        cause, DiskFull | ReadOnlySqlTransaction
+    ):
+        return _report_outage(
+            "storage_unavailable", f"the database accepts no write: {cause}", error
+        )
+    if sqlite_code.startswith(_SQLITE_OUTAGE_ERRORS) or isinstance(cause, OperationalError):
         return _handle_database_outage(error)
     if not is_policy_violation(error):
         raise error
@@ -43,9 +67,22 @@ def _handle_database_error(error: DBAPIError) -> Response:
 
 
 def _handle_database_outage(error: Exception) -> Response:
-    message = "the database is unreachable or overloaded"
-    current_app.logger.error(message, exc_info=error)
-    return _handle_api_error(ServiceUnavailableError("database_unavailable", message))
+    return _report_outage(
+        "database_unavailable", "the database is unreachable or overloaded", error
+    )
+
+
+def _handle_os_error(error: OSError) -> Response:
+    if error.errno not in _STORAGE_ERROR_NUMBERS:
+        raise error
+    return _report_outage(
+        "storage_unavailable", f"a file cannot be written: {error.strerror}", error
+    )
+
+
+def _report_outage(code: str, message: str, cause: Exception) -> Response:
+    current_app.logger.error(code, exc_info=cause)
+    return _handle_api_error(ServiceUnavailableError(code, message))
 
 
 def _handle_http_error(error: HTTPError) -> Response:

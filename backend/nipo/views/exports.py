@@ -18,10 +18,7 @@ def export_attendance(query_data: AttendanceExportQuery) -> Response:
     return Response(
         stream_with_context(csv_file.chunks),
         mimetype="text/csv",
-        headers={
-            "Content-Disposition": f'attachment; filename="{csv_file.name}"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": f'attachment; filename="{csv_file.name}"'},
     )
 
 

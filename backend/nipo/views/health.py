@@ -1,9 +1,7 @@
 from apiflask import APIBlueprint
-from sqlalchemy import select
 
-from nipo.database.session import db
-from nipo.models import School
 from nipo.schemas.health import HealthResponse
+from nipo.services.server_status import list_problems, validate_storage
 
 blueprint = APIBlueprint("health", __name__)
 
@@ -11,6 +9,10 @@ blueprint = APIBlueprint("health", __name__)
 @blueprint.get("/health")
 @blueprint.output(HealthResponse)
 def get_health() -> HealthResponse:
-    """Check that the database answers."""
-    db.session.execute(select(School.id).limit(1))
-    return HealthResponse(status="ok")
+    """Check storage, the clock and the worker.
+
+    A degraded server answers 200, so that a load balancer keeps it. Failed storage answers 503.
+    """
+    validate_storage()
+    problems = list_problems()
+    return HealthResponse(status="degraded" if problems else "ok", problems=problems)

@@ -51,6 +51,7 @@ def create_invite(json_data: InviteCreate) -> InviteResponse:
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def revoke_invite(invite_id: UUID) -> str:
+    """Delete an unused invite, and the parent who was added only for it."""
     invite_service.revoke_invite(get_caller(), invite_id)
     return ""
 

@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
 from nipo.queries import members as member_queries
+from nipo.queries import related_members
 from nipo.queries.member_counts import count_members
 from nipo.schemas.members import (
     MemberCountsQuery,
@@ -14,6 +15,7 @@ from nipo.schemas.members import (
     MemberResponse,
     MemberUpdate,
     ParentLinksUpdate,
+    RelatedMemberPage,
 )
 from nipo.services import members as member_service
 from nipo.views.authentication import get_caller
@@ -51,6 +53,13 @@ def get_member_counts(query_data: MemberCountsQuery) -> MemberCountsResponse:
 @blueprint.output(MemberResponse)
 def get_member(member_id: UUID) -> MemberResponse:
     return member_queries.get_member(get_caller(), member_id)
+
+
+@blueprint.get("/members/<uuid:member_id>/related")
+@blueprint.output(RelatedMemberPage)
+def list_related_members(member_id: UUID) -> RelatedMemberPage:
+    """List the account's other roles in the school, and the parents with one of its numbers."""
+    return related_members.list_related_members(get_caller(), member_id)
 
 
 @blueprint.patch("/members/<uuid:member_id>")

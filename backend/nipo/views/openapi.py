@@ -4,7 +4,9 @@ import json
 import re
 
 from apiflask import APIFlask
+from pydantic import TypeAdapter
 
+from nipo.integrations.live_events import Topic
 from nipo.schemas.base import ErrorBodyResponse
 from nipo.views.authentication import PUBLIC_OPERATIONS
 
@@ -34,6 +36,7 @@ def configure_openapi(app: APIFlask) -> None:
         document["components"]["schemas"] = _rename_schemas(
             document["components"]["schemas"]
             | {"ErrorBodyResponse": ErrorBodyResponse.model_json_schema()}
+            | {"Topic": TypeAdapter(Topic).json_schema()}
         )
         view_names = _map_operation_ids_to_view_names(app)
         for path, operations in document["paths"].items():

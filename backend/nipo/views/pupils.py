@@ -4,6 +4,8 @@ from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
 from nipo.queries import pupils as pupil_queries
+from nipo.queries.parent_links import list_siblings
+from nipo.schemas.members import SiblingPage
 from nipo.schemas.pupils import (
     PupilCreate,
     PupilPage,
@@ -30,6 +32,13 @@ def list_pupils(query_data: PupilQuery) -> PupilPage:
 @blueprint.output(PupilResponse)
 def get_pupil(pupil_id: UUID) -> PupilResponse:
     return pupil_queries.get_pupil(get_caller(), pupil_id)
+
+
+@blueprint.get("/pupils/<uuid:pupil_id>/siblings")
+@blueprint.output(SiblingPage)
+def list_pupil_siblings(pupil_id: UUID) -> SiblingPage:
+    """List the school's other pupils who have the same parent_phone."""
+    return list_siblings(get_caller(), pupil_id)
 
 
 @blueprint.post("/pupils")

@@ -51,6 +51,6 @@ def create_session(json_data: SessionCreate) -> SessionResponse:
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def delete_session() -> str:
-    """End the token's session and clear the push token."""
+    """End the token's session and delete its push token."""
     end_session(get_caller())
     return ""

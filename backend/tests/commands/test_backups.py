@@ -1,3 +1,4 @@
+import signal
 import sqlite3
 from contextlib import closing
 
@@ -7,6 +8,7 @@ from nipo.database.session import db
 from nipo.models import School
 from nipo_dev.local_settings import build_local_settings
 from tests.support.application import application_under_test, create_migrated_app
+from tests.support.commands import run_command
 from tests.support.factories import create_school, list_rows
 
 
@@ -108,3 +110,25 @@ def test_restore_refuses_a_truncated_backup(app, backup_path, byte_count):
 
     assert run_backup_command(app, "restore", backup_path).exit_code == 1
     assert list_school_names() == ["Earlier", "Later"]
+
+
+def test_sigterm_during_a_backup_leaves_no_file(app, tmp_path, monkeypatch):
+    monkeypatch.setattr(
+        "nipo.database.backups.read_database_revision",
+        lambda _url: signal.raise_signal(signal.SIGTERM),
+    )
+    output_directory = tmp_path / "output"
+    output_directory.mkdir()
+
+    result = run_command("backup", "create", output_directory / "backup.sqlite3")
+
+    assert (result.stderr.strip(), list(output_directory.iterdir())) == ("Aborted!", [])
+
+
+def test_backup_deletes_the_partial_copy_of_a_killed_one(app, tmp_path):
+    partial_directory = tmp_path / ".incomplete-1"
+    partial_directory.mkdir()
+
+    run_command("backup", "create", tmp_path / "backup.sqlite3")
+
+    assert not partial_directory.exists()

@@ -2,7 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from nipo.models import Member, User
+from nipo.models import Base, Member, School, User
+from tests.database.populated_school import create_populated_school
+from tests.support.application import open_system_session
+from tests.support.commands import run_command
 from tests.support.factories import create_client, create_member, create_user, list_rows
 
 
@@ -56,3 +59,36 @@ def test_appoint_admin_names_an_invalid_argument(app, school, school_id, email, 
     result = run_appoint_admin(app, school_id or school.id, email)
 
     assert f"Invalid value for {expected_argument}" in result.output
+
+
+def count_rows_by_table():
+    with open_system_session() as session:
+        return {
+            name: len(session.execute(table.select()).all())
+            for name, table in Base.metadata.tables.items()
+            if name != "sign_in_code"
+        }
+
+
+def test_delete_school_removes_only_its_rows_and_accounts(app):
+    create_populated_school()
+    expected_counts = count_rows_by_table()
+
+    run_command("schools", "delete", create_populated_school().school.id, "--yes")
+
+    assert count_rows_by_table() == expected_counts
+
+
+def test_delete_school_keeps_an_account_that_has_another_school(school, other_school, admin):
+    create_member(other_school, "official", user_id=admin.user_id)
+
+    run_command("schools", "delete", school.id, input="y")
+
+    [membership] = create_client(admin.user_id).get("/me").json["memberships"]
+    assert membership["school_id"] == str(other_school.id)
+
+
+def test_delete_school_changes_nothing_without_confirmation(school):
+    run_command("schools", "delete", school.id, input="n")
+
+    assert len(list_rows(School)) == 1

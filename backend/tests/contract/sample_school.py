@@ -36,7 +36,9 @@ def create_sample_school():
     members = {
         "admin": factories.create_member(school, "admin"),
         "teacher": factories.create_member(school, "teacher", phone=TEACHER_PHONE),
-        "official": factories.create_member(school, "official"),
+        "official": factories.create_member(
+            school, "official", user_id=factories.create_user(is_allowed_school_creator=True).id
+        ),
         "parent": factories.create_member(school, "parent", phone=PARENT_PHONE),
     }
     resources = _create_resources(school, members["teacher"], members["parent"])
@@ -72,6 +74,9 @@ def _create_resources(school, teacher, parent):
         "slot": slot,
         "alert": alert,
         "member": parent,
+        "related_member": factories.create_member(
+            school, "parent", user_id=None, phone=PARENT_PHONE
+        ),
         "teacher_member": colleague,
         "successor_member": teacher,
         "involved_member": teacher,
@@ -91,6 +96,8 @@ def _build_values(ids):
     return ids | {
         "alert_ids": [ids["alert_id"]],
         "pupil_ids": [ids["pupil_id"]],
+        "sibling_ids": [ids["classmate_id"]],
+        "related_member_ids": [ids["related_member_id"]],
         "submission_ids": [ids["submission_id"]],
         "records": [{"pupil_id": ids["pupil_id"], "status": "late"}],
         "moves": [],

@@ -1,6 +1,8 @@
 import re
 from uuid import uuid4
 
+import pytest
+
 from tests.support.responses import get_error
 
 
@@ -22,3 +24,8 @@ def test_malformed_token_returns_401(anonymous_client):
     response = anonymous_client.get("/me", headers={"Authorization": "Bearer not.a.token"})
 
     assert get_error(response) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize("path", ["/pupils", "/exports/attendance", "/invites"])
+def test_response_forbids_caching(teacher_client, path):
+    assert teacher_client.get(path, buffered=True).headers["Cache-Control"] == "no-store"

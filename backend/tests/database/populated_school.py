@@ -17,6 +17,10 @@ def create_populated_school():
     factories.create_invite(school)
     factories.create_deletion_request(admin)
     factories.insert_row(models.SignInCode(email=uuid4().hex, code_hash="hash", expires_at=NOW))
+    factories.insert_row(
+        models.SmsOptOut(school_id=school.id, phone="+221770000000", reason="requested")
+    )
+    factories.insert_row(models.SmsUsage(school_id=school.id, month_start=TODAY, segment_count=1))
     own_class, other_class = (_create_populated_class(school) for _ in range(2))
     members = {
         "admin": admin,

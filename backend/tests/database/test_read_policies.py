@@ -5,7 +5,7 @@ from nipo import models
 from nipo.database.access import bypass_row_policies
 from nipo.database.policies import ROW_POLICIES
 from tests.support.application import open_user_session
-from tests.support.dates import YESTERDAY, subtract_days
+from tests.support.dates import TODAY, subtract_days
 from tests.support.factories import (
     create_member,
     create_substitution,
@@ -14,6 +14,9 @@ from tests.support.factories import (
 
 ROLES = ("admin", "official", "teacher", "parent")
 VISIBLE_ROW_COUNTS = {
+    "server_timestamp": (0, 0, 0, 0),
+    "sms_opt_out": (1, 0, 0, 0),
+    "sms_usage": (1, 0, 0, 0),
     "sign_in_code": (0, 0, 0, 0),
     "user_account": (1, 1, 1, 1),
     "user_session": (1, 1, 1, 1),
@@ -87,8 +90,17 @@ def test_revoked_member_reads_no_pupil(populated_school, role):
     assert list_visible_pupil_ids(populated_school.members[role]) == []
 
 
-def test_teacher_reads_no_pupil_after_their_slot_ends(teacher, slot, pupil):
-    execute_statement(update(models.TimetableSlot).values(valid_until=YESTERDAY))
+@pytest.mark.parametrize(("age_days", "pupil_count"), [(0, 1), (7, 1), (8, 0)])
+def test_teacher_reads_the_class_for_seven_days_after_their_slot_ends(
+    teacher, slot, pupil, age_days, pupil_count
+):
+    execute_statement(update(models.TimetableSlot).values(valid_until=subtract_days(age_days)))
+
+    assert len(list_visible_pupil_ids(teacher)) == pupil_count
+
+
+def test_teacher_reads_no_pupil_through_a_slot_deleted_on_its_creation_date(teacher, slot, pupil):
+    execute_statement(update(models.TimetableSlot).values(created_date=TODAY, valid_until=TODAY))
 
     assert list_visible_pupil_ids(teacher) == []
 

@@ -12,16 +12,22 @@ from pathlib import Path
 
 import psycopg
 import pytest
+from flask_migrate import downgrade, upgrade
 
+from nipo.app import Services, create_app
 from nipo.database.session import db
+from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
 from tests.support.accounts import build_headers
-from tests.support.application import create_migrated_app, create_temporary_database
+from tests.support.application import create_temporary_database
+from tests.support.dates import NOW
 
 RELEASES_DIRECTORY = Path(__file__).with_name("released")
+# By the revision from which the upgrade starts. The dump is first downgraded to it.
+DUMP_DIRECTORIES = {"0001": RELEASES_DIRECTORY / "0006", "0006": RELEASES_DIRECTORY / "0006"}
 RECORDED_RESPONSES = [
-    pytest.param(directory, account["token"], path, body, id=f"{directory.name}-{role}-{path}")
-    for directory in sorted(RELEASES_DIRECTORY.iterdir())
+    pytest.param(revision, account["token"], path, body, id=f"{revision}-{role}-{path}")
+    for revision, directory in DUMP_DIRECTORIES.items()
     for role, account in json.loads((directory / "accounts.json").read_bytes()).items()
     for path, body in account["responses"].items()
 ]
@@ -40,8 +46,11 @@ def restore_dump(release_directory, settings):
 def upgraded_client(request, tmp_path_factory):
     with create_temporary_database() as database_url:
         settings = build_local_settings(tmp_path_factory.mktemp("data"), database_url=database_url)
-        restore_dump(request.param, settings)
-        app = create_migrated_app(settings)
+        restore_dump(DUMP_DIRECTORIES[request.param], settings)
+        app = create_app(settings, Services(clock=FixedClock(NOW), notifier=None))
+        with app.app_context():
+            downgrade(revision=request.param)
+            upgrade()
         yield app.test_client()
         with app.app_context():
             db.engine.dispose()

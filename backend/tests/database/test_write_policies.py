@@ -14,26 +14,22 @@ from tests.support.factories import (
     create_roll,
     execute_statement,
 )
+from tests.support.table_search import read_all_rows
 
 TABLES = models.Base.metadata.sorted_tables
 SCHOOL_TABLES = [table for table in TABLES if "school_id" in table.columns]
 
 
-def read_database():
-    with open_system_session() as session:
-        return {table.name: set(session.execute(select(table))) for table in TABLES}
-
-
 def is_write_applied(member, statement):
     """PostgreSQL skips a forbidden row silently, so this compares the data before and after."""
-    rows_before = read_database()
+    rows_before = read_all_rows()
     try:
         with open_user_session(member.user_id) as session:
             session.execute(statement)
     except DBAPIError as error:
         if not is_policy_violation(error):
             raise
-    return read_database() != rows_before
+    return read_all_rows() != rows_before
 
 
 def build_roll_insert(slot):

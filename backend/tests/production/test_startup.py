@@ -1,7 +1,9 @@
+import re
+
 import pytest
 from sqlalchemy import text
 
-from nipo.startup import require_migrated_database
+from nipo.startup import load_settings, require_migrated_database
 from nipo_dev.local_settings import build_local_settings
 from tests.support.deployment import WORKER_COMMAND
 from tests.support.factories import execute_statement
@@ -51,3 +53,18 @@ def test_startup_reports_an_unreachable_database_without_its_password(tmp_path):
             require_migrated_database(build_local_settings(tmp_path, database_url=url))
 
     assert "database-password" not in str(exit_info.value)
+
+
+def test_worker_names_a_corrupt_broker_and_the_remedy(deployment):
+    deployment.settings.broker_path.write_bytes(b"not a database" * 100)
+
+    _, output = deployment.run_command(*WORKER_COMMAND)
+
+    assert re.search(r"broker\.sqlite3 cannot be read .* delete that file", output)
+
+
+def test_startup_refuses_a_non_ascii_mail_password(monkeypatch):
+    monkeypatch.setenv("MAIL_PASSWORD", "école")
+
+    with pytest.raises(SystemExit, match="MAIL_PASSWORD: SMTP login supports only ASCII"):
+        load_settings()

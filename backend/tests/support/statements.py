@@ -3,6 +3,8 @@ from contextlib import contextmanager
 from sqlalchemy import event
 
 from nipo.database.session import db
+from nipo.rules.enums import ServerEvent
+from nipo.services.server_status import record_event
 from tests.support.application import application_under_test
 
 
@@ -16,6 +18,8 @@ def record_statements():
 
     with application_under_test.get().app_context():
         engine = db.engine
+        # The first write request would otherwise add this event's statements.
+        record_event(ServerEvent.USER_WRITE)
     event.listen(engine, "after_cursor_execute", append_statement, named=True)
     try:
         yield statements

@@ -11,3 +11,11 @@ def find_tables_containing(*texts):
             for row in session.execute(table.select())
             if any(text.casefold() in str(value).casefold() for text in texts for value in row)
         }
+
+
+def read_all_rows():
+    with open_system_session() as session:
+        return {
+            name: sorted(map(repr, session.execute(table.select())))
+            for name, table in Base.metadata.tables.items()
+        }

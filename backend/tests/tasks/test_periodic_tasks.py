@@ -2,9 +2,11 @@ import sqlite3
 from contextlib import closing
 from datetime import UTC, date, datetime, timedelta
 from threading import Event
+from time import monotonic
 
 import pytest
 
+from nipo.integrations import task_scheduler
 from nipo.models import School
 from tests.support.application import open_system_session
 from tests.support.dates import TODAY
@@ -105,3 +107,17 @@ def test_figures_are_refreshed_after_each_schools_own_midnight(school, clock):
         "Africa/Dakar": TODAY,
         "Africa/Nairobi": date(2027, 2, 26),
     }
+
+
+def test_schedule_continues_after_the_wall_clock_is_set_back(app, broker_queue, monkeypatch):
+    celery = app.extensions["celery"]
+    with monkeypatch.context() as wrong_clock:
+        wrong_clock.setattr(celery, "now", lambda: datetime.now(UTC) + timedelta(days=365))
+        scheduler = celery.conf.beat_scheduler(celery)
+        scheduler.tick()
+    broker_queue.clear()
+    monkeypatch.setattr(task_scheduler, "monotonic", lambda: monotonic() + 10)
+
+    scheduler.tick()
+
+    assert broker_queue.get_nowait().headers["task"] == "queue_due_notifications"

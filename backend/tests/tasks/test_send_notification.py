@@ -15,7 +15,7 @@ from nipo.services.sessions import SESSION_IDLE_TIMEOUT
 from nipo_dev.fake_notifier import PushMessage, SmsMessage
 from tests.support.accounts import put_push_token
 from tests.support.dates import LAST_WEEK, NOW, TODAY, TWO_WEEKS_AGO
-from tests.support.factories import create_roll, execute_statement
+from tests.support.factories import create_client, create_roll, execute_statement
 from tests.support.notifications import get_notification, open_alerts, run_task, send_notifications
 from tests.support.rolls import submit_roll
 
@@ -252,3 +252,41 @@ def test_failed_send_keeps_a_cancellation_that_came_during_it(alert, parent, not
     send_notifications()
 
     assert get_notification(parent).state == "cancelled"
+
+
+def test_each_phone_of_a_parent_gets_the_push(alert, parent, notifier):
+    put_push_token(create_client(parent.user_id), "phone-a")
+    put_push_token(create_client(parent.user_id), "phone-b")
+
+    send_notifications()
+
+    assert sorted(message.token for message in notifier.push_messages) == ["phone-a", "phone-b"]
+
+
+def test_sign_out_keeps_the_push_token_of_another_phone(alert, parent, parent_client, notifier):
+    put_push_token(create_client(parent.user_id), "phone-a")
+    put_push_token(parent_client, "phone-b")
+    parent_client.delete("/auth/session")
+
+    send_notifications()
+
+    assert [message.token for message in notifier.push_messages] == ["phone-a"]
+
+
+def test_parent_gets_an_sms_after_three_failed_pushes(alert, parent_client, notifier, clock):
+    put_push_token(parent_client)
+    notifier.send_push = Mock(side_effect=NotifierError)
+
+    for _ in range(4):
+        send_notifications()
+        clock.now += MAX_RETRY_DELAY
+
+    assert (notifier.send_push.call_count, len(notifier.sms_messages)) == (3, 1)
+
+
+def test_row_that_a_wrong_clock_scheduled_for_next_year_is_due(alert, notifier):
+    execute_statement(update(Notification).values(next_attempt_at=NOW + timedelta(days=365)))
+
+    send_notifications()
+
+    assert len(notifier.sms_messages) == 1

@@ -32,6 +32,7 @@ def create_dev_app(
         data_directory,
         database_url=f"sqlite:///{IN_MEMORY_DATABASE_URI}&uri=true" if in_memory else None,
         mail_port=start_smtp_server(record_mail),
+        allow_public_school_creation=True,
     )
     notifier = FakeNotifier()
     api = create_app(settings, Services(clock=clock, notifier=notifier))

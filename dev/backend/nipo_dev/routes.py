@@ -1,8 +1,10 @@
 """The /dev routes, in an application of their own that is mounted beside the API."""
 
 from datetime import datetime
+from http import HTTPStatus
+from ipaddress import ip_address
 
-from flask import Flask, request
+from flask import Flask, abort, request
 
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
@@ -13,6 +15,14 @@ def create_dev_routes(
     api: Flask, mail_messages: list[MailMessage], notifier: FakeNotifier
 ) -> Flask:
     routes = Flask(__name__)
+    # A web page could otherwise reach these routes through a name that resolves to loopback.
+    routes.config["TRUSTED_HOSTS"] = ["localhost", "127.0.0.1"]
+
+    @routes.before_request
+    def require_loopback_client() -> None:
+        """The API listens on the network, for phones, and these routes reveal sign-in codes."""
+        if not request.remote_addr or not ip_address(request.remote_addr).is_loopback:
+            abort(HTTPStatus.FORBIDDEN)
 
     @routes.get("/messages")
     def list_messages() -> dict[str, object]:

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
 from email import message_from_bytes, policy
+from ssl import SSLContext
 from threading import Thread
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -28,7 +29,9 @@ class _MessageHandler:
         return "250 OK"
 
 
-def start_smtp_server(on_message: Callable[[MailMessage], None]) -> int:
+def start_smtp_server(
+    on_message: Callable[[MailMessage], None], tls_context: SSLContext | None = None
+) -> int:
     """Serve until the process exits, and return the port."""
     loop = asyncio.new_event_loop()
     server = loop.run_until_complete(
@@ -36,6 +39,7 @@ def start_smtp_server(on_message: Callable[[MailMessage], None]) -> int:
             lambda: SMTP(_MessageHandler(on_message), hostname="localhost", loop=loop),
             "127.0.0.1",
             0,
+            ssl=tls_context,
         )
     )
     Thread(target=loop.run_until_complete, args=[server.serve_forever()], daemon=True).start()

@@ -4,7 +4,9 @@ import logging
 from threading import Thread
 
 from celery import Celery
-from celery.beat import Scheduler, Service
+from celery.beat import Service
+
+from nipo.integrations.task_scheduler import MonotonicScheduler
 
 
 def start_worker(celery: Celery) -> None:
@@ -12,8 +14,8 @@ def start_worker(celery: Celery) -> None:
     # The pool looks tasks up in the default application.
     celery.set_default()
     logging.getLogger("celery").addHandler(logging.StreamHandler())
-    # The default scheduler locks a file, and a thread pool would delay the exit.
-    beat = Service(celery, scheduler_cls=Scheduler)
+    beat = Service(celery, scheduler_cls=MonotonicScheduler)
+    # A thread pool would delay the exit.
     worker = celery.WorkController(pool_cls="solo")
     for service in (worker, beat):
         Thread(target=service.start, daemon=True).start()

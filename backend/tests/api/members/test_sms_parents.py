@@ -92,15 +92,17 @@ def test_existing_parent_gains_pupils_only_after_confirmation(
 
 
 def test_new_parent_inherits_the_phones_opt_out(admin_client, post_sms_parents, school, siblings):
-    create_member(school, "parent", phone=PHONE, sms_enabled=False)
+    patch_member(admin_client, create_member(school, "parent", phone=PHONE), sms_enabled=False)
 
     post_sms_parents()
 
     assert map_unreachable_reasons(admin_client) == {"Awa": "opted_out", "Omar": "opted_out"}
 
 
-def test_create_sms_parents_skips_a_revoked_parents_phone(post_sms_parents, school, siblings):
-    create_member(school, "parent", phone=PHONE, active=False)
+def test_create_sms_parents_skips_a_revoked_parents_phone(
+    admin_client, post_sms_parents, school, siblings
+):
+    patch_member(admin_client, create_member(school, "parent", phone=PHONE), active=False)
 
     assert post_sms_parents().json == {"linked_pupil_count": 0}
 
@@ -128,19 +130,15 @@ def test_unreachable_pupils_have_a_reason(admin_client, school, class_group, par
     create_pupil(class_group, "Awa", parent_phone=PHONE)
     create_pupil(class_group, "Bineta")
     create_pupil(class_group, "Coumba", withdrawn=True)
-    create_parent_link(
-        create_member(school, "parent", phone=PHONE, sms_enabled=False),
-        create_pupil(class_group, "Daouda"),
-    )
-    create_parent_link(
-        create_member(school, "parent", phone=OTHER_PHONE, active=False),
-        create_pupil(class_group, "Omar", parent_phone=OTHER_PHONE),
-    )
+    revoked_parent = create_member(school, "parent", phone=OTHER_PHONE)
+    create_parent_link(revoked_parent, create_pupil(class_group, "Omar", parent_phone=OTHER_PHONE))
+    patch_member(admin_client, revoked_parent, active=False)
+    patch_member(admin_client, parent, sms_enabled=False)
 
     assert map_unreachable_reasons(admin_client) == {
         "Awa": "not_linked",
         "Bineta": "no_phone",
-        "Daouda": "opted_out",
+        "Fatou": "opted_out",
         "Omar": "revoked",
     }
 

@@ -8,7 +8,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from nipo.integrations.spreadsheets import MAX_FILE_BYTES, MAX_UNPACKED_BYTES
+from nipo.integrations.spreadsheets import MAX_FILE_BYTES
 from tests.support.imports import HEADER, build_csv, build_workbook, upload_file
 from tests.support.responses import get_error
 
@@ -32,7 +32,9 @@ WORKSHEET_ROWS = [
     [None, "M’Baye", "Chérif", "Male", "24 Dec 2012", "-"],
 ]
 WORKBOOK = build_workbook({"6e A": WORKSHEET_ROWS})
+LAST_ROW = b'<row r="1048576"><c r="Z1048576"><v>1</v></c></row>'
 EQUIVALENT_FILES = {
+    "control-characters": build_csv(f"\x1b\u2066{PLAIN_LINES[0]}", f"\u3164{PLAIN_LINES[1]}"),
     "plain": build_csv(*PLAIN_LINES),
     "carriage-returns": build_csv(*PLAIN_LINES).replace(b"\n", b"\r"),
     "separator-hint": b"sep=,\n" + build_csv(*PLAIN_LINES),
@@ -52,6 +54,24 @@ def build_archive(entry_content):
     with ZipFile(output, "w", ZIP_DEFLATED) as archive:
         archive.writestr("content.xml", entry_content)
     return output.getvalue()
+
+
+def edit_workbook(part_name, anchor, insertion):
+    """Return WORKBOOK with insertion before anchor in one part."""
+    output = BytesIO()
+    with ZipFile(BytesIO(WORKBOOK)) as source, ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        for name in source.namelist():
+            part = source.read(name)
+            archive.writestr(
+                name, part.replace(anchor, insertion + anchor) if name == part_name else part
+            )
+    return output.getvalue()
+
+
+def test_import_refuses_a_workbook_with_millions_of_styles(admin_client, class_group):
+    content = edit_workbook("xl/styles.xml", b"</cellXfs>", b"<xf/>" * 2_500_000)
+
+    assert get_error(upload_file(admin_client, class_group, content)) == (413, "workbook_too_large")
 
 
 @pytest.mark.parametrize("content", EQUIVALENT_FILES.values(), ids=EQUIVALENT_FILES)
@@ -112,7 +132,9 @@ def test_import_names_the_line_of_an_unclosed_quotation_mark(admin_client, class
         pytest.param(b"a" * (MAX_FILE_BYTES + 1), (413, "file_too_large"), id="large-file"),
         pytest.param(b"a" * (MAX_FILE_BYTES * 2), (413, "request_too_large"), id="large-request"),
         pytest.param(
-            build_archive(bytes(MAX_UNPACKED_BYTES + 1)), (413, "workbook_too_large"), id="unpacked"
+            edit_workbook("xl/worksheets/sheet1.xml", b"</sheetData>", LAST_ROW),
+            (413, "workbook_too_large"),
+            id="27-million-cells",
         ),
         pytest.param(build_csv(*PLAIN_LINES[1:] * 5001), (422, "too_many_rows"), id="row-count"),
     ],

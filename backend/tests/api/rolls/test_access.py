@@ -6,18 +6,27 @@ from uuid import uuid4
 import pytest
 
 from nipo.models import AttendanceRecord, Pupil, TimetableSlot
-from tests.support.dates import LAST_WEEK, NEXT_WEEK, TODAY, TOMORROW, YESTERDAY
+from tests.support.dates import (
+    LAST_WEEK,
+    NEXT_WEEK,
+    TODAY,
+    TOMORROW,
+    TWO_WEEKS_AGO,
+    YESTERDAY,
+    subtract_days,
+)
 from tests.support.factories import (
     create_class,
     create_client,
     create_closure,
     create_member,
     create_pupil,
+    create_roll,
     create_school,
     create_slot,
     list_rows,
 )
-from tests.support.responses import get_error
+from tests.support.responses import get_error, list_items
 from tests.support.rolls import create_substitute_client, submit_roll
 
 
@@ -112,3 +121,27 @@ def test_today_is_the_date_in_the_schools_time_zone(clock, app):
     )
 
     assert response.json["outcome"] == "applied"
+
+
+@pytest.fixture
+def ended_slot(class_group, teacher, pupil):
+    """The teacher's only slot, with an absence in its last lesson, 119 days ago."""
+    slot = create_slot(class_group, teacher, valid_until=subtract_days(119))
+    create_roll(slot, slot.valid_until, absent=[pupil])
+    return slot
+
+
+def test_teacher_lists_no_roll_of_a_former_class(teacher_client, ended_slot):
+    assert list_items(teacher_client, "/rolls") == []
+
+
+def test_upload_returns_no_saved_roll_of_a_former_class(teacher_client, ended_slot, pupil):
+    body = submit_roll(teacher_client, ended_slot, [pupil], ended_slot.valid_until).json
+
+    assert (body["outcome"], body["roll"]) == ("pending_approval", None)
+
+
+def test_substitute_lists_no_roll_after_seven_days(school, slot, pupil):
+    create_roll(slot, TWO_WEEKS_AGO)
+
+    assert list_items(create_substitute_client(school, slot, TWO_WEEKS_AGO), "/rolls") == []

@@ -81,3 +81,15 @@ def test_class_rolls_start_with_the_last_earlier_roll(
         (LAST_WEEK.isoformat(), "09:00"),
         (TODAY.isoformat(), "08:00"),
     ]
+
+
+def test_upload_returns_the_saved_absent_and_late_pupils(teacher_client, slot, class_group):
+    absent_pupil, late_pupil = create_pupils(class_group, 2)
+    submit_roll(teacher_client, slot, [absent_pupil], absent=[absent_pupil])
+
+    roll = submit_roll(teacher_client, slot, [late_pupil], late=[late_pupil]).json["roll"]
+
+    assert (roll["absent_pupil_ids"], roll["late_pupil_ids"]) == (
+        [str(absent_pupil.id)],
+        [str(late_pupil.id)],
+    )

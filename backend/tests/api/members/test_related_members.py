@@ -1,0 +1,63 @@
+import pytest
+
+from nipo.models import Invite
+from tests.support.factories import create_client, create_member, list_rows
+from tests.support.members import patch_member, post_invite, request_deletion
+from tests.support.responses import get_error, list_items
+
+
+def test_related_members_are_other_roles_and_parents_with_the_phone(admin_client, school, parent):
+    teaching_member = create_member(school, "teacher", user_id=parent.user_id)
+    sms_parent = create_member(school, "parent", user_id=None, phone=parent.phone)
+    create_member(school, "parent", user_id=None, phone="+221775550001")
+
+    items = list_items(admin_client, f"/members/{parent.id}/related")
+
+    assert {item["id"]: item["relation"] for item in items} == {
+        str(teaching_member.id): "same_account",
+        str(sms_parent.id): "same_phone",
+    }
+
+
+def test_revocation_includes_the_listed_roles(admin_client, school, teacher, teacher_client):
+    other_admin = create_member(school, "admin", user_id=teacher.user_id)
+
+    patch_member(admin_client, other_admin, active=False, related_member_ids=[teacher.id])
+
+    assert teacher_client.get("/me").json["memberships"] == []
+
+
+def test_revocation_with_an_unrelated_member_returns_409(admin_client, teacher, parent):
+    response = patch_member(admin_client, parent, active=False, related_member_ids=[teacher.id])
+
+    assert get_error(response) == (409, "member_not_related")
+
+
+@pytest.mark.parametrize("role", ["admin", "official", "teacher", "parent"])
+def test_revoking_an_admin_cancels_each_unused_code(admin_client, school, role):
+    post_invite(admin_client, school, role)
+
+    patch_member(admin_client, create_member(school, "admin"), active=False)
+
+    assert list_items(admin_client, "/invites") == []
+
+
+@pytest.mark.parametrize("is_own_request", [True, False])
+def test_admins_deletion_request_cancels_unused_codes(admin_client, school, is_own_request):
+    other_admin = create_member(school, "admin")
+    post_invite(admin_client, school, "admin")
+
+    request_deletion(
+        create_client(other_admin.user_id) if is_own_request else admin_client, other_admin
+    )
+
+    assert list_items(admin_client, "/invites") == []
+
+
+def test_last_admins_deletion_request_keeps_only_admin_codes(admin_client, admin, school):
+    post_invite(admin_client, school, "admin")
+    post_invite(admin_client, school, "parent")
+
+    request_deletion(admin_client, admin)
+
+    assert [invite.role for invite in list_rows(Invite)] == ["admin"]

@@ -1,0 +1,17 @@
+import pytest
+
+INVISIBLE_CHARACTERS = ["\x00", "\x1b", "\u2066", "\u3164", "\u2800", "\ufe0f", "\U000e0041"]
+
+
+@pytest.mark.parametrize("character", INVISIBLE_CHARACTERS, ids=ascii)
+def test_invisible_character_is_removed_from_a_name(admin_client, pupil, character):
+    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": f"A{character}wa"})
+
+    assert response.json["first_name"] == "Awa"
+
+
+@pytest.mark.parametrize("character", INVISIBLE_CHARACTERS, ids=ascii)
+def test_name_of_invisible_characters_returns_422(admin_client, pupil, character):
+    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": f"{character} " * 2})
+
+    assert response.json["fields"] == {"first_name": "string_too_short"}

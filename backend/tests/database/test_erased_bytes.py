@@ -1,0 +1,67 @@
+"""Erased values leave SQLite's files, not only its tables."""
+
+import os
+import subprocess
+from random import Random
+
+import pytest
+from sqlalchemy import insert, update
+
+from nipo.database.purging import purge_after_commit
+from nipo.models import Member
+from tests.support.application import open_system_session
+from tests.support.factories import create_excuse, create_member, create_pupil
+from tests.support.members import erase_member
+from tests.support.notifications import run_task
+from tests.support.table_search import read_all_rows
+
+pytestmark = pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
+
+
+def find_stored_texts(app, *texts):
+    # Closing a database file in this process would release SQLite's locks on it.
+    paths = app.extensions["settings"].data_directory.glob("nipo.sqlite3*")
+    content = subprocess.check_output(["cat", *paths]).lower()
+    return [text for text in texts if text.lower().encode() in content]
+
+
+def test_finished_deletion_request_leaves_no_bytes(app, admin_client, school, pupil):
+    parent = create_member(school, "parent", "Zeinabou Tall", phone="+221779876543")
+    create_excuse(pupil, "pending", note="Bilharzia", author_member_id=parent.id)
+    assert find_stored_texts(app, "Bilharzia")
+
+    erase_member(admin_client, parent)
+
+    assert find_stored_texts(app, "Zeinabou", "779876543", "Bilharzia") == []
+
+
+def test_deleted_pupil_leaves_no_bytes(app, admin_client, class_group):
+    admin_client.delete(f"/pupils/{create_pupil(class_group, 'Ramatoulaye').id}")
+
+    assert find_stored_texts(app, "Ramatoulaye") == []
+
+
+def test_worker_purges_stray_copies_from_index_pages(app, school):
+    phones = [f"+22177{number}" for number in Random(1).sample(range(10**6, 10**7), 3000)]
+    with open_system_session() as session:
+        session.execute(
+            insert(Member),
+            [{"school_id": school.id, "role": "parent", "phone": phone} for phone in phones],
+        )
+    with open_system_session() as session:
+        session.execute(update(Member).where(Member.phone.in_(phones[:1500])).values(phone=None))
+        purge_after_commit()
+
+    run_task("purge_erased_data")
+
+    assert find_stored_texts(app, *phones[:1500]) == []
+
+
+def test_purge_keeps_every_other_row(populated_school):
+    expected_rows = read_all_rows()
+    with open_system_session():
+        purge_after_commit()
+
+    run_task("purge_erased_data")
+
+    assert read_all_rows() == expected_rows
