@@ -64,5 +64,21 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['frontend/**'],
+    ignores: ['frontend/hooks/useApiMutation.ts'],
+    rules: {
+      // tsc accepts the browser's function of this name when the app's is not imported.
+      'no-restricted-globals': ['error', 'reportError'],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useMutation'],
+          message: 'Use useApiMutation, which declares the topics to invalidate.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

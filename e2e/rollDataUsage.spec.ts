@@ -16,8 +16,8 @@ import { TODAY } from './support/server';
 
 const ABSENT_NAMES = ['BA Aïssatou', 'BA Fatou', 'BA Ibrahima', 'BA Khady', 'BA Moussa'];
 
-/** Longer than the delay of a live event's refetch, and than the roll sync's interval. */
-const BACKGROUND_WORK_DELAY_MS = 31_000;
+/** Longer than the delay of a live event's refetch. */
+const BACKGROUND_WORK_DELAY_MS = 5000;
 
 const test = base.extend({
   async countingProxy({ server }, provide) {

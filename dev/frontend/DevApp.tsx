@@ -6,6 +6,8 @@ import { nativeFilePicker } from '@/services/device/nativeFilePicker';
 import { nativeSharing } from '@/services/device/nativeSharing';
 import { secureTokenStorage } from '@/services/device/secureTokenStorage';
 import type { DeviceServices } from '@/services/device/types';
+import { offlineStore } from '@/services/offline/offlineStore';
+import { refreshOfflineData } from '@/services/offline/syncScheduler';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import Constants from 'expo-constants';
 import { Profiler, type ProfilerOnRenderCallback, type ReactElement } from 'react';
@@ -54,7 +56,14 @@ const recordRender: ProfilerOnRenderCallback = (_id, _phase, durationMs) => {
 };
 
 // Lets Playwright open a screen, reload its data, switch the language and read the profiler.
-Object.assign(globalThis, { navigationRef, queryClient, renderTotals, usePreferencesStore });
+Object.assign(globalThis, {
+  navigationRef,
+  offlineStore,
+  queryClient,
+  refreshOfflineData,
+  renderTotals,
+  usePreferencesStore,
+});
 
 export function DevApp(): ReactElement {
   return Platform.OS === 'web' ? (

@@ -108,7 +108,10 @@ export async function pickDateTime(page: Page, label: string, value: string) {
 }
 
 export function waitForFetches(page: Page) {
-  return page.waitForFunction(() => globalThis.queryClient.isFetching() === 0);
+  return page.waitForFunction(() => {
+    const { isUploading, isDownloading } = globalThis.offlineStore.getState();
+    return !isUploading && !isDownloading && globalThis.queryClient.isFetching() === 0;
+  });
 }
 
 export async function openSettingsRow(page: Page, title: string) {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from './api';
-import { pressButton } from './device';
+import { pressButton, waitForFetches } from './device';
 import { TODAY } from './server';
 
 /** name is as the roll lists it: "DIALLO Fatou". */
@@ -31,11 +31,11 @@ export async function countSavedStatuses(user: ApiUser, slot, date = TODAY) {
 }
 
 /** Waits until the app has stored the rosters of classCount classes. */
-export function waitForPrefetch(page: Page, classCount = 1) {
-  return page.waitForFunction(
+export async function waitForPrefetch(page: Page, classCount = 1) {
+  await page.waitForFunction(
     (count) =>
-      globalThis.queryClient?.isFetching() === 0 &&
-      Object.keys(localStorage).filter((key) => key.includes('getClassRoster')).length === count,
+      Object.keys(localStorage).filter((key) => key.includes('/rosters/')).length === count,
     classCount,
   );
+  await waitForFetches(page);
 }

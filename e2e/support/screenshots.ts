@@ -113,12 +113,19 @@ function buildErrorResponder(status: number, code: string) {
 /** Captures the current screen when it is offline, failed, refused and loading. Call it last. */
 export async function captureLoadStates(page: Page, name: string) {
   const apiUrl = await page.evaluate(() => localStorage.getItem('dev:apiUrl'));
-  const resetQueries = () => page.evaluate(() => void globalThis.queryClient.resetQueries());
+  const resetData = () =>
+    page.evaluate(() => {
+      const { offlineStore, queryClient, refreshOfflineData } = globalThis;
+      const { session } = offlineStore.getState();
+      offlineStore.setState({ ...offlineStore.getInitialState(), session });
+      void refreshOfflineData();
+      void queryClient.resetQueries();
+    });
 
   await waitForQueries(page);
   await setAirplaneMode(page, true);
   await captureVariants(page, `${name}.offline`);
-  await resetQueries();
+  await resetData();
   await captureVariants(page, `${name}.offline-empty`);
 
   await page.route(`${apiUrl}/**`, (route) => route.abort());
@@ -126,10 +133,10 @@ export async function captureLoadStates(page: Page, name: string) {
   await captureScreen(page, `${name}.error`);
 
   await page.route(`${apiUrl}/**`, buildErrorResponder(403, 'forbidden'));
-  await resetQueries();
+  await resetData();
   await captureScreen(page, `${name}.refused`);
 
   await page.route(`${apiUrl}/**`, () => {});
-  await resetQueries();
+  await resetData();
   await captureVariants(page, `${name}.loading`);
 }

@@ -1,5 +1,5 @@
 import { useLanguageSync } from '@/hooks/accounts/settings/useLanguageSync';
-import { useRollSync } from '@/hooks/rolls/sync/useRollSync';
+import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 
@@ -9,7 +9,7 @@ import { useNotificationTaps } from './navigation/useNotificationTaps';
 export function SessionEffects(): null {
   useAccountRefresh();
   useLanguageSync();
-  useRollSync();
+  useOfflineSync();
   useLiveUpdates();
   useNotificationTaps();
   return null;

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
 import { startLiveUpdates } from '@/services/live/liveUpdates';
-import { useSessionStore } from '@/stores/sessionStore';
+
+import { useOfflineStore } from './useOfflineStore';
 
 export function useLiveUpdates(): void {
-  const token = useSessionStore((state) => state.token);
-  useEffect(() => (token === null ? undefined : startLiveUpdates(token)), [token]);
+  const session = useOfflineStore((store) => store.session);
+  useEffect(() => (session ? startLiveUpdates(session) : undefined), [session]);
 }

@@ -1,16 +1,21 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-/** Refetches the focused screen's queries. */
+import { refreshOfflineData } from '@/services/offline/syncScheduler';
+
+/** Refetches the focused screen's queries and the offline data. */
 export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
   const queryClient = useQueryClient();
   const [refreshing, setRefreshing] = useState(false);
 
-  function refetchQueries(): void {
+  function refreshData(): void {
     if (!onlineManager.isOnline()) return;
     setRefreshing(true);
-    void queryClient.refetchQueries({ type: 'active' }).finally(() => setRefreshing(false));
+    void Promise.all([
+      queryClient.refetchQueries({ type: 'active' }),
+      refreshOfflineData(),
+    ]).finally(() => setRefreshing(false));
   }
 
-  return { refreshing, onRefresh: refetchQueries };
+  return { refreshing, onRefresh: refreshData };
 }

@@ -2,20 +2,33 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Account, Membership } from '@/services/api/generated';
+import type { Account, Language, Membership } from '@/services/api/generated';
+
+/** A signed-in user on one server. */
+export interface ServerSession {
+  serverUrl: string;
+  userId: string;
+  token: string;
+}
 
 interface SessionState {
   /** Kept in the secure store, not in AsyncStorage. */
   token: string | null;
   account: Account | null;
   activeMemberId: string | null;
+  /** The language selected in Settings, until the server has saved it. */
+  unsentLanguage?: Language;
 }
 
 export const useSessionStore = create<SessionState>()(
   persist((): SessionState => ({ token: null, account: null, activeMemberId: null }), {
     name: 'session',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ account, activeMemberId }) => ({ account, activeMemberId }),
+    partialize: ({ account, activeMemberId, unsentLanguage }) => ({
+      account,
+      activeMemberId,
+      unsentLanguage,
+    }),
     skipHydration: true,
   }),
 );
@@ -23,6 +36,14 @@ export const useSessionStore = create<SessionState>()(
 export function selectMembership(state: SessionState): Membership | undefined {
   const memberships = state.account?.memberships ?? [];
   return memberships.find(({ id }) => id === state.activeMemberId) ?? memberships[0];
+}
+
+/** Sends a request as session, even if another session has started since. */
+export function getRequestOptions({ serverUrl, token }: ServerSession): {
+  baseURL: string;
+  auth: string;
+} {
+  return { baseURL: serverUrl, auth: token };
 }
 
 export function setActiveMember(memberId: string): void {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useSchool } from '@/hooks/useMembership';
 import { type Invite, revokeInviteMutation, type Role } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
@@ -56,7 +56,7 @@ function InviteContent({
   const school = useSchool();
   const { code } = invite;
   const date = formatInstantDate(invite.expires_at, school.timezone, 'long');
-  const revocation = useMutation({
+  const revocation = useApiMutation(['members'], {
     ...revokeInviteMutation(),
     onSuccess() {
       showToast(t('members.invite.revoked'));

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, TextField } from '@/components/ui';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { createMemberMutation, type Member } from '@/services/api/generated';
@@ -22,7 +22,7 @@ export function NewTeacherSheet({
 }: NewTeacherSheetProps): ReactElement {
   const { t } = useTranslation();
   const school = useSchool();
-  const createMember = useMutation(createMemberMutation());
+  const createMember = useApiMutation(['members'], createMemberMutation());
   const form = useForm({
     initialValues: { display_name: '' },
     validationSchema: object({ display_name: nameSchema }),

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, PhoneField, TextField } from '@/components/ui';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { createMemberMutation, type LinkedPupil, type Member } from '@/services/api/generated';
@@ -26,7 +26,7 @@ export function ParentFormSheet({
 }: ParentFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const school = useSchool();
-  const createMember = useMutation(createMemberMutation());
+  const createMember = useApiMutation(['members'], createMemberMutation());
   const isInvite = purpose === 'invite';
   const phoneSchema = buildOptionalPhoneSchema(school.country);
   const form = useForm({

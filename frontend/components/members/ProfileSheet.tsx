@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, PhoneField, TextField } from '@/components/ui';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { type Member, updateMemberMutation } from '@/services/api/generated';
@@ -19,7 +19,7 @@ interface ProfileSheetProps {
 export function ProfileSheet({ title, member, onClose }: ProfileSheetProps): ReactElement {
   const { t } = useTranslation();
   const { country } = useSchool();
-  const updateMember = useMutation(updateMemberMutation());
+  const updateMember = useApiMutation(['members'], updateMemberMutation());
   const isUnnamed = member.display_name === null;
   const form = useForm({
     initialValues: {

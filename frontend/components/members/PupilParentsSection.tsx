@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice, QueryBoundary, RowGroup, SectionHeader, SkeletonRows } from '@/components/ui';
-import { getMemberListOptions } from '@/hooks/members/useMembers';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { Pupil } from '@/services/api/generated';
+import { getMemberListOptions } from '@/services/queries/members';
 import { formatPhone } from '@/utils/domain/phones';
 
 import { AddParentButton } from './AddParentButton';

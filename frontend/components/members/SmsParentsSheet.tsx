@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import { type SmsParentScope, useSmsParentPreview } from '@/hooks/members/useSmsParents';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { i18n } from '@/i18n';
 import { createSmsParentsMutation, type SharedPhone } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
@@ -42,7 +42,7 @@ export function SmsParentsSheet({
   const { t } = useTranslation();
   const preview = useSmsParentPreview(scope);
   const [confirmedPhones, setConfirmedPhones] = useState<string[]>([]);
-  const creation = useMutation({
+  const creation = useApiMutation(['members'], {
     ...createSmsParentsMutation(),
     onSuccess({ linked_pupil_count }) {
       showToast(t('members.smsParents.done', { count: linked_pupil_count }));

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow, SwitchRow } from '@/components/ui';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Member, updateMemberMutation } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 
@@ -15,7 +15,10 @@ export function SmsSwitchRow({
   member: Pick<Member, 'id' | 'display_name' | 'phone' | 'sms_enabled'>;
 }): ReactElement {
   const { t } = useTranslation();
-  const update = useMutation({ ...updateMemberMutation(), onSuccess: waitForRefetch });
+  const update = useApiMutation(['members'], {
+    ...updateMemberMutation(),
+    onSuccess: waitForRefetch,
+  });
   const isEnabled = Boolean((update.isPending ? update.variables.body : member)?.sms_enabled);
   const [isAddingPhone, setIsAddingPhone] = useState(false);
   const title = t('members.sms.title');

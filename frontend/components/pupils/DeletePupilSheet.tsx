@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Sheet, Text } from '@/components/ui';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { deletePupilMutation } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
 import { formatFullName } from '@/utils/formatting/names';
@@ -16,7 +16,7 @@ export function DeletePupilSheet({
 }: PupilSheetProps & { onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
-  const deletion = useMutation({
+  const deletion = useApiMutation(['pupils'], {
     ...deletePupilMutation(),
     onSuccess: () => showToast(t('pupils.deletion.done')),
   });

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField, FormSheet, SelectField } from '@/components/ui';
 import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
@@ -40,7 +40,7 @@ export function MovePupilSheet({ pupil, onClose }: PupilSheetProps): ReactElemen
   const { t } = useTranslation();
   const today = useSchoolToday();
   const options = useClassOptions(pupil.school_id).filter(({ value }) => value !== pupil.class_id);
-  const updatePupil = useMutation(updatePupilMutation());
+  const updatePupil = useApiMutation(['pupils'], updatePupilMutation());
   const form = useForm({
     initialValues: { class_id: '', enrollment_start_date: today },
     validationSchema: classSchema,
@@ -80,7 +80,7 @@ export function MovePupilSheet({ pupil, onClose }: PupilSheetProps): ReactElemen
 export function EnrollmentDateSheet({ pupil, onClose }: PupilSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
-  const updatePupil = useMutation(updatePupilMutation());
+  const updatePupil = useApiMutation(['pupils'], updatePupilMutation());
   const form = useForm({
     initialValues: { enrollment_start_date: pupil.enrollment_start_date ?? '' },
     validationSchema: object({ enrollment_start_date: string().required() }),
@@ -113,7 +113,7 @@ export function EnrollmentDateSheet({ pupil, onClose }: PupilSheetProps): ReactE
 export function WithdrawalSheet({ pupil, onClose }: PupilSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
-  const withdrawPupil = useMutation(withdrawPupilMutation());
+  const withdrawPupil = useApiMutation(['pupils'], withdrawPupilMutation());
   const form = useForm<{ date: string; reason?: ExitReason }>({
     initialValues: { date: today },
     validationSchema: withdrawalSchema,
@@ -157,7 +157,7 @@ export function ReenrollmentSheet({ pupil, onClose }: PupilSheetProps): ReactEle
   const withdrawalDate = pupil.withdrawal_date ?? today;
   const options = useClassOptions(pupil.school_id);
   const isFormerClassActive = options.some(({ value }) => value === pupil.class_id);
-  const reenrollPupil = useMutation(reenrollPupilMutation());
+  const reenrollPupil = useApiMutation(['pupils'], reenrollPupilMutation());
   const form = useForm({
     initialValues: { class_id: isFormerClassActive ? pupil.class_id : '', date: today },
     validationSchema: classSchema,

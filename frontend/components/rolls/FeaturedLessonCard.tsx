@@ -1,13 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Button, Card, Text } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
-import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
-import { getRosterOptions } from '@/services/sync/offlineQueries';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
+import type { HomeLesson } from '@/utils/domain/teacherHome';
 import { formatTimeRange } from '@/utils/formatting/dates';
 import { formatLessonTitle, formatRoom } from '@/utils/formatting/rolls';
 import { joinDetails } from '@/utils/formatting/text';
@@ -21,11 +20,7 @@ export function FeaturedLessonCard({ lesson, onPress }: FeaturedLessonCardProps)
   const { t } = useTranslation();
   const { slot, date, timing, isSubstitution } = lesson;
   const hasDraft = useHasDraft(lesson);
-  // The sync keeps the roster current.
-  const { data: roster } = useQuery({
-    ...getRosterOptions(slot.class_id),
-    enabled: false,
-  });
+  const roster = useOfflineStore(({ rosters }) => rosters[slot.class_id]?.data);
 
   return (
     <Card outline="primary" className="gap-3">

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Button, ListRow, SectionHeader, Text } from '@/components/ui';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { updatePupilMutation } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
 import type { LaterEnrollment } from '@/utils/domain/rollPupils';
@@ -25,7 +25,7 @@ function AddToRollButton({
 }): ReactElement {
   const { t } = useTranslation();
   const name = formatFullName(enrollment);
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useApiMutation(['pupils'], {
     ...updatePupilMutation(),
     onSuccess: () => showToast(t('rolls.addedToRoll', { name, date: formatDate(date, 'full') })),
   });

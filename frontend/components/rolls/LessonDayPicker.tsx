@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SkeletonBlock, Text, Touchable } from '@/components/ui';
-import type { HomeDay } from '@/hooks/rolls/useTeacherHome';
 import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
+import type { HomeDay } from '@/utils/domain/teacherHome';
 import { formatDate, formatWeekday } from '@/utils/formatting/dates';
 
 interface LessonDayPickerProps {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SubmissionBadge } from '@/components/rolls/sync/SubmissionBadge';
 import { Badge, ListRow } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
-import type { HomeLesson } from '@/hooks/rolls/useTeacherHome';
+import type { HomeLesson } from '@/utils/domain/teacherHome';
 import { formatRoom, formatStatusCounts } from '@/utils/formatting/rolls';
 import { joinDetails } from '@/utils/formatting/text';
 

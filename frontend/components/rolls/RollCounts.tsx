@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Metric, MetricRow } from '@/components/ui';
-import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
+import { selectDraftStatuses } from '@/services/offline/selectors';
 import { applyDraft, type RollPupil } from '@/utils/domain/rollPupils';
 import { type Lesson, listPupilIds } from '@/utils/domain/rolls';
 import { formatNumber } from '@/utils/formatting/numbers';
@@ -20,7 +21,7 @@ interface RollCountsProps {
 
 export function RollCounts({ lesson, pupils }: RollCountsProps): ReactElement {
   const { t } = useTranslation();
-  const draft = useRollQueueStore((state) => selectDraftStatuses(state, lesson));
+  const draft = useOfflineStore((state) => selectDraftStatuses(state, lesson));
   const statuses = applyDraft(pupils, draft);
   return (
     <MetricRow>

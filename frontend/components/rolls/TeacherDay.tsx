@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SectionHeader, Text } from '@/components/ui';
-import type { TeacherHome } from '@/hooks/rolls/useTeacherHome';
 import type { Lesson } from '@/utils/domain/rolls';
+import type { TeacherHome } from '@/utils/domain/teacherHome';
 import { formatDate } from '@/utils/formatting/dates';
 import { capitalizeText } from '@/utils/formatting/text';
 

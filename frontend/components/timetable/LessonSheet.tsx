@@ -15,11 +15,12 @@ import {
   Text,
 } from '@/components/ui';
 import { useLessonDeletions } from '@/hooks/timetable/useLessonDeletions';
-import { useSubstitutions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { TimetableSlot } from '@/services/api/generated';
+import { getSubstitutionListOptions } from '@/services/queries/timetable';
 import { getNextOccurrence } from '@/utils/domain/lessons';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatRoom, formatSlotTime } from '@/utils/formatting/rolls';
@@ -94,7 +95,7 @@ function LessonDetailsSheet({
 function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const substitutions = useSubstitutions(slot.school_id, { slot_id: slot.id });
+  const substitutions = useScreenQuery(getSubstitutionListOptions(slot));
   const { isDeletingSlot, deleteSlot, deleteSubstitution } = useLessonDeletions();
   const [isAssigningSubstitute, setIsAssigningSubstitute] = useState(false);
 

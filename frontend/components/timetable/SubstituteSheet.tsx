@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, Notice, QueryBoundary, SelectField, SkeletonFields } from '@/components/ui';
 import { useMembers } from '@/hooks/members/useMembers';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { createSubstitutionMutation, type TimetableSlot } from '@/services/api/generated';
@@ -42,7 +42,7 @@ export function SubstituteSheet({ slot, onClose }: SubstituteSheetProps): ReactE
   // The closures can load after the form is initialized, so the default stays outside its values.
   const defaultDate = dates.find((date) => date >= today) ?? '';
 
-  const createSubstitution = useMutation(createSubstitutionMutation());
+  const createSubstitution = useApiMutation(['timetable'], createSubstitutionMutation());
   const form = useForm({
     initialValues: { date: '', teacher_member_id: '' },
     validationSchema: object({ teacher_member_id: string().required() }),

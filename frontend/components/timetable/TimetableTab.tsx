@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { TimetablePrintButton } from '@/components/reports/printing/TimetablePrintButton';
 import { Chip, ChipRow, TabScreen } from '@/components/ui';
-import { type SlotFilter, useSlots } from '@/hooks/timetable/useSlots';
+import { useSlots } from '@/hooks/timetable/useSlots';
 import { useSchool } from '@/hooks/useMembership';
+import type { SlotFilter } from '@/services/queries/timetable';
 import { joinDetails } from '@/utils/formatting/text';
 import { formatWeeklyHours } from '@/utils/formatting/timetableLabels';
 

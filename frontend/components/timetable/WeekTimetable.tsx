@@ -1,8 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Notice, QueryBoundary, ScreenScrollView } from '@/components/ui';
+import type { QueryState } from '@/services/api/combineQueries';
 import type { TimetableSlot } from '@/services/api/generated';
 import type { GridCell } from '@/utils/domain/timetableGrid';
 
@@ -10,7 +10,7 @@ import { LessonSheet } from './LessonSheet';
 import { WeekGrid, WeekGridSkeleton } from './WeekGrid';
 
 interface WeekTimetableProps {
-  query: UseQueryResult<TimetableSlot[]>;
+  query: QueryState<TimetableSlot[]>;
   /** A class's cells show subjects; a teacher's show classes. */
   owner: 'class' | 'teacher';
   onSelectFreeCell?: (cell: GridCell) => void;

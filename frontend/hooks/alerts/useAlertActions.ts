@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Alert, type AlertUpdate, updateAlerts } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -22,7 +22,7 @@ export interface AlertActions {
 export function useAlertActions(schoolId: string, onSaved?: () => void): AlertActions {
   const { t } = useTranslation();
   const [noteAlerts, setNoteAlerts] = useState<Alert[]>([]);
-  const { mutate, mutateAsync, isPending, variables } = useMutation({
+  const { mutate, mutateAsync, isPending, variables } = useApiMutation(['alerts'], {
     mutationFn: ({ alerts, ...update }: AlertUpdate & { alerts: Alert[] }) =>
       updateAlerts({
         body: { ...update, school_id: schoolId, alert_ids: alerts.map(({ id }) => id) },

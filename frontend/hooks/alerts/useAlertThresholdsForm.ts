@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { StringSchema } from 'yup';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
@@ -42,7 +42,7 @@ const validationSchema = object({
 export function useAlertThresholdsForm(onSaved: () => void): Form<ThresholdValues> {
   const { t } = useTranslation();
   const school = useSchool();
-  const updateSchool = useMutation(updateSchoolMutation());
+  const updateSchool = useApiMutation(['school'], updateSchoolMutation());
 
   return useForm({
     initialValues: {

@@ -1,13 +1,14 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { createExcuse, type Excuse, type ExcuseCreate } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { showToast } from '@/stores/toastStore';
 
 export function useCreateExcuse(): UseMutationResult<Excuse, Error, ExcuseCreate> {
   const { t } = useTranslation();
-  return useMutation({
+  return useApiMutation(['excuses', 'alerts'], {
     mutationFn: async (body) => (await createExcuse({ body })).data,
     async onSuccess({ state }) {
       showToast(t(`excuses.toast.${state}`));

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type ExcuseSummary, type ExcuseUpdate, updateExcuse } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -18,7 +18,7 @@ interface ExcuseDecision {
 
 export function useExcuseDecision(): ExcuseDecision {
   const { t } = useTranslation();
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending, variables } = useApiMutation(['excuses', 'alerts'], {
     mutationFn: ({ excuse, state }: { excuse: ExcuseSummary; state: Decision }) =>
       updateExcuse({ path: { excuse_id: excuse.id }, body: { state } }),
     async onSuccess(_response, { excuse, state }) {

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useAbsencesOnDate } from '@/hooks/reports/history/usePupilAbsences';
-import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { Pupil, TimetableSlot } from '@/services/api/generated';
+import { getSlotListOptions } from '@/services/queries/timetable';
 import { getLessonStatus } from '@/utils/domain/absenceDays';
 import { hasLessonOn } from '@/utils/domain/lessons';
 

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useSchool } from '@/hooks/useMembership';
 import {
   createInviteMutation,
@@ -12,9 +12,8 @@ import {
 } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
 import { showErrorToast } from '@/services/errorReporting';
+import { getMemberListOptions } from '@/services/queries/members';
 import { isInvitable } from '@/utils/formatting/members';
-
-import { getMemberListOptions } from './useMembers';
 
 /** The sheet that is open. The code step has no invite while a request is pending. */
 type InviteStep =
@@ -36,7 +35,7 @@ export interface InviteFlow {
 
 export function useInviteFlow(): InviteFlow {
   const schoolId = useSchool().id;
-  const createInvite = useMutation(createInviteMutation());
+  const createInvite = useApiMutation(['members'], createInviteMutation());
   const [step, setStep] = useState<InviteStep | null>(null);
 
   async function loadStep(role: Role, fetchStep: () => Promise<InviteStep>): Promise<void> {

@@ -1,5 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMembership } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import { createInvite, type Member, redeemInvite } from '@/services/api/generated';
@@ -8,7 +9,7 @@ import { setActiveMember } from '@/stores/sessionStore';
 /** Gives an admin the teacher role in their own school, which a slot's teacher must have. */
 export function useJoinAsTeacher(): UseMutationResult<Member, Error, void> {
   const { id, school_id, display_name } = useMembership();
-  return useMutation({
+  return useApiMutation(['members'], {
     async mutationFn() {
       // With no active member set, the new membership could become the default one.
       setActiveMember(id);

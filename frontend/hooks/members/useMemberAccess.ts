@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import {
   createDeletionRequestMutation,
   type Member,
@@ -21,11 +21,11 @@ export function useMemberAccess(member: Member): MemberAccess {
   const { t } = useTranslation();
   const name = formatMemberName(member);
   const path = { member_id: member.id };
-  const update = useMutation({
+  const update = useApiMutation(['members'], {
     ...updateMemberMutation(),
     onSuccess: ({ active }) => showToast(t(`members.access.${active ? 'restored' : 'revoked'}`)),
   });
-  const deletionRequest = useMutation({
+  const deletionRequest = useApiMutation(['members'], {
     ...createDeletionRequestMutation(),
     onSuccess: () => showToast(t('members.access.deletionRecorded')),
   });

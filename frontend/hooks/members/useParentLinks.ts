@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import {
   getMember,
   type LinkedPupil,
@@ -34,8 +34,8 @@ async function saveLink({ parent, pupil, isLinked }: LinkChange): Promise<Member
 /** Each action asks for confirmation first. */
 export function useParentLinks(): { linkPupil: LinkAction; unlinkPupil: LinkAction } {
   const { t } = useTranslation();
-  const updateMember = useMutation(updateMemberMutation());
-  const linkMutation = useMutation({
+  const updateMember = useApiMutation(['members'], updateMemberMutation());
+  const linkMutation = useApiMutation(['members'], {
     mutationFn: saveLink,
     onSuccess(parent, { pupil, isLinked }) {
       showToast(t(isLinked ? 'members.children.linked' : 'members.children.unlinked'));

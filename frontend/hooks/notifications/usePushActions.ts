@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useAccount } from '@/hooks/useMembership';
 import { showErrorToast } from '@/services/errorReporting';
 import { disablePush, enablePush } from '@/services/notifications/pushRegistration';
@@ -40,13 +40,13 @@ export function usePushActions(): PushActions {
     await Linking.openSettings().catch(showErrorToast);
   }
 
-  const enableMutation = useMutation({
+  const enableMutation = useApiMutation([], {
     mutationFn: () => enablePush(accountId),
     onSuccess(permission) {
       if (permission === 'granted') showToast(t('notifications.turnedOn'));
     },
   });
-  const disableMutation = useMutation({
+  const disableMutation = useApiMutation([], {
     mutationFn: () => disablePush(accountId),
     onSuccess: () => showToast(t('notifications.turnedOff')),
   });

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import {
@@ -32,8 +32,8 @@ interface PupilFormOptions {
 
 export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): Form<PupilValues> {
   const { t } = useTranslation();
-  const createPupil = useMutation(createPupilMutation());
-  const updatePupil = useMutation(updatePupilMutation());
+  const createPupil = useApiMutation(['pupils'], createPupilMutation());
+  const updatePupil = useApiMutation(['pupils'], updatePupilMutation());
   const validationSchema = object({
     first_name: nameSchema,
     last_name: nameSchema,

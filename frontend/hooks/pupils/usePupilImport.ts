@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import type { DateOrder, PupilImport } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import { showErrorToast } from '@/services/errorReporting';
@@ -25,12 +25,12 @@ export interface PupilImportState {
 export function usePupilImport(classId: string, onSaved: () => void): PupilImportState {
   const { t } = useTranslation();
   const [progress, setProgress] = useState(0);
-  const preview = useMutation({
+  const preview = useApiMutation(['pupils'], {
     mutationFn: (selection: FileSelection) =>
       uploadPupilList({ ...selection, classId, isDryRun: true, onProgress: setProgress }),
     onMutate: dismissToast,
   });
-  const save = useMutation({
+  const save = useApiMutation(['pupils'], {
     mutationFn: (selection: FileSelection) =>
       uploadPupilList({ ...selection, classId, isDryRun: false, onProgress: setProgress }),
     onSuccess: ({ created_count }) => showToast(t('imports.done', { count: created_count })),

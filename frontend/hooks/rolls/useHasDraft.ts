@@ -1,6 +1,7 @@
-import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
+import { selectDraftStatuses } from '@/services/offline/selectors';
 import type { Lesson } from '@/utils/domain/rolls';
 
 export function useHasDraft(lesson: Lesson): boolean {
-  return useRollQueueStore((state) => selectDraftStatuses(state, lesson) !== undefined);
+  return useOfflineStore((state) => selectDraftStatuses(state, lesson) !== undefined);
 }

@@ -1,19 +1,11 @@
 import { useMemo } from 'react';
 
-import { useMembership } from '@/hooks/useMembership';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { combineQueries, type QueryState } from '@/services/api/combineQueries';
-import {
-  getClassRollOptions,
-  getRecentRollOptions,
-  getRosterOptions,
-} from '@/services/sync/offlineQueries';
-import {
-  findUnsavedSubmission,
-  isUnsaved,
-  type LocalSubmission,
-  useRollQueueStore,
-} from '@/stores/rollQueueStore';
+import { selectSubmissions } from '@/services/offline/selectors';
+import { getClassRollOptions } from '@/services/queries/rolls';
 import {
   type LaterEnrollment,
   listLaterEnrollments,
@@ -27,6 +19,7 @@ import {
   selectLatestRevisions,
   summarizeRoll,
 } from '@/utils/domain/rolls';
+import { findUnsavedSubmission, isUnsaved, type LocalSubmission } from '@/utils/domain/submissions';
 
 import type { RollLesson } from './useRollLesson';
 
@@ -43,22 +36,22 @@ export interface EditableRoll {
 
 /** The lesson's pupils with their saved or queued statuses. It does not re-render on a tap. */
 export function useRoll({ lesson, refusalMessage }: RollLesson): QueryState<EditableRoll> {
-  const { role } = useMembership();
+  const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
   const { school_id, class_id } = lesson.slot;
-  const roster = useScreenQuery({ ...getRosterOptions(class_id), enabled: false });
-  const recentRolls = useScreenQuery({ ...getRecentRollOptions(school_id), enabled: false });
-  const classRolls = useScreenQuery(getClassRollOptions(class_id, lesson.date));
-  const isQueueOpen = useRollQueueStore(({ userId }) => userId !== null);
-  const submissions = useRollQueueStore((state) => state.submissions);
+  const classRolls = useScreenQuery(getClassRollOptions(lesson));
+  const roster =
+    useOfflineStore(({ rosters }) => rosters[class_id]?.data) ?? classRolls.data?.roster;
+  const recentRolls = useOfflineStore((store) => store.savedRolls[school_id]);
+  const submissions = useOfflineStore(selectSubmissions);
 
   // The recent rolls hold every lesson that a teacher can submit, so a slow network delays none.
-  const isInRecentRolls = role === 'teacher' && !refusalMessage && recentRolls.data !== undefined;
-  const isReady = isQueueOpen && (isInRecentRolls || !classRolls.isLoading);
+  const isInRecentRolls = !canTakeAnyRoll && !refusalMessage && recentRolls !== undefined;
+  const isReady = isInRecentRolls || !classRolls.isLoading;
 
   const roll = useMemo(() => {
-    if (!roster.data || !isReady) return undefined;
+    if (!roster || !isReady) return undefined;
     const savedRolls = selectLatestRevisions([
-      ...(recentRolls.data?.items ?? []),
+      ...(recentRolls?.data.items ?? []),
       ...(classRolls.data?.items ?? []),
     ]);
     const unsavedRolls = submissions
@@ -69,14 +62,15 @@ export function useRoll({ lesson, refusalMessage }: RollLesson): QueryState<Edit
     const baseStatuses = { ...getRollStatuses(savedRoll), ...unsavedSubmission?.statuses };
     const previousRoll = findPreviousRoll([...savedRolls, ...unsavedRolls], lesson);
     return {
-      pupils: listRollPupils(roster.data, lesson, baseStatuses, previousRoll),
-      laterEnrollments: listLaterEnrollments(roster.data, lesson.date),
+      pupils: listRollPupils(roster, lesson, baseStatuses, previousRoll),
+      laterEnrollments: listLaterEnrollments(roster, lesson.date),
       baseRevision: unsavedSubmission?.baseRevision ?? savedRoll?.revision ?? 0,
       unsavedSubmission,
       isTaken: (unsavedSubmission ?? savedRoll) !== undefined,
-      mayReplaceUnseenRoll: role === 'admin' && !classRolls.data && !savedRoll,
+      mayReplaceUnseenRoll: canTakeAnyRoll && !classRolls.data && !savedRoll,
     };
-  }, [roster.data, recentRolls.data, classRolls.data, submissions, lesson, role, isReady]);
+  }, [roster, recentRolls, classRolls.data, submissions, lesson, canTakeAnyRoll, isReady]);
 
-  return combineQueries([classRolls, roster, recentRolls], roll);
+  const dataUpdatedAt = Math.max(classRolls.dataUpdatedAt, recentRolls?.updatedAt ?? 0);
+  return { ...combineQueries([classRolls], roll), dataUpdatedAt };
 }

@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/hooks/useMembership';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { CalendarPeriod } from '@/services/api/generated';
-import { useRollQueueStore } from '@/stores/rollQueueStore';
 import { addDays } from '@/utils/domain/dates';
 import { findLatestLessonDate } from '@/utils/domain/lessons';
 import { getDateRefusalMessage } from '@/utils/domain/rollAccess';
@@ -46,7 +46,7 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
 
   const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
   // Marks that were made in time can still be submitted; they then await approval.
-  const exceedsMaxRollAge = useRollQueueStore(
+  const exceedsMaxRollAge = useOfflineStore(
     ({ drafts }) =>
       !canTakeAnyRoll &&
       lesson !== undefined &&

@@ -4,9 +4,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/services/errorReporting';
-import { enqueueRoll } from '@/services/sync/rollQueue';
-import { requestUpload } from '@/services/sync/rollUploader';
-import { selectDraftStatuses, useRollQueueStore } from '@/stores/rollQueueStore';
+import { offlineStore } from '@/services/offline/offlineStore';
+import { enqueueRoll } from '@/services/offline/rollQueue';
+import { selectDraftStatuses } from '@/services/offline/selectors';
+import { requestSync } from '@/services/offline/syncScheduler';
 import { showToast } from '@/stores/toastStore';
 import { applyDraft } from '@/utils/domain/rollPupils';
 import type { Lesson } from '@/utils/domain/rolls';
@@ -27,10 +28,10 @@ export function useRollSubmission(lesson: Lesson): RollSubmitter {
   const hasStarted = useRef(false);
 
   async function queueRoll({ pupils, baseRevision }: EditableRoll): Promise<void> {
-    const statuses = applyDraft(pupils, selectDraftStatuses(useRollQueueStore.getState(), lesson));
+    const statuses = applyDraft(pupils, selectDraftStatuses(offlineStore.getState(), lesson));
     await enqueueRoll({ ...lesson, statuses }, baseRevision);
     showToast(t(onlineManager.isOnline() ? 'rolls.submitted' : 'rolls.submittedOffline'));
-    requestUpload();
+    void requestSync();
     if (navigation.isFocused()) navigation.goBack();
   }
 

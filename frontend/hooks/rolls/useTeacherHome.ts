@@ -1,175 +1,22 @@
-import { useQueries } from '@tanstack/react-query';
-
-import { SCHEDULE_STALE_TIME_MS } from '@/hooks/rolls/sync/prefetchOfflineData';
 import { useMembership } from '@/hooks/useMembership';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { combineQueries, type QueryState } from '@/services/api/combineQueries';
-import type {
-  CalendarPeriod,
-  ClassRoster,
-  RollSummary,
-  Substitution,
-} from '@/services/api/generated';
-import { getRecentRollOptions, getRosterOptions } from '@/services/sync/offlineQueries';
-import {
-  findUnsavedSubmission,
-  type LocalSubmission,
-  type SubmissionState,
-  useRollQueueStore,
-} from '@/stores/rollQueueStore';
-import { listSchoolWeekDates, type LocalDateTime } from '@/utils/domain/dates';
-import { findCalendarPeriod } from '@/utils/domain/lessons';
-import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
-import {
-  findRoll,
-  getEarliestTeacherRollDate,
-  getRollStatuses,
-  type Lesson,
-  type PupilStatuses,
-} from '@/utils/domain/rolls';
-import {
-  getLessonTiming,
-  isRollExpected,
-  type LessonTiming,
-  listEarlierRollDates,
-  listTeacherLessons,
-  type TeacherSchedule,
-} from '@/utils/domain/teacherSchedule';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
+import type { QueryState } from '@/services/api/combineQueries';
+import { selectSubmissions } from '@/services/offline/selectors';
+import type { LocalDateTime } from '@/utils/domain/dates';
+import { buildTeacherHome, type TeacherHome } from '@/utils/domain/teacherHome';
 
 import { useTeacherSchedule } from './useTeacherSchedule';
 
-export interface HomeLesson extends Lesson {
-  timing: LessonTiming;
-  /** Undefined until the roll is taken. */
-  statuses?: PupilStatuses;
-  /** Set while the roll is not saved on the server. */
-  submissionState?: SubmissionState;
-  isMissing: boolean;
-  isSubstitution: boolean;
-  /** Set when a colleague teaches the lesson, and so takes its roll. */
-  replacement?: Substitution;
-}
-
-export interface HomeDay {
-  date: string;
-  progress?: 'complete' | 'incomplete';
-  /** The teacher can no longer take its rolls, and the phone no longer holds them. */
-  isExpired: boolean;
-}
-
-export interface TeacherHome {
-  hasTimetable: boolean;
-  /** Whether today is in no term. */
-  isOutsideTerms: boolean;
-  week: HomeDay[];
-  closure?: CalendarPeriod;
-  lessons: HomeLesson[];
-  /** Today's roll to take first. */
-  featuredLesson?: HomeLesson;
-  /** The missing rolls of the days before today, latest day first. */
-  missingLessons: HomeLesson[];
-  lastSchoolDate?: string;
-}
-
-interface HomeSources {
-  submissions: LocalSubmission[];
-  schedule: TeacherSchedule;
-  savedRolls: RollSummary[];
-  rosters: ClassRoster[];
-  now: LocalDateTime;
-}
-
-function isClassEmpty(rosters: ClassRoster[], { slot, date }: Lesson): boolean {
-  const roster = rosters.find(({ class_id }) => class_id === slot.class_id);
-  return roster !== undefined && listEnrollmentsOn(roster, date).length === 0;
-}
-
-function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
-  const { schedule, savedRolls, rosters, submissions, now } = sources;
-  return listTeacherLessons(schedule, date).map((lesson) => {
-    const submission = findUnsavedSubmission(submissions, lesson);
-    const savedRoll = findRoll(savedRolls, lesson);
-    const statuses = submission?.statuses ?? (savedRoll && getRollStatuses(savedRoll));
-    const replacement = schedule.replacements.find(
-      (item) => item.slot_id === lesson.slot.id && item.date === date,
-    );
-    const isExpected = !replacement && isRollExpected(lesson, schedule.terms, now);
-    return {
-      ...lesson,
-      timing: getLessonTiming(lesson, now),
-      statuses,
-      submissionState: submission?.state,
-      isMissing: !statuses && isExpected && !isClassEmpty(rosters, lesson),
-      isSubstitution: !schedule.slots.includes(lesson.slot),
-      replacement,
-    };
-  });
-}
-
-function buildHomeDay(sources: HomeSources, date: string): HomeDay {
-  const isExpired = date < getEarliestTeacherRollDate(sources.now.date);
-  const lessons = isExpired ? [] : listHomeLessons(sources, date);
-  if (lessons.some(({ isMissing }) => isMissing)) {
-    return { date, isExpired, progress: 'incomplete' };
-  }
-  const isComplete = lessons.length > 0 && lessons.every(({ statuses }) => statuses);
-  return { date, isExpired, progress: isComplete ? 'complete' : undefined };
-}
-
-function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
-  const { schedule, now } = sources;
-  const lessons = listHomeLessons(sources, date);
-  const untakenLessons =
-    date === now.date
-      ? lessons.filter(({ statuses, replacement }) => !statuses && !replacement)
-      : [];
-  const earlierLessons = listEarlierRollDates(now.date).flatMap((earlierDate) =>
-    listHomeLessons(sources, earlierDate),
-  );
-  return {
-    hasTimetable: schedule.slots.length + schedule.substitutions.length > 0,
-    isOutsideTerms: !findCalendarPeriod(schedule.terms, now.date),
-    week: listSchoolWeekDates(date).map((weekDate) => buildHomeDay(sources, weekDate)),
-    closure: findCalendarPeriod(schedule.closures, date),
-    lessons,
-    featuredLesson:
-      untakenLessons.find(({ timing }) => timing !== 'ended') ?? untakenLessons.at(-1),
-    missingLessons: earlierLessons.filter(({ isMissing }) => isMissing),
-    lastSchoolDate: earlierLessons.find((lesson) => lesson.date < date)?.date,
-  };
-}
-
-/** Subscribes without fetching: the roll sync downloads the rosters after Home has rendered. */
-function usePrefetchedRosters(schedule: TeacherSchedule | undefined): ClassRoster[] {
-  const slots = schedule
-    ? [...schedule.slots, ...schedule.substitutions.map(({ slot }) => slot)]
-    : [];
-  const classIds = [...new Set(slots.map(({ class_id }) => class_id))];
-  const queries = useQueries({
-    queries: classIds.map((classId) => ({
-      ...getRosterOptions(classId),
-      enabled: false,
-    })),
-  });
-  return queries.flatMap(({ data }) => data ?? []);
-}
-
 export function useTeacherHome(date: string, now: LocalDateTime): QueryState<TeacherHome> {
-  const schedule = useTeacherSchedule();
-  // Live events and the roll sync refresh them sooner, so a return from a roll sends no request.
-  const recentRolls = useScreenQuery({
-    ...getRecentRollOptions(useMembership().school_id),
-    staleTime: SCHEDULE_STALE_TIME_MS,
-  });
-  const rosters = usePrefetchedRosters(schedule.data);
-  const submissions = useRollQueueStore((state) => state.submissions);
-
-  // Only a first fetch in progress delays the lessons; a failed or paused one does not.
-  const savedRolls = recentRolls.isLoading ? undefined : (recentRolls.data?.items ?? []);
-  return combineQueries(
-    [schedule, recentRolls],
-    schedule.data &&
-      savedRolls &&
-      buildTeacherHome({ schedule: schedule.data, savedRolls, rosters, submissions, now }, date),
+  const { school_id } = useMembership();
+  const { data: schedule, ...downloadState } = useTeacherSchedule();
+  const rosters = useOfflineStore((store) => Object.values(store.rosters).map(({ data }) => data));
+  const submissions = useOfflineStore(selectSubmissions);
+  // Only a first download in progress delays the lessons; a failed one does not.
+  const savedRolls = useOfflineStore(
+    (store) => store.savedRolls[school_id]?.data.items ?? (store.isDownloading ? undefined : []),
   );
+
+  const sources = schedule && savedRolls && { schedule, savedRolls, rosters, submissions, now };
+  return { ...downloadState, data: sources && buildTeacherHome(sources, date) };
 }

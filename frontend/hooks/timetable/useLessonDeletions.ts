@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import {
   deleteSlotMutation,
   deleteSubstitutionMutation,
@@ -19,11 +19,11 @@ interface LessonDeletions {
 /** Each deletion asks for confirmation first. */
 export function useLessonDeletions(): LessonDeletions {
   const { t } = useTranslation();
-  const slotDeletion = useMutation({
+  const slotDeletion = useApiMutation(['timetable'], {
     ...deleteSlotMutation(),
     onSuccess: () => showToast(t('timetable.lesson.deleted')),
   });
-  const substitutionDeletion = useMutation({
+  const substitutionDeletion = useApiMutation(['timetable'], {
     ...deleteSubstitutionMutation(),
     onSuccess: () => showToast(t('timetable.substitute.removed')),
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import {
   createSlotMutation,
@@ -32,8 +32,8 @@ export interface SlotFormTarget {
 export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotValues> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const createSlot = useMutation(createSlotMutation());
-  const updateSlot = useMutation(updateSlotMutation());
+  const createSlot = useApiMutation(['timetable'], createSlotMutation());
+  const updateSlot = useApiMutation(['timetable'], updateSlotMutation());
   const { weekday, start, end } = slot ?? cell ?? DEFAULT_CELL;
 
   return useForm<SlotValues>({

@@ -1,32 +1,30 @@
-import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { listSlots, listSlotsQueryKey, type TimetableSlot } from '@/services/api/generated';
-import { createFullListQuery } from '@/services/api/pagination';
+import { combineQueries, preferNewerData, type QueryState } from '@/services/api/combineQueries';
+import type { TimetableSlot } from '@/services/api/generated';
+import type { Download } from '@/services/offline/records';
+import { getSlotListOptions, type SlotFilter } from '@/services/queries/timetable';
 
-export interface SlotFilter {
-  class_id?: string;
-  teacher_member_id?: string;
-}
-
-/** Includes the slots that ended in the last 7 days, which still accept rolls. */
-export function getSlotListOptions(
-  schoolId: string,
-  filter: SlotFilter = {},
-): UseQueryOptions<TimetableSlot[]> {
-  const query = { school_id: schoolId, include_recently_ended: true, ...filter };
-  return {
-    queryKey: [...listSlotsQueryKey({ query }), 'all'],
-    queryFn: createFullListQuery(listSlots, query),
-    meta: { isRequiredOffline: true },
-  };
-}
-
-function selectCurrentSlots(slots: TimetableSlot[]): TimetableSlot[] {
-  return slots.filter((slot) => slot.valid_until === null);
+function useStoredSlots({
+  class_id,
+  teacher_member_id,
+}: SlotFilter): Download<TimetableSlot[]> | undefined {
+  return useOfflineStore(({ timetables, schedules }) => {
+    if (class_id) return timetables[class_id];
+    const schedule = teacher_member_id ? schedules[teacher_member_id] : undefined;
+    return schedule && { ...schedule, data: schedule.data.slots };
+  });
 }
 
 /** The slots that are on the timetable, by weekday and start time. */
-export function useSlots(schoolId: string, filter: SlotFilter): UseQueryResult<TimetableSlot[]> {
-  return useScreenQuery({ ...getSlotListOptions(schoolId, filter), select: selectCurrentSlots });
+export function useSlots(schoolId: string, filter: SlotFilter): QueryState<TimetableSlot[]> {
+  const query = useScreenQuery(getSlotListOptions(schoolId, filter));
+  const slots = preferNewerData(query, useStoredSlots(filter));
+  const currentSlots = useMemo(
+    () => slots.data?.filter((slot) => slot.valid_until === null),
+    [slots.data],
+  );
+  return combineQueries([slots], currentSlots);
 }

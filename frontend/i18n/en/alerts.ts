@@ -151,6 +151,9 @@ export const alerts = {
       opted_out: 'The parent turned SMS off',
       unlinked: 'The parent is no longer linked',
       delivery_failed: 'Every attempt failed',
+      not_mobile: 'This is not a mobile number',
+      sms_limit_reached: 'The school has reached its SMS limit for the month',
+      duplicate: 'This number was already told, under another parent',
     },
   },
   priority: {

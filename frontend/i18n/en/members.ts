@@ -132,6 +132,7 @@ export const members = {
       opted_out: 'Parent turned SMS off',
       revoked: 'Parent’s access has ended',
       no_phone: 'No phone number',
+      not_mobile: 'Not a mobile number',
     },
     emptyTitle: 'Every family can be reached',
     emptyMessage: 'A pupil appears here when no parent would get an alert, in the app or by SMS.',

@@ -154,6 +154,9 @@ export const alerts: typeof english.alerts = {
       opted_out: 'Le parent a refusé les SMS',
       unlinked: 'Le parent n’est plus associé à l’élève',
       delivery_failed: 'Toutes les tentatives ont échoué',
+      not_mobile: 'Ce numéro n’est pas celui d’un portable',
+      sms_limit_reached: 'L’école a atteint sa limite de SMS du mois',
+      duplicate: 'Ce numéro a déjà été prévenu, au nom d’un autre parent',
     },
   },
   priority: {

@@ -33,7 +33,7 @@ export const common: typeof english.common = {
   forbiddenMessage: 'S’il s’agit d’une erreur, contactez l’administration de l’école.',
   unknownRoleTitle: 'Mettez Nipo à jour',
   unknownRoleMessage:
-    'Votre rôle dans cet établissement demande une version plus récente de l’application.',
+    'Votre rôle dans cette école demande une version plus récente de l’application.',
   crashTitle: 'Un problème est survenu',
   crashMessage: 'Les appels faits en classe sont bien conservés.',
   backToHome: 'Retour à l’accueil',
@@ -79,6 +79,9 @@ export const commonErrors: typeof english.commonErrors = {
   network: 'Le serveur est injoignable. Vérifiez votre connexion.',
   timeout: 'Le serveur met trop de temps à répondre. Réessayez.',
   database_unavailable: 'Le serveur est indisponible. Réessayez dans un instant.',
+  clock_behind: 'La date du serveur est fausse. Réessayez plus tard ou prévenez son responsable.',
+  storage_unavailable: 'Le serveur ne peut rien enregistrer pour le moment. Réessayez plus tard.',
+  string_too_short: 'Saisissez au moins une lettre ou un chiffre.',
   rate_limited: 'Trop de tentatives. Réessayez plus tard.',
   request_too_large: 'Cet envoi est trop volumineux.',
   validation_failed: 'Vérifiez votre saisie.',

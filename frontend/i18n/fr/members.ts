@@ -134,6 +134,7 @@ export const members: typeof english.members = {
       opted_out: 'SMS refusés par le parent',
       revoked: 'Le parent n’a plus accès',
       no_phone: 'Aucun numéro',
+      not_mobile: 'Pas un numéro de portable',
     },
     emptyTitle: 'Aucune famille injoignable',
     emptyMessage:

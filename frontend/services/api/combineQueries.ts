@@ -17,3 +17,12 @@ export function combineQueries<Data>(
     refetch: () => queries.forEach((query) => query.refetch()),
   };
 }
+
+/** The state of query, with the data of storedCopy if that is more recent. */
+export function preferNewerData<Data>(
+  query: QueryState<Data>,
+  storedCopy: { data: NoInfer<Data>; updatedAt: number } | undefined,
+): QueryState<Data> {
+  if (!storedCopy || storedCopy.updatedAt <= query.dataUpdatedAt) return query;
+  return { ...combineQueries([query], storedCopy.data), dataUpdatedAt: storedCopy.updatedAt };
+}

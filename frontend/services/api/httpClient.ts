@@ -50,5 +50,5 @@ httpClient.interceptors.response.use(rejectCaptivePortalResponse, handleRequestE
 
 export function configureApiClient(apiUrl: string): void {
   httpClient.defaults.baseURL = apiUrl;
-  client.setConfig({ axios: httpClient });
+  client.setConfig({ axios: httpClient, baseURL: apiUrl });
 }

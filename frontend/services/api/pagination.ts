@@ -1,4 +1,6 @@
-import type { QueryFunctionContext, QueryKey } from '@tanstack/react-query';
+import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+
+import type { Options } from '@/services/api/generated';
 
 export interface Page<Item> {
   items: Item[];
@@ -22,23 +24,36 @@ export function listPageItems<Item>(pages: Page<Item>[] = []): Item[] {
   return pages.flatMap(({ items }) => items);
 }
 
-/** Returns a query function that fetches every page of a list that a screen needs whole. */
-export function createFullListQuery<Filters extends object, Item>(
-  fetchPage: (options: {
-    query: Filters & PageParameters;
-    signal: AbortSignal;
-  }) => Promise<{ data: Page<Item> }>,
+export type RequestOptions = Pick<Options, 'auth' | 'baseURL' | 'signal'>;
+
+type PageFetcher<Filters, Item> = (
+  options: RequestOptions & { query: Filters & PageParameters },
+) => Promise<{ data: Page<Item> }>;
+
+export async function fetchFullList<Filters extends object, Item>(
+  fetchPage: PageFetcher<NoInfer<Filters>, Item>,
   filters: Filters,
-): (context: QueryFunctionContext<QueryKey>) => Promise<Item[]> {
-  return async ({ signal }) => {
-    const items: Item[] = [];
-    let cursor: string | null = null;
-    do {
-      const query: Filters & PageParameters = { ...filters, cursor, limit: MAX_PAGE_SIZE };
-      const { data: page } = await fetchPage({ query, signal });
-      items.push(...page.items);
-      cursor = page.next_cursor;
-    } while (cursor !== null);
-    return items;
+  options: RequestOptions,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | null = null;
+  do {
+    const query: Filters & PageParameters = { ...filters, cursor, limit: MAX_PAGE_SIZE };
+    const { data: page } = await fetchPage({ ...options, query });
+    items.push(...page.items);
+    cursor = page.next_cursor;
+  } while (cursor !== null);
+  return items;
+}
+
+/** The options of a query for every page of a list that a screen needs whole. */
+export function getFullListOptions<Filters extends object, Item>(
+  fetchPage: PageFetcher<NoInfer<Filters>, Item>,
+  getQueryKey: (options: { query: NoInfer<Filters> }) => QueryKey,
+  filters: Filters,
+): UseQueryOptions<Item[]> {
+  return {
+    queryKey: [...getQueryKey({ query: filters }), 'all'],
+    queryFn: ({ signal }) => fetchFullList(fetchPage, filters, { signal }),
   };
 }

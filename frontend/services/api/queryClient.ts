@@ -4,15 +4,6 @@ import { reportError, showErrorToast } from '@/services/errorReporting';
 
 import { hasErrorCode } from './errors';
 
-declare module '@tanstack/react-query' {
-  interface Register {
-    queryMeta: {
-      /** The stored cache evicts such a query last. */
-      isRequiredOffline?: boolean;
-    };
-  }
-}
-
 const STALE_TIME_MS = 60_000;
 
 function handleQueryError(error: Error, query: Query<unknown, unknown>): void {
@@ -28,11 +19,7 @@ function handleQueryError(error: Error, query: Query<unknown, unknown>): void {
 
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({ onError: handleQueryError }),
-  mutationCache: new MutationCache({
-    onError: showErrorToast,
-    // Only the focused screen refetches at once; the others do when they regain focus.
-    onSuccess: () => void queryClient.invalidateQueries(),
-  }),
+  mutationCache: new MutationCache({ onError: showErrorToast }),
   defaultOptions: {
     queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: false },
     // A save fails at once when offline, and its form keeps the input.

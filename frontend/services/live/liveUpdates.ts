@@ -3,20 +3,30 @@
 import { io, type Socket } from 'socket.io-client';
 
 import { getAccountQueryKey } from '@/services/api/generated';
-import { httpClient } from '@/services/api/httpClient';
 import { queryClient } from '@/services/api/queryClient';
+import type { ChangeEvent } from '@/services/api/topics';
+import { invalidateTopics } from '@/services/invalidation';
+import { expireDownloads } from '@/services/offline/sync';
+import { requestSync } from '@/services/offline/syncScheduler';
+import type { ServerSession } from '@/stores/sessionStore';
 
+import { setActiveSocket } from './activeSocket';
 import { subscribeToActivity } from './activity';
-import { type ChangeEvent, hasQueryTag, isQueryAffected } from './changeEvents';
 
 const BATCH_DELAY_MS = 500;
 const MAX_RECONNECTION_DELAY_MS = 60_000;
 
-let activeSocket: Socket | undefined;
-
-/** Undefined while no socket is connected. */
-export function getSocketId(): string | undefined {
-  return activeSocket?.id;
+function createSocket({ serverUrl, token }: ServerSession): Socket {
+  // Socket.IO would read a path in the address as a namespace.
+  const { origin, pathname } = new URL(`${serverUrl.replace(/\/$/, '')}/socket.io`);
+  return io(origin, {
+    path: pathname,
+    auth: { token },
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+  });
 }
 
 /** A batch waits for the previous one's refetch, which it would otherwise cancel. */
@@ -30,12 +40,7 @@ function createEventBatcher(): (event: ChangeEvent) => void {
   }
 
   function invalidateBatch(): void {
-    const batch = events.splice(0);
-    void queryClient
-      .invalidateQueries({
-        predicate: ({ queryKey }) => batch.some((event) => isQueryAffected(queryKey, event)),
-      })
-      .then(scheduleBatch);
+    void invalidateTopics(events.splice(0)).then(scheduleBatch);
   }
 
   return (event) => {
@@ -44,17 +49,9 @@ function createEventBatcher(): (event: ChangeEvent) => void {
   };
 }
 
-/** The roll sync refreshes the other queries that are stored for offline use. */
-function invalidateAfterMissedEvents(): void {
-  void queryClient.invalidateQueries(
-    {
-      predicate: (query) =>
-        query.isActive() ||
-        !query.meta?.isRequiredOffline ||
-        hasQueryTag(query.queryKey, 'Schedules'),
-    },
-    { cancelRefetch: false },
-  );
+function refreshAfterMissedEvents(): void {
+  void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  void requestSync();
 }
 
 function invalidateAccount(): void {
@@ -62,26 +59,18 @@ function invalidateAccount(): void {
 }
 
 /** Returns a function that stops the updates. */
-export function startLiveUpdates(token: string): () => void {
-  // Socket.IO would read a path in the address as a namespace.
-  const { origin, pathname } = new URL(httpClient.getUri({ url: '/socket.io' }));
-  const socket = io(origin, {
-    path: pathname,
-    auth: { token },
-    transports: ['websocket'],
-    autoConnect: false,
-    forceNew: true,
-    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
-  });
-  activeSocket = socket;
+export function startLiveUpdates(session: ServerSession): () => void {
+  const socket = createSocket(session);
+  setActiveSocket(socket);
 
   let hasMissedEvents = false;
   function recordInterruption(): void {
     hasMissedEvents = true;
+    expireDownloads();
   }
   socket.on('disconnect', recordInterruption);
   socket.on('connect_error', recordInterruption);
-  socket.on('connect', () => hasMissedEvents && invalidateAfterMissedEvents());
+  socket.on('connect', () => hasMissedEvents && refreshAfterMissedEvents());
   socket.on('change', createEventBatcher());
 
   const unsubscribe = subscribeToActivity((isActive) => {

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { queryClient } from '@/services/api/queryClient';
-import { getRosterOptions } from '@/services/sync/offlineQueries';
-
 import { TODAY } from '../support/accounts';
-import { advanceTime, getButton, pressButtons, setOnline } from '../support/interactions';
+import { getButton, pressButtons, receiveEvent, setOnline } from '../support/interactions';
 import { buildRollSummary, mockRollData } from '../support/rolls';
 import { renderRollScreens } from '../support/rollScreens';
 import { buildSlot } from '../support/timetable';
@@ -103,10 +100,9 @@ it('counts no missing roll for a class without pupils', async () => {
 it('stops counting a missing roll when a later roster shows that the class was empty', async () => {
   await renderHome();
   expect(screen.getByText(/earlier roll/)).toBeOnTheScreen();
-  const { queryKey } = getRosterOptions('class-1');
+  mockRollData({ enrollments: [] });
 
-  queryClient.setQueryData(queryKey, (roster) => ({ ...roster, enrollments: [] }));
-  await advanceTime();
+  await receiveEvent('pupils');
 
   expect(screen.queryByText(/earlier roll/)).toBeNull();
 });

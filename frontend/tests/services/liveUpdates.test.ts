@@ -7,14 +7,16 @@ import {
   getAccountQueryKey,
   getClassRosterQueryKey,
   getDashboardQueryKey,
-  getScheduleQueryKey,
 } from '@/services/api/generated';
-import { configureApiClient } from '@/services/api/httpClient';
 import { queryClient } from '@/services/api/queryClient';
-import { TAGS_BY_TOPIC } from '@/services/live/changeEvents';
+import { TAGS_BY_TOPIC } from '@/services/api/topics';
 import { startLiveUpdates } from '@/services/live/liveUpdates';
 
 import openApiDocument from '../../../backend/openapi.json';
+import { listRequestedPaths, mockApi } from '../support/mockApi';
+import { runSync } from '../support/rollQueue';
+import { mockRollData } from '../support/rolls';
+import { openStoredSession } from '../support/session';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
@@ -54,8 +56,10 @@ beforeEach(() => {
   socket = new FakeSocket();
   jest.mocked(io).mockReturnValue(socket);
   focusManager.setFocused(true);
-  configureApiClient('https://school.example.org/api');
-  stopLiveUpdates = startLiveUpdates('session-token');
+  stopLiveUpdates = startLiveUpdates({
+    serverUrl: 'https://school.example.org/api',
+    token: 'session-token',
+  });
 });
 
 afterEach(() => stopLiveUpdates());
@@ -113,18 +117,24 @@ it('refetches after a reconnection, since events can have been missed', () => {
   expect(fetchDashboard).toHaveBeenCalledTimes(1);
 });
 
-it('makes the schedule stale after a reconnection, whichever screen is open', async () => {
-  const queryKey = getScheduleQueryKey({ query: { school_id: 'school-1' } });
-  await queryClient.fetchQuery({
-    queryKey,
-    queryFn: () => ({}),
-    meta: { isRequiredOffline: true },
-  });
+it('makes the schedule due after a disconnection, whichever screen is open', async () => {
+  mockRollData();
+  await openStoredSession();
+  await runSync();
+  mockApi.resetHistory();
 
-  focusManager.setFocused(false);
-  focusManager.setFocused(true);
+  socket.disconnect();
+  await runSync();
 
-  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+  expect(listRequestedPaths()).toContain('/me/schedule');
+});
+
+it('ignores a topic of a newer server', async () => {
+  const fetchDashboard = observeQuery(DASHBOARD_KEY);
+
+  await receiveEvents({ ...ROLL_EVENT, topic: 'canteen' }, ROLL_EVENT);
+
+  expect(fetchDashboard).toHaveBeenCalledTimes(1);
 });
 
 it('refetches the account once in the foreground when the socket cannot connect', async () => {

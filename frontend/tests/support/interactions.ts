@@ -1,6 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { invalidateTopics } from '@/services/invalidation';
+
 export function advanceTime(durationMs = 100) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -35,4 +37,9 @@ export async function pickDateTime(user, label, value) {
   await pressButton(user, new RegExp(`^${label}:`));
   const picker = screen.getByLabelText(`${label} picker`);
   await act(async () => fireEvent.changeText(picker, value));
+}
+
+export async function receiveEvent(topic) {
+  act(() => void invalidateTopics([{ topic, school_id: 'school-1' }]));
+  await advanceTime();
 }

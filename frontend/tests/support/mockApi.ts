@@ -1,8 +1,6 @@
 import MockAdapter from 'axios-mock-adapter';
 
-import { configureApiClient, httpClient } from '@/services/api/httpClient';
-
-configureApiClient('');
+import { httpClient } from '@/services/api/httpClient';
 
 /** Matches the path and query string: `mockApi.onGet(/^\/classes/).reply(200, buildPage([]))`. */
 export const mockApi = new MockAdapter(httpClient);

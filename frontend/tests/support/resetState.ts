@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
+import { configureApiClient } from '@/services/api/httpClient';
 import { registerDeviceServices } from '@/services/device/deviceServices';
 import { clearSession } from '@/services/session';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -14,6 +15,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });
   jest.clearAllMocks();
   mockApi.reset();
+  configureApiClient('');
   registerDeviceServices(createFakeDeviceServices());
   await clearSession();
   await AsyncStorage.clear();

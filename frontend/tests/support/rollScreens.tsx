@@ -4,27 +4,27 @@ import { AppProviders } from '@/app/AppProviders';
 import { navigationRef, Stack } from '@/app/navigation/stack';
 import { rollsScreens } from '@/app/screens/rolls/routes';
 import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
-import { useRollSync } from '@/hooks/rolls/sync/useRollSync';
-import { useSessionStore } from '@/stores/sessionStore';
+import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';
 
 import { buildAccount } from './accounts';
 import { advanceTime } from './interactions';
+import { openStoredSession } from './session';
 
-function RollSync() {
-  useRollSync();
+function OfflineSync() {
+  useOfflineSync();
   return null;
 }
 
 /** Starts on the teacher's Home, or on a blank screen for another role, after the first sync. */
 export async function renderRollScreens(role = 'teacher') {
-  useSessionStore.setState({ account: buildAccount(role), token: `token-${role}` });
+  await openStoredSession(buildAccount(role));
   render(
     <AppProviders>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs">{() => role === 'teacher' && <TeacherHomeScreen />}</Stack.Screen>
         {rollsScreens}
       </Stack.Navigator>
-      <RollSync />
+      <OfflineSync />
     </AppProviders>,
   );
   await advanceTime();

@@ -32,20 +32,34 @@ export function buildRollSummary(overrides = {}) {
   };
 }
 
-/** Returns a PUT /rolls handler that echoes the client id. */
+function buildSavedRoll({ slot_id, date, base_revision, records }) {
+  const listIds = (status) =>
+    records.filter((record) => record.status === status).map(({ pupil_id }) => pupil_id);
+  return buildRollSummary({
+    slot_id,
+    date,
+    revision: base_revision + 1,
+    absent_pupil_ids: listIds('absent'),
+    late_pupil_ids: listIds('late'),
+  });
+}
+
+/** Returns a PUT /rolls handler that echoes the client id and saves the roll as sent. */
 export function createUploadHandler(overrides = {}) {
-  return ({ data }) => [
-    200,
-    {
-      client_id: JSON.parse(data).client_id,
+  return ({ data }) => {
+    const upload = JSON.parse(data);
+    const roll = buildSavedRoll(upload);
+    const result = {
+      client_id: upload.client_id,
       outcome: 'applied',
       submission_outcome: 'applied',
       approval_reason: null,
-      revision: 1,
+      revision: roll.revision,
       skipped_pupil_ids: [],
-      ...overrides,
-    },
-  ];
+      roll,
+    };
+    return [200, { ...result, ...overrides }];
+  };
 }
 
 export function listUploads() {
@@ -79,7 +93,7 @@ export function mockRollData({
   mockApi.onGet(/^\/slots\?/).reply(200, buildPage(ownSlots));
   mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
   mockCalendar({ closures });
-  mockApi.onGet(/^\/classes\?/).reply(200, buildPage([]));
+  mockApi.onGet(/^\/classes\?/).reply(200, buildPage([{ id: 'class-1', archived: false }]));
   mockApi.onGet(/^\/roster-versions/).reply(200, buildPage([rosterVersion]));
   mockApi.onGet('/classes/class-1/roster').reply(200, roster);
   mockApi

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { usePendingDeletionRequestPages } from '@/hooks/members/useMemberLists';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type DeletionRequest, finishDeletionRequestMutation } from '@/services/api/generated';
 import { listPageItems } from '@/services/api/pagination';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -20,7 +20,7 @@ import { formatMemberName } from '@/utils/formatting/members';
 export function DeletionRequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = usePendingDeletionRequestPages();
-  const erasure = useMutation({
+  const eraseMemberMutation = useApiMutation(['members', 'pupils'], {
     ...finishDeletionRequestMutation(),
     onSuccess: () => showToast(t('members.deletion.finished')),
   });
@@ -32,7 +32,8 @@ export function DeletionRequestsScreen(): ReactElement {
       confirmLabel: t('members.deletion.finish'),
       isDestructive: true,
     });
-    if (isConfirmed) erasure.mutate({ path: { request_id: request.id }, body: { state: 'done' } });
+    if (isConfirmed)
+      eraseMemberMutation.mutate({ path: { request_id: request.id }, body: { state: 'done' } });
   }
 
   return (
@@ -45,7 +46,10 @@ export function DeletionRequestsScreen(): ReactElement {
             renderItem={({ item }) => (
               <DeletionRequestCard
                 request={item}
-                isFinishing={erasure.isPending && erasure.variables.path.request_id === item.id}
+                isFinishing={
+                  eraseMemberMutation.isPending &&
+                  eraseMemberMutation.variables.path.request_id === item.id
+                }
                 onFinish={() => finishRequest(item)}
               />
             )}

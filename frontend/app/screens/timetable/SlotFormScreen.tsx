@@ -5,9 +5,9 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { SlotForm } from '@/components/timetable/SlotForm';
 import { ForbiddenState, QueryBoundary, SkeletonFields, StackScreen } from '@/components/ui';
 import { useClassName } from '@/hooks/pupils/classes/useClasses';
-import { getSlotListOptions } from '@/hooks/timetable/useSlots';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { getSlotListOptions } from '@/services/queries/timetable';
 
 export function SlotFormScreen({ route }: ScreenProps<'SlotForm'>): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SmsSwitchRow } from '@/components/members/SmsSwitchRow';
 import { NotificationSettingsRow } from '@/components/notifications/NotificationSettingsRow';
 import { type Option, RowGroup, SectionHeader } from '@/components/ui';
+import { setAccountLanguage } from '@/hooks/accounts/settings/useLanguageSync';
 import { useAccount, useMembership } from '@/hooks/useMembership';
 import { type Language, LANGUAGE_NAMES } from '@/i18n';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -36,7 +37,7 @@ export function PreferencesSection(): ReactElement {
           title={t('settings.language')}
           options={LANGUAGE_OPTIONS}
           value={preferences.language}
-          onChange={(language) => usePreferencesStore.setState({ language })}
+          onChange={setAccountLanguage}
         />
         <OptionRow
           icon="contrast"

@@ -6,9 +6,14 @@ import { QueryBoundary, SegmentedTabs, Sheet, SkeletonRows, Stepper, Text } from
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { type ClassGroup, getClassRegisterOptions } from '@/services/api/generated';
-import { getRosterOptions } from '@/services/sync/offlineQueries';
+import { preferNewerData } from '@/services/api/combineQueries';
+import {
+  type ClassGroup,
+  getClassRegisterOptions,
+  getClassRosterOptions,
+} from '@/services/api/generated';
 import { buildBlankRegisterDocument } from '@/utils/documents/blankRegisterDocument';
 import { buildMonthlyRegisterDocument } from '@/utils/documents/monthlyRegisterDocument';
 import { addMonths, getMonthStart } from '@/utils/domain/dates';
@@ -70,7 +75,10 @@ function BlankRegisterActions({ classGroup, onClose }: RegisterSheetProps): Reac
   const { t } = useTranslation();
   const school = useSchool(classGroup.school_id);
   const today = useSchoolToday(school.id);
-  const query = useQuery(getRosterOptions(classGroup.id));
+  const query = preferNewerData(
+    useQuery(getClassRosterOptions({ path: { class_id: classGroup.id } })),
+    useOfflineStore(({ rosters }) => rosters[classGroup.id]),
+  );
   const data = { school, className: classGroup.name, updatedAt: query.dataUpdatedAt };
 
   return (

@@ -1,9 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
+import type { QueryState } from '@/services/api/combineQueries';
 import type { TimetableSlot } from '@/services/api/generated';
 import {
   buildTimetableDocument,
@@ -15,7 +15,7 @@ import { DocumentActions } from './DocumentActions';
 import { PrintButton } from './PrintButton';
 
 interface TimetablePrintButtonProps {
-  query: UseQueryResult<TimetableSlot[]>;
+  query: QueryState<TimetableSlot[]>;
   owner: TimetableDocumentData['owner'];
 }
 

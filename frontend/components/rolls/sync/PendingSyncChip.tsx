@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Touchable } from '@/components/ui';
-import { type SubmissionState, useRollQueueStore } from '@/stores/rollQueueStore';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
+import { selectSubmissions } from '@/services/offline/selectors';
+import type { SubmissionState } from '@/utils/domain/submissions';
 
 import { SUBMISSION_STYLES } from './submissionStyles';
 
@@ -20,7 +22,7 @@ const STATES_BY_PRIORITY: SubmissionState[] = [
 export function PendingSyncChip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const states = useRollQueueStore(({ submissions }) => submissions).map(({ state }) => state);
+  const states = useOfflineStore(selectSubmissions).map(({ state }) => state);
   const shownState = STATES_BY_PRIORITY.find((state) => states.includes(state));
   if (!shownState) return null;
 

@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/rolls/sync/useQueueEntries';
 import { useTeacherSchedule } from '@/hooks/rolls/useTeacherSchedule';
-import { useAccount } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { showErrorToast } from '@/services/errorReporting';
 import {
   deleteDraft,
   deleteSubmission,
+  queueSubmission,
   saveDraft,
-  saveSubmission,
-} from '@/services/sync/rollQueue';
-import { requestUpload } from '@/services/sync/rollUploader';
+} from '@/services/offline/rollQueue';
+import { requestSync } from '@/services/offline/syncScheduler';
 import { requestConfirmation } from '@/stores/confirmationStore';
-import { isUnsaved } from '@/stores/rollQueueStore';
 import type { Lesson } from '@/utils/domain/rolls';
+import { isUnsaved } from '@/utils/domain/submissions';
 import { findSuccessorLesson } from '@/utils/domain/teacherSchedule';
 import { formatLessonTime, formatLessonTitle } from '@/utils/formatting/rolls';
 
@@ -33,7 +32,6 @@ export function QueueEntrySheet({
   onClose,
 }: QueueEntrySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { id: userId } = useAccount();
   const today = useSchoolToday();
   const { data: schedule } = useTeacherSchedule();
   const actions: SheetAction[] = [];
@@ -50,7 +48,7 @@ export function QueueEntrySheet({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await (entry.state === 'draft' ? deleteDraft(userId, entry) : deleteSubmission(userId, entry));
+    await (entry.state === 'draft' ? deleteDraft(entry) : deleteSubmission(entry));
   }
 
   const canOpenRoll = usePermissions(entry.slot.school_id).can('takeRoll');
@@ -59,8 +57,8 @@ export function QueueEntrySheet({
   }
   if (entry.state === 'refused') {
     addAction({ icon: 'refresh', label: t('sync.resend') }, async () => {
-      await saveSubmission(userId, { ...entry, state: 'queued' });
-      requestUpload();
+      await queueSubmission(entry);
+      void requestSync();
     });
   }
   if (entry.state === 'refused' || entry.state === 'draft') {
@@ -68,16 +66,14 @@ export function QueueEntrySheet({
     if (successor) {
       const label = t('sync.copyToLesson', { time: successor.slot.start });
       addAction({ icon: 'copy', label }, async () => {
-        await saveDraft(userId, { ...successor, statuses: entry.statuses });
+        await saveDraft({ ...successor, statuses: entry.statuses });
         onOpenRoll(successor);
       });
     }
     const label = t('common.delete');
     addAction({ icon: 'trash', label, isDestructive: true }, deleteAfterConfirmation);
   } else if (!isUnsaved(entry)) {
-    addAction({ icon: 'checkmark', label: t('sync.dismiss') }, () =>
-      deleteSubmission(userId, entry),
-    );
+    addAction({ icon: 'checkmark', label: t('sync.dismiss') }, () => deleteSubmission(entry));
   }
 
   return (

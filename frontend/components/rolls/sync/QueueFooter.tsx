@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, ScreenFooter } from '@/components/ui';
 import { useQueuedRollCount } from '@/hooks/rolls/sync/useQueuedRollCount';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { showErrorToast } from '@/services/errorReporting';
-import { deleteSubmission, getQueueUserId } from '@/services/sync/rollQueue';
-import { requestUpload } from '@/services/sync/rollUploader';
-import { isUnsaved, useRollQueueStore } from '@/stores/rollQueueStore';
+import { deleteSubmission } from '@/services/offline/rollQueue';
+import { selectSubmissions } from '@/services/offline/selectors';
+import { requestSync } from '@/services/offline/syncScheduler';
+import { isUnsaved } from '@/utils/domain/submissions';
 
 function UploadControls(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isUploading = useRollQueueStore((state) => state.isUploading);
+  const isUploading = useOfflineStore((state) => state.isUploading);
   if (!isOnline) return <Notice icon="cloud-offline" tone="warning" message={t('sync.offline')} />;
   return (
     <>
       {!isUploading && <Notice icon="sync" tone="warning" message={t('sync.retrying')} />}
-      <Button label={t('sync.syncNow')} isBusy={isUploading} onPress={requestUpload} />
+      <Button label={t('sync.syncNow')} isBusy={isUploading} onPress={requestSync} />
     </>
   );
 }
@@ -25,13 +27,13 @@ function UploadControls(): ReactElement {
 export function QueueFooter(): ReactElement | null {
   const { t } = useTranslation();
   const queuedCount = useQueuedRollCount();
-  const submissions = useRollQueueStore((state) => state.submissions);
+  const submissions = useOfflineStore(selectSubmissions);
   const finishedSubmissions = submissions.filter((submission) => !isUnsaved(submission));
   if (queuedCount + finishedSubmissions.length === 0) return null;
 
   function dismissFinishedSubmissions(): void {
     for (const submission of finishedSubmissions) {
-      deleteSubmission(getQueueUserId(), submission).catch(showErrorToast);
+      deleteSubmission(submission).catch(showErrorToast);
     }
   }
 

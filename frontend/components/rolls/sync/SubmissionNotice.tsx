@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
-import type { LocalSubmission } from '@/stores/rollQueueStore';
+import type { LocalSubmission } from '@/utils/domain/submissions';
 
 import { explainSubmission } from './explainSubmission';
 import { SUBMISSION_STYLES } from './submissionStyles';

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import { ApiError, getErrorMessage } from '@/services/api/errors';
-import type { LocalSubmission } from '@/stores/rollQueueStore';
+import type { LocalSubmission } from '@/utils/domain/submissions';
 
 export function explainSubmission(submission: LocalSubmission): string {
   switch (submission.state) {

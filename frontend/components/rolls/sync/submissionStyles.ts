@@ -1,5 +1,5 @@
 import type { IconName, Tone } from '@/components/ui';
-import type { SubmissionState } from '@/stores/rollQueueStore';
+import type { SubmissionState } from '@/utils/domain/submissions';
 
 export const SUBMISSION_STYLES: Record<SubmissionState | 'draft', { icon: IconName; tone: Tone }> =
   {

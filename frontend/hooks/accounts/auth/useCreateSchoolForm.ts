@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { SCHOOL_SCHEMAS, type SchoolValues } from '@/hooks/accounts/settings/useSchoolDetailsForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useAccount } from '@/hooks/useMembership';
 import { createSchoolMutation } from '@/services/api/generated';
@@ -19,7 +19,7 @@ interface CreateSchoolValues extends SchoolValues {
 export function useCreateSchoolForm(): Form<CreateSchoolValues> {
   const { t } = useTranslation();
   const { memberships } = useAccount();
-  const createSchool = useMutation(createSchoolMutation());
+  const createSchool = useApiMutation([], createSchoolMutation());
   const { regionCode } = getLocales()[0];
 
   return useForm({

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { deleteAccount } from '@/services/api/generated';
 import { signOut } from '@/services/signOut';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -9,7 +9,7 @@ import { showToast } from '@/stores/toastStore';
 /** Returns a function that asks for confirmation, then deletes the account and signs out. */
 export function useDeleteAccount(): () => Promise<void> {
   const { t } = useTranslation();
-  const deletion = useMutation({
+  const deletion = useApiMutation([], {
     mutationFn: () => deleteAccount().then(signOut),
     onSuccess: () => showToast(t('settings.accountDeletion.sent')),
   });

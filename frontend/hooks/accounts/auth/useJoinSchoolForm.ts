@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { redeemInviteMutation } from '@/services/api/generated';
 import { activateMembership } from '@/services/session';
@@ -21,7 +21,7 @@ export function useJoinSchoolForm(
 ): Form<JoinSchoolValues> {
   const { t } = useTranslation();
   const activeMembership = useSessionStore(selectMembership);
-  const redeemInvite = useMutation(redeemInviteMutation());
+  const redeemInvite = useApiMutation(['members'], redeemInviteMutation());
 
   return useForm({
     initialValues: {

@@ -1,21 +1,31 @@
 import { useEffect } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Language } from '@/i18n';
 import { updateAccount } from '@/services/api/generated';
 import { reportError } from '@/services/errorReporting';
-import { refreshAccount } from '@/services/session';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
-/** Sends the app's language to the server, which writes the account's alert messages in it. */
+/** Sets the language of the app and of the account, in which the server writes its messages. */
+export function setAccountLanguage(language: Language): void {
+  usePreferencesStore.setState({ language });
+  useSessionStore.setState({ unsentLanguage: language });
+}
+
+async function sendLanguage(language: Language): Promise<void> {
+  await updateAccount({ body: { language } });
+  if (useSessionStore.getState().unsentLanguage === language) {
+    useSessionStore.setState({ unsentLanguage: undefined });
+  }
+}
+
+/** Sends the language that was selected in Settings, once the phone is online. */
 export function useLanguageSync(): void {
-  const language = usePreferencesStore((state) => state.language);
-  const serverLanguage = useSessionStore((state) => state.account?.language);
+  const unsentLanguage = useSessionStore((state) => state.unsentLanguage);
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (isOnline && serverLanguage !== undefined && serverLanguage !== language) {
-      updateAccount({ body: { language } }).then(refreshAccount).catch(reportError);
-    }
-  }, [isOnline, language, serverLanguage]);
+    if (isOnline && unsentLanguage) sendLanguage(unsentLanguage).catch(reportError);
+  }, [isOnline, unsentLanguage]);
 }

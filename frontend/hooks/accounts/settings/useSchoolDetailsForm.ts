@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import type { Language } from '@/i18n';
@@ -23,7 +23,7 @@ export function useSchoolDetailsForm(
 ): Form<SchoolValues & { language: Language }> {
   const { t } = useTranslation();
   const { id, name, country, city, timezone, language } = useSchool();
-  const updateSchool = useMutation(updateSchoolMutation());
+  const updateSchool = useApiMutation(['school'], updateSchoolMutation());
 
   return useForm({
     initialValues: { name, country, city, timezone, language },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import {
   type ClassGroup,
   deleteClassMutation,
@@ -20,12 +20,12 @@ export function useClassActions({ id, name }: ClassGroup): ClassActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const path = { class_id: id };
-  const update = useMutation({
+  const update = useApiMutation(['classes'], {
     ...updateClassMutation(),
     onSuccess: ({ archived }) =>
       showToast(t(archived ? 'classes.actions.archived' : 'classes.actions.restored', { name })),
   });
-  const deletion = useMutation({
+  const deletion = useApiMutation(['classes'], {
     ...deleteClassMutation(),
     onSuccess: () => showToast(t('classes.actions.deleted', { name })),
   });

@@ -1,6 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import {
@@ -8,10 +9,9 @@ import {
   createClassMutation,
   updateClassMutation,
 } from '@/services/api/generated';
+import { getClassListOptions } from '@/services/queries/pupils';
 import { showToast } from '@/stores/toastStore';
 import { nameSchema, object } from '@/utils/domain/validation';
-
-import { getClassListOptions } from './useClasses';
 
 export type ClassValues = Pick<ClassGroup, 'name' | 'level' | 'year'>;
 
@@ -35,8 +35,8 @@ export function useClassForm({
   const { t } = useTranslation();
   const school = useSchool();
   const { data: classes = [] } = useQuery(getClassListOptions(school.id));
-  const createClass = useMutation(createClassMutation());
-  const updateClass = useMutation(updateClassMutation());
+  const createClass = useApiMutation(['classes'], createClassMutation());
+  const updateClass = useApiMutation(['classes'], updateClassMutation());
 
   function isNameTaken(name: string, year: number): boolean {
     return classes

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useSchool } from '@/hooks/useMembership';
+import { getClassListOptions } from '@/services/queries/pupils';
 import { formatSchoolYear } from '@/utils/formatting/schoolYears';
-
-import { getClassListOptions } from './useClasses';
 
 interface ClassOption {
   value: string;

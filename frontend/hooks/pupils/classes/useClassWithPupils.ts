@@ -1,12 +1,12 @@
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { type QueryState, combineQueries } from '@/services/api/combineQueries';
+import { combineQueries, type QueryState } from '@/services/api/combineQueries';
 import {
   type ClassSummary,
   listPupils,
   listPupilsQueryKey,
   type Pupil,
 } from '@/services/api/generated';
-import { createFullListQuery } from '@/services/api/pagination';
+import { getFullListOptions } from '@/services/api/pagination';
 
 import { useClassSummary } from './useClasses';
 
@@ -19,10 +19,7 @@ export interface ClassWithPupils {
 export function useClassWithPupils(classId: string): QueryState<ClassWithPupils> {
   const query = { class_id: classId, filter: 'all' } as const;
   const classQuery = useClassSummary(classId);
-  const pupilsQuery = useScreenQuery({
-    queryKey: [...listPupilsQueryKey({ query }), 'all'],
-    queryFn: createFullListQuery(listPupils, query),
-  });
+  const pupilsQuery = useScreenQuery(getFullListOptions(listPupils, listPupilsQueryKey, query));
   const { data: classGroup } = classQuery;
   const { data: pupils } = pupilsQuery;
 

@@ -1,39 +1,33 @@
-import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { type QueryState, combineQueries } from '@/services/api/combineQueries';
+import { preferNewerData, type QueryState } from '@/services/api/combineQueries';
 import {
   type ClassGroup,
+  type ClassRoster,
   type ClassSummary,
   getClassOptions,
-  listClasses,
-  listClassesQueryKey,
   listClassSummaries,
   listClassSummariesQueryKey,
 } from '@/services/api/generated';
-import { createFullListQuery } from '@/services/api/pagination';
-import { getCachedRoster } from '@/services/sync/offlineQueries';
+import { getFullListOptions } from '@/services/api/pagination';
+import { getClassListOptions } from '@/services/queries/pupils';
 import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
 
-/** The school's classes, archived ones included, without figures. */
-export function getClassListOptions(schoolId: string): UseQueryOptions<ClassGroup[]> {
-  const query = { school_id: schoolId };
-  return {
-    queryKey: [...listClassesQueryKey({ query }), 'all'],
-    queryFn: createFullListQuery(listClasses, query),
-    meta: { isRequiredOffline: true },
-  };
+export function useClasses(schoolId: string): QueryState<ClassGroup[]> {
+  const storedClasses = useOfflineStore(({ classLists }) => classLists[schoolId]);
+  return preferNewerData(useScreenQuery(getClassListOptions(schoolId)), storedClasses);
 }
 
-export function useClasses(schoolId: string): UseQueryResult<ClassGroup[]> {
-  return useScreenQuery(getClassListOptions(schoolId));
-}
-
-function buildOfflineSummary(classGroup: ClassGroup, today: string): ClassSummary {
-  const roster = getCachedRoster(classGroup.id);
+function buildOfflineSummary(
+  classGroup: ClassGroup,
+  roster: ClassRoster | undefined,
+  today: string,
+): ClassSummary {
   return {
     ...classGroup,
     pupil_count: roster ? listEnrollmentsOn(roster, today).length : null,
@@ -42,21 +36,21 @@ function buildOfflineSummary(classGroup: ClassGroup, today: string): ClassSummar
   };
 }
 
-/** Offline and never fetched, it falls back on the prefetched classes, which have no rates. */
+/** Offline and never fetched, it falls back on the stored classes, which have no rates. */
 export function useClassSummaries(schoolId: string): QueryState<ClassSummary[]> {
   const query = { school_id: schoolId };
   const today = useSchoolToday(schoolId);
-  const summaries = useScreenQuery({
-    queryKey: [...listClassSummariesQueryKey({ query }), 'all'],
-    queryFn: createFullListQuery(listClassSummaries, query),
-  });
-  const classes = useScreenQuery({ ...getClassListOptions(schoolId), enabled: false });
-  const isServerUnreachable = useIsServerUnreachable(summaries.error);
-  if (summaries.data || !isServerUnreachable) return summaries;
-  return combineQueries(
-    [summaries, classes],
-    classes.data?.map((classGroup) => buildOfflineSummary(classGroup, today)),
+  const summaries = useScreenQuery(
+    getFullListOptions(listClassSummaries, listClassSummariesQueryKey, query),
   );
+  const storedClasses = useOfflineStore(({ classLists }) => classLists[schoolId]);
+  const rosters = useOfflineStore((store) => store.rosters);
+  const isServerUnreachable = useIsServerUnreachable(summaries.error);
+  if (summaries.data || !isServerUnreachable || !storedClasses) return summaries;
+  const data = storedClasses.data.map((classGroup) =>
+    buildOfflineSummary(classGroup, rosters[classGroup.id]?.data, today),
+  );
+  return preferNewerData<ClassSummary[]>(summaries, { ...storedClasses, data });
 }
 
 export function useClassSummary(classId: string): UseQueryResult<ClassSummary> {

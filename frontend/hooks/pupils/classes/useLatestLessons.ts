@@ -1,34 +1,30 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
 import { useSlots } from '@/hooks/timetable/useSlots';
-import { getSubstitutionListOptions } from '@/hooks/timetable/useSubstitutions';
 import { useMembership } from '@/hooks/useMembership';
+import { useStoredSchedule } from '@/hooks/useOfflineStore';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
+import type { QueryState } from '@/services/api/combineQueries';
 import type { TimetableSlot } from '@/services/api/generated';
 import { findLatestLessonDate } from '@/utils/domain/lessons';
 import type { Lesson } from '@/utils/domain/rolls';
 
 interface LatestLessons {
-  query: UseQueryResult<TimetableSlot[]>;
+  query: QueryState<TimetableSlot[]>;
   lessons: Lesson[];
 }
 
 /** The latest lesson of each slot of the class whose roll the member may take, newest day first. */
 export function useLatestLessons(classId: string): LatestLessons {
-  const { id: memberId, role, school_id: schoolId } = useMembership();
+  const { id: memberId, school_id: schoolId } = useMembership();
   const today = useSchoolToday();
-  const isTeacher = role === 'teacher';
-  // A teacher's lists under these filters are prefetched, so they are available offline.
+  const { can } = usePermissions();
+  // The offline store holds the list of each of these filters.
   const query = useSlots(
     schoolId,
-    isTeacher ? { teacher_member_id: memberId } : { class_id: classId },
+    can('takeAnyRoll') ? { class_id: classId } : { teacher_member_id: memberId },
   );
-  const { data: substitutions = [] } = useScreenQuery({
-    ...getSubstitutionListOptions(schoolId, { involved_member_id: memberId }),
-    enabled: isTeacher,
-  });
+  const substitutions = useStoredSchedule()?.data.substitutions ?? [];
   const closures = useCalendar(schoolId).data?.closures ?? [];
 
   const slotLessons = (query.data ?? []).flatMap((slot) => {

@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import {
   type ClassGroup,
@@ -53,7 +53,7 @@ export function usePromotionForm(
   onSaved: () => void,
 ): PromotionForm {
   const { t } = useTranslation();
-  const promoteClass = useMutation(promoteClassMutation());
+  const promoteClass = useApiMutation(['classes', 'pupils'], promoteClassMutation());
   const [classOutcome, setClassOutcome] = useState<ClassOutcome>('promotion');
   const [outcomesByPupilId, setOutcomesByPupilId] = useState<Record<string, PupilOutcome>>({});
 

@@ -8,7 +8,7 @@ import {
 
 import { useMembership } from '@/hooks/useMembership';
 import { type Child, listChildren, listChildrenQueryKey } from '@/services/api/generated';
-import { createFullListQuery } from '@/services/api/pagination';
+import { fetchFullList } from '@/services/api/pagination';
 
 function referencesPupil(query: Query, pupilId: string): boolean {
   return JSON.stringify([query.queryKey, query.state.data]).includes(pupilId);
@@ -37,7 +37,7 @@ export function useChildren(): UseQueryResult<Child[]> {
   return useQuery({
     queryKey: [...listChildrenQueryKey({ query }), 'all'],
     async queryFn(context) {
-      const children = await createFullListQuery(listChildren, query)(context);
+      const children = await fetchFullList(listChildren, query, { signal: context.signal });
       resetUnlinkedChildQueries(context, children);
       return children;
     },

@@ -8,7 +8,7 @@ import {
   type MissingRollPage,
   type TeacherMissingRollCount,
 } from '@/services/api/generated';
-import { createFullListQuery, cursorPagination } from '@/services/api/pagination';
+import { cursorPagination, getFullListOptions } from '@/services/api/pagination';
 
 const PAGE_SIZE = 50;
 
@@ -31,8 +31,7 @@ export function useMissingRolls(
 export function useMissingRollCounts(
   filter: MissingRollFilter,
 ): UseQueryResult<TeacherMissingRollCount[]> {
-  return useScreenQuery({
-    queryKey: [...countMissingRollsByTeacherQueryKey({ query: filter }), 'all'],
-    queryFn: createFullListQuery(countMissingRollsByTeacher, filter),
-  });
+  return useScreenQuery(
+    getFullListOptions(countMissingRollsByTeacher, countMissingRollsByTeacherQueryKey, filter),
+  );
 }

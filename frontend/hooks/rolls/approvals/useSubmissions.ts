@@ -1,11 +1,7 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
@@ -15,7 +11,7 @@ import {
   type RollSubmissionUpdate,
   updateRollSubmissions,
 } from '@/services/api/generated';
-import { createFullListQuery } from '@/services/api/pagination';
+import { getFullListOptions } from '@/services/api/pagination';
 import { showToast } from '@/stores/toastStore';
 
 /** The server's limit on submission_ids. */
@@ -30,17 +26,16 @@ interface Decision extends RollSubmissionUpdate {
 /** The submissions in order of arrival. */
 export function useSubmissions(filter: SubmissionFilter): UseQueryResult<RollSubmission[]> {
   const query = { school_id: useSchool().id, ...filter };
-  return useScreenQuery({
-    queryKey: [...listRollSubmissionsQueryKey({ query }), 'all'],
-    queryFn: createFullListQuery(listRollSubmissions, query),
-  });
+  return useScreenQuery(
+    getFullListOptions(listRollSubmissions, listRollSubmissionsQueryKey, query),
+  );
 }
 
 export function useSubmissionDecision(): UseMutationResult<void, Error, Decision> {
   const { t } = useTranslation();
   const school = useSchool();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useApiMutation(['rolls', 'alerts'], {
     async mutationFn({ submissionIds, outcome }) {
       for (let offset = 0; offset < submissionIds.length; offset += MAX_BATCH_SIZE) {
         const batch = submissionIds.slice(offset, offset + MAX_BATCH_SIZE);

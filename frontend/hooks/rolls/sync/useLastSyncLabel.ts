@@ -1,14 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useMembership } from '@/hooks/useMembership';
-import { getRecentRollOptions } from '@/services/sync/offlineQueries';
+import { useDownloadState } from '@/hooks/useOfflineStore';
 import { formatLastSync } from '@/utils/formatting/dates';
 
 /** When this phone last sent or received rolls. */
 export function useLastSyncLabel(): string {
   const { t } = useTranslation();
-  const { school_id } = useMembership();
-  const { dataUpdatedAt } = useQuery({ ...getRecentRollOptions(school_id), enabled: false });
+  const { dataUpdatedAt } = useDownloadState(undefined);
   return dataUpdatedAt > 0 ? formatLastSync(dataUpdatedAt) : t('sync.neverSynced');
 }

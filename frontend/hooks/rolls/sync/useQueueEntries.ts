@@ -1,5 +1,7 @@
-import { type LocalSubmission, useRollQueueStore } from '@/stores/rollQueueStore';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
+import { selectSubmissions } from '@/services/offline/selectors';
 import type { MarkedLesson } from '@/utils/domain/rolls';
+import type { LocalSubmission } from '@/utils/domain/submissions';
 
 export type QueueEntry = LocalSubmission | (MarkedLesson & { state: 'draft' });
 
@@ -15,8 +17,8 @@ const STATE_ORDER: QueueEntry['state'][] = [
 ];
 
 export function useQueueEntries(): QueueEntry[] {
-  const submissions = useRollQueueStore((state) => state.submissions);
-  const drafts = useRollQueueStore((state) => state.drafts);
+  const submissions = useOfflineStore(selectSubmissions);
+  const drafts = useOfflineStore((state) => state.drafts);
   const entries: QueueEntry[] = [
     ...submissions,
     ...Object.values(drafts).map((draft): QueueEntry => ({ ...draft, state: 'draft' })),

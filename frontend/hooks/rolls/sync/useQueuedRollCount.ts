@@ -1,8 +1,7 @@
-import { useRollQueueStore } from '@/stores/rollQueueStore';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
+import { selectQueuedSubmissions } from '@/services/offline/selectors';
 
 /** The number of rolls that wait on this phone to be sent. */
 export function useQueuedRollCount(): number {
-  return useRollQueueStore(
-    ({ submissions }) => submissions.filter(({ state }) => state === 'queued').length,
-  );
+  return useOfflineStore((store) => selectQueuedSubmissions(store).length);
 }

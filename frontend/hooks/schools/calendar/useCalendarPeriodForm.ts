@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import {
@@ -44,7 +44,7 @@ export function useCalendarPeriodForm(
   const navigation = useNavigation();
   const school = useSchool();
   const requests = REQUESTS_BY_KIND[kind];
-  const savePeriod = useMutation({
+  const savePeriod = useApiMutation(['calendar'], {
     mutationFn: (values: CalendarPeriodValues) =>
       period
         ? requests.update(period.id, values)
@@ -78,7 +78,7 @@ interface CalendarPeriodDeletion {
 export function useCalendarPeriodDeletion(kind: CalendarPeriodKind): CalendarPeriodDeletion {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useMutation({
+  const mutation = useApiMutation(['calendar'], {
     mutationFn: REQUESTS_BY_KIND[kind].delete,
     onSuccess() {
       showToast(t(`calendar.${kind}.deleted`));

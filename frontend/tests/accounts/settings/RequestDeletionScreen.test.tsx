@@ -7,6 +7,7 @@ import { pressButton, selectRadio } from '../../support/interactions';
 import { buildMember } from '../../support/members';
 import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
+import { openStoredSession } from '../../support/session';
 
 function renderWithStaff(staff) {
   mockApi.onGet(/^\/members/).reply(200, buildPage(staff));
@@ -25,6 +26,7 @@ it('asks the last admin for a successor first', async () => {
 });
 
 it('lets the last admin leave without a successor', async () => {
+  await openStoredSession(buildAccount('admin'));
   mockApi.onPost('/deletion-requests', { member_id: 'member-admin' }).reply(201, {});
   mockApi.onGet('/me').reply(200, { ...buildAccount('admin'), memberships: [] });
   const { user } = renderWithStaff([buildMember()]);

@@ -1,13 +1,14 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
-import { useRollQueueStore } from '@/stores/rollQueueStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildAccount } from '../../support/accounts';
 import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
+import { queueRolls } from '../../support/rollQueue';
+import { openStoredSession } from '../../support/session';
 
 const ROLE_SPECIFIC_ROWS = ['Members', 'Alert thresholds', 'Rolls on this phone', 'SMS alerts'];
 
@@ -52,7 +53,8 @@ it('signs out while the server does not answer', async () => {
 });
 
 it('warns about queued rolls before signing out', async () => {
-  useRollQueueStore.setState({ submissions: [{ state: 'queued' }, { state: 'queued' }] });
+  await openStoredSession();
+  await queueRolls('first', 'second');
   const { user } = renderScreen(SettingsScreen, { account: buildAccount('teacher') });
 
   await pressButton(user, 'Sign out');

@@ -1,15 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ParentHomeScreen } from '@/app/tabs/ParentHomeScreen';
 import { listExcusesQueryKey, listPupilAbsencesQueryKey } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
-import { openQueryStorage } from '@/services/storage/queryStorage';
 
 import { buildAccount } from '../../support/accounts';
 import { buildAbsence, buildChild, buildExcuse } from '../../support/history';
+import { advanceTime, receiveEvent } from '../../support/interactions';
 import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
+import { openStoredSession, readStorageText } from '../../support/session';
 
 const CHILDREN_PATH = /^\/me\/children/;
 
@@ -50,7 +50,7 @@ it('tells a parent with no linked child whom to ask', async () => {
 
 it('deletes the stored data of an unlinked child and keeps that of a sibling', async () => {
   const sibling = buildChild({ id: 'pupil-2', first_name: 'Omar' });
-  await openQueryStorage('user-parent');
+  await openStoredSession(buildAccount('parent'));
   cacheAbsence('pupil-1', 'Mathematics');
   cacheAbsence('pupil-2', 'Geography');
   queryClient.setQueryData(listExcusesQueryKey(), buildPage([buildExcuse()]));
@@ -58,9 +58,10 @@ it('deletes the stored data of an unlinked child and keeps that of a sibling', a
   await screen.findByText('Fatou');
 
   mockApi.onGet(CHILDREN_PATH).reply(200, buildPage([sibling]));
-  await act(() => queryClient.invalidateQueries());
+  await receiveEvent('members');
+  await advanceTime(2000);
 
-  const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const storedText = await readStorageText();
   expect(storedText).not.toMatch(/pupil-1|Fatou|Mathematics/);
   expect(storedText).toContain('Geography');
 });

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { queryClient } from '@/services/api/queryClient';
+import { i18n } from '@/i18n';
 
 import { TODAY } from '../../support/accounts';
-import { advanceTime, getButton, pressButtons } from '../../support/interactions';
+import { getButton, pressButtons, receiveEvent } from '../../support/interactions';
 import { buildErrorBody, buildPage, mockApi } from '../../support/mockApi';
 import { createUploadHandler, listUploads, mockRollData } from '../../support/rolls';
 import { renderRollScreens } from '../../support/rollScreens';
@@ -22,11 +22,6 @@ async function submitAndOpenQueue(uploadHandler) {
 
 function submitRefusedRoll() {
   return submitAndOpenQueue(() => [422, buildErrorBody('roll_slot_inactive')]);
-}
-
-async function refetchQueries() {
-  act(() => void queryClient.invalidateQueries());
-  await advanceTime();
 }
 
 it.each([
@@ -49,7 +44,7 @@ it.each([
     .onGet(/^\/roll-submissions/)
     .reply(({ url }) => [200, buildPage(url.includes('client_id') ? [{ outcome }] : [])]);
 
-  await refetchQueries();
+  await receiveEvent('rolls');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -66,6 +61,12 @@ it('shows why a roll was refused', async () => {
   await submitRefusedRoll();
 
   expect(getButton(/Refused/)).toHaveTextContent(/was not on the timetable on that date/);
+});
+
+it('shows a toast when a roll is refused', async () => {
+  await submitRefusedRoll();
+
+  expect(screen.getByText(i18n.t('sync.toast.refused', { className: '6e A' }))).toBeOnTheScreen();
 });
 
 it('sends a refused roll again', async () => {
@@ -88,7 +89,7 @@ it('keeps a refused roll when its deletion is cancelled', async () => {
 it('copies refused marks to the lesson that replaced theirs', async () => {
   const { user } = await submitRefusedRoll();
   mockRollData({ slots: [buildSlot({ id: 'slot-2', start: '09:00', valid_from: TODAY })] });
-  await refetchQueries();
+  await receiveEvent('timetable');
 
   await pressButtons(user, /Refused/, 'Copy to the 09:00 lesson', 'Submit roll');
 

@@ -1,13 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
-
-import { getScheduleSyncOptions } from '@/hooks/rolls/sync/scheduleQuery';
-import { queryClient } from '@/services/api/queryClient';
-import { isQueryAffected } from '@/services/live/changeEvents';
-import { clearSession } from '@/services/session';
-import { cacheSavedRoll, getRecentRollOptions } from '@/services/sync/offlineQueries';
+import { screen } from '@testing-library/react-native';
 
 import { TODAY } from '../../support/accounts';
-import { advanceTime, getButton, pressButtons, setOnline } from '../../support/interactions';
+import {
+  advanceTime,
+  getButton,
+  pressButtons,
+  receiveEvent,
+  setOnline,
+} from '../../support/interactions';
 import { delayHandler, listRequestedPaths, mockApi } from '../../support/mockApi';
 import {
   buildEnrollment,
@@ -33,16 +33,6 @@ function mockSlowSchedule() {
     .reply(delayHandler(() => [200, { version: '1', schedule }], 2000));
 }
 
-async function receiveEvent(topic) {
-  const event = { school_id: 'school-1', topic };
-  act(() => {
-    void queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => isQueryAffected(queryKey, event),
-    });
-  });
-  await advanceTime();
-}
-
 it('reads once for a new roll that takes five minutes', async () => {
   const { user } = await renderSyncedHome();
   // The response arrives after the roll's screen has closed.
@@ -56,30 +46,19 @@ it('reads once for a new roll that takes five minutes', async () => {
   expect(listRequestedPaths()).toEqual(['/classes/class-1/rolls']);
 });
 
-it.each([
-  ['a correction', [buildRollSummary()], {}],
-  ['a duplicate', [], { outcome: 'duplicate' }],
-  ['a partly saved roll', [], { skipped_pupil_ids: ['Awa'] }],
-  ['a change to an unseen roll', [], { revision: 2 }],
-])('refetches the recent rolls after %s', async (_description, rolls, result) => {
-  const { user } = await renderSyncedHome({ rolls });
-  mockApi.onPut('/rolls').reply(createUploadHandler(result));
+it('shows the roll that the server saved without another request', async () => {
+  const { user } = await renderSyncedHome();
+  const roll = buildRollSummary({
+    revision: 2,
+    absent_pupil_ids: ['Awa'],
+    late_pupil_ids: ['Binta'],
+  });
+  mockApi.onPut('/rolls').reply(createUploadHandler({ roll }));
 
-  await openRoll();
-  await pressButtons(user, /Awa/, 'Submit roll');
+  await pressButtons(user, 'Take roll', /Awa/, 'Submit roll');
 
-  expect(listRequestedPaths()).toContain('/rolls/recent');
-});
-
-it('keeps the recent rolls stale when a roll is saved before their refetch', async () => {
-  const options = getRecentRollOptions('school-1');
-  mockRollData();
-  await queryClient.fetchQuery(options);
-  await queryClient.invalidateQueries();
-
-  await cacheSavedRoll('school-1', buildRollSummary());
-
-  expect(queryClient.getQueryState(options.queryKey).isInvalidated).toBe(true);
+  expect(getButton(/^10:00/)).toHaveTextContent(/1 absent · 1 late.*Done/);
+  expect(listRequestedPaths()).not.toContain('/rolls/recent');
 });
 
 it('stores the changed roster that comes with the class’s rolls', async () => {
@@ -117,7 +96,9 @@ it.each([
   await receiveEvent(topic);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(listRequestedPaths().filter((path) => path !== '/rolls/recent')).toEqual(['/me/schedule']);
+  expect(
+    listRequestedPaths().filter((path) => !['/rolls/recent', '/roster-versions'].includes(path)),
+  ).toEqual(['/me/schedule']);
 });
 
 it('does not repeat a slow schedule request when a roll is opened', async () => {
@@ -129,15 +110,4 @@ it('does not repeat a slow schedule request when a roll is opened', async () => 
   await advanceTime(2000);
 
   expect(listRequestedPaths().filter((path) => path === '/me/schedule')).toHaveLength(1);
-});
-
-it('caches nothing from a schedule that arrives after a sign-out', async () => {
-  mockSlowSchedule();
-  void queryClient.prefetchQuery(getScheduleSyncOptions('school-1', 'member-teacher'));
-  await advanceTime();
-
-  await clearSession();
-  await advanceTime(2000);
-
-  expect(queryClient.getQueryCache().getAll()).toEqual([]);
 });

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DeletionRequestForm } from '@/components/accounts/settings/DeletionRequestForm';
 import { QueryBoundary, SkeletonRows, StackScreen } from '@/components/ui';
-import { getMemberListOptions } from '@/hooks/members/useMembers';
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { getMemberListOptions } from '@/services/queries/members';
 import { joinDetails } from '@/utils/formatting/text';
 
 export function RequestDeletionScreen(): ReactElement {

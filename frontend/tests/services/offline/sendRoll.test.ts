@@ -1,41 +1,25 @@
 import { digestStringAsync } from 'expo-crypto';
 
-import { enqueueRoll } from '@/services/sync/rollQueue';
-import { requestUpload, startRollUploader } from '@/services/sync/rollUploader';
-import { useRollQueueStore } from '@/stores/rollQueueStore';
-import { useSessionStore } from '@/stores/sessionStore';
+import { enqueueRoll } from '@/services/offline/rollQueue';
 
-import { buildAccount, TODAY } from '../../support/accounts';
-import { advanceTime } from '../../support/interactions';
+import { TODAY } from '../../support/accounts';
 import { buildErrorBody, mockApi } from '../../support/mockApi';
+import { listSubmissions, runSync } from '../../support/rollQueue';
 import { calculateDigest, createUploadHandler, listUploads } from '../../support/rolls';
+import { openStoredSession } from '../../support/session';
 import { buildSlot } from '../../support/timetable';
-
-let stopUploader;
 
 async function uploadRoll() {
   const statuses = { Coumba: 'present', Awa: 'absent', Binta: 'late' };
   await enqueueRoll({ slot: buildSlot(), date: TODAY, statuses }, 0);
-  requestUpload();
-  await advanceTime();
+  await runSync();
 }
 
 function mockDigestMismatch() {
   mockApi.onPut('/rolls').replyOnce(409, buildErrorBody('pupil_digest_mismatch'));
 }
 
-function listSubmissions() {
-  return useRollQueueStore.getState().submissions;
-}
-
-beforeEach(async () => {
-  const account = buildAccount('teacher');
-  useSessionStore.setState({ account, token: 'token' });
-  stopUploader = startRollUploader({ userId: account.id, token: 'token' });
-  await advanceTime();
-});
-
-afterEach(() => stopUploader());
+beforeEach(() => openStoredSession());
 
 it('sends a digest of the sorted pupil ids in place of the present pupils', async () => {
   mockApi.onPut('/rolls').reply(createUploadHandler());
@@ -77,7 +61,7 @@ it('reports a skipped pupil after the response to the full list is lost', async 
     .replyOnce(createUploadHandler({ outcome: 'duplicate', skipped_pupil_ids: ['Coumba'] }));
 
   await uploadRoll();
-  await advanceTime(2000);
+  await runSync();
 
   expect(listSubmissions()).toMatchObject([{ state: 'partly_saved', skippedCount: 1 }]);
 });

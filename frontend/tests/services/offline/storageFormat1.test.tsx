@@ -3,13 +3,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { migrateFormat1 } from '@/services/offline/format1Migration';
+import { openOfflineStore } from '@/services/offline/offlineStore';
+
 import storedEntries from '../../fixtures/storageFormat1.json';
-import { TODAY } from '../../support/accounts';
+import { buildAccount, TODAY } from '../../support/accounts';
 import { getButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { renderApp } from '../../support/renderApp';
+import { listQueueStates } from '../../support/rollQueue';
 import { createUploadHandler, LAST_WEEK, listUploads, mockRollData } from '../../support/rolls';
 import { openRoll } from '../../support/rollScreens';
+import { openStoredSession } from '../../support/session';
 
 beforeEach(() => AsyncStorage.multiSet(Object.entries(storedEntries)));
 
@@ -48,4 +53,28 @@ it('uploads the unsent roll once, under its client id, across two starts', async
       records: [{ pupil_id: 'Awa', status: 'absent' }],
     },
   ]);
+});
+
+it('opens the draft beside an unparsable queue entry', async () => {
+  mockApi.onAny().networkError();
+  await AsyncStorage.setItem('rolls:user-teacher:submission:truncated', '{"slot":');
+  await renderApp();
+
+  await openRoll({ date: LAST_WEEK });
+
+  expect(getButton(/Binta/)).toHaveAccessibilityValue({ text: 'Late' });
+});
+
+it('keeps the unsent roll when no write succeeds at the first start', async () => {
+  const account = buildAccount('teacher');
+  const session = { serverUrl: '', userId: account.id, token: 'token' };
+  await openOfflineStore(session);
+  await AsyncStorage.setItem.withImplementation(
+    () => Promise.reject(new Error('database or disk is full')),
+    () => migrateFormat1(session, account.memberships),
+  );
+
+  await openStoredSession(account);
+
+  expect(listQueueStates()).toEqual(['slot-1 queued']);
 });

@@ -1,12 +1,6 @@
-import { create } from 'zustand';
-
 import type { ApprovalReason, ErrorBody } from '@/services/api/generated';
-import {
-  getLessonKey,
-  type Lesson,
-  type MarkedLesson,
-  type PupilStatuses,
-} from '@/utils/domain/rolls';
+
+import { getLessonKey, type Lesson, type MarkedLesson } from './rolls';
 
 /** What the server or an admin answered, unless the roll was simply saved. */
 export type ReportedOutcome =
@@ -15,7 +9,7 @@ export type ReportedOutcome =
   | { state: 'partly_saved'; skippedCount: number }
   | { state: 'approved' | 'rejected' };
 
-interface SubmittedRoll extends MarkedLesson {
+export interface SubmittedRoll extends MarkedLesson {
   clientId: string;
   /** The upload order. The device clock can move backwards. */
   sequenceNumber: number;
@@ -26,24 +20,6 @@ interface SubmittedRoll extends MarkedLesson {
 export type LocalSubmission = SubmittedRoll & ({ state: 'queued' } | ReportedOutcome);
 
 export type SubmissionState = LocalSubmission['state'];
-
-export interface RollQueueState {
-  /** The user whose queue is loaded. */
-  userId: string | null;
-  /** By sequence number. */
-  submissions: LocalSubmission[];
-  /** The statuses changed since each lesson's last submission, by lesson key. */
-  drafts: Record<string, MarkedLesson>;
-  isUploading: boolean;
-}
-
-/** A copy of the stored queue. Only services/sync writes to it. */
-export const useRollQueueStore = create<RollQueueState>(() => ({
-  userId: null,
-  submissions: [],
-  drafts: {},
-  isUploading: false,
-}));
 
 /** False for a final outcome, which is kept only until the user has read it. */
 export function isUnsaved({ state }: LocalSubmission): boolean {
@@ -58,11 +34,4 @@ export function findUnsavedSubmission(
     .filter((submission) => getLessonKey(submission) === getLessonKey(lesson))
     .filter(isUnsaved)
     .at(-1);
-}
-
-export function selectDraftStatuses(
-  { drafts }: RollQueueState,
-  lesson: Lesson,
-): PupilStatuses | undefined {
-  return drafts[getLessonKey(lesson)]?.statuses;
 }

@@ -5,9 +5,10 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { hasErrorCode } from '@/services/api/errors';
 import { type RollUpload, type RollUploadResult, submitRoll } from '@/services/api/generated';
 import { reportError } from '@/services/errorReporting';
-import { getSocketId } from '@/services/live/liveUpdates';
-import type { LocalSubmission } from '@/stores/rollQueueStore';
+import { getSocketId } from '@/services/live/activeSocket';
+import { getRequestOptions, type ServerSession } from '@/stores/sessionStore';
 import { listPupilIds } from '@/utils/domain/rolls';
+import type { LocalSubmission } from '@/utils/domain/submissions';
 
 const PUPIL_DIGEST_LENGTH = 32;
 
@@ -24,7 +25,7 @@ async function calculatePupilDigest(pupilIds: string[]): Promise<string | undefi
 }
 
 async function sendUpload(
-  token: string,
+  session: ServerSession,
   submission: LocalSubmission,
   presentPupils: Pick<RollUpload, 'pupil_digest' | 'present_pupil_ids'>,
 ): Promise<RollUploadResult> {
@@ -39,22 +40,22 @@ async function sendUpload(
       .map(([pupil_id, status]) => ({ pupil_id, status })),
     ...presentPupils,
   };
-  return (await submitRoll({ auth: token, body })).data;
+  return (await submitRoll({ ...getRequestOptions(session), body })).data;
 }
 
 /** Lists the present pupils only when the server cannot infer them from the digest. */
 export async function sendRoll(
-  token: string,
+  session: ServerSession,
   submission: LocalSubmission,
 ): Promise<RollUploadResult> {
   const { statuses } = submission;
   const pupilDigest = await calculatePupilDigest(Object.keys(statuses));
   if (pupilDigest) {
     try {
-      return await sendUpload(token, submission, { pupil_digest: pupilDigest });
+      return await sendUpload(session, submission, { pupil_digest: pupilDigest });
     } catch (error) {
       if (!hasErrorCode(error, 'pupil_digest_mismatch')) throw error;
     }
   }
-  return sendUpload(token, submission, { present_pupil_ids: listPupilIds(statuses, 'present') });
+  return sendUpload(session, submission, { present_pupil_ids: listPupilIds(statuses, 'present') });
 }

@@ -1,6 +1,8 @@
-/** Which cached queries a server event makes stale. */
+/** What a change makes stale. Live events and mutations name their changes by the same topics. */
 
-import type { QueryKey } from '@tanstack/react-query';
+import type { Topic } from '@/services/api/generated';
+
+import { queryClient } from './queryClient';
 
 // A tag is the name of a server blueprint, as it appears in the generated query keys.
 const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'History', 'Children', 'Exports'];
@@ -11,11 +13,18 @@ const CALENDAR_TAGS = ['Schedules', 'Calendar', 'Missing_Rolls'];
 const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests'];
 const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls'];
 
-export const TAGS_BY_TOPIC: Partial<Record<string, string[]>> = {
+export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   school: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],
   calendar: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],
   members: ['Accounts', 'Excuses', ...MEMBER_TAGS, ...SCHEDULE_TAGS, ...FIGURE_TAGS],
-  classes: ['Rosters', ...SCHEDULE_TAGS, ...FIGURE_TAGS],
+  classes: [
+    'Rosters',
+    'Excuses',
+    'Roll_Submissions',
+    ...MEMBER_TAGS,
+    ...SCHEDULE_TAGS,
+    ...FIGURE_TAGS,
+  ],
   pupils: ['Rosters', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
   timetable: ['Rosters', 'Rolls', 'Members', ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   rolls: [...ROLL_TAGS, ...FIGURE_TAGS],
@@ -25,8 +34,9 @@ export const TAGS_BY_TOPIC: Partial<Record<string, string[]>> = {
 };
 
 export interface ChangeEvent {
-  school_id: string;
-  topic: string;
+  topic: Topic;
+  /** Undefined for a change that can concern any school. */
+  school_id?: string;
 }
 
 interface GeneratedKey {
@@ -38,14 +48,22 @@ function isGeneratedKey(value: unknown): value is GeneratedKey {
   return typeof value === 'object' && value !== null && 'tags' in value;
 }
 
-export function hasQueryTag([key]: QueryKey, tag: string): boolean {
-  return isGeneratedKey(key) && key.tags.includes(tag);
+/** schoolId is undefined for data whose school is not known. */
+export function isTagAffected(
+  tag: string,
+  schoolId: string | undefined,
+  changes: ChangeEvent[],
+): boolean {
+  return changes
+    .filter(({ school_id }) => !school_id || !schoolId || school_id === schoolId)
+    .some(({ topic }) => topic in TAGS_BY_TOPIC && TAGS_BY_TOPIC[topic].includes(tag));
 }
 
-export function isQueryAffected([key]: QueryKey, { school_id, topic }: ChangeEvent): boolean {
-  return (
-    isGeneratedKey(key) &&
-    (key.query?.school_id ?? school_id) === school_id &&
-    key.tags.some((tag) => TAGS_BY_TOPIC[topic]?.includes(tag))
-  );
+/** Resolves after the focused screen's refetch. Other screens refetch when they regain focus. */
+export function invalidateAffectedQueries(changes: ChangeEvent[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey: [key] }) =>
+      isGeneratedKey(key) &&
+      key.tags.some((tag) => isTagAffected(tag, key.query?.school_id, changes)),
+  });
 }

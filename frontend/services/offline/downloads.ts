@@ -1,0 +1,188 @@
+/** Requests that bring one part of the offline store up to date. */
+
+import {
+  type ClassRoster,
+  getClassRoster,
+  getSchedule,
+  listClasses,
+  listRecentRolls,
+  listRollSubmissions,
+  listRosterVersions,
+  listSlots,
+  type Membership,
+  type RollSummary,
+} from '@/services/api/generated';
+import { fetchFullList } from '@/services/api/pagination';
+import { reportError } from '@/services/errorReporting';
+import { fetchCalendar } from '@/services/queries/schools';
+import { getRequestOptions, type ServerSession, useSessionStore } from '@/stores/sessionStore';
+import { hasPermission } from '@/utils/domain/permissions';
+import { selectLatestRevisions } from '@/utils/domain/rolls';
+
+import {
+  commitRecord,
+  deleteDownloads,
+  isSessionOpen,
+  offlineStore,
+  putRecord,
+} from './offlineStore';
+import type { Download, OfflineRecords, RecordKind } from './records';
+import { selectSubmissions } from './selectors';
+
+const TIMETABLE_MAX_AGE_MS = 24 * 3_600_000;
+
+type DownloadKind = Exclude<RecordKind, 'submissions' | 'drafts'>;
+
+/** Discards a response that arrives after the school's membership has ended. */
+async function storeDownload<Kind extends DownloadKind>(
+  session: ServerSession,
+  kind: Kind,
+  id: string,
+  download: OfflineRecords[Kind],
+): Promise<void> {
+  if (!listRollMemberships().some(({ school_id }) => school_id === download.schoolId)) return;
+  await putRecord(session, kind, id, download).catch(reportError);
+}
+
+function buildDownload<Data>(schoolId: string, data: Data): Download<Data> {
+  return { schoolId, updatedAt: Date.now(), data };
+}
+
+export function listRollMemberships(): Membership[] {
+  const memberships = useSessionStore.getState().account?.memberships ?? [];
+  return memberships.filter((membership) => hasPermission(membership, 'takeRoll'));
+}
+
+async function downloadTeacherSchedule(
+  session: ServerSession,
+  { id, school_id }: Membership,
+): Promise<void> {
+  const storedSchedule = offlineStore.getState().schedules[id]?.data;
+  const query = { school_id, version: storedSchedule?.version };
+  const { data: response } = await getSchedule({ ...getRequestOptions(session), query });
+  const schedule = response.schedule
+    ? { ...response.schedule, version: response.version }
+    : storedSchedule;
+  if (schedule) await storeDownload(session, 'schedules', id, buildDownload(school_id, schedule));
+}
+
+/** By age and not after each change: the school's slots are the largest download. */
+async function downloadTimetables(
+  session: ServerSession,
+  schoolId: string,
+  classIds: string[],
+): Promise<void> {
+  await deleteDownloads(session, 'timetables', schoolId, classIds);
+  const { timetables } = offlineStore.getState();
+  const minUpdatedAt = Date.now() - TIMETABLE_MAX_AGE_MS;
+  if (classIds.every((classId) => (timetables[classId]?.updatedAt ?? 0) > minUpdatedAt)) return;
+
+  const query = { school_id: schoolId, include_recently_ended: true };
+  const slots = await fetchFullList(listSlots, query, getRequestOptions(session));
+  for (const classId of classIds) {
+    const classSlots = slots.filter(({ class_id }) => class_id === classId);
+    await storeDownload(session, 'timetables', classId, buildDownload(schoolId, classSlots));
+  }
+}
+
+async function downloadSchoolSchedule(
+  session: ServerSession,
+  { id, school_id }: Membership,
+): Promise<void> {
+  const options = getRequestOptions(session);
+  const [calendar, classes] = await Promise.all([
+    fetchCalendar(school_id, options),
+    fetchFullList(listClasses, { school_id }, options),
+  ]);
+  const schedule = { ...calendar, slots: [], substitutions: [] };
+  await storeDownload(session, 'schedules', id, buildDownload(school_id, schedule));
+  await storeDownload(session, 'classLists', school_id, buildDownload(school_id, classes));
+  const activeClassIds = classes.filter(({ archived }) => !archived).map((item) => item.id);
+  await downloadTimetables(session, school_id, activeClassIds);
+}
+
+export function downloadSchedule(session: ServerSession, membership: Membership): Promise<void> {
+  return hasPermission(membership, 'takeAnyRoll')
+    ? downloadSchoolSchedule(session, membership)
+    : downloadTeacherSchedule(session, membership);
+}
+
+export function storeRoster(
+  session: ServerSession,
+  schoolId: string,
+  roster: ClassRoster,
+): Promise<void> {
+  return storeDownload(session, 'rosters', roster.class_id, buildDownload(schoolId, roster));
+}
+
+/** Fetches the rosters that changed, and deletes those of the classes that are no longer listed. */
+export async function downloadRosters(
+  session: ServerSession,
+  { school_id }: Membership,
+): Promise<void> {
+  const options = getRequestOptions(session);
+  const { items: versions } = (await listRosterVersions({ ...options, query: { school_id } })).data;
+  const classIds = versions.map(({ class_id }) => class_id);
+  await deleteDownloads(session, 'rosters', school_id, classIds);
+  // In sequence: on a slow network, 50 parallel requests would all time out.
+  for (const { class_id, version } of versions) {
+    if (!isSessionOpen(session)) return;
+    if (offlineStore.getState().rosters[class_id]?.data.version === version) continue;
+    const { data: roster } = await getClassRoster({ ...options, path: { class_id } });
+    await storeRoster(session, school_id, roster);
+  }
+}
+
+function getSavedRolls(schoolId: string): OfflineRecords['savedRolls']['data'] {
+  return offlineStore.getState().savedRolls[schoolId]?.data ?? { items: [] };
+}
+
+export function storeSavedRoll(
+  session: ServerSession,
+  schoolId: string,
+  roll: RollSummary,
+): Promise<void> {
+  const { items, synced_at } = getSavedRolls(schoolId);
+  const data = { items: selectLatestRevisions([...items, roll]), synced_at };
+  return storeDownload(session, 'savedRolls', schoolId, buildDownload(schoolId, data));
+}
+
+export async function downloadRecentRolls(
+  session: ServerSession,
+  { school_id }: Membership,
+): Promise<void> {
+  const { items: earlierRolls, synced_at } = getSavedRolls(school_id);
+  const query = { school_id, synced_at };
+  const { data: page } = await listRecentRolls({ ...getRequestOptions(session), query });
+  // A complete response can predate a roll that was uploaded during the request.
+  const retainedRolls = getSavedRolls(school_id).items.filter(
+    (roll) => page.is_incremental || !earlierRolls.includes(roll),
+  );
+  const items = selectLatestRevisions([...retainedRolls, ...page.items]);
+  const download = buildDownload(school_id, { items, synced_at: page.synced_at });
+  await storeDownload(session, 'savedRolls', school_id, download);
+}
+
+/** Records the admins' decisions. It sends no request when no submission awaits one. */
+export async function downloadApprovals(
+  session: ServerSession,
+  { school_id }: Membership,
+): Promise<void> {
+  const submissions = selectSubmissions(offlineStore.getState()).filter(
+    ({ state, slot }) => state === 'pending_approval' && slot.school_id === school_id,
+  );
+  if (submissions.length === 0) return;
+
+  const options = getRequestOptions(session);
+  const filter = { school_id, outcome: 'pending_approval' } as const;
+  const pendingSubmissions = await fetchFullList(listRollSubmissions, filter, options);
+  for (const submission of submissions) {
+    const { clientId } = submission;
+    if (pendingSubmissions.some(({ client_id }) => client_id === clientId)) continue;
+    const query = { client_id: clientId };
+    const { data: page } = await listRollSubmissions({ ...options, query });
+    // A submission that was deleted with its slot or class is missing, and will never apply.
+    const state = page.items[0]?.outcome === 'applied' ? 'approved' : 'rejected';
+    await commitRecord(session, 'submissions', clientId, { ...submission, state });
+  }
+}

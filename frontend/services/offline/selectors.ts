@@ -1,0 +1,35 @@
+import type { TimetableSlot } from '@/services/api/generated';
+import { getLessonKey, type Lesson, type PupilStatuses } from '@/utils/domain/rolls';
+import type { LocalSubmission } from '@/utils/domain/submissions';
+
+import type { OfflineStore } from './offlineStore';
+
+/** In upload order. */
+export function selectSubmissions({ submissions }: OfflineStore): LocalSubmission[] {
+  return Object.values(submissions).sort(
+    (first, second) => first.sequenceNumber - second.sequenceNumber,
+  );
+}
+
+export function selectQueuedSubmissions(store: OfflineStore): LocalSubmission[] {
+  return selectSubmissions(store).filter(({ state }) => state === 'queued');
+}
+
+export function selectDraftStatuses(
+  { drafts }: OfflineStore,
+  lesson: Lesson,
+): PupilStatuses | undefined {
+  return drafts[getLessonKey(lesson)]?.statuses;
+}
+
+/** Searches the timetables, then the queue, which outlasts a slot that has ended. */
+export function selectSlot(
+  { timetables, submissions, drafts }: OfflineStore,
+  slotId: string,
+): TimetableSlot | undefined {
+  const lessons = [...Object.values(submissions), ...Object.values(drafts)];
+  return [
+    ...Object.values(timetables).flatMap(({ data }) => data),
+    ...lessons.map(({ slot }) => slot),
+  ].find(({ id }) => id === slotId);
+}

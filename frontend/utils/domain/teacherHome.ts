@@ -1,0 +1,129 @@
+/** What a teacher's Home shows, derived from the offline records. */
+
+import type {
+  CalendarPeriod,
+  ClassRoster,
+  RollSummary,
+  Substitution,
+} from '@/services/api/generated';
+
+import { listSchoolWeekDates, type LocalDateTime } from './dates';
+import { findCalendarPeriod } from './lessons';
+import { listEnrollmentsOn } from './rollPupils';
+import {
+  findRoll,
+  getEarliestTeacherRollDate,
+  getRollStatuses,
+  type Lesson,
+  type PupilStatuses,
+} from './rolls';
+import { findUnsavedSubmission, type LocalSubmission, type SubmissionState } from './submissions';
+import {
+  getLessonTiming,
+  isRollExpected,
+  type LessonTiming,
+  listEarlierRollDates,
+  listTeacherLessons,
+  type TeacherSchedule,
+} from './teacherSchedule';
+
+export interface HomeLesson extends Lesson {
+  timing: LessonTiming;
+  /** Undefined until the roll is taken. */
+  statuses?: PupilStatuses;
+  /** Set while the roll is not saved on the server. */
+  submissionState?: SubmissionState;
+  isMissing: boolean;
+  isSubstitution: boolean;
+  /** Set when a colleague teaches the lesson, and so takes its roll. */
+  replacement?: Substitution;
+}
+
+export interface HomeDay {
+  date: string;
+  progress?: 'complete' | 'incomplete';
+  /** The teacher can no longer take its rolls, and the phone no longer holds them. */
+  isExpired: boolean;
+}
+
+export interface TeacherHome {
+  hasTimetable: boolean;
+  /** Whether today is in no term. */
+  isOutsideTerms: boolean;
+  week: HomeDay[];
+  closure?: CalendarPeriod;
+  lessons: HomeLesson[];
+  /** Today's roll to take first. */
+  featuredLesson?: HomeLesson;
+  /** The missing rolls of the days before today, latest day first. */
+  missingLessons: HomeLesson[];
+  lastSchoolDate?: string;
+}
+
+interface HomeSources {
+  submissions: LocalSubmission[];
+  schedule: TeacherSchedule;
+  savedRolls: RollSummary[];
+  rosters: ClassRoster[];
+  now: LocalDateTime;
+}
+
+function isClassEmpty(rosters: ClassRoster[], { slot, date }: Lesson): boolean {
+  const roster = rosters.find(({ class_id }) => class_id === slot.class_id);
+  return roster !== undefined && listEnrollmentsOn(roster, date).length === 0;
+}
+
+function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
+  const { schedule, savedRolls, rosters, submissions, now } = sources;
+  return listTeacherLessons(schedule, date).map((lesson) => {
+    const submission = findUnsavedSubmission(submissions, lesson);
+    const savedRoll = findRoll(savedRolls, lesson);
+    const statuses = submission?.statuses ?? (savedRoll && getRollStatuses(savedRoll));
+    const replacement = schedule.replacements.find(
+      (item) => item.slot_id === lesson.slot.id && item.date === date,
+    );
+    const isExpected = !replacement && isRollExpected(lesson, schedule.terms, now);
+    return {
+      ...lesson,
+      timing: getLessonTiming(lesson, now),
+      statuses,
+      submissionState: submission?.state,
+      isMissing: !statuses && isExpected && !isClassEmpty(rosters, lesson),
+      isSubstitution: !schedule.slots.includes(lesson.slot),
+      replacement,
+    };
+  });
+}
+
+function buildHomeDay(sources: HomeSources, date: string): HomeDay {
+  const isExpired = date < getEarliestTeacherRollDate(sources.now.date);
+  const lessons = isExpired ? [] : listHomeLessons(sources, date);
+  if (lessons.some(({ isMissing }) => isMissing)) {
+    return { date, isExpired, progress: 'incomplete' };
+  }
+  const isComplete = lessons.length > 0 && lessons.every(({ statuses }) => statuses);
+  return { date, isExpired, progress: isComplete ? 'complete' : undefined };
+}
+
+export function buildTeacherHome(sources: HomeSources, date: string): TeacherHome {
+  const { schedule, now } = sources;
+  const lessons = listHomeLessons(sources, date);
+  const untakenLessons =
+    date === now.date
+      ? lessons.filter(({ statuses, replacement }) => !statuses && !replacement)
+      : [];
+  const earlierLessons = listEarlierRollDates(now.date).flatMap((earlierDate) =>
+    listHomeLessons(sources, earlierDate),
+  );
+  return {
+    hasTimetable: schedule.slots.length + schedule.substitutions.length > 0,
+    isOutsideTerms: !findCalendarPeriod(schedule.terms, now.date),
+    week: listSchoolWeekDates(date).map((weekDate) => buildHomeDay(sources, weekDate)),
+    closure: findCalendarPeriod(schedule.closures, date),
+    lessons,
+    featuredLesson:
+      untakenLessons.find(({ timing }) => timing !== 'ended') ?? untakenLessons.at(-1),
+    missingLessons: earlierLessons.filter(({ isMissing }) => isMissing),
+    lastSchoolDate: earlierLessons.find((lesson) => lesson.date < date)?.date,
+  };
+}
