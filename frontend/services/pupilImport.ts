@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n';
+import limits from '@/services/api/generated/limits.json';
 import { formatImportField, IMPORT_FIELDS } from '@/utils/domain/importFields';
 
 import { ApiError } from './api/errors';
@@ -7,7 +8,6 @@ import { httpClient } from './api/httpClient';
 import { getDeviceServices } from './device/deviceServices';
 import type { PickedFile } from './device/types';
 
-const MAX_FILE_BYTES = 2 * 1024 * 1024;
 const BASE_TIMEOUT_MS = 60_000;
 /** 64 kbit/s, the upload speed of a 2G link. */
 const MIN_BYTES_PER_MS = 8;
@@ -24,7 +24,7 @@ export interface ImportRequest {
 /** The generated client accepts only a Blob, and React Native uploads a file from its URI. */
 export async function uploadPupilList(request: ImportRequest): Promise<PupilImport> {
   const { classId, file, dateOrder, isDryRun, onProgress } = request;
-  if (file.sizeBytes > MAX_FILE_BYTES) throw new ApiError('file_too_large');
+  if (file.sizeBytes > limits.max_file_bytes) throw new ApiError('file_too_large');
 
   const body = new FormData();
   body.append('class_id', classId);

@@ -16,11 +16,11 @@ import { useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
 import type { AbsenceCause, Alert, FollowUpAction } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { addDays } from '@/utils/domain/dates';
 import { object, string } from '@/utils/domain/validation';
 import { formatFullName } from '@/utils/formatting/names';
 
-const MAX_NOTE_LENGTH = 1000;
 const ACTIONS: FollowUpAction[] = ['call', 'meeting', 'home_visit', 'referral'];
 const CAUSES: AbsenceCause[] = [
   'illness',
@@ -95,7 +95,7 @@ export function AlertNoteSheet({ actions }: { actions: AlertActions }): ReactEle
         label={t('alerts.note.text')}
         hint={t('alerts.note.privacy')}
         multiline
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={limits.max_note_length}
         {...form.bindField('note')}
       />
       <SelectField<NoteValues['cause']>

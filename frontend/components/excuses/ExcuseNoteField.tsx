@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { Chip, TextField } from '@/components/ui';
 import type { FieldBinding } from '@/hooks/useForm';
-import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/domain/excuses';
+import limits from '@/services/api/generated/limits.json';
+import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 import { joinDetails } from '@/utils/formatting/text';
 
 const SUGGESTED_REASONS = ['illness', 'appointment', 'family', 'transport'] as const;
@@ -18,7 +19,7 @@ export function ExcuseNoteField({
   const suggestions: string[] = SUGGESTED_REASONS.map((reason) => t(`excuses.reasons.${reason}`));
   // A suggestion replaces the note, so none is offered once the note has typed text.
   const showsSuggestions = value === '' || suggestions.includes(value);
-  const lengthLabel = `${value.length}/${MAX_EXCUSE_NOTE_LENGTH}`;
+  const lengthLabel = `${value.length}/${limits.max_excuse_note_length}`;
   return (
     <View className="gap-1">
       <TextField
@@ -27,7 +28,7 @@ export function ExcuseNoteField({
         isOptional={authorRole === 'admin'}
         multiline
         autoCapitalize="sentences"
-        maxLength={MAX_EXCUSE_NOTE_LENGTH}
+        maxLength={limits.max_excuse_note_length}
         {...binding}
       />
       {showsSuggestions && (

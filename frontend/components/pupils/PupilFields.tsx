@@ -9,11 +9,10 @@ import type { Form } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Pupil } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { addDays, addMonths } from '@/utils/domain/dates';
 import { GENDERS } from '@/utils/domain/pupilValues';
 
-const MIN_AGE = 9;
-const MAX_AGE = 25;
 const DEFAULT_AGE = 13;
 
 interface PupilFieldsProps {
@@ -63,8 +62,8 @@ export function PupilFields({ form, pupil, defaultBirthDate }: PupilFieldsProps)
         mode="date"
         label={t('pupils.form.birthDate')}
         defaultValue={defaultBirthDate ?? getLatestBirthDate(DEFAULT_AGE)}
-        minimumDate={addDays(getLatestBirthDate(MAX_AGE + 1), 1)}
-        maximumDate={getLatestBirthDate(MIN_AGE)}
+        minimumDate={addDays(getLatestBirthDate(limits.max_pupil_age + 1), 1)}
+        maximumDate={getLatestBirthDate(limits.min_pupil_age)}
         startsOnYear
         {...form.bindField('birth_date')}
       />

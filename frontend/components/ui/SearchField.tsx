@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePalette } from '@/hooks/useTheme';
+import limits from '@/services/api/generated/limits.json';
 import { FONT_FAMILIES } from '@/theme/tokens';
 
 import { BaseTextInput } from './BaseTextInput';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-
-const MAX_SEARCH_LENGTH = 120;
 
 interface SearchFieldProps {
   label: string;
@@ -34,7 +33,7 @@ export function SearchField({ label, value, onChange, className }: SearchFieldPr
         onChangeText={onChange}
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={MAX_SEARCH_LENGTH}
+        maxLength={limits.max_short_text_length}
         style={{
           flex: 1,
           minWidth: 0,

@@ -3,9 +3,7 @@ import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import type { Alert } from '@/services/api/generated';
-
-/** The maximum length of `alert_ids` in one request. */
-const MAX_SELECTED_COUNT = 200;
+import limits from '@/services/api/generated/limits.json';
 
 export interface AlertSelection {
   isSelecting: boolean;
@@ -33,7 +31,7 @@ export function useAlertSelection(listedAlerts: Alert[]): AlertSelection {
   );
 
   function selectAlerts(alerts: Alert[]): void {
-    setSelectedIds(new Set(alerts.slice(0, MAX_SELECTED_COUNT).map(({ id }) => id)));
+    setSelectedIds(new Set(alerts.slice(0, limits.max_batch_size).map(({ id }) => id)));
   }
 
   return {

@@ -6,6 +6,7 @@ import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import { type AlertCountUnit, updateSchoolMutation } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { showToast } from '@/stores/toastStore';
 import { object, string } from '@/utils/domain/validation';
 
@@ -17,26 +18,30 @@ interface ThresholdValues {
   gap_flag_pts: string;
 }
 
-function buildThresholdSchema(max: number): StringSchema {
+function buildThresholdSchema(
+  name: Exclude<keyof ThresholdValues, 'alert_count_unit'>,
+): StringSchema {
+  const min = limits[`min_${name}`];
+  const max = limits[`max_${name}`];
   return string()
     .trim()
     .test(
       'range',
       () => i18n.t('alerts.thresholds.outOfRange', { max }),
-      (text = '') => /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= max,
+      (text = '') => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max,
     );
 }
 
 const validationSchema = object({
-  alert_absences: buildThresholdSchema(100).test(
+  alert_absences: buildThresholdSchema('alert_absences').test(
     'reachable',
     () => i18n.t('alerts.thresholds.unreachable'),
     (text, { parent }) =>
       parent.alert_count_unit === 'lesson' || !(Number(text) > Number(parent.alert_window_days)),
   ),
-  alert_window_days: buildThresholdSchema(90),
-  risk_rate_pct: buildThresholdSchema(100),
-  gap_flag_pts: buildThresholdSchema(100),
+  alert_window_days: buildThresholdSchema('alert_window_days'),
+  risk_rate_pct: buildThresholdSchema('risk_rate_pct'),
+  gap_flag_pts: buildThresholdSchema('gap_flag_pts'),
 });
 
 export function useAlertThresholdsForm(onSaved: () => void): Form<ThresholdValues> {

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { type ExcuseAuthorRole, MAX_EXCUSE_NOTE_LENGTH } from '@/utils/domain/excuses';
+import limits from '@/services/api/generated/limits.json';
+import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 import { object, string } from '@/utils/domain/validation';
 
 import { useCreateExcuse } from './useCreateExcuse';
@@ -30,7 +31,7 @@ export function useExcuseForm(options: ExcuseFormOptions): Form<ExcuseFormValues
   const today = useSchoolToday();
   const creation = useCreateExcuse();
   const { pupilId, date = today, slotId = '', authorRole, onSaved } = options;
-  const noteSchema = string().trim().max(MAX_EXCUSE_NOTE_LENGTH);
+  const noteSchema = string().trim().max(limits.max_excuse_note_length);
 
   return useForm<ExcuseFormValues>({
     initialValues: {

@@ -1,6 +1,7 @@
 import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 import type { Options } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 
 export interface Page<Item> {
   items: Item[];
@@ -11,8 +12,6 @@ interface PageParameters {
   cursor?: string | null;
   limit?: number;
 }
-
-const MAX_PAGE_SIZE = 1000;
 
 /** Spread after a generated `…InfiniteOptions()`. */
 export const cursorPagination = {
@@ -38,7 +37,7 @@ export async function fetchFullList<Filters extends object, Item>(
   const items: Item[] = [];
   let cursor: string | null = null;
   do {
-    const query: Filters & PageParameters = { ...filters, cursor, limit: MAX_PAGE_SIZE };
+    const query: Filters & PageParameters = { ...filters, cursor, limit: limits.max_page_size };
     const { data: page } = await fetchPage({ ...options, query });
     items.push(...page.items);
     cursor = page.next_cursor;

@@ -4,20 +4,19 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import { hasErrorCode } from '@/services/api/errors';
 import { type RollUpload, type RollUploadResult, submitRoll } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { reportError } from '@/services/errorReporting';
 import { getSocketId } from '@/services/live/activeSocket';
 import { getRequestOptions, type ServerSession } from '@/stores/sessionStore';
 import { listPupilIds } from '@/utils/domain/rolls';
 import type { LocalSubmission } from '@/utils/domain/submissions';
 
-const PUPIL_DIGEST_LENGTH = 32;
-
 /** Undefined when the platform cannot calculate it. */
 async function calculatePupilDigest(pupilIds: string[]): Promise<string | undefined> {
   try {
     const content = [...pupilIds].sort().join(',');
     const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, content);
-    return digest.slice(0, PUPIL_DIGEST_LENGTH);
+    return digest.slice(0, limits.pupil_digest_length);
   } catch (error) {
     reportError(error);
     return undefined;

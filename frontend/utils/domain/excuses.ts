@@ -1,7 +1,5 @@
 import type { ExcuseState, ExcuseSummary } from '@/services/api/generated';
 
-export const MAX_EXCUSE_NOTE_LENGTH = 300;
-
 /** The roles that can create an excuse. */
 export type ExcuseAuthorRole = 'admin' | 'parent';
 

@@ -16,6 +16,6 @@ export function getDateRefusalMessage(
   const closure = findCalendarPeriod(closures, date);
   if (date > today) return i18n.t('errors.roll_date_future');
   if (getWeekday(date) !== slot.weekday) return i18n.t('errors.roll_weekday_mismatch');
-  if (closure) return i18n.t('errors.roll_date_closed', { closure_name: closure.name });
-  return acceptsRollOn(slot, date, closures) ? undefined : i18n.t('errors.roll_slot_inactive');
+  if (!acceptsRollOn(slot, date, [])) return i18n.t('errors.roll_slot_inactive');
+  return closure && i18n.t('errors.roll_date_closed', { closure_name: closure.name });
 }

@@ -1,10 +1,9 @@
 /** Pupil statuses, and their conversion from and to the server's compact rolls. */
 
 import type { AttendanceStatus, RollSummary, TimetableSlot } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 
 import { addDays } from './dates';
-
-export const TEACHER_ROLL_MAX_AGE_DAYS = 7;
 
 export interface Lesson {
   slot: TimetableSlot;
@@ -23,7 +22,7 @@ export function getLessonKey({ slot, date }: Lesson): string {
 }
 
 export function getEarliestTeacherRollDate(today: string): string {
-  return addDays(today, -TEACHER_ROLL_MAX_AGE_DAYS);
+  return addDays(today, -limits.teacher_roll_max_age_days);
 }
 
 export function listPupilIds(statuses: PupilStatuses, status: AttendanceStatus): string[] {

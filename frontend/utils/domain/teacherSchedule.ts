@@ -1,10 +1,11 @@
-/** A teacher's lessons by date, derived from the cached timetable. */
+/** A teacher's lessons by date, derived from the stored timetable. */
 
 import type { CalendarPeriod, Substitution, TimetableSlot } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 
 import { addDays, type LocalDateTime } from './dates';
 import { findCalendarPeriod, hasLessonOn } from './lessons';
-import { type Lesson, TEACHER_ROLL_MAX_AGE_DAYS } from './rolls';
+import type { Lesson } from './rolls';
 
 export interface TeacherSchedule {
   slots: TimetableSlot[];
@@ -18,19 +19,15 @@ export interface TeacherSchedule {
 
 export type LessonTiming = 'ended' | 'current' | 'upcoming';
 
-/** By start time. An ended slot is omitted when the teacher no longer sees its class's pupils. */
+/** By start time. */
 export function listTeacherLessons(schedule: TeacherSchedule, date: string): Lesson[] {
   const { slots, substitutions, closures } = schedule;
-  const ownClassIds = [
-    ...slots.filter((slot) => slot.valid_until === null),
-    ...substitutions.map(({ slot }) => slot),
-  ].map((slot) => slot.class_id);
   const substitutedSlots = substitutions
     .filter((substitution) => substitution.date === date)
     .filter(({ slot_id }) => !slots.some(({ id }) => id === slot_id))
     .map(({ slot }) => slot);
   return [...slots, ...substitutedSlots]
-    .filter((slot) => ownClassIds.includes(slot.class_id) && hasLessonOn(slot, date, closures))
+    .filter((slot) => hasLessonOn(slot, date, closures))
     .sort((first, second) => (first.start < second.start ? -1 : 1))
     .map((slot) => ({ slot, date }));
 }
@@ -49,7 +46,7 @@ export function findSuccessorLesson(
 
 /** The dates before today for which a teacher can still take a roll, latest first. */
 export function listEarlierRollDates(today: string): string[] {
-  return Array.from({ length: TEACHER_ROLL_MAX_AGE_DAYS }, (_, index) =>
+  return Array.from({ length: limits.teacher_roll_max_age_days }, (_, index) =>
     addDays(today, -index - 1),
   );
 }

@@ -3,10 +3,9 @@
 import { setLocale, string, type StringSchema } from 'yup';
 
 import { i18n } from '@/i18n';
+import limits from '@/services/api/generated/limits.json';
 
 import { getPhoneError } from './phones';
-
-const MAX_NAME_LENGTH = 60;
 
 // A schema reads the locale when it is built, so forms import yup through this module.
 setLocale({
@@ -16,7 +15,7 @@ setLocale({
 
 export { object, string } from 'yup';
 
-export const nameSchema = string().trim().required().max(MAX_NAME_LENGTH);
+export const nameSchema = string().trim().required().max(limits.max_name_length);
 
 export function buildOptionalPhoneSchema(country: string): StringSchema {
   return string()

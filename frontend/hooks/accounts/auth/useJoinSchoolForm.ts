@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { redeemInviteMutation } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { activateMembership } from '@/services/session';
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
@@ -32,7 +33,7 @@ export function useJoinSchoolForm(
     validationSchema: object({
       code: string()
         .required(t('auth.join.codeIncomplete'))
-        .length(6, t('auth.join.codeIncomplete')),
+        .length(limits.invite_code_length, t('auth.join.codeIncomplete')),
       display_name: nameSchema,
     }),
     async onSubmit(body) {

@@ -11,11 +11,9 @@ import {
   type RollSubmissionUpdate,
   updateRollSubmissions,
 } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { getFullListOptions } from '@/services/api/pagination';
 import { showToast } from '@/stores/toastStore';
-
-/** The server's limit on submission_ids. */
-const MAX_BATCH_SIZE = 200;
 
 type SubmissionFilter = { outcome: 'pending_approval' } | { slot_id: string; date: string };
 
@@ -37,8 +35,8 @@ export function useSubmissionDecision(): UseMutationResult<void, Error, Decision
   const queryClient = useQueryClient();
   return useApiMutation(['rolls', 'alerts'], {
     async mutationFn({ submissionIds, outcome }) {
-      for (let offset = 0; offset < submissionIds.length; offset += MAX_BATCH_SIZE) {
-        const batch = submissionIds.slice(offset, offset + MAX_BATCH_SIZE);
+      for (let offset = 0; offset < submissionIds.length; offset += limits.max_batch_size) {
+        const batch = submissionIds.slice(offset, offset + limits.max_batch_size);
         await updateRollSubmissions({
           body: { school_id: school.id, submission_ids: batch, outcome },
         });
