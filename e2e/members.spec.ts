@@ -5,7 +5,7 @@ import {
   openSettingsRow,
   openTab,
   pressButton,
-  pressDialogButton,
+  pressSheetButton,
 } from './support/device';
 import { createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -72,7 +72,7 @@ test('revoking a teacher closes their app and lists their lessons', async ({ ope
   await pressButton(page, /^Mariama Ndiaye/);
   await pressButton(page, 'More actions');
   await pressButton(page, 'Revoke access');
-  await pressDialogButton(page, 'Revoke access');
+  await pressSheetButton(page, 'Revoke access?', 'Revoke access');
 
   await expect(getVisibleText(teacherPage, /^Your access to Collège Baobab/)).toBeVisible();
   await expect(getVisibleText(page, /^Lessons to reassign$/)).toBeVisible();

@@ -3,6 +3,7 @@ import {
   openSettingsRow,
   pressButton,
   pressDialogButton,
+  pressSheetButton,
   selectOption,
   setAirplaneMode,
 } from './support/device';
@@ -22,7 +23,7 @@ test('the last admin names a successor, who erases their data', async ({ openApp
   await openSettingsRow(successorPage, 'Deletion requests');
   await expect(getVisibleText(successorPage, 'Due 27 March 2027')).toBeVisible();
   await pressButton(successorPage, 'Erase data: Abdou Sarr');
-  await pressButton(successorPage, 'Erase data');
+  await pressSheetButton(successorPage, 'Erase this person’s data?', 'Erase data');
 
   await expect(getVisibleText(successorPage, 'No requests waiting')).toBeVisible();
   expect((await admin.sendRequest('GET', '/me')).status).toBe(401);

@@ -142,7 +142,7 @@ test('deletion requests', async ({ openApp, server }) => {
   await captureScreen(page, 'deletion-requests');
   await pressButton(page, /^Erase data: Marie/);
   await captureScreen(page, 'deletion-requests.confirm');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Details');
   await captureScreen(page, 'member.deletion-requested');
   await pressButton(page, 'Back');

@@ -18,6 +18,15 @@ test('join school', async ({ openApp, server }) => {
   await captureScreen(page, 'join-school.invalid');
 });
 
+test('join school when creation is disabled', async ({ openApp, server }) => {
+  const user = await signInUser(server);
+  const json = { ...(await user.get('/me')), can_create_school: false };
+  const page = await openApp({ user });
+  await page.route(`${server.url}/me`, (route) => route.fulfill({ json }));
+  await page.reload();
+  await captureScreen(page, 'join-school.creation-disabled');
+});
+
 test('create school and privacy', async ({ openApp, server }) => {
   const page = await openApp({ user: await signInUser(server) });
   await pressButton(page, /^Create school/);

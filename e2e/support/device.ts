@@ -123,6 +123,10 @@ export function pressDialogButton(page: Page, name: string) {
   return page.getByRole('alertdialog').getByRole('button', { name }).click();
 }
 
+export function pressSheetButton(page: Page, title: string, name: string) {
+  return page.getByRole('dialog', { name: title }).getByRole('button', { name }).click();
+}
+
 export async function navigateTo(page: Page, routeName: string, params?: object) {
   await page.waitForFunction(() => globalThis.navigationRef?.isReady());
   await page.evaluate((route) => globalThis.navigationRef.navigate(...route), [routeName, params]);

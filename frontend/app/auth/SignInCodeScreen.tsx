@@ -6,6 +6,7 @@ import { SignInIntroduction } from '@/components/accounts/auth/SignInIntroductio
 import { Button, CodeField, FormScreen } from '@/components/ui';
 import { useRequestSignInCode, useSignIn } from '@/hooks/accounts/auth/useSignIn';
 import { useForm } from '@/hooks/useForm';
+import limits from '@/services/api/generated/limits.json';
 import { showToast } from '@/stores/toastStore';
 import { object, string } from '@/utils/domain/validation';
 
@@ -19,7 +20,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
     validationSchema: object({
       code: string()
         .required(t('auth.codeIncomplete'))
-        .matches(/^\d{6}$/, t('auth.codeIncomplete')),
+        .matches(new RegExp(`^\\d{${limits.sign_in_code_length}}$`), t('auth.codeIncomplete')),
     }),
     onSubmit: ({ code }) => signIn.mutateAsync({ email, code }),
   });
@@ -33,6 +34,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
     >
       <SignInIntroduction icon="mail-unread" message={t('auth.codeIntroduction', { email })} />
       <CodeField
+        length={limits.sign_in_code_length}
         label={t('auth.codeLabel')}
         hint={t('auth.codeHint')}
         autoComplete="one-time-code"

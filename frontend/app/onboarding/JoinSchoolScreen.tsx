@@ -4,13 +4,22 @@ import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { AccountMenuButton } from '@/components/accounts/settings/AccountMenuButton';
-import { CodeField, FormScreen, IconCircle, ListRow, Text, TextField } from '@/components/ui';
+import {
+  CodeField,
+  FormScreen,
+  IconCircle,
+  ListRow,
+  Notice,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useJoinSchoolForm } from '@/hooks/accounts/auth/useJoinSchoolForm';
 import { useAccount } from '@/hooks/useMembership';
+import limits from '@/services/api/generated/limits.json';
 
 export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'>): ReactElement {
   const { t } = useTranslation();
-  const { memberships } = useAccount();
+  const { email, memberships, can_create_school } = useAccount();
   const form = useJoinSchoolForm(route.params?.code ?? '', () =>
     navigation.popTo('Tabs', { screen: 'Home' }),
   );
@@ -23,6 +32,7 @@ export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'
       submitLabel={t('auth.join.submit')}
     >
       <CodeField
+        length={limits.invite_code_length}
         label={t('auth.join.codeLabel')}
         hint={t('auth.join.codeHint')}
         {...form.bindField('code')}
@@ -47,13 +57,21 @@ export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'
         <Text variant="secondary">{t('auth.join.alternative')}</Text>
         <View className="h-px flex-1 bg-outline" />
       </View>
-      <ListRow
-        isOutlined
-        title={t('auth.join.createTitle')}
-        subtitle={t('auth.join.createDescription')}
-        leading={<IconCircle name="business" />}
-        onPress={() => navigation.navigate('CreateSchool')}
-      />
+      {can_create_school ? (
+        <ListRow
+          isOutlined
+          title={t('auth.join.createTitle')}
+          subtitle={t('auth.join.createDescription')}
+          leading={<IconCircle name="business" />}
+          onPress={() => navigation.navigate('CreateSchool')}
+        />
+      ) : (
+        <Notice
+          icon="business"
+          title={t('auth.join.creationDisabledTitle')}
+          message={t('auth.join.creationDisabledMessage', { email })}
+        />
+      )}
     </FormScreen>
   );
 }

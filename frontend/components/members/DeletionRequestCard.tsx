@@ -15,15 +15,10 @@ import { MemberAvatar } from './MemberAvatar';
 
 interface DeletionRequestCardProps {
   request: DeletionRequest;
-  isFinishing: boolean;
   onFinish: () => void;
 }
 
-export function DeletionRequestCard({
-  request,
-  isFinishing,
-  onFinish,
-}: DeletionRequestCardProps): ReactElement {
+export function DeletionRequestCard({ request, onFinish }: DeletionRequestCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timezone } = useSchool();
@@ -63,7 +58,6 @@ export function DeletionRequestCard({
           variant="danger"
           label={t('members.deletion.finish')}
           accessibilityLabel={t('members.deletion.finishLabel', { name })}
-          isBusy={isFinishing}
           onPress={onFinish}
           className="flex-1"
         />

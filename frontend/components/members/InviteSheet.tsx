@@ -73,7 +73,9 @@ function InviteContent({
   async function revokeCode(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('members.invite.revokeTitle', { code }),
-      message: t('members.invite.revokeMessage'),
+      message: t(
+        `members.invite.${invite.role === 'parent' ? 'revokeParentMessage' : 'revokeMessage'}`,
+      ),
       confirmLabel: t('members.invite.revoke'),
       isDestructive: true,
     });
@@ -88,7 +90,7 @@ function InviteContent({
         role="img"
         aria-label={t('members.invite.codeLabel', { code: [...code].join(' ') })}
       >
-        <CodeBoxes code={code} />
+        <CodeBoxes code={code} length={code.length} />
       </View>
       <Text variant="secondary" className="text-center">
         {t('members.invite.validity', { date })}

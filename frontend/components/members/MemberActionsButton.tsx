@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MoreActionsButton, type SheetAction } from '@/components/ui';
@@ -7,18 +7,21 @@ import { useMembership } from '@/hooks/useMembership';
 import type { Member } from '@/services/api/generated';
 import { formatMemberName } from '@/utils/formatting/members';
 
+import { RevokeAccessSheet } from './RevokeAccessSheet';
+
 /** An admin has no actions on their own membership: they could be the school's last admin. */
 export function MemberActionsButton({ member }: { member: Member }): ReactElement | null {
   const { t } = useTranslation();
   const membership = useMembership();
   const access = useMemberAccess(member);
+  const [isRevoking, setIsRevoking] = useState(false);
   if (member.id === membership.id || member.has_deletion_request) return null;
 
   const revokeAction: SheetAction = {
     icon: 'lock-closed',
     label: t('members.access.revoke'),
     isDestructive: true,
-    onPress: access.revokeAccess,
+    onPress: () => setIsRevoking(true),
   };
   const deletionAction: SheetAction = {
     icon: 'trash',
@@ -28,9 +31,12 @@ export function MemberActionsButton({ member }: { member: Member }): ReactElemen
   };
 
   return (
-    <MoreActionsButton
-      title={formatMemberName(member)}
-      actions={member.active ? [revokeAction, deletionAction] : [deletionAction]}
-    />
+    <>
+      <MoreActionsButton
+        title={formatMemberName(member)}
+        actions={member.active ? [revokeAction, deletionAction] : [deletionAction]}
+      />
+      {isRevoking && <RevokeAccessSheet member={member} onClose={() => setIsRevoking(false)} />}
+    </>
   );
 }

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui';
 import type { Member } from '@/services/api/generated';
-import { formatPhone } from '@/utils/domain/phones';
-import { formatLinkedPupils, formatMemberName } from '@/utils/formatting/members';
+import { formatMemberName, formatParentDetails } from '@/utils/formatting/members';
 import { joinDetails } from '@/utils/formatting/text';
 
 import { MemberAvatar } from './MemberAvatar';
@@ -20,12 +19,10 @@ interface MemberRowProps {
 export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, display_name, phone, pupils, class_count } = member;
-  // The name of an unnamed parent already includes their first child.
-  const listedPupils = (pupils ?? []).slice(display_name ? 0 : 1);
+  const { role, class_count } = member;
   const subtitle =
     role === 'parent'
-      ? [formatLinkedPupils(listedPupils), phone && formatPhone(phone)].filter(Boolean).join('\n')
+      ? formatParentDetails(member)
       : joinDetails(
           t(`common.role.${role}`),
           class_count ? t('members.classCount', { count: class_count }) : null,

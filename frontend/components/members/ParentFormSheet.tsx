@@ -46,6 +46,7 @@ export function ParentFormSheet({
           display_name: display_name.trim() || null,
           phone,
           pupil_ids: [pupil.id],
+          is_sms_contact: !isInvite,
         },
       });
       onCreated(parent);

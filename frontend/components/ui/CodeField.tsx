@@ -8,17 +8,16 @@ import { BaseTextInput } from './BaseTextInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Text } from './Text';
 
-const CODE_LENGTH = 6;
-
 interface CodeBoxesProps {
   code: string;
+  length: number;
   hasError?: boolean;
 }
 
-export function CodeBoxes({ code, hasError }: CodeBoxesProps): ReactElement {
+export function CodeBoxes({ code, length, hasError }: CodeBoxesProps): ReactElement {
   return (
     <View className="flex-row gap-2">
-      {Array.from({ length: CODE_LENGTH }, (_, index) => (
+      {Array.from({ length }, (_, index) => (
         <View
           key={index}
           className={clsx(
@@ -36,7 +35,9 @@ export function CodeBoxes({ code, hasError }: CodeBoxesProps): ReactElement {
 
 type CodeFieldProps = FieldProps &
   FieldBinding<string> &
-  Pick<TextInputProps, 'autoComplete' | 'autoFocus' | 'inputMode' | 'onSubmitEditing'>;
+  Pick<TextInputProps, 'autoComplete' | 'autoFocus' | 'inputMode' | 'onSubmitEditing'> & {
+    length: number;
+  };
 
 /** One transparent input covers the boxes, so that paste and autofill work. */
 export function CodeField({
@@ -45,13 +46,14 @@ export function CodeField({
   error,
   value,
   onChange,
+  length,
   ...inputProps
 }: CodeFieldProps): ReactElement {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View>
         <View aria-hidden>
-          <CodeBoxes code={value} hasError={Boolean(error)} />
+          <CodeBoxes code={value} length={length} hasError={Boolean(error)} />
         </View>
         <BaseTextInput
           aria-label={label}
@@ -61,7 +63,7 @@ export function CodeField({
               text
                 .toUpperCase()
                 .replace(/[^A-Z0-9]/g, '')
-                .slice(0, CODE_LENGTH),
+                .slice(0, length),
             )
           }
           autoCapitalize="characters"

@@ -12,7 +12,6 @@ import { formatMemberName } from '@/utils/formatting/members';
 
 interface MemberAccess {
   isPending: boolean;
-  revokeAccess: () => Promise<void>;
   restoreAccess: () => void;
   recordDeletionRequest: () => Promise<void>;
 }
@@ -21,28 +20,18 @@ export function useMemberAccess(member: Member): MemberAccess {
   const { t } = useTranslation();
   const name = formatMemberName(member);
   const path = { member_id: member.id };
-  const update = useApiMutation(['members'], {
+  const restoreMutation = useApiMutation(['members'], {
     ...updateMemberMutation(),
-    onSuccess: ({ active }) => showToast(t(`members.access.${active ? 'restored' : 'revoked'}`)),
+    onSuccess: () => showToast(t('members.access.restored')),
   });
-  const deletionRequest = useApiMutation(['members'], {
+  const requestDeletionMutation = useApiMutation(['members'], {
     ...createDeletionRequestMutation(),
     onSuccess: () => showToast(t('members.access.deletionRecorded')),
   });
 
   return {
-    isPending: update.isPending,
-    async revokeAccess() {
-      const messageKey = member.role === 'teacher' ? 'revokeTeacherMessage' : 'revokeMessage';
-      const isConfirmed = await requestConfirmation({
-        title: t('members.access.revokeTitle'),
-        message: t(`members.access.${messageKey}`, { name }),
-        confirmLabel: t('members.access.revoke'),
-        isDestructive: true,
-      });
-      if (isConfirmed) update.mutate({ path, body: { active: false } });
-    },
-    restoreAccess: () => update.mutate({ path, body: { active: true } }),
+    isPending: restoreMutation.isPending,
+    restoreAccess: () => restoreMutation.mutate({ path, body: { active: true } }),
     async recordDeletionRequest() {
       const isConfirmed = await requestConfirmation({
         title: t('members.access.recordDeletionTitle'),
@@ -50,7 +39,7 @@ export function useMemberAccess(member: Member): MemberAccess {
         confirmLabel: t('members.access.recordDeletionConfirm'),
         isDestructive: true,
       });
-      if (isConfirmed) deletionRequest.mutate({ body: { member_id: member.id } });
+      if (isConfirmed) requestDeletionMutation.mutate({ body: { member_id: member.id } });
     },
   };
 }

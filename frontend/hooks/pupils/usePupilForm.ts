@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
+import { i18n } from '@/i18n';
 import {
   createPupilMutation,
   type Gender,
+  listPupilSiblings,
   type Pupil,
   updatePupilMutation,
 } from '@/services/api/generated';
+import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { formatPhone } from '@/utils/domain/phones';
+import { formatPhone, normalizePhone } from '@/utils/domain/phones';
 import { buildOptionalPhoneSchema, nameSchema, object, string } from '@/utils/domain/validation';
+import { formatLinkedPupils } from '@/utils/formatting/members';
 import { formatFullName } from '@/utils/formatting/names';
 
 export interface PupilValues {
@@ -30,8 +34,28 @@ interface PupilFormOptions {
   onSaved: (pupil: Pupil) => void;
 }
 
+/** Asks whether the other pupils at the pupil's saved parent phone also take newPhone. */
+async function confirmSiblingIds(pupil: Pupil, newPhone: string | undefined): Promise<string[]> {
+  if (!pupil.parent_phone || pupil.parent_phone === newPhone) return [];
+  const { items: siblings } = (await listPupilSiblings({ path: { pupil_id: pupil.id } })).data;
+  if (siblings.length === 0) return [];
+
+  const action = newPhone ? 'change' : 'remove';
+  const isConfirmed = await requestConfirmation({
+    title: i18n.t(`pupils.form.siblings.${action}Title`),
+    message: i18n.t('pupils.form.siblings.message', {
+      phone: formatPhone(pupil.parent_phone).replaceAll(' ', '\u00a0'),
+      names: formatLinkedPupils(siblings),
+    }),
+    confirmLabel: i18n.t(`pupils.form.siblings.${action}All`),
+    cancelLabel: i18n.t('pupils.form.siblings.onlyPupil', { name: pupil.first_name }),
+  });
+  return isConfirmed ? siblings.map(({ id }) => id) : [];
+}
+
 export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): Form<PupilValues> {
   const { t } = useTranslation();
+  const { country } = useSchool();
   const createPupil = useApiMutation(['pupils'], createPupilMutation());
   const updatePupil = useApiMutation(['pupils'], updatePupilMutation());
   const validationSchema = object({
@@ -40,7 +64,7 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
     gender: string<Gender>().required(),
     birth_date: string().required(),
     class_id: string().required(),
-    parent_phone: buildOptionalPhoneSchema(useSchool().country),
+    parent_phone: buildOptionalPhoneSchema(country),
   });
 
   return useForm<PupilValues>({
@@ -55,8 +79,10 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
     validationSchema,
     async onSubmit(values) {
       const body = validationSchema.validateSync(values);
+      const sibling_ids =
+        pupil && (await confirmSiblingIds(pupil, normalizePhone(values.parent_phone, country)));
       const savedPupil = await (pupil
-        ? updatePupil.mutateAsync({ path: { pupil_id: pupil.id }, body })
+        ? updatePupil.mutateAsync({ path: { pupil_id: pupil.id }, body: { ...body, sibling_ids } })
         : createPupil.mutateAsync({ body }));
       showToast(t('pupils.form.saved', { name: formatFullName(savedPupil) }));
       onSaved(savedPupil);

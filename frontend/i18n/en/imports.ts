@@ -2,7 +2,8 @@ export const imports = {
   title: 'Import pupils',
   subtitle: 'Into {{className}}',
   introTitle: 'Add the whole class at once',
-  introMessage: 'Choose an Excel (.xlsx) or CSV list. You can check every row before it is saved.',
+  introMessage:
+    'Choose an Excel, OpenDocument or CSV list. You can check every row before it is saved.',
   columnsTitle: 'Columns, in any order',
   examples: {
     last_name: 'Diallo',
@@ -58,5 +59,5 @@ export const importsErrors = {
   file_too_large: 'This file is larger than 2 MB. Save only the class list, as CSV.',
   file_unreadable: 'This file cannot be read. Save it as .xlsx or CSV, without a password.',
   too_many_rows: 'This file has more than {{max_row_count, number}} rows. Split it by class.',
-  workbook_too_large: 'This workbook holds too much data. Save only the class list, as CSV.',
+  workbook_too_large: 'This workbook is too complex to read. Save only the class list, as CSV.',
 };

@@ -59,6 +59,8 @@ export const members = {
     revoke: 'Revoke code',
     revokeTitle: 'Revoke code {{code}}?',
     revokeMessage: 'Nobody will be able to join with it.',
+    revokeParentMessage:
+      'Nobody will be able to join with it. A parent who was added only for this invite is removed and gets no more alerts.',
     revoked: 'Code revoked',
     emptyTitle: 'No invites waiting',
     emptyMessage:
@@ -104,10 +106,25 @@ export const members = {
     reassignMessage: 'Open each lesson to choose its new teacher.',
     none: 'No lessons on the timetable.',
   },
+  removedTitle: 'This person has been removed',
+  removedMessage: 'You can invite them again from Members.',
+  related: {
+    same_account: {
+      title: 'Their other roles',
+      hint: 'These end too. Untick a role that they should keep.',
+    },
+    same_phone: {
+      title: 'Parents with the same number',
+      hint: 'These are included. Untick anyone who is another person.',
+    },
+    adminHint: 'All unused invite codes are cancelled',
+  },
   access: {
     revoke: 'Revoke access',
     revokeTitle: 'Revoke access?',
     revokeMessage: '{{name}} loses access and alerts at once. You can restore them later.',
+    revokeAdminMessage:
+      '{{name}} loses access at once. All of the school’s unused invite codes are cancelled.',
     revokeTeacherMessage:
       '{{name}} loses access at once. Their past rolls stay, and you will see any lessons to reassign.',
     revoked: 'Access revoked',
@@ -176,5 +193,6 @@ export const membersErrors = {
   last_admin: 'The school needs an administrator. Invite another one first.',
   deletion_requested: 'A deletion request for this person has to be finished first.',
   member_not_invitable: 'This person has already joined, or no longer has access.',
+  member_not_related: 'This person’s records have changed. Close this and try again.',
   invite_used: 'This code has already been used.',
 };

@@ -5,7 +5,7 @@ export const imports: typeof english.imports = {
   subtitle: 'En {{className}}',
   introTitle: 'Toute la classe en une fois',
   introMessage:
-    'Choisissez une liste Excel (.xlsx) ou CSV. Vous vérifierez chaque ligne avant d’importer.',
+    'Choisissez une liste Excel, OpenDocument ou CSV. Vous vérifierez chaque ligne avant d’importer.',
   columnsTitle: 'Colonnes (ordre libre)',
   examples: {
     last_name: 'Diallo',
@@ -63,5 +63,5 @@ export const importsErrors: typeof english.importsErrors = {
   file_unreadable: 'Ce fichier est illisible. Enregistrez-le en .xlsx ou CSV, sans mot de passe.',
   too_many_rows: 'Ce fichier dépasse {{max_row_count}} lignes. Faites un fichier par classe.',
   workbook_too_large:
-    'Ce classeur contient trop de données. Enregistrez seulement la liste de la classe, en CSV.',
+    'Ce classeur est trop complexe pour être lu. Enregistrez seulement la liste de la classe, en CSV.',
 };

@@ -61,6 +61,8 @@ export const members: typeof english.members = {
     revoke: 'Désactiver le code',
     revokeTitle: 'Désactiver le code {{code}} ?',
     revokeMessage: 'Il ne permettra plus de rejoindre l’école.',
+    revokeParentMessage:
+      'Il ne permettra plus de rejoindre l’école. Un parent ajouté uniquement pour cette invitation est retiré et ne reçoit plus d’alertes.',
     revoked: 'Code désactivé',
     emptyTitle: 'Aucune invitation en attente',
     emptyMessage:
@@ -106,10 +108,25 @@ export const members: typeof english.members = {
     reassignMessage: 'Ouvrez chaque cours pour choisir qui l’assurera.',
     none: 'Aucun cours dans l’emploi du temps.',
   },
+  removedTitle: 'Cette personne a été retirée',
+  removedMessage: 'Vous pouvez l’inviter à nouveau depuis Membres.',
+  related: {
+    same_account: {
+      title: 'Ses autres rôles',
+      hint: 'Ils prennent fin aussi. Décochez un rôle à conserver.',
+    },
+    same_phone: {
+      title: 'Parents ayant le même numéro',
+      hint: 'Ils sont inclus. Décochez s’il s’agit d’une autre personne.',
+    },
+    adminHint: 'Tous les codes inutilisés sont désactivés',
+  },
   access: {
     revoke: 'Retirer l’accès',
     revokeTitle: 'Retirer l’accès ?',
     revokeMessage: '{{name}} perd aussitôt son accès et ses alertes. Vous pourrez les rétablir.',
+    revokeAdminMessage:
+      '{{name}} perd aussitôt son accès. Tous les codes d’invitation inutilisés de l’école sont désactivés.',
     revokeTeacherMessage:
       '{{name}} perd aussitôt son accès. Ses appels sont conservés, et vous verrez les cours à réattribuer.',
     revoked: 'Accès retiré',
@@ -179,5 +196,6 @@ export const membersErrors: typeof english.membersErrors = {
   last_admin: 'L’école doit garder un administrateur. Invitez-en d’abord un autre.',
   deletion_requested: 'La demande de suppression de cette personne doit d’abord être traitée.',
   member_not_invitable: 'Cette personne a déjà rejoint l’école ou n’y a plus accès.',
+  member_not_related: 'Les fiches de cette personne ont changé. Fermez, puis réessayez.',
   invite_used: 'Ce code a déjà été utilisé.',
 };

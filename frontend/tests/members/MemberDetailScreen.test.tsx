@@ -5,7 +5,7 @@ import { getDeviceServices } from '@/services/device/deviceServices';
 
 import { pressButton } from '../support/interactions';
 import { buildLinkedPupil, buildMember } from '../support/members';
-import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
+import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 const FATOU = buildLinkedPupil();
@@ -114,4 +114,12 @@ it('does not offer an admin to revoke their own access', async () => {
 
   await screen.findByText('Paul Mendy');
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+});
+
+it('shows a notice for a member who has been deleted', async () => {
+  mockApi.onGet('/members/member-1').reply(403, buildErrorBody('forbidden'));
+
+  renderScreen(MemberDetailScreen, { params: { memberId: 'member-1' } });
+
+  expect(await screen.findByText('This person has been removed')).toBeOnTheScreen();
 });

@@ -3,8 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { PupilFormScreen } from '@/app/screens/pupils/PupilFormScreen';
 
 import { buildClass, buildPupil } from '../support/classes';
-import { pickDateTime, pressButton, selectRadio } from '../support/interactions';
-import { buildPage, mockApi } from '../support/mockApi';
+import { pickDateTime, pressButton, pressButtons, selectRadio } from '../support/interactions';
+import { buildLinkedPupil } from '../support/members';
+import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 async function submitPupil(phone = '') {
@@ -41,4 +42,38 @@ it('keeps the input when the save fails', async () => {
 
   await screen.findByText(/^The server cannot be reached/);
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Fatou');
+});
+
+describe('a parent phone that a sibling shares', () => {
+  async function savePhone(phone) {
+    const pupil = buildPupil({ id: 'pupil-1', parent_phone: '+221771234567' });
+    mockApi.onGet(/^\/classes/).reply(200, buildPage([buildClass()]));
+    mockApi.onGet('/pupils/pupil-1').reply(200, pupil);
+    mockApi
+      .onGet('/pupils/pupil-1/siblings')
+      .reply(200, buildPage([buildLinkedPupil({ id: 'pupil-2', first_name: 'Omar' })]));
+    mockApi.onPatch().reply(() => new Promise(() => {}));
+    const { user } = renderScreen(PupilFormScreen, { params: { pupilId: 'pupil-1' } });
+    await user.paste(await screen.findByLabelText('Parent’s phone'), phone);
+    await pressButtons(user, 'Save');
+    return user;
+  }
+
+  it.each([
+    ['77 765 43 21', 'Change for all', ['pupil-2']],
+    ['77 765 43 21', 'Only for Fatou', []],
+    ['', 'Remove for all', ['pupil-2']],
+  ])('is set to "%s" with the answer "%s"', async (phone, answer, expectedIds) => {
+    const user = await savePhone(phone);
+
+    await pressButtons(user, answer);
+
+    expect(listRequestBodies('patch')).toMatchObject([{ sibling_ids: expectedIds }]);
+  });
+
+  it('is saved without a question when only its spacing changes', async () => {
+    await savePhone('771234567');
+
+    expect(listRequestBodies('patch')).toMatchObject([{ sibling_ids: [] }]);
+  });
 });

@@ -36,6 +36,7 @@ export function buildAccount(role, school = buildSchool()) {
     email: `${role}@example.org`,
     language: 'en',
     has_push_token: false,
+    can_create_school: true,
     memberships: [membership],
   };
 }

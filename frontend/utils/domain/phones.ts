@@ -24,6 +24,11 @@ export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
 
+/** The E.164 form of text, or undefined if it holds no number. */
+export function normalizePhone(text: string, country: string): string | undefined {
+  return parsePhoneNumberFromString(text, getCountryCode(country))?.number;
+}
+
 export function getPhoneError(text: string, country: string): string | undefined {
   const countryCode = getCountryCode(country);
   if (parsePhoneNumberFromString(text, countryCode)?.isValid()) return undefined;

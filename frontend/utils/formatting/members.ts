@@ -20,6 +20,13 @@ export function formatLinkedPupils(pupils: LinkedPupil[]): string {
     .join(', ');
 }
 
+/** A parent's children, then their phone on a new line. */
+export function formatParentDetails({ display_name, pupils, phone }: NamedMember): string {
+  // The name of an unnamed parent already includes their first child.
+  const listedPupils = (pupils ?? []).slice(display_name ? 0 : 1);
+  return [formatLinkedPupils(listedPupils), phone && formatPhone(phone)].filter(Boolean).join('\n');
+}
+
 export function isInvitable(member: Member): boolean {
   return member.active && member.user_id === null;
 }

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionRequestCard } from '@/components/members/DeletionRequestCard';
+import { EraseMemberSheet } from '@/components/members/EraseMemberSheet';
 import {
   CompletedState,
   QueryBoundary,
@@ -10,31 +11,13 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { usePendingDeletionRequestPages } from '@/hooks/members/useMemberLists';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { type DeletionRequest, finishDeletionRequestMutation } from '@/services/api/generated';
+import type { DeletionRequest } from '@/services/api/generated';
 import { listPageItems } from '@/services/api/pagination';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { showToast } from '@/stores/toastStore';
-import { formatMemberName } from '@/utils/formatting/members';
 
 export function DeletionRequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = usePendingDeletionRequestPages();
-  const eraseMemberMutation = useApiMutation(['members', 'pupils'], {
-    ...finishDeletionRequestMutation(),
-    onSuccess: () => showToast(t('members.deletion.finished')),
-  });
-
-  async function finishRequest(request: DeletionRequest): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('members.deletion.finishTitle'),
-      message: t('members.deletion.finishMessage', { name: formatMemberName(request) }),
-      confirmLabel: t('members.deletion.finish'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      eraseMemberMutation.mutate({ path: { request_id: request.id }, body: { state: 'done' } });
-  }
+  const [selectedRequest, setSelectedRequest] = useState<DeletionRequest>();
 
   return (
     <StackScreen title={t('members.deletion.title')}>
@@ -46,11 +29,8 @@ export function DeletionRequestsScreen(): ReactElement {
             renderItem={({ item }) => (
               <DeletionRequestCard
                 request={item}
-                isFinishing={
-                  eraseMemberMutation.isPending &&
-                  eraseMemberMutation.variables.path.request_id === item.id
-                }
-                onFinish={() => finishRequest(item)}
+
+                onFinish={() => setSelectedRequest(item)}
               />
             )}
             pagination={query}
@@ -64,6 +44,9 @@ export function DeletionRequestsScreen(): ReactElement {
           />
         )}
       </QueryBoundary>
+      {selectedRequest && (
+        <EraseMemberSheet request={selectedRequest} onClose={() => setSelectedRequest(undefined)} />
+      )}
     </StackScreen>
   );
 }

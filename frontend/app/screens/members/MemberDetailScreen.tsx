@@ -7,13 +7,16 @@ import { MemberActionsButton } from '@/components/members/MemberActionsButton';
 import { MemberProfile } from '@/components/members/MemberProfile';
 import { TeacherSlotsSection } from '@/components/members/TeacherSlotsSection';
 import {
+  EmptyState,
   QueryBoundary,
   ScreenScrollView,
   SkeletonBlock,
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { hasErrorCode } from '@/services/api/errors';
 import { getMemberOptions } from '@/services/api/generated';
 
 const SKELETON = (
@@ -27,6 +30,20 @@ const SKELETON = (
 export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = useScreenQuery(getMemberOptions({ path: { member_id: route.params.memberId } }));
+  const { can } = usePermissions();
+
+  // Revoking an invite deletes the parent who was added for it, and a missing id answers 403.
+  if (can('manageMembers') && hasErrorCode(query.error, 'forbidden')) {
+    return (
+      <StackScreen title={t('members.detailTitle')}>
+        <EmptyState
+          icon="person-remove"
+          title={t('members.removedTitle')}
+          message={t('members.removedMessage')}
+        />
+      </StackScreen>
+    );
+  }
 
   return (
     <StackScreen

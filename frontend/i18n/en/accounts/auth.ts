@@ -36,6 +36,8 @@ export const auth = {
     alternative: 'or',
     createTitle: 'Create school',
     createDescription: 'If your school is not on Nipo yet',
+    creationDisabledTitle: 'Your school is not on Nipo yet?',
+    creationDisabledMessage: 'Ask whoever runs this server to let {{email}} create a school.',
     joined: 'Welcome to {{school}}.',
   },
   create: {
@@ -77,6 +79,7 @@ export const auth = {
 };
 
 export const authErrors = {
+  school_creation_disabled: 'Ask whoever runs this server to let you create a school.',
   code_invalid: 'This code is wrong or has expired.',
   mail_unavailable: 'The email could not be sent. Try again in a moment.',
   email_invalid: 'Type the address without accents.',

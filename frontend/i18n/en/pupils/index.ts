@@ -36,7 +36,16 @@ export const pupils = {
     gender: 'Gender',
     birthDate: 'Date of birth',
     parentPhone: 'Parent’s phone',
-    phoneHint: 'Alerts go to the parents listed under Family. Change their number there too.',
+    phoneHint:
+      'SMS alerts that go to this number follow it. Other parents are listed under Family.',
+    siblings: {
+      changeTitle: 'Change it for siblings too?',
+      removeTitle: 'Remove it for siblings too?',
+      message: '{{phone}} is also the parent’s phone of {{names}}.',
+      changeAll: 'Change for all',
+      removeAll: 'Remove for all',
+      onlyPupil: 'Only for {{name}}',
+    },
     moveHint: 'The pupil moves to this class from today.',
     saveAndAddAnother: 'Save and add another',
     saved: '{{name}} saved',

@@ -38,6 +38,9 @@ export const auth: typeof english.auth = {
     alternative: 'ou',
     createTitle: 'Créer une école',
     createDescription: 'Si elle n’est pas encore sur Nipo',
+    creationDisabledTitle: 'Votre école n’est pas encore sur Nipo ?',
+    creationDisabledMessage:
+      'Demandez au responsable de ce serveur d’autoriser {{email}} à créer une école.',
     joined: 'Bienvenue ! Vous avez rejoint {{school}}.',
   },
   create: {
@@ -79,6 +82,8 @@ export const auth: typeof english.auth = {
 };
 
 export const authErrors: typeof english.authErrors = {
+  school_creation_disabled:
+    'Demandez au responsable de ce serveur de vous autoriser à créer une école.',
   code_invalid: 'Ce code est incorrect ou a expiré.',
   mail_unavailable: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',
   email_invalid: 'Saisissez l’adresse sans accents.',

@@ -39,7 +39,15 @@ export const pupils: typeof english.pupils = {
     birthDate: 'Date de naissance',
     parentPhone: 'Téléphone du parent',
     phoneHint:
-      'Les alertes vont aux parents de l’onglet Famille. Pensez à y modifier aussi leur numéro.',
+      'Les alertes SMS envoyées à ce numéro le suivent. Les autres parents sont dans l’onglet Famille.',
+    siblings: {
+      changeTitle: 'Le modifier aussi pour la fratrie ?',
+      removeTitle: 'Le retirer aussi pour la fratrie ?',
+      message: 'Le {{phone}} est aussi le numéro du parent pour : {{names}}.',
+      changeAll: 'Modifier pour tous',
+      removeAll: 'Retirer pour tous',
+      onlyPupil: 'Seulement pour {{name}}',
+    },
     moveHint: 'L’élève rejoint cette classe dès aujourd’hui.',
     saveAndAddAnother: 'Enregistrer et saisir le suivant',
     saved: 'Fiche enregistrée : {{name}}',

@@ -57,3 +57,12 @@ it('redeems another code that is typed after a failed account refresh', async ()
 
   expect(listRequestBodies('post').map(({ code }) => code)).toEqual(['K7M4XR', 'P3N8WT']);
 });
+
+it.each([
+  [true, 'Create school'],
+  [false, /to let teacher@example.org create a school/],
+])('with can_create_school=%s, shows %s', async (can_create_school, expectedText) => {
+  renderScreen(JoinSchoolScreen, { account: { ...buildAccount('teacher'), can_create_school } });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
