@@ -18,11 +18,11 @@ from nipo.integrations.notifier import Notifier
 from nipo.integrations.task_queue import init_task_queue
 from nipo.settings import Settings
 from nipo.tasks import register_tasks
-from nipo.views import register_views
-from nipo.views.proxies import TrustedProxyFix
-from nipo.views.rate_limits import init_rate_limits
-from nipo.views.request_log import init_request_log
-from nipo.views.sockets import register_socket_handlers
+from nipo.web.proxies import TrustedProxyFix
+from nipo.web.rate_limits import init_rate_limits
+from nipo.web.request_log import init_request_log
+from nipo.web.routing import register_views
+from nipo.web.sockets import register_socket_handlers
 
 MAX_REQUEST_BYTES = 512 * 1024
 

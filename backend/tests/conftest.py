@@ -5,7 +5,7 @@ from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
 from nipo.models import Base
-from nipo.views.rate_limits import limiter
+from nipo.web.rate_limits import limiter
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings

@@ -9,7 +9,7 @@ from flask import Flask, current_app
 from flask_socketio import SocketIO
 
 from nipo.integrations.background_queue import BackgroundQueue
-from nipo.queries.event_recipients import list_recipient_session_ids
+from nipo.integrations.live_events_event_recipients import list_recipient_session_ids
 from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.settings import Settings
 

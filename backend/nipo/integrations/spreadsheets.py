@@ -10,9 +10,9 @@ from io import StringIO
 from bs4 import UnicodeDammit
 
 from nipo.errors import InvalidInputError, PayloadTooLargeError
+from nipo.features.imports.rules.tables import Sheet, SheetRow
 from nipo.integrations import workbook_reader
 from nipo.integrations.workbook_reader import MAX_COLUMN_COUNT
-from nipo.rules.import_tables import Sheet, SheetRow
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
 

@@ -8,8 +8,8 @@ from uuid import UUID
 import pytest
 from sqlalchemy import update
 
+from nipo.features.rolls.rules import calculate_pupil_digest, get_teacher_roll_range
 from nipo.models import Enrollment
-from nipo.rules.rolls import calculate_pupil_digest, get_teacher_roll_range
 from tests.support.factories import create_closure, create_slot, execute_statement
 from tests.support.rolls import submit_roll
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from nipo.views.rate_limits import limiter
+from nipo.web.rate_limits import limiter
 from tests.contract.operations import read_every_route
 from tests.contract.route_access import COLUMNS, EXPECTED_STATUSES, ROLES, list_permitted_roles
 from tests.contract.sample_school import create_sample_school

@@ -11,7 +11,7 @@ from schemathesis import GenerationMode, checks
 from werkzeug import Response
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
-from nipo.views.rate_limits import limiter
+from nipo.web.rate_limits import limiter
 from tests.contract.route_access import EXPECTED_STATUSES, list_permitted_roles
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10"))

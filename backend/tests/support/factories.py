@@ -8,16 +8,16 @@ from sqlalchemy import select
 
 from nipo import models
 from nipo.database.session import insert_entity
-from nipo.queries.lessons import load_lesson
-from nipo.rules.class_names import build_class_sort_key
+from nipo.features.accounts.sessions.services import create_session_token
+from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags, refresh_pupil_counts
+from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
+from nipo.features.members.invites.rules import INVITE_LIFETIME, generate_invite_code
+from nipo.features.pupils.classes.rules import build_class_sort_key
+from nipo.features.rolls.records.queries import load_lesson
+from nipo.features.rolls.records.services import insert_recorded_classes
 from nipo.rules.enums import AlertKind, AttendanceStatus, Gender, Language, Role
-from nipo.rules.invites import INVITE_LIFETIME, generate_invite_code
 from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange
-from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
-from nipo.services.pupil_figures import refresh_alert_flags, refresh_pupil_counts
-from nipo.services.roll_records import insert_recorded_classes
-from nipo.services.sessions import create_session_token
 from tests.support.application import application_under_test, open_system_session
 from tests.support.dates import NOW, TERM_END, TERM_START, TODAY
 

@@ -1,8 +1,8 @@
 """Builders and readers for the notification outbox."""
 
+from nipo.features.notifications.services import create_notifications
 from nipo.integrations.task_queue import SEND_NOTIFICATIONS_TASK
 from nipo.models import Notification
-from nipo.services.notifications import create_notifications
 from tests.support.application import application_under_test, open_system_session
 from tests.support.factories import create_alert, list_rows
 

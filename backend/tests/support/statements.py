@@ -3,8 +3,8 @@ from contextlib import contextmanager
 from sqlalchemy import event
 
 from nipo.database.session import db
+from nipo.features.operations.services import record_event
 from nipo.rules.enums import ServerEvent
-from nipo.services.server_status import record_event
 from tests.support.application import application_under_test
 
 

@@ -4,18 +4,18 @@ import json
 import sys
 from pathlib import Path
 
+from nipo.features.accounts.sign_in.schemas import SIGN_IN_CODE_LENGTH
+from nipo.features.alerts.schemas import MAX_NOTE_LENGTH
+from nipo.features.excuses.rules import MAX_EXCUSE_NOTE_LENGTH
+from nipo.features.members.invites.rules import INVITE_CODE_LENGTH
+from nipo.features.rolls.rules import PUPIL_DIGEST_LENGTH
+from nipo.features.schools.schemas import SchoolUpdate
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
 from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE
-from nipo.rules.excuses import MAX_EXCUSE_NOTE_LENGTH
-from nipo.rules.invites import INVITE_CODE_LENGTH
 from nipo.rules.names import MAX_NAME_LENGTH
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
-from nipo.rules.rolls import PUPIL_DIGEST_LENGTH
-from nipo.schemas.alerts import MAX_NOTE_LENGTH
 from nipo.schemas.base import MAX_BATCH_SIZE, MAX_PAGE_SIZE
 from nipo.schemas.fields import MAX_SHORT_TEXT_LENGTH
-from nipo.schemas.schools import SchoolUpdate
-from nipo.schemas.sign_in import SIGN_IN_CODE_LENGTH
 
 THRESHOLD_NAMES = ("alert_absences", "alert_window_days", "risk_rate_pct", "gap_flag_pts")
 

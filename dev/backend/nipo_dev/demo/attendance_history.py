@@ -11,10 +11,10 @@ from flask import current_app
 from sqlalchemy import update
 
 from nipo.database.session import db
+from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.integrations.clock import get_now
 from nipo.models import Alert, Excuse, Pupil, TimetableSlot
 from nipo.rules.enums import AlertState, AttendanceStatus, ExcuseState, ResolutionReason
-from nipo.services.alert_evaluation import evaluate_attendance_change
 from nipo_dev.demo.roll_generator import insert_rolls
 from nipo_dev.demo.school_generator import GeneratedSchool
 from nipo_dev.fixed_clock import FixedClock

@@ -8,10 +8,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import insert
 
 from nipo.database.session import db
+from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
 from nipo.models import AttendanceRecord, Pupil, Roll, TimetableSlot
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
-from nipo.services.attendance_counts import recount_attendance_days, recount_rolls
 from nipo_dev.demo.school_generator import GeneratedSchool
 
 # Returns a pupil's status in one lesson, and whether an excuse covers it.

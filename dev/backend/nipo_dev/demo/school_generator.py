@@ -8,6 +8,7 @@ from random import Random
 from uuid import uuid4
 
 from nipo.database.session import db, insert_entity
+from nipo.features.pupils.classes.rules import build_class_sort_key
 from nipo.models import (
     ClassGroup,
     Enrollment,
@@ -18,7 +19,6 @@ from nipo.models import (
     Term,
     TimetableSlot,
 )
-from nipo.rules.class_names import build_class_sort_key
 from nipo.rules.enums import Gender, Language, Role
 from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange

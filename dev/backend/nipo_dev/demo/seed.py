@@ -9,12 +9,12 @@ from sqlalchemy import select
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import open_write_transaction
+from nipo.features.aggregates.pupil_counts.services import refresh_school_figures
 from nipo.integrations.clock import get_today
 from nipo.models import Member, School, SchoolClosure, User
 from nipo.rules.enums import Gender, Language, Role
 from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange, get_week_range
-from nipo.services.pupil_figures import refresh_school_figures
 from nipo_dev.demo import families
 from nipo_dev.demo.attendance_history import AbsencePattern, simulate_attendance
 from nipo_dev.demo.school_generator import (

@@ -1,0 +1,39 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from nipo.features.schools.schemas import SchoolResponse
+from nipo.rules.enums import Language, Role
+from nipo.schemas.base import RequestModel, ResponseModel, UpdateModel
+
+PushToken = Annotated[str, StringConstraints(max_length=1024, pattern=r"^[!-~]+$")]
+
+
+class AccountUpdate(UpdateModel):
+    language: Language | None = None
+
+
+class PushTokenUpdate(RequestModel):
+    push_token: PushToken | None
+
+
+class MembershipResponse(ResponseModel):
+    """An active member row of the caller; id is the member id."""
+
+    id: UUID
+    school_id: UUID
+    role: Role
+    display_name: str
+    phone: str | None
+    sms_enabled: bool
+    school: SchoolResponse
+
+
+class AccountResponse(ResponseModel):
+    id: UUID
+    email: str
+    language: Language
+    has_push_token: bool = Field(description="Whether this session has one.")
+    can_create_school: bool
+    memberships: list[MembershipResponse]

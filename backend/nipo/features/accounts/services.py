@@ -1,0 +1,38 @@
+from collections.abc import Collection
+
+from sqlalchemy import select, update
+
+from nipo.access.caller import Caller
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db, insert_entity
+from nipo.features.accounts.schemas import AccountUpdate
+from nipo.models import User, UserSession
+from nipo.rules.enums import Language
+
+
+@bypass_row_policies()
+def find_or_create_user(email: str, language: Language | None) -> User:
+    user = db.session.scalar(select(User).where(User.email == email))
+    return user or insert_entity(User(email=email, language=language))
+
+
+def update_account(caller: Caller, request: AccountUpdate) -> User:
+    user = db.session.get_one(User, caller.user.id)
+    request.apply_changes(user)
+    return user
+
+
+@bypass_row_policies()
+def set_push_token(caller: Caller, push_token: str | None) -> None:
+    if push_token is not None:
+        delete_push_tokens([push_token])
+    db.session.execute(
+        update(UserSession).filter_by(id=caller.session.id).values(push_token=push_token)
+    )
+
+
+@bypass_row_policies()
+def delete_push_tokens(push_tokens: Collection[str]) -> None:
+    db.session.execute(
+        update(UserSession).where(UserSession.push_token.in_(push_tokens)).values(push_token=None)
+    )

@@ -1,0 +1,64 @@
+from apiflask import APIBlueprint
+
+from nipo.database.transactions import open_write_transaction
+from nipo.features.accounts import services as account_service
+from nipo.features.accounts.schemas import (
+    AccountResponse,
+    AccountUpdate,
+    MembershipResponse,
+    PushTokenUpdate,
+)
+from nipo.features.members.deletion_requests.services import request_account_deletion
+from nipo.features.schools.services import can_create_school
+from nipo.models import User
+from nipo.web.authentication import get_caller
+
+blueprint = APIBlueprint("accounts", __name__)
+
+
+@blueprint.get("/me")
+@blueprint.output(AccountResponse)
+def get_account() -> AccountResponse:
+    """Get the signed-in user and their active memberships."""
+    return _build_account_response(get_caller().user)
+
+
+@blueprint.patch("/me")
+@blueprint.input(AccountUpdate)
+@blueprint.output(AccountResponse)
+@open_write_transaction()
+def update_account(json_data: AccountUpdate) -> AccountResponse:
+    return _build_account_response(account_service.update_account(get_caller(), json_data))
+
+
+@blueprint.delete("/me")
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def delete_account() -> str:
+    """Open a deletion request for each membership, revoked ones included.
+
+    The account is deleted when the last request is finished, or at once if it has no membership.
+    """
+    request_account_deletion(get_caller())
+    return ""
+
+
+@blueprint.put("/me/push-token")
+@blueprint.input(PushTokenUpdate)
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def set_push_token(json_data: PushTokenUpdate) -> str:
+    """Register this session's push token and remove it from any other session. null clears it."""
+    account_service.set_push_token(get_caller(), json_data.push_token)
+    return ""
+
+
+def _build_account_response(user: User) -> AccountResponse:
+    return AccountResponse(
+        id=user.id,
+        email=user.email,
+        language=user.language or get_caller().language,
+        has_push_token=get_caller().session.push_token is not None,
+        can_create_school=can_create_school(user),
+        memberships=[MembershipResponse.model_validate(member) for member in get_caller().members],
+    )

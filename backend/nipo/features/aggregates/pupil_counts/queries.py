@@ -1,0 +1,110 @@
+"""Per-pupil aggregates of attendance days."""
+
+from collections.abc import Collection, Mapping
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    FunctionElement,
+    FunctionFilter,
+    ScalarSelect,
+    Select,
+    bindparam,
+    func,
+    select,
+)
+from sqlalchemy.orm import InstrumentedAttribute, aliased
+
+from nipo.database.parameters import PUPIL_IDS
+from nipo.database.session import execute_core
+from nipo.features.aggregates.pupil_counts.rules import PupilCounts
+from nipo.models import AttendanceDay, Pupil
+from nipo.rules.periods import DateRange
+
+# A day counts as absent when at least half of its records are unexcused absences.
+IS_ABSENT_DAY = AttendanceDay.unexcused_count * 2 >= AttendanceDay.record_count
+
+
+# Each column of Pupil with its aggregate of AttendanceDay, in the field order of PupilCounts.
+CountAggregates = Mapping[InstrumentedAttribute[int], FunctionElement[int] | FunctionFilter[int]]
+TERM_COUNTS: CountAggregates = {
+    Pupil.term_day_count: func.count(),
+    Pupil.term_record_count: func.sum(AttendanceDay.record_count),
+    Pupil.term_absent_count: func.sum(AttendanceDay.absent_count),
+}
+WINDOW_COUNTS: CountAggregates = {
+    Pupil.window_record_count: func.sum(AttendanceDay.record_count),
+    Pupil.window_absent_count: func.sum(AttendanceDay.absent_count),
+    Pupil.window_unexcused_count: func.sum(AttendanceDay.unexcused_count),
+    Pupil.window_absent_day_count: func.count().filter(IS_ABSENT_DAY),
+}
+
+
+def _is_in_period(period_name: str) -> ColumnElement[bool]:
+    """The bounds are the parameters <period_name>_start and <period_name>_end."""
+    return AttendanceDay.date.between(
+        bindparam(f"{period_name}_start", type_=Date), bindparam(f"{period_name}_end", type_=Date)
+    )
+
+
+def select_period_counts(counts: CountAggregates, period_name: str) -> Select[*tuple[int, ...]]:
+    """Aggregate the days of the enclosing statement's Pupil."""
+    return (
+        select(*(func.coalesce(count, 0) for count in counts.values()))
+        .where(AttendanceDay.pupil_id == Pupil.id, _is_in_period(period_name))
+        .correlate(Pupil)
+    )
+
+
+def build_period_parameters(**periods: DateRange) -> dict[str, object]:
+    parameters: dict[str, object] = {}
+    for name, period in periods.items():
+        parameters |= {f"{name}_start": period.start_date, f"{name}_end": period.end_date}
+    return parameters
+
+
+_SELECT_PUPIL_COUNTS = (
+    select(AttendanceDay.pupil_id)
+    .add_columns(
+        *(
+            func.coalesce(count.filter(_is_in_period(period_name)), 0)
+            for period_name, counts in (("term", TERM_COUNTS), ("window", WINDOW_COUNTS))
+            for count in counts.values()
+        )
+    )
+    .where(AttendanceDay.pupil_id.in_(PUPIL_IDS))
+    .group_by(AttendanceDay.pupil_id)
+)
+
+
+def count_attendance(
+    pupil_ids: Collection[UUID], *, term: DateRange, window: DateRange
+) -> dict[UUID, PupilCounts]:
+    parameters = {"pupil_ids": list(pupil_ids)} | build_period_parameters(term=term, window=window)
+    rows = execute_core(_SELECT_PUPIL_COUNTS, parameters)
+    recorded_counts = {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows}
+    return dict.fromkeys(pupil_ids, PupilCounts()) | recorded_counts
+
+
+def select_consecutive_absent_day_count() -> ScalarSelect[int]:
+    """Count the recorded days after the last attended day of the enclosing query's Pupil."""
+    last_attended_date = (
+        select(AttendanceDay.date)
+        .where(AttendanceDay.pupil_id == Pupil.id, ~IS_ABSENT_DAY)
+        .order_by(AttendanceDay.date.desc())
+        .limit(1)
+        .correlate(Pupil)
+        .scalar_subquery()
+    )
+    later_day = aliased(AttendanceDay)
+    return (
+        select(func.count())
+        .where(
+            later_day.pupil_id == Pupil.id,
+            later_day.date > func.coalesce(last_attended_date, date.min),
+        )
+        .correlate(Pupil)
+        .scalar_subquery()
+    )

@@ -1,0 +1,98 @@
+"""When a pupil was last followed up, and when the next follow-up is planned."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import date, datetime, time
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, Row, and_, false, func, or_, select
+
+from nipo.database.parameters import PUPIL_IDS
+from nipo.database.session import execute_core
+from nipo.features.alerts.follow_ups.rules import is_follow_up_due
+from nipo.features.alerts.priority.schemas import FollowUpStatusResponse
+from nipo.features.alerts.schemas import NextFollowUpResponse
+from nipo.integrations.clock import get_today
+from nipo.models import Alert, AlertNote, Pupil, School
+from nipo.rules.enums import AlertState
+
+_LAST_NOTE_AT = (
+    select(func.max(AlertNote.created_at))
+    .where(AlertNote.alert_id == Alert.id)
+    .label("last_note_at")
+)
+
+# The alert on which a follow-up is under way comes first.
+_SELECT_ALERTS = (
+    select(Alert.pupil_id, Alert.id, Alert.next_follow_up_date, _LAST_NOTE_AT)
+    .where(Alert.pupil_id.in_(PUPIL_IDS))
+    .order_by(
+        Alert.state == AlertState.RESOLVED,
+        Alert.next_follow_up_date.nulls_last(),
+        _LAST_NOTE_AT.desc().nulls_last(),
+        Alert.created_at.desc(),
+        Alert.id,
+    )
+)
+
+
+def fetch_follow_up_statuses(
+    schools_by_pupil_id: dict[UUID, School],
+) -> dict[UUID, FollowUpStatusResponse]:
+    alerts_by_pupil_id = defaultdict(list)
+    for alert in execute_core(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)}).all():
+        alerts_by_pupil_id[alert.pupil_id].append(alert)
+    return {
+        pupil_id: _build_status(alerts_by_pupil_id[pupil_id], school)
+        for pupil_id, school in schools_by_pupil_id.items()
+    }
+
+
+def _build_status(
+    alerts: Sequence[Row[UUID, UUID, date | None, datetime]], school: School
+) -> FollowUpStatusResponse:
+    if not alerts:
+        return FollowUpStatusResponse(alert_id=None, last_note_at=None, next_follow_up=None)
+    last_note_at = max(filter(None, (alert.last_note_at for alert in alerts)), default=None)
+    is_note_of_term = last_note_at is not None and last_note_at >= _get_term_start_time(school)
+    return FollowUpStatusResponse(
+        alert_id=alerts[0].id,
+        last_note_at=last_note_at if is_note_of_term else None,
+        next_follow_up=build_next_follow_up(alerts[0].next_follow_up_date, school),
+    )
+
+
+def build_next_follow_up(planned_date: date | None, school: School) -> NextFollowUpResponse | None:
+    if planned_date is None:
+        return None
+    is_due = is_follow_up_due(planned_date, get_today(school.timezone))
+    return NextFollowUpResponse(date=planned_date, is_due=is_due)
+
+
+def has_due_follow_up(schools: Collection[School]) -> ColumnElement[bool]:
+    """Return the condition on Alert that matches is_follow_up_due in each school's time zone."""
+    return or_(
+        false(),
+        *(
+            and_(
+                Alert.school_id == school.id,
+                Alert.next_follow_up_date <= get_today(school.timezone),
+            )
+            for school in schools
+        ),
+    )
+
+
+def has_note_this_term(school: School) -> ColumnElement[bool]:
+    """Return a condition on the enclosing query's Pupil, who belongs to school."""
+    return (
+        select(AlertNote.id)
+        .join(Alert, Alert.id == AlertNote.alert_id)
+        .where(Alert.pupil_id == Pupil.id, AlertNote.created_at >= _get_term_start_time(school))
+        .exists()
+    )
+
+
+def _get_term_start_time(school: School) -> datetime:
+    return datetime.combine(school.term_start, time.min, ZoneInfo(school.timezone))

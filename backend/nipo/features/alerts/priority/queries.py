@@ -1,0 +1,147 @@
+"""Ranks a school's enrolled pupils by how urgently they need a follow-up."""
+
+from collections.abc import Iterator
+from datetime import date
+
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
+
+from nipo.access.caller import Caller
+from nipo.access.scopes import IS_PUPIL_IN_STAFF_SCOPE
+from nipo.database.pagination import fetch_page
+from nipo.database.session import execute_core
+from nipo.features.aggregates.pupil_counts.rules import PupilCounts
+from nipo.features.alerts.follow_ups.queries import (
+    fetch_follow_up_statuses,
+    has_due_follow_up,
+    has_note_this_term,
+)
+from nipo.features.alerts.follow_ups.rules import (
+    MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
+    calculate_rate_drop,
+    calculate_years_over_median,
+)
+from nipo.features.alerts.priority.queries_class_ages import fetch_median_birth_dates
+from nipo.features.alerts.priority.schemas import (
+    ConsecutiveAbsenceReasonResponse,
+    FollowUpFilter,
+    FollowUpPriorityPage,
+    FollowUpPriorityQuery,
+    FollowUpPriorityResponse,
+    LowWindowRateReasonResponse,
+    OverAgeReasonResponse,
+    PriorityReason,
+    RateDropReasonResponse,
+)
+from nipo.features.alerts.queries import build_alert_pupil
+from nipo.models import Alert, ClassGroup, Pupil, School
+from nipo.models.figures import build_attendance_permille
+from nipo.rules.enums import STAFF_ROLES, Role
+from nipo.rules.periods import get_window_range
+
+_IS_CONSECUTIVELY_ABSENT = Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT
+
+# A pupil with no records in the window ranks as fully present.
+_WINDOW_PERMILLE = func.coalesce(
+    build_attendance_permille(Pupil.window_record_count, Pupil.window_absent_count), 1000
+)
+_RANKING = (
+    case((_IS_CONSECUTIVELY_ABSENT, -Pupil.consecutive_absent_day_count), else_=0),
+    _WINDOW_PERMILLE,
+    Pupil.id,
+)
+
+
+def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> FollowUpPriorityPage:
+    roles = (Role.ADMIN,) if query.follow_up else STAFF_ROLES
+    schools = {school.id: school for school in caller.require_schools(query.school_id, *roles)}
+    ranked_pupil = (
+        select(Pupil.id, func.count().over().label("total_count"))
+        .where(or_(*(_build_school_condition(school, query) for school in schools.values())))
+        .where(IS_PUPIL_IN_STAFF_SCOPE)
+        .subquery()
+    )
+    rows, next_cursor = fetch_page(
+        select(Pupil, ClassGroup.name, ranked_pupil.c.total_count)
+        .join(ranked_pupil, ranked_pupil.c.id == Pupil.id)
+        .join(ClassGroup, ClassGroup.id == Pupil.class_id),
+        query,
+        _RANKING,
+    )
+    if not rows:
+        # Pupils can still precede the cursor.
+        total_count = execute_core(select(func.count(ranked_pupil.c.id))).scalar_one()
+        return FollowUpPriorityPage(items=[], next_cursor=None, total_count=total_count)
+
+    # Birth dates and notes are for admins only.
+    admin_school_ids = caller.list_school_ids(Role.ADMIN)
+    admin_pupils = [pupil for pupil, _, _ in rows if pupil.school_id in admin_school_ids]
+    median_birth_dates = fetch_median_birth_dates({pupil.class_id for pupil in admin_pupils})
+    statuses = fetch_follow_up_statuses(
+        {pupil.id: schools[pupil.school_id] for pupil in admin_pupils}
+    )
+
+    items = [
+        FollowUpPriorityResponse(
+            pupil_id=pupil.id,
+            pupil=build_alert_pupil(pupil, class_name, shows_risk=True),
+            reasons=list(
+                _generate_reasons(
+                    pupil, schools[pupil.school_id], median_birth_dates.get(pupil.class_id)
+                )
+            ),
+            follow_up=statuses.get(pupil.id),
+        )
+        for pupil, class_name, _ in rows
+    ]
+    return FollowUpPriorityPage(
+        items=items, next_cursor=next_cursor, total_count=rows[0].total_count
+    )
+
+
+def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> ColumnElement[bool]:
+    has_low_window_rate = school.risk_rate_pct * 10 > _WINDOW_PERMILLE
+    conditions = [
+        Pupil.school_id == school.id,
+        ~Pupil.withdrawn,
+        or_(_IS_CONSECUTIVELY_ABSENT, has_low_window_rate),
+    ]
+    if query.gender:
+        conditions.append(Pupil.gender == query.gender)
+    if query.follow_up is FollowUpFilter.DUE:
+        conditions.append(Pupil.id.in_(select(Alert.pupil_id).where(has_due_follow_up([school]))))
+    if query.follow_up is FollowUpFilter.NONE:
+        conditions.append(~has_note_this_term(school))
+    return and_(*conditions)
+
+
+def _generate_reasons(
+    pupil: Pupil, school: School, median_birth_date: date | None
+) -> Iterator[PriorityReason]:
+    day_count = pupil.consecutive_absent_day_count
+    if day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT:
+        yield ConsecutiveAbsenceReasonResponse(code="consecutive_absence", day_count=day_count)
+
+    counts = PupilCounts(
+        term_record_count=pupil.term_record_count,
+        term_absent_count=pupil.term_absent_count,
+        window_record_count=pupil.window_record_count,
+        window_absent_count=pupil.window_absent_count,
+    )
+    rate = counts.window_rate
+    if rate is not None and rate < school.risk_rate_pct:
+        yield LowWindowRateReasonResponse(
+            code="low_window_rate", rate=rate, window_days=school.alert_window_days
+        )
+
+    if _is_window_inside_term(school) and (points := calculate_rate_drop(counts)):
+        yield RateDropReasonResponse(code="rate_drop", points=points)
+
+    if median_birth_date and (
+        year_count := calculate_years_over_median(pupil.birth_date, median_birth_date)
+    ):
+        yield OverAgeReasonResponse(code="over_age", year_count=year_count)
+
+
+def _is_window_inside_term(school: School) -> bool:
+    window = get_window_range(school.figures_date, school.alert_window_days)
+    return window.start_date in school.term_dates and window.end_date in school.term_dates

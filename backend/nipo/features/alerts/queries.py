@@ -1,0 +1,157 @@
+"""Alerts, with the fields that the caller's roles may see."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, func, select, true
+
+from nipo.access.caller import Caller
+from nipo.access.entities import require_entity
+from nipo.access.scopes import IS_PUPIL_IN_STAFF_SCOPE, OWN_CHILD_IDS
+from nipo.database.pagination import fetch_page
+from nipo.database.session import db
+from nipo.errors import InaccessibleIdError
+from nipo.features.alerts.follow_ups.queries import build_next_follow_up, has_due_follow_up
+from nipo.features.alerts.schemas import (
+    AlertNoteResponse,
+    AlertPage,
+    AlertPupilResponse,
+    AlertQuery,
+    AlertResponse,
+    AlertStateFilter,
+)
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, ClassGroup, Member, Pupil
+from nipo.rules.enums import AlertState, Role
+
+_STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
+    AlertStateFilter.UNRESOLVED: IS_UNRESOLVED_ALERT,
+    AlertStateFilter.OPEN: Alert.state == AlertState.OPEN,
+    AlertStateFilter.ACKNOWLEDGED: Alert.state == AlertState.ACKNOWLEDGED,
+    AlertStateFilter.RESOLVED: Alert.state == AlertState.RESOLVED,
+    AlertStateFilter.ALL: true(),
+}
+
+
+def get_alert(caller: Caller, alert_id: UUID) -> AlertResponse:
+    rows = db.session.execute(_select_alerts(caller).where(Alert.id == alert_id)).all()
+    if not rows:
+        raise InaccessibleIdError(Alert.__tablename__, alert_id)
+    return _build_responses(caller, rows)[0]
+
+
+def list_alerts(caller: Caller, query: AlertQuery) -> AlertPage:
+    conditions = _build_alert_conditions(caller, query)
+    statement = _select_alerts(caller).where(*conditions)
+    rows, next_cursor = fetch_page(statement, query, [Alert.created_at, Alert.id], descending=True)
+    count_statement = select(func.count()).select_from(Alert).where(*conditions)
+    return AlertPage(
+        items=_build_responses(caller, rows),
+        next_cursor=next_cursor,
+        total_count=db.session.execute(count_statement).scalar_one(),
+    )
+
+
+def build_alert_pupil(pupil: Pupil, class_name: str, *, shows_risk: bool) -> AlertPupilResponse:
+    return AlertPupilResponse(
+        id=pupil.id,
+        first_name=pupil.first_name,
+        last_name=pupil.last_name,
+        gender=pupil.gender,
+        class_id=pupil.class_id,
+        class_name=class_name,
+        risk=pupil.risk if shows_risk else None,
+    )
+
+
+def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
+    return (
+        select(Alert, Pupil, ClassGroup.name, IS_PUPIL_IN_STAFF_SCOPE)
+        .select_from(Alert)
+        .join(Pupil, Pupil.id == Alert.pupil_id)
+        .join(ClassGroup, ClassGroup.id == Pupil.class_id)
+    )
+
+
+def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
+    conditions = [
+        caller.build_school_filter(Alert.school_id, query.school_id, *Role),
+        _STATE_CONDITIONS[query.state],
+    ]
+    if query.pupil_id:
+        require_entity(Pupil, query.pupil_id, school_id=query.school_id)
+        conditions.append(Alert.pupil_id == query.pupil_id)
+    if query.children_only:
+        conditions.append(Alert.pupil_id.in_(OWN_CHILD_IDS))
+    if query.due_only:
+        conditions.append(has_due_follow_up(caller.require_schools(query.school_id, Role.ADMIN)))
+    if pupil_conditions := _build_pupil_conditions(caller, query):
+        is_in_school = caller.build_school_filter(Pupil.school_id, query.school_id, *Role)
+        conditions.append(
+            Alert.pupil_id.in_(select(Pupil.id).where(is_in_school, *pupil_conditions))
+        )
+    return conditions
+
+
+def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
+    conditions = []
+    if query.class_id:
+        require_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        conditions.append(Pupil.class_id == query.class_id)
+    if query.gender:
+        conditions.append(Pupil.gender == query.gender)
+    if query.level:
+        class_ids = select(ClassGroup.id).where(ClassGroup.level == query.level)
+        conditions.append(Pupil.class_id.in_(class_ids))
+    if query.risk:
+        # The filter would otherwise reveal a child's risk level to their parent.
+        conditions += [Pupil.risk == query.risk, IS_PUPIL_IN_STAFF_SCOPE]
+    return conditions
+
+
+def _build_responses(
+    caller: Caller, rows: Sequence[Row[Alert, Pupil, str, bool]]
+) -> list[AlertResponse]:
+    notes = _fetch_notes([alert.id for alert, _, _, _ in rows])
+    responses = []
+    for alert, pupil, class_name, shows_risk in rows:
+        admin = caller.find_member(alert.school_id, Role.ADMIN)
+        responses.append(
+            AlertResponse(
+                id=alert.id,
+                school_id=alert.school_id,
+                pupil_id=alert.pupil_id,
+                pupil=build_alert_pupil(pupil, class_name, shows_risk=shows_risk),
+                kind=alert.kind,
+                state=alert.state,
+                created_at=alert.created_at,
+                opened_date=alert.opened_date,
+                absence_count=alert.absence_count,
+                count_unit=alert.count_unit,
+                window_days=alert.window_days,
+                attendance_rate=alert.attendance_rate,
+                acknowledged_at=alert.acknowledged_at,
+                resolved_at=alert.resolved_at,
+                resolved_by=alert.resolved_by if admin else None,
+                resolution_reason=alert.resolution_reason,
+                notes=notes[alert.id] if admin else None,
+                next_follow_up=(
+                    build_next_follow_up(alert.next_follow_up_date, admin.school) if admin else None
+                ),
+            )
+        )
+    return responses
+
+
+def _fetch_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNoteResponse]]:
+    """Return the notes by alert id, oldest first."""
+    author_name = select(Member.display_name).where(Member.id == AlertNote.author_member_id)
+    rows = db.session.execute(
+        select(*AlertNote.__table__.columns, author_name.label("author_name"))
+        .where(AlertNote.alert_id.in_(alert_ids))
+        .order_by(AlertNote.created_at)
+    )
+    notes = defaultdict(list)
+    for row in rows:
+        notes[row.alert_id].append(AlertNoteResponse.model_validate(row))
+    return notes

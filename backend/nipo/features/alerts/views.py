@@ -1,0 +1,59 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from nipo.database.transactions import open_write_transaction
+from nipo.features.alerts import queries as alert_queries
+from nipo.features.alerts import services as alert_service
+from nipo.features.alerts.priority import queries as priority_queries
+from nipo.features.alerts.priority.schemas import FollowUpPriorityPage, FollowUpPriorityQuery
+from nipo.features.alerts.queries_alert_details import get_alert_detail
+from nipo.features.alerts.schemas import (
+    AlertBatchUpdate,
+    AlertDetailResponse,
+    AlertPage,
+    AlertQuery,
+    AlertResponse,
+    AlertUpdate,
+)
+from nipo.web.authentication import get_caller
+
+blueprint = APIBlueprint("alerts", __name__)
+
+
+@blueprint.get("/alerts")
+@blueprint.input(AlertQuery, location="query")
+@blueprint.output(AlertPage)
+def list_alerts(query_data: AlertQuery) -> AlertPage:
+    return alert_queries.list_alerts(get_caller(), query_data)
+
+
+@blueprint.get("/alerts/<uuid:alert_id>")
+@blueprint.output(AlertDetailResponse)
+def get_alert(alert_id: UUID) -> AlertDetailResponse:
+    return get_alert_detail(get_caller(), alert_id)
+
+
+@blueprint.patch("/alerts/<uuid:alert_id>")
+@blueprint.input(AlertUpdate)
+@blueprint.output(AlertResponse)
+@open_write_transaction()
+def update_alert(alert_id: UUID, json_data: AlertUpdate) -> AlertResponse:
+    alert_service.update_alert(get_caller(), alert_id, json_data)
+    return alert_queries.get_alert(get_caller(), alert_id)
+
+
+@blueprint.patch("/alerts")
+@blueprint.input(AlertBatchUpdate)
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def update_alerts(json_data: AlertBatchUpdate) -> str:
+    alert_service.update_alerts(get_caller(), json_data)
+    return ""
+
+
+@blueprint.get("/analysis/follow-up-priority")
+@blueprint.input(FollowUpPriorityQuery, location="query")
+@blueprint.output(FollowUpPriorityPage)
+def list_follow_up_priority(query_data: FollowUpPriorityQuery) -> FollowUpPriorityPage:
+    return priority_queries.list_follow_up_priority(get_caller(), query_data)

@@ -1,0 +1,43 @@
+from datetime import datetime
+from uuid import UUID
+
+from nipo.features.members.schemas import LinkedPupilResponse
+from nipo.rules.enums import Role
+from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.fields import Name, ShortText
+
+
+class InviteQuery(ListQuery):
+    member_id: UUID | None = None
+
+
+class InviteCreate(RequestModel):
+    """member_id binds the invite to a member without an account, whom its redemption claims."""
+
+    school_id: UUID
+    role: Role
+    member_id: UUID | None = None
+
+
+class InviteRedemption(RequestModel):
+    code: ShortText
+    display_name: Name
+    phone: ShortText | None = None
+
+
+class InviteResponse(ResponseModel):
+    """display_name and pupils are the bound member's."""
+
+    id: UUID
+    code: str
+    school_id: UUID
+    role: Role
+    expires_at: datetime
+    used_by: UUID | None
+    member_id: UUID | None
+    display_name: str | None
+    pupils: list[LinkedPupilResponse]
+
+
+class InvitePage(Page[InviteResponse]):
+    pass

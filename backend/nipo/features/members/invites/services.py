@@ -1,0 +1,136 @@
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select, update
+
+from nipo.access.authorization import authorize_write, load_for_write, lock_school_for_caller
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db, insert_entity
+from nipo.errors import ConflictError, InvalidInputError
+from nipo.features.members.invites.queries import is_invite_redeemable
+from nipo.features.members.invites.rules import (
+    INVITE_LIFETIME,
+    generate_invite_code,
+    normalize_invite_code,
+)
+from nipo.features.members.invites.schemas import InviteCreate, InviteRedemption
+from nipo.features.members.parent_links.services import list_linked_pupil_ids, replace_parent_links
+from nipo.features.members.phones.services import assign_phone, change_phone
+from nipo.features.members.revocation.services import restore_member
+from nipo.features.members.services import find_user_member, require_no_deletion_request
+from nipo.integrations.clock import get_now
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import Invite, Member, Notification, School
+from nipo.rules.enums import Role
+from nipo.rules.phones import validate_optional_phone
+
+
+def create_invite(caller: Caller, request: InviteCreate) -> Invite:
+    authorize_write(caller, request.school_id, Role.ADMIN)
+    if request.member_id is not None:
+        member = get_entity(Member, request.member_id, school_id=request.school_id)
+        if member.role != request.role or member.user_id is not None or not member.active:
+            message = f"member_id={member.id} is not an active {request.role} without an account"
+            raise InvalidInputError("member_not_invitable", message, field="member_id")
+
+    publish_change(request.school_id, Topic.MEMBERS, roles=[Role.ADMIN])
+    expires_at = get_now() + INVITE_LIFETIME
+    return insert_entity(
+        Invite(**request.model_dump(), code=_generate_unique_code(), expires_at=expires_at)
+    )
+
+
+def revoke_invite(caller: Caller, invite_id: UUID) -> None:
+    invite, _ = load_for_write(caller, Invite, invite_id, Role.ADMIN)
+    if invite.used_at is not None:
+        raise ConflictError("invite_used", f"invite_id={invite_id} has been redeemed")
+    db.session.delete(invite)
+    if invite.member_id is not None:
+        _delete_unclaimed_parent(invite.member_id)
+    publish_change(invite.school_id, Topic.MEMBERS, roles=[Role.ADMIN])
+
+
+@bypass_row_policies()
+def redeem_invite(caller: Caller, request: InviteRedemption) -> Member:
+    invite = _lock_redeemable_invite(caller, normalize_invite_code(request.code))
+    invite.used_at, invite.used_by = get_now(), caller.user.id
+
+    own_member = find_user_member(invite.school_id, caller.user.id, invite.role)
+    bound_member = get_entity(Member, invite.member_id) if invite.member_id else None
+    if own_member is not None:
+        _extend_membership(own_member, bound_member)
+    member = (
+        own_member
+        or bound_member
+        or insert_entity(Member(school_id=invite.school_id, role=invite.role))
+    )
+
+    country = db.session.get_one(School, invite.school_id).country
+    member.user_id = caller.user.id
+    member.display_name = request.display_name
+    if phone := validate_optional_phone(request.phone, country, field="phone"):
+        change_phone(member, phone)
+    db.session.execute(delete(Invite).filter_by(member_id=member.id, used_at=None))
+    publish_change(invite.school_id, Topic.MEMBERS)
+    return member
+
+
+@bypass_row_policies()
+def _generate_unique_code() -> str:
+    code = generate_invite_code()
+    while db.session.scalar(select(Invite.id).filter_by(code=code)):
+        code = generate_invite_code()
+    return code
+
+
+def _lock_redeemable_invite(caller: Caller, code: str) -> Invite:
+    """Return the invite as read under its school's write lock."""
+    school_id = db.session.scalar(select(Invite.school_id).where(Invite.code == code))
+    if school_id is not None:
+        lock_school_for_caller(caller, school_id)
+        statement = select(Invite).where(Invite.code == code, is_invite_redeemable())
+        if invite := db.session.scalar(statement):
+            return invite
+    raise InvalidInputError("invite_invalid", "code is unknown, expired or used", field="code")
+
+
+def _extend_membership(member: Member, bound_member: Member | None) -> None:
+    """Apply an invite for a role that the user already has, or had, in the school."""
+    require_no_deletion_request(member)
+    is_parent = member.role == Role.PARENT
+    if bound_member is not None and not is_parent:
+        # Merging two teachers could give one of them overlapping slots.
+        code = "already_member" if member.active else "membership_revoked"
+        raise ConflictError(code, f"the user has member_id={member.id}", field="code")
+    if bound_member is None and member.active:
+        raise ConflictError("already_member", f"the user has member_id={member.id}", field="code")
+
+    if is_parent and not member.active:
+        # The invite grants only its own pupils, not those linked before the revocation.
+        replace_parent_links(member, [])
+    restore_member(member)
+    if bound_member is not None:
+        _merge_parents(bound_member, member)
+
+
+def _merge_parents(source: Member, target: Member) -> None:
+    replace_parent_links(target, list_linked_pupil_ids(target) | list_linked_pupil_ids(source))
+    if target.phone is None:
+        assign_phone(target, source.phone)
+    target.previous_phones = sorted((target.phones | source.phones) - {target.phone})
+    db.session.execute(
+        update(Notification)
+        .filter_by(school_id=source.school_id, recipient_member_id=source.id)
+        .values(recipient_member_id=target.id)
+    )
+    db.session.delete(source)
+
+
+def _delete_unclaimed_parent(member_id: UUID) -> None:
+    """A parent who was added only to be invited would otherwise keep receiving SMS."""
+    db.session.execute(
+        delete(Member)
+        .filter_by(id=member_id, role=Role.PARENT, user_id=None, is_sms_contact=False)
+        .where(~exists().where(Invite.member_id == member_id, is_invite_redeemable()))
+    )

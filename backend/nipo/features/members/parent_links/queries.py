@@ -1,0 +1,50 @@
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.database.session import db
+from nipo.features.members.schemas import LinkedPupilResponse, SiblingPage
+from nipo.models import ClassGroup, ParentLink, Pupil
+from nipo.rules.enums import Role
+
+SELECT_LINKED_PUPILS = select(
+    Pupil.id,
+    Pupil.first_name,
+    Pupil.last_name,
+    ClassGroup.name.label("class_name"),
+    Pupil.parent_phone,
+).join(ClassGroup, ClassGroup.id == Pupil.class_id)
+
+
+def fetch_linked_pupils(
+    member_ids: Collection[UUID],
+) -> defaultdict[UUID, list[LinkedPupilResponse]]:
+    """Return each member's linked pupils by member id."""
+    rows = db.session.execute(
+        SELECT_LINKED_PUPILS.add_columns(ParentLink.parent_member_id)
+        .join(ParentLink, ParentLink.pupil_id == Pupil.id)
+        .where(ParentLink.parent_member_id.in_(member_ids))
+        .order_by(Pupil.sort_key)
+    )
+    pupils = defaultdict(list)
+    for row in rows:
+        pupils[row.parent_member_id].append(LinkedPupilResponse.model_validate(row))
+    return pupils
+
+
+def list_siblings(caller: Caller, pupil_id: UUID) -> SiblingPage:
+    pupil = get_entity(Pupil, pupil_id)
+    caller.require_role(pupil.school_id, Role.ADMIN)
+    rows = db.session.execute(
+        SELECT_LINKED_PUPILS.where(
+            Pupil.school_id == pupil.school_id,
+            Pupil.id != pupil.id,
+            Pupil.parent_phone.is_not(None),
+            Pupil.parent_phone == pupil.parent_phone,
+        ).order_by(Pupil.sort_key, Pupil.id)
+    )
+    return SiblingPage(items=list(map(LinkedPupilResponse.model_validate, rows)), next_cursor=None)

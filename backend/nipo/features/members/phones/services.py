@@ -1,0 +1,103 @@
+"""Members' numbers and SMS opt-outs. An opt-out belongs to a number, in one school."""
+
+from collections.abc import Set
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, select, update
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.features.members.parent_links.services import list_linked_pupil_ids
+from nipo.models import Member, Pupil, SmsOptOut
+from nipo.rules.enums import OptOutReason, Role
+
+
+def change_phone(member: Member, phone: str | None) -> None:
+    """Set the member's number, and keep the earlier one unless it was only a typing error."""
+    if member.phone and member.phone != phone and _is_family_phone(member):
+        member.previous_phones = sorted(member.phones - {phone})
+    assign_phone(member, phone)
+
+
+@bypass_row_policies()
+def assign_phone(member: Member, phone: str | None) -> None:
+    """The opt-out of an account, or of a parent who had no number, extends to phone."""
+    if phone == member.phone:
+        return
+    has_own_opt_out = not member.sms_enabled and (member.user_id or member.phone is None)
+    member.phone = phone
+    if has_own_opt_out:
+        set_sms_enabled(member, is_enabled=False)
+    else:
+        member.sms_enabled = phone not in list_opted_out_phones(member.school_id)
+
+
+def list_opted_out_phones(school_id: UUID) -> set[str]:
+    return set(db.session.scalars(select(SmsOptOut.phone).filter_by(school_id=school_id)))
+
+
+@bypass_row_policies()
+def set_sms_enabled(member: Member, *, is_enabled: bool) -> None:
+    member.sms_enabled = is_enabled
+    if member.phone is None or member.role != Role.PARENT:
+        return
+    _delete_opt_outs(member.school_id, SmsOptOut.phone == member.phone)
+    if not is_enabled:
+        insert_opt_outs(member.school_id, {member.phone}, OptOutReason.REQUESTED)
+
+
+def insert_opt_outs(school_id: UUID, phones: Set[str], reason: OptOutReason) -> None:
+    """A number that has an opt-out keeps its reason."""
+    db.session.add_all(
+        SmsOptOut(school_id=school_id, phone=phone, reason=reason)
+        for phone in phones - list_opted_out_phones(school_id)
+    )
+    _update_parents(school_id, phones, sms_enabled=False)
+
+
+def resume_sms(school_id: UUID, phones: Set[str]) -> None:
+    """Delete the opt-outs that a revocation or a deletion request added."""
+    _delete_opt_outs(
+        school_id, SmsOptOut.phone.in_(phones), SmsOptOut.reason == OptOutReason.ACCESS_ENDED
+    )
+
+
+def erase_unused_opt_outs(school_id: UUID, phones: Set[str]) -> None:
+    """Delete the opt-out of each of phones that no member or pupil of the school has."""
+    _delete_opt_outs(
+        school_id,
+        SmsOptOut.phone.in_(phones),
+        ~exists().where(Member.school_id == school_id, Member.phone == SmsOptOut.phone),
+        ~exists().where(Pupil.school_id == school_id, Pupil.parent_phone == SmsOptOut.phone),
+    )
+
+
+def filter_active_parent_phones(school_id: UUID, phones: Set[str]) -> set[str]:
+    statement = select(Member.phone).filter_by(school_id=school_id, role=Role.PARENT, active=True)
+    return set(filter(None, db.session.scalars(statement.where(Member.phone.in_(phones)))))
+
+
+def _is_family_phone(member: Member) -> bool:
+    statement = select(Pupil.id).where(
+        Pupil.id.in_(list_linked_pupil_ids(member)), Pupil.parent_phone == member.phone
+    )
+    return member.user_id is not None or db.session.scalar(statement) is not None
+
+
+def _delete_opt_outs(school_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    phones = db.session.scalars(
+        delete(SmsOptOut)
+        .filter_by(school_id=school_id)
+        .where(*conditions)
+        .returning(SmsOptOut.phone)
+    )
+    _update_parents(school_id, set(phones), sms_enabled=True)
+
+
+def _update_parents(school_id: UUID, phones: Set[str], *, sms_enabled: bool) -> None:
+    db.session.execute(
+        update(Member)
+        .filter_by(school_id=school_id, role=Role.PARENT)
+        .where(Member.phone.in_(phones))
+        .values(sms_enabled=sms_enabled)
+    )

@@ -1,0 +1,112 @@
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from nipo.access.authorization import authorize_write, load_for_write
+from nipo.access.caller import Caller
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db, insert_entity
+from nipo.errors import ConflictError, InvalidInputError
+from nipo.features.members.parent_links.services import list_linked_pupil_ids, replace_parent_links
+from nipo.features.members.phones.services import assign_phone, change_phone, set_sms_enabled
+from nipo.features.members.revocation.queries import list_included_members
+from nipo.features.members.revocation.services import (
+    publish_member_change,
+    restore_member,
+    revoke_members,
+)
+from nipo.features.members.schemas import MemberCreate, MemberUpdate, ParentLinksUpdate
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import DeletionRequest, Member, ParentLink
+from nipo.rules.enums import Role
+from nipo.rules.names import build_sort_key
+from nipo.rules.phones import validate_optional_phone
+
+
+def create_member(caller: Caller, request: MemberCreate) -> Member:
+    school = authorize_write(caller, request.school_id, Role.ADMIN).school
+    if request.display_name is None and not request.pupil_ids:
+        message = "display_name is required without pupil_ids"
+        raise InvalidInputError("validation_failed", message, field="display_name")
+
+    phone = validate_optional_phone(request.phone, school.country, field="phone")
+    member = _find_same_parent(request, phone) or insert_entity(
+        Member(school_id=school.id, role=request.role)
+    )
+    member.display_name = request.display_name or member.display_name
+    member.is_sms_contact |= request.is_sms_contact
+    assign_phone(member, phone)
+    if request.pupil_ids:
+        replace_parent_links(member, list_linked_pupil_ids(member).union(request.pupil_ids))
+    publish_change(school.id, Topic.MEMBERS)
+    return member
+
+
+def _find_same_parent(request: MemberCreate, phone: str | None) -> Member | None:
+    """Find a parent without an account who has phone and one of the pupils, and no other name."""
+    if phone is None or not request.pupil_ids:
+        return None
+    statement = (
+        select(Member)
+        .filter_by(school_id=request.school_id, role=request.role, phone=phone, active=True)
+        .join(ParentLink, ParentLink.parent_member_id == Member.id)
+        .where(ParentLink.pupil_id.in_(request.pupil_ids), Member.user_id.is_(None))
+    )
+    if request.display_name:
+        statement = statement.where(Member.sort_key.in_(["", build_sort_key(request.display_name)]))
+    return db.session.scalar(statement)
+
+
+def update_member(caller: Caller, member_id: UUID, request: MemberUpdate) -> Member:
+    member, caller_member = load_for_write(caller, Member, member_id, *Role)
+    if member.user_id != caller.user.id or request.active is not None:
+        caller.require_role(member.school_id, Role.ADMIN)
+    require_no_deletion_request(member)
+    included_members = list_included_members(member, request.related_member_ids)
+
+    # The row policy lets only an admin write a member, since it cannot restrict columns.
+    with bypass_row_policies():
+        member.display_name = request.display_name or member.display_name
+        if "phone" in request.model_fields_set:
+            country = caller_member.school.country
+            change_phone(member, validate_optional_phone(request.phone, country, field="phone"))
+        if request.sms_enabled is not None:
+            set_sms_enabled(member, is_enabled=request.sms_enabled)
+
+        if member.active and request.active is False:
+            revoke_members([member, *included_members])
+            return member
+        if request.active:
+            restore_member(member)
+        publish_member_change(member)
+    return member
+
+
+def update_parent_links(caller: Caller, member_id: UUID, request: ParentLinksUpdate) -> Member:
+    member, _ = load_for_write(caller, Member, member_id, Role.ADMIN)
+    require_no_deletion_request(member)
+    replace_parent_links(member, request.pupil_ids)
+    return member
+
+
+def find_user_member(school_id: UUID, user_id: UUID, role: Role) -> Member | None:
+    """Return the user's member with role in the school, active or not."""
+    return db.session.scalar(
+        select(Member).filter_by(school_id=school_id, user_id=user_id, role=role)
+    )
+
+
+@bypass_row_policies()
+def appoint_admin(school_id: UUID, user_id: UUID, display_name: str | None) -> None:
+    """Give the user an active admin membership. Their other memberships do not change."""
+    member = find_user_member(school_id, user_id, Role.ADMIN) or insert_entity(
+        Member(school_id=school_id, user_id=user_id, role=Role.ADMIN, display_name=display_name)
+    )
+    require_no_deletion_request(member)
+    restore_member(member)
+    publish_member_change(member)
+
+
+def require_no_deletion_request(member: Member) -> None:
+    if db.session.scalar(select(exists().where(DeletionRequest.member_id == member.id))):
+        raise ConflictError("deletion_requested", f"member_id={member.id} has a deletion request")

@@ -1,0 +1,83 @@
+"""Groups the pupils whose parent_phone can become an SMS-only parent."""
+
+from dataclasses import dataclass, field
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.features.members.parent_links.queries import SELECT_LINKED_PUPILS, fetch_linked_pupils
+from nipo.features.members.schemas import LinkedPupilResponse
+from nipo.features.members.sms_parents.queries_unreachable_pupils import (
+    IS_LINKABLE,
+    build_unreachable_filter,
+)
+from nipo.features.members.sms_parents.schemas import (
+    SharedPhoneResponse,
+    SmsParentPreviewResponse,
+    SmsParentScope,
+)
+from nipo.models import ClassGroup, Member, Pupil
+from nipo.rules.enums import Role
+
+
+@dataclass
+class PhoneGroup:
+    """The pupils to link who have one phone, and the parents who already have it."""
+
+    phone: str
+    pupils: list[LinkedPupilResponse] = field(default_factory=list)
+    parents: list[Member] = field(default_factory=list)
+
+    @property
+    def parent(self) -> Member | None:
+        """The parent whom a confirmed group joins."""
+        return self.parents[0] if self.parents else None
+
+
+def list_phone_groups(scope: SmsParentScope) -> list[PhoneGroup]:
+    condition = build_unreachable_filter([scope.school_id]) & IS_LINKABLE
+    if scope.class_id is not None:
+        class_group = get_entity(ClassGroup, scope.class_id, school_id=scope.school_id)
+        condition &= Pupil.class_id == class_group.id
+    if scope.pupil_id is not None:
+        condition &= Pupil.id == get_entity(Pupil, scope.pupil_id, school_id=scope.school_id).id
+
+    groups: dict[str | None, PhoneGroup] = {}
+    statement = SELECT_LINKED_PUPILS.where(condition).order_by(Pupil.sort_key)
+    with bypass_row_policies():
+        for row in db.session.execute(statement):
+            group = groups.setdefault(row.parent_phone, PhoneGroup(row.parent_phone))
+            group.pupils.append(LinkedPupilResponse.model_validate(row))
+
+    parents = db.session.scalars(
+        select(Member)
+        .filter_by(school_id=scope.school_id, role=Role.PARENT, active=True)
+        .where(Member.phone.in_(groups))
+        .order_by(Member.user_id.is_(None), Member.display_name.is_(None), Member.id)
+    )
+    for parent in parents:
+        groups[parent.phone].parents.append(parent)
+    return list(groups.values())
+
+
+def preview_sms_parents(caller: Caller, scope: SmsParentScope) -> SmsParentPreviewResponse:
+    caller.require_role(scope.school_id, Role.ADMIN)
+    groups = list_phone_groups(scope)
+    linked_pupils = fetch_linked_pupils([group.parent.id for group in groups if group.parent])
+    return SmsParentPreviewResponse(
+        pupil_count=sum(len(group.pupils) for group in groups),
+        shared_phones=[
+            SharedPhoneResponse(
+                phone=group.phone,
+                pupils=group.pupils,
+                parent_name=group.parent.display_name if group.parent else None,
+                parent_pupils=linked_pupils[group.parent.id] if group.parent else [],
+                parent_has_account=group.parent is not None and group.parent.user_id is not None,
+            )
+            for group in groups
+            if group.parent or len(group.pupils) > 1
+        ],
+    )

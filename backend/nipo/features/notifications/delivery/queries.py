@@ -1,0 +1,70 @@
+"""Where a notification goes at the time of sending. Callers bypass row policies."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.database.session import db
+from nipo.features.notifications.delivery.rules import MAX_PUSH_ATTEMPT_COUNT
+from nipo.features.notifications.queries import (
+    SMS_REFUSAL_REASON,
+    build_channel_expression,
+    select_push_tokens,
+)
+from nipo.models import AlertNotification, Member, Notification, ParentLink
+from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason, Role
+
+
+@dataclass(frozen=True)
+class Destination:
+    channel: NotificationChannel
+    # The push token of each of the recipient's phones, or one phone number.
+    addresses: list[str]
+
+
+def find_destination(notification: Notification) -> Destination | NotSentReason:
+    member, channel, sms_refusal_reason = db.session.execute(
+        select(Member, build_channel_expression(), SMS_REFUSAL_REASON).where(
+            Member.id == notification.recipient_member_id
+        )
+    ).one()
+    if not _has_access(member, notification.pupil_id):
+        return NotSentReason.UNLINKED
+    can_fall_back = notification.attempt_count >= MAX_PUSH_ATTEMPT_COUNT and not sms_refusal_reason
+    if channel == NotificationChannel.PUSH and not can_fall_back:
+        push_tokens = db.session.scalars(select_push_tokens(member.user_id))
+        return Destination(NotificationChannel.PUSH, list(filter(None, push_tokens)))
+    if sms_refusal_reason or member.phone is None:
+        return NotSentReason(sms_refusal_reason)
+    if _is_duplicate_sms(notification, member):
+        return NotSentReason.DUPLICATE
+    return Destination(NotificationChannel.SMS, [member.phone])
+
+
+def _has_access(member: Member, pupil_id: UUID) -> bool:
+    is_linked = db.session.get(ParentLink, (member.id, pupil_id)) is not None
+    return member.active and (member.role == Role.ADMIN or is_linked)
+
+
+def _is_duplicate_sms(notification: Notification, recipient: Member) -> bool:
+    """Return whether another parent record takes the same alerts to recipient's phone."""
+    alert_ids = select(AlertNotification.alert_id).filter_by(notification_id=notification.id)
+    reaches_phone = Notification.channel == NotificationChannel.SMS
+    if recipient.user_id is None:
+        reaches_phone |= build_channel_expression() == NotificationChannel.PUSH.value
+    statement = (
+        select(Notification.id)
+        .join(AlertNotification, AlertNotification.notification_id == Notification.id)
+        .join(Member, Member.id == Notification.recipient_member_id)
+        .where(
+            AlertNotification.alert_id.in_(alert_ids),
+            Notification.id != notification.id,
+            Notification.state.in_([NotificationState.PENDING, NotificationState.SENT]),
+            Member.role == recipient.role,
+            Member.phone == recipient.phone,
+            Member.active,
+            reaches_phone,
+        )
+    )
+    return db.session.scalar(statement) is not None

@@ -1,0 +1,90 @@
+"""Due notifications, with their recipients and texts. Callers bypass row policies."""
+
+from collections.abc import Sequence
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+
+from nipo.database.session import db
+from nipo.features.aggregates.queries_terms import list_term_ranges
+from nipo.features.notifications.delivery.rules import MAX_RETRY_DELAY
+from nipo.features.notifications.texts.rules import AlertMessage, build_alert_message
+from nipo.models import (
+    Alert,
+    AlertNotification,
+    AttendanceDay,
+    Member,
+    Notification,
+    Pupil,
+    School,
+    User,
+)
+from nipo.rules.enums import AlertKind, NotificationState, ResolutionReason
+from nipo.rules.periods import get_window_range, select_current_term
+
+MAX_DUE_NOTIFICATION_COUNT = 500
+
+
+def build_due_condition(now: datetime) -> ColumnElement[bool]:
+    # Only a clock that was ahead can have scheduled an attempt beyond the maximum delay.
+    is_waiting = and_(
+        Notification.next_attempt_at > now, Notification.next_attempt_at <= now + MAX_RETRY_DELAY
+    )
+    return and_(Notification.state == NotificationState.PENDING, ~is_waiting)
+
+
+def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
+    return db.session.scalars(
+        select(Notification.id)
+        .where(build_due_condition(now))
+        .order_by(Notification.next_attempt_at)
+        .limit(MAX_DUE_NOTIFICATION_COUNT)
+    ).all()
+
+
+def find_message(notification: Notification) -> AlertMessage | None:
+    """Return None when every absence behind the notification has been corrected or excused."""
+    absence_dates = _list_absence_dates(notification)
+    if not absence_dates:
+        return None
+    school = db.session.get_one(School, notification.school_id)
+    pupil = db.session.get_one(Pupil, notification.pupil_id)
+    member = db.session.get_one(Member, notification.recipient_member_id)
+    user_language = db.session.scalar(select(User.language).where(User.id == member.user_id))
+    return build_alert_message(
+        school.name, pupil.first_name, absence_dates, user_language or school.language, member.role
+    )
+
+
+def _list_absence_dates(notification: Notification) -> Sequence[date]:
+    """Return the dates behind the repeated-absence alert, else those behind the low-rate alert."""
+    alerts = db.session.scalars(
+        select(Alert)
+        .join(AlertNotification, AlertNotification.alert_id == Alert.id)
+        .where(
+            AlertNotification.notification_id == notification.id,
+            Alert.resolution_reason.is_distinct_from(ResolutionReason.CORRECTED),
+        )
+        .order_by(Alert.kind == AlertKind.LOW_RATE)
+    ).all()
+    for alert in alerts:
+        if dates := _list_alert_dates(alert):
+            return dates
+    return []
+
+
+def _list_alert_dates(alert: Alert) -> Sequence[date]:
+    if alert.kind == AlertKind.REPEATED_ABSENCE:
+        count_column = AttendanceDay.unexcused_count
+        period = get_window_range(alert.opened_date, alert.window_days)
+    else:
+        count_column = AttendanceDay.absent_count
+        period = select_current_term(list_term_ranges(alert.school_id), alert.opened_date)
+    return db.session.scalars(
+        select(AttendanceDay.date).where(
+            AttendanceDay.pupil_id == alert.pupil_id,
+            AttendanceDay.date.between(period.start_date, period.end_date),
+            count_column > 0,
+        )
+    ).all()

@@ -1,0 +1,28 @@
+from datetime import date
+from uuid import UUID
+
+from nipo.features.pupils.history.schemas import PupilDayResponse
+from nipo.rules.enums import AlertKind, Gender
+from nipo.schemas.base import Page, ResponseModel
+
+
+class ChildResponse(ResponseModel):
+    """A pupil who is linked to the caller. week_days omits the dates that have no record."""
+
+    id: UUID
+    school_id: UUID
+    first_name: str
+    last_name: str
+    gender: Gender
+    class_id: UUID
+    class_name: str
+    withdrawn: bool
+    week_start_date: date
+    week_days: list[PupilDayResponse]
+    week_absent_count: int
+    open_alert_kinds: list[AlertKind]
+    pending_excuse_count: int
+
+
+class ChildPage(Page[ChildResponse]):
+    pass

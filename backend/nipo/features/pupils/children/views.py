@@ -1,0 +1,15 @@
+from apiflask import APIBlueprint
+
+from nipo.features.pupils.children import queries as child_queries
+from nipo.features.pupils.children.schemas import ChildPage
+from nipo.schemas.base import ListQuery
+from nipo.web.authentication import get_caller
+
+blueprint = APIBlueprint("children", __name__)
+
+
+@blueprint.get("/me/children")
+@blueprint.input(ListQuery, location="query")
+@blueprint.output(ChildPage)
+def list_children(query_data: ListQuery) -> ChildPage:
+    return child_queries.list_children(get_caller(), query_data)

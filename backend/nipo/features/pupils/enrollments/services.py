@@ -1,0 +1,103 @@
+"""Changes to enrollments. Each keeps Pupil.class_id and Pupil.withdrawn derived from them.
+
+A pupil's enrollments never overlap, and their start dates strictly increase.
+"""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from nipo.database.session import db
+from nipo.errors import ConflictError, InvalidInputError
+from nipo.features.pupils.enrollments.queries import find_previous_enrollment
+from nipo.models import ClassGroup, Enrollment, Pupil, Roll
+from nipo.rules.enums import ExitReason
+from nipo.rules.periods import ONE_DAY
+
+
+def require_active_class(class_group: ClassGroup) -> None:
+    if class_group.archived:
+        raise ConflictError("class_archived", f"class_id={class_group.id} is archived")
+
+
+def get_default_start_date(class_group: ClassGroup, today: date) -> date | None:
+    """Return None while the class has no roll, so that its first rolls can be backdated."""
+    has_roll = exists().where(
+        Roll.school_id == class_group.school_id, Roll.class_id == class_group.id
+    )
+    return today if db.session.scalar(select(has_roll)) else None
+
+
+def _validate_change_date(day: date, min_date: date | None, today: date, *, field: str) -> None:
+    """Refuse a future date: a move or withdrawal changes the pupil's class and access at once."""
+    if day > today:
+        message = f"{field}={day} is after today ({today})"
+        raise InvalidInputError("enrollment_date_in_future", message, field=field)
+    if min_date and day < min_date:
+        raise InvalidInputError(
+            "enrollment_date_too_early",
+            f"{field}={day} is before min_date={min_date} of the pupil's enrollment",
+            field=field,
+            details={"min_date": min_date.isoformat()},
+        )
+
+
+def resolve_change_date(day: date, min_date: date | None, today: date, *, field: str) -> date:
+    """Return day once validated, or min_date for a pupil whose enrollment has yet to start."""
+    if min_date and min_date > today:
+        return min_date
+    _validate_change_date(day, min_date, today, field=field)
+    return day
+
+
+def start_enrollment(pupil: Pupil, class_id: UUID, start_date: date | None) -> None:
+    pupil.class_id = class_id
+    pupil.withdrawn = False
+    db.session.add(
+        Enrollment(
+            school_id=pupil.school_id, pupil_id=pupil.id, class_id=class_id, start_date=start_date
+        )
+    )
+
+
+def end_enrollment(
+    pupil: Pupil, enrollment: Enrollment, end_date: date, exit_reason: ExitReason
+) -> None:
+    pupil.withdrawn = True
+    enrollment.end_date = end_date
+    enrollment.exit_reason = exit_reason
+
+
+def reopen_enrollment(pupil: Pupil, enrollment: Enrollment) -> None:
+    pupil.withdrawn = False
+    enrollment.end_date = None
+    enrollment.exit_reason = None
+
+
+def move_pupil(pupil: Pupil, enrollment: Enrollment, class_id: UUID, move_date: date) -> None:
+    if class_id == enrollment.class_id:
+        return
+    if move_date == enrollment.start_date:
+        pupil.class_id = enrollment.class_id = class_id
+    else:
+        enrollment.end_date = move_date
+        start_enrollment(pupil, class_id, move_date)
+
+
+def correct_start_date(enrollment: Enrollment, start_date: date | None, today: date) -> None:
+    """Set the latest enrollment's start and, after a class move, the previous one's end."""
+    field = "enrollment_start_date"
+    if start_date and enrollment.end_date and start_date > enrollment.end_date:
+        message = f"{field}={start_date} is after the withdrawal on {enrollment.end_date}"
+        raise InvalidInputError("enrollment_date_after_withdrawal", message, field=field)
+
+    previous = find_previous_enrollment(enrollment)
+    if previous:
+        min_date = (previous.start_date or date.min) + ONE_DAY
+        if previous.exit_reason and previous.end_date:
+            min_date = max(min_date, previous.end_date)
+        _validate_change_date(start_date or date.min, min_date, today, field=field)
+        if previous.exit_reason is None:
+            previous.end_date = start_date
+    enrollment.start_date = start_date

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from nipo.features.imports.rules.tables import MAX_ROW_COUNT
+from nipo.rules.enums import ExitReason
+from nipo.schemas.base import RequestModel
+
+
+class PromotionMove(RequestModel):
+    pupil_id: UUID
+    class_id: UUID
+
+
+class PromotionWithdrawal(RequestModel):
+    pupil_id: UUID
+    reason: ExitReason
+
+
+class PromotionCreate(RequestModel):
+    """Each enrolled pupil of the class appears exactly once, in one of the two lists."""
+
+    moves: list[PromotionMove] = Field(max_length=MAX_ROW_COUNT)
+    withdrawals: list[PromotionWithdrawal] = Field(max_length=MAX_ROW_COUNT)

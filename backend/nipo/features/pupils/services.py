@@ -1,0 +1,172 @@
+from collections.abc import Iterable
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+
+from nipo.access.authorization import load_for_write
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entities, get_entity
+from nipo.database.purging import purge_after_commit
+from nipo.database.session import db, insert_entity
+from nipo.errors import ConflictError, InvalidInputError
+from nipo.features.aggregates.services import adjust_roll_counts
+from nipo.features.aggregates.services_class_days import recount_class_days
+from nipo.features.alerts.evaluation.services import resolve_pupil_alerts
+from nipo.features.members.sms_parents.services import move_sms_parents
+from nipo.features.pupils.enrollments import services as enrollments
+from nipo.features.pupils.enrollments.queries import get_latest_enrollment
+from nipo.features.pupils.schemas import (
+    PupilCreate,
+    PupilUpdate,
+    ReenrollmentCreate,
+    WithdrawalCreate,
+)
+from nipo.integrations.clock import get_today
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import ClassGroup, Member, ParentLink, Pupil
+from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, is_pupil_age
+from nipo.rules.enums import Role
+from nipo.rules.names import build_sort_key
+from nipo.rules.phones import validate_optional_phone
+
+
+def create_pupil(caller: Caller, request: PupilCreate) -> Pupil:
+    class_group, admin = load_for_write(caller, ClassGroup, request.class_id, Role.ADMIN)
+    enrollments.require_active_class(class_group)
+    school = admin.school
+    today = get_today(school.timezone)
+    _validate_birth_date(request.birth_date, today)
+    phone = validate_optional_phone(request.parent_phone, school.country, field="parent_phone")
+
+    pupil = insert_entity(
+        Pupil(
+            **request.model_dump(exclude={"parent_phone", "enrollment_start_date"}),
+            school_id=school.id,
+            sort_key=build_sort_key(request.last_name, request.first_name),
+            parent_phone=phone,
+        )
+    )
+    default_start_date = enrollments.get_default_start_date(class_group, today)
+    start_date = request.enrollment_start_date or default_start_date
+    enrollments.start_enrollment(pupil, class_group.id, start_date)
+    publish_change(school.id, Topic.PUPILS)
+    return pupil
+
+
+def update_pupil(caller: Caller, pupil_id: UUID, request: PupilUpdate) -> None:
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    today = get_today(admin.school.timezone)
+
+    pupil.first_name = request.first_name or pupil.first_name
+    pupil.last_name = request.last_name or pupil.last_name
+    pupil.sort_key = build_sort_key(pupil.last_name, pupil.first_name)
+    if request.birth_date and request.birth_date != pupil.birth_date:
+        _validate_birth_date(request.birth_date, today)
+        pupil.birth_date = request.birth_date
+    siblings = get_entities(Pupil, request.sibling_ids, school_id=pupil.school_id)
+    if "parent_phone" in request.model_fields_set:
+        country = admin.school.country
+        phone = validate_optional_phone(request.parent_phone, country, field="parent_phone")
+        _change_parent_phone(pupil, siblings, phone)
+    if request.gender and request.gender != pupil.gender:
+        class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1, request.gender: 1})
+        pupil.gender = request.gender
+        recount_class_days(pupil.school_id, class_day_keys)
+
+    if request.class_id and request.class_id != pupil.class_id:
+        _change_class(pupil, request.class_id, request.enrollment_start_date or today, today)
+    elif "enrollment_start_date" in request.model_fields_set:
+        enrollment = get_latest_enrollment(pupil.id)
+        enrollments.correct_start_date(enrollment, request.enrollment_start_date, today)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def withdraw_pupil(caller: Caller, pupil_id: UUID, request: WithdrawalCreate) -> None:
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    _require_enrolled(pupil)
+    enrollment = get_latest_enrollment(pupil.id)
+    today = get_today(admin.school.timezone)
+    end_date = enrollments.resolve_change_date(
+        request.date, enrollment.start_date, today, field="date"
+    )
+
+    enrollments.end_enrollment(pupil, enrollment, end_date, request.reason)
+    resolve_pupil_alerts(admin.school, [pupil.id])
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def reenroll_pupil(caller: Caller, pupil_id: UUID, request: ReenrollmentCreate) -> None:
+    """Re-enrolling on the withdrawal date cancels the withdrawal."""
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    class_group = get_entity(ClassGroup, request.class_id, school_id=pupil.school_id)
+    enrollments.require_active_class(class_group)
+    if not pupil.withdrawn:
+        raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
+    enrollment = get_latest_enrollment(pupil.id)
+    today = get_today(admin.school.timezone)
+    start_date = enrollments.resolve_change_date(
+        request.date, enrollment.end_date, today, field="date"
+    )
+
+    if start_date == enrollment.end_date:
+        enrollments.reopen_enrollment(pupil, enrollment)
+        enrollments.move_pupil(pupil, enrollment, class_group.id, start_date)
+    else:
+        enrollments.start_enrollment(pupil, class_group.id, start_date)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
+    """Foreign keys cascade to the pupil's enrollments, records, excuses, alerts and messages."""
+    pupil, _ = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+    class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
+    _delete_exclusive_parents(pupil.id)
+    db.session.delete(pupil)
+    recount_class_days(pupil.school_id, class_day_keys)
+    purge_after_commit()
+
+
+def _change_parent_phone(pupil: Pupil, siblings: Iterable[Pupil], phone: str | None) -> None:
+    previous_phone = pupil.parent_phone
+    family = [child for child in (pupil, *siblings) if child.parent_phone == previous_phone]
+    for child in family:
+        child.parent_phone = phone
+    if previous_phone is not None and previous_phone != phone:
+        move_sms_parents({child.id for child in family}, previous_phone, phone)
+
+
+def _validate_birth_date(birth_date: date, today: date) -> None:
+    if not is_pupil_age(birth_date, today):
+        message = f"birth_date must give an age from {MIN_PUPIL_AGE} to {MAX_PUPIL_AGE}"
+        raise InvalidInputError("age_out_of_range", message, field="birth_date")
+
+
+def _require_enrolled(pupil: Pupil) -> None:
+    if pupil.withdrawn:
+        raise ConflictError("pupil_withdrawn", f"pupil_id={pupil.id} is withdrawn")
+
+
+def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) -> None:
+    enrollments.require_active_class(get_entity(ClassGroup, class_id, school_id=pupil.school_id))
+    _require_enrolled(pupil)
+    enrollment = get_latest_enrollment(pupil.id)
+    move_date = enrollments.resolve_change_date(
+        move_date, enrollment.start_date, today, field="enrollment_start_date"
+    )
+    enrollments.move_pupil(pupil, enrollment, class_id, move_date)
+
+
+def _delete_exclusive_parents(pupil_id: UUID) -> None:
+    """Delete parents who have no account and no other child: they hold the pupil's parent_phone."""
+    parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id == pupil_id)
+    has_other_child = exists().where(
+        ParentLink.parent_member_id == Member.id, ParentLink.pupil_id != pupil_id
+    )
+    # With `user_id IS NULL` in the statement, SQLite scans every school's SMS-only parents.
+    parents = db.session.execute(
+        select(Member.id, Member.user_id).where(Member.id.in_(parent_ids), ~has_other_child)
+    )
+    member_ids = [member_id for member_id, user_id in parents if user_id is None]
+    db.session.execute(delete(Member).where(Member.id.in_(member_ids)))

@@ -1,0 +1,85 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from nipo.database.transactions import open_write_transaction
+from nipo.features.members.parent_links.queries import list_siblings
+from nipo.features.members.schemas import SiblingPage
+from nipo.features.pupils import queries as pupil_queries
+from nipo.features.pupils import services as pupil_service
+from nipo.features.pupils.schemas import (
+    PupilCreate,
+    PupilPage,
+    PupilQuery,
+    PupilResponse,
+    PupilUpdate,
+    ReenrollmentCreate,
+    WithdrawalCreate,
+)
+from nipo.web.authentication import get_caller
+
+blueprint = APIBlueprint("pupils", __name__)
+
+
+@blueprint.get("/pupils")
+@blueprint.input(PupilQuery, location="query")
+@blueprint.output(PupilPage)
+def list_pupils(query_data: PupilQuery) -> PupilPage:
+    return pupil_queries.list_pupils(get_caller(), query_data)
+
+
+@blueprint.get("/pupils/<uuid:pupil_id>")
+@blueprint.output(PupilResponse)
+def get_pupil(pupil_id: UUID) -> PupilResponse:
+    return pupil_queries.get_pupil(get_caller(), pupil_id)
+
+
+@blueprint.get("/pupils/<uuid:pupil_id>/siblings")
+@blueprint.output(SiblingPage)
+def list_pupil_siblings(pupil_id: UUID) -> SiblingPage:
+    """List the school's other pupils who have the same parent_phone."""
+    return list_siblings(get_caller(), pupil_id)
+
+
+@blueprint.post("/pupils")
+@blueprint.input(PupilCreate)
+@blueprint.output(PupilResponse, status_code=201)
+@open_write_transaction()
+def create_pupil(json_data: PupilCreate) -> PupilResponse:
+    pupil = pupil_service.create_pupil(get_caller(), json_data)
+    return pupil_queries.get_pupil(get_caller(), pupil.id)
+
+
+@blueprint.patch("/pupils/<uuid:pupil_id>")
+@blueprint.input(PupilUpdate)
+@blueprint.output(PupilResponse)
+@open_write_transaction()
+def update_pupil(pupil_id: UUID, json_data: PupilUpdate) -> PupilResponse:
+    pupil_service.update_pupil(get_caller(), pupil_id, json_data)
+    return pupil_queries.get_pupil(get_caller(), pupil_id)
+
+
+@blueprint.post("/pupils/<uuid:pupil_id>/withdrawal")
+@blueprint.input(WithdrawalCreate)
+@blueprint.output(PupilResponse)
+@open_write_transaction()
+def withdraw_pupil(pupil_id: UUID, json_data: WithdrawalCreate) -> PupilResponse:
+    pupil_service.withdraw_pupil(get_caller(), pupil_id, json_data)
+    return pupil_queries.get_pupil(get_caller(), pupil_id)
+
+
+@blueprint.post("/pupils/<uuid:pupil_id>/reenrollment")
+@blueprint.input(ReenrollmentCreate)
+@blueprint.output(PupilResponse)
+@open_write_transaction()
+def reenroll_pupil(pupil_id: UUID, json_data: ReenrollmentCreate) -> PupilResponse:
+    pupil_service.reenroll_pupil(get_caller(), pupil_id, json_data)
+    return pupil_queries.get_pupil(get_caller(), pupil_id)
+
+
+@blueprint.delete("/pupils/<uuid:pupil_id>")
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def delete_pupil(pupil_id: UUID) -> str:
+    pupil_service.delete_pupil(get_caller(), pupil_id)
+    return ""

@@ -1,0 +1,66 @@
+"""The absences and late arrivals recorded in one class, by day and by pupil."""
+
+from collections import defaultdict
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT
+from nipo.features.aggregates.rules import sum_gender_counts
+from nipo.features.reports.class_absences.schemas import (
+    ClassAbsenceDayResponse,
+    ClassAbsencesQuery,
+    ClassAbsencesResponse,
+    PupilAbsenceCountsResponse,
+)
+from nipo.features.reports.queries import get_period_dates, get_report_periods
+from nipo.features.reports.queries_class_day_sums import SUMS_BY_DATE, sum_class_days
+from nipo.features.reports.queries_class_records import fetch_class_records, get_reported_class
+from nipo.models import IS_ABSENT_OR_LATE, AttendanceRecord, ClassDay, Pupil
+
+_SELECT_PUPIL_COUNTS = (
+    select(
+        Pupil.id.label("pupil_id"),
+        Pupil.first_name,
+        Pupil.last_name,
+        ABSENT_COUNT,
+        EXCUSED_COUNT,
+        LATE_COUNT,
+    )
+    .where(IS_ABSENT_OR_LATE, Pupil.id == AttendanceRecord.pupil_id)
+    .group_by(Pupil.id)
+    .order_by(ABSENT_COUNT.desc(), Pupil.sort_key, Pupil.id)
+)
+_SELECT_DAILY_PUPIL_COUNTS = _SELECT_PUPIL_COUNTS.add_columns(AttendanceRecord.date).group_by(
+    AttendanceRecord.date
+)
+
+
+def get_class_absences(
+    caller: Caller, class_id: UUID, query: ClassAbsencesQuery
+) -> ClassAbsencesResponse:
+    class_group, school = get_reported_class(caller, class_id)
+    periods = get_report_periods([school], query.period, query.date)
+    dates = get_period_dates(periods)
+    counts_by_date = sum_class_days(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
+    total_counts = sum_gender_counts(counts_by_date.values())
+    pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
+    for row in fetch_class_records(_SELECT_DAILY_PUPIL_COUNTS, class_group, dates[school.id]):
+        pupils_by_date[row.date].append(PupilAbsenceCountsResponse.model_validate(row))
+
+    return ClassAbsencesResponse.from_period(
+        periods[school.id],
+        school_id=school.id,
+        class_name=class_group.name,
+        attendance_rate=total_counts.attendance_rate,
+        absent_count=total_counts.absent_count,
+        days=[
+            ClassAbsenceDayResponse(
+                date=day, attendance_rate=counts.attendance_rate, pupils=pupils_by_date[day]
+            )
+            for day, counts in sorted(counts_by_date.items(), reverse=True)
+        ],
+        pupils=list(fetch_class_records(_SELECT_PUPIL_COUNTS, class_group, dates[school.id])),
+    )

@@ -1,0 +1,78 @@
+"""One summary of attendance, risk and roll coverage for each of the caller's schools."""
+
+from sqlalchemy import func, select
+
+from nipo.access.caller import Caller
+from nipo.database.parameters import SCHOOL_IDS
+from nipo.features.aggregates.rules import GenderCounts, sum_gender_counts
+from nipo.features.pupils.queries import IS_AT_RISK
+from nipo.features.reports.queries import (
+    fetch_report_rows,
+    get_lowest_gap_threshold,
+    get_period_dates,
+    get_report_periods,
+)
+from nipo.features.reports.queries_class_day_sums import SUMS_BY_SCHOOL, sum_class_days
+from nipo.features.reports.queries_roll_coverage import count_reported_rolls
+from nipo.features.reports.rules import merge_report_periods
+from nipo.features.reports.schemas import (
+    GenderRatesResponse,
+    PeriodReportQuery,
+    SchoolSummaryPage,
+    SchoolSummaryResponse,
+)
+from nipo.models import Pupil
+from nipo.rules.enums import SUPERVISOR_ROLES, RiskLevel
+from nipo.rules.rates import calculate_percentage
+
+_SELECT_PUPIL_COUNTS = (
+    select(
+        Pupil.school_id,
+        func.count(),
+        func.count().filter(IS_AT_RISK),
+        func.count().filter(Pupil.risk == RiskLevel.HIGH),
+    )
+    .where(Pupil.school_id.in_(SCHOOL_IDS), ~Pupil.withdrawn)
+    .group_by(Pupil.school_id)
+)
+
+
+def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPage:
+    schools = caller.require_schools(query.school_id, *SUPERVISOR_ROLES)
+    periods = get_report_periods(schools, query.period, query.date)
+    dates = get_period_dates(periods)
+    gender_counts = sum_class_days(SUMS_BY_SCHOOL, dates)
+    roll_coverages = count_reported_rolls(caller, schools, dates)
+    pupil_counts = {
+        school_id: counts for school_id, *counts in fetch_report_rows(_SELECT_PUPIL_COUNTS, dates)
+    }
+
+    items = []
+    for school in schools:
+        coverage = roll_coverages[school.id]
+        pupil_count, at_risk_count, high_risk_count = pupil_counts.get(school.id, (0, 0, 0))
+        items.append(
+            SchoolSummaryResponse.from_counts(
+                gender_counts.get(school.id, GenderCounts()),
+                school.gap_flag_pts,
+                school_id=school.id,
+                name=school.name,
+                city=school.city,
+                pupil_count=pupil_count,
+                at_risk_count=at_risk_count,
+                high_risk_count=high_risk_count,
+                taken_roll_count=coverage.taken_count,
+                expected_roll_count=coverage.expected_count,
+                taken_roll_rate=calculate_percentage(coverage.taken_count, coverage.expected_count),
+            )
+        )
+
+    return SchoolSummaryPage.from_period(
+        merge_report_periods(periods.values()),
+        items=items,
+        next_cursor=None,
+        overall_rates=GenderRatesResponse.from_counts(
+            sum_gender_counts(gender_counts.values()), get_lowest_gap_threshold(schools)
+        ),
+        at_risk_count=sum(item.at_risk_count for item in items),
+    )

@@ -1,0 +1,179 @@
+"""The attendance CSV file, read in batches of at most one class."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.database.session import db
+from nipo.database.transactions import end_read_transaction
+from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
+from nipo.features.reports.exports.rules import (
+    BYTE_ORDER_MARK,
+    CSV_LOCALES,
+    CsvLocale,
+    escape_text_cell,
+)
+from nipo.features.reports.exports.schemas import AttendanceExportQuery, ExportGranularity
+from nipo.features.reports.queries import IS_REPORTED_CLASS, get_report_periods
+from nipo.features.reports.queries_class_records import (
+    fetch_class_records,
+    get_reported_class,
+    list_roll_dates,
+)
+from nipo.features.reports.rules import merge_report_periods
+from nipo.models import AttendanceRecord, ClassGroup, Pupil, School, TimetableSlot
+from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
+from nipo.rules.periods import DateRange
+from nipo.rules.rates import calculate_attendance_rate
+
+DATES_PER_BATCH = 5
+
+_SELECT_CLASSES = (
+    select(ClassGroup, School.name)
+    .join(School, School.id == ClassGroup.school_id)
+    .where(IS_REPORTED_CLASS)
+    .order_by(School.name, School.id, ClassGroup.sort_key, ClassGroup.id)
+)
+_SELECT_RECORDS = (
+    select(
+        Pupil.last_name,
+        Pupil.first_name,
+        Pupil.gender,
+        AttendanceRecord.date,
+        TimetableSlot.start,
+        TimetableSlot.end,
+        TimetableSlot.subject,
+        AttendanceRecord.status,
+        AttendanceRecord.excused,
+    )
+    .where(Pupil.id == AttendanceRecord.pupil_id, TimetableSlot.id == AttendanceRecord.slot_id)
+    .order_by(AttendanceRecord.date, TimetableSlot.start, Pupil.sort_key, Pupil.id)
+)
+_SELECT_PUPIL_TOTALS = (
+    select(
+        Pupil.last_name,
+        Pupil.first_name,
+        Pupil.gender,
+        RECORD_COUNT,
+        ABSENT_COUNT,
+        EXCUSED_COUNT,
+        LATE_COUNT,
+    )
+    .where(Pupil.id == AttendanceRecord.pupil_id)
+    .group_by(Pupil.id)
+    .order_by(Pupil.sort_key, Pupil.id)
+)
+
+_Batch = list[Sequence[object]]
+
+
+@dataclass(frozen=True)
+class CsvFile:
+    name: str
+    chunks: Iterator[str]
+
+
+@dataclass(frozen=True)
+class _ExportedClass:
+    class_group: ClassGroup
+    school_name: str
+    dates: DateRange
+
+    def format_cells(self) -> tuple[str, str]:
+        return escape_text_cell(self.school_name), escape_text_cell(self.class_group.name)
+
+
+def export_attendance(caller: Caller, query: AttendanceExportQuery) -> CsvFile:
+    """Check access at once. The records are read as the file's chunks are consumed."""
+    if query.class_id is None:
+        schools = caller.require_schools(query.school_id, *STAFF_ROLES)
+        statement = _SELECT_CLASSES
+    else:
+        _, school = get_reported_class(caller, query.class_id, query.school_id)
+        schools = [school]
+        statement = _SELECT_CLASSES.where(ClassGroup.id == query.class_id)
+
+    periods = get_report_periods(schools, query.period, query.date)
+    classes = [
+        _ExportedClass(class_group, school_name, periods[class_group.school_id].dates)
+        for class_group, school_name in db.session.execute(statement, {"school_ids": list(periods)})
+    ]
+    locale = CSV_LOCALES[query.language or caller.language]
+    dates = merge_report_periods(periods.values()).dates
+    return CsvFile(
+        name=f"{locale.file_name_prefix}_{dates.start_date}_{dates.end_date}.csv",
+        chunks=_generate_chunks(classes, query.granularity, locale),
+    )
+
+
+def _generate_chunks(
+    classes: Sequence[_ExportedClass], granularity: ExportGranularity, locale: CsvLocale
+) -> Iterator[str]:
+    headers, generate_batches = {
+        ExportGranularity.RECORD: (locale.record_headers, _generate_record_batches),
+        ExportGranularity.PUPIL: (locale.total_headers, _generate_pupil_batches),
+    }[granularity]
+    yield BYTE_ORDER_MARK + locale.format_rows([[*locale.pupil_headers, *headers]])
+    for exported_class in classes:
+        for batch in generate_batches(exported_class, locale):
+            # A slow client would otherwise hold a pooled connection and block WAL checkpoints.
+            end_read_transaction()
+            yield locale.format_rows(batch)
+
+
+def _generate_record_batches(exported_class: _ExportedClass, locale: CsvLocale) -> Iterator[_Batch]:
+    class_cells = exported_class.format_cells()
+    # Each distinct value occurs in hundreds of rows.
+    format_text = cache(escape_text_cell)
+    format_date = cache(lambda day: day.strftime(locale.date_format))
+    format_time = cache(lambda time: time.isoformat("minutes"))
+
+    roll_dates = list_roll_dates(exported_class.class_group, exported_class.dates)
+    for index in range(0, len(roll_dates), DATES_PER_BATCH):
+        batch_dates = roll_dates[index : index + DATES_PER_BATCH]
+        records = fetch_class_records(
+            _SELECT_RECORDS, exported_class.class_group, DateRange(batch_dates[0], batch_dates[-1])
+        )
+        yield [
+            (
+                *class_cells,
+                format_text(last_name),
+                format_text(first_name),
+                gender,
+                format_date(day),
+                format_time(start),
+                format_time(end),
+                format_text(subject),
+                locale.status_labels[status],
+                locale.boolean_labels[excused] if status is AttendanceStatus.ABSENT else "",
+            )
+            for last_name, first_name, gender, day, start, end, subject, status, excused in records
+        ]
+
+
+def _generate_pupil_batches(exported_class: _ExportedClass, locale: CsvLocale) -> Iterator[_Batch]:
+    class_cells = exported_class.format_cells()
+    totals = fetch_class_records(
+        _SELECT_PUPIL_TOTALS, exported_class.class_group, exported_class.dates
+    )
+    yield [
+        (
+            *class_cells,
+            escape_text_cell(row.last_name),
+            escape_text_cell(row.first_name),
+            row.gender,
+            row.record_count,
+            row.absent_count,
+            row.excused_count,
+            row.late_count,
+            locale.format_rate(
+                calculate_attendance_rate(
+                    record_count=row.record_count, absent_count=row.absent_count
+                )
+            ),
+        )
+        for row in totals
+    ]

@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint, FileSchema
+from flask import Response, stream_with_context
+
+from nipo.features.reports.exports import queries as attendance_export
+from nipo.features.reports.exports.schemas import (
+    AttendanceExportQuery,
+    ClassRegisterQuery,
+    ClassRegisterResponse,
+)
+from nipo.features.reports.register import queries as class_register
+from nipo.web.authentication import get_caller
+
+blueprint = APIBlueprint("exports", __name__)
+
+
+@blueprint.get("/exports/attendance")
+@blueprint.input(AttendanceExportQuery, location="query")
+@blueprint.output(FileSchema, content_type="text/csv")
+def export_attendance(query_data: AttendanceExportQuery) -> Response:
+    csv_file = attendance_export.export_attendance(get_caller(), query_data)
+    return Response(
+        stream_with_context(csv_file.chunks),
+        mimetype="text/csv",
+        headers={"Content-Disposition": f'attachment; filename="{csv_file.name}"'},
+    )
+
+
+@blueprint.get("/classes/<uuid:class_id>/register")
+@blueprint.input(ClassRegisterQuery, location="query")
+@blueprint.output(ClassRegisterResponse)
+def get_class_register(class_id: UUID, query_data: ClassRegisterQuery) -> ClassRegisterResponse:
+    return class_register.get_class_register(get_caller(), class_id, query_data)

@@ -1,0 +1,103 @@
+"""A class's monthly register: a row for each pupil and a column for each date."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Row, select
+
+from nipo.access.caller import Caller
+from nipo.database.session import db
+from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
+from nipo.features.aggregates.rules import sum_gender_counts
+from nipo.features.aggregates.rules_attendance_days import classify_attendance_day
+from nipo.features.reports.exports.schemas import (
+    ClassRegisterQuery,
+    ClassRegisterResponse,
+    RegisterPupilResponse,
+)
+from nipo.features.reports.queries import (
+    IS_ENROLLED_IN_PERIOD,
+    fetch_report_rows,
+    get_report_periods,
+)
+from nipo.features.reports.queries_class_day_sums import SUMS_BY_DATE, sum_class_days
+from nipo.features.reports.queries_class_records import (
+    fetch_class_records,
+    get_reported_class,
+    list_roll_dates,
+)
+from nipo.models import AttendanceRecord, ClassDay, Enrollment, Pupil
+from nipo.rules.enums import Period
+from nipo.rules.rates import calculate_attendance_rate
+
+_DayCounts = Row[UUID, date, int, int, int, int]
+
+_SELECT_DAY_COUNTS = select(
+    AttendanceRecord.pupil_id,
+    AttendanceRecord.date,
+    RECORD_COUNT,
+    ABSENT_COUNT,
+    EXCUSED_COUNT,
+    LATE_COUNT,
+).group_by(AttendanceRecord.pupil_id, AttendanceRecord.date)
+_SELECT_ENROLLED_PUPIL_IDS = select(Enrollment.pupil_id).where(IS_ENROLLED_IN_PERIOD)
+
+
+def get_class_register(
+    caller: Caller, class_id: UUID, query: ClassRegisterQuery
+) -> ClassRegisterResponse:
+    class_group, school = get_reported_class(caller, class_id, query.school_id)
+    month = get_report_periods([school], Period.MONTH, query.date)[school.id]
+    dates = {school.id: month.dates}
+    roll_dates = list_roll_dates(class_group, month.dates)
+    counts_by_date = sum_class_days(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
+
+    days_by_pupil_id: defaultdict[UUID, list[_DayCounts]] = defaultdict(list)
+    for day in fetch_class_records(_SELECT_DAY_COUNTS, class_group, month.dates):
+        days_by_pupil_id[day.pupil_id].append(day)
+    enrollments = fetch_report_rows(
+        _SELECT_ENROLLED_PUPIL_IDS.where(Enrollment.class_id == class_id), dates
+    )
+    pupil_ids = {pupil_id for (pupil_id,) in enrollments} | days_by_pupil_id.keys()
+    pupils = db.session.scalars(
+        select(Pupil).where(Pupil.id.in_(pupil_ids)).order_by(Pupil.sort_key, Pupil.id)
+    )
+
+    return ClassRegisterResponse.from_period(
+        month,
+        attendance_rate=sum_gender_counts(counts_by_date.values()).attendance_rate,
+        roll_dates=roll_dates,
+        pupils=[
+            _build_pupil_row(pupil, days_by_pupil_id[pupil.id], roll_dates) for pupil in pupils
+        ],
+    )
+
+
+def _build_pupil_row(
+    pupil: Pupil, days: Sequence[_DayCounts], roll_dates: Sequence[date]
+) -> RegisterPupilResponse:
+    statuses = {
+        day: classify_attendance_day(
+            record_count=record_count,
+            absent_count=absent_count,
+            unexcused_count=absent_count - excused_count,
+            late_count=late_count,
+        )
+        for _, day, record_count, absent_count, excused_count, late_count in days
+    }
+    total_absent_count = sum(day.absent_count for day in days)
+    return RegisterPupilResponse(
+        pupil_id=pupil.id,
+        first_name=pupil.first_name,
+        last_name=pupil.last_name,
+        gender=pupil.gender,
+        day_statuses=[statuses.get(day) for day in roll_dates],
+        absent_count=total_absent_count,
+        excused_count=sum(day.excused_count for day in days),
+        late_count=sum(day.late_count for day in days),
+        attendance_rate=calculate_attendance_rate(
+            record_count=sum(day.record_count for day in days), absent_count=total_absent_count
+        ),
+    )

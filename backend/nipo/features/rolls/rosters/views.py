@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from nipo.features.rolls.rosters import queries as roster_queries
+from nipo.features.rolls.rosters.schemas import (
+    ClassRosterResponse,
+    RosterVersionPage,
+    RosterVersionQuery,
+)
+from nipo.web.authentication import get_caller
+
+blueprint = APIBlueprint("rosters", __name__)
+
+
+@blueprint.get("/classes/<uuid:class_id>/roster")
+@blueprint.output(ClassRosterResponse)
+def get_class_roster(class_id: UUID) -> ClassRosterResponse:
+    return roster_queries.get_class_roster(get_caller(), class_id)
+
+
+@blueprint.get("/roster-versions")
+@blueprint.input(RosterVersionQuery, location="query")
+@blueprint.output(RosterVersionPage)
+def list_roster_versions(query_data: RosterVersionQuery) -> RosterVersionPage:
+    """List the roster version of each class in which the caller takes rolls."""
+    return roster_queries.list_roster_versions(get_caller(), query_data)

@@ -1,0 +1,164 @@
+"""Receives an uploaded roll and decides its outcome."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from nipo.access.authorization import load_for_write
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.errors import ForbiddenError
+from nipo.features.rolls.records.queries import (
+    Lesson,
+    find_closure_name,
+    is_lesson_teacher,
+    list_lesson_submissions,
+    load_lesson,
+)
+from nipo.features.rolls.records.services import (
+    filter_enrolled_statuses,
+    insert_recorded_classes,
+    insert_roll_changes,
+    write_submission,
+)
+from nipo.features.rolls.records.services_derived_data import update_derived_data
+from nipo.features.rolls.rules import (
+    PupilStatuses,
+    StatusChange,
+    add_present_pupils,
+    find_approval_reason,
+    validate_roll_date,
+)
+from nipo.features.rolls.schemas import RollUpload, RollUploadResultResponse, UploadOutcome
+from nipo.features.rolls.summaries.queries import find_roll_summary
+from nipo.integrations.clock import get_now, get_today
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import Member, RollSubmission, TimetableSlot
+from nipo.rules.enums import Role, SubmissionOutcome
+
+_SELECT_BY_CLIENT_ID = select(RollSubmission).where(
+    RollSubmission.school_id == bindparam("school_id"),
+    RollSubmission.client_id == bindparam("client_id"),
+)
+
+
+def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
+    slot, member = load_for_write(caller, TimetableSlot, upload.slot_id, Role.ADMIN, Role.TEACHER)
+
+    # Precedes validation: a retry is a duplicate even if its lesson has since become invalid.
+    stored_submission = _find_submission(slot.school_id, upload.client_id)
+    if stored_submission is not None:
+        stored_slot = get_entity(TimetableSlot, stored_submission.slot_id)
+        lesson = load_lesson(member.school, stored_slot, stored_submission.date)
+        uploaded_statuses = _resolve_statuses(lesson, upload)
+        return _build_result(stored_submission, UploadOutcome.DUPLICATE, lesson, uploaded_statuses)
+
+    _validate_lesson(member, slot, upload.date)
+    lesson = load_lesson(member.school, slot, upload.date)
+    uploaded_statuses = _resolve_statuses(lesson, upload)
+    statuses = filter_enrolled_statuses(lesson, uploaded_statuses)
+    submission = _build_submission(member, lesson, upload, record_count=len(statuses))
+    insert_recorded_classes(lesson, statuses)
+    db.session.add(submission)
+
+    if submission.outcome == SubmissionOutcome.APPLIED:
+        changes = write_submission(lesson, submission, statuses, taken_by=member.id)
+        changed_pupil_ids = update_derived_data(member.school, [changes])
+    else:
+        changed_pupil_ids = set()
+        insert_roll_changes(
+            lesson,
+            submission,
+            [StatusChange(pupil_id, None, status) for pupil_id, status in statuses.items()],
+        )
+    publish_change(
+        slot.school_id,
+        Topic.ROLLS,
+        pupil_ids=changed_pupil_ids,
+        class_id=slot.class_id,
+        excluded_socket_id=upload.socket_id,
+    )
+
+    return _build_result(submission, UploadOutcome(submission.outcome), lesson, uploaded_statuses)
+
+
+# A teacher reads only their own submissions, but client_id is unique in the whole school.
+@bypass_row_policies()
+def _find_submission(school_id: UUID, client_id: UUID) -> RollSubmission | None:
+    return db.session.scalar(_SELECT_BY_CLIENT_ID, {"school_id": school_id, "client_id": client_id})
+
+
+def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:
+    if member.role != Role.ADMIN and not is_lesson_teacher(member.id, slot, roll_date):
+        raise ForbiddenError(f"slot_id={slot.id} is another teacher's on date={roll_date}")
+    validate_roll_date(
+        roll_date,
+        today=get_today(member.school.timezone),
+        weekday=slot.weekday,
+        slot_dates=slot.valid_dates,
+        closure_name=find_closure_name(slot, roll_date),
+    )
+
+
+def _resolve_statuses(lesson: Lesson, upload: RollUpload) -> PupilStatuses:
+    statuses = upload.get_statuses()
+    if upload.pupil_digest is None:
+        return statuses
+    return add_present_pupils(
+        statuses, pupil_digest=upload.pupil_digest, enrolled_pupil_ids=lesson.enrolled_pupil_ids
+    )
+
+
+def _build_submission(
+    member: Member, lesson: Lesson, upload: RollUpload, *, record_count: int
+) -> RollSubmission:
+    earlier_submissions = list_lesson_submissions(lesson.slot, lesson.date)
+    approval_reason = None
+    if member.role != Role.ADMIN:
+        own_revisions = {
+            submission.revision
+            for submission in earlier_submissions
+            if submission.author_member_id == member.id and submission.revision is not None
+        }
+        approval_reason = find_approval_reason(
+            lesson.date,
+            today=get_today(member.school.timezone),
+            base_revision=upload.base_revision,
+            current_revision=lesson.revision,
+            own_revisions=own_revisions,
+        )
+    outcome = SubmissionOutcome.PENDING_APPROVAL if approval_reason else SubmissionOutcome.APPLIED
+    return RollSubmission(
+        school_id=member.school_id,
+        client_id=upload.client_id,
+        slot_id=lesson.slot.id,
+        date=lesson.date,
+        author_member_id=member.id,
+        created_at=get_now(),
+        sequence_number=len(earlier_submissions) + 1,
+        record_count=record_count,
+        outcome=outcome,
+        approval_reason=approval_reason,
+    )
+
+
+def _build_result(
+    submission: RollSubmission,
+    outcome: UploadOutcome,
+    lesson: Lesson,
+    uploaded_statuses: PupilStatuses,
+) -> RollUploadResultResponse:
+    return RollUploadResultResponse(
+        client_id=submission.client_id,
+        outcome=outcome,
+        revision=submission.revision or lesson.revision,
+        skipped_pupil_ids=[
+            pupil_id for pupil_id in uploaded_statuses if pupil_id not in lesson.enrolled_pupil_ids
+        ],
+        submission_outcome=submission.outcome,
+        approval_reason=submission.approval_reason,
+        roll=find_roll_summary(lesson.slot, lesson.date),
+    )

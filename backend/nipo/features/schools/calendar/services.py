@@ -1,0 +1,74 @@
+"""Terms and closures. Each function takes the model, Term or SchoolClosure."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.access.authorization import authorize_write, load_for_write
+from nipo.access.caller import Caller
+from nipo.database.session import db, insert_entity
+from nipo.errors import ConflictError, InvalidInputError
+from nipo.features.aggregates.pupil_counts.services import refresh_term_figures
+from nipo.features.aggregates.queries_terms import list_term_ranges
+from nipo.features.schools.calendar.schemas import CalendarPeriodCreate, CalendarPeriodUpdate
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import CalendarPeriod, School, Term
+from nipo.rules.enums import Role
+
+
+def create_period(
+    caller: Caller, model: type[CalendarPeriod], request: CalendarPeriodCreate
+) -> CalendarPeriod:
+    authorize_write(caller, request.school_id, Role.ADMIN)
+    period = insert_entity(model(**request.model_dump()))
+    _validate_period(period)
+    _propagate_change(period.school_id)
+    return period
+
+
+def update_period(
+    caller: Caller, model: type[CalendarPeriod], period_id: UUID, request: CalendarPeriodUpdate
+) -> CalendarPeriod:
+    period, _ = load_for_write(caller, model, period_id, Role.ADMIN)
+    request.apply_changes(period)
+    _validate_period(period)
+    _propagate_change(period.school_id)
+    return period
+
+
+def delete_period(caller: Caller, model: type[CalendarPeriod], period_id: UUID) -> None:
+    period, _ = load_for_write(caller, model, period_id, Role.ADMIN)
+    if isinstance(period, Term) and len(list_term_ranges(period.school_id)) == 1:
+        raise ConflictError("last_term", f"term_id={period_id} is the school's only term")
+    db.session.delete(period)
+    _propagate_change(period.school_id)
+
+
+def _validate_period(period: CalendarPeriod) -> None:
+    if period.end_date < period.start_date:
+        message = f"end_date={period.end_date} precedes start_date={period.start_date}"
+        raise InvalidInputError("period_dates_invalid", message, field="end_date")
+    if isinstance(period, Term):
+        _reject_term_overlap(period)
+
+
+def _reject_term_overlap(term: Term) -> None:
+    other_term = db.session.scalar(
+        select(Term)
+        .where(Term.school_id == term.school_id, Term.id != term.id)
+        .where(Term.start_date <= term.end_date, Term.end_date >= term.start_date)
+        .order_by(Term.start_date)
+    )
+    if other_term:
+        start_date, end_date = str(other_term.start_date), str(other_term.end_date)
+        raise InvalidInputError(
+            "term_overlap",
+            f"term overlaps term_id={other_term.id} ({start_date} to {end_date})",
+            field="start_date" if other_term.start_date <= term.start_date else "end_date",
+            details={"name": other_term.name, "start_date": start_date, "end_date": end_date},
+        )
+
+
+def _propagate_change(school_id: UUID) -> None:
+    refresh_term_figures(db.session.get_one(School, school_id))
+    publish_change(school_id, Topic.CALENDAR, roles=list(Role))

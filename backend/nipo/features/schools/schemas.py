@@ -1,0 +1,84 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from nipo.features.schools.rules import COUNTRY_TIMEZONES, TIMEZONES
+from nipo.rules.enums import AlertCountUnit, Language
+from nipo.schemas.base import RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.fields import IsoDate, Name
+
+
+def _validate_country(country: str) -> str:
+    if country not in COUNTRY_TIMEZONES:
+        raise PydanticCustomError("country_invalid", "value is not an ISO 3166-1 alpha-2 code")
+    return country
+
+
+def _validate_timezone(timezone: str) -> str:
+    if timezone not in TIMEZONES:
+        raise PydanticCustomError("timezone_invalid", "value is not an IANA time zone name")
+    return timezone
+
+
+CountryCode = Annotated[str, AfterValidator(str.upper), AfterValidator(_validate_country)]
+Timezone = Annotated[str, AfterValidator(_validate_timezone)]
+
+
+class SchoolCreate(RequestModel):
+    """display_name is the creator's name. timezone and language default from country."""
+
+    name: Name
+    country: CountryCode
+    city: Name
+    term_start: IsoDate
+    term_end: IsoDate
+    display_name: Name
+    timezone: Timezone | None = None
+    language: Language | None = None
+
+
+class SchoolUpdate(UpdateModel):
+    """A new country without a timezone selects that country's default time zone.
+
+    term_start and term_end change the current term, as PATCH /terms/{term_id} does.
+    """
+
+    name: Name | None = None
+    country: CountryCode | None = None
+    city: Name | None = None
+    timezone: Timezone | None = None
+    language: Language | None = None
+    term_start: IsoDate | None = None
+    term_end: IsoDate | None = None
+    alert_absences: int | None = Field(default=None, ge=1, le=100)
+    alert_window_days: int | None = Field(default=None, ge=1, le=90)
+    alert_count_unit: AlertCountUnit | None = None
+    risk_rate_pct: int | None = Field(default=None, ge=1, le=100)
+    gap_flag_pts: int | None = Field(default=None, ge=1, le=100)
+
+
+class SchoolResponse(ResponseModel):
+    id: UUID
+    name: str
+    country: str
+    city: str
+    timezone: str
+    language: Language
+    term_start: date
+    term_end: date
+    alert_absences: int
+    alert_window_days: int
+    alert_count_unit: AlertCountUnit
+    risk_rate_pct: int
+    gap_flag_pts: int
+
+
+class TimezoneQuery(RequestModel):
+    country: CountryCode
+
+
+class CountryTimezonesResponse(ResponseModel):
+    timezones: list[str]

@@ -1,0 +1,190 @@
+"""The lessons that expect a roll and have none."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import time
+from functools import lru_cache
+from uuid import UUID
+
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Date,
+    Integer,
+    Select,
+    Subquery,
+    Time,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    column,
+    exists,
+    func,
+    literal,
+    select,
+    union_all,
+)
+
+from nipo.database.parameters import END_DATE, SCHOOL_IDS, START_DATE
+from nipo.database.session import execute_core
+from nipo.database.sql_functions import SubtractDays
+from nipo.features.pupils.enrollments.queries import is_enrolled_on
+from nipo.features.schools.calendar.queries import contains_date
+from nipo.integrations.clock import get_local_now, get_today
+from nipo.models import (
+    ClassDay,
+    ClassGroup,
+    Enrollment,
+    Roll,
+    School,
+    SchoolClosure,
+    Term,
+    TimetableSlot,
+)
+from nipo.rules.periods import DateRange
+
+
+@dataclass(frozen=True)
+class RollCoverage:
+    taken_count: int
+    missing_count: int
+
+    @property
+    def expected_count(self) -> int:
+        """A roll that was taken early or on an unscheduled day counts as expected too."""
+        return self.taken_count + self.missing_count
+
+
+def count_expected_rolls(
+    schools: Sequence[School], dates: DateRange, class_ids: Collection[UUID] | None = None
+) -> dict[UUID, RollCoverage]:
+    """Return each school's counts. The caller can read the rolls of every counted class."""
+    statement = _build_count_statement(_list_timezones(schools))
+    if class_ids is not None:
+        statement = statement.where(column("class_id", Uuid).in_(class_ids))
+    rows = execute_core(statement, _build_parameters(schools, dates))
+    counts = {school_id: RollCoverage(*values) for school_id, *values in rows}
+    return {school.id: counts.get(school.id, RollCoverage(0, 0)) for school in schools}
+
+
+def select_missing_lessons(schools: Sequence[School], dates: DateRange) -> Subquery:
+    """Return the columns of TimetableSlot and `date`, for each missing roll in dates."""
+    lesson = _build_missing_lessons(_list_timezones(schools))
+    return select(lesson).params(_build_parameters(schools, dates)).subquery()
+
+
+def _list_timezones(schools: Sequence[School]) -> tuple[str, ...]:
+    return tuple(sorted({school.timezone for school in schools}))
+
+
+def _build_parameters(schools: Sequence[School], dates: DateRange) -> dict[str, object]:
+    return {
+        "school_ids": [school.id for school in schools],
+        "start_date": dates.start_date,
+        "start_weekday": dates.start_date.isoweekday(),
+        "end_date": min(dates.end_date, max(map(get_today, _list_timezones(schools)))),
+    }
+
+
+# Building either statement takes longer than running it for one day.
+@lru_cache
+def _build_count_statement(timezones: tuple[str, ...]) -> Select[UUID, int, int]:
+    lesson = _build_missing_lessons(timezones)
+    class_ids = select(ClassGroup.id).where(ClassGroup.school_id.in_(SCHOOL_IDS))
+    taken = select(
+        ClassDay.school_id,
+        ClassDay.class_id,
+        ClassDay.roll_count,
+        literal(0).label("missing_count"),
+    ).where(ClassDay.class_id.in_(class_ids), ClassDay.date.between(START_DATE, END_DATE))
+    missing = select(lesson.c.school_id, lesson.c.class_id, literal(0), literal(1))
+    counts = union_all(taken, missing).subquery()
+    return select(
+        counts.c.school_id, func.sum(counts.c.roll_count), func.sum(counts.c.missing_count)
+    ).group_by(counts.c.school_id)
+
+
+@lru_cache
+def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
+    day = _select_incomplete_class_days(_select_school_days(timezones))
+    lesson = (
+        select(TimetableSlot, day.c.date)
+        .join(day, day.c.class_id == TimetableSlot.class_id)
+        .where(
+            TimetableSlot.weekday == day.c.weekday,
+            TimetableSlot.end <= day.c.elapsed_until,
+            TimetableSlot.created_date <= day.c.date,
+            func.coalesce(TimetableSlot.valid_from, day.c.date) <= day.c.date,
+            func.coalesce(TimetableSlot.valid_until, day.c.date) >= day.c.date,
+            TimetableSlot.cancelled_date.is_distinct_from(day.c.date),
+            exists().where(Enrollment.class_id == day.c.class_id, is_enrolled_on(day.c.date)),
+            ~exists().where(
+                Roll.school_id == day.c.school_id,
+                Roll.date == day.c.date,
+                Roll.slot_id == TimetableSlot.id,
+            ),
+        )
+    )
+    return lesson.cte("missing_lesson").prefix_with("MATERIALIZED")
+
+
+def _select_incomplete_class_days(school_day: CTE) -> CTE:
+    """Return each class's school days that have fewer rolls than the weekday has slots.
+
+    Only these days need a lookup for each of their lessons.
+    """
+    weekday_key = (TimetableSlot.school_id, TimetableSlot.weekday, TimetableSlot.class_id)
+    class_weekday = (
+        select(*weekday_key, func.count().label("slot_count"))
+        .where(
+            TimetableSlot.school_id.in_(SCHOOL_IDS),
+            TimetableSlot.weekday.in_(select(school_day.c.weekday)),
+            func.coalesce(TimetableSlot.valid_until, START_DATE) >= START_DATE,
+        )
+        .group_by(*weekday_key)
+        .subquery()
+    )
+    day = (
+        select(school_day, class_weekday.c.class_id, class_weekday.c.slot_count)
+        .join(class_weekday, class_weekday.c.school_id == school_day.c.school_id)
+        .where(class_weekday.c.weekday == school_day.c.weekday)
+        .subquery()
+    )
+    roll_count = select(ClassDay.roll_count).filter_by(class_id=day.c.class_id, date=day.c.date)
+    incomplete_day = select(day).where(
+        func.coalesce(roll_count.scalar_subquery(), 0) < day.c.slot_count
+    )
+    return incomplete_day.cte("incomplete_day").prefix_with("MATERIALIZED")
+
+
+def _select_school_days(timezones: Collection[str]) -> CTE:
+    """Return each school's dates that are in a term and in no closure."""
+    day = _select_calendar_days()
+    elapsed_times = {timezone: _build_elapsed_time(day, timezone) for timezone in timezones}
+    return (
+        select(
+            Term.school_id, day, case(elapsed_times, value=School.timezone).label("elapsed_until")
+        )
+        .join(School, School.id == Term.school_id)
+        .join(day, day.c.date.between(Term.start_date, Term.end_date))
+        .where(Term.school_id.in_(SCHOOL_IDS), day.c.date <= END_DATE)
+        .where(~exists().where(contains_date(SchoolClosure, Term.school_id, day.c.date)))
+        .cte("school_day")
+        .prefix_with("MATERIALIZED")
+    )
+
+
+def _build_elapsed_time(day: CTE, timezone: str) -> ColumnElement[time]:
+    """Return the end of the day for a past date, the local time for today, and NULL afterwards."""
+    today = bindparam(None, callable_=lambda: get_today(timezone), type_=Date)
+    local_time = bindparam(None, callable_=lambda: get_local_now(timezone).time(), type_=Time)
+    return case((day.c.date < today, time.max), (day.c.date == today, local_time))
+
+
+def _select_calendar_days() -> CTE:
+    start_weekday = cast(bindparam("start_weekday"), Integer)
+    first_day = select(START_DATE.label("date"), start_weekday.label("weekday"))
+    day = first_day.cte("calendar_day", recursive=True)
+    next_day = select(SubtractDays(day.c.date, -1), day.c.weekday % 7 + 1)
+    return day.union_all(next_day.where(day.c.date < END_DATE))

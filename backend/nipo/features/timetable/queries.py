@@ -1,0 +1,104 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
+
+from nipo.access.caller import Caller
+from nipo.access.entities import require_entity
+from nipo.database.pagination import fetch_page
+from nipo.database.session import db
+from nipo.database.sql_functions import SubtractDays
+from nipo.errors import InaccessibleIdError
+from nipo.features.timetable.schemas import (
+    SubjectPage,
+    SubjectResponse,
+    TimetableSlotPage,
+    TimetableSlotQuery,
+    TimetableSlotResponse,
+)
+from nipo.models import ClassGroup, Member, School, TimetableSlot
+from nipo.rules.enums import Role
+from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
+from nipo.schemas.base import ListQuery
+
+SELECT_SLOTS = (
+    select(
+        *TimetableSlot.__table__.columns,
+        ClassGroup.name.label("class_name"),
+        Member.display_name.label("teacher_name"),
+    )
+    .join(ClassGroup, ClassGroup.id == TimetableSlot.class_id)
+    .join(Member, Member.id == TimetableSlot.teacher_member_id)
+)
+
+
+def get_slot(slot_id: UUID) -> TimetableSlotResponse:
+    row = db.session.execute(SELECT_SLOTS.where(TimetableSlot.id == slot_id)).one_or_none()
+    if row is None:
+        raise InaccessibleIdError(TimetableSlot.__tablename__, slot_id)
+    return TimetableSlotResponse.model_validate(row)
+
+
+def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
+    is_listed: ColumnElement[bool] = TimetableSlot.valid_until.is_(None)
+    if query.include_recently_ended:
+        is_listed |= is_recent_or_future(TimetableSlot.valid_until, TimetableSlot.school_id)
+    statement = SELECT_SLOTS.where(
+        caller.build_school_filter(TimetableSlot.school_id, query.school_id, *Role), is_listed
+    )
+    if query.class_id:
+        require_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        statement = statement.where(TimetableSlot.class_id == query.class_id)
+    if query.teacher_member_id:
+        require_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        statement = statement.where(TimetableSlot.teacher_member_id == query.teacher_member_id)
+
+    order_by = [TimetableSlot.weekday, TimetableSlot.start, TimetableSlot.id]
+    rows, next_cursor = fetch_page(statement, query, order_by)
+    items = [TimetableSlotResponse.model_validate(row) for row in rows]
+    return TimetableSlotPage(items=items, next_cursor=next_cursor)
+
+
+def list_subjects(caller: Caller, query: ListQuery) -> SubjectPage:
+    statement = (
+        select(TimetableSlot.subject.label("name"), func.count().label("slot_count"))
+        .where(
+            caller.build_school_filter(TimetableSlot.school_id, query.school_id, Role.ADMIN),
+            TimetableSlot.valid_until.is_(None),
+        )
+        .group_by(TimetableSlot.subject)
+    )
+    rows, next_cursor = fetch_page(statement, query, [TimetableSlot.subject])
+    items = [SubjectResponse.model_validate(row) for row in rows]
+    return SubjectPage(items=items, next_cursor=next_cursor)
+
+
+def find_overlapping_slot(slot: TimetableSlot) -> TimetableSlotResponse | None:
+    """Return a current slot that overlaps slot for its class or, failing that, for its teacher."""
+    has_same_class = TimetableSlot.class_id == slot.class_id
+    row = db.session.execute(
+        SELECT_SLOTS.where(
+            or_(has_same_class, TimetableSlot.teacher_member_id == slot.teacher_member_id),
+            TimetableSlot.valid_until.is_(None),
+            overlaps_slot(slot),
+        ).order_by(has_same_class.desc(), TimetableSlot.start)
+    ).first()
+    return TimetableSlotResponse.model_validate(row) if row else None
+
+
+def overlaps_slot(slot: TimetableSlot) -> ColumnElement[bool]:
+    """Match the other slots whose half-open interval intersects slot's, on its weekday."""
+    return (
+        (TimetableSlot.id != slot.id)
+        & (TimetableSlot.weekday == slot.weekday)
+        & (TimetableSlot.start < slot.end)
+        & (TimetableSlot.end > slot.start)
+    )
+
+
+def is_recent_or_future(
+    day: SQLColumnExpression[date | None], school_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Match the dates for which a teacher can still submit a roll, and later ones."""
+    earliest_date = select(SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS))
+    return day >= earliest_date.where(School.id == school_id).scalar_subquery()

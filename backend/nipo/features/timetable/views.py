@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from nipo.database.transactions import open_write_transaction
+from nipo.features.timetable import queries as slot_queries
+from nipo.features.timetable import services as slot_service
+from nipo.features.timetable.schemas import (
+    SubjectPage,
+    TimetableSlotCreate,
+    TimetableSlotPage,
+    TimetableSlotQuery,
+    TimetableSlotResponse,
+    TimetableSlotUpdate,
+)
+from nipo.schemas.base import ListQuery
+from nipo.web.authentication import get_caller
+
+blueprint = APIBlueprint("slots", __name__)
+
+
+@blueprint.get("/slots")
+@blueprint.input(TimetableSlotQuery, location="query")
+@blueprint.output(TimetableSlotPage)
+def list_slots(query_data: TimetableSlotQuery) -> TimetableSlotPage:
+    return slot_queries.list_slots(get_caller(), query_data)
+
+
+@blueprint.get("/slots/<uuid:slot_id>")
+@blueprint.output(TimetableSlotResponse)
+def get_slot(slot_id: UUID) -> TimetableSlotResponse:
+    """Return a slot, also after it has ended."""
+    return slot_queries.get_slot(slot_id)
+
+
+@blueprint.post("/slots")
+@blueprint.input(TimetableSlotCreate)
+@blueprint.output(TimetableSlotResponse, status_code=201)
+@open_write_transaction()
+def create_slot(json_data: TimetableSlotCreate) -> TimetableSlotResponse:
+    return slot_queries.get_slot(slot_service.create_slots(get_caller(), json_data).id)
+
+
+@blueprint.patch("/slots/<uuid:slot_id>")
+@blueprint.input(TimetableSlotUpdate)
+@blueprint.output(TimetableSlotResponse)
+@open_write_transaction()
+def update_slot(slot_id: UUID, json_data: TimetableSlotUpdate) -> TimetableSlotResponse:
+    """Edit a slot. A schedule change to a slot with past lessons returns its successor."""
+    return slot_queries.get_slot(slot_service.update_slot(get_caller(), slot_id, json_data).id)
+
+
+@blueprint.delete("/slots/<uuid:slot_id>")
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def delete_slot(slot_id: UUID) -> str:
+    """End a slot today. It keeps its rolls and still accepts dates up to today."""
+    slot_service.delete_slot(get_caller(), slot_id)
+    return ""
+
+
+@blueprint.get("/subjects")
+@blueprint.input(ListQuery, location="query")
+@blueprint.output(SubjectPage)
+def list_subjects(query_data: ListQuery) -> SubjectPage:
+    """List the subjects on the current timetable."""
+    return slot_queries.list_subjects(get_caller(), query_data)

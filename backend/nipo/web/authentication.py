@@ -1,0 +1,39 @@
+"""Requires a session token on every route that is not listed as public."""
+
+from flask import g, request
+
+from nipo.access.caller import Caller
+from nipo.database.transactions import end_read_transaction
+from nipo.errors import UnauthorizedError
+from nipo.features.accounts.sessions.services import authenticate_session
+from nipo.features.operations.services import validate_clock_for_write
+
+PUBLIC_OPERATIONS = frozenset(
+    {("GET", "/health"), ("POST", "/auth/code"), ("POST", "/auth/session")}
+)
+
+
+# The app does not retry it, and it depends on no date.
+_SIGN_OUT_OPERATION = ("DELETE", "/auth/session")
+
+
+def authenticate_request() -> None:
+    if request.url_rule is None or request.method == "OPTIONS":
+        return
+    method = "GET" if request.method == "HEAD" else request.method
+    if (method, request.url_rule.rule) in PUBLIC_OPERATIONS:
+        return
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError("the Authorization header has no bearer token")
+    g.caller = authenticate_session(authorization.token)
+    if method != "GET":
+        if (method, request.url_rule.rule) != _SIGN_OUT_OPERATION:
+            validate_clock_for_write()
+        # Releases the connection, since the request can wait for its body next.
+        end_read_transaction()
+
+
+def get_caller() -> Caller:
+    caller: Caller = g.caller
+    return caller

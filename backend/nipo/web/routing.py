@@ -1,0 +1,41 @@
+"""Registers the request hooks, and the `blueprint` of each feature's views module."""
+
+from http import HTTPStatus
+
+from apiflask import APIFlask
+from flask import Response
+from werkzeug.utils import find_modules, import_string
+
+from nipo.database.transactions import end_read_transaction
+from nipo.web.authentication import authenticate_request
+from nipo.web.error_handlers import register_error_handlers
+from nipo.web.json_provider import PydanticJsonProvider
+from nipo.web.openapi import configure_openapi
+
+
+def register_views(app: APIFlask) -> None:
+    app.json = PydanticJsonProvider(app)
+    configure_openapi(app)
+    register_error_handlers(app)
+    app.before_request(authenticate_request)
+    app.after_request(_end_transaction)
+    app.after_request(_disable_caching)
+    module_names = find_modules("nipo.features", recursive=True)
+    blueprints = [
+        import_string(f"{name}.blueprint") for name in module_names if name.endswith(".views")
+    ]
+    for blueprint in sorted(blueprints, key=lambda blueprint: blueprint.name):
+        app.register_blueprint(blueprint)
+
+
+def _end_transaction(response: Response) -> Response:
+    """After an error, the transaction is left to be rolled back. A stream still reads from it."""
+    if response.status_code < HTTPStatus.BAD_REQUEST and not response.is_streamed:
+        end_read_transaction()
+    return response
+
+
+def _disable_caching(response: Response) -> Response:
+    """A phone's HTTP client would otherwise keep pupil data on disk after a sign-out."""
+    response.cache_control.no_store = True
+    return response

@@ -1,0 +1,23 @@
+import pytest
+
+from nipo.features.imports.rules.columns import find_column_indexes
+
+
+@pytest.mark.parametrize(
+    ("field", "other_header", "expected_header"),
+    [
+        ("last_name", "Nom du père", "NOM"),
+        ("last_name", "Father's surname", "Student's surname"),
+        ("first_name", "Other names", "First name"),
+        ("first_name", "Prénom du tuteur", "Prénoms de l'élève"),
+        ("birth_date", "Place of birth", "Date of birth (DD/MM/YYYY)"),
+        ("birth_date", "Date d'inscription", "Date naiss."),
+        ("parent_phone", "Student phone", "Parent's phone"),
+        ("parent_phone", "Tél. élève", "N° de téléphone du tuteur"),
+        ("parent_phone", "Parent ID number", "Phone"),
+        ("parent_phone", "Emergency contact name", "Contact"),
+        ("parent_phone", "Nom du contact", "Numéro du parent"),
+    ],
+)
+def test_find_column_indexes_skips_a_similar_header(field, other_header, expected_header):
+    assert find_column_indexes([other_header, expected_header])[field] == 1

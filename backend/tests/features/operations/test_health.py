@@ -1,0 +1,87 @@
+import os
+import resource
+from datetime import timedelta
+
+import pytest
+
+from nipo.features.operations import services as server_status
+from tests.support.commands import run_command
+from tests.support.dates import LAST_WEEK, NOW
+from tests.support.notifications import run_task
+from tests.support.responses import get_error, read_json
+from tests.support.rolls import build_roll_payload, submit_roll
+
+
+def list_problems(client):
+    return read_json(client.get("/health"))["problems"]
+
+
+@pytest.fixture
+def clock_behind(teacher_client, clock):
+    """The last write is at NOW, and the clock is then set back by a day."""
+    teacher_client.patch("/me", json={})
+    clock.now -= timedelta(days=1)
+
+
+@pytest.mark.usefixtures("clock_behind")
+def test_roll_returns_503_while_the_clock_is_behind(teacher_client, slot, pupil):
+    assert get_error(submit_roll(teacher_client, slot, [pupil])) == (503, "clock_behind")
+
+
+@pytest.mark.usefixtures("clock_behind")
+def test_roll_is_applied_once_the_clock_is_corrected(teacher_client, slot, pupil, clock):
+    payload = build_roll_payload(slot, [pupil])
+    teacher_client.put("/rolls", json=payload)
+    clock.now = NOW
+
+    assert teacher_client.put("/rolls", json=payload).json["outcome"] == "applied"
+
+
+@pytest.mark.usefixtures("clock_behind")
+def test_roll_is_applied_once_the_operator_accepts_the_clock(teacher_client, slot, pupil):
+    run_command("clock", "accept")
+
+    assert submit_roll(teacher_client, slot, [pupil], LAST_WEEK).json["outcome"] == "applied"
+
+
+@pytest.mark.usefixtures("clock_behind")
+def test_health_reports_a_clock_that_is_behind(anonymous_client):
+    assert "clock_behind" in list_problems(anonymous_client)
+
+
+@pytest.mark.parametrize(("minutes", "expected_problems"), [(1, []), (3, ["worker_stopped"])])
+def test_health_reports_a_worker_without_a_recent_heartbeat(
+    anonymous_client, clock, minutes, expected_problems
+):
+    clock.now += timedelta(days=1)
+    run_task("record_heartbeat")
+    clock.now += timedelta(minutes=minutes)
+
+    assert list_problems(anonymous_client) == expected_problems
+
+
+def test_health_reports_a_worker_that_never_started(anonymous_client, clock):
+    clock.now += timedelta(minutes=3)
+
+    assert list_problems(anonymous_client) == ["worker_stopped"]
+
+
+def test_health_returns_503_when_the_disk_is_full(anonymous_client, monkeypatch):
+    monkeypatch.setattr(server_status, "MIN_FREE_BYTES", 2**62)
+
+    assert get_error(anonymous_client.get("/health")) == (503, "storage_unavailable")
+
+
+@pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
+@pytest.mark.parametrize("route", ["GET /health", "PUT /rolls"])
+def test_request_returns_503_when_no_file_can_be_written(teacher_client, slot, pupil, route):
+    method, path = route.split()
+    limits = resource.getrlimit(resource.RLIMIT_FSIZE)
+
+    resource.setrlimit(resource.RLIMIT_FSIZE, (0, limits[1]))
+    try:
+        response = teacher_client.open(path, method=method, json=build_roll_payload(slot, [pupil]))
+    finally:
+        resource.setrlimit(resource.RLIMIT_FSIZE, limits)
+
+    assert get_error(response) == (503, "storage_unavailable")
