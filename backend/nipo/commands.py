@@ -2,8 +2,7 @@
 
 from flask import Flask
 
-from nipo.features.operations.commands import backup_group
-from nipo.features.operations.commands_clock import clock_group
+from nipo.features.operations.commands import backup_group, clock_group
 from nipo.features.schools.commands import schools_group
 
 

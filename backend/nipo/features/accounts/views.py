@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.accounts import services as account_service
+from nipo.features.accounts import services
 from nipo.features.accounts.schemas import (
     AccountResponse,
     AccountUpdate,
@@ -28,7 +28,7 @@ def get_account() -> AccountResponse:
 @blueprint.output(AccountResponse)
 @open_write_transaction()
 def update_account(json_data: AccountUpdate) -> AccountResponse:
-    return _build_account_response(account_service.update_account(get_caller(), json_data))
+    return _build_account_response(services.update_account(get_caller(), json_data))
 
 
 @blueprint.delete("/me")
@@ -49,7 +49,7 @@ def delete_account() -> str:
 @open_write_transaction()
 def set_push_token(json_data: PushTokenUpdate) -> str:
     """Register this session's push token and remove it from any other session. null clears it."""
-    account_service.set_push_token(get_caller(), json_data.push_token)
+    services.set_push_token(get_caller(), json_data.push_token)
     return ""
 
 

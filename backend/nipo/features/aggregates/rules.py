@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from decimal import Decimal
+from enum import StrEnum, auto
 from typing import NamedTuple, TypeVar
 
 from nipo.rules.rates import calculate_attendance_rate
@@ -60,3 +61,22 @@ def group_gender_counts(items: Iterable[tuple[KeyT, GenderCounts]]) -> dict[KeyT
 
 def is_gap_flagged(gender_gap: Decimal | None, gap_flag_pts: int) -> bool:
     return gender_gap is not None and abs(gender_gap) >= gap_flag_pts
+
+
+class DayStatus(StrEnum):
+    PRESENT = auto()
+    LATE = auto()
+    PARTLY_ABSENT = auto()
+    ABSENT = auto()
+    EXCUSED = auto()
+
+
+def classify_attendance_day(
+    *, record_count: int, absent_count: int, unexcused_count: int, late_count: int
+) -> DayStatus:
+    """A day is excused only when each of its absences is."""
+    if absent_count == 0:
+        return DayStatus.LATE if late_count else DayStatus.PRESENT
+    if unexcused_count == 0:
+        return DayStatus.EXCUSED
+    return DayStatus.ABSENT if absent_count == record_count else DayStatus.PARTLY_ABSENT

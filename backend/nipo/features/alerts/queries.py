@@ -7,13 +7,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, func, select, true
 
 from nipo.access.caller import Caller
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity, require_entity
 from nipo.access.scopes import IS_PUPIL_IN_STAFF_SCOPE, OWN_CHILD_IDS
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
 from nipo.features.alerts.follow_ups.queries import build_next_follow_up, has_due_follow_up
 from nipo.features.alerts.schemas import (
+    AlertDeliveryResponse,
+    AlertDetailResponse,
     AlertNoteResponse,
     AlertPage,
     AlertPupilResponse,
@@ -21,7 +23,18 @@ from nipo.features.alerts.schemas import (
     AlertResponse,
     AlertStateFilter,
 )
-from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, ClassGroup, Member, Pupil
+from nipo.features.members.parent_links.queries import list_parent_contacts
+from nipo.features.pupils.queries import get_pupil
+from nipo.models import (
+    IS_UNRESOLVED_ALERT,
+    Alert,
+    AlertNote,
+    AlertNotification,
+    ClassGroup,
+    Member,
+    Notification,
+    Pupil,
+)
 from nipo.rules.enums import AlertState, Role
 
 _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
@@ -155,3 +168,37 @@ def _fetch_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNot
     for row in rows:
         notes[row.alert_id].append(AlertNoteResponse.model_validate(row))
     return notes
+
+
+def get_alert_detail(caller: Caller, alert_id: UUID) -> AlertDetailResponse:
+    alert = get_alert(caller, alert_id)
+    pupil = get_entity(Pupil, alert.pupil_id)
+    is_admin = caller.has_role(alert.school_id, Role.ADMIN)
+    return AlertDetailResponse(
+        **dict(alert),
+        pupil_age=get_pupil(caller, pupil.id).age,
+        term_rate=pupil.attendance_rate,
+        window_absent_count=pupil.window_absent_count,
+        consecutive_absent_day_count=pupil.consecutive_absent_day_count,
+        resolved_by_name=(
+            get_entity(Member, alert.resolved_by).display_name if alert.resolved_by else None
+        ),
+        deliveries=_list_deliveries(alert_id) if is_admin else None,
+        parent_contacts=list_parent_contacts(caller, pupil),
+    )
+
+
+def _list_deliveries(alert_id: UUID) -> list[AlertDeliveryResponse]:
+    rows = db.session.execute(
+        select(
+            *Notification.__table__.columns,
+            Member.display_name.label("recipient_name"),
+            Member.role.label("recipient_role"),
+        )
+        .select_from(AlertNotification)
+        .join(Notification, Notification.id == AlertNotification.notification_id)
+        .join(Member, Member.id == Notification.recipient_member_id)
+        .where(AlertNotification.alert_id == alert_id)
+        .order_by(Member.sort_key, Notification.id)
+    )
+    return [AlertDeliveryResponse.model_validate(row) for row in rows]

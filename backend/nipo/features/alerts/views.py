@@ -3,11 +3,10 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.alerts import queries as alert_queries
-from nipo.features.alerts import services as alert_service
+from nipo.features.alerts import queries, services
 from nipo.features.alerts.priority import queries as priority_queries
 from nipo.features.alerts.priority.schemas import FollowUpPriorityPage, FollowUpPriorityQuery
-from nipo.features.alerts.queries_alert_details import get_alert_detail
+from nipo.features.alerts.queries import get_alert_detail
 from nipo.features.alerts.schemas import (
     AlertBatchUpdate,
     AlertDetailResponse,
@@ -25,7 +24,7 @@ blueprint = APIBlueprint("alerts", __name__)
 @blueprint.input(AlertQuery, location="query")
 @blueprint.output(AlertPage)
 def list_alerts(query_data: AlertQuery) -> AlertPage:
-    return alert_queries.list_alerts(get_caller(), query_data)
+    return queries.list_alerts(get_caller(), query_data)
 
 
 @blueprint.get("/alerts/<uuid:alert_id>")
@@ -39,8 +38,8 @@ def get_alert(alert_id: UUID) -> AlertDetailResponse:
 @blueprint.output(AlertResponse)
 @open_write_transaction()
 def update_alert(alert_id: UUID, json_data: AlertUpdate) -> AlertResponse:
-    alert_service.update_alert(get_caller(), alert_id, json_data)
-    return alert_queries.get_alert(get_caller(), alert_id)
+    services.update_alert(get_caller(), alert_id, json_data)
+    return queries.get_alert(get_caller(), alert_id)
 
 
 @blueprint.patch("/alerts")
@@ -48,7 +47,7 @@ def update_alert(alert_id: UUID, json_data: AlertUpdate) -> AlertResponse:
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def update_alerts(json_data: AlertBatchUpdate) -> str:
-    alert_service.update_alerts(get_caller(), json_data)
+    services.update_alerts(get_caller(), json_data)
     return ""
 
 

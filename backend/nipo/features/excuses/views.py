@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.excuses import queries as excuse_queries
-from nipo.features.excuses import services as excuse_service
+from nipo.features.excuses import queries, services
 from nipo.features.excuses.schemas import (
     ExcuseCreate,
     ExcusePage,
@@ -21,7 +20,7 @@ blueprint = APIBlueprint("excuses", __name__)
 @blueprint.input(ExcuseQuery, location="query")
 @blueprint.output(ExcusePage)
 def list_excuses(query_data: ExcuseQuery) -> ExcusePage:
-    return excuse_queries.list_excuses(get_caller(), query_data)
+    return queries.list_excuses(get_caller(), query_data)
 
 
 @blueprint.post("/excuses")
@@ -29,8 +28,8 @@ def list_excuses(query_data: ExcuseQuery) -> ExcusePage:
 @blueprint.output(ExcuseResponse, status_code=201)
 @open_write_transaction()
 def create_excuse(json_data: ExcuseCreate) -> ExcuseResponse:
-    excuse = excuse_service.create_excuse(get_caller(), json_data)
-    return excuse_queries.fetch_excuse_details([excuse.id])[0]
+    excuse = services.create_excuse(get_caller(), json_data)
+    return queries.fetch_excuse_details([excuse.id])[0]
 
 
 @blueprint.patch("/excuses/<uuid:excuse_id>")
@@ -38,5 +37,5 @@ def create_excuse(json_data: ExcuseCreate) -> ExcuseResponse:
 @blueprint.output(ExcuseResponse)
 @open_write_transaction()
 def update_excuse(excuse_id: UUID, json_data: ExcuseUpdate) -> ExcuseResponse:
-    excuse = excuse_service.update_excuse(get_caller(), excuse_id, json_data)
-    return excuse_queries.fetch_excuse_details([excuse.id])[0]
+    excuse = services.update_excuse(get_caller(), excuse_id, json_data)
+    return queries.fetch_excuse_details([excuse.id])[0]

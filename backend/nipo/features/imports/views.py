@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 from flask import request
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.imports import services as import_service
+from nipo.features.imports import services
 from nipo.features.imports.schemas import PupilImportCreate, PupilImportResponse
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
 from nipo.web.authentication import get_caller
@@ -22,8 +22,8 @@ def raise_request_size_limit() -> None:
 @blueprint.output(PupilImportResponse)
 def import_pupils(files_data: PupilImportCreate) -> PupilImportResponse:
     """Check a CSV or .xlsx pupil list and, unless dry_run is set, save its valid rows."""
-    pupil_list = import_service.read_pupil_list(get_caller(), files_data)
+    pupil_list = services.read_pupil_list(get_caller(), files_data)
     if files_data.dry_run:
-        return import_service.preview_import(files_data.class_id, pupil_list)
+        return services.preview_import(files_data.class_id, pupil_list)
     with open_write_transaction():
-        return import_service.save_import(get_caller(), files_data.class_id, pupil_list)
+        return services.save_import(get_caller(), files_data.class_id, pupil_list)

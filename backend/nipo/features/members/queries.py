@@ -11,7 +11,13 @@ from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
 from nipo.features.members.parent_links.queries import fetch_linked_pupils
-from nipo.features.members.schemas import MemberPage, MemberQuery, MemberResponse
+from nipo.features.members.schemas import (
+    MemberCountsResponse,
+    MemberPage,
+    MemberQuery,
+    MemberResponse,
+)
+from nipo.features.members.sms_parents.queries import build_unreachable_filter
 from nipo.features.notifications.queries import build_channel_expression
 from nipo.models import DeletionRequest, Member, ParentLink, Pupil, TimetableSlot
 from nipo.rules.enums import STAFF_ROLES, DeletionRequestState, Role
@@ -128,3 +134,16 @@ def _build_search_filter(
             *(Pupil.sort_key.contains(word, autoescape=True) for word in words),
         ),
     )
+
+
+def count_members(caller: Caller, school_id: UUID) -> MemberCountsResponse:
+    caller.require_role(school_id, Role.ADMIN)
+    member_count = select(func.count()).where(Member.school_id == school_id, Member.active)
+    unreachable_count = select(func.count(Pupil.id)).where(build_unreachable_filter([school_id]))
+    statement = select(
+        member_count.where(Member.role != Role.PARENT).label("staff_count"),
+        member_count.where(Member.role == Role.PARENT).label("parent_count"),
+        unreachable_count.label("unreachable_pupil_count"),
+    )
+    with bypass_row_policies():
+        return MemberCountsResponse.model_validate(db.session.execute(statement).one())

@@ -3,9 +3,8 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.members import queries as member_queries
-from nipo.features.members import services as member_service
-from nipo.features.members.queries_member_counts import count_members
+from nipo.features.members import queries, services
+from nipo.features.members.queries import count_members
 from nipo.features.members.revocation import queries as related_members
 from nipo.features.members.schemas import (
     MemberCountsQuery,
@@ -28,7 +27,7 @@ blueprint = APIBlueprint("members", __name__)
 @blueprint.output(MemberPage)
 def list_members(query_data: MemberQuery) -> MemberPage:
     """List all members for an admin; for other roles, the teachers' names and themselves."""
-    return member_queries.list_members(get_caller(), query_data)
+    return queries.list_members(get_caller(), query_data)
 
 
 @blueprint.post("/members")
@@ -37,8 +36,8 @@ def list_members(query_data: MemberQuery) -> MemberPage:
 @open_write_transaction()
 def create_member(json_data: MemberCreate) -> MemberResponse:
     """Create a member without an account."""
-    member = member_service.create_member(get_caller(), json_data)
-    return member_queries.build_member_response(get_caller(), member)
+    member = services.create_member(get_caller(), json_data)
+    return queries.build_member_response(get_caller(), member)
 
 
 @blueprint.get("/members/counts")
@@ -52,7 +51,7 @@ def get_member_counts(query_data: MemberCountsQuery) -> MemberCountsResponse:
 @blueprint.get("/members/<uuid:member_id>")
 @blueprint.output(MemberResponse)
 def get_member(member_id: UUID) -> MemberResponse:
-    return member_queries.get_member(get_caller(), member_id)
+    return queries.get_member(get_caller(), member_id)
 
 
 @blueprint.get("/members/<uuid:member_id>/related")
@@ -68,8 +67,8 @@ def list_related_members(member_id: UUID) -> RelatedMemberPage:
 @open_write_transaction()
 def update_member(member_id: UUID, json_data: MemberUpdate) -> MemberResponse:
     """Update the caller's own profile or, as an admin, any member. Only an admin sets active."""
-    member = member_service.update_member(get_caller(), member_id, json_data)
-    return member_queries.build_member_response(get_caller(), member)
+    member = services.update_member(get_caller(), member_id, json_data)
+    return queries.build_member_response(get_caller(), member)
 
 
 @blueprint.put("/members/<uuid:member_id>/pupils")
@@ -78,5 +77,5 @@ def update_member(member_id: UUID, json_data: MemberUpdate) -> MemberResponse:
 @open_write_transaction()
 def update_parent_links(member_id: UUID, json_data: ParentLinksUpdate) -> MemberResponse:
     """Replace a parent's linked pupils."""
-    member = member_service.update_parent_links(get_caller(), member_id, json_data)
-    return member_queries.build_member_response(get_caller(), member)
+    member = services.update_parent_links(get_caller(), member_id, json_data)
+    return queries.build_member_response(get_caller(), member)

@@ -11,6 +11,9 @@ from flask.cli import AppGroup
 
 from nipo.database import backups
 from nipo.database.session import db, is_sqlite
+from nipo.features.operations.services import record_event
+from nipo.integrations.clock import get_now
+from nipo.rules.enums import ServerEvent
 from nipo.settings import get_settings
 
 backup_group = AppGroup("backup", help="Back up and restore the SQLite database.")
@@ -54,3 +57,13 @@ def restore_backup(backup_path: Path) -> None:
     click.echo(f"Restored {backup_path}")
     if archive_directory:
         click.echo(f"The replaced database is in {archive_directory}")
+
+
+clock_group = AppGroup("clock", help="Recover from a clock that was ahead.")
+
+
+@clock_group.command("accept")
+def accept_clock() -> None:
+    """Accept writes at the current time, although the last write has a later one."""
+    record_event(ServerEvent.USER_WRITE)
+    click.echo(f"Accepted {get_now():%Y-%m-%d %H:%M} UTC as the current time")

@@ -5,8 +5,7 @@ from apiflask import APIBlueprint
 from nipo.database.transactions import open_write_transaction
 from nipo.features.members.parent_links.queries import list_siblings
 from nipo.features.members.schemas import SiblingPage
-from nipo.features.pupils import queries as pupil_queries
-from nipo.features.pupils import services as pupil_service
+from nipo.features.pupils import queries, services
 from nipo.features.pupils.schemas import (
     PupilCreate,
     PupilPage,
@@ -25,13 +24,13 @@ blueprint = APIBlueprint("pupils", __name__)
 @blueprint.input(PupilQuery, location="query")
 @blueprint.output(PupilPage)
 def list_pupils(query_data: PupilQuery) -> PupilPage:
-    return pupil_queries.list_pupils(get_caller(), query_data)
+    return queries.list_pupils(get_caller(), query_data)
 
 
 @blueprint.get("/pupils/<uuid:pupil_id>")
 @blueprint.output(PupilResponse)
 def get_pupil(pupil_id: UUID) -> PupilResponse:
-    return pupil_queries.get_pupil(get_caller(), pupil_id)
+    return queries.get_pupil(get_caller(), pupil_id)
 
 
 @blueprint.get("/pupils/<uuid:pupil_id>/siblings")
@@ -46,8 +45,8 @@ def list_pupil_siblings(pupil_id: UUID) -> SiblingPage:
 @blueprint.output(PupilResponse, status_code=201)
 @open_write_transaction()
 def create_pupil(json_data: PupilCreate) -> PupilResponse:
-    pupil = pupil_service.create_pupil(get_caller(), json_data)
-    return pupil_queries.get_pupil(get_caller(), pupil.id)
+    pupil = services.create_pupil(get_caller(), json_data)
+    return queries.get_pupil(get_caller(), pupil.id)
 
 
 @blueprint.patch("/pupils/<uuid:pupil_id>")
@@ -55,8 +54,8 @@ def create_pupil(json_data: PupilCreate) -> PupilResponse:
 @blueprint.output(PupilResponse)
 @open_write_transaction()
 def update_pupil(pupil_id: UUID, json_data: PupilUpdate) -> PupilResponse:
-    pupil_service.update_pupil(get_caller(), pupil_id, json_data)
-    return pupil_queries.get_pupil(get_caller(), pupil_id)
+    services.update_pupil(get_caller(), pupil_id, json_data)
+    return queries.get_pupil(get_caller(), pupil_id)
 
 
 @blueprint.post("/pupils/<uuid:pupil_id>/withdrawal")
@@ -64,8 +63,8 @@ def update_pupil(pupil_id: UUID, json_data: PupilUpdate) -> PupilResponse:
 @blueprint.output(PupilResponse)
 @open_write_transaction()
 def withdraw_pupil(pupil_id: UUID, json_data: WithdrawalCreate) -> PupilResponse:
-    pupil_service.withdraw_pupil(get_caller(), pupil_id, json_data)
-    return pupil_queries.get_pupil(get_caller(), pupil_id)
+    services.withdraw_pupil(get_caller(), pupil_id, json_data)
+    return queries.get_pupil(get_caller(), pupil_id)
 
 
 @blueprint.post("/pupils/<uuid:pupil_id>/reenrollment")
@@ -73,13 +72,13 @@ def withdraw_pupil(pupil_id: UUID, json_data: WithdrawalCreate) -> PupilResponse
 @blueprint.output(PupilResponse)
 @open_write_transaction()
 def reenroll_pupil(pupil_id: UUID, json_data: ReenrollmentCreate) -> PupilResponse:
-    pupil_service.reenroll_pupil(get_caller(), pupil_id, json_data)
-    return pupil_queries.get_pupil(get_caller(), pupil_id)
+    services.reenroll_pupil(get_caller(), pupil_id, json_data)
+    return queries.get_pupil(get_caller(), pupil_id)
 
 
 @blueprint.delete("/pupils/<uuid:pupil_id>")
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def delete_pupil(pupil_id: UUID) -> str:
-    pupil_service.delete_pupil(get_caller(), pupil_id)
+    services.delete_pupil(get_caller(), pupil_id)
     return ""

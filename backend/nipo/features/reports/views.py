@@ -5,8 +5,8 @@ from apiflask import APIBlueprint
 from nipo.features.reports.class_absences import queries as class_absences
 from nipo.features.reports.class_absences.schemas import ClassAbsencesQuery, ClassAbsencesResponse
 from nipo.features.reports.comparison import queries as school_comparison
+from nipo.features.reports.gender import queries as attendance_trend
 from nipo.features.reports.gender import queries as gender_analysis
-from nipo.features.reports.gender import queries_attendance_trend as attendance_trend
 from nipo.features.reports.outcomes import queries as gender_outcomes
 from nipo.features.reports.schemas import (
     AttendanceTrendResponse,

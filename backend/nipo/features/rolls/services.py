@@ -22,9 +22,9 @@ from nipo.features.rolls.records.services import (
     filter_enrolled_statuses,
     insert_recorded_classes,
     insert_roll_changes,
+    update_derived_data,
     write_submission,
 )
-from nipo.features.rolls.records.services_derived_data import update_derived_data
 from nipo.features.rolls.rules import (
     PupilStatuses,
     StatusChange,

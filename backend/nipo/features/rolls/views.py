@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.rolls import queries as roll_queries
-from nipo.features.rolls import services as roll_service
+from nipo.features.rolls import queries, services
 from nipo.features.rolls.schemas import RollPage, RollQuery, RollUpload, RollUploadResultResponse
 from nipo.features.rolls.summaries import queries as summary_queries
 from nipo.features.rolls.summaries.schemas import (
@@ -23,14 +22,14 @@ blueprint = APIBlueprint("rolls", __name__)
 @blueprint.output(RollUploadResultResponse)
 @open_write_transaction()
 def submit_roll(json_data: RollUpload) -> RollUploadResultResponse:
-    return roll_service.submit_roll(get_caller(), json_data)
+    return services.submit_roll(get_caller(), json_data)
 
 
 @blueprint.get("/rolls")
 @blueprint.input(RollQuery, location="query")
 @blueprint.output(RollPage)
 def list_rolls(query_data: RollQuery) -> RollPage:
-    return roll_queries.list_rolls(get_caller(), query_data)
+    return queries.list_rolls(get_caller(), query_data)
 
 
 @blueprint.get("/rolls/recent")

@@ -20,7 +20,7 @@ from nipo.errors import ConflictError
 from nipo.features.accounts.services import find_or_create_user
 from nipo.features.accounts.sign_in.schemas import Email
 from nipo.features.members import services as member_service
-from nipo.features.members.deletion_requests.services_erasure import erase_school
+from nipo.features.members.deletion_requests.services import erase_school
 from nipo.features.members.queries import IS_ACTING_ADMIN
 from nipo.features.notifications.sms.services import get_monthly_sms_limit
 from nipo.models import Member, School

@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.schools import services as school_service
+from nipo.features.schools import services
 from nipo.features.schools.rules import COUNTRY_TIMEZONES
 from nipo.features.schools.schemas import (
     CountryTimezonesResponse,
@@ -23,7 +23,7 @@ blueprint = APIBlueprint("schools", __name__)
 @open_write_transaction()
 def create_school(json_data: SchoolCreate) -> SchoolResponse:
     """Create a school and its first term. The caller becomes its admin."""
-    return SchoolResponse.model_validate(school_service.create_school(get_caller(), json_data))
+    return SchoolResponse.model_validate(services.create_school(get_caller(), json_data))
 
 
 @blueprint.patch("/schools/<uuid:school_id>")
@@ -31,7 +31,7 @@ def create_school(json_data: SchoolCreate) -> SchoolResponse:
 @blueprint.output(SchoolResponse)
 @open_write_transaction()
 def update_school(school_id: UUID, json_data: SchoolUpdate) -> SchoolResponse:
-    school = school_service.update_school(get_caller(), school_id, json_data)
+    school = services.update_school(get_caller(), school_id, json_data)
     return SchoolResponse.model_validate(school)
 
 

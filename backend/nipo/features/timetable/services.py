@@ -1,9 +1,10 @@
 """Timetable changes. None of them alters a past roll or a past count of missing rolls."""
 
+from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, or_, select, update
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
@@ -14,13 +15,19 @@ from nipo.features.pupils.enrollments.services import require_active_class
 from nipo.features.timetable.expected_rolls.queries import select_missing_lessons
 from nipo.features.timetable.queries import find_overlapping_slot, overlaps_slot
 from nipo.features.timetable.schemas import TimetableSlotCreate, TimetableSlotUpdate
-from nipo.features.timetable.services_slot_references import (
-    delete_obsolete_substitutions,
-    transfer_future_references,
-)
 from nipo.integrations.clock import get_local_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Member, Pupil, Roll, RollSubmission, School, TimetableSlot
+from nipo.models import (
+    ClassGroup,
+    Excuse,
+    Member,
+    Pupil,
+    Roll,
+    RollSubmission,
+    School,
+    Substitution,
+    TimetableSlot,
+)
 from nipo.rules.enums import Role
 from nipo.rules.periods import ONE_DAY, DateRange
 
@@ -188,3 +195,59 @@ def _end_slots(school: School, class_id: UUID, slots: list[TimetableSlot]) -> No
 def _publish_timetable_change(school_id: UUID, class_ids: set[UUID]) -> None:
     pupil_ids = db.session.scalars(select(Pupil.id).where(Pupil.class_id.in_(class_ids))).all()
     publish_change(school_id, Topic.TIMETABLE, pupil_ids=pupil_ids)
+
+
+def transfer_future_references(slot: TimetableSlot, successor: TimetableSlot, today: date) -> None:
+    """Move the references to lessons after today, when successor has those same lessons."""
+    if (successor.class_id, successor.weekday) != (slot.class_id, slot.weekday):
+        return
+    db.session.execute(
+        update(Substitution)
+        .filter_by(school_id=slot.school_id, slot_id=slot.id)
+        .where(Substitution.date > today)
+        .values(slot_id=successor.id)
+        .execution_options(synchronize_session=False)
+    )
+    excuses = db.session.scalars(
+        select(Excuse)
+        .filter_by(school_id=slot.school_id, slot_id=slot.id)
+        .where(Excuse.end_date > today)
+    ).all()
+    for excuse in excuses:
+        future_excuse = excuse if excuse.start_date > today else _split_excuse(excuse, today)
+        future_excuse.slot_id = successor.id
+
+
+def delete_obsolete_substitutions(school_id: UUID, slots: Collection[TimetableSlot]) -> None:
+    """Delete those whose lesson no longer exists, or whose substitute now teaches the slot."""
+    slots_by_id = {slot.id: slot for slot in slots}
+    substitutions = db.session.scalars(
+        select(Substitution).where(
+            Substitution.school_id == school_id, Substitution.slot_id.in_(slots_by_id)
+        )
+    ).all()
+    for substitution in substitutions:
+        slot = slots_by_id[substitution.slot_id]
+        if (
+            substitution.date.isoweekday() != slot.weekday
+            or substitution.date not in slot.valid_dates
+            or substitution.teacher_member_id == slot.teacher_member_id
+        ):
+            db.session.delete(substitution)
+
+
+def _split_excuse(excuse: Excuse, today: date) -> Excuse:
+    """End excuse today, and return a copy that covers its remaining dates."""
+    future_excuse = Excuse(
+        school_id=excuse.school_id,
+        pupil_id=excuse.pupil_id,
+        start_date=today + ONE_DAY,
+        end_date=excuse.end_date,
+        note=excuse.note,
+        author_member_id=excuse.author_member_id,
+        state=excuse.state,
+        created_at=excuse.created_at,
+    )
+    excuse.end_date = today
+    db.session.add(future_excuse)
+    return future_excuse

@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.timetable import queries as slot_queries
-from nipo.features.timetable import services as slot_service
+from nipo.features.timetable import queries, services
 from nipo.features.timetable.schemas import (
     SubjectPage,
     TimetableSlotCreate,
@@ -23,14 +22,14 @@ blueprint = APIBlueprint("slots", __name__)
 @blueprint.input(TimetableSlotQuery, location="query")
 @blueprint.output(TimetableSlotPage)
 def list_slots(query_data: TimetableSlotQuery) -> TimetableSlotPage:
-    return slot_queries.list_slots(get_caller(), query_data)
+    return queries.list_slots(get_caller(), query_data)
 
 
 @blueprint.get("/slots/<uuid:slot_id>")
 @blueprint.output(TimetableSlotResponse)
 def get_slot(slot_id: UUID) -> TimetableSlotResponse:
     """Return a slot, also after it has ended."""
-    return slot_queries.get_slot(slot_id)
+    return queries.get_slot(slot_id)
 
 
 @blueprint.post("/slots")
@@ -38,7 +37,7 @@ def get_slot(slot_id: UUID) -> TimetableSlotResponse:
 @blueprint.output(TimetableSlotResponse, status_code=201)
 @open_write_transaction()
 def create_slot(json_data: TimetableSlotCreate) -> TimetableSlotResponse:
-    return slot_queries.get_slot(slot_service.create_slots(get_caller(), json_data).id)
+    return queries.get_slot(services.create_slots(get_caller(), json_data).id)
 
 
 @blueprint.patch("/slots/<uuid:slot_id>")
@@ -47,7 +46,7 @@ def create_slot(json_data: TimetableSlotCreate) -> TimetableSlotResponse:
 @open_write_transaction()
 def update_slot(slot_id: UUID, json_data: TimetableSlotUpdate) -> TimetableSlotResponse:
     """Edit a slot. A schedule change to a slot with past lessons returns its successor."""
-    return slot_queries.get_slot(slot_service.update_slot(get_caller(), slot_id, json_data).id)
+    return queries.get_slot(services.update_slot(get_caller(), slot_id, json_data).id)
 
 
 @blueprint.delete("/slots/<uuid:slot_id>")
@@ -55,7 +54,7 @@ def update_slot(slot_id: UUID, json_data: TimetableSlotUpdate) -> TimetableSlotR
 @open_write_transaction()
 def delete_slot(slot_id: UUID) -> str:
     """End a slot today. It keeps its rolls and still accepts dates up to today."""
-    slot_service.delete_slot(get_caller(), slot_id)
+    services.delete_slot(get_caller(), slot_id)
     return ""
 
 
@@ -64,4 +63,4 @@ def delete_slot(slot_id: UUID) -> str:
 @blueprint.output(SubjectPage)
 def list_subjects(query_data: ListQuery) -> SubjectPage:
     """List the subjects on the current timetable."""
-    return slot_queries.list_subjects(get_caller(), query_data)
+    return queries.list_subjects(get_caller(), query_data)

@@ -1,6 +1,6 @@
 import pytest
 
-from nipo.features.aggregates.rules_attendance_days import classify_attendance_day
+from nipo.features.aggregates.rules import classify_attendance_day
 
 
 @pytest.mark.parametrize(

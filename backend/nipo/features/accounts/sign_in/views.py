@@ -4,7 +4,7 @@ from flask import request
 from nipo.database.transactions import open_write_transaction
 from nipo.errors import InvalidInputError
 from nipo.features.accounts.sessions.services import end_session
-from nipo.features.accounts.sign_in import services as sign_in_service
+from nipo.features.accounts.sign_in import services
 from nipo.features.accounts.sign_in.schemas import SessionCreate, SessionResponse, SignInCodeCreate
 from nipo.web.authentication import get_caller
 from nipo.web.rate_limits import limiter
@@ -29,7 +29,7 @@ def _get_request_email() -> str:
 @open_write_transaction()
 def create_sign_in_code(json_data: SignInCodeCreate) -> str:
     """Mail a 6-digit code."""
-    sign_in_service.send_sign_in_code(json_data)
+    services.send_sign_in_code(json_data)
     return ""
 
 
@@ -40,7 +40,7 @@ def create_sign_in_code(json_data: SignInCodeCreate) -> str:
 def create_session(json_data: SessionCreate) -> SessionResponse:
     """Exchange a mailed code for a session token. The first sign-in creates the account."""
     with open_write_transaction():
-        token = sign_in_service.redeem_sign_in_code(json_data)
+        token = services.redeem_sign_in_code(json_data)
     if token is None:
         message = "code is incorrect, expired, used or over its attempt limit"
         raise InvalidInputError("code_invalid", message, field="code")

@@ -18,7 +18,7 @@ from nipo.features.aggregates.pupil_counts.queries import (
     select_period_counts,
 )
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
-from nipo.features.aggregates.queries_terms import list_term_ranges
+from nipo.features.aggregates.queries import list_term_ranges
 from nipo.integrations.clock import get_today
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, Roll, School
 from nipo.rules.periods import (

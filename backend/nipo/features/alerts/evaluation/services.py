@@ -12,7 +12,7 @@ from nipo.database.session import db, execute_core
 from nipo.features.aggregates.pupil_counts.queries import count_attendance
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags, refresh_pupil_counts
-from nipo.features.aggregates.queries_terms import list_term_ranges
+from nipo.features.aggregates.queries import list_term_ranges
 from nipo.features.alerts.rules import (
     AlertThresholds,
     count_unexcused_absences,

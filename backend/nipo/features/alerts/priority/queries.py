@@ -1,13 +1,16 @@
 """Ranks a school's enrolled pupils by how urgently they need a follow-up."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from datetime import date
+from statistics import median_high, median_low
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, String, and_, case, cast, func, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.scopes import IS_PUPIL_IN_STAFF_SCOPE
 from nipo.database.pagination import fetch_page
+from nipo.database.parameters import CLASS_IDS
 from nipo.database.session import execute_core
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
 from nipo.features.alerts.follow_ups.queries import (
@@ -20,7 +23,6 @@ from nipo.features.alerts.follow_ups.rules import (
     calculate_rate_drop,
     calculate_years_over_median,
 )
-from nipo.features.alerts.priority.queries_class_ages import fetch_median_birth_dates
 from nipo.features.alerts.priority.schemas import (
     ConsecutiveAbsenceReasonResponse,
     FollowUpFilter,
@@ -145,3 +147,23 @@ def _generate_reasons(
 def _is_window_inside_term(school: School) -> bool:
     window = get_window_range(school.figures_date, school.alert_window_days)
     return window.start_date in school.term_dates and window.end_date in school.term_dates
+
+
+# SQLite has no median aggregate. One joined string per class is faster than a window function
+# or one row per pupil.
+_SELECT_BIRTH_DATES = (
+    select(Pupil.class_id, func.aggregate_strings(cast(Pupil.birth_date, String), ","))
+    .where(Pupil.class_id.in_(CLASS_IDS), ~Pupil.withdrawn)
+    .group_by(Pupil.class_id)
+)
+
+
+def fetch_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
+    """Return the median birth date of each class's enrolled pupils."""
+    rows = execute_core(_SELECT_BIRTH_DATES, {"class_ids": list(class_ids)})
+    return {class_id: _calculate_median_date(dates.split(",")) for class_id, dates in rows}
+
+
+def _calculate_median_date(iso_dates: list[str]) -> date:
+    low, high = map(date.fromisoformat, (median_low(iso_dates), median_high(iso_dates)))
+    return low + (high - low) // 2

@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.members.deletion_requests import queries as deletion_queries
-from nipo.features.members.deletion_requests import services as deletion_service
+from nipo.features.members.deletion_requests import queries, services
 from nipo.features.members.deletion_requests.schemas import (
     DeletionRequestCreate,
     DeletionRequestPage,
@@ -22,7 +21,7 @@ blueprint = APIBlueprint("deletion_requests", __name__)
 @blueprint.output(DeletionRequestPage)
 def list_deletion_requests(query_data: DeletionRequestQuery) -> DeletionRequestPage:
     """List the requests, oldest first."""
-    return deletion_queries.list_deletion_requests(get_caller(), query_data)
+    return queries.list_deletion_requests(get_caller(), query_data)
 
 
 @blueprint.post("/deletion-requests")
@@ -31,8 +30,8 @@ def list_deletion_requests(query_data: DeletionRequestQuery) -> DeletionRequestP
 @open_write_transaction()
 def create_deletion_request(json_data: DeletionRequestCreate) -> DeletionRequestResponse:
     """End a member's access at once. The member, or an admin on their behalf, can ask."""
-    request = deletion_service.create_deletion_request(get_caller(), json_data)
-    return deletion_queries.build_deletion_request_responses([request])[0]
+    request = services.create_deletion_request(get_caller(), json_data)
+    return queries.build_deletion_request_responses([request])[0]
 
 
 @blueprint.patch("/deletion-requests/<uuid:request_id>")
@@ -43,5 +42,5 @@ def finish_deletion_request(
     request_id: UUID, json_data: DeletionRequestUpdate
 ) -> DeletionRequestResponse:
     """Erase the member's personal data, and the account with its last membership."""
-    request = deletion_service.finish_deletion_request(get_caller(), request_id, json_data)
-    return deletion_queries.build_deletion_request_responses([request])[0]
+    request = services.finish_deletion_request(get_caller(), request_id, json_data)
+    return queries.build_deletion_request_responses([request])[0]

@@ -5,8 +5,7 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.members.invites import queries as invite_queries
-from nipo.features.members.invites import services as invite_service
+from nipo.features.members.invites import queries, services
 from nipo.features.members.invites.schemas import (
     InviteCreate,
     InvitePage,
@@ -35,7 +34,7 @@ def _is_failure(response: Response) -> bool:
 @blueprint.output(InvitePage)
 def list_invites(query_data: InviteQuery) -> InvitePage:
     """List the invites that can still be redeemed, newest first."""
-    return invite_queries.list_invites(get_caller(), query_data)
+    return queries.list_invites(get_caller(), query_data)
 
 
 @blueprint.post("/invites")
@@ -43,8 +42,8 @@ def list_invites(query_data: InviteQuery) -> InvitePage:
 @blueprint.output(InviteResponse, status_code=201)
 @open_write_transaction()
 def create_invite(json_data: InviteCreate) -> InviteResponse:
-    invite = invite_service.create_invite(get_caller(), json_data)
-    return invite_queries.build_invite_responses([invite])[0]
+    invite = services.create_invite(get_caller(), json_data)
+    return queries.build_invite_responses([invite])[0]
 
 
 @blueprint.delete("/invites/<uuid:invite_id>")
@@ -52,7 +51,7 @@ def create_invite(json_data: InviteCreate) -> InviteResponse:
 @open_write_transaction()
 def revoke_invite(invite_id: UUID) -> str:
     """Delete an unused invite, and the parent who was added only for it."""
-    invite_service.revoke_invite(get_caller(), invite_id)
+    services.revoke_invite(get_caller(), invite_id)
     return ""
 
 
@@ -68,5 +67,5 @@ def revoke_invite(invite_id: UUID) -> str:
 @open_write_transaction()
 def redeem_invite(json_data: InviteRedemption) -> MemberResponse:
     """Join the invite's school. For a user who is already a parent there, add its pupils."""
-    member = invite_service.redeem_invite(get_caller(), json_data)
+    member = services.redeem_invite(get_caller(), json_data)
     return build_member_response(get_caller(), member)

@@ -1,9 +1,7 @@
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.members.sms_parents import queries as sms_parent_queries
-from nipo.features.members.sms_parents import queries_unreachable_pupils as unreachable_queries
-from nipo.features.members.sms_parents import services as sms_parent_service
+from nipo.features.members.sms_parents import queries, services
 from nipo.features.members.sms_parents.schemas import (
     SmsParentPreviewResponse,
     SmsParentScope,
@@ -22,7 +20,7 @@ blueprint = APIBlueprint("sms_parents", __name__)
 @blueprint.output(UnreachablePupilPage)
 def list_unreachable_pupils(query_data: UnreachablePupilQuery) -> UnreachablePupilPage:
     """List the enrolled pupils for whom an alert would reach no parent."""
-    return unreachable_queries.list_unreachable_pupils(get_caller(), query_data)
+    return queries.list_unreachable_pupils(get_caller(), query_data)
 
 
 @blueprint.get("/sms-parents/preview")
@@ -30,7 +28,7 @@ def list_unreachable_pupils(query_data: UnreachablePupilQuery) -> UnreachablePup
 @blueprint.output(SmsParentPreviewResponse)
 def preview_sms_parents(query_data: SmsParentScope) -> SmsParentPreviewResponse:
     """Count the pupils that POST /sms-parents would link, and list the phones to confirm."""
-    return sms_parent_queries.preview_sms_parents(get_caller(), query_data)
+    return queries.preview_sms_parents(get_caller(), query_data)
 
 
 @blueprint.post("/sms-parents")
@@ -39,5 +37,5 @@ def preview_sms_parents(query_data: SmsParentScope) -> SmsParentPreviewResponse:
 @open_write_transaction()
 def create_sms_parents(json_data: SmsParentsCreate) -> SmsParentsResultResponse:
     """Create parents without an account from the pupils' parent_phone, and link them."""
-    pupil_count = sms_parent_service.create_sms_parents(get_caller(), json_data)
+    pupil_count = services.create_sms_parents(get_caller(), json_data)
     return SmsParentsResultResponse(linked_pupil_count=pupil_count)

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 
 from nipo.database.session import db
-from nipo.features.aggregates.queries_terms import list_term_ranges
+from nipo.features.aggregates.queries import list_term_ranges
 from nipo.features.notifications.delivery.rules import MAX_RETRY_DELAY
 from nipo.features.notifications.texts.rules import AlertMessage, build_alert_message
 from nipo.models import (

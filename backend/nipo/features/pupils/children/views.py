@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from nipo.features.pupils.children import queries as child_queries
+from nipo.features.pupils.children import queries
 from nipo.features.pupils.children.schemas import ChildPage
 from nipo.schemas.base import ListQuery
 from nipo.web.authentication import get_caller
@@ -12,4 +12,4 @@ blueprint = APIBlueprint("children", __name__)
 @blueprint.input(ListQuery, location="query")
 @blueprint.output(ChildPage)
 def list_children(query_data: ListQuery) -> ChildPage:
-    return child_queries.list_children(get_caller(), query_data)
+    return queries.list_children(get_caller(), query_data)

@@ -17,7 +17,7 @@ from nipo.features.pupils.classes.schemas import (
     ClassSummaryResponse,
 )
 from nipo.features.pupils.queries import IS_AT_RISK
-from nipo.features.reports.queries_class_day_sums import SUMS_BY_CLASS, sum_class_days
+from nipo.features.reports.queries import SUMS_BY_CLASS, sum_class_days
 from nipo.models import ClassDay, ClassGroup, Pupil
 from nipo.rules.enums import SUPERVISOR_ROLES, Role
 

@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.pupils.classes import queries as class_queries
-from nipo.features.pupils.classes import services as class_service
+from nipo.features.pupils.classes import queries, services
 from nipo.features.pupils.classes.schemas import (
     ClassGroupCreate,
     ClassGroupPage,
@@ -24,20 +23,20 @@ blueprint = APIBlueprint("classes", __name__)
 @blueprint.input(ClassGroupQuery, location="query")
 @blueprint.output(ClassGroupPage)
 def list_classes(query_data: ClassGroupQuery) -> ClassGroupPage:
-    return class_queries.list_classes(get_caller(), query_data)
+    return queries.list_classes(get_caller(), query_data)
 
 
 @blueprint.get("/classes/summaries")
 @blueprint.input(ClassGroupQuery, location="query")
 @blueprint.output(ClassSummaryPage)
 def list_class_summaries(query_data: ClassGroupQuery) -> ClassSummaryPage:
-    return class_queries.list_class_summaries(get_caller(), query_data)
+    return queries.list_class_summaries(get_caller(), query_data)
 
 
 @blueprint.get("/classes/<uuid:class_id>")
 @blueprint.output(ClassSummaryResponse)
 def get_class(class_id: UUID) -> ClassSummaryResponse:
-    return class_queries.get_class_summary(get_caller(), class_id)
+    return queries.get_class_summary(get_caller(), class_id)
 
 
 @blueprint.post("/classes")
@@ -45,8 +44,8 @@ def get_class(class_id: UUID) -> ClassSummaryResponse:
 @blueprint.output(ClassSummaryResponse, status_code=201)
 @open_write_transaction()
 def create_class(json_data: ClassGroupCreate) -> ClassSummaryResponse:
-    class_group = class_service.create_class(get_caller(), json_data)
-    return class_queries.get_class_summary(get_caller(), class_group.id)
+    class_group = services.create_class(get_caller(), json_data)
+    return queries.get_class_summary(get_caller(), class_group.id)
 
 
 @blueprint.patch("/classes/<uuid:class_id>")
@@ -54,8 +53,8 @@ def create_class(json_data: ClassGroupCreate) -> ClassSummaryResponse:
 @blueprint.output(ClassSummaryResponse)
 @open_write_transaction()
 def update_class(class_id: UUID, json_data: ClassGroupUpdate) -> ClassSummaryResponse:
-    class_service.update_class(get_caller(), class_id, json_data)
-    return class_queries.get_class_summary(get_caller(), class_id)
+    services.update_class(get_caller(), class_id, json_data)
+    return queries.get_class_summary(get_caller(), class_id)
 
 
 @blueprint.post("/classes/<uuid:class_id>/promotion")
@@ -65,12 +64,12 @@ def update_class(class_id: UUID, json_data: ClassGroupUpdate) -> ClassSummaryRes
 def promote_class(class_id: UUID, json_data: PromotionCreate) -> ClassSummaryResponse:
     """Move or withdraw every pupil for the new school year, and archive the class."""
     promotion_service.promote_class(get_caller(), class_id, json_data)
-    return class_queries.get_class_summary(get_caller(), class_id)
+    return queries.get_class_summary(get_caller(), class_id)
 
 
 @blueprint.delete("/classes/<uuid:class_id>")
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def delete_class(class_id: UUID) -> str:
-    class_service.delete_class(get_caller(), class_id)
+    services.delete_class(get_caller(), class_id)
     return ""

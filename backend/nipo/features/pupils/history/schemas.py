@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nipo.features.aggregates.rules_attendance_days import DayStatus
+from nipo.features.aggregates.rules import DayStatus
 from nipo.features.alerts.schemas import ParentContactResponse
 from nipo.features.excuses.schemas import ExcuseSummaryResponse
 from nipo.rules.enums import AlertKind, AttendanceStatus

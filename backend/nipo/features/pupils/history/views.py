@@ -2,8 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from nipo.features.pupils.history import queries as history_queries
-from nipo.features.pupils.history import queries_pupil_absences as absence_queries
+from nipo.features.pupils.history import queries
 from nipo.features.pupils.history.schemas import (
     PupilAbsencePage,
     PupilAbsenceQuery,
@@ -21,14 +20,14 @@ blueprint = APIBlueprint("history", __name__)
 @blueprint.input(PupilAbsenceQuery, location="query")
 @blueprint.output(PupilAbsencePage)
 def list_pupil_absences(pupil_id: UUID, query_data: PupilAbsenceQuery) -> PupilAbsencePage:
-    return absence_queries.list_pupil_absences(pupil_id, query_data)
+    return queries.list_pupil_absences(pupil_id, query_data)
 
 
 @blueprint.get("/pupils/<uuid:pupil_id>/calendar")
 @blueprint.input(PupilCalendarQuery, location="query")
 @blueprint.output(PupilCalendarResponse)
 def get_pupil_calendar(pupil_id: UUID, query_data: PupilCalendarQuery) -> PupilCalendarResponse:
-    return history_queries.get_pupil_calendar(get_caller(), pupil_id, query_data)
+    return queries.get_pupil_calendar(get_caller(), pupil_id, query_data)
 
 
 @blueprint.get("/pupils/<uuid:pupil_id>/summary")
@@ -37,4 +36,4 @@ def get_pupil_calendar(pupil_id: UUID, query_data: PupilCalendarQuery) -> PupilC
 def get_pupil_summary(
     pupil_id: UUID, query_data: PupilSummaryQuery
 ) -> PupilAttendanceSummaryResponse:
-    return history_queries.get_pupil_summary(get_caller(), pupil_id, query_data)
+    return queries.get_pupil_summary(get_caller(), pupil_id, query_data)

@@ -15,9 +15,14 @@ from nipo.features.reports.class_absences.schemas import (
     ClassAbsencesResponse,
     PupilAbsenceCountsResponse,
 )
-from nipo.features.reports.queries import get_period_dates, get_report_periods
-from nipo.features.reports.queries_class_day_sums import SUMS_BY_DATE, sum_class_days
-from nipo.features.reports.queries_class_records import fetch_class_records, get_reported_class
+from nipo.features.reports.queries import (
+    SUMS_BY_DATE,
+    fetch_class_records,
+    get_period_dates,
+    get_report_periods,
+    get_reported_class,
+    sum_class_days,
+)
 from nipo.models import IS_ABSENT_OR_LATE, AttendanceRecord, ClassDay, Pupil
 
 _SELECT_PUPIL_COUNTS = (

@@ -7,13 +7,14 @@ from nipo.database.parameters import SCHOOL_IDS
 from nipo.features.aggregates.rules import GenderCounts, sum_gender_counts
 from nipo.features.pupils.queries import IS_AT_RISK
 from nipo.features.reports.queries import (
+    SUMS_BY_SCHOOL,
+    count_reported_rolls,
     fetch_report_rows,
     get_lowest_gap_threshold,
     get_period_dates,
     get_report_periods,
+    sum_class_days,
 )
-from nipo.features.reports.queries_class_day_sums import SUMS_BY_SCHOOL, sum_class_days
-from nipo.features.reports.queries_roll_coverage import count_reported_rolls
 from nipo.features.reports.rules import merge_report_periods
 from nipo.features.reports.schemas import (
     GenderRatesResponse,

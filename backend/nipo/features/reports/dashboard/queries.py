@@ -4,38 +4,49 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import distinct, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam, distinct, exists, func, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.scopes import IS_ALERT_IN_STAFF_SCOPE
 from nipo.database.parameters import SCHOOL_IDS
 from nipo.database.session import execute_core
 from nipo.features.aggregates.rules import GenderCounts, is_gap_flagged, sum_gender_counts
-from nipo.features.reports.dashboard.queries_admin_tasks import (
-    count_pending_decisions,
-    find_setup_progress,
-)
 from nipo.features.reports.dashboard.schemas import (
     ClassDayPage,
     ClassDayQuery,
     ClassDayResponse,
     DashboardQuery,
     DashboardResponse,
+    PendingDecisionsResponse,
+    SetupProgressResponse,
 )
 from nipo.features.reports.queries import (
     IS_REPORTED_CLASS,
-    fetch_report_rows,
-    get_lowest_gap_threshold,
-)
-from nipo.features.reports.queries_class_day_sums import (
     IS_REPORTED_DAY,
     SUMS_BY_CLASS,
+    count_reported_rolls,
+    fetch_report_rows,
+    get_lowest_gap_threshold,
     sum_class_days,
 )
-from nipo.features.reports.queries_roll_coverage import count_reported_rolls
 from nipo.integrations.clock import get_today
-from nipo.models import IS_UNRESOLVED_ALERT, Alert, ClassDay, ClassGroup, School
-from nipo.rules.enums import STAFF_ROLES, Role
+from nipo.models import (
+    IS_UNRESOLVED_ALERT,
+    Alert,
+    ClassDay,
+    ClassGroup,
+    DeletionRequest,
+    Excuse,
+    Invite,
+    Member,
+    Pupil,
+    Roll,
+    RollSubmission,
+    School,
+    SchoolEntity,
+    TimetableSlot,
+)
+from nipo.rules.enums import STAFF_ROLES, DeletionRequestState, ExcuseState, Role, SubmissionOutcome
 from nipo.rules.periods import DateRange
 
 _SELECT_ABSENT_PUPIL_COUNTS = select(ClassDay.class_id, ClassDay.absent_pupil_count).where(
@@ -125,3 +136,48 @@ def _find_last_roll_date(school_ids: list[UUID]) -> date | None:
 def _get_today_ranges(schools: Collection[School]) -> dict[UUID, DateRange]:
     days = {school.id: get_today(school.timezone) for school in schools}
     return {school_id: DateRange(day, day) for school_id, day in days.items()}
+
+
+def _count_rows(model: type[SchoolEntity], condition: ColumnElement[bool]) -> ScalarSelect[int]:
+    return select(func.count()).where(model.school_id.in_(SCHOOL_IDS), condition).scalar_subquery()
+
+
+_SELECT_PENDING_DECISIONS = select(
+    _count_rows(RollSubmission, RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL),
+    _count_rows(Excuse, Excuse.state == ExcuseState.PENDING),
+    _count_rows(DeletionRequest, DeletionRequest.state == DeletionRequestState.PENDING),
+)
+
+_SCHOOL_ID = bindparam("school_id", type_=Roll.school_id.type)
+_SELECT_SETUP_PROGRESS = select(
+    select(ClassGroup.id)
+    .where(ClassGroup.school_id == _SCHOOL_ID, ~ClassGroup.archived)
+    .order_by(ClassGroup.sort_key, ClassGroup.id)
+    .limit(1)
+    .label("first_class_id"),
+    exists().where(Pupil.school_id == _SCHOOL_ID).label("has_pupils"),
+    or_(
+        exists().where(Member.school_id == _SCHOOL_ID, Member.role == Role.TEACHER),
+        exists().where(Invite.school_id == _SCHOOL_ID, Invite.role == Role.TEACHER),
+    ).label("has_teachers"),
+    exists()
+    .where(TimetableSlot.school_id == _SCHOOL_ID, TimetableSlot.valid_until.is_(None))
+    .label("has_slots"),
+).where(~exists().where(Roll.school_id == _SCHOOL_ID))
+
+
+def count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsResponse:
+    roll_count, excuse_count, deletion_request_count = execute_core(
+        _SELECT_PENDING_DECISIONS, {"school_ids": school_ids}
+    ).one()
+    return PendingDecisionsResponse(
+        roll_count=roll_count,
+        excuse_count=excuse_count,
+        deletion_request_count=deletion_request_count,
+    )
+
+
+def find_setup_progress(school_id: UUID) -> SetupProgressResponse | None:
+    """Return None once the school has a roll."""
+    row = execute_core(_SELECT_SETUP_PROGRESS, {"school_id": school_id}).one_or_none()
+    return None if row is None else SetupProgressResponse.model_validate(row)

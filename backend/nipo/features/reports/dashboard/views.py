@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from nipo.features.reports.dashboard import queries as dashboard_queries
+from nipo.features.reports.dashboard import queries
 from nipo.features.reports.dashboard.schemas import (
     ClassDayPage,
     ClassDayQuery,
@@ -16,11 +16,11 @@ blueprint = APIBlueprint("dashboard", __name__)
 @blueprint.input(DashboardQuery, location="query")
 @blueprint.output(DashboardResponse)
 def get_dashboard(query_data: DashboardQuery) -> DashboardResponse:
-    return dashboard_queries.get_dashboard(get_caller(), query_data)
+    return queries.get_dashboard(get_caller(), query_data)
 
 
 @blueprint.get("/dashboard/classes")
 @blueprint.input(ClassDayQuery, location="query")
 @blueprint.output(ClassDayPage)
 def list_class_days(query_data: ClassDayQuery) -> ClassDayPage:
-    return dashboard_queries.list_class_days(get_caller(), query_data)
+    return queries.list_class_days(get_caller(), query_data)

@@ -17,9 +17,10 @@ from nipo.features.reports.exports.rules import (
     escape_text_cell,
 )
 from nipo.features.reports.exports.schemas import AttendanceExportQuery, ExportGranularity
-from nipo.features.reports.queries import IS_REPORTED_CLASS, get_report_periods
-from nipo.features.reports.queries_class_records import (
+from nipo.features.reports.queries import (
+    IS_REPORTED_CLASS,
     fetch_class_records,
+    get_report_periods,
     get_reported_class,
     list_roll_dates,
 )

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nipo.features.aggregates.rules_attendance_days import DayStatus
+from nipo.features.aggregates.rules import DayStatus
 from nipo.features.reports.schemas import PeriodReportQuery, PeriodReportResponse
 from nipo.rules.enums import Gender, Language
 from nipo.schemas.base import RequestModel, ResponseModel

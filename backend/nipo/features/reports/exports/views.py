@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, FileSchema
 from flask import Response, stream_with_context
 
-from nipo.features.reports.exports import queries as attendance_export
+from nipo.features.reports.exports import queries
 from nipo.features.reports.exports.schemas import (
     AttendanceExportQuery,
     ClassRegisterQuery,
@@ -19,7 +19,7 @@ blueprint = APIBlueprint("exports", __name__)
 @blueprint.input(AttendanceExportQuery, location="query")
 @blueprint.output(FileSchema, content_type="text/csv")
 def export_attendance(query_data: AttendanceExportQuery) -> Response:
-    csv_file = attendance_export.export_attendance(get_caller(), query_data)
+    csv_file = queries.export_attendance(get_caller(), query_data)
     return Response(
         stream_with_context(csv_file.chunks),
         mimetype="text/csv",

@@ -1,6 +1,7 @@
 """Girls' and boys' attendance by class."""
 
-from datetime import date
+from collections.abc import Collection
+from datetime import date, timedelta
 from decimal import Decimal
 
 from sqlalchemy import exists, func, or_, select
@@ -9,28 +10,35 @@ from sqlalchemy.orm import aliased
 from nipo.access.caller import Caller
 from nipo.database.access import bypass_row_policies
 from nipo.database.parameters import END_DATE
-from nipo.features.aggregates.rules import GenderCounts, sum_gender_counts
+from nipo.features.aggregates.rules import GenderCounts, group_gender_counts, sum_gender_counts
 from nipo.features.pupils.queries import PUPIL_COUNTS_BY_GENDER
 from nipo.features.reports.queries import (
     IS_ENROLLED_IN_PERIOD,
     IS_REPORTED_CLASS,
     REPORTED_CLASS_IDS,
+    SUMS_BY_CLASS,
+    SUMS_BY_DATE,
     fetch_report_rows,
     get_lowest_gap_threshold,
     get_period_dates,
     get_report_periods,
+    sum_class_days,
 )
-from nipo.features.reports.queries_class_day_sums import SUMS_BY_CLASS, sum_class_days
 from nipo.features.reports.rules import merge_report_periods
 from nipo.features.reports.schemas import (
+    AttendanceTrendResponse,
     ClassGenderRatesResponse,
     GenderAnalysisResponse,
     GenderRatesResponse,
     PeriodReportQuery,
+    TermReportQuery,
+    WeekdayRatesResponse,
+    WeekRatesResponse,
 )
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll
-from nipo.rules.enums import STAFF_ROLES
+from nipo.rules.enums import STAFF_ROLES, Period
+from nipo.rules.periods import get_week_range
 
 _SELECT_CLASSES = (
     select(
@@ -106,3 +114,35 @@ def get_gender_analysis(caller: Caller, query: PeriodReportQuery) -> GenderAnaly
             sum_gender_counts(counts.values()), get_lowest_gap_threshold(schools)
         ),
     )
+
+
+def get_attendance_trend(caller: Caller, query: TermReportQuery) -> AttendanceTrendResponse:
+    schools = caller.require_schools(query.school_id, *STAFF_ROLES)
+    terms = get_report_periods(schools, Period.TERM, query.date)
+    gap_flag_pts = get_lowest_gap_threshold(schools)
+
+    days = sum_class_days(SUMS_BY_DATE, get_period_dates(terms)).items()
+    weeks = group_gender_counts((get_week_range(day).start_date, counts) for day, counts in days)
+    weekdays = group_gender_counts((day.isoweekday(), counts) for day, counts in days)
+
+    return AttendanceTrendResponse.from_period(
+        merge_report_periods(terms.values()),
+        weeks=[
+            WeekRatesResponse.from_counts(
+                weeks.get(monday, GenderCounts()), gap_flag_pts, start_date=monday
+            )
+            for monday in _fill_week_gaps(weeks)
+        ],
+        weekdays=[
+            WeekdayRatesResponse.from_counts(counts, gap_flag_pts, weekday=weekday)
+            for weekday, counts in sorted(weekdays.items())
+        ],
+    )
+
+
+def _fill_week_gaps(mondays: Collection[date]) -> list[date]:
+    if not mondays:
+        return []
+    first_monday = min(mondays)
+    week_count = (max(mondays) - first_monday).days // 7 + 1
+    return [first_monday + timedelta(weeks=index) for index in range(week_count)]

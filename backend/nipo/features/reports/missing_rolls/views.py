@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from nipo.features.reports.missing_rolls import queries as missing_roll_queries
+from nipo.features.reports.missing_rolls import queries
 from nipo.features.reports.missing_rolls.schemas import (
     MissingRollPage,
     MissingRollQuery,
@@ -17,7 +17,7 @@ blueprint = APIBlueprint("missing_rolls", __name__)
 @blueprint.output(MissingRollPage)
 def list_missing_rolls(query_data: MissingRollQuery) -> MissingRollPage:
     """List the lessons that expect a roll and have none, latest first."""
-    return missing_roll_queries.list_missing_rolls(get_caller(), query_data)
+    return queries.list_missing_rolls(get_caller(), query_data)
 
 
 @blueprint.get("/analysis/missing-rolls/teachers")
@@ -27,4 +27,4 @@ def count_missing_rolls_by_teacher(
     query_data: MissingRollRangeQuery,
 ) -> TeacherMissingRollCountPage:
     """List the teachers who have missing rolls, highest count first."""
-    return missing_roll_queries.count_missing_rolls_by_teacher(get_caller(), query_data)
+    return queries.count_missing_rolls_by_teacher(get_caller(), query_data)

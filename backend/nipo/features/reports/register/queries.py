@@ -10,8 +10,7 @@ from sqlalchemy import Row, select
 from nipo.access.caller import Caller
 from nipo.database.session import db
 from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
-from nipo.features.aggregates.rules import sum_gender_counts
-from nipo.features.aggregates.rules_attendance_days import classify_attendance_day
+from nipo.features.aggregates.rules import classify_attendance_day, sum_gender_counts
 from nipo.features.reports.exports.schemas import (
     ClassRegisterQuery,
     ClassRegisterResponse,
@@ -19,14 +18,13 @@ from nipo.features.reports.exports.schemas import (
 )
 from nipo.features.reports.queries import (
     IS_ENROLLED_IN_PERIOD,
+    SUMS_BY_DATE,
+    fetch_class_records,
     fetch_report_rows,
     get_report_periods,
-)
-from nipo.features.reports.queries_class_day_sums import SUMS_BY_DATE, sum_class_days
-from nipo.features.reports.queries_class_records import (
-    fetch_class_records,
     get_reported_class,
     list_roll_dates,
+    sum_class_days,
 )
 from nipo.models import AttendanceRecord, ClassDay, Enrollment, Pupil
 from nipo.rules.enums import Period

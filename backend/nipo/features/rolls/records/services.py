@@ -1,6 +1,8 @@
 """Writes a submission's statuses to its roll and to the roll's history."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
+from datetime import date
 from functools import cache
 from typing import NamedTuple
 from uuid import UUID
@@ -10,6 +12,8 @@ from sqlalchemy import JSON, Engine, Insert, Uuid, bindparam, cast, insert, sele
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db, execute_core
 from nipo.database.sql_functions import JsonEntries, RandomUuid
+from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
+from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.rolls.records.queries import Lesson
 from nipo.features.rolls.rules import PupilStatuses, StatusChange, list_status_changes
 from nipo.integrations.clock import get_now
@@ -19,8 +23,10 @@ from nipo.models import (
     Roll,
     RollChange,
     RollSubmission,
+    School,
 )
 from nipo.rules.enums import AttendanceStatus
+from nipo.rules.periods import DateRange
 
 # JSON objects keyed by pupil id: binding each value of each record takes longer than the insert.
 _STATUS_ENTRY = JsonEntries(bindparam("statuses", type_=JSON)).table_valued("key", "value")
@@ -142,3 +148,30 @@ def _build_record_upsert(_engine: Engine) -> Insert:
     # Without a WHERE clause, SQLite parses ON CONFLICT as a join condition.
     rows = _SELECT_SUBMITTED_RECORDS.where(true())
     return build_upsert(AttendanceRecord, ["status", "client_id", "taken_by", "synced_at"], rows)
+
+
+@bypass_row_policies()
+def update_derived_data(school: School, lesson_changes: Sequence[LessonChanges]) -> set[UUID]:
+    """Update the counts, figures and alerts, and return the ids of the changed pupils."""
+    pupil_ids_by_date: defaultdict[date, set[UUID]] = defaultdict(set)
+    newly_absent_pupil_ids, corrected_pupil_ids = set(), set()
+    for lesson, changes in lesson_changes:
+        for pupil_id, previous_status, status in changes:
+            pupil_ids_by_date[lesson.date].add(pupil_id)
+            if status == AttendanceStatus.ABSENT and pupil_id not in lesson.excused_pupil_ids:
+                newly_absent_pupil_ids.add(pupil_id)
+            if previous_status == AttendanceStatus.ABSENT:
+                corrected_pupil_ids.add(pupil_id)
+
+    for day, day_pupil_ids in pupil_ids_by_date.items():
+        slot_ids = [lesson.slot.id for lesson, _ in lesson_changes if lesson.date == day]
+        recount_rolls(school.id, slot_ids, day)
+        recount_attendance_days(day_pupil_ids, DateRange(day, day))
+    pupil_ids: set[UUID] = set().union(*pupil_ids_by_date.values())
+    evaluate_attendance_change(
+        school,
+        pupil_ids,
+        newly_absent_pupil_ids=newly_absent_pupil_ids,
+        corrected_pupil_ids=corrected_pupil_ids,
+    )
+    return pupil_ids

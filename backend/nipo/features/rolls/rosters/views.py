@@ -2,7 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from nipo.features.rolls.rosters import queries as roster_queries
+from nipo.features.rolls.rosters import queries
 from nipo.features.rolls.rosters.schemas import (
     ClassRosterResponse,
     RosterVersionPage,
@@ -16,7 +16,7 @@ blueprint = APIBlueprint("rosters", __name__)
 @blueprint.get("/classes/<uuid:class_id>/roster")
 @blueprint.output(ClassRosterResponse)
 def get_class_roster(class_id: UUID) -> ClassRosterResponse:
-    return roster_queries.get_class_roster(get_caller(), class_id)
+    return queries.get_class_roster(get_caller(), class_id)
 
 
 @blueprint.get("/roster-versions")
@@ -24,4 +24,4 @@ def get_class_roster(class_id: UUID) -> ClassRosterResponse:
 @blueprint.output(RosterVersionPage)
 def list_roster_versions(query_data: RosterVersionQuery) -> RosterVersionPage:
     """List the roster version of each class in which the caller takes rolls."""
-    return roster_queries.list_roster_versions(get_caller(), query_data)
+    return queries.list_roster_versions(get_caller(), query_data)

@@ -15,9 +15,9 @@ from nipo.features.rolls.records.services import (
     LessonChanges,
     filter_enrolled_statuses,
     insert_roll_history,
+    update_derived_data,
     write_submission,
 )
-from nipo.features.rolls.records.services_derived_data import update_derived_data
 from nipo.features.rolls.rules import PupilStatuses, list_status_changes
 from nipo.features.rolls.submissions.queries import ARRIVAL_ORDER
 from nipo.features.rolls.submissions.schemas import RollSubmissionBatchUpdate, RollSubmissionUpdate

@@ -9,7 +9,7 @@ from nipo.access.caller import Caller
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.aggregates.pupil_counts.services import refresh_term_figures
-from nipo.features.aggregates.queries_terms import list_term_ranges
+from nipo.features.aggregates.queries import list_term_ranges
 from nipo.features.schools.calendar.schemas import CalendarPeriodCreate, CalendarPeriodUpdate
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import CalendarPeriod, School, Term

@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from nipo.features.schools.schedules import queries as schedule_queries
+from nipo.features.schools.schedules import queries
 from nipo.features.schools.schedules.schemas import ScheduleQuery, VersionedScheduleResponse
 from nipo.web.authentication import get_caller
 
@@ -12,4 +12,4 @@ blueprint = APIBlueprint("schedules", __name__)
 @blueprint.output(VersionedScheduleResponse)
 def get_schedule(query_data: ScheduleQuery) -> VersionedScheduleResponse:
     """Get the school's terms and closures, and the calling teacher's slots and substitutions."""
-    return schedule_queries.get_schedule(get_caller(), query_data)
+    return queries.get_schedule(get_caller(), query_data)

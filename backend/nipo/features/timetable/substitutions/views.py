@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from nipo.database.transactions import open_write_transaction
-from nipo.features.timetable.substitutions import queries as substitution_queries
-from nipo.features.timetable.substitutions import services as substitution_service
+from nipo.features.timetable.substitutions import queries, services
 from nipo.features.timetable.substitutions.schemas import (
     SubstitutionCreate,
     SubstitutionPage,
@@ -20,7 +19,7 @@ blueprint = APIBlueprint("substitutions", __name__)
 @blueprint.input(SubstitutionQuery, location="query")
 @blueprint.output(SubstitutionPage)
 def list_substitutions(query_data: SubstitutionQuery) -> SubstitutionPage:
-    return substitution_queries.list_substitutions(get_caller(), query_data)
+    return queries.list_substitutions(get_caller(), query_data)
 
 
 @blueprint.post("/substitutions")
@@ -29,13 +28,13 @@ def list_substitutions(query_data: SubstitutionQuery) -> SubstitutionPage:
 @open_write_transaction()
 def create_substitution(json_data: SubstitutionCreate) -> SubstitutionResponse:
     """Assign a substitute to one lesson, in place of any earlier substitute."""
-    substitution = substitution_service.assign_substitute(get_caller(), json_data)
-    return substitution_queries.get_substitution(substitution.id)
+    substitution = services.assign_substitute(get_caller(), json_data)
+    return queries.get_substitution(substitution.id)
 
 
 @blueprint.delete("/substitutions/<uuid:substitution_id>")
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def delete_substitution(substitution_id: UUID) -> str:
-    substitution_service.delete_substitution(get_caller(), substitution_id)
+    services.delete_substitution(get_caller(), substitution_id)
     return ""
