@@ -28,14 +28,14 @@ MAX_REQUEST_BYTES = 512 * 1024
 
 
 @dataclass(frozen=True)
-class Services:
+class AppDependencies:
     """The dependencies that an entry point provides."""
 
     clock: Clock
     notifier: Notifier | None
 
 
-def create_app(settings: Settings, services: Services) -> APIFlask:
+def create_app(settings: Settings, dependencies: AppDependencies) -> APIFlask:
     app = APIFlask(
         __name__,
         title="Nipo API",
@@ -45,9 +45,9 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES)
     app.extensions.update(
         settings=settings,
-        clock=services.clock,
-        notifier=services.notifier,
-        started_at=services.clock(),
+        clock=dependencies.clock,
+        notifier=dependencies.notifier,
+        started_at=dependencies.clock(),
     )
 
     settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)

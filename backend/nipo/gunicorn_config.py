@@ -1,8 +1,6 @@
 """Gunicorn settings of the production server: `gunicorn -c python:nipo.gunicorn_config`."""
 
 import gc
-import os
-import sys
 
 from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
@@ -37,17 +35,6 @@ def on_starting(server: Arbiter) -> None:
     require_migrated_database(settings)
     if server.cfg.workers > 1 and not settings.redis_url:
         abort_startup(f"workers={server.cfg.workers} needs REDIS_URL to share events and limits")
-
-
-def post_fork(_server: Arbiter, _worker: object) -> None:
-    """Keep a SQLite server's threads on one core.
-
-    The driver releases the interpreter lock for each row. On several cores, concurrent requests
-    spend most of their time handing that lock to each other.
-    """
-    if sys.platform == "linux" and load_settings().get_database_url().startswith("sqlite"):
-        core_ids = sorted(os.sched_getaffinity(0))
-        os.sched_setaffinity(0, {core_ids[os.getpid() % len(core_ids)]})
 
 
 def post_worker_init(worker: Worker) -> None:

@@ -7,9 +7,10 @@ from celery import Celery
 from flask import Flask
 
 from nipo.database.purging import purge_erased_data
-from nipo.features.notifications.tasks import queue_due_notifications, send_notifications
+from nipo.features.notifications.delivery.services import send_notification
+from nipo.features.notifications.tasks import queue_due_notifications
 from nipo.features.operations.tasks import prune_broker, record_heartbeat, refresh_stale_schools
-from nipo.integrations.task_queue import SEND_NOTIFICATIONS_TASK
+from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
 
 PERIODIC_TASKS = {
     queue_due_notifications: timedelta(seconds=10),
@@ -27,7 +28,7 @@ def register_tasks(app: Flask, celery: Celery) -> None:
             with app.app_context():
                 function(*arguments)
 
-    register_task(SEND_NOTIFICATIONS_TASK, send_notifications)
+    register_task(SEND_NOTIFICATION_TASK, send_notification)
     for function in PERIODIC_TASKS:
         register_task(function.__name__, function)
     celery.conf.beat_schedule = {

@@ -1,6 +1,6 @@
 """The production entry point of the API server."""
 
-from nipo.app import Services, create_app
+from nipo.app import AppDependencies, create_app
 from nipo.integrations.clock import read_system_clock
 from nipo.integrations.webhook_notifier import WebhookNotifier
 from nipo.startup import load_settings
@@ -11,4 +11,4 @@ notifier = (
     if settings.notifier_url
     else None
 )
-app = create_app(settings, Services(clock=read_system_clock, notifier=notifier))
+app = create_app(settings, AppDependencies(clock=read_system_clock, notifier=notifier))

@@ -19,6 +19,7 @@ from tests.support.application import (
 )
 from tests.support.dates import NOW
 from tests.support.gateway import serve_gateway
+from tests.support.network import serve_wsgi_app
 from tests.support.sockets import authenticate_socket, open_socket
 
 hypothesis_settings.register_profile(
@@ -179,3 +180,9 @@ def connect_socket():
             return connection
 
         yield open_authenticated_socket
+
+
+@pytest.fixture
+def server_url(app):
+    with serve_wsgi_app(app) as url:
+        yield url

@@ -1,13 +1,13 @@
-"""Role checks for writes. Each takes the school's write lock, so later reads are current."""
+"""Permission checks for writes. Each takes the school's write lock, so later reads are current."""
 
 from uuid import UUID
 
 from nipo.access.caller import Caller, reload_memberships
 from nipo.access.entities import SchoolEntityT, get_entity
+from nipo.access.permissions import Permission
 from nipo.database.session import db, is_sqlite
 from nipo.database.transactions import lock_school
 from nipo.models import Member
-from nipo.rules.enums import Role
 
 
 def lock_school_for_caller(caller: Caller, school_id: UUID) -> None:
@@ -16,20 +16,20 @@ def lock_school_for_caller(caller: Caller, school_id: UUID) -> None:
     reload_memberships(caller)
 
 
-def authorize_write(caller: Caller, school_id: UUID, *roles: Role) -> Member:
-    """Return the caller's member with the first of roles that they hold in the school."""
+def authorize_write(caller: Caller, school_id: UUID, permission: Permission) -> Member:
+    """Return the caller's member who holds permission in the school, in any scope."""
     # Checked first too, so that another school's user cannot hold the lock.
-    caller.require_role(school_id, *roles)
+    caller.require_member(school_id, permission)
     lock_school_for_caller(caller, school_id)
-    return caller.require_role(school_id, *roles)
+    return caller.require_member(school_id, permission)
 
 
 def load_for_write(
-    caller: Caller, model: type[SchoolEntityT], entity_id: UUID, *roles: Role
+    caller: Caller, model: type[SchoolEntityT], entity_id: UUID, permission: Permission
 ) -> tuple[SchoolEntityT, Member]:
     """Return the entity, read under the school's write lock, and the caller's member."""
     entity = get_entity(model, entity_id)
-    member = authorize_write(caller, entity.school_id, *roles)
+    member = authorize_write(caller, entity.school_id, permission)
     # On SQLite, the transaction has held the write lock since its start.
     if is_sqlite():
         return entity, member

@@ -3,14 +3,16 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, select
+from flask import g
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
+from nipo.access.permissions import GRANTS, Permission, Scope, list_roles
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import ForbiddenError, UnauthorizedError
 from nipo.models import Member, School, User, UserSession
-from nipo.rules.enums import DEFAULT_LANGUAGE, Language, Role
+from nipo.rules.enums import DEFAULT_LANGUAGE, Language
 from nipo.rules.names import build_sort_key
 
 
@@ -31,37 +33,44 @@ class Caller:
         school_languages = (member.school.language for member in self.members)
         return self.user.language or next(school_languages, DEFAULT_LANGUAGE)
 
-    def find_member(self, school_id: UUID, *roles: Role) -> Member | None:
-        """Return the caller's member in the school with the first of roles that they hold."""
+    def find_member(self, school_id: UUID, permission: Permission) -> Member | None:
+        """Return the caller's member who holds permission in the school, in any scope."""
         members = {member.role: member for member in self.members if member.school_id == school_id}
-        return next((members[role] for role in roles if role in members), None)
+        return next((members[role] for role in GRANTS[permission] if role in members), None)
 
-    def has_role(self, school_id: UUID, *roles: Role) -> bool:
-        return self.find_member(school_id, *roles) is not None
-
-    def list_school_ids(self, role: Role) -> list[UUID]:
-        return [member.school_id for member in self.members if member.role == role]
-
-    def require_role(self, school_id: UUID, *roles: Role) -> Member:
-        member = self.find_member(school_id, *roles)
+    def require_member(self, school_id: UUID, permission: Permission) -> Member:
+        member = self.find_member(school_id, permission)
         if member is None:
-            raise ForbiddenError(f"school_id={school_id} requires role {' or '.join(roles)}")
+            raise ForbiddenError(f"school_id={school_id} requires permission={permission}")
         return member
 
-    def require_schools(self, school_id: UUID | None, *roles: Role) -> list[School]:
-        """Return the schools that a read covers: school_id, or all where the caller has a role."""
+    def has_school_permission(self, school_id: UUID, permission: Permission) -> bool:
+        """Return whether the caller holds permission for the whole school."""
+        return school_id in self.list_school_ids(permission)
+
+    def list_school_ids(self, permission: Permission, scope: Scope = Scope.SCHOOL) -> list[UUID]:
+        roles = list_roles(permission, scope)
+        return [member.school_id for member in self.members if member.role in roles]
+
+    def require_schools(self, school_id: UUID | None, permission: Permission) -> list[School]:
+        """Return the schools that a read covers: school_id, or all that grant permission."""
         if school_id is not None:
-            return [self.require_role(school_id, *roles).school]
-        schools = [member.school for member in self.members if member.role in roles]
+            return [self.require_member(school_id, permission).school]
+        schools = [member.school for member in self.members if member.role in GRANTS[permission]]
         if not schools:
-            raise ForbiddenError(f"the request requires role {' or '.join(roles)}")
+            raise ForbiddenError(f"the request requires permission={permission}")
         return list(dict.fromkeys(schools))
 
     def build_school_filter(
-        self, column: InstrumentedAttribute[UUID], school_id: UUID | None, *roles: Role
+        self, column: InstrumentedAttribute[UUID], school_id: UUID | None, permission: Permission
     ) -> ColumnElement[bool]:
-        """Return a condition that confines column to require_schools(school_id, *roles)."""
-        return column.in_([school.id for school in self.require_schools(school_id, *roles)])
+        """Return a condition that confines column to require_schools(school_id, permission)."""
+        return column.in_([school.id for school in self.require_schools(school_id, permission)])
+
+
+def get_caller() -> Caller:
+    caller: Caller = g.caller
+    return caller
 
 
 _SELECT_CALLER = (
@@ -70,13 +79,12 @@ _SELECT_CALLER = (
     .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
     .options(joinedload(Member.school))
     .execution_options(populate_existing=True)
-    .where(UserSession.id == bindparam("session_id"))
 )
 
 
 def find_caller(session_id: UUID) -> Caller | None:
     with bypass_row_policies():
-        rows = db.session.execute(_SELECT_CALLER, {"session_id": session_id}).all()
+        rows = db.session.execute(_SELECT_CALLER.where(UserSession.id == session_id)).all()
     if not rows:
         return None
     session, user, _ = rows[0]

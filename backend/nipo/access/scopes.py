@@ -1,28 +1,60 @@
-"""Conditions that hold when a particular role of the caller covers a row.
+"""Which classes and pupils a permission of the caller covers.
 
 A row policy admits a row through any of the caller's roles: a teacher who is also a parent reads
-their pupils and their children. A field or a figure of one role needs one of these as well.
+their pupils and their children. A field or an action of one permission needs its scope as well.
 """
 
-from sqlalchemy import or_, select
+from collections.abc import Mapping
+from uuid import UUID
 
-from nipo.database.scopes import caller_child, caller_class, caller_pupil, select_caller_school_ids
-from nipo.models import Alert, ClassGroup, Pupil
-from nipo.rules.enums import SUPERVISOR_ROLES, Role
+from sqlalchemy import ColumnElement, and_, false, or_, select, true
+
+from nipo.access.caller import Caller
+from nipo.access.permissions import Permission, Scope
+from nipo.database.scopes import caller_child, caller_class
+from nipo.database.session import has_row
+from nipo.models import ClassGroup, Pupil, SchoolEntity
 
 OWN_CLASS_IDS = select(caller_class.c.id)
 OWN_CHILD_IDS = select(caller_child.c.id)
-_SUPERVISED_SCHOOL_IDS = select_caller_school_ids(*SUPERVISOR_ROLES)
 
-IS_CLASS_IN_STAFF_SCOPE = or_(
-    ClassGroup.school_id.in_(_SUPERVISED_SCHOOL_IDS), ClassGroup.id.in_(OWN_CLASS_IDS)
-)
-IS_PUPIL_IN_STAFF_SCOPE = or_(
-    Pupil.school_id.in_(_SUPERVISED_SCHOOL_IDS), Pupil.class_id.in_(OWN_CLASS_IDS)
-)
-IS_ALERT_IN_STAFF_SCOPE = or_(
-    Alert.school_id.in_(_SUPERVISED_SCHOOL_IDS), Alert.pupil_id.in_(select(caller_pupil.c.id))
-)
-IS_PUPIL_IN_ADMIN_OR_PARENT_SCOPE = or_(
-    Pupil.school_id.in_(select_caller_school_ids(Role.ADMIN)), Pupil.id.in_(OWN_CHILD_IDS)
-)
+_CLASS_CONDITIONS: dict[Scope, ColumnElement[bool]] = {
+    Scope.SCHOOL: true(),
+    Scope.OWN_CLASSES: ClassGroup.id.in_(OWN_CLASS_IDS),
+    Scope.OWN_CHILDREN: ClassGroup.id.in_(select(caller_child.c.class_id)),
+}
+_PUPIL_CONDITIONS: dict[Scope, ColumnElement[bool]] = {
+    Scope.SCHOOL: true(),
+    Scope.OWN_CLASSES: Pupil.class_id.in_(OWN_CLASS_IDS),
+    Scope.OWN_CHILDREN: Pupil.id.in_(OWN_CHILD_IDS),
+}
+
+
+def build_class_scope(caller: Caller, permission: Permission) -> ColumnElement[bool]:
+    return _build_scope(caller, permission, ClassGroup, _CLASS_CONDITIONS)
+
+
+def build_pupil_scope(caller: Caller, permission: Permission) -> ColumnElement[bool]:
+    return _build_scope(caller, permission, Pupil, _PUPIL_CONDITIONS)
+
+
+def has_class_permission(caller: Caller, permission: Permission, class_id: UUID) -> bool:
+    return has_row(ClassGroup.id == class_id, build_class_scope(caller, permission))
+
+
+def has_pupil_permission(caller: Caller, permission: Permission, pupil_id: UUID) -> bool:
+    return has_row(Pupil.id == pupil_id, build_pupil_scope(caller, permission))
+
+
+def _build_scope(
+    caller: Caller,
+    permission: Permission,
+    model: type[SchoolEntity],
+    conditions: Mapping[Scope, ColumnElement[bool]],
+) -> ColumnElement[bool]:
+    granted_conditions = [
+        and_(model.school_id.in_(school_ids), condition)
+        for scope, condition in conditions.items()
+        if (school_ids := caller.list_school_ids(permission, scope))
+    ]
+    return or_(false(), *granted_conditions)

@@ -1,24 +1,22 @@
 """Keyset pagination: a cursor holds the sort values of the previous page's last row."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
-from typing import Annotated, Generic
+from typing import Annotated, TypeVarTuple
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
     ColumnElement,
-    Integer,
     Row,
     Select,
     SQLColumnExpression,
-    bindparam,
     literal,
     tuple_,
 )
 
-from nipo.database.session import ColumnTypes, db, execute_core
+from nipo.database.session import db
 from nipo.errors import InvalidInputError
 from nipo.schemas.base import ListQuery
 
@@ -33,57 +31,7 @@ _BOUNDED_VALIDATORS: dict[type, Callable[[object], object]] = {
 }
 
 
-class PagedSelect(Generic[*ColumnTypes]):
-    """A statement with its sort order, which is unique and has no NULL value.
-
-    A frequently read list keeps an instance, so that its first page's statement is built once.
-    """
-
-    def __init__(
-        self,
-        statement: Select[*ColumnTypes],
-        order_by: Sequence[SQLColumnExpression[object]],
-        *,
-        descending: bool = False,
-    ) -> None:
-        self._order_by = order_by
-        self._descending = descending
-        self._loads_entities = any(
-            column["expr"] is column.get("entity") for column in statement.column_descriptions
-        )
-        self._sort_columns: list[ColumnElement[object]] = [
-            column.label(f"sort_{index}") for index, column in enumerate(order_by)
-        ]
-        self._statement = (
-            statement.add_columns(*self._sort_columns)
-            .order_by(*(column.desc() if descending else column for column in self._sort_columns))
-            .limit(bindparam("row_limit", type_=Integer))
-        )
-
-    def fetch_page(
-        self, query: ListQuery, parameters: Mapping[str, object]
-    ) -> tuple[Sequence[Row[*ColumnTypes]], str | None]:
-        """Return one page of rows and the next cursor."""
-        statement = self._statement
-        if query.cursor:
-            position = tuple_(*self._order_by)
-            boundary = tuple_(*_decode_cursor(query.cursor, self._sort_columns))
-            is_after_cursor = position < boundary if self._descending else position > boundary
-            statement = statement.where(is_after_cursor)
-
-        parameters = {**parameters, "row_limit": query.limit + 1}
-        result = (
-            db.session.execute(statement, parameters)
-            if self._loads_entities
-            else execute_core(statement, parameters)
-        )
-        column_count = len(result.keys()) - len(self._sort_columns)
-        frozen_result = result.freeze()
-        rows: Sequence[Row[*ColumnTypes]] = frozen_result().columns(*range(column_count)).all()
-        if len(rows) <= query.limit:
-            return rows, None
-        sort_values = frozen_result().all()[query.limit - 1][column_count:]
-        return rows[: query.limit], urlsafe_b64encode(to_json(sort_values)).decode()
+ColumnTypes = TypeVarTuple("ColumnTypes")
 
 
 def fetch_page(
@@ -93,8 +41,26 @@ def fetch_page(
     *,
     descending: bool = False,
 ) -> tuple[Sequence[Row[*ColumnTypes]], str | None]:
-    """Return one page of a statement that is built for each request, and the next cursor."""
-    return PagedSelect(statement, order_by, descending=descending).fetch_page(query, {})
+    """Return one page of rows and the next cursor. order_by is unique and has no NULL value."""
+    sort_columns: list[ColumnElement[object]] = [
+        column.label(f"sort_{index}") for index, column in enumerate(order_by)
+    ]
+    if query.cursor:
+        position, boundary = tuple_(*order_by), tuple_(*_decode_cursor(query.cursor, sort_columns))
+        statement = statement.where(position < boundary if descending else position > boundary)
+
+    result = db.session.execute(
+        statement.add_columns(*sort_columns)
+        .order_by(*(column.desc() if descending else column for column in sort_columns))
+        .limit(query.limit + 1)
+    )
+    column_count = len(result.keys()) - len(sort_columns)
+    frozen_result = result.freeze()
+    rows: Sequence[Row[*ColumnTypes]] = frozen_result().columns(*range(column_count)).all()
+    if len(rows) <= query.limit:
+        return rows, None
+    sort_values = frozen_result().all()[query.limit - 1][column_count:]
+    return rows[: query.limit], urlsafe_b64encode(to_json(sort_values)).decode()
 
 
 def _decode_cursor(

@@ -17,6 +17,7 @@ from sqlalchemy import (
 )
 
 from nipo import models
+from nipo.access.permissions import Permission
 from nipo.database.scopes import (
     caller_child,
     caller_class,
@@ -27,7 +28,7 @@ from nipo.database.scopes import (
     current_user_id,
     select_caller_school_ids,
 )
-from nipo.rules.enums import STAFF_ROLES, SUPERVISOR_ROLES, ExcuseState, Role
+from nipo.rules.enums import ExcuseState, Role
 
 RowColumns = Mapping[str, ColumnElement[object]]
 Predicate = Callable[[RowColumns], ColumnElement[bool]]
@@ -41,20 +42,25 @@ class RowPolicy:
     write: Sequence[Predicate] = ()
 
 
-def _has_role(*roles: Role, column_name: str = "school_id") -> Predicate:
-    school_ids = select_caller_school_ids(*roles)
-    return lambda row: row[column_name].in_(school_ids)
+def _build_read_grant(permission: Permission, column_name: str = "school_id") -> Predicate:
+    return lambda row: row[column_name].in_(select_caller_school_ids(permission))
 
 
-def _is_in_scope(column_name: str, scope_column: ColumnElement[object]) -> Predicate:
+def _build_write_grant(permission: Permission, column_name: str = "school_id") -> Predicate:
+    """Uses EXISTS: a SQLite trigger would build an IN list of schools again for each row."""
+    school_ids = select_caller_school_ids(permission)
+    return lambda row: school_ids.where(caller_member.c.school_id == row[column_name]).exists()
+
+
+def _build_scope_predicate(column_name: str, scope_column: ColumnElement[object]) -> Predicate:
     return lambda row: row[column_name].in_(select(scope_column))
 
 
-def _is_current_user(column_name: str) -> Predicate:
+def _build_user_predicate(column_name: str) -> Predicate:
     return lambda row: row[column_name] == current_user_id
 
 
-def _is_own_lesson(row: RowColumns, *, recent_only: bool = False) -> ColumnElement[bool]:
+def _match_own_lesson(row: RowColumns, *, recent_only: bool = False) -> ColumnElement[bool]:
     is_own_slot = exists().where(caller_slot.c.id == row["slot_id"])
     is_own_substitution = exists().where(
         caller_substitution.c.slot_id == row["slot_id"], caller_substitution.c.date == row["date"]
@@ -65,106 +71,132 @@ def _is_own_lesson(row: RowColumns, *, recent_only: bool = False) -> ColumnEleme
     return or_(is_own_slot, is_own_substitution)
 
 
-_is_recent_own_lesson = partial(_is_own_lesson, recent_only=True)
+_match_recent_own_lesson = partial(_match_own_lesson, recent_only=True)
 
 
-def _is_admin_of_row(row: RowColumns) -> ColumnElement[bool]:
-    """_is_admin for writes: a SQLite trigger would build its list of schools again for each row."""
-    return (
-        select_caller_school_ids(Role.ADMIN)
-        .where(caller_member.c.school_id == row["school_id"])
-        .exists()
-    )
+def _match_teacher_of_own_school(row: RowColumns) -> ColumnElement[bool]:
+    return and_(row["role"] == Role.TEACHER.value, _build_read_grant(Permission.READ_SCHOOL)(row))
 
 
-def _is_teacher_in_own_school(row: RowColumns) -> ColumnElement[bool]:
-    return and_(row["role"] == Role.TEACHER.value, _is_member(row))
+_match_author = _build_scope_predicate("author_member_id", caller_member.c.id)
+_match_own_class = _build_scope_predicate("class_id", caller_class.c.id)
+_match_own_child = _build_scope_predicate("pupil_id", caller_child.c.id)
+_match_own_membership = _build_scope_predicate("member_id", caller_member.c.id)
+_OWN_PUPILS = (_build_scope_predicate("pupil_id", caller_pupil.c.id), _match_own_child)
 
 
-_is_member = _has_role(*Role)
-_is_staff = _has_role(*STAFF_ROLES)
-_is_admin = _has_role(Role.ADMIN)
-_is_supervisor = _has_role(*SUPERVISOR_ROLES)
-_is_author = _is_in_scope("author_member_id", caller_member.c.id)
-_is_own_class = _is_in_scope("class_id", caller_class.c.id)
-_is_own_child = _is_in_scope("pupil_id", caller_child.c.id)
-_is_own_membership = _is_in_scope("member_id", caller_member.c.id)
-_PUPIL_READERS = (_is_supervisor, _is_in_scope("pupil_id", caller_pupil.c.id), _is_own_child)
+def _match_own_submission(row: RowColumns) -> ColumnElement[bool]:
+    return and_(_match_author(row), _match_own_lesson(row))
 
 
-def _is_own_submission(row: RowColumns) -> ColumnElement[bool]:
-    return and_(_is_author(row), _is_own_lesson(row))
+def _match_own_pending_excuse(row: RowColumns) -> ColumnElement[bool]:
+    return and_(_match_own_excuse(row), row["state"] == ExcuseState.PENDING.value)
 
 
-def _is_own_pending_excuse(row: RowColumns) -> ColumnElement[bool]:
-    return and_(_is_own_excuse(row), row["state"] == ExcuseState.PENDING.value)
+def _match_own_excuse(row: RowColumns) -> ColumnElement[bool]:
+    return and_(_match_author(row), _match_own_child(row))
 
 
-def _is_own_excuse(row: RowColumns) -> ColumnElement[bool]:
-    return and_(_is_author(row), _is_own_child(row))
+def _build_policy(
+    read_permission: Permission,
+    write_permission: Permission | None = None,
+    *,
+    read: Sequence[Predicate] = (),
+    write: Sequence[Predicate] = (),
+) -> RowPolicy:
+    """Admit those who hold a permission for the whole school, and the rows of read and write."""
+    write_grants = [_build_write_grant(write_permission)] if write_permission else []
+    return RowPolicy([_build_read_grant(read_permission), *read], [*write, *write_grants])
 
 
 ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.ServerTimestamp: RowPolicy(),
     models.SignInCode: RowPolicy(),
-    models.User: RowPolicy(read=[_is_current_user("id")], write=[_is_current_user("id")]),
+    models.User: RowPolicy([_build_user_predicate("id")], [_build_user_predicate("id")]),
     models.UserSession: RowPolicy(
-        read=[_is_current_user("user_id")], write=[_is_current_user("user_id")]
+        [_build_user_predicate("user_id")], [_build_user_predicate("user_id")]
     ),
     models.School: RowPolicy(
-        read=[_has_role(*Role, column_name="id")], write=[_has_role(Role.ADMIN, column_name="id")]
+        [_build_read_grant(Permission.READ_SCHOOL, "id")],
+        [_build_write_grant(Permission.MANAGE_SCHOOL, "id")],
     ),
-    models.Term: RowPolicy(read=[_is_member], write=[_is_admin_of_row]),
-    models.SchoolClosure: RowPolicy(read=[_is_member], write=[_is_admin_of_row]),
-    models.Member: RowPolicy(
-        read=[_is_admin, _is_in_scope("id", caller_member.c.id), _is_teacher_in_own_school],
-        write=[_is_admin_of_row],
+    models.Term: _build_policy(Permission.READ_SCHOOL, Permission.MANAGE_SCHOOL),
+    models.SchoolClosure: _build_policy(Permission.READ_SCHOOL, Permission.MANAGE_SCHOOL),
+    models.Member: _build_policy(
+        Permission.MANAGE_MEMBERS,
+        Permission.MANAGE_MEMBERS,
+        read=[_build_scope_predicate("id", caller_member.c.id), _match_teacher_of_own_school],
     ),
-    models.Invite: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
-    models.ParentLink: RowPolicy(
-        read=[_is_admin, _is_in_scope("parent_member_id", caller_member.c.id)],
-        write=[_is_admin_of_row],
+    models.Invite: _build_policy(Permission.MANAGE_MEMBERS, Permission.MANAGE_MEMBERS),
+    models.ParentLink: _build_policy(
+        Permission.MANAGE_MEMBERS,
+        Permission.MANAGE_MEMBERS,
+        read=[_build_scope_predicate("parent_member_id", caller_member.c.id)],
     ),
-    models.DeletionRequest: RowPolicy(
-        read=[_is_admin, _is_own_membership], write=[_is_admin_of_row, _is_own_membership]
+    models.DeletionRequest: _build_policy(
+        Permission.MANAGE_MEMBERS,
+        Permission.MANAGE_MEMBERS,
+        read=[_match_own_membership],
+        write=[_match_own_membership],
     ),
-    models.ClassGroup: RowPolicy(
-        read=[_is_staff, _is_in_scope("id", caller_child.c.class_id)], write=[_is_admin_of_row]
+    models.SmsOptOut: _build_policy(Permission.MANAGE_MEMBERS, Permission.MANAGE_MEMBERS),
+    models.ClassGroup: _build_policy(
+        Permission.READ_TIMETABLE,
+        Permission.MANAGE_PUPILS,
+        read=[_build_scope_predicate("id", caller_child.c.class_id)],
     ),
-    models.Pupil: RowPolicy(
-        read=[_is_supervisor, _is_own_class, _is_in_scope("id", caller_child.c.id)],
-        write=[_is_admin_of_row],
+    models.Pupil: _build_policy(
+        Permission.READ_PUPILS,
+        Permission.MANAGE_PUPILS,
+        read=[_match_own_class, _build_scope_predicate("id", caller_child.c.id)],
     ),
-    models.Enrollment: RowPolicy(read=[*_PUPIL_READERS, _is_own_class], write=[_is_admin_of_row]),
-    models.TimetableSlot: RowPolicy(
-        read=[_is_staff, _is_in_scope("class_id", caller_child.c.class_id)],
-        write=[_is_admin_of_row],
+    models.Enrollment: _build_policy(
+        Permission.READ_PUPILS, Permission.MANAGE_PUPILS, read=[*_OWN_PUPILS, _match_own_class]
     ),
-    models.Substitution: RowPolicy(read=[_is_staff], write=[_is_admin_of_row]),
-    models.Roll: RowPolicy(
-        read=[_is_supervisor, _is_own_class, _is_recent_own_lesson],
-        write=[_is_admin_of_row, _is_recent_own_lesson],
+    models.TimetableSlot: _build_policy(
+        Permission.READ_TIMETABLE,
+        Permission.MANAGE_TIMETABLE,
+        read=[_build_scope_predicate("class_id", caller_child.c.class_id)],
     ),
-    models.AttendanceRecord: RowPolicy(
-        read=[*_PUPIL_READERS, _is_recent_own_lesson],
-        write=[_is_recent_own_lesson, _is_admin_of_row],
+    models.Substitution: _build_policy(Permission.READ_SUBSTITUTIONS, Permission.MANAGE_TIMETABLE),
+    models.Roll: _build_policy(
+        Permission.READ_ROLLS,
+        Permission.TAKE_ROLL,
+        read=[_match_own_class, _match_recent_own_lesson],
+        write=[_match_recent_own_lesson],
     ),
-    models.RecordedClass: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
-    models.AttendanceDay: RowPolicy(read=_PUPIL_READERS, write=[_is_admin_of_row]),
-    models.ClassDay: RowPolicy(read=[_is_supervisor, _is_own_class], write=[_is_admin_of_row]),
-    models.RollSubmission: RowPolicy(
-        read=[_is_admin, _is_author], write=[_is_admin_of_row, _is_own_submission]
+    models.AttendanceRecord: _build_policy(
+        Permission.READ_PUPILS,
+        Permission.TAKE_ROLL,
+        read=[*_OWN_PUPILS, _match_recent_own_lesson],
+        write=[_match_recent_own_lesson],
     ),
-    models.RollChange: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
-    models.Excuse: RowPolicy(
-        read=[_is_admin, _is_own_excuse], write=[_is_admin_of_row, _is_own_pending_excuse]
+    models.RollSubmission: _build_policy(
+        Permission.APPROVE_ROLL,
+        Permission.APPROVE_ROLL,
+        read=[_match_author],
+        write=[_match_own_submission],
     ),
-    models.Alert: RowPolicy(read=_PUPIL_READERS, write=[_is_admin_of_row]),
-    models.AlertNote: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
-    models.Notification: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
-    models.SmsOptOut: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
-    models.SmsUsage: RowPolicy(read=[_is_admin]),
-    models.AlertNotification: RowPolicy(read=[_is_admin], write=[_is_admin_of_row]),
+    models.RollChange: _build_policy(Permission.APPROVE_ROLL, Permission.APPROVE_ROLL),
+    # On SQLite, the cascade from a deleted pupil or class is subject to the write policy too.
+    models.RecordedClass: _build_policy(Permission.TAKE_ROLL, Permission.MANAGE_PUPILS),
+    models.AttendanceDay: _build_policy(
+        Permission.READ_PUPILS, Permission.MANAGE_PUPILS, read=_OWN_PUPILS
+    ),
+    models.ClassDay: _build_policy(
+        Permission.READ_CLASS_REPORTS, Permission.MANAGE_PUPILS, read=[_match_own_class]
+    ),
+    models.Excuse: _build_policy(
+        Permission.EXCUSE_ABSENCE,
+        Permission.EXCUSE_ABSENCE,
+        read=[_match_own_excuse],
+        write=[_match_own_pending_excuse],
+    ),
+    models.Alert: _build_policy(Permission.READ_PUPILS, Permission.FOLLOW_UP, read=_OWN_PUPILS),
+    models.AlertNote: _build_policy(Permission.FOLLOW_UP, Permission.FOLLOW_UP),
+    models.Notification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
+    models.AlertNotification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
+    models.SmsUsage: _build_policy(Permission.READ_DELIVERIES),
 }
 
 

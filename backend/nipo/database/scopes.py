@@ -8,8 +8,8 @@ from uuid import UUID
 from sqlalchemy import (
     Select,
     SelectBase,
-    Subquery,
     TableClause,
+    and_,
     column,
     func,
     select,
@@ -17,9 +17,9 @@ from sqlalchemy import (
     union_all,
 )
 
+from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.sql_functions import SubtractDays
 from nipo.models import Member, ParentLink, Pupil, School, Substitution, TimetableSlot
-from nipo.rules.enums import Role
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 
 # As a subquery, the function runs once per statement instead of once per row.
@@ -42,24 +42,33 @@ caller_member = _define_scope(
 )
 
 # The earliest date of a lesson that still gives its teacher access.
-_MIN_ACCESS_DATE = SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS)
-_IS_RECENT_SLOT = func.coalesce(TimetableSlot.valid_until, School.figures_date) >= _MIN_ACCESS_DATE
+_MIN_ACCESS_DATE = SubtractDays(School.counts_as_of_date, TEACHER_ROLL_MAX_AGE_DAYS)
+_IS_RECENT_SLOT = (
+    func.coalesce(TimetableSlot.valid_until, School.counts_as_of_date) >= _MIN_ACCESS_DATE
+)
 
 
-def select_teacher_classes(member_ids: Select[UUID]) -> Subquery:
-    """Select member_id and class_id for each class that a teacher teaches, or recently taught."""
+# class_id and user_id, for each class that a teacher teaches or recently taught.
+teacher_class = union_all(
+    select(TimetableSlot.class_id, Member.user_id)
+    .join(School, School.id == TimetableSlot.school_id)
+    .join(Member, Member.id == TimetableSlot.teacher_member_id)
+    .where(Member.active, _IS_RECENT_SLOT)
     # A slot that is deleted on the day of its creation is an entry error.
-    was_taught = TimetableSlot.valid_until.is_distinct_from(TimetableSlot.created_date)
-    return union_all(
-        select(TimetableSlot.teacher_member_id.label("member_id"), TimetableSlot.class_id)
-        .join(School, School.id == TimetableSlot.school_id)
-        .where(TimetableSlot.teacher_member_id.in_(member_ids), _IS_RECENT_SLOT, was_taught),
-        select(Substitution.teacher_member_id, TimetableSlot.class_id)
-        .join(TimetableSlot, TimetableSlot.id == Substitution.slot_id)
-        .join(School, School.id == Substitution.school_id)
-        .where(Substitution.teacher_member_id.in_(member_ids))
-        .where(Substitution.date.between(_MIN_ACCESS_DATE, School.figures_date)),
-    ).subquery()
+    .where(TimetableSlot.valid_until.is_distinct_from(TimetableSlot.created_date)),
+    select(TimetableSlot.class_id, Member.user_id)
+    .select_from(TimetableSlot)
+    .join(
+        Substitution,
+        and_(
+            Substitution.school_id == TimetableSlot.school_id,
+            Substitution.slot_id == TimetableSlot.id,
+        ),
+    )
+    .join(School, School.id == TimetableSlot.school_id)
+    .join(Member, Member.id == Substitution.teacher_member_id)
+    .where(Member.active, Substitution.date.between(_MIN_ACCESS_DATE, School.counts_as_of_date)),
+).subquery("teacher_class")
 
 
 caller_slot = _define_scope(
@@ -82,7 +91,9 @@ caller_substitution = _define_scope(
 
 caller_class = _define_scope(
     "caller_class",
-    select(select_teacher_classes(select(caller_member.c.id)).c.class_id.label("id")),
+    select(teacher_class.c.class_id.label("id")).where(
+        teacher_class.c.user_id == func.get_current_user_id()
+    ),
 )
 
 caller_pupil = _define_scope(
@@ -93,13 +104,11 @@ caller_child = _define_scope(
     "caller_child",
     select(Pupil.id, Pupil.class_id)
     .join(ParentLink, ParentLink.pupil_id == Pupil.id)
-    .join(caller_member, caller_member.c.id == ParentLink.parent_member_id)
-    .where(caller_member.c.role == Role.PARENT.value),
+    .join(caller_member, caller_member.c.id == ParentLink.parent_member_id),
 )
 
 
-def select_caller_school_ids(*roles: Role) -> Select[UUID]:
-    """Select the schools in which the current user holds one of roles."""
-    return select(caller_member.c.school_id).where(
-        caller_member.c.role.in_([role.value for role in roles])
-    )
+def select_caller_school_ids(permission: Permission) -> Select[UUID]:
+    """Select the schools for the whole of which the current user holds permission."""
+    roles = [role.value for role in list_roles(permission, Scope.SCHOOL)]
+    return select(caller_member.c.school_id).where(caller_member.c.role.in_(roles))

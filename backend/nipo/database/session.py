@@ -1,15 +1,22 @@
 """The database session and its engine."""
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable
 from contextlib import ExitStack
-from typing import TypeVar, TypeVarTuple, overload
+from typing import TypeVar
 
 from filelock import FileLock
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, CursorResult, Executable, Insert, Select, make_url
+from sqlalchemy import (
+    URL,
+    ColumnElement,
+    Insert,
+    Select,
+    exists,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects import postgresql, sqlite
-from sqlalchemy.sql.selectable import TypedReturnsRows
 
 from nipo.database.postgresql import CONNECTION_DEFAULTS, configure_postgresql_engine
 from nipo.database.sqlite import CONNECTION_ARGUMENTS, configure_sqlite_engine
@@ -17,8 +24,7 @@ from nipo.models import Base
 from nipo.settings import Settings
 
 EntityT = TypeVar("EntityT", bound=Base)
-ColumnTypes = TypeVarTuple("ColumnTypes")
-Parameters = Mapping[str, object] | Sequence[Mapping[str, object]]
+
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
@@ -62,22 +68,8 @@ def is_sqlite() -> bool:
     return db.engine.dialect.name == "sqlite"
 
 
-@overload
-def execute_core(
-    statement: TypedReturnsRows[*ColumnTypes], parameters: Parameters | None = None
-) -> CursorResult[*ColumnTypes]: ...
-@overload
-def execute_core(
-    statement: Executable, parameters: Parameters | None = None
-) -> CursorResult[*tuple[object, ...]]: ...
-def execute_core(statement: Executable, parameters: Parameters | None = None) -> object:
-    """Flush, then run a statement that loads no entity, without the ORM's overhead.
-
-    A write does not update the entities that the session has loaded.
-    """
-    session = db.session()
-    session.flush()
-    return session.connection().execute(statement, parameters)
+def has_row(*conditions: ColumnElement[bool]) -> bool:
+    return db.session.scalars(select(exists().where(*conditions))).one()
 
 
 def insert_entity(entity: EntityT) -> EntityT:
@@ -93,7 +85,6 @@ def build_upsert(
     """Return an INSERT that sets updated_names in each row whose primary key exists.
 
     The columns of rows are named after those of model. Without rows, values are parameters.
-    The statement depends on the dialect and is slow to build, so callers cache it per engine.
     """
     table = Base.metadata.tables[model.__tablename__]
     insert = sqlite.insert(table) if is_sqlite() else postgresql.insert(table)

@@ -7,15 +7,14 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
-from sqlalchemy import bindparam, select, union_all
+from sqlalchemy import select, union_all
 
+from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.access import bypass_row_policies
-from nipo.database.parameters import PUPIL_IDS
-from nipo.database.scopes import select_teacher_classes
-from nipo.database.session import execute_core
+from nipo.database.scopes import teacher_class
+from nipo.database.session import db
 from nipo.integrations.background_queue import BackgroundQueue
 from nipo.models import Member, ParentLink, UserSession
-from nipo.rules.enums import STAFF_ROLES, Role
 from nipo.settings import Settings
 
 # Under the 60 s after which common proxies close an idle connection.
@@ -57,20 +56,20 @@ def init_live_events(app: Flask, settings: Settings) -> SocketIO:
 def publish_change(
     school_id: UUID,
     topic: Topic,
+    permission: Permission = Permission.READ_PUPILS,
     *,
-    roles: Collection[Role] = STAFF_ROLES,
     pupil_ids: Collection[UUID] = (),
     class_id: UUID | None = None,
     excluded_socket_id: str | None = None,
 ) -> None:
-    """After the commit, send a `change` event to the roles and to the parents of pupil_ids.
+    """After the commit, send a `change` event to the members who hold permission.
 
-    class_id limits teachers to those who teach that class or substitute in it.
+    pupil_ids selects the parents whose scope is their children, and class_id the teachers.
 
     Each socket is in the room named after its session id. Recipients are selected for each
     event, so a revoked member or a closed session receives nothing further.
     """
-    session_ids = list_recipient_session_ids(school_id, roles, pupil_ids, class_id)
+    session_ids = _list_session_ids(school_id, permission, pupil_ids, class_id)
     # An empty room list would broadcast to every socket.
     if session_ids:
         socketio = current_app.extensions["socketio"]
@@ -82,36 +81,26 @@ def publish_change(
         )
 
 
-_teacher_class = select_teacher_classes(
-    select(Member.id).filter_by(school_id=bindparam("school_id"), role=Role.TEACHER)
-)
-_SELECT_CLASS_TEACHER_IDS = select(_teacher_class.c.member_id).where(
-    _teacher_class.c.class_id == bindparam("class_id")
-)
-_SELECT_PARENT_IDS = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(PUPIL_IDS))
-_SELECT_USER_IDS = select(Member.user_id).where(Member.active)
-_SELECT_SESSION_IDS = select(UserSession.id).where(
-    UserSession.user_id.in_(
-        union_all(
-            _SELECT_USER_IDS.where(
-                Member.school_id == bindparam("school_id"),
-                Member.role.in_(bindparam("roles", expanding=True)),
-            ),
-            _SELECT_USER_IDS.where(Member.id.in_(_SELECT_PARENT_IDS)),
-            _SELECT_USER_IDS.where(Member.id.in_(_SELECT_CLASS_TEACHER_IDS)),
-        )
-    )
-)
-
-
 @bypass_row_policies()
-def list_recipient_session_ids(
-    school_id: UUID, roles: Collection[Role], pupil_ids: Collection[UUID], class_id: UUID | None
+def _list_session_ids(
+    school_id: UUID, permission: Permission, pupil_ids: Collection[UUID], class_id: UUID | None
 ) -> Sequence[UUID]:
-    parameters = {
-        "school_id": school_id,
-        "roles": [role for role in roles if role != Role.TEACHER or class_id is None],
-        "pupil_ids": list(pupil_ids),
-        "class_id": class_id if Role.TEACHER in roles else None,
-    }
-    return execute_core(_SELECT_SESSION_IDS, parameters).scalars().all()
+    members = select(Member.user_id).where(Member.active)
+    roles, class_roles = (
+        list_roles(permission, Scope.SCHOOL),
+        list_roles(permission, Scope.OWN_CLASSES),
+    )
+    user_ids = [
+        members.where(
+            Member.school_id == school_id,
+            Member.role.in_(roles if class_id else roles + class_roles),
+        )
+    ]
+    if class_id and class_roles:
+        user_ids.append(select(teacher_class.c.user_id).where(teacher_class.c.class_id == class_id))
+    if pupil_ids and list_roles(permission, Scope.OWN_CHILDREN):
+        parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(pupil_ids))
+        user_ids.append(members.where(Member.id.in_(parent_ids)))
+    return db.session.scalars(
+        select(UserSession.id).where(UserSession.user_id.in_(union_all(*user_ids)))
+    ).all()

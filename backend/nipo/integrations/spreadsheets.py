@@ -4,13 +4,13 @@ import csv
 import json
 import subprocess
 import sys
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from io import StringIO
 
 from bs4 import UnicodeDammit
 
 from nipo.errors import InvalidInputError, PayloadTooLargeError
-from nipo.features.imports.rules.tables import Sheet, SheetRow
 from nipo.integrations import workbook_reader
 from nipo.integrations.workbook_reader import MAX_COLUMN_COUNT
 
@@ -19,6 +19,18 @@ MAX_FILE_BYTES = 2 * 1024 * 1024
 
 # A ZIP archive (.xlsx, .ods) and a compound file (.xls).
 _WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
+
+
+# A row's 1-based line number and its cells.
+SheetRow = tuple[int, Sequence[str]]
+
+
+@dataclass(frozen=True)
+class Sheet:
+    """name is None for a text file. rows omits empty rows."""
+
+    name: str | None
+    rows: Iterator[SheetRow]
 
 
 def read_sheets(content: bytes) -> list[Sheet]:

@@ -1,8 +1,6 @@
 """The Celery application, and publishing to its broker."""
 
-import time
-from collections import deque
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from functools import partial
 from uuid import UUID
 
@@ -11,16 +9,13 @@ from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 from sqlalchemy.exc import DBAPIError
 
-from nipo.database.transactions import run_after_commit
 from nipo.integrations.background_queue import BackgroundQueue
 from nipo.integrations.task_scheduler import MonotonicScheduler
 from nipo.settings import Settings
 
-SEND_NOTIFICATIONS_TASK = "send_notifications"
+SEND_NOTIFICATION_TASK = "send_notification"
 BROKER_TIMEOUT_SECONDS = 5
 WORKER_THREAD_COUNT = 8
-# A publish to SQLite's broker costs a quarter of a roll, so commits in this interval share one.
-MIN_PUBLISH_INTERVAL_SECONDS = 0.25
 
 
 def init_task_queue(app: Flask, settings: Settings) -> Celery:
@@ -46,7 +41,6 @@ def init_task_queue(app: Flask, settings: Settings) -> Celery:
     app.extensions.update(
         celery=celery,
         task_publisher=BackgroundQueue("task_publisher", (OperationalError, DBAPIError)),
-        unpublished_notification_ids=deque[UUID](),
     )
     return celery
 
@@ -56,19 +50,12 @@ def get_celery() -> Celery:
     return celery
 
 
-def publish_send_task(celery: Celery, *notification_ids: UUID) -> None:
-    celery.send_task(SEND_NOTIFICATIONS_TASK, notification_ids, ignore_result=True)
+def publish_send_tasks(celery: Celery, notification_ids: Iterable[UUID]) -> None:
+    for notification_id in notification_ids:
+        celery.send_task(SEND_NOTIFICATION_TASK, [notification_id], ignore_result=True)
 
 
-def publish_send_task_after_commit(notification_ids: Collection[UUID]) -> None:
+def publish_send_tasks_after_commit(notification_ids: Collection[UUID]) -> None:
     """Publish from another thread: a broker that is down or hanging does not affect the caller."""
     publisher: BackgroundQueue = current_app.extensions["task_publisher"]
-    unpublished_ids: deque[UUID] = current_app.extensions["unpublished_notification_ids"]
-    run_after_commit(partial(unpublished_ids.extend, notification_ids))
-    publisher.submit_after_commit(partial(_publish_batch, get_celery(), unpublished_ids))
-
-
-def _publish_batch(celery: Celery, unpublished_ids: deque[UUID]) -> None:
-    if batch := [unpublished_ids.popleft() for _ in range(len(unpublished_ids))]:
-        publish_send_task(celery, *batch)
-        time.sleep(MIN_PUBLISH_INTERVAL_SECONDS)
+    publisher.submit_after_commit(partial(publish_send_tasks, get_celery(), notification_ids))

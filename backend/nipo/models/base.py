@@ -1,10 +1,8 @@
 """Declarative base classes, column types and constraint builders."""
 
 import enum
-from collections.abc import Callable
 from datetime import UTC, datetime
 from decimal import Decimal
-from functools import lru_cache
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -18,7 +16,6 @@ from sqlalchemy import (
     Numeric,
     String,
     TypeDecorator,
-    Uuid,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -45,20 +42,6 @@ class UtcDateTime(TypeDecorator[datetime]):
         return datetime
 
 
-@lru_cache(maxsize=2**15)
-def _parse_uuid(text: str | None) -> UUID | None:
-    return None if text is None else UUID(text)
-
-
-class SqliteUuid(Uuid[UUID]):
-    """SQLite returns a UUID as text, which takes longer to parse than its row takes to read."""
-
-    def result_processor(
-        self, dialect: Dialect, coltype: object
-    ) -> Callable[[str | None], UUID | None]:
-        return _parse_uuid
-
-
 def _list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
 
@@ -79,7 +62,6 @@ class Base(DeclarativeBase):
             }
         ),
         type_annotation_map={
-            UUID: Uuid().with_variant(SqliteUuid(), "sqlite"),
             datetime: UtcDateTime,
             Decimal: PERCENTAGE_TYPE,
             enum.StrEnum: build_enum_type(enum.StrEnum),

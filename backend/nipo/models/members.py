@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import JSON, ForeignKey, Index, UniqueConstraint, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from nipo.models.base import Base, SchoolEntity, SortKey, build_school_foreign_key
@@ -52,6 +52,9 @@ class Member(SchoolEntity):
     def phones(self) -> set[str]:
         """The current and the previous numbers."""
         return set(filter(None, [self.phone, *self.previous_phones]))
+
+
+IS_ACTIVE_ADMIN = and_(Member.role == Role.ADMIN, Member.active, Member.user_id.is_not(None))
 
 
 class Invite(SchoolEntity):

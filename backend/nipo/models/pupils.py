@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
+from nipo.errors import ConflictError
 from nipo.models.base import SchoolEntity, SortKey, build_school_foreign_key
-from nipo.models.figures import build_attendance_rate, build_risk_level
+from nipo.models.expressions import build_attendance_rate, build_risk_level
 from nipo.rules.enums import ExitReason, Gender, RiskLevel
 
 
@@ -19,6 +20,10 @@ class ClassGroup(SchoolEntity):
     level: Mapped[str]
     year: Mapped[int]
     archived: Mapped[bool] = mapped_column(default=False)
+
+    def require_active(self) -> None:
+        if self.archived:
+            raise ConflictError("class_archived", f"class_id={self.id} is archived")
 
 
 class Pupil(SchoolEntity):
@@ -42,7 +47,7 @@ class Pupil(SchoolEntity):
     class_id: Mapped[UUID]
     withdrawn: Mapped[bool] = mapped_column(default=False)
 
-    # Derived from attendance days and alerts, as of School.figures_date.
+    # Derived from attendance days and alerts, as of School.counts_as_of_date.
     has_unresolved_alert: Mapped[bool] = mapped_column(default=False)
     term_day_count: Mapped[int] = mapped_column(default=0)
     term_record_count: Mapped[int] = mapped_column(default=0)

@@ -27,7 +27,7 @@ class School(Base):
     monthly_sms_limit: Mapped[int | None]
 
     # The local date for which term_start, term_end and the pupils' figures were derived.
-    figures_date: Mapped[date]
+    counts_as_of_date: Mapped[date]
     term_start: Mapped[date]
     term_end: Mapped[date]
 

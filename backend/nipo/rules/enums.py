@@ -10,11 +10,6 @@ class Role(StrEnum):
     PARENT = auto()
 
 
-# The roles that read every class of their school.
-SUPERVISOR_ROLES = (Role.ADMIN, Role.OFFICIAL)
-STAFF_ROLES = (*SUPERVISOR_ROLES, Role.TEACHER)
-
-
 class Language(StrEnum):
     FRENCH = "fr"
     ENGLISH = "en"

@@ -34,20 +34,6 @@ def get_month_range(day: date) -> DateRange:
     return DateRange(day.replace(day=1), day.replace(day=day_count))
 
 
-def select_current_term(terms: Sequence[DateRange], day: date) -> DateRange:
+def find_current_term(terms: Sequence[DateRange], day: date) -> DateRange:
     """Return the latest term that started on or before day, else the first. terms is not empty."""
     return max((term for term in terms if term.start_date <= day), default=min(terms))
-
-
-def list_unshared_ranges(first: DateRange, second: DateRange) -> list[DateRange]:
-    """Return the dates that are in exactly one of first and second."""
-    early_start, late_start = sorted([first.start_date, second.start_date])
-    early_end, late_end = sorted([first.end_date, second.end_date])
-    if early_end < late_start:
-        return [first, second]
-    ranges = []
-    if early_start < late_start:
-        ranges.append(DateRange(early_start, late_start - ONE_DAY))
-    if early_end < late_end:
-        ranges.append(DateRange(early_end + ONE_DAY, late_end))
-    return ranges

@@ -2,7 +2,6 @@
 
 from flask import g, request
 
-from nipo.access.caller import Caller
 from nipo.database.transactions import end_read_transaction
 from nipo.errors import UnauthorizedError
 from nipo.features.accounts.sessions.services import authenticate_session
@@ -32,8 +31,3 @@ def authenticate_request() -> None:
             validate_clock_for_write()
         # Releases the connection, since the request can wait for its body next.
         end_read_transaction()
-
-
-def get_caller() -> Caller:
-    caller: Caller = g.caller
-    return caller

@@ -14,7 +14,7 @@ import psycopg
 import pytest
 from flask_migrate import downgrade, upgrade
 
-from nipo.app import Services, create_app
+from nipo.app import AppDependencies, create_app
 from nipo.database.session import db
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
@@ -47,7 +47,7 @@ def upgraded_client(request, tmp_path_factory):
     with create_temporary_database() as database_url:
         settings = build_local_settings(tmp_path_factory.mktemp("data"), database_url=database_url)
         restore_dump(DUMP_DIRECTORIES[request.param], settings)
-        app = create_app(settings, Services(clock=FixedClock(NOW), notifier=None))
+        app = create_app(settings, AppDependencies(clock=FixedClock(NOW), notifier=None))
         with app.app_context():
             downgrade(revision=request.param)
             upgrade()

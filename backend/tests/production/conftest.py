@@ -42,7 +42,7 @@ def school(deployment):
     return factories.create_school(
         term_start=today - timedelta(days=30),
         term_end=today + timedelta(days=30),
-        figures_date=today - timedelta(days=1),
+        counts_as_of_date=today - timedelta(days=1),
         alert_absences=1,
     )
 

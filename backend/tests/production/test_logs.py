@@ -6,7 +6,7 @@ import socket
 import httpx
 from sqlalchemy import text
 
-from nipo.integrations.task_queue import publish_send_task
+from nipo.integrations.task_queue import publish_send_tasks
 from tests.support.accounts import build_headers
 from tests.support.application import application_under_test, open_system_session
 from tests.support.timeouts import wait_until
@@ -60,7 +60,7 @@ def test_server_logs_an_exception_under_the_request_id(deployment, http_client, 
 
 
 def test_worker_logs_a_failed_task_without_its_values(deployment):
-    publish_send_task(application_under_test.get().extensions["celery"], NAME)
+    publish_send_tasks(application_under_test.get().extensions["celery"], [NAME])
 
     deployment.start_worker()
 

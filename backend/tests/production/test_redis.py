@@ -6,7 +6,7 @@ from functools import partial
 import pytest
 from celery import Celery
 
-from nipo.integrations.task_queue import publish_send_task
+from nipo.integrations.task_queue import publish_send_tasks
 from nipo.models import Notification
 from tests.support.accounts import build_headers
 from tests.support.factories import list_rows
@@ -87,7 +87,7 @@ def test_two_workers_send_a_repeatedly_queued_message_once(
 
     with Celery(broker=redis.url, set_as_current=False) as celery:
         for row in list_rows(Notification) * TASK_COPY_COUNT:
-            publish_send_task(celery, row.id)
+            publish_send_tasks(celery, [row.id])
 
     wait_until(lambda: count_sent_messages() == 1 and redis.client.llen("celery") == 0)
     assert gateway.requests.qsize() == 1

@@ -6,7 +6,7 @@ from contextvars import ContextVar
 
 from flask_migrate import upgrade
 
-from nipo.app import Services, create_app
+from nipo.app import AppDependencies, create_app
 from nipo.database.access import bypass_row_policies, set_database_user
 from nipo.database.session import db
 from nipo.database.transactions import open_write_transaction
@@ -25,7 +25,7 @@ def create_temporary_database():
 
 
 def create_migrated_app(settings):
-    app = create_app(settings, Services(clock=FixedClock(NOW), notifier=None))
+    app = create_app(settings, AppDependencies(clock=FixedClock(NOW), notifier=None))
     app.config["PROPAGATE_EXCEPTIONS"] = True
     with app.app_context():
         upgrade()

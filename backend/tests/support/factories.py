@@ -1,5 +1,6 @@
 """Functions that insert test data and return detached entities."""
 
+from dataclasses import replace
 from datetime import date, time
 from itertools import count
 from uuid import uuid4
@@ -10,14 +11,17 @@ from nipo import models
 from nipo.database.session import insert_entity
 from nipo.features.accounts.sessions.services import create_session_token
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags, refresh_pupil_counts
-from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
 from nipo.features.members.invites.rules import INVITE_LIFETIME, generate_invite_code
 from nipo.features.pupils.classes.rules import build_class_sort_key
 from nipo.features.rolls.records.queries import load_lesson
-from nipo.features.rolls.records.services import insert_recorded_classes
+from nipo.features.rolls.records.services import (
+    LessonChanges,
+    insert_recorded_classes,
+    recount_lessons,
+    write_statuses,
+)
 from nipo.rules.enums import AlertKind, AttendanceStatus, Gender, Language, Role
 from nipo.rules.names import build_sort_key
-from nipo.rules.periods import DateRange
 from tests.support.application import application_under_test, open_system_session
 from tests.support.dates import NOW, TERM_END, TERM_START, TODAY
 
@@ -60,7 +64,7 @@ def create_school(**overrides):
         "city": "Thiès",
         "timezone": "Africa/Dakar",
         "language": Language.FRENCH,
-        "figures_date": TODAY,
+        "counts_as_of_date": TODAY,
         "term_start": TERM_START,
         "term_end": TERM_END,
     }
@@ -174,35 +178,23 @@ def create_submission(slot, outcome):
 
 
 def create_roll(slot, roll_date, absent=(), late=(), excused=()):
-    """Insert a roll of the enrolled pupils and derive its figures. It evaluates no alerts.
+    """Save a roll of the enrolled pupils, without a submission or alerts.
 
     The pupils in `excused` are absent with an excuse.
     """
-    statuses = {pupil.id: AttendanceStatus.ABSENT for pupil in (*absent, *excused)}
-    statuses |= {pupil.id: AttendanceStatus.LATE for pupil in late}
-    lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": roll_date}
     with open_system_session() as session:
         lesson = load_lesson(session.get_one(models.School, slot.school_id), slot, roll_date)
-        pupil_ids = lesson.enrolled_pupil_ids
-        insert_entity(models.Roll(**lesson_key, class_id=slot.class_id, revision=1))
-        insert_recorded_classes(lesson, pupil_ids)
-        session.add_all(
-            models.AttendanceRecord(
-                **lesson_key,
-                class_id=slot.class_id,
-                pupil_id=pupil_id,
-                status=statuses.get(pupil_id, AttendanceStatus.PRESENT),
-                excused=any(pupil.id == pupil_id for pupil in excused),
-                taken_by=slot.teacher_member_id,
-                client_id=uuid4(),
-                synced_at=NOW,
-            )
-            for pupil_id in pupil_ids
+        lesson = replace(lesson, excused_pupil_ids={pupil.id for pupil in excused})
+        statuses = dict.fromkeys(lesson.enrolled_pupil_ids, AttendanceStatus.PRESENT)
+        statuses |= {pupil.id: AttendanceStatus.ABSENT for pupil in (*absent, *excused)}
+        statuses |= {pupil.id: AttendanceStatus.LATE for pupil in late}
+        insert_recorded_classes(lesson, statuses)
+        changes = write_statuses(
+            lesson, statuses, client_id=uuid4(), taken_by=slot.teacher_member_id
         )
-        session.flush()
-        recount_rolls(slot.school_id, [slot.id], roll_date)
-        recount_attendance_days(pupil_ids, DateRange(roll_date, roll_date))
-        refresh_pupil_counts(lesson.school, pupil_ids)
+        refresh_pupil_counts(
+            lesson.school, recount_lessons(lesson.school, [LessonChanges(lesson, changes)])
+        )
 
 
 def create_alert(pupil, **overrides):

@@ -1,7 +1,7 @@
 """Builders and readers for the notification outbox."""
 
 from nipo.features.notifications.services import create_notifications
-from nipo.integrations.task_queue import SEND_NOTIFICATIONS_TASK
+from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
 from nipo.models import Notification
 from tests.support.application import application_under_test, open_system_session
 from tests.support.factories import create_alert, list_rows
@@ -30,4 +30,5 @@ def run_task(name, *arguments):
 
 
 def send_notifications():
-    run_task(SEND_NOTIFICATIONS_TASK, *(row.id for row in list_rows(Notification)))
+    for notification in list_rows(Notification):
+        run_task(SEND_NOTIFICATION_TASK, notification.id)

@@ -8,7 +8,7 @@ from flask_cors import CORS
 from flask_migrate import upgrade
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
-from nipo.app import Services, create_app
+from nipo.app import AppDependencies, create_app
 from nipo.integrations.clock import Clock
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.local_settings import build_local_settings
@@ -35,7 +35,7 @@ def create_dev_app(
         allow_public_school_creation=True,
     )
     notifier = FakeNotifier()
-    api = create_app(settings, Services(clock=clock, notifier=notifier))
+    api = create_app(settings, AppDependencies(clock=clock, notifier=notifier))
     # The browser preview runs on another origin.
     CORS(api, max_age=3600)
     if in_memory:

@@ -1,11 +1,10 @@
-from collections.abc import Collection
-
 from sqlalchemy import select, update
 
 from nipo.access.caller import Caller
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.features.accounts.schemas import AccountUpdate
+from nipo.features.notifications.services import delete_push_tokens
 from nipo.models import User, UserSession
 from nipo.rules.enums import Language
 
@@ -16,9 +15,9 @@ def find_or_create_user(email: str, language: Language | None) -> User:
     return user or insert_entity(User(email=email, language=language))
 
 
-def update_account(caller: Caller, request: AccountUpdate) -> User:
+def update_account(caller: Caller, payload: AccountUpdate) -> User:
     user = db.session.get_one(User, caller.user.id)
-    request.apply_changes(user)
+    payload.apply_changes(user)
     return user
 
 
@@ -28,11 +27,4 @@ def set_push_token(caller: Caller, push_token: str | None) -> None:
         delete_push_tokens([push_token])
     db.session.execute(
         update(UserSession).filter_by(id=caller.session.id).values(push_token=push_token)
-    )
-
-
-@bypass_row_policies()
-def delete_push_tokens(push_tokens: Collection[str]) -> None:
-    db.session.execute(
-        update(UserSession).where(UserSession.push_token.in_(push_tokens)).values(push_token=None)
     )

@@ -1,5 +1,6 @@
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.accounts import services
 from nipo.features.accounts.schemas import (
@@ -11,7 +12,6 @@ from nipo.features.accounts.schemas import (
 from nipo.features.members.deletion_requests.services import request_account_deletion
 from nipo.features.schools.services import can_create_school
 from nipo.models import User
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("accounts", __name__)
 

@@ -1,25 +1,18 @@
-"""Conditions and aggregates over attendance records."""
+"""Aggregates of attendance records and class days, and the terms over which they are taken."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Iterable, Sequence
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, func, select
 
-from nipo.database.parameters import END_DATE, PUPIL_IDS, SCHOOL_IDS, START_DATE
-from nipo.database.session import execute_core
-from nipo.models import AttendanceRecord, RecordedClass, Term
+from nipo.database.session import db
+from nipo.features.aggregates.rules import GenderCounts, group_gender_counts
+from nipo.models import AttendanceRecord, ClassDay, RecordedClass, Term
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 
-# The classes lead to the records' primary key.
-IS_PUPIL_RECORD_IN_DATES = and_(
-    AttendanceRecord.class_id.in_(
-        select(RecordedClass.class_id).where(RecordedClass.pupil_id.in_(PUPIL_IDS))
-    ),
-    AttendanceRecord.date.between(START_DATE, END_DATE),
-    AttendanceRecord.pupil_id.in_(PUPIL_IDS),
-)
 IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
 _IS_LATE = AttendanceRecord.status == AttendanceStatus.LATE
 
@@ -30,14 +23,35 @@ UNEXCUSED_COUNT = func.count().filter(IS_ABSENT, ~AttendanceRecord.excused).labe
 LATE_COUNT = func.count().filter(_IS_LATE).label("late_count")
 
 
-_SELECT_TERMS = select(Term.school_id, Term.start_date, Term.end_date).where(
-    Term.school_id.in_(SCHOOL_IDS)
-)
+_CLASS_DAY_SUMS = [func.sum(getattr(ClassDay, name)) for name in GenderCounts._fields]
+
+KeyT = TypeVar("KeyT")
+
+
+def build_pupil_record_condition(
+    pupil_ids: Collection[UUID] | BindParameter[UUID],
+) -> ColumnElement[bool]:
+    # The classes lead to the records' primary key.
+    class_ids = select(RecordedClass.class_id).where(RecordedClass.pupil_id.in_(pupil_ids))
+    return and_(AttendanceRecord.class_id.in_(class_ids), AttendanceRecord.pupil_id.in_(pupil_ids))
+
+
+def sum_class_days(
+    key: SQLColumnExpression[KeyT], conditions: Iterable[ColumnElement[bool]]
+) -> dict[KeyT, GenderCounts]:
+    """Sum by key the ClassDay rows that match one of conditions, which are disjoint."""
+    statement = select(key, *_CLASS_DAY_SUMS).group_by(key)
+    return group_gender_counts(
+        (row[0], GenderCounts(*row[1:]))
+        for condition in conditions
+        for row in db.session.execute(statement.where(condition))
+    )
 
 
 def fetch_terms_by_school_id(school_ids: Sequence[UUID]) -> defaultdict[UUID, list[DateRange]]:
     terms = defaultdict(list)
-    for school_id, *dates in execute_core(_SELECT_TERMS, {"school_ids": school_ids}):
+    statement = select(Term.school_id, Term.start_date, Term.end_date)
+    for school_id, *dates in db.session.execute(statement.where(Term.school_id.in_(school_ids))):
         terms[school_id].append(DateRange(*dates))
     return terms
 

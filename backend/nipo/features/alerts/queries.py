@@ -7,12 +7,16 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, func, select, true
 
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity, require_entity
-from nipo.access.scopes import IS_PUPIL_IN_STAFF_SCOPE, OWN_CHILD_IDS
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.access.scopes import OWN_CHILD_IDS, build_pupil_scope, has_pupil_permission
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
-from nipo.features.alerts.follow_ups.queries import build_next_follow_up, has_due_follow_up
+from nipo.features.alerts.follow_ups.queries import (
+    build_due_follow_up_condition,
+    build_next_follow_up,
+)
 from nipo.features.alerts.schemas import (
     AlertDeliveryResponse,
     AlertDetailResponse,
@@ -24,7 +28,7 @@ from nipo.features.alerts.schemas import (
     AlertStateFilter,
 )
 from nipo.features.members.parent_links.queries import list_parent_contacts
-from nipo.features.pupils.queries import get_pupil
+from nipo.integrations.clock import get_today
 from nipo.models import (
     IS_UNRESOLVED_ALERT,
     Alert,
@@ -35,7 +39,8 @@ from nipo.models import (
     Notification,
     Pupil,
 )
-from nipo.rules.enums import AlertState, Role
+from nipo.rules.ages import calculate_age
+from nipo.rules.enums import AlertState
 
 _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
     AlertStateFilter.UNRESOLVED: IS_UNRESOLVED_ALERT,
@@ -79,7 +84,7 @@ def build_alert_pupil(pupil: Pupil, class_name: str, *, shows_risk: bool) -> Ale
 
 def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
     return (
-        select(Alert, Pupil, ClassGroup.name, IS_PUPIL_IN_STAFF_SCOPE)
+        select(Alert, Pupil, ClassGroup.name, build_pupil_scope(caller, Permission.READ_PUPIL_RISK))
         .select_from(Alert)
         .join(Pupil, Pupil.id == Alert.pupil_id)
         .join(ClassGroup, ClassGroup.id == Pupil.class_id)
@@ -88,18 +93,24 @@ def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
 
 def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
     conditions = [
-        caller.build_school_filter(Alert.school_id, query.school_id, *Role),
+        caller.build_school_filter(Alert.school_id, query.school_id, Permission.READ_PUPILS),
         _STATE_CONDITIONS[query.state],
     ]
     if query.pupil_id:
-        require_entity(Pupil, query.pupil_id, school_id=query.school_id)
+        get_entity(Pupil, query.pupil_id, school_id=query.school_id)
         conditions.append(Alert.pupil_id == query.pupil_id)
     if query.children_only:
         conditions.append(Alert.pupil_id.in_(OWN_CHILD_IDS))
     if query.due_only:
-        conditions.append(has_due_follow_up(caller.require_schools(query.school_id, Role.ADMIN)))
+        conditions.append(
+            build_due_follow_up_condition(
+                caller.require_schools(query.school_id, Permission.FOLLOW_UP)
+            )
+        )
     if pupil_conditions := _build_pupil_conditions(caller, query):
-        is_in_school = caller.build_school_filter(Pupil.school_id, query.school_id, *Role)
+        is_in_school = caller.build_school_filter(
+            Pupil.school_id, query.school_id, Permission.READ_PUPILS
+        )
         conditions.append(
             Alert.pupil_id.in_(select(Pupil.id).where(is_in_school, *pupil_conditions))
         )
@@ -109,7 +120,7 @@ def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
 def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
     conditions = []
     if query.class_id:
-        require_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
         conditions.append(Pupil.class_id == query.class_id)
     if query.gender:
         conditions.append(Pupil.gender == query.gender)
@@ -118,7 +129,10 @@ def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
         conditions.append(Pupil.class_id.in_(class_ids))
     if query.risk:
         # The filter would otherwise reveal a child's risk level to their parent.
-        conditions += [Pupil.risk == query.risk, IS_PUPIL_IN_STAFF_SCOPE]
+        conditions += [
+            Pupil.risk == query.risk,
+            build_pupil_scope(caller, Permission.READ_PUPIL_RISK),
+        ]
     return conditions
 
 
@@ -128,7 +142,7 @@ def _build_responses(
     notes = _fetch_notes([alert.id for alert, _, _, _ in rows])
     responses = []
     for alert, pupil, class_name, shows_risk in rows:
-        admin = caller.find_member(alert.school_id, Role.ADMIN)
+        admin = caller.find_member(alert.school_id, Permission.FOLLOW_UP)
         responses.append(
             AlertResponse(
                 id=alert.id,
@@ -173,17 +187,21 @@ def _fetch_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNot
 def get_alert_detail(caller: Caller, alert_id: UUID) -> AlertDetailResponse:
     alert = get_alert(caller, alert_id)
     pupil = get_entity(Pupil, alert.pupil_id)
-    is_admin = caller.has_role(alert.school_id, Role.ADMIN)
+    today = get_today(
+        caller.require_member(alert.school_id, Permission.READ_PUPILS).school.timezone
+    )
+    can_read_age = has_pupil_permission(caller, Permission.READ_PUPIL_DETAILS, pupil.id)
+    can_read_deliveries = caller.has_school_permission(alert.school_id, Permission.READ_DELIVERIES)
     return AlertDetailResponse(
         **dict(alert),
-        pupil_age=get_pupil(caller, pupil.id).age,
+        pupil_age=calculate_age(pupil.birth_date, today) if can_read_age else None,
         term_rate=pupil.attendance_rate,
         window_absent_count=pupil.window_absent_count,
         consecutive_absent_day_count=pupil.consecutive_absent_day_count,
         resolved_by_name=(
             get_entity(Member, alert.resolved_by).display_name if alert.resolved_by else None
         ),
-        deliveries=_list_deliveries(alert_id) if is_admin else None,
+        deliveries=_list_deliveries(alert_id) if can_read_deliveries else None,
         parent_contacts=list_parent_contacts(caller, pupil),
     )
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from nipo.features.members.schemas import ParentContactResponse
 from nipo.rules.enums import (
     AbsenceCause,
     AlertCountUnit,
@@ -139,13 +140,6 @@ class AlertDeliveryResponse(ResponseModel):
     created_at: datetime
     sent_at: datetime | None
     not_sent_reason: NotSentReason | None
-
-
-class ParentContactResponse(ResponseModel):
-    """name is null for the pupil's parent_phone when no linked parent has that number."""
-
-    name: str | None
-    phone: str
 
 
 class AlertDetailResponse(AlertResponse):

@@ -6,66 +6,67 @@ from uuid import UUID
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities
+from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.errors import ConflictError
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags
 from nipo.features.alerts.evaluation.services import mark_alerts_resolved
-from nipo.features.alerts.follow_ups.rules import select_next_follow_up_date
+from nipo.features.alerts.follow_ups.rules import resolve_next_follow_up_date
 from nipo.features.alerts.schemas import AlertBatchUpdate, AlertUpdate
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Alert, AlertNote, Member
-from nipo.rules.enums import AlertState, ResolutionReason, Role
+from nipo.rules.enums import AlertState, ResolutionReason
 
 
-def update_alert(caller: Caller, alert_id: UUID, request: AlertUpdate) -> None:
-    alert, admin = load_for_write(caller, Alert, alert_id, Role.ADMIN)
-    _apply_update(admin, [alert], request)
+def update_alert(caller: Caller, alert_id: UUID, payload: AlertUpdate) -> None:
+    alert, admin = load_for_write(caller, Alert, alert_id, Permission.FOLLOW_UP)
+    _apply_update(admin, [alert], payload)
 
 
-def update_alerts(caller: Caller, request: AlertBatchUpdate) -> None:
-    admin = authorize_write(caller, request.school_id, Role.ADMIN)
-    alerts = get_entities(Alert, request.alert_ids, school_id=request.school_id)
-    _apply_update(admin, alerts, request)
+def update_alerts(caller: Caller, payload: AlertBatchUpdate) -> None:
+    admin = authorize_write(caller, payload.school_id, Permission.FOLLOW_UP)
+    alerts = get_entities(Alert, payload.alert_ids, school_id=payload.school_id)
+    _apply_update(admin, alerts, payload)
 
 
-def _apply_update(admin: Member, alerts: Sequence[Alert], request: AlertUpdate) -> None:
+def _apply_update(admin: Member, alerts: Sequence[Alert], payload: AlertUpdate) -> None:
     pupil_ids = {alert.pupil_id for alert in alerts}
-    if request.has_note:
+    if payload.has_note:
         for alert in alerts:
-            _add_note(admin, alert, request)
+            _add_note(admin, alert, payload)
 
-    if request.state == AlertState.ACKNOWLEDGED:
+    if payload.state == AlertState.ACKNOWLEDGED:
         for alert in alerts:
             _acknowledge_alert(alert)
-    elif request.state == AlertState.RESOLVED:
+    elif payload.state == AlertState.RESOLVED:
         mark_alerts_resolved(alerts, ResolutionReason.MANUAL, resolved_by=admin.id)
         refresh_alert_flags(pupil_ids)
 
-    if request.state:
+    if payload.state:
         publish_change(admin.school_id, Topic.ALERTS, pupil_ids=pupil_ids)
     else:
         # An event would tell the other roles that a note was written.
-        publish_change(admin.school_id, Topic.ALERTS, roles=[Role.ADMIN])
+        publish_change(admin.school_id, Topic.ALERTS, Permission.FOLLOW_UP)
 
 
-def _add_note(admin: Member, alert: Alert, request: AlertUpdate) -> None:
+def _add_note(admin: Member, alert: Alert, payload: AlertUpdate) -> None:
     db.session.add(
         AlertNote(
             school_id=alert.school_id,
             alert_id=alert.id,
             author_member_id=admin.id,
             created_at=get_now(),
-            text=request.note,
-            action=request.action,
-            cause=request.cause,
-            next_follow_up_date=request.next_follow_up_date,
+            text=payload.note,
+            action=payload.action,
+            cause=payload.cause,
+            next_follow_up_date=payload.next_follow_up_date,
         )
     )
     if alert.state != AlertState.RESOLVED:
-        alert.next_follow_up_date = select_next_follow_up_date(
+        alert.next_follow_up_date = resolve_next_follow_up_date(
             planned_date=alert.next_follow_up_date,
-            requested_date=request.next_follow_up_date,
+            requested_date=payload.next_follow_up_date,
             today=get_today(admin.school.timezone),
         )
 

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.alerts import queries, services
 from nipo.features.alerts.priority import queries as priority_queries
@@ -15,7 +16,6 @@ from nipo.features.alerts.schemas import (
     AlertResponse,
     AlertUpdate,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("alerts", __name__)
 

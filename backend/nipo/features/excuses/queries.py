@@ -1,23 +1,23 @@
 from collections.abc import Sequence
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
-from nipo.database.session import db, execute_core
+from nipo.database.session import db
 from nipo.features.excuses.schemas import ExcusePage, ExcuseQuery, ExcuseResponse
-from nipo.models import ClassGroup, Excuse, Member, ParentLink, Pupil, TimetableSlot
-from nipo.rules.enums import ExcuseState, Role
+from nipo.features.timetable.lessons.queries import DateOperand
+from nipo.models import ClassGroup, Excuse, Member, Pupil, TimetableSlot
+from nipo.rules.enums import ExcuseState
 
 UuidOperand = UUID | SQLColumnExpression[UUID]
-DateOperand = date | SQLColumnExpression[date]
 
 
-def covers_lesson(
+def build_coverage_condition(
     pupil_id: UuidOperand, day: DateOperand, slot_id: UuidOperand
 ) -> ColumnElement[bool]:
     """Return the condition that an Excuse row, in any state, is for the pupil's lesson."""
@@ -29,7 +29,7 @@ def covers_lesson(
     )
 
 
-def is_excused(
+def build_excused_condition(
     pupil_id: UuidOperand, day: DateOperand, slot_id: UuidOperand
 ) -> ColumnElement[bool]:
     """Return the condition that an accepted excuse covers the pupil's lesson.
@@ -38,17 +38,11 @@ def is_excused(
     """
     return (
         exists()
-        .where(Excuse.state == ExcuseState.ACCEPTED, covers_lesson(pupil_id, day, slot_id))
+        .where(
+            Excuse.state == ExcuseState.ACCEPTED, build_coverage_condition(pupil_id, day, slot_id)
+        )
         .correlate_except(Excuse)
     )
-
-
-def can_create_excuse(caller: Caller, pupil: Pupil) -> bool:
-    """A parent who also teaches reads pupils that are not their children, so the link decides."""
-    if caller.has_role(pupil.school_id, Role.ADMIN):
-        return True
-    parent = caller.find_member(pupil.school_id, Role.PARENT)
-    return parent is not None and db.session.get(ParentLink, (parent.id, pupil.id)) is not None
 
 
 _SELECT_EXCUSE_DETAILS = (
@@ -67,7 +61,6 @@ _SELECT_EXCUSE_DETAILS = (
     .join(ClassGroup, ClassGroup.id == Pupil.class_id)
     .outerjoin(TimetableSlot, TimetableSlot.id == Excuse.slot_id)
     .outerjoin(Member, Member.id == Excuse.author_member_id)
-    .where(Excuse.id.in_(bindparam("excuse_ids", expanding=True)))
     .order_by(Excuse.created_at.desc(), Excuse.id.desc())
 )
 
@@ -76,13 +69,13 @@ _SELECT_EXCUSE_DETAILS = (
 @bypass_row_policies()
 def fetch_excuse_details(excuse_ids: Sequence[UUID]) -> list[ExcuseResponse]:
     """Return the excuses, newest first. The caller may read each of excuse_ids."""
-    rows = execute_core(_SELECT_EXCUSE_DETAILS, {"excuse_ids": excuse_ids})
+    rows = db.session.execute(_SELECT_EXCUSE_DETAILS.where(Excuse.id.in_(excuse_ids)))
     return [ExcuseResponse.model_validate(row) for row in rows]
 
 
 def list_excuses(caller: Caller, query: ExcuseQuery) -> ExcusePage:
     statement = select(Excuse.id).where(
-        caller.build_school_filter(Excuse.school_id, query.school_id, Role.ADMIN, Role.PARENT)
+        caller.build_school_filter(Excuse.school_id, query.school_id, Permission.SUBMIT_EXCUSE)
     )
     if query.pupil_id:
         pupil = get_entity(Pupil, query.pupil_id, school_id=query.school_id)

@@ -1,40 +1,42 @@
-from dataclasses import asdict
 from uuid import UUID
 
 from sqlalchemy import exists, select, update
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
+from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db, execute_core, insert_entity
+from nipo.database.session import db, insert_entity
 from nipo.errors import ForbiddenError
-from nipo.features.aggregates.queries import IS_PUPIL_RECORD_IN_DATES
+from nipo.features.aggregates.queries import build_pupil_record_condition
 from nipo.features.aggregates.services import recount_attendance_days
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
-from nipo.features.excuses.queries import can_create_excuse, is_excused
+from nipo.features.excuses.queries import build_excused_condition
 from nipo.features.excuses.rules import validate_excuse_dates
 from nipo.features.excuses.schemas import ExcuseCreate, ExcuseUpdate
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import AttendanceRecord, Enrollment, Excuse, Pupil, School, TimetableSlot
-from nipo.rules.enums import AttendanceStatus, ExcuseState, Role
+from nipo.rules.enums import AttendanceStatus, ExcuseState
 from nipo.rules.periods import DateRange
 
 
-def create_excuse(caller: Caller, request: ExcuseCreate) -> Excuse:
-    pupil, author = load_for_write(caller, Pupil, request.pupil_id, Role.ADMIN, Role.PARENT)
-    if not can_create_excuse(caller, pupil):
+def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
+    pupil, author = load_for_write(caller, Pupil, payload.pupil_id, Permission.SUBMIT_EXCUSE)
+    if not has_pupil_permission(caller, Permission.SUBMIT_EXCUSE, pupil.id):
         raise ForbiddenError(f"pupil_id={pupil.id} is not linked to the caller")
-    slot_weekday = _get_slot_weekday(pupil, request.slot_id) if request.slot_id else None
-    validate_excuse_dates(DateRange(request.start_date, request.end_date), slot_weekday)
+    slot_weekday = _get_slot_weekday(pupil, payload.slot_id) if payload.slot_id else None
+    validate_excuse_dates(DateRange(payload.start_date, payload.end_date), slot_weekday)
 
+    can_excuse = has_pupil_permission(caller, Permission.EXCUSE_ABSENCE, pupil.id)
     excuse = insert_entity(
         Excuse(
-            **request.model_dump(exclude={"note"}),
-            note=request.note or None,
+            **payload.model_dump(exclude={"note"}),
+            note=payload.note or None,
             school_id=pupil.school_id,
             author_member_id=author.id,
-            state=ExcuseState.ACCEPTED if author.role == Role.ADMIN else ExcuseState.PENDING,
+            state=ExcuseState.ACCEPTED if can_excuse else ExcuseState.PENDING,
             created_at=get_now(),
         )
     )
@@ -42,9 +44,9 @@ def create_excuse(caller: Caller, request: ExcuseCreate) -> Excuse:
     return excuse
 
 
-def update_excuse(caller: Caller, excuse_id: UUID, request: ExcuseUpdate) -> Excuse:
-    excuse, admin = load_for_write(caller, Excuse, excuse_id, Role.ADMIN)
-    excuse.state = request.state
+def update_excuse(caller: Caller, excuse_id: UUID, payload: ExcuseUpdate) -> Excuse:
+    excuse, admin = load_for_write(caller, Excuse, excuse_id, Permission.EXCUSE_ABSENCE)
+    excuse.state = payload.state
     db.session.flush()
     _apply_excuse(admin.school, excuse)
     return excuse
@@ -67,7 +69,7 @@ def _get_slot_weekday(pupil: Pupil, slot_id: UUID) -> int:
 def _apply_excuse(school: School, excuse: Excuse) -> None:
     pupil_ids = [excuse.pupil_id]
     if excuse.state == ExcuseState.PENDING:
-        publish_change(school.id, Topic.EXCUSES, roles=[Role.ADMIN], pupil_ids=pupil_ids)
+        publish_change(school.id, Topic.EXCUSES, Permission.SUBMIT_EXCUSE, pupil_ids=pupil_ids)
         return
 
     dates = DateRange(excuse.start_date, excuse.end_date)
@@ -85,13 +87,17 @@ def _apply_excuse(school: School, excuse: Excuse) -> None:
 
 def _update_excused_flags(pupil_id: UUID, dates: DateRange) -> set[AttendanceStatus]:
     """Derive `excused` from all accepted excuses. Return the statuses of the changed records."""
-    is_covered = is_excused(
+    is_covered = build_excused_condition(
         AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id
     )
     statement = (
         update(AttendanceRecord)
-        .where(IS_PUPIL_RECORD_IN_DATES, AttendanceRecord.excused != is_covered)
+        .where(
+            build_pupil_record_condition([pupil_id]),
+            AttendanceRecord.date.between(dates.start_date, dates.end_date),
+            AttendanceRecord.excused != is_covered,
+        )
         .values(excused=~AttendanceRecord.excused)
         .returning(AttendanceRecord.status)
     )
-    return set(execute_core(statement, {"pupil_ids": [pupil_id]} | asdict(dates)).scalars())
+    return set(db.session.scalars(statement))

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.excuses import queries, services
 from nipo.features.excuses.schemas import (
@@ -11,7 +12,6 @@ from nipo.features.excuses.schemas import (
     ExcuseResponse,
     ExcuseUpdate,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("excuses", __name__)
 

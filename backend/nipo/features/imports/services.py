@@ -9,6 +9,7 @@ from sqlalchemy import insert, select
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller, reload_memberships
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.features.imports.rules.tables import PupilList, extract_pupil_table, parse_pupil_table
 from nipo.features.imports.schemas import (
@@ -17,21 +18,20 @@ from nipo.features.imports.schemas import (
     PupilImportCreate,
     PupilImportResponse,
 )
-from nipo.features.pupils.enrollments.services import get_default_start_date, require_active_class
+from nipo.features.pupils.enrollments.services import get_default_start_date
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.integrations.spreadsheets import read_sheets
 from nipo.models import ClassGroup, Enrollment, Pupil
-from nipo.rules.enums import Role
 from nipo.rules.names import build_sort_key
 
 
-def read_pupil_list(caller: Caller, request: PupilImportCreate) -> PupilList:
+def read_pupil_list(caller: Caller, payload: PupilImportCreate) -> PupilList:
     reload_memberships(caller)
-    class_group = get_entity(ClassGroup, request.class_id)
-    school = caller.require_role(class_group.school_id, Role.ADMIN).school
-    table = extract_pupil_table(read_sheets(request.file.read()))
-    return parse_pupil_table(table, school.country, get_today(school.timezone), request.date_order)
+    class_group = get_entity(ClassGroup, payload.class_id)
+    school = caller.require_member(class_group.school_id, Permission.MANAGE_PUPILS).school
+    table = extract_pupil_table(read_sheets(payload.file.read()))
+    return parse_pupil_table(table, school.country, get_today(school.timezone), payload.date_order)
 
 
 def preview_import(class_id: UUID, pupil_list: PupilList) -> PupilImportResponse:
@@ -66,8 +66,8 @@ def preview_import(class_id: UUID, pupil_list: PupilList) -> PupilImportResponse
 
 
 def save_import(caller: Caller, class_id: UUID, pupil_list: PupilList) -> PupilImportResponse:
-    class_group, admin = load_for_write(caller, ClassGroup, class_id, Role.ADMIN)
-    require_active_class(class_group)
+    class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
+    class_group.require_active()
     response = preview_import(class_id, pupil_list)
     valid_rows = [row for row in response.rows if row.status is ImportRowStatus.VALID]
     if valid_rows:

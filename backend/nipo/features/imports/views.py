@@ -1,11 +1,11 @@
 from apiflask import APIBlueprint
 from flask import request
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.imports import services
 from nipo.features.imports.schemas import PupilImportCreate, PupilImportResponse
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
-from nipo.web.authentication import get_caller
 
 _MULTIPART_OVERHEAD_BYTES = 16 * 1024
 

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
@@ -20,12 +21,12 @@ from nipo.features.members.schemas import (
 from nipo.features.members.sms_parents.queries import build_unreachable_filter
 from nipo.features.notifications.queries import build_channel_expression
 from nipo.models import DeletionRequest, Member, ParentLink, Pupil, TimetableSlot
-from nipo.rules.enums import STAFF_ROLES, DeletionRequestState, Role
+from nipo.rules.enums import DeletionRequestState, Role
 from nipo.rules.names import build_sort_key
 
 _PHONE_SEARCH = re.compile(r"[+\d\s.()-]+")
 
-IS_ACTING_ADMIN = and_(Member.role == Role.ADMIN, Member.active, Member.user_id.is_not(None))
+
 _IS_ERASED = exists().where(
     DeletionRequest.member_id == Member.id, DeletionRequest.state == DeletionRequestState.DONE
 )
@@ -51,18 +52,19 @@ _OWN_FIELDS = (*_PUBLIC_FIELDS, "user_id", "phone", "sms_enabled")
 
 def list_members(caller: Caller, query: MemberQuery) -> MemberPage:
     statement = select(Member).where(
-        caller.build_school_filter(Member.school_id, query.school_id, *Role), ~_IS_ERASED
+        caller.build_school_filter(Member.school_id, query.school_id, Permission.READ_SCHOOL),
+        ~_IS_ERASED,
     )
     if query.role is not None:
         statement = statement.where(Member.role == query.role)
     if query.is_staff is not None:
-        roles = STAFF_ROLES if query.is_staff else [Role.PARENT]
-        statement = statement.where(Member.role.in_(roles))
+        is_parent = Member.role == Role.PARENT
+        statement = statement.where(~is_parent if query.is_staff else is_parent)
     if query.active is not None:
         statement = statement.where(Member.active == query.active)
     if query.pupil_id is not None:
         pupil = get_entity(Pupil, query.pupil_id, school_id=query.school_id)
-        statement = statement.where(_is_parent_of(Pupil.id == pupil.id))
+        statement = statement.where(_build_parent_condition(Pupil.id == pupil.id))
     if query.search:
         statement = statement.where(_build_search_filter(caller, query.school_id, query.search))
 
@@ -83,7 +85,7 @@ def build_member_response(caller: Caller, member: Member) -> MemberResponse:
 
 
 def build_member_responses(caller: Caller, members: Sequence[Member]) -> list[MemberResponse]:
-    admin_school_ids = caller.list_school_ids(Role.ADMIN)
+    admin_school_ids = caller.list_school_ids(Permission.MANAGE_MEMBERS)
     admin_fields = _fetch_admin_fields(
         [member.id for member in members if member.school_id in admin_school_ids]
     )
@@ -109,7 +111,7 @@ def _fetch_admin_fields(member_ids: Collection[UUID]) -> dict[UUID, dict[str, ob
     return {row.id: row._asdict() | {"pupils": pupils[row.id]} for row in rows}
 
 
-def _is_parent_of(*pupil_conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+def _build_parent_condition(*pupil_conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     return Member.id.in_(
         select(ParentLink.parent_member_id)
         .join(Pupil, Pupil.id == ParentLink.pupil_id)
@@ -123,21 +125,21 @@ def _build_search_filter(
     if _PHONE_SEARCH.fullmatch(search):
         # E.164 omits the leading zero of a national number.
         digits = re.sub(r"\D", "", search).lstrip("0")
-        is_admin = Member.school_id.in_(caller.list_school_ids(Role.ADMIN))
-        return and_(is_admin, Member.phone.contains(digits))
+        can_read_phone = Member.school_id.in_(caller.list_school_ids(Permission.MANAGE_MEMBERS))
+        return and_(can_read_phone, Member.phone.contains(digits))
 
     words = build_sort_key(search).split(" ")
     return or_(
         and_(*(Member.sort_key.contains(word, autoescape=True) for word in words)),
-        _is_parent_of(
-            caller.build_school_filter(Pupil.school_id, school_id, *Role),
+        _build_parent_condition(
+            caller.build_school_filter(Pupil.school_id, school_id, Permission.READ_SCHOOL),
             *(Pupil.sort_key.contains(word, autoescape=True) for word in words),
         ),
     )
 
 
 def count_members(caller: Caller, school_id: UUID) -> MemberCountsResponse:
-    caller.require_role(school_id, Role.ADMIN)
+    caller.require_member(school_id, Permission.MANAGE_MEMBERS)
     member_count = select(func.count()).where(Member.school_id == school_id, Member.active)
     unreachable_count = select(func.count(Pupil.id)).where(build_unreachable_filter([school_id]))
     statement = select(

@@ -88,6 +88,13 @@ class SiblingPage(Page[LinkedPupilResponse]):
     pass
 
 
+class ParentContactResponse(ResponseModel):
+    """name is null for the pupil's parent_phone when no linked parent has that number."""
+
+    name: str | None
+    phone: str
+
+
 class MemberResponse(ResponseModel):
     """The fields after active are null, except for an admin of the member's school.
 

@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
@@ -23,69 +24,69 @@ from nipo.rules.names import build_sort_key
 from nipo.rules.phones import validate_optional_phone
 
 
-def create_member(caller: Caller, request: MemberCreate) -> Member:
-    school = authorize_write(caller, request.school_id, Role.ADMIN).school
-    if request.display_name is None and not request.pupil_ids:
+def create_member(caller: Caller, payload: MemberCreate) -> Member:
+    school = authorize_write(caller, payload.school_id, Permission.MANAGE_MEMBERS).school
+    if payload.display_name is None and not payload.pupil_ids:
         message = "display_name is required without pupil_ids"
         raise InvalidInputError("validation_failed", message, field="display_name")
 
-    phone = validate_optional_phone(request.phone, school.country, field="phone")
-    member = _find_same_parent(request, phone) or insert_entity(
-        Member(school_id=school.id, role=request.role)
+    phone = validate_optional_phone(payload.phone, school.country, field="phone")
+    member = _find_same_parent(payload, phone) or insert_entity(
+        Member(school_id=school.id, role=payload.role)
     )
-    member.display_name = request.display_name or member.display_name
-    member.is_sms_contact |= request.is_sms_contact
+    member.display_name = payload.display_name or member.display_name
+    member.is_sms_contact |= payload.is_sms_contact
     assign_phone(member, phone)
-    if request.pupil_ids:
-        replace_parent_links(member, list_linked_pupil_ids(member).union(request.pupil_ids))
+    if payload.pupil_ids:
+        replace_parent_links(member, list_linked_pupil_ids(member).union(payload.pupil_ids))
     publish_change(school.id, Topic.MEMBERS)
     return member
 
 
-def _find_same_parent(request: MemberCreate, phone: str | None) -> Member | None:
+def _find_same_parent(payload: MemberCreate, phone: str | None) -> Member | None:
     """Find a parent without an account who has phone and one of the pupils, and no other name."""
-    if phone is None or not request.pupil_ids:
+    if phone is None or not payload.pupil_ids:
         return None
     statement = (
         select(Member)
-        .filter_by(school_id=request.school_id, role=request.role, phone=phone, active=True)
+        .filter_by(school_id=payload.school_id, role=payload.role, phone=phone, active=True)
         .join(ParentLink, ParentLink.parent_member_id == Member.id)
-        .where(ParentLink.pupil_id.in_(request.pupil_ids), Member.user_id.is_(None))
+        .where(ParentLink.pupil_id.in_(payload.pupil_ids), Member.user_id.is_(None))
     )
-    if request.display_name:
-        statement = statement.where(Member.sort_key.in_(["", build_sort_key(request.display_name)]))
+    if payload.display_name:
+        statement = statement.where(Member.sort_key.in_(["", build_sort_key(payload.display_name)]))
     return db.session.scalar(statement)
 
 
-def update_member(caller: Caller, member_id: UUID, request: MemberUpdate) -> Member:
-    member, caller_member = load_for_write(caller, Member, member_id, *Role)
-    if member.user_id != caller.user.id or request.active is not None:
-        caller.require_role(member.school_id, Role.ADMIN)
+def update_member(caller: Caller, member_id: UUID, payload: MemberUpdate) -> Member:
+    member, caller_member = load_for_write(caller, Member, member_id, Permission.EDIT_OWN_PROFILE)
+    if member.user_id != caller.user.id or payload.active is not None:
+        caller.require_member(member.school_id, Permission.MANAGE_MEMBERS)
     require_no_deletion_request(member)
-    included_members = list_included_members(member, request.related_member_ids)
+    included_members = list_included_members(member, payload.related_member_ids)
 
     # The row policy lets only an admin write a member, since it cannot restrict columns.
     with bypass_row_policies():
-        member.display_name = request.display_name or member.display_name
-        if "phone" in request.model_fields_set:
+        member.display_name = payload.display_name or member.display_name
+        if "phone" in payload.model_fields_set:
             country = caller_member.school.country
-            change_phone(member, validate_optional_phone(request.phone, country, field="phone"))
-        if request.sms_enabled is not None:
-            set_sms_enabled(member, is_enabled=request.sms_enabled)
+            change_phone(member, validate_optional_phone(payload.phone, country, field="phone"))
+        if payload.sms_enabled is not None:
+            set_sms_enabled(member, is_enabled=payload.sms_enabled)
 
-        if member.active and request.active is False:
+        if member.active and payload.active is False:
             revoke_members([member, *included_members])
             return member
-        if request.active:
+        if payload.active:
             restore_member(member)
         publish_member_change(member)
     return member
 
 
-def update_parent_links(caller: Caller, member_id: UUID, request: ParentLinksUpdate) -> Member:
-    member, _ = load_for_write(caller, Member, member_id, Role.ADMIN)
+def update_parent_links(caller: Caller, member_id: UUID, payload: ParentLinksUpdate) -> Member:
+    member, _ = load_for_write(caller, Member, member_id, Permission.MANAGE_MEMBERS)
     require_no_deletion_request(member)
-    replace_parent_links(member, request.pupil_ids)
+    replace_parent_links(member, payload.pupil_ids)
     return member
 
 

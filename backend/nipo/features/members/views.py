@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.members import queries, services
 from nipo.features.members.queries import count_members
@@ -17,7 +18,6 @@ from nipo.features.members.schemas import (
     ParentLinksUpdate,
     RelatedMemberPage,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("members", __name__)
 

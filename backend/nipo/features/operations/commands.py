@@ -1,4 +1,4 @@
-"""Operator commands for the SQLite database's backups."""
+"""Operator commands for backups and the clock."""
 
 import signal
 from collections.abc import Iterator

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.database.transactions import open_write_transaction
-from nipo.features.aggregates.pupil_counts.services import has_stale_figures, refresh_stale_figures
+from nipo.features.aggregates.pupil_counts.services import has_stale_counts, refresh_stale_counts
 from nipo.features.operations.services import record_event
 from nipo.models import School
 from nipo.rules.enums import ServerEvent
@@ -23,9 +23,9 @@ def refresh_stale_schools() -> None:
     """Refresh each school whose date has changed, so that its first request need not."""
     with bypass_row_policies():
         schools = db.session.scalars(select(School)).all()
-    for school in filter(has_stale_figures, schools):
+    for school in filter(has_stale_counts, schools):
         with open_write_transaction():
-            refresh_stale_figures(school.id)
+            refresh_stale_counts(school.id)
 
 
 def prune_broker() -> None:

@@ -7,6 +7,7 @@ from sqlalchemy import delete, exists, select
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities, get_entity
+from nipo.access.permissions import Permission
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
@@ -25,87 +26,88 @@ from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, Member, ParentLink, Pupil
 from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, is_pupil_age
-from nipo.rules.enums import Role
 from nipo.rules.names import build_sort_key
 from nipo.rules.phones import validate_optional_phone
 
 
-def create_pupil(caller: Caller, request: PupilCreate) -> Pupil:
-    class_group, admin = load_for_write(caller, ClassGroup, request.class_id, Role.ADMIN)
-    enrollments.require_active_class(class_group)
+def create_pupil(caller: Caller, payload: PupilCreate) -> Pupil:
+    class_group, admin = load_for_write(
+        caller, ClassGroup, payload.class_id, Permission.MANAGE_PUPILS
+    )
+    class_group.require_active()
     school = admin.school
     today = get_today(school.timezone)
-    _validate_birth_date(request.birth_date, today)
-    phone = validate_optional_phone(request.parent_phone, school.country, field="parent_phone")
+    _validate_birth_date(payload.birth_date, today)
+    phone = validate_optional_phone(payload.parent_phone, school.country, field="parent_phone")
 
     pupil = insert_entity(
         Pupil(
-            **request.model_dump(exclude={"parent_phone", "enrollment_start_date"}),
+            **payload.model_dump(exclude={"parent_phone", "enrollment_start_date"}),
             school_id=school.id,
-            sort_key=build_sort_key(request.last_name, request.first_name),
+            sort_key=build_sort_key(payload.last_name, payload.first_name),
             parent_phone=phone,
         )
     )
     default_start_date = enrollments.get_default_start_date(class_group, today)
-    start_date = request.enrollment_start_date or default_start_date
+    start_date = payload.enrollment_start_date or default_start_date
     enrollments.start_enrollment(pupil, class_group.id, start_date)
     publish_change(school.id, Topic.PUPILS)
     return pupil
 
 
-def update_pupil(caller: Caller, pupil_id: UUID, request: PupilUpdate) -> None:
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+def update_pupil(caller: Caller, pupil_id: UUID, payload: PupilUpdate) -> None:
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     today = get_today(admin.school.timezone)
 
-    pupil.first_name = request.first_name or pupil.first_name
-    pupil.last_name = request.last_name or pupil.last_name
+    pupil.first_name = payload.first_name or pupil.first_name
+    pupil.last_name = payload.last_name or pupil.last_name
     pupil.sort_key = build_sort_key(pupil.last_name, pupil.first_name)
-    if request.birth_date and request.birth_date != pupil.birth_date:
-        _validate_birth_date(request.birth_date, today)
-        pupil.birth_date = request.birth_date
-    siblings = get_entities(Pupil, request.sibling_ids, school_id=pupil.school_id)
-    if "parent_phone" in request.model_fields_set:
+    if payload.birth_date and payload.birth_date != pupil.birth_date:
+        _validate_birth_date(payload.birth_date, today)
+        pupil.birth_date = payload.birth_date
+    siblings = get_entities(Pupil, payload.sibling_ids, school_id=pupil.school_id)
+    if "parent_phone" in payload.model_fields_set:
         country = admin.school.country
-        phone = validate_optional_phone(request.parent_phone, country, field="parent_phone")
+        phone = validate_optional_phone(payload.parent_phone, country, field="parent_phone")
         _change_parent_phone(pupil, siblings, phone)
-    if request.gender and request.gender != pupil.gender:
-        class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1, request.gender: 1})
-        pupil.gender = request.gender
+    if payload.gender and payload.gender != pupil.gender:
+        class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1, payload.gender: 1})
+        pupil.gender = payload.gender
         recount_class_days(pupil.school_id, class_day_keys)
 
-    if request.class_id and request.class_id != pupil.class_id:
-        _change_class(pupil, request.class_id, request.enrollment_start_date or today, today)
-    elif "enrollment_start_date" in request.model_fields_set:
+    if payload.class_id and payload.class_id != pupil.class_id:
+        _change_class(pupil, payload.class_id, payload.enrollment_start_date or today, today)
+    elif "enrollment_start_date" in payload.model_fields_set:
         enrollment = get_latest_enrollment(pupil.id)
-        enrollments.correct_start_date(enrollment, request.enrollment_start_date, today)
+        enrollments.correct_start_date(enrollment, payload.enrollment_start_date, today)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
 
-def withdraw_pupil(caller: Caller, pupil_id: UUID, request: WithdrawalCreate) -> None:
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) -> None:
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     _require_enrolled(pupil)
     enrollment = get_latest_enrollment(pupil.id)
     today = get_today(admin.school.timezone)
     end_date = enrollments.resolve_change_date(
-        request.date, enrollment.start_date, today, field="date"
+        payload.date, enrollment.start_date, today, field="date"
     )
 
-    enrollments.end_enrollment(pupil, enrollment, end_date, request.reason)
+    enrollments.end_enrollment(pupil, enrollment, end_date, payload.reason)
     resolve_pupil_alerts(admin.school, [pupil.id])
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
 
-def reenroll_pupil(caller: Caller, pupil_id: UUID, request: ReenrollmentCreate) -> None:
+def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) -> None:
     """Re-enrolling on the withdrawal date cancels the withdrawal."""
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
-    class_group = get_entity(ClassGroup, request.class_id, school_id=pupil.school_id)
-    enrollments.require_active_class(class_group)
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    class_group = get_entity(ClassGroup, payload.class_id, school_id=pupil.school_id)
+    class_group.require_active()
     if not pupil.withdrawn:
         raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
     enrollment = get_latest_enrollment(pupil.id)
     today = get_today(admin.school.timezone)
     start_date = enrollments.resolve_change_date(
-        request.date, enrollment.end_date, today, field="date"
+        payload.date, enrollment.end_date, today, field="date"
     )
 
     if start_date == enrollment.end_date:
@@ -118,7 +120,7 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, request: ReenrollmentCreate) 
 
 def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
     """Foreign keys cascade to the pupil's enrollments, records, excuses, alerts and messages."""
-    pupil, _ = load_for_write(caller, Pupil, pupil_id, Role.ADMIN)
+    pupil, _ = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
     class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
     _delete_exclusive_parents(pupil.id)
@@ -148,7 +150,7 @@ def _require_enrolled(pupil: Pupil) -> None:
 
 
 def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) -> None:
-    enrollments.require_active_class(get_entity(ClassGroup, class_id, school_id=pupil.school_id))
+    get_entity(ClassGroup, class_id, school_id=pupil.school_id).require_active()
     _require_enrolled(pupil)
     enrollment = get_latest_enrollment(pupil.id)
     move_date = enrollments.resolve_change_date(

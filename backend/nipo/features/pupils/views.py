@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.members.parent_links.queries import list_siblings
 from nipo.features.members.schemas import SiblingPage
@@ -15,7 +16,6 @@ from nipo.features.pupils.schemas import (
     ReenrollmentCreate,
     WithdrawalCreate,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("pupils", __name__)
 

@@ -8,9 +8,9 @@ from nipo.rules.enums import Period
 from nipo.rules.periods import (
     ONE_DAY,
     DateRange,
+    find_current_term,
     get_month_range,
     get_week_range,
-    select_current_term,
 )
 
 
@@ -26,11 +26,11 @@ class ReportPeriod:
     next_date: date | None
 
 
-def select_report_period(
+def resolve_report_period(
     period: Period, day: date, *, terms: Sequence[DateRange], today: date
 ) -> ReportPeriod:
     if period is Period.TERM:
-        dates = select_current_term(terms, day)
+        dates = find_current_term(terms, day)
         next_date = min((term.start_date for term in terms if term > dates), default=date.max)
     else:
         dates = get_week_range(day) if period is Period.WEEK else get_month_range(day)

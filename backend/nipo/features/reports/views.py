@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.features.reports.class_absences import queries as class_absences
 from nipo.features.reports.class_absences.schemas import ClassAbsencesQuery, ClassAbsencesResponse
 from nipo.features.reports.comparison import queries as school_comparison
@@ -16,7 +17,6 @@ from nipo.features.reports.schemas import (
     SchoolSummaryPage,
     TermReportQuery,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("analysis", __name__)
 

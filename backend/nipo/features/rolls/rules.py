@@ -1,4 +1,4 @@
-"""Which dates a roll accepts, when it needs approval, and what a submission changes."""
+"""When a submission needs approval, and what it changes."""
 
 from collections.abc import Mapping, Set
 from datetime import date
@@ -6,7 +6,7 @@ from hashlib import sha256
 from typing import NamedTuple
 from uuid import UUID
 
-from nipo.errors import ConflictError, InvalidInputError
+from nipo.errors import ConflictError
 from nipo.rules.enums import ApprovalReason, AttendanceStatus
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS, DateRange, get_window_range
 
@@ -24,26 +24,6 @@ class StatusChange(NamedTuple):
 def get_teacher_roll_range(today: date) -> DateRange:
     """Return the dates for which a teacher's submission is not late."""
     return get_window_range(today, TEACHER_ROLL_MAX_AGE_DAYS + 1)
-
-
-def validate_roll_date(
-    roll_date: date, *, today: date, weekday: int, slot_dates: DateRange, closure_name: str | None
-) -> None:
-    """closure_name is the name of the closure that holds roll_date, if there is one."""
-    if roll_date > today:
-        message = f"date={roll_date} is after today={today}"
-        raise InvalidInputError("roll_date_future", message, field="date")
-    if roll_date.isoweekday() != weekday:
-        message = f"date={roll_date} is not on the slot's weekday={weekday}"
-        raise InvalidInputError("roll_weekday_mismatch", message, field="date")
-    if roll_date not in slot_dates:
-        message = f"date={roll_date} is outside the slot's valid_from and valid_until"
-        raise InvalidInputError("roll_slot_inactive", message, field="date")
-    if closure_name is not None:
-        message = f"date={roll_date} is in a school closure"
-        raise InvalidInputError(
-            "roll_date_closed", message, field="date", details={"closure_name": closure_name}
-        )
 
 
 def find_approval_reason(

@@ -3,21 +3,16 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
-from nipo.features.rolls.records.queries import (
-    Lesson,
-    find_closure_name,
-    is_lesson_teacher,
-    list_lesson_submissions,
-    load_lesson,
-)
+from nipo.features.rolls.records.queries import Lesson, list_lesson_submissions, load_lesson
 from nipo.features.rolls.records.services import (
     filter_enrolled_statuses,
     insert_recorded_classes,
@@ -30,23 +25,18 @@ from nipo.features.rolls.rules import (
     StatusChange,
     add_present_pupils,
     find_approval_reason,
-    validate_roll_date,
 )
 from nipo.features.rolls.schemas import RollUpload, RollUploadResultResponse, UploadOutcome
 from nipo.features.rolls.summaries.queries import find_roll_summary
+from nipo.features.timetable.lessons.queries import is_lesson_teacher, validate_lesson_date
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollSubmission, TimetableSlot
-from nipo.rules.enums import Role, SubmissionOutcome
-
-_SELECT_BY_CLIENT_ID = select(RollSubmission).where(
-    RollSubmission.school_id == bindparam("school_id"),
-    RollSubmission.client_id == bindparam("client_id"),
-)
+from nipo.rules.enums import SubmissionOutcome
 
 
 def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
-    slot, member = load_for_write(caller, TimetableSlot, upload.slot_id, Role.ADMIN, Role.TEACHER)
+    slot, member = load_for_write(caller, TimetableSlot, upload.slot_id, Permission.TAKE_ROLL)
 
     # Precedes validation: a retry is a duplicate even if its lesson has since become invalid.
     stored_submission = _find_submission(slot.school_id, upload.client_id)
@@ -88,19 +78,16 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
 # A teacher reads only their own submissions, but client_id is unique in the whole school.
 @bypass_row_policies()
 def _find_submission(school_id: UUID, client_id: UUID) -> RollSubmission | None:
-    return db.session.scalar(_SELECT_BY_CLIENT_ID, {"school_id": school_id, "client_id": client_id})
+    return db.session.scalar(
+        select(RollSubmission).filter_by(school_id=school_id, client_id=client_id)
+    )
 
 
 def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:
-    if member.role != Role.ADMIN and not is_lesson_teacher(member.id, slot, roll_date):
+    can_take_any_roll = find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
+    if not can_take_any_roll and not is_lesson_teacher(member.id, slot, roll_date):
         raise ForbiddenError(f"slot_id={slot.id} is another teacher's on date={roll_date}")
-    validate_roll_date(
-        roll_date,
-        today=get_today(member.school.timezone),
-        weekday=slot.weekday,
-        slot_dates=slot.valid_dates,
-        closure_name=find_closure_name(slot, roll_date),
-    )
+    validate_lesson_date(slot, roll_date, today=get_today(member.school.timezone))
 
 
 def _resolve_statuses(lesson: Lesson, upload: RollUpload) -> PupilStatuses:
@@ -117,7 +104,7 @@ def _build_submission(
 ) -> RollSubmission:
     earlier_submissions = list_lesson_submissions(lesson.slot, lesson.date)
     approval_reason = None
-    if member.role != Role.ADMIN:
+    if not find_scope(member.role, Permission.APPROVE_ROLL):
         own_revisions = {
             submission.revision
             for submission in earlier_submissions

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.rolls import queries, services
 from nipo.features.rolls.schemas import RollPage, RollQuery, RollUpload, RollUploadResultResponse
@@ -12,7 +13,6 @@ from nipo.features.rolls.summaries.schemas import (
     RecentRollPage,
     RecentRollQuery,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("rolls", __name__)
 

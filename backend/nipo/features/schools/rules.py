@@ -39,7 +39,7 @@ COUNTRY_TIMEZONES = _read_country_timezones()
 TIMEZONES = frozenset(files("tzdata").joinpath("zones").read_text("utf-8").split())
 
 
-def select_default_language(country: str, fallback: Language) -> Language:
+def get_default_language(country: str, fallback: Language) -> Language:
     """Return the language with the most speakers in country, or fallback when it has neither."""
     usage = get_territory_language_info(country)
     return max(

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.schools import services
 from nipo.features.schools.rules import COUNTRY_TIMEZONES
@@ -12,7 +13,6 @@ from nipo.features.schools.schemas import (
     SchoolUpdate,
     TimezoneQuery,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("schools", __name__)
 

@@ -4,7 +4,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
 
 from nipo.access.caller import Caller
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.database.sql_functions import SubtractDays
@@ -17,7 +18,6 @@ from nipo.features.timetable.schemas import (
     TimetableSlotResponse,
 )
 from nipo.models import ClassGroup, Member, School, TimetableSlot
-from nipo.rules.enums import Role
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 from nipo.schemas.base import ListQuery
 
@@ -42,15 +42,18 @@ def get_slot(slot_id: UUID) -> TimetableSlotResponse:
 def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
     is_listed: ColumnElement[bool] = TimetableSlot.valid_until.is_(None)
     if query.include_recently_ended:
-        is_listed |= is_recent_or_future(TimetableSlot.valid_until, TimetableSlot.school_id)
+        is_listed |= build_recent_date_condition(TimetableSlot.valid_until, TimetableSlot.school_id)
     statement = SELECT_SLOTS.where(
-        caller.build_school_filter(TimetableSlot.school_id, query.school_id, *Role), is_listed
+        caller.build_school_filter(
+            TimetableSlot.school_id, query.school_id, Permission.READ_TIMETABLE
+        ),
+        is_listed,
     )
     if query.class_id:
-        require_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
         statement = statement.where(TimetableSlot.class_id == query.class_id)
     if query.teacher_member_id:
-        require_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        get_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(TimetableSlot.teacher_member_id == query.teacher_member_id)
 
     order_by = [TimetableSlot.weekday, TimetableSlot.start, TimetableSlot.id]
@@ -63,7 +66,9 @@ def list_subjects(caller: Caller, query: ListQuery) -> SubjectPage:
     statement = (
         select(TimetableSlot.subject.label("name"), func.count().label("slot_count"))
         .where(
-            caller.build_school_filter(TimetableSlot.school_id, query.school_id, Role.ADMIN),
+            caller.build_school_filter(
+                TimetableSlot.school_id, query.school_id, Permission.MANAGE_TIMETABLE
+            ),
             TimetableSlot.valid_until.is_(None),
         )
         .group_by(TimetableSlot.subject)
@@ -80,13 +85,13 @@ def find_overlapping_slot(slot: TimetableSlot) -> TimetableSlotResponse | None:
         SELECT_SLOTS.where(
             or_(has_same_class, TimetableSlot.teacher_member_id == slot.teacher_member_id),
             TimetableSlot.valid_until.is_(None),
-            overlaps_slot(slot),
+            build_overlap_condition(slot),
         ).order_by(has_same_class.desc(), TimetableSlot.start)
     ).first()
     return TimetableSlotResponse.model_validate(row) if row else None
 
 
-def overlaps_slot(slot: TimetableSlot) -> ColumnElement[bool]:
+def build_overlap_condition(slot: TimetableSlot) -> ColumnElement[bool]:
     """Match the other slots whose half-open interval intersects slot's, on its weekday."""
     return (
         (TimetableSlot.id != slot.id)
@@ -96,9 +101,9 @@ def overlaps_slot(slot: TimetableSlot) -> ColumnElement[bool]:
     )
 
 
-def is_recent_or_future(
+def build_recent_date_condition(
     day: SQLColumnExpression[date | None], school_id: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Match the dates for which a teacher can still submit a roll, and later ones."""
-    earliest_date = select(SubtractDays(School.figures_date, TEACHER_ROLL_MAX_AGE_DAYS))
+    earliest_date = select(SubtractDays(School.counts_as_of_date, TEACHER_ROLL_MAX_AGE_DAYS))
     return day >= earliest_date.where(School.id == school_id).scalar_subquery()

@@ -9,11 +9,11 @@ from sqlalchemy import exists, or_, select, update
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission, find_scope
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
-from nipo.features.pupils.enrollments.services import require_active_class
 from nipo.features.timetable.expected_rolls.queries import select_missing_lessons
-from nipo.features.timetable.queries import find_overlapping_slot, overlaps_slot
+from nipo.features.timetable.queries import build_overlap_condition, find_overlapping_slot
 from nipo.features.timetable.schemas import TimetableSlotCreate, TimetableSlotUpdate
 from nipo.integrations.clock import get_local_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
@@ -28,7 +28,6 @@ from nipo.models import (
     Substitution,
     TimetableSlot,
 )
-from nipo.rules.enums import Role
 from nipo.rules.periods import ONE_DAY, DateRange
 
 # A change to one of these fields changes which dates expect a roll.
@@ -36,47 +35,49 @@ _RECURRENCE_FIELDS = frozenset({"class_id", "weekday"})
 _SCHEDULE_FIELDS = _RECURRENCE_FIELDS | {"start", "end", "teacher_member_id"}
 
 
-def create_slots(caller: Caller, request: TimetableSlotCreate) -> TimetableSlot:
-    """Create one slot for each requested weekday, and return that of request.weekday."""
-    class_group, admin = load_for_write(caller, ClassGroup, request.class_id, Role.ADMIN)
+def create_slots(caller: Caller, payload: TimetableSlotCreate) -> TimetableSlot:
+    """Create one slot for each requested weekday, and return that of payload.weekday."""
+    class_group, admin = load_for_write(
+        caller, ClassGroup, payload.class_id, Permission.MANAGE_TIMETABLE
+    )
     school = admin.school
-    require_active_class(class_group)
-    validate_teacher(request.teacher_member_id, school.id)
+    class_group.require_active()
+    validate_teacher(payload.teacher_member_id, school.id)
 
-    values = request.model_dump(exclude={"weekday", "repeat_weekdays"})
+    values = payload.model_dump(exclude={"weekday", "repeat_weekdays"})
     today = get_today(school.timezone)
     slots = [
         insert_entity(TimetableSlot(**values, school_id=school.id, weekday=day, created_date=today))
-        for day in dict.fromkeys([request.weekday, *request.repeat_weekdays])
+        for day in dict.fromkeys([payload.weekday, *payload.repeat_weekdays])
     ]
     for slot in slots:
         _validate_times(slot)
         _defer_replacement(slot, today)
-    _publish_timetable_change(school.id, {request.class_id})
+    _publish_timetable_change(school.id, {payload.class_id})
     return slots[0]
 
 
-def update_slot(caller: Caller, slot_id: UUID, request: TimetableSlotUpdate) -> TimetableSlot:
+def update_slot(caller: Caller, slot_id: UUID, payload: TimetableSlotUpdate) -> TimetableSlot:
     """Return the slot, or its successor when an edit in place would change its past lessons."""
-    slot, admin = load_for_write(caller, TimetableSlot, slot_id, Role.ADMIN)
+    slot, admin = load_for_write(caller, TimetableSlot, slot_id, Permission.MANAGE_TIMETABLE)
     school = admin.school
     if slot.valid_until is not None:
         raise ConflictError("slot_ended", f"slot_id={slot_id} ended on {slot.valid_until}")
     changed_fields = {
-        name for name, value in request.get_changes().items() if value != getattr(slot, name)
+        name for name, value in payload.get_changes().items() if value != getattr(slot, name)
     }
-    if request.class_id:
-        require_active_class(get_entity(ClassGroup, request.class_id, school_id=school.id))
-    if request.teacher_member_id and "teacher_member_id" in changed_fields:
-        validate_teacher(request.teacher_member_id, school.id)
-    _publish_timetable_change(school.id, {slot.class_id, request.class_id or slot.class_id})
+    if payload.class_id:
+        get_entity(ClassGroup, payload.class_id, school_id=school.id).require_active()
+    if payload.teacher_member_id and "teacher_member_id" in changed_fields:
+        validate_teacher(payload.teacher_member_id, school.id)
+    _publish_timetable_change(school.id, {slot.class_id, payload.class_id or slot.class_id})
 
     today = get_today(school.timezone)
     if _needs_successor(school, slot, changed_fields):
-        updated_slot = _create_successor(slot, request, today)
+        updated_slot = _create_successor(slot, payload, today)
     else:
         updated_slot = slot
-        request.apply_changes(slot)
+        payload.apply_changes(slot)
         if changed_fields & _RECURRENCE_FIELDS:
             slot.created_date = today
             _defer_replacement(slot, today)
@@ -86,7 +87,7 @@ def update_slot(caller: Caller, slot_id: UUID, request: TimetableSlotUpdate) -> 
 
 
 def delete_slot(caller: Caller, slot_id: UUID) -> None:
-    slot, admin = load_for_write(caller, TimetableSlot, slot_id, Role.ADMIN)
+    slot, admin = load_for_write(caller, TimetableSlot, slot_id, Permission.MANAGE_TIMETABLE)
     if slot.valid_until is None:
         _end_slots(admin.school, slot.class_id, [slot])
 
@@ -103,7 +104,7 @@ def end_class_slots(school: School, class_id: UUID) -> None:
 
 def validate_teacher(member_id: UUID, school_id: UUID) -> None:
     member = get_entity(Member, member_id, school_id=school_id)
-    if member.role != Role.TEACHER or not member.active:
+    if not find_scope(member.role, Permission.TEACH_LESSONS) or not member.active:
         message = f"teacher_member_id={member_id} is not an active teacher"
         raise InvalidInputError("teacher_invalid", message, field="teacher_member_id")
 
@@ -148,11 +149,11 @@ def _needs_successor(school: School, slot: TimetableSlot, changed_fields: set[st
 
 
 def _create_successor(
-    slot: TimetableSlot, request: TimetableSlotUpdate, today: date
+    slot: TimetableSlot, payload: TimetableSlotUpdate, today: date
 ) -> TimetableSlot:
     values = {name: getattr(slot, name) for name in TimetableSlotUpdate.model_fields}
     successor = TimetableSlot(
-        **values | request.get_changes(),
+        **values | payload.get_changes(),
         school_id=slot.school_id,
         created_date=today,
         valid_from=today + ONE_DAY,
@@ -169,7 +170,7 @@ def _defer_replacement(slot: TimetableSlot, today: date) -> None:
         TimetableSlot.class_id == slot.class_id,
         TimetableSlot.valid_until == today,
         TimetableSlot.cancelled_date.is_(None),
-        overlaps_slot(slot),
+        build_overlap_condition(slot),
     )
     if slot.weekday == today.isoweekday() and db.session.scalar(select(replaces_lesson)):
         slot.created_date = today + ONE_DAY

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.timetable import queries, services
 from nipo.features.timetable.schemas import (
@@ -13,7 +14,6 @@ from nipo.features.timetable.schemas import (
     TimetableSlotUpdate,
 )
 from nipo.schemas.base import ListQuery
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("slots", __name__)
 

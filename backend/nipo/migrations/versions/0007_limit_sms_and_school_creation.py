@@ -11,6 +11,7 @@ down_revision = "0006"
 
 def upgrade() -> None:
     _create_tables()
+    op.alter_column("school", "figures_date", new_column_name="counts_as_of_date")
     op.add_column("school", sa.Column("monthly_sms_limit", sa.Integer()))
     _add_required_column("notification", "sms_segment_count", sa.Integer(), "0")
     _add_required_column("user_account", "is_allowed_school_creator", sa.Boolean(), sa.false())

@@ -160,7 +160,7 @@ def test_task_for_a_deleted_pupil_sends_nothing(alert, pupil, parent, admin_clie
     notification = get_notification(parent)
     admin_client.delete(f"/pupils/{pupil.id}")
 
-    run_task("send_notifications", notification.id)
+    run_task("send_notification", notification.id)
 
     assert notifier.sms_messages == []
 

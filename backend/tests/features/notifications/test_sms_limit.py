@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from nipo.features.notifications.delivery.rules import calculate_default_sms_limit
+from nipo.features.notifications.sms.rules import calculate_default_sms_limit
 from tests.support.alerts import RollSubmitter
 from tests.support.commands import run_command
 from tests.support.factories import create_member, create_parent_link, create_pupil

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from nipo.features.reports.rules import select_report_period
+from nipo.features.reports.rules import resolve_report_period
 from nipo.rules.enums import Period
 from nipo.rules.periods import DateRange
 
@@ -28,7 +28,9 @@ TERMS = [
     ],
 )
 def test_report_period_has_previous_start_end_and_next_dates(period, day, expected_dates):
-    result = select_report_period(Period(period), date.fromisoformat(day), terms=TERMS, today=TODAY)
+    result = resolve_report_period(
+        Period(period), date.fromisoformat(day), terms=TERMS, today=TODAY
+    )
 
     dates = [result.previous_date, result.dates.start_date, result.dates.end_date, result.next_date]
     assert [value and value.isoformat() for value in dates] == expected_dates

@@ -112,7 +112,7 @@ def test_update_school_moves_today_with_the_new_country(admin_client, school, cl
     admin_client.patch(f"/schools/{school.id}", json={"country": "KE"})
 
     [row] = list_rows(School)
-    assert (row.timezone, str(row.figures_date)) == ("Africa/Nairobi", "2027-02-26")
+    assert (row.timezone, str(row.counts_as_of_date)) == ("Africa/Nairobi", "2027-02-26")
 
 
 def test_update_school_recounts_a_wider_alert_window(admin_client, school, slot, pupil):

@@ -85,7 +85,7 @@ def _insert_school(plan: SchoolPlan, term: DateRange) -> School:
             city=plan.city,
             timezone=TIMEZONE,
             language=Language.FRENCH,
-            figures_date=term.start_date,
+            counts_as_of_date=term.start_date,
             term_start=term.start_date,
             term_end=term.end_date,
         )

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import open_write_transaction
-from nipo.features.aggregates.pupil_counts.services import refresh_school_figures
+from nipo.features.aggregates.pupil_counts.services import refresh_school_counts
 from nipo.integrations.clock import get_today
 from nipo.models import Member, School, SchoolClosure, User
 from nipo.rules.enums import Gender, Language, Role
@@ -76,7 +76,7 @@ def seed_demo() -> None:
         official = insert_member(generated.school, Role.OFFICIAL, "Rokhaya Thiam")
         official.user_id = user_ids[Role.OFFICIAL]
         families.insert_call_notes(generated, random)
-        refresh_school_figures(generated.school)
+        refresh_school_counts(generated.school)
     families.mark_notifications_sent()
 
 

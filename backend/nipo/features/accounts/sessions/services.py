@@ -1,10 +1,8 @@
 """Session tokens. A token is a JWT whose subject is the id of a revocable UserSession."""
 
 from datetime import timedelta
-from functools import lru_cache
 from uuid import UUID
 
-from flask import current_app
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -15,7 +13,7 @@ from nipo.database.access import bypass_row_policies, set_database_user
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import open_write_transaction
 from nipo.errors import UnauthorizedError
-from nipo.features.aggregates.pupil_counts.services import has_stale_figures, refresh_stale_figures
+from nipo.features.aggregates.pupil_counts.services import has_stale_counts, refresh_stale_counts
 from nipo.integrations.clock import get_now
 from nipo.models import UserSession
 
@@ -34,17 +32,17 @@ def create_session_token(user_id: UUID) -> str:
 
 def authenticate_session(token: str) -> Caller:
     """Return the session's caller, with current school figures, and apply their row policies."""
-    session_id = _decode_session_id(token, current_app.secret_key)
+    session_id = _decode_session_id(token)
     caller = _get_caller(session_id)
     set_database_user(caller.user.id)
     _renew_session(caller.session)
 
     stale_school_ids = {
-        member.school_id for member in caller.members if has_stale_figures(member.school)
+        member.school_id for member in caller.members if has_stale_counts(member.school)
     }
     for school_id in stale_school_ids:
         with open_write_transaction():
-            refresh_stale_figures(school_id)
+            refresh_stale_counts(school_id)
     return _get_caller(session_id) if stale_school_ids else caller
 
 
@@ -52,9 +50,8 @@ def end_session(caller: Caller) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == caller.session.id))
 
 
-@lru_cache(maxsize=4096)
-def _decode_session_id(token: str, _secret_key: str) -> UUID:
-    """Cached per signing key. A token has no expiry: each request checks its session instead."""
+def _decode_session_id(token: str) -> UUID:
+    """A token has no expiry: each request checks its session instead."""
     try:
         return UUID(decode_token(token)["sub"])
     except (JWTExtendedException, PyJWTError, UnicodeEncodeError) as error:

@@ -42,26 +42,26 @@ _MAIL_TEMPLATES = {
 
 
 @bypass_row_policies()
-def send_sign_in_code(request: SignInCodeCreate) -> None:
+def send_sign_in_code(payload: SignInCodeCreate) -> None:
     code = str(secrets.randbelow(10**SIGN_IN_CODE_LENGTH)).zfill(SIGN_IN_CODE_LENGTH)
     values = {
-        "code_hash": _hash_code(request.email, code),
+        "code_hash": _hash_code(payload.email, code),
         "expires_at": get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
         "attempt_count": 0,
     }
     db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= get_now()))
-    db.session.execute(build_upsert(SignInCode, values).values(email=request.email, **values))
+    db.session.execute(build_upsert(SignInCode, values).values(email=payload.email, **values))
     subject, body = (
         template.format(code=code, minutes=CODE_LIFETIME_MINUTES)
-        for template in _MAIL_TEMPLATES[request.language or DEFAULT_LANGUAGE]
+        for template in _MAIL_TEMPLATES[payload.language or DEFAULT_LANGUAGE]
     )
-    run_after_commit(lambda: send_mail(request.email, subject, body))
+    run_after_commit(lambda: send_mail(payload.email, subject, body))
 
 
 @bypass_row_policies()
-def redeem_sign_in_code(request: SessionCreate) -> str | None:
+def redeem_sign_in_code(payload: SessionCreate) -> str | None:
     """Return a session token, or None for an invalid code: its attempt must still be committed."""
-    stored_code = db.session.get(SignInCode, request.email, with_for_update=True)
+    stored_code = db.session.get(SignInCode, payload.email, with_for_update=True)
     if (
         stored_code is None
         # The upper bound ends a code that was created while the clock was ahead.
@@ -69,12 +69,12 @@ def redeem_sign_in_code(request: SessionCreate) -> str | None:
         or stored_code.attempt_count >= MAX_ATTEMPT_COUNT
     ):
         return None
-    if not hmac.compare_digest(stored_code.code_hash, _hash_code(request.email, request.code)):
+    if not hmac.compare_digest(stored_code.code_hash, _hash_code(payload.email, payload.code)):
         stored_code.attempt_count += 1
         return None
 
     db.session.delete(stored_code)
-    return create_session_token(find_or_create_user(request.email, request.language).id)
+    return create_session_token(find_or_create_user(payload.email, payload.language).id)
 
 
 def _hash_code(email: str, code: str) -> str:

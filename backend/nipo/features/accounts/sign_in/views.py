@@ -1,12 +1,12 @@
 from apiflask import APIBlueprint
 from flask import request
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.errors import InvalidInputError
 from nipo.features.accounts.sessions.services import end_session
 from nipo.features.accounts.sign_in import services
 from nipo.features.accounts.sign_in.schemas import SessionCreate, SessionResponse, SignInCodeCreate
-from nipo.web.authentication import get_caller
 from nipo.web.rate_limits import limiter
 
 blueprint = APIBlueprint("sign_in", __name__)

@@ -17,8 +17,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
-from nipo.database.parameters import PUPIL_IDS
-from nipo.database.session import execute_core
+from nipo.database.session import db
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
 from nipo.models import AttendanceDay, Pupil
 from nipo.rules.periods import DateRange
@@ -42,7 +41,7 @@ WINDOW_COUNTS: CountAggregates = {
 }
 
 
-def _is_in_period(period_name: str) -> ColumnElement[bool]:
+def _build_period_condition(period_name: str) -> ColumnElement[bool]:
     """The bounds are the parameters <period_name>_start and <period_name>_end."""
     return AttendanceDay.date.between(
         bindparam(f"{period_name}_start", type_=Date), bindparam(f"{period_name}_end", type_=Date)
@@ -53,7 +52,7 @@ def select_period_counts(counts: CountAggregates, period_name: str) -> Select[*t
     """Aggregate the days of the enclosing statement's Pupil."""
     return (
         select(*(func.coalesce(count, 0) for count in counts.values()))
-        .where(AttendanceDay.pupil_id == Pupil.id, _is_in_period(period_name))
+        .where(AttendanceDay.pupil_id == Pupil.id, _build_period_condition(period_name))
         .correlate(Pupil)
     )
 
@@ -69,12 +68,11 @@ _SELECT_PUPIL_COUNTS = (
     select(AttendanceDay.pupil_id)
     .add_columns(
         *(
-            func.coalesce(count.filter(_is_in_period(period_name)), 0)
+            func.coalesce(count.filter(_build_period_condition(period_name)), 0)
             for period_name, counts in (("term", TERM_COUNTS), ("window", WINDOW_COUNTS))
             for count in counts.values()
         )
     )
-    .where(AttendanceDay.pupil_id.in_(PUPIL_IDS))
     .group_by(AttendanceDay.pupil_id)
 )
 
@@ -82,8 +80,8 @@ _SELECT_PUPIL_COUNTS = (
 def count_attendance(
     pupil_ids: Collection[UUID], *, term: DateRange, window: DateRange
 ) -> dict[UUID, PupilCounts]:
-    parameters = {"pupil_ids": list(pupil_ids)} | build_period_parameters(term=term, window=window)
-    rows = execute_core(_SELECT_PUPIL_COUNTS, parameters)
+    statement = _SELECT_PUPIL_COUNTS.where(AttendanceDay.pupil_id.in_(pupil_ids))
+    rows = db.session.execute(statement, build_period_parameters(term=term, window=window))
     recorded_counts = {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows}
     return dict.fromkeys(pupil_ids, PupilCounts()) | recorded_counts
 

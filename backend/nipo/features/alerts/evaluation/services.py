@@ -7,8 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.parameters import PUPIL_IDS
-from nipo.database.session import db, execute_core
+from nipo.database.session import db
 from nipo.features.aggregates.pupil_counts.queries import count_attendance
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags, refresh_pupil_counts
@@ -23,19 +22,7 @@ from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, Pupil, School
 from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
-from nipo.rules.periods import DateRange, get_window_range, select_current_term
-
-_SELECT_UNRESOLVED_COUNTS = (
-    select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
-    .where(Alert.pupil_id.in_(PUPIL_IDS))
-    .group_by(Alert.pupil_id, Alert.kind)
-)
-_SELECT_ENROLLED_PUPIL_IDS = select(Pupil.id).where(Pupil.id.in_(PUPIL_IDS), ~Pupil.withdrawn)
-_SELECT_UNHANDLED_ALERTS = select(Alert).where(
-    Alert.pupil_id.in_(PUPIL_IDS),
-    Alert.state == AlertState.OPEN,
-    ~exists().where(AlertNote.alert_id == Alert.id),
-)
+from nipo.rules.periods import DateRange, find_current_term, get_window_range
 
 
 @bypass_row_policies()
@@ -113,9 +100,15 @@ def _find_alerts_without_cause(
     if not pupil_ids:
         return []
     thresholds = _get_thresholds(school)
+    has_note = exists().where(AlertNote.alert_id == Alert.id)
+    unhandled_alerts = db.session.scalars(
+        select(Alert).where(
+            Alert.pupil_id.in_(pupil_ids), Alert.state == AlertState.OPEN, ~has_note
+        )
+    )
     alerts = [
         alert
-        for alert in db.session.scalars(_SELECT_UNHANDLED_ALERTS, {"pupil_ids": list(pupil_ids)})
+        for alert in unhandled_alerts
         if not meets_alert_condition(alert.kind, counts[alert.pupil_id], thresholds)
     ]
     if not alerts:
@@ -140,7 +133,7 @@ def _find_alerts_without_cause(
 def _count_attendance_as_of(
     day: date, school: School, terms: Sequence[DateRange], pupil_ids: Collection[UUID]
 ) -> dict[UUID, PupilCounts]:
-    term = select_current_term(terms, day)
+    term = find_current_term(terms, day)
     return count_attendance(
         pupil_ids,
         term=DateRange(term.start_date, min(term.end_date, day)),
@@ -162,8 +155,12 @@ def _build_new_alerts(
         return []
 
     # The first alert of a kind needs only its condition; a later one also needs a new absence.
-    parameters = {"pupil_ids": list({pupil_id for pupil_id, _ in candidates})}
-    earlier_alerts = execute_core(_SELECT_UNRESOLVED_COUNTS, parameters)
+    pupil_ids = {pupil_id for pupil_id, _ in candidates}
+    earlier_alerts = db.session.execute(
+        select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
+        .where(Alert.pupil_id.in_(pupil_ids))
+        .group_by(Alert.pupil_id, Alert.kind)
+    )
     candidates -= {
         (pupil_id, kind)
         for pupil_id, kind, unresolved_count in earlier_alerts
@@ -172,7 +169,9 @@ def _build_new_alerts(
     if not candidates:
         return []
 
-    enrolled_pupil_ids = set(execute_core(_SELECT_ENROLLED_PUPIL_IDS, parameters).scalars())
+    enrolled_pupil_ids = set(
+        db.session.scalars(select(Pupil.id).where(Pupil.id.in_(pupil_ids), ~Pupil.withdrawn))
+    )
     return [
         _build_alert(school, pupil_id, kind, counts[pupil_id])
         for pupil_id, kind in candidates

@@ -8,8 +8,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Row, and_, false, func, or_, select
 
-from nipo.database.parameters import PUPIL_IDS
-from nipo.database.session import execute_core
+from nipo.database.session import db
 from nipo.features.alerts.follow_ups.rules import is_follow_up_due
 from nipo.features.alerts.priority.schemas import FollowUpStatusResponse
 from nipo.features.alerts.schemas import NextFollowUpResponse
@@ -24,16 +23,14 @@ _LAST_NOTE_AT = (
 )
 
 # The alert on which a follow-up is under way comes first.
-_SELECT_ALERTS = (
-    select(Alert.pupil_id, Alert.id, Alert.next_follow_up_date, _LAST_NOTE_AT)
-    .where(Alert.pupil_id.in_(PUPIL_IDS))
-    .order_by(
-        Alert.state == AlertState.RESOLVED,
-        Alert.next_follow_up_date.nulls_last(),
-        _LAST_NOTE_AT.desc().nulls_last(),
-        Alert.created_at.desc(),
-        Alert.id,
-    )
+_SELECT_ALERTS = select(
+    Alert.pupil_id, Alert.id, Alert.next_follow_up_date, _LAST_NOTE_AT
+).order_by(
+    Alert.state == AlertState.RESOLVED,
+    Alert.next_follow_up_date.nulls_last(),
+    _LAST_NOTE_AT.desc().nulls_last(),
+    Alert.created_at.desc(),
+    Alert.id,
 )
 
 
@@ -41,7 +38,7 @@ def fetch_follow_up_statuses(
     schools_by_pupil_id: dict[UUID, School],
 ) -> dict[UUID, FollowUpStatusResponse]:
     alerts_by_pupil_id = defaultdict(list)
-    for alert in execute_core(_SELECT_ALERTS, {"pupil_ids": list(schools_by_pupil_id)}).all():
+    for alert in db.session.execute(_SELECT_ALERTS.where(Alert.pupil_id.in_(schools_by_pupil_id))):
         alerts_by_pupil_id[alert.pupil_id].append(alert)
     return {
         pupil_id: _build_status(alerts_by_pupil_id[pupil_id], school)
@@ -70,7 +67,7 @@ def build_next_follow_up(planned_date: date | None, school: School) -> NextFollo
     return NextFollowUpResponse(date=planned_date, is_due=is_due)
 
 
-def has_due_follow_up(schools: Collection[School]) -> ColumnElement[bool]:
+def build_due_follow_up_condition(schools: Collection[School]) -> ColumnElement[bool]:
     """Return the condition on Alert that matches is_follow_up_due in each school's time zone."""
     return or_(
         false(),
@@ -84,7 +81,7 @@ def has_due_follow_up(schools: Collection[School]) -> ColumnElement[bool]:
     )
 
 
-def has_note_this_term(school: School) -> ColumnElement[bool]:
+def build_term_note_condition(school: School) -> ColumnElement[bool]:
     """Return a condition on the enclosing query's Pupil, who belongs to school."""
     return (
         select(AlertNote.id)

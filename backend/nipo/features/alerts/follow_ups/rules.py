@@ -37,7 +37,7 @@ def calculate_years_over_median(birth_date: date, median_birth_date: date) -> in
     return year_count if year_count >= MIN_YEARS_OVER_MEDIAN else None
 
 
-def select_next_follow_up_date(
+def resolve_next_follow_up_date(
     *, planned_date: date | None, requested_date: date | None, today: date
 ) -> date | None:
     """Return an alert's next date after a note. A note completes a follow-up that is due."""

@@ -8,15 +8,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, String, and_, case, cast, func, or_, select
 
 from nipo.access.caller import Caller
-from nipo.access.scopes import IS_PUPIL_IN_STAFF_SCOPE
+from nipo.access.permissions import Permission
+from nipo.access.scopes import build_pupil_scope
 from nipo.database.pagination import fetch_page
-from nipo.database.parameters import CLASS_IDS
-from nipo.database.session import execute_core
+from nipo.database.session import db
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
 from nipo.features.alerts.follow_ups.queries import (
+    build_due_follow_up_condition,
+    build_term_note_condition,
     fetch_follow_up_statuses,
-    has_due_follow_up,
-    has_note_this_term,
 )
 from nipo.features.alerts.follow_ups.rules import (
     MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
@@ -36,8 +36,7 @@ from nipo.features.alerts.priority.schemas import (
 )
 from nipo.features.alerts.queries import build_alert_pupil
 from nipo.models import Alert, ClassGroup, Pupil, School
-from nipo.models.figures import build_attendance_permille
-from nipo.rules.enums import STAFF_ROLES, Role
+from nipo.models.expressions import build_attendance_permille
 from nipo.rules.periods import get_window_range
 
 _IS_CONSECUTIVELY_ABSENT = Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT
@@ -54,12 +53,12 @@ _RANKING = (
 
 
 def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> FollowUpPriorityPage:
-    roles = (Role.ADMIN,) if query.follow_up else STAFF_ROLES
-    schools = {school.id: school for school in caller.require_schools(query.school_id, *roles)}
+    permission = Permission.FOLLOW_UP if query.follow_up else Permission.READ_PUPIL_RISK
+    schools = {school.id: school for school in caller.require_schools(query.school_id, permission)}
     ranked_pupil = (
         select(Pupil.id, func.count().over().label("total_count"))
         .where(or_(*(_build_school_condition(school, query) for school in schools.values())))
-        .where(IS_PUPIL_IN_STAFF_SCOPE)
+        .where(build_pupil_scope(caller, permission))
         .subquery()
     )
     rows, next_cursor = fetch_page(
@@ -71,15 +70,14 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
     )
     if not rows:
         # Pupils can still precede the cursor.
-        total_count = execute_core(select(func.count(ranked_pupil.c.id))).scalar_one()
+        total_count = db.session.execute(select(func.count(ranked_pupil.c.id))).scalar_one()
         return FollowUpPriorityPage(items=[], next_cursor=None, total_count=total_count)
 
-    # Birth dates and notes are for admins only.
-    admin_school_ids = caller.list_school_ids(Role.ADMIN)
-    admin_pupils = [pupil for pupil, _, _ in rows if pupil.school_id in admin_school_ids]
-    median_birth_dates = fetch_median_birth_dates({pupil.class_id for pupil in admin_pupils})
+    follow_up_school_ids = caller.list_school_ids(Permission.FOLLOW_UP)
+    follow_up_pupils = [pupil for pupil, _, _ in rows if pupil.school_id in follow_up_school_ids]
+    median_birth_dates = _fetch_median_birth_dates({pupil.class_id for pupil in follow_up_pupils})
     statuses = fetch_follow_up_statuses(
-        {pupil.id: schools[pupil.school_id] for pupil in admin_pupils}
+        {pupil.id: schools[pupil.school_id] for pupil in follow_up_pupils}
     )
 
     items = [
@@ -110,9 +108,11 @@ def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> Col
     if query.gender:
         conditions.append(Pupil.gender == query.gender)
     if query.follow_up is FollowUpFilter.DUE:
-        conditions.append(Pupil.id.in_(select(Alert.pupil_id).where(has_due_follow_up([school]))))
+        conditions.append(
+            Pupil.id.in_(select(Alert.pupil_id).where(build_due_follow_up_condition([school])))
+        )
     if query.follow_up is FollowUpFilter.NONE:
-        conditions.append(~has_note_this_term(school))
+        conditions.append(~build_term_note_condition(school))
     return and_(*conditions)
 
 
@@ -145,22 +145,18 @@ def _generate_reasons(
 
 
 def _is_window_inside_term(school: School) -> bool:
-    window = get_window_range(school.figures_date, school.alert_window_days)
+    window = get_window_range(school.counts_as_of_date, school.alert_window_days)
     return window.start_date in school.term_dates and window.end_date in school.term_dates
 
 
-# SQLite has no median aggregate. One joined string per class is faster than a window function
-# or one row per pupil.
-_SELECT_BIRTH_DATES = (
-    select(Pupil.class_id, func.aggregate_strings(cast(Pupil.birth_date, String), ","))
-    .where(Pupil.class_id.in_(CLASS_IDS), ~Pupil.withdrawn)
-    .group_by(Pupil.class_id)
-)
-
-
-def fetch_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
+def _fetch_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
     """Return the median birth date of each class's enrolled pupils."""
-    rows = execute_core(_SELECT_BIRTH_DATES, {"class_ids": list(class_ids)})
+    # SQLite has no median aggregate, and a row for each pupil takes longer than the whole ranking.
+    rows = db.session.execute(
+        select(Pupil.class_id, func.aggregate_strings(cast(Pupil.birth_date, String), ","))
+        .where(Pupil.class_id.in_(class_ids), ~Pupil.withdrawn)
+        .group_by(Pupil.class_id)
+    )
     return {class_id: _calculate_median_date(dates.split(",")) for class_id, dates in rows}
 
 

@@ -1,6 +1,6 @@
 """Extraction of the pupil list from the sheets of an imported file."""
 
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from itertools import islice
@@ -15,20 +15,10 @@ from nipo.features.imports.rules.rows import (
     normalize_cell,
     parse_row,
 )
+from nipo.integrations.spreadsheets import Sheet, SheetRow
 
 MAX_ROW_COUNT = 5000
 _MAX_TITLE_ROW_COUNT = 30
-
-# A row's 1-based line number and its cells.
-SheetRow = tuple[int, Sequence[str]]
-
-
-@dataclass(frozen=True)
-class Sheet:
-    """name is None for a text file. rows omits empty rows."""
-
-    name: str | None
-    rows: Iterator[SheetRow]
 
 
 @dataclass(frozen=True)
@@ -87,10 +77,10 @@ def parse_pupil_table(
 def _read_data_rows(
     rows: Iterable[SheetRow], header_cells: Sequence[str], column_indexes: Mapping[ImportField, int]
 ) -> dict[int, dict[ImportField, str]]:
-    header_texts = _select_texts(header_cells, column_indexes)
+    header_texts = _extract_texts(header_cells, column_indexes)
     texts_by_line_number = {}
     for line_number, cells in rows:
-        texts = _select_texts(cells, column_indexes)
+        texts = _extract_texts(cells, column_indexes)
         # A list laid out for printing repeats its header on each page.
         if any(texts.values()) and texts != header_texts:
             texts_by_line_number[line_number] = texts
@@ -104,7 +94,7 @@ def _read_data_rows(
     return texts_by_line_number
 
 
-def _select_texts(
+def _extract_texts(
     cells: Sequence[str], column_indexes: Mapping[ImportField, int]
 ) -> dict[ImportField, str]:
     return {

@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
@@ -14,12 +15,13 @@ from nipo.features.members.deletion_requests.schemas import (
 )
 from nipo.features.members.parent_links.queries import fetch_linked_pupils
 from nipo.models import DeletionRequest, Member, School
-from nipo.rules.enums import Role
 
 
 def list_deletion_requests(caller: Caller, query: DeletionRequestQuery) -> DeletionRequestPage:
     statement = select(DeletionRequest).where(
-        caller.build_school_filter(DeletionRequest.school_id, query.school_id, Role.ADMIN)
+        caller.build_school_filter(
+            DeletionRequest.school_id, query.school_id, Permission.MANAGE_MEMBERS
+        )
     )
     if query.state is not None:
         statement = statement.where(DeletionRequest.state == query.state)

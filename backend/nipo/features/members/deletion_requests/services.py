@@ -5,7 +5,8 @@ from sqlalchemy import delete, exists, select, update
 
 from nipo.access.authorization import load_for_write, lock_school_for_caller
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity, require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
@@ -47,16 +48,19 @@ from nipo.rules.enums import DeletionRequestState, OptOutReason, Role
 
 
 @bypass_row_policies()
-def create_deletion_request(caller: Caller, request: DeletionRequestCreate) -> DeletionRequest:
+def create_deletion_request(caller: Caller, payload: DeletionRequestCreate) -> DeletionRequest:
     """Bypasses row policies because they hide a revoked member from their own user."""
-    lock_school_for_caller(caller, require_entity(Member, request.member_id))
-    member = get_entity(Member, request.member_id)
-    if member.user_id != caller.user.id and not caller.has_role(member.school_id, Role.ADMIN):
+    member = get_entity(Member, payload.member_id)
+    lock_school_for_caller(caller, member.school_id)
+    db.session.refresh(member)
+    if member.user_id != caller.user.id and not caller.has_school_permission(
+        member.school_id, Permission.MANAGE_MEMBERS
+    ):
         raise InaccessibleIdError(Member.__tablename__, member.id)
 
-    if request.successor_member_id is not None:
-        caller.require_role(member.school_id, Role.ADMIN)
-        _appoint_successor(member, request.successor_member_id)
+    if payload.successor_member_id is not None:
+        caller.require_member(member.school_id, Permission.MANAGE_MEMBERS)
+        _appoint_successor(member, payload.successor_member_id)
     return _open_deletion_request(member)
 
 
@@ -73,14 +77,16 @@ def request_account_deletion(caller: Caller) -> None:
 
 
 def finish_deletion_request(
-    caller: Caller, request_id: UUID, request: DeletionRequestUpdate
+    caller: Caller, request_id: UUID, payload: DeletionRequestUpdate
 ) -> DeletionRequest:
-    deletion_request, _ = load_for_write(caller, DeletionRequest, request_id, Role.ADMIN)
+    deletion_request, _ = load_for_write(
+        caller, DeletionRequest, request_id, Permission.MANAGE_MEMBERS
+    )
     if deletion_request.state == DeletionRequestState.DONE:
         return deletion_request
 
     requester = get_entity(Member, deletion_request.member_id)
-    members = [requester, *list_included_members(requester, request.related_member_ids)]
+    members = [requester, *list_included_members(requester, payload.related_member_ids)]
     with bypass_row_policies():
         revoke_members(members)
         for member in members:
@@ -175,7 +181,7 @@ def delete_user_without_members(user_id: UUID) -> None:
 def erase_school(school: School) -> None:
     """Delete each row of the school, and each account that is a member of no other school."""
     user_ids = db.session.scalars(select(Member.user_id).filter_by(school_id=school.id)).all()
-    publish_change(school.id, Topic.MEMBERS, roles=list(Role))
+    publish_change(school.id, Topic.MEMBERS, Permission.READ_SCHOOL)
     for table in reversed(Base.metadata.sorted_tables):
         if "school_id" in table.columns:
             db.session.execute(delete(table).filter_by(school_id=school.id))

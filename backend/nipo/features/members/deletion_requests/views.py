@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.members.deletion_requests import queries, services
 from nipo.features.members.deletion_requests.schemas import (
@@ -11,7 +12,6 @@ from nipo.features.members.deletion_requests.schemas import (
     DeletionRequestResponse,
     DeletionRequestUpdate,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("deletion_requests", __name__)
 

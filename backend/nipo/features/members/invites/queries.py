@@ -4,23 +4,23 @@ from sqlalchemy import ColumnElement, and_, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.members.invites.schemas import InvitePage, InviteQuery, InviteResponse
 from nipo.features.members.parent_links.queries import fetch_linked_pupils
 from nipo.integrations.clock import get_now
 from nipo.models import Invite, Member
-from nipo.rules.enums import Role
 
 
-def is_invite_redeemable() -> ColumnElement[bool]:
+def build_redeemable_condition() -> ColumnElement[bool]:
     return and_(Invite.used_at.is_(None), Invite.expires_at > get_now())
 
 
 def list_invites(caller: Caller, query: InviteQuery) -> InvitePage:
     statement = select(Invite).where(
-        caller.build_school_filter(Invite.school_id, query.school_id, Role.ADMIN),
-        is_invite_redeemable(),
+        caller.build_school_filter(Invite.school_id, query.school_id, Permission.MANAGE_MEMBERS),
+        build_redeemable_condition(),
     )
     if query.member_id is not None:
         member = get_entity(Member, query.member_id, school_id=query.school_id)

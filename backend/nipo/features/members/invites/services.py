@@ -5,10 +5,11 @@ from sqlalchemy import delete, exists, select, update
 from nipo.access.authorization import authorize_write, load_for_write, lock_school_for_caller
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
-from nipo.features.members.invites.queries import is_invite_redeemable
+from nipo.features.members.invites.queries import build_redeemable_condition
 from nipo.features.members.invites.rules import (
     INVITE_LIFETIME,
     generate_invite_code,
@@ -26,34 +27,34 @@ from nipo.rules.enums import Role
 from nipo.rules.phones import validate_optional_phone
 
 
-def create_invite(caller: Caller, request: InviteCreate) -> Invite:
-    authorize_write(caller, request.school_id, Role.ADMIN)
-    if request.member_id is not None:
-        member = get_entity(Member, request.member_id, school_id=request.school_id)
-        if member.role != request.role or member.user_id is not None or not member.active:
-            message = f"member_id={member.id} is not an active {request.role} without an account"
+def create_invite(caller: Caller, payload: InviteCreate) -> Invite:
+    authorize_write(caller, payload.school_id, Permission.MANAGE_MEMBERS)
+    if payload.member_id is not None:
+        member = get_entity(Member, payload.member_id, school_id=payload.school_id)
+        if member.role != payload.role or member.user_id is not None or not member.active:
+            message = f"member_id={member.id} is not an active {payload.role} without an account"
             raise InvalidInputError("member_not_invitable", message, field="member_id")
 
-    publish_change(request.school_id, Topic.MEMBERS, roles=[Role.ADMIN])
+    publish_change(payload.school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
     expires_at = get_now() + INVITE_LIFETIME
     return insert_entity(
-        Invite(**request.model_dump(), code=_generate_unique_code(), expires_at=expires_at)
+        Invite(**payload.model_dump(), code=_generate_unique_code(), expires_at=expires_at)
     )
 
 
 def revoke_invite(caller: Caller, invite_id: UUID) -> None:
-    invite, _ = load_for_write(caller, Invite, invite_id, Role.ADMIN)
+    invite, _ = load_for_write(caller, Invite, invite_id, Permission.MANAGE_MEMBERS)
     if invite.used_at is not None:
         raise ConflictError("invite_used", f"invite_id={invite_id} has been redeemed")
     db.session.delete(invite)
     if invite.member_id is not None:
         _delete_unclaimed_parent(invite.member_id)
-    publish_change(invite.school_id, Topic.MEMBERS, roles=[Role.ADMIN])
+    publish_change(invite.school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
 
 
 @bypass_row_policies()
-def redeem_invite(caller: Caller, request: InviteRedemption) -> Member:
-    invite = _lock_redeemable_invite(caller, normalize_invite_code(request.code))
+def redeem_invite(caller: Caller, payload: InviteRedemption) -> Member:
+    invite = _lock_redeemable_invite(caller, normalize_invite_code(payload.code))
     invite.used_at, invite.used_by = get_now(), caller.user.id
 
     own_member = find_user_member(invite.school_id, caller.user.id, invite.role)
@@ -68,8 +69,8 @@ def redeem_invite(caller: Caller, request: InviteRedemption) -> Member:
 
     country = db.session.get_one(School, invite.school_id).country
     member.user_id = caller.user.id
-    member.display_name = request.display_name
-    if phone := validate_optional_phone(request.phone, country, field="phone"):
+    member.display_name = payload.display_name
+    if phone := validate_optional_phone(payload.phone, country, field="phone"):
         change_phone(member, phone)
     db.session.execute(delete(Invite).filter_by(member_id=member.id, used_at=None))
     publish_change(invite.school_id, Topic.MEMBERS)
@@ -89,7 +90,7 @@ def _lock_redeemable_invite(caller: Caller, code: str) -> Invite:
     school_id = db.session.scalar(select(Invite.school_id).where(Invite.code == code))
     if school_id is not None:
         lock_school_for_caller(caller, school_id)
-        statement = select(Invite).where(Invite.code == code, is_invite_redeemable())
+        statement = select(Invite).where(Invite.code == code, build_redeemable_condition())
         if invite := db.session.scalar(statement):
             return invite
     raise InvalidInputError("invite_invalid", "code is unknown, expired or used", field="code")
@@ -132,5 +133,5 @@ def _delete_unclaimed_parent(member_id: UUID) -> None:
     db.session.execute(
         delete(Member)
         .filter_by(id=member_id, role=Role.PARENT, user_id=None, is_sms_contact=False)
-        .where(~exists().where(Invite.member_id == member_id, is_invite_redeemable()))
+        .where(~exists().where(Invite.member_id == member_id, build_redeemable_condition()))
     )

@@ -4,6 +4,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from flask import Response
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.members.invites import queries, services
 from nipo.features.members.invites.schemas import (
@@ -15,7 +16,6 @@ from nipo.features.members.invites.schemas import (
 )
 from nipo.features.members.queries import build_member_response
 from nipo.features.members.schemas import MemberResponse
-from nipo.web.authentication import get_caller
 from nipo.web.rate_limits import limiter
 
 blueprint = APIBlueprint("invites", __name__)

@@ -6,11 +6,11 @@ from sqlalchemy import select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.access.scopes import has_pupil_permission
 from nipo.database.session import db
-from nipo.features.alerts.schemas import ParentContactResponse
-from nipo.features.members.schemas import LinkedPupilResponse, SiblingPage
+from nipo.features.members.schemas import LinkedPupilResponse, ParentContactResponse, SiblingPage
 from nipo.models import ClassGroup, Member, ParentLink, Pupil
-from nipo.rules.enums import Role
 
 SELECT_LINKED_PUPILS = select(
     Pupil.id,
@@ -39,7 +39,7 @@ def fetch_linked_pupils(
 
 def list_siblings(caller: Caller, pupil_id: UUID) -> SiblingPage:
     pupil = get_entity(Pupil, pupil_id)
-    caller.require_role(pupil.school_id, Role.ADMIN)
+    caller.require_member(pupil.school_id, Permission.MANAGE_MEMBERS)
     rows = db.session.execute(
         SELECT_LINKED_PUPILS.where(
             Pupil.school_id == pupil.school_id,
@@ -52,8 +52,8 @@ def list_siblings(caller: Caller, pupil_id: UUID) -> SiblingPage:
 
 
 def list_parent_contacts(caller: Caller, pupil: Pupil) -> list[ParentContactResponse] | None:
-    """Return the family's distinct phone numbers, or None unless caller is an admin."""
-    if not caller.has_role(pupil.school_id, Role.ADMIN):
+    """Return the family's distinct phone numbers, or None when the caller may not read them."""
+    if not has_pupil_permission(caller, Permission.READ_PARENT_CONTACTS, pupil.id):
         return None
     rows = db.session.execute(
         select(Member.phone, Member.display_name)

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.errors import InvalidInputError
 from nipo.integrations.live_events import Topic, publish_change
@@ -23,13 +24,16 @@ def replace_parent_links(member: Member, pupil_ids: Collection[UUID]) -> None:
 
     previous_ids = list_linked_pupil_ids(member)
     for pupil_id in set(pupil_ids) - previous_ids:
-        require_entity(Pupil, pupil_id, school_id=member.school_id)
+        get_entity(Pupil, pupil_id, school_id=member.school_id)
         db.session.add(
             ParentLink(school_id=member.school_id, parent_member_id=member.id, pupil_id=pupil_id)
         )
     # Published while the removed links exist, so that the parent's app drops those pupils.
     publish_change(
-        member.school_id, Topic.MEMBERS, roles=[Role.ADMIN], pupil_ids=previous_ids ^ set(pupil_ids)
+        member.school_id,
+        Topic.MEMBERS,
+        Permission.READ_PUPIL_DETAILS,
+        pupil_ids=previous_ids ^ set(pupil_ids),
     )
     db.session.execute(
         delete(ParentLink).where(

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities, get_entity
+from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.errors import ConflictError
 from nipo.features.members.queries import build_member_responses
@@ -17,7 +18,7 @@ from nipo.rules.enums import Role
 
 def list_related_members(caller: Caller, member_id: UUID) -> RelatedMemberPage:
     member = get_entity(Member, member_id)
-    caller.require_role(member.school_id, Role.ADMIN)
+    caller.require_member(member.school_id, Permission.MANAGE_MEMBERS)
     relations = _fetch_relations(member)
     responses = build_member_responses(caller, list(relations))
     items = [

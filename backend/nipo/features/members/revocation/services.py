@@ -13,15 +13,15 @@ from nipo.features.members.phones.services import (
     insert_opt_outs,
     resume_sms,
 )
-from nipo.features.members.queries import IS_ACTING_ADMIN
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Invite, Member
+from nipo.models.members import IS_ACTIVE_ADMIN
 from nipo.rules.enums import OptOutReason, Role
 
 
 def revoke_members(members: Iterable[Member]) -> None:
     for member in members:
-        if _list_acting_admin_ids(member.school_id) == {member.id}:
+        if _list_active_admin_ids(member.school_id) == {member.id}:
             message = f"member_id={member.id} is the school's last active admin with an account"
             raise ConflictError("last_admin", message, field="active")
         deactivate_member(member)
@@ -34,7 +34,7 @@ def revoke_members(members: Iterable[Member]) -> None:
 def deactivate_member(member: Member) -> None:
     # Published while the member is active, so that their open app drops the school's data.
     publish_member_change(member)
-    admin_ids = _list_acting_admin_ids(member.school_id)
+    admin_ids = _list_active_admin_ids(member.school_id)
     if member.id in admin_ids:
         _cancel_unused_invites(member.school_id, keeps_admin_invites=len(admin_ids) == 1)
     db.session.execute(delete(Invite).where(Invite.member_id == member.id))
@@ -51,9 +51,9 @@ def publish_member_change(member: Member) -> None:
     publish_change(member.school_id, Topic.MEMBERS, pupil_ids=list_linked_pupil_ids(member))
 
 
-def _list_acting_admin_ids(school_id: UUID) -> set[UUID]:
+def _list_active_admin_ids(school_id: UUID) -> set[UUID]:
     return set(
-        db.session.scalars(select(Member.id).where(Member.school_id == school_id, IS_ACTING_ADMIN))
+        db.session.scalars(select(Member.id).where(Member.school_id == school_id, IS_ACTIVE_ADMIN))
     )
 
 

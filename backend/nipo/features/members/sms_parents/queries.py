@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, case, exists, func, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
@@ -68,7 +69,7 @@ def list_phone_groups(scope: SmsParentScope) -> list[PhoneGroup]:
 
 
 def preview_sms_parents(caller: Caller, scope: SmsParentScope) -> SmsParentPreviewResponse:
-    caller.require_role(scope.school_id, Role.ADMIN)
+    caller.require_member(scope.school_id, Permission.MANAGE_MEMBERS)
     groups = list_phone_groups(scope)
     linked_pupils = fetch_linked_pupils([group.parent.id for group in groups if group.parent])
     return SmsParentPreviewResponse(
@@ -87,7 +88,7 @@ def preview_sms_parents(caller: Caller, scope: SmsParentScope) -> SmsParentPrevi
     )
 
 
-def _has_active_parent(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+def _build_active_parent_condition(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(
         ParentLink.pupil_id == Pupil.id,
         Member.id == ParentLink.parent_member_id,
@@ -103,10 +104,13 @@ _HAS_REVOKED_PHONE = exists().where(
 )
 
 _REASON = case(
-    (_has_active_parent(~Member.sms_enabled), UnreachableReason.OPTED_OUT.value),
+    (_build_active_parent_condition(~Member.sms_enabled), UnreachableReason.OPTED_OUT.value),
     (Pupil.parent_phone.is_(None), UnreachableReason.NO_PHONE.value),
     (_HAS_REVOKED_PHONE, UnreachableReason.REVOKED.value),
-    (_has_active_parent(Member.phone == Pupil.parent_phone), UnreachableReason.NOT_MOBILE.value),
+    (
+        _build_active_parent_condition(Member.phone == Pupil.parent_phone),
+        UnreachableReason.NOT_MOBILE.value,
+    ),
     else_=UnreachableReason.NOT_LINKED.value,
 )
 IS_LINKABLE = _REASON.in_([UnreachableReason.NOT_LINKED.value])
@@ -117,16 +121,16 @@ def build_unreachable_filter(school_ids: Collection[UUID]) -> ColumnElement[bool
     return and_(
         Pupil.school_id.in_(school_ids),
         ~Pupil.withdrawn,
-        ~_has_active_parent(build_channel_expression().is_not(None)),
+        ~_build_active_parent_condition(build_channel_expression().is_not(None)),
     )
 
 
 def list_unreachable_pupils(caller: Caller, query: UnreachablePupilQuery) -> UnreachablePupilPage:
-    schools = caller.require_schools(query.school_id, Role.ADMIN)
+    schools = caller.require_schools(query.school_id, Permission.MANAGE_MEMBERS)
     condition = build_unreachable_filter([school.id for school in schools])
     if query.class_id is not None:
         class_group = get_entity(ClassGroup, query.class_id, school_id=query.school_id)
-        caller.require_role(class_group.school_id, Role.ADMIN)
+        caller.require_member(class_group.school_id, Permission.MANAGE_MEMBERS)
         condition &= Pupil.class_id == class_group.id
 
     statement = SELECT_LINKED_PUPILS.add_columns(_REASON.label("reason")).where(condition)

@@ -5,6 +5,7 @@ from sqlalchemy import select, update
 
 from nipo.access.authorization import authorize_write
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.features.members.parent_links.services import list_linked_pupil_ids
 from nipo.features.members.phones.services import assign_phone, list_opted_out_phones
@@ -15,13 +16,13 @@ from nipo.models import Invite, Member, Notification, ParentLink
 from nipo.rules.enums import Role
 
 
-def create_sms_parents(caller: Caller, request: SmsParentsCreate) -> int:
+def create_sms_parents(caller: Caller, payload: SmsParentsCreate) -> int:
     """Link each pupil in scope to a parent with their parent_phone. Return the pupil count."""
-    school_id = authorize_write(caller, request.school_id, Role.ADMIN).school_id
-    confirmed_phones = set(request.confirmed_phones)
+    school_id = authorize_write(caller, payload.school_id, Permission.MANAGE_MEMBERS).school_id
+    confirmed_phones = set(payload.confirmed_phones)
     opted_out_phones = list_opted_out_phones(school_id)
     links = []
-    for group in list_phone_groups(request):
+    for group in list_phone_groups(payload):
         parent = group.parent
         for pupil in group.pupils:
             if parent is None or group.phone not in confirmed_phones:
@@ -41,7 +42,7 @@ def create_sms_parents(caller: Caller, request: SmsParentsCreate) -> int:
     db.session.add_all(links)
 
     pupil_ids = [link.pupil_id for link in links]
-    publish_change(school_id, Topic.MEMBERS, roles=[Role.ADMIN], pupil_ids=pupil_ids)
+    publish_change(school_id, Topic.MEMBERS, Permission.READ_PUPIL_DETAILS, pupil_ids=pupil_ids)
     return len(links)
 
 
@@ -58,7 +59,7 @@ def move_sms_parents(pupil_ids: Set[UUID], previous_phone: str, phone: str | Non
     for parent in parents:
         if parent.user_id is None:
             _move_sms_parent(parent, pupil_ids, phone)
-            publish_change(parent.school_id, Topic.MEMBERS, roles=[Role.ADMIN])
+            publish_change(parent.school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
 
 
 def _move_sms_parent(parent: Member, pupil_ids: Set[UUID], phone: str | None) -> None:

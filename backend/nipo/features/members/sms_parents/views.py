@@ -1,5 +1,6 @@
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.members.sms_parents import queries, services
 from nipo.features.members.sms_parents.schemas import (
@@ -10,7 +11,6 @@ from nipo.features.members.sms_parents.schemas import (
     UnreachablePupilPage,
     UnreachablePupilQuery,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("sms_parents", __name__)
 

@@ -1,19 +1,24 @@
-"""Where a notification goes at the time of sending. Callers bypass row policies."""
+"""Which notifications are due, and where each goes. Callers bypass row policies."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 
+from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.database.session import db
-from nipo.features.notifications.delivery.rules import MAX_PUSH_ATTEMPT_COUNT
+from nipo.features.notifications.delivery.rules import MAX_PUSH_ATTEMPT_COUNT, MAX_RETRY_DELAY
 from nipo.features.notifications.queries import (
     SMS_REFUSAL_REASON,
     build_channel_expression,
     select_push_tokens,
 )
 from nipo.models import AlertNotification, Member, Notification, ParentLink
-from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason, Role
+from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
+
+MAX_DUE_NOTIFICATION_COUNT = 500
 
 
 @dataclass(frozen=True)
@@ -44,7 +49,9 @@ def find_destination(notification: Notification) -> Destination | NotSentReason:
 
 def _has_access(member: Member, pupil_id: UUID) -> bool:
     is_linked = db.session.get(ParentLink, (member.id, pupil_id)) is not None
-    return member.active and (member.role == Role.ADMIN or is_linked)
+    return member.active and (
+        is_linked or find_scope(member.role, Permission.RECEIVE_ALERTS) is Scope.SCHOOL
+    )
 
 
 def _is_duplicate_sms(notification: Notification, recipient: Member) -> bool:
@@ -68,3 +75,20 @@ def _is_duplicate_sms(notification: Notification, recipient: Member) -> bool:
         )
     )
     return db.session.scalar(statement) is not None
+
+
+def build_due_condition(now: datetime) -> ColumnElement[bool]:
+    # Only a clock that was ahead can have scheduled an attempt beyond the maximum delay.
+    is_waiting = and_(
+        Notification.next_attempt_at > now, Notification.next_attempt_at <= now + MAX_RETRY_DELAY
+    )
+    return and_(Notification.state == NotificationState.PENDING, ~is_waiting)
+
+
+def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
+    return db.session.scalars(
+        select(Notification.id)
+        .where(build_due_condition(now))
+        .order_by(Notification.next_attempt_at)
+        .limit(MAX_DUE_NOTIFICATION_COUNT)
+    ).all()

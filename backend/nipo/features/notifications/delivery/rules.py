@@ -1,4 +1,4 @@
-"""How many SMS a school may send, and when a failed attempt is repeated."""
+"""When a failed attempt is repeated."""
 
 from datetime import timedelta
 
@@ -10,13 +10,6 @@ MAX_ATTEMPT_COUNT = 57
 
 # After this many failed pushes, a parent gets an SMS.
 MAX_PUSH_ATTEMPT_COUNT = 3
-
-DEFAULT_SMS_SEGMENTS_PER_PUPIL = 5
-MIN_DEFAULT_SMS_LIMIT = 200
-
-
-def calculate_default_sms_limit(pupil_count: int) -> int:
-    return max(MIN_DEFAULT_SMS_LIMIT, DEFAULT_SMS_SEGMENTS_PER_PUPIL * pupil_count)
 
 
 def calculate_retry_delay(attempt_count: int) -> timedelta | None:

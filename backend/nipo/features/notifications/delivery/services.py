@@ -8,20 +8,25 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.database.transactions import lock_school, open_system_transaction, open_write_transaction
-from nipo.features.accounts.services import delete_push_tokens
-from nipo.features.notifications.delivery.queries import Destination, find_destination
+from nipo.features.notifications.delivery.queries import (
+    Destination,
+    build_due_condition,
+    find_destination,
+)
 from nipo.features.notifications.delivery.rules import MAX_ATTEMPT_COUNT, calculate_retry_delay
+from nipo.features.notifications.services import delete_push_tokens
 from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.features.notifications.sms.services import reserve_sms_segments
-from nipo.features.notifications.texts.queries import build_due_condition, find_message
+from nipo.features.notifications.texts.queries import find_message
 from nipo.features.notifications.texts.rules import AlertMessage
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.integrations.notifier import Notifier, NotifierError, PushTokenRejectedError, get_notifier
 from nipo.models import Notification, School
-from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason, Role
+from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
 
 # Longer than a notifier call. The row of a killed worker is due again after this time.
 CLAIM_DURATION = timedelta(minutes=1)
@@ -143,14 +148,14 @@ def _record_success(notification: Notification) -> None:
         .where(Notification.id == notification.id)
         .values(state=NotificationState.SENT, sent_at=get_now(), not_sent_reason=None)
     )
-    publish_change(notification.school_id, Topic.DELIVERIES, roles=[Role.ADMIN])
+    publish_change(notification.school_id, Topic.DELIVERIES, Permission.READ_DELIVERIES)
 
 
 def _record_not_sent(notification: Notification, reason: NotSentReason) -> None:
     _update_pending_notification(
         notification, state=NotificationState.NOT_SENT, not_sent_reason=reason
     )
-    publish_change(notification.school_id, Topic.DELIVERIES, roles=[Role.ADMIN])
+    publish_change(notification.school_id, Topic.DELIVERIES, Permission.READ_DELIVERIES)
 
 
 def _update_pending_notification(notification: Notification, **values: object) -> None:

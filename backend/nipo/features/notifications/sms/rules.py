@@ -1,4 +1,4 @@
-"""The GSM 03.38 alphabet. One character outside it cuts an SMS segment from 160 to 70."""
+"""SMS segments. One character outside the GSM 03.38 alphabet cuts a segment from 160 to 70."""
 
 from math import ceil
 from string import ascii_letters, digits
@@ -19,6 +19,14 @@ _PUNCTUATION_EQUIVALENTS = {
     }.items()
     for character in characters
 }
+
+
+DEFAULT_SMS_SEGMENTS_PER_PUPIL = 5
+MIN_DEFAULT_SMS_LIMIT = 200
+
+
+def calculate_default_sms_limit(pupil_count: int) -> int:
+    return max(MIN_DEFAULT_SMS_LIMIT, DEFAULT_SMS_SEGMENTS_PER_PUPIL * pupil_count)
 
 
 def is_gsm_text(text: str) -> bool:

@@ -3,7 +3,7 @@
 from sqlalchemy import func, select
 
 from nipo.database.session import db, insert_entity
-from nipo.features.notifications.delivery.rules import calculate_default_sms_limit
+from nipo.features.notifications.sms.rules import calculate_default_sms_limit
 from nipo.integrations.clock import get_today
 from nipo.models import Pupil, School, SmsUsage
 

@@ -1,14 +1,12 @@
-"""Due notifications, with their recipients and texts. Callers bypass row policies."""
+"""The text of a notification. Callers bypass row policies."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
-from uuid import UUID
+from datetime import date
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.features.aggregates.queries import list_term_ranges
-from nipo.features.notifications.delivery.rules import MAX_RETRY_DELAY
 from nipo.features.notifications.texts.rules import AlertMessage, build_alert_message
 from nipo.models import (
     Alert,
@@ -20,27 +18,8 @@ from nipo.models import (
     School,
     User,
 )
-from nipo.rules.enums import AlertKind, NotificationState, ResolutionReason
-from nipo.rules.periods import get_window_range, select_current_term
-
-MAX_DUE_NOTIFICATION_COUNT = 500
-
-
-def build_due_condition(now: datetime) -> ColumnElement[bool]:
-    # Only a clock that was ahead can have scheduled an attempt beyond the maximum delay.
-    is_waiting = and_(
-        Notification.next_attempt_at > now, Notification.next_attempt_at <= now + MAX_RETRY_DELAY
-    )
-    return and_(Notification.state == NotificationState.PENDING, ~is_waiting)
-
-
-def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
-    return db.session.scalars(
-        select(Notification.id)
-        .where(build_due_condition(now))
-        .order_by(Notification.next_attempt_at)
-        .limit(MAX_DUE_NOTIFICATION_COUNT)
-    ).all()
+from nipo.rules.enums import AlertKind, ResolutionReason
+from nipo.rules.periods import find_current_term, get_window_range
 
 
 def find_message(notification: Notification) -> AlertMessage | None:
@@ -80,7 +59,7 @@ def _list_alert_dates(alert: Alert) -> Sequence[date]:
         period = get_window_range(alert.opened_date, alert.window_days)
     else:
         count_column = AttendanceDay.absent_count
-        period = select_current_term(list_term_ranges(alert.school_id), alert.opened_date)
+        period = find_current_term(list_term_ranges(alert.school_id), alert.opened_date)
     return db.session.scalars(
         select(AttendanceDay.date).where(
             AttendanceDay.pupil_id == alert.pupil_id,

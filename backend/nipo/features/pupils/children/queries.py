@@ -3,6 +3,7 @@
 from sqlalchemy import func, select
 
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
 from nipo.features.pupils.children.schemas import ChildPage, ChildResponse
 from nipo.features.pupils.history.queries import (
@@ -11,7 +12,7 @@ from nipo.features.pupils.history.queries import (
 )
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Excuse, ParentLink, Pupil
-from nipo.rules.enums import ExcuseState, Role
+from nipo.rules.enums import ExcuseState
 from nipo.rules.periods import DateRange, get_week_range
 from nipo.schemas.base import ListQuery
 
@@ -44,8 +45,10 @@ _SELECT_CHILDREN = (
 
 
 def list_children(caller: Caller, query: ListQuery) -> ChildPage:
-    schools = caller.require_schools(query.school_id, Role.PARENT)
-    parent_ids = [caller.require_role(school.id, Role.PARENT).id for school in schools]
+    schools = caller.require_schools(query.school_id, Permission.READ_OWN_CHILDREN)
+    parent_ids = [
+        caller.require_member(school.id, Permission.READ_OWN_CHILDREN).id for school in schools
+    ]
     statement = _SELECT_CHILDREN.where(ParentLink.parent_member_id.in_(parent_ids))
     rows, next_cursor = fetch_page(statement, query, [Pupil.sort_key, Pupil.id])
 

@@ -1,9 +1,9 @@
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.features.pupils.children import queries
 from nipo.features.pupils.children.schemas import ChildPage
 from nipo.schemas.base import ListQuery
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("children", __name__)
 

@@ -1,13 +1,15 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
 
 from nipo.access.caller import Caller
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.access.scopes import OWN_CLASS_IDS
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
+from nipo.features.aggregates.queries import sum_class_days
 from nipo.features.aggregates.rules import GenderCounts
 from nipo.features.pupils.classes.schemas import (
     ClassGroupPage,
@@ -17,9 +19,7 @@ from nipo.features.pupils.classes.schemas import (
     ClassSummaryResponse,
 )
 from nipo.features.pupils.queries import IS_AT_RISK
-from nipo.features.reports.queries import SUMS_BY_CLASS, sum_class_days
 from nipo.models import ClassDay, ClassGroup, Pupil
-from nipo.rules.enums import SUPERVISOR_ROLES, Role
 
 _SELECT_CLASSES = select(
     ClassGroup.id,
@@ -34,7 +34,7 @@ _SELECT_CLASSES = select(
 
 def list_classes(caller: Caller, query: ClassGroupQuery) -> ClassGroupPage:
     statement = _SELECT_CLASSES.where(
-        caller.build_school_filter(ClassGroup.school_id, query.school_id, *Role)
+        caller.build_school_filter(ClassGroup.school_id, query.school_id, Permission.READ_SCHOOL)
     )
     if query.archived is not None:
         statement = statement.where(ClassGroup.archived == query.archived)
@@ -51,7 +51,7 @@ def list_class_summaries(caller: Caller, query: ClassGroupQuery) -> ClassSummary
 
 
 def get_class_summary(caller: Caller, class_id: UUID) -> ClassSummaryResponse:
-    require_entity(ClassGroup, class_id)
+    get_entity(ClassGroup, class_id)
     row = db.session.execute(_SELECT_CLASSES.where(ClassGroup.id == class_id)).one()
     [summary] = _summarize_classes(caller, [ClassGroupResponse.model_validate(row)])
     return summary
@@ -63,14 +63,25 @@ def _summarize_classes(
     visible_classes = [
         class_group
         for class_group in classes
-        if class_group.is_own_class or caller.has_role(class_group.school_id, *SUPERVISOR_ROLES)
+        if class_group.is_own_class
+        or caller.has_school_permission(class_group.school_id, Permission.READ_CLASS_REPORTS)
     ]
     visible_class_ids = {class_group.id for class_group in visible_classes}
-    schools = {caller.require_role(item.school_id, *Role).school for item in visible_classes}
+    schools = {
+        caller.require_member(item.school_id, Permission.READ_SCHOOL).school
+        for item in visible_classes
+    }
     pupil_counts = _count_pupils(visible_class_ids)
     term_counts = sum_class_days(
-        SUMS_BY_CLASS.where(ClassDay.class_id.in_(visible_class_ids)),
-        {school.id: school.term_dates for school in schools},
+        ClassDay.class_id,
+        [
+            and_(
+                ClassDay.class_id.in_(visible_class_ids),
+                ClassDay.school_id == school.id,
+                ClassDay.date.between(school.term_start, school.term_end),
+            )
+            for school in schools
+        ],
     )
 
     summaries = []

@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError
 from nipo.features.pupils.classes.rules import build_class_sort_key
@@ -11,23 +12,22 @@ from nipo.features.pupils.classes.schemas import ClassGroupCreate, ClassGroupUpd
 from nipo.features.timetable.services import end_class_slots
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, Pupil, Roll, School
-from nipo.rules.enums import Role
 
 
-def create_class(caller: Caller, request: ClassGroupCreate) -> ClassGroup:
-    authorize_write(caller, request.school_id, Role.ADMIN)
-    publish_change(request.school_id, Topic.CLASSES)
-    sort_key = build_class_sort_key(request.name)
-    return insert_entity(ClassGroup(**request.model_dump(), sort_key=sort_key))
+def create_class(caller: Caller, payload: ClassGroupCreate) -> ClassGroup:
+    authorize_write(caller, payload.school_id, Permission.MANAGE_PUPILS)
+    publish_change(payload.school_id, Topic.CLASSES)
+    sort_key = build_class_sort_key(payload.name)
+    return insert_entity(ClassGroup(**payload.model_dump(), sort_key=sort_key))
 
 
-def update_class(caller: Caller, class_id: UUID, request: ClassGroupUpdate) -> None:
-    class_group, admin = load_for_write(caller, ClassGroup, class_id, Role.ADMIN)
-    if request.archived:
+def update_class(caller: Caller, class_id: UUID, payload: ClassGroupUpdate) -> None:
+    class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
+    if payload.archived:
         archive_class(admin.school, class_group)
-    request.apply_changes(class_group)
+    payload.apply_changes(class_group)
     class_group.sort_key = build_class_sort_key(class_group.name)
-    publish_change(class_group.school_id, Topic.CLASSES, roles=list(Role))
+    publish_change(class_group.school_id, Topic.CLASSES, Permission.READ_SCHOOL)
 
 
 def archive_class(school: School, class_group: ClassGroup) -> None:
@@ -36,7 +36,7 @@ def archive_class(school: School, class_group: ClassGroup) -> None:
 
 
 def delete_class(caller: Caller, class_id: UUID) -> None:
-    class_group, _ = load_for_write(caller, ClassGroup, class_id, Role.ADMIN)
+    class_group, _ = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
     has_records = exists().where(
         Roll.school_id == class_group.school_id,
         Roll.class_id == class_id,

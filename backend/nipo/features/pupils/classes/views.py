@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.pupils.classes import queries, services
 from nipo.features.pupils.classes.schemas import (
@@ -14,7 +15,6 @@ from nipo.features.pupils.classes.schemas import (
 )
 from nipo.features.pupils.promotions import services as promotion_service
 from nipo.features.pupils.promotions.schemas import PromotionCreate
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("classes", __name__)
 

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, exists, func, or_, select
+from sqlalchemy import Row, and_, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from nipo.database.session import db
@@ -22,13 +22,6 @@ IS_LATEST_ENROLLMENT = and_(
         ),
     ),
 )
-
-
-def is_enrolled_on(day: date | SQLColumnExpression[date]) -> ColumnElement[bool]:
-    return and_(
-        or_(Enrollment.start_date.is_(None), Enrollment.start_date <= day),
-        or_(Enrollment.end_date.is_(None), Enrollment.end_date > day),
-    )
 
 
 def get_latest_enrollment(pupil_id: UUID) -> Enrollment:

@@ -9,16 +9,11 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from nipo.database.session import db
-from nipo.errors import ConflictError, InvalidInputError
+from nipo.errors import InvalidInputError
 from nipo.features.pupils.enrollments.queries import find_previous_enrollment
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll
 from nipo.rules.enums import ExitReason
 from nipo.rules.periods import ONE_DAY
-
-
-def require_active_class(class_group: ClassGroup) -> None:
-    if class_group.archived:
-        raise ConflictError("class_archived", f"class_id={class_group.id} is archived")
 
 
 def get_default_start_date(class_group: ClassGroup, today: date) -> date | None:

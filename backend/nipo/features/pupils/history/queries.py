@@ -1,21 +1,21 @@
-"""A pupil's calendar, and the figures behind their rate and risk."""
+"""A pupil's calendar and absences, and the counts behind their rate and risk."""
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from dataclasses import asdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, select
 
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity, require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
-from nipo.database.pagination import PagedSelect
-from nipo.database.parameters import END_DATE, START_DATE
-from nipo.database.session import db, execute_core
+from nipo.database.pagination import fetch_page
+from nipo.database.session import db
 from nipo.features.aggregates.rules import classify_attendance_day
-from nipo.features.excuses.queries import can_create_excuse, covers_lesson
+from nipo.features.excuses.queries import build_coverage_condition
 from nipo.features.excuses.schemas import ExcuseSummaryResponse
 from nipo.features.members.parent_links.queries import list_parent_contacts
 from nipo.features.pupils.history.schemas import (
@@ -40,7 +40,7 @@ from nipo.models import (
     Pupil,
     TimetableSlot,
 )
-from nipo.rules.enums import AlertKind, ExcuseState, Role
+from nipo.rules.enums import AlertKind, ExcuseState
 from nipo.rules.outcomes import HIGH_RISK_RATE_PCT
 from nipo.rules.periods import DateRange, get_month_range
 
@@ -88,7 +88,7 @@ def get_pupil_calendar(
     caller: Caller, pupil_id: UUID, query: PupilCalendarQuery
 ) -> PupilCalendarResponse:
     pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
-    school = caller.require_role(pupil.school_id, *Role).school
+    school = caller.require_member(pupil.school_id, Permission.READ_PUPILS).school
     month = get_month_range(query.date or get_today(school.timezone))
     first_record_date = db.session.scalar(
         select(AttendanceDay.date)
@@ -112,12 +112,11 @@ def get_pupil_summary(
         consecutive_absent_day_count=pupil.consecutive_absent_day_count,
         open_alert_kinds=fetch_unresolved_alert_kinds([pupil.id])[pupil.id],
         high_risk_rate_pct=HIGH_RISK_RATE_PCT,
-        can_create_excuse=can_create_excuse(caller, pupil),
+        can_create_excuse=has_pupil_permission(caller, Permission.SUBMIT_EXCUSE, pupil.id),
         parent_contacts=list_parent_contacts(caller, pupil),
     )
 
 
-_IS_IN_DATES = AttendanceRecord.date.between(START_DATE, END_DATE)
 _NOTE_PRECEDENCE = (ExcuseState.ACCEPTED, ExcuseState.PENDING, ExcuseState.DECLINED)
 
 _SELECT_ABSENCES = (
@@ -139,13 +138,9 @@ _SELECT_ABSENCES = (
             AttendanceDay.date == AttendanceRecord.date,
         ),
     )
-    .where(AttendanceRecord.pupil_id == bindparam("pupil_id"), IS_ABSENT_OR_LATE, _IS_IN_DATES)
+    .where(IS_ABSENT_OR_LATE)
 )
-_PAGED_ABSENCES = PagedSelect(
-    _SELECT_ABSENCES,
-    [AttendanceRecord.date, TimetableSlot.start, AttendanceRecord.slot_id],
-    descending=True,
-)
+
 
 _SELECT_COVERING_EXCUSES = (
     select(
@@ -157,25 +152,26 @@ _SELECT_COVERING_EXCUSES = (
     .select_from(Excuse)
     .join(
         AttendanceRecord,
-        covers_lesson(AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id),
+        build_coverage_condition(
+            AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.slot_id
+        ),
     )
     .outerjoin(Member, Member.id == Excuse.author_member_id)
-    .where(Excuse.pupil_id == bindparam("pupil_id"), IS_ABSENT_OR_LATE, _IS_IN_DATES)
+    .where(IS_ABSENT_OR_LATE)
     .order_by(Excuse.created_at.desc(), Excuse.id)
 )
 
 
 def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsencePage:
-    require_entity(Pupil, pupil_id, school_id=query.school_id)
-    parameters = {
-        "pupil_id": pupil_id,
-        "start_date": query.date or date.min,
-        "end_date": query.date or date.max,
-    }
+    get_entity(Pupil, pupil_id, school_id=query.school_id)
+    statement = _SELECT_ABSENCES.where(AttendanceRecord.pupil_id == pupil_id)
+    if query.date:
+        statement = statement.where(AttendanceRecord.date == query.date)
+    order_by = [AttendanceRecord.date, TimetableSlot.start, AttendanceRecord.slot_id]
     # Whoever reads a pupil reads all their records, but a parent cannot read the slots of their
     # child's former class, and the join would drop those absences.
     with bypass_row_policies():
-        rows, next_cursor = _PAGED_ABSENCES.fetch_page(query, parameters)
+        rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
     if not rows:
         return PupilAbsencePage(items=[], next_cursor=None)
 
@@ -183,7 +179,7 @@ def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsenc
     items = []
     for row in rows:
         excuses = excuses_by_lesson[row.date, row.slot_id]
-        note = _select_note(excuses)
+        note = _find_displayed_note(excuses)
         items.append(PupilAbsenceResponse(**row._asdict(), excuses=excuses, excuse_note=note))
     return PupilAbsencePage(items=items, next_cursor=next_cursor)
 
@@ -191,14 +187,16 @@ def list_pupil_absences(pupil_id: UUID, query: PupilAbsenceQuery) -> PupilAbsenc
 def _fetch_excuses_by_lesson(
     pupil_id: UUID, dates: DateRange
 ) -> defaultdict[tuple[date, UUID], list[ExcuseSummaryResponse]]:
-    parameters = {"pupil_id": pupil_id} | asdict(dates)
+    statement = _SELECT_COVERING_EXCUSES.where(
+        Excuse.pupil_id == pupil_id, AttendanceRecord.date.between(dates.start_date, dates.end_date)
+    )
     excuses_by_lesson = defaultdict(list)
-    for row in execute_core(_SELECT_COVERING_EXCUSES, parameters):
+    for row in db.session.execute(statement):
         excuse = ExcuseSummaryResponse.model_validate(row)
         excuses_by_lesson[row.record_date, row.record_slot_id].append(excuse)
     return excuses_by_lesson
 
 
-def _select_note(excuses: Sequence[ExcuseSummaryResponse]) -> str | None:
+def _find_displayed_note(excuses: Sequence[ExcuseSummaryResponse]) -> str | None:
     ranked_excuses = sorted(excuses, key=lambda excuse: _NOTE_PRECEDENCE.index(excuse.state))
     return next((excuse.note for excuse in ranked_excuses if excuse.note), None)

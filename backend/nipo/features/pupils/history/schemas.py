@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import Field
 
 from nipo.features.aggregates.rules import DayStatus
-from nipo.features.alerts.schemas import ParentContactResponse
 from nipo.features.excuses.schemas import ExcuseSummaryResponse
+from nipo.features.members.schemas import ParentContactResponse
 from nipo.rules.enums import AlertKind, AttendanceStatus
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import IsoDate, TimeOfDay

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.features.pupils.history import queries
 from nipo.features.pupils.history.schemas import (
     PupilAbsencePage,
@@ -11,7 +12,6 @@ from nipo.features.pupils.history.schemas import (
     PupilCalendarResponse,
     PupilSummaryQuery,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("history", __name__)
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nipo.features.imports.rules.tables import MAX_ROW_COUNT
+from nipo.features.rolls.schemas import MAX_ROLL_SIZE
 from nipo.rules.enums import ExitReason
 from nipo.schemas.base import RequestModel
 
@@ -20,5 +20,5 @@ class PromotionWithdrawal(RequestModel):
 class PromotionCreate(RequestModel):
     """Each enrolled pupil of the class appears exactly once, in one of the two lists."""
 
-    moves: list[PromotionMove] = Field(max_length=MAX_ROW_COUNT)
-    withdrawals: list[PromotionWithdrawal] = Field(max_length=MAX_ROW_COUNT)
+    moves: list[PromotionMove] = Field(max_length=MAX_ROLL_SIZE)
+    withdrawals: list[PromotionWithdrawal] = Field(max_length=MAX_ROLL_SIZE)

@@ -6,37 +6,33 @@ from uuid import UUID
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.errors import ConflictError
 from nipo.features.alerts.evaluation.services import resolve_pupil_alerts
 from nipo.features.pupils.classes.services import archive_class
 from nipo.features.pupils.enrollments.queries import list_class_enrollments
-from nipo.features.pupils.enrollments.services import (
-    end_enrollment,
-    move_pupil,
-    require_active_class,
-)
+from nipo.features.pupils.enrollments.services import end_enrollment, move_pupil
 from nipo.features.pupils.promotions.schemas import PromotionCreate
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup
-from nipo.rules.enums import Role
 
 
-def promote_class(caller: Caller, class_id: UUID, request: PromotionCreate) -> None:
+def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> None:
     """Move or withdraw each of the class's pupils from today, and archive the class."""
-    class_group, admin = load_for_write(caller, ClassGroup, class_id, Role.ADMIN)
+    class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
     school = admin.school
     # Archiving first makes the class itself an invalid target.
     archive_class(school, class_group)
-    for target_class_id in {move.class_id for move in request.moves}:
-        require_active_class(get_entity(ClassGroup, target_class_id, school_id=school.id))
+    for target_class_id in {move.class_id for move in payload.moves}:
+        get_entity(ClassGroup, target_class_id, school_id=school.id).require_active()
 
     class_enrollments = list_class_enrollments(class_id)
     pupil_ids = [pupil.id for pupil, _ in class_enrollments]
-    _require_each_pupil_once(request, pupil_ids)
+    _require_each_pupil_once(payload, pupil_ids)
 
-    target_class_ids = {move.pupil_id: move.class_id for move in request.moves}
-    exit_reasons = {withdrawal.pupil_id: withdrawal.reason for withdrawal in request.withdrawals}
+    target_class_ids = {move.pupil_id: move.class_id for move in payload.moves}
+    exit_reasons = {withdrawal.pupil_id: withdrawal.reason for withdrawal in payload.withdrawals}
     today = get_today(school.timezone)
     for pupil, enrollment in class_enrollments:
         change_date = max(today, enrollment.start_date or today)
@@ -49,9 +45,9 @@ def promote_class(caller: Caller, class_id: UUID, request: PromotionCreate) -> N
     publish_change(school.id, Topic.PUPILS, pupil_ids=pupil_ids)
 
 
-def _require_each_pupil_once(request: PromotionCreate, pupil_ids: list[UUID]) -> None:
-    listed_ids = Counter(move.pupil_id for move in request.moves)
-    listed_ids.update(withdrawal.pupil_id for withdrawal in request.withdrawals)
+def _require_each_pupil_once(payload: PromotionCreate, pupil_ids: list[UUID]) -> None:
+    listed_ids = Counter(move.pupil_id for move in payload.moves)
+    listed_ids.update(withdrawal.pupil_id for withdrawal in payload.withdrawals)
     if listed_ids != Counter(pupil_ids):
         message = f"moves and withdrawals must list each of the {len(pupil_ids)} pupils once"
         raise ConflictError("class_pupils_changed", message)

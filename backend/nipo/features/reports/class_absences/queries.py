@@ -16,14 +16,12 @@ from nipo.features.reports.class_absences.schemas import (
     PupilAbsenceCountsResponse,
 )
 from nipo.features.reports.queries import (
-    SUMS_BY_DATE,
     fetch_class_records,
-    get_period_dates,
+    fetch_counts_by_date,
     get_report_periods,
     get_reported_class,
-    sum_class_days,
 )
-from nipo.models import IS_ABSENT_OR_LATE, AttendanceRecord, ClassDay, Pupil
+from nipo.models import IS_ABSENT_OR_LATE, AttendanceRecord, Pupil
 
 _SELECT_PUPIL_COUNTS = (
     select(
@@ -47,16 +45,15 @@ def get_class_absences(
     caller: Caller, class_id: UUID, query: ClassAbsencesQuery
 ) -> ClassAbsencesResponse:
     class_group, school = get_reported_class(caller, class_id)
-    periods = get_report_periods([school], query.period, query.date)
-    dates = get_period_dates(periods)
-    counts_by_date = sum_class_days(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
+    period = get_report_periods([school], query.period, query.date)[school]
+    counts_by_date = fetch_counts_by_date(class_group, period.dates)
     total_counts = sum_gender_counts(counts_by_date.values())
     pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
-    for row in fetch_class_records(_SELECT_DAILY_PUPIL_COUNTS, class_group, dates[school.id]):
+    for row in fetch_class_records(_SELECT_DAILY_PUPIL_COUNTS, class_group, period.dates):
         pupils_by_date[row.date].append(PupilAbsenceCountsResponse.model_validate(row))
 
     return ClassAbsencesResponse.from_period(
-        periods[school.id],
+        period,
         school_id=school.id,
         class_name=class_group.name,
         attendance_rate=total_counts.attendance_rate,
@@ -67,5 +64,5 @@ def get_class_absences(
             )
             for day, counts in sorted(counts_by_date.items(), reverse=True)
         ],
-        pupils=list(fetch_class_records(_SELECT_PUPIL_COUNTS, class_group, dates[school.id])),
+        pupils=list(fetch_class_records(_SELECT_PUPIL_COUNTS, class_group, period.dates)),
     )

@@ -3,17 +3,17 @@
 from sqlalchemy import func, select
 
 from nipo.access.caller import Caller
-from nipo.database.parameters import SCHOOL_IDS
+from nipo.access.permissions import Permission
+from nipo.database.session import db
 from nipo.features.aggregates.rules import GenderCounts, sum_gender_counts
 from nipo.features.pupils.queries import IS_AT_RISK
 from nipo.features.reports.queries import (
-    SUMS_BY_SCHOOL,
+    build_report_scopes,
     count_reported_rolls,
-    fetch_report_rows,
     get_lowest_gap_threshold,
     get_period_dates,
     get_report_periods,
-    sum_class_days,
+    sum_reported_days,
 )
 from nipo.features.reports.rules import merge_report_periods
 from nipo.features.reports.schemas import (
@@ -22,8 +22,8 @@ from nipo.features.reports.schemas import (
     SchoolSummaryPage,
     SchoolSummaryResponse,
 )
-from nipo.models import Pupil
-from nipo.rules.enums import SUPERVISOR_ROLES, RiskLevel
+from nipo.models import ClassDay, Pupil
+from nipo.rules.enums import RiskLevel
 from nipo.rules.rates import calculate_percentage
 
 _SELECT_PUPIL_COUNTS = (
@@ -33,20 +33,19 @@ _SELECT_PUPIL_COUNTS = (
         func.count().filter(IS_AT_RISK),
         func.count().filter(Pupil.risk == RiskLevel.HIGH),
     )
-    .where(Pupil.school_id.in_(SCHOOL_IDS), ~Pupil.withdrawn)
+    .where(~Pupil.withdrawn)
     .group_by(Pupil.school_id)
 )
 
 
 def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPage:
-    schools = caller.require_schools(query.school_id, *SUPERVISOR_ROLES)
+    schools = caller.require_schools(query.school_id, Permission.READ_SCHOOL_REPORTS)
     periods = get_report_periods(schools, query.period, query.date)
-    dates = get_period_dates(periods)
-    gender_counts = sum_class_days(SUMS_BY_SCHOOL, dates)
-    roll_coverages = count_reported_rolls(caller, schools, dates)
-    pupil_counts = {
-        school_id: counts for school_id, *counts in fetch_report_rows(_SELECT_PUPIL_COUNTS, dates)
-    }
+    scopes = build_report_scopes(caller, get_period_dates(periods))
+    gender_counts = sum_reported_days(ClassDay.school_id, scopes)
+    roll_coverages = count_reported_rolls(caller, scopes)
+    statement = _SELECT_PUPIL_COUNTS.where(Pupil.school_id.in_([school.id for school in schools]))
+    pupil_counts = {school_id: counts for school_id, *counts in db.session.execute(statement)}
 
     items = []
     for school in schools:

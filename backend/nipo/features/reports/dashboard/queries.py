@@ -1,15 +1,15 @@
-"""Today's figures, for whole schools and by class."""
+"""Today's attendance for whole schools and by class, and what awaits an admin."""
 
 from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, bindparam, distinct, exists, func, or_, select
+from sqlalchemy import ColumnElement, Row, ScalarSelect, distinct, func, or_, select
 
 from nipo.access.caller import Caller
-from nipo.access.scopes import IS_ALERT_IN_STAFF_SCOPE
-from nipo.database.parameters import SCHOOL_IDS
-from nipo.database.session import execute_core
+from nipo.access.permissions import Permission
+from nipo.access.scopes import build_pupil_scope
+from nipo.database.session import db, has_row
 from nipo.features.aggregates.rules import GenderCounts, is_gap_flagged, sum_gender_counts
 from nipo.features.reports.dashboard.schemas import (
     ClassDayPage,
@@ -21,13 +21,11 @@ from nipo.features.reports.dashboard.schemas import (
     SetupProgressResponse,
 )
 from nipo.features.reports.queries import (
-    IS_REPORTED_CLASS,
-    IS_REPORTED_DAY,
-    SUMS_BY_CLASS,
+    ReportScope,
+    build_report_scopes,
     count_reported_rolls,
-    fetch_report_rows,
     get_lowest_gap_threshold,
-    sum_class_days,
+    sum_reported_days,
 )
 from nipo.integrations.clock import get_today
 from nipo.models import (
@@ -46,75 +44,57 @@ from nipo.models import (
     SchoolEntity,
     TimetableSlot,
 )
-from nipo.rules.enums import STAFF_ROLES, DeletionRequestState, ExcuseState, Role, SubmissionOutcome
-from nipo.rules.periods import DateRange
-
-_SELECT_ABSENT_PUPIL_COUNTS = select(ClassDay.class_id, ClassDay.absent_pupil_count).where(
-    IS_REPORTED_DAY
-)
-# A pupil is at risk exactly while they have an unresolved alert.
-_COUNT_ALERTS_AND_PUPILS_AT_RISK = select(func.count(), func.count(distinct(Alert.pupil_id))).where(
-    Alert.school_id.in_(SCHOOL_IDS), IS_UNRESOLVED_ALERT, IS_ALERT_IN_STAFF_SCOPE
-)
-_SELECT_CLASSES = (
-    select(ClassGroup.id, ClassGroup.name, ClassGroup.archived)
-    .where(IS_REPORTED_CLASS)
-    .order_by(ClassGroup.sort_key, ClassGroup.id)
-)
-# One index lookup per class.
-_SELECT_LAST_ROLL_DATE = (
-    select(
-        func.max(
-            select(ClassDay.date)
-            .where(ClassDay.class_id == ClassGroup.id)
-            .order_by(ClassDay.date.desc())
-            .limit(1)
-            .scalar_subquery()
-        )
-    )
-    .select_from(ClassGroup)
-    .where(IS_REPORTED_CLASS)
-)
+from nipo.rules.enums import DeletionRequestState, ExcuseState, Role, SubmissionOutcome
+from nipo.rules.periods import get_window_range
 
 
 def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
-    schools = caller.require_schools(query.school_id, *STAFF_ROLES)
-    days = _get_today_ranges(schools)
-    terms = {school.id: school.term_dates for school in schools}
-    today_counts = sum_gender_counts(sum_class_days(SUMS_BY_CLASS, days).values())
-    gender_gap = sum_gender_counts(sum_class_days(SUMS_BY_CLASS, terms).values()).gender_gap
-    absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
-    roll_coverages = count_reported_rolls(caller, schools, days).values()
-    open_alert_count, at_risk_count = execute_core(
-        _COUNT_ALERTS_AND_PUPILS_AT_RISK, {"school_ids": list(days)}
-    ).one()
-    admin_school_ids = [school.id for school in schools if caller.has_role(school.id, Role.ADMIN)]
-    is_single_school_admin = len(schools) == len(admin_school_ids) == 1
-    today = max(days.values()).end_date
-    has_roll_today = today_counts.attendance_rate is not None
+    schools = caller.require_schools(query.school_id, Permission.READ_CLASS_REPORTS)
+    day_scopes = _build_day_scopes(caller, schools)
+    term_scopes = build_report_scopes(caller, {school: school.term_dates for school in schools})
+    today = max(scope.dates.end_date for scope in day_scopes)
+
+    attendance_rate = sum_gender_counts(
+        sum_reported_days(ClassDay.class_id, day_scopes).values()
+    ).attendance_rate
+    gender_gap = sum_gender_counts(
+        sum_reported_days(ClassDay.class_id, term_scopes).values()
+    ).gender_gap
+    roll_coverages = count_reported_rolls(caller, day_scopes).values()
+    open_alert_count, at_risk_count = _count_alerts_and_pupils_at_risk(caller, schools)
+    managed_ids = [
+        school.id
+        for school in schools
+        if caller.has_school_permission(school.id, Permission.MANAGE_SCHOOL)
+    ]
+    has_setup = len(schools) == len(managed_ids) == 1 and attendance_rate is None
 
     return DashboardResponse(
         date=today,
-        attendance_rate=today_counts.attendance_rate,
-        absent_pupil_count=sum(absent_pupil_counts.values()),
-        last_roll_date=today if has_roll_today else _find_last_roll_date(list(days)),
+        attendance_rate=attendance_rate,
+        absent_pupil_count=sum(_count_absent_pupils(day_scopes).values()),
+        last_roll_date=_find_last_roll_date(day_scopes) if attendance_rate is None else today,
         taken_roll_count=sum(coverage.taken_count for coverage in roll_coverages),
         expected_roll_count=sum(coverage.expected_count for coverage in roll_coverages),
         open_alert_count=open_alert_count,
         at_risk_count=at_risk_count,
         gender_gap=gender_gap,
         is_gap_flagged=is_gap_flagged(gender_gap, get_lowest_gap_threshold(schools)),
-        pending_decisions=count_pending_decisions(admin_school_ids) if admin_school_ids else None,
-        setup=find_setup_progress(schools[0].id) if is_single_school_admin else None,
+        pending_decisions=_count_pending_decisions(managed_ids) if managed_ids else None,
+        setup=_find_setup_progress(schools[0].id) if has_setup else None,
     )
 
 
 def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
-    days = _get_today_ranges(caller.require_schools(query.school_id, *STAFF_ROLES))
-    if query.date:
-        days = dict.fromkeys(days, DateRange(query.date, query.date))
-    counts = sum_class_days(SUMS_BY_CLASS, days)
-    absent_pupil_counts = dict(fetch_report_rows(_SELECT_ABSENT_PUPIL_COUNTS, days))
+    schools = caller.require_schools(query.school_id, Permission.READ_CLASS_REPORTS)
+    scopes = _build_day_scopes(caller, schools, query.date)
+    counts = sum_reported_days(ClassDay.class_id, scopes)
+    absent_pupil_counts = _count_absent_pupils(scopes)
+    classes = db.session.execute(
+        select(ClassGroup.id, ClassGroup.name, ClassGroup.archived)
+        .where(or_(*(scope.class_condition for scope in scopes)))
+        .order_by(ClassGroup.sort_key, ClassGroup.id)
+    )
     items = [
         ClassDayResponse(
             class_id=class_id,
@@ -122,62 +102,90 @@ def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
             attendance_rate=counts.get(class_id, GenderCounts()).attendance_rate,
             absent_pupil_count=absent_pupil_counts.get(class_id, 0),
         )
-        for class_id, name, is_archived in fetch_report_rows(_SELECT_CLASSES, days)
+        for class_id, name, is_archived in classes
         if class_id in counts or not is_archived
     ]
     items.sort(key=lambda item: (item.attendance_rate is None, item.attendance_rate or 0))
-    return ClassDayPage(date=max(days.values()).end_date, items=items, next_cursor=None)
+    day = max(scope.dates.end_date for scope in scopes)
+    return ClassDayPage(date=day, items=items, next_cursor=None)
 
 
-def _find_last_roll_date(school_ids: list[UUID]) -> date | None:
-    return execute_core(_SELECT_LAST_ROLL_DATE, {"school_ids": school_ids}).scalar()
-
-
-def _get_today_ranges(schools: Collection[School]) -> dict[UUID, DateRange]:
-    days = {school.id: get_today(school.timezone) for school in schools}
-    return {school_id: DateRange(day, day) for school_id, day in days.items()}
-
-
-def _count_rows(model: type[SchoolEntity], condition: ColumnElement[bool]) -> ScalarSelect[int]:
-    return select(func.count()).where(model.school_id.in_(SCHOOL_IDS), condition).scalar_subquery()
-
-
-_SELECT_PENDING_DECISIONS = select(
-    _count_rows(RollSubmission, RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL),
-    _count_rows(Excuse, Excuse.state == ExcuseState.PENDING),
-    _count_rows(DeletionRequest, DeletionRequest.state == DeletionRequestState.PENDING),
-)
-
-_SCHOOL_ID = bindparam("school_id", type_=Roll.school_id.type)
-_SELECT_SETUP_PROGRESS = select(
-    select(ClassGroup.id)
-    .where(ClassGroup.school_id == _SCHOOL_ID, ~ClassGroup.archived)
-    .order_by(ClassGroup.sort_key, ClassGroup.id)
-    .limit(1)
-    .label("first_class_id"),
-    exists().where(Pupil.school_id == _SCHOOL_ID).label("has_pupils"),
-    or_(
-        exists().where(Member.school_id == _SCHOOL_ID, Member.role == Role.TEACHER),
-        exists().where(Invite.school_id == _SCHOOL_ID, Invite.role == Role.TEACHER),
-    ).label("has_teachers"),
-    exists()
-    .where(TimetableSlot.school_id == _SCHOOL_ID, TimetableSlot.valid_until.is_(None))
-    .label("has_slots"),
-).where(~exists().where(Roll.school_id == _SCHOOL_ID))
-
-
-def count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsResponse:
-    roll_count, excuse_count, deletion_request_count = execute_core(
-        _SELECT_PENDING_DECISIONS, {"school_ids": school_ids}
-    ).one()
-    return PendingDecisionsResponse(
-        roll_count=roll_count,
-        excuse_count=excuse_count,
-        deletion_request_count=deletion_request_count,
+def _build_day_scopes(
+    caller: Caller, schools: Collection[School], day: date | None = None
+) -> list[ReportScope]:
+    """day defaults to each school's today."""
+    return build_report_scopes(
+        caller,
+        {school: get_window_range(day or get_today(school.timezone), 1) for school in schools},
     )
 
 
-def find_setup_progress(school_id: UUID) -> SetupProgressResponse | None:
+def _count_absent_pupils(scopes: Collection[ReportScope]) -> dict[UUID, int]:
+    statement = select(ClassDay.class_id, ClassDay.absent_pupil_count).where(
+        or_(*(scope.build_class_day_condition() for scope in scopes))
+    )
+    return dict(db.session.execute(statement).all())
+
+
+def _count_alerts_and_pupils_at_risk(caller: Caller, schools: Collection[School]) -> Row[int, int]:
+    """A pupil is at risk exactly while they have an unresolved alert."""
+    school_ids = {school.id for school in schools}
+    statement = select(func.count(), func.count(distinct(Alert.pupil_id))).where(
+        Alert.school_id.in_(school_ids), IS_UNRESOLVED_ALERT
+    )
+    if not school_ids.issubset(caller.list_school_ids(Permission.READ_PUPIL_RISK)):
+        pupil_ids = select(Pupil.id).where(build_pupil_scope(caller, Permission.READ_PUPIL_RISK))
+        statement = statement.where(Alert.pupil_id.in_(pupil_ids))
+    return db.session.execute(statement).one()
+
+
+def _find_last_roll_date(scopes: Collection[ReportScope]) -> date | None:
+    # One index lookup per class.
+    last_date = (
+        select(ClassDay.date)
+        .where(ClassDay.class_id == ClassGroup.id)
+        .order_by(ClassDay.date.desc())
+        .limit(1)
+    )
+    return db.session.scalar(
+        select(func.max(last_date.scalar_subquery()))
+        .select_from(ClassGroup)
+        .where(or_(*(scope.class_condition for scope in scopes)))
+    )
+
+
+def _count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsResponse:
+    def select_count(
+        model: type[SchoolEntity], condition: ColumnElement[bool]
+    ) -> ScalarSelect[int]:
+        return (
+            select(func.count()).where(model.school_id.in_(school_ids), condition).scalar_subquery()
+        )
+
+    statement = select(
+        select_count(RollSubmission, RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL),
+        select_count(Excuse, Excuse.state == ExcuseState.PENDING),
+        select_count(DeletionRequest, DeletionRequest.state == DeletionRequestState.PENDING),
+    )
+    roll_count, excuse_count, request_count = db.session.execute(statement).one()
+    return PendingDecisionsResponse(
+        roll_count=roll_count, excuse_count=excuse_count, deletion_request_count=request_count
+    )
+
+
+def _find_setup_progress(school_id: UUID) -> SetupProgressResponse | None:
     """Return None once the school has a roll."""
-    row = execute_core(_SELECT_SETUP_PROGRESS, {"school_id": school_id}).one_or_none()
-    return None if row is None else SetupProgressResponse.model_validate(row)
+    if has_row(Roll.school_id == school_id):
+        return None
+    class_ids = select(ClassGroup.id).filter_by(school_id=school_id, archived=False)
+    return SetupProgressResponse(
+        first_class_id=db.session.scalar(class_ids.order_by(ClassGroup.sort_key, ClassGroup.id)),
+        has_pupils=has_row(Pupil.school_id == school_id),
+        has_teachers=any(
+            has_row(model.school_id == school_id, model.role == Role.TEACHER)
+            for model in (Member, Invite)
+        ),
+        has_slots=has_row(
+            TimetableSlot.school_id == school_id, TimetableSlot.valid_until.is_(None)
+        ),
+    )

@@ -1,5 +1,6 @@
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.features.reports.dashboard import queries
 from nipo.features.reports.dashboard.schemas import (
     ClassDayPage,
@@ -7,7 +8,6 @@ from nipo.features.reports.dashboard.schemas import (
     DashboardQuery,
     DashboardResponse,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("dashboard", __name__)
 

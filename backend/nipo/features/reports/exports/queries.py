@@ -7,6 +7,8 @@ from functools import cache
 from sqlalchemy import select
 
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
+from nipo.access.scopes import build_class_scope
 from nipo.database.session import db
 from nipo.database.transactions import end_read_transaction
 from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
@@ -18,15 +20,14 @@ from nipo.features.reports.exports.rules import (
 )
 from nipo.features.reports.exports.schemas import AttendanceExportQuery, ExportGranularity
 from nipo.features.reports.queries import (
-    IS_REPORTED_CLASS,
     fetch_class_records,
+    fetch_counts_by_date,
     get_report_periods,
     get_reported_class,
-    list_roll_dates,
 )
 from nipo.features.reports.rules import merge_report_periods
 from nipo.models import AttendanceRecord, ClassGroup, Pupil, School, TimetableSlot
-from nipo.rules.enums import STAFF_ROLES, AttendanceStatus
+from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 from nipo.rules.rates import calculate_attendance_rate
 
@@ -35,7 +36,6 @@ DATES_PER_BATCH = 5
 _SELECT_CLASSES = (
     select(ClassGroup, School.name)
     .join(School, School.id == ClassGroup.school_id)
-    .where(IS_REPORTED_CLASS)
     .order_by(School.name, School.id, ClassGroup.sort_key, ClassGroup.id)
 )
 _SELECT_RECORDS = (
@@ -90,17 +90,20 @@ class _ExportedClass:
 def export_attendance(caller: Caller, query: AttendanceExportQuery) -> CsvFile:
     """Check access at once. The records are read as the file's chunks are consumed."""
     if query.class_id is None:
-        schools = caller.require_schools(query.school_id, *STAFF_ROLES)
-        statement = _SELECT_CLASSES
+        schools = caller.require_schools(query.school_id, Permission.READ_CLASS_REPORTS)
+        statement = _SELECT_CLASSES.where(build_class_scope(caller, Permission.READ_CLASS_REPORTS))
     else:
         _, school = get_reported_class(caller, query.class_id, query.school_id)
         schools = [school]
         statement = _SELECT_CLASSES.where(ClassGroup.id == query.class_id)
 
     periods = get_report_periods(schools, query.period, query.date)
+    school_dates = {school.id: period.dates for school, period in periods.items()}
     classes = [
-        _ExportedClass(class_group, school_name, periods[class_group.school_id].dates)
-        for class_group, school_name in db.session.execute(statement, {"school_ids": list(periods)})
+        _ExportedClass(class_group, school_name, school_dates[class_group.school_id])
+        for class_group, school_name in db.session.execute(
+            statement.where(School.id.in_(school_dates))
+        )
     ]
     locale = CSV_LOCALES[query.language or caller.language]
     dates = merge_report_periods(periods.values()).dates
@@ -132,7 +135,7 @@ def _generate_record_batches(exported_class: _ExportedClass, locale: CsvLocale) 
     format_date = cache(lambda day: day.strftime(locale.date_format))
     format_time = cache(lambda time: time.isoformat("minutes"))
 
-    roll_dates = list_roll_dates(exported_class.class_group, exported_class.dates)
+    roll_dates = sorted(fetch_counts_by_date(exported_class.class_group, exported_class.dates))
     for index in range(0, len(roll_dates), DATES_PER_BATCH):
         batch_dates = roll_dates[index : index + DATES_PER_BATCH]
         records = fetch_class_records(

@@ -3,6 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, FileSchema
 from flask import Response, stream_with_context
 
+from nipo.access.caller import get_caller
 from nipo.features.reports.exports import queries
 from nipo.features.reports.exports.schemas import (
     AttendanceExportQuery,
@@ -10,7 +11,6 @@ from nipo.features.reports.exports.schemas import (
     ClassRegisterResponse,
 )
 from nipo.features.reports.register import queries as class_register
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("exports", __name__)
 

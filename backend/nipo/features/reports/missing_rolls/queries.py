@@ -3,7 +3,8 @@ from datetime import date
 from sqlalchemy import Subquery, func, select
 
 from nipo.access.caller import Caller
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
 from nipo.features.reports.missing_rolls.schemas import (
     MissingRollPage,
@@ -15,7 +16,6 @@ from nipo.features.reports.missing_rolls.schemas import (
 )
 from nipo.features.timetable.expected_rolls.queries import select_missing_lessons
 from nipo.models import ClassGroup, Member, School, Substitution
-from nipo.rules.enums import SUPERVISOR_ROLES
 from nipo.rules.periods import DateRange
 
 
@@ -25,7 +25,7 @@ def list_missing_rolls(caller: Caller, query: MissingRollQuery) -> MissingRollPa
         ClassGroup, ClassGroup.id == missing_roll.c.class_id
     )
     if query.teacher_member_id:
-        require_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        get_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(missing_roll.c.teacher_member_id == query.teacher_member_id)
 
     order_by = [missing_roll.c.date, missing_roll.c.start, missing_roll.c.slot_id]
@@ -51,7 +51,7 @@ def count_missing_rolls_by_teacher(
 
 
 def _select_missing_rolls(caller: Caller, query: MissingRollRangeQuery) -> Subquery:
-    schools = caller.require_schools(query.school_id, *SUPERVISOR_ROLES)
+    schools = caller.require_schools(query.school_id, Permission.READ_SCHOOL_REPORTS)
     start_date = query.start_date or min(school.term_start for school in schools)
     lesson = select_missing_lessons(schools, DateRange(start_date, query.end_date or date.max))
     substitute_id = select(Substitution.teacher_member_id).where(

@@ -1,5 +1,6 @@
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.features.reports.missing_rolls import queries
 from nipo.features.reports.missing_rolls.schemas import (
     MissingRollPage,
@@ -7,7 +8,6 @@ from nipo.features.reports.missing_rolls.schemas import (
     MissingRollRangeQuery,
     TeacherMissingRollCountPage,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("missing_rolls", __name__)
 

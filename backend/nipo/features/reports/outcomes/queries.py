@@ -1,22 +1,26 @@
 """Pupils at risk, chronically absent pupils, dropouts and follow-up causes, by gender."""
 
 from collections import Counter
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from datetime import datetime, time
 from itertools import product
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, bindparam, distinct, exists, func, select
+from sqlalchemy import ColumnElement, Select, distinct, exists, func, select, union_all
 from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
-from nipo.database.parameters import END_DATE, SCHOOL_IDS, START_DATE
-from nipo.database.session import execute_core
-from nipo.features.pupils.enrollments.queries import is_enrolled_on
+from nipo.database.session import db
 from nipo.features.pupils.queries import IS_AT_RISK, IS_CHRONICALLY_ABSENT, PUPIL_COUNTS_BY_GENDER
-from nipo.features.reports.queries import fetch_report_rows, get_period_dates, get_report_periods
+from nipo.features.reports.queries import (
+    ReportScope,
+    build_report_scopes,
+    get_period_dates,
+    get_report_periods,
+)
 from nipo.features.reports.rules import extend_term_over_holidays, merge_report_periods
 from nipo.features.reports.schemas import (
     CauseTotalsResponse,
@@ -24,84 +28,70 @@ from nipo.features.reports.schemas import (
     GenderTotalsResponse,
     TermReportQuery,
 )
+from nipo.features.timetable.lessons.queries import build_enrolled_condition
 from nipo.integrations.clock import get_today
 from nipo.models import Alert, AlertNote, AttendanceDay, Enrollment, Pupil, School
-from nipo.rules.enums import SUPERVISOR_ROLES, AbsenceCause, ExitReason, Gender, Period, Role
+from nipo.rules.enums import AbsenceCause, ExitReason, Gender, Period
 from nipo.rules.outcomes import is_chronically_absent, suppress_small_count
 from nipo.rules.periods import DateRange
 from nipo.rules.rates import calculate_attendance_rate
 
-_COUNT_PUPILS = select(*PUPIL_COUNTS_BY_GENDER).where(Pupil.school_id.in_(SCHOOL_IDS))
-_SELECT_ENROLLMENTS = select(Enrollment.id).where(Enrollment.pupil_id == Pupil.id)
-
-_COUNT_AT_RISK = _COUNT_PUPILS.where(IS_AT_RISK)
-_COUNT_CHRONICALLY_ABSENT = _COUNT_PUPILS.where(IS_CHRONICALLY_ABSENT)
-
 _later_enrollment = aliased(Enrollment)
-_HAS_RETURNED = exists().where(
-    _later_enrollment.pupil_id == Enrollment.pupil_id,
-    _later_enrollment.id != Enrollment.id,
-    _later_enrollment.start_date.between(Enrollment.end_date, END_DATE),
-)
-_COUNT_DROPOUTS = _COUNT_PUPILS.where(
-    Pupil.id.in_(
-        select(Enrollment.pupil_id).where(
-            Enrollment.school_id.in_(SCHOOL_IDS),
-            Enrollment.exit_reason == ExitReason.DROPOUT,
-            Enrollment.end_date.between(START_DATE, END_DATE),
-            ~_HAS_RETURNED,
-        )
-    )
-)
 
-_SELECT_TERM_COUNTS = (
-    select(Pupil.gender, func.sum(AttendanceDay.record_count), func.sum(AttendanceDay.absent_count))
-    .join(AttendanceDay, AttendanceDay.pupil_id == Pupil.id)
-    .where(
-        Pupil.school_id.in_(SCHOOL_IDS),
-        _SELECT_ENROLLMENTS.where(is_enrolled_on(END_DATE)).exists(),
-        AttendanceDay.date.between(START_DATE, END_DATE),
-    )
-    .group_by(Pupil.school_id, Pupil.id)
-)
+
+_CauseCounts = dict[tuple[AbsenceCause, Gender], int | None]
 
 
 def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcomesResponse:
-    schools = caller.require_schools(query.school_id, *SUPERVISOR_ROLES)
+    schools = caller.require_schools(query.school_id, Permission.READ_SCHOOL_REPORTS)
     terms = get_report_periods(schools, Period.TERM, query.date)
-    term = merge_report_periods(terms.values())
-    is_current_term = all(school.term_start in terms[school.id].dates for school in schools)
-    term_dates = get_period_dates(terms)
+    is_current_term = all(school.term_start in terms[school].dates for school in schools)
     extended_dates = {
-        school.id: extend_term_over_holidays(terms[school.id], get_today(school.timezone))
-        for school in schools
+        school: extend_term_over_holidays(term, get_today(school.timezone))
+        for school, term in terms.items()
     }
+    is_in_schools = Pupil.school_id.in_([school.id for school in schools])
+    dropout_ids = union_all(*map(_select_dropout_ids, build_report_scopes(caller, extended_dates)))
 
     return GenderOutcomesResponse.from_period(
-        term,
-        at_risk=_count_pupils_by_gender(_COUNT_AT_RISK, term_dates) if is_current_term else None,
+        merge_report_periods(terms.values()),
+        at_risk=_count_pupils(is_in_schools, IS_AT_RISK) if is_current_term else None,
         chronically_absent=(
-            _count_pupils_by_gender(_COUNT_CHRONICALLY_ABSENT, term_dates)
+            _count_pupils(is_in_schools, IS_CHRONICALLY_ABSENT)
             if is_current_term
-            else _recount_chronic_absence(term_dates)
+            else _recount_chronic_absence(build_report_scopes(caller, get_period_dates(terms)))
         ),
-        dropouts=_count_pupils_by_gender(_COUNT_DROPOUTS, extended_dates),
-        causes=list_cause_totals(caller, schools, extended_dates),
+        dropouts=_count_pupils(Pupil.id.in_(dropout_ids)),
+        causes=_list_cause_totals(caller, extended_dates),
     )
 
 
-def _count_pupils_by_gender(
-    statement: Select[int, int], dates: Mapping[UUID, DateRange]
-) -> GenderTotalsResponse:
-    girls_counts, boys_counts = zip(*fetch_report_rows(statement, dates), strict=True)
-    return GenderTotalsResponse(girls_count=sum(girls_counts), boys_count=sum(boys_counts))
+def _count_pupils(*conditions: ColumnElement[bool]) -> GenderTotalsResponse:
+    statement = select(*PUPIL_COUNTS_BY_GENDER).where(*conditions)
+    girls_count, boys_count = db.session.execute(statement).one()
+    return GenderTotalsResponse(girls_count=girls_count, boys_count=boys_count)
 
 
-def _recount_chronic_absence(dates: Mapping[UUID, DateRange]) -> GenderTotalsResponse:
+def _select_dropout_ids(scope: ReportScope) -> Select[UUID]:
+    has_returned = exists().where(
+        _later_enrollment.pupil_id == Enrollment.pupil_id,
+        _later_enrollment.id != Enrollment.id,
+        _later_enrollment.start_date.between(Enrollment.end_date, scope.dates.end_date),
+    )
+    return select(Enrollment.pupil_id).where(
+        Enrollment.school_id.in_(scope.school_ids),
+        Enrollment.exit_reason == ExitReason.DROPOUT,
+        scope.build_date_condition(Enrollment.end_date),
+        ~has_returned,
+    )
+
+
+def _recount_chronic_absence(scopes: Iterable[ReportScope]) -> GenderTotalsResponse:
     """Pupil.attendance_rate covers the current term only, so this recounts attendance days."""
     counts = Counter(
         gender
-        for gender, record_count, absent_count in fetch_report_rows(_SELECT_TERM_COUNTS, dates)
+        for scope in scopes
+        for gender, record_count, absent_count in db.session.execute(_select_term_counts(scope))
         if is_chronically_absent(
             calculate_attendance_rate(record_count=record_count, absent_count=absent_count)
         )
@@ -109,26 +99,26 @@ def _recount_chronic_absence(dates: Mapping[UUID, DateRange]) -> GenderTotalsRes
     return GenderTotalsResponse(girls_count=counts[Gender.FEMALE], boys_count=counts[Gender.MALE])
 
 
-_CauseCounts = dict[tuple[AbsenceCause, Gender], int | None]
-
-# Pupils, not notes: five notes about one pupil must not pass the disclosure limit.
-_COUNT_PUPILS = (
-    select(AlertNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
-    .join(Alert, Alert.id == AlertNote.alert_id)
-    .join(Pupil, Pupil.id == Alert.pupil_id)
-    .where(
-        AlertNote.school_id == bindparam("school_id"),
-        AlertNote.created_at.between(bindparam("start_time"), bindparam("end_time")),
-        AlertNote.cause.is_not(None),
+def _select_term_counts(scope: ReportScope) -> Select[Gender, int, int]:
+    end_date = scope.dates.end_date
+    is_enrolled = exists().where(
+        Enrollment.pupil_id == Pupil.id, build_enrolled_condition(end_date, end_date)
     )
-    .group_by(AlertNote.cause, Pupil.gender)
-)
+    return (
+        select(
+            Pupil.gender, func.sum(AttendanceDay.record_count), func.sum(AttendanceDay.absent_count)
+        )
+        .join(AttendanceDay, AttendanceDay.pupil_id == Pupil.id)
+        .where(Pupil.school_id.in_(scope.school_ids), is_enrolled)
+        .where(scope.build_date_condition(AttendanceDay.date))
+        .group_by(Pupil.school_id, Pupil.id)
+    )
 
 
-def list_cause_totals(
-    caller: Caller, schools: Collection[School], dates_by_school_id: Mapping[UUID, DateRange]
+def _list_cause_totals(
+    caller: Caller, dates_by_school: Mapping[School, DateRange]
 ) -> list[CauseTotalsResponse]:
-    counts = [_count_causes(caller, school, dates_by_school_id[school.id]) for school in schools]
+    counts = [_count_causes(caller, school, dates) for school, dates in dates_by_school.items()]
     return [
         CauseTotalsResponse(
             cause=cause,
@@ -141,19 +131,25 @@ def list_cause_totals(
 
 def _count_causes(caller: Caller, school: School, dates: DateRange) -> _CauseCounts:
     timezone = ZoneInfo(school.timezone)
-    parameters = {
-        "school_id": school.id,
-        "start_time": datetime.combine(dates.start_date, time.min, timezone),
-        "end_time": datetime.combine(dates.end_date, time.max, timezone),
-    }
+    start_time = datetime.combine(dates.start_date, time.min, timezone)
+    end_time = datetime.combine(dates.end_date, time.max, timezone)
+    # Pupils, not notes: five notes about one pupil must not pass the disclosure limit.
+    statement = (
+        select(AlertNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
+        .join(Alert, Alert.id == AlertNote.alert_id)
+        .join(Pupil, Pupil.id == Alert.pupil_id)
+        .where(AlertNote.school_id == school.id, AlertNote.cause.is_not(None))
+        .where(AlertNote.created_at.between(start_time, end_time))
+        .group_by(AlertNote.cause, Pupil.gender)
+    )
     # An official may see these counts but no note.
     with bypass_row_policies():
-        rows = execute_core(_COUNT_PUPILS, parameters)
+        rows = db.session.execute(statement)
         counts = Counter({(cause, gender): pupil_count for cause, gender, pupil_count in rows})
 
-    is_admin = caller.has_role(school.id, Role.ADMIN)
+    can_read_notes = caller.has_school_permission(school.id, Permission.FOLLOW_UP)
     return {
-        key: counts[key] if is_admin else suppress_small_count(counts[key])
+        key: counts[key] if can_read_notes else suppress_small_count(counts[key])
         for key in product(AbsenceCause, Gender)
     }
 

@@ -17,16 +17,13 @@ from nipo.features.reports.exports.schemas import (
     RegisterPupilResponse,
 )
 from nipo.features.reports.queries import (
-    IS_ENROLLED_IN_PERIOD,
-    SUMS_BY_DATE,
     fetch_class_records,
-    fetch_report_rows,
+    fetch_counts_by_date,
     get_report_periods,
     get_reported_class,
-    list_roll_dates,
-    sum_class_days,
 )
-from nipo.models import AttendanceRecord, ClassDay, Enrollment, Pupil
+from nipo.features.timetable.lessons.queries import build_enrolled_condition
+from nipo.models import AttendanceRecord, Enrollment, Pupil
 from nipo.rules.enums import Period
 from nipo.rules.rates import calculate_attendance_rate
 
@@ -40,25 +37,25 @@ _SELECT_DAY_COUNTS = select(
     EXCUSED_COUNT,
     LATE_COUNT,
 ).group_by(AttendanceRecord.pupil_id, AttendanceRecord.date)
-_SELECT_ENROLLED_PUPIL_IDS = select(Enrollment.pupil_id).where(IS_ENROLLED_IN_PERIOD)
 
 
 def get_class_register(
     caller: Caller, class_id: UUID, query: ClassRegisterQuery
 ) -> ClassRegisterResponse:
     class_group, school = get_reported_class(caller, class_id, query.school_id)
-    month = get_report_periods([school], Period.MONTH, query.date)[school.id]
-    dates = {school.id: month.dates}
-    roll_dates = list_roll_dates(class_group, month.dates)
-    counts_by_date = sum_class_days(SUMS_BY_DATE.where(ClassDay.class_id == class_id), dates)
+    month = get_report_periods([school], Period.MONTH, query.date)[school]
+    counts_by_date = fetch_counts_by_date(class_group, month.dates)
+    roll_dates = sorted(counts_by_date)
 
     days_by_pupil_id: defaultdict[UUID, list[_DayCounts]] = defaultdict(list)
     for day in fetch_class_records(_SELECT_DAY_COUNTS, class_group, month.dates):
         days_by_pupil_id[day.pupil_id].append(day)
-    enrollments = fetch_report_rows(
-        _SELECT_ENROLLED_PUPIL_IDS.where(Enrollment.class_id == class_id), dates
+    enrolled_pupil_ids = db.session.scalars(
+        select(Enrollment.pupil_id)
+        .filter_by(class_id=class_id)
+        .where(build_enrolled_condition(month.dates.start_date, month.dates.end_date))
     )
-    pupil_ids = {pupil_id for (pupil_id,) in enrollments} | days_by_pupil_id.keys()
+    pupil_ids = {*enrolled_pupil_ids, *days_by_pupil_id}
     pupils = db.session.scalars(
         select(Pupil).where(Pupil.id.in_(pupil_ids)).order_by(Pupil.sort_key, Pupil.id)
     )

@@ -1,17 +1,13 @@
-"""Writes a submission's statuses to its roll and to the roll's history."""
+"""Writes a submission's statuses to its roll and history, and updates what is derived from them."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import date
-from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import JSON, Engine, Insert, Uuid, bindparam, cast, insert, select, true
+from sqlalchemy import insert
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import build_upsert, db, execute_core
-from nipo.database.sql_functions import JsonEntries, RandomUuid
+from nipo.database.session import build_upsert, db
 from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.rolls.records.queries import Lesson
@@ -27,28 +23,6 @@ from nipo.models import (
 )
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
-
-# JSON objects keyed by pupil id: binding each value of each record takes longer than the insert.
-_STATUS_ENTRY = JsonEntries(bindparam("statuses", type_=JSON)).table_valued("key", "value")
-_EXCUSED_ENTRY = JsonEntries(bindparam("excused_pupils", type_=JSON)).table_valued("key")
-_SHARED_COLUMNS = AttendanceRecord.__table__.columns[
-    "school_id", "class_id", "date", "slot_id", "client_id", "taken_by", "synced_at"
-]
-_SELECT_SUBMITTED_RECORDS = select(
-    *(bindparam(column.name, type_=column.type).label(column.name) for column in _SHARED_COLUMNS),
-    RandomUuid().label("id"),
-    cast(_STATUS_ENTRY.c.key, Uuid).label("pupil_id"),
-    _STATUS_ENTRY.c.value.label("status"),
-    _STATUS_ENTRY.c.key.in_(select(_EXCUSED_ENTRY.c.key)).label("excused"),
-)
-
-# For a new roll. On PostgreSQL, an upsert would also evaluate the read and update policies.
-_INSERT_ROLL = insert(Roll)
-_INSERT_RECORDS = insert(AttendanceRecord).from_select(
-    _SELECT_SUBMITTED_RECORDS.selected_columns.keys(), _SELECT_SUBMITTED_RECORDS
-)
-
-_INSERT_CHANGES = insert(RollChange)
 
 
 class LessonChanges(NamedTuple):
@@ -67,14 +41,23 @@ def filter_enrolled_statuses(lesson: Lesson, statuses: PupilStatuses) -> PupilSt
 def write_submission(
     lesson: Lesson, submission: RollSubmission, statuses: PupilStatuses, *, taken_by: UUID
 ) -> LessonChanges:
-    """Save the statuses that differ from the roll's. Pass the result to update_derived_data."""
-    changes = list_status_changes(lesson.saved_statuses, statuses)
+    """Save the statuses with their history. Pass the result to update_derived_data."""
+    changes = write_statuses(lesson, statuses, client_id=submission.client_id, taken_by=taken_by)
     if changes:
         submission.revision = lesson.revision + 1
-        _write_roll(lesson, submission.revision)
-        _write_records(lesson, changes, client_id=submission.client_id, taken_by=taken_by)
         insert_roll_history(lesson, submission, changes)
     return LessonChanges(lesson, changes)
+
+
+def write_statuses(
+    lesson: Lesson, statuses: PupilStatuses, *, client_id: UUID, taken_by: UUID
+) -> list[StatusChange]:
+    """Save the statuses that differ from the roll's, and return those changes."""
+    changes = list_status_changes(lesson.saved_statuses, statuses)
+    if changes:
+        _write_roll(lesson)
+        _write_records(lesson, changes, client_id=client_id, taken_by=taken_by)
+    return changes
 
 
 def insert_recorded_classes(lesson: Lesson, pupil_ids: Collection[UUID]) -> None:
@@ -83,7 +66,7 @@ def insert_recorded_classes(lesson: Lesson, pupil_ids: Collection[UUID]) -> None
         key = {"school_id": lesson.school.id, "class_id": lesson.slot.class_id}
         rows = [key | {"pupil_id": pupil_id} for pupil_id in new_pupil_ids]
         with bypass_row_policies():
-            execute_core(insert(RecordedClass), rows)
+            db.session.execute(insert(RecordedClass), rows)
 
 
 def insert_roll_history(
@@ -105,73 +88,60 @@ def insert_roll_changes(
             "class_id": lesson.slot.class_id,
             "submission_id": submission.id,
         }
-        execute_core(_INSERT_CHANGES, [key | change._asdict() for change in changes])
+        db.session.execute(insert(RollChange), [key | change._asdict() for change in changes])
 
 
-def _write_roll(lesson: Lesson, revision: int) -> None:
-    values = {
-        "school_id": lesson.school.id,
-        "class_id": lesson.slot.class_id,
-        "date": lesson.date,
-        "slot_id": lesson.slot.id,
-        "revision": revision,
-        "changed_at": get_now(),
-    }
-    execute_core(_build_roll_upsert(db.engine) if lesson.revision else _INSERT_ROLL, values)
+def _write_roll(lesson: Lesson) -> None:
+    values = {"revision": lesson.revision + 1, "changed_at": get_now()}
+    statement = build_upsert(Roll, values) if lesson.revision else insert(Roll)
+    db.session.execute(statement, lesson.roll_key | values)
 
 
 def _write_records(
     lesson: Lesson, changes: Sequence[StatusChange], *, client_id: UUID, taken_by: UUID
 ) -> None:
-    parameters = {
-        "school_id": lesson.school.id,
-        "class_id": lesson.slot.class_id,
-        "date": lesson.date,
-        "slot_id": lesson.slot.id,
-        "client_id": client_id,
-        "taken_by": taken_by,
-        "synced_at": get_now(),
-        "statuses": {change.pupil_id.hex: change.status for change in changes},
-        "excused_pupils": {pupil_id.hex: True for pupil_id in lesson.excused_pupil_ids},
-    }
-    statement = _build_record_upsert(db.engine) if lesson.revision else _INSERT_RECORDS
-    execute_core(statement, parameters)
-
-
-@cache
-def _build_roll_upsert(_engine: Engine) -> Insert:
-    return build_upsert(Roll, ["revision", "changed_at"])
-
-
-@cache
-def _build_record_upsert(_engine: Engine) -> Insert:
-    # Without a WHERE clause, SQLite parses ON CONFLICT as a join condition.
-    rows = _SELECT_SUBMITTED_RECORDS.where(true())
-    return build_upsert(AttendanceRecord, ["status", "client_id", "taken_by", "synced_at"], rows)
+    origin = {"client_id": client_id, "taken_by": taken_by, "synced_at": get_now()}
+    records = [
+        lesson.roll_key
+        | origin
+        | {"pupil_id": pupil_id, "status": status, "excused": pupil_id in lesson.excused_pupil_ids}
+        for pupil_id, _, status in changes
+    ]
+    if lesson.revision:
+        db.session.execute(build_upsert(AttendanceRecord, ["status", *origin]), records)
+    else:
+        # On PostgreSQL, an upsert would also evaluate the read and update policies for each row.
+        db.session.execute(insert(AttendanceRecord), records)
 
 
 @bypass_row_policies()
 def update_derived_data(school: School, lesson_changes: Sequence[LessonChanges]) -> set[UUID]:
-    """Update the counts, figures and alerts, and return the ids of the changed pupils."""
-    pupil_ids_by_date: defaultdict[date, set[UUID]] = defaultdict(set)
+    """Update the stored counts and the alerts, and return the ids of the changed pupils."""
     newly_absent_pupil_ids, corrected_pupil_ids = set(), set()
     for lesson, changes in lesson_changes:
         for pupil_id, previous_status, status in changes:
-            pupil_ids_by_date[lesson.date].add(pupil_id)
             if status == AttendanceStatus.ABSENT and pupil_id not in lesson.excused_pupil_ids:
                 newly_absent_pupil_ids.add(pupil_id)
             if previous_status == AttendanceStatus.ABSENT:
                 corrected_pupil_ids.add(pupil_id)
 
-    for day, day_pupil_ids in pupil_ids_by_date.items():
-        slot_ids = [lesson.slot.id for lesson, _ in lesson_changes if lesson.date == day]
-        recount_rolls(school.id, slot_ids, day)
-        recount_attendance_days(day_pupil_ids, DateRange(day, day))
-    pupil_ids: set[UUID] = set().union(*pupil_ids_by_date.values())
+    pupil_ids = recount_lessons(school, lesson_changes)
     evaluate_attendance_change(
         school,
         pupil_ids,
         newly_absent_pupil_ids=newly_absent_pupil_ids,
         corrected_pupil_ids=corrected_pupil_ids,
     )
+    return pupil_ids
+
+
+def recount_lessons(school: School, lesson_changes: Sequence[LessonChanges]) -> set[UUID]:
+    """Recount the rolls and the days that changed, and return the ids of the changed pupils."""
+    pupil_ids: set[UUID] = set()
+    for day in {lesson.date for lesson, changes in lesson_changes if changes}:
+        day_changes = [item for item in lesson_changes if item.lesson.date == day]
+        day_pupil_ids = {change.pupil_id for _, changes in day_changes for change in changes}
+        recount_rolls(school.id, [lesson.slot.id for lesson, _ in day_changes], day)
+        recount_attendance_days(day_pupil_ids, DateRange(day, day))
+        pupil_ids |= day_pupil_ids
     return pupil_ids

@@ -9,15 +9,15 @@ from operator import itemgetter
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Date, String, and_, bindparam, cast, or_, select
+from sqlalchemy import String, cast, select, union_all
 
 from nipo.access.caller import Caller
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.access.scopes import OWN_CLASS_IDS
 from nipo.database.access import bypass_row_policies
-from nipo.database.parameters import CLASS_IDS
 from nipo.database.scopes import caller_substitution
-from nipo.database.session import execute_core
+from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.features.rolls.rosters.schemas import (
     ClassRosterResponse,
@@ -26,28 +26,11 @@ from nipo.features.rolls.rosters.schemas import (
     RosterVersionResponse,
 )
 from nipo.features.rolls.rules import get_teacher_roll_range
+from nipo.features.timetable.lessons.queries import build_enrolled_condition
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil, TimetableSlot
-from nipo.rules.enums import ExcuseState, Role
+from nipo.rules.enums import ExcuseState
 
-_SELECT_CLASS_IDS = select(ClassGroup.id).where(ClassGroup.school_id == bindparam("school_id"))
-# A substitute can be offline on the day, so their phone stores the roster beforehand.
-_SELECT_UPCOMING_CLASS_IDS = (
-    select(TimetableSlot.class_id)
-    .join(caller_substitution, caller_substitution.c.slot_id == TimetableSlot.id)
-    .where(caller_substitution.c.date > bindparam("today", type_=Date))
-)
-_SELECT_ROLL_CLASS_IDS = {
-    Role.ADMIN: _SELECT_CLASS_IDS.where(~ClassGroup.archived),
-    Role.TEACHER: _SELECT_CLASS_IDS.where(
-        ClassGroup.id.in_(_SELECT_UPCOMING_CLASS_IDS.union_all(OWN_CLASS_IDS))
-    ),
-}
-
-_IS_LISTED_ENROLLMENT = and_(
-    Enrollment.class_id.in_(CLASS_IDS),
-    or_(Enrollment.end_date.is_(None), Enrollment.end_date > bindparam("enrolled_since")),
-)
 # The ids are text because parsing those of a whole school would take longer than the query.
 _SELECT_ENROLLMENTS = (
     select(
@@ -60,17 +43,12 @@ _SELECT_ENROLLMENTS = (
         Pupil.gender,
     )
     .join(Pupil, Pupil.id == Enrollment.pupil_id)
-    .where(_IS_LISTED_ENROLLMENT)
     .order_by(Enrollment.class_id, Pupil.sort_key, Pupil.id, Enrollment.id)
 )
 _SELECT_EXCUSES = (
     select(Enrollment.class_id, Excuse.pupil_id, Excuse.start_date, Excuse.end_date, Excuse.slot_id)
     .join(Excuse, Excuse.pupil_id == Enrollment.pupil_id)
-    .where(
-        _IS_LISTED_ENROLLMENT,
-        Excuse.state == ExcuseState.ACCEPTED,
-        Excuse.end_date >= bindparam("earliest_date"),
-    )
+    .where(Excuse.state == ExcuseState.ACCEPTED)
     .order_by(Excuse.id)
 )
 
@@ -89,8 +67,8 @@ class Roster:
 
 def require_roll_member(caller: Caller, class_id: UUID) -> Member:
     """Return the caller's member who is an admin of the class's school, or one of its teachers."""
-    member = caller.require_role(require_entity(ClassGroup, class_id), Role.ADMIN, Role.TEACHER)
-    if member.role == Role.TEACHER and class_id not in _list_roll_class_ids(member):
+    member = caller.require_member(get_entity(ClassGroup, class_id).school_id, Permission.TAKE_ROLL)
+    if not _can_take_any_roll(member) and class_id not in _list_roll_class_ids(member):
         raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
     return member
 
@@ -102,30 +80,44 @@ def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
 
 
 def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVersionPage:
-    member = caller.require_role(query.school_id, Role.ADMIN, Role.TEACHER)
+    member = caller.require_member(query.school_id, Permission.TAKE_ROLL)
     class_ids = _list_roll_class_ids(member)
     items = map(RosterVersionResponse.model_validate, load_rosters(member, class_ids))
     return RosterVersionPage(items=list(items), next_cursor=None)
 
 
+def _can_take_any_roll(member: Member) -> bool:
+    return find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
+
+
 def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
-    parameters = {"school_id": member.school_id, "today": member.school.figures_date}
-    return execute_core(_SELECT_ROLL_CLASS_IDS[member.role], parameters).scalars().all()
+    statement = select(ClassGroup.id).filter_by(school_id=member.school_id)
+    if _can_take_any_roll(member):
+        return db.session.scalars(statement.where(~ClassGroup.archived)).all()
+    # A substitute can be offline on the day, so their phone stores the roster beforehand.
+    upcoming_class_ids = (
+        select(TimetableSlot.class_id)
+        .join(caller_substitution, caller_substitution.c.slot_id == TimetableSlot.id)
+        .where(caller_substitution.c.date > member.school.counts_as_of_date)
+    )
+    class_ids = union_all(OWN_CLASS_IDS, upcoming_class_ids)
+    return db.session.scalars(statement.where(ClassGroup.id.in_(class_ids))).all()
 
 
 # A teacher's policies hide excuses, and a moved pupil who is still on last week's rolls.
 @bypass_row_policies()
 def load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[Roster]:
     earliest_date = get_teacher_roll_range(get_today(member.school.timezone)).start_date
-    parameters = {
-        "class_ids": class_ids,
-        "earliest_date": earliest_date,
-        "enrolled_since": earliest_date if member.role == Role.TEACHER else date.min,
-    }
+    enrolled_since = date.min if _can_take_any_roll(member) else earliest_date
+    is_listed = Enrollment.class_id.in_(class_ids) & build_enrolled_condition(
+        enrolled_since, date.max
+    )
     rosters = {class_id: Roster(class_id) for class_id in class_ids}
-    enrollments = execute_core(_SELECT_ENROLLMENTS, parameters).all()
+    enrollments = db.session.execute(_SELECT_ENROLLMENTS.where(is_listed)).all()
     for class_id, class_enrollments in groupby(enrollments, key=itemgetter(0)):
         rosters[UUID(class_id)].enrollments.extend(class_enrollments)
-    for excuse in execute_core(_SELECT_EXCUSES, parameters):
+    for excuse in db.session.execute(
+        _SELECT_EXCUSES.where(is_listed, Excuse.end_date >= earliest_date)
+    ):
         rosters[excuse.class_id].excuses.append(excuse)
     return list(rosters.values())

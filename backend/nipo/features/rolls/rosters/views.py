@@ -2,13 +2,13 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.features.rolls.rosters import queries
 from nipo.features.rolls.rosters.schemas import (
     ClassRosterResponse,
     RosterVersionPage,
     RosterVersionQuery,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("rosters", __name__)
 

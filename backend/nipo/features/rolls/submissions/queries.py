@@ -2,19 +2,20 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, func, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
 
 from nipo.access.caller import Caller
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
-from nipo.database.session import execute_core
-from nipo.features.pupils.enrollments.queries import is_enrolled_on
+from nipo.database.session import db
 from nipo.features.rolls.submissions.schemas import (
     RollChangeResponse,
     RollSubmissionPage,
     RollSubmissionQuery,
     RollSubmissionResponse,
 )
+from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
 from nipo.models import (
     AttendanceRecord,
     ClassGroup,
@@ -25,11 +26,9 @@ from nipo.models import (
     RollSubmission,
     TimetableSlot,
 )
-from nipo.rules.enums import AttendanceStatus, Role, SubmissionOutcome
+from nipo.rules.enums import AttendanceStatus, SubmissionOutcome
 
 ARRIVAL_ORDER = (RollSubmission.created_at, RollSubmission.sequence_number, RollSubmission.id)
-
-_IS_REQUESTED = RollSubmission.id.in_(bindparam("submission_ids", expanding=True))
 
 
 def _select_member_name(member_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str | None]:
@@ -50,33 +49,22 @@ _SELECT_SUBMISSIONS = (
     .select_from(RollSubmission)
     .join(TimetableSlot, TimetableSlot.id == RollSubmission.slot_id)
     .join(ClassGroup, ClassGroup.id == TimetableSlot.class_id)
-    .where(_IS_REQUESTED)
     .order_by(*ARRIVAL_ORDER)
 )
 
 _IS_PENDING = RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL
-_LESSON_CLASS_ID = (
-    select(TimetableSlot.class_id)
-    .where(TimetableSlot.id == RollSubmission.slot_id)
-    .correlate(RollSubmission)
-    .scalar_subquery()
-)
+
 _SAVED_STATUS = (
     select(AttendanceRecord.status)
     .where(
-        AttendanceRecord.class_id == _LESSON_CLASS_ID,
+        AttendanceRecord.class_id == TimetableSlot.class_id,
         AttendanceRecord.pupil_id == RollChange.pupil_id,
         AttendanceRecord.date == RollSubmission.date,
         AttendanceRecord.slot_id == RollSubmission.slot_id,
     )
     .scalar_subquery()
 )
-# Looks the enrollment up by pupil: a join on the class would read the whole class for each change.
-_PUPIL_CLASS_ID = (
-    select(Enrollment.class_id)
-    .where(Enrollment.pupil_id == RollChange.pupil_id, is_enrolled_on(RollSubmission.date))
-    .scalar_subquery()
-)
+
 _SELECT_CHANGES = (
     select(
         RollChange.submission_id,
@@ -87,8 +75,8 @@ _SELECT_CHANGES = (
         Pupil.gender,
     )
     .join(RollSubmission, RollSubmission.id == RollChange.submission_id)
+    .join(TimetableSlot, TimetableSlot.id == RollSubmission.slot_id)
     .join(Pupil, Pupil.id == RollChange.pupil_id)
-    .where(_IS_REQUESTED)
     .order_by(Pupil.sort_key, Pupil.id)
 )
 _SELECT_STORED_CHANGES = _SELECT_CHANGES.add_columns(RollChange.previous_status).where(~_IS_PENDING)
@@ -97,18 +85,18 @@ _SELECT_PROPOSED_CHANGES = _SELECT_CHANGES.add_columns(
 ).where(
     _IS_PENDING,
     RollChange.status != func.coalesce(_SAVED_STATUS, AttendanceStatus.PRESENT.value),
-    _PUPIL_CLASS_ID == _LESSON_CLASS_ID,
+    select_lesson_pupil_ids(TimetableSlot, RollSubmission.date)
+    .where(Enrollment.pupil_id == RollChange.pupil_id)
+    .exists(),
 )
 
 
 def list_submissions(caller: Caller, query: RollSubmissionQuery) -> RollSubmissionPage:
     statement = select(RollSubmission.id).where(
-        caller.build_school_filter(
-            RollSubmission.school_id, query.school_id, Role.ADMIN, Role.TEACHER
-        )
+        caller.build_school_filter(RollSubmission.school_id, query.school_id, Permission.TAKE_ROLL)
     )
     if query.slot_id:
-        require_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
+        get_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
     filters = query.model_dump(
         include={"outcome", "slot_id", "date", "client_id"}, exclude_none=True
     )
@@ -122,12 +110,12 @@ def fetch_submissions(submission_ids: Sequence[UUID]) -> list[RollSubmissionResp
     """Return the submissions in order of arrival."""
     if not submission_ids:
         return []
-    parameters = {"submission_ids": submission_ids}
+    is_requested = RollSubmission.id.in_(submission_ids)
     changes = defaultdict(list)
     for statement in (_SELECT_STORED_CHANGES, _SELECT_PROPOSED_CHANGES):
-        for change in execute_core(statement, parameters):
+        for change in db.session.execute(statement.where(is_requested)):
             changes[change.submission_id].append(RollChangeResponse.model_validate(change))
     return [
         RollSubmissionResponse.model_validate(row._asdict() | {"changes": changes[row.id]})
-        for row in execute_core(_SELECT_SUBMISSIONS, parameters)
+        for row in db.session.execute(_SELECT_SUBMISSIONS.where(is_requested))
     ]

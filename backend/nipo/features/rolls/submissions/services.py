@@ -3,12 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete
+from sqlalchemy import delete
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities
-from nipo.database.session import execute_core
+from nipo.access.permissions import Permission
+from nipo.database.session import db
 from nipo.errors import ConflictError
 from nipo.features.rolls.records.queries import load_lesson
 from nipo.features.rolls.records.services import (
@@ -24,29 +25,25 @@ from nipo.features.rolls.submissions.schemas import RollSubmissionBatchUpdate, R
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollChange, RollSubmission, TimetableSlot
-from nipo.rules.enums import Role, SubmissionOutcome
-
-_DELETE_CHANGES = (
-    delete(RollChange)
-    .where(RollChange.submission_id == bindparam("submission_id"))
-    .returning(RollChange.pupil_id, RollChange.status)
-)
+from nipo.rules.enums import SubmissionOutcome
 
 
-def decide_submission(caller: Caller, submission_id: UUID, request: RollSubmissionUpdate) -> None:
-    submission, admin = load_for_write(caller, RollSubmission, submission_id, Role.ADMIN)
-    if submission.outcome not in (SubmissionOutcome.PENDING_APPROVAL, request.outcome):
+def decide_submission(caller: Caller, submission_id: UUID, payload: RollSubmissionUpdate) -> None:
+    submission, admin = load_for_write(
+        caller, RollSubmission, submission_id, Permission.APPROVE_ROLL
+    )
+    if submission.outcome not in (SubmissionOutcome.PENDING_APPROVAL, payload.outcome):
         message = f"submission_id={submission_id} already has outcome={submission.outcome}"
         raise ConflictError("submission_already_decided", message)
-    _decide_pending_submissions(admin, [submission], SubmissionOutcome(request.outcome))
+    _decide_pending_submissions(admin, [submission], SubmissionOutcome(payload.outcome))
 
 
-def decide_submissions(caller: Caller, request: RollSubmissionBatchUpdate) -> None:
-    admin = authorize_write(caller, request.school_id, Role.ADMIN)
+def decide_submissions(caller: Caller, payload: RollSubmissionBatchUpdate) -> None:
+    admin = authorize_write(caller, payload.school_id, Permission.APPROVE_ROLL)
     submissions = get_entities(
-        RollSubmission, request.submission_ids, school_id=request.school_id, order_by=ARRIVAL_ORDER
+        RollSubmission, payload.submission_ids, school_id=payload.school_id, order_by=ARRIVAL_ORDER
     )
-    _decide_pending_submissions(admin, submissions, SubmissionOutcome(request.outcome))
+    _decide_pending_submissions(admin, submissions, SubmissionOutcome(payload.outcome))
 
 
 def _decide_pending_submissions(
@@ -85,4 +82,6 @@ def _apply_decision(
 
 
 def _pop_proposed_statuses(submission: RollSubmission) -> PupilStatuses:
-    return dict(execute_core(_DELETE_CHANGES, {"submission_id": submission.id}).all())
+    statement = delete(RollChange).filter_by(submission_id=submission.id)
+    rows = db.session.execute(statement.returning(RollChange.pupil_id, RollChange.status))
+    return dict(rows.all())

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.rolls.submissions.queries import fetch_submissions, list_submissions
 from nipo.features.rolls.submissions.schemas import (
@@ -12,7 +13,6 @@ from nipo.features.rolls.submissions.schemas import (
     RollSubmissionUpdate,
 )
 from nipo.features.rolls.submissions.services import decide_submission, decide_submissions
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("roll_submissions", __name__)
 

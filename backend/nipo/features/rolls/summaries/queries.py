@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, Row, bindparam, func, or_, select
+from sqlalchemy import Row, or_, select
 
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.scopes import caller_slot, caller_substitution
-from nipo.database.session import execute_core
-from nipo.features.rolls.queries import SELECT_LESSON_RECORDS, group_lesson_records
+from nipo.database.session import db
+from nipo.features.rolls.queries import fetch_records_by_lesson
 from nipo.features.rolls.rosters.queries import load_rosters, require_roll_member
 from nipo.features.rolls.rosters.schemas import ClassRosterResponse
 from nipo.features.rolls.rules import get_teacher_roll_range
@@ -21,8 +22,8 @@ from nipo.features.rolls.summaries.schemas import (
     RollSummaryResponse,
 )
 from nipo.integrations.clock import get_local_now
-from nipo.models import IS_ABSENT_OR_LATE, Roll, TimetableSlot
-from nipo.rules.enums import AttendanceStatus, Role
+from nipo.models import IS_ABSENT_OR_LATE, ClassDay, Roll, TimetableSlot
+from nipo.rules.enums import AttendanceStatus
 
 # Roll.changed_at precedes its commit, so consecutive incremental responses must overlap.
 _SYNC_OVERLAP = timedelta(minutes=1)
@@ -31,31 +32,17 @@ _IS_OWN_SLOT = or_(
     Roll.slot_id.in_(select(caller_slot.c.id)),
     Roll.slot_id.in_(select(caller_substitution.c.slot_id)),
 )
-_SELECT_ABSENT_OR_LATE = SELECT_LESSON_RECORDS.where(IS_ABSENT_OR_LATE)
+
 _SELECT_ROLLS = (
     select(Roll.slot_id, Roll.date, Roll.class_id, Roll.revision, TimetableSlot.start)
     .join(TimetableSlot, TimetableSlot.id == Roll.slot_id)
     .order_by(Roll.date, TimetableSlot.start)
 )
 
-_DATE = bindparam("date", type_=Date)
-_IS_IN_CLASS = (Roll.school_id == bindparam("school_id")) & (Roll.class_id == bindparam("class_id"))
-_PREVIOUS_DATE = (
-    select(Roll.date)
-    .where(_IS_IN_CLASS, Roll.date < _DATE)
-    .order_by(Roll.date.desc())
-    .limit(1)
-    .correlate(None)
-    .scalar_subquery()
-)
-_SELECT_CLASS_ROLLS = _SELECT_ROLLS.where(
-    _IS_IN_CLASS, Roll.date.between(func.coalesce(_PREVIOUS_DATE, _DATE), _DATE)
-)
-
 
 def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
     """The first response of each local day is complete, so that the app drops older rolls."""
-    school = caller.require_role(query.school_id, Role.ADMIN, Role.TEACHER).school
+    school = caller.require_member(query.school_id, Permission.TAKE_ROLL).school
     now = get_local_now(school.timezone)
     today = now.date()
     conditions = [
@@ -69,7 +56,7 @@ def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
         is_incremental = True
         conditions.append(Roll.changed_at >= query.synced_at - _SYNC_OVERLAP)
     return RecentRollPage(
-        items=_summarize_rolls(execute_core(_SELECT_ROLLS.where(*conditions)).all()),
+        items=_summarize_rolls(db.session.execute(_SELECT_ROLLS.where(*conditions)).all()),
         next_cursor=None,
         synced_at=now,
         is_incremental=is_incremental,
@@ -79,8 +66,19 @@ def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
 def list_class_rolls(caller: Caller, class_id: UUID, query: ClassRollQuery) -> ClassRollPage:
     member = require_roll_member(caller, class_id)
     [roster] = load_rosters(member, [class_id])
-    parameters = {"school_id": member.school_id, "class_id": class_id, "date": query.date}
-    rolls = execute_core(_SELECT_CLASS_ROLLS, parameters).all()
+    previous_date = db.session.scalar(
+        select(ClassDay.date)
+        .where(ClassDay.class_id == class_id, ClassDay.date < query.date)
+        .order_by(ClassDay.date.desc())
+        .limit(1)
+    )
+    rolls = db.session.execute(
+        _SELECT_ROLLS.where(
+            Roll.school_id == member.school_id,
+            Roll.class_id == class_id,
+            Roll.date.between(previous_date or query.date, query.date),
+        )
+    ).all()
     earlier_roll_count = sum(roll.date < query.date for roll in rolls)
     return ClassRollPage(
         items=_summarize_rolls(rolls[max(earlier_roll_count - 1, 0) :]),
@@ -92,16 +90,17 @@ def list_class_rolls(caller: Caller, class_id: UUID, query: ClassRollQuery) -> C
 
 
 def find_roll_summary(slot: TimetableSlot, lesson_date: date) -> RollSummaryResponse | None:
-    statement = _SELECT_ROLLS.where(_IS_IN_CLASS, Roll.date == _DATE, Roll.slot_id == slot.id)
-    parameters = {"school_id": slot.school_id, "class_id": slot.class_id, "date": lesson_date}
-    return next(iter(_summarize_rolls(execute_core(statement, parameters).all())), None)
+    statement = _SELECT_ROLLS.where(
+        Roll.school_id == slot.school_id, Roll.date == lesson_date, Roll.slot_id == slot.id
+    )
+    return next(iter(_summarize_rolls(db.session.execute(statement).all())), None)
 
 
 def _summarize_rolls(
     rolls: Sequence[Row[UUID, date, UUID, int, time]],
 ) -> list[RollSummaryResponse]:
     class_days = [(roll.class_id, roll.date) for roll in rolls]
-    records = group_lesson_records(_SELECT_ABSENT_OR_LATE, class_days)
+    records = fetch_records_by_lesson(class_days, IS_ABSENT_OR_LATE)
     summaries = []
     for roll in rolls:
         summary = RollSummaryResponse(**roll._asdict(), absent_pupil_ids=[], late_pupil_ids=[])

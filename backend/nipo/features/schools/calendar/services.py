@@ -6,38 +6,39 @@ from sqlalchemy import select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
-from nipo.features.aggregates.pupil_counts.services import refresh_term_figures
+from nipo.features.aggregates.pupil_counts.services import refresh_school_counts
 from nipo.features.aggregates.queries import list_term_ranges
 from nipo.features.schools.calendar.schemas import CalendarPeriodCreate, CalendarPeriodUpdate
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import CalendarPeriod, School, Term
-from nipo.rules.enums import Role
+from nipo.rules.periods import find_current_term
 
 
 def create_period(
-    caller: Caller, model: type[CalendarPeriod], request: CalendarPeriodCreate
+    caller: Caller, model: type[CalendarPeriod], payload: CalendarPeriodCreate
 ) -> CalendarPeriod:
-    authorize_write(caller, request.school_id, Role.ADMIN)
-    period = insert_entity(model(**request.model_dump()))
+    authorize_write(caller, payload.school_id, Permission.MANAGE_SCHOOL)
+    period = insert_entity(model(**payload.model_dump()))
     _validate_period(period)
     _propagate_change(period.school_id)
     return period
 
 
 def update_period(
-    caller: Caller, model: type[CalendarPeriod], period_id: UUID, request: CalendarPeriodUpdate
+    caller: Caller, model: type[CalendarPeriod], period_id: UUID, payload: CalendarPeriodUpdate
 ) -> CalendarPeriod:
-    period, _ = load_for_write(caller, model, period_id, Role.ADMIN)
-    request.apply_changes(period)
+    period, _ = load_for_write(caller, model, period_id, Permission.MANAGE_SCHOOL)
+    payload.apply_changes(period)
     _validate_period(period)
     _propagate_change(period.school_id)
     return period
 
 
 def delete_period(caller: Caller, model: type[CalendarPeriod], period_id: UUID) -> None:
-    period, _ = load_for_write(caller, model, period_id, Role.ADMIN)
+    period, _ = load_for_write(caller, model, period_id, Permission.MANAGE_SCHOOL)
     if isinstance(period, Term) and len(list_term_ranges(period.school_id)) == 1:
         raise ConflictError("last_term", f"term_id={period_id} is the school's only term")
     db.session.delete(period)
@@ -70,5 +71,10 @@ def _reject_term_overlap(term: Term) -> None:
 
 
 def _propagate_change(school_id: UUID) -> None:
-    refresh_term_figures(db.session.get_one(School, school_id))
-    publish_change(school_id, Topic.CALENDAR, roles=list(Role))
+    school = db.session.get_one(School, school_id)
+    if (
+        find_current_term(list_term_ranges(school_id), school.counts_as_of_date)
+        != school.term_dates
+    ):
+        refresh_school_counts(school)
+    publish_change(school_id, Topic.CALENDAR, Permission.READ_SCHOOL)

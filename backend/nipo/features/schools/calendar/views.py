@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.schools.calendar.queries import list_periods
 from nipo.features.schools.calendar.schemas import (
@@ -13,7 +14,6 @@ from nipo.features.schools.calendar.schemas import (
 from nipo.features.schools.calendar.services import create_period, delete_period, update_period
 from nipo.models import SchoolClosure, Term
 from nipo.schemas.base import ListQuery
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("calendar", __name__)
 

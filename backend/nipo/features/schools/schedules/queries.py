@@ -6,6 +6,7 @@ from hashlib import blake2b
 from typing import TypeVar
 
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.features.schools.calendar.queries import list_periods
 from nipo.features.schools.schedules.schemas import (
     ScheduleQuery,
@@ -17,14 +18,15 @@ from nipo.features.timetable.schemas import TimetableSlotQuery
 from nipo.features.timetable.substitutions.queries import list_substitutions
 from nipo.features.timetable.substitutions.schemas import SubstitutionQuery
 from nipo.models import Member, SchoolClosure, Term
-from nipo.rules.enums import Role
 from nipo.schemas.base import ItemT, ListQuery, Page
 
 _ListQueryT = TypeVar("_ListQueryT", bound=ListQuery)
 
 
 def get_schedule(caller: Caller, query: ScheduleQuery) -> VersionedScheduleResponse:
-    schedule = _load_schedule(caller, caller.require_role(query.school_id, Role.TEACHER))
+    schedule = _load_schedule(
+        caller, caller.require_member(query.school_id, Permission.TEACH_LESSONS)
+    )
     version = blake2b(schedule.model_dump_json().encode(), digest_size=8).hexdigest()
     return VersionedScheduleResponse(
         version=version, schedule=None if version == query.version else schedule

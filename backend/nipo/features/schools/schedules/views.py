@@ -1,8 +1,8 @@
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.features.schools.schedules import queries
 from nipo.features.schools.schedules.schemas import ScheduleQuery, VersionedScheduleResponse
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("schedules", __name__)
 

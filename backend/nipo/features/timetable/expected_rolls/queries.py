@@ -1,4 +1,8 @@
-"""The lessons that expect a roll and have none."""
+"""The lessons that expect a roll and have none.
+
+Building the statement takes longer than the dashboard's queries together, so it is built once for
+each set of time zones, over the parameters of _build_parameters.
+"""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
@@ -8,6 +12,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     CTE,
+    BindParameter,
     ColumnElement,
     Date,
     Integer,
@@ -26,23 +31,23 @@ from sqlalchemy import (
     union_all,
 )
 
-from nipo.database.parameters import END_DATE, SCHOOL_IDS, START_DATE
-from nipo.database.session import execute_core
+from nipo.database.session import db
 from nipo.database.sql_functions import SubtractDays
-from nipo.features.pupils.enrollments.queries import is_enrolled_on
-from nipo.features.schools.calendar.queries import contains_date
-from nipo.integrations.clock import get_local_now, get_today
+from nipo.features.timetable.lessons.queries import select_closure_names, select_lesson_pupil_ids
+from nipo.integrations.clock import get_local_now
 from nipo.models import (
     ClassDay,
     ClassGroup,
-    Enrollment,
     Roll,
     School,
-    SchoolClosure,
     Term,
     TimetableSlot,
 )
 from nipo.rules.periods import DateRange
+
+_SCHOOL_IDS: BindParameter[UUID] = bindparam("school_ids", expanding=True)
+_START_DATE = bindparam("start_date", type_=Date())
+_END_DATE = bindparam("end_date", type_=Date())
 
 
 @dataclass(frozen=True)
@@ -57,13 +62,13 @@ class RollCoverage:
 
 
 def count_expected_rolls(
-    schools: Sequence[School], dates: DateRange, class_ids: Collection[UUID] | None = None
+    schools: Sequence[School], dates: DateRange, class_ids: Select[UUID] | None = None
 ) -> dict[UUID, RollCoverage]:
     """Return each school's counts. The caller can read the rolls of every counted class."""
     statement = _build_count_statement(_list_timezones(schools))
     if class_ids is not None:
         statement = statement.where(column("class_id", Uuid).in_(class_ids))
-    rows = execute_core(statement, _build_parameters(schools, dates))
+    rows = db.session.execute(statement, _build_parameters(schools, dates))
     counts = {school_id: RollCoverage(*values) for school_id, *values in rows}
     return {school.id: counts.get(school.id, RollCoverage(0, 0)) for school in schools}
 
@@ -79,25 +84,27 @@ def _list_timezones(schools: Sequence[School]) -> tuple[str, ...]:
 
 
 def _build_parameters(schools: Sequence[School], dates: DateRange) -> dict[str, object]:
+    local_times = [get_local_now(timezone) for timezone in _list_timezones(schools)]
     return {
         "school_ids": [school.id for school in schools],
         "start_date": dates.start_date,
         "start_weekday": dates.start_date.isoweekday(),
-        "end_date": min(dates.end_date, max(map(get_today, _list_timezones(schools)))),
+        "end_date": min(dates.end_date, max(now.date() for now in local_times)),
+        **{f"today_{index}": now.date() for index, now in enumerate(local_times)},
+        **{f"local_time_{index}": now.time() for index, now in enumerate(local_times)},
     }
 
 
-# Building either statement takes longer than running it for one day.
 @lru_cache
 def _build_count_statement(timezones: tuple[str, ...]) -> Select[UUID, int, int]:
     lesson = _build_missing_lessons(timezones)
-    class_ids = select(ClassGroup.id).where(ClassGroup.school_id.in_(SCHOOL_IDS))
+    class_ids = select(ClassGroup.id).where(ClassGroup.school_id.in_(_SCHOOL_IDS))
     taken = select(
         ClassDay.school_id,
         ClassDay.class_id,
         ClassDay.roll_count,
         literal(0).label("missing_count"),
-    ).where(ClassDay.class_id.in_(class_ids), ClassDay.date.between(START_DATE, END_DATE))
+    ).where(ClassDay.class_id.in_(class_ids), ClassDay.date.between(_START_DATE, _END_DATE))
     missing = select(lesson.c.school_id, lesson.c.class_id, literal(0), literal(1))
     counts = union_all(taken, missing).subquery()
     return select(
@@ -118,7 +125,7 @@ def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
             func.coalesce(TimetableSlot.valid_from, day.c.date) <= day.c.date,
             func.coalesce(TimetableSlot.valid_until, day.c.date) >= day.c.date,
             TimetableSlot.cancelled_date.is_distinct_from(day.c.date),
-            exists().where(Enrollment.class_id == day.c.class_id, is_enrolled_on(day.c.date)),
+            select_lesson_pupil_ids(TimetableSlot, day.c.date).exists(),
             ~exists().where(
                 Roll.school_id == day.c.school_id,
                 Roll.date == day.c.date,
@@ -138,9 +145,9 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
     class_weekday = (
         select(*weekday_key, func.count().label("slot_count"))
         .where(
-            TimetableSlot.school_id.in_(SCHOOL_IDS),
+            TimetableSlot.school_id.in_(_SCHOOL_IDS),
             TimetableSlot.weekday.in_(select(school_day.c.weekday)),
-            func.coalesce(TimetableSlot.valid_until, START_DATE) >= START_DATE,
+            func.coalesce(TimetableSlot.valid_until, _START_DATE) >= _START_DATE,
         )
         .group_by(*weekday_key)
         .subquery()
@@ -161,30 +168,32 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
 def _select_school_days(timezones: Collection[str]) -> CTE:
     """Return each school's dates that are in a term and in no closure."""
     day = _select_calendar_days()
-    elapsed_times = {timezone: _build_elapsed_time(day, timezone) for timezone in timezones}
+    elapsed_times = {
+        timezone: _build_elapsed_time(day, index) for index, timezone in enumerate(timezones)
+    }
     return (
         select(
             Term.school_id, day, case(elapsed_times, value=School.timezone).label("elapsed_until")
         )
         .join(School, School.id == Term.school_id)
         .join(day, day.c.date.between(Term.start_date, Term.end_date))
-        .where(Term.school_id.in_(SCHOOL_IDS), day.c.date <= END_DATE)
-        .where(~exists().where(contains_date(SchoolClosure, Term.school_id, day.c.date)))
+        .where(Term.school_id.in_(_SCHOOL_IDS), day.c.date <= _END_DATE)
+        .where(~select_closure_names(Term.school_id, day.c.date).exists())
         .cte("school_day")
         .prefix_with("MATERIALIZED")
     )
 
 
-def _build_elapsed_time(day: CTE, timezone: str) -> ColumnElement[time]:
+def _build_elapsed_time(day: CTE, timezone_index: int) -> ColumnElement[time]:
     """Return the end of the day for a past date, the local time for today, and NULL afterwards."""
-    today = bindparam(None, callable_=lambda: get_today(timezone), type_=Date)
-    local_time = bindparam(None, callable_=lambda: get_local_now(timezone).time(), type_=Time)
+    today = bindparam(f"today_{timezone_index}", type_=Date)
+    local_time = bindparam(f"local_time_{timezone_index}", type_=Time)
     return case((day.c.date < today, time.max), (day.c.date == today, local_time))
 
 
 def _select_calendar_days() -> CTE:
     start_weekday = cast(bindparam("start_weekday"), Integer)
-    first_day = select(START_DATE.label("date"), start_weekday.label("weekday"))
+    first_day = select(_START_DATE.label("date"), start_weekday.label("weekday"))
     day = first_day.cte("calendar_day", recursive=True)
     next_day = select(SubtractDays(day.c.date, -1), day.c.weekday % 7 + 1)
-    return day.union_all(next_day.where(day.c.date < END_DATE))
+    return day.union_all(next_day.where(day.c.date < _END_DATE))

@@ -4,10 +4,11 @@ from uuid import UUID
 from sqlalchemy import Row, select
 
 from nipo.access.caller import Caller
-from nipo.access.entities import require_entity
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
-from nipo.features.timetable.queries import SELECT_SLOTS, is_recent_or_future
+from nipo.features.timetable.queries import SELECT_SLOTS, build_recent_date_condition
 from nipo.features.timetable.schemas import TimetableSlotResponse
 from nipo.features.timetable.substitutions.schemas import (
     SubstitutionPage,
@@ -15,7 +16,6 @@ from nipo.features.timetable.substitutions.schemas import (
     SubstitutionResponse,
 )
 from nipo.models import Member, Substitution, TimetableSlot
-from nipo.rules.enums import STAFF_ROLES
 
 _SELECT_SUBSTITUTIONS = select(Substitution, Member.display_name).join(
     Member, Member.id == Substitution.teacher_member_id
@@ -29,22 +29,26 @@ def get_substitution(substitution_id: UUID) -> SubstitutionResponse:
 
 def list_substitutions(caller: Caller, query: SubstitutionQuery) -> SubstitutionPage:
     statement = _SELECT_SUBSTITUTIONS.where(
-        caller.build_school_filter(Substitution.school_id, query.school_id, *STAFF_ROLES)
+        caller.build_school_filter(
+            Substitution.school_id, query.school_id, Permission.READ_SUBSTITUTIONS
+        )
     )
     if query.slot_id:
-        require_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
+        get_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
         statement = statement.where(Substitution.slot_id == query.slot_id)
     if query.teacher_member_id:
-        require_entity(Member, query.teacher_member_id, school_id=query.school_id)
+        get_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(Substitution.teacher_member_id == query.teacher_member_id)
     if member_id := query.involved_member_id:
-        require_entity(Member, member_id, school_id=query.school_id)
+        get_entity(Member, member_id, school_id=query.school_id)
         own_slot_ids = select(TimetableSlot.id).filter_by(teacher_member_id=member_id)
         statement = statement.where(
             (Substitution.teacher_member_id == member_id) | Substitution.slot_id.in_(own_slot_ids)
         )
     if query.recent:
-        statement = statement.where(is_recent_or_future(Substitution.date, Substitution.school_id))
+        statement = statement.where(
+            build_recent_date_condition(Substitution.date, Substitution.school_id)
+        )
 
     rows, next_cursor = fetch_page(statement, query, [Substitution.date, Substitution.slot_id])
     return SubstitutionPage(items=_build_responses(rows), next_cursor=next_cursor)

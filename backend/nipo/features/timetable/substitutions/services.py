@@ -1,46 +1,39 @@
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
+from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import InvalidInputError
-from nipo.features.rolls.records.queries import find_closure_name
-from nipo.features.rolls.rules import validate_roll_date
+from nipo.features.timetable.lessons.queries import validate_lesson_date
 from nipo.features.timetable.services import validate_teacher
 from nipo.features.timetable.substitutions.schemas import SubstitutionCreate
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Substitution, TimetableSlot
-from nipo.rules.enums import Role
 
 
-def assign_substitute(caller: Caller, request: SubstitutionCreate) -> Substitution:
+def assign_substitute(caller: Caller, payload: SubstitutionCreate) -> Substitution:
     """Create the lesson's substitution, or change the teacher of its existing one."""
-    slot, _ = load_for_write(caller, TimetableSlot, request.slot_id, Role.ADMIN)
-    validate_teacher(request.teacher_member_id, slot.school_id)
-    if request.teacher_member_id == slot.teacher_member_id:
-        message = f"teacher_member_id={request.teacher_member_id} already teaches slot_id={slot.id}"
+    slot, _ = load_for_write(caller, TimetableSlot, payload.slot_id, Permission.MANAGE_TIMETABLE)
+    validate_teacher(payload.teacher_member_id, slot.school_id)
+    if payload.teacher_member_id == slot.teacher_member_id:
+        message = f"teacher_member_id={payload.teacher_member_id} already teaches slot_id={slot.id}"
         raise InvalidInputError("substitute_is_teacher", message, field="teacher_member_id")
-    # Unlike a roll, a substitution can be for any future date.
-    validate_roll_date(
-        request.date,
-        today=date.max,
-        weekday=slot.weekday,
-        slot_dates=slot.valid_dates,
-        closure_name=find_closure_name(slot, request.date),
-    )
+    validate_lesson_date(slot, payload.date)
 
     publish_change(slot.school_id, Topic.TIMETABLE)
-    lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": request.date}
+    lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": payload.date}
     existing_substitution = db.session.scalar(select(Substitution).filter_by(**lesson_key))
     substitution = existing_substitution or Substitution(**lesson_key)
-    substitution.teacher_member_id = request.teacher_member_id
+    substitution.teacher_member_id = payload.teacher_member_id
     return insert_entity(substitution)
 
 
 def delete_substitution(caller: Caller, substitution_id: UUID) -> None:
-    substitution, _ = load_for_write(caller, Substitution, substitution_id, Role.ADMIN)
+    substitution, _ = load_for_write(
+        caller, Substitution, substitution_id, Permission.MANAGE_TIMETABLE
+    )
     db.session.delete(substitution)
     publish_change(substitution.school_id, Topic.TIMETABLE)

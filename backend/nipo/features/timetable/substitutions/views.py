@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.timetable.substitutions import queries, services
 from nipo.features.timetable.substitutions.schemas import (
@@ -10,7 +11,6 @@ from nipo.features.timetable.substitutions.schemas import (
     SubstitutionQuery,
     SubstitutionResponse,
 )
-from nipo.web.authentication import get_caller
 
 blueprint = APIBlueprint("substitutions", __name__)
 
