@@ -43,7 +43,7 @@ def build_logging_config() -> dict[str, object]:
             # Both add a plain-text handler unless they have a level.
             "socketio.server": {"level": "ERROR"},
             # Its records without an exception quote the query string of a bad handshake.
-            "engineio.server": {"level": "ERROR", "filters": [_has_exception]},
+            "engineio.server": {"level": "ERROR", "filters": [_has_exception_info]},
         },
     }
 
@@ -97,7 +97,7 @@ def _describe_exception(error: BaseException) -> dict[str, object]:
     return {"type": type(error).__name__, **codes, "frames": frames}
 
 
-def _has_exception(record: logging.LogRecord) -> bool:
+def _has_exception_info(record: logging.LogRecord) -> bool:
     return bool(record.exc_info)
 
 

@@ -61,7 +61,7 @@ class Alert(SchoolEntity):
     state: Mapped[AlertState] = mapped_column(default=AlertState.OPEN)
     created_at: Mapped[datetime]
 
-    # The figures and settings on the date when the alert opened.
+    # The counts and settings on the date when the alert opened.
     opened_date: Mapped[date]
     absence_count: Mapped[int]
     count_unit: Mapped[AlertCountUnit]

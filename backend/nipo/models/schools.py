@@ -26,7 +26,7 @@ class School(Base):
     # In segments, set by the operator. None selects the default for the school's size.
     monthly_sms_limit: Mapped[int | None]
 
-    # The local date for which term_start, term_end and the pupils' figures were derived.
+    # The local date for which term_start, term_end and the pupils' counts were derived.
     counts_as_of_date: Mapped[date]
     term_start: Mapped[date]
     term_end: Mapped[date]

@@ -70,7 +70,7 @@ def list_alerts(caller: Caller, query: AlertQuery) -> AlertPage:
     )
 
 
-def build_alert_pupil(pupil: Pupil, class_name: str, *, shows_risk: bool) -> AlertPupilResponse:
+def build_alert_pupil(pupil: Pupil, class_name: str, *, can_read_risk: bool) -> AlertPupilResponse:
     return AlertPupilResponse(
         id=pupil.id,
         first_name=pupil.first_name,
@@ -78,7 +78,7 @@ def build_alert_pupil(pupil: Pupil, class_name: str, *, shows_risk: bool) -> Ale
         gender=pupil.gender,
         class_id=pupil.class_id,
         class_name=class_name,
-        risk=pupil.risk if shows_risk else None,
+        risk=pupil.risk if can_read_risk else None,
     )
 
 
@@ -141,14 +141,14 @@ def _build_responses(
 ) -> list[AlertResponse]:
     notes = _fetch_notes([alert.id for alert, _, _, _ in rows])
     responses = []
-    for alert, pupil, class_name, shows_risk in rows:
+    for alert, pupil, class_name, can_read_risk in rows:
         admin = caller.find_member(alert.school_id, Permission.FOLLOW_UP)
         responses.append(
             AlertResponse(
                 id=alert.id,
                 school_id=alert.school_id,
                 pupil_id=alert.pupil_id,
-                pupil=build_alert_pupil(pupil, class_name, shows_risk=shows_risk),
+                pupil=build_alert_pupil(pupil, class_name, can_read_risk=can_read_risk),
                 kind=alert.kind,
                 state=alert.state,
                 created_at=alert.created_at,

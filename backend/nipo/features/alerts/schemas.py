@@ -143,7 +143,7 @@ class AlertDeliveryResponse(ResponseModel):
 
 
 class AlertDetailResponse(AlertResponse):
-    """Adds the pupil's figures as of today.
+    """Adds the pupil's counts as of today.
 
     resolved_by_name, deliveries and parent_contacts are null for every role but admin.
     """

@@ -21,5 +21,5 @@ def validate_excuse_dates(dates: DateRange, slot_weekday: int | None) -> None:
             details={"max_day_count": MAX_EXCUSE_DAY_COUNT},
         )
     if slot_weekday and (slot_weekday - dates.start_date.isoweekday()) % 7 >= day_count:
-        message = f"no date from start_date to end_date is on the slot's weekday={slot_weekday}"
+        message = f"no date from {dates.start_date} to {dates.end_date} has weekday={slot_weekday}"
         raise InvalidInputError("excuse_lesson_not_in_range", message, field="slot_id")

@@ -13,7 +13,7 @@ blueprint = APIBlueprint("pupil_imports", __name__)
 
 
 @blueprint.before_request
-def raise_request_size_limit() -> None:
+def increase_request_size_limit() -> None:
     request.max_content_length = MAX_FILE_BYTES + _MULTIPART_OVERHEAD_BYTES
 
 

@@ -31,7 +31,7 @@ def create_member(caller: Caller, payload: MemberCreate) -> Member:
         raise InvalidInputError("validation_failed", message, field="display_name")
 
     phone = validate_optional_phone(payload.phone, school.country, field="phone")
-    member = _find_same_parent(payload, phone) or insert_entity(
+    member = _find_duplicate_parent(payload, phone) or insert_entity(
         Member(school_id=school.id, role=payload.role)
     )
     member.display_name = payload.display_name or member.display_name
@@ -43,7 +43,7 @@ def create_member(caller: Caller, payload: MemberCreate) -> Member:
     return member
 
 
-def _find_same_parent(payload: MemberCreate, phone: str | None) -> Member | None:
+def _find_duplicate_parent(payload: MemberCreate, phone: str | None) -> Member | None:
     """Find a parent without an account who has phone and one of the pupils, and no other name."""
     if phone is None or not payload.pupil_ids:
         return None

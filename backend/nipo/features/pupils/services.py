@@ -123,7 +123,7 @@ def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
     pupil, _ = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
     class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
-    _delete_exclusive_parents(pupil.id)
+    _delete_orphaned_parents(pupil.id)
     db.session.delete(pupil)
     recount_class_days(pupil.school_id, class_day_keys)
     purge_after_commit()
@@ -131,16 +131,18 @@ def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
 
 def _change_parent_phone(pupil: Pupil, siblings: Iterable[Pupil], phone: str | None) -> None:
     previous_phone = pupil.parent_phone
-    family = [child for child in (pupil, *siblings) if child.parent_phone == previous_phone]
-    for child in family:
+    affected_pupils = [
+        child for child in (pupil, *siblings) if child.parent_phone == previous_phone
+    ]
+    for child in affected_pupils:
         child.parent_phone = phone
     if previous_phone is not None and previous_phone != phone:
-        move_sms_parents({child.id for child in family}, previous_phone, phone)
+        move_sms_parents({child.id for child in affected_pupils}, previous_phone, phone)
 
 
 def _validate_birth_date(birth_date: date, today: date) -> None:
     if not is_pupil_age(birth_date, today):
-        message = f"birth_date must give an age from {MIN_PUPIL_AGE} to {MAX_PUPIL_AGE}"
+        message = f"birth_date={birth_date} gives no age from {MIN_PUPIL_AGE} to {MAX_PUPIL_AGE}"
         raise InvalidInputError("age_out_of_range", message, field="birth_date")
 
 
@@ -159,7 +161,7 @@ def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) ->
     enrollments.move_pupil(pupil, enrollment, class_id, move_date)
 
 
-def _delete_exclusive_parents(pupil_id: UUID) -> None:
+def _delete_orphaned_parents(pupil_id: UUID) -> None:
     """Delete parents who have no account and no other child: they hold the pupil's parent_phone."""
     parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id == pupil_id)
     has_other_child = exists().where(

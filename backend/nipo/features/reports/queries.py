@@ -70,7 +70,7 @@ def build_report_scopes(
     ]
 
 
-def get_lowest_gap_threshold(schools: Collection[School]) -> int:
+def get_min_gap_threshold(schools: Collection[School]) -> int:
     """Return the gap_flag_pts that applies to rates pooled over schools."""
     return min(school.gap_flag_pts for school in schools)
 
@@ -101,11 +101,11 @@ def sum_reported_days(
 
 
 def count_reported_rolls(caller: Caller, scopes: Iterable[ReportScope]) -> dict[UUID, RollCoverage]:
-    whole_school_ids = set(caller.list_school_ids(Permission.READ_CLASS_REPORTS))
+    school_scope_ids = set(caller.list_school_ids(Permission.READ_CLASS_REPORTS))
     counts: dict[UUID, RollCoverage] = {}
     for scope in scopes:
         class_ids = (
-            None if whole_school_ids.issuperset(scope.school_ids) else scope.select_class_ids()
+            None if school_scope_ids.issuperset(scope.school_ids) else scope.select_class_ids()
         )
         counts |= count_expected_rolls(scope.schools, scope.dates, class_ids)
     return counts

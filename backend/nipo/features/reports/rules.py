@@ -57,7 +57,7 @@ def merge_report_periods(periods: Collection[ReportPeriod]) -> ReportPeriod:
     )
 
 
-def extend_term_over_holidays(term: ReportPeriod, today: date) -> DateRange:
+def extend_term_to_next_start(term: ReportPeriod, today: date) -> DateRange:
     """Return the term's dates and those that follow it, up to the next term or to today."""
     end_date = term.next_date - ONE_DAY if term.next_date else max(term.dates.end_date, today)
     return DateRange(term.dates.start_date, end_date)

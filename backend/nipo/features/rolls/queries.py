@@ -53,9 +53,9 @@ def list_rolls(caller: Caller, query: RollQuery) -> RollPage:
         statement = statement.where(Roll.date == query.date)
 
     rolls, next_cursor = fetch_page(statement, query, [Roll.date, Roll.slot_id], descending=True)
-    is_listed_slot = AttendanceRecord.slot_id.in_({roll.slot_id for roll in rolls})
+    is_selected_slot = AttendanceRecord.slot_id.in_({roll.slot_id for roll in rolls})
     records = fetch_records_by_lesson(
-        [(roll.class_id, roll.date) for roll in rolls], is_listed_slot
+        [(roll.class_id, roll.date) for roll in rolls], is_selected_slot
     )
     items = [
         RollResponse.model_validate(roll._asdict() | {"records": records[roll.slot_id, roll.date]})

@@ -84,8 +84,8 @@ def _find_submission(school_id: UUID, client_id: UUID) -> RollSubmission | None:
 
 
 def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:
-    can_take_any_roll = find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
-    if not can_take_any_roll and not is_lesson_teacher(member.id, slot, roll_date):
+    has_school_scope = find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
+    if not has_school_scope and not is_lesson_teacher(member.id, slot, roll_date):
         raise ForbiddenError(f"slot_id={slot.id} is another teacher's on date={roll_date}")
     validate_lesson_date(slot, roll_date, today=get_today(member.school.timezone))
 

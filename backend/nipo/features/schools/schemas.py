@@ -13,13 +13,21 @@ from nipo.schemas.fields import IsoDate, Name
 
 def _validate_country(country: str) -> str:
     if country not in COUNTRY_TIMEZONES:
-        raise PydanticCustomError("country_invalid", "value is not an ISO 3166-1 alpha-2 code")
+        raise PydanticCustomError(
+            "country_invalid",
+            "country={country} is not an ISO 3166-1 alpha-2 code",
+            {"country": country},
+        )
     return country
 
 
 def _validate_timezone(timezone: str) -> str:
     if timezone not in TIMEZONES:
-        raise PydanticCustomError("timezone_invalid", "value is not an IANA time zone name")
+        raise PydanticCustomError(
+            "timezone_invalid",
+            "timezone={timezone} is not an IANA time zone name",
+            {"timezone": timezone},
+        )
     return timezone
 
 

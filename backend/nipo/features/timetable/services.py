@@ -52,7 +52,7 @@ def create_slots(caller: Caller, payload: TimetableSlotCreate) -> TimetableSlot:
     ]
     for slot in slots:
         _validate_times(slot)
-        _defer_replacement(slot, today)
+        _defer_first_expected_roll(slot, today)
     _publish_timetable_change(school.id, {payload.class_id})
     return slots[0]
 
@@ -73,14 +73,14 @@ def update_slot(caller: Caller, slot_id: UUID, payload: TimetableSlotUpdate) -> 
     _publish_timetable_change(school.id, {slot.class_id, payload.class_id or slot.class_id})
 
     today = get_today(school.timezone)
-    if _needs_successor(school, slot, changed_fields):
+    if _requires_successor(school, slot, changed_fields):
         updated_slot = _create_successor(slot, payload, today)
     else:
         updated_slot = slot
         payload.apply_changes(slot)
         if changed_fields & _RECURRENCE_FIELDS:
             slot.created_date = today
-            _defer_replacement(slot, today)
+            _defer_first_expected_roll(slot, today)
     _validate_times(updated_slot)
     delete_obsolete_substitutions(school.id, {slot, updated_slot})
     return updated_slot
@@ -132,7 +132,7 @@ def _validate_times(slot: TimetableSlot) -> None:
         )
 
 
-def _needs_successor(school: School, slot: TimetableSlot, changed_fields: set[str]) -> bool:
+def _requires_successor(school: School, slot: TimetableSlot, changed_fields: set[str]) -> bool:
     if not changed_fields & _SCHEDULE_FIELDS:
         return False
     history_conditions = [
@@ -164,7 +164,7 @@ def _create_successor(
     return successor
 
 
-def _defer_replacement(slot: TimetableSlot, today: date) -> None:
+def _defer_first_expected_roll(slot: TimetableSlot, today: date) -> None:
     """Expect no roll today from a slot that takes the time of a lesson already counted today."""
     replaces_lesson = exists().where(
         TimetableSlot.class_id == slot.class_id,
@@ -185,8 +185,8 @@ def _end_slots(school: School, class_id: UUID, slots: list[TimetableSlot]) -> No
     for slot in slots:
         slot.valid_until = today
         # A slot that is deleted on the day of its creation is an entry error.
-        has_taken_place = slot.end <= now.time() and slot.created_date < today
-        is_counted = has_taken_place or slot.id in slot_ids_with_roll
+        has_ended = slot.end <= now.time() and slot.created_date < today
+        is_counted = has_ended or slot.id in slot_ids_with_roll
         if slot.weekday == today.isoweekday() and not is_counted:
             slot.cancelled_date = today
     delete_obsolete_substitutions(school.id, slots)

@@ -66,7 +66,7 @@ def count_rows_by_table():
         return {
             name: len(session.execute(table.select()).all())
             for name, table in Base.metadata.tables.items()
-            if name != "sign_in_code"
+            if name not in ("sign_in_code", "server_timestamp")
         }
 
 

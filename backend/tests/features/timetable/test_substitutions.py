@@ -92,7 +92,7 @@ def test_list_substitutions_involves_the_substitute_and_the_slots_teacher(
 
 
 @pytest.fixture
-def substituted_slot(admin_client, slot, substitute):
+def substituted_slot(pupil, admin_client, slot, substitute):
     """A slot with a roll, and with substitute assigned today and next week."""
     create_roll(slot, LAST_WEEK)
     for lesson_date in (TODAY, NEXT_WEEK):

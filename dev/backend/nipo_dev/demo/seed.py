@@ -69,7 +69,7 @@ def seed_demo() -> None:
         (no_gap_school, 0, 0.96),
     ):
         families.insert_sms_parents(generated, generated.pupils, random)
-        patterns = _select_absence_patterns(generated, gap_class_count, random)
+        patterns = _assign_absence_patterns(generated, gap_class_count, random)
         simulate_attendance(generated, patterns, roll_probability, random)
 
     for generated in (main_school, wide_gap_school, no_gap_school):
@@ -100,7 +100,7 @@ def _seed_main_school(
     families.link_parent(parent, [daughter, son])
     families.insert_sms_parents(generated, other_pupils[8:], random)
 
-    patterns = _select_absence_patterns(generated, 1, random) | {
+    patterns = _assign_absence_patterns(generated, 1, random) | {
         daughter.id: _DROPPING_OUT,
         son.id: AbsencePattern(0, 0),
     }
@@ -122,7 +122,7 @@ def _assign_account(member: Member, user_id: UUID, display_name: str) -> None:
     member.display_name = display_name
 
 
-def _select_absence_patterns(
+def _assign_absence_patterns(
     generated: GeneratedSchool, gap_class_count: int, random: Random
 ) -> dict[UUID, AbsencePattern]:
     """In the last gap_class_count classes, a third of the girls are often absent."""

@@ -31,7 +31,7 @@ def create_session_token(user_id: UUID) -> str:
 
 
 def authenticate_session(token: str) -> Caller:
-    """Return the session's caller, with current school figures, and apply their row policies."""
+    """Return the session's caller, with current school counts, and apply their row policies."""
     session_id = _decode_session_id(token)
     caller = _get_caller(session_id)
     set_database_user(caller.user.id)

@@ -33,14 +33,14 @@ def evaluate_attendance_change(
     newly_absent_pupil_ids: Collection[UUID],
     corrected_pupil_ids: Collection[UUID],
 ) -> None:
-    """Update the alerts and figures of pupil_ids, whose attendance days are already recounted.
+    """Update the alerts and counts of pupil_ids, whose attendance days are already recounted.
 
     newly_absent_pupil_ids gained an unexcused absence. corrected_pupil_ids had an absence
     excused, or changed to present or late. Both are subsets of pupil_ids.
     """
     counts = refresh_pupil_counts(school, pupil_ids)
 
-    corrected_alerts = _find_alerts_without_cause(school, counts, corrected_pupil_ids)
+    corrected_alerts = _find_invalidated_alerts(school, counts, corrected_pupil_ids)
     if corrected_alerts:
         _cancel_alerts(corrected_alerts, ResolutionReason.CORRECTED)
 
@@ -93,7 +93,7 @@ def _get_thresholds(school: School) -> AlertThresholds:
     return AlertThresholds(school.alert_absences, school.risk_rate_pct, school.alert_count_unit)
 
 
-def _find_alerts_without_cause(
+def _find_invalidated_alerts(
     school: School, counts: dict[UUID, PupilCounts], pupil_ids: Collection[UUID]
 ) -> list[Alert]:
     """Return the unhandled alerts whose condition holds neither today nor on opened_date."""

@@ -83,7 +83,7 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
     items = [
         FollowUpPriorityResponse(
             pupil_id=pupil.id,
-            pupil=build_alert_pupil(pupil, class_name, shows_risk=True),
+            pupil=build_alert_pupil(pupil, class_name, can_read_risk=True),
             reasons=list(
                 _generate_reasons(
                     pupil, schools[pupil.school_id], median_birth_dates.get(pupil.class_id)

@@ -63,21 +63,21 @@ def parse_date(text: str, date_order: DateOrder) -> date | None:
 
 def detect_date_order(texts: Iterable[str]) -> DetectedDateOrder:
     """A value that is a date in one order only proves that order. The default is day first."""
-    day_first_proof_count = month_first_proof_count = 0
+    day_first_only_count = month_first_only_count = 0
     depends_on_order = False
     for text in texts:
         day_first_date = parse_date(text, DateOrder.DAY_FIRST)
         month_first_date = parse_date(text, DateOrder.MONTH_FIRST)
         if day_first_date != month_first_date:
             depends_on_order = True
-            day_first_proof_count += month_first_date is None
-            month_first_proof_count += day_first_date is None
+            day_first_only_count += month_first_date is None
+            month_first_only_count += day_first_date is None
 
-    is_month_first = month_first_proof_count > day_first_proof_count
-    is_proven = (day_first_proof_count > 0) != (month_first_proof_count > 0)
+    is_month_first = month_first_only_count > day_first_only_count
+    is_determined = (day_first_only_count > 0) != (month_first_only_count > 0)
     return DetectedDateOrder(
         DateOrder.MONTH_FIRST if is_month_first else DateOrder.DAY_FIRST,
-        is_ambiguous=depends_on_order and not is_proven,
+        is_ambiguous=depends_on_order and not is_determined,
     )
 
 

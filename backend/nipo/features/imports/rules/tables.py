@@ -39,7 +39,7 @@ class PupilList:
 
 def extract_pupil_table(sheets: Iterable[Sheet]) -> PupilTable:
     """Return the rows under the first header that names every required field."""
-    fewest_missing_fields = REQUIRED_FIELDS
+    min_missing_fields = REQUIRED_FIELDS
     for sheet in sheets:
         for _, cells in islice(sheet.rows, _MAX_TITLE_ROW_COUNT + 1):
             column_indexes = find_column_indexes(cells)
@@ -47,9 +47,9 @@ def extract_pupil_table(sheets: Iterable[Sheet]) -> PupilTable:
             if not missing_fields:
                 texts = _read_data_rows(sheet.rows, cells, column_indexes)
                 return PupilTable(sheet.name, ImportField.PARENT_PHONE in column_indexes, texts)
-            fewest_missing_fields = min(fewest_missing_fields, missing_fields, key=len)
+            min_missing_fields = min(min_missing_fields, missing_fields, key=len)
 
-    columns = ",".join(fewest_missing_fields)
+    columns = ",".join(min_missing_fields)
     message = f"file has no header row with the columns {columns}"
     raise InvalidInputError("columns_missing", message, field="file", details={"columns": columns})
 

@@ -14,7 +14,7 @@ from nipo.rules.enums import OptOutReason, Role
 
 def change_phone(member: Member, phone: str | None) -> None:
     """Set the member's number, and keep the earlier one unless it was only a typing error."""
-    if member.phone and member.phone != phone and _is_family_phone(member):
+    if member.phone and member.phone != phone and _is_confirmed_phone(member):
         member.previous_phones = sorted(member.phones - {phone})
     assign_phone(member, phone)
 
@@ -77,7 +77,7 @@ def filter_active_parent_phones(school_id: UUID, phones: Set[str]) -> set[str]:
     return set(filter(None, db.session.scalars(statement.where(Member.phone.in_(phones)))))
 
 
-def _is_family_phone(member: Member) -> bool:
+def _is_confirmed_phone(member: Member) -> bool:
     statement = select(Pupil.id).where(
         Pupil.id.in_(list_linked_pupil_ids(member)), Pupil.parent_phone == member.phone
     )

@@ -36,7 +36,7 @@ def deactivate_member(member: Member) -> None:
     publish_member_change(member)
     admin_ids = _list_active_admin_ids(member.school_id)
     if member.id in admin_ids:
-        _cancel_unused_invites(member.school_id, keeps_admin_invites=len(admin_ids) == 1)
+        _cancel_unused_invites(member.school_id, preserve_admin_invites=len(admin_ids) == 1)
     db.session.execute(delete(Invite).where(Invite.member_id == member.id))
     member.active = False
 
@@ -57,9 +57,9 @@ def _list_active_admin_ids(school_id: UUID) -> set[UUID]:
     )
 
 
-def _cancel_unused_invites(school_id: UUID, *, keeps_admin_invites: bool) -> None:
+def _cancel_unused_invites(school_id: UUID, *, preserve_admin_invites: bool) -> None:
     """An admin has seen every unused code. The last one can have given a code to a successor."""
     statement = delete(Invite).filter_by(school_id=school_id, used_at=None)
-    if keeps_admin_invites:
+    if preserve_admin_invites:
         statement = statement.where(Invite.role != Role.ADMIN)
     db.session.execute(statement)

@@ -79,7 +79,9 @@ def _claim_notification(notification_id: UUID) -> _Attempt | None:
         _record_not_sent(notification, NotSentReason.DELIVERY_FAILED)
     elif (message := find_message(notification)) is None:
         notification.state = NotificationState.CANCELLED
-    elif destination.channel == NotificationChannel.SMS and not _charge_sms(notification, message):
+    elif destination.channel == NotificationChannel.SMS and not _reserve_sms_quota(
+        notification, message
+    ):
         _record_not_sent(notification, NotSentReason.SMS_LIMIT_REACHED)
     else:
         notification.channel = destination.channel
@@ -100,7 +102,7 @@ def _lock_due_notification(notification_id: UUID) -> Notification | None:
     )
 
 
-def _charge_sms(notification: Notification, message: AlertMessage) -> bool:
+def _reserve_sms_quota(notification: Notification, message: AlertMessage) -> bool:
     """Count the SMS once, whatever its number of attempts. Return False if it exceeds the limit."""
     if notification.sms_segment_count == 0:
         segment_count = count_sms_segments(message.sms_body)

@@ -42,7 +42,7 @@ class ClassGroupPage(Page[ClassGroupResponse]):
 
 
 class ClassSummaryResponse(ClassGroupResponse):
-    """The figures are null for a parent, and for a teacher outside their own classes."""
+    """The counts and the rate are null for a parent, and outside a teacher's own classes."""
 
     pupil_count: int | None
     at_risk_count: int | None

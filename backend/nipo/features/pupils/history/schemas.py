@@ -60,7 +60,7 @@ class PupilCalendarResponse(ResponseModel):
 
 
 class PupilAttendanceSummaryResponse(ResponseModel):
-    """The figures behind a pupil's term rate and risk level."""
+    """The counts behind a pupil's term rate and risk level."""
 
     term_record_count: int
     term_absent_count: int

@@ -10,7 +10,7 @@ from nipo.features.pupils.queries import IS_AT_RISK
 from nipo.features.reports.queries import (
     build_report_scopes,
     count_reported_rolls,
-    get_lowest_gap_threshold,
+    get_min_gap_threshold,
     get_period_dates,
     get_report_periods,
     sum_reported_days,
@@ -72,7 +72,7 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
         items=items,
         next_cursor=None,
         overall_rates=GenderRatesResponse.from_counts(
-            sum_gender_counts(gender_counts.values()), get_lowest_gap_threshold(schools)
+            sum_gender_counts(gender_counts.values()), get_min_gap_threshold(schools)
         ),
         at_risk_count=sum(item.at_risk_count for item in items),
     )

@@ -24,7 +24,7 @@ from nipo.features.reports.queries import (
     ReportScope,
     build_report_scopes,
     count_reported_rolls,
-    get_lowest_gap_threshold,
+    get_min_gap_threshold,
     sum_reported_days,
 )
 from nipo.integrations.clock import get_today
@@ -79,7 +79,7 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
         open_alert_count=open_alert_count,
         at_risk_count=at_risk_count,
         gender_gap=gender_gap,
-        is_gap_flagged=is_gap_flagged(gender_gap, get_lowest_gap_threshold(schools)),
+        is_gap_flagged=is_gap_flagged(gender_gap, get_min_gap_threshold(schools)),
         pending_decisions=_count_pending_decisions(managed_ids) if managed_ids else None,
         setup=_find_setup_progress(schools[0].id) if has_setup else None,
     )

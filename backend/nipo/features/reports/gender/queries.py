@@ -17,7 +17,7 @@ from nipo.features.pupils.queries import PUPIL_COUNTS_BY_GENDER
 from nipo.features.reports.queries import (
     ReportScope,
     build_report_scopes,
-    get_lowest_gap_threshold,
+    get_min_gap_threshold,
     get_period_dates,
     get_report_periods,
     sum_reported_days,
@@ -54,7 +54,7 @@ def get_gender_analysis(caller: Caller, query: PeriodReportQuery) -> GenderAnaly
         merge_report_periods(periods.values()),
         classes=classes,
         overall_rates=GenderRatesResponse.from_counts(
-            sum_gender_counts(counts.values()), get_lowest_gap_threshold(schools)
+            sum_gender_counts(counts.values()), get_min_gap_threshold(schools)
         ),
     )
 
@@ -115,7 +115,7 @@ def _count_pupils_by_class(scope: ReportScope) -> dict[UUID, tuple[int, int]]:
 def get_attendance_trend(caller: Caller, query: TermReportQuery) -> AttendanceTrendResponse:
     schools = caller.require_schools(query.school_id, Permission.READ_CLASS_REPORTS)
     terms = get_report_periods(schools, Period.TERM, query.date)
-    gap_flag_pts = get_lowest_gap_threshold(schools)
+    gap_flag_pts = get_min_gap_threshold(schools)
 
     scopes = build_report_scopes(caller, get_period_dates(terms))
     days = sum_reported_days(ClassDay.date, scopes).items()

@@ -21,7 +21,7 @@ from nipo.features.reports.queries import (
     get_period_dates,
     get_report_periods,
 )
-from nipo.features.reports.rules import extend_term_over_holidays, merge_report_periods
+from nipo.features.reports.rules import extend_term_to_next_start, merge_report_periods
 from nipo.features.reports.schemas import (
     CauseTotalsResponse,
     GenderOutcomesResponse,
@@ -47,7 +47,7 @@ def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcome
     terms = get_report_periods(schools, Period.TERM, query.date)
     is_current_term = all(school.term_start in terms[school].dates for school in schools)
     extended_dates = {
-        school: extend_term_over_holidays(term, get_today(school.timezone))
+        school: extend_term_to_next_start(term, get_today(school.timezone))
         for school, term in terms.items()
     }
     is_in_schools = Pupil.school_id.in_([school.id for school in schools])

@@ -68,7 +68,7 @@ class Roster:
 def require_roll_member(caller: Caller, class_id: UUID) -> Member:
     """Return the caller's member who is an admin of the class's school, or one of its teachers."""
     member = caller.require_member(get_entity(ClassGroup, class_id).school_id, Permission.TAKE_ROLL)
-    if not _can_take_any_roll(member) and class_id not in _list_roll_class_ids(member):
+    if not _has_school_roll_scope(member) and class_id not in _list_roll_class_ids(member):
         raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
     return member
 
@@ -86,13 +86,13 @@ def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVer
     return RosterVersionPage(items=list(items), next_cursor=None)
 
 
-def _can_take_any_roll(member: Member) -> bool:
+def _has_school_roll_scope(member: Member) -> bool:
     return find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
 
 
 def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
     statement = select(ClassGroup.id).filter_by(school_id=member.school_id)
-    if _can_take_any_roll(member):
+    if _has_school_roll_scope(member):
         return db.session.scalars(statement.where(~ClassGroup.archived)).all()
     # A substitute can be offline on the day, so their phone stores the roster beforehand.
     upcoming_class_ids = (
@@ -108,7 +108,7 @@ def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
 @bypass_row_policies()
 def load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[Roster]:
     earliest_date = get_teacher_roll_range(get_today(member.school.timezone)).start_date
-    enrolled_since = date.min if _can_take_any_roll(member) else earliest_date
+    enrolled_since = date.min if _has_school_roll_scope(member) else earliest_date
     is_listed = Enrollment.class_id.in_(class_ids) & build_enrolled_condition(
         enrolled_since, date.max
     )

@@ -23,7 +23,7 @@ def create_period(
     authorize_write(caller, payload.school_id, Permission.MANAGE_SCHOOL)
     period = insert_entity(model(**payload.model_dump()))
     _validate_period(period)
-    _propagate_change(period.school_id)
+    _handle_calendar_change(period.school_id)
     return period
 
 
@@ -33,7 +33,7 @@ def update_period(
     period, _ = load_for_write(caller, model, period_id, Permission.MANAGE_SCHOOL)
     payload.apply_changes(period)
     _validate_period(period)
-    _propagate_change(period.school_id)
+    _handle_calendar_change(period.school_id)
     return period
 
 
@@ -42,7 +42,7 @@ def delete_period(caller: Caller, model: type[CalendarPeriod], period_id: UUID) 
     if isinstance(period, Term) and len(list_term_ranges(period.school_id)) == 1:
         raise ConflictError("last_term", f"term_id={period_id} is the school's only term")
     db.session.delete(period)
-    _propagate_change(period.school_id)
+    _handle_calendar_change(period.school_id)
 
 
 def _validate_period(period: CalendarPeriod) -> None:
@@ -70,7 +70,7 @@ def _reject_term_overlap(term: Term) -> None:
         )
 
 
-def _propagate_change(school_id: UUID) -> None:
+def _handle_calendar_change(school_id: UUID) -> None:
     school = db.session.get_one(School, school_id)
     if (
         find_current_term(list_term_ranges(school_id), school.counts_as_of_date)

@@ -120,7 +120,7 @@ def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
         .join(day, day.c.class_id == TimetableSlot.class_id)
         .where(
             TimetableSlot.weekday == day.c.weekday,
-            TimetableSlot.end <= day.c.elapsed_until,
+            TimetableSlot.end <= day.c.cutoff_time,
             TimetableSlot.created_date <= day.c.date,
             func.coalesce(TimetableSlot.valid_from, day.c.date) <= day.c.date,
             func.coalesce(TimetableSlot.valid_until, day.c.date) >= day.c.date,
@@ -168,13 +168,11 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
 def _select_school_days(timezones: Collection[str]) -> CTE:
     """Return each school's dates that are in a term and in no closure."""
     day = _select_calendar_days()
-    elapsed_times = {
-        timezone: _build_elapsed_time(day, index) for index, timezone in enumerate(timezones)
+    cutoff_times = {
+        timezone: _build_cutoff_time(day, index) for index, timezone in enumerate(timezones)
     }
     return (
-        select(
-            Term.school_id, day, case(elapsed_times, value=School.timezone).label("elapsed_until")
-        )
+        select(Term.school_id, day, case(cutoff_times, value=School.timezone).label("cutoff_time"))
         .join(School, School.id == Term.school_id)
         .join(day, day.c.date.between(Term.start_date, Term.end_date))
         .where(Term.school_id.in_(_SCHOOL_IDS), day.c.date <= _END_DATE)
@@ -184,7 +182,7 @@ def _select_school_days(timezones: Collection[str]) -> CTE:
     )
 
 
-def _build_elapsed_time(day: CTE, timezone_index: int) -> ColumnElement[time]:
+def _build_cutoff_time(day: CTE, timezone_index: int) -> ColumnElement[time]:
     """Return the end of the day for a past date, the local time for today, and NULL afterwards."""
     today = bindparam(f"today_{timezone_index}", type_=Date)
     local_time = bindparam(f"local_time_{timezone_index}", type_=Time)
