@@ -4,6 +4,7 @@ import {
   pressButton,
   restartApp,
   setAirplaneMode,
+  waitForPersistedQueries,
 } from './support/device';
 import {
   buildRollPayload,
@@ -80,6 +81,7 @@ test('the next day, an official’s dashboards open offline and give their age',
     await page.getByRole('button', { name }).waitFor();
   }
 
+  await waitForPersistedQueries(page);
   await setAirplaneMode(page, true);
   await page.clock.setSystemTime('2027-02-26T09:00:00Z');
   await restartApp(page);

@@ -2,7 +2,13 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton, restartApp, setAirplaneMode } from './support/device';
+import {
+  openTab,
+  pressButton,
+  restartApp,
+  setAirplaneMode,
+  waitForPersistedQueries,
+} from './support/device';
 import { buildRollPayload, createStaffedSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { waitForPrefetch } from './support/rolls';
@@ -93,6 +99,7 @@ test('a teacher prints a blank register offline for a class never opened', async
   await openTab(page, 'Classes');
   await expect(page.getByText('1 class · 4 pupils')).toBeVisible();
   await waitForPrefetch(page);
+  await waitForPersistedQueries(page);
   await setAirplaneMode(page, true);
   await restartApp(page);
 

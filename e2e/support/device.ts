@@ -114,6 +114,15 @@ export function waitForFetches(page: Page) {
   });
 }
 
+/** The query cache is written at most once a second. */
+export function waitForPersistedQueries(page: Page) {
+  return page.waitForFunction(() => {
+    const { queries } = JSON.parse(localStorage.getItem('queries')).clientState;
+    const fetchedQueries = globalThis.queryClient.getQueriesData({}).filter(([, data]) => data);
+    return queries.length === fetchedQueries.length;
+  });
+}
+
 export async function openSettingsRow(page: Page, title: string) {
   await openTab(page, 'Settings');
   await pressButton(page, new RegExp(`^${title}`));

@@ -5,7 +5,7 @@ import { useSchool } from '@/hooks/useMembership';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { preferNewerData, type QueryState } from '@/services/api/combineQueries';
+import { combineQueries, preferNewerData, type QueryState } from '@/services/api/combineQueries';
 import {
   type ClassGroup,
   type ClassRoster,
@@ -18,9 +18,12 @@ import { getFullListOptions } from '@/services/api/pagination';
 import { getClassListOptions } from '@/services/queries/pupils';
 import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
 
-export function useClasses(schoolId: string): QueryState<ClassGroup[]> {
+export function useClasses(schoolId: string, { enabled = true } = {}): QueryState<ClassGroup[]> {
   const storedClasses = useOfflineStore(({ classLists }) => classLists[schoolId]);
-  return preferNewerData(useScreenQuery(getClassListOptions(schoolId)), storedClasses);
+  return preferNewerData(
+    useScreenQuery({ ...getClassListOptions(schoolId), enabled }),
+    storedClasses,
+  );
 }
 
 function buildOfflineSummary(
@@ -43,14 +46,14 @@ export function useClassSummaries(schoolId: string): QueryState<ClassSummary[]> 
   const summaries = useScreenQuery(
     getFullListOptions(listClassSummaries, listClassSummariesQueryKey, query),
   );
-  const storedClasses = useOfflineStore(({ classLists }) => classLists[schoolId]);
+  const classes = useClasses(schoolId, { enabled: false });
   const rosters = useOfflineStore((store) => store.rosters);
   const isServerUnreachable = useIsServerUnreachable(summaries.error);
-  if (summaries.data || !isServerUnreachable || !storedClasses) return summaries;
-  const data = storedClasses.data.map((classGroup) =>
+  if (summaries.data || !isServerUnreachable) return summaries;
+  const data = classes.data?.map((classGroup) =>
     buildOfflineSummary(classGroup, rosters[classGroup.id]?.data, today),
   );
-  return preferNewerData<ClassSummary[]>(summaries, { ...storedClasses, data });
+  return combineQueries([summaries, classes], data);
 }
 
 export function useClassSummary(classId: string): UseQueryResult<ClassSummary> {
