@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { ClassDetailScreen } from '@/app/screens/pupils/classes/ClassDetailScreen';
+import { syncOfflineData } from '@/services/offline/sync';
 
 import { buildAccount } from '../../support/accounts';
 import { buildClass, buildPupil } from '../../support/classes';
 import { pressButton } from '../../support/interactions';
 import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
-import { buildSlot, mockCalendar } from '../../support/timetable';
+import { mockRollData } from '../../support/rolls';
+import { openStoredSession } from '../../support/session';
+import { buildSlot } from '../../support/timetable';
 
 const PUPIL_NAME = /BA Aïssatou|DIALLO Fatou/;
 
@@ -60,9 +63,8 @@ it('offers a teacher their lessons and past substitutions in the class', async (
     { date: '2027-02-18', slot: buildSlot({ subject: 'History' }) },
     { date: '2027-03-04', slot: buildSlot({ subject: 'English' }) },
   ].map((lesson) => ({ ...lesson, teacher_member_id: 'member-teacher' }));
-  mockApi.onGet(/^\/slots/).reply(200, buildPage(slots));
-  mockApi.onGet(/^\/substitutions/).reply(200, buildPage(substitutions));
-  mockCalendar();
+  mockRollData({ slots, substitutions });
+  await syncOfflineData(await openStoredSession());
   const { user } = renderClassDetail('teacher', { is_own_class: true });
 
   await pressButton(user, 'Take roll');
