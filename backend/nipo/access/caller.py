@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from flask import g
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from nipo.access.permissions import GRANTS, Permission, Scope, list_roles
@@ -77,6 +77,7 @@ _SELECT_CALLER = (
     select(UserSession, User, Member)
     .join(User, User.id == UserSession.user_id)
     .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
+    .where(UserSession.id == bindparam("session_id"))
     .options(joinedload(Member.school))
     .execution_options(populate_existing=True)
 )
@@ -84,7 +85,7 @@ _SELECT_CALLER = (
 
 def find_caller(session_id: UUID) -> Caller | None:
     with bypass_row_policies():
-        rows = db.session.execute(_SELECT_CALLER.where(UserSession.id == session_id)).all()
+        rows = db.session.execute(_SELECT_CALLER, {"session_id": session_id}).all()
     if not rows:
         return None
     session, user, _ = rows[0]

@@ -1,9 +1,9 @@
 """Receives an uploaded roll and decides its outcome."""
 
+from collections.abc import Sequence
 from datetime import date
-from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
@@ -12,7 +12,7 @@ from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
-from nipo.features.rolls.records.queries import Lesson, list_lesson_submissions, load_lesson
+from nipo.features.rolls.records.queries import Lesson, load_lesson
 from nipo.features.rolls.records.services import (
     filter_enrolled_statuses,
     insert_recorded_classes,
@@ -27,7 +27,8 @@ from nipo.features.rolls.rules import (
     find_approval_reason,
 )
 from nipo.features.rolls.schemas import RollUpload, RollUploadResultResponse, UploadOutcome
-from nipo.features.rolls.summaries.queries import find_roll_summary
+from nipo.features.rolls.summaries.queries import build_roll_summary, find_roll_summary
+from nipo.features.rolls.summaries.schemas import RollSummaryResponse
 from nipo.features.timetable.lessons.queries import is_lesson_teacher, validate_lesson_date
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
@@ -38,27 +39,25 @@ from nipo.rules.enums import SubmissionOutcome
 def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     slot, member = load_for_write(caller, TimetableSlot, upload.slot_id, Permission.TAKE_ROLL)
 
+    submissions = _list_submissions(slot, upload)
     # Precedes validation: a retry is a duplicate even if its lesson has since become invalid.
-    stored_submission = _find_submission(slot.school_id, upload.client_id)
-    if stored_submission is not None:
-        stored_slot = get_entity(TimetableSlot, stored_submission.slot_id)
-        lesson = load_lesson(member.school, stored_slot, stored_submission.date)
-        uploaded_statuses = _resolve_statuses(lesson, upload)
-        return _build_result(stored_submission, UploadOutcome.DUPLICATE, lesson, uploaded_statuses)
+    for stored_submission in submissions:
+        if stored_submission.client_id == upload.client_id:
+            return _build_duplicate_result(member, stored_submission, upload)
 
     _validate_lesson(member, slot, upload.date)
     lesson = load_lesson(member.school, slot, upload.date)
     uploaded_statuses = _resolve_statuses(lesson, upload)
     statuses = filter_enrolled_statuses(lesson, uploaded_statuses)
-    submission = _build_submission(member, lesson, upload, record_count=len(statuses))
+    submission = _build_submission(member, lesson, upload, submissions, record_count=len(statuses))
     insert_recorded_classes(lesson, statuses)
-    db.session.add(submission)
 
     if submission.outcome == SubmissionOutcome.APPLIED:
         changes = write_submission(lesson, submission, statuses, taken_by=member.id)
         changed_pupil_ids = update_derived_data(member.school, [changes])
     else:
         changed_pupil_ids = set()
+        db.session.add(submission)
         insert_roll_changes(
             lesson,
             submission,
@@ -72,15 +71,24 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         excluded_socket_id=upload.socket_id,
     )
 
-    return _build_result(submission, UploadOutcome(submission.outcome), lesson, uploaded_statuses)
+    if submission.revision is None:
+        roll = find_roll_summary(slot, lesson.date)
+    else:
+        roll_statuses = {**lesson.saved_statuses, **statuses}
+        roll = build_roll_summary(slot, lesson.date, submission.revision, roll_statuses)
+    outcome = UploadOutcome(submission.outcome)
+    return _build_result(submission, outcome, lesson, uploaded_statuses, roll)
 
 
 # A teacher reads only their own submissions, but client_id is unique in the whole school.
 @bypass_row_policies()
-def _find_submission(school_id: UUID, client_id: UUID) -> RollSubmission | None:
-    return db.session.scalar(
-        select(RollSubmission).filter_by(school_id=school_id, client_id=client_id)
+def _list_submissions(slot: TimetableSlot, upload: RollUpload) -> Sequence[RollSubmission]:
+    """Return every author's submissions that have the lesson or the client_id of upload."""
+    has_lesson = and_(RollSubmission.slot_id == slot.id, RollSubmission.date == upload.date)
+    has_client_id = and_(
+        RollSubmission.school_id == slot.school_id, RollSubmission.client_id == upload.client_id
     )
+    return db.session.scalars(select(RollSubmission).where(has_lesson | has_client_id)).all()
 
 
 def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:
@@ -100,9 +108,13 @@ def _resolve_statuses(lesson: Lesson, upload: RollUpload) -> PupilStatuses:
 
 
 def _build_submission(
-    member: Member, lesson: Lesson, upload: RollUpload, *, record_count: int
+    member: Member,
+    lesson: Lesson,
+    upload: RollUpload,
+    earlier_submissions: Sequence[RollSubmission],
+    *,
+    record_count: int,
 ) -> RollSubmission:
-    earlier_submissions = list_lesson_submissions(lesson.slot, lesson.date)
     approval_reason = None
     if not find_scope(member.role, Permission.APPROVE_ROLL):
         own_revisions = {
@@ -132,11 +144,22 @@ def _build_submission(
     )
 
 
+def _build_duplicate_result(
+    member: Member, submission: RollSubmission, upload: RollUpload
+) -> RollUploadResultResponse:
+    slot = get_entity(TimetableSlot, submission.slot_id)
+    lesson = load_lesson(member.school, slot, submission.date)
+    uploaded_statuses = _resolve_statuses(lesson, upload)
+    roll = find_roll_summary(slot, lesson.date)
+    return _build_result(submission, UploadOutcome.DUPLICATE, lesson, uploaded_statuses, roll)
+
+
 def _build_result(
     submission: RollSubmission,
     outcome: UploadOutcome,
     lesson: Lesson,
     uploaded_statuses: PupilStatuses,
+    roll: RollSummaryResponse | None,
 ) -> RollUploadResultResponse:
     return RollUploadResultResponse(
         client_id=submission.client_id,
@@ -147,5 +170,5 @@ def _build_result(
         ],
         submission_outcome=submission.outcome,
         approval_reason=submission.approval_reason,
-        roll=find_roll_summary(lesson.slot, lesson.date),
+        roll=roll,
     )

@@ -15,7 +15,6 @@ from nipo.models import (
     Enrollment,
     RecordedClass,
     Roll,
-    RollSubmission,
     School,
     TimetableSlot,
 )
@@ -77,10 +76,3 @@ def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesso
         excused_pupil_ids={pupil_id for pupil_id, excused in excused_flags.items() if excused},
         unrecorded_pupil_ids={pupil_id for pupil_id, _, is_recorded in pupils if not is_recorded},
     )
-
-
-@bypass_row_policies()
-def list_lesson_submissions(slot: TimetableSlot, lesson_date: date) -> list[RollSubmission]:
-    """Return the submissions of every author."""
-    statement = select(RollSubmission).filter_by(slot_id=slot.id, date=lesson_date)
-    return list(db.session.scalars(statement))

@@ -41,11 +41,13 @@ def filter_enrolled_statuses(lesson: Lesson, statuses: PupilStatuses) -> PupilSt
 def write_submission(
     lesson: Lesson, submission: RollSubmission, statuses: PupilStatuses, *, taken_by: UUID
 ) -> LessonChanges:
-    """Save the statuses with their history. Pass the result to update_derived_data."""
+    """Save submission, its statuses and their history. Pass the result to update_derived_data."""
     changes = write_statuses(lesson, statuses, client_id=submission.client_id, taken_by=taken_by)
     if changes:
         submission.revision = lesson.revision + 1
-        insert_roll_history(lesson, submission, changes)
+    # Added after its revision is set, which would otherwise need an UPDATE.
+    db.session.add(submission)
+    insert_roll_history(lesson, submission, changes)
     return LessonChanges(lesson, changes)
 
 
@@ -111,7 +113,7 @@ def _write_records(
         db.session.execute(build_upsert(AttendanceRecord, ["status", *origin]), records)
     else:
         # On PostgreSQL, an upsert would also evaluate the read and update policies for each row.
-        db.session.execute(insert(AttendanceRecord), records)
+        db.session.execute(insert(AttendanceRecord).execution_options(dml_strategy="raw"), records)
 
 
 @bypass_row_policies()

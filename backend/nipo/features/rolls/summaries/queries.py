@@ -13,7 +13,7 @@ from nipo.database.session import db
 from nipo.features.rolls.queries import fetch_records_by_lesson
 from nipo.features.rolls.rosters.queries import load_rosters, require_roll_member
 from nipo.features.rolls.rosters.schemas import ClassRosterResponse
-from nipo.features.rolls.rules import get_teacher_roll_range
+from nipo.features.rolls.rules import PupilStatuses, get_teacher_roll_range
 from nipo.features.rolls.summaries.schemas import (
     ClassRollPage,
     ClassRollQuery,
@@ -96,6 +96,24 @@ def find_roll_summary(slot: TimetableSlot, lesson_date: date) -> RollSummaryResp
     return next(iter(_summarize_rolls(db.session.execute(statement).all())), None)
 
 
+def build_roll_summary(
+    slot: TimetableSlot, lesson_date: date, revision: int, statuses: PupilStatuses
+) -> RollSummaryResponse:
+    return RollSummaryResponse(
+        slot_id=slot.id,
+        class_id=slot.class_id,
+        date=lesson_date,
+        start=slot.start,
+        revision=revision,
+        absent_pupil_ids=_list_pupil_ids(statuses, AttendanceStatus.ABSENT),
+        late_pupil_ids=_list_pupil_ids(statuses, AttendanceStatus.LATE),
+    )
+
+
+def _list_pupil_ids(statuses: PupilStatuses, status: AttendanceStatus) -> list[UUID]:
+    return sorted(pupil_id for pupil_id in statuses if statuses[pupil_id] == status)
+
+
 def _summarize_rolls(
     rolls: Sequence[Row[UUID, date, UUID, int, time]],
 ) -> list[RollSummaryResponse]:
@@ -103,10 +121,11 @@ def _summarize_rolls(
     records = fetch_records_by_lesson(class_days, IS_ABSENT_OR_LATE)
     summaries = []
     for roll in rolls:
-        summary = RollSummaryResponse(**roll._asdict(), absent_pupil_ids=[], late_pupil_ids=[])
-        for record in records[roll.slot_id, roll.date]:
-            is_absent = record.status == AttendanceStatus.ABSENT
-            pupil_ids = summary.absent_pupil_ids if is_absent else summary.late_pupil_ids
-            pupil_ids.append(record.pupil_id)
+        statuses = {record.pupil_id: record.status for record in records[roll.slot_id, roll.date]}
+        summary = RollSummaryResponse(
+            **roll._asdict(),
+            absent_pupil_ids=_list_pupil_ids(statuses, AttendanceStatus.ABSENT),
+            late_pupil_ids=_list_pupil_ids(statuses, AttendanceStatus.LATE),
+        )
         summaries.append(summary)
     return summaries
