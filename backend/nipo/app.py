@@ -1,6 +1,7 @@
 """The application factory."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from importlib.metadata import version
 
 from apiflask import APIFlask
@@ -56,6 +57,9 @@ def create_app(settings: Settings, dependencies: AppDependencies) -> APIFlask:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     # Omits two unused claims from the token, which every request carries in a header.
     app.config.update(JWT_ENCODE_NBF=False, JWT_COOKIE_CSRF_PROTECT=False)
+    # PyJWT rejects a token whose `iat` is in the future, so a clock that is behind would sign users
+    # out. The leeway extends no token: expiry is a column of the session.
+    app.config.update(JWT_DECODE_LEEWAY=timedelta.max)
     JWTManager(app)
     app.config.update(
         COMPRESS_MIMETYPES=["application/json", "text/csv"],
