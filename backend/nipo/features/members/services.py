@@ -74,8 +74,8 @@ def update_member(caller: Caller, member_id: UUID, payload: MemberUpdate) -> Mem
         if payload.sms_enabled is not None:
             set_sms_enabled(member, is_enabled=payload.sms_enabled)
 
-        if member.active and payload.active is False:
-            revoke_members([member, *included_members])
+        if payload.active is False:
+            revoke_members(other for other in (member, *included_members) if other.active)
             return member
         if payload.active:
             restore_member(member)

@@ -13,6 +13,7 @@ from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.aggregates.services import adjust_roll_counts, recount_class_days
 from nipo.features.alerts.evaluation.services import resolve_pupil_alerts
+from nipo.features.members.phones.services import erase_unused_opt_outs
 from nipo.features.members.sms_parents.services import move_sms_parents
 from nipo.features.pupils.enrollments import services as enrollments
 from nipo.features.pupils.enrollments.queries import get_latest_enrollment
@@ -24,7 +25,7 @@ from nipo.features.pupils.schemas import (
 )
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Member, ParentLink, Pupil
+from nipo.models import ClassGroup, DeletionRequest, Member, ParentLink, Pupil
 from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, is_pupil_age
 from nipo.rules.names import build_sort_key
 from nipo.rules.phones import validate_optional_phone
@@ -123,8 +124,10 @@ def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
     pupil, _ = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
     class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
+    phones_to_erase = _list_deletion_request_phones(pupil.id)
     _delete_orphaned_parents(pupil.id)
     db.session.delete(pupil)
+    erase_unused_opt_outs(pupil.school_id, phones_to_erase)
     recount_class_days(pupil.school_id, class_day_keys)
     purge_after_commit()
 
@@ -159,6 +162,17 @@ def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) ->
         move_date, enrollment.start_date, today, field="enrollment_start_date"
     )
     enrollments.move_pupil(pupil, enrollment, class_id, move_date)
+
+
+def _list_deletion_request_phones(pupil_id: UUID) -> set[str]:
+    """An orphaned parent's request is deleted with them, so no admin will finish it."""
+    parents = db.session.scalars(
+        select(Member)
+        .join(ParentLink, ParentLink.parent_member_id == Member.id)
+        .join(DeletionRequest, DeletionRequest.member_id == Member.id)
+        .where(ParentLink.pupil_id == pupil_id)
+    )
+    return {phone for parent in parents for phone in parent.phones}
 
 
 def _delete_orphaned_parents(pupil_id: UUID) -> None:

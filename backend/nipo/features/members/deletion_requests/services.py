@@ -167,7 +167,7 @@ def _erase_member(member: Member, phones: Set[str]) -> None:
 
 @bypass_row_policies()
 def delete_user_without_members(user_id: UUID) -> None:
-    """Delete the user, with their sessions and push token, unless a member references them."""
+    """Delete the user, with their sessions and sign-in code, unless a member references them."""
     email = db.session.scalar(
         delete(User)
         .where(User.id == user_id, ~exists().where(Member.user_id == user_id))

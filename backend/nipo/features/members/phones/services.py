@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, select, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, has_row
 from nipo.features.members.parent_links.services import list_linked_pupil_ids
 from nipo.models import Member, Pupil, SmsOptOut
 from nipo.rules.enums import OptOutReason, Role
@@ -21,10 +21,10 @@ def change_phone(member: Member, phone: str | None) -> None:
 
 @bypass_row_policies()
 def assign_phone(member: Member, phone: str | None) -> None:
-    """The opt-out of an account, or of a parent who had no number, extends to phone."""
+    """The requested opt-out of an account, or of a parent who had no number, extends to phone."""
     if phone == member.phone:
         return
-    has_own_opt_out = not member.sms_enabled and (member.user_id or member.phone is None)
+    has_own_opt_out = _has_own_opt_out(member)
     member.phone = phone
     if has_own_opt_out:
         set_sms_enabled(member, is_enabled=False)
@@ -75,6 +75,16 @@ def erase_unused_opt_outs(school_id: UUID, phones: Set[str]) -> None:
 def filter_active_parent_phones(school_id: UUID, phones: Set[str]) -> set[str]:
     statement = select(Member.phone).filter_by(school_id=school_id, role=Role.PARENT, active=True)
     return set(filter(None, db.session.scalars(statement.where(Member.phone.in_(phones)))))
+
+
+def _has_own_opt_out(member: Member) -> bool:
+    if member.phone is None or member.role != Role.PARENT:
+        return not member.sms_enabled
+    return member.user_id is not None and has_row(
+        SmsOptOut.school_id == member.school_id,
+        SmsOptOut.phone == member.phone,
+        SmsOptOut.reason == OptOutReason.REQUESTED,
+    )
 
 
 def _is_confirmed_phone(member: Member) -> bool:

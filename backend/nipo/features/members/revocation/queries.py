@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, String, cast, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities, get_entity
@@ -48,11 +48,24 @@ def _fetch_relations(member: Member) -> dict[Member, MemberRelation]:
     statement = (
         select(Member).filter_by(school_id=member.school_id).order_by(Member.role, Member.id)
     )
+    memberships = (
+        db.session.scalars(statement.filter_by(user_id=member.user_id)).all()
+        if member.user_id
+        else [member]
+    )
+    phones = {phone for membership in memberships for phone in membership.phones}
     parents = db.session.scalars(
-        statement.where(Member.role == Role.PARENT, Member.phone.in_(member.phones))
+        statement.where(Member.role == Role.PARENT, _build_phone_condition(phones))
     )
     relations = dict.fromkeys(parents, MemberRelation.SAME_PHONE)
-    if member.user_id is not None:
-        memberships = db.session.scalars(statement.filter_by(user_id=member.user_id))
-        relations |= dict.fromkeys(memberships, MemberRelation.SAME_ACCOUNT)
+    relations |= dict.fromkeys(memberships, MemberRelation.SAME_ACCOUNT)
     return {other: relation for other, relation in relations.items() if other.id != member.id}
+
+
+def _build_phone_condition(phones: Collection[str]) -> ColumnElement[bool]:
+    """Match each Member whose phone or previous_phones has one of phones."""
+    # SQLite and PostgreSQL share no operator for membership in a JSON array.
+    previous_phones_json = cast(Member.previous_phones, String)
+    return or_(
+        Member.phone.in_(phones), *(previous_phones_json.contains(f'"{phone}"') for phone in phones)
+    )

@@ -1,4 +1,4 @@
-"""Groups the pupils whose parent_phone can become an SMS-only parent."""
+"""Pupils whose alerts reach nobody, and the SMS-only parents that their parent_phone can give."""
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
