@@ -25,6 +25,8 @@ with create_engine(db.engine.url, poolclass=NullPool).begin() as connection:
     if is_sqlite():
         # Otherwise the server's first connections would race to change the mode.
         connection.exec_driver_sql("PRAGMA journal_mode = WAL")
+        # A rebuilt table would otherwise leave its rows in free pages, which no erasure reaches.
+        connection.exec_driver_sql("PRAGMA secure_delete = ON")
         # The driver does not begin a transaction before DDL.
         connection.exec_driver_sql("BEGIN IMMEDIATE")
         context.run_migrations()
