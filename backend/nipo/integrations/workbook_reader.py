@@ -19,6 +19,8 @@ from python_calamine import CalamineSheet, CellError, SheetTypeEnum, SheetVisibl
 MAX_MEMORY_BYTES = 150 * 1024 * 1024
 MAX_CPU_SECONDS = 1.5
 MAX_COLUMN_COUNT = 100
+# Cells can repeat one long shared string, and the server parses the output without a limit.
+MAX_OUTPUT_BYTES = 8 * 1024 * 1024
 
 
 def read_rows(sheet: CalamineSheet) -> list[tuple[int, list[str]]]:
@@ -60,7 +62,10 @@ def main() -> None:
         for index, sheet in sheets
         if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible
     }
-    print(json.dumps(rows_by_sheet_name))
+    output = json.dumps(rows_by_sheet_name)
+    if len(output) > MAX_OUTPUT_BYTES:
+        raise MemoryError(f"the output has {len(output)} bytes; the limit is {MAX_OUTPUT_BYTES}")
+    print(output)
 
 
 if __name__ == "__main__":

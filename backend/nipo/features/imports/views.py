@@ -21,7 +21,7 @@ def increase_request_size_limit() -> None:
 @blueprint.input(PupilImportCreate, location="files")
 @blueprint.output(PupilImportResponse)
 def import_pupils(files_data: PupilImportCreate) -> PupilImportResponse:
-    """Check a CSV or .xlsx pupil list and, unless dry_run is set, save its valid rows."""
+    """Check a CSV or workbook pupil list and, unless dry_run is set, save its valid rows."""
     pupil_list = services.read_pupil_list(get_caller(), files_data)
     if files_data.dry_run:
         return services.preview_import(files_data.class_id, pupil_list)
