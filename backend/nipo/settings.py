@@ -27,7 +27,7 @@ class Settings(BaseSettings):
 
     mail_server: str
     mail_default_sender: str
-    mail_port: int = 587
+    mail_port: int = Field(default=587, ge=1, le=65535)
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
     mail_use_tls: bool = True
@@ -35,7 +35,8 @@ class Settings(BaseSettings):
     mail_use_ssl: bool | None = None
 
     notifier_url: HttpUrl | None = Field(default=None, repr=False)
-    notifier_token: str | None = Field(default=None, repr=False)
+    # Sent in an HTTP header, which holds only printable ASCII.
+    notifier_token: str | None = Field(default=None, pattern="^[ -~]*[!-~]$", repr=False)
 
     def get_database_url(self) -> str:
         return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'nipo.sqlite3'}"

@@ -39,15 +39,22 @@ def require_migrated_database(settings: Settings) -> None:
 
 
 def require_readable_broker(settings: Settings) -> None:
+    if message := find_broker_error(settings):
+        abort_startup(message)
+
+
+def find_broker_error(settings: Settings) -> str | None:
+    """Return the cause and the remedy when the SQLite broker is unreadable."""
     if settings.redis_url or not settings.broker_path.exists():
-        return
+        return None
     try:
         with closing(sqlite3.connect(settings.broker_path)) as connection:
             [result] = connection.execute("PRAGMA integrity_check(1)").fetchone()
     except sqlite3.DatabaseError as error:
         result = str(error)
-    if result != "ok":
-        abort_startup(
-            f"{settings.broker_path} cannot be read ({result}). Stop the server, delete that file "
-            "and start both again; unsent messages are in the database and are queued again"
-        )
+    if result == "ok":
+        return None
+    return (
+        f"{settings.broker_path} cannot be read ({result}). Stop the server, delete that file "
+        "and start both again; unsent messages are in the database and are queued again"
+    )

@@ -1,4 +1,4 @@
-"""Operator commands that give an account its rights."""
+"""Operator commands that grant permissions to an account."""
 
 from uuid import UUID
 
@@ -6,12 +6,14 @@ import click
 from flask.cli import with_appcontext
 from pydantic import TypeAdapter, ValidationError
 
+from nipo.database.session import has_row
 from nipo.database.transactions import open_system_transaction
 from nipo.errors import ConflictError
 from nipo.features.accounts.services import find_or_create_user
 from nipo.features.accounts.sign_in.schemas import Email
 from nipo.features.members import services as member_service
 from nipo.features.schools.commands import open_school_transaction
+from nipo.models import User
 from nipo.schemas.fields import Name
 
 
@@ -48,5 +50,7 @@ def allow_creator(email: str, revoke: bool) -> None:
     """Let the user with EMAIL create schools, creating the account if necessary."""
     email = _validate_argument(TypeAdapter(Email), email, "EMAIL")
     with open_system_transaction():
+        if revoke and not has_row(User.email == email):
+            raise click.BadParameter(f"no account has email={email}", param_hint="EMAIL")
         find_or_create_user(email, language=None).is_allowed_school_creator = not revoke
     click.echo(f"{email} {'can no longer' if revoke else 'can'} create schools")
