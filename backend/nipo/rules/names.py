@@ -6,9 +6,10 @@ import regex
 
 MAX_NAME_LENGTH = 60
 
-# Control, format and ignorable characters and the blank Braille pattern, but no whitespace.
+# Control, format and ignorable characters, the blank Braille pattern and the object replacement
+# character, but no whitespace.
 _INVISIBLE_CHARACTERS = regex.compile(
-    r"(?V1)[[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]--\s]"
+    r"(?V1)[[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc]--\s]"
 )
 
 # Punctuation that varies between spellings of one name, and letters that have no Unicode
@@ -35,7 +36,7 @@ _ASCII_EQUIVALENTS = str.maketrans(
 
 
 def remove_invisible_characters(text: str) -> str:
-    """Remove the characters that display nothing, as come with pasted text."""
+    """Remove control, format and ignorable characters, which pasted text can contain."""
     return _INVISIBLE_CHARACTERS.sub("", text)
 
 
@@ -46,6 +47,7 @@ def normalize_name(name: str) -> str:
 
 def build_sort_key(*names: str) -> str:
     """Return the names joined by a space, without letter case, accents or apostrophes."""
-    decomposed = unicodedata.normalize("NFKD", normalize_name(" ".join(names))).casefold()
+    full_name = normalize_name(remove_invisible_characters(" ".join(names)))
+    decomposed = unicodedata.normalize("NFKD", full_name).casefold()
     unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
     return unaccented.translate(_ASCII_EQUIVALENTS)
