@@ -18,7 +18,7 @@ def set_database_user(user_id: UUID) -> None:
 
 @contextmanager
 def bypass_row_policies() -> Iterator[None]:
-    """Run work that exceeds the caller's rights.
+    """Run the block's statements without row policies.
 
     Entities loaded or added in the block are detached when it ends: the identity map would
     otherwise return them to later lookups without a policy check. An exception that leaves the

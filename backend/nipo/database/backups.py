@@ -64,7 +64,10 @@ def _create_verified_copy(source_path: Path, output_directory: Path) -> Iterator
             raise BackupError(f"{source_path} is corrupt: {integrity}")
         revision = read_database_revision(URL.create("sqlite", database=str(copy_path)))
         if revision not in list_known_revisions():
-            raise BackupError(f"{source_path} is not a database of this or an earlier Nipo version")
+            raise BackupError(
+                f"{source_path} is not a database of this or an earlier Nipo version: "
+                f"revision={revision}"
+            )
         yield copy_path
 
 

@@ -36,28 +36,28 @@ PERSONAL_DATA_MODELS = (
 
 @bypass_row_policies()
 def purge_after_commit() -> None:
-    """Empty the write-ahead log after the open transaction, and let the worker do the rest."""
+    """Empty the write-ahead log after the open transaction, and schedule purge_erased_data."""
     if not is_sqlite():
         return
     upsert = build_upsert(ServerTimestamp, ["occurred_at"])
     db.session.execute(upsert.values(event=ServerEvent.ERASURE, occurred_at=datetime.now(UTC)))
-    run_after_commit(_truncate_log)
+    run_after_commit(_truncate_wal)
 
 
 def purge_erased_data() -> None:
-    """Rewrite the tables after an erasure: a page keeps stray copies of rows that moved from it."""
+    """Rewrite the tables after an erasure: a page keeps stale copies of rows that moved from it."""
     with bypass_row_policies():
-        erasure = db.session.get(ServerTimestamp, ServerEvent.ERASURE)
+        erasure_timestamp = db.session.get(ServerTimestamp, ServerEvent.ERASURE)
     end_read_transaction()
-    if erasure is None:
+    if erasure_timestamp is None:
         return
     for model in PERSONAL_DATA_MODELS:
         _rewrite_table(model.__tablename__)
-    if _truncate_log():
+    if _truncate_wal():
         with open_system_transaction():
             db.session.execute(
                 delete(ServerTimestamp).filter_by(
-                    event=erasure.event, occurred_at=erasure.occurred_at
+                    event=erasure_timestamp.event, occurred_at=erasure_timestamp.occurred_at
                 )
             )
 
@@ -74,8 +74,8 @@ def _rewrite_table(table_name: str) -> None:
         """)
 
 
-def _truncate_log() -> bool:
-    """Return False when a reader prevented it."""
+def _truncate_wal() -> bool:
+    """Return False when an open read transaction blocked the checkpoint."""
     with _open_locked_connection() as connection:
         is_busy, *_ = connection.execute("PRAGMA wal_checkpoint(TRUNCATE)").fetchone()
     return not is_busy

@@ -45,8 +45,12 @@ def _normalize_name_input(value: object) -> object:
 
 
 def _reject_control_characters(text: str) -> str:
-    if _CONTROL_CHARACTER.search(text):
-        raise PydanticCustomError("text_invalid", "value contains a control character")
+    if match := _CONTROL_CHARACTER.search(text):
+        raise PydanticCustomError(
+            "text_invalid",
+            "value contains the control character {code_point}",
+            {"code_point": f"U+{ord(match[0]):04X}"},
+        )
     return text
 
 

@@ -1,4 +1,4 @@
-"""Alerts, with the fields that the caller's roles may see."""
+"""Alerts, with the fields that the caller's permissions cover."""
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence

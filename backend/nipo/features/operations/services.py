@@ -58,7 +58,7 @@ def validate_storage() -> None:
     record_event(ServerEvent.HEALTH_CHECK)
 
 
-def list_problems() -> list[HealthProblem]:
+def list_health_problems() -> list[HealthProblem]:
     problems = []
     if _is_clock_behind(find_event_time(ServerEvent.USER_WRITE)):
         problems.append(HealthProblem.CLOCK_BEHIND)

@@ -1,4 +1,4 @@
-"""Periodic maintenance of derived data and of the broker."""
+"""Periodic tasks: the worker's heartbeat, and maintenance of derived data and the broker."""
 
 import sqlite3
 from contextlib import closing

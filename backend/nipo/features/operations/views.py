@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from nipo.features.operations.schemas import HealthResponse
-from nipo.features.operations.services import list_problems, validate_storage
+from nipo.features.operations.services import list_health_problems, validate_storage
 
 blueprint = APIBlueprint("health", __name__)
 
@@ -14,5 +14,5 @@ def get_health() -> HealthResponse:
     A degraded server answers 200, so that a load balancer keeps it. Failed storage answers 503.
     """
     validate_storage()
-    problems = list_problems()
+    problems = list_health_problems()
     return HealthResponse(status="degraded" if problems else "ok", problems=problems)

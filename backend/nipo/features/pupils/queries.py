@@ -1,4 +1,4 @@
-"""Pupils, with the fields that the caller's roles may see."""
+"""Pupils, with the fields that the caller's permissions cover."""
 
 from collections.abc import Sequence
 from uuid import UUID

@@ -27,23 +27,34 @@ from nipo_dev.demo.school_generator import (
 
 TEST_LOGINS = {role: f"{role}@example.org" for role in Role}
 
-_FULL_DAY = ((8, 9), (9, 10), (10, 11), (11, 12), (15, 17))
-_MORNING = ((8, 10), (10, 11), (11, 13))
-_WEEK = {1: _FULL_DAY, 2: _FULL_DAY, 3: _MORNING, 4: _FULL_DAY, 5: _MORNING, 6: _MORNING[:2]}
+_FULL_DAY_HOURS = ((8, 9), (9, 10), (10, 11), (11, 12), (15, 17))
+_MORNING_HOURS = ((8, 10), (10, 11), (11, 13))
+_HOURS_BY_WEEKDAY = {
+    1: _FULL_DAY_HOURS,
+    2: _FULL_DAY_HOURS,
+    3: _MORNING_HOURS,
+    4: _FULL_DAY_HOURS,
+    5: _MORNING_HOURS,
+    6: _MORNING_HOURS[:2],
+}
 
 _MAIN_PLAN = SchoolPlan(
-    "Collège Baobab", "Thiès", ("6e A", "6e B", "5e A", "4e A", "3e C"), range(42, 63), _WEEK
+    "Collège Baobab",
+    "Thiès",
+    ("6e A", "6e B", "5e A", "4e A", "3e C"),
+    range(42, 63),
+    _HOURS_BY_WEEKDAY,
 )
 _WIDE_GAP_PLAN = SchoolPlan(
-    "Lycée du Fleuve", "Matam", ("2de A", "1re L", "Tle S"), range(30, 40), _WEEK
+    "Lycée du Fleuve", "Matam", ("2de A", "1re L", "Tle S"), range(30, 40), _HOURS_BY_WEEKDAY
 )
 _NO_GAP_PLAN = SchoolPlan(
-    "Collège des Dunes", "Louga", ("6e A", "5e A", "4e A"), range(30, 40), _WEEK
+    "Collège des Dunes", "Louga", ("6e A", "5e A", "4e A"), range(30, 40), _HOURS_BY_WEEKDAY
 )
 
-_DECLINING = AbsencePattern(0, 0.4)
-_DROPPING_OUT = AbsencePattern(0.05, 0.5, final_absent_day_count=5)
-_OFTEN_ABSENT = AbsencePattern(0.28, 0.28)
+_DECLINING_PATTERN = AbsencePattern(0, 0.4)
+_DROPOUT_PATTERN = AbsencePattern(0.05, 0.5, final_absent_day_count=5)
+_CHRONIC_ABSENCE_PATTERN = AbsencePattern(0.28, 0.28)
 
 
 @open_write_transaction()
@@ -101,7 +112,7 @@ def _seed_main_school(
     families.insert_sms_parents(generated, other_pupils[8:], random)
 
     patterns = _assign_absence_patterns(generated, 1, random) | {
-        daughter.id: _DROPPING_OUT,
+        daughter.id: _DROPOUT_PATTERN,
         son.id: AbsencePattern(0, 0),
     }
     simulate_attendance(generated, patterns, 0.97, random)
@@ -133,5 +144,5 @@ def _assign_absence_patterns(
         if pupil.class_id in gap_class_ids and pupil.gender is Gender.FEMALE
     ]
     declining_pupils = random.sample(generated.pupils, len(generated.pupils) // 50)
-    patterns = {pupil.id: _OFTEN_ABSENT for pupil in gap_girls[::3]}
-    return patterns | {pupil.id: _DECLINING for pupil in declining_pupils}
+    patterns = {pupil.id: _CHRONIC_ABSENCE_PATTERN for pupil in gap_girls[::3]}
+    return patterns | {pupil.id: _DECLINING_PATTERN for pupil in declining_pupils}

@@ -55,13 +55,14 @@ def _decode_session_id(token: str) -> UUID:
     try:
         return UUID(decode_token(token)["sub"])
     except (JWTExtendedException, PyJWTError, UnicodeEncodeError) as error:
-        raise UnauthorizedError("the session token is not valid") from error
+        message = f"the session token is not valid: {type(error).__name__}"
+        raise UnauthorizedError(message) from error
 
 
 def _get_caller(session_id: UUID) -> Caller:
     caller = find_caller(session_id)
     if caller is None or caller.session.expires_at <= get_now():
-        raise UnauthorizedError("the token's session has ended or expired")
+        raise UnauthorizedError(f"session_id={session_id} has ended or expired")
     return caller
 
 

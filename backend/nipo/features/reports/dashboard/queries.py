@@ -1,4 +1,4 @@
-"""Today's attendance for whole schools and by class, and what awaits an admin."""
+"""Today's attendance for whole schools and by class, and an admin's pending decisions."""
 
 from collections.abc import Collection
 from datetime import date
