@@ -1,26 +1,20 @@
-from contextlib import ExitStack
+import gc
 
 import pytest
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
-from nipo.models import Base
-from nipo.web.rate_limits import limiter
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
-from nipo_dev.local_settings import build_local_settings
 from nipo_dev.smtp_server import start_smtp_server
 from tests.support import factories
 from tests.support.application import (
-    application_under_test,
-    create_migrated_app,
-    create_temporary_database,
-    open_system_session,
+    create_temporary_app,
 )
 from tests.support.dates import NOW
 from tests.support.gateway import serve_gateway
 from tests.support.network import serve_wsgi_app
-from tests.support.sockets import authenticate_socket, open_socket
+from tests.support.snapshots import reset_app
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -32,14 +26,20 @@ hypothesis_settings.register_profile(
 hypothesis_settings.load_profile("seeded")
 
 
+def pytest_configure():
+    # At the default of 700, the collector rescans every loaded module and cached statement.
+    gc.set_threshold(100_000)
+
+
+def pytest_collection_finish():
+    gc.freeze()
+
+
 @pytest.fixture(scope="session")
 def migrated_app(tmp_path_factory, smtp_server):
     smtp_port, _ = smtp_server
-    with create_temporary_database() as database_url:
-        settings = build_local_settings(
-            tmp_path_factory.mktemp("data"), database_url=database_url, mail_port=smtp_port
-        )
-        yield create_migrated_app(settings)
+    with create_temporary_app(tmp_path_factory.mktemp("data"), mail_port=smtp_port) as app:
+        yield app
 
 
 @pytest.fixture
@@ -56,12 +56,7 @@ def notifier():
 @pytest.fixture
 def app(migrated_app, clock, notifier):
     """The application, on an empty database."""
-    migrated_app.extensions.update(clock=clock, notifier=notifier)
-    application_under_test.set(migrated_app)
-    limiter.reset()
-    with open_system_session() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            session.execute(table.delete())
+    reset_app(migrated_app, clock, notifier)
     return migrated_app
 
 
@@ -168,18 +163,6 @@ def new_user_client(app):
 def gateway():
     with serve_gateway() as gateway:
         yield gateway
-
-
-@pytest.fixture
-def connect_socket():
-    with ExitStack() as exit_stack:
-
-        def open_authenticated_socket(server_url, token):
-            connection = exit_stack.enter_context(open_socket(server_url))
-            assert authenticate_socket(connection, {"token": token})
-            return connection
-
-        yield open_authenticated_socket
 
 
 @pytest.fixture

@@ -49,7 +49,7 @@ def create_sample_school():
 
 
 def _create_resources(school, teacher, parent):
-    colleague = factories.create_member(school, "teacher", user_id=None)
+    other_teacher = factories.create_member(school, "teacher", user_id=None)
     former_member = factories.create_member(school, "teacher", user_id=None, active=False)
     class_group = factories.create_class(school)
     other_class = factories.create_class(school, "5e B")
@@ -61,7 +61,7 @@ def _create_resources(school, teacher, parent):
     slot = factories.create_slot(class_group, teacher)
     factories.create_roll(slot, TODAY, absent=[pupil, classmate])
     factories.create_roll(
-        factories.create_slot(other_class, colleague), TODAY, absent=[other_pupil]
+        factories.create_slot(other_class, other_teacher), TODAY, absent=[other_pupil]
     )
     alert, _, _ = map(factories.create_alert, [pupil, classmate, other_pupil])
     factories.create_alert_note(alert, text=FOLLOW_UP_TEXT, action=FOLLOW_UP_ACTION)
@@ -77,14 +77,14 @@ def _create_resources(school, teacher, parent):
         "related_member": factories.create_member(
             school, "parent", user_id=None, phone=PARENT_PHONE
         ),
-        "teacher_member": colleague,
+        "teacher_member": other_teacher,
         "successor_member": teacher,
         "involved_member": teacher,
         "term": factories.create_term(school, date(2027, 4, 12), date(2027, 6, 30)),
         "closure": factories.create_closure(school, date(2027, 3, 8), date(2027, 3, 9)),
         "invite": factories.create_invite(school),
         "request": factories.create_deletion_request(former_member),
-        "substitution": factories.create_substitution(slot, colleague),
+        "substitution": factories.create_substitution(slot, other_teacher),
         "submission": factories.create_submission(slot, "pending_approval"),
         "excuse": factories.create_excuse(
             pupil, "pending", note=EXCUSE_TEXT, author_member_id=parent.id

@@ -3,18 +3,18 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.responses import get_error
+from tests.support.responses import UNAUTHORIZED, get_error
 
 
-def test_only_the_public_routes_answer_without_a_token(app, anonymous_client):
+def test_only_the_public_routes_respond_without_a_token(app, anonymous_client):
     public_operations = {
         f"{method} {rule.rule}"
         for rule in app.url_map.iter_rules()
         for method in rule.methods - {"HEAD", "OPTIONS"}
-        if anonymous_client.open(
-            re.sub(r"<.+?>", str(uuid4()), rule.rule), method=method
-        ).status_code
-        != 401
+        if get_error(
+            anonymous_client.open(re.sub(r"<.+?>", str(uuid4()), rule.rule), method=method)
+        )
+        != UNAUTHORIZED
     }
 
     assert public_operations == {"GET /health", "POST /auth/code", "POST /auth/session"}

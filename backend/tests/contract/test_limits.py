@@ -6,9 +6,11 @@ from uuid import uuid4
 import pytest
 
 from tests.support.factories import create_client, create_user
-from tests.support.responses import get_error
+from tests.support.members import INVITE_INVALID, redeem_invite
+from tests.support.responses import RATE_LIMITED, VALIDATION_FAILED, get_error, list_invalid_fields
 
 MAX_BODY_BYTES = 512 * 1024
+UNKNOWN_CODE = "000000"
 
 
 def generate_ids(id_count):
@@ -29,19 +31,16 @@ def build_text(length):
     return "a" * length
 
 
-def redeem_unknown_code(client):
-    return client.post("/invites/redeem", json={"code": "000000", "display_name": "Awa"})
-
-
 @pytest.mark.parametrize(
-    ("byte_count", "status"), [(MAX_BODY_BYTES, 200), (MAX_BODY_BYTES + 1, 413)]
+    ("byte_count", "expected_error"),
+    [(MAX_BODY_BYTES, None), (MAX_BODY_BYTES + 1, (413, "request_too_large"))],
 )
-def test_json_body_is_limited_to_512_kibibytes(admin_client, byte_count, status):
+def test_json_body_is_limited_to_512_kibibytes(admin_client, byte_count, expected_error):
     response = admin_client.patch(
         "/me", data="{}".ljust(byte_count), content_type="application/json"
     )
 
-    assert response.status_code == status
+    assert get_error(response) == expected_error
 
 
 @pytest.mark.parametrize(
@@ -97,7 +96,7 @@ def test_field_returns_422_only_above_its_limit(
     )
 
     assert at_limit.status_code not in (413, 422)
-    assert (above_limit.status_code, list(above_limit.json["fields"])) == (422, [field])
+    assert list_invalid_fields(above_limit) == [field]
 
 
 @pytest.fixture
@@ -122,22 +121,24 @@ def test_sign_in_is_limited_to_600_attempts_per_address(anonymous_client):
             "/auth/session", json={}, environ_base={"REMOTE_ADDR": address}
         )
 
-    statuses = [post_session("192.0.2.1").status_code for _ in range(601)]
+    errors = [get_error(post_session("192.0.2.1")) for _ in range(601)]
 
-    assert statuses == [422] * 600 + [429]
-    assert post_session("192.0.2.2").status_code == 422
+    assert errors == [VALIDATION_FAILED] * 600 + [RATE_LIMITED]
+    assert get_error(post_session("192.0.2.2")) == VALIDATION_FAILED
 
 
 def test_failed_redemptions_are_limited_to_300_per_address(app):
     clients = [create_client(create_user().id) for _ in range(31)]
 
-    statuses = [redeem_unknown_code(client).status_code for client in clients for _ in range(10)]
+    errors = [
+        get_error(redeem_invite(client, UNKNOWN_CODE)) for client in clients for _ in range(10)
+    ]
 
-    assert statuses == [422] * 300 + [429] * 10
+    assert errors == [INVITE_INVALID] * 300 + [RATE_LIMITED] * 10
 
 
-def test_limited_account_does_not_use_up_the_limit_of_its_address(admin_client, teacher_client):
+def test_limited_account_does_not_exhaust_the_limit_of_its_address(admin_client, teacher_client):
     for _ in range(301):
-        redeem_unknown_code(admin_client)
+        redeem_invite(admin_client, UNKNOWN_CODE)
 
-    assert redeem_unknown_code(teacher_client).status_code == 422
+    assert get_error(redeem_invite(teacher_client, UNKNOWN_CODE)) == INVITE_INVALID

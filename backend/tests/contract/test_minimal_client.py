@@ -105,7 +105,7 @@ def school(sign_in):
     return KenyanSchool(sign_in)
 
 
-def test_reopened_roll_with_two_absent_and_one_late_of_thirty_gives_93_3(school):
+def test_reopened_roll_with_two_absent_and_one_late_of_thirty_returns_93_3(school):
     pupil_ids = school.import_pupils(30)
     slot_id = school.create_slot()
     school.submit_roll(slot_id, absent=pupil_ids[:2], present=pupil_ids[2:])
@@ -140,7 +140,7 @@ def test_mondays_roll_entered_on_friday_omits_a_pupil_who_joined_on_thursday(sch
     assert school.count_statuses("2027-03-01") == {"present": 30}
 
 
-def test_every_report_gives_the_same_gap_for_a_class_of_120(school):
+def test_every_report_returns_the_same_gap_for_a_class_of_120(school):
     pupil_ids = school.import_pupils(120)
     girl_ids, boy_ids = pupil_ids[::2], pupil_ids[1::2]
 
@@ -164,7 +164,7 @@ def test_every_report_gives_the_same_gap_for_a_class_of_120(school):
     assert len(school.admin.get("/exports/attendance").text.splitlines()) == 1 + 120
 
 
-def test_parent_who_chose_no_language_gets_an_sms_in_the_schools(school, notifier):
+def test_parent_who_chose_no_language_gets_an_sms_in_the_school_language(school, notifier):
     pupil_ids = school.import_pupils(1)
     parent, parent_id = school.invite_member("parent", phone="0712 345678")
     school.admin.put(f"/members/{parent_id}/pupils", json={"pupil_ids": pupil_ids})

@@ -41,7 +41,7 @@ def test_deleted_pupil_leaves_no_bytes(app, admin_client, class_group):
     assert find_stored_texts(app, "Ramatoulaye") == []
 
 
-def test_worker_purges_stray_copies_from_index_pages(app, school):
+def test_worker_purges_residual_copies_from_index_pages(app, school):
     phones = [f"+22177{number}" for number in Random(1).sample(range(10**6, 10**7), 3000)]
     with open_system_session() as session:
         session.execute(

@@ -6,7 +6,7 @@ token and responses at NOW. That release wrote all three files.
 
 import json
 import sqlite3
-from contextlib import closing
+from contextlib import ExitStack, closing, contextmanager
 from operator import itemgetter
 from pathlib import Path
 
@@ -15,11 +15,10 @@ import pytest
 from flask_migrate import downgrade, upgrade
 
 from nipo.app import AppDependencies, create_app
-from nipo.database.session import db
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
 from tests.support.accounts import build_headers
-from tests.support.application import create_temporary_database
+from tests.support.application import close_connections, create_temporary_database
 from tests.support.dates import NOW
 
 RELEASES_DIRECTORY = Path(__file__).with_name("released")
@@ -39,21 +38,32 @@ def restore_dump(release_directory, settings):
             connection.execute((release_directory / "postgresql.sql").read_bytes())
     else:
         with closing(sqlite3.connect(settings.data_directory / "nipo.sqlite3")) as connection:
+            connection.execute("PRAGMA synchronous = OFF")
             connection.executescript((release_directory / "sqlite.sql").read_text("utf-8"))
 
 
-@pytest.fixture(scope="module")
-def upgraded_client(request, tmp_path_factory):
+@contextmanager
+def open_upgraded_client(revision, data_directory):
     with create_temporary_database() as database_url:
-        settings = build_local_settings(tmp_path_factory.mktemp("data"), database_url=database_url)
-        restore_dump(DUMP_DIRECTORIES[request.param], settings)
+        settings = build_local_settings(data_directory, database_url=database_url)
+        restore_dump(DUMP_DIRECTORIES[revision], settings)
         app = create_app(settings, AppDependencies(clock=FixedClock(NOW), notifier=None))
         with app.app_context():
-            downgrade(revision=request.param)
+            downgrade(revision=revision)
             upgrade()
         yield app.test_client()
-        with app.app_context():
-            db.engine.dispose()
+        close_connections(app)
+
+
+@pytest.fixture(scope="session")
+def clients_by_revision(tmp_path_factory):
+    with ExitStack() as exit_stack:
+        yield {
+            revision: exit_stack.enter_context(
+                open_upgraded_client(revision, tmp_path_factory.mktemp("data"))
+            )
+            for revision in DUMP_DIRECTORIES
+        }
 
 
 def remove_added_fields(value, expected):
@@ -64,16 +74,11 @@ def remove_added_fields(value, expected):
     return value
 
 
-@pytest.mark.parametrize(
-    ("upgraded_client", "token", "path", "expected_body"),
-    RECORDED_RESPONSES,
-    indirect=["upgraded_client"],
-    scope="module",
-)
+@pytest.mark.parametrize(("revision", "token", "path", "expected_body"), RECORDED_RESPONSES)
 def test_upgraded_database_returns_the_recorded_response(
-    upgraded_client, token, path, expected_body
+    clients_by_revision, revision, token, path, expected_body
 ):
-    response = upgraded_client.get(path, headers=build_headers(token))
+    response = clients_by_revision[revision].get(path, headers=build_headers(token))
 
     assert response.status_code == 200
     body = response.json if response.is_json else response.text

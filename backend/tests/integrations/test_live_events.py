@@ -1,3 +1,4 @@
+from contextlib import ExitStack
 from datetime import timedelta
 
 import pytest
@@ -15,12 +16,20 @@ from tests.support.factories import (
 from tests.support.members import patch_member
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.rolls import create_substitute_client, submit_roll
-from tests.support.sockets import open_socket, receive_event, request_socket_id
+from tests.support.sockets import (
+    open_authenticated_socket,
+    open_socket,
+    receive_event,
+    request_socket_id,
+)
 
 
 @pytest.fixture
-def connect_client(server_url, connect_socket):
-    return lambda client: connect_socket(server_url, get_client_token(client))
+def connect_client(server_url):
+    with ExitStack() as exit_stack:
+        yield lambda client: exit_stack.enter_context(
+            open_authenticated_socket(server_url, get_client_token(client))
+        )
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ from tests.support.responses import get_error
 from tests.support.timeouts import TIMEOUT_SECONDS, wait_until
 
 
-@pytest.mark.parametrize("fault", ["down", "hanging"])
+@pytest.mark.parametrize("fault", ["refused", "unresponsive"])
 def test_code_request_returns_503_when_smtp_fails(app, anonymous_client, monkeypatch, fault):
     monkeypatch.setattr(mail, "SMTP_TIMEOUT_SECONDS", 0.1)
     with reserve_faulty_port(fault) as port:

@@ -53,7 +53,7 @@ def test_other_status_of_an_sms_is_retryable(webhook, gateway, status):
         webhook.send_sms(PHONE, "Texte")
 
 
-@pytest.mark.parametrize("fault", ["down", "hanging"])
+@pytest.mark.parametrize("fault", ["refused", "unresponsive"])
 def test_unreachable_gateway_is_retryable(fault):
     with reserve_faulty_port(fault) as port:
         webhook = WebhookNotifier(f"http://127.0.0.1:{port}", None, timeout_seconds=0.1)

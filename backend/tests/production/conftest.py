@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import httpx
 import pytest
 
@@ -7,28 +5,35 @@ from nipo.integrations.clock import read_system_clock
 from nipo.rules.periods import get_week_range
 from tests.support import factories
 from tests.support.accounts import build_headers, create_token
+from tests.support.application import create_temporary_app
 from tests.support.deployment import create_deployment
+from tests.support.load import create_school_in_term
 from tests.support.rolls import build_roll_payload
 from tests.support.timeouts import SHORT_TIMEOUT_SECONDS, TIMEOUT_SECONDS
 
 
-@pytest.fixture
-def deployment(tmp_path, gateway, smtp_server):
+@pytest.fixture(scope="session")
+def deployed_app(tmp_path_factory, smtp_server):
+    """Gives factories access to the database of the deployed processes."""
     smtp_port, _ = smtp_server
-    with create_deployment(tmp_path, notifier_url=gateway.url, mail_port=smtp_port) as deployment:
-        yield deployment
-        # pytest shows it when the test has failed.
-        print(deployment.log_path.read_text())
+    with create_temporary_app(tmp_path_factory.mktemp("deployment"), mail_port=smtp_port) as app:
+        yield app
 
 
 @pytest.fixture
+def deployment(deployed_app, gateway):
+    with create_deployment(deployed_app, notifier_url=gateway.url) as deployment:
+        yield deployment
+
+
+@pytest.fixture(scope="module")
 def http_client():
     """A client that threads can share."""
     with httpx.Client(timeout=TIMEOUT_SECONDS, limits=httpx.Limits()) as client:
         yield client
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def put_roll(http_client):
     return lambda server_url, lesson, payload: http_client.put(
         f"{server_url}/rolls", json=payload, headers=build_headers(lesson.token)
@@ -37,14 +42,7 @@ def put_roll(http_client):
 
 @pytest.fixture
 def school(deployment):
-    """A school in term, before its first request of the day, where one absence opens an alert."""
-    today = read_system_clock().date()
-    return factories.create_school(
-        term_start=today - timedelta(days=30),
-        term_end=today + timedelta(days=30),
-        counts_as_of_date=today - timedelta(days=1),
-        alert_absences=1,
-    )
+    return create_school_in_term()
 
 
 @pytest.fixture

@@ -19,7 +19,7 @@ pytestmark = pytest.mark.skipif(
 )
 
 
-def test_backup_under_load_restores_to_the_same_figures(
+def test_backup_under_load_restores_the_same_rates(
     deployment, school, http_client, put_roll, admin_token, tmp_path
 ):
     lessons = [lesson for (lesson,) in create_timetables(school, teacher_count=10, day_count=1)]

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import httpx
 
-from nipo_dev.processes import kill_process_group
+from tests.support.forked_processes import kill_forked_process
 from tests.support.load import (
     assert_rolls_match_payloads,
     create_timetables,
@@ -37,7 +37,7 @@ def test_acknowledged_rolls_survive_repeated_sigkill(deployment, school, put_rol
     def serve_until_killed(threshold):
         server = deployment.spawn_server(listener)
         wait_until(lambda: len(acknowledged_payloads) >= threshold)
-        kill_process_group(server)
+        kill_forked_process(server)
 
     with ThreadPoolExecutor(len(timetables)) as executor:
         futures = [executor.submit(submit_timetable, lessons) for lessons in timetables]

@@ -11,9 +11,11 @@ from nipo.models import Notification
 from tests.support.accounts import build_headers
 from tests.support.factories import list_rows
 from tests.support.load import run_simultaneously
+from tests.support.members import INVITE_INVALID
 from tests.support.network import reserve_faulty_port
 from tests.support.notifications import count_sent_messages
 from tests.support.redis_server import serve_redis
+from tests.support.responses import RATE_LIMITED, get_error
 from tests.support.sockets import authenticate_socket, open_socket, receive_event, request_socket_id
 from tests.support.timeouts import SHORT_TIMEOUT_SECONDS, wait_until
 
@@ -30,9 +32,7 @@ def redis(tmp_path):
 def request_code(http_client):
     def post_code_request(server_url, email):
         url = f"{server_url}/auth/code"
-        return http_client.post(
-            url, json={"email": email}, timeout=SHORT_TIMEOUT_SECONDS
-        ).status_code
+        return http_client.post(url, json={"email": email}, timeout=SHORT_TIMEOUT_SECONDS)
 
     return post_code_request
 
@@ -72,9 +72,9 @@ def test_roll_skips_its_own_socket_on_another_server(
 def test_servers_share_a_rate_limit(redis, deployment, request_code):
     server_urls = [deployment.start_server(REDIS_URL=redis.url) for _ in range(2)]
 
-    statuses = [request_code(url, "awa@example.org") for url in server_urls * 3]
+    errors = [get_error(request_code(url, "awa@example.org")) for url in server_urls * 3]
 
-    assert statuses == [204] * 5 + [429]
+    assert errors == [None] * 5 + [RATE_LIMITED]
 
 
 def test_two_workers_send_a_repeatedly_queued_message_once(
@@ -93,13 +93,13 @@ def test_two_workers_send_a_repeatedly_queued_message_once(
     assert gateway.requests.qsize() == 1
 
 
-@pytest.mark.parametrize("fault", ["down", "hanging"])
+@pytest.mark.parametrize("fault", ["refused", "unresponsive"])
 def test_requests_succeed_without_redis(deployment, submit_absence, request_code, fault):
     with reserve_faulty_port(fault) as port:
         server_url = deployment.start_server(REDIS_URL=f"redis://127.0.0.1:{port}")
         calls = [partial(request_code, server_url, f"{index}@example.org") for index in range(8)]
 
-        assert set(run_simultaneously(calls)) == {204}
+        assert {response.status_code for response in run_simultaneously(calls)} == {204}
         submit_absence(server_url)
 
     assert {row.state for row in list_rows(Notification)} == {"pending"}
@@ -115,7 +115,9 @@ def test_rate_limit_applies_after_redis_stops(redis, deployment, http_client, ad
     redis.process.kill()
     redis.process.wait()
 
-    assert [redeem_invite().status_code for _ in range(11)] == [422] * 10 + [429]
+    errors = [get_error(redeem_invite()) for _ in range(11)]
+
+    assert errors == [INVITE_INVALID] * 10 + [RATE_LIMITED]
 
 
 def test_message_is_sent_after_redis_resumes(redis, deployment, gateway, submit_absence):

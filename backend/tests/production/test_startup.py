@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from nipo.startup import load_settings, require_migrated_database
 from nipo_dev.local_settings import build_local_settings
+from tests.support.application import application_under_test, create_temporary_app
 from tests.support.deployment import WORKER_COMMAND
 from tests.support.factories import execute_statement
 from tests.support.network import reserve_faulty_port
@@ -39,15 +40,17 @@ def test_server_refuses_several_workers_without_redis(deployment):
     assert "workers=2 needs REDIS_URL" in output
 
 
-def test_startup_refuses_the_database_of_a_newer_version(deployment):
-    execute_statement(text("UPDATE alembic_version SET version_num = '9999'"))
+def test_startup_refuses_the_database_of_a_newer_version(tmp_path):
+    with create_temporary_app(tmp_path) as app:
+        application_under_test.set(app)
+        execute_statement(text("UPDATE alembic_version SET version_num = '9999'"))
 
-    with pytest.raises(SystemExit, match="revision 9999, from a newer version"):
-        require_migrated_database(deployment.settings)
+        with pytest.raises(SystemExit, match="revision 9999, from a newer version"):
+            require_migrated_database(app.extensions["settings"])
 
 
 def test_startup_reports_an_unreachable_database_without_its_password(tmp_path):
-    with reserve_faulty_port("down") as port:
+    with reserve_faulty_port("refused") as port:
         url = f"postgresql://nipo:database-password@127.0.0.1:{port}/nipo"
         with pytest.raises(SystemExit, match="the database cannot be read") as exit_info:
             require_migrated_database(build_local_settings(tmp_path, database_url=url))

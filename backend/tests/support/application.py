@@ -4,13 +4,16 @@ import os
 from contextlib import contextmanager, nullcontext
 from contextvars import ContextVar
 
+from flask import g, has_app_context
 from flask_migrate import upgrade
+from sqlalchemy import event
 
 from nipo.app import AppDependencies, create_app
-from nipo.database.access import bypass_row_policies, set_database_user
-from nipo.database.session import db
-from nipo.database.transactions import open_write_transaction
+from nipo.database.access import set_database_user
+from nipo.database.session import db, is_sqlite
+from nipo.database.transactions import open_system_transaction, open_write_transaction
 from nipo_dev.fixed_clock import FixedClock
+from nipo_dev.local_settings import build_local_settings
 from nipo_dev.postgresql import create_postgresql_database
 from tests.support.dates import NOW
 
@@ -24,19 +27,43 @@ def create_temporary_database():
     return create_postgresql_database(server_url) if server_url else nullcontext()
 
 
+@contextmanager
+def create_temporary_app(data_directory, **overrides):
+    with create_temporary_database() as database_url:
+        settings = build_local_settings(data_directory, database_url=database_url, **overrides)
+        yield create_migrated_app(settings)
+
+
 def create_migrated_app(settings):
     app = create_app(settings, AppDependencies(clock=FixedClock(NOW), notifier=None))
     app.config["PROPAGATE_EXCEPTIONS"] = True
     with app.app_context():
+        event.listen(db.engine, "connect", _disable_synchronous_commit)
         upgrade()
     return app
 
 
+def _disable_synchronous_commit(connection, _record):
+    """Affects only this process: the servers of the production tests still flush each commit."""
+    connection.execute(
+        "PRAGMA synchronous = OFF" if is_sqlite() else "SET synchronous_commit = off"
+    )
+    connection.commit()
+
+
+def close_connections(app):
+    with app.app_context():
+        db.engine.dispose()
+
+
 @contextmanager
 def open_system_session():
-    """Yield a session that bypasses row policies, and commit it."""
-    app = application_under_test.get()
-    with app.app_context(), open_write_transaction(), bypass_row_policies():
+    """Yield a session that bypasses row policies. The outermost of nested calls commits it."""
+    if has_app_context() and "has_system_session" in g:
+        yield db.session
+        return
+    with application_under_test.get().app_context(), open_system_transaction():
+        g.has_system_session = True
         yield db.session
 
 

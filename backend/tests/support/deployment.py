@@ -5,21 +5,15 @@ from contextlib import ExitStack, contextmanager
 
 import httpx
 
-from nipo.database.session import db
 from nipo.integrations.clock import read_system_clock
-from nipo_dev.local_settings import build_local_settings
 from nipo_dev.processes import (
     build_environment,
     kill_process_group,
     open_listener,
-    spawn_gunicorn,
     spawn_module,
 )
-from tests.support.application import (
-    application_under_test,
-    create_migrated_app,
-    create_temporary_database,
-)
+from tests.support.forked_processes import fork_module, kill_forked_process
+from tests.support.snapshots import reset_app
 from tests.support.timeouts import TIMEOUT_SECONDS
 
 WORKER_COMMAND = ("celery", "--quiet", "-A", "nipo.worker", "worker")
@@ -29,11 +23,11 @@ class Deployment:
     def __init__(self, settings, exit_stack):
         self.settings = settings
         self.log_path = settings.data_directory / "processes.log"
-        self._log_file = exit_stack.enter_context(self.log_path.open("a"))
+        self.log_path.write_text("")
         self._exit_stack = exit_stack
 
     def start_server(self, **variables):
-        """Start gunicorn, and return its URL once it answers."""
+        """Start gunicorn, and return its URL once it responds."""
         listener, url = self.open_listener()
         with listener:
             self.spawn_server(listener, **variables)
@@ -46,35 +40,34 @@ class Deployment:
 
     def spawn_server(self, listener, **variables):
         """Start gunicorn on listener, and return its process without waiting."""
-        environment = build_environment(self.settings) | variables
-        return self._register_process(spawn_gunicorn(listener, environment, self._log_file))
+        return self._fork_module(["gunicorn"], variables, listener)
 
     def start_worker(self, *arguments, **variables):
-        self._spawn_module([*WORKER_COMMAND, *arguments], variables, self._log_file)
+        self._fork_module([*WORKER_COMMAND, *arguments], variables)
 
     def run_command(self, *arguments, **variables):
-        """Run a module until it exits, and return its exit status and output."""
-        process = self._spawn_module(arguments, variables, subprocess.PIPE)
+        """Run a module in a new interpreter, and return its exit status and output."""
+        environment = build_environment(self.settings) | variables
+        process = spawn_module(arguments, environment, subprocess.PIPE)
+        self._exit_stack.callback(kill_process_group, process)
         output, _ = process.communicate(timeout=TIMEOUT_SECONDS)
         return process.returncode, output
 
-    def _spawn_module(self, arguments, variables, output):
+    def _fork_module(self, arguments, variables, listener=None):
         environment = build_environment(self.settings) | variables
-        return self._register_process(spawn_module(arguments, environment, output))
-
-    def _register_process(self, process):
-        self._exit_stack.callback(kill_process_group, process)
+        process = fork_module(arguments, environment, self.log_path, listener)
+        self._exit_stack.callback(kill_forked_process, process)
         return process
 
 
 @contextmanager
-def create_deployment(data_directory, **overrides):
-    """Yield a Deployment with no process yet. Factories write to its database, in real time."""
-    with create_temporary_database() as database_url, ExitStack() as exit_stack:
-        settings = build_local_settings(data_directory, database_url=database_url, **overrides)
-        app = create_migrated_app(settings)
-        app.extensions["clock"] = read_system_clock
-        application_under_test.set(app)
-        with app.app_context():
-            exit_stack.callback(db.engine.dispose)
-        yield Deployment(settings, exit_stack)
+def create_deployment(app, **overrides):
+    """Yield a Deployment with no process yet, on app's emptied database and in real time."""
+    settings = app.extensions["settings"].model_copy(update=overrides)
+    settings.broker_path.unlink(missing_ok=True)
+    reset_app(app, read_system_clock, notifier=None)
+    with ExitStack() as exit_stack:
+        deployment = Deployment(settings, exit_stack)
+        yield deployment
+        # pytest shows it when the test has failed.
+        print(deployment.log_path.read_text())

@@ -57,6 +57,7 @@ def create_client(user_id):
     return client
 
 
+@open_system_session()
 def create_school(**overrides):
     values = {
         "name": "Collège Baobab",
@@ -87,6 +88,7 @@ def create_closure(school, start_date, end_date, name="Holiday"):
     )
 
 
+@open_system_session()
 def create_member(school, role, display_name="Abdou Sarr", **overrides):
     """Pass user_id=None for a member without an account."""
     if "user_id" not in overrides:
@@ -134,6 +136,7 @@ def create_pupil(class_group, first_name="Awa", last_name=None, start_date=None,
     return pupil
 
 
+@open_system_session()
 def create_pupils(class_group, pupil_count, **overrides):
     return [create_pupil(class_group, **overrides) for _ in range(pupil_count)]
 
@@ -152,6 +155,7 @@ def create_slot(class_group, teacher, **overrides):
     return insert_row(models.TimetableSlot(**values | overrides))
 
 
+@open_system_session()
 def create_taught_class(school, name="6e A"):
     """Return a class and its slot, which has a teacher of its own."""
     class_group = create_class(school, name)

@@ -13,7 +13,7 @@ from tests.support.timeouts import TIMEOUT_SECONDS
 
 @dataclass
 class Gateway:
-    """A WSGI application that records each request and answers with status."""
+    """A WSGI application that records each request and responds with status."""
 
     url: str = ""
     status: int = 200

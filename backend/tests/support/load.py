@@ -9,6 +9,7 @@ from nipo.integrations.clock import read_system_clock
 from nipo.models import Pupil, RollSubmission, TimetableSlot
 from tests.support import factories
 from tests.support.accounts import create_token
+from tests.support.application import open_system_session
 from tests.support.recount import list_records, recount_groups, recount_rate
 from tests.support.rolls import build_roll_payload
 from tests.support.timeouts import TIMEOUT_SECONDS
@@ -31,6 +32,18 @@ class Lesson:
         return build_roll_payload(self.slot, self.pupils, self.date, absent=[absent_girl])
 
 
+def create_school_in_term():
+    """A school in term, before its first request of the day, where one absence opens an alert."""
+    today = read_system_clock().date()
+    return factories.create_school(
+        term_start=today - timedelta(days=30),
+        term_end=today + timedelta(days=30),
+        counts_as_of_date=today - timedelta(days=1),
+        alert_absences=1,
+    )
+
+
+@open_system_session()
 def create_timetables(school, teacher_count, day_count):
     """Return each teacher's lessons: one on each of the latest day_count (1-6) school days."""
     week = [read_system_clock().date() - timedelta(days=offset) for offset in range(7)]

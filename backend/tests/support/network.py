@@ -22,9 +22,9 @@ def serve_wsgi_app(wsgi_app):
 
 @contextmanager
 def reserve_faulty_port(fault):
-    """Yield a port that refuses connections ("down") or never answers them ("hanging")."""
+    """Yield a port that refuses connections ("refused") or never responds ("unresponsive")."""
     with socket.socket() as listener:
         listener.bind(("127.0.0.1", 0))
-        if fault == "hanging":
+        if fault == "unresponsive":
             listener.listen()
         yield listener.getsockname()[1]

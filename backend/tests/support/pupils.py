@@ -8,9 +8,24 @@ from tests.support.factories import list_rows
 from tests.support.responses import list_values
 
 
+def post_pupil(client, class_group, **overrides):
+    payload = {
+        "class_id": class_group.id,
+        "first_name": "Awa",
+        "last_name": "Ba",
+        "gender": "F",
+        "birth_date": "2014-04-03",
+    }
+    return client.post("/pupils", json=payload | overrides)
+
+
+def patch_pupil(client, pupil, **changes):
+    return client.patch(f"/pupils/{pupil.id}", json=changes)
+
+
 def move_pupil(client, pupil, class_group, move_date=None):
-    payload = {"class_id": class_group.id, "enrollment_start_date": move_date and str(move_date)}
-    return client.patch(f"/pupils/{pupil.id}", json=payload)
+    start_date = move_date and str(move_date)
+    return patch_pupil(client, pupil, class_id=class_group.id, enrollment_start_date=start_date)
 
 
 def reenroll_pupil(client, pupil, class_group, start_date):

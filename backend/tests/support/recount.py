@@ -1,4 +1,4 @@
-"""Recounts figures from attendance records, without the server's rules or derived tables."""
+"""Recounts rates and counts from records, without the server's rules or derived tables."""
 
 import math
 from collections import defaultdict

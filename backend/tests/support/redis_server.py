@@ -30,7 +30,7 @@ def serve_redis(data_directory):
     if shutil.which("redis-server") is None:
         pytest.skip("redis-server is not installed")
     # Redis can neither inherit a socket nor select a port.
-    with reserve_faulty_port("down") as port:
+    with reserve_faulty_port("refused") as port:
         url = f"redis://127.0.0.1:{port}"
     arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
     with subprocess.Popen(arguments, cwd=data_directory, stdout=subprocess.DEVNULL) as process:

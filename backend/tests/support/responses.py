@@ -1,5 +1,12 @@
 """Readers of API responses."""
 
+import json
+
+UNAUTHORIZED = (401, "unauthorized")
+FORBIDDEN = (403, "forbidden")
+VALIDATION_FAILED = (422, "validation_failed")
+RATE_LIMITED = (429, "rate_limited")
+
 
 def read_json(response):
     assert response.status_code < 300, response.json
@@ -7,7 +14,15 @@ def read_json(response):
 
 
 def get_error(response):
-    return response.status_code, response.json["code"]
+    """Return the status and the code of an error, or None for a successful response."""
+    if response.status_code < 300:
+        return None
+    return response.status_code, json.loads(response.text)["code"]
+
+
+def list_invalid_fields(response):
+    assert get_error(response) == VALIDATION_FAILED
+    return list(response.json["fields"])
 
 
 def list_items(client, path, **query):

@@ -31,6 +31,13 @@ def authenticate_socket(connection, auth):
     return connection.recv().startswith(CONNECT_PREFIX)
 
 
+@contextmanager
+def open_authenticated_socket(server_url, token):
+    with open_socket(server_url) as connection:
+        assert authenticate_socket(connection, {"token": token})
+        yield connection
+
+
 def request_socket_id(connection, token):
     """Authenticate the connection, and return the id that the server assigns to it."""
     connection.send(CONNECT_PREFIX + json.dumps({"token": token}))

@@ -76,7 +76,7 @@ def test_idle_socket_is_closed(server_url, monkeypatch):
         assert is_closed_by_server(connection)
 
 
-def test_socket_over_the_limit_gets_503_while_http_answers(single_socket_server_url):
+def test_socket_over_the_limit_gets_503_while_http_responds(single_socket_server_url):
     with open_socket(single_socket_server_url):
         assert get_handshake_status(single_socket_server_url) == 503
         assert httpx.get(f"{single_socket_server_url}/health").status_code == 200

@@ -5,7 +5,7 @@ import pytest
 from nipo.models import User
 from tests.support.accounts import put_push_token
 from tests.support.factories import create_client, create_member, create_user, list_rows
-from tests.support.responses import list_items
+from tests.support.responses import UNAUTHORIZED, VALIDATION_FAILED, get_error, list_items
 
 
 def has_push_token(client):
@@ -49,7 +49,7 @@ def test_push_token_can_be_repeated_or_cleared(parent_client, push_token, expect
 
 @pytest.mark.parametrize("push_token", ["", "a\x00b", "a" * 1025], ids=["empty", "NUL", "long"])
 def test_invalid_push_token_returns_422(parent_client, push_token):
-    assert put_push_token(parent_client, push_token).status_code == 422
+    assert get_error(put_push_token(parent_client, push_token)) == VALIDATION_FAILED
 
 
 def test_sign_out_ends_only_its_own_session(teacher_client, teacher):
@@ -57,7 +57,7 @@ def test_sign_out_ends_only_its_own_session(teacher_client, teacher):
 
     teacher_client.delete("/auth/session")
 
-    assert teacher_client.get("/me").status_code == 401
+    assert get_error(teacher_client.get("/me")) == UNAUTHORIZED
     assert other_client.get("/me").status_code == 200
 
 
@@ -69,11 +69,11 @@ def test_sign_out_clears_the_push_token(parent_client, parent):
     assert not has_push_token(create_client(parent.user_id))
 
 
-@pytest.mark.parametrize(("idle_days", "expected_status"), [(179, 200), (180, 401)])
-def test_session_expires_after_180_idle_days(teacher_client, clock, idle_days, expected_status):
+@pytest.mark.parametrize(("idle_days", "expected_error"), [(179, None), (180, UNAUTHORIZED)])
+def test_session_expires_after_180_idle_days(teacher_client, clock, idle_days, expected_error):
     clock.now += timedelta(days=idle_days)
 
-    assert teacher_client.get("/me").status_code == expected_status
+    assert get_error(teacher_client.get("/me")) == expected_error
 
 
 def test_request_renews_the_session(teacher_client, clock):
@@ -84,12 +84,12 @@ def test_request_renews_the_session(teacher_client, clock):
     assert teacher_client.get("/me").status_code == 200
 
 
-def test_delete_account_without_a_membership_deletes_it_at_once(app):
+def test_delete_account_without_a_membership_deletes_it_immediately(app):
     client = create_client(create_user().id)
 
     client.delete("/me")
 
-    assert (client.get("/me").status_code, list_rows(User)) == (401, [])
+    assert (get_error(client.get("/me")), list_rows(User)) == (UNAUTHORIZED, [])
 
 
 def test_delete_account_opens_a_request_for_each_membership(

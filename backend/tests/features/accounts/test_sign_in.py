@@ -6,9 +6,12 @@ from datetime import timedelta
 import pytest
 
 from nipo.models import SignInCode
+from tests.support.accounts import build_headers
 from tests.support.factories import list_rows
+from tests.support.responses import RATE_LIMITED, get_error, list_invalid_fields
 
 EMAIL = "awa@example.org"
+CODE_INVALID = (422, "code_invalid")
 
 
 @pytest.fixture
@@ -37,7 +40,7 @@ def post_session(app):
 @pytest.fixture
 def get_account(anonymous_client):
     def get_session_account(session_response):
-        headers = {"Authorization": f"Bearer {session_response.json['token']}"}
+        headers = build_headers(session_response.json["token"])
         return anonymous_client.get("/me", headers=headers).json
 
     return get_session_account
@@ -87,32 +90,33 @@ def test_code_works_once_among_concurrent_requests(request_code, post_session):
     with ThreadPoolExecutor(6) as executor:
         responses = executor.map(post_session, [request_code()] * 6)
 
-    assert Counter(response.status_code for response in responses) == {200: 1, 422: 5}
+    assert Counter(map(get_error, responses)) == {None: 1, CODE_INVALID: 5}
 
 
 def test_code_does_not_work_for_another_email(request_code, post_session):
     response = post_session(request_code(), "omar@example.org")
 
-    assert (response.status_code, response.json["fields"]) == (422, {"code": "code_invalid"})
+    assert get_error(response) == CODE_INVALID
+    assert response.json["fields"] == {"code": "code_invalid"}
 
 
-@pytest.mark.parametrize(("age_seconds", "expected_status"), [(599, 200), (600, 422)])
+@pytest.mark.parametrize(("age_seconds", "expected_error"), [(599, None), (600, CODE_INVALID)])
 def test_code_expires_after_ten_minutes(
-    request_code, post_session, clock, age_seconds, expected_status
+    request_code, post_session, clock, age_seconds, expected_error
 ):
     code = request_code()
     clock.now += timedelta(seconds=age_seconds)
 
-    assert post_session(code).status_code == expected_status
+    assert get_error(post_session(code)) == expected_error
 
 
-@pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 422)])
-def test_code_allows_five_attempts(request_code, post_session, failure_count, expected_status):
+@pytest.mark.parametrize(("failure_count", "expected_error"), [(4, None), (5, CODE_INVALID)])
+def test_code_allows_five_attempts(request_code, post_session, failure_count, expected_error):
     code = request_code()
     for _ in range(failure_count):
         post_session(build_incorrect_code(code))
 
-    assert post_session(code).status_code == expected_status
+    assert get_error(post_session(code)) == expected_error
 
 
 def test_new_code_resets_the_attempt_count(request_code, post_session):
@@ -128,7 +132,7 @@ def test_sixth_code_request_for_an_email_returns_429(post_code_request, spelling
     for _ in range(5):
         post_code_request()
 
-    assert post_code_request(spelling).status_code == 429
+    assert get_error(post_code_request(spelling)) == RATE_LIMITED
 
 
 def test_concurrent_code_requests_from_one_address_count_per_email(post_code_request):
@@ -144,7 +148,7 @@ def test_concurrent_code_requests_from_one_address_count_per_email(post_code_req
 def test_code_request_returns_422_for_an_undeliverable_email(post_code_request, email):
     response = post_code_request(email)
 
-    assert (response.status_code, list(response.json["fields"])) == (422, ["email"])
+    assert list_invalid_fields(response) == ["email"]
 
 
 def test_code_is_mailed_to_an_internationalized_domain(post_code_request, mail_messages):

@@ -15,7 +15,9 @@ from nipo.features.aggregates.rules import classify_attendance_day
         (6, 0, 0, "excused"),
     ],
 )
-def test_classify_a_day_of_six_lessons(absent_count, unexcused_count, late_count, expected_status):
+def test_classify_attendance_day_with_six_lessons(
+    absent_count, unexcused_count, late_count, expected_status
+):
     status = classify_attendance_day(
         record_count=6,
         absent_count=absent_count,

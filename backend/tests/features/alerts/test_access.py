@@ -10,6 +10,7 @@ from tests.support.factories import (
     create_parent_link,
     create_pupil,
 )
+from tests.support.responses import FORBIDDEN, get_error
 
 NOTE_TEXT = "Her family plans a wedding."
 ADMIN_FIELDS = (
@@ -77,7 +78,7 @@ def test_parent_cannot_infer_the_risk_from_its_filter(parent_client):
 
 
 def test_parent_cannot_filter_by_due_follow_up(parent_client):
-    assert parent_client.get("/alerts?due_only=true").status_code == 403
+    assert get_error(parent_client.get("/alerts?due_only=true")) == FORBIDDEN
 
 
 @pytest.mark.usefixtures("alert")
@@ -103,8 +104,8 @@ def test_teacher_can_list_their_own_childs_alerts_only(
 def test_parent_gets_403_for_a_classmates_alert(parent_client, class_group, path):
     alert = create_alert(create_pupil(class_group))
 
-    assert parent_client.get(path.format(alert=alert)).status_code == 403
+    assert get_error(parent_client.get(path.format(alert=alert))) == FORBIDDEN
 
 
 def test_missing_alert_returns_403(admin_client):
-    assert admin_client.get(f"/alerts/{uuid4()}").status_code == 403
+    assert get_error(admin_client.get(f"/alerts/{uuid4()}")) == FORBIDDEN

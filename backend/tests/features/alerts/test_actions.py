@@ -5,7 +5,7 @@ import pytest
 from tests.support.alerts import list_alerts, patch_alert
 from tests.support.dates import NOW, TOMORROW
 from tests.support.factories import create_alert, create_class, create_pupil, create_pupils
-from tests.support.responses import get_error
+from tests.support.responses import FORBIDDEN, get_error, list_invalid_fields
 
 
 def patch_alerts(client, school, alerts, **changes):
@@ -77,7 +77,7 @@ def test_note_needs_no_text(admin_client, alert):
 def test_invalid_update_returns_422_for_its_field(admin_client, alert, changes):
     response = patch_alert(admin_client, alert.id, **changes)
 
-    assert (response.status_code, response.json["fields"].keys()) == (422, changes.keys())
+    assert list_invalid_fields(response) == list(changes)
 
 
 def test_follow_up_becomes_due_on_its_date(admin_client, alert, clock):
@@ -121,16 +121,20 @@ def test_batch_applies_the_update_to_the_listed_alerts_only(admin_client, school
 def test_batch_with_another_schools_alert_changes_nothing(
     admin_client, school, other_school, alert
 ):
-    foreign_alert = create_alert(create_pupil(create_class(other_school)))
+    other_school_alert = create_alert(create_pupil(create_class(other_school)))
 
-    response = patch_alerts(admin_client, school, [alert, foreign_alert], state="resolved")
+    response = patch_alerts(admin_client, school, [alert, other_school_alert], state="resolved")
 
-    assert (response.status_code, list_alerts(admin_client)[0]["state"]) == (403, "open")
+    assert (get_error(response), list_alerts(admin_client)[0]["state"]) == (FORBIDDEN, "open")
 
 
 @pytest.mark.usefixtures("slot")
 @pytest.mark.parametrize("role", ["teacher", "official", "parent"])
-def test_updates_return_403_for_a_role_that_only_reads(role_client, school, alert):
+def test_update_returns_403_for_a_read_only_role(role_client, alert):
+    assert get_error(patch_alert(role_client, alert.id, state="resolved")) == FORBIDDEN
 
-    assert patch_alert(role_client, alert.id, state="resolved").status_code == 403
-    assert patch_alerts(role_client, school, [alert], state="resolved").status_code == 403
+
+@pytest.mark.usefixtures("slot")
+@pytest.mark.parametrize("role", ["teacher", "official", "parent"])
+def test_batch_returns_403_for_a_read_only_role(role_client, school, alert):
+    assert get_error(patch_alerts(role_client, school, [alert], state="resolved")) == FORBIDDEN

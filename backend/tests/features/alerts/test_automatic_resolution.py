@@ -65,7 +65,7 @@ def test_correction_keeps_an_alert_whose_condition_holds_today(
 
 
 @pytest.mark.parametrize(("correction", "expected"), [("P", None), ("PP", "corrected")])
-def test_late_correction_is_judged_on_the_opening_date(
+def test_late_correction_is_evaluated_on_the_opening_date(
     admin_client, roll_submitter, pupil, clock, correction, expected
 ):
     roll_submitter.submit_day([pupil], "AAAA")

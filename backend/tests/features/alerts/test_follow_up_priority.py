@@ -13,7 +13,7 @@ from tests.support.factories import (
     create_pupil,
     create_pupils,
 )
-from tests.support.responses import list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 
 PATH = "/analysis/follow-up-priority"
 
@@ -32,12 +32,12 @@ def list_reason_codes(client):
 
 
 def create_absent_pupil(class_group, name="Awa", *, day_count=0, absent_count=50, **overrides):
-    figures = {
+    counts = {
         "consecutive_absent_day_count": day_count,
         "window_record_count": 100,
         "window_absent_count": absent_count,
     }
-    return create_pupil(class_group, name, **figures | overrides)
+    return create_pupil(class_group, name, **counts | overrides)
 
 
 def test_longest_absences_rank_before_lowest_rates_across_pages(admin_client, class_group):
@@ -144,7 +144,7 @@ def test_withdrawn_pupil_is_not_ranked(admin_client, class_group):
     assert list_names(admin_client) == []
 
 
-def test_gender_filter_keeps_the_girls(admin_client, class_group):
+def test_list_filters_by_gender(admin_client, class_group):
     create_absent_pupil(class_group, "Awa")
     create_absent_pupil(class_group, "Moussa", gender="M")
 
@@ -220,8 +220,8 @@ def test_teacher_ranks_own_classes_but_not_own_child(teacher_client, teacher, sc
 
 
 def test_parent_gets_403(parent_client):
-    assert parent_client.get(PATH).status_code == 403
+    assert get_error(parent_client.get(PATH)) == FORBIDDEN
 
 
 def test_official_cannot_filter_by_follow_up(official_client):
-    assert official_client.get(f"{PATH}?follow_up=due").status_code == 403
+    assert get_error(official_client.get(f"{PATH}?follow_up=due")) == FORBIDDEN

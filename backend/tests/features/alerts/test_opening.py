@@ -9,6 +9,7 @@ from tests.support.excuses import patch_excuse, post_excuse
 from tests.support.factories import create_client, create_term
 from tests.support.pupils import withdraw_pupil
 from tests.support.rolls import submit_roll
+from tests.support.schools import patch_school
 
 
 def list_kinds(client):
@@ -22,7 +23,7 @@ def resolve_all_alerts(client):
 
 @pytest.fixture
 def day_unit(admin_client, school):
-    admin_client.patch(f"/schools/{school.id}", json={"alert_count_unit": "day"})
+    patch_school(admin_client, school, alert_count_unit="day")
 
 
 def test_third_absence_opens_an_alert_that_records_its_cause(admin_client, roll_submitter, pupil):
@@ -66,7 +67,7 @@ def test_undoing_an_excuse_opens_the_alert(admin_client, roll_submitter, pupil):
 
 
 @pytest.mark.parametrize(("present_count", "expected"), [(7, []), (8, ["low_rate"])])
-def test_low_rate_alert_waits_for_the_tenth_record(
+def test_low_rate_alert_requires_ten_records(
     admin_client, roll_submitter, pupil, present_count, expected
 ):
     roll_submitter.submit_day([pupil], "AA" + "P" * present_count)
@@ -173,7 +174,7 @@ def test_day_counts_once_when_half_of_it_is_missed(
 
 
 @pytest.mark.usefixtures("day_unit")
-def test_day_unit_waits_for_ten_recorded_days(admin_client, roll_submitter, pupil):
+def test_day_unit_requires_ten_recorded_days(admin_client, roll_submitter, pupil):
     roll_submitter.submit_day([pupil], "AAA", subtract_days(10))
     for day_count in (9, 8, 7, 6, 5, 3, 2, 1):
         roll_submitter.submit_day([pupil], "P", subtract_days(day_count))

@@ -18,7 +18,7 @@ from tests.support.factories import (
     create_slot,
     execute_statement,
 )
-from tests.support.responses import list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 
 PUPIL_PATHS = [
     "/pupils/{}/absences",
@@ -42,24 +42,24 @@ def read_response_bodies(client, pupil):
 
 @pytest.mark.parametrize("path", PUPIL_PATHS)
 def test_parent_gets_403_for_another_pupil(parent_client, classmate, path):
-    assert parent_client.get(path.format(classmate.id)).status_code == 403
+    assert get_error(parent_client.get(path.format(classmate.id))) == FORBIDDEN
 
 
 @pytest.mark.parametrize("path", PUPIL_PATHS)
 def test_admin_gets_403_for_a_missing_pupil(admin_client, path):
-    assert admin_client.get(path.format(uuid4())).status_code == 403
+    assert get_error(admin_client.get(path.format(uuid4()))) == FORBIDDEN
 
 
 @pytest.mark.parametrize("path", PUPIL_PATHS)
 def test_teacher_gets_403_for_a_pupil_of_another_class(teacher_client, pupil, path):
-    assert teacher_client.get(path.format(pupil.id)).status_code == 403
+    assert get_error(teacher_client.get(path.format(pupil.id))) == FORBIDDEN
 
 
 @pytest.mark.parametrize("path", PUPIL_PATHS)
 def test_admin_gets_403_for_a_pupil_of_another_school(admin_client, other_school, path):
     other_pupil = create_pupil(create_class(other_school))
 
-    assert admin_client.get(path.format(other_pupil.id)).status_code == 403
+    assert get_error(admin_client.get(path.format(other_pupil.id))) == FORBIDDEN
 
 
 def test_parent_never_reads_another_pupils_name(
@@ -118,12 +118,12 @@ def test_teacher_who_is_a_parent_cannot_excuse_a_pupil_they_teach(
 ):
     client = create_parent_client(school, classmate, user_id=teacher.user_id)
 
-    assert post_excuse(client, pupil).status_code == 403
+    assert get_error(post_excuse(client, pupil)) == FORBIDDEN
 
 
 @pytest.mark.parametrize("role", ["teacher", "official", "parent"])
 def test_create_excuse_returns_403_without_the_admin_role_or_a_link(role_client, classmate, slot):
-    assert post_excuse(role_client, classmate).status_code == 403
+    assert get_error(post_excuse(role_client, classmate)) == FORBIDDEN
 
 
 def test_create_excuse_returns_403_for_a_slot_of_another_class(
@@ -131,13 +131,13 @@ def test_create_excuse_returns_403_for_a_slot_of_another_class(
 ):
     other_slot = create_slot(create_class(school, "5e B"), teacher)
 
-    assert post_excuse(admin_client, pupil, slot=other_slot).status_code == 403
+    assert get_error(post_excuse(admin_client, pupil, slot=other_slot)) == FORBIDDEN
 
 
 def test_parent_cannot_accept_their_own_note(parent_client, pupil):
     response = patch_excuse(parent_client, post_excuse(parent_client, pupil), "accepted")
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN
 
 
 def test_admin_cannot_decide_a_note_of_another_school(parent_client, other_school, pupil):
@@ -145,4 +145,4 @@ def test_admin_cannot_decide_a_note_of_another_school(parent_client, other_schoo
 
     response = patch_excuse(other_admin_client, post_excuse(parent_client, pupil), "accepted")
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN

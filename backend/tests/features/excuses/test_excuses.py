@@ -7,7 +7,7 @@ from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO, YESTERDAY
 from tests.support.excuses import list_absences, patch_excuse, post_excuse
 from tests.support.factories import create_alert, create_class, create_roll, create_slot, list_rows
 from tests.support.pupils import move_pupil
-from tests.support.responses import list_items
+from tests.support.responses import VALIDATION_FAILED, get_error, list_items
 
 
 @pytest.fixture
@@ -131,12 +131,17 @@ def test_parent_explains_a_lesson_of_the_former_class(
 
 
 @pytest.mark.parametrize(
-    ("note", "expected_status"),
-    [("é" * 300, 201), ("e\u0301" * 300, 201), ("a" * 301, 422), ("a\x00b", 422)],
+    ("note", "expected_error"),
+    [
+        ("é" * 300, None),
+        ("e\u0301" * 300, None),
+        ("a" * 301, VALIDATION_FAILED),
+        ("a\x00b", VALIDATION_FAILED),
+    ],
     ids=["maximum length", "decomposed accents", "too long", "control character"],
 )
-def test_create_excuse_validates_the_note(parent_client, pupil, note, expected_status):
-    assert post_excuse(parent_client, pupil, note=note).status_code == expected_status
+def test_create_excuse_validates_the_note(parent_client, pupil, note, expected_error):
+    assert get_error(post_excuse(parent_client, pupil, note=note)) == expected_error
 
 
 def test_create_excuse_stores_a_blank_note_as_null(admin_client, pupil):
@@ -146,19 +151,21 @@ def test_create_excuse_stores_a_blank_note_as_null(admin_client, pupil):
 def test_create_excuse_returns_422_for_reversed_dates(admin_client, pupil):
     response = post_excuse(admin_client, pupil, TODAY, LAST_WEEK)
 
+    assert get_error(response) == (422, "excuse_dates_reversed")
     assert response.json["fields"] == {"end_date": "excuse_dates_reversed"}
 
 
 def test_create_excuse_returns_422_for_a_slot_of_another_weekday(admin_client, pupil, slot):
     response = post_excuse(admin_client, pupil, YESTERDAY, slot=slot)
 
+    assert get_error(response) == (422, "excuse_lesson_not_in_range")
     assert response.json["fields"] == {"slot_id": "excuse_lesson_not_in_range"}
 
 
 def test_update_excuse_returns_422_for_the_pending_state(admin_client, pupil):
     response = patch_excuse(admin_client, post_excuse(admin_client, pupil), "pending")
 
-    assert response.status_code == 422
+    assert get_error(response) == VALIDATION_FAILED
 
 
 @pytest.mark.parametrize(

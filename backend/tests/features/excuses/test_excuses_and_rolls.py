@@ -8,12 +8,11 @@ from tests.support.rolls import submit_roll
 def test_accepted_future_range_covers_a_later_roll(
     admin_client, parent_client, teacher_client, pupil, slot, clock
 ):
-    next_week = NEXT_WEEK
-    note = post_excuse(parent_client, pupil, TOMORROW, next_week)
+    note = post_excuse(parent_client, pupil, TOMORROW, NEXT_WEEK)
     patch_excuse(admin_client, note, "accepted")
     clock.now += timedelta(weeks=1)
 
-    submit_roll(teacher_client, slot, [pupil], next_week, absent=[pupil])
+    submit_roll(teacher_client, slot, [pupil], NEXT_WEEK, absent=[pupil])
 
     assert list_absences(admin_client, pupil)[0]["excused"] is True
 

@@ -30,5 +30,7 @@ def get_error_code(day_count, slot_weekday):
         (5, 1, None),
     ],
 )
-def test_validate_a_range_that_starts_on_thursday(day_count, slot_weekday, expected_code):
+def test_validate_excuse_dates_for_a_range_that_starts_on_thursday(
+    day_count, slot_weekday, expected_code
+):
     assert get_error_code(day_count, slot_weekday) == expected_code

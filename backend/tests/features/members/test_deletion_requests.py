@@ -14,40 +14,35 @@ from tests.support.factories import (
     create_user,
     list_rows,
 )
-from tests.support.members import patch_member
-from tests.support.responses import get_error, list_items
+from tests.support.members import (
+    erase_member,
+    finish_deletion_request,
+    patch_member,
+    post_deletion_request,
+    post_invite,
+    redeem_invite,
+)
+from tests.support.responses import FORBIDDEN, get_error, list_items
 from tests.support.rolls import submit_roll
+from tests.support.schools import patch_school
 from tests.support.table_search import find_tables_containing
 
 PHONE = "+221771234567"
-
-
-def post_deletion_request(client, member, successor=None):
-    payload = {"member_id": member.id, "successor_member_id": successor and successor.id}
-    return client.post("/deletion-requests", json=payload)
-
-
-def finish_deletion_request(client, request_response):
-    return client.patch(f"/deletion-requests/{request_response.json['id']}", json={"state": "done"})
-
-
-def erase_member(admin_client, member):
-    return finish_deletion_request(admin_client, post_deletion_request(admin_client, member))
 
 
 def list_roles(client):
     return [membership["role"] for membership in client.get("/me").json["memberships"]]
 
 
-def test_deletion_request_ends_access_at_once(parent_client, parent, pupil):
+def test_deletion_request_ends_access_immediately(parent_client, parent, pupil):
     response = post_deletion_request(parent_client, parent)
 
     assert (response.status_code, response.json["state"]) == (201, "pending")
-    assert parent_client.get(f"/pupils/{pupil.id}").status_code == 403
+    assert get_error(parent_client.get(f"/pupils/{pupil.id}")) == FORBIDDEN
 
 
 def test_deletion_request_is_due_30_days_after_its_local_date(admin_client, school, teacher, clock):
-    admin_client.patch(f"/schools/{school.id}", json={"timezone": "Africa/Nairobi"})
+    patch_school(admin_client, school, timezone="Africa/Nairobi")
     clock.now = datetime(2027, 2, 28, 22, 30, tzinfo=UTC)
     post_deletion_request(admin_client, teacher)
 
@@ -69,13 +64,13 @@ def test_revoked_member_can_request_deletion(school):
 
 
 def test_deletion_request_returns_403_for_another_member(parent_client, teacher):
-    assert post_deletion_request(parent_client, teacher).status_code == 403
+    assert get_error(post_deletion_request(parent_client, teacher)) == FORBIDDEN
 
 
 def test_deletion_request_returns_403_for_another_schools_admin(admin_client, other_school):
     assert (
-        post_deletion_request(admin_client, create_member(other_school, "teacher")).status_code
-        == 403
+        get_error(post_deletion_request(admin_client, create_member(other_school, "teacher")))
+        == FORBIDDEN
     )
 
 
@@ -93,7 +88,7 @@ def test_successor_becomes_an_admin_and_stays_a_teacher(
 
 
 @pytest.mark.parametrize("overrides", [{"user_id": None}, {"active": False}])
-def test_invalid_successor_leaves_the_admin_in_place(admin_client, admin, school, overrides):
+def test_invalid_successor_keeps_the_admin_active(admin_client, admin, school, overrides):
     response = post_deletion_request(
         admin_client, admin, create_member(school, "teacher", **overrides)
     )
@@ -102,7 +97,7 @@ def test_invalid_successor_leaves_the_admin_in_place(admin_client, admin, school
 
 
 def test_successor_returns_403_for_a_parent(parent_client, parent, teacher):
-    assert post_deletion_request(parent_client, parent, successor=teacher).status_code == 403
+    assert get_error(post_deletion_request(parent_client, parent, successor=teacher)) == FORBIDDEN
 
 
 def test_member_with_a_deletion_request_cannot_be_restored(admin_client, teacher_client, teacher):
@@ -114,20 +109,23 @@ def test_member_with_a_deletion_request_cannot_be_restored(admin_client, teacher
 
 
 def test_list_deletion_requests_returns_403_for_a_teacher(teacher_client):
-    assert teacher_client.get("/deletion-requests").status_code == 403
+    assert get_error(teacher_client.get("/deletion-requests")) == FORBIDDEN
 
 
 def test_finish_deletion_request_returns_403_for_a_teacher(teacher_client, parent_client, parent):
     assert (
-        finish_deletion_request(
-            teacher_client, post_deletion_request(parent_client, parent)
-        ).status_code
-        == 403
+        get_error(
+            finish_deletion_request(teacher_client, post_deletion_request(parent_client, parent))
+        )
+        == FORBIDDEN
     )
 
 
 def test_finish_deletion_request_can_be_repeated(admin_client, teacher):
-    response = finish_deletion_request(admin_client, erase_member(admin_client, teacher))
+    request_response = post_deletion_request(admin_client, teacher)
+    finish_deletion_request(admin_client, request_response)
+
+    response = finish_deletion_request(admin_client, request_response)
 
     assert (response.json["state"], response.json["display_name"]) == ("done", None)
 
@@ -138,9 +136,8 @@ def test_erasure_leaves_no_personal_data_in_any_table(admin_client, school, clas
     client = create_client(user.id)
     member = create_member(school, "parent", user_id=None)
     create_parent_link(member, pupil)
-    invite = {"school_id": school.id, "role": "parent", "member_id": member.id}
-    code = admin_client.post("/invites", json=invite).json["code"]
-    client.post("/invites/redeem", json={"code": code, "display_name": "Sokhna", "phone": PHONE})
+    code = post_invite(admin_client, school, "parent", member_id=member.id).json["code"]
+    redeem_invite(client, code, display_name="Sokhna", phone=PHONE)
     put_push_token(client, "device-token")
     post_excuse(client, pupil, note="Malaria")
     personal_data = ("sokhna", PHONE, "device-token", "malaria", str(user.id))
@@ -153,7 +150,7 @@ def test_erasure_leaves_no_personal_data_in_any_table(admin_client, school, clas
     assert find_tables_containing(str(member.id)) == {"member", "deletion_request"}
 
 
-def test_erasure_keeps_other_peoples_parent_phones(admin_client, parent, class_group):
+def test_erasure_keeps_unrelated_parent_phones(admin_client, parent, class_group):
     create_pupil(class_group, "Neighbour", parent_phone=PHONE)
     create_parent_link(parent, create_pupil(class_group, "Omar", parent_phone="+221781112233"))
 

@@ -1,3 +1,4 @@
+from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -12,22 +13,16 @@ from tests.support.factories import (
     create_user,
     list_rows,
 )
-from tests.support.members import patch_member
-from tests.support.responses import get_error, list_items
+from tests.support.members import INVITE_INVALID, patch_member, post_invite, redeem_invite
+from tests.support.responses import FORBIDDEN, RATE_LIMITED, get_error, list_items
 
 
 @pytest.fixture
-def post_invite(admin_client, school):
+def issue_invite(admin_client, school):
     def post_as_admin(role="teacher", member=None):
-        payload = {"school_id": str(school.id), "role": role, "member_id": member and member.id}
-        return admin_client.post("/invites", json=payload)
+        return post_invite(admin_client, school, role, member_id=member and member.id)
 
     return post_as_admin
-
-
-def redeem_code(client, code, **overrides):
-    payload = {"code": code, "display_name": "Paul Mendy"} | overrides
-    return client.post("/invites/redeem", json=payload)
 
 
 def list_child_names(admin_client, member):
@@ -35,32 +30,32 @@ def list_child_names(admin_client, member):
     return {pupil["first_name"] for pupil in pupils}
 
 
-def test_invite_codes_have_six_unambiguous_characters(post_invite):
-    codes = {post_invite().json["code"] for _ in range(40)}
+def test_invite_codes_have_six_unambiguous_characters(issue_invite):
+    codes = {issue_invite().json["code"] for _ in range(40)}
 
     assert (len(codes), {len(code) for code in codes}) == (40, {6})
     assert not set("".join(codes)) & set("0O1I")
 
 
-def test_create_invite_retries_a_code_that_exists(post_invite, monkeypatch):
+def test_create_invite_retries_a_code_that_exists(issue_invite, monkeypatch):
     codes = iter(["AAAAAA", "AAAAAA", "BBBBBB"])
     monkeypatch.setattr(
         "nipo.features.members.invites.services.generate_invite_code", lambda: next(codes)
     )
 
-    assert [post_invite().json["code"] for _ in range(2)] == ["AAAAAA", "BBBBBB"]
+    assert [issue_invite().json["code"] for _ in range(2)] == ["AAAAAA", "BBBBBB"]
 
 
 def test_create_invite_returns_403_for_a_teacher(teacher_client, school):
-    response = teacher_client.post("/invites", json={"school_id": school.id, "role": "admin"})
+    response = post_invite(teacher_client, school, "admin")
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN
 
 
-def test_create_invite_returns_403_for_a_member_of_another_school(post_invite, other_school):
+def test_create_invite_returns_403_for_a_member_of_another_school(issue_invite, other_school):
     member = create_member(other_school, "teacher", user_id=None)
 
-    assert post_invite(member=member).status_code == 403
+    assert get_error(issue_invite(member=member)) == FORBIDDEN
 
 
 @pytest.mark.parametrize(
@@ -72,14 +67,14 @@ def test_create_invite_returns_403_for_a_member_of_another_school(post_invite, o
     ],
     ids=["with an account", "revoked", "with another role"],
 )
-def test_create_invite_returns_422_for_an_unclaimable_member(post_invite, school, role, overrides):
-    response = post_invite("teacher", create_member(school, role, **overrides))
+def test_create_invite_returns_422_for_an_unclaimable_member(issue_invite, school, role, overrides):
+    response = issue_invite("teacher", create_member(school, role, **overrides))
 
     assert get_error(response) == (422, "member_not_invitable")
 
 
-def test_redeem_invite_creates_a_membership_with_its_role(post_invite, new_user_client, school):
-    redeem_code(new_user_client, post_invite("official").json["code"], phone="77 123 45 67")
+def test_redeem_invite_creates_a_membership_with_its_role(issue_invite, new_user_client, school):
+    redeem_invite(new_user_client, issue_invite("official").json["code"], phone="77 123 45 67")
 
     [membership] = new_user_client.get("/me").json["memberships"]
     assert (membership["school_id"], membership["role"], membership["phone"]) == (
@@ -89,55 +84,56 @@ def test_redeem_invite_creates_a_membership_with_its_role(post_invite, new_user_
     )
 
 
-def test_redeem_invite_ignores_letter_case_and_spaces(post_invite, new_user_client):
-    code = post_invite().json["code"].lower()
+def test_redeem_invite_ignores_letter_case_and_spaces(issue_invite, new_user_client):
+    code = issue_invite().json["code"].lower()
 
-    assert redeem_code(new_user_client, f" {code[:3]} {code[3:]}").status_code == 200
+    assert redeem_invite(new_user_client, f" {code[:3]} {code[3:]}").status_code == 200
 
 
-def test_redeem_invite_rejects_a_used_code(post_invite, new_user_client):
-    code = post_invite().json["code"]
-    redeem_code(create_client(create_user().id), code)
+def test_redeem_invite_rejects_a_used_code(issue_invite, new_user_client):
+    code = issue_invite().json["code"]
+    redeem_invite(create_client(create_user().id), code)
 
-    assert get_error(redeem_code(new_user_client, code)) == (422, "invite_invalid")
+    assert get_error(redeem_invite(new_user_client, code)) == INVITE_INVALID
 
 
 @pytest.mark.parametrize("code", ["ZZZZZZ", "", "0O1I", "é" * 20])
 def test_redeem_invite_rejects_an_unknown_code(new_user_client, code):
-    assert get_error(redeem_code(new_user_client, code)) == (422, "invite_invalid")
+    assert get_error(redeem_invite(new_user_client, code)) == INVITE_INVALID
 
 
 @pytest.mark.parametrize(
-    ("age", "expected_status"), [(timedelta(days=7, seconds=-1), 200), (timedelta(days=7), 422)]
+    ("age", "expected_error"),
+    [(timedelta(days=7, seconds=-1), None), (timedelta(days=7), INVITE_INVALID)],
 )
-def test_invite_expires_after_seven_days(post_invite, new_user_client, clock, age, expected_status):
-    code = post_invite().json["code"]
+def test_invite_expires_after_seven_days(issue_invite, new_user_client, clock, age, expected_error):
+    code = issue_invite().json["code"]
     clock.now += age
 
-    assert redeem_code(new_user_client, code).status_code == expected_status
+    assert get_error(redeem_invite(new_user_client, code)) == expected_error
 
 
-def test_redeem_invite_admits_one_of_several_concurrent_users(post_invite):
-    code = post_invite().json["code"]
+def test_redeem_invite_admits_one_of_several_concurrent_users(issue_invite):
+    code = issue_invite().json["code"]
     clients = [create_client(create_user().id) for _ in range(8)]
 
     with ThreadPoolExecutor(len(clients)) as executor:
-        statuses = executor.map(lambda client: redeem_code(client, code).status_code, clients)
+        errors = executor.map(lambda client: get_error(redeem_invite(client, code)), clients)
 
-    assert sorted(statuses) == [200] + [422] * 7
-
-
-def test_redeem_invite_keeps_the_code_after_an_invalid_phone(post_invite, new_user_client):
-    code = post_invite().json["code"]
-
-    assert get_error(redeem_code(new_user_client, code, phone="77 12")) == (422, "phone_invalid")
-    assert redeem_code(new_user_client, code).status_code == 200
+    assert Counter(errors) == {None: 1, INVITE_INVALID: 7}
 
 
-def test_redeem_invite_claims_the_bound_member(post_invite, new_user_client, school):
+def test_redeem_invite_keeps_the_code_after_an_invalid_phone(issue_invite, new_user_client):
+    code = issue_invite().json["code"]
+
+    assert get_error(redeem_invite(new_user_client, code, phone="77 12")) == (422, "phone_invalid")
+    assert redeem_invite(new_user_client, code).status_code == 200
+
+
+def test_redeem_invite_claims_the_bound_member(issue_invite, new_user_client, school):
     member = create_member(school, "teacher", "M. Mendy", user_id=None, phone="+221771234567")
 
-    response = redeem_code(new_user_client, post_invite(member=member).json["code"])
+    response = redeem_invite(new_user_client, issue_invite(member=member).json["code"])
 
     assert (response.json["id"], response.json["display_name"], response.json["phone"]) == (
         str(member.id),
@@ -146,47 +142,47 @@ def test_redeem_invite_claims_the_bound_member(post_invite, new_user_client, sch
     )
 
 
-def test_redeem_invite_invalidates_the_members_other_codes(post_invite, new_user_client, school):
+def test_redeem_invite_invalidates_the_members_other_codes(issue_invite, new_user_client, school):
     member = create_member(school, "teacher", user_id=None)
-    first_code, second_code = (post_invite(member=member).json["code"] for _ in range(2))
-    redeem_code(create_client(create_user().id), first_code)
+    first_code, second_code = (issue_invite(member=member).json["code"] for _ in range(2))
+    redeem_invite(create_client(create_user().id), first_code)
 
-    assert get_error(redeem_code(new_user_client, second_code)) == (422, "invite_invalid")
+    assert get_error(redeem_invite(new_user_client, second_code)) == INVITE_INVALID
 
 
-def test_redeem_invite_adds_a_second_role(post_invite, teacher_client):
-    redeem_code(teacher_client, post_invite("parent").json["code"])
+def test_redeem_invite_adds_a_second_role(issue_invite, teacher_client):
+    redeem_invite(teacher_client, issue_invite("parent").json["code"])
 
     memberships = teacher_client.get("/me").json["memberships"]
     assert {membership["role"] for membership in memberships} == {"teacher", "parent"}
 
 
 def test_redeem_invite_keeps_the_code_when_the_user_has_the_role(
-    post_invite, teacher_client, new_user_client
+    issue_invite, teacher_client, new_user_client
 ):
-    code = post_invite().json["code"]
+    code = issue_invite().json["code"]
 
-    assert get_error(redeem_code(teacher_client, code)) == (409, "already_member")
-    assert redeem_code(new_user_client, code).status_code == 200
+    assert get_error(redeem_invite(teacher_client, code)) == (409, "already_member")
+    assert redeem_invite(new_user_client, code).status_code == 200
 
 
-def test_redeem_invite_does_not_merge_two_teachers(post_invite, teacher_client, school):
-    code = post_invite(member=create_member(school, "teacher", user_id=None)).json["code"]
+def test_redeem_invite_does_not_merge_two_teachers(issue_invite, teacher_client, school):
+    code = issue_invite(member=create_member(school, "teacher", user_id=None)).json["code"]
 
-    assert get_error(redeem_code(teacher_client, code)) == (409, "already_member")
+    assert get_error(redeem_invite(teacher_client, code)) == (409, "already_member")
 
 
 @pytest.fixture
-def sibling_code(post_invite, school, class_group):
+def sibling_code(issue_invite, school, class_group):
     bound_parent = create_member(school, "parent", user_id=None)
     create_parent_link(bound_parent, create_pupil(class_group, "Omar"))
-    return post_invite("parent", bound_parent).json["code"]
+    return issue_invite("parent", bound_parent).json["code"]
 
 
 def test_redeem_invite_adds_a_second_child_to_a_parent(
     admin_client, parent_client, parent, sibling_code
 ):
-    redeem_code(parent_client, sibling_code)
+    redeem_invite(parent_client, sibling_code)
 
     assert list_child_names(admin_client, parent) == {"Fatou", "Omar"}
     assert len(list_rows(Member, Member.role == "parent")) == 1
@@ -197,26 +193,26 @@ def test_redeem_invite_does_not_restore_a_revoked_parents_links(
 ):
     patch_member(admin_client, parent, active=False)
 
-    assert redeem_code(parent_client, sibling_code).json["active"] is True
+    assert redeem_invite(parent_client, sibling_code).json["active"] is True
     assert list_child_names(admin_client, parent) == {"Omar"}
 
 
-def test_failed_redemptions_are_limited_per_account(post_invite, new_user_client):
-    code = post_invite().json["code"]
+def test_failed_redemptions_are_limited_per_account(issue_invite, new_user_client):
+    code = issue_invite().json["code"]
     for _ in range(10):
-        redeem_code(new_user_client, "000000")
+        redeem_invite(new_user_client, "000000")
 
-    assert redeem_code(new_user_client, code).status_code == 429
-    assert redeem_code(create_client(create_user().id), code).status_code == 200
+    assert get_error(redeem_invite(new_user_client, code)) == RATE_LIMITED
+    assert redeem_invite(create_client(create_user().id), code).status_code == 200
 
 
 def test_list_invites_omits_used_and_expired_codes(
-    admin_client, post_invite, new_user_client, clock
+    admin_client, issue_invite, new_user_client, clock
 ):
-    post_invite()
+    issue_invite()
     clock.now += timedelta(days=7)
-    redeem_code(new_user_client, post_invite().json["code"])
-    unused_invite = post_invite().json
+    redeem_invite(new_user_client, issue_invite().json["code"])
+    unused_invite = issue_invite().json
 
     assert list_items(admin_client, "/invites") == [unused_invite]
 
@@ -228,23 +224,25 @@ def test_list_invites_names_the_bound_parents_children(admin_client, sibling_cod
 
 
 def test_list_invites_returns_403_for_a_teacher(teacher_client):
-    assert teacher_client.get("/invites").status_code == 403
+    assert get_error(teacher_client.get("/invites")) == FORBIDDEN
 
 
-def test_revoke_invite_invalidates_its_code(admin_client, post_invite, new_user_client):
-    invite = post_invite().json
+def test_revoke_invite_invalidates_its_code(admin_client, issue_invite, new_user_client):
+    invite = issue_invite().json
 
     admin_client.delete(f"/invites/{invite['id']}")
 
-    assert get_error(redeem_code(new_user_client, invite["code"])) == (422, "invite_invalid")
+    assert get_error(redeem_invite(new_user_client, invite["code"])) == INVITE_INVALID
 
 
-def test_revoke_invite_returns_409_after_its_redemption(admin_client, post_invite, new_user_client):
-    invite = post_invite().json
-    redeem_code(new_user_client, invite["code"])
+def test_revoke_invite_returns_409_after_its_redemption(
+    admin_client, issue_invite, new_user_client
+):
+    invite = issue_invite().json
+    redeem_invite(new_user_client, invite["code"])
 
     assert get_error(admin_client.delete(f"/invites/{invite['id']}")) == (409, "invite_used")
 
 
-def test_revoke_invite_returns_403_for_a_teacher(teacher_client, post_invite):
-    assert teacher_client.delete(f"/invites/{post_invite().json['id']}").status_code == 403
+def test_revoke_invite_returns_403_for_a_teacher(teacher_client, issue_invite):
+    assert get_error(teacher_client.delete(f"/invites/{issue_invite().json['id']}")) == FORBIDDEN

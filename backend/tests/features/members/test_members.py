@@ -7,8 +7,8 @@ from tests.support.factories import (
     create_member,
     create_slot,
 )
-from tests.support.members import patch_member
-from tests.support.responses import list_items
+from tests.support.members import patch_member, post_parent
+from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error, list_items
 
 
 def list_names(client, **query):
@@ -19,46 +19,46 @@ def list_members(client, **query):
     return list_items(client, "/members", **query)
 
 
-def post_parent(client, school, **overrides):
-    payload = {"school_id": school.id, "role": "parent", "display_name": "Omar Sow"}
-    return client.post("/members", json=payload | overrides)
-
-
 def test_create_member_has_no_account_and_an_e164_phone(admin_client, school):
-    member = post_parent(admin_client, school, phone="77 123 45 67").json
+    member = post_parent(
+        admin_client, school.id, display_name="Omar Sow", phone="77 123 45 67"
+    ).json
 
     assert (member["user_id"], member["phone"]) == (None, "+221771234567")
 
 
 def test_create_member_links_the_given_pupils(admin_client, school, pupil):
-    [linked_pupil] = post_parent(admin_client, school, pupil_ids=[pupil.id]).json["pupils"]
+    [linked_pupil] = post_parent(
+        admin_client, school.id, display_name="Omar Sow", pupil_ids=[pupil.id]
+    ).json["pupils"]
 
     assert (linked_pupil["first_name"], linked_pupil["class_name"]) == ("Fatou", "6e A")
 
 
 def test_create_member_returns_422_without_a_name_or_a_pupil(admin_client, school):
-    assert post_parent(admin_client, school, display_name=None).status_code == 422
+    assert get_error(post_parent(admin_client, school.id, display_name=None)) == VALIDATION_FAILED
 
 
 def test_create_member_accepts_a_linked_parent_without_a_name(admin_client, school, pupil):
-    response = post_parent(admin_client, school, display_name=None, pupil_ids=[pupil.id])
+    response = post_parent(admin_client, school.id, display_name=None, pupil_ids=[pupil.id])
 
     assert response.status_code == 201
 
 
 def test_create_member_returns_422_for_an_invalid_phone(admin_client, school):
-    response = post_parent(admin_client, school, phone="77 12")
+    response = post_parent(admin_client, school.id, display_name="Omar Sow", phone="77 12")
 
-    assert (response.status_code, response.json["fields"]) == (422, {"phone": "phone_invalid"})
+    assert get_error(response) == (422, "phone_invalid")
+    assert response.json["fields"] == {"phone": "phone_invalid"}
 
 
 def test_create_member_returns_403_for_a_teacher(teacher_client, school):
-    assert post_parent(teacher_client, school).status_code == 403
+    assert get_error(post_parent(teacher_client, school.id, display_name="Omar Sow")) == FORBIDDEN
 
 
 def test_list_members_sorts_without_case_or_accents_across_pages(admin_client, school):
     for name in ("Fatou Sy", "Éloïse Badji", "daouda Ba"):
-        post_parent(admin_client, school, display_name=name)
+        post_parent(admin_client, school.id, display_name=name)
 
     cursor = admin_client.get("/members?limit=2").json["next_cursor"]
 
@@ -82,7 +82,7 @@ def test_list_members_applies_the_filter(admin_client, teacher, parent, query, e
 
 
 def test_list_members_filters_by_linked_pupil(admin_client, school, parent, pupil):
-    post_parent(admin_client, school)
+    post_parent(admin_client, school.id, display_name="Omar Sow")
 
     assert list_names(admin_client, pupil_id=pupil.id) == ["Khady Sow"]
 
@@ -98,7 +98,7 @@ def test_list_members_counts_a_teachers_classes(admin_client, school, teacher, c
     ("push_token", "sms_enabled", "expected_channel"),
     [("device-token", False, "push"), (None, True, "sms"), (None, False, None)],
 )
-def test_admin_sees_how_a_parent_is_reached(
+def test_admin_reads_a_parents_notification_channel(
     admin_client, parent_client, parent, push_token, sms_enabled, expected_channel
 ):
     put_push_token(parent_client, push_token)
@@ -133,7 +133,7 @@ def test_admin_of_another_school_sees_no_teachers_phone(admin_client, admin, oth
 
 
 def test_get_member_returns_403_for_a_teacher_reading_a_parent(teacher_client, parent):
-    assert teacher_client.get(f"/members/{parent.id}").status_code == 403
+    assert get_error(teacher_client.get(f"/members/{parent.id}")) == FORBIDDEN
 
 
 def test_member_updates_their_own_profile(teacher_client, teacher):
@@ -149,8 +149,8 @@ def test_update_member_clears_the_phone(admin_client, parent, phone):
 
 
 def test_update_member_returns_403_for_a_parent_editing_a_teacher(parent_client, teacher):
-    assert patch_member(parent_client, teacher, display_name="Nobody").status_code == 403
+    assert get_error(patch_member(parent_client, teacher, display_name="Nobody")) == FORBIDDEN
 
 
 def test_update_member_returns_403_for_a_teacher_setting_active(teacher_client, teacher):
-    assert patch_member(teacher_client, teacher, active=False).status_code == 403
+    assert get_error(patch_member(teacher_client, teacher, active=False)) == FORBIDDEN

@@ -1,5 +1,5 @@
 from tests.support.factories import create_class, create_member, create_pupil
-from tests.support.responses import get_error, list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 
 
 def put_pupils(client, member, pupils):
@@ -32,11 +32,11 @@ def test_update_parent_links_returns_403_for_a_pupil_of_the_admins_other_school(
 
     response = put_pupils(admin_client, parent, [create_pupil(create_class(other_school))])
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN
 
 
 def test_update_parent_links_returns_403_for_the_parent(parent_client, parent, class_group):
-    assert put_pupils(parent_client, parent, [create_pupil(class_group)]).status_code == 403
+    assert get_error(put_pupils(parent_client, parent, [create_pupil(class_group)])) == FORBIDDEN
 
 
 def test_update_parent_links_returns_422_for_a_teacher(admin_client, teacher, pupil):

@@ -2,8 +2,8 @@ import pytest
 
 from nipo.models import Invite
 from tests.support.factories import create_client, create_member, list_rows
-from tests.support.members import patch_member, post_invite, request_deletion
-from tests.support.responses import get_error, list_items
+from tests.support.members import patch_member, post_deletion_request, post_invite
+from tests.support.responses import get_error, list_items, read_json
 
 
 def test_related_members_are_other_roles_and_parents_with_the_phone(admin_client, school, parent):
@@ -35,7 +35,7 @@ def test_revocation_with_an_unrelated_member_returns_409(admin_client, teacher, 
 
 @pytest.mark.parametrize("role", ["admin", "official", "teacher", "parent"])
 def test_revoking_an_admin_cancels_each_unused_code(admin_client, school, role):
-    post_invite(admin_client, school, role)
+    read_json(post_invite(admin_client, school, role))
 
     patch_member(admin_client, create_member(school, "admin"), active=False)
 
@@ -45,9 +45,9 @@ def test_revoking_an_admin_cancels_each_unused_code(admin_client, school, role):
 @pytest.mark.parametrize("is_own_request", [True, False])
 def test_admins_deletion_request_cancels_unused_codes(admin_client, school, is_own_request):
     other_admin = create_member(school, "admin")
-    post_invite(admin_client, school, "admin")
+    read_json(post_invite(admin_client, school, "admin"))
 
-    request_deletion(
+    post_deletion_request(
         create_client(other_admin.user_id) if is_own_request else admin_client, other_admin
     )
 
@@ -55,9 +55,9 @@ def test_admins_deletion_request_cancels_unused_codes(admin_client, school, is_o
 
 
 def test_last_admins_deletion_request_keeps_only_admin_codes(admin_client, admin, school):
-    post_invite(admin_client, school, "admin")
-    post_invite(admin_client, school, "parent")
+    read_json(post_invite(admin_client, school, "admin"))
+    read_json(post_invite(admin_client, school, "parent"))
 
-    request_deletion(admin_client, admin)
+    post_deletion_request(admin_client, admin)
 
     assert [invite.role for invite in list_rows(Invite)] == ["admin"]

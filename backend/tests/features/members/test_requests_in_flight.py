@@ -1,28 +1,13 @@
 """An admin, who also teaches, is revoked while the server waits for her request's body."""
 
-import json
-from contextvars import Context
 from functools import partial
-from io import BytesIO
 
 import pytest
 
+from tests.support.delayed_body import DelayedBody
 from tests.support.factories import create_client, create_member
 from tests.support.members import patch_member
-from tests.support.responses import get_error
-
-
-class DelayedBody(BytesIO):
-    """Calls on_read before the first byte is read."""
-
-    def __init__(self, body, on_read):
-        super().__init__(json.dumps(body, default=str).encode())
-        self._on_read = on_read
-
-    def readinto(self, buffer):
-        if self.tell() == 0:
-            Context().run(self._on_read)
-        return super().readinto(buffer)
+from tests.support.responses import FORBIDDEN, get_error
 
 
 @pytest.fixture
@@ -56,7 +41,7 @@ def test_deletion_request_for_another_admin_returns_403(
         successor_member_id=teaching_member.id,
     )
 
-    assert get_error(response) == (403, "forbidden")
+    assert get_error(response) == FORBIDDEN
 
 
 def test_own_deletion_request_with_a_successor_returns_403(send_during_revocation, admin, teacher):
@@ -64,10 +49,10 @@ def test_own_deletion_request_with_a_successor_returns_403(send_during_revocatio
         "POST", "/deletion-requests", member_id=admin.id, successor_member_id=teacher.id
     )
 
-    assert get_error(response) == (403, "forbidden")
+    assert get_error(response) == FORBIDDEN
 
 
 def test_member_revocation_returns_403(send_during_revocation, teacher):
     response = send_during_revocation("PATCH", f"/members/{teacher.id}", active=False)
 
-    assert get_error(response) == (403, "forbidden")
+    assert get_error(response) == FORBIDDEN

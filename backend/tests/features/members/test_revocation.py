@@ -2,20 +2,20 @@ from concurrent.futures import ThreadPoolExecutor
 
 from nipo.models import Member
 from tests.support.factories import create_client, create_member, list_rows
-from tests.support.members import patch_member
-from tests.support.responses import get_error, list_items
+from tests.support.members import patch_member, post_invite
+from tests.support.responses import FORBIDDEN, get_error, list_items, read_json
 
 
-def test_revocation_ends_access_at_once(admin_client, teacher_client, teacher):
+def test_revocation_ends_access_immediately(admin_client, teacher_client, teacher):
     patch_member(admin_client, teacher, active=False)
 
-    assert teacher_client.get("/classes").status_code == 403
+    assert get_error(teacher_client.get("/classes")) == FORBIDDEN
 
 
 def test_revoked_member_cannot_restore_themselves(admin_client, teacher_client, teacher):
     patch_member(admin_client, teacher, active=False)
 
-    assert patch_member(teacher_client, teacher, active=True).status_code == 403
+    assert get_error(patch_member(teacher_client, teacher, active=True)) == FORBIDDEN
 
 
 def test_restored_parent_sees_their_child_again(admin_client, parent_client, parent, pupil):
@@ -53,8 +53,7 @@ def test_two_admins_revoking_each_other_leave_one(admin_client, admin, school):
 
 def test_revoking_a_member_cancels_their_invite(admin_client, school):
     member = create_member(school, "teacher", user_id=None)
-    payload = {"school_id": school.id, "role": "teacher", "member_id": member.id}
-    admin_client.post("/invites", json=payload)
+    read_json(post_invite(admin_client, school, "teacher", member_id=member.id))
 
     patch_member(admin_client, member, active=False)
 

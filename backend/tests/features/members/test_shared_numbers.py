@@ -3,7 +3,7 @@
 import pytest
 
 from tests.support.factories import create_member, create_parent_link
-from tests.support.members import patch_member, request_deletion
+from tests.support.members import patch_member, post_deletion_request
 from tests.support.responses import list_values, read_json
 from tests.support.table_search import find_tables_containing
 
@@ -47,7 +47,7 @@ def test_only_a_requested_opt_out_extends_to_a_new_number(
     admin_client, parent_client, parent, sms_parent, is_own_opt_out
 ):
     patch_member(parent_client, parent, sms_enabled=not is_own_opt_out)
-    request_deletion(admin_client, sms_parent)
+    post_deletion_request(admin_client, sms_parent)
 
     member = read_json(patch_member(parent_client, parent, phone=NEW_PHONE))
 
@@ -57,7 +57,7 @@ def test_only_a_requested_opt_out_extends_to_a_new_number(
 def test_pupil_deletion_erases_the_number_of_a_pending_request(admin_client, school, pupil):
     parent = create_member(school, "parent", None, user_id=None, phone=NEW_PHONE)
     create_parent_link(parent, pupil)
-    request_deletion(admin_client, parent)
+    post_deletion_request(admin_client, parent)
 
     admin_client.delete(f"/pupils/{pupil.id}")
 

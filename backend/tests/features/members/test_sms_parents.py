@@ -10,7 +10,7 @@ from tests.support.factories import (
     create_pupil,
 )
 from tests.support.members import patch_member
-from tests.support.responses import list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 
 PHONE = "+221771234567"
 OTHER_PHONE = "+221781112233"
@@ -32,7 +32,7 @@ def get_first_names(pupils):
     return [pupil["first_name"] for pupil in pupils]
 
 
-def list_families(admin_client):
+def list_parent_links(admin_client):
     parents = list_items(admin_client, "/members?role=parent")
     return [(parent["phone"], get_first_names(parent["pupils"])) for parent in parents]
 
@@ -53,16 +53,16 @@ def test_create_sms_parents_covers_only_the_class(
     response = post_sms_parents(class_id=class_group.id)
 
     assert response.json == {"linked_pupil_count": 1}
-    assert list_families(admin_client) == [(PHONE, ["Awa"])]
+    assert list_parent_links(admin_client) == [(PHONE, ["Awa"])]
 
 
 def test_create_sms_parents_covers_only_the_pupil(admin_client, post_sms_parents, siblings):
     post_sms_parents(pupil_id=siblings[1].id)
 
-    assert list_families(admin_client) == [(PHONE, ["Omar"])]
+    assert list_parent_links(admin_client) == [(PHONE, ["Omar"])]
 
 
-def test_create_sms_parents_twice_adds_nobody(post_sms_parents, siblings):
+def test_create_sms_parents_twice_links_no_further_pupil(post_sms_parents, siblings):
     post_sms_parents()
 
     assert post_sms_parents().json == {"linked_pupil_count": 0}
@@ -71,13 +71,13 @@ def test_create_sms_parents_twice_adds_nobody(post_sms_parents, siblings):
 def test_pupils_with_one_phone_get_separate_parents(admin_client, post_sms_parents, siblings):
     post_sms_parents()
 
-    assert list_families(admin_client) == [(PHONE, ["Awa"]), (PHONE, ["Omar"])]
+    assert list_parent_links(admin_client) == [(PHONE, ["Awa"]), (PHONE, ["Omar"])]
 
 
 def test_pupils_with_a_confirmed_phone_share_a_parent(admin_client, post_sms_parents, siblings):
     post_sms_parents(confirmed_phones=[PHONE])
 
-    assert list_families(admin_client) == [(PHONE, ["Awa", "Omar"])]
+    assert list_parent_links(admin_client) == [(PHONE, ["Awa", "Omar"])]
 
 
 @pytest.mark.parametrize(
@@ -108,11 +108,13 @@ def test_create_sms_parents_skips_a_revoked_parents_phone(
 
 
 def test_create_sms_parents_returns_403_for_another_schools_class(post_sms_parents, other_school):
-    assert post_sms_parents(class_id=create_class(other_school).id).status_code == 403
+    assert get_error(post_sms_parents(class_id=create_class(other_school).id)) == FORBIDDEN
 
 
 def test_create_sms_parents_returns_403_for_a_teacher(teacher_client, school):
-    assert teacher_client.post("/sms-parents", json={"school_id": school.id}).status_code == 403
+    assert (
+        get_error(teacher_client.post("/sms-parents", json={"school_id": school.id})) == FORBIDDEN
+    )
 
 
 def test_preview_lists_only_the_shared_phones(admin_client, school, class_group, parent, siblings):
@@ -178,4 +180,4 @@ def test_member_counts_cover_active_members_and_unreachable_pupils(
 
 @pytest.mark.parametrize("path", ["/unreachable-pupils", "/sms-parents/preview", "/members/counts"])
 def test_contact_reports_return_403_for_an_official(official_client, school, path):
-    assert official_client.get(f"{path}?school_id={school.id}").status_code == 403
+    assert get_error(official_client.get(f"{path}?school_id={school.id}")) == FORBIDDEN

@@ -8,8 +8,16 @@ from nipo.models import Member, ParentLink
 from tests.support.accounts import put_push_token
 from tests.support.alerts import RollSubmitter
 from tests.support.factories import create_client, create_pupil, create_user, list_rows
-from tests.support.members import erase_member, patch_member, post_invite, request_deletion
+from tests.support.members import (
+    erase_member,
+    patch_member,
+    post_deletion_request,
+    post_invite,
+    post_parent,
+    redeem_invite,
+)
 from tests.support.notifications import send_notifications
+from tests.support.pupils import patch_pupil
 from tests.support.responses import list_values, read_json
 from tests.support.table_search import find_tables_containing
 
@@ -28,7 +36,7 @@ def sibling(class_group):
 
 
 @pytest.fixture
-def set_up_sms(admin_client, school):
+def link_sms_parents(admin_client, school):
     """A function that links the pupils, and returns the parent of the first."""
 
     def link_pupils(*pupils, **fields):
@@ -54,25 +62,26 @@ def send_alert(admin_client, class_group, teacher, notifier):
     return list_sms_phones
 
 
-def post_parent(admin_client, pupil, phone, **fields):
-    body = {"school_id": pupil.school_id, "role": "parent", "phone": phone, "pupil_ids": [pupil.id]}
-    return read_json(admin_client.post("/members", json=body | fields))["id"]
+def add_parent(admin_client, pupil, phone, **fields):
+    """Return the member id."""
+    fields |= {"phone": phone, "pupil_ids": [pupil.id]}
+    return read_json(post_parent(admin_client, pupil.school_id, **fields))["id"]
 
 
 def join_as_parent(admin_client, school, member_id, **fields):
-    code = post_invite(admin_client, school, "parent", member_id=member_id)["code"]
+    code = post_invite(admin_client, school, "parent", member_id=member_id).json["code"]
     client = create_client(create_user().id)
-    read_json(client.post("/invites/redeem", json={"code": code, "display_name": "Awa"} | fields))
+    read_json(redeem_invite(client, code, **fields))
     return client
 
 
 @pytest.mark.parametrize(("phone", "expected_phones"), [(NEW_PHONE, [NEW_PHONE]), (None, [])])
 def test_sms_follows_the_corrected_parent_phone(
-    admin_client, pupil, set_up_sms, send_alert, phone, expected_phones
+    admin_client, pupil, link_sms_parents, send_alert, phone, expected_phones
 ):
-    set_up_sms(pupil)
+    link_sms_parents(pupil)
 
-    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": phone})
+    patch_pupil(admin_client, pupil, parent_phone=phone)
 
     assert send_alert(pupil) == expected_phones
 
@@ -81,24 +90,22 @@ def test_sms_follows_the_corrected_parent_phone(
     ("child_name", "expected_phone"), [("pupil", NEW_PHONE), ("sibling", PHONE)]
 )
 def test_correction_splits_a_shared_parent(
-    request, admin_client, pupil, sibling, set_up_sms, send_alert, child_name, expected_phone
+    request, admin_client, pupil, sibling, link_sms_parents, send_alert, child_name, expected_phone
 ):
-    set_up_sms(pupil, sibling, confirmed_phones=[PHONE])
+    link_sms_parents(pupil, sibling, confirmed_phones=[PHONE])
 
-    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": NEW_PHONE})
+    patch_pupil(admin_client, pupil, parent_phone=NEW_PHONE)
 
     assert send_alert(request.getfixturevalue(child_name)) == [expected_phone]
 
 
 def test_correction_includes_the_listed_siblings(
-    admin_client, pupil, sibling, set_up_sms, send_alert
+    admin_client, pupil, sibling, link_sms_parents, send_alert
 ):
-    set_up_sms(pupil, sibling)
+    link_sms_parents(pupil, sibling)
     sibling_ids = list_values(admin_client, f"/pupils/{pupil.id}/siblings", "id")
 
-    admin_client.patch(
-        f"/pupils/{pupil.id}", json={"parent_phone": NEW_PHONE, "sibling_ids": sibling_ids}
-    )
+    patch_pupil(admin_client, pupil, parent_phone=NEW_PHONE, sibling_ids=sibling_ids)
 
     assert send_alert(sibling) == [NEW_PHONE]
 
@@ -106,45 +113,47 @@ def test_correction_includes_the_listed_siblings(
 SMS_ENDING_ACTIONS = {
     "opt-out": partial(patch_member, sms_enabled=False),
     "revocation": partial(patch_member, active=False),
-    "deletion request": request_deletion,
+    "deletion request": post_deletion_request,
     "erasure": erase_member,
 }
 
 
 @pytest.mark.parametrize("end_sms", SMS_ENDING_ACTIONS.values(), ids=SMS_ENDING_ACTIONS)
 def test_action_stops_sms_to_a_siblings_parent_record(
-    admin_client, pupil, sibling, set_up_sms, send_alert, end_sms
+    admin_client, pupil, sibling, link_sms_parents, send_alert, end_sms
 ):
-    end_sms(admin_client, set_up_sms(pupil, sibling))
+    end_sms(admin_client, link_sms_parents(pupil, sibling))
 
     assert send_alert(sibling) == []
 
 
 @pytest.mark.parametrize("end_sms", SMS_ENDING_ACTIONS.values(), ids=SMS_ENDING_ACTIONS)
 def test_number_that_is_added_again_gets_no_sms(
-    admin_client, pupil, sibling, set_up_sms, send_alert, end_sms
+    admin_client, pupil, sibling, link_sms_parents, send_alert, end_sms
 ):
-    end_sms(admin_client, set_up_sms(pupil))
+    end_sms(admin_client, link_sms_parents(pupil))
 
-    post_parent(admin_client, sibling, PHONE)
+    add_parent(admin_client, sibling, PHONE)
 
     assert send_alert(sibling) == []
 
 
 @pytest.mark.parametrize("action_name", ["revocation", "erasure"])
 def test_record_marked_as_another_person_keeps_its_sms(
-    admin_client, pupil, sibling, set_up_sms, send_alert, action_name
+    admin_client, pupil, sibling, link_sms_parents, send_alert, action_name
 ):
-    SMS_ENDING_ACTIONS[action_name](admin_client, set_up_sms(pupil, sibling), related_member_ids=[])
+    SMS_ENDING_ACTIONS[action_name](
+        admin_client, link_sms_parents(pupil, sibling), related_member_ids=[]
+    )
 
     assert send_alert(sibling) == [PHONE]
 
 
 @pytest.mark.parametrize(("sms_enabled", "expected_phones"), [(True, [PHONE]), (False, [])])
 def test_restored_parent_has_their_earlier_sms_setting(
-    admin_client, pupil, set_up_sms, send_alert, sms_enabled, expected_phones
+    admin_client, pupil, link_sms_parents, send_alert, sms_enabled, expected_phones
 ):
-    parent = set_up_sms(pupil)
+    parent = link_sms_parents(pupil)
     patch_member(admin_client, parent, sms_enabled=sms_enabled, active=False)
 
     patch_member(admin_client, parent, active=True)
@@ -152,15 +161,17 @@ def test_restored_parent_has_their_earlier_sms_setting(
     assert send_alert(pupil) == expected_phones
 
 
-def test_invited_parent_with_the_sms_number_is_the_same_member(admin_client, pupil, set_up_sms):
-    parent = set_up_sms(pupil)
+def test_invited_parent_with_the_sms_number_is_the_same_member(
+    admin_client, pupil, link_sms_parents
+):
+    parent = link_sms_parents(pupil)
 
-    assert post_parent(admin_client, pupil, PHONE, display_name="Awa") == str(parent.id)
+    assert add_parent(admin_client, pupil, PHONE, display_name="Awa") == str(parent.id)
 
 
 def test_two_parents_with_one_number_get_one_sms(admin_client, pupil, send_alert):
-    post_parent(admin_client, pupil, PHONE, display_name="Awa")
-    post_parent(admin_client, pupil, PHONE, display_name="Omar")
+    add_parent(admin_client, pupil, PHONE, display_name="Awa")
+    add_parent(admin_client, pupil, PHONE, display_name="Omar")
 
     assert send_alert(pupil) == [PHONE]
 
@@ -170,18 +181,18 @@ def test_number_that_gets_a_push_gets_no_sms(
 ):
     put_push_token(parent_client)
 
-    post_parent(admin_client, pupil, parent.phone)
+    add_parent(admin_client, pupil, parent.phone)
 
     assert send_alert(pupil) == []
 
 
 @pytest.mark.parametrize("invited_phone", [NEW_PHONE, PHONE])
 def test_revoked_code_leaves_only_the_sms_contact(
-    admin_client, school, pupil, set_up_sms, send_alert, invited_phone
+    admin_client, school, pupil, link_sms_parents, send_alert, invited_phone
 ):
-    set_up_sms(pupil)
-    member_id = post_parent(admin_client, pupil, invited_phone)
-    invite = post_invite(admin_client, school, "parent", member_id=member_id)
+    link_sms_parents(pupil)
+    member_id = add_parent(admin_client, pupil, invited_phone)
+    invite = post_invite(admin_client, school, "parent", member_id=member_id).json
 
     admin_client.delete(f"/invites/{invite['id']}")
 
@@ -189,9 +200,9 @@ def test_revoked_code_leaves_only_the_sms_contact(
 
 
 def test_erasure_removes_the_number_that_a_parent_had_before_joining(
-    admin_client, school, pupil, set_up_sms
+    admin_client, school, pupil, link_sms_parents
 ):
-    parent = set_up_sms(pupil)
+    parent = link_sms_parents(pupil)
     join_as_parent(admin_client, school, parent.id, phone=NEW_PHONE)
 
     erase_member(admin_client, parent)
@@ -200,9 +211,9 @@ def test_erasure_removes_the_number_that_a_parent_had_before_joining(
 
 
 def test_revocation_covers_the_number_that_a_parent_had_before_joining(
-    admin_client, school, pupil, set_up_sms
+    admin_client, school, pupil, link_sms_parents
 ):
-    parent = set_up_sms(pupil)
+    parent = link_sms_parents(pupil)
     join_as_parent(admin_client, school, parent.id, phone=NEW_PHONE)
 
     patch_member(admin_client, parent, active=False)
@@ -216,12 +227,12 @@ def test_revocation_covers_the_number_that_a_parent_had_before_joining(
     ids=["fixed", "premium", "iridium", "inmarsat"],
 )
 def test_number_that_is_not_a_mobile_gets_no_sms(admin_client, pupil, send_alert, phone):
-    post_parent(admin_client, pupil, phone)
+    add_parent(admin_client, pupil, phone)
 
     assert send_alert(pupil) == []
 
 
-def test_family_with_a_fixed_line_is_unreachable(admin_client, class_group, set_up_sms):
-    set_up_sms(create_pupil(class_group, parent_phone="+221339510000"))
+def test_family_with_a_fixed_line_is_unreachable(admin_client, class_group, link_sms_parents):
+    link_sms_parents(create_pupil(class_group, parent_phone="+221339510000"))
 
     assert list_values(admin_client, "/unreachable-pupils", "reason") == ["not_mobile"]

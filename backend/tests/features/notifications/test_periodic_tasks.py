@@ -80,7 +80,7 @@ def test_prune_broker_deletes_only_consumed_messages(app, broker_queue, notifica
     assert (count_stored_messages(app), broker_queue.qsize()) == (1, 1)
 
 
-def test_figures_are_refreshed_after_each_schools_own_midnight(school, clock):
+def test_counts_are_refreshed_after_each_schools_own_midnight(school, clock):
     create_school(timezone="Africa/Nairobi")
     clock.now = datetime(2027, 2, 25, 21, 5, tzinfo=UTC)
 
@@ -95,9 +95,9 @@ def test_figures_are_refreshed_after_each_schools_own_midnight(school, clock):
 def test_schedule_continues_after_the_wall_clock_is_set_back(app, broker_queue, monkeypatch):
     celery = app.extensions["celery"]
     scheduler = celery.conf.beat_scheduler(celery)
-    with monkeypatch.context() as wrong_clock:
-        wrong_clock.setattr(celery, "now", lambda: datetime.now(UTC) + timedelta(days=365))
-        wrong_clock.setattr(task_scheduler, "monotonic", lambda: monotonic() + 10)
+    with monkeypatch.context() as skewed_clock:
+        skewed_clock.setattr(celery, "now", lambda: datetime.now(UTC) + timedelta(days=365))
+        skewed_clock.setattr(task_scheduler, "monotonic", lambda: monotonic() + 10)
         scheduler.tick()
     broker_queue.clear()
     monkeypatch.setattr(task_scheduler, "monotonic", lambda: monotonic() + 20)

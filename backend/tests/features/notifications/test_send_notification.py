@@ -18,6 +18,7 @@ from nipo.integrations.notifier import NotifierError, PushTokenRejectedError
 from nipo.models import Member, Notification, ParentLink
 from nipo_dev.fake_notifier import PushMessage, SmsMessage
 from tests.support.accounts import put_push_token
+from tests.support.alerts import patch_alert
 from tests.support.dates import LAST_WEEK, NOW, TODAY, TWO_WEEKS_AGO
 from tests.support.factories import create_client, create_roll, execute_statement
 from tests.support.notifications import get_notification, open_alerts, run_task, send_notifications
@@ -148,7 +149,7 @@ def test_corrected_absence_sends_nothing(alert, slot, pupil, parent, admin_clien
 def test_corrected_absence_of_an_acknowledged_alert_sends_nothing(
     alert, slot, pupil, parent, admin_client, notifier
 ):
-    admin_client.patch(f"/alerts/{alert.id}", json={"state": "acknowledged"})
+    patch_alert(admin_client, alert.id, state="acknowledged")
     submit_roll(admin_client, slot, [pupil])
 
     send_notifications()
@@ -245,7 +246,7 @@ def test_no_connection_is_held_during_a_send(alert, notifier):
     assert connection_counts == [0]
 
 
-def test_failed_send_keeps_a_cancellation_that_came_during_it(alert, parent, notifier):
+def test_failed_send_keeps_a_cancellation_that_commits_during_it(alert, parent, notifier):
     def cancel_and_fail(*_):
         execute_statement(update(Notification).values(state="cancelled"))
         raise NotifierError
@@ -288,7 +289,7 @@ def test_parent_gets_an_sms_after_three_failed_pushes(alert, parent_client, noti
     assert (notifier.send_push.call_count, len(notifier.sms_messages)) == (3, 1)
 
 
-def test_row_that_a_wrong_clock_scheduled_for_next_year_is_due(alert, notifier):
+def test_row_that_a_skewed_clock_scheduled_for_next_year_is_due(alert, notifier):
     execute_statement(update(Notification).values(next_attempt_at=NOW + timedelta(days=365)))
 
     send_notifications()

@@ -37,7 +37,7 @@ def build_message(iso_dates, language="en", role=Role.PARENT):
         ),
     ],
 )
-def test_sms_gives_the_school_the_first_name_and_the_dates(language, iso_dates, expected):
+def test_sms_contains_the_school_the_first_name_and_the_dates(language, iso_dates, expected):
     assert build_message(iso_dates, language).sms_body == expected
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from nipo.features.operations import services as server_status
+from nipo.features.operations import services
 from tests.support.commands import run_command
 from tests.support.dates import LAST_WEEK, NOW
 from tests.support.notifications import run_task
@@ -67,7 +67,7 @@ def test_health_reports_a_worker_that_never_started(anonymous_client, clock):
 
 
 def test_health_returns_503_when_the_disk_is_full(anonymous_client, monkeypatch):
-    monkeypatch.setattr(server_status, "MIN_FREE_BYTES", 2**62)
+    monkeypatch.setattr(services, "MIN_FREE_BYTES", 2**62)
 
     assert get_error(anonymous_client.get("/health")) == (503, "storage_unavailable")
 

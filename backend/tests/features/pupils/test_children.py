@@ -10,7 +10,7 @@ from tests.support.factories import (
     create_school,
     create_slot,
 )
-from tests.support.responses import list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 
 
 def list_children(client):
@@ -78,4 +78,4 @@ def test_each_childs_week_follows_their_schools_time_zone(parent, parent_client,
 
 
 def test_list_children_returns_403_without_the_parent_role(admin_client):
-    assert admin_client.get("/me/children").status_code == 403
+    assert get_error(admin_client.get("/me/children")) == FORBIDDEN

@@ -11,7 +11,7 @@ from nipo.features.pupils.classes.rules import build_class_sort_key
         ["1A", "1E", "2A", "2E"],
     ],
 )
-def test_classes_sort_from_the_youngest(names):
+def test_classes_sort_by_ascending_level(names):
     keys = [build_class_sort_key(name) for name in names]
 
     assert keys == sorted(set(keys))

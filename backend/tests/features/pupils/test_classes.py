@@ -12,7 +12,7 @@ from tests.support.factories import (
     list_rows,
 )
 from tests.support.pupils import move_pupil
-from tests.support.responses import get_error, list_items
+from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error, list_items
 
 
 def build_class_payload(school, **overrides):
@@ -23,7 +23,7 @@ def list_names(response):
     return [item["name"] for item in response.json["items"]]
 
 
-def get_figures(summary):
+def get_statistics(summary):
     return summary["pupil_count"], summary["at_risk_count"], summary["attendance_rate"]
 
 
@@ -36,13 +36,14 @@ def test_create_class_trims_the_name(admin_client, school):
 def test_create_class_returns_422_for_a_blank_name(admin_client, school):
     response = admin_client.post("/classes", json=build_class_payload(school, name="  "))
 
-    assert (response.status_code, response.json["fields"]) == (422, {"name": "string_too_short"})
+    assert get_error(response) == VALIDATION_FAILED
+    assert response.json["fields"] == {"name": "string_too_short"}
 
 
 def test_create_class_returns_403_for_a_teacher(teacher_client, school):
     response = teacher_client.post("/classes", json=build_class_payload(school))
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN
 
 
 def test_update_class_keeps_omitted_fields(admin_client, class_group):
@@ -54,7 +55,7 @@ def test_update_class_keeps_omitted_fields(admin_client, class_group):
 def test_update_class_returns_403_for_a_missing_id(admin_client):
     response = admin_client.patch(f"/classes/{uuid4()}", json={"name": "6e B"})
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN
 
 
 def test_list_classes_continues_from_the_cursor(admin_client, school):
@@ -83,18 +84,18 @@ def test_list_classes_marks_a_teachers_own_classes(teacher_client, school, slot)
     assert {item["name"]: item["is_own_class"] for item in items} == {"6e A": True, "6e B": False}
 
 
-def test_get_class_gives_an_official_the_figures(official_client, class_group, pupil, slot):
+def test_get_class_gives_an_official_the_statistics(official_client, class_group, pupil, slot):
     create_pupils(class_group, 2)
     create_roll(slot, TODAY, absent=[pupil])
     create_alert(pupil)
 
-    assert get_figures(official_client.get(f"/classes/{class_group.id}").json) == (3, 1, 66.7)
+    assert get_statistics(official_client.get(f"/classes/{class_group.id}").json) == (3, 1, 66.7)
 
 
 def test_get_class_counts_no_withdrawn_pupil(admin_client, class_group):
     create_pupil(class_group, withdrawn=True)
 
-    assert get_figures(admin_client.get(f"/classes/{class_group.id}").json) == (0, 0, None)
+    assert get_statistics(admin_client.get(f"/classes/{class_group.id}").json) == (0, 0, None)
 
 
 def test_get_class_counts_no_roll_outside_the_term(admin_client, class_group, pupil, slot):
@@ -104,22 +105,26 @@ def test_get_class_counts_no_roll_outside_the_term(admin_client, class_group, pu
     assert admin_client.get(f"/classes/{class_group.id}").json["attendance_rate"] == 100
 
 
-def test_get_class_hides_the_figures_from_a_parent(parent_client, class_group, slot):
+def test_get_class_hides_the_statistics_from_a_parent(parent_client, class_group, slot):
     create_roll(slot, TODAY)
 
-    assert get_figures(parent_client.get(f"/classes/{class_group.id}").json) == (None, None, None)
+    assert get_statistics(parent_client.get(f"/classes/{class_group.id}").json) == (
+        None,
+        None,
+        None,
+    )
 
 
 def test_get_class_returns_403_for_another_school(admin_client, other_school):
-    assert admin_client.get(f"/classes/{create_class(other_school).id}").status_code == 403
+    assert get_error(admin_client.get(f"/classes/{create_class(other_school).id}")) == FORBIDDEN
 
 
-def test_list_summaries_gives_a_teacher_only_own_figures(teacher_client, school, pupil, slot):
+def test_list_summaries_gives_a_teacher_only_own_statistics(teacher_client, school, pupil, slot):
     create_pupil(create_class(school, "6e B"))
 
     items = list_items(teacher_client, "/classes/summaries")
 
-    assert [get_figures(item) for item in items] == [(1, 0, None), (None, None, None)]
+    assert [get_statistics(item) for item in items] == [(1, 0, None), (None, None, None)]
 
 
 def test_archive_class_ends_its_slots(admin_client, class_group, pupil, slot):
@@ -130,12 +135,12 @@ def test_archive_class_ends_its_slots(admin_client, class_group, pupil, slot):
     assert [row.valid_until for row in list_rows(TimetableSlot)] == [TODAY]
 
 
-def test_archive_class_keeps_its_figures(admin_client, class_group, pupil, slot):
+def test_archive_class_keeps_its_statistics(admin_client, class_group, pupil, slot):
     create_roll(slot, TODAY)
 
     response = admin_client.patch(f"/classes/{class_group.id}", json={"archived": True})
 
-    assert get_figures(response.json) == (1, 0, 100)
+    assert get_statistics(response.json) == (1, 0, 100)
 
 
 def test_restore_class_lists_it_as_active(admin_client, school):

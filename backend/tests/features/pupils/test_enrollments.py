@@ -5,7 +5,14 @@ import pytest
 from nipo.models import Alert
 from tests.support.dates import LAST_WEEK, MONDAY, TODAY, TOMORROW, TUESDAY
 from tests.support.factories import create_alert, create_class, create_roll, create_slot, list_rows
-from tests.support.pupils import list_enrollments, move_pupil, reenroll_pupil, withdraw_pupil
+from tests.support.pupils import (
+    list_enrollments,
+    move_pupil,
+    patch_pupil,
+    reenroll_pupil,
+    withdraw_pupil,
+)
+from tests.support.responses import FORBIDDEN, get_error
 
 
 @pytest.fixture
@@ -14,8 +21,7 @@ def other_class(school):
 
 
 def correct_start_date(client, pupil, start_date):
-    payload = {"enrollment_start_date": start_date and str(start_date)}
-    return client.patch(f"/pupils/{pupil.id}", json=payload)
+    return patch_pupil(client, pupil, enrollment_start_date=start_date and str(start_date))
 
 
 def create_ten_rolls(slot, first_date, absent_pupils=(), absence_count=0):
@@ -56,17 +62,19 @@ def test_move_returns_422_before_the_current_start(admin_client, class_group, ot
 
     response = move_pupil(admin_client, pupil, class_group, MONDAY)
 
-    assert (response.status_code, response.json["details"]) == (422, {"min_date": "2027-02-23"})
+    assert get_error(response) == (422, "enrollment_date_too_early")
+    assert response.json["details"] == {"min_date": "2027-02-23"}
 
 
 def test_move_returns_422_for_a_future_date(admin_client, other_class, pupil):
     response = move_pupil(admin_client, pupil, other_class, TOMORROW)
 
+    assert get_error(response) == (422, "enrollment_date_in_future")
     assert response.json["fields"] == {"enrollment_start_date": "enrollment_date_in_future"}
 
 
 def test_move_returns_403_for_another_schools_class(admin_client, other_school, pupil):
-    assert move_pupil(admin_client, pupil, create_class(other_school)).status_code == 403
+    assert get_error(move_pupil(admin_client, pupil, create_class(other_school))) == FORBIDDEN
 
 
 def test_move_returns_409_for_a_withdrawn_pupil(admin_client, other_class, pupil):
@@ -134,20 +142,23 @@ def test_withdrawal_resolves_the_pupils_alerts(admin_client, pupil):
 
 
 def test_withdrawal_returns_422_for_a_future_date(admin_client, pupil):
-    assert withdraw_pupil(admin_client, pupil, TOMORROW).status_code == 422
+    assert get_error(withdraw_pupil(admin_client, pupil, TOMORROW)) == (
+        422,
+        "enrollment_date_in_future",
+    )
 
 
 def test_second_withdrawal_returns_409(admin_client, pupil):
     withdraw_pupil(admin_client, pupil)
 
-    assert withdraw_pupil(admin_client, pupil).status_code == 409
+    assert get_error(withdraw_pupil(admin_client, pupil)) == (409, "pupil_withdrawn")
 
 
 def test_withdrawal_returns_403_for_a_teacher(teacher_client, pupil, slot):
-    assert withdraw_pupil(teacher_client, pupil).status_code == 403
+    assert get_error(withdraw_pupil(teacher_client, pupil)) == FORBIDDEN
 
 
-def test_reenrollment_leaves_the_time_away_unenrolled(admin_client, class_group, pupil):
+def test_reenrollment_keeps_a_gap_between_enrollments(admin_client, class_group, pupil):
     withdraw_pupil(admin_client, pupil, MONDAY)
 
     reenroll_pupil(admin_client, pupil, class_group, TODAY)
@@ -175,14 +186,20 @@ def test_reenrollment_on_the_withdrawal_date_cancels_it(admin_client, class_grou
 def test_reenrollment_returns_422_before_the_withdrawal(admin_client, class_group, pupil):
     withdraw_pupil(admin_client, pupil, TUESDAY)
 
-    assert reenroll_pupil(admin_client, pupil, class_group, MONDAY).status_code == 422
+    assert get_error(reenroll_pupil(admin_client, pupil, class_group, MONDAY)) == (
+        422,
+        "enrollment_date_too_early",
+    )
 
 
 def test_reenrollment_returns_409_for_an_enrolled_pupil(admin_client, class_group, pupil):
-    assert reenroll_pupil(admin_client, pupil, class_group, TODAY).status_code == 409
+    assert get_error(reenroll_pupil(admin_client, pupil, class_group, TODAY)) == (
+        409,
+        "pupil_not_withdrawn",
+    )
 
 
-def test_move_before_the_pupils_first_day_keeps_her_start_date(admin_client, pupil, other_class):
+def test_move_before_the_pupils_first_day_keeps_the_start_date(admin_client, pupil, other_class):
     correct_start_date(admin_client, pupil, TOMORROW)
 
     move_pupil(admin_client, pupil, other_class)
@@ -190,7 +207,7 @@ def test_move_before_the_pupils_first_day_keeps_her_start_date(admin_client, pup
     assert list_enrollments(pupil) == [(other_class.id, TOMORROW, None)]
 
 
-def test_withdrawal_before_the_pupils_first_day_leaves_her_on_no_roll(admin_client, pupil):
+def test_withdrawal_before_the_pupils_first_day_leaves_an_empty_enrollment(admin_client, pupil):
     correct_start_date(admin_client, pupil, TOMORROW)
 
     withdraw_pupil(admin_client, pupil)

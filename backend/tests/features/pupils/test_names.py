@@ -1,17 +1,21 @@
 import pytest
 
+from tests.support.pupils import patch_pupil
+from tests.support.responses import VALIDATION_FAILED, get_error
+
 INVISIBLE_CHARACTERS = ["\x00", "\x1b", "\u2066", "\u3164", "\u2800", "\ufe0f", "\U000e0041"]
 
 
 @pytest.mark.parametrize("character", INVISIBLE_CHARACTERS, ids=ascii)
 def test_invisible_character_is_removed_from_a_name(admin_client, pupil, character):
-    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": f"A{character}wa"})
+    response = patch_pupil(admin_client, pupil, first_name=f"A{character}wa")
 
     assert response.json["first_name"] == "Awa"
 
 
 @pytest.mark.parametrize("character", INVISIBLE_CHARACTERS, ids=ascii)
 def test_name_of_invisible_characters_returns_422(admin_client, pupil, character):
-    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": f"{character} " * 2})
+    response = patch_pupil(admin_client, pupil, first_name=f"{character} " * 2)
 
+    assert get_error(response) == VALIDATION_FAILED
     assert response.json["fields"] == {"first_name": "string_too_short"}

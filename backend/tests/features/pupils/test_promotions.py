@@ -3,7 +3,7 @@ import pytest
 from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import create_alert, create_class, create_pupil, create_roll
 from tests.support.pupils import list_enrollments, withdraw_pupil
-from tests.support.responses import list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 
 
 @pytest.fixture
@@ -40,7 +40,7 @@ def test_promotion_archives_the_class_with_its_rate(
     assert (body["archived"], body["pupil_count"], body["attendance_rate"]) == (True, 0, 100)
 
 
-def test_promotion_resolves_the_alerts_of_a_pupil_who_leaves(admin_client, class_group, pupil):
+def test_promotion_resolves_the_alerts_of_a_withdrawn_pupil(admin_client, class_group, pupil):
     create_alert(pupil)
 
     promote_class(admin_client, class_group, withdrawals=[(pupil, "graduation")])
@@ -71,7 +71,10 @@ def test_promotion_changes_nothing_unless_each_pupil_is_listed_once(
 
 
 def test_promotion_returns_409_for_a_move_into_the_same_class(admin_client, class_group, pupil):
-    assert promote_class(admin_client, class_group, [(pupil, class_group)]).status_code == 409
+    assert get_error(promote_class(admin_client, class_group, [(pupil, class_group)])) == (
+        409,
+        "class_archived",
+    )
 
 
 def test_promotion_returns_403_for_another_schools_class(
@@ -79,8 +82,8 @@ def test_promotion_returns_403_for_another_schools_class(
 ):
     moves = [(pupil, create_class(other_school))]
 
-    assert promote_class(admin_client, class_group, moves).status_code == 403
+    assert get_error(promote_class(admin_client, class_group, moves)) == FORBIDDEN
 
 
 def test_promotion_returns_403_for_a_teacher(teacher_client, class_group, slot):
-    assert promote_class(teacher_client, class_group).status_code == 403
+    assert get_error(promote_class(teacher_client, class_group)) == FORBIDDEN

@@ -14,6 +14,7 @@ from tests.support.factories import (
     list_rows,
 )
 from tests.support.pupils import get_roll_counts, move_pupil
+from tests.support.responses import FORBIDDEN, get_error
 from tests.support.rolls import submit_roll
 from tests.support.table_search import find_tables_containing
 
@@ -30,7 +31,7 @@ def create_full_history(client, pupil, slot):
     post_excuse(client, pupil, NEXT_WEEK, note="Yacine is travelling")
 
 
-def test_delete_pupil_leaves_none_of_her_data_in_any_table(admin_client, school, class_group, slot):
+def test_delete_pupil_leaves_no_personal_data_in_any_table(admin_client, school, class_group, slot):
     pupil = create_pupil(
         class_group, "Yacine", "Badiane", birth_date=date(2013, 7, 19), parent_phone=PHONE
     )
@@ -46,7 +47,7 @@ def test_delete_pupil_leaves_none_of_her_data_in_any_table(admin_client, school,
     assert find_tables_containing(*personal_data) == set()
 
 
-def test_delete_pupil_recounts_her_rolls(admin_client, class_group, pupil, slot):
+def test_delete_pupil_recounts_the_rolls(admin_client, class_group, pupil, slot):
     create_pupil(class_group)
     create_roll(slot, TODAY, absent=[pupil])
 
@@ -55,7 +56,7 @@ def test_delete_pupil_recounts_her_rolls(admin_client, class_group, pupil, slot)
     assert get_roll_counts() == {"F": (1, 0), "M": (0, 0)}
 
 
-def test_delete_pupil_recounts_a_class_that_her_enrollment_no_longer_names(
+def test_delete_pupil_recounts_a_class_that_no_enrollment_references(
     admin_client, school, class_group, slot
 ):
     pupil = create_pupil(class_group, start_date=TODAY)
@@ -93,5 +94,5 @@ def test_delete_pupil_keeps_a_parent_with_an_account(admin_client, pupil, parent
     assert len(list_rows(Member, Member.id == parent.id)) == 1
 
 
-def test_delete_pupil_returns_403_for_her_parent(parent_client, pupil):
-    assert parent_client.delete(f"/pupils/{pupil.id}").status_code == 403
+def test_delete_pupil_returns_403_for_a_linked_parent(parent_client, pupil):
+    assert get_error(parent_client.delete(f"/pupils/{pupil.id}")) == FORBIDDEN

@@ -5,7 +5,7 @@ import pytest
 from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
 from tests.support.excuses import list_absences, post_excuse
 from tests.support.factories import create_alert, create_class, create_roll, create_slot
-from tests.support.pupils import move_pupil
+from tests.support.pupils import move_pupil, patch_pupil
 
 
 @pytest.fixture
@@ -116,7 +116,7 @@ def test_calendar_has_the_month_that_holds_the_date(admin_client, pupil, slot):
     assert [day["date"] for day in response.json["days"]] == ["2027-01-28"]
 
 
-def test_summary_gives_the_figures_behind_the_risk(teacher_client, pupil, slot):
+def test_summary_returns_the_counts_that_determine_the_risk(teacher_client, pupil, slot):
     create_roll(slot, TWO_WEEKS_AGO)
     create_roll(slot, LAST_WEEK, absent=[pupil])
     create_roll(slot, TODAY, absent=[pupil])
@@ -135,7 +135,7 @@ def test_summary_gives_the_figures_behind_the_risk(teacher_client, pupil, slot):
 
 
 def test_summary_gives_an_admin_the_phone_of_a_pupil_without_an_alert(admin_client, pupil):
-    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": "78 111 22 33"})
+    patch_pupil(admin_client, pupil, parent_phone="78 111 22 33")
 
     summary = admin_client.get(f"/pupils/{pupil.id}/summary").json
 

@@ -13,26 +13,21 @@ from tests.support.factories import (
     create_roll,
     create_slot,
 )
-from tests.support.pupils import get_roll_counts, list_first_names, withdraw_pupil
-from tests.support.responses import get_error, list_items
-
-
-def post_pupil(client, class_group, **overrides):
-    payload = {
-        "class_id": class_group.id,
-        "first_name": "Awa",
-        "last_name": "Ba",
-        "gender": "F",
-        "birth_date": "2014-04-03",
-    }
-    return client.post("/pupils", json=payload | overrides)
+from tests.support.pupils import (
+    get_roll_counts,
+    list_first_names,
+    patch_pupil,
+    post_pupil,
+    withdraw_pupil,
+)
+from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error, list_items
 
 
 def get_restricted_fields(pupil_json):
     return tuple(pupil_json[name] for name in ("risk", "birth_date", "age", "parent_phone"))
 
 
-def test_create_pupil_lists_her_with_no_rate(admin_client, class_group):
+def test_create_pupil_adds_a_list_item_without_a_rate(admin_client, class_group):
     post_pupil(admin_client, class_group)
 
     [item] = list_items(admin_client, f"/pupils?class_id={class_group.id}")
@@ -55,17 +50,23 @@ def test_create_pupil_parses_the_phone_with_the_schools_country(admin_client, cl
 def test_create_pupil_returns_422_for_an_invalid_phone(admin_client, class_group):
     response = post_pupil(admin_client, class_group, parent_phone="77 12")
 
+    assert get_error(response) == (422, "phone_invalid")
     assert response.json["fields"] == {"parent_phone": "phone_invalid"}
 
 
 @pytest.mark.parametrize(
-    ("birth_date", "expected_status"),
-    [("2018-02-26", 422), ("2018-02-25", 201), ("2001-02-26", 201), ("2001-02-25", 422)],
+    ("birth_date", "expected_error"),
+    [
+        ("2018-02-26", (422, "age_out_of_range")),
+        ("2018-02-25", None),
+        ("2001-02-26", None),
+        ("2001-02-25", (422, "age_out_of_range")),
+    ],
 )
-def test_create_pupil_accepts_ages_9_to_25(admin_client, class_group, birth_date, expected_status):
+def test_create_pupil_accepts_ages_9_to_25(admin_client, class_group, birth_date, expected_error):
     response = post_pupil(admin_client, class_group, birth_date=birth_date)
 
-    assert response.status_code == expected_status
+    assert get_error(response) == expected_error
 
 
 def test_create_pupil_has_no_start_date_before_the_first_roll(admin_client, class_group):
@@ -85,20 +86,21 @@ def test_create_pupil_returns_409_for_an_archived_class(admin_client, school):
 
 
 def test_create_pupil_returns_403_for_a_teacher(teacher_client, class_group, slot):
-    assert post_pupil(teacher_client, class_group).status_code == 403
+    assert get_error(post_pupil(teacher_client, class_group)) == FORBIDDEN
 
 
 def test_update_pupil_accepts_an_unchanged_birth_date_past_25(admin_client, class_group):
     pupil = create_pupil(class_group, birth_date=date(2000, 1, 1))
 
-    response = admin_client.patch(f"/pupils/{pupil.id}", json={"birth_date": "2000-01-01"})
+    response = patch_pupil(admin_client, pupil, birth_date="2000-01-01")
 
     assert response.status_code == 200
 
 
 def test_update_pupil_checks_a_changed_birth_date(admin_client, pupil):
-    response = admin_client.patch(f"/pupils/{pupil.id}", json={"birth_date": "2000-01-01"})
+    response = patch_pupil(admin_client, pupil, birth_date="2000-01-01")
 
+    assert get_error(response) == (422, "age_out_of_range")
     assert response.json["fields"] == {"birth_date": "age_out_of_range"}
 
 
@@ -115,7 +117,7 @@ def test_update_pupil_clears_only_a_null_phone(admin_client, class_group, payloa
 
 
 def test_update_pupil_makes_the_new_name_searchable(admin_client, pupil):
-    admin_client.patch(f"/pupils/{pupil.id}", json={"last_name": "Sow"})
+    patch_pupil(admin_client, pupil, last_name="Sow")
 
     assert list_first_names(admin_client, search="sow") == ["Fatou"]
 
@@ -123,7 +125,7 @@ def test_update_pupil_makes_the_new_name_searchable(admin_client, pupil):
 def test_update_pupil_recounts_rolls_after_a_gender_correction(admin_client, pupil, slot):
     create_roll(slot, TODAY, absent=[pupil])
 
-    admin_client.patch(f"/pupils/{pupil.id}", json={"gender": "M"})
+    patch_pupil(admin_client, pupil, gender="M")
 
     assert get_roll_counts() == {"F": (0, 0), "M": (1, 1)}
 
@@ -164,15 +166,15 @@ def test_list_pupils_applies_each_role_of_a_teacher_who_is_a_parent(
 
 
 def test_get_pupil_returns_403_to_a_parent_for_a_classmate(parent_client, class_group):
-    assert parent_client.get(f"/pupils/{create_pupil(class_group).id}").status_code == 403
+    assert get_error(parent_client.get(f"/pupils/{create_pupil(class_group).id}")) == FORBIDDEN
 
 
 def test_get_pupil_returns_403_to_a_teacher_outside_own_classes(teacher_client, pupil):
-    assert teacher_client.get(f"/pupils/{pupil.id}").status_code == 403
+    assert get_error(teacher_client.get(f"/pupils/{pupil.id}")) == FORBIDDEN
 
 
 def test_list_pupils_returns_403_for_a_missing_class(admin_client):
-    assert admin_client.get(f"/pupils?class_id={uuid4()}").status_code == 403
+    assert get_error(admin_client.get(f"/pupils?class_id={uuid4()}")) == FORBIDDEN
 
 
 def test_list_pupils_sorts_without_case_or_accents(admin_client, class_group):
@@ -197,7 +199,7 @@ def test_list_pupils_searches_the_school(admin_client, school, pupil, search, ex
     assert list_first_names(admin_client, search=search) == expected_names
 
 
-def test_list_pupils_filters_those_at_risk(admin_client, class_group, pupil):
+def test_list_pupils_filters_by_risk(admin_client, class_group, pupil):
     create_pupil(class_group)
     create_alert(pupil)
 
@@ -240,12 +242,12 @@ def test_list_pupils_filters_withdrawals(
 
 
 def test_update_pupil_removes_the_invisible_characters_of_a_pasted_name(admin_client, pupil):
-    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": "\u200e Awa\u200b"})
+    response = patch_pupil(admin_client, pupil, first_name="\u200e Awa\u200b")
 
     assert response.json["first_name"] == "Awa"
 
 
 def test_update_pupil_returns_422_for_an_invisible_name(admin_client, pupil):
-    response = admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": "\u200b"})
+    response = patch_pupil(admin_client, pupil, first_name="\u200b")
 
-    assert response.status_code == 422
+    assert get_error(response) == VALIDATION_FAILED

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error
+
 SCHOOL_REPORT_PATHS = ["/analysis/outcomes", "/analysis/schools"]
 REPORT_PATHS = [
     "/dashboard",
@@ -17,19 +19,19 @@ def test_report_returns_200_for_an_official_of_an_empty_school(official_client, 
 
 @pytest.mark.parametrize("path", REPORT_PATHS)
 def test_report_returns_403_for_a_parent(parent_client, path):
-    assert parent_client.get(path).status_code == 403
+    assert get_error(parent_client.get(path)) == FORBIDDEN
 
 
 @pytest.mark.parametrize("path", REPORT_PATHS)
 def test_report_returns_403_for_another_school(admin_client, other_school, path):
-    assert admin_client.get(f"{path}?school_id={other_school.id}").status_code == 403
+    assert get_error(admin_client.get(f"{path}?school_id={other_school.id}")) == FORBIDDEN
 
 
 @pytest.mark.parametrize("path", SCHOOL_REPORT_PATHS)
 def test_school_report_returns_403_for_a_teacher(teacher_client, path):
-    assert teacher_client.get(path).status_code == 403
+    assert get_error(teacher_client.get(path)) == FORBIDDEN
 
 
 @pytest.mark.parametrize("query", ["period=year", "date=2027-02-30", "date=9999-12-31"])
 def test_report_returns_422_for_an_invalid_period(admin_client, query):
-    assert admin_client.get(f"/analysis/gender?{query}").status_code == 422
+    assert get_error(admin_client.get(f"/analysis/gender?{query}")) == VALIDATION_FAILED

@@ -19,15 +19,17 @@ from tests.support.factories import (
     create_user,
 )
 from tests.support.pupils import move_pupil
+from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error
+from tests.support.schools import patch_school
 
 PATH = "/exports/attendance"
 
 
-def export_lines(client, **query):
+def read_export_lines(client, **query):
     return client.get(PATH, query_string=query).data.decode("utf-8-sig").splitlines()
 
 
-def export_column(client, header, **query):
+def read_export_column(client, header, **query):
     content = client.get(PATH, query_string=query).data.decode("utf-8-sig")
     return [row[header] for row in csv.DictReader(StringIO(content))]
 
@@ -51,7 +53,7 @@ def test_english_export_has_a_row_for_each_record(admin_client, pupil, slot):
     create_roll(slot, date(2027, 2, 18), absent=[pupil])
     create_roll(slot, TODAY, excused=[pupil])
 
-    assert export_lines(admin_client) == [
+    assert read_export_lines(admin_client) == [
         "School,Class,Last name,First name,Gender,Date,Start,End,Subject,Status,Excused",
         "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-11,08:00,09:00,Mathematics,Late,",
         "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-18,08:00,09:00,Mathematics,Absent,No",
@@ -63,7 +65,7 @@ def test_export_defaults_to_the_language_of_the_account(school, pupil, slot):
     create_roll(slot, TODAY, absent=[pupil])
     official = create_member(school, "official", user_id=create_user(language="fr").id)
 
-    assert export_lines(create_client(official.user_id)) == [
+    assert read_export_lines(create_client(official.user_id)) == [
         "École;Classe;Nom;Prénom;Sexe;Date;Début;Fin;Matière;Statut;Justifiée",
         "Collège Baobab;6e A;Diallo;Fatou;F;25/02/2027;08:00;09:00;Mathematics;Absence;Non",
     ]
@@ -74,7 +76,7 @@ def test_french_pupil_totals_have_a_decimal_comma(admin_client, pupil, slot):
     create_roll(slot, date(2027, 2, 18), absent=[pupil])
     create_roll(slot, TODAY, excused=[pupil])
 
-    assert export_lines(admin_client, granularity="pupil", language="fr") == [
+    assert read_export_lines(admin_client, granularity="pupil", language="fr") == [
         "École;Classe;Nom;Prénom;Sexe;Cours;Absences;Absences justifiées;Retards;Présence (%)",
         "Collège Baobab;6e A;Diallo;Fatou;F;3;2;1;1;33,3",
     ]
@@ -109,13 +111,13 @@ def test_export_covers_the_requested_period(admin_client, pupil, slot, query, ex
     for day in (date(2027, 1, 2), date(2027, 1, 31), date(2027, 2, 1), TODAY):
         create_roll(slot, day)
 
-    assert export_column(admin_client, "Date", **query) == expected_dates
+    assert read_export_column(admin_client, "Date", **query) == expected_dates
 
 
 def test_batches_cover_each_date_once(admin_client, pupil, slot):
     dates = create_daily_rolls(slot, 2 * DATES_PER_BATCH + 1)
 
-    assert export_column(admin_client, "Date") == [day.isoformat() for day in dates]
+    assert read_export_column(admin_client, "Date") == [day.isoformat() for day in dates]
 
 
 def test_export_holds_no_connection_between_chunks(app, admin_client, pupil, slot):
@@ -130,12 +132,12 @@ def test_export_holds_no_connection_between_chunks(app, admin_client, pupil, slo
 
 @pytest.mark.parametrize("granularity", ["record", "pupil"])
 def test_no_name_becomes_a_formula(admin_client, school, teacher, granularity):
-    admin_client.patch(f"/schools/{school.id}", json={"name": "=A1"})
+    patch_school(admin_client, school, name="=A1")
     class_group, _ = create_taught_class(school, "=B1")
     create_pupil(class_group, "=D1", "=C1")
     create_roll(create_slot(class_group, teacher, subject="=E1", start=time(7)), TODAY)
 
-    _, line = export_lines(admin_client, granularity=granularity)
+    _, line = read_export_lines(admin_client, granularity=granularity)
 
     assert line.startswith("'=A1,'=B1,'=C1,'=D1,")
     assert ",=" not in line
@@ -147,8 +149,8 @@ def test_moved_pupils_records_stay_with_their_class(admin_client, school, pupil,
     move_pupil(admin_client, pupil, new_class)
     create_roll(new_slot, TODAY)
 
-    assert export_column(admin_client, "Status", class_id=slot.class_id) == ["Absent"]
-    assert export_column(admin_client, "Status", class_id=new_class.id) == ["Present"]
+    assert read_export_column(admin_client, "Status", class_id=slot.class_id) == ["Absent"]
+    assert read_export_column(admin_client, "Status", class_id=new_class.id) == ["Present"]
 
 
 def test_teacher_exports_own_classes_without_their_child(
@@ -158,7 +160,7 @@ def test_teacher_exports_own_classes_without_their_child(
     child = create_recorded_pupil(school, "5e B", "Awa")
     create_parent_link(create_member(school, "parent", user_id=teacher.user_id), child)
 
-    assert export_column(teacher_client, "First name") == ["Fatou"]
+    assert read_export_column(teacher_client, "First name") == ["Fatou"]
 
 
 def test_official_exports_every_assigned_school_by_default(
@@ -168,24 +170,24 @@ def test_official_exports_every_assigned_school_by_default(
     create_recorded_pupil(school, "6e A", "Awa")
     create_recorded_pupil(other_school, "2nde", "Binta")
 
-    assert export_column(official_client, "First name") == ["Awa", "Binta"]
-    assert export_column(official_client, "First name", school_id=other_school.id) == ["Binta"]
+    assert read_export_column(official_client, "First name") == ["Awa", "Binta"]
+    assert read_export_column(official_client, "First name", school_id=other_school.id) == ["Binta"]
 
 
 def test_export_returns_403_for_a_parent(parent_client):
-    assert parent_client.get(PATH).status_code == 403
+    assert get_error(parent_client.get(PATH)) == FORBIDDEN
 
 
 def test_export_returns_403_for_another_school(admin_client, other_school):
-    assert admin_client.get(f"{PATH}?school_id={other_school.id}").status_code == 403
+    assert get_error(admin_client.get(f"{PATH}?school_id={other_school.id}")) == FORBIDDEN
 
 
 def test_export_returns_403_for_another_teachers_class(teacher_client, class_group):
-    assert teacher_client.get(f"{PATH}?class_id={class_group.id}").status_code == 403
+    assert get_error(teacher_client.get(f"{PATH}?class_id={class_group.id}")) == FORBIDDEN
 
 
 @pytest.mark.parametrize(
     "query", ["period=year", "language=sw", "granularity=day", "date=9999-12-31"]
 )
 def test_export_returns_422_for_an_invalid_query(admin_client, query):
-    assert admin_client.get(f"{PATH}?{query}").status_code == 422
+    assert get_error(admin_client.get(f"{PATH}?{query}")) == VALIDATION_FAILED

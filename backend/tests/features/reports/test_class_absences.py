@@ -5,6 +5,7 @@ import pytest
 from tests.support.dates import LAST_WEEK, TODAY, YESTERDAY
 from tests.support.factories import create_class, create_pupil, create_roll
 from tests.support.pupils import move_pupil
+from tests.support.responses import FORBIDDEN, get_error
 
 
 def list_counts(pupils):
@@ -50,12 +51,12 @@ def test_class_absences_count_but_do_not_name_a_pupil_who_left_the_teachers_clas
 
 
 def test_class_absences_return_403_for_another_teachers_class(teacher_client, class_group):
-    assert teacher_client.get(f"/classes/{class_group.id}/absences").status_code == 403
+    assert get_error(teacher_client.get(f"/classes/{class_group.id}/absences")) == FORBIDDEN
 
 
 def test_class_absences_return_403_for_a_parent(parent_client, class_group):
-    assert parent_client.get(f"/classes/{class_group.id}/absences").status_code == 403
+    assert get_error(parent_client.get(f"/classes/{class_group.id}/absences")) == FORBIDDEN
 
 
 def test_class_absences_return_403_for_a_missing_id(admin_client):
-    assert admin_client.get(f"/classes/{uuid4()}/absences").status_code == 403
+    assert get_error(admin_client.get(f"/classes/{uuid4()}/absences")) == FORBIDDEN

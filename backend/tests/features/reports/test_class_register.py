@@ -3,6 +3,7 @@ from datetime import date, time
 from tests.support.dates import TODAY
 from tests.support.factories import create_pupil, create_roll, create_slot, create_taught_class
 from tests.support.pupils import move_pupil, withdraw_pupil
+from tests.support.responses import FORBIDDEN, get_error
 
 
 def get_register(client, class_id, **query):
@@ -48,7 +49,7 @@ def test_pupil_without_records_has_no_status_and_no_rate(official_client, class_
     assert (new_pupil["day_statuses"], new_pupil["attendance_rate"]) == ([None], None)
 
 
-def test_withdrawn_pupil_is_listed_only_in_the_months_of_her_enrollment(admin_client, pupil):
+def test_withdrawn_pupil_is_listed_only_in_the_months_of_the_enrollment(admin_client, pupil):
     withdraw_pupil(admin_client, pupil, date(2027, 2, 1))
 
     assert len(get_register(admin_client, pupil.class_id, date="2027-01-15").json["pupils"]) == 1
@@ -67,8 +68,8 @@ def test_register_omits_the_records_of_a_pupils_other_class(admin_client, school
 
 
 def test_register_returns_403_for_a_parent(parent_client, class_group):
-    assert get_register(parent_client, class_group.id).status_code == 403
+    assert get_error(get_register(parent_client, class_group.id)) == FORBIDDEN
 
 
 def test_register_returns_403_for_another_teachers_class(teacher_client, class_group):
-    assert get_register(teacher_client, class_group.id).status_code == 403
+    assert get_error(get_register(teacher_client, class_group.id)) == FORBIDDEN

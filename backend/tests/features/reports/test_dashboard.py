@@ -20,7 +20,7 @@ from tests.support.factories import (
 from tests.support.responses import list_items
 
 
-def test_dashboard_gives_todays_rate_for_two_absences_of_thirty(admin_client, class_group, slot):
+def test_dashboard_returns_todays_rate_for_two_absences_of_thirty(admin_client, class_group, slot):
     create_roll(slot, TODAY, absent=create_pupils(class_group, 30)[:2])
 
     dashboard = admin_client.get("/dashboard").json
@@ -41,15 +41,14 @@ def test_dashboard_has_no_rate_before_the_days_first_roll(admin_client, pupil, s
     assert admin_client.get("/dashboard").json["attendance_rate"] is None
 
 
-def test_dashboard_gives_the_last_date_with_a_roll(admin_client, pupil, slot):
-    last_week = LAST_WEEK
+def test_dashboard_returns_the_last_date_with_a_roll(admin_client, pupil, slot):
     create_roll(slot, TWO_WEEKS_AGO)
-    create_roll(slot, last_week, absent=[pupil])
+    create_roll(slot, LAST_WEEK, absent=[pupil])
 
     last_roll_date = admin_client.get("/dashboard").json["last_roll_date"]
     page = admin_client.get(f"/dashboard/classes?date={last_roll_date}").json
 
-    assert (page["date"], page["items"][0]["absent_pupil_count"]) == (str(last_week), 1)
+    assert (page["date"], page["items"][0]["absent_pupil_count"]) == (str(LAST_WEEK), 1)
 
 
 def test_dashboard_counts_a_pupil_absent_from_two_lessons_once(

@@ -76,7 +76,9 @@ def test_outcomes_count_a_dropout_during_the_holiday_in_the_term_before(
     assert [response.json["dropouts"]["girls_count"] for response in responses] == [1, 0]
 
 
-def test_earlier_outcomes_keep_a_chronic_absentee_who_left_later(admin_client, school, pupil, slot):
+def test_earlier_outcomes_keep_a_chronic_absentee_who_withdrew_later(
+    admin_client, school, pupil, slot
+):
     create_term(school, *EARLIER_TERM)
     create_roll(slot, date(2026, 11, 5), absent=[pupil])
     withdraw_pupil(admin_client, pupil, TODAY, "dropout")
@@ -100,7 +102,7 @@ def test_outcomes_give_an_official_a_cause_count_of_five_but_not_four(official_c
     assert get_cause_counts(official_client.get("/analysis/outcomes"), "work") == (5, None)
 
 
-def test_official_cannot_tell_five_notes_on_one_pupil_from_no_case(official_client, pupil):
+def test_official_cannot_distinguish_five_notes_on_one_pupil_from_no_case(official_client, pupil):
     causes_before = official_client.get("/analysis/outcomes").json["causes"]
 
     record_cause([pupil], "pregnancy_or_marriage", note_count=5)

@@ -16,7 +16,7 @@ from tests.support.factories import (
     create_slot,
     create_term,
 )
-from tests.support.responses import list_items, list_values
+from tests.support.responses import FORBIDDEN, get_error, list_items, list_values
 from tests.support.timetable import list_missing_dates, post_substitution
 
 PATH = "/analysis/missing-rolls"
@@ -107,7 +107,7 @@ def test_inverted_range_has_no_missing_rolls(admin_client, slot):
 
 
 def test_teacher_cannot_list_missing_rolls(teacher_client):
-    assert teacher_client.get(PATH).status_code == 403
+    assert get_error(teacher_client.get(PATH)) == FORBIDDEN
 
 
 def test_count_expected_rolls_splits_a_term_into_taken_and_missing(admin, school, slot):

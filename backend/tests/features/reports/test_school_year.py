@@ -1,4 +1,4 @@
-"""A school's past figures stay as they were while its year goes on."""
+"""The reports of past periods do not change as the school year advances."""
 
 from datetime import UTC, date, datetime, time, timedelta
 from functools import partial
@@ -8,6 +8,7 @@ from uuid import uuid4
 from nipo.rules.periods import DateRange
 from tests.support.dates import TERM_END, TERM_START, TODAY
 from tests.support.factories import create_class, create_pupils, create_slot
+from tests.support.pupils import move_pupil, post_pupil, withdraw_pupil
 from tests.support.responses import list_values, read_json
 from tests.support.timetable import patch_slot, post_slot
 
@@ -37,13 +38,13 @@ def take_rolls(client, day, random):
         read_json(client.put("/rolls", json=payload | {"records": records}))
 
 
-def read_figures(client, period, day):
-    """Return the figures of the week or term that holds day."""
+def read_reports(client, period, day):
+    """Return the reports of the week or term that holds day."""
     query = {"period": period, "date": day}
     gender = read_json(client.get("/analysis/gender", query_string=query))
     [summary] = read_json(client.get("/analysis/schools", query_string=query))["items"]
     dates = {"start_date": gender["start_date"], "end_date": gender["end_date"]}
-    figures = {
+    reports = {
         "classes": [row for row in gender["classes"] if row["attendance_rate"] is not None],
         "overall_rates": gender["overall_rates"],
         "roll_counts": (summary["taken_roll_count"], summary["expected_roll_count"]),
@@ -52,9 +53,9 @@ def read_figures(client, period, day):
     if period == "term":
         outcomes = read_json(client.get("/analysis/outcomes", query_string=query))
         trend = read_json(client.get("/analysis/trend", query_string=query))
-        figures |= {name: outcomes[name] for name in ("chronically_absent", "dropouts")}
-        figures |= {name: trend[name] for name in ("weeks", "weekdays")}
-    return figures
+        reports |= {name: outcomes[name] for name in ("chronically_absent", "dropouts")}
+        reports |= {name: trend[name] for name in ("weeks", "weekdays")}
+    return reports
 
 
 def start_new_year(client, school, teacher, class_group):
@@ -65,17 +66,16 @@ def start_new_year(client, school, teacher, class_group):
         "withdrawals": [{"pupil_id": withdrawn_pupil_id, "reason": "transfer"}],
     }
     read_json(client.post(f"/classes/{class_group.id}/promotion", json=promotion))
-    new_pupil = {"first_name": "Awa", "last_name": "Sy", "gender": "F", "birth_date": "2014-01-01"}
-    read_json(client.post("/pupils", json=new_pupil | {"class_id": next_class.id}))
+    read_json(post_pupil(client, next_class))
     return post_slot(client, next_class, teacher)
 
 
-def test_no_past_figure_changes_through_three_terms_and_a_new_year(
+def test_no_past_report_changes_through_three_terms_and_a_new_year(
     admin_client, clock, school, teacher, class_group, slot
 ):
     other_class = create_class(school, "6e B")
     create_slot(other_class, teacher, weekday=2)
-    moving_pupil, leaving_pupil, _ = create_pupils(class_group, 3)
+    moved_pupil, withdrawn_pupil, _ = create_pupils(class_group, 3)
     for group in (class_group, other_class):
         create_pupils(group, 2, gender="M")
 
@@ -85,21 +85,16 @@ def test_no_past_figure_changes_through_three_terms_and_a_new_year(
 
     events_by_date = {
         date(2027, 4, 5): partial(post_period, "/terms", TERMS[1]),
-        date(2027, 4, 21): lambda: admin_client.patch(
-            f"/pupils/{moving_pupil.id}", json={"class_id": other_class.id}
-        ),
+        date(2027, 4, 21): partial(move_pupil, admin_client, moved_pupil, other_class),
         date(2027, 4, 28): partial(post_period, "/closures", HOLIDAY),
         date(2027, 5, 17): partial(post_period, "/terms", TERMS[2]),
-        date(2027, 6, 1): lambda: admin_client.post(
-            f"/pupils/{leaving_pupil.id}/withdrawal",
-            json={"date": "2027-06-01", "reason": "dropout"},
-        ),
+        date(2027, 6, 1): partial(withdraw_pupil, admin_client, withdrawn_pupil, date(2027, 6, 1)),
         date(2027, 6, 11): partial(patch_slot, admin_client, slot, weekday=1),
         date(2027, 8, 30): partial(post_period, "/terms", TERMS[3]),
         date(2027, 9, 1): partial(start_new_year, admin_client, school, teacher, class_group),
     }
     random = Random(1)
-    recorded_figures = {}
+    recorded_reports = {}
     for day_offset in range((TERMS[-1].end_date - TODAY).days + 1):
         day = TODAY + timedelta(days=day_offset)
         clock.now = datetime.combine(day, time(18), UTC)
@@ -109,9 +104,9 @@ def test_no_past_figure_changes_through_three_terms_and_a_new_year(
         if term and day not in HOLIDAY:
             take_rolls(admin_client, day, random)
         if term and day.isoweekday() == 6:
-            recorded_figures["week", day] = read_figures(admin_client, "week", day)
+            recorded_reports["week", day] = read_reports(admin_client, "week", day)
         if term and day == term.end_date:
-            recorded_figures["term", day] = read_figures(admin_client, "term", day)
+            recorded_reports["term", day] = read_reports(admin_client, "term", day)
 
-    for (period, day), figures in recorded_figures.items():
-        assert read_figures(admin_client, period, day) == figures, f"{period} ending on {day}"
+    for (period, day), reports in recorded_reports.items():
+        assert read_reports(admin_client, period, day) == reports, f"{period} ending on {day}"

@@ -26,7 +26,7 @@ from tests.support.factories import (
     create_slot,
     list_rows,
 )
-from tests.support.responses import get_error, list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 from tests.support.rolls import create_substitute_client, submit_roll
 
 
@@ -36,26 +36,26 @@ def test_submission_returns_403_for_a_member_who_does_not_teach_the_slot(school,
 
     response = submit_roll(client, slot, [pupil])
 
-    assert (response.status_code, list_rows(AttendanceRecord)) == (403, [])
+    assert (get_error(response), list_rows(AttendanceRecord)) == (FORBIDDEN, [])
 
 
 def test_submission_returns_403_for_another_schools_admin(other_school, slot, pupil):
     client = create_client(create_member(other_school, "admin").user_id)
 
-    assert submit_roll(client, slot, [pupil]).status_code == 403
+    assert get_error(submit_roll(client, slot, [pupil])) == FORBIDDEN
 
 
 def test_submission_returns_403_for_a_missing_slot(admin_client, pupil):
-    assert submit_roll(admin_client, TimetableSlot(id=uuid4()), [pupil]).status_code == 403
+    assert get_error(submit_roll(admin_client, TimetableSlot(id=uuid4()), [pupil])) == FORBIDDEN
 
 
-@pytest.mark.parametrize(("roll_date", "expected_status"), [(TODAY, 200), (LAST_WEEK, 403)])
+@pytest.mark.parametrize(("roll_date", "expected_error"), [(TODAY, None), (LAST_WEEK, FORBIDDEN)])
 def test_substitute_submits_the_assigned_lesson_only(
-    school, slot, pupil, roll_date, expected_status
+    school, slot, pupil, roll_date, expected_error
 ):
     client = create_substitute_client(school, slot, TODAY)
 
-    assert submit_roll(client, slot, [pupil], roll_date).status_code == expected_status
+    assert get_error(submit_roll(client, slot, [pupil], roll_date)) == expected_error
 
 
 @pytest.mark.parametrize(

@@ -1,24 +1,17 @@
 """An admin's request commits after a roll's request is authenticated and before it writes."""
 
-import json
-from concurrent.futures import ThreadPoolExecutor
-from io import BytesIO
+from functools import partial
 
 from tests.support.dates import LAST_WEEK, TODAY
+from tests.support.delayed_body import DelayedBody
 from tests.support.factories import create_roll
 from tests.support.responses import list_items
 from tests.support.rolls import build_roll_payload
+from tests.support.schools import patch_school
 
 
 def submit_roll_during_school_update(teacher_client, payload, admin_client, school, changes):
-    class DelayedBody(BytesIO):
-        def readinto(self, buffer):
-            # On the request's own thread, the two requests would share an application context.
-            with ThreadPoolExecutor(1) as executor:
-                executor.submit(admin_client.patch, f"/schools/{school.id}", json=changes).result()
-            return super().readinto(buffer)
-
-    body = DelayedBody(json.dumps(payload).encode())
+    body = DelayedBody(payload, partial(patch_school, admin_client, school, **changes))
     teacher_client.put("/rolls", input_stream=body, content_type="application/json")
 
 

@@ -18,7 +18,7 @@ from tests.support.factories import (
     list_rows,
 )
 from tests.support.pupils import get_roll_counts
-from tests.support.responses import get_error, list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 from tests.support.rolls import build_roll_payload, read_statuses, submit_roll
 from tests.support.statements import record_statements
 
@@ -149,7 +149,9 @@ def test_deleting_a_pupil_removes_their_status_from_a_pending_submission(
     assert list_rows(RollChange) == []
 
 
-def test_submission_skips_deleted_and_foreign_pupils(teacher_client, slot, pupil, other_school):
+def test_submission_skips_deleted_pupils_and_those_of_another_school(
+    teacher_client, slot, pupil, other_school
+):
     skipped_pupils = [Pupil(id=uuid4()), create_pupil(create_class(other_school))]
 
     response = submit_roll(teacher_client, slot, [pupil, *skipped_pupils])
@@ -197,7 +199,7 @@ def test_list_rolls_returns_the_newest_first(admin_client, slot, pupil):
 
 
 def test_list_rolls_returns_403_for_a_parent(parent_client, slot):
-    assert parent_client.get(f"/rolls?slot_id={slot.id}").status_code == 403
+    assert get_error(parent_client.get(f"/rolls?slot_id={slot.id}")) == FORBIDDEN
 
 
 def test_retry_reports_the_skipped_pupils_again(teacher_client, slot, class_group, pupil):

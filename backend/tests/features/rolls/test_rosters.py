@@ -6,8 +6,8 @@ import pytest
 
 from tests.support.dates import LAST_WEEK, NEXT_WEEK, NOW, TODAY
 from tests.support.factories import create_class, create_excuse, create_pupil, create_roll
-from tests.support.pupils import move_pupil
-from tests.support.responses import list_items
+from tests.support.pupils import move_pupil, patch_pupil
+from tests.support.responses import FORBIDDEN, get_error, list_items
 from tests.support.rolls import create_substitute_client
 
 
@@ -33,7 +33,7 @@ def test_roster_lists_enrollments_by_name(teacher_client, slot, class_group):
 
 
 @pytest.mark.parametrize(("days_since_move", "expected_count"), [(6, 1), (7, 0)])
-def test_teachers_roster_lists_a_moved_pupil_while_her_rolls_can_be_taken(
+def test_teachers_roster_lists_a_moved_pupil_for_seven_days(
     admin_client,
     teacher_client,
     clock,
@@ -67,11 +67,12 @@ def test_roster_lists_accepted_excuses_without_their_text(teacher_client, slot, 
 
 @pytest.mark.parametrize("role", ["teacher", "official", "parent"])
 def test_roster_returns_403_for_a_member_who_does_not_teach_the_class(role_client, class_group):
-    assert get_roster(role_client, class_group).status_code == 403
+    assert get_error(get_roster(role_client, class_group)) == FORBIDDEN
 
 
-def test_substitute_reads_the_roster(school, slot, class_group):
-    client = create_substitute_client(school, slot, TODAY)
+@pytest.mark.parametrize("lesson_date", [TODAY, NEXT_WEEK])
+def test_substitute_reads_the_roster(school, slot, class_group, pupil, lesson_date):
+    client = create_substitute_client(school, slot, lesson_date)
 
     assert get_roster(client, class_group).status_code == 200
 
@@ -89,14 +90,18 @@ def test_teacher_lists_the_roster_versions_of_own_classes(
 def test_roster_version_changes_with_a_pupils_name(admin_client, school, pupil):
     versions = list_roster_versions(admin_client, school)
 
-    admin_client.patch(f"/pupils/{pupil.id}", json={"first_name": "Fatoumata"})
+    patch_pupil(admin_client, pupil, first_name="Fatoumata")
 
     assert list_roster_versions(admin_client, school) != versions
 
 
-def test_future_substitute_reads_the_roster_but_no_rate_or_risk(school, slot, class_group, pupil):
+def test_future_substitute_lists_the_roster_version(school, slot, class_group, pupil):
     client = create_substitute_client(school, slot, NEXT_WEEK)
 
     assert list(list_roster_versions(client, school)) == [str(class_group.id)]
-    assert get_roster(client, class_group).status_code == 200
-    assert client.get(f"/pupils/{pupil.id}").status_code == 403
+
+
+def test_future_substitute_gets_403_for_a_pupil(school, slot, pupil):
+    client = create_substitute_client(school, slot, NEXT_WEEK)
+
+    assert get_error(client.get(f"/pupils/{pupil.id}")) == FORBIDDEN

@@ -7,13 +7,14 @@ from sqlalchemy import update
 from nipo.models import Enrollment, Pupil, Roll, RollSubmission
 from tests.support.dates import TODAY, TWO_WEEKS_AGO
 from tests.support.factories import create_pupils, create_slot, execute_statement, list_rows
-from tests.support.responses import list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 from tests.support.rolls import (
     build_roll_payload,
     create_substitute_client,
     read_statuses,
     submit_roll,
 )
+from tests.support.schools import patch_school
 
 LATE_DATE = TWO_WEEKS_AGO
 
@@ -58,7 +59,7 @@ def test_ten_days_offline_applies_rolls_up_to_seven_days_old(
     }
 
 
-def test_pending_submission_counts_for_nothing(late_submission):
+def test_pending_submission_creates_no_roll(late_submission):
     assert (list_rows(Roll), list_rows(Pupil)[0].attendance_rate) == ([], None)
 
 
@@ -167,23 +168,26 @@ def test_approval_skips_a_pupil_whose_enrollment_was_corrected(admin_client, lat
     assert (pending_submission["changes"], list_rows(Roll)) == ([], [])
 
 
-def test_admin_rejection_keeps_the_marks_without_saving_them(admin_client, late_submission):
+def test_admin_rejection_keeps_the_changes_without_applying_them(admin_client, late_submission):
     submission = decide_submission(admin_client, late_submission, "rejected").json
 
     assert (list_transitions(submission), list_rows(Roll)) == ([(None, "absent")], [])
 
 
-@pytest.mark.parametrize(("outcome", "expected_status"), [("applied", 200), ("rejected", 409)])
+@pytest.mark.parametrize(
+    ("outcome", "expected_error"),
+    [("applied", None), ("rejected", (409, "submission_already_decided"))],
+)
 def test_admin_repeats_but_cannot_reverse_a_decision(
-    admin_client, late_submission, outcome, expected_status
+    admin_client, late_submission, outcome, expected_error
 ):
     decide_submission(admin_client, late_submission, "applied")
 
-    assert decide_submission(admin_client, late_submission, outcome).status_code == expected_status
+    assert get_error(decide_submission(admin_client, late_submission, outcome)) == expected_error
 
 
 def test_decision_returns_403_for_the_teacher(teacher_client, late_submission):
-    assert decide_submission(teacher_client, late_submission, "applied").status_code == 403
+    assert get_error(decide_submission(teacher_client, late_submission, "applied")) == FORBIDDEN
 
 
 def test_teacher_reads_the_outcome_by_client_id(admin_client, teacher_client, late_submission):
@@ -215,7 +219,7 @@ def test_batch_approval_applies_in_order_of_arrival(
 def test_batch_approval_opens_an_alert_from_rolls_of_several_dates(
     admin_client, teacher_client, school, slot, pupil
 ):
-    admin_client.patch(f"/schools/{school.id}", json={"alert_window_days": 30})
+    patch_school(admin_client, school, alert_window_days=30)
     for week_count in (2, 3, 4):
         roll_date = TODAY - timedelta(weeks=week_count)
         submit_roll(teacher_client, slot, [pupil], roll_date, absent=[pupil])
@@ -237,7 +241,7 @@ def test_batch_approval_leaves_a_rejected_submission(admin_client, school, late_
 def test_batch_approval_returns_403_for_a_missing_id(admin_client, school, late_submission):
     response = approve_submissions(admin_client, school, [late_submission["id"], str(uuid4())])
 
-    assert (response.status_code, list_rows(Roll)) == (403, [])
+    assert (get_error(response), list_rows(Roll)) == (FORBIDDEN, [])
 
 
 def test_history_lists_who_changed_which_status(admin_client, teacher_client, slot, class_group):

@@ -29,7 +29,7 @@ def test_recent_roll_lists_absent_and_late_pupils_only(teacher_client, school, s
     assert roll["late_pupil_ids"] == [str(pupils[1].id)]
 
 
-def test_recent_rolls_hold_a_week_of_own_lessons_and_a_colleagues_of_today(
+def test_recent_rolls_hold_a_week_of_own_lessons_and_other_teachers_lessons_of_today(
     teacher_client, school, slot, class_group, pupil
 ):
     other_slot = create_slot(class_group, create_member(school, "teacher"), start=time(7))

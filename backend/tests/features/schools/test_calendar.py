@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.dates import LAST_WEEK, TODAY, YESTERDAY
 from tests.support.factories import create_closure, create_roll
-from tests.support.responses import get_error, list_values
+from tests.support.responses import FORBIDDEN, get_error, list_values
 
 
 def post_period(client, path, school, start_date="2027-04-12", end_date="2027-06-30"):
@@ -40,7 +40,8 @@ def test_parent_lists_terms_by_start_date(admin_client, parent_client, school):
 def test_create_term_refuses_an_overlap(admin_client, school, start_date, end_date, field_name):
     response = post_period(admin_client, "/terms", school, start_date, end_date)
 
-    assert (response.status_code, response.json["fields"]) == (422, {field_name: "term_overlap"})
+    assert get_error(response) == (422, "term_overlap")
+    assert response.json["fields"] == {field_name: "term_overlap"}
 
 
 def test_update_term_names_the_term_that_it_overlaps(admin_client, school, term_path):
@@ -48,6 +49,7 @@ def test_update_term_names_the_term_that_it_overlaps(admin_client, school, term_
 
     response = admin_client.patch(term_path, json={"end_date": "2027-04-12"})
 
+    assert get_error(response) == (422, "term_overlap")
     assert response.json["details"]["name"] == "Added"
 
 
@@ -55,12 +57,13 @@ def test_update_term_names_the_term_that_it_overlaps(admin_client, school, term_
 def test_period_cannot_end_before_it_starts(admin_client, school, path):
     response = post_period(admin_client, path, school, end_date="2027-04-11")
 
+    assert get_error(response) == (422, "period_dates_invalid")
     assert response.json["fields"] == {"end_date": "period_dates_invalid"}
 
 
 @pytest.mark.parametrize("path", ["/terms", "/closures"])
 def test_official_cannot_create_a_period(official_client, school, path):
-    assert post_period(official_client, path, school).status_code == 403
+    assert get_error(post_period(official_client, path, school)) == FORBIDDEN
 
 
 def test_only_term_cannot_be_deleted(admin_client, term_path):
@@ -120,4 +123,4 @@ def test_admin_deletes_a_closure(admin_client, school):
 def test_delete_closure_returns_403_in_another_school(admin_client, other_school):
     closure = create_closure(other_school, TODAY, TODAY)
 
-    assert admin_client.delete(f"/closures/{closure.id}").status_code == 403
+    assert get_error(admin_client.delete(f"/closures/{closure.id}")) == FORBIDDEN

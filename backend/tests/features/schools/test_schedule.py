@@ -12,6 +12,7 @@ from tests.support.factories import (
     create_term,
 )
 from tests.support.responses import list_items, read_json
+from tests.support.timetable import patch_slot
 
 NEXT_YEAR = TODAY + timedelta(days=365)
 
@@ -24,7 +25,7 @@ def read_schedule(teacher_client, school):
 
 
 @pytest.fixture
-def colleague(school):
+def other_teacher(school):
     return create_member(school, "teacher", "Paul Mendy")
 
 
@@ -36,8 +37,8 @@ def test_schedule_holds_the_calendar(read_schedule, teacher_client, school, list
     assert read_schedule()["schedule"][list_name] == [period]
 
 
-def test_schedule_omits_a_colleagues_slot(read_schedule, class_group, colleague, slot):
-    create_slot(class_group, colleague)
+def test_schedule_omits_another_teachers_slot(read_schedule, class_group, other_teacher, slot):
+    create_slot(class_group, other_teacher)
 
     assert [item["id"] for item in read_schedule()["schedule"]["slots"]] == [str(slot.id)]
 
@@ -52,10 +53,10 @@ def test_schedule_keeps_an_ended_slot_for_seven_days(
 
 
 def test_schedule_holds_only_the_substitutions_that_involve_the_teacher(
-    read_schedule, school, class_group, teacher, colleague, slot
+    read_schedule, school, class_group, teacher, other_teacher, slot
 ):
-    covered_slot, unrelated_slot = (create_slot(class_group, colleague) for _ in range(2))
-    create_substitution(slot, colleague)
+    covered_slot, unrelated_slot = (create_slot(class_group, other_teacher) for _ in range(2))
+    create_substitution(slot, other_teacher)
     create_substitution(covered_slot, teacher)
     create_substitution(unrelated_slot, create_member(school, "teacher"))
 
@@ -64,7 +65,7 @@ def test_schedule_holds_only_the_substitutions_that_involve_the_teacher(
     assert {item["slot_id"] for item in substitutions} == {str(slot.id), str(covered_slot.id)}
 
 
-def test_schedule_is_not_cut_at_the_page_size(read_schedule, school):
+def test_schedule_is_not_truncated_at_the_page_size(read_schedule, school):
     for day_offset in range(DEFAULT_PAGE_SIZE + 1):
         closure_date = TODAY + timedelta(days=day_offset)
         create_closure(school, closure_date, closure_date)
@@ -79,15 +80,15 @@ def test_current_version_gets_no_schedule(read_schedule, slot):
 
 
 @pytest.mark.parametrize("list_name", ["terms", "closures", "slots", "substitutions"])
-def test_change_to_any_list_outdates_the_version(
-    read_schedule, admin_client, school, colleague, slot, list_name
+def test_change_to_any_list_invalidates_the_version(
+    read_schedule, admin_client, school, other_teacher, slot, list_name
 ):
     previous = read_schedule()
     changes = {
         "terms": lambda: create_term(school, NEXT_YEAR, NEXT_YEAR + timedelta(days=60)),
         "closures": lambda: create_closure(school, TODAY, TODAY),
-        "slots": lambda: admin_client.patch(f"/slots/{slot.id}", json={"room": "B12"}),
-        "substitutions": lambda: create_substitution(slot, colleague),
+        "slots": lambda: patch_slot(admin_client, slot, room="B12"),
+        "substitutions": lambda: create_substitution(slot, other_teacher),
     }
 
     changes[list_name]()

@@ -1,13 +1,7 @@
 from tests.support.commands import run_command
-from tests.support.dates import TERM_END, TERM_START
 from tests.support.factories import create_client, create_user
 from tests.support.responses import get_error
-
-
-def post_school(client):
-    term = {"term_start": str(TERM_START), "term_end": str(TERM_END)}
-    body = {"name": "Lycée", "country": "SN", "city": "Matam", "display_name": "Awa"}
-    return client.post("/schools", json=body | term)
+from tests.support.schools import post_school
 
 
 def test_first_user_can_create_a_school(new_user_client):

@@ -5,18 +5,8 @@ import pytest
 from nipo.models import Pupil, School, Term
 from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import create_roll, list_rows
-
-
-def post_school(client, **overrides):
-    payload = {
-        "name": "Collège Baobab",
-        "country": "SN",
-        "city": "Thiès",
-        "term_start": "2027-01-04",
-        "term_end": "2027-03-27",
-        "display_name": "Abdou Sarr",
-    }
-    return client.post("/schools", json=payload | overrides)
+from tests.support.responses import FORBIDDEN, get_error, list_invalid_fields
+from tests.support.schools import patch_school, post_school
 
 
 def test_create_school_makes_the_creator_its_admin(new_user_client):
@@ -76,12 +66,19 @@ def test_create_school_accepts_a_timezone_and_language(new_user_client):
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("country", "XX"), ("timezone", "Africa"), ("term_end", "2027-01-03"), ("name", "a" * 61)],
+    [("country", "XX"), ("timezone", "Africa"), ("name", "a" * 61)],
 )
 def test_create_school_returns_422_for_an_invalid_field(new_user_client, field, value):
     response = post_school(new_user_client, **{field: value})
 
-    assert (response.status_code, list(response.json["fields"])) == (422, [field])
+    assert list_invalid_fields(response) == [field]
+
+
+def test_create_school_returns_422_for_reversed_term_dates(new_user_client):
+    response = post_school(new_user_client, term_end="2027-01-03")
+
+    assert get_error(response) == (422, "period_dates_invalid")
+    assert list(response.json["fields"]) == ["term_end"]
 
 
 def test_list_timezones_starts_with_the_default(new_user_client):
@@ -91,7 +88,7 @@ def test_list_timezones_starts_with_the_default(new_user_client):
 
 
 def test_update_school_keeps_omitted_fields(admin_client, school):
-    response = admin_client.patch(f"/schools/{school.id}", json={"alert_absences": 5})
+    response = patch_school(admin_client, school, alert_absences=5)
 
     assert (response.json["alert_absences"], response.json["risk_rate_pct"]) == (5, 85)
 
@@ -103,13 +100,13 @@ def test_update_school_keeps_omitted_fields(admin_client, school):
 def test_update_school_returns_422_for_a_threshold_out_of_range(admin_client, school, field, value):
     response = admin_client.patch(f"/schools/{school.id}", json={field: value})
 
-    assert (response.status_code, list(response.json["fields"])) == (422, [field])
+    assert list_invalid_fields(response) == [field]
 
 
-def test_update_school_moves_today_with_the_new_country(admin_client, school, clock):
+def test_update_school_applies_the_new_countrys_time_zone(admin_client, school, clock):
     clock.now = datetime(2027, 2, 25, 22, 30, tzinfo=UTC)
 
-    admin_client.patch(f"/schools/{school.id}", json={"country": "KE"})
+    patch_school(admin_client, school, country="KE")
 
     [row] = list_rows(School)
     assert (row.timezone, str(row.counts_as_of_date)) == ("Africa/Nairobi", "2027-02-26")
@@ -118,17 +115,17 @@ def test_update_school_moves_today_with_the_new_country(admin_client, school, cl
 def test_update_school_recounts_a_wider_alert_window(admin_client, school, slot, pupil):
     create_roll(slot, TODAY - timedelta(days=21), absent=[pupil])
 
-    admin_client.patch(f"/schools/{school.id}", json={"alert_window_days": 30})
+    patch_school(admin_client, school, alert_window_days=30)
 
     assert [row.window_absent_count for row in list_rows(Pupil)] == [1]
 
 
 def test_update_school_returns_403_for_an_official(official_client, school):
-    assert official_client.patch(f"/schools/{school.id}", json={}).status_code == 403
+    assert get_error(patch_school(official_client, school)) == FORBIDDEN
 
 
 def test_update_school_returns_403_for_another_schools_admin(admin_client, other_school):
-    assert admin_client.patch(f"/schools/{other_school.id}", json={}).status_code == 403
+    assert get_error(patch_school(admin_client, other_school)) == FORBIDDEN
 
 
 def test_create_school_accepts_an_alias_of_a_time_zone(new_user_client):
@@ -141,7 +138,7 @@ def test_update_school_changes_the_current_terms_dates(admin_client, school, slo
     create_roll(slot, LAST_WEEK, absent=[pupil])
     create_roll(slot, TODAY)
 
-    response = admin_client.patch(f"/schools/{school.id}", json={"term_start": str(TODAY)})
+    response = patch_school(admin_client, school, term_start=str(TODAY))
 
     assert response.json["term_start"] == str(TODAY)
     assert [term.start_date for term in list_rows(Term)] == [TODAY]

@@ -56,7 +56,7 @@ def test_submission_awaiting_approval_keeps_its_slot(
     assert patch_slot(admin_client, slot, weekday=1).json["id"] != str(slot.id)
 
 
-def test_editing_subject_and_room_is_in_place_beside_unchanged_times(admin_client, slot):
+def test_editing_subject_and_room_with_unchanged_times_is_in_place(admin_client, slot):
     create_roll(slot, LAST_WEEK)
 
     response = patch_slot(admin_client, slot, subject="Algebra", room="R4", start="08:00")
@@ -86,9 +86,7 @@ def test_moving_a_slot_in_place_makes_no_past_day_missing(admin_client, class_gr
     assert (response.json["id"], list_missing_dates(admin_client)) == (str(slot.id), [])
 
 
-def test_overlapping_edit_leaves_the_slot_on_the_timetable(
-    admin_client, class_group, teacher, slot
-):
+def test_overlapping_edit_does_not_end_the_slot(admin_client, class_group, teacher, slot):
     create_roll(slot, LAST_WEEK)
     create_slot(class_group, teacher, weekday=1)
 
@@ -110,7 +108,7 @@ def test_update_slot_returns_409_for_an_ended_slot(admin_client, slot):
     assert patch_slot(admin_client, slot, room="R4").json["code"] == "slot_ended"
 
 
-def test_deleted_slot_leaves_the_timetable(admin_client, slot):
+def test_deleted_slot_is_not_listed(admin_client, slot):
     admin_client.delete(f"/slots/{slot.id}")
 
     assert list_items(admin_client, "/slots") == []
@@ -149,7 +147,7 @@ def test_deleting_a_slot_cancels_a_lesson_that_has_not_taken_place(
     assert list_missing_dates(admin_client, start_date=TODAY) == []
 
 
-def test_slot_entered_again_after_its_roll_expects_no_second_roll(
+def test_slot_recreated_after_its_roll_expects_no_second_roll(
     admin_client, class_group, teacher, slot
 ):
     create_roll(slot, TODAY)

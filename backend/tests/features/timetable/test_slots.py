@@ -5,7 +5,13 @@ import pytest
 
 from tests.support.dates import TODAY
 from tests.support.factories import create_class, create_member, create_slot
-from tests.support.responses import list_items, list_values
+from tests.support.responses import (
+    FORBIDDEN,
+    get_error,
+    list_invalid_fields,
+    list_items,
+    list_values,
+)
 from tests.support.timetable import patch_slot, post_slot
 
 
@@ -27,11 +33,12 @@ def test_create_slot_describes_the_class_slot_that_it_overlaps(
     admin_client, school, class_group, teacher
 ):
     post_slot(admin_client, class_group, teacher)
-    colleague = create_member(school, "teacher")
+    other_teacher = create_member(school, "teacher")
 
-    response = post_slot(admin_client, class_group, colleague, start="08:30", end="09:30")
+    response = post_slot(admin_client, class_group, other_teacher, start="08:30", end="09:30")
 
-    assert (response.status_code, response.json["fields"]) == (422, {"start": "slot_overlap"})
+    assert get_error(response) == (422, "slot_overlap")
+    assert response.json["fields"] == {"start": "slot_overlap"}
     assert response.json["details"] == {
         "conflict": "class",
         "class_name": "6e A",
@@ -53,31 +60,29 @@ def test_create_slot_refuses_a_teacher_who_is_in_another_class(admin_client, sch
 
 
 @pytest.mark.parametrize(
-    ("start", "end", "expected_status"),
+    ("start", "end", "expected_error"),
     [
-        ("07:00", "08:00", 201),
-        ("09:00", "10:00", 201),
-        ("07:00", "08:01", 422),
-        ("08:59", "10:00", 422),
-        ("08:15", "08:45", 422),
-        ("07:00", "10:00", 422),
+        ("07:00", "08:00", None),
+        ("09:00", "10:00", None),
+        ("07:00", "08:01", (422, "slot_overlap")),
+        ("08:59", "10:00", (422, "slot_overlap")),
+        ("08:15", "08:45", (422, "slot_overlap")),
+        ("07:00", "10:00", (422, "slot_overlap")),
     ],
 )
 def test_slots_are_half_open_intervals(
-    admin_client, class_group, teacher, slot, start, end, expected_status
+    admin_client, class_group, teacher, slot, start, end, expected_error
 ):
     response = post_slot(
         admin_client, class_group, teacher, weekday=slot.weekday, start=start, end=end
     )
 
-    assert response.status_code == expected_status
+    assert get_error(response) == expected_error
 
 
 @pytest.mark.parametrize(
     ("overrides", "field_name"),
     [
-        ({"end": "08:00"}, "end"),
-        ({"end": "07:00"}, "end"),
         ({"start": "8h"}, "start"),
         ({"weekday": 7}, "weekday"),
         ({"subject": " "}, "subject"),
@@ -89,7 +94,15 @@ def test_create_slot_names_the_invalid_field(
 ):
     response = post_slot(admin_client, class_group, teacher, **overrides)
 
-    assert (response.status_code, list(response.json["fields"])) == (422, [field_name])
+    assert list_invalid_fields(response) == [field_name]
+
+
+@pytest.mark.parametrize("end", ["08:00", "07:00"])
+def test_create_slot_requires_an_end_after_its_start(admin_client, class_group, teacher, end):
+    response = post_slot(admin_client, class_group, teacher, end=end)
+
+    assert get_error(response) == (422, "slot_times_invalid")
+    assert response.json["fields"] == {"end": "slot_times_invalid"}
 
 
 def test_create_slot_repeats_it_once_on_each_other_weekday(admin_client, class_group, teacher):
@@ -108,6 +121,7 @@ def test_create_slot_saves_no_weekday_when_one_overlaps(admin_client, class_grou
 def test_create_slot_requires_an_active_teacher(admin_client, school, class_group, role, active):
     response = post_slot(admin_client, class_group, create_member(school, role, active=active))
 
+    assert get_error(response) == (422, "teacher_invalid")
     assert response.json["fields"] == {"teacher_member_id": "teacher_invalid"}
 
 
@@ -118,7 +132,7 @@ def test_create_slot_returns_403_for_a_teacher_of_the_admins_other_school(
 
     response = post_slot(admin_client, class_group, create_member(other_school, "teacher"))
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN
 
 
 def test_create_slot_refuses_an_archived_class(admin_client, school, teacher):
@@ -134,7 +148,7 @@ def test_teacher_cannot_change_the_timetable(teacher_client, class_group, teache
         teacher_client.delete(f"/slots/{slot.id}"),
     ]
 
-    assert [response.status_code for response in responses] == [403, 403, 403]
+    assert list(map(get_error, responses)) == [FORBIDDEN] * 3
 
 
 def test_list_slots_filters_by_class(admin_client, school, teacher, slot):
@@ -177,11 +191,11 @@ def test_parent_lists_only_the_slots_of_their_childs_class(parent_client, school
 def test_parent_gets_403_for_the_timetable_of_another_class(parent_client, school):
     response = parent_client.get(f"/slots?class_id={create_class(school, '5e B').id}")
 
-    assert response.status_code == 403
+    assert get_error(response) == FORBIDDEN
 
 
 def test_get_slot_returns_403_for_a_missing_id(admin_client):
-    assert admin_client.get(f"/slots/{uuid4()}").status_code == 403
+    assert get_error(admin_client.get(f"/slots/{uuid4()}")) == FORBIDDEN
 
 
 def test_list_subjects_counts_the_current_slots(admin_client, class_group, teacher, slot):

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.dates import LAST_WEEK, NEXT_WEEK, TODAY, TOMORROW
 from tests.support.factories import create_closure, create_member, create_roll
-from tests.support.responses import list_values
+from tests.support.responses import FORBIDDEN, get_error, list_values
 from tests.support.timetable import patch_slot, post_substitution
 
 
@@ -37,6 +37,7 @@ def test_create_substitution_refuses_a_date_without_the_lesson(
 
     response = post_substitution(admin_client, slot, substitute, lesson_date)
 
+    assert get_error(response) == (422, expected_code)
     assert response.json["fields"] == {"date": expected_code}
 
 
@@ -45,11 +46,11 @@ def test_create_substitution_refuses_the_slots_own_teacher(admin_client, slot, t
 
 
 def test_teacher_cannot_assign_a_substitute(teacher_client, slot, substitute):
-    assert post_substitution(teacher_client, slot, substitute).status_code == 403
+    assert get_error(post_substitution(teacher_client, slot, substitute)) == FORBIDDEN
 
 
 def test_parent_cannot_list_substitutions(parent_client):
-    assert parent_client.get("/substitutions").status_code == 403
+    assert get_error(parent_client.get("/substitutions")) == FORBIDDEN
 
 
 def test_admin_removes_a_substitute(admin_client, slot, substitute):
@@ -114,7 +115,7 @@ def test_change_of_weekday_removes_future_substitutions(admin_client, substitute
     assert list_values(admin_client, "/substitutions", "date") == [str(TODAY)]
 
 
-def test_substitute_who_takes_over_the_slot_stops_substituting(
+def test_assigning_the_slot_to_its_substitute_removes_future_substitutions(
     admin_client, substituted_slot, substitute
 ):
     patch_slot(admin_client, substituted_slot, teacher_member_id=substitute.id)

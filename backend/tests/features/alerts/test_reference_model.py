@@ -11,6 +11,7 @@ from tests.support.dates import TERM_END, TERM_START
 from tests.support.excuses import patch_excuse, post_excuse
 from tests.support.factories import create_pupils, create_term
 from tests.support.rolls import build_roll_payload
+from tests.support.schools import patch_school
 
 NEXT_TERM = (date(2027, 4, 1), date(2027, 7, 3))
 OPERATION_COUNT = 160
@@ -122,11 +123,11 @@ class Simulation:
             )
             for item in list_alerts(self.client, state="all")
         ]
-        figures = {
+        rates_and_risks = {
             pupil["id"]: (pupil["attendance_rate"], pupil["risk"])
             for pupil in self.client.get("/pupils").json["items"]
         }
-        return sorted(alerts), figures
+        return sorted(alerts), rates_and_risks
 
     def read_model_state(self):
         alerts = [
@@ -139,11 +140,11 @@ class Simulation:
             for pupil, model in self.models.items()
             for alert in model.alerts
         ]
-        figures = {
+        rates_and_risks = {
             str(pupil.id): (model.calculate_rate(self.today), model.calculate_risk(self.today))
             for pupil, model in self.models.items()
         }
-        return sorted(alerts), figures
+        return sorted(alerts), rates_and_risks
 
 
 @pytest.mark.parametrize("seed", [1, 2])
@@ -152,7 +153,7 @@ def test_server_agrees_with_the_reference_model(
     admin_client, roll_submitter, school, clock, count_unit, seed
 ):
     create_term(school, *NEXT_TERM)
-    admin_client.patch(f"/schools/{school.id}", json={"alert_count_unit": count_unit})
+    patch_school(admin_client, school, alert_count_unit=count_unit)
     simulation = Simulation(seed, roll_submitter, clock, count_unit)
 
     for _ in range(OPERATION_COUNT):

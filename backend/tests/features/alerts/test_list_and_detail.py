@@ -6,6 +6,7 @@ from tests.support.alerts import list_alerts, patch_alert
 from tests.support.dates import NOW, TODAY, TOMORROW
 from tests.support.factories import create_alert, create_class, create_pupil, create_pupils
 from tests.support.notifications import open_alerts
+from tests.support.pupils import patch_pupil
 
 
 def test_list_pages_newest_first_with_the_total_count(admin_client, class_group):
@@ -65,7 +66,7 @@ def test_list_filters_by_due_follow_up(admin_client, class_group):
     assert [item["id"] for item in list_alerts(admin_client, due_only=True)] == [str(due_alert.id)]
 
 
-def test_detail_gives_the_pupils_current_figures(admin_client, roll_submitter, pupil, alert):
+def test_detail_returns_the_pupils_current_counts(admin_client, roll_submitter, pupil, alert):
     roll_submitter.submit_day([pupil], "AAPA")
 
     detail = admin_client.get(f"/alerts/{alert.id}").json
@@ -74,7 +75,7 @@ def test_detail_gives_the_pupils_current_figures(admin_client, roll_submitter, p
     assert (detail["consecutive_absent_day_count"], detail["pupil_age"]) == (1, 12)
 
 
-def test_detail_says_why_a_message_was_not_sent(app, admin_client, pupil, parent):
+def test_detail_returns_the_not_sent_reason(app, admin_client, pupil, parent):
     app.extensions["notifier"] = None
     [alert] = open_alerts(pupil)
 
@@ -96,10 +97,10 @@ def test_detail_says_why_a_message_was_not_sent(app, admin_client, pupil, parent
     ],
 )
 @pytest.mark.usefixtures("parent")
-def test_detail_lists_each_family_phone_once(
+def test_detail_lists_each_parent_phone_once(
     admin_client, pupil, alert, parent_phone, expected_names
 ):
-    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": parent_phone})
+    patch_pupil(admin_client, pupil, parent_phone=parent_phone)
 
     contacts = admin_client.get(f"/alerts/{alert.id}").json["parent_contacts"]
 

@@ -6,8 +6,9 @@ from random import Random
 
 from nipo.models import Pupil
 from tests.support import factories
+from tests.support.application import application_under_test
 from tests.support.dates import NOW
-from tests.support.pupils import withdraw_pupil
+from tests.support.pupils import patch_pupil, withdraw_pupil
 from tests.support.responses import list_values
 from tests.support.rolls import submit_roll
 
@@ -17,9 +18,9 @@ REQUEST_COUNT = 120
 
 
 class RandomSchool:
-    def __init__(self, seed, clock):
+    def __init__(self, seed):
         self.random = Random(seed)
-        self.clock = clock
+        self.clock = application_under_test.get().extensions["clock"]
         self.school = factories.create_school()
         self.client = factories.create_client(factories.create_member(self.school, "admin").user_id)
         self.classes = [factories.create_class(self.school, name) for name in ("6e A", "6e B")]
@@ -83,12 +84,12 @@ class RandomSchool:
     def move_pupil(self):
         pupil = self.choose_pupil()
         class_id = next(group.id for group in self.classes if group.id != pupil.class_id)
-        return self.client.patch(f"/pupils/{pupil.id}", json={"class_id": class_id})
+        return patch_pupil(self.client, pupil, class_id=class_id)
 
     def correct_gender(self):
         pupil = self.choose_pupil()
         gender = "M" if pupil.gender == "F" else "F"
-        return self.client.patch(f"/pupils/{pupil.id}", json={"gender": gender})
+        return patch_pupil(self.client, pupil, gender=gender)
 
     def excuse_absences(self):
         today = self.clock.now.date()
@@ -100,3 +101,9 @@ class RandomSchool:
 
     def delete_pupil(self):
         return self.client.delete(f"/pupils/{self.choose_pupil().id}")
+
+
+def create_random_school(seed):
+    random_school = RandomSchool(seed)
+    random_school.send_requests()
+    return random_school

@@ -13,7 +13,7 @@ from tests.support.factories import (
 )
 from tests.support.imports import build_csv, upload_file
 from tests.support.pupils import list_first_names
-from tests.support.responses import list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items
 
 VALID_LINE = "Ba,Awa,F,2013-06-05,"
 
@@ -52,7 +52,7 @@ def test_import_enrolls_from_today_after_the_first_roll(admin_client, upload_lin
 
 
 def test_dry_run_returns_403_for_a_teacher(teacher_client, class_group, slot):
-    assert upload_file(teacher_client, class_group, build_csv(VALID_LINE)).status_code == 403
+    assert get_error(upload_file(teacher_client, class_group, build_csv(VALID_LINE))) == FORBIDDEN
 
 
 @pytest.mark.parametrize(
@@ -121,13 +121,13 @@ def test_import_restores_a_phones_leading_zero(app):
     assert list_row_values(response.json, "parent_phone") == ["+2250505112233"]
 
 
-def test_import_flags_a_repeated_row_whatever_its_case_and_accents(upload_lines):
+def test_import_flags_a_repeated_row_regardless_of_its_case_and_accents(upload_lines):
     body = upload_lines("N'Dèye,Awa,F,2013-06-05,", "NDEYE,awa,F,05/06/2013,")
 
     assert list_row_values(body, "status") == ["valid", "duplicate"]
 
 
-def test_import_accepts_a_namesake_with_another_birth_date(upload_lines):
+def test_import_accepts_the_same_name_with_another_birth_date(upload_lines):
     body = upload_lines(VALID_LINE, "Ba,Awa,F,2012-01-01,")
 
     assert list_row_values(body, "status") == ["valid", "valid"]
@@ -139,7 +139,7 @@ def test_import_flags_a_pupil_of_another_class_as_a_duplicate(upload_lines, scho
     assert list_row_values(upload_lines("Diallo,Fatou,F,2014-04-03,"), "status") == ["duplicate"]
 
 
-def test_second_import_of_a_file_adds_nobody(admin_client, upload_lines):
+def test_second_import_of_a_file_creates_no_pupil(admin_client, upload_lines):
     upload_lines(VALID_LINE, dry_run="false")
 
     body = upload_lines(VALID_LINE, dry_run="false")
