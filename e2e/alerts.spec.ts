@@ -75,7 +75,10 @@ test('an admin follows up a pupil from Home and resolves the alert', async ({
   await expect(getVisibleText(page, 'Followed up Thu 25 Feb')).toBeVisible();
 });
 
-test('an admin acknowledges two of the girls’ alerts at once', async ({ server, openApp }) => {
+test('an admin acknowledges two of the girls’ alerts in one action', async ({
+  server,
+  openApp,
+}) => {
   const staffedSchool = await createStaffedSchool(server, 5);
   const { admin, pupils } = staffedSchool;
   await openAbsenceAlerts(staffedSchool, pupils);

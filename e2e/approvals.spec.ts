@@ -17,7 +17,7 @@ test('an admin takes a missing roll from its row', async ({ openApp, server }) =
   await expect(getVisibleText(page, 'No roll is missing')).toBeVisible();
 });
 
-test('an admin approves every waiting roll at once', async ({ openApp, server }) => {
+test('an admin approves every pending roll in one action', async ({ openApp, server }) => {
   const { admin, slot } = await createSchoolWithPendingRolls(server);
   const page = await openApp({ user: admin });
 

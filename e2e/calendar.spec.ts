@@ -3,7 +3,7 @@ import { createClass, createSchool, createStaffedSchool } from './support/factor
 import { expect, test } from './support/fixtures';
 import { TODAY } from './support/server';
 
-test('a teacher’s Home names the holiday that the admin added', async ({ openApp, server }) => {
+test('a teacher’s Home shows the holiday that the admin added', async ({ openApp, server }) => {
   const { admin, teacher } = await createStaffedSchool(server, 1);
   const page = await openApp({ user: admin });
 

@@ -39,7 +39,10 @@ test('an admin sees a flagged gap of −10 for girls at 80% and boys at 90%', as
   await expect(row).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
 });
 
-test('an admin goes from today’s rate to a pupil who is absent', async ({ openApp, server }) => {
+test('an admin navigates from today’s rate to a pupil who is absent', async ({
+  openApp,
+  server,
+}) => {
   const { admin } = await createSchoolWithGap(server);
   const page = await openApp({ user: admin });
 
@@ -50,7 +53,7 @@ test('an admin goes from today’s rate to a pupil who is absent', async ({ open
   await expect(page.getByRole('heading', { name: 'Khady Ba' })).toBeVisible();
 });
 
-test('an official goes from the comparison to a pupil of their second school', async ({
+test('an official navigates from the comparison to a pupil of their second school', async ({
   openApp,
   server,
 }) => {
@@ -68,7 +71,7 @@ test('an official goes from the comparison to a pupil of their second school', a
   await expect(page.getByRole('heading', { name: 'Khady Ba' })).toBeVisible();
 });
 
-test('the next day, an official’s dashboards open offline and give their age', async ({
+test('the next day, an official’s dashboards open offline and show their sync time', async ({
   openApp,
   server,
 }) => {

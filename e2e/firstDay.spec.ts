@@ -19,7 +19,7 @@ import {
   getAttendanceGauge,
   getPupilRow,
   submitTwoAbsencesInFourTaps,
-  waitForPrefetch,
+  waitForOfflineData,
 } from './support/rolls';
 import { completeSignIn } from './support/signIn';
 
@@ -74,7 +74,7 @@ test('a new school’s first roll, taken offline, shows the admin 93.3%', async 
   const teacherPage = await openApp();
   await completeSignIn(teacherPage, server, generateEmail());
   await submitInviteCode(teacherPage, code, 'Mariama Ndiaye');
-  await waitForPrefetch(teacherPage);
+  await waitForOfflineData(teacherPage);
   await setAirplaneMode(teacherPage, true);
   await restartApp(teacherPage);
   await submitTwoAbsencesInFourTaps(teacherPage);

@@ -48,7 +48,7 @@ test('a roll link opens its date under the membership of its school', async ({
   await expect(page.getByRole('tab', { name: 'Classes' })).toBeVisible();
 });
 
-test('a truncated link says so', async ({ server, openApp }) => {
+test('a truncated link shows an error', async ({ server, openApp }) => {
   const { admin } = await createSchool(server);
 
   const page = await openApp({ user: admin, path: '/pupils/3f2b8c1e' });

@@ -1,7 +1,7 @@
 import { setAirplaneMode } from './support/device';
 import { buildRollPayload, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { getAttendanceGauge, waitForPrefetch } from './support/rolls';
+import { getAttendanceGauge, waitForOfflineData } from './support/rolls';
 import { TODAY } from './support/server';
 
 /** Opens an admin's Home after a roll with nobody absent out of 30. */
@@ -11,7 +11,7 @@ async function openDashboard(server, openApp) {
   const page = await openApp({ user: admin });
   const gauge = getAttendanceGauge(page);
   await expect(gauge).toContainText('100.0%');
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   const submitTwoAbsences = () =>
     teacher.put('/rolls', buildRollPayload(slot, TODAY, pupils, pupils.slice(0, 2)));
   return { page, gauge, submitTwoAbsences };

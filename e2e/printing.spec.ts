@@ -11,7 +11,7 @@ import {
 } from './support/device';
 import { buildRollPayload, createStaffedSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { waitForPrefetch } from './support/rolls';
+import { waitForOfflineData } from './support/rolls';
 import { TODAY } from './support/server';
 
 async function createSchoolWithRoll(server) {
@@ -98,7 +98,7 @@ test('a teacher prints a blank register offline for a class never opened', async
   const page = await openApp({ user: teacher });
   await openTab(page, 'Classes');
   await expect(page.getByText('1 class · 4 pupils')).toBeVisible();
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   await waitForPersistedQueries(page);
   await setAirplaneMode(page, true);
   await restartApp(page);

@@ -11,7 +11,7 @@ import {
   inviteMember,
 } from './support/factories';
 import { expect, test as base } from './support/fixtures';
-import { getPupilRow, waitForPrefetch } from './support/rolls';
+import { getPupilRow, waitForOfflineData } from './support/rolls';
 import { TODAY } from './support/server';
 
 const ABSENT_NAMES = ['BA Aïssatou', 'BA Fatou', 'BA Ibrahima', 'BA Khady', 'BA Moussa'];
@@ -55,7 +55,7 @@ test('opening and saving a roll of 60 pupils uses under 6 kB with headers', asyn
 }) => {
   const { teacher } = await createStaffedSchool(server, 60);
   const page = await openApp({ user: teacher, apiUrl: countingProxy.url });
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   countingProxy.drainTransfers();
 
   await takeRoll(page, '6e A');
@@ -90,7 +90,7 @@ for (const [description, reopenApp] of Object.entries({
       });
     }
     const page = await openApp({ user, apiUrl: countingProxy.url });
-    await waitForPrefetch(page, hours.length);
+    await waitForOfflineData(page, hours.length);
 
     for (const hour of hours) {
       const now = `${TODAY}T${hour}:10:00+00:00`;

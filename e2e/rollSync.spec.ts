@@ -14,12 +14,12 @@ import {
   countSavedStatuses,
   getPupilRow,
   submitTwoAbsencesInFourTaps,
-  waitForPrefetch,
+  waitForOfflineData,
 } from './support/rolls';
 import { TODAY } from './support/server';
 
 async function queueRollOffline(page: Page) {
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   await setAirplaneMode(page, true);
   await submitTwoAbsencesInFourTaps(page);
   await expect(page.getByRole('button', { name: '1 pending sync' })).toBeVisible();
@@ -27,7 +27,7 @@ async function queueRollOffline(page: Page) {
 
 /** The app receives no live event for the change. */
 async function changeWhileClosed(page: Page, applyChange: () => Promise<unknown>) {
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   await page.goto('about:blank');
   await applyChange();
   await page.goto('/');
@@ -133,7 +133,7 @@ for (const isSocketBlocked of [false, true]) {
     const page = await openApp({ user: teacher });
     if (isSocketBlocked) await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
     await restartApp(page);
-    await waitForPrefetch(page);
+    await waitForOfflineData(page);
     await setBackground(page, true);
 
     await admin.patch(`/members/${slot.teacher_member_id}`, { active: false });
@@ -151,7 +151,7 @@ test('a timetable that was never opened shows after an offline restart', async (
 }) => {
   const { teacher } = await createStaffedSchool(server, 2);
   const page = await openApp({ user: teacher });
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   await setAirplaneMode(page, true);
   await restartApp(page);
 

@@ -18,7 +18,7 @@ import {
   getAttendanceGauge,
   getPupilRow,
   submitTwoAbsencesInFourTaps,
-  waitForPrefetch,
+  waitForOfflineData,
 } from './support/rolls';
 import { LAST_WEEK, TODAY } from './support/server';
 
@@ -43,7 +43,7 @@ test('a roll taken after an offline restart reaches a second device once', async
 }) => {
   const { admin, teacher, slot } = await createStaffedSchool(server, 30);
   const page = await openApp({ user: teacher });
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
 
   await setAirplaneMode(page, true);
   await restartApp(page);
@@ -62,7 +62,7 @@ test('a roll taken after an offline restart reaches a second device once', async
 test('an admin takes a roll offline in a class never opened', async ({ server, openApp }) => {
   const { admin, slot } = await createStaffedSchool(server, 6);
   const page = await openApp({ user: admin });
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   await setAirplaneMode(page, true);
 
   await openTab(page, 'Classes');
@@ -82,7 +82,7 @@ test('after five weeks offline, a new roll applies and the first awaits approval
   const laterTime = '2027-04-01T10:04:00+00:00';
   const { admin, teacher, slot } = await createStaffedSchool(server, 6);
   const page = await openApp({ user: teacher });
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   await setAirplaneMode(page, true);
   await submitTwoAbsencesInFourTaps(page);
   await expect(page.getByRole('button', { name: '1 pending sync' })).toBeVisible();

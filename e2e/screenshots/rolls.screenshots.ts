@@ -11,7 +11,7 @@ import {
   createStaffedSchool,
   inviteMember,
 } from '../support/factories';
-import { getPupilRow, waitForPrefetch } from '../support/rolls';
+import { getPupilRow, waitForOfflineData } from '../support/rolls';
 import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 import { LAST_WEEK, TODAY } from '../support/server';
 
@@ -121,7 +121,7 @@ test('sync queue', async ({ server, openApp }) => {
     slots.push(await createSlot(admin, classGroup, teacherMember, { start, end, room: '9' }));
   }
   const page = await openApp({ user: teacher });
-  await waitForPrefetch(page, 2);
+  await waitForOfflineData(page, 2);
   await navigateTo(page, 'SyncQueue');
   await captureScreen(page, 'sync-queue.empty');
   await pressButton(page, 'Done');

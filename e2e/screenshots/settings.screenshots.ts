@@ -6,7 +6,7 @@ import {
   setAirplaneMode,
 } from '../support/device';
 import { createSchool, createStaffedSchool, inviteMember } from '../support/factories';
-import { submitTwoAbsencesInFourTaps, waitForPrefetch } from '../support/rolls';
+import { submitTwoAbsencesInFourTaps, waitForOfflineData } from '../support/rolls';
 import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 for (const role of ['admin', 'teacher', 'official', 'parent']) {
@@ -49,7 +49,7 @@ test('settings sheets', async ({ openApp, server }) => {
 test('sign-out with a queued roll', async ({ openApp, server }) => {
   const { teacher } = await createStaffedSchool(server, 6);
   const page = await openApp({ user: teacher });
-  await waitForPrefetch(page);
+  await waitForOfflineData(page);
   await setAirplaneMode(page, true);
   await submitTwoAbsencesInFourTaps(page);
   await openTab(page, 'Settings');

@@ -31,7 +31,7 @@ export async function countSavedStatuses(user: ApiUser, slot, date = TODAY) {
 }
 
 /** Waits until the app has stored the rosters of classCount classes. */
-export async function waitForPrefetch(page: Page, classCount = 1) {
+export async function waitForOfflineData(page: Page, classCount = 1) {
   await page.waitForFunction(
     (count) =>
       Object.keys(localStorage).filter((key) => key.includes('/rosters/')).length === count,

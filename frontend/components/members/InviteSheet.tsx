@@ -56,7 +56,7 @@ function InviteContent({
   const school = useSchool();
   const { code } = invite;
   const date = formatInstantDate(invite.expires_at, school.timezone, 'long');
-  const revocation = useApiMutation(['members'], {
+  const revokeInvite = useApiMutation(['members'], {
     ...revokeInviteMutation(),
     onSuccess() {
       showToast(t('members.invite.revoked'));
@@ -79,7 +79,7 @@ function InviteContent({
       confirmLabel: t('members.invite.revoke'),
       isDestructive: true,
     });
-    if (isConfirmed) revocation.mutate({ path: { invite_id: invite.id } });
+    if (isConfirmed) revokeInvite.mutate({ path: { invite_id: invite.id } });
   }
 
   return (
@@ -100,7 +100,7 @@ function InviteContent({
         isCompact
         variant="text"
         label={t('members.invite.revoke')}
-        isBusy={revocation.isPending}
+        isBusy={revokeInvite.isPending}
         onPress={revokeCode}
       />
     </>

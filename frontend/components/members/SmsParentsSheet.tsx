@@ -42,7 +42,7 @@ export function SmsParentsSheet({
   const { t } = useTranslation();
   const preview = useSmsParentPreview(scope);
   const [confirmedPhones, setConfirmedPhones] = useState<string[]>([]);
-  const creation = useApiMutation(['members'], {
+  const createParents = useApiMutation(['members'], {
     ...createSmsParentsMutation(),
     onSuccess({ linked_pupil_count }) {
       showToast(t('members.smsParents.done', { count: linked_pupil_count }));
@@ -91,10 +91,10 @@ export function SmsParentsSheet({
             )}
             <Button
               label={t('members.smsParents.confirm')}
-              isBusy={creation.isPending || preview.isFetching}
+              isBusy={createParents.isPending || preview.isFetching}
               isDisabled={count === 0}
               onPress={() =>
-                creation.mutate({ body: { ...scope, confirmed_phones: confirmedPhones } })
+                createParents.mutate({ body: { ...scope, confirmed_phones: confirmedPhones } })
               }
             />
           </>

@@ -15,11 +15,13 @@ export function SmsSwitchRow({
   member: Pick<Member, 'id' | 'display_name' | 'phone' | 'sms_enabled'>;
 }): ReactElement {
   const { t } = useTranslation();
-  const update = useApiMutation(['members'], {
+  const updateMember = useApiMutation(['members'], {
     ...updateMemberMutation(),
     onSuccess: waitForRefetch,
   });
-  const isEnabled = Boolean((update.isPending ? update.variables.body : member)?.sms_enabled);
+  const isEnabled = Boolean(
+    (updateMember.isPending ? updateMember.variables.body : member)?.sms_enabled,
+  );
   const [isAddingPhone, setIsAddingPhone] = useState(false);
   const title = t('members.sms.title');
 
@@ -46,7 +48,7 @@ export function SmsSwitchRow({
       leading={<IconCircle name="chatbubble" />}
       value={isEnabled}
       onChange={(value) =>
-        update.mutate({ path: { member_id: member.id }, body: { sms_enabled: value } })
+        updateMember.mutate({ path: { member_id: member.id }, body: { sms_enabled: value } })
       }
     />
   );

@@ -16,7 +16,7 @@ export function DeletePupilSheet({
 }: PupilSheetProps & { onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
-  const deletion = useApiMutation(['pupils'], {
+  const deletePupil = useApiMutation(['pupils'], {
     ...deletePupilMutation(),
     onSuccess: () => showToast(t('pupils.deletion.done')),
   });
@@ -32,7 +32,7 @@ export function DeletePupilSheet({
           </Text>
           <Button
             label={t('pupils.deletion.withdrawInstead')}
-            isDisabled={deletion.isPending}
+            isDisabled={deletePupil.isPending}
             onPress={() => setIsWithdrawing(true)}
           />
         </>
@@ -40,8 +40,10 @@ export function DeletePupilSheet({
       <Button
         label={t('pupils.deletion.confirm')}
         variant="danger"
-        isBusy={deletion.isPending}
-        onPress={() => deletion.mutate({ path: { pupil_id: pupil.id } }, { onSuccess: onDeleted })}
+        isBusy={deletePupil.isPending}
+        onPress={() =>
+          deletePupil.mutate({ path: { pupil_id: pupil.id } }, { onSuccess: onDeleted })
+        }
       />
     </Sheet>
   );

@@ -25,34 +25,34 @@ export interface PupilImportState {
 export function usePupilImport(classId: string, onSaved: () => void): PupilImportState {
   const { t } = useTranslation();
   const [progress, setProgress] = useState(0);
-  const preview = useApiMutation(['pupils'], {
+  const previewMutation = useApiMutation(['pupils'], {
     mutationFn: (selection: FileSelection) =>
       uploadPupilList({ ...selection, classId, isDryRun: true, onProgress: setProgress }),
     onMutate: dismissToast,
   });
-  const save = useApiMutation(['pupils'], {
+  const saveMutation = useApiMutation(['pupils'], {
     mutationFn: (selection: FileSelection) =>
       uploadPupilList({ ...selection, classId, isDryRun: false, onProgress: setProgress }),
     onSuccess: ({ created_count }) => showToast(t('imports.done', { count: created_count })),
   });
-  const selection = preview.variables;
+  const selection = previewMutation.variables;
 
   return {
     fileName: selection?.file.name,
-    progress: preview.isPending || save.isPending ? progress : undefined,
-    preview: preview.data,
-    previewError: preview.error,
-    isSaving: save.isPending,
+    progress: previewMutation.isPending || saveMutation.isPending ? progress : undefined,
+    preview: previewMutation.data,
+    previewError: previewMutation.error,
+    isSaving: saveMutation.isPending,
     pickFile() {
       getDeviceServices()
         .filePicker.pickFile()
-        .then((file) => file && preview.mutate({ file }), showErrorToast);
+        .then((file) => file && previewMutation.mutate({ file }), showErrorToast);
     },
     requestPreview(dateOrder = selection?.dateOrder) {
-      if (selection && !save.isPending) preview.mutate({ ...selection, dateOrder });
+      if (selection && !saveMutation.isPending) previewMutation.mutate({ ...selection, dateOrder });
     },
     saveValidRows() {
-      if (selection) save.mutate(selection, { onSuccess: () => onSaved() });
+      if (selection) saveMutation.mutate(selection, { onSuccess: () => onSaved() });
     },
   };
 }

@@ -19,17 +19,17 @@ interface LessonDeletions {
 /** Each deletion asks for confirmation first. */
 export function useLessonDeletions(): LessonDeletions {
   const { t } = useTranslation();
-  const slotDeletion = useApiMutation(['timetable'], {
+  const removeSlotMutation = useApiMutation(['timetable'], {
     ...deleteSlotMutation(),
     onSuccess: () => showToast(t('timetable.lesson.deleted')),
   });
-  const substitutionDeletion = useApiMutation(['timetable'], {
+  const removeSubstitutionMutation = useApiMutation(['timetable'], {
     ...deleteSubstitutionMutation(),
     onSuccess: () => showToast(t('timetable.substitute.removed')),
   });
 
   return {
-    isDeletingSlot: slotDeletion.isPending,
+    isDeletingSlot: removeSlotMutation.isPending,
     async deleteSlot({ id }) {
       const isConfirmed = await requestConfirmation({
         title: t('timetable.lesson.deleteTitle'),
@@ -37,7 +37,7 @@ export function useLessonDeletions(): LessonDeletions {
         confirmLabel: t('common.delete'),
         isDestructive: true,
       });
-      if (isConfirmed) slotDeletion.mutate({ path: { slot_id: id } });
+      if (isConfirmed) removeSlotMutation.mutate({ path: { slot_id: id } });
     },
     async deleteSubstitution({ id, teacher_name }) {
       const name = teacher_name ?? t('common.formerMember');
@@ -47,7 +47,7 @@ export function useLessonDeletions(): LessonDeletions {
         confirmLabel: t('timetable.substitute.removeConfirm'),
         isDestructive: true,
       });
-      if (isConfirmed) substitutionDeletion.mutate({ path: { substitution_id: id } });
+      if (isConfirmed) removeSubstitutionMutation.mutate({ path: { substitution_id: id } });
     },
   };
 }

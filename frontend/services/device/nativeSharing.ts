@@ -58,7 +58,8 @@ async function downloadFile(download: FileDownload): Promise<File> {
       signal,
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
-    if (!hasSignature(file, download.signature)) throw new Error('the file has another signature');
+    if (!hasSignature(file, download.signature))
+      throw new Error(`the download does not start with signature=${download.signature}`);
     return file;
   } catch (error) {
     // Android keeps the part that it has received.

@@ -5,7 +5,7 @@ import { AlertDetailScreen } from '@/app/screens/alerts/AlertDetailScreen';
 
 import { buildAccount } from '../support/accounts';
 import { buildAlert } from '../support/alerts';
-import { pressButton } from '../support/interactions';
+import { filterShownButtons, pressButton } from '../support/interactions';
 import { listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -112,7 +112,7 @@ describe('contacting the family', () => {
     expect(await screen.findByText(/The number is \+221 77 123 45 67/)).toBeOnTheScreen();
   });
 
-  it('says so when the family has no number', async () => {
+  it('shows a notice when no parent has a phone', async () => {
     renderAlert({ parent_contacts: [] });
 
     expect(await screen.findByText(/No phone number is known/)).toBeOnTheScreen();
@@ -158,5 +158,12 @@ it('shows a teacher the cause and no action', async () => {
   renderAlert({ notes: null, deliveries: null, parent_contacts: null }, 'teacher');
 
   expect(await screen.findByRole('listitem')).toHaveTextContent(/3 unexcused absences in 14 days/);
-  expect(screen.queryByRole('button', { name: /Call|Acknowledge|note|Resolve/ })).toBeNull();
+  expect(
+    filterShownButtons(
+      'alerts.contact.call',
+      'alerts.actions.acknowledge',
+      'alerts.actions.addNote',
+      'alerts.actions.resolve',
+    ),
+  ).toEqual([]);
 });

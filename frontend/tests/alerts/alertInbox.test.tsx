@@ -5,7 +5,7 @@ import { AlertsScreen } from '@/app/tabs/AlertsScreen';
 
 import { buildAccount } from '../support/accounts';
 import { buildAlert, buildAlertPupil } from '../support/alerts';
-import { pressButton, selectRadio } from '../support/interactions';
+import { filterShownButtons, pressButton, selectRadio } from '../support/interactions';
 import { buildCountedPage, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -101,6 +101,12 @@ it('gives an official no action and no follow-up filter', async () => {
 
   await screen.findByText('Fatou Diallo');
 
-  expect(screen.queryByRole('button', { name: /Acknowledge|note|Resolve/ })).toBeNull();
+  expect(
+    filterShownButtons(
+      'alerts.actions.acknowledge',
+      'alerts.actions.addNote',
+      'alerts.actions.resolve',
+    ),
+  ).toEqual([]);
   expect(screen.queryByRole('checkbox')).toBeNull();
 });

@@ -36,7 +36,7 @@ describe('when a screen throws', () => {
     expect(crashReporter.recordError.mock.calls).toEqual([[new Error('TypeError')]]);
   });
 
-  it('offers a way back to the first screen', async () => {
+  it('resets to the first screen on Back to Home', async () => {
     await openThrowingScreen();
 
     await userEvent.press(screen.getByRole('button', { name: 'Back to Home' }));

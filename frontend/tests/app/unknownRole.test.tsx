@@ -14,7 +14,7 @@ it('asks a member whose role is unknown to update the app', async () => {
   expect(screen.getByText('Update Nipo')).toBeOnTheScreen();
 });
 
-it('names an unknown role in Settings and offers Sign out', async () => {
+it('shows an unknown role in Settings and offers Sign out', async () => {
   const { user } = await renderApp();
 
   await user.press(screen.getByLabelText('Settings'));

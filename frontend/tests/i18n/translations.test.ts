@@ -19,7 +19,7 @@ it('has the same keys and parameters in French and English', () => {
   expect(getParametersByKey(french)).toEqual(getParametersByKey(english));
 });
 
-it('never lets French punctuation wrap onto a line of its own', () => {
+it('uses a no-break space beside French punctuation', () => {
   expect(listTexts(french).filter(([, text]) => / [?!:;»%]|« /.test(text))).toEqual([]);
 });
 

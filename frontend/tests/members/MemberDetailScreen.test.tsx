@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MemberDetailScreen } from '@/app/screens/members/MemberDetailScreen';
 import { getDeviceServices } from '@/services/device/deviceServices';
 
-import { pressButton } from '../support/interactions';
+import { filterShownButtons, getTranslation, pressButton } from '../support/interactions';
 import { buildLinkedPupil, buildMember } from '../support/members';
 import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
@@ -96,7 +96,7 @@ it('asks for a phone number from the SMS row of a parent who has none', async ()
   expect(await screen.findByLabelText('Phone')).toBeOnTheScreen();
 });
 
-it('names an SMS-only parent after their child', async () => {
+it('labels an SMS-only parent with their child’s name', async () => {
   renderMember({ display_name: null, pupils: [FATOU] });
 
   expect(await screen.findByText('Parent of Fatou Diallo')).toBeOnTheScreen();
@@ -106,14 +106,26 @@ it('offers no change for a member who has requested deletion', async () => {
   renderMember({ active: false, has_deletion_request: true, pupils: [FATOU] });
 
   await screen.findByText('Deletion requested');
-  expect(screen.queryByRole('button', { name: /Restore|Unlink|Link|More|phone/ })).toBeNull();
+  expect(
+    filterShownButtons(
+      'members.access.restore',
+      'members.children.link',
+      'common.moreActions',
+      'members.nameAndPhone',
+    ),
+  ).toEqual([]);
+  expect(
+    screen.queryByLabelText(getTranslation('members.children.unlinkLabel', { pupil: 'Fatou' }), {
+      exact: false,
+    }),
+  ).toBeNull();
 });
 
 it('does not offer an admin to revoke their own access', async () => {
   renderMember({ id: 'member-admin', role: 'admin' });
 
   await screen.findByText('Paul Mendy');
-  expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+  expect(filterShownButtons('common.moreActions')).toEqual([]);
 });
 
 it('shows a notice for a member who has been deleted', async () => {

@@ -5,7 +5,7 @@ import { MemberDetailScreen } from '@/app/screens/members/MemberDetailScreen';
 import { i18n } from '@/i18n';
 
 import { NOW, TODAY } from '../support/accounts';
-import { advanceTime, getButton, pressButtons } from '../support/interactions';
+import { advanceTime, filterShownButtons, getButton, pressButtons } from '../support/interactions';
 import { buildMember } from '../support/members';
 import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
@@ -67,7 +67,7 @@ it('offers only a retry when the related records fail to load', async () => {
   await openRevokeSheet('parent', null);
 
   expect(getButton(i18n.t('common.retry'))).toBeEnabled();
-  expect(screen.queryByRole('button', { name: i18n.t('members.access.revoke') })).toBeNull();
+  expect(filterShownButtons('members.access.revoke')).toEqual([]);
 });
 
 it('erases the parents with the same number and no other role', async () => {

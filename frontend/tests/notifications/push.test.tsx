@@ -9,7 +9,7 @@ import { clearSession } from '@/services/session';
 import { setPushOptIn, usePushStore } from '@/stores/pushStore';
 
 import { buildAccount } from '../support/accounts';
-import { pressButton } from '../support/interactions';
+import { getTranslation, pressButton } from '../support/interactions';
 import { listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -69,7 +69,7 @@ describe('the opt-in card', () => {
 
     await pressButton(user, 'Not now');
 
-    expect(screen.queryByText('Know straight away')).toBeNull();
+    expect(screen.queryByText(getTranslation('notifications.optInTitle'))).toBeNull();
     expect(getPush().requestPermission).not.toHaveBeenCalled();
   });
 

@@ -44,7 +44,7 @@ it('saves with the date order that the admin switched to', async () => {
   expect([body.get('dry_run'), body.get('date_order')]).toEqual(['false', 'month_first']);
 });
 
-it('names the missing columns in the reader’s words', async () => {
+it('lists the missing columns by their translated names', async () => {
   const details = { columns: 'gender,birth_date' };
   mockApi.onPost('/pupils/import').reply(422, buildErrorBody('columns_missing', { details }));
 

@@ -216,7 +216,7 @@ it('refuses an official', async () => {
   expect(screen.getByText('You do not have access to this')).toBeOnTheScreen();
 });
 
-it('hints at an absence in the previous lesson only', async () => {
+it('shows a hint for an absence in the previous lesson only', async () => {
   await renderRoll({
     rolls: [
       buildRollSummary({ slot_id: 'slot-9', start: '09:00', absent_pupil_ids: ['Awa'] }),
@@ -228,7 +228,7 @@ it('hints at an absence in the previous lesson only', async () => {
   expect(getButton('BA Binta')).toBeOnTheScreen();
 });
 
-it('hints at an excuse for this lesson only', async () => {
+it('shows a hint for an excuse for this lesson only', async () => {
   const dates = { start_date: TODAY, end_date: TODAY };
   await renderRoll({
     excuses: [
@@ -254,7 +254,7 @@ it('submits a past roll with the pupils who were in the class on its date', asyn
   expect(listUploads()).toMatchObject([{ pupil_digest: calculateDigest('Awa') }]);
 });
 
-it('lists a later enrollment apart on a past roll', async () => {
+it('lists a later enrollment separately on a past roll', async () => {
   const enrollments = [buildEnrollment('Coumba', { start_date: TODAY })];
 
   await renderRoll({ enrollments, params: { date: LAST_WEEK } });

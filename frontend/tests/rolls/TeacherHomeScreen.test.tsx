@@ -59,7 +59,7 @@ it('lets a substitute take the assigned lesson', async () => {
   expect(getButton('Submit roll')).toBeEnabled();
 });
 
-it('names the substitute and features the teacher’s next own lesson', async () => {
+it('shows the substitute and features the teacher’s next own lesson', async () => {
   const slot = buildSlot();
   const substitute = { teacher_member_id: 'member-2', teacher_name: 'Paul Mendy' };
   const substitutions = [{ slot_id: slot.id, date: TODAY, slot, ...substitute }];
@@ -70,7 +70,7 @@ it('names the substitute and features the teacher’s next own lesson', async ()
   expect(screen.getByText('Next · 15:00–16:00')).toBeOnTheScreen();
 });
 
-it('names a closure', async () => {
+it('shows a closure', async () => {
   await renderHome({ closures: [{ name: 'Korité', start_date: TODAY, end_date: TODAY }] });
 
   expect(screen.getByText('The school is closed: Korité.')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { i18n } from '@/i18n';
 import { invalidateTopics } from '@/services/invalidation';
 
 export function advanceTime(durationMs = 100) {
@@ -42,4 +43,17 @@ export async function pickDateTime(user, label, value) {
 export async function receiveEvent(topic) {
   act(() => void invalidateTopics([{ topic, school_id: 'school-1' }]));
   await advanceTime();
+}
+
+/** For a test of absence: a renamed label would make a literal one pass, and an unknown key fails. */
+export function getTranslation(key, options = {}) {
+  if (!i18n.exists(key, options)) throw new Error(`key=${key} has no translation`);
+  return i18n.t(key, options);
+}
+
+/** Returns the translation keys, among keys, of the buttons on the screen. */
+export function filterShownButtons(...keys) {
+  return keys.filter(
+    (key) => screen.queryAllByRole('button', { name: getTranslation(key) }).length > 0,
+  );
 }

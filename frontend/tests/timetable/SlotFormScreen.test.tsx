@@ -53,7 +53,7 @@ it('keeps the duration when the start moves', async () => {
   expect(await screen.findByRole('button', { name: 'End: 16:30' })).toBeOnTheScreen();
 });
 
-it('names the overlapping lesson beside the times and in a toast', async () => {
+it('shows the overlapping lesson beside the times and in a toast', async () => {
   const error = { fields: { start: 'slot_overlap' }, details: OVERLAP_DETAILS };
   mockApi.onPatch('/slots/slot-1').reply(422, buildErrorBody('slot_overlap', error));
   const { user } = renderSlotForm({ slotId: 'slot-1' });

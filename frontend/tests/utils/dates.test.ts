@@ -1,6 +1,6 @@
 import { getLocalDateTime, getWeekStart } from '@/utils/domain/dates';
 
-it('reads Monday 22:30 UTC as Tuesday in Nairobi', () => {
+it('converts Monday 22:30 UTC to Tuesday in Nairobi', () => {
   expect(getLocalDateTime('2027-02-22T22:30:00Z', 'Africa/Nairobi')).toEqual({
     date: '2027-02-23',
     time: '01:30',

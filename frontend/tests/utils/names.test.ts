@@ -8,6 +8,9 @@ it.each([
   expect(getGreetingName(displayName)).toBe(expectedName);
 });
 
-it.each(['aissatou', 'NDIAYE', 'aïssa n’dia'])('finds N’DIAYE Aïssatou by "%s"', (search) => {
-  expect(matchesSearch('N’DIAYE Aïssatou', search)).toBe(true);
-});
+it.each(['aissatou', 'NDIAYE', 'aïssa n’dia'])(
+  'matches N’DIAYE Aïssatou with the search "%s"',
+  (search) => {
+    expect(matchesSearch('N’DIAYE Aïssatou', search)).toBe(true);
+  },
+);

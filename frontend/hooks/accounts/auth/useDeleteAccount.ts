@@ -9,7 +9,7 @@ import { showToast } from '@/stores/toastStore';
 /** Returns a function that asks for confirmation, then deletes the account and signs out. */
 export function useDeleteAccount(): () => Promise<void> {
   const { t } = useTranslation();
-  const deletion = useApiMutation([], {
+  const deleteMutation = useApiMutation([], {
     mutationFn: () => deleteAccount().then(signOut),
     onSuccess: () => showToast(t('settings.accountDeletion.sent')),
   });
@@ -21,6 +21,6 @@ export function useDeleteAccount(): () => Promise<void> {
       confirmLabel: t('settings.accountDeletion.label'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   };
 }

@@ -20,12 +20,12 @@ export function useClassActions({ id, name }: ClassGroup): ClassActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const path = { class_id: id };
-  const update = useApiMutation(['classes'], {
+  const archiveMutation = useApiMutation(['classes'], {
     ...updateClassMutation(),
     onSuccess: ({ archived }) =>
       showToast(t(archived ? 'classes.actions.archived' : 'classes.actions.restored', { name })),
   });
-  const deletion = useApiMutation(['classes'], {
+  const deleteMutation = useApiMutation(['classes'], {
     ...deleteClassMutation(),
     onSuccess: () => showToast(t('classes.actions.deleted', { name })),
   });
@@ -41,12 +41,13 @@ export function useClassActions({ id, name }: ClassGroup): ClassActions {
 
   return {
     async archiveClass() {
-      if (await confirmAction('archive')) update.mutate({ path, body: { archived: true } });
+      if (await confirmAction('archive'))
+        archiveMutation.mutate({ path, body: { archived: true } });
     },
-    restoreClass: () => update.mutate({ path, body: { archived: false } }),
+    restoreClass: () => archiveMutation.mutate({ path, body: { archived: false } }),
     async deleteClass() {
       if (await confirmAction('delete')) {
-        deletion.mutate({ path }, { onSuccess: () => navigation.goBack() });
+        deleteMutation.mutate({ path }, { onSuccess: () => navigation.goBack() });
       }
     },
   };

@@ -78,7 +78,7 @@ interface CalendarPeriodDeletion {
 export function useCalendarPeriodDeletion(kind: CalendarPeriodKind): CalendarPeriodDeletion {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mutation = useApiMutation(['calendar'], {
+  const deleteMutation = useApiMutation(['calendar'], {
     mutationFn: REQUESTS_BY_KIND[kind].delete,
     onSuccess() {
       showToast(t(`calendar.${kind}.deleted`));
@@ -87,7 +87,7 @@ export function useCalendarPeriodDeletion(kind: CalendarPeriodKind): CalendarPer
   });
 
   return {
-    isDeleting: mutation.isPending,
+    isDeleting: deleteMutation.isPending,
     async deletePeriod({ id, name }) {
       const isConfirmed = await requestConfirmation({
         title: t('calendar.deleteTitle', { name }),
@@ -95,7 +95,7 @@ export function useCalendarPeriodDeletion(kind: CalendarPeriodKind): CalendarPer
         confirmLabel: t('common.delete'),
         isDestructive: true,
       });
-      if (isConfirmed) mutation.mutate(id);
+      if (isConfirmed) deleteMutation.mutate(id);
     },
   };
 }

@@ -5,7 +5,7 @@ import { syncOfflineData } from '@/services/offline/sync';
 
 import { buildAccount } from '../../support/accounts';
 import { buildClass, buildPupil } from '../../support/classes';
-import { pressButton } from '../../support/interactions';
+import { filterShownButtons, pressButton } from '../../support/interactions';
 import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { mockRollData } from '../../support/rolls';
@@ -48,7 +48,14 @@ it('shows an official no control that writes', async () => {
 
   await screen.findByText('DIALLO Fatou');
 
-  expect(screen.queryByRole('button', { name: /Take roll|Import|Add|More actions/ })).toBeNull();
+  expect(
+    filterShownButtons(
+      'rolls.takeRoll',
+      'classes.detail.importPupils',
+      'classes.detail.addPupil',
+      'common.moreActions',
+    ),
+  ).toEqual([]);
 });
 
 it('refuses a teacher a class that is not their own', async () => {

@@ -31,7 +31,7 @@ it('shows n/a for a gender without pupils and a dash for pupils without records'
   expect(await screen.findByLabelText('6e A. 12 girls: —. 0 boys: n/a. Gap —')).toBeVisible();
 });
 
-it('names the class where boys trail', async () => {
+it('shows the class where boys have the lower rate', async () => {
   renderAnalysis({ classes: [buildClassRates('3e C', { gender_gap: 7 })] });
 
   expect(await screen.findByText('Boys trail most in 3e C')).toBeVisible();
@@ -70,7 +70,7 @@ it('disables the step to a month that has not started', async () => {
   expect(await screen.findByLabelText('Next month')).toBeDisabled();
 });
 
-it('names the weekday with the lowest attendance', async () => {
+it('shows the weekday with the lowest attendance', async () => {
   const weekdays = [92, 71.5, 90].map((attendance_rate, index) =>
     buildGenderRates({ weekday: index + 1, attendance_rate }),
   );
@@ -79,7 +79,7 @@ it('names the weekday with the lowest attendance', async () => {
   expect(await screen.findByText('Tuesday is the term’s lowest, at 71.5%')).toBeVisible();
 });
 
-it('shows a suppressed cause count as under 5 and says why', async () => {
+it('shows a suppressed cause count as under 5, with the reason', async () => {
   renderAnalysis({ causes: [{ cause: 'illness', girls_count: 7, boys_count: null }] });
 
   expect(await screen.findByLabelText('Illness: girls 7, boys <5')).toBeVisible();

@@ -4,7 +4,7 @@ import { DashboardHomeScreen } from '@/app/tabs/DashboardHomeScreen';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { addMembership, buildAccount, buildSchool } from '../../support/accounts';
-import { pressButton, selectRadio } from '../../support/interactions';
+import { getTranslation, pressButton, selectRadio } from '../../support/interactions';
 import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { buildDashboard } from '../../support/reports';
@@ -35,7 +35,7 @@ it('shows a dash and a sentence before the day’s first roll', async () => {
   expect(await screen.findByLabelText(/^Attendance today: —. No roll taken yet/)).toBeVisible();
 });
 
-it('says that a Sunday has no lessons and offers the last school day', async () => {
+it('shows a no-lessons notice on a Sunday and offers the last school day', async () => {
   renderHome({ date: '2027-02-21', last_roll_date: '2027-02-19', attendance_rate: null });
 
   expect(await screen.findByText('No lessons')).toBeVisible();
@@ -66,14 +66,18 @@ it('hides the list of decisions when none is pending', async () => {
 
   await screen.findByText('93.3%');
 
-  expect(screen.queryByText('Waiting for you')).toBeNull();
+  expect(screen.queryByText(getTranslation('dashboard.decisions.title'))).toBeNull();
 });
 
 it('lists only the kinds of decision that are pending', async () => {
   renderHome({ pending_decisions: { roll_count: 2, excuse_count: 0, deletion_request_count: 0 } });
 
   expect(await screen.findByText('2 rolls to approve')).toBeVisible();
-  expect(screen.queryByText(/to review|deletion/)).toBeNull();
+  for (const kind of ['excuses', 'deletions']) {
+    expect(
+      screen.queryByText(getTranslation(`dashboard.decisions.${kind}`, { count: 0 })),
+    ).toBeNull();
+  }
 });
 
 it.each([

@@ -11,7 +11,7 @@ import {
   listWriteRequests,
   mockPupilHistory,
 } from '../../support/history';
-import { pressButton } from '../../support/interactions';
+import { filterShownButtons, getTranslation, pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -41,7 +41,7 @@ it('hides the risk level from a staff member who acts as a parent', async () => 
   renderPupilDetail('parent', HIGH_RISK_HISTORY);
 
   await screen.findByText('4 lessons missed out of 100.');
-  expect(screen.queryByText('High risk')).toBeNull();
+  expect(screen.queryByText(getTranslation('common.risk.high'))).toBeNull();
 });
 
 it('lets an admin call the family of a pupil who has no alert', async () => {
@@ -72,7 +72,7 @@ it('stops the calendar at the month of the first record', async () => {
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });
 
-it('says when a pupil has left the school', async () => {
+it('shows a notice for a withdrawn pupil', async () => {
   renderPupilDetail('official', {
     pupil: { withdrawn: true, withdrawal_date: '2027-02-15', withdrawal_reason: 'transfer' },
   });
@@ -133,7 +133,14 @@ it.each(['teacher', 'official', 'parent'])(
     renderPupilDetail(role, { absences: [buildAbsence()], summary: { can_create_excuse: false } });
 
     await screen.findByText('1 of 6 lessons missed');
-    expect(screen.queryByText(/Mark day|Add excuse|Explain|Send a note/)).toBeNull();
+    expect(
+      filterShownButtons(
+        'history.excuseDay',
+        'history.explainDay',
+        'excuses.form.admin.open',
+        'excuses.form.parent.open',
+      ),
+    ).toEqual([]);
   },
 );
 
@@ -141,7 +148,7 @@ it('does not ask a parent to explain a day whose note awaits review', async () =
   renderPupilDetail('parent', { absences: [buildAbsence({ excuses: [buildExcuse()] })] });
 
   await screen.findByText('Your note · Waiting');
-  expect(screen.queryByText('Explain this absence')).toBeNull();
+  expect(screen.queryByText(getTranslation('history.explainDay'))).toBeNull();
 });
 
 it('shares a link that does not name the pupil', async () => {

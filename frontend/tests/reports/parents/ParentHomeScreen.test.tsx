@@ -34,7 +34,7 @@ it.each([
   expect(await screen.findByText(`6e A · ${expectedText}`)).toBeOnTheScreen();
 });
 
-it('tells a parent about an open alert', async () => {
+it('shows a notice for an open alert', async () => {
   renderParentHome([buildChild({ open_alert_kinds: ['repeated_absence'] })]);
 
   expect(
@@ -42,7 +42,7 @@ it('tells a parent about an open alert', async () => {
   ).toBeOnTheScreen();
 });
 
-it('tells a parent with no linked child whom to ask', async () => {
+it('shows an empty state to a parent with no linked child', async () => {
   renderParentHome([]);
 
   expect(await screen.findByText(/Ask the office at Collège Baobab/)).toBeOnTheScreen();

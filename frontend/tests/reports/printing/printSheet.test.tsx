@@ -8,7 +8,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildAccount, buildSchool } from '../../support/accounts';
 import { buildClass } from '../../support/classes';
-import { pressButton } from '../../support/interactions';
+import { getTranslation, pressButton } from '../../support/interactions';
 import { buildErrorBody, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { buildClassRates, buildGenderRates, FEBRUARY } from '../../support/reports';
@@ -91,7 +91,7 @@ it.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-it('ends the session when the export finds the token expired', async () => {
+it('ends the session when the export returns 401', async () => {
   mockApi.onGet('/me').reply(401, buildErrorBody('unauthorized'));
 
   await startExport(() => Promise.reject(new DownloadError(401)));
@@ -119,5 +119,7 @@ it('offers an official no blank register', async () => {
 
   await screen.findByText('Share PDF');
 
-  expect(screen.queryByRole('tab', { name: 'Blank' })).toBeNull();
+  expect(
+    screen.queryByRole('tab', { name: getTranslation('printing.registers.blankTab') }),
+  ).toBeNull();
 });

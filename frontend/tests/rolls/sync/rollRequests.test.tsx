@@ -33,7 +33,7 @@ function mockSlowSchedule() {
     .reply(delayHandler(() => [200, { version: '1', schedule }], 2000));
 }
 
-it('reads once for a new roll that takes five minutes', async () => {
+it('sends one GET for a new roll that takes five minutes', async () => {
   const { user } = await renderSyncedHome();
   // The response arrives after the roll's screen has closed.
   mockApi.onPut('/rolls').reply(delayHandler(createUploadHandler(), 500));

@@ -6,7 +6,7 @@ import { TermFormScreen } from '@/app/screens/schools/calendar/TermFormScreen';
 import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 
 import { buildAccount } from '../../support/accounts';
-import { pickDateTime, pressButton } from '../../support/interactions';
+import { filterShownButtons, pickDateTime, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { buildCalendarPeriod, mockCalendar } from '../../support/timetable';
 
@@ -17,7 +17,7 @@ function renderNotice(role) {
   renderScreen(() => <CalendarNotice schoolId="school-1" />, { account: buildAccount(role) });
 }
 
-it('names today’s closure and its last day', async () => {
+it('shows today’s closure and its last day', async () => {
   mockCalendar({ closures: [STRIKE] });
 
   renderNotice('teacher');
@@ -71,5 +71,5 @@ it('offers no deletion of the only term', async () => {
   renderScreen(TermFormScreen, { params: { termId: 'Term 2' } });
 
   await screen.findByDisplayValue('Term 2');
-  expect(screen.queryByRole('button', { name: 'Delete this term' })).toBeNull();
+  expect(filterShownButtons('calendar.terms.delete')).toEqual([]);
 });

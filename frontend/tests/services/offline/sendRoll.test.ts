@@ -41,7 +41,7 @@ it('sends a digest of the sorted pupil ids in place of the present pupils', asyn
   ]);
 });
 
-it('sends the full list at once, with the same client id, when the class has changed', async () => {
+it('sends the full list immediately, with the same client id, when the class has changed', async () => {
   mockDigestMismatch();
   mockApi.onPut('/rolls').reply(createUploadHandler());
 

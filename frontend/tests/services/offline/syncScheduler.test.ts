@@ -53,7 +53,7 @@ it('doubles the retry delay up to 5 minutes, less up to half for jitter', async 
   expect(new Set(ratios).size).toBeGreaterThan(1);
 });
 
-it('retries at once when the app returns to the foreground', async () => {
+it('retries immediately when the app returns to the foreground', async () => {
   failFirstUpload(502, 'Bad Gateway');
   await queueRolls('first');
   await setOnline(true);
