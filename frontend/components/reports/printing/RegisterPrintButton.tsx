@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import type { ClassSummary } from '@/services/api/generated';
 
 import { PrintButton } from './PrintButton';
@@ -11,7 +12,8 @@ export function RegisterPrintButton({
   classGroup: ClassSummary;
 }): ReactElement | null {
   // The server omits the count from a teacher who may not read the class.
-  if (classGroup.pupil_count === null) return null;
+  const { canViewPupils } = useClassPermissions(classGroup);
+  if (!canViewPupils) return null;
   return (
     <PrintButton
       renderSheet={(onClose) => <RegisterSheet classGroup={classGroup} onClose={onClose} />}

@@ -14,7 +14,11 @@ import {
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
-import { useClassWithPupils } from '@/hooks/pupils/classes/useClassWithPupils';
+import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
+import {
+  type ClassWithPupils,
+  useClassWithPupils,
+} from '@/hooks/pupils/classes/useClassWithPupils';
 import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
 import { formatSchoolYear } from '@/utils/formatting/schoolYears';
@@ -34,6 +38,11 @@ const SKELETON = (
     <SkeletonRows />
   </>
 );
+
+function ClassContent(props: ClassWithPupils): ReactElement {
+  const { canViewPupils } = useClassPermissions(props.classGroup);
+  return canViewPupils ? <ClassPupilList {...props} /> : <ForbiddenState />;
+}
 
 export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -59,9 +68,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>): ReactE
       action={query.data && <ClassMenuButton {...query.data} />}
     >
       <QueryBoundary query={query} skeleton={SKELETON}>
-        {(data) =>
-          data.classGroup.pupil_count === null ? <ForbiddenState /> : <ClassPupilList {...data} />
-        }
+        {(data) => <ClassContent {...data} />}
       </QueryBoundary>
     </StackScreen>
   );
