@@ -76,11 +76,11 @@ test('an admin takes a roll offline in a class never opened', async ({ server, o
 });
 
 test('after five weeks offline, a new roll applies and the first awaits approval', async ({
-  server,
+  isolatedServer,
   openApp,
 }) => {
   const laterTime = '2027-04-01T10:04:00+00:00';
-  const { admin, teacher, slot } = await createStaffedSchool(server, 6);
+  const { admin, teacher, slot } = await createStaffedSchool(isolatedServer, 6);
   const page = await openApp({ user: teacher });
   await waitForOfflineData(page);
   await setAirplaneMode(page, true);

@@ -1,7 +1,9 @@
+import { ApiUser } from '../support/api';
 import { getVisibleText, navigateTo, openTab, pressButton } from '../support/device';
 import { createSchool, createSlot, inviteMember } from '../support/factories';
 import { createSchoolWithFamilies, readInviteCode } from '../support/members';
 import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
+import { NOW } from '../support/server';
 
 async function createSchoolWithMembers(server) {
   const { admin, school, classGroup, pupils } = await createSchoolWithFamilies(server);
@@ -132,11 +134,12 @@ test('unreachable families', async ({ openApp, server }) => {
   await captureLoadStates(page, 'unreachable-families');
 });
 
-test('deletion requests', async ({ openApp, server }) => {
-  const { admin, teacher, parent } = await createSchoolWithMembers(server);
-  await admin.post('/deletion-requests', { member_id: teacher.id });
-  await admin.put('/dev/clock', { now: '2027-01-20T09:00:00Z' });
+test('deletion requests', async ({ openApp, isolatedServer }) => {
+  await new ApiUser(isolatedServer).put('/dev/clock', { now: '2027-01-20T09:00:00Z' });
+  const { admin, teacher, parent } = await createSchoolWithMembers(isolatedServer);
   await admin.post('/deletion-requests', { member_id: parent.id });
+  await admin.put('/dev/clock', { now: NOW });
+  await admin.post('/deletion-requests', { member_id: teacher.id });
   const page = await openApp({ user: admin });
   await navigateTo(page, 'DeletionRequests');
   await captureScreen(page, 'deletion-requests');

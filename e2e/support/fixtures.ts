@@ -7,7 +7,7 @@ import { NOW, type Server, startServer } from './server';
 export { expect };
 
 export const test = base.extend<
-  { openApp: (options?: DeviceOptions) => Promise<Page> },
+  { openApp: (options?: DeviceOptions) => Promise<Page>; isolatedServer: Server },
   { server: Server }
 >({
   server: [
@@ -18,6 +18,13 @@ export const test = base.extend<
     },
     { scope: 'worker', timeout: 120_000 },
   ],
+
+  /** For a test that moves the clock by days: a server refuses writes once it is set back. */
+  async isolatedServer({}, provide) {
+    const server = await startServer();
+    await provide(server);
+    server.stop();
+  },
 
   /** Opens the app on a new device. An uncaught error on any device fails the test. */
   async openApp({ browser, server, baseURL }, provide) {
