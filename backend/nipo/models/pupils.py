@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -20,6 +20,8 @@ class ClassGroup(SchoolEntity):
     level: Mapped[str]
     year: Mapped[int]
     archived: Mapped[bool] = mapped_column(default=False)
+    # The pupil import that created the class.
+    import_id: Mapped[UUID | None]
 
     def require_active(self) -> None:
         if self.archived:
@@ -34,6 +36,7 @@ class Pupil(SchoolEntity):
         Index(None, "class_id", "sort_key"),
         Index(None, "school_id", "sort_key"),
         Index(None, "school_id", "withdrawn"),
+        Index(None, "registration_number", "school_id", unique=True),
     )
 
     first_name: Mapped[str]
@@ -41,7 +44,14 @@ class Pupil(SchoolEntity):
     sort_key: Mapped[SortKey]
     gender: Mapped[Gender]
     birth_date: Mapped[date]
+    # Only the year is known, and birth_date is its 1 July.
+    is_birth_date_approximate: Mapped[bool] = mapped_column(default=False)
     parent_phone: Mapped[str | None]
+    # In upper case.
+    registration_number: Mapped[str | None]
+    # The import that created the pupil, and its time.
+    import_id: Mapped[UUID | None]
+    imported_at: Mapped[datetime | None]
 
     # Derived from the latest enrollment.
     class_id: Mapped[UUID]

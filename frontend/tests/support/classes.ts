@@ -24,6 +24,8 @@ export function buildPupil(overrides = {}) {
     last_name: 'Diallo',
     gender: 'F',
     birth_date: '2014-04-03',
+    is_birth_date_approximate: false,
+    registration_number: null,
     age: 12,
     parent_phone: null,
     attendance_rate: null,

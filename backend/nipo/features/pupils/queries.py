@@ -64,8 +64,10 @@ def list_pupils(caller: Caller, query: PupilQuery) -> PupilPage:
         conditions.append(build_pupil_scope(caller, Permission.READ_PUPIL_RISK))
     if query.gender:
         conditions.append(Pupil.gender == query.gender)
-    for word in build_sort_key(query.search).split():
-        conditions.append(Pupil.sort_key.contains(word, autoescape=True))
+    if words := build_sort_key(query.search).split():
+        has_name = and_(*(Pupil.sort_key.contains(word, autoescape=True) for word in words))
+        has_number = Pupil.registration_number.contains(query.search.upper(), autoescape=True)
+        conditions.append(has_name | has_number)
 
     statement = _select_pupils(caller).where(*conditions)
     rows, next_cursor = fetch_page(statement, query, [Pupil.sort_key, Pupil.id])
@@ -84,6 +86,7 @@ def _select_pupils(caller: Caller) -> Select[*tuple[object, ...]]:
             Pupil.first_name,
             Pupil.last_name,
             Pupil.gender,
+            Pupil.registration_number,
             Pupil.attendance_rate.label("attendance_rate"),
             Pupil.withdrawn,
             Enrollment.start_date.label("enrollment_start_date"),
@@ -91,6 +94,9 @@ def _select_pupils(caller: Caller) -> Select[*tuple[object, ...]]:
             Enrollment.exit_reason.label("withdrawal_reason"),
             case((can_read_risk, Pupil.risk)).label("risk"),
             case((can_read_details, Pupil.birth_date)).label("birth_date"),
+            and_(can_read_details, Pupil.is_birth_date_approximate).label(
+                "is_birth_date_approximate"
+            ),
             case((can_read_details, Pupil.parent_phone)).label("parent_phone"),
         )
         .select_from(Pupil)

@@ -1,10 +1,12 @@
 import datetime
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field, StringConstraints
 
 from nipo.rules.enums import ExitReason, Gender, RiskLevel
+from nipo.rules.names import MAX_NAME_LENGTH
 from nipo.schemas.base import (
     MAX_PAGE_SIZE,
     ListQuery,
@@ -13,7 +15,15 @@ from nipo.schemas.base import (
     ResponseModel,
     UpdateModel,
 )
-from nipo.schemas.fields import IsoDate, Name, Rate, ShortText
+from nipo.schemas.fields import NORMALIZED_NAME, IsoDate, Name, Rate, ShortText
+
+RegistrationNumber = Annotated[
+    str,
+    StringConstraints(max_length=MAX_NAME_LENGTH),
+    NORMALIZED_NAME,
+    AfterValidator(lambda number: number.upper() or None),
+    Field(description="Unique in the school, and stored in upper case."),
+]
 
 
 class PupilFilter(StrEnum):
@@ -40,18 +50,26 @@ class PupilCreate(RequestModel):
     last_name: Name
     gender: Gender
     birth_date: IsoDate
+    is_birth_date_approximate: bool = Field(
+        default=False, description="Only the year is known: its 1 July is stored."
+    )
     parent_phone: ShortText | None = None
+    registration_number: RegistrationNumber | None = None
     enrollment_start_date: IsoDate | None = None
 
 
 class PupilUpdate(UpdateModel):
-    nullable_fields = frozenset({"parent_phone", "enrollment_start_date"})
+    nullable_fields = frozenset({"parent_phone", "registration_number", "enrollment_start_date"})
 
     class_id: UUID | None = None
     first_name: Name | None = None
     last_name: Name | None = None
     gender: Gender | None = None
     birth_date: IsoDate | None = None
+    is_birth_date_approximate: bool | None = Field(
+        default=None, description="Defaults to false when birth_date changes."
+    )
+    registration_number: RegistrationNumber | None = None
     parent_phone: ShortText | None = Field(
         default=None, description="A parent without an account at the earlier number moves to it."
     )
@@ -88,8 +106,10 @@ class PupilResponse(ResponseModel):
     last_name: str
     gender: Gender
     birth_date: datetime.date | None
+    is_birth_date_approximate: bool
     age: int | None
     parent_phone: str | None
+    registration_number: str | None
     attendance_rate: Rate | None
     risk: RiskLevel | None
     enrollment_start_date: datetime.date | None

@@ -26,7 +26,7 @@ from nipo.features.pupils.schemas import (
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, DeletionRequest, Member, ParentLink, Pupil
-from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, is_pupil_age
+from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, build_approximate_birth_date, is_pupil_age
 from nipo.rules.names import build_sort_key
 from nipo.rules.phones import validate_optional_phone
 
@@ -38,14 +38,17 @@ def create_pupil(caller: Caller, payload: PupilCreate) -> Pupil:
     class_group.require_active()
     school = admin.school
     today = get_today(school.timezone)
-    _validate_birth_date(payload.birth_date, today)
+    birth_date = _resolve_birth_date(payload.birth_date, payload.is_birth_date_approximate)
+    _validate_birth_date(birth_date, today)
+    _require_unused_number(school.id, payload.registration_number)
     phone = validate_optional_phone(payload.parent_phone, school.country, field="parent_phone")
 
     pupil = insert_entity(
         Pupil(
-            **payload.model_dump(exclude={"parent_phone", "enrollment_start_date"}),
+            **payload.model_dump(exclude={"birth_date", "parent_phone", "enrollment_start_date"}),
             school_id=school.id,
             sort_key=build_sort_key(payload.last_name, payload.first_name),
+            birth_date=birth_date,
             parent_phone=phone,
         )
     )
@@ -58,14 +61,21 @@ def create_pupil(caller: Caller, payload: PupilCreate) -> Pupil:
 
 def update_pupil(caller: Caller, pupil_id: UUID, payload: PupilUpdate) -> None:
     pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    apply_pupil_changes(admin, pupil, payload)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def apply_pupil_changes(admin: Member, pupil: Pupil, payload: PupilUpdate) -> None:
     today = get_today(admin.school.timezone)
 
     pupil.first_name = payload.first_name or pupil.first_name
     pupil.last_name = payload.last_name or pupil.last_name
     pupil.sort_key = build_sort_key(pupil.last_name, pupil.first_name)
-    if payload.birth_date and payload.birth_date != pupil.birth_date:
-        _validate_birth_date(payload.birth_date, today)
-        pupil.birth_date = payload.birth_date
+    _change_birth_date(pupil, payload, today)
+    number = payload.registration_number
+    if "registration_number" in payload.model_fields_set and number != pupil.registration_number:
+        _require_unused_number(pupil.school_id, number)
+        pupil.registration_number = number
     siblings = get_entities(Pupil, payload.sibling_ids, school_id=pupil.school_id)
     if "parent_phone" in payload.model_fields_set:
         country = admin.school.country
@@ -81,7 +91,6 @@ def update_pupil(caller: Caller, pupil_id: UUID, payload: PupilUpdate) -> None:
     elif "enrollment_start_date" in payload.model_fields_set:
         enrollment = get_latest_enrollment(pupil.id)
         enrollments.correct_start_date(enrollment, payload.enrollment_start_date, today)
-    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
 
 def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) -> None:
@@ -141,6 +150,31 @@ def _change_parent_phone(pupil: Pupil, siblings: Iterable[Pupil], phone: str | N
         child.parent_phone = phone
     if previous_phone is not None and previous_phone != phone:
         move_sms_parents({child.id for child in affected_pupils}, previous_phone, phone)
+
+
+def _change_birth_date(pupil: Pupil, payload: PupilUpdate, today: date) -> None:
+    birth_date = payload.birth_date or pupil.birth_date
+    if payload.is_birth_date_approximate is not None or birth_date != pupil.birth_date:
+        pupil.is_birth_date_approximate = bool(payload.is_birth_date_approximate)
+    birth_date = _resolve_birth_date(birth_date, pupil.is_birth_date_approximate)
+    if birth_date != pupil.birth_date:
+        _validate_birth_date(birth_date, today)
+        pupil.birth_date = birth_date
+
+
+def _resolve_birth_date(birth_date: date, is_approximate: bool) -> date:
+    return build_approximate_birth_date(birth_date.year) if is_approximate else birth_date
+
+
+def _require_unused_number(school_id: UUID, number: str | None) -> None:
+    statement = select(Pupil).filter_by(school_id=school_id, registration_number=number)
+    if number and (other_pupil := db.session.scalar(statement)):
+        raise ConflictError(
+            "registration_number_taken",
+            f"registration_number belongs to pupil_id={other_pupil.id}",
+            field="registration_number",
+            details={"pupil_name": f"{other_pupil.first_name} {other_pupil.last_name}"},
+        )
 
 
 def _validate_birth_date(birth_date: date, today: date) -> None:

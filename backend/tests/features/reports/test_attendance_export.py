@@ -54,10 +54,11 @@ def test_english_export_has_a_row_for_each_record(admin_client, pupil, slot):
     create_roll(slot, TODAY, excused=[pupil])
 
     assert read_export_lines(admin_client) == [
-        "School,Class,Last name,First name,Gender,Date,Start,End,Subject,Status,Excused",
-        "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-11,08:00,09:00,Mathematics,Late,",
-        "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-18,08:00,09:00,Mathematics,Absent,No",
-        "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-25,08:00,09:00,Mathematics,Absent,Yes",
+        "School,Class,Last name,First name,Gender,Date,Start,End,Subject,Status,Excused"
+        ",Pupil number",
+        "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-11,08:00,09:00,Mathematics,Late,,",
+        "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-18,08:00,09:00,Mathematics,Absent,No,",
+        "Collège Baobab,6e A,Diallo,Fatou,F,2027-02-25,08:00,09:00,Mathematics,Absent,Yes,",
     ]
 
 
@@ -66,19 +67,21 @@ def test_export_defaults_to_the_language_of_the_account(school, pupil, slot):
     official = create_member(school, "official", user_id=create_user(language="fr").id)
 
     assert read_export_lines(create_client(official.user_id)) == [
-        "École;Classe;Nom;Prénom;Sexe;Date;Début;Fin;Matière;Statut;Justifiée",
-        "Collège Baobab;6e A;Diallo;Fatou;F;25/02/2027;08:00;09:00;Mathematics;Absence;Non",
+        "École;Classe;Nom;Prénom;Sexe;Date;Début;Fin;Matière;Statut;Justifiée;Matricule",
+        "Collège Baobab;6e A;Diallo;Fatou;F;25/02/2027;08:00;09:00;Mathematics;Absence;Non;",
     ]
 
 
 def test_french_pupil_totals_have_a_decimal_comma(admin_client, pupil, slot):
+    admin_client.patch(f"/pupils/{pupil.id}", json={"registration_number": "K24A17"})
     create_roll(slot, date(2027, 2, 11), late=[pupil])
     create_roll(slot, date(2027, 2, 18), absent=[pupil])
     create_roll(slot, TODAY, excused=[pupil])
 
     assert read_export_lines(admin_client, granularity="pupil", language="fr") == [
-        "École;Classe;Nom;Prénom;Sexe;Cours;Absences;Absences justifiées;Retards;Présence (%)",
-        "Collège Baobab;6e A;Diallo;Fatou;F;3;2;1;1;33,3",
+        "École;Classe;Nom;Prénom;Sexe;Cours;Absences;Absences justifiées;Retards;Présence (%)"
+        ";Matricule",
+        "Collège Baobab;6e A;Diallo;Fatou;F;3;2;1;1;33,3;K24A17",
     ]
 
 

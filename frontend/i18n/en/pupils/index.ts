@@ -35,6 +35,14 @@ export const pupils = {
     lastName: 'Last name',
     gender: 'Gender',
     birthDate: 'Date of birth',
+    birthYear: 'Year of birth',
+    isBirthYearOnly: 'Only the year is known',
+    registrationNumber: 'Pupil number',
+    duplicate: {
+      title: 'Is this pupil already here?',
+      message: '{{name}}, of {{className}}, has the same name and date of birth.',
+      confirm: 'Add anyway',
+    },
     parentPhone: 'Parent’s phone',
     phoneHint:
       'SMS alerts that go to this number follow it. Other parents are listed under Family.',
@@ -92,6 +100,7 @@ export const pupils = {
 };
 
 export const pupilsErrors = {
+  registration_number_taken: '{{pupil_name}} already has this number.',
   age_out_of_range: 'A pupil must be 9 to 25 years old.',
   enrollment_date_in_future: 'Choose today or an earlier date.',
   enrollment_date_too_early: 'This is before the pupil’s previous arrival or departure.',

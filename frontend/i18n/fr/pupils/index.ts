@@ -37,6 +37,14 @@ export const pupils: typeof english.pupils = {
     lastName: 'Nom',
     gender: 'Sexe',
     birthDate: 'Date de naissance',
+    birthYear: 'Année de naissance',
+    isBirthYearOnly: 'Seule l’année est connue',
+    registrationNumber: 'Matricule',
+    duplicate: {
+      title: 'Élève déjà dans l’école ?',
+      message: '{{name}}, de {{className}}, a le même nom et la même date de naissance.',
+      confirm: 'Ajouter quand même',
+    },
     parentPhone: 'Téléphone du parent',
     phoneHint:
       'Les alertes SMS envoyées à ce numéro le suivent. Les autres parents sont dans l’onglet Famille.',
@@ -95,6 +103,7 @@ export const pupils: typeof english.pupils = {
 };
 
 export const pupilsErrors: typeof english.pupilsErrors = {
+  registration_number_taken: '{{pupil_name}} a déjà ce matricule.',
   age_out_of_range: 'L’élève doit avoir entre 9 et 25 ans.',
   enrollment_date_in_future: 'Choisissez aujourd’hui ou une date passée.',
   enrollment_date_too_early:

@@ -49,6 +49,7 @@ _SELECT_RECORDS = (
         TimetableSlot.subject,
         AttendanceRecord.status,
         AttendanceRecord.excused,
+        Pupil.registration_number,
     )
     .where(Pupil.id == AttendanceRecord.pupil_id, TimetableSlot.id == AttendanceRecord.slot_id)
     .order_by(AttendanceRecord.date, TimetableSlot.start, Pupil.sort_key, Pupil.id)
@@ -62,6 +63,7 @@ _SELECT_PUPIL_TOTALS = (
         ABSENT_COUNT,
         EXCUSED_COUNT,
         LATE_COUNT,
+        Pupil.registration_number,
     )
     .where(Pupil.id == AttendanceRecord.pupil_id)
     .group_by(Pupil.id)
@@ -120,7 +122,8 @@ def _generate_chunks(
         ExportGranularity.RECORD: (locale.record_headers, _generate_record_batches),
         ExportGranularity.PUPIL: (locale.total_headers, _generate_pupil_batches),
     }[granularity]
-    yield BYTE_ORDER_MARK + locale.format_rows([[*locale.pupil_headers, *headers]])
+    header_row = [*locale.pupil_headers, *headers, locale.registration_number_header]
+    yield BYTE_ORDER_MARK + locale.format_rows([header_row])
     for exported_class in classes:
         for batch in generate_batches(exported_class, locale):
             # A slow client would otherwise hold a pooled connection and block WAL checkpoints.
@@ -144,17 +147,18 @@ def _generate_record_batches(exported_class: _ExportedClass, locale: CsvLocale) 
         yield [
             (
                 *class_cells,
-                format_text(last_name),
-                format_text(first_name),
-                gender,
-                format_date(day),
-                format_time(start),
-                format_time(end),
-                format_text(subject),
-                locale.status_labels[status],
-                locale.boolean_labels[excused] if status is AttendanceStatus.ABSENT else "",
+                format_text(row.last_name),
+                format_text(row.first_name),
+                row.gender,
+                format_date(row.date),
+                format_time(row.start),
+                format_time(row.end),
+                format_text(row.subject),
+                locale.status_labels[row.status],
+                locale.boolean_labels[row.excused] if row.status is AttendanceStatus.ABSENT else "",
+                format_text(row.registration_number or ""),
             )
-            for last_name, first_name, gender, day, start, end, subject, status, excused in records
+            for row in records
         ]
 
 
@@ -178,6 +182,7 @@ def _generate_pupil_batches(exported_class: _ExportedClass, locale: CsvLocale) -
                     record_count=row.record_count, absent_count=row.absent_count
                 )
             ),
+            escape_text_cell(row.registration_number or ""),
         )
         for row in totals
     ]

@@ -34,6 +34,7 @@ class CsvLocale:
     pupil_headers: Sequence[str]
     record_headers: Sequence[str]
     total_headers: Sequence[str]
+    registration_number_header: str
     status_labels: Mapping[AttendanceStatus, str]
     boolean_labels: Mapping[bool, str]
 
@@ -62,6 +63,7 @@ CSV_LOCALES = {
             "Late arrivals",
             "Attendance (%)",
         ),
+        registration_number_header="Pupil number",
         status_labels={
             AttendanceStatus.PRESENT: "Present",
             AttendanceStatus.ABSENT: "Absent",
@@ -77,6 +79,7 @@ CSV_LOCALES = {
         pupil_headers=("École", "Classe", "Nom", "Prénom", "Sexe"),
         record_headers=("Date", "Début", "Fin", "Matière", "Statut", "Justifiée"),
         total_headers=("Cours", "Absences", "Absences justifiées", "Retards", "Présence (%)"),
+        registration_number_header="Matricule",
         # Nouns have one form for both genders, so one filter value selects a status.
         status_labels={
             AttendanceStatus.PRESENT: "Présence",

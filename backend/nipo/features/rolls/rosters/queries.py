@@ -41,6 +41,7 @@ _SELECT_ENROLLMENTS = (
         Pupil.first_name,
         Pupil.last_name,
         Pupil.gender,
+        Pupil.registration_number,
     )
     .join(Pupil, Pupil.id == Enrollment.pupil_id)
     .order_by(Enrollment.class_id, Pupil.sort_key, Pupil.id, Enrollment.id)

@@ -16,6 +16,7 @@ class RosterEnrollmentResponse(ResponseModel):
     first_name: str
     last_name: str
     gender: Gender
+    registration_number: str | None = None
     start_date: date | None
     end_date: date | None
 
