@@ -39,8 +39,10 @@ class Permission(StrEnum):
     EXCUSE_ABSENCE = auto()
 
     RECEIVE_ALERTS = auto()
-    # Act on alerts, and read and write follow-up notes.
+    # Act on alerts, and read every note, confidential or not.
     FOLLOW_UP = auto()
+    WORK_ON_CASES = auto()
+    REPORT_CONCERN = auto()
     READ_DELIVERIES = auto()
 
     READ_CLASS_REPORTS = auto()
@@ -77,6 +79,8 @@ GRANTS: dict[Permission, dict[Role, Scope]] = {
     Permission.EXCUSE_ABSENCE: _ADMIN,
     Permission.RECEIVE_ALERTS: _LINKED_PARENT | _ADMIN,
     Permission.FOLLOW_UP: _ADMIN,
+    Permission.WORK_ON_CASES: _ADMIN,
+    Permission.REPORT_CONCERN: _ADMIN | _CLASS_TEACHER,
     Permission.READ_DELIVERIES: _ADMIN,
     Permission.READ_CLASS_REPORTS: _ADMIN | _OFFICIAL | _CLASS_TEACHER,
     Permission.READ_SCHOOL_REPORTS: _ADMIN | _OFFICIAL,

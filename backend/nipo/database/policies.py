@@ -89,6 +89,10 @@ def _match_own_submission(row: RowColumns) -> ColumnElement[bool]:
     return and_(_match_author(row), _match_own_lesson(row))
 
 
+def _match_own_note(row: RowColumns) -> ColumnElement[bool]:
+    return and_(_match_author(row), row["pupil_id"].in_(select(caller_pupil.c.id)))
+
+
 def _match_own_pending_excuse(row: RowColumns) -> ColumnElement[bool]:
     return and_(_match_own_excuse(row), row["state"] == ExcuseState.PENDING.value)
 
@@ -193,7 +197,10 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
         write=[_match_own_pending_excuse],
     ),
     models.Alert: _build_policy(Permission.READ_PUPILS, Permission.FOLLOW_UP, read=_OWN_PUPILS),
-    models.AlertNote: _build_policy(Permission.FOLLOW_UP, Permission.FOLLOW_UP),
+    models.Case: _build_policy(Permission.WORK_ON_CASES, Permission.WORK_ON_CASES),
+    models.PupilNote: _build_policy(
+        Permission.FOLLOW_UP, Permission.FOLLOW_UP, read=[_match_author], write=[_match_own_note]
+    ),
     models.Notification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
     models.AlertNotification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
     models.SmsUsage: _build_policy(Permission.READ_DELIVERIES),

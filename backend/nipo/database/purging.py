@@ -24,10 +24,10 @@ CHECKPOINT_TIMEOUT_SECONDS = 0.25
 
 # The tables that hold a name, an address or a text that someone wrote.
 PERSONAL_DATA_MODELS = (
-    models.AlertNote,
     models.Excuse,
     models.Member,
     models.Pupil,
+    models.PupilNote,
     models.SignInCode,
     models.SmsOptOut,
     models.User,

@@ -34,6 +34,7 @@ class Topic(StrEnum):
     ROLLS = auto()
     EXCUSES = auto()
     ALERTS = auto()
+    CASES = auto()
     DELIVERIES = auto()
 
 

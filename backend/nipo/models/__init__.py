@@ -1,7 +1,7 @@
 """The database tables. Importing this package registers all of them on Base.metadata."""
 
 from nipo.models.accounts import SignInCode, User, UserSession
-from nipo.models.alerts import IS_UNRESOLVED_ALERT, Alert, AlertNote
+from nipo.models.alerts import IS_UNRESOLVED_ALERT, Alert
 from nipo.models.attendance import (
     IS_ABSENT_OR_LATE,
     AttendanceDay,
@@ -11,6 +11,7 @@ from nipo.models.attendance import (
     Roll,
 )
 from nipo.models.base import Base, SchoolEntity
+from nipo.models.cases import IS_OPEN_CASE, Case, PupilNote
 from nipo.models.class_days import ClassDay
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.notifications import AlertNotification, Notification
@@ -23,14 +24,15 @@ from nipo.models.timetable import Substitution, TimetableSlot
 
 __all__ = [
     "IS_ABSENT_OR_LATE",
+    "IS_OPEN_CASE",
     "IS_UNRESOLVED_ALERT",
     "Alert",
-    "AlertNote",
     "AlertNotification",
     "AttendanceDay",
     "AttendanceRecord",
     "Base",
     "CalendarPeriod",
+    "Case",
     "ClassDay",
     "ClassGroup",
     "DeletionRequest",
@@ -41,6 +43,7 @@ __all__ = [
     "Notification",
     "ParentLink",
     "Pupil",
+    "PupilNote",
     "RecordedClass",
     "Roll",
     "RollChange",

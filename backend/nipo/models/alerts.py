@@ -7,11 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import SchoolEntity, build_school_foreign_key
 from nipo.rules.enums import (
-    AbsenceCause,
     AlertCountUnit,
     AlertKind,
     AlertState,
-    FollowUpAction,
     ResolutionReason,
 )
 
@@ -68,9 +66,6 @@ class Alert(SchoolEntity):
     window_days: Mapped[int]
     attendance_rate: Mapped[Decimal | None]
 
-    # Derived from the notes; None once the alert is resolved.
-    next_follow_up_date: Mapped[date | None]
-
     acknowledged_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
     resolved_by: Mapped[UUID | None]
@@ -78,22 +73,3 @@ class Alert(SchoolEntity):
 
 
 IS_UNRESOLVED_ALERT = Alert.state != _RESOLVED
-
-
-class AlertNote(SchoolEntity):
-    __tablename__ = "alert_note"
-    __table_args__ = (
-        build_school_foreign_key("alert_id", "alert", cascade=True),
-        build_school_foreign_key("author_member_id", "member"),
-        Index(None, "school_id", "created_at"),
-        Index(None, "alert_id", "school_id", "created_at"),
-        Index(None, "author_member_id", "school_id"),
-    )
-
-    alert_id: Mapped[UUID]
-    author_member_id: Mapped[UUID | None]
-    created_at: Mapped[datetime]
-    text: Mapped[str | None]
-    action: Mapped[FollowUpAction | None]
-    cause: Mapped[AbsenceCause | None]
-    next_follow_up_date: Mapped[date | None]

@@ -81,6 +81,27 @@ class ResolutionReason(StrEnum):
     WITHDRAWN = auto()
 
 
+class CaseTrigger(StrEnum):
+    ABSENCE = auto()
+    CONCERN = auto()
+    MANUAL = auto()
+    LEAVE = auto()
+
+
+class CaseState(StrEnum):
+    OPEN = auto()
+    CLOSED = auto()
+
+
+class CaseOutcome(StrEnum):
+    RETURNED = auto()
+    CORRECTED = auto()
+    DROPOUT = auto()
+    TRANSFER = auto()
+    GRADUATION = auto()
+    OTHER = auto()
+
+
 class FollowUpAction(StrEnum):
     CALL = auto()
     MEETING = auto()

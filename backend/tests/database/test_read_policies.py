@@ -41,7 +41,8 @@ VISIBLE_ROW_COUNTS = {
     "roll_change": (2, 0, 0, 0),
     "excuse": (2, 0, 0, 1),
     "alert": (2, 2, 1, 1),
-    "alert_note": (2, 0, 0, 0),
+    "pupil_case": (2, 0, 0, 0),
+    "pupil_note": (2, 0, 0, 0),
     "notification": (2, 0, 0, 0),
     "alert_notification": (2, 0, 0, 0),
 }

@@ -220,8 +220,19 @@ def create_alert(pupil, **overrides):
 
 
 def create_alert_note(alert, **overrides):
-    values = {"school_id": alert.school_id, "alert_id": alert.id, "created_at": NOW}
-    return insert_row(models.AlertNote(**values | overrides))
+    values = {"school_id": alert.school_id, "pupil_id": alert.pupil_id, "created_at": NOW}
+    return insert_row(models.PupilNote(alert_id=alert.id, **values | overrides))
+
+
+def create_case(pupil, **overrides):
+    values = {
+        "school_id": pupil.school_id,
+        "pupil_id": pupil.id,
+        "trigger": "manual",
+        "created_at": NOW,
+        "opened_date": TODAY,
+    }
+    return insert_row(models.Case(**values | overrides))
 
 
 def create_excuse(pupil, state, **overrides):

@@ -58,6 +58,7 @@ def _create_populated_class(school):
     factories.create_excuse(pupil, "pending", author_member_id=parent.id)
     alert = factories.create_alert(pupil)
     factories.create_alert_note(alert)
+    factories.create_case(pupil)
     notification = insert_school_row(
         models.Notification,
         pupil_id=pupil.id,

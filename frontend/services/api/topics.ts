@@ -30,6 +30,7 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   rolls: [...ROLL_TAGS, ...FIGURE_TAGS],
   excuses: ['Rosters', 'Excuses', ...REPORT_TAGS],
   alerts: FIGURE_TAGS,
+  cases: ['Alerts', 'Analysis'],
   deliveries: ['Alerts'],
 };
 

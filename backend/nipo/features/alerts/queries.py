@@ -16,6 +16,7 @@ from nipo.errors import InaccessibleIdError
 from nipo.features.alerts.follow_ups.queries import (
     build_due_follow_up_condition,
     build_next_follow_up,
+    fetch_next_follow_up_dates,
 )
 from nipo.features.alerts.schemas import (
     AlertDeliveryResponse,
@@ -32,12 +33,12 @@ from nipo.integrations.clock import get_today
 from nipo.models import (
     IS_UNRESOLVED_ALERT,
     Alert,
-    AlertNote,
     AlertNotification,
     ClassGroup,
     Member,
     Notification,
     Pupil,
+    PupilNote,
 )
 from nipo.rules.ages import calculate_age
 from nipo.rules.enums import AlertState
@@ -139,7 +140,9 @@ def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
 def _build_responses(
     caller: Caller, rows: Sequence[Row[Alert, Pupil, str, bool]]
 ) -> list[AlertResponse]:
-    notes = _fetch_notes([alert.id for alert, _, _, _ in rows])
+    alert_ids = [alert.id for alert, _, _, _ in rows]
+    notes = _fetch_notes(alert_ids)
+    next_dates = fetch_next_follow_up_dates(alert_ids)
     responses = []
     for alert, pupil, class_name, can_read_risk in rows:
         admin = caller.find_member(alert.school_id, Permission.FOLLOW_UP)
@@ -163,7 +166,7 @@ def _build_responses(
                 resolution_reason=alert.resolution_reason,
                 notes=notes[alert.id] if admin else None,
                 next_follow_up=(
-                    build_next_follow_up(alert.next_follow_up_date, admin.school) if admin else None
+                    build_next_follow_up(next_dates[alert.id], admin.school) if admin else None
                 ),
             )
         )
@@ -172,11 +175,11 @@ def _build_responses(
 
 def _fetch_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNoteResponse]]:
     """Return the notes by alert id, oldest first."""
-    author_name = select(Member.display_name).where(Member.id == AlertNote.author_member_id)
+    author_name = select(Member.display_name).where(Member.id == PupilNote.author_member_id)
     rows = db.session.execute(
-        select(*AlertNote.__table__.columns, author_name.label("author_name"))
-        .where(AlertNote.alert_id.in_(alert_ids))
-        .order_by(AlertNote.created_at)
+        select(*PupilNote.__table__.columns, author_name.label("author_name"))
+        .where(PupilNote.alert_id.in_(alert_ids))
+        .order_by(PupilNote.created_at)
     )
     notes = defaultdict(list)
     for row in rows:

@@ -7,15 +7,14 @@ from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities
 from nipo.access.permissions import Permission
-from nipo.database.session import db
 from nipo.errors import ConflictError
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags
 from nipo.features.alerts.evaluation.services import mark_alerts_resolved
-from nipo.features.alerts.follow_ups.rules import resolve_next_follow_up_date
 from nipo.features.alerts.schemas import AlertBatchUpdate, AlertUpdate
-from nipo.integrations.clock import get_now, get_today
+from nipo.features.cases.notes.services import save_note
+from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Alert, AlertNote, Member
+from nipo.models import Alert, Member, PupilNote
 from nipo.rules.enums import AlertState, ResolutionReason
 
 
@@ -51,24 +50,17 @@ def _apply_update(admin: Member, alerts: Sequence[Alert], payload: AlertUpdate) 
 
 
 def _add_note(admin: Member, alert: Alert, payload: AlertUpdate) -> None:
-    db.session.add(
-        AlertNote(
-            school_id=alert.school_id,
-            alert_id=alert.id,
-            author_member_id=admin.id,
-            created_at=get_now(),
-            text=payload.note,
-            action=payload.action,
-            cause=payload.cause,
-            next_follow_up_date=payload.next_follow_up_date,
-        )
+    """The note is confidential: the API documents an alert's notes as readable by admins only."""
+    note = PupilNote(
+        pupil_id=alert.pupil_id,
+        alert_id=alert.id,
+        text=payload.note,
+        action=payload.action,
+        cause=payload.cause,
+        next_follow_up_date=payload.next_follow_up_date,
+        is_confidential=True,
     )
-    if alert.state != AlertState.RESOLVED:
-        alert.next_follow_up_date = resolve_next_follow_up_date(
-            planned_date=alert.next_follow_up_date,
-            requested_date=payload.next_follow_up_date,
-            today=get_today(admin.school.timezone),
-        )
+    save_note(admin, note)
 
 
 def _acknowledge_alert(alert: Alert) -> None:

@@ -60,8 +60,9 @@ def test_list_filters_by_risk(admin_client, roll_submitter, class_group, pupil):
 
 
 def test_list_filters_by_due_follow_up(admin_client, class_group):
-    due_alert = create_alert(create_pupil(class_group), next_follow_up_date=TODAY)
-    create_alert(create_pupil(class_group), next_follow_up_date=TOMORROW)
+    due_alert, later_alert = (create_alert(create_pupil(class_group)) for _ in range(2))
+    patch_alert(admin_client, due_alert.id, next_follow_up_date=str(TODAY))
+    patch_alert(admin_client, later_alert.id, next_follow_up_date=str(TOMORROW))
 
     assert [item["id"] for item in list_alerts(admin_client, due_only=True)] == [str(due_alert.id)]
 

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from nipo.models import Alert, AlertNote, Pupil, RollSubmission
+from nipo.models import Alert, Pupil, PupilNote, RollSubmission
 from tests.support.accounts import put_push_token
 from tests.support.excuses import post_excuse
 from tests.support.factories import (
@@ -188,7 +188,7 @@ def test_erasure_keeps_a_follow_up_note_without_its_author(admin_client, school,
 
     erase_member(admin_client, author)
 
-    (note,), (alert,) = list_rows(AlertNote), list_rows(Alert)
+    (note,), (alert,) = list_rows(PupilNote), list_rows(Alert)
     assert (note.text, note.author_member_id, alert.resolved_by) == ("Home visit", None, None)
 
 

@@ -39,7 +39,7 @@ def test_delete_pupil_leaves_no_personal_data_in_any_table(admin_client, school,
     create_parent_link(sms_parent, pupil)
     create_full_history(admin_client, pupil, slot)
     personal_data = [str(pupil.id), "Yacine", "Badiane", "2013-07-19", PHONE]
-    expected_tables = {"roll_change", "alert_note", "excuse", "notification", "member"}
+    expected_tables = {"roll_change", "pupil_note", "excuse", "notification", "member"}
     assert find_tables_containing(*personal_data) >= expected_tables
 
     admin_client.delete(f"/pupils/{pupil.id}")

@@ -8,7 +8,7 @@ from sqlalchemy import delete, select, update
 
 from nipo.database.session import db
 from nipo.integrations.clock import get_now
-from nipo.models import Alert, AlertNote, Excuse, Member, Notification, ParentLink, Pupil
+from nipo.models import Alert, Excuse, Member, Notification, ParentLink, Pupil, PupilNote
 from nipo.rules.enums import (
     AbsenceCause,
     AlertState,
@@ -63,20 +63,25 @@ def insert_follow_up(pupil: Pupil, admin: Member, parent: Member) -> None:
     now = get_now()
     alert.state = AlertState.ACKNOWLEDGED
     alert.acknowledged_at = alert.created_at + timedelta(hours=2)
-    alert.next_follow_up_date = now.date() + timedelta(days=1)
-    note_key = {"school_id": pupil.school_id, "alert_id": alert.id, "author_member_id": admin.id}
-    call_note = AlertNote(
+    note_key = {
+        "school_id": pupil.school_id,
+        "pupil_id": pupil.id,
+        "alert_id": alert.id,
+        "author_member_id": admin.id,
+    }
+    call_note = PupilNote(
         **note_key,
         created_at=alert.created_at + timedelta(hours=3),
         action=FollowUpAction.CALL,
         cause=AbsenceCause.WORK,
         text="Elle aide au marché cette semaine. Sa mère accepte un rendez-vous.",
     )
-    visit_note = AlertNote(
+    visit_note = PupilNote(
         **note_key,
         created_at=now - timedelta(hours=20),
         action=FollowUpAction.HOME_VISIT,
-        next_follow_up_date=alert.next_follow_up_date,
+        next_follow_up_date=now.date() + timedelta(days=1),
+        is_step_pending=True,
     )
     excuse = Excuse(
         school_id=pupil.school_id,
@@ -100,8 +105,9 @@ def insert_call_notes(generated: GeneratedSchool, random: Random) -> None:
         )
     )
     db.session.add_all(
-        AlertNote(
+        PupilNote(
             school_id=alert.school_id,
+            pupil_id=alert.pupil_id,
             alert_id=alert.id,
             author_member_id=generated.admin.id,
             created_at=alert.created_at + timedelta(hours=3),

@@ -20,7 +20,7 @@ from nipo.features.alerts.rules import (
 from nipo.features.notifications.services import cancel_notifications, create_notifications
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNote, Pupil, School
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, PupilNote, School
 from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
 from nipo.rules.periods import DateRange, find_current_term, get_window_range
 
@@ -79,7 +79,6 @@ def mark_alerts_resolved(
             resolved_at=get_now(),
             resolved_by=resolved_by,
             resolution_reason=reason,
-            next_follow_up_date=None,
         )
     )
 
@@ -100,7 +99,7 @@ def _find_invalidated_alerts(
     if not pupil_ids:
         return []
     thresholds = _get_thresholds(school)
-    has_note = exists().where(AlertNote.alert_id == Alert.id)
+    has_note = exists().where(PupilNote.alert_id == Alert.id)
     unhandled_alerts = db.session.scalars(
         select(Alert).where(
             Alert.pupil_id.in_(pupil_ids), Alert.state == AlertState.OPEN, ~has_note

@@ -13,21 +13,26 @@ from nipo.features.alerts.follow_ups.rules import is_follow_up_due
 from nipo.features.alerts.priority.schemas import FollowUpStatusResponse
 from nipo.features.alerts.schemas import NextFollowUpResponse
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, AlertNote, Pupil, School
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, PupilNote, School
 from nipo.rules.enums import AlertState
 
 _LAST_NOTE_AT = (
-    select(func.max(AlertNote.created_at))
-    .where(AlertNote.alert_id == Alert.id)
+    select(func.max(PupilNote.created_at))
+    .where(PupilNote.alert_id == Alert.id)
     .label("last_note_at")
 )
 
+# The pupil's earliest pending step, for an unresolved alert.
+NEXT_FOLLOW_UP_DATE = (
+    select(func.min(PupilNote.next_follow_up_date))
+    .where(PupilNote.pupil_id == Alert.pupil_id, PupilNote.is_step_pending, IS_UNRESOLVED_ALERT)
+    .label("next_follow_up_date")
+)
+
 # The alert on which a follow-up is under way comes first.
-_SELECT_ALERTS = select(
-    Alert.pupil_id, Alert.id, Alert.next_follow_up_date, _LAST_NOTE_AT
-).order_by(
+_SELECT_ALERTS = select(Alert.pupil_id, Alert.id, NEXT_FOLLOW_UP_DATE, _LAST_NOTE_AT).order_by(
     Alert.state == AlertState.RESOLVED,
-    Alert.next_follow_up_date.nulls_last(),
+    NEXT_FOLLOW_UP_DATE.nulls_last(),
     _LAST_NOTE_AT.desc().nulls_last(),
     Alert.created_at.desc(),
     Alert.id,
@@ -60,6 +65,11 @@ def _build_status(
     )
 
 
+def fetch_next_follow_up_dates(alert_ids: Collection[UUID]) -> dict[UUID, date | None]:
+    statement = select(Alert.id, NEXT_FOLLOW_UP_DATE).where(Alert.id.in_(alert_ids))
+    return {row.id: row.next_follow_up_date for row in db.session.execute(statement)}
+
+
 def build_next_follow_up(planned_date: date | None, school: School) -> NextFollowUpResponse | None:
     if planned_date is None:
         return None
@@ -74,7 +84,7 @@ def build_due_follow_up_condition(schools: Collection[School]) -> ColumnElement[
         *(
             and_(
                 Alert.school_id == school.id,
-                Alert.next_follow_up_date <= get_today(school.timezone),
+                get_today(school.timezone) >= NEXT_FOLLOW_UP_DATE,
             )
             for school in schools
         ),
@@ -84,9 +94,9 @@ def build_due_follow_up_condition(schools: Collection[School]) -> ColumnElement[
 def build_term_note_condition(school: School) -> ColumnElement[bool]:
     """Return a condition on the enclosing query's Pupil, who belongs to school."""
     return (
-        select(AlertNote.id)
-        .join(Alert, Alert.id == AlertNote.alert_id)
-        .where(Alert.pupil_id == Pupil.id, AlertNote.created_at >= _get_term_start_time(school))
+        select(PupilNote.id)
+        .join(Alert, Alert.id == PupilNote.alert_id)
+        .where(Alert.pupil_id == Pupil.id, PupilNote.created_at >= _get_term_start_time(school))
         .exists()
     )
 

@@ -37,14 +37,5 @@ def calculate_years_over_median(birth_date: date, median_birth_date: date) -> in
     return year_count if year_count >= MIN_YEARS_OVER_MEDIAN else None
 
 
-def resolve_next_follow_up_date(
-    *, planned_date: date | None, requested_date: date | None, today: date
-) -> date | None:
-    """Return an alert's next date after a note. A note completes a follow-up that is due."""
-    if requested_date is not None:
-        return requested_date
-    return None if is_follow_up_due(planned_date, today) else planned_date
-
-
 def is_follow_up_due(planned_date: date | None, today: date) -> bool:
     return planned_date is not None and planned_date <= today

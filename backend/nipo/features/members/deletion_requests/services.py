@@ -30,8 +30,8 @@ from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import (
     Alert,
-    AlertNote,
     Base,
+    Case,
     DeletionRequest,
     Excuse,
     Invite,
@@ -39,6 +39,7 @@ from nipo.models import (
     Notification,
     ParentLink,
     Pupil,
+    PupilNote,
     RollSubmission,
     School,
     SignInCode,
@@ -119,7 +120,8 @@ _AUTHOR_COLUMNS = (
     (RollSubmission, RollSubmission.author_member_id),
     (RollSubmission, RollSubmission.decided_by),
     (Alert, Alert.resolved_by),
-    (AlertNote, AlertNote.author_member_id),
+    (PupilNote, PupilNote.author_member_id),
+    (Case, Case.assignee_member_id),
 )
 
 

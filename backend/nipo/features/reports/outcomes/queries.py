@@ -30,7 +30,7 @@ from nipo.features.reports.schemas import (
 )
 from nipo.features.timetable.lessons.queries import build_enrolled_condition
 from nipo.integrations.clock import get_today
-from nipo.models import Alert, AlertNote, AttendanceDay, Enrollment, Pupil, School
+from nipo.models import AttendanceDay, Enrollment, Pupil, PupilNote, School
 from nipo.rules.enums import AbsenceCause, ExitReason, Gender, Period
 from nipo.rules.outcomes import is_chronically_absent, suppress_small_count
 from nipo.rules.periods import DateRange
@@ -135,12 +135,11 @@ def _count_causes(caller: Caller, school: School, dates: DateRange) -> _CauseCou
     end_time = datetime.combine(dates.end_date, time.max, timezone)
     # Pupils, not notes: five notes about one pupil must not pass the disclosure limit.
     statement = (
-        select(AlertNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
-        .join(Alert, Alert.id == AlertNote.alert_id)
-        .join(Pupil, Pupil.id == Alert.pupil_id)
-        .where(AlertNote.school_id == school.id, AlertNote.cause.is_not(None))
-        .where(AlertNote.created_at.between(start_time, end_time))
-        .group_by(AlertNote.cause, Pupil.gender)
+        select(PupilNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
+        .join(Pupil, Pupil.id == PupilNote.pupil_id)
+        .where(PupilNote.school_id == school.id, PupilNote.cause.is_not(None))
+        .where(PupilNote.created_at.between(start_time, end_time))
+        .group_by(PupilNote.cause, Pupil.gender)
     )
     # An official may see these counts but no note.
     with bypass_row_policies():
