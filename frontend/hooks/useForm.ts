@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import { type FormikValues, useFormik } from 'formik';
 import { useRef } from 'react';
 import type { AnyObjectSchema } from 'yup';
@@ -5,11 +6,14 @@ import type { AnyObjectSchema } from 'yup';
 import { ApiError, getFieldErrorMessages } from '@/services/api/errors';
 import { showErrorToast } from '@/services/errorReporting';
 
+/** Keeps the keys of body that name a changed field, so that an edit reverts nobody else's. */
+type ChangePicker = <Body extends object>(body: Body) => Partial<Body>;
+
 interface FormOptions<Values> {
   /** The keys are the API's field names, so that a server error appears beside its field. */
   initialValues: Values;
   validationSchema: AnyObjectSchema;
-  onSubmit: (values: Values) => Promise<void>;
+  onSubmit: (values: Values, pickChanges: ChangePicker) => Promise<void>;
 }
 
 export interface FieldBinding<Value> {
@@ -35,11 +39,26 @@ export interface Form<Values> extends FormStatus {
 export function useForm<Values extends FormikValues>(options: FormOptions<Values>): Form<Values> {
   // formik.isSubmitting changes a render later, which would let a double tap submit twice.
   const isSubmissionPending = useRef(false);
+  // A failed save may have reached the server, so its fields are sent again even if reverted.
+  const changedFields = useRef(new Set<string>());
+
+  function pickChanges<Body extends object>(body: Body): Partial<Body> {
+    const changes: Partial<Body> = {};
+    for (const name in body) {
+      if (changedFields.current.has(name)) changes[name] = body[name];
+    }
+    return changes;
+  }
+
   const formik = useFormik<Values>({
     ...options,
-    async onSubmit(values, { setFieldError }) {
+    async onSubmit(values, { setFieldError }): Promise<void> {
+      Object.keys(values)
+        .filter((name) => hashKey([values[name]]) !== hashKey([formik.initialValues[name]]))
+        .forEach((name) => changedFields.current.add(name));
       try {
-        await options.onSubmit(values);
+        await options.onSubmit(values, pickChanges);
+        changedFields.current.clear();
       } catch (error) {
         showErrorToast(error);
         if (error instanceof ApiError) {

@@ -6,9 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import SQLColumnExpression, select
 
-from nipo.database.session import db
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db, has_row
 from nipo.errors import InaccessibleIdError
-from nipo.models import SchoolEntity
+from nipo.models import School, SchoolEntity
 
 SchoolEntityT = TypeVar("SchoolEntityT", bound=SchoolEntity)
 
@@ -36,3 +37,25 @@ def get_entities(
     if missing_ids := set(entity_ids) - {entity.id for entity in entities}:
         raise InaccessibleIdError(model.__tablename__, min(missing_ids))
     return entities
+
+
+def find_created_entity(
+    model: type[SchoolEntityT], entity_id: UUID, **owner_ids: UUID
+) -> SchoolEntityT | None:
+    """Return the entity that an earlier create stored under entity_id, or None for an unused id.
+
+    Call it after authorization and before validation, which the first result could now fail.
+    owner_ids are the columns that were authorized, such as school_id. It raises for an entity that
+    has other values, or that the row policy hides.
+    """
+    entity = db.session.scalar(select(model).filter_by(id=entity_id, **owner_ids))
+    if entity is None:
+        require_unused_id(model, entity_id)
+    return entity
+
+
+def require_unused_id(model: type[School | SchoolEntity], entity_id: UUID) -> None:
+    with bypass_row_policies():
+        is_used = has_row(model.id == entity_id)
+    if is_used:
+        raise InaccessibleIdError(model.__tablename__, entity_id)

@@ -2,7 +2,7 @@
 
 from collections.abc import Container
 from typing import ClassVar, Generic, TypeVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import BaseModel, ConfigDict, Field
 
@@ -13,6 +13,15 @@ MAX_BATCH_SIZE = 200
 
 class RequestModel(BaseModel):
     model_config = ConfigDict(hide_input_in_errors=True)
+
+
+class CreateModel(RequestModel):
+    """The body of a POST that creates one resource. Its service calls find_created_entity."""
+
+    id: UUID = Field(
+        default_factory=uuid4,
+        description="The new resource's id. A request that repeats it returns that resource.",
+    )
 
 
 class UpdateModel(RequestModel):

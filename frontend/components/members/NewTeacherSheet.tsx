@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, TextField } from '@/components/ui';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMember } from '@/hooks/members/useCreateMember';
 import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
-import { createMemberMutation, type Member } from '@/services/api/generated';
+import type { Member } from '@/services/api/generated';
 import { nameSchema, object } from '@/utils/domain/validation';
 
 interface NewTeacherSheetProps {
@@ -22,13 +22,15 @@ export function NewTeacherSheet({
 }: NewTeacherSheetProps): ReactElement {
   const { t } = useTranslation();
   const school = useSchool();
-  const createMember = useApiMutation(['members'], createMemberMutation());
+  const createMember = useCreateMember();
   const form = useForm({
     initialValues: { display_name: '' },
     validationSchema: object({ display_name: nameSchema }),
     async onSubmit(values) {
       const member = await createMember.mutateAsync({
-        body: { ...values, school_id: school.id, role: 'teacher' },
+        ...values,
+        school_id: school.id,
+        role: 'teacher',
       });
       onClose();
       onCreated(member);

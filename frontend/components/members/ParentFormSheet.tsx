@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, PhoneField, TextField } from '@/components/ui';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMember } from '@/hooks/members/useCreateMember';
 import { useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
-import { createMemberMutation, type LinkedPupil, type Member } from '@/services/api/generated';
+import type { LinkedPupil, Member } from '@/services/api/generated';
 import { formatPhone } from '@/utils/domain/phones';
 import { buildOptionalPhoneSchema, nameSchema, object } from '@/utils/domain/validation';
 import { formatLinkedPupils } from '@/utils/formatting/members';
@@ -26,7 +26,7 @@ export function ParentFormSheet({
 }: ParentFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const school = useSchool();
-  const createMember = useApiMutation(['members'], createMemberMutation());
+  const createMember = useCreateMember();
   const isInvite = purpose === 'invite';
   const phoneSchema = buildOptionalPhoneSchema(school.country);
   const form = useForm({
@@ -40,14 +40,12 @@ export function ParentFormSheet({
     }),
     async onSubmit({ display_name, phone }) {
       const parent = await createMember.mutateAsync({
-        body: {
-          school_id: school.id,
-          role: 'parent',
-          display_name: display_name.trim() || null,
-          phone,
-          pupil_ids: [pupil.id],
-          is_sms_contact: !isInvite,
-        },
+        school_id: school.id,
+        role: 'parent',
+        display_name: display_name.trim() || null,
+        phone,
+        pupil_ids: [pupil.id],
+        is_sms_contact: !isInvite,
       });
       onCreated(parent);
     },

@@ -30,8 +30,8 @@ export function ProfileSheet({ title, member, onClose }: ProfileSheetProps): Rea
       display_name: isUnnamed ? nameSchema.notRequired() : nameSchema,
       phone: buildOptionalPhoneSchema(country),
     }),
-    async onSubmit({ display_name, phone }) {
-      const body = { display_name: display_name.trim() || undefined, phone };
+    async onSubmit({ display_name, phone }, pickChanges) {
+      const body = pickChanges({ display_name: display_name.trim() || undefined, phone });
       await updateMember.mutateAsync({ path: { member_id: member.id }, body });
       showToast(t('members.saved'));
       onClose();

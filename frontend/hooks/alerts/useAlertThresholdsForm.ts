@@ -58,16 +58,16 @@ export function useAlertThresholdsForm(onSaved: () => void): Form<ThresholdValue
       gap_flag_pts: String(school.gap_flag_pts),
     },
     validationSchema,
-    async onSubmit(values) {
+    async onSubmit(values, pickChanges) {
       await updateSchool.mutateAsync({
         path: { school_id: school.id },
-        body: {
+        body: pickChanges({
           alert_count_unit: values.alert_count_unit,
           alert_absences: Number(values.alert_absences),
           alert_window_days: Number(values.alert_window_days),
           risk_rate_pct: Number(values.risk_rate_pct),
           gap_flag_pts: Number(values.gap_flag_pts),
-        },
+        }),
       });
       showToast(t('alerts.thresholds.saved'));
       onSaved();

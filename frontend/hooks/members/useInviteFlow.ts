@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { useSchool } from '@/hooks/useMembership';
 import {
-  createInviteMutation,
+  createInvite,
   type Invite,
+  type InviteCreate,
   type LinkedPupil,
   listInvites,
   type Member,
@@ -35,7 +36,9 @@ export interface InviteFlow {
 
 export function useInviteFlow(): InviteFlow {
   const schoolId = useSchool().id;
-  const createInvite = useApiMutation(['members'], createInviteMutation());
+  const createMutation = useCreateMutation<Invite, InviteCreate>(['members'], {
+    create: createInvite,
+  });
   const [step, setStep] = useState<InviteStep | null>(null);
 
   async function loadStep(role: Role, fetchStep: () => Promise<InviteStep>): Promise<void> {
@@ -47,7 +50,7 @@ export function useInviteFlow(): InviteFlow {
 
   async function createCodeStep(role: Role, memberId?: string): Promise<InviteStep> {
     const body = { school_id: schoolId, role, member_id: memberId };
-    return { name: 'code', role, invite: await createInvite.mutateAsync({ body }) };
+    return { name: 'code', role, invite: await createMutation.mutateAsync(body) };
   }
 
   async function fetchNewMemberStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {

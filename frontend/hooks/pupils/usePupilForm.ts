@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import {
-  createPupilMutation,
+  createPupil,
   type Gender,
   listPupilSiblings,
   type Pupil,
+  type PupilCreate,
+  updatePupil,
   updatePupilMutation,
 } from '@/services/api/generated';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -56,8 +59,11 @@ async function confirmSiblingIds(pupil: Pupil, newPhone: string | undefined): Pr
 export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): Form<PupilValues> {
   const { t } = useTranslation();
   const { country } = useSchool();
-  const createPupil = useApiMutation(['pupils'], createPupilMutation());
-  const updatePupil = useApiMutation(['pupils'], updatePupilMutation());
+  const createMutation = useCreateMutation<Pupil, PupilCreate>(['pupils'], {
+    create: createPupil,
+    update: ({ id }, body) => updatePupil({ path: { pupil_id: id }, body }),
+  });
+  const updateMutation = useApiMutation(['pupils'], updatePupilMutation());
   const validationSchema = object({
     first_name: nameSchema,
     last_name: nameSchema,
@@ -77,13 +83,19 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
       parent_phone: formatPhone(pupil?.parent_phone ?? ''),
     },
     validationSchema,
-    async onSubmit(values) {
+    async onSubmit(values, pickChanges) {
       const body = validationSchema.validateSync(values);
+      const changes = pickChanges(body);
       const sibling_ids =
-        pupil && (await confirmSiblingIds(pupil, normalizePhone(values.parent_phone, country)));
+        pupil && 'parent_phone' in changes
+          ? await confirmSiblingIds(pupil, normalizePhone(values.parent_phone, country))
+          : undefined;
       const savedPupil = await (pupil
-        ? updatePupil.mutateAsync({ path: { pupil_id: pupil.id }, body: { ...body, sibling_ids } })
-        : createPupil.mutateAsync({ body }));
+        ? updateMutation.mutateAsync({
+            path: { pupil_id: pupil.id },
+            body: { ...changes, sibling_ids },
+          })
+        : createMutation.mutateAsync(body));
       showToast(t('pupils.form.saved', { name: formatFullName(savedPupil) }));
       onSaved(savedPupil);
     },

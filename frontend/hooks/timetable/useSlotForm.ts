@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import {
-  createSlotMutation,
+  createSlot,
   type TimetableSlot,
+  type TimetableSlotCreate,
   updateSlotMutation,
 } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
@@ -32,7 +34,9 @@ export interface SlotFormTarget {
 export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotValues> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const createSlot = useApiMutation(['timetable'], createSlotMutation());
+  const createMutation = useCreateMutation<TimetableSlot, TimetableSlotCreate>(['timetable'], {
+    create: createSlot,
+  });
   const updateSlot = useApiMutation(['timetable'], updateSlotMutation());
   const { weekday, start, end } = slot ?? cell ?? DEFAULT_CELL;
 
@@ -51,12 +55,15 @@ export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotV
       teacher_member_id: string().required(),
       room: nameSchema.notRequired(),
     }),
-    async onSubmit({ repeat_weekdays, ...values }) {
+    async onSubmit({ repeat_weekdays, ...values }, pickChanges) {
       if (slot) {
-        const { id } = await updateSlot.mutateAsync({ path: { slot_id: slot.id }, body: values });
+        const { id } = await updateSlot.mutateAsync({
+          path: { slot_id: slot.id },
+          body: pickChanges(values),
+        });
         showToast(t(`timetable.form.${id === slot.id ? 'saved' : 'savedFromTomorrow'}`));
       } else {
-        await createSlot.mutateAsync({ body: { ...values, repeat_weekdays, class_id: classId } });
+        await createMutation.mutateAsync({ ...values, repeat_weekdays, class_id: classId });
         const weekdays = new Set([values.weekday, ...repeat_weekdays]);
         showToast(t('timetable.form.added', { count: weekdays.size }));
       }

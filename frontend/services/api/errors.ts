@@ -42,6 +42,15 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'network', 'timeout');
 }
 
+/** The server refused the request's values, and saved nothing. */
+export function isInputError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.status === HttpStatusCode.Conflict ||
+      error.status === HttpStatusCode.UnprocessableEntity)
+  );
+}
+
 export function isServerError(error: unknown): boolean {
   return error instanceof ApiError && error.status === HttpStatusCode.InternalServerError;
 }

@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints
 
 from nipo.features.excuses.rules import MAX_EXCUSE_NOTE_LENGTH
 from nipo.rules.enums import ExcuseState, Role
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import NORMALIZED, PRINTABLE, IsoDate, TimeOfDay
 
 ExcuseNote = Annotated[
@@ -20,7 +20,7 @@ class ExcuseQuery(ListQuery):
     decided: bool = Field(default=False, description="Omit pending excuses.")
 
 
-class ExcuseCreate(RequestModel):
+class ExcuseCreate(CreateModel):
     pupil_id: UUID
     start_date: IsoDate
     end_date: IsoDate

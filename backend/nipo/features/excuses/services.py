@@ -4,6 +4,7 @@ from sqlalchemy import exists, select, update
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
+from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
@@ -26,6 +27,8 @@ def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
     pupil, author = load_for_write(caller, Pupil, payload.pupil_id, Permission.SUBMIT_EXCUSE)
     if not has_pupil_permission(caller, Permission.SUBMIT_EXCUSE, pupil.id):
         raise ForbiddenError(f"pupil_id={pupil.id} is not linked to the caller")
+    if excuse := find_created_entity(Excuse, payload.id, author_member_id=author.id):
+        return excuse
     slot_weekday = _get_slot_weekday(pupil, payload.slot_id) if payload.slot_id else None
     validate_excuse_dates(DateRange(payload.start_date, payload.end_date), slot_weekday)
 

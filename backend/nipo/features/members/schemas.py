@@ -7,6 +7,7 @@ from pydantic import Field
 from nipo.rules.enums import NotificationChannel, Role
 from nipo.schemas.base import (
     MAX_PAGE_SIZE,
+    CreateModel,
     ListQuery,
     Page,
     RequestModel,
@@ -45,7 +46,7 @@ class MemberQuery(ListQuery):
     search: ShortText | None = None
 
 
-class MemberCreate(RequestModel):
+class MemberCreate(CreateModel):
     """display_name is optional only for a parent with pupil_ids.
 
     If one of the pupils has a parent with this phone, no account and no other name, that parent is

@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
+from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
@@ -26,13 +27,15 @@ from nipo.rules.phones import validate_optional_phone
 
 def create_member(caller: Caller, payload: MemberCreate) -> Member:
     school = authorize_write(caller, payload.school_id, Permission.MANAGE_MEMBERS).school
+    if member := find_created_entity(Member, payload.id, school_id=school.id):
+        return member
     if payload.display_name is None and not payload.pupil_ids:
         message = "display_name is required without pupil_ids"
         raise InvalidInputError("validation_failed", message, field="display_name")
 
     phone = validate_optional_phone(payload.phone, school.country, field="phone")
     member = _find_duplicate_parent(payload, phone) or insert_entity(
-        Member(school_id=school.id, role=payload.role)
+        Member(id=payload.id, school_id=school.id, role=payload.role)
     )
     member.display_name = payload.display_name or member.display_name
     member.is_sms_contact |= payload.is_sms_contact

@@ -9,6 +9,7 @@ from nipo.rules.enums import ExitReason, Gender, RiskLevel
 from nipo.rules.names import MAX_NAME_LENGTH
 from nipo.schemas.base import (
     MAX_PAGE_SIZE,
+    CreateModel,
     ListQuery,
     Page,
     RequestModel,
@@ -44,7 +45,7 @@ class PupilQuery(ListQuery):
     search: ShortText = ""
 
 
-class PupilCreate(RequestModel):
+class PupilCreate(CreateModel):
     class_id: UUID
     first_name: Name
     last_name: Name

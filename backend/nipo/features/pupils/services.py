@@ -6,7 +6,7 @@ from sqlalchemy import delete, exists, select
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entities, get_entity
+from nipo.access.entities import find_created_entity, get_entities, get_entity
 from nipo.access.permissions import Permission
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
@@ -35,6 +35,8 @@ def create_pupil(caller: Caller, payload: PupilCreate) -> Pupil:
     class_group, admin = load_for_write(
         caller, ClassGroup, payload.class_id, Permission.MANAGE_PUPILS
     )
+    if pupil := find_created_entity(Pupil, payload.id, school_id=admin.school_id):
+        return pupil
     class_group.require_active()
     school = admin.school
     today = get_today(school.timezone)

@@ -7,7 +7,7 @@ from pydantic_core import PydanticCustomError
 
 from nipo.features.schools.rules import COUNTRY_TIMEZONES, TIMEZONES
 from nipo.rules.enums import AlertCountUnit, Language
-from nipo.schemas.base import RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.base import CreateModel, RequestModel, ResponseModel, UpdateModel
 from nipo.schemas.fields import IsoDate, Name
 
 
@@ -35,7 +35,7 @@ CountryCode = Annotated[str, AfterValidator(str.upper), AfterValidator(_validate
 Timezone = Annotated[str, AfterValidator(_validate_timezone)]
 
 
-class SchoolCreate(RequestModel):
+class SchoolCreate(CreateModel):
     """display_name is the creator's name. timezone and language default from country."""
 
     name: Name

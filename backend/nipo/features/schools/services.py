@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from nipo.access.authorization import authorize_write, lock_school_for_caller
 from nipo.access.caller import Caller
+from nipo.access.entities import require_unused_id
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
@@ -36,9 +37,12 @@ def can_create_school(user: User) -> bool:
 @bypass_row_policies()
 def create_school(caller: Caller, payload: SchoolCreate) -> School:
     lock_school_for_caller(caller, _SCHOOL_CREATION_LOCK_ID)
+    if admin := caller.find_member(payload.id, Permission.MANAGE_SCHOOL):
+        return admin.school
     if not can_create_school(db.session.get_one(User, caller.user.id)):
         message = f"user_id={caller.user.id} needs `flask schools allow-creator` for another school"
         raise ForbiddenError(message, code="school_creation_disabled")
+    require_unused_id(School, payload.id)
     if payload.term_end < payload.term_start:
         message = f"term_end={payload.term_end} is before term_start={payload.term_start}"
         raise InvalidInputError("period_dates_invalid", message, field="term_end")

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from nipo.rules.names import MAX_NAME_LENGTH
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, ResponseModel, UpdateModel
 from nipo.schemas.fields import NORMALIZED_NAME, Name, TimeOfDay
 
 Weekday = Annotated[int, Field(ge=1, le=6, description="1 is Monday and 6 is Saturday.")]
@@ -25,7 +25,7 @@ class TimetableSlotQuery(ListQuery):
     )
 
 
-class TimetableSlotCreate(RequestModel):
+class TimetableSlotCreate(CreateModel):
     class_id: UUID
     teacher_member_id: UUID
     subject: Name

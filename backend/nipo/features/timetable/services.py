@@ -2,13 +2,13 @@
 
 from collections.abc import Collection
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import exists, or_, select, update
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity
+from nipo.access.entities import find_created_entity, get_entity
 from nipo.access.permissions import Permission, find_scope
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
@@ -41,13 +41,23 @@ def create_slots(caller: Caller, payload: TimetableSlotCreate) -> TimetableSlot:
         caller, ClassGroup, payload.class_id, Permission.MANAGE_TIMETABLE
     )
     school = admin.school
+    if slot := find_created_entity(TimetableSlot, payload.id, school_id=school.id):
+        return slot
     class_group.require_active()
     validate_teacher(payload.teacher_member_id, school.id)
 
-    values = payload.model_dump(exclude={"weekday", "repeat_weekdays"})
+    values = payload.model_dump(exclude={"id", "weekday", "repeat_weekdays"})
     today = get_today(school.timezone)
     slots = [
-        insert_entity(TimetableSlot(**values, school_id=school.id, weekday=day, created_date=today))
+        insert_entity(
+            TimetableSlot(
+                **values,
+                id=payload.id if day == payload.weekday else uuid4(),
+                school_id=school.id,
+                weekday=day,
+                created_date=today,
+            )
+        )
         for day in dict.fromkeys([payload.weekday, *payload.repeat_weekdays])
     ]
     for slot in slots:

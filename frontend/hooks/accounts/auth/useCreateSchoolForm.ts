@@ -2,10 +2,15 @@ import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { SCHOOL_SCHEMAS, type SchoolValues } from '@/hooks/accounts/settings/useSchoolDetailsForm';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useAccount } from '@/hooks/useMembership';
-import { createSchoolMutation } from '@/services/api/generated';
+import {
+  createSchool,
+  type School,
+  type SchoolCreate,
+  updateSchool,
+} from '@/services/api/generated';
 import { activateMembership } from '@/services/session';
 import { nameSchema, object, string } from '@/utils/domain/validation';
 import { COUNTRIES } from '@/utils/formatting/countries';
@@ -19,7 +24,10 @@ interface CreateSchoolValues extends SchoolValues {
 export function useCreateSchoolForm(): Form<CreateSchoolValues> {
   const { t } = useTranslation();
   const { memberships } = useAccount();
-  const createSchool = useApiMutation([], createSchoolMutation());
+  const createMutation = useCreateMutation<School, SchoolCreate>([], {
+    create: createSchool,
+    update: ({ id }, body) => updateSchool({ path: { school_id: id }, body }),
+  });
   const { regionCode } = getLocales()[0];
 
   return useForm({
@@ -47,7 +55,7 @@ export function useCreateSchoolForm(): Form<CreateSchoolValues> {
     async onSubmit(values) {
       const body = { ...values, timezone: values.timezone || undefined };
       // If only the account refresh failed, a retry must not create a second school.
-      const school = createSchool.data ?? (await createSchool.mutateAsync({ body }));
+      const school = createMutation.data ?? (await createMutation.mutateAsync(body));
       await activateMembership(school.id, 'admin');
     },
   });

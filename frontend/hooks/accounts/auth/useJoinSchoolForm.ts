@@ -37,9 +37,7 @@ export function useJoinSchoolForm(
       display_name: nameSchema,
     }),
     async onSubmit(body) {
-      // If only the account refresh failed, a retry must not redeem the code again.
-      const isRedeemed = redeemInvite.isSuccess && redeemInvite.variables.body?.code === body.code;
-      const member = isRedeemed ? redeemInvite.data : await redeemInvite.mutateAsync({ body });
+      const member = await redeemInvite.mutateAsync({ body });
       const membership = await activateMembership(member.school_id, member.role);
       if (membership) showToast(t('auth.join.joined', { school: membership.school.name }));
       if (member.id === activeMembership?.id) onActiveMemberExtended();

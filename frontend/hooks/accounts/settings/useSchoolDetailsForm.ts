@@ -28,8 +28,8 @@ export function useSchoolDetailsForm(
   return useForm({
     initialValues: { name, country, city, timezone, language },
     validationSchema: object(SCHOOL_SCHEMAS),
-    async onSubmit(values) {
-      const body = { ...values, timezone: values.timezone || undefined };
+    async onSubmit(values, pickChanges) {
+      const body = pickChanges({ ...values, timezone: values.timezone || undefined });
       await updateSchool.mutateAsync({ path: { school_id: id }, body });
       showToast(t('settings.school.saved'));
       onSaved();

@@ -2,11 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import {
   type ClassGroup,
-  createClassMutation,
+  type ClassGroupCreate,
+  createClass,
+  updateClass,
   updateClassMutation,
 } from '@/services/api/generated';
 import { getClassListOptions } from '@/services/queries/pupils';
@@ -35,8 +38,11 @@ export function useClassForm({
   const { t } = useTranslation();
   const school = useSchool();
   const { data: classes = [] } = useQuery(getClassListOptions(school.id));
-  const createClass = useApiMutation(['classes'], createClassMutation());
-  const updateClass = useApiMutation(['classes'], updateClassMutation());
+  const createMutation = useCreateMutation<ClassGroup, ClassGroupCreate>(['classes'], {
+    create: createClass,
+    update: ({ id }, body) => updateClass({ path: { class_id: id }, body }),
+  });
+  const updateMutation = useApiMutation(['classes'], updateClassMutation());
 
   function isNameTaken(name: string, year: number): boolean {
     return classes
@@ -54,11 +60,11 @@ export function useClassForm({
       ),
       level: nameSchema,
     }),
-    async onSubmit({ name, level, year }) {
+    async onSubmit({ name, level, year }, pickChanges) {
       const body = { name, level, year };
       const classGroup = await (classId
-        ? updateClass.mutateAsync({ path: { class_id: classId }, body })
-        : createClass.mutateAsync({ body: { ...body, school_id: school.id } }));
+        ? updateMutation.mutateAsync({ path: { class_id: classId }, body: pickChanges(body) })
+        : createMutation.mutateAsync({ ...body, school_id: school.id }));
       showToast(t('classes.form.saved', { name: classGroup.name }));
       onSaved(classGroup);
     },

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import {
   type CalendarPeriod,
   type CalendarPeriodCreate,
+  type CalendarPeriodUpdate,
   createClosure,
   createTerm,
   deleteClosure,
@@ -20,17 +22,17 @@ import { nameSchema, object, string } from '@/utils/domain/validation';
 
 import type { CalendarPeriodKind } from './useCalendar';
 
-type CalendarPeriodValues = Omit<CalendarPeriodCreate, 'school_id'>;
+type CalendarPeriodValues = Omit<CalendarPeriodCreate, 'id' | 'school_id'>;
 
 const REQUESTS_BY_KIND = {
   terms: {
-    create: (body: CalendarPeriodCreate) => createTerm({ body }),
-    update: (id: string, body: CalendarPeriodValues) => updateTerm({ path: { term_id: id }, body }),
+    create: createTerm,
+    update: (id: string, body: CalendarPeriodUpdate) => updateTerm({ path: { term_id: id }, body }),
     delete: (id: string) => deleteTerm({ path: { term_id: id } }),
   },
   closures: {
-    create: (body: CalendarPeriodCreate) => createClosure({ body }),
-    update: (id: string, body: CalendarPeriodValues) =>
+    create: createClosure,
+    update: (id: string, body: CalendarPeriodUpdate) =>
       updateClosure({ path: { closure_id: id }, body }),
     delete: (id: string) => deleteClosure({ path: { closure_id: id } }),
   },
@@ -44,11 +46,13 @@ export function useCalendarPeriodForm(
   const navigation = useNavigation();
   const school = useSchool();
   const requests = REQUESTS_BY_KIND[kind];
-  const savePeriod = useApiMutation(['calendar'], {
-    mutationFn: (values: CalendarPeriodValues) =>
-      period
-        ? requests.update(period.id, values)
-        : requests.create({ ...values, school_id: school.id }),
+  const createMutation = useCreateMutation<CalendarPeriod, CalendarPeriodCreate>(['calendar'], {
+    create: requests.create,
+    update: ({ id }, body) => requests.update(id, body),
+  });
+  const updateMutation = useApiMutation(['calendar'], {
+    mutationFn: ({ id, ...body }: CalendarPeriodUpdate & { id: string }) =>
+      requests.update(id, body),
   });
 
   return useForm({
@@ -62,8 +66,10 @@ export function useCalendarPeriodForm(
       start_date: string().required(),
       end_date: string().required(),
     }),
-    async onSubmit(values) {
-      await savePeriod.mutateAsync(values);
+    async onSubmit(values, pickChanges) {
+      await (period
+        ? updateMutation.mutateAsync({ ...pickChanges(values), id: period.id })
+        : createMutation.mutateAsync({ ...values, school_id: school.id }));
       showToast(t(`calendar.${kind}.saved`));
       navigation.goBack();
     },

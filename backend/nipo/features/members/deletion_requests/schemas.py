@@ -4,14 +4,14 @@ from uuid import UUID
 
 from nipo.features.members.schemas import LinkedPupilResponse, RelatedMemberIds
 from nipo.rules.enums import DeletionRequestState, Role
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
 
 
 class DeletionRequestQuery(ListQuery):
     state: DeletionRequestState | None = None
 
 
-class DeletionRequestCreate(RequestModel):
+class DeletionRequestCreate(CreateModel):
     """successor_member_id, from an admin only, names a member whose user becomes an admin."""
 
     member_id: UUID

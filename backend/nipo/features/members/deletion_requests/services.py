@@ -1,11 +1,11 @@
 from collections.abc import Collection, Set
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, exists, select, update
 
 from nipo.access.authorization import load_for_write, lock_school_for_caller
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity
+from nipo.access.entities import find_created_entity, get_entity
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.purging import purge_after_commit
@@ -58,11 +58,13 @@ def create_deletion_request(caller: Caller, payload: DeletionRequestCreate) -> D
         member.school_id, Permission.MANAGE_MEMBERS
     ):
         raise InaccessibleIdError(Member.__tablename__, member.id)
+    if deletion_request := find_created_entity(DeletionRequest, payload.id, member_id=member.id):
+        return deletion_request
 
     if payload.successor_member_id is not None:
         caller.require_member(member.school_id, Permission.MANAGE_MEMBERS)
         _appoint_successor(member, payload.successor_member_id)
-    return _open_deletion_request(member)
+    return _open_deletion_request(member, payload.id)
 
 
 @bypass_row_policies()
@@ -96,7 +98,7 @@ def finish_deletion_request(
     return deletion_request
 
 
-def _open_deletion_request(member: Member) -> DeletionRequest:
+def _open_deletion_request(member: Member, request_id: UUID | None = None) -> DeletionRequest:
     """End the member's access. Return their request, which is the existing one on a retry."""
     if member.active:
         deactivate_member(member)
@@ -104,7 +106,12 @@ def _open_deletion_request(member: Member) -> DeletionRequest:
         insert_opt_outs(member.school_id, member.phones, OptOutReason.ACCESS_ENDED)
     existing_request = db.session.scalar(select(DeletionRequest).filter_by(member_id=member.id))
     return existing_request or insert_entity(
-        DeletionRequest(school_id=member.school_id, member_id=member.id, created_at=get_now())
+        DeletionRequest(
+            id=request_id or uuid4(),
+            school_id=member.school_id,
+            member_id=member.id,
+            created_at=get_now(),
+        )
     )
 
 

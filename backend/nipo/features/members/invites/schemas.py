@@ -3,7 +3,7 @@ from uuid import UUID
 
 from nipo.features.members.schemas import LinkedPupilResponse
 from nipo.rules.enums import Role
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import Name, ShortText
 
 
@@ -11,7 +11,7 @@ class InviteQuery(ListQuery):
     member_id: UUID | None = None
 
 
-class InviteCreate(RequestModel):
+class InviteCreate(CreateModel):
     """member_id binds the invite to a member without an account, whom its redemption claims."""
 
     school_id: UUID

@@ -4,7 +4,7 @@ from sqlalchemy import delete, exists, select, update
 
 from nipo.access.authorization import authorize_write, load_for_write, lock_school_for_caller
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity
+from nipo.access.entities import find_created_entity, get_entity
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
@@ -29,6 +29,8 @@ from nipo.rules.phones import validate_optional_phone
 
 def create_invite(caller: Caller, payload: InviteCreate) -> Invite:
     authorize_write(caller, payload.school_id, Permission.MANAGE_MEMBERS)
+    if invite := find_created_entity(Invite, payload.id, school_id=payload.school_id):
+        return invite
     if payload.member_id is not None:
         member = get_entity(Member, payload.member_id, school_id=payload.school_id)
         if member.role != payload.role or member.user_id is not None or not member.active:
@@ -54,10 +56,12 @@ def revoke_invite(caller: Caller, invite_id: UUID) -> None:
 
 @bypass_row_policies()
 def redeem_invite(caller: Caller, payload: InviteRedemption) -> Member:
-    invite = _lock_redeemable_invite(caller, normalize_invite_code(payload.code))
-    invite.used_at, invite.used_by = get_now(), caller.user.id
-
+    invite = _lock_invite(caller, normalize_invite_code(payload.code))
     own_member = find_user_member(invite.school_id, caller.user.id, invite.role)
+    if own_member is not None and invite.used_at is not None:
+        return own_member
+
+    invite.used_at, invite.used_by = get_now(), caller.user.id
     bound_member = get_entity(Member, invite.member_id) if invite.member_id else None
     if own_member is not None:
         _extend_membership(own_member, bound_member)
@@ -85,12 +89,24 @@ def _generate_unique_code() -> str:
     return code
 
 
-def _lock_redeemable_invite(caller: Caller, code: str) -> Invite:
-    """Return the invite as read under its school's write lock."""
+def _lock_invite(caller: Caller, code: str) -> Invite:
+    """Return the invite as read under its school's write lock.
+
+    It is redeemable, or the caller has redeemed it and still has that membership.
+    """
+    is_repeat = exists().where(
+        Invite.used_by == caller.user.id,
+        Member.user_id == caller.user.id,
+        Member.school_id == Invite.school_id,
+        Member.role == Invite.role,
+        Member.active,
+    )
     school_id = db.session.scalar(select(Invite.school_id).where(Invite.code == code))
     if school_id is not None:
         lock_school_for_caller(caller, school_id)
-        statement = select(Invite).where(Invite.code == code, build_redeemable_condition())
+        statement = select(Invite).where(
+            Invite.code == code, build_redeemable_condition() | is_repeat
+        )
         if invite := db.session.scalar(statement):
             return invite
     raise InvalidInputError("invite_invalid", "code is unknown, expired or used", field="code")

@@ -66,6 +66,9 @@ def revoke_invite(invite_id: UUID) -> str:
 @blueprint.output(MemberResponse)
 @open_write_transaction()
 def redeem_invite(json_data: InviteRedemption) -> MemberResponse:
-    """Join the invite's school. For a user who is already a parent there, add its pupils."""
+    """Join the invite's school. For a user who is already a parent there, add its pupils.
+
+    The user who redeemed the code receives the same membership again.
+    """
     member = services.redeem_invite(get_caller(), json_data)
     return build_member_response(get_caller(), member)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, ResponseModel, UpdateModel
 from nipo.schemas.fields import Name, Rate
 
 SchoolYear = Annotated[int, Field(ge=2000, le=2100)]
@@ -13,7 +13,7 @@ class ClassGroupQuery(ListQuery):
     archived: bool | None = None
 
 
-class ClassGroupCreate(RequestModel):
+class ClassGroupCreate(CreateModel):
     school_id: UUID
     name: Name
     level: Name

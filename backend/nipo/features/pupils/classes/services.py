@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
+from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError
@@ -16,6 +17,8 @@ from nipo.models import ClassGroup, Pupil, Roll, School
 
 def create_class(caller: Caller, payload: ClassGroupCreate) -> ClassGroup:
     authorize_write(caller, payload.school_id, Permission.MANAGE_PUPILS)
+    if class_group := find_created_entity(ClassGroup, payload.id, school_id=payload.school_id):
+        return class_group
     publish_change(payload.school_id, Topic.CLASSES)
     sort_key = build_class_sort_key(payload.name)
     return insert_entity(ClassGroup(**payload.model_dump(), sort_key=sort_key))

@@ -1,11 +1,11 @@
 from datetime import date
 from uuid import UUID
 
-from nipo.schemas.base import Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.base import CreateModel, Page, ResponseModel, UpdateModel
 from nipo.schemas.fields import IsoDate, Name
 
 
-class CalendarPeriodCreate(RequestModel):
+class CalendarPeriodCreate(CreateModel):
     school_id: UUID
     name: Name
     start_date: IsoDate

@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
+from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
@@ -21,6 +22,8 @@ def create_period(
     caller: Caller, model: type[CalendarPeriod], payload: CalendarPeriodCreate
 ) -> CalendarPeriod:
     authorize_write(caller, payload.school_id, Permission.MANAGE_SCHOOL)
+    if period := find_created_entity(model, payload.id, school_id=payload.school_id):
+        return period
     period = insert_entity(model(**payload.model_dump()))
     _validate_period(period)
     _handle_calendar_change(period.school_id)

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from nipo.features.timetable.schemas import TimetableSlotResponse
-from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, ResponseModel
 from nipo.schemas.fields import IsoDate
 
 
@@ -17,7 +17,7 @@ class SubstitutionQuery(ListQuery):
     recent: bool = Field(default=False, description="Omit dates more than 7 days ago.")
 
 
-class SubstitutionCreate(RequestModel):
+class SubstitutionCreate(CreateModel):
     slot_id: UUID
     date: IsoDate
     teacher_member_id: UUID

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
+from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import InvalidInputError
@@ -17,6 +18,8 @@ from nipo.models import Substitution, TimetableSlot
 def assign_substitute(caller: Caller, payload: SubstitutionCreate) -> Substitution:
     """Create the lesson's substitution, or change the teacher of its existing one."""
     slot, _ = load_for_write(caller, TimetableSlot, payload.slot_id, Permission.MANAGE_TIMETABLE)
+    if substitution := find_created_entity(Substitution, payload.id, school_id=slot.school_id):
+        return substitution
     validate_teacher(payload.teacher_member_id, slot.school_id)
     if payload.teacher_member_id == slot.teacher_member_id:
         message = f"teacher_member_id={payload.teacher_member_id} already teaches slot_id={slot.id}"
@@ -26,7 +29,7 @@ def assign_substitute(caller: Caller, payload: SubstitutionCreate) -> Substituti
     publish_change(slot.school_id, Topic.TIMETABLE)
     lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": payload.date}
     existing_substitution = db.session.scalar(select(Substitution).filter_by(**lesson_key))
-    substitution = existing_substitution or Substitution(**lesson_key)
+    substitution = existing_substitution or Substitution(id=payload.id, **lesson_key)
     substitution.teacher_member_id = payload.teacher_member_id
     return insert_entity(substitution)
 
