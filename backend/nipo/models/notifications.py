@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint
@@ -6,10 +6,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
 from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
+from nipo.rules.notifications import NotificationKind
 
 
 class Notification(SchoolEntity):
-    """An outbox row: one message to one member about one pupil."""
+    """An outbox row: one message to one member. Its kind builds the text at each attempt."""
 
     __tablename__ = "notification"
     __table_args__ = (
@@ -20,8 +21,12 @@ class Notification(SchoolEntity):
         Index(None, "recipient_member_id", "school_id"),
     )
 
-    pupil_id: Mapped[UUID] = mapped_column(index=True)
+    kind: Mapped[NotificationKind] = mapped_column(default=NotificationKind.ALERT)
+    # When set, the recipient must still have access to this pupil at each attempt.
+    pupil_id: Mapped[UUID | None] = mapped_column(index=True)
     recipient_member_id: Mapped[UUID]
+    # The latest absence that an automatic text reports.
+    last_absence_date: Mapped[date | None]
     created_at: Mapped[datetime]
     state: Mapped[NotificationState] = mapped_column(default=NotificationState.PENDING)
     # None until the first attempt selects a channel.

@@ -8,14 +8,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 
 from nipo.access.permissions import Permission, Scope, find_scope
-from nipo.database.session import db
+from nipo.database.scopes import teacher_class
+from nipo.database.session import db, has_row
 from nipo.features.notifications.delivery.rules import MAX_PUSH_ATTEMPT_COUNT, MAX_RETRY_DELAY
 from nipo.features.notifications.queries import (
     SMS_REFUSAL_REASON,
     build_channel_expression,
     select_push_tokens,
 )
-from nipo.models import AlertNotification, Member, Notification, ParentLink
+from nipo.models import AlertNotification, Member, Notification, ParentLink, Pupil
 from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
 
 MAX_DUE_NOTIFICATION_COUNT = 500
@@ -28,7 +29,9 @@ class Destination:
     addresses: list[str]
 
 
-def find_destination(notification: Notification) -> Destination | NotSentReason:
+def find_destination(
+    notification: Notification, *, allows_sms: bool
+) -> Destination | NotSentReason:
     member, channel, sms_refusal_reason = db.session.execute(
         select(Member, build_channel_expression(), SMS_REFUSAL_REASON).where(
             Member.id == notification.recipient_member_id
@@ -36,6 +39,8 @@ def find_destination(notification: Notification) -> Destination | NotSentReason:
     ).one()
     if not _has_access(member, notification.pupil_id):
         return NotSentReason.UNLINKED
+    if not allows_sms:
+        sms_refusal_reason = NotSentReason.NO_CONTACT
     can_fall_back = notification.attempt_count >= MAX_PUSH_ATTEMPT_COUNT and not sms_refusal_reason
     if channel == NotificationChannel.PUSH and not can_fall_back:
         push_tokens = db.session.scalars(select_push_tokens(member.user_id))
@@ -47,10 +52,16 @@ def find_destination(notification: Notification) -> Destination | NotSentReason:
     return Destination(NotificationChannel.SMS, [member.phone])
 
 
-def _has_access(member: Member, pupil_id: UUID) -> bool:
-    is_linked = db.session.get(ParentLink, (member.id, pupil_id)) is not None
-    return member.active and (
-        is_linked or find_scope(member.role, Permission.RECEIVE_ALERTS) is Scope.SCHOOL
+def _has_access(member: Member, pupil_id: UUID | None) -> bool:
+    if not member.active or pupil_id is None:
+        return member.active
+    scope = find_scope(member.role, Permission.READ_PUPILS)
+    if scope is Scope.OWN_CHILDREN:
+        return has_row(ParentLink.parent_member_id == member.id, ParentLink.pupil_id == pupil_id)
+    return scope is Scope.SCHOOL or has_row(
+        Pupil.id == pupil_id,
+        teacher_class.c.class_id == Pupil.class_id,
+        teacher_class.c.user_id == member.user_id,
     )
 
 

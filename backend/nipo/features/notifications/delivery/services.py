@@ -17,11 +17,11 @@ from nipo.features.notifications.delivery.queries import (
     find_destination,
 )
 from nipo.features.notifications.delivery.rules import MAX_ATTEMPT_COUNT, calculate_retry_delay
+from nipo.features.notifications.kinds import KIND_DEFINITIONS
+from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.services import delete_push_tokens
 from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.features.notifications.sms.services import reserve_sms_segments
-from nipo.features.notifications.texts.queries import find_message
-from nipo.features.notifications.texts.rules import AlertMessage
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.integrations.notifier import Notifier, NotifierError, PushTokenRejectedError, get_notifier
@@ -39,7 +39,7 @@ class _Attempt:
     notification: Notification
     notifier: Notifier
     destination: Destination
-    message: AlertMessage
+    message: NotificationContent
 
 
 class _SendResult(Enum):
@@ -70,15 +70,17 @@ def _claim_notification(notification_id: UUID) -> _Attempt | None:
         return None
 
     notifier = get_notifier()
-    destination = find_destination(notification)
+    message = KIND_DEFINITIONS[notification.kind].find_content(notification)
+    if message is None:
+        notification.state = NotificationState.CANCELLED
+        return None
+    destination = find_destination(notification, allows_sms=message.sms_body is not None)
     if notifier is None:
         _record_not_sent(notification, NotSentReason.NO_NOTIFIER)
     elif isinstance(destination, NotSentReason):
         _record_not_sent(notification, destination)
     elif notification.attempt_count >= MAX_ATTEMPT_COUNT:
         _record_not_sent(notification, NotSentReason.DELIVERY_FAILED)
-    elif (message := find_message(notification)) is None:
-        notification.state = NotificationState.CANCELLED
     elif destination.channel == NotificationChannel.SMS and not _reserve_sms_quota(
         notification, message
     ):
@@ -102,9 +104,9 @@ def _lock_due_notification(notification_id: UUID) -> Notification | None:
     )
 
 
-def _reserve_sms_quota(notification: Notification, message: AlertMessage) -> bool:
+def _reserve_sms_quota(notification: Notification, message: NotificationContent) -> bool:
     """Count the SMS once, whatever its number of attempts. Return False if it exceeds the limit."""
-    if notification.sms_segment_count == 0:
+    if message.sms_body and notification.sms_segment_count == 0:
         segment_count = count_sms_segments(message.sms_body)
         if reserve_sms_segments(db.session.get_one(School, notification.school_id), segment_count):
             notification.sms_segment_count = segment_count
@@ -116,7 +118,7 @@ def _send_to_address(attempt: _Attempt, address: str) -> _SendResult:
     try:
         if attempt.destination.channel == NotificationChannel.PUSH:
             attempt.notifier.send_push(address, message.push_title, message.push_body)
-        else:
+        elif message.sms_body:
             attempt.notifier.send_sms(address, message.sms_body)
     except PushTokenRejectedError:
         with open_write_transaction():

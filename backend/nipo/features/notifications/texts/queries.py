@@ -7,7 +7,8 @@ from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.features.aggregates.queries import list_term_ranges
-from nipo.features.notifications.texts.rules import AlertMessage, build_alert_message
+from nipo.features.notifications.rules import NotificationContent
+from nipo.features.notifications.texts.rules import build_alert_message
 from nipo.models import (
     Alert,
     AlertNotification,
@@ -22,7 +23,7 @@ from nipo.rules.enums import AlertKind, ResolutionReason
 from nipo.rules.periods import find_current_term, get_window_range
 
 
-def find_message(notification: Notification) -> AlertMessage | None:
+def find_message(notification: Notification) -> NotificationContent | None:
     """Return None when every absence behind the notification has been corrected or excused."""
     absence_dates = _list_absence_dates(notification)
     if not absence_dates:

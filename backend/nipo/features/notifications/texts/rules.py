@@ -8,6 +8,7 @@ from itertools import groupby
 from babel.dates import format_date
 from babel.lists import format_list
 
+from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.rules import convert_to_gsm
 from nipo.rules.enums import Language, Role
 
@@ -45,20 +46,13 @@ _TEMPLATES = {
 }
 
 
-@dataclass(frozen=True)
-class AlertMessage:
-    push_title: str
-    push_body: str
-    sms_body: str
-
-
 def build_alert_message(
     school_name: str,
     first_name: str,
     absence_dates: Collection[date],
     language: Language,
     recipient_role: Role,
-) -> AlertMessage:
+) -> NotificationContent:
     """Name the latest MAX_DATE_COUNT of absence_dates, which is not empty."""
     templates = _TEMPLATES[language]
     dates = sorted(absence_dates)[-MAX_DATE_COUNT:]
@@ -67,7 +61,7 @@ def build_alert_message(
     if recipient_role == Role.PARENT:
         body = f"{body} {templates.parent_request}"
     sms_body = convert_to_gsm(templates.sms.format(title=school_name, body=body))
-    return AlertMessage(school_name, body, sms_body)
+    return NotificationContent(school_name, body, sms_body)
 
 
 def _format_dates(sorted_dates: list[date], templates: _Templates) -> str:
