@@ -126,6 +126,7 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     ),
     models.Term: _build_policy(Permission.READ_SCHOOL, Permission.MANAGE_SCHOOL),
     models.SchoolClosure: _build_policy(Permission.READ_SCHOOL, Permission.MANAGE_SCHOOL),
+    models.ClosureClass: _build_policy(Permission.READ_SCHOOL, Permission.MANAGE_SCHOOL),
     models.Member: _build_policy(
         Permission.MANAGE_MEMBERS,
         Permission.MANAGE_MEMBERS,
@@ -163,6 +164,12 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
         read=[_build_scope_predicate("class_id", caller_child.c.class_id)],
     ),
     models.Substitution: _build_policy(Permission.READ_SUBSTITUTIONS, Permission.MANAGE_TIMETABLE),
+    models.LessonCancellation: _build_policy(
+        Permission.READ_SUBSTITUTIONS, Permission.TAKE_ROLL, write=[_match_recent_own_lesson]
+    ),
+    models.LessonReassignment: _build_policy(
+        Permission.MANAGE_TIMETABLE, Permission.MANAGE_TIMETABLE
+    ),
     models.Roll: _build_policy(
         Permission.READ_ROLLS,
         Permission.TAKE_ROLL,

@@ -13,10 +13,11 @@ from nipo.models.attendance import (
 from nipo.models.base import Base, SchoolEntity
 from nipo.models.cases import IS_OPEN_CASE, Case, PupilNote
 from nipo.models.class_days import ClassDay
+from nipo.models.lessons import LessonCancellation, LessonReassignment
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.notifications import AlertNotification, Notification
 from nipo.models.pupils import ClassGroup, Enrollment, Pupil
-from nipo.models.schools import CalendarPeriod, School, SchoolClosure, Term
+from nipo.models.schools import CalendarPeriod, ClosureClass, School, SchoolClosure, Term
 from nipo.models.server_status import ServerTimestamp
 from nipo.models.sms import SmsOptOut, SmsUsage
 from nipo.models.submissions import RollChange, RollSubmission
@@ -35,10 +36,13 @@ __all__ = [
     "Case",
     "ClassDay",
     "ClassGroup",
+    "ClosureClass",
     "DeletionRequest",
     "Enrollment",
     "Excuse",
     "Invite",
+    "LessonCancellation",
+    "LessonReassignment",
     "Member",
     "Notification",
     "ParentLink",

@@ -1,9 +1,10 @@
 from datetime import date
+from uuid import UUID
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from nipo.models.base import Base, PrimaryId, SchoolEntity
+from nipo.models.base import Base, PrimaryId, SchoolEntity, build_school_foreign_key
 from nipo.rules.enums import AlertCountUnit, Language
 from nipo.rules.periods import DateRange
 
@@ -49,6 +50,31 @@ class Term(CalendarPeriod):
     __table_args__ = (Index(None, "school_id", "start_date"),)
 
 
+class ClosureClass(Base):
+    __tablename__ = "closure_class"
+    __table_args__ = (
+        build_school_foreign_key("closure_id", "school_closure", cascade=True),
+        build_school_foreign_key("class_id", "class_group", cascade=True),
+    )
+
+    closure_id: Mapped[UUID] = mapped_column(primary_key=True)
+    class_id: Mapped[UUID] = mapped_column(primary_key=True)
+    school_id: Mapped[UUID]
+
+
 class SchoolClosure(CalendarPeriod):
     __tablename__ = "school_closure"
-    __table_args__ = (Index(None, "school_id", "start_date"),)
+    __table_args__ = (
+        Index(None, "school_id", "start_date"),
+        Index(None, "school_id", "id", unique=True),
+    )
+
+    # Stored, so that deleting a closure's only class does not extend it to the whole school.
+    is_school_wide: Mapped[bool] = mapped_column(default=True)
+    classes: Mapped[list[ClosureClass]] = relationship(
+        viewonly=True, order_by=ClosureClass.class_id
+    )
+
+    @property
+    def class_ids(self) -> list[UUID] | None:
+        return None if self.is_school_wide else [item.class_id for item in self.classes]

@@ -6,11 +6,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.attendance import build_recorded_class_key
 from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
-from nipo.rules.enums import ApprovalReason, AttendanceStatus, SubmissionOutcome
+from nipo.rules.enums import ApprovalReason, AttendanceStatus, SubmissionKind, SubmissionOutcome
 
 
 class RollSubmission(SchoolEntity):
-    """One upload of a roll: its idempotency key, approval state and history entry."""
+    """One upload or deletion of a roll: its idempotency key, approval state and history entry."""
 
     __tablename__ = "roll_submission"
     __table_args__ = (
@@ -33,7 +33,10 @@ class RollSubmission(SchoolEntity):
     # The order of arrival among the lesson's submissions, which can share a created_at.
     sequence_number: Mapped[int] = mapped_column(default=1)
     record_count: Mapped[int] = mapped_column(default=0)
+    kind: Mapped[SubmissionKind] = mapped_column(default=SubmissionKind.UPLOAD)
     outcome: Mapped[SubmissionOutcome]
+    # The lesson's latest revision when this submission was applied; None until then.
+    preceding_revision: Mapped[int | None]
     # The roll revision that this submission created; None when it has changed no status.
     revision: Mapped[int | None]
     approval_reason: Mapped[ApprovalReason | None]
@@ -44,7 +47,9 @@ class RollSubmission(SchoolEntity):
 class RollChange(Base):
     """One pupil's status in a submission, in its own row so that it is deleted with the pupil.
 
-    A submission that awaits approval has a row for every pupil; any other, for its changes only.
+    A submission that awaits approval has a row for every pupil, and previous_status equals status
+    for those that its author did not change. Any other has rows for its changes only, and the two
+    are equal where the roll already had the status. None means that there is no record.
     """
 
     __tablename__ = "roll_change"
@@ -60,4 +65,4 @@ class RollChange(Base):
     class_id: Mapped[UUID]
     school_id: Mapped[UUID]
     previous_status: Mapped[AttendanceStatus | None]
-    status: Mapped[AttendanceStatus]
+    status: Mapped[AttendanceStatus | None]

@@ -40,11 +40,28 @@ class SubmissionOutcome(StrEnum):
     APPLIED = auto()
     PENDING_APPROVAL = auto()
     REJECTED = auto()
+    # Replaced by a later submission of its author while it awaited approval.
+    SUPERSEDED = auto()
+
+
+class SubmissionKind(StrEnum):
+    UPLOAD = auto()
+    RECORD_DELETION = auto()
+    ROLL_DELETION = auto()
 
 
 class ApprovalReason(StrEnum):
     LATE = auto()
     CONFLICT = auto()
+    UNKNOWN_REVISION = auto()
+    REASSIGNED = auto()
+
+
+class CancellationReason(StrEnum):
+    TEACHER_ABSENT = auto()
+    EXAM = auto()
+    EVENT = auto()
+    OTHER = auto()
 
 
 class ExcuseState(StrEnum):

@@ -6,14 +6,14 @@ from uuid import uuid4
 
 from nipo import models
 from tests.support import factories
-from tests.support.dates import NOW, TODAY, TOMORROW
+from tests.support.dates import LAST_WEEK, NOW, TODAY, TOMORROW
 
 
 def create_populated_school():
     school = factories.create_school()
     admin = factories.create_member(school, "admin")
     official = factories.create_member(school, "official")
-    factories.create_closure(school, TOMORROW, TODAY + timedelta(days=2))
+    closure = factories.create_closure(school, TOMORROW, TODAY + timedelta(days=2))
     factories.create_invite(school)
     factories.create_deletion_request(admin)
     factories.insert_row(models.SignInCode(email=uuid4().hex, code_hash="hash", expires_at=NOW))
@@ -22,6 +22,9 @@ def create_populated_school():
     )
     factories.insert_row(models.SmsUsage(school_id=school.id, month_start=TODAY, segment_count=1))
     own_class, other_class = (_create_populated_class(school) for _ in range(2))
+    for item in (own_class, other_class):
+        key = {"closure_id": closure.id, "class_id": item.class_group.id}
+        factories.insert_row(models.ClosureClass(school_id=school.id, **key))
     members = {
         "admin": admin,
         "official": official,
@@ -47,6 +50,8 @@ def _create_populated_class(school):
     factories.create_parent_link(parent, pupil)
     factories.create_roll(slot, TODAY, absent=[pupil])
     factories.create_substitution(slot, teacher)
+    insert_school_row(models.LessonCancellation, slot_id=slot.id, date=LAST_WEEK, reason="exam")
+    insert_school_row(models.LessonReassignment, slot_id=slot.id, teacher_member_id=teacher.id)
     submission = factories.create_submission(slot, "applied")
     insert_school_row(
         models.RollChange,

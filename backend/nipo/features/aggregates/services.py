@@ -15,6 +15,7 @@ from sqlalchemy import (
     and_,
     bindparam,
     cast,
+    delete,
     distinct,
     func,
     select,
@@ -141,6 +142,22 @@ def recount_class_days(school_id: UUID, keys: Collection[tuple[UUID, date]]) -> 
         "dates": list({roll_date for _, roll_date in keys}),
     }
     db.session.execute(_build_class_day_upsert(db.engine), parameters)
+
+
+@bypass_row_policies()
+def rebuild_days(
+    school_id: UUID, day: date, *, class_ids: Collection[UUID], pupil_ids: Collection[UUID]
+) -> None:
+    """Recount after a deletion. An upsert alone would keep the rows that have no record left."""
+    for statement in (
+        delete(ClassDay).where(ClassDay.class_id.in_(class_ids)),
+        delete(AttendanceDay).where(AttendanceDay.pupil_id.in_(pupil_ids)),
+    ):
+        db.session.execute(
+            statement.filter_by(date=day).execution_options(synchronize_session=False)
+        )
+    recount_class_days(school_id, [(class_id, day) for class_id in class_ids])
+    recount_attendance_days(pupil_ids, DateRange(day, day))
 
 
 @cache
