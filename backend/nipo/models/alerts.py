@@ -62,6 +62,8 @@ class Alert(SchoolEntity):
     # The counts and settings on the date when the alert opened.
     opened_date: Mapped[date]
     absence_count: Mapped[int]
+    threshold_absence_count: Mapped[int]
+    threshold_rate_pct: Mapped[int]
     count_unit: Mapped[AlertCountUnit]
     window_days: Mapped[int]
     attendance_rate: Mapped[Decimal | None]

@@ -66,7 +66,13 @@ class Pupil(SchoolEntity):
     window_absent_count: Mapped[int] = mapped_column(default=0)
     window_unexcused_count: Mapped[int] = mapped_column(default=0)
     window_absent_day_count: Mapped[int] = mapped_column(default=0)
+    # The unexcused share of each of the last 10 recorded days, summed. This count and both runs
+    # of whole days skip the days that are wholly excused.
+    missed_day_count: Mapped[float] = mapped_column(default=0)
     consecutive_absent_day_count: Mapped[int] = mapped_column(default=0)
+    consecutive_attended_day_count: Mapped[int] = mapped_column(default=0)
+    last_unexcused_date: Mapped[date | None]
+    last_attended_date: Mapped[date | None]
 
     attendance_rate: Mapped[Decimal | None] = column_property(
         build_attendance_rate(term_record_count, term_absent_count)

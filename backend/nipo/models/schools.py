@@ -16,6 +16,7 @@ class School(Base):
     name: Mapped[str]
     country: Mapped[str]
     city: Mapped[str]
+    phone: Mapped[str | None]
     timezone: Mapped[str]
     language: Mapped[Language]
 

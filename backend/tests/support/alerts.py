@@ -1,6 +1,6 @@
 """Submits attendance and reads alerts through the API."""
 
-from datetime import time
+from datetime import time, timedelta
 
 from tests.support.dates import TODAY
 from tests.support.factories import create_slot
@@ -29,6 +29,10 @@ class RollSubmitter:
             )
         return self.slots[weekday, lesson_index]
 
+    def schedule_lessons(self, lesson_count, roll_date=TODAY):
+        for lesson_index in range(lesson_count):
+            self.get_or_create_slot(roll_date, lesson_index)
+
     def submit_day(self, pupils, statuses, roll_date=TODAY):
         """statuses has one letter per lesson of the day: A for absent or P for present."""
         for lesson_index, status in enumerate(statuses):
@@ -36,6 +40,17 @@ class RollSubmitter:
             absent = pupils if status == "A" else ()
             response = submit_roll(self.client, slot, pupils, roll_date, absent=absent)
             assert response.json["outcome"] == "applied"
+
+    def submit_days(self, pupils, days, end_date=TODAY):
+        """days has the statuses of consecutive school days, the last of which is end_date."""
+        for statuses, roll_date in zip(days, list_school_days(len(days), end_date), strict=True):
+            self.submit_day(pupils, statuses, roll_date)
+
+
+def list_school_days(day_count, end_date=TODAY):
+    """Return the last day_count weekdays up to end_date, oldest first."""
+    dates = (end_date - timedelta(days=offset) for offset in range(2 * day_count + 2, -1, -1))
+    return [day for day in dates if day.isoweekday() <= 5][-day_count:]
 
 
 def list_alerts(client, **filters):

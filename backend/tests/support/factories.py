@@ -210,6 +210,8 @@ def create_alert(pupil, **overrides):
         "created_at": NOW,
         "opened_date": TODAY,
         "absence_count": 3,
+        "threshold_absence_count": 3,
+        "threshold_rate_pct": 85,
         "count_unit": "lesson",
         "window_days": 14,
     }

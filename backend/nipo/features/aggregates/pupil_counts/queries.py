@@ -9,21 +9,21 @@ from sqlalchemy import (
     Date,
     FunctionElement,
     FunctionFilter,
-    ScalarSelect,
     Select,
     bindparam,
     func,
     select,
 )
-from sqlalchemy.orm import InstrumentedAttribute, aliased
+from sqlalchemy.orm import InstrumentedAttribute
 
 from nipo.database.session import db
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
+from nipo.features.aggregates.recent_days.queries import LESSON_COUNT, build_today_parameters
 from nipo.models import AttendanceDay, Pupil
 from nipo.rules.periods import DateRange
 
-# A day counts as absent when at least half of its records are unexcused absences.
-IS_ABSENT_DAY = AttendanceDay.unexcused_count * 2 >= AttendanceDay.record_count
+# A day counts as absent when at least half of its lessons are unexcused absences.
+_IS_ABSENT_DAY = AttendanceDay.unexcused_count * 2 >= LESSON_COUNT
 
 
 # Each column of Pupil with its aggregate of AttendanceDay, in the field order of PupilCounts.
@@ -37,7 +37,7 @@ WINDOW_COUNTS: CountAggregates = {
     Pupil.window_record_count: func.sum(AttendanceDay.record_count),
     Pupil.window_absent_count: func.sum(AttendanceDay.absent_count),
     Pupil.window_unexcused_count: func.sum(AttendanceDay.unexcused_count),
-    Pupil.window_absent_day_count: func.count().filter(IS_ABSENT_DAY),
+    Pupil.window_absent_day_count: func.count().filter(_IS_ABSENT_DAY),
 }
 
 
@@ -78,31 +78,10 @@ _SELECT_PUPIL_COUNTS = (
 
 
 def count_attendance(
-    pupil_ids: Collection[UUID], *, term: DateRange, window: DateRange
+    pupil_ids: Collection[UUID], *, term: DateRange, window: DateRange, today: date
 ) -> dict[UUID, PupilCounts]:
     statement = _SELECT_PUPIL_COUNTS.where(AttendanceDay.pupil_id.in_(pupil_ids))
-    rows = db.session.execute(statement, build_period_parameters(term=term, window=window))
+    parameters = build_period_parameters(term=term, window=window) | build_today_parameters(today)
+    rows = db.session.execute(statement, parameters)
     recorded_counts = {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows}
     return dict.fromkeys(pupil_ids, PupilCounts()) | recorded_counts
-
-
-def select_consecutive_absent_day_count() -> ScalarSelect[int]:
-    """Count the recorded days after the last attended day of the enclosing query's Pupil."""
-    last_attended_date = (
-        select(AttendanceDay.date)
-        .where(AttendanceDay.pupil_id == Pupil.id, ~IS_ABSENT_DAY)
-        .order_by(AttendanceDay.date.desc())
-        .limit(1)
-        .correlate(Pupil)
-        .scalar_subquery()
-    )
-    later_day = aliased(AttendanceDay)
-    return (
-        select(func.count())
-        .where(
-            later_day.pupil_id == Pupil.id,
-            later_day.date > func.coalesce(last_attended_date, date.min),
-        )
-        .correlate(Pupil)
-        .scalar_subquery()
-    )

@@ -1,5 +1,6 @@
 """The attendance counts from which a pupil's rate and alerts are derived."""
 
+from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
 
@@ -26,3 +27,13 @@ class PupilCounts(NamedTuple):
         return calculate_attendance_rate(
             record_count=self.window_record_count, absent_count=self.window_absent_count
         )
+
+
+class PupilAttendance(NamedTuple):
+    """The columns of Pupil that decide their alerts, case and reminders."""
+
+    withdrawn: bool
+    missed_day_count: float
+    consecutive_attended_day_count: int
+    last_unexcused_date: date | None
+    counts: PupilCounts

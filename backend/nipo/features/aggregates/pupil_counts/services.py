@@ -12,16 +12,24 @@ from nipo.features.aggregates.pupil_counts.queries import (
     TERM_COUNTS,
     WINDOW_COUNTS,
     build_period_parameters,
-    select_consecutive_absent_day_count,
     select_period_counts,
 )
-from nipo.features.aggregates.pupil_counts.rules import PupilCounts
+from nipo.features.aggregates.pupil_counts.rules import PupilAttendance, PupilCounts
 from nipo.features.aggregates.queries import list_term_ranges
+from nipo.features.aggregates.recent_days.queries import (
+    HAS_ATTENDED_LESSON,
+    HAS_UNEXCUSED_ABSENCE,
+    build_today_parameters,
+    select_consecutive_absent_day_count,
+    select_consecutive_attended_day_count,
+    select_latest_date,
+    select_missed_day_count,
+)
 from nipo.integrations.clock import get_today
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, School
 from nipo.rules.periods import find_current_term, get_window_range
 
-# Built once, over the parameters of build_period_parameters: every roll runs it.
+# Built once: every roll runs it.
 _RECOUNT_PUPILS = (
     update(Pupil)
     .values(
@@ -29,14 +37,28 @@ _RECOUNT_PUPILS = (
             tuple_(*TERM_COUNTS): select_period_counts(TERM_COUNTS, "term").scalar_subquery(),
             tuple_(*WINDOW_COUNTS): select_period_counts(WINDOW_COUNTS, "window").scalar_subquery(),
             Pupil.consecutive_absent_day_count: select_consecutive_absent_day_count(),
+            Pupil.consecutive_attended_day_count: select_consecutive_attended_day_count(),
+            Pupil.missed_day_count: select_missed_day_count(),
+            Pupil.last_unexcused_date: select_latest_date(HAS_UNEXCUSED_ABSENCE),
+            Pupil.last_attended_date: select_latest_date(HAS_ATTENDED_LESSON),
         }
     )
-    .returning(Pupil.id, *TERM_COUNTS, *WINDOW_COUNTS)
+    .returning(
+        Pupil.id,
+        Pupil.withdrawn,
+        Pupil.missed_day_count,
+        Pupil.consecutive_attended_day_count,
+        Pupil.last_unexcused_date,
+        *TERM_COUNTS,
+        *WINDOW_COUNTS,
+    )
     .execution_options(synchronize_session=False)
 )
 
 
-def refresh_pupil_counts(school: School, pupil_ids: Collection[UUID]) -> dict[UUID, PupilCounts]:
+def refresh_pupil_counts(
+    school: School, pupil_ids: Collection[UUID]
+) -> dict[UUID, PupilAttendance]:
     """Return each pupil's counts over the current term and today's alert window."""
     return _recount_pupils(school, Pupil.id.in_(pupil_ids))
 
@@ -73,8 +95,16 @@ def refresh_stale_counts(school_id: UUID) -> None:
 
 
 @bypass_row_policies()
-def _recount_pupils(school: School, condition: ColumnElement[bool]) -> dict[UUID, PupilCounts]:
-    window = get_window_range(get_today(school.timezone), school.alert_window_days)
-    parameters = build_period_parameters(term=school.term_dates, window=window)
-    rows = db.session.execute(_RECOUNT_PUPILS.where(condition), parameters)
-    return {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows.all()}
+def _recount_pupils(school: School, condition: ColumnElement[bool]) -> dict[UUID, PupilAttendance]:
+    today = get_today(school.timezone)
+    window = get_window_range(today, school.alert_window_days)
+    periods = build_period_parameters(term=school.term_dates, window=window)
+    rows = db.session.execute(
+        _RECOUNT_PUPILS.where(condition), periods | build_today_parameters(today)
+    )
+    return {
+        pupil_id: PupilAttendance(
+            withdrawn, missed_count, attended_count, unexcused_date, PupilCounts(*counts)
+        )
+        for pupil_id, withdrawn, missed_count, attended_count, unexcused_date, *counts in rows.all()
+    }

@@ -38,7 +38,8 @@ def evaluate_attendance_change(
     newly_absent_pupil_ids gained an unexcused absence. corrected_pupil_ids had an absence
     excused, or changed to present or late. Both are subsets of pupil_ids.
     """
-    counts = refresh_pupil_counts(school, pupil_ids)
+    pupils = refresh_pupil_counts(school, pupil_ids)
+    counts = {pupil_id: pupil.counts for pupil_id, pupil in pupils.items()}
 
     corrected_alerts = _find_invalidated_alerts(school, counts, corrected_pupil_ids)
     if corrected_alerts:
@@ -137,6 +138,7 @@ def _count_attendance_as_of(
         pupil_ids,
         term=DateRange(term.start_date, min(term.end_date, day)),
         window=get_window_range(day, school.alert_window_days),
+        today=get_today(school.timezone),
     )
 
 
@@ -189,4 +191,6 @@ def _build_alert(school: School, pupil_id: UUID, kind: AlertKind, counts: PupilC
         count_unit=school.alert_count_unit,
         window_days=school.alert_window_days,
         attendance_rate=counts.term_rate,
+        threshold_absence_count=school.alert_absences,
+        threshold_rate_pct=school.risk_rate_pct,
     )
