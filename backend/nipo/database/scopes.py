@@ -11,7 +11,9 @@ from sqlalchemy import (
     TableClause,
     and_,
     column,
+    exists,
     func,
+    or_,
     select,
     table,
     union_all,
@@ -19,7 +21,15 @@ from sqlalchemy import (
 
 from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.sql_functions import SubtractDays
-from nipo.models import Member, ParentLink, Pupil, School, Substitution, TimetableSlot
+from nipo.models import (
+    Member,
+    ParentLink,
+    Pupil,
+    RollSubmission,
+    School,
+    Substitution,
+    TimetableSlot,
+)
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 
 # As a subquery, the function runs once per statement instead of once per row.
@@ -46,6 +56,12 @@ _MIN_ACCESS_DATE = SubtractDays(School.counts_as_of_date, TEACHER_ROLL_MAX_AGE_D
 _IS_RECENT_SLOT = (
     func.coalesce(TimetableSlot.valid_until, School.counts_as_of_date) >= _MIN_ACCESS_DATE
 )
+# A slot that is deleted on the day of its creation, without a roll, is an entry error.
+IS_TAUGHT_SLOT = or_(
+    TimetableSlot.valid_until.is_distinct_from(TimetableSlot.created_date),
+    TimetableSlot.successor_id.is_not(None),
+    exists().where(RollSubmission.slot_id == TimetableSlot.id),
+)
 
 
 # class_id and user_id, for each class that a teacher teaches or recently taught.
@@ -53,9 +69,7 @@ teacher_class = union_all(
     select(TimetableSlot.class_id, Member.user_id)
     .join(School, School.id == TimetableSlot.school_id)
     .join(Member, Member.id == TimetableSlot.teacher_member_id)
-    .where(Member.active, _IS_RECENT_SLOT)
-    # A slot that is deleted on the day of its creation is an entry error.
-    .where(TimetableSlot.valid_until.is_distinct_from(TimetableSlot.created_date)),
+    .where(Member.active, _IS_RECENT_SLOT, IS_TAUGHT_SLOT),
     select(TimetableSlot.class_id, Member.user_id)
     .select_from(TimetableSlot)
     .join(

@@ -1,7 +1,7 @@
 import datetime
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import SchoolEntity, build_school_foreign_key
@@ -36,6 +36,10 @@ class TimetableSlot(SchoolEntity):
     # Equals valid_until when the slot was deleted before that day's lesson took place. A roll
     # for that date is accepted but not expected.
     cancelled_date: Mapped[datetime.date | None]
+    # The slot that replaced this one. SET NULL would also clear the school_id of a composite key.
+    successor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("timetable_slot.id", ondelete="SET NULL"), index=True
+    )
 
     @property
     def valid_dates(self) -> DateRange:

@@ -124,5 +124,5 @@ def _build_values(ids):
         **dict.fromkeys(["end_date", "term_end"], "2027-12-18"),
         **dict.fromkeys(["phone", "parent_phone"], "77 000 11 22"),
         **dict.fromkeys(["name", "first_name", "last_name", "display_name"], "Awa"),
-        **dict.fromkeys(["city", "level", "subject"], "Text"),
+        **dict.fromkeys(["city", "level", "subject", "new_name"], "Text"),
     }

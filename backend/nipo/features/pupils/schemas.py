@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from nipo.features.pupils.enrollments.schemas import DeleteRecords
 from nipo.rules.enums import ExitReason, Gender, RiskLevel
 from nipo.rules.names import MAX_NAME_LENGTH
 from nipo.schemas.base import (
@@ -84,11 +85,13 @@ class PupilUpdate(UpdateModel):
         description="With another class_id, the date of the move (default: today). "
         "Otherwise, a correction of the current enrollment's start.",
     )
+    delete_records: DeleteRecords = False
 
 
 class WithdrawalCreate(RequestModel):
     date: IsoDate = Field(description="The first date on which the pupil is on no roll.")
     reason: ExitReason
+    delete_records: DeleteRecords = False
 
 
 class ReenrollmentCreate(RequestModel):

@@ -16,13 +16,17 @@ from nipo.features.alerts.evaluation.services import resolve_pupil_alerts
 from nipo.features.members.phones.services import erase_unused_opt_outs
 from nipo.features.members.sms_parents.services import move_sms_parents
 from nipo.features.pupils.enrollments import services as enrollments
-from nipo.features.pupils.enrollments.queries import get_latest_enrollment
+from nipo.features.pupils.enrollments.queries import (
+    build_conflicting_record_condition,
+    get_latest_enrollment,
+)
 from nipo.features.pupils.schemas import (
     PupilCreate,
     PupilUpdate,
     ReenrollmentCreate,
     WithdrawalCreate,
 )
+from nipo.features.rolls.deletions.services import delete_records
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, DeletionRequest, Member, ParentLink, Pupil
@@ -89,8 +93,17 @@ def apply_pupil_changes(admin: Member, pupil: Pupil, payload: PupilUpdate) -> No
         recount_class_days(pupil.school_id, class_day_keys)
 
     if payload.class_id and payload.class_id != pupil.class_id:
-        _change_class(pupil, payload.class_id, payload.enrollment_start_date or today, today)
+        move_date = payload.enrollment_start_date or today
+        if payload.delete_records:
+            delete_records(
+                admin, build_conflicting_record_condition(pupil, payload.class_id, move_date)
+            )
+        _change_class(pupil, payload.class_id, move_date, today)
     elif "enrollment_start_date" in payload.model_fields_set:
+        if payload.delete_records and (start_date := payload.enrollment_start_date):
+            delete_records(
+                admin, build_conflicting_record_condition(pupil, pupil.class_id, start_date)
+            )
         enrollment = get_latest_enrollment(pupil.id)
         enrollments.correct_start_date(enrollment, payload.enrollment_start_date, today)
 
@@ -106,6 +119,8 @@ def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) ->
 
     enrollments.end_enrollment(pupil, enrollment, end_date, payload.reason)
     resolve_pupil_alerts(admin.school, [pupil.id])
+    if payload.delete_records:
+        delete_records(admin, build_conflicting_record_condition(pupil, None, payload.date))
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
 

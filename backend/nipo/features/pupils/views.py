@@ -7,6 +7,8 @@ from nipo.database.transactions import open_write_transaction
 from nipo.features.members.parent_links.queries import list_siblings
 from nipo.features.members.schemas import SiblingPage
 from nipo.features.pupils import queries, services
+from nipo.features.pupils.enrollments.queries import list_conflicting_days
+from nipo.features.pupils.enrollments.schemas import ConflictingDayPage, ConflictingRecordQuery
 from nipo.features.pupils.schemas import (
     PupilCreate,
     PupilPage,
@@ -38,6 +40,16 @@ def get_pupil(pupil_id: UUID) -> PupilResponse:
 def list_pupil_siblings(pupil_id: UUID) -> SiblingPage:
     """List the school's other pupils who have the same parent_phone."""
     return list_siblings(get_caller(), pupil_id)
+
+
+@blueprint.get("/pupils/<uuid:pupil_id>/conflicting-records")
+@blueprint.input(ConflictingRecordQuery, location="query")
+@blueprint.output(ConflictingDayPage)
+def list_conflicting_records(
+    pupil_id: UUID, query_data: ConflictingRecordQuery
+) -> ConflictingDayPage:
+    """List by day the records that a move, withdrawal or corrected arrival would contradict."""
+    return list_conflicting_days(get_caller(), pupil_id, query_data)
 
 
 @blueprint.post("/pupils")

@@ -1,17 +1,19 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select, true
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
+from nipo.database.scopes import IS_TAUGHT_SLOT
 from nipo.database.session import db
 from nipo.database.sql_functions import SubtractDays
 from nipo.errors import InaccessibleIdError
 from nipo.features.timetable.schemas import (
     SubjectPage,
+    SubjectQuery,
     SubjectResponse,
     TimetableSlotPage,
     TimetableSlotQuery,
@@ -19,8 +21,8 @@ from nipo.features.timetable.schemas import (
 )
 from nipo.models import ClassGroup, Member, School, TimetableSlot
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
-from nipo.schemas.base import ListQuery
 
+_IS_CURRENT = TimetableSlot.valid_until.is_(None)
 SELECT_SLOTS = (
     select(
         *TimetableSlot.__table__.columns,
@@ -40,7 +42,7 @@ def get_slot(slot_id: UUID) -> TimetableSlotResponse:
 
 
 def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
-    is_listed: ColumnElement[bool] = TimetableSlot.valid_until.is_(None)
+    is_listed = IS_TAUGHT_SLOT if query.include_ended else _IS_CURRENT
     if query.include_recently_ended:
         is_listed |= build_recent_date_condition(TimetableSlot.valid_until, TimetableSlot.school_id)
     statement = SELECT_SLOTS.where(
@@ -62,43 +64,20 @@ def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
     return TimetableSlotPage(items=items, next_cursor=next_cursor)
 
 
-def list_subjects(caller: Caller, query: ListQuery) -> SubjectPage:
+def list_subjects(caller: Caller, query: SubjectQuery) -> SubjectPage:
     statement = (
         select(TimetableSlot.subject.label("name"), func.count().label("slot_count"))
         .where(
             caller.build_school_filter(
                 TimetableSlot.school_id, query.school_id, Permission.MANAGE_TIMETABLE
             ),
-            TimetableSlot.valid_until.is_(None),
+            true() if query.include_ended else _IS_CURRENT,
         )
         .group_by(TimetableSlot.subject)
     )
     rows, next_cursor = fetch_page(statement, query, [TimetableSlot.subject])
     items = [SubjectResponse.model_validate(row) for row in rows]
     return SubjectPage(items=items, next_cursor=next_cursor)
-
-
-def find_overlapping_slot(slot: TimetableSlot) -> TimetableSlotResponse | None:
-    """Return a current slot that overlaps slot for its class or, failing that, for its teacher."""
-    has_same_class = TimetableSlot.class_id == slot.class_id
-    row = db.session.execute(
-        SELECT_SLOTS.where(
-            or_(has_same_class, TimetableSlot.teacher_member_id == slot.teacher_member_id),
-            TimetableSlot.valid_until.is_(None),
-            build_overlap_condition(slot),
-        ).order_by(has_same_class.desc(), TimetableSlot.start)
-    ).first()
-    return TimetableSlotResponse.model_validate(row) if row else None
-
-
-def build_overlap_condition(slot: TimetableSlot) -> ColumnElement[bool]:
-    """Match the other slots whose half-open interval intersects slot's, on its weekday."""
-    return (
-        (TimetableSlot.id != slot.id)
-        & (TimetableSlot.weekday == slot.weekday)
-        & (TimetableSlot.start < slot.end)
-        & (TimetableSlot.end > slot.start)
-    )
 
 
 def build_recent_date_condition(

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from nipo.rules.names import MAX_NAME_LENGTH
-from nipo.schemas.base import CreateModel, ListQuery, Page, ResponseModel, UpdateModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel, UpdateModel
 from nipo.schemas.fields import NORMALIZED_NAME, Name, TimeOfDay
 
 Weekday = Annotated[int, Field(ge=1, le=6, description="1 is Monday and 6 is Saturday.")]
@@ -15,6 +15,13 @@ Room = Annotated[
     NORMALIZED_NAME,
     AfterValidator(lambda room: room or None),
 ]
+MayStartTomorrow = Annotated[
+    bool,
+    Field(
+        description="Start from tomorrow a slot that overlaps only today's lesson of a replaced "
+        "slot. Otherwise the answer is 422 `slot_overlap`, with `valid_until` in its details."
+    ),
+]
 
 
 class TimetableSlotQuery(ListQuery):
@@ -23,6 +30,14 @@ class TimetableSlotQuery(ListQuery):
     include_recently_ended: bool = Field(
         default=False, description="Also list the slots that ended today or in the 7 days before."
     )
+    include_ended: bool = Field(
+        default=False,
+        description="Also list ended slots, except those deleted on their first day with no roll.",
+    )
+
+
+class SubjectQuery(ListQuery):
+    include_ended: bool = Field(default=False, description="Also count ended slots.")
 
 
 class TimetableSlotCreate(CreateModel):
@@ -38,6 +53,7 @@ class TimetableSlotCreate(CreateModel):
         max_length=6,
         description="Creates the same slot on these weekdays too. One overlap refuses them all.",
     )
+    may_start_tomorrow: MayStartTomorrow = False
 
 
 class TimetableSlotUpdate(UpdateModel):
@@ -50,13 +66,21 @@ class TimetableSlotUpdate(UpdateModel):
     start: TimeOfDay | None = None
     end: TimeOfDay | None = None
     room: Room | None = None
+    may_start_tomorrow: MayStartTomorrow = False
+
+
+class SubjectUpdate(RequestModel):
+    school_id: UUID
+    name: Name
+    new_name: Name
 
 
 class TimetableSlotResponse(ResponseModel):
     """The slot accepts rolls from valid_from to valid_until, both inclusive; null is unbounded.
 
     It is on the timetable while valid_until is null. No roll is expected before created_date or
-    on cancelled_date. teacher_name is null once the teacher's data is erased.
+    on cancelled_date. teacher_name is null once the teacher's data is erased. successor_id is
+    the slot that an edit replaced it with.
     """
 
     id: UUID
@@ -74,6 +98,7 @@ class TimetableSlotResponse(ResponseModel):
     valid_from: date | None
     valid_until: date | None
     cancelled_date: date | None
+    successor_id: UUID | None
 
 
 class TimetableSlotPage(Page[TimetableSlotResponse]):

@@ -7,13 +7,14 @@ from nipo.database.transactions import open_write_transaction
 from nipo.features.timetable import queries, services
 from nipo.features.timetable.schemas import (
     SubjectPage,
+    SubjectQuery,
+    SubjectUpdate,
     TimetableSlotCreate,
     TimetableSlotPage,
     TimetableSlotQuery,
     TimetableSlotResponse,
     TimetableSlotUpdate,
 )
-from nipo.schemas.base import ListQuery
 
 blueprint = APIBlueprint("slots", __name__)
 
@@ -45,7 +46,7 @@ def create_slot(json_data: TimetableSlotCreate) -> TimetableSlotResponse:
 @blueprint.output(TimetableSlotResponse)
 @open_write_transaction()
 def update_slot(slot_id: UUID, json_data: TimetableSlotUpdate) -> TimetableSlotResponse:
-    """Edit a slot. A schedule change to a slot with past lessons returns its successor."""
+    """Edit a slot. If it has a past lesson, any change but the room returns its successor."""
     return queries.get_slot(services.update_slot(get_caller(), slot_id, json_data).id)
 
 
@@ -59,8 +60,18 @@ def delete_slot(slot_id: UUID) -> str:
 
 
 @blueprint.get("/subjects")
-@blueprint.input(ListQuery, location="query")
+@blueprint.input(SubjectQuery, location="query")
 @blueprint.output(SubjectPage)
-def list_subjects(query_data: ListQuery) -> SubjectPage:
+def list_subjects(query_data: SubjectQuery) -> SubjectPage:
     """List the subjects on the current timetable."""
     return queries.list_subjects(get_caller(), query_data)
+
+
+@blueprint.patch("/subjects")
+@blueprint.input(SubjectUpdate)
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def rename_subject(json_data: SubjectUpdate) -> str:
+    """Correct a subject's spelling in every slot of the school, past lessons included."""
+    services.rename_subject(get_caller(), json_data)
+    return ""

@@ -28,13 +28,14 @@ def test_moving_a_slot_keeps_its_rolls_and_makes_no_past_day_missing(
     assert list_missing_dates(admin_client) == []
 
 
-@pytest.mark.parametrize("changes", [{"weekday": 5}, {"start": "07:30"}, {"end": "09:30"}])
-def test_rescheduling_a_slot_with_rolls_creates_a_successor(admin_client, slot, changes):
-    create_roll(slot, LAST_WEEK)
-
+@pytest.mark.parametrize(
+    "changes", [{"weekday": 5}, {"start": "07:30"}, {"end": "09:30"}, {"subject": "Physics"}]
+)
+def test_editing_a_slot_with_past_lessons_creates_a_successor(admin_client, slot, changes):
     successor = patch_slot(admin_client, slot, **changes).json
 
-    assert admin_client.get(f"/slots/{slot.id}").json["valid_until"] == str(TODAY)
+    ended_slot = admin_client.get(f"/slots/{slot.id}").json
+    assert (ended_slot["valid_until"], ended_slot["successor_id"]) == (str(TODAY), successor["id"])
     assert (successor["valid_from"], successor["valid_until"]) == (str(TOMORROW), None)
 
 
@@ -56,18 +57,24 @@ def test_submission_awaiting_approval_keeps_its_slot(
     assert patch_slot(admin_client, slot, weekday=1).json["id"] != str(slot.id)
 
 
-def test_editing_subject_and_room_with_unchanged_times_is_in_place(admin_client, slot):
-    create_roll(slot, LAST_WEEK)
+def test_editing_only_the_room_is_in_place(admin_client, slot):
+    response = patch_slot(admin_client, slot, room="R4", start="08:00")
 
-    response = patch_slot(admin_client, slot, subject="Algebra", room="R4", start="08:00")
-
-    assert (response.json["id"], response.json["subject"]) == (str(slot.id), "Algebra")
+    assert (response.json["id"], response.json["room"]) == (str(slot.id), "R4")
 
 
-def test_changing_the_teacher_of_a_slot_without_rolls_is_in_place(admin_client, school, slot):
-    response = patch_slot(admin_client, slot, teacher_member_id=create_member(school, "teacher").id)
+@pytest.mark.parametrize(
+    ("created_date", "start", "is_in_place"),
+    [(TODAY, time(8), True), (MONDAY, time(10, 5), True), (MONDAY, time(10, 4), False)],
+)
+def test_slot_without_rolls_is_edited_in_place_until_its_first_lesson(
+    admin_client, class_group, teacher, created_date, start, is_in_place
+):
+    slot = create_slot(class_group, teacher, created_date=created_date, start=start, end=time(11))
 
-    assert response.json["id"] == str(slot.id)
+    response = patch_slot(admin_client, slot, subject="Physics")
+
+    assert (response.json["id"] == str(slot.id)) is is_in_place
 
 
 def test_moving_a_slot_without_rolls_keeps_its_missing_rolls(admin_client, slot):

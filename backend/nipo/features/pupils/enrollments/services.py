@@ -71,13 +71,21 @@ def reopen_enrollment(pupil: Pupil, enrollment: Enrollment) -> None:
 
 
 def move_pupil(pupil: Pupil, enrollment: Enrollment, class_id: UUID, move_date: date) -> None:
+    """A move on the enrollment's first day replaces it, and a move back cancels it."""
     if class_id == enrollment.class_id:
         return
-    if move_date == enrollment.start_date:
-        pupil.class_id = enrollment.class_id = class_id
-    else:
+    if move_date != enrollment.start_date:
         enrollment.end_date = move_date
         start_enrollment(pupil, class_id, move_date)
+        return
+
+    pupil.class_id = class_id
+    previous = find_previous_enrollment(enrollment)
+    if previous and (previous.class_id, previous.exit_reason) == (class_id, None):
+        previous.end_date = None
+        db.session.delete(enrollment)
+    else:
+        enrollment.class_id = class_id
 
 
 def correct_start_date(enrollment: Enrollment, start_date: date | None, today: date) -> None:

@@ -1,0 +1,189 @@
+"""Adds, replaces and ends slots without changing a past lesson.
+
+The caller authorizes the change and publishes it. add_slot and replace_slot validate nothing, so
+that a batch can swap two slots: pass their results to schedule_slots once all are written.
+"""
+
+from collections.abc import Collection, Iterable, Mapping
+from datetime import date
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, update
+
+from nipo.database.session import db, insert_entity
+from nipo.errors import InvalidInputError
+from nipo.features.timetable.lessons.services import record_reassignment
+from nipo.features.timetable.schemas import TimetableSlotResponse
+from nipo.features.timetable.slots.queries import (
+    find_overlapping_last_lesson,
+    find_overlapping_slot,
+    has_past_lesson,
+)
+from nipo.integrations.clock import get_local_now, get_today
+from nipo.models import Excuse, LessonCancellation, Roll, School, Substitution, TimetableSlot
+from nipo.rules.periods import ONE_DAY
+
+# Values of TimetableSlot, by column name.
+SlotValues = Mapping[str, object]
+
+# No roll or report shows these fields.
+_UNVERSIONED_FIELDS = frozenset({"room"})
+# A change to one of these fields changes which dates expect a roll.
+_RECURRENCE_FIELDS = frozenset({"class_id", "weekday"})
+
+
+def add_slot(school: School, values: SlotValues) -> TimetableSlot:
+    today = get_today(school.timezone)
+    return insert_entity(TimetableSlot(**values, school_id=school.id, created_date=today))
+
+
+def filter_changed_values(slot: TimetableSlot, values: SlotValues) -> dict[str, object]:
+    return {name: value for name, value in values.items() if value != getattr(slot, name)}
+
+
+def replace_slot(school: School, slot: TimetableSlot, values: SlotValues) -> TimetableSlot:
+    """Return slot with values applied or, if it has a past lesson, a successor from tomorrow."""
+    changes = filter_changed_values(slot, values)
+    now = get_local_now(school.timezone)
+    if changes.keys() - _UNVERSIONED_FIELDS and has_past_lesson(slot, now):
+        current_slot = _create_successor(slot, changes, now.date())
+    else:
+        current_slot = slot
+        if "teacher_member_id" in changes:
+            record_reassignment(slot, slot.teacher_member_id)
+        for name, value in changes.items():
+            setattr(slot, name, value)
+        if changes.keys() & _RECURRENCE_FIELDS:
+            slot.created_date = now.date()
+    _delete_obsolete_substitutions(school.id, {slot, current_slot})
+    return current_slot
+
+
+def schedule_slots(
+    school: School, slots: Iterable[TimetableSlot], *, may_start_tomorrow: bool
+) -> None:
+    """Validate the slots' times, and start from tomorrow one that overlaps only today's lesson.
+
+    Unless may_start_tomorrow, that overlap is refused when the lesson is of a replaced slot.
+    """
+    today = get_today(school.timezone)
+    for slot in slots:
+        if slot.start >= slot.end:
+            message = f"start={slot.start:%H:%M} is not before end={slot.end:%H:%M}"
+            raise InvalidInputError("slot_times_invalid", message, field="end")
+        if other_slot := find_overlapping_slot(slot):
+            raise _build_overlap_error(slot, other_slot)
+        if ended_slot := find_overlapping_last_lesson(slot, today):
+            if ended_slot.successor_id and not may_start_tomorrow:
+                raise _build_overlap_error(slot, ended_slot)
+            slot.valid_from = today + ONE_DAY
+
+
+def end_slots(school: School, slots: Collection[TimetableSlot]) -> None:
+    now = get_local_now(school.timezone)
+    today = now.date()
+    slot_ids_with_roll = set(
+        db.session.scalars(select(Roll.slot_id).filter_by(school_id=school.id, date=today))
+    )
+    for slot in slots:
+        slot.valid_until = today
+        # A slot that is deleted on the day of its creation is an entry error.
+        has_ended = slot.end <= now.time() and slot.created_date < today
+        is_counted = has_ended or slot.id in slot_ids_with_roll
+        if slot.weekday == today.isoweekday() and not is_counted:
+            slot.cancelled_date = today
+    _delete_obsolete_substitutions(school.id, slots)
+
+
+def restore_slots(slots: Iterable[TimetableSlot]) -> list[TimetableSlot]:
+    """Revert end_slots for those of slots that overlap no current slot, and return them."""
+    restored_slots = [slot for slot in slots if not find_overlapping_slot(slot)]
+    for slot in restored_slots:
+        slot.valid_until = slot.cancelled_date = None
+    return restored_slots
+
+
+def _build_overlap_error(
+    slot: TimetableSlot, other_slot: TimetableSlotResponse
+) -> InvalidInputError:
+    start, end = f"{other_slot.start:%H:%M}", f"{other_slot.end:%H:%M}"
+    details: dict[str, str | int] = {
+        "conflict": "class" if other_slot.class_id == slot.class_id else "teacher",
+        "class_name": other_slot.class_name,
+        "teacher_name": other_slot.teacher_name or "",
+        "subject": other_slot.subject,
+        "weekday": slot.weekday,
+        "start": start,
+        "end": end,
+    }
+    if other_slot.valid_until:
+        details["valid_until"] = other_slot.valid_until.isoformat()
+    message = f"slot overlaps slot_id={other_slot.id} on weekday={slot.weekday} ({start}-{end})"
+    return InvalidInputError("slot_overlap", message, field="start", details=details)
+
+
+def _create_successor(slot: TimetableSlot, changes: SlotValues, today: date) -> TimetableSlot:
+    values = {column.key: getattr(slot, column.key) for column in TimetableSlot.__table__.columns}
+    values |= {**changes, "id": uuid4(), "created_date": today, "valid_from": today + ONE_DAY}
+    successor = insert_entity(TimetableSlot(**values))
+    slot.valid_until = today
+    slot.successor_id = successor.id
+    _transfer_future_references(slot, successor, today)
+    return successor
+
+
+def _transfer_future_references(slot: TimetableSlot, successor: TimetableSlot, today: date) -> None:
+    """Move the references to lessons after today, when successor has those same lessons."""
+    if (successor.class_id, successor.weekday) != (slot.class_id, slot.weekday):
+        return
+    for model in (Substitution, LessonCancellation):
+        db.session.execute(
+            update(model)
+            .filter_by(school_id=slot.school_id, slot_id=slot.id)
+            .where(model.date > today)
+            .values(slot_id=successor.id)
+            .execution_options(synchronize_session=False)
+        )
+    excuses = db.session.scalars(
+        select(Excuse)
+        .filter_by(school_id=slot.school_id, slot_id=slot.id)
+        .where(Excuse.end_date > today)
+    ).all()
+    for excuse in excuses:
+        future_excuse = excuse if excuse.start_date > today else _split_excuse(excuse, today)
+        future_excuse.slot_id = successor.id
+
+
+def _delete_obsolete_substitutions(school_id: UUID, slots: Collection[TimetableSlot]) -> None:
+    """Delete those whose lesson no longer exists, or whose substitute now teaches the slot."""
+    slots_by_id = {slot.id: slot for slot in slots}
+    substitutions = db.session.scalars(
+        select(Substitution).where(
+            Substitution.school_id == school_id, Substitution.slot_id.in_(slots_by_id)
+        )
+    ).all()
+    for substitution in substitutions:
+        slot = slots_by_id[substitution.slot_id]
+        if (
+            substitution.date.isoweekday() != slot.weekday
+            or substitution.date not in slot.valid_dates
+            or substitution.teacher_member_id == slot.teacher_member_id
+        ):
+            db.session.delete(substitution)
+
+
+def _split_excuse(excuse: Excuse, today: date) -> Excuse:
+    """End excuse today, and return a copy that covers its remaining dates."""
+    future_excuse = Excuse(
+        school_id=excuse.school_id,
+        pupil_id=excuse.pupil_id,
+        start_date=today + ONE_DAY,
+        end_date=excuse.end_date,
+        note=excuse.note,
+        author_member_id=excuse.author_member_id,
+        state=excuse.state,
+        created_at=excuse.created_at,
+    )
+    excuse.end_date = today
+    db.session.add(future_excuse)
+    return future_excuse
