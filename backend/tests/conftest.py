@@ -15,6 +15,7 @@ from tests.support.dates import NOW
 from tests.support.gateway import serve_gateway
 from tests.support.network import serve_wsgi_app
 from tests.support.snapshots import reset_app
+from tests.support.supervisors import create_supervisor
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -110,6 +111,12 @@ def teacher(school):
 
 
 @pytest.fixture
+def supervisor(school, class_group):
+    """A teacher who has no lesson and supervises class_group."""
+    return create_supervisor(school, class_group)
+
+
+@pytest.fixture
 def official(school):
     return factories.create_member(school, "official", "Rokhaya Thiam")
 
@@ -135,6 +142,11 @@ def admin_client(admin):
 @pytest.fixture
 def teacher_client(teacher):
     return factories.create_client(teacher.user_id)
+
+
+@pytest.fixture
+def supervisor_client(supervisor):
+    return factories.create_client(supervisor.user_id)
 
 
 @pytest.fixture

@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from flask import g
-from sqlalchemy import ColumnElement, and_, bindparam, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, select
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
-from nipo.access.permissions import GRANTS, Permission, Scope, list_roles
+from nipo.access.permissions import GRANTS, Permission, Scope, find_scope
 from nipo.database.access import bypass_row_policies
+from nipo.database.scopes import supervised_class
 from nipo.database.session import db
 from nipo.errors import ForbiddenError, UnauthorizedError
 from nipo.models import Member, School, User, UserSession
@@ -26,6 +27,7 @@ class Caller:
     user: User
     session: UserSession
     members: list[Member]
+    supervisor_member_ids: set[UUID]
 
     @property
     def language(self) -> Language:
@@ -35,8 +37,17 @@ class Caller:
 
     def find_member(self, school_id: UUID, permission: Permission) -> Member | None:
         """Return the caller's member who holds permission in the school, in any scope."""
-        members = {member.role: member for member in self.members if member.school_id == school_id}
-        return next((members[role] for role in GRANTS[permission] if role in members), None)
+        return next(iter(self.list_members(school_id, permission)), None)
+
+    def list_members(self, school_id: UUID, permission: Permission) -> list[Member]:
+        """Return each such member, in the order of the permission's roles."""
+        return [
+            member
+            for role in GRANTS[permission]
+            for member in self.members
+            if (member.school_id, member.role) == (school_id, role)
+            and self._find_scope(member, permission)
+        ]
 
     def require_member(self, school_id: UUID, permission: Permission) -> Member:
         member = self.find_member(school_id, permission)
@@ -49,14 +60,17 @@ class Caller:
         return school_id in self.list_school_ids(permission)
 
     def list_school_ids(self, permission: Permission, scope: Scope = Scope.SCHOOL) -> list[UUID]:
-        roles = list_roles(permission, scope)
-        return [member.school_id for member in self.members if member.role in roles]
+        return [
+            member.school_id
+            for member in self.members
+            if self._find_scope(member, permission) is scope
+        ]
 
     def require_schools(self, school_id: UUID | None, permission: Permission) -> list[School]:
         """Return the schools that a read covers: school_id, or all that grant permission."""
         if school_id is not None:
             return [self.require_member(school_id, permission).school]
-        schools = [member.school for member in self.members if member.role in GRANTS[permission]]
+        schools = [member.school for member in self.members if self._find_scope(member, permission)]
         if not schools:
             raise ForbiddenError(f"the request requires permission={permission}")
         return list(dict.fromkeys(schools))
@@ -67,6 +81,13 @@ class Caller:
         """Return a condition that confines column to require_schools(school_id, permission)."""
         return column.in_([school.id for school in self.require_schools(school_id, permission)])
 
+    def _find_scope(self, member: Member, permission: Permission) -> Scope | None:
+        """A teacher who supervises no class does not hold a supervisor's permissions."""
+        scope = find_scope(member.role, permission)
+        if scope is Scope.SUPERVISED_CLASSES and member.id not in self.supervisor_member_ids:
+            return None
+        return scope
+
 
 def get_caller() -> Caller:
     caller: Caller = g.caller
@@ -74,7 +95,7 @@ def get_caller() -> Caller:
 
 
 _SELECT_CALLER = (
-    select(UserSession, User, Member)
+    select(UserSession, User, Member, exists().where(supervised_class.c.member_id == Member.id))
     .join(User, User.id == UserSession.user_id)
     .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
     .where(UserSession.id == bindparam("session_id"))
@@ -88,12 +109,13 @@ def find_caller(session_id: UUID) -> Caller | None:
         rows = db.session.execute(_SELECT_CALLER, {"session_id": session_id}).all()
     if not rows:
         return None
-    session, user, _ = rows[0]
-    members = [member for _, _, member in rows if member is not None]
+    session, user, _, _ = rows[0]
+    members = [member for _, _, member, _ in rows if member is not None]
     members.sort(
         key=lambda member: (build_sort_key(member.school.name), member.school_id, member.role)
     )
-    return Caller(user, session, members)
+    supervisor_member_ids = {member.id for _, _, member, is_supervisor in rows if is_supervisor}
+    return Caller(user, session, members, supervisor_member_ids)
 
 
 def reload_memberships(caller: Caller) -> None:
@@ -102,3 +124,5 @@ def reload_memberships(caller: Caller) -> None:
     if current_caller is None:
         raise UnauthorizedError(f"session_id={caller.session.id} has ended")
     caller.members[:] = current_caller.members
+    caller.supervisor_member_ids.clear()
+    caller.supervisor_member_ids.update(current_caller.supervisor_member_ids)

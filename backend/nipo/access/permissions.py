@@ -10,6 +10,7 @@ class Scope(StrEnum):
 
     SCHOOL = auto()
     OWN_CLASSES = auto()
+    SUPERVISED_CLASSES = auto()
     OWN_CHILDREN = auto()
 
 
@@ -33,6 +34,7 @@ class Permission(StrEnum):
     TEACH_LESSONS = auto()
 
     READ_ROLLS = auto()
+    READ_MISSING_ROLLS = auto()
     TAKE_ROLL = auto()
     APPROVE_ROLL = auto()
     SUBMIT_EXCUSE = auto()
@@ -53,6 +55,7 @@ _ADMIN = {Role.ADMIN: Scope.SCHOOL}
 _OFFICIAL = {Role.OFFICIAL: Scope.SCHOOL}
 _ANY_TEACHER = {Role.TEACHER: Scope.SCHOOL}
 _CLASS_TEACHER = {Role.TEACHER: Scope.OWN_CLASSES}
+_SUPERVISOR = {Role.TEACHER: Scope.SUPERVISED_CLASSES}
 _ANY_PARENT = {Role.PARENT: Scope.SCHOOL}
 _LINKED_PARENT = {Role.PARENT: Scope.OWN_CHILDREN}
 
@@ -66,17 +69,18 @@ GRANTS: dict[Permission, dict[Role, Scope]] = {
     Permission.READ_OWN_CHILDREN: _LINKED_PARENT,
     Permission.READ_PUPIL_RISK: _ADMIN | _OFFICIAL | _CLASS_TEACHER,
     Permission.READ_PUPIL_DETAILS: _ADMIN | _LINKED_PARENT,
-    Permission.READ_PARENT_CONTACTS: _ADMIN,
+    Permission.READ_PARENT_CONTACTS: _ADMIN | _SUPERVISOR,
     Permission.MANAGE_PUPILS: _ADMIN,
     Permission.READ_TIMETABLE: _ADMIN | _OFFICIAL | _ANY_TEACHER | _LINKED_PARENT,
     Permission.READ_SUBSTITUTIONS: _ADMIN | _OFFICIAL | _ANY_TEACHER,
     Permission.MANAGE_TIMETABLE: _ADMIN,
     Permission.TEACH_LESSONS: _ANY_TEACHER,
     Permission.READ_ROLLS: _ADMIN | _OFFICIAL | _CLASS_TEACHER,
+    Permission.READ_MISSING_ROLLS: _ADMIN | _OFFICIAL | _SUPERVISOR,
     Permission.TAKE_ROLL: _ADMIN | _CLASS_TEACHER,
     Permission.APPROVE_ROLL: _ADMIN,
-    Permission.SUBMIT_EXCUSE: _ADMIN | _LINKED_PARENT,
-    Permission.EXCUSE_ABSENCE: _ADMIN,
+    Permission.SUBMIT_EXCUSE: _ADMIN | _SUPERVISOR | _LINKED_PARENT,
+    Permission.EXCUSE_ABSENCE: _ADMIN | _SUPERVISOR,
     Permission.RECEIVE_ALERTS: _LINKED_PARENT | _ADMIN,
     Permission.FOLLOW_UP: _ADMIN,
     Permission.WORK_ON_CASES: _ADMIN,

@@ -25,6 +25,7 @@ from nipo.database.scopes import (
     caller_pupil,
     caller_slot,
     caller_substitution,
+    caller_supervised_pupil,
     current_user_id,
     select_caller_school_ids,
 )
@@ -81,6 +82,7 @@ def _match_teacher_of_own_school(row: RowColumns) -> ColumnElement[bool]:
 _match_author = _build_scope_predicate("author_member_id", caller_member.c.id)
 _match_own_class = _build_scope_predicate("class_id", caller_class.c.id)
 _match_own_child = _build_scope_predicate("pupil_id", caller_child.c.id)
+_match_supervised_pupil = _build_scope_predicate("pupil_id", caller_supervised_pupil.c.id)
 _match_own_membership = _build_scope_predicate("member_id", caller_member.c.id)
 _OWN_PUPILS = (_build_scope_predicate("pupil_id", caller_pupil.c.id), _match_own_child)
 
@@ -99,6 +101,10 @@ def _match_own_pending_excuse(row: RowColumns) -> ColumnElement[bool]:
 
 def _match_own_excuse(row: RowColumns) -> ColumnElement[bool]:
     return and_(_match_author(row), _match_own_child(row))
+
+
+def _match_supervised_unless_confidential(row: RowColumns) -> ColumnElement[bool]:
+    return and_(_match_supervised_pupil(row), row["is_confidential"] == false())
 
 
 def _build_policy(
@@ -150,6 +156,11 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
         Permission.MANAGE_PUPILS,
         read=[_build_scope_predicate("id", caller_child.c.class_id)],
     ),
+    models.ClassSupervisor: _build_policy(
+        Permission.READ_TIMETABLE,
+        Permission.MANAGE_MEMBERS,
+        read=[_build_scope_predicate("class_id", caller_child.c.class_id)],
+    ),
     models.Pupil: _build_policy(
         Permission.READ_PUPILS,
         Permission.MANAGE_PUPILS,
@@ -200,8 +211,8 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.Excuse: _build_policy(
         Permission.EXCUSE_ABSENCE,
         Permission.EXCUSE_ABSENCE,
-        read=[_match_own_excuse],
-        write=[_match_own_pending_excuse],
+        read=[_match_own_excuse, _match_supervised_unless_confidential],
+        write=[_match_own_pending_excuse, _match_supervised_unless_confidential],
     ),
     models.Alert: _build_policy(Permission.READ_PUPILS, Permission.FOLLOW_UP, read=_OWN_PUPILS),
     models.Case: _build_policy(Permission.WORK_ON_CASES, Permission.WORK_ON_CASES),

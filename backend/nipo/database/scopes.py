@@ -22,6 +22,8 @@ from sqlalchemy import (
 from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.sql_functions import SubtractDays
 from nipo.models import (
+    ClassGroup,
+    ClassSupervisor,
     Member,
     ParentLink,
     Pupil,
@@ -64,8 +66,18 @@ IS_TAUGHT_SLOT = or_(
 )
 
 
-# class_id and user_id, for each class that a teacher teaches or recently taught.
+# The ClassSupervisor rows that are in effect, with user_id.
+supervised_class = (
+    select(*ClassSupervisor.__table__.columns, Member.user_id)
+    .join(Member, Member.id == ClassSupervisor.member_id)
+    .join(ClassGroup, ClassGroup.id == ClassSupervisor.class_id)
+    .where(Member.active, ~ClassGroup.archived)
+    .subquery("supervised_class")
+)
+
+# class_id and user_id, for each class that a teacher supervises, teaches or recently taught.
 teacher_class = union_all(
+    select(supervised_class.c.class_id, supervised_class.c.user_id),
     select(TimetableSlot.class_id, Member.user_id)
     .join(School, School.id == TimetableSlot.school_id)
     .join(Member, Member.id == TimetableSlot.teacher_member_id)
@@ -85,11 +97,31 @@ teacher_class = union_all(
 ).subquery("teacher_class")
 
 
+caller_supervised_class = _define_scope(
+    "caller_supervised_class",
+    select(supervised_class.c.class_id.label("id")).where(
+        supervised_class.c.user_id == current_user_id
+    ),
+)
+
+caller_supervised_pupil = _define_scope(
+    "caller_supervised_pupil",
+    select(Pupil.id).where(Pupil.class_id.in_(select(caller_supervised_class.c.id))),
+)
+
+_SELECT_SLOTS = select(TimetableSlot.id, _IS_RECENT_SLOT.label("is_recent")).join(
+    School, School.id == TimetableSlot.school_id
+)
+
+# The slots whose rolls the user takes, as their teacher or as a supervisor of their class.
 caller_slot = _define_scope(
     "caller_slot",
-    select(TimetableSlot.id, _IS_RECENT_SLOT.label("is_recent"))
-    .join(caller_member, caller_member.c.id == TimetableSlot.teacher_member_id)
-    .join(School, School.id == TimetableSlot.school_id),
+    union_all(
+        _SELECT_SLOTS.join(caller_member, caller_member.c.id == TimetableSlot.teacher_member_id),
+        _SELECT_SLOTS.join(
+            caller_supervised_class, caller_supervised_class.c.id == TimetableSlot.class_id
+        ),
+    ),
 )
 
 caller_substitution = _define_scope(

@@ -7,14 +7,14 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
-from sqlalchemy import select, union_all
+from sqlalchemy import Select, select, union_all
 
 from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.access import bypass_row_policies
-from nipo.database.scopes import teacher_class
+from nipo.database.scopes import supervised_class, teacher_class
 from nipo.database.session import db
 from nipo.integrations.background_queue import BackgroundQueue
-from nipo.models import Member, ParentLink, UserSession
+from nipo.models import Member, ParentLink, Pupil, UserSession
 from nipo.settings import Settings
 
 # Under the 60 s after which common proxies close an idle connection.
@@ -65,7 +65,8 @@ def publish_change(
 ) -> None:
     """After the commit, send a `change` event to the members who hold permission.
 
-    pupil_ids selects the parents whose scope is their children, and class_id the teachers.
+    pupil_ids selects the parents whose scope is their children, and class_id the teachers. Either
+    one narrows the supervisors.
 
     Each socket is in the room named after its session id. Recipients are selected for each
     event, so a revoked member or a closed session receives nothing further.
@@ -99,9 +100,23 @@ def _list_session_ids(
     ]
     if class_id and class_roles:
         user_ids.append(select(teacher_class.c.user_id).where(teacher_class.c.class_id == class_id))
+    if list_roles(permission, Scope.SUPERVISED_CLASSES):
+        user_ids.append(_select_supervisor_user_ids(school_id, pupil_ids, class_id))
     if pupil_ids and list_roles(permission, Scope.OWN_CHILDREN):
         parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(pupil_ids))
         user_ids.append(members.where(Member.id.in_(parent_ids)))
     return db.session.scalars(
         select(UserSession.id).where(UserSession.user_id.in_(union_all(*user_ids)))
     ).all()
+
+
+def _select_supervisor_user_ids(
+    school_id: UUID, pupil_ids: Collection[UUID], class_id: UUID | None
+) -> Select[UUID | None]:
+    statement = select(supervised_class.c.user_id).filter_by(school_id=school_id)
+    if class_id:
+        return statement.filter_by(class_id=class_id)
+    if pupil_ids:
+        class_ids = select(Pupil.class_id).where(Pupil.id.in_(pupil_ids))
+        return statement.where(supervised_class.c.class_id.in_(class_ids))
+    return statement

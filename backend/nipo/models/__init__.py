@@ -16,7 +16,7 @@ from nipo.models.class_days import ClassDay
 from nipo.models.lessons import LessonCancellation, LessonReassignment
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.notifications import AlertNotification, Notification
-from nipo.models.pupils import ClassGroup, Enrollment, Pupil
+from nipo.models.pupils import ClassGroup, ClassSupervisor, Enrollment, Pupil
 from nipo.models.schools import CalendarPeriod, ClosureClass, School, SchoolClosure, Term
 from nipo.models.server_status import ServerTimestamp
 from nipo.models.sms import SmsOptOut, SmsUsage
@@ -36,6 +36,7 @@ __all__ = [
     "Case",
     "ClassDay",
     "ClassGroup",
+    "ClassSupervisor",
     "ClosureClass",
     "DeletionRequest",
     "Enrollment",

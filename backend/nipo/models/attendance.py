@@ -159,6 +159,9 @@ class Excuse(SchoolEntity):
     # None covers every lesson in the date range.
     slot_id: Mapped[UUID | None]
     note: Mapped[str | None]
+    # The note was written while only admins could read it, so no supervisor reads the row.
+    is_confidential: Mapped[bool] = mapped_column(default=True)
     author_member_id: Mapped[UUID | None]
     state: Mapped[ExcuseState]
+    decided_at: Mapped[datetime.datetime | None]
     created_at: Mapped[datetime.datetime]

@@ -6,7 +6,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from nipo.errors import ConflictError
-from nipo.models.base import SchoolEntity, SortKey, build_school_foreign_key
+from nipo.models.base import Base, SchoolEntity, SortKey, build_school_foreign_key
 from nipo.models.expressions import build_attendance_rate, build_risk_level
 from nipo.rules.enums import ExitReason, Gender, RiskLevel
 
@@ -26,6 +26,22 @@ class ClassGroup(SchoolEntity):
     def require_active(self) -> None:
         if self.archived:
             raise ConflictError("class_archived", f"class_id={self.id} is archived")
+
+
+class ClassSupervisor(Base):
+    """A row has no effect while its member is revoked or its class is archived."""
+
+    __tablename__ = "class_supervisor"
+    __table_args__ = (
+        build_school_foreign_key("class_id", "class_group", cascade=True),
+        build_school_foreign_key("member_id", "member", cascade=True),
+    )
+
+    class_id: Mapped[UUID] = mapped_column(primary_key=True)
+    member_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    school_id: Mapped[UUID]
+    # The index in the class's list of supervisors.
+    position: Mapped[int]
 
 
 class Pupil(SchoolEntity):

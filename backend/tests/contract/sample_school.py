@@ -96,6 +96,7 @@ def _build_values(ids):
     return ids | {
         "alert_ids": [ids["alert_id"]],
         "pupil_ids": [ids["pupil_id"]],
+        "member_ids": [ids["teacher_member_id"]],
         "sibling_ids": [ids["classmate_id"]],
         "related_member_ids": [ids["related_member_id"]],
         "submission_ids": [ids["submission_id"]],

@@ -7,6 +7,7 @@ from uuid import uuid4
 from nipo import models
 from tests.support import factories
 from tests.support.dates import LAST_WEEK, NOW, TODAY, TOMORROW
+from tests.support.supervisors import create_supervisor
 
 
 def create_populated_school():
@@ -45,6 +46,7 @@ def _create_populated_class(school):
     class_group = factories.create_class(school)
     teacher = factories.create_member(school, "teacher")
     parent = factories.create_member(school, "parent")
+    create_supervisor(school, class_group)
     pupil = factories.create_pupil(class_group)
     slot = factories.create_slot(class_group, teacher)
     factories.create_parent_link(parent, pupil)

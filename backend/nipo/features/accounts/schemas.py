@@ -28,6 +28,7 @@ class MembershipResponse(ResponseModel):
     phone: str | None
     sms_enabled: bool
     school: SchoolResponse
+    supervised_class_ids: list[UUID] = Field(default=[])
 
 
 class AccountResponse(ResponseModel):

@@ -10,6 +10,7 @@ from nipo.features.accounts.schemas import (
     PushTokenUpdate,
 )
 from nipo.features.members.deletion_requests.services import request_account_deletion
+from nipo.features.members.supervisors.queries import fetch_supervised_class_ids
 from nipo.features.schools.services import can_create_school
 from nipo.models import User
 
@@ -54,11 +55,15 @@ def set_push_token(json_data: PushTokenUpdate) -> str:
 
 
 def _build_account_response(user: User) -> AccountResponse:
+    memberships = [MembershipResponse.model_validate(member) for member in get_caller().members]
+    supervised_class_ids = fetch_supervised_class_ids(get_caller())
+    for membership in memberships:
+        membership.supervised_class_ids = supervised_class_ids[membership.id]
     return AccountResponse(
         id=user.id,
         email=user.email,
         language=user.language or get_caller().language,
         has_push_token=get_caller().session.push_token is not None,
         can_create_school=can_create_school(user),
-        memberships=[MembershipResponse.model_validate(member) for member in get_caller().members],
+        memberships=memberships,
     )

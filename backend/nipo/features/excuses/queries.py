@@ -1,7 +1,9 @@
 from collections.abc import Sequence
+from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, func, or_, select
+from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -11,8 +13,12 @@ from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.excuses.schemas import ExcusePage, ExcuseQuery, ExcuseResponse
 from nipo.features.timetable.lessons.queries import DateOperand
+from nipo.integrations.clock import get_now
 from nipo.models import ClassGroup, Excuse, Member, Pupil, TimetableSlot
 from nipo.rules.enums import ExcuseState
+from nipo.rules.periods import DateRange
+
+DECLINED_EXCUSE_MAX_AGE = timedelta(days=7)
 
 UuidOperand = UUID | SQLColumnExpression[UUID]
 
@@ -43,6 +49,36 @@ def build_excused_condition(
         )
         .correlate_except(Excuse)
     )
+
+
+# Whoever reads a pupil may know that a date is excused, but not the excuse's note.
+@bypass_row_policies()
+def list_excused_dates(pupil_id: UUID, dates: DateRange) -> list[date]:
+    """Return those of dates on which an accepted excuse covers one lesson or all."""
+    excuses = db.session.execute(
+        select(Excuse.start_date, Excuse.end_date, TimetableSlot.weekday)
+        .outerjoin(TimetableSlot, TimetableSlot.id == Excuse.slot_id)
+        .where(Excuse.pupil_id == pupil_id, Excuse.end_date >= dates.start_date)
+        .where(Excuse.state == ExcuseState.ACCEPTED)
+    ).all()
+    day_count = (dates.end_date - dates.start_date).days + 1
+    days = (dates.start_date + timedelta(days=index) for index in range(day_count))
+    return [
+        day
+        for day in days
+        if any(
+            start_date <= day <= end_date and weekday in (None, day.isoweekday())
+            for start_date, end_date, weekday in excuses
+        )
+    ]
+
+
+@bypass_row_policies()
+def find_last_excused_date(pupil_id: UUID) -> date | None:
+    statement = select(func.max(Excuse.end_date)).where(
+        Excuse.pupil_id == pupil_id, Excuse.state == ExcuseState.ACCEPTED
+    )
+    return db.session.scalar(statement)
 
 
 _SELECT_EXCUSE_DETAILS = (
@@ -89,3 +125,21 @@ def list_excuses(caller: Caller, query: ExcuseQuery) -> ExcusePage:
     rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
     items = fetch_excuse_details([excuse_id for (excuse_id,) in rows])
     return ExcusePage(items=items, next_cursor=next_cursor)
+
+
+def list_declined_excuses(author_member_ids: Sequence[UUID]) -> list[ExcuseResponse]:
+    """Return the authors' recently declined excuses whose dates no later excuse overlaps."""
+    later_excuse = aliased(Excuse)
+    is_replaced = exists().where(
+        later_excuse.pupil_id == Excuse.pupil_id,
+        later_excuse.created_at > Excuse.created_at,
+        later_excuse.start_date <= Excuse.end_date,
+        later_excuse.end_date >= Excuse.start_date,
+    )
+    statement = select(Excuse.id).where(
+        Excuse.author_member_id.in_(author_member_ids),
+        Excuse.state == ExcuseState.DECLINED,
+        Excuse.decided_at >= get_now() - DECLINED_EXCUSE_MAX_AGE,
+        ~is_replaced,
+    )
+    return fetch_excuse_details(db.session.scalars(statement).all())

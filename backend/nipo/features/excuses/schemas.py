@@ -30,6 +30,10 @@ class ExcuseCreate(CreateModel):
 
 class ExcuseUpdate(RequestModel):
     state: Literal[ExcuseState.ACCEPTED, ExcuseState.DECLINED]
+    expected_state: ExcuseState | None = Field(
+        default=None,
+        description="The state that the caller saw. Refuses to reverse a decision made since.",
+    )
 
 
 class ExcuseSummaryResponse(ResponseModel):

@@ -4,18 +4,19 @@ from sqlalchemy import exists, select, update
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
-from nipo.access.entities import find_created_entity
+from nipo.access.entities import find_created_entity, get_entity
 from nipo.access.permissions import Permission
-from nipo.access.scopes import has_pupil_permission
+from nipo.access.scopes import has_pupil_permission, require_pupil_member
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
-from nipo.errors import ForbiddenError
+from nipo.errors import ConflictError, ForbiddenError
 from nipo.features.aggregates.queries import build_pupil_record_condition
 from nipo.features.aggregates.services import recount_attendance_days
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.excuses.queries import build_excused_condition
 from nipo.features.excuses.rules import validate_excuse_dates
 from nipo.features.excuses.schemas import ExcuseCreate, ExcuseUpdate
+from nipo.features.members.supervisors.queries import has_supervisor
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import AttendanceRecord, Enrollment, Excuse, Pupil, School, TimetableSlot
@@ -24,9 +25,8 @@ from nipo.rules.periods import DateRange
 
 
 def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
-    pupil, author = load_for_write(caller, Pupil, payload.pupil_id, Permission.SUBMIT_EXCUSE)
-    if not has_pupil_permission(caller, Permission.SUBMIT_EXCUSE, pupil.id):
-        raise ForbiddenError(f"pupil_id={pupil.id} is not linked to the caller")
+    pupil, _ = load_for_write(caller, Pupil, payload.pupil_id, Permission.SUBMIT_EXCUSE)
+    author = require_pupil_member(caller, Permission.SUBMIT_EXCUSE, pupil)
     if excuse := find_created_entity(Excuse, payload.id, author_member_id=author.id):
         return excuse
     slot_weekday = _get_slot_weekday(pupil, payload.slot_id) if payload.slot_id else None
@@ -37,6 +37,7 @@ def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
         Excuse(
             **payload.model_dump(exclude={"note"}),
             note=payload.note or None,
+            is_confidential=bool(payload.note) and not has_supervisor(pupil.class_id),
             school_id=pupil.school_id,
             author_member_id=author.id,
             state=ExcuseState.ACCEPTED if can_excuse else ExcuseState.PENDING,
@@ -48,10 +49,22 @@ def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
 
 
 def update_excuse(caller: Caller, excuse_id: UUID, payload: ExcuseUpdate) -> Excuse:
-    excuse, admin = load_for_write(caller, Excuse, excuse_id, Permission.EXCUSE_ABSENCE)
-    excuse.state = payload.state
+    excuse, _ = load_for_write(caller, Excuse, excuse_id, Permission.EXCUSE_ABSENCE)
+    pupil = get_entity(Pupil, excuse.pupil_id)
+    member = require_pupil_member(caller, Permission.EXCUSE_ABSENCE, pupil)
+    if excuse.is_confidential and not caller.has_school_permission(
+        pupil.school_id, Permission.EXCUSE_ABSENCE
+    ):
+        raise ForbiddenError(f"excuse_id={excuse.id} is confidential")
+    if excuse.state == payload.state:
+        return excuse
+    if payload.expected_state not in (None, excuse.state):
+        message = f"excuse_id={excuse.id} has state={excuse.state}, not {payload.expected_state}"
+        raise ConflictError("excuse_already_decided", message)
+
+    excuse.state, excuse.decided_at = payload.state, get_now()
     db.session.flush()
-    _apply_excuse(admin.school, excuse)
+    _apply_excuse(member.school, excuse)
     return excuse
 
 
@@ -88,6 +101,8 @@ def _apply_excuse(school: School, excuse: Excuse) -> None:
     publish_change(school.id, Topic.EXCUSES, pupil_ids=pupil_ids)
 
 
+# A supervisor reads no confidential excuse, and writes no record of a pupil's former class.
+@bypass_row_policies()
 def _update_excused_flags(pupil_id: UUID, dates: DateRange) -> set[AttendanceStatus]:
     """Derive `excused` from all accepted excuses. Return the statuses of the changed records."""
     is_covered = build_excused_condition(

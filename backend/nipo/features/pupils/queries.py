@@ -77,6 +77,7 @@ def list_pupils(caller: Caller, query: PupilQuery) -> PupilPage:
 def _select_pupils(caller: Caller) -> Select[*tuple[object, ...]]:
     can_read_risk = build_pupil_scope(caller, Permission.READ_PUPIL_RISK)
     can_read_details = build_pupil_scope(caller, Permission.READ_PUPIL_DETAILS)
+    can_read_phone = can_read_details | build_pupil_scope(caller, Permission.READ_PARENT_CONTACTS)
     return (
         select(
             Pupil.id,
@@ -92,12 +93,13 @@ def _select_pupils(caller: Caller) -> Select[*tuple[object, ...]]:
             Enrollment.start_date.label("enrollment_start_date"),
             Enrollment.end_date.label("withdrawal_date"),
             Enrollment.exit_reason.label("withdrawal_reason"),
+            can_read_risk.label("can_read_risk"),
             case((can_read_risk, Pupil.risk)).label("risk"),
             case((can_read_details, Pupil.birth_date)).label("birth_date"),
             and_(can_read_details, Pupil.is_birth_date_approximate).label(
                 "is_birth_date_approximate"
             ),
-            case((can_read_details, Pupil.parent_phone)).label("parent_phone"),
+            case((can_read_phone, Pupil.parent_phone)).label("parent_phone"),
         )
         .select_from(Pupil)
         .join(Enrollment, IS_LATEST_ENROLLMENT)

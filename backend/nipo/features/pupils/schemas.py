@@ -100,7 +100,10 @@ class ReenrollmentCreate(RequestModel):
 
 
 class PupilResponse(ResponseModel):
-    """risk is null for a parent. birth_date, age and parent_phone are for admins and parents."""
+    """risk is null for a parent. birth_date and age are for admins and parents.
+
+    parent_phone is also for the class's supervisors.
+    """
 
     id: UUID
     school_id: UUID
@@ -115,6 +118,7 @@ class PupilResponse(ResponseModel):
     parent_phone: str | None
     registration_number: str | None
     attendance_rate: Rate | None
+    can_read_risk: bool = Field(description="False when only a parent link gives access.")
     risk: RiskLevel | None
     enrollment_start_date: datetime.date | None
     withdrawn: bool

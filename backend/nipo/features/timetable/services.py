@@ -98,11 +98,11 @@ def rename_subject(caller: Caller, payload: SubjectUpdate) -> None:
     publish_timetable_change(payload.school_id, set(class_ids))
 
 
-def validate_teacher(member_id: UUID, school_id: UUID) -> None:
+def validate_teacher(member_id: UUID, school_id: UUID, *, field: str = "teacher_member_id") -> None:
     member = get_entity(Member, member_id, school_id=school_id)
     if not find_scope(member.role, Permission.TEACH_LESSONS) or not member.active:
-        message = f"teacher_member_id={member_id} is not an active teacher"
-        raise InvalidInputError("teacher_invalid", message, field="teacher_member_id")
+        message = f"{field}={member_id} is not an active teacher"
+        raise InvalidInputError("teacher_invalid", message, field=field)
 
 
 def publish_timetable_change(school_id: UUID, class_ids: set[UUID]) -> None:

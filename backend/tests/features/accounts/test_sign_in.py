@@ -2,6 +2,7 @@ import re
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -155,3 +156,18 @@ def test_code_is_mailed_to_an_internationalized_domain(post_code_request, mail_m
     post_code_request("awa@lycée.example.org")
 
     assert [message.recipient for message in mail_messages] == ["awa@xn--lyce-dpa.example.org"]
+
+
+def test_code_can_be_repeated_with_the_same_request_id(request_code, post_session, get_account):
+    code, request_id = request_code(), uuid4()
+    post_session(code, id=request_id)
+
+    assert get_account(post_session(code, id=request_id))["email"] == EMAIL
+
+
+@pytest.mark.parametrize("other_id", [None, UUID(int=1)])
+def test_used_code_is_refused_without_its_request_id(request_code, post_session, other_id):
+    code = request_code()
+    post_session(code, id=uuid4())
+
+    assert get_error(post_session(code, id=other_id)) == CODE_INVALID

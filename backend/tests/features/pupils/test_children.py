@@ -42,6 +42,7 @@ def test_parent_reads_this_weeks_attendance_and_no_risk_level(
             ],
             "week_absent_count": 1,
             "open_alert_kinds": ["repeated_absence"],
+            "declined_excuses": [],
             "pending_excuse_count": 0,
         }
     ]

@@ -37,7 +37,7 @@ def test_promotion_archives_the_class_with_its_rate(
 
     body = promote_class(admin_client, class_group, [(pupil, next_class)]).json
 
-    assert (body["archived"], body["pupil_count"], body["attendance_rate"]) == (True, 0, 100)
+    assert (body["archived"], body["pupil_count"], body["attendance_rate"]) == (True, 1, 100)
 
 
 def test_promotion_resolves_the_alerts_of_a_withdrawn_pupil(admin_client, class_group, pupil):

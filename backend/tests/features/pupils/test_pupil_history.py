@@ -103,6 +103,8 @@ def test_calendar_has_the_recorded_days_of_this_month(parent_client, pupil, slot
             {"date": "2027-02-18", "status": "excused", "absent_count": 1},
             {"date": "2027-02-25", "status": "partly_absent", "absent_count": 1},
         ],
+        "excused_dates": [],
+        "last_excused_date": None,
         "first_record_date": "2027-01-28",
     }
 

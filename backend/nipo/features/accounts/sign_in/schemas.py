@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 from pydantic_core import PydanticCustomError
@@ -26,6 +27,10 @@ class SignInCodeCreate(RequestModel):
 
 class SessionCreate(SignInCodeCreate):
     code: str = Field(pattern=f"^[0-9]{{{SIGN_IN_CODE_LENGTH}}}$")
+    id: UUID | None = Field(
+        default=None,
+        description="A random id. After a lost response, only a request with it can repeat code.",
+    )
 
 
 class SessionResponse(ResponseModel):

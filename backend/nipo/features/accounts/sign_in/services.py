@@ -69,11 +69,18 @@ def redeem_sign_in_code(payload: SessionCreate) -> str | None:
         or stored_code.attempt_count >= MAX_ATTEMPT_COUNT
     ):
         return None
-    if not hmac.compare_digest(stored_code.code_hash, _hash_code(payload.email, payload.code)):
+    unused_hash = _hash_code(payload.email, payload.code)
+    used_hash = _hash_code(payload.email, f"{payload.code}:{payload.id}")
+    if not any(
+        hmac.compare_digest(stored_code.code_hash, item) for item in (unused_hash, used_hash)
+    ):
         stored_code.attempt_count += 1
         return None
 
-    db.session.delete(stored_code)
+    if payload.id is None:
+        db.session.delete(stored_code)
+    else:
+        stored_code.code_hash = used_hash
     return create_session_token(find_or_create_user(payload.email, payload.language).id)
 
 

@@ -32,6 +32,7 @@ from nipo.models import (
     Alert,
     Base,
     Case,
+    ClassSupervisor,
     DeletionRequest,
     Excuse,
     Invite,
@@ -151,6 +152,7 @@ def _erase_member(member: Member, phones: Set[str]) -> None:
         .where(Pupil.id.in_(list_linked_pupil_ids(member)), Pupil.parent_phone.in_(phones))
         .values(parent_phone=None),
         delete(ParentLink).filter_by(parent_member_id=member.id),
+        delete(ClassSupervisor).filter_by(member_id=member.id),
         delete(Notification).filter_by(school_id=school_id, recipient_member_id=member.id),
         update(Excuse)
         .filter_by(school_id=school_id, author_member_id=member.id)

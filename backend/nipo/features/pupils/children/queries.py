@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
+from nipo.features.excuses.queries import list_declined_excuses
 from nipo.features.pupils.children.schemas import ChildPage, ChildResponse
 from nipo.features.pupils.history.queries import (
     fetch_days_by_pupil_id,
@@ -58,6 +59,7 @@ def list_children(caller: Caller, query: ListQuery) -> ChildPage:
     pupil_ids = [row.id for row in rows]
     days_by_pupil_id = fetch_days_by_pupil_id(pupil_ids, dates)
     alert_kinds_by_pupil_id = fetch_unresolved_alert_kinds(pupil_ids)
+    declined_excuses = list_declined_excuses(parent_ids)
 
     items = []
     for row in rows:
@@ -67,6 +69,7 @@ def list_children(caller: Caller, query: ListQuery) -> ChildPage:
             ChildResponse(
                 **row._asdict(),
                 week_start_date=week.start_date,
+                declined_excuses=[item for item in declined_excuses if item.pupil_id == row.id],
                 week_days=week_days,
                 week_absent_count=sum(day.absent_count for day in week_days),
                 open_alert_kinds=alert_kinds_by_pupil_id[row.id],

@@ -1,6 +1,9 @@
 from datetime import date
 from uuid import UUID
 
+from pydantic import Field
+
+from nipo.features.excuses.schemas import ExcuseSummaryResponse
 from nipo.features.pupils.history.schemas import PupilDayResponse
 from nipo.rules.enums import AlertKind, Gender
 from nipo.schemas.base import Page, ResponseModel
@@ -22,6 +25,9 @@ class ChildResponse(ResponseModel):
     week_absent_count: int
     open_alert_kinds: list[AlertKind]
     pending_excuse_count: int
+    declined_excuses: list[ExcuseSummaryResponse] = Field(
+        description="The caller's notes that were declined in the last 7 days and not sent again."
+    )
 
 
 class ChildPage(Page[ChildResponse]):

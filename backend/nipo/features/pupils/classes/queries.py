@@ -11,6 +11,7 @@ from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.aggregates.queries import sum_class_days
 from nipo.features.aggregates.rules import GenderCounts
+from nipo.features.members.supervisors.queries import fetch_supervisors
 from nipo.features.pupils.classes.schemas import (
     ClassGroupPage,
     ClassGroupQuery,
@@ -19,7 +20,7 @@ from nipo.features.pupils.classes.schemas import (
     ClassSummaryResponse,
 )
 from nipo.features.pupils.queries import IS_AT_RISK
-from nipo.models import ClassDay, ClassGroup, Pupil
+from nipo.models import ClassDay, ClassGroup, Enrollment, Pupil
 
 _SELECT_CLASSES = select(
     ClassGroup.id,
@@ -72,6 +73,9 @@ def _summarize_classes(
         for item in visible_classes
     }
     pupil_counts = _count_pupils(visible_class_ids)
+    former_pupil_counts = _count_former_pupils(
+        {item.id for item in visible_classes if item.archived}
+    )
     term_counts = sum_class_days(
         ClassDay.class_id,
         [
@@ -83,6 +87,7 @@ def _summarize_classes(
             for school in schools
         ],
     )
+    supervisors = fetch_supervisors([class_group.id for class_group in classes])
 
     summaries = []
     for class_group in classes:
@@ -91,7 +96,8 @@ def _summarize_classes(
         summaries.append(
             ClassSummaryResponse(
                 **class_group.model_dump(),
-                pupil_count=pupil_count,
+                supervisors=supervisors[class_group.id],
+                pupil_count=former_pupil_counts.get(class_group.id, pupil_count),
                 at_risk_count=at_risk_count,
                 attendance_rate=rate,
             )
@@ -108,3 +114,12 @@ def _count_pupils(class_ids: set[UUID]) -> dict[UUID, tuple[int, int]]:
     )
     counts = {class_id: (pupil_count, risk_count) for class_id, pupil_count, risk_count in rows}
     return dict.fromkeys(class_ids, (0, 0)) | counts
+
+
+def _count_former_pupils(class_ids: set[UUID]) -> dict[UUID, int]:
+    statement = (
+        select(Enrollment.class_id, func.count(Enrollment.pupil_id.distinct()))
+        .where(Enrollment.class_id.in_(class_ids))
+        .group_by(Enrollment.class_id)
+    )
+    return dict(db.session.execute(statement).all())

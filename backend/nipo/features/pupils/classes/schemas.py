@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from nipo.features.members.supervisors.schemas import SupervisorResponse
 from nipo.schemas.base import CreateModel, ListQuery, Page, ResponseModel, UpdateModel
 from nipo.schemas.fields import Name, Rate
 
@@ -34,7 +35,7 @@ class ClassGroupResponse(ResponseModel):
     level: str
     year: int
     archived: bool
-    is_own_class: bool = Field(description="The caller teaches it or recently substituted in it.")
+    is_own_class: bool = Field(description="The caller supervises, teaches or recently taught it.")
 
 
 class ClassGroupPage(Page[ClassGroupResponse]):
@@ -44,7 +45,8 @@ class ClassGroupPage(Page[ClassGroupResponse]):
 class ClassSummaryResponse(ClassGroupResponse):
     """The counts and the rate are null for a parent, and outside a teacher's own classes."""
 
-    pupil_count: int | None
+    supervisors: list[SupervisorResponse]
+    pupil_count: int | None = Field(description="For an archived class, the pupils that it had.")
     at_risk_count: int | None
     attendance_rate: Rate | None
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import delete, exists, select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
@@ -8,11 +8,13 @@ from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError
+from nipo.features.members.supervisors.schemas import SupervisorsUpdate
 from nipo.features.pupils.classes.rules import build_class_sort_key
 from nipo.features.pupils.classes.schemas import ClassGroupCreate, ClassGroupUpdate
-from nipo.features.timetable.services import end_class_slots
+from nipo.features.timetable.services import end_class_slots, validate_teacher
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Pupil, Roll, School
+from nipo.models import ClassGroup, ClassSupervisor, Pupil, Roll, School
+from nipo.rules.names import build_sort_key
 
 
 def create_class(caller: Caller, payload: ClassGroupCreate) -> ClassGroup:
@@ -20,16 +22,35 @@ def create_class(caller: Caller, payload: ClassGroupCreate) -> ClassGroup:
     if class_group := find_created_entity(ClassGroup, payload.id, school_id=payload.school_id):
         return class_group
     publish_change(payload.school_id, Topic.CLASSES)
-    sort_key = build_class_sort_key(payload.name)
-    return insert_entity(ClassGroup(**payload.model_dump(), sort_key=sort_key))
+    class_group = ClassGroup(**payload.model_dump(), sort_key=build_class_sort_key(payload.name))
+    class_group.level = _resolve_level_spelling(payload.school_id, payload.level)
+    reject_duplicate_name(class_group)
+    return insert_entity(class_group)
 
 
 def update_class(caller: Caller, class_id: UUID, payload: ClassGroupUpdate) -> None:
     class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
     if payload.archived:
         archive_class(admin.school, class_group)
-    payload.apply_changes(class_group)
+    previous_identity = (class_group.name, class_group.year, class_group.archived)
+    payload.apply_changes(class_group, exclude={"level"})
+    # An earlier release stored duplicate names, and those classes stay editable.
+    if (class_group.name, class_group.year, class_group.archived) != previous_identity:
+        reject_duplicate_name(class_group)
+    if payload.level:
+        _change_level(class_group, payload.level)
     class_group.sort_key = build_class_sort_key(class_group.name)
+    publish_change(class_group.school_id, Topic.CLASSES, Permission.READ_SCHOOL)
+
+
+def replace_supervisors(caller: Caller, class_id: UUID, payload: SupervisorsUpdate) -> None:
+    class_group, _ = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_MEMBERS)
+    class_group.require_active()
+    class_key = {"school_id": class_group.school_id, "class_id": class_id}
+    db.session.execute(delete(ClassSupervisor).filter_by(**class_key))
+    for position, member_id in enumerate(dict.fromkeys(payload.member_ids)):
+        validate_teacher(member_id, class_group.school_id, field="member_ids")
+        insert_entity(ClassSupervisor(**class_key, member_id=member_id, position=position))
     publish_change(class_group.school_id, Topic.CLASSES, Permission.READ_SCHOOL)
 
 
@@ -52,3 +73,36 @@ def delete_class(caller: Caller, class_id: UUID) -> None:
         raise ConflictError("class_has_pupils", message)
     db.session.delete(class_group)
     publish_change(class_group.school_id, Topic.CLASSES)
+
+
+def reject_duplicate_name(class_group: ClassGroup) -> None:
+    """Raise if two active classes of one year would differ only by letter case or accents."""
+    other_names = db.session.scalars(
+        select(ClassGroup.name)
+        .filter_by(school_id=class_group.school_id, year=class_group.year, archived=False)
+        .where(ClassGroup.id != class_group.id)
+    ).all()
+    if not class_group.archived and build_sort_key(class_group.name) in map(
+        build_sort_key, other_names
+    ):
+        message = f"another active class of year={class_group.year} has this name"
+        details = {"name": class_group.name}
+        raise ConflictError("class_name_taken", message, field="name", details=details)
+
+
+def _change_level(class_group: ClassGroup, level: str) -> None:
+    """Another spelling of the class's own level corrects every class of that level."""
+    if build_sort_key(level) != build_sort_key(class_group.level):
+        class_group.level = _resolve_level_spelling(class_group.school_id, level)
+        return
+    for level_class in _list_level_classes(class_group.school_id, level):
+        level_class.level = level
+
+
+def _resolve_level_spelling(school_id: UUID, level: str) -> str:
+    return next((other.level for other in _list_level_classes(school_id, level)), level)
+
+
+def _list_level_classes(school_id: UUID, level: str) -> list[ClassGroup]:
+    classes = db.session.scalars(select(ClassGroup).filter_by(school_id=school_id))
+    return [other for other in classes if build_sort_key(other.level) == build_sort_key(level)]

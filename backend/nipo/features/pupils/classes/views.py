@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
+from nipo.features.members.supervisors.schemas import SupervisorsUpdate
 from nipo.features.pupils.classes import queries, services
 from nipo.features.pupils.classes.schemas import (
     ClassGroupCreate,
@@ -64,6 +65,15 @@ def update_class(class_id: UUID, json_data: ClassGroupUpdate) -> ClassSummaryRes
 def promote_class(class_id: UUID, json_data: PromotionCreate) -> ClassSummaryResponse:
     """Move or withdraw every pupil for the new school year, and archive the class."""
     promotion_service.promote_class(get_caller(), class_id, json_data)
+    return queries.get_class_summary(get_caller(), class_id)
+
+
+@blueprint.put("/classes/<uuid:class_id>/supervisors")
+@blueprint.input(SupervisorsUpdate)
+@blueprint.output(ClassSummaryResponse)
+@open_write_transaction()
+def replace_supervisors(class_id: UUID, json_data: SupervisorsUpdate) -> ClassSummaryResponse:
+    services.replace_supervisors(get_caller(), class_id, json_data)
     return queries.get_class_summary(get_caller(), class_id)
 
 

@@ -15,7 +15,11 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.aggregates.rules import classify_attendance_day
-from nipo.features.excuses.queries import build_coverage_condition
+from nipo.features.excuses.queries import (
+    build_coverage_condition,
+    find_last_excused_date,
+    list_excused_dates,
+)
 from nipo.features.excuses.schemas import ExcuseSummaryResponse
 from nipo.features.members.parent_links.queries import list_parent_contacts
 from nipo.features.pupils.history.schemas import (
@@ -89,7 +93,8 @@ def get_pupil_calendar(
 ) -> PupilCalendarResponse:
     pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
     school = caller.require_member(pupil.school_id, Permission.READ_PUPILS).school
-    month = get_month_range(query.date or get_today(school.timezone))
+    today = get_today(school.timezone)
+    month = get_month_range(query.date or today)
     first_record_date = db.session.scalar(
         select(AttendanceDay.date)
         .where(AttendanceDay.pupil_id == pupil.id)
@@ -98,7 +103,11 @@ def get_pupil_calendar(
     )
     return PupilCalendarResponse(
         days=fetch_days_by_pupil_id([pupil.id], month)[pupil.id],
+        excused_dates=list_excused_dates(
+            pupil.id, DateRange(max(today, month.start_date), month.end_date)
+        ),
         first_record_date=first_record_date,
+        last_excused_date=find_last_excused_date(pupil.id),
     )
 
 

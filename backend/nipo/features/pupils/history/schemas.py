@@ -56,7 +56,11 @@ class PupilCalendarResponse(ResponseModel):
     """days omits the dates that have no record. first_record_date is over all months."""
 
     days: list[PupilDayResponse]
+    excused_dates: list[datetime.date] = Field(
+        description="The dates from today on that an accepted excuse covers, wholly or in part."
+    )
     first_record_date: datetime.date | None
+    last_excused_date: datetime.date | None = Field(description="Over all months.")
 
 
 class PupilAttendanceSummaryResponse(ResponseModel):
@@ -68,4 +72,6 @@ class PupilAttendanceSummaryResponse(ResponseModel):
     open_alert_kinds: list[AlertKind]
     high_risk_rate_pct: int
     can_create_excuse: bool
-    parent_contacts: list[ParentContactResponse] | None = Field(description="For an admin only.")
+    parent_contacts: list[ParentContactResponse] | None = Field(
+        description="For an admin or a supervisor of the class."
+    )

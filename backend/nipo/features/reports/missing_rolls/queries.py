@@ -5,6 +5,7 @@ from sqlalchemy import Subquery, func, select
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
+from nipo.access.scopes import build_class_scope
 from nipo.database.pagination import fetch_page
 from nipo.features.reports.missing_rolls.schemas import (
     MissingRollPage,
@@ -51,7 +52,7 @@ def count_missing_rolls_by_teacher(
 
 
 def _select_missing_rolls(caller: Caller, query: MissingRollRangeQuery) -> Subquery:
-    schools = caller.require_schools(query.school_id, Permission.READ_SCHOOL_REPORTS)
+    schools = caller.require_schools(query.school_id, Permission.READ_MISSING_ROLLS)
     start_date = query.start_date or min(school.term_start for school in schools)
     lesson = select_missing_lessons(schools, DateRange(start_date, query.end_date or date.max))
     substitute_id = select(Substitution.teacher_member_id).where(
@@ -66,6 +67,10 @@ def _select_missing_rolls(caller: Caller, query: MissingRollRangeQuery) -> Subqu
         Member.id.label("teacher_member_id"),
         Member.display_name.label("teacher_name"),
     ).join_from(lesson, Member, Member.id == teacher_id)
+    class_ids = select(ClassGroup.id).where(
+        build_class_scope(caller, Permission.READ_MISSING_ROLLS)
+    )
+    statement = statement.where(lesson.c.class_id.in_(class_ids))
     if query.start_date is None:
         term_start = select(School.term_start).where(School.id == lesson.c.school_id)
         statement = statement.where(lesson.c.date >= term_start.scalar_subquery())

@@ -7,6 +7,7 @@ from typing import TypeVar
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
+from nipo.features.members.supervisors.queries import fetch_supervised_class_ids
 from nipo.features.schools.calendar.queries import list_periods
 from nipo.features.schools.schedules.schemas import (
     ScheduleQuery,
@@ -14,7 +15,7 @@ from nipo.features.schools.schedules.schemas import (
     VersionedScheduleResponse,
 )
 from nipo.features.timetable.queries import list_slots
-from nipo.features.timetable.schemas import TimetableSlotQuery
+from nipo.features.timetable.schemas import TimetableSlotQuery, TimetableSlotResponse
 from nipo.features.timetable.substitutions.queries import list_substitutions
 from nipo.features.timetable.substitutions.schemas import SubstitutionQuery
 from nipo.models import Member, SchoolClosure, Term
@@ -46,7 +47,18 @@ def _load_schedule(caller: Caller, teacher: Member) -> ScheduleResponse:
         closures=_fetch_all_items(partial(list_periods, caller, SchoolClosure), period_query),
         slots=_fetch_all_items(partial(list_slots, caller), slot_query),
         substitutions=_fetch_all_items(partial(list_substitutions, caller), substitution_query),
+        supervised_slots=_list_supervised_slots(caller, teacher),
     )
+
+
+def _list_supervised_slots(caller: Caller, teacher: Member) -> list[TimetableSlotResponse]:
+    queries = [
+        TimetableSlotQuery(class_id=class_id, include_recently_ended=True)
+        for class_id in fetch_supervised_class_ids(caller)[teacher.id]
+    ]
+    return [
+        slot for query in queries for slot in _fetch_all_items(partial(list_slots, caller), query)
+    ]
 
 
 def _fetch_all_items(

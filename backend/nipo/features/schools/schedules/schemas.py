@@ -23,6 +23,9 @@ class ScheduleResponse(ResponseModel):
     closures: list[CalendarPeriodResponse]
     slots: list[TimetableSlotResponse]
     substitutions: list[SubstitutionResponse]
+    supervised_slots: list[TimetableSlotResponse] = Field(
+        default=[], description="Every slot of the classes that the caller supervises."
+    )
 
 
 class VersionedScheduleResponse(ResponseModel):

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, select
 
+from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
 from nipo.features.timetable.lessons.rules import validate_roll_date
 from nipo.models import Enrollment, SchoolClosure, Substitution, TimetableSlot
@@ -55,10 +56,16 @@ def validate_lesson_date(slot: TimetableSlot, lesson_date: date, *, today: date 
 
 
 def is_lesson_teacher(member_id: UUID, slot: TimetableSlot, lesson_date: date) -> bool:
-    """Return whether the member teaches the slot, or substitutes for it on lesson_date."""
-    return slot.teacher_member_id == member_id or has_row(
-        Substitution.school_id == slot.school_id,
-        Substitution.date == lesson_date,
-        Substitution.slot_id == slot.id,
-        Substitution.teacher_member_id == member_id,
+    """Return whether the member teaches the slot, substitutes that day or supervises its class."""
+    return (
+        slot.teacher_member_id == member_id
+        or has_row(
+            supervised_class.c.class_id == slot.class_id, supervised_class.c.member_id == member_id
+        )
+        or has_row(
+            Substitution.school_id == slot.school_id,
+            Substitution.date == lesson_date,
+            Substitution.slot_id == slot.id,
+            Substitution.teacher_member_id == member_id,
+        )
     )

@@ -180,6 +180,7 @@ def _split_excuse(excuse: Excuse, today: date) -> Excuse:
         start_date=today + ONE_DAY,
         end_date=excuse.end_date,
         note=excuse.note,
+        is_confidential=excuse.is_confidential,
         author_member_id=excuse.author_member_id,
         state=excuse.state,
         created_at=excuse.created_at,

@@ -1,0 +1,42 @@
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.database.scopes import supervised_class
+from nipo.database.session import db, has_row
+from nipo.features.members.supervisors.schemas import SupervisorResponse
+from nipo.models import Member
+
+
+def fetch_supervisors(class_ids: Collection[UUID]) -> defaultdict[UUID, list[SupervisorResponse]]:
+    """Return each class's supervisors, in their assigned order, by class id."""
+    rows = db.session.execute(
+        select(supervised_class, Member.display_name)
+        .join(Member, Member.id == supervised_class.c.member_id)
+        .where(supervised_class.c.class_id.in_(class_ids))
+        .order_by(supervised_class.c.position)
+    )
+    supervisors = defaultdict(list)
+    for row in rows:
+        supervisors[row.class_id].append(SupervisorResponse.model_validate(row))
+    return supervisors
+
+
+def has_supervisor(class_id: UUID) -> bool:
+    return has_row(supervised_class.c.class_id == class_id)
+
+
+def fetch_supervised_class_ids(caller: Caller) -> defaultdict[UUID, list[UUID]]:
+    """Return the classes that each of the caller's members supervises, by member id."""
+    rows = db.session.execute(
+        select(supervised_class.c.member_id, supervised_class.c.class_id)
+        .where(supervised_class.c.member_id.in_(caller.supervisor_member_ids))
+        .order_by(supervised_class.c.class_id)
+    )
+    class_ids = defaultdict(list)
+    for member_id, class_id in rows:
+        class_ids[member_id].append(class_id)
+    return class_ids
