@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { DateTimeField, PhoneField, SegmentedField, SelectField, TextField } from '@/components/ui';
+import { PhoneField, SegmentedField, SelectField, TextField } from '@/components/ui';
 import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import type { PupilValues } from '@/hooks/pupils/usePupilForm';
 import type { Form } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
-import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Pupil } from '@/services/api/generated';
-import limits from '@/services/api/generated/limits.json';
-import { addDays, addMonths } from '@/utils/domain/dates';
 import { GENDERS } from '@/utils/domain/pupilValues';
 
-const DEFAULT_AGE = 13;
+import { BirthDateFields } from './BirthDateFields';
 
 interface PupilFieldsProps {
   form: Form<PupilValues>;
@@ -26,8 +23,6 @@ interface PupilFieldsProps {
 export function PupilFields({ form, pupil, defaultBirthDate }: PupilFieldsProps): ReactElement {
   const { t } = useTranslation();
   const school = useSchool();
-  const today = useSchoolToday();
-  const getLatestBirthDate = (age: number): string => addMonths(today, -12 * age);
 
   const activeOptions = useClassOptions(school.id);
   const classOptions =
@@ -58,15 +53,7 @@ export function PupilFields({ form, pupil, defaultBirthDate }: PupilFieldsProps)
         options={GENDERS.map((value) => ({ value, label: t(`common.gender.${value}`) }))}
         {...form.bindField('gender')}
       />
-      <DateTimeField
-        mode="date"
-        label={t('pupils.form.birthDate')}
-        defaultValue={defaultBirthDate ?? getLatestBirthDate(DEFAULT_AGE)}
-        minimumDate={addDays(getLatestBirthDate(limits.max_pupil_age + 1), 1)}
-        maximumDate={getLatestBirthDate(limits.min_pupil_age)}
-        startsOnYear
-        {...form.bindField('birth_date')}
-      />
+      <BirthDateFields form={form} defaultBirthDate={defaultBirthDate} />
       {!pupil?.withdrawn && (
         <SelectField
           label={t('classes.title')}
@@ -81,8 +68,15 @@ export function PupilFields({ form, pupil, defaultBirthDate }: PupilFieldsProps)
         hint={pupil && t('pupils.form.phoneHint')}
         autoComplete="off"
         country={school.country}
-        onSubmit={() => Keyboard.dismiss()}
         {...form.bindField('parent_phone')}
+      />
+      <TextField
+        label={t('pupils.form.registrationNumber')}
+        isOptional
+        autoCapitalize="characters"
+        autoComplete="off"
+        onSubmit={() => Keyboard.dismiss()}
+        {...form.bindField('registration_number')}
       />
     </>
   );

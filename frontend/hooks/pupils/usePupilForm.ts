@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { boolean } from 'yup';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCreateMutation } from '@/hooks/useCreateMutation';
@@ -8,12 +9,14 @@ import { i18n } from '@/i18n';
 import {
   createPupil,
   type Gender,
+  listPupils,
   listPupilSiblings,
   type Pupil,
   type PupilCreate,
   updatePupil,
   updatePupilMutation,
 } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { formatPhone, normalizePhone } from '@/utils/domain/phones';
@@ -26,8 +29,10 @@ export interface PupilValues {
   last_name: string;
   gender: Gender | undefined;
   birth_date: string;
+  is_birth_date_approximate: boolean;
   class_id: string;
   parent_phone: string;
+  registration_number: string;
 }
 
 interface PupilFormOptions {
@@ -56,9 +61,29 @@ async function confirmSiblingIds(pupil: Pupil, newPhone: string | undefined): Pr
   return isConfirmed ? siblings.map(({ id }) => id) : [];
 }
 
+/** Asks before adding a pupil whose name and birth date the school already has. */
+async function confirmNewPupil(schoolId: string, values: PupilValues): Promise<boolean> {
+  const search = formatFullName(values).slice(0, limits.max_short_text_length);
+  const { data } = await listPupils({ query: { school_id: schoolId, filter: 'all', search } });
+  const namesake = data.items.find(({ birth_date, is_birth_date_approximate }) =>
+    is_birth_date_approximate || values.is_birth_date_approximate
+      ? birth_date?.slice(0, 4) === values.birth_date.slice(0, 4)
+      : birth_date === values.birth_date,
+  );
+  if (!namesake || (namesake.registration_number && values.registration_number)) return true;
+  return requestConfirmation({
+    title: i18n.t('pupils.form.duplicate.title'),
+    message: i18n.t('pupils.form.duplicate.message', {
+      name: formatFullName(namesake),
+      className: namesake.class_name,
+    }),
+    confirmLabel: i18n.t('pupils.form.duplicate.confirm'),
+  });
+}
+
 export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): Form<PupilValues> {
   const { t } = useTranslation();
-  const { country } = useSchool();
+  const { id: schoolId, country } = useSchool();
   const createMutation = useCreateMutation<Pupil, PupilCreate>(['pupils'], {
     create: createPupil,
     update: ({ id }, body) => updatePupil({ path: { pupil_id: id }, body }),
@@ -69,8 +94,10 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
     last_name: nameSchema,
     gender: string<Gender>().required(),
     birth_date: string().required(),
+    is_birth_date_approximate: boolean().defined(),
     class_id: string().required(),
     parent_phone: buildOptionalPhoneSchema(country),
+    registration_number: string().trim().max(limits.max_name_length),
   });
 
   return useForm<PupilValues>({
@@ -79,12 +106,15 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
       last_name: pupil?.last_name ?? '',
       gender: pupil?.gender,
       birth_date: pupil?.birth_date ?? '',
+      is_birth_date_approximate: pupil?.is_birth_date_approximate ?? false,
       class_id: classId,
       parent_phone: formatPhone(pupil?.parent_phone ?? ''),
+      registration_number: pupil?.registration_number ?? '',
     },
     validationSchema,
     async onSubmit(values, pickChanges) {
       const body = validationSchema.validateSync(values);
+      if (!pupil && !(await confirmNewPupil(schoolId, values))) return;
       const changes = pickChanges(body);
       const sibling_ids =
         pupil && 'parent_phone' in changes
