@@ -12,7 +12,7 @@ from bs4 import UnicodeDammit
 
 from nipo.errors import InvalidInputError, PayloadTooLargeError
 from nipo.integrations import workbook_reader
-from nipo.integrations.workbook_reader import MAX_COLUMN_COUNT
+from nipo.integrations.workbook_reader import MAX_COLUMN_COUNT, MAX_SHEET_COUNT
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
 
@@ -31,6 +31,8 @@ class Sheet:
 
     name: str | None
     rows: Iterator[SheetRow]
+    # The sheet was open when its workbook was saved.
+    is_active: bool = False
 
 
 def read_sheets(content: bytes) -> list[Sheet]:
@@ -69,13 +71,21 @@ def _read_csv_rows(content: bytes) -> Iterator[SheetRow]:
 
 
 def _read_workbook(content: bytes) -> list[Sheet]:
-    """Return the visible sheets, starting with the one that was open when the file was saved."""
+    """Return the visible sheets, of which there is at least one."""
     command = [sys.executable, "-m", workbook_reader.__name__]
     process = subprocess.run(command, input=content, capture_output=True, check=False)
     # The reader is ended by a signal when it exceeds its memory or time limit.
     if process.returncode < 0:
         message = f"file exceeds the workbook reader's limits (signal={-process.returncode})"
         raise PayloadTooLargeError("workbook_too_large", message, field="file")
-    if process.returncode > 0:
+    if process.returncode == workbook_reader.TOO_MANY_SHEETS_EXIT_CODE:
+        raise InvalidInputError(
+            "too_many_sheets",
+            f"file has more than {MAX_SHEET_COUNT} sheets",
+            field="file",
+            details={"max_sheet_count": MAX_SHEET_COUNT},
+        )
+    sheets = json.loads(process.stdout) if process.returncode == 0 else []
+    if not sheets:
         raise InvalidInputError("file_unreadable", "file is not a readable workbook", field="file")
-    return [Sheet(name, iter(rows)) for name, rows in json.loads(process.stdout).items()]
+    return [Sheet(name, iter(rows), is_active) for name, rows, is_active in sheets]

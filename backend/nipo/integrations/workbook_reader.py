@@ -19,6 +19,8 @@ from python_calamine import CalamineSheet, CellError, SheetTypeEnum, SheetVisibl
 MAX_MEMORY_BYTES = 150 * 1024 * 1024
 MAX_CPU_SECONDS = 1.5
 MAX_COLUMN_COUNT = 100
+MAX_SHEET_COUNT = 100
+TOO_MANY_SHEETS_EXIT_CODE = 3
 # Cells can repeat one long shared string, and the server parses the output without a limit.
 MAX_OUTPUT_BYTES = 8 * 1024 * 1024
 
@@ -56,13 +58,18 @@ def main() -> None:
     file = BytesIO(sys.stdin.buffer.read())
     workbook = load_workbook(file)
     active_index = find_active_sheet_index(file)
-    sheets = sorted(enumerate(workbook.sheets_metadata), key=lambda item: item[0] != active_index)
-    rows_by_sheet_name = {
-        sheet.name: read_rows(workbook.get_sheet_by_index(index, load_merged_cells=False))
-        for index, sheet in sheets
+    indexes = [
+        index
+        for index, sheet in enumerate(workbook.sheets_metadata)
         if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible
-    }
-    output = json.dumps(rows_by_sheet_name)
+    ]
+    if len(indexes) > MAX_SHEET_COUNT:
+        sys.exit(TOO_MANY_SHEETS_EXIT_CODE)
+    sheets = []
+    for index in indexes:
+        sheet = workbook.get_sheet_by_index(index, load_merged_cells=False)
+        sheets.append((sheet.name, read_rows(sheet), index == active_index))
+    output = json.dumps(sheets)
     if len(output) > MAX_OUTPUT_BYTES:
         raise MemoryError(f"the output has {len(output)} bytes; the limit is {MAX_OUTPUT_BYTES}")
     print(output)

@@ -1,5 +1,6 @@
-"""Builds and uploads pupil lists."""
+"""Builds and uploads imported files."""
 
+import json
 from io import BytesIO
 
 from openpyxl import Workbook
@@ -24,6 +25,17 @@ def build_workbook(rows_by_sheet_name, active_index=0):
     return output.getvalue()
 
 
+def post_import(client, path, content, **fields):
+    form = {
+        name: json.dumps(value) if isinstance(value, dict | list) else value
+        for name, value in fields.items()
+    }
+    return client.post(path, data={"file": (BytesIO(content), "list"), "dry_run": "true"} | form)
+
+
 def upload_file(client, class_group, content, **fields):
-    form = {"file": (BytesIO(content), "pupils"), "class_id": class_group.id, "dry_run": "true"}
-    return client.post("/pupils/import", data=form | fields)
+    return post_import(client, "/pupils/import", content, class_id=class_group.id, **fields)
+
+
+def list_row_values(body, field_name):
+    return [row[field_name] for row in body["rows"]]

@@ -1,103 +1,101 @@
-"""Imports a pupil list. Reading is separate from saving, so that it holds no write lock."""
+"""The steps that the imports share. A file is read before the write lock is taken."""
 
-from collections.abc import Sequence
-from datetime import date
-from uuid import UUID, uuid4
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
 
-from sqlalchemy import insert, select
-
-from nipo.access.authorization import load_for_write
-from nipo.access.caller import Caller, reload_memberships
-from nipo.access.entities import get_entity
-from nipo.access.permissions import Permission
-from nipo.database.session import db
-from nipo.features.imports.rules.tables import PupilList, extract_pupil_table, parse_pupil_table
-from nipo.features.imports.schemas import (
-    ImportRowResponse,
-    ImportRowStatus,
-    PupilImportCreate,
-    PupilImportResponse,
-)
-from nipo.features.pupils.enrollments.services import get_default_start_date
-from nipo.integrations.clock import get_today
-from nipo.integrations.live_events import Topic, publish_change
+from nipo.access.caller import Caller
+from nipo.errors import InvalidInputError
+from nipo.features.imports.queries import fetch_classes_by_key
+from nipo.features.imports.rules.class_names import extract_level
+from nipo.features.imports.rules.columns import ImportField, Layout
+from nipo.features.imports.rules.headers import SheetTable, find_sheet_table
+from nipo.features.imports.rules.tables import TableRow, read_table
+from nipo.features.imports.schemas import ImportColumnResponse, ImportCreate, ImportTableResponse
+from nipo.features.pupils.classes.schemas import ClassGroupCreate
+from nipo.features.pupils.classes.services import create_class
 from nipo.integrations.spreadsheets import read_sheets
-from nipo.models import ClassGroup, Enrollment, Pupil
-from nipo.rules.names import build_sort_key
+from nipo.models import ClassGroup, School
+
+MAX_NEW_CLASS_COUNT = 200
 
 
-def read_pupil_list(caller: Caller, payload: PupilImportCreate) -> PupilList:
-    reload_memberships(caller)
-    class_group = get_entity(ClassGroup, payload.class_id)
-    school = caller.require_member(class_group.school_id, Permission.MANAGE_PUPILS).school
-    table = extract_pupil_table(read_sheets(payload.file.read()))
-    return parse_pupil_table(table, school.country, get_today(school.timezone), payload.date_order)
+@dataclass(frozen=True)
+class ImportedFile:
+    table: ImportTableResponse
+    rows: list[TableRow]
 
 
-def preview_import(class_id: UUID, pupil_list: PupilList) -> PupilImportResponse:
-    school_id = get_entity(ClassGroup, class_id).school_id
-    school_pupils = db.session.execute(
-        select(Pupil.sort_key, Pupil.birth_date).where(Pupil.school_id == school_id)
-    )
-    known_identities: set[tuple[str, date | None]] = {
-        (sort_key, birth_date) for sort_key, birth_date in school_pupils
+def read_file(
+    payload: ImportCreate,
+    layout: Layout,
+    select_sheets: Callable[[Sequence[SheetTable]], list[SheetTable]] = list,
+) -> ImportedFile:
+    """select_sheets chooses among the sheets that have every required column."""
+    sheets = read_sheets(payload.file.read())
+    candidates = [find_sheet_table(sheet, layout, payload.columns or {}) for sheet in sheets]
+    if complete_tables := [table for table in candidates if not table.missing_fields]:
+        sheet_tables = select_sheets(complete_tables)
+    else:
+        sheet_tables = [
+            max(candidates, key=lambda table: (len(table.column_indexes), len(table.headers)))
+        ]
+    missing_fields = sheet_tables[0].missing_fields
+    check_missing_fields(payload, missing_fields)
+
+    corrections = {
+        (correction.sheet_name, correction.line_number): correction.values
+        for correction in payload.corrections or []
     }
-
-    rows = []
-    for row in pupil_list.rows:
-        identity = (build_sort_key(row.last_name, row.first_name), row.birth_date)
-        if row.errors:
-            status = ImportRowStatus.INVALID
-        elif identity in known_identities:
-            status = ImportRowStatus.DUPLICATE
-        else:
-            status = ImportRowStatus.VALID
-            known_identities.add(identity)
-        rows.append(ImportRowResponse(**vars(row), status=status))
-
-    return PupilImportResponse(
-        created_count=0,
-        sheet_name=pupil_list.sheet_name,
-        has_phone_column=pupil_list.has_phone_column,
-        date_order=pupil_list.date_order,
-        is_date_order_ambiguous=pupil_list.is_date_order_ambiguous,
-        rows=rows,
+    table = read_table(sheet_tables, layout, corrections)
+    sheet_names = [item.sheet.name for item in sheet_tables if item.sheet.name]
+    response = ImportTableResponse(
+        available_columns=[
+            ImportColumnResponse(header=header, sample=sample)
+            for header, sample in table.samples_by_header.items()
+        ],
+        columns={
+            field: [sheet_table.headers[index] for index in indexes]
+            for sheet_table in reversed(sheet_tables)
+            for field, indexes in sheet_table.column_indexes.items()
+        },
+        missing_fields=missing_fields,
+        sheet_names=sheet_names,
+        skipped_sheet_names=[
+            name
+            for candidate in candidates
+            if candidate.headers and (name := candidate.sheet.name) and name not in sheet_names
+        ],
     )
+    return ImportedFile(response, [] if missing_fields else table.rows)
 
 
-def save_import(caller: Caller, class_id: UUID, pupil_list: PupilList) -> PupilImportResponse:
-    class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
-    class_group.require_active()
-    response = preview_import(class_id, pupil_list)
-    valid_rows = [row for row in response.rows if row.status is ImportRowStatus.VALID]
-    if valid_rows:
-        start_date = get_default_start_date(class_group, get_today(admin.school.timezone))
-        _insert_pupils(class_group, valid_rows, start_date)
-        publish_change(class_group.school_id, Topic.PUPILS)
-    response.created_count = len(valid_rows)
-    return response
+def check_missing_fields(payload: ImportCreate, missing_fields: Sequence[ImportField]) -> None:
+    """Raise unless the request is a preview in which the client can select other columns."""
+    if missing_fields and (payload.columns is None or not payload.dry_run):
+        columns = ",".join(missing_fields)
+        message = f"file has no header row with the columns {columns}"
+        raise InvalidInputError(
+            "columns_missing", message, field="file", details={"columns": columns}
+        )
 
 
-def _insert_pupils(
-    class_group: ClassGroup, rows: Sequence[ImportRowResponse], start_date: date | None
-) -> None:
-    class_key = {"school_id": class_group.school_id, "class_id": class_group.id}
-    pupils = [
-        {
-            **class_key,
-            "id": uuid4(),
-            "last_name": row.last_name,
-            "first_name": row.first_name,
-            "sort_key": build_sort_key(row.last_name, row.first_name),
-            "gender": row.gender,
-            "birth_date": row.birth_date,
-            "parent_phone": row.parent_phone,
-        }
-        for row in rows
+def create_classes(
+    caller: Caller, school: School, names: Sequence[str], year: int | None
+) -> list[ClassGroup]:
+    """year defaults to that of the school's other classes, else to that of its term."""
+    if len(names) > MAX_NEW_CLASS_COUNT:
+        raise InvalidInputError(
+            "too_many_classes",
+            f"file names {len(names)} new classes; the limit is {MAX_NEW_CLASS_COUNT}",
+            field="file",
+            details={"max_class_count": MAX_NEW_CLASS_COUNT},
+        )
+    years = [class_group.year for class_group in fetch_classes_by_key(school.id).values()]
+    year = year or max(years, default=school.term_start.year)
+    return [
+        create_class(
+            caller,
+            ClassGroupCreate(school_id=school.id, name=name, level=extract_level(name), year=year),
+        )
+        for name in names
     ]
-    # Without render_nulls, each pupil with no phone would start a new batch.
-    db.session.execute(insert(Pupil).execution_options(render_nulls=True), pupils)
-    db.session.execute(
-        insert(Enrollment),
-        [{**class_key, "pupil_id": pupil["id"], "start_date": start_date} for pupil in pupils],
-    )

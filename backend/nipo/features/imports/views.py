@@ -3,18 +3,21 @@ from flask import request
 
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
-from nipo.features.imports import services
-from nipo.features.imports.schemas import PupilImportCreate, PupilImportResponse
+from nipo.features.imports.pupils import services as pupils
+from nipo.features.imports.pupils.reading.services import read_pupil_list
+from nipo.features.imports.pupils.schemas import PupilImportCreate, PupilImportResponse
+from nipo.features.imports.staff import services as staff
+from nipo.features.imports.staff.schemas import StaffImportCreate, StaffImportResponse
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
 
-_MULTIPART_OVERHEAD_BYTES = 16 * 1024
+_MAX_FORM_BYTES = 512 * 1024
 
-blueprint = APIBlueprint("pupil_imports", __name__)
+blueprint = APIBlueprint("imports", __name__)
 
 
 @blueprint.before_request
 def increase_request_size_limit() -> None:
-    request.max_content_length = MAX_FILE_BYTES + _MULTIPART_OVERHEAD_BYTES
+    request.max_content_length = MAX_FILE_BYTES + _MAX_FORM_BYTES
 
 
 @blueprint.post("/pupils/import")
@@ -22,8 +25,20 @@ def increase_request_size_limit() -> None:
 @blueprint.output(PupilImportResponse)
 def import_pupils(files_data: PupilImportCreate) -> PupilImportResponse:
     """Check a CSV or workbook pupil list and, unless dry_run is set, save its valid rows."""
-    pupil_list = services.read_pupil_list(get_caller(), files_data)
+    pupil_list = read_pupil_list(get_caller(), files_data)
     if files_data.dry_run:
-        return services.preview_import(files_data.class_id, pupil_list)
+        return pupils.preview_import(pupil_list)
     with open_write_transaction():
-        return services.save_import(get_caller(), files_data.class_id, pupil_list)
+        return pupils.save_import(get_caller(), files_data, pupil_list)
+
+
+@blueprint.post("/members/import")
+@blueprint.input(StaffImportCreate, location="files")
+@blueprint.output(StaffImportResponse)
+def import_staff(files_data: StaffImportCreate) -> StaffImportResponse:
+    """Check a list of names and phones and, unless dry_run is set, save them as teachers."""
+    staff_list = staff.read_staff_list(get_caller(), files_data)
+    if files_data.dry_run:
+        return staff.preview_import(staff_list)
+    with open_write_transaction():
+        return staff.save_import(get_caller(), files_data, staff_list)

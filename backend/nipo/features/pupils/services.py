@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from datetime import date
 from uuid import UUID
 
@@ -146,15 +146,19 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) 
 
 
 def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
-    """Foreign keys cascade to the pupil's enrollments, records, excuses, alerts and messages."""
-    pupil, _ = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
-    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
-    phones_to_erase = _list_deletion_request_phones(pupil.id)
-    _delete_orphaned_parents(pupil.id)
-    db.session.delete(pupil)
-    erase_unused_opt_outs(pupil.school_id, phones_to_erase)
-    recount_class_days(pupil.school_id, class_day_keys)
+    erase_pupils(admin.school_id, [pupil_id])
+    recount_class_days(admin.school_id, class_day_keys)
+
+
+def erase_pupils(school_id: UUID, pupil_ids: Collection[UUID]) -> None:
+    """Foreign keys cascade to every row about the pupils. The caller recounts their rolls."""
+    publish_change(school_id, Topic.PUPILS, pupil_ids=pupil_ids)
+    phones_to_erase = _list_deletion_request_phones(pupil_ids)
+    _delete_orphaned_parents(pupil_ids)
+    db.session.execute(delete(Pupil).where(Pupil.id.in_(pupil_ids)))
+    erase_unused_opt_outs(school_id, phones_to_erase)
     purge_after_commit()
 
 
@@ -215,22 +219,22 @@ def _change_class(pupil: Pupil, class_id: UUID, move_date: date, today: date) ->
     enrollments.move_pupil(pupil, enrollment, class_id, move_date)
 
 
-def _list_deletion_request_phones(pupil_id: UUID) -> set[str]:
+def _list_deletion_request_phones(pupil_ids: Collection[UUID]) -> set[str]:
     """An orphaned parent's request is deleted with them, so no admin will finish it."""
     parents = db.session.scalars(
         select(Member)
         .join(ParentLink, ParentLink.parent_member_id == Member.id)
         .join(DeletionRequest, DeletionRequest.member_id == Member.id)
-        .where(ParentLink.pupil_id == pupil_id)
+        .where(ParentLink.pupil_id.in_(pupil_ids))
     )
     return {phone for parent in parents for phone in parent.phones}
 
 
-def _delete_orphaned_parents(pupil_id: UUID) -> None:
-    """Delete parents who have no account and no other child: they hold the pupil's parent_phone."""
-    parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id == pupil_id)
+def _delete_orphaned_parents(pupil_ids: Collection[UUID]) -> None:
+    """Delete parents who have no account and no other child: they hold a pupil's parent_phone."""
+    parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(pupil_ids))
     has_other_child = exists().where(
-        ParentLink.parent_member_id == Member.id, ParentLink.pupil_id != pupil_id
+        ParentLink.parent_member_id == Member.id, ParentLink.pupil_id.not_in(pupil_ids)
     )
     # With `user_id IS NULL` in the statement, SQLite scans every school's SMS-only parents.
     parents = db.session.execute(

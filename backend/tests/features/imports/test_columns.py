@@ -1,5 +1,6 @@
 import pytest
 
+from nipo.features.imports.pupils.rules.layout import PUPIL_LAYOUT
 from nipo.features.imports.rules.columns import find_column_indexes
 
 
@@ -8,7 +9,12 @@ from nipo.features.imports.rules.columns import find_column_indexes
     [
         ("last_name", "Nom du père", "NOM"),
         ("last_name", "Father's surname", "Student's surname"),
-        ("first_name", "Other names", "First name"),
+        ("last_name", "Nom (parent)", "Nom (élève)"),
+        ("registration_number", "N°", "N° matricule"),
+        ("registration_number", "No.", "Adm. No."),
+        ("registration_number", "Student phone number", "Pupil number"),
+        ("parent_phone", "Téléphone élève", "Numéro du tuteur"),
+        ("parent_phone", "Guardian contact name", "Parent/Guardian Tel"),
         ("first_name", "Prénom du tuteur", "Prénoms de l'élève"),
         ("birth_date", "Place of birth", "Date of birth (DD/MM/YYYY)"),
         ("birth_date", "Date d'inscription", "Date naiss."),
@@ -20,4 +26,4 @@ from nipo.features.imports.rules.columns import find_column_indexes
     ],
 )
 def test_find_column_indexes_skips_a_similar_header(field, other_header, expected_header):
-    assert find_column_indexes([other_header, expected_header])[field] == 1
+    assert find_column_indexes(PUPIL_LAYOUT, [other_header, expected_header], {})[field] == [1]

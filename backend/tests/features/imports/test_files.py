@@ -39,13 +39,14 @@ EQUIVALENT_FILES = {
     "carriage-returns": build_csv(*PLAIN_LINES).replace(b"\n", b"\r"),
     "separator-hint": b"sep=,\n" + build_csv(*PLAIN_LINES),
     "repeated-header": build_csv(PLAIN_LINES[0], HEADER, PLAIN_LINES[1]),
+    "total-row": build_csv(*PLAIN_LINES, "Total : 2 élèves"),
     "quoted": build_csv('"Guèye", "Maïmouna\u200b",F,2013-06-05,781112233.0', PLAIN_LINES[1]),
     "utf-8-bom": FRENCH_TEXT.encode("utf-8-sig"),
     "windows-1252": FRENCH_TEXT.encode("windows-1252"),
     "utf-16-tabs": FRENCH_TEXT.replace(";", "\t").encode("utf-16"),
     "workbook": WORKBOOK,
     "workbook-cover-sheet": build_workbook({"Cover": [["2026"]], "6e A": WORKSHEET_ROWS}),
-    "workbook-active-sheet": build_workbook({"5e": [FIELD_NAMES], "6e A": WORKSHEET_ROWS}, 1),
+    "workbook-active-sheet": build_workbook({"Sheet1": [FIELD_NAMES], "Sheet2": WORKSHEET_ROWS}, 1),
 }
 
 
@@ -105,7 +106,6 @@ def test_import_accepts_a_file_with_no_phone_column(admin_client, class_group):
     ("content", "expected_columns"),
     [
         (b"Notes\nNom;Prenom;Moyenne\nBa;Awa;14", "gender,birth_date"),
-        (b"Nom et prenoms;Sexe;Naissance", "last_name,first_name"),
         (b"", "last_name,first_name,gender,birth_date"),
     ],
 )
@@ -137,6 +137,11 @@ def test_import_names_the_line_of_an_unclosed_quotation_mark(admin_client, class
             id="27-million-cells",
         ),
         pytest.param(build_csv(*PLAIN_LINES[1:] * 5001), (422, "too_many_rows"), id="row-count"),
+        pytest.param(
+            build_workbook({str(number): [] for number in range(101)}),
+            (422, "too_many_sheets"),
+            id="sheet-count",
+        ),
     ],
 )
 def test_import_refuses_an_unusable_file(admin_client, class_group, content, expected_error):

@@ -11,7 +11,7 @@ from tests.support.factories import (
     create_roll,
     create_school,
 )
-from tests.support.imports import build_csv, upload_file
+from tests.support.imports import build_csv, list_row_values, upload_file
 from tests.support.pupils import list_first_names
 from tests.support.responses import FORBIDDEN, get_error, list_items
 
@@ -24,10 +24,6 @@ def upload_lines(admin_client, class_group):
         return upload_file(admin_client, class_group, build_csv(*lines), **fields).json
 
     return upload_as_admin
-
-
-def list_row_values(body, field_name):
-    return [row[field_name] for row in body["rows"]]
 
 
 def test_import_saves_only_the_valid_rows(admin_client, upload_lines):
@@ -90,6 +86,8 @@ def test_import_returns_the_text_of_each_invalid_field(upload_lines):
         (["girl", "Boy", "FEMALE", "male"], ["F", "M", "F", "M"]),
         (["G", "F"], ["M", "F"]),
         (["G", "B"], ["F", "M"]),
+        (["G", "Fille"], ["M", "F"]),
+        (["G", "Boy", "F"], [None, "M", "F"]),
         (["G", "M"], [None, "M"]),
         (["G", "F", "B"], [None, "F", "M"]),
     ],
@@ -145,3 +143,50 @@ def test_second_import_of_a_file_creates_no_pupil(admin_client, upload_lines):
     body = upload_lines(VALID_LINE, dry_run="false")
 
     assert (body["created_count"], list_first_names(admin_client)) == (0, ["Awa"])
+
+
+def test_import_reads_g_as_the_admin_answers(upload_lines):
+    body = upload_lines("Ba,Awa,G,2013-06-05,", letter_g_gender="F")
+
+    assert list_row_values(body, "gender") == ["F"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_phone"),
+    [
+        ("78 111 22 33 (père)", "+221781112233"),
+        ("Mère : 78 111 22 33", "+221781112233"),
+        ("(+221) 78 111 22 33", "+221781112233"),
+        ("78 111 22 33 / 76 555 44 33", "+221781112233"),
+        ("78 111 22 33 - 76 555 44 33", "+221781112233"),
+        ("78 11 ou 76 555 44 33", "+221765554433"),
+        ("78 111 22 33 4", None),
+    ],
+)
+def test_import_takes_the_first_valid_phone_of_a_cell(upload_lines, text, expected_phone):
+    assert list_row_values(upload_lines(VALID_LINE + text), "parent_phone") == [expected_phone]
+
+
+def test_import_saves_a_year_alone_as_an_approximate_date(admin_client, upload_lines):
+    upload_lines("Ba,Awa,F,vers 2012,", dry_run="false")
+
+    [item] = list_items(admin_client, "/pupils")
+    assert (item["birth_date"], item["is_birth_date_approximate"]) == ("2012-07-01", True)
+
+
+def test_correction_replaces_the_texts_of_its_row(upload_lines):
+    corrections = [{"line_number": 2, "values": {"gender": "F", "parent_phone": ""}}]
+
+    body = upload_lines(
+        "Ba,Awa,X,2013-06-05,77 12", "Sy,Aya,X,2013-06-05,", corrections=corrections
+    )
+
+    assert list_row_values(body, "status") == ["valid", "invalid"]
+
+
+def test_corrected_gender_does_not_decide_what_g_means(upload_lines):
+    corrections = [{"line_number": 2, "values": {"gender": "F"}}]
+
+    body = upload_lines("Ba,Awa,G,2013-06-05,", "Sy,Aya,G,2013-06-05,", corrections=corrections)
+
+    assert list_row_values(body, "gender") == ["F", None]

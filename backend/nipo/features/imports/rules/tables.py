@@ -1,103 +1,95 @@
-"""Extraction of the pupil list from the sheets of an imported file."""
+"""Extraction of the texts of each field from the sheets of an imported file."""
 
-from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
-from datetime import date
-from itertools import islice
+import re
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass, field
 
 from nipo.errors import InvalidInputError
-from nipo.features.imports.rules.columns import REQUIRED_FIELDS, ImportField, find_column_indexes
-from nipo.features.imports.rules.dates import DateOrder, detect_date_order
-from nipo.features.imports.rules.rows import (
-    ParsedRow,
-    ParsingContext,
-    build_gender_vocabulary,
-    normalize_cell,
-    parse_row,
-)
-from nipo.integrations.spreadsheets import Sheet, SheetRow
+from nipo.features.imports.rules.columns import ImportField, Layout
+from nipo.features.imports.rules.headers import SheetTable
+from nipo.features.imports.rules.values import normalize_cell
+from nipo.integrations.spreadsheets import SheetRow
+from nipo.rules.names import MAX_NAME_LENGTH, build_sort_key
 
 MAX_ROW_COUNT = 5000
-_MAX_TITLE_ROW_COUNT = 30
+
+_SUMMARY_LABEL = re.compile(
+    r"((sous|sub|grand) ?)?(total|totals|totaux)\b|effectifs?\b|nombre d|number of|arretee? l"
+    r"|fait a |(filles|garcons|girls|boys) ?[:=]"
+)
+
+# A sheet's name and a line number.
+RowKey = tuple[str | None, int]
 
 
 @dataclass(frozen=True)
-class PupilTable:
+class TableRow:
     sheet_name: str | None
-    has_phone_column: bool
-    texts_by_line_number: dict[int, dict[ImportField, str]]
+    line_number: int
+    # Both have every field of the layout. texts includes the corrections.
+    original_texts: Mapping[ImportField, str]
+    texts: Mapping[ImportField, str]
+
+    @property
+    def key(self) -> RowKey:
+        return self.sheet_name, self.line_number
 
 
-@dataclass(frozen=True)
-class PupilList:
-    sheet_name: str | None
-    has_phone_column: bool
-    date_order: DateOrder
-    is_date_order_ambiguous: bool
-    rows: list[ParsedRow]
+@dataclass
+class Table:
+    rows: list[TableRow] = field(default_factory=list)
+    # The first value of each column.
+    samples_by_header: dict[str, str] = field(default_factory=dict)
 
 
-def extract_pupil_table(sheets: Iterable[Sheet]) -> PupilTable:
-    """Return the rows under the first header that names every required field."""
-    min_missing_fields = REQUIRED_FIELDS
-    for sheet in sheets:
-        for _, cells in islice(sheet.rows, _MAX_TITLE_ROW_COUNT + 1):
-            column_indexes = find_column_indexes(cells)
-            missing_fields = [field for field in REQUIRED_FIELDS if field not in column_indexes]
-            if not missing_fields:
-                texts = _read_data_rows(sheet.rows, cells, column_indexes)
-                return PupilTable(sheet.name, ImportField.PARENT_PHONE in column_indexes, texts)
-            min_missing_fields = min(min_missing_fields, missing_fields, key=len)
-
-    columns = ",".join(min_missing_fields)
-    message = f"file has no header row with the columns {columns}"
-    raise InvalidInputError("columns_missing", message, field="file", details={"columns": columns})
-
-
-def parse_pupil_table(
-    table: PupilTable, country: str, today: date, date_order: DateOrder | None
-) -> PupilList:
-    """date_order overrides the order that the table's birth dates show."""
-    row_texts = table.texts_by_line_number.values()
-    detected = detect_date_order(texts[ImportField.BIRTH_DATE] for texts in row_texts)
-    genders_by_word = build_gender_vocabulary(texts[ImportField.GENDER] for texts in row_texts)
-    context = ParsingContext(country, today, date_order or detected.date_order, genders_by_word)
-    return PupilList(
-        sheet_name=table.sheet_name,
-        has_phone_column=table.has_phone_column,
-        date_order=context.date_order,
-        is_date_order_ambiguous=detected.is_ambiguous,
-        rows=[
-            parse_row(line_number, texts, context)
-            for line_number, texts in table.texts_by_line_number.items()
-        ],
-    )
+def read_table(
+    sheet_tables: Sequence[SheetTable],
+    layout: Layout,
+    corrections: Mapping[RowKey, Mapping[ImportField, str]],
+) -> Table:
+    table = Table()
+    for sheet_table in sheet_tables:
+        sheet_name = sheet_table.sheet.name
+        for line_number, cells in _filter_data_rows(sheet_table):
+            for header, cell in zip(sheet_table.headers, cells, strict=False):
+                if not table.samples_by_header.get(header):
+                    table.samples_by_header[header] = normalize_cell(cell)[:MAX_NAME_LENGTH]
+            texts = _extract_texts(cells, sheet_table, layout)
+            if any(texts.values()):
+                corrected_texts = {**texts, **corrections.get((sheet_name, line_number), {})}
+                table.rows.append(TableRow(sheet_name, line_number, texts, corrected_texts))
+            check_row_count(len(table.rows))
+    return table
 
 
-def _read_data_rows(
-    rows: Iterable[SheetRow], header_cells: Sequence[str], column_indexes: Mapping[ImportField, int]
-) -> dict[int, dict[ImportField, str]]:
-    header_texts = _extract_texts(header_cells, column_indexes)
-    texts_by_line_number = {}
-    for line_number, cells in rows:
-        texts = _extract_texts(cells, column_indexes)
-        # A list laid out for printing repeats its header on each page.
-        if any(texts.values()) and texts != header_texts:
-            texts_by_line_number[line_number] = texts
-        if len(texts_by_line_number) > MAX_ROW_COUNT:
-            raise InvalidInputError(
-                "too_many_rows",
-                f"file has more than {MAX_ROW_COUNT} rows",
-                field="file",
-                details={"max_row_count": MAX_ROW_COUNT},
-            )
-    return texts_by_line_number
+def check_row_count(row_count: int) -> None:
+    if row_count > MAX_ROW_COUNT:
+        raise InvalidInputError(
+            "too_many_rows",
+            f"file has more than {MAX_ROW_COUNT} rows",
+            field="file",
+            details={"max_row_count": MAX_ROW_COUNT},
+        )
+
+
+def _filter_data_rows(sheet_table: SheetTable) -> Iterator[SheetRow]:
+    """Omit totals, and the titles and header that a list repeats on each printed page."""
+    headings = {_join_cells(cells) for _, cells in sheet_table.heading_rows}
+    for line_number, cells in sheet_table.data_rows:
+        text = _join_cells(cells)
+        if text not in headings and not _SUMMARY_LABEL.match(build_sort_key(text[:20])):
+            yield line_number, [*cells, *[""] * (len(sheet_table.headers) - len(cells))]
+
+
+def _join_cells(cells: Sequence[str]) -> str:
+    return " ".join(" ".join(cells).casefold().split())
 
 
 def _extract_texts(
-    cells: Sequence[str], column_indexes: Mapping[ImportField, int]
+    cells: Sequence[str], sheet_table: SheetTable, layout: Layout
 ) -> dict[ImportField, str]:
-    return {
-        field: normalize_cell(cells[index]) if index < len(cells) else ""
-        for field, index in column_indexes.items()
-    }
+    texts = dict.fromkeys(layout, "")
+    for import_field, indexes in sheet_table.column_indexes.items():
+        values = (normalize_cell(cells[index]) for index in indexes)
+        texts[import_field] = layout[import_field].separator.join(filter(None, values))
+    return texts

@@ -1,6 +1,7 @@
 """Parsing of birth dates as people type them and spreadsheets save them."""
 
 import re
+from collections import Counter
 from collections.abc import Iterable
 from datetime import date, timedelta
 from enum import StrEnum, auto
@@ -22,9 +23,12 @@ class DetectedDateOrder(NamedTuple):
     is_ambiguous: bool
 
 
-_MAX_DATE_LENGTH = 60
+# Six in ten dates of a month-first file prove its order. Far fewer are typing errors.
+_MIN_MONTH_FIRST_SHARE = 0.1
 _SPREADSHEET_EPOCH = date(1899, 12, 30)
 _TIME_SUFFIX = re.compile(r"[ t]\d{1,2}:\d{2}.*")
+_NUMERIC_DATE = re.compile(r"[0-9]+([/. ])[0-9]+\1[0-9]+")
+_BIRTHPLACE_SUFFIX = re.compile(r"(?<=[0-9]),? (a|au|at|in) .*")
 _MONTHS_BY_PREFIX = {
     build_sort_key(name)[:length]: month
     for language in Language
@@ -37,11 +41,8 @@ _MONTHS_BY_PREFIX = {
 
 def parse_date(text: str, date_order: DateOrder) -> date | None:
     """Return None for an invalid date. date_order applies to numeric dates that end in the year."""
-    if len(text) > _MAX_DATE_LENGTH:
-        return None
-    text = _TIME_SUFFIX.sub("", build_sort_key(text))
-    words = re.findall("[a-z]+", text)
-    named_months = [_MONTHS_BY_PREFIX[word] for word in words if word in _MONTHS_BY_PREFIX]
+    text = _remove_time_and_birthplace(text)
+    named_months = _find_named_months(text)
 
     match re.findall("[0-9]+", text):
         case [serial_number] if len(text) == len(serial_number) == 5:
@@ -61,24 +62,48 @@ def parse_date(text: str, date_order: DateOrder) -> date | None:
     return None
 
 
+def parse_birth_year(text: str) -> int | None:
+    """Return the year of a text that has no day or month: "2012", "vers 2012", "00/00/2012"."""
+    text = _remove_time_and_birthplace(text)
+    match [number for number in re.findall("[0-9]+", text) if int(number)]:
+        case [year] if len(year) == 4 and not _find_named_months(text):
+            return int(year)
+    return None
+
+
 def detect_date_order(texts: Iterable[str]) -> DetectedDateOrder:
     """A value that is a date in one order only proves that order. The default is day first."""
-    day_first_only_count = month_first_only_count = 0
-    depends_on_order = False
-    for text in texts:
+    day_first_only_count = month_first_only_count = order_dependent_count = 0
+    for text, count in Counter(texts).items():
         day_first_date = parse_date(text, DateOrder.DAY_FIRST)
         month_first_date = parse_date(text, DateOrder.MONTH_FIRST)
         if day_first_date != month_first_date:
-            depends_on_order = True
-            day_first_only_count += month_first_date is None
-            month_first_only_count += day_first_date is None
+            order_dependent_count += count
+            day_first_only_count += count if month_first_date is None else 0
+            month_first_only_count += count if day_first_date is None else 0
 
-    is_month_first = month_first_only_count > day_first_only_count
-    is_determined = (day_first_only_count > 0) != (month_first_only_count > 0)
+    is_month_first = month_first_only_count > max(
+        day_first_only_count, _MIN_MONTH_FIRST_SHARE * order_dependent_count
+    )
+    if is_month_first:
+        is_determined = day_first_only_count == 0
+    else:
+        is_determined = day_first_only_count > 0 and month_first_only_count == 0
     return DetectedDateOrder(
         DateOrder.MONTH_FIRST if is_month_first else DateOrder.DAY_FIRST,
-        is_ambiguous=depends_on_order and not is_determined,
+        is_ambiguous=order_dependent_count > 0 and not is_determined,
     )
+
+
+def _remove_time_and_birthplace(text: str) -> str:
+    text = _TIME_SUFFIX.sub("", build_sort_key(text))
+    numeric_date = _NUMERIC_DATE.search(text)
+    return numeric_date[0] if numeric_date else _BIRTHPLACE_SUFFIX.sub("", text)
+
+
+def _find_named_months(text: str) -> list[int]:
+    words = re.findall("[a-z]+", text)
+    return [_MONTHS_BY_PREFIX[word] for word in words if word in _MONTHS_BY_PREFIX]
 
 
 def _build_date(year: str, month: str | int, day: str) -> date | None:

@@ -1,0 +1,31 @@
+"""Class names as files spell them."""
+
+import re
+
+from nipo.rules.names import build_sort_key
+
+_LONG_ORDINAL = re.compile(r"^([1-6]) ?(i?eme|ere|nde|re\b|de\b)")
+_ORDINAL_BEFORE_STREAM = re.compile(r"^([1-6])e(?=\W|\d|\w$)")
+_LEVEL = re.compile(
+    r"[1-6] ?(i?[eè]me|[eè]re|nde)|[1-6](re|de|e)(?!\w\w)|\D*\d+|\S+", re.IGNORECASE
+)
+_GENERIC_SHEET_NAME = re.compile(
+    r"((work)?sheet|feuil|page|table|data|donnees|export|(class ?)?list|eleve|pupil|student|learner)"
+)
+
+
+def build_class_key(name: str) -> str:
+    """Return the same key for "6e A", "6ÈME A" and "6A"."""
+    text = _LONG_ORDINAL.sub(r"\1e", build_sort_key(name))
+    text = _ORDINAL_BEFORE_STREAM.sub(r"\1 ", text)
+    return re.sub(r"\W", "", re.sub(r"(?<=\d)\W+(?=\d)", "_", text))
+
+
+def extract_level(class_name: str) -> str:
+    """Return "6e" for "6e A", and "Form 1" for "Form 1 East"."""
+    match = _LEVEL.match(class_name)
+    return match[0] if match else class_name
+
+
+def is_generic_sheet_name(sheet_name: str) -> bool:
+    return _GENERIC_SHEET_NAME.match(build_sort_key(sheet_name)) is not None

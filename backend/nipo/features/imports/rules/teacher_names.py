@@ -1,0 +1,44 @@
+"""Matching of teachers' names, whatever their case, accents, word order or title."""
+
+import re
+from collections import defaultdict
+from typing import Generic, NamedTuple, TypeVar
+
+from nipo.rules.names import build_sort_key
+
+_TITLES = {
+    **dict.fromkeys(["m", "mr", "monsieur"], "mr"),
+    **dict.fromkeys(["mme", "mrs", "madame", "madam", "ms"], "mrs"),
+    **dict.fromkeys(["mlle", "miss", "mademoiselle"], "miss"),
+    "dr": "dr",
+}
+
+TeacherT = TypeVar("TeacherT")
+
+
+class TeacherKey(NamedTuple):
+    title: str | None
+    words: tuple[str, ...]
+
+
+def build_teacher_key(name: str) -> TeacherKey:
+    words = re.findall(r"\w+", build_sort_key(name))
+    title = _TITLES.get(words[0]) if len(words) > 1 else None
+    return TeacherKey(title, tuple(sorted(words[1:] if title else words)))
+
+
+class TeacherIndex(Generic[TeacherT]):
+    def __init__(self) -> None:
+        self._entries: dict[tuple[str, ...], list[tuple[str | None, TeacherT]]] = defaultdict(list)
+
+    def add_teacher(self, name: str, teacher: TeacherT) -> None:
+        key = build_teacher_key(name)
+        self._entries[key.words].append((key.title, teacher))
+
+    def find_teachers(self, name: str) -> list[TeacherT]:
+        """Prefer the same title. "M. Faye" can be "Faye", but never "Mme Faye"."""
+        key = build_teacher_key(name)
+        entries = self._entries[key.words]
+        return [teacher for title, teacher in entries if title == key.title] or [
+            teacher for title, teacher in entries if None in (title, key.title)
+        ]
