@@ -4,6 +4,7 @@
 token and responses at NOW. That release wrote all three files.
 """
 
+import csv
 import json
 import sqlite3
 from contextlib import ExitStack, closing, contextmanager
@@ -74,6 +75,10 @@ def remove_added_fields(value, expected):
     return value
 
 
+def parse_csv(text):
+    return list(csv.DictReader(text.splitlines()))
+
+
 @pytest.mark.parametrize(("revision", "token", "path", "expected_body"), RECORDED_RESPONSES)
 def test_upgraded_database_returns_the_recorded_response(
     clients_by_revision, revision, token, path, expected_body
@@ -81,7 +86,9 @@ def test_upgraded_database_returns_the_recorded_response(
     response = clients_by_revision[revision].get(path, headers=build_headers(token))
 
     assert response.status_code == 200
-    body = response.json if response.is_json else response.text
+    body = response.json
+    if not response.is_json:
+        body, expected_body = parse_csv(response.text), parse_csv(expected_body)
     if path == "/rolls":
         # The API defines no order for a roll's records.
         for roll in body["items"]:

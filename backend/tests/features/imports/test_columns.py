@@ -7,9 +7,9 @@ from nipo.features.imports.rules.columns import find_column_indexes
 @pytest.mark.parametrize(
     ("field", "other_header", "expected_header"),
     [
-        ("last_name", "Nom du père", "NOM"),
+        ("full_name", "Nom du père", "NOM"),
         ("last_name", "Father's surname", "Student's surname"),
-        ("last_name", "Nom (parent)", "Nom (élève)"),
+        ("full_name", "Nom (parent)", "Nom (élève)"),
         ("registration_number", "N°", "N° matricule"),
         ("registration_number", "No.", "Adm. No."),
         ("registration_number", "Student phone number", "Pupil number"),

@@ -25,7 +25,7 @@ def list_existing_pupils(school_id: UUID) -> list[ExistingPupil]:
         .where(Pupil.school_id == school_id)
         .order_by(Pupil.withdrawn, Pupil.id)
     )
-    return [ExistingPupil(*row) for row in db.session.execute(statement)]
+    return list(map(ExistingPupil._make, db.session.execute(statement)))
 
 
 def count_imported_pupils(school_id: UUID, import_id: UUID) -> int:

@@ -10,7 +10,8 @@ _LEVEL = re.compile(
     r"[1-6] ?(i?[eè]me|[eè]re|nde)|[1-6](re|de|e)(?!\w\w)|\D*\d+|\S+", re.IGNORECASE
 )
 _GENERIC_SHEET_NAME = re.compile(
-    r"((work)?sheet|feuil|page|table|data|donnees|export|(class ?)?list|eleve|pupil|student|learner)"
+    r"((work)?sheet|feuil|page|table|data|donnees|export|(class ?)?list"
+    r"|eleve|pupil|student|learner)"
 )
 
 
