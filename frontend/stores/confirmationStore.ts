@@ -9,7 +9,8 @@ interface ConfirmationRequest {
 }
 
 interface Confirmation extends ConfirmationRequest {
-  resolve: (isConfirmed: boolean) => void;
+  /** Undefined when the dialog is dismissed without either button. */
+  resolve: (isConfirmed: boolean | undefined) => void;
 }
 
 export const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({
@@ -17,14 +18,19 @@ export const useConfirmationStore = create<{ confirmation: Confirmation | null }
 }));
 
 export function cancelConfirmation(): void {
-  useConfirmationStore.getState().confirmation?.resolve(false);
+  useConfirmationStore.getState().confirmation?.resolve(undefined);
 }
 
 /** Opens a dialog and resolves to true when the user confirms. */
-export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+export async function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  return (await requestChoice(request)) ?? false;
+}
+
+/** For a dialog whose two buttons both act. Resolves to undefined when it is dismissed. */
+export function requestChoice(request: ConfirmationRequest): Promise<boolean | undefined> {
   cancelConfirmation();
   return new Promise((resolvePromise) => {
-    const resolve = (isConfirmed: boolean): void => {
+    const resolve = (isConfirmed: boolean | undefined): void => {
       useConfirmationStore.setState({ confirmation: null });
       resolvePromise(isConfirmed);
     };

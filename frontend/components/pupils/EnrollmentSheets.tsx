@@ -14,6 +14,7 @@ import {
   updatePupilMutation,
   withdrawPupilMutation,
 } from '@/services/api/generated';
+import { confirmRecordDeletion } from '@/services/conflictingRecords';
 import { showToast } from '@/stores/toastStore';
 import { EXIT_REASONS } from '@/utils/domain/pupilValues';
 import { object, string } from '@/utils/domain/validation';
@@ -44,7 +45,11 @@ export function MovePupilSheet({ pupil, onClose }: PupilSheetProps): ReactElemen
   const form = useForm({
     initialValues: { class_id: '', enrollment_start_date: today },
     validationSchema: classSchema,
-    async onSubmit(body) {
+    async onSubmit(values) {
+      const { class_id, enrollment_start_date: date } = values;
+      const deletion = await confirmRecordDeletion(pupil, { class_id, date });
+      if (!deletion) return;
+      const body = { ...values, ...deletion };
       showClassToast(await updatePupil.mutateAsync({ path: { pupil_id: pupil.id }, body }));
       onClose();
     },
@@ -84,7 +89,11 @@ export function EnrollmentDateSheet({ pupil, onClose }: PupilSheetProps): ReactE
   const form = useForm({
     initialValues: { enrollment_start_date: pupil.enrollment_start_date ?? '' },
     validationSchema: object({ enrollment_start_date: string().required() }),
-    async onSubmit(body) {
+    async onSubmit(values) {
+      const date = values.enrollment_start_date;
+      const deletion = await confirmRecordDeletion(pupil, { class_id: pupil.class_id, date });
+      if (!deletion) return;
+      const body = { ...values, ...deletion };
       await updatePupil.mutateAsync({ path: { pupil_id: pupil.id }, body });
       showToast(t('pupils.enrollmentDate.done'));
       onClose();
@@ -118,7 +127,9 @@ export function WithdrawalSheet({ pupil, onClose }: PupilSheetProps): ReactEleme
     initialValues: { date: today },
     validationSchema: withdrawalSchema,
     async onSubmit(values) {
-      const body = withdrawalSchema.validateSync(values);
+      const deletion = await confirmRecordDeletion(pupil, { date: values.date });
+      if (!deletion) return;
+      const body = { ...withdrawalSchema.validateSync(values), ...deletion };
       await withdrawPupil.mutateAsync({ path: { pupil_id: pupil.id }, body });
       showToast(t('pupils.withdrawal.done', { name: formatFullName(pupil) }));
       onClose();

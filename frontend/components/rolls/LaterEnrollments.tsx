@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { Avatar, Button, ListRow, SectionHeader, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { updatePupilMutation } from '@/services/api/generated';
+import { updatePupil } from '@/services/api/generated';
+import { confirmRecordDeletion } from '@/services/conflictingRecords';
 import { showToast } from '@/stores/toastStore';
 import type { LaterEnrollment } from '@/utils/domain/rollPupils';
 import { formatDate } from '@/utils/formatting/dates';
@@ -12,22 +13,33 @@ import { formatFullName, formatRegisterName } from '@/utils/formatting/names';
 
 interface LaterEnrollmentsProps {
   enrollments: LaterEnrollment[];
+  classId: string;
   date: string;
   canCorrect: boolean;
 }
 
 function AddToRollButton({
   enrollment,
+  classId,
   date,
 }: {
   enrollment: LaterEnrollment;
+  classId: string;
   date: string;
 }): ReactElement {
   const { t } = useTranslation();
   const name = formatFullName(enrollment);
   const { mutate, isPending } = useApiMutation(['pupils'], {
-    ...updatePupilMutation(),
-    onSuccess: () => showToast(t('rolls.addedToRoll', { name, date: formatDate(date, 'full') })),
+    async mutationFn() {
+      const { pupil_id, first_name } = enrollment;
+      const deletion = await confirmRecordDeletion(
+        { id: pupil_id, first_name },
+        { class_id: classId, date },
+      );
+      if (!deletion) return;
+      await updatePupil({ path: { pupil_id }, body: { enrollment_start_date: date, ...deletion } });
+      showToast(t('rolls.addedToRoll', { name, date: formatDate(date, 'full') }));
+    },
   });
   return (
     <Button
@@ -36,9 +48,7 @@ function AddToRollButton({
       label={t('common.add')}
       accessibilityLabel={t('rolls.addToRoll', { name })}
       isBusy={isPending}
-      onPress={() =>
-        mutate({ path: { pupil_id: enrollment.pupil_id }, body: { enrollment_start_date: date } })
-      }
+      onPress={() => mutate()}
     />
   );
 }
@@ -46,6 +56,7 @@ function AddToRollButton({
 /** The pupils who joined after date. A correction moves a pupil's enrollment back to it. */
 export function LaterEnrollments({
   enrollments,
+  classId,
   date,
   canCorrect,
 }: LaterEnrollmentsProps): ReactElement | null {
@@ -61,7 +72,9 @@ export function LaterEnrollments({
           title={formatRegisterName(enrollment)}
           subtitle={t('rolls.joinedOn', { date: formatDate(enrollment.start_date, 'dayMonth') })}
           leading={<Avatar name={formatRegisterName(enrollment)} />}
-          trailing={canCorrect && <AddToRollButton enrollment={enrollment} date={date} />}
+          trailing={
+            canCorrect && <AddToRollButton enrollment={enrollment} classId={classId} date={date} />
+          }
         />
       ))}
     </View>

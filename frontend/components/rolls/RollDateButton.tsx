@@ -4,80 +4,97 @@ import { View } from 'react-native';
 
 import { Button, CheckRow, DateTimePicker, IconButton, Sheet, Text } from '@/components/ui';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
+import { useRollVersions } from '@/hooks/timetable/useRollVersions';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { addDays } from '@/utils/domain/dates';
-import { listLessonDates } from '@/utils/domain/lessons';
-import { getEarliestTeacherRollDate } from '@/utils/domain/rolls';
-import { formatDate } from '@/utils/formatting/dates';
-import { capitalizeText } from '@/utils/formatting/text';
+import { getEarliestTeacherRollDate, type Lesson } from '@/utils/domain/rolls';
+import { findVersionOn, listVersionLessons } from '@/utils/domain/slotVersions';
+import { formatDate, formatTimeRange } from '@/utils/formatting/dates';
+import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
 const ADMIN_LISTED_DAY_COUNT = 27;
 
 interface RollDateButtonProps {
   rollLesson: RollLesson;
-  onSelect: (date: string) => void;
+  /** The lesson can be of an earlier or later version of the slot. */
+  onSelect: (lesson: Lesson) => void;
 }
 
 /** Lists the slot's recent lessons, since a calendar would refuse six days in seven. */
-export function RollDateButton({ rollLesson, onSelect }: RollDateButtonProps): ReactElement {
+function RollDatePicker({
+  rollLesson: { lesson, closures },
+  onSelect,
+  onClose,
+}: RollDateButtonProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
   const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
-  const [openPicker, setOpenPicker] = useState<'list' | 'calendar'>();
-  const closePicker = (): void => setOpenPicker(undefined);
+  const versions = useRollVersions(lesson.slot);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
-  const { lesson, closures } = rollLesson;
+  if (isCalendarOpen) {
+    return (
+      <DateTimePicker
+        label={t('rolls.otherDate')}
+        mode="date"
+        initialValue={lesson.date}
+        maximumDate={today}
+        onSelect={(date) => onSelect({ slot: findVersionOn(versions, date) ?? lesson.slot, date })}
+        onClose={onClose}
+      />
+    );
+  }
+
   const startDate = canTakeAnyRoll
-    ? addDays(today, -ADMIN_LISTED_DAY_COUNT)
+    ? addDays(versions.at(-1)?.valid_until ?? today, -ADMIN_LISTED_DAY_COUNT)
     : getEarliestTeacherRollDate(today);
-  const dates = listLessonDates(lesson.slot, startDate, today, closures).reverse();
+  const lessons = listVersionLessons(versions, startDate, today, closures).reverse();
+  return (
+    <Sheet title={t('rolls.lessonDate')} onClose={onClose}>
+      <View role="radiogroup">
+        {lessons.map(({ slot, date }) => (
+          <CheckRow
+            key={date}
+            role="radio"
+            title={capitalizeText(formatDate(date, 'long'))}
+            subtitle={joinDetails(
+              date === today && t('common.today'),
+              slot.id !== lesson.slot.id &&
+                joinDetails(slot.subject, formatTimeRange(slot), slot.teacher_name),
+            )}
+            value={date === lesson.date}
+            onChange={() => {
+              onClose();
+              onSelect({ slot, date });
+            }}
+          />
+        ))}
+      </View>
+      {canTakeAnyRoll ? (
+        <Button
+          variant="secondary"
+          label={t('rolls.otherDate')}
+          onPress={() => setIsCalendarOpen(true)}
+        />
+      ) : (
+        <Text variant="secondary">{t('rolls.teacherDateLimit')}</Text>
+      )}
+    </Sheet>
+  );
+}
 
+export function RollDateButton(props: RollDateButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="calendar-outline"
         label={t('rolls.changeDate')}
-        onPress={() => setOpenPicker('list')}
+        onPress={() => setIsOpen(true)}
       />
-      {openPicker === 'list' && (
-        <Sheet title={t('rolls.lessonDate')} onClose={closePicker}>
-          <View role="radiogroup">
-            {dates.map((date) => (
-              <CheckRow
-                key={date}
-                role="radio"
-                title={capitalizeText(formatDate(date, 'long'))}
-                subtitle={date === today ? t('common.today') : undefined}
-                value={date === lesson.date}
-                onChange={() => {
-                  closePicker();
-                  onSelect(date);
-                }}
-              />
-            ))}
-          </View>
-          {canTakeAnyRoll ? (
-            <Button
-              variant="secondary"
-              label={t('rolls.otherDate')}
-              onPress={() => setOpenPicker('calendar')}
-            />
-          ) : (
-            <Text variant="secondary">{t('rolls.teacherDateLimit')}</Text>
-          )}
-        </Sheet>
-      )}
-      {openPicker === 'calendar' && (
-        <DateTimePicker
-          label={t('rolls.otherDate')}
-          mode="date"
-          initialValue={lesson.date}
-          maximumDate={today}
-          onSelect={onSelect}
-          onClose={closePicker}
-        />
-      )}
+      {isOpen && <RollDatePicker {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

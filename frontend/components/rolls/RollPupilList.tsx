@@ -89,6 +89,7 @@ export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps):
         }
         ListFooterComponent={
           <LaterEnrollments
+            classId={lesson.slot.class_id}
             enrollments={laterEnrollments}
             date={lesson.date}
             canCorrect={can('managePupils') && !isReadOnly}

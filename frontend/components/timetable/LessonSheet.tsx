@@ -3,29 +3,20 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  Icon,
-  IconButton,
-  IconCircle,
-  type IconName,
-  ListRow,
-  Notice,
-  Sheet,
-  Text,
-} from '@/components/ui';
+import { Button, Icon, type IconName, Notice, Sheet, Text } from '@/components/ui';
 import { useLessonDeletions } from '@/hooks/timetable/useLessonDeletions';
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import type { TimetableSlot } from '@/services/api/generated';
-import { getSubstitutionListOptions } from '@/services/queries/timetable';
 import { getNextOccurrence } from '@/utils/domain/lessons';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatRoom, formatSlotTime } from '@/utils/formatting/rolls';
 
+import { PreviousRollButton } from './PreviousRollButton';
+import { SubjectSpellingSheet } from './SubjectSpellingSheet';
 import { SubstituteSheet } from './SubstituteSheet';
+import { SubstitutionList } from './SubstitutionList';
 
 interface LessonSheetProps {
   slot: TimetableSlot;
@@ -80,6 +71,7 @@ function LessonDetailsSheet({
           message={t('timetable.lesson.startsOn', { date: formatDate(firstDate, 'long') })}
         />
       )}
+      {firstDate > today && can('takeRoll') && <PreviousRollButton slot={slot} onOpen={onClose} />}
       {firstDate <= today && can('takeRoll') && (
         <Button
           variant={canTakeRoll ? 'primary' : 'secondary'}
@@ -95,38 +87,19 @@ function LessonDetailsSheet({
 function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const substitutions = useScreenQuery(getSubstitutionListOptions(slot));
-  const { isDeletingSlot, deleteSlot, deleteSubstitution } = useLessonDeletions();
-  const [isAssigningSubstitute, setIsAssigningSubstitute] = useState(false);
+  const { isDeletingSlot, deleteSlot } = useLessonDeletions();
+  const [sheetName, setSheetName] = useState<'substitute' | 'spelling'>();
 
   function openForm(): void {
     onClose();
     navigation.navigate('SlotForm', { classId: slot.class_id, slotId: slot.id });
   }
 
-  if (isAssigningSubstitute) return <SubstituteSheet slot={slot} onClose={onClose} />;
+  if (sheetName === 'spelling') return <SubjectSpellingSheet slot={slot} onClose={onClose} />;
+  if (sheetName === 'substitute') return <SubstituteSheet slot={slot} onClose={onClose} />;
   return (
     <LessonDetailsSheet slot={slot} onClose={onClose}>
-      {substitutions.data?.map((substitution) => {
-        const date = formatDate(substitution.date, 'dayMonth');
-        return (
-          <ListRow
-            key={substitution.id}
-            isOutlined
-            title={substitution.teacher_name ?? t('common.formerMember')}
-            subtitle={t('timetable.substitute.onDate', { date })}
-            leading={<IconCircle name="swap-horizontal" tone="warning" />}
-            trailing={
-              <IconButton
-                isPlain
-                icon="trash-outline"
-                label={t('timetable.substitute.remove', { date })}
-                onPress={() => deleteSubstitution(substitution)}
-              />
-            }
-          />
-        );
-      })}
+      <SubstitutionList slot={slot} />
       <View className="flex-row gap-3">
         <Button
           isCompact
@@ -142,9 +115,16 @@ function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
           icon="swap-horizontal"
           label={t('timetable.substitute.label')}
           className="flex-1"
-          onPress={() => setIsAssigningSubstitute(true)}
+          onPress={() => setSheetName('substitute')}
         />
       </View>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="text"
+        label={t('timetable.spelling.title')}
+        onPress={() => setSheetName('spelling')}
+      />
       <Button
         isCompact
         variant="danger"

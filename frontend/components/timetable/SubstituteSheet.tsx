@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet, Notice, QueryBoundary, SelectField, SkeletonFields } from '@/components/ui';
 import { useMembers } from '@/hooks/members/useMembers';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
+import { useSlotVersions } from '@/hooks/timetable/useSlots';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useForm } from '@/hooks/useForm';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { createSubstitutionMutation, type TimetableSlot } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
 import { addMonths } from '@/utils/domain/dates';
-import { listLessonDates } from '@/utils/domain/lessons';
 import { getEarliestTeacherRollDate } from '@/utils/domain/rolls';
+import { findVersionOn, listVersionLessons } from '@/utils/domain/slotVersions';
 import { object, string } from '@/utils/domain/validation';
 import { formatDate, formatTimeRange } from '@/utils/formatting/dates';
 import { formatLessonTitle } from '@/utils/formatting/rolls';
@@ -33,31 +34,38 @@ export function SubstituteSheet({ slot, onClose }: SubstituteSheetProps): ReactE
   const today = useSchoolToday();
   const teachers = useMembers(slot.school_id, 'teacher');
   const closures = useCalendar(slot.school_id).data?.closures ?? [];
-  const dates = listLessonDates(
-    slot,
+  const versions = useSlotVersions(slot);
+  const dates = listVersionLessons(
+    versions,
     getEarliestTeacherRollDate(today),
     addMonths(today, FUTURE_MONTH_COUNT),
     closures,
-  ).slice(0, MAX_DATE_COUNT);
+  )
+    .slice(0, MAX_DATE_COUNT)
+    .map(({ date }) => date);
   // The closures can load after the form is initialized, so the default stays outside its values.
   const defaultDate = dates.find((date) => date >= today) ?? '';
+  const getSlotOn = (date: string): TimetableSlot => findVersionOn(versions, date) ?? slot;
 
   const createSubstitution = useApiMutation(['timetable'], createSubstitutionMutation());
   const form = useForm({
     initialValues: { date: '', teacher_member_id: '' },
     validationSchema: object({ teacher_member_id: string().required() }),
     async onSubmit(values) {
-      const body = { ...values, slot_id: slot.id, date: values.date || defaultDate };
+      const date = values.date || defaultDate;
+      const body = { ...values, slot_id: getSlotOn(date).id, date };
       await createSubstitution.mutateAsync({ body });
       showToast(t('timetable.substitute.assigned'));
       onClose();
     },
   });
+  const selectedDate = form.values.date || defaultDate;
+  const selectedSlot = getSlotOn(selectedDate);
 
   return (
     <FormSheet
       title={t('timetable.substitute.title')}
-      subtitle={joinDetails(formatLessonTitle(slot), formatTimeRange(slot))}
+      subtitle={joinDetails(formatLessonTitle(selectedSlot), formatTimeRange(selectedSlot))}
       form={form}
       submitLabel={t('timetable.substitute.assign')}
       onClose={onClose}
@@ -69,13 +77,13 @@ export function SubstituteSheet({ slot, onClose }: SubstituteSheetProps): ReactE
           label: capitalizeText(formatDate(value, 'long')),
         }))}
         {...form.bindField('date')}
-        value={form.values.date || defaultDate}
+        value={selectedDate}
       />
       <QueryBoundary isInline query={teachers} skeleton={<SkeletonFields fieldCount={1} />}>
         {(members) => (
           <TeacherField
             label={t('timetable.substitute.label')}
-            teachers={members.filter(({ id }) => id !== slot.teacher_member_id)}
+            teachers={members.filter(({ id }) => id !== selectedSlot.teacher_member_id)}
             {...form.bindField('teacher_member_id')}
           />
         )}

@@ -19,7 +19,7 @@ export function ConfirmationHost(): ReactElement | null {
     <Portal>
       <Modal
         visible
-        onDismiss={() => resolve(false)}
+        onDismiss={() => resolve(undefined)}
         overlayAccessibilityLabel={t('common.closeSheet')}
         contentContainerStyle={{ margin: GUTTER, shadowColor: 'transparent' }}
       >

@@ -5,6 +5,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
 import {
   createPupil,
@@ -17,6 +18,7 @@ import {
   updatePupilMutation,
 } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
+import { confirmRecordDeletion } from '@/services/conflictingRecords';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { formatPhone, normalizePhone } from '@/utils/domain/phones';
@@ -84,6 +86,7 @@ async function confirmNewPupil(schoolId: string, values: PupilValues): Promise<b
 export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): Form<PupilValues> {
   const { t } = useTranslation();
   const { id: schoolId, country } = useSchool();
+  const today = useSchoolToday();
   const createMutation = useCreateMutation<Pupil, PupilCreate>(['pupils'], {
     create: createPupil,
     update: ({ id }, body) => updatePupil({ path: { pupil_id: id }, body }),
@@ -116,6 +119,11 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
       const body = validationSchema.validateSync(values);
       if (!pupil && !(await confirmNewPupil(schoolId, values))) return;
       const changes = pickChanges(body);
+      const deletion =
+        pupil && changes.class_id && changes.class_id !== pupil.class_id
+          ? await confirmRecordDeletion(pupil, { class_id: changes.class_id, date: today })
+          : {};
+      if (!deletion) return;
       const sibling_ids =
         pupil && 'parent_phone' in changes
           ? await confirmSiblingIds(pupil, normalizePhone(values.parent_phone, country))
@@ -123,7 +131,7 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
       const savedPupil = await (pupil
         ? updateMutation.mutateAsync({
             path: { pupil_id: pupil.id },
-            body: { ...changes, sibling_ids },
+            body: { ...changes, ...deletion, sibling_ids },
           })
         : createMutation.mutateAsync(body));
       showToast(t('pupils.form.saved', { name: formatFullName(savedPupil) }));

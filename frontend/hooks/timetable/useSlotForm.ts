@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
+import { i18n } from '@/i18n';
+import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
 import {
   createSlot,
   type TimetableSlot,
   type TimetableSlotCreate,
   updateSlotMutation,
 } from '@/services/api/generated';
+import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import type { GridCell } from '@/utils/domain/timetableGrid';
 import { nameSchema, object, string } from '@/utils/domain/validation';
@@ -29,6 +32,14 @@ export interface SlotFormTarget {
   slot?: TimetableSlot;
   /** The day and times of a new slot. */
   cell?: GridCell;
+}
+
+function confirmLaterStart(overlapError: unknown): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t('timetable.form.takenTodayTitle'),
+    message: i18n.t('timetable.form.takenTodayMessage', { overlap: getErrorMessage(overlapError) }),
+    confirmLabel: i18n.t('timetable.form.startNextWeek'),
+  });
 }
 
 export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotValues> {
@@ -56,18 +67,35 @@ export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotV
       room: nameSchema.notRequired(),
     }),
     async onSubmit({ repeat_weekdays, ...values }, pickChanges) {
-      if (slot) {
-        const { id } = await updateSlot.mutateAsync({
-          path: { slot_id: slot.id },
-          body: pickChanges(values),
-        });
-        showToast(t(`timetable.form.${id === slot.id ? 'saved' : 'savedFromTomorrow'}`));
-      } else {
-        await createMutation.mutateAsync({ ...values, repeat_weekdays, class_id: classId });
-        const weekdays = new Set([values.weekday, ...repeat_weekdays]);
-        showToast(t('timetable.form.added', { count: weekdays.size }));
+      async function saveSlot(options?: { may_start_tomorrow: true }): Promise<void> {
+        if (slot) {
+          const { id, valid_from } = await updateSlot.mutateAsync({
+            path: { slot_id: slot.id },
+            body: { ...pickChanges(values), ...options },
+          });
+          const isImmediate = id === slot.id && valid_from === slot.valid_from;
+          showToast(t(`timetable.form.${isImmediate ? 'saved' : 'savedFromTomorrow'}`));
+        } else {
+          await createMutation.mutateAsync({
+            ...values,
+            ...options,
+            repeat_weekdays,
+            class_id: classId,
+          });
+          const weekdays = new Set([values.weekday, ...repeat_weekdays]);
+          showToast(t('timetable.form.added', { count: weekdays.size }));
+        }
+        navigation.goBack();
       }
-      navigation.goBack();
+
+      try {
+        await saveSlot();
+      } catch (error) {
+        const overlapsOnlyToday =
+          hasErrorCode(error, 'slot_overlap') && 'valid_until' in error.details;
+        if (!overlapsOnlyToday) throw error;
+        if (await confirmLaterStart(error)) await saveSlot({ may_start_tomorrow: true });
+      }
     },
   });
 }

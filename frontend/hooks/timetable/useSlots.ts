@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 
-import { useOfflineStore } from '@/hooks/useOfflineStore';
+import { useOfflineStore, useStoredSchedule } from '@/hooks/useOfflineStore';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { combineQueries, preferNewerData, type QueryState } from '@/services/api/combineQueries';
 import type { TimetableSlot } from '@/services/api/generated';
 import type { Download } from '@/services/offline/records';
 import { getSlotListOptions, type SlotFilter } from '@/services/queries/timetable';
+import { listSlotVersions, mergeSlots } from '@/utils/domain/slotVersions';
 
 function useStoredSlots({
   class_id,
@@ -27,4 +28,18 @@ export function useSlots(schoolId: string, filter: SlotFilter): QueryState<Timet
     [slots.data],
   );
   return combineQueries([slots], currentSlots);
+}
+
+/** Current and ended slots. The offline store holds those that ended in the last 7 days. */
+export function useSlotHistory(schoolId: string, filter: SlotFilter): QueryState<TimetableSlot[]> {
+  const query = useScreenQuery(getSlotListOptions(schoolId, { ...filter, include_ended: true }));
+  const slots = preferNewerData(query, useStoredSlots(filter));
+  return combineQueries([slots], slots.data && mergeSlots(slots.data, query.data ?? []));
+}
+
+/** The slot with the slots that it replaced and those that replaced it, oldest first. */
+export function useSlotVersions(slot: TimetableSlot): TimetableSlot[] {
+  const ownSlots = useStoredSchedule()?.data.slots ?? [];
+  const classSlots = useSlotHistory(slot.school_id, { class_id: slot.class_id }).data ?? [];
+  return listSlotVersions(mergeSlots(ownSlots, classSlots, [slot]), slot.id);
 }

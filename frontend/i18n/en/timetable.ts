@@ -21,9 +21,12 @@ export const timetable = {
   lesson: {
     viewRoll: 'View roll',
     startsOn: 'This change applies from {{date}}.',
+    openTodaysRoll: 'Open today’s roll',
+    openRollOn: 'Open the roll of {{date}}',
     delete: 'Delete lesson',
     deleteTitle: 'Delete this lesson?',
-    deleteMessage: 'It leaves the timetable today. Its past rolls are kept.',
+    deleteMessage:
+      'It leaves the timetable today. Its past rolls stay under the class’s Take roll.',
     deleted: 'Lesson deleted',
   },
   form: {
@@ -38,11 +41,25 @@ export const timetable = {
     room: 'Room',
     repeat: 'Repeat on',
     editExplanation:
-      'Past rolls never change. Once a roll has been taken, a new day, time or teacher applies from tomorrow.',
+      'Past lessons never change. Once this lesson has taken place, a new subject, day, time or teacher applies from tomorrow.',
+    takenTodayTitle: 'This time is still taken today',
+    takenTodayMessage: '{{overlap}} That lesson was changed, but today’s still counts.',
+    startNextWeek: 'Start next week',
     added_one: 'Lesson added',
     added_other: '{{count}} lessons added',
     saved: 'Lesson saved',
     savedFromTomorrow: 'Saved. The change applies from tomorrow.',
+  },
+  spelling: {
+    title: 'Correct the subject’s spelling',
+    newName: 'Correct spelling',
+    explanation:
+      'The name changes in every class, past rolls and exports included. To teach another subject at this time, edit the lesson instead.',
+    submit: 'Correct everywhere',
+    mergeTitle: 'Merge {{name}} into {{newName}}?',
+    mergeMessage: 'The school already has {{newName}}. The two cannot be separated afterwards.',
+    merge: 'Merge',
+    done: 'Spelling corrected',
   },
   newTeacher: {
     open: 'Add a teacher who has not joined yet',
@@ -102,7 +119,7 @@ export const timetable = {
 export const timetableErrors = {
   slot_overlap: '$t(timetable.overlap.{{conflict}})',
   slot_times_invalid: 'The lesson must end after it starts.',
-  slot_ended: 'This lesson is no longer on the timetable.',
+  slot_ended: 'This lesson has since been changed or deleted. Open it again from the timetable.',
   teacher_invalid: 'This teacher no longer has access. Choose another one.',
   substitute_is_teacher: 'This teacher already teaches the lesson.',
 };

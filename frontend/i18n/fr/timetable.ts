@@ -24,10 +24,12 @@ export const timetable: typeof english.timetable = {
   lesson: {
     viewRoll: 'Voir l’appel',
     startsOn: 'Ce changement s’applique à partir du {{date}}.',
+    openTodaysRoll: 'Ouvrir l’appel du jour',
+    openRollOn: 'Ouvrir l’appel du {{date}}',
     delete: 'Supprimer le cours',
     deleteTitle: 'Supprimer ce cours ?',
     deleteMessage:
-      'Il sera retiré de l’emploi du temps dès aujourd’hui. Les appels déjà faits sont conservés.',
+      'Il sera retiré de l’emploi du temps dès aujourd’hui. Ses appels passés restent accessibles depuis la classe.',
     deleted: 'Cours supprimé',
   },
   form: {
@@ -42,11 +44,25 @@ export const timetable: typeof english.timetable = {
     room: 'Salle',
     repeat: 'Autres jours',
     editExplanation:
-      'Les appels passés ne changent jamais. Si un appel a déjà été fait, un changement de jour, d’heure ou d’enseignant s’applique dès demain.',
+      'Les cours passés ne changent jamais. Si ce cours a déjà eu lieu, un changement de matière, de jour, d’heure ou d’enseignant s’applique dès demain.',
+    takenTodayTitle: 'Ce créneau est encore pris aujourd’hui',
+    takenTodayMessage: '{{overlap}} Ce cours a été modifié, mais celui d’aujourd’hui est maintenu.',
+    startNextWeek: 'Commencer la semaine prochaine',
     added_one: 'Cours ajouté',
     added_other: '{{count}} cours ajoutés',
     saved: 'Cours enregistré',
     savedFromTomorrow: 'Enregistré. Le changement s’applique dès demain.',
+  },
+  spelling: {
+    title: 'Corriger le nom de la matière',
+    newName: 'Orthographe correcte',
+    explanation:
+      'Le nom change dans toutes les classes, y compris dans les appels passés et les exports. Pour enseigner une autre matière à cette heure, modifiez plutôt le cours.',
+    submit: 'Corriger partout',
+    mergeTitle: 'Fusionner {{name}} avec {{newName}} ?',
+    mergeMessage: 'La matière {{newName}} existe déjà. Les deux ne pourront plus être séparées.',
+    merge: 'Fusionner',
+    done: 'Nom de la matière corrigé',
   },
   newTeacher: {
     open: 'Ajouter un enseignant sans compte',
@@ -106,7 +122,8 @@ export const timetable: typeof english.timetable = {
 export const timetableErrors: typeof english.timetableErrors = {
   slot_overlap: '$t(timetable.overlap.{{conflict}})',
   slot_times_invalid: 'L’heure de fin doit être après l’heure de début.',
-  slot_ended: 'Ce cours n’est plus à l’emploi du temps.',
+  slot_ended:
+    'Ce cours a été modifié ou supprimé entre-temps. Rouvrez-le depuis l’emploi du temps.',
   teacher_invalid: 'Cet enseignant n’a plus accès à l’école. Choisissez-en un autre.',
   substitute_is_teacher: 'Cet enseignant assure déjà ce cours.',
 };

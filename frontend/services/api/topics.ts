@@ -26,7 +26,7 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
     ...FIGURE_TAGS,
   ],
   pupils: ['Rosters', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
-  timetable: ['Rosters', 'Rolls', 'Members', ...SCHEDULE_TAGS, ...FIGURE_TAGS],
+  timetable: ['Rosters', 'Excuses', 'Members', ...ROLL_TAGS, ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   rolls: [...ROLL_TAGS, ...FIGURE_TAGS],
   excuses: ['Rosters', 'Excuses', ...REPORT_TAGS],
   alerts: FIGURE_TAGS,

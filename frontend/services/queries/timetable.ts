@@ -19,7 +19,7 @@ export interface SlotFilter {
 /** Includes the slots that ended in the last 7 days, which still accept rolls. */
 export function getSlotListOptions(
   schoolId: string,
-  filter: SlotFilter = {},
+  filter: SlotFilter & { include_ended?: boolean } = {},
 ): UseQueryOptions<TimetableSlot[]> {
   const query = { school_id: schoolId, include_recently_ended: true, ...filter };
   return getFullListOptions(listSlots, listSlotsQueryKey, query);

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { PupilActionsButton } from '@/components/pupils/PupilActionsButton';
+import { cancelConfirmation } from '@/stores/confirmationStore';
 
 import { TODAY } from '../support/accounts';
 import { buildClass, buildPupil } from '../support/classes';
@@ -11,6 +12,7 @@ import { renderScreen } from '../support/renderScreen';
 async function submitClassChange(pupil, { actionName, fieldName, submitName }) {
   const classes = [buildClass(), buildClass({ id: 'class-2', name: '6e B' })];
   mockApi.onGet(/^\/classes/).reply(200, buildPage(classes));
+  mockApi.onGet(/conflicting-records/).reply(200, buildPage([]));
   mockApi.onAny(/^\/pupils/).reply(200, buildPupil({ class_name: '6e B' }));
   const { user } = renderScreen(() => <PupilActionsButton pupil={pupil} />);
   for (const name of ['Manage pupil', actionName, fieldName]) {
@@ -42,4 +44,52 @@ it('re-enrols a withdrawn pupil from today', async () => {
   });
 
   expect(listRequestBodies('post')[0]).toEqual({ class_id: 'class-2', date: TODAY });
+});
+
+async function withdrawAfterAbsences(dayCount) {
+  const days = Array.from({ length: dayCount }, (_, index) => ({
+    date: `2027-02-${15 + index}`,
+    class_id: 'class-1',
+    class_name: '6e A',
+    record_count: 3,
+    absent_count: 2,
+  }));
+  mockApi.onGet(/conflicting-records/).reply(200, buildPage(days));
+  mockApi.onPost(/withdrawal/).reply(200, buildPupil());
+  const { user } = renderScreen(() => <PupilActionsButton pupil={buildPupil()} />);
+  for (const name of ['Manage pupil', /Withdraw from school/, /^Reason:/]) {
+    await pressButton(user, name);
+  }
+  await selectRadio(user, 'Transfer');
+  await pressButton(user, 'Withdraw');
+  await screen.findByText('Remove Fatou from these rolls?');
+  return user;
+}
+
+it('shows the records that a withdrawal contradicts, and sums the later days', async () => {
+  await withdrawAfterAbsences(6);
+
+  expect(
+    screen.getByText(/Mon 15 Feb · 3 rolls · 2 absences.*18–20 Feb · 9 rolls · 6 absences/),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['Delete these marks', true],
+  ['Keep them', false],
+])('answers "%s" with delete_records=%s', async (buttonName, delete_records) => {
+  const user = await withdrawAfterAbsences(1);
+
+  await pressButton(user, buttonName);
+
+  await screen.findByText(/withdrawn$/);
+  expect(listRequestBodies('post')).toMatchObject([{ delete_records }]);
+});
+
+it('withdraws nobody when the proposal is dismissed', async () => {
+  await withdrawAfterAbsences(1);
+
+  await act(async () => cancelConfirmation());
+
+  expect(mockApi.history.post).toEqual([]);
 });

@@ -18,6 +18,7 @@ export function buildSlot(overrides = {}) {
     valid_from: null,
     valid_until: null,
     cancelled_date: null,
+    successor_id: null,
     ...overrides,
   };
 }

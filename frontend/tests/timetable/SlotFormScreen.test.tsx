@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { SlotFormScreen } from '@/app/screens/timetable/SlotFormScreen';
 import { i18n } from '@/i18n';
 
 import { pickDateTime, pressButton } from '../support/interactions';
-import { buildErrorBody, buildPage, mockApi } from '../support/mockApi';
+import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { buildSlot } from '../support/timetable';
 
@@ -68,4 +68,17 @@ it('describes an overlap in French', () => {
   expect(i18n.t('errors.slot_overlap', { lng: 'fr', ...OVERLAP_DETAILS })).toBe(
     'Mariama Ndiaye a déjà cours en 5e B le lundi, de 08:00 à 09:00.',
   );
+});
+
+it('offers to start next week when only today’s lesson overlaps', async () => {
+  const details = { ...OVERLAP_DETAILS, valid_until: '2027-02-25' };
+  mockApi.onPatch('/slots/slot-1').replyOnce(422, buildErrorBody('slot_overlap', { details }));
+  mockApi.onPatch('/slots/slot-1').networkErrorOnce();
+  const { user } = renderSlotForm({ slotId: 'slot-1' });
+  await pressButton(user, 'Save');
+
+  await pressButton(user, 'Start next week');
+
+  await waitFor(() => expect(mockApi.history.patch).toHaveLength(2));
+  expect(listRequestBodies('patch')).toEqual([{}, { may_start_tomorrow: true }]);
 });

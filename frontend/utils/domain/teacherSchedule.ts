@@ -32,18 +32,6 @@ export function listTeacherLessons(schedule: TeacherSchedule, date: string): Les
     .map((slot) => ({ slot, date }));
 }
 
-/** The lesson that replaced `lesson` in a timetable change. */
-export function findSuccessorLesson(
-  schedule: TeacherSchedule,
-  { slot: replacedSlot, date }: Lesson,
-): Lesson | undefined {
-  const lessons = listTeacherLessons(schedule, date);
-  if (lessons.some(({ slot }) => slot.id === replacedSlot.id)) return undefined;
-  return lessons.find(
-    ({ slot }) => slot.valid_from !== null && slot.class_id === replacedSlot.class_id,
-  );
-}
-
 /** The dates before today for which a teacher can still take a roll, latest first. */
 export function listEarlierRollDates(today: string): string[] {
   return Array.from({ length: limits.teacher_roll_max_age_days }, (_, index) =>

@@ -38,7 +38,7 @@ export function TakeRollScreen({ navigation, route }: ScreenProps<'TakeRoll'>): 
       action={
         <RollDateButton
           rollLesson={rollLesson}
-          onSelect={(date) => navigation.setParams({ date })}
+          onSelect={({ slot, date }) => navigation.setParams({ slotId: slot.id, date })}
         />
       }
     >

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { ClassGroup } from '@/services/api/generated';
 
 import { LessonPickerSheet } from './LessonPickerSheet';
@@ -34,15 +35,16 @@ export function ClassShortcuts({ classGroup }: { classGroup: ClassGroup }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canTakeRoll, canAddPupils } = useClassPermissions(classGroup);
+  const canTakeAnyRoll = usePermissions(classGroup.school_id).can('takeAnyRoll');
   const [isPickingLesson, setIsPickingLesson] = useState(false);
   const classId = classGroup.id;
 
   return (
     <View className="flex-row gap-2.5">
-      {canTakeRoll && (
+      {(canTakeRoll || canTakeAnyRoll) && (
         <Shortcut
           icon="checkmark-done"
-          label={t('rolls.takeRoll')}
+          label={t(classGroup.archived ? 'classes.lessons.pastRolls' : 'rolls.takeRoll')}
           onPress={() => setIsPickingLesson(true)}
         />
       )}

@@ -1,13 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, ListRow, QueryBoundary, Sheet, SkeletonRows, Text } from '@/components/ui';
+import {
+  Button,
+  DateTimePicker,
+  EmptyState,
+  ListRow,
+  QueryBoundary,
+  Sheet,
+  SkeletonRows,
+  Text,
+} from '@/components/ui';
 import { useLatestLessons } from '@/hooks/pupils/classes/useLatestLessons';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { getLessonKey } from '@/utils/domain/rolls';
-import { formatRelativeDate, formatTimeRange } from '@/utils/formatting/dates';
+import { formatDate, formatRelativeDate, formatTimeRange } from '@/utils/formatting/dates';
 import { joinDetails } from '@/utils/formatting/text';
 
 interface LessonPickerSheetProps {
@@ -19,7 +29,10 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useSchoolToday();
-  const { query, lessons } = useLatestLessons(classId);
+  const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const { query, lessons } = useLatestLessons(classId, selectedDate);
 
   function openRoll(slotId: string, date: string): void {
     onClose();
@@ -31,7 +44,11 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
     navigation.navigate('ClassTimetable', { classId });
   }
 
-  const emptyState = (
+  const emptyState = selectedDate ? (
+    <Text color="muted" className="py-6 text-center">
+      {t('classes.lessons.noneOnDate', { date: formatDate(selectedDate, 'full') })}
+    </Text>
+  ) : (
     <EmptyState
       icon="calendar"
       title={t('classes.lessons.emptyTitle')}
@@ -48,7 +65,11 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
       )}
       <ListRow
         title={slot.subject}
-        subtitle={joinDetails(formatTimeRange(slot), slot.teacher_name ?? t('common.formerMember'))}
+        subtitle={joinDetails(
+          formatTimeRange(slot),
+          slot.teacher_name ?? t('common.formerMember'),
+          slot.valid_until !== null && t('classes.lessons.formerTimetable'),
+        )}
         onPress={() => openRoll(slot.id, date)}
       />
     </View>
@@ -56,6 +77,25 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
 
   return (
     <Sheet title={t('rolls.takeRoll')} subtitle={t('classes.lessons.subtitle')} onClose={onClose}>
+      {canTakeAnyRoll && Boolean(query.data?.length) && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="calendar-outline"
+          label={t('rolls.otherDate')}
+          onPress={() => setIsCalendarOpen(true)}
+        />
+      )}
+      {isCalendarOpen && (
+        <DateTimePicker
+          label={t('rolls.otherDate')}
+          mode="date"
+          initialValue={selectedDate ?? lessons[0]?.date ?? today}
+          maximumDate={today}
+          onSelect={setSelectedDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
       <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={4} />}>
         {() => (lessons.length === 0 ? emptyState : <View>{lessonRows}</View>)}
       </QueryBoundary>

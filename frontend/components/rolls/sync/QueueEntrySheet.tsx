@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/rolls/sync/useQueueEntries';
 import { useTeacherSchedule } from '@/hooks/rolls/useTeacherSchedule';
+import { useRollVersions } from '@/hooks/timetable/useRollVersions';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { showErrorToast } from '@/services/errorReporting';
@@ -16,8 +17,8 @@ import {
 import { requestSync } from '@/services/offline/syncScheduler';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import type { Lesson } from '@/utils/domain/rolls';
+import { findSuccessorLesson } from '@/utils/domain/slotVersions';
 import { isUnsaved } from '@/utils/domain/submissions';
-import { findSuccessorLesson } from '@/utils/domain/teacherSchedule';
 import { formatLessonTime, formatLessonTitle } from '@/utils/formatting/rolls';
 
 interface QueueEntrySheetProps {
@@ -34,6 +35,7 @@ export function QueueEntrySheet({
   const { t } = useTranslation();
   const today = useSchoolToday();
   const { data: schedule } = useTeacherSchedule();
+  const versions = useRollVersions(entry.slot);
   const actions: SheetAction[] = [];
 
   function addAction(action: Omit<SheetAction, 'onPress'>, run: () => Promise<void>): void {
@@ -62,7 +64,7 @@ export function QueueEntrySheet({
     });
   }
   if (entry.state === 'refused' || entry.state === 'draft') {
-    const successor = schedule && findSuccessorLesson(schedule, entry);
+    const successor = schedule && findSuccessorLesson(versions, entry, schedule.closures);
     if (successor) {
       const label = t('sync.copyToLesson', { time: successor.slot.start });
       addAction({ icon: 'copy', label }, async () => {

@@ -37,6 +37,9 @@ export const classes = {
     subtitle: 'Choose the lesson.',
     emptyTitle: 'No lessons yet',
     emptyMessage: 'The roll needs a lesson on this class’s timetable.',
+    noneOnDate: 'This class had no lesson on {{date}}.',
+    formerTimetable: 'Former timetable',
+    pastRolls: 'Past rolls',
     openTimetable: 'Open the timetable',
   },
   actions: {

@@ -67,6 +67,17 @@ export const pupils = {
     submit: 'Move',
     done: '{{name}} is now in {{className}}',
   },
+  conflictingRecords: {
+    title: 'Remove {{name}} from these rolls?',
+    message:
+      '{{name}} was marked in {{classNames}} while not in that class. These marks count towards the rate and alerts.',
+    rollCount_one: '{{count, number}} roll',
+    rollCount_other: '{{count, number}} rolls',
+    absenceCount_one: '{{count, number}} absence',
+    absenceCount_other: '{{count, number}} absences',
+    delete: 'Delete these marks',
+    keep: 'Keep them',
+  },
   enrollmentDate: {
     title: 'Correct the arrival date',
     label: 'First day in the class',

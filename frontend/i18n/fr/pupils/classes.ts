@@ -40,6 +40,9 @@ export const classes: typeof english.classes = {
     subtitle: 'Choisissez le cours.',
     emptyTitle: 'Aucun cours pour l’instant',
     emptyMessage: 'Pour faire l’appel, il faut un cours dans l’emploi du temps de la classe.',
+    noneOnDate: 'Cette classe n’avait pas cours le {{date}}.',
+    formerTimetable: 'Ancien emploi du temps',
+    pastRolls: 'Appels passés',
     openTimetable: 'Ouvrir l’emploi du temps',
   },
   actions: {

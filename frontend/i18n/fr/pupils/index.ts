@@ -70,6 +70,17 @@ export const pupils: typeof english.pupils = {
     submit: 'Changer de classe',
     done: '{{name}} est maintenant en {{className}}',
   },
+  conflictingRecords: {
+    title: 'Retirer {{name}} de ces appels ?',
+    message:
+      '{{name}} figure dans ces appels en {{classNames}} sans faire partie de la classe. Ils comptent dans son taux et ses alertes.',
+    rollCount_one: '{{count, number}} appel',
+    rollCount_other: '{{count, number}} appels',
+    absenceCount_one: '{{count, number}} abs.',
+    absenceCount_other: '{{count, number}} abs.',
+    delete: 'Retirer de ces appels',
+    keep: 'Ne rien retirer',
+  },
   enrollmentDate: {
     title: 'Corriger la date d’arrivée',
     label: 'Premier jour dans la classe',

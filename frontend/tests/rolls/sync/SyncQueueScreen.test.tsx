@@ -88,7 +88,13 @@ it('keeps a refused roll when its deletion is cancelled', async () => {
 
 it('copies refused marks to the lesson that replaced theirs', async () => {
   const { user } = await submitRefusedRoll();
-  mockRollData({ slots: [buildSlot({ id: 'slot-2', start: '09:00', valid_from: TODAY })] });
+  mockRollData({
+    slots: [
+      buildSlot({ valid_until: '2027-02-24', successor_id: 'slot-2' }),
+      buildSlot({ id: 'slot-3', subject: 'Physics', start: '08:15', valid_from: TODAY }),
+      buildSlot({ id: 'slot-2', start: '09:00', valid_from: TODAY }),
+    ],
+  });
   await receiveEvent('timetable');
 
   await pressButtons(user, /Refused/, 'Copy to the 09:00 lesson', 'Submit roll');
