@@ -49,6 +49,7 @@ class Permission(StrEnum):
 
     READ_CLASS_REPORTS = auto()
     READ_SCHOOL_REPORTS = auto()
+    COMPARE_SCHOOLS = auto()
 
 
 _ADMIN = {Role.ADMIN: Scope.SCHOOL}
@@ -88,6 +89,7 @@ GRANTS: dict[Permission, dict[Role, Scope]] = {
     Permission.READ_DELIVERIES: _ADMIN,
     Permission.READ_CLASS_REPORTS: _ADMIN | _OFFICIAL | _CLASS_TEACHER,
     Permission.READ_SCHOOL_REPORTS: _ADMIN | _OFFICIAL,
+    Permission.COMPARE_SCHOOLS: _OFFICIAL,
 }
 
 

@@ -7,7 +7,7 @@ from datetime import date
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, and_, select
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, and_, func, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -18,7 +18,12 @@ from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.features.aggregates.queries import fetch_terms_by_school_id, sum_class_days
 from nipo.features.aggregates.rules import GenderCounts
-from nipo.features.reports.rules import ReportPeriod, resolve_report_period
+from nipo.features.reports.rules import (
+    ReportPeriod,
+    align_terms,
+    merge_report_periods,
+    resolve_report_period,
+)
 from nipo.features.timetable.expected_rolls.queries import RollCoverage, count_expected_rolls
 from nipo.integrations.clock import get_today
 from nipo.models import AttendanceRecord, ClassDay, ClassGroup, School
@@ -75,22 +80,64 @@ def get_min_gap_threshold(schools: Collection[School]) -> int:
     return min(school.gap_flag_pts for school in schools)
 
 
+@dataclass(frozen=True)
+class ReportPeriods:
+    """by_school omits a school that has no term to compare with those of the others."""
+
+    span: ReportPeriod
+    by_school: dict[School, ReportPeriod]
+
+    @property
+    def dates_by_school(self) -> dict[School, DateRange]:
+        return {school: period.dates for school, period in self.by_school.items()}
+
+
 def get_report_periods(
-    schools: Collection[School], period: Period, day: date | None
-) -> dict[School, ReportPeriod]:
-    """Return each school's period that holds day, which defaults to the school's today."""
-    terms = fetch_terms_by_school_id([school.id for school in schools])
-    periods = {}
-    for school in schools:
+    schools: Sequence[School], period: Period, day: date | None
+) -> ReportPeriods:
+    """Return the schools' periods at day, which defaults to today."""
+    school_ids = [school.id for school in schools]
+    terms = fetch_terms_by_school_id(school_ids)
+    first_roll_date = None if period is Period.TERM else _find_first_roll_date(school_ids)
+
+    def resolve_period(school: School, school_day: date | None) -> ReportPeriod:
         today = get_today(school.timezone)
-        periods[school] = resolve_report_period(
-            period, day or today, terms=terms[school.id], today=today
+        return resolve_report_period(
+            period,
+            school_day or today,
+            terms=terms[school.id],
+            today=today,
+            first_roll_date=first_roll_date,
         )
-    return periods
+
+    if period is not Period.TERM or len(schools) == 1:
+        periods = {school: resolve_period(school, day) for school in schools}
+        return ReportPeriods(merge_report_periods(periods.values()), periods)
+
+    today = max(get_today(school.timezone) for school in schools)
+    calendars = [terms[school_id] for school_id in school_ids]
+    span, aligned_terms = align_terms(calendars, day or today, today=today)
+    periods = {
+        school: resolve_period(school, term.start_date)
+        for school, term in zip(schools, aligned_terms, strict=True)
+        if term
+    }
+    return ReportPeriods(span, periods)
 
 
-def get_period_dates(periods: Mapping[School, ReportPeriod]) -> dict[School, DateRange]:
-    return {school: period.dates for school, period in periods.items()}
+def _find_first_roll_date(school_ids: Collection[UUID]) -> date | None:
+    # One index lookup per class.
+    first_date = (
+        select(ClassDay.date)
+        .where(ClassDay.class_id == ClassGroup.id)
+        .order_by(ClassDay.date)
+        .limit(1)
+    )
+    return db.session.scalar(
+        select(func.min(first_date.scalar_subquery()))
+        .select_from(ClassGroup)
+        .where(ClassGroup.school_id.in_(school_ids))
+    )
 
 
 def sum_reported_days(

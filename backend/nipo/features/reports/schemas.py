@@ -64,6 +64,7 @@ class ClassGenderRatesResponse(GenderRatesResponse):
 
     class_id: UUID
     class_name: str
+    class_year: int
     girls_count: int
     boys_count: int
 
@@ -113,12 +114,19 @@ class GenderOutcomesResponse(PeriodReportResponse):
 
 
 class SchoolSummaryResponse(GenderRatesResponse):
-    """The rates and rolls cover the period; the pupil and risk counts are those of today."""
+    """The rates and rolls cover the period; the pupil and risk counts are those of today.
+
+    start_date and end_date are null when no term of the school overlaps the compared terms.
+    """
 
     school_id: UUID
     name: str
     city: str
+    start_date: datetime.date | None
+    end_date: datetime.date | None
     pupil_count: int
+    girls_count: int
+    boys_count: int
     at_risk_count: int
     high_risk_count: int
     taken_roll_count: int
@@ -127,7 +135,7 @@ class SchoolSummaryResponse(GenderRatesResponse):
 
 
 class SchoolSummaryPage(PeriodReportResponse, Page[SchoolSummaryResponse]):
-    """Every school on one page, by name."""
+    """Every school on one page, by name. An official gets only the schools assigned to them."""
 
     overall_rates: GenderRatesResponse
     at_risk_count: int

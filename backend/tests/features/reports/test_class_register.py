@@ -1,8 +1,14 @@
 from datetime import date, time
 
-from tests.support.dates import TODAY
-from tests.support.factories import create_pupil, create_roll, create_slot, create_taught_class
-from tests.support.pupils import move_pupil, withdraw_pupil
+from tests.support.dates import LAST_WEEK, TODAY
+from tests.support.factories import (
+    create_class,
+    create_pupil,
+    create_roll,
+    create_slot,
+    create_taught_class,
+)
+from tests.support.pupils import move_pupil, reenroll_pupil, withdraw_pupil
 from tests.support.responses import FORBIDDEN, get_error
 
 
@@ -32,6 +38,9 @@ def test_register_summarizes_each_day_and_the_month(
             "last_name": "Diallo",
             "gender": "F",
             "day_statuses": ["late", "excused", "absent", "partly_absent"],
+            "partly_excused_dates": [],
+            "exit_date": None,
+            "has_left_school": False,
             "absent_count": 3,
             "excused_count": 1,
             "late_count": 1,
@@ -65,6 +74,55 @@ def test_register_omits_the_records_of_a_pupils_other_class(admin_client, school
     [row] = get_register(admin_client, slot.class_id).json["pupils"]
 
     assert row["attendance_rate"] == 100.0
+
+
+def test_register_distinguishes_one_excused_lesson_from_an_excused_day(
+    admin_client, teacher, class_group, pupil, slot
+):
+    create_roll(slot, LAST_WEEK, excused=[pupil])
+    create_roll(slot, TODAY, excused=[pupil])
+    create_roll(create_slot(class_group, teacher, start=time(9), end=time(10)), TODAY)
+
+    [row] = get_register(admin_client, class_group.id).json["pupils"]
+
+    assert row["partly_excused_dates"] == [str(TODAY)]
+
+
+def test_register_marks_a_withdrawn_pupil(admin_client, class_group, pupil):
+    withdraw_pupil(admin_client, pupil, LAST_WEEK)
+
+    [row] = get_register(admin_client, class_group.id).json["pupils"]
+
+    assert (row["exit_date"], row["has_left_school"]) == (str(LAST_WEEK), True)
+
+
+def test_register_marks_a_pupil_who_changed_class(admin_client, school, class_group, pupil, slot):
+    create_roll(slot, LAST_WEEK)
+    move_pupil(admin_client, pupil, create_class(school, "6e B"))
+
+    [row] = get_register(admin_client, class_group.id).json["pupils"]
+
+    assert (row["exit_date"], row["has_left_school"]) == (str(TODAY), False)
+
+
+def test_register_does_not_mark_a_pupil_who_returned(admin_client, class_group, pupil):
+    withdraw_pupil(admin_client, pupil, LAST_WEEK)
+    reenroll_pupil(admin_client, pupil)
+
+    [row] = get_register(admin_client, class_group.id).json["pupils"]
+
+    assert row["exit_date"] is None
+
+
+def test_register_reaches_the_months_with_rolls_before_the_first_term(admin_client, pupil, slot):
+    create_roll(slot, date(2026, 11, 5))
+
+    previous_dates = [
+        get_register(admin_client, slot.class_id, date=day).json["previous_date"]
+        for day in ("2027-01-31", "2026-12-31", "2026-11-30")
+    ]
+
+    assert previous_dates == ["2026-12-31", "2026-11-30", None]
 
 
 def test_register_returns_403_for_a_parent(parent_client, class_group):

@@ -45,7 +45,7 @@ def get_class_absences(
     caller: Caller, class_id: UUID, query: ClassAbsencesQuery
 ) -> ClassAbsencesResponse:
     class_group, school = get_reported_class(caller, class_id)
-    period = get_report_periods([school], query.period, query.date)[school]
+    period = get_report_periods([school], query.period, query.date).span
     counts_by_date = fetch_counts_by_date(class_group, period.dates)
     total_counts = sum_gender_counts(counts_by_date.values())
     pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
@@ -56,6 +56,7 @@ def get_class_absences(
         period,
         school_id=school.id,
         class_name=class_group.name,
+        class_year=class_group.year,
         attendance_rate=total_counts.attendance_rate,
         absent_count=total_counts.absent_count,
         days=[

@@ -37,6 +37,7 @@ class ClassAbsencesResponse(PeriodReportResponse):
 
     school_id: UUID
     class_name: str
+    class_year: int
     attendance_rate: Rate | None
     absent_count: int
     days: list[ClassAbsenceDayResponse]

@@ -1,35 +1,36 @@
 """One summary of attendance, risk and roll coverage for each of the caller's schools."""
 
+from uuid import UUID
+
 from sqlalchemy import func, select
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.features.aggregates.rules import GenderCounts, sum_gender_counts
-from nipo.features.pupils.queries import IS_AT_RISK
+from nipo.features.pupils.queries import IS_AT_RISK, PUPIL_COUNTS_BY_GENDER
 from nipo.features.reports.queries import (
     build_report_scopes,
     count_reported_rolls,
     get_min_gap_threshold,
-    get_period_dates,
     get_report_periods,
     sum_reported_days,
 )
-from nipo.features.reports.rules import merge_report_periods
 from nipo.features.reports.schemas import (
     GenderRatesResponse,
     PeriodReportQuery,
     SchoolSummaryPage,
     SchoolSummaryResponse,
 )
-from nipo.models import ClassDay, Pupil
+from nipo.features.timetable.expected_rolls.queries import RollCoverage
+from nipo.models import ClassDay, Pupil, School
 from nipo.rules.enums import RiskLevel
 from nipo.rules.rates import calculate_percentage
 
 _SELECT_PUPIL_COUNTS = (
     select(
         Pupil.school_id,
-        func.count(),
+        *PUPIL_COUNTS_BY_GENDER,
         func.count().filter(IS_AT_RISK),
         func.count().filter(Pupil.risk == RiskLevel.HIGH),
     )
@@ -39,9 +40,9 @@ _SELECT_PUPIL_COUNTS = (
 
 
 def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPage:
-    schools = caller.require_schools(query.school_id, Permission.READ_SCHOOL_REPORTS)
+    schools = _require_compared_schools(caller, query.school_id)
     periods = get_report_periods(schools, query.period, query.date)
-    scopes = build_report_scopes(caller, get_period_dates(periods))
+    scopes = build_report_scopes(caller, periods.dates_by_school)
     gender_counts = sum_reported_days(ClassDay.school_id, scopes)
     roll_coverages = count_reported_rolls(caller, scopes)
     statement = _SELECT_PUPIL_COUNTS.where(Pupil.school_id.in_([school.id for school in schools]))
@@ -49,8 +50,11 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
 
     items = []
     for school in schools:
-        coverage = roll_coverages[school.id]
-        pupil_count, at_risk_count, high_risk_count = pupil_counts.get(school.id, (0, 0, 0))
+        period = periods.by_school.get(school)
+        coverage = roll_coverages.get(school.id, RollCoverage(taken_count=0, expected_count=0))
+        girls_count, boys_count, at_risk_count, high_risk_count = pupil_counts.get(
+            school.id, (0, 0, 0, 0)
+        )
         items.append(
             SchoolSummaryResponse.from_counts(
                 gender_counts.get(school.id, GenderCounts()),
@@ -58,7 +62,11 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
                 school_id=school.id,
                 name=school.name,
                 city=school.city,
-                pupil_count=pupil_count,
+                start_date=period.dates.start_date if period else None,
+                end_date=period.dates.end_date if period else None,
+                pupil_count=girls_count + boys_count,
+                girls_count=girls_count,
+                boys_count=boys_count,
                 at_risk_count=at_risk_count,
                 high_risk_count=high_risk_count,
                 taken_roll_count=coverage.taken_count,
@@ -68,7 +76,7 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
         )
 
     return SchoolSummaryPage.from_period(
-        merge_report_periods(periods.values()),
+        periods.span,
         items=items,
         next_cursor=None,
         overall_rates=GenderRatesResponse.from_counts(
@@ -76,3 +84,9 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
         ),
         at_risk_count=sum(item.at_risk_count for item in items),
     )
+
+
+def _require_compared_schools(caller: Caller, school_id: UUID | None) -> list[School]:
+    if school_id is None and caller.list_school_ids(Permission.COMPARE_SCHOOLS):
+        return caller.require_schools(None, Permission.COMPARE_SCHOOLS)
+    return caller.require_schools(school_id, Permission.READ_SCHOOL_REPORTS)

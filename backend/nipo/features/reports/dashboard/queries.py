@@ -71,6 +71,9 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
 
     return DashboardResponse(
         date=today,
+        has_enrolled_pupils=has_row(
+            Pupil.school_id.in_([school.id for school in schools]), ~Pupil.withdrawn
+        ),
         attendance_rate=attendance_rate,
         absent_pupil_count=sum(_count_absent_pupils(day_scopes).values()),
         last_roll_date=_find_last_roll_date(day_scopes) if attendance_rate is None else today,
@@ -81,7 +84,7 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
         gender_gap=gender_gap,
         is_gap_flagged=is_gap_flagged(gender_gap, get_min_gap_threshold(schools)),
         pending_decisions=_count_pending_decisions(managed_ids) if managed_ids else None,
-        setup=_find_setup_progress(schools[0].id) if has_setup else None,
+        setup=_find_setup_progress(caller, schools[0].id, term_scopes) if has_setup else None,
     )
 
 
@@ -91,7 +94,7 @@ def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
     counts = sum_reported_days(ClassDay.class_id, scopes)
     absent_pupil_counts = _count_absent_pupils(scopes)
     classes = db.session.execute(
-        select(ClassGroup.id, ClassGroup.name, ClassGroup.archived)
+        select(ClassGroup.id, ClassGroup.name, ClassGroup.year, ClassGroup.archived)
         .where(or_(*(scope.class_condition for scope in scopes)))
         .order_by(ClassGroup.sort_key, ClassGroup.id)
     )
@@ -99,10 +102,11 @@ def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
         ClassDayResponse(
             class_id=class_id,
             class_name=name,
+            class_year=year,
             attendance_rate=counts.get(class_id, GenderCounts()).attendance_rate,
             absent_pupil_count=absent_pupil_counts.get(class_id, 0),
         )
-        for class_id, name, is_archived in classes
+        for class_id, name, year, is_archived in classes
         if class_id in counts or not is_archived
     ]
     items.sort(key=lambda item: (item.attendance_rate is None, item.attendance_rate or 0))
@@ -173,11 +177,14 @@ def _count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsRe
     )
 
 
-def _find_setup_progress(school_id: UUID) -> SetupProgressResponse | None:
+def _find_setup_progress(
+    caller: Caller, school_id: UUID, term_scopes: Collection[ReportScope]
+) -> SetupProgressResponse | None:
     """Return None once the school has a roll."""
     if has_row(Roll.school_id == school_id):
         return None
     class_ids = select(ClassGroup.id).filter_by(school_id=school_id, archived=False)
+    coverage = count_reported_rolls(caller, term_scopes)[school_id]
     return SetupProgressResponse(
         first_class_id=db.session.scalar(class_ids.order_by(ClassGroup.sort_key, ClassGroup.id)),
         has_pupils=has_row(Pupil.school_id == school_id),
@@ -188,4 +195,5 @@ def _find_setup_progress(school_id: UUID) -> SetupProgressResponse | None:
         has_slots=has_row(
             TimetableSlot.school_id == school_id, TimetableSlot.valid_until.is_(None)
         ),
+        missing_roll_count=coverage.expected_count - coverage.taken_count,
     )

@@ -20,6 +20,7 @@ class SetupProgressResponse(ResponseModel):
     has_pupils: bool
     has_teachers: bool
     has_slots: bool
+    missing_roll_count: int = Field(description="In the current term.")
 
 
 class PendingDecisionsResponse(ResponseModel):
@@ -35,6 +36,7 @@ class DashboardResponse(ResponseModel):
     """
 
     date: datetime.date
+    has_enrolled_pupils: bool
     attendance_rate: Rate | None
     absent_pupil_count: int
     last_roll_date: datetime.date | None = Field(description="The latest date that has a roll.")
@@ -51,6 +53,7 @@ class DashboardResponse(ResponseModel):
 class ClassDayResponse(ResponseModel):
     class_id: UUID
     class_name: str
+    class_year: int
     attendance_rate: Rate | None
     absent_pupil_count: int
 

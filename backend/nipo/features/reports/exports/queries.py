@@ -25,7 +25,6 @@ from nipo.features.reports.queries import (
     get_report_periods,
     get_reported_class,
 )
-from nipo.features.reports.rules import merge_report_periods
 from nipo.models import AttendanceRecord, ClassGroup, Pupil, School, TimetableSlot
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
@@ -100,7 +99,7 @@ def export_attendance(caller: Caller, query: AttendanceExportQuery) -> CsvFile:
         statement = _SELECT_CLASSES.where(ClassGroup.id == query.class_id)
 
     periods = get_report_periods(schools, query.period, query.date)
-    school_dates = {school.id: period.dates for school, period in periods.items()}
+    school_dates = {school.id: dates for school, dates in periods.dates_by_school.items()}
     classes = [
         _ExportedClass(class_group, school_name, school_dates[class_group.school_id])
         for class_group, school_name in db.session.execute(
@@ -108,7 +107,7 @@ def export_attendance(caller: Caller, query: AttendanceExportQuery) -> CsvFile:
         )
     ]
     locale = CSV_LOCALES[query.language or caller.language]
-    dates = merge_report_periods(periods.values()).dates
+    dates = periods.span.dates
     return CsvFile(
         name=f"{locale.file_name_prefix}_{dates.start_date}_{dates.end_date}.csv",
         chunks=_generate_chunks(classes, query.granularity, locale),

@@ -40,6 +40,13 @@ class RegisterPupilResponse(ResponseModel):
     last_name: str
     gender: Gender
     day_statuses: list[DayStatus | None]
+    partly_excused_dates: list[datetime.date] = Field(
+        description="The `excused` days on which the pupil attended another lesson."
+    )
+    exit_date: datetime.date | None = Field(
+        description="The first date out of the class, for a pupil who had left it by the month's end."
+    )
+    has_left_school: bool = Field(description="Whether that exit was a withdrawal.")
     absent_count: int
     excused_count: int
     late_count: int

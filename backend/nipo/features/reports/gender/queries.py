@@ -18,11 +18,9 @@ from nipo.features.reports.queries import (
     ReportScope,
     build_report_scopes,
     get_min_gap_threshold,
-    get_period_dates,
     get_report_periods,
     sum_reported_days,
 )
-from nipo.features.reports.rules import merge_report_periods
 from nipo.features.reports.schemas import (
     AttendanceTrendResponse,
     ClassGenderRatesResponse,
@@ -45,13 +43,13 @@ _later_enrollment = aliased(Enrollment)
 def get_gender_analysis(caller: Caller, query: PeriodReportQuery) -> GenderAnalysisResponse:
     schools = caller.require_schools(query.school_id, Permission.READ_CLASS_REPORTS)
     periods = get_report_periods(schools, query.period, query.date)
-    scopes = build_report_scopes(caller, get_period_dates(periods))
+    scopes = build_report_scopes(caller, periods.dates_by_school)
     counts = sum_reported_days(ClassDay.class_id, scopes)
 
     classes = [rates for scope in scopes for rates in _generate_class_rates(scope, counts)]
     classes.sort(key=lambda row: (row.gender_gap is None, -abs(row.gender_gap or Decimal())))
     return GenderAnalysisResponse.from_period(
-        merge_report_periods(periods.values()),
+        periods.span,
         classes=classes,
         overall_rates=GenderRatesResponse.from_counts(
             sum_gender_counts(counts.values()), get_min_gap_threshold(schools)
@@ -68,11 +66,11 @@ def _generate_class_rates(
         ClassDay.class_id == ClassGroup.id, ClassDay.date <= scope.dates.end_date
     )
     classes = db.session.execute(
-        select(ClassGroup.id, ClassGroup.school_id, ClassGroup.name, has_roll)
+        select(ClassGroup.id, ClassGroup.school_id, ClassGroup.name, ClassGroup.year, has_roll)
         .where(scope.class_condition)
         .order_by(ClassGroup.sort_key, ClassGroup.id)
     )
-    for class_id, school_id, name, has_started in classes:
+    for class_id, school_id, name, year, has_started in classes:
         school = schools[school_id]
         # A class's first pupils have no start date, which would list it in every earlier period.
         is_active = has_started or scope.dates.end_date >= get_today(school.timezone)
@@ -83,6 +81,7 @@ def _generate_class_rates(
                 school.gap_flag_pts,
                 class_id=class_id,
                 class_name=name,
+                class_year=year,
                 girls_count=girls_count,
                 boys_count=boys_count,
             )
@@ -117,13 +116,13 @@ def get_attendance_trend(caller: Caller, query: TermReportQuery) -> AttendanceTr
     terms = get_report_periods(schools, Period.TERM, query.date)
     gap_flag_pts = get_min_gap_threshold(schools)
 
-    scopes = build_report_scopes(caller, get_period_dates(terms))
+    scopes = build_report_scopes(caller, terms.dates_by_school)
     days = sum_reported_days(ClassDay.date, scopes).items()
     weeks = group_gender_counts((get_week_range(day).start_date, counts) for day, counts in days)
     weekdays = group_gender_counts((day.isoweekday(), counts) for day, counts in days)
 
     return AttendanceTrendResponse.from_period(
-        merge_report_periods(terms.values()),
+        terms.span,
         weeks=[
             WeekRatesResponse.from_counts(
                 weeks.get(monday, GenderCounts()), gap_flag_pts, start_date=monday

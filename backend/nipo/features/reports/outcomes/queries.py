@@ -18,10 +18,9 @@ from nipo.features.pupils.queries import IS_AT_RISK, IS_CHRONICALLY_ABSENT, PUPI
 from nipo.features.reports.queries import (
     ReportScope,
     build_report_scopes,
-    get_period_dates,
     get_report_periods,
 )
-from nipo.features.reports.rules import extend_term_to_next_start, merge_report_periods
+from nipo.features.reports.rules import extend_term_to_next_start
 from nipo.features.reports.schemas import (
     CauseTotalsResponse,
     GenderOutcomesResponse,
@@ -45,21 +44,23 @@ _CauseCounts = dict[tuple[AbsenceCause, Gender], int | None]
 def get_gender_outcomes(caller: Caller, query: TermReportQuery) -> GenderOutcomesResponse:
     schools = caller.require_schools(query.school_id, Permission.READ_SCHOOL_REPORTS)
     terms = get_report_periods(schools, Period.TERM, query.date)
-    is_current_term = all(school.term_start in terms[school].dates for school in schools)
+    is_current_term = all(
+        school.term_start in dates for school, dates in terms.dates_by_school.items()
+    )
     extended_dates = {
         school: extend_term_to_next_start(term, get_today(school.timezone))
-        for school, term in terms.items()
+        for school, term in terms.by_school.items()
     }
-    is_in_schools = Pupil.school_id.in_([school.id for school in schools])
+    is_in_schools = Pupil.school_id.in_([school.id for school in terms.by_school])
     dropout_ids = union_all(*map(_select_dropout_ids, build_report_scopes(caller, extended_dates)))
 
     return GenderOutcomesResponse.from_period(
-        merge_report_periods(terms.values()),
+        terms.span,
         at_risk=_count_pupils(is_in_schools, IS_AT_RISK) if is_current_term else None,
         chronically_absent=(
             _count_pupils(is_in_schools, IS_CHRONICALLY_ABSENT)
             if is_current_term
-            else _recount_chronic_absence(build_report_scopes(caller, get_period_dates(terms)))
+            else _recount_chronic_absence(build_report_scopes(caller, terms.dates_by_school))
         ),
         dropouts=_count_pupils(Pupil.id.in_(dropout_ids)),
         causes=_list_cause_totals(caller, extended_dates),
