@@ -66,7 +66,7 @@ test('an official navigates from the comparison to a pupil of their second schoo
   await openTab(page, 'Schools');
   await pressButton(page, /^Collège Baobab.*Gap −10/);
   await pressButton(page, /^6e A/);
-  await pressButton(page, /BA Khady/);
+  await pressButton(page, /^Khady Ba/);
 
   await expect(page.getByRole('heading', { name: 'Khady Ba' })).toBeVisible();
 });
@@ -95,4 +95,33 @@ test('the next day, an official’s dashboards open offline and show their sync 
     await expect(page.getByRole('button', { name })).toBeVisible();
   }
   await expect(page.getByText(/^Offline · Last sync 25 Feb, 10:/)).toHaveCount(3);
+});
+
+test('a class opened from Analysis keeps the period, also before the first term', async ({
+  openApp,
+  server,
+}) => {
+  const { admin, slot, pupils } = await createStaffedSchool(server, 4);
+  await admin.put('/rolls', buildRollPayload(slot, '2026-12-10', pupils, [pupils[0]]));
+  const page = await openApp({ user: admin });
+
+  await openTab(page, 'Analysis');
+  await pressButton(page, 'Previous month');
+  await getVisibleText(page, 'January 2027').waitFor();
+  await pressButton(page, 'Previous month');
+  await getVisibleText(page, 'December 2026').waitFor();
+  await pressButton(page, /^6e A/);
+
+  await expect(page.getByRole('button', { name: /1 lesson missed/ })).toBeVisible();
+});
+
+test('an admin excuses a pupil from the list of today’s absences', async ({ openApp, server }) => {
+  const { admin } = await createSchoolWithGap(server);
+  const page = await openApp({ user: admin });
+
+  await pressButton(page, /^Absent today/);
+  await pressButton(page, 'Excuse Khady Ba');
+  await pressButton(page, 'Mark as excused');
+
+  await expect(page.getByRole('heading', { name: 'Excused' })).toBeVisible();
 });

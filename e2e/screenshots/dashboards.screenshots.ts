@@ -44,6 +44,13 @@ test('attendance of the day', async ({ openApp, demoUsers }) => {
   await captureLoadStates(page, 'day-attendance');
 });
 
+test('absent today', async ({ openApp, demoUsers }) => {
+  const page = await openApp({ user: demoUsers.admin });
+  await pressButton(page, /^Absent today/);
+  await captureScreen(page, 'absent-today');
+  await captureLoadStates(page, 'absent-today');
+});
+
 test('gender analysis', async ({ openApp, demoUsers }) => {
   const page = await openApp({ user: demoUsers.admin });
   await openTab(page, 'Analysis');
@@ -52,6 +59,8 @@ test('gender analysis', async ({ openApp, demoUsers }) => {
   await captureScreen(page, 'analysis.trend');
   await scrollToText(page, 'Risk and dropout');
   await captureScreen(page, 'analysis.outcomes');
+  await scrollToText(page, 'Outcomes of cases');
+  await captureScreen(page, 'analysis.cases');
   await captureLoadStates(page, 'analysis');
 });
 

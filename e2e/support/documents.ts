@@ -5,6 +5,7 @@ import {
   buildClassRates,
   buildDashboard,
   buildGenderRates,
+  buildOutcomes,
   buildSchoolSummary,
   FEBRUARY,
 } from '../../frontend/tests/support/reports';
@@ -53,7 +54,6 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
     updatedAt: Date.parse(NOW),
   };
   const report = { ...FEBRUARY, overall_rates: buildGenderRates(), at_risk_count: 1214 };
-  const totals = { girls_count: 64, boys_count: 41 };
   const dashboard = buildDashboard();
   const classes = buildList(50, (index) =>
     buildClassRates(selectName(index, `6e ${index}`), {
@@ -74,6 +74,9 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
     day_statuses: rollDates.map(
       (_, dateIndex) => STATUSES[(index * 7 + dateIndex * 11) % 53] ?? 'present',
     ),
+    partly_excused_dates: index % 5 ? [] : [rollDates[3]],
+    exit_date: index % 10 ? null : '2027-03-26',
+    has_left_school: index % 20 === 0,
     absent_count: index,
     excused_count: index % 7,
     late_count: index % 3,
@@ -94,8 +97,7 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
     dashboard: buildDashboardDocument({
       ...shared,
       dashboard,
-      classDays: { date: dashboard.date, items: classes },
-      outcomes: { ...FEBRUARY, at_risk: totals, chronically_absent: totals, dropouts: totals },
+      tables: { classDays: { items: classes }, outcomes: buildOutcomes() },
     }),
     gender: buildGenderDocument({ ...shared, analysis: { ...report, classes } }),
     genderOneClass: buildGenderDocument({
@@ -104,6 +106,7 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
     }),
     comparison: buildComparisonDocument({
       ...shared,
+      period: 'term',
       order: 'gap',
       comparison: { ...report, items: schools },
     }),

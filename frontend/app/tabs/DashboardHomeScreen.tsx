@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
+import { AbsentTodayRow } from '@/components/reports/absences/AbsentTodayRow';
 import {
   DashboardFigures,
   DashboardSkeleton,
 } from '@/components/reports/dashboard/DashboardFigures';
+import { FollowUpSummary } from '@/components/reports/dashboard/FollowUpSummary';
 import { PendingDecisionList } from '@/components/reports/dashboard/PendingDecisionList';
 import { SchoolSwitcher } from '@/components/reports/dashboard/SchoolSwitcher';
 import { SetupChecklist } from '@/components/reports/dashboard/SetupChecklist';
@@ -21,28 +21,59 @@ import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
+import type { Dashboard, School } from '@/services/api/generated';
 import { setActiveMember } from '@/stores/sessionStore';
 import { formatDate } from '@/utils/formatting/dates';
 import { getGreetingName } from '@/utils/formatting/names';
 import { capitalizeText } from '@/utils/formatting/text';
 
+interface HomeContentProps {
+  school: School;
+  dashboard: Dashboard;
+}
+
+function HomeContent({ school, dashboard }: HomeContentProps): ReactElement {
+  const { can } = usePermissions();
+  const { setup, pending_decisions: counts } = dashboard;
+  const pendingDecisions = counts && (
+    <PendingDecisionList
+      schoolId={school.id}
+      counts={counts}
+      missingRollCount={setup?.missing_roll_count}
+    />
+  );
+
+  if (setup) {
+    return (
+      <>
+        {pendingDecisions}
+        <SetupChecklist progress={setup} hasPendingRolls={Boolean(counts?.roll_count)} />
+      </>
+    );
+  }
+  return (
+    <>
+      <DashboardFigures school={school} dashboard={dashboard} />
+      {can('excuseAbsence') && dashboard.absent_pupil_count > 0 && (
+        <AbsentTodayRow schoolId={school.id} />
+      )}
+      {pendingDecisions}
+      <FollowUpSummary schoolId={school.id} dashboard={dashboard} />
+      <NotificationOptInCard />
+    </>
+  );
+}
+
 export function DashboardHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const membership = useMembership();
   const { school } = membership;
-  const { can } = usePermissions();
   const today = useSchoolToday();
   const query = useDashboard(school.id);
   const syncSubtitle = useSyncSubtitle(query, capitalizeText(formatDate(today, 'short')));
   const subtitle = query.data?.setup
     ? t('dashboard.welcome', { name: getGreetingName(membership.display_name) })
     : syncSubtitle;
-
-  function openAlerts(): void {
-    if (can('manageAlerts')) navigation.navigate('Tabs', { screen: 'Alerts' });
-    else navigation.navigate('SchoolAlerts', { schoolId: school.id });
-  }
 
   return (
     <TabScreen
@@ -64,20 +95,7 @@ export function DashboardHomeScreen(): ReactElement {
         {(dashboard) => (
           <ScreenScrollView>
             <CalendarNotice schoolId={school.id} />
-            {dashboard.setup ? (
-              <SetupChecklist progress={dashboard.setup} />
-            ) : (
-              <DashboardFigures school={school} dashboard={dashboard} onOpenAlerts={openAlerts} />
-            )}
-            {dashboard.pending_decisions && (
-              <PendingDecisionList counts={dashboard.pending_decisions} />
-            )}
-            {!dashboard.setup && (
-              <>
-                <FollowUpFirstSection schoolId={school.id} />
-                <NotificationOptInCard />
-              </>
-            )}
+            <HomeContent school={school} dashboard={dashboard} />
           </ScreenScrollView>
         )}
       </QueryBoundary>

@@ -5,8 +5,9 @@ import { CartesianChart, type CartesianChartRenderArg } from 'victory-native';
 
 import { Legend, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
-import type { GenderRates } from '@/services/api/generated';
-import { formatPercentage, formatRate } from '@/utils/formatting/numbers';
+import type { GenderRates, GenderTotals } from '@/services/api/generated';
+import { formatGenderRates } from '@/utils/domain/reports';
+import { formatPercentage } from '@/utils/formatting/numbers';
 
 const CHART_HEIGHT = 156;
 // Half a caption's line height, which centres each axis label on its grid line.
@@ -15,16 +16,16 @@ const PLOT_PADDING = { top: 8.5, bottom: 8.5 };
 export interface GenderChartPoint {
   /** Under the horizontal axis. */
   label: string;
-  /** For screen readers; defaults to label. */
-  description?: string;
+  /** For screen readers. */
+  description: string;
   rates: GenderRates;
-  isFlagged?: boolean;
 }
 
 type ChartDatum = GenderRates & { index: number };
 
 interface GenderChartFrameProps {
   points: GenderChartPoint[];
+  pupilCounts: GenderTotals;
   /** The bottom of the vertical axis: a multiple of 10. */
   minRate: number;
   horizontalAxis: ReactNode;
@@ -37,6 +38,7 @@ interface GenderChartFrameProps {
  */
 export function GenderChartFrame({
   points,
+  pupilCounts,
   minRate,
   horizontalAxis,
   children,
@@ -44,11 +46,10 @@ export function GenderChartFrame({
   const { t } = useTranslation();
   const palette = usePalette();
   const tickValues = [100, (100 + minRate) / 2, minRate];
-  const descriptions = points.map(({ label, description = label, rates }) =>
+  const descriptions = points.map(({ description, rates }) =>
     t('analysis.girlsAndBoys', {
       label: description,
-      girls: formatRate(rates.girls_rate),
-      boys: formatRate(rates.boys_rate),
+      ...formatGenderRates({ ...rates, ...pupilCounts }),
     }),
   );
 

@@ -4,6 +4,7 @@ import { Line, Scatter } from 'victory-native';
 
 import { Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
+import type { GenderTotals } from '@/services/api/generated';
 
 import { GenderChartFrame, type GenderChartPoint } from './GenderChartFrame';
 
@@ -16,17 +17,23 @@ function calculateMinRate(points: GenderChartPoint[]): number {
 
 interface GenderLineChartProps {
   points: GenderChartPoint[];
+  pupilCounts: GenderTotals;
   /** The number of points from one axis label to the next. */
   labelInterval?: number;
 }
 
 /** The axis starts near the lowest rate. A point without a rate interrupts its line. */
-export function GenderLineChart({ points, labelInterval = 1 }: GenderLineChartProps): ReactElement {
+export function GenderLineChart({
+  points,
+  pupilCounts,
+  labelInterval = 1,
+}: GenderLineChartProps): ReactElement {
   const palette = usePalette();
 
   return (
     <GenderChartFrame
       points={points}
+      pupilCounts={pupilCounts}
       minRate={calculateMinRate(points)}
       horizontalAxis={points.map(({ label }, index) => (
         <View key={index} className="flex-1 items-center">

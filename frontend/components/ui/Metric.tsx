@@ -5,6 +5,9 @@ import { Text } from './Text';
 import type { TextColor } from './tones';
 import { Touchable } from './Touchable';
 
+// Above the mean advance width of the characters of a rate, in the metric variant.
+const CHARACTER_WIDTH = 14.5;
+
 interface MetricProps {
   value: string;
   label: string;
@@ -23,7 +26,11 @@ export function Metric({ value, label, color, onPress }: MetricProps): ReactElem
       </Text>
     </>
   );
-  const props = { className: 'flex-1 items-center', 'aria-label': `${label}: ${value}` };
+  const props = {
+    className: 'flex-1 items-center',
+    style: { minWidth: value.length * CHARACTER_WIDTH },
+    'aria-label': `${label}: ${value}`,
+  };
   return onPress ? (
     <Touchable {...props} onPress={onPress}>
       {content}
@@ -36,5 +43,5 @@ export function Metric({ value, label, color, onPress }: MetricProps): ReactElem
 }
 
 export function MetricRow({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row gap-2">{children}</View>;
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }

@@ -10,6 +10,8 @@ export const FEBRUARY = {
 export function buildDashboard(overrides = {}) {
   return {
     date: TODAY,
+    last_roll_date: TODAY,
+    has_enrolled_pupils: true,
     attendance_rate: 93.3,
     absent_pupil_count: 2,
     taken_roll_count: 1,
@@ -31,7 +33,13 @@ export function buildGenderRates(overrides = {}) {
 
 export function buildClassRates(name, overrides = {}) {
   const sizes = { girls_count: 12, boys_count: 9 };
-  return buildGenderRates({ class_id: name, class_name: name, ...sizes, ...overrides });
+  return buildGenderRates({
+    class_id: name,
+    class_name: name,
+    class_year: 2026,
+    ...sizes,
+    ...overrides,
+  });
 }
 
 export function buildSchoolSummary(name, overrides = {}) {
@@ -39,7 +47,11 @@ export function buildSchoolSummary(name, overrides = {}) {
     school_id: name,
     name,
     city: 'Thiès',
+    start_date: '2027-01-04',
+    end_date: '2027-03-27',
     pupil_count: 1080,
+    girls_count: 500,
+    boys_count: 580,
     at_risk_count: 11,
     high_risk_count: 0,
     taken_roll_count: 96,
@@ -47,4 +59,18 @@ export function buildSchoolSummary(name, overrides = {}) {
     taken_roll_rate: 96,
     ...overrides,
   });
+}
+
+export function buildOutcomes(overrides = {}) {
+  const counts = { girls_count: 3, boys_count: 1 };
+  const cases = { opened: counts, followed_up: counts, returned: counts, left: counts };
+  return {
+    ...FEBRUARY,
+    at_risk: counts,
+    chronically_absent: counts,
+    dropouts: counts,
+    causes: [],
+    cases,
+    ...overrides,
+  };
 }

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import type { Period, SchoolSummary, SchoolSummaryPage } from '@/services/api/generated';
-import { formatPeriod } from '@/utils/domain/reports';
+import { formatGenderRates, formatPeriod, formatSchoolTerm } from '@/utils/domain/reports';
 import { type SchoolOrder, sortSchools } from '@/utils/domain/schoolOrder';
 import { formatNumber, formatRate } from '@/utils/formatting/numbers';
 
@@ -22,18 +22,20 @@ interface ComparisonDocumentData {
   updatedAt: number;
 }
 
-function buildSchoolSection(schools: SchoolSummary[]): Section {
+function buildSchoolSection(schools: SchoolSummary[], period: Period): Section {
   const { t } = i18n;
   return buildTableSection(
     schools,
     [
-      buildNameColumn(t('printing.comparison.school'), 55, (row) => [row.name, row.city]),
+      buildNameColumn(t('printing.comparison.school'), 55, (row) =>
+        period === 'term' ? [row.name, row.city, formatSchoolTerm(row)] : [row.name, row.city],
+      ),
       buildNumberColumn(t('printing.comparison.pupils'), 14, (row) =>
         formatNumber(row.pupil_count),
       ),
       buildNumberColumn(t('dashboard.attendance'), 20, (row) => formatRate(row.attendance_rate)),
-      buildNumberColumn(t('common.genderPlural.F'), 16, (row) => formatRate(row.girls_rate)),
-      buildNumberColumn(t('common.genderPlural.M'), 17, (row) => formatRate(row.boys_rate)),
+      buildNumberColumn(t('common.genderPlural.F'), 16, (row) => formatGenderRates(row).girls),
+      buildNumberColumn(t('common.genderPlural.M'), 17, (row) => formatGenderRates(row).boys),
       buildGapColumn(17),
       buildNumberColumn(t('analysis.outcomes.atRisk'), 16, (row) =>
         formatNumber(row.at_risk_count),
@@ -67,7 +69,7 @@ export function buildComparisonDocument(data: ComparisonDocumentData): HtmlDocum
         },
         { label: t('dashboard.pupilsAtRisk'), value: formatNumber(comparison.at_risk_count) },
       ]),
-      buildSchoolSection(sortSchools(comparison.items, order)),
+      buildSchoolSection(sortSchools(comparison.items, order), period),
     ],
     note: t('printing.comparison.note'),
   });

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import type { ClassDayPage, Dashboard, GenderOutcomes, School } from '@/services/api/generated';
-import { formatTerm } from '@/utils/domain/reports';
+import { CASE_OUTCOME_FIELDS, formatDisclosedCount, formatTerm } from '@/utils/domain/reports';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatNumber, formatRate, MISSING_VALUE } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
@@ -20,9 +20,8 @@ export interface DashboardDocumentData {
   school: School;
   dashboard: Dashboard;
   updatedAt: number;
-  /** Offline, the document omits the tables that are not cached. */
-  classDays?: ClassDayPage;
-  outcomes?: GenderOutcomes;
+  /** Without tables, the document is labelled as a summary. */
+  tables?: { classDays: ClassDayPage; outcomes: GenderOutcomes };
 }
 
 function formatAbsentCount(day: Pick<Dashboard, 'attendance_rate' | 'absent_pupil_count'>): string {
@@ -45,7 +44,7 @@ function buildMetricSections(dashboard: Dashboard): Section[] {
       { label: t('dashboard.openAlerts'), value: formatNumber(dashboard.open_alert_count) },
       { label: t('dashboard.pupilsAtRisk'), value: formatNumber(dashboard.at_risk_count) },
       {
-        label: t('printing.dashboard.termGap'),
+        label: t('dashboard.genderGap'),
         value: formatFlaggedGap(dashboard.gender_gap, dashboard.is_gap_flagged),
       },
     ]),
@@ -73,6 +72,23 @@ function buildOutcomeSection(outcomes: GenderOutcomes): Section {
   );
 }
 
+function buildCaseSection(outcomes: GenderOutcomes): Section {
+  const { t } = i18n;
+  return buildTableSection(
+    CASE_OUTCOME_FIELDS.map((field) => ({ field, ...outcomes.cases[field] })),
+    [
+      buildNameColumn(formatTerm(outcomes), 116, ({ field }) => [t(`analysis.cases.${field}`)]),
+      buildNumberColumn(t('common.genderPlural.F'), 35, (row) =>
+        formatDisclosedCount(row.girls_count),
+      ),
+      buildNumberColumn(t('common.genderPlural.M'), 35, (row) =>
+        formatDisclosedCount(row.boys_count),
+      ),
+    ],
+    { heading: t('analysis.cases.title') },
+  );
+}
+
 function buildClassSection({ items }: ClassDayPage): Section {
   const { t } = i18n;
   return buildTableSection(
@@ -87,10 +103,15 @@ function buildClassSection({ items }: ClassDayPage): Section {
 }
 
 export function buildDashboardDocument(data: DashboardDocumentData): HtmlDocument {
-  const { school, dashboard, classDays, outcomes, updatedAt } = data;
+  const { school, dashboard, tables, updatedAt } = data;
   const sections = buildMetricSections(dashboard);
-  if (outcomes) sections.push(buildOutcomeSection(outcomes));
-  if (classDays?.date === dashboard.date) sections.push(buildClassSection(classDays));
+  if (tables) {
+    sections.push(
+      buildOutcomeSection(tables.outcomes),
+      buildCaseSection(tables.outcomes),
+      buildClassSection(tables.classDays),
+    );
+  }
 
   return buildDocument({
     title: i18n.t('printing.dashboard.title'),
@@ -99,6 +120,7 @@ export function buildDashboardDocument(data: DashboardDocumentData): HtmlDocumen
     details: joinDetails(
       school.city,
       dashboard.attendance_rate === null && i18n.t('dashboard.noRollYet'),
+      !tables && i18n.t('printing.dashboard.summaryOnly'),
     ),
     orientation: 'portrait',
     updatedAt,

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import type { ClassGenderRates, GenderAnalysis, Period, School } from '@/services/api/generated';
-import { formatGenderRate, formatOverallGenderRates, formatPeriod } from '@/utils/domain/reports';
+import { formatGenderRates, formatPeriod, sumPupilCounts } from '@/utils/domain/reports';
 import { formatRate } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
 
@@ -26,7 +26,7 @@ interface GenderDocumentData {
 
 function buildOverallSection({ classes, overall_rates: rates }: GenderAnalysis): Section {
   const { t } = i18n;
-  const rateLabels = formatOverallGenderRates(rates, classes);
+  const rateLabels = formatGenderRates({ ...rates, ...sumPupilCounts(classes) });
   return buildMetricSection([
     { label: t('dashboard.attendance'), value: formatRate(rates.attendance_rate) },
     { label: t('common.genderPlural.F'), value: rateLabels.girls },
@@ -48,12 +48,8 @@ function buildClassSection(classes: ClassGenderRates[]): Section {
         ),
       ]),
       buildGenderChartColumn(),
-      buildNumberColumn(t('common.genderPlural.F'), 18, (row) =>
-        formatGenderRate(row.girls_rate, row.girls_count > 0),
-      ),
-      buildNumberColumn(t('common.genderPlural.M'), 19, (row) =>
-        formatGenderRate(row.boys_rate, row.boys_count > 0),
-      ),
+      buildNumberColumn(t('common.genderPlural.F'), 18, (row) => formatGenderRates(row).girls),
+      buildNumberColumn(t('common.genderPlural.M'), 19, (row) => formatGenderRates(row).boys),
       buildGapColumn(19),
     ],
     { heading: t('analysis.classes.title'), minRowHeight: 9.5 },

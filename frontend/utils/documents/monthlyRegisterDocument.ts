@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 
 import { i18n } from '@/i18n';
-import type { ClassRegister, DayStatus, RegisterPupil, School } from '@/services/api/generated';
+import type { ClassRegister, RegisterPupil, School } from '@/services/api/generated';
 import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
 import { formatPeriod } from '@/utils/domain/reports';
 import { formatDate, formatWeekday } from '@/utils/formatting/dates';
@@ -15,12 +15,21 @@ import { buildNumberColumn, buildTableSection, type Column } from './sections';
 import { COLORS } from './stylesheet';
 
 const MONDAY = 1;
-const STATUSES: DayStatus[] = ['present', 'late', 'partly_absent', 'absent', 'excused'];
+const MARKS = [
+  'present',
+  'late',
+  'partly_absent',
+  'absent',
+  'partly_excused',
+  'excused',
+  'left',
+] as const;
+type Mark = (typeof MARKS)[number];
 
 const STYLES = markup`
   .grid .week-start { border-left: 0.55mm solid ${COLORS.foreground}; }
   .present { font-weight: normal; color: ${COLORS.muted}; }
-  .legend span { margin-right: 5mm; }
+  .legend span { margin-right: 4mm; }
 `;
 
 interface MonthlyRegisterData {
@@ -30,8 +39,20 @@ interface MonthlyRegisterData {
   updatedAt: number;
 }
 
-function renderMark(status: DayStatus): Markup {
-  return markup`<b class="${status}">${i18n.t(`printing.registers.marks.${status}`)}</b>`;
+function renderMark(mark: Mark): Markup {
+  return markup`<b class="${mark}">${i18n.t(`printing.registers.marks.${mark}`)}</b>`;
+}
+
+function findMark(pupil: RegisterPupil, date: string, rollIndex: number): Mark | null {
+  if (pupil.partly_excused_dates.includes(date)) return 'partly_excused';
+  const hasLeft = pupil.exit_date !== null && date >= pupil.exit_date;
+  return pupil.day_statuses[rollIndex] ?? (hasLeft ? 'left' : null);
+}
+
+function formatExit({ exit_date, has_left_school }: RegisterPupil): string {
+  if (!exit_date) return '';
+  const key = has_left_school ? 'leftSchool' : 'leftClass';
+  return i18n.t(`printing.registers.${key}`, { date: formatDate(exit_date, 'dayMonth') });
 }
 
 function listSchoolDates({ start_date, end_date }: ClassRegister): string[] {
@@ -42,7 +63,7 @@ function listSchoolDates({ start_date, end_date }: ClassRegister): string[] {
 
 function buildDayColumns(register: ClassRegister): Column<RegisterPupil>[] {
   // A class of 120 has over 3,000 cells, and a translation lookup is slow on Hermes.
-  const marks = new Map(STATUSES.map((status) => [status, renderMark(status)]));
+  const marks = new Map(MARKS.map((mark) => [mark, renderMark(mark)]));
   return listSchoolDates(register).map((date) => {
     const weekday = getWeekday(date);
     const rollIndex = register.roll_dates.indexOf(date);
@@ -50,18 +71,18 @@ function buildDayColumns(register: ClassRegister): Column<RegisterPupil>[] {
       label: markup`<small>${formatWeekday(weekday, 'short').charAt(0)}</small>${formatDate(date, 'day')}`,
       width: 5.4,
       className: clsx('centered', weekday === MONDAY && 'week-start', rollIndex < 0 && 'shaded'),
-      renderCell({ day_statuses }) {
-        const status = day_statuses[rollIndex];
-        return status && marks.get(status);
+      renderCell(pupil) {
+        const mark = findMark(pupil, date, rollIndex);
+        return mark && marks.get(mark);
       },
     };
   });
 }
 
 function renderLegend(): Markup {
-  const items = STATUSES.map(
-    (status) =>
-      markup`<span>${renderMark(status)} ${i18n.t(`printing.registers.legend.${status}`)}</span>`,
+  const items = MARKS.map(
+    (mark) =>
+      markup`<span>${renderMark(mark)} ${i18n.t(`printing.registers.legend.${mark}`)}</span>`,
   );
   return markup`<p class="legend">${items}</p><p>${i18n.t('printing.registers.totalsNote')}</p>`;
 }
@@ -70,7 +91,7 @@ export function buildMonthlyRegisterDocument(data: MonthlyRegisterData): HtmlDoc
   const { t } = i18n;
   const { school, className, register, updatedAt } = data;
   const columns: Column<RegisterPupil>[] = [
-    ...buildPupilColumns(62),
+    ...buildPupilColumns(62, formatExit),
     ...buildDayColumns(register),
     buildNumberColumn(t('printing.registers.absences'), 10, (pupil) => pupil.absent_count),
     buildNumberColumn(t('printing.registers.excused'), 10.5, (pupil) => pupil.excused_count),

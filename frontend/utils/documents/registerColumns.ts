@@ -2,6 +2,7 @@ import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
 import { formatRegisterName } from '@/utils/formatting/names';
 
+import { markup } from './markup';
 import { buildNumberColumn, type Column } from './sections';
 
 /** null is an empty row, on which a teacher writes a new pupil's name. */
@@ -12,15 +13,21 @@ function formatName(pupil: ListedPupil): string {
 }
 
 /** The number, name and gender that start a register's row. */
-export function buildPupilColumns(nameWidth: number): Column<ListedPupil>[] {
+export function buildPupilColumns<Row extends ListedPupil>(
+  nameWidth: number,
+  formatRemark: (pupil: Row) => string = () => '',
+): Column<Row>[] {
   const { t } = i18n;
   return [
     buildNumberColumn(t('printing.registers.number'), 9, (_pupil, rowIndex) => rowIndex + 1),
     {
       label: t('printing.registers.pupil'),
       width: nameWidth,
-      renderCell: formatName,
-      getWrappedTexts: (pupil) => [formatName(pupil)],
+      renderCell(pupil) {
+        const remark = formatRemark(pupil);
+        return markup`${formatName(pupil)}${remark && markup`<small>${remark}</small>`}`;
+      },
+      getWrappedTexts: (pupil) => [formatName(pupil), formatRemark(pupil)],
     },
     {
       label: t('printing.registers.gender'),

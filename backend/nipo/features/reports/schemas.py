@@ -96,12 +96,29 @@ class GenderTotalsResponse(ResponseModel):
     boys_count: int
 
 
-class CauseTotalsResponse(ResponseModel):
+class DisclosedTotalsResponse(ResponseModel):
+    """An official gets null for a count that concerns fewer than 5 pupils."""
+
+    girls_count: int | None
+    boys_count: int | None
+
+
+class CauseTotalsResponse(DisclosedTotalsResponse):
     """Pupils with a follow-up note that gives the cause. An official gets null for under 5."""
 
     cause: AbsenceCause
-    girls_count: int | None
-    boys_count: int | None
+
+
+class CaseOutcomesResponse(ResponseModel):
+    """The cases opened in the term, and three subsets of them.
+
+    followed_up had a note within 7 days, and left closed as a dropout or a transfer.
+    """
+
+    opened: DisclosedTotalsResponse
+    followed_up: DisclosedTotalsResponse
+    returned: DisclosedTotalsResponse
+    left: DisclosedTotalsResponse
 
 
 class GenderOutcomesResponse(PeriodReportResponse):
@@ -111,6 +128,7 @@ class GenderOutcomesResponse(PeriodReportResponse):
     chronically_absent: GenderTotalsResponse
     dropouts: GenderTotalsResponse
     causes: list[CauseTotalsResponse]
+    cases: CaseOutcomesResponse
 
 
 class SchoolSummaryResponse(GenderRatesResponse):

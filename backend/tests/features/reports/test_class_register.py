@@ -107,7 +107,7 @@ def test_register_marks_a_pupil_who_changed_class(admin_client, school, class_gr
 
 def test_register_does_not_mark_a_pupil_who_returned(admin_client, class_group, pupil):
     withdraw_pupil(admin_client, pupil, LAST_WEEK)
-    reenroll_pupil(admin_client, pupil)
+    reenroll_pupil(admin_client, pupil, class_group, TODAY)
 
     [row] = get_register(admin_client, class_group.id).json["pupils"]
 

@@ -17,6 +17,7 @@ from tests.support.factories import (
     create_submission,
     create_taught_class,
 )
+from tests.support.pupils import move_pupil
 from tests.support.responses import list_items
 
 
@@ -56,6 +57,15 @@ def test_dashboard_counts_a_pupil_absent_from_two_lessons_once(
 ):
     create_roll(slot, TODAY, absent=[pupil])
     create_roll(create_slot(class_group, teacher, start=time(9), end=time(10)), TODAY, [pupil])
+
+    assert admin_client.get("/dashboard").json["absent_pupil_count"] == 1
+
+
+def test_dashboard_counts_a_pupil_who_changed_class_today_once(admin_client, school, pupil, slot):
+    new_class, new_slot = create_taught_class(school, "6e B")
+    create_roll(slot, TODAY, absent=[pupil])
+    move_pupil(admin_client, pupil, new_class)
+    create_roll(new_slot, TODAY, absent=[pupil])
 
     assert admin_client.get("/dashboard").json["absent_pupil_count"] == 1
 
@@ -133,7 +143,12 @@ def test_dashboard_gives_an_admin_the_setup_progress(admin_client, class_group, 
         "has_pupils": True,
         "has_teachers": False,
         "has_slots": False,
+        "missing_roll_count": 0,
     }
+
+
+def test_dashboard_counts_missing_rolls_before_the_first_roll(admin_client, pupil, slot):
+    assert admin_client.get("/dashboard").json["setup"]["missing_roll_count"] == 8
 
 
 def test_dashboard_ends_the_setup_at_the_first_roll(admin_client, pupil, slot):

@@ -22,6 +22,7 @@ def test_gender_analysis_flags_girls_at_80_and_boys_at_90(admin_client, class_gr
         {
             "class_id": str(class_group.id),
             "class_name": "6e A",
+            "class_year": 2026,
             "attendance_rate": 86.7,
             "girls_rate": 80,
             "boys_rate": 90,

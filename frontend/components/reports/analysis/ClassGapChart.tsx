@@ -22,6 +22,9 @@ export function ClassGapChart({ classes, gapThreshold }: ClassGapChartProps): Re
   const endIndex = Math.min(startIndex + PAGE_SIZE, total);
 
   function describeWidestGap(): string {
+    if (classes.every(({ gender_gap }) => gender_gap === null)) {
+      return t('analysis.classes.noComparison');
+    }
     const widest = classes.find(({ is_flagged }) => is_flagged);
     if (!widest?.gender_gap) return t('analysis.classes.noWideGap', { count: gapThreshold });
     const key = widest.gender_gap < 0 ? 'girlsTrail' : 'boysTrail';
@@ -30,11 +33,7 @@ export function ClassGapChart({ classes, gapThreshold }: ClassGapChartProps): Re
 
   return (
     <ChartCard title={t('analysis.classes.title')} subtitle={describeWidestGap()}>
-      <GenderBarChart
-        points={classes
-          .slice(startIndex, endIndex)
-          .map((rates) => ({ label: rates.class_name, rates, isFlagged: rates.is_flagged }))}
-      />
+      <GenderBarChart classes={classes.slice(startIndex, endIndex)} />
       {total > PAGE_SIZE && (
         <Stepper
           label={t('analysis.classes.page', { first: startIndex + 1, last: endIndex, total })}

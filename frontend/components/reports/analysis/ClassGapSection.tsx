@@ -40,7 +40,7 @@ export function ClassGapSection({ schoolId, selection }: ClassGapSectionProps): 
               <Text variant="secondary" className="-mt-2.5 mb-3 self-start">
                 {formatPeriod(selection.period, analysis)}
               </Text>
-              <ClassGapTable classes={analysis.classes} />
+              <ClassGapTable classes={analysis.classes} selection={selection} />
             </>
           )
         }

@@ -5,22 +5,28 @@ import { View } from 'react-native';
 
 import { Divider, TextLink } from '@/components/ui';
 import type { ClassGenderRates } from '@/services/api/generated';
-import { formatGenderRate } from '@/utils/domain/reports';
+import { formatGenderRates, type PeriodSelection } from '@/utils/domain/reports';
 import { formatGap } from '@/utils/formatting/numbers';
 
 import { TableCell, TableHeader, TableRow } from './FigureTable';
 
 const COLLAPSED_ROW_COUNT = 10;
 
-function ClassGapRow({ rates }: { rates: ClassGenderRates }): ReactElement {
+interface ClassGapRowProps {
+  rates: ClassGenderRates;
+  selection: PeriodSelection;
+}
+
+function ClassGapRow({ rates, selection }: ClassGapRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const rateLabels = formatGenderRates(rates);
   const girls = {
-    value: formatGenderRate(rates.girls_rate, rates.girls_count > 0),
+    value: rateLabels.girls,
     caption: t('analysis.classes.girlCount', { count: rates.girls_count }),
   };
   const boys = {
-    value: formatGenderRate(rates.boys_rate, rates.boys_count > 0),
+    value: rateLabels.boys,
     caption: t('analysis.classes.boyCount', { count: rates.boys_count }),
   };
   const gap = formatGap(rates.gender_gap);
@@ -36,7 +42,7 @@ function ClassGapRow({ rates }: { rates: ClassGenderRates }): ReactElement {
       title={rates.class_name}
       accessibilityLabel={description.join('. ')}
       isFlagged={rates.is_flagged}
-      onPress={() => navigation.navigate('ClassDetail', { classId: rates.class_id })}
+      onPress={() => navigation.navigate('ClassAbsences', { classId: rates.class_id, selection })}
     >
       <TableCell {...girls} />
       <TableCell {...boys} />
@@ -45,7 +51,12 @@ function ClassGapRow({ rates }: { rates: ClassGenderRates }): ReactElement {
   );
 }
 
-export function ClassGapTable({ classes }: { classes: ClassGenderRates[] }): ReactElement {
+interface ClassGapTableProps {
+  classes: ClassGenderRates[];
+  selection: PeriodSelection;
+}
+
+export function ClassGapTable({ classes, selection }: ClassGapTableProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleClasses = isExpanded ? classes : classes.slice(0, COLLAPSED_ROW_COUNT);
@@ -62,7 +73,7 @@ export function ClassGapTable({ classes }: { classes: ClassGenderRates[] }): Rea
       />
       {visibleClasses.map((rates) => (
         <Fragment key={rates.class_id}>
-          <ClassGapRow rates={rates} />
+          <ClassGapRow rates={rates} selection={selection} />
           {!rates.is_flagged && <Divider />}
         </Fragment>
       ))}

@@ -5,23 +5,27 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 
 // Columns have a fixed width, which limits how far their text can grow.
-const CELL_CLASSES = 'w-[76px] items-end';
 const CELL_FONT_SCALE = 1.2;
 
-export function TableHeader({
-  title,
-  columns,
-}: {
+function getCellClasses(isNarrow = false): string {
+  return clsx('items-end', isNarrow ? 'w-[60px]' : 'w-[76px]');
+}
+
+interface TableHeaderProps {
   title?: string;
   columns: string[];
-}): ReactElement {
+  /** For columns of counts. */
+  isNarrow?: boolean;
+}
+
+export function TableHeader({ title, columns, isNarrow }: TableHeaderProps): ReactElement {
   return (
     <View aria-hidden className="flex-row px-3 pb-1">
       <Text variant="caption" className="flex-1">
         {title}
       </Text>
       {columns.map((column) => (
-        <View key={column} className={CELL_CLASSES}>
+        <View key={column} className={getCellClasses(isNarrow)}>
           <Text variant="caption" maxFontSizeMultiplier={CELL_FONT_SCALE}>
             {column}
           </Text>
@@ -37,6 +41,8 @@ interface TableRowProps {
   /** The whole row in words: a screen reader does not see the column headers. */
   accessibilityLabel: string;
   isFlagged?: boolean;
+  /** Wraps a long title beside the cells. By default it takes a line above them. */
+  isTitleWrapped?: boolean;
   onPress?: () => void;
   children: ReactNode;
 }
@@ -46,6 +52,7 @@ export function TableRow({
   subtitle,
   accessibilityLabel,
   isFlagged,
+  isTitleWrapped,
   onPress,
   children,
 }: TableRowProps): ReactElement {
@@ -58,8 +65,7 @@ export function TableRow({
   };
   const content = (
     <>
-      {/* A long title with no subtitle takes a line of its own, above the cells. */}
-      <View className={subtitle ? 'flex-1' : 'max-w-full'}>
+      <View className={isTitleWrapped ? 'flex-1' : 'max-w-full'}>
         <View className="flex-row items-center gap-0.5">
           <Text weight="semibold" className="shrink">
             {title}
@@ -85,12 +91,13 @@ export function TableRow({
 interface TableCellProps {
   value: string;
   caption?: string;
+  isNarrow?: boolean;
   isFlagged?: boolean;
 }
 
-export function TableCell({ value, caption, isFlagged }: TableCellProps): ReactElement {
+export function TableCell({ value, caption, isNarrow, isFlagged }: TableCellProps): ReactElement {
   return (
-    <View className={CELL_CLASSES}>
+    <View className={getCellClasses(isNarrow)}>
       <View className="flex-row items-center gap-1">
         {isFlagged && <Icon name="flag" color="danger" size={13} />}
         <Text

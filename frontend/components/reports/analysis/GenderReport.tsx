@@ -11,7 +11,7 @@ import {
   Text,
 } from '@/components/ui';
 import type { GenderAnalysis, School } from '@/services/api/generated';
-import { formatOverallGenderRates } from '@/utils/domain/reports';
+import { formatGenderRates, sumPupilCounts } from '@/utils/domain/reports';
 import { formatGap } from '@/utils/formatting/numbers';
 
 import { ClassGapChart } from './ClassGapChart';
@@ -32,7 +32,7 @@ const SKELETON = (
 function GenderMetrics({ analysis }: { analysis: GenderAnalysis }): ReactElement {
   const { t } = useTranslation();
   const { classes, overall_rates: rates } = analysis;
-  const rateLabels = formatOverallGenderRates(rates, classes);
+  const rateLabels = formatGenderRates({ ...rates, ...sumPupilCounts(classes) });
   return (
     <MetricRow>
       <Metric label={t('common.genderPlural.F')} value={rateLabels.girls} color="girls" />
@@ -68,11 +68,15 @@ export function GenderReport({ school, query, ...periodProps }: GenderReportProp
             )}
             {analysis.classes.length > 0 && (
               <>
-                <ClassGapTable classes={analysis.classes} />
+                <ClassGapTable classes={analysis.classes} selection={periodProps.selection} />
                 <Text variant="caption" className="mb-2 px-3">
                   {t('analysis.classes.note', { count: school.gap_flag_pts })}
                 </Text>
-                <TermReports school={school} date={analysis.end_date} />
+                <TermReports
+                  school={school}
+                  date={analysis.end_date}
+                  pupilCounts={sumPupilCounts(analysis.classes)}
+                />
               </>
             )}
           </ScreenScrollView>

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChartCard } from '@/components/charts/ChartCard';
-import { Notice } from '@/components/ui';
-import type { CauseTotals, GenderOutcomes } from '@/services/api/generated';
-import { formatTerm } from '@/utils/domain/reports';
-import { formatNumber } from '@/utils/formatting/numbers';
+import { Notice, Text } from '@/components/ui';
+import type { CauseTotals, DisclosedTotals, GenderOutcomes } from '@/services/api/generated';
+import { CASE_OUTCOME_FIELDS, formatDisclosedCount, formatTerm } from '@/utils/domain/reports';
 import { sortAscending } from '@/utils/formatting/sorting';
 
 import { TableCell, TableHeader, TableRow } from './FigureTable';
@@ -18,7 +17,7 @@ const OUTCOMES = [
   { labelKey: 'dropouts', field: 'dropouts' },
 ] as const;
 
-interface CountRow extends Omit<CauseTotals, 'cause'> {
+interface CountRow extends DisclosedTotals {
   title: string;
   subtitle?: string;
   onPress?: () => void;
@@ -26,24 +25,23 @@ interface CountRow extends Omit<CauseTotals, 'cause'> {
 
 function CountTable({ rows }: { rows: CountRow[] }): ReactElement {
   const { t } = useTranslation();
-
-  function formatCount(count: number | null): string {
-    return count === null ? t('analysis.outcomes.suppressedCount') : formatNumber(count);
-  }
-
   return (
     <View className="-mx-3">
-      <TableHeader columns={[t('common.genderPlural.F'), t('common.genderPlural.M')]} />
+      <TableHeader isNarrow columns={[t('common.genderPlural.F'), t('common.genderPlural.M')]} />
       {rows.map(({ girls_count, boys_count, ...row }) => {
-        const counts = { girls: formatCount(girls_count), boys: formatCount(boys_count) };
+        const counts = {
+          girls: formatDisclosedCount(girls_count),
+          boys: formatDisclosedCount(boys_count),
+        };
         return (
           <TableRow
             key={row.title}
+            isTitleWrapped
             {...row}
             accessibilityLabel={t('analysis.girlsAndBoys', { label: row.title, ...counts })}
           >
-            <TableCell value={counts.girls} />
-            <TableCell value={counts.boys} />
+            <TableCell isNarrow value={counts.girls} />
+            <TableCell isNarrow value={counts.boys} />
           </TableRow>
         );
       })}
@@ -82,15 +80,40 @@ export function OutcomesCard({ schoolId, outcomes }: OutcomesCardProps): ReactEl
   );
 }
 
+function isSuppressed({ girls_count, boys_count }: DisclosedTotals): boolean {
+  return girls_count === null || boys_count === null;
+}
+
+function SuppressionNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice icon="lock-closed" tone="muted" message={t('analysis.outcomes.suppressionNote')} />
+  );
+}
+
+export function CaseOutcomesCard({ outcomes }: { outcomes: GenderOutcomes }): ReactElement {
+  const { t } = useTranslation();
+  const rows = CASE_OUTCOME_FIELDS.map((field) => ({
+    ...outcomes.cases[field],
+    title: t(`analysis.cases.${field}`),
+  }));
+
+  return (
+    <ChartCard title={t('analysis.cases.title')} subtitle={formatTerm(outcomes)}>
+      <CountTable rows={rows} />
+      <Text variant="caption">{t('analysis.cases.note')}</Text>
+      {rows.some(isSuppressed) && <SuppressionNotice />}
+    </ChartCard>
+  );
+}
+
 function sumDisclosedCounts({ girls_count, boys_count }: CauseTotals): number {
   return (girls_count ?? 0) + (boys_count ?? 0);
 }
 
 export function CausesCard({ causes }: { causes: CauseTotals[] }): ReactElement {
   const { t } = useTranslation();
-  const hasSuppressedCount = causes.some(
-    (row) => row.girls_count === null || row.boys_count === null,
-  );
+  const hasSuppressedCount = causes.some(isSuppressed);
   const rows = sortAscending(causes, (row) => -sumDisclosedCounts(row))
     .filter((row) => sumDisclosedCounts(row) > 0)
     .map(({ cause, ...counts }) => ({ ...counts, title: t(`alerts.note.causes.${cause}`) }));
@@ -101,9 +124,7 @@ export function CausesCard({ causes }: { causes: CauseTotals[] }): ReactElement 
       subtitle={t('analysis.outcomes.causesSubtitle')}
     >
       {rows.length > 0 && <CountTable rows={rows} />}
-      {hasSuppressedCount && (
-        <Notice icon="lock-closed" tone="muted" message={t('analysis.outcomes.suppressionNote')} />
-      )}
+      {hasSuppressedCount && <SuppressionNotice />}
       {!hasSuppressedCount && rows.length === 0 && (
         <Notice icon="create" tone="muted" message={t('analysis.outcomes.noCauses')} />
       )}

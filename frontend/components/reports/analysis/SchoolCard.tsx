@@ -4,17 +4,18 @@ import { View } from 'react-native';
 
 import { Badge, Card, RateRing, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
-import type { SchoolSummary } from '@/services/api/generated';
-import { getRateColor } from '@/utils/domain/reports';
+import type { Period, SchoolSummary } from '@/services/api/generated';
+import { formatSchoolTerm, getRateColor } from '@/utils/domain/reports';
 import { formatGap, formatPercentage } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
 
 interface SchoolCardProps {
   summary: SchoolSummary;
+  period: Period;
   onPress: () => void;
 }
 
-export function SchoolCard({ summary, onPress }: SchoolCardProps): ReactElement {
+export function SchoolCard({ summary, period, onPress }: SchoolCardProps): ReactElement {
   const { t } = useTranslation();
   const school = useSchool(summary.school_id);
   const { at_risk_count, high_risk_count, taken_roll_rate } = summary;
@@ -27,6 +28,7 @@ export function SchoolCard({ summary, onPress }: SchoolCardProps): ReactElement 
           <Text variant="secondary">
             {joinDetails(summary.city, t('common.pupilCount', { count: summary.pupil_count }))}
           </Text>
+          {period === 'term' && <Text variant="secondary">{formatSchoolTerm(summary)}</Text>}
           <Text variant="secondary">
             {taken_roll_rate === null
               ? t('analysis.schools.noRollsExpected')

@@ -33,7 +33,7 @@ export function SchoolComparison({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
-  const { selection } = periodProps;
+  const { period } = periodProps.selection;
   const rates = comparison.overall_rates;
 
   const header = (
@@ -70,8 +70,12 @@ export function SchoolComparison({
         renderItem={({ item }) => (
           <SchoolCard
             summary={item}
+            period={period}
             onPress={() =>
-              navigation.navigate('SchoolOverview', { schoolId: item.school_id, selection })
+              navigation.navigate('SchoolOverview', {
+                schoolId: item.school_id,
+                selection: { period, date: item.start_date ?? undefined },
+              })
             }
           />
         )}

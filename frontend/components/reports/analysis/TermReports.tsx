@@ -3,18 +3,25 @@ import type { ReactElement } from 'react';
 import { QueryBoundary, SkeletonBlock } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
+  type GenderTotals,
   getAttendanceTrendOptions,
   getGenderOutcomesOptions,
   type School,
 } from '@/services/api/generated';
 
-import { CausesCard, OutcomesCard } from './OutcomeCards';
+import { CaseOutcomesCard, CausesCard, OutcomesCard } from './OutcomeCards';
 import { TrendCharts } from './TrendCharts';
 
 const SKELETON = <SkeletonBlock className="h-72 rounded-card" />;
 
+interface TermReportsProps {
+  school: School;
+  date: string;
+  pupilCounts: GenderTotals;
+}
+
 /** The trend and the outcomes of the term that holds date. */
-export function TermReports({ school, date }: { school: School; date: string }): ReactElement {
+export function TermReports({ school, date, pupilCounts }: TermReportsProps): ReactElement {
   // Every period of the current term shares one cache entry.
   const query = { school_id: school.id, date: date < school.term_start ? date : undefined };
   const trendQuery = useScreenQuery(getAttendanceTrendOptions({ query }));
@@ -26,9 +33,10 @@ export function TermReports({ school, date }: { school: School; date: string }):
       {(outcomes) => (
         <>
           <QueryBoundary isInline query={trendQuery} skeleton={SKELETON}>
-            {(trend) => <TrendCharts trend={trend} />}
+            {(trend) => <TrendCharts trend={trend} pupilCounts={pupilCounts} />}
           </QueryBoundary>
           <OutcomesCard schoolId={school.id} outcomes={outcomes} />
+          <CaseOutcomesCard outcomes={outcomes} />
           <CausesCard causes={outcomes.causes} />
         </>
       )}

@@ -46,14 +46,9 @@ function FigureCard({ icon, tone, value, label, onPress }: FigureCardProps): Rea
 interface DashboardFiguresProps {
   school: School;
   dashboard: Dashboard;
-  onOpenAlerts: () => void;
 }
 
-export function DashboardFigures({
-  school,
-  dashboard,
-  onOpenAlerts,
-}: DashboardFiguresProps): ReactElement {
+export function DashboardFigures({ school, dashboard }: DashboardFiguresProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const schoolId = school.id;
@@ -67,7 +62,7 @@ export function DashboardFigures({
           tone="danger"
           value={formatNumber(dashboard.open_alert_count)}
           label={t('dashboard.openAlerts')}
-          onPress={onOpenAlerts}
+          onPress={() => navigation.navigate('SchoolAlerts', { schoolId })}
         />
         <FigureCard
           icon="warning"

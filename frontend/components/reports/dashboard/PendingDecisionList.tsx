@@ -12,11 +12,22 @@ const DECISION_KINDS = [
   { name: 'deletions', field: 'deletion_request_count', icon: 'trash', route: 'DeletionRequests' },
 ] as const;
 
-export function PendingDecisionList({ counts }: { counts: PendingDecisions }): ReactElement | null {
+interface PendingDecisionListProps {
+  schoolId: string;
+  counts: PendingDecisions;
+  /** For a Home without the attendance card, which otherwise opens the missing rolls. */
+  missingRollCount?: number;
+}
+
+export function PendingDecisionList({
+  schoolId,
+  counts,
+  missingRollCount = 0,
+}: PendingDecisionListProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pendingKinds = DECISION_KINDS.filter(({ field }) => counts[field] > 0);
-  if (pendingKinds.length === 0) return null;
+  if (pendingKinds.length === 0 && missingRollCount === 0) return null;
 
   return (
     <View className="gap-1">
@@ -30,6 +41,13 @@ export function PendingDecisionList({ counts }: { counts: PendingDecisions }): R
             onPress={() => navigation.navigate(route)}
           />
         ))}
+        {missingRollCount > 0 && (
+          <ListRow
+            title={t('dashboard.decisions.missingRolls', { count: missingRollCount })}
+            leading={<Icon name="alert-circle" color="warning" />}
+            onPress={() => navigation.navigate('MissingRolls', { schoolId })}
+          />
+        )}
       </RowGroup>
     </View>
   );

@@ -40,7 +40,12 @@ function StepNumber({ value, isNext }: { value: number; isNext: boolean }): Reac
   );
 }
 
-export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactElement {
+interface SetupChecklistProps {
+  progress: SetupProgress;
+  hasPendingRolls: boolean;
+}
+
+export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inviteFlow = useInviteFlow();
@@ -53,6 +58,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
     timetable: progress.has_slots,
   };
   const nextStep = STEPS.find((step) => !isDone[step]);
+  const isRollOverdue = hasPendingRolls || progress.missing_roll_count > 0;
 
   function openStep(step: Step | 'roll'): void {
     if (step === 'teachers') inviteFlow.selectRecipient('teacher');
@@ -67,7 +73,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
       <Card outline="primary" className="items-center gap-1">
         <IconCircle name="people" size={76} />
         <Text variant="heading" role="heading" className="mt-2 text-center">
-          {t('dashboard.setup.title')}
+          {t(isRollOverdue ? 'dashboard.setup.overdueTitle' : 'dashboard.setup.title')}
         </Text>
         <Text color="muted" className="text-center">
           {t('dashboard.setup.message')}

@@ -21,6 +21,7 @@ export const analysis = {
     boysTrail: 'Boys trail most in {{className}}',
     noWideGap_one: 'No class has a gap of {{count}} point or more',
     noWideGap_other: 'No class has a gap of {{count}} points or more',
+    noComparison: 'No class has rates for both girls and boys',
     page: 'Classes {{first}}–{{last}} of {{total}}',
     previousPage: 'Previous classes',
     nextPage: 'Next classes',
@@ -43,6 +44,7 @@ export const analysis = {
     title: 'Week by week',
     week: 'Week of {{date}}',
     weekdaysTitle: 'Attendance by weekday',
+    noLowestWeekday: 'No single day is the term’s lowest',
     lowestWeekday: '{{weekday}} is the term’s lowest, at {{rate}}',
   },
   outcomes: {
@@ -59,6 +61,14 @@ export const analysis = {
     suppressedCount: '<5',
     suppressionNote: 'To protect pupils, counts under 5 are not shown.',
   },
+  cases: {
+    title: 'Outcomes of cases',
+    opened: 'Cases opened',
+    followed_up: 'Followed up within a week',
+    returned: 'Returned',
+    left: 'Left the school',
+    note: 'What became of the cases opened in this term. These counts do not measure the effect of a follow-up.',
+  },
   schools: {
     count_one: '{{count, number}} school',
     count_other: '{{count, number}} schools',
@@ -73,10 +83,12 @@ export const analysis = {
     highRiskCount: '{{count, number}} at high risk',
     rollsTaken: '{{rate}} of rolls taken',
     noRollsExpected: 'No rolls expected',
+    noTerm: 'No term in this period',
     openAnalysis: 'Full analysis',
   },
   absences: {
     title: 'Absences',
+    openClass: 'Open the class',
     byDay: 'By day',
     byPupil: 'By pupil',
     missedCount_one: '{{count, number}} lesson missed',

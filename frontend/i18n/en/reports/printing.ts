@@ -22,7 +22,8 @@ export const printing = {
   dashboard: {
     title: 'Dashboard',
     rollsTaken: 'Rolls taken',
-    termGap: 'Gender gap this term',
+    omitTables: 'Continue without the tables',
+    summaryOnly: 'Summary, without the tables',
     absentPupils: 'Pupils absent',
   },
   comparison: {
@@ -54,15 +55,27 @@ export const printing = {
     lateArrivals: 'Late',
     rate: 'Rate',
     classRate: 'Attendance {{rate}}',
+    leftSchool: 'Left the school on {{date}}',
+    leftClass: 'Changed class on {{date}}',
     totalsNote:
       'Empty box: no roll for this pupil. Totals count lessons; absences include excused ones.',
-    marks: { present: '•', late: 'L', partly_absent: '½', absent: 'A', excused: 'E' },
+    marks: {
+      present: '•',
+      late: 'L',
+      partly_absent: '½',
+      absent: 'A',
+      partly_excused: '½E',
+      excused: 'E',
+      left: '×',
+    },
     legend: {
       present: 'Present',
       late: 'Late',
       partly_absent: 'Absent part of the day',
       absent: 'Absent all day',
-      excused: 'Excused',
+      partly_excused: 'Excused part of the day',
+      excused: 'Excused all day',
+      left: 'No longer in the class',
     },
   },
 };

@@ -23,6 +23,7 @@ export const analysis: typeof english.analysis = {
     boysTrail: 'Garçons moins présents en {{className}}',
     noWideGap_one: 'Aucun écart de {{count}} point ou plus',
     noWideGap_other: 'Aucun écart de {{count}} points ou plus',
+    noComparison: 'Aucune classe ne permet de comparer filles et garçons',
     page: 'Classes {{first}}–{{last}} sur {{total}}',
     previousPage: 'Classes précédentes',
     nextPage: 'Classes suivantes',
@@ -45,6 +46,7 @@ export const analysis: typeof english.analysis = {
     title: 'Semaine après semaine',
     week: 'Semaine du {{date}}',
     weekdaysTitle: 'Présence selon le jour',
+    noLowestWeekday: 'Aucun jour ne se détache ce trimestre',
     lowestWeekday: '{{weekday}} : {{rate}}, le taux le plus bas du trimestre',
   },
   outcomes: {
@@ -61,6 +63,14 @@ export const analysis: typeof english.analysis = {
     suppressedCount: '< 5',
     suppressionNote: 'Pour protéger les élèves, les effectifs inférieurs à 5 sont masqués.',
   },
+  cases: {
+    title: 'Bilan des suivis',
+    opened: 'Suivis ouverts',
+    followed_up: 'Action sous une semaine',
+    returned: 'Retours en classe',
+    left: 'Départs de l’école',
+    note: 'Ce que sont devenus les suivis ouverts ce trimestre. Ces chiffres ne mesurent pas l’effet d’un suivi.',
+  },
   schools: {
     count_one: '{{count, number}} école',
     count_other: '{{count, number}} écoles',
@@ -75,10 +85,12 @@ export const analysis: typeof english.analysis = {
     highRiskCount: 'dont {{count, number}} à risque élevé',
     rollsTaken: '{{rate}} des appels faits',
     noRollsExpected: 'Aucun appel attendu',
+    noTerm: 'Aucun trimestre sur cette période',
     openAnalysis: 'Voir l’analyse',
   },
   absences: {
     title: 'Absences',
+    openClass: 'Ouvrir la classe',
     byDay: 'Par jour',
     byPupil: 'Par élève',
     missedCount_one: '{{count, number}} cours manqué',

@@ -24,7 +24,8 @@ export const printing: typeof english.printing = {
   dashboard: {
     title: 'Tableau de bord',
     rollsTaken: 'Appels faits',
-    termGap: 'Écart filles-garçons du trimestre',
+    omitTables: 'Continuer sans les tableaux',
+    summaryOnly: 'Résumé, sans les tableaux',
     absentPupils: 'Élèves absents',
   },
   comparison: {
@@ -56,15 +57,27 @@ export const printing: typeof english.printing = {
     lateArrivals: 'Ret.',
     rate: 'Taux',
     classRate: 'Présence {{rate}}',
+    leftSchool: 'A quitté l’école le {{date}}',
+    leftClass: 'A changé de classe le {{date}}',
     totalsNote:
       'Case vide : pas d’appel pour cet élève. Les totaux comptent des cours, absences justifiées comprises.',
-    marks: { present: '•', late: 'R', partly_absent: '½', absent: 'A', excused: 'J' },
+    marks: {
+      present: '•',
+      late: 'R',
+      partly_absent: '½',
+      absent: 'A',
+      partly_excused: '½J',
+      excused: 'J',
+      left: '×',
+    },
     legend: {
       present: 'Présence',
       late: 'Retard',
       partly_absent: 'Absence une partie de la journée',
       absent: 'Absence toute la journée',
-      excused: 'Absence justifiée',
+      partly_excused: 'Absence partielle justifiée',
+      excused: 'Journée justifiée',
+      left: 'A quitté la classe',
     },
   },
 };

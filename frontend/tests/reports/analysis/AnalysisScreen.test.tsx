@@ -4,7 +4,7 @@ import { AnalysisScreen } from '@/app/tabs/AnalysisScreen';
 
 import { mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
-import { buildClassRates, buildGenderRates, FEBRUARY } from '../../support/reports';
+import { buildClassRates, buildGenderRates, buildOutcomes, FEBRUARY } from '../../support/reports';
 
 const FIFTY_CLASSES = Array.from({ length: 50 }, (_, index) =>
   buildClassRates(`Form ${index + 1}`),
@@ -14,13 +14,11 @@ function buildAnalysis(classes) {
   return { ...FEBRUARY, classes, overall_rates: buildGenderRates() };
 }
 
-function renderAnalysis({ classes = [buildClassRates('6e A')], weekdays = [], causes = [] } = {}) {
-  const counts = { girls_count: 3, boys_count: 1 };
-  const outcomes = { at_risk: counts, chronically_absent: counts, dropouts: counts, causes };
+function renderAnalysis({ classes = [buildClassRates('6e A')], weekdays = [], ...outcomes } = {}) {
   const weeks = [buildGenderRates({ start_date: '2027-02-22' })];
   mockApi.onGet(/^\/analysis\/gender/).reply(200, buildAnalysis(classes));
   mockApi.onGet(/^\/analysis\/trend/).reply(200, { ...FEBRUARY, weeks, weekdays });
-  mockApi.onGet(/^\/analysis\/outcomes/).reply(200, { ...FEBRUARY, ...outcomes });
+  mockApi.onGet(/^\/analysis\/outcomes/).reply(200, buildOutcomes(outcomes));
   return renderScreen(AnalysisScreen);
 }
 
@@ -84,4 +82,28 @@ it('shows a suppressed cause count as under 5, with the reason', async () => {
 
   expect(await screen.findByLabelText('Illness: girls 7, boys <5')).toBeVisible();
   expect(screen.getByText(/counts under 5 are not shown/)).toBeVisible();
+});
+
+it.each([[[100, 100, 100]], [[80]]])('names no lowest weekday for the rates %j', async (rates) => {
+  const weekdays = rates.map((attendance_rate, index) =>
+    buildGenderRates({ weekday: index + 1, attendance_rate }),
+  );
+  renderAnalysis({ weekdays });
+
+  expect(await screen.findByText('No single day is the term’s lowest')).toBeVisible();
+});
+
+it('gives the year of classes from different school years', async () => {
+  const lastYearClass = buildClassRates('6e A', { class_id: 'class-2025', class_year: 2025 });
+  renderAnalysis({ classes: [lastYearClass, buildClassRates('6e A')] });
+
+  expect(await screen.findByRole('button', { name: /^6e A \(2025–2026\)/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^6e A \(2026–2027\)/ })).toBeVisible();
+});
+
+it('shows the outcomes of cases, with a suppressed count as under 5', async () => {
+  const returned = { girls_count: 6, boys_count: null };
+  renderAnalysis({ cases: { ...buildOutcomes().cases, returned } });
+
+  expect(await screen.findByLabelText('Returned: girls 6, boys <5')).toBeVisible();
 });

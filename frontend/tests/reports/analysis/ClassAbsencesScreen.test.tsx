@@ -61,7 +61,9 @@ it('refuses another teacher’s class', async () => {
 it('opens on the week of the requested date', async () => {
   mockApi.onGet(/^\/classes\/class-1\/absences.*date=2027-02-18/).reply(200, ABSENCES);
 
-  renderScreen(ClassAbsencesScreen, { params: { classId: 'class-1', date: '2027-02-18' } });
+  renderScreen(ClassAbsencesScreen, {
+    params: { classId: 'class-1', selection: { period: 'week', date: '2027-02-18' } },
+  });
 
   expect(await screen.findByText('2 lessons missed')).toBeVisible();
 });

@@ -16,6 +16,14 @@ const SCHOOLS = [
   buildSchoolSummary('D', { gender_gap: 9, at_risk_count: 64 }),
 ];
 
+function renderSchools(schools) {
+  const totals = { overall_rates: buildGenderRates(), at_risk_count: 86 };
+  mockApi
+    .onGet(/^\/analysis\/schools/)
+    .reply(200, { ...FEBRUARY, ...buildPage(schools), ...totals });
+  return renderScreen(SchoolsScreen, { account: buildAccount('official') });
+}
+
 it.each([
   ['Widest gap first', 'DCBA'],
   ['Lowest attendance first', 'CBDA'],
@@ -23,15 +31,21 @@ it.each([
   ['Fewest rolls taken first', 'BCDA'],
   ['By name', 'ABCD'],
 ])('sorts an official’s schools: %s', async (name, expectedOrder) => {
-  const totals = { overall_rates: buildGenderRates(), at_risk_count: 86 };
-  mockApi
-    .onGet(/^\/analysis\/schools/)
-    .reply(200, { ...FEBRUARY, ...buildPage(SCHOOLS), ...totals });
-  const { user } = renderScreen(SchoolsScreen, { account: buildAccount('official') });
+  const { user } = renderSchools(SCHOOLS);
 
   await user.press(await screen.findByLabelText('Sort schools'));
   await selectRadio(user, name);
 
   const names = screen.getAllByText(/^[A-D]$/).map((element) => element.props.children);
   expect(names.join('')).toBe(expectedOrder);
+});
+
+it('gives each school’s term dates, or says that it has no such term', async () => {
+  renderSchools([
+    buildSchoolSummary('A'),
+    buildSchoolSummary('B', { ...NO_FIGURES, start_date: null, end_date: null }),
+  ]);
+
+  expect(await screen.findByText('4 Jan – 27 Mar 2027')).toBeVisible();
+  expect(screen.getByText('No term in this period')).toBeVisible();
 });

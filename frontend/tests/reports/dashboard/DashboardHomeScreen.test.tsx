@@ -105,3 +105,16 @@ it('lets an official switch to the figures of another school', async () => {
 
   expect(await screen.findByText('71.0%')).toBeVisible();
 });
+
+it('leads to the missing rolls before the first roll is counted', async () => {
+  renderHome({ setup: { ...NO_SETUP, missing_roll_count: 3 } });
+
+  expect(await screen.findByRole('button', { name: /3 missing rolls/ })).toBeVisible();
+  expect(screen.getByText('No roll has been counted yet')).toBeVisible();
+});
+
+it('gives no all-clear to a school without pupils', async () => {
+  renderHome({ has_enrolled_pupils: false }, buildAccount('official'));
+
+  expect(await screen.findByText('No pupil is enrolled in this school.')).toBeVisible();
+});

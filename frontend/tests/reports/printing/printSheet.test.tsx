@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { DashboardPrintButton } from '@/components/reports/printing/DashboardPrintButton';
 import { GenderPrintButton } from '@/components/reports/printing/GenderPrintButton';
 import { RegisterPrintButton } from '@/components/reports/printing/RegisterPrintButton';
 import { getDeviceServices } from '@/services/device/deviceServices';
@@ -11,7 +12,7 @@ import { buildClass } from '../../support/classes';
 import { getTranslation, pressButton } from '../../support/interactions';
 import { buildErrorBody, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
-import { buildClassRates, buildGenderRates, FEBRUARY } from '../../support/reports';
+import { buildClassRates, buildDashboard, buildGenderRates, FEBRUARY } from '../../support/reports';
 import { buildEnrollment } from '../../support/rolls';
 
 const ANALYSIS = {
@@ -122,4 +123,27 @@ it('offers an official no blank register', async () => {
   expect(
     screen.queryByRole('tab', { name: getTranslation('printing.registers.blankTab') }),
   ).toBeNull();
+});
+
+function openDashboardSheetWithFailedTables() {
+  mockApi.onGet().reply(500, buildErrorBody('internal_error'));
+  const query = { data: buildDashboard(), dataUpdatedAt: Date.now() };
+  return openSheet(<DashboardPrintButton school={buildSchool()} query={query} />);
+}
+
+it('offers a retry instead of printing when the dashboard’s tables fail to load', async () => {
+  await openDashboardSheetWithFailedTables();
+
+  expect(await screen.findByText(getTranslation('common.retry'))).toBeOnTheScreen();
+  expect(screen.queryByText(getTranslation('printing.sharePdf'))).toBeNull();
+});
+
+it('labels a dashboard that the user prints without its tables', async () => {
+  const user = await openDashboardSheetWithFailedTables();
+
+  await pressButton(user, 'Continue without the tables');
+  await pressButton(user, /Share PDF/);
+
+  const [{ html }] = getDeviceServices().sharing.sharePdf.mock.calls[0];
+  expect(html).toContain('Summary, without the tables');
 });

@@ -8,6 +8,7 @@ from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.access.scopes import has_pupil_permission
+from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.members.schemas import LinkedPupilResponse, ParentContactResponse, SiblingPage
 from nipo.models import ClassGroup, Member, ParentLink, Pupil
@@ -55,13 +56,27 @@ def list_parent_contacts(caller: Caller, pupil: Pupil) -> list[ParentContactResp
     """Return the family's distinct phone numbers, or None when the caller may not read them."""
     if not has_pupil_permission(caller, Permission.READ_PARENT_CONTACTS, pupil.id):
         return None
+    return fetch_parent_contacts([pupil])[pupil.id]
+
+
+# A supervisor reads a family's numbers, but not its members.
+@bypass_row_policies()
+def fetch_parent_contacts(pupils: Collection[Pupil]) -> dict[UUID, list[ParentContactResponse]]:
+    """Return the contacts by pupil id. The caller holds READ_PARENT_CONTACTS for pupils."""
+    names_by_pupil_id: dict[UUID, dict[str, str | None]] = {pupil.id: {} for pupil in pupils}
     rows = db.session.execute(
-        select(Member.phone, Member.display_name)
-        .join(ParentLink, ParentLink.parent_member_id == Member.id)
-        .where(ParentLink.pupil_id == pupil.id, Member.active)
+        select(ParentLink.pupil_id, Member.phone, Member.display_name)
+        .join(Member, Member.id == ParentLink.parent_member_id)
+        .where(ParentLink.pupil_id.in_(names_by_pupil_id), Member.active)
         .order_by(Member.sort_key)
     )
-    names_by_phone = {phone: name for phone, name in rows if phone}
-    if pupil.parent_phone:
-        names_by_phone.setdefault(pupil.parent_phone, None)
-    return [ParentContactResponse(name=name, phone=phone) for phone, name in names_by_phone.items()]
+    for pupil_id, phone, name in rows:
+        if phone:
+            names_by_pupil_id[pupil_id][phone] = name
+    for pupil in pupils:
+        if pupil.parent_phone:
+            names_by_pupil_id[pupil.id].setdefault(pupil.parent_phone, None)
+    return {
+        pupil_id: [ParentContactResponse(name=name, phone=phone) for phone, name in names.items()]
+        for pupil_id, names in names_by_pupil_id.items()
+    }

@@ -51,7 +51,7 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
     items = []
     for school in schools:
         period = periods.by_school.get(school)
-        coverage = roll_coverages.get(school.id, RollCoverage(taken_count=0, expected_count=0))
+        coverage = roll_coverages.get(school.id, RollCoverage(taken_count=0, missing_count=0))
         girls_count, boys_count, at_risk_count, high_risk_count = pupil_counts.get(
             school.id, (0, 0, 0, 0)
         )

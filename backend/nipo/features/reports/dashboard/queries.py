@@ -10,6 +10,7 @@ from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.access.scopes import build_pupil_scope
 from nipo.database.session import db, has_row
+from nipo.features.aggregates.queries import IS_ABSENT
 from nipo.features.aggregates.rules import GenderCounts, is_gap_flagged, sum_gender_counts
 from nipo.features.reports.dashboard.schemas import (
     ClassDayPage,
@@ -29,8 +30,10 @@ from nipo.features.reports.queries import (
 )
 from nipo.integrations.clock import get_today
 from nipo.models import (
+    IS_ABSENT_OR_LATE,
     IS_UNRESOLVED_ALERT,
     Alert,
+    AttendanceRecord,
     ClassDay,
     ClassGroup,
     DeletionRequest,
@@ -75,7 +78,7 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
             Pupil.school_id.in_([school.id for school in schools]), ~Pupil.withdrawn
         ),
         attendance_rate=attendance_rate,
-        absent_pupil_count=sum(_count_absent_pupils(day_scopes).values()),
+        absent_pupil_count=_count_absent_pupils(day_scopes),
         last_roll_date=_find_last_roll_date(day_scopes) if attendance_rate is None else today,
         taken_roll_count=sum(coverage.taken_count for coverage in roll_coverages),
         expected_roll_count=sum(coverage.expected_count for coverage in roll_coverages),
@@ -92,7 +95,7 @@ def list_class_days(caller: Caller, query: ClassDayQuery) -> ClassDayPage:
     schools = caller.require_schools(query.school_id, Permission.READ_CLASS_REPORTS)
     scopes = _build_day_scopes(caller, schools, query.date)
     counts = sum_reported_days(ClassDay.class_id, scopes)
-    absent_pupil_counts = _count_absent_pupils(scopes)
+    absent_pupil_counts = _count_absent_pupils_by_class(scopes)
     classes = db.session.execute(
         select(ClassGroup.id, ClassGroup.name, ClassGroup.year, ClassGroup.archived)
         .where(or_(*(scope.class_condition for scope in scopes)))
@@ -124,7 +127,21 @@ def _build_day_scopes(
     )
 
 
-def _count_absent_pupils(scopes: Collection[ReportScope]) -> dict[UUID, int]:
+def _count_absent_pupils(scopes: Collection[ReportScope]) -> int:
+    """Unlike a sum over classes, this counts a pupil who changed class during the day once."""
+    conditions = [
+        AttendanceRecord.class_id.in_(scope.select_class_ids())
+        & scope.build_date_condition(AttendanceRecord.date)
+        for scope in scopes
+    ]
+    # IS_ABSENT_OR_LATE selects the partial index.
+    statement = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
+        or_(*conditions), IS_ABSENT_OR_LATE, IS_ABSENT
+    )
+    return db.session.scalars(statement).one()
+
+
+def _count_absent_pupils_by_class(scopes: Collection[ReportScope]) -> dict[UUID, int]:
     statement = select(ClassDay.class_id, ClassDay.absent_pupil_count).where(
         or_(*(scope.build_class_day_condition() for scope in scopes))
     )
@@ -195,5 +212,5 @@ def _find_setup_progress(
         has_slots=has_row(
             TimetableSlot.school_id == school_id, TimetableSlot.valid_until.is_(None)
         ),
-        missing_roll_count=coverage.expected_count - coverage.taken_count,
+        missing_roll_count=coverage.missing_count,
     )

@@ -1,6 +1,8 @@
 from apiflask import APIBlueprint
 
 from nipo.access.caller import get_caller
+from nipo.features.reports.absent_pupils import queries as absent_pupils
+from nipo.features.reports.absent_pupils.schemas import AbsentPupilPage
 from nipo.features.reports.dashboard import queries
 from nipo.features.reports.dashboard.schemas import (
     ClassDayPage,
@@ -24,3 +26,10 @@ def get_dashboard(query_data: DashboardQuery) -> DashboardResponse:
 @blueprint.output(ClassDayPage)
 def list_class_days(query_data: ClassDayQuery) -> ClassDayPage:
     return queries.list_class_days(get_caller(), query_data)
+
+
+@blueprint.get("/dashboard/absences")
+@blueprint.input(ClassDayQuery, location="query")
+@blueprint.output(AbsentPupilPage)
+def list_absent_pupils(query_data: ClassDayQuery) -> AbsentPupilPage:
+    return absent_pupils.list_absent_pupils(get_caller(), query_data)

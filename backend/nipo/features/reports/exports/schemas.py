@@ -44,7 +44,7 @@ class RegisterPupilResponse(ResponseModel):
         description="The `excused` days on which the pupil attended another lesson."
     )
     exit_date: datetime.date | None = Field(
-        description="The first date out of the class, for a pupil who had left it by the month's end."
+        description="The first date out of the class, if the pupil left it during the month."
     )
     has_left_school: bool = Field(description="Whether that exit was a withdrawal.")
     absent_count: int

@@ -12,17 +12,21 @@ import { PeriodStepper, PeriodTabs } from '@/components/reports/analysis/PeriodC
 import { ReportSkeleton } from '@/components/reports/analysis/ReportSkeleton';
 import {
   ChipTabs,
+  IconButton,
   Metric,
   MetricRow,
   QueryBoundary,
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import { type ClassAbsences, getClassAbsencesOptions } from '@/services/api/generated';
 import { type PeriodSelection } from '@/utils/domain/reports';
 import { formatNumber, formatRate } from '@/utils/formatting/numbers';
+import { formatSchoolYear } from '@/utils/formatting/schoolYears';
+import { joinDetails } from '@/utils/formatting/text';
 
 const SKELETON = (
   <ReportSkeleton metricCount={2}>
@@ -30,15 +34,25 @@ const SKELETON = (
   </ReportSkeleton>
 );
 
-export function ClassAbsencesScreen({ route }: ScreenProps<'ClassAbsences'>): ReactElement {
+export function ClassAbsencesScreen({
+  navigation,
+  route,
+}: ScreenProps<'ClassAbsences'>): ReactElement {
   const { t } = useTranslation();
-  const { classId, date } = route.params;
-  const [selection, setSelection] = useState<PeriodSelection>({ period: 'week', date });
-  const [grouping, setGrouping] = useState<AbsenceGrouping>('byDay');
+  const { classId, selection: initialSelection = { period: 'week' } } = route.params;
+  const [selection, setSelection] = useState<PeriodSelection>(initialSelection);
+  const [grouping, setGrouping] = useState<AbsenceGrouping>(
+    initialSelection.period === 'week' ? 'byDay' : 'byPupil',
+  );
   const query = useScreenQuery(
     getClassAbsencesOptions({ path: { class_id: classId }, query: selection }),
   );
-  const subtitle = useSyncSubtitle(query, query.data?.class_name);
+  const { country } = useSchool(query.data?.school_id);
+  const subtitle = useSyncSubtitle(
+    query,
+    query.data &&
+      joinDetails(query.data.class_name, formatSchoolYear(query.data.class_year, country)),
+  );
 
   function renderHeader(absences: ClassAbsences): ReactElement {
     return (
@@ -71,7 +85,17 @@ export function ClassAbsencesScreen({ route }: ScreenProps<'ClassAbsences'>): Re
   }
 
   return (
-    <StackScreen title={t('analysis.absences.title')} subtitle={subtitle}>
+    <StackScreen
+      title={t('analysis.absences.title')}
+      subtitle={subtitle}
+      action={
+        <IconButton
+          icon="people-outline"
+          label={t('analysis.absences.openClass')}
+          onPress={() => navigation.navigate('ClassDetail', { classId }, { pop: true })}
+        />
+      }
+    >
       <PeriodTabs selection={selection} onChange={setSelection} />
       <QueryBoundary query={query} skeleton={SKELETON}>
         {(absences) => (

@@ -11,11 +11,11 @@ import {
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
+import { useClassDays } from '@/hooks/reports/dashboard/useClassDays';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
-import { type ClassDay, listClassDaysOptions } from '@/services/api/generated';
+import type { ClassDay } from '@/services/api/generated';
 import { formatAbsentPupils, formatAttendanceTitle, getRateColor } from '@/utils/domain/reports';
 
 export function DayAttendanceScreen({
@@ -26,7 +26,7 @@ export function DayAttendanceScreen({
   const { schoolId, date } = route.params;
   const school = useSchool(schoolId);
   const today = useSchoolToday(schoolId);
-  const query = useScreenQuery(listClassDaysOptions({ query: { school_id: schoolId, date } }));
+  const query = useClassDays(school, date);
   const subtitle = useSyncSubtitle(query, school.name);
 
   function renderClass({ item }: { item: ClassDay }): ReactElement {
@@ -43,7 +43,12 @@ export function DayAttendanceScreen({
             size={64}
           />
         }
-        onPress={() => navigation.navigate('ClassAbsences', { classId: item.class_id, date })}
+        onPress={() =>
+          navigation.navigate('ClassAbsences', {
+            classId: item.class_id,
+            selection: { period: 'week', date },
+          })
+        }
       />
     );
   }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
 import { ClassGapSection } from '@/components/reports/analysis/ClassGapSection';
 import {
   DashboardFigures,
   DashboardSkeleton,
 } from '@/components/reports/dashboard/DashboardFigures';
+import { FollowUpSummary } from '@/components/reports/dashboard/FollowUpSummary';
 import { DashboardPrintButton } from '@/components/reports/printing/DashboardPrintButton';
 import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 import { QueryBoundary, ScreenScrollView, StackScreen } from '@/components/ui';
@@ -14,10 +14,7 @@ import { useDashboard } from '@/hooks/reports/dashboard/useDashboard';
 import { useSchool } from '@/hooks/useMembership';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 
-export function SchoolOverviewScreen({
-  navigation,
-  route,
-}: ScreenProps<'SchoolOverview'>): ReactElement {
+export function SchoolOverviewScreen({ route }: ScreenProps<'SchoolOverview'>): ReactElement {
   const { schoolId, selection = { period: 'term' } } = route.params;
   const school = useSchool(schoolId);
   const query = useDashboard(schoolId);
@@ -33,13 +30,9 @@ export function SchoolOverviewScreen({
         {(dashboard) => (
           <ScreenScrollView>
             <CalendarNotice schoolId={schoolId} />
-            <DashboardFigures
-              school={school}
-              dashboard={dashboard}
-              onOpenAlerts={() => navigation.navigate('SchoolAlerts', { schoolId })}
-            />
+            <DashboardFigures school={school} dashboard={dashboard} />
             <ClassGapSection schoolId={schoolId} selection={selection} />
-            <FollowUpFirstSection schoolId={schoolId} />
+            <FollowUpSummary schoolId={schoolId} dashboard={dashboard} />
           </ScreenScrollView>
         )}
       </QueryBoundary>
