@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from tests.support.imports import build_csv
+from tests.support.imports import ANY_IMPORT_FILE
 
 # Fields whose valid value depends on the route.
 _BODY_OVERRIDES = {
@@ -34,7 +34,7 @@ class Operation:
     def send_request(self, client, values, optional_fields=()):
         """Send the required fields, and those of optional_fields that the operation has."""
         method, path = self.route.split()
-        upload = (BytesIO(build_csv("Sy,Awa,F,2014-04-03,")), "pupils.csv")
+        upload = (BytesIO(ANY_IMPORT_FILE), "list.csv")
         values = values | {"file": upload} | _BODY_OVERRIDES.get(self.route, {})
         fields = self.required_fields.union(optional_fields)
         body = {name: values[name] for name in self.body_fields & fields}

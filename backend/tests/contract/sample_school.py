@@ -6,7 +6,7 @@ from uuid import uuid4
 
 from nipo import models
 from tests.support import factories
-from tests.support.dates import TODAY
+from tests.support.dates import NOW, TODAY
 
 BIRTH_DATE = date(2013, 11, 17)
 PARENT_PHONE = "+221771234567"
@@ -43,6 +43,7 @@ def create_sample_school():
     }
     resources = _create_resources(school, members["teacher"], members["parent"])
     ids = {f"{name}_id": str(resource.id) for name, resource in resources.items()}
+    ids["import_id"] = str(resources["classmate"].import_id)
     return SampleSchool(
         school, members, ids, _build_values(ids) | {"code": resources["invite"].code}
     )
@@ -54,7 +55,9 @@ def _create_resources(school, teacher, parent):
     class_group = factories.create_class(school)
     other_class = factories.create_class(school, "5e B")
     pupil = factories.create_pupil(class_group, birth_date=BIRTH_DATE, parent_phone=PARENT_PHONE)
-    classmate = factories.create_pupil(class_group, CLASSMATE_NAME)
+    classmate = factories.create_pupil(
+        class_group, CLASSMATE_NAME, import_id=uuid4(), imported_at=NOW
+    )
     other_pupil = factories.create_pupil(other_class, OTHER_CLASS_PUPIL_NAME)
     factories.create_parent_link(parent, pupil)
 

@@ -6,6 +6,10 @@ from io import BytesIO
 from openpyxl import Workbook
 
 HEADER = "last_name,first_name,gender,birth_date,parent_phone"
+ANY_IMPORT_FILE = (
+    b"class,last_name,first_name,gender,birth_date,day,time,subject,teacher\n"
+    b"6e A,Sy,Awa,F,2014-04-03,Monday,15:00-16:00,Music,M. Faye"
+)
 
 
 def build_csv(*lines):

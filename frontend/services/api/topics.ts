@@ -7,7 +7,7 @@ import { queryClient } from './queryClient';
 // A tag is the name of a server blueprint, as it appears in the generated query keys.
 const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'History', 'Children', 'Exports'];
 /** The responses that contain a rate or a risk level. */
-const FIGURE_TAGS = ['Classes', 'Pupils', ...REPORT_TAGS];
+const FIGURE_TAGS = ['Classes', 'Pupils', 'Pupil_Imports', ...REPORT_TAGS];
 const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Substitutions', 'Missing_Rolls'];
 const CALENDAR_TAGS = ['Schedules', 'Calendar', 'Missing_Rolls'];
 const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests'];

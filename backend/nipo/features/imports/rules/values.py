@@ -50,7 +50,8 @@ _MAX_CELL_LENGTH = 200
 # A formula, its error ("#REF!"), undecodable bytes, or a number rounded to "2.4E+11".
 _CORRUPT_VALUE = re.compile(r"^[#=]|\ufffd|^\d([.,]\d+)?E\+\d+$", re.IGNORECASE)
 _NO_VALUE = re.compile(r"([\W_]|n/?a|none|null|nil|neant|aucun)*")
-_PHONE_SEPARATOR = re.compile(r"[/,;|&:]|[^\W\d]{2,}")
+# A comma can also be a spreadsheet's thousands separator.
+_PHONE_SEPARATOR = re.compile(r"[/;|&:]|,(?!\d{3}(?:,|$))|[^\W\d]{2,}")
 _MIN_PHONE_DIGIT_COUNT = 7
 _MAX_PHONE_DIGIT_COUNT = 15
 
@@ -91,7 +92,7 @@ def validate_names(texts: Mapping[ImportField, str]) -> RowErrors:
 def parse_first_phone(text: str, country: str) -> str | None:
     """Return the first valid number of a text such as "77 123 45 67 (père) / 76 555 01 02"."""
     for part in _PHONE_SEPARATOR.split(text):
-        number = part.strip(" ()-.'")
+        number = part.replace(",", "").strip(" ()-.'")
         if phone := _parse_single_phone(number, country) or _parse_phone_pair(number, country):
             return phone
     return None
