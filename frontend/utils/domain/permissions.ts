@@ -2,6 +2,9 @@
 
 import type { Role } from '@/services/api/generated';
 
+/** A supervisor is a teacher, and holds the permission only for the classes that they supervise. */
+type Holder = Role | 'supervisor';
+
 const ROLES_BY_PERMISSION = {
   manageSchool: ['admin'],
   manageCalendar: ['admin'],
@@ -16,13 +19,14 @@ const ROLES_BY_PERMISSION = {
 
   editTimetable: ['admin'],
   teachLessons: ['teacher'],
+  superviseClass: ['supervisor'],
 
   takeRoll: ['admin', 'teacher'],
   /** Of every lesson and past date. Without it, only of the member's own recent lessons. */
   takeAnyRoll: ['admin'],
   viewRollHistory: ['admin'],
 
-  excuseAbsence: ['admin'],
+  excuseAbsence: ['admin', 'supervisor'],
   explainAbsence: ['parent'],
 
   manageAlerts: ['admin'],
@@ -30,12 +34,20 @@ const ROLES_BY_PERMISSION = {
   receiveSms: ['parent'],
 
   compareSchools: ['official'],
-} satisfies Record<string, Role[]>;
+} satisfies Record<string, Holder[]>;
 
 export type Permission = keyof typeof ROLES_BY_PERMISSION;
 
-/** A role that this version does not know has no permission. */
-export function hasPermission({ role }: { role: Role }, permission: Permission): boolean {
-  const roles: Role[] = ROLES_BY_PERMISSION[permission];
-  return roles.includes(role);
+/**
+ * A role that this version does not know has no permission. Without classId, a supervisor holds
+ * what they hold for any of their classes.
+ */
+export function hasPermission(
+  { role, supervised_class_ids = [] }: { role: Role; supervised_class_ids?: string[] },
+  permission: Permission,
+  classId?: string,
+): boolean {
+  const holders: Holder[] = ROLES_BY_PERMISSION[permission];
+  const isSupervisor = supervised_class_ids.some((id) => classId === undefined || id === classId);
+  return holders.includes(role) || (isSupervisor && holders.includes('supervisor'));
 }

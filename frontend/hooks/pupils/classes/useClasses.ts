@@ -34,6 +34,7 @@ function buildOfflineSummary(
   return {
     ...classGroup,
     pupil_count: roster ? listEnrollmentsOn(roster, today).length : null,
+    supervisors: [],
     at_risk_count: null,
     attendance_rate: null,
   };

@@ -33,7 +33,7 @@ export interface PupilHistory {
 
 function useAuthorRole(pupil: Pupil, summary?: PupilAttendanceSummary): ExcuseAuthorRole | null {
   const { can } = usePermissions(pupil.school_id);
-  if (can('excuseAbsence')) return 'admin';
+  if (can('excuseAbsence', pupil.class_id)) return 'admin';
   return can('explainAbsence') && summary?.can_create_excuse ? 'parent' : null;
 }
 
