@@ -169,6 +169,7 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.Enrollment: _build_policy(
         Permission.READ_PUPILS, Permission.MANAGE_PUPILS, read=[*_OWN_PUPILS, _match_own_class]
     ),
+    models.Promotion: _build_policy(Permission.MANAGE_PUPILS, Permission.MANAGE_PUPILS),
     models.TimetableSlot: _build_policy(
         Permission.READ_TIMETABLE,
         Permission.MANAGE_TIMETABLE,

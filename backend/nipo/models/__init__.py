@@ -16,6 +16,7 @@ from nipo.models.class_days import ClassDay
 from nipo.models.lessons import LessonCancellation, LessonReassignment
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.notifications import AlertNotification, Notification
+from nipo.models.promotions import Promotion
 from nipo.models.pupils import ClassGroup, ClassSupervisor, Enrollment, Pupil
 from nipo.models.schools import CalendarPeriod, ClosureClass, School, SchoolClosure, Term
 from nipo.models.server_status import ServerTimestamp
@@ -47,6 +48,7 @@ __all__ = [
     "Member",
     "Notification",
     "ParentLink",
+    "Promotion",
     "Pupil",
     "PupilNote",
     "RecordedClass",

@@ -32,6 +32,7 @@ VISIBLE_ROW_COUNTS = {
     "class_supervisor": (2, 2, 2, 1),
     "pupil": (2, 2, 1, 1),
     "enrollment": (2, 2, 1, 1),
+    "promotion": (2, 0, 0, 0),
     "timetable_slot": (2, 2, 2, 1),
     "substitution": (2, 2, 2, 0),
     "lesson_cancellation": (2, 2, 2, 0),

@@ -50,6 +50,9 @@ def _create_populated_class(school):
     pupil = factories.create_pupil(class_group)
     slot = factories.create_slot(class_group, teacher)
     factories.create_parent_link(parent, pupil)
+    insert_school_row(
+        models.Promotion, class_id=class_group.id, date=TODAY, enrollment_ids=[], ended_slot_ids=[]
+    )
     factories.create_roll(slot, TODAY, absent=[pupil])
     factories.create_substitution(slot, teacher)
     insert_school_row(models.LessonCancellation, slot_id=slot.id, date=LAST_WEEK, reason="exam")

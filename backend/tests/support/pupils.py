@@ -56,3 +56,11 @@ def get_roll_counts():
         "F": (roll.girls_record_count, roll.girls_absent_count),
         "M": (roll.boys_record_count, roll.boys_absent_count),
     }
+
+
+def promote_class(client, class_group, moves=(), withdrawals=()):
+    payload = {
+        "moves": [{"pupil_id": pupil.id, "class_id": target.id} for pupil, target in moves],
+        "withdrawals": [{"pupil_id": pupil.id, "reason": reason} for pupil, reason in withdrawals],
+    }
+    return client.post(f"/classes/{class_group.id}/promotion", json=payload)

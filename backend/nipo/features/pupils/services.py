@@ -138,7 +138,7 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) 
     )
 
     if start_date == enrollment.end_date:
-        enrollments.reopen_enrollment(pupil, enrollment)
+        enrollments.cancel_withdrawal(admin.school, pupil, enrollment)
         enrollments.move_pupil(pupil, enrollment, class_group.id, start_date)
     else:
         enrollments.start_enrollment(pupil, class_group.id, start_date)

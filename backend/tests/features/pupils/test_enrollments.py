@@ -183,6 +183,13 @@ def test_reenrollment_on_the_withdrawal_date_cancels_it(admin_client, class_grou
     assert list_enrollments(pupil) == [(class_group.id, None, None)]
 
 
+def test_cancelled_withdrawal_reopens_the_alerts(admin_client, class_group, pupil):
+    create_alert(pupil)
+    withdraw_pupil(admin_client, pupil, MONDAY)
+
+    assert reenroll_pupil(admin_client, pupil, class_group, MONDAY).json["risk"] == "watch"
+
+
 def test_reenrollment_returns_422_before_the_withdrawal(admin_client, class_group, pupil):
     withdraw_pupil(admin_client, pupil, TUESDAY)
 

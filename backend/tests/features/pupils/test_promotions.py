@@ -2,21 +2,13 @@ import pytest
 
 from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import create_alert, create_class, create_pupil, create_roll
-from tests.support.pupils import list_enrollments, withdraw_pupil
+from tests.support.pupils import list_enrollments, promote_class, withdraw_pupil
 from tests.support.responses import FORBIDDEN, get_error, list_items
 
 
 @pytest.fixture
 def next_class(school):
     return create_class(school, "5e A", level="5e", year=2027)
-
-
-def promote_class(client, class_group, moves=(), withdrawals=()):
-    payload = {
-        "moves": [{"pupil_id": pupil.id, "class_id": target.id} for pupil, target in moves],
-        "withdrawals": [{"pupil_id": pupil.id, "reason": reason} for pupil, reason in withdrawals],
-    }
-    return client.post(f"/classes/{class_group.id}/promotion", json=payload)
 
 
 def test_promotion_applies_each_pupils_outcome(admin_client, school, class_group, next_class):
@@ -87,3 +79,10 @@ def test_promotion_returns_403_for_another_schools_class(
 
 def test_promotion_returns_403_for_a_teacher(teacher_client, class_group, slot):
     assert get_error(promote_class(teacher_client, class_group)) == FORBIDDEN
+
+
+def test_repeated_promotion_succeeds(admin_client, class_group, next_class, pupil):
+    outcomes = ([(pupil, next_class)], [(create_pupil(class_group), "transfer")])
+    body = promote_class(admin_client, class_group, *outcomes).json
+
+    assert promote_class(admin_client, class_group, *outcomes).json == body

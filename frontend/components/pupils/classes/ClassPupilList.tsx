@@ -27,6 +27,7 @@ import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 import { formatNumber } from '@/utils/formatting/numbers';
 
 import { ClassShortcuts } from './ClassShortcuts';
+import { UndoPromotionButton } from './UndoPromotionButton';
 
 interface ClassFiguresProps {
   classGroup: ClassSummary;
@@ -72,7 +73,7 @@ export function ClassPupilList({
 }: ClassWithPupils): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { canAddPupils } = useClassPermissions(classGroup);
+  const { canAddPupils, canManage } = useClassPermissions(classGroup);
   const [search, setSearch] = useState('');
   const [isRiskFiltered, setIsRiskFiltered] = useState(false);
 
@@ -91,6 +92,7 @@ export function ClassPupilList({
       {classGroup.archived && (
         <Notice icon="archive" tone="muted" message={t('classes.detail.archivedNotice')} />
       )}
+      {canManage && enrolledPupils.length === 0 && <UndoPromotionButton classGroup={classGroup} />}
       <ClassFigures classGroup={classGroup} onRiskFilterChange={setIsRiskFiltered} />
       <ClassShortcuts classGroup={classGroup} />
       {canAddPupils && (

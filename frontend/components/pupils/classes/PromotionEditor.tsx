@@ -34,6 +34,7 @@ import { EXIT_REASONS } from '@/utils/domain/pupilValues';
 import { formatFullName, formatRegisterName } from '@/utils/formatting/names';
 import { formatNumber } from '@/utils/formatting/numbers';
 
+import { MidTermNotice } from './MidTermNotice';
 import { NextYearClassField } from './NextYearClassField';
 
 const CLASS_OUTCOMES: ClassOutcome[] = ['promotion', 'graduation'];
@@ -94,6 +95,7 @@ function TargetClassSheet({
           {...form.bindField('repetition')}
         />
       )}
+      <MidTermNotice />
       <Text variant="secondary">{t('classes.newYear.confirmMessage')}</Text>
       <Button
         label={t('classes.newYear.confirm')}
@@ -116,6 +118,7 @@ export function PromotionEditor({ classGroup, enrolledPupils }: ClassWithPupils)
 
   const header = (
     <View className="gap-3 pb-1">
+      <MidTermNotice />
       <SegmentedField
         label={t('classes.newYear.classOutcome')}
         options={CLASS_OUTCOMES.map((value) => ({

@@ -77,9 +77,23 @@ export const classes = {
     counts: { promotion: 'Moving up', repetition: 'Repeating', withdrawal: 'Leaving' },
     confirmTitle: 'End the year for {{name}}?',
     confirmMessage:
-      'From today, its pupils move or leave as you chose, and the class is archived with its history.',
+      'From today, its pupils move or leave as you chose, and the class is archived with its history. You can undo this until their new classes have a roll.',
+    midTermTitle: 'The term runs until {{date}}.',
+    midTermMessage: 'Ending the year now stops this class’s lessons and rolls today.',
     confirm: 'End the year',
     done: 'Pupils updated and {{name}} archived',
+    undo: {
+      action: 'Undo the new school year',
+      title: 'Bring back {{name}}?',
+      message:
+        'Its pupils return from their new classes, along with those who left, and its timetable is restored.',
+      confirm: 'Bring the class back',
+      done: '{{name}} is back.',
+      skippedPupils_one: '{{count}} pupil has since moved or left, and is unchanged.',
+      skippedPupils_other: '{{count}} pupils have since moved or left, and are unchanged.',
+      skippedSlots_one: '{{count}} lesson now clashes with another: add it again.',
+      skippedSlots_other: '{{count}} lessons now clash with others: add them again.',
+    },
   },
 };
 
@@ -87,5 +101,7 @@ export const classesErrors = {
   class_archived: 'This class is archived. Restore it or choose another.',
   class_has_records: 'Rolls were taken in this class. Archive it instead.',
   class_has_pupils: 'This class still has current or former pupils. Archive it instead.',
+  class_not_promoted: 'The new school year has already been undone for this class.',
+  new_class_has_roll: 'A roll has been taken in the new class, so this can no longer be undone.',
   class_pupils_changed: 'The class list has changed. Check it and try again.',
 };

@@ -80,9 +80,23 @@ export const classes: typeof english.classes = {
     counts: { promotion: 'Passages', repetition: 'Redoublants', withdrawal: 'Départs' },
     confirmTitle: 'Clore l’année en {{name}} ?',
     confirmMessage:
-      'Dès aujourd’hui, ses élèves changent de classe ou partent selon vos choix. La classe est archivée avec son historique.',
+      'Dès aujourd’hui, ses élèves changent de classe ou partent selon vos choix. La classe est archivée avec son historique. Vous pourrez revenir en arrière jusqu’au premier appel dans leurs nouvelles classes.',
+    midTermTitle: 'Le trimestre dure jusqu’au {{date}}.',
+    midTermMessage: 'Clore l’année arrête dès aujourd’hui les cours et les appels de cette classe.',
     confirm: 'Clore l’année',
     done: 'Élèves répartis et classe {{name}} archivée',
+    undo: {
+      action: 'Annuler la nouvelle année',
+      title: 'Rétablir la classe {{name}} ?',
+      message:
+        'Ses élèves y reviennent, y compris ceux déclarés partis, et son emploi du temps est rétabli.',
+      confirm: 'Rétablir la classe',
+      done: 'Classe {{name}} rétablie.',
+      skippedPupils_one: '{{count}} élève a changé de situation depuis et n’y revient pas.',
+      skippedPupils_other: '{{count}} élèves ont changé de situation depuis et n’y reviennent pas.',
+      skippedSlots_one: '{{count}} cours en chevauche un autre et reste à ressaisir.',
+      skippedSlots_other: '{{count}} cours en chevauchent d’autres et restent à ressaisir.',
+    },
   },
 };
 
@@ -91,5 +105,8 @@ export const classesErrors: typeof english.classesErrors = {
   class_has_records: 'Des appels ont été faits dans cette classe. Archivez-la plutôt.',
   class_has_pupils:
     'Cette classe compte encore des élèves ou d’anciens élèves. Archivez-la plutôt.',
+  class_not_promoted: 'La nouvelle année a déjà été annulée pour cette classe.',
+  new_class_has_roll:
+    'Un appel a été fait dans la nouvelle classe. Il n’est plus possible d’annuler.',
   class_pupils_changed: 'La liste de la classe a changé. Vérifiez-la, puis réessayez.',
 };

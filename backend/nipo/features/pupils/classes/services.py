@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
@@ -13,7 +14,7 @@ from nipo.features.pupils.classes.rules import build_class_sort_key
 from nipo.features.pupils.classes.schemas import ClassGroupCreate, ClassGroupUpdate
 from nipo.features.timetable.services import end_class_slots, validate_teacher
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, ClassSupervisor, Pupil, Roll, School
+from nipo.models import ClassGroup, ClassSupervisor, Pupil, Roll, School, TimetableSlot
 from nipo.rules.names import build_sort_key
 
 
@@ -54,9 +55,10 @@ def replace_supervisors(caller: Caller, class_id: UUID, payload: SupervisorsUpda
     publish_change(class_group.school_id, Topic.CLASSES, Permission.READ_SCHOOL)
 
 
-def archive_class(school: School, class_group: ClassGroup) -> None:
+def archive_class(school: School, class_group: ClassGroup) -> Sequence[TimetableSlot]:
+    """Return the slots that this ends."""
     class_group.archived = True
-    end_class_slots(school, class_group.id)
+    return end_class_slots(school, class_group.id)
 
 
 def delete_class(caller: Caller, class_id: UUID) -> None:

@@ -15,7 +15,12 @@ from nipo.features.pupils.classes.schemas import (
     ClassSummaryResponse,
 )
 from nipo.features.pupils.promotions import services as promotion_service
-from nipo.features.pupils.promotions.schemas import PromotionCreate
+from nipo.features.pupils.promotions.queries import get_promotion_status
+from nipo.features.pupils.promotions.schemas import (
+    PromotionCreate,
+    PromotionStatusResponse,
+    PromotionUndoResponse,
+)
 
 blueprint = APIBlueprint("classes", __name__)
 
@@ -58,6 +63,12 @@ def update_class(class_id: UUID, json_data: ClassGroupUpdate) -> ClassSummaryRes
     return queries.get_class_summary(get_caller(), class_id)
 
 
+@blueprint.get("/classes/<uuid:class_id>/promotion")
+@blueprint.output(PromotionStatusResponse)
+def get_promotion(class_id: UUID) -> PromotionStatusResponse:
+    return get_promotion_status(get_caller(), class_id)
+
+
 @blueprint.post("/classes/<uuid:class_id>/promotion")
 @blueprint.input(PromotionCreate)
 @blueprint.output(ClassSummaryResponse)
@@ -75,6 +86,14 @@ def promote_class(class_id: UUID, json_data: PromotionCreate) -> ClassSummaryRes
 def replace_supervisors(class_id: UUID, json_data: SupervisorsUpdate) -> ClassSummaryResponse:
     services.replace_supervisors(get_caller(), class_id, json_data)
     return queries.get_class_summary(get_caller(), class_id)
+
+
+@blueprint.delete("/classes/<uuid:class_id>/promotion")
+@blueprint.output(PromotionUndoResponse)
+@open_write_transaction()
+def undo_promotion(class_id: UUID) -> PromotionUndoResponse:
+    """Restore the class, its pupils and its slots, unless one of their new classes has a roll."""
+    return promotion_service.undo_promotion(get_caller(), class_id)
 
 
 @blueprint.delete("/classes/<uuid:class_id>")

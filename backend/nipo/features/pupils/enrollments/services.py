@@ -10,8 +10,9 @@ from sqlalchemy import exists, select
 
 from nipo.database.session import db
 from nipo.errors import InvalidInputError
+from nipo.features.alerts.reopening.services import reopen_withdrawn_alerts
 from nipo.features.pupils.enrollments.queries import find_previous_enrollment
-from nipo.models import ClassGroup, Enrollment, Pupil, Roll
+from nipo.models import ClassGroup, Enrollment, Pupil, Roll, School
 from nipo.rules.enums import ExitReason
 from nipo.rules.periods import ONE_DAY
 
@@ -64,21 +65,26 @@ def end_enrollment(
     enrollment.exit_reason = exit_reason
 
 
-def reopen_enrollment(pupil: Pupil, enrollment: Enrollment) -> None:
+def cancel_withdrawal(school: School, pupil: Pupil, enrollment: Enrollment) -> None:
+    if enrollment.end_date:
+        reopen_withdrawn_alerts(school, pupil.id, enrollment.end_date)
     pupil.withdrawn = False
     enrollment.end_date = None
     enrollment.exit_reason = None
 
 
 def move_pupil(pupil: Pupil, enrollment: Enrollment, class_id: UUID, move_date: date) -> None:
-    """A move on the enrollment's first day replaces it, and a move back cancels it."""
     if class_id == enrollment.class_id:
         return
-    if move_date != enrollment.start_date:
+    if move_date == enrollment.start_date:
+        replace_enrollment_class(pupil, enrollment, class_id)
+    else:
         enrollment.end_date = move_date
         start_enrollment(pupil, class_id, move_date)
-        return
 
+
+def replace_enrollment_class(pupil: Pupil, enrollment: Enrollment, class_id: UUID) -> None:
+    """Correct the latest enrollment. The class that the pupil moved from cancels the move."""
     pupil.class_id = class_id
     previous = find_previous_enrollment(enrollment)
     if previous and (previous.class_id, previous.exit_reason) == (class_id, None):

@@ -1,10 +1,11 @@
+import datetime
 from uuid import UUID
 
 from pydantic import Field
 
 from nipo.features.rolls.schemas import MAX_ROLL_SIZE
 from nipo.rules.enums import ExitReason
-from nipo.schemas.base import RequestModel
+from nipo.schemas.base import RequestModel, ResponseModel
 
 
 class PromotionMove(RequestModel):
@@ -22,3 +23,13 @@ class PromotionCreate(RequestModel):
 
     moves: list[PromotionMove] = Field(max_length=MAX_ROLL_SIZE)
     withdrawals: list[PromotionWithdrawal] = Field(max_length=MAX_ROLL_SIZE)
+
+
+class PromotionStatusResponse(ResponseModel):
+    date: datetime.date | None = Field(description="Null unless the class has been promoted.")
+    can_undo: bool
+
+
+class PromotionUndoResponse(ResponseModel):
+    skipped_pupil_count: int = Field(description="Those whose enrollment has changed since.")
+    skipped_slot_count: int = Field(description="Those whose time another slot has taken since.")

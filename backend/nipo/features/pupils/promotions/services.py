@@ -1,29 +1,49 @@
-"""Closes a class at the end of its school year."""
+"""Closes a class at the end of its school year, and undoes that."""
 
 from collections import Counter
+from collections.abc import Sequence
+from datetime import date
 from uuid import UUID
+
+from sqlalchemy import delete, select
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity
+from nipo.access.entities import get_entities, get_entity
 from nipo.access.permissions import Permission
+from nipo.database.session import db
 from nipo.errors import ConflictError
 from nipo.features.alerts.evaluation.services import resolve_pupil_alerts
-from nipo.features.pupils.classes.services import archive_class
-from nipo.features.pupils.enrollments.queries import list_class_enrollments
-from nipo.features.pupils.enrollments.services import end_enrollment, move_pupil
-from nipo.features.pupils.promotions.schemas import PromotionCreate
+from nipo.features.pupils.classes.services import archive_class, reject_duplicate_name
+from nipo.features.pupils.enrollments.queries import IS_LATEST_ENROLLMENT, list_class_enrollments
+from nipo.features.pupils.enrollments.services import (
+    cancel_withdrawal,
+    end_enrollment,
+    move_pupil,
+    replace_enrollment_class,
+)
+from nipo.features.pupils.promotions.queries import (
+    find_promotion,
+    has_new_class_roll,
+    list_unchanged_enrollments,
+)
+from nipo.features.pupils.promotions.schemas import PromotionCreate, PromotionUndoResponse
+from nipo.features.timetable.slots.services import restore_slots
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup
+from nipo.models import ClassGroup, Enrollment, Promotion, Pupil, TimetableSlot
+from nipo.rules.enums import ExitReason
 
 
 def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> None:
     """Move or withdraw each of the class's pupils from today, and archive the class."""
     class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
     school = admin.school
+    earlier_promotion = find_promotion(class_id)
+    if earlier_promotion and class_group.archived and _is_repeated(earlier_promotion, payload):
+        return
     # Archiving first makes the class itself an invalid target.
-    archive_class(school, class_group)
+    ended_slots = archive_class(school, class_group)
     for target_class_id in {move.class_id for move in payload.moves}:
         get_entity(ClassGroup, target_class_id, school_id=school.id).require_active()
 
@@ -41,8 +61,72 @@ def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> N
         else:
             move_pupil(pupil, enrollment, target_class_ids[pupil.id], change_date)
     resolve_pupil_alerts(school, list(exit_reasons))
-    publish_change(school.id, Topic.CLASSES)
+    _record_promotion(class_group, today, pupil_ids, ended_slots)
+    publish_change(school.id, Topic.CLASSES, Permission.READ_SCHOOL)
     publish_change(school.id, Topic.PUPILS, pupil_ids=pupil_ids)
+
+
+def undo_promotion(caller: Caller, class_id: UUID) -> PromotionUndoResponse:
+    """Restore the class with its pupils and slots, except those that a later change concerns."""
+    class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
+    school = admin.school
+    promotion = find_promotion(class_id)
+    if promotion is None:
+        raise ConflictError("class_not_promoted", f"class_id={class_id} has no promotion to undo")
+    if has_new_class_roll(promotion):
+        message = f"a class that the pupils joined has a roll since date={promotion.date}"
+        raise ConflictError("new_class_has_roll", message)
+    class_group.archived = False
+    reject_duplicate_name(class_group)
+
+    enrollments = list_unchanged_enrollments(promotion)
+    for pupil, enrollment in enrollments:
+        if pupil.withdrawn:
+            cancel_withdrawal(school, pupil, enrollment)
+        else:
+            replace_enrollment_class(pupil, enrollment, class_id)
+    slot_ids = [*map(UUID, promotion.ended_slot_ids)]
+    restored_slots = restore_slots(get_entities(TimetableSlot, slot_ids, school_id=school.id))
+    db.session.delete(promotion)
+    publish_change(school.id, Topic.CLASSES, Permission.READ_SCHOOL)
+    publish_change(school.id, Topic.PUPILS, pupil_ids=[pupil.id for pupil, _ in enrollments])
+    return PromotionUndoResponse(
+        skipped_pupil_count=len(promotion.enrollment_ids) - len(enrollments),
+        skipped_slot_count=len(slot_ids) - len(restored_slots),
+    )
+
+
+def _is_repeated(promotion: Promotion, payload: PromotionCreate) -> bool:
+    """Return whether payload asks for exactly what promotion did, as after a lost response."""
+    requested: set[tuple[UUID, UUID | ExitReason]] = {
+        (move.pupil_id, move.class_id) for move in payload.moves
+    }
+    requested |= {(withdrawal.pupil_id, withdrawal.reason) for withdrawal in payload.withdrawals}
+    return requested == {
+        (pupil.id, enrollment.exit_reason or enrollment.class_id)
+        for pupil, enrollment in list_unchanged_enrollments(promotion)
+    }
+
+
+def _record_promotion(
+    class_group: ClassGroup,
+    today: date,
+    pupil_ids: list[UUID],
+    ended_slots: Sequence[TimetableSlot],
+) -> None:
+    enrollment_ids = db.session.scalars(
+        select(Enrollment.id).join(Pupil, IS_LATEST_ENROLLMENT).where(Pupil.id.in_(pupil_ids))
+    ).all()
+    db.session.execute(delete(Promotion).filter_by(class_id=class_group.id))
+    db.session.add(
+        Promotion(
+            school_id=class_group.school_id,
+            class_id=class_group.id,
+            date=today,
+            enrollment_ids=[str(enrollment_id) for enrollment_id in enrollment_ids],
+            ended_slot_ids=[str(slot.id) for slot in ended_slots],
+        )
+    )
 
 
 def _require_each_pupil_once(payload: PromotionCreate, pupil_ids: list[UUID]) -> None:
