@@ -57,7 +57,7 @@ test('an admin exports the month for French Excel', async ({ server, openApp }) 
   const content = await downloadFile(page, /^Exporter les totaux/);
 
   expect(content).toMatch(/^\ufeffÉcole;Classe;/);
-  expect(content).toContain(`;${pupils[0].first_name};F;1;1;0;0;0,0\r\n`);
+  expect(content).toContain(`;${pupils[0].first_name};F;1;1;0;0;0,0;\r\n`);
 });
 
 test('an official prints the school comparison', async ({ server, openApp }) => {

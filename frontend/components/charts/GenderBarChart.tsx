@@ -66,7 +66,7 @@ export function GenderBarChart({ classes }: { classes: ClassGenderRates[] }): Re
       const rate = rates[`${series}_rate`];
       return (
         <Fragment key={`${rowIndex}-${series}`}>
-          {rate !== null && renderBar(y, 100, palette.control)}
+          {renderBar(y, 100, palette.control)}
           {rates.is_flagged && rate !== higherRate && renderBar(y, higherRate, palette.danger)}
           {rate !== null && renderBar(y, rate, palette[series])}
         </Fragment>

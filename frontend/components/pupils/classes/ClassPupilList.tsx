@@ -54,7 +54,12 @@ function ClassFigures({ classGroup, onRiskFilterChange }: ClassFiguresProps): Re
       />
       <Touchable
         className="flex-1 items-center"
-        onPress={() => navigation.navigate('ClassAbsences', { classId: classGroup.id })}
+        onPress={() =>
+          navigation.navigate('ClassAbsences', {
+            classId: classGroup.id,
+            selection: { period: 'term' },
+          })
+        }
       >
         <RateRing
           label={t('history.termRate')}

@@ -64,7 +64,10 @@ export function GenderReport({ school, query, ...periodProps }: GenderReportProp
             {analysis.overall_rates.attendance_rate === null ? (
               <EmptyPeriod {...periodProps} report={analysis} />
             ) : (
-              <ClassGapChart classes={analysis.classes} gapThreshold={school.gap_flag_pts} />
+              <ClassGapChart
+                classes={analysis.classes.filter(({ attendance_rate }) => attendance_rate !== null)}
+                gapThreshold={school.gap_flag_pts}
+              />
             )}
             {analysis.classes.length > 0 && (
               <>

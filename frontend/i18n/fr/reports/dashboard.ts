@@ -19,7 +19,7 @@ export const dashboard: typeof english.dashboard = {
   alertThreshold: 'Seuil d’alerte {{rate}}',
   openAlerts: 'Alertes en cours',
   pupilsAtRisk: 'Élèves à risque',
-  genderGap: 'Écart filles-garçons du trimestre',
+  genderGap: 'Écart F/G du trimestre',
   noClassesTitle: 'Aucune classe',
   noClassesMessage: 'Les chiffres s’afficheront dès que l’école aura des classes et des élèves.',
   noPupils: 'Aucun élève n’est inscrit dans cette école.',
