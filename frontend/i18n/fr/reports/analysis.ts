@@ -64,12 +64,12 @@ export const analysis: typeof english.analysis = {
     suppressionNote: 'Pour protéger les élèves, les effectifs inférieurs à 5 sont masqués.',
   },
   cases: {
-    title: 'Bilan des suivis',
-    opened: 'Suivis ouverts',
-    followed_up: 'Action sous une semaine',
+    title: 'Bilan des dossiers',
+    opened: 'Dossiers ouverts',
+    followed_up: 'Suivis sous une semaine',
     returned: 'Retours en classe',
     left: 'Départs de l’école',
-    note: 'Ce que sont devenus les suivis ouverts ce trimestre. Ces chiffres ne mesurent pas l’effet d’un suivi.',
+    note: 'Ce que sont devenus les dossiers ouverts ce trimestre. Ces chiffres ne mesurent pas l’effet d’un suivi.',
   },
   schools: {
     count_one: '{{count, number}} école',
