@@ -1,6 +1,6 @@
 """The application factory."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 from importlib.metadata import version
 
@@ -13,6 +13,7 @@ from nipo.commands import register_commands
 from nipo.database.revisions import MIGRATIONS_DIRECTORY
 from nipo.database.session import db, init_database
 from nipo.integrations.clock import Clock
+from nipo.integrations.gateway.config import GatewayConfig
 from nipo.integrations.live_events import init_live_events
 from nipo.integrations.mail import init_mail
 from nipo.integrations.notifier import Notifier
@@ -34,6 +35,7 @@ class AppDependencies:
 
     clock: Clock
     notifier: Notifier | None
+    gateway_config: GatewayConfig = field(default_factory=GatewayConfig)
 
 
 def create_app(settings: Settings, dependencies: AppDependencies) -> APIFlask:
@@ -48,6 +50,7 @@ def create_app(settings: Settings, dependencies: AppDependencies) -> APIFlask:
         settings=settings,
         clock=dependencies.clock,
         notifier=dependencies.notifier,
+        gateway_config=dependencies.gateway_config,
         started_at=dependencies.clock(),
     )
 

@@ -3,6 +3,7 @@
 from flask import Flask
 
 from nipo.features.accounts.commands import allow_creator, appoint_admin
+from nipo.features.notifications.commands import notifier_group
 from nipo.features.operations.commands import backup_group, clock_group
 from nipo.features.schools.commands import schools_group
 
@@ -12,4 +13,5 @@ def register_commands(app: Flask) -> None:
     schools_group.add_command(appoint_admin)
     app.cli.add_command(backup_group)
     app.cli.add_command(clock_group)
+    app.cli.add_command(notifier_group)
     app.cli.add_command(schools_group)

@@ -8,7 +8,12 @@ from gunicorn.workers.base import Worker
 from nipo.database.session import fill_connection_pool, is_sqlite
 from nipo.integrations.logs import build_logging_config, configure_logging
 from nipo.settings import MAX_SOCKET_COUNT
-from nipo.startup import abort_startup, load_settings, require_migrated_database
+from nipo.startup import (
+    abort_startup,
+    load_gateway_config,
+    load_settings,
+    require_migrated_database,
+)
 
 HTTP_THREAD_COUNT = 200
 
@@ -32,6 +37,7 @@ def on_starting(server: Arbiter) -> None:
     """Run the checks in the master process, which would restart a worker that exits."""
     configure_logging()
     settings = load_settings()
+    load_gateway_config(settings)
     require_migrated_database(settings)
     if server.cfg.workers > 1 and not settings.redis_url:
         abort_startup(f"workers={server.cfg.workers} needs REDIS_URL to share events and limits")

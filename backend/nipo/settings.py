@@ -37,6 +37,11 @@ class Settings(BaseSettings):
     notifier_url: HttpUrl | None = Field(default=None, repr=False)
     # Sent in an HTTP header, which holds only printable ASCII.
     notifier_token: str | None = Field(default=None, pattern="^[ -~]*[!-~]$", repr=False)
+    notifier_config: Path | None = None
+    # Part of a URL, where Kannel would corrupt a percent-escape.
+    notifier_callback_token: str | None = Field(
+        default=None, pattern="^[A-Za-z0-9._~-]+$", repr=False
+    )
 
     def get_database_url(self) -> str:
         return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'nipo.sqlite3'}"

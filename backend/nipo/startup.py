@@ -10,6 +10,8 @@ from sqlalchemy.exc import DBAPIError
 
 from nipo.database.revisions import list_known_revisions, read_database_revision
 from nipo.database.session import build_engine_url
+from nipo.integrations.gateway.config import GatewayConfig, read_gateway_config
+from nipo.integrations.gateway.placeholders import list_placeholders
 from nipo.settings import Settings
 
 
@@ -24,6 +26,22 @@ def load_settings() -> Settings:
         abort_startup(
             "; ".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         )
+
+
+def load_gateway_config(settings: Settings) -> GatewayConfig:
+    try:
+        config = read_gateway_config(settings)
+    except ValidationError as error:
+        reasons = (f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in error.errors())
+        abort_startup(f"NOTIFIER_CONFIG: {'; '.join(reasons)}")
+    except (OSError, ValueError) as error:
+        abort_startup(f"NOTIFIER_CONFIG: {error}")
+    placeholders = list_placeholders(config.model_dump(mode="json"))
+    tokens = {"token": settings.notifier_token, "callback_token": settings.notifier_callback_token}
+    for name, value in tokens.items():
+        if name in placeholders and value is None:
+            abort_startup(f"NOTIFIER_CONFIG: ${{{name}}} requires NOTIFIER_{name.upper()}")
+    return config
 
 
 def require_migrated_database(settings: Settings) -> None:

@@ -8,12 +8,13 @@ from flask import Flask
 
 from nipo.database.purging import purge_erased_data
 from nipo.features.notifications.delivery.services import send_notification
-from nipo.features.notifications.tasks import queue_due_notifications
+from nipo.features.notifications.tasks import queue_due_notifications, send_announcement_batch
 from nipo.features.operations.tasks import prune_broker, record_heartbeat, refresh_stale_schools
 from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
 
 PERIODIC_TASKS = {
     queue_due_notifications: timedelta(seconds=10),
+    send_announcement_batch: timedelta(seconds=10),
     record_heartbeat: timedelta(seconds=30),
     purge_erased_data: timedelta(minutes=1),
     refresh_stale_schools: timedelta(minutes=5),

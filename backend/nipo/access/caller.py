@@ -35,6 +35,10 @@ class Caller:
         school_languages = (member.school.language for member in self.members)
         return self.user.language or next(school_languages, DEFAULT_LANGUAGE)
 
+    @property
+    def member_ids(self) -> list[UUID]:
+        return [member.id for member in self.members]
+
     def find_member(self, school_id: UUID, permission: Permission) -> Member | None:
         """Return the caller's member who holds permission in the school, in any scope."""
         return next(iter(self.list_members(school_id, permission)), None)

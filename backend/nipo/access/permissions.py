@@ -47,6 +47,11 @@ class Permission(StrEnum):
     REPORT_CONCERN = auto()
     READ_DELIVERIES = auto()
 
+    EXCHANGE_MESSAGES = auto()
+    WRITE_FOR_OFFICE = auto()
+    SEND_ANNOUNCEMENTS = auto()
+    READ_ALL_MESSAGES = auto()
+
     READ_CLASS_REPORTS = auto()
     READ_SCHOOL_REPORTS = auto()
     COMPARE_SCHOOLS = auto()
@@ -87,6 +92,10 @@ GRANTS: dict[Permission, dict[Role, Scope]] = {
     Permission.WORK_ON_CASES: _ADMIN,
     Permission.REPORT_CONCERN: _ADMIN | _CLASS_TEACHER,
     Permission.READ_DELIVERIES: _ADMIN,
+    Permission.EXCHANGE_MESSAGES: _ADMIN | _CLASS_TEACHER | _LINKED_PARENT,
+    Permission.WRITE_FOR_OFFICE: _ADMIN | _SUPERVISOR,
+    Permission.SEND_ANNOUNCEMENTS: _ADMIN | _CLASS_TEACHER,
+    Permission.READ_ALL_MESSAGES: _ADMIN,
     Permission.READ_CLASS_REPORTS: _ADMIN | _OFFICIAL | _CLASS_TEACHER,
     Permission.READ_SCHOOL_REPORTS: _ADMIN | _OFFICIAL,
     Permission.COMPARE_SCHOOLS: _OFFICIAL,

@@ -107,6 +107,27 @@ def _match_supervised_unless_confidential(row: RowColumns) -> ColumnElement[bool
     return and_(_match_supervised_pupil(row), row["is_confidential"] == false())
 
 
+def _match_own_conversation(row: RowColumns) -> ColumnElement[bool]:
+    member_ids = select(caller_member.c.id)
+    return or_(
+        and_(row["parent_member_id"].in_(member_ids), _match_own_child(row)),
+        and_(
+            row["teacher_member_id"].in_(member_ids), row["pupil_id"].in_(select(caller_pupil.c.id))
+        ),
+        and_(row["teacher_member_id"].is_(None), _match_supervised_pupil(row)),
+    )
+
+
+def _match_readable_conversation(row: RowColumns) -> ColumnElement[bool]:
+    """The subquery is subject to the conversation's own policy."""
+    return exists().where(models.Conversation.id == row["conversation_id"])
+
+
+def _match_received_announcement(row: RowColumns) -> ColumnElement[bool]:
+    """The subquery is subject to the recipient's own policy."""
+    return exists().where(models.AnnouncementRecipient.announcement_id == row["id"])
+
+
 def _build_policy(
     read_permission: Permission,
     write_permission: Permission | None = None,
@@ -117,6 +138,11 @@ def _build_policy(
     """Admit those who hold a permission for the whole school, and the rows of read and write."""
     write_grants = [_build_write_grant(write_permission)] if write_permission else []
     return RowPolicy([_build_read_grant(read_permission), *read], [*write, *write_grants])
+
+
+def _build_message_policy(*read: Predicate) -> RowPolicy:
+    """Services insert these rows without policies; only a deletion's cascade needs a grant."""
+    return _build_policy(Permission.READ_ALL_MESSAGES, Permission.MANAGE_MEMBERS, read=read)
 
 
 ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
@@ -223,6 +249,11 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.Notification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
     models.AlertNotification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
     models.SmsUsage: _build_policy(Permission.READ_DELIVERIES),
+    models.Conversation: _build_message_policy(_match_own_conversation),
+    models.Message: _build_message_policy(_match_readable_conversation),
+    models.ReadMarker: _build_message_policy(_match_own_membership),
+    models.Announcement: _build_message_policy(_match_author, _match_received_announcement),
+    models.AnnouncementRecipient: _build_message_policy(_match_own_membership),
 }
 
 

@@ -24,8 +24,11 @@ CHECKPOINT_TIMEOUT_SECONDS = 0.25
 
 # The tables that hold a name, an address or a text that someone wrote.
 PERSONAL_DATA_MODELS = (
+    models.Announcement,
     models.Excuse,
     models.Member,
+    models.Message,
+    models.Notification,
     models.Pupil,
     models.PupilNote,
     models.SignInCode,

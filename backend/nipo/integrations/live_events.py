@@ -36,6 +36,7 @@ class Topic(StrEnum):
     ALERTS = auto()
     CASES = auto()
     DELIVERIES = auto()
+    MESSAGES = auto()
 
 
 def init_live_events(app: Flask, settings: Settings) -> SocketIO:
@@ -72,6 +73,22 @@ def publish_change(
     event, so a revoked member or a closed session receives nothing further.
     """
     session_ids = _list_session_ids(school_id, permission, pupil_ids, class_id)
+    _publish_to_sessions(school_id, topic, session_ids, excluded_socket_id)
+
+
+@bypass_row_policies()
+def publish_change_to_members(school_id: UUID, topic: Topic, member_ids: Collection[UUID]) -> None:
+    user_ids = select(Member.user_id).where(Member.id.in_(member_ids), Member.active)
+    statement = select(UserSession.id).where(UserSession.user_id.in_(user_ids))
+    _publish_to_sessions(school_id, topic, db.session.scalars(statement).all())
+
+
+def _publish_to_sessions(
+    school_id: UUID,
+    topic: Topic,
+    session_ids: Sequence[UUID],
+    excluded_socket_id: str | None = None,
+) -> None:
     # An empty room list would broadcast to every socket.
     if session_ids:
         socketio = current_app.extensions["socketio"]

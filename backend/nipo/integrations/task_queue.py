@@ -1,6 +1,6 @@
 """The Celery application, and publishing to its broker."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Callable, Collection, Iterable
 from functools import partial
 from uuid import UUID
 
@@ -14,6 +14,7 @@ from nipo.integrations.task_scheduler import MonotonicScheduler
 from nipo.settings import Settings
 
 SEND_NOTIFICATION_TASK = "send_notification"
+SEND_ANNOUNCEMENT_BATCH_TASK = "send_announcement_batch"
 BROKER_TIMEOUT_SECONDS = 5
 WORKER_THREAD_COUNT = 8
 
@@ -55,7 +56,19 @@ def publish_send_tasks(celery: Celery, notification_ids: Iterable[UUID]) -> None
         celery.send_task(SEND_NOTIFICATION_TASK, [notification_id], ignore_result=True)
 
 
+def publish_announcement_task(celery: Celery) -> None:
+    celery.send_task(SEND_ANNOUNCEMENT_BATCH_TASK, ignore_result=True)
+
+
 def publish_send_tasks_after_commit(notification_ids: Collection[UUID]) -> None:
+    _publish_after_commit(partial(publish_send_tasks, get_celery(), notification_ids))
+
+
+def publish_announcement_task_after_commit() -> None:
+    _publish_after_commit(partial(publish_announcement_task, get_celery()))
+
+
+def _publish_after_commit(publish: Callable[[], None]) -> None:
     """Publish from another thread: a broker that is down or hanging does not affect the caller."""
     publisher: BackgroundQueue = current_app.extensions["task_publisher"]
-    publisher.submit_after_commit(partial(publish_send_tasks, get_celery(), notification_ids))
+    publisher.submit_after_commit(publish)

@@ -15,6 +15,13 @@ from nipo.models.cases import IS_OPEN_CASE, Case, PupilNote
 from nipo.models.class_days import ClassDay
 from nipo.models.lessons import LessonCancellation, LessonReassignment
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
+from nipo.models.messages import (
+    Announcement,
+    AnnouncementRecipient,
+    Conversation,
+    Message,
+    ReadMarker,
+)
 from nipo.models.notifications import AlertNotification, Notification
 from nipo.models.promotions import Promotion
 from nipo.models.pupils import ClassGroup, ClassSupervisor, Enrollment, Pupil
@@ -30,6 +37,8 @@ __all__ = [
     "IS_UNRESOLVED_ALERT",
     "Alert",
     "AlertNotification",
+    "Announcement",
+    "AnnouncementRecipient",
     "AttendanceDay",
     "AttendanceRecord",
     "Base",
@@ -39,6 +48,7 @@ __all__ = [
     "ClassGroup",
     "ClassSupervisor",
     "ClosureClass",
+    "Conversation",
     "DeletionRequest",
     "Enrollment",
     "Excuse",
@@ -46,11 +56,13 @@ __all__ = [
     "LessonCancellation",
     "LessonReassignment",
     "Member",
+    "Message",
     "Notification",
     "ParentLink",
     "Promotion",
     "Pupil",
     "PupilNote",
+    "ReadMarker",
     "RecordedClass",
     "Roll",
     "RollChange",

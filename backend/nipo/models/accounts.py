@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, PrimaryId
 from nipo.rules.enums import Language
+from nipo.rules.notifications import PushPlatform
 
 
 class User(Base):
@@ -36,3 +37,4 @@ class UserSession(Base):
     )
     expires_at: Mapped[datetime]
     push_token: Mapped[str | None] = mapped_column(unique=True)
+    push_platform: Mapped[PushPlatform | None]

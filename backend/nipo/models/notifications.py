@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
 from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.notifications import DeliveryState, NotificationKind, ReportStatus
 
 
 class Notification(SchoolEntity):
@@ -17,7 +17,11 @@ class Notification(SchoolEntity):
         UniqueConstraint("school_id", "id"),
         build_school_foreign_key("pupil_id", "pupil", cascade=True),
         build_school_foreign_key("recipient_member_id", "member", cascade=True),
+        build_school_foreign_key("message_id", "message", cascade=True),
+        build_school_foreign_key("announcement_id", "announcement", cascade=True),
         Index(None, "state", "next_attempt_at"),
+        Index(None, "school_id", "created_at"),
+        Index(None, "phone", "sent_at"),
         Index(None, "recipient_member_id", "school_id"),
     )
 
@@ -27,16 +31,35 @@ class Notification(SchoolEntity):
     recipient_member_id: Mapped[UUID]
     # The latest absence that an automatic text reports.
     last_absence_date: Mapped[date | None]
+    # For an automatic text, its copy in the office conversation, once it has been sent.
+    message_id: Mapped[UUID | None] = mapped_column(index=True)
+    announcement_id: Mapped[UUID | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
     state: Mapped[NotificationState] = mapped_column(default=NotificationState.PENDING)
     # None until the first attempt selects a channel.
     channel: Mapped[NotificationChannel | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
-    # Added to SmsUsage at the first SMS attempt.
+    # The attempts on the current channel that got no response.
+    timeout_count: Mapped[int] = mapped_column(default=0)
+    is_push_abandoned: Mapped[bool] = mapped_column(default=False)
+    # The number of the latest SMS attempt.
+    phone: Mapped[str | None]
+    # Added to SmsUsage when a written text is accepted, else at the first SMS attempt.
     sms_segment_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime]
     sent_at: Mapped[datetime | None]
     not_sent_reason: Mapped[NotSentReason | None]
+    report_status: Mapped[ReportStatus | None]
+
+    @property
+    def delivery_state(self) -> DeliveryState:
+        if self.report_status == ReportStatus.DELIVERED:
+            return DeliveryState.DELIVERED
+        if self.not_sent_reason == NotSentReason.DELIVERY_FAILED:
+            return DeliveryState.FAILED
+        if self.state == NotificationState.CANCELLED:
+            return DeliveryState.NOT_SENT
+        return DeliveryState(self.state)
 
 
 class AlertNotification(Base):

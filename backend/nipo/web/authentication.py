@@ -8,7 +8,16 @@ from nipo.features.accounts.sessions.services import authenticate_session
 from nipo.features.operations.services import validate_clock_for_write
 
 PUBLIC_OPERATIONS = frozenset(
-    {("GET", "/health"), ("POST", "/auth/code"), ("POST", "/auth/session")}
+    {
+        ("GET", "/health"),
+        ("POST", "/auth/code"),
+        ("POST", "/auth/session"),
+        # These check the callback token instead.
+        ("GET", "/gateway/reports"),
+        ("POST", "/gateway/reports"),
+        ("GET", "/gateway/inbound"),
+        ("POST", "/gateway/inbound"),
+    }
 )
 
 

@@ -11,6 +11,12 @@ _BODY_OVERRIDES = {
     "PATCH /deletion-requests/{request_id}": {"state": "done"},
     "PATCH /excuses/{excuse_id}": {"state": "accepted"},
 }
+# Fields that a request needs although its schema lets it omit them.
+_NEEDED_FIELDS = {
+    "/messages": {"pupil_id"},
+    "/gateway/reports": {"token"},
+    "/gateway/inbound": {"token"},
+}
 
 
 @dataclass(frozen=True)
@@ -78,5 +84,7 @@ def _build_operation(route, definition, schemas):
         route,
         query_fields={parameter["name"] for parameter in parameters if parameter["in"] == "query"},
         body_fields=set(body.get("properties", [])),
-        required_fields=required_parameters.union(body.get("required", [])),
+        required_fields=required_parameters.union(
+            body.get("required", []), _NEEDED_FIELDS.get(route.split()[1], [])
+        ),
     )

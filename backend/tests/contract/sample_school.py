@@ -5,8 +5,10 @@ from datetime import date
 from uuid import uuid4
 
 from nipo import models
+from nipo_dev.local_settings import CALLBACK_TOKEN
 from tests.support import factories
 from tests.support.dates import NOW, TODAY
+from tests.support.messages import create_announcement, create_message, get_conversation
 
 BIRTH_DATE = date(2013, 11, 17)
 PARENT_PHONE = "+221771234567"
@@ -69,6 +71,7 @@ def _create_resources(school, teacher, parent):
     alert, _, _ = map(factories.create_alert, [pupil, classmate, other_pupil])
     factories.create_alert_note(alert, text=FOLLOW_UP_TEXT, action=FOLLOW_UP_ACTION)
 
+    message = create_message(pupil, parent)
     return {
         "school": school,
         "class": class_group,
@@ -77,6 +80,10 @@ def _create_resources(school, teacher, parent):
         "slot": slot,
         "alert": alert,
         "member": parent,
+        "parent_member": parent,
+        "conversation": get_conversation(message),
+        "message": message,
+        "announcement": create_announcement(other_teacher, parent),
         "related_member": factories.create_member(
             school, "parent", user_id=None, phone=PARENT_PHONE
         ),
@@ -99,6 +106,7 @@ def _build_values(ids):
     return ids | {
         "alert_ids": [ids["alert_id"]],
         "pupil_ids": [ids["pupil_id"]],
+        "class_ids": [ids["class_id"]],
         "member_ids": [ids["teacher_member_id"]],
         "sibling_ids": [ids["classmate_id"]],
         "related_member_ids": [ids["related_member_id"]],
@@ -110,6 +118,9 @@ def _build_values(ids):
         ],
         "client_id": str(uuid4()),
         "email": "awa@example.org",
+        "token": CALLBACK_TOKEN,
+        "audience": "parents",
+        "body": "Text",
         "push_token": "device-token",
         "country": "SN",
         "timezone": "Africa/Nairobi",

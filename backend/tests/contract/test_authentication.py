@@ -17,7 +17,15 @@ def test_only_the_public_routes_respond_without_a_token(app, anonymous_client):
         != UNAUTHORIZED
     }
 
-    assert public_operations == {"GET /health", "POST /auth/code", "POST /auth/session"}
+    assert public_operations == {
+        "GET /health",
+        "POST /auth/code",
+        "POST /auth/session",
+        "GET /gateway/reports",
+        "POST /gateway/reports",
+        "GET /gateway/inbound",
+        "POST /gateway/inbound",
+    }
 
 
 def test_malformed_token_returns_401(anonymous_client):

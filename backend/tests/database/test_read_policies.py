@@ -50,6 +50,11 @@ VISIBLE_ROW_COUNTS = {
     "pupil_note": (2, 0, 0, 0),
     "notification": (2, 0, 0, 0),
     "alert_notification": (2, 0, 0, 0),
+    "conversation": (2, 0, 0, 1),
+    "message": (2, 0, 0, 1),
+    "read_marker": (2, 0, 0, 1),
+    "announcement": (2, 0, 1, 1),
+    "announcement_recipient": (2, 0, 0, 1),
 }
 
 

@@ -43,7 +43,7 @@ class Deployment:
         return self._fork_module(["gunicorn"], variables, listener)
 
     def start_worker(self, *arguments, **variables):
-        self._fork_module([*WORKER_COMMAND, *arguments], variables)
+        return self._fork_module([*WORKER_COMMAND, *arguments], variables)
 
     def run_command(self, *arguments, **variables):
         """Run a module in a new interpreter, and return its exit status and output."""

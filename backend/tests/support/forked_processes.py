@@ -18,7 +18,7 @@ _context.set_forkserver_preload(
     [
         "nipo.app",
         "nipo.gunicorn_config",
-        "nipo.integrations.webhook_notifier",
+        "nipo.integrations.gateway.notifier",
         "celery.bin.celery",
         "celery.worker",
     ]

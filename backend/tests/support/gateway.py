@@ -13,10 +13,11 @@ from tests.support.timeouts import TIMEOUT_SECONDS
 
 @dataclass
 class Gateway:
-    """A WSGI application that records each request and responds with status."""
+    """A WSGI application that records each request and responds with status and body."""
 
     url: str = ""
     status: int = 200
+    body: str = ""
     requests: Queue = field(default_factory=Queue)
     can_respond: Event = field(default_factory=Event)
 
@@ -26,7 +27,7 @@ class Gateway:
         request.get_data()
         self.requests.put(request)
         self.can_respond.wait()
-        return Response(status=status)
+        return Response(self.body, status=status)
 
     def receive_request(self):
         return self.requests.get(timeout=TIMEOUT_SECONDS)

@@ -7,6 +7,7 @@ from uuid import uuid4
 from nipo import models
 from tests.support import factories
 from tests.support.dates import LAST_WEEK, NOW, TODAY, TOMORROW
+from tests.support.messages import create_announcement, create_message
 from tests.support.supervisors import create_supervisor
 
 
@@ -77,6 +78,11 @@ def _create_populated_class(school):
         next_attempt_at=NOW,
     )
     insert_school_row(models.AlertNotification, alert_id=alert.id, notification_id=notification.id)
+    conversation_id = create_message(pupil, parent).conversation_id
+    insert_school_row(
+        models.ReadMarker, conversation_id=conversation_id, member_id=parent.id, read_until=NOW
+    )
+    create_announcement(teacher, parent)
     return SimpleNamespace(
         class_group=class_group, teacher=teacher, parent=parent, pupil=pupil, slot=slot
     )

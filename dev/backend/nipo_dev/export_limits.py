@@ -8,6 +8,7 @@ from nipo.features.accounts.sign_in.schemas import SIGN_IN_CODE_LENGTH
 from nipo.features.alerts.schemas import MAX_NOTE_LENGTH
 from nipo.features.excuses.rules import MAX_EXCUSE_NOTE_LENGTH
 from nipo.features.members.invites.rules import INVITE_CODE_LENGTH
+from nipo.features.messages.schemas import MAX_MESSAGE_LENGTH
 from nipo.features.rolls.rules import PUPIL_DIGEST_LENGTH
 from nipo.features.schools.schemas import SchoolUpdate
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
@@ -26,6 +27,7 @@ def collect_limits() -> dict[str, int]:
         "max_batch_size": MAX_BATCH_SIZE,
         "max_excuse_note_length": MAX_EXCUSE_NOTE_LENGTH,
         "max_file_bytes": MAX_FILE_BYTES,
+        "max_message_length": MAX_MESSAGE_LENGTH,
         "max_name_length": MAX_NAME_LENGTH,
         "max_note_length": MAX_NOTE_LENGTH,
         "max_page_size": MAX_PAGE_SIZE,

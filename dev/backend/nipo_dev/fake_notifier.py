@@ -2,27 +2,18 @@
 
 from dataclasses import dataclass, field
 
-
-@dataclass(frozen=True)
-class PushMessage:
-    token: str
-    title: str
-    body: str
-
-
-@dataclass(frozen=True)
-class SmsMessage:
-    phone: str
-    body: str
+from nipo.integrations.notifier import PushMessage, SmsMessage
+from nipo.rules.enums import NotificationChannel
 
 
 @dataclass
 class FakeNotifier:
+    channels: frozenset[NotificationChannel] = frozenset(NotificationChannel)
     push_messages: list[PushMessage] = field(default_factory=list)
     sms_messages: list[SmsMessage] = field(default_factory=list)
 
-    def send_push(self, token: str, title: str, body: str) -> None:
-        self.push_messages.append(PushMessage(token, title, body))
+    def send_push(self, message: PushMessage) -> None:
+        self.push_messages.append(message)
 
-    def send_sms(self, phone: str, body: str) -> None:
-        self.sms_messages.append(SmsMessage(phone, body))
+    def send_sms(self, message: SmsMessage) -> None:
+        self.sms_messages.append(message)

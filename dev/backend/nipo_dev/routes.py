@@ -8,6 +8,7 @@ from flask import Flask, abort, request
 
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
+from nipo_dev.local_settings import CALLBACK_TOKEN
 from nipo_dev.smtp_server import MailMessage
 
 
@@ -27,6 +28,26 @@ def create_dev_routes(
     @routes.get("/messages")
     def list_messages() -> dict[str, object]:
         return {"mail": mail_messages, "push": notifier.push_messages, "sms": notifier.sms_messages}
+
+    @routes.post("/sms-replies")
+    def send_reply() -> tuple[str, int]:
+        """Takes the sender's `phone` and the `body`."""
+        return post_callback("/gateway/inbound", request.get_json())
+
+    @routes.post("/sms-reports")
+    def send_report() -> tuple[str, int]:
+        """Report `status` for the last SMS to `phone`."""
+        report = request.get_json()
+        message_ids = [sms.id for sms in notifier.sms_messages if sms.phone == report["phone"]]
+        if not message_ids:
+            abort(HTTPStatus.NOT_FOUND, f"no SMS was sent to phone={report['phone']}")
+        return post_callback(
+            "/gateway/reports", {"id": message_ids[-1], "status": report["status"]}
+        )
+
+    def post_callback(path: str, body: object) -> tuple[str, int]:
+        response = api.test_client().post(path, query_string={"token": CALLBACK_TOKEN}, json=body)
+        return response.text, response.status_code
 
     @routes.put("/clock")
     def set_clock() -> tuple[str, int]:

@@ -150,6 +150,7 @@ export const members = {
       revoked: 'Parent’s access has ended',
       no_phone: 'No phone number',
       not_mobile: 'Not a mobile number',
+      sms_failing: 'SMS do not arrive: check the number',
     },
     emptyTitle: 'Every family can be reached',
     emptyMessage: 'A pupil appears here when no parent would get an alert, in the app or by SMS.',

@@ -152,6 +152,7 @@ export const members: typeof english.members = {
       revoked: 'Le parent n’a plus accès',
       no_phone: 'Aucun numéro',
       not_mobile: 'Pas un numéro de portable',
+      sms_failing: 'SMS non reçus, numéro à vérifier',
     },
     emptyTitle: 'Aucune famille injoignable',
     emptyMessage:

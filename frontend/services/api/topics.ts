@@ -10,7 +10,8 @@ const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'History', 'Children', '
 const FIGURE_TAGS = ['Classes', 'Pupils', 'Pupil_Imports', ...REPORT_TAGS];
 const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Substitutions', 'Missing_Rolls'];
 const CALENDAR_TAGS = ['Schedules', 'Calendar', 'Missing_Rolls'];
-const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests'];
+const MESSAGE_TAGS = ['Messages', 'Announcements', 'Sms_Usage'];
+const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests', ...MESSAGE_TAGS];
 const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls'];
 
 export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
@@ -31,7 +32,8 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   excuses: ['Rosters', 'Excuses', ...REPORT_TAGS],
   alerts: FIGURE_TAGS,
   cases: ['Alerts', 'Analysis'],
-  deliveries: ['Alerts'],
+  messages: MESSAGE_TAGS,
+  deliveries: ['Sms_Parents', ...MESSAGE_TAGS, 'Alerts'],
 };
 
 export interface ChangeEvent {

@@ -157,5 +157,10 @@ it('has a topic for the tag of every read whose data can change', () => {
     .filter(([, operations]) => operations.get && !coveredTags.includes(operations.get.tags[0]))
     .map(([path]) => path);
 
-  expect(uncoveredPaths.sort()).toEqual(['/health', '/timezones']);
+  expect(uncoveredPaths.sort()).toEqual([
+    '/gateway/inbound',
+    '/gateway/reports',
+    '/health',
+    '/timezones',
+  ]);
 });

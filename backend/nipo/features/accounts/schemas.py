@@ -5,6 +5,7 @@ from pydantic import Field, StringConstraints
 
 from nipo.features.schools.schemas import SchoolResponse
 from nipo.rules.enums import Language, Role
+from nipo.rules.notifications import PushPlatform
 from nipo.schemas.base import RequestModel, ResponseModel, UpdateModel
 
 PushToken = Annotated[str, StringConstraints(max_length=1024, pattern=r"^[!-~]+$")]
@@ -16,6 +17,9 @@ class AccountUpdate(UpdateModel):
 
 class PushTokenUpdate(RequestModel):
     push_token: PushToken | None
+    platform: PushPlatform | None = Field(
+        default=None, description="Inferred from the token by default."
+    )
 
 
 class MembershipResponse(ResponseModel):

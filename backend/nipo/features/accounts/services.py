@@ -3,7 +3,7 @@ from sqlalchemy import select, update
 from nipo.access.caller import Caller
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
-from nipo.features.accounts.schemas import AccountUpdate
+from nipo.features.accounts.schemas import AccountUpdate, PushTokenUpdate
 from nipo.features.notifications.services import delete_push_tokens
 from nipo.models import User, UserSession
 from nipo.rules.enums import Language
@@ -22,9 +22,11 @@ def update_account(caller: Caller, payload: AccountUpdate) -> User:
 
 
 @bypass_row_policies()
-def set_push_token(caller: Caller, push_token: str | None) -> None:
-    if push_token is not None:
-        delete_push_tokens([push_token])
+def set_push_token(caller: Caller, payload: PushTokenUpdate) -> None:
+    if payload.push_token is not None:
+        delete_push_tokens([payload.push_token])
     db.session.execute(
-        update(UserSession).filter_by(id=caller.session.id).values(push_token=push_token)
+        update(UserSession)
+        .filter_by(id=caller.session.id)
+        .values(push_token=payload.push_token, push_platform=payload.platform)
     )

@@ -50,7 +50,7 @@ def delete_account() -> str:
 @open_write_transaction()
 def set_push_token(json_data: PushTokenUpdate) -> str:
     """Register this session's push token and remove it from any other session. null clears it."""
-    services.set_push_token(get_caller(), json_data.push_token)
+    services.set_push_token(get_caller(), json_data)
     return ""
 
 

@@ -2,9 +2,15 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import datetime
 
 from nipo.features.notifications.rules import NotificationContent
+from nipo.features.notifications.sms.queries import build_limit_warning
 from nipo.features.notifications.texts.queries import find_message
+from nipo.features.notifications.written_texts.queries import (
+    build_announcement_content,
+    build_message_content,
+)
 from nipo.models import Notification
 from nipo.rules.notifications import NotificationKind
 
@@ -15,10 +21,15 @@ class KindDefinition:
     find_content: Callable[[Notification], NotificationContent | None]
     # False for a text that a person wrote.
     is_automatic: bool = True
+    # A time in the future postpones the attempt.
+    find_earliest_send_time: Callable[[Notification], datetime | None] = lambda _: None
 
 
 KIND_DEFINITIONS = {
     NotificationKind.ALERT: KindDefinition(find_message),
     NotificationKind.REMINDER: KindDefinition(find_message),
     NotificationKind.STAFF_SUMMARY: KindDefinition(find_message),
+    NotificationKind.MESSAGE: KindDefinition(build_message_content, is_automatic=False),
+    NotificationKind.ANNOUNCEMENT: KindDefinition(build_announcement_content, is_automatic=False),
+    NotificationKind.SMS_LIMIT_WARNING: KindDefinition(build_limit_warning),
 }

@@ -16,7 +16,7 @@ from nipo.database.transactions import (
     open_system_transaction,
 )
 from nipo.features.members.deletion_requests.services import erase_school
-from nipo.features.notifications.sms.services import get_monthly_sms_limit
+from nipo.features.notifications.sms.queries import fetch_sms_quota
 from nipo.models import Member, School
 from nipo.models.members import IS_ACTIVE_ADMIN
 
@@ -55,7 +55,7 @@ def set_sms_limit(school_id: UUID, segment_count: int | None) -> None:
     """Set the school's SMS segments per month. Omit SEGMENT_COUNT to restore the default."""
     with open_school_transaction(school_id) as school:
         school.monthly_sms_limit = segment_count
-        limit = get_monthly_sms_limit(school)
+        limit = fetch_sms_quota(school).monthly_limit
     click.echo(f"{school.name} can send {limit} SMS segments per month")
 
 

@@ -17,6 +17,7 @@ from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange, get_week_range
 from nipo_dev.demo import families
 from nipo_dev.demo.attendance_history import AbsencePattern, simulate_attendance
+from nipo_dev.demo.conversations import insert_conversations
 from nipo_dev.demo.school_generator import (
     TIMEZONE,
     GeneratedSchool,
@@ -89,6 +90,7 @@ def seed_demo() -> None:
         families.insert_call_notes(generated, random)
         refresh_school_counts(generated.school)
     families.mark_notifications_sent()
+    insert_conversations(main_school)
 
 
 def _seed_main_school(

@@ -12,6 +12,7 @@ from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import lock_school
 from nipo.errors import InaccessibleIdError, InvalidInputError
+from nipo.features.conversations.services import erase_messages
 from nipo.features.members.deletion_requests.schemas import (
     DeletionRequestCreate,
     DeletionRequestUpdate,
@@ -147,6 +148,7 @@ def erase_members(school_id: UUID, members: Collection[Member]) -> None:
 
 def _erase_member(member: Member, phones: Set[str]) -> None:
     school_id, user_id = member.school_id, member.user_id
+    erase_messages(member)
     statements = (
         update(Pupil)
         .where(Pupil.id.in_(list_linked_pupil_ids(member)), Pupil.parent_phone.in_(phones))
@@ -154,6 +156,10 @@ def _erase_member(member: Member, phones: Set[str]) -> None:
         delete(ParentLink).filter_by(parent_member_id=member.id),
         delete(ClassSupervisor).filter_by(member_id=member.id),
         delete(Notification).filter_by(school_id=school_id, recipient_member_id=member.id),
+        update(Notification)
+        .filter_by(school_id=school_id)
+        .where(Notification.phone.in_(phones))
+        .values(phone=None),
         update(Excuse)
         .filter_by(school_id=school_id, author_member_id=member.id)
         .values(note=None, author_member_id=None),

@@ -9,6 +9,7 @@ from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
+from nipo.features.conversations.services import move_conversations
 from nipo.features.members.invites.queries import build_redeemable_condition
 from nipo.features.members.invites.rules import (
     INVITE_LIFETIME,
@@ -141,6 +142,7 @@ def _merge_parents(source: Member, target: Member) -> None:
         .filter_by(school_id=source.school_id, recipient_member_id=source.id)
         .values(recipient_member_id=target.id)
     )
+    move_conversations(source, target, list_linked_pupil_ids(source))
     db.session.delete(source)
 
 

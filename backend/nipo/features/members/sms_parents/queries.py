@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, select
+from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -24,8 +24,9 @@ from nipo.features.members.sms_parents.schemas import (
     UnreachableReason,
 )
 from nipo.features.notifications.queries import build_channel_expression
+from nipo.features.notifications.sms.queries import HAS_FAILING_PHONE
 from nipo.models import ClassGroup, Member, ParentLink, Pupil, SmsOptOut
-from nipo.rules.enums import OptOutReason, Role
+from nipo.rules.enums import NotificationChannel, OptOutReason, Role
 
 
 @dataclass
@@ -105,6 +106,7 @@ _HAS_REVOKED_PHONE = exists().where(
 
 _REASON = case(
     (_build_active_parent_condition(~Member.sms_enabled), UnreachableReason.OPTED_OUT.value),
+    (_build_active_parent_condition(HAS_FAILING_PHONE), UnreachableReason.SMS_FAILING.value),
     (Pupil.parent_phone.is_(None), UnreachableReason.NO_PHONE.value),
     (_HAS_REVOKED_PHONE, UnreachableReason.REVOKED.value),
     (
@@ -118,10 +120,14 @@ IS_LINKABLE = _REASON.in_([UnreachableReason.NOT_LINKED.value])
 
 def build_unreachable_filter(school_ids: Collection[UUID]) -> ColumnElement[bool]:
     """The condition reads push tokens, so it requires bypass_row_policies()."""
+    channel = build_channel_expression()
+    is_reachable = or_(
+        channel == NotificationChannel.PUSH.value, and_(channel.is_not(None), ~HAS_FAILING_PHONE)
+    )
     return and_(
         Pupil.school_id.in_(school_ids),
         ~Pupil.withdrawn,
-        ~_build_active_parent_condition(build_channel_expression().is_not(None)),
+        ~_build_active_parent_condition(is_reachable),
     )
 
 

@@ -16,6 +16,7 @@ class UnreachableReason(StrEnum):
     REVOKED = auto()
     NO_PHONE = auto()
     NOT_MOBILE = auto()
+    SMS_FAILING = auto()
 
 
 class UnreachablePupilQuery(ListQuery):

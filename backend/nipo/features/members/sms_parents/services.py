@@ -6,13 +6,14 @@ from sqlalchemy import select, update
 from nipo.access.authorization import authorize_write
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
-from nipo.database.session import db, insert_entity
+from nipo.database.session import db, has_row, insert_entity
+from nipo.features.conversations.services import move_conversations
 from nipo.features.members.parent_links.services import list_linked_pupil_ids
 from nipo.features.members.phones.services import assign_phone, list_opted_out_phones
 from nipo.features.members.sms_parents.queries import list_phone_groups
 from nipo.features.members.sms_parents.schemas import SmsParentsCreate
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Invite, Member, Notification, ParentLink
+from nipo.models import Conversation, Invite, Member, Notification, ParentLink
 from nipo.rules.enums import Role
 
 
@@ -66,7 +67,8 @@ def _move_sms_parent(parent: Member, pupil_ids: Set[UUID], phone: str | None) ->
     if not list_linked_pupil_ids(parent) <= pupil_ids:
         parent = _split_parent(parent, pupil_ids)
     is_invited = db.session.scalar(select(Invite.id).filter_by(member_id=parent.id)) is not None
-    if phone or parent.display_name or is_invited:
+    has_messages = has_row(Conversation.parent_member_id == parent.id)
+    if phone or parent.display_name or is_invited or has_messages:
         assign_phone(parent, phone)
     else:
         db.session.delete(parent)
@@ -87,4 +89,5 @@ def _split_parent(parent: Member, pupil_ids: Set[UUID]) -> Member:
         .where(Notification.recipient_member_id == parent.id, Notification.pupil_id.in_(pupil_ids))
         .values(recipient_member_id=new_parent.id)
     )
+    move_conversations(parent, new_parent, pupil_ids)
     return new_parent

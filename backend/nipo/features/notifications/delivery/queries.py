@@ -1,55 +1,53 @@
 """Which notifications are due, and where each goes. Callers bypass row policies."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, false, select
 
 from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.database.scopes import teacher_class
 from nipo.database.session import db, has_row
-from nipo.features.notifications.delivery.rules import MAX_PUSH_ATTEMPT_COUNT, MAX_RETRY_DELAY
-from nipo.features.notifications.queries import (
-    SMS_REFUSAL_REASON,
-    build_channel_expression,
-    select_push_tokens,
+from nipo.features.notifications.delivery.rules import (
+    MAX_PUSH_ATTEMPT_COUNT,
+    MAX_SCHEDULED_DELAY,
+    infer_push_platform,
 )
-from nipo.models import AlertNotification, Member, Notification, ParentLink, Pupil
+from nipo.features.notifications.queries import SMS_REFUSAL_REASON, select_push_tokens
+from nipo.features.notifications.rules import NotificationContent
+from nipo.features.notifications.sms.rules import is_gsm_text
+from nipo.integrations.notifier import PushMessage, SmsMessage, is_channel_configured
+from nipo.models import AlertNotification, Member, Notification, ParentLink, Pupil, UserSession
 from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
+from nipo.rules.notifications import NotificationKind
 
-MAX_DUE_NOTIFICATION_COUNT = 500
-
-
-@dataclass(frozen=True)
-class Destination:
-    channel: NotificationChannel
-    # The push token of each of the recipient's phones, or one phone number.
-    addresses: list[str]
+# One SMS, or a push for each of the recipient's phones.
+Delivery = SmsMessage | list[PushMessage]
 
 
-def find_destination(
-    notification: Notification, *, allows_sms: bool
-) -> Destination | NotSentReason:
-    member, channel, sms_refusal_reason = db.session.execute(
-        select(Member, build_channel_expression(), SMS_REFUSAL_REASON).where(
-            Member.id == notification.recipient_member_id
-        )
-    ).one()
+def build_push_condition() -> ColumnElement[bool]:
+    """Return the condition that a Member's first attempt is a push."""
+    if not is_channel_configured(NotificationChannel.PUSH):
+        return false()
+    return select_push_tokens(Member.user_id).exists()
+
+
+def plan_delivery(
+    notification: Notification, content: NotificationContent
+) -> Delivery | NotSentReason:
+    member = db.session.get_one(Member, notification.recipient_member_id)
     if not _has_access(member, notification.pupil_id):
         return NotSentReason.UNLINKED
-    if not allows_sms:
-        sms_refusal_reason = NotSentReason.NO_CONTACT
-    can_fall_back = notification.attempt_count >= MAX_PUSH_ATTEMPT_COUNT and not sms_refusal_reason
-    if channel == NotificationChannel.PUSH and not can_fall_back:
-        push_tokens = db.session.scalars(select_push_tokens(member.user_id))
-        return Destination(NotificationChannel.PUSH, list(filter(None, push_tokens)))
-    if sms_refusal_reason or member.phone is None:
-        return NotSentReason(sms_refusal_reason)
-    if _is_duplicate_sms(notification, member):
-        return NotSentReason.DUPLICATE
-    return Destination(NotificationChannel.SMS, [member.phone])
+    sms = _plan_sms(notification, content, member)
+    has_fallback = isinstance(sms, SmsMessage)
+    if notification.is_push_abandoned:
+        return sms if has_fallback else NotSentReason.DELIVERY_FAILED
+    # An SMS attempt can have reached the phone, so a token that is registered later is not used.
+    is_push_over = notification.phone or notification.attempt_count >= MAX_PUSH_ATTEMPT_COUNT
+    if has_fallback and is_push_over:
+        return sms
+    return _plan_pushes(notification, content, member) or sms
 
 
 def _has_access(member: Member, pupil_id: UUID | None) -> bool:
@@ -65,41 +63,99 @@ def _has_access(member: Member, pupil_id: UUID | None) -> bool:
     )
 
 
-def _is_duplicate_sms(notification: Notification, recipient: Member) -> bool:
-    """Return whether another parent record takes the same alerts to recipient's phone."""
-    alert_ids = select(AlertNotification.alert_id).filter_by(notification_id=notification.id)
-    reaches_phone = Notification.channel == NotificationChannel.SMS
-    if recipient.user_id is None:
-        reaches_phone |= build_channel_expression() == NotificationChannel.PUSH.value
-    statement = (
-        select(Notification.id)
-        .join(AlertNotification, AlertNotification.notification_id == Notification.id)
-        .join(Member, Member.id == Notification.recipient_member_id)
-        .where(
-            AlertNotification.alert_id.in_(alert_ids),
-            Notification.id != notification.id,
-            Notification.state.in_([NotificationState.PENDING, NotificationState.SENT]),
-            Member.role == recipient.role,
-            Member.phone == recipient.phone,
-            Member.active,
-            reaches_phone,
-        )
+def _plan_pushes(
+    notification: Notification, content: NotificationContent, member: Member
+) -> list[PushMessage]:
+    if member.user_id is None or not is_channel_configured(NotificationChannel.PUSH):
+        return []
+    data = {"kind": notification.kind.value, "school_id": str(notification.school_id)}
+    if notification.pupil_id:
+        data["pupil_id"] = str(notification.pupil_id)
+    rows = db.session.execute(
+        select_push_tokens(member.user_id).add_columns(UserSession.push_platform)
     )
-    return db.session.scalar(statement) is not None
+    return [
+        PushMessage(
+            id=notification.id,
+            token=token,
+            platform=platform or infer_push_platform(token),
+            title=content.push_title,
+            body=content.push_body,
+            data={**data, **content.push_data},
+            school_id=notification.school_id,
+        )
+        for token, platform in rows
+        if token
+    ]
+
+
+def _plan_sms(
+    notification: Notification, content: NotificationContent, member: Member
+) -> SmsMessage | NotSentReason:
+    if content.sms_body is None or member.phone is None:
+        return NotSentReason.NO_CONTACT
+    if reason := db.session.scalar(select(SMS_REFUSAL_REASON).where(Member.id == member.id)):
+        return NotSentReason(reason)
+    if not is_channel_configured(NotificationChannel.SMS):
+        return NotSentReason.NO_NOTIFIER
+    if _is_duplicate_sms(notification, member):
+        return NotSentReason.DUPLICATE
+    body = content.sms_body
+    return SmsMessage(notification.id, member.phone, body, is_gsm_text(body), member.school_id)
+
+
+def _is_duplicate_sms(notification: Notification, recipient: Member) -> bool:
+    """Return whether another notification takes the same content to recipient's phone."""
+    member_ids = select(Member.id).filter_by(
+        school_id=recipient.school_id, role=recipient.role, phone=recipient.phone, active=True
+    )
+    reaches_phone = Notification.phone == recipient.phone
+    if recipient.user_id is None:
+        reaches_phone |= Notification.recipient_member_id.in_(
+            member_ids.where(build_push_condition())
+        )
+    return has_row(
+        Notification.recipient_member_id.in_(member_ids),
+        Notification.id != notification.id,
+        Notification.state.in_([NotificationState.PENDING, NotificationState.SENT]),
+        _build_same_content_condition(notification),
+        reaches_phone,
+    )
+
+
+def _build_same_content_condition(notification: Notification) -> ColumnElement[bool]:
+    if notification.announcement_id:
+        return Notification.announcement_id == notification.announcement_id
+    alert_ids = select(AlertNotification.alert_id).filter_by(notification_id=notification.id)
+    shares_alert = Notification.id.in_(
+        select(AlertNotification.notification_id).where(AlertNotification.alert_id.in_(alert_ids))
+    )
+    if notification.last_absence_date is None:
+        return shares_alert
+    return shares_alert | and_(
+        Notification.pupil_id == notification.pupil_id,
+        Notification.kind == notification.kind,
+        Notification.last_absence_date == notification.last_absence_date,
+    )
 
 
 def build_due_condition(now: datetime) -> ColumnElement[bool]:
-    # Only a clock that was ahead can have scheduled an attempt beyond the maximum delay.
     is_waiting = and_(
-        Notification.next_attempt_at > now, Notification.next_attempt_at <= now + MAX_RETRY_DELAY
+        Notification.next_attempt_at > now,
+        Notification.next_attempt_at <= now + MAX_SCHEDULED_DELAY,
     )
     return and_(Notification.state == NotificationState.PENDING, ~is_waiting)
 
 
-def list_due_notification_ids(now: datetime) -> Sequence[UUID]:
+IS_ANNOUNCEMENT = Notification.kind == NotificationKind.ANNOUNCEMENT
+
+
+def list_due_notification_ids(
+    now: datetime, condition: ColumnElement[bool], limit: int
+) -> Sequence[UUID]:
     return db.session.scalars(
         select(Notification.id)
-        .where(build_due_condition(now))
+        .where(build_due_condition(now), condition)
         .order_by(Notification.next_attempt_at)
-        .limit(MAX_DUE_NOTIFICATION_COUNT)
+        .limit(limit)
     ).all()

@@ -1,27 +1,57 @@
 """A school's monthly SMS limit. Callers hold the school's lock and bypass row policies."""
 
-from sqlalchemy import func, select
+from zoneinfo import ZoneInfo
 
-from nipo.database.session import db, insert_entity
-from nipo.features.notifications.sms.rules import calculate_default_sms_limit
-from nipo.integrations.clock import get_today
-from nipo.models import Pupil, School, SmsUsage
-
-
-def get_monthly_sms_limit(school: School) -> int:
-    if school.monthly_sms_limit is not None:
-        return school.monthly_sms_limit
-    statement = select(func.count()).where(Pupil.school_id == school.id, ~Pupil.withdrawn)
-    return calculate_default_sms_limit(db.session.scalars(statement).one())
+from nipo.database.session import db
+from nipo.errors import ConflictError
+from nipo.features.conversations.queries import list_admins
+from nipo.features.notifications.services import enqueue_notifications
+from nipo.features.notifications.sms.queries import fetch_sms_quota
+from nipo.features.notifications.sms.rules import is_near_sms_limit
+from nipo.models import Notification, School, SmsUsage
+from nipo.rules.notifications import NotificationKind
 
 
-def reserve_sms_segments(school: School, segment_count: int) -> bool:
-    """Add segment_count to this month's usage, or return False if that would exceed the limit."""
-    month_start = get_today(school.timezone).replace(day=1)
-    usage = db.session.get(SmsUsage, (school.id, month_start)) or insert_entity(
-        SmsUsage(school_id=school.id, month_start=month_start, segment_count=0)
+class SmsLimitError(ConflictError):
+    def __init__(self, segment_count: int, remaining_count: int) -> None:
+        super().__init__(
+            "sms_limit_reached",
+            f"segment_count={segment_count} exceeds this month's remaining_count={remaining_count}",
+            details={"segment_count": segment_count, "remaining_count": remaining_count},
+        )
+
+
+def reserve_sms_segments(school: School, segment_count: int, *, is_automatic: bool) -> None:
+    """Add segment_count to this month's usage, or raise SmsLimitError."""
+    quota = fetch_sms_quota(school)
+    remaining_count = quota.count_remaining_segments(is_automatic=is_automatic)
+    if segment_count > remaining_count:
+        raise SmsLimitError(segment_count, remaining_count)
+    total_count = quota.segment_count + segment_count
+    db.session.merge(
+        SmsUsage(school_id=school.id, month_start=quota.month_start, segment_count=total_count)
     )
-    if usage.segment_count + segment_count > get_monthly_sms_limit(school):
-        return False
-    usage.segment_count += segment_count
-    return True
+    was_near_limit = is_near_sms_limit(quota.segment_count, quota.monthly_limit)
+    if is_near_sms_limit(total_count, quota.monthly_limit) and not was_near_limit:
+        _warn_admins(school)
+
+
+def release_sms_segments(notification: Notification) -> None:
+    """Return the segments that were reserved at the creation of an SMS that was never attempted."""
+    if notification.sms_segment_count == 0 or notification.phone is not None:
+        return
+    school = db.session.get_one(School, notification.school_id)
+    creation_date = notification.created_at.astimezone(ZoneInfo(school.timezone)).date()
+    if usage := db.session.get(SmsUsage, (school.id, creation_date.replace(day=1))):
+        usage.segment_count = max(0, usage.segment_count - notification.sms_segment_count)
+    notification.sms_segment_count = 0
+
+
+def _warn_admins(school: School) -> None:
+    kind = NotificationKind.SMS_LIMIT_WARNING
+    enqueue_notifications(
+        [
+            Notification(school_id=school.id, kind=kind, recipient_member_id=admin.id)
+            for admin in list_admins(school.id)
+        ]
+    )

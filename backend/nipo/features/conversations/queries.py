@@ -1,0 +1,62 @@
+"""Who takes part in a pupil's conversations. Callers bypass row policies."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from nipo.database.scopes import supervised_class, teacher_class
+from nipo.database.session import db
+from nipo.models import Conversation, Member, ParentLink, Pupil
+from nipo.models.members import IS_ACTIVE_ADMIN
+from nipo.rules.enums import Role
+
+
+def find_conversation(
+    pupil: Pupil, parent_member_id: UUID, teacher_member_id: UUID | None
+) -> Conversation | None:
+    return db.session.scalar(
+        select(Conversation).filter_by(
+            pupil_id=pupil.id,
+            parent_member_id=parent_member_id,
+            teacher_member_id=teacher_member_id,
+        )
+    )
+
+
+def list_parents(pupil: Pupil) -> Sequence[Member]:
+    parent_ids = select(ParentLink.parent_member_id).filter_by(pupil_id=pupil.id)
+    return _list_active_members(Member.id.in_(parent_ids))
+
+
+def list_teachers(pupil: Pupil) -> Sequence[Member]:
+    """Return the teachers of the pupil's class who have an account."""
+    user_ids = select(teacher_class.c.user_id).filter_by(class_id=pupil.class_id)
+    return _list_active_members(
+        Member.user_id.in_(user_ids),
+        Member.school_id == pupil.school_id,
+        Member.role == Role.TEACHER,
+    )
+
+
+def list_supervisors(pupil: Pupil) -> Sequence[Member]:
+    member_ids = select(supervised_class.c.member_id).filter_by(class_id=pupil.class_id)
+    return _list_active_members(Member.id.in_(member_ids))
+
+
+def list_admins(school_id: UUID) -> Sequence[Member]:
+    return _list_active_members(Member.school_id == school_id, IS_ACTIVE_ADMIN)
+
+
+def list_staff_ids(conversation: Conversation) -> list[UUID]:
+    """Return the members to whom the parent's messages are addressed."""
+    if conversation.teacher_member_id:
+        return [conversation.teacher_member_id]
+    pupil = db.session.get_one(Pupil, conversation.pupil_id)
+    return [member.id for member in (*list_admins(pupil.school_id), *list_supervisors(pupil))]
+
+
+def _list_active_members(*conditions: ColumnElement[bool]) -> Sequence[Member]:
+    return db.session.scalars(
+        select(Member).where(Member.active, *conditions).order_by(Member.sort_key, Member.id)
+    ).all()

@@ -1,0 +1,80 @@
+"""The messages of a conversation."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import and_, exists, select
+from sqlalchemy.orm import aliased
+
+from nipo.access.entities import get_entity
+from nipo.database.access import bypass_row_policies
+from nipo.database.pagination import fetch_page
+from nipo.database.session import db
+from nipo.features.messages.schemas import MessagePage, MessageResponse
+from nipo.models import Conversation, Member, Message, Notification, ReadMarker
+from nipo.rules.enums import NotSentReason
+from nipo.rules.notifications import DeliveryState, NotificationKind
+from nipo.schemas.base import ListQuery
+
+_Parent = aliased(Member)
+
+# A parent who has an account, but no push token or phone, still gets the message in the app.
+_IS_APP_ONLY = and_(
+    _Parent.user_id.is_not(None),
+    Notification.not_sent_reason.is_not_distinct_from(NotSentReason.NO_CONTACT),
+)
+_IS_READ_BY_PARENT = exists().where(
+    ReadMarker.conversation_id == Conversation.id,
+    ReadMarker.member_id == Conversation.parent_member_id,
+    ReadMarker.read_until >= Message.created_at,
+)
+_SELECT_MESSAGE_DETAILS = (
+    select(Message, Notification, Member.display_name, _IS_READ_BY_PARENT)
+    .select_from(Message)
+    .join(Conversation, Conversation.id == Message.conversation_id)
+    .join(_Parent, _Parent.id == Conversation.parent_member_id)
+    .outerjoin(Member, Member.id == Message.author_member_id)
+    .outerjoin(
+        Notification,
+        and_(
+            Notification.message_id == Message.id,
+            Notification.recipient_member_id == _Parent.id,
+            ~_IS_APP_ONLY,
+        ),
+    )
+    .order_by(Message.created_at.desc(), Message.id.desc())
+)
+
+
+def list_messages(conversation_id: UUID, query: ListQuery) -> MessagePage:
+    conversation = get_entity(Conversation, conversation_id, school_id=query.school_id)
+    statement = select(Message.id).filter_by(conversation_id=conversation.id)
+    rows, next_cursor = fetch_page(
+        statement, query, [Message.created_at, Message.id], descending=True
+    )
+    items = fetch_message_details([message_id for (message_id,) in rows])
+    return MessagePage(items=items, next_cursor=next_cursor)
+
+
+# Only admins read the outbox and the member rows of parents and admins.
+@bypass_row_policies()
+def fetch_message_details(message_ids: Collection[UUID]) -> list[MessageResponse]:
+    """Return the messages, newest first. The caller may read each of message_ids."""
+    rows = db.session.execute(_SELECT_MESSAGE_DETAILS.where(Message.id.in_(message_ids)))
+    return [
+        MessageResponse(
+            id=message.id,
+            conversation_id=message.conversation_id,
+            source=message.source,
+            kind=notification.kind if notification else NotificationKind.MESSAGE,
+            author_member_id=message.author_member_id,
+            author_name=author_name,
+            body=message.body,
+            created_at=message.created_at,
+            delivery_state=notification.delivery_state if notification else DeliveryState.SENT,
+            channel=notification.channel if notification else None,
+            not_sent_reason=notification.not_sent_reason if notification else None,
+            is_read_by_parent=is_read_by_parent,
+        )
+        for message, notification, author_name, is_read_by_parent in rows
+    ]

@@ -1,0 +1,201 @@
+"""The caller's conversations. Row policies decide which ones they read."""
+
+from collections.abc import Collection
+from itertools import dropwhile, takewhile
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select, true
+from sqlalchemy.orm import aliased
+
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.access.scopes import has_pupil_permission
+from nipo.database.access import bypass_row_policies
+from nipo.database.pagination import fetch_page
+from nipo.database.session import db
+from nipo.features.messages.history.queries import fetch_message_details
+from nipo.features.messages.recipients.queries import find_writable_parties, list_supervisor_names
+from nipo.features.messages.schemas import (
+    ConversationDetailResponse,
+    ConversationPage,
+    ConversationQuery,
+    ConversationResponse,
+    ConversationSide,
+    ExcusableDatesResponse,
+    UnreadCountQuery,
+    UnreadCountsResponse,
+)
+from nipo.features.notifications.queries import SMS_REFUSAL_REASON
+from nipo.models import (
+    AnnouncementRecipient,
+    AttendanceDay,
+    ClassGroup,
+    Conversation,
+    Member,
+    Message,
+    Pupil,
+    ReadMarker,
+)
+from nipo.rules.notifications import MessageSource
+
+# The recorded days in which a reply can explain an absence.
+EXCUSABLE_DAY_COUNT = 20
+
+_Teacher = aliased(Member)
+_LAST_MESSAGE_ID = (
+    select(Message.id)
+    .where(Message.conversation_id == Conversation.id)
+    .order_by(Message.created_at.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+
+
+def list_conversations(caller: Caller, query: ConversationQuery) -> ConversationPage:
+    statement = select(Conversation.id).where(_build_conversation_filter(caller, query))
+    if query.pupil_id:
+        pupil = get_entity(Pupil, query.pupil_id, school_id=query.school_id)
+        statement = statement.where(Conversation.pupil_id == pupil.id)
+    if query.unread_only:
+        statement = statement.where(exists().where(_build_unread_condition(caller)))
+    order_by = [Conversation.last_message_at, Conversation.id]
+    rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
+    items = _fetch_conversations(caller, [conversation_id for (conversation_id,) in rows])
+    return ConversationPage(items=items, next_cursor=next_cursor)
+
+
+def fetch_conversation_detail(caller: Caller, conversation_id: UUID) -> ConversationDetailResponse:
+    conversation = get_entity(Conversation, conversation_id)
+    pupil = get_entity(Pupil, conversation.pupil_id)
+    [summary] = _fetch_conversations(caller, [conversation.id])
+    can_call = has_pupil_permission(caller, Permission.READ_PARENT_CONTACTS, pupil.id)
+    can_excuse = has_pupil_permission(caller, Permission.EXCUSE_ABSENCE, pupil.id)
+    return ConversationDetailResponse(
+        **dict(summary),
+        can_write=find_writable_parties(caller, pupil, conversation) is not None,
+        staff_reader_names=[summary.teacher_name]
+        if summary.teacher_name
+        else list_supervisor_names(pupil),
+        parent_phone=_find_phone(conversation.parent_member_id) if can_call else None,
+        excusable_dates=_find_excusable_dates(pupil) if can_excuse else None,
+    )
+
+
+def count_unread(caller: Caller, query: UnreadCountQuery) -> UnreadCountsResponse:
+    count_messages = select(func.count(Message.id)).where(
+        _build_conversation_filter(caller, query), _build_unread_condition(caller)
+    )
+    count_announcements = select(
+        func.count(AnnouncementRecipient.announcement_id.distinct())
+    ).where(
+        caller.build_school_filter(
+            AnnouncementRecipient.school_id, query.school_id, Permission.EXCHANGE_MESSAGES
+        ),
+        AnnouncementRecipient.member_id.in_(caller.member_ids),
+        ~AnnouncementRecipient.is_read,
+    )
+    return UnreadCountsResponse(
+        message_count=db.session.scalars(count_messages).one(),
+        announcement_count=db.session.scalars(count_announcements).one(),
+    )
+
+
+def _build_side_expression(caller: Caller) -> ColumnElement[str]:
+    return case(
+        (Conversation.parent_member_id.in_(caller.member_ids), ConversationSide.PARENT.value),
+        else_=ConversationSide.STAFF.value,
+    )
+
+
+def _build_conversation_filter(
+    caller: Caller, query: ConversationQuery | UnreadCountQuery
+) -> ColumnElement[bool]:
+    return and_(
+        caller.build_school_filter(
+            Conversation.school_id, query.school_id, Permission.EXCHANGE_MESSAGES
+        ),
+        _build_side_expression(caller) == query.side.value if query.side else true(),
+    )
+
+
+def _build_unread_condition(caller: Caller) -> ColumnElement[bool]:
+    """Match a Conversation's unread messages that a person addressed to the caller.
+
+    An admin can read a teacher's conversations, but is not their addressee.
+    """
+    is_parent = Conversation.parent_member_id.in_(caller.member_ids)
+    is_staff_addressee = or_(
+        Conversation.teacher_member_id.is_(None),
+        Conversation.teacher_member_id.in_(caller.member_ids),
+    )
+    is_read = exists().where(
+        ReadMarker.conversation_id == Message.conversation_id,
+        ReadMarker.member_id.in_(caller.member_ids),
+        ReadMarker.read_until >= Message.created_at,
+    )
+    return and_(
+        Message.conversation_id == Conversation.id,
+        or_(
+            and_(is_parent, Message.source == MessageSource.STAFF),
+            and_(~is_parent, is_staff_addressee, Message.source == MessageSource.PARENT),
+        ),
+        ~is_read,
+    )
+
+
+# A teacher cannot read a parent's member row.
+@bypass_row_policies()
+def _fetch_conversations(
+    caller: Caller, conversation_ids: Collection[UUID]
+) -> list[ConversationResponse]:
+    unread_count = select(func.count(Message.id)).where(_build_unread_condition(caller))
+    rows = (
+        db.session.execute(
+            select(
+                *Conversation.__table__.columns,
+                _build_side_expression(caller).label("side"),
+                Pupil.first_name.label("pupil_first_name"),
+                Pupil.last_name.label("pupil_last_name"),
+                ClassGroup.name.label("class_name"),
+                Member.display_name.label("parent_name"),
+                Member.user_id.is_not(None).label("parent_has_account"),
+                SMS_REFUSAL_REASON.label("sms_refusal_reason"),
+                _Teacher.display_name.label("teacher_name"),
+                unread_count.scalar_subquery().label("unread_count"),
+                _LAST_MESSAGE_ID.label("last_message_id"),
+            )
+            .select_from(Conversation)
+            .join(Pupil, Pupil.id == Conversation.pupil_id)
+            .join(ClassGroup, ClassGroup.id == Pupil.class_id)
+            .join(Member, Member.id == Conversation.parent_member_id)
+            .outerjoin(_Teacher, _Teacher.id == Conversation.teacher_member_id)
+            .where(Conversation.id.in_(conversation_ids))
+            .order_by(Conversation.last_message_at.desc(), Conversation.id.desc())
+        )
+        .mappings()
+        .all()
+    )
+    messages = fetch_message_details([row["last_message_id"] for row in rows])
+    last_messages = {message.conversation_id: message for message in messages}
+    return [
+        ConversationResponse.model_validate({**row, "last_message": last_messages[row["id"]]})
+        for row in rows
+    ]
+
+
+@bypass_row_policies()
+def _find_phone(member_id: UUID) -> str | None:
+    return db.session.scalar(select(Member.phone).filter_by(id=member_id))
+
+
+def _find_excusable_dates(pupil: Pupil) -> ExcusableDatesResponse | None:
+    days = db.session.scalars(
+        select(AttendanceDay)
+        .filter_by(pupil_id=pupil.id)
+        .order_by(AttendanceDay.date.desc())
+        .limit(EXCUSABLE_DAY_COUNT)
+    ).all()
+    earlier_days = dropwhile(lambda day: day.unexcused_count == 0, days)
+    dates = [day.date for day in takewhile(lambda day: day.unexcused_count > 0, earlier_days)]
+    return ExcusableDatesResponse(start_date=dates[-1], end_date=dates[0]) if dates else None

@@ -1,0 +1,114 @@
+"""The conversations about a pupil in which the caller can write."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.access.scopes import has_pupil_permission, require_pupil_member
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.features.conversations.queries import (
+    find_conversation,
+    list_parents,
+    list_supervisors,
+    list_teachers,
+)
+from nipo.features.messages.schemas import (
+    ConversationSide,
+    MessageRecipientPage,
+    MessageRecipientResponse,
+)
+from nipo.features.notifications.queries import SMS_REFUSAL_REASON
+from nipo.models import Conversation, Member, Pupil
+
+
+@dataclass(frozen=True)
+class Parties:
+    """The two sides of a conversation, and the caller's member who writes in it."""
+
+    author: Member
+    parent: Member
+    # None for the office.
+    teacher: Member | None
+
+    @property
+    def teacher_id(self) -> UUID | None:
+        return self.teacher.id if self.teacher else None
+
+    @property
+    def side(self) -> ConversationSide:
+        return (
+            ConversationSide.PARENT if self.author.id == self.parent.id else ConversationSide.STAFF
+        )
+
+
+def list_writable_parties(caller: Caller, pupil: Pupil) -> list[Parties]:
+    """Return the caller's own conversations as a parent first, and the office before a teacher."""
+    with bypass_row_policies():
+        parents, teachers = list_parents(pupil), list_teachers(pupil)
+    other_parents = [parent for parent in parents if parent.user_id != caller.user.id]
+    other_teachers = [teacher for teacher in teachers if teacher.user_id != caller.user.id]
+    parties = [
+        Parties(parent, parent, teacher)
+        for parent in parents
+        if parent not in other_parents
+        for teacher in (None, *other_teachers)
+    ]
+    if has_pupil_permission(caller, Permission.WRITE_FOR_OFFICE, pupil.id):
+        author = require_pupil_member(caller, Permission.WRITE_FOR_OFFICE, pupil)
+        parties += [Parties(author, parent, None) for parent in other_parents]
+    return parties + [
+        Parties(teacher, parent, teacher)
+        for teacher in teachers
+        if teacher not in other_teachers
+        for parent in other_parents
+    ]
+
+
+def find_writable_parties(
+    caller: Caller, pupil: Pupil, conversation: Conversation
+) -> Parties | None:
+    member_ids = conversation.parent_member_id, conversation.teacher_member_id
+    candidates = list_writable_parties(caller, pupil)
+    return next(
+        (item for item in candidates if (item.parent.id, item.teacher_id) == member_ids), None
+    )
+
+
+@bypass_row_policies()
+def list_supervisor_names(pupil: Pupil) -> list[str]:
+    return [member.display_name for member in list_supervisors(pupil) if member.display_name]
+
+
+def list_message_recipients(caller: Caller, pupil_id: UUID) -> MessageRecipientPage:
+    pupil = get_entity(Pupil, pupil_id)
+    require_pupil_member(caller, Permission.EXCHANGE_MESSAGES, pupil)
+    return MessageRecipientPage(
+        items=[
+            _build_recipient(pupil, parties) for parties in list_writable_parties(caller, pupil)
+        ],
+        next_cursor=None,
+        supervisor_names=list_supervisor_names(pupil),
+    )
+
+
+@bypass_row_policies()
+def _build_recipient(pupil: Pupil, parties: Parties) -> MessageRecipientResponse:
+    parent, teacher = parties.parent, parties.teacher
+    conversation = find_conversation(pupil, parent.id, parties.teacher_id)
+    return MessageRecipientResponse(
+        conversation_id=conversation.id if conversation else None,
+        side=parties.side,
+        parent_member_id=parent.id,
+        parent_name=parent.display_name,
+        parent_has_account=parent.user_id is not None,
+        sms_refusal_reason=db.session.scalar(
+            select(SMS_REFUSAL_REASON).where(Member.id == parent.id)
+        ),
+        teacher_member_id=parties.teacher_id,
+        teacher_name=teacher.display_name if teacher else None,
+    )

@@ -1,0 +1,128 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from nipo.rules.enums import NotificationChannel, NotSentReason
+from nipo.rules.notifications import DeliveryState, MessageSource, NotificationKind
+from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
+from nipo.schemas.fields import NORMALIZED, PRINTABLE
+
+MAX_MESSAGE_LENGTH = 1000
+
+MessageBody = Annotated[
+    str, StringConstraints(min_length=1, max_length=MAX_MESSAGE_LENGTH), NORMALIZED, PRINTABLE
+]
+
+
+class ConversationSide(StrEnum):
+    """The caller's side. A member of staff is on the parent side for their own children."""
+
+    STAFF = auto()
+    PARENT = auto()
+
+
+class ConversationQuery(ListQuery):
+    pupil_id: UUID | None = None
+    side: ConversationSide | None = None
+    unread_only: bool = False
+
+
+class UnreadCountQuery(RequestModel):
+    school_id: UUID | None = None
+    side: ConversationSide | None = None
+
+
+class MessageCreate(CreateModel):
+    """Give conversation_id, or pupil_id with the ids of one of the pupil's message recipients."""
+
+    body: MessageBody
+    conversation_id: UUID | None = None
+    pupil_id: UUID | None = None
+    parent_member_id: UUID | None = Field(
+        default=None, description="By default the caller, else the pupil's only parent."
+    )
+    teacher_member_id: UUID | None = Field(
+        default=None, description="By default the office, or the caller if they are outside it."
+    )
+
+
+class ReadMarkerUpdate(RequestModel):
+    message_id: UUID = Field(description="The latest message that the caller has seen.")
+
+
+class MessageResponse(ResponseModel):
+    """The delivery fields describe the push or SMS to the parent. A parent's message is `sent`."""
+
+    id: UUID
+    conversation_id: UUID
+    source: MessageSource
+    kind: NotificationKind
+    author_member_id: UUID | None
+    author_name: str | None
+    body: str
+    created_at: datetime
+    delivery_state: DeliveryState
+    channel: NotificationChannel | None
+    not_sent_reason: NotSentReason | None
+    is_read_by_parent: bool
+
+
+class MessagePage(Page[MessageResponse]):
+    pass
+
+
+class PartiesResponse(ResponseModel):
+    """teacher_member_id is null for the office. sms_refusal_reason is null if SMS can be sent."""
+
+    side: ConversationSide
+    parent_member_id: UUID
+    parent_name: str | None
+    parent_has_account: bool
+    sms_refusal_reason: NotSentReason | None
+    teacher_member_id: UUID | None
+    teacher_name: str | None
+
+
+class MessageRecipientResponse(PartiesResponse):
+    conversation_id: UUID | None = Field(description="Null until the first message.")
+
+
+class MessageRecipientPage(Page[MessageRecipientResponse]):
+    supervisor_names: list[str] = Field(description="Who reads office conversations, with admins.")
+
+
+class ConversationResponse(PartiesResponse):
+    id: UUID
+    school_id: UUID
+    pupil_id: UUID
+    pupil_first_name: str
+    pupil_last_name: str
+    class_name: str
+    unread_count: int
+    last_message: MessageResponse
+
+
+class ConversationPage(Page[ConversationResponse]):
+    pass
+
+
+class ExcusableDatesResponse(ResponseModel):
+    start_date: date
+    end_date: date
+
+
+class ConversationDetailResponse(ConversationResponse):
+    can_write: bool
+    staff_reader_names: list[str] = Field(description="The teachers who can read it, with admins.")
+    parent_phone: str | None = Field(description="Null unless the caller may read it.")
+    excusable_dates: ExcusableDatesResponse | None = Field(
+        description="The latest run of unexcused absences, if the caller may excuse it."
+    )
+
+
+class UnreadCountsResponse(ResponseModel):
+    message_count: int
+    announcement_count: int

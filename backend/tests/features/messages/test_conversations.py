@@ -1,0 +1,239 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import delete
+
+from nipo.models import ParentLink
+from tests.support.accounts import put_push_token
+from tests.support.alerts import RollSubmitter
+from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
+from tests.support.factories import (
+    create_member,
+    create_parent_link,
+    create_roll,
+    execute_statement,
+)
+from tests.support.messages import SMS_PHONE, list_messages, post_message, send_message
+from tests.support.notifications import send_notifications
+from tests.support.responses import (
+    FORBIDDEN,
+    get_error,
+    list_invalid_fields,
+    list_items,
+    list_values,
+)
+
+
+def get_detail(client, message):
+    return client.get(f"/conversations/{message['conversation_id']}")
+
+
+def count_unread(client):
+    return client.get("/unread-counts").json["message_count"]
+
+
+def mark_read(client, message):
+    path = f"/conversations/{message['conversation_id']}/read-marker"
+    assert client.put(path, json={"message_id": message["id"]}).status_code == 204
+
+
+def test_teacher_and_parent_exchange_messages(slot, pupil, teacher, teacher_client, parent_client):
+    question = send_message(teacher_client, pupil, "Comment va Fatou ?")
+
+    parent_client.post(
+        "/messages", json={"conversation_id": question["conversation_id"], "body": "Mieux."}
+    )
+
+    assert [
+        (item["author_name"], item["body"]) for item in list_messages(teacher_client, question)
+    ] == [
+        ("Khady Sow", "Mieux."),
+        ("Mariama Ndiaye", "Comment va Fatou ?"),
+    ]
+
+
+def test_sms_names_the_school_and_the_pupil(admin_client, pupil, sms_parent, notifier):
+    send_message(admin_client, pupil, "Venez lundi à 10 h.")
+
+    send_notifications()
+
+    assert [(sms.phone, sms.body) for sms in notifier.sms_messages] == [
+        (SMS_PHONE, "Collège Baobab (Fatou): Venez lundi à 10 h.")
+    ]
+
+
+def test_parents_message_is_pushed_to_the_office(
+    pupil, parent_client, admin_client, supervisor_client, notifier
+):
+    put_push_token(admin_client, "admin-phone")
+    put_push_token(supervisor_client, "supervisor-phone")
+    message = send_message(parent_client, pupil)
+
+    send_notifications()
+
+    assert {
+        push.token: push.data["conversation_id"] for push in notifier.push_messages
+    } == dict.fromkeys(["admin-phone", "supervisor-phone"], message["conversation_id"])
+
+
+def test_repeated_id_sends_one_sms(admin_client, pupil, sms_parent, notifier):
+    message_id = uuid4()
+    for _ in range(2):
+        send_message(admin_client, pupil, id=message_id)
+
+    send_notifications()
+
+    assert len(notifier.sms_messages) == 1
+
+
+def test_message_is_not_sent_without_a_notifier(app, admin_client, pupil, sms_parent):
+    app.extensions["notifier"] = None
+
+    message = send_message(admin_client, pupil)
+
+    assert (message["delivery_state"], message["not_sent_reason"]) == ("not_sent", "no_notifier")
+
+
+def test_message_to_an_account_without_a_token_or_phone_is_sent(admin_client, school, pupil):
+    create_parent_link(create_member(school, "parent"), pupil)
+    message = send_message(admin_client, pupil)
+
+    send_notifications()
+
+    assert list_messages(admin_client, message)[0]["delivery_state"] == "sent"
+
+
+@pytest.mark.parametrize(
+    "body", ["", " \n", "a" * 1001, "a\0"], ids=["empty", "blank", "long", "nul"]
+)
+def test_invalid_body_returns_422(admin_client, pupil, parent, body):
+    assert list_invalid_fields(post_message(admin_client, pupil, body)) == ["body"]
+
+
+def test_pupil_without_a_parent_returns_409(admin_client, pupil):
+    assert get_error(post_message(admin_client, pupil)) == (409, "parent_not_linked")
+
+
+def test_pupil_with_two_parents_requires_a_parent_id(admin_client, pupil, parent, sms_parent):
+    assert get_error(post_message(admin_client, pupil)) == (422, "recipient_required")
+
+
+def test_parent_cannot_write_to_a_teacher_of_another_class(pupil, parent_client, teacher):
+    assert get_error(post_message(parent_client, pupil, teacher_member_id=teacher.id)) == FORBIDDEN
+
+
+def test_parent_cannot_read_the_other_parents_conversation(
+    admin_client, parent_client, pupil, sms_parent
+):
+    message = send_message(admin_client, pupil, parent_member_id=sms_parent.id)
+
+    assert get_error(get_detail(parent_client, message)) == FORBIDDEN
+
+
+def test_supervisor_reads_only_the_office_conversation(
+    slot, pupil, teacher, parent_client, supervisor_client
+):
+    office_message = send_message(parent_client, pupil)
+    send_message(parent_client, pupil, teacher_member_id=teacher.id)
+
+    assert list_values(supervisor_client, "/conversations", "id") == [
+        office_message["conversation_id"]
+    ]
+
+
+def test_admin_reads_a_teachers_conversation_but_cannot_write(
+    slot, pupil, parent, teacher_client, admin_client
+):
+    message = send_message(teacher_client, pupil)
+
+    response = post_message(admin_client, pupil, conversation_id=message["conversation_id"])
+
+    assert (get_detail(admin_client, message).json["can_write"], get_error(response)) == (
+        False,
+        FORBIDDEN,
+    )
+
+
+def test_teacher_does_not_get_the_phone(slot, pupil, sms_parent, teacher_client, admin_client):
+    message = send_message(teacher_client, pupil)
+
+    phones = [
+        get_detail(client, message).json["parent_phone"]
+        for client in (teacher_client, admin_client)
+    ]
+
+    assert phones == [None, SMS_PHONE]
+
+
+def test_unlinked_parent_loses_the_conversation(pupil, parent_client):
+    message = send_message(parent_client, pupil)
+
+    execute_statement(delete(ParentLink))
+
+    assert get_error(get_detail(parent_client, message)) == FORBIDDEN
+
+
+def test_parents_recipients_are_the_office_and_the_pupils_teachers(
+    slot, pupil, teacher, parent_client
+):
+    path = f"/pupils/{pupil.id}/message-recipients"
+
+    assert list_values(parent_client, path, "teacher_name") == [None, "Mariama Ndiaye"]
+
+
+def test_read_marker_leaves_later_messages_unread(pupil, parent_client, admin_client):
+    first_message, _, _ = (send_message(parent_client, pupil) for _ in range(3))
+
+    mark_read(admin_client, first_message)
+
+    assert (count_unread(admin_client), count_unread(parent_client)) == (2, 0)
+    assert list_values(admin_client, "/conversations", "unread_count", unread_only=True) == [2]
+
+
+def test_read_marker_does_not_move_back(pupil, parent_client, admin_client):
+    first_message, second_message = (send_message(admin_client, pupil) for _ in range(2))
+    mark_read(parent_client, second_message)
+
+    mark_read(parent_client, first_message)
+
+    assert [item["is_read_by_parent"] for item in list_messages(admin_client, first_message)] == [
+        True,
+        True,
+    ]
+
+
+def test_message_to_a_teacher_is_not_unread_for_admins(
+    slot, pupil, teacher, parent_client, teacher_client, admin_client
+):
+    send_message(parent_client, pupil, teacher_member_id=teacher.id)
+
+    assert (count_unread(teacher_client), count_unread(admin_client)) == (1, 0)
+
+
+def test_alert_appears_in_the_office_conversation(
+    admin_client, class_group, teacher, pupil, sms_parent
+):
+    RollSubmitter(admin_client, class_group, teacher).submit_day([pupil], "AAA")
+
+    send_notifications()
+
+    [conversation] = list_items(admin_client, "/conversations")
+    message = conversation["last_message"]
+    assert (message["source"], message["kind"], message["delivery_state"]) == (
+        "automatic",
+        "alert",
+        "sent",
+    )
+
+
+def test_excusable_dates_are_the_latest_run_of_absences(admin_client, slot, pupil, sms_parent):
+    create_roll(slot, TWO_WEEKS_AGO, absent=[pupil])
+    create_roll(slot, LAST_WEEK, absent=[pupil])
+    create_roll(slot, TODAY)
+
+    detail = get_detail(admin_client, send_message(admin_client, pupil)).json
+
+    assert detail["excusable_dates"] == {
+        "start_date": str(TWO_WEEKS_AGO),
+        "end_date": str(LAST_WEEK),
+    }
