@@ -5,6 +5,7 @@ import { onboardingScreens } from '@/app/onboarding/routes';
 import { settingsScreens } from '@/app/screens/accounts/settings/routes';
 import { alertsScreens } from '@/app/screens/alerts/routes';
 import { excusesScreens } from '@/app/screens/excuses/routes';
+import { importsScreens } from '@/app/screens/imports/routes';
 import { membersScreens } from '@/app/screens/members/routes';
 import { classesScreens } from '@/app/screens/pupils/classes/routes';
 import { pupilsScreens } from '@/app/screens/pupils/routes';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
             {classesScreens}
             {excusesScreens}
             {historyScreens}
+            {importsScreens}
             {membersScreens}
             {pupilsScreens}
             {rollsScreens}

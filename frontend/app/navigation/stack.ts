@@ -7,6 +7,7 @@ import {
 import type { SettingsParamList } from '@/app/screens/accounts/settings/routes';
 import type { AlertsParamList } from '@/app/screens/alerts/routes';
 import type { ExcusesParamList } from '@/app/screens/excuses/routes';
+import type { ImportsParamList } from '@/app/screens/imports/routes';
 import type { MembersParamList } from '@/app/screens/members/routes';
 import type { ClassesParamList } from '@/app/screens/pupils/classes/routes';
 import type { PupilsParamList } from '@/app/screens/pupils/routes';
@@ -42,6 +43,7 @@ export type StackParamList = {
   ClassesParamList &
   ExcusesParamList &
   HistoryParamList &
+  ImportsParamList &
   MembersParamList &
   PupilsParamList &
   RollsParamList &

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ImportMenuButton } from '@/components/imports/ImportMenuButton';
 import { ClassList } from '@/components/pupils/classes/ClassList';
 import {
   Card,
@@ -87,6 +88,7 @@ export function ClassesScreen(): ReactElement {
               onPress={() => navigation.navigate('PupilSearch', { schoolId: school.id })}
             />
           )}
+          {canAdd && <ImportMenuButton />}
           {canAdd && <IconButton {...addAction} />}
         </View>
       }

@@ -2,31 +2,42 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import type { PupilImportState } from '@/hooks/pupils/usePupilImport';
+import type { ImportState, SubmitAction } from '@/hooks/imports/useImport';
+import type { ImportStep } from '@/hooks/imports/useImportSteps';
 import { isConnectionError } from '@/services/api/errors';
 
-/** The import's next step: choose a file, retry its upload, or save its valid rows. */
-export function ImportButton({ state }: { state: PupilImportState }): ReactElement {
-  const { t } = useTranslation();
-  const validRowCount = state.preview?.rows.filter(({ status }) => status === 'valid').length;
+interface ImportButtonProps {
+  state: ImportState;
+  nextStep: ImportStep | undefined;
+  submitAction: SubmitAction | undefined;
+}
 
-  if (validRowCount) {
+/** The import's next action: choose a file, retry its upload, open the next step, or save. */
+export function ImportButton({ state, nextStep, submitAction }: ImportButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { preview, previewError } = state;
+  const isBusy = state.progress !== undefined;
+
+  // After any error, the preview on screen is not that of the current input.
+  if (previewError && (preview || isConnectionError(previewError))) {
+    return <Button icon="refresh" label={t('common.retry')} onPress={state.retryPreview} />;
+  }
+  if (preview && nextStep) {
     return (
       <Button
-        label={t('imports.submit', { count: validRowCount })}
-        isBusy={state.isSaving}
-        onPress={state.saveValidRows}
+        label={nextStep === 'review' ? t(`imports.${state.kind}.review`) : t('imports.continue')}
+        isBusy={isBusy}
+        isDisabled={preview.table.missing_fields.length > 0}
+        onPress={() => state.openStep(nextStep)}
       />
     );
   }
-  if (isConnectionError(state.previewError)) {
-    return <Button icon="refresh" label={t('common.retry')} onPress={state.requestPreview} />;
-  }
+  if (submitAction) return <Button {...submitAction} isBusy={isBusy} />;
   return (
     <Button
       icon="folder-open"
       label={t(state.fileName ? 'imports.chooseAnotherFile' : 'imports.chooseFile')}
-      isDisabled={state.progress !== undefined}
+      isDisabled={isBusy}
       onPress={state.pickFile}
     />
   );

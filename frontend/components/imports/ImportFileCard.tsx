@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconCircle, Text, TextLink } from '@/components/ui';
-import type { PupilImportState } from '@/hooks/pupils/usePupilImport';
+import { Card, IconCircle, Notice, Text, TextLink } from '@/components/ui';
+import type { ImportState } from '@/hooks/imports/useImport';
+import { getErrorMessage } from '@/services/api/errors';
 import { formatPercentage } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
 
@@ -24,28 +25,33 @@ function UploadProgress({ progress }: { progress: number }): ReactElement {
   );
 }
 
-export function ImportFileCard({ state }: { state: PupilImportState }): ReactElement {
+export function ImportFileCard({ state }: { state: ImportState }): ReactElement {
   const { t } = useTranslation();
-  const { fileName, preview, progress, pickFile } = state;
-  const details =
-    preview &&
-    joinDetails(
-      t('imports.rowCount', { count: preview.rows.length }),
-      preview.sheet_name && t('imports.sheetName', { name: preview.sheet_name }),
-    );
+  const { fileName, preview, previewError, progress, pickFile } = state;
+  const sheetNames = preview?.table.sheet_names ?? [];
+  const rowCount = preview?.rows.length ?? 0;
+  const details = joinDetails(
+    sheetNames.length > 0 && t('imports.sheets', { count: sheetNames.length, name: sheetNames[0] }),
+    rowCount > 0 && t('imports.rowCount', { count: rowCount }),
+  );
   return (
-    <Card shape="row" className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconCircle name="document-text" size={44} />
-        <View className="flex-1">
-          <Text variant="row" numberOfLines={2}>
-            {fileName}
-          </Text>
-          {preview && <Text variant="secondary">{details}</Text>}
+    <>
+      <Card shape="row" className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <IconCircle name="document-text" size={44} />
+          <View className="flex-1">
+            <Text variant="row" numberOfLines={2}>
+              {fileName}
+            </Text>
+            {details ? <Text variant="secondary">{details}</Text> : null}
+          </View>
+          {progress === undefined && <TextLink label={t('imports.change')} onPress={pickFile} />}
         </View>
-        {progress === undefined && <TextLink label={t('imports.change')} onPress={pickFile} />}
-      </View>
-      {progress !== undefined && <UploadProgress progress={progress} />}
-    </Card>
+        {progress !== undefined && <UploadProgress progress={progress} />}
+      </Card>
+      {previewError && (
+        <Notice icon="alert-circle" tone="danger" message={getErrorMessage(previewError)} />
+      )}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { boolean } from 'yup';
 
@@ -25,6 +26,7 @@ import { formatPhone, normalizePhone } from '@/utils/domain/phones';
 import { buildOptionalPhoneSchema, nameSchema, object, string } from '@/utils/domain/validation';
 import { formatLinkedPupils } from '@/utils/formatting/members';
 import { formatFullName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
 
 export interface PupilValues {
   first_name: string;
@@ -92,6 +94,7 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
     update: ({ id }, body) => updatePupil({ path: { pupil_id: id }, body }),
   });
   const updateMutation = useApiMutation(['pupils'], updatePupilMutation());
+  const checkedIdentity = useRef('');
   const validationSchema = object({
     first_name: nameSchema,
     last_name: nameSchema,
@@ -117,7 +120,11 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
     validationSchema,
     async onSubmit(values, pickChanges) {
       const body = validationSchema.validateSync(values);
-      if (!pupil && !(await confirmNewPupil(schoolId, values))) return;
+      // A retry after a lost response would otherwise find the pupil that it created.
+      const identity = joinDetails(formatFullName(values), values.birth_date);
+      const needsCheck = !pupil && checkedIdentity.current !== identity;
+      if (needsCheck && !(await confirmNewPupil(schoolId, values))) return;
+      checkedIdentity.current = identity;
       const changes = pickChanges(body);
       const deletion =
         pupil && changes.class_id && changes.class_id !== pupil.class_id

@@ -8,7 +8,8 @@ import { buildLinkedPupil } from '../support/members';
 import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
-async function submitPupil(phone = '') {
+async function submitPupil(phone = '', namesakes = []) {
+  mockApi.onGet(/^\/pupils\?/).reply(200, buildPage(namesakes));
   mockApi.onGet(/^\/classes/).reply(200, buildPage([buildClass()]));
   const { user } = renderScreen(PupilFormScreen, { params: { classId: 'class-1' } });
   await user.paste(screen.getByLabelText('First name'), 'Fatou');
@@ -26,6 +27,13 @@ it('starts an empty form in the same class after a save', async () => {
 
   await waitFor(() => expect(screen.getByLabelText('First name')).toHaveDisplayValue(''));
   expect(screen.getByRole('button', { name: 'Class: 6e A' })).toBeOnTheScreen();
+});
+
+it('asks before adding a pupil with the name and birth date of another', async () => {
+  await submitPupil('', [buildPupil()]);
+
+  expect(await screen.findByText('Is this pupil already here?')).toBeOnTheScreen();
+  expect(mockApi.history.post).toEqual([]);
 });
 
 it('sends no request for an incomplete phone number', async () => {

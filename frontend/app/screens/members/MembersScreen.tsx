@@ -31,6 +31,14 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>): Re
       onPress={() => navigation.navigate('UnreachableFamilies')}
     />
   ) : null;
+  const importRow = (
+    <ListRow
+      isOutlined
+      title={t('imports.staff.title')}
+      leading={<IconCircle name="cloud-upload" />}
+      onPress={() => navigation.navigate('ImportStaff')}
+    />
+  );
 
   return (
     <StackScreen
@@ -63,7 +71,7 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>): Re
         <MemberList
           key={tab}
           isStaff={tab === 'staff'}
-          header={tab === 'parents' ? unreachableRow : null}
+          header={tab === 'parents' ? unreachableRow : importRow}
           onInviteParent={() => inviteFlow.setStep({ name: 'pupil' })}
         />
       )}

@@ -1,19 +1,16 @@
 import { Stack } from '@/app/navigation/stack';
 
-import { ImportPupilsScreen } from './ImportPupilsScreen';
 import { PupilFormScreen } from './PupilFormScreen';
 import { PupilSearchScreen } from './PupilSearchScreen';
 
 export type PupilsParamList = {
   PupilForm: { classId: string; pupilId?: string };
-  ImportPupils: { classId: string };
   PupilSearch: { schoolId: string; filter?: 'at_risk' | 'chronically_absent' | 'dropouts' };
 };
 
 export const pupilsScreens = (
   <>
     <Stack.Screen name="PupilForm" component={PupilFormScreen} />
-    <Stack.Screen name="ImportPupils" component={ImportPupilsScreen} />
     <Stack.Screen name="PupilSearch" component={PupilSearchScreen} />
   </>
 );

@@ -62,6 +62,6 @@ export function useClassSummary(classId: string): UseQueryResult<ClassSummary> {
 }
 
 /** The name of a class of the active membership's school, once the list has loaded. */
-export function useClassName(classId: string): string | undefined {
+export function useClassName(classId: string | undefined): string | undefined {
   return useClasses(useSchool().id).data?.find(({ id }) => id === classId)?.name;
 }
