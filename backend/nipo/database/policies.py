@@ -223,10 +223,12 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.RollSubmission: _build_policy(
         Permission.APPROVE_ROLL,
         Permission.APPROVE_ROLL,
-        read=[_match_author],
+        read=[_match_author, _match_recent_own_lesson],
         write=[_match_own_submission],
     ),
-    models.RollChange: _build_policy(Permission.APPROVE_ROLL, Permission.APPROVE_ROLL),
+    models.RollChange: _build_policy(
+        Permission.APPROVE_ROLL, Permission.APPROVE_ROLL, read=[_match_own_class]
+    ),
     # On SQLite, the cascade from a deleted pupil or class is subject to the write policy too.
     models.RecordedClass: _build_policy(Permission.TAKE_ROLL, Permission.MANAGE_PUPILS),
     models.AttendanceDay: _build_policy(

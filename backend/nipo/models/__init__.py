@@ -28,12 +28,13 @@ from nipo.models.pupils import ClassGroup, ClassSupervisor, Enrollment, Pupil
 from nipo.models.schools import CalendarPeriod, ClosureClass, School, SchoolClosure, Term
 from nipo.models.server_status import ServerTimestamp
 from nipo.models.sms import SmsOptOut, SmsUsage
-from nipo.models.submissions import RollChange, RollSubmission
+from nipo.models.submissions import IS_PENDING_SUBMISSION, RollChange, RollSubmission
 from nipo.models.timetable import Substitution, TimetableSlot
 
 __all__ = [
     "IS_ABSENT_OR_LATE",
     "IS_OPEN_CASE",
+    "IS_PENDING_SUBMISSION",
     "IS_UNRESOLVED_ALERT",
     "Alert",
     "AlertNotification",

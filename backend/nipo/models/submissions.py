@@ -44,6 +44,9 @@ class RollSubmission(SchoolEntity):
     decided_at: Mapped[datetime.datetime | None]
 
 
+IS_PENDING_SUBMISSION = RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL
+
+
 class RollChange(Base):
     """One pupil's status in a submission, in its own row so that it is deleted with the pupil.
 

@@ -8,6 +8,7 @@ from tests.support.imports import ANY_IMPORT_FILE
 # Fields whose valid value depends on the route.
 _BODY_OVERRIDES = {
     "POST /auth/session": {"code": "000000"},
+    "POST /lesson-cancellations": {"reason": "exam"},
     "PATCH /deletion-requests/{request_id}": {"state": "done"},
     "PATCH /excuses/{excuse_id}": {"state": "accepted"},
 }

@@ -95,6 +95,7 @@ def _create_resources(school, teacher, parent):
         "invite": factories.create_invite(school),
         "request": factories.create_deletion_request(former_member),
         "substitution": factories.create_substitution(slot, other_teacher),
+        "cancellation": factories.create_cancellation(slot, date(2027, 3, 4)),
         "submission": factories.create_submission(slot, "pending_approval"),
         "excuse": factories.create_excuse(
             pupil, "pending", note=EXCUSE_TEXT, author_member_id=parent.id
@@ -108,6 +109,7 @@ def _build_values(ids):
         "pupil_ids": [ids["pupil_id"]],
         "class_ids": [ids["class_id"]],
         "member_ids": [ids["teacher_member_id"]],
+        "class_ids": [ids["class_id"]],
         "sibling_ids": [ids["classmate_id"]],
         "related_member_ids": [ids["related_member_id"]],
         "submission_ids": [ids["submission_id"]],

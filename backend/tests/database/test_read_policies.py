@@ -43,7 +43,7 @@ VISIBLE_ROW_COUNTS = {
     "attendance_day": (2, 2, 1, 1),
     "class_day": (2, 2, 1, 0),
     "roll_submission": (2, 0, 1, 0),
-    "roll_change": (2, 0, 0, 0),
+    "roll_change": (2, 0, 1, 0),
     "excuse": (2, 0, 0, 1),
     "alert": (2, 2, 1, 1),
     "pupil_case": (2, 0, 0, 0),

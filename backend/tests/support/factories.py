@@ -20,6 +20,7 @@ from nipo.features.rolls.records.services import (
     recount_lessons,
     write_statuses,
 )
+from nipo.features.rolls.rules import Proposal
 from nipo.rules.enums import AlertKind, AttendanceStatus, Gender, Language, Role
 from nipo.rules.names import build_sort_key
 from tests.support.application import application_under_test, open_system_session
@@ -167,6 +168,11 @@ def create_substitution(slot, substitute, lesson_date=TODAY):
     return insert_row(models.Substitution(**lesson_key, teacher_member_id=substitute.id))
 
 
+def create_cancellation(slot, lesson_date):
+    lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": lesson_date}
+    return insert_row(models.LessonCancellation(**lesson_key, reason="exam"))
+
+
 def create_submission(slot, outcome):
     return insert_row(
         models.RollSubmission(
@@ -194,7 +200,7 @@ def create_roll(slot, roll_date, absent=(), late=(), excused=()):
         statuses |= {pupil.id: AttendanceStatus.LATE for pupil in late}
         insert_recorded_classes(lesson, statuses)
         changes = write_statuses(
-            lesson, statuses, client_id=uuid4(), taken_by=slot.teacher_member_id
+            lesson, Proposal(statuses, {}), client_id=uuid4(), taken_by=slot.teacher_member_id
         )
         refresh_pupil_counts(
             lesson.school, recount_lessons(lesson.school, [LessonChanges(lesson, changes)])

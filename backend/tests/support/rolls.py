@@ -27,6 +27,22 @@ def read_statuses(client, slot, pupils, roll_date=TODAY):
     return [statuses.get(str(pupil.id)) for pupil in pupils]
 
 
+def list_submissions(client, **filters):
+    return list_items(client, "/roll-submissions", **filters)
+
+
+def list_transitions(submission):
+    return [(change["previous_status"], change["status"]) for change in submission["changes"]]
+
+
+def decide_submission(client, submission, outcome):
+    return client.patch(f"/roll-submissions/{submission['id']}", json={"outcome": outcome})
+
+
+def delete_roll(client, slot, roll_date=TODAY, **query):
+    return client.delete("/rolls", query_string={"slot_id": slot.id, "date": roll_date} | query)
+
+
 def create_substitute_client(school, slot, lesson_date):
     substitute = create_member(school, "teacher", "Paul Mendy")
     create_substitution(slot, substitute, lesson_date)

@@ -9,12 +9,17 @@ from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, 
 
 from nipo.database.session import db
 from nipo.features.aggregates.rules import GenderCounts, group_gender_counts
-from nipo.models import AttendanceRecord, ClassDay, RecordedClass, Term
+from nipo.models import AttendanceRecord, ClassDay, RecordedClass, Roll, Term
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 
 IS_ABSENT = AttendanceRecord.status == AttendanceStatus.ABSENT
 _IS_LATE = AttendanceRecord.status == AttendanceStatus.LATE
+IS_RECORD_OF_ROLL = and_(
+    AttendanceRecord.class_id == Roll.class_id,
+    AttendanceRecord.date == Roll.date,
+    AttendanceRecord.slot_id == Roll.slot_id,
+)
 
 RECORD_COUNT = func.count().label("record_count")
 ABSENT_COUNT = func.count().filter(IS_ABSENT).label("absent_count")

@@ -12,7 +12,6 @@ from sqlalchemy import (
     Engine,
     Insert,
     Integer,
-    and_,
     bindparam,
     cast,
     delete,
@@ -28,6 +27,7 @@ from nipo.database.session import build_upsert, db
 from nipo.features.aggregates.queries import (
     ABSENT_COUNT,
     IS_ABSENT,
+    IS_RECORD_OF_ROLL,
     LATE_COUNT,
     RECORD_COUNT,
     UNEXCUSED_COUNT,
@@ -49,11 +49,6 @@ _DAY_COUNTS = {
     count.name: count for count in (RECORD_COUNT, ABSENT_COUNT, UNEXCUSED_COUNT, LATE_COUNT)
 }
 
-_IS_RECORD_OF_ROLL = and_(
-    AttendanceRecord.class_id == Roll.class_id,
-    AttendanceRecord.date == Roll.date,
-    AttendanceRecord.slot_id == Roll.slot_id,
-)
 _IS_GIRL = Pupil.gender == Gender.FEMALE
 _ROLL_COUNTS = {
     Roll.girls_record_count: func.count().filter(_IS_GIRL),
@@ -64,7 +59,7 @@ _ROLL_COUNTS = {
 _SELECT_ROLL_COUNTS = (
     select(*_ROLL_COUNTS.values())
     .join_from(AttendanceRecord, Pupil, Pupil.id == AttendanceRecord.pupil_id)
-    .where(_IS_RECORD_OF_ROLL)
+    .where(IS_RECORD_OF_ROLL)
 )
 _ABSENT_PUPIL_COUNT = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
     AttendanceRecord.class_id == Roll.class_id,
@@ -115,7 +110,7 @@ def adjust_roll_counts(pupil: Pupil, increments: Mapping[Gender, int]) -> set[tu
     statement = (
         update(Roll)
         .where(Roll.school_id == pupil.school_id, Roll.class_id.in_(class_ids))
-        .where(_IS_RECORD_OF_ROLL, AttendanceRecord.pupil_id == pupil.id)
+        .where(IS_RECORD_OF_ROLL, AttendanceRecord.pupil_id == pupil.id)
         .values(
             girls_record_count=Roll.girls_record_count + girls_increment,
             girls_absent_count=Roll.girls_absent_count + girls_increment * absent_count,

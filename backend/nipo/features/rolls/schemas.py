@@ -6,14 +6,13 @@ from uuid import UUID
 from pydantic import Field, model_validator
 from pydantic_core import PydanticCustomError
 
-from nipo.features.rolls.rules import PUPIL_DIGEST_LENGTH
+from nipo.features.rolls.rules import MAX_REVISION, PUPIL_DIGEST_LENGTH
 from nipo.features.rolls.summaries.schemas import RollSummaryResponse
 from nipo.rules.enums import ApprovalReason, AttendanceStatus, SubmissionOutcome
 from nipo.schemas.base import ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import IsoDate
 
 MAX_ROLL_SIZE = 5000
-MAX_REVISION = 2**31 - 1
 MAX_SOCKET_ID_LENGTH = 64
 
 
@@ -33,7 +32,13 @@ class RollUpload(RequestModel):
     slot_id: UUID
     date: IsoDate
     base_revision: int | None = Field(
-        default=None, ge=0, le=MAX_REVISION, description="Omit it to skip the conflict check."
+        default=None,
+        ge=0,
+        le=MAX_REVISION,
+        description=(
+            "The revision that the author saw, or 0 for no roll. Only the pupils changed relative "
+            "to it are saved. Without it, every listed status is saved, with no conflict check."
+        ),
     )
     records: list[RollUploadRecord] = Field(max_length=MAX_ROLL_SIZE)
     present_pupil_ids: list[UUID] = Field(

@@ -8,36 +8,51 @@ from sqlalchemy import and_, select
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
-from nipo.access.permissions import Permission, Scope, find_scope
+from nipo.access.permissions import Permission, find_scope
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.errors import ForbiddenError
-from nipo.features.rolls.records.queries import Lesson, load_lesson
+from nipo.errors import ForbiddenError, InvalidInputError
+from nipo.features.rolls.records.queries import Lesson, list_later_submissions, load_lesson
 from nipo.features.rolls.records.services import (
-    filter_enrolled_statuses,
+    filter_lesson_statuses,
     insert_recorded_classes,
-    insert_roll_changes,
     update_derived_data,
     write_submission,
 )
 from nipo.features.rolls.rules import (
+    Proposal,
     PupilStatuses,
-    StatusChange,
     add_present_pupils,
-    find_approval_reason,
+    build_proposal,
+    get_teacher_roll_range,
+    has_conflict,
+    list_status_changes,
 )
 from nipo.features.rolls.schemas import RollUpload, RollUploadResultResponse, UploadOutcome
+from nipo.features.rolls.submissions.services import (
+    close_pending_submissions,
+    store_pending_submission,
+)
 from nipo.features.rolls.summaries.queries import build_roll_summary, find_roll_summary
 from nipo.features.rolls.summaries.schemas import RollSummaryResponse
-from nipo.features.timetable.lessons.queries import is_lesson_teacher, validate_lesson_date
+from nipo.features.timetable.lessons.queries import (
+    can_take_roll,
+    find_cancellation,
+    find_reassigned_slot,
+    is_former_teacher,
+    validate_lesson_date,
+)
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollSubmission, TimetableSlot
-from nipo.rules.enums import SubmissionOutcome
+from nipo.rules.enums import ApprovalReason, SubmissionOutcome
 
 
 def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
-    slot, member = load_for_write(caller, TimetableSlot, upload.slot_id, Permission.TAKE_ROLL)
+    uploaded_slot, member = load_for_write(
+        caller, TimetableSlot, upload.slot_id, Permission.TAKE_ROLL
+    )
+    slot = find_reassigned_slot(member.id, uploaded_slot, upload.date) or uploaded_slot
 
     submissions = _list_submissions(slot, upload)
     # Precedes validation: a retry is a duplicate even if its lesson has since become invalid.
@@ -45,24 +60,39 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         if stored_submission.client_id == upload.client_id:
             return _build_duplicate_result(member, stored_submission, upload)
 
-    _validate_lesson(member, slot, upload.date)
+    is_reassigned = _authorize_upload(member, uploaded_slot, slot, upload.date)
+    validate_lesson_date(slot, upload.date, today=get_today(member.school.timezone))
+    _require_held_lesson(slot, upload.date)
     lesson = load_lesson(member.school, slot, upload.date)
     uploaded_statuses = _resolve_statuses(lesson, upload)
-    statuses = filter_enrolled_statuses(lesson, uploaded_statuses)
-    submission = _build_submission(member, lesson, upload, submissions, record_count=len(statuses))
+    statuses = filter_lesson_statuses(lesson, uploaded_statuses)
+    proposal, merge_reason = _merge_statuses(member, lesson, statuses, upload.base_revision)
+    approval_reason = _find_approval_reason(
+        member, lesson, ApprovalReason.REASSIGNED if is_reassigned else merge_reason
+    )
+    submission = RollSubmission(
+        school_id=member.school_id,
+        client_id=upload.client_id,
+        slot_id=slot.id,
+        date=lesson.date,
+        author_member_id=member.id,
+        created_at=get_now(),
+        sequence_number=len(submissions) + 1,
+        record_count=len(statuses),
+        outcome=SubmissionOutcome.PENDING_APPROVAL
+        if approval_reason
+        else SubmissionOutcome.APPLIED,
+        approval_reason=approval_reason,
+    )
+    _supersede_submissions(member, submissions)
     insert_recorded_classes(lesson, statuses)
 
-    if submission.outcome == SubmissionOutcome.APPLIED:
-        changes = write_submission(lesson, submission, statuses, taken_by=member.id)
-        changed_pupil_ids = update_derived_data(member.school, [changes])
-    else:
+    if approval_reason:
+        store_pending_submission(lesson, submission, proposal)
         changed_pupil_ids = set()
-        db.session.add(submission)
-        insert_roll_changes(
-            lesson,
-            submission,
-            [StatusChange(pupil_id, None, status) for pupil_id, status in statuses.items()],
-        )
+    else:
+        changes = write_submission(lesson, submission, proposal, taken_by=member.id)
+        changed_pupil_ids = update_derived_data(member.school, [changes])
     publish_change(
         slot.school_id,
         Topic.ROLLS,
@@ -71,11 +101,13 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         excluded_socket_id=upload.socket_id,
     )
 
-    if submission.revision is None:
-        roll = find_roll_summary(slot, lesson.date)
-    else:
-        roll_statuses = {**lesson.saved_statuses, **statuses}
-        roll = build_roll_summary(slot, lesson.date, submission.revision, roll_statuses)
+    written_statuses = {pupil_id: statuses[pupil_id] for pupil_id in changed_pupil_ids}
+    roll_statuses = lesson.saved_statuses | written_statuses
+    roll = (
+        build_roll_summary(lesson, submission.revision, roll_statuses)
+        if submission.revision and roll_statuses.keys() == lesson.enrolled_pupil_ids
+        else find_roll_summary(member, lesson)
+    )
     outcome = UploadOutcome(submission.outcome)
     return _build_result(submission, outcome, lesson, uploaded_statuses, roll)
 
@@ -91,11 +123,21 @@ def _list_submissions(slot: TimetableSlot, upload: RollUpload) -> Sequence[RollS
     return db.session.scalars(select(RollSubmission).where(has_lesson | has_client_id)).all()
 
 
-def _validate_lesson(member: Member, slot: TimetableSlot, roll_date: date) -> None:
-    has_school_scope = find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
-    if not has_school_scope and not is_lesson_teacher(member.id, slot, roll_date):
+def _authorize_upload(
+    member: Member, uploaded_slot: TimetableSlot, slot: TimetableSlot, roll_date: date
+) -> bool:
+    """Return whether the lesson has been reassigned. Raise if it never was the member's."""
+    if can_take_roll(member, slot, roll_date):
+        return False
+    if slot is uploaded_slot and not is_former_teacher(member.id, slot, roll_date):
         raise ForbiddenError(f"slot_id={slot.id} is another teacher's on date={roll_date}")
-    validate_lesson_date(slot, roll_date, today=get_today(member.school.timezone))
+    return True
+
+
+def _require_held_lesson(slot: TimetableSlot, roll_date: date) -> None:
+    if find_cancellation(slot, roll_date):
+        message = f"slot_id={slot.id} is marked as not held on date={roll_date}"
+        raise InvalidInputError("lesson_not_held", message, field="date")
 
 
 def _resolve_statuses(lesson: Lesson, upload: RollUpload) -> PupilStatuses:
@@ -107,41 +149,39 @@ def _resolve_statuses(lesson: Lesson, upload: RollUpload) -> PupilStatuses:
     )
 
 
-def _build_submission(
-    member: Member,
-    lesson: Lesson,
-    upload: RollUpload,
-    earlier_submissions: Sequence[RollSubmission],
-    *,
-    record_count: int,
-) -> RollSubmission:
-    approval_reason = None
-    if not find_scope(member.role, Permission.APPROVE_ROLL):
-        own_revisions = {
-            submission.revision
-            for submission in earlier_submissions
-            if submission.author_member_id == member.id and submission.revision is not None
-        }
-        approval_reason = find_approval_reason(
-            lesson.date,
-            today=get_today(member.school.timezone),
-            base_revision=upload.base_revision,
-            current_revision=lesson.revision,
-            own_revisions=own_revisions,
-        )
-    outcome = SubmissionOutcome.PENDING_APPROVAL if approval_reason else SubmissionOutcome.APPLIED
-    return RollSubmission(
-        school_id=member.school_id,
-        client_id=upload.client_id,
-        slot_id=lesson.slot.id,
-        date=lesson.date,
-        author_member_id=member.id,
-        created_at=get_now(),
-        sequence_number=len(earlier_submissions) + 1,
-        record_count=record_count,
-        outcome=outcome,
-        approval_reason=approval_reason,
+def _merge_statuses(
+    member: Member, lesson: Lesson, statuses: PupilStatuses, base_revision: int | None
+) -> tuple[Proposal, ApprovalReason | None]:
+    if base_revision is None:
+        return Proposal(statuses, {}), None
+    if base_revision > lesson.latest_revision:
+        return Proposal(statuses, {}), ApprovalReason.UNKNOWN_REVISION
+    is_current = base_revision == lesson.revision
+    later_submissions = (
+        [] if is_current else list_later_submissions(lesson, base_revision, member.id)
     )
+    proposal = build_proposal(
+        statuses,
+        saved=lesson.saved_statuses,
+        base_revision=base_revision,
+        later_submissions=later_submissions,
+    )
+    changes = list_status_changes(lesson.saved_statuses, proposal)
+    return proposal, ApprovalReason.CONFLICT if has_conflict(changes, later_submissions) else None
+
+
+def _find_approval_reason(
+    member: Member, lesson: Lesson, upload_reason: ApprovalReason | None
+) -> ApprovalReason | None:
+    if find_scope(member.role, Permission.APPROVE_ROLL):
+        return None
+    is_late = lesson.date not in get_teacher_roll_range(get_today(member.school.timezone))
+    return upload_reason or (ApprovalReason.LATE if is_late else None)
+
+
+def _supersede_submissions(member: Member, submissions: Sequence[RollSubmission]) -> None:
+    if own_ids := [item.id for item in submissions if item.author_member_id == member.id]:
+        close_pending_submissions(member, RollSubmission.id.in_(own_ids))
 
 
 def _build_duplicate_result(
@@ -150,7 +190,7 @@ def _build_duplicate_result(
     slot = get_entity(TimetableSlot, submission.slot_id)
     lesson = load_lesson(member.school, slot, submission.date)
     uploaded_statuses = _resolve_statuses(lesson, upload)
-    roll = find_roll_summary(slot, lesson.date)
+    roll = find_roll_summary(member, lesson)
     return _build_result(submission, UploadOutcome.DUPLICATE, lesson, uploaded_statuses, roll)
 
 
@@ -166,7 +206,7 @@ def _build_result(
         outcome=outcome,
         revision=submission.revision or lesson.revision,
         skipped_pupil_ids=[
-            pupil_id for pupil_id in uploaded_statuses if pupil_id not in lesson.enrolled_pupil_ids
+            pupil_id for pupil_id in uploaded_statuses if not lesson.has_pupil(pupil_id)
         ],
         submission_outcome=submission.outcome,
         approval_reason=submission.approval_reason,

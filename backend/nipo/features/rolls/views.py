@@ -5,6 +5,8 @@ from apiflask import APIBlueprint
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.rolls import queries, services
+from nipo.features.rolls.deletions import services as deletion_services
+from nipo.features.rolls.deletions.schemas import RollDeletion
 from nipo.features.rolls.schemas import RollPage, RollQuery, RollUpload, RollUploadResultResponse
 from nipo.features.rolls.summaries import queries as summary_queries
 from nipo.features.rolls.summaries.schemas import (
@@ -23,6 +25,16 @@ blueprint = APIBlueprint("rolls", __name__)
 @open_write_transaction()
 def submit_roll(json_data: RollUpload) -> RollUploadResultResponse:
     return services.submit_roll(get_caller(), json_data)
+
+
+@blueprint.delete("/rolls")
+@blueprint.input(RollDeletion, location="query")
+@blueprint.output({}, status_code=204)
+@open_write_transaction()
+def delete_roll(query_data: RollDeletion) -> str:
+    """Delete the lesson's records, if it has any. Its history stays."""
+    deletion_services.delete_roll(get_caller(), query_data)
+    return ""
 
 
 @blueprint.get("/rolls")

@@ -11,24 +11,15 @@ from tests.support.responses import FORBIDDEN, get_error, list_items
 from tests.support.rolls import (
     build_roll_payload,
     create_substitute_client,
+    decide_submission,
+    list_submissions,
+    list_transitions,
     read_statuses,
     submit_roll,
 )
 from tests.support.schools import patch_school
 
 LATE_DATE = TWO_WEEKS_AGO
-
-
-def list_submissions(client, **filters):
-    return list_items(client, "/roll-submissions", **filters)
-
-
-def list_transitions(submission):
-    return [(change["previous_status"], change["status"]) for change in submission["changes"]]
-
-
-def decide_submission(client, submission, outcome):
-    return client.patch(f"/roll-submissions/{submission['id']}", json={"outcome": outcome})
 
 
 def approve_submissions(client, school, submission_ids):
@@ -204,7 +195,7 @@ def test_teacher_lists_no_submission_of_another_member(admin_client, teacher_cli
     assert list_submissions(teacher_client) == []
 
 
-def test_batch_approval_applies_in_order_of_arrival(
+def test_batch_approval_applies_only_the_authors_latest_submission(
     admin_client, teacher_client, school, slot, pupil, late_submission
 ):
     submit_roll(teacher_client, slot, [pupil], LATE_DATE)

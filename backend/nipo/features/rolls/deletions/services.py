@@ -8,21 +8,26 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, and_, delete, exists, func, insert, select, update
 
+from nipo.access.authorization import load_for_write
+from nipo.access.caller import Caller
+from nipo.access.permissions import Permission, find_scope
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
+from nipo.errors import ConflictError, ForbiddenError
+from nipo.features.aggregates.queries import IS_RECORD_OF_ROLL
 from nipo.features.aggregates.services import rebuild_days, recount_rolls
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
-from nipo.features.rolls.rules import PupilStatuses
-from nipo.integrations.clock import get_now
+from nipo.features.rolls.deletions.schemas import RollDeletion
+from nipo.features.rolls.records.queries import list_later_submissions, load_lesson
+from nipo.features.rolls.rules import PupilStatuses, get_teacher_roll_range
+from nipo.features.rolls.submissions.services import close_pending_submissions
+from nipo.features.timetable.lessons.queries import can_take_roll
+from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import AttendanceRecord, Member, Roll, RollChange, RollSubmission
+from nipo.models import AttendanceRecord, Member, Roll, RollChange, RollSubmission, TimetableSlot
 from nipo.rules.enums import AttendanceStatus, SubmissionKind, SubmissionOutcome
 
-_HAS_RECORDS = exists().where(
-    AttendanceRecord.class_id == Roll.class_id,
-    AttendanceRecord.date == Roll.date,
-    AttendanceRecord.slot_id == Roll.slot_id,
-)
+_HAS_RECORDS = exists().where(IS_RECORD_OF_ROLL)
 _SUBMISSION_COUNT = (
     select(func.count())
     .where(RollSubmission.slot_id == Roll.slot_id, RollSubmission.date == Roll.date)
@@ -37,6 +42,38 @@ class _RollKey(NamedTuple):
 
 
 _DeletedStatuses = Mapping[_RollKey, PupilStatuses]
+
+
+def delete_roll(caller: Caller, deletion: RollDeletion) -> None:
+    slot, member = load_for_write(caller, TimetableSlot, deletion.slot_id, Permission.TAKE_ROLL)
+    authorize_lesson_change(member, slot, deletion.date)
+    clear_lesson(member, slot, deletion)
+
+
+def authorize_lesson_change(member: Member, slot: TimetableSlot, lesson_date: date) -> None:
+    """Raise unless the member's submission for the lesson would apply without approval."""
+    if not can_take_roll(member, slot, lesson_date):
+        raise ForbiddenError(f"slot_id={slot.id} is another teacher's on date={lesson_date}")
+    earliest_date = get_teacher_roll_range(get_today(member.school.timezone)).start_date
+    if lesson_date < earliest_date and not find_scope(member.role, Permission.APPROVE_ROLL):
+        message = f"date={lesson_date} precedes a teacher's earliest_date={earliest_date}"
+        raise ForbiddenError(message, code="roll_too_old")
+
+
+def clear_lesson(member: Member, slot: TimetableSlot, deletion: RollDeletion) -> None:
+    """Delete the lesson's roll, and close the submissions whose approval would restore it."""
+    lesson = load_lesson(member.school, slot, deletion.date)
+    if deletion.base_revision is not None and deletion.base_revision < lesson.revision:
+        later_submissions = list_later_submissions(lesson, deletion.base_revision, member.id)
+        if not all(submission.is_own for submission in later_submissions):
+            message = f"another member changed the roll after revision={deletion.base_revision}"
+            raise ConflictError("roll_changed", message)
+    close_pending_submissions(
+        member, RollSubmission.slot_id == slot.id, RollSubmission.date == lesson.date
+    )
+    delete_rolls(member, Roll.slot_id == slot.id, Roll.date == lesson.date)
+    if not lesson.revision:
+        publish_change(slot.school_id, Topic.ROLLS, class_id=slot.class_id)
 
 
 @bypass_row_policies()

@@ -1,24 +1,29 @@
 """A lesson's roll, enrolled pupils and submissions, read to process an upload."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.excuses.queries import build_excused_condition
+from nipo.features.rolls.rules import AppliedSubmission, StatusChange, drop_deleted_rolls
 from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
 from nipo.models import (
     AttendanceRecord,
     Enrollment,
     RecordedClass,
     Roll,
+    RollChange,
+    RollSubmission,
     School,
     TimetableSlot,
 )
-from nipo.rules.enums import AttendanceStatus
+from nipo.rules.enums import AttendanceStatus, SubmissionKind
 
 _HAS_RECORDED_CLASS = exists().where(
     RecordedClass.pupil_id == Enrollment.pupil_id, RecordedClass.class_id == Enrollment.class_id
@@ -32,12 +37,18 @@ class Lesson:
     school: School
     slot: TimetableSlot
     date: date
+    # 0 without a roll. latest_revision also counts the deletion of one.
     revision: int
+    latest_revision: int
     saved_statuses: dict[UUID, AttendanceStatus]
     enrolled_pupil_ids: set[UUID]
     excused_pupil_ids: set[UUID]
     # Those of the enrolled pupils who have no RecordedClass row for the class.
     unrecorded_pupil_ids: set[UUID]
+
+    def has_pupil(self, pupil_id: UUID) -> bool:
+        """A saved record stays correctable after the pupil's enrollment has changed."""
+        return pupil_id in self.enrolled_pupil_ids or pupil_id in self.saved_statuses
 
     @property
     def roll_key(self) -> dict[str, object]:
@@ -53,7 +64,13 @@ class Lesson:
 @bypass_row_policies()
 def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesson:
     lesson_key = {"class_id": slot.class_id, "date": lesson_date, "slot_id": slot.id}
-    revision = db.session.scalar(select(Roll.revision).filter_by(school_id=school.id, **lesson_key))
+    roll_revision = select(Roll.revision).filter_by(school_id=school.id, **lesson_key)
+    history_revision = select(func.max(RollSubmission.revision)).where(
+        RollSubmission.slot_id == slot.id, RollSubmission.date == lesson_date
+    )
+    revision, latest_revision = db.session.execute(
+        select(roll_revision.scalar_subquery(), history_revision.scalar_subquery())
+    ).one()
     record_statement = select(
         AttendanceRecord.pupil_id, AttendanceRecord.status, AttendanceRecord.excused
     )
@@ -71,8 +88,38 @@ def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesso
         slot=slot,
         date=lesson_date,
         revision=revision or 0,
+        latest_revision=revision or latest_revision or 0,
         saved_statuses={pupil_id: status for pupil_id, status, _ in records},
         enrolled_pupil_ids={pupil_id for pupil_id, _, _ in pupils},
         excused_pupil_ids={pupil_id for pupil_id, excused in excused_flags.items() if excused},
         unrecorded_pupil_ids={pupil_id for pupil_id, _, is_recorded in pupils if not is_recorded},
     )
+
+
+@bypass_row_policies()
+def list_later_submissions(
+    lesson: Lesson, base_revision: int, author_member_id: UUID
+) -> Sequence[AppliedSubmission]:
+    """Return the submissions that were applied after base_revision, in that order."""
+    rows = db.session.execute(
+        select(RollSubmission, RollChange.pupil_id, RollChange.previous_status, RollChange.status)
+        .outerjoin(RollChange, RollChange.submission_id == RollSubmission.id)
+        .where(
+            RollSubmission.slot_id == lesson.slot.id,
+            RollSubmission.date == lesson.date,
+            RollSubmission.preceding_revision >= base_revision,
+        )
+        .order_by(RollSubmission.preceding_revision, RollSubmission.revision.nulls_first())
+    )
+    changes: defaultdict[RollSubmission, list[StatusChange]] = defaultdict(list)
+    for submission, pupil_id, previous_status, status in rows:
+        changes[submission] += [StatusChange(pupil_id, previous_status, status)] if pupil_id else []
+    submissions = [
+        AppliedSubmission(
+            is_own=submission.author_member_id == author_member_id,
+            deletes_roll=submission.kind == SubmissionKind.ROLL_DELETION,
+            changes=submission_changes,
+        )
+        for submission, submission_changes in changes.items()
+    ]
+    return submissions if base_revision else drop_deleted_rolls(submissions)

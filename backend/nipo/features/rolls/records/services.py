@@ -11,7 +11,7 @@ from nipo.database.session import build_upsert, db
 from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.rolls.records.queries import Lesson
-from nipo.features.rolls.rules import PupilStatuses, StatusChange, list_status_changes
+from nipo.features.rolls.rules import Proposal, PupilStatuses, StatusChange, list_status_changes
 from nipo.integrations.clock import get_now
 from nipo.models import (
     AttendanceRecord,
@@ -30,32 +30,33 @@ class LessonChanges(NamedTuple):
     changes: Sequence[StatusChange]
 
 
-def filter_enrolled_statuses(lesson: Lesson, statuses: PupilStatuses) -> PupilStatuses:
-    return {
-        pupil_id: status
-        for pupil_id, status in statuses.items()
-        if pupil_id in lesson.enrolled_pupil_ids
-    }
+def filter_lesson_statuses(lesson: Lesson, statuses: PupilStatuses) -> PupilStatuses:
+    return {pupil_id: status for pupil_id, status in statuses.items() if lesson.has_pupil(pupil_id)}
 
 
 def write_submission(
-    lesson: Lesson, submission: RollSubmission, statuses: PupilStatuses, *, taken_by: UUID
+    lesson: Lesson, submission: RollSubmission, proposal: Proposal, *, taken_by: UUID
 ) -> LessonChanges:
     """Save submission, its statuses and their history. Pass the result to update_derived_data."""
-    changes = write_statuses(lesson, statuses, client_id=submission.client_id, taken_by=taken_by)
+    changes = write_statuses(lesson, proposal, client_id=submission.client_id, taken_by=taken_by)
+    submission.preceding_revision = lesson.latest_revision
     if changes:
-        submission.revision = lesson.revision + 1
+        submission.revision = lesson.latest_revision + 1
     # Added after its revision is set, which would otherwise need an UPDATE.
     db.session.add(submission)
-    insert_roll_history(lesson, submission, changes)
+    insert_roll_history(lesson, submission, proposal)
     return LessonChanges(lesson, changes)
 
 
 def write_statuses(
-    lesson: Lesson, statuses: PupilStatuses, *, client_id: UUID, taken_by: UUID
+    lesson: Lesson, proposal: Proposal, *, client_id: UUID, taken_by: UUID
 ) -> list[StatusChange]:
-    """Save the statuses that differ from the roll's, and return those changes."""
-    changes = list_status_changes(lesson.saved_statuses, statuses)
+    """Save the proposed changes that have an effect, and return them."""
+    changes = [
+        change
+        for change in list_status_changes(lesson.saved_statuses, proposal)
+        if change.status != change.previous_status
+    ]
     if changes:
         _write_roll(lesson)
         _write_records(lesson, changes, client_id=client_id, taken_by=taken_by)
@@ -71,12 +72,16 @@ def insert_recorded_classes(lesson: Lesson, pupil_ids: Collection[UUID]) -> None
             db.session.execute(insert(RecordedClass), rows)
 
 
-def insert_roll_history(
-    lesson: Lesson, submission: RollSubmission, changes: Sequence[StatusChange]
-) -> None:
-    """A new roll's history omits its present pupils, whose rows would duplicate every record."""
-    if lesson.revision == 0:
-        changes = [change for change in changes if change.status != AttendanceStatus.PRESENT]
+def insert_roll_history(lesson: Lesson, submission: RollSubmission, proposal: Proposal) -> None:
+    """A new roll's history omits the pupils left present, whose rows would repeat every record."""
+    present = AttendanceStatus.PRESENT
+    changes = [
+        change
+        for change in list_status_changes(lesson.saved_statuses, proposal)
+        if lesson.revision
+        or change.status != present
+        or proposal.seen_statuses.get(change.pupil_id, present) != present
+    ]
     insert_roll_changes(lesson, submission, changes)
 
 
@@ -94,7 +99,7 @@ def insert_roll_changes(
 
 
 def _write_roll(lesson: Lesson) -> None:
-    values = {"revision": lesson.revision + 1, "changed_at": get_now()}
+    values = {"revision": lesson.latest_revision + 1, "changed_at": get_now()}
     statement = build_upsert(Roll, values) if lesson.revision else insert(Roll)
     db.session.execute(statement, lesson.roll_key | values)
 

@@ -53,23 +53,33 @@ _SELECT_EXCUSES = (
     .order_by(Excuse.id)
 )
 
+_MIN_AWAY_DAY_COUNT = 5
+_SELECT_AWAY_PUPILS = (
+    select(Pupil.class_id, Pupil.id.label("pupil_id"), Pupil.last_attended_date)
+    .where(Pupil.consecutive_absent_day_count >= _MIN_AWAY_DAY_COUNT, ~Pupil.withdrawn)
+    .order_by(Pupil.id)
+)
+
 
 @dataclass
 class Roster:
     class_id: UUID
     enrollments: list[Sequence[object]] = field(default_factory=list)
     excuses: list[Sequence[object]] = field(default_factory=list)
+    away_pupils: list[Sequence[object]] = field(default_factory=list)
 
     @property
     def version(self) -> str:
-        content = to_json([tuple(row) for row in self.enrollments + self.excuses])
+        content = to_json(
+            [tuple(row) for row in self.enrollments + self.excuses + self.away_pupils]
+        )
         return blake2b(content, digest_size=8).hexdigest()
 
 
 def require_roll_member(caller: Caller, class_id: UUID) -> Member:
     """Return the caller's member who is an admin of the class's school, or one of its teachers."""
     member = caller.require_member(get_entity(ClassGroup, class_id).school_id, Permission.TAKE_ROLL)
-    if not _has_school_roll_scope(member) and class_id not in _list_roll_class_ids(member):
+    if not _has_school_roll_scope(member) and class_id not in list_roll_class_ids(member):
         raise ForbiddenError(f"class_id={class_id} is not one of the teacher's classes")
     return member
 
@@ -82,7 +92,7 @@ def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
 
 def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVersionPage:
     member = caller.require_member(query.school_id, Permission.TAKE_ROLL)
-    class_ids = _list_roll_class_ids(member)
+    class_ids = list_roll_class_ids(member)
     items = map(RosterVersionResponse.model_validate, load_rosters(member, class_ids))
     return RosterVersionPage(items=list(items), next_cursor=None)
 
@@ -91,7 +101,14 @@ def _has_school_roll_scope(member: Member) -> bool:
     return find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
 
 
-def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
+def get_earliest_roster_date(member: Member) -> date:
+    """The member reads the name of no pupil who left a class before this date."""
+    if _has_school_roll_scope(member):
+        return date.min
+    return get_teacher_roll_range(get_today(member.school.timezone)).start_date
+
+
+def list_roll_class_ids(member: Member) -> Sequence[UUID]:
     statement = select(ClassGroup.id).filter_by(school_id=member.school_id)
     if _has_school_roll_scope(member):
         return db.session.scalars(statement.where(~ClassGroup.archived)).all()
@@ -109,9 +126,8 @@ def _list_roll_class_ids(member: Member) -> Sequence[UUID]:
 @bypass_row_policies()
 def load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[Roster]:
     earliest_date = get_teacher_roll_range(get_today(member.school.timezone)).start_date
-    enrolled_since = date.min if _has_school_roll_scope(member) else earliest_date
     is_listed = Enrollment.class_id.in_(class_ids) & build_enrolled_condition(
-        enrolled_since, date.max
+        get_earliest_roster_date(member), date.max
     )
     rosters = {class_id: Roster(class_id) for class_id in class_ids}
     enrollments = db.session.execute(_SELECT_ENROLLMENTS.where(is_listed)).all()
@@ -121,4 +137,6 @@ def load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[Roster]:
         _SELECT_EXCUSES.where(is_listed, Excuse.end_date >= earliest_date)
     ):
         rosters[excuse.class_id].excuses.append(excuse)
+    for pupil in db.session.execute(_SELECT_AWAY_PUPILS.where(Pupil.class_id.in_(class_ids))):
+        rosters[pupil.class_id].away_pupils.append(pupil)
     return list(rosters.values())

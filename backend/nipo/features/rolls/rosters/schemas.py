@@ -1,6 +1,8 @@
 from datetime import date
 from uuid import UUID
 
+from pydantic import Field
+
 from nipo.rules.enums import Gender
 from nipo.schemas.base import Page, RequestModel, ResponseModel
 
@@ -30,6 +32,13 @@ class RosterExcuseResponse(ResponseModel):
     slot_id: UUID | None
 
 
+class AwayPupilResponse(ResponseModel):
+    """A pupil whose last 5 recorded days, or more, are all absences."""
+
+    pupil_id: UUID
+    last_attended_date: date | None
+
+
 class RosterVersionResponse(ResponseModel):
     """version changes whenever the class's roster does."""
 
@@ -40,6 +49,7 @@ class RosterVersionResponse(ResponseModel):
 class ClassRosterResponse(RosterVersionResponse):
     enrollments: list[RosterEnrollmentResponse]
     excuses: list[RosterExcuseResponse]
+    away_pupils: list[AwayPupilResponse] = Field(default_factory=list)
 
 
 class RosterVersionPage(Page[RosterVersionResponse]):

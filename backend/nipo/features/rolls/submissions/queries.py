@@ -2,12 +2,14 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import case, func, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
+from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
+from nipo.database.scopes import caller_member, select_caller_school_ids
 from nipo.database.session import db
 from nipo.features.rolls.submissions.schemas import (
     RollChangeResponse,
@@ -17,6 +19,7 @@ from nipo.features.rolls.submissions.schemas import (
 )
 from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
 from nipo.models import (
+    IS_PENDING_SUBMISSION,
     AttendanceRecord,
     ClassGroup,
     Enrollment,
@@ -26,13 +29,9 @@ from nipo.models import (
     RollSubmission,
     TimetableSlot,
 )
-from nipo.rules.enums import AttendanceStatus, SubmissionOutcome
+from nipo.rules.enums import AttendanceStatus
 
 ARRIVAL_ORDER = (RollSubmission.created_at, RollSubmission.sequence_number, RollSubmission.id)
-
-
-def _select_member_name(member_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str | None]:
-    return select(Member.display_name).where(Member.id == member_id).scalar_subquery()
 
 
 _SELECT_SUBMISSIONS = (
@@ -43,8 +42,6 @@ _SELECT_SUBMISSIONS = (
         TimetableSlot.start,
         TimetableSlot.end,
         ClassGroup.name.label("class_name"),
-        _select_member_name(RollSubmission.author_member_id).label("author_name"),
-        _select_member_name(RollSubmission.decided_by).label("decided_by_name"),
     )
     .select_from(RollSubmission)
     .join(TimetableSlot, TimetableSlot.id == RollSubmission.slot_id)
@@ -52,7 +49,12 @@ _SELECT_SUBMISSIONS = (
     .order_by(*ARRIVAL_ORDER)
 )
 
-_IS_PENDING = RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL
+_IS_CHANGED = RollChange.status.is_distinct_from(RollChange.previous_status)
+_IS_ENROLLED = (
+    select_lesson_pupil_ids(TimetableSlot, RollSubmission.date)
+    .where(Enrollment.pupil_id == RollChange.pupil_id)
+    .exists()
+)
 
 _SAVED_STATUS = (
     select(AttendanceRecord.status)
@@ -79,15 +81,15 @@ _SELECT_CHANGES = (
     .join(Pupil, Pupil.id == RollChange.pupil_id)
     .order_by(Pupil.sort_key, Pupil.id)
 )
-_SELECT_STORED_CHANGES = _SELECT_CHANGES.add_columns(RollChange.previous_status).where(~_IS_PENDING)
+_SELECT_STORED_CHANGES = _SELECT_CHANGES.add_columns(RollChange.previous_status).where(
+    ~IS_PENDING_SUBMISSION, _IS_CHANGED
+)
 _SELECT_PROPOSED_CHANGES = _SELECT_CHANGES.add_columns(
     _SAVED_STATUS.label("previous_status")
 ).where(
-    _IS_PENDING,
+    IS_PENDING_SUBMISSION,
     RollChange.status != func.coalesce(_SAVED_STATUS, AttendanceStatus.PRESENT.value),
-    select_lesson_pupil_ids(TimetableSlot, RollSubmission.date)
-    .where(Enrollment.pupil_id == RollChange.pupil_id)
-    .exists(),
+    case((_SAVED_STATUS.is_(None), _IS_ENROLLED), else_=_IS_CHANGED),
 )
 
 
@@ -97,6 +99,12 @@ def list_submissions(caller: Caller, query: RollSubmissionQuery) -> RollSubmissi
     )
     if query.slot_id:
         get_entity(TimetableSlot, query.slot_id, school_id=query.school_id)
+    else:
+        # A teacher reads other members' submissions only as the history of a slot's rolls.
+        statement = statement.where(
+            RollSubmission.school_id.in_(select_caller_school_ids(Permission.APPROVE_ROLL))
+            | RollSubmission.author_member_id.in_(select(caller_member.c.id))
+        )
     filters = query.model_dump(
         include={"outcome", "slot_id", "date", "client_id"}, exclude_none=True
     )
@@ -115,7 +123,23 @@ def fetch_submissions(submission_ids: Sequence[UUID]) -> list[RollSubmissionResp
     for statement in (_SELECT_STORED_CHANGES, _SELECT_PROPOSED_CHANGES):
         for change in db.session.execute(statement.where(is_requested)):
             changes[change.submission_id].append(RollChangeResponse.model_validate(change))
+    rows = db.session.execute(_SELECT_SUBMISSIONS.where(is_requested)).all()
+    names = _fetch_member_names(
+        {member_id for row in rows for member_id in (row.author_member_id, row.decided_by)}
+    )
     return [
-        RollSubmissionResponse.model_validate(row._asdict() | {"changes": changes[row.id]})
-        for row in db.session.execute(_SELECT_SUBMISSIONS.where(is_requested))
+        RollSubmissionResponse(
+            **row._asdict(),
+            changes=changes[row.id],
+            author_name=names.get(row.author_member_id),
+            decided_by_name=names.get(row.decided_by),
+        )
+        for row in rows
     ]
+
+
+# A teacher reads no admin's member row, but a roll's history names each author.
+@bypass_row_policies()
+def _fetch_member_names(member_ids: set[UUID | None]) -> dict[UUID, str | None]:
+    statement = select(Member.id, Member.display_name).where(Member.id.in_(member_ids - {None}))
+    return dict(db.session.execute(statement).all())

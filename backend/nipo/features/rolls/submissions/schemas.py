@@ -4,7 +4,13 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nipo.rules.enums import ApprovalReason, AttendanceStatus, Gender, SubmissionOutcome
+from nipo.rules.enums import (
+    ApprovalReason,
+    AttendanceStatus,
+    Gender,
+    SubmissionKind,
+    SubmissionOutcome,
+)
 from nipo.schemas.base import (
     MAX_BATCH_SIZE,
     ListQuery,
@@ -32,21 +38,21 @@ class RollSubmissionBatchUpdate(RollSubmissionUpdate):
 
 
 class RollChangeResponse(ResponseModel):
-    """previous_status is null when the pupil had no record."""
+    """previous_status is null when the pupil had no record, and status when it was deleted."""
 
     pupil_id: UUID
     first_name: str
     last_name: str
     gender: Gender
     previous_status: AttendanceStatus | None
-    status: AttendanceStatus
+    status: AttendanceStatus | None
 
 
 class RollSubmissionResponse(ResponseModel):
-    """One upload of a roll.
+    """One upload of a roll, or one deletion from it.
 
     `changes` is what it changed, would change if approved now, or would have changed when it was
-    rejected. It omits the present pupils of a new roll, and is empty for a teacher. `revision` is
+    rejected. It omits the present pupils of a new or deleted roll. `revision` is
     the roll revision that it created: 1 for a new roll, null when it has changed nothing.
     """
 
@@ -63,6 +69,7 @@ class RollSubmissionResponse(ResponseModel):
     author_member_id: UUID | None
     author_name: str | None
     created_at: datetime.datetime
+    kind: SubmissionKind
     outcome: SubmissionOutcome
     approval_reason: ApprovalReason | None
     decided_by_name: str | None

@@ -1,31 +1,60 @@
-"""An admin's decision on submissions that await approval."""
+"""Stores the submissions that await approval, and decides or supersedes them."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement, delete, select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities
 from nipo.access.permissions import Permission
-from nipo.database.session import db
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError
-from nipo.features.rolls.records.queries import load_lesson
+from nipo.features.rolls.records.queries import Lesson, load_lesson
 from nipo.features.rolls.records.services import (
     LessonChanges,
-    filter_enrolled_statuses,
+    filter_lesson_statuses,
+    insert_roll_changes,
     insert_roll_history,
     update_derived_data,
     write_submission,
 )
-from nipo.features.rolls.rules import PupilStatuses, list_status_changes
+from nipo.features.rolls.rules import Proposal, StatusChange
 from nipo.features.rolls.submissions.queries import ARRIVAL_ORDER
 from nipo.features.rolls.submissions.schemas import RollSubmissionBatchUpdate, RollSubmissionUpdate
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Member, RollChange, RollSubmission, TimetableSlot
+from nipo.models import IS_PENDING_SUBMISSION, Member, RollChange, RollSubmission, TimetableSlot
 from nipo.rules.enums import SubmissionOutcome
+
+
+# The write policy admits no former teacher of the lesson.
+@bypass_row_policies()
+def store_pending_submission(
+    lesson: Lesson, submission: RollSubmission, proposal: Proposal
+) -> None:
+    insert_entity(submission)
+    changes = [
+        StatusChange(pupil_id, proposal.seen_statuses.get(pupil_id), status)
+        for pupil_id, status in proposal.statuses.items()
+    ]
+    insert_roll_changes(lesson, submission, changes)
+
+
+@bypass_row_policies()
+def close_pending_submissions(member: Member, *conditions: ColumnElement[bool]) -> None:
+    """Supersede the member's own matching submissions, and reject those of other authors."""
+    rows = db.session.execute(
+        select(RollSubmission, TimetableSlot)
+        .join(TimetableSlot, TimetableSlot.id == RollSubmission.slot_id)
+        .where(RollSubmission.school_id == member.school_id, IS_PENDING_SUBMISSION, *conditions)
+    )
+    for submission, slot in rows.all():
+        is_own = submission.author_member_id == member.id
+        outcome = SubmissionOutcome.SUPERSEDED if is_own else SubmissionOutcome.REJECTED
+        _apply_decision(member, submission, slot, outcome)
 
 
 def decide_submission(caller: Caller, submission_id: UUID, payload: RollSubmissionUpdate) -> None:
@@ -63,25 +92,28 @@ def _decide_pending_submissions(
 
 
 def _apply_decision(
-    admin: Member, submission: RollSubmission, slot: TimetableSlot, outcome: SubmissionOutcome
+    member: Member, submission: RollSubmission, slot: TimetableSlot, outcome: SubmissionOutcome
 ) -> LessonChanges:
-    lesson = load_lesson(admin.school, slot, submission.date)
-    statuses = filter_enrolled_statuses(lesson, _pop_proposed_statuses(submission))
+    lesson = load_lesson(member.school, slot, submission.date)
+    proposal = _pop_proposal(lesson, submission)
 
     submission.outcome = outcome
-    submission.decided_by = admin.id
+    submission.decided_by = member.id
     submission.decided_at = get_now()
-    if outcome == SubmissionOutcome.REJECTED:
-        insert_roll_history(
-            lesson, submission, list_status_changes(lesson.saved_statuses, statuses)
-        )
+    if outcome != SubmissionOutcome.APPLIED:
+        insert_roll_history(lesson, submission, proposal)
         return LessonChanges(lesson, [])
     # author_member_id is None after the author's data is erased.
-    taken_by = submission.author_member_id or admin.id
-    return write_submission(lesson, submission, statuses, taken_by=taken_by)
+    taken_by = submission.author_member_id or member.id
+    return write_submission(lesson, submission, proposal, taken_by=taken_by)
 
 
-def _pop_proposed_statuses(submission: RollSubmission) -> PupilStatuses:
-    statement = delete(RollChange).filter_by(submission_id=submission.id)
-    rows = db.session.execute(statement.returning(RollChange.pupil_id, RollChange.status))
-    return dict(rows.all())
+def _pop_proposal(lesson: Lesson, submission: RollSubmission) -> Proposal:
+    rows = db.session.execute(
+        delete(RollChange)
+        .filter_by(submission_id=submission.id)
+        .returning(RollChange.pupil_id, RollChange.previous_status, RollChange.status)
+    ).all()
+    statuses = {pupil_id: status for pupil_id, _, status in rows if status}
+    seen_statuses = {pupil_id: seen_status for pupil_id, seen_status, _ in rows if seen_status}
+    return Proposal(filter_lesson_statuses(lesson, statuses), seen_statuses)

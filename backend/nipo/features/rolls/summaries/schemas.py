@@ -3,7 +3,9 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
+from nipo.features.rolls.cancellations.schemas import LessonCancellationResponse
 from nipo.features.rolls.rosters.schemas import ClassRosterResponse
+from nipo.rules.enums import Gender
 from nipo.schemas.base import Page, RequestModel, ResponseModel
 from nipo.schemas.fields import IsoDate, TimeOfDay
 
@@ -22,6 +24,13 @@ class RecentRollQuery(RequestModel):
     )
 
 
+class FormerPupilResponse(ResponseModel):
+    pupil_id: UUID
+    first_name: str
+    last_name: str
+    gender: Gender
+
+
 class RollSummaryResponse(ResponseModel):
     """A roll without its present pupils."""
 
@@ -32,11 +41,21 @@ class RollSummaryResponse(ResponseModel):
     revision: int
     absent_pupil_ids: list[UUID]
     late_pupil_ids: list[UUID]
+    unmarked_pupil_ids: list[UUID] = Field(
+        default_factory=list, description="The lesson's pupils who have no record."
+    )
+    former_pupils: list[FormerPupilResponse] = Field(
+        default_factory=list, description="Those who have a record and are no longer its pupils."
+    )
 
 
 class ClassRollPage(Page[RollSummaryResponse]):
     roster: ClassRosterResponse | None = Field(
         description="Null when the request's `roster_version` is current."
+    )
+    cancellations: list[LessonCancellationResponse] = Field(default_factory=list)
+    pending_slot_ids: list[UUID] = Field(
+        default_factory=list, description="The slots whose lesson has a submission to approve."
     )
 
 
@@ -45,3 +64,6 @@ class RecentRollPage(Page[RollSummaryResponse]):
 
     synced_at: datetime.datetime
     is_incremental: bool
+    cancellations: list[LessonCancellationResponse] = Field(
+        default_factory=list, description="Always complete. It includes those of future lessons."
+    )

@@ -4,12 +4,18 @@ from apiflask import APIBlueprint
 
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
-from nipo.features.schools.calendar.queries import list_periods
+from nipo.features.schools.calendar import queries
 from nipo.features.schools.calendar.schemas import (
     CalendarPeriodCreate,
     CalendarPeriodPage,
     CalendarPeriodResponse,
     CalendarPeriodUpdate,
+    ClosureCreate,
+    ClosurePage,
+    ClosureResponse,
+    ClosureUpdate,
+    CoveredRollCountPage,
+    CoveredRollQuery,
 )
 from nipo.features.schools.calendar.services import create_period, delete_period, update_period
 from nipo.models import SchoolClosure, Term
@@ -22,7 +28,7 @@ blueprint = APIBlueprint("calendar", __name__)
 @blueprint.input(ListQuery, location="query")
 @blueprint.output(CalendarPeriodPage)
 def list_terms(query_data: ListQuery) -> CalendarPeriodPage:
-    return list_periods(get_caller(), Term, query_data)
+    return queries.list_terms(get_caller(), query_data)
 
 
 @blueprint.post("/terms")
@@ -53,27 +59,35 @@ def delete_term(term_id: UUID) -> str:
 
 @blueprint.get("/closures")
 @blueprint.input(ListQuery, location="query")
-@blueprint.output(CalendarPeriodPage)
-def list_closures(query_data: ListQuery) -> CalendarPeriodPage:
-    return list_periods(get_caller(), SchoolClosure, query_data)
+@blueprint.output(ClosurePage)
+def list_closures(query_data: ListQuery) -> ClosurePage:
+    return queries.list_closures(get_caller(), query_data)
+
+
+@blueprint.get("/closures/covered-rolls")
+@blueprint.input(CoveredRollQuery, location="query")
+@blueprint.output(CoveredRollCountPage)
+def count_covered_rolls(query_data: CoveredRollQuery) -> CoveredRollCountPage:
+    """Count by class the saved rolls that a closure with these dates would cover."""
+    return queries.count_covered_rolls(get_caller(), query_data)
 
 
 @blueprint.post("/closures")
-@blueprint.input(CalendarPeriodCreate)
-@blueprint.output(CalendarPeriodResponse, status_code=201)
+@blueprint.input(ClosureCreate)
+@blueprint.output(ClosureResponse, status_code=201)
 @open_write_transaction()
-def create_closure(json_data: CalendarPeriodCreate) -> CalendarPeriodResponse:
+def create_closure(json_data: ClosureCreate) -> ClosureResponse:
     closure = create_period(get_caller(), SchoolClosure, json_data)
-    return CalendarPeriodResponse.model_validate(closure)
+    return ClosureResponse.model_validate(closure)
 
 
 @blueprint.patch("/closures/<uuid:closure_id>")
-@blueprint.input(CalendarPeriodUpdate)
-@blueprint.output(CalendarPeriodResponse)
+@blueprint.input(ClosureUpdate)
+@blueprint.output(ClosureResponse)
 @open_write_transaction()
-def update_closure(closure_id: UUID, json_data: CalendarPeriodUpdate) -> CalendarPeriodResponse:
+def update_closure(closure_id: UUID, json_data: ClosureUpdate) -> ClosureResponse:
     closure = update_period(get_caller(), SchoolClosure, closure_id, json_data)
-    return CalendarPeriodResponse.model_validate(closure)
+    return ClosureResponse.model_validate(closure)
 
 
 @blueprint.delete("/closures/<uuid:closure_id>")

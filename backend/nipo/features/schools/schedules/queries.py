@@ -8,7 +8,7 @@ from typing import TypeVar
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.features.members.supervisors.queries import fetch_supervised_class_ids
-from nipo.features.schools.calendar.queries import list_periods
+from nipo.features.schools.calendar.queries import list_closures, list_terms
 from nipo.features.schools.schedules.schemas import (
     ScheduleQuery,
     ScheduleResponse,
@@ -18,7 +18,7 @@ from nipo.features.timetable.queries import list_slots
 from nipo.features.timetable.schemas import TimetableSlotQuery, TimetableSlotResponse
 from nipo.features.timetable.substitutions.queries import list_substitutions
 from nipo.features.timetable.substitutions.schemas import SubstitutionQuery
-from nipo.models import Member, SchoolClosure, Term
+from nipo.models import Member
 from nipo.schemas.base import ItemT, ListQuery, Page
 
 _ListQueryT = TypeVar("_ListQueryT", bound=ListQuery)
@@ -43,8 +43,8 @@ def _load_schedule(caller: Caller, teacher: Member) -> ScheduleResponse:
         school_id=teacher.school_id, involved_member_id=teacher.id, recent=True
     )
     return ScheduleResponse(
-        terms=_fetch_all_items(partial(list_periods, caller, Term), period_query),
-        closures=_fetch_all_items(partial(list_periods, caller, SchoolClosure), period_query),
+        terms=_fetch_all_items(partial(list_terms, caller), period_query),
+        closures=_fetch_all_items(partial(list_closures, caller), period_query),
         slots=_fetch_all_items(partial(list_slots, caller), slot_query),
         substitutions=_fetch_all_items(partial(list_substitutions, caller), substitution_query),
         supervised_slots=_list_supervised_slots(caller, teacher),

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nipo.features.schools.calendar.schemas import CalendarPeriodResponse
+from nipo.features.schools.calendar.schemas import CalendarPeriodResponse, ClosureResponse
 from nipo.features.timetable.schemas import TimetableSlotResponse
 from nipo.features.timetable.substitutions.schemas import SubstitutionResponse
 from nipo.schemas.base import RequestModel, ResponseModel
@@ -20,7 +20,7 @@ class ScheduleResponse(ResponseModel):
     """
 
     terms: list[CalendarPeriodResponse]
-    closures: list[CalendarPeriodResponse]
+    closures: list[ClosureResponse]
     slots: list[TimetableSlotResponse]
     substitutions: list[SubstitutionResponse]
     supervised_slots: list[TimetableSlotResponse] = Field(

@@ -36,9 +36,12 @@ from nipo.database.sql_functions import SubtractDays
 from nipo.features.timetable.lessons.queries import select_closure_names, select_lesson_pupil_ids
 from nipo.integrations.clock import get_local_now
 from nipo.models import (
+    IS_PENDING_SUBMISSION,
     ClassDay,
     ClassGroup,
+    LessonCancellation,
     Roll,
+    RollSubmission,
     School,
     Term,
     TimetableSlot,
@@ -131,6 +134,17 @@ def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
                 Roll.date == day.c.date,
                 Roll.slot_id == TimetableSlot.id,
             ),
+            ~exists().where(
+                LessonCancellation.school_id == day.c.school_id,
+                LessonCancellation.date == day.c.date,
+                LessonCancellation.slot_id == TimetableSlot.id,
+            ),
+            ~exists().where(
+                RollSubmission.slot_id == TimetableSlot.id,
+                RollSubmission.date == day.c.date,
+                IS_PENDING_SUBMISSION,
+            ),
+            ~select_closure_names(day.c.school_id, day.c.date, day.c.class_id).exists(),
         )
     )
     return lesson.cte("missing_lesson").prefix_with("MATERIALIZED")

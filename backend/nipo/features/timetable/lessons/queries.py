@@ -3,14 +3,27 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select
 
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission, Scope, find_scope
+from nipo.database.access import bypass_row_policies
 from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
 from nipo.features.timetable.lessons.rules import validate_roll_date
-from nipo.models import Enrollment, SchoolClosure, Substitution, TimetableSlot
+from nipo.models import (
+    ClosureClass,
+    Enrollment,
+    LessonCancellation,
+    LessonReassignment,
+    Member,
+    SchoolClosure,
+    Substitution,
+    TimetableSlot,
+)
 
 DateOperand = date | SQLColumnExpression[date]
+IdOperand = UUID | SQLColumnExpression[UUID]
 # One slot, or the TimetableSlot of the enclosing query.
 SlotOperand = TimetableSlot | type[TimetableSlot]
 
@@ -34,18 +47,29 @@ def select_lesson_pupil_ids(slot: SlotOperand, lesson_date: DateOperand) -> Sele
 
 
 def select_closure_names(
-    school_id: UUID | SQLColumnExpression[UUID], day: DateOperand
+    school_id: IdOperand, day: DateOperand, class_id: IdOperand | None = None
 ) -> Select[str]:
+    """Select the closures of the whole school that hold day, and those of class_id."""
+    scopes: list[ColumnElement[bool]] = [SchoolClosure.is_school_wide.expression]
+    if class_id is not None:
+        scopes.append(
+            exists()
+            .where(ClosureClass.closure_id == SchoolClosure.id, ClosureClass.class_id == class_id)
+            .correlate_except(ClosureClass)
+        )
     return select(SchoolClosure.name).where(
         SchoolClosure.school_id == school_id,
         SchoolClosure.start_date <= day,
         SchoolClosure.end_date >= day,
+        or_(*scopes),
     )
 
 
 def validate_lesson_date(slot: TimetableSlot, lesson_date: date, *, today: date = date.max) -> None:
     """Raise unless the slot has a lesson on lesson_date. Without today, it can be a future one."""
-    closure_name = db.session.scalar(select_closure_names(slot.school_id, lesson_date))
+    closure_name = db.session.scalar(
+        select_closure_names(slot.school_id, lesson_date, slot.class_id)
+    )
     validate_roll_date(
         lesson_date,
         today=today,
@@ -67,5 +91,39 @@ def is_lesson_teacher(member_id: UUID, slot: TimetableSlot, lesson_date: date) -
             Substitution.date == lesson_date,
             Substitution.slot_id == slot.id,
             Substitution.teacher_member_id == member_id,
+        )
+    )
+
+
+def can_take_roll(member: Member, slot: TimetableSlot, lesson_date: date) -> bool:
+    has_school_scope = find_scope(member.role, Permission.TAKE_ROLL) is Scope.SCHOOL
+    return has_school_scope or is_lesson_teacher(member.id, slot, lesson_date)
+
+
+def is_former_teacher(member_id: UUID, slot: TimetableSlot, lesson_date: date) -> bool:
+    with bypass_row_policies():
+        return has_row(
+            LessonReassignment.teacher_member_id == member_id,
+            LessonReassignment.slot_id == slot.id,
+            or_(LessonReassignment.date.is_(None), LessonReassignment.date == lesson_date),
+        )
+
+
+def find_reassigned_slot(
+    member_id: UUID, slot: TimetableSlot, lesson_date: date
+) -> TimetableSlot | None:
+    """Return the successor of the member's slot in which another teacher has the same lesson."""
+    successor = slot
+    while successor.successor_id and successor.valid_dates.end_date < lesson_date:
+        successor = get_entity(TimetableSlot, successor.successor_id)
+    is_same_lesson = (successor.class_id, successor.weekday) == (slot.class_id, slot.weekday)
+    is_reassigned = slot.teacher_member_id == member_id != successor.teacher_member_id
+    return successor if is_same_lesson and is_reassigned else None
+
+
+def find_cancellation(slot: TimetableSlot, lesson_date: date) -> LessonCancellation | None:
+    return db.session.scalar(
+        select(LessonCancellation).filter_by(
+            school_id=slot.school_id, date=lesson_date, slot_id=slot.id
         )
     )
