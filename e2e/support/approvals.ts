@@ -11,7 +11,11 @@ export async function createSchoolWithPendingRolls(server: Server) {
   await teacher.put('/rolls', buildRollPayload(slot, LATE_ROLL_DATE, pupils, [pupils[2]]));
   await admin.put('/rolls', buildRollPayload(slot, CONFLICTING_ROLL_DATE, pupils, [pupils[0]]));
   await teacher.put('/rolls', {
-    ...buildRollPayload(slot, CONFLICTING_ROLL_DATE, pupils, [pupils[1]]),
+    ...buildRollPayload(slot, CONFLICTING_ROLL_DATE, pupils),
+    records: [
+      { pupil_id: pupils[0].id, status: 'late' },
+      { pupil_id: pupils[1].id, status: 'absent' },
+    ],
     base_revision: 0,
   });
   return staffedSchool;

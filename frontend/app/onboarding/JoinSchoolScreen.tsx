@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { AccountMenuButton } from '@/components/accounts/settings/AccountMenuButton';
+import { UnsentRollsNotice } from '@/components/rolls/sync/UnsentRollsNotice';
 import {
   CodeField,
   FormScreen,
@@ -31,6 +32,7 @@ export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'
       form={form}
       submitLabel={t('auth.join.submit')}
     >
+      <UnsentRollsNotice />
       <CodeField
         length={limits.invite_code_length}
         label={t('auth.join.codeLabel')}

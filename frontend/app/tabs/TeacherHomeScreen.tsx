@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpiredDraftReminder } from '@/components/rolls/ExpiredDraftReminder';
 import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
 import { MissingRollReminder } from '@/components/rolls/MissingRollReminder';
 import { PendingSyncChip } from '@/components/rolls/sync/PendingSyncChip';
@@ -78,6 +79,7 @@ export function TeacherHomeScreen(): ReactElement {
                 message={t('timetable.emptyMessage.teacher')}
               />
             )}
+            <ExpiredDraftReminder today={today} />
             {date === today ? (
               <MissingRollReminder lessons={home.missingLessons} onSelectDate={selectDate} />
             ) : (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmissionBadge } from '@/components/rolls/sync/SubmissionBadge';
 import { Badge, Button, Card, Text } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
@@ -30,7 +31,11 @@ export function FeaturedLessonCard({ lesson, onPress }: FeaturedLessonCardProps)
           tone="accent"
           label={joinDetails(t(`rolls.home.timing.${timing}`), formatTimeRange(slot))}
         />
-        <Text variant="secondary">{t(hasDraft ? 'sync.state.draft' : 'rolls.home.pending')}</Text>
+        {lesson.submissionState ? (
+          <SubmissionBadge state={lesson.submissionState} />
+        ) : (
+          <Text variant="secondary">{t(hasDraft ? 'sync.state.draft' : 'rolls.home.pending')}</Text>
+        )}
       </View>
       <View>
         <Text variant="metric" role="heading">

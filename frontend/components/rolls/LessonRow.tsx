@@ -19,8 +19,12 @@ interface LessonRowProps {
 
 function RollBadge({ lesson }: { lesson: HomeLesson }): ReactElement {
   const { t } = useTranslation();
-  const state = useHasDraft(lesson) ? 'draft' : lesson.submissionState;
-  if (state) return <SubmissionBadge state={state} />;
+  const hasDraft = useHasDraft(lesson);
+  if (lesson.submissionState) return <SubmissionBadge state={lesson.submissionState} />;
+  if (lesson.cancellationReason) {
+    return <Badge label={t('rolls.notHeld.badge')} icon="remove-circle" tone="muted" />;
+  }
+  if (hasDraft && !lesson.statuses) return <SubmissionBadge state="draft" />;
   return lesson.statuses ? (
     <Badge label={t('rolls.home.done')} icon="checkmark-circle" tone="success" />
   ) : (
@@ -30,7 +34,8 @@ function RollBadge({ lesson }: { lesson: HomeLesson }): ReactElement {
 
 export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
-  const { slot, statuses, isSubstitution, replacement } = lesson;
+  const { slot, statuses, cancellationReason, isSubstitution, replacement } = lesson;
+  const hasDraft = useHasDraft(lesson);
   const description = slot.room ? formatRoom(slot.room) : slot.subject;
   const details = statuses ? formatStatusCounts(statuses) : description;
   const replacementLabel =
@@ -43,7 +48,8 @@ export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
       subtitle={joinDetails(
         isSubstitution && t('rolls.home.substitution'),
         replacementLabel,
-        details,
+        cancellationReason ? t(`rolls.notHeld.reason.${cancellationReason}`) : details,
+        statuses && hasDraft && t('rolls.home.unsentChanges'),
       )}
       leading={<LessonTimes start={slot.start} end={slot.end} />}
       trailing={

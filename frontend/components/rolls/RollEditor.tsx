@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,12 +12,12 @@ import {
   SkeletonMetrics,
   SkeletonRows,
 } from '@/components/ui';
-import { useRoll } from '@/hooks/rolls/useRoll';
+import { type EditableRoll, useRoll } from '@/hooks/rolls/useRoll';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
-import { useRollSubmission } from '@/hooks/rolls/useRollSubmission';
-import { usePermissions } from '@/hooks/usePermissions';
 import { hasErrorCode } from '@/services/api/errors';
 
+import { CancelledLessonState, PendingLessonState } from './LessonStates';
+import { RollButtons } from './RollButtons';
 import { RollPupilList } from './RollPupilList';
 
 export function RollSkeleton(): ReactElement {
@@ -33,13 +32,25 @@ export function RollSkeleton(): ReactElement {
 
 export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canViewHistory = usePermissions().can('viewRollHistory');
   const { lesson, refusalMessage } = rollLesson;
   const query = useRoll(rollLesson);
   const roll = query.data;
-  const { isSubmitting, submitRoll } = useRollSubmission(lesson);
   const isReadOnly = refusalMessage !== undefined;
+
+  function renderRoll(data: EditableRoll): ReactElement {
+    if (data.cancellation) {
+      return (
+        <CancelledLessonState
+          key={data.cancellation.id}
+          rollLesson={rollLesson}
+          cancellation={data.cancellation}
+          submission={data.unsavedSubmission}
+        />
+      );
+    }
+    if (data.isAwaitingApproval) return <PendingLessonState lesson={lesson} />;
+    return <RollPupilList rollLesson={rollLesson} roll={data} />;
+  }
 
   return (
     <>
@@ -53,31 +64,20 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
           />
         ) : (
           <QueryBoundary query={query} skeleton={<RollSkeleton />}>
-            {(data) => <RollPupilList lesson={lesson} roll={data} isReadOnly={isReadOnly} />}
+            {renderRoll}
           </QueryBoundary>
         )}
       </View>
-      <ScreenFooter>
-        {isReadOnly && <Notice icon="lock-closed" tone="warning" message={refusalMessage} />}
-        <View className="flex-row gap-2">
-          {canViewHistory && roll?.isTaken && (
-            <Button
-              variant="secondary"
-              label={t('rolls.history')}
-              onPress={() =>
-                navigation.navigate('RollHistory', { slotId: lesson.slot.id, date: lesson.date })
-              }
-            />
+      {!roll?.cancellation && !roll?.isAwaitingApproval && (
+        <ScreenFooter>
+          {isReadOnly && <Notice icon="lock-closed" tone="warning" message={refusalMessage} />}
+          {roll ? (
+            <RollButtons rollLesson={rollLesson} roll={roll} />
+          ) : (
+            <Button isDisabled label={t('rolls.submit')} onPress={query.refetch} />
           )}
-          <Button
-            label={t('rolls.submit')}
-            className="flex-1"
-            isBusy={isSubmitting}
-            isDisabled={isReadOnly || !roll?.pupils.length}
-            onPress={() => roll && submitRoll(roll)}
-          />
-        </View>
-      </ScreenFooter>
+        </ScreenFooter>
+      )}
     </>
   );
 }

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { SubmissionNotice } from '@/components/rolls/sync/SubmissionNotice';
 import { EmptyState, NoSearchResults, Notice, ScreenList, SearchField } from '@/components/ui';
 import type { EditableRoll } from '@/hooks/rolls/useRoll';
+import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { RosterEnrollment } from '@/services/api/generated';
-import type { Lesson } from '@/utils/domain/rolls';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 
 import { LaterEnrollments } from './LaterEnrollments';
@@ -16,9 +16,8 @@ import { RollCounts } from './RollCounts';
 import { RollPupilRow } from './RollPupilRow';
 
 interface RollPupilListProps {
-  lesson: Lesson;
+  rollLesson: RollLesson;
   roll: EditableRoll;
-  isReadOnly: boolean;
 }
 
 function NoPupilsState({ classId }: { classId: string }): ReactElement {
@@ -37,9 +36,11 @@ function NoPupilsState({ classId }: { classId: string }): ReactElement {
   );
 }
 
-export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps): ReactElement {
+export function RollPupilList({ rollLesson, roll }: RollPupilListProps): ReactElement {
   const { t } = useTranslation();
   const { can } = usePermissions();
+  const { lesson, refusalMessage, exceedsMaxRollAge } = rollLesson;
+  const isReadOnly = refusalMessage !== undefined;
   const [search, setSearch] = useState('');
   const isMatch = (pupil: RosterEnrollment): boolean =>
     search === '' || matchesSearch(formatFullName(pupil), search);
@@ -63,6 +64,7 @@ export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps):
             lesson={lesson}
             pupil={item}
             isReadOnly={isReadOnly}
+            keepsEmptyDraft={exceedsMaxRollAge && !roll.unsavedSubmission}
             showsPresence={showsPresence}
           />
         )}
@@ -71,7 +73,7 @@ export function RollPupilList({ lesson, roll, isReadOnly }: RollPupilListProps):
             {roll.unsavedSubmission && (
               <SubmissionNotice submission={roll.unsavedSubmission} className="mb-3" />
             )}
-            {roll.mayReplaceUnseenRoll && !isReadOnly && (
+            {roll.isSavedRollUnknown && !isReadOnly && (
               <Notice
                 icon="warning"
                 tone="warning"

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
-import { cyclePupilStatus, NEXT_STATUS, usePupilStatus } from '@/hooks/rolls/usePupilStatus';
+import { cyclePupilStatus, getNextStatus, usePupilStatus } from '@/hooks/rolls/usePupilStatus';
 import type { AttendanceStatus } from '@/services/api/generated';
 import type { RollPupil } from '@/utils/domain/rollPupils';
 import type { Lesson } from '@/utils/domain/rolls';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatRegisterName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
 
 const STATUS_STYLES = {
   present: {
@@ -31,15 +32,23 @@ const STATUS_STYLES = {
     icon: 'time',
     color: 'page',
   },
+  unmarked: {
+    rowClass: 'border-dashed border-outline',
+    markClass: 'bg-transparent',
+    icon: 'remove',
+    color: 'muted',
+  },
 } as const;
 
 function formatHint(
   t: TFunction,
-  { isExcused, missedLesson, gender }: RollPupil,
+  { isEnrolled, isExcused, isAway, missedLesson, gender }: RollPupil,
   date: string,
-  status: AttendanceStatus,
+  status: AttendanceStatus | undefined,
 ): string | undefined {
+  if (!isEnrolled) return t('rolls.hint.notEnrolled');
   if (isExcused) return t(`rolls.hint.excused.${gender}`);
+  if (isAway) return t(`rolls.hint.away.${gender}`);
   if (!missedLesson) return undefined;
   if (missedLesson.date !== date) {
     return t(`rolls.hint.absentOn.${gender}`, { date: formatDate(missedLesson.date, 'dayMonth') });
@@ -52,6 +61,7 @@ interface RollPupilRowProps {
   lesson: Lesson;
   pupil: RollPupil;
   isReadOnly: boolean;
+  keepsEmptyDraft: boolean;
   /** False for a read-only lesson without a roll, in which nobody is known to be present. */
   showsPresence: boolean;
 }
@@ -60,16 +70,19 @@ export const RollPupilRow = memo(function RollPupilRow({
   lesson,
   pupil,
   isReadOnly,
+  keepsEmptyDraft,
   showsPresence,
 }: RollPupilRowProps): ReactElement {
   const { t } = useTranslation();
   const status = usePupilStatus(lesson, pupil);
-  const { rowClass, markClass, icon, color } = STATUS_STYLES[status];
+  const { rowClass, markClass, icon, color } = STATUS_STYLES[status ?? 'unmarked'];
   const showsStatus = showsPresence || status !== 'present';
   const name = formatRegisterName(pupil);
-  const hint = formatHint(t, pupil, lesson.date, status);
-  const statusLabel = t(`rolls.status.${pupil.gender}.${status}`);
-  const nextStatusLabel = t(`rolls.status.${pupil.gender}.${NEXT_STATUS[status]}`);
+  const hint = joinDetails(pupil.registrationNumber, formatHint(t, pupil, lesson.date, status));
+  const statusLabel = t(`rolls.status.${pupil.gender}.${status ?? 'unmarked'}`);
+  const nextStatusLabel = t(
+    `rolls.status.${pupil.gender}.${getNextStatus(status, pupil) ?? 'unmarked'}`,
+  );
 
   return (
     <Touchable
@@ -77,7 +90,7 @@ export const RollPupilRow = memo(function RollPupilRow({
       accessibilityValue={showsStatus ? { text: statusLabel } : undefined}
       accessibilityHint={isReadOnly ? undefined : t('rolls.tapHint', { status: nextStatusLabel })}
       disabled={isReadOnly}
-      onPress={() => cyclePupilStatus(lesson, pupil)}
+      onPress={() => cyclePupilStatus(lesson, pupil, keepsEmptyDraft)}
       className={clsx(
         'min-h-16 flex-row items-center gap-3 rounded-row border px-3 py-2',
         rowClass,

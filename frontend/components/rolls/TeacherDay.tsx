@@ -44,6 +44,7 @@ export function TeacherDay(props: TeacherDayProps): ReactElement {
 
   const otherLessons = lessons.filter((lesson) => lesson !== featuredLesson);
   const takenCount = lessons.filter(({ statuses }) => statuses).length;
+  const lessonCount = lessons.filter(({ cancellationReason }) => !cancellationReason).length;
   const title = date === today ? t('rolls.home.todaysLessons') : formatDate(date, 'long');
   const openRoll = ({ slot }: Lesson): void =>
     navigation.navigate('TakeRoll', { slotId: slot.id, date });
@@ -57,9 +58,10 @@ export function TeacherDay(props: TeacherDayProps): ReactElement {
         <SectionHeader
           title={capitalizeText(title)}
           trailing={
-            date <= today && (
+            date <= today &&
+            lessonCount > 0 && (
               <Text variant="secondary">
-                {t('rolls.home.takenCount', { count: takenCount, lessonCount: lessons.length })}
+                {t('rolls.home.takenCount', { count: takenCount, lessonCount })}
               </Text>
             )
           }

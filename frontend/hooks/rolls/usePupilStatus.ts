@@ -3,30 +3,37 @@ import type { AttendanceStatus } from '@/services/api/generated';
 import { showErrorToast } from '@/services/errorReporting';
 import { playSelectionHaptic } from '@/services/haptics';
 import { offlineStore } from '@/services/offline/offlineStore';
-import { saveDraft } from '@/services/offline/rollQueue';
+import { deleteDraft, saveDraft } from '@/services/offline/rollQueue';
 import { selectDraftStatuses } from '@/services/offline/selectors';
 import type { RollPupil } from '@/utils/domain/rollPupils';
 import type { Lesson } from '@/utils/domain/rolls';
 
-export const NEXT_STATUS: Record<AttendanceStatus, AttendanceStatus> = {
-  present: 'absent',
-  absent: 'late',
-  late: 'present',
-};
+/** The cycle of a pupil who has no record ends at undefined, which is "not marked". */
+export function getNextStatus(
+  status: AttendanceStatus | undefined,
+  { baseStatus }: RollPupil,
+): AttendanceStatus | undefined {
+  if (status === 'late') return baseStatus && 'present';
+  if (status === 'absent') return 'late';
+  return status === 'present' ? 'absent' : 'present';
+}
 
 /** Each row subscribes to its own status, so that a tap re-renders no other row. */
-export function usePupilStatus(lesson: Lesson, pupil: RollPupil): AttendanceStatus {
+export function usePupilStatus(lesson: Lesson, pupil: RollPupil): AttendanceStatus | undefined {
   return useOfflineStore(
     (state) => selectDraftStatuses(state, lesson)?.[pupil.pupil_id] ?? pupil.baseStatus,
   );
 }
 
-export function cyclePupilStatus(lesson: Lesson, { pupil_id, baseStatus }: RollPupil): void {
+/** keepsEmptyDraft is for a lesson that stays editable only while it has a draft. */
+export function cyclePupilStatus(lesson: Lesson, pupil: RollPupil, keepsEmptyDraft: boolean): void {
+  const { pupil_id, baseStatus } = pupil;
   const statuses = { ...selectDraftStatuses(offlineStore.getState(), lesson) };
-  const status = NEXT_STATUS[statuses[pupil_id] ?? baseStatus];
-  if (status === baseStatus) delete statuses[pupil_id];
-  else statuses[pupil_id] = status;
+  const status = getNextStatus(statuses[pupil_id] ?? baseStatus, pupil);
+  if (status && status !== baseStatus) statuses[pupil_id] = status;
+  else delete statuses[pupil_id];
 
-  saveDraft({ ...lesson, statuses }).catch(showErrorToast);
+  const hasDraft = keepsEmptyDraft || Object.keys(statuses).length > 0;
+  (hasDraft ? saveDraft({ ...lesson, statuses }) : deleteDraft(lesson)).catch(showErrorToast);
   void playSelectionHaptic();
 }

@@ -6,18 +6,23 @@ import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { QueryState } from '@/services/api/combineQueries';
-import type { CalendarPeriod } from '@/services/api/generated';
+import type { Closure } from '@/services/api/generated';
+import { selectSubmissions } from '@/services/offline/selectors';
 import { addDays } from '@/utils/domain/dates';
 import { findLatestLessonDate } from '@/utils/domain/lessons';
 import { getDateRefusalMessage } from '@/utils/domain/rollAccess';
 import { getEarliestTeacherRollDate, getLessonKey, type Lesson } from '@/utils/domain/rolls';
+import { findUnsavedSubmission } from '@/utils/domain/submissions';
 
 import { useRollSlot } from './useRollSlot';
 import { useTeacherSchedule } from './useTeacherSchedule';
 
 export interface RollLesson {
   lesson: Lesson;
-  closures: CalendarPeriod[];
+  closures: Closure[];
+  /** True when only an admin can still change the roll without approval. */
+  exceedsMaxRollAge: boolean;
+  isOtherTeachersLesson: boolean;
   /** Why the member cannot submit this roll. */
   refusalMessage?: string;
 }
@@ -45,13 +50,14 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
   }, [slot, schedule, requestedDate, openingDate]);
 
   const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
-  // Marks that were made in time can still be submitted; they then await approval.
-  const exceedsMaxRollAge = useOfflineStore(
-    ({ drafts }) =>
-      !canTakeAnyRoll &&
-      lesson !== undefined &&
-      lesson.date < getEarliestTeacherRollDate(today) &&
-      !(getLessonKey(lesson) in drafts),
+  const exceedsMaxRollAge =
+    !canTakeAnyRoll && lesson !== undefined && lesson.date < getEarliestTeacherRollDate(today);
+  // Marks that were made in time can still be corrected and submitted; they then await approval.
+  const hasUnsavedMarks = useOfflineStore(
+    (store) =>
+      exceedsMaxRollAge &&
+      (getLessonKey(lesson) in store.drafts ||
+        findUnsavedSubmission(selectSubmissions(store), lesson) !== undefined),
   );
 
   if (!lesson || !schedule) return { ...slotQuery, data: undefined };
@@ -62,6 +68,15 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
     !schedule.substitutions.some(({ slot_id, date }) => slot_id === slotId && date === lesson.date);
   let refusalMessage = getDateRefusalMessage(lesson, today, schedule.closures);
   if (isOtherTeachersLesson) refusalMessage = t('rolls.otherTeacher');
-  if (exceedsMaxRollAge) refusalMessage ??= t('rolls.tooOld');
-  return { ...slotQuery, data: { lesson, closures: schedule.closures, refusalMessage } };
+  if (exceedsMaxRollAge && !hasUnsavedMarks) refusalMessage ??= t('rolls.tooOld');
+  return {
+    ...slotQuery,
+    data: {
+      lesson,
+      closures: schedule.closures,
+      exceedsMaxRollAge,
+      isOtherTeachersLesson,
+      refusalMessage,
+    },
+  };
 }

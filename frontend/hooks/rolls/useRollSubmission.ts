@@ -3,49 +3,102 @@ import { onlineManager } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CancellationReason } from '@/services/api/generated';
 import { showErrorToast } from '@/services/errorReporting';
 import { offlineStore } from '@/services/offline/offlineStore';
 import { enqueueRoll } from '@/services/offline/rollQueue';
 import { selectDraftStatuses } from '@/services/offline/selectors';
 import { requestSync } from '@/services/offline/syncScheduler';
 import { showToast } from '@/stores/toastStore';
-import { applyDraft } from '@/utils/domain/rollPupils';
-import type { Lesson } from '@/utils/domain/rolls';
+import { applyDraft, type RollPupil } from '@/utils/domain/rollPupils';
+import type { Lesson, PupilStatuses } from '@/utils/domain/rolls';
+import type { LessonReport } from '@/utils/domain/submissions';
 
 import type { EditableRoll } from './useRoll';
 
-interface RollSubmitter {
+/** From this size, a class that is wholly absent more likely had no lesson. */
+const MIN_EMPTY_CLASS_SIZE = 10;
+
+type RollQuestion =
+  | { kind: 'awayPupils'; pupils: RollPupil[]; statuses: PupilStatuses }
+  | { kind: 'allAbsent'; statuses: PupilStatuses }
+  | { kind: 'cancellationReason' };
+
+export interface RollSubmitter {
   isSubmitting: boolean;
-  submitRoll: (roll: EditableRoll) => void;
+  /** What the user must answer before the submission is queued. */
+  question?: RollQuestion;
+  setQuestion: (question: RollQuestion | undefined) => void;
+  submitDraft: () => void;
+  /** Continues after the question about away pupils. */
+  submitStatuses: (statuses: PupilStatuses) => void;
+  /** Asks nothing. */
+  queueStatuses: (statuses: PupilStatuses) => void;
+  cancelLesson: (reason: CancellationReason) => void;
+}
+
+function isWholeClassAbsent(statuses: PupilStatuses): boolean {
+  const values = Object.values(statuses);
+  return values.length >= MIN_EMPTY_CLASS_SIZE && values.every((status) => status === 'absent');
 }
 
 /** Queues the roll and leaves the screen without waiting for the network. */
-export function useRollSubmission(lesson: Lesson): RollSubmitter {
+export function useRollSubmission(
+  lesson: Lesson,
+  { pupils, baseRevision }: EditableRoll,
+): RollSubmitter {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [question, setQuestion] = useState<RollQuestion>();
   const [isSubmitting, setIsSubmitting] = useState(false);
   // isSubmitting changes a render later, which would let a double tap submit twice.
   const hasStarted = useRef(false);
 
-  async function queueRoll({ pupils, baseRevision }: EditableRoll): Promise<void> {
-    const statuses = applyDraft(pupils, selectDraftStatuses(offlineStore.getState(), lesson));
-    await enqueueRoll({ ...lesson, statuses }, baseRevision);
-    showToast(t(onlineManager.isOnline() ? 'rolls.submitted' : 'rolls.submittedOffline'));
+  async function queueReport(report: LessonReport): Promise<void> {
+    if (hasStarted.current) return;
+    hasStarted.current = true;
+    setQuestion(undefined);
+    setIsSubmitting(true);
+    try {
+      await enqueueRoll(report, baseRevision);
+    } catch (error) {
+      showErrorToast(error);
+      hasStarted.current = false;
+      setIsSubmitting(false);
+      return;
+    }
+    const submittedKey = onlineManager.isOnline() ? 'rolls.submitted' : 'rolls.submittedOffline';
+    showToast(t(report.cancellationReason ? 'rolls.notHeld.saved' : submittedKey));
     void requestSync();
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  function queueStatuses(statuses: PupilStatuses): void {
+    void queueReport({ ...lesson, statuses });
+  }
+
+  function submitStatuses(statuses: PupilStatuses): void {
+    if (isWholeClassAbsent(statuses)) setQuestion({ kind: 'allAbsent', statuses });
+    else queueStatuses(statuses);
+  }
+
+  function submitDraft(): void {
+    const statuses = applyDraft(pupils, selectDraftStatuses(offlineStore.getState(), lesson));
+    const awayPupils = pupils.filter(
+      ({ isAway, pupil_id }) => isAway && statuses[pupil_id] === 'present',
+    );
+    if (awayPupils.length > 0) setQuestion({ kind: 'awayPupils', pupils: awayPupils, statuses });
+    else submitStatuses(statuses);
+  }
+
   return {
     isSubmitting,
-    submitRoll(roll) {
-      if (hasStarted.current) return;
-      hasStarted.current = true;
-      setIsSubmitting(true);
-      queueRoll(roll).catch((error: unknown) => {
-        showErrorToast(error);
-        hasStarted.current = false;
-        setIsSubmitting(false);
-      });
-    },
+    question,
+    setQuestion,
+    submitDraft,
+    submitStatuses,
+    queueStatuses,
+    cancelLesson: (cancellationReason) =>
+      void queueReport({ ...lesson, statuses: {}, cancellationReason }),
   };
 }

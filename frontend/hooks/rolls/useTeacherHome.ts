@@ -16,7 +16,11 @@ export function useTeacherHome(date: string, now: LocalDateTime): QueryState<Tea
   const savedRolls = useOfflineStore(
     (store) => store.savedRolls[school_id]?.data.items ?? (store.isDownloading ? undefined : []),
   );
+  const cancellations = useOfflineStore(
+    (store) => store.savedRolls[school_id]?.data.cancellations ?? [],
+  );
 
-  const sources = schedule && savedRolls && { schedule, savedRolls, rosters, submissions, now };
+  const sources = schedule &&
+    savedRolls && { schedule, savedRolls, cancellations, rosters, submissions, now };
   return { ...downloadState, data: sources && buildTeacherHome(sources, date) };
 }

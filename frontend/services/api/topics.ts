@@ -12,7 +12,7 @@ const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Substitutions', 'Missing_Rolls'];
 const CALENDAR_TAGS = ['Schedules', 'Calendar', 'Missing_Rolls'];
 const MESSAGE_TAGS = ['Messages', 'Announcements', 'Sms_Usage'];
 const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests', ...MESSAGE_TAGS];
-const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls'];
+const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls', 'Lesson_Cancellations'];
 
 export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   school: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],

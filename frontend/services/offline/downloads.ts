@@ -1,12 +1,13 @@
 /** Requests that bring one part of the offline store up to date. */
 
+import { hashKey } from '@tanstack/react-query';
+
 import {
   type ClassRoster,
   getClassRoster,
   getSchedule,
   listClasses,
   listRecentRolls,
-  listRollSubmissions,
   listRosterVersions,
   listSlots,
   type Membership,
@@ -19,15 +20,8 @@ import { getRequestOptions, type ServerSession, useSessionStore } from '@/stores
 import { hasPermission } from '@/utils/domain/permissions';
 import { selectLatestRevisions } from '@/utils/domain/rolls';
 
-import {
-  commitRecord,
-  deleteDownloads,
-  isSessionOpen,
-  offlineStore,
-  putRecord,
-} from './offlineStore';
-import type { Download, OfflineRecords, RecordKind } from './records';
-import { selectSubmissions } from './selectors';
+import { deleteDownloads, isSessionOpen, offlineStore, putRecord } from './offlineStore';
+import type { Download, OfflineRecords, RecordKind, SavedRolls } from './records';
 
 const TIMETABLE_MAX_AGE_MS = 24 * 3_600_000;
 
@@ -107,19 +101,26 @@ export function downloadSchedule(session: ServerSession, membership: Membership)
     : downloadTeacherSchedule(session, membership);
 }
 
-export function storeRoster(
+export async function storeRoster(
   session: ServerSession,
   schoolId: string,
   roster: ClassRoster,
 ): Promise<void> {
-  return storeDownload(session, 'rosters', roster.class_id, buildDownload(schoolId, roster));
+  const storedRoster = offlineStore.getState().rosters[roster.class_id]?.data;
+  // An enrollment changes who is unmarked in a saved roll, which no incremental response reports.
+  if (storedRoster && hashKey(storedRoster.enrollments) !== hashKey(roster.enrollments)) {
+    await updateSavedRolls(session, schoolId, { synced_at: undefined });
+  }
+  await storeDownload(session, 'rosters', roster.class_id, buildDownload(schoolId, roster));
 }
 
 /** Fetches the rosters that changed, and deletes those of the classes that are no longer listed. */
 export async function downloadRosters(
   session: ServerSession,
-  { school_id }: Membership,
+  membership: Membership,
 ): Promise<void> {
+  const { school_id } = membership;
+  const hadSyncedRolls = getSavedRolls(school_id).synced_at !== undefined;
   const options = getRequestOptions(session);
   const { items: versions } = (await listRosterVersions({ ...options, query: { school_id } })).data;
   const classIds = versions.map(({ class_id }) => class_id);
@@ -131,58 +132,57 @@ export async function downloadRosters(
     const { data: roster } = await getClassRoster({ ...options, path: { class_id } });
     await storeRoster(session, school_id, roster);
   }
+  if (hadSyncedRolls && isSessionOpen(session) && !getSavedRolls(school_id).synced_at) {
+    await downloadRecentRolls(session, membership);
+  }
 }
 
-function getSavedRolls(schoolId: string): OfflineRecords['savedRolls']['data'] {
+export function getSavedRolls(schoolId: string): SavedRolls {
   return offlineStore.getState().savedRolls[schoolId]?.data ?? { items: [] };
 }
 
-export function storeSavedRoll(
+export function updateSavedRolls(
   session: ServerSession,
   schoolId: string,
-  roll: RollSummary,
+  changes: Partial<SavedRolls>,
 ): Promise<void> {
-  const { items, synced_at } = getSavedRolls(schoolId);
-  const data = { items: selectLatestRevisions([...items, roll]), synced_at };
+  const data = { ...getSavedRolls(schoolId), ...changes };
   return storeDownload(session, 'savedRolls', schoolId, buildDownload(schoolId, data));
+}
+
+/**
+ * Returns the stored rolls with responseRolls in place of outdatedRolls, whatever their revisions:
+ * a restored server has lower ones. A roll that was uploaded during the request is kept.
+ */
+export function replaceSavedRolls(
+  schoolId: string,
+  outdatedRolls: RollSummary[],
+  responseRolls: RollSummary[],
+): RollSummary[] {
+  const retainedRolls = getSavedRolls(schoolId).items.filter(
+    (roll) => !outdatedRolls.includes(roll),
+  );
+  return selectLatestRevisions([...retainedRolls, ...responseRolls]);
 }
 
 export async function downloadRecentRolls(
   session: ServerSession,
   { school_id }: Membership,
 ): Promise<void> {
-  const { items: earlierRolls, synced_at } = getSavedRolls(school_id);
+  const { items: earlierRolls, synced_at, listedAt } = getSavedRolls(school_id);
+  const requestedAt = Date.now();
   const query = { school_id, synced_at };
   const { data: page } = await listRecentRolls({ ...getRequestOptions(session), query });
-  // A complete response can predate a roll that was uploaded during the request.
-  const retainedRolls = getSavedRolls(school_id).items.filter(
-    (roll) => page.is_incremental || !earlierRolls.includes(roll),
+  const outdatedRolls = earlierRolls.filter(
+    ({ slot_id, date }) =>
+      !page.is_incremental ||
+      page.items.some((roll) => roll.slot_id === slot_id && roll.date === date),
   );
-  const items = selectLatestRevisions([...retainedRolls, ...page.items]);
-  const download = buildDownload(school_id, { items, synced_at: page.synced_at });
-  await storeDownload(session, 'savedRolls', school_id, download);
-}
-
-/** Records the admins' decisions. It sends no request when no submission awaits one. */
-export async function downloadApprovals(
-  session: ServerSession,
-  { school_id }: Membership,
-): Promise<void> {
-  const submissions = selectSubmissions(offlineStore.getState()).filter(
-    ({ state, slot }) => state === 'pending_approval' && slot.school_id === school_id,
-  );
-  if (submissions.length === 0) return;
-
-  const options = getRequestOptions(session);
-  const filter = { school_id, outcome: 'pending_approval' } as const;
-  const pendingSubmissions = await fetchFullList(listRollSubmissions, filter, options);
-  for (const submission of submissions) {
-    const { clientId } = submission;
-    if (pendingSubmissions.some(({ client_id }) => client_id === clientId)) continue;
-    const query = { client_id: clientId };
-    const { data: page } = await listRollSubmissions({ ...options, query });
-    // A submission that was deleted with its slot or class is missing, and will never apply.
-    const state = page.items[0]?.outcome === 'applied' ? 'approved' : 'rejected';
-    await commitRecord(session, 'submissions', clientId, { ...submission, state });
-  }
+  const needsCompleteList = page.is_incremental && !getSavedRolls(school_id).synced_at;
+  await updateSavedRolls(session, school_id, {
+    items: replaceSavedRolls(school_id, outdatedRolls, page.items),
+    cancellations: page.cancellations,
+    synced_at: needsCompleteList ? undefined : page.synced_at,
+    listedAt: page.is_incremental ? listedAt : requestedAt,
+  });
 }

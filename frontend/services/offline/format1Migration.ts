@@ -52,15 +52,18 @@ async function migrateDownloads(session: ServerSession, memberships: Membership[
       ({ school_id, role }) => school_id === download.schoolId && role === 'teacher',
     );
     const record = { ...download, data: { ...schedule, version } };
-    if (teacher) await putRecord(session, 'schedules', teacher.id, record);
+    if (teacher) await putRecord(session, 'schedules', teacher.id, record).catch(reportError);
   }
-  for (const page of rollPages) await putRecord(session, 'savedRolls', page.schoolId, page);
+  for (const page of rollPages) {
+    await putRecord(session, 'savedRolls', page.schoolId, page).catch(reportError);
+  }
   for (const roster of rosters) {
     const classId = roster.data.class_id;
     const schoolId = versionPages.find(({ data }) =>
       data.items.some(({ class_id }) => class_id === classId),
     )?.schoolId;
-    if (schoolId) await putRecord(session, 'rosters', classId, { ...roster, schoolId });
+    if (!schoolId) continue;
+    await putRecord(session, 'rosters', classId, { ...roster, schoolId }).catch(reportError);
   }
 }
 

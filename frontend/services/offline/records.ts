@@ -5,6 +5,7 @@ import { array, mixed, number, object, type Schema, string } from 'yup';
 import type {
   ClassGroup,
   ClassRoster,
+  LessonCancellation,
   RollSummary,
   Schedule,
   TimetableSlot,
@@ -19,6 +20,15 @@ export interface Download<Data> {
   data: Data;
 }
 
+export interface SavedRolls {
+  items: RollSummary[];
+  cancellations?: LessonCancellation[];
+  /** Without it, the next download is complete. */
+  synced_at?: string;
+  /** When the last complete download started. A roll that it omitted did not exist then. */
+  listedAt?: number;
+}
+
 export interface OfflineRecords {
   /** By client id. */
   submissions: LocalSubmission;
@@ -29,7 +39,7 @@ export interface OfflineRecords {
   /** By class id. */
   rosters: Download<ClassRoster>;
   /** By school id. */
-  savedRolls: Download<{ items: RollSummary[]; synced_at?: string }>;
+  savedRolls: Download<SavedRolls>;
   /** By school id, for a member who can take any roll. */
   classLists: Download<ClassGroup[]>;
   /** By class id, for a member who can take any roll. */

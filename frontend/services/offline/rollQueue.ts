@@ -2,8 +2,14 @@
 
 import { randomUUID } from 'expo-crypto';
 
+import { reportError } from '@/services/errorReporting';
 import { getLessonKey, type Lesson, type MarkedLesson } from '@/utils/domain/rolls';
-import type { LocalSubmission, SubmittedRoll } from '@/utils/domain/submissions';
+import {
+  isLaterSubmission,
+  type LessonReport,
+  type LocalSubmission,
+  type SubmittedRoll,
+} from '@/utils/domain/submissions';
 
 import {
   commitRecord,
@@ -15,7 +21,6 @@ import {
 import { selectSubmissions } from './selectors';
 
 export async function saveDraft(draft: MarkedLesson): Promise<void> {
-  if (Object.keys(draft.statuses).length === 0) return deleteDraft(draft);
   await putRecord(getOpenSession(), 'drafts', getLessonKey(draft), draft);
 }
 
@@ -23,8 +28,17 @@ export async function deleteDraft(lesson: Lesson): Promise<void> {
   await deleteRecord(getOpenSession(), 'drafts', getLessonKey(lesson));
 }
 
-export async function deleteSubmission({ clientId }: LocalSubmission): Promise<void> {
-  await deleteRecord(getOpenSession(), 'submissions', clientId);
+async function deleteRefusedPredecessors(submission: SubmittedRoll): Promise<void> {
+  for (const earlier of Object.values(offlineStore.getState().submissions)) {
+    if (earlier.state === 'refused' && isLaterSubmission(submission, earlier)) {
+      await deleteRecord(getOpenSession(), 'submissions', earlier.clientId);
+    }
+  }
+}
+
+export async function deleteSubmission(submission: LocalSubmission): Promise<void> {
+  await deleteRefusedPredecessors(submission);
+  await deleteRecord(getOpenSession(), 'submissions', submission.clientId);
 }
 
 export async function queueSubmission(submission: SubmittedRoll): Promise<void> {
@@ -35,13 +49,11 @@ export async function queueSubmission(submission: SubmittedRoll): Promise<void> 
 }
 
 /** Resolves once the roll is stored. It replaces the lesson's draft and refused submissions. */
-export async function enqueueRoll(roll: MarkedLesson, baseRevision: number): Promise<void> {
+export async function enqueueRoll(roll: LessonReport, baseRevision: number): Promise<void> {
   const submissions = selectSubmissions(offlineStore.getState());
   const sequenceNumber = (submissions.at(-1)?.sequenceNumber ?? 0) + 1;
-  await queueSubmission({ ...roll, clientId: randomUUID(), sequenceNumber, baseRevision });
-  const refusedSubmissions = submissions.filter(
-    (submission) =>
-      submission.state === 'refused' && getLessonKey(submission) === getLessonKey(roll),
-  );
-  await Promise.all([deleteDraft(roll), ...refusedSubmissions.map(deleteSubmission)]);
+  const submission = { ...roll, clientId: randomUUID(), sequenceNumber, baseRevision };
+  await queueSubmission(submission);
+  // The roll is queued, so a failed clean-up must not be shown as a failed Submit.
+  await Promise.all([deleteDraft(roll), deleteRefusedPredecessors(submission)]).catch(reportError);
 }

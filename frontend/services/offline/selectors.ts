@@ -1,14 +1,18 @@
 import type { TimetableSlot } from '@/services/api/generated';
 import { getLessonKey, type Lesson, type PupilStatuses } from '@/utils/domain/rolls';
-import type { LocalSubmission } from '@/utils/domain/submissions';
+import { isLaterSubmission, type LocalSubmission } from '@/utils/domain/submissions';
 
 import type { OfflineStore } from './offlineStore';
 
-/** In upload order. */
-export function selectSubmissions({ submissions }: OfflineStore): LocalSubmission[] {
-  return Object.values(submissions).sort(
-    (first, second) => first.sequenceNumber - second.sequenceNumber,
-  );
+/** In upload order. A refused submission that has a successor is hidden, so it is never resent. */
+export function selectSubmissions(store: OfflineStore): LocalSubmission[] {
+  const submissions = Object.values(store.submissions);
+  return submissions
+    .filter(
+      (item) =>
+        item.state !== 'refused' || !submissions.some((later) => isLaterSubmission(later, item)),
+    )
+    .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 
 export function selectQueuedSubmissions(store: OfflineStore): LocalSubmission[] {

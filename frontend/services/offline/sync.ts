@@ -7,14 +7,15 @@ import { type ChangeEvent, isTagAffected } from '@/services/api/topics';
 import { reportError } from '@/services/errorReporting';
 import type { ServerSession } from '@/stores/sessionStore';
 
+import { downloadApprovals } from './approvals';
 import {
-  downloadApprovals,
   downloadRecentRolls,
   downloadRosters,
   downloadSchedule,
   listRollMemberships,
 } from './downloads';
 import { isSessionOpen, offlineStore, retryFailedWrites, updateOfflineStore } from './offlineStore';
+import { selectQueuedSubmissions } from './selectors';
 import { uploadRolls } from './uploads';
 
 /** A change of a topic that has a download's API tag makes that download due. */
@@ -109,5 +110,7 @@ export async function syncOfflineData(session: ServerSession): Promise<boolean> 
   if (!onlineManager.isOnline()) return false;
   const isUploaded = await runUploads(session);
   const isDownloaded = await runDownloads(session);
-  return isUploaded && isDownloaded;
+  // A download can queue a submission again.
+  const isQueueEmpty = selectQueuedSubmissions(offlineStore.getState()).length === 0;
+  return isUploaded && isDownloaded && isQueueEmpty;
 }

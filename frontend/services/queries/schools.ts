@@ -2,6 +2,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 
 import {
   type CalendarPeriod,
+  type Closure,
   listClosures,
   listTerms,
   listTermsQueryKey,
@@ -11,7 +12,7 @@ import { fetchFullList, type RequestOptions } from '@/services/api/pagination';
 /** Both lists are ordered by start date. */
 export interface SchoolCalendar {
   terms: CalendarPeriod[];
-  closures: CalendarPeriod[];
+  closures: Closure[];
 }
 
 export async function fetchCalendar(

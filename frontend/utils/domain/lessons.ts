@@ -1,35 +1,35 @@
 /** The dates on which a slot has a lesson, derived on the phone so that it works offline. */
 
-import type { CalendarPeriod, TimetableSlot } from '@/services/api/generated';
+import type { Closure, TimetableSlot } from '@/services/api/generated';
 
 import { addDays, getWeekday } from './dates';
 
-type SlotDates = Pick<TimetableSlot, 'weekday' | 'valid_from' | 'valid_until'>;
+type SlotDates = Pick<TimetableSlot, 'class_id' | 'weekday' | 'valid_from' | 'valid_until'>;
 
-/** The term or closure that holds date. */
+/** The term or closure that holds date. A closure of some classes holds it only for their ids. */
 export function findCalendarPeriod(
-  periods: CalendarPeriod[],
+  periods: Closure[],
   date: string,
-): CalendarPeriod | undefined {
-  return periods.find(({ start_date, end_date }) => start_date <= date && date <= end_date);
+  classId = '',
+): Closure | undefined {
+  return periods.find(
+    ({ start_date, end_date, class_ids }) =>
+      start_date <= date && date <= end_date && (class_ids?.includes(classId) ?? true),
+  );
 }
 
 /** Whether the server accepts a roll for date once that date has come. */
-export function acceptsRollOn(slot: SlotDates, date: string, closures: CalendarPeriod[]): boolean {
+export function acceptsRollOn(slot: SlotDates, date: string, closures: Closure[]): boolean {
   return (
     getWeekday(date) === slot.weekday &&
     (slot.valid_from ?? date) <= date &&
     date <= (slot.valid_until ?? date) &&
-    !findCalendarPeriod(closures, date)
+    !findCalendarPeriod(closures, date, slot.class_id)
   );
 }
 
 /** Like acceptsRollOn, but false for the lesson that the slot's deletion cancelled. */
-export function hasLessonOn(
-  slot: TimetableSlot,
-  date: string,
-  closures: CalendarPeriod[],
-): boolean {
+export function hasLessonOn(slot: TimetableSlot, date: string, closures: Closure[]): boolean {
   return date !== slot.cancelled_date && acceptsRollOn(slot, date, closures);
 }
 
@@ -37,11 +37,11 @@ export function hasLessonOn(
 export function findLatestLessonDate(
   slot: SlotDates,
   date: string,
-  closures: CalendarPeriod[],
+  closures: Closure[],
 ): string | undefined {
   const lastDate = slot.valid_until && slot.valid_until < date ? slot.valid_until : date;
   const candidate = addDays(lastDate, -((getWeekday(lastDate) - slot.weekday + 7) % 7));
-  const closure = findCalendarPeriod(closures, candidate);
+  const closure = findCalendarPeriod(closures, candidate, slot.class_id);
   if (closure) return findLatestLessonDate(slot, addDays(closure.start_date, -1), closures);
   return acceptsRollOn(slot, candidate, closures) ? candidate : undefined;
 }
@@ -56,7 +56,7 @@ export function listLessonDates(
   slot: TimetableSlot,
   startDate: string,
   endDate: string,
-  closures: CalendarPeriod[],
+  closures: Closure[],
 ): string[] {
   const dates = [];
   const firstDate = getNextOccurrence(slot.weekday, startDate);

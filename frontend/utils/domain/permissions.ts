@@ -24,7 +24,6 @@ const ROLES_BY_PERMISSION = {
   takeRoll: ['admin', 'teacher'],
   /** Of every lesson and past date. Without it, only of the member's own recent lessons. */
   takeAnyRoll: ['admin'],
-  viewRollHistory: ['admin'],
 
   excuseAbsence: ['admin', 'supervisor'],
   explainAbsence: ['parent'],

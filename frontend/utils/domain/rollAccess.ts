@@ -1,7 +1,7 @@
 /** The server's checks, repeated so that a refusal shows before the first tap, offline too. */
 
 import { i18n } from '@/i18n';
-import type { CalendarPeriod } from '@/services/api/generated';
+import type { Closure } from '@/services/api/generated';
 
 import { getWeekday } from './dates';
 import { acceptsRollOn, findCalendarPeriod } from './lessons';
@@ -11,9 +11,9 @@ import type { Lesson } from './rolls';
 export function getDateRefusalMessage(
   { slot, date }: Lesson,
   today: string,
-  closures: CalendarPeriod[],
+  closures: Closure[],
 ): string | undefined {
-  const closure = findCalendarPeriod(closures, date);
+  const closure = findCalendarPeriod(closures, date, slot.class_id);
   if (date > today) return i18n.t('errors.roll_date_future');
   if (getWeekday(date) !== slot.weekday) return i18n.t('errors.roll_weekday_mismatch');
   if (!acceptsRollOn(slot, date, [])) return i18n.t('errors.roll_slot_inactive');

@@ -3,18 +3,32 @@
 import type {
   AttendanceStatus,
   ClassRoster,
+  FormerPupil,
   RollSummary,
   RosterEnrollment,
 } from '@/services/api/generated';
+import { formatFullName } from '@/utils/formatting/names';
 
-import type { Lesson, PupilStatuses } from './rolls';
+import { findPreviousRoll, getRollStatuses, type Lesson, type PupilStatuses } from './rolls';
 
-export interface RollPupil extends RosterEnrollment {
-  /** The status before any change in the draft. */
-  baseStatus: AttendanceStatus;
+export interface RollPupil extends FormerPupil {
+  /** The status before any change in the draft. Undefined if a taken roll has none for the pupil. */
+  baseStatus?: AttendanceStatus;
+  isEnrolled: boolean;
   isExcused: boolean;
+  /** Absent for 5 days or more, and present in no roll that the phone has had since. */
+  isAway: boolean;
+  /** Set when a classmate has the same name. */
+  registrationNumber?: string | null;
   /** The class's previous lesson, if the pupil missed it. */
   missedLesson?: Pick<RollSummary, 'date' | 'start'>;
+}
+
+interface LessonRolls {
+  savedRoll?: RollSummary;
+  unsavedStatuses?: PupilStatuses;
+  /** Saved or not, of any lesson. */
+  knownRolls: RollSummary[];
 }
 
 export function listEnrollmentsOn(roster: ClassRoster, date: string): RosterEnrollment[] {
@@ -24,24 +38,71 @@ export function listEnrollmentsOn(roster: ClassRoster, date: string): RosterEnro
   );
 }
 
+function getBaseStatus(
+  pupilId: string,
+  { savedRoll, unsavedStatuses }: LessonRolls,
+): AttendanceStatus | undefined {
+  const unsavedStatus = unsavedStatuses?.[pupilId];
+  if (unsavedStatus) return unsavedStatus;
+  const isUnmarked = savedRoll
+    ? savedRoll.unmarked_pupil_ids?.includes(pupilId)
+    : unsavedStatuses !== undefined;
+  return isUnmarked ? undefined : (getRollStatuses(savedRoll)[pupilId] ?? 'present');
+}
+
+function listAwayPupilIds(roster: ClassRoster, date: string, rolls: RollSummary[]): string[] {
+  const classRolls = rolls.filter(({ class_id }) => class_id === roster.class_id);
+  return (roster.away_pupils ?? [])
+    .filter(({ pupil_id, last_attended_date }) => {
+      const lastDate = last_attended_date ?? '';
+      const isMissingFrom = (roll: RollSummary): boolean =>
+        [...roll.absent_pupil_ids, ...(roll.unmarked_pupil_ids ?? [])].includes(pupil_id);
+      return (
+        lastDate < date && classRolls.filter((roll) => lastDate < roll.date).every(isMissingFrom)
+      );
+    })
+    .map(({ pupil_id }) => pupil_id);
+}
+
+/** The enrolled pupils, then the others who have a record in the saved roll. */
 export function listRollPupils(
   roster: ClassRoster,
-  { slot, date }: Lesson,
-  baseStatuses: PupilStatuses,
-  previousRoll: RollSummary | undefined,
+  lesson: Lesson,
+  rolls: LessonRolls,
 ): RollPupil[] {
+  const { slot, date } = lesson;
   const excusedPupilIds = roster.excuses
     .filter(({ start_date, end_date }) => start_date <= date && date <= end_date)
     .filter(({ slot_id }) => slot_id === null || slot_id === slot.id)
     .map(({ pupil_id }) => pupil_id);
-  return listEnrollmentsOn(roster, date).map((enrollment) => ({
-    ...enrollment,
-    baseStatus: baseStatuses[enrollment.pupil_id] ?? 'present',
-    isExcused: excusedPupilIds.includes(enrollment.pupil_id),
-    missedLesson: previousRoll?.absent_pupil_ids.includes(enrollment.pupil_id)
+  const awayPupilIds = listAwayPupilIds(roster, date, rolls.knownRolls);
+  const previousRoll = findPreviousRoll(rolls.knownRolls, lesson);
+  const buildPupil = (pupil: FormerPupil, isEnrolled: boolean): RollPupil => ({
+    ...pupil,
+    baseStatus: getBaseStatus(pupil.pupil_id, rolls),
+    isEnrolled,
+    isExcused: excusedPupilIds.includes(pupil.pupil_id),
+    isAway: awayPupilIds.includes(pupil.pupil_id),
+    missedLesson: previousRoll?.absent_pupil_ids.includes(pupil.pupil_id)
       ? previousRoll
       : undefined,
-  }));
+  });
+
+  const enrollments = listEnrollmentsOn(roster, date);
+  const names = enrollments.map(formatFullName);
+  const repeatedNames = names.filter((name, index) => names.indexOf(name) !== index);
+  const formerPupils = (rolls.savedRoll?.former_pupils ?? []).filter(
+    (pupil) => !enrollments.some(({ pupil_id }) => pupil_id === pupil.pupil_id),
+  );
+  return [
+    ...enrollments.map((enrollment) => ({
+      ...buildPupil(enrollment, true),
+      registrationNumber: repeatedNames.includes(formatFullName(enrollment))
+        ? enrollment.registration_number
+        : undefined,
+    })),
+    ...formerPupils.map((pupil) => buildPupil(pupil, false)),
+  ];
 }
 
 export type LaterEnrollment = RosterEnrollment & { start_date: string };
@@ -57,8 +118,12 @@ export function listLaterEnrollments(roster: ClassRoster, date: string): LaterEn
   );
 }
 
+/** The result omits the pupils who are not marked. */
 export function applyDraft(pupils: RollPupil[], draft: PupilStatuses | undefined): PupilStatuses {
-  return Object.fromEntries(
-    pupils.map(({ pupil_id, baseStatus }) => [pupil_id, draft?.[pupil_id] ?? baseStatus]),
-  );
+  const statuses: PupilStatuses = {};
+  for (const { pupil_id, baseStatus } of pupils) {
+    const status = draft?.[pupil_id] ?? baseStatus;
+    if (status) statuses[pupil_id] = status;
+  }
+  return statuses;
 }

@@ -62,8 +62,15 @@ export function selectLatestRevisions(rolls: RollSummary[]): RollSummary[] {
   return [...latestRolls.values()];
 }
 
-export function findRoll(rolls: RollSummary[], { slot, date }: Lesson): RollSummary | undefined {
-  return rolls.find((roll) => roll.slot_id === slot.id && roll.date === date);
+export function isOfLesson(
+  item: { slot_id: string; date: string },
+  { slot, date }: Lesson,
+): boolean {
+  return item.slot_id === slot.id && item.date === date;
+}
+
+export function findRoll(rolls: RollSummary[], lesson: Lesson): RollSummary | undefined {
+  return rolls.find((roll) => isOfLesson(roll, lesson));
 }
 
 /** The class's last roll before the lesson. Of two rolls of one lesson, the later in rolls. */

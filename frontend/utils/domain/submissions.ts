@@ -1,4 +1,4 @@
-import type { ApprovalReason, ErrorBody } from '@/services/api/generated';
+import type { ApprovalReason, CancellationReason, ErrorBody } from '@/services/api/generated';
 
 import { getLessonKey, type Lesson, type MarkedLesson } from './rolls';
 
@@ -9,15 +9,22 @@ export type ReportedOutcome =
   | { state: 'partly_saved'; skippedCount: number }
   | { state: 'approved' | 'rejected' };
 
-export interface SubmittedRoll extends MarkedLesson {
+export interface LessonReport extends MarkedLesson {
+  /** Set, with no statuses, for a lesson that was not held. */
+  cancellationReason?: CancellationReason;
+}
+
+export interface SubmittedRoll extends LessonReport {
   clientId: string;
   /** The upload order. The device clock can move backwards. */
   sequenceNumber: number;
   baseRevision: number;
 }
 
+export type UploadState = { state: 'queued'; isAheadOfServer?: boolean } | ReportedOutcome;
+
 /** It outlasts a sign-out, so it holds pupil ids and no pupil names. */
-export type LocalSubmission = SubmittedRoll & ({ state: 'queued' } | ReportedOutcome);
+export type LocalSubmission = SubmittedRoll & UploadState;
 
 export type SubmissionState = LocalSubmission['state'];
 
@@ -34,4 +41,11 @@ export function findUnsavedSubmission(
     .filter((submission) => getLessonKey(submission) === getLessonKey(lesson))
     .filter(isUnsaved)
     .at(-1);
+}
+
+/** Whether the user's submission `later` takes the place of `earlier`. */
+export function isLaterSubmission(later: SubmittedRoll, earlier: SubmittedRoll): boolean {
+  return (
+    later.sequenceNumber > earlier.sequenceNumber && getLessonKey(later) === getLessonKey(earlier)
+  );
 }

@@ -2,7 +2,9 @@
 
 import type {
   CalendarPeriod,
+  CancellationReason,
   ClassRoster,
+  LessonCancellation,
   RollSummary,
   Substitution,
 } from '@/services/api/generated';
@@ -14,6 +16,7 @@ import {
   findRoll,
   getEarliestTeacherRollDate,
   getRollStatuses,
+  isOfLesson,
   type Lesson,
   type PupilStatuses,
 } from './rolls';
@@ -31,6 +34,7 @@ export interface HomeLesson extends Lesson {
   timing: LessonTiming;
   /** Undefined until the roll is taken. */
   statuses?: PupilStatuses;
+  cancellationReason?: CancellationReason;
   /** Set while the roll is not saved on the server. */
   submissionState?: SubmissionState;
   isMissing: boolean;
@@ -64,6 +68,7 @@ interface HomeSources {
   submissions: LocalSubmission[];
   schedule: TeacherSchedule;
   savedRolls: RollSummary[];
+  cancellations: LessonCancellation[];
   rosters: ClassRoster[];
   now: LocalDateTime;
 }
@@ -74,19 +79,26 @@ function isClassEmpty(rosters: ClassRoster[], { slot, date }: Lesson): boolean {
 }
 
 function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
-  const { schedule, savedRolls, rosters, submissions, now } = sources;
+  const { schedule, savedRolls, cancellations, rosters, submissions, now } = sources;
   return listTeacherLessons(schedule, date).map((lesson) => {
     const submission = findUnsavedSubmission(submissions, lesson);
     const savedRoll = findRoll(savedRolls, lesson);
-    const statuses = submission?.statuses ?? (savedRoll && getRollStatuses(savedRoll));
+    const report = submission?.state === 'refused' ? undefined : submission;
+    const cancellationReason =
+      report?.cancellationReason ?? cancellations.find((item) => isOfLesson(item, lesson))?.reason;
+    const statuses = cancellationReason
+      ? undefined
+      : (report?.statuses ?? (savedRoll && getRollStatuses(savedRoll)));
     const replacement = schedule.replacements.find(
       (item) => item.slot_id === lesson.slot.id && item.date === date,
     );
-    const isExpected = !replacement && isRollExpected(lesson, schedule.terms, now);
+    const isExpected =
+      !replacement && !cancellationReason && isRollExpected(lesson, schedule.terms, now);
     return {
       ...lesson,
       timing: getLessonTiming(lesson, now),
       statuses,
+      cancellationReason,
       submissionState: submission?.state,
       isMissing: !statuses && isExpected && !isClassEmpty(rosters, lesson),
       isSubstitution: !schedule.slots.includes(lesson.slot),
@@ -95,13 +107,17 @@ function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
   });
 }
 
+function isReported({ statuses, cancellationReason }: HomeLesson): boolean {
+  return (statuses ?? cancellationReason) !== undefined;
+}
+
 function buildHomeDay(sources: HomeSources, date: string): HomeDay {
   const isExpired = date < getEarliestTeacherRollDate(sources.now.date);
   const lessons = isExpired ? [] : listHomeLessons(sources, date);
   if (lessons.some(({ isMissing }) => isMissing)) {
     return { date, isExpired, progress: 'incomplete' };
   }
-  const isComplete = lessons.length > 0 && lessons.every(({ statuses }) => statuses);
+  const isComplete = lessons.length > 0 && lessons.every(isReported);
   return { date, isExpired, progress: isComplete ? 'complete' : undefined };
 }
 
@@ -109,9 +125,7 @@ export function buildTeacherHome(sources: HomeSources, date: string): TeacherHom
   const { schedule, now } = sources;
   const lessons = listHomeLessons(sources, date);
   const untakenLessons =
-    date === now.date
-      ? lessons.filter(({ statuses, replacement }) => !statuses && !replacement)
-      : [];
+    date === now.date ? lessons.filter((lesson) => !isReported(lesson) && !lesson.replacement) : [];
   const earlierLessons = listEarlierRollDates(now.date).flatMap((earlierDate) =>
     listHomeLessons(sources, earlierDate),
   );

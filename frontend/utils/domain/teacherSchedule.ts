@@ -1,6 +1,11 @@
 /** A teacher's lessons by date, derived from the stored timetable. */
 
-import type { CalendarPeriod, Substitution, TimetableSlot } from '@/services/api/generated';
+import type {
+  CalendarPeriod,
+  Closure,
+  Substitution,
+  TimetableSlot,
+} from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
 
 import { addDays, type LocalDateTime } from './dates';
@@ -14,7 +19,7 @@ export interface TeacherSchedule {
   /** Those in which a colleague replaces the teacher. */
   replacements: Substitution[];
   terms: CalendarPeriod[];
-  closures: CalendarPeriod[];
+  closures: Closure[];
 }
 
 export type LessonTiming = 'ended' | 'current' | 'upcoming';

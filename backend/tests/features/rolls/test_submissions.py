@@ -71,7 +71,9 @@ def test_teacher_conflicts_with_a_change_after_base_revision(
 ):
     submit_roll(admin_client, slot, [pupil], absent=[pupil])
 
-    result = submit_roll(teacher_client, slot, [pupil], base_revision=base_revision).json
+    result = submit_roll(
+        teacher_client, slot, [pupil], late=[pupil], base_revision=base_revision
+    ).json
 
     assert result["approval_reason"] == expected_reason
 
@@ -79,7 +81,7 @@ def test_teacher_conflicts_with_a_change_after_base_revision(
 def test_teacher_conflicts_with_their_substitute(teacher_client, school, slot, pupil):
     submit_roll(create_substitute_client(school, slot, TODAY), slot, [pupil], absent=[pupil])
 
-    result = submit_roll(teacher_client, slot, [pupil], base_revision=0).json
+    result = submit_roll(teacher_client, slot, [pupil], late=[pupil], base_revision=0).json
 
     assert result["outcome"] == "pending_approval"
 

@@ -6,12 +6,17 @@ import { Badge, Icon, Text } from '@/components/ui';
 import type { RollChange } from '@/services/api/generated';
 import { formatRegisterName } from '@/utils/formatting/names';
 
-const STATUS_TONES = { present: 'success', absent: 'danger', late: 'warning' } as const;
+const STATUS_TONES = {
+  present: 'success',
+  absent: 'danger',
+  late: 'warning',
+  unmarked: 'muted',
+} as const;
 
 function RollChangeRow({ change }: { change: RollChange }): ReactElement {
   const { t } = useTranslation();
   const name = formatRegisterName(change);
-  const status = t(`rolls.status.${change.gender}.${change.status}`);
+  const status = t(`rolls.status.${change.gender}.${change.status ?? 'unmarked'}`);
   const previousStatus =
     change.previous_status && t(`rolls.status.${change.gender}.${change.previous_status}`);
   return (
@@ -33,7 +38,7 @@ function RollChangeRow({ change }: { change: RollChange }): ReactElement {
             <Icon name="arrow-forward" color="muted" size={14} />
           </>
         ) : null}
-        <Badge tone={STATUS_TONES[change.status]} label={status} />
+        <Badge tone={STATUS_TONES[change.status ?? 'unmarked']} label={status} />
       </View>
     </View>
   );

@@ -16,22 +16,36 @@ const EVENT_STYLES = {
   unchanged: { icon: 'repeat', tone: 'muted' },
   pending: { icon: 'hourglass', tone: 'warning' },
   rejected: { icon: 'close', tone: 'danger' },
+  superseded: { icon: 'swap-horizontal', tone: 'muted' },
+  record_deletion: { icon: 'person-remove', tone: 'muted' },
+  roll_deletion: { icon: 'trash', tone: 'danger' },
 } as const;
 
-function getEventName({ outcome, revision }: RollSubmission): keyof typeof EVENT_STYLES {
-  if (outcome === 'pending_approval') return 'pending';
-  if (outcome === 'rejected') return 'rejected';
-  if (revision === null) return 'unchanged';
-  return revision === 1 ? 'taken' : 'corrected';
+interface RollHistoryEntryProps {
+  submission: RollSubmission;
+  history: RollSubmission[];
 }
 
-export function RollHistoryEntry({ submission }: { submission: RollSubmission }): ReactElement {
+function getEventName(
+  { kind, outcome, revision }: RollSubmission,
+  history: RollSubmission[],
+): keyof typeof EVENT_STYLES {
+  if (outcome === 'pending_approval') return 'pending';
+  if (outcome === 'rejected' || outcome === 'superseded') return outcome;
+  if (kind === 'record_deletion' || kind === 'roll_deletion') return kind;
+  if (revision === null) return 'unchanged';
+  const previousEntry = history.find((entry) => entry.revision === revision - 1);
+  return revision === 1 || previousEntry?.kind === 'roll_deletion' ? 'taken' : 'corrected';
+}
+
+export function RollHistoryEntry({ submission, history }: RollHistoryEntryProps): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useSchool();
   const { changes, decided_at: decidedAt } = submission;
-  const eventName = getEventName(submission);
+  const eventName = getEventName(submission, history);
   const authorName = submission.author_name ?? t('common.formerMember');
   const decision =
+    eventName !== 'superseded' &&
     decidedAt &&
     t(`approvals.history.${eventName === 'rejected' ? 'rejectedBy' : 'approvedBy'}`, {
       name: submission.decided_by_name ?? t('common.formerMember'),

@@ -34,7 +34,13 @@ export function QueueEntryCard({ entry, today, onPress }: QueueEntryCardProps): 
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <SubmissionBadge state={entry.state} />
-        {!isDraft && <Text variant="secondary">{formatStatusCounts(entry.statuses)}</Text>}
+        {!isDraft && (
+          <Text variant="secondary">
+            {entry.cancellationReason
+              ? t('rolls.notHeld.title')
+              : formatStatusCounts(entry.statuses)}
+          </Text>
+        )}
       </View>
       <Text variant="secondary" color="foreground">
         {isDraft ? t('sync.explanation.draft') : explainSubmission(entry)}

@@ -63,9 +63,10 @@ export function QueueEntrySheet({
       void requestSync();
     });
   }
-  if (entry.state === 'refused' || entry.state === 'draft') {
+  const isAheadOfServer = entry.state === 'queued' && entry.isAheadOfServer;
+  if (entry.state === 'refused' || entry.state === 'draft' || isAheadOfServer) {
     const successor = schedule && findSuccessorLesson(versions, entry, schedule.closures);
-    if (successor) {
+    if (successor && Object.keys(entry.statuses).length > 0) {
       const label = t('sync.copyToLesson', { time: successor.slot.start });
       addAction({ icon: 'copy', label }, async () => {
         await saveDraft({ ...successor, statuses: entry.statuses });

@@ -15,10 +15,15 @@ function UploadControls(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isUploading = useOfflineStore((state) => state.isUploading);
+  const isAheadOfServer = useOfflineStore(selectSubmissions).some(
+    (item) => item.state === 'queued' && item.isAheadOfServer,
+  );
   if (!isOnline) return <Notice icon="cloud-offline" tone="warning" message={t('sync.offline')} />;
   return (
     <>
-      {!isUploading && <Notice icon="sync" tone="warning" message={t('sync.retrying')} />}
+      {!isUploading && !isAheadOfServer && (
+        <Notice icon="sync" tone="warning" message={t('sync.retrying')} />
+      )}
       <Button label={t('sync.syncNow')} isBusy={isUploading} onPress={requestSync} />
     </>
   );

@@ -8,6 +8,8 @@ export function explainSubmission(submission: LocalSubmission): string {
       const { code, details } = submission.refusal;
       return getErrorMessage(new ApiError(code, undefined, {}, details));
     }
+    case 'queued':
+      return i18n.t(`sync.explanation.${submission.isAheadOfServer ? 'aheadOfServer' : 'queued'}`);
     case 'pending_approval':
       return i18n.t(`sync.explanation.${submission.approvalReason}`);
     case 'partly_saved':

@@ -22,6 +22,8 @@ import type { CalendarPeriod } from '@/services/api/generated';
 import { getDefaultTermEnd } from '@/utils/domain/calendar';
 import { addDays } from '@/utils/domain/dates';
 
+import { ClosedClassesField } from './ClosedClassesField';
+
 interface CalendarPeriodEditorProps {
   kind: CalendarPeriodKind;
   periodId?: string;
@@ -114,6 +116,7 @@ function CalendarPeriodForm({
         minimumDate={form.values.start_date || undefined}
         {...form.bindField('end_date')}
       />
+      {!isTerm && <ClosedClassesField {...form.bindField('class_ids')} />}
       <Notice icon="information-circle" message={t(`calendar.${kind}.explanation`)} />
     </FormScreen>
   );

@@ -11,8 +11,9 @@ import {
   TextLink,
 } from '@/components/ui';
 import type { CalendarPeriodKind } from '@/hooks/schools/calendar/useCalendar';
-import type { CalendarPeriod } from '@/services/api/generated';
+import type { Closure } from '@/services/api/generated';
 import { formatCalendarPeriod } from '@/utils/domain/calendar';
+import { joinDetails } from '@/utils/formatting/text';
 
 const ICONS_BY_KIND = {
   terms: { name: 'school', tone: 'accent' },
@@ -21,7 +22,7 @@ const ICONS_BY_KIND = {
 
 interface CalendarPeriodSectionProps {
   kind: CalendarPeriodKind;
-  periods: CalendarPeriod[];
+  periods: Closure[];
   today: string;
   /** Opens the form for periodId, or for a new period. Without it, the section is read-only. */
   onOpenForm?: (periodId?: string) => void;
@@ -64,7 +65,10 @@ export function CalendarPeriodSection({
             key={period.id}
             isOutlined
             title={period.name}
-            subtitle={formatCalendarPeriod(period)}
+            subtitle={joinDetails(
+              formatCalendarPeriod(period),
+              period.class_ids && t('calendar.classCount', { count: period.class_ids.length }),
+            )}
             leading={<IconCircle name={icon.name} tone={isPast ? 'muted' : icon.tone} />}
             trailing={
               isCurrent ? <Badge tone="success" label={t('calendar.current')} /> : undefined

@@ -2,8 +2,10 @@ import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tans
 
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
 import {
+  type CancelledLessonPage,
   countMissingRollsByTeacher,
   countMissingRollsByTeacherQueryKey,
+  listLessonCancellationsInfiniteOptions,
   listMissingRollsInfiniteOptions,
   type MissingRollPage,
   type TeacherMissingRollCount,
@@ -34,4 +36,13 @@ export function useMissingRollCounts(
   return useScreenQuery(
     getFullListOptions(countMissingRollsByTeacher, countMissingRollsByTeacherQueryKey, filter),
   );
+}
+
+export function useCancelledLessons(
+  filter: MissingRollFilter,
+): UseInfiniteQueryResult<InfiniteData<CancelledLessonPage>> {
+  return useScreenInfiniteQuery({
+    ...listLessonCancellationsInfiniteOptions({ query: { ...filter, limit: PAGE_SIZE } }),
+    ...cursorPagination,
+  });
 }

@@ -29,21 +29,28 @@ export function useSubmissions(filter: SubmissionFilter): UseQueryResult<RollSub
   );
 }
 
-export function useSubmissionDecision(): UseMutationResult<void, Error, Decision> {
+export function useSubmissionDecision(): UseMutationResult<number, Error, Decision> {
   const { t } = useTranslation();
   const school = useSchool();
   const queryClient = useQueryClient();
   return useApiMutation(['rolls', 'alerts'], {
     async mutationFn({ submissionIds, outcome }) {
+      let decidedCount = 0;
       for (let offset = 0; offset < submissionIds.length; offset += limits.max_batch_size) {
         const batch = submissionIds.slice(offset, offset + limits.max_batch_size);
-        await updateRollSubmissions({
+        const { data: page } = await updateRollSubmissions({
           body: { school_id: school.id, submission_ids: batch, outcome },
         });
+        decidedCount += page.items.filter((submission) => submission.outcome === outcome).length;
       }
+      return decidedCount;
     },
-    onSuccess: (_, { submissionIds, outcome }) =>
-      showToast(t(`approvals.${outcome}`, { count: submissionIds.length })),
+    // The server leaves unchanged a submission that was decided or superseded in the meantime.
+    onSuccess(decidedCount, { submissionIds, outcome }) {
+      const skippedCount = submissionIds.length - decidedCount;
+      if (skippedCount === 0) showToast(t(`approvals.${outcome}`, { count: decidedCount }));
+      else showToast(t('approvals.alreadyDecided', { count: skippedCount }), 'error');
+    },
     // The buttons stay disabled until the list shows what the remaining submissions would change.
     onSettled: () =>
       queryClient.invalidateQueries(

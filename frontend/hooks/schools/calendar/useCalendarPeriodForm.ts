@@ -7,8 +7,9 @@ import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import {
   type CalendarPeriod,
-  type CalendarPeriodCreate,
-  type CalendarPeriodUpdate,
+  type Closure,
+  type ClosureCreate,
+  type ClosureUpdate,
   createClosure,
   createTerm,
   deleteClosure,
@@ -20,39 +21,41 @@ import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { nameSchema, object, string } from '@/utils/domain/validation';
 
+import { confirmRollDeletion } from './confirmRollDeletion';
 import type { CalendarPeriodKind } from './useCalendar';
 
-type CalendarPeriodValues = Omit<CalendarPeriodCreate, 'id' | 'school_id'>;
+interface CalendarPeriodValues extends Pick<CalendarPeriod, 'name' | 'start_date' | 'end_date'> {
+  /** Null for a term, and for a closure of the whole school. */
+  class_ids: string[] | null;
+}
 
 const REQUESTS_BY_KIND = {
   terms: {
     create: createTerm,
-    update: (id: string, body: CalendarPeriodUpdate) => updateTerm({ path: { term_id: id }, body }),
+    update: (id: string, body: ClosureUpdate) => updateTerm({ path: { term_id: id }, body }),
     delete: (id: string) => deleteTerm({ path: { term_id: id } }),
   },
   closures: {
     create: createClosure,
-    update: (id: string, body: CalendarPeriodUpdate) =>
-      updateClosure({ path: { closure_id: id }, body }),
+    update: (id: string, body: ClosureUpdate) => updateClosure({ path: { closure_id: id }, body }),
     delete: (id: string) => deleteClosure({ path: { closure_id: id } }),
   },
 };
 
 export function useCalendarPeriodForm(
   kind: CalendarPeriodKind,
-  period?: CalendarPeriod,
+  period?: Closure,
 ): Form<CalendarPeriodValues> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const school = useSchool();
   const requests = REQUESTS_BY_KIND[kind];
-  const createMutation = useCreateMutation<CalendarPeriod, CalendarPeriodCreate>(['calendar'], {
+  const createMutation = useCreateMutation<CalendarPeriod, ClosureCreate>(['calendar', 'rolls'], {
     create: requests.create,
     update: ({ id }, body) => requests.update(id, body),
   });
-  const updateMutation = useApiMutation(['calendar'], {
-    mutationFn: ({ id, ...body }: CalendarPeriodUpdate & { id: string }) =>
-      requests.update(id, body),
+  const updateMutation = useApiMutation(['calendar', 'rolls'], {
+    mutationFn: ({ id, ...body }: ClosureUpdate & { id: string }) => requests.update(id, body),
   });
 
   return useForm({
@@ -60,6 +63,7 @@ export function useCalendarPeriodForm(
       name: period?.name ?? '',
       start_date: period?.start_date ?? '',
       end_date: period?.end_date ?? '',
+      class_ids: period?.class_ids ?? null,
     },
     validationSchema: object({
       name: nameSchema,
@@ -67,9 +71,18 @@ export function useCalendarPeriodForm(
       end_date: string().required(),
     }),
     async onSubmit(values, pickChanges) {
+      const { start_date, end_date, class_ids } = values;
+      const closureDates = { school_id: school.id, start_date, end_date };
+      const delete_rolls =
+        kind === 'closures' ? await confirmRollDeletion(closureDates, class_ids) : undefined;
+      // A deletion sends every field, so that it covers exactly the rolls that were shown.
       await (period
-        ? updateMutation.mutateAsync({ ...pickChanges(values), id: period.id })
-        : createMutation.mutateAsync({ ...values, school_id: school.id }));
+        ? updateMutation.mutateAsync({
+            ...(delete_rolls ? values : pickChanges(values)),
+            delete_rolls,
+            id: period.id,
+          })
+        : createMutation.mutateAsync({ ...values, delete_rolls, school_id: school.id }));
       showToast(t(`calendar.${kind}.saved`));
       navigation.goBack();
     },

@@ -1,7 +1,7 @@
 export const approvals = {
   missing: {
     title: 'Missing rolls',
-    view: { day: 'By day', teacher: 'By teacher' },
+    view: { day: 'By day', teacher: 'By teacher', notHeld: 'Not held' },
     period: { today: 'Today', week: 'Week', term: 'Term' },
     clearTeacher: 'Show all teachers, not only {{name}}',
     count_one: '{{count, number}} missing',
@@ -16,6 +16,8 @@ export const approvals = {
   reason: {
     late: 'It arrived more than 7 days after the lesson.',
     conflict: 'Someone else changed this roll in the meantime.',
+    unknown_revision: 'It corrects a version that the server no longer has.',
+    reassigned: 'The lesson has since been given to another teacher.',
   },
   sentBy: 'From {{name}} · {{time}}',
   proposedChanges: 'If you approve',
@@ -32,6 +34,9 @@ export const approvals = {
   applied_other: '{{count, number}} rolls approved',
   rejected_one: 'Roll rejected',
   rejected_other: '{{count, number}} rolls rejected',
+  alreadyDecided_one: 'One roll was left unchanged: someone had already decided or replaced it.',
+  alreadyDecided_other:
+    '{{count, number}} rolls were left unchanged: someone had already decided or replaced them.',
   history: {
     title: 'Roll history',
     emptyTitle: 'No roll yet',
@@ -42,6 +47,9 @@ export const approvals = {
       unchanged: 'Sent again with no change',
       pending: 'Awaiting approval',
       rejected: 'Rejected, not counted',
+      superseded: 'Replaced by a later one',
+      record_deletion: 'Removed from the roll',
+      roll_deletion: 'Roll deleted',
     },
     approvedBy: 'Approved by {{name}} · {{time}}',
     rejectedBy: 'Rejected by {{name}} · {{time}}',

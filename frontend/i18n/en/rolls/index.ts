@@ -6,8 +6,8 @@ export const rolls = {
   submittedOffline: 'Roll saved. It will be sent when the network is back.',
   tapHint: 'Changes to {{status}}',
   status: {
-    F: { present: 'Present', absent: 'Absent', late: 'Late' },
-    M: { present: 'Present', absent: 'Absent', late: 'Late' },
+    F: { present: 'Present', absent: 'Absent', late: 'Late', unmarked: 'Not marked' },
+    M: { present: 'Present', absent: 'Absent', late: 'Late', unmarked: 'Not marked' },
   },
   counts: {
     present_one: 'Present',
@@ -23,6 +23,8 @@ export const rolls = {
   lateCount_one: '{{count}} late',
   lateCount_other: '{{count}} late',
   hint: {
+    away: { F: 'Away for 5 days or more', M: 'Away for 5 days or more' },
+    notEnrolled: 'Not in this class on that day',
     excused: { F: 'Already excused', M: 'Already excused' },
     absentAt: { F: 'Absent at {{time}}', M: 'Absent at {{time}}' },
     alsoAbsentAt: { F: 'Also absent at {{time}}', M: 'Also absent at {{time}}' },
@@ -37,7 +39,8 @@ export const rolls = {
   otherTeacher:
     'This is another teacher’s lesson. Only they or an administrator can take its roll.',
   tooOld: 'This lesson is more than 7 days old. Ask an administrator to take its roll.',
-  savedRollUnknown: 'If this roll was already taken on another phone, yours will replace it.',
+  savedRollUnknown:
+    'If this roll was already taken on another phone, your marks will be added to it.',
   hiddenPupilsMessage: 'You see the pupils of the classes that you teach.',
   noPupilsTitle: 'No pupils on this date',
   noPupilsMessage: 'The roll opens once an administrator has added pupils to the class.',
@@ -47,6 +50,44 @@ export const rolls = {
   laterEnrollmentsHint: 'If a pupil was already in the class that day, add them to this roll.',
   addToRoll: 'Add {{name}} to the roll',
   addedToRoll: '{{name}} is now in the class from {{date}}.',
+  discardChanges: 'Discard my changes',
+  pendingMessage:
+    'A roll was sent for this lesson. It will count once an administrator approves it.',
+  deletion: {
+    label: 'Delete roll',
+    title: 'Delete this roll?',
+    message: 'It will no longer count in rates or alerts. Its history is kept.',
+    done: 'Roll deleted',
+  },
+  notHeld: {
+    title: 'Lesson not held',
+    badge: 'Not held',
+    question: 'Why was the lesson not held?',
+    effect: 'Nobody is marked absent, and no roll is missing.',
+    replacesRoll: 'The roll that was taken will be deleted.',
+    reason: {
+      teacher_absent: 'Teacher absent',
+      exam: 'Exam',
+      event: 'School event',
+      other: 'Other reason',
+    },
+    saved: 'Lesson marked as not held',
+    undo: 'The lesson was held',
+    emptyTitle: 'No lesson is marked as not held',
+    emptyMessage: 'To mark one, open its roll and choose “Lesson not held” in the menu.',
+  },
+  allAbsent: {
+    title: 'Is the whole class absent?',
+    message: 'These absences can send a message to every family.',
+    confirm: 'Yes, mark all {{pupilCount}} absent',
+  },
+  away: {
+    title: 'Back after 5 days or more?',
+    message: 'Tick each pupil who is in class again.',
+    back: 'Back in class',
+    stillAbsent: { F: 'Still absent', M: 'Still absent' },
+    submit: 'Confirm and submit',
+  },
   home: {
     morning: 'Good morning,',
     afternoon: 'Good afternoon,',
@@ -60,6 +101,8 @@ export const rolls = {
     todaysLessons: 'Today’s lessons',
     takenCount_one: '{{count}} of {{lessonCount}} taken',
     takenCount_other: '{{count}} of {{lessonCount}} taken',
+    unsentChanges: 'Changes not submitted',
+    expiredDraft: '{{className}} roll not submitted',
     backToToday: 'Back to today',
     missingCount_one: '{{count}} earlier roll to take',
     missingCount_other: '{{count}} earlier rolls to take',
@@ -77,5 +120,9 @@ export const rollsErrors = {
   roll_date_future: 'A roll cannot be taken for a future date.',
   roll_weekday_mismatch: 'This lesson is not taught on that day of the week.',
   roll_slot_inactive: 'This lesson was not on the timetable on that date.',
-  roll_date_closed: 'The school was closed on that date: {{closure_name}}.',
+  roll_date_closed: 'There was no class on that date: {{closure_name}}.',
+  roll_too_old: 'This lesson is more than 7 days old. Ask an administrator.',
+  roll_changed: 'Someone else has just taken or changed this roll. Check it first.',
+  roll_queued: 'This roll is waiting to be sent. You can delete it after that.',
+  lesson_not_held: 'This lesson is marked as not held. If it was held, open it to undo that.',
 };

@@ -43,9 +43,18 @@ export const sync = {
     conflict: 'Someone else changed this roll first. An administrator will decide.',
     approved: 'An administrator approved it. It now counts.',
     rejected: 'This roll was not counted. Ask an administrator why.',
+    aheadOfServer:
+      'The server has not reached this date yet. Nipo keeps trying. Check that your phone’s date is right.',
+    unknown_revision:
+      'The server no longer has the version that you corrected. An administrator will decide.',
+    reassigned: 'This lesson was given to another teacher. An administrator will decide.',
     skipped_one: '{{count}} pupil was left out: not in this class on that day.',
     skipped_other: '{{count}} pupils were left out: not in this class on that day.',
   },
+  unsentTitle_one: 'One roll was not sent.',
+  unsentTitle_other: '{{count}} rolls were not sent.',
+  unsentMessage:
+    'Your access ended first. Tell the school: {{lessons}}. Your marks stay on this phone, and you can send them if your access is restored.',
   openRoll: 'Open roll',
   otherMembership: 'To open it, switch school or role in Settings.',
   resend: 'Send again',

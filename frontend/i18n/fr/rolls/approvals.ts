@@ -3,7 +3,7 @@ import type * as english from '../../en/rolls/approvals';
 export const approvals: typeof english.approvals = {
   missing: {
     title: 'Appels manquants',
-    view: { day: 'Par jour', teacher: 'Par enseignant' },
+    view: { day: 'Par jour', teacher: 'Par enseignant', notHeld: 'Non assurés' },
     period: { today: 'Ce jour', week: 'Semaine', term: 'Trimestre' },
     clearTeacher: 'Voir tous les enseignants, pas seulement {{name}}',
     count_one: '{{count, number}} appel',
@@ -18,6 +18,8 @@ export const approvals: typeof english.approvals = {
   reason: {
     late: 'Il est arrivé plus de 7 jours après le cours.',
     conflict: 'Quelqu’un d’autre a modifié cet appel entre-temps.',
+    unknown_revision: 'Il corrige une version que le serveur n’a plus.',
+    reassigned: 'Le cours a été confié depuis à un autre enseignant.',
   },
   sentBy: 'De {{name}} · {{time}}',
   proposedChanges: 'Si vous approuvez',
@@ -34,6 +36,9 @@ export const approvals: typeof english.approvals = {
   applied_other: '{{count, number}} appels approuvés',
   rejected_one: 'Appel rejeté',
   rejected_other: '{{count, number}} appels rejetés',
+  alreadyDecided_one: 'Un appel est resté inchangé : il était déjà traité ou remplacé.',
+  alreadyDecided_other:
+    '{{count, number}} appels sont restés inchangés : ils étaient déjà traités ou remplacés.',
   history: {
     title: 'Historique de l’appel',
     emptyTitle: 'Pas encore d’appel',
@@ -44,6 +49,9 @@ export const approvals: typeof english.approvals = {
       unchanged: 'Renvoyé sans modification',
       pending: 'En attente d’approbation',
       rejected: 'Rejeté, non compté',
+      superseded: 'Remplacé par un envoi plus récent',
+      record_deletion: 'Retrait de l’appel',
+      roll_deletion: 'Appel supprimé',
     },
     approvedBy: 'Approuvé par {{name}} · {{time}}',
     rejectedBy: 'Rejeté par {{name}} · {{time}}',

@@ -8,8 +8,8 @@ export const rolls: typeof english.rolls = {
   submittedOffline: 'Appel enregistré. Il partira au retour du réseau.',
   tapHint: 'Passe à « {{status}} »',
   status: {
-    F: { present: 'Présente', absent: 'Absente', late: 'Retard' },
-    M: { present: 'Présent', absent: 'Absent', late: 'Retard' },
+    F: { present: 'Présente', absent: 'Absente', late: 'Retard', unmarked: 'Non pointée' },
+    M: { present: 'Présent', absent: 'Absent', late: 'Retard', unmarked: 'Non pointé' },
   },
   counts: {
     present_one: 'Présent',
@@ -25,6 +25,8 @@ export const rolls: typeof english.rolls = {
   lateCount_one: '{{count}} retard',
   lateCount_other: '{{count}} retards',
   hint: {
+    away: { F: 'Absente depuis 5 jours ou plus', M: 'Absent depuis 5 jours ou plus' },
+    notEnrolled: 'Hors de cette classe ce jour-là',
     excused: { F: 'Déjà excusée', M: 'Déjà excusé' },
     absentAt: { F: 'Absente à {{time}}', M: 'Absent à {{time}}' },
     alsoAbsentAt: { F: 'Absente à {{time}}', M: 'Absent à {{time}}' },
@@ -39,7 +41,8 @@ export const rolls: typeof english.rolls = {
   otherTeacher:
     'Ce cours n’est pas le vôtre. L’appel revient à son enseignant ou à l’administration.',
   tooOld: 'Ce cours date de plus de 7 jours. Demandez à l’administration de faire l’appel.',
-  savedRollUnknown: 'Si cet appel a déjà été fait sur un autre téléphone, le vôtre le remplacera.',
+  savedRollUnknown:
+    'Si cet appel a déjà été fait sur un autre téléphone, votre saisie s’y ajoutera.',
   hiddenPupilsMessage: 'Vous ne voyez que les élèves de vos classes.',
   noPupilsTitle: 'Aucun élève à cette date',
   noPupilsMessage: 'L’appel sera possible dès que l’administration aura inscrit des élèves.',
@@ -49,6 +52,45 @@ export const rolls: typeof english.rolls = {
   laterEnrollmentsHint: 'Si un élève était déjà dans la classe ce jour-là, ajoutez-le à cet appel.',
   addToRoll: 'Ajouter {{name}} à l’appel',
   addedToRoll: '{{name}} fait partie de la classe depuis le {{date}}.',
+  discardChanges: 'Annuler mes modifications',
+  pendingMessage:
+    'Un appel a été envoyé pour ce cours. Il comptera dès que l’administration l’aura approuvé.',
+  deletion: {
+    label: 'Supprimer l’appel',
+    title: 'Supprimer cet appel ?',
+    message: 'Il ne comptera plus dans les taux ni dans les alertes. Son historique est conservé.',
+    done: 'Appel supprimé',
+  },
+  notHeld: {
+    title: 'Cours non assuré',
+    badge: 'Non assuré',
+    question: 'Pourquoi le cours n’a-t-il pas eu lieu ?',
+    effect: 'Personne n’est noté absent et aucun appel n’est attendu.',
+    replacesRoll: 'L’appel déjà fait sera supprimé.',
+    reason: {
+      teacher_absent: 'Enseignant absent',
+      exam: 'Examen',
+      event: 'Activité de l’école',
+      other: 'Autre motif',
+    },
+    saved: 'Cours noté comme non assuré',
+    undo: 'Le cours a eu lieu',
+    emptyTitle: 'Aucun cours non assuré',
+    emptyMessage:
+      'Pour en signaler un, ouvrez son appel et choisissez « Cours non assuré » dans le menu.',
+  },
+  allAbsent: {
+    title: 'Toute la classe est absente ?',
+    message: 'Ces absences peuvent déclencher un message à chaque famille.',
+    confirm: 'Oui, noter {{pupilCount}} absents',
+  },
+  away: {
+    title: 'De retour après 5 jours ou plus ?',
+    message: 'Cochez chaque élève qui est de nouveau en classe.',
+    back: 'De retour en classe',
+    stillAbsent: { F: 'Toujours absente', M: 'Toujours absent' },
+    submit: 'Confirmer et valider',
+  },
   home: {
     morning: 'Bonjour,',
     afternoon: 'Bonjour,',
@@ -62,6 +104,8 @@ export const rolls: typeof english.rolls = {
     todaysLessons: 'Cours du jour',
     takenCount_one: '{{count}} appel sur {{lessonCount}}',
     takenCount_other: '{{count}} appels sur {{lessonCount}}',
+    unsentChanges: 'Modifications non validées',
+    expiredDraft: 'Appel non validé en {{className}}',
     backToToday: 'Revenir à aujourd’hui',
     missingCount_one: '{{count}} appel à rattraper',
     missingCount_other: '{{count}} appels à rattraper',
@@ -79,5 +123,10 @@ export const rollsErrors: typeof english.rollsErrors = {
   roll_date_future: 'On ne peut pas faire l’appel pour une date à venir.',
   roll_weekday_mismatch: 'Ce cours n’a pas lieu ce jour de la semaine.',
   roll_slot_inactive: 'Ce cours ne figurait pas à l’emploi du temps à cette date.',
-  roll_date_closed: 'L’école était fermée à cette date : {{closure_name}}.',
+  roll_date_closed: 'Il n’y avait pas cours à cette date : {{closure_name}}.',
+  roll_too_old: 'Ce cours date de plus de 7 jours. Adressez-vous à l’administration.',
+  roll_changed: 'Quelqu’un vient de faire ou de modifier cet appel. Vérifiez-le d’abord.',
+  roll_queued: 'Cet appel attend d’être envoyé. Vous pourrez le supprimer ensuite.',
+  lesson_not_held:
+    'Ce cours est noté comme non assuré. S’il a eu lieu, ouvrez-le pour le rétablir.',
 };

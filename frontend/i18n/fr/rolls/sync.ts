@@ -45,11 +45,20 @@ export const sync: typeof english.sync = {
     conflict: 'Quelqu’un a modifié cet appel avant vous. L’administration décidera.',
     approved: 'L’administration l’a approuvé. Il est pris en compte.',
     rejected: 'Votre saisie n’a pas été retenue. Renseignez-vous auprès de l’administration.',
+    aheadOfServer:
+      'Le serveur n’est pas encore à cette date. Nipo réessaie. Vérifiez la date de votre téléphone.',
+    unknown_revision:
+      'Le serveur n’a plus la version que vous avez corrigée. L’administration décidera.',
+    reassigned: 'Ce cours a été confié à un autre enseignant. L’administration décidera.',
     skipped_one:
       '{{count}} élève ne faisait pas partie de la classe ce jour-là et n’a pas été compté.',
     skipped_other:
       '{{count}} élèves ne faisaient pas partie de la classe ce jour-là et n’ont pas été comptés.',
   },
+  unsentTitle_one: 'Un appel n’a pas été envoyé.',
+  unsentTitle_other: '{{count}} appels n’ont pas été envoyés.',
+  unsentMessage:
+    'Votre accès a pris fin avant l’envoi. Prévenez l’école : {{lessons}}. Votre saisie reste sur ce téléphone et pourra être envoyée si votre accès est rétabli.',
   openRoll: 'Ouvrir l’appel',
   otherMembership: 'Pour l’ouvrir, changez d’école ou de rôle dans les Réglages.',
   resend: 'Renvoyer',

@@ -17,6 +17,22 @@ export const calendar: typeof english.calendar = {
   termEndedMessage:
     'Ajoutez le suivant pour continuer à suivre la présence et les appels manquants.',
   addNextTerm: 'Ajouter le trimestre suivant',
+  closedClasses: 'Classes concernées',
+  wholeSchool: 'Toute l’école',
+  classCount_one: '{{count}} classe',
+  classCount_other: '{{count}} classes',
+  coveredRolls: {
+    title_one: 'Supprimer l’appel fait à ces dates ?',
+    title_other: 'Supprimer les {{count, number}} appels faits à ces dates ?',
+    rollCount_one: '{{count, number}} appel',
+    rollCount_other: '{{count, number}} appels',
+    otherClasses_one: 'et {{count}} autre classe',
+    otherClasses_other: 'et {{count}} autres classes',
+    effect_one: 'Une absence ne compterait plus dans les taux ni dans les alertes.',
+    effect_other:
+      '{{count, number}} absences ne compteraient plus dans les taux ni dans les alertes.',
+    keep: 'Conserver',
+  },
   terms: {
     title: 'Trimestres',
     add: 'Ajouter un trimestre',
@@ -40,7 +56,7 @@ export const calendar: typeof english.calendar = {
     editTitle: 'Modifier la fermeture',
     namePlaceholder: 'Par exemple, congés de Pâques',
     explanation:
-      'Aucun appel n’est attendu ni possible ces jours-là. Les appels déjà faits sont conservés.',
+      'Aucun appel n’est attendu ni possible ces jours-là. Si des appels sont déjà faits, Nipo propose de les supprimer.',
     saved: 'Fermeture enregistrée',
     delete: 'Supprimer cette fermeture',
     deleteMessage: 'Les appels seront de nouveau attendus ces jours-là.',

@@ -30,9 +30,16 @@ function buildSubmission(id, overrides = {}) {
   };
 }
 
-function renderSubmissions(Screen, submissions) {
+/** Without storedOutcome, each submission gets the requested one. */
+function renderSubmissions(Screen, submissions, storedOutcome = undefined) {
   mockApi.onGet(/^\/roll-submissions/).reply(200, buildPage(submissions));
-  mockApi.onPatch('/roll-submissions').reply(200, buildPage([]));
+  mockApi.onPatch('/roll-submissions').reply(({ data }) => {
+    const { submission_ids, outcome } = JSON.parse(data);
+    return [
+      200,
+      buildPage(submission_ids.map((id) => ({ id, outcome: storedOutcome ?? outcome }))),
+    ];
+  });
   return renderScreen(Screen, { params: { slotId: 'slot-1', date: '2027-02-11' } });
 }
 
@@ -57,6 +64,14 @@ it('rejects a roll after the admin confirms', async () => {
   expect(listRequestBodies('patch')).toMatchObject([
     { submission_ids: ['1'], outcome: 'rejected' },
   ]);
+});
+
+it('reports no approval of a roll that another admin has rejected', async () => {
+  const { user } = renderSubmissions(RollApprovalsScreen, [buildSubmission('1')], 'rejected');
+
+  await pressButton(user, 'Approve');
+
+  expect(await screen.findByText(/^One roll was left unchanged/)).toBeOnTheScreen();
 });
 
 it('approves all rolls in batches within the server’s limit', async () => {

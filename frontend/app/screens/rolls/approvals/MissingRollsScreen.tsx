@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { CancelledLessonList } from '@/components/rolls/approvals/CancelledLessonList';
 import {
   MissingRollsByDay,
   MissingRollsByTeacher,
@@ -13,7 +14,7 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { TeacherMissingRollCount } from '@/services/api/generated';
 import { getWeekStart } from '@/utils/domain/dates';
 
-const VIEWS = ['day', 'teacher'] as const;
+const VIEWS = ['day', 'teacher', 'notHeld'] as const;
 const PERIODS = ['today', 'week', 'term'] as const;
 
 export function MissingRollsScreen({ route }: ScreenProps<'MissingRolls'>): ReactElement {
@@ -59,11 +60,13 @@ export function MissingRollsScreen({ route }: ScreenProps<'MissingRolls'>): Reac
           />
         )}
       </View>
-      {view === 'day' || teacher ? (
+      {(view === 'day' || teacher) && (
         <MissingRollsByDay filter={filter} teacherMemberId={teacher?.teacher_member_id} />
-      ) : (
+      )}
+      {view === 'teacher' && !teacher && (
         <MissingRollsByTeacher filter={filter} onSelectTeacher={setTeacher} />
       )}
+      {view === 'notHeld' && <CancelledLessonList filter={filter} />}
     </StackScreen>
   );
 }

@@ -37,7 +37,7 @@ export function RollHistoryScreen({ navigation, route }: ScreenProps<'RollHistor
                 }}
               />
             }
-            renderItem={({ item }) => <RollHistoryEntry submission={item} />}
+            renderItem={({ item }) => <RollHistoryEntry submission={item} history={submissions} />}
           />
         )}
       </QueryBoundary>

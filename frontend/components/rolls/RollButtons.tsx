@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, MoreActionsButton, type SheetAction } from '@/components/ui';
+import { useHasDraft } from '@/hooks/rolls/useHasDraft';
+import type { EditableRoll } from '@/hooks/rolls/useRoll';
+import { useRollDeletion } from '@/hooks/rolls/useRollDeletion';
+import type { RollLesson } from '@/hooks/rolls/useRollLesson';
+import { useRollSubmission } from '@/hooks/rolls/useRollSubmission';
+import { showErrorToast } from '@/services/errorReporting';
+import { deleteDraft } from '@/services/offline/rollQueue';
+import { formatLessonTitle } from '@/utils/formatting/rolls';
+
+import { RollQuestionSheet } from './RollQuestionSheet';
+
+interface RollButtonsProps {
+  rollLesson: RollLesson;
+  roll: EditableRoll;
+}
+
+interface RollMenuButtonProps extends RollButtonsProps {
+  onCancelLesson: () => void;
+  onDelete: () => void;
+}
+
+function RollMenuButton({
+  rollLesson,
+  roll,
+  onCancelLesson,
+  onDelete,
+}: RollMenuButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { lesson, refusalMessage, exceedsMaxRollAge, isOtherTeachersLesson } = rollLesson;
+  const hasDraft = useHasDraft(lesson);
+  if (isOtherTeachersLesson) return null;
+
+  const actions: SheetAction[] = [];
+  if (hasDraft && roll.isTaken) {
+    actions.push({
+      icon: 'arrow-undo',
+      label: t('rolls.discardChanges'),
+      onPress: () => void deleteDraft(lesson).catch(showErrorToast),
+    });
+  }
+  if (!refusalMessage && !exceedsMaxRollAge) {
+    actions.push({
+      icon: 'remove-circle',
+      label: t('rolls.notHeld.title'),
+      onPress: onCancelLesson,
+    });
+  }
+  actions.push({
+    icon: 'time',
+    label: t('rolls.history'),
+    onPress: () =>
+      navigation.navigate('RollHistory', { slotId: lesson.slot.id, date: lesson.date }),
+  });
+  if (roll.isTaken && !exceedsMaxRollAge) {
+    actions.push({
+      icon: 'trash',
+      label: t('rolls.deletion.label'),
+      isDestructive: true,
+      onPress: onDelete,
+    });
+  }
+  return <MoreActionsButton title={formatLessonTitle(lesson.slot)} actions={actions} />;
+}
+
+export function RollButtons({ rollLesson, roll }: RollButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { lesson, refusalMessage } = rollLesson;
+  const submitter = useRollSubmission(lesson, roll);
+  const { isDeleting, confirmDeletion } = useRollDeletion(lesson, roll.savedRevision);
+  return (
+    <View className="flex-row items-center gap-2">
+      <RollMenuButton
+        rollLesson={rollLesson}
+        roll={roll}
+        onCancelLesson={() => submitter.setQuestion({ kind: 'cancellationReason' })}
+        onDelete={confirmDeletion}
+      />
+      <Button
+        label={t('rolls.submit')}
+        className="flex-1"
+        isBusy={submitter.isSubmitting || isDeleting}
+        isDisabled={refusalMessage !== undefined || roll.pupils.length === 0}
+        onPress={submitter.submitDraft}
+      />
+      <RollQuestionSheet submitter={submitter} isTaken={roll.isTaken} />
+    </View>
+  );
+}
