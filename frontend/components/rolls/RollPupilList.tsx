@@ -8,7 +8,7 @@ import { EmptyState, NoSearchResults, Notice, ScreenList, SearchField } from '@/
 import type { EditableRoll } from '@/hooks/rolls/useRoll';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { usePermissions } from '@/hooks/usePermissions';
-import type { FormerPupil } from '@/services/api/generated';
+import type { RosterPupil } from '@/services/api/generated';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 
 import { LaterEnrollments } from './LaterEnrollments';
@@ -42,7 +42,7 @@ export function RollPupilList({ rollLesson, roll }: RollPupilListProps): ReactEl
   const { lesson, refusalMessage, exceedsMaxRollAge } = rollLesson;
   const isReadOnly = refusalMessage !== undefined;
   const [search, setSearch] = useState('');
-  const isMatch = (pupil: FormerPupil): boolean =>
+  const isMatch = (pupil: RosterPupil): boolean =>
     search === '' || matchesSearch(formatFullName(pupil), search);
   const laterEnrollments = roll.laterEnrollments.filter(isMatch);
   const hasPupils = roll.pupils.length > 0;

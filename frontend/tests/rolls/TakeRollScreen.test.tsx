@@ -17,7 +17,7 @@ import {
   listUploads,
   mockRollData,
 } from '../support/rolls';
-import { openRoll, renderRollScreens } from '../support/rollScreens';
+import { openRoll, renderRoll, renderRollScreens } from '../support/rollScreens';
 import { buildSlot } from '../support/timetable';
 
 // Counts renders.
@@ -25,14 +25,6 @@ jest.mock('@/components/ui/Text', () => {
   const textModule = jest.requireActual('@/components/ui/Text');
   return { ...textModule, Text: jest.fn(textModule.Text) };
 });
-
-async function renderRoll({ role = 'teacher', params = {}, ...data } = {}) {
-  mockRollData(data);
-  mockApi.onPut('/rolls').reply(createUploadHandler());
-  const { user } = await renderRollScreens(role);
-  await openRoll(params);
-  return { user };
-}
 
 function listStatuses(...names) {
   return names.map((name) => getButton(new RegExp(name)).props.accessibilityValue.text);

@@ -8,6 +8,8 @@ import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';
 
 import { buildAccount } from './accounts';
 import { advanceTime } from './interactions';
+import { mockApi } from './mockApi';
+import { createUploadHandler, mockRollData } from './rolls';
 import { openStoredSession } from './session';
 
 function OfflineSync() {
@@ -34,4 +36,13 @@ export async function renderRollScreens(role = 'teacher') {
 export async function openRoll(params = {}) {
   act(() => navigationRef.navigate('TakeRoll', { slotId: 'slot-1', ...params }));
   await advanceTime();
+}
+
+/** Opens Take roll on a server that holds data and saves each upload. */
+export async function renderRoll({ role = 'teacher', params = {}, ...data } = {}) {
+  mockRollData(data);
+  mockApi.onPut('/rolls').reply(createUploadHandler());
+  const { user } = await renderRollScreens(role);
+  await openRoll(params);
+  return { user };
 }

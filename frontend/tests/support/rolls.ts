@@ -77,12 +77,15 @@ export function mockRollData({
   enrollments = ['Awa', 'Binta', 'Coumba'].map((name) => buildEnrollment(name)),
   excuses = [],
   rolls = [],
+  awayPupils = [],
+  cancellations = [],
+  pendingSlotIds = [],
 } = {}) {
   const rosterVersion = {
     class_id: 'class-1',
     version: calculateDigest(JSON.stringify([enrollments, excuses])),
   };
-  const roster = { ...rosterVersion, enrollments, excuses };
+  const roster = { ...rosterVersion, enrollments, excuses, away_pupils: awayPupils };
   const ownSlots = slots.filter((slot) => slot.teacher_member_id === 'member-teacher');
   const schedule = { terms: TERMS, closures, slots: ownSlots, substitutions };
   const version = calculateDigest(JSON.stringify(schedule));
@@ -100,12 +103,12 @@ export function mockRollData({
     .onGet(/^\/classes\/class-1\/rolls/)
     .reply(({ url }) => [
       200,
-      { ...buildPage(rolls), roster: url.includes(roster.version) ? null : roster },
+      { ...buildPage(rolls), cancellations, pending_slot_ids: pendingSlotIds, roster: url.includes(roster.version) ? null : roster },
     ]);
   mockApi
     .onGet(/^\/rolls\/recent/)
     .reply(({ url }) => [
       200,
-      { ...buildPage(rolls), synced_at: NOW, is_incremental: url.includes('synced_at') },
+      { ...buildPage(rolls), cancellations, synced_at: NOW, is_incremental: url.includes('synced_at') },
     ]);
 }

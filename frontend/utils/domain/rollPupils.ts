@@ -3,7 +3,7 @@
 import type {
   AttendanceStatus,
   ClassRoster,
-  FormerPupil,
+  RosterPupil,
   RollSummary,
   RosterEnrollment,
 } from '@/services/api/generated';
@@ -11,7 +11,7 @@ import { formatFullName } from '@/utils/formatting/names';
 
 import { findPreviousRoll, getRollStatuses, type Lesson, type PupilStatuses } from './rolls';
 
-export interface RollPupil extends FormerPupil {
+export interface RollPupil extends RosterPupil {
   /** The status before any change in the draft. Undefined if a taken roll has none for the pupil. */
   baseStatus?: AttendanceStatus;
   isEnrolled: boolean;
@@ -77,7 +77,7 @@ export function listRollPupils(
     .map(({ pupil_id }) => pupil_id);
   const awayPupilIds = listAwayPupilIds(roster, date, rolls.knownRolls);
   const previousRoll = findPreviousRoll(rolls.knownRolls, lesson);
-  const buildPupil = (pupil: FormerPupil, isEnrolled: boolean): RollPupil => ({
+  const buildPupil = (pupil: RosterPupil, isEnrolled: boolean): RollPupil => ({
     ...pupil,
     baseStatus: getBaseStatus(pupil.pupil_id, rolls),
     isEnrolled,

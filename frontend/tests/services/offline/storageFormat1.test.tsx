@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { migrateFormat1 } from '@/services/offline/format1Migration';
-import { openOfflineStore } from '@/services/offline/offlineStore';
+import { offlineStore, openOfflineStore } from '@/services/offline/offlineStore';
 
 import storedEntries from '../../fixtures/storageFormat1.json';
 import { buildAccount, TODAY } from '../../support/accounts';
@@ -65,7 +65,7 @@ it('opens the draft beside an unparsable queue entry', async () => {
   expect(getButton(/Binta/)).toHaveAccessibilityValue({ text: 'Late' });
 });
 
-it('keeps the unsent roll when no write succeeds at the first start', async () => {
+async function migrateWithFullStorage() {
   const account = buildAccount('teacher');
   const session = { serverUrl: '', userId: account.id, token: 'token' };
   await openOfflineStore(session);
@@ -73,8 +73,18 @@ it('keeps the unsent roll when no write succeeds at the first start', async () =
     () => Promise.reject(new Error('database or disk is full')),
     () => migrateFormat1(session, account.memberships),
   );
+}
 
-  await openStoredSession(account);
+it('keeps the rosters in memory when no write succeeds at the first start', async () => {
+  await migrateWithFullStorage();
+
+  expect(Object.keys(offlineStore.getState().rosters)).toEqual(['class-1']);
+});
+
+it('keeps the unsent roll when no write succeeds at the first start', async () => {
+  await migrateWithFullStorage();
+
+  await openStoredSession(buildAccount('teacher'));
 
   expect(listQueueStates()).toEqual(['slot-1 queued']);
 });

@@ -11,13 +11,16 @@ class RosterVersionQuery(RequestModel):
     school_id: UUID
 
 
-class RosterEnrollmentResponse(ResponseModel):
-    """From start_date, inclusive, to end_date, exclusive. A null bound is open."""
-
+class RosterPupilResponse(ResponseModel):
     pupil_id: UUID
     first_name: str
     last_name: str
     gender: Gender
+
+
+class RosterEnrollmentResponse(RosterPupilResponse):
+    """From start_date, inclusive, to end_date, exclusive. A null bound is open."""
+
     registration_number: str | None = None
     start_date: date | None
     end_date: date | None

@@ -23,12 +23,11 @@ from nipo.features.rolls.rosters.queries import (
     load_rosters,
     require_roll_member,
 )
-from nipo.features.rolls.rosters.schemas import ClassRosterResponse
+from nipo.features.rolls.rosters.schemas import ClassRosterResponse, RosterPupilResponse
 from nipo.features.rolls.rules import PupilStatuses, get_teacher_roll_range
 from nipo.features.rolls.summaries.schemas import (
     ClassRollPage,
     ClassRollQuery,
-    FormerPupilResponse,
     RecentRollPage,
     RecentRollQuery,
     RollSummaryResponse,
@@ -225,7 +224,7 @@ def _fetch_unmarked_pupil_ids(
 @bypass_row_policies()
 def _fetch_former_pupils(
     is_selected: ColumnElement[bool],
-) -> defaultdict[LessonKey, list[FormerPupilResponse]]:
+) -> defaultdict[LessonKey, list[RosterPupilResponse]]:
     enrollment = select_lesson_pupil_ids(TimetableSlot, Roll.date).where(
         Enrollment.pupil_id == AttendanceRecord.pupil_id
     )
@@ -240,5 +239,5 @@ def _fetch_former_pupils(
     )
     pupils = defaultdict(list)
     for row in rows:
-        pupils[row.slot_id, row.date].append(FormerPupilResponse.model_validate(row))
+        pupils[row.slot_id, row.date].append(RosterPupilResponse.model_validate(row))
     return pupils

@@ -4,8 +4,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from nipo.features.rolls.cancellations.schemas import LessonCancellationResponse
-from nipo.features.rolls.rosters.schemas import ClassRosterResponse
-from nipo.rules.enums import Gender
+from nipo.features.rolls.rosters.schemas import ClassRosterResponse, RosterPupilResponse
 from nipo.schemas.base import Page, RequestModel, ResponseModel
 from nipo.schemas.fields import IsoDate, TimeOfDay
 
@@ -24,13 +23,6 @@ class RecentRollQuery(RequestModel):
     )
 
 
-class FormerPupilResponse(ResponseModel):
-    pupil_id: UUID
-    first_name: str
-    last_name: str
-    gender: Gender
-
-
 class RollSummaryResponse(ResponseModel):
     """A roll without its present pupils."""
 
@@ -44,7 +36,7 @@ class RollSummaryResponse(ResponseModel):
     unmarked_pupil_ids: list[UUID] = Field(
         default_factory=list, description="The lesson's pupils who have no record."
     )
-    former_pupils: list[FormerPupilResponse] = Field(
+    former_pupils: list[RosterPupilResponse] = Field(
         default_factory=list, description="Those who have a record and are no longer its pupils."
     )
 

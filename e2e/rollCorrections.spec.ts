@@ -1,0 +1,45 @@
+import { getVisibleText, navigateTo, pressButton, pressDialogButton, setAirplaneMode } from './support/device';
+import { buildRollPayload, createStaffedSchool } from './support/factories';
+import { expect, test } from './support/fixtures';
+import { countSavedStatuses, submitTwoAbsencesInFourTaps, waitForOfflineData } from './support/rolls';
+import { TODAY } from './support/server';
+
+test('an offline roll keeps the absence that an admin entered meanwhile', async ({ server, openApp }) => {
+  const { admin, teacher, slot, pupils } = await createStaffedSchool(server, 12);
+  const page = await openApp({ user: teacher });
+  await waitForOfflineData(page);
+  await setAirplaneMode(page, true);
+  await submitTwoAbsencesInFourTaps(page);
+  const otherPupil = pupils.find(({ first_name }) => !['Fatou', 'Khady'].includes(first_name));
+  await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils, [otherPupil]));
+
+  await setAirplaneMode(page, false);
+
+  await expect.poll(() => countSavedStatuses(admin, slot)).toEqual({ absent: 3, present: 9 });
+});
+
+test('a closure deletes the roll that it covers', async ({ server, openApp }) => {
+  const { admin, school, slot, pupils } = await createStaffedSchool(server, 2);
+  await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils, pupils));
+  const closure = await admin.post('/closures', { school_id: school.id, name: 'Grève', start_date: TODAY, end_date: TODAY });
+  const page = await openApp({ user: admin });
+  await navigateTo(page, 'ClosureForm', { closureId: closure.id });
+
+  await pressButton(page, 'Save');
+  await pressDialogButton(page, 'Delete');
+
+  await expect.poll(() => countSavedStatuses(admin, slot)).toEqual({});
+});
+
+test('a revoked teacher is told of her unsent roll', async ({ server, openApp }) => {
+  const { admin, teacher, teacherMember } = await createStaffedSchool(server, 12);
+  const page = await openApp({ user: teacher });
+  await waitForOfflineData(page);
+  await setAirplaneMode(page, true);
+  await submitTwoAbsencesInFourTaps(page);
+  await admin.patch(`/members/${teacherMember.id}`, { active: false });
+
+  await setAirplaneMode(page, false);
+
+  await expect(getVisibleText(page, 'One roll was not sent.')).toBeVisible();
+});
