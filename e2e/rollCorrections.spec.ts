@@ -1,10 +1,23 @@
-import { getVisibleText, navigateTo, pressButton, pressDialogButton, setAirplaneMode } from './support/device';
+import {
+  getVisibleText,
+  navigateTo,
+  pressButton,
+  pressDialogButton,
+  setAirplaneMode,
+} from './support/device';
 import { buildRollPayload, createStaffedSchool } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { countSavedStatuses, submitTwoAbsencesInFourTaps, waitForOfflineData } from './support/rolls';
+import {
+  countSavedStatuses,
+  submitTwoAbsencesInFourTaps,
+  waitForOfflineData,
+} from './support/rolls';
 import { TODAY } from './support/server';
 
-test('an offline roll keeps the absence that an admin entered meanwhile', async ({ server, openApp }) => {
+test('an offline roll keeps the absence that an admin entered meanwhile', async ({
+  server,
+  openApp,
+}) => {
   const { admin, teacher, slot, pupils } = await createStaffedSchool(server, 12);
   const page = await openApp({ user: teacher });
   await waitForOfflineData(page);
@@ -21,7 +34,12 @@ test('an offline roll keeps the absence that an admin entered meanwhile', async 
 test('a closure deletes the roll that it covers', async ({ server, openApp }) => {
   const { admin, school, slot, pupils } = await createStaffedSchool(server, 2);
   await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils, pupils));
-  const closure = await admin.post('/closures', { school_id: school.id, name: 'Grève', start_date: TODAY, end_date: TODAY });
+  const closure = await admin.post('/closures', {
+    school_id: school.id,
+    name: 'Grève',
+    start_date: TODAY,
+    end_date: TODAY,
+  });
   const page = await openApp({ user: admin });
   await navigateTo(page, 'ClosureForm', { closureId: closure.id });
 

@@ -130,7 +130,9 @@ test('sync queue', async ({ server, openApp }) => {
   await submitAbsence(page, slots[0]);
   await submitAbsence(page, slot, LAST_WEEK);
   await admin.put('/rolls', {
-...buildRollPayload(slots[0], TODAY, pupils), records: pupils.map(({ id }) => ({ pupil_id: id, status: 'late' })) });
+    ...buildRollPayload(slots[0], TODAY, pupils),
+    records: pupils.map(({ id }) => ({ pupil_id: id, status: 'late' })),
+  });
   const closure = { name: 'Grève', start_date: LAST_WEEK, end_date: LAST_WEEK };
   await admin.post('/closures', { school_id: school.id, ...closure });
   await setAirplaneMode(page, false);

@@ -107,11 +107,11 @@ export async function storeRoster(
   roster: ClassRoster,
 ): Promise<void> {
   const storedRoster = offlineStore.getState().rosters[roster.class_id]?.data;
+  await storeDownload(session, 'rosters', roster.class_id, buildDownload(schoolId, roster));
   // An enrollment changes who is unmarked in a saved roll, which no incremental response reports.
   if (storedRoster && hashKey(storedRoster.enrollments) !== hashKey(roster.enrollments)) {
     await updateSavedRolls(session, schoolId, { synced_at: undefined });
   }
-  await storeDownload(session, 'rosters', roster.class_id, buildDownload(schoolId, roster));
 }
 
 /** Fetches the rosters that changed, and deletes those of the classes that are no longer listed. */

@@ -12,7 +12,6 @@ import {
   buildEnrollment,
   buildRollSummary,
   calculateDigest,
-  createUploadHandler,
   LAST_WEEK,
   listUploads,
   mockRollData,
@@ -109,6 +108,7 @@ it('keeps two queued absences when a third pupil is marked late offline', async 
 
 it('reopens an uploaded roll offline', async () => {
   const { user } = await renderRoll();
+  mockApi.onGet(/^\/classes\/class-1\/rolls/).networkError();
   await pressButtons(user, /Awa/, 'Submit roll');
   await setOnline(false);
 
@@ -172,7 +172,7 @@ it.each([
   [/not taught on that day/, { params: { date: '2027-02-24' } }],
   [/more than 7 days old/, { params: { date: '2027-02-11' } }],
   [
-    /closed on that date: Strike/,
+    /no class on that date: Strike/,
     { params: { date: TODAY }, closures: [{ name: 'Strike', start_date: TODAY, end_date: TODAY }] },
   ],
   [
@@ -192,14 +192,14 @@ it('lets an admin submit a roll of any past date', async () => {
   expect(getButton('Submit roll')).toBeEnabled();
 });
 
-it('warns an offline admin that an unseen roll would be replaced', async () => {
+it('warns an offline admin that the lesson may have a saved roll', async () => {
   mockRollData();
   await renderRollScreens('admin');
   await setOnline(false);
 
   await openRoll({ date: LAST_WEEK });
 
-  expect(screen.getByText(/yours will replace it/)).toBeOnTheScreen();
+  expect(screen.getByText(/your marks will be added to it/)).toBeOnTheScreen();
 });
 
 it('refuses an official', async () => {

@@ -3,10 +3,22 @@ import { act, screen } from '@testing-library/react-native';
 import { saveDraft } from '@/services/offline/rollQueue';
 
 import { NOW, TODAY } from '../support/accounts';
-import { filterShownButtons, getButton, pressButtons, receiveEvent, setOnline } from '../support/interactions';
+import {
+  filterShownButtons,
+  getButton,
+  pressButtons,
+  receiveEvent,
+  setOnline,
+} from '../support/interactions';
 import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { listSubmissions } from '../support/rollQueue';
-import { buildEnrollment, buildRollSummary, calculateDigest, listUploads, mockRollData } from '../support/rolls';
+import {
+  buildEnrollment,
+  buildRollSummary,
+  calculateDigest,
+  listUploads,
+  mockRollData,
+} from '../support/rolls';
 import { renderRoll, renderRollScreens } from '../support/rollScreens';
 import { buildSlot } from '../support/timetable';
 
@@ -14,7 +26,9 @@ const CANCELLATION = { id: 'cancellation-1', slot_id: 'slot-1', date: TODAY, rea
 const SAVED_ROLLS = [buildRollSummary({ absent_pupil_ids: ['Awa'] })];
 
 function mockDeletedRolls() {
-  mockApi.onGet(/^\/rolls\/recent/).reply(200, { ...buildPage([]), synced_at: NOW, is_incremental: false });
+  mockApi
+    .onGet(/^\/rolls\/recent/)
+    .reply(200, { ...buildPage([]), synced_at: NOW, is_incremental: false });
 }
 
 it('shows a pupil without a record as not marked', async () => {
@@ -32,7 +46,10 @@ it('omits an unmarked pupil from a correction', async () => {
 });
 
 it('lists a former pupil who has a record', async () => {
-  const roll = buildRollSummary({ absent_pupil_ids: ['Dior'], former_pupils: [buildEnrollment('Dior')] });
+  const roll = buildRollSummary({
+    absent_pupil_ids: ['Dior'],
+    former_pupils: [buildEnrollment('Dior')],
+  });
 
   await renderRoll({ rolls: [roll] });
 

@@ -99,16 +99,22 @@ export function mockRollData({
   mockApi.onGet(/^\/classes\?/).reply(200, buildPage([{ id: 'class-1', archived: false }]));
   mockApi.onGet(/^\/roster-versions/).reply(200, buildPage([rosterVersion]));
   mockApi.onGet('/classes/class-1/roster').reply(200, roster);
-  mockApi
-    .onGet(/^\/classes\/class-1\/rolls/)
-    .reply(({ url }) => [
-      200,
-      { ...buildPage(rolls), cancellations, pending_slot_ids: pendingSlotIds, roster: url.includes(roster.version) ? null : roster },
-    ]);
-  mockApi
-    .onGet(/^\/rolls\/recent/)
-    .reply(({ url }) => [
-      200,
-      { ...buildPage(rolls), cancellations, synced_at: NOW, is_incremental: url.includes('synced_at') },
-    ]);
+  mockApi.onGet(/^\/classes\/class-1\/rolls/).reply(({ url }) => [
+    200,
+    {
+      ...buildPage(rolls),
+      cancellations,
+      pending_slot_ids: pendingSlotIds,
+      roster: url.includes(roster.version) ? null : roster,
+    },
+  ]);
+  mockApi.onGet(/^\/rolls\/recent/).reply(({ url }) => [
+    200,
+    {
+      ...buildPage(rolls),
+      cancellations,
+      synced_at: NOW,
+      is_incremental: url.includes('synced_at'),
+    },
+  ]);
 }

@@ -54,6 +54,7 @@ it('shows the roll that the server saved without another request', async () => {
     late_pupil_ids: ['Binta'],
   });
   mockApi.onPut('/rolls').reply(createUploadHandler({ roll }));
+  mockApi.onGet(/^\/classes\/class-1\/rolls/).networkError();
 
   await pressButtons(user, 'Take roll', /Awa/, 'Submit roll');
 

@@ -7,7 +7,13 @@ import { enqueueRoll, queueSubmission } from '@/services/offline/rollQueue';
 import { expireDownloads } from '@/services/offline/sync';
 
 import { buildErrorBody, buildPage, mockApi } from '../../support/mockApi';
-import { failFirstUpload, listQueueStates, listSubmissions, queueRolls, runSync } from '../../support/rollQueue';
+import {
+  failFirstUpload,
+  listQueueStates,
+  listSubmissions,
+  queueRolls,
+  runSync,
+} from '../../support/rollQueue';
 import { buildRollSummary, createUploadHandler, mockRollData } from '../../support/rolls';
 import { openStoredSession } from '../../support/session';
 import { buildSlot } from '../../support/timetable';
@@ -38,7 +44,10 @@ it('sends the next roll when a refusal cannot be stored', async () => {
   failFirstUpload(422, buildErrorBody('roll_slot_inactive'));
   await queueRolls('first', 'second');
 
-  await AsyncStorage.setItem.withImplementation(() => Promise.reject(new Error('database or disk is full')), runSync);
+  await AsyncStorage.setItem.withImplementation(
+    () => Promise.reject(new Error('database or disk is full')),
+    runSync,
+  );
 
   expect(listQueueStates()).toEqual(['first refused']);
 });
