@@ -8,6 +8,7 @@ from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.smtp_server import start_smtp_server
 from tests.support import factories
+from tests.support.alerts import RollSubmitter
 from tests.support.application import (
     create_temporary_app,
 )
@@ -157,6 +158,11 @@ def official_client(official):
 @pytest.fixture
 def parent_client(parent):
     return factories.create_client(parent.user_id)
+
+
+@pytest.fixture
+def roll_submitter(admin_client, class_group, teacher):
+    return RollSubmitter(admin_client, class_group, teacher)
 
 
 @pytest.fixture

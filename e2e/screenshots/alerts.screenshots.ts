@@ -25,7 +25,7 @@ test('alert inbox', async ({ openApp, demoUsers }) => {
   await pressButton(page, 'Select alerts');
   await page.getByRole('checkbox', { name: /·/ }).first().click();
   await captureScreen(page, 'alerts-selection');
-  await pressButton(page, 'Select all shown');
+  await pressButton(page, 'Select all');
   await pressButton(page, 'Resolve');
   await captureScreen(page, 'alerts-resolve-dialog');
   await pressButton(page, 'Cancel');

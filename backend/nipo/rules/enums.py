@@ -95,6 +95,7 @@ class AlertState(StrEnum):
 class ResolutionReason(StrEnum):
     MANUAL = auto()
     CORRECTED = auto()
+    RECOVERED = auto()
     WITHDRAWN = auto()
 
 

@@ -9,6 +9,9 @@ ONE_DAY = timedelta(days=1)
 # The maximum age of a roll that a teacher submits without approval, and of a substitution
 # that still gives access to its class.
 TEACHER_ROLL_MAX_AGE_DAYS = 7
+# An absence before this window, as in a paper roll entered late, opens no case and sends no
+# reminder.
+CASE_WINDOW_DAYS = 14
 
 
 @dataclass(frozen=True, order=True)

@@ -38,3 +38,8 @@ def can_be_mobile(phone: str) -> bool:
     mobile_types = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
     has_country = phonenumbers.region_code_for_number(number) in phonenumbers.SUPPORTED_REGIONS
     return has_country and phonenumbers.number_type(number) in mobile_types
+
+
+def format_local_phone(phone: str, country: str) -> str:
+    """Return the E.164 number as it is dialled from country."""
+    return phonenumbers.format_out_of_country_calling_number(phonenumbers.parse(phone), country)

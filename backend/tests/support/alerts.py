@@ -4,6 +4,7 @@ from datetime import time, timedelta
 
 from tests.support.dates import TODAY
 from tests.support.factories import create_slot
+from tests.support.notifications import send_notifications
 from tests.support.responses import list_items
 from tests.support.rolls import submit_roll
 
@@ -45,6 +46,14 @@ class RollSubmitter:
         """days has the statuses of consecutive school days, the last of which is end_date."""
         for statuses, roll_date in zip(days, list_school_days(len(days), end_date), strict=True):
             self.submit_day(pupils, statuses, roll_date)
+
+    def advance_days(self, clock, pupils, days):
+        """Move clock through the next weekdays, with each day's rolls and messages."""
+        for statuses in days:
+            clock.now += timedelta(days=3 if clock.now.isoweekday() == 5 else 1)
+            self.schedule_lessons(len(statuses), clock.now.date())
+            self.submit_day(pupils, statuses, clock.now.date())
+            send_notifications()
 
 
 def list_school_days(day_count, end_date=TODAY):

@@ -1,9 +1,12 @@
 """Builders and readers for the notification outbox."""
 
-from nipo.features.notifications.services import create_notifications
+from nipo.features.notifications.families.rules import AbsenceReport
+from nipo.features.notifications.families.services import notify_families
+from nipo.features.notifications.staff.services import notify_staff
 from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
 from nipo.models import Notification
 from tests.support.application import application_under_test, open_system_session
+from tests.support.dates import TODAY
 from tests.support.factories import create_alert, list_rows
 
 
@@ -11,7 +14,9 @@ def open_alerts(pupil, kinds=("repeated_absence",)):
     """Insert an alert of each kind, and the messages for them."""
     alerts = [create_alert(pupil, kind=kind) for kind in kinds]
     with open_system_session():
-        create_notifications(pupil.school_id, alerts)
+        report = AbsenceReport(pupil.id, TODAY, [alert.id for alert in alerts], is_reminder=False)
+        notify_families(pupil.school_id, [report])
+        notify_staff(pupil.school_id, alerts=alerts)
     return alerts
 
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SchoolFields } from '@/components/accounts/settings/SchoolFields';
+import { CountUnitField } from '@/components/alerts/CountUnitField';
 import { DateTimeField, FormScreen, SectionHeader, TextField } from '@/components/ui';
 import { useCreateSchoolForm } from '@/hooks/accounts/auth/useCreateSchoolForm';
 import { getDefaultTermEnd } from '@/utils/domain/calendar';
@@ -41,6 +42,8 @@ export function CreateSchoolScreen(): ReactElement {
         defaultValue={getDefaultTermEnd(termStart)}
         {...form.bindField('term_end')}
       />
+      <SectionHeader title={t('common.tabs.Alerts')} />
+      <CountUnitField {...form.bindField('alert_count_unit')} />
     </FormScreen>
   );
 }

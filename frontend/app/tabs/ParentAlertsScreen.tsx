@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
 import { useSchool } from '@/hooks/useMembership';
+import { groupAlerts } from '@/utils/domain/alerts';
 
 const STATES = ['unresolved', 'resolved'] as const;
 
@@ -23,7 +24,12 @@ export function ParentAlertsScreen(): ReactElement {
   const navigation = useNavigation();
   const school = useSchool();
   const [state, setState] = useState<(typeof STATES)[number]>('unresolved');
-  const { query, items } = useAlerts({ school_id: school.id, state, children_only: true });
+  const { query, items } = useAlerts({
+    school_id: school.id,
+    state,
+    children_only: true,
+    group_by_pupil: state === 'unresolved',
+  });
 
   return (
     <TabScreen title={t('common.tabs.Alerts')} subtitle={school.name}>
@@ -38,13 +44,15 @@ export function ParentAlertsScreen(): ReactElement {
         {() => (
           <ScreenList
             key={state}
-            data={items}
+            data={groupAlerts(items)}
             pagination={query}
-            keyExtractor={({ id }) => id}
+            keyExtractor={([{ id }]) => id}
             renderItem={({ item }) => (
               <ParentAlertCard
-                alert={item}
-                onOpenPupil={() => navigation.navigate('PupilDetail', { pupilId: item.pupil_id })}
+                alerts={item}
+                onOpenPupil={() =>
+                  navigation.navigate('PupilDetail', { pupilId: item[0].pupil_id })
+                }
               />
             )}
             ListHeaderComponent={

@@ -7,11 +7,11 @@ import type { AlertActions } from '@/hooks/alerts/useAlertActions';
 import type { AlertSelection } from '@/hooks/alerts/useAlertSelection';
 import { useSchool } from '@/hooks/useMembership';
 import type { Alert } from '@/services/api/generated';
-import { canActOnAlert } from '@/utils/domain/alerts';
+import { type AlertGroup, canActOnAlert } from '@/utils/domain/alerts';
 import { formatInstant } from '@/utils/formatting/dates';
 
 import { AlertActionButtons } from './AlertActionButtons';
-import { AlertCauseLine } from './AlertCauseLine';
+import { AlertCauseLines } from './AlertCauseLines';
 import { AlertStatusBadges } from './AlertStatusBadges';
 import { PupilHeading } from './PupilHeading';
 
@@ -27,20 +27,25 @@ function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
   );
 }
 
+function isHandled({ state, notes }: Alert): boolean {
+  return state !== 'open' || Boolean(notes?.length);
+}
+
 interface AlertCardProps {
-  alert: Alert;
+  alerts: AlertGroup;
   actions: AlertActions;
   selection: AlertSelection;
 }
 
-export function AlertCard({ alert, actions, selection }: AlertCardProps): ReactElement {
+export function AlertCard({ alerts, actions, selection }: AlertCardProps): ReactElement {
   const navigation = useNavigation();
+  const [alert] = alerts;
   const { timezone } = useSchool(alert.school_id);
   const { isSelecting } = selection;
-  const isSelected = selection.selectedAlerts.includes(alert);
+  const isSelected = selection.isSelected(alerts);
   const isSelectable = canActOnAlert(alert) && alert.state !== 'resolved';
-  const isUnhandled = alert.state === 'open' && !alert.notes?.length;
-  const toggleAlert = (): void => selection.toggleAlert(alert);
+  const handledAlert = alerts.find(({ notes }) => notes?.length) ?? alerts.find(isHandled);
+  const toggleAlerts = (): void => selection.toggleAlerts(alerts);
   const openAlert = (): void => navigation.navigate('AlertDetail', { alertId: alert.id });
 
   return (
@@ -48,8 +53,8 @@ export function AlertCard({ alert, actions, selection }: AlertCardProps): ReactE
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
-        onPress={isSelecting ? toggleAlert : openAlert}
-        onLongPress={isSelectable ? toggleAlert : undefined}
+        onPress={isSelecting ? toggleAlerts : openAlert}
+        onLongPress={isSelectable ? toggleAlerts : undefined}
         className="gap-3"
       >
         <PupilHeading
@@ -57,11 +62,11 @@ export function AlertCard({ alert, actions, selection }: AlertCardProps): ReactE
           details={[formatInstant(alert.created_at, timezone)]}
           leading={isSelecting ? <SelectionMark isSelected={isSelected} /> : undefined}
         />
-        <AlertCauseLine alert={alert} />
-        {!isUnhandled && <AlertStatusBadges alert={alert} />}
+        <AlertCauseLines alerts={alerts} />
+        {handledAlert && <AlertStatusBadges alert={handledAlert} />}
       </Touchable>
-      {isUnhandled && isSelectable && !isSelecting && (
-        <AlertActionButtons alerts={[alert]} actions={actions} />
+      {!isHandled(alert) && isSelectable && !isSelecting && (
+        <AlertActionButtons alerts={alerts} actions={actions} />
       )}
     </Card>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  Button,
   EmptyState,
   QueryBoundary,
   ScreenFooter,
@@ -10,7 +11,6 @@ import {
   SegmentedTabs,
   SkeletonCards,
   Text,
-  TextLink,
 } from '@/components/ui';
 import { useAlertActions } from '@/hooks/alerts/useAlertActions';
 import { type AlertInboxState, INBOX_TABS } from '@/hooks/alerts/useAlertInbox';
@@ -42,7 +42,7 @@ function EmptyInbox({ inbox }: { inbox: AlertInboxState }): ReactElement {
 
 export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement {
   const { t } = useTranslation();
-  const { schoolId, query, items, tab, filters, selection } = inbox;
+  const { schoolId, query, groups, tab, filters, selection } = inbox;
   const actions = useAlertActions(schoolId, selection.stopSelecting);
 
   return (
@@ -61,10 +61,10 @@ export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement 
             <ScreenList
               // Another tab or filter starts at the top of its list.
               key={JSON.stringify([tab, filters])}
-              data={items}
-              keyExtractor={({ id }) => id}
+              data={groups}
+              keyExtractor={([{ id }]) => id}
               renderItem={({ item }) => (
-                <AlertCard alert={item} actions={actions} selection={selection} />
+                <AlertCard alerts={item} actions={actions} selection={selection} />
               )}
               pagination={query}
               ListEmptyComponent={<EmptyInbox inbox={inbox} />}
@@ -78,9 +78,12 @@ export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement 
             <Text weight="semibold" accessibilityLiveRegion="polite" className="shrink">
               {t('alerts.inbox.selectedCount', { count: selection.selectedAlerts.length })}
             </Text>
-            <TextLink
+            <Button
+              isCompact
+              variant="text"
               label={t('alerts.inbox.selectAll')}
-              onPress={() => selection.selectAlerts(items)}
+              isBusy={inbox.isSelectingAll}
+              onPress={inbox.selectAllAlerts}
             />
           </View>
           <AlertActionButtons isInFooter alerts={selection.selectedAlerts} actions={actions} />

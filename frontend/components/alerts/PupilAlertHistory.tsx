@@ -8,7 +8,7 @@ import { useAlerts } from '@/hooks/alerts/useAlerts';
 import type { Alert, Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
 
-import { AlertCauseLine } from './AlertCauseLine';
+import { AlertCauseLines } from './AlertCauseLines';
 import { AlertStatusBadges } from './AlertStatusBadges';
 
 function AlertHistoryCard({ alert }: { alert: Alert }): ReactElement {
@@ -24,7 +24,7 @@ function AlertHistoryCard({ alert }: { alert: Alert }): ReactElement {
         <Text variant="row">{t(`alerts.kind.${alert.kind}`)}</Text>
         <Text variant="secondary">{formatDate(alert.opened_date, 'full')}</Text>
       </View>
-      <AlertCauseLine alert={alert} />
+      <AlertCauseLines alerts={[alert]} />
       <AlertStatusBadges alert={alert} />
     </Card>
   );

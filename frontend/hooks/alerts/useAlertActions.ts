@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Alert, type AlertUpdate, updateAlerts } from '@/services/api/generated';
+import limits from '@/services/api/generated/limits.json';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
+import { groupAlerts } from '@/utils/domain/alerts';
 
 export interface AlertActions {
   acknowledgeAlerts: (alerts: Alert[]) => void;
@@ -19,14 +21,23 @@ export interface AlertActions {
   saveNote: (note: Omit<AlertUpdate, 'state'>) => Promise<void>;
 }
 
+async function updateAlertsInBatches(
+  schoolId: string,
+  alerts: Alert[],
+  update: AlertUpdate,
+): Promise<void> {
+  for (let index = 0; index < alerts.length; index += limits.max_batch_size) {
+    const alert_ids = alerts.slice(index, index + limits.max_batch_size).map(({ id }) => id);
+    await updateAlerts({ body: { ...update, school_id: schoolId, alert_ids } });
+  }
+}
+
 export function useAlertActions(schoolId: string, onSaved?: () => void): AlertActions {
   const { t } = useTranslation();
   const [noteAlerts, setNoteAlerts] = useState<Alert[]>([]);
   const { mutate, mutateAsync, isPending, variables } = useApiMutation(['alerts'], {
     mutationFn: ({ alerts, ...update }: AlertUpdate & { alerts: Alert[] }) =>
-      updateAlerts({
-        body: { ...update, school_id: schoolId, alert_ids: alerts.map(({ id }) => id) },
-      }),
+      updateAlertsInBatches(schoolId, alerts, update),
     async onSuccess(_response, { alerts, state }) {
       await waitForRefetch();
       showToast(t(`alerts.actions.${state ?? 'noted'}`, { count: alerts.length }));
@@ -50,7 +61,8 @@ export function useAlertActions(schoolId: string, onSaved?: () => void): AlertAc
     },
     getPendingState: (alerts) => (alerts.some(isUpdating) ? variables?.state : undefined),
     noteAlerts,
-    openNoteSheet: setNoteAlerts,
+    // A note belongs to the pupil, so it is saved with only one of their alerts.
+    openNoteSheet: (alerts) => setNoteAlerts(groupAlerts(alerts).map(([alert]) => alert)),
     closeNoteSheet: () => setNoteAlerts([]),
     async saveNote(note) {
       await mutateAsync({ alerts: noteAlerts, ...note });

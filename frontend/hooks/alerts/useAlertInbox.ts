@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Gender, RiskLevel } from '@/services/api/generated';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { type Gender, listAlerts, type RiskLevel } from '@/services/api/generated';
+import { fetchFullList } from '@/services/api/pagination';
+import { type AlertGroup, groupAlerts } from '@/utils/domain/alerts';
 
 import { type AlertList, useAlerts } from './useAlerts';
 import { type AlertSelection, useAlertSelection } from './useAlertSelection';
@@ -17,7 +20,9 @@ interface AlertFilters {
   due_only?: true;
 }
 
-export interface AlertInboxState extends AlertList {
+export interface AlertInboxState {
+  query: AlertList['query'];
+  groups: AlertGroup[];
   schoolId: string;
   totalLabel: string | undefined;
   tab: InboxTab;
@@ -25,20 +30,35 @@ export interface AlertInboxState extends AlertList {
   filters: AlertFilters;
   setFilters: (filters: AlertFilters) => void;
   selection: AlertSelection;
+  /** Selects every alert that matches the filters, on pages that are not loaded too. */
+  selectAllAlerts: () => void;
+  isSelectingAll: boolean;
 }
 
 export function useAlertInbox(schoolId: string): AlertInboxState {
   const { t } = useTranslation();
   const [tab, setTab] = useState<InboxTab>('unresolved');
   const [filters, setFilters] = useState<AlertFilters>({});
-  const { query, items } = useAlerts({ school_id: schoolId, state: tab, ...filters });
-  const selection = useAlertSelection(items);
+  const scope = { school_id: schoolId, state: tab };
+  const { query, items } = useAlerts({
+    ...scope,
+    ...filters,
+    group_by_pupil: tab === 'unresolved',
+  });
+  // A mutation, so that thousands of alerts stay out of the persisted query cache.
+  const fullList = useApiMutation([], {
+    mutationFn: (listFilters: AlertFilters) =>
+      fetchFullList(listAlerts, { ...scope, ...listFilters }, {}),
+  });
+  const allAlerts = query.hasNextPage && fullList.variables === filters ? fullList.data : undefined;
+  const alertsById = new Map([...(allAlerts ?? []), ...items].map((alert) => [alert.id, alert]));
+  const selection = useAlertSelection([...alertsById.values()]);
   const count = query.data?.pages[0]?.total_count;
 
   return {
     schoolId,
     query,
-    items,
+    groups: groupAlerts(items),
     totalLabel: count ? t(`alerts.inbox.total.${tab}`, { count }) : undefined,
     tab,
     selectTab(selectedTab) {
@@ -49,5 +69,10 @@ export function useAlertInbox(schoolId: string): AlertInboxState {
     filters,
     setFilters,
     selection,
+    selectAllAlerts() {
+      if (query.hasNextPage) fullList.mutate(filters, { onSuccess: selection.selectAlerts });
+      else selection.selectAlerts(items);
+    },
+    isSelectingAll: fullList.isPending,
   };
 }

@@ -3,13 +3,13 @@ import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import type { Alert } from '@/services/api/generated';
-import limits from '@/services/api/generated/limits.json';
 
 export interface AlertSelection {
   isSelecting: boolean;
   selectedAlerts: Alert[];
   selectAlerts: (alerts: Alert[]) => void;
-  toggleAlert: (alert: Alert) => void;
+  isSelected: (alerts: Alert[]) => boolean;
+  toggleAlerts: (alerts: Alert[]) => void;
   stopSelecting: () => void;
 }
 
@@ -31,16 +31,23 @@ export function useAlertSelection(listedAlerts: Alert[]): AlertSelection {
   );
 
   function selectAlerts(alerts: Alert[]): void {
-    setSelectedIds(new Set(alerts.slice(0, limits.max_batch_size).map(({ id }) => id)));
+    setSelectedIds(new Set(alerts.map(({ id }) => id)));
+  }
+
+  function isSelected(alerts: Alert[]): boolean {
+    return alerts.some(({ id }) => selectedIds?.has(id));
   }
 
   return {
     isSelecting,
     selectedAlerts,
     selectAlerts,
-    toggleAlert(alert) {
-      const otherAlerts = selectedAlerts.filter(({ id }) => id !== alert.id);
-      selectAlerts(selectedIds?.has(alert.id) ? otherAlerts : [...otherAlerts, alert]);
+    isSelected,
+    toggleAlerts(alerts) {
+      const otherAlerts = selectedAlerts.filter(({ id }) =>
+        alerts.every((alert) => alert.id !== id),
+      );
+      selectAlerts(isSelected(alerts) ? otherAlerts : [...otherAlerts, ...alerts]);
     },
     stopSelecting: () => setSelectedIds(null),
   };

@@ -5,12 +5,12 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
-import { type AlertCountUnit, updateSchoolMutation } from '@/services/api/generated';
+import { type AlertCountUnit, type School, updateSchoolMutation } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
 import { showToast } from '@/stores/toastStore';
 import { object, string } from '@/utils/domain/validation';
 
-interface ThresholdValues {
+export interface ThresholdValues {
   alert_count_unit: AlertCountUnit;
   alert_absences: string;
   alert_window_days: string;
@@ -32,7 +32,7 @@ function buildThresholdSchema(
     );
 }
 
-const validationSchema = object({
+export const THRESHOLD_SCHEMA = object({
   alert_absences: buildThresholdSchema('alert_absences').test(
     'reachable',
     () => i18n.t('alerts.thresholds.unreachable'),
@@ -43,6 +43,17 @@ const validationSchema = object({
   risk_rate_pct: buildThresholdSchema('risk_rate_pct'),
   gap_flag_pts: buildThresholdSchema('gap_flag_pts'),
 });
+
+export function parseAlertThresholds(
+  values: ThresholdValues,
+): Pick<School, Exclude<keyof ThresholdValues, 'gap_flag_pts'>> {
+  return {
+    alert_count_unit: values.alert_count_unit,
+    alert_absences: Number(values.alert_absences),
+    alert_window_days: Number(values.alert_window_days),
+    risk_rate_pct: Number(values.risk_rate_pct),
+  };
+}
 
 export function useAlertThresholdsForm(onSaved: () => void): Form<ThresholdValues> {
   const { t } = useTranslation();
@@ -57,15 +68,12 @@ export function useAlertThresholdsForm(onSaved: () => void): Form<ThresholdValue
       risk_rate_pct: String(school.risk_rate_pct),
       gap_flag_pts: String(school.gap_flag_pts),
     },
-    validationSchema,
+    validationSchema: THRESHOLD_SCHEMA,
     async onSubmit(values, pickChanges) {
       await updateSchool.mutateAsync({
         path: { school_id: school.id },
         body: pickChanges({
-          alert_count_unit: values.alert_count_unit,
-          alert_absences: Number(values.alert_absences),
-          alert_window_days: Number(values.alert_window_days),
-          risk_rate_pct: Number(values.risk_rate_pct),
+          ...parseAlertThresholds(values),
           gap_flag_pts: Number(values.gap_flag_pts),
         }),
       });

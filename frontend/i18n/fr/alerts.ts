@@ -8,6 +8,11 @@ export const alerts: typeof english.alerts = {
     day_one: '{{count, number}} journée d’absence non justifiée en {{window}}',
     day_other: '{{count, number}} journées d’absence non justifiées en {{window}}',
     lowRate: 'Taux de présence tombé à {{rate}}',
+    currentRate: '{{rate}} de présence ce trimestre',
+    noCurrentRate: 'Présence faible au trimestre précédent',
+    noAbsence: 'Aucune absence non justifiée en {{window}}',
+    excused_one: '{{count, number}} absence justifiée en {{window}}',
+    excused_other: '{{count, number}} absences justifiées en {{window}}',
   },
   dayCount_one: '{{count, number}} jour',
   dayCount_other: '{{count, number}} jours',
@@ -18,6 +23,7 @@ export const alerts: typeof english.alerts = {
     acknowledged: 'Prise en compte',
     manual: 'Clôturée',
     corrected: 'Corrigée ou justifiée',
+    recovered: 'De retour en classe',
     withdrawn: 'A quitté l’école',
     noteCount_one: '{{count, number}} note',
     noteCount_other: '{{count, number}} notes',
@@ -50,8 +56,8 @@ export const alerts: typeof english.alerts = {
     select: 'Sélectionner des alertes',
     stopSelecting: 'Quitter la sélection',
     selectAll: 'Tout sélectionner',
-    selectedCount_one: '{{count, number}} sélectionnée',
-    selectedCount_other: '{{count, number}} sélectionnées',
+    selectedCount_one: '{{count, number}} alerte sélectionnée',
+    selectedCount_other: '{{count, number}} alertes sélectionnées',
   },
   filters: {
     class: 'Classe',
@@ -134,6 +140,7 @@ export const alerts: typeof english.alerts = {
     resolved: {
       manual: 'Alerte clôturée',
       corrected: 'Clôturée : absences corrigées ou justifiées',
+      recovered: 'Clôturée : l’élève est de retour en classe',
       withdrawn: 'Clôturée : l’élève a quitté l’école',
     },
     cause: 'Cause : {{cause}}',
@@ -198,6 +205,16 @@ export const alerts: typeof english.alerts = {
     },
     gap: 'Écart entre filles et garçons, en points',
     gapHint: 'Un écart au moins égal, dans un sens ou dans l’autre, est signalé dans l’analyse.',
+    preview: {
+      pupils_one: 'Aujourd’hui, {{count, number}} élève sur {{total, number}} aurait une alerte.',
+      pupils_other:
+        'Aujourd’hui, {{count, number}} élèves sur {{total, number}} auraient une alerte.',
+      kinds:
+        'Absences répétées : {{repeatedAbsence, number}}. Faible assiduité : {{lowRate, number}}.',
+      loading: 'Calcul du nombre d’élèves qui auraient une alerte aujourd’hui…',
+      invalid: 'Complétez les valeurs pour voir combien d’élèves auraient une alerte aujourd’hui.',
+      unavailable: 'Le nombre d’élèves qui auraient une alerte n’a pas pu être chargé.',
+    },
     effect:
       'Les changements s’appliquent dès le prochain appel. Les alertes en cours restent ouvertes.',
     outOfRange: 'Saisissez un nombre entier de 1 à {{max}}.',

@@ -11,6 +11,18 @@ export function buildAlertPupil(overrides = {}) {
   };
 }
 
+export function buildCurrentAttendance(overrides = {}) {
+  return {
+    count_unit: 'lesson',
+    window_days: 14,
+    unexcused_count: 40,
+    unexcused_lesson_count: 40,
+    excused_lesson_count: 0,
+    term_rate: 71.2,
+    ...overrides,
+  };
+}
+
 /** An open alert as an admin receives it, with the fields of its detail. */
 export function buildAlert(overrides = {}) {
   return {
@@ -26,6 +38,7 @@ export function buildAlert(overrides = {}) {
     count_unit: 'lesson',
     window_days: 14,
     attendance_rate: 82.4,
+    current_attendance: buildCurrentAttendance(),
     acknowledged_at: null,
     resolved_at: null,
     resolved_by: null,

@@ -13,11 +13,13 @@ from nipo.access.scopes import OWN_CHILD_IDS, build_pupil_scope, has_pupil_permi
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
+from nipo.features.aggregates.pupil_counts.rules import PupilCounts
 from nipo.features.alerts.follow_ups.queries import (
     build_due_follow_up_condition,
     build_next_follow_up,
     fetch_next_follow_up_dates,
 )
+from nipo.features.alerts.rules import count_unexcused_absences
 from nipo.features.alerts.schemas import (
     AlertDeliveryResponse,
     AlertDetailResponse,
@@ -27,6 +29,7 @@ from nipo.features.alerts.schemas import (
     AlertQuery,
     AlertResponse,
     AlertStateFilter,
+    CurrentAttendanceResponse,
 )
 from nipo.features.members.parent_links.queries import list_parent_contacts
 from nipo.integrations.clock import get_today
@@ -62,13 +65,39 @@ def get_alert(caller: Caller, alert_id: UUID) -> AlertResponse:
 def list_alerts(caller: Caller, query: AlertQuery) -> AlertPage:
     conditions = _build_alert_conditions(caller, query)
     statement = _select_alerts(caller).where(*conditions)
-    rows, next_cursor = fetch_page(statement, query, [Alert.created_at, Alert.id], descending=True)
+    if query.group_by_pupil:
+        pupil_ids, next_cursor = _fetch_pupil_id_page(conditions, query)
+        statement = statement.where(Alert.pupil_id.in_(pupil_ids)).order_by(
+            Alert.created_at.desc(), Alert.kind.desc()
+        )
+        indexes = {pupil_id: index for index, pupil_id in enumerate(pupil_ids)}
+        items = sorted(
+            _build_responses(caller, db.session.execute(statement).all()),
+            key=lambda item: indexes[item.pupil_id],
+        )
+    else:
+        rows, next_cursor = fetch_page(
+            statement, query, [Alert.created_at, Alert.id], descending=True
+        )
+        items = _build_responses(caller, rows)
     count_statement = select(func.count()).select_from(Alert).where(*conditions)
-    return AlertPage(
-        items=_build_responses(caller, rows),
-        next_cursor=next_cursor,
-        total_count=db.session.execute(count_statement).scalar_one(),
+    total_count = db.session.execute(count_statement).scalar_one()
+    return AlertPage(items=items, next_cursor=next_cursor, total_count=total_count)
+
+
+def _fetch_pupil_id_page(
+    conditions: Sequence[ColumnElement[bool]], query: AlertQuery
+) -> tuple[list[UUID], str | None]:
+    """Return a page of pupils, ordered by their newest matching alert, and its next cursor."""
+    pupil = (
+        select(Alert.pupil_id, func.max(Alert.created_at).label("created_at"))
+        .where(*conditions)
+        .group_by(Alert.pupil_id)
+        .subquery()
     )
+    sort_columns = [pupil.c.created_at, pupil.c.pupil_id]
+    rows, next_cursor = fetch_page(select(pupil.c.pupil_id), query, sort_columns, descending=True)
+    return [pupil_id for (pupil_id,) in rows], next_cursor
 
 
 def build_alert_pupil(pupil: Pupil, class_name: str, *, can_read_risk: bool) -> AlertPupilResponse:
@@ -160,6 +189,7 @@ def _build_responses(
                 count_unit=alert.count_unit,
                 window_days=alert.window_days,
                 attendance_rate=alert.attendance_rate,
+                current_attendance=_build_current_attendance(caller, pupil),
                 acknowledged_at=alert.acknowledged_at,
                 resolved_at=alert.resolved_at,
                 resolved_by=alert.resolved_by if admin else None,
@@ -185,6 +215,19 @@ def _fetch_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNot
     for row in rows:
         notes[row.alert_id].append(AlertNoteResponse.model_validate(row))
     return notes
+
+
+def _build_current_attendance(caller: Caller, pupil: Pupil) -> CurrentAttendanceResponse:
+    school = caller.require_member(pupil.school_id, Permission.READ_PUPILS).school
+    counts = PupilCounts(*(getattr(pupil, name) for name in PupilCounts._fields))
+    return CurrentAttendanceResponse(
+        count_unit=school.alert_count_unit,
+        window_days=school.alert_window_days,
+        unexcused_count=count_unexcused_absences(counts, school.alert_count_unit),
+        unexcused_lesson_count=counts.window_unexcused_count,
+        excused_lesson_count=counts.window_absent_count - counts.window_unexcused_count,
+        term_rate=counts.term_rate,
+    )
 
 
 def get_alert_detail(caller: Caller, alert_id: UUID) -> AlertDetailResponse:

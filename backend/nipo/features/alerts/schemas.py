@@ -46,6 +46,9 @@ class AlertQuery(ListQuery):
     level: ShortText | None = None
     risk: RiskLevel | None = None
     state: AlertStateFilter = AlertStateFilter.UNRESOLVED
+    group_by_pupil: bool = Field(
+        default=False, description="limit counts pupils, and each pupil's alerts are adjacent."
+    )
     children_only: bool = Field(default=False, description="Only the caller's linked children.")
     due_only: bool = Field(default=False, description="Only alerts whose follow-up is due.")
 
@@ -100,6 +103,20 @@ class NextFollowUpResponse(ResponseModel):
     is_due: bool
 
 
+class CurrentAttendanceResponse(ResponseModel):
+    """A pupil's attendance as of today, by the school's current window and unit.
+
+    unexcused_count is in count_unit. The other counts are lessons.
+    """
+
+    count_unit: AlertCountUnit
+    window_days: int
+    unexcused_count: int
+    unexcused_lesson_count: int
+    excused_lesson_count: int
+    term_rate: Rate | None
+
+
 class AlertResponse(ResponseModel):
     """absence_count, count_unit, window_days and attendance_rate are as of opened_date.
 
@@ -118,6 +135,7 @@ class AlertResponse(ResponseModel):
     count_unit: AlertCountUnit
     window_days: int
     attendance_rate: Rate | None
+    current_attendance: CurrentAttendanceResponse
     acknowledged_at: datetime | None
     resolved_at: datetime | None
     resolved_by: UUID | None

@@ -9,7 +9,7 @@ from nipo.access.entities import get_entities
 from nipo.access.permissions import Permission
 from nipo.errors import ConflictError
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags
-from nipo.features.alerts.evaluation.services import mark_alerts_resolved
+from nipo.features.alerts.lifecycle.services import mark_alerts_resolved
 from nipo.features.alerts.schemas import AlertBatchUpdate, AlertUpdate
 from nipo.features.cases.notes.services import save_note
 from nipo.integrations.clock import get_now

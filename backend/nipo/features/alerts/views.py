@@ -5,6 +5,8 @@ from apiflask import APIBlueprint
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.alerts import queries, services
+from nipo.features.alerts.preview.queries import preview_alerts
+from nipo.features.alerts.preview.schemas import AlertPreviewQuery, AlertPreviewResponse
 from nipo.features.alerts.priority import queries as priority_queries
 from nipo.features.alerts.priority.schemas import FollowUpPriorityPage, FollowUpPriorityQuery
 from nipo.features.alerts.queries import get_alert_detail
@@ -25,6 +27,14 @@ blueprint = APIBlueprint("alerts", __name__)
 @blueprint.output(AlertPage)
 def list_alerts(query_data: AlertQuery) -> AlertPage:
     return queries.list_alerts(get_caller(), query_data)
+
+
+@blueprint.get("/alert-preview")
+@blueprint.input(AlertPreviewQuery, location="query")
+@blueprint.output(AlertPreviewResponse)
+def get_alert_preview(query_data: AlertPreviewQuery) -> AlertPreviewResponse:
+    """Count the pupils who meet the given thresholds today."""
+    return preview_alerts(get_caller(), query_data)
 
 
 @blueprint.get("/alerts/<uuid:alert_id>")

@@ -4,9 +4,10 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 
+from nipo.features.notifications.families.queries import find_family_content
 from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.queries import build_limit_warning
-from nipo.features.notifications.texts.queries import find_message
+from nipo.features.notifications.staff.queries import find_summary_content, find_summary_send_time
 from nipo.features.notifications.written_texts.queries import (
     build_announcement_content,
     build_message_content,
@@ -26,9 +27,11 @@ class KindDefinition:
 
 
 KIND_DEFINITIONS = {
-    NotificationKind.ALERT: KindDefinition(find_message),
-    NotificationKind.REMINDER: KindDefinition(find_message),
-    NotificationKind.STAFF_SUMMARY: KindDefinition(find_message),
+    NotificationKind.ALERT: KindDefinition(find_family_content),
+    NotificationKind.REMINDER: KindDefinition(find_family_content),
+    NotificationKind.STAFF_SUMMARY: KindDefinition(
+        find_summary_content, find_earliest_send_time=find_summary_send_time
+    ),
     NotificationKind.MESSAGE: KindDefinition(build_message_content, is_automatic=False),
     NotificationKind.ANNOUNCEMENT: KindDefinition(build_announcement_content, is_automatic=False),
     NotificationKind.SMS_LIMIT_WARNING: KindDefinition(build_limit_warning),

@@ -1,13 +1,13 @@
 """Writes the outbox, inside the transaction that opens or resolves alerts."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.features.notifications.queries import fetch_alert_recipient_ids
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import get_notifier
 from nipo.integrations.task_queue import publish_send_tasks_after_commit
@@ -19,36 +19,19 @@ from nipo.models import (
     UserSession,
 )
 from nipo.rules.enums import NotificationState, NotSentReason
+from nipo.rules.notifications import NotificationKind
 
 
-@bypass_row_policies()
-def create_notifications(school_id: UUID, alerts: Collection[Alert]) -> None:
-    """Add one message per pupil and recipient for alerts, which are inserted already."""
-    recipient_ids = fetch_alert_recipient_ids(school_id, {alert.pupil_id for alert in alerts})
-    notifications = {
-        (pupil_id, member_id): Notification(
-            school_id=school_id, pupil_id=pupil_id, recipient_member_id=member_id
-        )
-        for pupil_id, member_ids in recipient_ids.items()
-        for member_id in member_ids
-    }
-    enqueue_notifications(notifications.values())
-    db.session.add_all(
-        AlertNotification(
-            school_id=school_id,
-            alert_id=alert.id,
-            notification_id=notifications[alert.pupil_id, member_id].id,
-        )
-        for alert in alerts
-        for member_id in recipient_ids[alert.pupil_id]
-    )
-
-
-def enqueue_notifications(notifications: Collection[Notification]) -> None:
-    """Insert the rows, and queue their tasks after the commit."""
+def enqueue_notifications(
+    notifications: Collection[Notification], *, send_time: datetime | None = None
+) -> None:
+    """Insert the rows, and queue their tasks after the commit. send_time defaults to now."""
+    if not notifications:
+        return
     has_notifier = get_notifier() is not None
     for notification in notifications:
-        notification.created_at = notification.next_attempt_at = get_now()
+        notification.created_at = notification.created_at or get_now()
+        notification.next_attempt_at = send_time or get_now()
         if not has_notifier:
             notification.state = NotificationState.NOT_SENT
             notification.not_sent_reason = NotSentReason.NO_NOTIFIER
@@ -56,6 +39,15 @@ def enqueue_notifications(notifications: Collection[Notification]) -> None:
     db.session.flush()
     if has_notifier:
         publish_send_tasks_after_commit([notification.id for notification in notifications])
+
+
+def link_alerts(notification: Notification, alert_ids: Iterable[UUID]) -> None:
+    db.session.add_all(
+        AlertNotification(
+            school_id=notification.school_id, alert_id=alert_id, notification_id=notification.id
+        )
+        for alert_id in alert_ids
+    )
 
 
 @bypass_row_policies()
@@ -74,6 +66,8 @@ def cancel_notifications(alert_ids: Collection[UUID]) -> None:
         update(Notification)
         .where(
             Notification.id.in_(notification_ids),
+            # The other kinds can also report a case. Their text omits the resolved alerts.
+            Notification.kind == NotificationKind.ALERT,
             Notification.state == NotificationState.PENDING,
             ~has_other_alert,
         )

@@ -8,7 +8,8 @@ from sqlalchemy import select
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.database.transactions import open_write_transaction
-from nipo.features.aggregates.pupil_counts.services import has_stale_counts, refresh_stale_counts
+from nipo.features.aggregates.pupil_counts.services import has_stale_counts
+from nipo.features.alerts.evaluation.services import end_school_day
 from nipo.features.operations.services import record_event
 from nipo.models import School
 from nipo.rules.enums import ServerEvent
@@ -25,7 +26,7 @@ def refresh_stale_schools() -> None:
         schools = db.session.scalars(select(School)).all()
     for school in filter(has_stale_counts, schools):
         with open_write_transaction():
-            refresh_stale_counts(school.id)
+            end_school_day(school.id)
 
 
 def prune_broker() -> None:

@@ -12,7 +12,7 @@ from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.aggregates.services import adjust_roll_counts, recount_class_days
-from nipo.features.alerts.evaluation.services import resolve_pupil_alerts
+from nipo.features.alerts.lifecycle.services import resolve_pupil_alerts
 from nipo.features.members.phones.services import erase_unused_opt_outs
 from nipo.features.members.sms_parents.services import move_sms_parents
 from nipo.features.pupils.enrollments import services as enrollments

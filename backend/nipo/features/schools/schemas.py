@@ -5,10 +5,11 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
+from nipo.features.alerts.preview.schemas import AlertAbsences, AlertWindowDays, RiskRatePct
 from nipo.features.schools.rules import COUNTRY_TIMEZONES, TIMEZONES
 from nipo.rules.enums import AlertCountUnit, Language
 from nipo.schemas.base import CreateModel, RequestModel, ResponseModel, UpdateModel
-from nipo.schemas.fields import IsoDate, Name
+from nipo.schemas.fields import IsoDate, Name, ShortText
 
 
 def _validate_country(country: str) -> str:
@@ -44,6 +45,8 @@ class SchoolCreate(CreateModel):
     term_start: IsoDate
     term_end: IsoDate
     display_name: Name
+    phone: ShortText | None = None
+    alert_count_unit: AlertCountUnit = AlertCountUnit.LESSON
     timezone: Timezone | None = None
     language: Language | None = None
 
@@ -54,17 +57,20 @@ class SchoolUpdate(UpdateModel):
     term_start and term_end change the current term, as PATCH /terms/{term_id} does.
     """
 
+    nullable_fields = frozenset({"phone"})
+
     name: Name | None = None
     country: CountryCode | None = None
     city: Name | None = None
+    phone: ShortText | None = None
     timezone: Timezone | None = None
     language: Language | None = None
     term_start: IsoDate | None = None
     term_end: IsoDate | None = None
-    alert_absences: int | None = Field(default=None, ge=1, le=100)
-    alert_window_days: int | None = Field(default=None, ge=1, le=90)
+    alert_absences: AlertAbsences | None = None
+    alert_window_days: AlertWindowDays | None = None
     alert_count_unit: AlertCountUnit | None = None
-    risk_rate_pct: int | None = Field(default=None, ge=1, le=100)
+    risk_rate_pct: RiskRatePct | None = None
     gap_flag_pts: int | None = Field(default=None, ge=1, le=100)
 
 
@@ -73,6 +79,7 @@ class SchoolResponse(ResponseModel):
     name: str
     country: str
     city: str
+    phone: str | None
     timezone: str
     language: Language
     term_start: date

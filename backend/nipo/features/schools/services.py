@@ -18,6 +18,7 @@ from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, School, Term, User
 from nipo.rules.enums import Language, Role
+from nipo.rules.phones import validate_optional_phone
 from nipo.settings import get_settings
 
 _FIRST_TERM_NAMES = {Language.ENGLISH: "Term 1", Language.FRENCH: "Trimestre 1"}
@@ -51,7 +52,8 @@ def create_school(caller: Caller, payload: SchoolCreate) -> School:
     language = payload.language or get_default_language(payload.country, caller.language)
     school = insert_entity(
         School(
-            **payload.model_dump(exclude={"display_name", "timezone", "language"}),
+            **payload.model_dump(exclude={"display_name", "phone", "timezone", "language"}),
+            phone=validate_optional_phone(payload.phone, payload.country, field="phone"),
             timezone=timezone,
             language=language,
             counts_as_of_date=get_today(timezone),
@@ -82,7 +84,9 @@ def update_school(caller: Caller, school_id: UUID, payload: SchoolUpdate) -> Sch
     previous_window_days = school.alert_window_days
     if payload.country and payload.country != school.country:
         school.timezone = COUNTRY_TIMEZONES[payload.country][0]
-    payload.apply_changes(school, exclude={"term_start", "term_end"})
+    payload.apply_changes(school, exclude={"phone", "term_start", "term_end"})
+    if "phone" in payload.model_fields_set:
+        school.phone = validate_optional_phone(payload.phone, school.country, field="phone")
     if has_stale_counts(school) or school.alert_window_days != previous_window_days:
         refresh_school_counts(school)
     if payload.term_start or payload.term_end:

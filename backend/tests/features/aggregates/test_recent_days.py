@@ -4,16 +4,10 @@ import pytest
 
 from nipo.features.aggregates.recent_days.queries import fetch_recent_days
 from nipo.models import Pupil
-from tests.support.alerts import RollSubmitter
 from tests.support.application import open_system_session
 from tests.support.dates import TODAY, YESTERDAY
 from tests.support.excuses import post_excuse
 from tests.support.factories import list_rows
-
-
-@pytest.fixture
-def roll_submitter(admin_client, class_group, teacher):
-    return RollSubmitter(admin_client, class_group, teacher)
 
 
 def read_day_counts(pupil):

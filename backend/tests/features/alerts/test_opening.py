@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
@@ -169,6 +169,31 @@ def test_day_counts_once_when_half_of_it_is_missed(
     roll_submitter.submit_day([pupil], "AAA", subtract_days(1))
 
     roll_submitter.submit_day([pupil], statuses)
+
+    assert list_kinds(admin_client) == expected
+
+
+@pytest.mark.usefixtures("day_unit")
+@pytest.mark.parametrize(("statuses", "expected"), [("A", []), ("AA", ["repeated_absence"])])
+def test_today_is_judged_against_its_scheduled_lessons(
+    admin_client, roll_submitter, pupil, statuses, expected
+):
+    roll_submitter.schedule_lessons(4)
+
+    roll_submitter.submit_days([pupil], ["A", "A", statuses])
+
+    assert list_kinds(admin_client) == expected
+
+
+@pytest.mark.usefixtures("day_unit")
+@pytest.mark.parametrize(("statuses", "expected"), [("A", ["repeated_absence"]), ("APP", [])])
+def test_ended_day_is_judged_by_its_records(
+    admin_client, roll_submitter, pupil, clock, statuses, expected
+):
+    roll_submitter.schedule_lessons(4)
+    roll_submitter.submit_days([pupil], ["A", "A", statuses])
+
+    clock.now += timedelta(days=1)
 
     assert list_kinds(admin_client) == expected
 

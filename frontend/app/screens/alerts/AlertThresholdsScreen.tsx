@@ -2,17 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import {
-  Divider,
-  FormScreen,
-  Notice,
-  SectionHeader,
-  SegmentedField,
-  TextField,
-} from '@/components/ui';
+import { CountUnitField } from '@/components/alerts/CountUnitField';
+import { ThresholdPreview } from '@/components/alerts/ThresholdPreview';
+import { Divider, FormScreen, Notice, SectionHeader, TextField } from '@/components/ui';
 import { useAlertThresholdsForm } from '@/hooks/alerts/useAlertThresholdsForm';
 
-const COUNT_UNITS = ['lesson', 'day'] as const;
 const NUMBER_PROPS = { inputMode: 'numeric', maxLength: 3 } as const;
 
 export function AlertThresholdsScreen({
@@ -24,16 +18,9 @@ export function AlertThresholdsScreen({
 
   return (
     <FormScreen title={t('alerts.thresholds.title')} form={form}>
+      <ThresholdPreview values={form.values} />
       <SectionHeader title={t('alerts.kind.repeated_absence')} />
-      <SegmentedField
-        label={t('alerts.thresholds.unit')}
-        hint={t(`alerts.thresholds.unitHint.${unit}`)}
-        options={COUNT_UNITS.map((value) => ({
-          value,
-          label: t(`alerts.thresholds.units.${value}`),
-        }))}
-        {...form.bindField('alert_count_unit')}
-      />
+      <CountUnitField {...form.bindField('alert_count_unit')} />
       <TextField
         label={t('alerts.thresholds.absences')}
         hint={t('alerts.thresholds.absencesHint')}

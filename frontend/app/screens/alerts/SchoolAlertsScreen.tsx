@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { AlertInbox } from '@/components/alerts/AlertInbox';
-import { FollowUpPriorityButton } from '@/components/alerts/FollowUpPriorityButton';
+import { InboxHeaderActions } from '@/components/alerts/InboxHeaderActions';
 import { StackScreen } from '@/components/ui';
 import { useAlertInbox } from '@/hooks/alerts/useAlertInbox';
 import { useSchool } from '@/hooks/useMembership';
@@ -19,7 +19,7 @@ export function SchoolAlertsScreen({ route }: ScreenProps<'SchoolAlerts'>): Reac
     <StackScreen
       title={t('common.tabs.Alerts')}
       subtitle={joinDetails(school.name, inbox.totalLabel)}
-      action={<FollowUpPriorityButton schoolId={schoolId} />}
+      action={<InboxHeaderActions inbox={inbox} />}
     >
       <AlertInbox inbox={inbox} />
     </StackScreen>

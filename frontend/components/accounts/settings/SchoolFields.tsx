@@ -44,6 +44,14 @@ export function SchoolFields({ form }: { form: SchoolForm }): ReactElement {
         autoCapitalize="words"
         {...form.bindField('city')}
       />
+      <TextField
+        label={t('settings.school.phone')}
+        hint={t('settings.school.phoneHint')}
+        isOptional
+        inputMode="tel"
+        autoComplete="off"
+        {...form.bindField('phone')}
+      />
       {timeZones.length > 1 && (
         <SelectField
           label={t('settings.school.timezone')}

@@ -6,6 +6,7 @@ import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useAccount } from '@/hooks/useMembership';
 import {
+  type AlertCountUnit,
   createSchool,
   type School,
   type SchoolCreate,
@@ -19,6 +20,7 @@ interface CreateSchoolValues extends SchoolValues {
   term_start: string;
   term_end: string;
   display_name: string;
+  alert_count_unit: AlertCountUnit;
 }
 
 export function useCreateSchoolForm(): Form<CreateSchoolValues> {
@@ -30,15 +32,17 @@ export function useCreateSchoolForm(): Form<CreateSchoolValues> {
   });
   const { regionCode } = getLocales()[0];
 
-  return useForm({
+  return useForm<CreateSchoolValues>({
     initialValues: {
       name: '',
       country: COUNTRIES.find((country) => country === regionCode) ?? '',
       city: '',
+      phone: '',
       timezone: '',
       term_start: '',
       term_end: '',
       display_name: memberships[0]?.display_name ?? '',
+      alert_count_unit: 'lesson',
     },
     validationSchema: object({
       ...SCHOOL_SCHEMAS,

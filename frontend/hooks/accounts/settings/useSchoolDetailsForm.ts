@@ -6,27 +6,36 @@ import { useSchool } from '@/hooks/useMembership';
 import type { Language } from '@/i18n';
 import { updateSchoolMutation } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
-import { nameSchema, object, string } from '@/utils/domain/validation';
+import { formatPhone } from '@/utils/domain/phones';
+import { buildOptionalPhoneSchema, nameSchema, object, string } from '@/utils/domain/validation';
 
 export interface SchoolValues {
   name: string;
   country: string;
   city: string;
+  phone: string;
   /** Empty selects the country's default. */
   timezone: string;
 }
 
-export const SCHOOL_SCHEMAS = { name: nameSchema, country: string().required(), city: nameSchema };
+export const SCHOOL_SCHEMAS = {
+  name: nameSchema,
+  country: string().required(),
+  city: nameSchema,
+  phone: string().when('country', ([country], schema) =>
+    country ? buildOptionalPhoneSchema(country) : schema,
+  ),
+};
 
 export function useSchoolDetailsForm(
   onSaved: () => void,
 ): Form<SchoolValues & { language: Language }> {
   const { t } = useTranslation();
-  const { id, name, country, city, timezone, language } = useSchool();
+  const { id, name, country, city, phone, timezone, language } = useSchool();
   const updateSchool = useApiMutation(['school'], updateSchoolMutation());
 
   return useForm({
-    initialValues: { name, country, city, timezone, language },
+    initialValues: { name, country, city, phone: formatPhone(phone ?? ''), timezone, language },
     validationSchema: object(SCHOOL_SCHEMAS),
     async onSubmit(values, pickChanges) {
       const body = pickChanges({ ...values, timezone: values.timezone || undefined });

@@ -32,6 +32,8 @@ export const settings = {
     name: 'School name',
     country: 'Country',
     city: 'City',
+    phone: 'School phone',
+    phoneHint: 'Messages about absences ask families to call this number.',
     timezone: 'Time zone',
     timezoneHint: 'Choose a city that has the same time as the school.',
     language: 'SMS language',

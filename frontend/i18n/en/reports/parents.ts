@@ -21,11 +21,17 @@ export const parents = {
       day_other: '{{name}} missed {{count}} days of school without an excuse in {{dayCount}} days.',
     },
     lowRate: 'By that date, {{name}} had attended {{rate}} of the term’s lessons.',
+    currentRate: '{{name}} has attended {{rate}} of this term’s lessons.',
+    noCurrentRate: '{{name}} missed many lessons last term.',
+    noAbsence: '{{name}} has had no unexcused absence in {{window}}.',
+    excused_one: '{{count}} missed lesson was excused in {{window}}.',
+    excused_other: '{{count}} missed lessons were excused in {{window}}.',
     support:
       'If your child finds it hard to come to class, talk to the school. It is there to help.',
     resolution: {
       manual: 'Closed by the school',
       corrected: 'Absences excused or corrected',
+      recovered: 'Attending again',
       withdrawn: 'Closed when your child left',
     },
     seeAbsences: 'See the absences',

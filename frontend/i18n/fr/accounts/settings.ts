@@ -29,6 +29,8 @@ export const settings: typeof english.settings = {
     name: 'Nom de l’école',
     country: 'Pays',
     city: 'Ville',
+    phone: 'Téléphone de l’école',
+    phoneHint: 'Les messages d’absence invitent les familles à appeler ce numéro.',
     timezone: 'Fuseau horaire',
     timezoneHint: 'Choisissez une ville à la même heure que l’école.',
     language: 'Langue des SMS',

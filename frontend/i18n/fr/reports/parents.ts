@@ -24,11 +24,17 @@ export const parents: typeof english.parents = {
       day_other: '{{name}} a manqué {{count}} journées sans justification en {{dayCount}} jours.',
     },
     lowRate: 'À cette date, {{name}} avait suivi {{rate}} des cours du trimestre.',
+    currentRate: '{{name}} a suivi {{rate}} des cours de ce trimestre.',
+    noCurrentRate: '{{name}} a manqué beaucoup de cours au trimestre précédent.',
+    noAbsence: '{{name}} n’a eu aucune absence non justifiée en {{window}}.',
+    excused_one: '{{count}} absence a été justifiée en {{window}}.',
+    excused_other: '{{count}} absences ont été justifiées en {{window}}.',
     support:
       'Si votre enfant a du mal à venir en classe, parlez-en à l’école. Elle est là pour vous aider.',
     resolution: {
       manual: 'Clôturée par l’école',
       corrected: 'Absences justifiées ou corrigées',
+      recovered: 'De retour en classe',
       withdrawn: 'Clôturée au départ de l’enfant',
     },
     seeAbsences: 'Voir ses absences',

@@ -13,7 +13,8 @@ from nipo.database.access import bypass_row_policies, set_database_user
 from nipo.database.session import db, insert_entity
 from nipo.database.transactions import open_write_transaction
 from nipo.errors import UnauthorizedError
-from nipo.features.aggregates.pupil_counts.services import has_stale_counts, refresh_stale_counts
+from nipo.features.aggregates.pupil_counts.services import has_stale_counts
+from nipo.features.alerts.evaluation.services import end_school_day
 from nipo.integrations.clock import get_now
 from nipo.models import UserSession
 
@@ -42,7 +43,7 @@ def authenticate_session(token: str) -> Caller:
     }
     for school_id in stale_school_ids:
         with open_write_transaction():
-            refresh_stale_counts(school_id)
+            end_school_day(school_id)
     return _get_caller(session_id) if stale_school_ids else caller
 
 

@@ -66,6 +66,7 @@ def build_period_parameters(**periods: DateRange) -> dict[str, object]:
 
 _SELECT_PUPIL_COUNTS = (
     select(AttendanceDay.pupil_id)
+    .join(Pupil, Pupil.id == AttendanceDay.pupil_id)
     .add_columns(
         *(
             func.coalesce(count.filter(_build_period_condition(period_name)), 0)
@@ -85,3 +86,14 @@ def count_attendance(
     rows = db.session.execute(statement, parameters)
     recorded_counts = {pupil_id: PupilCounts(*counts) for pupil_id, *counts in rows}
     return dict.fromkeys(pupil_ids, PupilCounts()) | recorded_counts
+
+
+def fetch_ended_day_flags(school_id: UUID, day: date) -> dict[UUID, bool]:
+    """Return, for each pupil with a record on day, whether its end made it an absent day."""
+    is_absent_by_records = AttendanceDay.unexcused_count * 2 >= AttendanceDay.record_count
+    statement = (
+        select(Pupil.id, is_absent_by_records & ~_IS_ABSENT_DAY)
+        .join(AttendanceDay, AttendanceDay.pupil_id == Pupil.id)
+        .where(Pupil.school_id == school_id, AttendanceDay.date == day)
+    )
+    return dict(db.session.execute(statement, build_today_parameters(day)).all())

@@ -4,7 +4,11 @@ from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
 
+from nipo.rules.periods import DateRange
 from nipo.rules.rates import calculate_attendance_rate
+
+# The number of whole attended days after which an alert can recover and a case closes.
+RETURN_DAY_COUNT = 5
 
 
 class PupilCounts(NamedTuple):
@@ -37,3 +41,11 @@ class PupilAttendance(NamedTuple):
     consecutive_attended_day_count: int
     last_unexcused_date: date | None
     counts: PupilCounts
+
+    @property
+    def has_returned(self) -> bool:
+        return self.consecutive_attended_day_count >= RETURN_DAY_COUNT
+
+    def has_unexcused_absence(self, dates: DateRange) -> bool:
+        """dates ends today or later."""
+        return self.last_unexcused_date is not None and self.last_unexcused_date in dates

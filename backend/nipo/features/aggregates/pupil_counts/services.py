@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, Select, exists, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.database.transactions import lock_school
 from nipo.features.aggregates.pupil_counts.queries import (
     TERM_COUNTS,
     WINDOW_COUNTS,
@@ -72,26 +71,17 @@ def refresh_alert_flags(pupil_ids: Collection[UUID] | Select[UUID]) -> None:
 
 
 @bypass_row_policies()
-def refresh_school_counts(school: School) -> None:
+def refresh_school_counts(school: School) -> dict[UUID, PupilAttendance]:
     """Select today's term and recount every pupil. school is attached to the session."""
     school.counts_as_of_date = get_today(school.timezone)
     term = find_current_term(list_term_ranges(school.id), school.counts_as_of_date)
     school.term_start, school.term_end = term.start_date, term.end_date
-    _recount_pupils(school, Pupil.school_id == school.id)
     refresh_alert_flags(select(Pupil.id).filter_by(school_id=school.id).correlate(None))
+    return _recount_pupils(school, Pupil.school_id == school.id)
 
 
 def has_stale_counts(school: School) -> bool:
     return school.counts_as_of_date != get_today(school.timezone)
-
-
-@bypass_row_policies()
-def refresh_stale_counts(school_id: UUID) -> None:
-    """Refresh the school's counts, unless a concurrent transaction has just done so."""
-    lock_school(school_id)
-    school = db.session.get(School, school_id)
-    if school and has_stale_counts(school):
-        refresh_school_counts(school)
 
 
 @bypass_row_policies()

@@ -1,28 +1,31 @@
-"""Opens and resolves alerts in the transaction that changes attendance or enrollment."""
+"""Updates counts, alerts, cases and the outbox when attendance changes or a school day ends."""
 
-from collections.abc import Collection, Sequence
-from datetime import date
+from collections.abc import Collection, Mapping, Sequence
+from datetime import datetime, time
 from uuid import UUID
-
-from sqlalchemy import exists, func, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.features.aggregates.pupil_counts.queries import count_attendance
-from nipo.features.aggregates.pupil_counts.rules import PupilCounts
-from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags, refresh_pupil_counts
-from nipo.features.aggregates.queries import list_term_ranges
-from nipo.features.alerts.rules import (
-    AlertThresholds,
-    count_unexcused_absences,
-    meets_alert_condition,
+from nipo.database.transactions import lock_school
+from nipo.features.aggregates.pupil_counts.queries import fetch_ended_day_flags
+from nipo.features.aggregates.pupil_counts.rules import PupilAttendance
+from nipo.features.aggregates.pupil_counts.services import (
+    has_stale_counts,
+    refresh_pupil_counts,
+    refresh_school_counts,
 )
-from nipo.features.notifications.services import cancel_notifications, create_notifications
-from nipo.integrations.clock import get_now, get_today
-from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, PupilNote, School
-from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
-from nipo.rules.periods import DateRange, find_current_term, get_window_range
+from nipo.features.alerts.absence_cases.services import evaluate_cases
+from nipo.features.alerts.lifecycle.services import evaluate_alerts
+from nipo.features.notifications.families.rules import AbsenceReport
+from nipo.features.notifications.families.services import notify_families
+from nipo.features.notifications.staff.services import notify_staff
+from nipo.integrations.clock import get_local_now, get_today
+from nipo.models import Alert, School
+from nipo.rules.enums import AlertCountUnit
+from nipo.rules.periods import get_window_range
+
+# A day ends at midnight. The messages that its evaluation creates wait until this local time.
+_MORNING_SEND_TIME = time(6)
 
 
 @bypass_row_policies()
@@ -33,164 +36,78 @@ def evaluate_attendance_change(
     newly_absent_pupil_ids: Collection[UUID],
     corrected_pupil_ids: Collection[UUID],
 ) -> None:
-    """Update the alerts and counts of pupil_ids, whose attendance days are already recounted.
+    """Evaluate pupil_ids, whose attendance days are already recounted.
 
     newly_absent_pupil_ids gained an unexcused absence. corrected_pupil_ids had an absence
-    excused, or changed to present or late. Both are subsets of pupil_ids.
+    excused, deleted, or changed to present or late. Both are subsets of pupil_ids.
     """
     pupils = refresh_pupil_counts(school, pupil_ids)
-    counts = {pupil_id: pupil.counts for pupil_id, pupil in pupils.items()}
-
-    corrected_alerts = _find_invalidated_alerts(school, counts, corrected_pupil_ids)
-    if corrected_alerts:
-        _cancel_alerts(corrected_alerts, ResolutionReason.CORRECTED)
-
-    new_alerts = _build_new_alerts(school, counts, newly_absent_pupil_ids)
-    if new_alerts:
-        db.session.add_all(new_alerts)
-        db.session.flush()
-        create_notifications(school.id, new_alerts)
-
-    changed_pupil_ids = {alert.pupil_id for alert in (*corrected_alerts, *new_alerts)}
-    if changed_pupil_ids:
-        refresh_alert_flags(changed_pupil_ids)
-        publish_change(school.id, Topic.ALERTS, pupil_ids=changed_pupil_ids)
+    _evaluate_pupils(school, pupils, newly_absent_pupil_ids, corrected_pupil_ids)
 
 
 @bypass_row_policies()
-def resolve_pupil_alerts(school: School, pupil_ids: Collection[UUID]) -> None:
-    """Resolve the alerts of withdrawn pupils."""
-    alerts = db.session.scalars(
-        select(Alert).where(Alert.pupil_id.in_(pupil_ids), IS_UNRESOLVED_ALERT)
-    ).all()
-    if alerts:
-        _cancel_alerts(alerts, ResolutionReason.WITHDRAWN)
-        refresh_alert_flags(pupil_ids)
-        publish_change(school.id, Topic.ALERTS, pupil_ids=pupil_ids)
+def end_school_day(school_id: UUID) -> None:
+    """Recount a school whose date has changed, and judge the ended day by its records."""
+    lock_school(school_id)
+    school = db.session.get(School, school_id)
+    # A concurrent transaction may have ended the day first.
+    if school is None or not has_stale_counts(school):
+        return
+    flags = fetch_ended_day_flags(school.id, school.counts_as_of_date)
+    pupils = refresh_school_counts(school)
+    counts_days = school.alert_count_unit == AlertCountUnit.DAY
+    now = get_local_now(school.timezone)
+    _evaluate_pupils(
+        school,
+        {pupil_id: pupils[pupil_id] for pupil_id in flags},
+        newly_absent_pupil_ids={
+            pupil_id for pupil_id, is_absent in flags.items() if is_absent and counts_days
+        },
+        corrected_pupil_ids=(),
+        send_time=max(now, datetime.combine(now.date(), _MORNING_SEND_TIME, now.tzinfo)),
+    )
 
 
-def mark_alerts_resolved(
-    alerts: Sequence[Alert], reason: ResolutionReason, *, resolved_by: UUID | None = None
+def _evaluate_pupils(
+    school: School,
+    pupils: Mapping[UUID, PupilAttendance],
+    newly_absent_pupil_ids: Collection[UUID],
+    corrected_pupil_ids: Collection[UUID],
+    send_time: datetime | None = None,
 ) -> None:
-    db.session.execute(
-        update(Alert)
-        .where(Alert.id.in_([alert.id for alert in alerts]), IS_UNRESOLVED_ALERT)
-        .values(
-            state=AlertState.RESOLVED,
-            resolved_at=get_now(),
-            resolved_by=resolved_by,
-            resolution_reason=reason,
-        )
+    alerts = evaluate_alerts(
+        school,
+        pupils,
+        newly_absent_pupil_ids=newly_absent_pupil_ids,
+        corrected_pupil_ids=corrected_pupil_ids,
     )
-
-
-def _cancel_alerts(alerts: Sequence[Alert], reason: ResolutionReason) -> None:
-    mark_alerts_resolved(alerts, reason)
-    cancel_notifications([alert.id for alert in alerts])
-
-
-def _get_thresholds(school: School) -> AlertThresholds:
-    return AlertThresholds(school.alert_absences, school.risk_rate_pct, school.alert_count_unit)
-
-
-def _find_invalidated_alerts(
-    school: School, counts: dict[UUID, PupilCounts], pupil_ids: Collection[UUID]
-) -> list[Alert]:
-    """Return the unhandled alerts whose condition holds neither today nor on opened_date."""
-    if not pupil_ids:
-        return []
-    thresholds = _get_thresholds(school)
-    has_note = exists().where(PupilNote.alert_id == Alert.id)
-    unhandled_alerts = db.session.scalars(
-        select(Alert).where(
-            Alert.pupil_id.in_(pupil_ids), Alert.state == AlertState.OPEN, ~has_note
-        )
+    cases, reminder_pupil_ids = evaluate_cases(
+        school,
+        pupils,
+        newly_absent_pupil_ids=newly_absent_pupil_ids,
+        corrected_pupil_ids=corrected_pupil_ids,
     )
-    alerts = [
-        alert
-        for alert in unhandled_alerts
-        if not meets_alert_condition(alert.kind, counts[alert.pupil_id], thresholds)
-    ]
-    if not alerts:
-        return []
+    reports = _build_absence_reports(school, pupils, alerts, reminder_pupil_ids)
+    notify_families(school.id, reports, send_time=send_time)
+    notify_staff(school.id, alerts=alerts, cases=cases, send_time=send_time)
 
-    terms = list_term_ranges(school.id)
-    opening_counts = {
-        day: _count_attendance_as_of(
-            day, school, terms, [alert.pupil_id for alert in alerts if alert.opened_date == day]
-        )
-        for day in {alert.opened_date for alert in alerts}
-    }
+
+def _build_absence_reports(
+    school: School,
+    pupils: Mapping[UUID, PupilAttendance],
+    new_alerts: Sequence[Alert],
+    reminder_pupil_ids: Collection[UUID],
+) -> list[AbsenceReport]:
+    """An alert whose window holds no unexcused absence is not reported to the family."""
+    window = get_window_range(get_today(school.timezone), school.alert_window_days)
+    alert_ids: dict[UUID, list[UUID]] = {pupil_id: [] for pupil_id in reminder_pupil_ids}
+    for alert in new_alerts:
+        if pupils[alert.pupil_id].has_unexcused_absence(window):
+            alert_ids.setdefault(alert.pupil_id, []).append(alert.id)
     return [
-        alert
-        for alert in alerts
-        if not meets_alert_condition(
-            alert.kind, opening_counts[alert.opened_date][alert.pupil_id], thresholds
+        AbsenceReport(
+            pupil_id, last_date, pupil_alert_ids, is_reminder=pupil_id in reminder_pupil_ids
         )
+        for pupil_id, pupil_alert_ids in alert_ids.items()
+        if (last_date := pupils[pupil_id].last_unexcused_date)
     ]
-
-
-def _count_attendance_as_of(
-    day: date, school: School, terms: Sequence[DateRange], pupil_ids: Collection[UUID]
-) -> dict[UUID, PupilCounts]:
-    term = find_current_term(terms, day)
-    return count_attendance(
-        pupil_ids,
-        term=DateRange(term.start_date, min(term.end_date, day)),
-        window=get_window_range(day, school.alert_window_days),
-        today=get_today(school.timezone),
-    )
-
-
-def _build_new_alerts(
-    school: School, counts: dict[UUID, PupilCounts], newly_absent_pupil_ids: Collection[UUID]
-) -> list[Alert]:
-    thresholds = _get_thresholds(school)
-    candidates = {
-        (pupil_id, kind)
-        for pupil_id, pupil_counts in counts.items()
-        for kind in AlertKind
-        if meets_alert_condition(kind, pupil_counts, thresholds)
-    }
-    if not candidates:
-        return []
-
-    # The first alert of a kind needs only its condition; a later one also needs a new absence.
-    pupil_ids = {pupil_id for pupil_id, _ in candidates}
-    earlier_alerts = db.session.execute(
-        select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
-        .where(Alert.pupil_id.in_(pupil_ids))
-        .group_by(Alert.pupil_id, Alert.kind)
-    )
-    candidates -= {
-        (pupil_id, kind)
-        for pupil_id, kind, unresolved_count in earlier_alerts
-        if unresolved_count > 0 or pupil_id not in newly_absent_pupil_ids
-    }
-    if not candidates:
-        return []
-
-    enrolled_pupil_ids = set(
-        db.session.scalars(select(Pupil.id).where(Pupil.id.in_(pupil_ids), ~Pupil.withdrawn))
-    )
-    return [
-        _build_alert(school, pupil_id, kind, counts[pupil_id])
-        for pupil_id, kind in candidates
-        if pupil_id in enrolled_pupil_ids
-    ]
-
-
-def _build_alert(school: School, pupil_id: UUID, kind: AlertKind, counts: PupilCounts) -> Alert:
-    return Alert(
-        school_id=school.id,
-        pupil_id=pupil_id,
-        kind=kind,
-        created_at=get_now(),
-        opened_date=get_today(school.timezone),
-        absence_count=count_unexcused_absences(counts, school.alert_count_unit),
-        count_unit=school.alert_count_unit,
-        window_days=school.alert_window_days,
-        attendance_rate=counts.term_rate,
-        threshold_absence_count=school.alert_absences,
-        threshold_rate_pct=school.risk_rate_pct,
-    )

@@ -1,70 +1,63 @@
-"""The text of a notification. Callers bypass row policies."""
+"""What the automatic texts are built from. Callers bypass row policies."""
 
 from collections.abc import Sequence
 from datetime import date
+from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from nipo.database.session import db
-from nipo.features.aggregates.queries import list_term_ranges
-from nipo.features.notifications.rules import NotificationContent
-from nipo.features.notifications.texts.rules import build_alert_message
+from nipo.features.aggregates.recent_days.queries import HAS_UNEXCUSED_ABSENCE
+from nipo.features.notifications.texts.rules import TextKind
 from nipo.models import (
+    IS_UNRESOLVED_ALERT,
     Alert,
     AlertNotification,
     AttendanceDay,
     Member,
     Notification,
-    Pupil,
     School,
     User,
 )
-from nipo.rules.enums import AlertKind, ResolutionReason
-from nipo.rules.periods import find_current_term, get_window_range
+from nipo.rules.enums import Language, ResolutionReason
+from nipo.rules.periods import CASE_WINDOW_DAYS, get_window_range
 
 
-def find_message(notification: Notification) -> NotificationContent | None:
-    """Return None when every absence behind the notification has been corrected or excused."""
-    absence_dates = _list_absence_dates(notification)
-    if not absence_dates:
-        return None
-    school = db.session.get_one(School, notification.school_id)
-    pupil = db.session.get_one(Pupil, notification.pupil_id)
-    member = db.session.get_one(Member, notification.recipient_member_id)
-    user_language = db.session.scalar(select(User.language).where(User.id == member.user_id))
-    return build_alert_message(
-        school.name, pupil.first_name, absence_dates, user_language or school.language, member.role
-    )
-
-
-def _list_absence_dates(notification: Notification) -> Sequence[date]:
-    """Return the dates behind the repeated-absence alert, else those behind the low-rate alert."""
-    alerts = db.session.scalars(
+def list_reported_alerts(notification: Notification) -> Sequence[Alert]:
+    """Return the notification's alerts, except those that the server has since resolved."""
+    return db.session.scalars(
         select(Alert)
         .join(AlertNotification, AlertNotification.alert_id == Alert.id)
         .where(
             AlertNotification.notification_id == notification.id,
-            Alert.resolution_reason.is_distinct_from(ResolutionReason.CORRECTED),
+            IS_UNRESOLVED_ALERT | (Alert.resolution_reason == ResolutionReason.MANUAL),
         )
-        .order_by(Alert.kind == AlertKind.LOW_RATE)
     ).all()
-    for alert in alerts:
-        if dates := _list_alert_dates(alert):
-            return dates
-    return []
 
 
-def _list_alert_dates(alert: Alert) -> Sequence[date]:
-    if alert.kind == AlertKind.REPEATED_ABSENCE:
-        count_column = AttendanceDay.unexcused_count
-        period = get_window_range(alert.opened_date, alert.window_days)
-    else:
-        count_column = AttendanceDay.absent_count
-        period = find_current_term(list_term_ranges(alert.school_id), alert.opened_date)
+def list_unexcused_dates(
+    school: School, pupil_id: UUID, notification: Notification, text_kind: TextKind
+) -> Sequence[date]:
+    """Return the dates in the window that ended on the day of the notification's creation."""
+    window = get_window_range(
+        notification.created_at.astimezone(ZoneInfo(school.timezone)).date(),
+        CASE_WINDOW_DAYS if text_kind == TextKind.CASE else school.alert_window_days,
+    )
+    end_date = notification.last_absence_date or date.max
     return db.session.scalars(
         select(AttendanceDay.date).where(
-            AttendanceDay.pupil_id == alert.pupil_id,
-            AttendanceDay.date.between(period.start_date, period.end_date),
-            count_column > 0,
+            AttendanceDay.pupil_id == pupil_id,
+            AttendanceDay.date.between(window.start_date, end_date),
+            HAS_UNEXCUSED_ABSENCE,
         )
     ).all()
+
+
+def get_recipient_language(school: School, notification: Notification) -> Language:
+    user_language = db.session.scalar(
+        select(User.language)
+        .join(Member, Member.user_id == User.id)
+        .where(Member.id == notification.recipient_member_id)
+    )
+    return user_language or school.language

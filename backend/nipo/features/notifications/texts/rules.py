@@ -1,67 +1,135 @@
-"""The text of the message that an alert sends."""
+"""The wording of the automatic messages."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import date
+from enum import Enum, auto
 from itertools import groupby
+from typing import NamedTuple
 
 from babel.dates import format_date
 from babel.lists import format_list
 
 from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.rules import convert_to_gsm
-from nipo.rules.enums import Language, Role
+from nipo.rules.enums import AlertKind, Language
 
-# Leaves about 60 characters of one SMS segment for the school's name and the first name.
-MAX_DATE_COUNT = 5
+
+class TextKind(Enum):
+    REPEATED_ABSENCE = auto()
+    LOW_RATE = auto()
+    CASE = auto()
+
+
+# These leave about 50 characters of one SMS segment for the school's name and the first name.
+_MAX_DATE_COUNTS = {TextKind.REPEATED_ABSENCE: 5, TextKind.LOW_RATE: 3, TextKind.CASE: 3}
+
+
+class _PluralForms(NamedTuple):
+    one: str
+    other: str
+
+    def select_form(self, item_count: int) -> str:
+        return self.one if item_count == 1 else self.other
 
 
 @dataclass(frozen=True)
 class _Templates:
     locale: str
     first_day_of_month: str
-    one_date: str
-    several_dates: str
-    parent_request: str
+    dates: _PluralForms
+    absences: Mapping[TextKind, str]
+    no_unexcused_absence: str
+    contact_request: str
+    call_request: str
     sms: str
+    alerted_pupils: _PluralForms
+    opened_cases: _PluralForms
 
 
 _TEMPLATES = {
     Language.ENGLISH: _Templates(
         locale="en_GB",
         first_day_of_month="1",
-        one_date="{first_name} missed lessons on {dates}.",
-        several_dates="{first_name} missed lessons on {dates}.",
-        parent_request="Please contact the school.",
+        dates=_PluralForms("on {}", "on {}"),
+        absences={
+            TextKind.REPEATED_ABSENCE: "{first_name} missed lessons {dates}.",
+            TextKind.LOW_RATE: "{first_name} has low attendance this term and was absent {dates}.",
+            TextKind.CASE: "{first_name} keeps missing school, most recently {dates}.",
+        },
+        no_unexcused_absence="{first_name} has low attendance, with no recent unexcused absence.",
+        contact_request="Please contact the school.",
+        call_request="Please call us on {phone}.",
         sms="{title}: {body}",
+        alerted_pupils=_PluralForms("{} pupil has a new alert.", "{} pupils have a new alert."),
+        opened_cases=_PluralForms("{} new case to follow up.", "{} new cases to follow up."),
     ),
     Language.FRENCH: _Templates(
         locale="fr",
         first_day_of_month="1er",
-        one_date="{first_name} a manqué des cours le {dates}.",
-        several_dates="{first_name} a manqué des cours les {dates}.",
-        parent_request="Merci de contacter l’école.",
+        dates=_PluralForms("le {}", "les {}"),
+        absences={
+            TextKind.REPEATED_ABSENCE: "{first_name} a manqué des cours {dates}.",
+            TextKind.LOW_RATE: "{first_name} manque trop de cours, notamment {dates}.",
+            TextKind.CASE: "{first_name} continue de manquer l’école, dernièrement {dates}.",
+        },
+        no_unexcused_absence=(
+            "{first_name} a un taux de présence faible, sans absence non justifiée récente."
+        ),
+        contact_request="Merci de contacter l’école.",
+        call_request="Appelez-nous au {phone}.",
         sms="{title} : {body}",
+        alerted_pupils=_PluralForms(
+            "{} élève a une nouvelle alerte.", "{} élèves ont une nouvelle alerte."
+        ),
+        opened_cases=_PluralForms("{} nouveau dossier à suivre.", "{} nouveaux dossiers à suivre."),
     ),
 }
 
 
-def build_alert_message(
+def select_text_kind(alert_kinds: Collection[AlertKind], *, has_case: bool) -> TextKind:
+    if has_case:
+        return TextKind.CASE
+    if AlertKind.REPEATED_ABSENCE in alert_kinds:
+        return TextKind.REPEATED_ABSENCE
+    return TextKind.LOW_RATE
+
+
+def build_family_content(
+    text_kind: TextKind,
+    language: Language,
+    *,
     school_name: str,
+    school_phone: str | None,
     first_name: str,
     absence_dates: Collection[date],
-    language: Language,
-    recipient_role: Role,
 ) -> NotificationContent:
-    """Name the latest MAX_DATE_COUNT of absence_dates, which is not empty."""
     templates = _TEMPLATES[language]
-    dates = sorted(absence_dates)[-MAX_DATE_COUNT:]
-    sentence = templates.one_date if len(dates) == 1 else templates.several_dates
-    body = sentence.format(first_name=first_name, dates=_format_dates(dates, templates))
-    if recipient_role == Role.PARENT:
-        body = f"{body} {templates.parent_request}"
+    request = (
+        templates.call_request.format(phone=school_phone)
+        if school_phone
+        else templates.contact_request
+    )
+    body = f"{describe_absences(text_kind, language, first_name, absence_dates)} {request}"
     sms_body = convert_to_gsm(templates.sms.format(title=school_name, body=body))
     return NotificationContent(school_name, body, sms_body)
+
+
+def describe_absences(
+    text_kind: TextKind, language: Language, first_name: str, absence_dates: Collection[date]
+) -> str:
+    templates = _TEMPLATES[language]
+    if not absence_dates:
+        return templates.no_unexcused_absence.format(first_name=first_name)
+    dates = sorted(absence_dates)[-_MAX_DATE_COUNTS[text_kind] :]
+    date_phrase = templates.dates.select_form(len(dates)).format(_format_dates(dates, templates))
+    return templates.absences[text_kind].format(first_name=first_name, dates=date_phrase)
+
+
+def describe_counts(language: Language, *, alerted_pupil_count: int, case_count: int) -> str:
+    templates = _TEMPLATES[language]
+    counts = ((templates.opened_cases, case_count), (templates.alerted_pupils, alerted_pupil_count))
+    return " ".join(forms.select_form(count).format(count) for forms, count in counts if count)
 
 
 def _format_dates(sorted_dates: list[date], templates: _Templates) -> str:

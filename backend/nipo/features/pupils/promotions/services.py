@@ -13,7 +13,7 @@ from nipo.access.entities import get_entities, get_entity
 from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.errors import ConflictError
-from nipo.features.alerts.evaluation.services import resolve_pupil_alerts
+from nipo.features.alerts.lifecycle.services import resolve_pupil_alerts
 from nipo.features.pupils.classes.services import archive_class, reject_duplicate_name
 from nipo.features.pupils.enrollments.queries import IS_LATEST_ENROLLMENT, list_class_enrollments
 from nipo.features.pupils.enrollments.services import (

@@ -1,0 +1,54 @@
+"""The content of an automatic message to a parent. Callers bypass row policies."""
+
+from datetime import date
+
+from nipo.database.session import db, has_row
+from nipo.features.notifications.families.rules import FAMILY_KINDS
+from nipo.features.notifications.rules import NotificationContent
+from nipo.features.notifications.texts.queries import (
+    get_recipient_language,
+    list_reported_alerts,
+    list_unexcused_dates,
+)
+from nipo.features.notifications.texts.rules import TextKind, build_family_content, select_text_kind
+from nipo.models import IS_OPEN_CASE, Case, Notification, Pupil, School
+from nipo.rules.enums import NotificationState
+from nipo.rules.notifications import NotificationKind
+from nipo.rules.phones import format_local_phone
+
+
+def find_family_content(notification: Notification) -> NotificationContent | None:
+    """Return None when no unexcused absence remains that the parent has not been told about."""
+    pupil = db.session.get_one(Pupil, notification.pupil_id)
+    alerts = list_reported_alerts(notification)
+    is_reminder = notification.kind == NotificationKind.REMINDER and has_row(
+        Case.pupil_id == pupil.id, IS_OPEN_CASE
+    )
+    if pupil.withdrawn or not (is_reminder or alerts):
+        return None
+
+    school = db.session.get_one(School, notification.school_id)
+    text_kind = select_text_kind([alert.kind for alert in alerts], has_case=is_reminder)
+    dates = list_unexcused_dates(school, pupil.id, notification, text_kind)
+    if not dates or _has_reported_date(notification, max(dates), text_kind):
+        return None
+    return build_family_content(
+        text_kind,
+        get_recipient_language(school, notification),
+        school_name=school.name,
+        school_phone=school.phone and format_local_phone(school.phone, school.country),
+        first_name=pupil.first_name,
+        absence_dates=dates,
+    )
+
+
+def _has_reported_date(notification: Notification, day: date, text_kind: TextKind) -> bool:
+    """A correction can reduce a queued message to the text of one that was sent."""
+    kinds = [NotificationKind.REMINDER] if text_kind == TextKind.CASE else FAMILY_KINDS
+    return has_row(
+        Notification.pupil_id == notification.pupil_id,
+        Notification.recipient_member_id == notification.recipient_member_id,
+        Notification.kind.in_(kinds),
+        Notification.state == NotificationState.SENT,
+        Notification.last_absence_date >= day,
+    )

@@ -1,0 +1,140 @@
+"""The recipients, content and timing of a staff summary. Callers bypass row policies."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, and_, exists, func, select
+from sqlalchemy.orm import aliased
+
+from nipo.database.session import db, has_row
+from nipo.features.notifications.rules import NotificationContent
+from nipo.features.notifications.texts.queries import (
+    get_recipient_language,
+    list_reported_alerts,
+    list_unexcused_dates,
+)
+from nipo.features.notifications.texts.rules import (
+    describe_absences,
+    describe_counts,
+    select_text_kind,
+)
+from nipo.integrations.clock import get_now
+from nipo.models import (
+    IS_OPEN_CASE,
+    Case,
+    ClassSupervisor,
+    Member,
+    Notification,
+    ParentLink,
+    Pupil,
+    School,
+)
+from nipo.models.members import IS_ACTIVE_ADMIN
+from nipo.rules.enums import CaseTrigger, NotificationState
+from nipo.rules.notifications import NotificationKind
+
+SUMMARY_INTERVAL = timedelta(minutes=30)
+
+_parent = aliased(Member)
+_IS_PARENT_OF_PUPIL = exists().where(
+    ParentLink.pupil_id == Pupil.id,
+    ParentLink.parent_member_id == _parent.id,
+    _parent.user_id == Member.user_id,
+    _parent.active,
+)
+_SUPERVISES_PUPIL = exists().where(
+    ClassSupervisor.class_id == Pupil.class_id, ClassSupervisor.member_id == Member.id
+)
+# A member of staff who is the pupil's parent gets the parent's message instead.
+_IS_RECIPIENT_FOR_PUPIL = and_(
+    Member.school_id == Pupil.school_id,
+    IS_ACTIVE_ADMIN | and_(Member.active, _SUPERVISES_PUPIL),
+    ~_IS_PARENT_OF_PUPIL,
+)
+
+
+def fetch_pupil_ids_by_recipient_id(
+    school_id: UUID, pupil_ids: Collection[UUID]
+) -> dict[UUID, set[UUID]]:
+    # Most of a school's members are parents, whom this condition keeps out of the join.
+    staff_ids = (
+        select(Member.id)
+        .where(Member.school_id == school_id, IS_ACTIVE_ADMIN)
+        .correlate(None)
+        .union_all(select(ClassSupervisor.member_id).filter_by(school_id=school_id))
+    )
+    rows = db.session.execute(
+        select(Member.id, Pupil.id)
+        .join_from(Pupil, Member, _IS_RECIPIENT_FOR_PUPIL)
+        .where(Pupil.id.in_(pupil_ids), Member.id.in_(staff_ids))
+    )
+    recipient_pupil_ids = defaultdict(set)
+    for member_id, pupil_id in rows:
+        recipient_pupil_ids[member_id].add(pupil_id)
+    return recipient_pupil_ids
+
+
+def find_summary_send_time(notification: Notification) -> datetime | None:
+    """Return the end of the interval that follows the recipient's previous summary."""
+    is_previous = and_(
+        Notification.recipient_member_id == notification.recipient_member_id,
+        Notification.kind == NotificationKind.STAFF_SUMMARY,
+        Notification.id != notification.id,
+    )
+    if has_row(
+        is_previous, Notification.state == NotificationState.PENDING, Notification.attempt_count > 0
+    ):
+        return get_now() + SUMMARY_INTERVAL
+    sent_at = db.session.scalar(select(func.max(Notification.sent_at)).where(is_previous))
+    return sent_at and sent_at + SUMMARY_INTERVAL
+
+
+def find_summary_content(notification: Notification) -> NotificationContent | None:
+    """Name a single pupil, or count several. Return None when no alert or case remains."""
+    alerts = list_reported_alerts(notification)
+    alerted_pupil_ids = _filter_recipients_pupil_ids(
+        notification, [alert.pupil_id for alert in alerts]
+    )
+    # Staff open the other cases themselves. Counting a concern names neither pupil nor reason.
+    new_cases = select(Case.pupil_id).where(
+        Case.school_id == notification.school_id,
+        IS_OPEN_CASE,
+        Case.created_at >= notification.created_at,
+    )
+    absent_pupil_ids, reported_pupil_ids = (
+        _filter_recipients_pupil_ids(notification, new_cases.filter_by(trigger=trigger))
+        for trigger in (CaseTrigger.ABSENCE, CaseTrigger.CONCERN)
+    )
+    pupil_ids = {*alerted_pupil_ids, *absent_pupil_ids}
+    if not pupil_ids and not reported_pupil_ids:
+        return None
+
+    school = db.session.get_one(School, notification.school_id)
+    language = get_recipient_language(school, notification)
+    if len(pupil_ids) != 1 or reported_pupil_ids:
+        case_count = len(absent_pupil_ids) + len(reported_pupil_ids)
+        body = describe_counts(
+            language, alerted_pupil_count=len(alerted_pupil_ids), case_count=case_count
+        )
+        return NotificationContent(school.name, body, sms_body=None)
+
+    pupil = db.session.get_one(Pupil, pupil_ids.pop())
+    alert_kinds = [alert.kind for alert in alerts if alert.pupil_id == pupil.id]
+    text_kind = select_text_kind(alert_kinds, has_case=bool(absent_pupil_ids))
+    dates = list_unexcused_dates(school, pupil.id, notification, text_kind)
+    body = describe_absences(text_kind, language, pupil.first_name, dates)
+    return NotificationContent(
+        school.name, body, sms_body=None, push_data={"pupil_id": str(pupil.id)}
+    )
+
+
+def _filter_recipients_pupil_ids(
+    notification: Notification, pupil_ids: Collection[UUID] | Select[UUID]
+) -> Sequence[UUID]:
+    return db.session.scalars(
+        select(Pupil.id)
+        .join(Member, _IS_RECIPIENT_FOR_PUPIL)
+        .where(Pupil.id.in_(pupil_ids), Member.id == notification.recipient_member_id)
+    ).all()

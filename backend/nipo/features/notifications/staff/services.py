@@ -1,0 +1,58 @@
+"""Adds new alerts and cases to the next push of each admin and class supervisor."""
+
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.features.notifications.services import enqueue_notifications, link_alerts
+from nipo.features.notifications.staff.queries import fetch_pupil_ids_by_recipient_id
+from nipo.models import Alert, Case, Notification
+from nipo.rules.enums import NotificationState
+from nipo.rules.notifications import NotificationKind
+
+
+@bypass_row_policies()
+def notify_staff(
+    school_id: UUID,
+    *,
+    alerts: Collection[Alert] = (),
+    cases: Collection[Case] = (),
+    send_time: datetime | None = None,
+) -> None:
+    """A summary reports its linked alerts, and the cases that opened since its created_at."""
+    events: list[Alert | Case] = [*alerts, *cases]
+    if not events:
+        return
+    pupil_ids = fetch_pupil_ids_by_recipient_id(school_id, {event.pupil_id for event in events})
+    summaries = _fetch_waiting_summaries(pupil_ids)
+    new_summaries = {
+        member_id: Notification(
+            school_id=school_id,
+            kind=NotificationKind.STAFF_SUMMARY,
+            recipient_member_id=member_id,
+            created_at=min(event.created_at for event in events),
+        )
+        for member_id in pupil_ids.keys() - summaries
+    }
+    enqueue_notifications(new_summaries.values(), send_time=send_time)
+    for member_id, summary in (summaries | new_summaries).items():
+        link_alerts(
+            summary, [alert.id for alert in alerts if alert.pupil_id in pupil_ids[member_id]]
+        )
+
+
+def _fetch_waiting_summaries(member_ids: Collection[UUID]) -> dict[UUID, Notification]:
+    """An attempted summary takes no more alerts: its text may be on its way."""
+    summaries = db.session.scalars(
+        select(Notification).where(
+            Notification.state == NotificationState.PENDING,
+            Notification.kind == NotificationKind.STAFF_SUMMARY,
+            Notification.recipient_member_id.in_(member_ids),
+            Notification.attempt_count == 0,
+        )
+    )
+    return {summary.recipient_member_id: summary for summary in summaries}

@@ -1,0 +1,85 @@
+from datetime import timedelta
+from unittest.mock import patch
+
+import pytest
+
+from nipo.integrations.notifier import NotifierError
+from tests.support.accounts import put_push_token
+from tests.support.alerts import RollSubmitter
+from tests.support.excuses import post_excuse
+from tests.support.factories import create_class, create_pupils
+from tests.support.notifications import send_notifications
+
+
+@pytest.fixture
+def admin_token(admin_client):
+    put_push_token(admin_client)
+
+
+def send_and_list_bodies(notifier):
+    send_notifications()
+    return [push.body for push in notifier.push_messages]
+
+
+@pytest.mark.usefixtures("admin_token")
+@pytest.mark.parametrize(
+    ("minute_count", "expected"),
+    [(29, []), (30, ["1 new case to follow up. 3 pupils have a new alert."])],
+)
+def test_next_push_sums_up_after_thirty_minutes(
+    roll_submitter, class_group, pupil, notifier, clock, minute_count, expected
+):
+    roll_submitter.submit_day([pupil], "AAA")
+    send_notifications()
+    roll_submitter.submit_day(create_pupils(class_group, 2), "AAA")
+    send_notifications()
+    roll_submitter.submit_days(create_pupils(class_group, 1), ["AAA"] * 5)
+
+    clock.now += timedelta(minutes=minute_count)
+
+    assert send_and_list_bodies(notifier) == ["Fatou missed lessons on 25 February.", *expected]
+
+
+@pytest.mark.usefixtures("admin_token")
+def test_one_push_is_sent_when_the_gateway_recovers(roll_submitter, class_group, notifier, clock):
+    with patch.object(notifier, "send_push", side_effect=NotifierError):
+        for pupil in create_pupils(class_group, 3):
+            roll_submitter.submit_day([pupil], "AAA")
+            send_notifications()
+            clock.now += timedelta(hours=1)
+
+    assert len(send_and_list_bodies(notifier)) == 1
+
+
+@pytest.mark.usefixtures("admin_token")
+def test_summary_of_a_corrected_alert_is_not_sent(roll_submitter, pupil, notifier):
+    roll_submitter.submit_day([pupil], "AAA")
+
+    roll_submitter.submit_day([pupil], "P")
+
+    assert send_and_list_bodies(notifier) == []
+
+
+@pytest.mark.usefixtures("admin_token")
+def test_push_says_that_no_absence_is_unexcused(admin_client, roll_submitter, pupil, notifier):
+    post_excuse(admin_client, pupil)
+
+    roll_submitter.submit_day([pupil], "P" * 7 + "AAA")
+
+    assert send_and_list_bodies(notifier) == [
+        "Fatou has low attendance, with no recent unexcused absence."
+    ]
+
+
+def test_supervisor_is_told_about_their_own_classes_only(
+    admin_client, supervisor_client, roll_submitter, school, class_group, teacher, pupil, notifier
+):
+    put_push_token(supervisor_client)
+    other_class = create_class(school, "6e B")
+
+    roll_submitter.submit_day([pupil], "AAA")
+    RollSubmitter(admin_client, other_class, teacher).submit_day(
+        create_pupils(other_class, 1), "AAA"
+    )
+
+    assert send_and_list_bodies(notifier) == ["Fatou missed lessons on 25 February."]
