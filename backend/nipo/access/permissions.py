@@ -87,7 +87,7 @@ GRANTS: dict[Permission, dict[Role, Scope]] = {
     Permission.APPROVE_ROLL: _ADMIN,
     Permission.SUBMIT_EXCUSE: _ADMIN | _SUPERVISOR | _LINKED_PARENT,
     Permission.EXCUSE_ABSENCE: _ADMIN | _SUPERVISOR,
-    Permission.RECEIVE_ALERTS: _LINKED_PARENT | _ADMIN,
+    Permission.RECEIVE_ALERTS: _LINKED_PARENT | _ADMIN | _SUPERVISOR,
     Permission.FOLLOW_UP: _ADMIN,
     Permission.WORK_ON_CASES: _ADMIN,
     Permission.REPORT_CONCERN: _ADMIN | _CLASS_TEACHER,

@@ -47,5 +47,5 @@ class PupilAttendance(NamedTuple):
         return self.consecutive_attended_day_count >= RETURN_DAY_COUNT
 
     def has_unexcused_absence(self, dates: DateRange) -> bool:
-        """dates ends today or later."""
+        """dates.end_date is today or later."""
         return self.last_unexcused_date is not None and self.last_unexcused_date in dates

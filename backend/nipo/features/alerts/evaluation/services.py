@@ -1,7 +1,7 @@
 """Updates counts, alerts, cases and the outbox when attendance changes or a school day ends."""
 
 from collections.abc import Collection, Mapping, Sequence
-from datetime import datetime, time
+from datetime import datetime
 from uuid import UUID
 
 from nipo.database.access import bypass_row_policies
@@ -16,6 +16,7 @@ from nipo.features.aggregates.pupil_counts.services import (
 )
 from nipo.features.alerts.absence_cases.services import evaluate_cases
 from nipo.features.alerts.lifecycle.services import evaluate_alerts
+from nipo.features.notifications.delivery.rules import QUIET_HOURS_END
 from nipo.features.notifications.families.rules import AbsenceReport
 from nipo.features.notifications.families.services import notify_families
 from nipo.features.notifications.staff.services import notify_staff
@@ -23,9 +24,6 @@ from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import Alert, School
 from nipo.rules.enums import AlertCountUnit
 from nipo.rules.periods import get_window_range
-
-# A day ends at midnight. The messages that its evaluation creates wait until this local time.
-_MORNING_SEND_TIME = time(6)
 
 
 @bypass_row_policies()
@@ -64,7 +62,8 @@ def end_school_day(school_id: UUID) -> None:
             pupil_id for pupil_id, is_absent in flags.items() if is_absent and counts_days
         },
         corrected_pupil_ids=(),
-        send_time=max(now, datetime.combine(now.date(), _MORNING_SEND_TIME, now.tzinfo)),
+        # This runs just after midnight, which is no time for a push or an SMS.
+        send_time=max(now, datetime.combine(now.date(), QUIET_HOURS_END, now.tzinfo)),
     )
 
 

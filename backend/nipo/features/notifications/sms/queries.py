@@ -17,8 +17,9 @@ from nipo.features.notifications.sms.rules import (
     is_near_sms_limit,
 )
 from nipo.features.notifications.sms.schemas import SmsUsageQuery, SmsUsageResponse
+from nipo.features.notifications.texts.queries import get_recipient_language
 from nipo.integrations.clock import get_today
-from nipo.models import Member, Notification, Pupil, School, SmsUsage, User
+from nipo.models import Member, Notification, Pupil, School, SmsUsage
 from nipo.rules.enums import Language, NotSentReason
 from nipo.rules.notifications import ReportStatus
 
@@ -113,10 +114,7 @@ def fetch_sms_usage(caller: Caller, query: SmsUsageQuery) -> SmsUsageResponse:
 def build_limit_warning(notification: Notification) -> NotificationContent:
     school = db.session.get_one(School, notification.school_id)
     quota = fetch_sms_quota(school)
-    user_language = db.session.scalar(
-        select(User.language).join(Member).where(Member.id == notification.recipient_member_id)
-    )
-    body = _WARNING_TEMPLATES[user_language or school.language].format(
+    body = _WARNING_TEMPLATES[get_recipient_language(school, notification)].format(
         used=quota.segment_count, limit=quota.monthly_limit, written_limit=quota.written_limit
     )
     return NotificationContent(school.name, body, sms_body=None)

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Select, and_, exists, func, select
 from sqlalchemy.orm import aliased
 
+from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.session import db, has_row
 from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.texts.queries import (
@@ -31,12 +32,12 @@ from nipo.models import (
     Pupil,
     School,
 )
-from nipo.models.members import IS_ACTIVE_ADMIN
 from nipo.rules.enums import CaseTrigger, NotificationState
 from nipo.rules.notifications import NotificationKind
 
 SUMMARY_INTERVAL = timedelta(minutes=30)
 
+_RECEIVES_ALL_ALERTS = Member.role.in_(list_roles(Permission.RECEIVE_ALERTS, Scope.SCHOOL))
 _parent = aliased(Member)
 _IS_PARENT_OF_PUPIL = exists().where(
     ParentLink.pupil_id == Pupil.id,
@@ -50,7 +51,8 @@ _SUPERVISES_PUPIL = exists().where(
 # A member of staff who is the pupil's parent gets the parent's message instead.
 _IS_RECIPIENT_FOR_PUPIL = and_(
     Member.school_id == Pupil.school_id,
-    IS_ACTIVE_ADMIN | and_(Member.active, _SUPERVISES_PUPIL),
+    Member.active,
+    _RECEIVES_ALL_ALERTS | _SUPERVISES_PUPIL,
     ~_IS_PARENT_OF_PUPIL,
 )
 
@@ -61,7 +63,7 @@ def fetch_pupil_ids_by_recipient_id(
     # Most of a school's members are parents, whom this condition keeps out of the join.
     staff_ids = (
         select(Member.id)
-        .where(Member.school_id == school_id, IS_ACTIVE_ADMIN)
+        .where(Member.school_id == school_id, _RECEIVES_ALL_ALERTS)
         .correlate(None)
         .union_all(select(ClassSupervisor.member_id).filter_by(school_id=school_id))
     )
