@@ -13,7 +13,7 @@ import {
   updateSlotMutation,
 } from '@/services/api/generated';
 import { requestConfirmation } from '@/stores/confirmationStore';
-import { showToast } from '@/stores/toastStore';
+import { dismissToast, showToast } from '@/stores/toastStore';
 import type { GridCell } from '@/utils/domain/timetableGrid';
 import { nameSchema, object, string } from '@/utils/domain/validation';
 
@@ -35,6 +35,8 @@ export interface SlotFormTarget {
 }
 
 function confirmLaterStart(overlapError: unknown): Promise<boolean> {
+  // The dialog replaces the failed request's error toast.
+  dismissToast();
   return requestConfirmation({
     title: i18n.t('timetable.form.takenTodayTitle'),
     message: i18n.t('timetable.form.takenTodayMessage', { overlap: getErrorMessage(overlapError) }),
