@@ -66,3 +66,14 @@ def test_stop_opts_out(kannel, parent):
 
     wait_until(lambda: list_rows(SmsOptOut))
     assert [opt_out.phone for opt_out in list_rows(SmsOptOut)] == [parent.phone]
+
+
+def test_sms_waits_while_the_password_is_wrong(app, kannel, admin_client, pupil, parent):
+    settings = app.extensions["settings"].model_copy(update={"notifier_token": "wrong"})
+    app.extensions["notifier"] = GatewayNotifier(app.extensions["gateway_config"], settings)
+    send_message(admin_client, pupil)
+
+    send_notifications()
+
+    notification = get_notification(parent)
+    assert (notification.delivery_state, notification.attempt_count) == ("pending", 1)
