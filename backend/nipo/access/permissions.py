@@ -89,7 +89,7 @@ GRANTS: dict[Permission, dict[Role, Scope]] = {
     Permission.EXCUSE_ABSENCE: _ADMIN | _SUPERVISOR,
     Permission.RECEIVE_ALERTS: _LINKED_PARENT | _ADMIN | _SUPERVISOR,
     Permission.FOLLOW_UP: _ADMIN,
-    Permission.WORK_ON_CASES: _ADMIN,
+    Permission.WORK_ON_CASES: _ADMIN | _SUPERVISOR,
     Permission.REPORT_CONCERN: _ADMIN | _CLASS_TEACHER,
     Permission.READ_DELIVERIES: _ADMIN,
     Permission.EXCHANGE_MESSAGES: _ADMIN | _CLASS_TEACHER | _LINKED_PARENT,

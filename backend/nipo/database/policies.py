@@ -244,9 +244,17 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
         write=[_match_own_pending_excuse, _match_supervised_unless_confidential],
     ),
     models.Alert: _build_policy(Permission.READ_PUPILS, Permission.FOLLOW_UP, read=_OWN_PUPILS),
-    models.Case: _build_policy(Permission.WORK_ON_CASES, Permission.WORK_ON_CASES),
+    models.Case: _build_policy(
+        Permission.WORK_ON_CASES,
+        Permission.WORK_ON_CASES,
+        read=[_match_supervised_pupil],
+        write=[_match_supervised_pupil],
+    ),
     models.PupilNote: _build_policy(
-        Permission.FOLLOW_UP, Permission.FOLLOW_UP, read=[_match_author], write=[_match_own_note]
+        Permission.FOLLOW_UP,
+        Permission.FOLLOW_UP,
+        read=[_match_author, _match_supervised_unless_confidential],
+        write=[_match_own_note],
     ),
     models.Notification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
     models.AlertNotification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),

@@ -120,3 +120,5 @@ class Enrollment(SchoolEntity):
     start_date: Mapped[date | None]
     end_date: Mapped[date | None]
     exit_reason: Mapped[ExitReason | None]
+    # Set only when exit_reason is a leave.
+    expected_return_date: Mapped[date | None]

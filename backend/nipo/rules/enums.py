@@ -27,6 +27,7 @@ class ExitReason(StrEnum):
     DROPOUT = auto()
     TRANSFER = auto()
     GRADUATION = auto()
+    LEAVE = auto()
     OTHER = auto()
 
 

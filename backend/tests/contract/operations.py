@@ -14,6 +14,7 @@ _BODY_OVERRIDES = {
 }
 # Fields that a request needs although its schema lets it omit them.
 _NEEDED_FIELDS = {
+    "/pupils/{pupil_id}/notes": {"action"},
     "/messages": {"pupil_id"},
     "/gateway/reports": {"token"},
     "/gateway/inbound": {"token"},

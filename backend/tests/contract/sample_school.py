@@ -69,7 +69,7 @@ def _create_resources(school, teacher, parent):
         factories.create_slot(other_class, other_teacher), TODAY, absent=[other_pupil]
     )
     alert, _, _ = map(factories.create_alert, [pupil, classmate, other_pupil])
-    factories.create_alert_note(alert, text=FOLLOW_UP_TEXT, action=FOLLOW_UP_ACTION)
+    note = factories.create_alert_note(alert, text=FOLLOW_UP_TEXT, action=FOLLOW_UP_ACTION)
 
     message = create_message(pupil, parent)
     return {
@@ -79,6 +79,8 @@ def _create_resources(school, teacher, parent):
         "classmate": classmate,
         "slot": slot,
         "alert": alert,
+        "note": note,
+        "case": factories.create_case(classmate),
         "member": parent,
         "parent_member": parent,
         "conversation": get_conversation(message),
@@ -129,6 +131,7 @@ def _build_values(ids):
         "role": "teacher",
         "gender": "F",
         "reason": "dropout",
+        "action": "call",
         "outcome": "applied",
         "dry_run": False,
         "year": 2026,

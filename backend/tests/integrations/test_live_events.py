@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.accounts import get_client_token
+from tests.support.cases import post_note
 from tests.support.dates import TODAY
 from tests.support.factories import (
     create_class,
@@ -56,6 +57,22 @@ def test_roll_sends_each_role_only_the_school_and_the_topic(
     submit_roll(teacher_client, slot, [pupil], absent=[pupil])
 
     assert list_events(connection) == [build_event(school, "rolls")]
+
+
+@pytest.mark.parametrize(
+    ("is_confidential", "expected_roles"), [(True, ["admin"]), (False, ["admin", "supervisor"])]
+)
+def test_note_sends_an_event_only_to_its_readers(
+    request, connect_client, list_events, admin_client, slot, pupil, is_confidential, expected_roles
+):
+    connections = {
+        role: connect_client(request.getfixturevalue(f"{role}_client"))
+        for role in ("admin", "supervisor", "teacher", "official", "parent")
+    }
+
+    post_note(admin_client, pupil, text="Called", is_confidential=is_confidential)
+
+    assert [role for role in connections if list_events(connections[role])] == expected_roles
 
 
 def test_roll_skips_only_the_socket_that_it_names(

@@ -5,7 +5,8 @@ import sys
 from pathlib import Path
 
 from nipo.features.accounts.sign_in.schemas import SIGN_IN_CODE_LENGTH
-from nipo.features.alerts.schemas import MAX_NOTE_LENGTH
+from nipo.features.cases.notes.rules import CONFIDENTIAL_CAUSES
+from nipo.features.cases.notes.schemas import MAX_NOTE_LENGTH
 from nipo.features.excuses.rules import MAX_EXCUSE_NOTE_LENGTH
 from nipo.features.members.invites.rules import INVITE_CODE_LENGTH
 from nipo.features.messages.schemas import MAX_MESSAGE_LENGTH
@@ -21,8 +22,9 @@ from nipo.schemas.fields import MAX_SHORT_TEXT_LENGTH
 THRESHOLD_NAMES = ("alert_absences", "alert_window_days", "risk_rate_pct", "gap_flag_pts")
 
 
-def collect_limits() -> dict[str, int]:
+def collect_limits() -> dict[str, object]:
     limits = {
+        "confidential_causes": CONFIDENTIAL_CAUSES,
         "invite_code_length": INVITE_CODE_LENGTH,
         "max_batch_size": MAX_BATCH_SIZE,
         "max_excuse_note_length": MAX_EXCUSE_NOTE_LENGTH,

@@ -4,6 +4,7 @@ import { authScreens, publicScreens } from '@/app/auth/routes';
 import { onboardingScreens } from '@/app/onboarding/routes';
 import { settingsScreens } from '@/app/screens/accounts/settings/routes';
 import { alertsScreens } from '@/app/screens/alerts/routes';
+import { casesScreens } from '@/app/screens/cases/routes';
 import { excusesScreens } from '@/app/screens/excuses/routes';
 import { importsScreens } from '@/app/screens/imports/routes';
 import { membersScreens } from '@/app/screens/members/routes';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
             {analysisScreens}
             {approvalsScreens}
             {calendarScreens}
+            {casesScreens}
             {classesScreens}
             {excusesScreens}
             {historyScreens}

@@ -6,6 +6,7 @@ import {
 
 import type { SettingsParamList } from '@/app/screens/accounts/settings/routes';
 import type { AlertsParamList } from '@/app/screens/alerts/routes';
+import type { CasesParamList } from '@/app/screens/cases/routes';
 import type { ExcusesParamList } from '@/app/screens/excuses/routes';
 import type { ImportsParamList } from '@/app/screens/imports/routes';
 import type { MembersParamList } from '@/app/screens/members/routes';
@@ -40,6 +41,7 @@ export type StackParamList = {
   AnalysisParamList &
   ApprovalsParamList &
   CalendarParamList &
+  CasesParamList &
   ClassesParamList &
   ExcusesParamList &
   HistoryParamList &

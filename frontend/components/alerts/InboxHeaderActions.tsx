@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FollowUpPriorityButton } from '@/components/cases/FollowUpPriorityButton';
 import { IconButton } from '@/components/ui';
 import type { AlertInboxState } from '@/hooks/alerts/useAlertInbox';
 import { canActOnAlert } from '@/utils/domain/alerts';
-
-import { FollowUpPriorityButton } from './FollowUpPriorityButton';
 
 export function InboxHeaderActions({ inbox }: { inbox: AlertInboxState }): ReactElement {
   const { t } = useTranslation();

@@ -1,16 +1,10 @@
+import { ACTION_ICONS } from '@/components/cases/actionIcons';
 import type { IconName, Tone } from '@/components/ui';
 import { i18n } from '@/i18n';
 import type { AlertDelivery, AlertDetail, AlertNote } from '@/services/api/generated';
 import { describeAlertCause } from '@/utils/domain/alerts';
-import { formatDate } from '@/utils/formatting/dates';
+import { describeCause, describePlannedStep } from '@/utils/domain/cases';
 import { joinDetails } from '@/utils/formatting/text';
-
-const ACTION_ICONS = {
-  call: 'call',
-  meeting: 'people',
-  home_visit: 'home',
-  referral: 'arrow-redo',
-} as const;
 
 const DELIVERY_STYLES = {
   sent: { icon: 'checkmark-done', tone: 'success' },
@@ -40,24 +34,21 @@ function buildNoteEvent(note: AlertNote): TimelineEvent {
     tone: 'accent',
     title: i18n.t(action ? `alerts.note.actions.${action}` : 'alerts.note.title'),
     author: note.author_name ?? i18n.t('common.formerMember'),
-    details: joinDetails(
-      cause &&
-        i18n.t('alerts.timeline.cause', {
-          cause: i18n.t(`alerts.note.causes.${cause}`).toLowerCase(),
-        }),
-      nextDate && i18n.t('alerts.status.planned', { date: formatDate(nextDate, 'short') }),
-    ),
+    details: joinDetails(cause && describeCause(cause), nextDate && describePlannedStep(nextDate)),
     text: note.text,
   };
 }
 
-function buildDeliveryEvent(delivery: AlertDelivery): TimelineEvent {
+export function describeDelivery(
+  delivery: Pick<
+    AlertDelivery,
+    'recipient_name' | 'state' | 'channel' | 'attempt_count' | 'not_sent_reason'
+  >,
+): Pick<TimelineEvent, 'icon' | 'tone' | 'title' | 'details'> {
   const { state, channel, not_sent_reason: reason } = delivery;
   const name = delivery.recipient_name ?? i18n.t('alerts.timeline.theParent');
   const isRetrying = state === 'pending' && delivery.attempt_count > 0;
   return {
-    key: delivery.id,
-    time: delivery.sent_at ?? delivery.created_at,
     ...DELIVERY_STYLES[state],
     title: i18n.t(`alerts.timeline.delivery.${state === 'sent' ? (channel ?? 'sms') : state}`, {
       name,
@@ -67,6 +58,11 @@ function buildDeliveryEvent(delivery: AlertDelivery): TimelineEvent {
       isRetrying && i18n.t('alerts.timeline.retrying'),
     ),
   };
+}
+
+function buildDeliveryEvent(delivery: AlertDelivery): TimelineEvent {
+  const time = delivery.sent_at ?? delivery.created_at;
+  return { key: delivery.id, time, ...describeDelivery(delivery) };
 }
 
 function listFamilyMessageEvents({ deliveries, created_at }: AlertDetail): TimelineEvent[] {

@@ -124,7 +124,7 @@ export function WithdrawalSheet({ pupil, onClose }: PupilSheetProps): ReactEleme
   const today = useSchoolToday();
   const withdrawPupil = useApiMutation(['pupils'], withdrawPupilMutation());
   const form = useForm<{ date: string; reason?: ExitReason }>({
-    initialValues: { date: today },
+    initialValues: { date: pupil.withdrawal_date ?? today },
     validationSchema: withdrawalSchema,
     async onSubmit(values) {
       const deletion = await confirmRecordDeletion(pupil, { date: values.date });
@@ -149,15 +149,17 @@ export function WithdrawalSheet({ pupil, onClose }: PupilSheetProps): ReactEleme
         options={EXIT_REASONS.map((value) => ({ value, label: t(`pupils.exitReasons.${value}`) }))}
         {...form.bindField('reason')}
       />
-      <DateTimeField
-        mode="date"
-        label={t('pupils.withdrawal.date')}
-        hint={t('pupils.withdrawal.hint')}
-        defaultValue={today}
-        minimumDate={pupil.enrollment_start_date ?? undefined}
-        maximumDate={today}
-        {...form.bindField('date')}
-      />
+      {!pupil.withdrawn && (
+        <DateTimeField
+          mode="date"
+          label={t('pupils.withdrawal.date')}
+          hint={t('pupils.withdrawal.hint')}
+          defaultValue={today}
+          minimumDate={pupil.enrollment_start_date ?? undefined}
+          maximumDate={today}
+          {...form.bindField('date')}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -7,20 +7,17 @@ import type { Pupil } from '@/services/api/generated';
 import { formatFullName } from '@/utils/formatting/names';
 
 import { DeletePupilSheet } from './DeletePupilSheet';
-import {
-  EnrollmentDateSheet,
-  MovePupilSheet,
-  ReenrollmentSheet,
-  WithdrawalSheet,
-} from './EnrollmentSheets';
+import { EnrollmentDateSheet, MovePupilSheet } from './EnrollmentSheets';
+import { useWithdrawalMenu } from './useWithdrawalMenu';
 
-type SheetName = 'menu' | 'move' | 'enrollmentDate' | 'withdrawal' | 'reenrollment' | 'deletion';
+type SheetName = 'menu' | 'move' | 'enrollmentDate' | 'deletion';
 
 /** An admin's menu on a pupil's screen. It closes that screen after a deletion. */
 export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const withdrawalMenu = useWithdrawalMenu(pupil);
   const sheetProps = { pupil, onClose: () => setSheetName(null) };
 
   const enrolledActions: SheetAction[] = [
@@ -30,18 +27,7 @@ export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
       label: t('pupils.enrollmentDate.title'),
       onPress: () => setSheetName('enrollmentDate'),
     },
-    {
-      icon: 'exit',
-      label: t('pupils.withdrawal.title'),
-      description: t('pupils.withdrawal.description'),
-      onPress: () => setSheetName('withdrawal'),
-    },
   ];
-  const reenrollAction: SheetAction = {
-    icon: 'enter',
-    label: t('pupils.reenrollment.title'),
-    onPress: () => setSheetName('reenrollment'),
-  };
   const actions: SheetAction[] = [
     {
       icon: 'create',
@@ -49,7 +35,8 @@ export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
       onPress: () =>
         navigation.navigate('PupilForm', { classId: pupil.class_id, pupilId: pupil.id }),
     },
-    ...(pupil.withdrawn ? [reenrollAction] : enrolledActions),
+    ...(pupil.withdrawn ? [] : enrolledActions),
+    ...withdrawalMenu.actions,
     {
       icon: 'trash',
       label: t('pupils.deletion.action'),
@@ -70,8 +57,7 @@ export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
       )}
       {sheetName === 'move' && <MovePupilSheet {...sheetProps} />}
       {sheetName === 'enrollmentDate' && <EnrollmentDateSheet {...sheetProps} />}
-      {sheetName === 'withdrawal' && <WithdrawalSheet {...sheetProps} />}
-      {sheetName === 'reenrollment' && <ReenrollmentSheet {...sheetProps} />}
+      {withdrawalMenu.sheet}
       {sheetName === 'deletion' && (
         <DeletePupilSheet {...sheetProps} onDeleted={() => navigation.goBack()} />
       )}

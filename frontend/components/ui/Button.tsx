@@ -88,6 +88,7 @@ interface IconButtonProps {
   onPress: () => void;
   /** Omits the circular fill. */
   isPlain?: boolean;
+  color?: 'foreground' | 'muted';
   isDisabled?: boolean;
 }
 
@@ -96,6 +97,7 @@ export function IconButton({
   label,
   onPress,
   isPlain,
+  color,
   isDisabled,
 }: IconButtonProps): ReactElement {
   return (
@@ -109,7 +111,7 @@ export function IconButton({
         isDisabled && 'opacity-30',
       )}
     >
-      <Icon name={icon} size={22} />
+      <Icon name={icon} color={color} size={22} />
     </Touchable>
   );
 }

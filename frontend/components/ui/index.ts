@@ -8,6 +8,7 @@ export { CodeBoxes, CodeField } from './CodeField';
 export { DateTimeField, DateTimePicker } from './DateTimeField';
 export { CompletedState, EmptyState, ForbiddenState, NoSearchResults } from './EmptyState';
 export { FieldFrame } from './FieldFrame';
+export { FilterChip } from './FilterChip';
 export { FormScreen, FormSheet } from './FormLayouts';
 export { Icon, IconCircle, type IconName } from './Icon';
 export { Legend } from './Legend';

@@ -27,8 +27,6 @@ export const alerts = {
     noteCount_other: '{{count, number}} notes',
     due: 'Follow-up due {{date}}',
     planned: 'Next step {{date}}',
-    noFollowUp: 'No follow-up this term',
-    lastFollowUp: 'Followed up {{date}}',
   },
   inbox: {
     tabs: { unresolved: 'Open', resolved: 'Resolved' },
@@ -63,7 +61,6 @@ export const alerts = {
     level: 'Level',
     risk: 'Risk',
     due: 'Follow-up due',
-    none: 'No follow-up',
     remove: 'Remove the filter {{label}}',
     clear: 'Clear filters',
     noMatchTitle: 'Nothing matches',
@@ -90,8 +87,6 @@ export const alerts = {
     cause: 'Cause',
     unknownCause: 'Not known yet',
     text: 'Note',
-    privacy: 'Only the school’s administrators can read notes.',
-    nextDate: 'Next step',
     removeDate: 'Remove the date',
     empty: 'Write a note, or choose an action, a cause or a date.',
     actions: {
@@ -162,16 +157,6 @@ export const alerts = {
       sms_limit_reached: 'The school has reached its SMS limit for the month',
       duplicate: 'This number was already told, under another parent',
     },
-  },
-  priority: {
-    title: 'Follow up first',
-    explanation: 'Longest absences first, then the lowest attendance over {{window}}.',
-    emptyTitle: 'Nobody to follow up',
-    emptyMessage: 'No pupil has been away 3 days in a row or is under {{rate}} over {{window}}.',
-    consecutiveAbsence: { F: 'Absent {{days}} in a row', M: 'Absent {{days}} in a row' },
-    lowWindowRate: '{{rate}} attendance over {{window}}',
-    rateDrop: 'Down {{points}} points from earlier this term',
-    overAge: '{{yearCount}} years older than the class',
   },
   history: {
     emptyTitle: 'No alerts',

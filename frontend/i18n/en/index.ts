@@ -1,6 +1,7 @@
 import { auth, authErrors } from './accounts/auth';
 import { settings, settingsErrors } from './accounts/settings';
 import { alerts, alertsErrors } from './alerts';
+import { cases, casesErrors } from './cases';
 import { common, commonErrors } from './common';
 import { excuses, excusesErrors } from './excuses';
 import { imports, importsErrors } from './imports';
@@ -25,6 +26,7 @@ export const english = {
   approvals,
   auth,
   calendar,
+  cases,
   classes,
   common,
   dashboard,
@@ -45,6 +47,7 @@ export const english = {
     ...approvalsErrors,
     ...authErrors,
     ...calendarErrors,
+    ...casesErrors,
     ...classesErrors,
     ...commonErrors,
     ...excusesErrors,

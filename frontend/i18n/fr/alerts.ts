@@ -29,8 +29,6 @@ export const alerts: typeof english.alerts = {
     noteCount_other: '{{count, number}} notes',
     due: 'Suivi à faire : {{date}}',
     planned: 'Suivi prévu le {{date}}',
-    noFollowUp: 'Aucun suivi ce trimestre',
-    lastFollowUp: 'Dernier suivi le {{date}}',
   },
   inbox: {
     tabs: { unresolved: 'En cours', resolved: 'Clôturées' },
@@ -65,7 +63,6 @@ export const alerts: typeof english.alerts = {
     level: 'Niveau',
     risk: 'Risque',
     due: 'Suivi à faire',
-    none: 'Sans suivi',
     remove: 'Retirer le filtre {{label}}',
     clear: 'Effacer les filtres',
     noMatchTitle: 'Aucun résultat',
@@ -93,8 +90,6 @@ export const alerts: typeof english.alerts = {
     cause: 'Cause',
     unknownCause: 'Pas encore connue',
     text: 'Note',
-    privacy: 'Seule l’administration peut lire les notes.',
-    nextDate: 'Prochain suivi',
     removeDate: 'Retirer la date',
     empty: 'Écrivez une note, ou choisissez une démarche, une cause ou une date.',
     actions: {
@@ -165,18 +160,6 @@ export const alerts: typeof english.alerts = {
       sms_limit_reached: 'L’école a atteint sa limite de SMS du mois',
       duplicate: 'Ce numéro a déjà été prévenu, au nom d’un autre parent',
     },
-  },
-  priority: {
-    title: 'À suivre en priorité',
-    explanation:
-      'Les plus longues absences d’abord, puis la présence la plus faible sur {{window}}.',
-    emptyTitle: 'Personne à suivre',
-    emptyMessage:
-      'Aucun élève n’a manqué 3 jours d’affilée ni n’est passé sous {{rate}} de présence sur {{window}}.',
-    consecutiveAbsence: { F: 'Absente {{days}} d’affilée', M: 'Absent {{days}} d’affilée' },
-    lowWindowRate: '{{rate}} de présence sur {{window}}',
-    rateDrop: 'Baisse de {{points}} points ce trimestre',
-    overAge: '{{yearCount}} ans de plus que ses camarades',
   },
   history: {
     emptyTitle: 'Aucune alerte',

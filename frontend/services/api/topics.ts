@@ -5,7 +5,7 @@ import type { Topic } from '@/services/api/generated';
 import { queryClient } from './queryClient';
 
 // A tag is the name of a server blueprint, as it appears in the generated query keys.
-const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'History', 'Children', 'Exports'];
+const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'Cases', 'History', 'Children', 'Exports'];
 /** The responses that contain a rate or a risk level. */
 const FIGURE_TAGS = ['Classes', 'Pupils', 'Pupil_Imports', ...REPORT_TAGS];
 const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Substitutions', 'Missing_Rolls'];
@@ -31,9 +31,9 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   rolls: [...ROLL_TAGS, ...FIGURE_TAGS],
   excuses: ['Rosters', 'Excuses', ...REPORT_TAGS],
   alerts: FIGURE_TAGS,
-  cases: ['Alerts', 'Analysis'],
+  cases: ['Cases', 'Notes', 'Alerts', 'Analysis'],
   messages: MESSAGE_TAGS,
-  deliveries: ['Sms_Parents', ...MESSAGE_TAGS, 'Alerts'],
+  deliveries: ['Sms_Parents', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
 };
 
 export interface ChangeEvent {

@@ -22,6 +22,7 @@ import { selectLatestRevisions } from '@/utils/domain/rolls';
 
 import { deleteDownloads, isSessionOpen, offlineStore, putRecord } from './offlineStore';
 import type { Download, OfflineRecords, RecordKind, SavedRolls } from './records';
+import { revalidateTimelines } from './timelines';
 
 const TIMETABLE_MAX_AGE_MS = 24 * 3_600_000;
 
@@ -135,6 +136,7 @@ export async function downloadRosters(
   if (hadSyncedRolls && isSessionOpen(session) && !getSavedRolls(school_id).synced_at) {
     await downloadRecentRolls(session, membership);
   }
+  await revalidateTimelines(session, school_id);
 }
 
 export function getSavedRolls(schoolId: string): SavedRolls {

@@ -32,6 +32,7 @@ export const offlineStore = createStore<OfflineStore>(() => ({
   savedRolls: {},
   classLists: {},
   timetables: {},
+  timelines: {},
 }));
 
 /** The records that are in memory only, because their write failed. */

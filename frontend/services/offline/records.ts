@@ -6,6 +6,7 @@ import type {
   ClassGroup,
   ClassRoster,
   LessonCancellation,
+  PupilTimeline,
   RollSummary,
   Schedule,
   TimetableSlot,
@@ -44,6 +45,8 @@ export interface OfflineRecords {
   classLists: Download<ClassGroup[]>;
   /** By class id, for a member who can take any roll. */
   timetables: Download<TimetableSlot[]>;
+  /** By pupil id, once opened. */
+  timelines: Download<PupilTimeline>;
 }
 
 export type RecordKind = keyof OfflineRecords;
@@ -103,6 +106,10 @@ export const RECORD_FORMATS: Record<RecordKind, RecordFormat> = {
   rosters: buildDownloadFormat(1, buildListsSchema('enrollments', 'excuses')),
   savedRolls: buildDownloadFormat(1, buildListsSchema('items')),
   classLists: buildDownloadFormat(1, requiredArray),
+  timelines: buildDownloadFormat(
+    1,
+    buildListsSchema('days', 'events', 'parent_contacts', 'assignees'),
+  ),
   timetables: buildDownloadFormat(1, requiredArray),
 };
 

@@ -29,6 +29,8 @@ const ROLES_BY_PERMISSION = {
   explainAbsence: ['parent'],
 
   manageAlerts: ['admin'],
+  workOnCases: ['admin', 'supervisor'],
+  reportConcern: ['teacher'],
   receiveAlerts: ['admin', 'parent'],
   receiveSms: ['parent'],
 

@@ -2,4 +2,6 @@ import type { ExitReason, Gender } from '@/services/api/generated';
 
 export const GENDERS: Gender[] = ['F', 'M'];
 
-export const EXIT_REASONS: ExitReason[] = ['dropout', 'transfer', 'graduation', 'other'];
+/** A leave has its own form, because it needs a return date. */
+export type FinalExitReason = Exclude<ExitReason, 'leave'>;
+export const EXIT_REASONS: FinalExitReason[] = ['dropout', 'transfer', 'graduation', 'other'];

@@ -1,10 +1,11 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
-from typing import Annotated, Literal
-from uuid import UUID
+from typing import Literal
+from uuid import UUID, uuid4
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
+from nipo.features.cases.notes.schemas import NoteText
 from nipo.features.members.schemas import ParentContactResponse
 from nipo.rules.enums import (
     AbsenceCause,
@@ -21,14 +22,7 @@ from nipo.rules.enums import (
     Role,
 )
 from nipo.schemas.base import MAX_BATCH_SIZE, ListQuery, Page, RequestModel, ResponseModel
-from nipo.schemas.fields import NORMALIZED, PRINTABLE, IsoDate, Rate, ShortText
-
-MAX_NOTE_LENGTH = 1000
-
-
-NoteText = Annotated[
-    str, StringConstraints(min_length=1, max_length=MAX_NOTE_LENGTH), NORMALIZED, PRINTABLE
-]
+from nipo.schemas.fields import IsoDate, Rate, ShortText
 
 
 class AlertStateFilter(StrEnum):
@@ -61,6 +55,9 @@ class AlertUpdate(RequestModel):
     action: FollowUpAction | None = None
     cause: AbsenceCause | None = None
     next_follow_up_date: IsoDate | None = None
+    next_action: FollowUpAction | None = None
+    is_confidential: bool = True
+    client_id: UUID = Field(default_factory=uuid4, description="A repeat adds no second note.")
 
     @property
     def has_note(self) -> bool:

@@ -1,16 +1,19 @@
 """An admin's actions on alerts: acknowledge, add a follow-up note and resolve."""
 
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entities
 from nipo.access.permissions import Permission
+from nipo.database.session import has_row
 from nipo.errors import ConflictError
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags
 from nipo.features.alerts.lifecycle.services import mark_alerts_resolved
 from nipo.features.alerts.schemas import AlertBatchUpdate, AlertUpdate
+from nipo.features.cases.lifecycle.services import publish_case_change
+from nipo.features.cases.notes.rules import CONFIDENTIAL_CAUSES
 from nipo.features.cases.notes.services import save_note
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
@@ -34,6 +37,8 @@ def _apply_update(admin: Member, alerts: Sequence[Alert], payload: AlertUpdate) 
     if payload.has_note:
         for alert in alerts:
             _add_note(admin, alert, payload)
+        if not (payload.is_confidential or payload.cause in CONFIDENTIAL_CAUSES):
+            publish_case_change(admin.school_id, pupil_ids)
 
     if payload.state == AlertState.ACKNOWLEDGED:
         for alert in alerts:
@@ -50,15 +55,19 @@ def _apply_update(admin: Member, alerts: Sequence[Alert], payload: AlertUpdate) 
 
 
 def _add_note(admin: Member, alert: Alert, payload: AlertUpdate) -> None:
-    """The note is confidential: the API documents an alert's notes as readable by admins only."""
+    note_id = uuid5(payload.client_id, f"{admin.id}/{alert.id}")
+    if has_row(PupilNote.id == note_id):
+        return
     note = PupilNote(
+        id=note_id,
         pupil_id=alert.pupil_id,
         alert_id=alert.id,
         text=payload.note,
         action=payload.action,
         cause=payload.cause,
         next_follow_up_date=payload.next_follow_up_date,
-        is_confidential=True,
+        next_action=payload.next_action,
+        is_confidential=payload.is_confidential,
     )
     save_note(admin, note)
 

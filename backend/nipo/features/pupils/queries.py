@@ -93,6 +93,7 @@ def _select_pupils(caller: Caller) -> Select[*tuple[object, ...]]:
             Enrollment.start_date.label("enrollment_start_date"),
             Enrollment.end_date.label("withdrawal_date"),
             Enrollment.exit_reason.label("withdrawal_reason"),
+            Enrollment.expected_return_date,
             can_read_risk.label("can_read_risk"),
             case((can_read_risk, Pupil.risk)).label("risk"),
             case((can_read_details, Pupil.birth_date)).label("birth_date"),

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from nipo.features.cases.notes.schemas import NoteText
 from nipo.features.pupils.enrollments.schemas import DeleteRecords
-from nipo.rules.enums import ExitReason, Gender, RiskLevel
+from nipo.rules.enums import AbsenceCause, ExitReason, Gender, RiskLevel
 from nipo.rules.names import MAX_NAME_LENGTH
 from nipo.schemas.base import (
     MAX_PAGE_SIZE,
@@ -91,6 +92,9 @@ class PupilUpdate(UpdateModel):
 class WithdrawalCreate(RequestModel):
     date: IsoDate = Field(description="The first date on which the pupil is on no roll.")
     reason: ExitReason
+    expected_return_date: IsoDate | None = Field(default=None, description="Required for a leave.")
+    cause: AbsenceCause | None = Field(default=None, description="Saved as a confidential note.")
+    note: NoteText | None = Field(default=None, description="The text of that note.")
     delete_records: DeleteRecords = False
 
 
@@ -124,6 +128,7 @@ class PupilResponse(ResponseModel):
     withdrawn: bool
     withdrawal_date: datetime.date | None
     withdrawal_reason: ExitReason | None
+    expected_return_date: datetime.date | None
 
 
 class PupilPage(Page[PupilResponse]):

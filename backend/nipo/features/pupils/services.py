@@ -12,7 +12,6 @@ from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.aggregates.services import adjust_roll_counts, recount_class_days
-from nipo.features.alerts.lifecycle.services import resolve_pupil_alerts
 from nipo.features.members.phones.services import erase_unused_opt_outs
 from nipo.features.members.sms_parents.services import move_sms_parents
 from nipo.features.pupils.enrollments import services as enrollments
@@ -23,8 +22,6 @@ from nipo.features.pupils.enrollments.queries import (
 from nipo.features.pupils.schemas import (
     PupilCreate,
     PupilUpdate,
-    ReenrollmentCreate,
-    WithdrawalCreate,
 )
 from nipo.features.rolls.deletions.services import delete_records
 from nipo.integrations.clock import get_today
@@ -106,43 +103,6 @@ def apply_pupil_changes(admin: Member, pupil: Pupil, payload: PupilUpdate) -> No
             )
         enrollment = get_latest_enrollment(pupil.id)
         enrollments.correct_start_date(enrollment, payload.enrollment_start_date, today)
-
-
-def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) -> None:
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
-    _require_enrolled(pupil)
-    enrollment = get_latest_enrollment(pupil.id)
-    today = get_today(admin.school.timezone)
-    end_date = enrollments.resolve_change_date(
-        payload.date, enrollment.start_date, today, field="date"
-    )
-
-    enrollments.end_enrollment(pupil, enrollment, end_date, payload.reason)
-    resolve_pupil_alerts(admin.school, [pupil.id])
-    if payload.delete_records:
-        delete_records(admin, build_conflicting_record_condition(pupil, None, payload.date))
-    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
-
-
-def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) -> None:
-    """Re-enrolling on the withdrawal date cancels the withdrawal."""
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
-    class_group = get_entity(ClassGroup, payload.class_id, school_id=pupil.school_id)
-    class_group.require_active()
-    if not pupil.withdrawn:
-        raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
-    enrollment = get_latest_enrollment(pupil.id)
-    today = get_today(admin.school.timezone)
-    start_date = enrollments.resolve_change_date(
-        payload.date, enrollment.end_date, today, field="date"
-    )
-
-    if start_date == enrollment.end_date:
-        enrollments.cancel_withdrawal(admin.school, pupil, enrollment)
-        enrollments.move_pupil(pupil, enrollment, class_group.id, start_date)
-    else:
-        enrollments.start_enrollment(pupil, class_group.id, start_date)
-    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
 
 def delete_pupil(caller: Caller, pupil_id: UUID) -> None:

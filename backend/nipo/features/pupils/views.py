@@ -18,6 +18,7 @@ from nipo.features.pupils.schemas import (
     ReenrollmentCreate,
     WithdrawalCreate,
 )
+from nipo.features.pupils.withdrawals import services as withdrawal_services
 
 blueprint = APIBlueprint("pupils", __name__)
 
@@ -75,7 +76,7 @@ def update_pupil(pupil_id: UUID, json_data: PupilUpdate) -> PupilResponse:
 @blueprint.output(PupilResponse)
 @open_write_transaction()
 def withdraw_pupil(pupil_id: UUID, json_data: WithdrawalCreate) -> PupilResponse:
-    services.withdraw_pupil(get_caller(), pupil_id, json_data)
+    withdrawal_services.withdraw_pupil(get_caller(), pupil_id, json_data)
     return queries.get_pupil(get_caller(), pupil_id)
 
 
@@ -84,7 +85,7 @@ def withdraw_pupil(pupil_id: UUID, json_data: WithdrawalCreate) -> PupilResponse
 @blueprint.output(PupilResponse)
 @open_write_transaction()
 def reenroll_pupil(pupil_id: UUID, json_data: ReenrollmentCreate) -> PupilResponse:
-    services.reenroll_pupil(get_caller(), pupil_id, json_data)
+    withdrawal_services.reenroll_pupil(get_caller(), pupil_id, json_data)
     return queries.get_pupil(get_caller(), pupil_id)
 
 

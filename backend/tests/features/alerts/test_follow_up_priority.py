@@ -3,6 +3,7 @@ from datetime import UTC, date, datetime
 import pytest
 
 from tests.support.alerts import patch_alert
+from tests.support.cases import PRIORITY_PATH, list_ranked_names
 from tests.support.dates import NOW, TODAY, subtract_days
 from tests.support.excuses import post_excuse
 from tests.support.factories import (
@@ -15,15 +16,9 @@ from tests.support.factories import (
 )
 from tests.support.responses import FORBIDDEN, get_error, list_items
 
-PATH = "/analysis/follow-up-priority"
-
 
 def list_priorities(client, **filters):
-    return list_items(client, PATH, **filters)
-
-
-def list_names(client, **filters):
-    return [item["pupil"]["first_name"] for item in list_priorities(client, **filters)]
+    return list_items(client, PRIORITY_PATH, **filters)
 
 
 def list_reason_codes(client):
@@ -33,6 +28,7 @@ def list_reason_codes(client):
 
 def create_absent_pupil(class_group, name="Awa", *, day_count=0, absent_count=50, **overrides):
     counts = {
+        "missed_day_count": day_count,
         "consecutive_absent_day_count": day_count,
         "window_record_count": 100,
         "window_absent_count": absent_count,
@@ -40,28 +36,32 @@ def create_absent_pupil(class_group, name="Awa", *, day_count=0, absent_count=50
     return create_pupil(class_group, name, **counts | overrides)
 
 
-def test_longest_absences_rank_before_lowest_rates_across_pages(admin_client, class_group):
+def test_missed_days_rank_before_lowest_rates_across_pages(admin_client, class_group):
     create_absent_pupil(class_group, "80%", absent_count=20, day_count=2)
     create_absent_pupil(class_group, "10%", absent_count=90)
     create_absent_pupil(class_group, "3 days", day_count=3, absent_count=60)
     create_absent_pupil(class_group, "5 days", day_count=5, absent_count=5)
     create_absent_pupil(class_group, "90%", absent_count=10, day_count=2)
 
-    first_page = admin_client.get(f"{PATH}?limit=1").json
+    first_page = admin_client.get(f"{PRIORITY_PATH}?limit=1").json
 
     assert (first_page["items"][0]["pupil"]["first_name"], first_page["total_count"]) == (
         "5 days",
         4,
     )
-    assert list_names(admin_client, cursor=first_page["next_cursor"]) == ["3 days", "10%", "80%"]
+    assert list_ranked_names(admin_client, cursor=first_page["next_cursor"]) == [
+        "3 days",
+        "80%",
+        "10%",
+    ]
 
 
 def test_total_count_includes_the_pupils_before_the_cursor(admin_client, class_group):
     create_absent_pupil(class_group, "10%", absent_count=90)
     create_absent_pupil(class_group, "80%", absent_count=20)
-    cursor = admin_client.get(f"{PATH}?limit=1").json["next_cursor"]
+    cursor = admin_client.get(f"{PRIORITY_PATH}?limit=1").json["next_cursor"]
 
-    page = admin_client.get(PATH, query_string={"cursor": cursor}).json
+    page = admin_client.get(PRIORITY_PATH, query_string={"cursor": cursor}).json
 
     assert (len(page["items"]), page["total_count"]) == (1, 2)
 
@@ -69,10 +69,10 @@ def test_total_count_includes_the_pupils_before_the_cursor(admin_client, class_g
 def test_empty_last_page_has_the_total_count(admin_client, class_group):
     create_absent_pupil(class_group, "10%", absent_count=90)
     last_pupil = create_absent_pupil(class_group, "80%", absent_count=20)
-    cursor = admin_client.get(f"{PATH}?limit=1").json["next_cursor"]
+    cursor = admin_client.get(f"{PRIORITY_PATH}?limit=1").json["next_cursor"]
     admin_client.delete(f"/pupils/{last_pupil.id}")
 
-    page = admin_client.get(PATH, query_string={"cursor": cursor}).json
+    page = admin_client.get(PRIORITY_PATH, query_string={"cursor": cursor}).json
 
     assert (page["items"], page["total_count"]) == ([], 1)
 
@@ -95,13 +95,17 @@ def test_consecutive_days_skip_days_without_a_roll(admin_client, roll_submitter,
     assert item["reasons"] == [{"code": "consecutive_absence", "day_count": 3}]
 
 
-def test_excused_day_ends_the_consecutive_days(admin_client, roll_submitter, pupil):
-    for day_count in (2, 1, 0):
+def test_excused_day_is_a_reason_and_does_not_end_the_run(admin_client, roll_submitter, pupil):
+    for day_count in (3, 2, 1, 0):
         roll_submitter.submit_day([pupil], "A", subtract_days(day_count))
 
     post_excuse(admin_client, pupil, subtract_days(1))
 
-    assert list_reason_codes(admin_client) == ["low_window_rate"]
+    assert list_reason_codes(admin_client) == [
+        "consecutive_absence",
+        "low_window_rate",
+        "excused_days",
+    ]
 
 
 def test_reasons_include_the_drop_from_the_earlier_rate(admin_client, roll_submitter, pupil):
@@ -141,14 +145,14 @@ def test_other_staff_get_no_age_reason_and_no_follow_up(role_client, class_group
 def test_withdrawn_pupil_is_not_ranked(admin_client, class_group):
     create_absent_pupil(class_group, withdrawn=True)
 
-    assert list_names(admin_client) == []
+    assert list_ranked_names(admin_client) == []
 
 
 def test_list_filters_by_gender(admin_client, class_group):
     create_absent_pupil(class_group, "Awa")
     create_absent_pupil(class_group, "Moussa", gender="M")
 
-    assert list_names(admin_client, gender="F") == ["Awa"]
+    assert list_ranked_names(admin_client, gender="F") == ["Awa"]
 
 
 @pytest.mark.parametrize(("follow_up", "expected"), [("none", ["No note"]), ("due", ["Due"])])
@@ -160,7 +164,7 @@ def test_follow_up_filter_selects_by_notes(
         roll_submitter.submit_day([pupil], "A")
         patch_alert(admin_client, create_alert(pupil).id, next_follow_up_date=planned_date)
 
-    assert list_names(admin_client, follow_up=follow_up) == expected
+    assert list_ranked_names(admin_client, follow_up=follow_up) == expected
 
 
 def test_follow_up_continues_on_the_alert_that_has_a_planned_date(
@@ -216,12 +220,12 @@ def test_teacher_ranks_own_classes_but_not_own_child(teacher_client, teacher, sc
     child = create_absent_pupil(create_class(school, "3e C"), "Child")
     create_parent_link(create_member(school, "parent", user_id=teacher.user_id), child)
 
-    assert list_names(teacher_client) == ["Taught"]
+    assert list_ranked_names(teacher_client) == ["Taught"]
 
 
 def test_parent_gets_403(parent_client):
-    assert get_error(parent_client.get(PATH)) == FORBIDDEN
+    assert get_error(parent_client.get(PRIORITY_PATH)) == FORBIDDEN
 
 
 def test_official_cannot_filter_by_follow_up(official_client):
-    assert get_error(official_client.get(f"{PATH}?follow_up=due")) == FORBIDDEN
+    assert get_error(official_client.get(f"{PRIORITY_PATH}?follow_up=due")) == FORBIDDEN

@@ -1,7 +1,7 @@
 import pytest
 
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
-from nipo.features.alerts.follow_ups.rules import calculate_rate_drop
+from nipo.features.alerts.reasons.rules import calculate_rate_drop
 
 
 @pytest.mark.parametrize(

@@ -5,6 +5,7 @@ import pytest
 from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import (
     create_alert,
+    create_case,
     create_class,
     create_pupil,
     create_roll,
@@ -13,7 +14,7 @@ from tests.support.factories import (
 from tests.support.pupils import list_enrollments, promote_class, withdraw_pupil
 from tests.support.responses import get_error, list_items, list_values
 
-RESTORED_PATHS = ("/pupils?filter=all", "/slots", "/alerts", "/classes/summaries")
+RESTORED_PATHS = ("/pupils?filter=all", "/slots", "/alerts", "/cases", "/classes/summaries")
 
 
 @pytest.fixture
@@ -33,6 +34,7 @@ def test_undo_restores_the_pupils_slots_and_alerts(
 ):
     leaver, newcomer = create_pupil(class_group), create_pupil(class_group, start_date=TODAY)
     create_alert(leaver)
+    create_case(leaver)
     expected = [list_items(admin_client, path) for path in RESTORED_PATHS]
     moves = [(pupil, next_class), (newcomer, next_class)]
     promote_class(admin_client, class_group, moves, [(leaver, "graduation")])

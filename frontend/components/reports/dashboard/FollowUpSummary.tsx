@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FollowUpFirstSection } from '@/components/alerts/FollowUpFirstSection';
+import { FollowUpFirstSection } from '@/components/cases/FollowUpFirstSection';
 import { Notice } from '@/components/ui';
 import type { Dashboard } from '@/services/api/generated';
 

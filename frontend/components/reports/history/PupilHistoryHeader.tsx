@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ParentContactButtons } from '@/components/alerts/ParentContactButtons';
 import { PupilAlertHistory } from '@/components/alerts/PupilAlertHistory';
+import { PupilFollowUpSection } from '@/components/cases/PupilFollowUpSection';
 import { PupilParentsSection } from '@/components/members/PupilParentsSection';
 import { Notice, SectionHeader, SegmentedTabs, Text } from '@/components/ui';
 import type { PupilHistory } from '@/hooks/reports/history/usePupilHistory';
@@ -21,6 +22,10 @@ const MAX_TITLE_LENGTH = 36;
 function WithdrawalNotice({ pupil }: { pupil: Pupil }): ReactElement | null {
   const { t } = useTranslation();
   if (!pupil.withdrawal_date || !pupil.withdrawal_reason) return null;
+  if (pupil.expected_return_date) {
+    const date = formatDate(pupil.expected_return_date, 'full');
+    return <Notice icon="pause" tone="warning" message={t('cases.leave.until', { date })} />;
+  }
   const reason = t(`pupils.exitReasons.${pupil.withdrawal_reason}`).toLowerCase();
   return (
     <Notice
@@ -68,6 +73,7 @@ export function PupilHistoryHeader({
           contacts={contacts}
         />
       )}
+      <PupilFollowUpSection pupil={pupil} />
       <PupilCalendarCard pupil={pupil} onSelectDate={onSelectDate} />
       {authorRole && <PupilQuickActions pupil={pupil} authorRole={authorRole} />}
       <View

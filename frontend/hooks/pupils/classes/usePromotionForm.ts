@@ -5,16 +5,16 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import {
   type ClassGroup,
-  type ExitReason,
   promoteClassMutation,
   type PromotionCreate,
   type Pupil,
 } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
+import type { FinalExitReason } from '@/utils/domain/pupilValues';
 import { object, string } from '@/utils/domain/validation';
 
 export type ClassOutcome = 'promotion' | 'graduation';
-export type PupilOutcome = 'promotion' | 'repetition' | ExitReason;
+export type PupilOutcome = 'promotion' | 'repetition' | FinalExitReason;
 
 export interface PupilDecision {
   pupil: Pupil;
@@ -34,7 +34,7 @@ export interface PromotionForm {
   counts: Record<'promotion' | 'repetition' | 'withdrawal', number>;
 }
 
-function isExitReason(outcome: PupilOutcome): outcome is ExitReason {
+function isExitReason(outcome: PupilOutcome): outcome is FinalExitReason {
   return outcome !== 'promotion' && outcome !== 'repetition';
 }
 

@@ -6,6 +6,7 @@ export const pupils = {
   exitReasons: {
     dropout: 'Dropout',
     transfer: 'Transfer',
+    leave: 'On leave',
     graduation: 'Graduation',
     other: 'Other departure',
   },

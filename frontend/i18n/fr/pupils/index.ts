@@ -8,6 +8,7 @@ export const pupils: typeof english.pupils = {
   exitReasons: {
     dropout: 'Abandon',
     transfer: 'Transfert',
+    leave: 'En congé',
     graduation: 'Fin d’études',
     other: 'Autre départ',
   },

@@ -1,165 +1,194 @@
-"""Ranks a school's enrolled pupils by how urgently they need a follow-up."""
+"""Ranks pupils by how urgently they need a follow-up: open cases, then pupils to watch."""
 
-from collections.abc import Collection, Iterator
+from collections.abc import Mapping, Sequence
 from datetime import date
-from statistics import median_high, median_low
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, and_, case, cast, func, or_, select
+from sqlalchemy import ColumnElement, Integer, Row, and_, case, cast, exists, func, or_, select
 
 from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.access.scopes import build_pupil_scope
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
-from nipo.features.aggregates.pupil_counts.rules import PupilCounts
+from nipo.features.aggregates.recent_days.queries import fetch_recent_days
+from nipo.features.aggregates.recent_days.schemas import RecentDayResponse
 from nipo.features.alerts.follow_ups.queries import (
-    build_due_follow_up_condition,
     build_term_note_condition,
     fetch_follow_up_statuses,
 )
-from nipo.features.alerts.follow_ups.rules import (
-    MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
-    calculate_rate_drop,
-    calculate_years_over_median,
-)
 from nipo.features.alerts.priority.schemas import (
-    ConsecutiveAbsenceReasonResponse,
     FollowUpFilter,
+    FollowUpGroup,
     FollowUpPriorityPage,
     FollowUpPriorityQuery,
     FollowUpPriorityResponse,
-    LowWindowRateReasonResponse,
-    OverAgeReasonResponse,
-    PriorityReason,
-    RateDropReasonResponse,
 )
 from nipo.features.alerts.queries import build_alert_pupil
-from nipo.models import Alert, ClassGroup, Pupil, School
+from nipo.features.alerts.reasons.queries import fetch_median_birth_dates, list_reasons
+from nipo.features.alerts.reasons.rules import MIN_CONSECUTIVE_ABSENT_DAY_COUNT
+from nipo.features.cases.assignment.queries import list_assigned_case_ids
+from nipo.features.cases.next_steps.queries import (
+    fetch_next_steps,
+    select_due_pupil_ids,
+    select_planned_pupil_ids,
+)
+from nipo.features.cases.queries import fetch_open_cases
+from nipo.features.cases.withdrawals.queries import IS_CURRENT_WITHDRAWAL, fetch_withdrawals
+from nipo.features.members.parent_links.queries import fetch_parent_contacts
+from nipo.integrations.clock import get_today
+from nipo.models import IS_OPEN_CASE, Case, ClassGroup, Enrollment, Pupil, School
 from nipo.models.expressions import build_attendance_permille
-from nipo.rules.periods import get_window_range
+from nipo.rules.enums import ExitReason
 
-_IS_CONSECUTIVELY_ABSENT = Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT
-
-# A pupil with no records in the window ranks as fully present.
+# The row policy hides cases from those who do not work on them, so they rank by absences alone.
+_HAS_OPEN_CASE = exists().where(Case.pupil_id == Pupil.id, IS_OPEN_CASE)
+_IS_AWAY = and_(
+    Enrollment.exit_reason.in_([ExitReason.LEAVE, ExitReason.DROPOUT]), IS_CURRENT_WITHDRAWAL
+)
+# A pupil with no records in the window counts as fully present.
 _WINDOW_PERMILLE = func.coalesce(
     build_attendance_permille(Pupil.window_record_count, Pupil.window_absent_count), 1000
 )
+
 _RANKING = (
-    case((_IS_CONSECUTIVELY_ABSENT, -Pupil.consecutive_absent_day_count), else_=0),
-    _WINDOW_PERMILLE,
+    case((_HAS_OPEN_CASE, 1), else_=0),
+    # A cursor holds no fraction.
+    cast(func.round(Pupil.missed_day_count * 100), Integer),
+    Pupil.consecutive_absent_day_count,
+    -_WINDOW_PERMILLE,
+    Pupil.id,
+)
+_AWAY_RANKING = (
+    case((_HAS_OPEN_CASE, 1), else_=0),
+    select(func.coalesce(func.max(Enrollment.end_date), date.min))
+    .where(Enrollment.pupil_id == Pupil.id)
+    .scalar_subquery(),
     Pupil.id,
 )
 
 
 def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> FollowUpPriorityPage:
-    permission = Permission.FOLLOW_UP if query.follow_up else Permission.READ_PUPIL_RISK
+    permission = Permission.WORK_ON_CASES if query.reads_cases else Permission.READ_PUPIL_RISK
     schools = {school.id: school for school in caller.require_schools(query.school_id, permission)}
     ranked_pupil = (
         select(Pupil.id, func.count().over().label("total_count"))
         .where(or_(*(_build_school_condition(school, query) for school in schools.values())))
-        .where(build_pupil_scope(caller, permission))
+        .where(build_pupil_scope(caller, permission), *_build_filters(query, list(schools)))
         .subquery()
     )
+    can_work_on_case = build_pupil_scope(caller, Permission.WORK_ON_CASES)
     rows, next_cursor = fetch_page(
-        select(Pupil, ClassGroup.name, ranked_pupil.c.total_count)
+        select(Pupil, ClassGroup.name, can_work_on_case, ranked_pupil.c.total_count)
+        .select_from(Pupil)
         .join(ranked_pupil, ranked_pupil.c.id == Pupil.id)
         .join(ClassGroup, ClassGroup.id == Pupil.class_id),
         query,
-        _RANKING,
+        _AWAY_RANKING if query.group is FollowUpGroup.AWAY else _RANKING,
+        descending=True,
     )
     if not rows:
         # Pupils can still precede the cursor.
         total_count = db.session.execute(select(func.count(ranked_pupil.c.id))).scalar_one()
         return FollowUpPriorityPage(items=[], next_cursor=None, total_count=total_count)
-
-    follow_up_school_ids = caller.list_school_ids(Permission.FOLLOW_UP)
-    follow_up_pupils = [pupil for pupil, _, _ in rows if pupil.school_id in follow_up_school_ids]
-    median_birth_dates = _fetch_median_birth_dates({pupil.class_id for pupil in follow_up_pupils})
-    statuses = fetch_follow_up_statuses(
-        {pupil.id: schools[pupil.school_id] for pupil in follow_up_pupils}
-    )
-
-    items = [
-        FollowUpPriorityResponse(
-            pupil_id=pupil.id,
-            pupil=build_alert_pupil(pupil, class_name, can_read_risk=True),
-            reasons=list(
-                _generate_reasons(
-                    pupil, schools[pupil.school_id], median_birth_dates.get(pupil.class_id)
-                )
-            ),
-            follow_up=statuses.get(pupil.id),
-        )
-        for pupil, class_name, _ in rows
-    ]
     return FollowUpPriorityPage(
-        items=items, next_cursor=next_cursor, total_count=rows[0].total_count
+        items=_build_items(caller, rows, schools),
+        next_cursor=next_cursor,
+        total_count=rows[0].total_count,
     )
 
 
 def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> ColumnElement[bool]:
-    has_low_window_rate = school.risk_rate_pct * 10 > _WINDOW_PERMILLE
-    conditions = [
-        Pupil.school_id == school.id,
-        ~Pupil.withdrawn,
-        or_(_IS_CONSECUTIVELY_ABSENT, has_low_window_rate),
-    ]
-    if query.gender:
-        conditions.append(Pupil.gender == query.gender)
+    is_due = Pupil.id.in_(select_due_pupil_ids(school))
+    has_next_step = Pupil.id.in_(select_planned_pupil_ids(school))
+    is_followed_up = or_(is_due, ~Pupil.withdrawn & or_(_HAS_OPEN_CASE, has_next_step))
+    is_often_absent = ~Pupil.withdrawn & or_(
+        Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
+        school.risk_rate_pct * 10 > _WINDOW_PERMILLE,
+    )
+    away_pupil_ids = select(Enrollment.pupil_id).where(Enrollment.school_id == school.id, _IS_AWAY)
+    conditions_by_group = {
+        None: or_(_HAS_OPEN_CASE, is_due, is_often_absent),
+        FollowUpGroup.CASES: is_followed_up,
+        FollowUpGroup.WATCH: is_often_absent & ~is_followed_up,
+        FollowUpGroup.AWAY: Pupil.id.in_(away_pupil_ids),
+    }
+
+    conditions = [Pupil.school_id == school.id, conditions_by_group[query.group]]
     if query.follow_up is FollowUpFilter.DUE:
-        conditions.append(
-            Pupil.id.in_(select(Alert.pupil_id).where(build_due_follow_up_condition([school])))
-        )
+        conditions.append(is_due)
     if query.follow_up is FollowUpFilter.NONE:
         conditions.append(~build_term_note_condition(school))
     return and_(*conditions)
 
 
-def _generate_reasons(
-    pupil: Pupil, school: School, median_birth_date: date | None
-) -> Iterator[PriorityReason]:
-    day_count = pupil.consecutive_absent_day_count
-    if day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT:
-        yield ConsecutiveAbsenceReasonResponse(code="consecutive_absence", day_count=day_count)
+def _build_filters(
+    query: FollowUpPriorityQuery, school_ids: list[UUID]
+) -> list[ColumnElement[bool]]:
+    conditions = []
+    if query.gender:
+        conditions.append(Pupil.gender == query.gender)
+    if query.class_id:
+        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        conditions.append(Pupil.class_id == query.class_id)
+    if query.level:
+        conditions.append(Pupil.class_id.in_(select(ClassGroup.id).filter_by(level=query.level)))
+    if query.assignee_member_id:
+        case_ids = list_assigned_case_ids(query.assignee_member_id, school_ids)
+        conditions.append(_HAS_OPEN_CASE.where(Case.id.in_(case_ids)))
+    return conditions
 
-    counts = PupilCounts(
-        term_record_count=pupil.term_record_count,
-        term_absent_count=pupil.term_absent_count,
-        window_record_count=pupil.window_record_count,
-        window_absent_count=pupil.window_absent_count,
+
+def _build_items(
+    caller: Caller, rows: Sequence[Row[Pupil, str, bool, int]], schools: Mapping[UUID, School]
+) -> list[FollowUpPriorityResponse]:
+    recent_days = _fetch_recent_days([pupil for pupil, _, _, _ in rows], schools)
+    case_pupils = {pupil.id: pupil for pupil, _, can_work_on_case, _ in rows if can_work_on_case}
+    cases = fetch_open_cases(case_pupils)
+    next_steps = fetch_next_steps(case_pupils)
+    withdrawals = fetch_withdrawals(case_pupils)
+    contacts = fetch_parent_contacts(case_pupils.values())
+    statuses = fetch_follow_up_statuses(
+        {pupil.id: schools[pupil.school_id] for pupil in case_pupils.values()}, next_steps
     )
-    rate = counts.window_rate
-    if rate is not None and rate < school.risk_rate_pct:
-        yield LowWindowRateReasonResponse(
-            code="low_window_rate", rate=rate, window_days=school.alert_window_days
+    age_school_ids = caller.list_school_ids(Permission.READ_PUPIL_DETAILS)
+    median_birth_dates = fetch_median_birth_dates(
+        {pupil.class_id for pupil in case_pupils.values() if pupil.school_id in age_school_ids}
+    )
+    return [
+        FollowUpPriorityResponse(
+            pupil_id=pupil.id,
+            pupil=build_alert_pupil(pupil, class_name, can_read_risk=True),
+            missed_day_count=pupil.missed_day_count,
+            last_attended_date=pupil.last_attended_date,
+            recent_days=recent_days[pupil.id],
+            reasons=list_reasons(
+                pupil,
+                schools[pupil.school_id],
+                recent_days=recent_days[pupil.id],
+                case=cases.get(pupil.id),
+                withdrawal=withdrawals.get(pupil.id),
+                median_birth_date=median_birth_dates.get(pupil.class_id),
+            ),
+            follow_up=statuses.get(pupil.id),
+            case=cases.get(pupil.id),
+            next_step=next_steps.get(pupil.id),
+            parent_contacts=contacts.get(pupil.id),
+            can_work_on_case=can_work_on_case,
         )
-
-    if _is_window_inside_term(school) and (points := calculate_rate_drop(counts)):
-        yield RateDropReasonResponse(code="rate_drop", points=points)
-
-    if median_birth_date and (
-        year_count := calculate_years_over_median(pupil.birth_date, median_birth_date)
-    ):
-        yield OverAgeReasonResponse(code="over_age", year_count=year_count)
+        for pupil, class_name, can_work_on_case, _ in rows
+    ]
 
 
-def _is_window_inside_term(school: School) -> bool:
-    window = get_window_range(school.counts_as_of_date, school.alert_window_days)
-    return window.start_date in school.term_dates and window.end_date in school.term_dates
-
-
-def _fetch_median_birth_dates(class_ids: Collection[UUID]) -> dict[UUID, date]:
-    """Return the median birth date of each class's enrolled pupils."""
-    # SQLite has no median aggregate, and a row for each pupil takes longer than the whole ranking.
-    rows = db.session.execute(
-        select(Pupil.class_id, func.aggregate_strings(cast(Pupil.birth_date, String), ","))
-        .where(Pupil.class_id.in_(class_ids), ~Pupil.withdrawn)
-        .group_by(Pupil.class_id)
-    )
-    return {class_id: _calculate_median_date(dates.split(",")) for class_id, dates in rows}
-
-
-def _calculate_median_date(iso_dates: list[str]) -> date:
-    low, high = map(date.fromisoformat, (median_low(iso_dates), median_high(iso_dates)))
-    return low + (high - low) // 2
+def _fetch_recent_days(
+    pupils: Sequence[Pupil], schools: Mapping[UUID, School]
+) -> dict[UUID, list[RecentDayResponse]]:
+    today_by_pupil_id = {pupil.id: get_today(schools[pupil.school_id].timezone) for pupil in pupils}
+    days_by_today = {
+        today: fetch_recent_days(today_by_pupil_id, today)
+        for today in set(today_by_pupil_id.values())
+    }
+    return {
+        pupil_id: days_by_today[today][pupil_id] for pupil_id, today in today_by_pupil_id.items()
+    }

@@ -1,12 +1,16 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
-from typing import Literal
 from uuid import UUID
 
+from nipo.features.aggregates.recent_days.schemas import RecentDayResponse
+from nipo.features.alerts.reasons.schemas import PriorityReason
 from nipo.features.alerts.schemas import AlertPupilResponse, NextFollowUpResponse
+from nipo.features.cases.next_steps.schemas import NextStepResponse
+from nipo.features.cases.schemas import CaseResponse
+from nipo.features.members.schemas import ParentContactResponse
 from nipo.rules.enums import Gender
 from nipo.schemas.base import ListQuery, Page, ResponseModel
-from nipo.schemas.fields import Rate
+from nipo.schemas.fields import ShortText
 
 
 class FollowUpFilter(StrEnum):
@@ -14,40 +18,28 @@ class FollowUpFilter(StrEnum):
     DUE = auto()
 
 
+class FollowUpGroup(StrEnum):
+    """cases: enrolled pupils with an open case or a next step, and any pupil whose step is due.
+
+    watch: the other pupils who are often absent. away: pupils on leave, and dropouts.
+    """
+
+    CASES = auto()
+    WATCH = auto()
+    AWAY = auto()
+
+
 class FollowUpPriorityQuery(ListQuery):
+    group: FollowUpGroup | None = None
     gender: Gender | None = None
+    class_id: UUID | None = None
+    level: ShortText | None = None
     follow_up: FollowUpFilter | None = None
+    assignee_member_id: UUID | None = None
 
-
-class ConsecutiveAbsenceReasonResponse(ResponseModel):
-    code: Literal["consecutive_absence"]
-    day_count: int
-
-
-class LowWindowRateReasonResponse(ResponseModel):
-    code: Literal["low_window_rate"]
-    rate: Rate
-    window_days: int
-
-
-class RateDropReasonResponse(ResponseModel):
-    code: Literal["rate_drop"]
-    points: Rate
-
-
-class OverAgeReasonResponse(ResponseModel):
-    """Given to admins only, because it reveals an age."""
-
-    code: Literal["over_age"]
-    year_count: int
-
-
-PriorityReason = (
-    ConsecutiveAbsenceReasonResponse
-    | LowWindowRateReasonResponse
-    | RateDropReasonResponse
-    | OverAgeReasonResponse
-)
+    @property
+    def reads_cases(self) -> bool:
+        return any((self.group, self.follow_up, self.assignee_member_id))
 
 
 class FollowUpStatusResponse(ResponseModel):
@@ -62,12 +54,19 @@ class FollowUpStatusResponse(ResponseModel):
 
 
 class FollowUpPriorityResponse(ResponseModel):
-    """follow_up is null for every role but admin."""
+    """follow_up, case, next_step and parent_contacts are null unless can_work_on_case is true."""
 
     pupil_id: UUID
     pupil: AlertPupilResponse
+    missed_day_count: float
+    last_attended_date: date | None
+    recent_days: list[RecentDayResponse]
     reasons: list[PriorityReason]
+    can_work_on_case: bool
     follow_up: FollowUpStatusResponse | None
+    case: CaseResponse | None
+    next_step: NextStepResponse | None
+    parent_contacts: list[ParentContactResponse] | None
 
 
 class FollowUpPriorityPage(Page[FollowUpPriorityResponse]):

@@ -7,30 +7,36 @@ from sqlalchemy import select, update
 
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, has_row
+from nipo.errors import ConflictError
+from nipo.features.cases.assignment.queries import FIRST_SUPERVISOR_ID
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import IS_OPEN_CASE, Case, School
+from nipo.models import IS_OPEN_CASE, Case, Pupil, School
 from nipo.rules.enums import CaseOutcome, CaseState, CaseTrigger
 
 
 @bypass_row_policies()
 def open_cases(school: School, pupil_ids: Collection[UUID], trigger: CaseTrigger) -> list[Case]:
     """Open a case for each of pupil_ids that has no open one, and return the new cases."""
+    new_pupil_ids = set(pupil_ids) - _filter_open_case_pupil_ids(pupil_ids)
+    if not new_pupil_ids:
+        return []
+    statement = select(Pupil.id, FIRST_SUPERVISOR_ID).where(Pupil.id.in_(new_pupil_ids))
     cases = [
         Case(
             school_id=school.id,
             pupil_id=pupil_id,
             trigger=trigger,
+            assignee_member_id=supervisor_id,
             created_at=get_now(),
             opened_date=get_today(school.timezone),
         )
-        for pupil_id in set(pupil_ids) - _filter_open_case_pupil_ids(pupil_ids)
+        for pupil_id, supervisor_id in db.session.execute(statement)
     ]
-    if cases:
-        db.session.add_all(cases)
-        db.session.flush()
-        publish_case_change(school.id)
+    db.session.add_all(cases)
+    db.session.flush()
+    publish_case_change(school.id, new_pupil_ids)
     return cases
 
 
@@ -49,11 +55,29 @@ def close_cases(school: School, pupil_ids: Collection[UUID], outcome: CaseOutcom
                 review_date=None,
             )
         )
-        publish_case_change(school.id)
+        publish_case_change(school.id, open_case_pupil_ids)
 
 
-def publish_case_change(school_id: UUID) -> None:
-    publish_change(school_id, Topic.CASES, Permission.WORK_ON_CASES)
+def reopen_case(case: Case) -> None:
+    if has_row(Case.pupil_id == case.pupil_id, IS_OPEN_CASE):
+        raise ConflictError("case_already_open", f"pupil_id={case.pupil_id} has an open case")
+    case.state = CaseState.OPEN
+    case.outcome = case.closed_at = case.closed_date = None
+
+
+def assign_class_cases(class_id: UUID) -> None:
+    """Give the class's open cases that have no assignee to its first supervisor."""
+    statement = (
+        select(Case, FIRST_SUPERVISOR_ID)
+        .join(Pupil, Pupil.id == Case.pupil_id)
+        .where(Pupil.class_id == class_id, IS_OPEN_CASE, Case.assignee_member_id.is_(None))
+    )
+    for case, supervisor_id in db.session.execute(statement):
+        case.assignee_member_id = supervisor_id
+
+
+def publish_case_change(school_id: UUID, pupil_ids: Collection[UUID]) -> None:
+    publish_change(school_id, Topic.CASES, Permission.WORK_ON_CASES, pupil_ids=pupil_ids)
 
 
 def _filter_open_case_pupil_ids(pupil_ids: Collection[UUID]) -> set[UUID]:

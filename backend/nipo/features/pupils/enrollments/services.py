@@ -11,6 +11,7 @@ from sqlalchemy import exists, select
 from nipo.database.session import db
 from nipo.errors import InvalidInputError
 from nipo.features.alerts.reopening.services import reopen_withdrawn_alerts
+from nipo.features.cases.withdrawals.services import restore_case
 from nipo.features.pupils.enrollments.queries import find_previous_enrollment
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll, School
 from nipo.rules.enums import ExitReason
@@ -68,9 +69,11 @@ def end_enrollment(
 def cancel_withdrawal(school: School, pupil: Pupil, enrollment: Enrollment) -> None:
     if enrollment.end_date:
         reopen_withdrawn_alerts(school, pupil.id, enrollment.end_date)
+        restore_case(school, pupil.id)
     pupil.withdrawn = False
     enrollment.end_date = None
     enrollment.exit_reason = None
+    enrollment.expected_return_date = None
 
 
 def move_pupil(pupil: Pupil, enrollment: Enrollment, class_id: UUID, move_date: date) -> None:

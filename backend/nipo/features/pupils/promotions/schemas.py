@@ -1,7 +1,7 @@
 import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from nipo.features.rolls.schemas import MAX_ROLL_SIZE
 from nipo.rules.enums import ExitReason
@@ -16,6 +16,13 @@ class PromotionMove(RequestModel):
 class PromotionWithdrawal(RequestModel):
     pupil_id: UUID
     reason: ExitReason
+
+    @field_validator("reason")
+    @classmethod
+    def reject_leave(cls, reason: ExitReason) -> ExitReason:
+        if reason is ExitReason.LEAVE:
+            raise ValueError("reason=leave needs POST /pupils/{pupil_id}/withdrawal")
+        return reason
 
 
 class PromotionCreate(RequestModel):

@@ -14,6 +14,7 @@ from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.errors import ConflictError
 from nipo.features.alerts.lifecycle.services import resolve_pupil_alerts
+from nipo.features.cases.withdrawals.services import close_withdrawn_cases
 from nipo.features.pupils.classes.services import archive_class, reject_duplicate_name
 from nipo.features.pupils.enrollments.queries import IS_LATEST_ENROLLMENT, list_class_enrollments
 from nipo.features.pupils.enrollments.services import (
@@ -61,6 +62,7 @@ def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> N
         else:
             move_pupil(pupil, enrollment, target_class_ids[pupil.id], change_date)
     resolve_pupil_alerts(school, list(exit_reasons))
+    close_withdrawn_cases(school, exit_reasons)
     _record_promotion(class_group, today, pupil_ids, ended_slots)
     publish_change(school.id, Topic.CLASSES, Permission.READ_SCHOOL)
     publish_change(school.id, Topic.PUPILS, pupil_ids=pupil_ids)

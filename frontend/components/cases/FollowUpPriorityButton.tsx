@@ -10,7 +10,7 @@ export function FollowUpPriorityButton({ schoolId }: { schoolId: string }): Reac
   return (
     <IconButton
       icon="flag-outline"
-      label={t('alerts.priority.title')}
+      label={t('cases.list.title')}
       onPress={() => navigation.navigate('FollowUpPriority', { schoolId })}
     />
   );

@@ -1,4 +1,4 @@
-"""Why a pupil needs a follow-up, and when the next one is planned."""
+"""Why a pupil needs a follow-up."""
 
 from datetime import date
 from decimal import Decimal
@@ -8,6 +8,7 @@ from nipo.rules.ages import calculate_age
 from nipo.rules.rates import calculate_attendance_rate
 
 MIN_CONSECUTIVE_ABSENT_DAY_COUNT = 3
+MIN_MISSED_DAY_COUNT = 3
 MIN_EARLIER_RECORD_COUNT = 10
 MIN_RATE_DROP_PTS = 10
 MIN_YEARS_OVER_MEDIAN = 2
@@ -35,7 +36,3 @@ def calculate_years_over_median(birth_date: date, median_birth_date: date) -> in
     """Return the whole years by which a pupil is older than the class median, from 2 upward."""
     year_count = calculate_age(birth_date, median_birth_date)
     return year_count if year_count >= MIN_YEARS_OVER_MEDIAN else None
-
-
-def is_follow_up_due(planned_date: date | None, today: date) -> bool:
-    return planned_date is not None and planned_date <= today

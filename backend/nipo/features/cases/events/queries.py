@@ -1,0 +1,141 @@
+"""The events of a pupil's timeline."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import date, datetime, time
+from itertools import pairwise
+from operator import attrgetter
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import db
+from nipo.features.cases.events.schemas import (
+    AlertEventResponse,
+    CaseClosedEventResponse,
+    CaseOpenedEventResponse,
+    NoteEventResponse,
+    NotificationEventResponse,
+    ReturnEventResponse,
+    TimelineEvent,
+    WithdrawalEventResponse,
+)
+from nipo.features.cases.notes.queries import build_note_responses
+from nipo.features.cases.withdrawals.schemas import WithdrawalResponse
+from nipo.models import Alert, Case, Enrollment, Member, Notification, PupilNote, School
+from nipo.rules.enums import NotificationState, Role
+from nipo.rules.notifications import NotificationKind
+
+MAX_NOTIFICATION_COUNT = 50
+
+
+def list_events(caller: Caller, school: School, pupil_id: UUID) -> list[TimelineEvent]:
+    """Return them newest first. Events of the same time keep the order in which they happen."""
+    events = [
+        *_generate_enrollment_events(pupil_id, ZoneInfo(school.timezone)),
+        *_generate_alert_events(pupil_id),
+        *_generate_case_events(pupil_id),
+        *_list_notification_events(pupil_id),
+        *_generate_note_events(caller, pupil_id),
+    ]
+    return sorted(events, key=attrgetter("occurred_at"))[::-1]
+
+
+def _generate_note_events(caller: Caller, pupil_id: UUID) -> Iterator[TimelineEvent]:
+    statement = select(PupilNote).filter_by(pupil_id=pupil_id).order_by(PupilNote.created_at)
+    for note in build_note_responses(caller, _merge_batch_notes(db.session.scalars(statement))):
+        yield NoteEventResponse(kind="note", occurred_at=note.created_at, note=note)
+
+
+def _merge_batch_notes(notes: Iterable[PupilNote]) -> Sequence[PupilNote]:
+    """PATCH /alerts copies its note to each alert, and a pupil can have two."""
+
+    def build_key(note: PupilNote) -> object:
+        content = (note.text, note.action, note.cause, note.next_follow_up_date)
+        minute = note.created_at.replace(second=0, microsecond=0)
+        return (note.author_member_id, minute, *content) if note.alert_id else note.id
+
+    return list({build_key(note): note for note in notes}.values())
+
+
+def _generate_alert_events(pupil_id: UUID) -> Iterator[TimelineEvent]:
+    for alert in db.session.scalars(select(Alert).filter_by(pupil_id=pupil_id)):
+        for occurred_at, reason in (
+            (alert.created_at, None),
+            (alert.resolved_at, alert.resolution_reason),
+        ):
+            if occurred_at:
+                yield AlertEventResponse(
+                    kind="alert",
+                    occurred_at=occurred_at,
+                    alert_id=alert.id,
+                    alert_kind=alert.kind,
+                    resolution_reason=reason,
+                )
+
+
+def _generate_case_events(pupil_id: UUID) -> Iterator[TimelineEvent]:
+    statement = select(Case).filter_by(pupil_id=pupil_id).order_by(Case.closed_at.nulls_last())
+    for case in db.session.scalars(statement):
+        yield CaseOpenedEventResponse(
+            kind="case_opened", occurred_at=case.created_at, trigger=case.trigger
+        )
+        if case.closed_at and case.outcome:
+            yield CaseClosedEventResponse(
+                kind="case_closed", occurred_at=case.closed_at, outcome=case.outcome
+            )
+
+
+def _generate_enrollment_events(pupil_id: UUID, timezone: ZoneInfo) -> Iterator[TimelineEvent]:
+    def get_start_time(day: date) -> datetime:
+        return datetime.combine(day, time.min, timezone)
+
+    statement = select(Enrollment).filter_by(pupil_id=pupil_id)
+    enrollments = db.session.scalars(statement.order_by(Enrollment.start_date.nulls_first())).all()
+    for enrollment in enrollments:
+        if enrollment.exit_reason and enrollment.end_date:
+            withdrawal = WithdrawalResponse(
+                date=enrollment.end_date,
+                reason=enrollment.exit_reason,
+                expected_return_date=enrollment.expected_return_date,
+            )
+            yield WithdrawalEventResponse(
+                kind="withdrawal",
+                occurred_at=get_start_time(withdrawal.date),
+                withdrawal=withdrawal,
+            )
+    for previous, enrollment in pairwise(enrollments):
+        if previous.exit_reason and (day := enrollment.start_date):
+            yield ReturnEventResponse(kind="return", occurred_at=get_start_time(day))
+
+
+@bypass_row_policies()
+def _list_notification_events(pupil_id: UUID) -> list[TimelineEvent]:
+    """A supervisor reads no outbox row, but needs to know whether the family was told."""
+    rows = db.session.execute(
+        select(Notification, Member.display_name)
+        .join(Member, Member.id == Notification.recipient_member_id)
+        .where(
+            Notification.pupil_id == pupil_id,
+            Notification.kind.in_([NotificationKind.ALERT, NotificationKind.REMINDER]),
+            Notification.state != NotificationState.CANCELLED,
+            Member.role == Role.PARENT,
+        )
+        .order_by(Notification.created_at.desc())
+        .limit(MAX_NOTIFICATION_COUNT)
+    )
+    return [
+        NotificationEventResponse(
+            kind="notification",
+            occurred_at=notification.sent_at or notification.created_at,
+            is_reminder=notification.kind is NotificationKind.REMINDER,
+            recipient_name=recipient_name,
+            state=notification.state,
+            channel=notification.channel,
+            attempt_count=notification.attempt_count,
+            not_sent_reason=notification.not_sent_reason,
+        )
+        for notification, recipient_name in rows
+    ]

@@ -1,0 +1,56 @@
+"""The notes that the row policy admits: a confidential one is for admins and its author."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.access.scopes import require_pupil_member
+from nipo.database.pagination import fetch_page
+from nipo.features.cases.assignment.queries import fetch_member_names
+from nipo.features.cases.notes.schemas import PupilNotePage, PupilNoteResponse
+from nipo.models import Pupil, PupilNote
+from nipo.schemas.base import ListQuery
+
+
+def list_notes(caller: Caller, pupil_id: UUID, query: ListQuery) -> PupilNotePage:
+    pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
+    require_pupil_member(caller, Permission.REPORT_CONCERN, pupil)
+    rows, next_cursor = fetch_page(
+        select(PupilNote).where(PupilNote.pupil_id == pupil_id),
+        query,
+        [PupilNote.created_at, PupilNote.id],
+        descending=True,
+    )
+    items = build_note_responses(caller, [note for (note,) in rows])
+    return PupilNotePage(items=items, next_cursor=next_cursor)
+
+
+def can_delete_note(caller: Caller, note: PupilNote) -> bool:
+    is_author = any(member.id == note.author_member_id for member in caller.members)
+    return is_author or caller.has_school_permission(note.school_id, Permission.FOLLOW_UP)
+
+
+def build_note_responses(caller: Caller, notes: Sequence[PupilNote]) -> list[PupilNoteResponse]:
+    author_names = fetch_member_names({note.author_member_id for note in notes})
+    return [
+        PupilNoteResponse(
+            id=note.id,
+            pupil_id=note.pupil_id,
+            alert_id=note.alert_id,
+            created_at=note.created_at,
+            author_name=author_names.get(note.author_member_id),
+            text=note.text,
+            action=note.action,
+            cause=note.cause,
+            next_follow_up_date=note.next_follow_up_date,
+            next_action=note.next_action,
+            is_confidential=note.is_confidential,
+            is_concern=note.is_concern,
+            can_delete=can_delete_note(caller, note),
+        )
+        for note in notes
+    ]

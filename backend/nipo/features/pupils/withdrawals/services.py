@@ -1,0 +1,102 @@
+"""Withdrawal, leave and return."""
+
+from datetime import date
+from uuid import UUID
+
+from nipo.access.authorization import load_for_write
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.errors import ConflictError, InvalidInputError
+from nipo.features.alerts.lifecycle.services import resolve_pupil_alerts
+from nipo.features.cases.notes.services import save_note
+from nipo.features.cases.withdrawals.services import (
+    close_withdrawn_cases,
+    open_leave_case,
+    record_return,
+)
+from nipo.features.pupils.enrollments import services as enrollments
+from nipo.features.pupils.enrollments.queries import (
+    build_conflicting_record_condition,
+    get_latest_enrollment,
+)
+from nipo.features.pupils.schemas import ReenrollmentCreate, WithdrawalCreate
+from nipo.features.rolls.deletions.services import delete_records
+from nipo.integrations.clock import get_today
+from nipo.integrations.live_events import Topic, publish_change
+from nipo.models import ClassGroup, Enrollment, Member, Pupil, PupilNote
+from nipo.rules.enums import ExitReason
+
+
+def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) -> None:
+    """A pupil on leave keeps the leave's date, and gets the new reason or return date."""
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    enrollment = get_latest_enrollment(pupil.id)
+    if pupil.withdrawn and enrollment.exit_reason is not ExitReason.LEAVE:
+        raise ConflictError("pupil_withdrawn", f"pupil_id={pupil.id} is withdrawn")
+    end_date = enrollment.end_date or enrollments.resolve_change_date(
+        payload.date, enrollment.start_date, get_today(admin.school.timezone), field="date"
+    )
+    _validate_return_date(payload, end_date)
+    if _is_same_leave(enrollment, payload):
+        return
+
+    enrollments.end_enrollment(pupil, enrollment, end_date, payload.reason)
+    enrollment.expected_return_date = payload.expected_return_date
+    resolve_pupil_alerts(admin.school, [pupil.id])
+    _update_case(admin, pupil.id, payload)
+    if payload.delete_records:
+        delete_records(admin, build_conflicting_record_condition(pupil, None, payload.date))
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) -> None:
+    """Re-enrolling on the withdrawal date cancels the withdrawal."""
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    class_group = get_entity(ClassGroup, payload.class_id, school_id=pupil.school_id)
+    class_group.require_active()
+    if not pupil.withdrawn:
+        raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
+    enrollment = get_latest_enrollment(pupil.id)
+    today = get_today(admin.school.timezone)
+    start_date = enrollments.resolve_change_date(
+        payload.date, enrollment.end_date, today, field="date"
+    )
+
+    if start_date == enrollment.end_date:
+        enrollments.cancel_withdrawal(admin.school, pupil, enrollment)
+        enrollments.move_pupil(pupil, enrollment, class_group.id, start_date)
+    else:
+        enrollments.start_enrollment(pupil, class_group.id, start_date)
+        if enrollment.exit_reason in (ExitReason.LEAVE, ExitReason.DROPOUT):
+            record_return(admin.school, pupil.id)
+    publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def _validate_return_date(payload: WithdrawalCreate, end_date: date) -> None:
+    field = "expected_return_date"
+    return_date = payload.expected_return_date
+    if (payload.reason is ExitReason.LEAVE) != (return_date is not None):
+        message = f"{field} is required with reason=leave, and refused with any other"
+        raise InvalidInputError("validation_failed", message, field=field)
+    if return_date and return_date <= end_date:
+        message = f"{field}={return_date} is not after the leave's start on {end_date}"
+        raise InvalidInputError("return_date_invalid", message, field=field)
+
+
+def _is_same_leave(enrollment: Enrollment, payload: WithdrawalCreate) -> bool:
+    is_leave = payload.reason is ExitReason.LEAVE
+    return is_leave and enrollment.expected_return_date == payload.expected_return_date
+
+
+def _update_case(admin: Member, pupil_id: UUID, payload: WithdrawalCreate) -> None:
+    # The note comes first: it would complete the review of a leave shorter than a week.
+    if payload.cause or payload.note:
+        note = PupilNote(
+            pupil_id=pupil_id, cause=payload.cause, text=payload.note, is_confidential=True
+        )
+        save_note(admin, note)
+    if payload.expected_return_date:
+        open_leave_case(admin.school, pupil_id, payload.expected_return_date)
+    else:
+        close_withdrawn_cases(admin.school, {pupil_id: payload.reason})

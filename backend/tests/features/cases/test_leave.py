@@ -1,0 +1,163 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.cases import (
+    RETURN_DATE,
+    get_only_case,
+    get_timeline,
+    list_notes,
+    list_ranked_names,
+    plan_step,
+    post_leave,
+    post_note,
+)
+from tests.support.dates import NOW, TODAY, TOMORROW, YESTERDAY
+from tests.support.factories import create_case, create_pupil
+from tests.support.pupils import reenroll_pupil, withdraw_pupil
+from tests.support.responses import VALIDATION_FAILED, get_error
+from tests.support.rolls import submit_roll
+
+
+def test_leave_opens_a_case_that_is_due_a_week_before_the_return(admin_client, pupil):
+    response = post_leave(admin_client, pupil)
+
+    case = get_only_case(admin_client)
+    assert response.json["expected_return_date"] == str(RETURN_DATE)
+    assert (case["trigger"], case["next_step"]["date"]) == ("leave", "2027-03-11")
+
+
+def test_leave_continues_the_open_case(admin_client, pupil):
+    case = create_case(pupil, trigger="absence")
+
+    post_leave(admin_client, pupil)
+
+    assert get_only_case(admin_client)["id"] == str(case.id)
+
+
+def test_pupil_on_leave_is_on_no_roll(admin_client, class_group, slot, pupil):
+    post_leave(admin_client, pupil)
+
+    response = submit_roll(admin_client, slot, [pupil, create_pupil(class_group)], absent=[pupil])
+
+    assert response.json["skipped_pupil_ids"] == [str(pupil.id)]
+
+
+@pytest.mark.parametrize(("day_count", "expected"), [(13, []), (14, ["Fatou"])])
+def test_leave_joins_the_cases_when_due(admin_client, clock, pupil, day_count, expected):
+    post_leave(admin_client, pupil)
+
+    clock.now = NOW + timedelta(days=day_count)
+
+    assert list_ranked_names(admin_client, group="cases") == expected
+    assert list_ranked_names(admin_client, group="away") == ["Fatou"]
+
+
+def test_reviewed_leave_is_due_again_on_the_return_date(admin_client, supervisor_client, pupil):
+    post_leave(admin_client, pupil, expected_return_date=str(TOMORROW), cause="illness")
+
+    post_note(supervisor_client, pupil, action="call")
+
+    assert get_only_case(admin_client)["next_step"]["date"] == str(TOMORROW)
+
+
+def test_repeated_leave_saves_its_cause_as_one_confidential_note(admin_client, pupil):
+    for _ in range(2):
+        post_leave(admin_client, pupil, cause="illness")
+
+    [note] = list_notes(admin_client, pupil)
+    assert (note["cause"], note["is_confidential"]) == ("illness", True)
+
+
+def test_extended_leave_keeps_its_start(admin_client, pupil):
+    post_leave(admin_client, pupil)
+
+    response = post_leave(admin_client, pupil, date=str(TODAY), expected_return_date="2027-05-10")
+
+    assert response.json["withdrawal_date"] == str(YESTERDAY)
+    assert get_only_case(admin_client)["next_step"]["date"] == "2027-05-03"
+
+
+def test_leave_can_end_in_a_dropout(admin_client, pupil):
+    post_leave(admin_client, pupil)
+
+    response = withdraw_pupil(admin_client, pupil)
+
+    assert response.json["expected_return_date"] is None
+    assert get_only_case(admin_client, state="closed")["outcome"] == "dropout"
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected"),
+    [
+        ({"expected_return_date": None}, VALIDATION_FAILED),
+        ({"reason": "transfer"}, VALIDATION_FAILED),
+        ({"expected_return_date": str(YESTERDAY)}, (422, "return_date_invalid")),
+    ],
+)
+def test_invalid_return_date_returns_422(admin_client, pupil, overrides, expected):
+    assert get_error(post_leave(admin_client, pupil, **overrides)) == expected
+
+
+@pytest.mark.parametrize("reason", ["dropout", "transfer", "graduation", "other"])
+def test_withdrawal_closes_the_case_and_cancels_the_next_step(admin_client, pupil, reason):
+    create_case(pupil)
+    plan_step(admin_client, pupil, TOMORROW)
+
+    withdraw_pupil(admin_client, pupil, reason=reason)
+
+    timeline = get_timeline(admin_client, pupil)
+    assert (timeline["case"]["outcome"], timeline["next_step"]) == (reason, None)
+
+
+@pytest.mark.parametrize(
+    ("reason", "error", "outcome"),
+    [("graduation", None, "graduation"), ("leave", VALIDATION_FAILED, None)],
+)
+def test_promotion_closes_cases_and_takes_no_leave(admin_client, pupil, reason, error, outcome):
+    create_case(pupil)
+    payload = {"moves": [], "withdrawals": [{"pupil_id": pupil.id, "reason": reason}]}
+
+    response = admin_client.post(f"/classes/{pupil.class_id}/promotion", json=payload)
+
+    assert get_error(response) == error
+    assert get_timeline(admin_client, pupil)["case"]["outcome"] == outcome
+
+
+def test_return_from_leave_closes_the_case(admin_client, class_group, pupil):
+    post_leave(admin_client, pupil)
+
+    reenroll_pupil(admin_client, pupil, class_group, TODAY)
+
+    assert get_only_case(admin_client, state="closed")["outcome"] == "returned"
+    assert list_ranked_names(admin_client, group="away") == []
+
+
+@pytest.mark.parametrize(("reason", "outcome"), [("dropout", "returned"), ("transfer", "transfer")])
+def test_reenrolled_dropout_counts_as_returned(admin_client, class_group, pupil, reason, outcome):
+    create_case(pupil)
+    withdraw_pupil(admin_client, pupil, YESTERDAY, reason)
+
+    reenroll_pupil(admin_client, pupil, class_group, TODAY)
+
+    assert get_only_case(admin_client, state="closed")["outcome"] == outcome
+
+
+@pytest.mark.parametrize("overrides", [{}, {"reason": "dropout", "expected_return_date": None}])
+def test_cancelled_withdrawal_restores_the_case(admin_client, class_group, pupil, overrides):
+    create_case(pupil)
+    plan_step(admin_client, pupil, RETURN_DATE)
+    expected = get_only_case(admin_client)
+    post_leave(admin_client, pupil, **overrides)
+
+    reenroll_pupil(admin_client, pupil, class_group, YESTERDAY)
+
+    assert get_only_case(admin_client) == expected
+
+
+def test_cancelled_leave_is_not_a_return(admin_client, class_group, pupil):
+    post_leave(admin_client, pupil)
+
+    reenroll_pupil(admin_client, pupil, class_group, YESTERDAY)
+
+    assert get_only_case(admin_client, state="closed")["outcome"] == "corrected"

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Badge, Card, Text } from '@/components/ui';
+import { useMembership, useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
+import type { Case, FollowUpPriority } from '@/services/api/generated';
+import { describeNextStep, describeReasons } from '@/utils/domain/cases';
+import { formatInstantDate } from '@/utils/formatting/dates';
+import { formatFullName } from '@/utils/formatting/names';
+import { joinDetails } from '@/utils/formatting/text';
+
+import { ACTION_ICONS } from './actionIcons';
+import { DayStrip } from './DayStrip';
+
+function StatusBadge({ item }: { item: FollowUpPriority }): ReactElement {
+  const { t } = useTranslation();
+  const { timezone } = useSchool();
+  const today = useSchoolToday();
+  const { next_step: step, follow_up } = item;
+
+  if (step) {
+    return (
+      <Badge
+        icon={step.action ? ACTION_ICONS[step.action] : 'calendar'}
+        tone={step.is_due ? 'danger' : 'muted'}
+        label={describeNextStep(step, today)}
+        className="shrink"
+      />
+    );
+  }
+  if (!follow_up?.last_note_at)
+    return <Badge icon="alert-circle" tone="warning" label={t('cases.status.noFollowUp')} />;
+
+  const date = formatInstantDate(follow_up.last_note_at, timezone, 'short');
+  return (
+    <Badge icon="checkmark" label={t('cases.status.lastFollowUp', { date })} className="shrink" />
+  );
+}
+
+function AssigneeBadge({ pupilCase }: { pupilCase: Case }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOwnCase = useMembership().id === pupilCase.assignee_member_id;
+  const label = isOwnCase ? t('cases.status.you') : pupilCase.assignee_name;
+  if (!label) return null;
+  return (
+    <Badge icon="person" tone={isOwnCase ? 'accent' : 'muted'} label={label} className="shrink" />
+  );
+}
+
+interface FollowUpCardProps {
+  item: FollowUpPriority;
+  /** Omits the assignee, and every reason but the main one. */
+  isCompact?: boolean;
+}
+
+export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { pupil, can_work_on_case } = item;
+  const name = formatFullName(pupil);
+  const [mainReason, ...otherReasons] = describeReasons(item);
+  const routeName = can_work_on_case ? 'PupilTimeline' : 'PupilDetail';
+
+  return (
+    <Card
+      shape="row"
+      onPress={() => navigation.navigate(routeName, { pupilId: pupil.id })}
+      className="gap-2"
+    >
+      <View className="flex-row items-center gap-3">
+        <Avatar name={name} />
+        <View className="flex-1">
+          <Text variant="row">{name}</Text>
+          <Text variant="secondary">{pupil.class_name}</Text>
+        </View>
+        <DayStrip days={item.recent_days} />
+      </View>
+      <View>
+        <Text>{mainReason}</Text>
+        {!isCompact && otherReasons.length > 0 && (
+          <Text variant="caption">{joinDetails(...otherReasons)}</Text>
+        )}
+      </View>
+      {can_work_on_case && (
+        <View className="flex-row flex-wrap gap-2">
+          <StatusBadge item={item} />
+          {item.case && !isCompact && <AssigneeBadge pupilCase={item.case} />}
+        </View>
+      )}
+    </Card>
+  );
+}

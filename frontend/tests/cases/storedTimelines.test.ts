@@ -1,0 +1,49 @@
+import { downloadTimeline, revalidateTimelines } from '@/services/offline/timelines';
+import { clearSession } from '@/services/session';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { buildAccount } from '../support/accounts';
+import { buildNote, buildSupervisorAccount, buildTimeline } from '../support/cases';
+import { buildErrorBody, mockApi } from '../support/mockApi';
+import { openStoredSession, readStorageText } from '../support/session';
+
+const TIMELINE_PATH = '/pupils/pupil-1/timeline';
+const NOTE_TEXT = buildNote().text;
+
+let session;
+
+beforeEach(async () => {
+  mockApi.onGet(TIMELINE_PATH).replyOnce(200, buildTimeline());
+  session = await openStoredSession(buildSupervisorAccount());
+  await downloadTimeline(session, 'pupil-1');
+});
+
+it('keeps the notes when the network fails', async () => {
+  mockApi.onGet(TIMELINE_PATH).networkError();
+
+  await expect(revalidateTimelines(session, 'school-1')).rejects.toMatchObject({ code: 'network' });
+
+  expect(await readStorageText()).toContain(NOTE_TEXT);
+});
+
+it('deletes the notes at sign-out', async () => {
+  await clearSession();
+
+  expect(await readStorageText()).not.toContain(NOTE_TEXT);
+});
+
+it('deletes the notes when the supervision ends', async () => {
+  useSessionStore.setState({ account: buildAccount('teacher') });
+
+  await revalidateTimelines(session, 'school-1');
+
+  expect(await readStorageText()).not.toContain(NOTE_TEXT);
+});
+
+it('deletes the notes of a pupil who was deleted or changed class', async () => {
+  mockApi.onGet(TIMELINE_PATH).reply(403, buildErrorBody('forbidden'));
+
+  await revalidateTimelines(session, 'school-1');
+
+  expect(await readStorageText()).not.toContain(NOTE_TEXT);
+});
