@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useConfirmationStore } from '@/stores/confirmationStore';
@@ -9,9 +9,12 @@ import { GUTTER } from '@/theme/tokens';
 import { Button } from './Button';
 import { Text } from './Text';
 
+const MAX_HEIGHT_RATIO = 0.85;
+
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const confirmation = useConfirmationStore((state) => state.confirmation);
+  const { height } = useWindowDimensions();
   if (!confirmation) return null;
 
   const { title, message, confirmLabel, cancelLabel, isDestructive, resolve } = confirmation;
@@ -23,10 +26,14 @@ export function ConfirmationHost(): ReactElement | null {
         overlayAccessibilityLabel={t('common.closeSheet')}
         contentContainerStyle={{ margin: GUTTER, shadowColor: 'transparent' }}
       >
-        <View
+        <ScrollView
           role="alertdialog"
           aria-label={title}
-          className="gap-2 rounded-card border border-outline bg-card p-6"
+          className="grow-0 rounded-card border border-outline bg-card"
+          contentContainerClassName="gap-2 p-6"
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
         >
           <Text variant="heading" role="heading" className="text-center">
             {title}
@@ -44,7 +51,7 @@ export function ConfirmationHost(): ReactElement | null {
             variant="secondary"
             onPress={() => resolve(false)}
           />
-        </View>
+        </ScrollView>
       </Modal>
     </Portal>
   );
