@@ -80,3 +80,8 @@ def classify_attendance_day(
     if unexcused_count == 0:
         return DayStatus.EXCUSED
     return DayStatus.ABSENT if absent_count == record_count else DayStatus.PARTLY_ABSENT
+
+
+def is_partly_excused(status: DayStatus, *, record_count: int, absent_count: int) -> bool:
+    """Return whether the pupil attended a lesson of an excused day."""
+    return status is DayStatus.EXCUSED and absent_count < record_count

@@ -37,8 +37,18 @@ def test_parent_reads_this_weeks_attendance_and_no_risk_level(
             "withdrawn": False,
             "week_start_date": "2027-02-22",
             "week_days": [
-                {"date": "2027-02-22", "status": "late", "absent_count": 0},
-                {"date": "2027-02-25", "status": "absent", "absent_count": 1},
+                {
+                    "date": "2027-02-22",
+                    "status": "late",
+                    "absent_count": 0,
+                    "is_partly_excused": False,
+                },
+                {
+                    "date": "2027-02-25",
+                    "status": "absent",
+                    "absent_count": 1,
+                    "is_partly_excused": False,
+                },
             ],
             "week_absent_count": 1,
             "open_alert_kinds": ["repeated_absence"],

@@ -100,8 +100,18 @@ def test_calendar_has_the_recorded_days_of_this_month(parent_client, pupil, slot
 
     assert parent_client.get(f"/pupils/{pupil.id}/calendar").json == {
         "days": [
-            {"date": "2027-02-18", "status": "excused", "absent_count": 1},
-            {"date": "2027-02-25", "status": "partly_absent", "absent_count": 1},
+            {
+                "date": "2027-02-18",
+                "status": "excused",
+                "absent_count": 1,
+                "is_partly_excused": False,
+            },
+            {
+                "date": "2027-02-25",
+                "status": "partly_absent",
+                "absent_count": 1,
+                "is_partly_excused": False,
+            },
         ],
         "excused_dates": [],
         "last_excused_date": None,

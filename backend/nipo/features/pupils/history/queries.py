@@ -14,7 +14,7 @@ from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
-from nipo.features.aggregates.rules import classify_attendance_day
+from nipo.features.aggregates.rules import classify_attendance_day, is_partly_excused
 from nipo.features.excuses.queries import (
     build_coverage_condition,
     find_last_excused_date,
@@ -69,7 +69,14 @@ def fetch_days_by_pupil_id(
             late_count=day.late_count,
         )
         days_by_pupil_id[day.pupil_id].append(
-            PupilDayResponse(date=day.date, status=status, absent_count=day.absent_count)
+            PupilDayResponse(
+                date=day.date,
+                status=status,
+                absent_count=day.absent_count,
+                is_partly_excused=is_partly_excused(
+                    status, record_count=day.record_count, absent_count=day.absent_count
+                ),
+            )
         )
     return days_by_pupil_id
 

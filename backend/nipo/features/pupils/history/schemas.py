@@ -50,6 +50,7 @@ class PupilDayResponse(ResponseModel):
     date: datetime.date
     status: DayStatus
     absent_count: int
+    is_partly_excused: bool = Field(description="An `excused` day with an attended lesson.")
 
 
 class PupilCalendarResponse(ResponseModel):

@@ -10,7 +10,11 @@ from sqlalchemy import Row, select
 from nipo.access.caller import Caller
 from nipo.database.session import db
 from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
-from nipo.features.aggregates.rules import DayStatus, classify_attendance_day, sum_gender_counts
+from nipo.features.aggregates.rules import (
+    classify_attendance_day,
+    is_partly_excused,
+    sum_gender_counts,
+)
 from nipo.features.reports.exports.schemas import (
     ClassRegisterQuery,
     ClassRegisterResponse,
@@ -111,7 +115,9 @@ def _build_pupil_row(
         partly_excused_dates=sorted(
             day.date
             for day in days
-            if statuses[day.date] is DayStatus.EXCUSED and day.absent_count < day.record_count
+            if is_partly_excused(
+                statuses[day.date], record_count=day.record_count, absent_count=day.absent_count
+            )
         ),
         exit_date=ended_enrollment.end_date if ended_enrollment else None,
         has_left_school=bool(ended_enrollment and ended_enrollment.exit_reason),
