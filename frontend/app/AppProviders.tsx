@@ -11,6 +11,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useColorScheme } from '@/hooks/useTheme';
@@ -56,6 +57,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
                 <ConfirmationHost />
                 <ToastHost />
               </PaperProvider>
+              <TapGuard />
             </View>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -3,12 +3,14 @@ import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 
+import { useInterruptedScreens } from './navigation/useInterruptedScreens';
 import { useNotificationTaps } from './navigation/useNotificationTaps';
 
 /** Background work that runs while an account is signed in. */
 export function SessionEffects(): null {
-  useAccountRefresh();
-  useLanguageSync();
+  const accountUpdatedAt = useAccountRefresh();
+  useLanguageSync(accountUpdatedAt);
+  useInterruptedScreens();
   useOfflineSync();
   useLiveUpdates();
   useNotificationTaps();

@@ -3,20 +3,30 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
 
+import { ApiError } from '@/services/api/errors';
 import type { Topic } from '@/services/api/generated';
 import { invalidateTopics } from '@/services/invalidation';
 
-/** A mutation that, on success, refreshes what a live event of each of topics would. */
+/**
+ * A mutation that refreshes what a live event of each of topics would: on success, and on a
+ * conflict, which shows that the screen's data is stale.
+ */
 export function useApiMutation<Data, MutationError = Error, Variables = void>(
   topics: Topic[],
   options: UseMutationOptions<Data, MutationError, Variables>,
 ): UseMutationResult<Data, MutationError, Variables> {
+  const refreshTopics = (): void => void invalidateTopics(topics.map((topic) => ({ topic })));
   return useMutation({
     ...options,
     onSuccess(...parameters) {
-      void invalidateTopics(topics.map((topic) => ({ topic })));
+      refreshTopics();
       return options.onSuccess?.(...parameters);
+    },
+    onError(error, ...parameters) {
+      if (error instanceof ApiError && error.status === HttpStatusCode.Conflict) refreshTopics();
+      return options.onError?.(error, ...parameters);
     },
   });
 }

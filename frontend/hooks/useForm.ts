@@ -6,6 +6,8 @@ import type { AnyObjectSchema } from 'yup';
 import { ApiError, getFieldErrorMessages } from '@/services/api/errors';
 import { showErrorToast } from '@/services/errorReporting';
 
+import { useFormRecovery } from './useFormRecovery';
+
 /** Keeps the keys of body that name a changed field, so that an edit reverts nobody else's. */
 type ChangePicker = <Body extends object>(body: Body) => Partial<Body>;
 
@@ -35,6 +37,14 @@ export interface Form<Values> extends FormStatus {
   resetValues: (values: Values) => void;
 }
 
+function diffValues(values: FormikValues, initialValues: FormikValues): FormikValues {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => hashKey([value]) !== hashKey([initialValues[name]]),
+    ),
+  );
+}
+
 /** A form that shows errors after the first submission and keeps its input when a save fails. */
 export function useForm<Values extends FormikValues>(options: FormOptions<Values>): Form<Values> {
   // formik.isSubmitting changes a render later, which would let a double tap submit twice.
@@ -53,9 +63,9 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
   const formik = useFormik<Values>({
     ...options,
     async onSubmit(values, { setFieldError }): Promise<void> {
-      Object.keys(values)
-        .filter((name) => hashKey([values[name]]) !== hashKey([formik.initialValues[name]]))
-        .forEach((name) => changedFields.current.add(name));
+      Object.keys(diffValues(values, formik.initialValues)).forEach((name) =>
+        changedFields.current.add(name),
+      );
       try {
         await options.onSubmit(values, pickChanges);
         changedFields.current.clear();
@@ -66,6 +76,11 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
         }
       }
     },
+  });
+  useFormRecovery({
+    fieldNames: Object.keys(formik.initialValues),
+    getChanges: () => diffValues(formik.values, formik.initialValues),
+    applyChanges: (changes) => void formik.setValues({ ...formik.values, ...changes }),
   });
 
   return {

@@ -5,7 +5,7 @@ import type { Link } from '@/utils/domain/links';
 import { hasPermission } from '@/utils/domain/permissions';
 
 import { ApiError } from './api/errors';
-import { getAlert, getPupil, getSlot, type Membership, type RiskLevel } from './api/generated';
+import { getAlert, getPupil, getSlot, type Membership } from './api/generated';
 
 type MembershipFilter = (membership: Membership) => boolean;
 
@@ -15,21 +15,19 @@ export function preferActiveMembership(candidates: Membership[]): Membership | u
   return candidates.find(({ id }) => id === activeMemberId) ?? candidates[0];
 }
 
-/** The server omits a pupil's risk when only a parent link gives access to that pupil. */
-function buildPupilFilter(schoolId: string, risk: RiskLevel | null): MembershipFilter {
+async function fetchPupilFilter(pupilId: string): Promise<MembershipFilter> {
+  const { school_id, can_read_risk } = (await getPupil({ path: { pupil_id: pupilId } })).data;
   return (membership) =>
-    membership.school_id === schoolId && hasPermission(membership, 'viewRisk') === (risk !== null);
+    membership.school_id === school_id && hasPermission(membership, 'viewRisk') === can_read_risk;
 }
 
 async function fetchMembershipFilter(link: Link): Promise<MembershipFilter> {
   switch (link.name) {
-    case 'PupilDetail': {
-      const { data: pupil } = await getPupil({ path: { pupil_id: link.params.pupilId } });
-      return buildPupilFilter(pupil.school_id, pupil.risk);
-    }
+    case 'PupilDetail':
+      return fetchPupilFilter(link.params.pupilId);
     case 'AlertDetail': {
       const { data: alert } = await getAlert({ path: { alert_id: link.params.alertId } });
-      return buildPupilFilter(alert.school_id, alert.pupil.risk);
+      return fetchPupilFilter(alert.pupil_id);
     }
     case 'TakeRoll': {
       const { data: slot } = await getSlot({ path: { slot_id: link.params.slotId } });

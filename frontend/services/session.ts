@@ -4,23 +4,17 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n';
 import { cancelConfirmation } from '@/stores/confirmationStore';
-import { setActiveMember, useSessionStore } from '@/stores/sessionStore';
+import { discardInterruption, recordInterruption } from '@/stores/formRecovery';
+import { selectMembership, setActiveMember, useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
 
+import { handleAccessChanges } from './accessChanges';
 import { type Account, getAccount, type Membership, type Role } from './api/generated';
 import { client } from './api/generated/client.gen';
-import { queryClient } from './api/queryClient';
 import { closeQueryCache, openQueryCache } from './api/queryPersistence';
 import { getDeviceServices } from './device/deviceServices';
-import { reportError } from './errorReporting';
 import { migrateFormat1, removeFormat1Queries } from './offline/format1Migration';
-import {
-  closeOfflineStore,
-  deleteSchoolDownloads,
-  getOpenSession,
-  openOfflineStore,
-} from './offline/offlineStore';
-import { refreshOfflineData } from './offline/syncScheduler';
+import { closeOfflineStore, openOfflineStore } from './offline/offlineStore';
 
 async function openSession(token: string, account: Account): Promise<void> {
   const session = { serverUrl: client.getConfig().baseURL ?? '', userId: account.id, token };
@@ -45,30 +39,26 @@ export async function startSession(token: string): Promise<void> {
   await openSession(token, account);
 }
 
-/** Another membership in the same school downloads its data again. */
-function clearEndedMembership({ role, school }: Membership): void {
-  void queryClient.resetQueries();
-  deleteSchoolDownloads(getOpenSession(), school.id).then(refreshOfflineData, reportError);
-  const names = { school: school.name, role: i18n.t(`common.role.${role}`) };
-  showToast(i18n.t('common.accessEnded', names), 'error');
-}
+let accountRequestCount = 0;
+let appliedAccountRequestNumber = 0;
 
-/** Fetches the account into the session store, and clears the data of ended memberships. */
+/** Fetches the account into the session store, and clears the data that it may no longer read. */
 export async function refreshAccount(): Promise<Account> {
+  const requestNumber = ++accountRequestCount;
   const { data: account } = await getAccount();
   const previousAccount = useSessionStore.getState().account;
   if (previousAccount?.id !== account.id) return account;
+  // A response that was overtaken would end a membership that has just begun.
+  if (requestNumber < appliedAccountRequestNumber) return previousAccount;
 
+  appliedAccountRequestNumber = requestNumber;
   useSessionStore.setState({ account: replaceEqualDeep(previousAccount, account) });
-  const memberIds = account.memberships.map(({ id }) => id);
-  previousAccount.memberships
-    .filter(({ id }) => !memberIds.includes(id))
-    .forEach(clearEndedMembership);
+  handleAccessChanges(previousAccount.memberships, account.memberships);
   return account;
 }
 
 /** Removes the token and all cached data. The queue and the drafts stay. */
-export async function clearSession(): Promise<void> {
+async function closeSession(): Promise<void> {
   useSessionStore.setState({
     token: null,
     account: null,
@@ -87,8 +77,16 @@ export async function clearSession(): Promise<void> {
   ]);
 }
 
+export async function clearSession(): Promise<void> {
+  discardInterruption();
+  await closeSession();
+}
+
+/** Like clearSession, but the open forms' input is kept until the next sign-in. */
 export async function expireSession(): Promise<void> {
-  await clearSession();
+  const state = useSessionStore.getState();
+  if (state.account) recordInterruption(state.account.id, selectMembership(state)?.id);
+  await closeSession();
   showToast(i18n.t('errors.unauthorized'), 'error');
 }
 

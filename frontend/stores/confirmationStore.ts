@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { startTapGuard } from './tapGuardStore';
+
 interface ConfirmationRequest {
   title: string;
   message: string;
@@ -32,8 +34,10 @@ export function requestChoice(request: ConfirmationRequest): Promise<boolean | u
   return new Promise((resolvePromise) => {
     const resolve = (isConfirmed: boolean | undefined): void => {
       useConfirmationStore.setState({ confirmation: null });
+      startTapGuard();
       resolvePromise(isConfirmed);
     };
     useConfirmationStore.setState({ confirmation: { ...request, resolve } });
+    startTapGuard();
   });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { SchoolCreationNotice } from '@/components/accounts/auth/SchoolCreationNotice';
 import { AccountMenuButton } from '@/components/accounts/settings/AccountMenuButton';
 import { UnsentRollsNotice } from '@/components/rolls/sync/UnsentRollsNotice';
 import {
@@ -10,7 +11,6 @@ import {
   FormScreen,
   IconCircle,
   ListRow,
-  Notice,
   Text,
   TextField,
 } from '@/components/ui';
@@ -20,7 +20,7 @@ import limits from '@/services/api/generated/limits.json';
 
 export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'>): ReactElement {
   const { t } = useTranslation();
-  const { email, memberships, can_create_school } = useAccount();
+  const { memberships, can_create_school } = useAccount();
   const form = useJoinSchoolForm(route.params?.code ?? '', () =>
     navigation.popTo('Tabs', { screen: 'Home' }),
   );
@@ -68,11 +68,7 @@ export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'
           onPress={() => navigation.navigate('CreateSchool')}
         />
       ) : (
-        <Notice
-          icon="business"
-          title={t('auth.join.creationDisabledTitle')}
-          message={t('auth.join.creationDisabledMessage', { email })}
-        />
+        <SchoolCreationNotice />
       )}
     </FormScreen>
   );

@@ -43,7 +43,7 @@ export function ParentHomeScreen(): ReactElement {
                 child={child}
                 onOpen={() => navigation.navigate('PupilDetail', { pupilId: child.id })}
                 onOpenAlerts={() => navigation.navigate('Tabs', { screen: 'Alerts' })}
-                onExplain={(date) => navigation.navigate('ExcuseForm', { pupilId: child.id, date })}
+                onExplain={() => navigation.navigate('ExcuseForm', { pupilId: child.id })}
               />
             ))}
             {children.length > 0 ? (

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Avatar, Card, ListRow, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Excuse } from '@/services/api/generated';
-import { formatDateRange, formatInstant } from '@/utils/formatting/dates';
+import { formatInstant } from '@/utils/formatting/dates';
+import { formatExcuseDates } from '@/utils/formatting/excuses';
 import { formatFullName } from '@/utils/formatting/names';
 import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
@@ -14,8 +16,9 @@ import { ExcuseDecisionButtons } from './ExcuseDecisionButtons';
 import { ExcuseNote } from './ExcuseNote';
 import { ExcuseStateBadge } from './ExcuseStateBadge';
 
-function formatExcuseScope({ start_date, end_date, slot_subject, slot_start }: Excuse): string {
-  const dates = capitalizeText(formatDateRange(start_date, end_date));
+function formatExcuseScope(excuse: Excuse, today: string): string {
+  const { slot_subject, slot_start } = excuse;
+  const dates = capitalizeText(formatExcuseDates(excuse, today));
   return joinDetails(dates, slot_subject && `${slot_subject}, ${slot_start}`);
 }
 
@@ -25,11 +28,12 @@ interface ExcuseCardProps {
   onOpenPupil?: () => void;
 }
 
-/** An excuse with the admin's decision buttons, or with what its state means for a parent. */
+/** An excuse with the staff's decision buttons, or with what its state means for a parent. */
 export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactElement {
   const { t } = useTranslation();
   const canExcuse = usePermissions().can('excuseAbsence');
   const { timezone } = useSchool(excuse.school_id);
+  const today = useSchoolToday(excuse.school_id);
   const authorName = excuse.author_name ?? t('common.formerMember');
   const pupilName = formatFullName({
     first_name: excuse.pupil_first_name,
@@ -49,7 +53,7 @@ export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactEleme
       )}
       <View className="flex-row items-center gap-3">
         <Text weight="semibold" className="flex-1">
-          {formatExcuseScope(excuse)}
+          {formatExcuseScope(excuse, today)}
         </Text>
         <ExcuseStateBadge excuse={excuse} />
       </View>

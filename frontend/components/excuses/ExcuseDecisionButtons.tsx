@@ -15,7 +15,7 @@ const BUTTONS_BY_STATE = {
   declined: [{ decision: 'accepted', labelKey: 'excuses.acceptAgain', variant: 'text' }],
 } as const;
 
-/** For an admin. */
+/** For an admin, or a supervisor of the pupil's class. */
 export function ExcuseDecisionButtons({ excuse }: { excuse: ExcuseSummary }): ReactElement {
   const { t } = useTranslation();
   const { decideExcuse, getPendingDecision } = useExcuseDecision();

@@ -3,19 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, TextField } from '@/components/ui';
+import { useClassSummary } from '@/hooks/pupils/classes/useClasses';
 import type { FieldBinding } from '@/hooks/useForm';
 import limits from '@/services/api/generated/limits.json';
 import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 import { joinDetails } from '@/utils/formatting/text';
 
-const SUGGESTED_REASONS = ['illness', 'appointment', 'family', 'transport'] as const;
+const SUGGESTED_REASONS = [
+  'illness',
+  'appointment',
+  'family',
+  'transport',
+  'fees',
+  'work',
+] as const;
 
 export function ExcuseNoteField({
   authorRole,
+  classId,
   ...binding
-}: FieldBinding<string> & { authorRole: ExcuseAuthorRole }): ReactElement {
+}: FieldBinding<string> & { authorRole: ExcuseAuthorRole; classId: string }): ReactElement {
   const { t } = useTranslation();
   const { value, onChange } = binding;
+  // Until the class is known, the hint names everyone who might read the note.
+  const readers =
+    useClassSummary(classId).data?.supervisors.length === 0 ? 'office' : 'supervisors';
   const suggestions: string[] = SUGGESTED_REASONS.map((reason) => t(`excuses.reasons.${reason}`));
   // A suggestion replaces the note, so none is offered once the note has typed text.
   const showsSuggestions = value === '' || suggestions.includes(value);
@@ -24,7 +36,7 @@ export function ExcuseNoteField({
     <View className="gap-1">
       <TextField
         label={t(`excuses.form.${authorRole}.noteLabel`)}
-        hint={joinDetails(lengthLabel, t(`excuses.form.${authorRole}.noteHint`))}
+        hint={joinDetails(lengthLabel, t(`excuses.form.readers.${readers}`))}
         isOptional={authorRole === 'admin'}
         multiline
         autoCapitalize="sentences"

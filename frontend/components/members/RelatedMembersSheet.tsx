@@ -70,8 +70,9 @@ export function RelatedMembersSheet({
   // A cached list could omit a record, which would then keep its access.
   const query = useScreenQuery({
     ...listRelatedMembersOptions({ path: { member_id: memberId } }),
-    gcTime: 0,
+    refetchOnMount: 'always',
   });
+  const isCurrent = query.isFetchedAfterMount && query.isSuccess;
   const candidates = query.data?.items.filter(isCandidate) ?? [];
   const includedIds = candidates.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
 
@@ -106,7 +107,7 @@ export function RelatedMembersSheet({
       <Notice icon="warning" tone="danger" message={message} />
       <QueryBoundary
         isInline
-        query={combineQueries([query], query.data && includedIds)}
+        query={combineQueries([query], isCurrent ? includedIds : undefined)}
         skeleton={<SkeletonRows rowCount={1} />}
       >
         {(memberIds) => (

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { type ExcuseSummary, type ExcuseUpdate, updateExcuse } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
-import { formatDateRange } from '@/utils/formatting/dates';
+import { isLongExcuse } from '@/utils/domain/excuses';
+import { formatExcuseDates } from '@/utils/formatting/excuses';
 
 type Decision = ExcuseUpdate['state'];
 
 interface ExcuseDecision {
-  /** Declining an accepted excuse undoes it, after a confirmation if it covers several days. */
+  /** Declining an accepted excuse undoes it. Undoing a range, or accepting a long one, asks first. */
   decideExcuse: (excuse: ExcuseSummary, state: Decision) => Promise<void>;
   /** Takes the excuse because a recycled list row keeps its hook state. */
   getPendingDecision: (excuse: ExcuseSummary) => Decision | undefined;
@@ -18,19 +20,32 @@ interface ExcuseDecision {
 
 export function useExcuseDecision(): ExcuseDecision {
   const { t } = useTranslation();
+  const today = useSchoolToday();
   const { mutate, isPending, variables } = useApiMutation(['excuses', 'alerts'], {
     mutationFn: ({ excuse, state }: { excuse: ExcuseSummary; state: Decision }) =>
-      updateExcuse({ path: { excuse_id: excuse.id }, body: { state } }),
+      updateExcuse({
+        path: { excuse_id: excuse.id },
+        body: { state, expected_state: excuse.state },
+      }),
     async onSuccess(_response, { excuse, state }) {
       showToast(t(`excuses.toast.${excuse.state === 'accepted' ? 'undone' : state}`));
       await waitForRefetch();
     },
   });
 
-  function confirmUndo({ start_date, end_date }: ExcuseSummary): Promise<boolean> {
+  async function confirmDecision(excuse: ExcuseSummary, state: Decision): Promise<boolean> {
+    const dates = formatExcuseDates(excuse, today);
+    if (state === 'accepted' && isLongExcuse(excuse)) {
+      return requestConfirmation({
+        title: t('excuses.acceptLongTitle'),
+        message: t('excuses.acceptLongMessage', { dates }),
+        confirmLabel: t('excuses.acceptLong'),
+      });
+    }
+    if (excuse.state !== 'accepted' || excuse.start_date === excuse.end_date) return true;
     return requestConfirmation({
       title: t('excuses.undoTitle'),
-      message: t('excuses.undoMessage', { dates: formatDateRange(start_date, end_date) }),
+      message: t('excuses.undoMessage', { dates }),
       confirmLabel: t('excuses.undo'),
       cancelLabel: t('excuses.keep'),
       isDestructive: true,
@@ -39,8 +54,7 @@ export function useExcuseDecision(): ExcuseDecision {
 
   return {
     async decideExcuse(excuse, state) {
-      const undoesRange = excuse.state === 'accepted' && excuse.start_date !== excuse.end_date;
-      if (!undoesRange || (await confirmUndo(excuse))) mutate({ excuse, state });
+      if (await confirmDecision(excuse, state)) mutate({ excuse, state });
     },
     getPendingDecision: ({ id }) =>
       isPending && variables.excuse.id === id ? variables.state : undefined,

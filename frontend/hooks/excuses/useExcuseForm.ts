@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Form, useForm } from '@/hooks/useForm';
-import { useSchoolToday } from '@/hooks/useSchoolClock';
 import limits from '@/services/api/generated/limits.json';
-import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
+import type { ExcuseAuthorRole, ExcuseDates } from '@/utils/domain/excuses';
 import { object, string } from '@/utils/domain/validation';
 
 import { useCreateExcuse } from './useCreateExcuse';
@@ -20,24 +19,26 @@ export interface ExcuseFormValues {
 
 interface ExcuseFormOptions {
   pupilId: string;
-  date?: string;
+  dates: ExcuseDates;
   slotId?: string;
   authorRole: ExcuseAuthorRole;
   onSaved: () => void;
 }
 
+export function getDatesScope({ start_date, end_date }: ExcuseDates): 'day' | 'range' {
+  return start_date === end_date ? 'day' : 'range';
+}
+
 export function useExcuseForm(options: ExcuseFormOptions): Form<ExcuseFormValues> {
   const { t } = useTranslation();
-  const today = useSchoolToday();
   const creation = useCreateExcuse();
-  const { pupilId, date = today, slotId = '', authorRole, onSaved } = options;
+  const { pupilId, dates, slotId = '', authorRole, onSaved } = options;
   const noteSchema = string().trim().max(limits.max_excuse_note_length);
 
   return useForm<ExcuseFormValues>({
     initialValues: {
-      scope: slotId ? 'lesson' : 'day',
-      start_date: date,
-      end_date: date,
+      scope: slotId ? 'lesson' : getDatesScope(dates),
+      ...dates,
       slot_id: slotId,
       note: '',
     },

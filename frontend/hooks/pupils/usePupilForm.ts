@@ -20,7 +20,7 @@ import {
 } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
 import { confirmRecordDeletion } from '@/services/conflictingRecords';
-import { requestConfirmation } from '@/stores/confirmationStore';
+import { requestChoice, requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { formatPhone, normalizePhone } from '@/utils/domain/phones';
 import { buildOptionalPhoneSchema, nameSchema, object, string } from '@/utils/domain/validation';
@@ -46,14 +46,20 @@ interface PupilFormOptions {
   onSaved: (pupil: Pupil) => void;
 }
 
-/** Asks whether the other pupils at the pupil's saved parent phone also take newPhone. */
-async function confirmSiblingIds(pupil: Pupil, newPhone: string | undefined): Promise<string[]> {
+/**
+ * Asks whether the other pupils at the pupil's saved parent phone also take newPhone. Resolves to
+ * null when the question is dismissed.
+ */
+async function confirmSiblingIds(
+  pupil: Pupil,
+  newPhone: string | undefined,
+): Promise<string[] | null> {
   if (!pupil.parent_phone || pupil.parent_phone === newPhone) return [];
   const { items: siblings } = (await listPupilSiblings({ path: { pupil_id: pupil.id } })).data;
   if (siblings.length === 0) return [];
 
   const action = newPhone ? 'change' : 'remove';
-  const isConfirmed = await requestConfirmation({
+  const includesSiblings = await requestChoice({
     title: i18n.t(`pupils.form.siblings.${action}Title`),
     message: i18n.t('pupils.form.siblings.message', {
       phone: formatPhone(pupil.parent_phone).replaceAll(' ', '\u00a0'),
@@ -62,7 +68,8 @@ async function confirmSiblingIds(pupil: Pupil, newPhone: string | undefined): Pr
     confirmLabel: i18n.t(`pupils.form.siblings.${action}All`),
     cancelLabel: i18n.t('pupils.form.siblings.onlyPupil', { name: pupil.first_name }),
   });
-  return isConfirmed ? siblings.map(({ id }) => id) : [];
+  if (includesSiblings === undefined) return null;
+  return includesSiblings ? siblings.map(({ id }) => id) : [];
 }
 
 /** Asks before adding a pupil whose name and birth date the school already has. */
@@ -135,6 +142,7 @@ export function usePupilForm({ classId, pupil, onSaved }: PupilFormOptions): For
         pupil && 'parent_phone' in changes
           ? await confirmSiblingIds(pupil, normalizePhone(values.parent_phone, country))
           : undefined;
+      if (sibling_ids === null) return;
       const savedPupil = await (pupil
         ? updateMutation.mutateAsync({
             path: { pupil_id: pupil.id },

@@ -40,6 +40,7 @@ export const common = {
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
+  inputKept: 'What you typed was kept. It is not saved yet.',
   keepEditing: 'Keep editing',
   accessEnded: 'Your access to {{school}} ({{role}}) has ended.',
   formerMember: 'Former member',

@@ -4,16 +4,19 @@ export const excuses = {
       open: 'Add excuse',
       title: 'Excuse an absence',
       noteLabel: 'Reason',
-      noteHint: 'Only administrators can read this.',
       submit: 'Mark as excused',
     },
     parent: {
       open: 'Send a note',
       title: 'Explain an absence',
       noteLabel: 'Your note',
-      noteHint: 'Only the school office can read this.',
       submit: 'Send to the school',
     },
+    readers: {
+      office: 'Only the school office can read this.',
+      supervisors: 'Only the school office and the class’s supervisors can read this.',
+    },
+    unexplained: 'Not explained yet',
     scopeLabel: 'Absent for',
     scope: { lesson: 'A lesson', day: 'A day', range: 'Longer' },
     date: 'Date',
@@ -30,6 +33,8 @@ export const excuses = {
     appointment: 'Medical visit',
     family: 'Family event',
     transport: 'No transport',
+    fees: 'School fees',
+    work: 'Work or chores',
   },
   toast: {
     pending: 'Your note was sent to the school.',
@@ -47,9 +52,15 @@ export const excuses = {
     self: 'Your note',
     parent: 'Note from the parent',
     admin: 'From the school office',
+    teacher: 'From the class supervisor',
   },
   oneLesson: 'One lesson',
   accept: 'Accept',
+  longDates: '{{dates}} ({{dayCount}} days)',
+  acceptLongTitle: 'Excuse this long period?',
+  acceptLongMessage:
+    'The note covers {{dates}}. No absence that it covers will count as unexcused.',
+  acceptLong: 'Excuse the whole period',
   acceptAgain: 'Excuse after all',
   decline: 'Decline',
   undo: 'Undo excuse',
@@ -77,6 +88,8 @@ export const excuses = {
 };
 
 export const excusesErrors = {
+  excuse_already_decided:
+    'A colleague has just given this note another answer. Nothing was changed.',
   excuse_dates_reversed: 'The last day cannot be before the first day.',
   excuse_range_too_long: 'An excuse covers {{max_day_count}} days at most.',
   excuse_lesson_not_in_range: 'This lesson does not take place on that date.',

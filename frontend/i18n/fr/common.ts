@@ -42,6 +42,7 @@ export const common: typeof english.common = {
   discardTitle: 'Abandonner les modifications ?',
   discardMessage: 'Votre saisie n’a pas été enregistrée.',
   discard: 'Abandonner',
+  inputKept: 'Votre saisie a été conservée. Il reste à l’enregistrer.',
   keepEditing: 'Continuer la saisie',
   accessEnded: 'Votre accès a pris fin : {{school}} ({{role}}).',
   formerMember: 'Ancien membre',

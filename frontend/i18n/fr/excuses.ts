@@ -6,16 +6,19 @@ export const excuses: typeof english.excuses = {
       open: 'Justifier',
       title: 'Justifier une absence',
       noteLabel: 'Motif',
-      noteHint: 'Seule l’administration peut le lire.',
       submit: 'Justifier l’absence',
     },
     parent: {
       open: 'Écrire un mot',
       title: 'Justifier une absence',
       noteLabel: 'Votre mot',
-      noteHint: 'Seule l’administration peut le lire.',
       submit: 'Envoyer à l’école',
     },
+    readers: {
+      office: 'Seule l’administration peut le lire.',
+      supervisors: 'Seuls l’administration et les responsables de la classe peuvent le lire.',
+    },
+    unexplained: 'Absences à justifier',
     scopeLabel: 'Durée de l’absence',
     scope: { lesson: 'Cours', day: 'Journée', range: 'Période' },
     date: 'Date',
@@ -32,6 +35,8 @@ export const excuses: typeof english.excuses = {
     appointment: 'Visite médicale',
     family: 'Événement familial',
     transport: 'Pas de transport',
+    fees: 'Frais de scolarité',
+    work: 'Travail ou tâches ménagères',
   },
   toast: {
     pending: 'Votre mot a été envoyé à l’école.',
@@ -49,9 +54,15 @@ export const excuses: typeof english.excuses = {
     self: 'Votre mot',
     parent: 'Mot du parent',
     admin: 'Saisi par l’administration',
+    teacher: 'Saisi par le responsable de classe',
   },
   oneLesson: 'Un cours',
   accept: 'Accepter',
+  longDates: '{{dates}} ({{dayCount}} jours)',
+  acceptLongTitle: 'Justifier une si longue période ?',
+  acceptLongMessage:
+    'Ce mot couvre la période {{dates}}. Toutes les absences concernées seront justifiées.',
+  acceptLong: 'Justifier toute la période',
   acceptAgain: 'Justifier finalement',
   decline: 'Refuser',
   undo: 'Annuler la justification',
@@ -82,6 +93,7 @@ export const excuses: typeof english.excuses = {
 };
 
 export const excusesErrors: typeof english.excusesErrors = {
+  excuse_already_decided: 'Un collègue vient de répondre autrement à ce mot. Rien n’a été modifié.',
   excuse_dates_reversed: 'Le dernier jour ne peut pas précéder le premier.',
   excuse_range_too_long: 'Une justification couvre {{max_day_count}} jours au maximum.',
   excuse_lesson_not_in_range: 'Ce cours n’a pas lieu à cette date.',

@@ -11,7 +11,7 @@ import { queryClient } from './queryClient';
 
 const STORAGE_KEY = 'queries';
 /** Increment when a response changes shape: a cache of another version is discarded. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 /** Android cannot read an entry above 2 MB. */
 const MAX_CACHE_LENGTH = 1_000_000;
 

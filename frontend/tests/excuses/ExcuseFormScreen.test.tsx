@@ -8,14 +8,12 @@ import { pickDateTime } from '../support/interactions';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
-async function renderParentForm(params = {}) {
-  mockPupilHistory({ absences: [buildAbsence()] });
+async function renderParentForm(params = {}, absences = [buildAbsence()]) {
+  mockPupilHistory({ absences });
   mockApi.onGet(/^\/slots/).reply(200, buildPage([]));
   mockApi.onPost('/excuses').reply(201, buildExcuse());
   const { user } = renderScreen(
-    ({ route }) => (
-      <ExcuseFormScreen route={route} navigation={{ isFocused: () => true, goBack: jest.fn() }} />
-    ),
+    ({ route }) => <ExcuseFormScreen route={route} navigation={{ goBack: jest.fn() }} />,
     { params: { pupilId: 'pupil-1', ...params }, account: buildAccount('parent') },
   );
   await screen.findByLabelText('Your note');
@@ -36,12 +34,27 @@ it('sends a suggested reason for today', async () => {
   await sendIllnessNote(await renderParentForm());
 
   expect(await findSentBody()).toEqual({
+    id: expect.any(String),
     pupil_id: 'pupil-1',
     start_date: TODAY,
     end_date: TODAY,
     slot_id: null,
     note: 'Illness',
   });
+});
+
+it('proposes the latest run of absences that has no note', async () => {
+  const unexplainedAbsences = ['2027-02-22', '2027-02-19', '2027-02-16'].map((date) =>
+    buildAbsence({ date }),
+  );
+  const user = await renderParentForm({}, [
+    buildAbsence({ excuses: [buildExcuse()] }),
+    ...unexplainedAbsences,
+  ]);
+
+  await sendIllnessNote(user);
+
+  expect(await findSentBody()).toMatchObject({ start_date: '2027-02-19', end_date: '2027-02-22' });
 });
 
 it('moves the last day when the first day passes it', async () => {

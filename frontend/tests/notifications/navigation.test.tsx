@@ -105,10 +105,10 @@ describe('a link', () => {
   });
 
   it.each([
-    ['another school', 'admin', OTHER_SCHOOL, 'watch'],
-    ['the parent role', 'parent', buildSchool(), null],
-  ])('switches to %s when its pupil requires it', async (_, role, school, risk) => {
-    mockApi.onGet(`/pupils/${ID}`).replyOnce(200, { school_id: school.id, risk });
+    ['another school', 'admin', OTHER_SCHOOL, true],
+    ['the parent role', 'parent', buildSchool(), false],
+  ])('switches to %s when its pupil requires it', async (_, role, school, can_read_risk) => {
+    mockApi.onGet(`/pupils/${ID}`).replyOnce(200, { school_id: school.id, can_read_risk });
 
     await launchApp(addMembership(buildAccount('teacher'), role, school), `nipo://pupils/${ID}`);
 

@@ -58,12 +58,19 @@ export function buildChild(overrides = {}) {
     week_absent_count: 0,
     open_alert_kinds: [],
     pending_excuse_count: 0,
+    declined_excuses: [],
     ...overrides,
   };
 }
 
 /** Answers the requests for pupil-1 and her history. */
-export function mockPupilHistory({ pupil = {}, summary = {}, days = [], absences = [] } = {}) {
+export function mockPupilHistory({
+  pupil = {},
+  summary = {},
+  days = [],
+  calendar = {},
+  absences = [],
+} = {}) {
   mockApi.onGet(/^\/pupils\/pupil-1\/summary/).reply(200, {
     term_record_count: 100,
     term_absent_count: 4,
@@ -75,7 +82,7 @@ export function mockPupilHistory({ pupil = {}, summary = {}, days = [], absences
   });
   mockApi
     .onGet(/^\/pupils\/pupil-1\/calendar/)
-    .reply(200, { days, first_record_date: '2027-01-04' });
+    .reply(200, { days, first_record_date: '2027-01-04', excused_dates: [], ...calendar });
   mockApi.onGet(/^\/pupils\/pupil-1\/absences/).reply(200, buildPage(absences));
   mockApi
     .onGet('/pupils/pupil-1')

@@ -1,15 +1,33 @@
+import dayjs from 'dayjs';
+
 import type { ExcuseState, ExcuseSummary } from '@/services/api/generated';
 
-/** The roles that can create an excuse. */
+/** Those who can create an excuse. A supervisor does so as an admin does. */
 export type ExcuseAuthorRole = 'admin' | 'parent';
+
+export type ExcuseDates = Pick<ExcuseSummary, 'start_date' | 'end_date'>;
 
 type ExcuseDisplayState = ExcuseState | 'undone';
 
-/** An admin's excuse starts as accepted, so a declined one was undone. */
-export function getExcuseDisplayState({ state, author_role }: ExcuseSummary): ExcuseDisplayState {
-  return state === 'declined' && author_role === 'admin' ? 'undone' : state;
+const MAX_SHORT_EXCUSE_DAY_COUNT = 14;
+
+export function isStaffExcuse({ author_role }: ExcuseSummary): boolean {
+  return author_role === 'admin' || author_role === 'teacher';
+}
+
+/** A staff member's excuse starts as accepted, so a declined one was undone. */
+export function getExcuseDisplayState(excuse: ExcuseSummary): ExcuseDisplayState {
+  return excuse.state === 'declined' && isStaffExcuse(excuse) ? 'undone' : excuse.state;
 }
 
 export function coversOneWholeDay(excuse: ExcuseSummary): boolean {
   return excuse.start_date === excuse.end_date && excuse.slot_id === null;
+}
+
+export function countExcuseDays({ start_date, end_date }: ExcuseDates): number {
+  return dayjs(end_date).diff(start_date, 'day') + 1;
+}
+
+export function isLongExcuse(dates: ExcuseDates): boolean {
+  return countExcuseDays(dates) > MAX_SHORT_EXCUSE_DAY_COUNT;
 }

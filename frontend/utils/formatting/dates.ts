@@ -46,10 +46,20 @@ export function formatDateRange(startDate: string, endDate: string): string {
     : `${formatDate(startDate, 'dayMonth')} – ${endLabel}`;
 }
 
+/** Like formatDateRange, with the years unless both dates are in that of today. */
+export function formatRelativeDateRange(startDate: string, endDate: string, today: string): string {
+  const [startYear, endYear] = [dayjs(startDate).year(), dayjs(endDate).year()];
+  if (startYear !== endYear) {
+    return `${formatDate(startDate, 'dayMonth')} ${startYear} – ${formatDate(endDate, 'dayMonth')} ${endYear}`;
+  }
+  const dates = formatDateRange(startDate, endDate);
+  return endYear === dayjs(today).year() ? dates : `${dates} ${endYear}`;
+}
+
 export function formatRelativeDate(date: string, today: string): string {
   if (date === today) return i18n.t('common.today');
   if (date === addDays(today, -1)) return i18n.t('common.yesterday');
-  return capitalizeText(formatDate(date, 'short'));
+  return capitalizeText(formatRelativeDateRange(date, date, today));
 }
 
 /** An ISO 8601 instant as the day and time in timeZone. */

@@ -32,6 +32,7 @@ class MembershipResponse(ResponseModel):
     phone: str | None
     sms_enabled: bool
     school: SchoolResponse
+    child_ids: list[UUID] = Field(default=[])
     supervised_class_ids: list[UUID] = Field(default=[])
 
 

@@ -10,6 +10,7 @@ from nipo.features.accounts.schemas import (
     PushTokenUpdate,
 )
 from nipo.features.members.deletion_requests.services import request_account_deletion
+from nipo.features.members.parent_links.queries import fetch_linked_pupils
 from nipo.features.members.supervisors.queries import fetch_supervised_class_ids
 from nipo.features.schools.services import can_create_school
 from nipo.models import User
@@ -57,7 +58,9 @@ def set_push_token(json_data: PushTokenUpdate) -> str:
 def _build_account_response(user: User) -> AccountResponse:
     memberships = [MembershipResponse.model_validate(member) for member in get_caller().members]
     supervised_class_ids = fetch_supervised_class_ids(get_caller())
+    children = fetch_linked_pupils([membership.id for membership in memberships])
     for membership in memberships:
+        membership.child_ids = [child.id for child in children[membership.id]]
         membership.supervised_class_ids = supervised_class_ids[membership.id]
     return AccountResponse(
         id=user.id,

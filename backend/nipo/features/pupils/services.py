@@ -115,6 +115,7 @@ def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
 def erase_pupils(school_id: UUID, pupil_ids: Collection[UUID]) -> None:
     """Foreign keys cascade to every row about the pupils. The caller recounts their rolls."""
     publish_change(school_id, Topic.PUPILS, pupil_ids=pupil_ids)
+    publish_change(school_id, Topic.MEMBERS, Permission.READ_OWN_CHILDREN, pupil_ids=pupil_ids)
     phones_to_erase = _list_deletion_request_phones(pupil_ids)
     _delete_orphaned_parents(pupil_ids)
     db.session.execute(delete(Pupil).where(Pupil.id.in_(pupil_ids)))

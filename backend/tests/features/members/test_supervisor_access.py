@@ -91,6 +91,12 @@ def test_supervisor_reads_the_parent_phone_but_not_the_birth_date(supervisor_cli
     assert (body["parent_phone"], body["birth_date"]) == (PHONE, None)
 
 
+def test_supervisor_reads_the_linked_parents_contact(supervisor_client, pupil, parent):
+    contacts = supervisor_client.get(f"/pupils/{pupil.id}/summary").json["parent_contacts"]
+
+    assert contacts == [{"name": parent.display_name, "phone": parent.phone}]
+
+
 @pytest.mark.parametrize("path", ["/pupils", "/pupils/{}", "/pupils/{}/summary"])
 def test_supervisor_reads_no_phone_in_another_class(supervisor_client, other_pupil, path):
     response = supervisor_client.get(path.format(other_pupil.id))

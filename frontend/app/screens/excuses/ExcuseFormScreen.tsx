@@ -2,48 +2,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { ExcuseNoteField } from '@/components/excuses/ExcuseNoteField';
-import { ExcuseScopeFields } from '@/components/excuses/ExcuseScopeFields';
-import { FormScreen, Notice, QueryBoundary, SkeletonFields, StackScreen } from '@/components/ui';
-import { useExcuseForm } from '@/hooks/excuses/useExcuseForm';
+import { ExcuseForm } from '@/components/excuses/ExcuseForm';
+import { QueryBoundary, SkeletonFields, StackScreen } from '@/components/ui';
+import { useExcuseProposal } from '@/hooks/excuses/useExcuseProposal';
 import { usePupil } from '@/hooks/pupils/usePupil';
 import { usePermissions } from '@/hooks/usePermissions';
-import { formatFullName } from '@/utils/formatting/names';
-import { joinDetails } from '@/utils/formatting/text';
+import { combineQueries } from '@/services/api/combineQueries';
 
 export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'>): ReactElement {
   const { t } = useTranslation();
+  const { pupilId, date, slotId } = route.params;
   const authorRole = usePermissions().can('excuseAbsence') ? 'admin' : 'parent';
-  const query = usePupil(route.params.pupilId);
-  const form = useExcuseForm({
-    ...route.params,
-    authorRole,
-    onSaved() {
-      // The user can leave while the request is in progress.
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  });
-  const title = t(`excuses.form.${authorRole}.title`);
+  const query = usePupil(pupilId);
+  const proposal = useExcuseProposal(pupilId, date);
 
-  if (!query.data) {
+  if (query.data && proposal) {
     return (
-      <StackScreen title={title}>
-        <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={3} />} />
-      </StackScreen>
+      <ExcuseForm
+        pupil={query.data}
+        proposal={proposal}
+        slotId={slotId}
+        authorRole={authorRole}
+        onSaved={() => navigation.goBack()}
+      />
     );
   }
   return (
-    <FormScreen
-      title={title}
-      subtitle={joinDetails(formatFullName(query.data), query.data.class_name)}
-      form={form}
-      submitLabel={t(`excuses.form.${authorRole}.submit`)}
-    >
-      <ExcuseScopeFields pupil={query.data} form={form} />
-      <ExcuseNoteField authorRole={authorRole} {...form.bindField('note')} />
-      {authorRole === 'parent' && (
-        <Notice icon="information-circle" message={t('excuses.form.parentNotice')} />
-      )}
-    </FormScreen>
+    <StackScreen title={t(`excuses.form.${authorRole}.title`)}>
+      <QueryBoundary
+        query={combineQueries([query], undefined)}
+        skeleton={<SkeletonFields fieldCount={3} />}
+      />
+    </StackScreen>
   );
 }

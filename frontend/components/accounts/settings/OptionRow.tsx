@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { IconCircle, type IconName, ListRow, type Option, OptionSheet } from '@/components/ui';
+import { joinDetails } from '@/utils/formatting/text';
 
 interface OptionRowProps<Value> {
   icon: IconName;
   title: string;
+  /** Follows the selected option. */
+  detail?: string;
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -13,6 +16,7 @@ interface OptionRowProps<Value> {
 /** A settings row that shows the selected option and opens the others in a sheet. */
 export function OptionRow<Value extends string>({
   icon,
+  detail,
   ...sheetProps
 }: OptionRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -21,7 +25,7 @@ export function OptionRow<Value extends string>({
     <>
       <ListRow
         title={title}
-        subtitle={options.find((option) => option.value === value)?.label}
+        subtitle={joinDetails(options.find((option) => option.value === value)?.label, detail)}
         leading={<IconCircle name={icon} />}
         onPress={() => setIsOpen(true)}
       />

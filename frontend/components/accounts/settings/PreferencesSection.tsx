@@ -8,6 +8,7 @@ import { setAccountLanguage } from '@/hooks/accounts/settings/useLanguageSync';
 import { useAccount, useMembership } from '@/hooks/useMembership';
 import { type Language, LANGUAGE_NAMES } from '@/i18n';
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useSessionStore } from '@/stores/sessionStore';
 import { isAlertRecipient } from '@/utils/domain/alertRecipients';
 import { hasPermission } from '@/utils/domain/permissions';
 
@@ -22,7 +23,8 @@ export const LANGUAGE_OPTIONS: Option<Language>[] = [
 
 export function PreferencesSection(): ReactElement {
   const { t } = useTranslation();
-  const { memberships } = useAccount();
+  const { memberships, language: savedLanguage } = useAccount();
+  const messageLanguage = useSessionStore((state) => state.unsentLanguage) ?? savedLanguage;
   const membership = useMembership();
   const preferences = usePreferencesStore();
 
@@ -35,6 +37,11 @@ export function PreferencesSection(): ReactElement {
         <OptionRow
           icon="language"
           title={t('settings.language')}
+          detail={
+            messageLanguage === preferences.language
+              ? undefined
+              : t(`settings.messageLanguage.${messageLanguage}`)
+          }
           options={LANGUAGE_OPTIONS}
           value={preferences.language}
           onChange={setAccountLanguage}

@@ -18,14 +18,24 @@ const CELL_STYLES = {
   partly_absent: { className: 'border-b-[3px] border-warning bg-warning-tint', color: 'warning' },
   absent: { className: 'border-0 bg-danger', color: 'page' },
   excused: { className: 'border border-dashed border-info bg-info-tint', color: 'info' },
+  excusedAhead: { className: 'border border-dashed border-info', color: 'info' },
   unrecorded: { className: 'border border-outline', color: 'muted' },
 } as const;
 
-const LEGEND_STATUSES = ['present', 'late', 'partly_absent', 'absent', 'excused'] as const;
+const LEGEND_STATUSES = [
+  'present',
+  'late',
+  'partly_absent',
+  'absent',
+  'excused',
+  'excusedAhead',
+] as const;
+
+type CellStatus = keyof typeof CELL_STYLES;
 
 interface DayCellProps {
   date: string;
-  status: keyof typeof CELL_STYLES;
+  status: CellStatus;
   onPress: () => void;
 }
 
@@ -44,7 +54,7 @@ function DayCell({ date, status, onPress }: DayCellProps): ReactElement {
       )}
     </View>
   );
-  return status === 'present' || status === 'unrecorded' ? (
+  return status === 'present' || status === 'unrecorded' || status === 'excusedAhead' ? (
     <View accessible role="img" aria-label={label} className="flex-1">
       {cell}
     </View>
@@ -55,9 +65,9 @@ function DayCell({ date, status, onPress }: DayCellProps): ReactElement {
   );
 }
 
-function HeatmapLegend({ days }: { days: PupilDay[] }): ReactElement {
+function HeatmapLegend({ cellStatuses }: { cellStatuses: CellStatus[] }): ReactElement {
   const { t } = useTranslation();
-  const statuses = LEGEND_STATUSES.filter((status) => days.some((day) => day.status === status));
+  const statuses = LEGEND_STATUSES.filter((status) => cellStatuses.includes(status));
   return (
     <View aria-hidden className="mt-3 flex-row flex-wrap justify-evenly gap-x-1.5 gap-y-1">
       {statuses.map((status) => (
@@ -74,7 +84,7 @@ function HeatmapLegend({ days }: { days: PupilDay[] }): ReactElement {
           <Text variant="caption">{t(`history.dayStatus.${status}`)}</Text>
         </View>
       ))}
-      {days.length === 0 && <Text variant="caption">{t('history.noRollsInMonth')}</Text>}
+      {statuses.length === 0 && <Text variant="caption">{t('history.noRollsInMonth')}</Text>}
     </View>
   );
 }
@@ -82,11 +92,23 @@ function HeatmapLegend({ days }: { days: PupilDay[] }): ReactElement {
 interface MonthHeatmapProps {
   monthStart: string;
   days: PupilDay[];
+  /** The coming dates that an excuse covers. */
+  excusedDates: string[];
   /** Called for a date that has an absence or a late arrival. */
   onSelectDate: (date: string) => void;
 }
 
-export function MonthHeatmap({ monthStart, days, onSelectDate }: MonthHeatmapProps): ReactElement {
+export function MonthHeatmap({
+  monthStart,
+  days,
+  excusedDates,
+  onSelectDate,
+}: MonthHeatmapProps): ReactElement {
+  function getCellStatus(date: string): CellStatus {
+    const status = findDayStatus(days, date);
+    return status === 'unrecorded' && excusedDates.includes(date) ? 'excusedAhead' : status;
+  }
+
   return (
     <View>
       <View aria-hidden className="mb-1 flex-row">
@@ -105,14 +127,16 @@ export function MonthHeatmap({ monthStart, days, onSelectDate }: MonthHeatmapPro
               <DayCell
                 key={date}
                 date={date}
-                status={findDayStatus(days, date)}
+                status={getCellStatus(date)}
                 onPress={() => onSelectDate(date)}
               />
             ),
           )}
         </View>
       ))}
-      <HeatmapLegend days={days} />
+      <HeatmapLegend
+        cellStatuses={[...days.map(({ date }) => date), ...excusedDates].map(getCellStatus)}
+      />
     </View>
   );
 }

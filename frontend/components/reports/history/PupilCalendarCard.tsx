@@ -31,8 +31,13 @@ export function PupilCalendarCard({ pupil, onSelectDate }: PupilCalendarCardProp
           onChange={setMonthStart}
         />
         <QueryBoundary isInline query={query} skeleton={<MonthHeatmapSkeleton />}>
-          {({ days }) => (
-            <MonthHeatmap monthStart={monthStart} days={days} onSelectDate={onSelectDate} />
+          {({ days, excused_dates }) => (
+            <MonthHeatmap
+              monthStart={monthStart}
+              days={days}
+              excusedDates={excused_dates}
+              onSelectDate={onSelectDate}
+            />
           )}
         </QueryBoundary>
       </View>

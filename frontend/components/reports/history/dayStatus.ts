@@ -17,7 +17,10 @@ export function findDayStatus(days: PupilDay[], date: string): DayStatus | 'unre
 }
 
 /** The text alternative of a day's mark. */
-export function formatDayLabel(date: string, status: DayStatus | 'unrecorded'): string {
+export function formatDayLabel(
+  date: string,
+  status: DayStatus | 'unrecorded' | 'excusedAhead',
+): string {
   return i18n.t('history.dayLabel', {
     date: capitalizeText(formatDate(date, 'long')),
     status: i18n.t(`history.dayStatus.${status}`),

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Button, Card, ListRow, Notice, Touchable } from '@/components/ui';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
 import type { Child } from '@/services/api/generated';
+import { formatExcuseDates } from '@/utils/formatting/excuses';
 import { formatFullName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
 
@@ -21,8 +23,7 @@ interface ChildCardProps {
   child: Child;
   onOpen: () => void;
   onOpenAlerts: () => void;
-  /** date is this week's latest unexcused absence, if there is one. */
-  onExplain: (date: string | undefined) => void;
+  onExplain: () => void;
 }
 
 export function ChildCard({
@@ -34,9 +35,10 @@ export function ChildCard({
   const { t } = useTranslation();
   const alertTitles = child.open_alert_kinds.map((kind) => `${t(`alerts.kind.${kind}`)}.`);
   const hasAlert = alertTitles.length > 0;
-  const unexcusedDate = child.week_days
-    .filter(({ status }) => status === 'absent' || status === 'partly_absent')
-    .at(-1)?.date;
+  const today = useSchoolToday(child.school_id);
+  const hasUnexcusedDay = child.week_days.some(
+    ({ status }) => status === 'absent' || status === 'partly_absent',
+  );
   return (
     <Card className="gap-3">
       <View className="-my-3">
@@ -67,12 +69,23 @@ export function ChildCard({
           message={t('parents.pendingNotes', { count: child.pending_excuse_count })}
         />
       )}
+      {child.declined_excuses.map((excuse) => (
+        <Touchable key={excuse.id} onPress={onOpen}>
+          <Notice
+            icon="close-circle"
+            tone="warning"
+            title={t('parents.declinedNote', { dates: formatExcuseDates(excuse, today) })}
+            message={t('excuses.parentStateHint.declined')}
+            className="min-h-12"
+          />
+        </Touchable>
+      ))}
       {!child.withdrawn && (
         <Button
           isCompact
-          variant={hasAlert || unexcusedDate ? 'primary' : 'secondary'}
+          variant={hasAlert || hasUnexcusedDay ? 'primary' : 'secondary'}
           label={t('excuses.form.parent.title')}
-          onPress={() => onExplain(unexcusedDate)}
+          onPress={onExplain}
         />
       )}
     </Card>

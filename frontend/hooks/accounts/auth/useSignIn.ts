@@ -1,4 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { createSession, createSignInCode } from '@/services/api/generated';
@@ -14,9 +16,11 @@ export function useRequestSignInCode(): UseMutationResult<unknown, Error, string
 
 export function useSignIn(): UseMutationResult<void, Error, { email: string; code: string }> {
   const language = usePreferencesStore((state) => state.language);
+  // With the same id, the code works again after a lost response or a failed account request.
+  const [id] = useState(() => randomUUID());
   return useApiMutation([], {
     async mutationFn(credentials) {
-      const { data: session } = await createSession({ body: { ...credentials, language } });
+      const { data: session } = await createSession({ body: { ...credentials, id, language } });
       await startSession(session.token);
     },
   });

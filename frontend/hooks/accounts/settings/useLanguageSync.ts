@@ -15,17 +15,18 @@ export function setAccountLanguage(language: Language): void {
 
 async function sendLanguage(language: Language): Promise<void> {
   await updateAccount({ body: { language } });
-  if (useSessionStore.getState().unsentLanguage === language) {
-    useSessionStore.setState({ unsentLanguage: undefined });
+  const { account, unsentLanguage } = useSessionStore.getState();
+  if (account && unsentLanguage === language) {
+    useSessionStore.setState({ account: { ...account, language }, unsentLanguage: undefined });
   }
 }
 
-/** Sends the language that was selected in Settings, once the phone is online. */
-export function useLanguageSync(): void {
+/** Sends the language selected in Settings, and again after each account refresh if that fails. */
+export function useLanguageSync(accountUpdatedAt: number): void {
   const unsentLanguage = useSessionStore((state) => state.unsentLanguage);
   const isOnline = useIsOnline();
 
   useEffect(() => {
     if (isOnline && unsentLanguage) sendLanguage(unsentLanguage).catch(reportError);
-  }, [isOnline, unsentLanguage]);
+  }, [accountUpdatedAt, isOnline, unsentLanguage]);
 }

@@ -44,22 +44,9 @@ export function useClassForm({
   });
   const updateMutation = useApiMutation(['classes'], updateClassMutation());
 
-  function isNameTaken(name: string, year: number): boolean {
-    return classes
-      .filter((other) => other.id !== classId && other.year === year && !other.archived)
-      .some((other) => other.name.toLowerCase() === name.toLowerCase());
-  }
-
   const form = useForm({
     initialValues,
-    validationSchema: object({
-      name: nameSchema.test(
-        'unique',
-        t('classes.form.nameTaken'),
-        (name, { parent }) => !name || !isNameTaken(name, parent.year),
-      ),
-      level: nameSchema,
-    }),
+    validationSchema: object({ name: nameSchema, level: nameSchema }),
     async onSubmit({ name, level, year }, pickChanges) {
       const body = { name, level, year };
       const classGroup = await (classId

@@ -14,7 +14,10 @@ interface MonthNavigation {
   setMonthStart: (monthStart: string) => void;
 }
 
-/** The months from the pupil's first record to today. It opens on their last enrolled month. */
+/**
+ * The months from the pupil's first record to today, or to their last excused date. It opens on
+ * their last enrolled month.
+ */
 export function usePupilCalendar(pupil: Pupil): MonthNavigation {
   const today = useSchoolToday(pupil.school_id);
   const [monthStart, setMonthStart] = useState(getMonthStart(pupil.withdrawal_date ?? today));
@@ -22,7 +25,9 @@ export function usePupilCalendar(pupil: Pupil): MonthNavigation {
     getPupilCalendarOptions({ path: { pupil_id: pupil.id }, query: { date: monthStart } }),
   );
   const hasPreviousMonth = (query.data?.first_record_date ?? monthStart) < monthStart;
-  const hasNextMonth = monthStart < getMonthStart(today);
+  const hasNextMonth = [today, query.data?.last_excused_date ?? today].some(
+    (date) => monthStart < getMonthStart(date),
+  );
   return {
     query,
     monthStart,

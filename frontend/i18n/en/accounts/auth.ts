@@ -38,6 +38,7 @@ export const auth = {
     createDescription: 'If your school is not on Nipo yet',
     creationDisabledTitle: 'Your school is not on Nipo yet?',
     creationDisabledMessage: 'Ask whoever runs this server to let {{email}} create a school.',
+    creationStillDisabled: 'You cannot create a school yet.',
     joined: 'Welcome to {{school}}.',
   },
   create: {
@@ -61,7 +62,7 @@ export const auth = {
     },
     access: {
       title: 'Who sees it',
-      text: 'Parents see their own children, teachers their own classes, and officials the schools they are assigned to. Only the school’s administrators read follow-up notes.',
+      text: 'Parents see their own children, teachers their own classes, and officials the schools they are assigned to. A class’s supervisors also see its parents’ phones and its notes. Confidential notes are for administrators only.',
     },
     messages: {
       title: 'Messages',

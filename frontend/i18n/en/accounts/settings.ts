@@ -21,6 +21,10 @@ export const settings = {
   queuedRollCount_one: '{{count, number}} roll is not sent yet',
   queuedRollCount_other: '{{count, number}} rolls are not sent yet',
   language: 'Language',
+  messageLanguage: {
+    en: 'SMS and notifications in English',
+    fr: 'SMS and notifications in French',
+  },
   theme: 'Appearance',
   themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
   switchMembership: 'Switch school or role',

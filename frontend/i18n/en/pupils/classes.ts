@@ -16,7 +16,6 @@ export const classes = {
     editTitle: 'Edit class',
     name: 'Name',
     namePlaceholder: 'Form 1 A',
-    nameTaken: 'A class already has this name for this year.',
     level: 'Level',
     levelPlaceholder: 'Form 1',
     year: 'School year',
@@ -99,6 +98,7 @@ export const classes = {
 
 export const classesErrors = {
   class_archived: 'This class is archived. Restore it or choose another.',
+  class_name_taken: 'Another class of that year is already called {{name}}. Use another name.',
   class_has_records: 'Rolls were taken in this class. Archive it instead.',
   class_has_pupils: 'This class still has current or former pupils. Archive it instead.',
   class_not_promoted: 'The new school year has already been undone for this class.',

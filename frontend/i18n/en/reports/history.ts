@@ -26,6 +26,7 @@ export const history = {
     partly_absent: 'Part day',
     absent: 'Absent',
     excused: 'Excused',
+    excusedAhead: 'Excused in advance',
     unrecorded: 'No roll',
   },
   tabs: { absences: 'Absences', alerts: 'Alerts', family: 'Family', notes: 'My notes' },

@@ -10,6 +10,7 @@ export const parents = {
     missed_other: '{{count}} lessons missed this week',
   },
   schoolWantsToTalk: 'The school would like to talk with you.',
+  declinedNote: 'Your note for {{dates}} was declined.',
   pendingNotes_one: 'Your note awaits an answer.',
   pendingNotes_other: 'Your {{count}} notes await an answer.',
   alerts: {

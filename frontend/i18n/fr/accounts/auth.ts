@@ -41,6 +41,7 @@ export const auth: typeof english.auth = {
     creationDisabledTitle: 'Votre école n’est pas encore sur Nipo ?',
     creationDisabledMessage:
       'Demandez au responsable de ce serveur d’autoriser {{email}} à créer une école.',
+    creationStillDisabled: 'Vous ne pouvez pas encore créer d’école.',
     joined: 'Bienvenue ! Vous avez rejoint {{school}}.',
   },
   create: {
@@ -64,7 +65,7 @@ export const auth: typeof english.auth = {
     },
     access: {
       title: 'Qui y a accès',
-      text: 'Les parents voient leurs enfants, les enseignants leurs classes, et l’inspection les écoles dont elle a la charge. Seule l’administration de l’école lit les notes de suivi.',
+      text: 'Les parents voient leurs enfants, les enseignants leurs classes, et l’inspection les écoles dont elle a la charge. Les responsables d’une classe voient aussi les numéros des parents et les notes de suivi. Les notes confidentielles sont réservées à l’administration.',
     },
     messages: {
       title: 'Messages',

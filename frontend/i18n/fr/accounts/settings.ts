@@ -18,6 +18,10 @@ export const settings: typeof english.settings = {
   queuedRollCount_one: '{{count, number}} appel pas encore envoyé',
   queuedRollCount_other: '{{count, number}} appels pas encore envoyés',
   language: 'Langue',
+  messageLanguage: {
+    en: 'SMS et notifications en anglais',
+    fr: 'SMS et notifications en français',
+  },
   theme: 'Apparence',
   themes: { system: 'Comme le téléphone', light: 'Claire', dark: 'Sombre' },
   switchMembership: 'Changer d’école ou de rôle',

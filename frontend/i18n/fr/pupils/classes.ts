@@ -19,7 +19,6 @@ export const classes: typeof english.classes = {
     editTitle: 'Modifier la classe',
     name: 'Nom',
     namePlaceholder: '6e A',
-    nameTaken: 'Une classe porte déjà ce nom pour cette année.',
     level: 'Niveau',
     levelPlaceholder: '6e',
     year: 'Année scolaire',
@@ -102,6 +101,8 @@ export const classes: typeof english.classes = {
 
 export const classesErrors: typeof english.classesErrors = {
   class_archived: 'Cette classe est archivée. Restaurez-la ou choisissez-en une autre.',
+  class_name_taken:
+    'Une autre classe de la même année s’appelle déjà {{name}}. Choisissez un autre nom.',
   class_has_records: 'Des appels ont été faits dans cette classe. Archivez-la plutôt.',
   class_has_pupils:
     'Cette classe compte encore des élèves ou d’anciens élèves. Archivez-la plutôt.',

@@ -28,6 +28,7 @@ export const history: typeof english.history = {
     partly_absent: 'Absence partielle',
     absent: 'Absence',
     excused: 'Justifiée',
+    excusedAhead: 'Justifiée d’avance',
     unrecorded: 'Pas d’appel',
   },
   tabs: { absences: 'Absences', alerts: 'Alertes', family: 'Famille', notes: 'Mes mots' },

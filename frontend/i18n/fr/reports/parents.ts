@@ -13,6 +13,7 @@ export const parents: typeof english.parents = {
     missed_other: '{{count}} cours manqués cette semaine',
   },
   schoolWantsToTalk: 'L’école souhaite vous parler.',
+  declinedNote: 'Votre mot ({{dates}}) a été refusé.',
   pendingNotes_one: 'Votre mot attend une réponse.',
   pendingNotes_other: 'Vos {{count}} mots attendent une réponse.',
   alerts: {

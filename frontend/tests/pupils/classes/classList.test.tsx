@@ -6,7 +6,7 @@ import { ClassesScreen } from '@/app/tabs/ClassesScreen';
 import { buildAccount, buildSchool } from '../../support/accounts';
 import { buildClass } from '../../support/classes';
 import { pressButton } from '../../support/interactions';
-import { buildPage, mockApi } from '../../support/mockApi';
+import { buildErrorBody, buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
 beforeEach(() => {
@@ -45,14 +45,16 @@ it('narrows a long list to one level', async () => {
   expect(screen.getByText(/^\de \d+$/)).toHaveTextContent('6e 11');
 });
 
-it('refuses a second class with the same name and year', async () => {
+it('shows the server’s refusal of a duplicate name', async () => {
+  const error = { fields: { name: 'class_name_taken' }, details: { name: '6E a' } };
+  mockApi.onPost('/classes').reply(409, buildErrorBody('class_name_taken', error));
   const { user } = renderScreen(ClassFormScreen);
 
   await pressButton(user, '6e');
   await user.paste(screen.getByLabelText('Name'), '6E a ');
   await pressButton(user, 'Save');
 
-  expect(await screen.findByText('A class already has this name for this year.')).toBeOnTheScreen();
+  expect(await screen.findAllByText(/is already called 6E a/)).not.toEqual([]);
 });
 
 it.each([

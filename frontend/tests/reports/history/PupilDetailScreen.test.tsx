@@ -87,7 +87,10 @@ it('lets an admin excuse a day with one tap', async () => {
 
   await screen.findByText('Absence excused.');
   expect(listWriteRequests()).toEqual([
-    { url: '/excuses', body: { pupil_id: 'pupil-1', start_date: TODAY, end_date: TODAY } },
+    {
+      url: '/excuses',
+      body: { id: expect.any(String), pupil_id: 'pupil-1', start_date: TODAY, end_date: TODAY },
+    },
   ]);
 });
 
