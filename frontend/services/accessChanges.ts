@@ -10,6 +10,7 @@ import { getAccountQueryKey, type Membership } from './api/generated';
 import { queryClient } from './api/queryClient';
 import { getDeviceServices } from './device/deviceServices';
 import { reportError } from './errorReporting';
+import { expireSavedRolls } from './offline/downloads';
 import { deleteSchoolDownloads, getOpenSession } from './offline/offlineStore';
 import { refreshOfflineData } from './offline/syncScheduler';
 
@@ -45,7 +46,8 @@ function handleScopeChanges(previous: Membership, current: Membership): void {
   if (subtractIds(previous.supervised_class_ids, current.supervised_class_ids).length > 0) {
     clearSchoolData(current.school_id);
   } else if (subtractIds(current.supervised_class_ids, previous.supervised_class_ids).length > 0) {
-    void refreshOfflineData();
+    // An incremental download would omit the new class's earlier rolls.
+    expireSavedRolls(getOpenSession(), current.school_id).then(refreshOfflineData, reportError);
   }
 }
 

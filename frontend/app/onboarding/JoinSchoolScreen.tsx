@@ -6,14 +6,7 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { SchoolCreationNotice } from '@/components/accounts/auth/SchoolCreationNotice';
 import { AccountMenuButton } from '@/components/accounts/settings/AccountMenuButton';
 import { UnsentRollsNotice } from '@/components/rolls/sync/UnsentRollsNotice';
-import {
-  CodeField,
-  FormScreen,
-  IconCircle,
-  ListRow,
-  Text,
-  TextField,
-} from '@/components/ui';
+import { CodeField, FormScreen, IconCircle, ListRow, Text, TextField } from '@/components/ui';
 import { useJoinSchoolForm } from '@/hooks/accounts/auth/useJoinSchoolForm';
 import { useAccount } from '@/hooks/useMembership';
 import limits from '@/services/api/generated/limits.json';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SupervisedClassesSection } from '@/components/pupils/supervisors/SupervisedClassesSection';
 import { ExpiredDraftReminder } from '@/components/rolls/ExpiredDraftReminder';
 import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
 import { MissingRollReminder } from '@/components/rolls/MissingRollReminder';
@@ -22,6 +23,7 @@ import {
 import { useLastSyncLabel } from '@/hooks/rolls/sync/useLastSyncLabel';
 import { useTeacherHome } from '@/hooks/rolls/useTeacherHome';
 import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolNow } from '@/hooks/useSchoolClock';
 import { getGreetingName } from '@/utils/formatting/names';
 
@@ -44,6 +46,7 @@ export function TeacherHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const { display_name, school } = useMembership();
   const lastSyncLabel = useLastSyncLabel();
+  const isSupervisor = usePermissions().can('superviseClass');
   const now = useSchoolNow();
   const today = now.date;
   // A selection lasts until midnight, so that Home opens on the new day.
@@ -61,7 +64,7 @@ export function TeacherHomeScreen(): ReactElement {
       <QueryBoundary query={query} skeleton={SKELETON}>
         {(home) => (
           <ScreenScrollView>
-            {home.hasTimetable ? (
+            {home.hasTimetable && (
               <>
                 <LessonDayPicker
                   days={home.week}
@@ -72,7 +75,8 @@ export function TeacherHomeScreen(): ReactElement {
                 {home.isOutsideTerms && <CalendarNotice schoolId={school.id} />}
                 <TeacherDay home={home} date={date} today={today} onSelectDate={selectDate} />
               </>
-            ) : (
+            )}
+            {!home.hasTimetable && !isSupervisor && (
               <EmptyState
                 icon="calendar"
                 title={t('timetable.emptyTitle')}
@@ -89,6 +93,7 @@ export function TeacherHomeScreen(): ReactElement {
                 onPress={() => selectDate(today)}
               />
             )}
+            {isSupervisor && <SupervisedClassesSection date={date} now={now} />}
             <Touchable
               className="min-h-12 items-center justify-center"
               onPress={() => navigation.navigate('SyncQueue')}

@@ -13,6 +13,8 @@ import { LessonTimes } from './LessonTimes';
 
 interface LessonRowProps {
   lesson: HomeLesson;
+  /** For a list of one class: the subject and the teacher replace the class and the room. */
+  showsTeacher?: boolean;
   /** Undefined for a lesson on a future date, which has no roll yet. */
   onPress?: () => void;
 }
@@ -32,20 +34,21 @@ function RollBadge({ lesson }: { lesson: HomeLesson }): ReactElement {
   );
 }
 
-export function LessonRow({ lesson, onPress }: LessonRowProps): ReactElement {
+export function LessonRow({ lesson, showsTeacher, onPress }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
   const { slot, statuses, cancellationReason, isSubstitution, replacement } = lesson;
   const hasDraft = useHasDraft(lesson);
   const description = slot.room ? formatRoom(slot.room) : slot.subject;
-  const details = statuses ? formatStatusCounts(statuses) : description;
+  const details = statuses ? formatStatusCounts(statuses) : !showsTeacher && description;
   const replacementLabel =
     replacement &&
     t('rolls.home.replacement', { name: replacement.teacher_name ?? t('common.formerMember') });
   return (
     <ListRow
       isOutlined
-      title={slot.class_name}
+      title={showsTeacher ? slot.subject : slot.class_name}
       subtitle={joinDetails(
+        showsTeacher && slot.teacher_name,
         isSubstitution && t('rolls.home.substitution'),
         replacementLabel,
         cancellationReason ? t(`rolls.notHeld.reason.${cancellationReason}`) : details,

@@ -50,7 +50,7 @@ function LessonDetailsSheet({
   const { can } = usePermissions();
   const today = useSchoolToday(slot.school_id);
   const firstDate = slot.valid_from ? getNextOccurrence(slot.weekday, slot.valid_from) : today;
-  const canTakeRoll = can('takeAnyRoll') || member.id === slot.teacher_member_id;
+  const canTakeRoll = can('takeClassRolls', slot.class_id) || member.id === slot.teacher_member_id;
 
   function openRoll(): void {
     onClose();

@@ -49,9 +49,9 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
     return { slot, date };
   }, [slot, schedule, requestedDate, openingDate]);
 
-  const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
+  const { can } = usePermissions();
   const exceedsMaxRollAge =
-    !canTakeAnyRoll && lesson !== undefined && lesson.date < getEarliestTeacherRollDate(today);
+    !can('takeAnyRoll') && lesson !== undefined && lesson.date < getEarliestTeacherRollDate(today);
   // Marks that were made in time can still be corrected and submitted; they then await approval.
   const hasUnsavedMarks = useOfflineStore(
     (store) =>
@@ -63,7 +63,7 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
   if (!lesson || !schedule) return { ...slotQuery, data: undefined };
 
   const isOtherTeachersLesson =
-    !canTakeAnyRoll &&
+    !can('takeClassRolls', lesson.slot.class_id) &&
     lesson.slot.teacher_member_id !== member.id &&
     !schedule.substitutions.some(({ slot_id, date }) => slot_id === slotId && date === lesson.date);
   let refusalMessage = getDateRefusalMessage(lesson, today, schedule.closures);

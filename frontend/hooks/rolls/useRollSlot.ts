@@ -15,6 +15,7 @@ export function useRollSlot(
   const { school_id } = useMembership();
   const ownSlot =
     schedule.data?.slots.find(({ id }) => id === slotId) ??
+    schedule.data?.supervised_slots?.find(({ id }) => id === slotId) ??
     schedule.data?.substitutions.find(({ slot_id }) => slot_id === slotId)?.slot;
   const storedSlot = useOfflineStore((store) => ownSlot ?? selectSlot(store, slotId));
   const query = useScreenQuery({

@@ -8,12 +8,23 @@ import type { Download } from '@/services/offline/records';
 import { getSlotListOptions, type SlotFilter } from '@/services/queries/timetable';
 import { listSlotVersions, mergeSlots } from '@/utils/domain/slotVersions';
 
+function useSupervisedSlots(
+  classId: SlotFilter['class_id'],
+): Download<TimetableSlot[]> | undefined {
+  const schedule = useStoredSchedule();
+  return useMemo(() => {
+    const data = schedule?.data.supervised_slots?.filter(({ class_id }) => class_id === classId);
+    return schedule && data?.length ? { ...schedule, data } : undefined;
+  }, [schedule, classId]);
+}
+
 function useStoredSlots({
   class_id,
   teacher_member_id,
 }: SlotFilter): Download<TimetableSlot[]> | undefined {
+  const supervisedSlots = useSupervisedSlots(class_id);
   return useOfflineStore(({ timetables, schedules }) => {
-    if (class_id) return timetables[class_id];
+    if (class_id) return timetables[class_id] ?? supervisedSlots;
     const schedule = teacher_member_id ? schedules[teacher_member_id] : undefined;
     return schedule && { ...schedule, data: schedule.data.slots };
   });

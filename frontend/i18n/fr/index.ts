@@ -9,6 +9,7 @@ import { members, membersErrors } from './members';
 import { notifications } from './notifications';
 import { pupils, pupilsErrors } from './pupils';
 import { classes, classesErrors } from './pupils/classes';
+import { supervisors } from './pupils/supervisors';
 import { analysis } from './reports/analysis';
 import { dashboard } from './reports/dashboard';
 import { history } from './reports/history';
@@ -40,6 +41,7 @@ export const french = {
   pupils,
   rolls,
   settings,
+  supervisors,
   sync,
   timetable,
   errors: {

@@ -19,6 +19,7 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   calendar: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],
   members: ['Accounts', 'Excuses', ...MEMBER_TAGS, ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   classes: [
+    'Accounts',
     'Rosters',
     'Excuses',
     'Roll_Submissions',

@@ -102,6 +102,11 @@ export function downloadSchedule(session: ServerSession, membership: Membership)
     : downloadTeacherSchedule(session, membership);
 }
 
+/** Makes the next download of the school's rolls a complete one. */
+export function expireSavedRolls(session: ServerSession, schoolId: string): Promise<void> {
+  return updateSavedRolls(session, schoolId, { synced_at: undefined });
+}
+
 export async function storeRoster(
   session: ServerSession,
   schoolId: string,
@@ -111,7 +116,7 @@ export async function storeRoster(
   await storeDownload(session, 'rosters', roster.class_id, buildDownload(schoolId, roster));
   // An enrollment changes who is unmarked in a saved roll, which no incremental response reports.
   if (storedRoster && hashKey(storedRoster.enrollments) !== hashKey(roster.enrollments)) {
-    await updateSavedRolls(session, schoolId, { synced_at: undefined });
+    await expireSavedRolls(session, schoolId);
   }
 }
 

@@ -22,7 +22,9 @@ const ROLES_BY_PERMISSION = {
   superviseClass: ['supervisor'],
 
   takeRoll: ['admin', 'teacher'],
-  /** Of every lesson and past date. Without it, only of the member's own recent lessons. */
+  /** Of every teacher's lessons with a class. */
+  takeClassRolls: ['admin', 'supervisor'],
+  /** Of every lesson and past date. Without it, only of recent lessons. */
   takeAnyRoll: ['admin'],
 
   excuseAbsence: ['admin', 'supervisor'],

@@ -64,7 +64,7 @@ export interface TeacherHome {
   lastSchoolDate?: string;
 }
 
-interface HomeSources {
+export interface HomeSources {
   submissions: LocalSubmission[];
   schedule: TeacherSchedule;
   savedRolls: RollSummary[];
@@ -78,7 +78,7 @@ function isClassEmpty(rosters: ClassRoster[], { slot, date }: Lesson): boolean {
   return roster !== undefined && listEnrollmentsOn(roster, date).length === 0;
 }
 
-function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
+export function listHomeLessons(sources: HomeSources, date: string): HomeLesson[] {
   const { schedule, savedRolls, cancellations, rosters, submissions, now } = sources;
   return listTeacherLessons(schedule, date).map((lesson) => {
     const submission = findUnsavedSubmission(submissions, lesson);

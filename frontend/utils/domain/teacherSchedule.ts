@@ -14,6 +14,8 @@ import type { Lesson } from './rolls';
 
 export interface TeacherSchedule {
   slots: TimetableSlot[];
+  /** Every slot of the classes that the teacher supervises. */
+  supervised_slots?: TimetableSlot[];
   /** Those in which the teacher is the substitute. */
   substitutions: Substitution[];
   /** Those in which a colleague replaces the teacher. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SupervisorsSheet } from '@/components/pupils/supervisors/SupervisorsSheet';
 import { RegisterPrintButton } from '@/components/reports/printing/RegisterPrintButton';
 import { RegisterSheet } from '@/components/reports/printing/RegisterSheet';
 import { MoreActionsButton, type SheetAction } from '@/components/ui';
@@ -16,7 +17,8 @@ export function ClassMenuButton({
 }: ClassWithPupils): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isRegisterOpen, setIsRegisterOpen] = useState(false);
+  const [sheetName, setSheetName] = useState<'register' | 'supervisors'>();
+  const sheetProps = { classGroup, onClose: () => setSheetName(undefined) };
   const { canManage } = useClassPermissions(classGroup);
   const { archiveClass, restoreClass, deleteClass } = useClassActions(classGroup);
   if (!canManage) return <RegisterPrintButton classGroup={classGroup} />;
@@ -30,6 +32,13 @@ export function ClassMenuButton({
       onPress: () => navigation.navigate('ClassForm', { classId }),
     },
     {
+      icon: 'shield-checkmark',
+      label: t('supervisors.title'),
+      description: t('supervisors.menuDescription'),
+      isHidden: archived,
+      onPress: () => setSheetName('supervisors'),
+    },
+    {
       icon: 'stats-chart',
       label: t('classes.actions.absences'),
       onPress: () => navigation.navigate('ClassAbsences', { classId }),
@@ -38,7 +47,7 @@ export function ClassMenuButton({
       icon: 'print',
       label: t('printing.registers.title'),
       description: t('printing.registers.hint'),
-      onPress: () => setIsRegisterOpen(true),
+      onPress: () => setSheetName('register'),
     },
     {
       icon: 'notifications-off',
@@ -71,9 +80,8 @@ export function ClassMenuButton({
         title={classGroup.name}
         actions={actions.filter(({ isHidden }) => !isHidden)}
       />
-      {isRegisterOpen && (
-        <RegisterSheet classGroup={classGroup} onClose={() => setIsRegisterOpen(false)} />
-      )}
+      {sheetName === 'register' && <RegisterSheet {...sheetProps} />}
+      {sheetName === 'supervisors' && <SupervisorsSheet {...sheetProps} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { SmsSetupButton } from '@/components/members/SmsSetupButton';
 import { PupilRow } from '@/components/pupils/PupilRow';
+import { SupervisorsRow } from '@/components/pupils/supervisors/SupervisorsRow';
 import {
   Button,
   Chip,
@@ -100,6 +101,7 @@ export function ClassPupilList({
       {canManage && enrolledPupils.length === 0 && <UndoPromotionButton classGroup={classGroup} />}
       <ClassFigures classGroup={classGroup} onRiskFilterChange={setIsRiskFiltered} />
       <ClassShortcuts classGroup={classGroup} />
+      <SupervisorsRow classGroup={classGroup} />
       {canAddPupils && (
         <SmsSetupButton
           variant="secondary"

@@ -25,7 +25,7 @@ export function useLatestLessons(classId: string, selectedDate?: string): Latest
   // The offline store holds the list of each of these filters.
   const query = useSlotHistory(
     schoolId,
-    can('takeAnyRoll') ? { class_id: classId } : { teacher_member_id: memberId },
+    can('takeClassRolls', classId) ? { class_id: classId } : { teacher_member_id: memberId },
   );
   const substitutions = useStoredSchedule()?.data.substitutions ?? [];
   const closures = useCalendar(schoolId).data?.closures ?? [];

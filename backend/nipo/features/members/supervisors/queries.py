@@ -8,7 +8,7 @@ from nipo.access.caller import Caller
 from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
 from nipo.features.members.supervisors.schemas import SupervisorResponse
-from nipo.models import Member
+from nipo.models import ClassGroup, Member
 
 
 def fetch_supervisors(class_ids: Collection[UUID]) -> defaultdict[UUID, list[SupervisorResponse]]:
@@ -33,8 +33,9 @@ def fetch_supervised_class_ids(caller: Caller) -> defaultdict[UUID, list[UUID]]:
     """Return the classes that each of the caller's members supervises, by member id."""
     rows = db.session.execute(
         select(supervised_class.c.member_id, supervised_class.c.class_id)
+        .join(ClassGroup, ClassGroup.id == supervised_class.c.class_id)
         .where(supervised_class.c.member_id.in_(caller.supervisor_member_ids))
-        .order_by(supervised_class.c.class_id)
+        .order_by(ClassGroup.sort_key, ClassGroup.id)
     )
     class_ids = defaultdict(list)
     for member_id, class_id in rows:

@@ -1,0 +1,38 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { getClass, replaceSupervisors } from '@/services/api/generated';
+import { waitForRefetch } from '@/services/api/waitForRefetch';
+import { showToast } from '@/stores/toastStore';
+
+interface Assignment {
+  memberId: string;
+  isAssigned: boolean;
+}
+
+/** Adds or removes one of the class's supervisors. */
+export function useSupervisorAssignment(
+  classId: string,
+): UseMutationResult<void, Error, Assignment> {
+  const { t } = useTranslation();
+  const path = { class_id: classId };
+  return useApiMutation(['classes'], {
+    scope: { id: classId },
+    async mutationFn({ memberId, isAssigned }) {
+      // The request replaces the whole list, so a cached one could undo another admin's change.
+      const { supervisors } = (await getClass({ path })).data;
+      const otherIds = supervisors
+        .map(({ member_id }) => member_id)
+        .filter((id) => id !== memberId);
+      await replaceSupervisors({
+        path,
+        body: { member_ids: isAssigned ? [...otherIds, memberId] : otherIds },
+      });
+    },
+    async onSuccess(_result, { isAssigned }) {
+      showToast(t(isAssigned ? 'supervisors.added' : 'supervisors.removed'));
+      await waitForRefetch();
+    },
+  });
+}
