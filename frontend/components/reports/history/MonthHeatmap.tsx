@@ -17,6 +17,7 @@ const CELL_STYLES = {
   late: { className: 'border-0 bg-success-tint', color: 'success' },
   partly_absent: { className: 'border-b-[3px] border-warning bg-warning-tint', color: 'warning' },
   absent: { className: 'border-0 bg-danger', color: 'page' },
+  partlyExcused: { className: 'border-b-[3px] border-info bg-info-tint', color: 'info' },
   excused: { className: 'border border-dashed border-info bg-info-tint', color: 'info' },
   excusedAhead: { className: 'border border-dashed border-info', color: 'info' },
   unrecorded: { className: 'border border-outline', color: 'muted' },
@@ -27,6 +28,7 @@ const LEGEND_STATUSES = [
   'late',
   'partly_absent',
   'absent',
+  'partlyExcused',
   'excused',
   'excusedAhead',
 ] as const;

@@ -4,22 +4,27 @@ import type { DayStatus, PupilDay } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
 import { capitalizeText } from '@/utils/formatting/text';
 
-export const DAY_STATUS_ICONS: Record<DayStatus, { name: IconName; tone: Tone }> = {
+type DisplayedDayStatus = DayStatus | 'partlyExcused';
+
+export const DAY_STATUS_ICONS: Record<DisplayedDayStatus, { name: IconName; tone: Tone }> = {
   present: { name: 'checkmark', tone: 'success' },
   late: { name: 'time', tone: 'warning' },
   partly_absent: { name: 'contrast', tone: 'warning' },
   absent: { name: 'close', tone: 'danger' },
+  partlyExcused: { name: 'contrast', tone: 'info' },
   excused: { name: 'document-text', tone: 'info' },
 };
 
-export function findDayStatus(days: PupilDay[], date: string): DayStatus | 'unrecorded' {
-  return days.find((day) => day.date === date)?.status ?? 'unrecorded';
+export function findDayStatus(days: PupilDay[], date: string): DisplayedDayStatus | 'unrecorded' {
+  const day = days.find((item) => item.date === date);
+  if (!day) return 'unrecorded';
+  return day.is_partly_excused ? 'partlyExcused' : day.status;
 }
 
 /** The text alternative of a day's mark. */
 export function formatDayLabel(
   date: string,
-  status: DayStatus | 'unrecorded' | 'excusedAhead',
+  status: DisplayedDayStatus | 'unrecorded' | 'excusedAhead',
 ): string {
   return i18n.t('history.dayLabel', {
     date: capitalizeText(formatDate(date, 'long')),

@@ -27,6 +27,7 @@ export const history = {
     absent: 'Absent',
     excused: 'Excused',
     excusedAhead: 'Excused in advance',
+    partlyExcused: 'Part day, excused',
     unrecorded: 'No roll',
   },
   tabs: { absences: 'Absences', alerts: 'Alerts', family: 'Family', notes: 'My notes' },

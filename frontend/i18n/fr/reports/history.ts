@@ -29,6 +29,7 @@ export const history: typeof english.history = {
     absent: 'Absence',
     excused: 'Justifiée',
     excusedAhead: 'Justifiée d’avance',
+    partlyExcused: 'Partielle justifiée',
     unrecorded: 'Pas d’appel',
   },
   tabs: { absences: 'Absences', alerts: 'Alertes', family: 'Famille', notes: 'Mes mots' },

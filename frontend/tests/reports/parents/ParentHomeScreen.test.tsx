@@ -45,3 +45,10 @@ it('says which note was declined, with the year of another year’s date', async
 
   expect(await screen.findByText('Your note for 24–25 Feb 2026 was declined.')).toBeOnTheScreen();
 });
+
+it('distinguishes one excused lesson from an excused day', async () => {
+  const day = { date: '2027-02-25', status: 'excused', absent_count: 1, is_partly_excused: true };
+  renderParentHome([buildChild({ week_days: [day] })]);
+
+  expect(await screen.findByLabelText(/: Part day, excused$/)).toBeOnTheScreen();
+});
