@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import Date
+from sqlalchemy import Date, Integer
 from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.sql.compiler import SQLCompiler
 from sqlalchemy.sql.functions import FunctionElement
@@ -21,3 +21,16 @@ def _compile_subtract_days(element: SubtractDays, compiler: SQLCompiler, **optio
     if compiler.dialect.name == "sqlite":
         return f"date(julianday({day}) - {day_count})"
     return f"({day} - {day_count})"
+
+
+class Greatest(FunctionElement[int]):
+    """Greatest(count, other_count), of which neither is NULL."""
+
+    type = Integer()
+    inherit_cache = True
+
+
+@compiles(Greatest)
+def _compile_greatest(element: Greatest, compiler: SQLCompiler, **options: object) -> str:
+    name = "max" if compiler.dialect.name == "sqlite" else "greatest"
+    return f"{name}({compiler.process(element.clauses, **options)})"

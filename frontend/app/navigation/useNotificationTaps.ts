@@ -5,6 +5,7 @@ import { reportError } from '@/services/errorReporting';
 import { preferActiveMembership } from '@/services/linkMembership';
 import { useSessionStore } from '@/stores/sessionStore';
 import { isAlertRecipient } from '@/utils/domain/alertRecipients';
+import { hasPermission } from '@/utils/domain/permissions';
 
 import { switchMembership } from './navigationState';
 import { navigationRef } from './stack';
@@ -18,7 +19,9 @@ async function openAlerts(title: string | null): Promise<void> {
     preferActiveMembership(recipients);
   if (!membership) return;
   await switchMembership(membership.id);
-  navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
+  // A supervisor has no Alerts tab. Their cases are on Home.
+  const screen = hasPermission(membership, 'openAlertsTab') ? 'Alerts' : 'Home';
+  navigationRef.navigate('Tabs', { screen }, { pop: true });
 }
 
 export function useNotificationTaps(): void {

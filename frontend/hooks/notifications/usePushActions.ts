@@ -23,9 +23,7 @@ interface PushActions {
 export function usePushActions(): PushActions {
   const { t } = useTranslation();
   const { id: accountId, memberships } = useAccount();
-  const canManageAlerts = memberships.some((membership) =>
-    hasPermission(membership, 'manageAlerts'),
-  );
+  const canWorkOnCases = memberships.some((membership) => hasPermission(membership, 'workOnCases'));
 
   async function offerSystemSettings(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -52,7 +50,7 @@ export function usePushActions(): PushActions {
   });
 
   return {
-    explanation: t(`notifications.explanation.${canManageAlerts ? 'admin' : 'parent'}`),
+    explanation: t(`notifications.explanation.${canWorkOnCases ? 'staff' : 'parent'}`),
     isPending: enableMutation.isPending || disableMutation.isPending,
     enableNotifications: enableMutation.mutate,
     disableNotifications: disableMutation.mutate,

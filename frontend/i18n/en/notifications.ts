@@ -8,7 +8,7 @@ export const notifications = {
   },
   optInTitle: 'Know straight away',
   explanation: {
-    admin: 'Get a notification when a pupil’s absences open an alert.',
+    staff: 'Get a notification when a pupil’s absences open an alert.',
     parent: 'Get a notification if your child misses several lessons.',
   },
   contentNotice: 'It shows only the school, a first name and the dates.',

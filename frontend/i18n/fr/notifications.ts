@@ -10,7 +10,7 @@ export const notifications: typeof english.notifications = {
   },
   optInTitle: 'Ne manquez aucune alerte',
   explanation: {
-    admin: 'Recevez une notification quand les absences d’un élève déclenchent une alerte.',
+    staff: 'Recevez une notification quand les absences d’un élève déclenchent une alerte.',
     parent: 'Recevez une notification si votre enfant manque plusieurs cours.',
   },
   contentNotice: 'Elle n’indique que l’école, un prénom et les dates.',

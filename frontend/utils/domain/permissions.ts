@@ -33,7 +33,8 @@ const ROLES_BY_PERMISSION = {
   manageAlerts: ['admin'],
   workOnCases: ['admin', 'supervisor'],
   reportConcern: ['teacher'],
-  receiveAlerts: ['admin', 'parent'],
+  receiveAlerts: ['admin', 'supervisor', 'parent'],
+  openAlertsTab: ['admin', 'parent'],
   receiveSms: ['parent'],
 
   compareSchools: ['official'],

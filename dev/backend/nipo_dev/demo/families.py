@@ -19,6 +19,7 @@ from nipo.rules.enums import (
     NotificationState,
     Role,
 )
+from nipo.rules.notifications import NotificationKind
 from nipo_dev.demo.names import FIRST_NAMES
 from nipo_dev.demo.school_generator import GeneratedSchool, insert_member
 
@@ -40,8 +41,7 @@ def insert_sms_parents(generated: GeneratedSchool, pupils: Iterable[Pupil], rand
 
 def mark_notifications_sent() -> None:
     """Record the simulated past's messages as delivered, so that the worker sends none."""
-    admin_ids = select(Member.id).where(Member.role == Role.ADMIN)
-    db.session.execute(delete(Notification).where(Notification.recipient_member_id.in_(admin_ids)))
+    db.session.execute(delete(Notification).filter_by(kind=NotificationKind.STAFF_SUMMARY))
     db.session.execute(
         update(Notification).values(
             state=NotificationState.SENT,

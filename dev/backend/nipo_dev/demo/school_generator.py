@@ -83,6 +83,7 @@ def _insert_school(plan: SchoolPlan, term: DateRange) -> School:
             name=plan.name,
             country="SN",
             city=plan.city,
+            phone="+221339510000",
             timezone=TIMEZONE,
             language=Language.FRENCH,
             counts_as_of_date=term.start_date,

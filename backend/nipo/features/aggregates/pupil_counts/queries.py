@@ -18,12 +18,17 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from nipo.database.session import db
 from nipo.features.aggregates.pupil_counts.rules import PupilCounts
-from nipo.features.aggregates.recent_days.queries import LESSON_COUNT, build_today_parameters
+from nipo.features.aggregates.recent_days.queries import (
+    HAS_UNEXCUSED_ABSENCE,
+    LESSON_COUNT,
+    build_today_parameters,
+)
 from nipo.models import AttendanceDay, Pupil
 from nipo.rules.periods import DateRange
 
 # A day counts as absent when at least half of its lessons are unexcused absences.
-_IS_ABSENT_DAY = AttendanceDay.unexcused_count * 2 >= LESSON_COUNT
+# The first condition spares most pupils the subquery in LESSON_COUNT.
+_IS_ABSENT_DAY = HAS_UNEXCUSED_ABSENCE & (AttendanceDay.unexcused_count * 2 >= LESSON_COUNT)
 
 
 # Each column of Pupil with its aggregate of AttendanceDay, in the field order of PupilCounts.

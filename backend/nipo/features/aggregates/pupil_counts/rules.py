@@ -37,6 +37,7 @@ class PupilAttendance(NamedTuple):
     """The columns of Pupil that decide their alerts, case and reminders."""
 
     withdrawn: bool
+    has_unresolved_alert: bool
     missed_day_count: float
     consecutive_attended_day_count: int
     last_unexcused_date: date | None

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select, tuple_, update
+from sqlalchemy import Executable, Select, bindparam, exists, select, tuple_, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
@@ -45,6 +45,7 @@ _RECOUNT_PUPILS = (
     .returning(
         Pupil.id,
         Pupil.withdrawn,
+        Pupil.has_unresolved_alert,
         Pupil.missed_day_count,
         Pupil.consecutive_attended_day_count,
         Pupil.last_unexcused_date,
@@ -53,13 +54,14 @@ _RECOUNT_PUPILS = (
     )
     .execution_options(synchronize_session=False)
 )
+_RECOUNT_PUPILS_BY_ID = _RECOUNT_PUPILS.where(Pupil.id.in_(bindparam("pupil_ids")))
 
 
 def refresh_pupil_counts(
     school: School, pupil_ids: Collection[UUID]
 ) -> dict[UUID, PupilAttendance]:
     """Return each pupil's counts over the current term and today's alert window."""
-    return _recount_pupils(school, Pupil.id.in_(pupil_ids))
+    return _recount_pupils(school, _RECOUNT_PUPILS_BY_ID, pupil_ids=list(pupil_ids))
 
 
 @bypass_row_policies()
@@ -77,7 +79,7 @@ def refresh_school_counts(school: School) -> dict[UUID, PupilAttendance]:
     term = find_current_term(list_term_ranges(school.id), school.counts_as_of_date)
     school.term_start, school.term_end = term.start_date, term.end_date
     refresh_alert_flags(select(Pupil.id).filter_by(school_id=school.id).correlate(None))
-    return _recount_pupils(school, Pupil.school_id == school.id)
+    return _recount_pupils(school, _RECOUNT_PUPILS.where(Pupil.school_id == school.id))
 
 
 def has_stale_counts(school: School) -> bool:
@@ -85,16 +87,14 @@ def has_stale_counts(school: School) -> bool:
 
 
 @bypass_row_policies()
-def _recount_pupils(school: School, condition: ColumnElement[bool]) -> dict[UUID, PupilAttendance]:
+def _recount_pupils(
+    school: School, statement: Executable, **parameters: object
+) -> dict[UUID, PupilAttendance]:
     today = get_today(school.timezone)
     window = get_window_range(today, school.alert_window_days)
-    periods = build_period_parameters(term=school.term_dates, window=window)
-    rows = db.session.execute(
-        _RECOUNT_PUPILS.where(condition), periods | build_today_parameters(today)
-    )
+    parameters |= build_period_parameters(term=school.term_dates, window=window)
+    rows = db.session.execute(statement, parameters | build_today_parameters(today)).all()
     return {
-        pupil_id: PupilAttendance(
-            withdrawn, missed_count, attended_count, unexcused_date, PupilCounts(*counts)
-        )
-        for pupil_id, withdrawn, missed_count, attended_count, unexcused_date, *counts in rows.all()
+        pupil_id: PupilAttendance(withdrawn, has_alert, missed, attended, day, PupilCounts(*counts))
+        for pupil_id, withdrawn, has_alert, missed, attended, day, *counts in rows
     }

@@ -23,6 +23,7 @@ from sqlalchemy import (
 )
 
 from nipo.database.session import db
+from nipo.database.sql_functions import Greatest
 from nipo.features.aggregates.recent_days.schemas import RecentDayResponse
 from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
 from nipo.models import AttendanceDay, LessonCancellation, Pupil, TimetableSlot
@@ -50,9 +51,8 @@ _SCHEDULED_LESSON_COUNT = (
 )
 # A day in progress is judged against its scheduled lessons, and a past day against its records.
 LESSON_COUNT = case(
-    (AttendanceDay.date != _TODAY, AttendanceDay.record_count),
-    (AttendanceDay.record_count >= _SCHEDULED_LESSON_COUNT, AttendanceDay.record_count),
-    else_=_SCHEDULED_LESSON_COUNT,
+    (AttendanceDay.date == _TODAY, Greatest(AttendanceDay.record_count, _SCHEDULED_LESSON_COUNT)),
+    else_=AttendanceDay.record_count,
 )
 
 HAS_UNEXCUSED_ABSENCE = AttendanceDay.unexcused_count > 0

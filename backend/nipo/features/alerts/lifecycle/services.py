@@ -49,13 +49,20 @@ def evaluate_alerts(
         for kind in AlertKind
         if not pupil.withdrawn and meets_alert_condition(kind, pupil.counts, thresholds)
     }
-    earlier_keys, unresolved_keys = _fetch_alert_keys(pupils)
+    returned_ids = {
+        pupil_id
+        for pupil_id, pupil in pupils.items()
+        if pupil.has_unresolved_alert and pupil.has_returned
+    }
+    earlier_keys, unresolved_keys = _fetch_alert_keys(
+        returned_ids.union(pupil_id for pupil_id, _ in met_keys)
+    )
 
     recovered_alerts = _list_unresolved_alerts(
         {
             (pupil_id, kind)
             for pupil_id, kind in unresolved_keys - met_keys
-            if pupils[pupil_id].has_returned
+            if pupil_id in returned_ids
         }
     )
     _cancel_alerts(recovered_alerts, ResolutionReason.RECOVERED)
@@ -128,6 +135,8 @@ def _build_alert(school: School, pupil_id: UUID, kind: AlertKind, counts: PupilC
 
 def _fetch_alert_keys(pupil_ids: Collection[UUID]) -> tuple[set[_AlertKey], set[_AlertKey]]:
     """Return the keys that have any alert, and those that have an unresolved one."""
+    if not pupil_ids:
+        return set(), set()
     rows = db.session.execute(
         select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
         .where(Alert.pupil_id.in_(pupil_ids))

@@ -21,7 +21,7 @@ class TextKind(Enum):
     CASE = auto()
 
 
-# These leave about 50 characters of one SMS segment for the school's name and the first name.
+# These leave about 40 characters of one SMS segment for the school's name and the first name.
 _MAX_DATE_COUNTS = {TextKind.REPEATED_ABSENCE: 5, TextKind.LOW_RATE: 3, TextKind.CASE: 3}
 
 
