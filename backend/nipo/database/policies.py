@@ -196,6 +196,14 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
         Permission.READ_PUPILS, Permission.MANAGE_PUPILS, read=[*_OWN_PUPILS, _match_own_class]
     ),
     models.Promotion: _build_policy(Permission.MANAGE_PUPILS, Permission.MANAGE_PUPILS),
+    models.PupilGroup: _build_policy(
+        Permission.READ_TIMETABLE,
+        Permission.MANAGE_TIMETABLE,
+        read=[_build_scope_predicate("class_id", caller_child.c.class_id)],
+    ),
+    models.PupilGroupMember: _build_policy(
+        Permission.READ_PUPILS, Permission.MANAGE_TIMETABLE, read=_OWN_PUPILS
+    ),
     models.TimetableSlot: _build_policy(
         Permission.READ_TIMETABLE,
         Permission.MANAGE_TIMETABLE,

@@ -13,6 +13,7 @@ from nipo.models.attendance import (
 from nipo.models.base import Base, SchoolEntity
 from nipo.models.cases import IS_OPEN_CASE, Case, PupilNote
 from nipo.models.class_days import ClassDay
+from nipo.models.groups import PupilGroup, PupilGroupMember
 from nipo.models.lessons import LessonCancellation, LessonReassignment
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.messages import (
@@ -62,6 +63,8 @@ __all__ = [
     "ParentLink",
     "Promotion",
     "Pupil",
+    "PupilGroup",
+    "PupilGroupMember",
     "PupilNote",
     "ReadMarker",
     "RecordedClass",

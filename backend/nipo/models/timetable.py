@@ -14,6 +14,7 @@ class TimetableSlot(SchoolEntity):
         UniqueConstraint("school_id", "id"),
         build_school_foreign_key("class_id", "class_group", cascade=True),
         build_school_foreign_key("teacher_member_id", "member"),
+        build_school_foreign_key("group_id", "pupil_group", cascade=True),
         Index(None, "class_id", "weekday"),
         Index(None, "teacher_member_id", "school_id"),
         Index(None, "school_id", "weekday", "class_id", "valid_until"),
@@ -26,6 +27,10 @@ class TimetableSlot(SchoolEntity):
     start: Mapped[datetime.time]
     end: Mapped[datetime.time]
     room: Mapped[str | None]
+    # None for a lesson of the whole class.
+    group_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The teacher may have other combined slots with the same times.
+    is_combined: Mapped[bool] = mapped_column(default=False)
 
     # No roll is expected before created_date.
     created_date: Mapped[datetime.date]

@@ -8,6 +8,7 @@ from nipo import models
 from nipo_dev.local_settings import CALLBACK_TOKEN
 from tests.support import factories
 from tests.support.dates import NOW, TODAY
+from tests.support.groups import create_group
 from tests.support.messages import create_announcement, create_message, get_conversation
 
 BIRTH_DATE = date(2013, 11, 17)
@@ -78,6 +79,7 @@ def _create_resources(school, teacher, parent):
         "pupil": pupil,
         "classmate": classmate,
         "slot": slot,
+        "group": create_group(class_group, [pupil, classmate]),
         "alert": alert,
         "note": note,
         "case": factories.create_case(classmate),
@@ -111,7 +113,6 @@ def _build_values(ids):
         "pupil_ids": [ids["pupil_id"]],
         "class_ids": [ids["class_id"]],
         "member_ids": [ids["teacher_member_id"]],
-        "class_ids": [ids["class_id"]],
         "sibling_ids": [ids["classmate_id"]],
         "related_member_ids": [ids["related_member_id"]],
         "submission_ids": [ids["submission_id"]],

@@ -33,6 +33,8 @@ VISIBLE_ROW_COUNTS = {
     "pupil": (2, 2, 1, 1),
     "enrollment": (2, 2, 1, 1),
     "promotion": (2, 0, 0, 0),
+    "pupil_group": (2, 2, 2, 1),
+    "pupil_group_member": (2, 2, 1, 1),
     "timetable_slot": (2, 2, 2, 1),
     "substitution": (2, 2, 2, 0),
     "lesson_cancellation": (2, 2, 2, 0),

@@ -7,6 +7,7 @@ from uuid import uuid4
 from nipo import models
 from tests.support import factories
 from tests.support.dates import LAST_WEEK, NOW, TODAY, TOMORROW
+from tests.support.groups import create_group
 from tests.support.messages import create_announcement, create_message
 from tests.support.supervisors import create_supervisor
 
@@ -55,6 +56,7 @@ def _create_populated_class(school):
         models.Promotion, class_id=class_group.id, date=TODAY, enrollment_ids=[], ended_slot_ids=[]
     )
     factories.create_roll(slot, TODAY, absent=[pupil])
+    create_group(class_group, [pupil])
     factories.create_substitution(slot, teacher)
     insert_school_row(models.LessonCancellation, slot_id=slot.id, date=LAST_WEEK, reason="exam")
     insert_school_row(models.LessonReassignment, slot_id=slot.id, teacher_member_id=teacher.id)

@@ -8,7 +8,7 @@ import { queryClient } from './queryClient';
 const REPORT_TAGS = ['Dashboard', 'Analysis', 'Alerts', 'Cases', 'History', 'Children', 'Exports'];
 /** The responses that contain a rate or a risk level. */
 const FIGURE_TAGS = ['Classes', 'Pupils', 'Pupil_Imports', ...REPORT_TAGS];
-const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Substitutions', 'Missing_Rolls'];
+const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Pupil_Groups', 'Substitutions', 'Missing_Rolls'];
 const CALENDAR_TAGS = ['Schedules', 'Calendar', 'Missing_Rolls'];
 const MESSAGE_TAGS = ['Messages', 'Announcements', 'Sms_Usage'];
 const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests', ...MESSAGE_TAGS];
@@ -27,7 +27,7 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
     ...SCHEDULE_TAGS,
     ...FIGURE_TAGS,
   ],
-  pupils: ['Rosters', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
+  pupils: ['Rosters', 'Pupil_Groups', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
   timetable: ['Rosters', 'Excuses', 'Members', ...ROLL_TAGS, ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   rolls: [...ROLL_TAGS, ...FIGURE_TAGS],
   excuses: ['Rosters', 'Excuses', ...REPORT_TAGS],

@@ -35,6 +35,7 @@ from nipo.features.rolls.submissions.services import (
 )
 from nipo.features.rolls.summaries.queries import build_roll_summary, find_roll_summary
 from nipo.features.rolls.summaries.schemas import RollSummaryResponse
+from nipo.features.timetable.groups.services import fill_empty_group
 from nipo.features.timetable.lessons.queries import (
     can_take_roll,
     find_cancellation,
@@ -63,6 +64,9 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     is_reassigned = _authorize_upload(member, uploaded_slot, slot, upload.date)
     validate_lesson_date(slot, upload.date, today=get_today(member.school.timezone))
     _require_held_lesson(slot, upload.date)
+    # An upload with a digest omits its present pupils. It is sent again in full after a mismatch.
+    if slot.group_id and upload.pupil_digest is None:
+        fill_empty_group(slot.group_id, upload.date, upload.get_statuses())
     lesson = load_lesson(member.school, slot, upload.date)
     uploaded_statuses = _resolve_statuses(lesson, upload)
     statuses = filter_lesson_statuses(lesson, uploaded_statuses)

@@ -11,6 +11,7 @@ from nipo.database.scopes import IS_TAUGHT_SLOT
 from nipo.database.session import db
 from nipo.database.sql_functions import SubtractDays
 from nipo.errors import InaccessibleIdError
+from nipo.features.timetable.groups.queries import list_other_group_ids
 from nipo.features.timetable.schemas import (
     SubjectPage,
     SubjectQuery,
@@ -19,7 +20,7 @@ from nipo.features.timetable.schemas import (
     TimetableSlotQuery,
     TimetableSlotResponse,
 )
-from nipo.models import ClassGroup, Member, School, TimetableSlot
+from nipo.models import ClassGroup, Member, Pupil, PupilGroup, School, TimetableSlot
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 
 _IS_CURRENT = TimetableSlot.valid_until.is_(None)
@@ -28,9 +29,11 @@ SELECT_SLOTS = (
         *TimetableSlot.__table__.columns,
         ClassGroup.name.label("class_name"),
         Member.display_name.label("teacher_name"),
+        PupilGroup.name.label("group_name"),
     )
     .join(ClassGroup, ClassGroup.id == TimetableSlot.class_id)
     .join(Member, Member.id == TimetableSlot.teacher_member_id)
+    .outerjoin(PupilGroup, PupilGroup.id == TimetableSlot.group_id)
 )
 
 
@@ -54,6 +57,12 @@ def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
     if query.class_id:
         get_entity(ClassGroup, query.class_id, school_id=query.school_id)
         statement = statement.where(TimetableSlot.class_id == query.class_id)
+    if query.pupil_id:
+        pupil = get_entity(Pupil, query.pupil_id, school_id=query.school_id)
+        statement = statement.where(
+            TimetableSlot.class_id == pupil.class_id,
+            PupilGroup.id.is_(None) | PupilGroup.id.not_in(list_other_group_ids(pupil)),
+        )
     if query.teacher_member_id:
         get_entity(Member, query.teacher_member_id, school_id=query.school_id)
         statement = statement.where(TimetableSlot.teacher_member_id == query.teacher_member_id)

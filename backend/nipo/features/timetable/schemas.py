@@ -23,9 +23,17 @@ MayStartTomorrow = Annotated[
     ),
 ]
 
+CombinesSlots = Annotated[
+    bool,
+    Field(description="Mark as combined this slot and its teacher's others with the same times."),
+]
+
 
 class TimetableSlotQuery(ListQuery):
     class_id: UUID | None = None
+    pupil_id: UUID | None = Field(
+        default=None, description="List the slots of the pupil's class, without other groups'."
+    )
     teacher_member_id: UUID | None = None
     include_recently_ended: bool = Field(
         default=False, description="Also list the slots that ended today or in the 7 days before."
@@ -48,16 +56,19 @@ class TimetableSlotCreate(CreateModel):
     start: TimeOfDay
     end: TimeOfDay
     room: Room | None = None
+    group_id: UUID | None = None
+    is_combined: bool = False
     repeat_weekdays: list[Weekday] = Field(
         default=[],
         max_length=6,
         description="Creates the same slot on these weekdays too. One overlap refuses them all.",
     )
     may_start_tomorrow: MayStartTomorrow = False
+    combines_slots: CombinesSlots = False
 
 
 class TimetableSlotUpdate(UpdateModel):
-    nullable_fields = frozenset({"room"})
+    nullable_fields = frozenset({"room", "group_id"})
 
     class_id: UUID | None = None
     teacher_member_id: UUID | None = None
@@ -66,7 +77,10 @@ class TimetableSlotUpdate(UpdateModel):
     start: TimeOfDay | None = None
     end: TimeOfDay | None = None
     room: Room | None = None
+    group_id: UUID | None = None
+    is_combined: bool | None = None
     may_start_tomorrow: MayStartTomorrow = False
+    combines_slots: CombinesSlots = False
 
 
 class SubjectUpdate(RequestModel):
@@ -94,6 +108,11 @@ class TimetableSlotResponse(ResponseModel):
     start: TimeOfDay
     end: TimeOfDay
     room: str | None
+    group_id: UUID | None = Field(default=None, description="Null for the whole class.")
+    group_name: str | None = None
+    is_combined: bool = Field(
+        default=False, description="The teacher may have other such slots with the same times."
+    )
     created_date: date
     valid_from: date | None
     valid_until: date | None

@@ -16,13 +16,17 @@ from nipo.features.timetable.slots.queries import get_latest_version
 from nipo.features.timetable.slots.services import (
     SlotValues,
     add_slot,
+    combine_slots,
     end_slots,
     filter_changed_values,
     replace_slot,
     schedule_slots,
 )
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Member, Pupil, School, TimetableSlot
+from nipo.models import ClassGroup, Member, Pupil, PupilGroup, School, TimetableSlot
+
+# The request fields that are not columns of a slot.
+_OPTION_FIELDS = {"repeat_weekdays", "may_start_tomorrow", "combines_slots"}
 
 
 def create_slots(caller: Caller, payload: TimetableSlotCreate) -> TimetableSlot:
@@ -35,13 +39,16 @@ def create_slots(caller: Caller, payload: TimetableSlotCreate) -> TimetableSlot:
         return slot
     class_group.require_active()
     validate_teacher(payload.teacher_member_id, school.id)
+    _validate_group(payload.group_id, payload.class_id, school.id)
 
-    values = payload.model_dump(exclude={"id", "repeat_weekdays", "may_start_tomorrow"})
+    values = payload.model_dump(exclude={"id", *_OPTION_FIELDS})
     slot = add_slot(school, values | {"id": payload.id})
     repeated_slots = [
         add_slot(school, values | {"weekday": weekday})
         for weekday in sorted(set(payload.repeat_weekdays) - {payload.weekday})
     ]
+    if payload.combines_slots:
+        combine_slots(school, [slot, *repeated_slots])
     schedule_slots(school, [slot, *repeated_slots], may_start_tomorrow=payload.may_start_tomorrow)
     publish_timetable_change(school.id, {payload.class_id})
     return slot
@@ -51,17 +58,23 @@ def update_slot(caller: Caller, slot_id: UUID, payload: TimetableSlotUpdate) -> 
     """Return the slot, or its successor when an edit in place would change its past lessons."""
     slot, admin = load_for_write(caller, TimetableSlot, slot_id, Permission.MANAGE_TIMETABLE)
     school = admin.school
-    values = payload.get_changes()
-    values.pop("may_start_tomorrow", None)
+    changes = payload.get_changes()
+    values = {name: changes[name] for name in changes.keys() - _OPTION_FIELDS}
     if slot.valid_until is not None:
         return _require_matching_successor(slot, values)
     if payload.class_id:
         get_entity(ClassGroup, payload.class_id, school_id=school.id).require_active()
     if payload.teacher_member_id and payload.teacher_member_id != slot.teacher_member_id:
         validate_teacher(payload.teacher_member_id, school.id)
-    publish_timetable_change(school.id, {slot.class_id, payload.class_id or slot.class_id})
+    class_id = payload.class_id or slot.class_id
+    _validate_group(
+        payload.group_id if "group_id" in values else slot.group_id, class_id, school.id
+    )
+    publish_timetable_change(school.id, {slot.class_id, class_id})
 
     current_slot = replace_slot(school, slot, values)
+    if payload.combines_slots:
+        combine_slots(school, [current_slot])
     schedule_slots(school, [current_slot], may_start_tomorrow=payload.may_start_tomorrow)
     return current_slot
 
@@ -108,6 +121,15 @@ def validate_teacher(member_id: UUID, school_id: UUID, *, field: str = "teacher_
 def publish_timetable_change(school_id: UUID, class_ids: set[UUID]) -> None:
     pupil_ids = db.session.scalars(select(Pupil.id).where(Pupil.class_id.in_(class_ids))).all()
     publish_change(school_id, Topic.TIMETABLE, pupil_ids=pupil_ids)
+
+
+def _validate_group(group_id: UUID | None, class_id: UUID, school_id: UUID) -> None:
+    if group_id is None:
+        return
+    group = get_entity(PupilGroup, group_id, school_id=school_id)
+    if group.is_deleted or group.class_id != class_id:
+        message = f"group_id={group_id} is not a group of class_id={class_id}"
+        raise InvalidInputError("group_invalid", message, field="group_id")
 
 
 def _require_matching_successor(slot: TimetableSlot, values: SlotValues) -> TimetableSlot:

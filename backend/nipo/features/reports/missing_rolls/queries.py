@@ -16,14 +16,18 @@ from nipo.features.reports.missing_rolls.schemas import (
     TeacherMissingRollCountResponse,
 )
 from nipo.features.timetable.expected_rolls.queries import select_missing_lessons
-from nipo.models import ClassGroup, Member, School, Substitution
+from nipo.models import ClassGroup, Member, PupilGroup, School, Substitution
 from nipo.rules.periods import DateRange
 
 
 def list_missing_rolls(caller: Caller, query: MissingRollQuery) -> MissingRollPage:
     missing_roll = _select_missing_rolls(caller, query)
-    statement = select(missing_roll, ClassGroup.name.label("class_name")).join(
-        ClassGroup, ClassGroup.id == missing_roll.c.class_id
+    statement = (
+        select(
+            missing_roll, ClassGroup.name.label("class_name"), PupilGroup.name.label("group_name")
+        )
+        .join_from(missing_roll, ClassGroup, ClassGroup.id == missing_roll.c.class_id)
+        .outerjoin(PupilGroup, PupilGroup.id == missing_roll.c.group_id)
     )
     if query.teacher_member_id:
         get_entity(Member, query.teacher_member_id, school_id=query.school_id)
@@ -62,7 +66,7 @@ def _select_missing_rolls(caller: Caller, query: MissingRollRangeQuery) -> Subqu
     )
     teacher_id = func.coalesce(substitute_id.scalar_subquery(), lesson.c.teacher_member_id)
     statement = select(
-        *lesson.c["school_id", "class_id", "date", "subject", "start", "end"],
+        *lesson.c["school_id", "class_id", "group_id", "date", "subject", "start", "end"],
         lesson.c.id.label("slot_id"),
         Member.id.label("teacher_member_id"),
         Member.display_name.label("teacher_name"),

@@ -24,6 +24,7 @@ class MissingRollResponse(ResponseModel):
     date: datetime.date
     class_id: UUID
     class_name: str
+    group_name: str | None = None
     subject: str
     start: TimeOfDay
     end: TimeOfDay

@@ -1,5 +1,6 @@
 """Class rosters, from which the app lists the pupils of any roll while offline."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
@@ -9,7 +10,7 @@ from operator import itemgetter
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import String, cast, select, union_all
+from sqlalchemy import ColumnElement, String, cast, exists, select, union_all
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -21,14 +22,26 @@ from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.features.rolls.rosters.schemas import (
     ClassRosterResponse,
+    RosterGroupMemberResponse,
+    RosterGroupResponse,
     RosterVersionPage,
     RosterVersionQuery,
     RosterVersionResponse,
 )
 from nipo.features.rolls.rules import get_teacher_roll_range
+from nipo.features.timetable.groups.queries import fetch_overlapping_group_ids
 from nipo.features.timetable.lessons.queries import build_enrolled_condition
 from nipo.integrations.clock import get_today
-from nipo.models import ClassGroup, Enrollment, Excuse, Member, Pupil, TimetableSlot
+from nipo.models import (
+    ClassGroup,
+    Enrollment,
+    Excuse,
+    Member,
+    Pupil,
+    PupilGroup,
+    PupilGroupMember,
+    TimetableSlot,
+)
 from nipo.rules.enums import ExcuseState
 
 # The ids are text because parsing those of a whole school would take longer than the query.
@@ -67,12 +80,12 @@ class Roster:
     enrollments: list[Sequence[object]] = field(default_factory=list)
     excuses: list[Sequence[object]] = field(default_factory=list)
     away_pupils: list[Sequence[object]] = field(default_factory=list)
+    groups: list[RosterGroupResponse] = field(default_factory=list)
 
     @property
     def version(self) -> str:
-        content = to_json(
-            [tuple(row) for row in self.enrollments + self.excuses + self.away_pupils]
-        )
+        rows = self.enrollments + self.excuses + self.away_pupils
+        content = to_json([*map(tuple, rows), *self.groups])
         return blake2b(content, digest_size=8).hexdigest()
 
 
@@ -139,4 +152,42 @@ def load_rosters(member: Member, class_ids: Sequence[UUID]) -> list[Roster]:
         rosters[excuse.class_id].excuses.append(excuse)
     for pupil in db.session.execute(_SELECT_AWAY_PUPILS.where(Pupil.class_id.in_(class_ids))):
         rosters[pupil.class_id].away_pupils.append(pupil)
+    for class_id, group in _fetch_groups(class_ids, is_listed):
+        rosters[class_id].groups.append(group)
     return list(rosters.values())
+
+
+def _fetch_groups(
+    class_ids: Sequence[UUID], is_listed: ColumnElement[bool]
+) -> list[tuple[UUID, RosterGroupResponse]]:
+    """Return each group after its class_id. is_listed matches the rosters' enrollments."""
+    groups = db.session.scalars(
+        select(PupilGroup).where(PupilGroup.class_id.in_(class_ids)).order_by(PupilGroup.id)
+    ).all()
+    if not groups:
+        return []
+    group_ids = [group.id for group in groups]
+    overlapping_group_ids = fetch_overlapping_group_ids(group_ids)
+    members = defaultdict(list)
+    for row in db.session.execute(
+        select(PupilGroupMember.group_id, PupilGroupMember.pupil_id)
+        .add_columns(PupilGroupMember.start_date, PupilGroupMember.end_date)
+        .where(
+            PupilGroupMember.group_id.in_(group_ids),
+            exists().where(Enrollment.pupil_id == PupilGroupMember.pupil_id, is_listed),
+        )
+        .order_by(PupilGroupMember.id)
+    ):
+        members[row.group_id].append(RosterGroupMemberResponse.model_validate(row))
+    return [
+        (
+            group.class_id,
+            RosterGroupResponse(
+                id=group.id,
+                name=group.name,
+                overlapping_group_ids=overlapping_group_ids[group.id],
+                members=members[group.id],
+            ),
+        )
+        for group in groups
+    ]

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from nipo.features.timetable.groups.schemas import PupilGroupSummaryResponse
 from nipo.rules.enums import Gender
 from nipo.schemas.base import Page, RequestModel, ResponseModel
 
@@ -42,6 +43,18 @@ class AwayPupilResponse(ResponseModel):
     last_attended_date: date | None
 
 
+class RosterGroupMemberResponse(ResponseModel):
+    """From start_date, inclusive, to end_date, exclusive. A null bound is open."""
+
+    pupil_id: UUID
+    start_date: date | None
+    end_date: date | None
+
+
+class RosterGroupResponse(PupilGroupSummaryResponse):
+    members: list[RosterGroupMemberResponse]
+
+
 class RosterVersionResponse(ResponseModel):
     """version changes whenever the class's roster does."""
 
@@ -53,6 +66,7 @@ class ClassRosterResponse(RosterVersionResponse):
     enrollments: list[RosterEnrollmentResponse]
     excuses: list[RosterExcuseResponse]
     away_pupils: list[AwayPupilResponse] = Field(default_factory=list)
+    groups: list[RosterGroupResponse] = Field(default_factory=list)
 
 
 class RosterVersionPage(Page[RosterVersionResponse]):

@@ -33,7 +33,10 @@ from sqlalchemy import (
 
 from nipo.database.session import db
 from nipo.database.sql_functions import SubtractDays
-from nipo.features.timetable.lessons.queries import select_closure_names, select_lesson_pupil_ids
+from nipo.features.timetable.lessons.queries import (
+    select_class_pupil_ids,
+    select_closure_names,
+)
 from nipo.integrations.clock import get_local_now
 from nipo.models import (
     IS_PENDING_SUBMISSION,
@@ -128,7 +131,8 @@ def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
             func.coalesce(TimetableSlot.valid_from, day.c.date) <= day.c.date,
             func.coalesce(TimetableSlot.valid_until, day.c.date) >= day.c.date,
             TimetableSlot.cancelled_date.is_distinct_from(day.c.date),
-            select_lesson_pupil_ids(TimetableSlot, day.c.date).exists(),
+            # An empty group expects a roll too, at which its teacher picks its pupils.
+            select_class_pupil_ids(TimetableSlot.class_id, day.c.date).exists(),
             ~exists().where(
                 Roll.school_id == day.c.school_id,
                 Roll.date == day.c.date,

@@ -17,6 +17,7 @@ from nipo.models import (
     LessonCancellation,
     LessonReassignment,
     Member,
+    PupilGroupMember,
     SchoolClosure,
     Substitution,
     TimetableSlot,
@@ -36,14 +37,47 @@ def build_enrolled_condition(start_date: DateOperand, end_date: DateOperand) -> 
     )
 
 
-def select_lesson_pupil_ids(slot: SlotOperand, lesson_date: DateOperand) -> Select[UUID]:
+def build_group_condition(
+    group_id: UUID | SQLColumnExpression[UUID | None], lesson_date: DateOperand
+) -> ColumnElement[bool]:
+    """Match each Enrollment whose pupil is in the group on lesson_date."""
+    return (
+        exists()
+        .where(
+            PupilGroupMember.group_id == group_id,
+            PupilGroupMember.pupil_id == Enrollment.pupil_id,
+            or_(PupilGroupMember.start_date.is_(None), PupilGroupMember.start_date <= lesson_date),
+            or_(PupilGroupMember.end_date.is_(None), PupilGroupMember.end_date > lesson_date),
+        )
+        .correlate_except(PupilGroupMember)
+    )
+
+
+def build_overlap_condition(slot: SlotOperand) -> ColumnElement[bool]:
+    """Match each TimetableSlot whose half-open interval overlaps that of slot."""
+    return and_(
+        TimetableSlot.weekday == slot.weekday,
+        TimetableSlot.start < slot.end,
+        TimetableSlot.end > slot.start,
+    )
+
+
+def select_class_pupil_ids(class_id: IdOperand, day: DateOperand) -> Select[UUID]:
     return (
         select(Enrollment.pupil_id)
-        .where(
-            Enrollment.class_id == slot.class_id, build_enrolled_condition(lesson_date, lesson_date)
-        )
+        .where(Enrollment.class_id == class_id, build_enrolled_condition(day, day))
         .correlate_except(Enrollment)
     )
+
+
+def select_lesson_pupil_ids(slot: SlotOperand, lesson_date: DateOperand) -> Select[UUID]:
+    class_pupil_ids = select_class_pupil_ids(slot.class_id, lesson_date)
+    if slot.group_id is None:
+        return class_pupil_ids
+    is_in_group = build_group_condition(slot.group_id, lesson_date)
+    if isinstance(slot, TimetableSlot):
+        return class_pupil_ids.where(is_in_group)
+    return class_pupil_ids.where(TimetableSlot.group_id.is_(None) | is_in_group)
 
 
 def select_closure_names(
@@ -116,7 +150,11 @@ def find_reassigned_slot(
     successor = slot
     while successor.successor_id and successor.valid_dates.end_date < lesson_date:
         successor = get_entity(TimetableSlot, successor.successor_id)
-    is_same_lesson = (successor.class_id, successor.weekday) == (slot.class_id, slot.weekday)
+    is_same_lesson = (
+        successor.class_id == slot.class_id
+        and successor.group_id == slot.group_id
+        and successor.weekday == slot.weekday
+    )
     is_reassigned = slot.teacher_member_id == member_id != successor.teacher_member_id
     return successor if is_same_lesson and is_reassigned else None
 

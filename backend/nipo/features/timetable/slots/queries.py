@@ -1,13 +1,23 @@
+from collections.abc import Sequence
 from datetime import date, datetime
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from nipo.access.entities import get_entity
 from nipo.database.session import db, has_row
+from nipo.features.timetable.groups.queries import select_intersecting_group_ids
+from nipo.features.timetable.lessons.queries import build_overlap_condition
 from nipo.features.timetable.queries import SELECT_SLOTS
 from nipo.features.timetable.schemas import TimetableSlotResponse
 from nipo.features.timetable.slots.rules import has_started_lesson
 from nipo.models import LessonCancellation, Roll, RollSubmission, TimetableSlot
+
+
+class Overlap(NamedTuple):
+    slot: TimetableSlotResponse
+    # False when the slots conflict only by their teacher.
+    has_same_pupils: bool
 
 
 def get_latest_version(slot: TimetableSlot) -> TimetableSlot:
@@ -39,12 +49,12 @@ def has_past_lesson(slot: TimetableSlot, local_now: datetime) -> bool:
     )
 
 
-def find_overlapping_slot(slot: TimetableSlot) -> TimetableSlotResponse | None:
+def find_overlapping_slot(slot: TimetableSlot) -> Overlap | None:
     """Search the slots that are on the timetable."""
     return _find_overlap(slot, TimetableSlot.valid_until.is_(None))
 
 
-def find_overlapping_last_lesson(slot: TimetableSlot, today: date) -> TimetableSlotResponse | None:
+def find_overlapping_last_lesson(slot: TimetableSlot, today: date) -> Overlap | None:
     """Search the slots that ended today and still have today's lesson."""
     if slot.weekday != today.isoweekday() or today not in slot.valid_dates:
         return None
@@ -53,19 +63,55 @@ def find_overlapping_last_lesson(slot: TimetableSlot, today: date) -> TimetableS
     )
 
 
-def _find_overlap(
-    slot: TimetableSlot, condition: ColumnElement[bool]
-) -> TimetableSlotResponse | None:
-    """Compare half-open intervals, first with the class's slots and then with the teacher's."""
-    has_same_class = TimetableSlot.class_id == slot.class_id
-    row = db.session.execute(
-        SELECT_SLOTS.where(
-            condition,
-            or_(has_same_class, TimetableSlot.teacher_member_id == slot.teacher_member_id),
+def list_simultaneous_slots(slot: TimetableSlot, today: date) -> Sequence[TimetableSlot]:
+    """Return the teacher's other slots with the same times, including those that ended today."""
+    return db.session.scalars(
+        select(TimetableSlot).where(
+            TimetableSlot.teacher_member_id == slot.teacher_member_id,
             TimetableSlot.id != slot.id,
-            TimetableSlot.weekday == slot.weekday,
-            TimetableSlot.start < slot.end,
-            TimetableSlot.end > slot.start,
-        ).order_by(has_same_class.desc(), TimetableSlot.start)
+            func.coalesce(TimetableSlot.valid_until, today) >= today,
+            _build_same_times_condition(slot),
+        )
+    ).all()
+
+
+def _find_overlap(slot: TimetableSlot, condition: ColumnElement[bool]) -> Overlap | None:
+    """Search the class's slots first, then the teacher's."""
+    has_same_pupils = _build_pupil_conflict(slot)
+    row = db.session.execute(
+        SELECT_SLOTS.add_columns(has_same_pupils.label("has_same_pupils"))
+        .where(
+            condition,
+            or_(has_same_pupils, _build_teacher_conflict(slot)),
+            TimetableSlot.id != slot.id,
+            build_overlap_condition(slot),
+        )
+        .order_by(has_same_pupils.desc(), TimetableSlot.start)
     ).first()
-    return TimetableSlotResponse.model_validate(row) if row else None
+    return Overlap(TimetableSlotResponse.model_validate(row), row.has_same_pupils) if row else None
+
+
+def _build_pupil_conflict(slot: TimetableSlot) -> ColumnElement[bool]:
+    has_same_class = TimetableSlot.class_id == slot.class_id
+    if slot.group_id is None:
+        return has_same_class
+    return has_same_class & or_(
+        TimetableSlot.group_id.is_(None),
+        TimetableSlot.group_id == slot.group_id,
+        TimetableSlot.group_id.in_(select_intersecting_group_ids(slot.group_id)),
+    )
+
+
+def _build_teacher_conflict(slot: TimetableSlot) -> ColumnElement[bool]:
+    has_same_teacher = TimetableSlot.teacher_member_id == slot.teacher_member_id
+    if not slot.is_combined:
+        return has_same_teacher
+    return has_same_teacher & ~and_(TimetableSlot.is_combined, _build_same_times_condition(slot))
+
+
+def _build_same_times_condition(slot: TimetableSlot) -> ColumnElement[bool]:
+    return and_(
+        TimetableSlot.weekday == slot.weekday,
+        TimetableSlot.start == slot.start,
+        TimetableSlot.end == slot.end,
+    )

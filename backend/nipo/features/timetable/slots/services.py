@@ -13,11 +13,12 @@ from sqlalchemy import select, update
 from nipo.database.session import db, insert_entity
 from nipo.errors import InvalidInputError
 from nipo.features.timetable.lessons.services import record_reassignment
-from nipo.features.timetable.schemas import TimetableSlotResponse
 from nipo.features.timetable.slots.queries import (
+    Overlap,
     find_overlapping_last_lesson,
     find_overlapping_slot,
     has_past_lesson,
+    list_simultaneous_slots,
 )
 from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import Excuse, LessonCancellation, Roll, School, Substitution, TimetableSlot
@@ -27,7 +28,7 @@ from nipo.rules.periods import ONE_DAY
 SlotValues = Mapping[str, object]
 
 # No roll or report shows these fields.
-_UNVERSIONED_FIELDS = frozenset({"room"})
+_UNVERSIONED_FIELDS = frozenset({"room", "is_combined"})
 # A change to one of these fields changes which dates expect a roll.
 _RECURRENCE_FIELDS = frozenset({"class_id", "weekday"})
 
@@ -59,6 +60,14 @@ def replace_slot(school: School, slot: TimetableSlot, values: SlotValues) -> Tim
     return current_slot
 
 
+def combine_slots(school: School, slots: Iterable[TimetableSlot]) -> None:
+    """Mark slots as combined, with their teachers' other slots that have the same times."""
+    today = get_today(school.timezone)
+    for slot in slots:
+        for combined_slot in (slot, *list_simultaneous_slots(slot, today)):
+            combined_slot.is_combined = True
+
+
 def schedule_slots(
     school: School, slots: Iterable[TimetableSlot], *, may_start_tomorrow: bool
 ) -> None:
@@ -71,11 +80,11 @@ def schedule_slots(
         if slot.start >= slot.end:
             message = f"start={slot.start:%H:%M} is not before end={slot.end:%H:%M}"
             raise InvalidInputError("slot_times_invalid", message, field="end")
-        if other_slot := find_overlapping_slot(slot):
-            raise _build_overlap_error(slot, other_slot)
-        if ended_slot := find_overlapping_last_lesson(slot, today):
-            if ended_slot.successor_id and not may_start_tomorrow:
-                raise _build_overlap_error(slot, ended_slot)
+        if overlap := find_overlapping_slot(slot):
+            raise _build_overlap_error(slot, overlap)
+        if overlap := find_overlapping_last_lesson(slot, today):
+            if overlap.slot.successor_id and not may_start_tomorrow:
+                raise _build_overlap_error(slot, overlap)
             slot.valid_from = today + ONE_DAY
 
 
@@ -103,12 +112,11 @@ def restore_slots(slots: Iterable[TimetableSlot]) -> list[TimetableSlot]:
     return restored_slots
 
 
-def _build_overlap_error(
-    slot: TimetableSlot, other_slot: TimetableSlotResponse
-) -> InvalidInputError:
+def _build_overlap_error(slot: TimetableSlot, overlap: Overlap) -> InvalidInputError:
+    other_slot = overlap.slot
     start, end = f"{other_slot.start:%H:%M}", f"{other_slot.end:%H:%M}"
     details: dict[str, str | int] = {
-        "conflict": "class" if other_slot.class_id == slot.class_id else "teacher",
+        "conflict": "class" if overlap.has_same_pupils else "teacher",
         "class_name": other_slot.class_name,
         "teacher_name": other_slot.teacher_name or "",
         "subject": other_slot.subject,
@@ -116,6 +124,8 @@ def _build_overlap_error(
         "start": start,
         "end": end,
     }
+    if other_slot.group_name:
+        details["group_name"] = other_slot.group_name
     if other_slot.valid_until:
         details["valid_until"] = other_slot.valid_until.isoformat()
     message = f"slot overlaps slot_id={other_slot.id} on weekday={slot.weekday} ({start}-{end})"

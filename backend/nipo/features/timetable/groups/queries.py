@@ -1,0 +1,133 @@
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import aliased
+
+from nipo.access.caller import Caller
+from nipo.access.entities import get_entity
+from nipo.access.permissions import Permission
+from nipo.database.access import bypass_row_policies
+from nipo.database.pagination import fetch_page
+from nipo.database.session import db, has_row
+from nipo.features.timetable.groups.schemas import (
+    PupilGroupPage,
+    PupilGroupQuery,
+    PupilGroupResponse,
+)
+from nipo.features.timetable.lessons.queries import build_overlap_condition
+from nipo.models import ClassGroup, Pupil, PupilGroup, PupilGroupMember, Roll, TimetableSlot
+
+# group_id and pupil_id, for each pupil who is in a group and in its class.
+_SELECT_CURRENT_MEMBERS = (
+    select(PupilGroupMember.group_id, PupilGroupMember.pupil_id)
+    .join(PupilGroup, PupilGroup.id == PupilGroupMember.group_id)
+    .join(Pupil, Pupil.id == PupilGroupMember.pupil_id)
+    .where(
+        PupilGroupMember.end_date.is_(None), Pupil.class_id == PupilGroup.class_id, ~Pupil.withdrawn
+    )
+)
+
+
+def list_groups(caller: Caller, query: PupilGroupQuery) -> PupilGroupPage:
+    statement = select(PupilGroup).where(
+        caller.build_school_filter(
+            PupilGroup.school_id, query.school_id, Permission.READ_TIMETABLE
+        ),
+        ~PupilGroup.is_deleted,
+    )
+    if query.class_id:
+        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
+        statement = statement.where(PupilGroup.class_id == query.class_id)
+    rows, next_cursor = fetch_page(statement, query, [PupilGroup.name, PupilGroup.id])
+    items = build_group_responses([row.PupilGroup for row in rows])
+    return PupilGroupPage(items=items, next_cursor=next_cursor)
+
+
+def build_group_responses(groups: Sequence[PupilGroup]) -> list[PupilGroupResponse]:
+    group_ids = [group.id for group in groups]
+    pupil_ids = fetch_group_pupil_ids(group_ids)
+    overlapping_group_ids = fetch_overlapping_group_ids(group_ids)
+    return [
+        PupilGroupResponse(
+            id=group.id,
+            school_id=group.school_id,
+            class_id=group.class_id,
+            name=group.name,
+            pupil_ids=pupil_ids[group.id],
+            overlapping_group_ids=overlapping_group_ids[group.id],
+        )
+        for group in groups
+    ]
+
+
+def fetch_group_pupil_ids(group_ids: Collection[UUID]) -> defaultdict[UUID, list[UUID]]:
+    statement = _SELECT_CURRENT_MEMBERS.where(PupilGroup.id.in_(group_ids))
+    return _fetch_id_lists(statement.order_by(Pupil.sort_key, Pupil.id))
+
+
+def fetch_overlapping_group_ids(group_ids: Collection[UUID]) -> defaultdict[UUID, list[UUID]]:
+    """Return, for each group, the other groups of its class that have a simultaneous slot."""
+    other_slot = aliased(TimetableSlot)
+    other_group = aliased(PupilGroup)
+    return _fetch_id_lists(
+        select(PupilGroup.id, other_group.id)
+        .join_from(PupilGroup, TimetableSlot, TimetableSlot.group_id == PupilGroup.id)
+        .join(other_slot, other_slot.class_id == TimetableSlot.class_id)
+        .join(other_group, other_group.id == other_slot.group_id)
+        .where(
+            PupilGroup.id.in_(group_ids),
+            other_group.id != PupilGroup.id,
+            TimetableSlot.valid_until.is_(None),
+            other_slot.valid_until.is_(None),
+            build_overlap_condition(other_slot),
+        )
+        .distinct()
+        .order_by(other_group.id)
+    )
+
+
+def fetch_unavailable_pupils(group_id: UUID) -> dict[UUID, UUID]:
+    """Return the id of the overlapping group that holds each pupil, by pupil id."""
+    pupil_ids_by_group = fetch_group_pupil_ids(fetch_overlapping_group_ids([group_id])[group_id])
+    return {
+        pupil_id: other_group_id
+        for other_group_id, pupil_ids in pupil_ids_by_group.items()
+        for pupil_id in pupil_ids
+    }
+
+
+def select_intersecting_group_ids(group_id: UUID) -> Select[UUID]:
+    """Select the groups that share a pupil with group_id."""
+    member = _SELECT_CURRENT_MEMBERS.where(PupilGroup.id == group_id).subquery()
+    return select(PupilGroupMember.group_id).where(
+        PupilGroupMember.pupil_id.in_(select(member.c.pupil_id)),
+        PupilGroupMember.end_date.is_(None),
+    )
+
+
+# A parent's policies hide the other pupils of a group.
+@bypass_row_policies()
+def list_other_group_ids(pupil: Pupil) -> list[UUID]:
+    """Return the groups of the pupil's class that have pupils, and not this one."""
+    pupil_ids = _fetch_id_lists(
+        _SELECT_CURRENT_MEMBERS.where(PupilGroup.class_id == pupil.class_id)
+    )
+    return [group_id for group_id in pupil_ids if pupil.id not in pupil_ids[group_id]]
+
+
+def has_group_roll(group: PupilGroup) -> bool:
+    slot_ids = select(TimetableSlot.id).filter_by(group_id=group.id)
+    return has_row(
+        Roll.school_id == group.school_id,
+        Roll.class_id == group.class_id,
+        Roll.slot_id.in_(slot_ids),
+    )
+
+
+def _fetch_id_lists(statement: Select[UUID, UUID]) -> defaultdict[UUID, list[UUID]]:
+    id_lists = defaultdict(list)
+    for group_id, item_id in db.session.execute(statement):
+        id_lists[group_id].append(item_id)
+    return id_lists

@@ -1,0 +1,115 @@
+import pytest
+
+from nipo.features.rolls.rules import calculate_pupil_digest
+from tests.support import factories
+from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
+from tests.support.groups import create_group, patch_group_pupils, read_group_pupil_ids
+from tests.support.responses import get_error, list_values
+from tests.support.rolls import read_statuses, submit_roll
+
+
+@pytest.fixture
+def pupils(class_group):
+    return factories.create_pupils(class_group, 3)
+
+
+@pytest.fixture
+def group(class_group):
+    return create_group(class_group)
+
+
+@pytest.fixture
+def slot(class_group, teacher, group):
+    return factories.create_slot(class_group, teacher, group_id=group.id, created_date=TODAY)
+
+
+def test_roll_skips_the_pupils_outside_its_group(admin_client, group, slot, pupils):
+    patch_group_pupils(admin_client, group, pupils[:2])
+
+    response = submit_roll(admin_client, slot, pupils)
+
+    assert response.json["skipped_pupil_ids"] == [str(pupils[2].id)]
+    assert read_statuses(admin_client, slot, pupils) == ["present", "present", None]
+
+
+def test_first_roll_fills_an_empty_group(teacher_client, group, slot, pupils):
+    submit_roll(teacher_client, slot, pupils[:2], absent=pupils[:1])
+
+    assert read_group_pupil_ids(teacher_client, group) == {pupils[0].id, pupils[1].id}
+    assert read_statuses(teacher_client, slot, pupils) == ["absent", "present", None]
+
+
+def test_roll_with_a_digest_does_not_fill_the_group_with_its_absentees(
+    teacher_client, group, slot, pupils
+):
+    digest = calculate_pupil_digest({pupil.id for pupil in pupils})
+
+    response = submit_roll(teacher_client, slot, pupils[:1], absent=pupils, pupil_digest=digest)
+
+    assert get_error(response) == (409, "pupil_digest_mismatch")
+    assert read_group_pupil_ids(teacher_client, group) == set()
+
+
+def test_first_roll_skips_a_pupil_of_a_simultaneous_group(
+    teacher_client, class_group, teacher, slot, pupils
+):
+    other_group = create_group(class_group, pupils[:1], "German")
+    factories.create_slot(class_group, teacher, group_id=other_group.id)
+
+    response = submit_roll(teacher_client, slot, pupils)
+
+    assert response.json["skipped_pupil_ids"] == [str(pupils[0].id)]
+
+
+def test_first_roll_skips_a_pupil_of_another_class(teacher_client, school, group, slot, pupil):
+    other_pupil = factories.create_pupil(factories.create_class(school, "5e A"))
+
+    response = submit_roll(teacher_client, slot, [pupil, other_pupil])
+
+    assert response.json["skipped_pupil_ids"] == [str(other_pupil.id)]
+
+
+def test_group_change_leaves_a_saved_roll_unchanged(admin_client, group, slot, pupils):
+    submit_roll(admin_client, slot, pupils[:2], LAST_WEEK, absent=pupils[:1])
+    url = f"/classes/{slot.class_id}/rolls?date={LAST_WEEK}"
+    expected_rolls = admin_client.get(url).json["items"]
+
+    patch_group_pupils(admin_client, group, pupils[1:])
+
+    assert admin_client.get(url).json["items"] == expected_rolls
+
+
+def test_delayed_roll_has_the_group_of_its_date(admin_client, teacher_client, group, slot, pupils):
+    submit_roll(admin_client, slot, pupils[:2], TWO_WEEKS_AGO)
+    patch_group_pupils(admin_client, group, pupils[1:])
+
+    submit_roll(teacher_client, slot, pupils, LAST_WEEK, absent=pupils[:1])
+
+    assert read_statuses(admin_client, slot, pupils, LAST_WEEK) == ["absent", "present", None]
+
+
+def test_roll_of_a_deleted_group_can_be_corrected(admin_client, group, slot, pupils):
+    submit_roll(admin_client, slot, pupils[:2], LAST_WEEK)
+    admin_client.delete(f"/slots/{slot.id}")
+    admin_client.delete(f"/pupil-groups/{group.id}")
+
+    submit_roll(admin_client, slot, pupils, LAST_WEEK, late=pupils)
+
+    assert read_statuses(admin_client, slot, pupils, LAST_WEEK) == ["late", "late", None]
+
+
+def test_lesson_of_an_empty_group_is_missing(admin_client, slot, pupils):
+    assert list_values(admin_client, "/analysis/missing-rolls", "group_name") == ["Spanish"]
+
+
+def test_roster_gets_a_new_version_with_the_groups_pupils(
+    admin_client, teacher_client, group, slot, pupil
+):
+    url = f"/classes/{slot.class_id}/roster"
+    previous_version = teacher_client.get(url).json["version"]
+
+    patch_group_pupils(admin_client, group, [pupil])
+
+    roster = teacher_client.get(url).json
+    assert roster["version"] != previous_version
+    assert [member["pupil_id"] for member in roster["groups"][0]["members"]] == [str(pupil.id)]
