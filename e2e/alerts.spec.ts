@@ -54,7 +54,8 @@ test('an admin follows up a pupil from Home and resolves the alert', async ({
   await openAbsenceAlerts(staffedSchool, [pupils[0]]);
   const page = await openApp({ user: admin });
 
-  await pressButton(page, /Aïssatou Ba.*No follow-up this term/);
+  await pressButton(page, /Aïssatou Ba.*No follow-up yet/);
+  await pressButton(page, /^Alert opened/);
   await expect(getVisibleText(page, 'SMS sent to Khady Sow')).toBeVisible();
   await pressButton(page, 'Add note');
   await page.getByRole('checkbox', { name: 'Phone call' }).click();
@@ -72,7 +73,8 @@ test('an admin follows up a pupil from Home and resolves the alert', async ({
   await expect(page.getByRole('listitem').first()).toContainText('Alert resolved');
 
   await pressButton(page, 'Back');
-  await expect(getVisibleText(page, 'Followed up Thu 25 Feb')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getVisibleText(page, 'Next step Fri 26 Feb')).toBeVisible();
 });
 
 test('an admin acknowledges two of the girls’ alerts in one action', async ({

@@ -1,7 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
-import type { Page } from '@playwright/test';
-
 import {
   openTab,
   pressButton,
@@ -11,6 +7,7 @@ import {
 } from './support/device';
 import { buildRollPayload, createStaffedSchool, inviteMember } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { downloadFile, printDocument } from './support/printing';
 import { waitForOfflineData } from './support/rolls';
 import { TODAY } from './support/server';
 
@@ -19,22 +16,6 @@ async function createSchoolWithRoll(server) {
   const { teacher, slot, pupils } = staffedSchool;
   await teacher.put('/rolls', buildRollPayload(slot, TODAY, pupils, [pupils[0]]));
   return staffedSchool;
-}
-
-async function downloadFile(page: Page, actionName: RegExp) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, actionName),
-  ]);
-  return readFile(await download.path(), 'utf8');
-}
-
-/** Returns a page that shows the printed document. */
-async function printDocument(page: Page) {
-  const content = await downloadFile(page, /^Print\s*On A4/);
-  const documentPage = await page.context().newPage();
-  await documentPage.setContent(content);
-  return documentPage;
 }
 
 test('an admin prints the dashboard with its classes', async ({ server, openApp }) => {

@@ -94,6 +94,7 @@ def _create_resources(school, teacher, parent):
         "teacher_member": other_teacher,
         "successor_member": teacher,
         "involved_member": teacher,
+        "assignee_member": teacher,
         "term": factories.create_term(school, date(2027, 4, 12), date(2027, 6, 30)),
         "closure": factories.create_closure(school, date(2027, 3, 8), date(2027, 3, 9)),
         "invite": factories.create_invite(school),

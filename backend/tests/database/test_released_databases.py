@@ -8,6 +8,7 @@ import csv
 import json
 import sqlite3
 from contextlib import ExitStack, closing, contextmanager
+from functools import partial
 from operator import itemgetter
 from pathlib import Path
 
@@ -94,3 +95,15 @@ def test_upgraded_database_returns_the_recorded_response(
         for roll in body["items"]:
             roll["records"].sort(key=itemgetter("pupil_id"))
     assert remove_added_fields(body, expected_body) == expected_body
+
+
+def test_released_note_becomes_confidential_and_keeps_its_step(clients_by_revision):
+    accounts = json.loads((DUMP_DIRECTORIES["0006"] / "accounts.json").read_bytes())
+    get = partial(
+        clients_by_revision["0006"].get, headers=build_headers(accounts["admin"]["token"])
+    )
+
+    [item] = get("/analysis/follow-up-priority?group=cases").json["items"]
+    [note] = get(f"/pupils/{item['pupil_id']}/notes").json["items"]
+
+    assert (note["is_confidential"], item["next_step"]["date"]) == (True, "2027-03-01")

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OwnFollowUpsSection } from '@/components/cases/OwnFollowUpsSection';
 import { SupervisedClassesSection } from '@/components/pupils/supervisors/SupervisedClassesSection';
 import { ExpiredDraftReminder } from '@/components/rolls/ExpiredDraftReminder';
 import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
@@ -93,6 +94,7 @@ export function TeacherHomeScreen(): ReactElement {
                 onPress={() => selectDate(today)}
               />
             )}
+            {isSupervisor && <OwnFollowUpsSection />}
             {isSupervisor && <SupervisedClassesSection date={date} now={now} />}
             <Touchable
               className="min-h-12 items-center justify-center"

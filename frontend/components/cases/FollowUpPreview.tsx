@@ -45,7 +45,11 @@ export function FollowUpPreview({
         trailing={
           total > 0 && (
             <TextLink
-              label={assigneeId ? t('cases.list.seeAll', { total }) : t('common.seeAll')}
+              label={
+                assigneeId && total > VISIBLE_PUPIL_COUNT
+                  ? t('cases.list.seeAll', { total })
+                  : t('common.seeAll')
+              }
               onPress={() =>
                 navigation.navigate('FollowUpPriority', { schoolId, assigneeId, group })
               }

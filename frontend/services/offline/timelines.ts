@@ -1,7 +1,7 @@
 /** The timelines that were opened on this phone, kept for a home visit without a network. */
 
 import { hasErrorCode } from '@/services/api/errors';
-import { getPupilTimeline, type TimelinePupil } from '@/services/api/generated';
+import { getPupilTimeline, type Membership, type TimelinePupil } from '@/services/api/generated';
 import { reportError } from '@/services/errorReporting';
 import { getRequestOptions, type ServerSession, useSessionStore } from '@/stores/sessionStore';
 import { hasPermission } from '@/utils/domain/permissions';
@@ -10,11 +10,14 @@ import { deleteRecord, offlineStore, putRecord } from './offlineStore';
 
 const MAX_TIMELINE_COUNT = 60;
 
-function canWorkOnCase({ school_id, class_id }: TimelinePupil): boolean {
+function listMemberships(schoolId: string): Membership[] {
   const memberships = useSessionStore.getState().account?.memberships ?? [];
-  return memberships.some(
-    (membership) =>
-      membership.school_id === school_id && hasPermission(membership, 'workOnCases', class_id),
+  return memberships.filter(({ school_id }) => school_id === schoolId);
+}
+
+function canWorkOnCase({ school_id, class_id }: TimelinePupil): boolean {
+  return listMemberships(school_id).some((member) =>
+    hasPermission(member, 'workOnCases', class_id),
   );
 }
 
@@ -36,6 +39,8 @@ export async function downloadTimeline(
     if (hasErrorCode(error, 'forbidden')) await deleteRecord(session, 'timelines', pupilId);
     throw error;
   });
+  // The membership can have ended during the request.
+  if (listMemberships(data.pupil.school_id).length === 0) return;
   const download = { schoolId: data.pupil.school_id, updatedAt: Date.now(), data };
   await putRecord(session, 'timelines', pupilId, download).catch(reportError);
   await deleteOldestTimelines(session);

@@ -17,6 +17,7 @@ from nipo.rules.names import build_sort_key
 from nipo.rules.periods import DateRange, get_week_range
 from nipo_dev.demo import families
 from nipo_dev.demo.attendance_history import AbsencePattern, simulate_attendance
+from nipo_dev.demo.cases import insert_case_work, insert_supervisors
 from nipo_dev.demo.conversations import insert_conversations
 from nipo_dev.demo.school_generator import (
     TIMEZONE,
@@ -54,6 +55,7 @@ _NO_GAP_PLAN = SchoolPlan(
 )
 
 _DECLINING_PATTERN = AbsencePattern(0, 0.4)
+_STEEP_DECLINE_PATTERN = AbsencePattern(0.1, 0.8)
 _DROPOUT_PATTERN = AbsencePattern(0.05, 0.5, final_absent_day_count=5)
 _CHRONIC_ABSENCE_PATTERN = AbsencePattern(0.28, 0.28)
 
@@ -117,8 +119,12 @@ def _seed_main_school(
         daughter.id: _DROPOUT_PATTERN,
         son.id: AbsencePattern(0, 0),
     }
+    girls = [pupil for pupil in other_pupils if pupil.gender is Gender.FEMALE]
+    patterns |= {pupil.id: _STEEP_DECLINE_PATTERN for pupil in girls[10::30]}
+    insert_supervisors(generated)
     simulate_attendance(generated, patterns, 0.97, random)
     families.insert_follow_up(daughter, generated.admin, parent)
+    insert_case_work(generated)
     holiday_start = school.term_start + timedelta(weeks=8)
     insert_entity(
         SchoolClosure(
