@@ -27,7 +27,7 @@ test('a supervisor takes a colleague’s missing roll offline', async ({ server,
 
   await pressButton(page, /^6e A/);
   await pressButton(page, /History/);
-  await getPupilRow(page, 'Aïssatou Ba').click();
+  await getPupilRow(page, 'BA Aïssatou').click();
   await pressButton(page, /^Submit/);
   await setAirplaneMode(page, false);
 

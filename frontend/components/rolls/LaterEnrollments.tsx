@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Avatar, Button, ListRow, SectionHeader, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { updatePupil } from '@/services/api/generated';
 import { confirmRecordDeletion } from '@/services/conflictingRecords';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import { showToast } from '@/stores/toastStore';
 import type { LaterEnrollment } from '@/utils/domain/rollPupils';
 import { formatDate } from '@/utils/formatting/dates';
@@ -29,7 +30,7 @@ function AddToRollButton({
 }): ReactElement {
   const { t } = useTranslation();
   const name = formatFullName(enrollment);
-  const { mutate, isPending } = useApiMutation(['pupils'], {
+  const { mutate, isPending, isSuccess } = useApiMutation(['pupils'], {
     async mutationFn() {
       const { pupil_id, first_name } = enrollment;
       const deletion = await confirmRecordDeletion(
@@ -41,6 +42,8 @@ function AddToRollButton({
       showToast(t('rolls.addedToRoll', { name, date: formatDate(date, 'full') }));
     },
   });
+  // The row leaves when the roster is downloaded again, and the next pupil's takes its position.
+  useLayoutEffect(() => (isSuccess ? startTapGuard : undefined), [isSuccess]);
   return (
     <Button
       isCompact

@@ -38,8 +38,9 @@ export function LessonRow({ lesson, showsTeacher, onPress }: LessonRowProps): Re
   const { t } = useTranslation();
   const { slot, statuses, cancellationReason, isSubstitution, replacement } = lesson;
   const hasDraft = useHasDraft(lesson);
-  const description = slot.room ? formatRoom(slot.room) : slot.subject;
-  const details = statuses ? formatStatusCounts(statuses) : !showsTeacher && description;
+  const roomOrSubject = slot.room ? formatRoom(slot.room) : slot.subject;
+  const description = showsTeacher ? slot.teacher_name : roomOrSubject;
+  const details = statuses ? formatStatusCounts(statuses) : description;
   const replacementLabel =
     replacement &&
     t('rolls.home.replacement', { name: replacement.teacher_name ?? t('common.formerMember') });
@@ -48,7 +49,6 @@ export function LessonRow({ lesson, showsTeacher, onPress }: LessonRowProps): Re
       isOutlined
       title={showsTeacher ? slot.subject : slot.class_name}
       subtitle={joinDetails(
-        showsTeacher && slot.teacher_name,
         isSubstitution && t('rolls.home.substitution'),
         replacementLabel,
         cancellationReason ? t(`rolls.notHeld.reason.${cancellationReason}`) : details,

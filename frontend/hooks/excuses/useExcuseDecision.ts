@@ -27,10 +27,10 @@ export function useExcuseDecision(): ExcuseDecision {
         path: { excuse_id: excuse.id },
         body: { state, expected_state: excuse.state },
       }),
-    async onSuccess(_response, { excuse, state }) {
+    onSuccess(_response, { excuse, state }) {
       showToast(t(`excuses.toast.${excuse.state === 'accepted' ? 'undone' : state}`));
-      await waitForRefetch();
     },
+    onSettled: waitForRefetch,
   });
 
   async function confirmDecision(excuse: ExcuseSummary, state: Decision): Promise<boolean> {

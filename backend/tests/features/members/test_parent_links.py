@@ -43,3 +43,9 @@ def test_update_parent_links_returns_422_for_a_teacher(admin_client, teacher, pu
     response = put_pupils(admin_client, teacher, [pupil])
 
     assert get_error(response) == (422, "member_not_parent")
+
+
+def test_account_lists_the_linked_children(parent_client, pupil):
+    [membership] = parent_client.get("/me").json["memberships"]
+
+    assert membership["child_ids"] == [str(pupil.id)]

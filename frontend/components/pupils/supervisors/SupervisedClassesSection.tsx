@@ -54,6 +54,7 @@ export function SupervisedClassesSection({
           isOutlined
           title={name}
           subtitle={describeRolls(lessons)}
+          leading={<IconCircle name="checkmark-done" />}
           trailing={
             missingCount > 0 ? (
               <Badge

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Form, useForm } from '@/hooks/useForm';
@@ -22,6 +24,7 @@ export function useDeletionRequestForm(staff: Member[]): DeletionRequestState {
   const { t } = useTranslation();
   const account = useAccount();
   const membership = useMembership();
+  const [requestId] = useState(() => randomUUID());
   const otherStaffMembers = staff.filter(
     ({ active, user_id }) => active && user_id !== null && user_id !== account.id,
   );
@@ -46,7 +49,7 @@ export function useDeletionRequestForm(staff: Member[]): DeletionRequestState {
       const successor = candidates.find(({ id }) => id === values.successor_member_id);
       // Not a mutation: its invalidation would refetch queries that the server now refuses.
       await createDeletionRequest({
-        body: { member_id: membership.id, successor_member_id: successor?.id },
+        body: { id: requestId, member_id: membership.id, successor_member_id: successor?.id },
       });
       await refreshAccount();
       showToast(t('settings.deletion.sent'));

@@ -13,6 +13,7 @@ import {
 } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
 import { getFullListOptions } from '@/services/api/pagination';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import { showToast } from '@/stores/toastStore';
 
 type SubmissionFilter = { outcome: 'pending_approval' } | { slot_id: string; date: string };
@@ -53,9 +54,8 @@ export function useSubmissionDecision(): UseMutationResult<number, Error, Decisi
     },
     // The buttons stay disabled until the list shows what the remaining submissions would change.
     onSettled: () =>
-      queryClient.invalidateQueries(
-        { queryKey: listRollSubmissionsQueryKey() },
-        { cancelRefetch: false },
-      ),
+      queryClient
+        .invalidateQueries({ queryKey: listRollSubmissionsQueryKey() }, { cancelRefetch: false })
+        .then(startTapGuard),
   });
 }

@@ -65,3 +65,15 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+it('offers Create school once the operator has allowed it', async () => {
+  const account = { ...buildAccount('admin'), memberships: [] };
+  mockApi.onGet('/me').reply(200, account);
+  const { user } = renderScreen(JoinSchoolScreen, {
+    account: { ...account, can_create_school: false },
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Check again' }));
+
+  expect(await screen.findByRole('button', { name: /^Create school/ })).toBeOnTheScreen();
+});
