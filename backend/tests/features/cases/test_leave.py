@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.alerts import RollSubmitter
 from tests.support.cases import (
     RETURN_DATE,
     get_only_case,
@@ -13,6 +14,7 @@ from tests.support.cases import (
     post_note,
 )
 from tests.support.dates import NOW, TODAY, TOMORROW, YESTERDAY
+from tests.support.excuses import post_excuse
 from tests.support.factories import create_case, create_pupil
 from tests.support.pupils import reenroll_pupil, withdraw_pupil
 from tests.support.responses import VALIDATION_FAILED, get_error
@@ -33,6 +35,15 @@ def test_leave_continues_the_open_case(admin_client, pupil):
     post_leave(admin_client, pupil)
 
     assert get_only_case(admin_client)["id"] == str(case.id)
+
+
+def test_excuse_during_a_leave_keeps_the_case_open(admin_client, class_group, teacher, pupil):
+    RollSubmitter(admin_client, class_group, teacher).submit_days([pupil], ["A"] * 5)
+    post_leave(admin_client, pupil, date=str(TODAY))
+
+    post_excuse(admin_client, pupil, YESTERDAY)
+
+    assert get_only_case(admin_client)["trigger"] == "absence"
 
 
 def test_pupil_on_leave_is_on_no_roll(admin_client, class_group, slot, pupil):
