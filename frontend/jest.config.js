@@ -14,12 +14,18 @@ const UNTRANSPILED_PACKAGES = [
   'internmap',
 ];
 
+/** Android runs every test. iOS repeats those of the code that differs by platform. */
+const TEST_PATTERNS = {
+  android: ['**/*'],
+  ios: ['app/*', 'notifications/*', 'platform/*', 'services/device/*', 'ui/*'],
+};
+
 function buildProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
-    testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    testMatch: TEST_PATTERNS[platform].map((pattern) => `<rootDir>/tests/${pattern}.test.{ts,tsx}`),
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-worklets/jest/resolver',
