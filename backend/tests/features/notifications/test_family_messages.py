@@ -1,11 +1,18 @@
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
+from sqlalchemy import update
 
+from nipo.models import Notification
 from tests.support.alerts import list_alerts
 from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO, YESTERDAY
 from tests.support.excuses import patch_excuse, post_excuse
-from tests.support.factories import create_case, create_member, create_parent_link
+from tests.support.factories import (
+    create_case,
+    create_member,
+    create_parent_link,
+    execute_statement,
+)
 from tests.support.notifications import run_task, send_notifications
 from tests.support.pupils import withdraw_pupil
 from tests.support.responses import get_error
@@ -92,6 +99,18 @@ def test_unsent_messages_merge_into_one_per_number(roll_submitter, school, pupil
         "Collège Baobab: Fatou keeps missing school, most recently on 23, 24 and 25 February. "
         "Please contact the school."
     ]
+
+
+def test_reminder_follows_a_message_that_was_being_sent(roll_submitter, pupil, parent, notifier):
+    roll_submitter.submit_days([pupil], ["A"] * 4, YESTERDAY)
+    roll_submitter.submit_day([pupil], "A")
+
+    # The gateway's acceptance overrides a cancellation that came during the attempt.
+    execute_statement(
+        update(Notification).filter_by(state="cancelled").values(state="sent", phone=parent.phone)
+    )
+
+    assert count_reminders(notifier) == 1
 
 
 def test_merged_message_reports_the_alert_when_its_case_is_corrected(

@@ -126,16 +126,15 @@ def _is_duplicate_sms(notification: Notification, recipient: Member) -> bool:
 def _build_same_content_condition(notification: Notification) -> ColumnElement[bool]:
     if notification.announcement_id:
         return Notification.announcement_id == notification.announcement_id
+    if notification.last_absence_date:
+        return and_(
+            Notification.pupil_id == notification.pupil_id,
+            Notification.kind == notification.kind,
+            Notification.last_absence_date == notification.last_absence_date,
+        )
     alert_ids = select(AlertNotification.alert_id).filter_by(notification_id=notification.id)
-    shares_alert = Notification.id.in_(
+    return Notification.id.in_(
         select(AlertNotification.notification_id).where(AlertNotification.alert_id.in_(alert_ids))
-    )
-    if notification.last_absence_date is None:
-        return shares_alert
-    return shares_alert | and_(
-        Notification.pupil_id == notification.pupil_id,
-        Notification.kind == notification.kind,
-        Notification.last_absence_date == notification.last_absence_date,
     )
 
 
