@@ -107,6 +107,7 @@ test('a threshold saved in Settings applies to the next roll', async ({ server, 
   await openSettingsRow(page, 'Alert thresholds');
   await page.getByRole('radio', { name: 'Day', exact: true }).click();
   await fillField(page, 'Number of absences', '1');
+  await page.getByText('Today, 0 pupils of 1 would be alerted.').waitFor();
   await pressButton(page, 'Save');
   await getVisibleText(page, 'Thresholds saved').waitFor();
   await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils, pupils));

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OwnFollowUpsSection } from '@/components/cases/OwnFollowUpsSection';
+import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
 import { SupervisedClassesSection } from '@/components/pupils/supervisors/SupervisedClassesSection';
 import { ExpiredDraftReminder } from '@/components/rolls/ExpiredDraftReminder';
 import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
@@ -96,6 +97,7 @@ export function TeacherHomeScreen(): ReactElement {
             )}
             {isSupervisor && <OwnFollowUpsSection />}
             {isSupervisor && <SupervisedClassesSection date={date} now={now} />}
+            <NotificationOptInCard />
             <Touchable
               className="min-h-12 items-center justify-center"
               onPress={() => navigation.navigate('SyncQueue')}
