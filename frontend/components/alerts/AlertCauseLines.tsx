@@ -22,9 +22,10 @@ export function AlertCauseLines({ alerts }: { alerts: AlertGroup }): ReactElemen
       <ReasonLine icon={KIND_ICONS[kind]} tone="muted" text={describeAlertCause(newestAlert)} />
     );
   }
+  const alertsByKind = [...alerts].sort((first, second) => second.kind.localeCompare(first.kind));
   return (
     <View className="gap-1.5">
-      {alerts.map((alert) => (
+      {alertsByKind.map((alert) => (
         <ReasonLine
           key={alert.id}
           icon={KIND_ICONS[alert.kind]}

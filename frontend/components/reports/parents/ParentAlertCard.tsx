@@ -68,7 +68,7 @@ export function ParentAlertCard({ alerts, onOpenPupil }: ParentAlertCardProps): 
         <ListRow
           title={name}
           subtitle={joinDetails(
-            ...alerts.map(({ kind }) => t(`alerts.kind.${kind}`)),
+            alert.pupil.class_name,
             formatRelativeDate(alert.opened_date, today),
           )}
           leading={<Avatar name={name} />}
