@@ -15,8 +15,12 @@ from pathlib import Path
 import psycopg
 import pytest
 from flask_migrate import downgrade, upgrade
+from sqlalchemy import select
 
 from nipo.app import AppDependencies, create_app
+from nipo.database.session import db
+from nipo.database.transactions import open_system_transaction
+from nipo.models import Excuse
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
 from tests.support.accounts import build_headers
@@ -107,3 +111,10 @@ def test_released_note_becomes_confidential_and_keeps_its_step(clients_by_revisi
     [note] = get(f"/pupils/{item['pupil_id']}/notes").json["items"]
 
     assert (note["is_confidential"], item["next_step"]["date"]) == (True, "2027-03-01")
+
+
+def test_upgrade_makes_every_excuse_note_confidential(clients_by_revision):
+    statement = select(Excuse.is_confidential).where(Excuse.note.is_not(None))
+
+    with clients_by_revision["0006"].application.app_context(), open_system_transaction():
+        assert set(db.session.scalars(statement)) == {True}
