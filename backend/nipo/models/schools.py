@@ -1,12 +1,27 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Index
+from pydantic import TypeAdapter
+from sqlalchemy import JSON, Dialect, Index, TypeDecorator
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from nipo.models.base import Base, PrimaryId, SchoolEntity, build_school_foreign_key
 from nipo.rules.enums import AlertCountUnit, Language
 from nipo.rules.periods import DateRange
+from nipo.rules.roll_modes import RollMode, RollModePeriod
+
+_PERIODS_ADAPTER = TypeAdapter(list[RollModePeriod])
+
+
+class RollModePeriods(TypeDecorator[list[RollModePeriod]]):
+    impl = JSON
+    cache_ok = True
+
+    def process_bind_param(self, value: list[RollModePeriod] | None, dialect: Dialect) -> object:
+        return _PERIODS_ADAPTER.dump_python(value or [], mode="json")
+
+    def process_result_value(self, value: object, dialect: Dialect) -> list[RollModePeriod]:
+        return _PERIODS_ADAPTER.validate_python(value or [])
 
 
 class School(Base):
@@ -27,6 +42,8 @@ class School(Base):
     gap_flag_pts: Mapped[int] = mapped_column(default=5)
     # In segments, set by the operator. None selects the default for the school's size.
     monthly_sms_limit: Mapped[int | None]
+    # Oldest first. Until an admin chooses a mode, it is empty and rolls are taken by lesson.
+    roll_mode_periods: Mapped[list[RollModePeriod]] = mapped_column(RollModePeriods, default=list)
 
     # The local date for which term_start, term_end and the pupils' counts were derived.
     counts_as_of_date: Mapped[date]
@@ -36,6 +53,15 @@ class School(Base):
     @property
     def term_dates(self) -> DateRange:
         return DateRange(self.term_start, self.term_end)
+
+    @property
+    def roll_mode(self) -> RollMode:
+        """The latest choice, which can start on a future date."""
+        return self.latest_roll_mode_period.roll_mode
+
+    @property
+    def latest_roll_mode_period(self) -> RollModePeriod:
+        return self.roll_mode_periods[-1] if self.roll_mode_periods else RollModePeriod()
 
 
 class CalendarPeriod(SchoolEntity):

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import SchoolEntity, build_school_foreign_key
 from nipo.rules.periods import DateRange
+from nipo.rules.roll_modes import RegisterKind
 
 
 class TimetableSlot(SchoolEntity):
@@ -17,11 +18,14 @@ class TimetableSlot(SchoolEntity):
         build_school_foreign_key("group_id", "pupil_group", cascade=True),
         Index(None, "class_id", "weekday"),
         Index(None, "teacher_member_id", "school_id"),
-        Index(None, "school_id", "weekday", "class_id", "valid_until"),
+        Index(None, "school_id", "weekday", "class_id", "valid_until", "register_kind"),
+        Index(None, "class_id", "register_kind"),
     )
 
     class_id: Mapped[UUID]
-    teacher_member_id: Mapped[UUID]
+    # Set for a register slot, which has no teacher: its class's supervisors take its roll.
+    register_kind: Mapped[RegisterKind | None]
+    teacher_member_id: Mapped[UUID | None]
     subject: Mapped[str]
     weekday: Mapped[int]
     start: Mapped[datetime.time]

@@ -7,8 +7,10 @@ from pydantic_core import PydanticCustomError
 
 from nipo.features.alerts.preview.schemas import AlertAbsences, AlertWindowDays, RiskRatePct
 from nipo.features.schools.rules import COUNTRY_TIMEZONES, TIMEZONES
+from nipo.features.timetable.registers.schemas import RollModePeriodResponse, RollModeUpdate
 from nipo.rules.enums import AlertCountUnit, Language
-from nipo.schemas.base import CreateModel, RequestModel, ResponseModel, UpdateModel
+from nipo.rules.roll_modes import RollMode
+from nipo.schemas.base import CreateModel, RequestModel, ResponseModel
 from nipo.schemas.fields import IsoDate, Name, ShortText
 
 
@@ -51,10 +53,11 @@ class SchoolCreate(CreateModel):
     language: Language | None = None
 
 
-class SchoolUpdate(UpdateModel):
+class SchoolUpdate(RollModeUpdate):
     """A new country without a timezone selects that country's default time zone.
 
-    term_start and term_end change the current term, as PATCH /terms/{term_id} does.
+    term_start and term_end change the current term, as PATCH /terms/{term_id} does. A change of
+    roll_mode to or from `lesson` sets alert_count_unit to match.
     """
 
     nullable_fields = frozenset({"phone"})
@@ -89,6 +92,10 @@ class SchoolResponse(ResponseModel):
     alert_count_unit: AlertCountUnit
     risk_rate_pct: int
     gap_flag_pts: int
+    roll_mode: RollMode = Field(default=RollMode.LESSON, description="That of the last period.")
+    roll_mode_periods: list[RollModePeriodResponse] = Field(
+        default=[], description="Oldest first. Empty until an admin chooses a mode."
+    )
 
 
 class TimezoneQuery(RequestModel):

@@ -14,6 +14,8 @@ from nipo.features.schools.calendar.schemas import CalendarPeriodUpdate
 from nipo.features.schools.calendar.services import update_period
 from nipo.features.schools.rules import COUNTRY_TIMEZONES, get_default_language
 from nipo.features.schools.schemas import SchoolCreate, SchoolUpdate
+from nipo.features.timetable.registers.schemas import RollModeUpdate
+from nipo.features.timetable.registers.services import change_roll_mode
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, School, Term, User
@@ -84,7 +86,11 @@ def update_school(caller: Caller, school_id: UUID, payload: SchoolUpdate) -> Sch
     previous_window_days = school.alert_window_days
     if payload.country and payload.country != school.country:
         school.timezone = COUNTRY_TIMEZONES[payload.country][0]
-    payload.apply_changes(school, exclude={"phone", "term_start", "term_end"})
+    if payload.get_changes().keys() & RollModeUpdate.model_fields:
+        change_roll_mode(school, payload)
+    payload.apply_changes(
+        school, exclude={"phone", "term_start", "term_end", *RollModeUpdate.model_fields}
+    )
     if "phone" in payload.model_fields_set:
         school.phone = validate_optional_phone(payload.phone, school.country, field="phone")
     if has_stale_counts(school) or school.alert_window_days != previous_window_days:

@@ -1,18 +1,24 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select, true, union_all
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
-from nipo.database.scopes import IS_TAUGHT_SLOT
+from nipo.database.scopes import IS_TAUGHT_SLOT, supervised_class
 from nipo.database.session import db
 from nipo.database.sql_functions import SubtractDays
 from nipo.errors import InaccessibleIdError
 from nipo.features.timetable.groups.queries import list_other_group_ids
+from nipo.features.timetable.lessons.queries import (
+    IS_REGISTER,
+    list_suspensions,
+    select_first_supervisor_id,
+)
 from nipo.features.timetable.schemas import (
+    OpenDateRangeResponse,
     SubjectPage,
     SubjectQuery,
     SubjectResponse,
@@ -24,24 +30,40 @@ from nipo.models import ClassGroup, Member, Pupil, PupilGroup, School, Timetable
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 
 _IS_CURRENT = TimetableSlot.valid_until.is_(None)
+_TEACHER_ID = func.coalesce(
+    TimetableSlot.teacher_member_id, select_first_supervisor_id(TimetableSlot.class_id)
+)
 SELECT_SLOTS = (
     select(
-        *TimetableSlot.__table__.columns,
+        *(
+            column
+            for column in TimetableSlot.__table__.columns
+            if column.key != "teacher_member_id"
+        ),
+        Member.id.label("teacher_member_id"),
         ClassGroup.name.label("class_name"),
         Member.display_name.label("teacher_name"),
         PupilGroup.name.label("group_name"),
     )
-    .join(ClassGroup, ClassGroup.id == TimetableSlot.class_id)
-    .join(Member, Member.id == TimetableSlot.teacher_member_id)
+    .join_from(TimetableSlot, ClassGroup, ClassGroup.id == TimetableSlot.class_id)
+    .outerjoin(Member, Member.id == _TEACHER_ID)
     .outerjoin(PupilGroup, PupilGroup.id == TimetableSlot.group_id)
 )
+
+
+def build_slot_response(row: object) -> TimetableSlotResponse:
+    """row is one of SELECT_SLOTS."""
+    slot = TimetableSlotResponse.model_validate(row)
+    periods = list_suspensions(slot.school_id, slot.register_kind)
+    slot.suspensions = [OpenDateRangeResponse.model_validate(period) for period in periods]
+    return slot
 
 
 def get_slot(slot_id: UUID) -> TimetableSlotResponse:
     row = db.session.execute(SELECT_SLOTS.where(TimetableSlot.id == slot_id)).one_or_none()
     if row is None:
         raise InaccessibleIdError(TimetableSlot.__tablename__, slot_id)
-    return TimetableSlotResponse.model_validate(row)
+    return build_slot_response(row)
 
 
 def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
@@ -65,12 +87,24 @@ def list_slots(caller: Caller, query: TimetableSlotQuery) -> TimetableSlotPage:
         )
     if query.teacher_member_id:
         get_entity(Member, query.teacher_member_id, school_id=query.school_id)
-        statement = statement.where(TimetableSlot.teacher_member_id == query.teacher_member_id)
+        statement = statement.where(_build_teacher_condition(query.teacher_member_id))
 
     order_by = [TimetableSlot.weekday, TimetableSlot.start, TimetableSlot.id]
     rows, next_cursor = fetch_page(statement, query, order_by)
-    items = [TimetableSlotResponse.model_validate(row) for row in rows]
+    items = [build_slot_response(row) for row in rows]
     return TimetableSlotPage(items=items, next_cursor=next_cursor)
+
+
+def _build_teacher_condition(member_id: UUID) -> ColumnElement[bool]:
+    """Match the member's lessons, and the registers of the classes that they supervise."""
+    class_ids = select(supervised_class.c.class_id).filter_by(member_id=member_id)
+    slot_ids = select(TimetableSlot.id).correlate(None)
+    return TimetableSlot.id.in_(
+        union_all(
+            slot_ids.filter_by(teacher_member_id=member_id),
+            slot_ids.where(IS_REGISTER, TimetableSlot.class_id.in_(class_ids)),
+        )
+    )
 
 
 def list_subjects(caller: Caller, query: SubjectQuery) -> SubjectPage:
@@ -81,6 +115,7 @@ def list_subjects(caller: Caller, query: SubjectQuery) -> SubjectPage:
                 TimetableSlot.school_id, query.school_id, Permission.MANAGE_TIMETABLE
             ),
             true() if query.include_ended else _IS_CURRENT,
+            ~IS_REGISTER,
         )
         .group_by(TimetableSlot.subject)
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from nipo.rules.names import MAX_NAME_LENGTH
+from nipo.rules.roll_modes import RegisterKind
 from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel, UpdateModel
 from nipo.schemas.fields import NORMALIZED_NAME, Name, TimeOfDay
 
@@ -89,6 +90,13 @@ class SubjectUpdate(RequestModel):
     new_name: Name
 
 
+class OpenDateRangeResponse(ResponseModel):
+    """Both dates are inclusive, and null is an open bound."""
+
+    start_date: date | None
+    end_date: date | None
+
+
 class TimetableSlotResponse(ResponseModel):
     """The slot accepts rolls from valid_from to valid_until, both inclusive; null is unbounded.
 
@@ -101,7 +109,10 @@ class TimetableSlotResponse(ResponseModel):
     school_id: UUID
     class_id: UUID
     class_name: str
-    teacher_member_id: UUID
+    register_kind: RegisterKind | None = Field(default=None, description="Null for a lesson.")
+    teacher_member_id: UUID | None = Field(
+        description="A register has its class's first supervisor, or null. A lesson always has one."
+    )
     teacher_name: str | None
     subject: str
     weekday: int
@@ -118,6 +129,9 @@ class TimetableSlotResponse(ResponseModel):
     valid_until: date | None
     cancelled_date: date | None
     successor_id: UUID | None
+    suspensions: list[OpenDateRangeResponse] = Field(
+        default=[], description="When a lesson takes no roll, because the school marks registers."
+    )
 
 
 class TimetableSlotPage(Page[TimetableSlotResponse]):

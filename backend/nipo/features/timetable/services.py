@@ -56,7 +56,7 @@ def create_slots(caller: Caller, payload: TimetableSlotCreate) -> TimetableSlot:
 
 def update_slot(caller: Caller, slot_id: UUID, payload: TimetableSlotUpdate) -> TimetableSlot:
     """Return the slot, or its successor when an edit in place would change its past lessons."""
-    slot, admin = load_for_write(caller, TimetableSlot, slot_id, Permission.MANAGE_TIMETABLE)
+    slot, admin = _load_lesson_slot(caller, slot_id)
     school = admin.school
     changes = payload.get_changes()
     values = {name: changes[name] for name in changes.keys() - _OPTION_FIELDS}
@@ -81,7 +81,7 @@ def update_slot(caller: Caller, slot_id: UUID, payload: TimetableSlotUpdate) -> 
 
 def delete_slot(caller: Caller, slot_id: UUID) -> None:
     """If the slot has been replaced, end the version that is on the timetable."""
-    slot, admin = load_for_write(caller, TimetableSlot, slot_id, Permission.MANAGE_TIMETABLE)
+    slot, admin = _load_lesson_slot(caller, slot_id)
     slot = get_latest_version(slot)
     if slot.valid_until is None:
         end_slots(admin.school, [slot])
@@ -89,9 +89,9 @@ def delete_slot(caller: Caller, slot_id: UUID) -> None:
 
 
 def end_class_slots(school: School, class_id: UUID) -> Sequence[TimetableSlot]:
-    """Remove every slot of the class from the timetable, and return them."""
+    """Remove every lesson of the class from the timetable, and return them."""
     slots = db.session.scalars(
-        select(TimetableSlot).filter_by(class_id=class_id, valid_until=None)
+        select(TimetableSlot).filter_by(class_id=class_id, valid_until=None, register_kind=None)
     ).all()
     end_slots(school, slots)
     publish_timetable_change(school.id, {class_id})
@@ -103,7 +103,7 @@ def rename_subject(caller: Caller, payload: SubjectUpdate) -> None:
     authorize_write(caller, payload.school_id, Permission.MANAGE_TIMETABLE)
     class_ids = db.session.scalars(
         update(TimetableSlot)
-        .filter_by(school_id=payload.school_id, subject=payload.name)
+        .filter_by(school_id=payload.school_id, subject=payload.name, register_kind=None)
         .values(subject=payload.new_name)
         .returning(TimetableSlot.class_id)
         .execution_options(synchronize_session=False)
@@ -121,6 +121,14 @@ def validate_teacher(member_id: UUID, school_id: UUID, *, field: str = "teacher_
 def publish_timetable_change(school_id: UUID, class_ids: set[UUID]) -> None:
     pupil_ids = db.session.scalars(select(Pupil.id).where(Pupil.class_id.in_(class_ids))).all()
     publish_change(school_id, Topic.TIMETABLE, pupil_ids=pupil_ids)
+
+
+def _load_lesson_slot(caller: Caller, slot_id: UUID) -> tuple[TimetableSlot, Member]:
+    slot, admin = load_for_write(caller, TimetableSlot, slot_id, Permission.MANAGE_TIMETABLE)
+    if slot.register_kind:
+        message = f"slot_id={slot_id} is a register; change the school's register_times instead"
+        raise ConflictError("slot_is_register", message)
+    return slot, admin
 
 
 def _validate_group(group_id: UUID | None, class_id: UUID, school_id: UUID) -> None:

@@ -142,7 +142,10 @@ def test_dashboard_gives_an_admin_the_setup_progress(admin_client, class_group, 
         "first_class_id": str(class_group.id),
         "has_pupils": True,
         "has_teachers": False,
+        "has_invited_teachers": False,
         "has_slots": False,
+        "has_supervisors": False,
+        "has_parents": False,
         "missing_roll_count": 0,
     }
 

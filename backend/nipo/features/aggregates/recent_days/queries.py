@@ -25,7 +25,11 @@ from sqlalchemy import (
 from nipo.database.session import db
 from nipo.database.sql_functions import Greatest
 from nipo.features.aggregates.recent_days.schemas import RecentDayResponse
-from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
+from nipo.features.timetable.lessons.queries import (
+    IS_REGISTER,
+    build_register_day_condition,
+    select_lesson_pupil_ids,
+)
 from nipo.models import AttendanceDay, LessonCancellation, Pupil, TimetableSlot
 
 RECENT_DAY_COUNT = 10
@@ -38,6 +42,7 @@ _SCHEDULED_LESSON_COUNT = (
         TimetableSlot.weekday == bindparam("weekday"),
         func.coalesce(TimetableSlot.valid_from, _TODAY) <= _TODAY,
         func.coalesce(TimetableSlot.valid_until, _TODAY) >= _TODAY,
+        build_register_day_condition(Pupil.class_id, _TODAY) == IS_REGISTER,
         TimetableSlot.cancelled_date.is_distinct_from(_TODAY),
         ~exists().where(
             LessonCancellation.school_id == TimetableSlot.school_id,

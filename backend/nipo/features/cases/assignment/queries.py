@@ -11,6 +11,7 @@ from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
 from nipo.errors import InaccessibleIdError
 from nipo.features.cases.assignment.schemas import AssigneeResponse
+from nipo.features.timetable.lessons.queries import select_first_supervisor_id
 from nipo.models import IS_OPEN_CASE, Case, Member, Pupil
 
 # Each expression is correlated with the enclosing statement's Pupil.
@@ -19,9 +20,7 @@ _SELECT_SUPERVISOR_IDS = (
     .where(supervised_class.c.class_id == Pupil.class_id)
     .correlate(Pupil)
 )
-FIRST_SUPERVISOR_ID = (
-    _SELECT_SUPERVISOR_IDS.order_by(supervised_class.c.position).limit(1).scalar_subquery()
-)
+FIRST_SUPERVISOR_ID = select_first_supervisor_id(Pupil.class_id)
 _CAN_BE_ASSIGNED = and_(
     Member.school_id == Pupil.school_id,
     Member.active,

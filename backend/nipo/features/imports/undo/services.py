@@ -10,6 +10,7 @@ from nipo.errors import InaccessibleIdError
 from nipo.features.imports.undo.queries import HAS_NO_HISTORY
 from nipo.features.imports.undo.schemas import ImportUndoResponse
 from nipo.features.pupils.services import erase_pupils
+from nipo.features.timetable.lessons.queries import IS_REGISTER
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, Enrollment, Pupil, TimetableSlot
 
@@ -31,7 +32,7 @@ def undo_import(caller: Caller, school_id: UUID, import_id: UUID) -> ImportUndoR
             ClassGroup.school_id == school_id,
             ClassGroup.import_id == import_id,
             ~exists().where(Enrollment.class_id == ClassGroup.id),
-            ~exists().where(TimetableSlot.class_id == ClassGroup.id),
+            ~exists().where(TimetableSlot.class_id == ClassGroup.id, ~IS_REGISTER),
         )
     )
     publish_change(school_id, Topic.CLASSES)

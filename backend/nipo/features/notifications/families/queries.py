@@ -35,6 +35,7 @@ def find_family_content(notification: Notification) -> NotificationContent | Non
     return build_family_content(
         text_kind,
         get_recipient_language(school, notification),
+        roll_mode=school.roll_mode,
         school_name=school.name,
         school_phone=school.phone and format_local_phone(school.phone, school.country),
         first_name=pupil.first_name,

@@ -13,6 +13,7 @@ from babel.lists import format_list
 from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.rules import convert_to_gsm
 from nipo.rules.enums import AlertKind, Language
+from nipo.rules.roll_modes import RollMode
 
 
 class TextKind(Enum):
@@ -39,6 +40,8 @@ class _Templates:
     first_day_of_month: str
     dates: _PluralForms
     absences: Mapping[TextKind, str]
+    # Replacements for a school that marks registers.
+    register_absences: Mapping[TextKind, str]
     no_unexcused_absence: str
     contact_request: str
     call_request: str
@@ -57,6 +60,7 @@ _TEMPLATES = {
             TextKind.LOW_RATE: "{first_name} has low attendance this term and was absent {dates}.",
             TextKind.CASE: "{first_name} keeps missing school, most recently {dates}.",
         },
+        register_absences={TextKind.REPEATED_ABSENCE: "{first_name} missed school {dates}."},
         no_unexcused_absence="{first_name} has low attendance, with no recent unexcused absence.",
         contact_request="Please contact the school.",
         call_request="Please call us on {phone}.",
@@ -72,6 +76,10 @@ _TEMPLATES = {
             TextKind.REPEATED_ABSENCE: "{first_name} a manqué des cours {dates}.",
             TextKind.LOW_RATE: "{first_name} manque trop de cours, notamment {dates}.",
             TextKind.CASE: "{first_name} continue de manquer l’école, dernièrement {dates}.",
+        },
+        register_absences={
+            TextKind.REPEATED_ABSENCE: "{first_name} a manqué l’école {dates}.",
+            TextKind.LOW_RATE: "{first_name} manque trop l’école, notamment {dates}.",
         },
         no_unexcused_absence=(
             "{first_name} a un taux de présence faible, sans absence non justifiée récente."
@@ -103,6 +111,7 @@ def build_family_content(
     school_phone: str | None,
     first_name: str,
     absence_dates: Collection[date],
+    roll_mode: RollMode = RollMode.LESSON,
 ) -> NotificationContent:
     templates = _TEMPLATES[language]
     request = (
@@ -110,20 +119,28 @@ def build_family_content(
         if school_phone
         else templates.contact_request
     )
-    body = f"{describe_absences(text_kind, language, first_name, absence_dates)} {request}"
+    absences = describe_absences(text_kind, language, first_name, absence_dates, roll_mode)
+    body = f"{absences} {request}"
     sms_body = convert_to_gsm(templates.sms.format(title=school_name, body=body))
     return NotificationContent(school_name, body, sms_body)
 
 
 def describe_absences(
-    text_kind: TextKind, language: Language, first_name: str, absence_dates: Collection[date]
+    text_kind: TextKind,
+    language: Language,
+    first_name: str,
+    absence_dates: Collection[date],
+    roll_mode: RollMode,
 ) -> str:
     templates = _TEMPLATES[language]
     if not absence_dates:
         return templates.no_unexcused_absence.format(first_name=first_name)
     dates = sorted(absence_dates)[-_MAX_DATE_COUNTS[text_kind] :]
     date_phrase = templates.dates.select_form(len(dates)).format(_format_dates(dates, templates))
-    return templates.absences[text_kind].format(first_name=first_name, dates=date_phrase)
+    template = templates.absences[text_kind]
+    if roll_mode != RollMode.LESSON:
+        template = templates.register_absences.get(text_kind, template)
+    return template.format(first_name=first_name, dates=date_phrase)
 
 
 def describe_counts(language: Language, *, alerted_pupil_count: int, case_count: int) -> str:

@@ -13,6 +13,7 @@ from nipo.features.cases.lifecycle.services import assign_class_cases
 from nipo.features.members.supervisors.schemas import SupervisorsUpdate
 from nipo.features.pupils.classes.rules import build_class_sort_key
 from nipo.features.pupils.classes.schemas import ClassGroupCreate, ClassGroupUpdate
+from nipo.features.timetable.registers.services import sync_register_slots
 from nipo.features.timetable.services import end_class_slots, validate_teacher
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, ClassSupervisor, Pupil, Roll, School, TimetableSlot
@@ -20,14 +21,15 @@ from nipo.rules.names import build_sort_key
 
 
 def create_class(caller: Caller, payload: ClassGroupCreate) -> ClassGroup:
-    authorize_write(caller, payload.school_id, Permission.MANAGE_PUPILS)
+    admin = authorize_write(caller, payload.school_id, Permission.MANAGE_PUPILS)
     if class_group := find_created_entity(ClassGroup, payload.id, school_id=payload.school_id):
         return class_group
     publish_change(payload.school_id, Topic.CLASSES)
     class_group = ClassGroup(**payload.model_dump(), sort_key=build_class_sort_key(payload.name))
     class_group.level = _resolve_level_spelling(payload.school_id, payload.level)
     reject_duplicate_name(class_group)
-    return insert_entity(class_group)
+    sync_register_slots(admin.school, [insert_entity(class_group)])
+    return class_group
 
 
 def update_class(caller: Caller, class_id: UUID, payload: ClassGroupUpdate) -> None:
@@ -42,6 +44,8 @@ def update_class(caller: Caller, class_id: UUID, payload: ClassGroupUpdate) -> N
     if payload.level:
         _change_level(class_group, payload.level)
     class_group.sort_key = build_class_sort_key(class_group.name)
+    if payload.archived is False:
+        sync_register_slots(admin.school, [class_group])
     publish_change(class_group.school_id, Topic.CLASSES, Permission.READ_SCHOOL)
 
 
@@ -60,6 +64,7 @@ def replace_supervisors(caller: Caller, class_id: UUID, payload: SupervisorsUpda
 def archive_class(school: School, class_group: ClassGroup) -> Sequence[TimetableSlot]:
     """Return the slots that this ends."""
     class_group.archived = True
+    sync_register_slots(school, [class_group])
     return end_class_slots(school, class_group.id)
 
 

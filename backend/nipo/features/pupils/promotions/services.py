@@ -29,6 +29,7 @@ from nipo.features.pupils.promotions.queries import (
     list_unchanged_enrollments,
 )
 from nipo.features.pupils.promotions.schemas import PromotionCreate, PromotionUndoResponse
+from nipo.features.timetable.registers.services import sync_register_slots
 from nipo.features.timetable.slots.services import restore_slots
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
@@ -80,6 +81,7 @@ def undo_promotion(caller: Caller, class_id: UUID) -> PromotionUndoResponse:
         raise ConflictError("new_class_has_roll", message)
     class_group.archived = False
     reject_duplicate_name(class_group)
+    sync_register_slots(school, [class_group])
 
     enrollments = list_unchanged_enrollments(promotion)
     for pupil, enrollment in enrollments:

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Row, ScalarSelect, distinct, func, or_, se
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.access.scopes import build_pupil_scope
+from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
 from nipo.features.aggregates.queries import IS_ABSENT
 from nipo.features.aggregates.rules import GenderCounts, is_gap_flagged, sum_gender_counts
@@ -28,6 +29,7 @@ from nipo.features.reports.queries import (
     get_min_gap_threshold,
     sum_reported_days,
 )
+from nipo.features.timetable.lessons.queries import IS_REGISTER
 from nipo.integrations.clock import get_today
 from nipo.models import (
     IS_ABSENT_OR_LATE,
@@ -40,6 +42,7 @@ from nipo.models import (
     Excuse,
     Invite,
     Member,
+    ParentLink,
     Pupil,
     Roll,
     RollSubmission,
@@ -202,15 +205,17 @@ def _find_setup_progress(
         return None
     class_ids = select(ClassGroup.id).filter_by(school_id=school_id, archived=False)
     coverage = count_reported_rolls(caller, term_scopes)[school_id]
+    is_teacher = (Member.school_id == school_id) & (Member.role == Role.TEACHER)
+    has_teacher_invite = has_row(Invite.school_id == school_id, Invite.role == Role.TEACHER)
     return SetupProgressResponse(
         first_class_id=db.session.scalar(class_ids.order_by(ClassGroup.sort_key, ClassGroup.id)),
         has_pupils=has_row(Pupil.school_id == school_id),
-        has_teachers=any(
-            has_row(model.school_id == school_id, model.role == Role.TEACHER)
-            for model in (Member, Invite)
-        ),
+        has_teachers=has_teacher_invite or has_row(is_teacher),
+        has_invited_teachers=has_teacher_invite or has_row(is_teacher, Member.user_id.is_not(None)),
         has_slots=has_row(
-            TimetableSlot.school_id == school_id, TimetableSlot.valid_until.is_(None)
+            TimetableSlot.school_id == school_id, TimetableSlot.valid_until.is_(None), ~IS_REGISTER
         ),
+        has_supervisors=has_row(supervised_class.c.school_id == school_id),
+        has_parents=has_row(ParentLink.school_id == school_id),
         missing_roll_count=coverage.missing_count,
     )

@@ -19,7 +19,10 @@ class SetupProgressResponse(ResponseModel):
     first_class_id: UUID | None
     has_pupils: bool
     has_teachers: bool
-    has_slots: bool
+    has_invited_teachers: bool = False
+    has_slots: bool = Field(description="Registers do not count.")
+    has_supervisors: bool = False
+    has_parents: bool = False
     missing_roll_count: int = Field(description="In the current term.")
 
 

@@ -16,6 +16,7 @@ from nipo.features.reports.missing_rolls.schemas import (
     TeacherMissingRollCountResponse,
 )
 from nipo.features.timetable.expected_rolls.queries import select_missing_lessons
+from nipo.features.timetable.lessons.queries import select_first_supervisor_id
 from nipo.models import ClassGroup, Member, PupilGroup, School, Substitution
 from nipo.rules.periods import DateRange
 
@@ -46,6 +47,7 @@ def count_missing_rolls_by_teacher(
     teacher_columns = (missing_roll.c.teacher_member_id, missing_roll.c.teacher_name)
     teacher = (
         select(*teacher_columns, func.count().label("missing_count"))
+        .where(missing_roll.c.teacher_member_id.is_not(None))
         .group_by(*teacher_columns)
         .subquery()
     )
@@ -64,13 +66,18 @@ def _select_missing_rolls(caller: Caller, query: MissingRollRangeQuery) -> Subqu
         Substitution.date == lesson.c.date,
         Substitution.slot_id == lesson.c.id,
     )
-    teacher_id = func.coalesce(substitute_id.scalar_subquery(), lesson.c.teacher_member_id)
+    teacher_id = func.coalesce(
+        substitute_id.scalar_subquery(),
+        lesson.c.teacher_member_id,
+        select_first_supervisor_id(lesson.c.class_id),
+    )
     statement = select(
         *lesson.c["school_id", "class_id", "group_id", "date", "subject", "start", "end"],
+        lesson.c.register_kind,
         lesson.c.id.label("slot_id"),
         Member.id.label("teacher_member_id"),
         Member.display_name.label("teacher_name"),
-    ).join_from(lesson, Member, Member.id == teacher_id)
+    ).join_from(lesson, Member, Member.id == teacher_id, isouter=True)
     class_ids = select(ClassGroup.id).where(
         build_class_scope(caller, Permission.READ_MISSING_ROLLS)
     )

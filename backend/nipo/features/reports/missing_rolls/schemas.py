@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from nipo.rules.roll_modes import RegisterKind
 from nipo.schemas.base import ListQuery, Page, ResponseModel
 from nipo.schemas.fields import IsoDate, TimeOfDay
 
@@ -17,7 +18,10 @@ class MissingRollQuery(MissingRollRangeQuery):
 
 
 class MissingRollResponse(ResponseModel):
-    """The teacher is the lesson's substitute when it has one."""
+    """The teacher is the lesson's substitute when it has one.
+
+    A register has its class's first supervisor, or null.
+    """
 
     school_id: UUID
     slot_id: UUID
@@ -28,7 +32,8 @@ class MissingRollResponse(ResponseModel):
     subject: str
     start: TimeOfDay
     end: TimeOfDay
-    teacher_member_id: UUID
+    register_kind: RegisterKind | None = None
+    teacher_member_id: UUID | None
     teacher_name: str | None
 
 

@@ -58,11 +58,18 @@ _IS_OWN_SLOT = or_(
 )
 
 _SELECT_ROLLS = (
-    select(Roll.slot_id, Roll.date, Roll.class_id, Roll.revision, TimetableSlot.start)
+    select(
+        Roll.slot_id,
+        Roll.date,
+        Roll.class_id,
+        Roll.revision,
+        TimetableSlot.start,
+        TimetableSlot.group_id,
+    )
     .join(TimetableSlot, TimetableSlot.id == Roll.slot_id)
     .order_by(Roll.date, TimetableSlot.start)
 )
-_RollRow = Row[UUID, date, UUID, int, time]
+_RollRow = Row[UUID, date, UUID, int, time, UUID | None]
 
 
 def list_recent_rolls(caller: Caller, query: RecentRollQuery) -> RecentRollPage:
@@ -165,6 +172,7 @@ def build_roll_summary(
     return RollSummaryResponse(
         slot_id=lesson.slot.id,
         class_id=lesson.slot.class_id,
+        group_id=lesson.slot.group_id,
         date=lesson.date,
         start=lesson.slot.start,
         revision=revision,

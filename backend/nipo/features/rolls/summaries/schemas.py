@@ -28,6 +28,7 @@ class RollSummaryResponse(ResponseModel):
 
     slot_id: UUID
     class_id: UUID
+    group_id: UUID | None = Field(default=None, exclude_if=lambda group_id: group_id is None)
     date: datetime.date
     start: TimeOfDay
     revision: int

@@ -34,6 +34,8 @@ from sqlalchemy import (
 from nipo.database.session import db
 from nipo.database.sql_functions import SubtractDays
 from nipo.features.timetable.lessons.queries import (
+    IS_REGISTER,
+    build_register_day_condition,
     select_class_pupil_ids,
     select_closure_names,
 )
@@ -126,6 +128,7 @@ def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
         .join(day, day.c.class_id == TimetableSlot.class_id)
         .where(
             TimetableSlot.weekday == day.c.weekday,
+            day.c.has_registers == IS_REGISTER,
             TimetableSlot.end <= day.c.cutoff_time,
             TimetableSlot.created_date <= day.c.date,
             func.coalesce(TimetableSlot.valid_from, day.c.date) <= day.c.date,
@@ -161,7 +164,11 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
     """
     weekday_key = (TimetableSlot.school_id, TimetableSlot.weekday, TimetableSlot.class_id)
     class_weekday = (
-        select(*weekday_key, func.count().label("slot_count"))
+        select(
+            *weekday_key,
+            func.count().label("slot_count"),
+            func.count(TimetableSlot.register_kind).label("register_count"),
+        )
         .where(
             TimetableSlot.school_id.in_(_SCHOOL_IDS),
             TimetableSlot.weekday.in_(select(school_day.c.weekday)),
@@ -170,15 +177,22 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
         .group_by(*weekday_key)
         .subquery()
     )
+    has_registers = build_register_day_condition(class_weekday.c.class_id, school_day.c.date)
     day = (
-        select(school_day, class_weekday.c.class_id, class_weekday.c.slot_count)
+        select(school_day, *class_weekday.c["class_id", "slot_count", "register_count"])
+        .add_columns(has_registers.label("has_registers"))
         .join(class_weekday, class_weekday.c.school_id == school_day.c.school_id)
         .where(class_weekday.c.weekday == school_day.c.weekday)
         .subquery()
     )
     roll_count = select(ClassDay.roll_count).filter_by(class_id=day.c.class_id, date=day.c.date)
+    max_roll_count = case(
+        (day.c.register_count == 0, day.c.slot_count),
+        (day.c.has_registers, day.c.register_count),
+        else_=day.c.slot_count - day.c.register_count,
+    )
     incomplete_day = select(day).where(
-        func.coalesce(roll_count.scalar_subquery(), 0) < day.c.slot_count
+        func.coalesce(roll_count.scalar_subquery(), 0) < max_roll_count
     )
     return incomplete_day.cte("incomplete_day").prefix_with("MATERIALIZED")
 

@@ -3,13 +3,25 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    exists,
+    func,
+    or_,
+    select,
+)
+from sqlalchemy.orm import aliased
 
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.database.access import bypass_row_policies
 from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
+from nipo.errors import InvalidInputError
 from nipo.features.timetable.lessons.rules import validate_roll_date
 from nipo.models import (
     ClosureClass,
@@ -18,15 +30,19 @@ from nipo.models import (
     LessonReassignment,
     Member,
     PupilGroupMember,
+    School,
     SchoolClosure,
     Substitution,
     TimetableSlot,
 )
+from nipo.rules.roll_modes import RegisterKind, RollModePeriod
 
 DateOperand = date | SQLColumnExpression[date]
 IdOperand = UUID | SQLColumnExpression[UUID]
 # One slot, or the TimetableSlot of the enclosing query.
 SlotOperand = TimetableSlot | type[TimetableSlot]
+
+IS_REGISTER = TimetableSlot.register_kind.is_not(None)
 
 
 def build_enrolled_condition(start_date: DateOperand, end_date: DateOperand) -> ColumnElement[bool]:
@@ -80,6 +96,38 @@ def select_lesson_pupil_ids(slot: SlotOperand, lesson_date: DateOperand) -> Sele
     return class_pupil_ids.where(TimetableSlot.group_id.is_(None) | is_in_group)
 
 
+def build_register_day_condition(class_id: IdOperand, day: DateOperand) -> ColumnElement[bool]:
+    """Hold when the class marks registers on day. Only its register slots then take a roll."""
+    slot = aliased(TimetableSlot)
+    return (
+        exists()
+        .where(
+            slot.class_id == class_id,
+            slot.register_kind.is_not(None),
+            func.coalesce(slot.valid_from, day) <= day,
+            func.coalesce(slot.valid_until, day) >= day,
+        )
+        .correlate_except(slot)
+    )
+
+
+def list_suspensions(school_id: UUID, register_kind: RegisterKind | None) -> list[RollModePeriod]:
+    """Return the periods in which a slot takes no roll, because the school marks registers."""
+    periods = db.session.get_one(School, school_id).roll_mode_periods
+    return [] if register_kind else [period for period in periods if period.has_registers]
+
+
+def select_first_supervisor_id(class_id: IdOperand) -> ScalarSelect[UUID]:
+    return (
+        select(supervised_class.c.member_id)
+        .where(supervised_class.c.class_id == class_id)
+        .order_by(supervised_class.c.position)
+        .limit(1)
+        .correlate_except(supervised_class)
+        .scalar_subquery()
+    )
+
+
 def select_closure_names(
     school_id: IdOperand, day: DateOperand, class_id: IdOperand | None = None
 ) -> Select[str]:
@@ -111,6 +159,10 @@ def validate_lesson_date(slot: TimetableSlot, lesson_date: date, *, today: date 
         slot_dates=slot.valid_dates,
         closure_name=closure_name,
     )
+    suspensions = list_suspensions(slot.school_id, slot.register_kind)
+    if any(lesson_date in period.dates for period in suspensions):
+        message = f"slot_id={slot.id} takes no roll on date={lesson_date}, which has registers"
+        raise InvalidInputError("roll_mode_mismatch", message, field="date")
 
 
 def is_lesson_teacher(member_id: UUID, slot: TimetableSlot, lesson_date: date) -> bool:

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 from nipo.access.entities import get_entity
 from nipo.database.session import db, has_row
 from nipo.features.timetable.groups.queries import select_intersecting_group_ids
-from nipo.features.timetable.lessons.queries import build_overlap_condition
+from nipo.features.timetable.lessons.queries import IS_REGISTER, build_overlap_condition
 from nipo.features.timetable.queries import SELECT_SLOTS
 from nipo.features.timetable.schemas import TimetableSlotResponse
 from nipo.features.timetable.slots.rules import has_started_lesson
@@ -82,6 +82,7 @@ def _find_overlap(slot: TimetableSlot, condition: ColumnElement[bool]) -> Overla
         SELECT_SLOTS.add_columns(has_same_pupils.label("has_same_pupils"))
         .where(
             condition,
+            ~IS_REGISTER,
             or_(has_same_pupils, _build_teacher_conflict(slot)),
             TimetableSlot.id != slot.id,
             build_overlap_condition(slot),

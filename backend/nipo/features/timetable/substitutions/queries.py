@@ -8,8 +8,11 @@ from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
-from nipo.features.timetable.queries import SELECT_SLOTS, build_recent_date_condition
-from nipo.features.timetable.schemas import TimetableSlotResponse
+from nipo.features.timetable.queries import (
+    SELECT_SLOTS,
+    build_recent_date_condition,
+    build_slot_response,
+)
 from nipo.features.timetable.substitutions.schemas import (
     SubstitutionPage,
     SubstitutionQuery,
@@ -57,7 +60,7 @@ def list_substitutions(caller: Caller, query: SubstitutionQuery) -> Substitution
 def _build_responses(rows: Sequence[Row[Substitution, str | None]]) -> list[SubstitutionResponse]:
     slot_ids = {substitution.slot_id for substitution, _ in rows}
     slot_rows = db.session.execute(SELECT_SLOTS.where(TimetableSlot.id.in_(slot_ids)))
-    slots_by_id = {row.id: TimetableSlotResponse.model_validate(row) for row in slot_rows}
+    slots_by_id = {row.id: build_slot_response(row) for row in slot_rows}
     return [
         SubstitutionResponse(
             id=substitution.id,
