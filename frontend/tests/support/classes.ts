@@ -9,6 +9,7 @@ export function buildClass(overrides = {}) {
     is_own_class: false,
     pupil_count: 1,
     at_risk_count: 0,
+    supervisors: [],
     attendance_rate: null,
     ...overrides,
   };
