@@ -15,6 +15,7 @@ const MIN_BYTES_PER_MS = 8;
 const PATHS: Record<ImportKind, string> = {
   pupils: '/pupils/import',
   staff: '/members/import',
+  timetable: '/slots/import',
 };
 
 interface ImportRequest {

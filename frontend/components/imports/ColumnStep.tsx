@@ -16,22 +16,17 @@ import { ImportFileCard } from './ImportFileCard';
 interface ColumnRowProps {
   table: ImportTable;
   field: ImportField;
-  defaultSource: string | undefined;
   example: string | undefined;
   onPress: () => void;
 }
 
-function ColumnRow({
-  table,
-  field,
-  defaultSource,
-  example,
-  onPress,
-}: ColumnRowProps): ReactElement {
+function ColumnRow({ table, field, example, onPress }: ColumnRowProps): ReactElement {
   const { t } = useTranslation();
   const headers = table.columns[field] ?? [];
   const isMissing = table.missing_fields.includes(field);
   const label = t(`imports.fields.${field}`);
+  const usesSheetNames = field === 'class_name' && table.sheet_names.length > 0;
+  const defaultSource = usesSheetNames ? t('imports.columns.sheetNames') : undefined;
   const source = isMissing ? t('imports.columns.choose') : headers.join(' + ') || defaultSource;
   const samples = table.available_columns
     .filter(({ header }) => headers.includes(header))
@@ -67,8 +62,6 @@ interface ColumnStepProps {
   state: ImportState;
   preview: ImportPreview;
   fields: ImportField[];
-  /** What feeds a field that has no column. */
-  defaultSources?: FieldTexts;
   /** What was read for a field, shown in place of its column's first cell. */
   examples?: FieldTexts;
   children?: ReactNode;
@@ -78,7 +71,6 @@ export function ColumnStep({
   state,
   preview,
   fields,
-  defaultSources,
   examples,
   children,
 }: ColumnStepProps): ReactElement {
@@ -95,7 +87,6 @@ export function ColumnStep({
             key={field}
             table={table}
             field={field}
-            defaultSource={defaultSources?.[field]}
             example={examples?.[field]}
             onPress={() => setOpenField(field)}
           />

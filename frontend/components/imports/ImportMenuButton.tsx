@@ -15,6 +15,11 @@ export function ImportMenuButton(): ReactElement {
       onPress: () => navigation.navigate('ImportPupils', {}),
     },
     {
+      icon: 'calendar',
+      label: t('imports.timetable.title'),
+      onPress: () => navigation.navigate('ImportTimetable'),
+    },
+    {
       icon: 'school',
       label: t('imports.staff.title'),
       onPress: () => navigation.navigate('ImportStaff'),

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateTimeField, FormSheet, SegmentedField, TextField } from '@/components/ui';
@@ -7,7 +7,7 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { ImportField } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
 import { addMonths } from '@/utils/domain/dates';
-import { type FieldTexts, IMPORT_FIELDS, type PreviewRow } from '@/utils/domain/imports';
+import { type FieldTexts, IMPORT_FIELDS, isYear, type PreviewRow } from '@/utils/domain/imports';
 import { GENDERS } from '@/utils/domain/pupilValues';
 import { object, string } from '@/utils/domain/validation';
 import { formatRowError } from '@/utils/formatting/imports';
@@ -18,8 +18,9 @@ const validationSchema = object(
 
 function CorrectionField({
   field,
+  initialValue,
   ...binding
-}: FieldBinding<string> & { field: ImportField }): ReactElement {
+}: FieldBinding<string> & { field: ImportField; initialValue: string }): ReactElement {
   const { t } = useTranslation();
   const latestBirthDate = addMonths(useSchoolToday(), -12 * limits.min_pupil_age);
   const props = { label: t(`imports.fields.${field}`), ...binding };
@@ -28,7 +29,7 @@ function CorrectionField({
     const options = GENDERS.map((value) => ({ value, label: t(`common.gender.${value}`) }));
     return <SegmentedField<string> options={options} {...props} />;
   }
-  if (field === 'birth_date') {
+  if (field === 'birth_date' && !isYear(initialValue)) {
     return (
       <DateTimeField
         mode="date"
@@ -68,6 +69,7 @@ export function RowCorrectionSheet({
   });
   const fields = IMPORT_FIELDS.filter((field) => field in texts);
   const invalidFields = fields.filter((field) => field in row.errors);
+  const [showsAllFields, setShowsAllFields] = useState(invalidFields.length === 0);
 
   return (
     <FormSheet
@@ -79,13 +81,14 @@ export function RowCorrectionSheet({
       submitLabel={t('imports.correction.submit')}
       onClose={onClose}
     >
-      {[...new Set([...invalidFields, ...fields])].map((field) => {
+      {[...new Set([...invalidFields, ...(showsAllFields ? fields : [])])].map((field) => {
         const { value = '', onChange, error } = form.bindField(field);
         const rowError = value === texts[field] ? formatRowError(row, field) : undefined;
         return (
           <Fragment key={field}>
             <CorrectionField
               field={field}
+              initialValue={texts[field] ?? ''}
               value={value}
               onChange={onChange}
               error={error ?? rowError}
@@ -101,6 +104,14 @@ export function RowCorrectionSheet({
           </Fragment>
         );
       })}
+      {!showsAllFields && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('imports.correction.showAllFields')}
+          onPress={() => setShowsAllFields(true)}
+        />
+      )}
     </FormSheet>
   );
 }

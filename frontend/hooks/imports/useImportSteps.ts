@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { confirmDiscard } from '@/hooks/useDiscardConfirmation';
 
-export type ImportStep = 'file' | 'columns' | 'review';
+export type ImportStep = 'file' | 'columns' | 'mapping' | 'review';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 

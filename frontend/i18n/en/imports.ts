@@ -1,6 +1,11 @@
 export const imports = {
   stepNumber: 'Step {{number}} of {{total}}',
-  steps: { file: 'Choose a file', columns: 'Check the columns', review: 'Review' },
+  steps: {
+    file: 'Choose a file',
+    columns: 'Check the columns',
+    mapping: 'Times and classes',
+    review: 'Review',
+  },
   into: 'Into {{name}}',
   menu: 'Import from a file',
   columnsTitle: 'Columns, in any order',
@@ -56,6 +61,7 @@ export const imports = {
     choose: 'Choose a column',
     chooseSeveral: 'Choose one or more columns',
     none: 'No column',
+    sheetNames: 'Sheet names',
     separateNames: 'Last and first names are in separate columns',
     skippedSheets_one: 'This sheet is not imported: {{names}}.',
     skippedSheets_other: 'These sheets are not imported: {{names}}.',
@@ -71,6 +77,7 @@ export const imports = {
   correction: {
     hint: 'Tap a row to correct it.',
     title: 'Correct row {{number}}',
+    showAllFields: 'Show the other fields',
     clearPhone: 'Leave the phone empty',
     submit: 'Apply',
   },
@@ -94,7 +101,6 @@ export const imports = {
     schoolHint:
       'One file can hold the whole school, with a class column or one sheet per class. Missing classes are created.',
     templateFileName: 'pupil-list.csv',
-    sheetNames: 'Sheet names',
     noClasses:
       'This file names no class. If it is the list of one class, open that class and import it there.',
     review: 'Review the pupils',
@@ -155,6 +161,55 @@ export const imports = {
     done_one: '{{count, number}} teacher imported',
     done_other: '{{count, number}} teachers imported',
   },
+  timetable: {
+    title: 'Import a timetable',
+    introTitle: 'The whole week from one file',
+    introMessage:
+      'Choose a spreadsheet with one lesson a row, or the CSV timetable that FET exports. It replaces the timetable of the classes that it names.',
+    templateFileName: 'timetable.csv',
+    review: 'Review the timetable',
+    periods: 'Periods',
+    afternoonHour: '{{hour}} (afternoon)',
+    setTimes: 'Set the times',
+    start: 'Start',
+    end: 'End',
+    everyDay: 'Every day',
+    shiftLaterHours: 'Set the next periods too',
+    shiftLaterHoursHint:
+      'Same length, one after the other. For a break, change the period after it.',
+    days: 'Days',
+    chooseDay: 'Choose the day',
+    studentSets: 'Classes and groups',
+    group: 'Group {{name}}',
+    notImported: 'Not imported',
+    classHint: 'Separate several classes with commas. Leave it empty to skip these lessons.',
+    groupHint: 'For lessons that only part of the class attends.',
+    classGrid: 'Timetable of',
+    conflictingLesson: 'The other lesson: {{lesson}}',
+    newTeachers_one: 'The teacher {{names}} will be added.',
+    newTeachers_other: '{{count, number}} teachers will be added: {{names}}.',
+    newGroups_one:
+      'The group {{names}} will be created. Its teacher picks the pupils at the first roll.',
+    newGroups_other:
+      '{{count, number}} groups will be created. Their teachers pick the pupils at the first roll.',
+    combined_one: '{{count, number}} lesson is combined with another class: {{names}}.',
+    combined_other: '{{count, number}} lessons are combined with another class: {{names}}.',
+    coTaught_one: '{{count, number}} lesson has several teachers. The first one takes the roll.',
+    coTaught_other:
+      '{{count, number}} lessons have several teachers. The first one takes the roll.',
+    skipped_one: '{{count, number}} row has no class or no teacher, and is skipped.',
+    skipped_other: '{{count, number}} rows have no class or no teacher, and are skipped.',
+    removed_one:
+      '{{count, number}} lesson of these classes will leave the timetable. Past rolls are kept.',
+    removed_other:
+      '{{count, number}} lessons of these classes will leave the timetable. Past rolls are kept.',
+    replaceTitle: 'Replace the timetable?',
+    replace: 'Replace the timetable',
+    submit_one: 'Import {{count, number}} lesson',
+    submit_other: 'Import {{count, number}} lessons',
+    done_one: '{{count, number}} lesson imported',
+    done_other: '{{count, number}} lessons imported',
+  },
   rowErrors: {
     value_missing: '{{field}} is missing.',
     name_too_long: '{{field}} is longer than 60 characters.',
@@ -183,6 +238,8 @@ export const importsErrors = {
   file_unreadable: 'This file cannot be read. Save it as .xlsx or CSV, without a password.',
   too_many_rows: 'This file has more than {{max_row_count, number}} rows. Split it in two.',
   workbook_too_large: 'This workbook is too complex to read. Save only the list, as CSV.',
+  timetable_not_weekly:
+    'This timetable rotates over more than a week, and Nipo’s timetable is weekly. Use the daily register instead: it needs no timetable.',
   too_many_sheets: 'This workbook has more than {{max_sheet_count}} sheets. Split it in two.',
   too_many_classes:
     'This file names more than {{max_class_count}} new classes. Check its class column.',

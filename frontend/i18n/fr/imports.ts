@@ -2,7 +2,12 @@ import type * as english from '../en/imports';
 
 export const imports: typeof english.imports = {
   stepNumber: 'Étape {{number}} sur {{total}}',
-  steps: { file: 'Choisir un fichier', columns: 'Vérifier les colonnes', review: 'Aperçu' },
+  steps: {
+    file: 'Choisir un fichier',
+    columns: 'Vérifier les colonnes',
+    mapping: 'Horaires et classes',
+    review: 'Aperçu',
+  },
   into: 'En {{name}}',
   menu: 'Importer un fichier',
   columnsTitle: 'Colonnes (ordre libre)',
@@ -58,6 +63,7 @@ export const imports: typeof english.imports = {
     choose: 'Choisissez une colonne',
     chooseSeveral: 'Choisissez une ou plusieurs colonnes',
     none: 'Aucune colonne',
+    sheetNames: 'Noms des feuilles',
     separateNames: 'Le nom et le prénom sont dans deux colonnes',
     skippedSheets_one: 'Cette feuille n’est pas importée : {{names}}.',
     skippedSheets_other: 'Ces feuilles ne sont pas importées : {{names}}.',
@@ -73,6 +79,7 @@ export const imports: typeof english.imports = {
   correction: {
     hint: 'Touchez une ligne pour la corriger.',
     title: 'Corriger la ligne {{number}}',
+    showAllFields: 'Afficher les autres champs',
     clearPhone: 'Laisser le téléphone vide',
     submit: 'Appliquer',
   },
@@ -96,7 +103,6 @@ export const imports: typeof english.imports = {
     schoolHint:
       'Un seul fichier suffit pour toute l’école, avec une colonne Classe ou une feuille par classe. Les classes manquantes sont créées.',
     templateFileName: 'liste-eleves.csv',
-    sheetNames: 'Noms des feuilles',
     noClasses:
       'Ce fichier n’indique aucune classe. Si c’est la liste d’une seule classe, ouvrez cette classe pour l’importer.',
     review: 'Vérifier les élèves',
@@ -159,6 +165,54 @@ export const imports: typeof english.imports = {
     done_one: '{{count, number}} enseignant importé',
     done_other: '{{count, number}} enseignants importés',
   },
+  timetable: {
+    title: 'Importer un emploi du temps',
+    introTitle: 'Toute la semaine en un fichier',
+    introMessage:
+      'Choisissez un tableau avec un cours par ligne, ou l’emploi du temps CSV exporté par FET. Il remplace celui des classes qu’il contient.',
+    templateFileName: 'emploi-du-temps.csv',
+    review: 'Vérifier l’emploi du temps',
+    periods: 'Horaires',
+    afternoonHour: '{{hour}} (après-midi)',
+    setTimes: 'Indiquer l’horaire',
+    start: 'Début',
+    end: 'Fin',
+    everyDay: 'Tous les jours',
+    shiftLaterHours: 'Régler aussi les heures suivantes',
+    shiftLaterHoursHint:
+      'Même durée, à la suite. Pour une récréation, modifiez l’heure qui la suit.',
+    days: 'Jours',
+    chooseDay: 'Choisir le jour',
+    studentSets: 'Classes et groupes',
+    group: 'Groupe {{name}}',
+    notImported: 'Non importé',
+    classHint: 'Séparez plusieurs classes par des virgules. Laissez vide pour ignorer ces cours.',
+    groupHint: 'Pour les cours suivis par une partie de la classe.',
+    classGrid: 'Emploi du temps de',
+    conflictingLesson: 'L’autre cours : {{lesson}}',
+    newTeachers_one: 'Un enseignant sera ajouté : {{names}}.',
+    newTeachers_other: '{{count, number}} enseignants seront ajoutés : {{names}}.',
+    newGroups_one:
+      'Le groupe {{names}} sera créé. Son enseignant choisira les élèves au premier appel.',
+    newGroups_other:
+      '{{count, number}} groupes seront créés. Leurs enseignants choisiront les élèves au premier appel.',
+    combined_one: '{{count, number}} cours est commun à plusieurs classes : {{names}}.',
+    combined_other: '{{count, number}} cours sont communs à plusieurs classes : {{names}}.',
+    coTaught_one: '{{count, number}} cours a plusieurs enseignants. Le premier fait l’appel.',
+    coTaught_other: '{{count, number}} cours ont plusieurs enseignants. Le premier fait l’appel.',
+    skipped_one: '{{count, number}} ligne sans classe ou sans enseignant est ignorée.',
+    skipped_other: '{{count, number}} lignes sans classe ou sans enseignant sont ignorées.',
+    removed_one:
+      '{{count, number}} cours de ces classes sera retiré de l’emploi du temps. Les appels passés sont conservés.',
+    removed_other:
+      '{{count, number}} cours de ces classes seront retirés de l’emploi du temps. Les appels passés sont conservés.',
+    replaceTitle: 'Remplacer l’emploi du temps ?',
+    replace: 'Remplacer l’emploi du temps',
+    submit_one: 'Importer {{count, number}} cours',
+    submit_other: 'Importer {{count, number}} cours',
+    done_one: '{{count, number}} cours importé',
+    done_other: '{{count, number}} cours importés',
+  },
   rowErrors: {
     value_missing: 'La case « {{field}} » est vide.',
     name_too_long: 'La case « {{field}} » dépasse 60 caractères.',
@@ -188,6 +242,8 @@ export const importsErrors: typeof english.importsErrors = {
   too_many_rows: 'Ce fichier dépasse {{max_row_count}} lignes. Coupez-le en deux.',
   workbook_too_large:
     'Ce classeur est trop complexe pour être lu. Enregistrez seulement la liste, en CSV.',
+  timetable_not_weekly:
+    'Cet emploi du temps tourne sur plus d’une semaine, et celui de Nipo est hebdomadaire. Utilisez plutôt l’appel quotidien : il se passe d’emploi du temps.',
   too_many_sheets: 'Ce classeur dépasse {{max_sheet_count}} feuilles. Coupez-le en deux.',
   too_many_classes:
     'Ce fichier contient plus de {{max_class_count}} nouvelles classes. Vérifiez sa colonne Classe.',

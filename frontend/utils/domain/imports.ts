@@ -6,7 +6,7 @@ import type {
   RowCorrection,
 } from '@/services/api/generated';
 
-export type ImportKind = 'pupils' | 'staff';
+export type ImportKind = 'pupils' | 'staff' | 'timetable';
 export type FieldTexts = RowCorrection['values'];
 
 /** The part of a row that every import returns. */
@@ -42,6 +42,10 @@ export const IMPORT_FIELDS: ImportField[] = [
 
 export function countRows({ rows }: ImportPreview, status: ImportRowStatus): number {
   return rows.filter((row) => row.status === status).length;
+}
+
+export function isYear(text: string): boolean {
+  return /^\d{4}$/.test(text);
 }
 
 export function getRowKey(row: Pick<RowCorrection, 'sheet_name' | 'line_number'>): string {

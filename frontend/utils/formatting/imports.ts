@@ -1,15 +1,21 @@
 import { i18n } from '@/i18n';
-import type { ImportField, ImportRow } from '@/services/api/generated';
+import type {
+  ImportedLesson,
+  ImportField,
+  ImportRow,
+  TimetableRow,
+} from '@/services/api/generated';
 import {
   type FieldTexts,
   IMPORT_FIELDS,
   type ImportKind,
   type ImportPreview,
+  isYear,
   type PreviewRow,
 } from '@/utils/domain/imports';
 import { formatPhone } from '@/utils/domain/phones';
 
-import { formatDate } from './dates';
+import { formatDate, formatTimeRange, formatWeekday } from './dates';
 import { joinDetails } from './text';
 
 const MAX_LISTED_NAME_COUNT = 3;
@@ -43,10 +49,7 @@ export function formatChange(field: ImportField, previous: string, next: string)
 }
 
 export function formatBirthDate(row: ImportRow): string {
-  if (!row.birth_date) return '';
-  return row.is_birth_date_approximate
-    ? row.birth_date.slice(0, 4)
-    : formatDate(row.birth_date, 'full');
+  return row.birth_date ? formatPupilValue('birth_date', getPupilTexts(row).birth_date) : '';
 }
 
 export function getPupilTexts(row: ImportRow): FieldTexts {
@@ -54,7 +57,8 @@ export function getPupilTexts(row: ImportRow): FieldTexts {
     last_name: row.last_name,
     first_name: row.first_name,
     gender: row.gender ?? '',
-    birth_date: row.birth_date ?? '',
+    birth_date:
+      (row.is_birth_date_approximate ? row.birth_date?.slice(0, 4) : row.birth_date) ?? '',
     parent_phone: row.invalid_values.parent_phone ?? formatPhone(row.parent_phone ?? ''),
     class_name: row.class_name,
     registration_number: row.registration_number ?? '',
@@ -65,7 +69,7 @@ function formatPupilValue(field: ImportField, value = ''): string {
   if (field === 'gender' && (value === 'F' || value === 'M')) {
     return i18n.t(`common.gender.${value}`);
   }
-  if (field === 'birth_date') return formatDate(value, 'full');
+  if (field === 'birth_date' && !isYear(value)) return formatDate(value, 'full');
   return field === 'parent_phone' ? formatPhone(value) : value;
 }
 
@@ -77,7 +81,7 @@ export function listPupilDetails(row: ImportRow): string[] {
       formatChange(
         field,
         formatPupilValue(field, row.previous_values[field]),
-        field === 'birth_date' ? formatBirthDate(row) : formatPupilValue(field, texts[field]),
+        formatPupilValue(field, texts[field]),
       ),
     );
   }
@@ -96,4 +100,23 @@ export function listPupilDetails(row: ImportRow): string[] {
       formatPhone(row.parent_phone ?? '').replaceAll(' ', '\u00a0'),
     ),
   ];
+}
+
+export function formatImportedLesson(lesson: ImportedLesson): string {
+  return joinDetails(
+    lesson.subject,
+    lesson.class_name,
+    lesson.group_name,
+    `${formatWeekday(lesson.weekday, 'long')} ${formatTimeRange(lesson)}`,
+    lesson.teacher_name,
+  );
+}
+
+export function describeTimetableRow(row: TimetableRow): { title: string; details: string[] } {
+  const details = [joinDetails(`${row.day} ${row.hour}`.trim(), row.teacher_name, row.room)];
+  if (row.conflicting_lesson) {
+    const lesson = formatImportedLesson(row.conflicting_lesson);
+    details.push(i18n.t('imports.timetable.conflictingLesson', { lesson }));
+  }
+  return { title: joinDetails(row.subject, row.class_name, row.group_name), details };
 }

@@ -23,6 +23,8 @@ MAX_NEW_CLASS_COUNT = 200
 class ImportedFile:
     table: ImportTableResponse
     rows: list[TableRow]
+    # select_sheets left out a sheet that has every required column.
+    has_unselected_sheet: bool = False
 
 
 def read_file(
@@ -40,7 +42,7 @@ def read_file(
             max(candidates, key=lambda table: (len(table.column_indexes), len(table.headers)))
         ]
     missing_fields = sheet_tables[0].missing_fields
-    check_missing_fields(payload, missing_fields)
+    _check_missing_fields(payload, missing_fields)
 
     corrections = {
         (correction.sheet_name, correction.line_number): correction.values
@@ -66,10 +68,18 @@ def read_file(
             if candidate.headers and (name := candidate.sheet.name) and name not in sheet_names
         ],
     )
-    return ImportedFile(response, [] if missing_fields else table.rows)
+    rows = [] if missing_fields else table.rows
+    return ImportedFile(response, rows, len(sheet_tables) < len(complete_tables))
 
 
-def check_missing_fields(payload: ImportCreate, missing_fields: Sequence[ImportField]) -> None:
+def report_missing_class(payload: ImportCreate, file: ImportedFile) -> ImportedFile:
+    """Treat a file in which no column or sheet names a class as one that lacks that column."""
+    file.table.missing_fields = [ImportField.CLASS_NAME]
+    _check_missing_fields(payload, file.table.missing_fields)
+    return ImportedFile(file.table, [])
+
+
+def _check_missing_fields(payload: ImportCreate, missing_fields: Sequence[ImportField]) -> None:
     """Raise unless the request is a preview in which the client can select other columns."""
     if missing_fields and (payload.columns is None or not payload.dry_run):
         columns = ",".join(missing_fields)

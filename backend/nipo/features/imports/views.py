@@ -6,6 +6,9 @@ from nipo.database.transactions import open_write_transaction
 from nipo.features.imports.pupils import services as pupils
 from nipo.features.imports.pupils.reading.services import read_pupil_list
 from nipo.features.imports.pupils.schemas import PupilImportCreate, PupilImportResponse
+from nipo.features.imports.slots import services as slots
+from nipo.features.imports.slots.preview import services as slot_preview
+from nipo.features.imports.slots.schemas import TimetableImportCreate, TimetableImportResponse
 from nipo.features.imports.staff import services as staff
 from nipo.features.imports.staff.schemas import StaffImportCreate, StaffImportResponse
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
@@ -42,3 +45,15 @@ def import_staff(files_data: StaffImportCreate) -> StaffImportResponse:
         return staff.preview_import(staff_list)
     with open_write_transaction():
         return staff.save_import(get_caller(), files_data, staff_list)
+
+
+@blueprint.post("/slots/import")
+@blueprint.input(TimetableImportCreate, location="files")
+@blueprint.output(TimetableImportResponse)
+def import_timetable(files_data: TimetableImportCreate) -> TimetableImportResponse:
+    """Check a timetable and, unless dry_run is set, replace that of the classes that it names."""
+    file = slot_preview.read_timetable(get_caller(), files_data)
+    if files_data.dry_run:
+        return slot_preview.preview_import(files_data, file).response
+    with open_write_transaction():
+        return slots.save_import(get_caller(), files_data, file)

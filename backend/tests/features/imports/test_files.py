@@ -45,7 +45,7 @@ EQUIVALENT_FILES = {
     "windows-1252": FRENCH_TEXT.encode("windows-1252"),
     "utf-16-tabs": FRENCH_TEXT.replace(";", "\t").encode("utf-16"),
     "workbook": WORKBOOK,
-    "workbook-cover-sheet": build_workbook({"Cover": [["2026"]], "6e A": WORKSHEET_ROWS}),
+    "workbook-cover-sheet": build_workbook({"Cover": [["2026"]], "Semestre 1": WORKSHEET_ROWS}),
     "workbook-active-sheet": build_workbook({"Sheet1": [FIELD_NAMES], "Sheet2": WORKSHEET_ROWS}, 1),
 }
 

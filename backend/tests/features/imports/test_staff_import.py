@@ -62,3 +62,17 @@ def test_import_leaves_a_joined_or_revoked_teacher_unchanged(school, save_staff,
     create_member(school, "teacher", display_name="Awa Ba", **fields)
 
     assert list_row_values(save_staff("Awa Ba;781112233"), "status") == ["duplicate"]
+
+
+def test_import_refuses_a_phone_that_could_be_either_of_two_teachers(save_staff):
+    save_staff("M. Faye;", "Mme Faye;")
+
+    body = save_staff("Faye;781112233")
+
+    assert list_row_values(body, "errors") == [{"full_name": "teacher_ambiguous"}]
+
+
+def test_import_keeps_the_row_with_a_phone_of_a_teacher_listed_twice(admin_client, save_staff):
+    save_staff("Awa Ba;", "Awa Ba;781112233")
+
+    assert list_teachers(admin_client) == [("Awa Ba", "+221781112233")]

@@ -50,7 +50,6 @@ export function PupilColumnStep({
         'parent_phone',
         'registration_number',
       ]}
-      defaultSources={{ class_name: t('imports.pupils.sheetNames') }}
       examples={buildExamples(preview)}
     >
       {table.missing_fields.includes('class_name') && (

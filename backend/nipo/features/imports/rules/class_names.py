@@ -11,7 +11,7 @@ _LEVEL = re.compile(
 )
 _GENERIC_SHEET_NAME = re.compile(
     r"((work)?sheet|feuil|page|table|data|donnees|export|(class ?)?list"
-    r"|eleve|pupil|student|learner)"
+    r"|eleve|pupil|student|learner|timetable|emploi|edt)"
 )
 
 

@@ -5,6 +5,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 
 from nipo.errors import InvalidInputError
+from nipo.features.imports.rules.class_names import is_generic_sheet_name
 from nipo.features.imports.rules.columns import ImportField, Layout
 from nipo.features.imports.rules.headers import SheetTable
 from nipo.features.imports.rules.values import normalize_cell
@@ -26,6 +27,8 @@ RowKey = tuple[str | None, int]
 class TableRow:
     sheet_name: str | None
     line_number: int
+    # The sheet's name if it has no class column and the name can be a class's, else "".
+    sheet_class_name: str
     # Both have every field of the layout. texts includes the corrections.
     original_texts: Mapping[ImportField, str]
     texts: Mapping[ImportField, str]
@@ -50,6 +53,7 @@ def read_table(
     table = Table()
     for sheet_table in sheet_tables:
         sheet_name = sheet_table.sheet.name
+        class_name = _find_sheet_class_name(sheet_table)
         for line_number, cells in _filter_data_rows(sheet_table):
             for header, cell in zip(sheet_table.headers, cells, strict=False):
                 if not table.samples_by_header.get(header):
@@ -57,7 +61,9 @@ def read_table(
             texts = _extract_texts(cells, sheet_table, layout)
             if any(texts.values()):
                 corrected_texts = {**texts, **corrections.get((sheet_name, line_number), {})}
-                table.rows.append(TableRow(sheet_name, line_number, texts, corrected_texts))
+                table.rows.append(
+                    TableRow(sheet_name, line_number, class_name, texts, corrected_texts)
+                )
             check_row_count(len(table.rows))
     return table
 
@@ -70,6 +76,12 @@ def check_row_count(row_count: int) -> None:
             field="file",
             details={"max_row_count": MAX_ROW_COUNT},
         )
+
+
+def _find_sheet_class_name(sheet_table: SheetTable) -> str:
+    name = normalize_cell(sheet_table.sheet.name or "")
+    has_class_column = ImportField.CLASS_NAME in sheet_table.column_indexes
+    return "" if has_class_column or is_generic_sheet_name(name) else name
 
 
 def _filter_data_rows(sheet_table: SheetTable) -> Iterator[SheetRow]:

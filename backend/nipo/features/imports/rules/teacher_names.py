@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from collections.abc import Iterable
 from typing import Generic, NamedTuple, TypeVar
 
 from nipo.rules.names import build_sort_key
@@ -28,8 +29,10 @@ def build_teacher_key(name: str) -> TeacherKey:
 
 
 class TeacherIndex(Generic[TeacherT]):
-    def __init__(self) -> None:
+    def __init__(self, named_teachers: Iterable[tuple[str, TeacherT]] = ()) -> None:
         self._entries: dict[tuple[str, ...], list[tuple[str | None, TeacherT]]] = defaultdict(list)
+        for name, teacher in named_teachers:
+            self.add_teacher(name, teacher)
 
     def add_teacher(self, name: str, teacher: TeacherT) -> None:
         key = build_teacher_key(name)

@@ -18,7 +18,7 @@ from nipo.features.imports.queries import fetch_classes_by_key
 from nipo.features.imports.rules.class_names import build_class_key
 from nipo.features.imports.rules.columns import ImportField
 from nipo.features.imports.schemas import ImportTableResponse
-from nipo.features.imports.services import check_missing_fields, read_file
+from nipo.features.imports.services import ImportedFile, read_file, report_missing_class
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, School
 
@@ -55,12 +55,11 @@ def read_pupil_list(caller: Caller, payload: PupilImportCreate) -> PupilList:
         name_order=payload.name_order or propose_name_order(name_header),
         letter_g_gender=payload.letter_g_gender or detect_letter_g_gender(file_genders),
         target_class_name=class_group.name if class_group else None,
-        uses_sheet_names=_uses_sheet_names(file.table, class_group),
+        uses_sheet_names=_uses_sheet_names(file, class_group),
     )
     rows = [parse_row(row, context) for row in file.rows]
     if rows and not any(row.class_name for row in rows):
-        file.table.missing_fields, rows = [ImportField.CLASS_NAME], []
-        check_missing_fields(payload, file.table.missing_fields)
+        file, rows = report_missing_class(payload, file), []
     return PupilList(
         school_id=school.id,
         class_id=payload.class_id,
@@ -85,10 +84,10 @@ def _load_target(caller: Caller, payload: PupilImportCreate) -> tuple[School, Cl
     return caller.require_member(school_id, Permission.MANAGE_PUPILS).school, class_group
 
 
-def _uses_sheet_names(table: ImportTableResponse, class_group: ClassGroup | None) -> bool:
-    """The only sheet of a class's own file can have any name but that of another class."""
+def _uses_sheet_names(file: ImportedFile, class_group: ClassGroup | None) -> bool:
+    """The only list of a class's own file can have any name but that of another class."""
     if class_group is None:
-        return ImportField.CLASS_NAME not in table.columns or len(table.sheet_names) > 1
+        return True
     class_keys = fetch_classes_by_key(class_group.school_id)
-    names_class = any(build_class_key(name) in class_keys for name in table.sheet_names)
-    return names_class or bool(table.skipped_sheet_names)
+    names_class = any(build_class_key(name) in class_keys for name in file.table.sheet_names)
+    return names_class or file.has_unselected_sheet

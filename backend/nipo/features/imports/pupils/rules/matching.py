@@ -134,6 +134,7 @@ def _find_changes(row: ParsedRow, pupil: ExistingPupil) -> dict[ImportField, str
         ImportField.PARENT_PHONE: row.parent_phone not in (None, pupil.parent_phone),
         ImportField.REGISTRATION_NUMBER: pupil.registration_number is None,
     }
-    return {
-        name: str(getattr(pupil, name) or "") for name, is_changed in changes.items() if is_changed
-    }
+    values = pupil._asdict()
+    if pupil.is_birth_date_approximate:
+        values[ImportField.BIRTH_DATE] = pupil.birth_date.year
+    return {name: str(values[name] or "") for name, is_changed in changes.items() if is_changed}

@@ -10,14 +10,13 @@ from nipo.features.imports.pupils.rules.full_names import (
     split_name_by_order,
 )
 from nipo.features.imports.pupils.rules.genders import is_letter_g, parse_gender
-from nipo.features.imports.rules.class_names import build_class_key, is_generic_sheet_name
+from nipo.features.imports.rules.class_names import build_class_key
 from nipo.features.imports.rules.columns import ImportField
 from nipo.features.imports.rules.tables import TableRow
 from nipo.features.imports.rules.values import (
     ImportErrorCode,
     RowErrors,
     is_blank,
-    normalize_cell,
     parse_first_phone,
     validate_labels,
     validate_names,
@@ -107,14 +106,14 @@ def _complete_texts(row: TableRow, context: ParsingContext) -> dict[ImportField,
         ImportField.LAST_NAME: row.texts[ImportField.LAST_NAME] or name.last_name,
         ImportField.FIRST_NAME: row.texts[ImportField.FIRST_NAME] or name.first_name,
         ImportField.CLASS_NAME: row.texts[ImportField.CLASS_NAME]
-        or _get_default_class_name(row.sheet_name, context),
+        or _get_default_class_name(row, context),
         ImportField.REGISTRATION_NUMBER: "" if is_blank(number) else number.upper(),
     }
 
 
-def _get_default_class_name(sheet_name: str | None, context: ParsingContext) -> str:
-    if context.uses_sheet_names and sheet_name and not is_generic_sheet_name(sheet_name):
-        return normalize_cell(sheet_name)
+def _get_default_class_name(row: TableRow, context: ParsingContext) -> str:
+    if context.uses_sheet_names and row.sheet_class_name:
+        return row.sheet_class_name
     return context.target_class_name or ""
 
 
