@@ -78,7 +78,8 @@ test('official tabs', async ({ openApp, demoUsers }) => {
   await captureScreen(page, 'schools');
   await pressButton(page, 'Sort schools');
   await captureScreen(page, 'schools.sort');
-  await pressButton(page, 'Close');
+  await page.getByRole('radio', { name: 'Most cases first' }).click();
+  await captureScreen(page, 'schools.cases');
   await captureLoadStates(page, 'schools');
 });
 

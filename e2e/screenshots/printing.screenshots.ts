@@ -15,6 +15,9 @@ test('report sheets', async ({ openApp, demoUsers }) => {
   await pressButton(page, 'Close');
   await openTab(page, 'Schools');
   await capturePrintSheet(page, 'Widest gap first', 'print-schools');
+  await page.getByRole('tab', { name: 'Monthly return' }).click();
+  await expect(getVisibleText(page, 'Export the return (CSV)')).toBeVisible();
+  await captureScreen(page, 'print-monthly-return');
   await pressButton(page, 'Close');
   await openTab(page, 'Analysis');
   await capturePrintSheet(page, 'Attendance by class', 'print-analysis');

@@ -6,6 +6,7 @@ import {
   buildDashboard,
   buildGenderRates,
   buildOutcomes,
+  buildSchoolReturn,
   buildSchoolSummary,
   FEBRUARY,
 } from '../../frontend/tests/support/reports';
@@ -14,6 +15,7 @@ import { buildComparisonDocument } from '../../frontend/utils/documents/comparis
 import { buildDashboardDocument } from '../../frontend/utils/documents/dashboardDocument';
 import { buildGenderDocument } from '../../frontend/utils/documents/genderDocument';
 import { buildMonthlyRegisterDocument } from '../../frontend/utils/documents/monthlyRegisterDocument';
+import { buildMonthlyReturnDocument } from '../../frontend/utils/documents/monthlyReturnDocument';
 import { buildTimetableDocument } from '../../frontend/utils/documents/timetableDocument';
 import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '../../frontend/utils/domain/dates';
 
@@ -110,6 +112,10 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
       order: 'gap',
       comparison: { ...report, items: schools },
     }),
+    monthlyReturn: buildMonthlyReturnDocument(
+      { ...FEBRUARY, items: schools.map((school) => buildSchoolReturn(school.name)) },
+      shared.updatedAt,
+    ),
     classTimetable: buildTimetableDocument({ ...shared, slots, owner: 'class' }),
     teacherTimetable: buildTimetableDocument({ ...shared, slots, owner: 'teacher' }),
     monthlyRegister: buildMonthlyRegisterDocument({

@@ -33,8 +33,7 @@ def restore_backup(backup_path: Path, database_path: Path) -> Path | None:
         # Connections that change the journal mode concurrently fail, regardless of busy_timeout.
         with _open_database(copy_path) as connection:
             connection.execute("PRAGMA journal_mode = WAL")
-        if _is_in_use(database_path):
-            raise BackupError(f"{database_path} is in use; stop the server and the worker first")
+        require_unused_database(database_path)
         archive_directory = _archive_database(database_path)
         _move_file_durably(copy_path, database_path)
     return archive_directory
@@ -71,17 +70,28 @@ def _create_verified_copy(source_path: Path, output_directory: Path) -> Iterator
         yield copy_path
 
 
+@contextmanager
+def open_exclusively(database_path: Path) -> Iterator[sqlite3.Connection]:
+    """Raise SQLITE_BUSY if the file is open elsewhere: in WAL mode, even if that one is idle."""
+    with _open_database(database_path) as connection:
+        connection.executescript(
+            "PRAGMA busy_timeout = 0; PRAGMA locking_mode = EXCLUSIVE; BEGIN EXCLUSIVE"
+        )
+        yield connection
+
+
+def require_unused_database(database_path: Path) -> None:
+    if _is_in_use(database_path):
+        raise BackupError(f"{database_path} is in use; stop the server and the worker first")
+
+
 def _is_in_use(database_path: Path) -> bool:
-    """In WAL mode, even an idle connection holds a lock that excludes this one."""
     try:
-        with _open_database(database_path) as connection:
-            connection.executescript(
-                "PRAGMA busy_timeout = 0; PRAGMA locking_mode = EXCLUSIVE; BEGIN EXCLUSIVE"
-            )
+        with open_exclusively(database_path):
+            return False
     except sqlite3.DatabaseError as error:
         # A missing or corrupt database raises another code, and can be replaced.
         return error.sqlite_errorname.startswith("SQLITE_BUSY")
-    return False
 
 
 def _archive_database(database_path: Path) -> Path | None:

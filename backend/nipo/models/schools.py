@@ -32,6 +32,8 @@ class School(Base):
     country: Mapped[str]
     city: Mapped[str]
     phone: Mapped[str | None]
+    # The school's id in the ministry's education management information system.
+    emis_code: Mapped[str | None]
     timezone: Mapped[str]
     language: Mapped[Language]
 

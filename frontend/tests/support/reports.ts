@@ -61,6 +61,26 @@ export function buildSchoolSummary(name, overrides = {}) {
   });
 }
 
+export function buildSchoolReturn(name, overrides = {}) {
+  const counts = { girls_count: 3, boys_count: 1 };
+  return {
+    school_id: name,
+    name,
+    emis_code: '10470021',
+    enrolled: { girls_count: 1500, boys_count: 1580 },
+    girls_rate: 91.5,
+    boys_rate: 100,
+    chronically_absent: counts,
+    cases: { girls_count: null, boys_count: null },
+    dropouts: counts,
+    returned: counts,
+    taken_roll_count: 6096,
+    expected_roll_count: 6600,
+    cancelled_lesson_count: 12,
+    ...overrides,
+  };
+}
+
 export function buildOutcomes(overrides = {}) {
   const counts = { girls_count: 3, boys_count: 1 };
   const cases = { opened: counts, followed_up: counts, returned: counts, left: counts };

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import type { Period, SchoolSummary, SchoolSummaryPage } from '@/services/api/generated';
 import { formatGenderRates, formatPeriod, formatSchoolTerm } from '@/utils/domain/reports';
-import { type SchoolOrder, sortSchools } from '@/utils/domain/schoolOrder';
+import type { SchoolOrder } from '@/utils/domain/schoolOrder';
 import { formatNumber, formatRate } from '@/utils/formatting/numbers';
 
 import { buildDocument, type HtmlDocument } from './document';
@@ -69,7 +69,7 @@ export function buildComparisonDocument(data: ComparisonDocumentData): HtmlDocum
         },
         { label: t('dashboard.pupilsAtRisk'), value: formatNumber(comparison.at_risk_count) },
       ]),
-      buildSchoolSection(sortSchools(comparison.items, order), period),
+      buildSchoolSection(comparison.items, period),
     ],
     note: t('printing.comparison.note'),
   });

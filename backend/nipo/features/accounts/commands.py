@@ -3,7 +3,7 @@
 from uuid import UUID
 
 import click
-from flask.cli import with_appcontext
+from flask.cli import AppGroup, with_appcontext
 from pydantic import TypeAdapter, ValidationError
 
 from nipo.database.session import has_row
@@ -12,9 +12,12 @@ from nipo.errors import ConflictError
 from nipo.features.accounts.services import find_or_create_user
 from nipo.features.accounts.sign_in.schemas import Email
 from nipo.features.members import services as member_service
-from nipo.features.schools.commands import open_school_transaction
-from nipo.models import User
+from nipo.features.schools.commands import lock_existing_school, open_school_transaction
+from nipo.models import School, User
+from nipo.rules.enums import Role
 from nipo.schemas.fields import Name
+
+officials_group = AppGroup("officials", help="Manage education officials.")
 
 
 def _validate_argument(adapter: TypeAdapter[str], value: str, argument_name: str) -> str:
@@ -22,6 +25,14 @@ def _validate_argument(adapter: TypeAdapter[str], value: str, argument_name: str
         return adapter.validate_python(value)
     except ValidationError as error:
         raise click.BadParameter(error.errors()[0]["msg"], param_hint=argument_name) from error
+
+
+def _appoint_member(school: School, email: str, role: Role, display_name: str) -> None:
+    user = find_or_create_user(email, school.language)
+    try:
+        member_service.appoint_member(school.id, user.id, role, display_name)
+    except ConflictError as error:
+        raise click.ClickException(error.message) from error
 
 
 @click.command("appoint-admin")
@@ -34,12 +45,25 @@ def appoint_admin(school_id: UUID, email: str, display_name: str) -> None:
     email = _validate_argument(TypeAdapter(Email), email, "EMAIL")
     display_name = _validate_argument(TypeAdapter(Name), display_name, "DISPLAY_NAME")
     with open_school_transaction(school_id) as school:
-        user = find_or_create_user(email, school.language)
-        try:
-            member_service.appoint_admin(school_id, user.id, display_name)
-        except ConflictError as error:
-            raise click.ClickException(error.message) from error
+        _appoint_member(school, email, Role.ADMIN, display_name)
     click.echo(f"{email} is an admin of {school.name}")
+
+
+@officials_group.command("assign")
+@click.argument("email")
+@click.argument("display_name")
+@click.argument("school_ids", metavar="SCHOOL_ID...", type=click.UUID, nargs=-1, required=True)
+def assign_official(email: str, display_name: str, school_ids: tuple[UUID, ...]) -> None:
+    """Make the user with EMAIL an official of every school, or of none after an error."""
+    email = _validate_argument(TypeAdapter(Email), email, "EMAIL")
+    display_name = _validate_argument(TypeAdapter(Name), display_name, "DISPLAY_NAME")
+    with open_system_transaction():
+        # A fixed lock order prevents a deadlock with another transaction over several schools.
+        schools = [lock_existing_school(school_id) for school_id in sorted(set(school_ids))]
+        for school in schools:
+            _appoint_member(school, email, Role.OFFICIAL, display_name)
+    for school in schools:
+        click.echo(f"{email} is an official of {school.name}")
 
 
 @click.command("allow-creator")

@@ -101,10 +101,10 @@ def find_user_member(school_id: UUID, user_id: UUID, role: Role) -> Member | Non
 
 
 @bypass_row_policies()
-def appoint_admin(school_id: UUID, user_id: UUID, display_name: str | None) -> None:
-    """Give the user an active admin membership. Their other memberships do not change."""
-    member = find_user_member(school_id, user_id, Role.ADMIN) or insert_entity(
-        Member(school_id=school_id, user_id=user_id, role=Role.ADMIN, display_name=display_name)
+def appoint_member(school_id: UUID, user_id: UUID, role: Role, display_name: str | None) -> None:
+    """Give the user an active membership with role. Their other memberships do not change."""
+    member = find_user_member(school_id, user_id, role) or insert_entity(
+        Member(school_id=school_id, user_id=user_id, role=role, display_name=display_name)
     )
     require_no_deletion_request(member)
     restore_member(member)

@@ -1,4 +1,4 @@
-"""Operator commands for backups and the clock."""
+"""Operator commands for backups, the move to PostgreSQL and the clock."""
 
 import signal
 from collections.abc import Iterator
@@ -8,8 +8,12 @@ from pathlib import Path
 import click
 from filelock import FileLock
 from flask.cli import AppGroup
+from flask_migrate import upgrade
+from sqlalchemy.exc import DBAPIError
 
 from nipo.database import backups
+from nipo.database.copying import copy_database
+from nipo.database.revisions import read_database_revision
 from nipo.database.session import db, is_sqlite
 from nipo.features.operations.services import record_event
 from nipo.integrations.clock import get_now
@@ -57,6 +61,26 @@ def restore_backup(backup_path: Path) -> None:
     click.echo(f"Restored {backup_path}")
     if archive_directory:
         click.echo(f"The replaced database is in {archive_directory}")
+
+
+database_group = AppGroup("database", help="Move from SQLite to PostgreSQL.")
+
+
+@database_group.command("copy-from")
+@click.argument("source_path", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+def copy_from_sqlite(source_path: Path) -> None:
+    """Copy the SQLite file SOURCE_PATH into the empty database of DATABASE_URL, and verify it."""
+    if is_sqlite():
+        raise click.ClickException("DATABASE_URL must name the empty PostgreSQL database")
+    try:
+        revision = read_database_revision(db.engine.url)
+    except DBAPIError as error:
+        raise click.ClickException(f"DATABASE_URL cannot be read: {error.orig}") from error
+    if revision is None:
+        upgrade()
+    with _run_backup_operation():
+        row_counts = copy_database(source_path, db.engine.url)
+    click.echo(f"Copied and verified {sum(row_counts.values()):,} rows in {len(row_counts)} tables")
 
 
 clock_group = AppGroup("clock", help="Recover from a clock that was ahead.")

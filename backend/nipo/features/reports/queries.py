@@ -21,6 +21,7 @@ from nipo.features.aggregates.rules import GenderCounts
 from nipo.features.reports.rules import (
     ReportPeriod,
     align_terms,
+    extend_term_to_next_start,
     merge_report_periods,
     resolve_report_period,
 )
@@ -75,6 +76,12 @@ def build_report_scopes(
     ]
 
 
+def require_compared_schools(caller: Caller, school_id: UUID | None) -> list[School]:
+    if school_id is None and caller.list_school_ids(Permission.COMPARE_SCHOOLS):
+        return caller.require_schools(None, Permission.COMPARE_SCHOOLS)
+    return caller.require_schools(school_id, Permission.READ_SCHOOL_REPORTS)
+
+
 def get_min_gap_threshold(schools: Collection[School]) -> int:
     """Return the gap_flag_pts that applies to rates pooled over schools."""
     return min(school.gap_flag_pts for school in schools)
@@ -90,6 +97,13 @@ class ReportPeriods:
     @property
     def dates_by_school(self) -> dict[School, DateRange]:
         return {school: period.dates for school, period in self.by_school.items()}
+
+    def extend_to_next_terms(self) -> dict[School, DateRange]:
+        """Return each school's term with the holiday that follows it."""
+        return {
+            school: extend_term_to_next_start(term, get_today(school.timezone))
+            for school, term in self.by_school.items()
+        }
 
 
 def get_report_periods(

@@ -140,6 +140,7 @@ class SchoolSummaryResponse(GenderRatesResponse):
     school_id: UUID
     name: str
     city: str
+    emis_code: str | None
     start_date: datetime.date | None
     end_date: datetime.date | None
     pupil_count: int

@@ -6,6 +6,8 @@ from nipo.access.caller import get_caller
 from nipo.features.reports.class_absences import queries as class_absences
 from nipo.features.reports.class_absences.schemas import ClassAbsencesQuery, ClassAbsencesResponse
 from nipo.features.reports.comparison import queries as school_comparison
+from nipo.features.reports.district_return import queries as district_return
+from nipo.features.reports.district_return.schemas import DistrictReturnPage
 from nipo.features.reports.gender import queries as attendance_trend
 from nipo.features.reports.gender import queries as gender_analysis
 from nipo.features.reports.outcomes import queries as gender_outcomes
@@ -47,6 +49,13 @@ def get_gender_outcomes(query_data: TermReportQuery) -> GenderOutcomesResponse:
 @blueprint.output(SchoolSummaryPage)
 def compare_schools(query_data: PeriodReportQuery) -> SchoolSummaryPage:
     return school_comparison.compare_schools(get_caller(), query_data)
+
+
+@blueprint.get("/analysis/district-return")
+@blueprint.input(PeriodReportQuery, location="query")
+@blueprint.output(DistrictReturnPage)
+def get_district_return(query_data: PeriodReportQuery) -> DistrictReturnPage:
+    return district_return.get_district_return(get_caller(), query_data)
 
 
 @blueprint.get("/classes/<uuid:class_id>/absences")

@@ -31,11 +31,15 @@ def _get_school(school_id: UUID) -> School:
     return school
 
 
+def lock_existing_school(school_id: UUID) -> School:
+    lock_school(school_id)
+    return _get_school(school_id)
+
+
 @contextmanager
 def open_school_transaction(school_id: UUID) -> Iterator[School]:
     with open_system_transaction():
-        lock_school(school_id)
-        yield _get_school(school_id)
+        yield lock_existing_school(school_id)
 
 
 @schools_group.command("list")

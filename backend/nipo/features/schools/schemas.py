@@ -60,11 +60,12 @@ class SchoolUpdate(RollModeUpdate):
     roll_mode to or from `lesson` sets alert_count_unit to match.
     """
 
-    nullable_fields = frozenset({"phone"})
+    nullable_fields = frozenset({"phone", "emis_code"})
 
     name: Name | None = None
     country: CountryCode | None = None
     city: Name | None = None
+    emis_code: Name | None = None
     phone: ShortText | None = None
     timezone: Timezone | None = None
     language: Language | None = None
@@ -82,6 +83,7 @@ class SchoolResponse(ResponseModel):
     name: str
     country: str
     city: str
+    emis_code: str | None
     phone: str | None
     timezone: str
     language: Language

@@ -4,18 +4,39 @@ import { View } from 'react-native';
 
 import { Badge, Card, RateRing, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
-import type { Period, SchoolSummary } from '@/services/api/generated';
-import { formatSchoolTerm, getRateColor } from '@/utils/domain/reports';
+import { i18n } from '@/i18n';
+import type { Period, SchoolReturn, SchoolSummary } from '@/services/api/generated';
+import { formatDisclosedCount, formatSchoolTerm, getRateColor } from '@/utils/domain/reports';
+import { isReturnOrder, type ReturnOrder, type SchoolOrder } from '@/utils/domain/schoolOrder';
 import { formatGap, formatPercentage } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
 
 interface SchoolCardProps {
   summary: SchoolSummary;
   period: Period;
+  order: SchoolOrder;
+  schoolReturn: SchoolReturn | undefined;
   onPress: () => void;
 }
 
-export function SchoolCard({ summary, period, onPress }: SchoolCardProps): ReactElement {
+function formatReturnFigure(schoolReturn: SchoolReturn, order: ReturnOrder): string {
+  if (order === 'cancellations') {
+    return i18n.t('analysis.schools.notHeldCount', { count: schoolReturn.cancelled_lesson_count });
+  }
+  return i18n.t('analysis.schools.figureByGender', {
+    figure: i18n.t(`analysis.schools.figure.${order}`),
+    girls: formatDisclosedCount(schoolReturn[order].girls_count),
+    boys: formatDisclosedCount(schoolReturn[order].boys_count),
+  });
+}
+
+export function SchoolCard({
+  summary,
+  period,
+  order,
+  schoolReturn,
+  onPress,
+}: SchoolCardProps): ReactElement {
   const { t } = useTranslation();
   const school = useSchool(summary.school_id);
   const { at_risk_count, high_risk_count, taken_roll_rate } = summary;
@@ -42,6 +63,9 @@ export function SchoolCard({ summary, period, onPress }: SchoolCardProps): React
           size={64}
         />
       </View>
+      {schoolReturn && isReturnOrder(order) && (
+        <Text>{formatReturnFigure(schoolReturn, order)}</Text>
+      )}
       <View className="flex-row flex-wrap items-center gap-2">
         <Badge
           label={t('analysis.classes.gapValue', { gap: formatGap(summary.gender_gap) })}

@@ -7,12 +7,18 @@ import {
   IconButton,
   Metric,
   MetricRow,
+  NoSearchResults,
   OptionSheet,
+  QueryBoundary,
   ScreenList,
+  SearchField,
   SectionHeader,
+  SkeletonCards,
 } from '@/components/ui';
+import type { SortedSchools } from '@/hooks/reports/analysis/useSchoolComparison';
 import type { SchoolSummaryPage } from '@/services/api/generated';
-import { SCHOOL_ORDERS, type SchoolOrder, sortSchools } from '@/utils/domain/schoolOrder';
+import { SCHOOL_ORDERS, type SchoolOrder } from '@/utils/domain/schoolOrder';
+import { matchesSearch } from '@/utils/formatting/names';
 import { formatGap, formatNumber, formatRate } from '@/utils/formatting/numbers';
 
 import { type PeriodControlProps, PeriodStepper } from './PeriodControls';
@@ -20,14 +26,20 @@ import { SchoolCard } from './SchoolCard';
 
 interface SchoolComparisonProps extends PeriodControlProps {
   comparison: SchoolSummaryPage;
+  sortedSchools: SortedSchools;
   order: SchoolOrder;
   onChangeOrder: (order: SchoolOrder) => void;
+  search: string;
+  onChangeSearch: (search: string) => void;
 }
 
 export function SchoolComparison({
   comparison,
+  sortedSchools,
   order,
   onChangeOrder,
+  search,
+  onChangeSearch,
   ...periodProps
 }: SchoolComparisonProps): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +47,9 @@ export function SchoolComparison({
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
   const { period } = periodProps.selection;
   const rates = comparison.overall_rates;
+  const schools = sortedSchools.query.data?.items.filter(({ name, city, emis_code }) =>
+    matchesSearch([name, city, emis_code].join(' '), search),
+  );
 
   const header = (
     <View className="gap-3">
@@ -47,6 +62,7 @@ export function SchoolComparison({
           value={formatNumber(comparison.at_risk_count)}
         />
       </MetricRow>
+      <SearchField label={t('analysis.schools.search')} value={search} onChange={onChangeSearch} />
       <SectionHeader
         title={t(`analysis.schools.order.${order}`)}
         trailing={
@@ -65,12 +81,23 @@ export function SchoolComparison({
     <>
       {/* With a keyExtractor, FlashList moves sorted rows without reordering the view tree. */}
       <ScreenList
-        data={sortSchools(comparison.items, order)}
+        data={schools ?? []}
         ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryBoundary
+            isInline
+            query={sortedSchools.query}
+            skeleton={<SkeletonCards cardCount={3} />}
+          >
+            {() => <NoSearchResults />}
+          </QueryBoundary>
+        }
         renderItem={({ item }) => (
           <SchoolCard
             summary={item}
             period={period}
+            order={order}
+            schoolReturn={sortedSchools.returnsBySchoolId.get(item.school_id)}
             onPress={() =>
               navigation.navigate('SchoolOverview', {
                 schoolId: item.school_id,

@@ -1,28 +1,33 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '@/components/ui';
-import type { Period, SchoolSummaryPage } from '@/services/api/generated';
+import { SegmentedTabs, Sheet } from '@/components/ui';
+import type { QueryState } from '@/services/api/combineQueries';
+import type { SchoolSummaryPage } from '@/services/api/generated';
 import { buildComparisonDocument } from '@/utils/documents/comparisonDocument';
-import { formatPeriod } from '@/utils/domain/reports';
+import { formatPeriod, type PeriodSelection } from '@/utils/domain/reports';
 import type { SchoolOrder } from '@/utils/domain/schoolOrder';
 
 import { DocumentActions } from './DocumentActions';
+import { MonthlyReturnActions } from './MonthlyReturnActions';
 import { PrintButton } from './PrintButton';
 
+const DOCUMENT_KINDS = ['comparison', 'monthlyReturn'] as const;
+
 interface ComparisonPrintButtonProps {
-  period: Period;
+  selection: PeriodSelection;
   order: SchoolOrder;
-  query: UseQueryResult<SchoolSummaryPage, unknown>;
+  /** The comparison, with its schools in that order. */
+  query: QueryState<SchoolSummaryPage>;
 }
 
 export function ComparisonPrintButton({
-  period,
+  selection: { period, date },
   order,
   query,
 }: ComparisonPrintButtonProps): ReactElement | null {
   const { t } = useTranslation();
+  const [kind, setKind] = useState<(typeof DOCUMENT_KINDS)[number]>('comparison');
   const { data: comparison, dataUpdatedAt: updatedAt } = query;
   if (!comparison) return null;
   return (
@@ -30,14 +35,29 @@ export function ComparisonPrintButton({
       icon="share-outline"
       renderSheet={(onClose) => (
         <Sheet
-          title={t('printing.comparison.title')}
-          subtitle={formatPeriod(period, comparison)}
+          title={t(`printing.${kind}.title`)}
+          subtitle={
+            kind === 'comparison'
+              ? formatPeriod(period, comparison)
+              : t('analysis.schools.count', { count: comparison.items.length })
+          }
           onClose={onClose}
         >
-          <DocumentActions
-            buildDocument={() => buildComparisonDocument({ comparison, period, order, updatedAt })}
-            onClose={onClose}
+          <SegmentedTabs
+            options={DOCUMENT_KINDS.map((value) => ({ value, label: t(`printing.${value}.tab`) }))}
+            value={kind}
+            onChange={setKind}
           />
+          {kind === 'comparison' ? (
+            <DocumentActions
+              buildDocument={() =>
+                buildComparisonDocument({ comparison, period, order, updatedAt })
+              }
+              onClose={onClose}
+            />
+          ) : (
+            <MonthlyReturnActions initialDate={date} onClose={onClose} />
+          )}
         </Sheet>
       )}
     />

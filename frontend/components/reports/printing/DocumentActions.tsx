@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { IconCircle, type IconName, ListRow } from '@/components/ui';
 import { type DocumentTask, useDocumentTask } from '@/hooks/reports/printing/useDocumentTask';
 import { usePalette } from '@/hooks/useTheme';
-import { type ExportScope, shareAttendanceExport } from '@/services/attendanceExport';
+import { type ExportScope, shareAttendanceExport } from '@/services/csvExports';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import type { HtmlDocument } from '@/utils/documents/document';
 import { formatNumber } from '@/utils/formatting/numbers';
@@ -27,12 +27,14 @@ interface DocumentActionsProps {
   buildDocument: () => HtmlDocument;
   /** Adds the CSV exports. */
   exportScope?: ExportScope;
+  extraAction?: DocumentAction;
   onClose: () => void;
 }
 
 export function DocumentActions({
   buildDocument,
   exportScope,
+  extraAction,
   onClose,
 }: DocumentActionsProps): ReactElement {
   const { t } = useTranslation();
@@ -82,6 +84,7 @@ export function DocumentActions({
             task: (options) => shareAttendanceExport(exportScope, granularity, options),
           }),
         )}
+      {extraAction && renderAction('extra', extraAction)}
     </View>
   );
 }

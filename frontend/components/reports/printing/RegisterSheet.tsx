@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary, SegmentedTabs, Sheet, SkeletonRows, Stepper, Text } from '@/components/ui';
+import { QueryBoundary, SegmentedTabs, Sheet, SkeletonRows, Text } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
@@ -16,12 +16,11 @@ import {
 } from '@/services/api/generated';
 import { buildBlankRegisterDocument } from '@/utils/documents/blankRegisterDocument';
 import { buildMonthlyRegisterDocument } from '@/utils/documents/monthlyRegisterDocument';
-import { addMonths, getMonthStart } from '@/utils/domain/dates';
+import { getMonthStart } from '@/utils/domain/dates';
 import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
-import { formatDate } from '@/utils/formatting/dates';
-import { capitalizeText } from '@/utils/formatting/text';
 
 import { DocumentActions } from './DocumentActions';
+import { MonthStepper } from './MonthStepper';
 
 const REGISTER_KINDS = ['monthly', 'blank'] as const;
 
@@ -46,17 +45,11 @@ function MonthlyRegisterActions({ classGroup, onClose }: RegisterSheetProps): Re
 
   return (
     <>
-      <Stepper
-        label={capitalizeText(formatDate(month, 'month'))}
-        previous={{
-          label: t('analysis.previous.month'),
-          value: query.data ? query.data.previous_date : addMonths(month, -1),
-        }}
-        next={{
-          label: t('analysis.next.month'),
-          value: month < currentMonth ? addMonths(month, 1) : null,
-        }}
-        onChange={(date) => setMonth(getMonthStart(date))}
+      <MonthStepper
+        month={month}
+        currentMonth={currentMonth}
+        report={query.data}
+        onChange={setMonth}
       />
       <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={4} />}>
         {(register) => (

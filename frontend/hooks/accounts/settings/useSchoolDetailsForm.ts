@@ -29,16 +29,28 @@ export const SCHOOL_SCHEMAS = {
 
 export function useSchoolDetailsForm(
   onSaved: () => void,
-): Form<SchoolValues & { language: Language }> {
+): Form<SchoolValues & { language: Language; emis_code: string }> {
   const { t } = useTranslation();
-  const { id, name, country, city, phone, timezone, language } = useSchool();
+  const { id, name, country, city, phone, timezone, language, emis_code } = useSchool();
   const updateSchool = useApiMutation(['school'], updateSchoolMutation());
 
   return useForm({
-    initialValues: { name, country, city, phone: formatPhone(phone ?? ''), timezone, language },
-    validationSchema: object(SCHOOL_SCHEMAS),
+    initialValues: {
+      name,
+      country,
+      city,
+      phone: formatPhone(phone ?? ''),
+      timezone,
+      language,
+      emis_code: emis_code ?? '',
+    },
+    validationSchema: object({ ...SCHOOL_SCHEMAS, emis_code: nameSchema.notRequired() }),
     async onSubmit(values, pickChanges) {
-      const body = pickChanges({ ...values, timezone: values.timezone || undefined });
+      const body = pickChanges({
+        ...values,
+        timezone: values.timezone || undefined,
+        emis_code: values.emis_code.trim() || null,
+      });
       await updateSchool.mutateAsync({ path: { school_id: id }, body });
       showToast(t('settings.school.saved'));
       onSaved();

@@ -35,6 +35,8 @@ export const settings = {
     title: 'School details',
     name: 'School name',
     country: 'Country',
+    emisCode: 'EMIS code',
+    emisCodeHint: 'The ministry’s number for this school. It appears on the monthly return.',
     city: 'City',
     phone: 'School phone',
     phoneHint: 'Messages about absences ask families to call this number.',

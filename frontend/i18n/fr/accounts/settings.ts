@@ -32,6 +32,8 @@ export const settings: typeof english.settings = {
     title: 'Fiche de l’école',
     name: 'Nom de l’école',
     country: 'Pays',
+    emisCode: 'Code SIGE',
+    emisCodeHint: 'Le numéro de l’école au ministère. Il figure sur le relevé mensuel.',
     city: 'Ville',
     phone: 'Téléphone de l’école',
     phoneHint: 'Les messages d’absence invitent les familles à appeler ce numéro.',

@@ -26,7 +26,7 @@ from nipo.features.members.phones.services import (
 )
 from nipo.features.members.revocation.queries import list_included_members
 from nipo.features.members.revocation.services import deactivate_member, revoke_members
-from nipo.features.members.services import appoint_admin
+from nipo.features.members.services import appoint_member
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import (
@@ -122,7 +122,7 @@ def _appoint_successor(member: Member, successor_id: UUID) -> None:
     if not successor.active or successor.user_id is None or successor.user_id == member.user_id:
         message = f"successor_member_id={successor_id} is not another user's active member"
         raise InvalidInputError("successor_invalid", message, field="successor_member_id")
-    appoint_admin(member.school_id, successor.user_id, successor.display_name)
+    appoint_member(member.school_id, successor.user_id, Role.ADMIN, successor.display_name)
 
 
 _AUTHOR_COLUMNS = (

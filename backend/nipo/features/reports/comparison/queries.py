@@ -1,11 +1,8 @@
 """One summary of attendance, risk and roll coverage for each of the caller's schools."""
 
-from uuid import UUID
-
 from sqlalchemy import func, select
 
 from nipo.access.caller import Caller
-from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.features.aggregates.rules import GenderCounts, sum_gender_counts
 from nipo.features.pupils.queries import IS_AT_RISK, PUPIL_COUNTS_BY_GENDER
@@ -14,6 +11,7 @@ from nipo.features.reports.queries import (
     count_reported_rolls,
     get_min_gap_threshold,
     get_report_periods,
+    require_compared_schools,
     sum_reported_days,
 )
 from nipo.features.reports.schemas import (
@@ -23,7 +21,7 @@ from nipo.features.reports.schemas import (
     SchoolSummaryResponse,
 )
 from nipo.features.timetable.expected_rolls.queries import RollCoverage
-from nipo.models import ClassDay, Pupil, School
+from nipo.models import ClassDay, Pupil
 from nipo.rules.enums import RiskLevel
 from nipo.rules.rates import calculate_percentage
 
@@ -40,7 +38,7 @@ _SELECT_PUPIL_COUNTS = (
 
 
 def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPage:
-    schools = _require_compared_schools(caller, query.school_id)
+    schools = require_compared_schools(caller, query.school_id)
     periods = get_report_periods(schools, query.period, query.date)
     scopes = build_report_scopes(caller, periods.dates_by_school)
     gender_counts = sum_reported_days(ClassDay.school_id, scopes)
@@ -62,6 +60,7 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
                 school_id=school.id,
                 name=school.name,
                 city=school.city,
+                emis_code=school.emis_code,
                 start_date=period.dates.start_date if period else None,
                 end_date=period.dates.end_date if period else None,
                 pupil_count=girls_count + boys_count,
@@ -84,9 +83,3 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
         ),
         at_risk_count=sum(item.at_risk_count for item in items),
     )
-
-
-def _require_compared_schools(caller: Caller, school_id: UUID | None) -> list[School]:
-    if school_id is None and caller.list_school_ids(Permission.COMPARE_SCHOOLS):
-        return caller.require_schools(None, Permission.COMPARE_SCHOOLS)
-    return caller.require_schools(school_id, Permission.READ_SCHOOL_REPORTS)

@@ -15,6 +15,7 @@ from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_C
 from nipo.features.reports.exports.rules import (
     BYTE_ORDER_MARK,
     CSV_LOCALES,
+    CsvFile,
     CsvLocale,
     escape_text_cell,
 )
@@ -70,12 +71,6 @@ _SELECT_PUPIL_TOTALS = (
 )
 
 _Batch = list[Sequence[object]]
-
-
-@dataclass(frozen=True)
-class CsvFile:
-    name: str
-    chunks: Iterator[str]
 
 
 @dataclass(frozen=True)

@@ -2,7 +2,7 @@
 
 import csv
 import re
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from io import StringIO
@@ -23,6 +23,12 @@ _CONVERTIBLE_VALUE = re.compile(
     """,
     re.IGNORECASE | re.VERBOSE,
 )
+
+
+@dataclass(frozen=True)
+class CsvFile:
+    name: str
+    chunks: Iterator[str]
 
 
 @dataclass(frozen=True)

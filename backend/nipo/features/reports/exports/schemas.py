@@ -18,9 +18,12 @@ class ExportGranularity(StrEnum):
     PUPIL = auto()
 
 
-class AttendanceExportQuery(PeriodReportQuery):
-    class_id: UUID | None = None
+class ExportQuery(PeriodReportQuery):
     language: Language | None = Field(default=None, description="Default: the account's.")
+
+
+class AttendanceExportQuery(ExportQuery):
+    class_id: UUID | None = None
     granularity: ExportGranularity = ExportGranularity.RECORD
 
 

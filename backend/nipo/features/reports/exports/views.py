@@ -4,11 +4,14 @@ from apiflask import APIBlueprint, FileSchema
 from flask import Response, stream_with_context
 
 from nipo.access.caller import get_caller
+from nipo.features.reports.district_return import queries as district_return
 from nipo.features.reports.exports import queries
+from nipo.features.reports.exports.rules import CsvFile
 from nipo.features.reports.exports.schemas import (
     AttendanceExportQuery,
     ClassRegisterQuery,
     ClassRegisterResponse,
+    ExportQuery,
 )
 from nipo.features.reports.register import queries as class_register
 
@@ -19,12 +22,14 @@ blueprint = APIBlueprint("exports", __name__)
 @blueprint.input(AttendanceExportQuery, location="query")
 @blueprint.output(FileSchema, content_type="text/csv")
 def export_attendance(query_data: AttendanceExportQuery) -> Response:
-    csv_file = queries.export_attendance(get_caller(), query_data)
-    return Response(
-        stream_with_context(csv_file.chunks),
-        mimetype="text/csv",
-        headers={"Content-Disposition": f'attachment; filename="{csv_file.name}"'},
-    )
+    return _build_csv_response(queries.export_attendance(get_caller(), query_data))
+
+
+@blueprint.get("/exports/district-return")
+@blueprint.input(ExportQuery, location="query")
+@blueprint.output(FileSchema, content_type="text/csv")
+def export_district_return(query_data: ExportQuery) -> Response:
+    return _build_csv_response(district_return.export_district_return(get_caller(), query_data))
 
 
 @blueprint.get("/classes/<uuid:class_id>/register")
@@ -32,3 +37,11 @@ def export_attendance(query_data: AttendanceExportQuery) -> Response:
 @blueprint.output(ClassRegisterResponse)
 def get_class_register(class_id: UUID, query_data: ClassRegisterQuery) -> ClassRegisterResponse:
     return class_register.get_class_register(get_caller(), class_id, query_data)
+
+
+def _build_csv_response(csv_file: CsvFile) -> Response:
+    return Response(
+        stream_with_context(csv_file.chunks),
+        mimetype="text/csv",
+        headers={"Content-Disposition": f'attachment; filename="{csv_file.name}"'},
+    )

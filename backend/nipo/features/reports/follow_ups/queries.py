@@ -1,36 +1,37 @@
 """Causes and case outcomes by gender. An official may see these counts, but no note or case."""
 
-from collections import Counter
-from collections.abc import Collection, Mapping, Sequence
+from collections import Counter, defaultdict
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from datetime import datetime, time
 from itertools import product
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, distinct, func, select
+from sqlalchemy import ColumnElement, Row, distinct, func, select
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.reports.follow_ups.rules import LEAVING_OUTCOMES, is_followed_up_in_time
+from nipo.features.reports.pupil_totals.queries import count_pupils_by_school
+from nipo.features.reports.queries import ReportScope
 from nipo.features.reports.schemas import (
     CaseOutcomesResponse,
     CauseTotalsResponse,
     DisclosedTotalsResponse,
 )
-from nipo.models import Case, Pupil, PupilNote, School
-from nipo.rules.enums import AbsenceCause, CaseOutcome, Gender
+from nipo.models import Case, Pupil, PupilNote
+from nipo.rules.enums import AbsenceCause, CaseOutcome, CaseTrigger, Gender
 from nipo.rules.outcomes import suppress_small_count
-from nipo.rules.periods import DateRange
 
-_CaseRow = Row[UUID, Gender, CaseOutcome | None, datetime, datetime]
+_CaseRow = Row[UUID, UUID, Gender, CaseOutcome | None, datetime, datetime]
+# A case closed as corrected was opened by a wrong or later excused absence.
+_IS_COUNTED_CASE = Case.outcome.is_distinct_from(CaseOutcome.CORRECTED)
 
 
-def list_cause_totals(
-    caller: Caller, dates_by_school: Mapping[School, DateRange]
-) -> list[CauseTotalsResponse]:
-    counts = [_count_causes(caller, school, dates) for school, dates in dates_by_school.items()]
+def list_cause_totals(caller: Caller, scopes: Iterable[ReportScope]) -> list[CauseTotalsResponse]:
+    counts = [school_counts for scope in scopes for school_counts in _count_causes(caller, scope)]
     return [
         CauseTotalsResponse(
             cause=cause,
@@ -42,34 +43,48 @@ def list_cause_totals(
 
 
 def _count_causes(
-    caller: Caller, school: School, dates: DateRange
-) -> dict[tuple[AbsenceCause, Gender], int | None]:
-    timezone = ZoneInfo(school.timezone)
-    start_time = datetime.combine(dates.start_date, time.min, timezone)
-    end_time = datetime.combine(dates.end_date, time.max, timezone)
+    caller: Caller, scope: ReportScope
+) -> Iterator[dict[tuple[AbsenceCause, Gender], int | None]]:
+    """Yield each school's counts."""
+    counts: defaultdict[UUID, Counter[tuple[AbsenceCause | None, Gender]]] = defaultdict(Counter)
+    for timezone in {school.timezone for school in scope.schools}:
+        for school_id, cause, gender, pupil_count in _fetch_cause_counts(scope, timezone):
+            counts[school_id][cause, gender] = pupil_count
+    readable_ids = set(caller.list_school_ids(Permission.FOLLOW_UP))
+    for school_id in scope.school_ids:
+        can_read_notes, school_counts = school_id in readable_ids, counts[school_id]
+        yield {
+            key: school_counts[key] if can_read_notes else suppress_small_count(school_counts[key])
+            for key in product(AbsenceCause, Gender)
+        }
+
+
+@bypass_row_policies()
+def _fetch_cause_counts(
+    scope: ReportScope, timezone: str
+) -> Sequence[Row[UUID, AbsenceCause | None, Gender, int]]:
+    school_ids = [school.id for school in scope.schools if school.timezone == timezone]
+    start_time = datetime.combine(scope.dates.start_date, time.min, ZoneInfo(timezone))
+    end_time = datetime.combine(scope.dates.end_date, time.max, ZoneInfo(timezone))
+    key = (PupilNote.school_id, PupilNote.cause, Pupil.gender)
     # Pupils, not notes: five notes about one pupil must not pass the disclosure limit.
     statement = (
-        select(PupilNote.cause, Pupil.gender, func.count(distinct(Pupil.id)))
+        select(*key, func.count(distinct(Pupil.id)))
         .join(Pupil, Pupil.id == PupilNote.pupil_id)
-        .where(PupilNote.school_id == school.id, PupilNote.cause.is_not(None))
+        .where(PupilNote.school_id.in_(school_ids), PupilNote.cause.is_not(None))
         .where(PupilNote.created_at.between(start_time, end_time))
-        .group_by(PupilNote.cause, Pupil.gender)
+        .group_by(*key)
     )
-    with bypass_row_policies():
-        rows = db.session.execute(statement)
-        counts = Counter({(cause, gender): pupil_count for cause, gender, pupil_count in rows})
-
-    can_read_notes = caller.has_school_permission(school.id, Permission.FOLLOW_UP)
-    return {
-        key: counts[key] if can_read_notes else suppress_small_count(counts[key])
-        for key in product(AbsenceCause, Gender)
-    }
+    return db.session.execute(statement).all()
 
 
-def get_case_outcomes(
-    caller: Caller, dates_by_school: Mapping[School, DateRange]
-) -> CaseOutcomesResponse:
-    counts = [_count_cases(caller, school, dates) for school, dates in dates_by_school.items()]
+def get_case_outcomes(caller: Caller, scopes: Iterable[ReportScope]) -> CaseOutcomesResponse:
+    readable_ids = set(caller.list_school_ids(Permission.WORK_ON_CASES))
+    counts = [
+        _count_cases(cases, can_read_cases=school_id in readable_ids)
+        for scope in scopes
+        for school_id, cases in _fetch_opened_cases(scope).items()
+    ]
     totals = {
         field: DisclosedTotalsResponse(
             girls_count=_sum_disclosed_counts([row[field, Gender.FEMALE] for row in counts]),
@@ -81,10 +96,9 @@ def get_case_outcomes(
 
 
 def _count_cases(
-    caller: Caller, school: School, dates: DateRange
+    cases: Sequence[_CaseRow], *, can_read_cases: bool
 ) -> dict[tuple[str, Gender], int | None]:
     """Return the counts by CaseOutcomesResponse field and gender."""
-    cases = _fetch_opened_cases(school.id, dates)
     cases_by_field = {
         "opened": cases,
         "followed_up": [
@@ -93,7 +107,6 @@ def _count_cases(
         "returned": [case for case in cases if case.outcome == CaseOutcome.RETURNED],
         "left": [case for case in cases if case.outcome in LEAVING_OUTCOMES],
     }
-    can_read_cases = caller.has_school_permission(school.id, Permission.WORK_ON_CASES)
     counts = {}
     for field, gender in product(cases_by_field, Gender):
         pupil_ids = [case.pupil_id for case in cases_by_field[field] if case.gender == gender]
@@ -103,8 +116,7 @@ def _count_cases(
 
 
 @bypass_row_policies()
-def _fetch_opened_cases(school_id: UUID, dates: DateRange) -> Sequence[_CaseRow]:
-    """Omits a case closed as corrected, which a wrong or later excused absence had opened."""
+def _fetch_opened_cases(scope: ReportScope) -> dict[UUID, list[_CaseRow]]:
     followed_up_at = select(func.min(PupilNote.created_at)).where(
         PupilNote.pupil_id == Case.pupil_id,
         PupilNote.created_at >= Case.created_at,
@@ -112,6 +124,7 @@ def _fetch_opened_cases(school_id: UUID, dates: DateRange) -> Sequence[_CaseRow]
     )
     statement = (
         select(
+            Case.school_id,
             Case.pupil_id,
             Pupil.gender,
             Case.outcome,
@@ -120,12 +133,46 @@ def _fetch_opened_cases(school_id: UUID, dates: DateRange) -> Sequence[_CaseRow]
         )
         .join(Pupil, Pupil.id == Case.pupil_id)
         .where(
-            Case.school_id == school_id,
-            Case.opened_date.between(dates.start_date, dates.end_date),
-            Case.outcome.is_distinct_from(CaseOutcome.CORRECTED),
+            Case.school_id.in_(scope.school_ids),
+            scope.build_date_condition(Case.opened_date),
+            _IS_COUNTED_CASE,
         )
     )
-    return db.session.execute(statement).all()
+    cases: dict[UUID, list[_CaseRow]] = {school_id: [] for school_id in scope.school_ids}
+    for case in db.session.execute(statement):
+        cases[case.school_id].append(case)
+    return cases
+
+
+def count_absence_cases(
+    caller: Caller, scopes: Collection[ReportScope]
+) -> dict[UUID, DisclosedTotalsResponse]:
+    """Count by school the pupils who had a case opened by absence on any of the scopes' dates."""
+    with bypass_row_policies():
+        totals = count_pupils_by_school(map(_build_absence_case_condition, scopes))
+    readable_ids = set(caller.list_school_ids(Permission.WORK_ON_CASES))
+    return {
+        school_id: DisclosedTotalsResponse.model_validate(
+            {
+                field: count if school_id in readable_ids else suppress_small_count(count)
+                for field, count in totals[school_id]
+            }
+        )
+        for scope in scopes
+        for school_id in scope.school_ids
+    }
+
+
+def _build_absence_case_condition(scope: ReportScope) -> ColumnElement[bool]:
+    return Pupil.id.in_(
+        select(Case.pupil_id).where(
+            Case.school_id.in_(scope.school_ids),
+            Case.trigger == CaseTrigger.ABSENCE,
+            Case.opened_date <= scope.dates.end_date,
+            Case.closed_date.is_(None) | (Case.closed_date >= scope.dates.start_date),
+            _IS_COUNTED_CASE,
+        )
+    )
 
 
 def _sum_disclosed_counts(school_counts: Collection[int | None]) -> int | None:

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { LANGUAGE_OPTIONS } from '@/components/accounts/settings/PreferencesSection';
 import { SchoolFields } from '@/components/accounts/settings/SchoolFields';
-import { FormScreen, SegmentedField } from '@/components/ui';
+import { FormScreen, SegmentedField, TextField } from '@/components/ui';
 import { useSchoolDetailsForm } from '@/hooks/accounts/settings/useSchoolDetailsForm';
 
 export function SchoolDetailsScreen({ navigation }: ScreenProps<'SchoolDetails'>): ReactElement {
@@ -14,6 +14,13 @@ export function SchoolDetailsScreen({ navigation }: ScreenProps<'SchoolDetails'>
   return (
     <FormScreen title={t('settings.school.title')} form={form}>
       <SchoolFields form={form} />
+      <TextField
+        label={t('settings.school.emisCode')}
+        hint={t('settings.school.emisCodeHint')}
+        isOptional
+        autoCapitalize="characters"
+        {...form.bindField('emis_code')}
+      />
       <SegmentedField
         label={t('settings.school.language')}
         hint={t('settings.school.languageHint')}

@@ -6,15 +6,21 @@ import { buildFileName } from '@/utils/documents/document';
 import { formatPeriod, type PeriodDates } from '@/utils/domain/reports';
 
 import { ApiError } from './api/errors';
-import type { ExportAttendanceData, ExportGranularity, Period } from './api/generated';
+import type {
+  ExportAttendanceData,
+  ExportDistrictReturnData,
+  ExportGranularity,
+  Period,
+} from './api/generated';
 import { httpClient } from './api/httpClient';
 import { getDeviceServices } from './device/deviceServices';
 import { DownloadError } from './device/downloadError';
 import type { FileDownload } from './device/types';
 import { refreshAccount } from './session';
 
-const EXPORT_PATH: ExportAttendanceData['url'] = '/exports/attendance';
 const UTF8_BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
+
+type DownloadOptions = Pick<FileDownload, 'signal' | 'onProgress'>;
 
 export interface ExportScope {
   schoolId: string;
@@ -26,25 +32,17 @@ export interface ExportScope {
 }
 
 /** Bypasses axios, which would hold a large school's term, about 90 MB, in memory. */
-export async function shareAttendanceExport(
-  { schoolId, classId, name, period, dates }: ExportScope,
-  granularity: ExportGranularity,
-  options: Pick<FileDownload, 'signal' | 'onProgress'>,
+async function shareCsv(
+  { url, query }: ExportAttendanceData | ExportDistrictReturnData,
+  fileName: string,
+  options: DownloadOptions,
 ): Promise<void> {
-  const params: ExportAttendanceData['query'] = {
-    school_id: schoolId,
-    class_id: classId,
-    period,
-    date: dates.start_date,
-    granularity,
-    language: i18n.language === 'fr' ? 'fr' : 'en',
-  };
-  const title = i18n.t(`printing.csv.${granularity}.fileName`);
+  const params = { ...query, language: i18n.language === 'fr' ? 'fr' : 'en' };
   try {
     await getDeviceServices().sharing.shareDownload({
-      url: httpClient.getUri({ url: EXPORT_PATH, params }),
+      url: httpClient.getUri({ url, params }),
       headers: { Authorization: `Bearer ${useSessionStore.getState().token}` },
-      fileName: `${buildFileName(title, name, formatPeriod(period, dates))}.csv`,
+      fileName: `${fileName}.csv`,
       mimeType: 'text/csv',
       signature: UTF8_BYTE_ORDER_MARK,
       ...options,
@@ -56,4 +54,29 @@ export async function shareAttendanceExport(
     const isForbidden = error.status === HttpStatusCode.Forbidden;
     throw new ApiError(isForbidden ? 'forbidden' : 'download_failed', error.status);
   }
+}
+
+export function shareAttendanceExport(
+  { schoolId, classId, name, period, dates }: ExportScope,
+  granularity: ExportGranularity,
+  options: DownloadOptions,
+): Promise<void> {
+  const query = {
+    school_id: schoolId,
+    class_id: classId,
+    period,
+    date: dates.start_date,
+    granularity,
+  };
+  const title = i18n.t(`printing.csv.${granularity}.fileName`);
+  const fileName = buildFileName(title, name, formatPeriod(period, dates));
+  return shareCsv({ url: '/exports/attendance', query }, fileName, options);
+}
+
+export function shareMonthlyReturn(month: PeriodDates, options: DownloadOptions): Promise<void> {
+  return shareCsv(
+    { url: '/exports/district-return', query: { period: 'month', date: month.start_date } },
+    buildFileName(i18n.t('printing.monthlyReturn.title'), formatPeriod('month', month)),
+    options,
+  );
 }
