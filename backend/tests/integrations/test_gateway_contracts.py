@@ -100,7 +100,7 @@ def send_gorush_push(use_config, admin_client, parent_client, pupil):
     return send_push
 
 
-def test_gorush_android_request(send_gorush_push, gateway, pupil):
+def test_gorush_android_request(send_gorush_push, gateway, pupil, parent):
     message = send_gorush_push("android")
 
     request = gateway.receive_request()
@@ -114,6 +114,7 @@ def test_gorush_android_request(send_gorush_push, gateway, pupil):
             "data": {
                 "kind": "message",
                 "school_id": str(pupil.school_id),
+                "member_id": str(parent.id),
                 "pupil_id": str(pupil.id),
                 "conversation_id": message["conversation_id"],
             },

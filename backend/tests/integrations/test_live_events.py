@@ -15,6 +15,7 @@ from tests.support.factories import (
     create_slot,
 )
 from tests.support.members import patch_member
+from tests.support.messages import send_message
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.rolls import create_substitute_client, submit_roll
 from tests.support.sockets import (
@@ -156,3 +157,45 @@ def test_delivery_is_announced_to_admins(
     send_notifications()
 
     assert list_events(connection) == [build_event(school, "deliveries")]
+
+
+@pytest.mark.parametrize(
+    ("is_to_teacher", "staff_role"), [(True, "teacher"), (False, "supervisor")]
+)
+def test_message_sends_an_event_only_to_its_readers(
+    request, connect_client, list_events, parent_client, slot, pupil, is_to_teacher, staff_role
+):
+    connections = {
+        role: connect_client(request.getfixturevalue(f"{role}_client"))
+        for role in ("admin", "supervisor", "teacher", "official", "parent")
+    }
+
+    teacher_id = slot.teacher_member_id if is_to_teacher else None
+    send_message(parent_client, pupil, teacher_member_id=teacher_id)
+
+    notified_roles = [role for role in connections if list_events(connections[role])]
+    assert notified_roles == ["admin", staff_role, "parent"]
+
+
+def test_delivery_of_an_admins_message_reaches_the_supervisor(
+    connect_client, list_events, admin_client, supervisor_client, school, pupil, parent
+):
+    send_message(admin_client, pupil)
+    connection = connect_client(supervisor_client)
+    list_events(connection)
+
+    send_notifications()
+
+    assert list_events(connection) == [build_event(school, "messages")]
+
+
+def test_pushes_to_staff_send_no_event_to_the_parent(
+    connect_client, list_events, admin, parent_client, pupil
+):
+    send_message(parent_client, pupil)
+    connection = connect_client(parent_client)
+    list_events(connection)
+
+    send_notifications()
+
+    assert list_events(connection) == []

@@ -8,7 +8,7 @@ from nipo import models
 from nipo.features.conversations.services import append_message
 from nipo_dev.local_settings import CALLBACK_TOKEN
 from tests.support.application import application_under_test, open_system_session
-from tests.support.dates import NOW
+from tests.support.dates import NOW, TODAY
 from tests.support.factories import create_member, create_parent_link, insert_row, list_rows
 from tests.support.responses import list_items, read_json
 
@@ -88,6 +88,11 @@ def send_message(client, pupil, body="Bonjour", **fields):
 def list_messages(client, message):
     """Return the conversation of message, newest first."""
     return list_items(client, f"/conversations/{message['conversation_id']}/messages")
+
+
+def excuse_from_reply(client, pupil, reply):
+    dates = {"start_date": str(TODAY), "end_date": str(TODAY)}
+    return client.post("/excuses", json={"pupil_id": pupil.id, "message_id": reply["id"], **dates})
 
 
 def post_announcement(client, school, **fields):

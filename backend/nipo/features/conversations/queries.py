@@ -49,11 +49,17 @@ def list_admins(school_id: UUID) -> Sequence[Member]:
 
 
 def list_staff_ids(conversation: Conversation) -> list[UUID]:
-    """Return the members to whom the parent's messages are addressed."""
+    """Return a member of each other user to whom the parent's messages are addressed."""
     if conversation.teacher_member_id:
         return [conversation.teacher_member_id]
     pupil = db.session.get_one(Pupil, conversation.pupil_id)
-    return [member.id for member in (*list_admins(pupil.school_id), *list_supervisors(pupil))]
+    parent = db.session.get_one(Member, conversation.parent_member_id)
+    member_ids_by_user_id = {
+        member.user_id: member.id
+        for member in (*list_supervisors(pupil), *list_admins(pupil.school_id))
+        if member.user_id not in (None, parent.user_id)
+    }
+    return list(member_ids_by_user_id.values())
 
 
 def _list_active_members(*conditions: ColumnElement[bool]) -> Sequence[Member]:

@@ -15,6 +15,7 @@ from nipo.models import (
     Announcement,
     AnnouncementRecipient,
     Conversation,
+    Excuse,
     Member,
     Message,
     Pupil,
@@ -54,7 +55,15 @@ def append_message(
 
 @bypass_row_policies()
 def move_conversations(source: Member, target: Member, pupil_ids: Collection[UUID]) -> None:
-    """Give source's conversations about pupil_ids to target, another record of the same parent."""
+    """Give source's conversations about pupil_ids to target, another record of the same parent.
+
+    The excuses that were made from source's replies follow.
+    """
+    db.session.execute(
+        update(Excuse)
+        .where(Excuse.author_member_id == source.id, Excuse.pupil_id.in_(pupil_ids))
+        .values(author_member_id=target.id)
+    )
     rows = db.session.execute(
         select(Conversation, Pupil)
         .join(Pupil, Pupil.id == Conversation.pupil_id)

@@ -26,6 +26,10 @@ class ExcuseCreate(CreateModel):
     end_date: IsoDate
     slot_id: UUID | None = None
     note: ExcuseNote | None = None
+    message_id: UUID | None = Field(
+        default=None,
+        description="A parent's message about the pupil. It replaces note, as that parent's note.",
+    )
 
 
 class ExcuseUpdate(RequestModel):

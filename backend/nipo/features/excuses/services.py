@@ -9,25 +9,39 @@ from nipo.access.permissions import Permission
 from nipo.access.scopes import has_pupil_permission, require_pupil_member
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
-from nipo.errors import ConflictError, ForbiddenError
+from nipo.errors import ConflictError, ForbiddenError, InaccessibleIdError
 from nipo.features.aggregates.queries import build_pupil_record_condition
 from nipo.features.aggregates.services import recount_attendance_days
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.excuses.queries import build_excused_condition
-from nipo.features.excuses.rules import validate_excuse_dates
+from nipo.features.excuses.rules import MAX_EXCUSE_NOTE_LENGTH, validate_excuse_dates
 from nipo.features.excuses.schemas import ExcuseCreate, ExcuseUpdate
 from nipo.features.members.supervisors.queries import has_supervisor
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import AttendanceRecord, Enrollment, Excuse, Pupil, School, TimetableSlot
+from nipo.models import (
+    AttendanceRecord,
+    Conversation,
+    Enrollment,
+    Excuse,
+    Message,
+    Pupil,
+    School,
+    TimetableSlot,
+)
 from nipo.rules.enums import AttendanceStatus, ExcuseState
+from nipo.rules.notifications import MessageSource
 from nipo.rules.periods import DateRange
 
 
 def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
     pupil, _ = load_for_write(caller, Pupil, payload.pupil_id, Permission.SUBMIT_EXCUSE)
     author = require_pupil_member(caller, Permission.SUBMIT_EXCUSE, pupil)
-    if excuse := find_created_entity(Excuse, payload.id, author_member_id=author.id):
+    reply = _get_reply(caller, pupil, payload.message_id) if payload.message_id else None
+    # A reply's text keeps its author, whose erasure then removes it.
+    author_id = reply.author_member_id if reply and reply.author_member_id else author.id
+    note = reply.body[:MAX_EXCUSE_NOTE_LENGTH] if reply else payload.note
+    if excuse := find_created_entity(Excuse, payload.id, author_member_id=author_id):
         return excuse
     slot_weekday = _get_slot_weekday(pupil, payload.slot_id) if payload.slot_id else None
     validate_excuse_dates(DateRange(payload.start_date, payload.end_date), slot_weekday)
@@ -35,17 +49,26 @@ def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
     can_excuse = has_pupil_permission(caller, Permission.EXCUSE_ABSENCE, pupil.id)
     excuse = insert_entity(
         Excuse(
-            **payload.model_dump(exclude={"note"}),
-            note=payload.note or None,
-            is_confidential=bool(payload.note) and not has_supervisor(pupil.class_id),
+            **payload.model_dump(exclude={"note", "message_id"}),
+            note=note or None,
+            is_confidential=bool(note) and not has_supervisor(pupil.class_id),
             school_id=pupil.school_id,
-            author_member_id=author.id,
+            author_member_id=author_id,
             state=ExcuseState.ACCEPTED if can_excuse else ExcuseState.PENDING,
             created_at=get_now(),
         )
     )
     _apply_excuse(author.school, excuse)
     return excuse
+
+
+def _get_reply(caller: Caller, pupil: Pupil, message_id: UUID) -> Message:
+    require_pupil_member(caller, Permission.EXCUSE_ABSENCE, pupil)
+    message = get_entity(Message, message_id, school_id=pupil.school_id)
+    conversation = get_entity(Conversation, message.conversation_id)
+    if message.source != MessageSource.PARENT or conversation.pupil_id != pupil.id:
+        raise InaccessibleIdError(Message.__tablename__, message_id)
+    return message
 
 
 def update_excuse(caller: Caller, excuse_id: UUID, payload: ExcuseUpdate) -> Excuse:

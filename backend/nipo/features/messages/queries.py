@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from itertools import dropwhile, takewhile
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select, true
 from sqlalchemy.orm import aliased
@@ -14,8 +15,9 @@ from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
+from nipo.features.messages.announcements.queries import count_unread_announcements
 from nipo.features.messages.history.queries import fetch_message_details
-from nipo.features.messages.recipients.queries import find_writable_parties, list_supervisor_names
+from nipo.features.messages.recipients.queries import fetch_party_details, find_writable_parties
 from nipo.features.messages.schemas import (
     ConversationDetailResponse,
     ConversationPage,
@@ -28,7 +30,6 @@ from nipo.features.messages.schemas import (
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.models import (
-    AnnouncementRecipient,
     AttendanceDay,
     ClassGroup,
     Conversation,
@@ -36,6 +37,7 @@ from nipo.models import (
     Message,
     Pupil,
     ReadMarker,
+    School,
 )
 from nipo.rules.notifications import MessageSource
 
@@ -69,16 +71,15 @@ def fetch_conversation_detail(caller: Caller, conversation_id: UUID) -> Conversa
     conversation = get_entity(Conversation, conversation_id)
     pupil = get_entity(Pupil, conversation.pupil_id)
     [summary] = _fetch_conversations(caller, [conversation.id])
-    can_call = has_pupil_permission(caller, Permission.READ_PARENT_CONTACTS, pupil.id)
+    details = fetch_party_details(
+        caller, pupil, conversation.parent_member_id, conversation.teacher_member_id
+    )
     can_excuse = has_pupil_permission(caller, Permission.EXCUSE_ABSENCE, pupil.id)
     return ConversationDetailResponse(
         **dict(summary),
+        **dict(details),
         can_write=find_writable_parties(caller, pupil, conversation) is not None,
-        staff_reader_names=[summary.teacher_name]
-        if summary.teacher_name
-        else list_supervisor_names(pupil),
-        parent_phone=_find_phone(conversation.parent_member_id) if can_call else None,
-        excusable_dates=_find_excusable_dates(pupil) if can_excuse else None,
+        excusable_dates=_find_excusable_dates(conversation) if can_excuse else None,
     )
 
 
@@ -86,18 +87,9 @@ def count_unread(caller: Caller, query: UnreadCountQuery) -> UnreadCountsRespons
     count_messages = select(func.count(Message.id)).where(
         _build_conversation_filter(caller, query), _build_unread_condition(caller)
     )
-    count_announcements = select(
-        func.count(AnnouncementRecipient.announcement_id.distinct())
-    ).where(
-        caller.build_school_filter(
-            AnnouncementRecipient.school_id, query.school_id, Permission.EXCHANGE_MESSAGES
-        ),
-        AnnouncementRecipient.member_id.in_(caller.member_ids),
-        ~AnnouncementRecipient.is_read,
-    )
     return UnreadCountsResponse(
         message_count=db.session.scalars(count_messages).one(),
-        announcement_count=db.session.scalars(count_announcements).one(),
+        announcement_count=count_unread_announcements(caller, query),
     )
 
 
@@ -184,18 +176,27 @@ def _fetch_conversations(
     ]
 
 
-@bypass_row_policies()
-def _find_phone(member_id: UUID) -> str | None:
-    return db.session.scalar(select(Member.phone).filter_by(id=member_id))
-
-
-def _find_excusable_dates(pupil: Pupil) -> ExcusableDatesResponse | None:
+def _find_excusable_dates(conversation: Conversation) -> ExcusableDatesResponse | None:
+    """Return the unexcused part of the last run of absences up to the parent's latest message."""
+    reply = db.session.scalar(
+        select(Message)
+        .filter_by(conversation_id=conversation.id, source=MessageSource.PARENT)
+        .order_by(Message.created_at.desc())
+        .limit(1)
+    )
+    if reply is None:
+        return None
+    timezone = ZoneInfo(db.session.get_one(School, conversation.school_id).timezone)
     days = db.session.scalars(
         select(AttendanceDay)
-        .filter_by(pupil_id=pupil.id)
+        .filter_by(pupil_id=conversation.pupil_id)
+        .where(AttendanceDay.date <= reply.created_at.astimezone(timezone).date())
         .order_by(AttendanceDay.date.desc())
         .limit(EXCUSABLE_DAY_COUNT)
     ).all()
-    earlier_days = dropwhile(lambda day: day.unexcused_count == 0, days)
-    dates = [day.date for day in takewhile(lambda day: day.unexcused_count > 0, earlier_days)]
-    return ExcusableDatesResponse(start_date=dates[-1], end_date=dates[0]) if dates else None
+    earlier_days = dropwhile(lambda day: day.absent_count == 0, days)
+    absent_days = takewhile(lambda day: day.absent_count > 0, earlier_days)
+    dates = [day.date for day in absent_days if day.unexcused_count > 0]
+    if not dates:
+        return None
+    return ExcusableDatesResponse(message_id=reply.id, start_date=dates[-1], end_date=dates[0])

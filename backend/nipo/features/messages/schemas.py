@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from nipo.rules.enums import NotificationChannel, NotSentReason
+from nipo.rules.enums import Language, NotificationChannel, NotSentReason
 from nipo.rules.notifications import DeliveryState, MessageSource, NotificationKind
 from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import NORMALIZED, PRINTABLE
@@ -78,6 +78,11 @@ class PartiesResponse(ResponseModel):
     """teacher_member_id is null for the office. sms_refusal_reason is null if SMS can be sent."""
 
     side: ConversationSide
+    school_id: UUID
+    pupil_id: UUID
+    pupil_first_name: str
+    pupil_last_name: str
+    class_name: str
     parent_member_id: UUID
     parent_name: str | None
     parent_has_account: bool
@@ -86,21 +91,22 @@ class PartiesResponse(ResponseModel):
     teacher_name: str | None
 
 
-class MessageRecipientResponse(PartiesResponse):
+class PartyDetailsResponse(ResponseModel):
+    staff_reader_names: list[str] = Field(description="The teachers who can read it, with admins.")
+    parent_phone: str | None = Field(description="Null unless the caller may read it.")
+    parent_language: Language
+
+
+class MessageRecipientResponse(PartiesResponse, PartyDetailsResponse):
     conversation_id: UUID | None = Field(description="Null until the first message.")
 
 
 class MessageRecipientPage(Page[MessageRecipientResponse]):
-    supervisor_names: list[str] = Field(description="Who reads office conversations, with admins.")
+    pass
 
 
 class ConversationResponse(PartiesResponse):
     id: UUID
-    school_id: UUID
-    pupil_id: UUID
-    pupil_first_name: str
-    pupil_last_name: str
-    class_name: str
     unread_count: int
     last_message: MessageResponse
 
@@ -110,16 +116,15 @@ class ConversationPage(Page[ConversationResponse]):
 
 
 class ExcusableDatesResponse(ResponseModel):
+    message_id: UUID = Field(description="The parent's latest message.")
     start_date: date
     end_date: date
 
 
-class ConversationDetailResponse(ConversationResponse):
+class ConversationDetailResponse(ConversationResponse, PartyDetailsResponse):
     can_write: bool
-    staff_reader_names: list[str] = Field(description="The teachers who can read it, with admins.")
-    parent_phone: str | None = Field(description="Null unless the caller may read it.")
     excusable_dates: ExcusableDatesResponse | None = Field(
-        description="The latest run of unexcused absences, if the caller may excuse it."
+        description="The absences that a reply can explain, if the caller may excuse them."
     )
 
 

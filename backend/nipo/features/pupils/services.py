@@ -2,7 +2,7 @@ from collections.abc import Collection, Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, select, update
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
@@ -26,7 +26,7 @@ from nipo.features.pupils.schemas import (
 from nipo.features.rolls.deletions.services import delete_records
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, DeletionRequest, Member, ParentLink, Pupil
+from nipo.models import ClassGroup, DeletionRequest, Excuse, Member, ParentLink, Pupil
 from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, build_approximate_birth_date, is_pupil_age
 from nipo.rules.names import build_sort_key
 from nipo.rules.phones import validate_optional_phone
@@ -202,4 +202,9 @@ def _delete_orphaned_parents(pupil_ids: Collection[UUID]) -> None:
         select(Member.id, Member.user_id).where(Member.id.in_(parent_ids), ~has_other_child)
     )
     member_ids = [member_id for member_id, user_id in parents if user_id is None]
+    db.session.execute(
+        update(Excuse)
+        .where(Excuse.author_member_id.in_(member_ids))
+        .values(author_member_id=None, note=None)
+    )
     db.session.execute(delete(Member).where(Member.id.in_(member_ids)))

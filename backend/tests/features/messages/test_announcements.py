@@ -3,7 +3,7 @@ import pytest
 from tests.support.accounts import put_push_token
 from tests.support.alerts import RollSubmitter
 from tests.support.commands import run_command
-from tests.support.factories import create_class, create_pupil
+from tests.support.factories import create_class, create_member, create_parent_link, create_pupil
 from tests.support.members import patch_member
 from tests.support.messages import (
     SMS_PHONE,
@@ -153,3 +153,17 @@ def test_admins_are_warned_at_70_percent(
 
     assert [push.data["kind"] for push in notifier.push_messages] == expected_kinds
     assert get_sms_usage(admin_client, school)["is_near_limit"] is bool(expected_kinds)
+
+
+@pytest.mark.parametrize(("side", "expected_audience"), [("parent", "parents"), ("staff", "staff")])
+def test_side_separates_the_announcements_of_a_teacher_who_is_a_parent(
+    admin_client, teacher_client, school, teacher, pupil, side, expected_audience
+):
+    create_parent_link(create_member(school, "parent", user_id=teacher.user_id), pupil)
+    for audience in ("parents", "staff"):
+        post_announcement(admin_client, school, audience=audience)
+
+    audiences = list_values(teacher_client, "/announcements", "audience", side=side)
+    counts = teacher_client.get("/unread-counts", query_string={"side": side}).json
+
+    assert (audiences, counts["announcement_count"]) == ([expected_audience], 1)

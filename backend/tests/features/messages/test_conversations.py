@@ -1,16 +1,15 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
-from nipo.models import ParentLink
+from nipo.models import ParentLink, Pupil
 from tests.support.accounts import put_push_token
 from tests.support.alerts import RollSubmitter
-from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
 from tests.support.factories import (
+    create_class,
     create_member,
     create_parent_link,
-    create_roll,
     execute_statement,
 )
 from tests.support.messages import SMS_PHONE, list_messages, post_message, send_message
@@ -22,6 +21,7 @@ from tests.support.responses import (
     list_items,
     list_values,
 )
+from tests.support.supervisors import create_supervisor
 
 
 def get_detail(client, message):
@@ -226,14 +226,47 @@ def test_alert_appears_in_the_office_conversation(
     )
 
 
-def test_excusable_dates_are_the_latest_run_of_absences(admin_client, slot, pupil, sms_parent):
-    create_roll(slot, TWO_WEEKS_AGO, absent=[pupil])
-    create_roll(slot, LAST_WEEK, absent=[pupil])
-    create_roll(slot, TODAY)
+def test_admin_who_supervises_gets_one_push(
+    school, class_group, pupil, admin, admin_client, parent_client, notifier
+):
+    create_supervisor(school, class_group, user_id=admin.user_id)
+    put_push_token(admin_client, "admin-phone")
+    send_message(parent_client, pupil)
 
-    detail = get_detail(admin_client, send_message(admin_client, pupil)).json
+    send_notifications()
 
-    assert detail["excusable_dates"] == {
-        "start_date": str(TWO_WEEKS_AGO),
-        "end_date": str(LAST_WEEK),
-    }
+    assert [push.data["member_id"] for push in notifier.push_messages] == [str(admin.id)]
+
+
+def test_admin_gets_no_push_of_their_own_message_as_a_parent(
+    school, pupil, admin, admin_client, notifier
+):
+    create_parent_link(create_member(school, "parent", user_id=admin.user_id), pupil)
+    put_push_token(admin_client, "admin-phone")
+    send_message(admin_client, pupil)
+
+    send_notifications()
+
+    assert notifier.push_messages == []
+
+
+def test_teacher_of_another_class_writes_only_as_the_pupils_parent(
+    school, pupil, teacher, teacher_client, sms_parent
+):
+    create_parent_link(create_member(school, "parent", user_id=teacher.user_id), pupil)
+
+    response = post_message(teacher_client, pupil, parent_member_id=sms_parent.id)
+
+    assert get_error(response) == FORBIDDEN
+
+
+@pytest.mark.parametrize("role", ["teacher", "supervisor"])
+def test_staff_lose_the_conversation_when_the_pupil_changes_class(
+    request, role, school, slot, pupil, parent
+):
+    client = request.getfixturevalue(f"{role}_client")
+    message = send_message(client, pupil)
+
+    execute_statement(update(Pupil).values(class_id=create_class(school, "5e B").id))
+
+    assert get_error(get_detail(client, message)) == FORBIDDEN

@@ -5,6 +5,7 @@ from tests.support.members import erase_member, post_invite, redeem_invite
 from tests.support.messages import (
     SMS_PHONE,
     create_sms_parent,
+    excuse_from_reply,
     list_messages,
     post_announcement,
     post_reply,
@@ -20,10 +21,11 @@ PARENT_TEXT = "Elle est malade"
 
 @pytest.fixture
 def message(admin_client, pupil, sms_parent):
-    """An SMS from the office, which the parent has answered."""
+    """An SMS from the office, whose reply has become an excuse."""
     message = send_message(admin_client, pupil, STAFF_TEXT, parent_member_id=sms_parent.id)
     send_notifications()
     post_reply(PARENT_TEXT)
+    read_json(excuse_from_reply(admin_client, pupil, list_messages(admin_client, message)[0]))
     return message
 
 
@@ -78,3 +80,11 @@ def test_clearing_a_parent_phone_keeps_the_conversation(
     read_json(admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": None}))
 
     assert len(list_messages(admin_client, message)) == 1
+
+
+def test_deleting_an_invite_keeps_the_parent_who_replied(message, school, sms_parent, admin_client):
+    invite = read_json(post_invite(admin_client, school, "parent", member_id=sms_parent.id))
+
+    assert admin_client.delete(f"/invites/{invite['id']}").status_code == 204
+
+    assert len(list_messages(admin_client, message)) == 2

@@ -1,9 +1,16 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
-from nipo.models import Message, SmsOptOut
-from tests.support.factories import create_class, create_pupil, insert_row, list_rows
+from nipo.models import Message, Notification, SmsOptOut
+from tests.support.factories import (
+    create_class,
+    create_pupil,
+    execute_statement,
+    insert_row,
+    list_rows,
+)
 from tests.support.messages import (
     SMS_PHONE,
     create_sms_parent,
@@ -11,6 +18,7 @@ from tests.support.messages import (
     post_announcement,
     post_callback,
     post_reply,
+    post_report,
     send_message,
 )
 from tests.support.notifications import send_notifications
@@ -32,6 +40,35 @@ def test_reply_joins_the_conversation_of_the_last_sms(
     post_reply("Elle est malade")
 
     assert list_messages(teacher_client, message)[0]["body"] == "Elle est malade"
+
+
+def test_reply_skips_an_sms_that_was_not_delivered(
+    slot, pupil, sms_parent, admin_client, teacher_client, clock, notifier
+):
+    office_message = send_message(admin_client, pupil)
+    send_notifications()
+    clock.now += timedelta(minutes=1)
+    send_message(teacher_client, pupil)
+    send_notifications()
+    execute_statement(update(Notification).values(timeout_count=1))
+    post_report(notifier.sms_messages[-1].id, "failed")
+
+    post_reply("Elle est malade")
+
+    assert list_messages(admin_client, office_message)[0]["body"] == "Elle est malade"
+
+
+def test_reply_from_a_shared_number_is_about_the_pupil_of_the_last_sms(
+    school, class_group, sms_parent, admin_client
+):
+    neighbour = create_pupil(class_group, last_name="Zongo")
+    create_sms_parent(school, neighbour)
+    message = send_message(admin_client, neighbour)
+    send_notifications()
+
+    post_reply("Elle est malade")
+
+    assert list_messages(admin_client, message)[0]["body"] == "Elle est malade"
 
 
 def test_reply_to_an_announcement_goes_to_the_office(admin_client, school, sms_parent):

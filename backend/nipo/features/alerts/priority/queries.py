@@ -37,6 +37,7 @@ from nipo.features.cases.next_steps.queries import (
 from nipo.features.cases.queries import fetch_open_cases
 from nipo.features.cases.withdrawals.queries import IS_CURRENT_WITHDRAWAL, fetch_withdrawals
 from nipo.features.members.parent_links.queries import fetch_parent_contacts
+from nipo.features.messages.history.queries import filter_pupils_with_recent_reply
 from nipo.integrations.clock import get_today
 from nipo.models import IS_OPEN_CASE, Case, ClassGroup, Enrollment, Pupil, School
 from nipo.models.expressions import build_attendance_permille
@@ -149,6 +150,7 @@ def _build_items(
     next_steps = fetch_next_steps(case_pupils)
     withdrawals = fetch_withdrawals(case_pupils)
     contacts = fetch_parent_contacts(case_pupils.values())
+    replied_pupil_ids = filter_pupils_with_recent_reply(case_pupils)
     statuses = fetch_follow_up_statuses(
         {pupil.id: schools[pupil.school_id] for pupil in case_pupils.values()}, next_steps
     )
@@ -176,6 +178,7 @@ def _build_items(
             next_step=next_steps.get(pupil.id),
             parent_contacts=contacts.get(pupil.id),
             can_work_on_case=can_work_on_case,
+            has_recent_reply=pupil.id in replied_pupil_ids,
         )
         for pupil, class_name, can_work_on_case, _ in rows
     ]

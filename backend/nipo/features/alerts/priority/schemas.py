@@ -63,6 +63,7 @@ class FollowUpPriorityResponse(ResponseModel):
     recent_days: list[RecentDayResponse]
     reasons: list[PriorityReason]
     can_work_on_case: bool
+    has_recent_reply: bool
     follow_up: FollowUpStatusResponse | None
     case: CaseResponse | None
     next_step: NextStepResponse | None

@@ -16,6 +16,7 @@ from nipo.features.cases.events.schemas import (
     AlertEventResponse,
     CaseClosedEventResponse,
     CaseOpenedEventResponse,
+    MessageEventResponse,
     NoteEventResponse,
     NotificationEventResponse,
     ReturnEventResponse,
@@ -24,11 +25,13 @@ from nipo.features.cases.events.schemas import (
 )
 from nipo.features.cases.notes.queries import build_note_responses
 from nipo.features.cases.withdrawals.schemas import WithdrawalResponse
+from nipo.features.messages.history.queries import list_written_messages
 from nipo.models import Alert, Case, Enrollment, Member, Notification, PupilNote, School
 from nipo.rules.enums import NotificationState, Role
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.notifications import DeliveryState, MessageSource, NotificationKind
 
 MAX_NOTIFICATION_COUNT = 50
+MAX_MESSAGE_COUNT = 20
 
 
 def list_events(caller: Caller, school: School, pupil_id: UUID) -> list[TimelineEvent]:
@@ -38,6 +41,7 @@ def list_events(caller: Caller, school: School, pupil_id: UUID) -> list[Timeline
         *_generate_alert_events(pupil_id),
         *_generate_case_events(pupil_id),
         *_list_notification_events(pupil_id),
+        *_generate_message_events(pupil_id),
         *_generate_note_events(caller, pupil_id),
     ]
     return sorted(events, key=attrgetter("occurred_at"))[::-1]
@@ -58,6 +62,17 @@ def _merge_batch_notes(notes: Iterable[PupilNote]) -> Sequence[PupilNote]:
         return (note.author_member_id, minute, *content) if note.alert_id else note.id
 
     return list({build_key(note): note for note in notes}.values())
+
+
+def _generate_message_events(pupil_id: UUID) -> Iterator[TimelineEvent]:
+    for message in reversed(list_written_messages(pupil_id, MAX_MESSAGE_COUNT)):
+        yield MessageEventResponse(
+            kind="message",
+            occurred_at=message.created_at,
+            conversation_id=message.conversation_id,
+            is_reply=message.source is MessageSource.PARENT,
+            author_name=message.author_name,
+        )
 
 
 def _generate_alert_events(pupil_id: UUID) -> Iterator[TimelineEvent]:
@@ -131,6 +146,7 @@ def _list_notification_events(pupil_id: UUID) -> list[TimelineEvent]:
             kind="notification",
             occurred_at=notification.sent_at or notification.created_at,
             is_reminder=notification.kind is NotificationKind.REMINDER,
+            is_delivered=notification.delivery_state is DeliveryState.DELIVERED,
             recipient_name=recipient_name,
             state=notification.state,
             channel=notification.channel,

@@ -49,11 +49,21 @@ class NotificationEventResponse(_EventResponse):
 
     kind: Literal["notification"]
     is_reminder: bool
+    is_delivered: bool
     recipient_name: str | None
     state: NotificationState
     channel: NotificationChannel | None
     attempt_count: int
     not_sent_reason: NotSentReason | None
+
+
+class MessageEventResponse(_EventResponse):
+    """A message that a person wrote. Its text is only in the conversation."""
+
+    kind: Literal["message"]
+    conversation_id: UUID
+    is_reply: bool
+    author_name: str | None
 
 
 class WithdrawalEventResponse(_EventResponse):
@@ -75,6 +85,7 @@ TimelineEvent = (
     | CaseOpenedEventResponse
     | CaseClosedEventResponse
     | NotificationEventResponse
+    | MessageEventResponse
     | WithdrawalEventResponse
     | ReturnEventResponse
 )

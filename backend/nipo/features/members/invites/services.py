@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, exists, select, union, update
 
 from nipo.access.authorization import authorize_write, load_for_write, lock_school_for_caller
 from nipo.access.caller import Caller
@@ -23,7 +23,7 @@ from nipo.features.members.revocation.services import restore_member
 from nipo.features.members.services import find_user_member, require_no_deletion_request
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Invite, Member, Notification, School
+from nipo.models import Conversation, Excuse, Invite, Member, Message, Notification, School
 from nipo.rules.enums import Role
 from nipo.rules.phones import validate_optional_phone
 
@@ -142,7 +142,12 @@ def _merge_parents(source: Member, target: Member) -> None:
         .filter_by(school_id=source.school_id, recipient_member_id=source.id)
         .values(recipient_member_id=target.id)
     )
-    move_conversations(source, target, list_linked_pupil_ids(source))
+    # These include the pupils to whom source is no longer linked.
+    pupil_ids = union(
+        select(Conversation.pupil_id).filter_by(parent_member_id=source.id),
+        select(Excuse.pupil_id).filter_by(author_member_id=source.id),
+    )
+    move_conversations(source, target, db.session.scalars(pupil_ids).all())
     db.session.delete(source)
 
 
@@ -152,4 +157,6 @@ def _delete_unclaimed_parent(member_id: UUID) -> None:
         delete(Member)
         .filter_by(id=member_id, role=Role.PARENT, user_id=None, is_sms_contact=False)
         .where(~exists().where(Invite.member_id == member_id, build_redeemable_condition()))
+        .where(~exists().where(Message.author_member_id == member_id))
+        .where(~exists().where(Excuse.author_member_id == member_id))
     )

@@ -13,7 +13,7 @@ from nipo.features.members.phones.services import assign_phone, list_opted_out_p
 from nipo.features.members.sms_parents.queries import list_phone_groups
 from nipo.features.members.sms_parents.schemas import SmsParentsCreate
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Conversation, Invite, Member, Notification, ParentLink
+from nipo.models import Conversation, Excuse, Invite, Member, Notification, ParentLink
 from nipo.rules.enums import Role
 
 
@@ -68,7 +68,8 @@ def _move_sms_parent(parent: Member, pupil_ids: Set[UUID], phone: str | None) ->
         parent = _split_parent(parent, pupil_ids)
     is_invited = db.session.scalar(select(Invite.id).filter_by(member_id=parent.id)) is not None
     has_messages = has_row(Conversation.parent_member_id == parent.id)
-    if phone or parent.display_name or is_invited or has_messages:
+    has_excuses = has_row(Excuse.author_member_id == parent.id)
+    if phone or parent.display_name or is_invited or has_messages or has_excuses:
         assign_phone(parent, phone)
     else:
         db.session.delete(parent)

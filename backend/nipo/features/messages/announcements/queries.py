@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select, true
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -18,6 +18,7 @@ from nipo.features.messages.announcements.schemas import (
     AnnouncementQuery,
     AnnouncementResponse,
 )
+from nipo.features.messages.schemas import ConversationSide, UnreadCountQuery
 from nipo.features.notifications.delivery.queries import build_push_condition
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.models import Announcement, AnnouncementRecipient, Member, Notification, ParentLink, Pupil
@@ -66,14 +67,47 @@ def _build_audience_condition(payload: AnnouncementCreate) -> ColumnElement[bool
     return and_(is_staff, Member.user_id.in_(user_ids))
 
 
-def list_announcements(caller: Caller, query: AnnouncementQuery) -> AnnouncementPage:
-    statement = select(Announcement.id).where(
+def _build_announcement_filter(
+    caller: Caller, query: AnnouncementQuery | UnreadCountQuery
+) -> ColumnElement[bool]:
+    is_for_parents = Announcement.audience == Audience.PARENTS
+    conditions_by_side = {
+        None: true(),
+        ConversationSide.PARENT: and_(is_for_parents, _build_recipient_condition(caller)),
+        ConversationSide.STAFF: or_(
+            ~is_for_parents,
+            Announcement.author_member_id.in_(caller.member_ids),
+            Announcement.school_id.in_(caller.list_school_ids(Permission.READ_ALL_MESSAGES)),
+        ),
+    }
+    return and_(
         caller.build_school_filter(
             Announcement.school_id, query.school_id, Permission.EXCHANGE_MESSAGES
-        )
+        ),
+        conditions_by_side[query.side],
     )
-    if query.audience:
-        statement = statement.where(Announcement.audience == query.audience)
+
+
+def _build_recipient_condition(
+    caller: Caller, *conditions: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    return exists().where(
+        AnnouncementRecipient.announcement_id == Announcement.id,
+        AnnouncementRecipient.member_id.in_(caller.member_ids),
+        *conditions,
+    )
+
+
+def count_unread_announcements(caller: Caller, query: UnreadCountQuery) -> int:
+    statement = select(func.count(Announcement.id)).where(
+        _build_announcement_filter(caller, query),
+        _build_recipient_condition(caller, ~AnnouncementRecipient.is_read),
+    )
+    return db.session.scalars(statement).one()
+
+
+def list_announcements(caller: Caller, query: AnnouncementQuery) -> AnnouncementPage:
+    statement = select(Announcement.id).where(_build_announcement_filter(caller, query))
     order_by = [Announcement.created_at, Announcement.id]
     rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
     items = _fetch_announcements(caller, [announcement_id for (announcement_id,) in rows])
@@ -89,11 +123,7 @@ def fetch_announcement(caller: Caller, announcement_id: UUID) -> AnnouncementRes
 def _fetch_announcements(
     caller: Caller, announcement_ids: Sequence[UUID]
 ) -> list[AnnouncementResponse]:
-    is_unread = exists().where(
-        AnnouncementRecipient.announcement_id == Announcement.id,
-        AnnouncementRecipient.member_id.in_(caller.member_ids),
-        ~AnnouncementRecipient.is_read,
-    )
+    is_unread = _build_recipient_condition(caller, ~AnnouncementRecipient.is_read)
     statement = (
         select(
             *Announcement.__table__.columns,

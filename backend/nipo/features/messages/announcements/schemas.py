@@ -3,13 +3,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nipo.features.messages.schemas import MessageBody
+from nipo.features.messages.schemas import ConversationSide, MessageBody
 from nipo.rules.notifications import Audience
 from nipo.schemas.base import MAX_BATCH_SIZE, CreateModel, ListQuery, Page, ResponseModel
 
 
 class AnnouncementQuery(ListQuery):
-    audience: Audience | None = None
+    side: ConversationSide | None = Field(
+        default=None, description="Only those that the caller reads as a parent, or as staff."
+    )
 
 
 class AnnouncementCreate(CreateModel):

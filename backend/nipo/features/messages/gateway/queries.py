@@ -10,15 +10,17 @@ from nipo.features.conversations.queries import list_teachers
 from nipo.features.messages.recipients.queries import Parties
 from nipo.models import Conversation, Member, Message, Notification, ParentLink, Pupil, School
 from nipo.rules.enums import NotificationState, Role
+from nipo.rules.notifications import ReportStatus
 
 
 def find_last_sms(phone: str) -> Notification | None:
-    """An SMS that timed out can have arrived too."""
+    """An SMS that timed out can have arrived too, unless a report says otherwise."""
     return db.session.scalar(
         select(Notification)
         .where(
             Notification.phone == phone,
             or_(Notification.state == NotificationState.SENT, Notification.timeout_count > 0),
+            Notification.report_status.is_distinct_from(ReportStatus.FAILED),
         )
         .order_by(func.coalesce(Notification.sent_at, Notification.created_at).desc())
         .limit(1)

@@ -1,6 +1,7 @@
 """The messages of a conversation."""
 
 from collections.abc import Collection
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import and_, exists, select
@@ -11,10 +12,13 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.messages.schemas import MessagePage, MessageResponse
+from nipo.integrations.clock import get_now
 from nipo.models import Conversation, Member, Message, Notification, ReadMarker
 from nipo.rules.enums import NotSentReason
-from nipo.rules.notifications import DeliveryState, NotificationKind
+from nipo.rules.notifications import DeliveryState, MessageSource, NotificationKind
 from nipo.schemas.base import ListQuery
+
+MAX_RECENT_REPLY_AGE = timedelta(days=7)
 
 _Parent = aliased(Member)
 
@@ -54,6 +58,32 @@ def list_messages(conversation_id: UUID, query: ListQuery) -> MessagePage:
     )
     items = fetch_message_details([message_id for (message_id,) in rows])
     return MessagePage(items=items, next_cursor=next_cursor)
+
+
+def list_written_messages(pupil_id: UUID, limit: int) -> list[MessageResponse]:
+    """Return what people last wrote about the pupil in the caller's conversations, newest first."""
+    message_ids = db.session.scalars(
+        select(Message.id)
+        .join(Conversation, Conversation.id == Message.conversation_id)
+        .where(Conversation.pupil_id == pupil_id, Message.source != MessageSource.AUTOMATIC)
+        .order_by(Message.created_at.desc())
+        .limit(limit)
+    )
+    return fetch_message_details(message_ids.all())
+
+
+def filter_pupils_with_recent_reply(pupil_ids: Collection[UUID]) -> set[UUID]:
+    """Only the caller's conversations count."""
+    statement = (
+        select(Conversation.pupil_id)
+        .join(Message, Message.conversation_id == Conversation.id)
+        .where(
+            Conversation.pupil_id.in_(pupil_ids),
+            Message.source == MessageSource.PARENT,
+            Message.created_at > get_now() - MAX_RECENT_REPLY_AGE,
+        )
+    )
+    return set(db.session.scalars(statement))
 
 
 # Only admins read the outbox and the member rows of parents and admins.

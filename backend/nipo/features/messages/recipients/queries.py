@@ -21,9 +21,10 @@ from nipo.features.messages.schemas import (
     ConversationSide,
     MessageRecipientPage,
     MessageRecipientResponse,
+    PartyDetailsResponse,
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
-from nipo.models import Conversation, Member, Pupil
+from nipo.models import ClassGroup, Conversation, Member, Pupil, School, User
 
 
 @dataclass(frozen=True)
@@ -79,30 +80,50 @@ def find_writable_parties(
     )
 
 
-@bypass_row_policies()
-def list_supervisor_names(pupil: Pupil) -> list[str]:
-    return [member.display_name for member in list_supervisors(pupil) if member.display_name]
+def fetch_party_details(
+    caller: Caller, pupil: Pupil, parent_member_id: UUID, teacher_member_id: UUID | None
+) -> PartyDetailsResponse:
+    can_call = has_pupil_permission(caller, Permission.READ_PARENT_CONTACTS, pupil.id)
+    with bypass_row_policies():
+        parent = db.session.get_one(Member, parent_member_id)
+        readers = (
+            [db.session.get_one(Member, teacher_member_id)]
+            if teacher_member_id
+            else list_supervisors(pupil)
+        )
+        user_language = db.session.scalar(select(User.language).filter_by(id=parent.user_id))
+        return PartyDetailsResponse(
+            staff_reader_names=[reader.display_name for reader in readers if reader.display_name],
+            parent_phone=parent.phone if can_call else None,
+            parent_language=user_language or db.session.get_one(School, pupil.school_id).language,
+        )
 
 
 def list_message_recipients(caller: Caller, pupil_id: UUID) -> MessageRecipientPage:
     pupil = get_entity(Pupil, pupil_id)
     require_pupil_member(caller, Permission.EXCHANGE_MESSAGES, pupil)
-    return MessageRecipientPage(
-        items=[
-            _build_recipient(pupil, parties) for parties in list_writable_parties(caller, pupil)
-        ],
-        next_cursor=None,
-        supervisor_names=list_supervisor_names(pupil),
-    )
+    items = []
+    for parties in list_writable_parties(caller, pupil):
+        details = fetch_party_details(caller, pupil, parties.parent.id, parties.teacher_id)
+        items.append(_build_recipient(pupil, parties, details))
+    return MessageRecipientPage(items=items, next_cursor=None)
 
 
 @bypass_row_policies()
-def _build_recipient(pupil: Pupil, parties: Parties) -> MessageRecipientResponse:
+def _build_recipient(
+    pupil: Pupil, parties: Parties, details: PartyDetailsResponse
+) -> MessageRecipientResponse:
     parent, teacher = parties.parent, parties.teacher
     conversation = find_conversation(pupil, parent.id, parties.teacher_id)
     return MessageRecipientResponse(
+        **dict(details),
         conversation_id=conversation.id if conversation else None,
         side=parties.side,
+        school_id=pupil.school_id,
+        pupil_id=pupil.id,
+        pupil_first_name=pupil.first_name,
+        pupil_last_name=pupil.last_name,
+        class_name=db.session.get_one(ClassGroup, pupil.class_id).name,
         parent_member_id=parent.id,
         parent_name=parent.display_name,
         parent_has_account=parent.user_id is not None,

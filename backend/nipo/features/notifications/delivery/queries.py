@@ -68,7 +68,11 @@ def _plan_pushes(
 ) -> list[PushMessage]:
     if member.user_id is None or not is_channel_configured(NotificationChannel.PUSH):
         return []
-    data = {"kind": notification.kind.value, "school_id": str(notification.school_id)}
+    data = {
+        "kind": notification.kind.value,
+        "school_id": str(notification.school_id),
+        "member_id": str(member.id),
+    }
     if notification.pupil_id:
         data["pupil_id"] = str(notification.pupil_id)
     rows = db.session.execute(

@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, select
 from nipo.access.permissions import Permission
 from nipo.database.session import db, has_row
 from nipo.database.transactions import lock_school, open_system_transaction, open_write_transaction
+from nipo.features.conversations.queries import list_staff_ids
 from nipo.features.conversations.services import append_message
 from nipo.features.notifications.delivery.queries import (
     build_due_condition,
@@ -44,7 +45,7 @@ from nipo.integrations.notifier import (
     SmsMessage,
     get_notifier,
 )
-from nipo.models import Message, Notification, ParentLink, Pupil, School
+from nipo.models import Conversation, Message, Notification, ParentLink, Pupil, School
 from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
 from nipo.rules.notifications import MessageSource, ReportStatus
 
@@ -253,8 +254,13 @@ def _finish_notification(
     if notification.announcement_id:
         return
     publish_change(notification.school_id, Topic.DELIVERIES, Permission.READ_DELIVERIES)
-    author_id = db.session.scalar(
-        select(Message.author_member_id).filter_by(id=notification.message_id)
+    # A conversation shows only the deliveries to its parent.
+    conversation = db.session.scalar(
+        select(Conversation)
+        .filter_by(parent_member_id=notification.recipient_member_id)
+        .join(Message, Message.conversation_id == Conversation.id)
+        .where(Message.id == notification.message_id)
     )
-    if author_id:
-        publish_change_to_members(notification.school_id, Topic.MESSAGES, [author_id])
+    if conversation:
+        staff_ids = list_staff_ids(conversation)
+        publish_change_to_members(notification.school_id, Topic.MESSAGES, staff_ids)

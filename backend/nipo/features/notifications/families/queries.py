@@ -47,6 +47,7 @@ def _has_reported_date(notification: Notification, day: date, text_kind: TextKin
     """A correction can reduce a queued message to the text of one that was sent."""
     kinds = [NotificationKind.REMINDER] if text_kind == TextKind.CASE else FAMILY_KINDS
     return has_row(
+        Notification.id != notification.id,
         Notification.pupil_id == notification.pupil_id,
         Notification.recipient_member_id == notification.recipient_member_id,
         Notification.kind.in_(kinds),

@@ -1,5 +1,7 @@
 """The caller's linked children, with this week's attendance."""
 
+from datetime import date
+
 from sqlalchemy import func, select
 
 from nipo.access.caller import Caller
@@ -12,7 +14,7 @@ from nipo.features.pupils.history.queries import (
     fetch_unresolved_alert_kinds,
 )
 from nipo.integrations.clock import get_today
-from nipo.models import ClassGroup, Excuse, ParentLink, Pupil
+from nipo.models import AttendanceDay, ClassGroup, Excuse, ParentLink, Pupil
 from nipo.rules.enums import ExcuseState
 from nipo.rules.periods import DateRange, get_week_range
 from nipo.schemas.base import ListQuery
@@ -28,6 +30,17 @@ _PENDING_EXCUSE_COUNT = (
     .label("pending_excuse_count")
 )
 
+_ABSENT_SINCE_DATE = (
+    select(func.min(AttendanceDay.date))
+    .where(
+        AttendanceDay.pupil_id == Pupil.id,
+        AttendanceDay.date > func.coalesce(Pupil.last_attended_date, date.min),
+        Pupil.consecutive_absent_day_count > 0,
+    )
+    .correlate(Pupil)
+    .label("absent_since_date")
+)
+
 _SELECT_CHILDREN = (
     select(
         Pupil.id,
@@ -37,8 +50,10 @@ _SELECT_CHILDREN = (
         Pupil.gender,
         Pupil.class_id,
         Pupil.withdrawn,
+        Pupil.consecutive_absent_day_count,
         ClassGroup.name.label("class_name"),
         _PENDING_EXCUSE_COUNT,
+        _ABSENT_SINCE_DATE,
     )
     .join(ParentLink, ParentLink.pupil_id == Pupil.id)
     .join(ClassGroup, ClassGroup.id == Pupil.class_id)

@@ -23,6 +23,10 @@ class ChildResponse(ResponseModel):
     week_start_date: date
     week_days: list[PupilDayResponse]
     week_absent_count: int
+    consecutive_absent_day_count: int
+    absent_since_date: date | None = Field(
+        description="Null while consecutive_absent_day_count is 0."
+    )
     open_alert_kinds: list[AlertKind]
     pending_excuse_count: int
     declined_excuses: list[ExcuseSummaryResponse] = Field(
