@@ -58,7 +58,7 @@ test('a third absence opens one alert and sends the parent a push', async ({ ser
     .poll(() => listReceivedBodies(server, token, phone))
     .toEqual({ push: [BODY], sms: [] });
   expect((await admin.get('/alerts')).items).toMatchObject([{ kind: 'repeated_absence' }]);
-  await expect(getVisibleText(parentPage, /Repeated absence/)).toBeVisible();
+  await expect(getVisibleText(parentPage, '3 days missed.')).toBeVisible();
 });
 
 test('a third absence sends an SMS to a parent who turned push off', async ({
@@ -70,7 +70,7 @@ test('a third absence sends an SMS to a parent who turned push off', async ({
   const parentPage = await openApp({ user: parent });
   const token = await turnOnNotifications(parentPage);
   await openTab(parentPage, 'Settings');
-  await parentPage.getByRole('switch', { name: 'Alert notifications' }).click();
+  await parentPage.getByRole('switch', { name: 'Notifications' }).click();
   await getVisibleText(parentPage, 'Off. Alerts come by SMS.').waitFor();
 
   await submitThirdAbsence(await openApp({ user: teacher }));

@@ -9,7 +9,7 @@ test('notifications', async ({ server, openApp }) => {
   await captureScreen(page, 'notifications-opt-in');
 
   await openTab(page, 'Settings');
-  await page.getByRole('switch', { name: 'Alert notifications' }).click();
+  await page.getByRole('switch', { name: 'Notifications' }).click();
   await captureScreen(page, 'notifications-explanation');
 
   await page.evaluate(() => localStorage.setItem('dev:pushPermission', 'denied'));
@@ -17,6 +17,6 @@ test('notifications', async ({ server, openApp }) => {
   await getVisibleText(page, 'Blocked in this phone’s settings').waitFor();
   await captureScreen(page, 'notifications-blocked');
 
-  await pressButton(page, /Alert notifications/);
+  await pressButton(page, /Notifications/);
   await captureScreen(page, 'notifications-open-settings');
 });

@@ -8,6 +8,7 @@ import { casesScreens } from '@/app/screens/cases/routes';
 import { excusesScreens } from '@/app/screens/excuses/routes';
 import { importsScreens } from '@/app/screens/imports/routes';
 import { membersScreens } from '@/app/screens/members/routes';
+import { messagesScreens } from '@/app/screens/messages/routes';
 import { classesScreens } from '@/app/screens/pupils/classes/routes';
 import { pupilsScreens } from '@/app/screens/pupils/routes';
 import { analysisScreens } from '@/app/screens/reports/analysis/routes';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
             {historyScreens}
             {importsScreens}
             {membersScreens}
+            {messagesScreens}
             {pupilsScreens}
             {rollsScreens}
             {settingsScreens}

@@ -7,6 +7,7 @@ import { AlertsScreen } from '@/app/tabs/AlertsScreen';
 import { AnalysisScreen } from '@/app/tabs/AnalysisScreen';
 import { ClassesScreen } from '@/app/tabs/ClassesScreen';
 import { DashboardHomeScreen } from '@/app/tabs/DashboardHomeScreen';
+import { MessagesScreen } from '@/app/tabs/MessagesScreen';
 import { ParentAlertsScreen } from '@/app/tabs/ParentAlertsScreen';
 import { ParentHomeScreen } from '@/app/tabs/ParentHomeScreen';
 import { SchoolsScreen } from '@/app/tabs/SchoolsScreen';
@@ -15,11 +16,13 @@ import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
 import { TimetableScreen } from '@/app/tabs/TimetableScreen';
 import { UnknownRoleScreen } from '@/app/tabs/UnknownRoleScreen';
 import { Icon } from '@/components/ui';
+import { useUnreadCounts } from '@/hooks/messages/useMessageLists';
 import { useMembership } from '@/hooks/useMembership';
 import { usePalette } from '@/hooks/useTheme';
 import type { Role } from '@/services/api/generated';
 import { playSelectionHaptic } from '@/services/haptics';
 import { FONT_FAMILIES } from '@/theme/tokens';
+import { formatMessagesLabel } from '@/utils/formatting/messages';
 
 import type { TabParamList } from './stack';
 
@@ -32,6 +35,7 @@ const TAB_ICONS = {
   Alerts: 'notifications',
   Analysis: 'stats-chart',
   Schools: 'business',
+  Messages: 'chatbubbles',
   Settings: 'settings',
 } as const;
 
@@ -50,6 +54,7 @@ const TABS_BY_ROLE: Record<Role, TabList> = {
     ['Home', TeacherHomeScreen],
     ['Classes', ClassesScreen],
     ['Timetable', TimetableScreen],
+    ['Messages', MessagesScreen],
   ],
   official: [
     ['Home', DashboardHomeScreen],
@@ -60,6 +65,7 @@ const TABS_BY_ROLE: Record<Role, TabList> = {
     ['Home', ParentHomeScreen],
     ['Timetable', TimetableScreen],
     ['Alerts', ParentAlertsScreen],
+    ['Messages', MessagesScreen],
   ],
 };
 
@@ -70,6 +76,17 @@ export function TabNavigator(): ReactElement {
   const { role } = useMembership();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { totalCount: unreadCount } = useUnreadCounts();
+  const messagesOptions = {
+    tabBarAccessibilityLabel: formatMessagesLabel(unreadCount),
+    tabBarBadge: unreadCount || undefined,
+    tabBarBadgeStyle: {
+      backgroundColor: palette.primary,
+      color: palette['on-primary'],
+      fontFamily: FONT_FAMILIES.semibold,
+      fontSize: 11,
+    },
+  };
 
   return (
     <Tab.Navigator
@@ -99,7 +116,12 @@ export function TabNavigator(): ReactElement {
       })}
     >
       {(TABS_BY_ROLE[role] ?? UNKNOWN_ROLE_TABS).map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={name === 'Messages' ? messagesOptions : undefined}
+        />
       ))}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -10,6 +10,7 @@ import type { CasesParamList } from '@/app/screens/cases/routes';
 import type { ExcusesParamList } from '@/app/screens/excuses/routes';
 import type { ImportsParamList } from '@/app/screens/imports/routes';
 import type { MembersParamList } from '@/app/screens/members/routes';
+import type { MessagesParamList } from '@/app/screens/messages/routes';
 import type { ClassesParamList } from '@/app/screens/pupils/classes/routes';
 import type { PupilsParamList } from '@/app/screens/pupils/routes';
 import type { AnalysisParamList } from '@/app/screens/reports/analysis/routes';
@@ -26,6 +27,7 @@ export type TabParamList = {
   Alerts: undefined;
   Analysis: undefined;
   Schools: undefined;
+  Messages: undefined;
   Settings: undefined;
 };
 
@@ -47,6 +49,7 @@ export type StackParamList = {
   HistoryParamList &
   ImportsParamList &
   MembersParamList &
+  MessagesParamList &
   PupilsParamList &
   RollsParamList &
   SettingsParamList &

@@ -1,32 +1,52 @@
 import { useEffect } from 'react';
 
+import type { Membership } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
+import type { TappedPush } from '@/services/device/types';
 import { reportError } from '@/services/errorReporting';
 import { preferActiveMembership } from '@/services/linkMembership';
 import { useSessionStore } from '@/stores/sessionStore';
-import { isAlertRecipient } from '@/utils/domain/alertRecipients';
 import { hasPermission } from '@/utils/domain/permissions';
 
 import { switchMembership } from './navigationState';
 import { navigationRef } from './stack';
 
-/** A push carries no ids; its title is the school's name. */
-async function openAlerts(title: string | null): Promise<void> {
+/** Without the push's ids, only its title, the school's name, tells the memberships apart. */
+function findRecipient({ title, data }: TappedPush): Membership | undefined {
   const memberships = useSessionStore.getState().account?.memberships ?? [];
-  const recipients = memberships.filter(isAlertRecipient);
-  const membership =
+  if (data.member_id) return memberships.find(({ id }) => id === data.member_id);
+  const recipients = memberships.filter((membership) => hasPermission(membership, 'receiveAlerts'));
+  return (
     preferActiveMembership(recipients.filter(({ school }) => school.name === title)) ??
-    preferActiveMembership(recipients);
+    preferActiveMembership(recipients)
+  );
+}
+
+async function openPush(push: TappedPush): Promise<void> {
+  const membership = findRecipient(push);
   if (!membership) return;
   await switchMembership(membership.id);
-  // A supervisor has no Alerts tab. Their cases are on Home.
-  const screen = hasPermission(membership, 'openAlertsTab') ? 'Alerts' : 'Home';
-  navigationRef.navigate('Tabs', { screen }, { pop: true });
+
+  const { kind, conversation_id, announcement_id, pupil_id } = push.data;
+  const options = { pop: true };
+  if (typeof conversation_id === 'string') {
+    navigationRef.navigate('Conversation', { conversationId: conversation_id }, options);
+  } else if (typeof announcement_id === 'string') {
+    navigationRef.navigate('Announcement', { announcementId: announcement_id });
+  } else if (kind === 'staff_summary' && typeof pupil_id === 'string') {
+    navigationRef.navigate('PupilTimeline', { pupilId: pupil_id });
+  } else if (kind === 'sms_limit_warning') {
+    navigationRef.navigate('SchoolMessages', undefined, options);
+  } else {
+    // A reminder can outlast the alerts, and a supervisor has no Alerts tab. Home shows the pupil.
+    const opensAlerts = kind !== 'reminder' && hasPermission(membership, 'openAlertsTab');
+    navigationRef.navigate('Tabs', { screen: opensAlerts ? 'Alerts' : 'Home' }, options);
+  }
 }
 
 export function useNotificationTaps(): void {
   useEffect(
-    () => getDeviceServices().push.subscribeToTaps((title) => openAlerts(title).catch(reportError)),
+    () => getDeviceServices().push.subscribeToTaps((push) => openPush(push).catch(reportError)),
     [],
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MessagesButton } from '@/components/messages/MessagesButton';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
 import { AbsentTodayRow } from '@/components/reports/absences/AbsentTodayRow';
 import {
@@ -68,6 +69,7 @@ export function DashboardHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
   const { school } = membership;
+  const { can } = usePermissions();
   const today = useSchoolToday();
   const query = useDashboard(school.id);
   const syncSubtitle = useSyncSubtitle(query, capitalizeText(formatDate(today, 'short')));
@@ -83,6 +85,7 @@ export function DashboardHomeScreen(): ReactElement {
         <View className="flex-row items-center gap-2">
           <PendingSyncChip />
           <DashboardPrintButton school={school} query={query} />
+          {can('exchangeMessages') && <MessagesButton />}
         </View>
       }
     >

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LatestAnnouncements } from '@/components/messages/announcements/LatestAnnouncements';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
 import { ChildCard } from '@/components/reports/parents/ChildCard';
 import { ChildCardSkeleton } from '@/components/reports/parents/ChildCardSkeleton';
@@ -46,6 +47,7 @@ export function ParentHomeScreen(): ReactElement {
                 onExplain={() => navigation.navigate('ExcuseForm', { pupilId: child.id })}
               />
             ))}
+            <LatestAnnouncements />
             {children.length > 0 ? (
               <NotificationOptInCard />
             ) : (

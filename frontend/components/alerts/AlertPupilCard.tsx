@@ -37,7 +37,7 @@ export function AlertPupilCard({ alert }: { alert: AlertDetail }): ReactElement 
       {alert.parent_contacts && (
         <ParentContactButtons
           schoolId={alert.school_id}
-          pupilFirstName={pupil.first_name}
+          pupil={pupil}
           contacts={alert.parent_contacts}
         />
       )}

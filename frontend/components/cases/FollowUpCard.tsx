@@ -57,6 +57,7 @@ interface FollowUpCardProps {
 }
 
 export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { pupil, can_work_on_case } = item;
   const name = formatFullName(pupil);
@@ -86,6 +87,9 @@ export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactEleme
       {can_work_on_case && (
         <View className="flex-row flex-wrap gap-2">
           <StatusBadge item={item} />
+          {item.has_recent_reply && (
+            <Badge icon="chatbubble" tone="info" label={t('messages.familyReplied')} />
+          )}
           {item.case && !isCompact && <AssigneeBadge pupilCase={item.case} />}
         </View>
       )}

@@ -98,7 +98,7 @@ function PickerSheet<Item extends { id: string }>(props: PickerSheetProps<Item>)
   );
 }
 
-export function PupilPickerSheet(props: PickerProps<Pupil>): ReactElement {
+export function PupilPickerSheet(props: PickerProps<Pupil> & { title?: string }): ReactElement {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useQuery({
@@ -109,7 +109,7 @@ export function PupilPickerSheet(props: PickerProps<Pupil>): ReactElement {
   return (
     <PickerSheet
       {...props}
-      title={t('members.children.pickerTitle')}
+      title={props.title ?? t('members.children.pickerTitle')}
       searchLabel={t('pupils.find')}
       emptyMessage={t('members.children.noPupils')}
       search={search}

@@ -5,17 +5,16 @@ import { View } from 'react-native';
 import { Button, Card, IconCircle, Text } from '@/components/ui';
 import { usePushActions } from '@/hooks/notifications/usePushActions';
 import { usePushOptIn, usePushStatus } from '@/hooks/notifications/usePushStatus';
-import { useMembership } from '@/hooks/useMembership';
-import { isAlertRecipient } from '@/utils/domain/alertRecipients';
+import { usePermissions } from '@/hooks/usePermissions';
 
-/** Shown to an admin or a parent until they answer it. */
+/** Shown to a member who can get pushes, until they answer it. */
 export function NotificationOptInCard(): ReactElement | null {
   const { t } = useTranslation();
-  const membership = useMembership();
+  const { can } = usePermissions();
   const isOptedIn = usePushOptIn();
   const status = usePushStatus();
   const actions = usePushActions();
-  if (isOptedIn !== undefined || !isAlertRecipient(membership)) return null;
+  if (isOptedIn !== undefined || !can('exchangeMessages')) return null;
 
   return (
     <Card className="gap-3">

@@ -12,6 +12,7 @@ interface ChipProps {
   isSelected?: boolean;
   /** A checkbox toggles by itself; a button opens a sheet or fills a field. */
   role?: 'checkbox' | 'radio' | 'button' | 'tab';
+  leadingIcon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
 }
@@ -21,6 +22,7 @@ export function Chip({
   onPress,
   isSelected = false,
   role = 'checkbox',
+  leadingIcon,
   trailingIcon,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
@@ -40,6 +42,7 @@ export function Chip({
           isSelected ? 'border-primary bg-primary' : 'border-outline bg-transparent',
         )}
       >
+        {leadingIcon && <Icon name={leadingIcon} color={isSelected ? color : 'accent'} size={16} />}
         <Text variant="secondary" weight="medium" color={color} className="shrink">
           {label}
         </Text>

@@ -10,6 +10,20 @@ import { Badge } from './Badge';
 import { EmptyState, ForbiddenState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
+/** Gives the age of a query's data while the server cannot be reached. */
+export function OfflineBadge({ query }: { query: QueryState<unknown> }): ReactElement | null {
+  const { t } = useTranslation();
+  const isServerUnreachable = useIsServerUnreachable(query.error);
+  if (!isServerUnreachable) return null;
+  return (
+    <Badge
+      icon="cloud-offline"
+      label={t('common.offlineSince', { time: formatSyncTime(query.dataUpdatedAt) })}
+      className="mx-5 mb-2 self-center"
+    />
+  );
+}
+
 interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;
   /** Skeleton blocks in the shape of the content. */
@@ -29,20 +43,13 @@ export function QueryBoundary<Data>({
 }: QueryBoundaryProps<Data>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { data, dataUpdatedAt, error } = query;
-  const isServerUnreachable = useIsServerUnreachable(error);
+  const { data, error } = query;
 
   if (hasErrorCode(error, 'forbidden')) return <ForbiddenState />;
   if (data !== undefined) {
     return (
       <>
-        {isServerUnreachable && !isInline && (
-          <Badge
-            icon="cloud-offline"
-            label={t('common.offlineSince', { time: formatSyncTime(dataUpdatedAt) })}
-            className="mx-5 mb-2 self-center"
-          />
-        )}
+        {!isInline && <OfflineBadge query={query} />}
         {children?.(data)}
       </>
     );

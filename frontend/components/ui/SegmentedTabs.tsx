@@ -7,7 +7,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedTabsProps<Value extends string> {
-  options: readonly { value: Value; label: string }[];
+  /** hasDot marks a tab that holds something new, until it is selected. */
+  options: readonly { value: Value; label: string; hasDot?: boolean }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   role?: 'tab' | 'radio';
@@ -47,6 +48,9 @@ export function SegmentedTabs<Value extends string>({
               >
                 {option.label}
               </Text>
+              {option.hasDot && !isSelected && (
+                <View className="absolute right-1.5 top-1.5 size-2 rounded-full bg-accent" />
+              )}
             </View>
           </Touchable>
         );

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useAccount } from '@/hooks/useMembership';
+import type { Membership } from '@/services/api/generated';
 import { showErrorToast } from '@/services/errorReporting';
 import { disablePush, enablePush } from '@/services/notifications/pushRegistration';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -20,10 +21,15 @@ interface PushActions {
   offerSystemSettings: () => Promise<void>;
 }
 
+function selectExplanation(memberships: Membership[]): 'staff' | 'parent' | 'teacher' {
+  if (memberships.some((membership) => hasPermission(membership, 'workOnCases'))) return 'staff';
+  const isParent = memberships.some((membership) => hasPermission(membership, 'viewChildren'));
+  return isParent ? 'parent' : 'teacher';
+}
+
 export function usePushActions(): PushActions {
   const { t } = useTranslation();
   const { id: accountId, memberships } = useAccount();
-  const canWorkOnCases = memberships.some((membership) => hasPermission(membership, 'workOnCases'));
 
   async function offerSystemSettings(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -50,7 +56,7 @@ export function usePushActions(): PushActions {
   });
 
   return {
-    explanation: t(`notifications.explanation.${canWorkOnCases ? 'staff' : 'parent'}`),
+    explanation: t(`notifications.explanation.${selectExplanation(memberships)}`),
     isPending: enableMutation.isPending || disableMutation.isPending,
     enableNotifications: enableMutation.mutate,
     disableNotifications: disableMutation.mutate,

@@ -119,8 +119,9 @@ export const alerts = {
     history: 'History',
   },
   contact: {
-    call: 'Call parent',
-    text: 'Text',
+    call: 'Call',
+    callLabel: 'Call parent',
+    text: 'Message',
     choose: { call: 'Who do you want to call?', text: 'Who do you want to text?' },
     message: 'Hello, this is {{school}}. Please contact us about {{name}}’s absences.',
     noPhone: 'No phone number is known for this family. Add one on the pupil’s page.',

@@ -62,6 +62,7 @@ export const common = {
     Alerts: 'Alerts',
     Analysis: 'Analysis',
     Schools: 'Schools',
+    Messages: 'Messages',
     Settings: 'Settings',
   },
   validation: {

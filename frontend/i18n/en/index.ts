@@ -6,6 +6,7 @@ import { common, commonErrors } from './common';
 import { excuses, excusesErrors } from './excuses';
 import { imports, importsErrors } from './imports';
 import { members, membersErrors } from './members';
+import { announcements, messages, messagesErrors } from './messages';
 import { notifications } from './notifications';
 import { pupils, pupilsErrors } from './pupils';
 import { classes, classesErrors } from './pupils/classes';
@@ -24,6 +25,7 @@ import { timetable, timetableErrors } from './timetable';
 export const english = {
   alerts,
   analysis,
+  announcements,
   approvals,
   auth,
   calendar,
@@ -35,6 +37,7 @@ export const english = {
   history,
   imports,
   members,
+  messages,
   notifications,
   parents,
   printing,
@@ -55,6 +58,7 @@ export const english = {
     ...excusesErrors,
     ...importsErrors,
     ...membersErrors,
+    ...messagesErrors,
     ...printingErrors,
     ...pupilsErrors,
     ...rollsErrors,

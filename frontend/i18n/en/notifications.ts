@@ -1,5 +1,6 @@
 export const notifications = {
-  title: 'Alert notifications',
+  title: 'Notifications',
+  channel: 'Alerts and messages',
   status: {
     enabled: 'On for this phone',
     disabled: 'Off',
@@ -8,10 +9,11 @@ export const notifications = {
   },
   optInTitle: 'Know straight away',
   explanation: {
-    staff: 'Get a notification when a pupil’s absences open an alert.',
-    parent: 'Get a notification if your child misses several lessons.',
+    staff: 'Get a notification when a family writes, or a pupil’s absences open an alert.',
+    parent: 'Get a notification when the school writes, or if your child misses several lessons.',
+    teacher: 'Get a notification when a family or the office writes to you.',
   },
-  contentNotice: 'It shows only the school, a first name and the dates.',
+  contentNotice: 'It shows the school, a first name, and the dates or the message.',
   turnOn: 'Turn on',
   turnOnLabel: 'Turn on notifications',
   turnedOn: 'Notifications are on.',

@@ -123,7 +123,8 @@ export const alerts: typeof english.alerts = {
   },
   contact: {
     call: 'Appeler',
-    text: 'SMS',
+    callLabel: 'Appeler le parent',
+    text: 'Écrire',
     choose: { call: 'Qui voulez-vous appeler ?', text: 'À qui voulez-vous écrire ?' },
     message: 'Bonjour, ici {{school}}. {{name}} a manqué des cours. Merci de nous contacter.',
     noPhone: 'Aucun numéro n’est connu pour cette famille. Ajoutez-en un sur la fiche de l’élève.',

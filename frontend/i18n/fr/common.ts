@@ -64,6 +64,7 @@ export const common: typeof english.common = {
     Alerts: 'Alertes',
     Analysis: 'Analyse',
     Schools: 'Écoles',
+    Messages: 'Messages',
     Settings: 'Réglages',
   },
   validation: {

@@ -51,6 +51,18 @@ export function isInputError(error: unknown): boolean {
   );
 }
 
+const REFUSAL_STATUSES = [
+  HttpStatusCode.Forbidden,
+  HttpStatusCode.Conflict,
+  HttpStatusCode.PayloadTooLarge,
+  HttpStatusCode.UnprocessableEntity,
+];
+
+/** A retry of the same request would get the same answer. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && REFUSAL_STATUSES.some((status) => status === error.status);
+}
+
 export function isServerError(error: unknown): boolean {
   return error instanceof ApiError && error.status === HttpStatusCode.InternalServerError;
 }
@@ -59,10 +71,12 @@ function isTranslatedCode(code: string): code is keyof typeof english.errors {
   return code in english.errors;
 }
 
+export function translateErrorCode({ code, details }: Pick<ErrorBody, 'code' | 'details'>): string {
+  return i18n.t(`errors.${isTranslatedCode(code) ? code : 'unknown'}`, { replace: details });
+}
+
 export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError && isTranslatedCode(error.code)
-    ? i18n.t(`errors.${error.code}`, { replace: error.details })
-    : i18n.t('errors.unknown');
+  return error instanceof ApiError ? translateErrorCode(error) : i18n.t('errors.unknown');
 }
 
 /** The message of each rejected field, by the API's field name. */

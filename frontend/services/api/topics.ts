@@ -30,10 +30,10 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   pupils: ['Rosters', 'Pupil_Groups', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
   timetable: ['Rosters', 'Excuses', 'Members', ...ROLL_TAGS, ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   rolls: [...ROLL_TAGS, ...FIGURE_TAGS],
-  excuses: ['Rosters', 'Excuses', ...REPORT_TAGS],
+  excuses: ['Rosters', 'Excuses', 'Messages', ...REPORT_TAGS],
   alerts: FIGURE_TAGS,
   cases: ['Cases', 'Notes', 'Alerts', 'Analysis'],
-  messages: MESSAGE_TAGS,
+  messages: [...MESSAGE_TAGS, 'Alerts', 'Cases'],
   deliveries: ['Sms_Parents', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
 };
 

@@ -31,7 +31,7 @@ function convertPermission({
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-    name: i18n.t('common.tabs.Alerts'),
+    name: i18n.t('notifications.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -50,7 +50,8 @@ export const nativePush: PushService = {
   subscribeToTaps(onTap) {
     function handleTap({ notification }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      onTap(notification.request.content.title);
+      const { title, data } = notification.request.content;
+      onTap({ title, data: data ?? {} });
     }
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) handleTap(launchResponse);

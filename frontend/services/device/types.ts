@@ -67,6 +67,12 @@ export interface DocumentSharing {
 /** `denied` means that only the system settings can grant the permission. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
+export interface TappedPush {
+  title: string | null;
+  /** The ids that the server sent. It is empty if the gateway did not forward them. */
+  data: Record<string, unknown>;
+}
+
 export interface PushService {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
@@ -74,7 +80,7 @@ export interface PushService {
   /** Invalidates the device's token, without the Nipo server. */
   unregister(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
-  subscribeToTaps(onTap: (title: string | null) => void): () => void;
+  subscribeToTaps(onTap: (push: TappedPush) => void): () => void;
 }
 
 /** What only a phone can do. An entry point provides the implementations. */

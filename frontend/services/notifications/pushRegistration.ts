@@ -1,5 +1,7 @@
 /** Keeps the server's copy of this phone's push token current. */
 
+import { Platform } from 'react-native';
+
 import { setPushToken } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import type { PushPermission } from '@/services/device/types';
@@ -12,7 +14,8 @@ async function getDeviceToken(): Promise<string> {
 }
 
 async function sendToken(token: string | null): Promise<void> {
-  await setPushToken({ body: { push_token: token } });
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  await setPushToken({ body: { push_token: token, platform } });
   usePushStore.setState({ sentToken: token });
 }
 

@@ -26,7 +26,7 @@ import { revalidateTimelines } from './timelines';
 
 const TIMETABLE_MAX_AGE_MS = 24 * 3_600_000;
 
-type DownloadKind = Exclude<RecordKind, 'submissions' | 'drafts'>;
+type DownloadKind = Exclude<RecordKind, 'submissions' | 'drafts' | 'unsentMessages'>;
 
 /** Discards a response that arrives after the school's membership has ended. */
 async function storeDownload<Kind extends DownloadKind>(

@@ -27,6 +27,7 @@ export const offlineStore = createStore<OfflineStore>(() => ({
   downloadErrors: {},
   submissions: {},
   drafts: {},
+  unsentMessages: {},
   schedules: {},
   rosters: {},
   savedRolls: {},

@@ -11,6 +11,7 @@ import type {
   Schedule,
   TimetableSlot,
 } from '@/services/api/generated';
+import type { UnsentMessage } from '@/utils/domain/messages';
 import type { MarkedLesson } from '@/utils/domain/rolls';
 import type { LocalSubmission } from '@/utils/domain/submissions';
 
@@ -35,6 +36,8 @@ export interface OfflineRecords {
   submissions: LocalSubmission;
   /** By lesson key: the statuses changed since the lesson's last submission. */
   drafts: MarkedLesson;
+  /** By message id. */
+  unsentMessages: UnsentMessage;
   /** By member id. A member who teaches no lessons has only the calendar, with no version. */
   schedules: Download<Schedule & { version?: string }>;
   /** By class id. */
@@ -55,7 +58,7 @@ interface RecordFormat {
   /** A stored record of another version is unreadable. */
   version: number;
   schema: Schema;
-  /** False for the user's own work, which outlasts a sign-out and so holds no pupil name. */
+  /** False for the user's own work, which outlasts a sign-out and so holds no downloaded name. */
   isDownload: boolean;
 }
 
@@ -87,6 +90,17 @@ const submissionSchema = markedLessonSchema.shape({
   refusal: mixed().when('state', { is: 'refused', then: (schema) => schema.required() }),
 });
 
+const unsentMessageSchema = object({
+  id: requiredString,
+  sequenceNumber: requiredNumber,
+  address: object({
+    school_id: requiredString,
+    pupil_id: requiredString,
+    parent_member_id: requiredString,
+  }).required(),
+  body: requiredString,
+}).required();
+
 function buildDownloadFormat(version: number, data: Schema): RecordFormat {
   const schema = object({ schoolId: requiredString, updatedAt: requiredNumber, data }).required();
   return { version, schema, isDownload: true };
@@ -99,6 +113,7 @@ function buildListsSchema(...names: string[]): Schema {
 export const RECORD_FORMATS: Record<RecordKind, RecordFormat> = {
   submissions: { version: 1, schema: submissionSchema, isDownload: false },
   drafts: { version: 1, schema: markedLessonSchema, isDownload: false },
+  unsentMessages: { version: 1, schema: unsentMessageSchema, isDownload: false },
   schedules: buildDownloadFormat(
     1,
     buildListsSchema('terms', 'closures', 'slots', 'substitutions'),

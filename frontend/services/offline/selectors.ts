@@ -1,4 +1,5 @@
 import type { TimetableSlot } from '@/services/api/generated';
+import type { UnsentMessage } from '@/utils/domain/messages';
 import { getLessonKey, type Lesson, type PupilStatuses } from '@/utils/domain/rolls';
 import { isLaterSubmission, type LocalSubmission } from '@/utils/domain/submissions';
 
@@ -17,6 +18,13 @@ export function selectSubmissions(store: OfflineStore): LocalSubmission[] {
 
 export function selectQueuedSubmissions(store: OfflineStore): LocalSubmission[] {
   return selectSubmissions(store).filter(({ state }) => state === 'queued');
+}
+
+/** In upload order. */
+export function selectUnsentMessages({ unsentMessages }: OfflineStore): UnsentMessage[] {
+  return Object.values(unsentMessages).sort(
+    (first, second) => first.sequenceNumber - second.sequenceNumber,
+  );
 }
 
 export function selectDraftStatuses(

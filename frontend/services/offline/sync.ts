@@ -14,6 +14,7 @@ import {
   downloadSchedule,
   listRollMemberships,
 } from './downloads';
+import { uploadMessages } from './messageQueue';
 import { isSessionOpen, offlineStore, retryFailedWrites, updateOfflineStore } from './offlineStore';
 import { selectQueuedSubmissions } from './selectors';
 import { uploadRolls } from './uploads';
@@ -80,6 +81,12 @@ async function downloadDueData(session: ServerSession): Promise<boolean> {
   return results.every(Boolean);
 }
 
+async function uploadQueues(session: ServerSession): Promise<boolean> {
+  const areRollsUploaded = await uploadRolls(session);
+  const areMessagesUploaded = await uploadMessages(session);
+  return areRollsUploaded && areMessagesUploaded;
+}
+
 /** The returned step waits for the session's previous run, and sets flag while it runs. */
 function serializeStep(runStep: SyncStep, flag: 'isUploading' | 'isDownloading'): SyncStep {
   const latestRuns = new WeakMap<ServerSession, Promise<boolean>>();
@@ -101,7 +108,7 @@ function serializeStep(runStep: SyncStep, flag: 'isUploading' | 'isDownloading')
 }
 
 // Separately, so that a roll does not wait for a download in progress.
-const runUploads = serializeStep(uploadRolls, 'isUploading');
+const runUploads = serializeStep(uploadQueues, 'isUploading');
 const runDownloads = serializeStep(downloadDueData, 'isDownloading');
 
 /** Resolves to whether it left nothing to retry. With nothing queued or due, it sends nothing. */

@@ -1,8 +1,6 @@
 /** Sends the queued submissions and records the server's answers. */
 
-import { HttpStatusCode } from 'axios';
-
-import { ApiError, hasErrorCode, isServerError } from '@/services/api/errors';
+import { ApiError, hasErrorCode, isRefusal, isServerError } from '@/services/api/errors';
 import {
   type ApprovalReason,
   type CancellationReason,
@@ -29,18 +27,6 @@ import {
 import { deleteRecord, isSessionOpen, offlineStore, putRecord } from './offlineStore';
 import { selectQueuedSubmissions } from './selectors';
 import { sendRoll } from './sendRoll';
-
-/** A retry of the same request would get the same answer. */
-const REFUSAL_STATUSES = [
-  HttpStatusCode.Forbidden,
-  HttpStatusCode.Conflict,
-  HttpStatusCode.PayloadTooLarge,
-  HttpStatusCode.UnprocessableEntity,
-];
-
-function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && REFUSAL_STATUSES.some((status) => status === error.status);
-}
 
 /** True when the phone's clock was fast at Submit and has since been corrected. */
 function isFutureOnPhone({ slot, date }: LocalSubmission): boolean {

@@ -94,7 +94,7 @@ describe('contacting the family', () => {
   it('prefills a text in the school’s language', async () => {
     const { user } = renderAlert();
 
-    await pressButton(user, 'Text');
+    await pressButton(user, 'Message');
 
     const expectedPrefix = Platform.select({
       ios: 'sms:+221771234567&body=Bonjour%2C',
@@ -160,7 +160,7 @@ it('shows a teacher the cause and no action', async () => {
   expect(await screen.findByRole('listitem')).toHaveTextContent(/3 unexcused absences in 14 days/);
   expect(
     filterShownButtons(
-      'alerts.contact.call',
+      'alerts.contact.callLabel',
       'alerts.actions.acknowledge',
       'alerts.actions.addNote',
       'alerts.actions.resolve',

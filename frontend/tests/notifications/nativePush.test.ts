@@ -16,7 +16,8 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const notifications = jest.mocked(Notifications);
-const TAP_RESPONSE = { notification: { request: { content: { title: 'Collège Baobab' } } } };
+const PUSH = { title: 'Collège Baobab', data: { kind: 'alert' } };
+const TAP_RESPONSE = { notification: { request: { content: PUSH } } };
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -46,7 +47,7 @@ it('reports and clears the tap that launched the app', () => {
 
   nativePush.subscribeToTaps(onTap);
 
-  expect(onTap.mock.calls).toEqual([['Collège Baobab']]);
+  expect(onTap.mock.calls).toEqual([[PUSH]]);
   expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
@@ -56,5 +57,5 @@ it('reports a tap while the app runs', () => {
 
   notifications.addNotificationResponseReceivedListener.mock.lastCall[0](TAP_RESPONSE);
 
-  expect(onTap.mock.calls).toEqual([['Collège Baobab']]);
+  expect(onTap.mock.calls).toEqual([[PUSH]]);
 });

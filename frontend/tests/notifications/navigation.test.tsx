@@ -40,9 +40,9 @@ function receiveLink(url) {
   return act(async () => listener({ url }));
 }
 
-function tapNotification(title) {
+function tapNotification(title, data = {}) {
   const [listener] = jest.mocked(getDeviceServices().push.subscribeToTaps).mock.lastCall;
-  return act(async () => void listener(title));
+  return act(async () => void listener({ title, data }));
 }
 
 function expectStack(...routeNames) {
@@ -134,6 +134,19 @@ describe('a notification tap', () => {
 
     await expectStack('Tabs');
     expect(screen.getByLabelText('Alerts')).toBeSelected();
+  });
+
+  it.each([
+    [{ kind: 'message', conversation_id: ID }, 'Conversation'],
+    [{ kind: 'announcement', announcement_id: ID }, 'Announcement'],
+    [{ kind: 'sms_limit_warning' }, 'SchoolMessages'],
+  ])('opens the subject of %j under the membership that received it', async (data, routeName) => {
+    await launchApp(addMembership(buildAccount('parent'), 'admin'));
+
+    await tapNotification('Collège Baobab', { ...data, member_id: 'second-member' });
+
+    await expectStack('Tabs', routeName);
+    expect(getActiveMemberId()).toBe('second-member');
   });
 
   it.each([

@@ -42,7 +42,7 @@ async function returnToForeground() {
 }
 
 function setSwitch(value) {
-  fireEvent(screen.getByLabelText('Alert notifications'), 'valueChange', value);
+  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', value);
 }
 
 beforeEach(() => {

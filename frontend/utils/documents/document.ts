@@ -68,6 +68,28 @@ function formatDataTime(timestamp: number): string {
   return i18n.t('printing.dataTime', { date, time: time.format('HH:mm') });
 }
 
+interface HtmlContent extends Omit<HtmlDocument, 'html'> {
+  /** By default, the app's. */
+  language?: string;
+  styles?: Markup;
+  body: Markup;
+}
+
+export function buildHtmlDocument(content: HtmlContent): HtmlDocument {
+  const { fileName, orientation, language = i18n.language, styles, body } = content;
+  const { source } = markup`<!DOCTYPE html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+        <title>${fileName}</title>
+        <style>@page { size: A4 ${orientation}; margin: 0; } ${STYLESHEET} ${styles}</style>
+      </head>
+      <body>${body}</body>
+    </html>`;
+  return { fileName, html: source, orientation };
+}
+
 export function buildDocument(content: DocumentContent): HtmlDocument {
   const { title, subject, period, details, orientation, note } = content;
   const { width, height } = PAGE_SIZES[orientation];
@@ -100,15 +122,6 @@ export function buildDocument(content: DocumentContent): HtmlDocument {
       </footer>
     </div>`;
 
-  const { source } = markup`<!DOCTYPE html>
-    <html lang="${i18n.language}">
-      <head>
-        <meta charset="utf-8">
-        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-        <title>${fileName}</title>
-        <style>@page { size: A4 ${orientation}; margin: 0; } ${STYLESHEET} ${content.styles}</style>
-      </head>
-      <body>${pages.map(renderPage)}</body>
-    </html>`;
-  return { fileName, html: source, orientation };
+  const body = markup`${pages.map(renderPage)}`;
+  return buildHtmlDocument({ fileName, orientation, styles: content.styles, body });
 }

@@ -37,6 +37,12 @@ const ROLES_BY_PERMISSION = {
   openAlertsTab: ['admin', 'parent'],
   receiveSms: ['parent'],
 
+  exchangeMessages: ['admin', 'teacher', 'parent'],
+  sendAnnouncements: ['admin', 'teacher'],
+  /** To any class or to staff, also by SMS. Without it, only to own classes, in the app. */
+  announceToSchool: ['admin'],
+  viewSmsUsage: ['admin'],
+
   compareSchools: ['official'],
 } satisfies Record<string, Holder[]>;
 

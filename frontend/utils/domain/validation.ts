@@ -13,9 +13,14 @@ setLocale({
   string: { max: ({ max }) => i18n.t('common.validation.tooLong', { max }) },
 });
 
-export { object, string } from 'yup';
+export { array, object, string } from 'yup';
 
 export const nameSchema = string().trim().required().max(limits.max_name_length);
+
+export const messageBodySchema = string()
+  .trim()
+  .required(() => i18n.t('messages.composer.required'))
+  .max(limits.max_message_length);
 
 export function buildOptionalPhoneSchema(country: string): StringSchema {
   return string()

@@ -27,15 +27,19 @@ const DATE_FORMATS = {
 type DateStyle = keyof typeof DATE_FORMATS;
 
 /** French writes "1er février", and keeps a day on the same line as its month. */
-function formatWithTemplate(value: string | number, template: string): string {
-  const date = dayjs(value).locale(i18n.language);
-  if (i18n.language !== 'fr') return date.format(template);
+function formatWithTemplate(
+  value: string | number,
+  template: string,
+  language = i18n.language,
+): string {
+  const date = dayjs(value).locale(language);
+  if (language !== 'fr') return date.format(template);
   const suffix = date.date() === 1 ? '[er]' : '';
   return date.format(template.replace('D MMM', `D${suffix}\u00a0MMM`));
 }
 
-export function formatDate(date: string, style: DateStyle): string {
-  return formatWithTemplate(date, DATE_FORMATS[style]);
+export function formatDate(date: string, style: DateStyle, language?: string): string {
+  return formatWithTemplate(date, DATE_FORMATS[style], language);
 }
 
 export function formatDateRange(startDate: string, endDate: string): string {

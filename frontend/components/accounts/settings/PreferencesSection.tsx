@@ -9,7 +9,6 @@ import { useAccount, useMembership } from '@/hooks/useMembership';
 import { type Language, LANGUAGE_NAMES } from '@/i18n';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { isAlertRecipient } from '@/utils/domain/alertRecipients';
 import { hasPermission } from '@/utils/domain/permissions';
 
 import { OptionRow } from './OptionRow';
@@ -32,7 +31,9 @@ export function PreferencesSection(): ReactElement {
     <>
       <SectionHeader title={t('settings.sections.preferences')} />
       <RowGroup>
-        {memberships.some(isAlertRecipient) && <NotificationSettingsRow />}
+        {memberships.some((membership) => hasPermission(membership, 'exchangeMessages')) && (
+          <NotificationSettingsRow />
+        )}
         {hasPermission(membership, 'receiveSms') && <SmsSwitchRow member={membership} />}
         <OptionRow
           icon="language"

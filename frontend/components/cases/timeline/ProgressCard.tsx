@@ -82,7 +82,7 @@ export function ProgressCard({ timeline }: { timeline: PupilTimeline }): ReactEl
         ))}
       <ParentContactButtons
         schoolId={pupil.school_id}
-        pupilFirstName={pupil.first_name}
+        pupil={pupil}
         contacts={timeline.parent_contacts}
       />
     </Card>

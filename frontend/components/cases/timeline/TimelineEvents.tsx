@@ -20,7 +20,7 @@ interface EventDescription {
   icon: IconName;
   tone: Tone;
   title: string;
-  details?: string;
+  details?: string | null;
 }
 
 /** Undefined for a kind that only a newer server knows. */
@@ -51,7 +51,18 @@ function describeEvent(event: TimelineEvent): EventDescription | undefined {
     case 'notification': {
       const delivery = describeDelivery(event);
       const kind = t(event.is_reminder ? 'cases.timeline.reminder' : 'cases.timeline.alertMessage');
-      return { ...delivery, details: joinDetails(kind, delivery.details) };
+      const report = event.is_delivered && t('messages.delivery.delivered');
+      return { ...delivery, details: joinDetails(kind, report, delivery.details) };
+    }
+    case 'message': {
+      const name = event.author_name;
+      if (!event.is_reply) {
+        return { icon: 'send', tone: 'accent', title: t('messages.timeline.sent'), details: name };
+      }
+      const title = name
+        ? t('messages.timeline.reply', { name })
+        : t('messages.timeline.familyReply');
+      return { icon: 'chatbubble', tone: 'info', title };
     }
     case 'withdrawal': {
       const { reason } = event.withdrawal;
@@ -86,12 +97,18 @@ function EventItem({ event, schoolId }: EventItemProps): ReactElement | null {
     : formatInstantDate(event.occurred_at, timezone, 'full');
   const { details, ...itemProps } = description;
   const captions = [joinDetails(time, details)];
-  if (event.kind !== 'alert') return <TimelineItem {...itemProps} captions={captions} />;
+  if (event.kind !== 'alert' && event.kind !== 'message') {
+    return <TimelineItem {...itemProps} captions={captions} />;
+  }
 
   return (
     <Touchable
       className="min-h-12 justify-center"
-      onPress={() => navigation.navigate('AlertDetail', { alertId: event.alert_id }, { pop: true })}
+      onPress={() =>
+        event.kind === 'alert'
+          ? navigation.navigate('AlertDetail', { alertId: event.alert_id }, { pop: true })
+          : navigation.navigate('Conversation', { conversationId: event.conversation_id })
+      }
     >
       <TimelineItem
         {...itemProps}

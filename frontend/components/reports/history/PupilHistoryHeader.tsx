@@ -6,8 +6,10 @@ import { ParentContactButtons } from '@/components/alerts/ParentContactButtons';
 import { PupilAlertHistory } from '@/components/alerts/PupilAlertHistory';
 import { PupilFollowUpSection } from '@/components/cases/PupilFollowUpSection';
 import { PupilParentsSection } from '@/components/members/PupilParentsSection';
+import { WriteMessageRow } from '@/components/messages/WriteMessageRow';
 import { Notice, SectionHeader, SegmentedTabs, Text } from '@/components/ui';
 import type { PupilHistory } from '@/hooks/reports/history/usePupilHistory';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatFullName } from '@/utils/formatting/names';
@@ -54,6 +56,7 @@ export function PupilHistoryHeader({
 }: PupilHistoryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { summary, authorRole, tabs, tab, selectTab } = history;
+  const { can } = usePermissions(pupil.school_id);
   const tabsOffset = useRef(0);
   const name = formatFullName(pupil);
   const contacts = summary?.parent_contacts ?? [];
@@ -66,12 +69,10 @@ export function PupilHistoryHeader({
       )}
       <WithdrawalNotice pupil={pupil} />
       <PupilOverview pupil={pupil} summary={summary} />
-      {authorRole === 'admin' && contacts.length > 0 && (
-        <ParentContactButtons
-          schoolId={pupil.school_id}
-          pupilFirstName={pupil.first_name}
-          contacts={contacts}
-        />
+      {authorRole === 'admin' && contacts.length > 0 ? (
+        <ParentContactButtons schoolId={pupil.school_id} pupil={pupil} contacts={contacts} />
+      ) : (
+        can('exchangeMessages') && <WriteMessageRow pupilId={pupil.id} />
       )}
       <PupilFollowUpSection pupil={pupil} />
       <PupilCalendarCard pupil={pupil} onSelectDate={onSelectDate} />

@@ -2,21 +2,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, Card, ListRow, Notice, Touchable } from '@/components/ui';
+import { Avatar, Card, ListRow, Notice, Touchable } from '@/components/ui';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
 import type { Child } from '@/services/api/generated';
+import { formatDate } from '@/utils/formatting/dates';
 import { formatExcuseDates } from '@/utils/formatting/excuses';
 import { formatFullName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
 
+import { ChildActions } from './ChildActions';
 import { ChildWeekStrip } from './ChildWeekStrip';
 
-function describeWeek({ withdrawn, week_days, week_absent_count }: Child): string {
+function describeAttendance(child: Child): string {
+  const { withdrawn, gender, absent_since_date, week_days, week_absent_count } = child;
   if (withdrawn) return i18n.t('parents.week.withdrawn');
+  if (absent_since_date) {
+    const date = formatDate(absent_since_date, 'dayMonth');
+    return i18n.t(`parents.absentSince.${gender}`, { date });
+  }
   if (week_days.length === 0) return i18n.t('parents.week.noRolls');
   if (week_absent_count === 0) return i18n.t('parents.week.noAbsences');
   return i18n.t('parents.week.missed', { count: week_absent_count });
+}
+
+function describeAlerts({
+  open_alert_kinds,
+  consecutive_absent_day_count: dayCount,
+}: Child): string {
+  if (dayCount > 1) return i18n.t('parents.missedDays', { dayCount });
+  return open_alert_kinds.map((kind) => `${i18n.t(`alerts.kind.${kind}`)}.`).join(' ');
 }
 
 interface ChildCardProps {
@@ -33,18 +48,13 @@ export function ChildCard({
   onExplain,
 }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
-  const alertTitles = child.open_alert_kinds.map((kind) => `${t(`alerts.kind.${kind}`)}.`);
-  const hasAlert = alertTitles.length > 0;
   const today = useSchoolToday(child.school_id);
-  const hasUnexcusedDay = child.week_days.some(
-    ({ status }) => status === 'absent' || status === 'partly_absent',
-  );
   return (
     <Card className="gap-3">
       <View className="-my-3">
         <ListRow
           title={child.first_name}
-          subtitle={joinDetails(child.class_name, describeWeek(child))}
+          subtitle={joinDetails(child.class_name, describeAttendance(child))}
           leading={<Avatar name={formatFullName(child)} size={52} />}
           onPress={onOpen}
         />
@@ -52,12 +62,12 @@ export function ChildCard({
       {!child.withdrawn && (
         <ChildWeekStrip startDate={child.week_start_date} days={child.week_days} />
       )}
-      {hasAlert && (
+      {child.open_alert_kinds.length > 0 && (
         <Touchable onPress={onOpenAlerts}>
           <Notice
             icon="notifications"
             tone="danger"
-            title={alertTitles.join(' ')}
+            title={describeAlerts(child)}
             message={t('parents.schoolWantsToTalk')}
             className="min-h-12"
           />
@@ -80,14 +90,7 @@ export function ChildCard({
           />
         </Touchable>
       ))}
-      {!child.withdrawn && (
-        <Button
-          isCompact
-          variant={hasAlert || hasUnexcusedDay ? 'primary' : 'secondary'}
-          label={t('excuses.form.parent.title')}
-          onPress={onExplain}
-        />
-      )}
+      <ChildActions child={child} onExplain={onExplain} />
     </Card>
   );
 }

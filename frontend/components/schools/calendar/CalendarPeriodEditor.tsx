@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClassesField } from '@/components/pupils/classes/ClassesField';
 import {
   DateTimeField,
   FormScreen,
@@ -21,8 +22,6 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { CalendarPeriod } from '@/services/api/generated';
 import { getDefaultTermEnd } from '@/utils/domain/calendar';
 import { addDays } from '@/utils/domain/dates';
-
-import { ClosedClassesField } from './ClosedClassesField';
 
 interface CalendarPeriodEditorProps {
   kind: CalendarPeriodKind;
@@ -116,7 +115,9 @@ function CalendarPeriodForm({
         minimumDate={form.values.start_date || undefined}
         {...form.bindField('end_date')}
       />
-      {!isTerm && <ClosedClassesField {...form.bindField('class_ids')} />}
+      {!isTerm && (
+        <ClassesField label={t('calendar.closedClasses')} {...form.bindField('class_ids')} />
+      )}
       <Notice icon="information-circle" message={t(`calendar.${kind}.explanation`)} />
     </FormScreen>
   );

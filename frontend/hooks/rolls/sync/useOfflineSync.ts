@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAccount } from '@/hooks/useMembership';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { i18n } from '@/i18n';
+import { translateErrorCode } from '@/services/api/errors';
 import { type OfflineStore, offlineStore } from '@/services/offline/offlineStore';
 import { startSyncScheduler } from '@/services/offline/syncScheduler';
 import { showToast } from '@/stores/toastStore';
@@ -18,7 +19,15 @@ function announceOutcomes(store: OfflineStore, previousStore: OfflineStore): voi
   }
 }
 
-/** Keeps the offline store in sync, and announces what becomes of each submission. */
+function announceMessageRefusals(store: OfflineStore, previousStore: OfflineStore): void {
+  for (const { id, refusal } of Object.values(store.unsentMessages)) {
+    const previousMessage = previousStore.unsentMessages[id];
+    if (!refusal || !previousMessage || previousMessage.refusal) continue;
+    showToast(i18n.t('messages.unsent.refused', { reason: translateErrorCode(refusal) }), 'error');
+  }
+}
+
+/** Keeps the offline store in sync, and announces what becomes of each upload. */
 export function useOfflineSync(): void {
   const session = useOfflineStore((store) => store.session);
   const { memberships } = useAccount();
@@ -26,4 +35,5 @@ export function useOfflineSync(): void {
   // A new membership restarts the scheduler, which downloads that membership's data.
   useEffect(() => (session ? startSyncScheduler(session) : undefined), [session, memberships]);
   useEffect(() => offlineStore.subscribe(announceOutcomes), []);
+  useEffect(() => offlineStore.subscribe(announceMessageRefusals), []);
 }

@@ -5,6 +5,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import {
   type CalendarPeriod,
   type Closure,
@@ -20,6 +21,7 @@ import {
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { nameSchema, object, string } from '@/utils/domain/validation';
+import { formatClosureAnnouncement } from '@/utils/formatting/messages';
 
 import { confirmRollDeletion } from './confirmRollDeletion';
 import type { CalendarPeriodKind } from './useCalendar';
@@ -49,6 +51,7 @@ export function useCalendarPeriodForm(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const school = useSchool();
+  const today = useSchoolToday();
   const requests = REQUESTS_BY_KIND[kind];
   const createMutation = useCreateMutation<CalendarPeriod, ClosureCreate>(['calendar', 'rolls'], {
     create: requests.create,
@@ -57,6 +60,18 @@ export function useCalendarPeriodForm(
   const updateMutation = useApiMutation(['calendar', 'rolls'], {
     mutationFn: ({ id, ...body }: ClosureUpdate & { id: string }) => requests.update(id, body),
   });
+
+  async function offerAnnouncement(closure: CalendarPeriodValues): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('announcements.closure.title'),
+      message: t('announcements.closure.message'),
+      confirmLabel: t('announcements.closure.confirm'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (!isConfirmed) return;
+    const body = formatClosureAnnouncement(closure, school);
+    navigation.navigate('AnnouncementForm', { body, class_ids: closure.class_ids });
+  }
 
   return useForm({
     initialValues: {
@@ -85,6 +100,7 @@ export function useCalendarPeriodForm(
         : createMutation.mutateAsync({ ...values, delete_rolls, school_id: school.id }));
       showToast(t(`calendar.${kind}.saved`));
       navigation.goBack();
+      if (kind === 'closures' && !period && end_date >= today) void offerAnnouncement(values);
     },
   });
 }

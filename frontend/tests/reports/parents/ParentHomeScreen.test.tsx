@@ -18,6 +18,7 @@ it.each([
   [{}, 'No absences this week'],
   [{ week_absent_count: 20 }, '20 lessons missed this week'],
   [{ week_days: [] }, 'No roll taken yet this week'],
+  [{ absent_since_date: '2027-02-04' }, 'Absent since 4 Feb'],
   [{ withdrawn: true }, 'Has left the school'],
 ])('summarizes the week of a child with %j', async (overrides, expectedText) => {
   renderParentHome([buildChild(overrides)]);

@@ -8,12 +8,20 @@ import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getClassListOptions } from '@/services/queries/pupils';
 
-/** A null value closes the whole school. */
-export function ClosedClassesField({
+interface ClassesFieldProps extends FieldBinding<string[] | null> {
+  label: string;
+  /** Offers only the member's own classes, and not the whole school. */
+  isLimitedToOwnClasses?: boolean;
+}
+
+/** The value is null while no class is selected, which stands for the whole school. */
+export function ClassesField({
+  label,
+  isLimitedToOwnClasses,
   value,
   onChange,
   error,
-}: FieldBinding<string[] | null>): ReactElement {
+}: ClassesFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { data: classes = [] } = useScreenQuery(getClassListOptions(useSchool().id));
@@ -32,22 +40,27 @@ export function ClosedClassesField({
   return (
     <>
       <PickerField
-        label={t('calendar.closedClasses')}
-        valueLabel={value ? selectedNames.join(', ') : t('calendar.wholeSchool')}
+        label={label}
+        valueLabel={
+          value || isLimitedToOwnClasses ? selectedNames.join(', ') : t('calendar.wholeSchool')
+        }
         icon="chevron-down"
         error={error}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('calendar.closedClasses')} onClose={() => setIsOpen(false)}>
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
           <View>
-            <CheckRow
-              title={t('calendar.wholeSchool')}
-              value={value === null}
-              onChange={() => onChange(null)}
-            />
+            {!isLimitedToOwnClasses && (
+              <CheckRow
+                title={t('calendar.wholeSchool')}
+                value={value === null}
+                onChange={() => onChange(null)}
+              />
+            )}
             {classes
               .filter(({ id, archived }) => !archived || selectedIds.includes(id))
+              .filter(({ is_own_class }) => is_own_class || !isLimitedToOwnClasses)
               .map(({ id, name }) => (
                 <CheckRow
                   key={id}

@@ -1,0 +1,71 @@
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useMembership } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
+import {
+  type AnnouncementPage,
+  type ConversationPage,
+  type ConversationSide,
+  getUnreadCountsOptions,
+  listAnnouncementsInfiniteOptions,
+  listConversationsInfiniteOptions,
+  listMessageRecipientsOptions,
+  type MessageRecipient,
+} from '@/services/api/generated';
+import { cursorPagination } from '@/services/api/pagination';
+
+const PAGE_SIZE = 20;
+
+/** Selects the active membership's messages. One account can be both a parent and staff. */
+export function useMessageScope(): { school_id: string; side: ConversationSide } {
+  const { school_id } = useMembership();
+  const { can } = usePermissions();
+  return { school_id, side: can('viewChildren') ? 'parent' : 'staff' };
+}
+
+interface UnreadCounts {
+  messageCount: number;
+  announcementCount: number;
+  totalCount: number;
+}
+
+/** It stays active behind other screens, for the tab bar. */
+export function useUnreadCounts(): UnreadCounts {
+  const { can } = usePermissions();
+  const { data } = useQuery({
+    ...getUnreadCountsOptions({ query: useMessageScope() }),
+    enabled: can('exchangeMessages'),
+  });
+  const { message_count: messageCount = 0, announcement_count: announcementCount = 0 } = data ?? {};
+  return { messageCount, announcementCount, totalCount: messageCount + announcementCount };
+}
+
+export function useConversations(): UseInfiniteQueryResult<InfiniteData<ConversationPage>> {
+  return useScreenInfiniteQuery({
+    ...listConversationsInfiniteOptions({ query: { ...useMessageScope(), limit: PAGE_SIZE } }),
+    ...cursorPagination,
+  });
+}
+
+export function useAnnouncements(
+  limit = PAGE_SIZE,
+): UseInfiniteQueryResult<InfiniteData<AnnouncementPage>> {
+  return useScreenInfiniteQuery({
+    ...listAnnouncementsInfiniteOptions({ query: { ...useMessageScope(), limit } }),
+    ...cursorPagination,
+  });
+}
+
+export function useMessageRecipients(pupilId: string): UseQueryResult<MessageRecipient[]> {
+  const { side } = useMessageScope();
+  return useScreenQuery({
+    ...listMessageRecipientsOptions({ path: { pupil_id: pupilId } }),
+    select: ({ items }) => items.filter((recipient) => recipient.side === side),
+  });
+}

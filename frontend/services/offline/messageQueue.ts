@@ -1,0 +1,86 @@
+/** Every message is stored before it is sent, and leaves the phone once the server has it. */
+
+import { randomUUID } from 'expo-crypto';
+
+import { ApiError, isRefusal, isServerError } from '@/services/api/errors';
+import { createMessage } from '@/services/api/generated';
+import { invalidateAffectedQueries } from '@/services/api/topics';
+import { reportError } from '@/services/errorReporting';
+import { getRequestOptions, type ServerSession } from '@/stores/sessionStore';
+import { isSameAddress, type MessageAddress, type UnsentMessage } from '@/utils/domain/messages';
+
+import {
+  commitRecord,
+  deleteRecord,
+  getOpenSession,
+  isSessionOpen,
+  offlineStore,
+  putRecord,
+} from './offlineStore';
+import { selectUnsentMessages } from './selectors';
+
+type MessageContent = Pick<UnsentMessage, 'address' | 'conversationId' | 'body'>;
+
+/** Resolves once the message is stored. The id of a refused message queues that one again. */
+export async function enqueueMessage(
+  { address, conversationId, body }: MessageContent,
+  id: string = randomUUID(),
+): Promise<void> {
+  const lastMessage = selectUnsentMessages(offlineStore.getState()).at(-1);
+  const sequenceNumber = (lastMessage?.sequenceNumber ?? 0) + 1;
+  const message = { id, sequenceNumber, address, conversationId, body };
+  await commitRecord(getOpenSession(), 'unsentMessages', id, message);
+}
+
+export async function deleteUnsentMessage({ id }: UnsentMessage): Promise<void> {
+  await deleteRecord(getOpenSession(), 'unsentMessages', id);
+}
+
+async function sendMessage(session: ServerSession, message: UnsentMessage): Promise<void> {
+  const { id, body, conversationId: conversation_id } = message;
+  const { pupil_id, parent_member_id, teacher_member_id } = message.address;
+  const recipient = conversation_id
+    ? { conversation_id }
+    : { pupil_id, parent_member_id, teacher_member_id };
+  const { data } = await createMessage({
+    ...getRequestOptions(session),
+    body: { id, body, ...recipient },
+  });
+  // A captive portal can answer any request with 200.
+  if (data.id !== id) throw new ApiError('network');
+}
+
+async function removeSentMessages(session: ServerSession, sent: UnsentMessage[]): Promise<void> {
+  // An open conversation shows the queued copy until it has fetched the server's.
+  await invalidateAffectedQueries(
+    sent.map(({ address }) => ({ topic: 'messages', school_id: address.school_id })),
+  );
+  if (!isSessionOpen(session)) return;
+  for (const { id } of sent) await deleteRecord(session, 'unsentMessages', id).catch(reportError);
+}
+
+/** Uploads in order. Resolves to whether it left nothing to retry. */
+export async function uploadMessages(session: ServerSession): Promise<boolean> {
+  const sentMessages: UnsentMessage[] = [];
+  const failedAddresses: MessageAddress[] = [];
+  for (const message of selectUnsentMessages(offlineStore.getState())) {
+    const isDelayed = failedAddresses.some((address) => isSameAddress(address, message.address));
+    if (message.refusal || isDelayed || !isSessionOpen(session)) continue;
+    try {
+      await sendMessage(session, message);
+      sentMessages.push(message);
+    } catch (error) {
+      if (isRefusal(error)) {
+        const record = { ...message, refusal: { code: error.code, details: error.details } };
+        await putRecord(session, 'unsentMessages', message.id, record).catch(reportError);
+        continue;
+      }
+      reportError(error);
+      failedAddresses.push(message.address);
+      // A server error can be specific to one message, so it delays only that conversation.
+      if (!isServerError(error)) break;
+    }
+  }
+  if (sentMessages.length > 0) await removeSentMessages(session, sentMessages);
+  return failedAddresses.length === 0;
+}

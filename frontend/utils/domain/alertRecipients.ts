@@ -1,7 +1,0 @@
-import type { Membership } from '@/services/api/generated';
-
-import { hasPermission } from './permissions';
-
-export function isAlertRecipient(membership: Membership): boolean {
-  return hasPermission(membership, 'receiveAlerts');
-}
