@@ -12,11 +12,11 @@ const FONT_PATHS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((we
   require.resolve(`@expo-google-fonts/poppins/${weight}/Poppins_${weight}.ttf`),
 );
 
-const API_URL = process.env.API_URL;
+const API_URL = process.env.API_URL || undefined;
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
-if (process.env.NODE_ENV === 'production' && !API_URL?.startsWith('https://')) {
+if (process.env.NODE_ENV === 'production' && API_URL && !API_URL.startsWith('https://')) {
   throw new Error(`API_URL=${API_URL} must start with https:// in a release build`);
 }
 

@@ -58,5 +58,9 @@ class InvalidInputError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
+class UpgradeRequiredError(ApiError):
+    status = HTTPStatus.UPGRADE_REQUIRED
+
+
 class ServiceUnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE

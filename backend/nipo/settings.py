@@ -4,7 +4,7 @@ from ipaddress import ip_network
 from pathlib import Path
 
 from flask import current_app
-from pydantic import Field, HttpUrl, IPvAnyNetwork, PositiveInt, field_validator
+from pydantic import Field, HttpUrl, IPvAnyNetwork, NonNegativeInt, PositiveInt, field_validator
 from pydantic_core import PydanticCustomError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -23,6 +23,8 @@ class Settings(BaseSettings):
     database_pool_size: PositiveInt = 16
     redis_url: str | None = Field(default=None, pattern="^rediss?://", repr=False)
     allow_public_school_creation: bool = False
+    app_download_url: HttpUrl | None = None
+    daily_sms_code_limit: NonNegativeInt = 1000
     trusted_proxy_network: IPvAnyNetwork = ip_network("127.0.0.1")
 
     mail_server: str

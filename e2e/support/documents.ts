@@ -14,6 +14,7 @@ import { buildBlankRegisterDocument } from '../../frontend/utils/documents/blank
 import { buildComparisonDocument } from '../../frontend/utils/documents/comparisonDocument';
 import { buildDashboardDocument } from '../../frontend/utils/documents/dashboardDocument';
 import { buildGenderDocument } from '../../frontend/utils/documents/genderDocument';
+import { buildInviteSlipsDocument } from '../../frontend/utils/documents/inviteSlipsDocument';
 import { buildMonthlyRegisterDocument } from '../../frontend/utils/documents/monthlyRegisterDocument';
 import { buildMonthlyReturnDocument } from '../../frontend/utils/documents/monthlyReturnDocument';
 import { buildTimetableDocument } from '../../frontend/utils/documents/timetableDocument';
@@ -123,5 +124,16 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
       register: { ...MARCH, attendance_rate: 92.7, roll_dates: rollDates, pupils },
     }),
     blankRegister: buildBlankRegisterDocument({ ...shared, pupils }),
+    inviteSlips: buildInviteSlipsDocument({
+      ...shared,
+      serverUrl: 'https://nipo.example.org',
+      invites: pupils
+        .slice(0, 25)
+        .map((pupil) => ({
+          code: 'K7M4XR',
+          expires_at: NOW,
+          pupils: [{ ...pupil, class_name: shared.className }],
+        })),
+    }),
   };
 }

@@ -20,7 +20,8 @@ import { SessionEffects } from './SessionEffects';
 void preventAutoHideAsync();
 
 interface AppProps {
-  apiUrl: string;
+  /** The server to use until the user has chosen one. */
+  apiUrl: string | undefined;
   services: DeviceServices;
 }
 

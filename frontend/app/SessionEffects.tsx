@@ -3,6 +3,7 @@ import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 
+import { useStoredInvite } from './navigation/useDeepLinks';
 import { useInterruptedScreens } from './navigation/useInterruptedScreens';
 import { useNotificationTaps } from './navigation/useNotificationTaps';
 
@@ -11,6 +12,7 @@ export function SessionEffects(): null {
   const accountUpdatedAt = useAccountRefresh();
   useLanguageSync(accountUpdatedAt);
   useInterruptedScreens();
+  useStoredInvite();
   useOfflineSync();
   useLiveUpdates();
   useNotificationTaps();

@@ -2,10 +2,8 @@ import Constants from 'expo-constants';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-export function getConfiguredApiUrl(): string {
+/** The build's default server, if it has one. */
+export function getConfiguredApiUrl(): string | undefined {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== 'string') {
-    throw new Error('extra.apiUrl is missing from the app config: set API_URL for the build');
-  }
-  return apiUrl;
+  return typeof apiUrl === 'string' ? apiUrl : undefined;
 }

@@ -6,7 +6,8 @@ import { clearSession } from './session';
 
 /** Clears the phone without waiting for the server, so that it works offline. */
 export async function signOut(): Promise<void> {
-  const { token } = useSessionStore.getState();
+  const { serverUrl, token } = useSessionStore.getState();
   await clearSession();
-  if (token !== null) deleteSession({ auth: token }).catch(reportError);
+  if (serverUrl === null || token === null) return;
+  deleteSession({ baseURL: serverUrl, auth: token }).catch(reportError);
 }

@@ -1,15 +1,18 @@
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { monitorConnectivity } from './api/connectivity';
-import { configureApiClient } from './api/httpClient';
 import { registerDeviceServices } from './device/deviceServices';
 import type { DeviceServices } from './device/types';
 import { reportError } from './errorReporting';
+import { restoreServer } from './server';
 import { clearSession, restoreSession } from './session';
 
-export async function startServices(apiUrl: string, services: DeviceServices): Promise<void> {
+export async function startServices(
+  apiUrl: string | undefined,
+  services: DeviceServices,
+): Promise<void> {
   registerDeviceServices(services);
-  configureApiClient(apiUrl);
+  await restoreServer(apiUrl);
   monitorConnectivity();
   await usePreferencesStore.persist.rehydrate();
   try {

@@ -12,6 +12,8 @@ export interface ServerSession {
 }
 
 interface SessionState {
+  /** Stored with the account, so that no restart pairs them differently. It outlives a sign-out. */
+  serverUrl: string | null;
   /** Kept in the secure store, not in AsyncStorage. */
   token: string | null;
   account: Account | null;
@@ -21,16 +23,20 @@ interface SessionState {
 }
 
 export const useSessionStore = create<SessionState>()(
-  persist((): SessionState => ({ token: null, account: null, activeMemberId: null }), {
-    name: 'session',
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ account, activeMemberId, unsentLanguage }) => ({
-      account,
-      activeMemberId,
-      unsentLanguage,
-    }),
-    skipHydration: true,
-  }),
+  persist(
+    (): SessionState => ({ serverUrl: null, token: null, account: null, activeMemberId: null }),
+    {
+      name: 'session',
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ serverUrl, account, activeMemberId, unsentLanguage }) => ({
+        serverUrl,
+        account,
+        activeMemberId,
+        unsentLanguage,
+      }),
+      skipHydration: true,
+    },
+  ),
 );
 
 export function selectMembership(state: SessionState): Membership | undefined {

@@ -148,6 +148,7 @@ def _build_message_policy(*read: Predicate) -> RowPolicy:
 ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.ServerTimestamp: RowPolicy(),
     models.SignInCode: RowPolicy(),
+    models.SmsCodeDay: RowPolicy(),
     models.User: RowPolicy([_build_user_predicate("id")], [_build_user_predicate("id")]),
     models.UserSession: RowPolicy(
         [_build_user_predicate("user_id")], [_build_user_predicate("user_id")]

@@ -23,13 +23,13 @@ class BackgroundQueue:
         self._thread: Thread | None = None
 
     def submit_after_commit(self, call: Callable[[], object]) -> None:
-        run_after_commit(lambda: self._submit_call(call))
+        run_after_commit(lambda: self.submit_call(call))
 
     def join(self) -> None:
         """Block until every submitted call has returned."""
         self._calls.join()
 
-    def _submit_call(self, call: Callable[[], object]) -> None:
+    def submit_call(self, call: Callable[[], object]) -> None:
         self._ensure_thread()
         try:
             self._calls.put_nowait(call)

@@ -57,6 +57,9 @@ class Notifier(Protocol):
 
     def send_sms(self, message: SmsMessage) -> None: ...
 
+    def can_reach_sms_gateway(self) -> bool:
+        """Return whether the gateway accepts a connection. It sends no message."""
+
 
 def get_notifier() -> Notifier | None:
     """Return None when the operator has configured no gateway."""

@@ -1,6 +1,6 @@
 """The database tables. Importing this package registers all of them on Base.metadata."""
 
-from nipo.models.accounts import SignInCode, User, UserSession
+from nipo.models.accounts import SignInCode, SmsCodeDay, User, UserSession
 from nipo.models.alerts import IS_UNRESOLVED_ALERT, Alert
 from nipo.models.attendance import (
     IS_ABSENT_OR_LATE,
@@ -76,6 +76,7 @@ __all__ = [
     "SchoolEntity",
     "ServerTimestamp",
     "SignInCode",
+    "SmsCodeDay",
     "SmsOptOut",
     "SmsUsage",
     "Substitution",

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -13,7 +13,9 @@ class User(Base):
     __tablename__ = "user_account"
 
     id: Mapped[PrimaryId]
-    email: Mapped[str] = mapped_column(unique=True)
+    # The verified addresses. An account has at least one.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    phone: Mapped[str | None] = mapped_column(unique=True)
     # None until a client sets it. Messages are then in each school's language.
     language: Mapped[Language | None]
     is_allowed_school_creator: Mapped[bool] = mapped_column(default=False)
@@ -22,10 +24,22 @@ class User(Base):
 class SignInCode(Base):
     __tablename__ = "sign_in_code"
 
-    email: Mapped[str] = mapped_column(primary_key=True)
+    # The address that signs in, or the id of the user who verifies a new address.
+    subject: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     expires_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+class SmsCodeDay(Base):
+    """The codes that the whole server sent by SMS on one UTC date."""
+
+    __tablename__ = "sms_code_day"
+
+    utc_date: Mapped[date] = mapped_column(primary_key=True)
+    sent_count: Mapped[int] = mapped_column(default=0)
+    # None when the latest send succeeded.
+    failed_at: Mapped[datetime | None]
 
 
 class UserSession(Base):

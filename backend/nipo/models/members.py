@@ -28,7 +28,7 @@ class Member(SchoolEntity):
     sort_key: Mapped[SortKey] = mapped_column(default="")
     phone: Mapped[str | None]
     has_mobile_phone: Mapped[bool] = mapped_column(default=False)
-    # A revocation or an erasure also covers these numbers.
+    # Earlier numbers, and those of the account. A revocation or an erasure also covers them.
     previous_phones: Mapped[list[str]] = mapped_column(JSON, default=list)
     # False for each parent whose phone has an SmsOptOut.
     sms_enabled: Mapped[bool] = mapped_column(default=True)
@@ -63,12 +63,17 @@ class Invite(SchoolEntity):
     __tablename__ = "invite"
     __table_args__ = (
         build_school_foreign_key("member_id", "member", cascade=True),
+        build_school_foreign_key("pupil_id", "pupil", cascade=True),
         Index(None, "school_id", "expires_at"),
     )
 
     code: Mapped[str] = mapped_column(unique=True)
     role: Mapped[Role]
     member_id: Mapped[UUID | None] = mapped_column(index=True)
+    # In place of member_id: the pupil to whom the redemption links a new parent.
+    pupil_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The link in its SMS, once one has been queued.
+    sms_link: Mapped[str | None]
     expires_at: Mapped[datetime]
     used_at: Mapped[datetime | None]
     used_by: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id", ondelete="SET NULL"))

@@ -10,6 +10,7 @@ class NotificationKind(StrEnum):
     MESSAGE = auto()
     ANNOUNCEMENT = auto()
     SMS_LIMIT_WARNING = auto()
+    INVITE = auto()
 
 
 class PushPlatform(StrEnum):

@@ -10,6 +10,8 @@ from nipo.features.operations.services import validate_clock_for_write
 PUBLIC_OPERATIONS = frozenset(
     {
         ("GET", "/health"),
+        ("GET", "/server"),
+        ("GET", "/join"),
         ("POST", "/auth/code"),
         ("POST", "/auth/session"),
         # These check the callback token instead.

@@ -3,10 +3,11 @@
 from http import HTTPStatus
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Response, request
 from werkzeug.utils import find_modules, import_string
 
 from nipo.database.transactions import end_read_transaction
+from nipo.features.operations.server_info.rules import validate_client_version
 from nipo.web.authentication import authenticate_request
 from nipo.web.error_handlers import register_error_handlers
 from nipo.web.json_provider import PydanticJsonProvider
@@ -17,6 +18,7 @@ def register_views(app: APIFlask) -> None:
     app.json = PydanticJsonProvider(app)
     configure_openapi(app)
     register_error_handlers(app)
+    app.before_request(_validate_api_version)
     app.before_request(authenticate_request)
     app.after_request(_end_transaction)
     app.after_request(_disable_caching)
@@ -26,6 +28,11 @@ def register_views(app: APIFlask) -> None:
     ]
     for blueprint in sorted(blueprints, key=lambda blueprint: blueprint.name):
         app.register_blueprint(blueprint)
+
+
+def _validate_api_version() -> None:
+    """A client of version 1 sends no header."""
+    validate_client_version(request.headers.get("Nipo-API", default=1, type=int))
 
 
 def _end_transaction(response: Response) -> Response:

@@ -8,12 +8,17 @@ from tests.support.imports import ANY_IMPORT_FILE
 # Fields whose valid value depends on the route.
 _BODY_OVERRIDES = {
     "POST /auth/session": {"code": "000000"},
+    "PUT /me/address": {"code": "000000"},
     "POST /lesson-cancellations": {"reason": "exam"},
     "PATCH /deletion-requests/{request_id}": {"state": "done"},
     "PATCH /excuses/{excuse_id}": {"state": "accepted"},
 }
 # Fields that a request needs although its schema lets it omit them.
 _NEEDED_FIELDS = {
+    "/auth/code": {"email"},
+    "/auth/session": {"email"},
+    "/me/address-code": {"email"},
+    "/me/address": {"email"},
     "/pupils/{pupil_id}/notes": {"action"},
     "/messages": {"pupil_id"},
     "/gateway/reports": {"token"},

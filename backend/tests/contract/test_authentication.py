@@ -19,6 +19,8 @@ def test_only_the_public_routes_respond_without_a_token(app, anonymous_client):
 
     assert public_operations == {
         "GET /health",
+        "GET /server",
+        "GET /join",
         "POST /auth/code",
         "POST /auth/session",
         "GET /gateway/reports",

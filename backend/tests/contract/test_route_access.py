@@ -14,6 +14,7 @@ from tests.support.snapshots import delete_all_rows
 # The errors in route_access.txt whose code is not "forbidden".
 SPECIFIC_ERRORS = {
     "POST /auth/session": (422, "code_invalid"),
+    "PUT /me/address": (422, "code_invalid"),
     "POST /schools": (403, "school_creation_disabled"),
     "POST /invites/redeem": (409, "already_member"),
     "DELETE /classes/{class_id}": (409, "class_has_records"),
@@ -27,7 +28,7 @@ def test_table_lists_every_route(app):
         f"{method} " + re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)
         for rule in app.url_map.iter_rules()
         for method in rule.methods - {"HEAD", "OPTIONS"}
-        if rule.endpoint != "static"
+        if rule.endpoint not in ("static", "invite_page.get_invite_page")
     }
 
     assert set(EXPECTED_STATUSES) == routes

@@ -18,6 +18,7 @@ VISIBLE_ROW_COUNTS = {
     "sms_opt_out": (1, 0, 0, 0),
     "sms_usage": (1, 0, 0, 0),
     "sign_in_code": (0, 0, 0, 0),
+    "sms_code_day": (0, 0, 0, 0),
     "user_account": (1, 1, 1, 1),
     "user_session": (1, 1, 1, 1),
     "school": (1, 1, 1, 1),

@@ -156,3 +156,11 @@ def test_send_test_prints_the_response(
         f"status={status} result={result}\nAnswer\n",
         exit_code,
     )
+
+
+@pytest.mark.parametrize(("fault", "expected"), [("refused", False), ("unresponsive", True)])
+def test_gateway_is_reachable_when_it_accepts_a_connection(build_notifier, fault, expected):
+    with reserve_faulty_port(fault) as port:
+        notifier = build_notifier(notifier_url=f"http://127.0.0.1:{port}/send?key=1")
+
+        assert notifier.can_reach_sms_gateway() is expected

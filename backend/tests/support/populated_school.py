@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from nipo import models
 from tests.support import factories
+from tests.support.application import open_system_session
 from tests.support.dates import LAST_WEEK, NOW, TODAY, TOMORROW
 from tests.support.groups import create_group
 from tests.support.messages import create_announcement, create_message
@@ -19,7 +20,9 @@ def create_populated_school():
     closure = factories.create_closure(school, TOMORROW, TODAY + timedelta(days=2))
     factories.create_invite(school)
     factories.create_deletion_request(admin)
-    factories.insert_row(models.SignInCode(email=uuid4().hex, code_hash="hash", expires_at=NOW))
+    factories.insert_row(models.SignInCode(subject=uuid4().hex, code_hash="hash", expires_at=NOW))
+    with open_system_session() as session:
+        session.merge(models.SmsCodeDay(utc_date=NOW.date()))
     factories.insert_row(
         models.SmsOptOut(school_id=school.id, phone="+221770000000", reason="requested")
     )

@@ -10,7 +10,7 @@ from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 from nipo.app import AppDependencies, create_app
 from nipo.integrations.clock import Clock
-from nipo_dev.fake_notifier import FakeNotifier
+from nipo_dev.fake_notifier import CodePrintingNotifier
 from nipo_dev.local_settings import build_local_settings
 from nipo_dev.routes import create_dev_routes
 from nipo_dev.smtp_server import MailMessage, start_smtp_server
@@ -34,7 +34,7 @@ def create_dev_app(
         mail_port=start_smtp_server(record_mail),
         allow_public_school_creation=True,
     )
-    notifier = FakeNotifier()
+    notifier = CodePrintingNotifier()
     api = create_app(settings, AppDependencies(clock=clock, notifier=notifier))
     # The browser preview runs on another origin.
     CORS(api, max_age=3600)

@@ -4,12 +4,13 @@ import json
 import sys
 from pathlib import Path
 
-from nipo.features.accounts.sign_in.schemas import SIGN_IN_CODE_LENGTH
+from nipo.features.accounts.codes.rules import SIGN_IN_CODE_LENGTH
 from nipo.features.cases.notes.rules import CONFIDENTIAL_CAUSES
 from nipo.features.cases.notes.schemas import MAX_NOTE_LENGTH
 from nipo.features.excuses.rules import MAX_EXCUSE_NOTE_LENGTH
 from nipo.features.members.invites.rules import INVITE_CODE_LENGTH
 from nipo.features.messages.schemas import MAX_MESSAGE_LENGTH
+from nipo.features.operations.server_info.rules import API_VERSION
 from nipo.features.rolls.rules import PUPIL_DIGEST_LENGTH
 from nipo.features.schools.schemas import SchoolUpdate
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
@@ -24,6 +25,7 @@ THRESHOLD_NAMES = ("alert_absences", "alert_window_days", "risk_rate_pct", "gap_
 
 def collect_limits() -> dict[str, object]:
     limits = {
+        "api_version": API_VERSION,
         "confidential_causes": CONFIDENTIAL_CAUSES,
         "invite_code_length": INVITE_CODE_LENGTH,
         "max_batch_size": MAX_BATCH_SIZE,

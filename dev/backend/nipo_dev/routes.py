@@ -49,6 +49,11 @@ def create_dev_routes(
         response = api.test_client().post(path, query_string={"token": CALLBACK_TOKEN}, json=body)
         return response.text, response.status_code
 
+    @routes.put("/sms-gateway")
+    def set_sms_gateway_state() -> tuple[str, int]:
+        notifier.is_sms_gateway_up = request.get_json()["is_up"]
+        return "", 204
+
     @routes.put("/clock")
     def set_clock() -> tuple[str, int]:
         api.extensions["clock"] = FixedClock(datetime.fromisoformat(request.get_json()["now"]))

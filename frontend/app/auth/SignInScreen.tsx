@@ -1,12 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { ServerCard } from '@/components/accounts/auth/ServerCard';
 import { Button, Chip, IconCircle, ListRow, Logo, Text, Touchable } from '@/components/ui';
+import { useServerInfo } from '@/hooks/accounts/auth/useServer';
 import { LANGUAGE_NAMES } from '@/i18n';
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useSessionStore } from '@/stores/sessionStore';
+import { useSignInStore } from '@/stores/signInStore';
 
 const BENEFITS = [
   { key: 'roll', icon: 'checkmark-done', tone: 'success' },
@@ -18,6 +22,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const otherLanguage = usePreferencesStore(({ language }) => (language === 'fr' ? 'en' : 'fr'));
+  const hasServer = useSessionStore(({ serverUrl }) => serverUrl !== null);
+  const hasInvite = useSignInStore(({ inviteCode }) => inviteCode !== undefined);
+  // Loads what the next screen offers.
+  useServerInfo();
+
+  useEffect(() => {
+    const { codeRequest } = useSignInStore.getState();
+    if (!codeRequest) return;
+    navigation.navigate('SignInAddress');
+    navigation.navigate('SignInCode', codeRequest);
+  }, [navigation]);
 
   return (
     <View
@@ -56,9 +71,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         </View>
       </ScrollView>
       <View className="px-5 py-2">
+        {hasInvite && (
+          <View className="pb-3">
+            <ServerCard />
+          </View>
+        )}
         <Button
           label={t('auth.continueWithAccount')}
-          onPress={() => navigation.navigate('SignInEmail')}
+          onPress={() => navigation.navigate(hasServer ? 'SignInAddress' : 'ServerAddress')}
         />
         <Touchable
           className="min-h-12 justify-center"

@@ -1,14 +1,16 @@
 import { Stack } from '@/app/navigation/stack';
 
 import { PrivacyScreen } from './PrivacyScreen';
+import { ServerAddressScreen } from './ServerAddressScreen';
+import { SignInAddressScreen } from './SignInAddressScreen';
 import { SignInCodeScreen } from './SignInCodeScreen';
-import { SignInEmailScreen } from './SignInEmailScreen';
 import { SignInScreen } from './SignInScreen';
 
 export const authScreens = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+    <Stack.Screen name="ServerAddress" component={ServerAddressScreen} />
+    <Stack.Screen name="SignInAddress" component={SignInAddressScreen} />
     <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
   </>
 );

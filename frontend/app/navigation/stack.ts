@@ -19,6 +19,7 @@ import type { ApprovalsParamList } from '@/app/screens/rolls/approvals/routes';
 import type { RollsParamList } from '@/app/screens/rolls/routes';
 import type { CalendarParamList } from '@/app/screens/schools/calendar/routes';
 import type { TimetableParamList } from '@/app/screens/timetable/routes';
+import type { CodeRequest } from '@/utils/domain/addresses';
 
 export type TabParamList = {
   Home: undefined;
@@ -33,8 +34,9 @@ export type TabParamList = {
 
 export type StackParamList = {
   SignIn: undefined;
-  SignInEmail: undefined;
-  SignInCode: { email: string };
+  ServerAddress: undefined;
+  SignInAddress: undefined;
+  SignInCode: CodeRequest;
   JoinSchool: { code?: string } | undefined;
   CreateSchool: undefined;
   Privacy: undefined;

@@ -5,8 +5,11 @@ import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
 import { i18n } from '@/i18n';
-import { reportError } from '@/services/errorReporting';
+import { reportError, showErrorToast } from '@/services/errorReporting';
 import { findLinkMembership } from '@/services/linkMembership';
+import { confirmServer } from '@/services/server';
+import { useSessionStore } from '@/stores/sessionStore';
+import { discardSignIn, updateSignIn, useSignInStore } from '@/stores/signInStore';
 import { showToast } from '@/stores/toastStore';
 import { type Link, parseLink } from '@/utils/domain/links';
 
@@ -23,7 +26,23 @@ function openRoute({ name, params }: StackRoute): void {
   navigationRef.dispatch(StackActions[isOpen ? 'replace' : 'push'](name, params));
 }
 
+/** Selects the invite's server. Without a session there, the invite is stored for the sign-in. */
+async function openInvite(code: string, serverUrl: string | undefined): Promise<void> {
+  const previousUrl = useSessionStore.getState().serverUrl;
+  if (serverUrl && !(await confirmServer(serverUrl))) return;
+  if (useSessionStore.getState().account) {
+    await waitForRoute('JoinSchool');
+    return openRoute({ name: 'JoinSchool', params: { code } });
+  }
+  updateSignIn({ inviteCode: code });
+  await waitForRoute('SignIn');
+  // An open code screen belongs to the previous server.
+  if (serverUrl && serverUrl !== previousUrl)
+    navigationRef.resetRoot({ routes: [{ name: 'SignIn' }] });
+}
+
 async function openLink(link: Link, isLatest: () => boolean): Promise<void> {
+  if (link.name === 'JoinSchool') return openInvite(link.params.code, link.serverUrl);
   await waitForRoute(link.name);
   const membership = await findLinkMembership(link);
   if (!isLatest()) return;
@@ -42,7 +61,7 @@ export function useDeepLinks(): void {
         showToast(i18n.t('notifications.malformedLink'), 'error');
       } else if (link) {
         latestLink = link;
-        openLink(link, () => link === latestLink).catch(reportError);
+        openLink(link, () => link === latestLink).catch(showErrorToast);
       }
     }
 
@@ -56,5 +75,14 @@ export function useDeepLinks(): void {
       latestLink = undefined;
       subscription.remove();
     };
+  }, []);
+}
+
+/** Ends the stored sign-in, and opens the invite that it did not redeem. */
+export function useStoredInvite(): void {
+  useEffect(() => {
+    const { inviteCode, codeRequest } = useSignInStore.getState();
+    if (inviteCode || codeRequest) discardSignIn();
+    if (inviteCode) openInvite(inviteCode, undefined).catch(reportError);
   }, []);
 }

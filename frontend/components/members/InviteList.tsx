@@ -19,6 +19,7 @@ import { formatInstantDate } from '@/utils/formatting/dates';
 import { formatMemberName } from '@/utils/formatting/members';
 import { joinDetails } from '@/utils/formatting/text';
 
+import { InviteEveryoneRow } from './InviteEveryoneRow';
 import { MemberAvatar } from './MemberAvatar';
 
 function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void }): ReactElement {
@@ -32,7 +33,16 @@ function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void })
       leading={<MemberAvatar member={invite} />}
       trailing={<Badge label={invite.code} tone="accent" />}
       onPress={onPress}
-    />
+    >
+      {invite.sms_state && (
+        <Badge
+          icon="chatbubble"
+          label={t(`members.invite.smsStates.${invite.sms_state}`)}
+          tone={['failed', 'not_sent'].includes(invite.sms_state) ? 'danger' : 'muted'}
+          className="mt-1 self-start"
+        />
+      )}
+    </ListRow>
   );
 }
 
@@ -54,6 +64,7 @@ export function InviteList({ flow }: { flow: InviteFlow }): ReactElement {
           )}
           pagination={query}
           ItemSeparatorComponent={Divider}
+          ListHeaderComponent={<InviteEveryoneRow />}
           ListEmptyComponent={
             <EmptyState
               icon="ticket"

@@ -12,6 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useServerUrl } from '@/hooks/accounts/auth/useServer';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useSchool } from '@/hooks/useMembership';
 import { type Invite, revokeInviteMutation, type Role } from '@/services/api/generated';
@@ -55,6 +56,7 @@ function InviteContent({
   const { t } = useTranslation();
   const school = useSchool();
   const { code } = invite;
+  const link = buildInviteLink(useServerUrl(), code);
   const date = formatInstantDate(invite.expires_at, school.timezone, 'long');
   const revokeInvite = useApiMutation(['members'], {
     ...revokeInviteMutation(),
@@ -65,7 +67,6 @@ function InviteContent({
   });
 
   function shareCode(): void {
-    const link = buildInviteLink(code);
     const message = t('members.invite.message', { school: school.name, code, date, link });
     getDeviceServices().sharing.shareText(message).catch(showErrorToast);
   }

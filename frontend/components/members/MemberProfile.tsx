@@ -11,6 +11,7 @@ import { formatPhone } from '@/utils/domain/phones';
 import { formatMemberName, isInvitable } from '@/utils/formatting/members';
 
 import { InviteFlowSheets } from './InviteFlowSheets';
+import { JoinedLine } from './JoinedLine';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberStatusBadge } from './MemberStatusBadge';
 import { ProfileSheet } from './ProfileSheet';
@@ -32,6 +33,7 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
           {name}
         </Text>
         <Text color="muted">{t(`common.role.${member.role}`)}</Text>
+        <JoinedLine member={member} />
         <MemberStatusBadge member={member} />
       </View>
       {member.has_deletion_request ? (

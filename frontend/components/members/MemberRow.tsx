@@ -7,6 +7,7 @@ import type { Member } from '@/services/api/generated';
 import { formatMemberName, formatParentDetails } from '@/utils/formatting/members';
 import { joinDetails } from '@/utils/formatting/text';
 
+import { JoinedLine } from './JoinedLine';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberStatusBadge } from './MemberStatusBadge';
 
@@ -35,6 +36,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
       leading={<MemberAvatar member={member} />}
       onPress={onPress ?? (() => navigation.navigate('MemberDetail', { memberId: member.id }))}
     >
+      <JoinedLine member={member} />
       <MemberStatusBadge member={member} className="mt-1 self-start" />
     </ListRow>
   );

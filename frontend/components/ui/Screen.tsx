@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { VersionNotice } from './VersionNotice';
 
 const LONG_TITLE_LENGTH = 18;
 const THREE_LINE_TITLE_LENGTH = 36;
@@ -41,6 +42,7 @@ export function TabScreen({ title, subtitle, action, children }: ScreenLayoutPro
         </View>
         {action}
       </View>
+      <VersionNotice className="mx-5 mb-3" />
       {children}
     </View>
   );
@@ -68,14 +70,16 @@ export function StackScreen({
           )}
         </View>
         <View className="min-h-12 flex-1 justify-center">
-          <Text
-            variant={title.length > THREE_LINE_TITLE_LENGTH ? 'row' : 'section'}
-            role="heading"
-            numberOfLines={3}
-            className="text-center"
-          >
-            {title}
-          </Text>
+          {title ? (
+            <Text
+              variant={title.length > THREE_LINE_TITLE_LENGTH ? 'row' : 'section'}
+              role="heading"
+              numberOfLines={3}
+              className="text-center"
+            >
+              {title}
+            </Text>
+          ) : null}
           {subtitle ? (
             <Text variant="caption" numberOfLines={2} className="text-center">
               {subtitle}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { TextInput } from 'react-native-paper';
@@ -26,6 +26,8 @@ type InputProps = Pick<
 
 interface TextFieldProps extends FieldProps, FieldBinding<string>, InputProps {
   prefix?: string;
+  /** A control before the text. */
+  leading?: ReactNode;
   /** Set on a form's last text field. Without it, the return key moves to the next field. */
   onSubmit?: () => void;
 }
@@ -38,6 +40,7 @@ export function TextField({
   onChange,
   onSubmit,
   prefix,
+  leading,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
@@ -63,6 +66,7 @@ export function TextField({
         contentStyle={{ flex: 1, minWidth: 0, minHeight: inputProps.multiline ? 112 : 52 }}
         render={(props) => (
           <View className="flex-row items-center">
+            {leading}
             {prefix ? (
               <Text variant="row" weight="regular" color="muted" className="-mr-2 pl-4">
                 {prefix}

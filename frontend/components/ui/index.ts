@@ -43,3 +43,4 @@ export { TextLink } from './TextLink';
 export { TimelineItem } from './TimelineItem';
 export { TINT_CLASSES, type Tone } from './tones';
 export { Touchable } from './Touchable';
+export { VersionNotice } from './VersionNotice';

@@ -33,7 +33,66 @@ export const members: typeof english.members = {
     disabled: 'Aucun SMS n’est envoyé',
     needsPhone: 'Ajoutez d’abord un numéro',
   },
+  joinedWith: 'Compte : {{address}}',
+  batch: {
+    title: 'Inviter tout le monde',
+    description: 'Par SMS ou avec des coupons',
+    class: 'Classe',
+    noClassTitle: 'Aucune classe à choisir',
+    noClassMessage: 'Les parents sont invités classe par classe.',
+    emptyTitle: 'Plus personne à inviter',
+    teachers: {
+      tab: 'Enseignants',
+      count_one: '{{count, number}} enseignant sans compte',
+      count_other: '{{count, number}} enseignants sans compte',
+      slipDescription: 'Un coupon par personne, avec un code QR, à distribuer.',
+      emptyMessage:
+        'Les enseignants ajoutés ou importés figurent ici tant qu’ils n’ont pas de compte.',
+    },
+    parents: {
+      tab: 'Parents',
+      count_one: '{{count, number}} parent sans compte',
+      count_other: '{{count, number}} parents sans compte',
+      slipDescription:
+        'Un coupon par personne, avec un code QR. Le premier à l’utiliser verra les absences de l’enfant.',
+      emptyMessage: 'Les parents de cette classe figurent ici tant qu’ils n’ont pas de compte.',
+    },
+    sms: {
+      title: 'Par SMS',
+      description: 'Chacun reçoit son propre lien.',
+      send_one: 'Envoyer {{count, number}} invitation',
+      send_other: 'Envoyer {{count, number}} invitations',
+      confirmTitle_one: 'Inviter {{count, number}} personne par SMS ?',
+      confirmTitle_other: 'Inviter {{count, number}} personnes par SMS ?',
+      cost: 'Cet envoi utilise {{needed, number}} SMS. Il en reste {{remaining, number}} ce mois-ci.',
+      confirm: 'Envoyer',
+      queued: 'Les invitations sont en cours d’envoi.',
+      recent_one: '{{count, number}} personne invitée ces dernières 24 heures.',
+      recent_other: '{{count, number}} personnes invitées ces dernières 24 heures.',
+      unreachable_one: '{{count, number}} personne injoignable par SMS.',
+      unreachable_other: '{{count, number}} personnes injoignables par SMS.',
+      setUp_one: 'Activer les SMS pour {{count, number}} élève',
+      setUp_other: 'Activer les SMS pour {{count, number}} élèves',
+      overLimit:
+        'Il faut {{needed, number}} SMS et il en reste {{remaining, number}} ce mois-ci. Imprimez plutôt des coupons.',
+    },
+    slips: {
+      title: 'Sur papier',
+      print_one: 'Imprimer {{count, number}} coupon',
+      print_other: 'Imprimer {{count, number}} coupons',
+      documentTitle: 'Invitations',
+      instructions:
+        '{{school}} vous invite sur l’application Nipo. Scannez le carré avec votre téléphone, ou ouvrez :',
+    },
+  },
   invite: {
+    smsStates: {
+      pending: 'SMS en attente',
+      sent: 'SMS envoyé',
+      delivered: 'SMS remis',
+      failed: 'Échec du SMS',
+      not_sent: 'SMS non envoyé',
+    },
     label: 'Inviter quelqu’un',
     titles: {
       teacher: 'Inviter un enseignant',
@@ -57,7 +116,7 @@ export const members: typeof english.members = {
     expiry: 'Expire le {{date}}',
     share: 'Partager le code',
     message:
-      '{{school}} vous invite sur Nipo. Connectez-vous à l’application et saisissez le code {{code}}. Il sert une seule fois et expire le {{date}}.\n{{link}}',
+      '{{school}} vous invite sur Nipo. Ouvrez le lien, ou saisissez le code {{code}} dans l’application. Il sert une seule fois et expire le {{date}}.\n{{link}}',
     revoke: 'Désactiver le code',
     revokeTitle: 'Désactiver le code {{code}} ?',
     revokeMessage: 'Il ne permettra plus de rejoindre l’école.',

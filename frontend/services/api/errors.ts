@@ -29,7 +29,9 @@ function isErrorBody(data: unknown): data is ErrorBody {
 export function convertAxiosError({ code, response }: AxiosError): ApiError {
   if (response && isErrorBody(response.data)) {
     const { data, status } = response;
-    return new ApiError(data.code, status, data.fields, data.details);
+    // A missing id answers 403, so only an older server lacks a route that the app requests.
+    const errorCode = data.code === 'route_not_found' ? 'server_outdated' : data.code;
+    return new ApiError(errorCode, status, data.fields, data.details);
   }
   return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
 }

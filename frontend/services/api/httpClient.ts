@@ -1,13 +1,23 @@
-import { AxiosError, type AxiosResponse, create, HttpStatusCode, isAxiosError } from 'axios';
+import {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create,
+  HttpStatusCode,
+  isAxiosError,
+} from 'axios';
 
 import { REQUEST_TIMEOUT_MS } from '@/config/api';
 import { expireSession } from '@/services/session';
+import { useServerStore, VERSION_MISMATCHES } from '@/stores/serverStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { ApiError, convertAxiosError } from './errors';
 import { client } from './generated/client.gen';
+import limits from './generated/limits.json';
 
 export const httpClient = create({
+  headers: { 'Nipo-API': limits.api_version },
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });
@@ -15,6 +25,17 @@ export const httpClient = create({
 function getSessionAuthorization(): string | undefined {
   const { token } = useSessionStore.getState();
   return token ? `Bearer ${token}` : undefined;
+}
+
+function isForActiveServer(config: AxiosRequestConfig | undefined): boolean {
+  return httpClient.getUri(config).startsWith(`${httpClient.defaults.baseURL}/`);
+}
+
+/** The caller would otherwise pass the previous server's token or data to the active one. */
+function rejectPreviousServerResponse(response: AxiosResponse): AxiosResponse {
+  const isServerCheck = response.config.url === '/server';
+  if (!isServerCheck && !isForActiveServer(response.config)) throw new ApiError('network');
+  return response;
 }
 
 /** A carrier's top-up page answers any request with 200 and HTML. */
@@ -30,6 +51,9 @@ function rejectCaptivePortalResponse(response: AxiosResponse): AxiosResponse {
 async function handleRequestError(error: unknown): Promise<never> {
   if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
   const apiError = convertAxiosError(error);
+  const versionMismatch = VERSION_MISMATCHES.find((code) => code === apiError.code);
+  if (versionMismatch && isForActiveServer(error.config))
+    useServerStore.setState({ versionMismatch });
   const authorization = error.config?.headers.Authorization;
   // A late 401 for an earlier token must not end the session that replaced it.
   if (
@@ -43,10 +67,11 @@ async function handleRequestError(error: unknown): Promise<never> {
 }
 
 httpClient.interceptors.request.use((config) => {
-  config.headers.Authorization ??= getSessionAuthorization();
+  if (isForActiveServer(config)) config.headers.Authorization ??= getSessionAuthorization();
   return config;
 });
 httpClient.interceptors.response.use(rejectCaptivePortalResponse, handleRequestError);
+httpClient.interceptors.response.use(rejectPreviousServerResponse);
 
 export function configureApiClient(apiUrl: string): void {
   httpClient.defaults.baseURL = apiUrl;

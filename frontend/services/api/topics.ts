@@ -11,7 +11,14 @@ const FIGURE_TAGS = ['Classes', 'Pupils', 'Pupil_Imports', ...REPORT_TAGS];
 const SCHEDULE_TAGS = ['Schedules', 'Slots', 'Pupil_Groups', 'Substitutions', 'Missing_Rolls'];
 const CALENDAR_TAGS = ['Schedules', 'Calendar', 'Missing_Rolls'];
 const MESSAGE_TAGS = ['Messages', 'Announcements', 'Sms_Usage'];
-const MEMBER_TAGS = ['Members', 'Invites', 'Sms_Parents', 'Deletion_Requests', ...MESSAGE_TAGS];
+const MEMBER_TAGS = [
+  'Members',
+  'Invites',
+  'Invite_Batches',
+  'Sms_Parents',
+  'Deletion_Requests',
+  ...MESSAGE_TAGS,
+];
 const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls', 'Lesson_Cancellations'];
 
 export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
@@ -34,7 +41,7 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   alerts: FIGURE_TAGS,
   cases: ['Cases', 'Notes', 'Alerts', 'Analysis'],
   messages: [...MESSAGE_TAGS, 'Alerts', 'Cases'],
-  deliveries: ['Sms_Parents', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
+  deliveries: ['Invites', 'Invite_Batches', 'Sms_Parents', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
 };
 
 export interface ChangeEvent {

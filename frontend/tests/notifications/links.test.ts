@@ -1,4 +1,4 @@
-import { buildInviteLink, buildPupilLink, parseLink } from '@/utils/domain/links';
+import { buildPupilLink, parseLink } from '@/utils/domain/links';
 
 const ID = '3f2b8c1e-5a47-4d09-9c6e-71b0d2a4e8f5';
 const PUPIL_LINK = { name: 'PupilDetail', params: { pupilId: ID } };
@@ -14,7 +14,11 @@ it.each([
     `nipo://rolls/${ID}/2027-02-25`,
     { name: 'TakeRoll', params: { slotId: ID, date: '2027-02-25' } },
   ],
-  [buildInviteLink('k7m4xr'), { name: 'JoinSchool', params: { code: 'K7M4XR' } }],
+  ['nipo://invites/k7m4xr', { name: 'JoinSchool', params: { code: 'K7M4XR' } }],
+  [
+    'nipo://invites/K7M4XR?server=https%3A%2F%2Fexample.org%2Fnipo',
+    { name: 'JoinSchool', params: { code: 'K7M4XR' }, serverUrl: 'https://example.org/nipo' },
+  ],
 ])('parses %s', (url, expected) => {
   expect(parseLink(url)).toEqual(expected);
 });
@@ -26,6 +30,8 @@ it.each([
   `nipo://rolls/${ID}/2027-02-30`,
   `nipo://rolls/${ID}/yesterday`,
   'nipo://invites/K7M4X',
+  'nipo://invites/K7M4XR?server=',
+  'nipo://invites/K7M4XR?server=https://school.example.org@example.com',
 ])('reports %s as malformed', (url) => {
   expect(parseLink(url)).toBe('malformed');
 });

@@ -161,6 +161,7 @@ it('has a topic for the tag of every read whose data can change', () => {
     '/gateway/inbound',
     '/gateway/reports',
     '/health',
+    '/server',
     '/timezones',
   ]);
 });

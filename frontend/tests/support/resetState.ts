@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
-import { configureApiClient } from '@/services/api/httpClient';
 import { registerDeviceServices } from '@/services/device/deviceServices';
+import { activateServer } from '@/services/server';
 import { clearSession } from '@/services/session';
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { discardSignIn } from '@/stores/signInStore';
 import { dismissToast } from '@/stores/toastStore';
 
 import { NOW } from './accounts';
@@ -15,7 +16,8 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });
   jest.clearAllMocks();
   mockApi.reset();
-  configureApiClient('');
+  activateServer('');
+  discardSignIn();
   registerDeviceServices(createFakeDeviceServices());
   await clearSession();
   await AsyncStorage.clear();

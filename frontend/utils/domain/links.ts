@@ -3,6 +3,7 @@
 import dayjs from 'dayjs';
 
 import { ISO_DATE_FORMAT } from './dates';
+import { parseServerUrl } from './serverUrls';
 
 const LINK_PREFIX = 'nipo://';
 
@@ -16,14 +17,28 @@ export type Link =
   | { name: 'PupilDetail'; params: { pupilId: string } }
   | { name: 'AlertDetail'; params: { alertId: string } }
   | { name: 'TakeRoll'; params: { slotId: string; date?: string } }
-  | { name: 'JoinSchool'; params: { code: string } };
+  | { name: 'JoinSchool'; params: { code: string }; serverUrl?: string };
 
 export function buildPupilLink(pupilId: string): string {
   return `${LINK_PREFIX}pupils/${pupilId}`;
 }
 
-export function buildInviteLink(code: string): string {
-  return `${LINK_PREFIX}invites/${code}`;
+/** The server's invite page, which opens the app with its address and the code. */
+export function buildInviteLink(serverUrl: string, code: string): string {
+  return `${serverUrl}/join#${code}`;
+}
+
+/** Returns the code of a link that buildInviteLink built. */
+export function findInviteCode(link: string): string | undefined {
+  const code = link.trim().split('#')[1]?.toUpperCase() ?? '';
+  return INVITE_CODE_PATTERN.test(code) ? code : undefined;
+}
+
+function parseInviteLink(url: string, code: string): Link | 'malformed' {
+  const server = new URLSearchParams(/\?([^#]*)/.exec(url)?.[1]).get('server');
+  const serverUrl = server === null ? undefined : parseServerUrl(server);
+  if (!INVITE_CODE_PATTERN.test(code) || (server !== null && !serverUrl)) return 'malformed';
+  return { name: 'JoinSchool', params: { code }, serverUrl };
 }
 
 function isIsoDate(text: string): boolean {
@@ -35,10 +50,7 @@ export function parseLink(url: string): Link | 'malformed' | null {
   const [, resource, parameter = '', date] = PATH_PATTERN.exec(url) ?? [];
   if (resource === undefined) return null;
 
-  if (resource === 'invites') {
-    const code = parameter.toUpperCase();
-    return INVITE_CODE_PATTERN.test(code) ? { name: 'JoinSchool', params: { code } } : 'malformed';
-  }
+  if (resource === 'invites') return parseInviteLink(url, parameter.toUpperCase());
   const id = parameter.toLowerCase();
   if (!UUID_PATTERN.test(id)) return 'malformed';
   if (resource === 'pupils') return { name: 'PupilDetail', params: { pupilId: id } };

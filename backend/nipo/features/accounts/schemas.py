@@ -38,7 +38,8 @@ class MembershipResponse(ResponseModel):
 
 class AccountResponse(ResponseModel):
     id: UUID
-    email: str
+    email: str | None
+    phone: str | None
     language: Language
     has_push_token: bool = Field(description="Whether this session has one.")
     can_create_school: bool

@@ -65,6 +65,7 @@ def _build_account_response(user: User) -> AccountResponse:
     return AccountResponse(
         id=user.id,
         email=user.email,
+        phone=user.phone,
         language=user.language or get_caller().language,
         has_push_token=get_caller().session.push_token is not None,
         can_create_school=can_create_school(user),

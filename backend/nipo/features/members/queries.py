@@ -20,7 +20,7 @@ from nipo.features.members.schemas import (
 )
 from nipo.features.members.sms_parents.queries import build_unreachable_filter
 from nipo.features.notifications.queries import build_channel_expression
-from nipo.models import DeletionRequest, Member, ParentLink, Pupil, TimetableSlot
+from nipo.models import DeletionRequest, Member, ParentLink, Pupil, TimetableSlot, User
 from nipo.rules.enums import DeletionRequestState, Role
 from nipo.rules.names import build_sort_key
 
@@ -41,6 +41,8 @@ _SORT_KEY = case(
     (Member.display_name.is_not(None), Member.sort_key), else_="~" + _FIRST_CHILD_SORT_KEY
 )
 _ADMIN_COLUMNS = (
+    select(User.email).where(User.id == Member.user_id, Member.active).label("account_email"),
+    select(User.phone).where(User.id == Member.user_id, Member.active).label("account_phone"),
     exists().where(DeletionRequest.member_id == Member.id).label("has_deletion_request"),
     select(func.count(TimetableSlot.class_id.distinct()))
     .where(TimetableSlot.teacher_member_id == Member.id, TimetableSlot.valid_until.is_(None))

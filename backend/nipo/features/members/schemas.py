@@ -111,6 +111,8 @@ class MemberResponse(ResponseModel):
     phone: str | None
     sms_enabled: bool | None
     notification_channel: NotificationChannel | None
+    account_email: str | None
+    account_phone: str | None
     has_deletion_request: bool | None
     class_count: int | None
     pupils: list[LinkedPupilResponse] | None

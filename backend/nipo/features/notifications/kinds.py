@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from nipo.features.notifications.families.queries import find_family_content
+from nipo.features.notifications.invite_texts.queries import find_invite_content
 from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.queries import build_limit_warning
 from nipo.features.notifications.staff.queries import find_summary_content, find_summary_send_time
@@ -35,4 +36,5 @@ KIND_DEFINITIONS = {
     NotificationKind.MESSAGE: KindDefinition(build_message_content, is_automatic=False),
     NotificationKind.ANNOUNCEMENT: KindDefinition(build_announcement_content, is_automatic=False),
     NotificationKind.SMS_LIMIT_WARNING: KindDefinition(build_limit_warning),
+    NotificationKind.INVITE: KindDefinition(find_invite_content, is_automatic=False),
 }

@@ -2,17 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, select
 
 from nipo.integrations.clock import get_now
 from nipo.models import Member, UserSession
 from nipo.rules.enums import NotificationChannel, NotSentReason, Role
 
-# NULL for a member who receives SMS.
-SMS_REFUSAL_REASON = case(
-    (or_(Member.role != Role.PARENT, Member.phone.is_(None)), NotSentReason.NO_CONTACT.value),
+# NULL for a member whose number accepts SMS.
+PHONE_REFUSAL_REASON = case(
+    (Member.phone.is_(None), NotSentReason.NO_CONTACT.value),
     (~Member.sms_enabled, NotSentReason.OPTED_OUT.value),
     (~Member.has_mobile_phone, NotSentReason.NOT_MOBILE.value),
+)
+# NULL for a member who receives SMS. Staff receive only their invite.
+SMS_REFUSAL_REASON = case(
+    (Member.role != Role.PARENT, NotSentReason.NO_CONTACT.value), else_=PHONE_REFUSAL_REASON
 )
 
 

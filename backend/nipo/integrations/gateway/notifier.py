@@ -29,6 +29,7 @@ from nipo.rules.enums import NotificationChannel
 from nipo.settings import Settings
 
 TIMEOUT_SECONDS = 10.0
+PROBE_TIMEOUT = httpx.Timeout(5.0, read=0.5)
 MAX_RESPONSE_LENGTH = 65_536
 
 # These precede the first byte of the request.
@@ -89,6 +90,17 @@ class GatewayNotifier:
 
     def send_sms(self, message: SmsMessage) -> None:
         self.request_sms(message).require_accepted()
+
+    def can_reach_sms_gateway(self) -> bool:
+        if self._config.sms is None:
+            return False
+        root_url = httpx.URL(self._config.sms.url).copy_with(raw_path=b"/")
+        try:
+            self._client.head(root_url, timeout=PROBE_TIMEOUT)
+        except httpx.RequestError as error:
+            # A gateway need not answer at its root.
+            return not isinstance(error, _CONNECTION_ERRORS)
+        return True
 
     def request_sms(self, message: SmsMessage) -> GatewayResponse:
         """Return the gateway's response, whatever its result."""

@@ -64,7 +64,7 @@ def count_rows_by_table():
     return {
         name: len(rows)
         for name, rows in read_all_rows().items()
-        if name not in ("sign_in_code", "server_timestamp")
+        if name not in ("sign_in_code", "sms_code_day", "server_timestamp")
     }
 
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { InviteEveryoneRow } from '@/components/members/InviteEveryoneRow';
 import { InviteFlowSheets } from '@/components/members/InviteFlowSheets';
 import { InviteList } from '@/components/members/InviteList';
 import { MemberList } from '@/components/members/MemberList';
@@ -71,7 +72,12 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>): Re
         <MemberList
           key={tab}
           isStaff={tab === 'staff'}
-          header={tab === 'parents' ? unreachableRow : importRow}
+          header={
+            <View className="gap-2">
+              <InviteEveryoneRow isForParents={tab === 'parents'} />
+              {tab === 'parents' ? unreachableRow : importRow}
+            </View>
+          }
           onInviteParent={() => inviteFlow.setStep({ name: 'pupil' })}
         />
       )}

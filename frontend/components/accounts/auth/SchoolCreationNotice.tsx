@@ -7,11 +7,12 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useAccount } from '@/hooks/useMembership';
 import { refreshAccount } from '@/services/session';
 import { showToast } from '@/stores/toastStore';
+import { formatAddress } from '@/utils/domain/addresses';
 
 /** For an account that the operator has not allowed to create a school. */
 export function SchoolCreationNotice(): ReactElement {
   const { t } = useTranslation();
-  const { email } = useAccount();
+  const address = formatAddress(useAccount());
   // The operator's command sends no live event.
   const refreshMutation = useApiMutation([], {
     mutationFn: refreshAccount,
@@ -25,7 +26,7 @@ export function SchoolCreationNotice(): ReactElement {
       <Notice
         icon="business"
         title={t('auth.join.creationDisabledTitle')}
-        message={t('auth.join.creationDisabledMessage', { email })}
+        message={t('auth.join.creationDisabledMessage', { address })}
       />
       <Button
         isCompact

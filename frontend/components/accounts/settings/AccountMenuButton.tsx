@@ -6,12 +6,13 @@ import { ActionSheet, IconButton } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/accounts/auth/useDeleteAccount';
 import { useSignOut } from '@/hooks/accounts/auth/useSignOut';
 import { useAccount } from '@/hooks/useMembership';
+import { formatAddress } from '@/utils/domain/addresses';
 
 /** Replaces Settings for an account that has no membership. */
 export function AccountMenuButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { email } = useAccount();
+  const address = formatAddress(useAccount());
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   const [isOpen, setIsOpen] = useState(false);
@@ -26,7 +27,7 @@ export function AccountMenuButton(): ReactElement {
       {isOpen && (
         <ActionSheet
           title={t('settings.sections.account')}
-          subtitle={email}
+          subtitle={address}
           onClose={() => setIsOpen(false)}
           actions={[
             {

@@ -6,10 +6,11 @@ import { ProfileSheet } from '@/components/members/ProfileSheet';
 import { Avatar, Card, IconButton, Text } from '@/components/ui';
 import { useAccount, useMembership } from '@/hooks/useMembership';
 import { formatPhone } from '@/utils/domain/phones';
+import { formatAddress } from '@/utils/domain/addresses';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
-  const { email } = useAccount();
+  const address = formatAddress(useAccount());
   const membership = useMembership();
   const [isEditing, setIsEditing] = useState(false);
 
@@ -22,7 +23,7 @@ export function ProfileCard(): ReactElement {
           {t(`common.role.${membership.role}`)}
         </Text>
         <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
-          {email}
+          {address}
         </Text>
         {membership.phone !== null && (
           <Text variant="secondary">{formatPhone(membership.phone)}</Text>

@@ -22,13 +22,14 @@ export function useJoinSchoolForm(
 ): Form<JoinSchoolValues> {
   const { t } = useTranslation();
   const activeMembership = useSessionStore(selectMembership);
+  const accountPhone = useSessionStore((state) => state.account?.phone);
   const redeemInvite = useApiMutation(['members'], redeemInviteMutation());
 
   return useForm({
     initialValues: {
       code,
       display_name: activeMembership?.display_name ?? '',
-      phone: activeMembership?.phone ?? '',
+      phone: activeMembership?.phone ?? accountPhone ?? '',
     },
     validationSchema: object({
       code: string()

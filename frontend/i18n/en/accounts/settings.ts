@@ -49,7 +49,7 @@ export const settings = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message: 'To sign in again, you will need a connection and a code sent by email.',
+    message: 'To sign in again, you will need a connection and a code sent by email or SMS.',
     queuedMessage:
       'Unsent rolls stay on this phone. The school gets them only when you sign in here again.',
   },

@@ -46,7 +46,8 @@ export const settings: typeof english.settings = {
   signOut: {
     label: 'Se déconnecter',
     title: 'Se déconnecter ?',
-    message: 'Pour vous reconnecter, il vous faudra du réseau et un code reçu par e-mail.',
+    message:
+      'Pour vous reconnecter, il vous faudra du réseau et un code reçu par e-mail ou par SMS.',
     queuedMessage:
       'Les appels non envoyés restent sur ce téléphone. L’école ne les recevra qu’à votre prochaine connexion ici.',
   },

@@ -10,7 +10,7 @@ import { renderScreen } from '../../support/renderScreen';
 
 async function submitCode(code) {
   const { user } = renderScreen(SignInCodeScreen, {
-    params: { email: 'awa@example.org' },
+    params: { address: { email: 'awa@example.org' }, id: 'request-1' },
     account: null,
   });
   await user.paste(screen.getByLabelText('Sign-in code'), code);
@@ -43,7 +43,7 @@ it('shows a rejected code beside the field and in a toast', async () => {
   await submitCode('123456');
 
   await waitFor(() =>
-    expect(screen.getAllByText('This code is wrong or has expired.')).toHaveLength(2),
+    expect(screen.getAllByText('This code is wrong, expired or already used.')).toHaveLength(2),
   );
 });
 

@@ -3,7 +3,7 @@ from flask import request
 
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
-from nipo.errors import InvalidInputError
+from nipo.features.accounts.codes.services import InvalidCodeError
 from nipo.features.accounts.sessions.services import end_session
 from nipo.features.accounts.sign_in import services
 from nipo.features.accounts.sign_in.schemas import SessionCreate, SessionResponse, SignInCodeCreate
@@ -12,38 +12,56 @@ from nipo.web.rate_limits import limiter
 blueprint = APIBlueprint("sign_in", __name__)
 
 CODE_LIMIT_PER_EMAIL = "5 per 15 minutes; 20 per day"
+CODE_LIMIT_PER_PHONE = "5 per 15 minutes; 10 per day"
+CODE_LIMIT_PER_INVITE = "10 per day"
 # A whole staff room, or a carrier's NAT, shares one address.
-LIMIT_PER_ADDRESS = "600 per 15 minutes"
+LIMIT_PER_IP_ADDRESS = "600 per 15 minutes"
 
 
-def _get_request_email() -> str:
-    return SignInCodeCreate.model_validate(request.get_json()).email
+def _parse_code_request() -> SignInCodeCreate:
+    return SignInCodeCreate.model_validate(request.get_json())
 
 
-# The limits are checked after the input is validated, since one key is the normalized email.
+def _select_address_limit() -> str:
+    return CODE_LIMIT_PER_PHONE if _parse_code_request().phone else CODE_LIMIT_PER_EMAIL
+
+
+def _get_sms_invite_code() -> str:
+    payload = _parse_code_request()
+    return (payload.invite_code or "") if payload.phone else ""
+
+
+# The limits are checked after the input is validated, since their keys are normalized values.
 @blueprint.post("/auth/code")
 @blueprint.input(SignInCodeCreate)
 @blueprint.output({}, status_code=204)
-@limiter.limit(LIMIT_PER_ADDRESS)
-@limiter.limit(CODE_LIMIT_PER_EMAIL, key_func=_get_request_email)
-@open_write_transaction()
+@limiter.limit(LIMIT_PER_IP_ADDRESS)
+@limiter.limit(_select_address_limit, key_func=lambda: _parse_code_request().address)
+@limiter.limit(
+    CODE_LIMIT_PER_INVITE,
+    key_func=_get_sms_invite_code,
+    exempt_when=lambda: not _get_sms_invite_code(),
+)
 def create_sign_in_code(json_data: SignInCodeCreate) -> str:
-    """Mail a 6-digit code."""
+    """Send a 6-digit code by email or SMS.
+
+    An SMS goes only to the number of an account or of an active member, or with a valid
+    invite_code. The response is the same for every number.
+    """
     services.send_sign_in_code(json_data)
     return ""
 
 
 @blueprint.post("/auth/session")
-@limiter.limit(LIMIT_PER_ADDRESS)
+@limiter.limit(LIMIT_PER_IP_ADDRESS)
 @blueprint.input(SessionCreate)
 @blueprint.output(SessionResponse)
 def create_session(json_data: SessionCreate) -> SessionResponse:
-    """Exchange a mailed code for a session token. The first sign-in creates the account."""
+    """Exchange a code for a session token. The first sign-in creates the account."""
     with open_write_transaction():
         token = services.redeem_sign_in_code(json_data)
     if token is None:
-        message = "code is incorrect, expired, used or over its attempt limit"
-        raise InvalidInputError("code_invalid", message, field="code")
+        raise InvalidCodeError
     return SessionResponse(token=token)
 
 

@@ -184,14 +184,15 @@ def _erase_member(member: Member, phones: Set[str]) -> None:
 
 @bypass_row_policies()
 def delete_user_without_members(user_id: UUID) -> None:
-    """Delete the user, with their sessions and sign-in code, unless a member references them."""
-    email = db.session.scalar(
+    """Delete the user, with their sessions and codes, unless a member references them."""
+    addresses = db.session.execute(
         delete(User)
         .where(User.id == user_id, ~exists().where(Member.user_id == user_id))
-        .returning(User.email)
-    )
-    if email is not None:
-        db.session.execute(delete(SignInCode).filter_by(email=email))
+        .returning(User.email, User.phone)
+    ).first()
+    if addresses is not None:
+        subjects = [str(user_id), *filter(None, addresses)]
+        db.session.execute(delete(SignInCode).where(SignInCode.subject.in_(subjects)))
 
 
 @bypass_row_policies()

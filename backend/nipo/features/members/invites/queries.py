@@ -1,4 +1,5 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
 
@@ -8,9 +9,11 @@ from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.members.invites.schemas import InvitePage, InviteQuery, InviteResponse
-from nipo.features.members.parent_links.queries import fetch_linked_pupils
+from nipo.features.members.parent_links.queries import SELECT_LINKED_PUPILS, fetch_linked_pupils
+from nipo.features.members.schemas import LinkedPupilResponse
 from nipo.integrations.clock import get_now
-from nipo.models import Invite, Member
+from nipo.models import Invite, Member, Notification, Pupil
+from nipo.rules.notifications import NotificationKind
 
 
 def build_redeemable_condition() -> ColumnElement[bool]:
@@ -39,7 +42,13 @@ def build_invite_responses(invites: Sequence[Invite]) -> list[InviteResponse]:
         select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
     )
     member_names = {row.id: row.display_name for row in rows}
-    pupils = fetch_linked_pupils(member_ids)
+    pupils_by_owner_id = fetch_linked_pupils(member_ids)
+    pupil_ids = [invite.pupil_id for invite in invites if invite.pupil_id]
+    for pupil in db.session.execute(SELECT_LINKED_PUPILS.where(Pupil.id.in_(pupil_ids))):
+        pupils_by_owner_id[pupil.id] = [LinkedPupilResponse.model_validate(pupil)]
+    sms_states = {
+        member_id: sms.delivery_state for member_id, sms in fetch_latest_sms(member_ids).items()
+    }
     return [
         InviteResponse(
             id=invite.id,
@@ -50,7 +59,21 @@ def build_invite_responses(invites: Sequence[Invite]) -> list[InviteResponse]:
             used_by=invite.used_by,
             member_id=invite.member_id,
             display_name=member_names.get(invite.member_id),
-            pupils=pupils[invite.member_id] if invite.member_id else [],
+            pupils=pupils_by_owner_id[invite.member_id or invite.pupil_id or invite.id],
+            sms_state=sms_states.get(invite.member_id)
+            if invite.member_id and invite.sms_link
+            else None,
         )
         for invite in invites
     ]
+
+
+def fetch_latest_sms(member_ids: Collection[UUID]) -> dict[UUID, Notification]:
+    """Return the latest invite SMS by member id."""
+    notifications = db.session.scalars(
+        select(Notification)
+        .filter_by(kind=NotificationKind.INVITE)
+        .where(Notification.recipient_member_id.in_(member_ids))
+        .order_by(Notification.created_at)
+    )
+    return {notification.recipient_member_id: notification for notification in notifications}

@@ -16,3 +16,8 @@ def generate_invite_code() -> str:
 def normalize_invite_code(text: str) -> str:
     """Return text in upper case, without separators."""
     return "".join(filter(str.isalnum, text)).upper()
+
+
+def build_invite_link(server_url: str, code: str) -> str:
+    """A browser does not send the fragment, so code reaches no access log and no link preview."""
+    return f"{server_url.rstrip('/')}/join#{code}"

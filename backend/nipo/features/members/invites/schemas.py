@@ -3,6 +3,7 @@ from uuid import UUID
 
 from nipo.features.members.schemas import LinkedPupilResponse
 from nipo.rules.enums import Role
+from nipo.rules.notifications import DeliveryState
 from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import Name, ShortText
 
@@ -20,13 +21,15 @@ class InviteCreate(CreateModel):
 
 
 class InviteRedemption(RequestModel):
+    """display_name is optional only when the invite is bound to a member who has a name."""
+
     code: ShortText
-    display_name: Name
+    display_name: Name | None = None
     phone: ShortText | None = None
 
 
 class InviteResponse(ResponseModel):
-    """display_name and pupils are the bound member's."""
+    """display_name and pupils are the bound member's. sms_state is that of its latest SMS."""
 
     id: UUID
     code: str
@@ -37,6 +40,7 @@ class InviteResponse(ResponseModel):
     member_id: UUID | None
     display_name: str | None
     pupils: list[LinkedPupilResponse]
+    sms_state: DeliveryState | None
 
 
 class InvitePage(Page[InviteResponse]):

@@ -18,7 +18,7 @@ from nipo.features.members.invites.rules import (
 )
 from nipo.features.members.invites.schemas import InviteCreate, InviteRedemption
 from nipo.features.members.parent_links.services import list_linked_pupil_ids, replace_parent_links
-from nipo.features.members.phones.services import assign_phone, change_phone
+from nipo.features.members.phones.services import assign_phone, change_phone, record_account_phone
 from nipo.features.members.revocation.services import restore_member
 from nipo.features.members.services import find_user_member, require_no_deletion_request
 from nipo.integrations.clock import get_now
@@ -39,10 +39,14 @@ def create_invite(caller: Caller, payload: InviteCreate) -> Invite:
             raise InvalidInputError("member_not_invitable", message, field="member_id")
 
     publish_change(payload.school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
-    expires_at = get_now() + INVITE_LIFETIME
-    return insert_entity(
-        Invite(**payload.model_dump(), code=_generate_unique_code(), expires_at=expires_at)
-    )
+    return issue_invite(Invite(**payload.model_dump()))
+
+
+def issue_invite(invite: Invite) -> Invite:
+    """Give invite a code and an expiry, and insert it."""
+    invite.code = _generate_unique_code()
+    invite.expires_at = get_now() + INVITE_LIFETIME
+    return insert_entity(invite)
 
 
 def revoke_invite(caller: Caller, invite_id: UUID) -> None:
@@ -63,7 +67,7 @@ def redeem_invite(caller: Caller, payload: InviteRedemption) -> Member:
         return own_member
 
     invite.used_at, invite.used_by = get_now(), caller.user.id
-    bound_member = get_entity(Member, invite.member_id) if invite.member_id else None
+    bound_member = _resolve_bound_member(invite)
     if own_member is not None:
         _extend_membership(own_member, bound_member)
     member = (
@@ -74,12 +78,26 @@ def redeem_invite(caller: Caller, payload: InviteRedemption) -> Member:
 
     country = db.session.get_one(School, invite.school_id).country
     member.user_id = caller.user.id
-    member.display_name = payload.display_name
+    member.display_name = payload.display_name or member.display_name
+    if member.display_name is None:
+        message = "display_name is required, since the invite names nobody"
+        raise InvalidInputError("validation_failed", message, field="display_name")
     if phone := validate_optional_phone(payload.phone, country, field="phone"):
         change_phone(member, phone)
+    if caller.user.phone:
+        record_account_phone(member, caller.user.phone)
     db.session.execute(delete(Invite).filter_by(member_id=member.id, used_at=None))
     publish_change(invite.school_id, Topic.MEMBERS)
     return member
+
+
+def _resolve_bound_member(invite: Invite) -> Member | None:
+    """For an invite that names a pupil, insert a parent who is linked to her."""
+    if invite.pupil_id is None:
+        return get_entity(Member, invite.member_id) if invite.member_id else None
+    parent = insert_entity(Member(school_id=invite.school_id, role=invite.role))
+    replace_parent_links(parent, [invite.pupil_id])
+    return parent
 
 
 @bypass_row_policies()

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, delete, exists, select, update
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, has_row
 from nipo.features.members.parent_links.services import list_linked_pupil_ids
-from nipo.models import Member, Pupil, SmsOptOut
+from nipo.models import Invite, Member, Pupil, SmsOptOut
 from nipo.rules.enums import OptOutReason, Role
 
 
@@ -19,11 +19,23 @@ def change_phone(member: Member, phone: str | None) -> None:
     assign_phone(member, phone)
 
 
+def record_account_phone(member: Member, phone: str) -> None:
+    """Make a revocation or an erasure of member cover the number that their account has."""
+    if phone not in member.phones:
+        member.previous_phones = sorted([*member.previous_phones, phone])
+
+
 @bypass_row_policies()
 def assign_phone(member: Member, phone: str | None) -> None:
     """The requested opt-out of an account, or of a parent who had no number, extends to phone."""
     if phone == member.phone:
         return
+    # The earlier number can be a stranger's, who must not keep a valid code.
+    db.session.execute(
+        delete(Invite)
+        .filter_by(member_id=member.id, used_at=None)
+        .where(Invite.sms_link.is_not(None))
+    )
     has_own_opt_out = _has_own_opt_out(member)
     member.phone = phone
     if has_own_opt_out:

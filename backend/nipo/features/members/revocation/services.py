@@ -38,6 +38,12 @@ def deactivate_member(member: Member) -> None:
     if member.id in admin_ids:
         _cancel_unused_invites(member.school_id, preserve_admin_invites=len(admin_ids) == 1)
     db.session.execute(delete(Invite).where(Invite.member_id == member.id))
+    # A slip that a child took home can be in this parent's hands.
+    db.session.execute(
+        delete(Invite)
+        .filter_by(used_at=None)
+        .where(Invite.pupil_id.in_(list_linked_pupil_ids(member)))
+    )
     member.active = False
 
 

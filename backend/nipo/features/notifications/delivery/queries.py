@@ -14,7 +14,11 @@ from nipo.features.notifications.delivery.rules import (
     MAX_SCHEDULED_DELAY,
     infer_push_platform,
 )
-from nipo.features.notifications.queries import SMS_REFUSAL_REASON, select_push_tokens
+from nipo.features.notifications.queries import (
+    PHONE_REFUSAL_REASON,
+    SMS_REFUSAL_REASON,
+    select_push_tokens,
+)
 from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.rules import is_gsm_text
 from nipo.integrations.notifier import PushMessage, SmsMessage, is_channel_configured
@@ -98,7 +102,9 @@ def _plan_sms(
 ) -> SmsMessage | NotSentReason:
     if content.sms_body is None or member.phone is None:
         return NotSentReason.NO_CONTACT
-    if reason := db.session.scalar(select(SMS_REFUSAL_REASON).where(Member.id == member.id)):
+    is_invite = notification.kind == NotificationKind.INVITE
+    refusal_reason = PHONE_REFUSAL_REASON if is_invite else SMS_REFUSAL_REASON
+    if reason := db.session.scalar(select(refusal_reason).where(Member.id == member.id)):
         return NotSentReason(reason)
     if not is_channel_configured(NotificationChannel.SMS):
         return NotSentReason.NO_NOTIFIER

@@ -1,0 +1,208 @@
+from datetime import timedelta
+from threading import Event, current_thread
+
+import pytest
+from sqlalchemy import event
+
+from nipo.database.session import db
+from nipo.features.accounts.sms_codes.services import sms_code_queue
+from nipo.features.notifications.sms.rules import count_sms_segments, is_gsm_text
+from nipo.integrations.notifier import MessageRejectedError, NotifierError
+from nipo.rules.enums import NotificationChannel
+from tests.support import factories
+from tests.support.accounts import build_headers
+from tests.support.responses import get_error
+from tests.support.sms_codes import OTHER_PHONE, PHONE, read_sms_code, request_sms_code
+
+SMS_UNAVAILABLE = (503, "sms_unavailable")
+
+
+@pytest.fixture
+def member(school):
+    return factories.create_member(school, "teacher", user_id=None, phone=PHONE)
+
+
+def post_session(client, code):
+    return client.post("/auth/session", json={"phone": PHONE, "code": code})
+
+
+def fail_one_send(client, notifier, error):
+    def raise_error(_message):
+        raise error
+
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(notifier, "send_sms", raise_error)
+        request_sms_code(client)
+
+
+def test_members_number_signs_in_without_a_membership(anonymous_client, notifier, member):
+    request_sms_code(anonymous_client)
+
+    token = post_session(anonymous_client, read_sms_code(notifier)).json["token"]
+
+    account = anonymous_client.get("/me", headers=build_headers(token)).json
+    assert (account["phone"], account["email"], account["memberships"]) == (PHONE, None, [])
+
+
+def test_accounts_number_signs_in_to_that_account(anonymous_client, notifier):
+    user = factories.create_user(phone=PHONE)
+    request_sms_code(anonymous_client)
+
+    token = post_session(anonymous_client, read_sms_code(notifier)).json["token"]
+
+    assert anonymous_client.get("/me", headers=build_headers(token)).json["id"] == str(user.id)
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(6, 1), (7, 0)])
+def test_unknown_number_gets_a_code_only_with_a_valid_invite(
+    anonymous_client, notifier, school, clock, age_days, expected_count
+):
+    invite = factories.create_invite(school)
+    clock.now += timedelta(days=age_days)
+
+    response = request_sms_code(anonymous_client, invite_code=invite.code.lower())
+
+    assert (response.status_code, len(notifier.sms_messages)) == (204, expected_count)
+
+
+def test_revoked_members_number_gets_no_sms(anonymous_client, notifier, school):
+    factories.create_member(school, "teacher", phone=PHONE, active=False)
+
+    response = request_sms_code(anonymous_client)
+
+    assert (response.status_code, notifier.sms_messages) == (204, [])
+
+
+def test_known_and_unknown_numbers_get_the_same_responses_from_the_same_statements(
+    app, anonymous_client, member
+):
+    request_thread = current_thread()
+
+    def trace_sign_in(phone):
+        trace = []
+
+        def record_statement(_connection, _cursor, statement, *_arguments):
+            if current_thread() is request_thread:
+                trace.append(statement)
+
+        with app.app_context():
+            engine = db.engine
+        event.listen(engine, "before_cursor_execute", record_statement)
+        for response in (
+            request_sms_code(anonymous_client, phone),
+            anonymous_client.post("/auth/session", json={"phone": phone, "code": "000000"}),
+        ):
+            trace += [response.status_code, response.data, sorted(response.headers.keys())]
+        event.remove(engine, "before_cursor_execute", record_statement)
+        return trace
+
+    assert trace_sign_in(OTHER_PHONE) == trace_sign_in(PHONE)
+
+
+def test_response_does_not_wait_for_the_gateway(anonymous_client, notifier, member, monkeypatch):
+    has_responded, wait_results = Event(), []
+    monkeypatch.setattr(notifier, "send_sms", lambda _: wait_results.append(has_responded.wait(10)))
+
+    anonymous_client.post("/auth/code", json={"phone": PHONE})
+    has_responded.set()
+    sms_code_queue.join()
+
+    assert wait_results == [True]
+
+
+@pytest.mark.parametrize("language", ["en", "fr"])
+def test_code_is_one_gsm_segment(anonymous_client, notifier, member, language):
+    request_sms_code(anonymous_client, language=language)
+
+    [sms] = notifier.sms_messages
+    assert (is_gsm_text(sms.body), count_sms_segments(sms.body)) == (True, 1)
+
+
+def test_code_works_once(anonymous_client, notifier, member):
+    request_sms_code(anonymous_client)
+    post_session(anonymous_client, read_sms_code(notifier))
+
+    response = post_session(anonymous_client, read_sms_code(notifier))
+
+    assert get_error(response) == (422, "code_invalid")
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_fields"),
+    [
+        ({"phone": "776543210"}, {"phone": "phone_invalid"}),
+        ({"phone": "+221338234567"}, {"phone": "phone_not_mobile"}),
+        ({"phone": "+881612345678"}, {"phone": "phone_not_mobile"}),
+        ({"phone": PHONE, "email": "awa@example.org"}, {"email": "address_ambiguous"}),
+        ({}, {"email": "missing"}),
+    ],
+)
+def test_invalid_address_returns_422(anonymous_client, body, expected_fields):
+    response = anonymous_client.post("/auth/code", json=body)
+
+    assert get_error(response) == (422, "validation_failed")
+    assert response.json["fields"] == expected_fields
+
+
+def test_sixth_code_for_a_number_returns_429_in_any_spelling(anonymous_client):
+    for _ in range(5):
+        request_sms_code(anonymous_client)
+
+    response = request_sms_code(anonymous_client, "+221 77 654 32 10")
+
+    assert get_error(response) == (429, "rate_limited")
+
+
+def test_invite_sends_ten_codes_a_day(anonymous_client, notifier, school):
+    code = factories.create_invite(school).code
+
+    for index in range(11):
+        response = request_sms_code(anonymous_client, f"+2217700000{index:02}", invite_code=code)
+
+    assert (get_error(response), len(notifier.sms_messages)) == ((429, "rate_limited"), 10)
+
+
+def test_servers_limit_counts_only_sent_codes_and_restarts_each_day(
+    app, anonymous_client, member, clock, monkeypatch
+):
+    monkeypatch.setattr(app.extensions["settings"], "daily_sms_code_limit", 1)
+
+    errors = [
+        get_error(request_sms_code(anonymous_client, phone))
+        for phone in (OTHER_PHONE, PHONE, OTHER_PHONE, PHONE)
+    ]
+    clock.now += timedelta(days=1)
+
+    assert errors == [None, None, *[(503, "sms_code_limit_reached")] * 2]
+    assert get_error(request_sms_code(anonymous_client)) is None
+
+
+@pytest.mark.parametrize("phone", [PHONE, OTHER_PHONE])
+def test_unreachable_gateway_returns_503_for_any_number(anonymous_client, notifier, member, phone):
+    notifier.is_sms_gateway_up = False
+
+    assert get_error(request_sms_code(anonymous_client, phone)) == SMS_UNAVAILABLE
+
+
+def test_failed_send_is_reported_until_a_send_succeeds(anonymous_client, notifier, member):
+    fail_one_send(anonymous_client, notifier, NotifierError())
+
+    errors = [
+        get_error(request_sms_code(anonymous_client, phone))
+        for phone in (OTHER_PHONE, PHONE, OTHER_PHONE)
+    ]
+
+    assert errors == [SMS_UNAVAILABLE, SMS_UNAVAILABLE, None]
+
+
+def test_rejected_number_changes_no_later_response(anonymous_client, notifier, member):
+    fail_one_send(anonymous_client, notifier, MessageRejectedError())
+
+    assert get_error(request_sms_code(anonymous_client, OTHER_PHONE)) is None
+
+
+def test_server_without_an_sms_gateway_offers_only_email(anonymous_client, notifier):
+    notifier.channels = {NotificationChannel.PUSH}
+
+    assert anonymous_client.get("/server").json["has_sms_gateway"] is False
+    assert get_error(request_sms_code(anonymous_client)) == (422, "sms_not_configured")

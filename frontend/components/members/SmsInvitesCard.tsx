@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice } from '@/components/ui';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import {
+  createInviteBatchMutation,
+  type InviteBatchCreate,
+  type InviteBatchPreview,
+} from '@/services/api/generated';
+import { waitForRefetch } from '@/services/api/waitForRefetch';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { showToast } from '@/stores/toastStore';
+
+import { InviteMethodCard } from './InviteMethodCard';
+import { SmsSetupButton } from './SmsSetupButton';
+
+interface SmsInvitesCardProps {
+  scope: InviteBatchCreate;
+  preview: InviteBatchPreview;
+}
+
+export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { school_id, class_id } = scope;
+  const { sms_recipient_count: count, recent_sms_count } = preview;
+  const unreachableCount = preview.recipient_count - count - recent_sms_count;
+  const cost = {
+    needed: preview.sms_segment_count,
+    remaining: preview.remaining_sms_segment_count,
+  };
+  const isOverLimit = cost.needed > cost.remaining;
+  const sendMutation = useApiMutation(['members'], {
+    ...createInviteBatchMutation(),
+    async onSuccess() {
+      showToast(t('members.batch.sms.queued'));
+      await waitForRefetch();
+    },
+  });
+
+  async function sendInvites(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('members.batch.sms.confirmTitle', { count }),
+      message: t('members.batch.sms.cost', cost),
+      confirmLabel: t('members.batch.sms.confirm'),
+    });
+    if (isConfirmed) sendMutation.mutate({ body: { ...scope, send_sms: true } });
+  }
+
+  return (
+    <InviteMethodCard
+      icon="chatbubble"
+      title={t('members.batch.sms.title')}
+      description={t('members.batch.sms.description')}
+    >
+      {recent_sms_count > 0 && (
+        <Notice
+          icon="checkmark-circle"
+          tone="success"
+          message={t('members.batch.sms.recent', { count: recent_sms_count })}
+        />
+      )}
+      {unreachableCount > 0 && (
+        <Notice
+          icon="call"
+          tone="warning"
+          message={t('members.batch.sms.unreachable', { count: unreachableCount })}
+        />
+      )}
+      {class_id ? (
+        <SmsSetupButton
+          scope={{ school_id, class_id }}
+          variant="secondary"
+          formatLabel={(pupilCount) => t('members.batch.sms.setUp', { count: pupilCount })}
+        />
+      ) : null}
+      {isOverLimit && (
+        <Notice
+          icon="alert-circle"
+          tone="danger"
+          message={t('members.batch.sms.overLimit', cost)}
+        />
+      )}
+      {count > 0 && !isOverLimit && (
+        <Button
+          isCompact
+          label={t('members.batch.sms.send', { count })}
+          isBusy={sendMutation.isPending}
+          onPress={sendInvites}
+        />
+      )}
+    </InviteMethodCard>
+  );
+}
