@@ -44,7 +44,7 @@ for (const { title, language, name, nameInterval } of LAYOUT_CASES) {
       await page.setContent(html);
       const sheetCount = await countPdfPages(page, testInfo.outputPath(`${kind}.pdf`));
 
-      expect.soft(await page.locator('.page:has(thead)').count(), kind).toBe(sheetCount);
+      expect.soft(await page.locator('.page:has(thead, .slip)').count(), kind).toBe(sheetCount);
       expect.soft(await listOverflowingElements(page), kind).toEqual([]);
     }
   });

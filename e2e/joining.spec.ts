@@ -72,7 +72,7 @@ test('a teacher with only a phone goes from an SMS invite to today’s roll in 8
   await pressButton(page, 'Sign in');
   await pressButton(page, 'Take roll');
 
-  await expect(getPupilRow(page, 'BA Fatou')).toBeVisible();
+  await expect(getPupilRow(page, 'BA Khady')).toBeVisible();
   expect(counter.tapCount).toBe(8);
   await pressButton(adminPage, 'Back');
   await expect(adminPage.getByRole('button', { name: /Mariama Ndiaye/ })).toContainText(
