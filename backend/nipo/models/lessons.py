@@ -20,6 +20,8 @@ class LessonCancellation(SchoolEntity):
     slot_id: Mapped[UUID]
     date: Mapped[datetime.date]
     reason: Mapped[CancellationReason]
+    # The revision of the submission that deleted the lesson's roll; None if it had no roll.
+    deletion_revision: Mapped[int | None]
 
 
 class LessonReassignment(SchoolEntity):

@@ -50,11 +50,24 @@ class RollModel:
             self.views[other_role].is_deleted_by_other = True
         elif self.statuses:
             self.views[other_role] = View()
+        self.history += [
+            (role, pupil_id, None)
+            for pupil_id, status in self.statuses.items()
+            if status != "present"
+        ]
         self.statuses, self.pending_submission = {}, None
+        self.refresh_view(role)
+
+    def cancel_and_restore_lesson(self, role):
+        statuses = self.statuses
+        self.delete_roll(role)
+        if statuses:
+            self.submit_statuses(role, statuses)
 
     def remove_pupil(self, pupil_id):
         self.pupil_ids.remove(pupil_id)
-        self.statuses.pop(pupil_id, None)
+        if self.statuses.pop(pupil_id, None):
+            self.history.append(("admin", pupil_id, None))
 
     def _apply_statuses(self, role, statuses, edited_ids):
         for pupil_id in self.pupil_ids:

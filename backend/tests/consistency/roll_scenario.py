@@ -9,7 +9,13 @@ from tests.support import factories
 from tests.support.dates import TODAY, TWO_WEEKS_AGO
 from tests.support.recount import list_records
 from tests.support.responses import get_error, list_items, read_json
-from tests.support.rolls import decide_submission, delete_roll, list_submissions
+from tests.support.rolls import (
+    cancel_lesson,
+    decide_submission,
+    delete_roll,
+    list_submissions,
+    restore_lesson,
+)
 
 ROLES = ("admin", "teacher")
 STATUSES = ("present", "absent", "late")
@@ -53,6 +59,7 @@ class RollScenario:
             self.decide_submission: 3,
             self.retry_upload: 2,
             self.delete_roll: 1,
+            self.cancel_and_restore_lesson: 1,
             self.edit_timetable: 1,
             self.move_pupil: 0.5,
         }
@@ -100,13 +107,14 @@ class RollScenario:
             self.models[day].decide_submission(outcome)
 
     def delete_roll(self, role, day):
-        error = get_error(delete_roll(self.clients[role], self.slot, day))
-        is_too_old = role == "teacher" and self.models[day].is_late
-        assert error == ((403, "roll_too_old") if is_too_old else None)
-        if error is None:
-            self.models[day].delete_roll(role)
-            self.phones[role, day].queue.clear()
-            self.refresh_phone(role, day)
+        response = delete_roll(self.clients[role], self.slot, day)
+        self._apply_lesson_change(role, day, response, self.models[day].delete_roll)
+
+    def cancel_and_restore_lesson(self, role, day):
+        response = cancel_lesson(self.clients[role], self.slot, day)
+        if get_error(response) is None:
+            response = restore_lesson(self.clients[role], response.json)
+        self._apply_lesson_change(role, day, response, self.models[day].cancel_and_restore_lesson)
 
     def edit_timetable(self, _role, _day):
         changes = self.random.choice(
@@ -143,6 +151,14 @@ class RollScenario:
             for day, model in self.models.items()
             for pupil_id, status in model.statuses.items()
         }
+
+    def _apply_lesson_change(self, role, day, response, update_model):
+        is_too_old = role == "teacher" and self.models[day].is_late
+        assert get_error(response) == ((403, "roll_too_old") if is_too_old else None)
+        if not is_too_old:
+            update_model(role)
+            self.phones[role, day].queue.clear()
+            self.refresh_phone(role, day)
 
     def _send_upload(self, role, upload):
         return read_json(self.clients[role].put("/rolls", json=upload))["outcome"]

@@ -7,10 +7,12 @@ token and responses at NOW. That release wrote all three files.
 import csv
 import json
 import sqlite3
+from collections import Counter
 from contextlib import ExitStack, closing, contextmanager
 from functools import partial
 from operator import itemgetter
 from pathlib import Path
+from uuid import uuid4
 
 import psycopg
 import pytest
@@ -26,6 +28,8 @@ from nipo_dev.local_settings import build_local_settings
 from tests.support.accounts import build_headers
 from tests.support.application import close_connections, create_temporary_database
 from tests.support.dates import NOW
+from tests.support.responses import list_items
+from tests.support.rolls import decide_submission, list_submissions
 
 RELEASES_DIRECTORY = Path(__file__).with_name("released")
 # By the revision from which the upgrade starts. The dump is first downgraded to it.
@@ -72,6 +76,11 @@ def clients_by_revision(tmp_path_factory):
         }
 
 
+def read_admin_headers(revision):
+    accounts = json.loads((DUMP_DIRECTORIES[revision] / "accounts.json").read_bytes())
+    return build_headers(accounts["admin"]["token"])
+
+
 def remove_added_fields(value, expected):
     if isinstance(value, dict) and isinstance(expected, dict):
         return {key: remove_added_fields(value[key], expected[key]) for key in expected}
@@ -102,10 +111,7 @@ def test_upgraded_database_returns_the_recorded_response(
 
 
 def test_released_note_becomes_confidential_and_keeps_its_step(clients_by_revision):
-    accounts = json.loads((DUMP_DIRECTORIES["0006"] / "accounts.json").read_bytes())
-    get = partial(
-        clients_by_revision["0006"].get, headers=build_headers(accounts["admin"]["token"])
-    )
+    get = partial(clients_by_revision["0006"].get, headers=read_admin_headers("0006"))
 
     [item] = get("/analysis/follow-up-priority?group=cases").json["items"]
     [note] = get(f"/pupils/{item['pupil_id']}/notes").json["items"]
@@ -118,3 +124,21 @@ def test_upgrade_makes_every_excuse_note_confidential(clients_by_revision):
 
     with clients_by_revision["0006"].application.app_context(), open_system_transaction():
         assert set(db.session.scalars(statement)) == {True}
+
+
+def test_released_pending_submission_changes_only_its_authors_marks(tmp_path):
+    with open_upgraded_client("0006", tmp_path) as client:
+        client.environ_base["HTTP_AUTHORIZATION"] = read_admin_headers("0006")["Authorization"]
+        [submission] = list_submissions(client, outcome="pending_approval")
+        [absence] = submission["changes"]
+        pupils = list_items(client, "/pupils", class_id=submission["class_id"])
+        late_pupil_id = next(pupil["id"] for pupil in pupils if pupil["id"] != absence["pupil_id"])
+        lesson_key = {"slot_id": submission["slot_id"], "date": submission["date"]}
+        records = [{"pupil_id": late_pupil_id, "status": "late"}]
+        client.put("/rolls", json={**lesson_key, "client_id": uuid4(), "records": records})
+
+        decide_submission(client, submission, "applied")
+
+        [roll] = list_items(client, "/rolls", **lesson_key)
+    status_counts = Counter(record["status"] for record in roll["records"])
+    assert status_counts == {"present": 3, "absent": 1, "late": 1}

@@ -43,6 +43,15 @@ def delete_roll(client, slot, roll_date=TODAY, **query):
     return client.delete("/rolls", query_string={"slot_id": slot.id, "date": roll_date} | query)
 
 
+def cancel_lesson(client, slot, lesson_date=TODAY, **overrides):
+    payload = {"slot_id": slot.id, "date": str(lesson_date), "reason": "exam"}
+    return client.post("/lesson-cancellations", json=payload | overrides)
+
+
+def restore_lesson(client, cancellation):
+    return client.delete(f"/lesson-cancellations/{cancellation['id']}")
+
+
 def create_substitute_client(school, slot, lesson_date):
     substitute = create_member(school, "teacher", "Paul Mendy")
     create_substitution(slot, substitute, lesson_date)

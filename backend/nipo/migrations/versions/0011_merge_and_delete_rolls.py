@@ -41,6 +41,20 @@ def _extend_submissions() -> None:
         DELETE FROM roll_change
         WHERE submission_id IN (SELECT id FROM roll_submission WHERE outcome = 'superseded')
     """)
+    # The author of a pending submission that no revision precedes saw every pupil as present.
+    op.execute("""
+        UPDATE roll_change SET previous_status = 'present'
+        WHERE submission_id IN (
+            SELECT id FROM roll_submission AS pending
+            WHERE outcome = 'pending_approval' AND NOT EXISTS (
+                SELECT 1 FROM roll_submission AS earlier
+                WHERE earlier.slot_id = pending.slot_id
+                    AND earlier.date = pending.date
+                    AND earlier.revision IS NOT NULL
+                    AND earlier.sequence_number < pending.sequence_number
+            )
+        )
+    """)
     with op.batch_alter_table("roll_change", table_kwargs={"sqlite_with_rowid": False}) as batch:
         batch.alter_column("status", existing_type=sa.String(32), nullable=True)
 

@@ -1,14 +1,16 @@
 from nipo.models import AttendanceRecord
 from tests.support.dates import LAST_WEEK, NEXT_WEEK, TODAY, TWO_WEEKS_AGO
-from tests.support.factories import list_rows
+from tests.support.factories import create_pupils, list_rows
 from tests.support.responses import get_error
-from tests.support.rolls import list_submissions, submit_roll
+from tests.support.rolls import (
+    cancel_lesson,
+    delete_roll,
+    list_submissions,
+    read_statuses,
+    restore_lesson,
+    submit_roll,
+)
 from tests.support.timetable import list_missing_dates, patch_slot
-
-
-def cancel_lesson(client, slot, lesson_date=TODAY, **overrides):
-    payload = {"slot_id": slot.id, "date": str(lesson_date), "reason": "exam"}
-    return client.post("/lesson-cancellations", json=payload | overrides)
 
 
 def test_cancelled_lesson_is_not_missing(admin_client, teacher_client, slot, pupil):
@@ -20,7 +22,7 @@ def test_cancelled_lesson_is_not_missing(admin_client, teacher_client, slot, pup
 def test_restored_lesson_is_missing_again(admin_client, teacher_client, slot, pupil):
     cancellation = cancel_lesson(admin_client, slot).json
 
-    teacher_client.delete(f"/lesson-cancellations/{cancellation['id']}")
+    restore_lesson(teacher_client, cancellation)
 
     assert str(TODAY) in list_missing_dates(admin_client)
 
@@ -31,6 +33,36 @@ def test_cancellation_deletes_the_roll(teacher_client, slot, pupil):
     cancel_lesson(teacher_client, slot, base_revision=0)
 
     assert list_rows(AttendanceRecord) == []
+
+
+def test_restored_lesson_has_its_roll_again(teacher_client, class_group, slot):
+    pupils = create_pupils(class_group, 4)
+    submit_roll(teacher_client, slot, pupils[:3], absent=pupils[:1], late=pupils[1:2])
+    cancel_lesson(teacher_client, slot)
+
+    restore_lesson(teacher_client, cancel_lesson(teacher_client, slot, reason="event").json)
+
+    assert read_statuses(teacher_client, slot, pupils) == ["absent", "late", "present", None]
+
+
+def test_roll_deleted_before_the_cancellation_is_not_restored(teacher_client, slot, pupil):
+    submit_roll(teacher_client, slot, [pupil])
+    delete_roll(teacher_client, slot)
+
+    response = restore_lesson(teacher_client, cancel_lesson(teacher_client, slot).json)
+
+    assert (response.status_code, list_rows(AttendanceRecord)) == (204, [])
+
+
+def test_roll_is_not_restored_in_a_closure(admin_client, school, slot, pupil):
+    submit_roll(admin_client, slot, [pupil])
+    cancellation = cancel_lesson(admin_client, slot).json
+    dates = {"start_date": str(TODAY), "end_date": str(TODAY)}
+    admin_client.post("/closures", json={"school_id": school.id, "name": "Strike", **dates})
+
+    response = restore_lesson(admin_client, cancellation)
+
+    assert (response.status_code, list_rows(AttendanceRecord)) == (204, [])
 
 
 def test_cancellation_returns_409_for_another_members_unseen_roll(

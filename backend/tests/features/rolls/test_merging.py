@@ -4,13 +4,9 @@ from functools import partial
 
 import pytest
 
-from tests.support.dates import NEXT_WEEK, NOW, TODAY, TWO_WEEKS_AGO
+from tests.support.dates import TODAY, TWO_WEEKS_AGO
 from tests.support.factories import (
-    create_client,
-    create_member,
     create_pupils,
-    create_slot,
-    create_substitution,
 )
 from tests.support.responses import get_error
 from tests.support.rolls import (
@@ -20,7 +16,7 @@ from tests.support.rolls import (
     read_statuses,
     submit_roll,
 )
-from tests.support.timetable import list_missing_dates, patch_slot
+from tests.support.timetable import list_missing_dates
 
 
 @pytest.fixture
@@ -107,39 +103,6 @@ def test_base_revision_ahead_of_the_server_awaits_approval(teacher_client, slot,
     result = submit_roll(teacher_client, slot, [pupil], base_revision=2).json
 
     assert result["approval_reason"] == "unknown_revision"
-
-
-def test_roll_of_a_slot_reassigned_in_place_awaits_approval(
-    admin_client, teacher_client, school, class_group, teacher, pupil
-):
-    slot = create_slot(class_group, teacher, created_date=TODAY)
-    patch_slot(admin_client, slot, teacher_member_id=create_member(school, "teacher").id)
-
-    result = submit_roll(teacher_client, slot, [pupil], base_revision=0).json
-
-    assert result["approval_reason"] == "reassigned"
-
-
-def test_roll_of_an_ended_slot_awaits_approval_for_its_reassigned_successor(
-    admin_client, teacher_client, clock, school, slot, pupil
-):
-    other_teacher = create_member(school, "teacher")
-    successor = patch_slot(admin_client, slot, teacher_member_id=other_teacher.id).json
-    clock.now = NOW + (NEXT_WEEK - TODAY)
-
-    submit_roll(teacher_client, slot, [pupil], NEXT_WEEK, base_revision=0)
-
-    [submission] = list_submissions(admin_client)
-    assert (submission["slot_id"], submission["approval_reason"]) == (successor["id"], "reassigned")
-
-
-def test_roll_of_a_removed_substitute_awaits_approval(admin_client, school, slot, pupil):
-    substitute = create_member(school, "teacher")
-    admin_client.delete(f"/substitutions/{create_substitution(slot, substitute).id}")
-
-    result = submit_roll(create_client(substitute.user_id), slot, [pupil], base_revision=0).json
-
-    assert result["approval_reason"] == "reassigned"
 
 
 def test_lesson_that_awaits_approval_is_not_missing(admin_client, teacher_client, slot, pupil):

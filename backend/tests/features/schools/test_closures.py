@@ -4,7 +4,7 @@ import pytest
 
 from nipo.models import Roll
 from tests.support.alerts import RollSubmitter, list_alerts
-from tests.support.dates import TODAY
+from tests.support.dates import TODAY, TWO_WEEKS_AGO
 from tests.support.factories import (
     create_class,
     create_pupil,
@@ -98,3 +98,12 @@ def test_covered_rolls_are_kept_by_default_and_counted(admin_client, school, slo
     [counts] = list_items(admin_client, "/closures/covered-rolls", school_id=school.id, **DATES)
 
     assert (counts["class_name"], counts["roll_count"], counts["absent_count"]) == ("6e A", 1, 1)
+
+
+def test_roll_that_awaits_approval_is_counted(admin_client, teacher_client, school, slot, pupil):
+    submit_roll(teacher_client, slot, [pupil], TWO_WEEKS_AGO)
+    dates = DATES | {"start_date": TWO_WEEKS_AGO}
+
+    [counts] = list_items(admin_client, "/closures/covered-rolls", school_id=school.id, **dates)
+
+    assert (counts["start_date"], counts["roll_count"]) == (str(TWO_WEEKS_AGO), 1)

@@ -13,6 +13,7 @@ from nipo.features.cases.lifecycle.services import assign_class_cases
 from nipo.features.members.supervisors.schemas import SupervisorsUpdate
 from nipo.features.pupils.classes.rules import build_class_sort_key
 from nipo.features.pupils.classes.schemas import ClassGroupCreate, ClassGroupUpdate
+from nipo.features.timetable.lessons.services import record_class_reassignment
 from nipo.features.timetable.registers.services import sync_register_slots
 from nipo.features.timetable.services import end_class_slots, validate_teacher
 from nipo.integrations.live_events import Topic, publish_change
@@ -53,7 +54,11 @@ def replace_supervisors(caller: Caller, class_id: UUID, payload: SupervisorsUpda
     class_group, _ = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_MEMBERS)
     class_group.require_active()
     class_key = {"school_id": class_group.school_id, "class_id": class_id}
-    db.session.execute(delete(ClassSupervisor).filter_by(**class_key))
+    previous_member_ids = db.session.scalars(
+        delete(ClassSupervisor).filter_by(**class_key).returning(ClassSupervisor.member_id)
+    )
+    for member_id in set(previous_member_ids).difference(payload.member_ids):
+        record_class_reassignment(class_group, member_id)
     for position, member_id in enumerate(dict.fromkeys(payload.member_ids)):
         validate_teacher(member_id, class_group.school_id, field="member_ids")
         insert_entity(ClassSupervisor(**class_key, member_id=member_id, position=position))

@@ -37,6 +37,6 @@ def create_lesson_cancellation(json_data: LessonCancellationCreate) -> LessonCan
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def delete_lesson_cancellation(cancellation_id: UUID) -> str:
-    """Expect the lesson's roll again."""
+    """Restore the roll that the cancellation deleted, or expect one again."""
     restore_lesson(get_caller(), cancellation_id)
     return ""

@@ -18,7 +18,7 @@ from nipo.features.aggregates.queries import IS_RECORD_OF_ROLL
 from nipo.features.aggregates.services import rebuild_days, recount_rolls
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.rolls.deletions.schemas import RollDeletion
-from nipo.features.rolls.records.queries import list_later_submissions, load_lesson
+from nipo.features.rolls.records.queries import Lesson, list_later_submissions, load_lesson
 from nipo.features.rolls.rules import PupilStatuses, get_teacher_roll_range
 from nipo.features.rolls.submissions.services import close_pending_submissions
 from nipo.features.timetable.lessons.queries import can_take_roll
@@ -47,7 +47,7 @@ _DeletedStatuses = Mapping[_RollKey, PupilStatuses]
 def delete_roll(caller: Caller, deletion: RollDeletion) -> None:
     slot, member = load_for_write(caller, TimetableSlot, deletion.slot_id, Permission.TAKE_ROLL)
     authorize_lesson_change(member, slot, deletion.date)
-    clear_lesson(member, slot, deletion)
+    clear_lesson(member, load_lesson(member.school, slot, deletion.date), deletion.base_revision)
 
 
 def authorize_lesson_change(member: Member, slot: TimetableSlot, lesson_date: date) -> None:
@@ -60,17 +60,18 @@ def authorize_lesson_change(member: Member, slot: TimetableSlot, lesson_date: da
         raise ForbiddenError(message, code="roll_too_old")
 
 
-def clear_lesson(member: Member, slot: TimetableSlot, deletion: RollDeletion) -> None:
-    """Delete the lesson's roll, and close the submissions whose approval would restore it."""
-    lesson = load_lesson(member.school, slot, deletion.date)
-    if deletion.base_revision is not None and deletion.base_revision < lesson.revision:
-        later_submissions = list_later_submissions(lesson, deletion.base_revision, member.id)
+def clear_lesson(member: Member, lesson: Lesson, base_revision: int | None) -> None:
+    """Delete the lesson's roll, and close the pending submissions that the member may decide."""
+    slot = lesson.slot
+    if base_revision is not None and base_revision < lesson.revision:
+        later_submissions = list_later_submissions(lesson, base_revision, member.id)
         if not all(submission.is_own for submission in later_submissions):
-            message = f"another member changed the roll after revision={deletion.base_revision}"
+            message = f"another member changed the roll after base_revision={base_revision}"
             raise ConflictError("roll_changed", message)
-    close_pending_submissions(
-        member, RollSubmission.slot_id == slot.id, RollSubmission.date == lesson.date
-    )
+    conditions = [RollSubmission.slot_id == slot.id, RollSubmission.date == lesson.date]
+    if not find_scope(member.role, Permission.APPROVE_ROLL):
+        conditions.append(RollSubmission.author_member_id == member.id)
+    close_pending_submissions(member, *conditions)
     delete_rolls(member, Roll.slot_id == slot.id, Roll.date == lesson.date)
     if not lesson.revision:
         publish_change(slot.school_id, Topic.ROLLS, class_id=slot.class_id)
@@ -188,11 +189,9 @@ def _insert_history(
         )
         db.session.add(submission)
         key = {"school_id": author.school_id, "class_id": class_id, "submission_id": submission.id}
-        # Like that of a new roll, the history of a deleted roll omits its present pupils.
         changes += [
             {**key, "pupil_id": pupil_id, "previous_status": status}
             for pupil_id, status in statuses.items()
-            if has_records or status != AttendanceStatus.PRESENT
         ]
     if changes:
         db.session.execute(insert(RollChange), changes)

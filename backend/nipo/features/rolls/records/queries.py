@@ -11,7 +11,12 @@ from sqlalchemy import exists, func, select
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.excuses.queries import build_excused_condition
-from nipo.features.rolls.rules import AppliedSubmission, StatusChange, drop_deleted_rolls
+from nipo.features.rolls.rules import (
+    AppliedSubmission,
+    PupilStatuses,
+    StatusChange,
+    drop_deleted_rolls,
+)
 from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
 from nipo.models import (
     AttendanceRecord,
@@ -123,3 +128,20 @@ def list_later_submissions(
         for submission, submission_changes in changes.items()
     ]
     return submissions if base_revision else drop_deleted_rolls(submissions)
+
+
+# A teacher's row policy can hide other members' submissions.
+@bypass_row_policies()
+def list_lesson_submissions(slot: TimetableSlot, lesson_date: date) -> Sequence[RollSubmission]:
+    statement = select(RollSubmission).filter_by(slot_id=slot.id, date=lesson_date)
+    return db.session.scalars(statement).all()
+
+
+@bypass_row_policies()
+def fetch_deleted_statuses(lesson: Lesson, deletion_revision: int) -> PupilStatuses:
+    statement = (
+        select(RollChange.pupil_id, RollChange.previous_status)
+        .join(RollSubmission, RollSubmission.id == RollChange.submission_id)
+        .filter_by(slot_id=lesson.slot.id, date=lesson.date, revision=deletion_revision)
+    )
+    return {pupil_id: status for pupil_id, status in db.session.execute(statement) if status}

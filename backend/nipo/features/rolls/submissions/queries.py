@@ -29,7 +29,7 @@ from nipo.models import (
     RollSubmission,
     TimetableSlot,
 )
-from nipo.rules.enums import AttendanceStatus
+from nipo.rules.enums import AttendanceStatus, SubmissionKind
 
 ARRIVAL_ORDER = (RollSubmission.created_at, RollSubmission.sequence_number, RollSubmission.id)
 
@@ -82,7 +82,10 @@ _SELECT_CHANGES = (
     .order_by(Pupil.sort_key, Pupil.id)
 )
 _SELECT_STORED_CHANGES = _SELECT_CHANGES.add_columns(RollChange.previous_status).where(
-    ~IS_PENDING_SUBMISSION, _IS_CHANGED
+    ~IS_PENDING_SUBMISSION,
+    _IS_CHANGED,
+    (RollSubmission.kind != SubmissionKind.ROLL_DELETION)
+    | (RollChange.previous_status != AttendanceStatus.PRESENT),
 )
 _SELECT_PROPOSED_CHANGES = _SELECT_CHANGES.add_columns(
     _SAVED_STATUS.label("previous_status")

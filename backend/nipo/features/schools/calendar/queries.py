@@ -1,4 +1,7 @@
-from sqlalchemy import func, select
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Select, exists, func, literal, select, union_all
 from sqlalchemy.orm import selectinload
 
 from nipo.access.caller import Caller
@@ -14,7 +17,16 @@ from nipo.features.schools.calendar.schemas import (
     CoveredRollCountResponse,
     CoveredRollQuery,
 )
-from nipo.models import ClassDay, ClassGroup, SchoolClosure, Term
+from nipo.models import (
+    IS_PENDING_SUBMISSION,
+    ClassDay,
+    ClassGroup,
+    Roll,
+    RollSubmission,
+    SchoolClosure,
+    Term,
+    TimetableSlot,
+)
 from nipo.schemas.base import ListQuery
 
 
@@ -43,23 +55,44 @@ def list_closures(caller: Caller, query: ListQuery) -> ClosurePage:
 
 
 def count_covered_rolls(caller: Caller, query: CoveredRollQuery) -> CoveredRollCountPage:
+    """A lesson whose only roll awaits approval counts as a roll with no absence."""
     caller.require_member(query.school_id, Permission.MANAGE_SCHOOL)
+    day = union_all(_select_saved_days(query), _select_pending_lessons(query)).subquery()
     rows = db.session.execute(
         select(
             ClassGroup.id.label("class_id"),
             ClassGroup.name.label("class_name"),
-            func.min(ClassDay.date).label("start_date"),
-            func.max(ClassDay.date).label("end_date"),
-            func.sum(ClassDay.roll_count).label("roll_count"),
-            func.sum(ClassDay.girls_absent_count + ClassDay.boys_absent_count).label(
-                "absent_count"
-            ),
+            func.min(day.c.date).label("start_date"),
+            func.max(day.c.date).label("end_date"),
+            func.sum(day.c.roll_count).label("roll_count"),
+            func.sum(day.c.absent_count).label("absent_count"),
         )
-        .join(ClassDay, ClassDay.class_id == ClassGroup.id)
-        .where(ClassGroup.school_id == query.school_id)
-        .where(ClassDay.date.between(query.start_date, query.end_date))
+        .join(day, day.c.class_id == ClassGroup.id)
         .group_by(ClassGroup.id)
         .order_by(ClassGroup.sort_key)
     )
     items = [CoveredRollCountResponse.model_validate(row) for row in rows]
     return CoveredRollCountPage(items=items, next_cursor=None)
+
+
+def _select_saved_days(query: CoveredRollQuery) -> Select[UUID, date, int, int]:
+    absent_count = (ClassDay.girls_absent_count + ClassDay.boys_absent_count).label("absent_count")
+    return select(ClassDay.class_id, ClassDay.date, ClassDay.roll_count, absent_count).where(
+        ClassDay.class_id.in_(select(ClassGroup.id).filter_by(school_id=query.school_id)),
+        ClassDay.date.between(query.start_date, query.end_date),
+    )
+
+
+def _select_pending_lessons(query: CoveredRollQuery) -> Select[UUID, date, int, int]:
+    has_roll = exists().where(
+        Roll.school_id == query.school_id,
+        Roll.date == RollSubmission.date,
+        Roll.slot_id == RollSubmission.slot_id,
+    )
+    return (
+        select(TimetableSlot.class_id, RollSubmission.date, literal(1), literal(0))
+        .join_from(RollSubmission, TimetableSlot, TimetableSlot.id == RollSubmission.slot_id)
+        .where(RollSubmission.school_id == query.school_id, IS_PENDING_SUBMISSION, ~has_roll)
+        .where(RollSubmission.date.between(query.start_date, query.end_date))
+        .group_by(TimetableSlot.id, RollSubmission.date)
+    )

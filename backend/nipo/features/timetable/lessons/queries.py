@@ -24,6 +24,7 @@ from nipo.database.session import db, has_row
 from nipo.errors import InvalidInputError
 from nipo.features.timetable.lessons.rules import validate_roll_date
 from nipo.models import (
+    ClassSupervisor,
     ClosureClass,
     Enrollment,
     LessonCancellation,
@@ -147,17 +148,18 @@ def select_closure_names(
     )
 
 
+def find_closure_name(slot: TimetableSlot, lesson_date: date) -> str | None:
+    return db.session.scalar(select_closure_names(slot.school_id, lesson_date, slot.class_id))
+
+
 def validate_lesson_date(slot: TimetableSlot, lesson_date: date, *, today: date = date.max) -> None:
     """Raise unless the slot has a lesson on lesson_date. Without today, it can be a future one."""
-    closure_name = db.session.scalar(
-        select_closure_names(slot.school_id, lesson_date, slot.class_id)
-    )
     validate_roll_date(
         lesson_date,
         today=today,
         weekday=slot.weekday,
         slot_dates=slot.valid_dates,
-        closure_name=closure_name,
+        closure_name=find_closure_name(slot, lesson_date),
     )
     suspensions = list_suspensions(slot.school_id, slot.register_kind)
     if any(lesson_date in period.dates for period in suspensions):
@@ -187,8 +189,11 @@ def can_take_roll(member: Member, slot: TimetableSlot, lesson_date: date) -> boo
 
 
 def is_former_teacher(member_id: UUID, slot: TimetableSlot, lesson_date: date) -> bool:
+    """The supervisor of an archived class is one too."""
     with bypass_row_policies():
         return has_row(
+            ClassSupervisor.class_id == slot.class_id, ClassSupervisor.member_id == member_id
+        ) or has_row(
             LessonReassignment.teacher_member_id == member_id,
             LessonReassignment.slot_id == slot.id,
             or_(LessonReassignment.date.is_(None), LessonReassignment.date == lesson_date),

@@ -1,8 +1,10 @@
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import select
+
 from nipo.database.session import db
-from nipo.models import LessonReassignment, TimetableSlot
+from nipo.models import ClassGroup, LessonReassignment, TimetableSlot
 
 
 def record_reassignment(
@@ -17,3 +19,11 @@ def record_reassignment(
             teacher_member_id=former_teacher_member_id,
         )
     )
+
+
+def record_class_reassignment(class_group: ClassGroup, former_supervisor_member_id: UUID) -> None:
+    slots = db.session.scalars(
+        select(TimetableSlot).filter_by(school_id=class_group.school_id, class_id=class_group.id)
+    )
+    for slot in slots.all():
+        record_reassignment(slot, former_supervisor_member_id)
