@@ -41,6 +41,9 @@ export function useUnreadCounts(): UnreadCounts {
   const { data } = useQuery({
     ...getUnreadCountsOptions({ query: useMessageScope() }),
     enabled: can('exchangeMessages'),
+    // The socket reconnects after both events, which refetches it.
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
   });
   const { message_count: messageCount = 0, announcement_count: announcementCount = 0 } = data ?? {};
   return { messageCount, announcementCount, totalCount: messageCount + announcementCount };
