@@ -18,6 +18,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects import postgresql, sqlite
 
+from nipo.database.fair_semaphore import FairSemaphore
 from nipo.database.postgresql import CONNECTION_DEFAULTS, configure_postgresql_engine
 from nipo.database.sqlite import CONNECTION_ARGUMENTS, configure_sqlite_engine
 from nipo.models import Base
@@ -51,11 +52,16 @@ def init_database(app: Flask, settings: Settings) -> None:
     with app.app_context():
         if is_sqlite():
             configure_sqlite_engine(db.engine)
+            app.extensions["write_semaphore"] = FairSemaphore(1)
             app.extensions["sqlite_process_lock"] = FileLock(
                 settings.data_directory.resolve() / "write.lock", timeout=30, poll_interval=0.001
             )
         else:
             configure_postgresql_engine(db.engine)
+            # Writers that wait for a school's lock would otherwise hold the whole pool, which does
+            # not serve its other waiters in order.
+            writer_count = max(1, settings.database_pool_size // 2)
+            app.extensions["write_semaphore"] = FairSemaphore(writer_count)
 
 
 def fill_connection_pool(pool_size: int) -> None:

@@ -1,19 +1,17 @@
 """Write transactions and the side effects that follow their commit."""
 
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager, nullcontext
-from threading import Lock
+from contextlib import contextmanager
 from uuid import UUID
 
 from flask import current_app
 from sqlalchemy import func, select
 
 from nipo.database.access import bypass_row_policies
+from nipo.database.fair_semaphore import FairSemaphore
 from nipo.database.session import db, is_sqlite
 
 _CALLBACKS_KEY = "after_commit_callbacks"
-
-_sqlite_thread_lock = Lock()
 
 
 @contextmanager
@@ -29,7 +27,7 @@ def open_write_transaction() -> Iterator[None]:
     callbacks: list[Callable[[], object]] = []
     db.session.info[_CALLBACKS_KEY] = callbacks
     try:
-        with lock_sqlite_writes() if is_sqlite() else nullcontext(), db.session.begin():
+        with lock_sqlite_writes() if is_sqlite() else _get_write_semaphore(), db.session.begin():
             db.session.connection(execution_options={"is_write": True})
             yield
     finally:
@@ -51,10 +49,15 @@ def lock_sqlite_writes() -> Iterator[None]:
 
     SQLite before 3.51.3 can lose a transaction that commits during another connection's
     checkpoint: https://sqlite.org/wal.html#the_wal_reset_bug. The file lock polls, so threads
-    queue on their own lock first.
+    queue on the semaphore first.
     """
-    with _sqlite_thread_lock, current_app.extensions["sqlite_process_lock"]:
+    with _get_write_semaphore(), current_app.extensions["sqlite_process_lock"]:
         yield
+
+
+def _get_write_semaphore() -> FairSemaphore:
+    semaphore: FairSemaphore = current_app.extensions["write_semaphore"]
+    return semaphore
 
 
 def end_read_transaction() -> None:

@@ -50,6 +50,7 @@ class Pupil(SchoolEntity):
         UniqueConstraint("school_id", "id"),
         build_school_foreign_key("class_id", "class_group"),
         Index(None, "class_id", "sort_key"),
+        Index(None, "class_id", "withdrawn", "birth_date", "school_id", "id"),
         Index(None, "school_id", "sort_key"),
         Index(None, "school_id", "withdrawn"),
         Index(None, "registration_number", "school_id", unique=True),

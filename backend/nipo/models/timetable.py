@@ -18,7 +18,12 @@ class TimetableSlot(SchoolEntity):
         build_school_foreign_key("group_id", "pupil_group", cascade=True),
         Index(None, "class_id", "weekday"),
         Index(None, "teacher_member_id", "school_id"),
-        Index(None, "school_id", "weekday", "class_id", "valid_until", "register_kind"),
+        # Expected rolls are counted from this index alone.
+        Index(
+            "ix_timetable_slot_recurrence",
+            *("school_id", "weekday", "class_id", "valid_until", "register_kind"),
+            *("valid_from", "created_date", "cancelled_date", "end"),
+        ),
         Index(None, "class_id", "register_kind"),
     )
 

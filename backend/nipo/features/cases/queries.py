@@ -1,4 +1,4 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -15,6 +15,7 @@ from nipo.features.cases.assignment.queries import (
     list_assigned_case_ids,
 )
 from nipo.features.cases.next_steps.queries import fetch_next_steps, select_due_pupil_ids
+from nipo.features.cases.next_steps.schemas import NextStepResponse
 from nipo.features.cases.schemas import CaseCountsResponse, CasePage, CaseQuery, CaseResponse
 from nipo.models import IS_OPEN_CASE, Case, ClassGroup, Pupil
 from nipo.rules.enums import CaseState
@@ -38,9 +39,13 @@ def count_cases(caller: Caller, school_id: UUID) -> CaseCountsResponse:
     return CaseCountsResponse.model_validate(db.session.execute(statement).one())
 
 
-def fetch_open_cases(pupil_ids: Collection[UUID]) -> dict[UUID, CaseResponse]:
-    cases = db.session.scalars(select(Case).where(Case.pupil_id.in_(pupil_ids), IS_OPEN_CASE)).all()
-    return {case.pupil_id: case for case in build_case_responses(cases)}
+def fetch_open_cases(
+    pupils: Collection[Pupil], next_steps: Mapping[UUID, NextStepResponse]
+) -> dict[UUID, CaseResponse]:
+    missed_day_counts = {pupil.id: pupil.missed_day_count for pupil in pupils}
+    statement = select(Case).where(Case.pupil_id.in_(missed_day_counts), IS_OPEN_CASE)
+    cases = _build_responses(db.session.scalars(statement).all(), missed_day_counts, next_steps)
+    return {case.pupil_id: case for case in cases}
 
 
 def find_latest_case(pupil_id: UUID) -> Case | None:
@@ -55,7 +60,14 @@ def build_case_responses(cases: Sequence[Case]) -> list[CaseResponse]:
         select(Pupil.id, Pupil.missed_day_count).where(Pupil.id.in_(pupil_ids))
     )
     missed_day_counts = {pupil.id: pupil.missed_day_count for pupil in pupils}
-    next_steps = fetch_next_steps(pupil_ids)
+    return _build_responses(cases, missed_day_counts, fetch_next_steps(pupil_ids))
+
+
+def _build_responses(
+    cases: Sequence[Case],
+    missed_day_counts: Mapping[UUID, float],
+    next_steps: Mapping[UUID, NextStepResponse],
+) -> list[CaseResponse]:
     assignee_ids = fetch_assignee_ids([case.id for case in cases])
     assignee_names = fetch_member_names(set(assignee_ids.values()))
     return [

@@ -8,6 +8,7 @@ from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import find_created_entity, get_entities, get_entity
 from nipo.access.permissions import Permission
+from nipo.database.access import bypass_row_policies
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
@@ -26,7 +27,15 @@ from nipo.features.pupils.schemas import (
 from nipo.features.rolls.deletions.services import delete_records
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, DeletionRequest, Excuse, Member, ParentLink, Pupil
+from nipo.models import (
+    ClassGroup,
+    DeletionRequest,
+    Excuse,
+    Member,
+    ParentLink,
+    Pupil,
+    RecordedClass,
+)
 from nipo.rules.ages import MAX_PUPIL_AGE, MIN_PUPIL_AGE, build_approximate_birth_date, is_pupil_age
 from nipo.rules.names import build_sort_key
 from nipo.rules.phones import validate_optional_phone
@@ -108,6 +117,9 @@ def apply_pupil_changes(admin: Member, pupil: Pupil, payload: PupilUpdate) -> No
 def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
     pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
+    # On SQLite, the cascade to the records would otherwise check the row policy of each.
+    with bypass_row_policies():
+        db.session.execute(delete(RecordedClass).filter_by(pupil_id=pupil_id))
     erase_pupils(admin.school_id, [pupil_id])
     recount_class_days(admin.school_id, class_day_keys)
 

@@ -16,7 +16,11 @@ from nipo.access.scopes import build_class_scope, has_class_permission
 from nipo.database.pagination import ColumnTypes
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
-from nipo.features.aggregates.queries import fetch_terms_by_school_id, sum_class_days
+from nipo.features.aggregates.queries import (
+    fetch_terms_by_school_id,
+    sum_class_days,
+    sum_school_days,
+)
 from nipo.features.aggregates.rules import GenderCounts
 from nipo.features.reports.rules import (
     ReportPeriod,
@@ -25,7 +29,7 @@ from nipo.features.reports.rules import (
     merge_report_periods,
     resolve_report_period,
 )
-from nipo.features.timetable.expected_rolls.queries import RollCoverage, count_expected_rolls
+from nipo.features.timetable.roll_coverage.queries import RollCoverage, count_expected_rolls
 from nipo.integrations.clock import get_today
 from nipo.models import AttendanceRecord, ClassDay, ClassGroup, School
 from nipo.rules.enums import Period
@@ -161,13 +165,16 @@ def sum_reported_days(
     return sum_class_days(key, [scope.build_class_day_condition() for scope in scopes])
 
 
+def sum_days_by_school(scopes: Iterable[ReportScope]) -> dict[UUID, GenderCounts]:
+    return sum_school_days(scope.build_class_day_condition() for scope in scopes)
+
+
 def count_reported_rolls(caller: Caller, scopes: Iterable[ReportScope]) -> dict[UUID, RollCoverage]:
     school_scope_ids = set(caller.list_school_ids(Permission.READ_CLASS_REPORTS))
     counts: dict[UUID, RollCoverage] = {}
     for scope in scopes:
-        class_ids = (
-            None if school_scope_ids.issuperset(scope.school_ids) else scope.select_class_ids()
-        )
+        has_all_classes = school_scope_ids.issuperset(scope.school_ids)
+        class_ids = None if has_all_classes else db.session.scalars(scope.select_class_ids()).all()
         counts |= count_expected_rolls(scope.schools, scope.dates, class_ids)
     return counts
 

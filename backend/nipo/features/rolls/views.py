@@ -15,6 +15,7 @@ from nipo.features.rolls.summaries.schemas import (
     RecentRollPage,
     RecentRollQuery,
 )
+from nipo.integrations.roll_priority import roll_tracker
 
 blueprint = APIBlueprint("rolls", __name__)
 
@@ -22,6 +23,7 @@ blueprint = APIBlueprint("rolls", __name__)
 @blueprint.put("/rolls")
 @blueprint.input(RollUpload)
 @blueprint.output(RollUploadResultResponse)
+@roll_tracker.track_roll()
 @open_write_transaction()
 def submit_roll(json_data: RollUpload) -> RollUploadResultResponse:
     return services.submit_roll(get_caller(), json_data)

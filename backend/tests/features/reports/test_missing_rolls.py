@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime, time, timedelta
 
 import pytest
 
-from nipo.features.timetable.expected_rolls.queries import RollCoverage, count_expected_rolls
+from nipo.features.timetable.roll_coverage.queries import RollCoverage, count_expected_rolls
 from nipo.rules.periods import DateRange
 from tests.support.application import open_user_session
 from tests.support.dates import LAST_WEEK, TERM_END, TERM_START, TODAY

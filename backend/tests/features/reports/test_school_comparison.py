@@ -27,6 +27,7 @@ def test_comparison_summarizes_the_assigned_schools_only(
             "school_id": str(school.id),
             "name": "Collège Baobab",
             "city": "Thiès",
+            "emis_code": None,
             "start_date": "2027-02-01",
             "end_date": "2027-02-28",
             "pupil_count": 2,

@@ -108,14 +108,23 @@ def fetch_recent_days(
 ) -> defaultdict[UUID, list[RecentDayResponse]]:
     """Return each pupil's last day_count recorded days, oldest first, excused ones included."""
     statement = (
-        select(*AttendanceDay.__table__.columns, LESSON_COUNT.label("lesson_count"))
+        select(AttendanceDay.pupil_id, AttendanceDay.date, LESSON_COUNT)
+        .add_columns(AttendanceDay.absent_count, AttendanceDay.unexcused_count)
         .join_from(Pupil, AttendanceDay, AttendanceDay.pupil_id == Pupil.id)
         .where(Pupil.id.in_(pupil_ids), _build_recent_condition(day_count))
         .order_by(AttendanceDay.date)
     )
     days = defaultdict(list)
-    for row in db.session.execute(statement, build_today_parameters(today)):
-        days[row.pupil_id].append(RecentDayResponse.model_validate(row))
+    rows = db.session.execute(statement, build_today_parameters(today)).all()
+    for pupil_id, day, lesson_count, absent_count, unexcused_count in rows:
+        days[pupil_id].append(
+            RecentDayResponse(
+                date=day,
+                lesson_count=lesson_count,
+                absent_count=absent_count,
+                unexcused_count=unexcused_count,
+            )
+        )
     return days
 
 

@@ -27,42 +27,44 @@ NEXT_FOLLOW_UP_DATE = (
     .label("next_follow_up_date")
 )
 
-# The alert on which a follow-up is under way comes last.
-_SELECT_ALERTS = select(Alert.pupil_id, Alert.id).order_by(
-    IS_UNRESOLVED_ALERT, _LAST_NOTE_AT.nulls_first(), Alert.created_at, Alert.id
+# The alert on which a follow-up is under way.
+_FOLLOWED_ALERT_ID = (
+    select(Alert.id)
+    .where(Alert.pupil_id == Pupil.id)
+    .order_by(
+        IS_UNRESOLVED_ALERT.desc(),
+        _LAST_NOTE_AT.desc().nulls_last(),
+        Alert.created_at.desc(),
+        Alert.id.desc(),
+    )
+    .limit(1)
+    .scalar_subquery()
 )
-_SELECT_LAST_NOTE_TIMES = (
-    select(PupilNote.pupil_id, func.max(PupilNote.created_at))
-    .where(~PupilNote.is_concern)
-    .group_by(PupilNote.pupil_id)
+_LAST_FOLLOW_UP_AT = (
+    select(func.max(PupilNote.created_at))
+    .where(PupilNote.pupil_id == Pupil.id, ~PupilNote.is_concern)
+    .scalar_subquery()
 )
 
 
 def fetch_follow_up_statuses(
     schools_by_pupil_id: Mapping[UUID, School], next_steps: Mapping[UUID, NextStepResponse]
 ) -> dict[UUID, FollowUpStatusResponse]:
-    pupil_ids = list(schools_by_pupil_id)
-    alerts = db.session.execute(_SELECT_ALERTS.where(Alert.pupil_id.in_(pupil_ids)))
-    alert_ids = {alert.pupil_id: alert.id for alert in alerts}
-    note_times = db.session.execute(
-        _SELECT_LAST_NOTE_TIMES.where(PupilNote.pupil_id.in_(pupil_ids))
-    )
-    term_note_times = {
-        pupil_id: created_at
-        for pupil_id, created_at in note_times
-        if created_at >= _get_term_start_time(schools_by_pupil_id[pupil_id])
-    }
-    next_follow_ups = {
-        pupil_id: NextFollowUpResponse.model_validate(step) for pupil_id, step in next_steps.items()
-    }
-    return {
-        pupil_id: FollowUpStatusResponse(
-            alert_id=alert_ids.get(pupil_id),
-            last_note_at=term_note_times.get(pupil_id),
-            next_follow_up=next_follow_ups.get(pupil_id),
+    rows = db.session.execute(
+        select(Pupil.id, _FOLLOWED_ALERT_ID, _LAST_FOLLOW_UP_AT).where(
+            Pupil.id.in_(schools_by_pupil_id)
         )
-        for pupil_id in pupil_ids
-    }
+    )
+    statuses = {}
+    for pupil_id, alert_id, last_note_at in rows:
+        term_start_time = _get_term_start_time(schools_by_pupil_id[pupil_id])
+        step = next_steps.get(pupil_id)
+        statuses[pupil_id] = FollowUpStatusResponse(
+            alert_id=alert_id,
+            last_note_at=last_note_at if last_note_at and last_note_at >= term_start_time else None,
+            next_follow_up=NextFollowUpResponse.model_validate(step) if step else None,
+        )
+    return statuses
 
 
 def fetch_next_follow_up_dates(alert_ids: Collection[UUID]) -> dict[UUID, date | None]:

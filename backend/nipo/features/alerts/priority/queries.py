@@ -1,5 +1,6 @@
 """Ranks pupils by how urgently they need a follow-up: open cases, then pupils to watch."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date
 from uuid import UUID
@@ -103,14 +104,18 @@ def list_follow_up_priority(caller: Caller, query: FollowUpPriorityQuery) -> Fol
 def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> ColumnElement[bool]:
     is_due = Pupil.id.in_(select_due_pupil_ids(school))
     has_next_step = Pupil.id.in_(select_planned_pupil_ids(school))
-    is_followed_up = or_(is_due, ~Pupil.withdrawn & or_(_HAS_OPEN_CASE, has_next_step))
+    # One list is faster than a lookup for each of the school's pupils.
+    has_open_case = Pupil.id.in_(
+        select(Case.pupil_id).where(Case.school_id == school.id, IS_OPEN_CASE)
+    )
+    is_followed_up = or_(is_due, ~Pupil.withdrawn & or_(has_open_case, has_next_step))
     is_often_absent = ~Pupil.withdrawn & or_(
         Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
         school.risk_rate_pct * 10 > _WINDOW_PERMILLE,
     )
     away_pupil_ids = select(Enrollment.pupil_id).where(Enrollment.school_id == school.id, _IS_AWAY)
     conditions_by_group = {
-        None: or_(_HAS_OPEN_CASE, is_due, is_often_absent),
+        None: or_(has_open_case, is_due, is_often_absent),
         FollowUpGroup.CASES: is_followed_up,
         FollowUpGroup.WATCH: is_often_absent & ~is_followed_up,
         FollowUpGroup.AWAY: Pupil.id.in_(away_pupil_ids),
@@ -146,9 +151,10 @@ def _build_items(
 ) -> list[FollowUpPriorityResponse]:
     recent_days = _fetch_recent_days([pupil for pupil, _, _, _ in rows], schools)
     case_pupils = {pupil.id: pupil for pupil, _, can_work_on_case, _ in rows if can_work_on_case}
-    cases = fetch_open_cases(case_pupils)
     next_steps = fetch_next_steps(case_pupils)
-    withdrawals = fetch_withdrawals(case_pupils)
+    cases = fetch_open_cases(case_pupils.values(), next_steps)
+    withdrawn_ids = [pupil.id for pupil in case_pupils.values() if pupil.withdrawn]
+    withdrawals = fetch_withdrawals(withdrawn_ids) if withdrawn_ids else {}
     contacts = fetch_parent_contacts(case_pupils.values())
     replied_pupil_ids = filter_pupils_with_recent_reply(case_pupils)
     statuses = fetch_follow_up_statuses(
@@ -187,11 +193,10 @@ def _build_items(
 def _fetch_recent_days(
     pupils: Sequence[Pupil], schools: Mapping[UUID, School]
 ) -> dict[UUID, list[RecentDayResponse]]:
-    today_by_pupil_id = {pupil.id: get_today(schools[pupil.school_id].timezone) for pupil in pupils}
-    days_by_today = {
-        today: fetch_recent_days(today_by_pupil_id, today)
-        for today in set(today_by_pupil_id.values())
-    }
-    return {
-        pupil_id: days_by_today[today][pupil_id] for pupil_id, today in today_by_pupil_id.items()
-    }
+    pupil_ids_by_timezone = defaultdict(list)
+    for pupil in pupils:
+        pupil_ids_by_timezone[schools[pupil.school_id].timezone].append(pupil.id)
+    days: dict[UUID, list[RecentDayResponse]] = defaultdict(list)
+    for timezone, pupil_ids in pupil_ids_by_timezone.items():
+        days |= fetch_recent_days(pupil_ids, get_today(timezone))
+    return days

@@ -12,7 +12,7 @@ from nipo.features.reports.queries import (
     get_min_gap_threshold,
     get_report_periods,
     require_compared_schools,
-    sum_reported_days,
+    sum_days_by_school,
 )
 from nipo.features.reports.schemas import (
     GenderRatesResponse,
@@ -20,8 +20,8 @@ from nipo.features.reports.schemas import (
     SchoolSummaryPage,
     SchoolSummaryResponse,
 )
-from nipo.features.timetable.expected_rolls.queries import RollCoverage
-from nipo.models import ClassDay, Pupil
+from nipo.features.timetable.roll_coverage.queries import RollCoverage
+from nipo.models import Pupil
 from nipo.rules.enums import RiskLevel
 from nipo.rules.rates import calculate_percentage
 
@@ -41,7 +41,7 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
     schools = require_compared_schools(caller, query.school_id)
     periods = get_report_periods(schools, query.period, query.date)
     scopes = build_report_scopes(caller, periods.dates_by_school)
-    gender_counts = sum_reported_days(ClassDay.school_id, scopes)
+    gender_counts = sum_days_by_school(scopes)
     roll_coverages = count_reported_rolls(caller, scopes)
     statement = _SELECT_PUPIL_COUNTS.where(Pupil.school_id.in_([school.id for school in schools]))
     pupil_counts = {school_id: counts for school_id, *counts in db.session.execute(statement)}

@@ -27,6 +27,7 @@ from nipo.features.reports.queries import (
     build_report_scopes,
     count_reported_rolls,
     get_min_gap_threshold,
+    sum_days_by_school,
     sum_reported_days,
 )
 from nipo.features.timetable.lessons.queries import IS_REGISTER
@@ -60,19 +61,13 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     term_scopes = build_report_scopes(caller, {school: school.term_dates for school in schools})
     today = max(scope.dates.end_date for scope in day_scopes)
 
-    attendance_rate = sum_gender_counts(
-        sum_reported_days(ClassDay.class_id, day_scopes).values()
-    ).attendance_rate
-    gender_gap = sum_gender_counts(
-        sum_reported_days(ClassDay.class_id, term_scopes).values()
-    ).gender_gap
+    attendance_rate = sum_gender_counts(sum_days_by_school(day_scopes).values()).attendance_rate
+    gender_gap = sum_gender_counts(sum_days_by_school(term_scopes).values()).gender_gap
     roll_coverages = count_reported_rolls(caller, day_scopes).values()
     open_alert_count, at_risk_count = _count_alerts_and_pupils_at_risk(caller, schools)
-    managed_ids = [
-        school.id
-        for school in schools
-        if caller.has_school_permission(school.id, Permission.MANAGE_SCHOOL)
-    ]
+    managed_ids = {school.id for school in schools}.intersection(
+        caller.list_school_ids(Permission.MANAGE_SCHOOL)
+    )
     has_setup = len(schools) == len(managed_ids) == 1 and attendance_rate is None
 
     return DashboardResponse(

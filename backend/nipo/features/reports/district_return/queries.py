@@ -36,10 +36,10 @@ from nipo.features.reports.queries import (
     count_reported_rolls,
     get_report_periods,
     require_compared_schools,
-    sum_reported_days,
+    sum_days_by_school,
 )
 from nipo.features.reports.schemas import PeriodReportQuery
-from nipo.models import ClassDay, LessonCancellation
+from nipo.models import LessonCancellation
 from nipo.rules.enums import Period
 
 
@@ -60,7 +60,7 @@ def get_district_return(caller: Caller, query: PeriodReportQuery) -> DistrictRet
         "returned": count_pupils_by_school(map(build_return_condition, exit_scopes)),
     }
     case_totals = count_absence_cases(caller, scopes)
-    gender_counts = sum_reported_days(ClassDay.school_id, scopes)
+    gender_counts = sum_days_by_school(scopes)
     roll_coverages = count_reported_rolls(caller, scopes)
     cancellation_counts = _count_cancelled_lessons(scopes)
 

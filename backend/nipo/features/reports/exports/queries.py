@@ -2,16 +2,22 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from functools import cache
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, String, bindparam, cast, func, select
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.access.scopes import build_class_scope
+from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.database.transactions import end_read_transaction
-from nipo.features.aggregates.queries import ABSENT_COUNT, EXCUSED_COUNT, LATE_COUNT, RECORD_COUNT
+from nipo.features.aggregates.queries import (
+    ABSENT_COUNT,
+    EXCUSED_COUNT,
+    IS_ABSENT,
+    LATE_COUNT,
+    RECORD_COUNT,
+)
 from nipo.features.reports.exports.rules import (
     BYTE_ORDER_MARK,
     CSV_LOCALES,
@@ -26,7 +32,8 @@ from nipo.features.reports.queries import (
     get_report_periods,
     get_reported_class,
 )
-from nipo.models import AttendanceRecord, ClassGroup, Pupil, School, TimetableSlot
+from nipo.integrations.roll_priority import interleave_with_rolls
+from nipo.models import AttendanceRecord, ClassGroup, Pupil, RecordedClass, School, TimetableSlot
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 from nipo.rules.rates import calculate_attendance_rate
@@ -38,21 +45,34 @@ _SELECT_CLASSES = (
     .join(School, School.id == ClassGroup.school_id)
     .order_by(School.name, School.id, ClassGroup.sort_key, ClassGroup.id)
 )
-_SELECT_RECORDS = (
+_RECORD_CONDITIONS: dict[tuple[AttendanceStatus, bool | None], ColumnElement[bool]] = {
+    (AttendanceStatus.PRESENT, None): AttendanceRecord.status == AttendanceStatus.PRESENT,
+    (AttendanceStatus.LATE, None): AttendanceRecord.status == AttendanceStatus.LATE,
+    (AttendanceStatus.ABSENT, True): IS_ABSENT & AttendanceRecord.excused,
+    (AttendanceStatus.ABSENT, False): IS_ABSENT & ~AttendanceRecord.excused,
+}
+# A lesson is one row, with a list of pupil ids for each status and value of `excused`. A row for
+# each record would spend most of the export's time on Python objects.
+_lesson = (
     select(
-        Pupil.last_name,
-        Pupil.first_name,
-        Pupil.gender,
         AttendanceRecord.date,
-        TimetableSlot.start,
-        TimetableSlot.end,
-        TimetableSlot.subject,
-        AttendanceRecord.status,
-        AttendanceRecord.excused,
-        Pupil.registration_number,
+        AttendanceRecord.slot_id,
+        *(
+            func.aggregate_strings(cast(AttendanceRecord.pupil_id, String), " ").filter(condition)
+            for condition in _RECORD_CONDITIONS.values()
+        ),
     )
-    .where(Pupil.id == AttendanceRecord.pupil_id, TimetableSlot.id == AttendanceRecord.slot_id)
-    .order_by(AttendanceRecord.date, TimetableSlot.start, Pupil.sort_key, Pupil.id)
+    .where(
+        AttendanceRecord.class_id == bindparam("class_id"),
+        AttendanceRecord.date.between(bindparam("start_date"), bindparam("end_date")),
+    )
+    .group_by(AttendanceRecord.date, AttendanceRecord.slot_id)
+    .subquery()
+)
+_SELECT_LESSONS = (
+    select(TimetableSlot.start, TimetableSlot.end, TimetableSlot.subject, _lesson)
+    .join_from(_lesson, TimetableSlot, TimetableSlot.id == _lesson.c.slot_id)
+    .order_by(_lesson.c.date, TimetableSlot.start, TimetableSlot.subject, TimetableSlot.id)
 )
 _SELECT_PUPIL_TOTALS = (
     select(
@@ -69,8 +89,6 @@ _SELECT_PUPIL_TOTALS = (
     .group_by(Pupil.id)
     .order_by(Pupil.sort_key, Pupil.id)
 )
-
-_Batch = list[Sequence[object]]
 
 
 @dataclass(frozen=True)
@@ -118,50 +136,74 @@ def _generate_chunks(
     }[granularity]
     header_row = [*locale.pupil_headers, *headers, locale.registration_number_header]
     yield BYTE_ORDER_MARK + locale.format_rows([header_row])
-    for exported_class in classes:
-        for batch in generate_batches(exported_class, locale):
-            # A slow client would otherwise hold a pooled connection and block WAL checkpoints.
-            end_read_transaction()
-            yield locale.format_rows(batch)
+    batches = (batch for item in classes for batch in generate_batches(item, locale))
+    for batch in interleave_with_rolls(batches):
+        # A slow client would otherwise hold a pooled connection and block WAL checkpoints.
+        end_read_transaction()
+        yield batch
 
 
-def _generate_record_batches(exported_class: _ExportedClass, locale: CsvLocale) -> Iterator[_Batch]:
-    class_cells = exported_class.format_cells()
-    # Each distinct value occurs in hundreds of rows.
-    format_text = cache(escape_text_cell)
-    format_date = cache(lambda day: day.strftime(locale.date_format))
-    format_time = cache(lambda time: time.isoformat("minutes"))
-
-    roll_dates = sorted(fetch_counts_by_date(exported_class.class_group, exported_class.dates))
+def _generate_record_batches(exported_class: _ExportedClass, locale: CsvLocale) -> Iterator[str]:
+    """A line is joined from its pupil's, lesson's and status's cells, each formatted once."""
+    class_group = exported_class.class_group
+    pupils = _format_pupils(exported_class, locale)
+    status_texts = [
+        locale.format_cells([locale.status_labels[status], locale.boolean_labels.get(excused, "")])
+        for status, excused in _RECORD_CONDITIONS
+    ]
+    roll_dates = sorted(fetch_counts_by_date(class_group, exported_class.dates))
     for index in range(0, len(roll_dates), DATES_PER_BATCH):
-        batch_dates = roll_dates[index : index + DATES_PER_BATCH]
-        records = fetch_class_records(
-            _SELECT_RECORDS, exported_class.class_group, DateRange(batch_dates[0], batch_dates[-1])
-        )
-        yield [
-            (
-                *class_cells,
-                format_text(row.last_name),
-                format_text(row.first_name),
-                row.gender,
-                format_date(row.date),
-                format_time(row.start),
-                format_time(row.end),
-                format_text(row.subject),
-                locale.status_labels[row.status],
-                locale.boolean_labels[row.excused] if row.status is AttendanceStatus.ABSENT else "",
-                format_text(row.registration_number or ""),
+        dates = roll_dates[index : index + DATES_PER_BATCH]
+        parameters = {"class_id": class_group.id, "start_date": dates[0], "end_date": dates[-1]}
+        lines = []
+        for start, end, subject, day, _, *id_lists in db.session.execute(
+            _SELECT_LESSONS, parameters
+        ):
+            times = (time.isoformat("minutes") for time in (start, end))
+            lesson_text = locale.format_cells(
+                [day.strftime(locale.date_format), *times, escape_text_cell(subject)]
             )
-            for row in records
-        ]
+            record_texts: dict[str, str] = {}
+            for pupil_ids, status_text in zip(id_lists, status_texts, strict=True):
+                record_texts |= dict.fromkeys((pupil_ids or "").split(), lesson_text + status_text)
+            lines += [
+                f"{line_start}{record_texts[pupil_id]}{line_end}"
+                for pupil_id, line_start, line_end in pupils
+                if pupil_id in record_texts
+            ]
+        yield "".join(lines)
 
 
-def _generate_pupil_batches(exported_class: _ExportedClass, locale: CsvLocale) -> Iterator[_Batch]:
+def _format_pupils(exported_class: _ExportedClass, locale: CsvLocale) -> list[tuple[str, str, str]]:
+    """Return the id, and the start and the end of the lines, of each pupil with records."""
+    # A teacher or an official cannot read RecordedClass. The policy of Pupil applies below.
+    with bypass_row_policies():
+        pupil_ids = db.session.scalars(
+            select(RecordedClass.pupil_id).filter_by(class_id=exported_class.class_group.id)
+        ).all()
+    pupils = db.session.execute(
+        select(cast(Pupil.id, String).label("id_text"), Pupil.registration_number)
+        .add_columns(Pupil.last_name, Pupil.first_name, Pupil.gender)
+        .where(Pupil.id.in_(pupil_ids))
+        .order_by(Pupil.sort_key, Pupil.id)
+    )
+    class_cells = exported_class.format_cells()
+    return [
+        (
+            pupil_id,
+            locale.format_cells([*class_cells, *map(escape_text_cell, cells)]),
+            locale.format_last_cell(escape_text_cell(registration_number or "")),
+        )
+        for pupil_id, registration_number, *cells in pupils
+    ]
+
+
+def _generate_pupil_batches(exported_class: _ExportedClass, locale: CsvLocale) -> Iterator[str]:
     class_cells = exported_class.format_cells()
     totals = fetch_class_records(
         _SELECT_PUPIL_TOTALS, exported_class.class_group, exported_class.dates
     )
-    yield [
+    yield locale.format_rows(
         (
             *class_cells,
             escape_text_cell(row.last_name),
@@ -179,4 +221,4 @@ def _generate_pupil_batches(exported_class: _ExportedClass, locale: CsvLocale) -
             escape_text_cell(row.registration_number or ""),
         )
         for row in totals
-    ]
+    )

@@ -42,7 +42,7 @@ class CsvLocale:
     total_headers: Sequence[str]
     registration_number_header: str
     status_labels: Mapping[AttendanceStatus, str]
-    boolean_labels: Mapping[bool, str]
+    boolean_labels: Mapping[bool | None, str]
 
     def format_rate(self, rate: Decimal | None) -> str:
         return "" if rate is None else str(rate).replace(".", self.decimal_separator)
@@ -51,6 +51,14 @@ class CsvLocale:
         output = StringIO()
         csv.writer(output, delimiter=self.delimiter).writerows(rows)
         return output.getvalue()
+
+    def format_cells(self, cells: Sequence[object]) -> str:
+        """Return a part of a row, with the delimiter that follows it."""
+        return self.format_rows([cells]).removesuffix(csv.excel.lineterminator) + self.delimiter
+
+    def format_last_cell(self, cell: str) -> str:
+        # The writer would quote an empty cell that is alone in its row.
+        return self.format_rows([[cell] if cell else []])
 
 
 CSV_LOCALES = {

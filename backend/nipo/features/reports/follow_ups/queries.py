@@ -4,15 +4,17 @@ from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable, Iterator, Sequence
 from datetime import datetime, time
 from itertools import product
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Row, distinct, func, select
+from sqlalchemy import ColumnElement, Row, func, select
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
+from nipo.features.pupils.queries import PUPIL_COUNTS_BY_GENDER
 from nipo.features.reports.follow_ups.rules import LEAVING_OUTCOMES, is_followed_up_in_time
 from nipo.features.reports.pupil_totals.queries import count_pupils_by_school
 from nipo.features.reports.queries import ReportScope
@@ -25,9 +27,16 @@ from nipo.models import Case, Pupil, PupilNote
 from nipo.rules.enums import AbsenceCause, CaseOutcome, CaseTrigger, Gender
 from nipo.rules.outcomes import suppress_small_count
 
-_CaseRow = Row[UUID, UUID, Gender, CaseOutcome | None, datetime, datetime]
 # A case closed as corrected was opened by a wrong or later excused absence.
 _IS_COUNTED_CASE = Case.outcome.is_distinct_from(CaseOutcome.CORRECTED)
+
+
+class _CaseRow(NamedTuple):
+    pupil_id: UUID
+    gender: Gender
+    outcome: CaseOutcome | None
+    created_at: datetime
+    followed_up_at: datetime | None
 
 
 def list_cause_totals(caller: Caller, scopes: Iterable[ReportScope]) -> list[CauseTotalsResponse]:
@@ -48,8 +57,9 @@ def _count_causes(
     """Yield each school's counts."""
     counts: defaultdict[UUID, Counter[tuple[AbsenceCause | None, Gender]]] = defaultdict(Counter)
     for timezone in {school.timezone for school in scope.schools}:
-        for school_id, cause, gender, pupil_count in _fetch_cause_counts(scope, timezone):
-            counts[school_id][cause, gender] = pupil_count
+        for school_id, cause, girls_count, boys_count in _fetch_cause_counts(scope, timezone):
+            counts[school_id][cause, Gender.FEMALE] = girls_count
+            counts[school_id][cause, Gender.MALE] = boys_count
     readable_ids = set(caller.list_school_ids(Permission.FOLLOW_UP))
     for school_id in scope.school_ids:
         can_read_notes, school_counts = school_id in readable_ids, counts[school_id]
@@ -62,17 +72,22 @@ def _count_causes(
 @bypass_row_policies()
 def _fetch_cause_counts(
     scope: ReportScope, timezone: str
-) -> Sequence[Row[UUID, AbsenceCause | None, Gender, int]]:
+) -> Sequence[Row[UUID, AbsenceCause | None, int, int]]:
     school_ids = [school.id for school in scope.schools if school.timezone == timezone]
     start_time = datetime.combine(scope.dates.start_date, time.min, ZoneInfo(timezone))
     end_time = datetime.combine(scope.dates.end_date, time.max, ZoneInfo(timezone))
-    key = (PupilNote.school_id, PupilNote.cause, Pupil.gender)
     # Pupils, not notes: five notes about one pupil must not pass the disclosure limit.
-    statement = (
-        select(*key, func.count(distinct(Pupil.id)))
-        .join(Pupil, Pupil.id == PupilNote.pupil_id)
+    noted_pupil = (
+        select(PupilNote.school_id, PupilNote.cause, PupilNote.pupil_id)
         .where(PupilNote.school_id.in_(school_ids), PupilNote.cause.is_not(None))
         .where(PupilNote.created_at.between(start_time, end_time))
+        .distinct()
+        .subquery()
+    )
+    key = noted_pupil.c["school_id", "cause"]
+    statement = (
+        select(*key, *PUPIL_COUNTS_BY_GENDER)
+        .join_from(noted_pupil, Pupil, Pupil.id == noted_pupil.c.pupil_id)
         .group_by(*key)
     )
     return db.session.execute(statement).all()
@@ -139,8 +154,8 @@ def _fetch_opened_cases(scope: ReportScope) -> dict[UUID, list[_CaseRow]]:
         )
     )
     cases: dict[UUID, list[_CaseRow]] = {school_id: [] for school_id in scope.school_ids}
-    for case in db.session.execute(statement):
-        cases[case.school_id].append(case)
+    for row in db.session.execute(statement).all():
+        cases[row.school_id].append(_CaseRow(*row[1:]))
     return cases
 
 

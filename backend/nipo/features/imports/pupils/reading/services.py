@@ -20,6 +20,7 @@ from nipo.features.imports.rules.columns import ImportField
 from nipo.features.imports.schemas import ImportTableResponse
 from nipo.features.imports.services import ImportedFile, read_file, report_missing_class
 from nipo.integrations.clock import get_today
+from nipo.integrations.roll_priority import interleave_with_rolls
 from nipo.models import ClassGroup, School
 
 
@@ -57,7 +58,7 @@ def read_pupil_list(caller: Caller, payload: PupilImportCreate) -> PupilList:
         target_class_name=class_group.name if class_group else None,
         uses_sheet_names=_uses_sheet_names(file, class_group),
     )
-    rows = [parse_row(row, context) for row in file.rows]
+    rows = [parse_row(row, context) for row in interleave_with_rolls(file.rows)]
     if rows and not any(row.class_name for row in rows):
         file, rows = report_missing_class(payload, file), []
     return PupilList(
