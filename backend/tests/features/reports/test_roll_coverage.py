@@ -40,18 +40,24 @@ def create_random_slot(class_group, teacher, random, hour, **overrides):
     return create_slot(class_group, teacher, **values | overrides)
 
 
+def record_random_lessons(slot, dates, random):
+    for day in dates:
+        if day.isoweekday() == slot.weekday and day in slot.valid_dates and random.random() < 0.6:
+            random.choice([create_roll, create_roll, create_cancellation])(slot, day)
+
+
 def create_random_class(school, teacher, random, name):
     class_group = create_class(school, name)
     start_date = choose_optional_date(random)
     create_pupil(class_group, start_date=start_date)
     slots = [create_random_slot(class_group, teacher, random, hour) for hour in (5, 6, 20)]
+    lesson_dates = [day for day in DATES if day >= (start_date or day)]
     if random.random() < 0.4:
-        slots.append(create_random_slot(class_group, teacher, random, 7, register_kind="daily"))
+        register = create_random_slot(class_group, teacher, random, 7, register_kind="daily")
+        record_random_lessons(register, lesson_dates, random)
+        lesson_dates = [day for day in lesson_dates if day not in register.valid_dates]
     for slot in slots:
-        for day in DATES:
-            has_lesson = day.isoweekday() == slot.weekday and day in slot.valid_dates
-            if has_lesson and day >= (start_date or day) and random.random() < 0.6:
-                random.choice([create_roll, create_roll, create_cancellation])(slot, day)
+        record_random_lessons(slot, lesson_dates, random)
     if closed_date := choose_optional_date(random):
         closure = create_closure(school, closed_date, closed_date + timedelta(days=6))
         execute_statement(

@@ -84,7 +84,7 @@ def _fetch_cause_counts(
         .distinct()
         .subquery()
     )
-    key = noted_pupil.c["school_id", "cause"]
+    key = (noted_pupil.c.school_id, noted_pupil.c.cause)
     statement = (
         select(*key, *PUPIL_COUNTS_BY_GENDER)
         .join_from(noted_pupil, Pupil, Pupil.id == noted_pupil.c.pupil_id)

@@ -152,6 +152,7 @@ def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
             TimetableSlot.end <= day.c.cutoff_time,
             build_slot_date_condition(TimetableSlot.__table__, day.c.date),
             ~build_roll_condition(day.c.date),
+            # For NOT IN, SQLite would scan the list for NULLs after each miss.
             tuple_(TimetableSlot.id, day.c.date).in_(select_waived_lessons()).is_not(True),
         )
     )

@@ -241,7 +241,7 @@ def _count_rolls(class_group: CTE) -> _SchoolCounts:
 
 
 def _count_unscheduled_rolls(class_group: CTE, slot_group: CTE, day: CTE) -> _SchoolCounts:
-    """A roll is on its slot's weekday and valid dates, so only these few can be unscheduled."""
+    """Each roll has passed validate_lesson_date, so only these few can be unscheduled."""
     is_on_day = and_(Roll.school_id == day.c.school_id, Roll.date == day.c.date)
     is_in_group_class = and_(
         Roll.school_id == slot_group.c.school_id, Roll.class_id == slot_group.c.class_id
