@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { SignInIntroduction } from '@/components/accounts/auth/SignInIntroduction';
-import { Button, FormScreen, TextField } from '@/components/ui';
+import { Button, CodeField, FormScreen, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
+import limits from '@/services/api/generated/limits.json';
 import { changeServer } from '@/services/server';
 import { useServerStore } from '@/stores/serverStore';
 import { updateSignIn } from '@/stores/signInStore';
@@ -16,15 +17,16 @@ export function ServerAddressScreen({ navigation }: ScreenProps<'ServerAddress'>
   const { t } = useTranslation();
   const defaultUrl = useServerStore((state) => state.defaultUrl);
   const form = useForm({
-    initialValues: { server: '' },
+    initialValues: { server: '', code: '' },
     validationSchema: object({
       server: string().test('url', t('auth.server.invalid'), (text = '') =>
         Boolean(parseServerUrl(text)),
       ),
+      code: string().length(limits.invite_code_length, t('auth.join.codeIncomplete')),
     }),
-    async onSubmit({ server }) {
+    async onSubmit({ server, code }) {
       await changeServer(parseServerUrl(server) ?? server);
-      const inviteCode = findInviteCode(server);
+      const inviteCode = code || findInviteCode(server);
       if (inviteCode) updateSignIn({ inviteCode });
       navigation.popTo('SignInAddress');
     },
@@ -54,6 +56,12 @@ export function ServerAddressScreen({ navigation }: ScreenProps<'ServerAddress'>
           onPress={() => form.setValues({ server: defaultUrl })}
         />
       ) : null}
+      <CodeField
+        length={limits.invite_code_length}
+        label={t('common.optionalLabel', { label: t('auth.join.codeLabel') })}
+        onSubmitEditing={form.submit}
+        {...form.bindField('code')}
+      />
     </FormScreen>
   );
 }

@@ -58,24 +58,23 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
               {t('auth.tagline')}
             </Text>
           </View>
-          <View className="px-2">
-            {BENEFITS.map(({ key, icon, tone }) => (
-              <ListRow
-                key={key}
-                title={t(`auth.benefits.${key}.title`)}
-                subtitle={t(`auth.benefits.${key}.description`)}
-                leading={<IconCircle name={icon} tone={tone} size={46} />}
-              />
-            ))}
-          </View>
+          {hasInvite ? (
+            <ServerCard />
+          ) : (
+            <View className="px-2">
+              {BENEFITS.map(({ key, icon, tone }) => (
+                <ListRow
+                  key={key}
+                  title={t(`auth.benefits.${key}.title`)}
+                  subtitle={t(`auth.benefits.${key}.description`)}
+                  leading={<IconCircle name={icon} tone={tone} size={46} />}
+                />
+              ))}
+            </View>
+          )}
         </View>
       </ScrollView>
       <View className="px-5 py-2">
-        {hasInvite && (
-          <View className="pb-3">
-            <ServerCard />
-          </View>
-        )}
         <Button
           label={t('auth.continueWithAccount')}
           onPress={() => navigation.navigate(hasServer ? 'SignInAddress' : 'ServerAddress')}

@@ -79,7 +79,7 @@ export const members = {
       print_other: 'Print {{count, number}} slips',
       documentTitle: 'Invitations',
       instructions:
-        '{{school}} invites you to the Nipo app. Scan the square with your phone, or open:',
+        '{{school}} invites you to the Nipo app. Scan the QR code with your phone, or open:',
     },
   },
   invite: {

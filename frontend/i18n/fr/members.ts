@@ -82,7 +82,7 @@ export const members: typeof english.members = {
       print_other: 'Imprimer {{count, number}} coupons',
       documentTitle: 'Invitations',
       instructions:
-        '{{school}} vous invite sur l’application Nipo. Scannez le carré avec votre téléphone, ou ouvrez :',
+        '{{school}} vous invite sur l’application Nipo. Scannez le code QR avec votre téléphone, ou ouvrez :',
     },
   },
   invite: {

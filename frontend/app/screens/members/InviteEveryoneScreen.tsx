@@ -4,7 +4,15 @@ import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { InviteBatchPanel } from '@/components/members/InviteBatchPanel';
-import { EmptyState, SegmentedTabs, SelectField, StackScreen } from '@/components/ui';
+import {
+  EmptyState,
+  QueryBoundary,
+  SegmentedTabs,
+  SelectField,
+  SkeletonCards,
+  StackScreen,
+} from '@/components/ui';
+import { useClasses } from '@/hooks/pupils/classes/useClasses';
 import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import { useSchool } from '@/hooks/useMembership';
 
@@ -16,7 +24,9 @@ export function InviteEveryoneScreen({
 }: ScreenProps<'InviteEveryone'>): ReactElement {
   const { t } = useTranslation();
   const isForParents = route.params?.isForParents ?? false;
-  const classOptions = useClassOptions(useSchool().id);
+  const schoolId = useSchool().id;
+  const classQuery = useClasses(schoolId);
+  const classOptions = useClassOptions(schoolId);
   const [classId, setClassId] = useState<string>();
   const classOption = classOptions.find(({ value }) => value === classId) ?? classOptions[0];
 
@@ -28,21 +38,25 @@ export function InviteEveryoneScreen({
           value={isForParents ? 'parents' : 'teachers'}
           onChange={(value) => navigation.setParams({ isForParents: value === 'parents' })}
         />
-        {isForParents && (
+        {isForParents && classOption && (
           <SelectField
             label={t('members.batch.class')}
             options={classOptions}
-            value={classOption?.value}
+            value={classOption.value}
             onChange={setClassId}
           />
         )}
       </View>
       {isForParents && !classOption ? (
-        <EmptyState
-          icon="people"
-          title={t('members.batch.noClassTitle')}
-          message={t('members.batch.noClassMessage')}
-        />
+        <QueryBoundary query={classQuery} skeleton={<SkeletonCards />}>
+          {() => (
+            <EmptyState
+              icon="people"
+              title={t('members.batch.noClassTitle')}
+              message={t('members.batch.noClassMessage')}
+            />
+          )}
+        </QueryBoundary>
       ) : (
         <InviteBatchPanel classOption={isForParents ? classOption : undefined} />
       )}

@@ -12,7 +12,7 @@ import { updateSignIn } from '@/stores/signInStore';
 import storedEntries from '../../fixtures/storageFormat1.json';
 import { createFakeDeviceServices } from '../../support/fakeDeviceServices';
 import { advanceTime, getButton, pressButtons } from '../../support/interactions';
-import { buildErrorBody, mockApi } from '../../support/mockApi';
+import { buildErrorBody, listRequestBodies, mockApi } from '../../support/mockApi';
 import { listQueueStates } from '../../support/rollQueue';
 import { openStoredSession, readStorageText } from '../../support/session';
 
@@ -179,6 +179,24 @@ it.each([
 
   expect(screen.getByText('second.example.org')).toBeOnTheScreen();
   expect(screen.queryAllByRole('tab', { name: 'Phone' })).toHaveLength(tabCount);
+});
+
+it('sends a typed invite code with a number of the server’s country', async () => {
+  useSessionStore.setState({ serverUrl: null });
+  mockOtherServer();
+  const user = await startApp(undefined, { token: null });
+  await pressButtons(user, 'Continue with account');
+  await user.paste(screen.getByLabelText('Server address'), 'second.example.org');
+  await user.paste(screen.getByLabelText('Invite code (optional)'), 'k7m4xr');
+  await pressButtons(user, 'Connect');
+  await advanceTime();
+
+  await user.paste(screen.getByLabelText('Phone number'), '0712 345678');
+  await pressButtons(user, 'Send code');
+
+  expect(listRequestBodies('post')).toEqual([
+    { phone: '+254712345678', invite_code: 'K7M4XR', language: 'en' },
+  ]);
 });
 
 it('discards a sign-in that was abandoned for over an hour', async () => {
