@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Account, Language, Membership } from '@/services/api/generated';
+import { calibrateTimeZone } from '@/utils/domain/dates';
 
 /** A signed-in user on one server. */
 export interface ServerSession {
@@ -38,6 +39,12 @@ export const useSessionStore = create<SessionState>()(
     },
   ),
 );
+
+useSessionStore.subscribe(({ account }) => {
+  for (const { school, utc_offset } of account?.memberships ?? []) {
+    if (utc_offset) calibrateTimeZone(school.timezone, utc_offset);
+  }
+});
 
 export function selectMembership(state: SessionState): Membership | undefined {
   const memberships = state.account?.memberships ?? [];

@@ -3,6 +3,8 @@
 import dayjs from 'dayjs';
 import isoWeek from 'dayjs/plugin/isoWeek';
 
+import type { UtcOffset } from '@/services/api/generated';
+
 dayjs.extend(isoWeek);
 
 export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
@@ -36,12 +38,44 @@ function getTimeZoneFormat(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** dayjs's timezone plugin parses toLocaleString output, which Hermes cannot. */
-export function getLocalDateTime(instant: number | string, timeZone: string): LocalDateTime {
+function applyPhoneTimeZone(instant: number | string, timeZone: string): LocalDateTime {
   const parts = getTimeZoneFormat(timeZone).formatToParts(new Date(instant));
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+function applyUtcOffset(instant: number | string, offsetMinutes: number): LocalDateTime {
+  const text = new Date(new Date(instant).getTime() + offsetMinutes * 60_000).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
+function matchesPhoneTimeZone(timeZone: string, { instant, minutes }: UtcOffset): boolean {
+  try {
+    return applyPhoneTimeZone(instant, timeZone).time === applyUtcOffset(instant, minutes).time;
+  } catch {
+    // Hermes throws on a time zone that the phone does not know.
+    return false;
+  }
+}
+
+const fixedOffsetMinutesByTimeZone = new Map<string, number>();
+
+/**
+ * The server's utcOffset replaces the phone's rules for timeZone if they are missing or outdated.
+ * Rules that agree with it stay in use, because they follow daylight saving time offline.
+ */
+export function calibrateTimeZone(timeZone: string, utcOffset: UtcOffset): void {
+  if (matchesPhoneTimeZone(timeZone, utcOffset)) fixedOffsetMinutesByTimeZone.delete(timeZone);
+  else fixedOffsetMinutesByTimeZone.set(timeZone, utcOffset.minutes);
+}
+
+export function getLocalDateTime(instant: number | string, timeZone: string): LocalDateTime {
+  const offsetMinutes = fixedOffsetMinutesByTimeZone.get(timeZone);
+  return offsetMinutes === undefined
+    ? applyPhoneTimeZone(instant, timeZone)
+    : applyUtcOffset(instant, offsetMinutes);
 }
 
 export function addDays(date: string, dayCount: number): string {

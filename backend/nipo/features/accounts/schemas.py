@@ -1,4 +1,5 @@
 from typing import Annotated
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
@@ -22,6 +23,13 @@ class PushTokenUpdate(RequestModel):
     )
 
 
+class UtcOffsetResponse(ResponseModel):
+    """The school's time is `minutes` ahead of UTC at `instant`, which is noon of its today."""
+
+    minutes: int
+    instant: datetime
+
+
 class MembershipResponse(ResponseModel):
     """An active member row of the caller; id is the member id."""
 
@@ -32,6 +40,7 @@ class MembershipResponse(ResponseModel):
     phone: str | None
     sms_enabled: bool
     school: SchoolResponse
+    utc_offset: UtcOffsetResponse | None = None
     child_ids: list[UUID] = Field(default=[])
     supervised_class_ids: list[UUID] = Field(default=[])
 

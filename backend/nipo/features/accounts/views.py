@@ -1,3 +1,5 @@
+from datetime import UTC, timedelta
+
 from apiflask import APIBlueprint
 
 from nipo.access.caller import get_caller
@@ -8,11 +10,13 @@ from nipo.features.accounts.schemas import (
     AccountUpdate,
     MembershipResponse,
     PushTokenUpdate,
+    UtcOffsetResponse,
 )
 from nipo.features.members.deletion_requests.services import request_account_deletion
 from nipo.features.members.parent_links.queries import fetch_linked_pupils
 from nipo.features.members.supervisors.queries import fetch_supervised_class_ids
 from nipo.features.schools.services import can_create_school
+from nipo.integrations.clock import get_local_now
 from nipo.models import User
 
 blueprint = APIBlueprint("accounts", __name__)
@@ -55,11 +59,19 @@ def set_push_token(json_data: PushTokenUpdate) -> str:
     return ""
 
 
+def _build_utc_offset(timezone: str) -> UtcOffsetResponse:
+    # A fixed time keeps the response the same all day.
+    noon = get_local_now(timezone).replace(hour=12, minute=0, second=0, microsecond=0)
+    offset = noon.replace(tzinfo=UTC) - noon
+    return UtcOffsetResponse(minutes=offset // timedelta(minutes=1), instant=noon.astimezone(UTC))
+
+
 def _build_account_response(user: User) -> AccountResponse:
     memberships = [MembershipResponse.model_validate(member) for member in get_caller().members]
     supervised_class_ids = fetch_supervised_class_ids(get_caller())
     children = fetch_linked_pupils([membership.id for membership in memberships])
     for membership in memberships:
+        membership.utc_offset = _build_utc_offset(membership.school.timezone)
         membership.child_ids = [child.id for child in children[membership.id]]
         membership.supervised_class_ids = supervised_class_ids[membership.id]
     return AccountResponse(

@@ -112,6 +112,21 @@ def test_update_school_applies_the_new_countrys_time_zone(admin_client, school, 
     assert (row.timezone, str(row.counts_as_of_date)) == ("Africa/Nairobi", "2027-02-26")
 
 
+@pytest.mark.parametrize(
+    ("timezone", "expected_minutes", "expected_time"),
+    [("Africa/Juba", 120, "10:00"), ("Atlantic/Cape_Verde", -60, "13:00")],
+)
+def test_membership_has_the_schools_utc_offset(
+    admin_client, school, timezone, expected_minutes, expected_time
+):
+    patch_school(admin_client, school, timezone=timezone)
+
+    [membership] = admin_client.get("/me").json["memberships"]
+
+    expected_instant = f"{TODAY}T{expected_time}:00Z"
+    assert membership["utc_offset"] == {"minutes": expected_minutes, "instant": expected_instant}
+
+
 def test_update_school_recounts_a_wider_alert_window(admin_client, school, slot, pupil):
     create_roll(slot, TODAY - timedelta(days=21), absent=[pupil])
 
