@@ -1,6 +1,10 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { vars } from 'nativewind';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import { type ColorScheme, FONT_FAMILIES, PALETTES } from './tokens';
 
@@ -17,22 +21,25 @@ export function buildColorVariables(scheme: ColorScheme): ReturnType<typeof vars
   );
 }
 
+/** Paper's Babel plugin does not map MD3DarkTheme, so importing it would bundle every component. */
 export function buildPaperTheme(scheme: ColorScheme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = PALETTES[scheme];
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: palette.accent,
       background: palette.page,
       surface: palette.card,
       surfaceVariant: palette.control,
+      surfaceDisabled: palette.control,
       onSurface: palette.foreground,
       onSurfaceVariant: palette.muted,
+      onSurfaceDisabled: palette.muted,
       outline: palette.outline,
       error: palette.danger,
       backdrop: 'rgba(0, 0, 0, 0.6)',
