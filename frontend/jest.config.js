@@ -17,7 +17,7 @@ const UNTRANSPILED_PACKAGES = [
 /** Android runs every test. iOS repeats those of the code that differs by platform. */
 const TEST_PATTERNS = {
   android: ['**/*'],
-  ios: ['app/*', 'notifications/*', 'platform/*', 'services/device/*', 'ui/*'],
+  ios: ['app/*', 'notifications/*', 'platform/!(*.android)', 'services/device/*', 'ui/*'],
 };
 
 function buildProject(platform) {
@@ -47,4 +47,8 @@ function buildProject(platform) {
 }
 
 /** @type {import('jest').Config} */
-module.exports = { projects: ['android', 'ios'].map(buildProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(buildProject),
+  globalSetup: '<rootDir>/tests/support/compileStyles.js',
+  testTimeout: 60_000,
+};

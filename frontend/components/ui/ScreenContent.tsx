@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, type RefreshControlProps, ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { usePalette } from '@/hooks/useTheme';
@@ -55,15 +56,20 @@ export function ScreenList<Item>({
   pagination,
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
+  // The keyboard covers the list's end, and automaticallyAdjustKeyboardInsets is iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+
   function loadNextPage(): void {
     if (pagination?.hasNextPage && !pagination.isFetching) pagination.fetchNextPage();
   }
 
   return (
     <FlashList
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={{
+        ...CONTENT_STYLE,
+        paddingBottom: CONTENT_STYLE.paddingBottom + keyboardHeight,
+      }}
       ItemSeparatorComponent={RowGap}
-      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // The default would scroll past rows that a refetch or a search inserts at the top.

@@ -1,3 +1,5 @@
+import './nativeStyles';
+
 import { render, userEvent } from '@testing-library/react-native';
 
 import { AppProviders } from '@/app/AppProviders';

@@ -1,3 +1,5 @@
+import './nativeStyles';
+
 import { act, render, userEvent } from '@testing-library/react-native';
 
 import { AppProviders } from '@/app/AppProviders';
