@@ -36,10 +36,11 @@ const releaseConfig: Partial<ExpoConfig> = {
     googleServicesFile: GOOGLE_SERVICES_JSON,
     // The phone caches pupil data.
     allowBackup: false,
+    // WorkManager reschedules the background task after a reboot.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
@@ -66,7 +67,11 @@ const releaseConfig: Partial<ExpoConfig> = {
     },
   },
   plugins: [
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    './plugins/withConnectionPing',
+    './plugins/withSkiaHeaderPaths',
+    'expo-background-task',
+    // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic', enableSceneSupport: true } }],
     ['expo-font', { fonts: FONT_PATHS }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [

@@ -9,4 +9,9 @@ module.exports = {
   platforms: ['android', 'ios', 'web'],
   android: { package: BUNDLE_ID },
   ios: { bundleIdentifier: BUNDLE_ID },
+  plugins: [
+    'expo-background-task',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    '../../frontend/plugins/withConnectionPing',
+  ],
 };
