@@ -27,6 +27,8 @@ const phoneServices: DeviceServices = {
   filePicker: nativeFilePicker,
   sharing: nativeSharing,
   push: fakePush,
+  // Expo Go and browsers run no background task.
+  backgroundTask: { schedule: async () => {}, cancel: async () => {} },
   DateTimePicker: NativeDateTimePicker,
 };
 

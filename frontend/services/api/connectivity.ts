@@ -19,3 +19,9 @@ export function monitorConnectivity(): void {
     return () => subscription.remove();
   });
 }
+
+/** A suspended app can have missed a change of network. */
+export async function refreshConnectivity(): Promise<void> {
+  const { isConnected } = await NetInfo.refresh();
+  onlineManager.setOnline(isConnected !== false);
+}

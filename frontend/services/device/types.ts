@@ -83,6 +83,12 @@ export interface PushService {
   subscribeToTaps(onTap: (push: TappedPush) => void): () => void;
 }
 
+/** A task that the system repeats while it has a network, even when the app is closed. */
+export interface BackgroundTask {
+  schedule(): Promise<void>;
+  cancel(): Promise<void>;
+}
+
 /** What only a phone can do. An entry point provides the implementations. */
 export interface DeviceServices {
   tokenStorage: TokenStorage;
@@ -90,5 +96,6 @@ export interface DeviceServices {
   filePicker: FilePicker;
   sharing: DocumentSharing;
   push: PushService;
+  backgroundTask: BackgroundTask;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -27,6 +27,11 @@ export function selectUnsentMessages({ unsentMessages }: OfflineStore): UnsentMe
   );
 }
 
+export function selectHasQueuedUploads(store: OfflineStore): boolean {
+  const hasQueuedMessage = selectUnsentMessages(store).some(({ refusal }) => !refusal);
+  return hasQueuedMessage || selectQueuedSubmissions(store).length > 0;
+}
+
 export function selectDraftStatuses(
   { drafts }: OfflineStore,
   lesson: Lesson,

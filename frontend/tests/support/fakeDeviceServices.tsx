@@ -46,6 +46,7 @@ export function createFakeDeviceServices() {
       unregister: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },
+    backgroundTask: { schedule: jest.fn(async () => {}), cancel: jest.fn(async () => {}) },
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -4,6 +4,7 @@ import { useAccount } from '@/hooks/useMembership';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { i18n } from '@/i18n';
 import { translateErrorCode } from '@/services/api/errors';
+import { startBackgroundScheduling } from '@/services/backgroundSync';
 import { type OfflineStore, offlineStore } from '@/services/offline/offlineStore';
 import { startSyncScheduler } from '@/services/offline/syncScheduler';
 import { showToast } from '@/stores/toastStore';
@@ -34,6 +35,7 @@ export function useOfflineSync(): void {
 
   // A new membership restarts the scheduler, which downloads that membership's data.
   useEffect(() => (session ? startSyncScheduler(session) : undefined), [session, memberships]);
+  useEffect(() => startBackgroundScheduling(), []);
   useEffect(() => offlineStore.subscribe(announceOutcomes), []);
   useEffect(() => offlineStore.subscribe(announceMessageRefusals), []);
 }
