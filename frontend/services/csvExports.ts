@@ -49,6 +49,7 @@ async function shareCsv(
     });
   } catch (error) {
     if (!(error instanceof DownloadError)) throw error;
+    if (error.isTimeout) throw new ApiError('timeout');
     // The HTTP client ends the session if the Nipo server, and not a proxy, refuses the token.
     if (error.status === HttpStatusCode.Unauthorized) await refreshAccount();
     const isForbidden = error.status === HttpStatusCode.Forbidden;

@@ -1,9 +1,10 @@
-import { AxiosError, HttpStatusCode } from 'axios';
+import { type AxiosError, HttpStatusCode } from 'axios';
 
 import { i18n } from '@/i18n';
 import { english } from '@/i18n/en';
 
 import type { ErrorBody } from './generated';
+import { isTimeout } from './requestTiming';
 
 /** A failed request. It holds no URL, header or request body. */
 export class ApiError extends Error {
@@ -26,14 +27,15 @@ function isErrorBody(data: unknown): data is ErrorBody {
 }
 
 /** A response without Nipo's error body comes from a proxy or a carrier: it is a network error. */
-export function convertAxiosError({ code, response }: AxiosError): ApiError {
+export function convertAxiosError(error: AxiosError): ApiError {
+  const { response } = error;
   if (response && isErrorBody(response.data)) {
     const { data, status } = response;
     // A missing id answers 403, so only an older server lacks a route that the app requests.
     const errorCode = data.code === 'route_not_found' ? 'server_outdated' : data.code;
     return new ApiError(errorCode, status, data.fields, data.details);
   }
-  return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+  return new ApiError(isTimeout(error) ? 'timeout' : 'network');
 }
 
 export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
@@ -77,7 +79,13 @@ export function translateErrorCode({ code, details }: Pick<ErrorBody, 'code' | '
   return i18n.t(`errors.${isTranslatedCode(code) ? code : 'unknown'}`, { replace: details });
 }
 
+/** Native modules report it in the message only: SQLite's, or that of errno ENOSPC. */
+function isStorageFullError(error: unknown): boolean {
+  return error instanceof Error && /disk is full|No space left/.test(error.message);
+}
+
 export function getErrorMessage(error: unknown): string {
+  if (isStorageFullError(error)) return i18n.t('errors.phone_storage_full');
   return error instanceof ApiError ? translateErrorCode(error) : i18n.t('errors.unknown');
 }
 

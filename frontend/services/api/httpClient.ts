@@ -15,6 +15,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { ApiError, convertAxiosError } from './errors';
 import { client } from './generated/client.gen';
 import limits from './generated/limits.json';
+import { recordDeadline } from './requestTiming';
 
 export const httpClient = create({
   headers: { 'Nipo-API': limits.api_version },
@@ -66,6 +67,7 @@ async function handleRequestError(error: unknown): Promise<never> {
   throw apiError;
 }
 
+httpClient.interceptors.request.use(recordDeadline);
 httpClient.interceptors.request.use((config) => {
   if (isForActiveServer(config)) config.headers.Authorization ??= getSessionAuthorization();
   return config;

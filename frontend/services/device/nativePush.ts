@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 
-import type { PushPermission, PushService } from './types';
+import type { PushPermission, PushService, TappedPush } from './types';
 
 /** app.config.ts names this as the default channel. */
 const ANDROID_CHANNEL_ID = 'alerts';
@@ -25,6 +25,12 @@ function convertPermission({
   // Android can hold the runtime permission while the app's notifications are disabled.
   if (granted) return status === 'denied' ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** On iOS, content.data holds only what Expo's push service nests under `body`. */
+function convertPush({ content, trigger }: Notifications.NotificationRequest): TappedPush {
+  const apnsPayload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return { title: content.title, data: apnsPayload ?? content.data ?? {} };
 }
 
 /** Android 13 shows the permission prompt only after a channel exists. */
@@ -50,8 +56,7 @@ export const nativePush: PushService = {
   subscribeToTaps(onTap) {
     function handleTap({ notification }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      const { title, data } = notification.request.content;
-      onTap({ title, data: data ?? {} });
+      onTap(convertPush(notification.request));
     }
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) handleTap(launchResponse);

@@ -10,8 +10,9 @@ import type { DocumentSharing, FileDownload } from './types';
 
 const A4_SIZES = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
 const SHARED_DIRECTORY = 'shared';
-/** Where expo-print and expo-document-picker write their files. */
-const LIBRARY_DIRECTORIES = ['Print', 'DocumentPicker'];
+// Where expo-print and expo-document-picker write their files.
+const PRINT_DIRECTORY = 'Print';
+const PICKER_DIRECTORY = 'DocumentPicker';
 
 function deleteCacheDirectory(name: string): void {
   const directory = new Directory(Paths.cache, name);
@@ -28,9 +29,13 @@ function prepareSharedFile(fileName: string): File {
 
 async function renderPdf({ fileName, html, orientation }: HtmlDocument): Promise<File> {
   // Android's WebView otherwise applies the phone's font scale, which would overflow the pages.
-  const { uri } = await printToFileAsync({ html, ...A4_SIZES[orientation], textZoom: 100 });
+  const options = { html, ...A4_SIZES[orientation], textZoom: 100 };
+  // In Android's Expo Go, the rendered file is outside the directories that the app may access.
+  const { base64 } = await printToFileAsync({ ...options, base64: true });
+  if (!base64) throw new Error('printToFileAsync returned no base64 content');
+  deleteCacheDirectory(PRINT_DIRECTORY);
   const file = prepareSharedFile(`${fileName}.pdf`);
-  await new File(uri).move(file);
+  file.write(base64, { encoding: 'base64' });
   return file;
 }
 
@@ -64,9 +69,20 @@ async function downloadFile(download: FileDownload): Promise<File> {
   } catch (error) {
     // Android keeps the part that it has received.
     deleteCacheDirectory(SHARED_DIRECTORY);
-    // expo-file-system reports the HTTP status in the message only.
+    // expo-file-system reports the HTTP status and a timeout in the message only.
     const status = /has status:? (\d+)/.exec(String(error))?.[1];
-    throw new DownloadError(status ? Number(status) : undefined);
+    const isTimeout = /timeout|timed out/i.test(String(error));
+    throw new DownloadError(status ? Number(status) : undefined, isTimeout);
+  }
+}
+
+/** Android aborts after 10 s without data. A retry downloads the whole file again, so there is one. */
+async function downloadWithRetry(download: FileDownload): Promise<File> {
+  try {
+    return await downloadFile(download);
+  } catch (error) {
+    if (!(error instanceof DownloadError && error.isTimeout)) throw error;
+    return downloadFile(download);
   }
 }
 
@@ -88,12 +104,12 @@ export const nativeSharing: DocumentSharing = {
     await shareAsync(file.uri, { mimeType });
   },
   async shareDownload(download) {
-    await shareAsync((await downloadFile(download)).uri, { mimeType: download.mimeType });
+    await shareAsync((await downloadWithRetry(download)).uri, { mimeType: download.mimeType });
   },
   async shareText(message) {
     await Share.share({ message });
   },
   async deleteCachedFiles() {
-    [SHARED_DIRECTORY, ...LIBRARY_DIRECTORIES].forEach(deleteCacheDirectory);
+    [SHARED_DIRECTORY, PRINT_DIRECTORY, PICKER_DIRECTORY].forEach(deleteCacheDirectory);
   },
 };

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { createClass, getAccount, listClasses } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -22,6 +24,15 @@ it('limits a request to 15 seconds', async () => {
 
   await expect(listClasses()).rejects.toMatchObject({ code: 'timeout' });
   expect(mockApi.history.get[0].timeout).toBe(15_000);
+});
+
+it('reports Android’s network error after 15 seconds as a timeout', async () => {
+  mockApi.onGet().reply((config) => {
+    jest.advanceTimersByTime(15_000);
+    return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+  });
+
+  await expect(listClasses()).rejects.toMatchObject({ code: 'timeout' });
 });
 
 it('ends the session and clears the cache on a 401', async () => {

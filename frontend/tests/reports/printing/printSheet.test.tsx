@@ -92,6 +92,12 @@ it.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+it('shows a timeout for a stalled download', async () => {
+  await startExport(() => Promise.reject(new DownloadError(undefined, true)));
+
+  expect(await screen.findByText(getTranslation('errors.timeout'))).toBeOnTheScreen();
+});
+
 it('ends the session when the export returns 401', async () => {
   mockApi.onGet('/me').reply(401, buildErrorBody('unauthorized'));
 

@@ -37,3 +37,15 @@ it('removes the message of an uncaught error', () => {
   const [error] = crashlyticsHandler.mock.lastCall;
   expect(error.message + error.stack).not.toContain('Awa');
 });
+
+it('records a rejection that Hermes reports as unhandled, without its message', () => {
+  getApps.mockReturnValue([{ name: '[DEFAULT]' }]);
+  const enablePromiseRejectionTracker = jest.fn();
+  globalThis.HermesInternal = { enablePromiseRejectionTracker };
+  createCrashlyticsReporter();
+
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(1, new TypeError('cannot read Awa Diallo'));
+
+  expect(recordError).toHaveBeenCalledWith('crashlytics', new Error('TypeError'));
+});

@@ -4,44 +4,11 @@ import { shareAsync } from 'expo-sharing';
 
 import { nativeSharing } from '@/services/device/nativeSharing';
 
-const mockFiles = new Map();
+import { cachedFiles } from '../../support/fileModules';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock('expo-file-system', () => jest.requireActual('../../support/fileModules').fileSystem);
+jest.mock('expo-print', () => jest.requireActual('../../support/fileModules').print);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-  }
-  class MockDirectory extends Entry {
-    get exists() {
-      return this.listFileUris().length > 0;
-    }
-    listFileUris() {
-      return [...mockFiles.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
-    }
-    create() {}
-    delete() {
-      this.listFileUris().forEach((uri) => mockFiles.delete(uri));
-    }
-  }
-  class MockFile extends Entry {
-    static downloadFileAsync = jest.fn();
-    write(content) {
-      mockFiles.set(this.uri, content);
-    }
-    async move(destination) {
-      destination.write(mockFiles.get(this.uri));
-      mockFiles.delete(this.uri);
-    }
-    open() {
-      const bytes = new TextEncoder().encode(mockFiles.get(this.uri));
-      return { readBytes: (length) => bytes.slice(0, length), close() {} };
-    }
-  }
-  return { Directory: MockDirectory, File: MockFile, FileMode: {}, Paths: { cache: 'cache' } };
-});
 
 const DOCUMENT = { fileName: 'Register - 6/A', html: '<p>Fatou</p>', orientation: 'landscape' };
 const PDF_URI = 'cache/shared/Register - 6-A.pdf';
@@ -66,14 +33,7 @@ function rejectPrinting(code) {
   printAsync.mockRejectedValueOnce(Object.assign(new Error(code), { code }));
 }
 
-beforeEach(() => {
-  mockFiles.clear();
-  shareAsync.mockClear();
-  printToFileAsync.mockImplementation(async () => {
-    mockFiles.set('cache/Print/1.pdf', '%PDF');
-    return { uri: 'cache/Print/1.pdf' };
-  });
-});
+beforeEach(() => cachedFiles.clear());
 
 it('prints on A4 at a fixed text size', async () => {
   await nativeSharing.printDocument(DOCUMENT);
@@ -83,6 +43,7 @@ it('prints on A4 at a fixed text size', async () => {
     width: 842,
     height: 595,
     textZoom: 100,
+    base64: true,
   });
   expect(printAsync).toHaveBeenCalledWith({ uri: PDF_URI, orientation: 'landscape' });
 });
@@ -109,7 +70,7 @@ it('keeps only the file that was shared last', async () => {
   await nativeSharing.shareFile({ fileName: 'list.csv', mimeType: 'text/csv', content: 'a' });
   await nativeSharing.sharePdf(DOCUMENT);
 
-  expect([...mockFiles.keys()]).toEqual([PDF_URI]);
+  expect([...cachedFiles.keys()]).toEqual([PDF_URI]);
 });
 
 it('downloads to a file and shares it', async () => {
@@ -129,14 +90,14 @@ it('downloads to a file and shares it', async () => {
 
 it.each([
   ['a carrier’s top-up page', '<html>', undefined],
-  ['an interrupted download', '\ufeffSchool,Cl', new Error('timeout')],
+  ['an interrupted download', '\ufeffSchool,Cl', new Error('unexpected end of stream')],
 ])('neither shares nor keeps %s', async (_description, content, error) => {
   mockDownload(content, error);
 
   await expect(nativeSharing.shareDownload(DOWNLOAD)).rejects.toThrow('download failed');
 
   expect(shareAsync).not.toHaveBeenCalled();
-  expect(mockFiles.size).toBe(0);
+  expect(cachedFiles.size).toBe(0);
 });
 
 it.each([
@@ -148,12 +109,32 @@ it.each([
   await expect(nativeSharing.shareDownload(DOWNLOAD)).rejects.toMatchObject({ status: 403 });
 });
 
+describe('a stalled download', () => {
+  const timeoutError = new Error('java.net.SocketTimeoutException: timeout');
+
+  it('is shared after a retry', async () => {
+    mockDownload('\ufeffSchool,Class');
+    File.downloadFileAsync.mockRejectedValueOnce(timeoutError);
+
+    await nativeSharing.shareDownload(DOWNLOAD);
+
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('is a timeout when the retry also stalls', async () => {
+    mockDownload('', timeoutError);
+
+    await expect(nativeSharing.shareDownload(DOWNLOAD)).rejects.toMatchObject({ isTimeout: true });
+    expect(File.downloadFileAsync).toHaveBeenCalledTimes(2);
+  });
+});
+
 it('deletes shared, rendered and picked files, and no other', async () => {
   for (const directory of ['shared', 'Print', 'DocumentPicker', 'fonts']) {
-    mockFiles.set(`cache/${directory}/file`, '');
+    cachedFiles.set(`cache/${directory}/file`, '');
   }
 
   await nativeSharing.deleteCachedFiles();
 
-  expect([...mockFiles.keys()]).toEqual(['cache/fonts/file']);
+  expect([...cachedFiles.keys()]).toEqual(['cache/fonts/file']);
 });
