@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { ProfileSheet } from '@/components/members/ProfileSheet';
 import { Avatar, Card, IconButton, Text } from '@/components/ui';
 import { useAccount, useMembership } from '@/hooks/useMembership';
-import { formatPhone } from '@/utils/domain/phones';
 import { formatAddress } from '@/utils/domain/addresses';
+import { formatPhone } from '@/utils/domain/phones';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
