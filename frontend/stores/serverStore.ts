@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export const VERSION_MISMATCHES = ['app_outdated', 'server_outdated'] as const;
 
-export type VersionMismatch = (typeof VERSION_MISMATCHES)[number];
+type VersionMismatch = (typeof VERSION_MISMATCHES)[number];
 
 interface ServerState {
   /** The build's own server. */
