@@ -41,7 +41,8 @@ async function addClassOfThirty(page: Page) {
 
 /** Returns the invite code. */
 async function inviteTeacher(page: Page) {
-  await pressButton(page, 'Invite your first teacher');
+  await pressButton(page, /Invite teachers/);
+  await pressButton(page, 'Invite a new teacher');
   await fillField(page, 'Teacher’s name', 'Mariama Ndiaye');
   await pressButton(page, 'Continue');
   const code = await readInviteCode(page);
@@ -50,7 +51,10 @@ async function inviteTeacher(page: Page) {
 }
 
 async function addSlot(page: Page) {
-  await pressButton(page, 'Add the first lesson');
+  await pressButton(page, 'Set up the roll');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Add the timetable');
+  await pressButton(page, 'Add lessons one by one');
   await pressButton(page, 'Add a lesson: Thursday, 10:00–11:00');
   await pressButton(page, 'Mathematics');
   await selectOption(page, 'Teacher', 'Mariama Ndiaye');

@@ -140,3 +140,15 @@ export async function navigateTo(page: Page, routeName: string, params?: object)
   await page.waitForFunction(() => globalThis.navigationRef?.isReady());
   await page.evaluate((route) => globalThis.navigationRef.navigate(...route), [routeName, params]);
 }
+
+/** Counts each click, and each text field that is filled, since a finger would tap it first. */
+export async function countTaps(page: Page, action: () => Promise<void>) {
+  await page.evaluate(() => {
+    globalThis.tapCount = 0;
+    for (const type of ['pointerdown', 'input']) {
+      document.addEventListener(type, () => (globalThis.tapCount += 1), { capture: true });
+    }
+  });
+  await action();
+  return page.evaluate(() => globalThis.tapCount);
+}

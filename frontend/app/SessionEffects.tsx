@@ -1,5 +1,6 @@
 import { useLanguageSync } from '@/hooks/accounts/settings/useLanguageSync';
 import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';
+import { useRegisterWording } from '@/hooks/timetable/registers/useRegisterWording';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 
@@ -11,6 +12,7 @@ import { useNotificationTaps } from './navigation/useNotificationTaps';
 export function SessionEffects(): null {
   const accountUpdatedAt = useAccountRefresh();
   useLanguageSync(accountUpdatedAt);
+  useRegisterWording();
   useInterruptedScreens();
   useStoredInvite();
   useOfflineSync();

@@ -29,7 +29,11 @@ function ParentTimetable(): ReactElement {
   const children = useChildren();
   const [firstChoice, ...otherChoices] = (children.data ?? [])
     .filter(({ withdrawn }) => !withdrawn)
-    .map(({ id, first_name, class_id }) => ({ id, label: first_name, filter: { class_id } }));
+    .map(({ id, first_name, class_id }) => ({
+      id,
+      label: first_name,
+      filter: { class_id, pupil_id: id },
+    }));
 
   if (firstChoice) return <TimetableTab choices={[firstChoice, ...otherChoices]} />;
   return (

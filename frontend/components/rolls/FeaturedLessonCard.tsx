@@ -6,7 +6,9 @@ import { SubmissionBadge } from '@/components/rolls/sync/SubmissionBadge';
 import { Badge, Button, Card, Text } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
-import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
+import { addDays } from '@/utils/domain/dates';
+import { listLessonEnrollments } from '@/utils/domain/groups';
+import { listEarlierRolls } from '@/utils/domain/rolls';
 import type { HomeLesson } from '@/utils/domain/teacherHome';
 import { formatTimeRange } from '@/utils/formatting/dates';
 import { formatLessonTitle, formatRoom } from '@/utils/formatting/rolls';
@@ -22,6 +24,14 @@ export function FeaturedLessonCard({ lesson, onPress }: FeaturedLessonCardProps)
   const { slot, date, timing, isSubstitution } = lesson;
   const hasDraft = useHasDraft(lesson);
   const roster = useOfflineStore(({ rosters }) => rosters[slot.class_id]?.data);
+  const yesterdaysRoll = useOfflineStore(({ savedRolls }) => {
+    if (!slot.register_kind) return undefined;
+    const [roll] = listEarlierRolls(savedRolls[slot.school_id]?.data.items ?? [], lesson);
+    return roll?.date === addDays(date, -1) ? roll : undefined;
+  });
+  const pupilCount = roster ? listLessonEnrollments(roster, lesson).length : 0;
+  const absentCount = yesterdaysRoll?.absent_pupil_ids.length ?? 0;
+  const time = slot.register_kind ? slot.start : formatTimeRange(slot);
 
   return (
     <Card outline="primary" className="gap-3">
@@ -29,7 +39,7 @@ export function FeaturedLessonCard({ lesson, onPress }: FeaturedLessonCardProps)
         <Badge
           icon="time"
           tone="accent"
-          label={joinDetails(t(`rolls.home.timing.${timing}`), formatTimeRange(slot))}
+          label={joinDetails(t(`rolls.home.timing.${timing}`), time)}
         />
         {lesson.submissionState ? (
           <SubmissionBadge state={lesson.submissionState} />
@@ -45,7 +55,8 @@ export function FeaturedLessonCard({ lesson, onPress }: FeaturedLessonCardProps)
           {joinDetails(
             isSubstitution && t('rolls.home.substitution'),
             slot.room && formatRoom(slot.room),
-            roster && t('common.pupilCount', { count: listEnrollmentsOn(roster, date).length }),
+            pupilCount > 0 && t('common.pupilCount', { count: pupilCount }),
+            absentCount > 0 && t('registers.absentYesterday', { count: absentCount }),
           )}
         </Text>
       </View>

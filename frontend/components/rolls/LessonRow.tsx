@@ -6,7 +6,7 @@ import { SubmissionBadge } from '@/components/rolls/sync/SubmissionBadge';
 import { Badge, ListRow } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import type { HomeLesson } from '@/utils/domain/teacherHome';
-import { formatRoom, formatStatusCounts } from '@/utils/formatting/rolls';
+import { formatRoom, formatStatusCounts, formatSubject } from '@/utils/formatting/rolls';
 import { joinDetails } from '@/utils/formatting/text';
 
 import { LessonTimes } from './LessonTimes';
@@ -38,7 +38,9 @@ export function LessonRow({ lesson, showsTeacher, onPress }: LessonRowProps): Re
   const { t } = useTranslation();
   const { slot, statuses, cancellationReason, isSubstitution, replacement } = lesson;
   const hasDraft = useHasDraft(lesson);
-  const roomOrSubject = slot.room ? formatRoom(slot.room) : slot.subject;
+  const roomOrSubject = slot.room
+    ? formatRoom(slot.room)
+    : formatSubject({ ...slot, group_name: null });
   const description = showsTeacher ? slot.teacher_name : roomOrSubject;
   const details = statuses ? formatStatusCounts(statuses) : description;
   const replacementLabel =
@@ -47,7 +49,7 @@ export function LessonRow({ lesson, showsTeacher, onPress }: LessonRowProps): Re
   return (
     <ListRow
       isOutlined
-      title={showsTeacher ? slot.subject : slot.class_name}
+      title={showsTeacher ? formatSubject(slot) : joinDetails(slot.class_name, slot.group_name)}
       subtitle={joinDetails(
         isSubstitution && t('rolls.home.substitution'),
         replacementLabel,

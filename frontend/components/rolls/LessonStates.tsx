@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmissionNotice } from '@/components/rolls/sync/SubmissionNotice';
 import { Button, EmptyState, ScreenScrollView } from '@/components/ui';
-import type { EditableRoll } from '@/hooks/rolls/useRoll';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePermissions } from '@/hooks/usePermissions';
 import { deleteLessonCancellationMutation } from '@/services/api/generated';
 import { showErrorToast } from '@/services/errorReporting';
 import { deleteSubmission } from '@/services/offline/rollQueue';
+import type { EditableRoll } from '@/utils/domain/editableRoll';
 import type { Lesson } from '@/utils/domain/rolls';
 import type { LocalSubmission } from '@/utils/domain/submissions';
 

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 
 import { Button, MoreActionsButton, type SheetAction } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
-import type { EditableRoll } from '@/hooks/rolls/useRoll';
 import { useRollDeletion } from '@/hooks/rolls/useRollDeletion';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useRollSubmission } from '@/hooks/rolls/useRollSubmission';
 import { showErrorToast } from '@/services/errorReporting';
 import { deleteDraft } from '@/services/offline/rollQueue';
+import type { EditableRoll } from '@/utils/domain/editableRoll';
 import { formatLessonTitle } from '@/utils/formatting/rolls';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { RollQuestionSheet } from './RollQuestionSheet';
 
@@ -69,11 +70,20 @@ function RollMenuButton({
   return <MoreActionsButton title={formatLessonTitle(lesson.slot)} actions={actions} />;
 }
 
-export function RollButtons({ rollLesson, roll }: RollButtonsProps): ReactElement {
+/** onContinue replaces the submission, for a step that precedes the roll. */
+export function RollButtons({
+  rollLesson,
+  roll,
+  onContinue,
+}: RollButtonsProps & { onContinue?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { lesson, refusalMessage } = rollLesson;
   const submitter = useRollSubmission(lesson, roll);
   const { isDeleting, confirmDeletion } = useRollDeletion(lesson, roll.savedRevision);
+  const nextSlot = submitter.nextLesson?.slot;
+  const submitLabel = nextSlot
+    ? t('groups.submitAndContinue', { name: joinDetails(nextSlot.class_name, nextSlot.group_name) })
+    : t('rolls.submit');
   return (
     <View className="flex-row items-center gap-2">
       <RollMenuButton
@@ -83,11 +93,11 @@ export function RollButtons({ rollLesson, roll }: RollButtonsProps): ReactElemen
         onDelete={confirmDeletion}
       />
       <Button
-        label={t('rolls.submit')}
+        label={onContinue ? t('common.continue') : submitLabel}
         className="flex-1"
         isBusy={submitter.isSubmitting || isDeleting}
         isDisabled={refusalMessage !== undefined || roll.pupils.length === 0}
-        onPress={submitter.submitDraft}
+        onPress={onContinue ?? submitter.submitDraft}
       />
       <RollQuestionSheet submitter={submitter} isTaken={roll.isTaken} />
     </View>

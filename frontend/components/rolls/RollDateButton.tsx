@@ -11,6 +11,7 @@ import { addDays } from '@/utils/domain/dates';
 import { getEarliestTeacherRollDate, type Lesson } from '@/utils/domain/rolls';
 import { findVersionOn, listVersionLessons } from '@/utils/domain/slotVersions';
 import { formatDate, formatTimeRange } from '@/utils/formatting/dates';
+import { formatSubject } from '@/utils/formatting/rolls';
 import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
 const ADMIN_LISTED_DAY_COUNT = 27;
@@ -61,7 +62,8 @@ function RollDatePicker({
             subtitle={joinDetails(
               date === today && t('common.today'),
               slot.id !== lesson.slot.id &&
-                joinDetails(slot.subject, formatTimeRange(slot), slot.teacher_name),
+                !slot.register_kind &&
+                joinDetails(formatSubject(slot), formatTimeRange(slot), slot.teacher_name),
             )}
             value={date === lesson.date}
             onChange={() => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,10 +12,13 @@ import {
   SkeletonMetrics,
   SkeletonRows,
 } from '@/components/ui';
-import { type EditableRoll, useRoll } from '@/hooks/rolls/useRoll';
+import { useRoll } from '@/hooks/rolls/useRoll';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { hasErrorCode } from '@/services/api/errors';
+import { startTapGuard } from '@/stores/tapGuardStore';
+import type { EditableRoll } from '@/utils/domain/editableRoll';
 
+import { GroupPicker } from './GroupPicker';
 import { CancelledLessonState, PendingLessonState } from './LessonStates';
 import { RollButtons } from './RollButtons';
 import { RollPupilList } from './RollPupilList';
@@ -36,6 +39,27 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
   const query = useRoll(rollLesson);
   const roll = query.data;
   const isReadOnly = refusalMessage !== undefined;
+  const [isGroupConfirmed, setIsGroupConfirmed] = useState(false);
+  const hasPupilList = !roll?.cancellation && !roll?.isAwaitingApproval;
+
+  if (roll?.groupCandidates && hasPupilList && !isReadOnly && !isGroupConfirmed) {
+    return (
+      <GroupPicker
+        lesson={lesson}
+        candidates={roll.groupCandidates}
+        pupilIds={roll.pupils.map(({ pupil_id }) => pupil_id)}
+      >
+        <RollButtons
+          rollLesson={rollLesson}
+          roll={roll}
+          onContinue={() => {
+            startTapGuard();
+            setIsGroupConfirmed(true);
+          }}
+        />
+      </GroupPicker>
+    );
+  }
 
   function renderRoll(data: EditableRoll): ReactElement {
     if (data.cancellation) {
@@ -49,7 +73,13 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
       );
     }
     if (data.isAwaitingApproval) return <PendingLessonState lesson={lesson} />;
-    return <RollPupilList rollLesson={rollLesson} roll={data} />;
+    return (
+      <RollPupilList
+        rollLesson={rollLesson}
+        roll={data}
+        onEditGroup={() => setIsGroupConfirmed(false)}
+      />
+    );
   }
 
   return (
@@ -68,7 +98,7 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
           </QueryBoundary>
         )}
       </View>
-      {!roll?.cancellation && !roll?.isAwaitingApproval && (
+      {hasPupilList && (
         <ScreenFooter>
           {isReadOnly && <Notice icon="lock-closed" tone="warning" message={refusalMessage} />}
           {roll ? (

@@ -4,20 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubmissionNotice } from '@/components/rolls/sync/SubmissionNotice';
-import { EmptyState, NoSearchResults, Notice, ScreenList, SearchField } from '@/components/ui';
-import type { EditableRoll } from '@/hooks/rolls/useRoll';
+import {
+  EmptyState,
+  NoSearchResults,
+  Notice,
+  ScreenList,
+  SearchField,
+  TextLink,
+} from '@/components/ui';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { RosterPupil } from '@/services/api/generated';
+import type { EditableRoll } from '@/utils/domain/editableRoll';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 
 import { LaterEnrollments } from './LaterEnrollments';
 import { RollCounts } from './RollCounts';
 import { RollPupilRow } from './RollPupilRow';
+import { SameAbsencesChip } from './SameAbsencesChip';
 
 interface RollPupilListProps {
   rollLesson: RollLesson;
   roll: EditableRoll;
+  onEditGroup: () => void;
 }
 
 function NoPupilsState({ classId }: { classId: string }): ReactElement {
@@ -36,7 +45,7 @@ function NoPupilsState({ classId }: { classId: string }): ReactElement {
   );
 }
 
-export function RollPupilList({ rollLesson, roll }: RollPupilListProps): ReactElement {
+export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListProps): ReactElement {
   const { t } = useTranslation();
   const { can } = usePermissions();
   const { lesson, refusalMessage, exceedsMaxRollAge } = rollLesson;
@@ -47,6 +56,7 @@ export function RollPupilList({ rollLesson, roll }: RollPupilListProps): ReactEl
   const laterEnrollments = roll.laterEnrollments.filter(isMatch);
   const hasPupils = roll.pupils.length > 0;
   const showsPresence = roll.isTaken || !isReadOnly;
+  const keepsEmptyDraft = exceedsMaxRollAge && !roll.unsavedSubmission;
 
   return (
     <>
@@ -64,7 +74,7 @@ export function RollPupilList({ rollLesson, roll }: RollPupilListProps): ReactEl
             lesson={lesson}
             pupil={item}
             isReadOnly={isReadOnly}
-            keepsEmptyDraft={exceedsMaxRollAge && !roll.unsavedSubmission}
+            keepsEmptyDraft={keepsEmptyDraft}
             showsPresence={showsPresence}
           />
         )}
@@ -79,6 +89,16 @@ export function RollPupilList({ rollLesson, roll }: RollPupilListProps): ReactEl
                 tone="warning"
                 message={t('rolls.savedRollUnknown')}
                 className="mb-3"
+              />
+            )}
+            {roll.groupCandidates && !isReadOnly && (
+              <TextLink label={t('groups.picker.edit')} onPress={onEditGroup} />
+            )}
+            {!roll.isTaken && !isReadOnly && (
+              <SameAbsencesChip
+                lesson={lesson}
+                pupils={roll.pupils}
+                keepsEmptyDraft={keepsEmptyDraft}
               />
             )}
           </>

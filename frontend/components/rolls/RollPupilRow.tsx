@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Icon, Text, Touchable } from '@/components/ui';
+import { Avatar, Text, Touchable } from '@/components/ui';
 import { cyclePupilStatus, getNextStatus, usePupilStatus } from '@/hooks/rolls/usePupilStatus';
 import type { AttendanceStatus } from '@/services/api/generated';
 import type { RollPupil } from '@/utils/domain/rollPupils';
@@ -13,32 +13,7 @@ import { formatDate } from '@/utils/formatting/dates';
 import { formatRegisterName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
 
-const STATUS_STYLES = {
-  present: {
-    rowClass: 'border-outline bg-card',
-    markClass: 'bg-transparent',
-    icon: 'checkmark',
-    color: 'success',
-  },
-  absent: {
-    rowClass: 'border-danger bg-danger-tint',
-    markClass: 'bg-danger pl-2.5',
-    icon: 'close',
-    color: 'page',
-  },
-  late: {
-    rowClass: 'border-warning bg-warning-tint',
-    markClass: 'bg-warning pl-2.5',
-    icon: 'time',
-    color: 'page',
-  },
-  unmarked: {
-    rowClass: 'border-dashed border-outline',
-    markClass: 'bg-transparent',
-    icon: 'remove',
-    color: 'muted',
-  },
-} as const;
+import { STATUS_STYLES, StatusMark } from './StatusMark';
 
 function formatHint(
   t: TFunction,
@@ -75,7 +50,7 @@ export const RollPupilRow = memo(function RollPupilRow({
 }: RollPupilRowProps): ReactElement {
   const { t } = useTranslation();
   const status = usePupilStatus(lesson, pupil);
-  const { rowClass, markClass, icon, color } = STATUS_STYLES[status ?? 'unmarked'];
+  const { rowClass } = STATUS_STYLES[status ?? 'unmarked'];
   const showsStatus = showsPresence || status !== 'present';
   const name = formatRegisterName(pupil);
   const hint = joinDetails(pupil.registrationNumber, formatHint(t, pupil, lesson.date, status));
@@ -101,14 +76,7 @@ export const RollPupilRow = memo(function RollPupilRow({
         <Text variant="row">{name}</Text>
         {hint ? <Text variant="secondary">{hint}</Text> : null}
       </View>
-      {showsStatus && (
-        <View className={clsx('flex-row items-center gap-1 rounded-full py-1.5 pr-2.5', markClass)}>
-          <Icon name={icon} color={color} size={16} />
-          <Text variant="secondary" weight="semibold" color={color}>
-            {statusLabel}
-          </Text>
-        </View>
-      )}
+      {showsStatus && <StatusMark status={status} label={statusLabel} />}
     </Touchable>
   );
 });

@@ -6,19 +6,41 @@ import { View } from 'react-native';
 import { Icon, Text, TINT_CLASSES, type Tone, Touchable } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { TimetableSlot } from '@/services/api/generated';
-import { getCellFrame, type GridCell, type GridScale } from '@/utils/domain/timetableGrid';
+import {
+  getCellFrame,
+  type GridBlock,
+  type GridCell,
+  type GridScale,
+} from '@/utils/domain/timetableGrid';
 import { formatTimeRange, formatWeekday } from '@/utils/formatting/dates';
+import { formatSubject } from '@/utils/formatting/rolls';
 import { abbreviateLabel, abbreviateRoom } from '@/utils/formatting/timetableLabels';
 
 /** Six columns leave no room for larger text; the lesson sheet scales fully. */
 export const GRID_MAX_FONT_SCALE = 1.1;
 
 const THREE_LINE_HEIGHT = 68;
+const LINE_HEIGHT = 18;
+const VERTICAL_PADDING = 12;
 const MAX_LINE_LENGTH = 6;
 
+function describeSlot(slot: TimetableSlot): string {
+  const weekday = formatWeekday(slot.weekday, 'long');
+  return [formatSubject(slot), slot.class_name, weekday, formatTimeRange(slot)].join(', ');
+}
+
+/** One line for each label. If they do not all fit, the last line counts the others. */
+function fitLabels(labels: string[], height: number): string[] {
+  const lineCount = Math.max(2, Math.floor((height - VERTICAL_PADDING) / LINE_HEIGHT));
+  const lines = labels.map(abbreviateLabel);
+  return lines.length > lineCount
+    ? [...lines.slice(0, lineCount - 1), `+${lines.length - lineCount + 1}`]
+    : lines;
+}
+
 interface LessonCellProps {
-  slot: TimetableSlot;
-  label: string;
+  block: GridBlock;
+  labels: string[];
   tone: Tone;
   scale: GridScale;
   isInProgress: boolean;
@@ -26,27 +48,24 @@ interface LessonCellProps {
 }
 
 export function LessonCell({
-  slot,
-  label,
+  block,
+  labels,
   tone,
   scale,
   isInProgress,
   onPress,
 }: LessonCellProps): ReactElement {
   const palette = usePalette();
-  const frame = getCellFrame(slot, scale);
-  const shortLabel = abbreviateLabel(label);
-  const hasRoomLine = frame.height >= THREE_LINE_HEIGHT || shortLabel.length <= MAX_LINE_LENGTH;
-  const description = [
-    slot.subject,
-    slot.class_name,
-    formatWeekday(slot.weekday, 'long'),
-    formatTimeRange(slot),
-  ];
+  const frame = getCellFrame(block, scale);
+  const [slot, ...otherSlots] = block.slots;
+  const lines = fitLabels(labels, frame.height);
+  const hasRoomLine =
+    otherSlots.length === 0 &&
+    (frame.height >= THREE_LINE_HEIGHT || lines.every(({ length }) => length <= MAX_LINE_LENGTH));
 
   return (
     <Touchable
-      aria-label={description.join(', ')}
+      aria-label={block.slots.map(describeSlot).join('; ')}
       className="absolute inset-x-0 p-0.5"
       style={frame}
       onPress={onPress}
@@ -58,16 +77,19 @@ export function LessonCell({
             style={{ borderColor: palette[tone] }}
           />
         )}
-        <Text
-          variant="caption"
-          weight="semibold"
-          color={tone}
-          numberOfLines={2}
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-          className="text-center"
-        >
-          {shortLabel}
-        </Text>
+        {lines.map((line, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            weight="semibold"
+            color={tone}
+            numberOfLines={lines.length > 1 ? 1 : 2}
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            className="text-center"
+          >
+            {line}
+          </Text>
+        ))}
         {slot.room && hasRoomLine ? (
           <Text
             variant="caption"

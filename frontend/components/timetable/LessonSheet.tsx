@@ -9,9 +9,9 @@ import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { TimetableSlot } from '@/services/api/generated';
-import { getNextOccurrence } from '@/utils/domain/lessons';
+import { findSuspension, getNextOccurrence } from '@/utils/domain/lessons';
 import { formatDate } from '@/utils/formatting/dates';
-import { formatRoom, formatSlotTime } from '@/utils/formatting/rolls';
+import { formatRoom, formatSlotTime, formatTeacherName } from '@/utils/formatting/rolls';
 
 import { PreviousRollButton } from './PreviousRollButton';
 import { SubjectSpellingSheet } from './SubjectSpellingSheet';
@@ -51,6 +51,7 @@ function LessonDetailsSheet({
   const today = useSchoolToday(slot.school_id);
   const firstDate = slot.valid_from ? getNextOccurrence(slot.weekday, slot.valid_from) : today;
   const canTakeRoll = can('takeClassRolls', slot.class_id) || member.id === slot.teacher_member_id;
+  const hasRoll = can('takeRoll') && !findSuspension(slot, today);
 
   function openRoll(): void {
     onClose();
@@ -61,7 +62,11 @@ function LessonDetailsSheet({
     <Sheet title={slot.subject} subtitle={slot.class_name} onClose={onClose}>
       <View className="gap-3 rounded-row bg-control p-4">
         <DetailLine icon="time" text={formatSlotTime(slot)} />
-        <DetailLine icon="person" text={slot.teacher_name ?? t('common.formerMember')} />
+        <DetailLine icon="person" text={formatTeacherName(slot)} />
+        {slot.group_name ? (
+          <DetailLine icon="people" text={t('groups.named', { name: slot.group_name })} />
+        ) : null}
+        {slot.is_combined && <DetailLine icon="link" text={t('groups.combined')} />}
         {slot.room ? <DetailLine icon="location" text={formatRoom(slot.room)} /> : null}
       </View>
       {firstDate > today && (
@@ -71,8 +76,8 @@ function LessonDetailsSheet({
           message={t('timetable.lesson.startsOn', { date: formatDate(firstDate, 'long') })}
         />
       )}
-      {firstDate > today && can('takeRoll') && <PreviousRollButton slot={slot} onOpen={onClose} />}
-      {firstDate <= today && can('takeRoll') && (
+      {firstDate > today && hasRoll && <PreviousRollButton slot={slot} onOpen={onClose} />}
+      {firstDate <= today && hasRoll && (
         <Button
           variant={canTakeRoll ? 'primary' : 'secondary'}
           label={t(canTakeRoll ? 'rolls.takeRoll' : 'timetable.lesson.viewRoll')}
@@ -89,6 +94,7 @@ function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
   const navigation = useNavigation();
   const { isDeletingSlot, deleteSlot } = useLessonDeletions();
   const [sheetName, setSheetName] = useState<'substitute' | 'spelling'>();
+  const hasRoll = !findSuspension(slot, useSchoolToday(slot.school_id));
 
   function openForm(): void {
     onClose();
@@ -109,14 +115,16 @@ function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
           className="flex-1"
           onPress={openForm}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          icon="swap-horizontal"
-          label={t('timetable.substitute.label')}
-          className="flex-1"
-          onPress={() => setSheetName('substitute')}
-        />
+        {hasRoll && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="swap-horizontal"
+            label={t('timetable.substitute.label')}
+            className="flex-1"
+            onPress={() => setSheetName('substitute')}
+          />
+        )}
       </View>
       <Button
         isCompact

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GroupField } from '@/components/timetable/groups/GroupField';
 import {
   Chip,
   ChipRow,
@@ -9,6 +10,7 @@ import {
   Notice,
   QueryBoundary,
   SkeletonFields,
+  SwitchRow,
   TextField,
 } from '@/components/ui';
 import { useMembers } from '@/hooks/members/useMembers';
@@ -86,6 +88,17 @@ export function SlotForm({ title, subtitle, ...target }: SlotFormProps): ReactEl
         label={t('timetable.form.room')}
         onSubmit={form.submit}
         {...form.bindField('room')}
+      />
+      <GroupField
+        classId={target.classId}
+        defaultName={form.values.subject}
+        {...form.bindField('group_id')}
+      />
+      <SwitchRow
+        title={t('groups.combined')}
+        subtitle={t('groups.combinedHint')}
+        value={form.values.is_combined}
+        onChange={(is_combined) => form.setValues({ is_combined })}
       />
       {target.slot && (
         <Notice icon="information-circle" message={t('timetable.form.editExplanation')} />

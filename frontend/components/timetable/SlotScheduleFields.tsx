@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, DateTimeField, FieldFrame, SegmentedTabs } from '@/components/ui';
+import { DateTimeField, FieldFrame, SegmentedTabs } from '@/components/ui';
 import type { SlotValues } from '@/hooks/timetable/useSlotForm';
 import type { Form } from '@/hooks/useForm';
 import { SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
 import { formatMinutes, getDurationMinutes, parseMinutes } from '@/utils/domain/timetableGrid';
 import { formatWeekday } from '@/utils/formatting/dates';
+
+import { WeekdayChips } from './WeekdayChips';
 
 interface SlotFieldProps {
   form: Form<SlotValues>;
@@ -66,27 +68,10 @@ export function SlotScheduleFields({ form }: SlotFieldProps): ReactElement {
 
 export function RepeatWeekdaysField({ form }: SlotFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value: weekdays, onChange } = form.bindField('repeat_weekdays');
+  const weekdays = SCHOOL_WEEKDAYS.filter((day) => day !== form.values.weekday);
   return (
     <FieldFrame isOptional label={t('timetable.form.repeat')}>
-      <View className="flex-row flex-wrap gap-x-2">
-        {SCHOOL_WEEKDAYS.filter((day) => day !== form.values.weekday).map((day) => {
-          const isSelected = weekdays.includes(day);
-          return (
-            <Chip
-              key={day}
-              label={formatWeekday(day, 'short')}
-              accessibilityLabel={formatWeekday(day, 'long')}
-              isSelected={isSelected}
-              onPress={() =>
-                onChange(
-                  isSelected ? weekdays.filter((other) => other !== day) : [...weekdays, day],
-                )
-              }
-            />
-          );
-        })}
-      </View>
+      <WeekdayChips weekdays={weekdays} {...form.bindField('repeat_weekdays')} />
     </FieldFrame>
   );
 }

@@ -12,6 +12,7 @@ import {
   type GridCell,
   type GridScale,
   listFreeCells,
+  listGridBlocks,
 } from '@/utils/domain/timetableGrid';
 import { formatWeekday } from '@/utils/formatting/dates';
 
@@ -71,7 +72,8 @@ interface WeekGridProps {
   slots: TimetableSlot[];
   /** The field that a cell shows, and that gives it its colour. */
   labelField: 'subject' | 'class_name';
-  onSelectSlot: (slot: TimetableSlot) => void;
+  /** A cell has several slots when they overlap. */
+  onSelectSlots: (slots: TimetableSlot[]) => void;
   /** Makes the free time pressable. */
   onSelectFreeCell?: (cell: GridCell) => void;
 }
@@ -79,7 +81,7 @@ interface WeekGridProps {
 export function WeekGrid({
   slots,
   labelField,
-  onSelectSlot,
+  onSelectSlots,
   onSelectFreeCell,
 }: WeekGridProps): ReactElement {
   const { date, time } = useSchoolNow();
@@ -87,6 +89,9 @@ export function WeekGrid({
   const scale = getGridScale(slots);
   const height = (scale.endHour - scale.startHour) * scale.hourHeight;
   const labels = [...new Set(slots.map((slot) => slot[labelField]))];
+  const blocks = listGridBlocks(slots);
+  const getTone = (slot: TimetableSlot): Tone =>
+    CELL_TONES[labels.indexOf(slot[labelField]) % CELL_TONES.length] ?? 'accent';
 
   return (
     <>
@@ -96,21 +101,19 @@ export function WeekGrid({
           <HourLines scale={scale} />
           {SCHOOL_WEEKDAYS.map((weekday) => (
             <View key={weekday} className="flex-1" style={{ height }}>
-              {slots
-                .filter((slot) => slot.weekday === weekday)
-                .map((slot) => (
+              {blocks
+                .filter((block) => block.weekday === weekday)
+                .map((block) => (
                   <LessonCell
-                    key={slot.id}
-                    slot={slot}
-                    label={slot[labelField]}
-                    tone={
-                      CELL_TONES[labels.indexOf(slot[labelField]) % CELL_TONES.length] ?? 'accent'
-                    }
+                    key={block.start}
+                    block={block}
+                    labels={[...new Set(block.slots.map((slot) => slot[labelField]))]}
+                    tone={getTone(block.slots[0])}
                     scale={scale}
                     isInProgress={
-                      weekday === currentWeekday && slot.start <= time && time < slot.end
+                      weekday === currentWeekday && block.start <= time && time < block.end
                     }
-                    onPress={() => onSelectSlot(slot)}
+                    onPress={() => onSelectSlots(block.slots)}
                   />
                 ))}
               {onSelectFreeCell &&

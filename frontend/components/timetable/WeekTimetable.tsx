@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Notice, QueryBoundary, ScreenScrollView } from '@/components/ui';
+import { ActionSheet, EmptyState, Notice, QueryBoundary, ScreenScrollView } from '@/components/ui';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { TimetableSlot } from '@/services/api/generated';
 import type { GridCell } from '@/utils/domain/timetableGrid';
+import { formatTimeRange, formatWeekday } from '@/utils/formatting/dates';
+import { formatLessonTitle, formatTeacherName } from '@/utils/formatting/rolls';
+import { joinDetails } from '@/utils/formatting/text';
 
 import { LessonSheet } from './LessonSheet';
 import { WeekGrid, WeekGridSkeleton } from './WeekGrid';
@@ -23,8 +26,10 @@ export function WeekTimetable({
   onSelectFreeCell,
 }: WeekTimetableProps): ReactElement {
   const { t } = useTranslation();
-  const [selectedSlotId, setSelectedSlotId] = useState<string>();
-  const selectedSlot = query.data?.find(({ id }) => id === selectedSlotId);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selectedSlots = (query.data ?? []).filter(({ id }) => selectedIds.includes(id));
+  const [firstSlot, secondSlot] = selectedSlots;
+  const closeSheet = (): void => setSelectedIds([]);
   const isEmpty = query.data?.length === 0;
 
   return (
@@ -46,14 +51,25 @@ export function WeekTimetable({
             <WeekGrid
               slots={slots}
               labelField={owner === 'class' ? 'subject' : 'class_name'}
-              onSelectSlot={({ id }) => setSelectedSlotId(id)}
+              onSelectSlots={(cellSlots) => setSelectedIds(cellSlots.map(({ id }) => id))}
               onSelectFreeCell={onSelectFreeCell}
             />
           )
         }
       </QueryBoundary>
-      {selectedSlot && (
-        <LessonSheet slot={selectedSlot} onClose={() => setSelectedSlotId(undefined)} />
+      {firstSlot && !secondSlot && <LessonSheet slot={firstSlot} onClose={closeSheet} />}
+      {secondSlot && (
+        <ActionSheet
+          title={t('groups.simultaneousLessons')}
+          subtitle={formatWeekday(secondSlot.weekday, 'long')}
+          actions={selectedSlots.map((slot) => ({
+            icon: 'people',
+            label: formatLessonTitle(slot),
+            description: joinDetails(formatTimeRange(slot), formatTeacherName(slot)),
+            onPress: () => setSelectedIds([slot.id]),
+          }))}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -17,9 +17,11 @@ interface LessonOptions {
   lessons: LessonOption[];
 }
 
-/** The class's lessons on date, and those that the pupil missed in a former slot or class. */
+/** The pupil's lessons on date, and those that they missed in a former slot or class. */
 export function useLessonOptions(pupil: Pupil, date: string): LessonOptions {
-  const query = useScreenQuery(getSlotListOptions(pupil.school_id, { class_id: pupil.class_id }));
+  const query = useScreenQuery(
+    getSlotListOptions(pupil.school_id, { class_id: pupil.class_id, pupil_id: pupil.id }),
+  );
   const absences = useAbsencesOnDate(pupil.id, date).data?.items ?? [];
 
   const missedLessons = absences.map((absence) => ({

@@ -6,7 +6,7 @@ import { offlineStore } from '@/services/offline/offlineStore';
 import { deleteDraft, saveDraft } from '@/services/offline/rollQueue';
 import { selectDraftStatuses } from '@/services/offline/selectors';
 import type { RollPupil } from '@/utils/domain/rollPupils';
-import type { Lesson } from '@/utils/domain/rolls';
+import { getLessonKey, type Lesson } from '@/utils/domain/rolls';
 
 /** The cycle of a pupil who has no record ends at undefined, which is "not marked". */
 export function getNextStatus(
@@ -25,15 +25,33 @@ export function usePupilStatus(lesson: Lesson, pupil: RollPupil): AttendanceStat
   );
 }
 
-/** keepsEmptyDraft is for a lesson that stays editable only while it has a draft. */
-export function cyclePupilStatus(lesson: Lesson, pupil: RollPupil, keepsEmptyDraft: boolean): void {
-  const { pupil_id, baseStatus } = pupil;
-  const statuses = { ...selectDraftStatuses(offlineStore.getState(), lesson) };
-  const status = getNextStatus(statuses[pupil_id] ?? baseStatus, pupil);
-  if (status && status !== baseStatus) statuses[pupil_id] = status;
-  else delete statuses[pupil_id];
+/**
+ * An undefined status restores each pupil's base status. keepsEmptyDraft is for a lesson that stays
+ * editable only while it has a draft.
+ */
+export function setPupilStatuses(
+  lesson: Lesson,
+  pupils: RollPupil[],
+  status: AttendanceStatus | undefined,
+  keepsEmptyDraft = false,
+): void {
+  const draft = offlineStore.getState().drafts[getLessonKey(lesson)];
+  const statuses = { ...draft?.statuses };
+  for (const { pupil_id, baseStatus } of pupils) {
+    if (status && status !== baseStatus) statuses[pupil_id] = status;
+    else delete statuses[pupil_id];
+  }
 
-  const hasDraft = keepsEmptyDraft || Object.keys(statuses).length > 0;
-  (hasDraft ? saveDraft({ ...lesson, statuses }) : deleteDraft(lesson)).catch(showErrorToast);
+  const hasDraft =
+    keepsEmptyDraft || draft?.pickedPupilIds !== undefined || Object.keys(statuses).length > 0;
+  (hasDraft ? saveDraft({ ...draft, ...lesson, statuses }) : deleteDraft(lesson)).catch(
+    showErrorToast,
+  );
+}
+
+export function cyclePupilStatus(lesson: Lesson, pupil: RollPupil, keepsEmptyDraft = false): void {
+  const draftStatus = selectDraftStatuses(offlineStore.getState(), lesson)?.[pupil.pupil_id];
+  const status = getNextStatus(draftStatus ?? pupil.baseStatus, pupil);
+  setPupilStatuses(lesson, [pupil], status, keepsEmptyDraft);
   void playSelectionHaptic();
 }

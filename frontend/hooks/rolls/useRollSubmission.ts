@@ -3,18 +3,22 @@ import { onlineManager } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSchoolNow } from '@/hooks/useSchoolClock';
 import type { CancellationReason } from '@/services/api/generated';
 import { showErrorToast } from '@/services/errorReporting';
 import { offlineStore } from '@/services/offline/offlineStore';
 import { enqueueRoll } from '@/services/offline/rollQueue';
 import { selectDraftStatuses } from '@/services/offline/selectors';
 import { requestSync } from '@/services/offline/syncScheduler';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import { showToast } from '@/stores/toastStore';
+import type { EditableRoll } from '@/utils/domain/editableRoll';
 import { applyDraft, type RollPupil } from '@/utils/domain/rollPupils';
 import type { Lesson, PupilStatuses } from '@/utils/domain/rolls';
 import type { LessonReport } from '@/utils/domain/submissions';
+import { findNextCombinedLesson } from '@/utils/domain/teacherHome';
 
-import type { EditableRoll } from './useRoll';
+import { useHomeSources } from './useTeacherHome';
 
 /** From this size, a class that is wholly absent more likely had no lesson. */
 const MIN_EMPTY_CLASS_SIZE = 10;
@@ -26,6 +30,8 @@ type RollQuestion =
 
 export interface RollSubmitter {
   isSubmitting: boolean;
+  /** A combined lesson whose roll opens after this one. */
+  nextLesson?: Lesson;
   /** What the user must answer before the submission is queued. */
   question?: RollQuestion;
   setQuestion: (question: RollQuestion | undefined) => void;
@@ -53,6 +59,8 @@ export function useRollSubmission(
   const [isSubmitting, setIsSubmitting] = useState(false);
   // isSubmitting changes a render later, which would let a double tap submit twice.
   const hasStarted = useRef(false);
+  const { data: sources } = useHomeSources(useSchoolNow());
+  const nextLesson = sources && findNextCombinedLesson(sources, lesson);
 
   async function queueReport(report: LessonReport): Promise<void> {
     if (hasStarted.current) return;
@@ -70,7 +78,13 @@ export function useRollSubmission(
     const submittedKey = onlineManager.isOnline() ? 'rolls.submitted' : 'rolls.submittedOffline';
     showToast(t(report.cancellationReason ? 'rolls.notHeld.saved' : submittedKey));
     void requestSync();
-    if (navigation.isFocused()) navigation.goBack();
+    if (!navigation.isFocused()) return;
+    if (nextLesson) {
+      startTapGuard();
+      navigation.navigate('TakeRoll', { slotId: nextLesson.slot.id, date: nextLesson.date });
+    } else {
+      navigation.goBack();
+    }
   }
 
   function queueStatuses(statuses: PupilStatuses): void {
@@ -93,6 +107,7 @@ export function useRollSubmission(
 
   return {
     isSubmitting,
+    nextLesson,
     question,
     setQuestion,
     submitDraft,

@@ -23,6 +23,8 @@ export interface SlotValues extends GridCell {
   subject: string;
   teacher_member_id: string;
   room: string;
+  group_id: string | null;
+  is_combined: boolean;
   repeat_weekdays: number[];
 }
 
@@ -61,6 +63,8 @@ export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotV
       start,
       end,
       room: slot?.room ?? '',
+      group_id: slot?.group_id ?? null,
+      is_combined: slot?.is_combined ?? false,
       repeat_weekdays: [],
     },
     validationSchema: object({
@@ -69,11 +73,13 @@ export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotV
       room: nameSchema.notRequired(),
     }),
     async onSubmit({ repeat_weekdays, ...values }, pickChanges) {
+      const combines_slots = values.is_combined || undefined;
+
       async function saveSlot(options?: { may_start_tomorrow: true }): Promise<void> {
         if (slot) {
           const { id, valid_from } = await updateSlot.mutateAsync({
             path: { slot_id: slot.id },
-            body: { ...pickChanges(values), ...options },
+            body: { ...pickChanges(values), ...options, combines_slots },
           });
           const isImmediate = id === slot.id && valid_from === slot.valid_from;
           showToast(t(`timetable.form.${isImmediate ? 'saved' : 'savedFromTomorrow'}`));
@@ -81,6 +87,7 @@ export function useSlotForm({ classId, slot, cell }: SlotFormTarget): Form<SlotV
           await createMutation.mutateAsync({
             ...values,
             ...options,
+            combines_slots,
             repeat_weekdays,
             class_id: classId,
           });

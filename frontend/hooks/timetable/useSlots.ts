@@ -30,12 +30,12 @@ function useStoredSlots({
   });
 }
 
-/** The slots that are on the timetable, by weekday and start time. */
+/** The lessons that are on the timetable, by weekday and start time. */
 export function useSlots(schoolId: string, filter: SlotFilter): QueryState<TimetableSlot[]> {
   const query = useScreenQuery(getSlotListOptions(schoolId, filter));
   const slots = preferNewerData(query, useStoredSlots(filter));
   const currentSlots = useMemo(
-    () => slots.data?.filter((slot) => slot.valid_until === null),
+    () => slots.data?.filter((slot) => slot.valid_until === null && !slot.register_kind),
     [slots.data],
   );
   return combineQueries([slots], currentSlots);
@@ -48,9 +48,16 @@ export function useSlotHistory(schoolId: string, filter: SlotFilter): QueryState
   return combineQueries([slots], slots.data && mergeSlots(slots.data, query.data ?? []));
 }
 
-/** The slot with the slots that it replaced and those that replaced it, oldest first. */
+/**
+ * The slot with the slots that it replaced and those that replaced it, oldest first. A register has
+ * those of its kind on every weekday.
+ */
 export function useSlotVersions(slot: TimetableSlot): TimetableSlot[] {
   const ownSlots = useStoredSchedule()?.data.slots ?? [];
   const classSlots = useSlotHistory(slot.school_id, { class_id: slot.class_id }).data ?? [];
-  return listSlotVersions(mergeSlots(ownSlots, classSlots, [slot]), slot.id);
+  if (!slot.register_kind)
+    return listSlotVersions(mergeSlots(ownSlots, classSlots, [slot]), slot.id);
+  return mergeSlots(classSlots, [slot])
+    .filter(({ register_kind }) => register_kind === slot.register_kind)
+    .sort((first, second) => (first.valid_from ?? '').localeCompare(second.valid_from ?? ''));
 }

@@ -18,9 +18,12 @@ import { parents } from './reports/parents';
 import { printing, printingErrors } from './reports/printing';
 import { rolls, rollsErrors } from './rolls';
 import { approvals, approvalsErrors } from './rolls/approvals';
+import { daySheet } from './rolls/daySheet';
 import { sync } from './rolls/sync';
 import { calendar, calendarErrors } from './schools/calendar';
 import { timetable, timetableErrors } from './timetable';
+import { groups, groupsErrors } from './timetable/groups';
+import { registers, registersErrors } from './timetable/registers';
 
 export const french = {
   alerts,
@@ -33,7 +36,9 @@ export const french = {
   classes,
   common,
   dashboard,
+  daySheet,
   excuses,
+  groups,
   history,
   imports,
   members,
@@ -42,6 +47,7 @@ export const french = {
   parents,
   printing,
   pupils,
+  registers,
   rolls,
   settings,
   supervisors,
@@ -56,11 +62,13 @@ export const french = {
     ...classesErrors,
     ...commonErrors,
     ...excusesErrors,
+    ...groupsErrors,
     ...importsErrors,
     ...membersErrors,
     ...messagesErrors,
     ...printingErrors,
     ...pupilsErrors,
+    ...registersErrors,
     ...rollsErrors,
     ...settingsErrors,
     ...timetableErrors,

@@ -12,7 +12,7 @@ import type {
   TimetableSlot,
 } from '@/services/api/generated';
 import type { UnsentMessage } from '@/utils/domain/messages';
-import type { MarkedLesson } from '@/utils/domain/rolls';
+import type { RollDraft } from '@/utils/domain/rolls';
 import type { LocalSubmission } from '@/utils/domain/submissions';
 
 /** A copy of server data. It is deleted with the session, or with its school's membership. */
@@ -35,7 +35,7 @@ export interface OfflineRecords {
   /** By client id. */
   submissions: LocalSubmission;
   /** By lesson key: the statuses changed since the lesson's last submission. */
-  drafts: MarkedLesson;
+  drafts: RollDraft;
   /** By message id. */
   unsentMessages: UnsentMessage;
   /** By member id. A member who teaches no lessons has only the calendar, with no version. */

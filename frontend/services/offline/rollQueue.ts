@@ -3,7 +3,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { reportError } from '@/services/errorReporting';
-import { getLessonKey, type Lesson, type MarkedLesson } from '@/utils/domain/rolls';
+import { getLessonKey, type Lesson, type RollDraft } from '@/utils/domain/rolls';
 import {
   isLaterSubmission,
   type LessonReport,
@@ -20,7 +20,7 @@ import {
 } from './offlineStore';
 import { selectSubmissions } from './selectors';
 
-export async function saveDraft(draft: MarkedLesson): Promise<void> {
+export async function saveDraft(draft: RollDraft): Promise<void> {
   await putRecord(getOpenSession(), 'drafts', getLessonKey(draft), draft);
 }
 

@@ -1,10 +1,13 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import {
+  listPupilGroups,
+  listPupilGroupsQueryKey,
   listSlots,
   listSlotsQueryKey,
   listSubstitutions,
   listSubstitutionsQueryKey,
+  type PupilGroup,
   type Substitution,
   type TimetableSlot,
 } from '@/services/api/generated';
@@ -14,6 +17,8 @@ import { queryClient } from '@/services/api/queryClient';
 export interface SlotFilter {
   class_id?: string;
   teacher_member_id?: string;
+  /** Omits the lessons of the groups that the pupil is not in. */
+  pupil_id?: string;
 }
 
 /** Includes the slots that ended in the last 7 days, which still accept rolls. */
@@ -29,6 +34,10 @@ export function getSlotListOptions(
 export function getSubstitutionListOptions(slot: TimetableSlot): UseQueryOptions<Substitution[]> {
   const query = { school_id: slot.school_id, slot_id: slot.id, recent: true };
   return getFullListOptions(listSubstitutions, listSubstitutionsQueryKey, query);
+}
+
+export function getGroupListOptions(classId: string): UseQueryOptions<PupilGroup[]> {
+  return getFullListOptions(listPupilGroups, listPupilGroupsQueryKey, { class_id: classId });
 }
 
 /** Searches the timetables that the user has opened. */

@@ -1,5 +1,6 @@
-import { english } from '@/i18n/en';
-import { french } from '@/i18n/fr';
+import { i18n } from '@/i18n';
+
+const { en: english, fr: french } = i18n.options.resources;
 
 function listTexts(node, path = '') {
   if (typeof node === 'string') return [[path, node]];

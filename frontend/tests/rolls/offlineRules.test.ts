@@ -2,8 +2,8 @@
 
 import { i18n } from '@/i18n';
 import { sendRoll } from '@/services/offline/sendRoll';
+import { listEnrollmentsOn } from '@/utils/domain/groups';
 import { getDateRefusalMessage } from '@/utils/domain/rollAccess';
-import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
 import { getEarliestTeacherRollDate } from '@/utils/domain/rolls';
 
 import cases from '../../../backend/tests/contract/offline_rules.json';

@@ -29,6 +29,13 @@ export async function pressButtons(user, ...names) {
   }
 }
 
+export async function pressCheckboxes(user, ...names) {
+  for (const name of names) {
+    await user.press(await screen.findByRole('checkbox', { name }));
+    await advanceTime();
+  }
+}
+
 export async function selectRadio(user, name) {
   await user.press(await screen.findByRole('radio', { name }));
 }

@@ -19,6 +19,12 @@ export function buildEnrollment(firstName, overrides = {}) {
   };
 }
 
+/** The group's id is name. */
+export function buildRosterGroup(name, pupilIds, overrides = {}) {
+  const members = pupilIds.map((pupil_id) => ({ pupil_id, start_date: null, end_date: null }));
+  return { id: name, name, members, overlapping_group_ids: [], ...overrides };
+}
+
 export function buildRollSummary(overrides = {}) {
   return {
     slot_id: 'slot-1',
@@ -78,6 +84,7 @@ export function mockRollData({
   excuses = [],
   rolls = [],
   awayPupils = [],
+  groups = [],
   cancellations = [],
   pendingSlotIds = [],
 } = {}) {
@@ -85,7 +92,7 @@ export function mockRollData({
     class_id: 'class-1',
     version: calculateDigest(JSON.stringify([enrollments, excuses])),
   };
-  const roster = { ...rosterVersion, enrollments, excuses, away_pupils: awayPupils };
+  const roster = { ...rosterVersion, enrollments, excuses, groups, away_pupils: awayPupils };
   const ownSlots = slots.filter((slot) => slot.teacher_member_id === 'member-teacher');
   const schedule = { terms: TERMS, closures, slots: ownSlots, substitutions };
   const version = calculateDigest(JSON.stringify(schedule));

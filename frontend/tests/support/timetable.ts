@@ -33,3 +33,14 @@ export function mockCalendar({ terms = TERMS, closures = [] } = {}) {
   mockApi.onGet(/^\/terms/).reply(200, buildPage(terms));
   mockApi.onGet(/^\/closures/).reply(200, buildPage(closures));
 }
+
+/** The slot's id, subject and group id are groupName. */
+export function buildGroupSlot(groupName, overrides = {}) {
+  return buildSlot({
+    id: groupName,
+    subject: groupName,
+    group_id: groupName,
+    group_name: groupName,
+    ...overrides,
+  });
+}

@@ -22,7 +22,7 @@ function renderSlotForm(params = {}) {
   const teacher = { id: 'member-teacher', display_name: 'Mariama Ndiaye', active: true };
   mockApi.onGet(/^\/members/).reply(200, buildPage([teacher]));
   mockApi.onGet(/^\/slots/).reply(200, buildPage([buildSlot()]));
-  mockApi.onGet(/^\/classes/).reply(200, buildPage([]));
+  mockApi.onGet(/^\/(classes|pupil-groups)/).reply(200, buildPage([]));
   mockApi.onGet(/^\/subjects/).reply(200, buildPage([{ name: 'Économie', slot_count: 2 }]));
   return renderScreen(SlotFormScreen, { params: { classId: 'class-1', ...params } });
 }

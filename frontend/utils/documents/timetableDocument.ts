@@ -2,7 +2,7 @@ import { i18n } from '@/i18n';
 import type { School, TimetableSlot } from '@/services/api/generated';
 import { SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
 import { formatTimeRange, formatWeekday } from '@/utils/formatting/dates';
-import { formatRoom } from '@/utils/formatting/rolls';
+import { formatRoom, formatSubject, formatTeacherName } from '@/utils/formatting/rolls';
 import { joinDetails } from '@/utils/formatting/text';
 import { formatWeeklyHours } from '@/utils/formatting/timetableLabels';
 
@@ -20,6 +20,7 @@ const MAX_ROW_HEIGHT = 26;
 
 const STYLES = markup`
   .grid .lesson { background: ${COLORS.page}; text-align: center; }
+  .grid .lesson div + div { border-top: 0.2mm dotted; }
   .grid .continued { border-top-style: hidden; }
 `;
 
@@ -48,13 +49,26 @@ function listTimeRanges(slots: TimetableSlot[]): TimeRange[] {
     .filter((range) => slots.some((slot) => coversRange(slot, range)));
 }
 
-function getTeacherName(slot: TimetableSlot): string {
-  return slot.teacher_name ?? i18n.t('common.formerMember');
-}
-
 export function getTimetableOwnerName({ slots: [slot], owner }: TimetableDocumentData): string {
   if (!slot) return '';
-  return owner === 'class' ? slot.class_name : getTeacherName(slot);
+  return owner === 'class' ? slot.class_name : formatTeacherName(slot);
+}
+
+function buildLesson(
+  slot: TimetableSlot,
+  owner: TimetableDocumentData['owner'],
+  range: TimeRange,
+): Block {
+  const title = owner === 'class' ? formatSubject(slot) : slot.class_name;
+  const subtitle = owner === 'class' ? formatTeacherName(slot) : formatSubject(slot);
+  const details = joinDetails(
+    (slot.start < range.start || slot.end > range.end) && formatTimeRange(slot),
+    slot.room && formatRoom(slot.room),
+  );
+  return {
+    height: estimateCellHeight(DAY_COLUMN_WIDTH, title, subtitle, details),
+    content: markup`<div><b>${title}</b><p>${subtitle}</p><small>${details}</small></div>`,
+  };
 }
 
 function buildCell(
@@ -62,11 +76,9 @@ function buildCell(
   weekday: number,
   range: TimeRange,
 ): Block {
-  const slot = slots.find(
-    (candidate) => candidate.weekday === weekday && coversRange(candidate, range),
-  );
-  if (!slot) return { height: 0, content: markup`<td></td>` };
-  if (slot.start < range.start) {
+  const cellSlots = slots.filter((slot) => slot.weekday === weekday && coversRange(slot, range));
+  if (cellSlots.length === 0) return { height: 0, content: markup`<td></td>` };
+  if (cellSlots.every(({ start }) => start < range.start)) {
     const label = i18n.t('printing.timetable.continued');
     return {
       height: 0,
@@ -74,15 +86,10 @@ function buildCell(
     };
   }
 
-  const title = owner === 'class' ? slot.subject : slot.class_name;
-  const subtitle = owner === 'class' ? getTeacherName(slot) : slot.subject;
-  const details = joinDetails(
-    slot.end > range.end && formatTimeRange(slot),
-    slot.room && formatRoom(slot.room),
-  );
+  const lessons = cellSlots.map((slot) => buildLesson(slot, owner, range));
   return {
-    height: estimateCellHeight(DAY_COLUMN_WIDTH, title, subtitle, details),
-    content: markup`<td class="lesson"><b>${title}</b><p>${subtitle}</p><small>${details}</small></td>`,
+    height: lessons.reduce((total, { height }) => total + height, 0),
+    content: markup`<td class="lesson">${lessons.map(({ content }) => content)}</td>`,
   };
 }
 

@@ -1,10 +1,13 @@
 /** The dates on which a slot has a lesson, derived on the phone so that it works offline. */
 
-import type { Closure, TimetableSlot } from '@/services/api/generated';
+import type { Closure, OpenDateRange, TimetableSlot } from '@/services/api/generated';
 
 import { addDays, getWeekday } from './dates';
 
-type SlotDates = Pick<TimetableSlot, 'class_id' | 'weekday' | 'valid_from' | 'valid_until'>;
+type SlotDates = Pick<
+  TimetableSlot,
+  'class_id' | 'weekday' | 'valid_from' | 'valid_until' | 'suspensions'
+>;
 
 /** The term or closure that holds date. A closure of some classes holds it only for their ids. */
 export function findCalendarPeriod(
@@ -18,13 +21,24 @@ export function findCalendarPeriod(
   );
 }
 
+/** The period that holds date, if the school marks registers then instead of the slot's lessons. */
+export function findSuspension(
+  { suspensions }: SlotDates,
+  date: string,
+): OpenDateRange | undefined {
+  return suspensions?.find(
+    ({ start_date, end_date }) => (start_date ?? date) <= date && date <= (end_date ?? date),
+  );
+}
+
 /** Whether the server accepts a roll for date once that date has come. */
 export function acceptsRollOn(slot: SlotDates, date: string, closures: Closure[]): boolean {
   return (
     getWeekday(date) === slot.weekday &&
     (slot.valid_from ?? date) <= date &&
     date <= (slot.valid_until ?? date) &&
-    !findCalendarPeriod(closures, date, slot.class_id)
+    !findCalendarPeriod(closures, date, slot.class_id) &&
+    !findSuspension(slot, date)
   );
 }
 
@@ -41,8 +55,10 @@ export function findLatestLessonDate(
 ): string | undefined {
   const lastDate = slot.valid_until && slot.valid_until < date ? slot.valid_until : date;
   const candidate = addDays(lastDate, -((getWeekday(lastDate) - slot.weekday + 7) % 7));
-  const closure = findCalendarPeriod(closures, candidate, slot.class_id);
-  if (closure) return findLatestLessonDate(slot, addDays(closure.start_date, -1), closures);
+  const period =
+    findCalendarPeriod(closures, candidate, slot.class_id) ?? findSuspension(slot, candidate);
+  if (period?.start_date)
+    return findLatestLessonDate(slot, addDays(period.start_date, -1), closures);
   return acceptsRollOn(slot, candidate, closures) ? candidate : undefined;
 }
 

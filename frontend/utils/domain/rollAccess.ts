@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import type { Closure } from '@/services/api/generated';
 
 import { getWeekday } from './dates';
-import { acceptsRollOn, findCalendarPeriod } from './lessons';
+import { acceptsRollOn, findCalendarPeriod, findSuspension } from './lessons';
 import type { Lesson } from './rolls';
 
 /** Why no member can take the lesson's roll, or undefined when its date is valid. */
@@ -14,6 +14,7 @@ export function getDateRefusalMessage(
   closures: Closure[],
 ): string | undefined {
   const closure = findCalendarPeriod(closures, date, slot.class_id);
+  if (findSuspension(slot, date)) return i18n.t('errors.roll_mode_mismatch');
   if (date > today) return i18n.t('errors.roll_date_future');
   if (getWeekday(date) !== slot.weekday) return i18n.t('errors.roll_weekday_mismatch');
   if (!acceptsRollOn(slot, date, [])) return i18n.t('errors.roll_slot_inactive');

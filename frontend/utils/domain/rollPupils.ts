@@ -3,13 +3,14 @@
 import type {
   AttendanceStatus,
   ClassRoster,
-  RosterPupil,
   RollSummary,
   RosterEnrollment,
+  RosterPupil,
 } from '@/services/api/generated';
 import { formatFullName } from '@/utils/formatting/names';
 
-import { findPreviousRoll, getRollStatuses, type Lesson, type PupilStatuses } from './rolls';
+import { isInGroup, listEnrollmentsOn } from './groups';
+import { getRollStatuses, type Lesson, listEarlierRolls, type PupilStatuses } from './rolls';
 
 export interface RollPupil extends RosterPupil {
   /** The status before any change in the draft. Undefined if a taken roll has none for the pupil. */
@@ -20,7 +21,7 @@ export interface RollPupil extends RosterPupil {
   isAway: boolean;
   /** Set when a classmate has the same name. */
   registrationNumber?: string | null;
-  /** The class's previous lesson, if the pupil missed it. */
+  /** The pupil's previous lesson, if they missed it. */
   missedLesson?: Pick<RollSummary, 'date' | 'start'>;
 }
 
@@ -29,13 +30,6 @@ interface LessonRolls {
   unsavedStatuses?: PupilStatuses;
   /** Saved or not, of any lesson. */
   knownRolls: RollSummary[];
-}
-
-export function listEnrollmentsOn(roster: ClassRoster, date: string): RosterEnrollment[] {
-  return roster.enrollments.filter(
-    ({ start_date, end_date }) =>
-      (start_date === null || start_date <= date) && (end_date === null || date < end_date),
-  );
 }
 
 function getBaseStatus(
@@ -56,7 +50,8 @@ function listAwayPupilIds(roster: ClassRoster, date: string, rolls: RollSummary[
     .filter(({ pupil_id, last_attended_date }) => {
       const lastDate = last_attended_date ?? '';
       const isMissingFrom = (roll: RollSummary): boolean =>
-        [...roll.absent_pupil_ids, ...(roll.unmarked_pupil_ids ?? [])].includes(pupil_id);
+        [...roll.absent_pupil_ids, ...(roll.unmarked_pupil_ids ?? [])].includes(pupil_id) ||
+        !isInGroup(roster, roll.group_id, pupil_id, roll.date);
       return (
         lastDate < date && classRolls.filter((roll) => lastDate < roll.date).every(isMissingFrom)
       );
@@ -64,10 +59,23 @@ function listAwayPupilIds(roster: ClassRoster, date: string, rolls: RollSummary[
     .map(({ pupil_id }) => pupil_id);
 }
 
-/** The enrolled pupils, then the others who have a record in the saved roll. */
+function findMissedLesson(
+  roster: ClassRoster,
+  pupilId: string,
+  earlierRolls: RollSummary[],
+): RollSummary | undefined {
+  const wasAbsent = (roll: RollSummary): boolean => roll.absent_pupil_ids.includes(pupilId);
+  const previousRoll = earlierRolls.find(
+    (roll) => wasAbsent(roll) || isInGroup(roster, roll.group_id, pupilId, roll.date),
+  );
+  return previousRoll && wasAbsent(previousRoll) ? previousRoll : undefined;
+}
+
+/** The pupils of enrollments, then the others who have a record in the saved roll. */
 export function listRollPupils(
   roster: ClassRoster,
   lesson: Lesson,
+  enrollments: RosterEnrollment[],
   rolls: LessonRolls,
 ): RollPupil[] {
   const { slot, date } = lesson;
@@ -76,19 +84,16 @@ export function listRollPupils(
     .filter(({ slot_id }) => slot_id === null || slot_id === slot.id)
     .map(({ pupil_id }) => pupil_id);
   const awayPupilIds = listAwayPupilIds(roster, date, rolls.knownRolls);
-  const previousRoll = findPreviousRoll(rolls.knownRolls, lesson);
+  const earlierRolls = listEarlierRolls(rolls.knownRolls, lesson);
   const buildPupil = (pupil: RosterPupil, isEnrolled: boolean): RollPupil => ({
     ...pupil,
     baseStatus: getBaseStatus(pupil.pupil_id, rolls),
     isEnrolled,
     isExcused: excusedPupilIds.includes(pupil.pupil_id),
     isAway: awayPupilIds.includes(pupil.pupil_id),
-    missedLesson: previousRoll?.absent_pupil_ids.includes(pupil.pupil_id)
-      ? previousRoll
-      : undefined,
+    missedLesson: findMissedLesson(roster, pupil.pupil_id, earlierRolls),
   });
 
-  const enrollments = listEnrollmentsOn(roster, date);
   const names = enrollments.map(formatFullName);
   const repeatedNames = names.filter((name, index) => names.indexOf(name) !== index);
   const formerPupils = (rolls.savedRoll?.former_pupils ?? []).filter(

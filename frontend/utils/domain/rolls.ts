@@ -17,6 +17,11 @@ export interface MarkedLesson extends Lesson {
   statuses: PupilStatuses;
 }
 
+export interface RollDraft extends MarkedLesson {
+  /** The pupils whom the teacher picked for the lesson's empty group. */
+  pickedPupilIds?: string[];
+}
+
 export function getLessonKey({ slot, date }: Lesson): string {
   return `${slot.id}:${date}`;
 }
@@ -44,6 +49,7 @@ export function summarizeRoll(
   return {
     slot_id: slot.id,
     class_id: slot.class_id,
+    group_id: slot.group_id,
     date,
     start: slot.start,
     revision,
@@ -73,16 +79,13 @@ export function findRoll(rolls: RollSummary[], lesson: Lesson): RollSummary | un
   return rolls.find((roll) => isOfLesson(roll, lesson));
 }
 
-/** The class's last roll before the lesson. Of two rolls of one lesson, the later in rolls. */
-export function findPreviousRoll(
-  rolls: RollSummary[],
-  { slot, date }: Lesson,
-): RollSummary | undefined {
-  let previousRoll: RollSummary | undefined;
-  for (const roll of rolls) {
-    const startsAt = roll.date + roll.start;
-    if (roll.class_id !== slot.class_id || startsAt >= date + slot.start) continue;
-    if (!previousRoll || startsAt >= previousRoll.date + previousRoll.start) previousRoll = roll;
-  }
-  return previousRoll;
+/** The class's rolls before the lesson, latest first. Of two of one lesson, the later in rolls. */
+export function listEarlierRolls(rolls: RollSummary[], { slot, date }: Lesson): RollSummary[] {
+  const getStart = (roll: RollSummary): string => roll.date + roll.start;
+  const earlierRolls = rolls.filter(
+    (roll) => roll.class_id === slot.class_id && getStart(roll) < date + slot.start,
+  );
+  return [...new Map(earlierRolls.map((roll) => [roll.slot_id + roll.date, roll])).values()].sort(
+    (first, second) => (getStart(first) < getStart(second) ? 1 : -1),
+  );
 }

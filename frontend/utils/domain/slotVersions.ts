@@ -2,8 +2,8 @@
 
 import type { TimetableSlot } from '@/services/api/generated';
 
-import { addDays } from './dates';
-import { findLatestLessonDate, hasLessonOn, listLessonDates } from './lessons';
+import { addDays, getWeekday } from './dates';
+import { findLatestLessonDate, findSuspension, hasLessonOn, listLessonDates } from './lessons';
 import type { Lesson } from './rolls';
 import type { TeacherSchedule } from './teacherSchedule';
 
@@ -26,11 +26,12 @@ export function listSlotVersions(slots: TimetableSlot[], slotId: string): Timeta
   return predecessor ? listSlotVersions(slots, predecessor.id) : listSuccessors(slots, slotId);
 }
 
-/** The version that was on the timetable on date, whatever its weekday. */
+/** The version that was on the timetable on date: one of that weekday if there is one. */
 export function findVersionOn(versions: TimetableSlot[], date: string): TimetableSlot | undefined {
-  return versions.find(
+  const validVersions = versions.filter(
     ({ valid_from, valid_until }) => (valid_from ?? date) <= date && date <= (valid_until ?? date),
   );
+  return validVersions.find(({ weekday }) => weekday === getWeekday(date)) ?? validVersions[0];
 }
 
 /** The lessons from startDate to endDate, both inclusive, oldest first. */
@@ -40,9 +41,11 @@ export function listVersionLessons(
   endDate: string,
   closures: Closures,
 ): Lesson[] {
-  return versions.flatMap((slot) =>
-    listLessonDates(slot, startDate, endDate, closures).map((date) => ({ slot, date })),
-  );
+  return versions
+    .flatMap((slot) =>
+      listLessonDates(slot, startDate, endDate, closures).map((date) => ({ slot, date })),
+    )
+    .sort((first, second) => first.date.localeCompare(second.date));
 }
 
 /** The same class's lesson that replaced `lesson` on its date. */
@@ -57,7 +60,7 @@ export function findSuccessorLesson(
   return isSuccessor && hasLessonOn(slot, date, closures) ? { slot, date } : undefined;
 }
 
-/** Each slot's latest lesson. That of an ended slot is listed until it is a week behind the others. */
+/** Each slot's latest lesson. An ended or suspended slot's is listed until it is a week behind. */
 export function listLatestLessons(
   slots: TimetableSlot[],
   today: string,
@@ -73,7 +76,7 @@ export function listLatestLessons(
       .map(({ date }) => date)
       .sort()
       .at(-1) ?? today;
-  return lessons.filter(
-    ({ slot, date }) => slot.valid_until === null || date > addDays(latestDate, -7),
-  );
+  const takesRolls = (slot: TimetableSlot): boolean =>
+    slot.valid_until === null && !findSuspension(slot, today);
+  return lessons.filter(({ slot, date }) => takesRolls(slot) || date > addDays(latestDate, -7));
 }

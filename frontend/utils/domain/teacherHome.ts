@@ -10,8 +10,8 @@ import type {
 } from '@/services/api/generated';
 
 import { listSchoolWeekDates, type LocalDateTime } from './dates';
+import { listEnrollmentsOn } from './groups';
 import { findCalendarPeriod } from './lessons';
-import { listEnrollmentsOn } from './rollPupils';
 import {
   findRoll,
   getEarliestTeacherRollDate,
@@ -111,6 +111,31 @@ function isReported({ statuses, cancellationReason }: HomeLesson): boolean {
   return (statuses ?? cancellationReason) !== undefined;
 }
 
+/** The next of the teacher's lessons that is combined with `lesson` and has no roll yet. */
+export function findNextCombinedLesson(
+  sources: HomeSources,
+  { slot, date }: Lesson,
+): Lesson | undefined {
+  if (!slot.is_combined) return undefined;
+  return listHomeLessons(sources, date).find(
+    (other) =>
+      other.slot.id !== slot.id &&
+      other.slot.start === slot.start &&
+      other.slot.teacher_member_id === slot.teacher_member_id &&
+      !isReported(other) &&
+      !other.replacement,
+  );
+}
+
+/** An overdue morning register precedes the afternoon's, which cannot be taken yet. */
+function findFeaturedLesson(untakenLessons: HomeLesson[]): HomeLesson | undefined {
+  return (
+    untakenLessons.find(({ timing }) => timing === 'current') ??
+    untakenLessons.find(({ slot, timing }) => timing === 'upcoming' || slot.register_kind) ??
+    untakenLessons.at(-1)
+  );
+}
+
 function buildHomeDay(sources: HomeSources, date: string): HomeDay {
   const isExpired = date < getEarliestTeacherRollDate(sources.now.date);
   const lessons = isExpired ? [] : listHomeLessons(sources, date);
@@ -135,8 +160,7 @@ export function buildTeacherHome(sources: HomeSources, date: string): TeacherHom
     week: listSchoolWeekDates(date).map((weekDate) => buildHomeDay(sources, weekDate)),
     closure: findCalendarPeriod(schedule.closures, date),
     lessons,
-    featuredLesson:
-      untakenLessons.find(({ timing }) => timing !== 'ended') ?? untakenLessons.at(-1),
+    featuredLesson: findFeaturedLesson(untakenLessons),
     missingLessons: earlierLessons.filter(({ isMissing }) => isMissing),
     lastSchoolDate: earlierLessons.find((lesson) => lesson.date < date)?.date,
   };

@@ -26,7 +26,7 @@ export interface TeacherSchedule {
 
 export type LessonTiming = 'ended' | 'current' | 'upcoming';
 
-/** By start time. */
+/** By start time, then by class. */
 export function listTeacherLessons(schedule: TeacherSchedule, date: string): Lesson[] {
   const { slots, substitutions, closures } = schedule;
   const substitutedSlots = substitutions
@@ -35,7 +35,9 @@ export function listTeacherLessons(schedule: TeacherSchedule, date: string): Les
     .map(({ slot }) => slot);
   return [...slots, ...substitutedSlots]
     .filter((slot) => hasLessonOn(slot, date, closures))
-    .sort((first, second) => (first.start < second.start ? -1 : 1))
+    .sort((first, second) =>
+      first.start + first.class_name < second.start + second.class_name ? -1 : 1,
+    )
     .map((slot) => ({ slot, date }));
 }
 

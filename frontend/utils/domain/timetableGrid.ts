@@ -4,6 +4,10 @@ import type { TimetableSlot } from '@/services/api/generated';
 
 export type GridCell = Pick<TimetableSlot, 'weekday' | 'start' | 'end'>;
 
+export interface GridBlock<Slot = TimetableSlot> extends GridCell {
+  slots: [Slot, ...Slot[]];
+}
+
 export interface GridScale {
   startHour: number;
   endHour: number;
@@ -32,8 +36,28 @@ export function getDurationMinutes({ start, end }: Omit<GridCell, 'weekday'>): n
   return parseMinutes(end) - parseMinutes(start);
 }
 
+/** Merges the slots that overlap, those of groups and of combined classes, into one block each. */
+export function listGridBlocks<Slot extends GridCell>(slots: Slot[]): GridBlock<Slot>[] {
+  const sortedSlots = [...slots].sort(
+    (first, second) => first.weekday - second.weekday || first.start.localeCompare(second.start),
+  );
+  const blocks: GridBlock<Slot>[] = [];
+  for (const slot of sortedSlots) {
+    const { weekday, start, end } = slot;
+    const block = blocks.at(-1);
+    if (block?.weekday === weekday && start < block.end) {
+      block.slots.push(slot);
+      if (end > block.end) block.end = end;
+    } else {
+      blocks.push({ weekday, start, end, slots: [slot] });
+    }
+  }
+  return blocks;
+}
+
+/** Simultaneous lessons count once. */
 export function sumMinutes(cells: GridCell[]): number {
-  return cells.reduce((total, cell) => total + getDurationMinutes(cell), 0);
+  return listGridBlocks(cells).reduce((total, cell) => total + getDurationMinutes(cell), 0);
 }
 
 /** The shortest lesson's duration, clamped between half an hour and an hour. */
@@ -64,7 +88,7 @@ export function listFreeCells(slots: GridCell[], weekday: number): GridCell[] {
   const { startHour, endHour } = getGridScale(slots);
   const gridEnd = endHour * MINUTES_PER_HOUR;
   const unitCellMinutes = getUnitCellMinutes(slots);
-  const lessons = slots.map((slot) => ({
+  const lessons = listGridBlocks(slots).map((slot) => ({
     isOnWeekday: slot.weekday === weekday,
     start: parseMinutes(slot.start),
     end: parseMinutes(slot.end),

@@ -5,9 +5,27 @@ import { type Lesson, listPupilIds, type PupilStatuses } from '@/utils/domain/ro
 import { formatDate, formatTimeRange, formatWeekday } from './dates';
 import { capitalizeText, joinDetails } from './text';
 
+type SlotSubject = Pick<TimetableSlot, 'subject' | 'group_name' | 'register_kind'>;
+
+/** "Mathematics", "Physics (Group 1)" or "Morning register" */
+export function formatSubject({ subject, group_name, register_kind }: SlotSubject): string {
+  if (register_kind) return i18n.t(`registers.kind.${register_kind}`);
+  const isDistinct = group_name && group_name.toLowerCase() !== subject.toLowerCase();
+  return isDistinct ? `${subject} (${group_name})` : subject;
+}
+
 /** "6e A · Mathematics" */
-export function formatLessonTitle(slot: Pick<TimetableSlot, 'class_name' | 'subject'>): string {
-  return joinDetails(slot.class_name, slot.subject);
+export function formatLessonTitle(slot: SlotSubject & Pick<TimetableSlot, 'class_name'>): string {
+  return joinDetails(slot.class_name, formatSubject(slot));
+}
+
+export function formatTeacherName(
+  slot: Pick<TimetableSlot, 'teacher_member_id' | 'teacher_name'>,
+): string {
+  return (
+    slot.teacher_name ??
+    i18n.t(slot.teacher_member_id ? 'common.formerMember' : 'registers.noSupervisor')
+  );
 }
 
 /** "Thursday · 10:00–11:00" */

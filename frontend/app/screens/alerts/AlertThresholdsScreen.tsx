@@ -6,6 +6,7 @@ import { CountUnitField } from '@/components/alerts/CountUnitField';
 import { ThresholdPreview } from '@/components/alerts/ThresholdPreview';
 import { Divider, FormScreen, Notice, SectionHeader, TextField } from '@/components/ui';
 import { useAlertThresholdsForm } from '@/hooks/alerts/useAlertThresholdsForm';
+import { useSchool } from '@/hooks/useMembership';
 
 const NUMBER_PROPS = { inputMode: 'numeric', maxLength: 3 } as const;
 
@@ -14,13 +15,14 @@ export function AlertThresholdsScreen({
 }: ScreenProps<'AlertThresholds'>): ReactElement {
   const { t } = useTranslation();
   const form = useAlertThresholdsForm(navigation.goBack);
+  const { roll_mode = 'lesson' } = useSchool();
   const unit = form.values.alert_count_unit;
 
   return (
     <FormScreen title={t('alerts.thresholds.title')} form={form}>
       <ThresholdPreview values={form.values} />
       <SectionHeader title={t('alerts.kind.repeated_absence')} />
-      <CountUnitField {...form.bindField('alert_count_unit')} />
+      {roll_mode === 'lesson' && <CountUnitField {...form.bindField('alert_count_unit')} />}
       <TextField
         label={t('alerts.thresholds.absences')}
         hint={t('alerts.thresholds.absencesHint')}

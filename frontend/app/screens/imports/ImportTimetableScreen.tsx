@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/app/navigation/stack';
 import { ColumnStep } from '@/components/imports/ColumnStep';
 import { FileStep } from '@/components/imports/FileStep';
 import { ImportFileCard } from '@/components/imports/ImportFileCard';
@@ -13,6 +14,7 @@ import { StudentSetMapping } from '@/components/imports/timetable/StudentSetMapp
 import { TimetableSummary } from '@/components/imports/timetable/TimetableSummary';
 import { Button, ScreenScrollView } from '@/components/ui';
 import { useTimetableImport } from '@/hooks/imports/useTimetableImport';
+import { hasErrorCode } from '@/services/api/errors';
 import { describeTimetableRow } from '@/utils/formatting/imports';
 
 const FIELDS = [
@@ -25,7 +27,9 @@ const FIELDS = [
   'group_name',
 ] as const;
 
-export function ImportTimetableScreen(): ReactElement {
+export function ImportTimetableScreen({
+  navigation,
+}: ScreenProps<'ImportTimetable'>): ReactElement {
   const { t } = useTranslation();
   const state = useTimetableImport();
   const { step, preview, mapping, setMapping } = state;
@@ -36,7 +40,18 @@ export function ImportTimetableScreen(): ReactElement {
       steps={['file', 'columns', 'mapping', 'review']}
       submitAction={state.submitAction}
     >
-      {step === 'file' && <FileStep state={state} templateFields={[...FIELDS]} />}
+      {step === 'file' && (
+        <FileStep state={state} templateFields={[...FIELDS]}>
+          {hasErrorCode(state.previewError, 'timetable_not_weekly') && (
+            <Button
+              variant="secondary"
+              icon="clipboard"
+              label={t('registers.title')}
+              onPress={() => navigation.replace('RollMode')}
+            />
+          )}
+        </FileStep>
+      )}
       {preview && step === 'columns' && (
         <ColumnStep state={state} preview={preview} fields={[...FIELDS]} />
       )}

@@ -9,6 +9,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 const SCHOOL_LINKS = [
   { routeName: 'Members', icon: 'people' },
   { routeName: 'Calendar', icon: 'calendar' },
+  { routeName: 'RollMode', icon: 'clipboard' },
   { routeName: 'AlertThresholds', icon: 'options' },
   { routeName: 'SchoolDetails', icon: 'business' },
 ] as const;

@@ -39,6 +39,13 @@ export function ClassMenuButton({
       onPress: () => setSheetName('supervisors'),
     },
     {
+      icon: 'people',
+      label: t('groups.title'),
+      description: t('groups.menuDescription'),
+      isHidden: archived,
+      onPress: () => navigation.navigate('PupilGroups', { classId }),
+    },
+    {
       icon: 'stats-chart',
       label: t('classes.actions.absences'),
       onPress: () => navigation.navigate('ClassAbsences', { classId }),

@@ -9,15 +9,18 @@ import {
   EmptyState,
   ListRow,
   QueryBoundary,
+  SectionHeader,
   Sheet,
   SkeletonRows,
   Text,
+  TextLink,
 } from '@/components/ui';
 import { useLatestLessons } from '@/hooks/pupils/classes/useLatestLessons';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import { getLessonKey } from '@/utils/domain/rolls';
+import { getEarliestTeacherRollDate, getLessonKey } from '@/utils/domain/rolls';
 import { formatDate, formatRelativeDate, formatTimeRange } from '@/utils/formatting/dates';
+import { formatSubject, formatTeacherName } from '@/utils/formatting/rolls';
 import { joinDetails } from '@/utils/formatting/text';
 
 interface LessonPickerSheetProps {
@@ -29,7 +32,8 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useSchoolToday();
-  const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
+  const { can } = usePermissions();
+  const canTakeAnyRoll = can('takeAnyRoll');
   const [selectedDate, setSelectedDate] = useState<string>();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const { query, lessons } = useLatestLessons(classId, selectedDate);
@@ -37,6 +41,19 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
   function openRoll(slotId: string, date: string): void {
     onClose();
     navigation.navigate('TakeRoll', { slotId, date });
+  }
+
+  function hasDaySheet(date: string): boolean {
+    return (
+      can('takeClassRolls', classId) &&
+      (canTakeAnyRoll || date >= getEarliestTeacherRollDate(today)) &&
+      lessons.filter((lesson) => lesson.date === date).length > 1
+    );
+  }
+
+  function openDaySheet(date: string): void {
+    onClose();
+    navigation.navigate('DaySheet', { classId, date });
   }
 
   function openTimetable(): void {
@@ -59,16 +76,21 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
   const lessonRows = lessons.map(({ slot, date }, index) => (
     <View key={getLessonKey({ slot, date })}>
       {date !== lessons[index - 1]?.date && (
-        <Text role="heading" weight="semibold" color="accent" className="pt-2">
-          {formatRelativeDate(date, today)}
-        </Text>
+        <SectionHeader
+          title={formatRelativeDate(date, today)}
+          trailing={
+            hasDaySheet(date) && (
+              <TextLink label={t('daySheet.title')} onPress={() => openDaySheet(date)} />
+            )
+          }
+        />
       )}
       <ListRow
-        title={slot.subject}
+        title={formatSubject(slot)}
         subtitle={joinDetails(
           formatTimeRange(slot),
-          slot.teacher_name ?? t('common.formerMember'),
-          slot.valid_until !== null && t('classes.lessons.formerTimetable'),
+          formatTeacherName(slot),
+          slot.valid_until !== null && !slot.register_kind && t('classes.lessons.formerTimetable'),
         )}
         onPress={() => openRoll(slot.id, date)}
       />

@@ -37,6 +37,14 @@ export function ClassRollList({
           onPress={date <= today ? () => openRoll(lesson.slot.id) : undefined}
         />
       ))}
+      {lessons.length > 1 && date <= today && (
+        <Button
+          variant="secondary"
+          icon="documents-outline"
+          label={t('daySheet.open')}
+          onPress={() => navigation.navigate('DaySheet', { classId: supervisedClass.id, date })}
+        />
+      )}
       {lessons.length === 0 && (
         <Notice icon="calendar-outline" tone="muted" message={t('rolls.home.noLessonsOnDate')} />
       )}

@@ -32,7 +32,10 @@ export function SupervisedClassesSection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { school_id, supervised_class_ids = [] } = useMembership();
-  const classes = useSupervisedClasses(date, now).data ?? [];
+  // Registers are already among the supervisor's own rolls.
+  const classes = (useSupervisedClasses(date, now).data ?? []).filter(({ lessons }) =>
+    lessons.every(({ slot }) => !slot.register_kind),
+  );
   const pendingExcuses = useExcuses({ school_id, state: 'pending' }).items;
 
   return (

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InviteFlowSheets } from '@/components/members/InviteFlowSheets';
-import { LessonPickerSheet } from '@/components/pupils/classes/LessonPickerSheet';
 import { Button, Card, IconCircle, ListRow, Text } from '@/components/ui';
-import { useInviteFlow } from '@/hooks/members/useInviteFlow';
+import { useSchool } from '@/hooks/useMembership';
 import type { SetupProgress } from '@/services/api/generated';
+import { listSetupSteps, type SetupStep } from '@/utils/domain/setupSteps';
 
-const STEPS = ['classes', 'pupils', 'teachers', 'timetable'] as const;
-type Step = (typeof STEPS)[number];
+import { useSetupActions } from './useSetupActions';
+
+// The admin can take a roll before these.
+const OPTIONAL_STEPS: SetupStep[] = ['teachers', 'supervisors', 'sms'];
 
 // Creating the school is step 1.
 const FIRST_STEP_NUMBER = 2;
@@ -48,25 +49,11 @@ interface SetupChecklistProps {
 export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const inviteFlow = useInviteFlow();
-  const [isPickingLesson, setIsPickingLesson] = useState(false);
-  const classId = progress.first_class_id;
-  const isDone: Record<Step, boolean> = {
-    classes: classId !== null,
-    pupils: progress.has_pupils,
-    teachers: progress.has_teachers,
-    timetable: progress.has_slots,
-  };
-  const nextStep = STEPS.find((step) => !isDone[step]);
+  const school = useSchool();
+  const { openStep, sheets } = useSetupActions(progress.first_class_id);
+  const steps = listSetupSteps(progress, school);
+  const nextStep = steps.find(({ isDone }) => !isDone)?.step;
   const isRollOverdue = hasPendingRolls || progress.missing_roll_count > 0;
-
-  function openStep(step: Step | 'roll'): void {
-    if (step === 'teachers') inviteFlow.selectRecipient('teacher');
-    else if (step === 'classes' || classId === null) navigation.navigate('ClassForm');
-    else if (step === 'timetable') navigation.navigate('ClassTimetable', { classId });
-    else if (step === 'roll') setIsPickingLesson(true);
-    else navigation.navigate('ClassDetail', { classId });
-  }
 
   return (
     <>
@@ -79,23 +66,41 @@ export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProp
           {t('dashboard.setup.message')}
         </Text>
         <Button
-          icon={nextStep ? 'add' : 'checkmark-done'}
+          icon={nextStep === 'classes' ? 'add' : undefined}
           label={t(
             nextStep ? `dashboard.setup.${nextStep}.action` : 'dashboard.setup.takeFirstRoll',
           )}
           className="mt-3 self-stretch"
           onPress={() => openStep(nextStep ?? 'roll')}
         />
+        {nextStep === 'classes' && (
+          <Button
+            variant="secondary"
+            icon="cloud-upload-outline"
+            label={t('dashboard.setup.importSchool')}
+            className="mt-1 self-stretch"
+            onPress={() => navigation.navigate('ImportPupils', {})}
+          />
+        )}
+        {nextStep && OPTIONAL_STEPS.includes(nextStep) && (
+          <Button
+            variant="secondary"
+            icon="checkmark-done"
+            label={t('dashboard.setup.takeFirstRoll')}
+            className="mt-1 self-stretch"
+            onPress={() => openStep('roll')}
+          />
+        )}
       </Card>
       <View className="px-1.5">
         <ListRow title={t('dashboard.setup.createSchool')} leading={<DoneMarker />} />
-        {STEPS.map((step, index) => (
+        {steps.map(({ step, isDone }, index) => (
           <ListRow
             key={step}
             title={t(`dashboard.setup.${step}.title`)}
             subtitle={t(`dashboard.setup.${step}.hint`)}
             leading={
-              isDone[step] ? (
+              isDone ? (
                 <DoneMarker />
               ) : (
                 <StepNumber value={FIRST_STEP_NUMBER + index} isNext={step === nextStep} />
@@ -105,10 +110,7 @@ export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProp
           />
         ))}
       </View>
-      <InviteFlowSheets flow={inviteFlow} />
-      {isPickingLesson && classId !== null && (
-        <LessonPickerSheet classId={classId} onClose={() => setIsPickingLesson(false)} />
-      )}
+      {sheets}
     </>
   );
 }

@@ -17,7 +17,7 @@ import {
 import { buildBlankRegisterDocument } from '@/utils/documents/blankRegisterDocument';
 import { buildMonthlyRegisterDocument } from '@/utils/documents/monthlyRegisterDocument';
 import { getMonthStart } from '@/utils/domain/dates';
-import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
+import { listEnrollmentsOn } from '@/utils/domain/groups';
 
 import { DocumentActions } from './DocumentActions';
 import { MonthStepper } from './MonthStepper';

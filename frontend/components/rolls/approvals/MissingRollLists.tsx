@@ -23,7 +23,7 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { MissingRoll, TeacherMissingRollCount } from '@/services/api/generated';
 import { listPageItems } from '@/services/api/pagination';
 import { formatRelativeDate } from '@/utils/formatting/dates';
-import { formatLessonTitle } from '@/utils/formatting/rolls';
+import { formatLessonTitle, formatTeacherName } from '@/utils/formatting/rolls';
 
 function NoMissingRolls(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,6 @@ function NoMissingRolls(): ReactElement {
 }
 
 function MissingRollRow({ roll }: { roll: MissingRoll }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const canTakeAnyRoll = usePermissions().can('takeAnyRoll');
   const openRoll = (): void =>
@@ -46,7 +45,7 @@ function MissingRollRow({ roll }: { roll: MissingRoll }): ReactElement {
     <ListRow
       isOutlined
       title={formatLessonTitle(roll)}
-      subtitle={roll.teacher_name ?? t('common.formerMember')}
+      subtitle={formatTeacherName(roll)}
       leading={<LessonTimes start={roll.start} end={roll.end} />}
       onPress={canTakeAnyRoll ? openRoll : undefined}
     />

@@ -16,7 +16,7 @@ import {
 } from '@/services/api/generated';
 import { getFullListOptions } from '@/services/api/pagination';
 import { getClassListOptions } from '@/services/queries/pupils';
-import { listEnrollmentsOn } from '@/utils/domain/rollPupils';
+import { listEnrollmentsOn } from '@/utils/domain/groups';
 
 export function useClasses(schoolId: string, { enabled = true } = {}): QueryState<ClassGroup[]> {
   const storedClasses = useOfflineStore(({ classLists }) => classLists[schoolId]);

@@ -6,7 +6,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { TimetableSlot } from '@/services/api/generated';
-import type { Lesson } from '@/utils/domain/rolls';
+import { isOfLesson, type Lesson } from '@/utils/domain/rolls';
 import { listLatestLessons, listVersionLessons } from '@/utils/domain/slotVersions';
 
 interface LatestLessons {
@@ -34,7 +34,12 @@ export function useLatestLessons(classId: string, selectedDate?: string): Latest
   const slotLessons = selectedDate
     ? listVersionLessons(slots, selectedDate, selectedDate, closures)
     : listLatestLessons(slots, today, closures);
-  const ownSubstitutions = substitutions.filter((item) => item.teacher_member_id === memberId);
+  const ownSubstitutions = substitutions.filter(
+    (item) =>
+      item.teacher_member_id === memberId &&
+      item.date === (selectedDate ?? item.date) &&
+      !slotLessons.some((lesson) => isOfLesson(item, lesson)),
+  );
   const lessons = [...slotLessons, ...ownSubstitutions]
     .filter(({ slot, date }) => slot.class_id === classId && date <= today)
     .sort(

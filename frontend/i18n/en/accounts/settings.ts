@@ -10,6 +10,7 @@ export const settings = {
   links: {
     Members: { title: 'Members', description: 'Staff, parents and invites' },
     Calendar: { title: 'Calendar', description: 'Terms and holidays' },
+    RollMode: { title: 'How the roll is taken', description: 'In each lesson, or by the day' },
     AlertThresholds: { title: 'Alert thresholds', description: 'When an alert opens' },
     SchoolDetails: { title: 'School details', description: 'Name, city and language' },
     RollApprovals: { title: 'Rolls to approve', description: 'Sent late or in conflict' },

@@ -57,20 +57,43 @@ export const dashboard = {
     createSchool: 'Create the school',
     takeFirstRoll: 'Take the first roll',
     classes: { title: 'Add a class', hint: 'Its name and level', action: 'Add your first class' },
+    importSchool: 'Import all classes',
     pupils: {
       title: 'Add pupils',
       hint: 'One by one, or from a spreadsheet',
       action: 'Add your first pupils',
+      fileHint: 'One spreadsheet for the whole school',
+      manual: 'Add pupils to one class',
     },
-    teachers: {
-      title: 'Invite teachers',
-      hint: 'Each joins with a code',
-      action: 'Invite your first teacher',
+    rollMode: {
+      title: 'Choose how the roll is taken',
+      hint: 'In each lesson, or by the day',
+      action: 'Set up the roll',
     },
     timetable: {
       title: 'Fill in the timetable',
       hint: 'Teachers then see their lessons',
-      action: 'Add the first lesson',
+      action: 'Add the timetable',
+      fileHint: 'A spreadsheet, or an export from FET',
+      manual: 'Add lessons one by one',
+    },
+    teachers: {
+      title: 'Invite teachers',
+      hint: 'Each joins with a code',
+      action: 'Invite your teachers',
+      fileHint: 'Their names and phone numbers',
+      listed: 'Invite those already added',
+      manual: 'Invite a new teacher',
+    },
+    supervisors: {
+      title: 'Name class supervisors',
+      hint: 'Each takes their class’s register',
+      action: 'Name the supervisors',
+    },
+    sms: {
+      title: 'Reach families by SMS',
+      hint: 'They need no app',
+      action: 'Set up SMS alerts',
     },
   },
 };

@@ -7,6 +7,7 @@ export const settings: typeof english.settings = {
   links: {
     Members: { title: 'Membres', description: 'Personnel, parents, invitations' },
     Calendar: { title: 'Calendrier', description: 'Trimestres et congés' },
+    RollMode: { title: 'Mode d’appel', description: 'À chaque cours ou à la journée' },
     AlertThresholds: { title: 'Seuils d’alerte', description: 'Quand une alerte s’ouvre' },
     SchoolDetails: { title: 'Fiche de l’école', description: 'Nom, ville et langue' },
     RollApprovals: { title: 'Appels à approuver', description: 'Tardifs ou en conflit' },

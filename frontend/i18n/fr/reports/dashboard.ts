@@ -67,20 +67,43 @@ export const dashboard: typeof english.dashboard = {
       hint: 'Son nom et son niveau',
       action: 'Créer la première classe',
     },
+    importSchool: 'Importer les classes',
     pupils: {
       title: 'Ajouter les élèves',
       hint: 'Un par un, ou depuis un tableur',
       action: 'Ajouter des élèves',
+      fileHint: 'Un seul tableur pour toute l’école',
+      manual: 'Ajouter des élèves à une classe',
     },
-    teachers: {
-      title: 'Inviter les enseignants',
-      hint: 'Chacun rejoint l’école avec un code',
-      action: 'Inviter un enseignant',
+    rollMode: {
+      title: 'Choisir le mode d’appel',
+      hint: 'À chaque cours ou à la journée',
+      action: 'Organiser l’appel',
     },
     timetable: {
       title: 'Remplir l’emploi du temps',
       hint: 'Les enseignants y verront leurs cours',
-      action: 'Ajouter le premier cours',
+      action: 'Ajouter l’emploi du temps',
+      fileHint: 'Un tableur ou un export de FET',
+      manual: 'Saisir les cours un par un',
+    },
+    teachers: {
+      title: 'Inviter les enseignants',
+      hint: 'Chacun rejoint l’école avec un code',
+      action: 'Inviter vos enseignants',
+      fileHint: 'Leurs noms et leurs numéros',
+      listed: 'Inviter ceux déjà ajoutés',
+      manual: 'Inviter un nouvel enseignant',
+    },
+    supervisors: {
+      title: 'Nommer les responsables de classe',
+      hint: 'Chacun fait l’appel de sa classe',
+      action: 'Nommer les responsables',
+    },
+    sms: {
+      title: 'Joindre les familles par SMS',
+      hint: 'Aucune application n’est nécessaire',
+      action: 'Activer les alertes par SMS',
     },
   },
 };

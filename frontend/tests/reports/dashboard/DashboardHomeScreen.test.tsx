@@ -83,7 +83,8 @@ it('lists only the kinds of decision that are pending', async () => {
 it.each([
   ['Add your first class', {}],
   ['Add your first pupils', { first_class_id: 'class-1', has_teachers: true }],
-  ['Invite your first teacher', { first_class_id: 'class-1', has_pupils: true }],
+  ['Set up the roll', { first_class_id: 'class-1', has_pupils: true }],
+  ['Invite your teachers', { first_class_id: 'class-1', has_pupils: true, has_slots: true }],
   [
     'Take the first roll',
     { first_class_id: 'class-1', has_pupils: true, has_teachers: true, has_slots: true },

@@ -1,4 +1,4 @@
-import type * as english from '../en/timetable';
+import type * as english from '../../en/timetable';
 
 export const timetable: typeof english.timetable = {
   title: 'Emploi du temps',

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InviteFlowSheets } from '@/components/members/InviteFlowSheets';
+import { SmsParentsSheet } from '@/components/members/SmsParentsSheet';
+import { LessonPickerSheet } from '@/components/pupils/classes/LessonPickerSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui';
+import { useInviteFlow } from '@/hooks/members/useInviteFlow';
+import { useSchool } from '@/hooks/useMembership';
+import type { SetupStep } from '@/utils/domain/setupSteps';
+
+type SetupAction = SetupStep | 'roll';
+type MenuStep = 'pupils' | 'timetable' | 'teachers';
+
+interface SetupActions {
+  openStep: (step: SetupAction) => void;
+  /** The sheets that openStep opens. */
+  sheets: ReactElement;
+}
+
+/** classId is that of the school's first class. */
+export function useSetupActions(classId: string | null): SetupActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const school = useSchool();
+  const inviteFlow = useInviteFlow();
+  const [sheetName, setSheetName] = useState<MenuStep | 'sms' | 'roll'>();
+  const closeSheet = (): void => setSheetName(undefined);
+
+  function openClassScreen(routeName: 'ClassDetail' | 'ClassTimetable'): void {
+    if (classId) navigation.navigate(routeName, { classId });
+    else navigation.navigate('ClassForm');
+  }
+
+  function buildImportAction(step: MenuStep, onPress: () => void): SheetAction {
+    const description = t(`dashboard.setup.${step}.fileHint`);
+    return { icon: 'cloud-upload', label: t('imports.menu'), description, onPress };
+  }
+
+  const menus: Record<MenuStep, SheetAction[]> = {
+    pupils: [
+      buildImportAction('pupils', () => navigation.navigate('ImportPupils', {})),
+      {
+        icon: 'person-add',
+        label: t('dashboard.setup.pupils.manual'),
+        onPress: () => openClassScreen('ClassDetail'),
+      },
+    ],
+    timetable: [
+      buildImportAction('timetable', () => navigation.navigate('ImportTimetable')),
+      {
+        icon: 'calendar',
+        label: t('dashboard.setup.timetable.manual'),
+        onPress: () => openClassScreen('ClassTimetable'),
+      },
+    ],
+    teachers: [
+      buildImportAction('teachers', () => navigation.navigate('ImportStaff')),
+      {
+        icon: 'people',
+        label: t('dashboard.setup.teachers.listed'),
+        onPress: () => navigation.navigate('InviteEveryone'),
+      },
+      {
+        icon: 'person-add',
+        label: t('dashboard.setup.teachers.manual'),
+        onPress: () => inviteFlow.selectRecipient('teacher'),
+      },
+    ],
+  };
+
+  function openStep(step: SetupAction): void {
+    if (step === 'classes') navigation.navigate('ClassForm');
+    else if (step === 'rollMode') navigation.navigate('RollMode', { isSetup: true });
+    else if (step === 'supervisors') navigation.navigate('RegisterSupervisors');
+    else setSheetName(step);
+  }
+
+  function renderSheet(): ReactNode {
+    if (sheetName === 'sms')
+      return <SmsParentsSheet scope={{ school_id: school.id }} onClose={closeSheet} />;
+    if (sheetName === 'roll')
+      return classId !== null && <LessonPickerSheet classId={classId} onClose={closeSheet} />;
+    return (
+      sheetName && (
+        <ActionSheet
+          title={t(`dashboard.setup.${sheetName}.title`)}
+          actions={menus[sheetName]}
+          onClose={closeSheet}
+        />
+      )
+    );
+  }
+
+  return {
+    openStep,
+    sheets: (
+      <>
+        <InviteFlowSheets flow={inviteFlow} />
+        {renderSheet()}
+      </>
+    ),
+  };
+}

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { getButton, pressButtons, pressCheckboxes, setOnline } from '../support/interactions';
+import { listSubmissions } from '../support/rollQueue';
+import { buildRollSummary, buildRosterGroup } from '../support/rolls';
+import { openRoll, renderRoll } from '../support/rollScreens';
+import { buildGroupSlot } from '../support/timetable';
+
+const SPANISH_SLOT = buildGroupSlot('Spanish');
+
+function listShownPupils() {
+  return ['Awa', 'Binta', 'Coumba'].filter((name) =>
+    screen.queryByRole('button', { name: new RegExp(name) }),
+  );
+}
+
+function renderEmptyGroup(slots = [SPANISH_SLOT]) {
+  const groups = [
+    buildRosterGroup('Spanish', [], { overlapping_group_ids: ['German'] }),
+    buildRosterGroup('German', ['Coumba']),
+  ];
+  return renderRoll({ slots, groups, params: { slotId: 'Spanish' } });
+}
+
+it('lists only the group’s pupils', async () => {
+  const groups = [buildRosterGroup('Spanish', ['Binta'])];
+
+  await renderRoll({ slots: [SPANISH_SLOT], groups, params: { slotId: 'Spanish' } });
+
+  expect(listShownPupils()).toEqual(['Binta']);
+});
+
+it('queues the first roll of an empty group with the pupils that its teacher picks', async () => {
+  const { user } = await renderEmptyGroup();
+  await setOnline(false);
+
+  await pressCheckboxes(user, /Awa/, /Binta/);
+  await pressButtons(user, 'Continue', /Awa/, 'Submit roll');
+
+  expect(listSubmissions()[0].statuses).toEqual({ Awa: 'absent', Binta: 'present' });
+});
+
+it('ticks at once the pupils who are in no simultaneous group', async () => {
+  const { user } = await renderEmptyGroup();
+
+  await pressButtons(user, 'Tick all the others', 'Continue');
+
+  expect(listShownPupils()).toEqual(['Awa', 'Binta']);
+});
+
+it('keeps the picked pupils when a mark is cycled back to present', async () => {
+  const { user } = await renderEmptyGroup();
+
+  await pressButtons(user, 'Tick all the others', 'Continue', /Awa/, /Awa/, /Awa/);
+
+  expect(listShownPupils()).toEqual(['Awa', 'Binta']);
+});
+
+it('gives a second offline roll the pupils of the first', async () => {
+  const laterSlot = buildGroupSlot('Spanish', { id: 'later', start: '11:00', end: '12:00' });
+  const { user } = await renderEmptyGroup([SPANISH_SLOT, laterSlot]);
+  await setOnline(false);
+  await pressCheckboxes(user, /Binta/);
+  await pressButtons(user, 'Continue', 'Submit roll');
+
+  await openRoll({ slotId: 'later' });
+
+  expect(listShownPupils()).toEqual(['Binta']);
+});
+
+it('opens a combined lesson’s second roll after its first', async () => {
+  const { user } = await renderRoll({
+    slots: ['Spanish', 'German'].map((name) => buildGroupSlot(name, { is_combined: true })),
+    groups: [buildRosterGroup('Spanish', ['Awa']), buildRosterGroup('German', ['Coumba'])],
+    params: { slotId: 'Spanish' },
+  });
+  await setOnline(false);
+
+  await pressButtons(user, 'Submit, then 6e A · German', 'Submit roll');
+
+  expect(listSubmissions().map(({ slot }) => slot.id)).toEqual(['Spanish', 'German']);
+});
+
+it('still asks about an away pupil after the roll of another group', async () => {
+  await renderRoll({
+    groups: [buildRosterGroup('German', ['Coumba'])],
+    rolls: [buildRollSummary({ slot_id: 'German', group_id: 'German', start: '08:00' })],
+    awayPupils: [{ pupil_id: 'Awa', last_attended_date: '2027-02-12' }],
+  });
+
+  expect(getButton('BA Awa, Away for 5 days or more')).toBeVisible();
+});

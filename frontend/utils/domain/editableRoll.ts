@@ -1,0 +1,119 @@
+/** One lesson's pupils with their saved or queued statuses, derived from the offline records. */
+
+import type {
+  CancellationReason,
+  ClassRollPage,
+  ClassRoster,
+  LessonCancellation,
+  RollSummary,
+  RosterEnrollment,
+} from '@/services/api/generated';
+
+import { type GroupCandidate, listGroupCandidates, listLessonEnrollments } from './groups';
+import {
+  type LaterEnrollment,
+  listLaterEnrollments,
+  listRollPupils,
+  type RollPupil,
+} from './rollPupils';
+import { findRoll, isOfLesson, type Lesson, selectLatestRevisions, summarizeRoll } from './rolls';
+import { findUnsavedSubmission, isUnsaved, type LocalSubmission } from './submissions';
+
+export interface EditableRoll {
+  pupils: RollPupil[];
+  /** The class's pupils, set while the lesson's group is empty. Its first roll fills it. */
+  groupCandidates?: GroupCandidate[];
+  laterEnrollments: LaterEnrollment[];
+  /** The revision from which the pupils' base statuses descend. */
+  baseRevision: number;
+  unsavedSubmission?: LocalSubmission;
+  isTaken: boolean;
+  /** That of the server's roll, if there is one. */
+  savedRevision?: number;
+  /** It has no id while it is in the queue. */
+  cancellation?: { id?: string; reason: CancellationReason };
+  /** The lesson's only submission came from another phone and awaits approval. */
+  isAwaitingApproval: boolean;
+  /** The phone cannot tell whether the lesson has a saved roll. */
+  isSavedRollUnknown: boolean;
+}
+
+export interface RollSources {
+  roster: ClassRoster;
+  storedRolls: RollSummary[];
+  /** The class's rolls around the lesson's date. */
+  page?: ClassRollPage;
+  /** A sync has listed the lesson's roll since page was fetched, and may have found it deleted. */
+  isListedAfterPage: boolean;
+  /** Whether the lesson can have a roll that only page would hold. */
+  needsPage: boolean;
+  cancellations?: LessonCancellation[];
+  submissions: LocalSubmission[];
+}
+
+/** An empty group has the pupils of its first unsent roll, else pickedPupilIds. */
+function resolveEnrollments(
+  { roster, submissions }: RollSources,
+  lesson: Lesson,
+  pickedPupilIds: string[],
+): { enrollments: RosterEnrollment[]; groupCandidates?: GroupCandidate[] } {
+  const { group_id } = lesson.slot;
+  const enrollments = listLessonEnrollments(roster, lesson);
+  if (!group_id || enrollments.length > 0) return { enrollments };
+
+  const candidates = listGroupCandidates(roster, group_id, lesson.date);
+  const firstRoll = submissions.find(
+    ({ slot, state, cancellationReason }) =>
+      slot.group_id === group_id && state === 'queued' && !cancellationReason,
+  );
+  const refusedRoll =
+    pickedPupilIds.length === 0 ? findUnsavedSubmission(submissions, lesson) : undefined;
+  const statuses = (firstRoll ?? refusedRoll)?.statuses;
+  const pupilIds = statuses ? Object.keys(statuses) : pickedPupilIds;
+  return {
+    enrollments: candidates.filter(({ pupil_id }) => pupilIds.includes(pupil_id)),
+    groupCandidates: firstRoll || candidates.length === 0 ? undefined : candidates,
+  };
+}
+
+export function buildEditableRoll(
+  sources: RollSources,
+  lesson: Lesson,
+  pickedPupilIds: string[] = [],
+): EditableRoll {
+  const { roster, storedRolls, page, isListedAfterPage, cancellations, submissions } = sources;
+  const pageRolls = (page?.items ?? []).filter(
+    (item) => !isListedAfterPage || !isOfLesson(item, lesson),
+  );
+  const savedRolls = selectLatestRevisions([...storedRolls, ...pageRolls]);
+  const savedRoll = findRoll(savedRolls, lesson);
+  const unsavedRolls = submissions.filter((item) => isUnsaved(item) && !item.cancellationReason);
+  const unsavedRoll = findUnsavedSubmission(unsavedRolls, lesson);
+  const unsavedSubmission = findUnsavedSubmission(submissions, lesson);
+  const queuedReason =
+    unsavedSubmission?.state === 'queued' && unsavedSubmission.cancellationReason;
+  const knownRolls = [
+    ...savedRolls,
+    ...unsavedRolls.map((item) => summarizeRoll(item, item.baseRevision)),
+  ];
+  const isTaken = (unsavedRoll ?? savedRoll) !== undefined;
+  const { enrollments, groupCandidates } = resolveEnrollments(sources, lesson, pickedPupilIds);
+  return {
+    pupils: listRollPupils(roster, lesson, enrollments, {
+      savedRoll,
+      unsavedStatuses: unsavedRoll?.statuses,
+      knownRolls,
+    }),
+    groupCandidates,
+    laterEnrollments: lesson.slot.group_id ? [] : listLaterEnrollments(roster, lesson.date),
+    baseRevision: unsavedRoll?.baseRevision ?? savedRoll?.revision ?? 0,
+    unsavedSubmission,
+    isTaken,
+    savedRevision: savedRoll?.revision,
+    cancellation: queuedReason
+      ? { reason: queuedReason }
+      : cancellations?.find((item) => isOfLesson(item, lesson)),
+    isAwaitingApproval: !isTaken && (page?.pending_slot_ids ?? []).includes(lesson.slot.id),
+    isSavedRollUnknown: sources.needsPage && !page && !savedRoll,
+  };
+}
