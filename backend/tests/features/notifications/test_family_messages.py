@@ -167,6 +167,17 @@ def test_case_that_staff_opened_sends_nothing_about_earlier_absences(
     assert send_and_list_texts(notifier) == []
 
 
+@pytest.mark.parametrize(("days", "expected"), [(["PAPP"], 0), (["A"] * 2, 0), (["A"] * 3, 1)])
+def test_case_that_staff_opened_sends_a_reminder_from_three_missed_days(
+    roll_submitter, pupil, notifier, clock, days, expected
+):
+    create_case(pupil, trigger="concern")
+
+    roll_submitter.advance_days(clock, [pupil], days)
+
+    assert count_reminders(notifier) == expected
+
+
 def test_withdrawal_cancels_an_unsent_reminder(admin_client, roll_submitter, pupil, notifier):
     roll_submitter.submit_days([pupil], ["A"] * 5, YESTERDAY)
 

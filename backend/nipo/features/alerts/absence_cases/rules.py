@@ -7,6 +7,8 @@ from nipo.rules.periods import CASE_WINDOW_DAYS, DateRange, get_week_range, get_
 
 CASE_MISSED_DAY_COUNT = 5
 REMINDER_INTERVAL_DAYS = 7
+# For a case that staff opened: a reminder says that the pupil keeps missing school.
+REMINDER_MIN_MISSED_DAY_COUNT = 3
 
 
 def meets_case_condition(pupil: PupilAttendance, today: date) -> bool:

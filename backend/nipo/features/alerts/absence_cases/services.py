@@ -13,7 +13,11 @@ from nipo.features.alerts.absence_cases.queries import (
     filter_pupil_ids_with_cause,
     list_open_cases,
 )
-from nipo.features.alerts.absence_cases.rules import is_reminder_due, meets_case_condition
+from nipo.features.alerts.absence_cases.rules import (
+    REMINDER_MIN_MISSED_DAY_COUNT,
+    is_reminder_due,
+    meets_case_condition,
+)
 from nipo.features.cases.lifecycle.services import close_cases, open_cases
 from nipo.integrations.clock import get_today
 from nipo.models import Case, School
@@ -81,6 +85,9 @@ def _close_ended_cases(
 
 
 def _needs_reminder(school: School, pupil: PupilAttendance, case: OpenCase, today: date) -> bool:
+    is_opened_by_staff = case.trigger != CaseTrigger.ABSENCE
+    if is_opened_by_staff and pupil.missed_day_count < REMINDER_MIN_MISSED_DAY_COUNT:
+        return False
     return is_reminder_due(
         pupil,
         today=today,
