@@ -142,8 +142,8 @@ export const imports = {
     message_one: '{{count, number}} pupil will be deleted, and so will any new class left unused.',
     message_other:
       '{{count, number}} pupils will be deleted, and so will any new class left unused.',
-    kept_one: '{{count, number}} pupil who already has attendance or a note will stay.',
-    kept_other: '{{count, number}} pupils who already have attendance or a note will stay.',
+    kept_one: '{{count, number}} pupil who already has attendance, a note or a case will stay.',
+    kept_other: '{{count, number}} pupils who already have attendance, a note or a case will stay.',
     confirm: 'Undo the import',
     cancel: 'Keep it',
     done_one: '{{count, number}} pupil deleted',

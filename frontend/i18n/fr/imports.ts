@@ -146,8 +146,9 @@ export const imports: typeof english.imports = {
       '{{count, number}} élève sera supprimé, ainsi que les nouvelles classes inutilisées.',
     message_other:
       '{{count, number}} élèves seront supprimés, ainsi que les nouvelles classes inutilisées.',
-    kept_one: '{{count, number}} élève qui a déjà un appel ou une note sera conservé.',
-    kept_other: '{{count, number}} élèves qui ont déjà un appel ou une note seront conservés.',
+    kept_one: '{{count, number}} élève qui a déjà un appel, une note ou un dossier sera conservé.',
+    kept_other:
+      '{{count, number}} élèves qui ont déjà un appel, une note ou un dossier seront conservés.',
     confirm: 'Annuler l’import',
     cancel: 'Le garder',
     done_one: '{{count, number}} élève supprimé',

@@ -104,3 +104,13 @@ def test_undo_keeps_a_pupil_who_has_a_record(admin_client, school, slot, save_li
 
     assert (item["deletable_count"], body) == (1, {"deleted_count": 1, "kept_count": 1})
     assert list_first_names(admin_client) == ["Awa"]
+
+
+def test_undo_keeps_a_pupil_who_has_a_case(admin_client, school, save_lines):
+    import_id = save_lines(AWA)["import_id"]
+    [pupil] = list_items(admin_client, "/pupils")
+    admin_client.post("/cases", json={"pupil_id": pupil["id"]})
+
+    admin_client.delete(f"/schools/{school.id}/pupil-imports/{import_id}")
+
+    assert list_first_names(admin_client) == ["Awa"]

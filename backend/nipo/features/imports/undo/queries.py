@@ -6,7 +6,7 @@ from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.features.imports.undo.schemas import UndoableImportPage, UndoableImportResponse
-from nipo.models import AttendanceDay, Excuse, Pupil, PupilNote
+from nipo.models import AttendanceDay, Case, Excuse, Pupil, PupilNote
 
 _LISTED_IMPORT_COUNT = 5
 
@@ -14,6 +14,7 @@ HAS_NO_HISTORY = and_(
     ~exists().where(AttendanceDay.pupil_id == Pupil.id),
     ~exists().where(Excuse.pupil_id == Pupil.id),
     ~exists().where(PupilNote.pupil_id == Pupil.id),
+    ~exists().where(Case.pupil_id == Pupil.id),
 )
 
 
