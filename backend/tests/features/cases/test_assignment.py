@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.cases import get_only_case, list_ranked_names, patch_case, post_case
 from tests.support.factories import create_case, create_class
-from tests.support.members import patch_member
+from tests.support.members import erase_member, patch_member
 from tests.support.pupils import move_pupil
 from tests.support.responses import get_error
 from tests.support.supervisors import create_supervisor, put_supervisors
@@ -61,3 +61,23 @@ def test_revoked_member_is_no_longer_the_assignee(admin_client, supervisor, pupi
     patch_member(admin_client, supervisor, active=False)
 
     assert get_only_case(admin_client)["assignee_member_id"] is None
+
+
+def test_erased_members_case_passes_to_the_next_supervisor(
+    admin_client, school, class_group, supervisor, pupil
+):
+    create_case(pupil, assignee_member_id=supervisor.id)
+    next_supervisor = create_supervisor(school, class_group, position=1)
+
+    erase_member(admin_client, supervisor)
+
+    assert get_only_case(admin_client)["assignee_member_id"] == str(next_supervisor.id)
+
+
+def test_closed_case_names_its_last_assignee(admin_client, class_group, supervisor, teacher, pupil):
+    case = create_case(pupil, assignee_member_id=supervisor.id)
+    put_supervisors(admin_client, class_group, [teacher])
+
+    response = patch_case(admin_client, case.id, state="closed")
+
+    assert response.json["assignee_member_id"] == str(teacher.id)

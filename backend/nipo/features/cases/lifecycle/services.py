@@ -9,11 +9,15 @@ from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, has_row
 from nipo.errors import ConflictError
-from nipo.features.cases.assignment.queries import FIRST_SUPERVISOR_ID
+from nipo.features.cases.assignment.queries import ASSIGNEE_ID, FIRST_SUPERVISOR_ID
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import IS_OPEN_CASE, Case, Pupil, School
 from nipo.rules.enums import CaseOutcome, CaseState, CaseTrigger
+
+_LAST_ASSIGNEE_ID = (
+    select(ASSIGNEE_ID).where(Pupil.id == Case.pupil_id).correlate(Case).scalar_subquery()
+)
 
 
 @bypass_row_policies()
@@ -53,6 +57,7 @@ def close_cases(school: School, pupil_ids: Collection[UUID], outcome: CaseOutcom
                 closed_at=get_now(),
                 closed_date=get_today(school.timezone),
                 review_date=None,
+                assignee_member_id=_LAST_ASSIGNEE_ID,
             )
         )
         publish_case_change(school.id, open_case_pupil_ids)

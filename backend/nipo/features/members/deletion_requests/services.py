@@ -27,9 +27,11 @@ from nipo.features.members.phones.services import (
 from nipo.features.members.revocation.queries import list_included_members
 from nipo.features.members.revocation.services import deactivate_member, revoke_members
 from nipo.features.members.services import appoint_member
+from nipo.features.timetable.lessons.queries import select_first_supervisor_id
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import (
+    IS_OPEN_CASE,
     Alert,
     Base,
     Case,
@@ -132,6 +134,9 @@ _AUTHOR_COLUMNS = (
     (PupilNote, PupilNote.author_member_id),
     (Case, Case.assignee_member_id),
 )
+_CASE_SUPERVISOR_ID = select_first_supervisor_id(
+    select(Pupil.class_id).where(Pupil.id == Case.pupil_id).correlate(Case).scalar_subquery()
+)
 
 
 @bypass_row_policies()
@@ -155,6 +160,9 @@ def _erase_member(member: Member, phones: Set[str]) -> None:
         .values(parent_phone=None),
         delete(ParentLink).filter_by(parent_member_id=member.id),
         delete(ClassSupervisor).filter_by(member_id=member.id),
+        update(Case)
+        .where(Case.assignee_member_id == member.id, IS_OPEN_CASE)
+        .values(assignee_member_id=_CASE_SUPERVISOR_ID),
         delete(Notification).filter_by(school_id=school_id, recipient_member_id=member.id),
         update(Notification)
         .filter_by(school_id=school_id)
