@@ -9,6 +9,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { getPupilRow } from './support/rolls';
 import { LAST_WEEK } from './support/server';
+import { createSupervisedClass } from './support/supervisors';
 
 /** Fatou Ba has two unexcused absences in the window, and a linked parent with this phone. */
 async function createPupilWithTwoAbsences(server, phone: string) {
@@ -81,4 +82,20 @@ test('a third absence sends an SMS to a parent who turned push off', async ({
   const { items: alerts } = await admin.get('/alerts');
   const adminPage = await openApp({ user: admin, path: `/alerts/${alerts[0].id}` });
   await expect(getVisibleText(adminPage, 'SMS sent to Khady Ba')).toBeVisible();
+});
+
+test('a supervisor who turned notifications on is told of a new case', async ({
+  server,
+  openApp,
+}) => {
+  const { supervisor, teacher, child } = await createSupervisedClass(server);
+  const page = await openApp({ user: supervisor });
+  const token = await turnOnNotifications(page);
+
+  await teacher.post('/cases', { pupil_id: child.id, note: 'She is often tired.' });
+
+  await expect
+    .poll(async () => (await listMessages(server)).push.filter((push) => push.token === token))
+    .toMatchObject([{ body: '1 new case to follow up.' }]);
+  await expect(getVisibleText(page, /Concern reported by a teacher/)).toBeVisible();
 });

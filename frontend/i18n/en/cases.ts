@@ -161,6 +161,7 @@ export const cases = {
 
 export const casesErrors = {
   assignee_invalid: 'Choose an administrator or a supervisor of this class.',
+  case_already_closed: 'This case has already been closed, with another outcome.',
   case_already_open: 'This pupil already has an open case.',
   return_date_invalid: 'Choose a date after the first day away.',
 };

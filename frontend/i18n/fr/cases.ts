@@ -163,6 +163,7 @@ export const cases: typeof english.cases = {
 
 export const casesErrors: typeof english.casesErrors = {
   assignee_invalid: 'Choisissez un membre de l’administration ou un responsable de cette classe.',
+  case_already_closed: 'Ce dossier a déjà été clos, avec une autre issue.',
   case_already_open: 'Cet élève a déjà un dossier ouvert.',
   return_date_invalid: 'Choisissez une date après le premier jour d’absence.',
 };

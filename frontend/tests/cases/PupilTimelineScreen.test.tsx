@@ -8,6 +8,7 @@ import { buildNote, buildTimeline } from '../support/cases';
 import { buildPupil } from '../support/classes';
 import {
   advanceTime,
+  filterShownButtons,
   pickDateTime,
   pressButton,
   selectRadio,
@@ -72,4 +73,19 @@ it('assigns the case', async () => {
   await advanceTime();
 
   expect(listRequestBodies('patch')).toEqual([{ assignee_member_id: 'member-2' }]);
+});
+
+it.each([
+  ['dropout', ['cases.open.action']],
+  ['transfer', []],
+])('after a %s, offers %j', async (reason, expected) => {
+  const withdrawal = { date: '2027-02-24', reason, expected_return_date: null };
+  mockApi
+    .onGet('/pupils/pupil-1/timeline')
+    .reply(200, { ...buildTimeline(), case: null, withdrawal });
+
+  renderTimeline();
+
+  await screen.findByText(buildNote().text);
+  expect(filterShownButtons('cases.open.action')).toEqual(expected);
 });

@@ -16,6 +16,7 @@ from nipo.features.cases.assignment.queries import (
 )
 from nipo.features.cases.next_steps.queries import fetch_next_steps, select_due_pupil_ids
 from nipo.features.cases.next_steps.schemas import NextStepResponse
+from nipo.features.cases.notes.queries import fetch_unanswered_concern_times
 from nipo.features.cases.schemas import CaseCountsResponse, CasePage, CaseQuery, CaseResponse
 from nipo.models import IS_OPEN_CASE, Case, ClassGroup, Pupil
 from nipo.rules.enums import CaseState
@@ -68,6 +69,7 @@ def _build_responses(
     missed_day_counts: Mapping[UUID, float],
     next_steps: Mapping[UUID, NextStepResponse],
 ) -> list[CaseResponse]:
+    concern_times = fetch_unanswered_concern_times({case.pupil_id for case in cases})
     assignee_ids = fetch_assignee_ids([case.id for case in cases])
     assignee_names = fetch_member_names(set(assignee_ids.values()))
     return [
@@ -82,6 +84,9 @@ def _build_responses(
             assignee_member_id=assignee_ids[case.id],
             assignee_name=assignee_names.get(assignee_ids[case.id]),
             next_step=next_steps.get(case.pupil_id) if case.state is CaseState.OPEN else None,
+            has_new_concern=(
+                case.pupil_id in concern_times and concern_times[case.pupil_id] >= case.created_at
+            ),
             created_at=case.created_at,
             opened_date=case.opened_date,
             closed_at=case.closed_at,

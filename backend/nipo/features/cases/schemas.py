@@ -38,7 +38,10 @@ class CaseUpdate(UpdateModel):
 
 
 class CaseResponse(ResponseModel):
-    """missed_day_count is the pupil's, as of today. next_step is null once the case is closed."""
+    """missed_day_count is the pupil's, as of today. next_step is null once the case is closed.
+
+    has_new_concern: a concern that the caller may read joined the case, and no note has followed.
+    """
 
     id: UUID
     school_id: UUID
@@ -50,6 +53,7 @@ class CaseResponse(ResponseModel):
     assignee_member_id: UUID | None
     assignee_name: str | None
     next_step: NextStepResponse | None
+    has_new_concern: bool
     created_at: datetime
     opened_date: date
     closed_at: datetime | None

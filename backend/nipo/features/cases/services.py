@@ -11,7 +11,7 @@ from nipo.access.permissions import Permission
 from nipo.access.scopes import has_pupil_permission, require_pupil_member
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.errors import InvalidInputError
+from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.cases.assignment.queries import list_assignees, require_school_member
 from nipo.features.cases.lifecycle.services import (
     close_cases,
@@ -23,8 +23,7 @@ from nipo.features.cases.next_steps.services import end_pending_steps
 from nipo.features.cases.notes.services import publish_note, save_note
 from nipo.features.cases.queries import find_latest_case
 from nipo.features.cases.schemas import CaseCreate, CaseUpdate
-from nipo.features.cases.withdrawals.queries import fetch_withdrawals
-from nipo.features.cases.withdrawals.services import open_leave_case
+from nipo.features.cases.withdrawals.services import apply_withdrawal
 from nipo.features.notifications.staff.services import notify_staff
 from nipo.models import IS_OPEN_CASE, Case, Member, Pupil, PupilNote, School
 from nipo.rules.enums import CaseOutcome, CaseState, CaseTrigger
@@ -48,6 +47,8 @@ def create_case(caller: Caller, payload: CaseCreate) -> Case:
         )
         save_note(author, note)
         publish_note(note)
+        if is_concern:
+            notify_staff(pupil.school_id, concerns=[note])
     trigger = CaseTrigger.CONCERN if is_concern else CaseTrigger.MANUAL
     return _get_or_open_case(author.school, payload, trigger)
 
@@ -60,11 +61,11 @@ def update_case(caller: Caller, case_id: UUID, payload: CaseUpdate) -> Case:
 
     if "assignee_member_id" in payload.get_changes():
         _assign_case(case, payload.assignee_member_id)
-    if payload.state is CaseState.CLOSED and case.state is CaseState.OPEN:
-        close_cases(member.school, [case.pupil_id], payload.outcome or CaseOutcome.OTHER)
-        end_pending_steps([case.pupil_id])
+    if payload.state is CaseState.CLOSED:
+        _close_case(member.school, case, payload.outcome)
     elif payload.state is CaseState.OPEN and case.state is CaseState.CLOSED:
-        _resume_case(member.school, case)
+        reopen_case(case)
+        apply_withdrawal(case)
     elif payload.outcome:
         case.outcome = payload.outcome
     publish_case_change(case.school_id, [case.pupil_id])
@@ -86,8 +87,7 @@ def _get_or_open_case(school: School, payload: CaseCreate, trigger: CaseTrigger)
     """The row policy gives no case to a teacher who only reports a concern."""
     for case in open_cases(school, [payload.pupil_id], trigger):
         case.id = payload.id
-        if trigger is CaseTrigger.CONCERN:
-            notify_staff(school.id, cases=[case])
+        apply_withdrawal(case)
     statement = select(Case).where(Case.pupil_id == payload.pupil_id, IS_OPEN_CASE)
     return db.session.scalars(statement).one()
 
@@ -101,8 +101,11 @@ def _assign_case(case: Case, member_id: UUID | None) -> None:
     case.assignee_member_id = member_id
 
 
-def _resume_case(school: School, case: Case) -> None:
-    reopen_case(case)
-    withdrawal = fetch_withdrawals([case.pupil_id]).get(case.pupil_id)
-    if withdrawal and withdrawal.expected_return_date:
-        open_leave_case(school, case.pupil_id, withdrawal.expected_return_date)
+def _close_case(school: School, case: Case, outcome: CaseOutcome | None) -> None:
+    """A retry succeeds. A stale request does not overwrite the outcome of an earlier closing."""
+    if case.state is CaseState.OPEN:
+        close_cases(school, [case.pupil_id], outcome or CaseOutcome.OTHER)
+        end_pending_steps([case.pupil_id])
+    elif outcome not in (None, case.outcome):
+        message = f"case_id={case.id} has outcome={case.outcome}; omit state to change it"
+        raise ConflictError("case_already_closed", message)

@@ -13,6 +13,7 @@ from tests.support.cases import (
 )
 from tests.support.dates import TODAY, TOMORROW
 from tests.support.factories import create_case, create_class, create_pupil, create_slot
+from tests.support.pupils import withdraw_pupil
 from tests.support.responses import FORBIDDEN, get_error, list_invalid_fields, list_values
 
 
@@ -121,6 +122,45 @@ def test_reopening_returns_409_beside_an_open_case(admin_client, pupil):
     response = patch_case(admin_client, closed_case.id, state="open")
 
     assert get_error(response) == (409, "case_already_open")
+
+
+@pytest.mark.parametrize(
+    ("reason", "expected"), [("dropout", None), ("transfer", (409, "pupil_withdrawn"))]
+)
+def test_case_opens_only_for_a_pupil_who_may_return(admin_client, pupil, reason, expected):
+    withdraw_pupil(admin_client, pupil, reason=reason)
+
+    assert get_error(post_case(admin_client, pupil)) == expected
+
+
+def test_reopening_returns_409_after_a_graduation(admin_client, pupil):
+    case = create_case(pupil)
+    withdraw_pupil(admin_client, pupil, reason="graduation")
+
+    assert get_error(patch_case(admin_client, case.id, state="open")) == (409, "pupil_withdrawn")
+
+
+def test_closing_a_closed_case_keeps_its_outcome(admin_client, supervisor_client, pupil):
+    case = create_case(pupil)
+    withdraw_pupil(admin_client, pupil, reason="dropout")
+
+    response = patch_case(supervisor_client, case.id, state="closed", outcome="other")
+
+    assert get_error(response) == (409, "case_already_closed")
+
+
+def test_repeated_closing_succeeds(admin_client, pupil):
+    case = create_case(pupil)
+    expected = patch_case(admin_client, case.id, state="closed", outcome="returned").json
+
+    assert patch_case(admin_client, case.id, state="closed", outcome="returned").json == expected
+
+
+def test_outcome_of_a_closed_case_can_be_corrected(admin_client, pupil):
+    case = create_case(pupil)
+    patch_case(admin_client, case.id, state="closed")
+
+    assert patch_case(admin_client, case.id, outcome="returned").json["outcome"] == "returned"
 
 
 def test_counts_include_a_due_step_without_a_case(admin_client, school, class_group, pupil):

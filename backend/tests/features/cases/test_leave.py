@@ -9,14 +9,16 @@ from tests.support.cases import (
     get_timeline,
     list_notes,
     list_ranked_names,
+    patch_case,
     plan_step,
+    post_case,
     post_leave,
     post_note,
 )
-from tests.support.dates import NOW, TODAY, TOMORROW, YESTERDAY
+from tests.support.dates import LAST_WEEK, NOW, TODAY, TOMORROW, YESTERDAY
 from tests.support.excuses import post_excuse
-from tests.support.factories import create_case, create_pupil
-from tests.support.pupils import reenroll_pupil, withdraw_pupil
+from tests.support.factories import create_case, create_class, create_pupil
+from tests.support.pupils import promote_class, reenroll_pupil, withdraw_pupil
 from tests.support.responses import VALIDATION_FAILED, get_error
 from tests.support.rolls import submit_roll
 
@@ -78,6 +80,47 @@ def test_repeated_leave_saves_its_cause_as_one_confidential_note(admin_client, p
 
     [note] = list_notes(admin_client, pupil)
     assert (note["cause"], note["is_confidential"]) == ("illness", True)
+
+
+def test_cause_is_saved_for_a_leave_that_is_already_recorded(admin_client, pupil):
+    post_leave(admin_client, pupil)
+
+    post_leave(admin_client, pupil, cause="illness")
+
+    assert [note["cause"] for note in list_notes(admin_client, pupil)] == ["illness"]
+
+
+def test_extended_leave_deletes_no_record_before_its_start(admin_client, slot, pupil):
+    submit_roll(admin_client, slot, [pupil], LAST_WEEK)
+    post_leave(admin_client, pupil)
+
+    post_leave(
+        admin_client,
+        pupil,
+        date=str(LAST_WEEK),
+        expected_return_date="2027-05-10",
+        delete_records=True,
+    )
+
+    assert [day["date"] for day in get_timeline(admin_client, pupil)["days"]] == [str(LAST_WEEK)]
+
+
+def test_case_that_opens_during_a_leave_falls_due(admin_client, pupil):
+    post_leave(admin_client, pupil)
+    patch_case(admin_client, get_only_case(admin_client)["id"], state="closed")
+
+    assert post_case(admin_client, pupil).json["next_step"]["date"] == "2027-03-11"
+
+
+@pytest.mark.usefixtures("supervisor")
+def test_leave_outlasts_the_school_year(admin_client, school, class_group, pupil):
+    post_leave(admin_client, pupil)
+    promote_class(admin_client, class_group)
+    assert list_ranked_names(admin_client, group="away") == ["Fatou"]
+
+    reenroll_pupil(admin_client, pupil, create_class(school, "5e A"), TODAY)
+
+    assert get_only_case(admin_client, state="closed")["outcome"] == "returned"
 
 
 def test_extended_leave_keeps_its_start(admin_client, pupil):
@@ -168,6 +211,17 @@ def test_cancelled_withdrawal_restores_the_case(admin_client, class_group, pupil
 
 def test_cancelled_leave_is_not_a_return(admin_client, class_group, pupil):
     post_leave(admin_client, pupil)
+
+    reenroll_pupil(admin_client, pupil, class_group, YESTERDAY)
+
+    assert get_only_case(admin_client, state="closed")["outcome"] == "corrected"
+
+
+def test_cancelling_a_leave_that_became_a_dropout_leaves_no_open_case(
+    admin_client, class_group, pupil
+):
+    post_leave(admin_client, pupil)
+    withdraw_pupil(admin_client, pupil)
 
     reenroll_pupil(admin_client, pupil, class_group, YESTERDAY)
 

@@ -3,9 +3,16 @@ from uuid import uuid4
 import pytest
 
 from tests.support.alerts import patch_alert
-from tests.support.cases import get_timeline, list_notes, plan_step, post_case, post_note
+from tests.support.cases import (
+    get_timeline,
+    list_notes,
+    patch_case,
+    plan_step,
+    post_case,
+    post_note,
+)
 from tests.support.dates import NEXT_WEEK, TODAY, TOMORROW
-from tests.support.factories import create_alert
+from tests.support.factories import create_alert, create_case
 from tests.support.responses import FORBIDDEN, get_error, list_invalid_fields
 
 
@@ -69,6 +76,14 @@ def test_supervisors_note_keeps_a_confidential_step(admin_client, supervisor_cli
     assert get_next_date(admin_client, pupil) == str(TODAY)
 
 
+def test_confidential_step_keeps_the_supervisors_step(admin_client, supervisor_client, pupil):
+    plan_step(supervisor_client, pupil, TOMORROW)
+
+    plan_step(admin_client, pupil, NEXT_WEEK, is_confidential=True)
+
+    assert get_next_date(supervisor_client, pupil) == str(TOMORROW)
+
+
 def test_next_step_outlives_its_alert(admin_client, pupil):
     alert = create_alert(pupil)
 
@@ -93,6 +108,25 @@ def test_admin_or_author_deletes_a_note_with_its_step(role_client, supervisor_cl
     role_client.delete(f"/notes/{note['id']}")
 
     assert (list_notes(role_client, pupil), get_next_date(role_client, pupil)) == ([], None)
+
+
+def test_deleting_a_note_restores_the_step_that_it_replaced(admin_client, supervisor_client, pupil):
+    plan_step(admin_client, pupil, TOMORROW)
+    note = plan_step(supervisor_client, pupil, NEXT_WEEK)
+
+    supervisor_client.delete(f"/notes/{note['id']}")
+
+    assert get_next_date(admin_client, pupil) == str(TOMORROW)
+
+
+def test_deleting_a_note_restores_no_step_of_a_closed_case(admin_client, pupil):
+    plan_step(admin_client, pupil, TOMORROW)
+    patch_case(admin_client, create_case(pupil).id, state="closed")
+    note = plan_step(admin_client, pupil, NEXT_WEEK)
+
+    admin_client.delete(f"/notes/{note['id']}")
+
+    assert get_next_date(admin_client, pupil) is None
 
 
 def test_supervisor_cannot_delete_another_members_note(admin_client, supervisor_client, pupil):

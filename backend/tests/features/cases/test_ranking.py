@@ -1,7 +1,14 @@
 import pytest
 
 from tests.support.alerts import RollSubmitter
-from tests.support.cases import PRIORITY_PATH, list_ranked_names, plan_step, post_case, post_leave
+from tests.support.cases import (
+    PRIORITY_PATH,
+    list_ranked_names,
+    plan_step,
+    post_case,
+    post_leave,
+    post_note,
+)
 from tests.support.dates import MONDAY, TODAY, TOMORROW, YESTERDAY
 from tests.support.excuses import post_excuse
 from tests.support.factories import create_case, create_class, create_pupil
@@ -110,3 +117,27 @@ def test_concern_is_a_reason_and_not_a_follow_up(admin_client, teacher_client, p
     [item] = list_items(admin_client, PRIORITY_PATH, follow_up="none")
 
     assert item["reasons"] == [{"code": "open_case", "trigger": "concern"}]
+
+
+@pytest.mark.usefixtures("slot")
+@pytest.mark.parametrize(("role", "trigger"), [("admin", "concern"), ("supervisor", "manual")])
+def test_concern_that_joins_a_case_is_a_reason_for_its_readers(
+    role_client, teacher_client, pupil, trigger
+):
+    create_case(pupil, trigger="manual")
+    post_case(teacher_client, pupil, note="Tired")
+
+    [item] = list_items(role_client, PRIORITY_PATH)
+
+    assert item["reasons"] == [{"code": "open_case", "trigger": trigger}]
+
+
+@pytest.mark.usefixtures("slot")
+def test_concern_is_no_longer_new_after_a_note(admin_client, teacher_client, pupil):
+    create_case(pupil)
+    post_case(teacher_client, pupil, note="Tired")
+
+    post_note(admin_client, pupil, action="meeting")
+
+    [item] = list_items(admin_client, PRIORITY_PATH)
+    assert item["case"]["has_new_concern"] is False

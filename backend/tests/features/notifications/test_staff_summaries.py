@@ -6,8 +6,9 @@ import pytest
 from nipo.integrations.notifier import NotifierError
 from tests.support.accounts import put_push_token
 from tests.support.alerts import RollSubmitter
+from tests.support.cases import post_case
 from tests.support.excuses import post_excuse
-from tests.support.factories import create_class, create_pupils
+from tests.support.factories import create_case, create_class, create_pupils
 from tests.support.notifications import send_notifications
 
 
@@ -83,3 +84,29 @@ def test_supervisor_is_told_about_their_own_classes_only(
     )
 
     assert send_and_list_bodies(notifier) == ["Fatou missed lessons on 25 February."]
+
+
+@pytest.mark.usefixtures("slot")
+@pytest.mark.parametrize("role", ["admin", "supervisor"])
+def test_concern_that_opens_a_case_counts_as_the_case(role_client, teacher_client, pupil, notifier):
+    put_push_token(role_client)
+
+    post_case(teacher_client, pupil, note="Tired")
+
+    assert send_and_list_bodies(notifier) == ["1 new case to follow up."]
+
+
+@pytest.mark.usefixtures("slot")
+@pytest.mark.parametrize(
+    ("role", "expected"), [("admin", ["A concern was reported for 1 pupil."]), ("supervisor", [])]
+)
+def test_concern_that_joins_a_case_is_pushed_to_admins_only(
+    role_client, teacher_client, pupil, notifier, clock, expected
+):
+    put_push_token(role_client)
+    create_case(pupil)
+    clock.now += timedelta(minutes=1)
+
+    post_case(teacher_client, pupil, note="Tired")
+
+    assert send_and_list_bodies(notifier) == expected

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button, ScreenFooter } from '@/components/ui';
 import { useCreateCase, useCreateNote } from '@/hooks/cases/useCaseMutations';
 import type { PupilTimeline } from '@/services/api/generated';
+import { canHaveOpenCase } from '@/utils/domain/cases';
 import { formatFullName } from '@/utils/formatting/names';
 
 import { CloseCaseSheet } from './CloseCaseSheet';
@@ -22,15 +23,17 @@ export function CaseFooter({ timeline }: { timeline: PupilTimeline }): ReactElem
   return (
     <ScreenFooter>
       <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          label={t(isOpen ? 'cases.close.action' : 'cases.open.action')}
-          isBusy={createCase.isPending}
-          onPress={() =>
-            isOpen ? setSheetName('closing') : createCase.mutate({ pupil_id: pupil.id })
-          }
-          className="flex-1"
-        />
+        {(isOpen || canHaveOpenCase(timeline.withdrawal)) && (
+          <Button
+            variant="secondary"
+            label={t(isOpen ? 'cases.close.action' : 'cases.open.action')}
+            isBusy={createCase.isPending}
+            onPress={() =>
+              isOpen ? setSheetName('closing') : createCase.mutate({ pupil_id: pupil.id })
+            }
+            className="flex-1"
+          />
+        )}
         <Button
           label={t('alerts.actions.addNote')}
           onPress={() => setSheetName('note')}

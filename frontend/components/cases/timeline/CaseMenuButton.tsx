@@ -8,6 +8,7 @@ import { useUpdateCase } from '@/hooks/cases/useCaseMutations';
 import { usePupil } from '@/hooks/pupils/usePupil';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { PupilTimeline } from '@/services/api/generated';
+import { canHaveOpenCase } from '@/utils/domain/cases';
 import { formatFullName } from '@/utils/formatting/names';
 
 export function CaseMenuButton({ timeline }: { timeline: PupilTimeline }): ReactElement {
@@ -27,7 +28,7 @@ export function CaseMenuButton({ timeline }: { timeline: PupilTimeline }): React
     },
     ...withdrawalMenu.actions,
   ];
-  if (pupilCase?.state === 'closed') {
+  if (pupilCase?.state === 'closed' && canHaveOpenCase(timeline.withdrawal)) {
     actions.push({
       icon: 'arrow-undo',
       label: t('cases.open.reopen'),

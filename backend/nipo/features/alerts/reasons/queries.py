@@ -46,7 +46,9 @@ def list_reasons(
     if withdrawal:
         return [WithdrawalReasonResponse(code="withdrawal", withdrawal=withdrawal)]
     reasons = [*_generate_day_reasons(pupil, recent_days), *_generate_rate_reasons(pupil, school)]
-    if case and (case.trigger is CaseTrigger.CONCERN or not reasons):
+    if case and case.has_new_concern:
+        reasons.insert(0, OpenCaseReasonResponse(code="open_case", trigger=CaseTrigger.CONCERN))
+    elif case and (case.trigger is CaseTrigger.CONCERN or not reasons):
         reasons.insert(0, OpenCaseReasonResponse(code="open_case", trigger=case.trigger))
     if day_count := sum(map(_is_wholly_excused, recent_days)):
         reasons.append(RecentDaysReasonResponse(code="excused_days", day_count=day_count))

@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, Select, exists, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
@@ -15,11 +15,7 @@ def end_pending_steps(pupil_ids: Collection[UUID], *conditions: ColumnElement[bo
     statement = select(PupilNote.id).where(
         PupilNote.pupil_id.in_(pupil_ids), PupilNote.is_step_pending, *conditions
     )
-    if note_ids := db.session.scalars(statement).all():
-        with bypass_row_policies():
-            db.session.execute(
-                update(PupilNote).where(PupilNote.id.in_(note_ids)).values(is_step_pending=False)
-            )
+    _set_steps_pending(statement, is_pending=False)
 
 
 def complete_due_steps(pupil_id: UUID, today: date) -> None:
@@ -34,11 +30,24 @@ def complete_due_steps(pupil_id: UUID, today: date) -> None:
 
 
 def restore_latest_step(pupil_id: UUID, min_date: date) -> None:
-    """Make the step that was set last pending again, unless its date is before min_date."""
-    note = db.session.scalar(
-        select(PupilNote)
+    """Restore the step that was set last, unless it precedes min_date or a closing cancelled it."""
+    latest_note_id = (
+        select(PupilNote.id)
         .where(PupilNote.pupil_id == pupil_id, PupilNote.next_follow_up_date.is_not(None))
         .order_by(PupilNote.created_at.desc())
+        .limit(1)
     )
-    if note and note.next_follow_up_date and note.next_follow_up_date >= min_date:
-        note.is_step_pending = True
+    statement = select(PupilNote.id).where(
+        PupilNote.id.in_(latest_note_id),
+        PupilNote.next_follow_up_date >= min_date,
+        ~exists().where(Case.pupil_id == pupil_id, Case.closed_at >= PupilNote.created_at),
+    )
+    _set_steps_pending(statement, is_pending=True)
+
+
+def _set_steps_pending(note_id_statement: Select[UUID], *, is_pending: bool) -> None:
+    """The row policy lets a supervisor write only their own notes."""
+    if note_ids := db.session.scalars(note_id_statement).all():
+        statement = update(PupilNote).where(PupilNote.id.in_(note_ids))
+        with bypass_row_policies():
+            db.session.execute(statement.values(is_step_pending=is_pending))

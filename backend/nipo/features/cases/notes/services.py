@@ -1,4 +1,5 @@
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
@@ -8,13 +9,18 @@ from nipo.access.scopes import require_pupil_member
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ForbiddenError, InvalidInputError
-from nipo.features.cases.next_steps.services import complete_due_steps, end_pending_steps
+from nipo.features.cases.next_steps.services import (
+    complete_due_steps,
+    end_pending_steps,
+    restore_latest_step,
+)
 from nipo.features.cases.notes.queries import can_delete_note
 from nipo.features.cases.notes.rules import CONFIDENTIAL_CAUSES
 from nipo.features.cases.notes.schemas import PupilNoteCreate
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, Pupil, PupilNote
+from nipo.rules.periods import ONE_DAY
 
 
 def create_note(caller: Caller, pupil_id: UUID, payload: PupilNoteCreate) -> PupilNote:
@@ -33,12 +39,16 @@ def create_note(caller: Caller, pupil_id: UUID, payload: PupilNoteCreate) -> Pup
 
 
 def delete_note(caller: Caller, note_id: UUID) -> None:
-    note, _ = load_for_write(caller, PupilNote, note_id, Permission.REPORT_CONCERN)
+    """Also restore the step that the note's pending step had replaced."""
+    note, member = load_for_write(caller, PupilNote, note_id, Permission.REPORT_CONCERN)
     require_pupil_member(caller, Permission.REPORT_CONCERN, get_entity(Pupil, note.pupil_id))
     if not can_delete_note(caller, note):
         raise ForbiddenError(f"note_id={note_id} has another author")
     publish_note(note)
     db.session.delete(note)
+    if note.is_step_pending:
+        note_date = note.created_at.astimezone(ZoneInfo(member.school.timezone)).date()
+        restore_latest_step(note.pupil_id, note_date + ONE_DAY)
     purge_after_commit()
 
 
@@ -53,7 +63,10 @@ def save_note(author: Member, note: PupilNote) -> None:
 
     if not note.is_concern:
         complete_due_steps(note.pupil_id, get_today(author.school.timezone))
-    if note.is_step_pending:
+    if note.is_step_pending and note.is_confidential:
+        # Those who cannot read the new step keep theirs.
+        end_pending_steps([note.pupil_id], PupilNote.is_confidential.is_(True))
+    elif note.is_step_pending:
         end_pending_steps([note.pupil_id])
     insert_entity(note)
 

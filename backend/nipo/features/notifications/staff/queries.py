@@ -30,6 +30,7 @@ from nipo.models import (
     Notification,
     ParentLink,
     Pupil,
+    PupilNote,
     School,
 )
 from nipo.rules.enums import CaseTrigger, NotificationState
@@ -38,6 +39,7 @@ from nipo.rules.notifications import NotificationKind
 SUMMARY_INTERVAL = timedelta(minutes=30)
 
 _RECEIVES_ALL_ALERTS = Member.role.in_(list_roles(Permission.RECEIVE_ALERTS, Scope.SCHOOL))
+_READS_ALL_NOTES = Member.role.in_(list_roles(Permission.FOLLOW_UP, Scope.SCHOOL))
 _parent = aliased(Member)
 _IS_PARENT_OF_PUPIL = exists().where(
     ParentLink.pupil_id == Pupil.id,
@@ -94,31 +96,28 @@ def find_summary_send_time(notification: Notification) -> datetime | None:
 
 
 def find_summary_content(notification: Notification) -> NotificationContent | None:
-    """Name a single pupil, or count several. Return None when no alert or case remains."""
+    """Name a single pupil, or count several. Return None when nothing remains to report."""
     alerts = list_reported_alerts(notification)
     alerted_pupil_ids = _filter_recipients_pupil_ids(
         notification, [alert.pupil_id for alert in alerts]
     )
-    # Staff open the other cases themselves. Counting a concern names neither pupil nor reason.
-    new_cases = select(Case.pupil_id).where(
-        Case.school_id == notification.school_id,
-        IS_OPEN_CASE,
-        Case.created_at >= notification.created_at,
-    )
-    absent_pupil_ids, reported_pupil_ids = (
-        _filter_recipients_pupil_ids(notification, new_cases.filter_by(trigger=trigger))
-        for trigger in (CaseTrigger.ABSENCE, CaseTrigger.CONCERN)
-    )
+    # Staff open the other cases themselves.
+    absent_pupil_ids = _list_new_case_pupil_ids(notification, CaseTrigger.ABSENCE)
+    concern_case_pupil_ids = _list_new_case_pupil_ids(notification, CaseTrigger.CONCERN)
+    concern_pupil_ids = {*concern_case_pupil_ids, *_list_new_concern_pupil_ids(notification)}
     pupil_ids = {*alerted_pupil_ids, *absent_pupil_ids}
-    if not pupil_ids and not reported_pupil_ids:
+    if not pupil_ids and not concern_pupil_ids:
         return None
 
     school = db.session.get_one(School, notification.school_id)
     language = get_recipient_language(school, notification)
-    if len(pupil_ids) != 1 or reported_pupil_ids:
-        case_count = len(absent_pupil_ids) + len(reported_pupil_ids)
+    # A lock screen never names the pupil of a concern.
+    if len(pupil_ids) != 1 or concern_pupil_ids:
         body = describe_counts(
-            language, alerted_pupil_count=len(alerted_pupil_ids), case_count=case_count
+            language,
+            alerted_pupil_count=len(alerted_pupil_ids),
+            case_count=len(absent_pupil_ids) + len(concern_case_pupil_ids),
+            concern_pupil_count=len(concern_pupil_ids) - len(concern_case_pupil_ids),
         )
         return NotificationContent(school.name, body, sms_body=None)
 
@@ -130,6 +129,28 @@ def find_summary_content(notification: Notification) -> NotificationContent | No
     return NotificationContent(
         school.name, body, sms_body=None, push_data={"pupil_id": str(pupil.id)}
     )
+
+
+def _list_new_case_pupil_ids(notification: Notification, trigger: CaseTrigger) -> Sequence[UUID]:
+    pupil_ids = select(Case.pupil_id).where(
+        Case.school_id == notification.school_id,
+        IS_OPEN_CASE,
+        Case.created_at >= notification.created_at,
+        Case.trigger == trigger,
+    )
+    return _filter_recipients_pupil_ids(notification, pupil_ids)
+
+
+def _list_new_concern_pupil_ids(notification: Notification) -> Sequence[UUID]:
+    """A concern is confidential, so a supervisor is told only of the case that it opens."""
+    if not has_row(Member.id == notification.recipient_member_id, _READS_ALL_NOTES):
+        return []
+    pupil_ids = select(PupilNote.pupil_id).where(
+        PupilNote.school_id == notification.school_id,
+        PupilNote.created_at >= notification.created_at,
+        PupilNote.is_concern,
+    )
+    return _filter_recipients_pupil_ids(notification, pupil_ids)
 
 
 def _filter_recipients_pupil_ids(

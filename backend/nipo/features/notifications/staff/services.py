@@ -1,4 +1,4 @@
-"""Adds new alerts and cases to the next push of each admin and class supervisor."""
+"""Adds new alerts, cases and concerns to the next push of each admin and class supervisor."""
 
 from collections.abc import Collection
 from datetime import datetime
@@ -10,7 +10,7 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.notifications.services import enqueue_notifications, link_alerts
 from nipo.features.notifications.staff.queries import fetch_pupil_ids_by_recipient_id
-from nipo.models import Alert, Case, Notification
+from nipo.models import Alert, Case, Notification, PupilNote
 from nipo.rules.enums import NotificationState
 from nipo.rules.notifications import NotificationKind
 
@@ -21,10 +21,11 @@ def notify_staff(
     *,
     alerts: Collection[Alert] = (),
     cases: Collection[Case] = (),
+    concerns: Collection[PupilNote] = (),
     send_time: datetime | None = None,
 ) -> None:
-    """A summary reports its linked alerts, and the cases that opened since its created_at."""
-    events: list[Alert | Case] = [*alerts, *cases]
+    """A summary reports its linked alerts, and the cases and concerns since its created_at."""
+    events: list[Alert | Case | PupilNote] = [*alerts, *cases, *concerns]
     if not events:
         return
     pupil_ids = fetch_pupil_ids_by_recipient_id(school_id, {event.pupil_id for event in events})

@@ -48,6 +48,7 @@ class _Templates:
     sms: str
     alerted_pupils: _PluralForms
     opened_cases: _PluralForms
+    concerns: _PluralForms
 
 
 _TEMPLATES = {
@@ -67,6 +68,9 @@ _TEMPLATES = {
         sms="{title}: {body}",
         alerted_pupils=_PluralForms("{} pupil has a new alert.", "{} pupils have a new alert."),
         opened_cases=_PluralForms("{} new case to follow up.", "{} new cases to follow up."),
+        concerns=_PluralForms(
+            "A concern was reported for {} pupil.", "Concerns were reported for {} pupils."
+        ),
     ),
     Language.FRENCH: _Templates(
         locale="fr",
@@ -91,6 +95,9 @@ _TEMPLATES = {
             "{} élève a une nouvelle alerte.", "{} élèves ont une nouvelle alerte."
         ),
         opened_cases=_PluralForms("{} nouveau dossier à suivre.", "{} nouveaux dossiers à suivre."),
+        concerns=_PluralForms(
+            "Inquiétude signalée pour {} élève.", "Inquiétudes signalées pour {} élèves."
+        ),
     ),
 }
 
@@ -143,9 +150,15 @@ def describe_absences(
     return template.format(first_name=first_name, dates=date_phrase)
 
 
-def describe_counts(language: Language, *, alerted_pupil_count: int, case_count: int) -> str:
+def describe_counts(
+    language: Language, *, alerted_pupil_count: int, case_count: int, concern_pupil_count: int
+) -> str:
     templates = _TEMPLATES[language]
-    counts = ((templates.opened_cases, case_count), (templates.alerted_pupils, alerted_pupil_count))
+    counts = (
+        (templates.opened_cases, case_count),
+        (templates.concerns, concern_pupil_count),
+        (templates.alerted_pupils, alerted_pupil_count),
+    )
     return " ".join(forms.select_form(count).format(count) for forms, count in counts if count)
 
 

@@ -7,9 +7,11 @@ from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
+from nipo.database.session import has_row
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.alerts.lifecycle.services import resolve_pupil_alerts
 from nipo.features.cases.notes.services import save_note
+from nipo.features.cases.withdrawals.rules import AWAY_REASONS
 from nipo.features.cases.withdrawals.services import (
     close_withdrawn_cases,
     open_leave_case,
@@ -24,7 +26,7 @@ from nipo.features.pupils.schemas import ReenrollmentCreate, WithdrawalCreate
 from nipo.features.rolls.deletions.services import delete_records
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Enrollment, Member, Pupil, PupilNote
+from nipo.models import ClassGroup, Member, Pupil, PupilNote
 from nipo.rules.enums import ExitReason
 
 
@@ -38,15 +40,18 @@ def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) ->
         payload.date, enrollment.start_date, get_today(admin.school.timezone), field="date"
     )
     _validate_return_date(payload, end_date)
-    if _is_same_leave(enrollment, payload):
-        return
 
+    # The note comes first: it would complete the review of a leave shorter than a week.
+    _save_cause(admin, pupil, payload)
     enrollments.end_enrollment(pupil, enrollment, end_date, payload.reason)
     enrollment.expected_return_date = payload.expected_return_date
     resolve_pupil_alerts(admin.school, [pupil.id])
-    _update_case(admin, pupil.id, payload)
+    if payload.expected_return_date:
+        open_leave_case(admin.school, pupil.id, payload.expected_return_date)
+    else:
+        close_withdrawn_cases(admin.school, {pupil.id: payload.reason})
     if payload.delete_records:
-        delete_records(admin, build_conflicting_record_condition(pupil, None, payload.date))
+        delete_records(admin, build_conflicting_record_condition(pupil, None, end_date))
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
 
@@ -68,7 +73,7 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) 
         enrollments.move_pupil(pupil, enrollment, class_group.id, start_date)
     else:
         enrollments.start_enrollment(pupil, class_group.id, start_date)
-        if enrollment.exit_reason in (ExitReason.LEAVE, ExitReason.DROPOUT):
+        if enrollment.exit_reason in AWAY_REASONS:
             record_return(admin.school, pupil.id)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
 
@@ -84,19 +89,17 @@ def _validate_return_date(payload: WithdrawalCreate, end_date: date) -> None:
         raise InvalidInputError("return_date_invalid", message, field=field)
 
 
-def _is_same_leave(enrollment: Enrollment, payload: WithdrawalCreate) -> bool:
-    is_leave = payload.reason is ExitReason.LEAVE
-    return is_leave and enrollment.expected_return_date == payload.expected_return_date
-
-
-def _update_case(admin: Member, pupil_id: UUID, payload: WithdrawalCreate) -> None:
-    # The note comes first: it would complete the review of a leave shorter than a week.
-    if payload.cause or payload.note:
+def _save_cause(admin: Member, pupil: Pupil, payload: WithdrawalCreate) -> None:
+    """Save the cause and the text as one confidential note, which a repeated leave already has."""
+    if not (payload.cause or payload.note):
+        return
+    is_repeated = pupil.withdrawn and has_row(
+        PupilNote.pupil_id == pupil.id,
+        PupilNote.cause == payload.cause,
+        PupilNote.text == payload.note,
+    )
+    if not is_repeated:
         note = PupilNote(
-            pupil_id=pupil_id, cause=payload.cause, text=payload.note, is_confidential=True
+            pupil_id=pupil.id, cause=payload.cause, text=payload.note, is_confidential=True
         )
         save_note(admin, note)
-    if payload.expected_return_date:
-        open_leave_case(admin.school, pupil_id, payload.expected_return_date)
-    else:
-        close_withdrawn_cases(admin.school, {pupil_id: payload.reason})
