@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Row, Select, func, select, true
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
-from nipo.access.scopes import OWN_CHILD_IDS, build_pupil_scope, has_pupil_permission
+from nipo.access.scopes import OWN_CHILD_IDS, build_pupil_scope
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
@@ -21,8 +21,6 @@ from nipo.features.alerts.follow_ups.queries import (
 )
 from nipo.features.alerts.rules import count_unexcused_absences
 from nipo.features.alerts.schemas import (
-    AlertDeliveryResponse,
-    AlertDetailResponse,
     AlertNoteResponse,
     AlertPage,
     AlertPupilResponse,
@@ -31,19 +29,14 @@ from nipo.features.alerts.schemas import (
     AlertStateFilter,
     CurrentAttendanceResponse,
 )
-from nipo.features.members.parent_links.queries import list_parent_contacts
-from nipo.integrations.clock import get_today
 from nipo.models import (
     IS_UNRESOLVED_ALERT,
     Alert,
-    AlertNotification,
     ClassGroup,
     Member,
-    Notification,
     Pupil,
     PupilNote,
 )
-from nipo.rules.ages import calculate_age
 from nipo.rules.enums import AlertState
 
 _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
@@ -228,41 +221,3 @@ def _build_current_attendance(caller: Caller, pupil: Pupil) -> CurrentAttendance
         excused_lesson_count=counts.window_absent_count - counts.window_unexcused_count,
         term_rate=counts.term_rate,
     )
-
-
-def get_alert_detail(caller: Caller, alert_id: UUID) -> AlertDetailResponse:
-    alert = get_alert(caller, alert_id)
-    pupil = get_entity(Pupil, alert.pupil_id)
-    today = get_today(
-        caller.require_member(alert.school_id, Permission.READ_PUPILS).school.timezone
-    )
-    can_read_age = has_pupil_permission(caller, Permission.READ_PUPIL_DETAILS, pupil.id)
-    can_read_deliveries = caller.has_school_permission(alert.school_id, Permission.READ_DELIVERIES)
-    return AlertDetailResponse(
-        **dict(alert),
-        pupil_age=calculate_age(pupil.birth_date, today) if can_read_age else None,
-        term_rate=pupil.attendance_rate,
-        window_absent_count=pupil.window_absent_count,
-        consecutive_absent_day_count=pupil.consecutive_absent_day_count,
-        resolved_by_name=(
-            get_entity(Member, alert.resolved_by).display_name if alert.resolved_by else None
-        ),
-        deliveries=_list_deliveries(alert_id) if can_read_deliveries else None,
-        parent_contacts=list_parent_contacts(caller, pupil),
-    )
-
-
-def _list_deliveries(alert_id: UUID) -> list[AlertDeliveryResponse]:
-    rows = db.session.execute(
-        select(
-            *Notification.__table__.columns,
-            Member.display_name.label("recipient_name"),
-            Member.role.label("recipient_role"),
-        )
-        .select_from(AlertNotification)
-        .join(Notification, Notification.id == AlertNotification.notification_id)
-        .join(Member, Member.id == Notification.recipient_member_id)
-        .where(AlertNotification.alert_id == alert_id)
-        .order_by(Member.sort_key, Notification.id)
-    )
-    return [AlertDeliveryResponse.model_validate(row) for row in rows]

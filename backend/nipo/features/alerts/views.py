@@ -5,11 +5,11 @@ from apiflask import APIBlueprint
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.alerts import queries, services
+from nipo.features.alerts.detail.queries import get_alert_detail
 from nipo.features.alerts.preview.queries import preview_alerts
 from nipo.features.alerts.preview.schemas import AlertPreviewQuery, AlertPreviewResponse
 from nipo.features.alerts.priority import queries as priority_queries
 from nipo.features.alerts.priority.schemas import FollowUpPriorityPage, FollowUpPriorityQuery
-from nipo.features.alerts.queries import get_alert_detail
 from nipo.features.alerts.schemas import (
     AlertBatchUpdate,
     AlertDetailResponse,
