@@ -30,7 +30,6 @@ interface RegisterSheetProps {
 }
 
 function MonthlyRegisterActions({ classGroup, onClose }: RegisterSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { id: classId, school_id: schoolId, name } = classGroup;
   const school = useSchool(schoolId);
   const currentMonth = getMonthStart(useSchoolToday(schoolId));
