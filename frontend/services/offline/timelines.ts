@@ -10,9 +10,11 @@ import { deleteRecord, offlineStore, putRecord } from './offlineStore';
 
 const MAX_TIMELINE_COUNT = 60;
 
-function listMemberships(schoolId: string): Membership[] {
-  const memberships = useSessionStore.getState().account?.memberships ?? [];
-  return memberships.filter(({ school_id }) => school_id === schoolId);
+function listMemberships(
+  schoolId: string,
+  account = useSessionStore.getState().account,
+): Membership[] {
+  return (account?.memberships ?? []).filter(({ school_id }) => school_id === schoolId);
 }
 
 function canWorkOnCase({ school_id, class_id }: TimelinePupil): boolean {
@@ -34,14 +36,17 @@ export async function downloadTimeline(
   pupilId: string,
   signal?: AbortSignal,
 ): Promise<void> {
+  const { account } = useSessionStore.getState();
   const request = { ...getRequestOptions(session), path: { pupil_id: pupilId }, signal };
   const { data } = await getPupilTimeline(request).catch(async (error: unknown) => {
     if (hasErrorCode(error, 'forbidden')) await deleteRecord(session, 'timelines', pupilId);
     throw error;
   });
-  // The membership can have ended during the request.
-  if (listMemberships(data.pupil.school_id).length === 0) return;
-  const download = { schoolId: data.pupil.school_id, updatedAt: Date.now(), data };
+  const schoolId = data.pupil.school_id;
+  // The response can hold notes that were readable only by a membership that has ended since.
+  const membershipCount = listMemberships(schoolId).length;
+  if (membershipCount === 0 || membershipCount < listMemberships(schoolId, account).length) return;
+  const download = { schoolId, updatedAt: Date.now(), data };
   await putRecord(session, 'timelines', pupilId, download).catch(reportError);
   await deleteOldestTimelines(session);
 }

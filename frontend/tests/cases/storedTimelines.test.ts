@@ -2,7 +2,7 @@ import { downloadTimeline, revalidateTimelines } from '@/services/offline/timeli
 import { clearSession } from '@/services/session';
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { buildAccount } from '../support/accounts';
+import { addMembership, buildAccount } from '../support/accounts';
 import { buildNote, buildSupervisorAccount, buildTimeline } from '../support/cases';
 import { buildErrorBody, mockApi } from '../support/mockApi';
 import { openStoredSession, readStorageText } from '../support/session';
@@ -46,4 +46,17 @@ it('deletes the notes of a pupil who was deleted or changed class', async () => 
   await revalidateTimelines(session, 'school-1');
 
   expect(await readStorageText()).not.toContain(NOTE_TEXT);
+});
+
+it('stores no response that was requested under an admin role that has ended', async () => {
+  const note = buildNote({ text: 'For admins only', is_confidential: true });
+  useSessionStore.setState({ account: addMembership(buildSupervisorAccount(), 'admin') });
+  mockApi.onGet(TIMELINE_PATH).reply(() => {
+    useSessionStore.setState({ account: buildSupervisorAccount() });
+    return [200, { ...buildTimeline(), events: [{ kind: 'note', note }] }];
+  });
+
+  await downloadTimeline(session, 'pupil-1');
+
+  expect(await readStorageText()).not.toContain(note.text);
 });
