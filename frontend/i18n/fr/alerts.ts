@@ -54,8 +54,8 @@ export const alerts: typeof english.alerts = {
     select: 'Sélectionner des alertes',
     stopSelecting: 'Quitter la sélection',
     selectAll: 'Tout sélectionner',
-    selectedCount_one: '{{count, number}} alerte sélectionnée',
-    selectedCount_other: '{{count, number}} alertes sélectionnées',
+    selectedCount_one: '{{count, number}} alerte choisie',
+    selectedCount_other: '{{count, number}} alertes choisies',
   },
   filters: {
     class: 'Classe',

@@ -9,6 +9,7 @@ import { getDeviceServices } from '@/services/device/deviceServices';
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 
 import { addMembership, buildAccount, buildSchool } from '../support/accounts';
+import { buildSupervisorAccount } from '../support/cases';
 import { buildErrorBody, mockApi } from '../support/mockApi';
 
 const ID = '3f2b8c1e-5a47-4d09-9c6e-71b0d2a4e8f5';
@@ -147,6 +148,18 @@ describe('a notification tap', () => {
 
     await expectStack('Tabs', routeName);
     expect(getActiveMemberId()).toBe('second-member');
+  });
+
+  it.each([
+    [{ pupil_id: ID }, 'PupilTimeline'],
+    [{}, 'Home'],
+  ])('opens a supervisor’s summary with %j on %s', async (data, routeName) => {
+    await launchApp(buildSupervisorAccount(), `nipo://pupils/${ID}`);
+    await expectStack('Tabs', 'PupilDetail');
+
+    await tapNotification('Collège Baobab', { kind: 'staff_summary', ...data });
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(routeName));
   });
 
   it.each([
