@@ -4,6 +4,7 @@ from flask import request
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.imports.pupils import services as pupils
+from nipo.features.imports.pupils.preview import services as pupil_preview
 from nipo.features.imports.pupils.reading.services import read_pupil_list
 from nipo.features.imports.pupils.schemas import PupilImportCreate, PupilImportResponse
 from nipo.features.imports.slots import services as slots
@@ -30,7 +31,7 @@ def import_pupils(files_data: PupilImportCreate) -> PupilImportResponse:
     """Check a CSV or workbook pupil list and, unless dry_run is set, save its valid rows."""
     pupil_list = read_pupil_list(get_caller(), files_data)
     if files_data.dry_run:
-        return pupils.preview_import(pupil_list)
+        return pupil_preview.preview_import(pupil_list)
     with open_write_transaction():
         return pupils.save_import(get_caller(), files_data, pupil_list)
 

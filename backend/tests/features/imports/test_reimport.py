@@ -4,11 +4,13 @@ from uuid import uuid4
 
 import pytest
 
+from nipo.models import Roll
 from tests.support.dates import TODAY
-from tests.support.factories import create_roll
+from tests.support.factories import create_roll, list_rows
 from tests.support.imports import list_row_values
 from tests.support.pupils import list_first_names
-from tests.support.responses import list_items
+from tests.support.responses import list_items, list_values
+from tests.support.statements import record_statements
 
 HEADER = "Matricule;Classe;Nom;Prénom;Sexe;Né le;Tél parent"
 AWA = "017;6e A;Ba;Awa;F;2013-06-05;781112233"
@@ -38,6 +40,42 @@ def test_reimport_updates_the_changed_fields(admin_client, save_lines):
     ]
     assert (item["class_name"], item["last_name"]) == ("6e B", "Bâ")
     assert item["parent_phone"] == "+221765554433"
+
+
+def test_reimport_executes_no_statement_per_pupil(admin_client, school, save_lines):
+    def count_update_statements(numbers):
+        line = "{0};{1};Ba {0};Awa;{2};2013;{3}11122{0}"
+        save_lines(*(line.format(number, "6e A", "F", 77) for number in numbers))
+        admin_client.post("/sms-parents", json={"school_id": school.id})
+        with record_statements() as statements:
+            save_lines(*(line.format(number, "5e B", "M", 78) for number in numbers))
+            save_lines(*(line.format(number, "6e A", "F", 77) for number in numbers))
+        return len(statements)
+
+    save_lines(OMAR)
+
+    assert count_update_statements(range(10, 12)) >= count_update_statements(range(20, 40))
+
+
+def test_reimport_keeps_one_sms_parent_for_siblings(admin_client, school, save_lines):
+    lines = [AWA, f"{OMAR}781112233"]
+    save_lines(*lines)
+    payload = {"school_id": school.id, "confirmed_phones": ["+221781112233"]}
+    admin_client.post("/sms-parents", json=payload)
+
+    save_lines(*(line.replace("781112233", "765554433") for line in lines))
+
+    assert list_values(admin_client, "/members?role=parent", "phone") == ["+221765554433"]
+
+
+def test_reimport_moves_the_records_of_a_corrected_gender(slot, save_lines):
+    save_lines(AWA)
+    create_roll(slot, TODAY)
+
+    save_lines(AWA.replace(";F;", ";M;"))
+
+    [roll] = list_rows(Roll)
+    assert (roll.girls_record_count, roll.boys_record_count) == (0, 1)
 
 
 def test_reimport_can_skip_its_updates(admin_client, save_lines):

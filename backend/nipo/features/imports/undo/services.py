@@ -9,7 +9,7 @@ from nipo.database.session import db
 from nipo.errors import InaccessibleIdError
 from nipo.features.imports.undo.queries import HAS_NO_HISTORY
 from nipo.features.imports.undo.schemas import ImportUndoResponse
-from nipo.features.pupils.services import erase_pupils
+from nipo.features.pupils.deletions.services import erase_pupils
 from nipo.features.timetable.lessons.queries import IS_REGISTER
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import ClassGroup, Enrollment, Pupil, TimetableSlot

@@ -1,6 +1,6 @@
 """Members' numbers and SMS opt-outs. An opt-out belongs to a number, in one school."""
 
-from collections.abc import Set
+from collections.abc import Mapping, Set
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists, select, update
@@ -25,23 +25,29 @@ def record_account_phone(member: Member, phone: str) -> None:
         member.previous_phones = sorted([*member.previous_phones, phone])
 
 
-@bypass_row_policies()
 def assign_phone(member: Member, phone: str | None) -> None:
-    """The requested opt-out of an account, or of a parent who had no number, extends to phone."""
-    if phone == member.phone:
-        return
+    if phone != member.phone:
+        assign_new_phones(member.school_id, {member: phone})
+
+
+@bypass_row_policies()
+def assign_new_phones(school_id: UUID, phones: Mapping[Member, str | None]) -> None:
+    """The requested opt-out of an account, or of a parent who had no number, extends to phones."""
     # The earlier number can be a stranger's, who must not keep a valid code.
     db.session.execute(
-        delete(Invite)
-        .filter_by(member_id=member.id, used_at=None)
-        .where(Invite.sms_link.is_not(None))
+        delete(Invite).where(
+            Invite.member_id.in_(member.id for member in phones),
+            Invite.used_at.is_(None),
+            Invite.sms_link.is_not(None),
+        )
     )
-    has_own_opt_out = _has_own_opt_out(member)
-    member.phone = phone
-    if has_own_opt_out:
+    opted_out_members = list(filter(_has_own_opt_out, phones))
+    opted_out_phones = list_opted_out_phones(school_id)
+    for member, phone in phones.items():
+        member.phone = phone
+        member.sms_enabled = phone not in opted_out_phones
+    for member in opted_out_members:
         set_sms_enabled(member, is_enabled=False)
-    else:
-        member.sms_enabled = phone not in list_opted_out_phones(member.school_id)
 
 
 def list_opted_out_phones(school_id: UUID) -> set[str]:

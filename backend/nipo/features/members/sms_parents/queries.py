@@ -1,5 +1,6 @@
 """Pupils whose alerts reach nobody, and the SMS-only parents that their parent_phone can give."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
@@ -151,3 +152,19 @@ def list_unreachable_pupils(caller: Caller, query: UnreachablePupilQuery) -> Unr
         total_count=total_count,
         linkable_count=linkable_count,
     )
+
+
+def fetch_sms_parent_links(pupil_ids: Collection[UUID]) -> dict[Member, list[UUID]]:
+    """Return each active SMS-only parent of pupil_ids, with the ids of all their children."""
+    parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(pupil_ids))
+    links = db.session.execute(
+        select(Member, ParentLink.pupil_id)
+        .join(ParentLink, ParentLink.parent_member_id == Member.id)
+        .where(Member.id.in_(parent_ids), Member.active)
+    )
+    pupil_ids_by_parent = defaultdict(list)
+    for parent, pupil_id in links:
+        # With `user_id IS NULL` in the statement, SQLite scans every school's SMS-only parents.
+        if parent.user_id is None:
+            pupil_ids_by_parent[parent].append(pupil_id)
+    return pupil_ids_by_parent

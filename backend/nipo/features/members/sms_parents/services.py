@@ -1,20 +1,26 @@
-from collections.abc import Set
+from collections import defaultdict
+from collections.abc import Mapping, Set
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from nipo.access.authorization import authorize_write
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.session import db, has_row, insert_entity
 from nipo.features.conversations.services import move_conversations
-from nipo.features.members.parent_links.services import list_linked_pupil_ids
-from nipo.features.members.phones.services import assign_phone, list_opted_out_phones
-from nipo.features.members.sms_parents.queries import list_phone_groups
+from nipo.features.members.phones.services import assign_new_phones, list_opted_out_phones
+from nipo.features.members.sms_parents.queries import fetch_sms_parent_links, list_phone_groups
 from nipo.features.members.sms_parents.schemas import SmsParentsCreate
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Conversation, Excuse, Invite, Member, Notification, ParentLink
 from nipo.rules.enums import Role
+
+
+class PhoneChange(NamedTuple):
+    previous_phone: str
+    phone: str | None
 
 
 def create_sms_parents(caller: Caller, payload: SmsParentsCreate) -> int:
@@ -47,32 +53,34 @@ def create_sms_parents(caller: Caller, payload: SmsParentsCreate) -> int:
     return len(links)
 
 
-def move_sms_parents(pupil_ids: Set[UUID], previous_phone: str, phone: str | None) -> None:
-    """Move the pupils' SMS from previous_phone to phone, or stop them when phone is None."""
-    linked_parent_ids = select(ParentLink.parent_member_id).where(
-        ParentLink.pupil_id.in_(pupil_ids)
-    )
-    parents = db.session.scalars(
-        select(Member)
-        .filter_by(phone=previous_phone, active=True)
-        .where(Member.id.in_(linked_parent_ids))
-    ).all()
-    for parent in parents:
-        if parent.user_id is None:
-            _move_sms_parent(parent, pupil_ids, phone)
-            publish_change(parent.school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
-
-
-def _move_sms_parent(parent: Member, pupil_ids: Set[UUID], phone: str | None) -> None:
-    if not list_linked_pupil_ids(parent) <= pupil_ids:
-        parent = _split_parent(parent, pupil_ids)
-    is_invited = db.session.scalar(select(Invite.id).filter_by(member_id=parent.id)) is not None
-    has_messages = has_row(Conversation.parent_member_id == parent.id)
-    has_excuses = has_row(Excuse.author_member_id == parent.id)
-    if phone or parent.display_name or is_invited or has_messages or has_excuses:
-        assign_phone(parent, phone)
-    else:
+def move_sms_parents(school_id: UUID, changes: Mapping[UUID, PhoneChange]) -> None:
+    """Apply the change of each pupil id to the pupil's SMS-only parents. A None phone stops SMS."""
+    phones = {}
+    for parent, linked_pupil_ids in fetch_sms_parent_links(changes).items():
+        pupil_ids_by_phone = defaultdict(set)
+        for pupil_id in linked_pupil_ids:
+            if (change := changes.get(pupil_id)) and change.previous_phone == parent.phone:
+                pupil_ids_by_phone[change.phone].add(pupil_id)
+        remaining_pupil_ids = set(linked_pupil_ids)
+        for phone, pupil_ids in pupil_ids_by_phone.items():
+            remaining_pupil_ids -= pupil_ids
+            phones[_split_parent(parent, pupil_ids) if remaining_pupil_ids else parent] = phone
+    if not phones:
+        return
+    for parent in [item for item, phone in phones.items() if not phone and _is_unused(item)]:
         db.session.delete(parent)
+        del phones[parent]
+    assign_new_phones(school_id, phones)
+    publish_change(school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
+
+
+def _is_unused(parent: Member) -> bool:
+    return not (
+        parent.display_name
+        or has_row(Invite.member_id == parent.id)
+        or has_row(Conversation.parent_member_id == parent.id)
+        or has_row(Excuse.author_member_id == parent.id)
+    )
 
 
 def _split_parent(parent: Member, pupil_ids: Set[UUID]) -> Member:

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence, Set
 from datetime import date
 from uuid import UUID
 
@@ -39,17 +39,22 @@ IS_LATEST_ENROLLMENT = and_(
 
 
 def get_latest_enrollment(pupil_id: UUID) -> Enrollment:
-    statement = select(Enrollment).join(Pupil, IS_LATEST_ENROLLMENT).where(Pupil.id == pupil_id)
-    return db.session.scalars(statement).one()
+    return fetch_latest_enrollments([pupil_id])[pupil_id]
 
 
-def find_previous_enrollment(latest_enrollment: Enrollment) -> Enrollment | None:
-    return db.session.scalar(
+def fetch_latest_enrollments(pupil_ids: Collection[UUID]) -> dict[UUID, Enrollment]:
+    statement = select(Enrollment).join(Pupil, IS_LATEST_ENROLLMENT).where(Pupil.id.in_(pupil_ids))
+    return {enrollment.pupil_id: enrollment for enrollment in db.session.scalars(statement)}
+
+
+def fetch_previous_enrollments(latest_enrollments: Set[Enrollment]) -> dict[UUID, Enrollment]:
+    """Return the enrollment before each of latest_enrollments that has one, by pupil id."""
+    enrollments = db.session.scalars(
         select(Enrollment)
-        .where(Enrollment.pupil_id == latest_enrollment.pupil_id)
-        .where(Enrollment.id != latest_enrollment.id)
-        .order_by(Enrollment.start_date.desc().nulls_last())
+        .where(Enrollment.pupil_id.in_(item.pupil_id for item in latest_enrollments))
+        .order_by(Enrollment.start_date.nulls_first())
     )
+    return {item.pupil_id: item for item in enrollments if item not in latest_enrollments}
 
 
 def list_class_enrollments(class_id: UUID) -> Sequence[Row[Pupil, Enrollment]]:

@@ -3,7 +3,9 @@
 A pupil's enrollments never overlap, and their start dates strictly increase.
 """
 
+from collections.abc import Sequence
 from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -12,10 +14,18 @@ from nipo.database.session import db
 from nipo.errors import InvalidInputError
 from nipo.features.alerts.reopening.services import reopen_withdrawn_alerts
 from nipo.features.cases.withdrawals.services import restore_case
-from nipo.features.pupils.enrollments.queries import find_previous_enrollment
+from nipo.features.pupils.enrollments.queries import fetch_previous_enrollments
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll, School
 from nipo.rules.enums import ExitReason
 from nipo.rules.periods import ONE_DAY
+
+
+class ClassMove(NamedTuple):
+    pupil: Pupil
+    # The pupil's latest enrollment.
+    enrollment: Enrollment
+    class_id: UUID
+    start_date: date | None
 
 
 def get_default_start_date(class_group: ClassGroup, today: date) -> date | None:
@@ -76,25 +86,29 @@ def cancel_withdrawal(school: School, pupil: Pupil, enrollment: Enrollment) -> N
     enrollment.expected_return_date = None
 
 
-def move_pupil(pupil: Pupil, enrollment: Enrollment, class_id: UUID, move_date: date) -> None:
-    if class_id == enrollment.class_id:
-        return
-    if move_date == enrollment.start_date:
-        replace_enrollment_class(pupil, enrollment, class_id)
-    else:
-        enrollment.end_date = move_date
-        start_enrollment(pupil, class_id, move_date)
+def move_pupils(moves: Sequence[ClassMove]) -> None:
+    """A move from the start_date of the latest enrollment corrects that enrollment's class."""
+    moves = [move for move in moves if move.class_id != move.enrollment.class_id]
+    corrected_enrollments = {
+        move.enrollment for move in moves if move.start_date == move.enrollment.start_date
+    }
+    previous_enrollments = fetch_previous_enrollments(corrected_enrollments)
+    for move in moves:
+        if move.enrollment in corrected_enrollments:
+            _correct_class(move, previous_enrollments.get(move.pupil.id))
+        else:
+            move.enrollment.end_date = move.start_date
+            start_enrollment(move.pupil, move.class_id, move.start_date)
 
 
-def replace_enrollment_class(pupil: Pupil, enrollment: Enrollment, class_id: UUID) -> None:
-    """Correct the latest enrollment. The class that the pupil moved from cancels the move."""
-    pupil.class_id = class_id
-    previous = find_previous_enrollment(enrollment)
-    if previous and (previous.class_id, previous.exit_reason) == (class_id, None):
+def _correct_class(move: ClassMove, previous: Enrollment | None) -> None:
+    """A return to the class that the pupil moved from cancels that move."""
+    move.pupil.class_id = move.class_id
+    if previous and (previous.class_id, previous.exit_reason) == (move.class_id, None):
         previous.end_date = None
-        db.session.delete(enrollment)
+        db.session.delete(move.enrollment)
     else:
-        enrollment.class_id = class_id
+        move.enrollment.class_id = move.class_id
 
 
 def correct_start_date(enrollment: Enrollment, start_date: date | None, today: date) -> None:
@@ -104,7 +118,7 @@ def correct_start_date(enrollment: Enrollment, start_date: date | None, today: d
         message = f"{field}={start_date} is after the withdrawal on {enrollment.end_date}"
         raise InvalidInputError("enrollment_date_after_withdrawal", message, field=field)
 
-    previous = find_previous_enrollment(enrollment)
+    previous = fetch_previous_enrollments({enrollment}).get(enrollment.pupil_id)
     if previous:
         min_date = (previous.start_date or date.min) + ONE_DAY
         if previous.exit_reason and previous.end_date:

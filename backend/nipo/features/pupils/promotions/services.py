@@ -18,10 +18,10 @@ from nipo.features.cases.withdrawals.services import close_withdrawn_cases
 from nipo.features.pupils.classes.services import archive_class, reject_duplicate_name
 from nipo.features.pupils.enrollments.queries import IS_LATEST_ENROLLMENT, list_class_enrollments
 from nipo.features.pupils.enrollments.services import (
+    ClassMove,
     cancel_withdrawal,
     end_enrollment,
-    move_pupil,
-    replace_enrollment_class,
+    move_pupils,
 )
 from nipo.features.pupils.promotions.queries import (
     find_promotion,
@@ -56,12 +56,14 @@ def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> N
     target_class_ids = {move.pupil_id: move.class_id for move in payload.moves}
     exit_reasons = {withdrawal.pupil_id: withdrawal.reason for withdrawal in payload.withdrawals}
     today = get_today(school.timezone)
+    moves = []
     for pupil, enrollment in class_enrollments:
         change_date = max(today, enrollment.start_date or today)
         if pupil.id in exit_reasons:
             end_enrollment(pupil, enrollment, change_date, exit_reasons[pupil.id])
         else:
-            move_pupil(pupil, enrollment, target_class_ids[pupil.id], change_date)
+            moves.append(ClassMove(pupil, enrollment, target_class_ids[pupil.id], change_date))
+    move_pupils(moves)
     resolve_pupil_alerts(school, list(exit_reasons))
     close_withdrawn_cases(school, exit_reasons)
     _record_promotion(class_group, today, pupil_ids, ended_slots)
@@ -84,11 +86,13 @@ def undo_promotion(caller: Caller, class_id: UUID) -> PromotionUndoResponse:
     sync_register_slots(school, [class_group])
 
     enrollments = list_unchanged_enrollments(promotion)
+    moves = []
     for pupil, enrollment in enrollments:
         if pupil.withdrawn:
             cancel_withdrawal(school, pupil, enrollment)
         else:
-            replace_enrollment_class(pupil, enrollment, class_id)
+            moves.append(ClassMove(pupil, enrollment, class_id, enrollment.start_date))
+    move_pupils(moves)
     slot_ids = [*map(UUID, promotion.ended_slot_ids)]
     restored_slots = restore_slots(get_entities(TimetableSlot, slot_ids, school_id=school.id))
     db.session.delete(promotion)

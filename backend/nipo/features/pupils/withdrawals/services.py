@@ -70,7 +70,8 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) 
 
     if start_date == enrollment.end_date:
         enrollments.cancel_withdrawal(admin.school, pupil, enrollment)
-        enrollments.move_pupil(pupil, enrollment, class_group.id, start_date)
+        move = enrollments.ClassMove(pupil, enrollment, class_group.id, start_date)
+        enrollments.move_pupils([move])
     else:
         enrollments.start_enrollment(pupil, class_group.id, start_date)
         if enrollment.exit_reason in AWAY_REASONS:
