@@ -2,6 +2,7 @@
 
 from datetime import date
 from io import BytesIO
+from pathlib import Path
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
@@ -32,6 +33,8 @@ WORKSHEET_ROWS = [
     [None, "M’Baye", "Chérif", "Male", "24 Dec 2012", "-"],
 ]
 WORKBOOK = build_workbook({"6e A": WORKSHEET_ROWS})
+# Its files hold WORKSHEET_ROWS, in formats that openpyxl cannot write.
+FILE_DIRECTORY = Path(__file__).parent / "files"
 LAST_ROW = b'<row r="1048576"><c r="Z1048576"><v>1</v></c></row>'
 EQUIVALENT_FILES = {
     "control-characters": build_csv(f"\x1b\u2066{PLAIN_LINES[0]}", f"\u3164{PLAIN_LINES[1]}"),
@@ -45,6 +48,8 @@ EQUIVALENT_FILES = {
     "windows-1252": FRENCH_TEXT.encode("windows-1252"),
     "utf-16-tabs": FRENCH_TEXT.replace(";", "\t").encode("utf-16"),
     "workbook": WORKBOOK,
+    "xls": (FILE_DIRECTORY / "class_list.xls").read_bytes(),
+    "ods": (FILE_DIRECTORY / "class_list.ods").read_bytes(),
     "workbook-cover-sheet": build_workbook({"Cover": [["2026"]], "Semestre 1": WORKSHEET_ROWS}),
     "workbook-active-sheet": build_workbook({"Sheet1": [FIELD_NAMES], "Sheet2": WORKSHEET_ROWS}, 1),
 }
@@ -71,6 +76,12 @@ def edit_workbook(part_name, anchor, insertion):
 
 def test_import_refuses_a_workbook_with_millions_of_styles(admin_client, class_group):
     content = edit_workbook("xl/styles.xml", b"</cellXfs>", b"<xf/>" * 2_500_000)
+
+    assert get_error(upload_file(admin_client, class_group, content)) == (413, "workbook_too_large")
+
+
+def test_import_refuses_a_small_workbook_with_megabytes_of_text(admin_client, class_group):
+    content = build_workbook({"6e A": [FIELD_NAMES, *[["a" * 32_000]] * 300]})
 
     assert get_error(upload_file(admin_client, class_group, content)) == (413, "workbook_too_large")
 
