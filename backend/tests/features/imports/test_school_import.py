@@ -10,14 +10,12 @@ from tests.support.imports import build_workbook, list_row_values, upload_file
 from tests.support.responses import list_items
 
 HEADER = ["Nom", "Prénom", "Sexe", "Né le"]
-WORKBOOK = build_workbook(
-    {
-        "Résumé": [["Effectif", 2]],
-        "6e A": [HEADER, ["Ba", "Awa", "F", "2013-06-05"]],
-        "6e B": [HEADER[::-1], ["2013-06-05", "M", "Omar", "Sy"]],
-    },
-    active_index=1,
-)
+ROWS_BY_SHEET_NAME = {
+    "Résumé": [["Effectif", 2]],
+    "6e A": [HEADER, ["Ba", "Awa", "F", "2013-06-05"]],
+    "6e B": [HEADER[::-1], ["2013-06-05", "M", "Omar", "Sy"]],
+}
+WORKBOOK = build_workbook(ROWS_BY_SHEET_NAME, active_index=1)
 CLASS_COLUMN_LINES = [
     "Classe;Nom;Prénom;Sexe;Né le",
     "6ÈME A;Ba;Awa;F;2013-06-05",
@@ -49,16 +47,20 @@ def test_import_takes_classes_from_sheet_names(admin_client, upload_pupils):
     assert body["table"]["skipped_sheet_names"] == ["Résumé"]
 
 
-def test_import_does_not_name_a_class_after_a_default_sheet(upload_pupils):
-    body = upload_pupils(build_workbook({"Feuil1": [HEADER, ["Ba", "Awa", "F", "2013-06-05"]]}))
+@pytest.mark.parametrize("sheet_name", ["Feuil1", "Liste 2026-2027", "Students Term 1"])
+def test_import_does_not_name_a_class_after_a_generic_sheet(upload_pupils, sheet_name):
+    body = upload_pupils(build_workbook({sheet_name: ROWS_BY_SHEET_NAME["6e A"]}))
 
     assert (body["code"], body["details"]) == ("columns_missing", {"columns": "class_name"})
 
 
-def test_class_import_reads_the_sheet_of_its_class(admin_client, school):
-    body = upload_file(admin_client, create_class(school, "6e B"), WORKBOOK).json
+@pytest.mark.parametrize("title", ["", "Liste ", "Classe de ", "Liste des élèves - "])
+def test_class_import_reads_the_sheet_of_its_class(admin_client, school, title):
+    workbook = build_workbook({title + name: rows for name, rows in ROWS_BY_SHEET_NAME.items()})
 
-    assert list_row_values(body, "first_name") == ["Omar"]
+    [row] = upload_file(admin_client, create_class(school, "6e B"), workbook).json["rows"]
+
+    assert (row["first_name"], row["status"]) == ("Omar", "valid")
 
 
 def test_class_import_refuses_the_sheet_of_another_class(admin_client, school):

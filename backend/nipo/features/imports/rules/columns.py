@@ -45,8 +45,12 @@ class ColumnRule:
 
 Layout = Mapping[ImportField, ColumnRule]
 
-_PARENT_WORD = re.compile(r"parent|guardian|tut(eur|rice)|mother|father|[pm]ere|responsable|\bkin")
-_PUPIL_WORD = re.compile(r"\b(l?eleve|l?apprenant|pupil|student|learner)(s\b)?")
+_PARENT_WORD = re.compile(
+    r"parent|guardian|tut(eur|rice)|mother|father|[pm]ere|papa|maman|responsable|\bkin"
+)
+_PUPIL_WORD = re.compile(
+    r"\b(l?(eleve|apprenant|enfant|etudiant)|child|pupil|student|learner)(s\b)?"
+)
 _IGNORED_TEXT = re.compile(r"\(.*?\)|\b(de|du|des|la|of|the|et|and)\b")
 
 _PHONE_WORDS = "phone|mobile|portable|cellulaire|whatsapp"

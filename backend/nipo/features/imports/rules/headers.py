@@ -6,6 +6,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import chain, islice
 
+from nipo.features.imports.rules.class_names import extract_sheet_class_name
 from nipo.features.imports.rules.columns import (
     ColumnIndexes,
     ImportField,
@@ -30,6 +31,11 @@ class SheetTable:
     # The titles and the header.
     heading_rows: Sequence[SheetRow]
     data_rows: Iterable[SheetRow]
+
+    @property
+    def class_name(self) -> str:
+        """The class that the sheet's name shows, or an empty string."""
+        return extract_sheet_class_name(normalize_cell(self.sheet.name or ""))
 
 
 def find_sheet_table(

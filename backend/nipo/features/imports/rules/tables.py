@@ -5,7 +5,6 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 
 from nipo.errors import InvalidInputError
-from nipo.features.imports.rules.class_names import is_generic_sheet_name
 from nipo.features.imports.rules.columns import ImportField, Layout
 from nipo.features.imports.rules.headers import SheetTable
 from nipo.features.imports.rules.values import normalize_cell
@@ -53,7 +52,8 @@ def read_table(
     table = Table()
     for sheet_table in sheet_tables:
         sheet_name = sheet_table.sheet.name
-        class_name = _find_sheet_class_name(sheet_table)
+        has_class_column = ImportField.CLASS_NAME in sheet_table.column_indexes
+        class_name = "" if has_class_column else sheet_table.class_name
         for line_number, cells in _filter_data_rows(sheet_table):
             for header, cell in zip(sheet_table.headers, cells, strict=False):
                 if not table.samples_by_header.get(header):
@@ -76,12 +76,6 @@ def check_row_count(row_count: int) -> None:
             field="file",
             details={"max_row_count": MAX_ROW_COUNT},
         )
-
-
-def _find_sheet_class_name(sheet_table: SheetTable) -> str:
-    name = normalize_cell(sheet_table.sheet.name or "")
-    has_class_column = ImportField.CLASS_NAME in sheet_table.column_indexes
-    return "" if has_class_column or is_generic_sheet_name(name) else name
 
 
 def _filter_data_rows(sheet_table: SheetTable) -> Iterator[SheetRow]:

@@ -90,5 +90,6 @@ def _uses_sheet_names(file: ImportedFile, class_group: ClassGroup | None) -> boo
     if class_group is None:
         return True
     class_keys = fetch_classes_by_key(class_group.school_id)
-    names_class = any(build_class_key(name) in class_keys for name in file.table.sheet_names)
+    sheet_class_names = {row.sheet_class_name for row in file.rows}
+    names_class = any(build_class_key(name) in class_keys for name in sheet_class_names)
     return names_class or file.has_unselected_sheet

@@ -15,6 +15,7 @@ from nipo.features.imports.rules.headers import SheetTable
 
 _PARENT = "(parent|guardian|tuteur|tutrice|mother|father|pere|mere|responsable)s?"
 _PARENT_PHONE = f"parent:({_PARENT})*({PHONE_PATTERN}|(n|no|num|numero|number)({_PARENT})*)"
+_UNATTRIBUTED_PHONE = rf"(?!own|\w*(personn?[ae]l|person?$))({PHONE_PATTERN})"
 
 PUPIL_LAYOUT: Layout = {
     ImportField.CLASS_NAME: ColumnRule(
@@ -34,7 +35,7 @@ PUPIL_LAYOUT: Layout = {
         is_required=True,
     ),
     ImportField.PARENT_PHONE: ColumnRule(
-        [_PARENT_PHONE, PHONE_PATTERN], takes_every_match=True, separator=" / "
+        [_PARENT_PHONE, _UNATTRIBUTED_PHONE], takes_every_match=True, separator=" / "
     ),
     ImportField.REGISTRATION_NUMBER: ColumnRule(
         [
@@ -50,7 +51,7 @@ def select_class_sheets(class_name: str, tables: Sequence[SheetTable]) -> list[S
     """Return the class's own sheet, else those with a class column, else the one left open."""
     class_key = build_class_key(class_name)
     return (
-        [table for table in tables if build_class_key(table.sheet.name or "") == class_key]
+        [table for table in tables if build_class_key(table.class_name) == class_key]
         or [table for table in tables if ImportField.CLASS_NAME in table.column_indexes]
         or [max(tables, key=lambda table: table.sheet.is_active)]
     )
