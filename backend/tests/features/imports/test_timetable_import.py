@@ -99,6 +99,23 @@ def test_import_names_the_lesson_in_conflict(save_lines, line, expected_errors):
     assert body["created_count"] == 1
 
 
+def test_class_whose_every_row_is_refused_keeps_its_timetable(save_lines, list_slot_values):
+    save_lines(HISTORY, "5e B;Mardi;8h-9h;Latin;M. Ka;")
+
+    body = save_lines("6e A;Mardi;8h-9h;Grec;M. Ka;")
+
+    assert list_row_values(body, "errors") == [{"teacher_name": "teacher_overlap"}]
+    assert list_slot_values("subject") == [("Histoire",), ("Latin",)]
+
+
+def test_import_keeps_a_man_and_a_woman_of_one_name_apart(school, save_lines, list_slot_values):
+    create_member(school, "teacher", "Faye")
+
+    save_lines("6e A;Lundi;8h-9h;Art;M. Faye;", "6e A;Lundi;9h-10h;SVT;Mme Faye;")
+
+    assert list_slot_values("teacher_name") == [("M. Faye",), ("Mme Faye",)]
+
+
 def test_import_refuses_a_revoked_teacher(school, save_lines):
     create_member(school, "teacher", display_name="Mme Diémé", active=False)
 

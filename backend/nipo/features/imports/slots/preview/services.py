@@ -87,6 +87,7 @@ def _plan_import(
     payload: TimetableImportCreate, rows: list[TableRow]
 ) -> tuple[TimetablePlan, TimetableMappingResponse]:
     resolver, existing_slots = fetch_school_timetable(payload.school_id)
+    resolver.separate_namesakes(name for row in rows for name in list_teacher_names(row))
     selection = payload.mapping or MappingSelection()
     class_names = {key: class_group.name for key, class_group in resolver.classes_by_key.items()}
     set_names_by_text = {

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from nipo.features.imports.rules.columns import ImportField
 from nipo.features.imports.rules.values import ImportErrorCode, ImportRowStatus, RowErrors
-from nipo.features.imports.slots.rules.lessons import LessonIndex, WeeklyLesson
+from nipo.features.imports.slots.rules.lessons import ClassRef, LessonIndex, WeeklyLesson
 from nipo.features.imports.slots.rules.rows import Activity
 
 
@@ -63,13 +63,23 @@ class TimetablePlan:
 def build_plan(activities: Sequence[Activity], slots: Sequence[ExistingSlot]) -> TimetablePlan:
     """slots is the whole school's timetable. Of two rows in conflict, the later is refused."""
     classes = {lesson.class_group for activity in activities for lesson in activity.lessons}
+    classes &= {slot.lesson.class_group for slot in slots}
+    return _plan_replacement(activities, slots, classes)
+
+
+def _plan_replacement(
+    activities: Sequence[Activity], slots: Sequence[ExistingSlot], classes: set[ClassRef]
+) -> TimetablePlan:
     other_slots = [slot for slot in slots if slot.lesson.class_group not in classes]
+    results = _check_conflicts(activities, [slot.lesson for slot in other_slots])
+    lessons = [lesson for result in results for lesson in result.accepted_lessons]
+    # A class whose every row is refused keeps its slots, which the other rows must then avoid.
+    if refused_classes := classes - {lesson.class_group for lesson in lessons}:
+        return _plan_replacement(activities, slots, classes - refused_classes)
+
     replaced_slots = {
         _build_cell_key(slot.lesson): slot for slot in slots if slot.lesson.class_group in classes
     }
-
-    results = _check_conflicts(activities, LessonIndex(slot.lesson for slot in other_slots))
-    lessons = [lesson for result in results for lesson in result.accepted_lessons]
     lesson_counts = Counter(lesson.teaching_key for lesson in lessons)
     partner_slots = [slot for slot in other_slots if slot.lesson.teaching_key in lesson_counts]
     lesson_counts.update(slot.lesson.teaching_key for slot in partner_slots)
@@ -88,8 +98,10 @@ def build_plan(activities: Sequence[Activity], slots: Sequence[ExistingSlot]) ->
     )
 
 
-def _check_conflicts(activities: Sequence[Activity], index: LessonIndex) -> list[ActivityResult]:
-    accepted_lessons: set[WeeklyLesson] = set()
+def _check_conflicts(
+    activities: Sequence[Activity], kept_lessons: Sequence[WeeklyLesson]
+) -> list[ActivityResult]:
+    index, accepted_lessons = LessonIndex(kept_lessons), set(kept_lessons)
     results = []
     for activity in activities:
         lessons = [lesson for lesson in activity.lessons if lesson not in accepted_lessons]

@@ -1,9 +1,10 @@
 """Resolution of a file's names to the school's classes, groups, teachers and subjects."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from nipo.features.imports.rules.class_names import build_class_key
-from nipo.features.imports.rules.teacher_names import TeacherIndex
+from nipo.features.imports.rules.teacher_names import TeacherIndex, list_titled_namesakes
 from nipo.features.imports.slots.rules.lessons import ClassRef, GroupRef, TeacherRef
 from nipo.rules.names import build_sort_key
 
@@ -25,6 +26,12 @@ class NameResolver:
 
     def resolve_subject(self, name: str) -> str:
         return self.subjects_by_key.setdefault(build_sort_key(name), name)
+
+    def separate_namesakes(self, teacher_names: Iterable[str]) -> None:
+        """Keep "M. Faye" and "Mme Faye" from both resolving to one teacher named "Faye"."""
+        for name in list_titled_namesakes(teacher_names):
+            if not self.teachers.has_exact_match(name):
+                self.teachers.add_teacher(name, TeacherRef(name))
 
     def resolve_teachers(self, name: str) -> list[TeacherRef]:
         """Return the active teachers of that name: none if all are revoked."""
