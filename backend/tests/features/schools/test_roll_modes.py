@@ -62,6 +62,25 @@ def test_mode_starts_tomorrow_once_today_has_a_roll(admin_client, school, slot, 
     assert list_periods(response) == [("lesson", None, str(TODAY)), ("daily", str(TOMORROW), None)]
 
 
+def test_change_during_the_day_accepts_a_queued_roll(
+    admin_client, teacher_client, school, slot, pupil
+):
+    submit_roll(teacher_client, slot, [pupil], LAST_WEEK)
+
+    patch_roll_mode(admin_client, school, "daily")
+
+    assert get_error(submit_roll(teacher_client, slot, [pupil])) is None
+
+
+def test_change_before_the_first_lesson_starts_today(admin_client, clock, school, slot, pupil):
+    submit_roll(admin_client, slot, [pupil])
+    clock.now += timedelta(weeks=1, hours=-3)
+
+    response = patch_roll_mode(admin_client, school, "daily")
+
+    assert list_periods(response)[-1] == ("daily", str(NEXT_WEEK), None)
+
+
 def test_mode_cannot_start_on_a_date_that_has_a_roll(admin_client, school, slot, pupil):
     submit_roll(admin_client, slot, [pupil])
 

@@ -18,7 +18,7 @@ from nipo.features.timetable.registers.rules import (
 )
 from nipo.features.timetable.registers.schemas import RollModeUpdate
 from nipo.features.timetable.services import publish_timetable_change
-from nipo.integrations.clock import get_today
+from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import ClassGroup, Excuse, Roll, RollSubmission, School, TimetableSlot
 from nipo.rules.enums import AlertCountUnit
 from nipo.rules.periods import ONE_DAY
@@ -112,7 +112,20 @@ def _resolve_start_date(school: School, requested_date: date | None) -> date | N
             f"roll_mode_start_date={requested_date} is not after the roll of {last_roll_date}",
             field="roll_mode_start_date",
         )
-    return requested_date or max(today, last_roll_date + ONE_DAY)
+    first_free_date = today + ONE_DAY if _has_started_slot(school) else today
+    return requested_date or max(first_free_date, last_roll_date + ONE_DAY)
+
+
+def _has_started_slot(school: School) -> bool:
+    """Return whether a roll of today can be queued on a phone, which a new mode would refuse."""
+    now = get_local_now(school.timezone)
+    today = now.date()
+    slots = db.session.scalars(
+        select(TimetableSlot)
+        .filter_by(school_id=school.id, weekday=today.isoweekday())
+        .where(TimetableSlot.start <= now.time(), TimetableSlot.created_date < today)
+    )
+    return any(today in slot.valid_dates for slot in slots.all())
 
 
 def _find_last_roll_date(school_id: UUID) -> date | None:
