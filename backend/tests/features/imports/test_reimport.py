@@ -4,10 +4,11 @@ from uuid import uuid4
 
 import pytest
 
-from nipo.models import Roll
+from nipo.models import Pupil, Roll
 from tests.support.dates import TODAY
 from tests.support.factories import create_roll, list_rows
 from tests.support.imports import list_row_values
+from tests.support.messages import create_message, create_sms_parent
 from tests.support.pupils import list_first_names
 from tests.support.responses import list_items, list_values
 from tests.support.statements import record_statements
@@ -148,6 +149,16 @@ def test_undo_keeps_a_pupil_who_has_a_case(admin_client, school, save_lines):
     import_id = save_lines(AWA)["import_id"]
     [pupil] = list_items(admin_client, "/pupils")
     admin_client.post("/cases", json={"pupil_id": pupil["id"]})
+
+    admin_client.delete(f"/schools/{school.id}/pupil-imports/{import_id}")
+
+    assert list_first_names(admin_client) == ["Awa"]
+
+
+def test_undo_keeps_a_pupil_who_has_a_conversation(admin_client, school, save_lines):
+    import_id = save_lines(AWA)["import_id"]
+    [pupil] = list_rows(Pupil)
+    create_message(pupil, create_sms_parent(school, pupil))
 
     admin_client.delete(f"/schools/{school.id}/pupil-imports/{import_id}")
 

@@ -6,7 +6,7 @@ from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.session import db
 from nipo.features.imports.undo.schemas import UndoableImportPage, UndoableImportResponse
-from nipo.models import AttendanceDay, Case, Excuse, Pupil, PupilNote
+from nipo.models import AttendanceDay, Case, Conversation, Excuse, Pupil, PupilNote
 
 _LISTED_IMPORT_COUNT = 5
 
@@ -15,6 +15,7 @@ HAS_NO_HISTORY = and_(
     ~exists().where(Excuse.pupil_id == Pupil.id),
     ~exists().where(PupilNote.pupil_id == Pupil.id),
     ~exists().where(Case.pupil_id == Pupil.id),
+    ~exists().where(Conversation.pupil_id == Pupil.id),
 )
 
 

@@ -10,7 +10,7 @@ class UndoableImportResponse(ResponseModel):
     id: UUID
     imported_at: datetime
     pupil_count: int
-    deletable_count: int = Field(description="The pupils who have no record, excuse or note.")
+    deletable_count: int = Field(description="The pupils who have no history.")
 
 
 class UndoableImportPage(Page[UndoableImportResponse]):

@@ -21,5 +21,8 @@ def list_undoable_imports(school_id: UUID) -> UndoableImportPage:
 @blueprint.output(ImportUndoResponse)
 @open_write_transaction()
 def undo_import(school_id: UUID, import_id: UUID) -> ImportUndoResponse:
-    """Delete the pupils whom the import created, except those with a record, excuse or note."""
+    """Delete the pupils whom the import created, except those who have a history.
+
+    A history is an attendance record, an excuse, a note, a case or a conversation.
+    """
     return services.undo_import(get_caller(), school_id, import_id)
