@@ -5,7 +5,7 @@ from tests.support import factories
 from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
 from tests.support.groups import create_group, patch_group_pupils, read_group_pupil_ids
 from tests.support.responses import get_error, list_values
-from tests.support.rolls import read_statuses, submit_roll
+from tests.support.rolls import create_substitute_client, read_statuses, submit_roll
 
 
 @pytest.fixture
@@ -37,6 +37,12 @@ def test_first_roll_fills_an_empty_group(teacher_client, group, slot, pupils):
 
     assert read_group_pupil_ids(teacher_client, group) == {pupils[0].id, pupils[1].id}
     assert read_statuses(teacher_client, slot, pupils) == ["absent", "present", None]
+
+
+def test_substitute_fills_an_empty_group(admin_client, school, group, slot, pupils):
+    submit_roll(create_substitute_client(school, slot, TODAY), slot, pupils[:1])
+
+    assert read_group_pupil_ids(admin_client, group) == {pupils[0].id}
 
 
 def test_roll_with_a_digest_does_not_fill_the_group_with_its_absentees(
@@ -77,6 +83,14 @@ def test_group_change_leaves_a_saved_roll_unchanged(admin_client, group, slot, p
     patch_group_pupils(admin_client, group, pupils[1:])
 
     assert admin_client.get(url).json["items"] == expected_rolls
+
+
+def test_group_change_keeps_the_records_of_todays_roll(admin_client, group, slot, pupils):
+    submit_roll(admin_client, slot, pupils[:2], absent=pupils[:1])
+
+    patch_group_pupils(admin_client, group, pupils[1:])
+
+    assert read_statuses(admin_client, slot, pupils) == ["absent", "present", None]
 
 
 def test_delayed_roll_has_the_group_of_its_date(admin_client, teacher_client, group, slot, pupils):
