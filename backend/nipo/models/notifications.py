@@ -23,17 +23,20 @@ class Notification(SchoolEntity):
         Index(None, "school_id", "created_at"),
         Index(None, "phone", "sent_at"),
         Index(None, "recipient_member_id", "school_id"),
+        Index(None, "pupil_id", "school_id"),
+        Index(None, "message_id", "school_id"),
+        Index(None, "announcement_id", "school_id"),
     )
 
     kind: Mapped[NotificationKind] = mapped_column(default=NotificationKind.ALERT)
     # When set, the recipient must still have access to this pupil at each attempt.
-    pupil_id: Mapped[UUID | None] = mapped_column(index=True)
+    pupil_id: Mapped[UUID | None]
     recipient_member_id: Mapped[UUID]
     # The latest absence that an automatic text reports.
     last_absence_date: Mapped[date | None]
     # For an automatic text, its copy in the office conversation, once it has been sent.
-    message_id: Mapped[UUID | None] = mapped_column(index=True)
-    announcement_id: Mapped[UUID | None] = mapped_column(index=True)
+    message_id: Mapped[UUID | None]
+    announcement_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     state: Mapped[NotificationState] = mapped_column(default=NotificationState.PENDING)
     # None until the first attempt selects a channel.
