@@ -1,5 +1,10 @@
 import { fillField, navigateTo, pickDateTime, pressButton } from '../support/device';
-import { buildRollPayload, createPupil, createStaffedSchool } from '../support/factories';
+import {
+  buildRollPayload,
+  createPupil,
+  createStaffedSchool,
+  inviteMember,
+} from '../support/factories';
 import { getPupilRow } from '../support/rolls';
 import { captureScreen, test, waitForToastToHide } from '../support/screenshots';
 import { TODAY } from '../support/server';
@@ -63,4 +68,23 @@ test('closure over a saved roll', async ({ server, openApp }) => {
   await pressButton(page, 'Save');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'closure-form.covered-rolls');
+});
+
+test('draft of a removed substitute', async ({ server, openApp }) => {
+  const { admin, school, classGroup, slot } = await createStaffedSchool(server, 2);
+  await createPupil(admin, classGroup);
+  const { user, member } = await inviteMember(admin, school, 'teacher', 'Paul Mendy');
+  const lesson = { slot_id: slot.id, date: TODAY };
+  const substitution = await admin.post('/substitutions', {
+    ...lesson,
+    teacher_member_id: member.id,
+  });
+  const page = await openApp({ user });
+  await navigateTo(page, 'TakeRoll', { slotId: slot.id });
+  await getPupilRow(page, 'DIALLO Fatou').first().click();
+  await admin.delete(`/substitutions/${substitution.id}`);
+  await page.getByText(/given to another teacher/).waitFor();
+  await captureScreen(page, 'take-roll.reassigned-draft');
+  await pressButton(page, 'Submit roll');
+  await page.getByText('1 to be approved').waitFor();
 });

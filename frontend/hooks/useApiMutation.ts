@@ -5,13 +5,13 @@ import {
 } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 
-import { ApiError } from '@/services/api/errors';
+import { ApiError, hasErrorCode } from '@/services/api/errors';
 import type { Topic } from '@/services/api/generated';
 import { invalidateTopics } from '@/services/invalidation';
 
 /**
  * A mutation that refreshes what a live event of each of topics would: on success, and on a
- * conflict, which shows that the screen's data is stale.
+ * conflict or a missing id, which show that the screen's data is stale.
  */
 export function useApiMutation<Data, MutationError = Error, Variables = void>(
   topics: Topic[],
@@ -25,7 +25,8 @@ export function useApiMutation<Data, MutationError = Error, Variables = void>(
       return options.onSuccess?.(...parameters);
     },
     onError(error, ...parameters) {
-      if (error instanceof ApiError && error.status === HttpStatusCode.Conflict) refreshTopics();
+      const isConflict = error instanceof ApiError && error.status === HttpStatusCode.Conflict;
+      if (isConflict || hasErrorCode(error, 'forbidden')) refreshTopics();
       return options.onError?.(error, ...parameters);
     },
   });

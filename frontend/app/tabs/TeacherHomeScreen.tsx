@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { OwnFollowUpsSection } from '@/components/cases/OwnFollowUpsSection';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
 import { SupervisedClassesSection } from '@/components/pupils/supervisors/SupervisedClassesSection';
-import { ExpiredDraftReminder } from '@/components/rolls/ExpiredDraftReminder';
 import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
 import { MissingRollReminder } from '@/components/rolls/MissingRollReminder';
 import { PendingSyncChip } from '@/components/rolls/sync/PendingSyncChip';
 import { TeacherDay } from '@/components/rolls/TeacherDay';
+import { UnlistedDraftReminder } from '@/components/rolls/UnlistedDraftReminder';
 import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 import {
   Button,
@@ -85,7 +85,7 @@ export function TeacherHomeScreen(): ReactElement {
                 message={t('timetable.emptyMessage.teacher')}
               />
             )}
-            <ExpiredDraftReminder today={today} />
+            <UnlistedDraftReminder today={today} />
             {date === today ? (
               <MissingRollReminder lessons={home.missingLessons} onSelectDate={selectDate} />
             ) : (

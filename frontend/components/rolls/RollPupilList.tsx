@@ -48,7 +48,7 @@ function NoPupilsState({ classId }: { classId: string }): ReactElement {
 export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListProps): ReactElement {
   const { t } = useTranslation();
   const { can } = usePermissions();
-  const { lesson, refusalMessage, exceedsMaxRollAge } = rollLesson;
+  const { lesson, refusalMessage, exceedsMaxRollAge, hasReassignedDraft } = rollLesson;
   const isReadOnly = refusalMessage !== undefined;
   const [search, setSearch] = useState('');
   const isMatch = (pupil: RosterPupil): boolean =>
@@ -56,7 +56,7 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
   const laterEnrollments = roll.laterEnrollments.filter(isMatch);
   const hasPupils = roll.pupils.length > 0;
   const showsPresence = roll.isTaken || !isReadOnly;
-  const keepsEmptyDraft = exceedsMaxRollAge && !roll.unsavedSubmission;
+  const keepsEmptyDraft = hasReassignedDraft || (exceedsMaxRollAge && !roll.unsavedSubmission);
 
   return (
     <>

@@ -11,7 +11,12 @@ import { selectSubmissions } from '@/services/offline/selectors';
 import { addDays } from '@/utils/domain/dates';
 import { findLatestLessonDate } from '@/utils/domain/lessons';
 import { getDateRefusalMessage } from '@/utils/domain/rollAccess';
-import { getEarliestTeacherRollDate, getLessonKey, type Lesson } from '@/utils/domain/rolls';
+import {
+  getEarliestTeacherRollDate,
+  getLessonKey,
+  isOfLesson,
+  type Lesson,
+} from '@/utils/domain/rolls';
 import { findUnsavedSubmission } from '@/utils/domain/submissions';
 
 import { useRollSlot } from './useRollSlot';
@@ -23,8 +28,14 @@ export interface RollLesson {
   /** True when only an admin can still change the roll without approval. */
   exceedsMaxRollAge: boolean;
   isOtherTeachersLesson: boolean;
+  /** The member started the roll before losing the lesson, and can still submit it. */
+  hasReassignedDraft: boolean;
   /** Why the member cannot submit this roll. */
   refusalMessage?: string;
+}
+
+function isReplacedLesson({ slot, date }: Lesson): boolean {
+  return Boolean(slot.successor_id) && date > (slot.valid_until ?? date);
 }
 
 /** Without requestedDate, the lesson is the slot's latest as of the screen's opening. */
@@ -59,13 +70,20 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
       (getLessonKey(lesson) in store.drafts ||
         findUnsavedSubmission(selectSubmissions(store), lesson) !== undefined),
   );
+  const isOtherTeachersLesson =
+    lesson !== undefined &&
+    !can('takeClassRolls', lesson.slot.class_id) &&
+    lesson.slot.teacher_member_id !== member.id &&
+    !schedule?.substitutions.some((substitution) => isOfLesson(substitution, lesson));
+  const hasReassignedDraft = useOfflineStore(
+    ({ drafts }) =>
+      lesson !== undefined &&
+      (isOtherTeachersLesson || isReplacedLesson(lesson)) &&
+      getLessonKey(lesson) in drafts,
+  );
 
   if (!lesson || !schedule) return { ...slotQuery, data: undefined };
 
-  const isOtherTeachersLesson =
-    !can('takeClassRolls', lesson.slot.class_id) &&
-    lesson.slot.teacher_member_id !== member.id &&
-    !schedule.substitutions.some(({ slot_id, date }) => slot_id === slotId && date === lesson.date);
   let refusalMessage = getDateRefusalMessage(lesson, today, schedule.closures);
   if (isOtherTeachersLesson) refusalMessage = t('rolls.otherTeacher');
   if (exceedsMaxRollAge && !hasUnsavedMarks) refusalMessage ??= t('rolls.tooOld');
@@ -76,7 +94,8 @@ export function useRollLesson(slotId: string, requestedDate?: string): QueryStat
       closures: schedule.closures,
       exceedsMaxRollAge,
       isOtherTeachersLesson,
-      refusalMessage,
+      hasReassignedDraft,
+      refusalMessage: hasReassignedDraft ? undefined : refusalMessage,
     },
   };
 }

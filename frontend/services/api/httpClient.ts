@@ -15,6 +15,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { ApiError, convertAxiosError } from './errors';
 import { client } from './generated/client.gen';
 import limits from './generated/limits.json';
+import { resolveRepeatedDeletion } from './repeatedDeletions';
 import { recordDeadline } from './requestTiming';
 
 export const httpClient = create({
@@ -72,6 +73,7 @@ httpClient.interceptors.request.use((config) => {
   if (isForActiveServer(config)) config.headers.Authorization ??= getSessionAuthorization();
   return config;
 });
+httpClient.interceptors.response.use(undefined, resolveRepeatedDeletion);
 httpClient.interceptors.response.use(rejectCaptivePortalResponse, handleRequestError);
 httpClient.interceptors.response.use(rejectPreviousServerResponse);
 

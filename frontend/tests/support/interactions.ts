@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
 import { invalidateTopics } from '@/services/invalidation';
+import { useTapGuardStore } from '@/stores/tapGuardStore';
 
 export function advanceTime(durationMs = 100) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -11,6 +12,11 @@ export function advanceTime(durationMs = 100) {
 export async function setOnline(isOnline) {
   act(() => onlineManager.setOnline(isOnline));
   await advanceTime();
+}
+
+/** Testing Library presses through an overlay, so a test reads the guard's state. */
+export function isTapGuardActive() {
+  return useTapGuardStore.getState().requestCount > 0;
 }
 
 export function getButton(name) {

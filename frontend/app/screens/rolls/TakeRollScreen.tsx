@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { ReassignedDraftState } from '@/components/rolls/ReassignedDraftState';
 import { RollDateButton } from '@/components/rolls/RollDateButton';
 import { RollEditor, RollSkeleton } from '@/components/rolls/RollEditor';
 import { ForbiddenState, QueryBoundary, StackScreen } from '@/components/ui';
 import { useRollLesson } from '@/hooks/rolls/useRollLesson';
+import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { getLessonKey } from '@/utils/domain/rolls';
@@ -17,6 +19,9 @@ export function TakeRollScreen({ navigation, route }: ScreenProps<'TakeRoll'>): 
   const isAllowed = usePermissions().can('takeRoll');
   const query = useRollLesson(route.params.slotId, route.params.date);
   const rollLesson = query.data;
+  const hasRoster = useOfflineStore(
+    ({ rosters }) => rollLesson !== undefined && rollLesson.lesson.slot.class_id in rosters,
+  );
 
   if (!isAllowed || !rollLesson) {
     return (
@@ -42,7 +47,11 @@ export function TakeRollScreen({ navigation, route }: ScreenProps<'TakeRoll'>): 
         />
       }
     >
-      <RollEditor key={getLessonKey(lesson)} rollLesson={rollLesson} />
+      {rollLesson.hasReassignedDraft && !hasRoster ? (
+        <ReassignedDraftState lesson={lesson} />
+      ) : (
+        <RollEditor key={getLessonKey(lesson)} rollLesson={rollLesson} />
+      )}
     </StackScreen>
   );
 }

@@ -69,7 +69,10 @@ export function QueueEntrySheet({
     if (successor && Object.keys(entry.statuses).length > 0) {
       const label = t('sync.copyToLesson', { time: successor.slot.start });
       addAction({ icon: 'copy', label }, async () => {
-        await saveDraft({ ...successor, statuses: entry.statuses });
+        // A copied Present would overwrite what a colleague has saved in the successor's roll.
+        const marks = Object.entries(entry.statuses).filter(([, status]) => status !== 'present');
+        await saveDraft({ ...successor, statuses: Object.fromEntries(marks) });
+        if (entry.state === 'draft') await deleteDraft(entry);
         onOpenRoll(successor);
       });
     }

@@ -66,7 +66,7 @@ export const rolls = {
     badge: 'Not held',
     question: 'Why was the lesson not held?',
     effect: 'Nobody is marked absent, and no roll is missing.',
-    replacesRoll: 'The roll that was taken will be deleted.',
+    replacesRoll: 'The roll will no longer count. You can undo this.',
     reason: {
       teacher_absent: 'Teacher absent',
       exam: 'Exam',

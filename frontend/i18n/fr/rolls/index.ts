@@ -68,7 +68,7 @@ export const rolls: typeof english.rolls = {
     badge: 'Non assuré',
     question: 'Pourquoi le cours n’a-t-il pas eu lieu ?',
     effect: 'Personne n’est noté absent et aucun appel n’est attendu.',
-    replacesRoll: 'L’appel déjà fait sera supprimé.',
+    replacesRoll: 'L’appel ne comptera plus. Vous pourrez le rétablir.',
     reason: {
       teacher_absent: 'Enseignant absent',
       exam: 'Examen',

@@ -50,6 +50,8 @@ export const sync: typeof english.sync = {
     unknown_revision:
       'Le serveur n’a plus la version que vous avez corrigée. L’administration décidera.',
     reassigned: 'Ce cours a été confié à un autre enseignant. L’administration décidera.',
+    reassignedDraft:
+      'Ce cours a été confié à un autre enseignant. Validez votre saisie, et l’administration décidera.',
     skipped_one:
       '{{count}} élève ne faisait pas partie de la classe ce jour-là et n’a pas été compté.',
     skipped_other:

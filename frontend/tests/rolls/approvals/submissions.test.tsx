@@ -2,9 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { RollApprovalsScreen } from '@/app/screens/rolls/approvals/RollApprovalsScreen';
 import { RollHistoryScreen } from '@/app/screens/rolls/approvals/RollHistoryScreen';
+import { TAP_GUARD_DURATION_MS } from '@/stores/tapGuardStore';
 
 import { NOW } from '../../support/accounts';
-import { pressButton } from '../../support/interactions';
+import {
+  advanceTime,
+  isTapGuardActive,
+  pressButton,
+  pressButtons,
+} from '../../support/interactions';
 import { buildPage, listRequestBodies, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -72,6 +78,25 @@ it('reports no approval of a roll that another admin has rejected', async () => 
   await pressButton(user, 'Approve');
 
   expect(await screen.findByText(/^One roll was left unchanged/)).toBeOnTheScreen();
+});
+
+it('sends one request for a double tap on Approve', async () => {
+  const { user } = renderSubmissions(RollApprovalsScreen, [buildSubmission('1')]);
+  mockApi.onPatch('/roll-submissions').reply(() => new Promise(() => {}));
+  await advanceTime();
+
+  await pressButtons(user, 'Approve', 'Approve');
+
+  expect(mockApi.history.patch).toHaveLength(1);
+});
+
+it('ignores taps while the next roll moves up', async () => {
+  const { user } = renderSubmissions(RollApprovalsScreen, [buildSubmission('1')]);
+  await advanceTime(TAP_GUARD_DURATION_MS);
+
+  await pressButtons(user, 'Approve');
+
+  expect(isTapGuardActive()).toBe(true);
 });
 
 it('approves all rolls in batches within the server’s limit', async () => {

@@ -5,7 +5,12 @@ import { i18n } from '@/i18n';
 import { TODAY } from '../../support/accounts';
 import { getButton, pressButtons, receiveEvent } from '../../support/interactions';
 import { buildErrorBody, buildPage, mockApi } from '../../support/mockApi';
-import { createUploadHandler, listUploads, mockRollData } from '../../support/rolls';
+import {
+  buildRollSummary,
+  createUploadHandler,
+  listUploads,
+  mockRollData,
+} from '../../support/rolls';
 import { renderRollScreens } from '../../support/rollScreens';
 import { buildSlot } from '../../support/timetable';
 
@@ -103,4 +108,20 @@ it('copies refused marks to the lesson that replaced theirs', async () => {
     slot_id: 'slot-2',
     records: [{ pupil_id: 'Awa', status: 'absent' }],
   });
+});
+
+it('keeps a colleague’s marks in the lesson that receives the copy', async () => {
+  const { user } = await submitRefusedRoll();
+  mockRollData({
+    slots: [
+      buildSlot({ valid_until: '2027-02-24', successor_id: 'slot-2' }),
+      buildSlot({ id: 'slot-2', start: '09:00', valid_from: TODAY }),
+    ],
+    rolls: [buildRollSummary({ slot_id: 'slot-2', late_pupil_ids: ['Binta'] })],
+  });
+  await receiveEvent('timetable');
+
+  await pressButtons(user, /Refused/, 'Copy to the 09:00 lesson');
+
+  expect(getButton(/Binta/)).toHaveAccessibilityValue({ text: 'Late' });
 });
