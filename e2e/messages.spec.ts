@@ -145,7 +145,7 @@ test('a teacher announces to the parents of her class', async ({ server, openApp
   await pressButton(page, 'Send now');
 
   await expect(page.getByRole('button', { name: /^Test on Monday.*6e A/ })).toBeVisible();
-  expect(await parent.get('/unread-counts')).toMatchObject({ announcement_count: 1 });
+  expect(await parent.get('/me')).toMatchObject({ unread_counts: [{ announcement_count: 1 }] });
 });
 
 test('the invitation prints as a letter in which names stay text', async ({ server, openApp }) => {

@@ -89,6 +89,8 @@ for (const [description, reopenApp] of Object.entries({
         repeat_weekdays: [1, 2, 3, 5],
       });
     }
+    // It stays unread, so the total includes the badge's counts.
+    await admin.post('/announcements', { school_id: school.id, audience: 'staff', body: 'Exams' });
     const page = await openApp({ user, apiUrl: countingProxy.url });
     await waitForOfflineData(page, hours.length);
 

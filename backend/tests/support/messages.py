@@ -90,6 +90,11 @@ def list_messages(client, message):
     return list_items(client, f"/conversations/{message['conversation_id']}/messages")
 
 
+def list_unread_counts(client, field_name):
+    """Return field_name of each membership that has something unread."""
+    return [counts[field_name] for counts in read_json(client.get("/me"))["unread_counts"]]
+
+
 def excuse_from_reply(client, pupil, reply):
     dates = {"start_date": str(TODAY), "end_date": str(TODAY)}
     return client.post("/excuses", json={"pupil_id": pupil.id, "message_id": reply["id"], **dates})

@@ -16,7 +16,7 @@ import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
 import { TimetableScreen } from '@/app/tabs/TimetableScreen';
 import { UnknownRoleScreen } from '@/app/tabs/UnknownRoleScreen';
 import { Icon } from '@/components/ui';
-import { useUnreadCounts } from '@/hooks/messages/useMessageLists';
+import { useUnreadCounts } from '@/hooks/messages/useUnreadCounts';
 import { useMembership } from '@/hooks/useMembership';
 import { usePalette } from '@/hooks/useTheme';
 import type { Role } from '@/services/api/generated';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
-import { useUnreadCounts } from '@/hooks/messages/useMessageLists';
+import { useUnreadCounts } from '@/hooks/messages/useUnreadCounts';
 import { formatMessagesLabel } from '@/utils/formatting/messages';
 
 import { UnreadBadge } from './UnreadBadge';

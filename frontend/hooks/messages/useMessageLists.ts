@@ -1,9 +1,4 @@
-import {
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -12,7 +7,6 @@ import {
   type AnnouncementPage,
   type ConversationPage,
   type ConversationSide,
-  getUnreadCountsOptions,
   listAnnouncementsInfiniteOptions,
   listConversationsInfiniteOptions,
   listMessageRecipientsOptions,
@@ -27,26 +21,6 @@ export function useMessageScope(): { school_id: string; side: ConversationSide }
   const { school_id } = useMembership();
   const { can } = usePermissions();
   return { school_id, side: can('viewChildren') ? 'parent' : 'staff' };
-}
-
-interface UnreadCounts {
-  messageCount: number;
-  announcementCount: number;
-  totalCount: number;
-}
-
-/** It stays active behind other screens, for the tab bar. */
-export function useUnreadCounts(): UnreadCounts {
-  const { can } = usePermissions();
-  const { data } = useQuery({
-    ...getUnreadCountsOptions({ query: useMessageScope() }),
-    enabled: can('exchangeMessages'),
-    // The socket reconnects after both events, which refetches it.
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
-  });
-  const { message_count: messageCount = 0, announcement_count: announcementCount = 0 } = data ?? {};
-  return { messageCount, announcementCount, totalCount: messageCount + announcementCount };
 }
 
 export function useConversations(): UseInfiniteQueryResult<InfiniteData<ConversationPage>> {

@@ -34,13 +34,13 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
     ...SCHEDULE_TAGS,
     ...FIGURE_TAGS,
   ],
-  pupils: ['Rosters', 'Pupil_Groups', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
+  pupils: ['Accounts', 'Rosters', 'Pupil_Groups', 'Excuses', ...MEMBER_TAGS, ...ROLL_TAGS, ...FIGURE_TAGS],
   timetable: ['Rosters', 'Excuses', 'Members', ...ROLL_TAGS, ...SCHEDULE_TAGS, ...FIGURE_TAGS],
   rolls: [...ROLL_TAGS, ...FIGURE_TAGS],
   excuses: ['Rosters', 'Excuses', 'Messages', ...REPORT_TAGS],
   alerts: FIGURE_TAGS,
   cases: ['Cases', 'Notes', 'Alerts', 'Analysis'],
-  messages: [...MESSAGE_TAGS, 'Alerts', 'Cases'],
+  messages: ['Accounts', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
   deliveries: ['Invites', 'Invite_Batches', 'Sms_Parents', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
 };
 

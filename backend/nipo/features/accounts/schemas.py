@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from nipo.features.messages.schemas import UnreadCountsResponse
 from nipo.features.schools.schemas import SchoolResponse
 from nipo.rules.enums import Language, Role
 from nipo.rules.notifications import PushPlatform
@@ -53,3 +54,6 @@ class AccountResponse(ResponseModel):
     has_push_token: bool = Field(description="Whether this session has one.")
     can_create_school: bool
     memberships: list[MembershipResponse]
+    unread_counts: list[UnreadCountsResponse] = Field(
+        default=[], description="Omits a membership that has nothing unread."
+    )

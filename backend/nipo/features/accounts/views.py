@@ -15,6 +15,7 @@ from nipo.features.accounts.schemas import (
 from nipo.features.members.deletion_requests.services import request_account_deletion
 from nipo.features.members.parent_links.queries import fetch_linked_pupils
 from nipo.features.members.supervisors.queries import fetch_supervised_class_ids
+from nipo.features.messages.queries import list_unread_counts
 from nipo.features.schools.services import can_create_school
 from nipo.integrations.clock import get_local_now
 from nipo.models import User
@@ -82,4 +83,5 @@ def _build_account_response(user: User) -> AccountResponse:
         has_push_token=get_caller().session.push_token is not None,
         can_create_school=can_create_school(user),
         memberships=memberships,
+        unread_counts=list_unread_counts(get_caller()),
     )

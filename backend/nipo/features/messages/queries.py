@@ -10,12 +10,13 @@ from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
-from nipo.access.permissions import Permission
+from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.messages.announcements.queries import count_unread_announcements
+from nipo.features.messages.announcements.schemas import AnnouncementQuery
 from nipo.features.messages.history.queries import fetch_message_details
 from nipo.features.messages.recipients.queries import fetch_party_details, find_writable_parties
 from nipo.features.messages.schemas import (
@@ -25,7 +26,6 @@ from nipo.features.messages.schemas import (
     ConversationResponse,
     ConversationSide,
     ExcusableDatesResponse,
-    UnreadCountQuery,
     UnreadCountsResponse,
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
@@ -83,13 +83,28 @@ def fetch_conversation_detail(caller: Caller, conversation_id: UUID) -> Conversa
     )
 
 
-def count_unread(caller: Caller, query: UnreadCountQuery) -> UnreadCountsResponse:
+def list_unread_counts(caller: Caller) -> list[UnreadCountsResponse]:
+    """Return the counts of each of the caller's members that has something unread."""
+    counts = [
+        _fetch_unread_counts(caller, member, scope)
+        for member in caller.members
+        if (scope := find_scope(member.role, Permission.EXCHANGE_MESSAGES))
+    ]
+    return [item for item in counts if item.message_count or item.announcement_count]
+
+
+def _fetch_unread_counts(caller: Caller, member: Member, scope: Scope) -> UnreadCountsResponse:
+    side = ConversationSide.PARENT if scope is Scope.OWN_CHILDREN else ConversationSide.STAFF
+    query = ConversationQuery(school_id=member.school_id, side=side)
     count_messages = select(func.count(Message.id)).where(
         _build_conversation_filter(caller, query), _build_unread_condition(caller)
     )
     return UnreadCountsResponse(
+        member_id=member.id,
         message_count=db.session.scalars(count_messages).one(),
-        announcement_count=count_unread_announcements(caller, query),
+        announcement_count=count_unread_announcements(
+            caller, AnnouncementQuery(school_id=member.school_id, side=side)
+        ),
     )
 
 
@@ -100,9 +115,7 @@ def _build_side_expression(caller: Caller) -> ColumnElement[str]:
     )
 
 
-def _build_conversation_filter(
-    caller: Caller, query: ConversationQuery | UnreadCountQuery
-) -> ColumnElement[bool]:
+def _build_conversation_filter(caller: Caller, query: ConversationQuery) -> ColumnElement[bool]:
     return and_(
         caller.build_school_filter(
             Conversation.school_id, query.school_id, Permission.EXCHANGE_MESSAGES

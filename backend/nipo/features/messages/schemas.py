@@ -30,11 +30,6 @@ class ConversationQuery(ListQuery):
     unread_only: bool = False
 
 
-class UnreadCountQuery(RequestModel):
-    school_id: UUID | None = None
-    side: ConversationSide | None = None
-
-
 class MessageCreate(CreateModel):
     """Give conversation_id, or pupil_id with the ids of one of the pupil's message recipients."""
 
@@ -129,5 +124,6 @@ class ConversationDetailResponse(ConversationResponse, PartyDetailsResponse):
 
 
 class UnreadCountsResponse(ResponseModel):
+    member_id: UUID
     message_count: int
     announcement_count: int

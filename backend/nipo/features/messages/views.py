@@ -16,8 +16,6 @@ from nipo.features.messages.schemas import (
     MessageRecipientPage,
     MessageResponse,
     ReadMarkerUpdate,
-    UnreadCountQuery,
-    UnreadCountsResponse,
 )
 from nipo.schemas.base import ListQuery
 
@@ -69,10 +67,3 @@ def create_message(json_data: MessageCreate) -> MessageResponse:
 def list_message_recipients(pupil_id: UUID) -> MessageRecipientPage:
     """List the conversations about the pupil that the caller can start or continue."""
     return recipient_queries.list_message_recipients(get_caller(), pupil_id)
-
-
-@blueprint.get("/unread-counts")
-@blueprint.input(UnreadCountQuery, location="query")
-@blueprint.output(UnreadCountsResponse)
-def get_unread_counts(query_data: UnreadCountQuery) -> UnreadCountsResponse:
-    return queries.count_unread(get_caller(), query_data)

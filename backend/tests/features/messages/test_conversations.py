@@ -12,7 +12,13 @@ from tests.support.factories import (
     create_parent_link,
     execute_statement,
 )
-from tests.support.messages import SMS_PHONE, list_messages, post_message, send_message
+from tests.support.messages import (
+    SMS_PHONE,
+    list_messages,
+    list_unread_counts,
+    post_message,
+    send_message,
+)
 from tests.support.notifications import send_notifications
 from tests.support.responses import (
     FORBIDDEN,
@@ -29,7 +35,7 @@ def get_detail(client, message):
 
 
 def count_unread(client):
-    return client.get("/unread-counts").json["message_count"]
+    return sum(list_unread_counts(client, "message_count"))
 
 
 def mark_read(client, message):

@@ -10,7 +10,8 @@ import {
   type ScreenLayoutProps,
   SegmentedTabs,
 } from '@/components/ui';
-import { useMessageScope, useUnreadCounts } from '@/hooks/messages/useMessageLists';
+import { useMessageScope } from '@/hooks/messages/useMessageLists';
+import { useUnreadCounts } from '@/hooks/messages/useUnreadCounts';
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 

@@ -18,7 +18,7 @@ from nipo.features.messages.announcements.schemas import (
     AnnouncementQuery,
     AnnouncementResponse,
 )
-from nipo.features.messages.schemas import ConversationSide, UnreadCountQuery
+from nipo.features.messages.schemas import ConversationSide
 from nipo.features.notifications.delivery.queries import build_push_condition
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.models import Announcement, AnnouncementRecipient, Member, Notification, ParentLink, Pupil
@@ -67,9 +67,7 @@ def _build_audience_condition(payload: AnnouncementCreate) -> ColumnElement[bool
     return and_(is_staff, Member.user_id.in_(user_ids))
 
 
-def _build_announcement_filter(
-    caller: Caller, query: AnnouncementQuery | UnreadCountQuery
-) -> ColumnElement[bool]:
+def _build_announcement_filter(caller: Caller, query: AnnouncementQuery) -> ColumnElement[bool]:
     is_for_parents = Announcement.audience == Audience.PARENTS
     conditions_by_side = {
         None: true(),
@@ -98,7 +96,7 @@ def _build_recipient_condition(
     )
 
 
-def count_unread_announcements(caller: Caller, query: UnreadCountQuery) -> int:
+def count_unread_announcements(caller: Caller, query: AnnouncementQuery) -> int:
     statement = select(func.count(Announcement.id)).where(
         _build_announcement_filter(caller, query),
         _build_recipient_condition(caller, ~AnnouncementRecipient.is_read),
