@@ -118,9 +118,13 @@ def _match_own_conversation(row: RowColumns) -> ColumnElement[bool]:
     )
 
 
-def _match_readable_conversation(row: RowColumns) -> ColumnElement[bool]:
+def _match_readable_message(row: RowColumns) -> ColumnElement[bool]:
     """The subquery is subject to the conversation's own policy."""
-    return exists().where(models.Conversation.id == row["conversation_id"])
+    is_parent = models.Conversation.parent_member_id.in_(select(caller_member.c.id))
+    return exists().where(
+        models.Conversation.id == row["conversation_id"],
+        or_(row["is_confidential"] == false(), is_parent, _match_author(row)),
+    )
 
 
 def _match_received_announcement(row: RowColumns) -> ColumnElement[bool]:
@@ -269,7 +273,7 @@ ROW_POLICIES: dict[type[models.Base], RowPolicy] = {
     models.AlertNotification: _build_policy(Permission.READ_DELIVERIES, Permission.MANAGE_MEMBERS),
     models.SmsUsage: _build_policy(Permission.READ_DELIVERIES),
     models.Conversation: _build_message_policy(_match_own_conversation),
-    models.Message: _build_message_policy(_match_readable_conversation),
+    models.Message: _build_message_policy(_match_readable_message),
     models.ReadMarker: _build_message_policy(_match_own_membership),
     models.Announcement: _build_message_policy(_match_author, _match_received_announcement),
     models.AnnouncementRecipient: _build_message_policy(_match_own_membership),

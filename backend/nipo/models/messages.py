@@ -41,6 +41,8 @@ class Message(SchoolEntity):
     # None for an automatic text.
     author_member_id: Mapped[UUID | None] = mapped_column(index=True)
     body: Mapped[str]
+    # Hidden from the class's supervisors. Set only in a conversation with the office.
+    is_confidential: Mapped[bool] = mapped_column(default=False)
     # Later than that of each earlier message in the conversation, even if the clock is set back.
     created_at: Mapped[datetime]
 

@@ -2,6 +2,7 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { enqueueMessage } from '@/services/offline/messageQueue';
 import { requestSync } from '@/services/offline/syncScheduler';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import { getMessageAddress, type Parties } from '@/utils/domain/messages';
 import { messageBodySchema, object } from '@/utils/domain/validation';
 
@@ -20,8 +21,12 @@ export function useMessageForm(
     validationSchema: object({ body: messageBodySchema }),
     async onSubmit({ body }) {
       const address = getMessageAddress(parties);
-      await enqueueMessage({ address, conversationId, body: body.trim() });
+      // A supervisor can be assigned while the message is queued.
+      const isConfidential = parties.staff_reader_names?.length === 0;
+      await enqueueMessage({ address, conversationId, body: body.trim(), isConfidential });
       form.resetValues({ body: '' });
+      // The second tap of a double tap would submit the emptied form.
+      startTapGuard();
       onQueued();
       void requestSync();
     },

@@ -19,16 +19,16 @@ import {
 } from './offlineStore';
 import { selectUnsentMessages } from './selectors';
 
-type MessageContent = Pick<UnsentMessage, 'address' | 'conversationId' | 'body'>;
+type MessageContent = Pick<UnsentMessage, 'address' | 'conversationId' | 'body' | 'isConfidential'>;
 
 /** Resolves once the message is stored. The id of a refused message queues that one again. */
 export async function enqueueMessage(
-  { address, conversationId, body }: MessageContent,
+  { address, conversationId, body, isConfidential }: MessageContent,
   id: string = randomUUID(),
 ): Promise<void> {
   const lastMessage = selectUnsentMessages(offlineStore.getState()).at(-1);
   const sequenceNumber = (lastMessage?.sequenceNumber ?? 0) + 1;
-  const message = { id, sequenceNumber, address, conversationId, body };
+  const message = { id, sequenceNumber, address, conversationId, body, isConfidential };
   await commitRecord(getOpenSession(), 'unsentMessages', id, message);
 }
 
@@ -37,14 +37,14 @@ export async function deleteUnsentMessage({ id }: UnsentMessage): Promise<void> 
 }
 
 async function sendMessage(session: ServerSession, message: UnsentMessage): Promise<void> {
-  const { id, body, conversationId: conversation_id } = message;
+  const { id, body, conversationId: conversation_id, isConfidential: is_confidential } = message;
   const { pupil_id, parent_member_id, teacher_member_id } = message.address;
   const recipient = conversation_id
     ? { conversation_id }
     : { pupil_id, parent_member_id, teacher_member_id };
   const { data } = await createMessage({
     ...getRequestOptions(session),
-    body: { id, body, ...recipient },
+    body: { id, body, is_confidential, ...recipient },
   });
   // A captive portal can answer any request with 200.
   if (data.id !== id) throw new ApiError('network');

@@ -4,7 +4,7 @@ import { ConversationScreen } from '@/app/screens/messages/ConversationScreen';
 
 import { buildAccount } from '../support/accounts';
 import { advanceTime, filterShownButtons, pressButtons, setOnline } from '../support/interactions';
-import { buildConversation, buildMessage } from '../support/messages';
+import { buildConversation, buildMessage, echoMessage } from '../support/messages';
 import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { runSync } from '../support/rollQueue';
@@ -59,6 +59,18 @@ it('queues a message offline in a conversation that was never loaded', async () 
   await sendText(await renderConversation(), 'Bonjour');
 
   expect(screen.getByText('Waiting to be sent')).toBeOnTheScreen();
+});
+
+it.each([
+  [[], true],
+  [['Ibrahima Fall'], false],
+])('with the readers %j, sends is_confidential=%s', async (staff_reader_names, is_confidential) => {
+  mockApi.onPost('/messages').reply(echoMessage);
+  await sendText(await renderConversation({ staff_reader_names }), 'Bonjour');
+
+  await act(runSync);
+
+  expect(listRequestBodies('post')).toMatchObject([{ is_confidential }]);
 });
 
 it('writes a ready text in the parent’s language', async () => {

@@ -1,19 +1,14 @@
-import { enqueueMessage } from '@/services/offline/messageQueue';
 import { offlineStore } from '@/services/offline/offlineStore';
 import { selectUnsentMessages } from '@/services/offline/selectors';
 import { clearSession } from '@/services/session';
 
 import { buildAccount } from '../support/accounts';
-import { ADDRESS, echoMessage } from '../support/messages';
+import { ADDRESS, echoMessage, queueMessage } from '../support/messages';
 import { buildErrorBody, listRequestBodies, mockApi } from '../support/mockApi';
 import { runSync } from '../support/rollQueue';
 import { openStoredSession } from '../support/session';
 
 const PARENT = buildAccount('parent');
-
-function queueMessage(body, address = ADDRESS) {
-  return enqueueMessage({ address, conversationId: null, body });
-}
 
 function listUnsentMessages() {
   return selectUnsentMessages(offlineStore.getState());

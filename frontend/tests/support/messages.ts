@@ -1,3 +1,5 @@
+import { enqueueMessage } from '@/services/offline/messageQueue';
+
 import { NOW } from './accounts';
 
 export const ADDRESS = {
@@ -50,4 +52,8 @@ export function buildConversation(overrides = {}) {
 
 export function echoMessage({ data }) {
   return [201, buildMessage(JSON.parse(data))];
+}
+
+export function queueMessage(body, address = ADDRESS) {
+  return enqueueMessage({ address, conversationId: null, body, isConfidential: false });
 }

@@ -19,6 +19,8 @@ export interface UnsentMessage {
   address: MessageAddress;
   conversationId: string | null;
   body: string;
+  /** The screen named no reader but the office when it was written. */
+  isConfidential: boolean;
   /** Set once the server has refused it. Until then it is queued. */
   refusal?: Pick<ErrorBody, 'code' | 'details'>;
 }

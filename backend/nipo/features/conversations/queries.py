@@ -48,15 +48,16 @@ def list_admins(school_id: UUID) -> Sequence[Member]:
     return _list_active_members(Member.school_id == school_id, IS_ACTIVE_ADMIN)
 
 
-def list_staff_ids(conversation: Conversation) -> list[UUID]:
+def list_staff_ids(conversation: Conversation, *, is_confidential: bool = False) -> list[UUID]:
     """Return a member of each other user to whom the parent's messages are addressed."""
     if conversation.teacher_member_id:
         return [conversation.teacher_member_id]
     pupil = db.session.get_one(Pupil, conversation.pupil_id)
     parent = db.session.get_one(Member, conversation.parent_member_id)
+    supervisors = [] if is_confidential else list_supervisors(pupil)
     member_ids_by_user_id = {
         member.user_id: member.id
-        for member in (*list_supervisors(pupil), *list_admins(pupil.school_id))
+        for member in (*supervisors, *list_admins(pupil.school_id))
         if member.user_id not in (None, parent.user_id)
     }
     return list(member_ids_by_user_id.values())

@@ -47,11 +47,14 @@ def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
     validate_excuse_dates(DateRange(payload.start_date, payload.end_date), slot_weekday)
 
     can_excuse = has_pupil_permission(caller, Permission.EXCUSE_ABSENCE, pupil.id)
+    is_confidential = (
+        _is_hidden_from_supervisors(reply) if reply else not has_supervisor(pupil.class_id)
+    )
     excuse = insert_entity(
         Excuse(
             **payload.model_dump(exclude={"note", "message_id"}),
             note=note or None,
-            is_confidential=bool(note) and not has_supervisor(pupil.class_id),
+            is_confidential=bool(note) and is_confidential,
             school_id=pupil.school_id,
             author_member_id=author_id,
             state=ExcuseState.ACCEPTED if can_excuse else ExcuseState.PENDING,
@@ -69,6 +72,11 @@ def _get_reply(caller: Caller, pupil: Pupil, message_id: UUID) -> Message:
     if message.source != MessageSource.PARENT or conversation.pupil_id != pupil.id:
         raise InaccessibleIdError(Message.__tablename__, message_id)
     return message
+
+
+def _is_hidden_from_supervisors(reply: Message) -> bool:
+    conversation = get_entity(Conversation, reply.conversation_id)
+    return reply.is_confidential or conversation.teacher_member_id is not None
 
 
 def update_excuse(caller: Caller, excuse_id: UUID, payload: ExcuseUpdate) -> Excuse:

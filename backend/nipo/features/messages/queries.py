@@ -5,7 +5,7 @@ from itertools import dropwhile, takewhile
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, RowMapping, and_, case, exists, func, or_, select, true
 from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
@@ -14,10 +14,11 @@ from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
-from nipo.database.session import db
+from nipo.database.session import db, has_row
+from nipo.errors import InaccessibleIdError
 from nipo.features.messages.announcements.queries import count_unread_announcements
 from nipo.features.messages.announcements.schemas import AnnouncementQuery
-from nipo.features.messages.history.queries import fetch_message_details
+from nipo.features.messages.history.queries import HAS_READABLE_MESSAGE, fetch_message_details
 from nipo.features.messages.recipients.queries import fetch_party_details, find_writable_parties
 from nipo.features.messages.schemas import (
     ConversationDetailResponse,
@@ -55,7 +56,9 @@ _LAST_MESSAGE_ID = (
 
 
 def list_conversations(caller: Caller, query: ConversationQuery) -> ConversationPage:
-    statement = select(Conversation.id).where(_build_conversation_filter(caller, query))
+    statement = select(Conversation.id).where(
+        _build_conversation_filter(caller, query), HAS_READABLE_MESSAGE
+    )
     if query.pupil_id:
         pupil = get_entity(Pupil, query.pupil_id, school_id=query.school_id)
         statement = statement.where(Conversation.pupil_id == pupil.id)
@@ -69,6 +72,8 @@ def list_conversations(caller: Caller, query: ConversationQuery) -> Conversation
 
 def fetch_conversation_detail(caller: Caller, conversation_id: UUID) -> ConversationDetailResponse:
     conversation = get_entity(Conversation, conversation_id)
+    if not has_row(Message.conversation_id == conversation.id):
+        raise InaccessibleIdError(Conversation.__tablename__, conversation.id)
     pupil = get_entity(Pupil, conversation.pupil_id)
     [summary] = _fetch_conversations(caller, [conversation.id])
     details = fetch_party_details(
@@ -149,44 +154,59 @@ def _build_unread_condition(caller: Caller) -> ColumnElement[bool]:
     )
 
 
-# A teacher cannot read a parent's member row.
-@bypass_row_policies()
 def _fetch_conversations(
     caller: Caller, conversation_ids: Collection[UUID]
 ) -> list[ConversationResponse]:
+    """The unread count and the last message cover only the messages that the caller reads."""
     unread_count = select(func.count(Message.id)).where(_build_unread_condition(caller))
-    rows = (
-        db.session.execute(
-            select(
-                *Conversation.__table__.columns,
-                _build_side_expression(caller).label("side"),
-                Pupil.first_name.label("pupil_first_name"),
-                Pupil.last_name.label("pupil_last_name"),
-                ClassGroup.name.label("class_name"),
-                Member.display_name.label("parent_name"),
-                Member.user_id.is_not(None).label("parent_has_account"),
-                SMS_REFUSAL_REASON.label("sms_refusal_reason"),
-                _Teacher.display_name.label("teacher_name"),
-                unread_count.scalar_subquery().label("unread_count"),
-                _LAST_MESSAGE_ID.label("last_message_id"),
-            )
-            .select_from(Conversation)
-            .join(Pupil, Pupil.id == Conversation.pupil_id)
-            .join(ClassGroup, ClassGroup.id == Pupil.class_id)
-            .join(Member, Member.id == Conversation.parent_member_id)
-            .outerjoin(_Teacher, _Teacher.id == Conversation.teacher_member_id)
-            .where(Conversation.id.in_(conversation_ids))
-            .order_by(Conversation.last_message_at.desc(), Conversation.id.desc())
+    rows = db.session.execute(
+        select(
+            Conversation.id,
+            unread_count.scalar_subquery().label("unread_count"),
+            _LAST_MESSAGE_ID.label("last_message_id"),
         )
-        .mappings()
-        .all()
-    )
-    messages = fetch_message_details([row["last_message_id"] for row in rows])
+        .where(Conversation.id.in_(conversation_ids))
+        .order_by(Conversation.last_message_at.desc(), Conversation.id.desc())
+    ).all()
+    parties = _fetch_parties(caller, conversation_ids)
+    messages = fetch_message_details([row.last_message_id for row in rows])
     last_messages = {message.conversation_id: message for message in messages}
     return [
-        ConversationResponse.model_validate({**row, "last_message": last_messages[row["id"]]})
+        ConversationResponse.model_validate(
+            {
+                **parties[row.id],
+                "unread_count": row.unread_count,
+                "last_message": last_messages[row.id],
+            }
+        )
         for row in rows
     ]
+
+
+# A teacher cannot read a parent's member row.
+@bypass_row_policies()
+def _fetch_parties(caller: Caller, conversation_ids: Collection[UUID]) -> dict[UUID, RowMapping]:
+    """Return the fields of PartiesResponse by conversation id."""
+    rows = db.session.execute(
+        select(
+            *Conversation.__table__.columns,
+            _build_side_expression(caller).label("side"),
+            Pupil.first_name.label("pupil_first_name"),
+            Pupil.last_name.label("pupil_last_name"),
+            ClassGroup.name.label("class_name"),
+            Member.display_name.label("parent_name"),
+            Member.user_id.is_not(None).label("parent_has_account"),
+            SMS_REFUSAL_REASON.label("sms_refusal_reason"),
+            _Teacher.display_name.label("teacher_name"),
+        )
+        .select_from(Conversation)
+        .join(Pupil, Pupil.id == Conversation.pupil_id)
+        .join(ClassGroup, ClassGroup.id == Pupil.class_id)
+        .join(Member, Member.id == Conversation.parent_member_id)
+        .outerjoin(_Teacher, _Teacher.id == Conversation.teacher_member_id)
+        .where(Conversation.id.in_(conversation_ids))
+    )
+    return {row["id"]: row for row in rows.mappings()}
 
 
 def _find_excusable_dates(conversation: Conversation) -> ExcusableDatesResponse | None:

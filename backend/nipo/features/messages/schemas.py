@@ -42,6 +42,11 @@ class MessageCreate(CreateModel):
     teacher_member_id: UUID | None = Field(
         default=None, description="By default the office, or the caller if they are outside it."
     )
+    is_confidential: bool = Field(
+        default=False,
+        description="Hides a message of the office's conversation from the class's supervisors. "
+        "Implied while the class has none.",
+    )
 
 
 class ReadMarkerUpdate(RequestModel):
@@ -93,7 +98,7 @@ class PartyDetailsResponse(ResponseModel):
 
 
 class MessageRecipientResponse(PartiesResponse, PartyDetailsResponse):
-    conversation_id: UUID | None = Field(description="Null until the first message.")
+    conversation_id: UUID | None = Field(description="Null until the first readable message.")
 
 
 class MessageRecipientPage(Page[MessageRecipientResponse]):

@@ -10,6 +10,7 @@ from nipo.database.session import db
 from nipo.errors import ConflictError, ForbiddenError, InaccessibleIdError, InvalidInputError
 from nipo.features.conversations.queries import list_staff_ids
 from nipo.features.conversations.services import append_message
+from nipo.features.members.supervisors.queries import has_supervisor
 from nipo.features.messages.recipients.queries import (
     Parties,
     find_writable_parties,
@@ -45,14 +46,18 @@ def create_message(caller: Caller, payload: MessageCreate) -> Message:
             raise InaccessibleIdError(Message.__tablename__, payload.id)
         return message
 
-    if conversation is None:
-        return send_message(
-            payload.id, payload.body, pupil, _select_parties(caller, pupil, payload)
-        )
-    parties = find_writable_parties(caller, pupil, conversation)
+    parties = (
+        find_writable_parties(caller, pupil, conversation)
+        if conversation
+        else _select_parties(caller, pupil, payload)
+    )
     if parties is None:
-        raise ForbiddenError(f"the caller cannot write in conversation_id={conversation.id}")
-    return send_message(payload.id, payload.body, pupil, parties)
+        raise ForbiddenError(
+            f"the caller cannot write in conversation_id={payload.conversation_id}"
+        )
+    return send_message(
+        payload.id, payload.body, pupil, parties, is_confidential=payload.is_confidential
+    )
 
 
 def _select_parties(caller: Caller, pupil: Pupil, payload: MessageCreate) -> Parties:
@@ -74,12 +79,21 @@ def _select_parties(caller: Caller, pupil: Pupil, payload: MessageCreate) -> Par
 
 
 @bypass_row_policies()
-def send_message(message_id: UUID, body: str, pupil: Pupil, parties: Parties) -> Message:
+def send_message(
+    message_id: UUID, body: str, pupil: Pupil, parties: Parties, *, is_confidential: bool = False
+) -> Message:
     """Store what parties.author wrote, and notify the other side."""
     is_from_parent = parties.side is ConversationSide.PARENT
     source = MessageSource.PARENT if is_from_parent else MessageSource.STAFF
     message = Message(id=message_id, source=source, author_member_id=parties.author.id, body=body)
+    if parties.teacher is None:
+        message.is_confidential = is_confidential or not has_supervisor(pupil.class_id)
     conversation = append_message(message, pupil, parties.parent.id, parties.teacher_id)
+    recipient_ids = (
+        list_staff_ids(conversation, is_confidential=message.is_confidential)
+        if is_from_parent
+        else [parties.parent.id]
+    )
     notifications = [
         Notification(
             school_id=pupil.school_id,
@@ -88,7 +102,7 @@ def send_message(message_id: UUID, body: str, pupil: Pupil, parties: Parties) ->
             message_id=message.id,
             recipient_member_id=member_id,
         )
-        for member_id in (list_staff_ids(conversation) if is_from_parent else [parties.parent.id])
+        for member_id in recipient_ids
     ]
     enqueue_notifications(notifications)
     if not is_from_parent and parties.parent.user_id is None:

@@ -20,6 +20,9 @@ from nipo.schemas.base import ListQuery
 
 MAX_RECENT_REPLY_AGE = timedelta(days=7)
 
+# False for a supervisor while each message of the Conversation is confidential.
+HAS_READABLE_MESSAGE = exists().where(Message.conversation_id == Conversation.id)
+
 _Parent = aliased(Member)
 
 # A parent who has an account, but no push token or phone, still gets the message in the app.

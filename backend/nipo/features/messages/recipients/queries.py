@@ -12,11 +12,11 @@ from nipo.access.scopes import has_pupil_permission, require_pupil_member
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.conversations.queries import (
-    find_conversation,
     list_parents,
     list_supervisors,
     list_teachers,
 )
+from nipo.features.messages.history.queries import HAS_READABLE_MESSAGE
 from nipo.features.messages.schemas import (
     ConversationSide,
     MessageRecipientPage,
@@ -105,19 +105,31 @@ def list_message_recipients(caller: Caller, pupil_id: UUID) -> MessageRecipientP
     items = []
     for parties in list_writable_parties(caller, pupil):
         details = fetch_party_details(caller, pupil, parties.parent.id, parties.teacher_id)
-        items.append(_build_recipient(pupil, parties, details))
+        conversation_id = _find_readable_conversation_id(pupil, parties)
+        items.append(_build_recipient(pupil, parties, details, conversation_id))
     return MessageRecipientPage(items=items, next_cursor=None)
+
+
+def _find_readable_conversation_id(pupil: Pupil, parties: Parties) -> UUID | None:
+    return db.session.scalar(
+        select(Conversation.id)
+        .filter_by(
+            pupil_id=pupil.id,
+            parent_member_id=parties.parent.id,
+            teacher_member_id=parties.teacher_id,
+        )
+        .where(HAS_READABLE_MESSAGE)
+    )
 
 
 @bypass_row_policies()
 def _build_recipient(
-    pupil: Pupil, parties: Parties, details: PartyDetailsResponse
+    pupil: Pupil, parties: Parties, details: PartyDetailsResponse, conversation_id: UUID | None
 ) -> MessageRecipientResponse:
     parent, teacher = parties.parent, parties.teacher
-    conversation = find_conversation(pupil, parent.id, parties.teacher_id)
     return MessageRecipientResponse(
         **dict(details),
-        conversation_id=conversation.id if conversation else None,
+        conversation_id=conversation_id,
         side=parties.side,
         school_id=pupil.school_id,
         pupil_id=pupil.id,
