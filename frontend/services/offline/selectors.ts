@@ -27,9 +27,12 @@ export function selectUnsentMessages({ unsentMessages }: OfflineStore): UnsentMe
   );
 }
 
+export function selectQueuedMessages(store: OfflineStore): UnsentMessage[] {
+  return selectUnsentMessages(store).filter(({ refusal }) => !refusal);
+}
+
 export function selectHasQueuedUploads(store: OfflineStore): boolean {
-  const hasQueuedMessage = selectUnsentMessages(store).some(({ refusal }) => !refusal);
-  return hasQueuedMessage || selectQueuedSubmissions(store).length > 0;
+  return selectQueuedMessages(store).length > 0 || selectQueuedSubmissions(store).length > 0;
 }
 
 export function selectDraftStatuses(

@@ -21,6 +21,8 @@ export const settings = {
   queuedRollCount_zero: 'Nothing is waiting to be sent',
   queuedRollCount_one: '{{count, number}} roll is not sent yet',
   queuedRollCount_other: '{{count, number}} rolls are not sent yet',
+  queuedMessageCount_one: '{{count, number}} message is not sent yet',
+  queuedMessageCount_other: '{{count, number}} messages are not sent yet',
   language: 'Language',
   messageLanguage: {
     en: 'SMS and notifications in English',
@@ -52,7 +54,7 @@ export const settings = {
     title: 'Sign out?',
     message: 'To sign in again, you will need a connection and a code sent by email or SMS.',
     queuedMessage:
-      'Unsent rolls stay on this phone. The school gets them only when you sign in here again.',
+      'Anything unsent stays on this phone. It is sent only when you sign in here again.',
   },
   deletion: {
     label: 'Request data deletion',

@@ -18,6 +18,8 @@ export const settings: typeof english.settings = {
   queuedRollCount_zero: 'Aucun envoi en attente',
   queuedRollCount_one: '{{count, number}} appel pas encore envoyé',
   queuedRollCount_other: '{{count, number}} appels pas encore envoyés',
+  queuedMessageCount_one: '{{count, number}} message pas encore envoyé',
+  queuedMessageCount_other: '{{count, number}} messages pas encore envoyés',
   language: 'Langue',
   messageLanguage: {
     en: 'SMS et notifications en anglais',
@@ -50,7 +52,7 @@ export const settings: typeof english.settings = {
     message:
       'Pour vous reconnecter, il vous faudra du réseau et un code reçu par e-mail ou par SMS.',
     queuedMessage:
-      'Les appels non envoyés restent sur ce téléphone. L’école ne les recevra qu’à votre prochaine connexion ici.',
+      'Ce qui n’est pas envoyé reste sur ce téléphone et ne partira qu’à votre prochaine connexion ici.',
   },
   deletion: {
     label: 'Supprimer mes données',

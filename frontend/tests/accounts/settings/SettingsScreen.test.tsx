@@ -5,6 +5,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildAccount } from '../../support/accounts';
 import { pressButton } from '../../support/interactions';
+import { queueMessage } from '../../support/messages';
 import { mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { queueRolls } from '../../support/rollQueue';
@@ -60,4 +61,15 @@ it('warns about queued rolls before signing out', async () => {
   await pressButton(user, 'Sign out');
 
   expect(screen.getByRole('heading', { name: '2 rolls are not sent yet' })).toBeOnTheScreen();
+});
+
+it('warns about an unsent message before signing out', async () => {
+  const account = buildAccount('parent');
+  await openStoredSession(account);
+  await queueMessage('Bonjour');
+  const { user } = renderScreen(SettingsScreen, { account });
+
+  await pressButton(user, 'Sign out');
+
+  expect(screen.getByRole('heading', { name: '1 message is not sent yet' })).toBeOnTheScreen();
 });
