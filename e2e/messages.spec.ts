@@ -39,7 +39,7 @@ test('an admin invites an SMS-only mother, reads her answer and excuses the days
   await reportSms(server, phone, 'delivered');
   await expect(getVisibleText(page, /· Delivered$/)).toBeVisible();
   expect(await listSmsBodies(server, phone)).toEqual([
-    "Collège Baobab (Aissatou): Bonjour. Pouvez-vous venir à l'école le mardi 2 mars à 10:00 pour un entretien concernant Aissatou ?",
+    "Collège Baobab (Aissatou): Bonjour. Pouvez-vous venir à l'école le mardi 2 mars à 10:00 pour un entretien concernant Aissatou ?\nTel. 33 951 00 00",
   ]);
 
   await replyBySms(server, phone, 'Elle est malade.');
@@ -72,6 +72,18 @@ test('a teacher and a parent exchange messages', async ({ server, openApp }) => 
   await expect(getVisibleText(teacherPage, 'Much better, thank you.')).toBeVisible();
   await pressButton(parentPage, 'Back');
   await expect(parentPage.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
+});
+
+test('a double tap on Send sends once and shows no error', async ({ server, openApp }) => {
+  const { teacher, child } = await createFamily(server, []);
+  const page = await openApp({ user: teacher, path: `/pupils/${child.id}` });
+  await pressButton(page, 'Write to the family');
+  await fillField(page, 'Write a message', 'Hello');
+
+  await page.getByRole('button', { name: 'Send', exact: true }).dblclick({ delay: 50 });
+
+  await expect(getVisibleText(page, 'Hello')).toHaveCount(1);
+  await expect(page.getByText('Write your message first.')).toHaveCount(0);
 });
 
 test('a message written offline survives a restart and is sent once', async ({

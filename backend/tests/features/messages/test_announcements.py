@@ -64,6 +64,15 @@ def test_parent_reads_only_announcements_to_their_classes(
     assert list_values(parent_client, "/announcements", "class_names") == [["6e A"]]
 
 
+def test_segment_count_includes_the_schools_phone(admin_client, school, sms_parent):
+    body = "a" * (160 - len(f"{school.name}: "))
+    assert count_recipients(admin_client, school, body=body) == (1, 1)
+
+    admin_client.patch(f"/schools/{school.id}", json={"phone": "+221338210000"})
+
+    assert count_recipients(admin_client, school, body=body) == (1, 2)
+
+
 def test_staff_announcement_is_unread_until_it_is_marked(admin_client, teacher_client, school):
     announcement_id = post_announcement(admin_client, school, audience="staff").json["id"]
     assert list_unread_counts(teacher_client, "announcement_count") == [1]

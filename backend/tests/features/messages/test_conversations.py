@@ -68,6 +68,15 @@ def test_sms_names_the_school_and_the_pupil(admin_client, pupil, sms_parent, not
     ]
 
 
+def test_sms_ends_with_the_schools_phone(admin_client, school, pupil, sms_parent, notifier):
+    admin_client.patch(f"/schools/{school.id}", json={"phone": "+221338210000"})
+    send_message(admin_client, pupil, "Venez lundi.")
+
+    send_notifications()
+
+    assert notifier.sms_messages[0].body.endswith("Venez lundi.\nTel. 33 821 00 00")
+
+
 def test_parents_message_is_pushed_to_the_office(
     pupil, parent_client, admin_client, supervisor_client, notifier
 ):

@@ -22,7 +22,7 @@ from nipo.features.messages.announcements.schemas import (
 from nipo.features.notifications.sms.queries import fetch_sms_quota
 from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.features.notifications.sms.services import reserve_sms_segments
-from nipo.features.notifications.written_texts.rules import build_written_sms
+from nipo.features.notifications.written_texts.queries import build_written_content
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change_to_members
 from nipo.integrations.notifier import is_channel_configured
@@ -75,7 +75,8 @@ def _send_announcement(caller: Caller, author: Member, payload: AnnouncementCrea
     )
     addressees = list_addressees(author, payload, allows_sms=allows_sms)
     plan = plan_announcement(addressees)
-    segments_per_sms = count_sms_segments(build_written_sms(author.school.name, payload.body))
+    sms_body = build_written_content(author.school, payload.body).sms_body
+    segments_per_sms = count_sms_segments(sms_body or "")
     announcement = Announcement(
         **payload.model_dump(include={"id", "school_id", "audience", "body"}),
         author_member_id=author.id,

@@ -7,14 +7,13 @@ from nipo.features.notifications.sms.rules import minimize_sms_segments
 MAX_PUSH_BODY_LENGTH = 300
 
 
-def build_written_content(school_name: str, context: str | None, body: str) -> NotificationContent:
+def format_written_content(
+    body: str, *, school_name: str, school_phone: str | None, context: str | None
+) -> NotificationContent:
     """context names the pupil or the author, for a recipient who has several conversations."""
     push_body = f"{context}: {body}" if context else body
     if len(push_body) > MAX_PUSH_BODY_LENGTH:
         push_body = push_body[: MAX_PUSH_BODY_LENGTH - 1] + "…"
     sender = f"{school_name} ({context})" if context else school_name
-    return NotificationContent(school_name, push_body, build_written_sms(sender, body))
-
-
-def build_written_sms(sender: str, body: str) -> str:
-    return minimize_sms_segments(f"{sender}: {body}")
+    sms_body = f"{sender}: {body}\nTel. {school_phone}" if school_phone else f"{sender}: {body}"
+    return NotificationContent(school_name, push_body, minimize_sms_segments(sms_body))
