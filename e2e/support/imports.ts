@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { getVisibleText, pressButton } from './device';
 
 const NEXT_STEP_LABEL = /^(Continue|Review the \w+)$/;
-const SUBMIT_LABEL = /^Import [\d,]+ \w+$/;
+const SUBMIT_LABEL = /^(Import|Save) [\d,]+ \w+$/;
 
 export async function pickCsvFile(page: Page, buttonName: string, lines: string[]) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -20,7 +20,7 @@ async function importFile(page: Page, title: string, lines: string[]) {
   await getButton(NEXT_STEP_LABEL).or(getButton(SUBMIT_LABEL)).waitFor();
   while (await getButton(NEXT_STEP_LABEL).isVisible()) await pressButton(page, NEXT_STEP_LABEL);
   await pressButton(page, SUBMIT_LABEL);
-  await getVisibleText(page, /\d \w+ imported/).waitFor();
+  await getVisibleText(page, /\d \w+ (imported|saved)/).waitFor();
   await expect(getButton(SUBMIT_LABEL)).toBeHidden();
 }
 
