@@ -9,6 +9,7 @@ import { selectMembership, setActiveMember, useSessionStore } from '@/stores/ses
 import { showToast } from '@/stores/toastStore';
 
 import { handleAccessChanges } from './accessChanges';
+import { ApiError } from './api/errors';
 import { type Account, getAccount, type Membership, type Role } from './api/generated';
 import { client } from './api/generated/client.gen';
 import { closeQueryCache, openQueryCache } from './api/queryPersistence';
@@ -16,10 +17,19 @@ import { getDeviceServices } from './device/deviceServices';
 import { migrateFormat1, removeFormat1Queries } from './offline/format1Migration';
 import { closeOfflineStore, openOfflineStore } from './offline/offlineStore';
 
-async function openSession(token: string, account: Account): Promise<void> {
-  const session = { serverUrl: client.getConfig().baseURL ?? '', userId: account.id, token };
+function getActiveServerUrl(): string {
+  return client.getConfig().baseURL ?? '';
+}
+
+/** Rejects if the app has left serverUrl, since the next server would receive token. */
+async function openSession(serverUrl: string, token: string, account: Account): Promise<void> {
+  const session = { serverUrl, userId: account.id, token };
   await Promise.all([openOfflineStore(session), openQueryCache(session)]);
   await migrateFormat1(session, account.memberships);
+  if (session.serverUrl !== getActiveServerUrl()) {
+    await clearSession();
+    throw new ApiError('network');
+  }
   useSessionStore.setState({ token, account });
 }
 
@@ -30,13 +40,14 @@ export async function restoreSession(): Promise<void> {
   const { account } = useSessionStore.getState();
   if (token === null || account === null) return clearSession();
 
-  await openSession(token, account);
+  await openSession(getActiveServerUrl(), token, account);
 }
 
 export async function startSession(token: string): Promise<void> {
+  const serverUrl = getActiveServerUrl();
   const { data: account } = await getAccount({ auth: token });
   await getDeviceServices().tokenStorage.writeToken(token);
-  await openSession(token, account);
+  await openSession(serverUrl, token, account);
 }
 
 let accountRequestCount = 0;

@@ -3,6 +3,8 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/app/App';
+import { runBackgroundSync } from '@/services/backgroundSync';
+import { registerDeviceServices } from '@/services/device/deviceServices';
 import { syncOfflineData } from '@/services/offline/sync';
 import { activateServer, changeServer, restoreServer } from '@/services/server';
 import { signIn } from '@/services/signIn';
@@ -63,6 +65,20 @@ describe('with the storage of version 1.0.0', () => {
     screen.unmount();
 
     await startApp(OTHER_URL);
+
+    expect(listRequests(OTHER_URL)).toEqual([]);
+    expect(listRequests(SERVER_URL)).toContain(`put ${SERVER_URL}/rolls Bearer stored-token`);
+  });
+
+  it('uploads in the background to its own server, not to a later default', async () => {
+    mockOtherServer();
+    await restoreServer(SERVER_URL);
+    const services = createFakeDeviceServices();
+    await services.tokenStorage.writeToken('stored-token');
+
+    const upload = runBackgroundSync(OTHER_URL, services);
+    await advanceTime();
+    await upload;
 
     expect(listRequests(OTHER_URL)).toEqual([]);
     expect(listRequests(SERVER_URL)).toContain(`put ${SERVER_URL}/rolls Bearer stored-token`);
@@ -140,6 +156,21 @@ it('discards a token that arrives after the server has changed', async () => {
   await expect(signIn(CODE_REQUEST, '123456')).rejects.toMatchObject({ code: 'network' });
 
   expect(listRequests(OTHER_URL)).toEqual([]);
+});
+
+it('discards a token that is being stored when the server changes', async () => {
+  const services = createFakeDeviceServices();
+  registerDeviceServices(services);
+  activateServer(SERVER_URL);
+  mockApi.onPost().reply(200, { token: 'first-token' });
+  mockApi.onGet().reply(200, { id: 'user-1', memberships: [] });
+  jest
+    .spyOn(services.tokenStorage, 'writeToken')
+    .mockImplementation(async () => activateServer(OTHER_URL));
+
+  await expect(signIn(CODE_REQUEST, '123456')).rejects.toMatchObject({ code: 'network' });
+
+  expect(useSessionStore.getState()).toMatchObject({ serverUrl: OTHER_URL, token: null });
 });
 
 it.each([
