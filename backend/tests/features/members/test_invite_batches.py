@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.models import Invite, Member
 from tests.support import factories
 from tests.support.members import INVITE_INVALID, patch_member, redeem_invite
@@ -76,6 +77,19 @@ def test_batch_over_the_sms_limit_returns_409_and_creates_nothing(app):
     assert (get_error(response), factories.list_rows(Invite)) == ((409, "sms_limit_reached"), [])
 
 
+def test_sms_that_grows_before_its_send_is_counted_in_full(
+    admin_client, school, new_teacher, notifier
+):
+    post_batch(admin_client, school, send_sms=True)
+
+    admin_client.patch(f"/schools/{school.id}", json={"name": "مدرسة النور " * 5})
+    send_notifications()
+
+    [sms] = notifier.sms_messages
+    usage = admin_client.get("/sms-usage", query_string={"school_id": school.id}).json
+    assert usage["segment_count"] == count_sms_segments(sms.body) == 3
+
+
 def test_correcting_a_number_cancels_the_code_sent_to_it(
     admin_client, new_user_client, school, new_teacher
 ):
@@ -85,6 +99,21 @@ def test_correcting_a_number_cancels_the_code_sent_to_it(
 
     assert get_error(redeem_invite(new_user_client, invite["code"])) == INVITE_INVALID
     assert len(post_batch(admin_client, school, send_sms=True).json["items"]) == 1
+
+
+@pytest.mark.parametrize("corrected_phone", [OTHER_PHONE, None])
+def test_correcting_a_pupils_number_cancels_the_code_sent_to_it(
+    admin_client, new_user_client, school, class_group, corrected_phone
+):
+    pupil = factories.create_pupil(class_group, parent_phone=PHONE)
+    create_sms_parent(school, pupil, phone=PHONE, is_sms_contact=True)
+    [invite] = post_batch(admin_client, school, class_id=class_group.id, send_sms=True).json[
+        "items"
+    ]
+
+    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": corrected_phone})
+
+    assert get_error(redeem_invite(new_user_client, invite["code"])) == INVITE_INVALID
 
 
 def test_sms_of_a_revoked_invite_is_not_sent(admin_client, school, new_teacher, notifier):

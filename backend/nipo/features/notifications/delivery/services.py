@@ -149,11 +149,11 @@ def _admit_sms(notification: Notification, sms: SmsMessage) -> bool:
     ):
         notification.next_attempt_at = get_now() + delay
         return False
-    # An SMS counts once, whatever its number of attempts.
-    if notification.sms_segment_count == 0:
-        segment_count = count_sms_segments(sms.body)
+    # An SMS counts once, whatever its number of attempts. A school's new name can lengthen it.
+    segment_count = count_sms_segments(sms.body)
+    if (unreserved_count := segment_count - notification.sms_segment_count) > 0:
         try:
-            reserve_sms_segments(school, segment_count, is_automatic=is_automatic)
+            reserve_sms_segments(school, unreserved_count, is_automatic=is_automatic)
         except SmsLimitError:
             _record_not_sent(notification, NotSentReason.SMS_LIMIT_REACHED)
             return False
