@@ -58,7 +58,7 @@ class Notifier(Protocol):
     def send_sms(self, message: SmsMessage) -> None: ...
 
     def can_reach_sms_gateway(self) -> bool:
-        """Return whether the gateway accepts a connection. It sends no message."""
+        """Return whether the gateway accepts a connection and reports no outage, without an SMS."""
 
 
 def get_notifier() -> Notifier | None:

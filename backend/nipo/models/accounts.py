@@ -38,8 +38,6 @@ class SmsCodeDay(Base):
 
     utc_date: Mapped[date] = mapped_column(primary_key=True)
     sent_count: Mapped[int] = mapped_column(default=0)
-    # None when the latest send succeeded.
-    failed_at: Mapped[datetime | None]
 
 
 class UserSession(Base):

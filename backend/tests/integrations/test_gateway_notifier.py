@@ -164,3 +164,16 @@ def test_gateway_is_reachable_when_it_accepts_a_connection(build_notifier, fault
         notifier = build_notifier(notifier_url=f"http://127.0.0.1:{port}/send?key=1")
 
         assert notifier.can_reach_sms_gateway() is expected
+
+
+@pytest.mark.parametrize(
+    ("status", "expected"), [(404, True), (501, True), (502, False), (503, False)]
+)
+def test_gateway_is_unreachable_when_it_reports_an_outage(
+    build_notifier, gateway, status, expected
+):
+    gateway.status = status
+    notifier = build_notifier(notifier_url=f"{gateway.url}/send?key=1")
+
+    assert notifier.can_reach_sms_gateway() is expected
+    assert {(item.method, item.query_string) for item in gateway.requests.queue} == {("HEAD", b"")}

@@ -34,6 +34,11 @@ MAX_RESPONSE_LENGTH = 65_536
 
 # These precede the first byte of the request.
 _CONNECTION_ERRORS = (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout, httpx.ProxyError)
+_OUTAGE_STATUSES = (
+    HTTPStatus.BAD_GATEWAY,
+    HTTPStatus.SERVICE_UNAVAILABLE,
+    HTTPStatus.GATEWAY_TIMEOUT,
+)
 _ERRORS_BY_RESULT = {
     GatewayResult.RETRY: NotifierError,
     GatewayResult.REJECTED: MessageRejectedError,
@@ -94,13 +99,16 @@ class GatewayNotifier:
     def can_reach_sms_gateway(self) -> bool:
         if self._config.sms is None:
             return False
-        root_url = httpx.URL(self._config.sms.url).copy_with(raw_path=b"/")
+        send_url = httpx.URL(self._config.sms.url).copy_with(query=None)
         try:
-            self._client.head(root_url, timeout=PROBE_TIMEOUT)
+            # A proxy can have no upstream for the root, so the send path confirms an outage.
+            return any(
+                self._client.head(url, timeout=PROBE_TIMEOUT).status_code not in _OUTAGE_STATUSES
+                for url in (send_url.copy_with(path="/"), send_url)
+            )
         except httpx.RequestError as error:
-            # A gateway need not answer at its root.
+            # A gateway need not answer a HEAD request.
             return not isinstance(error, _CONNECTION_ERRORS)
-        return True
 
     def request_sms(self, message: SmsMessage) -> GatewayResponse:
         """Return the gateway's response, whatever its result."""

@@ -17,7 +17,6 @@ def upgrade() -> None:
         "sms_code_day",
         sa.Column("utc_date", sa.Date(), nullable=False),
         sa.Column("sent_count", sa.Integer(), nullable=False),
-        sa.Column("failed_at", sa.DateTime()),
         sa.PrimaryKeyConstraint("utc_date", name="pk_sms_code_day"),
     )
     with op.batch_alter_table("invite") as batch:

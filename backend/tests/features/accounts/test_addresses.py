@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.support import factories
 from tests.support.members import erase_member, post_invite, redeem_invite
 from tests.support.responses import FORBIDDEN, get_error
@@ -75,6 +77,31 @@ def test_account_without_a_membership_cannot_send_an_sms(new_user_client):
     assert get_error(request_sms_code(new_user_client, path="/me/address-code")) == FORBIDDEN
 
 
+def test_sign_in_and_verification_share_a_numbers_limit(anonymous_client, teacher_client):
+    for _ in range(5):
+        request_sms_code(anonymous_client)
+
+    response = request_sms_code(teacher_client, path="/me/address-code")
+
+    assert get_error(response) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize(
+    ("phones", "expected_error"),
+    [([PHONE, PHONE], None), ([PHONE, OTHER_PHONE], (401, "unauthorized"))],
+)
+def test_only_replacing_a_phone_ends_the_other_sessions(
+    teacher, teacher_client, notifier, phones, expected_error
+):
+    other_client = factories.create_client(teacher.user_id)
+
+    for phone in phones:
+        add_account_phone(teacher_client, notifier, phone)
+
+    assert get_error(other_client.get("/me")) == expected_error
+    assert get_error(teacher_client.get("/me")) is None
+
+
 def test_alerts_follow_a_replaced_phone(parent, parent_client, notifier):
     add_account_phone(parent_client, notifier, parent.phone)
 
@@ -109,6 +136,17 @@ def test_erasure_covers_the_phone_that_joined(admin_client, school, class_group)
     factories.create_member(school, "parent", user_id=None, phone=PHONE)
     code = post_invite(admin_client, school, "parent", member_id=parent.id).json["code"]
     redeem_invite(factories.create_client(factories.create_user(email=None, phone=PHONE).id), code)
+
+    erase_member(admin_client, parent)
+
+    assert find_tables_containing(PHONE) == set()
+
+
+def test_erasure_covers_the_code_of_a_member_without_an_account(
+    admin_client, anonymous_client, school
+):
+    parent = factories.create_member(school, "parent", user_id=None, phone=PHONE)
+    request_sms_code(anonymous_client)
 
     erase_member(admin_client, parent)
 

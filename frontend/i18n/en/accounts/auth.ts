@@ -46,7 +46,7 @@ export const auth = {
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way.',
   noSmsHelp:
-    'No SMS? A code goes only to a number that the school has, or with a valid invitation. Check the number, or ask your school for a new invitation.',
+    'No SMS? A code goes only to a number that the school has, or with a valid invitation. Check the number, or ask your school for a new invitation. SMS can also be unavailable: use an email, or try tomorrow.',
   change: {
     titles: { email: 'Sign-in email', phone: 'Sign-in phone' },
     none: 'Not added yet',
@@ -116,7 +116,6 @@ export const authErrors = {
   mail_unavailable: 'The email could not be sent. Try again in a moment.',
   sms_unavailable: 'SMS cannot be sent at the moment. Try again in a few minutes, or use an email.',
   sms_not_configured: 'This server does not send SMS. Use an email address.',
-  sms_code_limit_reached: 'No more codes can be sent by SMS today. Use an email, or try tomorrow.',
   phone_not_mobile: 'Enter a mobile number.',
   address_taken: 'Another account already signs in with this email or number.',
   server_not_found: 'No Nipo server answers at this address. Check it, and your connection.',

@@ -47,7 +47,7 @@ export const auth: typeof english.auth = {
   resendCode: 'Envoyer un nouveau code',
   codeResent: 'Un nouveau code vient d’être envoyé.',
   noSmsHelp:
-    'Pas de SMS ? Le code n’est envoyé qu’à un numéro connu de l’école, ou avec une invitation valide. Vérifiez le numéro, ou demandez une nouvelle invitation.',
+    'Pas de SMS ? Le code n’est envoyé qu’à un numéro connu de l’école, ou avec une invitation valide. Vérifiez le numéro, ou demandez une nouvelle invitation. Les SMS peuvent aussi être indisponibles. Utilisez alors un e-mail, ou réessayez demain.',
   change: {
     titles: { email: 'E-mail de connexion', phone: 'Téléphone de connexion' },
     none: 'Pas encore ajouté',
@@ -121,8 +121,6 @@ export const authErrors: typeof english.authErrors = {
   sms_unavailable:
     'Aucun SMS ne peut partir pour le moment. Réessayez dans quelques minutes, ou utilisez un e-mail.',
   sms_not_configured: 'Ce serveur n’envoie pas de SMS. Utilisez une adresse e-mail.',
-  sms_code_limit_reached:
-    'Plus aucun code ne peut partir par SMS aujourd’hui. Utilisez un e-mail, ou réessayez demain.',
   phone_not_mobile: 'Saisissez un numéro de portable.',
   address_taken: 'Un autre compte utilise déjà cet e-mail ou ce numéro.',
   server_not_found:

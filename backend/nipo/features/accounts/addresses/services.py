@@ -12,6 +12,7 @@ from nipo.features.accounts.codes.rules import build_code_mail, is_email
 from nipo.features.accounts.codes.schemas import AddressRequest, CodeRedemption
 from nipo.features.accounts.codes.services import issue_code, redeem_code
 from nipo.features.accounts.services import find_user
+from nipo.features.accounts.sessions.services import end_other_sessions
 from nipo.features.accounts.sms_codes.services import send_sms_code
 from nipo.features.members.deletion_requests.services import delete_user_without_members
 from nipo.features.members.phones.services import change_phone, record_account_phone
@@ -38,6 +39,10 @@ def change_address(caller: Caller, payload: CodeRedemption) -> bool:
         return False
     user = db.session.get_one(User, caller.user.id)
     _release_address(payload.address, user)
+    previous_address = user.phone if payload.phone else user.email
+    if previous_address not in (None, payload.address):
+        # The holder of a lost or recycled address can have signed in with it.
+        end_other_sessions(caller)
 
     # Concurrent transactions lock the schools in the same order, so they cannot deadlock.
     statement = select(Member).filter_by(user_id=user.id).order_by(Member.school_id)

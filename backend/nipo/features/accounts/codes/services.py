@@ -1,10 +1,11 @@
 """Stores and checks one-time codes. Each subject has at most one."""
 
 import hmac
+import secrets
 from datetime import timedelta
 
 from flask import current_app
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import build_upsert, db
@@ -39,6 +40,16 @@ def issue_code(subject: str, address: str) -> str:
     db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= get_now()))
     db.session.execute(build_upsert(SignInCode, values).values(subject=subject, **values))
     return code
+
+
+@open_system_transaction()
+def revoke_code(subject: str, address: str, code: str) -> None:
+    """Make code unredeemable. The row stays, so that an attempt runs the same statements."""
+    db.session.execute(
+        update(SignInCode)
+        .filter_by(subject=subject, code_hash=_hash_code(address, code))
+        .values(code_hash=secrets.token_hex())
+    )
 
 
 @bypass_row_policies()

@@ -51,6 +51,14 @@ def end_session(caller: Caller) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == caller.session.id))
 
 
+def end_other_sessions(caller: Caller) -> None:
+    db.session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == caller.user.id, UserSession.id != caller.session.id
+        )
+    )
+
+
 def _decode_session_id(token: str) -> UUID:
     """A token has no expiry: each request checks its session instead."""
     try:

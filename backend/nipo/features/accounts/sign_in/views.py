@@ -3,52 +3,50 @@ from flask import request
 
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
+from nipo.features.accounts.codes.rate_limits import limit_codes_per_address
 from nipo.features.accounts.codes.services import InvalidCodeError
 from nipo.features.accounts.sessions.services import end_session
 from nipo.features.accounts.sign_in import services
 from nipo.features.accounts.sign_in.schemas import SessionCreate, SessionResponse, SignInCodeCreate
+from nipo.features.accounts.sms_codes.services import require_sms_gateway
 from nipo.web.rate_limits import limiter
 
 blueprint = APIBlueprint("sign_in", __name__)
 
-CODE_LIMIT_PER_EMAIL = "5 per 15 minutes; 20 per day"
-CODE_LIMIT_PER_PHONE = "5 per 15 minutes; 10 per day"
 CODE_LIMIT_PER_INVITE = "10 per day"
 # A whole staff room, or a carrier's NAT, shares one address.
 LIMIT_PER_IP_ADDRESS = "600 per 15 minutes"
 
 
-def _parse_code_request() -> SignInCodeCreate:
-    return SignInCodeCreate.model_validate(request.get_json())
-
-
-def _select_address_limit() -> str:
-    return CODE_LIMIT_PER_PHONE if _parse_code_request().phone else CODE_LIMIT_PER_EMAIL
-
-
 def _get_sms_invite_code() -> str:
-    payload = _parse_code_request()
+    payload = SignInCodeCreate.model_validate(request.get_json())
     return (payload.invite_code or "") if payload.phone else ""
 
 
-# The limits are checked after the input is validated, since their keys are normalized values.
-@blueprint.post("/auth/code")
-@blueprint.input(SignInCodeCreate)
-@blueprint.output({}, status_code=204)
-@limiter.limit(LIMIT_PER_IP_ADDRESS)
-@limiter.limit(_select_address_limit, key_func=lambda: _parse_code_request().address)
+# Not on the route, where the retries during a gateway outage would use up a day's codes.
+@limit_codes_per_address
 @limiter.limit(
     CODE_LIMIT_PER_INVITE,
     key_func=_get_sms_invite_code,
     exempt_when=lambda: not _get_sms_invite_code(),
 )
+def _send_code_within_limits(payload: SignInCodeCreate) -> None:
+    services.send_sign_in_code(payload)
+
+
+@blueprint.post("/auth/code")
+@blueprint.input(SignInCodeCreate)
+@blueprint.output({}, status_code=204)
+@limiter.limit(LIMIT_PER_IP_ADDRESS)
 def create_sign_in_code(json_data: SignInCodeCreate) -> str:
     """Send a 6-digit code by email or SMS.
 
     An SMS goes only to the number of an account or of an active member, or with a valid
     invite_code. The response is the same for every number.
     """
-    services.send_sign_in_code(json_data)
+    if json_data.phone:
+        require_sms_gateway()
+    _send_code_within_limits(json_data)
     return ""
 
 

@@ -148,6 +148,7 @@ def erase_members(school_id: UUID, members: Collection[Member]) -> None:
     # A parent who stays active with one of the numbers is another person.
     resume_sms(school_id, filter_active_parent_phones(school_id, phones))
     erase_unused_opt_outs(school_id, phones)
+    db.session.execute(delete(SignInCode).where(SignInCode.subject.in_(phones)))
     purge_after_commit()
 
 
