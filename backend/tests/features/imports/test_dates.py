@@ -28,6 +28,7 @@ from nipo.features.imports.pupils.rules.dates import (
         "41487",
         "01/08/2013 à Mar Lodj",
         "1 août 2013 à Douala 5",
+        "1 août 2013, Mar Lodj",
         "Yaoundé 2, le 01/08/2013",
     ],
 )

@@ -28,7 +28,7 @@ _MIN_MONTH_FIRST_SHARE = 0.1
 _SPREADSHEET_EPOCH = date(1899, 12, 30)
 _TIME_SUFFIX = re.compile(r"[ t]\d{1,2}:\d{2}.*")
 _NUMERIC_DATE = re.compile(r"[0-9]+([/. ])[0-9]+\1[0-9]+")
-_BIRTHPLACE_SUFFIX = re.compile(r"(?<=[0-9]),? (a|au|at|in) .*")
+_BIRTHPLACE_SUFFIX = re.compile(r"(?<=[0-9]),? (a|au|at|in) .*|(?<=[a-z.] [0-9]{4})\W.*")
 _MONTHS_BY_PREFIX = {
     build_sort_key(name)[:length]: month
     for language in Language
