@@ -1,4 +1,4 @@
-import { getVisibleText, navigateTo, pickDateTime, pressButton } from '../support/device';
+import { getVisibleText, navigateTo, openTab, pickDateTime, pressButton } from '../support/device';
 import { createSchool } from '../support/factories';
 import { pickCsvFile } from '../support/imports';
 import { captureScreen, test, waitForToastToHide } from '../support/screenshots';
@@ -28,6 +28,14 @@ function buildFetLines(days) {
   );
   return [FET_HEADER, ...lessons.map((lesson, index) => `${index + 1},${lesson}`)];
 }
+
+test('import-menu', async ({ server, openApp }) => {
+  const { admin } = await createSchool(server);
+  const page = await openApp({ user: admin });
+  await openTab(page, 'Classes');
+  await pressButton(page, 'Import from a file');
+  await captureScreen(page, 'import-menu');
+});
 
 test('import-pupils', async ({ server, openApp }) => {
   const page = await openImport(server, openApp, 'ImportPupils');

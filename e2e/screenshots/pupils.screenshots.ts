@@ -30,6 +30,28 @@ test('pupil-form', async ({ demoUsers, openApp }) => {
   await captureLoadStates(page, 'pupil-form');
 });
 
+test('pupil-form-identity', async ({ server, openApp }) => {
+  const { admin, school } = await createSchool(server);
+  const pupil = await createPupil(admin, await createClass(admin, school), {
+    registration_number: '24-0417',
+    is_birth_date_approximate: true,
+  });
+  const page = await openApp({ user: admin });
+  await navigateTo(page, 'PupilForm', { classId: pupil.class_id, pupilId: pupil.id });
+  await page.getByRole('textbox', { name: 'Pupil number' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'pupil-form.birth-year');
+  await pressButton(page, 'Back');
+
+  await navigateTo(page, 'PupilForm', { classId: pupil.class_id });
+  await fillField(page, 'First name', pupil.first_name);
+  await fillField(page, 'Last name', pupil.last_name);
+  await page.getByRole('radio', { name: 'Girl' }).click();
+  await pickDateTime(page, 'Date of birth', '2014-04-03');
+  await pressButton(page, 'Save');
+  await getVisibleText(page, 'Is this pupil already here?').waitFor();
+  await captureScreen(page, 'pupil-form.duplicate');
+});
+
 test('pupil-search', async ({ demoUsers, openApp }) => {
   const { memberships } = await demoUsers.admin.get('/me');
   const page = await openApp({ user: demoUsers.admin });
