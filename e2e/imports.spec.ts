@@ -69,7 +69,7 @@ test('an admin corrects a row, imports it and undoes the import', async ({ serve
   await pressButton(page, 'Undo');
   await pressDialogButton(page, 'Undo the import');
 
-  await expect(getVisibleText(page, '3 pupils deleted')).toBeVisible();
+  await expect(getVisibleText(page, 'Import undone')).toBeVisible();
   expect((await admin.get('/classes')).items).toEqual([]);
 });
 

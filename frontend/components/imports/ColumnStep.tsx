@@ -6,8 +6,7 @@ import { Icon, Notice, RowGroup, ScreenScrollView, Text, Touchable } from '@/com
 import type { ImportState } from '@/hooks/imports/useImport';
 import type { ImportField, ImportTable } from '@/services/api/generated';
 import type { FieldTexts, ImportPreview } from '@/utils/domain/imports';
-import { formatShortList } from '@/utils/formatting/imports';
-import { joinDetails } from '@/utils/formatting/text';
+import { formatShortList, joinDetails } from '@/utils/formatting/text';
 
 import { ColumnSheet } from './ColumnSheet';
 import { ImportCounts } from './ImportCounts';

@@ -15,6 +15,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   search: 'Search',
+  shortList: '{{names}} and {{count, number}} more',
   searchForMore: 'Search to find the others.',
   seeAll: 'See all',
   select: 'Choose',

@@ -56,7 +56,6 @@ export const imports = {
   rowCount_other: '{{count, number}} rows',
   sheets_one: 'Sheet “{{name}}”',
   sheets_other: '{{count, number}} sheets',
-  shortList: '{{names}} and {{count, number}} more',
   columns: {
     choose: 'Choose a column',
     chooseSeveral: 'Choose one or more columns',
@@ -142,12 +141,13 @@ export const imports = {
     message_one: '{{count, number}} pupil will be deleted, and so will any new class left unused.',
     message_other:
       '{{count, number}} pupils will be deleted, and so will any new class left unused.',
-    kept_one: '{{count, number}} pupil who already has attendance, a note or a case will stay.',
-    kept_other: '{{count, number}} pupils who already have attendance, a note or a case will stay.',
+    kept_one:
+      '{{count, number}} pupil who already has attendance, a note, a case or a message will stay.',
+    kept_other:
+      '{{count, number}} pupils who already have attendance, a note, a case or a message will stay.',
     confirm: 'Undo the import',
     cancel: 'Keep it',
-    done_one: '{{count, number}} pupil deleted',
-    done_other: '{{count, number}} pupils deleted',
+    done: 'Import undone',
   },
   staff: {
     title: 'Import teachers',

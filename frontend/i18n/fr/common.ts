@@ -17,6 +17,7 @@ export const common: typeof english.common = {
   retry: 'Réessayer',
   save: 'Enregistrer',
   search: 'Rechercher',
+  shortList: '{{names}} et {{count, number}} autres',
   searchForMore: 'Utilisez la recherche pour trouver les autres.',
   seeAll: 'Tout voir',
   select: 'Choisir',

@@ -58,7 +58,6 @@ export const imports: typeof english.imports = {
   rowCount_other: '{{count, number}} lignes',
   sheets_one: 'Feuille « {{name}} »',
   sheets_other: '{{count, number}} feuilles',
-  shortList: '{{names}} et {{count, number}} autres',
   columns: {
     choose: 'Choisissez une colonne',
     chooseSeveral: 'Choisissez une ou plusieurs colonnes',
@@ -146,13 +145,13 @@ export const imports: typeof english.imports = {
       '{{count, number}} élève sera supprimé, ainsi que les nouvelles classes inutilisées.',
     message_other:
       '{{count, number}} élèves seront supprimés, ainsi que les nouvelles classes inutilisées.',
-    kept_one: '{{count, number}} élève qui a déjà un appel, une note ou un dossier sera conservé.',
+    kept_one:
+      '{{count, number}} élève qui a déjà un appel, une note, un dossier ou un message sera conservé.',
     kept_other:
-      '{{count, number}} élèves qui ont déjà un appel, une note ou un dossier seront conservés.',
+      '{{count, number}} élèves qui ont déjà un appel, une note, un dossier ou un message seront conservés.',
     confirm: 'Annuler l’import',
     cancel: 'Le garder',
-    done_one: '{{count, number}} élève supprimé',
-    done_other: '{{count, number}} élèves supprimés',
+    done: 'Import annulé',
   },
   staff: {
     title: 'Importer des enseignants',

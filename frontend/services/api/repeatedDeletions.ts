@@ -3,8 +3,8 @@ import { type AxiosResponse, HttpStatusCode, isAxiosError } from 'axios';
 import { convertAxiosError, hasErrorCode, isConnectionError } from './errors';
 import { client } from './generated/client.gen';
 
-/** `/collection/id`, whose DELETE answers 204. */
-const RESOURCE_PATH_PATTERN = /^\/[^/?]+\/[^/?]+$/;
+/** `/collection/id`, nested or not. The caller of such a DELETE must read no response body. */
+const RESOURCE_PATH_PATTERN = /^(\/[^/?]+\/[^/?]+)+$/;
 
 const unansweredRequestKeys = new Set<string>();
 

@@ -9,11 +9,12 @@ import {
   pickImportFile,
 } from '../support/imports';
 import { getButton, pressButton, pressButtons, selectRadio } from '../support/interactions';
-import { buildPage, mockApi } from '../support/mockApi';
+import { buildErrorBody, buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 const MEGABYTE = 1024 * 1024;
 const PATH = '/pupils/import';
+const UNDO_PATH = /pupil-imports\/import-1$/;
 
 function buildPreview(rowOverrides = {}, overrides = {}) {
   const pupil = { last_name: 'Ba', first_name: 'Awa', gender: 'F', birth_date: '2014-04-03' };
@@ -97,7 +98,7 @@ it('names the class of a pupil who is already here', async () => {
   expect(await screen.findByText(/Already in 5e C/)).toBeOnTheScreen();
 });
 
-it('undoes a recent import after a confirmation', async () => {
+async function undoRecentImport() {
   const item = {
     id: 'import-1',
     imported_at: '2027-02-24T10:00:00Z',
@@ -106,13 +107,28 @@ it('undoes a recent import after a confirmation', async () => {
   };
   mockApi.onGet(/^\/classes/).reply(200, buildPage([]));
   mockApi.onGet(/pupil-imports$/).reply(200, buildPage([item]));
-  mockApi.onDelete(/pupil-imports\/import-1$/).reply(200, { deleted_count: 2, kept_count: 1 });
   const { user } = renderScreen(ImportPupilsScreen, { params: {} });
   await screen.findByText('Recent imports');
+  await pressButtons(user, 'Undo', 'Undo the import');
+  return user;
+}
+
+it('undoes a recent import after a confirmation', async () => {
+  mockApi.onDelete(UNDO_PATH).reply(200, { deleted_count: 2, kept_count: 1 });
+
+  await undoRecentImport();
+
+  expect(await screen.findByText('Import undone')).toBeOnTheScreen();
+});
+
+it('completes an undo that is repeated after a lost response', async () => {
+  mockApi.onDelete(UNDO_PATH).timeoutOnce();
+  mockApi.onDelete(UNDO_PATH).reply(403, buildErrorBody('forbidden'));
+  const user = await undoRecentImport();
 
   await pressButtons(user, 'Undo', 'Undo the import');
 
-  expect(await screen.findByText('2 pupils deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Import undone')).toBeOnTheScreen();
 });
 
 it('refuses a file over 2 MB without uploading it', async () => {

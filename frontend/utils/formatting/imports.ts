@@ -18,16 +18,6 @@ import { formatPhone } from '@/utils/domain/phones';
 import { formatDate, formatTimeRange, formatWeekday } from './dates';
 import { joinDetails } from './text';
 
-const MAX_LISTED_NAME_COUNT = 3;
-
-/** "6e A, 6e B and 22 more" */
-export function formatShortList(names: string[]): string {
-  if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(', ');
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT - 1);
-  const count = names.length - listedNames.length;
-  return i18n.t('imports.shortList', { names: listedNames.join(', '), count });
-}
-
 export function formatImportResult(kind: ImportKind, result: ImportPreview): string {
   const { created_count, updated_count } = result;
   const summary = joinDetails(

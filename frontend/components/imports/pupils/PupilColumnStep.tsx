@@ -7,8 +7,8 @@ import type { ImportState } from '@/hooks/imports/useImport';
 import { i18n } from '@/i18n';
 import type { ImportField, PupilImport } from '@/services/api/generated';
 import { type FieldTexts, listNameFields } from '@/utils/domain/imports';
-import { formatBirthDate, formatShortList } from '@/utils/formatting/imports';
-import { joinDetails } from '@/utils/formatting/text';
+import { formatBirthDate } from '@/utils/formatting/imports';
+import { formatShortList, joinDetails } from '@/utils/formatting/text';
 
 function buildExamples({ rows, has_letter_g, letter_g_gender }: PupilImport): FieldTexts {
   const row = rows.find(({ status }) => status !== 'invalid');

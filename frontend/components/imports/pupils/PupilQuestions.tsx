@@ -5,7 +5,7 @@ import { Notice, SegmentedField } from '@/components/ui';
 import type { PupilAnswers } from '@/hooks/imports/usePupilImport';
 import type { DateOrder, NameOrder, PupilImport } from '@/services/api/generated';
 import { GENDERS } from '@/utils/domain/pupilValues';
-import { formatShortList } from '@/utils/formatting/imports';
+import { formatShortList } from '@/utils/formatting/text';
 
 const DATE_ORDERS: DateOrder[] = ['day_first', 'month_first'];
 const NAME_ORDERS: NameOrder[] = ['last_name_first', 'first_name_first'];

@@ -20,7 +20,7 @@ export function UndoableImports(): ReactElement | null {
   const { data } = useScreenQuery(listUndoableImportsOptions({ path: { school_id: school.id } }));
   const undoMutation = useApiMutation(['pupils', 'classes'], {
     ...undoImportMutation(),
-    onSuccess: ({ deleted_count }) => showToast(t('imports.undo.done', { count: deleted_count })),
+    onSuccess: () => showToast(t('imports.undo.done')),
   });
 
   async function confirmUndo({ id, pupil_count, deletable_count }: UndoableImport): Promise<void> {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, RowGroup, Text } from '@/components/ui';
 import type { TimetableImport } from '@/services/api/generated';
 import { countRows } from '@/utils/domain/imports';
-import { formatShortList } from '@/utils/formatting/imports';
+import { formatShortList } from '@/utils/formatting/text';
 
 function describeNames(names: string[]): { count: number; names: string } {
   return { count: names.length, names: formatShortList(names) };
