@@ -24,6 +24,15 @@ test('the first roll of an empty group', async ({ server, openApp }) => {
   await captureScreen(page, 'take-roll.group-picker');
 });
 
+test('pupils with no group', async ({ server, openApp }) => {
+  const { admin, teacher, pupils } = await createLanguageGroups(server);
+  const group = (await admin.get('/pupil-groups')).items.find(({ name }) => name === 'Spanish');
+  await admin.patch(`/pupil-groups/${group.id}`, { pupil_ids: [pupils[2].id] });
+  const page = await openApp({ user: teacher });
+  await pressButton(page, 'Take roll');
+  await captureScreen(page, 'take-roll.ungrouped');
+});
+
 test('registers', async ({ server, openApp }) => {
   const { admin, school, supervisor, pupils } = await createRegisterSchool(server);
   await admin.patch(`/schools/${school.id}`, { roll_mode: 'twice_daily' });

@@ -22,6 +22,7 @@ import { LaterEnrollments } from './LaterEnrollments';
 import { RollCounts } from './RollCounts';
 import { RollPupilRow } from './RollPupilRow';
 import { SameAbsencesChip } from './SameAbsencesChip';
+import { UngroupedPupilsNotice } from './UngroupedPupilsNotice';
 
 interface RollPupilListProps {
   rollLesson: RollLesson;
@@ -110,12 +111,18 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
           </>
         }
         ListFooterComponent={
-          <LaterEnrollments
-            classId={lesson.slot.class_id}
-            enrollments={laterEnrollments}
-            date={lesson.date}
-            canCorrect={can('managePupils') && !isReadOnly}
-          />
+          <>
+            <UngroupedPupilsNotice
+              slot={lesson.slot}
+              pupils={roll.ungroupedPupils.filter(isMatch)}
+            />
+            <LaterEnrollments
+              classId={lesson.slot.class_id}
+              enrollments={laterEnrollments}
+              date={lesson.date}
+              canCorrect={can('managePupils') && !isReadOnly}
+            />
+          </>
         }
       />
     </>

@@ -30,6 +30,17 @@ it('lists only the group’s pupils', async () => {
   expect(listShownPupils()).toEqual(['Binta']);
 });
 
+it('names a pupil who is in none of the simultaneous groups', async () => {
+  const groups = [
+    buildRosterGroup('Spanish', ['Binta'], { overlapping_group_ids: ['German'] }),
+    buildRosterGroup('German', ['Coumba']),
+  ];
+
+  await renderRoll({ slots: [SPANISH_SLOT], groups, params: { slotId: 'Spanish' } });
+
+  expect(screen.getByText(/Awa Ba\. The office can add/)).toBeVisible();
+});
+
 it('queues the first roll of an empty group with the pupils that its teacher picks', async () => {
   const { user } = await renderEmptyGroup();
   await setOnline(false);

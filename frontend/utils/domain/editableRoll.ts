@@ -9,7 +9,12 @@ import type {
   RosterEnrollment,
 } from '@/services/api/generated';
 
-import { type GroupCandidate, listGroupCandidates, listLessonEnrollments } from './groups';
+import {
+  type GroupCandidate,
+  listGroupCandidates,
+  listLessonEnrollments,
+  listUngroupedPupils,
+} from './groups';
 import {
   type LaterEnrollment,
   listLaterEnrollments,
@@ -23,6 +28,8 @@ export interface EditableRoll {
   pupils: RollPupil[];
   /** The class's pupils, set while the lesson's group is empty. Its first roll fills it. */
   groupCandidates?: GroupCandidate[];
+  /** The class's pupils who are on no roll at the time of a group's lesson. */
+  ungroupedPupils: RosterEnrollment[];
   laterEnrollments: LaterEnrollment[];
   /** The revision from which the pupils' base statuses descend. */
   baseRevision: number;
@@ -105,6 +112,7 @@ export function buildEditableRoll(
       knownRolls,
     }),
     groupCandidates,
+    ungroupedPupils: listUngroupedPupils(roster, lesson),
     laterEnrollments: lesson.slot.group_id ? [] : listLaterEnrollments(roster, lesson.date),
     baseRevision: unsavedRoll?.baseRevision ?? savedRoll?.revision ?? 0,
     unsavedSubmission,

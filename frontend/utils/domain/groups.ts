@@ -56,3 +56,19 @@ export function listGroupCandidates(
     return { ...enrollment, overlappingGroupName: findGroup(roster, otherId)?.name };
   });
 }
+
+/** Where simultaneous groups divide the class and all have pupils, those who are in none of them. */
+export function listUngroupedPupils(
+  roster: ClassRoster,
+  { slot, date }: Lesson,
+): RosterEnrollment[] {
+  const group = findGroup(roster, slot.group_id ?? undefined);
+  if (!group?.overlapping_group_ids.length) return [];
+  const groupIds = [group.id, ...group.overlapping_group_ids];
+  const pupils = listEnrollmentsOn(roster, date);
+  const membersByGroup = groupIds.map((id) =>
+    pupils.filter(({ pupil_id }) => isInGroup(roster, id, pupil_id, date)),
+  );
+  if (membersByGroup.some((members) => members.length === 0)) return [];
+  return pupils.filter((pupil) => !membersByGroup.some((members) => members.includes(pupil)));
+}

@@ -31,6 +31,11 @@ export const groups = {
   combinedHint: 'The teacher has both at the same time',
   simultaneousLessons: 'Lessons at this time',
   submitAndContinue: 'Submit, then {{name}}',
+  ungrouped: {
+    title_one: '{{count, number}} pupil has no group at this time:',
+    title_other: '{{count, number}} pupils have no group at this time:',
+    askOffice: '{{names}}. The office can add a pupil to your group.',
+  },
   picker: {
     title: 'Who is in the group {{name}}?',
     message: 'Tick all its pupils, even those who are absent today. You do this only once.',

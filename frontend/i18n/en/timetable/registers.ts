@@ -10,7 +10,7 @@ export const registers = {
   weekOf: 'Week of',
   startDate: 'From',
   startDateHint:
-    'By default today, or tomorrow if today has a roll. Earlier rolls stay as they are.',
+    'By default today, or tomorrow once today’s rolls have begun. Earlier rolls stay as they are.',
   explanation:
     'A register is missing an hour after its time. Alerts count days, and the timetable is optional.',
   saved: 'Saved',

@@ -33,6 +33,11 @@ export const groups: typeof english.groups = {
   combinedHint: 'L’enseignant a les deux en même temps',
   simultaneousLessons: 'Cours à cette heure',
   submitAndContinue: 'Valider, puis {{name}}',
+  ungrouped: {
+    title_one: '{{count, number}} élève sans groupe à cette heure :',
+    title_other: '{{count, number}} élèves sans groupe à cette heure :',
+    askOffice: '{{names}}. L’administration peut ajouter un élève à votre groupe.',
+  },
   picker: {
     title: 'Qui est dans le groupe {{name}} ?',
     message:

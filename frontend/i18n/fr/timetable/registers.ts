@@ -15,7 +15,7 @@ export const registers: typeof english.registers = {
   weekOf: 'Semaine du',
   startDate: 'À partir du',
   startDateHint:
-    'Par défaut aujourd’hui, ou demain si un appel est déjà fait. Les appels passés ne changent pas.',
+    'Par défaut aujourd’hui, ou demain si les appels du jour ont commencé. Les appels passés ne changent pas.',
   explanation:
     'Un appel est noté manquant une heure après son horaire. Les alertes comptent des journées et l’emploi du temps est facultatif.',
   saved: 'Mode d’appel enregistré',
