@@ -93,12 +93,12 @@ def test_excuse_resolves_the_alert_whose_cause_it_removes(admin_client, pupil, m
     assert list_rows(Pupil)[0].risk == "none"
 
 
-def test_excuse_leaves_an_acknowledged_alert_open(admin_client, pupil, missed_slots):
+def test_excuse_resolves_an_acknowledged_alert(admin_client, pupil, missed_slots):
     create_alert(pupil, state="acknowledged")
 
     post_excuse(admin_client, pupil)
 
-    assert [alert.state for alert in list_rows(Alert)] == ["acknowledged"]
+    assert [alert.state for alert in list_rows(Alert)] == ["resolved"]
 
 
 def test_undoing_an_excuse_opens_a_new_alert(admin_client, pupil, missed_slots):
