@@ -127,13 +127,11 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
     inviteSlips: buildInviteSlipsDocument({
       ...shared,
       serverUrl: 'https://nipo.example.org',
-      invites: pupils
-        .slice(0, 25)
-        .map((pupil) => ({
-          code: 'K7M4XR',
-          expires_at: NOW,
-          pupils: [{ ...pupil, class_name: shared.className }],
-        })),
+      invites: pupils.slice(0, 25).map((pupil) => ({
+        code: 'K7M4XR',
+        expires_at: NOW,
+        pupils: [{ ...pupil, class_name: shared.className }],
+      })),
     }),
   };
 }

@@ -7,14 +7,12 @@ import { mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 function mockPreview(url, alertedCount) {
-  mockApi
-    .onGet(url)
-    .reply(200, {
-      pupil_count: 1700,
-      alerted_pupil_count: alertedCount,
-      repeated_absence_count: alertedCount,
-      low_rate_count: 0,
-    });
+  mockApi.onGet(url).reply(200, {
+    pupil_count: 1700,
+    alerted_pupil_count: alertedCount,
+    repeated_absence_count: alertedCount,
+    low_rate_count: 0,
+  });
 }
 
 beforeEach(() => {

@@ -37,7 +37,9 @@ it('lets the last admin leave without a successor', async () => {
   await pressButton(user, 'Delete my data');
 
   expect(await screen.findByText(/^Request sent/)).toBeOnTheScreen();
-  expect(listRequestBodies('post')).toEqual([{ id: expect.any(String), member_id: 'member-admin' }]);
+  expect(listRequestBodies('post')).toEqual([
+    { id: expect.any(String), member_id: 'member-admin' },
+  ]);
 });
 
 it('asks for no successor when another admin remains', async () => {
