@@ -19,7 +19,6 @@ SPECIFIC_ERRORS = {
     "POST /invites/redeem": (409, "already_member"),
     "DELETE /classes/{class_id}": (409, "class_has_records"),
     "DELETE /classes/{class_id}/promotion": (409, "class_not_promoted"),
-    "POST /pupils/{pupil_id}/reenrollment": (409, "pupil_not_withdrawn"),
 }
 
 

@@ -33,9 +33,9 @@ def reenroll_pupil(client, pupil, class_group, start_date):
     return client.post(f"/pupils/{pupil.id}/reenrollment", json=payload)
 
 
-def withdraw_pupil(client, pupil, withdrawal_date=TODAY, reason="dropout"):
+def withdraw_pupil(client, pupil, withdrawal_date=TODAY, reason="dropout", **overrides):
     payload = {"date": withdrawal_date.isoformat(), "reason": reason}
-    return client.post(f"/pupils/{pupil.id}/withdrawal", json=payload)
+    return client.post(f"/pupils/{pupil.id}/withdrawal", json=payload | overrides)
 
 
 def list_first_names(client, **query):

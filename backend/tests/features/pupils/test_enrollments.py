@@ -2,7 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from nipo.models import Alert
+from nipo.models import Alert, PupilNote
 from tests.support.dates import LAST_WEEK, MONDAY, TODAY, TOMORROW, TUESDAY
 from tests.support.factories import create_alert, create_class, create_roll, create_slot, list_rows
 from tests.support.pupils import (
@@ -148,10 +148,30 @@ def test_withdrawal_returns_422_for_a_future_date(admin_client, pupil):
     )
 
 
-def test_second_withdrawal_returns_409(admin_client, pupil):
+@pytest.mark.parametrize("start_date", [None, TOMORROW])
+def test_repeated_withdrawal_changes_nothing(admin_client, pupil, start_date):
+    correct_start_date(admin_client, pupil, start_date)
+    expected = withdraw_pupil(admin_client, pupil, note="Moved away", delete_records=True).json
+
+    response = withdraw_pupil(admin_client, pupil, note="Moved away", delete_records=True)
+
+    assert (response.json, len(list_rows(PupilNote))) == (expected, 1)
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        {"withdrawal_date": MONDAY},
+        {"reason": "transfer"},
+        {"note": "Moved away"},
+        {"delete_records": True},
+    ],
+)
+def test_different_second_withdrawal_returns_409(admin_client, pupil, slot, changes):
+    create_roll(slot, TODAY)
     withdraw_pupil(admin_client, pupil)
 
-    assert get_error(withdraw_pupil(admin_client, pupil)) == (409, "pupil_withdrawn")
+    assert get_error(withdraw_pupil(admin_client, pupil, **changes)) == (409, "pupil_withdrawn")
 
 
 def test_withdrawal_returns_403_for_a_teacher(teacher_client, pupil, slot):
@@ -199,8 +219,28 @@ def test_reenrollment_returns_422_before_the_withdrawal(admin_client, class_grou
     )
 
 
-def test_reenrollment_returns_409_for_an_enrolled_pupil(admin_client, class_group, pupil):
-    assert get_error(reenroll_pupil(admin_client, pupil, class_group, TODAY)) == (
+@pytest.mark.parametrize("start_date", [MONDAY, TODAY])
+def test_repeated_reenrollment_changes_nothing(admin_client, class_group, pupil, start_date):
+    withdraw_pupil(admin_client, pupil, MONDAY)
+    expected_body = reenroll_pupil(admin_client, pupil, class_group, start_date).json
+    expected_enrollments = list_enrollments(pupil)
+
+    response = reenroll_pupil(admin_client, pupil, class_group, start_date)
+
+    assert (response.json, list_enrollments(pupil)) == (expected_body, expected_enrollments)
+
+
+def test_second_reenrollment_returns_409_for_an_earlier_date(admin_client, class_group, pupil):
+    withdraw_pupil(admin_client, pupil, MONDAY)
+    reenroll_pupil(admin_client, pupil, class_group, TODAY)
+
+    response = reenroll_pupil(admin_client, pupil, class_group, TUESDAY)
+
+    assert get_error(response) == (409, "pupil_not_withdrawn")
+
+
+def test_reenrollment_returns_409_for_a_pupil_of_another_class(admin_client, other_class, pupil):
+    assert get_error(reenroll_pupil(admin_client, pupil, other_class, TODAY)) == (
         409,
         "pupil_not_withdrawn",
     )

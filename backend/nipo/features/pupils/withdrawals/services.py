@@ -26,7 +26,7 @@ from nipo.features.pupils.schemas import ReenrollmentCreate, WithdrawalCreate
 from nipo.features.rolls.deletions.services import delete_records
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Member, Pupil, PupilNote
+from nipo.models import ClassGroup, Enrollment, Member, Pupil, PupilNote
 from nipo.rules.enums import ExitReason
 
 
@@ -34,10 +34,13 @@ def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) ->
     """A pupil on leave keeps the leave's date, and gets the new reason or return date."""
     pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     enrollment = get_latest_enrollment(pupil.id)
+    today = get_today(admin.school.timezone)
     if pupil.withdrawn and enrollment.exit_reason is not ExitReason.LEAVE:
+        if _is_repeated_withdrawal(pupil, enrollment, payload, today):
+            return
         raise ConflictError("pupil_withdrawn", f"pupil_id={pupil.id} is withdrawn")
     end_date = enrollment.end_date or enrollments.resolve_change_date(
-        payload.date, enrollment.start_date, get_today(admin.school.timezone), field="date"
+        payload.date, enrollment.start_date, today, field="date"
     )
     _validate_return_date(payload, end_date)
 
@@ -60,10 +63,12 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) 
     pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     class_group = get_entity(ClassGroup, payload.class_id, school_id=pupil.school_id)
     class_group.require_active()
-    if not pupil.withdrawn:
-        raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
     enrollment = get_latest_enrollment(pupil.id)
     today = get_today(admin.school.timezone)
+    if not pupil.withdrawn:
+        if _is_repeated_reenrollment(enrollment, payload, today):
+            return
+        raise ConflictError("pupil_not_withdrawn", f"pupil_id={pupil.id} is not withdrawn")
     start_date = enrollments.resolve_change_date(
         payload.date, enrollment.end_date, today, field="date"
     )
@@ -77,6 +82,29 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) 
         if enrollment.exit_reason in AWAY_REASONS:
             record_return(admin.school, pupil.id)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def _is_repeated_withdrawal(
+    pupil: Pupil, enrollment: Enrollment, payload: WithdrawalCreate, today: date
+) -> bool:
+    """Return whether all that payload asks for is already saved, as after a lost response."""
+    start_date = enrollment.start_date or date.min
+    end_date = start_date if start_date > today else payload.date
+    if (enrollment.end_date, enrollment.exit_reason) != (end_date, payload.reason):
+        return False
+    if (payload.cause or payload.note) and not _has_cause_note(pupil, payload):
+        return False
+    is_conflicting_record = build_conflicting_record_condition(pupil, None, end_date)
+    return not (payload.delete_records and has_row(is_conflicting_record))
+
+
+def _is_repeated_reenrollment(
+    enrollment: Enrollment, payload: ReenrollmentCreate, today: date
+) -> bool:
+    """After a cancelled withdrawal, the enrollment starts before payload.date."""
+    start_date = enrollment.start_date or date.min
+    has_requested_date = start_date > today or start_date <= payload.date <= today
+    return enrollment.class_id == payload.class_id and has_requested_date
 
 
 def _validate_return_date(payload: WithdrawalCreate, end_date: date) -> None:
@@ -94,13 +122,17 @@ def _save_cause(admin: Member, pupil: Pupil, payload: WithdrawalCreate) -> None:
     """Save the cause and the text as one confidential note, which a repeated leave already has."""
     if not (payload.cause or payload.note):
         return
-    is_repeated = pupil.withdrawn and has_row(
-        PupilNote.pupil_id == pupil.id,
-        PupilNote.cause == payload.cause,
-        PupilNote.text == payload.note,
-    )
+    is_repeated = pupil.withdrawn and _has_cause_note(pupil, payload)
     if not is_repeated:
         note = PupilNote(
             pupil_id=pupil.id, cause=payload.cause, text=payload.note, is_confidential=True
         )
         save_note(admin, note)
+
+
+def _has_cause_note(pupil: Pupil, payload: WithdrawalCreate) -> bool:
+    return has_row(
+        PupilNote.pupil_id == pupil.id,
+        PupilNote.cause == payload.cause,
+        PupilNote.text == payload.note,
+    )
