@@ -2,9 +2,16 @@
 
 import pytest
 
+from nipo.models import Substitution
 from tests.support.dates import NEXT_WEEK, NOW, TODAY
-from tests.support.factories import create_client, create_member, create_slot, create_substitution
-from tests.support.responses import get_error
+from tests.support.factories import (
+    create_client,
+    create_member,
+    create_slot,
+    create_substitution,
+    list_rows,
+)
+from tests.support.responses import get_error, list_items
 from tests.support.rolls import (
     cancel_lesson,
     decide_submission,
@@ -56,6 +63,54 @@ def test_roll_of_a_removed_substitute_awaits_approval(admin_client, school, slot
     result = submit_roll(create_client(substitute.user_id), slot, [pupil], base_revision=0).json
 
     assert result["approval_reason"] == "reassigned"
+
+
+@pytest.fixture
+def substitute(school, slot):
+    substitute = create_member(school, "teacher")
+    create_substitution(slot, substitute, NEXT_WEEK)
+    return substitute
+
+
+@pytest.fixture
+def submit_substitute_roll(clock, substitute, slot, pupil):
+    def submit_next_week():
+        clock.now = NOW + (NEXT_WEEK - TODAY)
+        client = create_client(substitute.user_id)
+        return submit_roll(client, slot, [pupil], NEXT_WEEK, absent=[pupil], base_revision=0)
+
+    return submit_next_week
+
+
+@pytest.mark.parametrize("is_new_teacher", [False, True])
+def test_substitutes_roll_of_a_replaced_slot_applies_to_its_successor(
+    admin_client, slot, substitute, submit_substitute_roll, is_new_teacher
+):
+    changes = {"teacher_member_id": substitute.id} if is_new_teacher else {"subject": "Algebra"}
+    successor = patch_slot(admin_client, slot, **changes).json
+
+    assert get_error(submit_substitute_roll()) is None
+
+    [roll] = list_items(admin_client, "/rolls")
+    assert (roll["slot_id"], roll["records"][0]["status"]) == (successor["id"], "absent")
+
+
+def test_roll_of_a_substitute_removed_from_the_successor_awaits_approval(
+    admin_client, slot, submit_substitute_roll
+):
+    patch_slot(admin_client, slot, subject="Algebra")
+    [substitution] = list_rows(Substitution)
+    admin_client.delete(f"/substitutions/{substitution.id}")
+
+    assert submit_substitute_roll().json["approval_reason"] == "reassigned"
+
+
+def test_substitutes_roll_returns_422_after_a_change_of_weekday(
+    admin_client, slot, submit_substitute_roll
+):
+    patch_slot(admin_client, slot, weekday=1)
+
+    assert get_error(submit_substitute_roll()) == (422, "roll_slot_inactive")
 
 
 def test_roll_of_a_removed_supervisor_applies_after_approval(

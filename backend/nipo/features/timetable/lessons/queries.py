@@ -193,17 +193,25 @@ def is_former_teacher(member_id: UUID, slot: TimetableSlot, lesson_date: date) -
     with bypass_row_policies():
         return has_row(
             ClassSupervisor.class_id == slot.class_id, ClassSupervisor.member_id == member_id
-        ) or has_row(
-            LessonReassignment.teacher_member_id == member_id,
-            LessonReassignment.slot_id == slot.id,
-            or_(LessonReassignment.date.is_(None), LessonReassignment.date == lesson_date),
-        )
+        ) or _has_reassignment(member_id, slot, lesson_date)
+
+
+@bypass_row_policies()
+def _has_reassignment(member_id: UUID, slot: TimetableSlot, lesson_date: date) -> bool:
+    return has_row(
+        LessonReassignment.teacher_member_id == member_id,
+        LessonReassignment.slot_id == slot.id,
+        or_(LessonReassignment.date.is_(None), LessonReassignment.date == lesson_date),
+    )
 
 
 def find_reassigned_slot(
     member_id: UUID, slot: TimetableSlot, lesson_date: date
 ) -> TimetableSlot | None:
-    """Return the successor of the member's slot in which another teacher has the same lesson."""
+    """Return the successor that has the same lesson, if the member has lost it in slot.
+
+    A substitute has, even if their substitution has moved to the successor.
+    """
     successor = slot
     while successor.successor_id and successor.valid_dates.end_date < lesson_date:
         successor = get_entity(TimetableSlot, successor.successor_id)
@@ -212,8 +220,10 @@ def find_reassigned_slot(
         and successor.group_id == slot.group_id
         and successor.weekday == slot.weekday
     )
+    if successor is slot or not is_same_lesson:
+        return None
     is_reassigned = slot.teacher_member_id == member_id != successor.teacher_member_id
-    return successor if is_same_lesson and is_reassigned else None
+    return successor if is_reassigned or _has_reassignment(member_id, slot, lesson_date) else None
 
 
 def find_cancellation(slot: TimetableSlot, lesson_date: date) -> LessonCancellation | None:

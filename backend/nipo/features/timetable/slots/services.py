@@ -57,6 +57,8 @@ def replace_slot(school: School, slot: TimetableSlot, values: SlotValues) -> Tim
         if changes.keys() & _RECURRENCE_FIELDS:
             slot.created_date = now.date()
     _delete_obsolete_substitutions(school.id, {slot, current_slot})
+    if changes.keys() & _RECURRENCE_FIELDS:
+        _delete_obsolete_cancellations(school, [slot])
     return current_slot
 
 
@@ -102,6 +104,7 @@ def end_slots(school: School, slots: Collection[TimetableSlot]) -> None:
         if slot.weekday == today.isoweekday() and not is_counted:
             slot.cancelled_date = today
     _delete_obsolete_substitutions(school.id, slots)
+    _delete_obsolete_cancellations(school, slots)
 
 
 def restore_slots(slots: Iterable[TimetableSlot]) -> list[TimetableSlot]:
@@ -146,14 +149,21 @@ def _transfer_future_references(slot: TimetableSlot, successor: TimetableSlot, t
     """Move the references to lessons after today, when successor has those same lessons."""
     if (successor.class_id, successor.weekday) != (slot.class_id, slot.weekday):
         return
-    for model in (Substitution, LessonCancellation):
-        db.session.execute(
-            update(model)
-            .filter_by(school_id=slot.school_id, slot_id=slot.id)
-            .where(model.date > today)
-            .values(slot_id=successor.id)
-            .execution_options(synchronize_session=False)
-        )
+    substitutions = db.session.scalars(
+        select(Substitution)
+        .filter_by(school_id=slot.school_id, slot_id=slot.id)
+        .where(Substitution.date > today)
+    ).all()
+    for substitution in substitutions:
+        record_reassignment(slot, substitution.teacher_member_id, substitution.date)
+        substitution.slot_id = successor.id
+    db.session.execute(
+        update(LessonCancellation)
+        .filter_by(school_id=slot.school_id, slot_id=slot.id)
+        .where(LessonCancellation.date > today)
+        .values(slot_id=successor.id)
+        .execution_options(synchronize_session=False)
+    )
     excuses = db.session.scalars(
         select(Excuse)
         .filter_by(school_id=slot.school_id, slot_id=slot.id)
@@ -175,11 +185,30 @@ def _delete_obsolete_substitutions(school_id: UUID, slots: Collection[TimetableS
     for substitution in substitutions:
         slot = slots_by_id[substitution.slot_id]
         if (
-            substitution.date.isoweekday() != slot.weekday
-            or substitution.date not in slot.valid_dates
+            not _has_lesson(slot, substitution.date)
             or substitution.teacher_member_id == slot.teacher_member_id
         ):
+            record_reassignment(slot, substitution.teacher_member_id, substitution.date)
             db.session.delete(substitution)
+
+
+def _delete_obsolete_cancellations(school: School, slots: Collection[TimetableSlot]) -> None:
+    """Delete those of future lessons that no longer exist, which reports would count."""
+    slots_by_id = {slot.id: slot for slot in slots}
+    cancellations = db.session.scalars(
+        select(LessonCancellation).where(
+            LessonCancellation.school_id == school.id,
+            LessonCancellation.date > get_today(school.timezone),
+            LessonCancellation.slot_id.in_(slots_by_id),
+        )
+    ).all()
+    for cancellation in cancellations:
+        if not _has_lesson(slots_by_id[cancellation.slot_id], cancellation.date):
+            db.session.delete(cancellation)
+
+
+def _has_lesson(slot: TimetableSlot, lesson_date: date) -> bool:
+    return lesson_date.isoweekday() == slot.weekday and lesson_date in slot.valid_dates
 
 
 def _split_excuse(excuse: Excuse, today: date) -> Excuse:
