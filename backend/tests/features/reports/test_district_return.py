@@ -3,7 +3,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from tests.support.dates import TODAY
+from tests.support.dates import NEXT_WEEK, TODAY
 from tests.support.factories import (
     create_cancellation,
     create_case,
@@ -12,7 +12,7 @@ from tests.support.factories import (
     create_pupils,
     create_roll,
 )
-from tests.support.pupils import reenroll_pupil, withdraw_pupil
+from tests.support.pupils import promote_class, reenroll_pupil, withdraw_pupil
 
 JANUARY_DATE = TODAY - timedelta(weeks=4)
 
@@ -51,6 +51,30 @@ def test_enrolment_omits_a_class_that_had_not_started(official_client, school):
     create_pupil(create_class(school))
 
     assert get_totals(official_client, "enrolled", JANUARY_DATE) == (0, 0)
+
+
+def test_enrolment_includes_a_pupil_promoted_to_a_class_that_had_not_started(
+    admin_client, clock, school, class_group, pupil, slot
+):
+    create_roll(slot, TODAY, absent=[pupil])
+    promote_class(admin_client, class_group, [(pupil, create_class(school, "5e A", year=2027))])
+    clock.now += timedelta(weeks=1)
+
+    assert get_totals(admin_client, "enrolled") == (1, 0)
+    assert get_totals(admin_client, "chronically_absent") == (1, 0)
+
+
+def test_later_return_adds_no_case_to_the_months_after_a_dropout(
+    admin_client, clock, class_group, pupil
+):
+    closing = {"state": "closed", "outcome": "dropout", "closed_date": JANUARY_DATE}
+    create_case(pupil, trigger="absence", opened_date=JANUARY_DATE, **closing)
+    withdraw_pupil(admin_client, pupil, JANUARY_DATE, "dropout")
+    clock.now += timedelta(weeks=1)
+
+    reenroll_pupil(admin_client, pupil, class_group, clock.now.date())
+
+    assert get_totals(admin_client, "cases") == (0, 0)
 
 
 def test_later_return_does_not_change_the_month_of_a_dropout(
@@ -100,6 +124,14 @@ def test_lessons_not_held_are_counted_in_their_month(official_client, pupil, slo
 
     assert get_return(official_client, JANUARY_DATE)["cancelled_lesson_count"] == 1
     assert get_return(official_client)["cancelled_lesson_count"] == 0
+
+
+def test_cancelled_lesson_after_its_slots_deletion_is_not_counted(admin_client, pupil, slot):
+    create_cancellation(slot, NEXT_WEEK)
+
+    admin_client.delete(f"/slots/{slot.id}")
+
+    assert get_return(admin_client, NEXT_WEEK)["cancelled_lesson_count"] == 0
 
 
 def test_csv_has_one_row_for_each_school(admin_client, official_client, school, pupil, slot):

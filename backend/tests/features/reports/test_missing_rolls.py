@@ -5,8 +5,9 @@ import pytest
 from nipo.features.timetable.roll_coverage.queries import RollCoverage, count_expected_rolls
 from nipo.rules.periods import DateRange
 from tests.support.application import open_user_session
-from tests.support.dates import LAST_WEEK, TERM_END, TERM_START, TODAY
+from tests.support.dates import LAST_WEEK, TERM_END, TERM_START, TODAY, TOMORROW
 from tests.support.factories import (
+    create_cancellation,
     create_class,
     create_closure,
     create_member,
@@ -14,10 +15,11 @@ from tests.support.factories import (
     create_roll,
     create_school,
     create_slot,
+    create_submission,
     create_term,
 )
 from tests.support.responses import FORBIDDEN, get_error, list_items, list_values
-from tests.support.timetable import list_missing_dates, post_substitution
+from tests.support.timetable import list_missing_dates, patch_slot, post_substitution
 
 PATH = "/analysis/missing-rolls"
 
@@ -127,6 +129,45 @@ def test_count_expected_rolls_omits_the_classes_outside_class_ids(admin, school,
         counts = count_expected_rolls([school], DateRange(TERM_START, TERM_END), class_ids)
 
     assert counts == {school.id: RollCoverage(taken_count=0, missing_count=0)}
+
+
+@pytest.mark.parametrize("client_name", ["admin_client", "official_client", "supervisor_client"])
+def test_roll_that_awaits_approval_is_not_listed(request, slot, client_name):
+    create_submission(slot, "pending_approval")
+    client = request.getfixturevalue(client_name)
+
+    assert list_missing_dates(client, start_date=TODAY) == []
+    assert list_values(client, f"{PATH}/teachers", "missing_count") == [7]
+
+
+def test_officials_count_omits_a_roll_that_awaits_approval(official_client, slot):
+    create_submission(slot, "pending_approval")
+
+    assert list_values(
+        official_client, "/analysis/district-return", "expected_roll_count", period="term"
+    ) == [7]
+
+
+def test_supervisor_gets_no_missing_roll_of_another_class(supervisor_client, school, teacher):
+    class_group = create_class(school, "5e B")
+    create_pupil(class_group)
+    create_slot(class_group, teacher)
+
+    assert list_missing_dates(supervisor_client) == []
+    assert list_items(supervisor_client, f"{PATH}/teachers") == []
+
+
+def test_cancellation_on_a_former_weekday_hides_no_missing_roll(
+    admin_client, clock, class_group, teacher
+):
+    slot = create_slot(class_group, teacher, weekday=TOMORROW.isoweekday(), created_date=TODAY)
+    create_cancellation(slot, TOMORROW)
+    patch_slot(admin_client, slot, weekday=1)
+    clock.now += timedelta(weeks=1)
+
+    [summary] = list_items(admin_client, "/analysis/district-return?period=term")
+
+    assert summary["expected_roll_count"] == len(list_missing_dates(admin_client)) == 1
 
 
 def test_missing_rolls_of_two_schools_start_with_each_schools_own_term(official, official_client):

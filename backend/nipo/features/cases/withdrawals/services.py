@@ -14,7 +14,7 @@ from nipo.features.cases.queries import find_latest_case
 from nipo.features.cases.withdrawals.queries import fetch_withdrawals
 from nipo.features.cases.withdrawals.rules import AWAY_REASONS, calculate_review_date
 from nipo.features.cases.withdrawals.schemas import WithdrawalResponse
-from nipo.integrations.clock import get_now, get_today
+from nipo.integrations.clock import get_now
 from nipo.models import IS_OPEN_CASE, Case, School
 from nipo.rules.enums import CaseOutcome, CaseTrigger, ExitReason
 
@@ -54,8 +54,8 @@ def record_return(school: School, pupil_id: UUID) -> None:
     latest_case = find_latest_case(pupil_id)
     if latest_case and latest_case.outcome is CaseOutcome.DROPOUT:
         latest_case.outcome = CaseOutcome.RETURNED
+        # A later closed_date would add the case to the reports of the months in between.
         latest_case.closed_at = get_now()
-        latest_case.closed_date = get_today(school.timezone)
     else:
         close_cases(school, [pupil_id], CaseOutcome.RETURNED)
 

@@ -6,6 +6,7 @@ from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.access.scopes import build_class_scope
+from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.features.reports.missing_rolls.schemas import (
     MissingRollPage,
@@ -35,7 +36,8 @@ def list_missing_rolls(caller: Caller, query: MissingRollQuery) -> MissingRollPa
         statement = statement.where(missing_roll.c.teacher_member_id == query.teacher_member_id)
 
     order_by = [missing_roll.c.date, missing_roll.c.start, missing_roll.c.slot_id]
-    rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
+    with bypass_row_policies():
+        rows, next_cursor = fetch_page(statement, query, order_by, descending=True)
     items = [MissingRollResponse.model_validate(row) for row in rows]
     return MissingRollPage(items=items, next_cursor=next_cursor)
 
@@ -52,7 +54,8 @@ def count_missing_rolls_by_teacher(
         .subquery()
     )
     order_by = [teacher.c.missing_count, teacher.c.teacher_member_id]
-    rows, next_cursor = fetch_page(select(teacher), query, order_by, descending=True)
+    with bypass_row_policies():
+        rows, next_cursor = fetch_page(select(teacher), query, order_by, descending=True)
     items = [TeacherMissingRollCountResponse.model_validate(row) for row in rows]
     return TeacherMissingRollCountPage(items=items, next_cursor=next_cursor)
 

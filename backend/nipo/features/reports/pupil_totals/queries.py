@@ -47,20 +47,22 @@ def count_pupils_by_school(
 def build_enrolled_pupil_condition(scope: ReportScope) -> ColumnElement[bool]:
     """Match the pupils who are enrolled on the scope's last date."""
     end_date = scope.dates.end_date
-    class_ids = scope.select_class_ids()
+    pupil_ids = select(Enrollment.pupil_id).where(
+        Enrollment.class_id.in_(scope.select_class_ids()),
+        build_enrolled_condition(end_date, end_date),
+    )
     if all(end_date < get_today(school.timezone) for school in scope.schools):
         # A class's first pupils have no start date, which would count them in every earlier period.
-        class_ids = class_ids.where(
+        started_class_ids = scope.select_class_ids().where(
             exists().where(ClassDay.class_id == ClassGroup.id, ClassDay.date <= end_date)
             | exists().where(
                 TimetableSlot.class_id == ClassGroup.id, TimetableSlot.created_date <= end_date
             )
         )
-    return Pupil.id.in_(
-        select(Enrollment.pupil_id).where(
-            Enrollment.class_id.in_(class_ids), build_enrolled_condition(end_date, end_date)
+        pupil_ids = pupil_ids.where(
+            Enrollment.start_date.is_not(None) | Enrollment.class_id.in_(started_class_ids)
         )
-    )
+    return Pupil.id.in_(pupil_ids)
 
 
 def build_chronic_absence_condition(scope: ReportScope) -> ColumnElement[bool]:

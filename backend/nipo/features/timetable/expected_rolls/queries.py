@@ -121,7 +121,10 @@ def build_roll_condition(day: DateOperand) -> ColumnElement[bool]:
 
 
 def select_missing_lessons(schools: Sequence[School], dates: DateRange) -> Subquery:
-    """Return the columns of TimetableSlot and `date`, for each missing roll in dates."""
+    """Return the columns of TimetableSlot and `date`, for each missing roll in dates.
+
+    Execute it without row policies, which hide from officials the submissions that await approval.
+    """
     lesson = _build_missing_lessons(_list_timezones(schools))
     return select(lesson).params(_build_parameters(schools, dates)).subquery()
 

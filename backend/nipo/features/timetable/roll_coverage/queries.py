@@ -31,6 +31,7 @@ from sqlalchemy import (
     union_all,
 )
 
+from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.timetable.expected_rolls.queries import (
     END_DATE,
@@ -79,6 +80,8 @@ class RollCoverage:
         return self.taken_count + self.missing_count
 
 
+# An official cannot read the submissions that await approval.
+@bypass_row_policies()
 def count_expected_rolls(
     schools: Sequence[School], dates: DateRange, class_ids: Sequence[UUID] | None = None
 ) -> dict[UUID, RollCoverage]:
