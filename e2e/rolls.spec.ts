@@ -127,6 +127,8 @@ test('an admin adds a later enrollment to a past roll with one tap', async ({
   const page = await openApp({ user: admin, path: `/rolls/${slot.id}/${LAST_WEEK}` });
 
   await pressButton(page, 'Add Fatou Diallo to the roll');
+  // A pupil without a record goes from Not marked to Present, then to Absent.
+  await getPupilRow(page, 'DIALLO Fatou').click();
   await getPupilRow(page, 'DIALLO Fatou').click();
   await pressButton(page, 'Submit roll');
 
