@@ -42,7 +42,7 @@ test('away and unmarked pupils', async ({ server, openApp }) => {
   const page = await openApp({ user: teacher });
   await pressButton(page, 'Take roll');
   await pressButton(page, 'Submit roll');
-  await page.getByRole('checkbox').first().click();
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
   await captureScreen(page, 'take-roll.away-pupils');
   await pressButton(page, 'Confirm and submit');
   await waitForToastToHide(page);
