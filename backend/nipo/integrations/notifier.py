@@ -7,8 +7,7 @@ from uuid import UUID
 
 from flask import current_app
 
-from nipo.rules.enums import NotificationChannel
-from nipo.rules.notifications import PushPlatform
+from nipo.rules.enums import NotificationChannel, PushPlatform
 
 
 class NotifierError(Exception):

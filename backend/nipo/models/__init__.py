@@ -6,15 +6,14 @@ from nipo.models.attendance import (
     IS_ABSENT_OR_LATE,
     AttendanceDay,
     AttendanceRecord,
+    ClassDay,
     Excuse,
     RecordedClass,
     Roll,
 )
 from nipo.models.base import Base, SchoolEntity
 from nipo.models.cases import IS_OPEN_CASE, Case, PupilNote
-from nipo.models.class_days import ClassDay
 from nipo.models.groups import PupilGroup, PupilGroupMember
-from nipo.models.lessons import LessonCancellation, LessonReassignment
 from nipo.models.members import DeletionRequest, Invite, Member, ParentLink
 from nipo.models.messages import (
     Announcement,
@@ -23,14 +22,17 @@ from nipo.models.messages import (
     Message,
     ReadMarker,
 )
-from nipo.models.notifications import AlertNotification, Notification
-from nipo.models.promotions import Promotion
-from nipo.models.pupils import ClassGroup, ClassSupervisor, Enrollment, Pupil
+from nipo.models.notifications import AlertNotification, Notification, SmsOptOut, SmsUsage
+from nipo.models.pupils import ClassGroup, ClassSupervisor, Enrollment, Promotion, Pupil
 from nipo.models.schools import CalendarPeriod, ClosureClass, School, SchoolClosure, Term
 from nipo.models.server_status import ServerTimestamp
-from nipo.models.sms import SmsOptOut, SmsUsage
 from nipo.models.submissions import IS_PENDING_SUBMISSION, RollChange, RollSubmission
-from nipo.models.timetable import Substitution, TimetableSlot
+from nipo.models.timetable import (
+    LessonCancellation,
+    LessonReassignment,
+    Substitution,
+    TimetableSlot,
+)
 
 __all__ = [
     "IS_ABSENT_OR_LATE",

@@ -5,8 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, PrimaryId
-from nipo.rules.enums import Language
-from nipo.rules.notifications import PushPlatform
+from nipo.rules.enums import Language, PushPlatform
 
 
 class User(Base):

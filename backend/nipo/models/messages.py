@@ -5,7 +5,7 @@ from sqlalchemy import JSON, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
-from nipo.rules.notifications import Audience, MessageSource
+from nipo.rules.enums import Audience, MessageSource
 
 
 class Conversation(SchoolEntity):

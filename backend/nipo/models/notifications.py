@@ -1,12 +1,19 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, SchoolEntity, build_school_foreign_key
-from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
-from nipo.rules.notifications import DeliveryState, NotificationKind, ReportStatus
+from nipo.rules.enums import (
+    DeliveryState,
+    NotificationChannel,
+    NotificationKind,
+    NotificationState,
+    NotSentReason,
+    OptOutReason,
+    ReportStatus,
+)
 
 
 class Notification(SchoolEntity):
@@ -77,3 +84,23 @@ class AlertNotification(Base):
     alert_id: Mapped[UUID] = mapped_column(primary_key=True)
     notification_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     school_id: Mapped[UUID]
+
+
+class SmsOptOut(Base):
+    """A number to which the school sends no SMS."""
+
+    __tablename__ = "sms_opt_out"
+
+    school_id: Mapped[UUID] = mapped_column(ForeignKey("school.id"), primary_key=True)
+    phone: Mapped[str] = mapped_column(primary_key=True)
+    reason: Mapped[OptOutReason]
+
+
+class SmsUsage(Base):
+    """The segments that a school used in one month. Deleting a message does not lower it."""
+
+    __tablename__ = "sms_usage"
+
+    school_id: Mapped[UUID] = mapped_column(ForeignKey("school.id"), primary_key=True)
+    month_start: Mapped[date] = mapped_column(primary_key=True)
+    segment_count: Mapped[int]

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import JSON, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from nipo.errors import ConflictError
@@ -123,3 +123,16 @@ class Enrollment(SchoolEntity):
     exit_reason: Mapped[ExitReason | None]
     # Set only when exit_reason is a leave.
     expected_return_date: Mapped[date | None]
+
+
+class Promotion(SchoolEntity):
+    """What the end of a class's school year changed, kept so that it can be undone."""
+
+    __tablename__ = "promotion"
+    __table_args__ = (build_school_foreign_key("class_id", "class_group", cascade=True),)
+
+    class_id: Mapped[UUID] = mapped_column(unique=True)
+    date: Mapped[date]
+    # The enrollments that it started, or ended with a withdrawal.
+    enrollment_ids: Mapped[list[str]] = mapped_column(JSON)
+    ended_slot_ids: Mapped[list[str]] = mapped_column(JSON)

@@ -10,7 +10,7 @@ from nipo.integrations.notifier import (
     PushTokenRejectedError,
     SmsMessage,
 )
-from nipo.rules.notifications import PushPlatform
+from nipo.rules.enums import PushPlatform
 from nipo.startup import load_gateway_config
 from nipo_dev.local_settings import build_local_settings
 from tests.support.commands import run_command

@@ -5,7 +5,7 @@ from uuid import uuid4
 from sqlalchemy import insert
 
 from nipo import models
-from nipo.features.conversations.services import append_message
+from nipo.features.notifications.conversations.services import append_message
 from nipo_dev.local_settings import CALLBACK_TOKEN
 from tests.support.application import application_under_test, open_system_session
 from tests.support.dates import NOW, TODAY

@@ -6,8 +6,7 @@ from pydantic import Field, StringConstraints
 
 from nipo.features.messages.schemas import UnreadCountsResponse
 from nipo.features.schools.schemas import SchoolResponse
-from nipo.rules.enums import Language, Role
-from nipo.rules.notifications import PushPlatform
+from nipo.rules.enums import Language, PushPlatform, Role
 from nipo.schemas.base import RequestModel, ResponseModel, UpdateModel
 
 PushToken = Annotated[str, StringConstraints(max_length=1024, pattern=r"^[!-~]+$")]

@@ -29,15 +29,8 @@ from nipo.features.alerts.schemas import (
     AlertStateFilter,
     CurrentAttendanceResponse,
 )
-from nipo.models import (
-    IS_UNRESOLVED_ALERT,
-    Alert,
-    ClassGroup,
-    Member,
-    Pupil,
-    PupilNote,
-)
-from nipo.rules.enums import AlertState
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, ClassGroup, Member, Pupil, PupilNote
+from nipo.rules.enums import AlertKind, AlertState
 
 _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
     AlertStateFilter.UNRESOLVED: IS_UNRESOLVED_ALERT,
@@ -91,6 +84,20 @@ def _fetch_pupil_id_page(
     sort_columns = [pupil.c.created_at, pupil.c.pupil_id]
     rows, next_cursor = fetch_page(select(pupil.c.pupil_id), query, sort_columns, descending=True)
     return [pupil_id for (pupil_id,) in rows], next_cursor
+
+
+def fetch_unresolved_alert_kinds(
+    pupil_ids: Collection[UUID],
+) -> defaultdict[UUID, list[AlertKind]]:
+    rows = db.session.execute(
+        select(Alert.pupil_id, Alert.kind)
+        .where(Alert.pupil_id.in_(pupil_ids), IS_UNRESOLVED_ALERT)
+        .order_by(Alert.kind.desc())
+    )
+    kinds_by_pupil_id = defaultdict(list)
+    for pupil_id, kind in rows:
+        kinds_by_pupil_id[pupil_id].append(kind)
+    return kinds_by_pupil_id
 
 
 def build_alert_pupil(pupil: Pupil, class_name: str, *, can_read_risk: bool) -> AlertPupilResponse:

@@ -9,15 +9,12 @@ from nipo.access.permissions import Permission
 from nipo.access.scopes import build_pupil_scope
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
-from nipo.features.cases.assignment.queries import (
-    fetch_assignee_ids,
-    fetch_member_names,
-    list_assigned_case_ids,
-)
+from nipo.features.cases.assignment.queries import fetch_assignee_ids, list_assigned_case_ids
 from nipo.features.cases.next_steps.queries import fetch_next_steps, select_due_pupil_ids
 from nipo.features.cases.next_steps.schemas import NextStepResponse
 from nipo.features.cases.notes.queries import fetch_unanswered_concern_times
 from nipo.features.cases.schemas import CaseCountsResponse, CasePage, CaseQuery, CaseResponse
+from nipo.features.members.queries import fetch_member_names
 from nipo.models import IS_OPEN_CASE, Case, ClassGroup, Pupil
 from nipo.rules.enums import CaseState
 

@@ -29,8 +29,7 @@ from nipo.models import (
     School,
     TimetableSlot,
 )
-from nipo.rules.enums import AttendanceStatus, ExcuseState
-from nipo.rules.notifications import MessageSource
+from nipo.rules.enums import AttendanceStatus, ExcuseState, MessageSource
 from nipo.rules.periods import DateRange
 
 

@@ -82,6 +82,21 @@ def get_member(caller: Caller, member_id: UUID) -> MemberResponse:
     return build_member_response(caller, member)
 
 
+def find_user_member(school_id: UUID, user_id: UUID, role: Role) -> Member | None:
+    """Return the user's member with role in the school, active or not."""
+    return db.session.scalar(
+        select(Member).filter_by(school_id=school_id, user_id=user_id, role=role)
+    )
+
+
+@bypass_row_policies()
+def fetch_member_names(member_ids: Collection[UUID | None]) -> dict[UUID | None, str | None]:
+    rows = db.session.execute(
+        select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
+    )
+    return {row.id: row.display_name for row in rows}
+
+
 def build_member_response(caller: Caller, member: Member) -> MemberResponse:
     return build_member_responses(caller, [member])[0]
 

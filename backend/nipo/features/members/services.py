@@ -9,8 +9,10 @@ from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
-from nipo.features.members.parent_links.services import list_linked_pupil_ids, replace_parent_links
+from nipo.features.members.parent_links.queries import list_linked_pupil_ids
+from nipo.features.members.parent_links.services import replace_parent_links
 from nipo.features.members.phones.services import assign_phone, change_phone, set_sms_enabled
+from nipo.features.members.queries import find_user_member
 from nipo.features.members.revocation.queries import list_included_members
 from nipo.features.members.revocation.services import (
     publish_member_change,
@@ -91,13 +93,6 @@ def update_parent_links(caller: Caller, member_id: UUID, payload: ParentLinksUpd
     require_no_deletion_request(member)
     replace_parent_links(member, payload.pupil_ids)
     return member
-
-
-def find_user_member(school_id: UUID, user_id: UUID, role: Role) -> Member | None:
-    """Return the user's member with role in the school, active or not."""
-    return db.session.scalar(
-        select(Member).filter_by(school_id=school_id, user_id=user_id, role=role)
-    )
 
 
 @bypass_row_policies()

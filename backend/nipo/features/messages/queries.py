@@ -40,7 +40,7 @@ from nipo.models import (
     ReadMarker,
     School,
 )
-from nipo.rules.notifications import MessageSource
+from nipo.rules.enums import MessageSource
 
 # The recorded days in which a reply can explain an absence.
 EXCUSABLE_DAY_COUNT = 20

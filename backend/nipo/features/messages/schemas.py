@@ -5,8 +5,14 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from nipo.rules.enums import Language, NotificationChannel, NotSentReason
-from nipo.rules.notifications import DeliveryState, MessageSource, NotificationKind
+from nipo.rules.enums import (
+    DeliveryState,
+    Language,
+    MessageSource,
+    NotificationChannel,
+    NotificationKind,
+    NotSentReason,
+)
 from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import NORMALIZED, PRINTABLE
 

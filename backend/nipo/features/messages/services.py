@@ -8,8 +8,6 @@ from nipo.access.scopes import require_pupil_member
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import ConflictError, ForbiddenError, InaccessibleIdError, InvalidInputError
-from nipo.features.conversations.queries import list_staff_ids
-from nipo.features.conversations.services import append_message
 from nipo.features.members.supervisors.queries import has_supervisor
 from nipo.features.messages.recipients.queries import (
     Parties,
@@ -17,15 +15,17 @@ from nipo.features.messages.recipients.queries import (
     list_writable_parties,
 )
 from nipo.features.messages.schemas import ConversationSide, MessageCreate, ReadMarkerUpdate
+from nipo.features.notifications.conversations.queries import list_staff_ids
+from nipo.features.notifications.conversations.services import append_message
 from nipo.features.notifications.delivery.queries import plan_delivery
 from nipo.features.notifications.services import enqueue_notifications
 from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.features.notifications.sms.services import reserve_sms_segments
-from nipo.features.notifications.written_texts.queries import build_message_content
+from nipo.features.notifications.texts.queries import build_message_content
 from nipo.integrations.live_events import Topic, publish_change_to_members
 from nipo.integrations.notifier import SmsMessage
 from nipo.models import Conversation, Message, Notification, Pupil, ReadMarker, School
-from nipo.rules.notifications import MessageSource, NotificationKind
+from nipo.rules.enums import MessageSource, NotificationKind
 
 
 def create_message(caller: Caller, payload: MessageCreate) -> Message:

@@ -5,16 +5,16 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from nipo.features.notifications.families.queries import find_family_content
-from nipo.features.notifications.invite_texts.queries import find_invite_content
-from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.queries import build_limit_warning
 from nipo.features.notifications.staff.queries import find_summary_content, find_summary_send_time
-from nipo.features.notifications.written_texts.queries import (
+from nipo.features.notifications.texts.queries import (
     build_announcement_content,
     build_message_content,
+    find_invite_content,
 )
+from nipo.features.notifications.texts.rules import NotificationContent
 from nipo.models import Notification
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind
 
 
 @dataclass(frozen=True)

@@ -11,15 +11,8 @@ from nipo.database.session import db
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import get_notifier
 from nipo.integrations.task_queue import publish_send_tasks_after_commit
-from nipo.models import (
-    IS_UNRESOLVED_ALERT,
-    Alert,
-    AlertNotification,
-    Notification,
-    UserSession,
-)
-from nipo.rules.enums import NotificationState, NotSentReason
-from nipo.rules.notifications import NotificationKind
+from nipo.models import IS_UNRESOLVED_ALERT, Alert, AlertNotification, Notification, UserSession
+from nipo.rules.enums import NotificationKind, NotificationState, NotSentReason
 
 
 def enqueue_notifications(

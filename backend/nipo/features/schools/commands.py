@@ -10,13 +10,9 @@ from sqlalchemy import func, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.database.transactions import (
-    end_read_transaction,
-    lock_school,
-    open_system_transaction,
-)
-from nipo.features.members.deletion_requests.services import erase_school
+from nipo.database.transactions import end_read_transaction, lock_school, open_system_transaction
 from nipo.features.notifications.sms.queries import fetch_sms_quota
+from nipo.features.schools.services import erase_school
 from nipo.models import Member, School
 from nipo.models.members import IS_ACTIVE_ADMIN
 

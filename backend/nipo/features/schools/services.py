@@ -1,15 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from nipo.access.authorization import authorize_write, lock_school_for_caller
 from nipo.access.caller import Caller
 from nipo.access.entities import require_unused_id
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
+from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ForbiddenError, InvalidInputError
 from nipo.features.aggregates.pupil_counts.services import has_stale_counts, refresh_school_counts
+from nipo.features.members.erasure.services import delete_user_without_members
 from nipo.features.schools.calendar.schemas import CalendarPeriodUpdate
 from nipo.features.schools.calendar.services import update_period
 from nipo.features.schools.rules import COUNTRY_TIMEZONES, get_default_language
@@ -18,7 +20,7 @@ from nipo.features.timetable.registers.schemas import RollModeUpdate
 from nipo.features.timetable.registers.services import change_roll_mode
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Member, School, Term, User
+from nipo.models import Base, Member, School, Term, User
 from nipo.rules.enums import Language, Role
 from nipo.rules.phones import validate_optional_phone
 from nipo.settings import get_settings
@@ -105,3 +107,17 @@ def _update_current_term(caller: Caller, school: School, payload: SchoolUpdate) 
     statement = select(Term.id).filter_by(school_id=school.id, start_date=school.term_start)
     changes = CalendarPeriodUpdate(start_date=payload.term_start, end_date=payload.term_end)
     update_period(caller, Term, db.session.scalars(statement).one(), changes)
+
+
+@bypass_row_policies()
+def erase_school(school: School) -> None:
+    """Delete each row of the school, and each account that is a member of no other school."""
+    user_ids = db.session.scalars(select(Member.user_id).filter_by(school_id=school.id)).all()
+    publish_change(school.id, Topic.MEMBERS, Permission.READ_SCHOOL)
+    for table in reversed(Base.metadata.sorted_tables):
+        if "school_id" in table.columns:
+            db.session.execute(delete(table).filter_by(school_id=school.id))
+    db.session.delete(school)
+    for user_id in filter(None, user_ids):
+        delete_user_without_members(user_id)
+    purge_after_commit()

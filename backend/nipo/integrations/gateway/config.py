@@ -19,7 +19,7 @@ from pydantic import (
 )
 
 from nipo.integrations.gateway.placeholders import list_placeholders
-from nipo.rules.notifications import PushPlatform, ReportStatus
+from nipo.rules.enums import PushPlatform, ReportStatus
 from nipo.settings import Settings
 
 # Their values are always printable ASCII, which a header requires.

@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import func, select
 
 from nipo.database.session import db, insert_entity
-from nipo.features.conversations.services import append_message
+from nipo.features.notifications.conversations.services import append_message
 from nipo.features.notifications.kinds import KIND_DEFINITIONS
 from nipo.integrations.clock import get_now
 from nipo.models import (
@@ -17,8 +17,15 @@ from nipo.models import (
     Pupil,
     SmsUsage,
 )
-from nipo.rules.enums import NotificationChannel, NotificationState, Role
-from nipo.rules.notifications import Audience, MessageSource, NotificationKind, ReportStatus
+from nipo.rules.enums import (
+    Audience,
+    MessageSource,
+    NotificationChannel,
+    NotificationKind,
+    NotificationState,
+    ReportStatus,
+    Role,
+)
 from nipo_dev.demo.school_generator import GeneratedSchool
 
 # The turns of each exchange that follows an alert, from the parent's first reply.

@@ -16,10 +16,10 @@ from nipo.rules.enums import (
     FollowUpAction,
     Gender,
     NotificationChannel,
+    NotificationKind,
     NotificationState,
     Role,
 )
-from nipo.rules.notifications import NotificationKind
 from nipo_dev.demo.names import FIRST_NAMES
 from nipo_dev.demo.school_generator import GeneratedSchool, insert_member
 

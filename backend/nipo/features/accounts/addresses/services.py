@@ -14,7 +14,7 @@ from nipo.features.accounts.codes.services import issue_code, redeem_code
 from nipo.features.accounts.services import find_user
 from nipo.features.accounts.sessions.services import end_other_sessions
 from nipo.features.accounts.sms_codes.services import send_sms_code
-from nipo.features.members.deletion_requests.services import delete_user_without_members
+from nipo.features.members.erasure.services import delete_user_without_members
 from nipo.features.members.phones.services import change_phone, record_account_phone
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.integrations.mail import send_mail

@@ -6,8 +6,8 @@ from nipo.features.accounts.codes.rules import build_code_mail, is_email
 from nipo.features.accounts.codes.services import issue_code, redeem_code
 from nipo.features.accounts.services import find_or_create_user
 from nipo.features.accounts.sessions.services import create_session_token
+from nipo.features.accounts.sign_in.queries import can_receive_sign_in_code
 from nipo.features.accounts.sign_in.schemas import SessionCreate, SignInCodeCreate
-from nipo.features.accounts.sms_codes.queries import can_receive_sign_in_code
 from nipo.features.accounts.sms_codes.services import send_sms_code
 from nipo.integrations.mail import send_mail
 from nipo.rules.enums import DEFAULT_LANGUAGE

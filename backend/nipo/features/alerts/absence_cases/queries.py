@@ -15,8 +15,7 @@ from nipo.features.aggregates.recent_days.queries import (
 )
 from nipo.features.alerts.absence_cases.rules import CASE_MISSED_DAY_COUNT
 from nipo.models import IS_OPEN_CASE, AttendanceDay, Case, Notification, Pupil, PupilNote
-from nipo.rules.enums import CaseOutcome, CaseTrigger, NotificationState
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import CaseOutcome, CaseTrigger, NotificationKind, NotificationState
 
 
 class OpenCase(NamedTuple):

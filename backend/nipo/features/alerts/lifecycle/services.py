@@ -2,8 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
-from datetime import date
+from datetime import date, datetime, time
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select, update
 
@@ -94,6 +95,25 @@ def resolve_pupil_alerts(school: School, pupil_ids: Collection[UUID]) -> None:
         _cancel_alerts(alerts, ResolutionReason.WITHDRAWN)
         refresh_alert_flags(pupil_ids)
         publish_change(school.id, Topic.ALERTS, pupil_ids=pupil_ids)
+
+
+def reopen_withdrawn_alerts(school: School, pupil_id: UUID, withdrawal_date: date) -> None:
+    """Reopen, without a new message, the alerts that a cancelled withdrawal had resolved."""
+    earliest_time = datetime.combine(withdrawal_date, time.min, ZoneInfo(school.timezone))
+    alerts = db.session.scalars(
+        select(Alert)
+        .filter_by(pupil_id=pupil_id, resolution_reason=ResolutionReason.WITHDRAWN)
+        .where(Alert.resolved_at >= earliest_time)
+        .order_by(Alert.created_at)
+    ).all()
+    if not alerts:
+        return
+    latest_alerts_by_kind = {alert.kind: alert for alert in alerts}
+    for alert in latest_alerts_by_kind.values():
+        alert.state = AlertState.ACKNOWLEDGED if alert.acknowledged_at else AlertState.OPEN
+        alert.resolved_at = alert.resolution_reason = None
+    refresh_alert_flags([pupil_id])
+    publish_change(school.id, Topic.ALERTS, pupil_ids=[pupil_id])
 
 
 def mark_alerts_resolved(

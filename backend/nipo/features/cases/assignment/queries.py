@@ -74,11 +74,3 @@ def require_school_member(member_id: UUID, school_ids: Collection[UUID]) -> None
         is_member = has_row(Member.id == member_id, Member.school_id.in_(school_ids))
     if not is_member:
         raise InaccessibleIdError(Member.__tablename__, member_id)
-
-
-@bypass_row_policies()
-def fetch_member_names(member_ids: Collection[UUID | None]) -> dict[UUID | None, str | None]:
-    rows = db.session.execute(
-        select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
-    )
-    return {row.id: row.display_name for row in rows}

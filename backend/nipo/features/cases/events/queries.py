@@ -27,8 +27,7 @@ from nipo.features.cases.notes.queries import build_note_responses
 from nipo.features.cases.withdrawals.schemas import WithdrawalResponse
 from nipo.features.messages.history.queries import list_written_messages
 from nipo.models import Alert, Case, Enrollment, Member, Notification, PupilNote, School
-from nipo.rules.enums import NotificationState, Role
-from nipo.rules.notifications import DeliveryState, MessageSource, NotificationKind
+from nipo.rules.enums import DeliveryState, MessageSource, NotificationKind, NotificationState, Role
 
 MAX_NOTIFICATION_COUNT = 50
 MAX_MESSAGE_COUNT = 20

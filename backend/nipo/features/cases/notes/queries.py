@@ -12,8 +12,8 @@ from nipo.access.permissions import Permission
 from nipo.access.scopes import require_pupil_member
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
-from nipo.features.cases.assignment.queries import fetch_member_names
 from nipo.features.cases.notes.schemas import PupilNotePage, PupilNoteResponse
+from nipo.features.members.queries import fetch_member_names
 from nipo.models import Pupil, PupilNote
 from nipo.schemas.base import ListQuery
 

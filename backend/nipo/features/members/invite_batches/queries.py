@@ -17,9 +17,9 @@ from nipo.features.members.invite_batches.schemas import (
 )
 from nipo.features.members.invites.queries import fetch_latest_sms
 from nipo.features.members.invites.rules import build_invite_link, generate_invite_code
-from nipo.features.notifications.invite_texts.rules import build_invite_sms
 from nipo.features.notifications.sms.queries import fetch_sms_quota
 from nipo.features.notifications.sms.rules import count_sms_segments
+from nipo.features.notifications.texts.rules import build_invite_sms
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import is_channel_configured
 from nipo.models import ClassGroup, Invite, Member, Notification, ParentLink, Pupil, School

@@ -10,8 +10,7 @@ from nipo.features.notifications.services import enqueue_notifications
 from nipo.features.notifications.sms.services import reserve_sms_segments
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Invite, Notification, School
-from nipo.rules.enums import Role
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind, Role
 
 
 def create_invite_batch(

@@ -13,7 +13,7 @@ from nipo.features.members.parent_links.queries import SELECT_LINKED_PUPILS, fet
 from nipo.features.members.schemas import LinkedPupilResponse
 from nipo.integrations.clock import get_now
 from nipo.models import Invite, Member, Notification, Pupil
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind
 
 
 def build_redeemable_condition() -> ColumnElement[bool]:

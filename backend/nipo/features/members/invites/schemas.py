@@ -2,8 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from nipo.features.members.schemas import LinkedPupilResponse
-from nipo.rules.enums import Role
-from nipo.rules.notifications import DeliveryState
+from nipo.rules.enums import DeliveryState, Role
 from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel
 from nipo.schemas.fields import Name, ShortText
 

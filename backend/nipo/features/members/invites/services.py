@@ -9,7 +9,6 @@ from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
-from nipo.features.conversations.services import move_conversations
 from nipo.features.members.invites.queries import build_redeemable_condition
 from nipo.features.members.invites.rules import (
     INVITE_LIFETIME,
@@ -17,10 +16,12 @@ from nipo.features.members.invites.rules import (
     normalize_invite_code,
 )
 from nipo.features.members.invites.schemas import InviteCreate, InviteRedemption
-from nipo.features.members.parent_links.services import list_linked_pupil_ids, replace_parent_links
+from nipo.features.members.parent_links.queries import list_linked_pupil_ids
+from nipo.features.members.parent_links.services import move_conversations, replace_parent_links
 from nipo.features.members.phones.services import assign_phone, change_phone, record_account_phone
+from nipo.features.members.queries import find_user_member
 from nipo.features.members.revocation.services import restore_member
-from nipo.features.members.services import find_user_member, require_no_deletion_request
+from nipo.features.members.services import require_no_deletion_request
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Conversation, Excuse, Invite, Member, Message, Notification, School

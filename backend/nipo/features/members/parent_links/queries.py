@@ -38,6 +38,11 @@ def fetch_linked_pupils(
     return pupils
 
 
+def list_linked_pupil_ids(member: Member) -> set[UUID]:
+    statement = select(ParentLink.pupil_id).where(ParentLink.parent_member_id == member.id)
+    return set(db.session.scalars(statement))
+
+
 def list_siblings(caller: Caller, pupil_id: UUID) -> SiblingPage:
     pupil = get_entity(Pupil, pupil_id)
     caller.require_member(pupil.school_id, Permission.MANAGE_MEMBERS)

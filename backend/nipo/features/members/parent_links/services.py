@@ -1,20 +1,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from flask_mail import Message
+from sqlalchemy import delete, select, update
 
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
+from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import InvalidInputError
+from nipo.features.members.parent_links.queries import list_linked_pupil_ids
+from nipo.features.notifications.conversations.queries import find_conversation
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Member, ParentLink, Pupil
+from nipo.models import Conversation, Excuse, Member, ParentLink, Pupil
 from nipo.rules.enums import Role
-
-
-def list_linked_pupil_ids(member: Member) -> set[UUID]:
-    statement = select(ParentLink.pupil_id).where(ParentLink.parent_member_id == member.id)
-    return set(db.session.scalars(statement))
 
 
 def replace_parent_links(member: Member, pupil_ids: Collection[UUID]) -> None:
@@ -40,3 +39,32 @@ def replace_parent_links(member: Member, pupil_ids: Collection[UUID]) -> None:
             ParentLink.parent_member_id == member.id, ParentLink.pupil_id.not_in(pupil_ids)
         )
     )
+
+
+@bypass_row_policies()
+def move_conversations(source: Member, target: Member, pupil_ids: Collection[UUID]) -> None:
+    """Give source's conversations about pupil_ids to target, another record of the same parent.
+
+    The excuses that were made from source's replies follow.
+    """
+    db.session.execute(
+        update(Excuse)
+        .where(Excuse.author_member_id == source.id, Excuse.pupil_id.in_(pupil_ids))
+        .values(author_member_id=target.id)
+    )
+    rows = db.session.execute(
+        select(Conversation, Pupil)
+        .join(Pupil, Pupil.id == Conversation.pupil_id)
+        .where(Conversation.parent_member_id == source.id, Pupil.id.in_(pupil_ids))
+    ).all()
+    for conversation, pupil in rows:
+        update_messages = update(Message).filter_by(conversation_id=conversation.id)
+        db.session.execute(
+            update_messages.filter_by(author_member_id=source.id).values(author_member_id=target.id)
+        )
+        if existing := find_conversation(pupil, target.id, conversation.teacher_member_id):
+            db.session.execute(update_messages.values(conversation_id=existing.id))
+            existing.last_message_at = max(existing.last_message_at, conversation.last_message_at)
+            db.session.delete(conversation)
+        else:
+            conversation.parent_member_id = target.id

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, delete, exists, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, has_row
-from nipo.features.members.parent_links.services import list_linked_pupil_ids
+from nipo.features.members.parent_links.queries import list_linked_pupil_ids
 from nipo.models import Invite, Member, Pupil, SmsOptOut
 from nipo.rules.enums import OptOutReason, Role
 

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 
 from nipo.database.session import db
 from nipo.errors import ConflictError
-from nipo.features.members.parent_links.services import list_linked_pupil_ids
+from nipo.features.members.parent_links.queries import list_linked_pupil_ids
 from nipo.features.members.phones.services import (
     filter_active_parent_phones,
     insert_opt_outs,

@@ -9,7 +9,7 @@ from nipo.access.authorization import authorize_write
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.session import db, has_row, insert_entity
-from nipo.features.conversations.services import move_conversations
+from nipo.features.members.parent_links.services import move_conversations
 from nipo.features.members.phones.services import assign_new_phones, list_opted_out_phones
 from nipo.features.members.sms_parents.queries import fetch_sms_parent_links, list_phone_groups
 from nipo.features.members.sms_parents.schemas import SmsParentsCreate

@@ -22,8 +22,7 @@ from nipo.features.messages.schemas import ConversationSide
 from nipo.features.notifications.delivery.queries import build_push_condition
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.models import Announcement, AnnouncementRecipient, Member, Notification, ParentLink, Pupil
-from nipo.rules.enums import NotificationState
-from nipo.rules.notifications import Audience, ReportStatus
+from nipo.rules.enums import Audience, NotificationState, ReportStatus
 
 
 @bypass_row_policies()

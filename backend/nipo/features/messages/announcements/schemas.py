@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from nipo.features.messages.schemas import ConversationSide, MessageBody
-from nipo.rules.notifications import Audience
+from nipo.rules.enums import Audience
 from nipo.schemas.base import MAX_BATCH_SIZE, CreateModel, ListQuery, Page, ResponseModel
 
 

@@ -11,7 +11,6 @@ from nipo.access.scopes import has_class_permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, insert_entity
 from nipo.errors import ForbiddenError
-from nipo.features.conversations.queries import list_admins
 from nipo.features.messages.announcements.queries import list_addressees
 from nipo.features.messages.announcements.rules import DeliveryPlan, plan_announcement
 from nipo.features.messages.announcements.schemas import (
@@ -19,23 +18,17 @@ from nipo.features.messages.announcements.schemas import (
     AnnouncementCreate,
     AnnouncementResultResponse,
 )
+from nipo.features.notifications.conversations.queries import list_admins
 from nipo.features.notifications.sms.queries import fetch_sms_quota
 from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.features.notifications.sms.services import reserve_sms_segments
-from nipo.features.notifications.written_texts.queries import build_written_content
+from nipo.features.notifications.texts.queries import build_written_content
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change_to_members
 from nipo.integrations.notifier import is_channel_configured
 from nipo.integrations.task_queue import publish_announcement_task_after_commit
-from nipo.models import (
-    Announcement,
-    AnnouncementRecipient,
-    ClassGroup,
-    Member,
-    Notification,
-)
-from nipo.rules.enums import NotificationChannel
-from nipo.rules.notifications import Audience, NotificationKind
+from nipo.models import Announcement, AnnouncementRecipient, ClassGroup, Member, Notification
+from nipo.rules.enums import Audience, NotificationChannel, NotificationKind
 
 
 def create_announcement(caller: Caller, payload: AnnouncementCreate) -> AnnouncementResultResponse:

@@ -6,11 +6,10 @@ from uuid import UUID
 from sqlalchemy import func, or_, select
 
 from nipo.database.session import db
-from nipo.features.conversations.queries import list_teachers
 from nipo.features.messages.recipients.queries import Parties
+from nipo.features.notifications.conversations.queries import list_teachers
 from nipo.models import Conversation, Member, Message, Notification, ParentLink, Pupil, School
-from nipo.rules.enums import NotificationState, Role
-from nipo.rules.notifications import ReportStatus
+from nipo.rules.enums import NotificationState, ReportStatus, Role
 
 
 def find_last_sms(phone: str) -> Notification | None:

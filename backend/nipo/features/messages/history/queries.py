@@ -14,8 +14,7 @@ from nipo.database.session import db
 from nipo.features.messages.schemas import MessagePage, MessageResponse
 from nipo.integrations.clock import get_now
 from nipo.models import Conversation, Member, Message, Notification, ReadMarker
-from nipo.rules.enums import NotSentReason
-from nipo.rules.notifications import DeliveryState, MessageSource, NotificationKind
+from nipo.rules.enums import DeliveryState, MessageSource, NotificationKind, NotSentReason
 from nipo.schemas.base import ListQuery
 
 MAX_RECENT_REPLY_AGE = timedelta(days=7)

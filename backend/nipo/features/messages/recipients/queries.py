@@ -11,17 +11,17 @@ from nipo.access.permissions import Permission
 from nipo.access.scopes import has_pupil_permission, require_pupil_member
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.features.conversations.queries import (
-    list_parents,
-    list_supervisors,
-    list_teachers,
-)
 from nipo.features.messages.history.queries import HAS_READABLE_MESSAGE
 from nipo.features.messages.schemas import (
     ConversationSide,
     MessageRecipientPage,
     MessageRecipientResponse,
     PartyDetailsResponse,
+)
+from nipo.features.notifications.conversations.queries import (
+    list_parents,
+    list_supervisors,
+    list_teachers,
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.models import ClassGroup, Conversation, Member, Pupil, School, User

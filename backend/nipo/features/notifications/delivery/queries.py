@@ -19,12 +19,11 @@ from nipo.features.notifications.queries import (
     SMS_REFUSAL_REASON,
     select_push_tokens,
 )
-from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.rules import is_gsm_text
+from nipo.features.notifications.texts.rules import NotificationContent
 from nipo.integrations.notifier import PushMessage, SmsMessage, is_channel_configured
 from nipo.models import AlertNotification, Member, Notification, ParentLink, Pupil, UserSession
-from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationChannel, NotificationKind, NotificationState, NotSentReason
 
 # One SMS, or a push for each of the recipient's phones.
 Delivery = SmsMessage | list[PushMessage]

@@ -3,7 +3,7 @@
 import re
 from datetime import datetime, time, timedelta
 
-from nipo.rules.notifications import PushPlatform
+from nipo.rules.enums import PushPlatform
 
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=30)

@@ -11,12 +11,9 @@ from sqlalchemy import ColumnElement, select
 from nipo.access.permissions import Permission
 from nipo.database.session import db, has_row
 from nipo.database.transactions import lock_school, open_system_transaction, open_write_transaction
-from nipo.features.conversations.queries import list_staff_ids
-from nipo.features.conversations.services import append_message
-from nipo.features.notifications.delivery.queries import (
-    build_due_condition,
-    plan_delivery,
-)
+from nipo.features.notifications.conversations.queries import list_staff_ids
+from nipo.features.notifications.conversations.services import append_message
+from nipo.features.notifications.delivery.queries import build_due_condition, plan_delivery
 from nipo.features.notifications.delivery.rules import (
     MAX_ATTEMPT_COUNT,
     MAX_TIMEOUT_COUNT,
@@ -25,7 +22,6 @@ from nipo.features.notifications.delivery.rules import (
     calculate_retry_delay,
 )
 from nipo.features.notifications.kinds import KIND_DEFINITIONS
-from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.services import delete_push_tokens
 from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.features.notifications.sms.services import (
@@ -33,6 +29,7 @@ from nipo.features.notifications.sms.services import (
     release_sms_segments,
     reserve_sms_segments,
 )
+from nipo.features.notifications.texts.rules import NotificationContent
 from nipo.integrations.clock import get_local_now, get_now
 from nipo.integrations.live_events import Topic, publish_change, publish_change_to_members
 from nipo.integrations.notifier import (
@@ -46,8 +43,13 @@ from nipo.integrations.notifier import (
     get_notifier,
 )
 from nipo.models import Conversation, Message, Notification, ParentLink, Pupil, School
-from nipo.rules.enums import NotificationChannel, NotificationState, NotSentReason
-from nipo.rules.notifications import MessageSource, ReportStatus
+from nipo.rules.enums import (
+    MessageSource,
+    NotificationChannel,
+    NotificationState,
+    NotSentReason,
+    ReportStatus,
+)
 
 # Longer than a notifier call. The row of a killed worker is due again after this time.
 CLAIM_DURATION = timedelta(minutes=1)

@@ -4,16 +4,19 @@ from datetime import date
 
 from nipo.database.session import db, has_row
 from nipo.features.notifications.families.rules import FAMILY_KINDS
-from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.texts.queries import (
     get_recipient_language,
     list_reported_alerts,
     list_unexcused_dates,
 )
-from nipo.features.notifications.texts.rules import TextKind, build_family_content, select_text_kind
+from nipo.features.notifications.texts.rules import (
+    NotificationContent,
+    TextKind,
+    build_family_content,
+    select_text_kind,
+)
 from nipo.models import IS_OPEN_CASE, Case, Notification, Pupil, School
-from nipo.rules.enums import NotificationState
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind, NotificationState
 from nipo.rules.phones import format_local_phone
 
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind
 
 FAMILY_KINDS = (NotificationKind.ALERT, NotificationKind.REMINDER)
 

@@ -12,8 +12,7 @@ from nipo.database.session import db
 from nipo.features.notifications.families.rules import FAMILY_KINDS, AbsenceReport
 from nipo.features.notifications.services import enqueue_notifications, link_alerts
 from nipo.models import AlertNotification, Member, Notification, ParentLink
-from nipo.rules.enums import NotificationState, NotSentReason
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind, NotificationState, NotSentReason
 
 
 @bypass_row_policies()

@@ -10,7 +10,6 @@ from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.sms.rules import (
     calculate_default_sms_limit,
     calculate_written_sms_limit,
@@ -18,10 +17,10 @@ from nipo.features.notifications.sms.rules import (
 )
 from nipo.features.notifications.sms.schemas import SmsUsageQuery, SmsUsageResponse
 from nipo.features.notifications.texts.queries import get_recipient_language
+from nipo.features.notifications.texts.rules import NotificationContent
 from nipo.integrations.clock import get_today
 from nipo.models import Member, Notification, Pupil, School, SmsUsage
-from nipo.rules.enums import Language, NotSentReason
-from nipo.rules.notifications import ReportStatus
+from nipo.rules.enums import Language, NotSentReason, ReportStatus
 
 # A number is failing when this many of its latest delivery reports are all failures.
 FAILING_REPORT_COUNT = 2

@@ -4,12 +4,12 @@ from zoneinfo import ZoneInfo
 
 from nipo.database.session import db
 from nipo.errors import ConflictError
-from nipo.features.conversations.queries import list_admins
+from nipo.features.notifications.conversations.queries import list_admins
 from nipo.features.notifications.services import enqueue_notifications
 from nipo.features.notifications.sms.queries import fetch_sms_quota
 from nipo.features.notifications.sms.rules import is_near_sms_limit
 from nipo.models import Notification, School, SmsUsage
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind
 
 
 class SmsLimitError(ConflictError):

@@ -10,13 +10,13 @@ from sqlalchemy.orm import aliased
 
 from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.session import db, has_row
-from nipo.features.notifications.rules import NotificationContent
 from nipo.features.notifications.texts.queries import (
     get_recipient_language,
     list_reported_alerts,
     list_unexcused_dates,
 )
 from nipo.features.notifications.texts.rules import (
+    NotificationContent,
     describe_absences,
     describe_counts,
     select_text_kind,
@@ -33,8 +33,7 @@ from nipo.models import (
     PupilNote,
     School,
 )
-from nipo.rules.enums import CaseTrigger, NotificationState
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import CaseTrigger, NotificationKind, NotificationState
 
 SUMMARY_INTERVAL = timedelta(minutes=30)
 

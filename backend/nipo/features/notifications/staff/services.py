@@ -11,8 +11,7 @@ from nipo.database.session import db
 from nipo.features.notifications.services import enqueue_notifications, link_alerts
 from nipo.features.notifications.staff.queries import fetch_pupil_ids_by_recipient_id
 from nipo.models import Alert, Case, Notification, PupilNote
-from nipo.rules.enums import NotificationState
-from nipo.rules.notifications import NotificationKind
+from nipo.rules.enums import NotificationKind, NotificationState
 
 
 @bypass_row_policies()

@@ -1,6 +1,7 @@
-"""What the automatic texts are built from. Callers bypass row policies."""
+"""What the text of a notification is built from. Callers bypass row policies."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -9,19 +10,31 @@ from sqlalchemy import select
 
 from nipo.database.session import db
 from nipo.features.aggregates.recent_days.queries import HAS_UNEXCUSED_ABSENCE
-from nipo.features.notifications.texts.rules import TextKind
+from nipo.features.notifications.texts.rules import (
+    NotificationContent,
+    TextKind,
+    build_invite_sms,
+    format_written_content,
+)
+from nipo.integrations.clock import get_now
 from nipo.models import (
     IS_UNRESOLVED_ALERT,
     Alert,
     AlertNotification,
+    Announcement,
     AttendanceDay,
+    Conversation,
+    Invite,
     Member,
+    Message,
     Notification,
+    Pupil,
     School,
     User,
 )
-from nipo.rules.enums import Language, ResolutionReason
+from nipo.rules.enums import Language, MessageSource, ResolutionReason
 from nipo.rules.periods import CASE_WINDOW_DAYS, get_window_range
+from nipo.rules.phones import format_local_phone
 
 
 def list_reported_alerts(notification: Notification) -> Sequence[Alert]:
@@ -61,3 +74,54 @@ def get_recipient_language(school: School, notification: Notification) -> Langua
         .where(Member.id == notification.recipient_member_id)
     )
     return user_language or school.language
+
+
+def build_written_content(
+    school: School, body: str, context: str | None = None
+) -> NotificationContent:
+    phone = school.phone and format_local_phone(school.phone, school.country)
+    return format_written_content(
+        body, school_name=school.name, school_phone=phone, context=context
+    )
+
+
+def build_message_content(notification: Notification) -> NotificationContent:
+    school = db.session.get_one(School, notification.school_id)
+    message = db.session.get_one(Message, notification.message_id)
+    conversation = db.session.get_one(Conversation, message.conversation_id)
+    content = build_written_content(school, message.body, _build_context(conversation, message))
+    return replace(content, push_data={"conversation_id": str(conversation.id)})
+
+
+def _build_context(conversation: Conversation, message: Message) -> str:
+    pupil = db.session.get_one(Pupil, conversation.pupil_id)
+    if message.source == MessageSource.PARENT or conversation.teacher_member_id is None:
+        return pupil.first_name
+    teacher = db.session.get_one(Member, conversation.teacher_member_id)
+    return f"{pupil.first_name}, {teacher.display_name}"
+
+
+def build_announcement_content(notification: Notification) -> NotificationContent:
+    school = db.session.get_one(School, notification.school_id)
+    announcement = db.session.get_one(Announcement, notification.announcement_id)
+    content = build_written_content(school, announcement.body)
+    return replace(
+        content,
+        sms_body=None if announcement.is_app_only else content.sms_body,
+        push_data={"announcement_id": str(announcement.id)},
+    )
+
+
+def find_invite_content(notification: Notification) -> NotificationContent | None:
+    """Return None once the invite is redeemed, revoked or expired."""
+    invite = db.session.execute(
+        select(Invite.code, Invite.sms_link)
+        .filter_by(member_id=notification.recipient_member_id, used_at=None)
+        .where(Invite.sms_link.is_not(None), Invite.expires_at > get_now())
+        .order_by(Invite.expires_at.desc())
+    ).first()
+    if invite is None:
+        return None
+    school = db.session.get_one(School, notification.school_id)
+    body = build_invite_sms(school.name, school.language, invite.code, invite.sms_link)
+    return NotificationContent(school.name, body, body)

@@ -1,7 +1,7 @@
-"""The wording of the automatic messages."""
+"""The wording of pushes and SMS."""
 
 from collections.abc import Collection, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 from enum import Enum, auto
 from itertools import groupby
@@ -10,10 +10,22 @@ from typing import NamedTuple
 from babel.dates import format_date
 from babel.lists import format_list
 
-from nipo.features.notifications.rules import NotificationContent
-from nipo.features.notifications.sms.rules import convert_to_gsm
+from nipo.features.notifications.sms.rules import convert_to_gsm, minimize_sms_segments
 from nipo.rules.enums import AlertKind, Language
 from nipo.rules.roll_modes import RollMode
+
+# APNs and FCM refuse a payload above 4 KB. The app shows the whole text.
+MAX_PUSH_BODY_LENGTH = 300
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    push_title: str
+    push_body: str
+    # None for a notification that is never sent by SMS.
+    sms_body: str | None
+    # Added to the push's kind, school_id and pupil_id. The app routes a tap by them.
+    push_data: Mapping[str, str] = field(default_factory=dict)
 
 
 class TextKind(Enum):
@@ -102,6 +114,13 @@ _TEMPLATES = {
 }
 
 
+# The link is last, so that no phone takes punctuation for a part of it.
+_INVITE_TEMPLATES = {
+    Language.ENGLISH: "{school} invites you to the Nipo app. Invite {code}: {link}",
+    Language.FRENCH: "{school} vous invite sur l'appli Nipo. Invitation {code} : {link}",
+}
+
+
 def select_text_kind(alert_kinds: Collection[AlertKind], *, has_case: bool) -> TextKind:
     if has_case:
         return TextKind.CASE
@@ -169,3 +188,21 @@ def _format_dates(sorted_dates: list[date], templates: _Templates) -> str:
         items += [templates.first_day_of_month if day.day == 1 else str(day.day) for day in dates]
         items[-1] += " " + format_date(month_start, "MMMM", templates.locale)
     return format_list(items, locale=templates.locale)
+
+
+def format_written_content(
+    body: str, *, school_name: str, school_phone: str | None, context: str | None
+) -> NotificationContent:
+    """context names the pupil or the author, for a recipient who has several conversations."""
+    push_body = f"{context}: {body}" if context else body
+    if len(push_body) > MAX_PUSH_BODY_LENGTH:
+        push_body = push_body[: MAX_PUSH_BODY_LENGTH - 1] + "…"
+    sender = f"{school_name} ({context})" if context else school_name
+    sms_body = f"{sender}: {body}\nTel. {school_phone}" if school_phone else f"{sender}: {body}"
+    return NotificationContent(school_name, push_body, minimize_sms_segments(sms_body))
+
+
+def build_invite_sms(school_name: str, language: Language, code: str, link: str) -> str:
+    return convert_to_gsm(
+        _INVITE_TEMPLATES[language].format(school=school_name, code=code, link=link)
+    )

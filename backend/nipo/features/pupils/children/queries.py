@@ -7,12 +7,10 @@ from sqlalchemy import func, select
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
+from nipo.features.alerts.queries import fetch_unresolved_alert_kinds
 from nipo.features.excuses.queries import list_declined_excuses
 from nipo.features.pupils.children.schemas import ChildPage, ChildResponse
-from nipo.features.pupils.history.queries import (
-    fetch_days_by_pupil_id,
-    fetch_unresolved_alert_kinds,
-)
+from nipo.features.pupils.history.queries import fetch_days_by_pupil_id
 from nipo.integrations.clock import get_today
 from nipo.models import AttendanceDay, ClassGroup, Excuse, ParentLink, Pupil
 from nipo.rules.enums import ExcuseState

@@ -12,7 +12,7 @@ from sqlalchemy import exists, select
 
 from nipo.database.session import db
 from nipo.errors import InvalidInputError
-from nipo.features.alerts.reopening.services import reopen_withdrawn_alerts
+from nipo.features.alerts.lifecycle.services import reopen_withdrawn_alerts
 from nipo.features.cases.withdrawals.services import restore_case
 from nipo.features.pupils.enrollments.queries import fetch_previous_enrollments
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll, School

@@ -15,6 +15,7 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.aggregates.rules import classify_attendance_day, is_partly_excused
+from nipo.features.alerts.queries import fetch_unresolved_alert_kinds
 from nipo.features.excuses.queries import (
     build_coverage_condition,
     find_last_excused_date,
@@ -35,8 +36,6 @@ from nipo.features.pupils.history.schemas import (
 from nipo.integrations.clock import get_today
 from nipo.models import (
     IS_ABSENT_OR_LATE,
-    IS_UNRESOLVED_ALERT,
-    Alert,
     AttendanceDay,
     AttendanceRecord,
     Excuse,
@@ -44,7 +43,7 @@ from nipo.models import (
     Pupil,
     TimetableSlot,
 )
-from nipo.rules.enums import AlertKind, ExcuseState
+from nipo.rules.enums import ExcuseState
 from nipo.rules.outcomes import HIGH_RISK_RATE_PCT
 from nipo.rules.periods import DateRange, get_month_range
 
@@ -79,20 +78,6 @@ def fetch_days_by_pupil_id(
             )
         )
     return days_by_pupil_id
-
-
-def fetch_unresolved_alert_kinds(
-    pupil_ids: Collection[UUID],
-) -> defaultdict[UUID, list[AlertKind]]:
-    rows = db.session.execute(
-        select(Alert.pupil_id, Alert.kind)
-        .where(Alert.pupil_id.in_(pupil_ids), IS_UNRESOLVED_ALERT)
-        .order_by(Alert.kind.desc())
-    )
-    kinds_by_pupil_id = defaultdict(list)
-    for pupil_id, kind in rows:
-        kinds_by_pupil_id[pupil_id].append(kind)
-    return kinds_by_pupil_id
 
 
 def get_pupil_calendar(

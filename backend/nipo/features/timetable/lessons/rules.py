@@ -1,6 +1,6 @@
 """The dates on which a slot has a lesson."""
 
-from datetime import date
+from datetime import date, datetime, time, timedelta
 
 from nipo.errors import InvalidInputError
 from nipo.rules.periods import DateRange
@@ -24,3 +24,9 @@ def validate_roll_date(
         raise InvalidInputError(
             "roll_date_closed", message, field="date", details={"closure_name": closure_name}
         )
+
+
+def has_started_lesson(weekday: int, start: time, *, since: date, local_now: datetime) -> bool:
+    """Return whether a weekly lesson has started at least once on or after the date `since`."""
+    first_date = since + timedelta(days=(weekday - since.isoweekday()) % 7)
+    return (first_date, start) <= (local_now.date(), local_now.time())

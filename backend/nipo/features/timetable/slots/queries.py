@@ -8,9 +8,9 @@ from nipo.access.entities import get_entity
 from nipo.database.session import db, has_row
 from nipo.features.timetable.groups.queries import select_intersecting_group_ids
 from nipo.features.timetable.lessons.queries import IS_REGISTER, build_overlap_condition
+from nipo.features.timetable.lessons.rules import has_started_lesson
 from nipo.features.timetable.queries import SELECT_SLOTS
 from nipo.features.timetable.schemas import TimetableSlotResponse
-from nipo.features.timetable.slots.rules import has_started_lesson
 from nipo.models import LessonCancellation, Roll, RollSubmission, TimetableSlot
 
 

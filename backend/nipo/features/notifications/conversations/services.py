@@ -1,0 +1,45 @@
+"""Stores automatic and written messages. Callers hold the school's lock."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from nipo.database.access import bypass_row_policies
+from nipo.database.session import insert_entity
+from nipo.features.notifications.conversations.queries import (
+    find_conversation,
+    list_admins,
+    list_staff_ids,
+)
+from nipo.integrations.clock import get_now
+from nipo.integrations.live_events import Topic, publish_change_to_members
+from nipo.models import Conversation, Message, Pupil
+
+
+@bypass_row_policies()
+def append_message(
+    message: Message, pupil: Pupil, parent_member_id: UUID, teacher_member_id: UUID | None = None
+) -> Conversation:
+    """Insert message in the conversation of these parties, which its first message creates."""
+    conversation = find_conversation(pupil, parent_member_id, teacher_member_id)
+    if conversation:
+        earliest_time = conversation.last_message_at + timedelta.resolution
+        conversation.last_message_at = max(get_now(), earliest_time)
+    else:
+        conversation = insert_entity(
+            Conversation(
+                school_id=pupil.school_id,
+                pupil_id=pupil.id,
+                parent_member_id=parent_member_id,
+                teacher_member_id=teacher_member_id,
+                last_message_at=get_now(),
+            )
+        )
+    message.school_id = conversation.school_id
+    message.conversation_id = conversation.id
+    message.created_at = conversation.last_message_at
+    insert_entity(message)
+
+    admin_ids = [admin.id for admin in list_admins(pupil.school_id)]
+    reader_ids = {parent_member_id, *admin_ids, *list_staff_ids(conversation)}
+    publish_change_to_members(pupil.school_id, Topic.MESSAGES, reader_ids)
+    return conversation
