@@ -1,7 +1,6 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from flask_mail import Message
 from sqlalchemy import delete, select, update
 
 from nipo.access.entities import get_entity
@@ -12,7 +11,7 @@ from nipo.errors import InvalidInputError
 from nipo.features.members.parent_links.queries import list_linked_pupil_ids
 from nipo.features.notifications.conversations.queries import find_conversation
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Conversation, Excuse, Member, ParentLink, Pupil
+from nipo.models import Conversation, Excuse, Member, Message, ParentLink, Pupil
 from nipo.rules.enums import Role
 
 
