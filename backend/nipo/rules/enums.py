@@ -56,6 +56,7 @@ class ApprovalReason(StrEnum):
     CONFLICT = auto()
     UNKNOWN_REVISION = auto()
     REASSIGNED = auto()
+    UNSCHEDULED = auto()
 
 
 class CancellationReason(StrEnum):

@@ -43,6 +43,7 @@ from nipo.features.timetable.lessons.queries import (
     is_former_teacher,
     validate_lesson_date,
 )
+from nipo.features.timetable.removed_lessons.services import resolve_removed_lesson
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollSubmission, TimetableSlot
@@ -61,7 +62,13 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         if stored_submission.client_id == upload.client_id:
             return _build_duplicate_result(member, stored_submission, upload)
 
-    is_reassigned = _authorize_upload(member, uploaded_slot, slot, upload.date)
+    slot_reason = _authorize_upload(member, uploaded_slot, slot, upload.date)
+    # Only an offline queue cannot act on a refusal, and it always sends base_revision.
+    if upload.base_revision is not None and (
+        replacement_slot := resolve_removed_lesson(member, slot, upload.date)
+    ):
+        slot, slot_reason = replacement_slot, ApprovalReason.UNSCHEDULED
+        submissions = _list_submissions(slot, upload)
     validate_lesson_date(slot, upload.date, today=get_today(member.school.timezone))
     _require_held_lesson(slot, upload.date)
     # An upload with a digest omits its present pupils. It is sent again in full after a mismatch.
@@ -71,9 +78,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     uploaded_statuses = _resolve_statuses(lesson, upload)
     statuses = filter_lesson_statuses(lesson, uploaded_statuses)
     proposal, merge_reason = _merge_statuses(member, lesson, statuses, upload.base_revision)
-    approval_reason = _find_approval_reason(
-        member, lesson, ApprovalReason.REASSIGNED if is_reassigned else merge_reason
-    )
+    approval_reason = _find_approval_reason(member, lesson, slot_reason or merge_reason)
     submission = RollSubmission(
         school_id=member.school_id,
         client_id=upload.client_id,
@@ -129,13 +134,13 @@ def _list_submissions(slot: TimetableSlot, upload: RollUpload) -> Sequence[RollS
 
 def _authorize_upload(
     member: Member, uploaded_slot: TimetableSlot, slot: TimetableSlot, roll_date: date
-) -> bool:
-    """Return whether the lesson has been reassigned. Raise if it never was the member's."""
+) -> ApprovalReason | None:
+    """Return REASSIGNED for a lesson that was the member's. Raise if it never was."""
     if can_take_roll(member, slot, roll_date):
-        return False
+        return None
     if slot is uploaded_slot and not is_former_teacher(member.id, slot, roll_date):
         raise ForbiddenError(f"slot_id={slot.id} is another teacher's on date={roll_date}")
-    return True
+    return ApprovalReason.REASSIGNED
 
 
 def _require_held_lesson(slot: TimetableSlot, roll_date: date) -> None:
@@ -178,7 +183,7 @@ def _find_approval_reason(
     member: Member, lesson: Lesson, upload_reason: ApprovalReason | None
 ) -> ApprovalReason | None:
     if find_scope(member.role, Permission.APPROVE_ROLL):
-        return None
+        return upload_reason if upload_reason is ApprovalReason.UNSCHEDULED else None
     is_late = lesson.date not in get_teacher_roll_range(get_today(member.school.timezone))
     return upload_reason or (ApprovalReason.LATE if is_late else None)
 

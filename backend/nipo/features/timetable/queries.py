@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select, true, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, select, true, union_all
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -30,8 +30,9 @@ from nipo.models import ClassGroup, Member, Pupil, PupilGroup, School, Timetable
 from nipo.rules.periods import TEACHER_ROLL_MAX_AGE_DAYS
 
 _IS_CURRENT = TimetableSlot.valid_until.is_(None)
-_TEACHER_ID = func.coalesce(
-    TimetableSlot.teacher_member_id, select_first_supervisor_id(TimetableSlot.class_id)
+_TEACHER_ID = case(
+    (IS_REGISTER, select_first_supervisor_id(TimetableSlot.class_id)),
+    else_=TimetableSlot.teacher_member_id,
 )
 SELECT_SLOTS = (
     select(

@@ -18,6 +18,7 @@ export const approvals = {
     conflict: 'Someone else changed this roll in the meantime.',
     unknown_revision: 'It corrects a version that the server no longer has.',
     reassigned: 'The lesson has since been given to another teacher.',
+    unscheduled: 'It was taken offline, from a timetable that had already changed.',
   },
   sentBy: 'From {{name}} · {{time}}',
   proposedChanges: 'If you approve',

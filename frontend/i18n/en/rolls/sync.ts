@@ -48,6 +48,7 @@ export const sync = {
     unknown_revision:
       'The server no longer has the version that you corrected. An administrator will decide.',
     reassigned: 'This lesson was given to another teacher. An administrator will decide.',
+    unscheduled: 'The timetable changed before that day. An administrator will decide.',
     reassignedDraft:
       'This lesson was given to another teacher. Submit your marks, and an administrator will decide.',
     skipped_one: '{{count}} pupil was left out: not in this class on that day.',

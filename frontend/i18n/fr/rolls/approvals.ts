@@ -20,6 +20,7 @@ export const approvals: typeof english.approvals = {
     conflict: 'Quelqu’un d’autre a modifié cet appel entre-temps.',
     unknown_revision: 'Il corrige une version que le serveur n’a plus.',
     reassigned: 'Le cours a été confié depuis à un autre enseignant.',
+    unscheduled: 'Il a été fait hors ligne, d’après un emploi du temps qui avait déjà changé.',
   },
   sentBy: 'De {{name}} · {{time}}',
   proposedChanges: 'Si vous approuvez',

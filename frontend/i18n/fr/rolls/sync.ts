@@ -50,6 +50,7 @@ export const sync: typeof english.sync = {
     unknown_revision:
       'Le serveur n’a plus la version que vous avez corrigée. L’administration décidera.',
     reassigned: 'Ce cours a été confié à un autre enseignant. L’administration décidera.',
+    unscheduled: 'L’emploi du temps a changé avant ce jour-là. L’administration décidera.',
     reassignedDraft:
       'Ce cours a été confié à un autre enseignant. Validez votre saisie, et l’administration décidera.',
     skipped_one:

@@ -12,6 +12,7 @@ from nipo.features.aggregates.services import recount_attendance_days, recount_r
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.rolls.records.queries import Lesson
 from nipo.features.rolls.rules import Proposal, PupilStatuses, StatusChange, list_status_changes
+from nipo.features.timetable.removed_lessons.services import clear_cancelled_date
 from nipo.integrations.clock import get_now
 from nipo.models import (
     AttendanceRecord,
@@ -42,6 +43,8 @@ def write_submission(
     submission.preceding_revision = lesson.latest_revision
     if changes:
         submission.revision = lesson.latest_revision + 1
+        if lesson.slot.cancelled_date == lesson.date:
+            clear_cancelled_date(lesson.slot)
     # Added after its revision is set, which would otherwise need an UPDATE.
     db.session.add(submission)
     insert_roll_history(lesson, submission, proposal)

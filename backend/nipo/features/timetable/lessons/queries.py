@@ -205,6 +205,20 @@ def _has_reassignment(member_id: UUID, slot: TimetableSlot, lesson_date: date) -
     )
 
 
+def find_same_lesson_successor(slot: TimetableSlot, lesson_date: date) -> TimetableSlot | None:
+    """Return the later version of slot that has the same pupils on lesson_date."""
+    successor = slot
+    while successor.successor_id and successor.valid_dates.end_date < lesson_date:
+        successor = get_entity(TimetableSlot, successor.successor_id)
+    has_same_lesson = (
+        successor.class_id == slot.class_id
+        and successor.group_id == slot.group_id
+        and successor.weekday == slot.weekday
+        and lesson_date in successor.valid_dates
+    )
+    return successor if successor is not slot and has_same_lesson else None
+
+
 def find_reassigned_slot(
     member_id: UUID, slot: TimetableSlot, lesson_date: date
 ) -> TimetableSlot | None:
@@ -212,15 +226,8 @@ def find_reassigned_slot(
 
     A substitute has, even if their substitution has moved to the successor.
     """
-    successor = slot
-    while successor.successor_id and successor.valid_dates.end_date < lesson_date:
-        successor = get_entity(TimetableSlot, successor.successor_id)
-    is_same_lesson = (
-        successor.class_id == slot.class_id
-        and successor.group_id == slot.group_id
-        and successor.weekday == slot.weekday
-    )
-    if successor is slot or not is_same_lesson:
+    successor = find_same_lesson_successor(slot, lesson_date)
+    if successor is None:
         return None
     is_reassigned = slot.teacher_member_id == member_id != successor.teacher_member_id
     return successor if is_reassigned or _has_reassignment(member_id, slot, lesson_date) else None

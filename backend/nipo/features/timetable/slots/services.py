@@ -50,7 +50,7 @@ def replace_slot(school: School, slot: TimetableSlot, values: SlotValues) -> Tim
         current_slot = _create_successor(slot, changes, now.date())
     else:
         current_slot = slot
-        if "teacher_member_id" in changes and slot.teacher_member_id:
+        if changes.keys() & {"teacher_member_id", "weekday"} and slot.teacher_member_id:
             record_reassignment(slot, slot.teacher_member_id)
         for name, value in changes.items():
             setattr(slot, name, value)
