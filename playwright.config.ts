@@ -17,6 +17,27 @@ const EXPORT_PORT = Number(process.env.EXPORT_PORT);
 // APP_URL selects a running Expo server instead of the exported bundle.
 const appUrl = process.env.APP_URL;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each context would start processes for an address bar and a next tab: a second of CPU time.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright's own list, which a second --disable-features replaces.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   projects: [
@@ -25,6 +46,7 @@ export default defineConfig({
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -33,6 +55,7 @@ export default defineConfig({
     baseURL: appUrl ?? `http://127.0.0.1:${EXPORT_PORT}`,
     actionTimeout: 30_000,
     launchOptions: {
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
       executablePath:
         process.env.CHROMIUM_PATH ??
         execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
