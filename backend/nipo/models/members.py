@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import JSON, ForeignKey, Index, UniqueConstraint, and_
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from nipo.models.base import Base, SchoolEntity, SortKey, build_school_foreign_key
@@ -47,6 +48,15 @@ class Member(SchoolEntity):
     def _derive_has_mobile_phone(self, _attribute_name: str, phone: str | None) -> str | None:
         self.has_mobile_phone = phone is not None and can_be_mobile(phone)
         return phone
+
+    @hybrid_property
+    def is_parent(self) -> bool:
+        """The kind of record. A permission decides what its user may do."""
+        return self.role == Role.PARENT
+
+    @hybrid_property
+    def is_teacher(self) -> bool:
+        return self.role == Role.TEACHER
 
     @property
     def phones(self) -> set[str]:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from nipo.models.base import Base, PrimaryId, SchoolEntity, build_school_foreign_key
 from nipo.rules.enums import AlertCountUnit, Language
 from nipo.rules.periods import DateRange
+from nipo.rules.phones import format_local_phone
 from nipo.rules.roll_modes import RollMode, RollModePeriod
 
 _PERIODS_ADAPTER = TypeAdapter(list[RollModePeriod])
@@ -51,6 +52,10 @@ class School(Base):
     counts_as_of_date: Mapped[date]
     term_start: Mapped[date]
     term_end: Mapped[date]
+
+    @property
+    def local_phone(self) -> str | None:
+        return self.phone and format_local_phone(self.phone, self.country)
 
     @property
     def term_dates(self) -> DateRange:

@@ -1,7 +1,5 @@
 """High risk, chronic absence, and the disclosure limit of follow-up causes."""
 
-from decimal import Decimal
-
 # A pupil with an unresolved alert and a rate under this is at high risk.
 HIGH_RISK_RATE_PCT = 75
 
@@ -10,10 +8,6 @@ CHRONIC_ABSENCE_MAX_RATE_PCT = 90
 
 # A smaller group could identify a pupil.
 MIN_DISCLOSED_PUPIL_COUNT = 5
-
-
-def is_chronically_absent(attendance_rate: Decimal | None) -> bool:
-    return attendance_rate is not None and attendance_rate <= CHRONIC_ABSENCE_MAX_RATE_PCT
 
 
 def suppress_small_count(pupil_count: int) -> int | None:

@@ -3,7 +3,8 @@
 from calendar import monthrange
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
 
 ONE_DAY = timedelta(days=1)
 # The maximum age of a roll that a teacher submits without approval, and of a substitution
@@ -21,6 +22,18 @@ class DateRange:
 
     def __contains__(self, day: date) -> bool:
         return self.start_date <= day <= self.end_date
+
+    @property
+    def day_count(self) -> int:
+        return (self.end_date - self.start_date).days + 1
+
+
+def get_local_date(instant: datetime, timezone: str) -> date:
+    return instant.astimezone(ZoneInfo(timezone)).date()
+
+
+def get_day_start(day: date, timezone: str) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(timezone))
 
 
 def get_window_range(end_date: date, day_count: int) -> DateRange:

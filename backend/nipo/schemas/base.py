@@ -1,7 +1,7 @@
 """Base classes of request and response models."""
 
 from collections.abc import Container
-from typing import ClassVar, Generic, TypeVar
+from typing import ClassVar, Generic, Self, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel, ConfigDict, Field
@@ -42,6 +42,10 @@ class UpdateModel(RequestModel):
                 setattr(entity, name, value)
 
 
+class SchoolQuery(RequestModel):
+    school_id: UUID
+
+
 class ListQuery(RequestModel):
     school_id: UUID | None = None
     cursor: str | None = Field(default=None, max_length=2000)
@@ -52,6 +56,12 @@ class ResponseModel(BaseModel):
     """The OpenAPI name of a subclass is its class name without the `Response` suffix."""
 
     model_config = ConfigDict(from_attributes=True)
+
+    @classmethod
+    def from_entity(cls, entity: object, **fields: object) -> Self:
+        """Read each field that is not in fields from entity's attribute of the same name."""
+        names = cls.model_fields.keys() - fields.keys()
+        return cls.model_validate({name: getattr(entity, name) for name in names} | fields)
 
 
 ItemT = TypeVar("ItemT", bound=ResponseModel)

@@ -11,7 +11,7 @@ from nipo.errors import ConflictError
 from nipo.features.accounts.codes.rules import is_email
 from nipo.features.accounts.codes.schemas import Email, MobilePhone
 from nipo.features.accounts.services import find_or_create_user, find_user
-from nipo.features.members import services as member_service
+from nipo.features.members import services as member_services
 from nipo.features.schools.commands import lock_existing_school, open_school_transaction
 from nipo.models import School
 from nipo.rules.enums import Role
@@ -30,7 +30,7 @@ def _validate_argument(adapter: TypeAdapter[str], value: str, argument_name: str
 def _appoint_member(school: School, email: str, role: Role, display_name: str) -> None:
     user = find_or_create_user(email, school.language)
     try:
-        member_service.appoint_member(school.id, user.id, role, display_name)
+        member_services.appoint_member(school.id, user.id, role, display_name)
     except ConflictError as error:
         raise click.ClickException(error.message) from error
 

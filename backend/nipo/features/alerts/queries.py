@@ -31,6 +31,7 @@ from nipo.features.alerts.schemas import (
 )
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, ClassGroup, Member, Pupil, PupilNote
 from nipo.rules.enums import AlertKind, AlertState
+from nipo.rules.grouping import group_by_key
 
 _STATE_CONDITIONS: dict[AlertStateFilter, ColumnElement[bool]] = {
     AlertStateFilter.UNRESOLVED: IS_UNRESOLVED_ALERT,
@@ -94,22 +95,12 @@ def fetch_unresolved_alert_kinds(
         .where(Alert.pupil_id.in_(pupil_ids), IS_UNRESOLVED_ALERT)
         .order_by(Alert.kind.desc())
     )
-    kinds_by_pupil_id = defaultdict(list)
-    for pupil_id, kind in rows:
-        kinds_by_pupil_id[pupil_id].append(kind)
-    return kinds_by_pupil_id
+    return group_by_key(rows)
 
 
 def build_alert_pupil(pupil: Pupil, class_name: str, *, can_read_risk: bool) -> AlertPupilResponse:
-    return AlertPupilResponse(
-        id=pupil.id,
-        first_name=pupil.first_name,
-        last_name=pupil.last_name,
-        gender=pupil.gender,
-        class_id=pupil.class_id,
-        class_name=class_name,
-        risk=pupil.risk if can_read_risk else None,
-    )
+    risk = pupil.risk if can_read_risk else None
+    return AlertPupilResponse.from_entity(pupil, class_name=class_name, risk=risk)
 
 
 def _select_alerts(caller: Caller) -> Select[Alert, Pupil, str, bool]:
@@ -176,24 +167,11 @@ def _build_responses(
     for alert, pupil, class_name, can_read_risk in rows:
         admin = caller.find_member(alert.school_id, Permission.FOLLOW_UP)
         responses.append(
-            AlertResponse(
-                id=alert.id,
-                school_id=alert.school_id,
-                pupil_id=alert.pupil_id,
+            AlertResponse.from_entity(
+                alert,
                 pupil=build_alert_pupil(pupil, class_name, can_read_risk=can_read_risk),
-                kind=alert.kind,
-                state=alert.state,
-                created_at=alert.created_at,
-                opened_date=alert.opened_date,
-                absence_count=alert.absence_count,
-                count_unit=alert.count_unit,
-                window_days=alert.window_days,
-                attendance_rate=alert.attendance_rate,
                 current_attendance=_build_current_attendance(caller, pupil),
-                acknowledged_at=alert.acknowledged_at,
-                resolved_at=alert.resolved_at,
                 resolved_by=alert.resolved_by if admin else None,
-                resolution_reason=alert.resolution_reason,
                 notes=notes[alert.id] if admin else None,
                 next_follow_up=(
                     build_next_follow_up(next_dates[alert.id], admin.school) if admin else None
@@ -211,10 +189,7 @@ def _fetch_notes(alert_ids: Collection[UUID]) -> defaultdict[UUID, list[AlertNot
         .where(PupilNote.alert_id.in_(alert_ids))
         .order_by(PupilNote.created_at)
     )
-    notes = defaultdict(list)
-    for row in rows:
-        notes[row.alert_id].append(AlertNoteResponse.model_validate(row))
-    return notes
+    return group_by_key((row.alert_id, AlertNoteResponse.model_validate(row)) for row in rows)
 
 
 def _build_current_attendance(caller: Caller, pupil: Pupil) -> CurrentAttendanceResponse:

@@ -6,7 +6,7 @@ from pydantic import Field
 from nipo.features.cases.next_steps.schemas import NextStepResponse
 from nipo.features.cases.notes.schemas import NoteText
 from nipo.rules.enums import CaseOutcome, CaseState, CaseTrigger
-from nipo.schemas.base import CreateModel, ListQuery, Page, RequestModel, ResponseModel, UpdateModel
+from nipo.schemas.base import CreateModel, ListQuery, Page, ResponseModel, UpdateModel
 
 
 class CaseQuery(ListQuery):
@@ -14,10 +14,6 @@ class CaseQuery(ListQuery):
     pupil_id: UUID | None = None
     class_id: UUID | None = None
     assignee_member_id: UUID | None = None
-
-
-class CaseCountsQuery(RequestModel):
-    school_id: UUID
 
 
 class CaseCreate(CreateModel):

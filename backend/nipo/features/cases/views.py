@@ -6,7 +6,6 @@ from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.cases import queries, services
 from nipo.features.cases.schemas import (
-    CaseCountsQuery,
     CaseCountsResponse,
     CaseCreate,
     CasePage,
@@ -16,6 +15,7 @@ from nipo.features.cases.schemas import (
 )
 from nipo.features.cases.timeline.queries import get_timeline
 from nipo.features.cases.timeline.schemas import PupilTimelineResponse
+from nipo.schemas.base import SchoolQuery
 
 blueprint = APIBlueprint("cases", __name__)
 
@@ -29,9 +29,9 @@ def list_cases(query_data: CaseQuery) -> CasePage:
 
 
 @blueprint.get("/cases/counts")
-@blueprint.input(CaseCountsQuery, location="query")
+@blueprint.input(SchoolQuery, location="query")
 @blueprint.output(CaseCountsResponse)
-def get_case_counts(query_data: CaseCountsQuery) -> CaseCountsResponse:
+def get_case_counts(query_data: SchoolQuery) -> CaseCountsResponse:
     return queries.count_cases(get_caller(), query_data.school_id)
 
 

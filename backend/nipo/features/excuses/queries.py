@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
@@ -12,7 +12,7 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.excuses.schemas import ExcusePage, ExcuseQuery, ExcuseResponse
-from nipo.features.timetable.lessons.queries import DateOperand
+from nipo.features.timetable.lessons.queries import DateOperand, IdOperand
 from nipo.integrations.clock import get_now
 from nipo.models import ClassGroup, Excuse, Member, Pupil, TimetableSlot
 from nipo.rules.enums import ExcuseState
@@ -20,11 +20,9 @@ from nipo.rules.periods import DateRange
 
 DECLINED_EXCUSE_MAX_AGE = timedelta(days=7)
 
-UuidOperand = UUID | SQLColumnExpression[UUID]
-
 
 def build_coverage_condition(
-    pupil_id: UuidOperand, day: DateOperand, slot_id: UuidOperand
+    pupil_id: IdOperand, day: DateOperand, slot_id: IdOperand
 ) -> ColumnElement[bool]:
     """Return the condition that an Excuse row, in any state, is for the pupil's lesson."""
     return and_(
@@ -36,7 +34,7 @@ def build_coverage_condition(
 
 
 def build_excused_condition(
-    pupil_id: UuidOperand, day: DateOperand, slot_id: UuidOperand
+    pupil_id: IdOperand, day: DateOperand, slot_id: IdOperand
 ) -> ColumnElement[bool]:
     """Return the condition that an accepted excuse covers the pupil's lesson.
 
@@ -61,8 +59,7 @@ def list_excused_dates(pupil_id: UUID, dates: DateRange) -> list[date]:
         .where(Excuse.pupil_id == pupil_id, Excuse.end_date >= dates.start_date)
         .where(Excuse.state == ExcuseState.ACCEPTED)
     ).all()
-    day_count = (dates.end_date - dates.start_date).days + 1
-    days = (dates.start_date + timedelta(days=index) for index in range(day_count))
+    days = (dates.start_date + timedelta(days=index) for index in range(dates.day_count))
     return [
         day
         for day in days

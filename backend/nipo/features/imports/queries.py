@@ -8,7 +8,6 @@ from sqlalchemy import select
 from nipo.database.session import db
 from nipo.features.imports.rules.class_names import build_class_key
 from nipo.models import ClassGroup, Member
-from nipo.rules.enums import Role
 
 
 def fetch_classes_by_key(school_id: UUID) -> dict[str, ClassGroup]:
@@ -20,5 +19,5 @@ def fetch_classes_by_key(school_id: UUID) -> dict[str, ClassGroup]:
 
 def list_teachers(school_id: UUID) -> Sequence[Member]:
     """Revoked teachers are included, so that an import does not add them again."""
-    statement = select(Member).filter_by(school_id=school_id, role=Role.TEACHER)
+    statement = select(Member).where(Member.school_id == school_id, Member.is_teacher)
     return db.session.scalars(statement.order_by(Member.active.desc(), Member.id)).all()

@@ -23,20 +23,20 @@ MAX_NEW_CLASS_COUNT = 200
 class ImportedFile:
     table: ImportTableResponse
     rows: list[TableRow]
-    # select_sheets left out a sheet that has every required column.
-    has_unselected_sheet: bool = False
+    # filter_sheets left out a sheet that has every required column.
+    has_excluded_sheet: bool = False
 
 
 def read_file(
     payload: ImportCreate,
     layout: Layout,
-    select_sheets: Callable[[Sequence[SheetTable]], list[SheetTable]] = list,
+    filter_sheets: Callable[[Sequence[SheetTable]], list[SheetTable]] = list,
 ) -> ImportedFile:
-    """select_sheets chooses among the sheets that have every required column."""
+    """filter_sheets chooses among the sheets that have every required column."""
     sheets = read_sheets(payload.file.read())
     candidates = [find_sheet_table(sheet, layout, payload.columns or {}) for sheet in sheets]
     if complete_tables := [table for table in candidates if not table.missing_fields]:
-        sheet_tables = select_sheets(complete_tables)
+        sheet_tables = filter_sheets(complete_tables)
     else:
         sheet_tables = [
             max(candidates, key=lambda table: (len(table.column_indexes), len(table.headers)))

@@ -3,14 +3,14 @@ from flask import request
 
 from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
-from nipo.features.imports.pupils import services as pupils
+from nipo.features.imports.pupils import services as pupil_services
 from nipo.features.imports.pupils.preview import services as pupil_preview
 from nipo.features.imports.pupils.reading.services import read_pupil_list
 from nipo.features.imports.pupils.schemas import PupilImportCreate, PupilImportResponse
-from nipo.features.imports.slots import services as slots
+from nipo.features.imports.slots import services as slot_services
 from nipo.features.imports.slots.preview import services as slot_preview
 from nipo.features.imports.slots.schemas import TimetableImportCreate, TimetableImportResponse
-from nipo.features.imports.staff import services as staff
+from nipo.features.imports.staff import services as staff_services
 from nipo.features.imports.staff.schemas import StaffImportCreate, StaffImportResponse
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
 
@@ -33,7 +33,7 @@ def import_pupils(files_data: PupilImportCreate) -> PupilImportResponse:
     if files_data.dry_run:
         return pupil_preview.preview_import(pupil_list)
     with open_write_transaction():
-        return pupils.save_import(get_caller(), files_data, pupil_list)
+        return pupil_services.save_import(get_caller(), files_data, pupil_list)
 
 
 @blueprint.post("/members/import")
@@ -41,11 +41,11 @@ def import_pupils(files_data: PupilImportCreate) -> PupilImportResponse:
 @blueprint.output(StaffImportResponse)
 def import_staff(files_data: StaffImportCreate) -> StaffImportResponse:
     """Check a list of names and phones and, unless dry_run is set, save them as teachers."""
-    staff_list = staff.read_staff_list(get_caller(), files_data)
+    staff_list = staff_services.read_staff_list(get_caller(), files_data)
     if files_data.dry_run:
-        return staff.preview_import(staff_list)
+        return staff_services.preview_import(staff_list)
     with open_write_transaction():
-        return staff.save_import(get_caller(), files_data, staff_list)
+        return staff_services.save_import(get_caller(), files_data, staff_list)
 
 
 @blueprint.post("/slots/import")
@@ -57,4 +57,4 @@ def import_timetable(files_data: TimetableImportCreate) -> TimetableImportRespon
     if files_data.dry_run:
         return slot_preview.preview_import(files_data, file).response
     with open_write_transaction():
-        return slots.save_import(get_caller(), files_data, file)
+        return slot_services.save_import(get_caller(), files_data, file)

@@ -60,8 +60,7 @@ def list_members(caller: Caller, query: MemberQuery) -> MemberPage:
     if query.role is not None:
         statement = statement.where(Member.role == query.role)
     if query.is_staff is not None:
-        is_parent = Member.role == Role.PARENT
-        statement = statement.where(~is_parent if query.is_staff else is_parent)
+        statement = statement.where(~Member.is_parent if query.is_staff else Member.is_parent)
     if query.active is not None:
         statement = statement.where(Member.active == query.active)
     if query.pupil_id is not None:
@@ -89,12 +88,11 @@ def find_user_member(school_id: UUID, user_id: UUID, role: Role) -> Member | Non
     )
 
 
+# A teacher reads no admin's row, but cases, notes and roll histories name their authors.
 @bypass_row_policies()
 def fetch_member_names(member_ids: Collection[UUID | None]) -> dict[UUID | None, str | None]:
-    rows = db.session.execute(
-        select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
-    )
-    return {row.id: row.display_name for row in rows}
+    statement = select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
+    return dict(db.session.execute(statement).all())
 
 
 def build_member_response(caller: Caller, member: Member) -> MemberResponse:
@@ -160,8 +158,8 @@ def count_members(caller: Caller, school_id: UUID) -> MemberCountsResponse:
     member_count = select(func.count()).where(Member.school_id == school_id, Member.active)
     unreachable_count = select(func.count(Pupil.id)).where(build_unreachable_filter([school_id]))
     statement = select(
-        member_count.where(Member.role != Role.PARENT).label("staff_count"),
-        member_count.where(Member.role == Role.PARENT).label("parent_count"),
+        member_count.where(~Member.is_parent).label("staff_count"),
+        member_count.where(Member.is_parent).label("parent_count"),
         unreachable_count.label("unreachable_pupil_count"),
     )
     with bypass_row_policies():

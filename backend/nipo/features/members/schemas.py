@@ -130,10 +130,6 @@ class RelatedMemberPage(Page[RelatedMemberResponse]):
     pass
 
 
-class MemberCountsQuery(RequestModel):
-    school_id: UUID
-
-
 class MemberCountsResponse(ResponseModel):
     staff_count: int
     parent_count: int

@@ -1,13 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db, insert_entity
+from nipo.database.session import db, has_row, insert_entity
+from nipo.database.transactions import lock_school
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.members.parent_links.queries import list_linked_pupil_ids
 from nipo.features.members.parent_links.services import replace_parent_links
@@ -106,6 +107,17 @@ def appoint_member(school_id: UUID, user_id: UUID, role: Role, display_name: str
     publish_member_change(member)
 
 
+def lock_user_members(user_id: UUID) -> list[Member]:
+    """Return the user's members, active or not, as read under their schools' write locks."""
+    # Concurrent transactions lock the schools in the same order, so they cannot deadlock.
+    statement = select(Member).filter_by(user_id=user_id).order_by(Member.school_id)
+    members = db.session.scalars(statement).all()
+    for member in members:
+        lock_school(member.school_id)
+        db.session.refresh(member)
+    return [member for member in members if member.user_id == user_id]
+
+
 def require_no_deletion_request(member: Member) -> None:
-    if db.session.scalar(select(exists().where(DeletionRequest.member_id == member.id))):
+    if has_row(DeletionRequest.member_id == member.id):
         raise ConflictError("deletion_requested", f"member_id={member.id} has a deletion request")

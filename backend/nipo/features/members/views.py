@@ -6,9 +6,8 @@ from nipo.access.caller import get_caller
 from nipo.database.transactions import open_write_transaction
 from nipo.features.members import queries, services
 from nipo.features.members.queries import count_members
-from nipo.features.members.revocation import queries as related_members
+from nipo.features.members.revocation import queries as revocation_queries
 from nipo.features.members.schemas import (
-    MemberCountsQuery,
     MemberCountsResponse,
     MemberCreate,
     MemberPage,
@@ -18,6 +17,7 @@ from nipo.features.members.schemas import (
     ParentLinksUpdate,
     RelatedMemberPage,
 )
+from nipo.schemas.base import SchoolQuery
 
 blueprint = APIBlueprint("members", __name__)
 
@@ -41,9 +41,9 @@ def create_member(json_data: MemberCreate) -> MemberResponse:
 
 
 @blueprint.get("/members/counts")
-@blueprint.input(MemberCountsQuery, location="query")
+@blueprint.input(SchoolQuery, location="query")
 @blueprint.output(MemberCountsResponse)
-def get_member_counts(query_data: MemberCountsQuery) -> MemberCountsResponse:
+def get_member_counts(query_data: SchoolQuery) -> MemberCountsResponse:
     """Count the active members, and the pupils for whom an alert would reach no parent."""
     return count_members(get_caller(), query_data.school_id)
 
@@ -58,7 +58,7 @@ def get_member(member_id: UUID) -> MemberResponse:
 @blueprint.output(RelatedMemberPage)
 def list_related_members(member_id: UUID) -> RelatedMemberPage:
     """List the account's other roles in the school, and the parents with one of its numbers."""
-    return related_members.list_related_members(get_caller(), member_id)
+    return revocation_queries.list_related_members(get_caller(), member_id)
 
 
 @blueprint.patch("/members/<uuid:member_id>")

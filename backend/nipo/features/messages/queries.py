@@ -3,7 +3,6 @@
 from collections.abc import Collection
 from itertools import dropwhile, takewhile
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, RowMapping, and_, case, exists, func, or_, select, true
 from sqlalchemy.orm import aliased
@@ -41,6 +40,7 @@ from nipo.models import (
     School,
 )
 from nipo.rules.enums import MessageSource
+from nipo.rules.periods import get_local_date
 
 # The recorded days in which a reply can explain an absence.
 EXCUSABLE_DAY_COUNT = 20
@@ -70,7 +70,7 @@ def list_conversations(caller: Caller, query: ConversationQuery) -> Conversation
     return ConversationPage(items=items, next_cursor=next_cursor)
 
 
-def fetch_conversation_detail(caller: Caller, conversation_id: UUID) -> ConversationDetailResponse:
+def get_conversation_detail(caller: Caller, conversation_id: UUID) -> ConversationDetailResponse:
     conversation = get_entity(Conversation, conversation_id)
     if not has_row(Message.conversation_id == conversation.id):
         raise InaccessibleIdError(Conversation.__tablename__, conversation.id)
@@ -219,11 +219,11 @@ def _find_excusable_dates(conversation: Conversation) -> ExcusableDatesResponse 
     )
     if reply is None:
         return None
-    timezone = ZoneInfo(db.session.get_one(School, conversation.school_id).timezone)
+    timezone = db.session.get_one(School, conversation.school_id).timezone
     days = db.session.scalars(
         select(AttendanceDay)
         .filter_by(pupil_id=conversation.pupil_id)
-        .where(AttendanceDay.date <= reply.created_at.astimezone(timezone).date())
+        .where(AttendanceDay.date <= get_local_date(reply.created_at, timezone))
         .order_by(AttendanceDay.date.desc())
         .limit(EXCUSABLE_DAY_COUNT)
     ).all()

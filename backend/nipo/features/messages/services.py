@@ -49,7 +49,7 @@ def create_message(caller: Caller, payload: MessageCreate) -> Message:
     parties = (
         find_writable_parties(caller, pupil, conversation)
         if conversation
-        else _select_parties(caller, pupil, payload)
+        else _resolve_parties(caller, pupil, payload)
     )
     if parties is None:
         raise ForbiddenError(
@@ -60,7 +60,7 @@ def create_message(caller: Caller, payload: MessageCreate) -> Message:
     )
 
 
-def _select_parties(caller: Caller, pupil: Pupil, payload: MessageCreate) -> Parties:
+def _resolve_parties(caller: Caller, pupil: Pupil, payload: MessageCreate) -> Parties:
     candidates = [
         parties
         for parties in list_writable_parties(caller, pupil)

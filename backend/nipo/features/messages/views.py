@@ -33,7 +33,7 @@ def list_conversations(query_data: ConversationQuery) -> ConversationPage:
 @blueprint.get("/conversations/<uuid:conversation_id>")
 @blueprint.output(ConversationDetailResponse)
 def get_conversation(conversation_id: UUID) -> ConversationDetailResponse:
-    return queries.fetch_conversation_detail(get_caller(), conversation_id)
+    return queries.get_conversation_detail(get_caller(), conversation_id)
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>/messages")

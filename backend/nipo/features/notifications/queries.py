@@ -1,12 +1,15 @@
 """Whom a message reaches, and how. Reading another user requires bypass_row_policies()."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, select
 
+from nipo.database.session import db
 from nipo.integrations.clock import get_now
 from nipo.models import Member, UserSession
-from nipo.rules.enums import NotificationChannel, NotSentReason, Role
+from nipo.models.members import IS_ACTIVE_ADMIN
+from nipo.rules.enums import NotificationChannel, NotSentReason
 
 # NULL for a member whose number accepts SMS.
 PHONE_REFUSAL_REASON = case(
@@ -16,8 +19,13 @@ PHONE_REFUSAL_REASON = case(
 )
 # NULL for a member who receives SMS. Staff receive only their invite.
 SMS_REFUSAL_REASON = case(
-    (Member.role != Role.PARENT, NotSentReason.NO_CONTACT.value), else_=PHONE_REFUSAL_REASON
+    (~Member.is_parent, NotSentReason.NO_CONTACT.value), else_=PHONE_REFUSAL_REASON
 )
+
+
+def list_admin_ids(school_id: UUID) -> Sequence[UUID]:
+    statement = select(Member.id).where(Member.school_id == school_id, IS_ACTIVE_ADMIN)
+    return db.session.scalars(statement).all()
 
 
 def select_push_tokens(

@@ -7,7 +7,7 @@ from nipo.database.transactions import open_write_transaction
 from nipo.features.members.parent_links.queries import list_siblings
 from nipo.features.members.schemas import SiblingPage
 from nipo.features.pupils import queries, services
-from nipo.features.pupils.deletions import services as deletions
+from nipo.features.pupils.deletions import services as deletion_services
 from nipo.features.pupils.enrollments.queries import list_conflicting_days
 from nipo.features.pupils.enrollments.schemas import ConflictingDayPage, ConflictingRecordQuery
 from nipo.features.pupils.schemas import (
@@ -94,5 +94,5 @@ def reenroll_pupil(pupil_id: UUID, json_data: ReenrollmentCreate) -> PupilRespon
 @blueprint.output({}, status_code=204)
 @open_write_transaction()
 def delete_pupil(pupil_id: UUID) -> str:
-    deletions.delete_pupil(get_caller(), pupil_id)
+    deletion_services.delete_pupil(get_caller(), pupil_id)
     return ""

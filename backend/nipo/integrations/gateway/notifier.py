@@ -151,7 +151,9 @@ class GatewayNotifier:
             is_unsent = isinstance(error, _CONNECTION_ERRORS)
             error_type = NotifierError if is_unsent else NotifierTimeoutError
             raise error_type(f"the gateway request failed: {type(error).__name__}") from error
-        return GatewayResponse(response.status_code, body, _select_result(template, response, body))
+        return GatewayResponse(
+            response.status_code, body, _classify_response(template, response, body)
+        )
 
     def _read_body(self, response: httpx.Response) -> str:
         """Return the part that arrives in time. Raising would send an accepted message again."""
@@ -165,7 +167,9 @@ class GatewayNotifier:
         return body
 
 
-def _select_result(template: RequestTemplate, response: httpx.Response, body: str) -> GatewayResult:
+def _classify_response(
+    template: RequestTemplate, response: httpx.Response, body: str
+) -> GatewayResult:
     for rule in template.responses:
         if rule.matches_response(response.status_code, body):
             return rule.result

@@ -1,12 +1,9 @@
 """Adds or replaces the email or the phone with which an account signs in."""
 
-from sqlalchemy import select
-
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.database.transactions import lock_school
 from nipo.errors import ConflictError, ForbiddenError
 from nipo.features.accounts.codes.rules import build_code_mail, is_email
 from nipo.features.accounts.codes.schemas import AddressRequest, CodeRedemption
@@ -16,9 +13,10 @@ from nipo.features.accounts.sessions.services import end_other_sessions
 from nipo.features.accounts.sms_codes.services import send_sms_code
 from nipo.features.members.erasure.services import delete_user_without_members
 from nipo.features.members.phones.services import change_phone, record_account_phone
+from nipo.features.members.services import lock_user_members
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.integrations.mail import send_mail
-from nipo.models import Member, User
+from nipo.models import User
 
 
 def send_verification_code(caller: Caller, payload: AddressRequest) -> None:
@@ -44,12 +42,8 @@ def change_address(caller: Caller, payload: CodeRedemption) -> bool:
         # The holder of a lost or recycled address can have signed in with it.
         end_other_sessions(caller)
 
-    # Concurrent transactions lock the schools in the same order, so they cannot deadlock.
-    statement = select(Member).filter_by(user_id=user.id).order_by(Member.school_id)
-    for member in db.session.scalars(statement).all():
-        lock_school(member.school_id)
-        db.session.refresh(member)
-        if payload.phone and member.user_id == user.id:
+    for member in lock_user_members(user.id):
+        if payload.phone:
             if member.active and user.phone and member.phone == user.phone:
                 change_phone(member, payload.phone)
             record_account_phone(member, payload.phone)

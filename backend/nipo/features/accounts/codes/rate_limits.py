@@ -15,10 +15,10 @@ def _get_request_address() -> str:
     return AddressRequest.model_validate(request.get_json(), extra="ignore").address
 
 
-def _select_address_limit() -> str:
+def _get_address_limit() -> str:
     return CODE_LIMIT_PER_EMAIL if is_email(_get_request_address()) else CODE_LIMIT_PER_PHONE
 
 
 limit_codes_per_address = limiter.shared_limit(
-    _select_address_limit, scope="codes", key_func=_get_request_address
+    _get_address_limit, scope="codes", key_func=_get_request_address
 )

@@ -2,9 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
-from datetime import date, datetime, time
+from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select, update
 
@@ -24,7 +23,7 @@ from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, School
 from nipo.rules.enums import AlertKind, AlertState, ResolutionReason
-from nipo.rules.periods import DateRange, find_current_term, get_window_range
+from nipo.rules.periods import DateRange, find_current_term, get_day_start, get_window_range
 
 # A pupil id and a kind, which have at most one unresolved alert.
 _AlertKey = tuple[UUID, AlertKind]
@@ -99,11 +98,10 @@ def resolve_pupil_alerts(school: School, pupil_ids: Collection[UUID]) -> None:
 
 def reopen_withdrawn_alerts(school: School, pupil_id: UUID, withdrawal_date: date) -> None:
     """Reopen, without a new message, the alerts that a cancelled withdrawal had resolved."""
-    earliest_time = datetime.combine(withdrawal_date, time.min, ZoneInfo(school.timezone))
     alerts = db.session.scalars(
         select(Alert)
         .filter_by(pupil_id=pupil_id, resolution_reason=ResolutionReason.WITHDRAWN)
-        .where(Alert.resolved_at >= earliest_time)
+        .where(Alert.resolved_at >= get_day_start(withdrawal_date, school.timezone))
         .order_by(Alert.created_at)
     ).all()
     if not alerts:

@@ -1,11 +1,9 @@
 """The events of a pupil's timeline."""
 
 from collections.abc import Iterable, Iterator, Sequence
-from datetime import date, datetime, time
 from itertools import pairwise
 from operator import attrgetter
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
@@ -26,8 +24,10 @@ from nipo.features.cases.events.schemas import (
 from nipo.features.cases.notes.queries import build_note_responses
 from nipo.features.cases.withdrawals.schemas import WithdrawalResponse
 from nipo.features.messages.history.queries import list_written_messages
+from nipo.features.notifications.families.rules import FAMILY_KINDS
 from nipo.models import Alert, Case, Enrollment, Member, Notification, PupilNote, School
-from nipo.rules.enums import DeliveryState, MessageSource, NotificationKind, NotificationState, Role
+from nipo.rules.enums import DeliveryState, MessageSource, NotificationKind, NotificationState
+from nipo.rules.periods import get_day_start
 
 MAX_NOTIFICATION_COUNT = 50
 MAX_MESSAGE_COUNT = 20
@@ -36,7 +36,7 @@ MAX_MESSAGE_COUNT = 20
 def list_events(caller: Caller, school: School, pupil_id: UUID) -> list[TimelineEvent]:
     """Return them newest first. Events of the same time keep the order in which they happen."""
     events = [
-        *_generate_enrollment_events(pupil_id, ZoneInfo(school.timezone)),
+        *_generate_enrollment_events(pupil_id, school.timezone),
         *_generate_alert_events(pupil_id),
         *_generate_case_events(pupil_id),
         *_list_notification_events(pupil_id),
@@ -102,10 +102,7 @@ def _generate_case_events(pupil_id: UUID) -> Iterator[TimelineEvent]:
             )
 
 
-def _generate_enrollment_events(pupil_id: UUID, timezone: ZoneInfo) -> Iterator[TimelineEvent]:
-    def get_start_time(day: date) -> datetime:
-        return datetime.combine(day, time.min, timezone)
-
+def _generate_enrollment_events(pupil_id: UUID, timezone: str) -> Iterator[TimelineEvent]:
     statement = select(Enrollment).filter_by(pupil_id=pupil_id)
     enrollments = db.session.scalars(statement.order_by(Enrollment.start_date.nulls_first())).all()
     for enrollment in enrollments:
@@ -117,12 +114,12 @@ def _generate_enrollment_events(pupil_id: UUID, timezone: ZoneInfo) -> Iterator[
             )
             yield WithdrawalEventResponse(
                 kind="withdrawal",
-                occurred_at=get_start_time(withdrawal.date),
+                occurred_at=get_day_start(withdrawal.date, timezone),
                 withdrawal=withdrawal,
             )
     for previous, enrollment in pairwise(enrollments):
         if previous.exit_reason and (day := enrollment.start_date):
-            yield ReturnEventResponse(kind="return", occurred_at=get_start_time(day))
+            yield ReturnEventResponse(kind="return", occurred_at=get_day_start(day, timezone))
 
 
 @bypass_row_policies()
@@ -133,24 +130,21 @@ def _list_notification_events(pupil_id: UUID) -> list[TimelineEvent]:
         .join(Member, Member.id == Notification.recipient_member_id)
         .where(
             Notification.pupil_id == pupil_id,
-            Notification.kind.in_([NotificationKind.ALERT, NotificationKind.REMINDER]),
+            Notification.kind.in_(FAMILY_KINDS),
             Notification.state != NotificationState.CANCELLED,
-            Member.role == Role.PARENT,
+            Member.is_parent,
         )
         .order_by(Notification.created_at.desc())
         .limit(MAX_NOTIFICATION_COUNT)
     )
     return [
-        NotificationEventResponse(
+        NotificationEventResponse.from_entity(
+            notification,
             kind="notification",
             occurred_at=notification.sent_at or notification.created_at,
             is_reminder=notification.kind is NotificationKind.REMINDER,
             is_delivered=notification.delivery_state is DeliveryState.DELIVERED,
             recipient_name=recipient_name,
-            state=notification.state,
-            channel=notification.channel,
-            attempt_count=notification.attempt_count,
-            not_sent_reason=notification.not_sent_reason,
         )
         for notification, recipient_name in rows
     ]

@@ -45,26 +45,16 @@ def fetch_unanswered_concern_times(pupil_ids: Collection[UUID]) -> dict[UUID, da
 
 
 def can_delete_note(caller: Caller, note: PupilNote) -> bool:
-    is_author = any(member.id == note.author_member_id for member in caller.members)
+    is_author = note.author_member_id in caller.member_ids
     return is_author or caller.has_school_permission(note.school_id, Permission.FOLLOW_UP)
 
 
 def build_note_responses(caller: Caller, notes: Sequence[PupilNote]) -> list[PupilNoteResponse]:
     author_names = fetch_member_names({note.author_member_id for note in notes})
     return [
-        PupilNoteResponse(
-            id=note.id,
-            pupil_id=note.pupil_id,
-            alert_id=note.alert_id,
-            created_at=note.created_at,
+        PupilNoteResponse.from_entity(
+            note,
             author_name=author_names.get(note.author_member_id),
-            text=note.text,
-            action=note.action,
-            cause=note.cause,
-            next_follow_up_date=note.next_follow_up_date,
-            next_action=note.next_action,
-            is_confidential=note.is_confidential,
-            is_concern=note.is_concern,
             can_delete=can_delete_note(caller, note),
         )
         for note in notes

@@ -1,5 +1,4 @@
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
@@ -20,7 +19,7 @@ from nipo.features.cases.notes.schemas import PupilNoteCreate
 from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, Pupil, PupilNote
-from nipo.rules.periods import ONE_DAY
+from nipo.rules.periods import ONE_DAY, get_local_date
 
 
 def create_note(caller: Caller, pupil_id: UUID, payload: PupilNoteCreate) -> PupilNote:
@@ -47,7 +46,7 @@ def delete_note(caller: Caller, note_id: UUID) -> None:
     publish_note(note)
     db.session.delete(note)
     if note.is_step_pending:
-        note_date = note.created_at.astimezone(ZoneInfo(member.school.timezone)).date()
+        note_date = get_local_date(note.created_at, member.school.timezone)
         restore_latest_step(note.pupil_id, note_date + ONE_DAY)
     purge_after_commit()
 

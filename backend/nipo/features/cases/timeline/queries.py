@@ -1,7 +1,6 @@
 from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 
@@ -25,6 +24,7 @@ from nipo.features.cases.withdrawals.queries import fetch_withdrawals
 from nipo.features.members.parent_links.queries import list_parent_contacts
 from nipo.integrations.clock import get_now, get_today
 from nipo.models import AttendanceDay, ClassGroup, Pupil, PupilNote, School
+from nipo.rules.periods import get_local_date
 from nipo.rules.rates import calculate_attendance_rate
 
 # About a term. The attendance since an older action says little about it.
@@ -36,8 +36,9 @@ def get_timeline(caller: Caller, pupil_id: UUID) -> PupilTimelineResponse:
     school = require_pupil_member(caller, Permission.WORK_ON_CASES, pupil).school
     case = find_latest_case(pupil_id)
     days, last_action = _compare_attendance(school, pupil_id)
+    class_name = get_entity(ClassGroup, pupil.class_id).name
     return PupilTimelineResponse(
-        pupil=_get_timeline_pupil(pupil_id),
+        pupil=TimelinePupilResponse.from_entity(pupil, class_name=class_name),
         case=build_case_responses([case])[0] if case else None,
         next_step=fetch_next_steps([pupil_id]).get(pupil_id),
         withdrawal=fetch_withdrawals([pupil_id]).get(pupil_id),
@@ -47,15 +48,6 @@ def get_timeline(caller: Caller, pupil_id: UUID) -> PupilTimelineResponse:
         parent_contacts=list_parent_contacts(caller, pupil) or [],
         assignees=list_assignees(pupil_id),
     )
-
-
-def _get_timeline_pupil(pupil_id: UUID) -> TimelinePupilResponse:
-    statement = (
-        select(*Pupil.__table__.columns, ClassGroup.name.label("class_name"))
-        .join(ClassGroup, ClassGroup.id == Pupil.class_id)
-        .where(Pupil.id == pupil_id)
-    )
-    return TimelinePupilResponse.model_validate(db.session.execute(statement).one())
 
 
 def _compare_attendance(
@@ -73,7 +65,7 @@ def _compare_attendance(
     if note is None:
         return days[-RECENT_DAY_COUNT:], None
 
-    action_date = note.created_at.astimezone(ZoneInfo(school.timezone)).date()
+    action_date = get_local_date(note.created_at, school.timezone)
     days_before = [day for day in days if day.date <= action_date][-RECENT_DAY_COUNT:]
     days_since = [day for day in days if day.date > action_date]
     return days_before + days_since[-RECENT_DAY_COUNT:], LastActionResponse(

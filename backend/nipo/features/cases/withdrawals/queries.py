@@ -11,14 +11,12 @@ from nipo.models import Enrollment
 
 _later_enrollment = aliased(Enrollment)
 
-# An enrollment that ended in a withdrawal from which the pupil has not returned.
-IS_CURRENT_WITHDRAWAL = and_(
-    Enrollment.exit_reason.is_not(None),
-    ~exists().where(
-        _later_enrollment.pupil_id == Enrollment.pupil_id,
-        _later_enrollment.start_date > func.coalesce(Enrollment.start_date, date.min),
-    ),
+HAS_LATER_ENROLLMENT = exists().where(
+    _later_enrollment.pupil_id == Enrollment.pupil_id,
+    _later_enrollment.start_date > func.coalesce(Enrollment.start_date, date.min),
 )
+# An enrollment that ended in a withdrawal from which the pupil has not returned.
+IS_CURRENT_WITHDRAWAL = and_(Enrollment.exit_reason.is_not(None), ~HAS_LATER_ENROLLMENT)
 
 
 def fetch_withdrawals(pupil_ids: Collection[UUID]) -> dict[UUID, WithdrawalResponse]:

@@ -46,12 +46,8 @@ def build_deletion_request_responses(
         members = {row.id: row for row in rows}
     pupils = fetch_linked_pupils(member_ids)
     return [
-        DeletionRequestResponse(
-            id=request.id,
-            school_id=request.school_id,
-            member_id=request.member_id,
-            state=request.state,
-            created_at=request.created_at,
+        DeletionRequestResponse.from_entity(
+            request,
             due_date=calculate_due_date(request.created_at, members[request.member_id].timezone),
             display_name=members[request.member_id].display_name,
             role=members[request.member_id].role,

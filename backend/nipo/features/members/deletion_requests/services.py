@@ -9,7 +9,6 @@ from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
-from nipo.database.transactions import lock_school
 from nipo.errors import InaccessibleIdError, InvalidInputError
 from nipo.features.members.deletion_requests.schemas import (
     DeletionRequestCreate,
@@ -19,7 +18,7 @@ from nipo.features.members.erasure.services import delete_user_without_members, 
 from nipo.features.members.phones.services import insert_opt_outs
 from nipo.features.members.revocation.queries import list_included_members
 from nipo.features.members.revocation.services import deactivate_member, revoke_members
-from nipo.features.members.services import appoint_member
+from nipo.features.members.services import appoint_member, lock_user_members
 from nipo.integrations.clock import get_now
 from nipo.models import DeletionRequest, Member
 from nipo.rules.enums import DeletionRequestState, OptOutReason, Role
@@ -46,11 +45,7 @@ def create_deletion_request(caller: Caller, payload: DeletionRequestCreate) -> D
 
 @bypass_row_policies()
 def request_account_deletion(caller: Caller) -> None:
-    # Concurrent transactions lock the schools in the same order, so they cannot deadlock.
-    statement = select(Member).filter_by(user_id=caller.user.id).order_by(Member.school_id)
-    for member in db.session.scalars(statement).all():
-        lock_school(member.school_id)
-        db.session.refresh(member)
+    for member in lock_user_members(caller.user.id):
         _open_deletion_request(member)
     delete_user_without_members(caller.user.id)
     purge_after_commit()
@@ -79,7 +74,7 @@ def _open_deletion_request(member: Member, request_id: UUID | None = None) -> De
     """End the member's access. Return their request, which is the existing one on a retry."""
     if member.active:
         deactivate_member(member)
-    if member.role == Role.PARENT:
+    if member.is_parent:
         insert_opt_outs(member.school_id, member.phones, OptOutReason.ACCESS_ENDED)
     existing_request = db.session.scalar(select(DeletionRequest).filter_by(member_id=member.id))
     return existing_request or insert_entity(

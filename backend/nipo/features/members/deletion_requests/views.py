@@ -30,8 +30,8 @@ def list_deletion_requests(query_data: DeletionRequestQuery) -> DeletionRequestP
 @open_write_transaction()
 def create_deletion_request(json_data: DeletionRequestCreate) -> DeletionRequestResponse:
     """End a member's access at once. The member, or an admin on their behalf, can ask."""
-    request = services.create_deletion_request(get_caller(), json_data)
-    return queries.build_deletion_request_responses([request])[0]
+    deletion_request = services.create_deletion_request(get_caller(), json_data)
+    return queries.build_deletion_request_responses([deletion_request])[0]
 
 
 @blueprint.patch("/deletion-requests/<uuid:request_id>")
@@ -42,5 +42,5 @@ def finish_deletion_request(
     request_id: UUID, json_data: DeletionRequestUpdate
 ) -> DeletionRequestResponse:
     """Erase the member's personal data, and the account with its last membership."""
-    request = services.finish_deletion_request(get_caller(), request_id, json_data)
-    return queries.build_deletion_request_responses([request])[0]
+    deletion_request = services.finish_deletion_request(get_caller(), request_id, json_data)
+    return queries.build_deletion_request_responses([deletion_request])[0]

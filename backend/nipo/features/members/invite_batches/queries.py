@@ -53,11 +53,13 @@ def plan_invite_batch(scope: InviteBatchScope) -> InviteBatch:
             .order_by(Invite.expires_at)
         )
     }
-    texted_ids = [
+    sms_recipient_ids = [
         member.id for member in members if member.id in invites and invites[member.id].sms_link
     ]
     recent_ids = {
-        member_id for member_id, sms in fetch_latest_sms(texted_ids).items() if _is_recent_sms(sms)
+        member_id
+        for member_id, sms in fetch_latest_sms(sms_recipient_ids).items()
+        if _is_recent_sms(sms)
     }
     has_sms_gateway = is_channel_configured(NotificationChannel.SMS)
     sms_members = [

@@ -10,6 +10,7 @@ from nipo.database.pagination import fetch_page
 from nipo.database.session import db
 from nipo.features.members.invites.schemas import InvitePage, InviteQuery, InviteResponse
 from nipo.features.members.parent_links.queries import SELECT_LINKED_PUPILS, fetch_linked_pupils
+from nipo.features.members.queries import fetch_member_names
 from nipo.features.members.schemas import LinkedPupilResponse
 from nipo.integrations.clock import get_now
 from nipo.models import Invite, Member, Notification, Pupil
@@ -38,10 +39,7 @@ def list_invites(caller: Caller, query: InviteQuery) -> InvitePage:
 
 def build_invite_responses(invites: Sequence[Invite]) -> list[InviteResponse]:
     member_ids = [invite.member_id for invite in invites if invite.member_id]
-    rows = db.session.execute(
-        select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
-    )
-    member_names = {row.id: row.display_name for row in rows}
+    member_names = fetch_member_names(member_ids)
     pupils_by_owner_id = fetch_linked_pupils(member_ids)
     pupil_ids = [invite.pupil_id for invite in invites if invite.pupil_id]
     for pupil in db.session.execute(SELECT_LINKED_PUPILS.where(Pupil.id.in_(pupil_ids))):
@@ -50,14 +48,8 @@ def build_invite_responses(invites: Sequence[Invite]) -> list[InviteResponse]:
         member_id: sms.delivery_state for member_id, sms in fetch_latest_sms(member_ids).items()
     }
     return [
-        InviteResponse(
-            id=invite.id,
-            code=invite.code,
-            school_id=invite.school_id,
-            role=invite.role,
-            expires_at=invite.expires_at,
-            used_by=invite.used_by,
-            member_id=invite.member_id,
+        InviteResponse.from_entity(
+            invite,
             display_name=member_names.get(invite.member_id),
             pupils=pupils_by_owner_id[invite.member_id or invite.pupil_id or invite.id],
             sms_state=sms_states.get(invite.member_id)

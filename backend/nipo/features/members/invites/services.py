@@ -7,7 +7,7 @@ from nipo.access.caller import Caller
 from nipo.access.entities import find_created_entity, get_entity
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db, insert_entity
+from nipo.database.session import db, has_row, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
 from nipo.features.members.invites.queries import build_redeemable_condition
 from nipo.features.members.invites.rules import (
@@ -25,7 +25,6 @@ from nipo.features.members.services import require_no_deletion_request
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Conversation, Excuse, Invite, Member, Message, Notification, School
-from nipo.rules.enums import Role
 from nipo.rules.phones import validate_optional_phone
 
 
@@ -104,7 +103,7 @@ def _resolve_bound_member(invite: Invite) -> Member | None:
 @bypass_row_policies()
 def _generate_unique_code() -> str:
     code = generate_invite_code()
-    while db.session.scalar(select(Invite.id).filter_by(code=code)):
+    while has_row(Invite.code == code):
         code = generate_invite_code()
     return code
 
@@ -135,15 +134,14 @@ def _lock_invite(caller: Caller, code: str) -> Invite:
 def _extend_membership(member: Member, bound_member: Member | None) -> None:
     """Apply an invite for a role that the user already has, or had, in the school."""
     require_no_deletion_request(member)
-    is_parent = member.role == Role.PARENT
-    if bound_member is not None and not is_parent:
+    if bound_member is not None and not member.is_parent:
         # Merging two teachers could give one of them overlapping slots.
         code = "already_member" if member.active else "membership_revoked"
         raise ConflictError(code, f"the user has member_id={member.id}", field="code")
     if bound_member is None and member.active:
         raise ConflictError("already_member", f"the user has member_id={member.id}", field="code")
 
-    if is_parent and not member.active:
+    if member.is_parent and not member.active:
         # The invite grants only its own pupils, not those linked before the revocation.
         replace_parent_links(member, [])
     restore_member(member)
@@ -174,8 +172,8 @@ def _delete_unclaimed_parent(member_id: UUID) -> None:
     """A parent who was added only to be invited would otherwise keep receiving SMS."""
     db.session.execute(
         delete(Member)
-        .filter_by(id=member_id, role=Role.PARENT, user_id=None, is_sms_contact=False)
+        .filter_by(id=member_id, user_id=None, is_sms_contact=False)
         .where(~exists().where(Invite.member_id == member_id, build_redeemable_condition()))
-        .where(~exists().where(Message.author_member_id == member_id))
+        .where(Member.is_parent, ~exists().where(Message.author_member_id == member_id))
         .where(~exists().where(Excuse.author_member_id == member_id))
     )

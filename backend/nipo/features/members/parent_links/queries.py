@@ -12,6 +12,7 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.members.schemas import LinkedPupilResponse, ParentContactResponse, SiblingPage
 from nipo.models import ClassGroup, Member, ParentLink, Pupil
+from nipo.rules.grouping import group_by_key
 
 SELECT_LINKED_PUPILS = select(
     Pupil.id,
@@ -32,10 +33,9 @@ def fetch_linked_pupils(
         .where(ParentLink.parent_member_id.in_(member_ids))
         .order_by(Pupil.sort_key)
     )
-    pupils = defaultdict(list)
-    for row in rows:
-        pupils[row.parent_member_id].append(LinkedPupilResponse.model_validate(row))
-    return pupils
+    return group_by_key(
+        (row.parent_member_id, LinkedPupilResponse.model_validate(row)) for row in rows
+    )
 
 
 def list_linked_pupil_ids(member: Member) -> set[UUID]:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
-from nipo.access.entities import get_entity
+from nipo.access.entities import get_entities
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
@@ -12,19 +12,17 @@ from nipo.features.members.parent_links.queries import list_linked_pupil_ids
 from nipo.features.notifications.conversations.queries import find_conversation
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Conversation, Excuse, Member, Message, ParentLink, Pupil
-from nipo.rules.enums import Role
 
 
 def replace_parent_links(member: Member, pupil_ids: Collection[UUID]) -> None:
-    if member.role != Role.PARENT:
+    if not member.is_parent:
         message = f"member_id={member.id} has role={member.role}; only a parent has linked pupils"
         raise InvalidInputError("member_not_parent", message, field="pupil_ids")
 
     previous_ids = list_linked_pupil_ids(member)
-    for pupil_id in set(pupil_ids) - previous_ids:
-        get_entity(Pupil, pupil_id, school_id=member.school_id)
+    for pupil in get_entities(Pupil, set(pupil_ids) - previous_ids, school_id=member.school_id):
         db.session.add(
-            ParentLink(school_id=member.school_id, parent_member_id=member.id, pupil_id=pupil_id)
+            ParentLink(school_id=member.school_id, parent_member_id=member.id, pupil_id=pupil.id)
         )
     # Published while the removed links exist, so that the parent's app drops those pupils.
     publish_change(

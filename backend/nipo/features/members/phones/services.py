@@ -3,13 +3,13 @@
 from collections.abc import Mapping, Set
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import ColumnElement, and_, delete, exists, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, has_row
 from nipo.features.members.parent_links.queries import list_linked_pupil_ids
 from nipo.models import Invite, Member, Pupil, SmsOptOut
-from nipo.rules.enums import OptOutReason, Role
+from nipo.rules.enums import OptOutReason
 
 
 def change_phone(member: Member, phone: str | None) -> None:
@@ -57,7 +57,7 @@ def list_opted_out_phones(school_id: UUID) -> set[str]:
 @bypass_row_policies()
 def set_sms_enabled(member: Member, *, is_enabled: bool) -> None:
     member.sms_enabled = is_enabled
-    if member.phone is None or member.role != Role.PARENT:
+    if member.phone is None or not member.is_parent:
         return
     _delete_opt_outs(member.school_id, SmsOptOut.phone == member.phone)
     if not is_enabled:
@@ -91,12 +91,14 @@ def erase_unused_opt_outs(school_id: UUID, phones: Set[str]) -> None:
 
 
 def filter_active_parent_phones(school_id: UUID, phones: Set[str]) -> set[str]:
-    statement = select(Member.phone).filter_by(school_id=school_id, role=Role.PARENT, active=True)
-    return set(filter(None, db.session.scalars(statement.where(Member.phone.in_(phones)))))
+    statement = select(Member.phone).where(
+        Member.active, _build_parent_condition(school_id, phones)
+    )
+    return set(filter(None, db.session.scalars(statement)))
 
 
 def _has_own_opt_out(member: Member) -> bool:
-    if member.phone is None or member.role != Role.PARENT:
+    if member.phone is None or not member.is_parent:
         return not member.sms_enabled
     return member.user_id is not None and has_row(
         SmsOptOut.school_id == member.school_id,
@@ -106,10 +108,9 @@ def _has_own_opt_out(member: Member) -> bool:
 
 
 def _is_confirmed_phone(member: Member) -> bool:
-    statement = select(Pupil.id).where(
+    return member.user_id is not None or has_row(
         Pupil.id.in_(list_linked_pupil_ids(member)), Pupil.parent_phone == member.phone
     )
-    return member.user_id is not None or db.session.scalar(statement) is not None
 
 
 def _delete_opt_outs(school_id: UUID, *conditions: ColumnElement[bool]) -> None:
@@ -123,9 +124,9 @@ def _delete_opt_outs(school_id: UUID, *conditions: ColumnElement[bool]) -> None:
 
 
 def _update_parents(school_id: UUID, phones: Set[str], *, sms_enabled: bool) -> None:
-    db.session.execute(
-        update(Member)
-        .filter_by(school_id=school_id, role=Role.PARENT)
-        .where(Member.phone.in_(phones))
-        .values(sms_enabled=sms_enabled)
-    )
+    statement = update(Member).where(_build_parent_condition(school_id, phones))
+    db.session.execute(statement.values(sms_enabled=sms_enabled))
+
+
+def _build_parent_condition(school_id: UUID, phones: Set[str]) -> ColumnElement[bool]:
+    return and_(Member.school_id == school_id, Member.is_parent, Member.phone.in_(phones))

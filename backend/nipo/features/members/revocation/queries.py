@@ -13,7 +13,6 @@ from nipo.errors import ConflictError
 from nipo.features.members.queries import build_member_responses
 from nipo.features.members.schemas import MemberRelation, RelatedMemberPage, RelatedMemberResponse
 from nipo.models import Member
-from nipo.rules.enums import Role
 
 
 def list_related_members(caller: Caller, member_id: UUID) -> RelatedMemberPage:
@@ -54,9 +53,7 @@ def _fetch_relations(member: Member) -> dict[Member, MemberRelation]:
         else [member]
     )
     phones = {phone for membership in memberships for phone in membership.phones}
-    parents = db.session.scalars(
-        statement.where(Member.role == Role.PARENT, _build_phone_condition(phones))
-    )
+    parents = db.session.scalars(statement.where(Member.is_parent, _build_phone_condition(phones)))
     relations = dict.fromkeys(parents, MemberRelation.SAME_PHONE)
     relations |= dict.fromkeys(memberships, MemberRelation.SAME_ACCOUNT)
     return {other: relation for other, relation in relations.items() if other.id != member.id}

@@ -1,6 +1,5 @@
 """Pupils whose alerts reach nobody, and the SMS-only parents that their parent_phone can give."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
@@ -27,21 +26,18 @@ from nipo.features.members.sms_parents.schemas import (
 from nipo.features.notifications.queries import build_channel_expression
 from nipo.features.notifications.sms.queries import HAS_FAILING_PHONE
 from nipo.models import ClassGroup, Member, ParentLink, Pupil, SmsOptOut
-from nipo.rules.enums import NotificationChannel, OptOutReason, Role
+from nipo.rules.enums import NotificationChannel, OptOutReason
+from nipo.rules.grouping import group_by_key
 
 
 @dataclass
 class PhoneGroup:
-    """The pupils to link who have one phone, and the parents who already have it."""
+    """The pupils to link who have one phone."""
 
     phone: str
     pupils: list[LinkedPupilResponse] = field(default_factory=list)
-    parents: list[Member] = field(default_factory=list)
-
-    @property
-    def parent(self) -> Member | None:
-        """The parent whom a confirmed group joins."""
-        return self.parents[0] if self.parents else None
+    # A parent who already has the phone, and whom a confirmed group joins.
+    parent: Member | None = None
 
 
 def list_phone_groups(scope: SmsParentScope) -> list[PhoneGroup]:
@@ -61,12 +57,12 @@ def list_phone_groups(scope: SmsParentScope) -> list[PhoneGroup]:
 
     parents = db.session.scalars(
         select(Member)
-        .filter_by(school_id=scope.school_id, role=Role.PARENT, active=True)
-        .where(Member.phone.in_(groups))
+        .filter_by(school_id=scope.school_id, active=True)
+        .where(Member.is_parent, Member.phone.in_(groups))
         .order_by(Member.user_id.is_(None), Member.display_name.is_(None), Member.id)
     )
     for parent in parents:
-        groups[parent.phone].parents.append(parent)
+        groups[parent.phone].parent = groups[parent.phone].parent or parent
     return list(groups.values())
 
 
@@ -162,9 +158,5 @@ def fetch_sms_parent_links(pupil_ids: Collection[UUID]) -> dict[Member, list[UUI
         .join(ParentLink, ParentLink.parent_member_id == Member.id)
         .where(Member.id.in_(parent_ids), Member.active)
     )
-    pupil_ids_by_parent = defaultdict(list)
-    for parent, pupil_id in links:
-        # With `user_id IS NULL` in the statement, SQLite scans every school's SMS-only parents.
-        if parent.user_id is None:
-            pupil_ids_by_parent[parent].append(pupil_id)
-    return pupil_ids_by_parent
+    # With `user_id IS NULL` in the statement, SQLite scans every school's SMS-only parents.
+    return group_by_key((parent, pupil_id) for parent, pupil_id in links if parent.user_id is None)

@@ -9,6 +9,7 @@ from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
 from nipo.features.members.supervisors.schemas import SupervisorResponse
 from nipo.models import ClassGroup, Member
+from nipo.rules.grouping import group_by_key
 
 
 def fetch_supervisors(class_ids: Collection[UUID]) -> defaultdict[UUID, list[SupervisorResponse]]:
@@ -19,10 +20,7 @@ def fetch_supervisors(class_ids: Collection[UUID]) -> defaultdict[UUID, list[Sup
         .where(supervised_class.c.class_id.in_(class_ids))
         .order_by(supervised_class.c.position)
     )
-    supervisors = defaultdict(list)
-    for row in rows:
-        supervisors[row.class_id].append(SupervisorResponse.model_validate(row))
-    return supervisors
+    return group_by_key((row.class_id, SupervisorResponse.model_validate(row)) for row in rows)
 
 
 def has_supervisor(class_id: UUID) -> bool:
@@ -37,7 +35,4 @@ def fetch_supervised_class_ids(caller: Caller) -> defaultdict[UUID, list[UUID]]:
         .where(supervised_class.c.member_id.in_(caller.supervisor_member_ids))
         .order_by(ClassGroup.sort_key, ClassGroup.id)
     )
-    class_ids = defaultdict(list)
-    for member_id, class_id in rows:
-        class_ids[member_id].append(class_id)
-    return class_ids
+    return group_by_key(rows)

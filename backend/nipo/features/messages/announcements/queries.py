@@ -111,7 +111,7 @@ def list_announcements(caller: Caller, query: AnnouncementQuery) -> Announcement
     return AnnouncementPage(items=items, next_cursor=next_cursor)
 
 
-def fetch_announcement(caller: Caller, announcement_id: UUID) -> AnnouncementResponse:
+def get_announcement(caller: Caller, announcement_id: UUID) -> AnnouncementResponse:
     return _fetch_announcements(caller, [get_entity(Announcement, announcement_id).id])[0]
 
 

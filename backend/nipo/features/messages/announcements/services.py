@@ -18,11 +18,11 @@ from nipo.features.messages.announcements.schemas import (
     AnnouncementCreate,
     AnnouncementResultResponse,
 )
-from nipo.features.notifications.conversations.queries import list_admins
+from nipo.features.notifications.queries import list_admin_ids
 from nipo.features.notifications.sms.queries import fetch_sms_quota
 from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.features.notifications.sms.services import reserve_sms_segments
-from nipo.features.notifications.texts.queries import build_written_content
+from nipo.features.notifications.texts.rules import build_written_content
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change_to_members
 from nipo.integrations.notifier import is_channel_configured
@@ -68,8 +68,8 @@ def _send_announcement(caller: Caller, author: Member, payload: AnnouncementCrea
     )
     addressees = list_addressees(author, payload, allows_sms=allows_sms)
     plan = plan_announcement(addressees)
-    sms_body = build_written_content(author.school, payload.body).sms_body
-    segments_per_sms = count_sms_segments(sms_body or "")
+    content = build_written_content(author.school.name, author.school.local_phone, payload.body)
+    segments_per_sms = count_sms_segments(content.sms_body or "")
     announcement = Announcement(
         **payload.model_dump(include={"id", "school_id", "audience", "body"}),
         author_member_id=author.id,
@@ -105,7 +105,7 @@ def _insert_recipients(announcement: Announcement, member_ids: Sequence[UUID]) -
             insert(AnnouncementRecipient),
             [key | {"member_id": member_id} for member_id in member_ids],
         )
-    admin_ids = [admin.id for admin in list_admins(announcement.school_id)]
+    admin_ids = list_admin_ids(announcement.school_id)
     publish_change_to_members(announcement.school_id, Topic.MESSAGES, [*member_ids, *admin_ids])
 
 

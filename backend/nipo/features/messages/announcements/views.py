@@ -42,7 +42,7 @@ def create_announcement(json_data: AnnouncementCreate) -> tuple[AnnouncementResu
 @blueprint.get("/announcements/<uuid:announcement_id>")
 @blueprint.output(AnnouncementResponse)
 def get_announcement(announcement_id: UUID) -> AnnouncementResponse:
-    return queries.fetch_announcement(get_caller(), announcement_id)
+    return queries.get_announcement(get_caller(), announcement_id)
 
 
 @blueprint.put("/announcements/<uuid:announcement_id>/read-marker")

@@ -9,7 +9,7 @@ from nipo.database.session import db
 from nipo.features.messages.recipients.queries import Parties
 from nipo.features.notifications.conversations.queries import list_teachers
 from nipo.models import Conversation, Member, Message, Notification, ParentLink, Pupil, School
-from nipo.rules.enums import NotificationState, ReportStatus, Role
+from nipo.rules.enums import NotificationState, ReportStatus
 
 
 def find_last_sms(phone: str) -> Notification | None:
@@ -31,8 +31,8 @@ def list_parents_by_phone(phone: str, school_id: UUID | None = None) -> Sequence
     school_ids = [school_id] if school_id else select(School.id)
     return db.session.scalars(
         select(Member)
-        .filter_by(role=Role.PARENT, phone=phone, active=True)
-        .where(Member.school_id.in_(school_ids))
+        .filter_by(phone=phone, active=True)
+        .where(Member.is_parent, Member.school_id.in_(school_ids))
         .execution_options(populate_existing=True)
     ).all()
 

@@ -94,15 +94,10 @@ def fetch_message_details(message_ids: Collection[UUID]) -> list[MessageResponse
     """Return the messages, newest first. The caller may read each of message_ids."""
     rows = db.session.execute(_SELECT_MESSAGE_DETAILS.where(Message.id.in_(message_ids)))
     return [
-        MessageResponse(
-            id=message.id,
-            conversation_id=message.conversation_id,
-            source=message.source,
+        MessageResponse.from_entity(
+            message,
             kind=notification.kind if notification else NotificationKind.MESSAGE,
-            author_member_id=message.author_member_id,
             author_name=author_name,
-            body=message.body,
-            created_at=message.created_at,
             delivery_state=notification.delivery_state if notification else DeliveryState.SENT,
             channel=notification.channel if notification else None,
             not_sent_reason=notification.not_sent_reason if notification else None,

@@ -24,7 +24,8 @@ from nipo.features.notifications.conversations.queries import (
     list_teachers,
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
-from nipo.models import ClassGroup, Conversation, Member, Pupil, School, User
+from nipo.features.notifications.texts.queries import get_member_language
+from nipo.models import ClassGroup, Conversation, Member, Pupil
 
 
 @dataclass(frozen=True)
@@ -91,11 +92,10 @@ def fetch_party_details(
             if teacher_member_id
             else list_supervisors(pupil)
         )
-        user_language = db.session.scalar(select(User.language).filter_by(id=parent.user_id))
         return PartyDetailsResponse(
             staff_reader_names=[reader.display_name for reader in readers if reader.display_name],
             parent_phone=parent.phone if can_call else None,
-            parent_language=user_language or db.session.get_one(School, pupil.school_id).language,
+            parent_language=get_member_language(parent.id),
         )
 
 

@@ -3,13 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import SQLColumnExpression, select
 
 from nipo.database.scopes import supervised_class, teacher_class
 from nipo.database.session import db
 from nipo.models import Conversation, Member, ParentLink, Pupil
 from nipo.models.members import IS_ACTIVE_ADMIN
-from nipo.rules.enums import Role
 
 
 def find_conversation(
@@ -35,17 +34,13 @@ def list_teachers(pupil: Pupil) -> Sequence[Member]:
     return _list_active_members(
         Member.user_id.in_(user_ids),
         Member.school_id == pupil.school_id,
-        Member.role == Role.TEACHER,
+        Member.is_teacher,
     )
 
 
 def list_supervisors(pupil: Pupil) -> Sequence[Member]:
     member_ids = select(supervised_class.c.member_id).filter_by(class_id=pupil.class_id)
     return _list_active_members(Member.id.in_(member_ids))
-
-
-def list_admins(school_id: UUID) -> Sequence[Member]:
-    return _list_active_members(Member.school_id == school_id, IS_ACTIVE_ADMIN)
 
 
 def list_staff_ids(conversation: Conversation, *, is_confidential: bool = False) -> list[UUID]:
@@ -55,15 +50,16 @@ def list_staff_ids(conversation: Conversation, *, is_confidential: bool = False)
     pupil = db.session.get_one(Pupil, conversation.pupil_id)
     parent = db.session.get_one(Member, conversation.parent_member_id)
     supervisors = [] if is_confidential else list_supervisors(pupil)
+    admins = _list_active_members(Member.school_id == pupil.school_id, IS_ACTIVE_ADMIN)
     member_ids_by_user_id = {
         member.user_id: member.id
-        for member in (*supervisors, *list_admins(pupil.school_id))
+        for member in (*supervisors, *admins)
         if member.user_id not in (None, parent.user_id)
     }
     return list(member_ids_by_user_id.values())
 
 
-def _list_active_members(*conditions: ColumnElement[bool]) -> Sequence[Member]:
+def _list_active_members(*conditions: SQLColumnExpression[bool]) -> Sequence[Member]:
     return db.session.scalars(
         select(Member).where(Member.active, *conditions).order_by(Member.sort_key, Member.id)
     ).all()

@@ -5,11 +5,8 @@ from uuid import UUID
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import insert_entity
-from nipo.features.notifications.conversations.queries import (
-    find_conversation,
-    list_admins,
-    list_staff_ids,
-)
+from nipo.features.notifications.conversations.queries import find_conversation, list_staff_ids
+from nipo.features.notifications.queries import list_admin_ids
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change_to_members
 from nipo.models import Conversation, Message, Pupil
@@ -39,7 +36,6 @@ def append_message(
     message.created_at = conversation.last_message_at
     insert_entity(message)
 
-    admin_ids = [admin.id for admin in list_admins(pupil.school_id)]
-    reader_ids = {parent_member_id, *admin_ids, *list_staff_ids(conversation)}
+    reader_ids = {parent_member_id, *list_admin_ids(pupil.school_id), *list_staff_ids(conversation)}
     publish_change_to_members(pupil.school_id, Topic.MESSAGES, reader_ids)
     return conversation

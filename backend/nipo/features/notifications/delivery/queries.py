@@ -47,8 +47,8 @@ def plan_delivery(
     if notification.is_push_abandoned:
         return sms if has_fallback else NotSentReason.DELIVERY_FAILED
     # An SMS attempt can have reached the phone, so a token that is registered later is not used.
-    is_push_over = notification.phone or notification.attempt_count >= MAX_PUSH_ATTEMPT_COUNT
-    if has_fallback and is_push_over:
+    is_push_exhausted = notification.phone or notification.attempt_count >= MAX_PUSH_ATTEMPT_COUNT
+    if has_fallback and is_push_exhausted:
         return sms
     return _plan_pushes(notification, content, member) or sms
 

@@ -5,7 +5,7 @@ from datetime import date
 from nipo.database.session import db, has_row
 from nipo.features.notifications.families.rules import FAMILY_KINDS
 from nipo.features.notifications.texts.queries import (
-    get_recipient_language,
+    get_member_language,
     list_reported_alerts,
     list_unexcused_dates,
 )
@@ -13,11 +13,10 @@ from nipo.features.notifications.texts.rules import (
     NotificationContent,
     TextKind,
     build_family_content,
-    select_text_kind,
+    choose_text_kind,
 )
 from nipo.models import IS_OPEN_CASE, Case, Notification, Pupil, School
 from nipo.rules.enums import NotificationKind, NotificationState
-from nipo.rules.phones import format_local_phone
 
 
 def find_family_content(notification: Notification) -> NotificationContent | None:
@@ -31,16 +30,16 @@ def find_family_content(notification: Notification) -> NotificationContent | Non
         return None
 
     school = db.session.get_one(School, notification.school_id)
-    text_kind = select_text_kind([alert.kind for alert in alerts], has_case=is_reminder)
+    text_kind = choose_text_kind([alert.kind for alert in alerts], has_case=is_reminder)
     dates = list_unexcused_dates(school, pupil.id, notification, text_kind)
     if not dates or _has_reported_date(notification, max(dates), text_kind):
         return None
     return build_family_content(
         text_kind,
-        get_recipient_language(school, notification),
+        get_member_language(notification.recipient_member_id),
         roll_mode=school.roll_mode,
         school_name=school.name,
-        school_phone=school.phone and format_local_phone(school.phone, school.country),
+        school_phone=school.local_phone,
         first_name=pupil.first_name,
         absence_dates=dates,
     )

@@ -13,6 +13,7 @@ from nipo.features.notifications.families.rules import FAMILY_KINDS, AbsenceRepo
 from nipo.features.notifications.services import enqueue_notifications, link_alerts
 from nipo.models import AlertNotification, Member, Notification, ParentLink
 from nipo.rules.enums import NotificationKind, NotificationState, NotSentReason
+from nipo.rules.grouping import group_by_key
 
 
 @bypass_row_policies()
@@ -64,10 +65,8 @@ def _fetch_earlier_messages(
         Notification.kind.in_(FAMILY_KINDS),
         (Notification.state == NotificationState.PENDING) | (has_reached_phone & is_recent),
     )
-    messages = defaultdict(list)
-    for message in db.session.scalars(statement):
-        messages[message.pupil_id, message.recipient_member_id].append(message)
-    return messages
+    messages = db.session.scalars(statement)
+    return group_by_key(((item.pupil_id, item.recipient_member_id), item) for item in messages)
 
 
 def _find_covering_message(

@@ -1,8 +1,7 @@
 """A school's SMS usage, and the numbers that its SMS do not reach."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time
-from zoneinfo import ZoneInfo
+from datetime import date
 
 from sqlalchemy import and_, func, select
 
@@ -15,12 +14,14 @@ from nipo.features.notifications.sms.rules import (
     calculate_written_sms_limit,
     is_near_sms_limit,
 )
-from nipo.features.notifications.sms.schemas import SmsUsageQuery, SmsUsageResponse
-from nipo.features.notifications.texts.queries import get_recipient_language
+from nipo.features.notifications.sms.schemas import SmsUsageResponse
+from nipo.features.notifications.texts.queries import get_member_language
 from nipo.features.notifications.texts.rules import NotificationContent
 from nipo.integrations.clock import get_today
 from nipo.models import Member, Notification, Pupil, School, SmsUsage
 from nipo.rules.enums import Language, NotSentReason, ReportStatus
+from nipo.rules.periods import get_day_start
+from nipo.schemas.base import SchoolQuery
 
 # A number is failing when this many of its latest delivery reports are all failures.
 FAILING_REPORT_COUNT = 2
@@ -79,17 +80,16 @@ def fetch_sms_quota(school: School) -> SmsQuota:
     return SmsQuota(month_start, usage.segment_count if usage else 0, limit)
 
 
-def fetch_sms_usage(caller: Caller, query: SmsUsageQuery) -> SmsUsageResponse:
+def get_sms_usage(caller: Caller, query: SchoolQuery) -> SmsUsageResponse:
     school = caller.require_member(query.school_id, Permission.READ_DELIVERIES).school
     quota = fetch_sms_quota(school)
-    month_start_time = datetime.combine(quota.month_start, time.min, ZoneInfo(school.timezone))
     delivered_count, failed_count = db.session.execute(
         select(
             func.count().filter(Notification.report_status == ReportStatus.DELIVERED),
             func.count().filter(Notification.not_sent_reason == NotSentReason.DELIVERY_FAILED),
         ).where(
             Notification.school_id == school.id,
-            Notification.created_at >= month_start_time,
+            Notification.created_at >= get_day_start(quota.month_start, school.timezone),
             Notification.phone.is_not(None),
         )
     ).one()
@@ -98,11 +98,8 @@ def fetch_sms_usage(caller: Caller, query: SmsUsageQuery) -> SmsUsageResponse:
             Member.school_id == school.id, Member.active, HAS_FAILING_PHONE
         )
     ).one()
-    return SmsUsageResponse(
-        month_start=quota.month_start,
-        segment_count=quota.segment_count,
-        monthly_limit=quota.monthly_limit,
-        written_limit=quota.written_limit,
+    return SmsUsageResponse.from_entity(
+        quota,
         is_near_limit=is_near_sms_limit(quota.segment_count, quota.monthly_limit),
         delivered_count=delivered_count,
         failed_count=failed_count,
@@ -113,7 +110,7 @@ def fetch_sms_usage(caller: Caller, query: SmsUsageQuery) -> SmsUsageResponse:
 def build_limit_warning(notification: Notification) -> NotificationContent:
     school = db.session.get_one(School, notification.school_id)
     quota = fetch_sms_quota(school)
-    body = _WARNING_TEMPLATES[get_recipient_language(school, notification)].format(
+    body = _WARNING_TEMPLATES[get_member_language(notification.recipient_member_id)].format(
         used=quota.segment_count, limit=quota.monthly_limit, written_limit=quota.written_limit
     )
     return NotificationContent(school.name, body, sms_body=None)

@@ -1,13 +1,8 @@
 from datetime import date
-from uuid import UUID
 
 from pydantic import Field
 
-from nipo.schemas.base import RequestModel, ResponseModel
-
-
-class SmsUsageQuery(RequestModel):
-    school_id: UUID
+from nipo.schemas.base import ResponseModel
 
 
 class SmsUsageResponse(ResponseModel):

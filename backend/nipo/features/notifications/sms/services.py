@@ -1,15 +1,14 @@
 """A school's monthly SMS limit. Callers hold the school's lock and bypass row policies."""
 
-from zoneinfo import ZoneInfo
-
 from nipo.database.session import db
 from nipo.errors import ConflictError
-from nipo.features.notifications.conversations.queries import list_admins
+from nipo.features.notifications.queries import list_admin_ids
 from nipo.features.notifications.services import enqueue_notifications
 from nipo.features.notifications.sms.queries import fetch_sms_quota
 from nipo.features.notifications.sms.rules import is_near_sms_limit
 from nipo.models import Notification, School, SmsUsage
 from nipo.rules.enums import NotificationKind
+from nipo.rules.periods import get_local_date
 
 
 class SmsLimitError(ConflictError):
@@ -41,7 +40,7 @@ def release_sms_segments(notification: Notification) -> None:
     if notification.sms_segment_count == 0 or notification.phone is not None:
         return
     school = db.session.get_one(School, notification.school_id)
-    creation_date = notification.created_at.astimezone(ZoneInfo(school.timezone)).date()
+    creation_date = get_local_date(notification.created_at, school.timezone)
     if usage := db.session.get(SmsUsage, (school.id, creation_date.replace(day=1))):
         usage.segment_count = max(0, usage.segment_count - notification.sms_segment_count)
     notification.sms_segment_count = 0
@@ -51,7 +50,7 @@ def _warn_admins(school: School) -> None:
     kind = NotificationKind.SMS_LIMIT_WARNING
     enqueue_notifications(
         [
-            Notification(school_id=school.id, kind=kind, recipient_member_id=admin.id)
-            for admin in list_admins(school.id)
+            Notification(school_id=school.id, kind=kind, recipient_member_id=admin_id)
+            for admin_id in list_admin_ids(school.id)
         ]
     )

@@ -1,6 +1,5 @@
 """The recipients, content and timing of a staff summary. Callers bypass row policies."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -11,15 +10,15 @@ from sqlalchemy.orm import aliased
 from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.session import db, has_row
 from nipo.features.notifications.texts.queries import (
-    get_recipient_language,
+    get_member_language,
     list_reported_alerts,
     list_unexcused_dates,
 )
 from nipo.features.notifications.texts.rules import (
     NotificationContent,
+    choose_text_kind,
     describe_absences,
     describe_counts,
-    select_text_kind,
 )
 from nipo.integrations.clock import get_now
 from nipo.models import (
@@ -34,6 +33,7 @@ from nipo.models import (
     School,
 )
 from nipo.rules.enums import CaseTrigger, NotificationKind, NotificationState
+from nipo.rules.grouping import group_by_key
 
 SUMMARY_INTERVAL = timedelta(minutes=30)
 
@@ -60,7 +60,7 @@ _IS_RECIPIENT_FOR_PUPIL = and_(
 
 def fetch_pupil_ids_by_recipient_id(
     school_id: UUID, pupil_ids: Collection[UUID]
-) -> dict[UUID, set[UUID]]:
+) -> dict[UUID, list[UUID]]:
     # Most of a school's members are parents, whom this condition keeps out of the join.
     staff_ids = (
         select(Member.id)
@@ -73,10 +73,7 @@ def fetch_pupil_ids_by_recipient_id(
         .join_from(Pupil, Member, _IS_RECIPIENT_FOR_PUPIL)
         .where(Pupil.id.in_(pupil_ids), Member.id.in_(staff_ids))
     )
-    recipient_pupil_ids = defaultdict(set)
-    for member_id, pupil_id in rows:
-        recipient_pupil_ids[member_id].add(pupil_id)
-    return recipient_pupil_ids
+    return group_by_key(rows)
 
 
 def find_summary_send_time(notification: Notification) -> datetime | None:
@@ -109,7 +106,7 @@ def find_summary_content(notification: Notification) -> NotificationContent | No
         return None
 
     school = db.session.get_one(School, notification.school_id)
-    language = get_recipient_language(school, notification)
+    language = get_member_language(notification.recipient_member_id)
     # A lock screen never names the pupil of a concern.
     if len(pupil_ids) != 1 or concern_pupil_ids:
         body = describe_counts(
@@ -122,7 +119,7 @@ def find_summary_content(notification: Notification) -> NotificationContent | No
 
     pupil = db.session.get_one(Pupil, pupil_ids.pop())
     alert_kinds = [alert.kind for alert in alerts if alert.pupil_id == pupil.id]
-    text_kind = select_text_kind(alert_kinds, has_case=bool(absent_pupil_ids))
+    text_kind = choose_text_kind(alert_kinds, has_case=bool(absent_pupil_ids))
     dates = list_unexcused_dates(school, pupil.id, notification, text_kind)
     body = describe_absences(text_kind, language, pupil.first_name, dates, school.roll_mode)
     return NotificationContent(

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
@@ -14,7 +13,7 @@ from nipo.features.notifications.texts.rules import (
     NotificationContent,
     TextKind,
     build_invite_sms,
-    format_written_content,
+    build_written_content,
 )
 from nipo.integrations.clock import get_now
 from nipo.models import (
@@ -33,8 +32,7 @@ from nipo.models import (
     User,
 )
 from nipo.rules.enums import Language, MessageSource, ResolutionReason
-from nipo.rules.periods import CASE_WINDOW_DAYS, get_window_range
-from nipo.rules.phones import format_local_phone
+from nipo.rules.periods import CASE_WINDOW_DAYS, get_local_date, get_window_range
 
 
 def list_reported_alerts(notification: Notification) -> Sequence[Alert]:
@@ -54,7 +52,7 @@ def list_unexcused_dates(
 ) -> Sequence[date]:
     """Return the dates in the window that ended on the day of the notification's creation."""
     window = get_window_range(
-        notification.created_at.astimezone(ZoneInfo(school.timezone)).date(),
+        get_local_date(notification.created_at, school.timezone),
         CASE_WINDOW_DAYS if text_kind == TextKind.CASE else school.alert_window_days,
     )
     end_date = notification.last_absence_date or date.max
@@ -67,29 +65,23 @@ def list_unexcused_dates(
     ).all()
 
 
-def get_recipient_language(school: School, notification: Notification) -> Language:
-    user_language = db.session.scalar(
-        select(User.language)
-        .join(Member, Member.user_id == User.id)
-        .where(Member.id == notification.recipient_member_id)
-    )
-    return user_language or school.language
-
-
-def build_written_content(
-    school: School, body: str, context: str | None = None
-) -> NotificationContent:
-    phone = school.phone and format_local_phone(school.phone, school.country)
-    return format_written_content(
-        body, school_name=school.name, school_phone=phone, context=context
-    )
+def get_member_language(member_id: UUID) -> Language:
+    """Return the language of the member's account, else that of their school."""
+    user_language, school_language = db.session.execute(
+        select(User.language, School.language)
+        .join_from(Member, School, School.id == Member.school_id)
+        .outerjoin(User, User.id == Member.user_id)
+        .where(Member.id == member_id)
+    ).one()
+    return user_language or school_language
 
 
 def build_message_content(notification: Notification) -> NotificationContent:
     school = db.session.get_one(School, notification.school_id)
     message = db.session.get_one(Message, notification.message_id)
     conversation = db.session.get_one(Conversation, message.conversation_id)
-    content = build_written_content(school, message.body, _build_context(conversation, message))
+    context = _build_context(conversation, message)
+    content = build_written_content(school.name, school.local_phone, message.body, context)
     return replace(content, push_data={"conversation_id": str(conversation.id)})
 
 
@@ -104,7 +96,7 @@ def _build_context(conversation: Conversation, message: Message) -> str:
 def build_announcement_content(notification: Notification) -> NotificationContent:
     school = db.session.get_one(School, notification.school_id)
     announcement = db.session.get_one(Announcement, notification.announcement_id)
-    content = build_written_content(school, announcement.body)
+    content = build_written_content(school.name, school.local_phone, announcement.body)
     return replace(
         content,
         sms_body=None if announcement.is_app_only else content.sms_body,

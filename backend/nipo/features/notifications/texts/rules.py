@@ -42,7 +42,7 @@ class _PluralForms(NamedTuple):
     one: str
     other: str
 
-    def select_form(self, item_count: int) -> str:
+    def choose_form(self, item_count: int) -> str:
         return self.one if item_count == 1 else self.other
 
 
@@ -121,7 +121,7 @@ _INVITE_TEMPLATES = {
 }
 
 
-def select_text_kind(alert_kinds: Collection[AlertKind], *, has_case: bool) -> TextKind:
+def choose_text_kind(alert_kinds: Collection[AlertKind], *, has_case: bool) -> TextKind:
     if has_case:
         return TextKind.CASE
     if AlertKind.REPEATED_ABSENCE in alert_kinds:
@@ -162,7 +162,7 @@ def describe_absences(
     if not absence_dates:
         return templates.no_unexcused_absence.format(first_name=first_name)
     dates = sorted(absence_dates)[-_MAX_DATE_COUNTS[text_kind] :]
-    date_phrase = templates.dates.select_form(len(dates)).format(_format_dates(dates, templates))
+    date_phrase = templates.dates.choose_form(len(dates)).format(_format_dates(dates, templates))
     template = templates.absences[text_kind]
     if roll_mode != RollMode.LESSON:
         template = templates.register_absences.get(text_kind, template)
@@ -178,7 +178,7 @@ def describe_counts(
         (templates.concerns, concern_pupil_count),
         (templates.alerted_pupils, alerted_pupil_count),
     )
-    return " ".join(forms.select_form(count).format(count) for forms, count in counts if count)
+    return " ".join(forms.choose_form(count).format(count) for forms, count in counts if count)
 
 
 def _format_dates(sorted_dates: list[date], templates: _Templates) -> str:
@@ -190,8 +190,8 @@ def _format_dates(sorted_dates: list[date], templates: _Templates) -> str:
     return format_list(items, locale=templates.locale)
 
 
-def format_written_content(
-    body: str, *, school_name: str, school_phone: str | None, context: str | None
+def build_written_content(
+    school_name: str, school_phone: str | None, body: str, context: str | None = None
 ) -> NotificationContent:
     """context names the pupil or the author, for a recipient who has several conversations."""
     push_body = f"{context}: {body}" if context else body

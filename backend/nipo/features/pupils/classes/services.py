@@ -1,13 +1,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 
 from nipo.access.authorization import authorize_write, load_for_write
 from nipo.access.caller import Caller
 from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
-from nipo.database.session import db, insert_entity
+from nipo.database.session import db, has_row, insert_entity
 from nipo.errors import ConflictError
 from nipo.features.cases.lifecycle.services import assign_class_cases
 from nipo.features.members.supervisors.schemas import SupervisorsUpdate
@@ -75,14 +75,10 @@ def archive_class(school: School, class_group: ClassGroup) -> Sequence[Timetable
 
 def delete_class(caller: Caller, class_id: UUID) -> None:
     class_group, _ = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
-    has_records = exists().where(
-        Roll.school_id == class_group.school_id,
-        Roll.class_id == class_id,
-        Roll.girls_record_count + Roll.boys_record_count > 0,
-    )
-    if db.session.scalar(select(has_records)):
+    has_records = Roll.girls_record_count + Roll.boys_record_count > 0
+    if has_row(Roll.school_id == class_group.school_id, Roll.class_id == class_id, has_records):
         raise ConflictError("class_has_records", f"class_id={class_id} has attendance records")
-    if db.session.scalar(select(exists().where(Pupil.class_id == class_id))):
+    if has_row(Pupil.class_id == class_id):
         message = f"class_id={class_id} has enrolled or withdrawn pupils"
         raise ConflictError("class_has_pupils", message)
     db.session.delete(class_group)

@@ -14,7 +14,7 @@ from nipo.features.pupils.classes.schemas import (
     ClassSummaryPage,
     ClassSummaryResponse,
 )
-from nipo.features.pupils.promotions import services as promotion_service
+from nipo.features.pupils.promotions import services as promotion_services
 from nipo.features.pupils.promotions.queries import get_promotion_status
 from nipo.features.pupils.promotions.schemas import (
     PromotionCreate,
@@ -75,7 +75,7 @@ def get_promotion(class_id: UUID) -> PromotionStatusResponse:
 @open_write_transaction()
 def promote_class(class_id: UUID, json_data: PromotionCreate) -> ClassSummaryResponse:
     """Move or withdraw every pupil for the new school year, and archive the class."""
-    promotion_service.promote_class(get_caller(), class_id, json_data)
+    promotion_services.promote_class(get_caller(), class_id, json_data)
     return queries.get_class_summary(get_caller(), class_id)
 
 
@@ -93,7 +93,7 @@ def replace_supervisors(class_id: UUID, json_data: SupervisorsUpdate) -> ClassSu
 @open_write_transaction()
 def undo_promotion(class_id: UUID) -> PromotionUndoResponse:
     """Restore the class, its pupils and its slots, unless one of their new classes has a roll."""
-    return promotion_service.undo_promotion(get_caller(), class_id)
+    return promotion_services.undo_promotion(get_caller(), class_id)
 
 
 @blueprint.delete("/classes/<uuid:class_id>")

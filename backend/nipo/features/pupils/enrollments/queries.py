@@ -2,8 +2,7 @@ from collections.abc import Collection, Sequence, Set
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, exists, func, or_, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, Row, and_, exists, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -14,6 +13,7 @@ from nipo.features.aggregates.queries import (
     RECORD_COUNT,
     build_pupil_record_condition,
 )
+from nipo.features.cases.withdrawals.queries import HAS_LATER_ENROLLMENT
 from nipo.features.pupils.enrollments.schemas import (
     ConflictingDayPage,
     ConflictingDayResponse,
@@ -22,19 +22,10 @@ from nipo.features.pupils.enrollments.schemas import (
 from nipo.features.timetable.lessons.queries import build_enrolled_condition
 from nipo.models import AttendanceRecord, ClassGroup, Enrollment, Pupil
 
-_later_enrollment = aliased(Enrollment)
-
 # Joins Pupil to one Enrollment. A pupil's enrollments have distinct start dates, and only the
 # latest can be open.
 IS_LATEST_ENROLLMENT = and_(
-    Enrollment.pupil_id == Pupil.id,
-    or_(
-        Enrollment.end_date.is_(None),
-        ~exists().where(
-            _later_enrollment.pupil_id == Enrollment.pupil_id,
-            _later_enrollment.start_date > func.coalesce(Enrollment.start_date, date.min),
-        ),
-    ),
+    Enrollment.pupil_id == Pupil.id, or_(Enrollment.end_date.is_(None), ~HAS_LATER_ENROLLMENT)
 )
 
 

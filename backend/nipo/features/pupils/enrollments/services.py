@@ -8,9 +8,7 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, select
-
-from nipo.database.session import db
+from nipo.database.session import db, has_row
 from nipo.errors import InvalidInputError
 from nipo.features.alerts.lifecycle.services import reopen_withdrawn_alerts
 from nipo.features.cases.withdrawals.services import restore_case
@@ -30,10 +28,8 @@ class ClassMove(NamedTuple):
 
 def get_default_start_date(class_group: ClassGroup, today: date) -> date | None:
     """Return None while the class has no roll, so that its first rolls can be backdated."""
-    has_roll = exists().where(
-        Roll.school_id == class_group.school_id, Roll.class_id == class_group.id
-    )
-    return today if db.session.scalar(select(has_roll)) else None
+    has_roll = has_row(Roll.school_id == class_group.school_id, Roll.class_id == class_group.id)
+    return today if has_roll else None
 
 
 def _validate_change_date(day: date, min_date: date | None, today: date, *, field: str) -> None:

@@ -44,6 +44,7 @@ from nipo.models import (
     TimetableSlot,
 )
 from nipo.rules.enums import ExcuseState
+from nipo.rules.grouping import group_by_key
 from nipo.rules.outcomes import HIGH_RISK_RATE_PCT
 from nipo.rules.periods import DateRange, get_month_range
 
@@ -107,10 +108,8 @@ def get_pupil_summary(
     caller: Caller, pupil_id: UUID, query: PupilSummaryQuery
 ) -> PupilAttendanceSummaryResponse:
     pupil = get_entity(Pupil, pupil_id, school_id=query.school_id)
-    return PupilAttendanceSummaryResponse(
-        term_record_count=pupil.term_record_count,
-        term_absent_count=pupil.term_absent_count,
-        consecutive_absent_day_count=pupil.consecutive_absent_day_count,
+    return PupilAttendanceSummaryResponse.from_entity(
+        pupil,
         open_alert_kinds=fetch_unresolved_alert_kinds([pupil.id])[pupil.id],
         high_risk_rate_pct=HIGH_RISK_RATE_PCT,
         can_create_excuse=has_pupil_permission(caller, Permission.SUBMIT_EXCUSE, pupil.id),
@@ -191,11 +190,10 @@ def _fetch_excuses_by_lesson(
     statement = _SELECT_COVERING_EXCUSES.where(
         Excuse.pupil_id == pupil_id, AttendanceRecord.date.between(dates.start_date, dates.end_date)
     )
-    excuses_by_lesson = defaultdict(list)
-    for row in db.session.execute(statement):
-        excuse = ExcuseSummaryResponse.model_validate(row)
-        excuses_by_lesson[row.record_date, row.record_slot_id].append(excuse)
-    return excuses_by_lesson
+    return group_by_key(
+        ((row.record_date, row.record_slot_id), ExcuseSummaryResponse.model_validate(row))
+        for row in db.session.execute(statement)
+    )
 
 
 def _find_displayed_note(excuses: Sequence[ExcuseSummaryResponse]) -> str | None:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
@@ -16,7 +16,10 @@ from nipo.errors import ConflictError
 from nipo.features.alerts.lifecycle.services import resolve_pupil_alerts
 from nipo.features.cases.withdrawals.services import close_withdrawn_cases
 from nipo.features.pupils.classes.services import archive_class, reject_duplicate_name
-from nipo.features.pupils.enrollments.queries import IS_LATEST_ENROLLMENT, list_class_enrollments
+from nipo.features.pupils.enrollments.queries import (
+    fetch_latest_enrollments,
+    list_class_enrollments,
+)
 from nipo.features.pupils.enrollments.services import (
     ClassMove,
     cancel_withdrawal,
@@ -33,7 +36,7 @@ from nipo.features.timetable.registers.services import sync_register_slots
 from nipo.features.timetable.slots.services import restore_slots
 from nipo.integrations.clock import get_today
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import ClassGroup, Enrollment, Promotion, Pupil, TimetableSlot
+from nipo.models import ClassGroup, Promotion, TimetableSlot
 from nipo.rules.enums import ExitReason
 
 
@@ -122,16 +125,14 @@ def _record_promotion(
     pupil_ids: list[UUID],
     ended_slots: Sequence[TimetableSlot],
 ) -> None:
-    enrollment_ids = db.session.scalars(
-        select(Enrollment.id).join(Pupil, IS_LATEST_ENROLLMENT).where(Pupil.id.in_(pupil_ids))
-    ).all()
+    enrollments = fetch_latest_enrollments(pupil_ids).values()
     db.session.execute(delete(Promotion).filter_by(class_id=class_group.id))
     db.session.add(
         Promotion(
             school_id=class_group.school_id,
             class_id=class_group.id,
             date=today,
-            enrollment_ids=[str(enrollment_id) for enrollment_id in enrollment_ids],
+            enrollment_ids=[str(enrollment.id) for enrollment in enrollments],
             ended_slot_ids=[str(slot.id) for slot in ended_slots],
         )
     )

@@ -25,7 +25,6 @@ from nipo.features.rolls.rosters.schemas import (
     RosterGroupMemberResponse,
     RosterGroupResponse,
     RosterVersionPage,
-    RosterVersionQuery,
     RosterVersionResponse,
 )
 from nipo.features.rolls.rules import get_teacher_roll_range
@@ -43,6 +42,7 @@ from nipo.models import (
     TimetableSlot,
 )
 from nipo.rules.enums import ExcuseState
+from nipo.schemas.base import SchoolQuery
 
 # The ids are text because parsing those of a whole school would take longer than the query.
 _SELECT_ENROLLMENTS = (
@@ -103,7 +103,7 @@ def get_class_roster(caller: Caller, class_id: UUID) -> ClassRosterResponse:
     return ClassRosterResponse.model_validate(roster)
 
 
-def list_roster_versions(caller: Caller, query: RosterVersionQuery) -> RosterVersionPage:
+def list_roster_versions(caller: Caller, query: SchoolQuery) -> RosterVersionPage:
     member = caller.require_member(query.school_id, Permission.TAKE_ROLL)
     class_ids = list_roll_class_ids(member)
     items = map(RosterVersionResponse.model_validate, load_rosters(member, class_ids))

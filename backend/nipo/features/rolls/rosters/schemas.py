@@ -5,11 +5,7 @@ from pydantic import Field
 
 from nipo.features.timetable.groups.schemas import PupilGroupSummaryResponse
 from nipo.rules.enums import Gender
-from nipo.schemas.base import Page, RequestModel, ResponseModel
-
-
-class RosterVersionQuery(RequestModel):
-    school_id: UUID
+from nipo.schemas.base import Page, ResponseModel
 
 
 class RosterPupilResponse(ResponseModel):

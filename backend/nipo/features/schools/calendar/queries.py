@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, literal, select, union_all
+from sqlalchemy import Select, func, literal, select, union_all
 from sqlalchemy.orm import selectinload
 
 from nipo.access.caller import Caller
@@ -17,11 +17,11 @@ from nipo.features.schools.calendar.schemas import (
     CoveredRollCountResponse,
     CoveredRollQuery,
 )
+from nipo.features.timetable.expected_rolls.queries import build_roll_condition
 from nipo.models import (
     IS_PENDING_SUBMISSION,
     ClassDay,
     ClassGroup,
-    Roll,
     RollSubmission,
     SchoolClosure,
     Term,
@@ -84,11 +84,7 @@ def _select_saved_days(query: CoveredRollQuery) -> Select[UUID, date, int, int]:
 
 
 def _select_pending_lessons(query: CoveredRollQuery) -> Select[UUID, date, int, int]:
-    has_roll = exists().where(
-        Roll.school_id == query.school_id,
-        Roll.date == RollSubmission.date,
-        Roll.slot_id == RollSubmission.slot_id,
-    )
+    has_roll = build_roll_condition(RollSubmission.date)
     return (
         select(TimetableSlot.class_id, RollSubmission.date, literal(1), literal(0))
         .join_from(RollSubmission, TimetableSlot, TimetableSlot.id == RollSubmission.slot_id)

@@ -18,6 +18,7 @@ from nipo.features.timetable.groups.schemas import (
 )
 from nipo.features.timetable.lessons.queries import build_overlap_condition
 from nipo.models import ClassGroup, Pupil, PupilGroup, PupilGroupMember, Roll, TimetableSlot
+from nipo.rules.grouping import group_by_key
 
 # group_id and pupil_id, for each pupil who is in a group and in its class.
 _SELECT_CURRENT_MEMBERS = (
@@ -50,11 +51,8 @@ def build_group_responses(groups: Sequence[PupilGroup]) -> list[PupilGroupRespon
     pupil_ids = fetch_group_pupil_ids(group_ids)
     overlapping_group_ids = fetch_overlapping_group_ids(group_ids)
     return [
-        PupilGroupResponse(
-            id=group.id,
-            school_id=group.school_id,
-            class_id=group.class_id,
-            name=group.name,
+        PupilGroupResponse.from_entity(
+            group,
             pupil_ids=pupil_ids[group.id],
             overlapping_group_ids=overlapping_group_ids[group.id],
         )
@@ -64,14 +62,14 @@ def build_group_responses(groups: Sequence[PupilGroup]) -> list[PupilGroupRespon
 
 def fetch_group_pupil_ids(group_ids: Collection[UUID]) -> defaultdict[UUID, list[UUID]]:
     statement = _SELECT_CURRENT_MEMBERS.where(PupilGroup.id.in_(group_ids))
-    return _fetch_id_lists(statement.order_by(Pupil.sort_key, Pupil.id))
+    return group_by_key(db.session.execute(statement.order_by(Pupil.sort_key, Pupil.id)))
 
 
 def fetch_overlapping_group_ids(group_ids: Collection[UUID]) -> defaultdict[UUID, list[UUID]]:
     """Return, for each group, the other groups of its class that have a simultaneous slot."""
     other_slot = aliased(TimetableSlot)
     other_group = aliased(PupilGroup)
-    return _fetch_id_lists(
+    statement = (
         select(PupilGroup.id, other_group.id)
         .join_from(PupilGroup, TimetableSlot, TimetableSlot.group_id == PupilGroup.id)
         .join(other_slot, other_slot.class_id == TimetableSlot.class_id)
@@ -86,6 +84,7 @@ def fetch_overlapping_group_ids(group_ids: Collection[UUID]) -> defaultdict[UUID
         .distinct()
         .order_by(other_group.id)
     )
+    return group_by_key(db.session.execute(statement))
 
 
 def fetch_unavailable_pupils(group_id: UUID) -> dict[UUID, UUID]:
@@ -111,9 +110,8 @@ def select_intersecting_group_ids(group_id: UUID) -> Select[UUID]:
 @bypass_row_policies()
 def list_other_group_ids(pupil: Pupil) -> list[UUID]:
     """Return the groups of the pupil's class that have pupils, and not this one."""
-    pupil_ids = _fetch_id_lists(
-        _SELECT_CURRENT_MEMBERS.where(PupilGroup.class_id == pupil.class_id)
-    )
+    statement = _SELECT_CURRENT_MEMBERS.where(PupilGroup.class_id == pupil.class_id)
+    pupil_ids = group_by_key(db.session.execute(statement))
     return [group_id for group_id in pupil_ids if pupil.id not in pupil_ids[group_id]]
 
 
@@ -124,10 +122,3 @@ def has_group_roll(group: PupilGroup) -> bool:
         Roll.class_id == group.class_id,
         Roll.slot_id.in_(slot_ids),
     )
-
-
-def _fetch_id_lists(statement: Select[UUID, UUID]) -> defaultdict[UUID, list[UUID]]:
-    id_lists = defaultdict(list)
-    for group_id, item_id in db.session.execute(statement):
-        id_lists[group_id].append(item_id)
-    return id_lists

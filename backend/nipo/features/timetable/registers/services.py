@@ -104,8 +104,10 @@ def _resolve_start_date(school: School, requested_date: date | None) -> date | N
     today = get_today(school.timezone)
     last_roll_date = _find_last_roll_date(school.id)
     if last_roll_date is None:
-        has_past = has_row(TimetableSlot.school_id == school.id, TimetableSlot.created_date < today)
-        return requested_date or (today if has_past else None)
+        has_earlier_slot = has_row(
+            TimetableSlot.school_id == school.id, TimetableSlot.created_date < today
+        )
+        return requested_date or (today if has_earlier_slot else None)
     if requested_date and requested_date <= last_roll_date:
         raise InvalidInputError(
             "roll_mode_date_has_rolls",

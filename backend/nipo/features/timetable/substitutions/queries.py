@@ -62,14 +62,8 @@ def _build_responses(rows: Sequence[Row[Substitution, str | None]]) -> list[Subs
     slot_rows = db.session.execute(SELECT_SLOTS.where(TimetableSlot.id.in_(slot_ids)))
     slots_by_id = {row.id: build_slot_response(row) for row in slot_rows}
     return [
-        SubstitutionResponse(
-            id=substitution.id,
-            school_id=substitution.school_id,
-            slot_id=substitution.slot_id,
-            date=substitution.date,
-            teacher_member_id=substitution.teacher_member_id,
-            teacher_name=teacher_name,
-            slot=slots_by_id[substitution.slot_id],
+        SubstitutionResponse.from_entity(
+            substitution, teacher_name=teacher_name, slot=slots_by_id[substitution.slot_id]
         )
         for substitution, teacher_name in rows
     ]

@@ -11,7 +11,7 @@ from nipo.errors import InvalidInputError
 from nipo.features.imports.pupils.rules.dates import detect_date_order
 from nipo.features.imports.pupils.rules.full_names import propose_name_order, split_marked_name
 from nipo.features.imports.pupils.rules.genders import detect_letter_g_gender, is_letter_g
-from nipo.features.imports.pupils.rules.layout import PUPIL_LAYOUT, select_class_sheets
+from nipo.features.imports.pupils.rules.layout import PUPIL_LAYOUT, filter_class_sheets
 from nipo.features.imports.pupils.rules.rows import ParsedRow, ParsingContext, parse_row
 from nipo.features.imports.pupils.schemas import PupilImportCreate
 from nipo.features.imports.queries import fetch_classes_by_key
@@ -39,7 +39,7 @@ class PupilList:
 def read_pupil_list(caller: Caller, payload: PupilImportCreate) -> PupilList:
     school, class_group = _load_target(caller, payload)
     if class_group:
-        file = read_file(payload, PUPIL_LAYOUT, partial(select_class_sheets, class_group.name))
+        file = read_file(payload, PUPIL_LAYOUT, partial(filter_class_sheets, class_group.name))
     else:
         file = read_file(payload, PUPIL_LAYOUT)
 
@@ -92,4 +92,4 @@ def _uses_sheet_names(file: ImportedFile, class_group: ClassGroup | None) -> boo
     class_keys = fetch_classes_by_key(class_group.school_id)
     sheet_class_names = {row.sheet_class_name for row in file.rows}
     names_class = any(build_class_key(name) in class_keys for name in sheet_class_names)
-    return names_class or file.has_unselected_sheet
+    return names_class or file.has_excluded_sheet

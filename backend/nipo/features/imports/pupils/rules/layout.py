@@ -47,7 +47,7 @@ PUPIL_LAYOUT: Layout = {
 }
 
 
-def select_class_sheets(class_name: str, tables: Sequence[SheetTable]) -> list[SheetTable]:
+def filter_class_sheets(class_name: str, tables: Sequence[SheetTable]) -> list[SheetTable]:
     """Return the class's own sheet, else those with a class column, else the one left open."""
     class_key = build_class_key(class_name)
     return (

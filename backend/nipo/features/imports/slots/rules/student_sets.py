@@ -1,11 +1,11 @@
 """The class and group that each of a file's student sets stands for."""
 
 import re
-from collections import defaultdict
 from collections.abc import Container, Iterable, Mapping
 from typing import NamedTuple
 
 from nipo.features.imports.rules.class_names import build_class_key, extract_level
+from nipo.rules.grouping import group_by_key
 from nipo.rules.names import build_sort_key
 
 _SET_SEPARATOR = re.compile(r"[+,&]| et | and ", re.IGNORECASE)
@@ -31,9 +31,7 @@ def map_student_sets(
     names_by_key: dict[str, str] = {}
     for name in names:
         names_by_key.setdefault(build_sort_key(name), name)
-    selections = defaultdict(list)
-    for student_set in selected_sets:
-        selections[build_sort_key(student_set.name)].append(student_set)
+    selections = group_by_key((build_sort_key(item.name), item) for item in selected_sets)
 
     proposals = _propose_sets(list(names_by_key.values()), class_names_by_key)
     return {key: selections[key] or [proposals[name]] for key, name in names_by_key.items()}
