@@ -8,13 +8,13 @@ import {
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryOptions,
-  type UseInfiniteQueryResult,
   useQuery,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 
+import type { Page, PagedQuery } from '@/services/api/pagination';
 import { queryClient } from '@/services/api/queryClient';
 
 export function useScreenQuery<Response, QueryError, Key extends QueryKey, Data = Response>(
@@ -33,14 +33,25 @@ function removeLaterPages(queryHash: string): void {
   });
 }
 
-export function useScreenInfiniteQuery<Response, QueryError, Key extends QueryKey, PageParam>(
+/** Takes a generated `…InfiniteOptions()`, and follows each page's cursor. */
+export function useScreenInfiniteQuery<
+  Response extends Page<unknown>,
+  QueryError,
+  Key extends QueryKey,
+  PageParam,
+>(
   options: Omit<
-    UseInfiniteQueryOptions<Response, QueryError, InfiniteData<Response>, Key, PageParam>,
+    UseInfiniteQueryOptions<Response, QueryError, InfiniteData<Response>, Key, PageParam | string>,
     'select'
   >,
-): UseInfiniteQueryResult<InfiniteData<Response>, QueryError> {
+): PagedQuery<Response> {
   const queryHash = hashKey(options.queryKey);
   // A layout effect runs before the subscription that starts the refetch.
   useLayoutEffect(() => removeLaterPages(queryHash), [queryHash]);
-  return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
+  return useInfiniteQuery({
+    ...options,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next_cursor,
+    subscribed: useIsFocused(),
+  });
 }

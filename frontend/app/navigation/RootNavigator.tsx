@@ -1,27 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { authScreens, publicScreens } from '@/app/auth/routes';
-import { onboardingScreens } from '@/app/onboarding/routes';
-import { settingsScreens } from '@/app/screens/accounts/settings/routes';
-import { alertsScreens } from '@/app/screens/alerts/routes';
-import { casesScreens } from '@/app/screens/cases/routes';
-import { excusesScreens } from '@/app/screens/excuses/routes';
-import { importsScreens } from '@/app/screens/imports/routes';
-import { membersScreens } from '@/app/screens/members/routes';
-import { messagesScreens } from '@/app/screens/messages/routes';
-import { classesScreens } from '@/app/screens/pupils/classes/routes';
-import { pupilsScreens } from '@/app/screens/pupils/routes';
-import { analysisScreens } from '@/app/screens/reports/analysis/routes';
-import { historyScreens } from '@/app/screens/reports/history/routes';
-import { approvalsScreens } from '@/app/screens/rolls/approvals/routes';
-import { rollsScreens } from '@/app/screens/rolls/routes';
-import { calendarScreens } from '@/app/screens/schools/calendar/routes';
-import { timetableScreens } from '@/app/screens/timetable/routes';
+import { PrivacyScreen } from '@/app/auth/PrivacyScreen';
+import { ServerAddressScreen } from '@/app/auth/ServerAddressScreen';
+import { SignInAddressScreen } from '@/app/auth/SignInAddressScreen';
+import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
+import { SignInScreen } from '@/app/auth/SignInScreen';
+import { CreateSchoolScreen } from '@/app/onboarding/CreateSchoolScreen';
+import { JoinSchoolScreen } from '@/app/onboarding/JoinSchoolScreen';
 import { selectMembership, useSessionStore } from '@/stores/sessionStore';
 
+import { schoolScreens } from './schoolScreens';
 import { Stack } from './stack';
 import { ignoreClosedScreenActions } from './stackRouter';
-import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactElement {
   const accountId = useSessionStore((state) => state.account?.id);
@@ -34,28 +24,21 @@ export function RootNavigator(): ReactElement {
       UNSTABLE_router={ignoreClosedScreenActions}
     >
       <Stack.Group navigationKey={memberId ?? accountId ?? 'signed-out'}>
-        {memberId !== undefined && (
+        {memberId !== undefined && schoolScreens}
+        {accountId === undefined ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {alertsScreens}
-            {analysisScreens}
-            {approvalsScreens}
-            {calendarScreens}
-            {casesScreens}
-            {classesScreens}
-            {excusesScreens}
-            {historyScreens}
-            {importsScreens}
-            {membersScreens}
-            {messagesScreens}
-            {pupilsScreens}
-            {rollsScreens}
-            {settingsScreens}
-            {timetableScreens}
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="ServerAddress" component={ServerAddressScreen} />
+            <Stack.Screen name="SignInAddress" component={SignInAddressScreen} />
+            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="JoinSchool" component={JoinSchoolScreen} />
+            <Stack.Screen name="CreateSchool" component={CreateSchoolScreen} />
           </>
         )}
-        {accountId === undefined ? authScreens : onboardingScreens}
-        {publicScreens}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

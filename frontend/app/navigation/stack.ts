@@ -4,22 +4,12 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { SettingsParamList } from '@/app/screens/accounts/settings/routes';
-import type { AlertsParamList } from '@/app/screens/alerts/routes';
-import type { CasesParamList } from '@/app/screens/cases/routes';
-import type { ExcusesParamList } from '@/app/screens/excuses/routes';
-import type { ImportsParamList } from '@/app/screens/imports/routes';
-import type { MembersParamList } from '@/app/screens/members/routes';
-import type { MessagesParamList } from '@/app/screens/messages/routes';
-import type { ClassesParamList } from '@/app/screens/pupils/classes/routes';
-import type { PupilsParamList } from '@/app/screens/pupils/routes';
-import type { AnalysisParamList } from '@/app/screens/reports/analysis/routes';
-import type { HistoryParamList } from '@/app/screens/reports/history/routes';
-import type { ApprovalsParamList } from '@/app/screens/rolls/approvals/routes';
-import type { RollsParamList } from '@/app/screens/rolls/routes';
-import type { CalendarParamList } from '@/app/screens/schools/calendar/routes';
-import type { TimetableParamList } from '@/app/screens/timetable/routes';
-import type { CodeRequest } from '@/utils/domain/addresses';
+import type { AnnouncementValues } from '@/hooks/messages/announcements/useAnnouncementForm';
+import type { FollowUpGroup } from '@/services/api/generated';
+import type { AddressKind, CodeRequest } from '@/utils/domain/addresses';
+import type { Parties } from '@/utils/domain/messages';
+import type { PeriodSelection } from '@/utils/domain/reports';
+import type { GridCell } from '@/utils/domain/timetableGrid';
 
 export type TabParamList = {
   Home: undefined;
@@ -41,21 +31,73 @@ export type StackParamList = {
   CreateSchool: undefined;
   Privacy: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & AlertsParamList &
-  AnalysisParamList &
-  ApprovalsParamList &
-  CalendarParamList &
-  CasesParamList &
-  ClassesParamList &
-  ExcusesParamList &
-  HistoryParamList &
-  ImportsParamList &
-  MembersParamList &
-  MessagesParamList &
-  PupilsParamList &
-  RollsParamList &
-  SettingsParamList &
-  TimetableParamList;
+
+  SchoolDetails: undefined;
+  RequestDeletion: undefined;
+  ChangeAddress: { kind: AddressKind };
+  VerifyAddress: CodeRequest;
+
+  AlertDetail: { alertId: string };
+  SchoolAlerts: { schoolId: string };
+  AlertThresholds: undefined;
+
+  FollowUpPriority: { schoolId: string; assigneeId?: string; group?: FollowUpGroup };
+  PupilTimeline: { pupilId: string };
+
+  ExcuseForm: { pupilId: string; date?: string; slotId?: string };
+  ExcuseReview: undefined;
+
+  /** Without classId, the file names the classes. */
+  ImportPupils: { classId?: string };
+  ImportStaff: undefined;
+  ImportTimetable: undefined;
+
+  Members: { tab?: 'staff' | 'parents' | 'invites' } | undefined;
+  InviteEveryone: { isForParents?: boolean } | undefined;
+  MemberDetail: { memberId: string };
+  UnreachableFamilies: { classId?: string } | undefined;
+  DeletionRequests: undefined;
+
+  SchoolMessages: undefined;
+  /** With summary, a conversation that was never loaded still takes messages offline. */
+  Conversation: { conversationId: string; summary?: Parties };
+  NewMessage: { pupilId: string };
+  Announcement: { announcementId: string };
+  AnnouncementForm: Partial<AnnouncementValues> | undefined;
+
+  PupilForm: { classId: string; pupilId?: string };
+  PupilSearch: { schoolId: string; filter?: 'at_risk' | 'chronically_absent' | 'dropouts' };
+  ClassForm: { classId?: string } | undefined;
+  ClassDetail: { classId: string };
+  ClassRolls: { classId: string; date: string };
+  NewYear: { classId: string };
+
+  SchoolOverview: { schoolId: string; selection?: PeriodSelection };
+  SchoolAnalysis: { schoolId: string; selection: PeriodSelection };
+  DayAttendance: { schoolId: string; date?: string };
+  AbsentPupils: { schoolId: string };
+  ClassAbsences: { classId: string; selection?: PeriodSelection };
+  PupilDetail: { pupilId: string };
+
+  TakeRoll: { slotId: string; date?: string };
+  DaySheet: { classId: string; date: string };
+  SyncQueue: undefined;
+  MissingRolls: { schoolId: string };
+  RollApprovals: undefined;
+  RollHistory: { slotId: string; date: string };
+
+  Calendar: undefined;
+  TermForm: { termId?: string } | undefined;
+  ClosureForm: { closureId?: string } | undefined;
+
+  ClassTimetable: { classId: string };
+  SlotForm: { classId: string; slotId?: string; cell?: GridCell };
+  PupilGroups: { classId: string };
+  GroupForm: { classId: string; groupId?: string };
+  /** During set-up, the form asks for no start date. */
+  RollMode: { isSetup: boolean } | undefined;
+  RegisterSupervisors: undefined;
+};
 
 export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,

@@ -7,8 +7,7 @@ import { ParentAlertCard } from '@/components/reports/parents/ParentAlertCard';
 import {
   EmptyState,
   Notice,
-  QueryBoundary,
-  ScreenList,
+  QueryList,
   SegmentedTabs,
   SkeletonCards,
   TabScreen,
@@ -40,37 +39,33 @@ export function ParentAlertsScreen(): ReactElement {
           onChange={setState}
         />
       </View>
-      <QueryBoundary query={query} skeleton={<SkeletonCards cardCount={2} />}>
-        {() => (
-          <ScreenList
-            key={state}
-            data={groupAlerts(items)}
-            pagination={query}
-            keyExtractor={([{ id }]) => id}
-            renderItem={({ item }) => (
-              <ParentAlertCard
-                alerts={item}
-                onOpenPupil={() =>
-                  navigation.navigate('PupilDetail', { pupilId: item[0].pupil_id })
-                }
-              />
-            )}
-            ListHeaderComponent={
-              state === 'unresolved' && items.length > 0 ? (
-                <Notice icon="heart" message={t('parents.alerts.support')} className="mb-3" />
-              ) : null
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon="checkmark-circle"
-                tone="success"
-                title={t(`parents.alerts.empty.${state}.title`)}
-                message={t(`parents.alerts.empty.${state}.message`)}
-              />
-            }
+      <QueryList
+        query={query}
+        skeleton={<SkeletonCards cardCount={2} />}
+        key={state}
+        data={groupAlerts(items)}
+        pagination={query}
+        keyExtractor={([{ id }]) => id}
+        renderItem={({ item }) => (
+          <ParentAlertCard
+            alerts={item}
+            onOpenPupil={() => navigation.navigate('PupilDetail', { pupilId: item[0].pupil_id })}
           />
         )}
-      </QueryBoundary>
+        ListHeaderComponent={
+          state === 'unresolved' && items.length > 0 ? (
+            <Notice icon="heart" message={t('parents.alerts.support')} className="mb-3" />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="checkmark-circle"
+            tone="success"
+            title={t(`parents.alerts.empty.${state}.title`)}
+            message={t(`parents.alerts.empty.${state}.message`)}
+          />
+        }
+      />
     </TabScreen>
   );
 }

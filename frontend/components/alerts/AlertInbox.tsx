@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import {
   Button,
   EmptyState,
-  QueryBoundary,
+  QueryList,
   ScreenFooter,
-  ScreenList,
   SegmentedTabs,
   SkeletonCards,
   Text,
@@ -56,21 +55,19 @@ export function AlertInbox({ inbox }: { inbox: AlertInboxState }): ReactElement 
         <AlertFilterChips inbox={inbox} />
       </View>
       <View className="flex-1 overflow-hidden">
-        <QueryBoundary query={query} skeleton={<SkeletonCards />}>
-          {() => (
-            <ScreenList
-              // Another tab or filter starts at the top of its list.
-              key={JSON.stringify([tab, filters])}
-              data={groups}
-              keyExtractor={([{ id }]) => id}
-              renderItem={({ item }) => (
-                <AlertCard alerts={item} actions={actions} selection={selection} />
-              )}
-              pagination={query}
-              ListEmptyComponent={<EmptyInbox inbox={inbox} />}
-            />
+        <QueryList
+          query={query}
+          skeleton={<SkeletonCards />}
+          // Another tab or filter starts at the top of its list.
+          key={JSON.stringify([tab, filters])}
+          data={groups}
+          keyExtractor={([{ id }]) => id}
+          renderItem={({ item }) => (
+            <AlertCard alerts={item} actions={actions} selection={selection} />
           )}
-        </QueryBoundary>
+          pagination={query}
+          ListEmptyComponent={<EmptyInbox inbox={inbox} />}
+        />
       </View>
       {selection.isSelecting && (
         <ScreenFooter>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentActions } from '@/components/reports/printing/DocumentActions';
 import { QueryBoundary, Sheet, SkeletonRows } from '@/components/ui';
-import type { PriorityFilters } from '@/hooks/cases/useFollowUpPriority';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import {
@@ -13,6 +12,8 @@ import {
 } from '@/services/api/generated';
 import { getFullListOptions } from '@/services/api/pagination';
 import { buildCallListDocument } from '@/utils/documents/callListDocument';
+
+import type { PriorityFilters } from './PriorityFilterChips';
 
 interface CallListSheetProps {
   school: School;

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PupilFilterChips } from '@/components/pupils/PupilFilterChips';
+import { PupilFilterChips, type PupilFilters } from '@/components/pupils/PupilFilterChips';
 import { Chip, ChipRow } from '@/components/ui';
-import type { PriorityFilters } from '@/hooks/cases/useFollowUpPriority';
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
-import type { FollowUpFilter } from '@/services/api/generated';
+import type { FollowUpFilter, FollowUpGroup } from '@/services/api/generated';
+
+export interface PriorityFilters extends PupilFilters {
+  school_id?: string;
+  group?: FollowUpGroup;
+  assignee_member_id?: string;
+  follow_up?: FollowUpFilter;
+}
 
 interface PriorityFilterChipsProps {
   schoolId: string;

@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  Divider,
-  EmptyState,
-  ListRow,
-  QueryBoundary,
-  ScreenList,
-  SkeletonRows,
-} from '@/components/ui';
+import { Badge, Divider, EmptyState, ListRow, PagedList, SkeletonRows } from '@/components/ui';
 import type { InviteFlow } from '@/hooks/members/useInviteFlow';
-import { useInvitePages } from '@/hooks/members/useMemberLists';
 import { useSchool } from '@/hooks/useMembership';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { Invite } from '@/services/api/generated';
-import { listPageItems } from '@/services/api/pagination';
+import { listInvitesInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { PAGE_SIZE } from '@/services/api/pagination';
 import { formatInstantDate } from '@/utils/formatting/dates';
 import { formatMemberName } from '@/utils/formatting/members';
 import { joinDetails } from '@/utils/formatting/text';
@@ -48,36 +41,34 @@ function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void })
 
 export function InviteList({ flow }: { flow: InviteFlow }): ReactElement {
   const { t } = useTranslation();
-  const query = useInvitePages();
+  const query = useScreenInfiniteQuery(
+    listInvitesInfiniteOptions({ query: { school_id: useSchool().id, limit: PAGE_SIZE } }),
+  );
 
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-      {({ pages }) => (
-        <ScreenList
-          data={listPageItems(pages)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item: invite }) => (
-            <InviteRow
-              invite={invite}
-              onPress={() => flow.setStep({ name: 'code', role: invite.role, invite })}
-            />
-          )}
-          pagination={query}
-          ItemSeparatorComponent={Divider}
-          ListHeaderComponent={<InviteEveryoneRow />}
-          ListEmptyComponent={
-            <EmptyState
-              icon="ticket"
-              title={t('members.invite.emptyTitle')}
-              message={t('members.invite.emptyMessage')}
-              action={{
-                label: t('members.invite.label'),
-                onPress: () => flow.setStep({ name: 'role' }),
-              }}
-            />
-          }
+    <PagedList
+      query={query}
+      skeleton={<SkeletonRows />}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: invite }) => (
+        <InviteRow
+          invite={invite}
+          onPress={() => flow.setStep({ name: 'code', role: invite.role, invite })}
         />
       )}
-    </QueryBoundary>
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={<InviteEveryoneRow />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="ticket"
+          title={t('members.invite.emptyTitle')}
+          message={t('members.invite.emptyMessage')}
+          action={{
+            label: t('members.invite.label'),
+            onPress: () => flow.setStep({ name: 'role' }),
+          }}
+        />
+      }
+    />
   );
 }

@@ -5,13 +5,15 @@ import {
   Divider,
   EmptyState,
   NoSearchResults,
-  QueryBoundary,
-  ScreenList,
+  PagedList,
   SearchField,
   SkeletonRows,
 } from '@/components/ui';
-import { useMemberPages } from '@/hooks/members/useMemberLists';
-import { listPageItems } from '@/services/api/pagination';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSchool } from '@/hooks/useMembership';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
+import { listMembersInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { keepResultsWhileOnline, PAGE_SIZE } from '@/services/api/pagination';
 
 import { MemberRow } from './MemberRow';
 
@@ -25,7 +27,15 @@ interface MemberListProps {
 export function MemberList({ isStaff, header, onInviteParent }: MemberListProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const query = useMemberPages(isStaff, search);
+  const filter = {
+    school_id: useSchool().id,
+    is_staff: isStaff,
+    search: useDebouncedValue(search),
+  };
+  const query = useScreenInfiniteQuery({
+    ...listMembersInfiniteOptions({ query: { ...filter, limit: PAGE_SIZE } }),
+    placeholderData: keepResultsWhileOnline,
+  });
 
   return (
     <>
@@ -35,30 +45,26 @@ export function MemberList({ isStaff, header, onInviteParent }: MemberListProps)
         onChange={setSearch}
         className="mx-5 mb-3"
       />
-      <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-        {({ pages }) => (
-          <ScreenList
-            data={listPageItems(pages)}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <MemberRow member={item} />}
-            pagination={query}
-            ItemSeparatorComponent={Divider}
-            ListHeaderComponent={search === '' ? header : null}
-            ListEmptyComponent={
-              isStaff || search !== '' ? (
-                <NoSearchResults />
-              ) : (
-                <EmptyState
-                  icon="people"
-                  title={t('members.noParentsTitle')}
-                  message={t('members.noParentsMessage')}
-                  action={{ label: t('members.invite.titles.parent'), onPress: onInviteParent }}
-                />
-              )
-            }
-          />
-        )}
-      </QueryBoundary>
+      <PagedList
+        query={query}
+        skeleton={<SkeletonRows />}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <MemberRow member={item} />}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={search === '' ? header : null}
+        ListEmptyComponent={
+          isStaff || search !== '' ? (
+            <NoSearchResults />
+          ) : (
+            <EmptyState
+              icon="people"
+              title={t('members.noParentsTitle')}
+              message={t('members.noParentsMessage')}
+              action={{ label: t('members.invite.titles.parent'), onPress: onInviteParent }}
+            />
+          )
+        }
+      />
     </>
   );
 }

@@ -24,8 +24,7 @@ import {
   type Member,
   type Pupil,
 } from '@/services/api/generated';
-import { keepResultsWhileOnline } from '@/services/api/keepResultsWhileOnline';
-import type { Page } from '@/services/api/pagination';
+import { keepResultsWhileOnline, type Page } from '@/services/api/pagination';
 import { formatRegisterName } from '@/utils/formatting/names';
 
 import { MemberRow } from './MemberRow';

@@ -7,7 +7,7 @@ import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import type { Gender } from '@/services/api/generated';
 import { GENDERS } from '@/utils/domain/pupilValues';
 
-interface PupilFilters {
+export interface PupilFilters {
   class_id?: string;
   gender?: Gender;
   level?: string;

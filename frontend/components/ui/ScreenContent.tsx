@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { usePalette } from '@/hooks/useTheme';
+import type { PagedQuery } from '@/services/api/pagination';
 import { GUTTER } from '@/theme/tokens';
 
 import { Skeleton, SkeletonRows } from './Skeleton';
@@ -40,15 +41,10 @@ function RowGap(): ReactElement {
   return <View className="h-2.5" />;
 }
 
-interface ScreenListProps<Item> extends FlashListProps<Item> {
+export interface ScreenListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** An infinite query whose next page loads at the end of the list. */
-  pagination?: {
-    hasNextPage: boolean;
-    isFetching: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage: () => unknown;
-  };
+  pagination?: PagedQuery<unknown>;
 }
 
 /** A FlashList with gutters and pull to refresh. */

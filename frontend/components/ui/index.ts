@@ -20,6 +20,7 @@ export { MoreActionsButton } from './MoreActionsButton';
 export { Notice } from './Notice';
 export { PickerField } from './PickerField';
 export { OfflineBadge, QueryBoundary } from './QueryBoundary';
+export { PagedList, QueryList } from './QueryList';
 export { RateRing } from './RateRing';
 export { ScreenFooter, type ScreenLayoutProps, StackScreen, TabScreen } from './Screen';
 export { ScreenList, ScreenScrollView } from './ScreenContent';

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { type Gender, listAlerts, type RiskLevel } from '@/services/api/generated';
-import { fetchFullList } from '@/services/api/pagination';
+import { type AlertPage, type Gender, listAlerts, type RiskLevel } from '@/services/api/generated';
+import { fetchFullList, type PagedQuery } from '@/services/api/pagination';
 import { type AlertGroup, groupAlerts } from '@/utils/domain/alerts';
 
-import { type AlertList, useAlerts } from './useAlerts';
+import { useAlerts } from './useAlerts';
 import { type AlertSelection, useAlertSelection } from './useAlertSelection';
 
 export const INBOX_TABS = ['unresolved', 'resolved'] as const;
@@ -21,7 +21,7 @@ interface AlertFilters {
 }
 
 export interface AlertInboxState {
-  query: AlertList['query'];
+  query: PagedQuery<AlertPage>;
   groups: AlertGroup[];
   schoolId: string;
   totalLabel: string | undefined;

@@ -1,5 +1,3 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import {
   type Alert,
@@ -7,19 +5,16 @@ import {
   type ListAlertsData,
   listAlertsInfiniteOptions,
 } from '@/services/api/generated';
-import { cursorPagination, listPageItems } from '@/services/api/pagination';
+import { listPageItems, type PagedQuery } from '@/services/api/pagination';
 
 const PAGE_SIZE = 30;
 
-export interface AlertList {
-  query: UseInfiniteQueryResult<InfiniteData<AlertPage>>;
+export function useAlerts(filters: ListAlertsData['query']): {
+  query: PagedQuery<AlertPage>;
   items: Alert[];
-}
-
-export function useAlerts(filters: ListAlertsData['query']): AlertList {
-  const query = useScreenInfiniteQuery({
-    ...listAlertsInfiniteOptions({ query: { ...filters, limit: PAGE_SIZE } }),
-    ...cursorPagination,
-  });
+} {
+  const query = useScreenInfiniteQuery(
+    listAlertsInfiniteOptions({ query: { ...filters, limit: PAGE_SIZE } }),
+  );
   return { query, items: listPageItems(query.data?.pages) };
 }

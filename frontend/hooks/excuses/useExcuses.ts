@@ -1,5 +1,3 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import {
   type Excuse,
@@ -7,19 +5,18 @@ import {
   type ListExcusesData,
   listExcusesInfiniteOptions,
 } from '@/services/api/generated';
-import { cursorPagination, listPageItems } from '@/services/api/pagination';
+import { listPageItems, type PagedQuery } from '@/services/api/pagination';
 
 const PAGE_SIZE = 30;
 
 interface ExcuseList {
-  query: UseInfiniteQueryResult<InfiniteData<ExcusePage>>;
+  query: PagedQuery<ExcusePage>;
   items: Excuse[];
 }
 
 export function useExcuses(filters: ListExcusesData['query'], { enabled = true } = {}): ExcuseList {
   const query = useScreenInfiniteQuery({
     ...listExcusesInfiniteOptions({ query: { ...filters, limit: PAGE_SIZE } }),
-    ...cursorPagination,
     enabled,
   });
   return { query, items: listPageItems(query.data?.pages) };

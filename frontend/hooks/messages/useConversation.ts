@@ -1,4 +1,4 @@
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
 import {
@@ -8,7 +8,7 @@ import {
   markConversationRead,
   type MessagePage,
 } from '@/services/api/generated';
-import { cursorPagination, listPageItems } from '@/services/api/pagination';
+import { listPageItems, type PagedQuery } from '@/services/api/pagination';
 
 import { useReadMarker } from './useReadMarker';
 
@@ -18,7 +18,7 @@ export interface ConversationQueries {
   /** Null until the first message creates the conversation. The queries are then disabled. */
   id: string | null;
   detail: UseQueryResult<ConversationDetail>;
-  history: UseInfiniteQueryResult<InfiniteData<MessagePage>>;
+  history: PagedQuery<MessagePage>;
 }
 
 /** An automatic text is never counted as unread, but staff see whether the parent has read it. */
@@ -34,7 +34,6 @@ export function useConversation(id: string | null): ConversationQueries {
   const detail = useScreenQuery({ ...getConversationOptions({ path }), enabled });
   const history = useScreenInfiniteQuery({
     ...listMessagesInfiniteOptions({ path, query: { limit: PAGE_SIZE } }),
-    ...cursorPagination,
     enabled,
   });
 

@@ -1,4 +1,4 @@
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -12,7 +12,7 @@ import {
   listMessageRecipientsOptions,
   type MessageRecipient,
 } from '@/services/api/generated';
-import { cursorPagination } from '@/services/api/pagination';
+import type { PagedQuery } from '@/services/api/pagination';
 
 const PAGE_SIZE = 20;
 
@@ -23,20 +23,16 @@ export function useMessageScope(): { school_id: string; side: ConversationSide }
   return { school_id, side: can('viewChildren') ? 'parent' : 'staff' };
 }
 
-export function useConversations(): UseInfiniteQueryResult<InfiniteData<ConversationPage>> {
-  return useScreenInfiniteQuery({
-    ...listConversationsInfiniteOptions({ query: { ...useMessageScope(), limit: PAGE_SIZE } }),
-    ...cursorPagination,
-  });
+export function useConversations(): PagedQuery<ConversationPage> {
+  return useScreenInfiniteQuery(
+    listConversationsInfiniteOptions({ query: { ...useMessageScope(), limit: PAGE_SIZE } }),
+  );
 }
 
-export function useAnnouncements(
-  limit = PAGE_SIZE,
-): UseInfiniteQueryResult<InfiniteData<AnnouncementPage>> {
-  return useScreenInfiniteQuery({
-    ...listAnnouncementsInfiniteOptions({ query: { ...useMessageScope(), limit } }),
-    ...cursorPagination,
-  });
+export function useAnnouncements(limit = PAGE_SIZE): PagedQuery<AnnouncementPage> {
+  return useScreenInfiniteQuery(
+    listAnnouncementsInfiniteOptions({ query: { ...useMessageScope(), limit } }),
+  );
 }
 
 export function useMessageRecipients(pupilId: string): UseQueryResult<MessageRecipient[]> {

@@ -1,5 +1,3 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import {
@@ -7,7 +5,7 @@ import {
   listPupilsInfiniteOptions,
   type PupilPage,
 } from '@/services/api/generated';
-import { cursorPagination } from '@/services/api/pagination';
+import type { PagedQuery } from '@/services/api/pagination';
 
 const PAGE_SIZE = 40;
 const SEARCH_CACHE_TIME_MS = 2 * 60_000;
@@ -15,11 +13,10 @@ const SEARCH_CACHE_TIME_MS = 2 * 60_000;
 export function usePupilSearch(
   searchText: string,
   filters: ListPupilsData['query'],
-): UseInfiniteQueryResult<InfiniteData<PupilPage>> {
+): PagedQuery<PupilPage> {
   const search = useDebouncedValue(searchText.trim());
   return useScreenInfiniteQuery({
     ...listPupilsInfiniteOptions({ query: { ...filters, search, limit: PAGE_SIZE } }),
-    ...cursorPagination,
     // The results of each typed prefix would otherwise fill the stored cache.
     gcTime: search === '' ? Infinity : SEARCH_CACHE_TIME_MS,
   });

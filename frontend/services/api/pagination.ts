@@ -1,4 +1,10 @@
-import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  onlineManager,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import type { Options } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
@@ -13,11 +19,10 @@ interface PageParameters {
   limit?: number;
 }
 
-/** Spread after a generated `…InfiniteOptions()`. */
-export const cursorPagination = {
-  initialPageParam: '',
-  getNextPageParam: (page: Page<unknown>): string | null => page.next_cursor,
-};
+/** The default `limit` of a list that loads as it scrolls. */
+export const PAGE_SIZE = 50;
+
+export type PagedQuery<Response> = UseInfiniteQueryResult<InfiniteData<Response>, unknown>;
 
 export function listPageItems<Item>(pages: Page<Item>[] = []): Item[] {
   return pages.flatMap(({ items }) => items);
@@ -55,4 +60,9 @@ export function getFullListOptions<Filters extends object, Item>(
     queryKey: [...getQueryKey({ query: filters }), 'all'],
     queryFn: ({ signal }) => fetchFullList(fetchPage, filters, { signal }),
   };
+}
+
+/** Offline, the previous results would stay and appear to match the new search. */
+export function keepResultsWhileOnline<Data>(previousData: Data | undefined): Data | undefined {
+  return onlineManager.isOnline() ? previousData : undefined;
 }

@@ -3,22 +3,28 @@ import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
+import { listPageItems } from '@/services/api/pagination';
 import { queryClient } from '@/services/api/queryClient';
 
 import { renderScreen } from '../support/renderScreen';
 
+function buildNumberedPage(label, pageNumber) {
+  return { items: [`${label} ${pageNumber}`], next_cursor: String(pageNumber + 1) };
+}
+
 function ListScreen() {
   const { data } = useScreenInfiniteQuery({
     queryKey: ['list'],
-    queryFn: async ({ pageParam }) => `new ${pageParam}`,
-    initialPageParam: 1,
-    getNextPageParam: (_page, pages) => pages.length + 1,
+    queryFn: async ({ pageParam }) => buildNumberedPage('new', Number(pageParam || 1)),
   });
-  return <Text>{data.pages.join(', ')}</Text>;
+  return <Text>{listPageItems(data.pages).join(', ')}</Text>;
 }
 
 beforeEach(() => {
-  const staleData = { pages: ['old 1', 'old 2'], pageParams: [1, 2] };
+  const staleData = {
+    pages: [buildNumberedPage('old', 1), buildNumberedPage('old', 2)],
+    pageParams: ['', '2'],
+  };
   queryClient.setQueryData(['list'], staleData, { updatedAt: 1 });
 });
 

@@ -1,16 +1,17 @@
-import './nativeStyles';
-
 import { act, render, userEvent } from '@testing-library/react-native';
 
 import { AppProviders } from '@/app/AppProviders';
 import { navigationRef, Stack } from '@/app/navigation/stack';
-import { rollsScreens } from '@/app/screens/rolls/routes';
+import { DaySheetScreen } from '@/app/screens/rolls/DaySheetScreen';
+import { SyncQueueScreen } from '@/app/screens/rolls/SyncQueueScreen';
+import { TakeRollScreen } from '@/app/screens/rolls/TakeRollScreen';
 import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
 import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';
 
 import { buildAccount } from './accounts';
 import { advanceTime } from './interactions';
 import { mockApi } from './mockApi';
+import './nativeStyles';
 import { createUploadHandler, mockRollData } from './rolls';
 import { openStoredSession } from './session';
 
@@ -26,7 +27,9 @@ export async function renderRollScreens(role = 'teacher') {
     <AppProviders>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs">{() => role === 'teacher' && <TeacherHomeScreen />}</Stack.Screen>
-        {rollsScreens}
+        <Stack.Screen name="TakeRoll" component={TakeRollScreen} />
+        <Stack.Screen name="DaySheet" component={DaySheetScreen} />
+        <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       </Stack.Navigator>
       <OfflineSync />
     </AppProviders>,

@@ -6,24 +6,24 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { NoFilterMatches } from '@/components/alerts/NoFilterMatches';
 import { CallListSheet } from '@/components/cases/CallListSheet';
 import { FollowUpCard } from '@/components/cases/FollowUpCard';
-import { PriorityFilterChips } from '@/components/cases/PriorityFilterChips';
+import { PriorityFilterChips, type PriorityFilters } from '@/components/cases/PriorityFilterChips';
 import { PrintButton } from '@/components/reports/printing/PrintButton';
 import {
   CompletedState,
-  QueryBoundary,
-  ScreenList,
+  PagedList,
   SegmentedTabs,
   SkeletonCards,
   StackScreen,
 } from '@/components/ui';
 import { useCaseCounts } from '@/hooks/cases/useCaseCounts';
-import { type PriorityFilters, useFollowUpPriority } from '@/hooks/cases/useFollowUpPriority';
 import { useSchool } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { FollowUpGroup } from '@/services/api/generated';
-import { listPageItems } from '@/services/api/pagination';
+import { listFollowUpPriorityInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { describeCaseCounts, describeEmptyGroup } from '@/utils/domain/cases';
 
+const PAGE_SIZE = 30;
 const GROUPS: FollowUpGroup[] = ['cases', 'watch', 'away'];
 
 export function FollowUpPriorityScreen({ route }: ScreenProps<'FollowUpPriority'>): ReactElement {
@@ -38,7 +38,9 @@ export function FollowUpPriorityScreen({ route }: ScreenProps<'FollowUpPriority'
     school_id: schoolId,
     group: canWorkOnCases ? group : undefined,
   };
-  const query = useFollowUpPriority(listFilters);
+  const query = useScreenInfiniteQuery(
+    listFollowUpPriorityInfiniteOptions({ query: { ...listFilters, limit: PAGE_SIZE } }),
+  );
   const counts = useCaseCounts(schoolId);
   const pupilCount = query.data?.pages[0]?.total_count ?? 0;
 
@@ -79,18 +81,14 @@ export function FollowUpPriorityScreen({ route }: ScreenProps<'FollowUpPriority'
         )}
         <PriorityFilterChips schoolId={schoolId} filters={filters} onChange={setFilters} />
       </View>
-      <QueryBoundary query={query} skeleton={<SkeletonCards />}>
-        {({ pages }) => (
-          <ScreenList
-            key={JSON.stringify(listFilters)}
-            data={listPageItems(pages)}
-            keyExtractor={({ pupil_id }) => pupil_id}
-            renderItem={({ item }) => <FollowUpCard item={item} />}
-            pagination={query}
-            ListEmptyComponent={emptyState}
-          />
-        )}
-      </QueryBoundary>
+      <PagedList
+        query={query}
+        skeleton={<SkeletonCards />}
+        key={JSON.stringify(listFilters)}
+        keyExtractor={({ pupil_id }) => pupil_id}
+        renderItem={({ item }) => <FollowUpCard item={item} />}
+        ListEmptyComponent={emptyState}
+      />
     </StackScreen>
   );
 }

@@ -7,8 +7,7 @@ import { ExcuseCard } from '@/components/excuses/ExcuseCard';
 import {
   CompletedState,
   EmptyState,
-  QueryBoundary,
-  ScreenList,
+  QueryList,
   SegmentedTabs,
   SkeletonCards,
   StackScreen,
@@ -34,29 +33,27 @@ export function ExcuseReviewScreen({ navigation }: ScreenProps<'ExcuseReview'>):
           onChange={setTab}
         />
       </View>
-      <QueryBoundary query={query} skeleton={<SkeletonCards cardCount={2} />}>
-        {() => (
-          <ScreenList
-            key={tab}
-            data={items}
-            pagination={query}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <ExcuseCard
-                excuse={item}
-                onOpenPupil={() => navigation.navigate('PupilDetail', { pupilId: item.pupil_id })}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyComponent
-                icon="mail-open"
-                title={t(`excuses.empty.${tab}.title`)}
-                message={t(`excuses.empty.${tab}.message`)}
-              />
-            }
+      <QueryList
+        query={query}
+        skeleton={<SkeletonCards cardCount={2} />}
+        key={tab}
+        data={items}
+        pagination={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ExcuseCard
+            excuse={item}
+            onOpenPupil={() => navigation.navigate('PupilDetail', { pupilId: item.pupil_id })}
           />
         )}
-      </QueryBoundary>
+        ListEmptyComponent={
+          <EmptyComponent
+            icon="mail-open"
+            title={t(`excuses.empty.${tab}.title`)}
+            message={t(`excuses.empty.${tab}.message`)}
+          />
+        }
+      />
     </StackScreen>
   );
 }

@@ -3,47 +3,40 @@ import { useTranslation } from 'react-i18next';
 
 import { DeletionRequestCard } from '@/components/members/DeletionRequestCard';
 import { EraseMemberSheet } from '@/components/members/EraseMemberSheet';
-import {
-  CompletedState,
-  QueryBoundary,
-  ScreenList,
-  SkeletonCards,
-  StackScreen,
-} from '@/components/ui';
-import { usePendingDeletionRequestPages } from '@/hooks/members/useMemberLists';
+import { CompletedState, PagedList, SkeletonCards, StackScreen } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { DeletionRequest } from '@/services/api/generated';
-import { listPageItems } from '@/services/api/pagination';
+import { listDeletionRequestsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { PAGE_SIZE } from '@/services/api/pagination';
 
 export function DeletionRequestsScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = usePendingDeletionRequestPages();
+  const filter = { school_id: useSchool().id, state: 'pending', limit: PAGE_SIZE } as const;
+  const query = useScreenInfiniteQuery(listDeletionRequestsInfiniteOptions({ query: filter }));
   const [selectedRequest, setSelectedRequest] = useState<DeletionRequest>();
 
   return (
     <StackScreen title={t('members.deletion.title')}>
-      <QueryBoundary query={query} skeleton={<SkeletonCards cardCount={2} />}>
-        {({ pages }) => (
-          <ScreenList
-            data={listPageItems(pages)}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <DeletionRequestCard
-                request={item}
+      <PagedList
+        query={query}
+        skeleton={<SkeletonCards cardCount={2} />}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <DeletionRequestCard
+            request={item}
 
-                onFinish={() => setSelectedRequest(item)}
-              />
-            )}
-            pagination={query}
-            ListEmptyComponent={
-              <CompletedState
-                icon="shield-checkmark"
-                title={t('members.deletion.emptyTitle')}
-                message={t('members.deletion.emptyMessage')}
-              />
-            }
+            onFinish={() => setSelectedRequest(item)}
           />
         )}
-      </QueryBoundary>
+        ListEmptyComponent={
+          <CompletedState
+            icon="shield-checkmark"
+            title={t('members.deletion.emptyTitle')}
+            message={t('members.deletion.emptyMessage')}
+          />
+        }
+      />
       {selectedRequest && (
         <EraseMemberSheet request={selectedRequest} onClose={() => setSelectedRequest(undefined)} />
       )}

@@ -10,17 +10,17 @@ import {
   CompletedState,
   Divider,
   ListRow,
-  QueryBoundary,
+  PagedList,
   ScreenFooter,
-  ScreenList,
   SelectField,
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
-import { useUnreachablePupilPages } from '@/hooks/members/useMemberLists';
 import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import { useSchool } from '@/hooks/useMembership';
-import { listPageItems } from '@/services/api/pagination';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
+import { listUnreachablePupilsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { PAGE_SIZE } from '@/services/api/pagination';
 import { formatRegisterName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
 
@@ -32,7 +32,10 @@ export function UnreachableFamiliesScreen({
   const classId = route.params?.classId;
   const schoolId = useSchool().id;
   const classOptions = useClassOptions(schoolId);
-  const query = useUnreachablePupilPages(classId);
+  const scope = { school_id: schoolId, class_id: classId };
+  const query = useScreenInfiniteQuery(
+    listUnreachablePupilsInfiniteOptions({ query: { ...scope, limit: PAGE_SIZE } }),
+  );
   const counts = query.data?.pages[0];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -51,34 +54,30 @@ export function UnreachableFamiliesScreen({
           onChange={(value) => navigation.setParams({ classId: value || undefined })}
         />
       </View>
-      <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-        {({ pages }) => (
-          <ScreenList
-            data={listPageItems(pages)}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item: pupil }) => (
-              <ListRow
-                title={formatRegisterName(pupil)}
-                subtitle={joinDetails(
-                  pupil.class_name,
-                  t(`members.unreachable.reasons.${pupil.reason}`),
-                )}
-                leading={<Avatar name={formatRegisterName(pupil)} />}
-                onPress={() => navigation.navigate('PupilDetail', { pupilId: pupil.id })}
-              />
+      <PagedList
+        query={query}
+        skeleton={<SkeletonRows />}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: pupil }) => (
+          <ListRow
+            title={formatRegisterName(pupil)}
+            subtitle={joinDetails(
+              pupil.class_name,
+              t(`members.unreachable.reasons.${pupil.reason}`),
             )}
-            pagination={query}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={
-              <CompletedState
-                icon="checkmark-done"
-                title={t('members.unreachable.emptyTitle')}
-                message={t('members.unreachable.emptyMessage')}
-              />
-            }
+            leading={<Avatar name={formatRegisterName(pupil)} />}
+            onPress={() => navigation.navigate('PupilDetail', { pupilId: pupil.id })}
           />
         )}
-      </QueryBoundary>
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <CompletedState
+            icon="checkmark-done"
+            title={t('members.unreachable.emptyTitle')}
+            message={t('members.unreachable.emptyMessage')}
+          />
+        }
+      />
       {counts !== undefined && counts.linkable_count > 0 && (
         <ScreenFooter>
           <Button
@@ -87,12 +86,7 @@ export function UnreachableFamiliesScreen({
           />
         </ScreenFooter>
       )}
-      {isSheetOpen && (
-        <SmsParentsSheet
-          scope={{ school_id: schoolId, class_id: classId }}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <SmsParentsSheet scope={scope} onClose={() => setIsSheetOpen(false)} />}
     </StackScreen>
   );
 }

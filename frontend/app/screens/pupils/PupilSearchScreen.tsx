@@ -12,8 +12,7 @@ import {
   EmptyState,
   NoSearchResults,
   OptionSheet,
-  QueryBoundary,
-  ScreenList,
+  PagedList,
   SearchField,
   SkeletonRows,
   StackScreen,
@@ -21,7 +20,6 @@ import {
 import { usePupilSearch } from '@/hooks/pupils/usePupilSearch';
 import { useSchool } from '@/hooks/useMembership';
 import type { Gender, PupilFilter } from '@/services/api/generated';
-import { listPageItems } from '@/services/api/pagination';
 import { GENDERS } from '@/utils/domain/pupilValues';
 
 type SearchFilter = Exclude<PupilFilter, 'enrolled'>;
@@ -77,18 +75,14 @@ export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactE
           ))}
         </ChipRow>
       </View>
-      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={8} />}>
-        {({ pages }) => (
-          <ScreenList
-            data={listPageItems(pages)}
-            keyExtractor={(pupil) => pupil.id}
-            renderItem={({ item }) => <PupilRow pupil={item} showsClass />}
-            pagination={query}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={renderEmptyState()}
-          />
-        )}
-      </QueryBoundary>
+      <PagedList
+        query={query}
+        skeleton={<SkeletonRows rowCount={8} />}
+        keyExtractor={(pupil) => pupil.id}
+        renderItem={({ item }) => <PupilRow pupil={item} showsClass />}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={renderEmptyState()}
+      />
       {isPickingFilter && (
         <OptionSheet
           title={t('pupils.search.title')}

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
-import { EmptyState, QueryBoundary, ScreenList, SkeletonRows } from '@/components/ui';
+import { EmptyState, PagedList, SkeletonRows } from '@/components/ui';
 import { useConversations, useMessageScope } from '@/hooks/messages/useMessageLists';
 import { usePermissions } from '@/hooks/usePermissions';
-import { listPageItems } from '@/services/api/pagination';
 
 import { ConversationRow } from './ConversationRow';
 import { UnsentMessageList } from './UnsentMessageList';
@@ -17,31 +16,27 @@ export function ConversationList({ onCompose }: { onCompose: () => void }): Reac
   const { can } = usePermissions();
   const query = useConversations();
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-      {({ pages }) => (
-        <ScreenList
-          data={listPageItems(pages)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ConversationRow conversation={item} />}
-          pagination={query}
-          ItemSeparatorComponent={null}
-          ListHeaderComponent={
-            <View className="gap-2">
-              {/* The other members are asked on Home. */}
-              {can('teachLessons') && <NotificationOptInCard />}
-              <UnsentMessageList />
-            </View>
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="chatbubbles"
-              title={t('messages.empty.title')}
-              message={t(`messages.empty.${side}`)}
-              action={{ label: t('messages.composer.label'), onPress: onCompose }}
-            />
-          }
+    <PagedList
+      query={query}
+      skeleton={<SkeletonRows />}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ConversationRow conversation={item} />}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={
+        <View className="gap-2">
+          {/* The other members are asked on Home. */}
+          {can('teachLessons') && <NotificationOptInCard />}
+          <UnsentMessageList />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="chatbubbles"
+          title={t('messages.empty.title')}
+          message={t(`messages.empty.${side}`)}
+          action={{ label: t('messages.composer.label'), onPress: onCompose }}
         />
-      )}
-    </QueryBoundary>
+      }
+    />
   );
 }

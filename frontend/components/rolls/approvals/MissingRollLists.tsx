@@ -8,22 +8,30 @@ import {
   Badge,
   CompletedState,
   ListRow,
-  QueryBoundary,
-  ScreenList,
+  QueryList,
   SectionHeader,
   SkeletonRows,
 } from '@/components/ui';
-import {
-  type MissingRollFilter,
-  useMissingRollCounts,
-  useMissingRolls,
-} from '@/hooks/rolls/approvals/useMissingRolls';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import type { MissingRoll, TeacherMissingRollCount } from '@/services/api/generated';
-import { listPageItems } from '@/services/api/pagination';
+import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
+import {
+  countMissingRollsByTeacher,
+  type MissingRoll,
+  type TeacherMissingRollCount,
+} from '@/services/api/generated';
+import {
+  countMissingRollsByTeacherQueryKey,
+  listMissingRollsInfiniteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import { getFullListOptions, listPageItems, PAGE_SIZE } from '@/services/api/pagination';
 import { formatRelativeDate } from '@/utils/formatting/dates';
 import { formatLessonTitle, formatTeacherName } from '@/utils/formatting/rolls';
+
+export interface MissingRollFilter {
+  school_id: string;
+  start_date: string;
+}
 
 function NoMissingRolls(): ReactElement {
   const { t } = useTranslation();
@@ -69,26 +77,28 @@ export function MissingRollsByDay({
   teacherMemberId,
 }: MissingRollsByDayProps): ReactElement {
   const today = useSchoolToday(filter.school_id);
-  const query = useMissingRolls(filter, teacherMemberId);
+  const query = useScreenInfiniteQuery(
+    listMissingRollsInfiniteOptions({
+      query: { ...filter, teacher_member_id: teacherMemberId, limit: PAGE_SIZE },
+    }),
+  );
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
-      {({ pages }) => (
-        <ScreenList
-          data={insertDateHeadings(listPageItems(pages))}
-          pagination={query}
-          getItemType={(item) => typeof item}
-          keyExtractor={(item) => (typeof item === 'string' ? item : item.slot_id + item.date)}
-          ListEmptyComponent={NoMissingRolls}
-          renderItem={({ item }) =>
-            typeof item === 'string' ? (
-              <SectionHeader title={formatRelativeDate(item, today)} />
-            ) : (
-              <MissingRollRow roll={item} />
-            )
-          }
-        />
-      )}
-    </QueryBoundary>
+    <QueryList
+      query={query}
+      skeleton={<SkeletonRows isOutlined />}
+      data={insertDateHeadings(listPageItems(query.data?.pages))}
+      pagination={query}
+      getItemType={(item) => typeof item}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.slot_id + item.date)}
+      ListEmptyComponent={NoMissingRolls}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <SectionHeader title={formatRelativeDate(item, today)} />
+        ) : (
+          <MissingRollRow roll={item} />
+        )
+      }
+    />
   );
 }
 
@@ -102,29 +112,29 @@ export function MissingRollsByTeacher({
   onSelectTeacher,
 }: MissingRollsByTeacherProps): ReactElement {
   const { t } = useTranslation();
-  const query = useMissingRollCounts(filter);
+  const query = useScreenQuery(
+    getFullListOptions(countMissingRollsByTeacher, countMissingRollsByTeacherQueryKey, filter),
+  );
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
-      {(teachers) => (
-        <ScreenList
-          data={teachers}
-          keyExtractor={(teacher) => teacher.teacher_member_id}
-          ListEmptyComponent={NoMissingRolls}
-          renderItem={({ item: teacher }) => {
-            const name = teacher.teacher_name ?? t('common.formerMember');
-            const countLabel = t('approvals.missing.count', { count: teacher.missing_count });
-            return (
-              <ListRow
-                isOutlined
-                title={name}
-                leading={<Avatar name={name} />}
-                trailing={<Badge tone="warning" label={countLabel} />}
-                onPress={() => onSelectTeacher(teacher)}
-              />
-            );
-          }}
-        />
-      )}
-    </QueryBoundary>
+    <QueryList
+      query={query}
+      skeleton={<SkeletonRows isOutlined />}
+      data={query.data}
+      keyExtractor={(teacher) => teacher.teacher_member_id}
+      ListEmptyComponent={NoMissingRolls}
+      renderItem={({ item: teacher }) => {
+        const name = teacher.teacher_name ?? t('common.formerMember');
+        const countLabel = t('approvals.missing.count', { count: teacher.missing_count });
+        return (
+          <ListRow
+            isOutlined
+            title={name}
+            leading={<Avatar name={name} />}
+            trailing={<Badge tone="warning" label={countLabel} />}
+            onPress={() => onSelectTeacher(teacher)}
+          />
+        );
+      }}
+    />
   );
 }

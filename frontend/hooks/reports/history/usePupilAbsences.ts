@@ -1,4 +1,4 @@
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/useScreenQuery';
@@ -7,24 +7,23 @@ import {
   listPupilAbsencesOptions,
   type PupilAbsencePage,
 } from '@/services/api/generated';
-import { cursorPagination, listPageItems } from '@/services/api/pagination';
+import { listPageItems, type PagedQuery } from '@/services/api/pagination';
 import { type AbsenceDay, groupAbsencesByDay } from '@/utils/domain/absenceDays';
 
 const PAGE_SIZE = 100;
 
 interface AbsenceDayList {
-  query: UseInfiniteQueryResult<InfiniteData<PupilAbsencePage>>;
+  query: PagedQuery<PupilAbsencePage>;
   items: AbsenceDay[];
 }
 
 export function useAbsenceDays(pupilId: string): AbsenceDayList {
-  const query = useScreenInfiniteQuery({
-    ...listPupilAbsencesInfiniteOptions({
+  const query = useScreenInfiniteQuery(
+    listPupilAbsencesInfiniteOptions({
       path: { pupil_id: pupilId },
       query: { limit: PAGE_SIZE },
     }),
-    ...cursorPagination,
-  });
+  );
   const { data, hasNextPage } = query;
   const items = useMemo(() => {
     const loadedDays = groupAbsencesByDay(listPageItems(data?.pages));

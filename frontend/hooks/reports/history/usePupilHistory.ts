@@ -1,4 +1,3 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useExcuses } from '@/hooks/excuses/useExcuses';
@@ -10,6 +9,7 @@ import {
   type Pupil,
   type PupilAttendanceSummary,
 } from '@/services/api/generated';
+import type { PagedQuery } from '@/services/api/pagination';
 import type { AbsenceDay } from '@/utils/domain/absenceDays';
 import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 
@@ -28,7 +28,7 @@ export interface PupilHistory {
   tab: HistoryTab;
   selectTab: (tab: HistoryTab) => void;
   /** The selected tab's list. The alerts tab loads its own data and has none. */
-  list?: { query: UseInfiniteQueryResult; items: (AbsenceDay | Excuse)[] };
+  list?: { query: PagedQuery<unknown>; items: (AbsenceDay | Excuse)[] };
 }
 
 function useAuthorRole(pupil: Pupil, summary?: PupilAttendanceSummary): ExcuseAuthorRole | null {

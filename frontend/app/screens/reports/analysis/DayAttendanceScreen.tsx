@@ -3,14 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { NoClassesState } from '@/components/reports/dashboard/NoClassesState';
-import {
-  ListRow,
-  QueryBoundary,
-  RateRing,
-  ScreenList,
-  SkeletonRows,
-  StackScreen,
-} from '@/components/ui';
+import { ListRow, QueryList, RateRing, SkeletonRows, StackScreen } from '@/components/ui';
 import { useClassDays } from '@/hooks/reports/dashboard/useClassDays';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
@@ -58,16 +51,14 @@ export function DayAttendanceScreen({
       title={formatAttendanceTitle(query.data?.date ?? date ?? today, today)}
       subtitle={subtitle}
     >
-      <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
-        {({ items }) => (
-          <ScreenList
-            data={items}
-            keyExtractor={({ class_id }) => class_id}
-            ListEmptyComponent={NoClassesState}
-            renderItem={renderClass}
-          />
-        )}
-      </QueryBoundary>
+      <QueryList
+        query={query}
+        skeleton={<SkeletonRows isOutlined />}
+        data={query.data?.items}
+        keyExtractor={({ class_id }) => class_id}
+        ListEmptyComponent={NoClassesState}
+        renderItem={renderClass}
+      />
     </StackScreen>
   );
 }

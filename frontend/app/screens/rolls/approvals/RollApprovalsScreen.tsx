@@ -5,9 +5,8 @@ import { ApprovalCard } from '@/components/rolls/approvals/ApprovalCard';
 import {
   Button,
   CompletedState,
-  QueryBoundary,
+  QueryList,
   ScreenFooter,
-  ScreenList,
   SkeletonCards,
   StackScreen,
 } from '@/components/ui';
@@ -42,29 +41,27 @@ export function RollApprovalsScreen(): ReactElement {
 
   return (
     <StackScreen title={t('approvals.title')}>
-      <QueryBoundary query={query} skeleton={<SkeletonCards />}>
-        {(submissions) => (
-          <ScreenList
-            data={submissions}
-            keyExtractor={({ id }) => id}
-            ListEmptyComponent={
-              <CompletedState
-                icon="checkmark-done"
-                title={t('approvals.emptyTitle')}
-                message={t('approvals.emptyMessage')}
-              />
-            }
-            renderItem={({ item }) => (
-              <ApprovalCard
-                submission={item}
-                isDisabled={decision.isPending}
-                onApprove={() => decision.mutate({ submissionIds: [item.id], outcome: 'applied' })}
-                onReject={() => rejectSubmission(item.id)}
-              />
-            )}
+      <QueryList
+        query={query}
+        skeleton={<SkeletonCards />}
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={
+          <CompletedState
+            icon="checkmark-done"
+            title={t('approvals.emptyTitle')}
+            message={t('approvals.emptyMessage')}
+          />
+        }
+        renderItem={({ item }) => (
+          <ApprovalCard
+            submission={item}
+            isDisabled={decision.isPending}
+            onApprove={() => decision.mutate({ submissionIds: [item.id], outcome: 'applied' })}
+            onReject={() => rejectSubmission(item.id)}
           />
         )}
-      </QueryBoundary>
+      />
       {rollCount > 1 && (
         <ScreenFooter>
           <Button

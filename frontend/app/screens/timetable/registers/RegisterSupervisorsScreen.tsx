@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SupervisorsSheet } from '@/components/pupils/supervisors/SupervisorsSheet';
 import { NoClassesState } from '@/components/reports/dashboard/NoClassesState';
-import {
-  Badge,
-  ListRow,
-  Notice,
-  QueryBoundary,
-  ScreenList,
-  SkeletonRows,
-  StackScreen,
-} from '@/components/ui';
+import { Badge, ListRow, Notice, QueryList, SkeletonRows, StackScreen } from '@/components/ui';
 import { useClassSummaries } from '@/hooks/pupils/classes/useClasses';
 import { useSchool } from '@/hooks/useMembership';
 
@@ -24,37 +16,33 @@ export function RegisterSupervisorsScreen(): ReactElement {
 
   return (
     <StackScreen title={t('registers.supervisors.title')}>
-      <QueryBoundary query={query} skeleton={<SkeletonRows isOutlined />}>
-        {(classes) => (
-          <ScreenList
-            data={classes.filter(({ archived }) => !archived)}
-            keyExtractor={({ id }) => id}
-            ListHeaderComponent={
-              <Notice
-                icon="shield-checkmark"
-                message={t('registers.supervisors.explanation')}
-                className="mb-3"
-              />
+      <QueryList
+        query={query}
+        skeleton={<SkeletonRows isOutlined />}
+        data={query.data?.filter(({ archived }) => !archived)}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <Notice
+            icon="shield-checkmark"
+            message={t('registers.supervisors.explanation')}
+            className="mb-3"
+          />
+        }
+        ListEmptyComponent={NoClassesState}
+        renderItem={({ item: { id, name, supervisors } }) => (
+          <ListRow
+            isOutlined
+            title={name}
+            subtitle={supervisors.map(({ display_name }) => display_name).join(', ') || undefined}
+            trailing={
+              supervisors.length === 0 ? (
+                <Badge tone="warning" label={t('registers.noSupervisor')} />
+              ) : undefined
             }
-            ListEmptyComponent={NoClassesState}
-            renderItem={({ item: { id, name, supervisors } }) => (
-              <ListRow
-                isOutlined
-                title={name}
-                subtitle={
-                  supervisors.map(({ display_name }) => display_name).join(', ') || undefined
-                }
-                trailing={
-                  supervisors.length === 0 ? (
-                    <Badge tone="warning" label={t('registers.noSupervisor')} />
-                  ) : undefined
-                }
-                onPress={() => setSelectedId(id)}
-              />
-            )}
+            onPress={() => setSelectedId(id)}
           />
         )}
-      </QueryBoundary>
+      />
       {selectedClass && (
         <SupervisorsSheet classGroup={selectedClass} onClose={() => setSelectedId(undefined)} />
       )}
