@@ -36,7 +36,7 @@ from nipo.rules.periods import DateRange
 def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
     pupil, _ = load_for_write(caller, Pupil, payload.pupil_id, Permission.SUBMIT_EXCUSE)
     author = require_pupil_member(caller, Permission.SUBMIT_EXCUSE, pupil)
-    reply = _get_reply(caller, pupil, payload.message_id) if payload.message_id else None
+    reply = _find_copyable_reply(caller, pupil, payload.message_id) if payload.message_id else None
     # A reply's text keeps its author, whose erasure then removes it.
     author_id = reply.author_member_id if reply and reply.author_member_id else author.id
     note = reply.body[:MAX_EXCUSE_NOTE_LENGTH] if reply else payload.note
@@ -64,13 +64,16 @@ def create_excuse(caller: Caller, payload: ExcuseCreate) -> Excuse:
     return excuse
 
 
-def _get_reply(caller: Caller, pupil: Pupil, message_id: UUID) -> Message:
+def _find_copyable_reply(caller: Caller, pupil: Pupil, message_id: UUID) -> Message | None:
+    """Return None for a supervisor's own conversation: other supervisors would read the note."""
     require_pupil_member(caller, Permission.EXCUSE_ABSENCE, pupil)
     message = get_entity(Message, message_id, school_id=pupil.school_id)
     conversation = get_entity(Conversation, message.conversation_id)
     if message.source != MessageSource.PARENT or conversation.pupil_id != pupil.id:
         raise InaccessibleIdError(Message.__tablename__, message_id)
-    return message
+    if caller.has_school_permission(pupil.school_id, Permission.EXCUSE_ABSENCE):
+        return message
+    return None if _is_hidden_from_supervisors(message) else message
 
 
 def _is_hidden_from_supervisors(reply: Message) -> bool:

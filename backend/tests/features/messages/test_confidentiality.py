@@ -102,3 +102,14 @@ def test_excuse_from_a_reply_to_a_teacher_is_hidden(
     read_json(excuse_from_reply(admin_client, pupil, reply))
 
     assert not any(list_values(supervisor_client, "/excuses", "note"))
+
+
+def test_supervisor_excuses_from_a_reply_to_themselves_without_copying_it(
+    supervisor, supervisor_client, parent_client, pupil
+):
+    reply = send_message(parent_client, pupil, teacher_member_id=supervisor.id)
+
+    read_json(excuse_from_reply(supervisor_client, pupil, reply))
+
+    [excuse] = list_items(supervisor_client, "/excuses")
+    assert (excuse["state"], excuse["note"]) == ("accepted", None)
