@@ -129,7 +129,7 @@ test('a new closure is announced by SMS and on a parent’s Home', async ({ serv
   const smsParent = { school_id: school.id, role: 'parent', phone, pupil_ids: [classmate.id] };
   await admin.post('/members', smsParent);
   const page = await openApp({ user: admin });
-  await navigateTo(page, 'ClosureForm');
+  await navigateTo(page, 'CalendarPeriodForm', { kind: 'closures' });
   await fillField(page, 'Name', 'Korité');
   await pickDateTime(page, 'First day', '2027-03-10');
   await pressButton(page, 'Save');

@@ -41,7 +41,7 @@ test('a closure deletes the roll that it covers', async ({ server, openApp }) =>
     end_date: TODAY,
   });
   const page = await openApp({ user: admin });
-  await navigateTo(page, 'ClosureForm', { closureId: closure.id });
+  await navigateTo(page, 'CalendarPeriodForm', { kind: 'closures', periodId: closure.id });
 
   await pressButton(page, 'Save');
   await pressDialogButton(page, 'Delete');

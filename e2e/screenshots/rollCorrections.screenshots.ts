@@ -58,7 +58,7 @@ test('closure over a saved roll', async ({ server, openApp }) => {
   const { admin, slot, pupils } = await createStaffedSchool(server, 4);
   await admin.put('/rolls', buildRollPayload(slot, TODAY, pupils, pupils));
   const page = await openApp({ user: admin });
-  await navigateTo(page, 'ClosureForm');
+  await navigateTo(page, 'CalendarPeriodForm', { kind: 'closures' });
   await fillField(page, 'Name', 'Grève');
   await pickDateTime(page, 'First day', TODAY);
   await pressButton(page, /^Classes:/);

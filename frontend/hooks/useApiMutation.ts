@@ -8,6 +8,16 @@ import { HttpStatusCode } from 'axios';
 import { ApiError, hasErrorCode } from '@/services/api/errors';
 import type { Topic } from '@/services/api/generated';
 import { invalidateTopics } from '@/services/invalidation';
+import { showToast } from '@/stores/toastStore';
+
+export interface ApiMutationOptions<Data, MutationError, Variables> extends UseMutationOptions<
+  Data,
+  MutationError,
+  Variables
+> {
+  /** Shown as a toast before onSuccess runs. */
+  successMessage?: string;
+}
 
 /**
  * A mutation that refreshes what a live event of each of topics would: on success, and on a
@@ -15,13 +25,14 @@ import { invalidateTopics } from '@/services/invalidation';
  */
 export function useApiMutation<Data, MutationError = Error, Variables = void>(
   topics: Topic[],
-  options: UseMutationOptions<Data, MutationError, Variables>,
+  { successMessage, ...options }: ApiMutationOptions<Data, MutationError, Variables>,
 ): UseMutationResult<Data, MutationError, Variables> {
   const refreshTopics = (): void => void invalidateTopics(topics.map((topic) => ({ topic })));
   return useMutation({
     ...options,
     onSuccess(...parameters) {
       refreshTopics();
+      if (successMessage) showToast(successMessage);
       return options.onSuccess?.(...parameters);
     },
     onError(error, ...parameters) {

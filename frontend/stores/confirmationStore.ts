@@ -1,8 +1,10 @@
 import { create } from 'zustand';
 
+import { i18n } from '@/i18n';
+
 import { startTapGuard } from './tapGuardStore';
 
-interface ConfirmationRequest {
+export interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;
@@ -18,6 +20,10 @@ interface Confirmation extends ConfirmationRequest {
 export const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({
   confirmation: null,
 }));
+
+export function buildDeletionConfirmation(title: string, message: string): ConfirmationRequest {
+  return { title, message, confirmLabel: i18n.t('common.delete'), isDestructive: true };
+}
 
 export function cancelConfirmation(): void {
   useConfirmationStore.getState().confirmation?.resolve(undefined);

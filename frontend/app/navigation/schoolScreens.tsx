@@ -40,9 +40,8 @@ import { RollHistoryScreen } from '@/app/screens/rolls/approvals/RollHistoryScre
 import { DaySheetScreen } from '@/app/screens/rolls/DaySheetScreen';
 import { SyncQueueScreen } from '@/app/screens/rolls/SyncQueueScreen';
 import { TakeRollScreen } from '@/app/screens/rolls/TakeRollScreen';
+import { CalendarPeriodFormScreen } from '@/app/screens/schools/calendar/CalendarPeriodFormScreen';
 import { CalendarScreen } from '@/app/screens/schools/calendar/CalendarScreen';
-import { ClosureFormScreen } from '@/app/screens/schools/calendar/ClosureFormScreen';
-import { TermFormScreen } from '@/app/screens/schools/calendar/TermFormScreen';
 import { ClassTimetableScreen } from '@/app/screens/timetable/ClassTimetableScreen';
 import { GroupFormScreen } from '@/app/screens/timetable/groups/GroupFormScreen';
 import { PupilGroupsScreen } from '@/app/screens/timetable/groups/PupilGroupsScreen';
@@ -116,8 +115,7 @@ export const schoolScreens = (
     <Stack.Screen name="RollHistory" component={RollHistoryScreen} />
 
     <Stack.Screen name="Calendar" component={CalendarScreen} />
-    <Stack.Screen name="TermForm" component={TermFormScreen} />
-    <Stack.Screen name="ClosureForm" component={ClosureFormScreen} />
+    <Stack.Screen name="CalendarPeriodForm" component={CalendarPeriodFormScreen} />
 
     <Stack.Screen name="ClassTimetable" component={ClassTimetableScreen} />
     <Stack.Screen name="SlotForm" component={SlotFormScreen} />

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import type { AnnouncementValues } from '@/hooks/messages/announcements/useAnnouncementForm';
+import type { CalendarPeriodKind } from '@/hooks/schools/calendar/useCalendar';
 import type { FollowUpGroup } from '@/services/api/generated';
 import type { AddressKind, CodeRequest } from '@/utils/domain/addresses';
 import type { Parties } from '@/utils/domain/messages';
@@ -87,8 +88,7 @@ export type StackParamList = {
   RollHistory: { slotId: string; date: string };
 
   Calendar: undefined;
-  TermForm: { termId?: string } | undefined;
-  ClosureForm: { closureId?: string } | undefined;
+  CalendarPeriodForm: { kind: CalendarPeriodKind; periodId?: string };
 
   ClassTimetable: { classId: string };
   SlotForm: { classId: string; slotId?: string; cell?: GridCell };

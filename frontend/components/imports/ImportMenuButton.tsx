@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { MenuButton, type SheetAction } from '@/components/ui';
 
 export function ImportMenuButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
+  const label = t('imports.menu');
   const actions: SheetAction[] = [
     {
       icon: 'people',
@@ -25,16 +25,5 @@ export function ImportMenuButton(): ReactElement {
       onPress: () => navigation.navigate('ImportStaff'),
     },
   ];
-  return (
-    <>
-      <IconButton
-        icon="cloud-upload-outline"
-        label={t('imports.menu')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet title={t('imports.menu')} actions={actions} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
+  return <MenuButton icon="cloud-upload-outline" label={label} title={label} actions={actions} />;
 }

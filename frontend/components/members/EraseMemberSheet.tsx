@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { type DeletionRequest, finishDeletionRequestMutation } from '@/services/api/generated';
-import { showToast } from '@/stores/toastStore';
 import { formatMemberName } from '@/utils/formatting/members';
 
 import { RelatedMembersSheet } from './RelatedMembersSheet';
@@ -17,10 +16,8 @@ export function EraseMemberSheet({ request, onClose }: EraseMemberSheetProps): R
   const { t } = useTranslation();
   const eraseMemberMutation = useApiMutation(['members', 'pupils'], {
     ...finishDeletionRequestMutation(),
-    onSuccess() {
-      showToast(t('members.deletion.finished'));
-      onClose();
-    },
+    successMessage: t('members.deletion.finished'),
+    onSuccess: onClose,
   });
 
   return (

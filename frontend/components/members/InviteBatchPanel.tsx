@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { DocumentActions } from '@/components/reports/printing/DocumentActions';
-import { Button, EmptyState, QueryBoundary, Sheet, SkeletonCards, Text } from '@/components/ui';
+import { DocumentSheet } from '@/components/reports/printing/DocumentActions';
+import { Button, EmptyState, QueryBoundary, SkeletonCards, Text } from '@/components/ui';
 import { useServerUrl } from '@/hooks/accounts/auth/useServer';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useSchool } from '@/hooks/useMembership';
@@ -71,23 +71,20 @@ export function InviteBatchPanel({ classOption }: InviteBatchPanelProps): ReactE
         }
       </QueryBoundary>
       {invites && (
-        <Sheet
+        <DocumentSheet
           title={t('members.batch.slips.documentTitle')}
           subtitle={classOption?.label}
+
+          buildDocument={() =>
+            buildInviteSlipsDocument({
+              school,
+              serverUrl,
+              className: classOption?.label,
+              invites,
+            })
+          }
           onClose={closeSheet}
-        >
-          <DocumentActions
-            buildDocument={() =>
-              buildInviteSlipsDocument({
-                school,
-                serverUrl,
-                className: classOption?.label,
-                invites,
-              })
-            }
-            onClose={closeSheet}
-          />
-        </Sheet>
+        />
       )}
     </>
   );

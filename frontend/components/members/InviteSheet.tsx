@@ -13,13 +13,11 @@ import {
 } from '@/components/ui';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useServerUrl } from '@/hooks/accounts/auth/useServer';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useSchool } from '@/hooks/useMembership';
-import { type Invite, revokeInviteMutation, type Role } from '@/services/api/generated';
+import { type Invite, revokeInvite, type Role } from '@/services/api/generated';
 import { getDeviceServices } from '@/services/device/deviceServices';
 import { showErrorToast } from '@/services/errorReporting';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { showToast } from '@/stores/toastStore';
 import { buildInviteLink } from '@/utils/domain/links';
 import { formatInstantDate } from '@/utils/formatting/dates';
 import { formatFullName } from '@/utils/formatting/names';
@@ -58,29 +56,23 @@ function InviteContent({
   const { code } = invite;
   const link = buildInviteLink(useServerUrl(), code);
   const date = formatInstantDate(invite.expires_at, school.timezone, 'long');
-  const revokeInvite = useApiMutation(['members'], {
-    ...revokeInviteMutation(),
-    onSuccess() {
-      showToast(t('members.invite.revoked'));
-      onRevoked();
-    },
-  });
-
-  function shareCode(): void {
-    const message = t('members.invite.message', { school: school.name, code, date, link });
-    getDeviceServices().sharing.shareText(message).catch(showErrorToast);
-  }
-
-  async function revokeCode(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const revocation = useConfirmedMutation(['members'], {
+    getConfirmation: () => ({
       title: t('members.invite.revokeTitle', { code }),
       message: t(
         `members.invite.${invite.role === 'parent' ? 'revokeParentMessage' : 'revokeMessage'}`,
       ),
       confirmLabel: t('members.invite.revoke'),
       isDestructive: true,
-    });
-    if (isConfirmed) revokeInvite.mutate({ path: { invite_id: invite.id } });
+    }),
+    mutationFn: () => revokeInvite({ path: { invite_id: invite.id } }),
+    successMessage: t('members.invite.revoked'),
+    onSuccess: onRevoked,
+  });
+
+  function shareCode(): void {
+    const message = t('members.invite.message', { school: school.name, code, date, link });
+    getDeviceServices().sharing.shareText(message).catch(showErrorToast);
   }
 
   return (
@@ -101,8 +93,8 @@ function InviteContent({
         isCompact
         variant="text"
         label={t('members.invite.revoke')}
-        isBusy={revokeInvite.isPending}
-        onPress={revokeCode}
+        isBusy={revocation.isPending}
+        onPress={revocation.confirmAndMutate}
       />
     </>
   );

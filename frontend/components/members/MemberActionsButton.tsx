@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MoreActionsButton, type SheetAction } from '@/components/ui';
-import { useMemberAccess } from '@/hooks/members/useMemberAccess';
+import { MenuButton, type SheetAction } from '@/components/ui';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useMembership } from '@/hooks/useMembership';
-import type { Member } from '@/services/api/generated';
+import { createDeletionRequest, type Member } from '@/services/api/generated';
 import { formatMemberName } from '@/utils/formatting/members';
 
 import { RevokeAccessSheet } from './RevokeAccessSheet';
@@ -13,7 +13,16 @@ import { RevokeAccessSheet } from './RevokeAccessSheet';
 export function MemberActionsButton({ member }: { member: Member }): ReactElement | null {
   const { t } = useTranslation();
   const membership = useMembership();
-  const access = useMemberAccess(member);
+  const deletionRequest = useConfirmedMutation(['members'], {
+    getConfirmation: () => ({
+      title: t('members.access.recordDeletionTitle'),
+      message: t('members.access.recordDeletionMessage', { name: formatMemberName(member) }),
+      confirmLabel: t('members.access.recordDeletionConfirm'),
+      isDestructive: true,
+    }),
+    mutationFn: () => createDeletionRequest({ body: { member_id: member.id } }),
+    successMessage: t('members.access.deletionRecorded'),
+  });
   const [isRevoking, setIsRevoking] = useState(false);
   if (member.id === membership.id || member.has_deletion_request) return null;
 
@@ -27,12 +36,12 @@ export function MemberActionsButton({ member }: { member: Member }): ReactElemen
     icon: 'trash',
     label: t('members.access.recordDeletion'),
     isDestructive: true,
-    onPress: access.recordDeletionRequest,
+    onPress: deletionRequest.confirmAndMutate,
   };
 
   return (
     <>
-      <MoreActionsButton
+      <MenuButton
         title={formatMemberName(member)}
         actions={member.active ? [revokeAction, deletionAction] : [deletionAction]}
       />

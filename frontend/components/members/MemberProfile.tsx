@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Button, Icon, IconCircle, ListRow, RowGroup, Text } from '@/components/ui';
 import { useInviteFlow } from '@/hooks/members/useInviteFlow';
-import { useMemberAccess } from '@/hooks/members/useMemberAccess';
-import type { Member } from '@/services/api/generated';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { type Member, updateMember } from '@/services/api/generated';
 import { formatPhone } from '@/utils/domain/phones';
 import { formatMemberName, isInvitable } from '@/utils/formatting/members';
 
@@ -21,7 +21,10 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inviteFlow = useInviteFlow();
-  const access = useMemberAccess(member);
+  const restoreMutation = useApiMutation(['members'], {
+    mutationFn: () => updateMember({ path: { member_id: member.id }, body: { active: true } }),
+    successMessage: t('members.access.restored'),
+  });
   const [isEditing, setIsEditing] = useState(false);
   const name = formatMemberName(member);
 
@@ -55,8 +58,8 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
               variant="secondary"
               icon="lock-open"
               label={t('members.access.restore')}
-              isBusy={access.isPending}
-              onPress={access.restoreAccess}
+              isBusy={restoreMutation.isPending}
+              onPress={restoreMutation.mutate}
             />
           )}
           <RowGroup>

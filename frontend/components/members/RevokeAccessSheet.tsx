@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMembership } from '@/hooks/useMembership';
 import { type Member, updateMemberMutation } from '@/services/api/generated';
-import { showToast } from '@/stores/toastStore';
 import { formatMemberName } from '@/utils/formatting/members';
 
 import { RelatedMembersSheet } from './RelatedMembersSheet';
@@ -26,10 +25,8 @@ export function RevokeAccessSheet({ member, onClose }: RevokeAccessSheetProps): 
   const { id: ownMemberId } = useMembership();
   const revokeMutation = useApiMutation(['members'], {
     ...updateMemberMutation(),
-    onSuccess() {
-      showToast(t('members.access.revoked'));
-      onClose();
-    },
+    successMessage: t('members.access.revoked'),
+    onSuccess: onClose,
   });
 
   return (

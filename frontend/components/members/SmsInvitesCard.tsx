@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '@/components/ui';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import {
-  createInviteBatchMutation,
+  createInviteBatch,
   type InviteBatchCreate,
   type InviteBatchPreview,
 } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { showToast } from '@/stores/toastStore';
 
 import { InviteMethodCard } from './InviteMethodCard';
 import { SmsSetupButton } from './SmsSetupButton';
@@ -30,22 +28,16 @@ export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactEl
     remaining: preview.remaining_sms_segment_count,
   };
   const isOverLimit = cost.needed > cost.remaining;
-  const sendMutation = useApiMutation(['members'], {
-    ...createInviteBatchMutation(),
-    async onSuccess() {
-      showToast(t('members.batch.sms.queued'));
-      await waitForRefetch();
-    },
-  });
-
-  async function sendInvites(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const sendMutation = useConfirmedMutation(['members'], {
+    getConfirmation: () => ({
       title: t('members.batch.sms.confirmTitle', { count }),
       message: t('members.batch.sms.cost', cost),
       confirmLabel: t('members.batch.sms.confirm'),
-    });
-    if (isConfirmed) sendMutation.mutate({ body: { ...scope, send_sms: true } });
-  }
+    }),
+    mutationFn: () => createInviteBatch({ body: { ...scope, send_sms: true } }),
+    successMessage: t('members.batch.sms.queued'),
+    onSuccess: waitForRefetch,
+  });
 
   return (
     <InviteMethodCard
@@ -86,7 +78,7 @@ export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactEl
           isCompact
           label={t('members.batch.sms.send', { count })}
           isBusy={sendMutation.isPending}
-          onPress={sendInvites}
+          onPress={sendMutation.confirmAndMutate}
         />
       )}
     </InviteMethodCard>

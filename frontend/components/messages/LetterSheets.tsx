@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DocumentActions } from '@/components/reports/printing/DocumentActions';
-import { Sheet } from '@/components/ui';
+import { DocumentSheet } from '@/components/reports/printing/DocumentActions';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { buildInvitationDocument, type InvitationData } from '@/utils/documents/invitationDocument';
@@ -38,12 +37,11 @@ export function LetterSheets({ school, pupil, onClose }: LetterSheetsProps): Rea
   }
   const data = { school, pupil, invitation, senderName, today };
   return (
-    <Sheet
+    <DocumentSheet
       title={t('messages.letter.title')}
       subtitle={joinDetails(pupilName, formatDate(invitation.date, 'short'), invitation.time)}
+      buildDocument={() => buildInvitationDocument(data)}
       onClose={onClose}
-    >
-      <DocumentActions buildDocument={() => buildInvitationDocument(data)} onClose={onClose} />
-    </Sheet>
+    />
   );
 }

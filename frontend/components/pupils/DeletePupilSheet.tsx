@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { deletePupilMutation } from '@/services/api/generated';
-import { showToast } from '@/stores/toastStore';
 import { formatFullName } from '@/utils/formatting/names';
 
 import { type PupilSheetProps, WithdrawalSheet } from './EnrollmentSheets';
@@ -18,7 +17,7 @@ export function DeletePupilSheet({
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const deletePupil = useApiMutation(['pupils'], {
     ...deletePupilMutation(),
-    onSuccess: () => showToast(t('pupils.deletion.done')),
+    successMessage: t('pupils.deletion.done'),
   });
 
   if (isWithdrawing) return <WithdrawalSheet pupil={pupil} onClose={onClose} />;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { MenuButton, type SheetAction } from '@/components/ui';
 import type { Pupil } from '@/services/api/generated';
 import { formatFullName } from '@/utils/formatting/names';
 
@@ -10,7 +10,7 @@ import { DeletePupilSheet } from './DeletePupilSheet';
 import { EnrollmentDateSheet, MovePupilSheet } from './EnrollmentSheets';
 import { useWithdrawalMenu } from './useWithdrawalMenu';
 
-type SheetName = 'menu' | 'move' | 'enrollmentDate' | 'deletion';
+type SheetName = 'move' | 'enrollmentDate' | 'deletion';
 
 /** An admin's menu on a pupil's screen. It closes that screen after a deletion. */
 export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
@@ -20,14 +20,6 @@ export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
   const withdrawalMenu = useWithdrawalMenu(pupil);
   const sheetProps = { pupil, onClose: () => setSheetName(null) };
 
-  const enrolledActions: SheetAction[] = [
-    { icon: 'swap-horizontal', label: t('pupils.move.title'), onPress: () => setSheetName('move') },
-    {
-      icon: 'calendar',
-      label: t('pupils.enrollmentDate.title'),
-      onPress: () => setSheetName('enrollmentDate'),
-    },
-  ];
   const actions: SheetAction[] = [
     {
       icon: 'create',
@@ -35,7 +27,18 @@ export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
       onPress: () =>
         navigation.navigate('PupilForm', { classId: pupil.class_id, pupilId: pupil.id }),
     },
-    ...(pupil.withdrawn ? [] : enrolledActions),
+    {
+      icon: 'swap-horizontal',
+      label: t('pupils.move.title'),
+      isHidden: pupil.withdrawn,
+      onPress: () => setSheetName('move'),
+    },
+    {
+      icon: 'calendar',
+      label: t('pupils.enrollmentDate.title'),
+      isHidden: pupil.withdrawn,
+      onPress: () => setSheetName('enrollmentDate'),
+    },
     ...withdrawalMenu.actions,
     {
       icon: 'trash',
@@ -47,14 +50,12 @@ export function PupilActionsButton({ pupil }: { pupil: Pupil }): ReactElement {
 
   return (
     <>
-      <IconButton
+      <MenuButton
         icon="create-outline"
         label={t('pupils.actions.open')}
-        onPress={() => setSheetName('menu')}
+        title={formatFullName(pupil)}
+        actions={actions}
       />
-      {sheetName === 'menu' && (
-        <ActionSheet title={formatFullName(pupil)} actions={actions} onClose={sheetProps.onClose} />
-      )}
       {sheetName === 'move' && <MovePupilSheet {...sheetProps} />}
       {sheetName === 'enrollmentDate' && <EnrollmentDateSheet {...sheetProps} />}
       {withdrawalMenu.sheet}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, MoreActionsButton, type SheetAction } from '@/components/ui';
+import { Button, MenuButton, type SheetAction } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import { useRollDeletion } from '@/hooks/rolls/useRollDeletion';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
@@ -38,36 +38,34 @@ function RollMenuButton({
   const hasDraft = useHasDraft(lesson);
   if (isOtherTeachersLesson) return null;
 
-  const actions: SheetAction[] = [];
-  if (hasDraft && roll.isTaken) {
-    actions.push({
+  const actions: SheetAction[] = [
+    {
       icon: 'arrow-undo',
       label: t('rolls.discardChanges'),
+      isHidden: !hasDraft || !roll.isTaken,
       onPress: () => void deleteDraft(lesson).catch(showErrorToast),
-    });
-  }
-  if (!refusalMessage && !exceedsMaxRollAge) {
-    actions.push({
+    },
+    {
       icon: 'remove-circle',
       label: t('rolls.notHeld.title'),
+      isHidden: refusalMessage !== undefined || exceedsMaxRollAge,
       onPress: onCancelLesson,
-    });
-  }
-  actions.push({
-    icon: 'time',
-    label: t('rolls.history'),
-    onPress: () =>
-      navigation.navigate('RollHistory', { slotId: lesson.slot.id, date: lesson.date }),
-  });
-  if (roll.isTaken && !exceedsMaxRollAge) {
-    actions.push({
+    },
+    {
+      icon: 'time',
+      label: t('rolls.history'),
+      onPress: () =>
+        navigation.navigate('RollHistory', { slotId: lesson.slot.id, date: lesson.date }),
+    },
+    {
       icon: 'trash',
       label: t('rolls.deletion.label'),
       isDestructive: true,
+      isHidden: !roll.isTaken || exceedsMaxRollAge,
       onPress: onDelete,
-    });
-  }
-  return <MoreActionsButton title={formatLessonTitle(lesson.slot)} actions={actions} />;
+    },
+  ];
+  return <MenuButton title={formatLessonTitle(lesson.slot)} actions={actions} />;
 }
 
 /** onContinue replaces the submission, for a step that precedes the roll. */
@@ -79,7 +77,7 @@ export function RollButtons({
   const { t } = useTranslation();
   const { lesson, refusalMessage } = rollLesson;
   const submitter = useRollSubmission(lesson, roll);
-  const { isDeleting, confirmDeletion } = useRollDeletion(lesson, roll.savedRevision);
+  const deletion = useRollDeletion(lesson, roll.savedRevision);
   const nextSlot = submitter.nextLesson?.slot;
   const submitLabel = nextSlot
     ? t('groups.submitAndContinue', { name: joinDetails(nextSlot.class_name, nextSlot.group_name) })
@@ -90,12 +88,12 @@ export function RollButtons({
         rollLesson={rollLesson}
         roll={roll}
         onCancelLesson={() => submitter.setQuestion({ kind: 'cancellationReason' })}
-        onDelete={confirmDeletion}
+        onDelete={deletion.confirmAndMutate}
       />
       <Button
         label={onContinue ? t('common.continue') : submitLabel}
         className="flex-1"
-        isBusy={submitter.isSubmitting || isDeleting}
+        isBusy={submitter.isSubmitting || deletion.isPending}
         isDisabled={refusalMessage !== undefined || roll.pupils.length === 0}
         onPress={onContinue ?? submitter.submitDraft}
       />

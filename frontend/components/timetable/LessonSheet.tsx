@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Icon, type IconName, Notice, Sheet, Text } from '@/components/ui';
-import { useLessonDeletions } from '@/hooks/timetable/useLessonDeletions';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useMembership } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import type { TimetableSlot } from '@/services/api/generated';
+import { deleteSlot, type TimetableSlot } from '@/services/api/generated';
+import { buildDeletionConfirmation } from '@/stores/confirmationStore';
 import { findSuspension, getNextOccurrence } from '@/utils/domain/lessons';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatRoom, formatSlotTime, formatTeacherName } from '@/utils/formatting/rolls';
@@ -92,7 +93,15 @@ function LessonDetailsSheet({
 function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDeletingSlot, deleteSlot } = useLessonDeletions();
+  const deletion = useConfirmedMutation(['timetable'], {
+    getConfirmation: () =>
+      buildDeletionConfirmation(
+        t('timetable.lesson.deleteTitle'),
+        t('timetable.lesson.deleteMessage'),
+      ),
+    mutationFn: () => deleteSlot({ path: { slot_id: slot.id } }),
+    successMessage: t('timetable.lesson.deleted'),
+  });
   const [sheetName, setSheetName] = useState<'substitute' | 'spelling'>();
   const hasRoll = !findSuspension(slot, useSchoolToday(slot.school_id));
 
@@ -137,8 +146,8 @@ function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
         isCompact
         variant="danger"
         label={t('timetable.lesson.delete')}
-        isBusy={isDeletingSlot}
-        onPress={() => deleteSlot(slot)}
+        isBusy={deletion.isPending}
+        onPress={deletion.confirmAndMutate}
       />
     </LessonDetailsSheet>
   );

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, IconCircle, ListRow } from '@/components/ui';
-import { useLessonDeletions } from '@/hooks/timetable/useLessonDeletions';
 import { useSlotVersions } from '@/hooks/timetable/useSlots';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import type { TimetableSlot } from '@/services/api/generated';
+import {
+  deleteSubstitution,
+  type Substitution,
+  type TimetableSlot,
+} from '@/services/api/generated';
 import { getSubstitutionListOptions } from '@/services/queries/timetable';
 import { getEarliestTeacherRollDate } from '@/utils/domain/rolls';
 import { formatDate } from '@/utils/formatting/dates';
@@ -14,7 +18,16 @@ import { formatDate } from '@/utils/formatting/dates';
 function SubstitutionRows({ slot }: { slot: TimetableSlot }): ReactNode {
   const { t } = useTranslation();
   const substitutions = useScreenQuery(getSubstitutionListOptions(slot));
-  const { deleteSubstitution } = useLessonDeletions();
+  const deletion = useConfirmedMutation(['timetable'], {
+    mutationFn: ({ id }: Substitution) => deleteSubstitution({ path: { substitution_id: id } }),
+    getConfirmation: ({ teacher_name: name }) => ({
+      title: t('timetable.substitute.removeTitle'),
+      message: t('timetable.substitute.removeMessage', { name: name ?? t('common.formerMember') }),
+      confirmLabel: t('timetable.substitute.removeConfirm'),
+      isDestructive: true,
+    }),
+    successMessage: t('timetable.substitute.removed'),
+  });
 
   return substitutions.data?.map((substitution) => {
     const date = formatDate(substitution.date, 'dayMonth');
@@ -30,7 +43,7 @@ function SubstitutionRows({ slot }: { slot: TimetableSlot }): ReactNode {
             isPlain
             icon="trash-outline"
             label={t('timetable.substitute.remove', { date })}
-            onPress={() => deleteSubstitution(substitution)}
+            onPress={() => deletion.confirmAndMutate(substitution)}
           />
         }
       />

@@ -10,6 +10,7 @@ export interface SheetAction {
   label: string;
   description?: string;
   isDestructive?: boolean;
+  isHidden?: boolean;
   onPress: () => void;
 }
 
@@ -18,10 +19,12 @@ export function ActionSheet({
   actions,
   ...sheetProps
 }: Omit<SheetProps, 'children'> & { actions: SheetAction[] }): ReactElement {
+  const visibleActions = actions.filter(({ isHidden }) => !isHidden);
+
   return (
     <Sheet {...sheetProps}>
       <View>
-        {actions.map(({ icon, label, description, isDestructive, onPress }, index) => (
+        {visibleActions.map(({ icon, label, description, isDestructive, onPress }, index) => (
           <ListRow
             key={index}
             title={label}

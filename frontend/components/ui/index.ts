@@ -16,7 +16,6 @@ export { Legend } from './Legend';
 export { Divider, ListRow, RowGroup } from './ListRow';
 export { Logo } from './Logo';
 export { Metric, MetricRow } from './Metric';
-export { MoreActionsButton } from './MoreActionsButton';
 export { Notice } from './Notice';
 export { PickerField } from './PickerField';
 export { OfflineBadge, QueryBoundary } from './QueryBoundary';
@@ -30,6 +29,7 @@ export { SegmentedField, SegmentedTabs } from './SegmentedTabs';
 export { type Option, OptionSheet, SelectField } from './SelectField';
 export { CheckRow, SwitchRow } from './SelectionRows';
 export { Sheet } from './Sheet';
+export { MenuButton, SheetButton } from './SheetButton';
 export {
   SkeletonBlock,
   SkeletonCards,

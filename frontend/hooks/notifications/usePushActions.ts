@@ -52,7 +52,7 @@ export function usePushActions(): PushActions {
   });
   const disableMutation = useApiMutation([], {
     mutationFn: () => disablePush(accountId),
-    onSuccess: () => showToast(t('notifications.turnedOff')),
+    successMessage: t('notifications.turnedOff'),
   });
 
   return {

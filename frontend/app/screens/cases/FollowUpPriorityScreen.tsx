@@ -7,11 +7,11 @@ import { NoFilterMatches } from '@/components/alerts/NoFilterMatches';
 import { CallListSheet } from '@/components/cases/CallListSheet';
 import { FollowUpCard } from '@/components/cases/FollowUpCard';
 import { PriorityFilterChips, type PriorityFilters } from '@/components/cases/PriorityFilterChips';
-import { PrintButton } from '@/components/reports/printing/PrintButton';
 import {
   CompletedState,
   PagedList,
   SegmentedTabs,
+  SheetButton,
   SkeletonCards,
   StackScreen,
 } from '@/components/ui';
@@ -63,7 +63,9 @@ export function FollowUpPriorityScreen({ route }: ScreenProps<'FollowUpPriority'
       action={
         canWorkOnCases &&
         pupilCount > 0 && (
-          <PrintButton
+          <SheetButton
+            icon="print-outline"
+            label={t('printing.open')}
             renderSheet={(onClose) => (
               <CallListSheet school={school} filters={listFilters} onClose={onClose} />
             )}

@@ -6,7 +6,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useForm } from '@/hooks/useForm';
 import type { AddressRequest } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
-import { showToast } from '@/stores/toastStore';
 import { formatAddress } from '@/utils/domain/addresses';
 import { object, string } from '@/utils/domain/validation';
 
@@ -31,7 +30,7 @@ export function CodeForm({
   const { t } = useTranslation();
   const resendMutation = useApiMutation([], {
     mutationFn: onResend,
-    onSuccess: () => showToast(t('auth.codeResent')),
+    successMessage: t('auth.codeResent'),
   });
   const form = useForm({
     initialValues: { code: '' },

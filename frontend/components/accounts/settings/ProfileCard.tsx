@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProfileSheet } from '@/components/members/ProfileSheet';
-import { Avatar, Card, IconButton, Text } from '@/components/ui';
+import { Avatar, Card, SheetButton, Text } from '@/components/ui';
 import { useAccount, useMembership } from '@/hooks/useMembership';
 import { formatAddress } from '@/utils/domain/addresses';
 import { formatPhone } from '@/utils/domain/phones';
@@ -12,7 +12,6 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const address = formatAddress(useAccount());
   const membership = useMembership();
-  const [isEditing, setIsEditing] = useState(false);
 
   return (
     <Card shape="row" className="flex-row items-center gap-3">
@@ -29,18 +28,13 @@ export function ProfileCard(): ReactElement {
           <Text variant="secondary">{formatPhone(membership.phone)}</Text>
         )}
       </View>
-      <IconButton
+      <SheetButton
         icon="create-outline"
         label={t('settings.editProfile')}
-        onPress={() => setIsEditing(true)}
+        renderSheet={(onClose) => (
+          <ProfileSheet title={t('settings.profileTitle')} member={membership} onClose={onClose} />
+        )}
       />
-      {isEditing && (
-        <ProfileSheet
-          title={t('settings.profileTitle')}
-          member={membership}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Text, TimelineItem } from '@/components/ui';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
-import { deletePupilNoteMutation, type PupilNote } from '@/services/api/generated';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { showToast } from '@/stores/toastStore';
+import { deletePupilNote, type PupilNote } from '@/services/api/generated';
+import { buildDeletionConfirmation } from '@/stores/confirmationStore';
 import { describeCause, describePlannedStep } from '@/utils/domain/cases';
 import { formatInstant } from '@/utils/formatting/dates';
 import { joinDetails } from '@/utils/formatting/text';
@@ -23,22 +22,14 @@ function getTitle({ is_concern, action, text, cause }: PupilNote): string {
 export function NoteItem({ note, schoolId }: { note: PupilNote; schoolId: string }): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useSchool(schoolId);
-  const deleteNote = useApiMutation(['cases'], {
-    ...deletePupilNoteMutation(),
-    onSuccess: () => showToast(t('cases.note.deleted')),
+  const deletion = useConfirmedMutation(['cases'], {
+    getConfirmation: () =>
+      buildDeletionConfirmation(t('cases.note.deleteTitle'), t('cases.note.deleteMessage')),
+    mutationFn: () => deletePupilNote({ path: { note_id: note.id } }),
+    successMessage: t('cases.note.deleted'),
   });
   const { action, cause, next_follow_up_date: nextDate } = note;
   const defaultIcon = note.is_concern ? 'hand-left' : 'document-text';
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('cases.note.deleteTitle'),
-      message: t('cases.note.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteNote.mutate({ path: { note_id: note.id } });
-  }
 
   return (
     <TimelineItem
@@ -63,8 +54,8 @@ export function NoteItem({ note, schoolId }: { note: PupilNote; schoolId: string
             icon="trash-outline"
             color="muted"
             label={t('cases.note.delete')}
-            isDisabled={deleteNote.isPending}
-            onPress={confirmDeletion}
+            isDisabled={deletion.isPending}
+            onPress={deletion.confirmAndMutate}
           />
         )
       }

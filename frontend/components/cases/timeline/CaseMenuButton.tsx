@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWithdrawalMenu } from '@/components/pupils/useWithdrawalMenu';
-import { MoreActionsButton, type SheetAction } from '@/components/ui';
+import { MenuButton, type SheetAction } from '@/components/ui';
 import { useUpdateCase } from '@/hooks/cases/useCaseMutations';
 import { usePupil } from '@/hooks/pupils/usePupil';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -38,7 +38,7 @@ export function CaseMenuButton({ timeline }: { timeline: PupilTimeline }): React
 
   return (
     <>
-      <MoreActionsButton title={formatFullName(pupil)} actions={actions} />
+      <MenuButton title={formatFullName(pupil)} actions={actions} />
       {withdrawalMenu.sheet}
     </>
   );

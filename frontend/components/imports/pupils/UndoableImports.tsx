@@ -2,40 +2,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, RowGroup, SectionHeader } from '@/components/ui';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { i18n } from '@/i18n';
 import {
   listUndoableImportsOptions,
   type UndoableImport,
-  undoImportMutation,
+  undoImport,
 } from '@/services/api/generated';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { showToast } from '@/stores/toastStore';
 import { formatInstant } from '@/utils/formatting/dates';
+
+function describeUndo({ pupil_count, deletable_count }: UndoableImport): string {
+  const keptCount = pupil_count - deletable_count;
+  const keptMessage = keptCount > 0 ? i18n.t('imports.undo.kept', { count: keptCount }) : '';
+  return `${i18n.t('imports.undo.message', { count: deletable_count })} ${keptMessage}`.trim();
+}
 
 export function UndoableImports(): ReactElement | null {
   const { t } = useTranslation();
   const school = useSchool();
   const { data } = useScreenQuery(listUndoableImportsOptions({ path: { school_id: school.id } }));
-  const undoMutation = useApiMutation(['pupils', 'classes'], {
-    ...undoImportMutation(),
-    onSuccess: () => showToast(t('imports.undo.done')),
-  });
-
-  async function confirmUndo({ id, pupil_count, deletable_count }: UndoableImport): Promise<void> {
-    const keptCount = pupil_count - deletable_count;
-    const deletionMessage = t('imports.undo.message', { count: deletable_count });
-    const keptMessage = keptCount > 0 ? t('imports.undo.kept', { count: keptCount }) : '';
-    const isConfirmed = await requestConfirmation({
+  const undoMutation = useConfirmedMutation(['pupils', 'classes'], {
+    mutationFn: ({ id }: UndoableImport) =>
+      undoImport({ path: { school_id: school.id, import_id: id } }),
+    getConfirmation: (item) => ({
       title: t('imports.undo.title'),
-      message: `${deletionMessage} ${keptMessage}`.trim(),
+      message: describeUndo(item),
       confirmLabel: t('imports.undo.confirm'),
       cancelLabel: t('imports.undo.cancel'),
       isDestructive: true,
-    });
-    if (isConfirmed) undoMutation.mutate({ path: { school_id: school.id, import_id: id } });
-  }
+    }),
+    successMessage: t('imports.undo.done'),
+  });
 
   if (!data?.items.length) return null;
   return (
@@ -53,7 +52,7 @@ export function UndoableImports(): ReactElement | null {
                 isCompact
                 label={t('imports.undo.action')}
                 isBusy={undoMutation.isPending}
-                onPress={() => confirmUndo(item)}
+                onPress={() => undoMutation.confirmAndMutate(item)}
               />
             }
           />

@@ -7,7 +7,7 @@ import { translateErrorCode } from '@/services/api/errors';
 import { showErrorToast } from '@/services/errorReporting';
 import { deleteUnsentMessage, enqueueMessage } from '@/services/offline/messageQueue';
 import { requestSync } from '@/services/offline/syncScheduler';
-import { requestConfirmation } from '@/stores/confirmationStore';
+import { buildDeletionConfirmation, requestConfirmation } from '@/stores/confirmationStore';
 import type { UnsentMessage } from '@/utils/domain/messages';
 
 import { MessageBubble } from './MessageBubble';
@@ -33,12 +33,12 @@ export function UnsentBubble({ message, onEdit }: UnsentBubbleProps): ReactEleme
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('messages.unsent.deleteTitle'),
-      message: t('messages.unsent.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await requestConfirmation(
+      buildDeletionConfirmation(
+        t('messages.unsent.deleteTitle'),
+        t('messages.unsent.deleteMessage'),
+      ),
+    );
     if (isConfirmed) await deleteUnsentMessage(message).catch(showErrorToast);
   }
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SupervisorsSheet } from '@/components/pupils/supervisors/SupervisorsSheet';
 import { RegisterPrintButton } from '@/components/reports/printing/RegisterPrintButton';
 import { RegisterSheet } from '@/components/reports/printing/RegisterSheet';
-import { MoreActionsButton, type SheetAction } from '@/components/ui';
+import { MenuButton, type SheetAction } from '@/components/ui';
 import { useClassActions } from '@/hooks/pupils/classes/useClassActions';
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import type { ClassWithPupils } from '@/hooks/pupils/classes/useClassWithPupils';
@@ -25,7 +25,7 @@ export function ClassMenuButton({
 
   const { id: classId, archived, attendance_rate } = classGroup;
   const hasPupils = enrolledPupils.length > 0;
-  const actions: (SheetAction & { isHidden?: boolean })[] = [
+  const actions: SheetAction[] = [
     {
       icon: 'create',
       label: t('classes.form.editTitle'),
@@ -83,10 +83,7 @@ export function ClassMenuButton({
 
   return (
     <>
-      <MoreActionsButton
-        title={classGroup.name}
-        actions={actions.filter(({ isHidden }) => !isHidden)}
-      />
+      <MenuButton title={classGroup.name} actions={actions} />
       {sheetName === 'register' && <RegisterSheet {...sheetProps} />}
       {sheetName === 'supervisors' && <SupervisorsSheet {...sheetProps} />}
     </>

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { i18n } from '@/i18n';
 import {
   type ClassGroup,
   getPromotionOptions,
   type PromotionUndo,
-  undoPromotionMutation,
+  undoPromotion,
 } from '@/services/api/generated';
-import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 
 function formatResult(name: string, result: PromotionUndo): string {
@@ -34,20 +33,16 @@ export function UndoPromotionButton({
   const { t } = useTranslation();
   const request = { path: { class_id: id } };
   const promotion = useScreenQuery(getPromotionOptions(request));
-  const undoMutation = useApiMutation(['classes', 'pupils'], {
-    ...undoPromotionMutation(),
-    onSuccess: (result) => showToast(formatResult(name, result)),
-  });
-  if (!promotion.data?.can_undo) return null;
-
-  async function undoAfterConfirmation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const undoMutation = useConfirmedMutation(['classes', 'pupils'], {
+    getConfirmation: () => ({
       title: t('classes.newYear.undo.title', { name }),
       message: t('classes.newYear.undo.message'),
       confirmLabel: t('classes.newYear.undo.confirm'),
-    });
-    if (isConfirmed) undoMutation.mutate(request);
-  }
+    }),
+    mutationFn: () => undoPromotion(request),
+    onSuccess: ({ data }) => showToast(formatResult(name, data)),
+  });
+  if (!promotion.data?.can_undo) return null;
 
   return (
     <Button
@@ -56,7 +51,7 @@ export function UndoPromotionButton({
       icon="arrow-undo"
       label={t('classes.newYear.undo.action')}
       isBusy={undoMutation.isPending}
-      onPress={undoAfterConfirmation}
+      onPress={undoMutation.confirmAndMutate}
     />
   );
 }

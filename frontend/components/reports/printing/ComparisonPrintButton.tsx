@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedTabs, Sheet } from '@/components/ui';
+import { SegmentedTabs, Sheet, SheetButton } from '@/components/ui';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { SchoolSummaryPage } from '@/services/api/generated';
 import { buildComparisonDocument } from '@/utils/documents/comparisonDocument';
@@ -10,7 +10,6 @@ import type { SchoolOrder } from '@/utils/domain/schoolOrder';
 
 import { DocumentActions } from './DocumentActions';
 import { MonthlyReturnActions } from './MonthlyReturnActions';
-import { PrintButton } from './PrintButton';
 
 const DOCUMENT_KINDS = ['comparison', 'monthlyReturn'] as const;
 
@@ -31,8 +30,9 @@ export function ComparisonPrintButton({
   const { data: comparison, dataUpdatedAt: updatedAt } = query;
   if (!comparison) return null;
   return (
-    <PrintButton
+    <SheetButton
       icon="share-outline"
+      label={t('printing.open')}
       renderSheet={(onClose) => (
         <Sheet
           title={t(`printing.${kind}.title`)}

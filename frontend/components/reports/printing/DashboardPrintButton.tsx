@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryBoundary, Sheet, SkeletonRows } from '@/components/ui';
+import { Button, QueryBoundary, Sheet, SheetButton, SkeletonRows } from '@/components/ui';
 import { useDashboardTables } from '@/hooks/reports/printing/useDashboardTables';
 import type { Dashboard, School } from '@/services/api/generated';
 import {
@@ -12,7 +12,6 @@ import {
 import { joinDetails } from '@/utils/formatting/text';
 
 import { DocumentActions } from './DocumentActions';
-import { PrintButton } from './PrintButton';
 
 function DashboardSheet({
   onClose,
@@ -58,10 +57,13 @@ export function DashboardPrintButton({
   school,
   query,
 }: DashboardPrintButtonProps): ReactElement | null {
+  const { t } = useTranslation();
   const { data: dashboard, dataUpdatedAt } = query;
   if (!dashboard || dashboard.setup) return null;
   return (
-    <PrintButton
+    <SheetButton
+      icon="print-outline"
+      label={t('printing.open')}
       renderSheet={(onClose) => (
         <DashboardSheet
           school={school}

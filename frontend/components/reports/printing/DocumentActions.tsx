@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { IconCircle, type IconName, ListRow } from '@/components/ui';
+import { IconCircle, type IconName, ListRow, Sheet } from '@/components/ui';
 import { type DocumentTask, useDocumentTask } from '@/hooks/reports/printing/useDocumentTask';
 import { usePalette } from '@/hooks/useTheme';
 import { type ExportScope, shareAttendanceExport } from '@/services/csvExports';
@@ -86,5 +86,17 @@ export function DocumentActions({
         )}
       {extraAction && renderAction('extra', extraAction)}
     </View>
+  );
+}
+
+export function DocumentSheet({
+  title,
+  subtitle,
+  ...actionProps
+}: DocumentActionsProps & { title: string; subtitle?: string }): ReactElement {
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={actionProps.onClose}>
+      <DocumentActions {...actionProps} />
+    </Sheet>
   );
 }

@@ -2,13 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '@/components/ui';
+import { SheetButton } from '@/components/ui';
 import type { GenderAnalysis, Period, School } from '@/services/api/generated';
 import { buildGenderDocument } from '@/utils/documents/genderDocument';
 import { formatPeriod } from '@/utils/domain/reports';
 
-import { DocumentActions } from './DocumentActions';
-import { PrintButton } from './PrintButton';
+import { DocumentSheet } from './DocumentActions';
 
 interface GenderPrintButtonProps {
   school: School;
@@ -25,20 +24,18 @@ export function GenderPrintButton({
   const { data: analysis, dataUpdatedAt: updatedAt } = query;
   if (!analysis?.classes.length) return null;
   return (
-    <PrintButton
+    <SheetButton
       icon="share-outline"
+      label={t('printing.open')}
       renderSheet={(onClose) => (
-        <Sheet
+        <DocumentSheet
           title={t('analysis.title')}
           subtitle={formatPeriod(period, analysis)}
+
+          buildDocument={() => buildGenderDocument({ school, analysis, period, updatedAt })}
+          exportScope={{ schoolId: school.id, name: school.name, period, dates: analysis }}
           onClose={onClose}
-        >
-          <DocumentActions
-            buildDocument={() => buildGenderDocument({ school, analysis, period, updatedAt })}
-            exportScope={{ schoolId: school.id, name: school.name, period, dates: analysis }}
-            onClose={onClose}
-          />
-        </Sheet>
+        />
       )}
     />
   );

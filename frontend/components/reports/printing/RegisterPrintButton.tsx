@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { SheetButton } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import type { ClassSummary } from '@/services/api/generated';
 
-import { PrintButton } from './PrintButton';
 import { RegisterSheet } from './RegisterSheet';
 
 export function RegisterPrintButton({
@@ -11,11 +12,13 @@ export function RegisterPrintButton({
 }: {
   classGroup: ClassSummary;
 }): ReactElement | null {
-  // The server omits the count from a teacher who may not read the class.
+  const { t } = useTranslation();
   const { canViewPupils } = useClassPermissions(classGroup);
   if (!canViewPupils) return null;
   return (
-    <PrintButton
+    <SheetButton
+      icon="print-outline"
+      label={t('printing.open')}
       renderSheet={(onClose) => <RegisterSheet classGroup={classGroup} onClose={onClose} />}
     />
   );

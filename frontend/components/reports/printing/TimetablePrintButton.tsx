@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '@/components/ui';
+import { SheetButton } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { TimetableSlot } from '@/services/api/generated';
@@ -11,8 +11,7 @@ import {
   type TimetableDocumentData,
 } from '@/utils/documents/timetableDocument';
 
-import { DocumentActions } from './DocumentActions';
-import { PrintButton } from './PrintButton';
+import { DocumentSheet } from './DocumentActions';
 
 interface TimetablePrintButtonProps {
   query: QueryState<TimetableSlot[]>;
@@ -30,15 +29,16 @@ export function TimetablePrintButton({
 
   const data = { school, slots, owner, updatedAt };
   return (
-    <PrintButton
+    <SheetButton
+      icon="print-outline"
+      label={t('printing.open')}
       renderSheet={(onClose) => (
-        <Sheet
+        <DocumentSheet
           title={t('timetable.title')}
           subtitle={getTimetableOwnerName(data)}
+          buildDocument={() => buildTimetableDocument(data)}
           onClose={onClose}
-        >
-          <DocumentActions buildDocument={() => buildTimetableDocument(data)} onClose={onClose} />
-        </Sheet>
+        />
       )}
     />
   );

@@ -15,7 +15,7 @@ import {
   saveDraft,
 } from '@/services/offline/rollQueue';
 import { requestSync } from '@/services/offline/syncScheduler';
-import { requestConfirmation } from '@/stores/confirmationStore';
+import { buildDeletionConfirmation, requestConfirmation } from '@/stores/confirmationStore';
 import type { Lesson } from '@/utils/domain/rolls';
 import { findSuccessorLesson } from '@/utils/domain/slotVersions';
 import { isUnsaved } from '@/utils/domain/submissions';
@@ -43,13 +43,8 @@ export function QueueEntrySheet({
   }
 
   async function deleteAfterConfirmation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('sync.deleteTitle'),
-      message: t('sync.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    const confirmation = buildDeletionConfirmation(t('sync.deleteTitle'), t('sync.deleteMessage'));
+    if (!(await requestConfirmation(confirmation))) return;
     await (entry.state === 'draft' ? deleteDraft(entry) : deleteSubmission(entry));
   }
 

@@ -53,7 +53,7 @@ export function CalendarNotice({ schoolId }: { schoolId: string }): ReactElement
             icon="add"
             label={t('calendar.addNextTerm')}
             className="mt-2"
-            onPress={() => navigation.navigate('TermForm')}
+            onPress={() => navigation.navigate('CalendarPeriodForm', { kind: 'terms' })}
           />
         </Card>
       )}

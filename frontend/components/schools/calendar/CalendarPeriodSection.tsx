@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,8 @@ import {
   TextLink,
 } from '@/components/ui';
 import type { CalendarPeriodKind } from '@/hooks/schools/calendar/useCalendar';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Closure } from '@/services/api/generated';
 import { formatCalendarPeriod } from '@/utils/domain/calendar';
 import { joinDetails } from '@/utils/formatting/text';
@@ -23,38 +26,33 @@ const ICONS_BY_KIND = {
 interface CalendarPeriodSectionProps {
   kind: CalendarPeriodKind;
   periods: Closure[];
-  today: string;
-  /** Opens the form for periodId, or for a new period. Without it, the section is read-only. */
-  onOpenForm?: (periodId?: string) => void;
 }
 
-export function CalendarPeriodSection({
-  kind,
-  periods,
-  today,
-  onOpenForm,
-}: CalendarPeriodSectionProps): ReactElement {
+export function CalendarPeriodSection({ kind, periods }: CalendarPeriodSectionProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useSchoolToday();
+  const canEdit = usePermissions().can('manageCalendar');
   const [showsPastPeriods, setShowsPastPeriods] = useState(false);
   const visiblePeriods = periods.filter(({ end_date }) => showsPastPeriods || end_date >= today);
   const hiddenCount = periods.length - visiblePeriods.length;
   const icon = ICONS_BY_KIND[kind];
+  const openForm = (periodId?: string): void =>
+    navigation.navigate('CalendarPeriodForm', { kind, periodId });
 
   return (
     <>
       <SectionHeader
         title={t(`calendar.${kind}.title`)}
         trailing={
-          onOpenForm && (
-            <IconButton icon="add" label={t(`calendar.${kind}.add`)} onPress={onOpenForm} />
-          )
+          canEdit && <IconButton icon="add" label={t(`calendar.${kind}.add`)} onPress={openForm} />
         }
       />
       {visiblePeriods.length === 0 && (
         <Notice
           icon={icon.name}
           tone="muted"
-          message={onOpenForm ? t(`calendar.${kind}.empty`) : t('calendar.nonePlanned')}
+          message={canEdit ? t(`calendar.${kind}.empty`) : t('calendar.nonePlanned')}
         />
       )}
       {visiblePeriods.map((period) => {
@@ -73,7 +71,7 @@ export function CalendarPeriodSection({
             trailing={
               isCurrent ? <Badge tone="success" label={t('calendar.current')} /> : undefined
             }
-            onPress={onOpenForm && (() => onOpenForm(period.id))}
+            onPress={canEdit ? () => openForm(period.id) : undefined}
           />
         );
       })}

@@ -5,51 +5,30 @@ import { View } from 'react-native';
 
 import { FormScreen, IconButton, Notice, TextField } from '@/components/ui';
 import { useGroupForm } from '@/hooks/timetable/groups/useGroupForm';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
-import {
-  type ClassRoster,
-  deletePupilGroupMutation,
-  type PupilGroup,
-} from '@/services/api/generated';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { showToast } from '@/stores/toastStore';
+import { type ClassRoster, deletePupilGroup, type PupilGroup } from '@/services/api/generated';
+import { buildDeletionConfirmation } from '@/stores/confirmationStore';
 import { listGroupCandidates } from '@/utils/domain/groups';
 
 import { GroupPupilRow, GroupPupilsHeader } from './GroupPupilFields';
 
-function DeleteGroupButton({
-  group,
-  onDeleted,
-}: {
-  group: PupilGroup;
-  onDeleted: () => void;
-}): ReactElement {
+function DeleteGroupButton({ group: { id, name } }: { group: PupilGroup }): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending } = useApiMutation(['timetable'], {
-    ...deletePupilGroupMutation(),
-    onSuccess() {
-      showToast(t('groups.deletion.done'));
-      onDeleted();
-    },
+  const deletion = useConfirmedMutation(['timetable'], {
+    getConfirmation: () =>
+      buildDeletionConfirmation(t('groups.deletion.title', { name }), t('groups.deletion.message')),
+    mutationFn: () => deletePupilGroup({ path: { group_id: id } }),
+    successMessage: t('groups.deletion.done'),
+    onSuccess: useNavigation().goBack,
   });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('groups.deletion.title', { name: group.name }),
-      message: t('groups.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) mutate({ path: { group_id: group.id } });
-  }
 
   return (
     <IconButton
       icon="trash-outline"
       label={t('groups.deletion.label')}
-      isDisabled={isPending}
-      onPress={confirmDeletion}
+      isDisabled={deletion.isPending}
+      onPress={deletion.confirmAndMutate}
     />
   );
 }
@@ -73,9 +52,7 @@ export function GroupForm({ roster, group, ...header }: GroupFormProps): ReactEl
     <FormScreen
       {...header}
       form={form}
-      action={
-        group && !form.isDirty && <DeleteGroupButton group={group} onDeleted={navigation.goBack} />
-      }
+      action={group && !form.isDirty && <DeleteGroupButton group={group} />}
     >
       <TextField
         label={t('groups.name')}

@@ -27,7 +27,7 @@ export function useClassActions({ id, name }: ClassGroup): ClassActions {
   });
   const deleteMutation = useApiMutation(['classes'], {
     ...deleteClassMutation(),
-    onSuccess: () => showToast(t('classes.actions.deleted', { name })),
+    successMessage: t('classes.actions.deleted', { name }),
   });
 
   function confirmAction(action: 'archive' | 'delete'): Promise<boolean> {

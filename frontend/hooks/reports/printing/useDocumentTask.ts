@@ -10,10 +10,7 @@ interface DocumentTaskRunner {
   runTask: (id: string, task: DocumentTask) => Promise<void>;
 }
 
-/**
- * Runs one task at a time and aborts it on unmount. It is not a mutation, whose success would
- * invalidate every query.
- */
+/** Runs one task at a time, and aborts it on unmount. */
 export function useDocumentTask(onSuccess: () => void): DocumentTaskRunner {
   const [runningTask, setRunningTask] = useState<DocumentTaskRunner['runningTask']>();
   const controller = useRef<AbortController>(null);

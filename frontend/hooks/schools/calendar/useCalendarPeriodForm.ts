@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { type ConfirmedMutation, useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import { useCreateMutation } from '@/hooks/useCreateMutation';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
@@ -18,7 +19,7 @@ import {
   updateClosure,
   updateTerm,
 } from '@/services/api/generated';
-import { requestConfirmation } from '@/stores/confirmationStore';
+import { buildDeletionConfirmation, requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { nameSchema, object, string } from '@/utils/domain/validation';
 import { formatClosureAnnouncement } from '@/utils/formatting/messages';
@@ -105,32 +106,19 @@ export function useCalendarPeriodForm(
   });
 }
 
-interface CalendarPeriodDeletion {
-  isDeleting: boolean;
-  deletePeriod: (period: CalendarPeriod) => Promise<void>;
-}
-
-export function useCalendarPeriodDeletion(kind: CalendarPeriodKind): CalendarPeriodDeletion {
+export function useCalendarPeriodDeletion(
+  kind: CalendarPeriodKind,
+): ConfirmedMutation<CalendarPeriod> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deleteMutation = useApiMutation(['calendar'], {
-    mutationFn: REQUESTS_BY_KIND[kind].delete,
-    onSuccess() {
-      showToast(t(`calendar.${kind}.deleted`));
-      navigation.goBack();
-    },
-  });
 
-  return {
-    isDeleting: deleteMutation.isPending,
-    async deletePeriod({ id, name }) {
-      const isConfirmed = await requestConfirmation({
-        title: t('calendar.deleteTitle', { name }),
-        message: t(`calendar.${kind}.deleteMessage`),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      });
-      if (isConfirmed) deleteMutation.mutate(id);
-    },
-  };
+  return useConfirmedMutation(['calendar'], {
+    mutationFn: ({ id }: CalendarPeriod) => REQUESTS_BY_KIND[kind].delete(id),
+    getConfirmation: ({ name }) =>
+      buildDeletionConfirmation(
+        t('calendar.deleteTitle', { name }),
+        t(`calendar.${kind}.deleteMessage`),
+      ),
+    successMessage: t(`calendar.${kind}.deleted`),
+    onSuccess: useNavigation().goBack,
+  });
 }

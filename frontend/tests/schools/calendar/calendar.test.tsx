@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { CalendarPeriodFormScreen } from '@/app/screens/schools/calendar/CalendarPeriodFormScreen';
 import { CalendarScreen } from '@/app/screens/schools/calendar/CalendarScreen';
-import { ClosureFormScreen } from '@/app/screens/schools/calendar/ClosureFormScreen';
-import { TermFormScreen } from '@/app/screens/schools/calendar/TermFormScreen';
 import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
 
 import { buildAccount } from '../../support/accounts';
@@ -58,7 +57,7 @@ it('lists past terms on request', async () => {
 
 it('ends a new closure on its first day by default', async () => {
   mockCalendar();
-  const { user } = renderScreen(ClosureFormScreen);
+  const { user } = renderScreen(CalendarPeriodFormScreen, { params: { kind: 'closures' } });
 
   await pickDateTime(user, 'First day', '2027-03-10');
 
@@ -68,7 +67,7 @@ it('ends a new closure on its first day by default', async () => {
 it('offers no deletion of the only term', async () => {
   mockCalendar();
 
-  renderScreen(TermFormScreen, { params: { termId: 'Term 2' } });
+  renderScreen(CalendarPeriodFormScreen, { params: { kind: 'terms', periodId: 'Term 2' } });
 
   await screen.findByDisplayValue('Term 2');
   expect(filterShownButtons('calendar.terms.delete')).toEqual([]);

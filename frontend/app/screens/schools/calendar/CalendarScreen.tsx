@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ScreenProps } from '@/app/navigation/stack';
 import { CalendarPeriodSection } from '@/components/schools/calendar/CalendarPeriodSection';
 import { TermProgressCard } from '@/components/schools/calendar/TermProgressCard';
 import {
@@ -13,7 +12,6 @@ import {
 } from '@/components/ui';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
 import { useSchool } from '@/hooks/useMembership';
-import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { findCalendarPeriod } from '@/utils/domain/lessons';
 
@@ -25,13 +23,12 @@ const SKELETON = (
   </>
 );
 
-export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
+export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const school = useSchool();
   const today = useSchoolToday();
   const calendar = useCalendar(school.id);
   const currentTerm = findCalendarPeriod(calendar.data?.terms ?? [], today);
-  const canEdit = usePermissions().can('manageCalendar');
 
   return (
     <StackScreen title={t('calendar.title')} subtitle={school.name}>
@@ -39,24 +36,8 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
         {({ terms, closures }) => (
           <ScreenScrollView>
             {currentTerm && <TermProgressCard term={currentTerm} today={today} />}
-            <CalendarPeriodSection
-              kind="terms"
-              periods={terms}
-              today={today}
-              onOpenForm={
-                canEdit ? (termId) => navigation.navigate('TermForm', { termId }) : undefined
-              }
-            />
-            <CalendarPeriodSection
-              kind="closures"
-              periods={closures}
-              today={today}
-              onOpenForm={
-                canEdit
-                  ? (closureId) => navigation.navigate('ClosureForm', { closureId })
-                  : undefined
-              }
-            />
+            <CalendarPeriodSection kind="terms" periods={terms} />
+            <CalendarPeriodSection kind="closures" periods={closures} />
           </ScreenScrollView>
         )}
       </QueryBoundary>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/app/navigation/stack';
 import { ClassesField } from '@/components/pupils/classes/ClassesField';
 import {
   DateTimeField,
@@ -23,26 +24,17 @@ import type { CalendarPeriod } from '@/services/api/generated';
 import { getDefaultTermEnd } from '@/utils/domain/calendar';
 import { addDays } from '@/utils/domain/dates';
 
-interface CalendarPeriodEditorProps {
-  kind: CalendarPeriodKind;
-  periodId?: string;
-}
-
-/** The screen that creates or edits a term or a closure. */
-export function CalendarPeriodEditor({ kind, periodId }: CalendarPeriodEditorProps): ReactElement {
+/** Creates or edits a term or a closure. */
+export function CalendarPeriodFormScreen({
+  route,
+}: ScreenProps<'CalendarPeriodForm'>): ReactElement {
   const { t } = useTranslation();
+  const { kind, periodId } = route.params;
   const calendar = useCalendar(useSchool().id);
+  const periods = calendar.data?.[kind];
   const title = t(`calendar.${kind}.${periodId ? 'editTitle' : 'newTitle'}`);
-  if (calendar.data) {
-    return (
-      <CalendarPeriodForm
-        title={title}
-        kind={kind}
-        periodId={periodId}
-        periods={calendar.data[kind]}
-      />
-    );
-  }
+
+  if (periods) return <CalendarPeriodForm {...route.params} title={title} periods={periods} />;
   return (
     <StackScreen title={title}>
       <QueryBoundary query={calendar} skeleton={<SkeletonFields fieldCount={3} />} />
@@ -50,8 +42,10 @@ export function CalendarPeriodEditor({ kind, periodId }: CalendarPeriodEditorPro
   );
 }
 
-interface CalendarPeriodFormProps extends CalendarPeriodEditorProps {
+interface CalendarPeriodFormProps {
   title: string;
+  kind: CalendarPeriodKind;
+  periodId?: string;
   periods: CalendarPeriod[];
 }
 
@@ -66,7 +60,7 @@ function CalendarPeriodForm({
   // A refetch after another admin's deletion must not turn this edit into a creation.
   const [period] = useState(periods.find(({ id }) => id === periodId));
   const form = useCalendarPeriodForm(kind, period);
-  const { isDeleting, deletePeriod } = useCalendarPeriodDeletion(kind);
+  const deletion = useCalendarPeriodDeletion(kind);
 
   const isTerm = kind === 'terms';
   const isDeletable = period && (!isTerm || periods.length > 1);
@@ -84,14 +78,14 @@ function CalendarPeriodForm({
     <FormScreen
       title={title}
       form={form}
-      confirmsDiscard={!isDeleting}
+      confirmsDiscard={!deletion.isPending}
       action={
         isDeletable && (
           <IconButton
             icon="trash-outline"
             label={t(`calendar.${kind}.delete`)}
-            isDisabled={isDeleting}
-            onPress={() => deletePeriod(period)}
+            isDisabled={deletion.isPending}
+            onPress={() => deletion.confirmAndMutate(period)}
           />
         )
       }
