@@ -76,7 +76,7 @@ export function shareAttendanceExport(
 
 export function shareMonthlyReturn(month: PeriodDates, options: DownloadOptions): Promise<void> {
   return shareCsv(
-    { url: '/exports/district-return', query: { period: 'month', date: month.start_date } },
+    { url: '/exports/schools', query: { period: 'month', date: month.start_date } },
     buildFileName(i18n.t('printing.monthlyReturn.title'), formatPeriod('month', month)),
     options,
   );

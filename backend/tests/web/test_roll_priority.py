@@ -44,7 +44,7 @@ def test_failed_roll_delays_nothing():
     [
         ("/analysis/schools", True),
         ("/analysis/missing-rolls", True),
-        ("/exports/district-return", True),
+        ("/exports/schools", True),
         ("/dashboard", False),
     ],
 )

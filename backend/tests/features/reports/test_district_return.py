@@ -39,7 +39,9 @@ def test_rates_and_chronic_absence_cover_only_the_month(official_client, class_g
     assert get_totals(official_client, "chronically_absent") == (0, 1)
 
 
-def test_enrolment_is_that_of_the_last_day(admin_client, official_client, class_group, pupil, slot):
+def test_enrolled_count_is_that_of_the_last_day(
+    admin_client, official_client, class_group, pupil, slot
+):
     create_pupil(class_group, gender="M", start_date=date(2027, 2, 1))
     withdraw_pupil(admin_client, pupil, date(2027, 2, 1), "transfer")
 
@@ -47,13 +49,13 @@ def test_enrolment_is_that_of_the_last_day(admin_client, official_client, class_
     assert get_totals(official_client, "enrolled") == (0, 1)
 
 
-def test_enrolment_omits_a_class_that_had_not_started(official_client, school):
+def test_enrolled_count_omits_a_class_that_had_not_started(official_client, school):
     create_pupil(create_class(school))
 
     assert get_totals(official_client, "enrolled", JANUARY_DATE) == (0, 0)
 
 
-def test_enrolment_includes_a_pupil_promoted_to_a_class_that_had_not_started(
+def test_enrolled_count_includes_a_pupil_promoted_to_a_class_that_had_not_started(
     admin_client, clock, school, class_group, pupil, slot
 ):
     create_roll(slot, TODAY, absent=[pupil])
@@ -138,9 +140,7 @@ def test_csv_has_one_row_for_each_school(admin_client, official_client, school, 
     admin_client.patch(f"/schools/{school.id}", json={"emis_code": "004217"})
     create_roll(slot, JANUARY_DATE, absent=[pupil])
 
-    response = official_client.get(
-        f"/exports/district-return?period=month&date={JANUARY_DATE}&language=fr"
-    )
+    response = official_client.get(f"/exports/schools?period=month&date={JANUARY_DATE}&language=fr")
 
     [row] = csv.DictReader(response.data.decode("utf-8-sig").splitlines(), delimiter=";")
     assert {header: value for header, value in row.items() if value not in ("", "0")} == {

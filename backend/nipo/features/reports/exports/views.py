@@ -25,7 +25,7 @@ def export_attendance(query_data: AttendanceExportQuery) -> Response:
     return _build_csv_response(queries.export_attendance(get_caller(), query_data))
 
 
-@blueprint.get("/exports/district-return")
+@blueprint.get("/exports/schools")
 @blueprint.input(ExportQuery, location="query")
 @blueprint.output(FileSchema, content_type="text/csv")
 def export_district_return(query_data: ExportQuery) -> Response:
