@@ -25,7 +25,9 @@ def parse_dates(values, *names):
 
 
 @parametrize_cases("roll_dates")
-def test_roll_date_validation(admin_client, school, class_group, teacher, pupil, case):
+def test_roll_date_is_validated_as_in_the_app(
+    admin_client, school, class_group, teacher, pupil, case
+):
     slot = create_slot(
         class_group,
         teacher,
@@ -50,12 +52,12 @@ def test_enrollment_covers_date(admin_client, slot, pupil, case):
 
 
 @parametrize_cases("roll_ages")
-def test_teacher_roll_range(case):
+def test_teacher_roll_range_equals_the_apps(case):
     dates = parse_dates(case, "date", "today")
 
     assert (dates["date"] not in get_teacher_roll_range(dates["today"])) is case["expected_late"]
 
 
 @parametrize_cases("pupil_digests")
-def test_pupil_digest(case):
+def test_pupil_digest_equals_the_apps(case):
     assert calculate_pupil_digest(set(map(UUID, case["pupil_ids"]))) == case["expected_digest"]

@@ -38,7 +38,7 @@ def post_android_event(path, event, **payload):
     )
 
 
-def test_android_request(android_message, gateway, parent):
+def test_android_request_matches_the_gateways_api(android_message, gateway, parent):
     send_notifications()
 
     request = gateway.receive_request()
@@ -57,7 +57,9 @@ def test_android_request(android_message, gateway, parent):
 @pytest.mark.parametrize(
     ("status", "expected_state"), [(202, "sent"), (409, "sent"), (400, "failed"), (401, "pending")]
 )
-def test_android_response(android_message, gateway, parent, status, expected_state):
+def test_android_response_is_classified_by_its_status(
+    android_message, gateway, parent, status, expected_state
+):
     gateway.status = status
 
     send_notifications()
@@ -69,7 +71,9 @@ def test_android_response(android_message, gateway, parent, status, expected_sta
     ("event", "expected_state"),
     [("message:delivered", "delivered"), ("sms:failed", "failed"), ("sms:sent", "sent")],
 )
-def test_android_report(android_message, gateway, parent, event, expected_state):
+def test_android_report_sets_the_delivery_state(
+    android_message, gateway, parent, event, expected_state
+):
     send_notifications()
 
     post_android_event("/gateway/reports", event, messageId=gateway.receive_request().json["id"])
@@ -77,7 +81,7 @@ def test_android_report(android_message, gateway, parent, event, expected_state)
     assert get_notification(parent).delivery_state == expected_state
 
 
-def test_android_reply_from_a_national_number(android_message, admin_client):
+def test_android_reply_from_a_national_number_is_stored(android_message, admin_client):
     post_android_event(
         "/gateway/inbound", "sms:received", messageId="a1", sender="771234567", message="Oui"
     )
@@ -100,7 +104,7 @@ def send_gorush_push(use_config, admin_client, parent_client, pupil):
     return send_push
 
 
-def test_gorush_android_request(send_gorush_push, gateway, pupil, parent):
+def test_gorush_android_request_matches_the_gateways_api(send_gorush_push, gateway, pupil, parent):
     message = send_gorush_push("android")
 
     request = gateway.receive_request()
@@ -122,7 +126,7 @@ def test_gorush_android_request(send_gorush_push, gateway, pupil, parent):
     ]
 
 
-def test_gorush_ios_request(send_gorush_push, gateway):
+def test_gorush_ios_request_matches_the_gateways_api(send_gorush_push, gateway):
     send_gorush_push("ios")
 
     [push] = gateway.receive_request().json["notifications"]
@@ -141,7 +145,7 @@ def test_gorush_ios_request(send_gorush_push, gateway):
         ("ios", "TooManyRequests", True),
     ],
 )
-def test_gorush_failure_in_a_200_response(
+def test_gorush_failure_in_a_200_response_deletes_only_an_invalid_token(
     send_gorush_push, gateway, parent, parent_client, platform, error, keeps_token
 ):
     # The entry quotes the message, which must not be able to match a response rule.

@@ -37,7 +37,7 @@ def default_notifier(build_notifier, gateway):
     return build_notifier(notifier_url=gateway.url)
 
 
-def test_default_sms_template(default_notifier, gateway):
+def test_default_sms_template_sends_the_documented_json(default_notifier, gateway):
     default_notifier.send_sms(SMS)
 
     assert gateway.receive_request().json == {
@@ -48,7 +48,7 @@ def test_default_sms_template(default_notifier, gateway):
     }
 
 
-def test_default_push_template(default_notifier, gateway):
+def test_default_push_template_sends_the_documented_json(default_notifier, gateway):
     default_notifier.send_push(PUSH)
 
     assert gateway.receive_request().json == {

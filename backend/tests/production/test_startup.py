@@ -66,8 +66,17 @@ def test_worker_names_a_corrupt_broker_and_the_remedy(deployment):
     assert re.search(r"broker\.sqlite3 cannot be read .* delete that file", output)
 
 
-def test_startup_refuses_a_non_ascii_mail_password(monkeypatch):
-    monkeypatch.setenv("MAIL_PASSWORD", "école")
+@pytest.mark.parametrize(
+    ("name", "value", "reason"),
+    [
+        ("NOTIFIER_TOKEN", "clé", "String should match"),
+        ("NOTIFIER_TOKEN", "key\r", "String should match"),
+        ("MAIL_PORT", "70000", "Input should be less"),
+        ("MAIL_PASSWORD", "école", "SMTP login supports only ASCII"),
+    ],
+)
+def test_startup_refuses_a_value_that_would_fail_each_send(monkeypatch, name, value, reason):
+    monkeypatch.setenv(name, value)
 
-    with pytest.raises(SystemExit, match="MAIL_PASSWORD: SMTP login supports only ASCII"):
+    with pytest.raises(SystemExit, match=f"{name}: {reason}"):
         load_settings()

@@ -61,7 +61,7 @@ def _create_populated_class(school):
     factories.create_roll(slot, TODAY, absent=[pupil])
     create_group(class_group, [pupil])
     factories.create_substitution(slot, teacher)
-    insert_school_row(models.LessonCancellation, slot_id=slot.id, date=LAST_WEEK, reason="exam")
+    factories.create_cancellation(slot, LAST_WEEK)
     insert_school_row(models.LessonReassignment, slot_id=slot.id, teacher_member_id=teacher.id)
     submission = factories.create_submission(slot, "applied")
     insert_school_row(

@@ -1,9 +1,10 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
+from flask_jwt_extended import create_access_token, decode_token
 
 from nipo.models import User
-from tests.support.accounts import put_push_token
+from tests.support.accounts import build_headers, create_token, put_push_token
 from tests.support.factories import create_client, create_member, create_user, list_rows
 from tests.support.responses import UNAUTHORIZED, VALIDATION_FAILED, get_error, list_items
 
@@ -101,3 +102,15 @@ def test_delete_account_opens_a_request_for_each_membership(
 
     requests = list_items(admin_client, "/deletion-requests")
     assert {request["role"] for request in requests} == {"teacher", "parent"}
+
+
+def test_token_issued_after_the_system_time_is_accepted(app, anonymous_client, admin):
+    current_token = create_token(admin.user_id)
+    with app.app_context():
+        token = create_access_token(
+            decode_token(current_token)["sub"],
+            expires_delta=False,
+            additional_claims={"iat": datetime.now(UTC) + timedelta(days=1)},
+        )
+
+    assert anonymous_client.get("/me", headers=build_headers(token)).status_code == 200

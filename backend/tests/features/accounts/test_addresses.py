@@ -65,7 +65,7 @@ def test_phone_of_another_member_returns_409(teacher_client, admin_client, notif
     assert get_error(add_account_phone(teacher_client, notifier)) == (409, "address_taken")
 
 
-def test_phone_of_an_account_without_members_is_taken_over(teacher_client, notifier):
+def test_phone_of_an_account_without_members_is_reassigned(teacher_client, notifier):
     factories.create_user(email=None, phone=PHONE)
 
     add_account_phone(teacher_client, notifier)

@@ -2,6 +2,8 @@ from datetime import UTC, date, datetime
 
 import pytest
 
+from nipo.features.aggregates.pupil_counts.rules import PupilCounts
+from nipo.features.alerts.reasons.rules import calculate_rate_drop
 from tests.support.alerts import patch_alert
 from tests.support.cases import PRIORITY_PATH, list_ranked_names
 from tests.support.dates import NOW, TODAY, subtract_days
@@ -229,3 +231,20 @@ def test_parent_gets_403(parent_client):
 
 def test_official_cannot_filter_by_follow_up(official_client):
     assert get_error(official_client.get(f"{PRIORITY_PATH}?follow_up=due")) == FORBIDDEN
+
+
+@pytest.mark.parametrize(
+    ("earlier_record_count", "window_absent_count", "expected"),
+    [(10, 10, 10), (10, 9, None), (9, 50, None), (0, 50, None)],
+)
+def test_rate_drop_needs_ten_earlier_records_and_ten_points(
+    earlier_record_count, window_absent_count, expected
+):
+    counts = PupilCounts(
+        term_record_count=earlier_record_count + 100,
+        term_absent_count=window_absent_count,
+        window_record_count=100,
+        window_absent_count=window_absent_count,
+    )
+
+    assert calculate_rate_drop(counts) == expected

@@ -10,7 +10,7 @@ from tests.support.pupils import withdraw_pupil
 
 
 @pytest.mark.parametrize("role", ["admin", "parent"])
-def test_alert_has_the_pupils_figures_of_today(role_client, admin_client, roll_submitter, pupil):
+def test_alert_has_the_pupils_current_counts(role_client, admin_client, roll_submitter, pupil):
     roll_submitter.submit_days([pupil], ["AAA", "AAP", "AA"])
     post_excuse(admin_client, pupil)
 

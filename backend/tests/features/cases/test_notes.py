@@ -84,7 +84,7 @@ def test_confidential_step_keeps_the_supervisors_step(admin_client, supervisor_c
     assert get_next_date(supervisor_client, pupil) == str(TOMORROW)
 
 
-def test_next_step_outlives_its_alert(admin_client, pupil):
+def test_next_step_remains_after_its_alert_is_resolved(admin_client, pupil):
     alert = create_alert(pupil)
 
     patch_alert(admin_client, alert.id, next_follow_up_date=str(TOMORROW), state="resolved")

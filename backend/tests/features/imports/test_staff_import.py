@@ -44,7 +44,7 @@ def test_import_gives_a_phone_to_the_teacher_of_that_name(admin_client, save_sta
     assert list_teachers(admin_client) == [("M. Ousmane Kébé", "+221781112233")]
 
 
-def test_import_tells_teachers_apart_by_their_title(save_staff):
+def test_import_distinguishes_teachers_by_their_title(save_staff):
     assert save_staff("M. Faye;", "Mme Faye;")["created_count"] == 2
 
 

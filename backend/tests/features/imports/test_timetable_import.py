@@ -108,7 +108,7 @@ def test_class_whose_every_row_is_refused_keeps_its_timetable(save_lines, list_s
     assert list_slot_values("subject") == [("Histoire",), ("Latin",)]
 
 
-def test_import_keeps_a_man_and_a_woman_of_one_name_apart(school, save_lines, list_slot_values):
+def test_import_distinguishes_a_man_and_a_woman_of_one_name(school, save_lines, list_slot_values):
     create_member(school, "teacher", "Faye")
 
     save_lines("6e A;Lundi;8h-9h;Art;M. Faye;", "6e A;Lundi;9h-10h;SVT;Mme Faye;")
@@ -202,7 +202,7 @@ def test_mapping_gives_a_student_set_its_class_and_group(save_lines):
     assert body["new_group_names"] == ["8a French"]
 
 
-def test_import_leaves_register_slots_alone(admin_client, school, class_group, save_lines):
+def test_import_changes_no_register_slot(admin_client, school, class_group, save_lines):
     response = admin_client.patch(f"/schools/{school.id}", json={"roll_mode": "daily"})
 
     body = save_lines(HISTORY)

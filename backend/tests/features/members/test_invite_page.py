@@ -4,7 +4,7 @@ import pytest
 @pytest.mark.parametrize(
     ("header", "expected"), [("en-KE,en;q=0.9", "en"), ("fr-SN", "fr"), ("wo", "fr")]
 )
-def test_page_has_both_languages_and_leads_with_the_browsers(anonymous_client, header, expected):
+def test_page_lists_the_browsers_language_first(anonymous_client, header, expected):
     page = anonymous_client.get("/join", headers={"Accept-Language": header}).text
 
     assert f'<html lang="{expected}">' in page

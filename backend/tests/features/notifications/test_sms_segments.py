@@ -27,7 +27,7 @@ def test_latin_name_keeps_an_sms_in_one_segment(name, expected):
     ("character", "length", "expected_count"),
     [("a", 160, 1), ("a", 161, 2), ("[", 80, 1), ("[", 81, 2), ("ف", 70, 1), ("ف", 71, 2)],
 )
-def test_segment_count(character, length, expected_count):
+def test_segment_count_depends_on_the_alphabet_and_the_length(character, length, expected_count):
     assert count_sms_segments(character * length) == expected_count
 
 

@@ -27,7 +27,7 @@ def send_and_list_bodies(notifier):
     ("minute_count", "expected"),
     [(29, []), (30, ["1 new case to follow up. 3 pupils have a new alert."])],
 )
-def test_next_push_sums_up_after_thirty_minutes(
+def test_next_push_is_a_summary_after_thirty_minutes(
     roll_submitter, class_group, pupil, notifier, clock, minute_count, expected
 ):
     roll_submitter.submit_day([pupil], "AAA")
@@ -62,7 +62,7 @@ def test_summary_of_a_corrected_alert_is_not_sent(roll_submitter, pupil, notifie
 
 
 @pytest.mark.usefixtures("admin_token")
-def test_push_says_that_no_absence_is_unexcused(admin_client, roll_submitter, pupil, notifier):
+def test_push_reports_that_no_absence_is_unexcused(admin_client, roll_submitter, pupil, notifier):
     post_excuse(admin_client, pupil)
 
     roll_submitter.submit_day([pupil], "P" * 7 + "AAA")
@@ -72,7 +72,7 @@ def test_push_says_that_no_absence_is_unexcused(admin_client, roll_submitter, pu
     ]
 
 
-def test_supervisor_is_told_about_their_own_classes_only(
+def test_supervisor_is_notified_about_their_own_classes_only(
     admin_client, supervisor_client, roll_submitter, school, class_group, teacher, pupil, notifier
 ):
     put_push_token(supervisor_client)

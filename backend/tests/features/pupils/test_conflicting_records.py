@@ -2,17 +2,12 @@ import pytest
 
 from nipo.models import AttendanceRecord
 from tests.support.dates import LAST_WEEK, MONDAY, TODAY, TOMORROW, TUESDAY, YESTERDAY
-from tests.support.factories import create_class, create_pupil, create_slot, list_rows
+from tests.support.factories import create_pupil, create_slot, list_rows
 from tests.support.pupils import list_enrollments, move_pupil, patch_pupil
 from tests.support.responses import get_error, list_items, list_values
 from tests.support.rolls import submit_roll
 
 ROLL_DATES = [LAST_WEEK, MONDAY, TUESDAY, YESTERDAY]
-
-
-@pytest.fixture
-def other_class(school):
-    return create_class(school, "6e B")
 
 
 @pytest.fixture

@@ -15,11 +15,6 @@ from tests.support.pupils import (
 from tests.support.responses import FORBIDDEN, get_error
 
 
-@pytest.fixture
-def other_class(school):
-    return create_class(school, "6e B")
-
-
 def correct_start_date(client, pupil, start_date):
     return patch_pupil(client, pupil, enrollment_start_date=start_date and str(start_date))
 

@@ -70,7 +70,7 @@ def test_comparison_sorts_schools_without_case_or_accents(official, official_cli
     assert [item["name"].split()[0] for item in items] == ["cem", "Collège", "École", "Lycée"]
 
 
-def test_previous_term_has_no_figures_for_a_school_without_one(
+def test_previous_term_has_no_rates_for_a_school_without_one(
     official_client, official, school, pupil, slot
 ):
     create_term(school, date(2026, 10, 5), date(2026, 12, 19))

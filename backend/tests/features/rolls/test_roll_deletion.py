@@ -20,7 +20,7 @@ def test_deleted_roll_is_missing_again(admin_client, teacher_client, slot, pupil
     assert str(TODAY) in list_missing_dates(admin_client)
 
 
-def test_history_outlasts_the_deletion(teacher_client, slot, pupil):
+def test_deletion_keeps_the_history(teacher_client, slot, pupil):
     submit_roll(teacher_client, slot, [pupil], absent=[pupil])
 
     delete_roll(teacher_client, slot)

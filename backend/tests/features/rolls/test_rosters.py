@@ -7,7 +7,7 @@ import pytest
 from tests.support.dates import LAST_WEEK, NEXT_WEEK, NOW, TODAY
 from tests.support.factories import create_class, create_excuse, create_pupil, create_roll
 from tests.support.pupils import move_pupil, patch_pupil
-from tests.support.responses import FORBIDDEN, get_error, list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items, read_json
 from tests.support.rolls import create_substitute_client
 
 
@@ -18,6 +18,11 @@ def get_roster(client, class_group):
 def list_roster_versions(client, school):
     items = list_items(client, f"/roster-versions?school_id={school.id}")
     return {item["class_id"]: item["version"] for item in items}
+
+
+def read_roster(client, class_group, **query):
+    path = f"/classes/{class_group.id}/rolls"
+    return read_json(client.get(path, query_string={"date": TODAY, **query}))["roster"]
 
 
 def test_roster_lists_enrollments_by_name(teacher_client, slot, class_group):
@@ -105,3 +110,26 @@ def test_future_substitute_gets_403_for_a_pupil(school, slot, pupil):
     client = create_substitute_client(school, slot, NEXT_WEEK)
 
     assert get_error(client.get(f"/pupils/{pupil.id}")) == FORBIDDEN
+
+
+def test_class_rolls_include_the_roster_when_no_version_is_sent(
+    teacher_client, class_group, slot, pupil
+):
+    expected_roster = read_json(teacher_client.get(f"/classes/{class_group.id}/roster"))
+
+    assert read_roster(teacher_client, class_group) == expected_roster
+
+
+def test_class_rolls_omit_a_current_roster(teacher_client, class_group, slot, pupil):
+    version = read_roster(teacher_client, class_group)["version"]
+
+    assert read_roster(teacher_client, class_group, roster_version=version) is None
+
+
+def test_class_rolls_include_a_changed_roster(teacher_client, class_group, slot, pupil):
+    version = read_roster(teacher_client, class_group)["version"]
+    create_pupil(class_group, "Binta")
+
+    roster = read_roster(teacher_client, class_group, roster_version=version)
+
+    assert len(roster["enrollments"]) == 2

@@ -137,7 +137,7 @@ def test_choosing_the_current_mode_cancels_a_future_change(admin_client, school,
     assert list_periods(response) == [("lesson", None, None)]
 
 
-def test_excuse_outlives_the_register_of_a_cancelled_change(admin_client, school, slot, pupil):
+def test_cancelling_a_change_keeps_the_excuse_of_its_register(admin_client, school, slot, pupil):
     patch_roll_mode(admin_client, school, "daily", NEXT_WEEK)
     factories.create_excuse(pupil, "accepted", slot_id=UUID(get_register_slot(admin_client).id))
 

@@ -1,5 +1,6 @@
+from nipo.models import User
 from tests.support.commands import run_command
-from tests.support.factories import create_client, create_user
+from tests.support.factories import create_client, create_user, list_rows
 from tests.support.responses import get_error
 from tests.support.schools import post_school
 
@@ -38,3 +39,11 @@ def test_public_creation_admits_any_user(app, school, new_user_client, monkeypat
     monkeypatch.setattr(app.extensions["settings"], "allow_public_school_creation", True)
 
     assert post_school(new_user_client).status_code == 201
+
+
+def test_revoking_an_unknown_creator_fails_and_creates_no_account(app):
+    result = run_command("schools", "allow-creator", "--revoke", "typo@example.org")
+
+    assert result.exit_code == 2
+    assert "no account has email=typo@example.org" in result.output
+    assert list_rows(User) == []

@@ -1,5 +1,5 @@
 from nipo.models import TimetableSlot
-from tests.support.dates import LAST_WEEK
+from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import create_slot, create_taught_class, list_rows
 from tests.support.responses import list_items
 
@@ -28,3 +28,10 @@ def test_rename_leaves_other_schools_unchanged(admin_client, school, other_schoo
     rename_subject(admin_client, school, "Mathematics", "Maths")
 
     assert [slot.subject for slot in list_rows(TimetableSlot)] == ["Mathematics"]
+
+
+def test_list_subjects_counts_the_current_slots(admin_client, class_group, teacher, slot):
+    create_slot(class_group, teacher, weekday=1)
+    create_slot(class_group, teacher, weekday=2, subject="Latin", valid_until=TODAY)
+
+    assert list_items(admin_client, "/subjects") == [{"name": "Mathematics", "slot_count": 2}]

@@ -1,0 +1,8 @@
+import pytest
+
+from tests.support.factories import create_class
+
+
+@pytest.fixture
+def other_class(school):
+    return create_class(school, "6e B")
