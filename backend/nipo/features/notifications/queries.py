@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, false, select
 
 from nipo.database.session import db
 from nipo.integrations.clock import get_now
+from nipo.integrations.notifier import get_notifier, is_channel_configured
 from nipo.models import Member, UserSession
 from nipo.models.members import IS_ACTIVE_ADMIN
 from nipo.rules.enums import NotificationChannel, NotSentReason
@@ -39,9 +40,22 @@ def select_push_tokens(
     )
 
 
+def build_push_condition() -> ColumnElement[bool]:
+    """Return the condition that a Member's first attempt is a push."""
+    if not is_channel_configured(NotificationChannel.PUSH):
+        return false()
+    return select_push_tokens(Member.user_id).exists()
+
+
 def build_channel_expression() -> ColumnElement[str | None]:
-    """The value is NULL for a member whom no message reaches."""
+    """The value is NULL for a member whom no message reaches.
+
+    A server without a notifier reports the channel that a gateway with both channels would use.
+    """
+    has_push = (
+        build_push_condition() if get_notifier() else select_push_tokens(Member.user_id).exists()
+    )
     return case(
-        (select_push_tokens(Member.user_id).exists(), NotificationChannel.PUSH.value),
+        (has_push, NotificationChannel.PUSH.value),
         (SMS_REFUSAL_REASON.is_(None), NotificationChannel.SMS.value),
     )

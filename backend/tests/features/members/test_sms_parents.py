@@ -153,6 +153,16 @@ def test_parent_with_only_a_push_token_is_reachable(admin_client, parent_client,
     assert map_unreachable_reasons(admin_client) == {}
 
 
+def test_push_token_is_not_reachable_without_a_push_gateway(
+    admin_client, parent_client, parent, notifier
+):
+    patch_member(parent_client, parent, phone=None)
+    put_push_token(parent_client)
+    notifier.channels = {"sms"}
+
+    assert map_unreachable_reasons(admin_client) == {"Fatou": "no_phone"}
+
+
 def test_push_token_of_an_expired_session_is_not_reachable(admin, parent_client, parent, clock):
     patch_member(parent_client, parent, phone=None)
     put_push_token(parent_client)

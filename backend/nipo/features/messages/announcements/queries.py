@@ -19,8 +19,7 @@ from nipo.features.messages.announcements.schemas import (
     AnnouncementResponse,
 )
 from nipo.features.messages.schemas import ConversationSide
-from nipo.features.notifications.delivery.queries import build_push_condition
-from nipo.features.notifications.queries import SMS_REFUSAL_REASON
+from nipo.features.notifications.queries import SMS_REFUSAL_REASON, build_push_condition
 from nipo.models import Announcement, AnnouncementRecipient, Member, Notification, ParentLink, Pupil
 from nipo.rules.enums import Audience, NotificationState, ReportStatus
 

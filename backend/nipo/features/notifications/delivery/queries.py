@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, select
+from sqlalchemy import ColumnElement, and_, select
 
 from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.database.scopes import teacher_class
@@ -17,6 +17,7 @@ from nipo.features.notifications.delivery.rules import (
 from nipo.features.notifications.queries import (
     PHONE_REFUSAL_REASON,
     SMS_REFUSAL_REASON,
+    build_push_condition,
     select_push_tokens,
 )
 from nipo.features.notifications.sms.rules import is_gsm_text
@@ -27,13 +28,6 @@ from nipo.rules.enums import NotificationChannel, NotificationKind, Notification
 
 # One SMS, or a push for each of the recipient's phones.
 Delivery = SmsMessage | list[PushMessage]
-
-
-def build_push_condition() -> ColumnElement[bool]:
-    """Return the condition that a Member's first attempt is a push."""
-    if not is_channel_configured(NotificationChannel.PUSH):
-        return false()
-    return select_push_tokens(Member.user_id).exists()
 
 
 def plan_delivery(
