@@ -6,10 +6,14 @@ from datetime import timedelta
 from celery import Celery
 from flask import Flask
 
-from nipo.database.purging import purge_erased_data
 from nipo.features.notifications.delivery.services import send_notification
 from nipo.features.notifications.tasks import queue_due_notifications, send_announcement_batch
-from nipo.features.operations.tasks import prune_broker, record_heartbeat, refresh_stale_schools
+from nipo.features.operations.tasks import (
+    prune_broker,
+    purge_erased_data,
+    record_heartbeat,
+    refresh_stale_schools,
+)
 from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
 
 PERIODIC_TASKS = {

@@ -1,11 +1,13 @@
-"""Removes erased values from SQLite's files. secure_delete alone leaves copies of them."""
+"""Removes erased values from the database's files, where a deletion leaves copies of them."""
 
 import sqlite3
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from datetime import UTC, datetime
 
-from sqlalchemy import delete
+from psycopg.errors import LockNotAvailable
+from sqlalchemy import NullPool, create_engine, delete
+from sqlalchemy.exc import OperationalError
 
 from nipo import models
 from nipo.database.access import bypass_row_policies
@@ -39,24 +41,23 @@ PERSONAL_DATA_MODELS = (
 
 @bypass_row_policies()
 def purge_after_commit() -> None:
-    """Empty the write-ahead log after the open transaction, and schedule purge_erased_data."""
-    if not is_sqlite():
-        return
+    """Schedule rewrite_personal_tables, and empty SQLite's log after the open transaction."""
     upsert = build_upsert(ServerTimestamp, ["occurred_at"])
     db.session.execute(upsert.values(event=ServerEvent.ERASURE, occurred_at=datetime.now(UTC)))
-    run_after_commit(_truncate_wal)
+    if is_sqlite():
+        run_after_commit(_truncate_wal)
 
 
-def purge_erased_data() -> None:
+def rewrite_personal_tables() -> None:
     """Rewrite the tables after an erasure: a page keeps stale copies of rows that moved from it."""
     with bypass_row_policies():
         erasure_timestamp = db.session.get(ServerTimestamp, ServerEvent.ERASURE)
     end_read_transaction()
     if erasure_timestamp is None:
         return
-    for model in PERSONAL_DATA_MODELS:
-        _rewrite_table(model.__tablename__)
-    if _truncate_wal():
+    table_names = [model.__tablename__ for model in PERSONAL_DATA_MODELS]
+    rewrite_tables = _rewrite_sqlite_tables if is_sqlite() else _rewrite_postgresql_tables
+    if rewrite_tables(table_names):
         with open_system_transaction():
             db.session.execute(
                 delete(ServerTimestamp).filter_by(
@@ -65,7 +66,30 @@ def purge_erased_data() -> None:
             )
 
 
-def _rewrite_table(table_name: str) -> None:
+def _rewrite_postgresql_tables(table_names: list[str]) -> bool:
+    """Return False when a long transaction, such as a backup, held one of the tables."""
+    engine = create_engine(db.engine.url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        # Requests queue behind a VACUUM FULL that waits for its lock.
+        connection.exec_driver_sql("SET lock_timeout = '1s'")
+        try:
+            # pg_statistic holds sampled values of the other tables.
+            for table_name in (*table_names, "pg_statistic"):
+                connection.exec_driver_sql(f"VACUUM (FULL, ANALYZE) {table_name}")
+        except OperationalError as error:
+            if not isinstance(error.orig, LockNotAvailable):
+                raise
+            return False
+    return True
+
+
+def _rewrite_sqlite_tables(table_names: list[str]) -> bool:
+    for table_name in table_names:
+        _rewrite_sqlite_table(table_name)
+    return _truncate_wal()
+
+
+def _rewrite_sqlite_table(table_name: str) -> None:
     with _open_locked_connection() as connection:
         connection.executescript(f"""
             PRAGMA foreign_keys = OFF; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;

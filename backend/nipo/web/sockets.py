@@ -3,7 +3,7 @@
 from flask import Flask, request
 from flask_socketio import SocketIO, join_room
 
-from nipo.errors import UnauthorizedError
+from nipo.errors import ServiceUnavailableError, UnauthorizedError
 from nipo.features.accounts.sessions.services import authenticate_session
 from nipo.web.socket_limiter import SocketLimiter, cancel_authentication_timeout
 
@@ -19,7 +19,7 @@ def _authenticate_connection(auth: object = None) -> bool:
         return False
     try:
         caller = authenticate_session(token)
-    except UnauthorizedError:
+    except (UnauthorizedError, ServiceUnavailableError):
         return False
     join_room(str(caller.session.id))
     cancel_authentication_timeout(request.environ)

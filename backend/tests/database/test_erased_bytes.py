@@ -1,4 +1,4 @@
-"""Erased values leave SQLite's files, not only its tables."""
+"""Erased values leave the database's files, not only its tables."""
 
 import os
 import subprocess
@@ -9,22 +9,34 @@ from sqlalchemy import insert, update
 
 from nipo.database.purging import purge_after_commit
 from nipo.models import Member
+from nipo_dev.postgresql import connect_postgresql
 from tests.support.application import open_system_session
 from tests.support.factories import create_excuse, create_member, create_pupil
 from tests.support.members import erase_member
 from tests.support.notifications import run_task
 from tests.support.table_search import read_all_rows
 
-pytestmark = pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
+sqlite_only = pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
+
+
+def read_database_files(settings):
+    if "TEST_DATABASE_URL" not in os.environ:
+        # Closing a database file in this process would release SQLite's locks on it.
+        return subprocess.check_output(["cat", *settings.data_directory.glob("nipo.sqlite3*")])
+    with connect_postgresql(settings.get_database_url()) as connection:
+        connection.exec_driver_sql("CHECKPOINT")
+        files = connection.exec_driver_sql(
+            "SELECT pg_read_binary_file(pg_relation_filepath(oid)) FROM pg_class"
+        )
+        return b"".join(filter(None, files.scalars()))
 
 
 def find_stored_texts(app, *texts):
-    # Closing a database file in this process would release SQLite's locks on it.
-    paths = app.extensions["settings"].data_directory.glob("nipo.sqlite3*")
-    content = subprocess.check_output(["cat", *paths]).lower()
+    content = read_database_files(app.extensions["settings"]).lower()
     return [text for text in texts if text.lower().encode() in content]
 
 
+@sqlite_only
 def test_finished_deletion_request_leaves_no_bytes(app, admin_client, school, pupil):
     parent = create_member(school, "parent", "Zeinabou Tall", phone="+221779876543")
     create_excuse(pupil, "pending", note="Bilharzia", author_member_id=parent.id)
@@ -35,12 +47,19 @@ def test_finished_deletion_request_leaves_no_bytes(app, admin_client, school, pu
     assert find_stored_texts(app, "Zeinabou", "779876543", "Bilharzia") == []
 
 
+@sqlite_only
 def test_deleted_pupil_leaves_no_bytes(app, admin_client, class_group):
     admin_client.delete(f"/pupils/{create_pupil(class_group, 'Ramatoulaye').id}")
 
     assert find_stored_texts(app, "Ramatoulaye") == []
 
 
+@pytest.fixture
+def midnight(clock):
+    clock.now = clock.now.replace(hour=0)
+
+
+@pytest.mark.usefixtures("midnight")
 def test_worker_purges_residual_copies_from_index_pages(app, school):
     phones = [f"+22177{number}" for number in Random(1).sample(range(10**6, 10**7), 3000)]
     with open_system_session() as session:
@@ -57,7 +76,7 @@ def test_worker_purges_residual_copies_from_index_pages(app, school):
     assert find_stored_texts(app, *phones[:1500]) == []
 
 
-def test_purge_keeps_every_other_row(populated_school):
+def test_purge_keeps_every_other_row(populated_school, midnight):
     expected_rows = read_all_rows()
     with open_system_session():
         purge_after_commit()

@@ -142,3 +142,15 @@ def test_released_pending_submission_changes_only_its_authors_marks(tmp_path):
         [roll] = list_items(client, "/rolls", **lesson_key)
     status_counts = Counter(record["status"] for record in roll["records"])
     assert status_counts == {"present": 3, "absent": 1, "late": 1}
+
+
+def test_retry_of_a_released_submission_is_a_duplicate(clients_by_revision):
+    client, headers = clients_by_revision["0006"], read_admin_headers("0006")
+    [submission, *_] = client.get("/roll-submissions", headers=headers).json["items"]
+    payload = {name: submission[name] for name in ("client_id", "slot_id", "date")}
+    [pupil, *_] = client.get("/pupils", headers=headers).json["items"]
+    records = [{"pupil_id": pupil["id"], "status": "late"}]
+
+    response = client.put("/rolls", json=payload | {"records": records}, headers=headers)
+
+    assert response.json["outcome"] == "duplicate"

@@ -83,11 +83,11 @@ def copy_from_sqlite(source_path: Path) -> None:
     click.echo(f"Copied and verified {sum(row_counts.values()):,} rows in {len(row_counts)} tables")
 
 
-clock_group = AppGroup("clock", help="Recover from a clock that was ahead.")
+clock_group = AppGroup("clock", help="Recover from a jump of the clock.")
 
 
 @clock_group.command("accept")
 def accept_clock() -> None:
-    """Accept writes at the current time, although the last write has a later one."""
+    """Accept the current time, although it is before or long after the last write."""
     record_event(ServerEvent.USER_WRITE)
     click.echo(f"Accepted {get_now():%Y-%m-%d %H:%M} UTC as the current time")

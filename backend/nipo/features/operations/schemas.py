@@ -5,6 +5,7 @@ from nipo.schemas.base import ResponseModel
 
 
 class HealthProblem(StrEnum):
+    CLOCK_AHEAD = auto()
     CLOCK_BEHIND = auto()
     WORKER_STOPPED = auto()
 

@@ -1,4 +1,4 @@
-"""Detects a clock that is behind, a stopped worker, and storage that accepts no write."""
+"""Detects an incorrect clock, a stopped worker, and storage that accepts no write."""
 
 from datetime import datetime, timedelta
 from shutil import disk_usage
@@ -19,6 +19,8 @@ from nipo.settings import get_settings
 
 # With a smaller lag, the first lesson of a morning still falls on the right date.
 MAX_CLOCK_LAG = timedelta(hours=6)
+# Longer than any school holiday, and shorter than the lifetime left to a session in use.
+MAX_CLOCK_ADVANCE = timedelta(days=150)
 WRITE_TIME_RESOLUTION = timedelta(minutes=10)
 WORKER_TIMEOUT = timedelta(minutes=2)
 MIN_FREE_BYTES = 16 * 1024 * 1024
@@ -45,7 +47,24 @@ def validate_clock_for_write() -> None:
         )
         raise ServiceUnavailableError("clock_behind", message)
     if last_write_at is None or now - last_write_at >= WRITE_TIME_RESOLUTION:
+        validate_clock_advance()
         record_event(ServerEvent.USER_WRITE)
+
+
+def validate_clock_advance() -> None:
+    """Raise a retryable error after a jump of the clock that would expire sessions in use."""
+    if is_clock_ahead():
+        message = (
+            f"now={get_now()} is over {MAX_CLOCK_ADVANCE.days} days after the last activity; "
+            "correct the clock, or run `flask clock accept` if it is correct"
+        )
+        raise ServiceUnavailableError("clock_ahead", message)
+
+
+def is_clock_ahead() -> bool:
+    events = (ServerEvent.USER_WRITE, ServerEvent.WORKER_HEARTBEAT)
+    last_active_at = max(filter(None, map(find_event_time, events)), default=get_now())
+    return get_now() - last_active_at > MAX_CLOCK_ADVANCE
 
 
 def validate_storage() -> None:
@@ -59,6 +78,8 @@ def validate_storage() -> None:
 
 
 def list_health_problems() -> list[HealthProblem]:
+    if is_clock_ahead():
+        return [HealthProblem.CLOCK_AHEAD]
     problems = []
     if _is_clock_behind(find_event_time(ServerEvent.USER_WRITE)):
         problems.append(HealthProblem.CLOCK_BEHIND)

@@ -7,6 +7,7 @@ import pytest
 from nipo.features.operations import services
 from tests.support.commands import run_command
 from tests.support.dates import LAST_WEEK, NOW
+from tests.support.factories import create_client
 from tests.support.notifications import run_task
 from tests.support.responses import get_error, read_json
 from tests.support.rolls import build_roll_payload, submit_roll
@@ -47,6 +48,36 @@ def test_roll_is_applied_once_the_operator_accepts_the_clock(teacher_client, slo
 @pytest.mark.usefixtures("clock_behind")
 def test_health_reports_a_clock_that_is_behind(anonymous_client):
     assert "clock_behind" in list_problems(anonymous_client)
+
+
+@pytest.fixture
+def clock_ahead(teacher_client, clock):
+    """The worker runs before and after the clock jumps a year ahead."""
+    run_task("record_heartbeat")
+    clock.now += timedelta(days=365)
+    run_task("record_heartbeat")
+
+
+@pytest.mark.usefixtures("clock_ahead")
+def test_clock_that_is_ahead_returns_503_instead_of_ending_the_session(teacher_client):
+    assert get_error(teacher_client.get("/me")) == (503, "clock_ahead")
+
+
+@pytest.mark.usefixtures("clock_ahead")
+def test_write_of_a_new_session_returns_503_while_the_clock_is_ahead(admin):
+    assert get_error(create_client(admin.user_id).patch("/me", json={})) == (503, "clock_ahead")
+
+
+@pytest.mark.usefixtures("clock_ahead")
+def test_session_expires_once_the_operator_accepts_the_clock(teacher_client):
+    run_command("clock", "accept")
+
+    assert get_error(teacher_client.get("/me")) == (401, "unauthorized")
+
+
+@pytest.mark.usefixtures("clock_ahead")
+def test_health_reports_a_clock_that_is_ahead(anonymous_client):
+    assert list_problems(anonymous_client) == ["clock_ahead"]
 
 
 @pytest.mark.parametrize(("minutes", "expected_problems"), [(1, []), (3, ["worker_stopped"])])

@@ -15,6 +15,7 @@ from nipo.database.transactions import open_write_transaction
 from nipo.errors import UnauthorizedError
 from nipo.features.aggregates.pupil_counts.services import has_stale_counts
 from nipo.features.alerts.evaluation.services import end_school_day
+from nipo.features.operations.services import validate_clock_advance
 from nipo.integrations.clock import get_now
 from nipo.models import UserSession
 
@@ -70,8 +71,12 @@ def _decode_session_id(token: str) -> UUID:
 
 def _get_caller(session_id: UUID) -> Caller:
     caller = find_caller(session_id)
-    if caller is None or caller.session.expires_at <= get_now():
-        raise UnauthorizedError(f"session_id={session_id} has ended or expired")
+    if caller is None:
+        raise UnauthorizedError(f"session_id={session_id} has ended")
+    if caller.session.expires_at <= get_now():
+        # The app deletes its token after a 401.
+        validate_clock_advance()
+        raise UnauthorizedError(f"session_id={session_id} has expired")
     return caller
 
 
