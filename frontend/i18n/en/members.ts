@@ -240,7 +240,7 @@ export const members = {
     finishLabel: 'Erase data: {{name}}',
     finishTitle: 'Erase this person’s data?',
     finishMessage:
-      'The name, phone, links to children and excuse notes of {{name}} will be erased for good. Rolls and follow-up notes stay, without the name.',
+      'The name, phone, links to children, conversations and excuse notes of {{name}} will be erased for good. Rolls and follow-up notes stay, without the name.',
     finished: 'Data erased',
     emptyTitle: 'No requests waiting',
     emptyMessage:

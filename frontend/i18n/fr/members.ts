@@ -244,7 +244,7 @@ export const members: typeof english.members = {
     finishLabel: 'Effacer les données : {{name}}',
     finishTitle: 'Effacer ses données ?',
     finishMessage:
-      '{{name}} : son nom, son numéro, ses liens avec des élèves et ses mots d’excuse seront effacés définitivement. Les appels et les notes de suivi restent, sans son nom.',
+      '{{name}} : son nom, son numéro, ses liens avec des élèves, ses conversations et ses mots d’excuse seront effacés définitivement. Les appels et les notes de suivi restent, sans son nom.',
     finished: 'Données effacées',
     emptyTitle: 'Aucune demande en attente',
     emptyMessage:

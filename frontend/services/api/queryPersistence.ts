@@ -6,6 +6,7 @@ import { type PersistedClient, persistQueryClient } from '@tanstack/query-persis
 
 import { reportError } from '@/services/errorReporting';
 import type { ServerSession } from '@/stores/sessionStore';
+import { omitConfidentialNotes } from '@/utils/domain/confidentialNotes';
 
 import { queryClient } from './queryClient';
 
@@ -14,13 +15,17 @@ const STORAGE_KEY = 'queries';
 const CACHE_VERSION = 3;
 /** Android cannot read an entry above 2 MB. */
 const MAX_CACHE_LENGTH = 1_000_000;
+/** Limits how long erased data stays. It is counted from the last fetch, so not while offline. */
+const MAX_QUERY_AGE_MS = 30 * 24 * 3_600_000;
 
 let stopPersisting: (() => unknown) | undefined;
 
 /** Keeps the most recently fetched queries that fit in MAX_CACHE_LENGTH. */
 function serializeCache({ clientState, ...client }: PersistedClient): string {
   let totalLength = 0;
-  const queries = [...clientState.queries]
+  const lastFetchedAt = Math.max(...clientState.queries.map(({ state }) => state.dataUpdatedAt));
+  const queries = clientState.queries
+    .filter(({ state }) => lastFetchedAt - state.dataUpdatedAt <= MAX_QUERY_AGE_MS)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .filter((query) => {
       const { length } = JSON.stringify(query);
@@ -28,7 +33,8 @@ function serializeCache({ clientState, ...client }: PersistedClient): string {
       totalLength += length;
       return true;
     });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const persistedClient = { ...client, clientState: { mutations: [], queries } };
+  return JSON.stringify(persistedClient, omitConfidentialNotes);
 }
 
 /** Restores the session's queries, and persists their changes from now on. */

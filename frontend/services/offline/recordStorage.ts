@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deletePersistedQueries } from '@/services/api/queryPersistence';
 import { reportError } from '@/services/errorReporting';
 import type { ServerSession } from '@/stores/sessionStore';
+import { omitConfidentialNotes } from '@/utils/domain/confidentialNotes';
 
 import { isRecordKind, type OfflineRecords, RECORD_FORMATS, type RecordKind } from './records';
 
@@ -63,7 +64,8 @@ export async function writeRecord(
   { kind, id, record }: StoredRecord,
 ): Promise<void> {
   const key = buildKey(session, kind, id);
-  const json = JSON.stringify({ version: RECORD_FORMATS[kind].version, record });
+  const replacer = kind === 'timelines' ? omitConfidentialNotes : undefined;
+  const json = JSON.stringify({ version: RECORD_FORMATS[kind].version, record }, replacer);
   try {
     await AsyncStorage.setItem(key, json);
   } catch (error) {

@@ -9,6 +9,8 @@ import { hasPermission } from '@/utils/domain/permissions';
 import { deleteRecord, offlineStore, putRecord } from './offlineStore';
 
 const MAX_TIMELINE_COUNT = 60;
+/** No roster changes when a parent is erased or a note is deleted. */
+const MAX_TIMELINE_AGE_MS = 7 * 24 * 3_600_000;
 
 function listMemberships(
   schoolId: string,
@@ -59,9 +61,11 @@ export async function revalidateTimelines(session: ServerSession, schoolId: stri
   const { timelines, rosters } = offlineStore.getState();
   for (const { updatedAt, data } of Object.values(timelines)) {
     const roster = rosters[data.pupil.class_id];
+    const isOutdated =
+      !roster || roster.updatedAt > updatedAt || Date.now() - updatedAt > MAX_TIMELINE_AGE_MS;
     if (!canWorkOnCase(data.pupil)) {
       await deleteRecord(session, 'timelines', data.pupil.id);
-    } else if (data.pupil.school_id === schoolId && (!roster || roster.updatedAt > updatedAt)) {
+    } else if (data.pupil.school_id === schoolId && isOutdated) {
       await downloadTimeline(session, data.pupil.id).catch((error: unknown) => {
         if (!hasErrorCode(error, 'forbidden')) throw error;
       });

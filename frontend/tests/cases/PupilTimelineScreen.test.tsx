@@ -39,13 +39,16 @@ it('shows attendance before and since the last action', async () => {
 });
 
 it('opens offline after a restart', async () => {
+  const note = buildNote({ text: 'Visit planned', cause: null, is_confidential: false });
+  const events = [{ kind: 'note', occurred_at: note.created_at, note }];
+  mockApi.onGet('/pupils/pupil-1/timeline').reply(200, buildTimeline({ events }));
   await downloadTimeline(session, 'pupil-1');
   await setOnline(false);
   await openStoredSession(buildAccount('admin'));
 
   renderTimeline();
 
-  expect(await screen.findByText(buildNote().text)).toBeOnTheScreen();
+  expect(await screen.findByText(note.text)).toBeOnTheScreen();
 });
 
 it('saves a note with its next step', async () => {

@@ -1,3 +1,4 @@
+import { offlineStore } from '@/services/offline/offlineStore';
 import { downloadTimeline, revalidateTimelines } from '@/services/offline/timelines';
 import { clearSession } from '@/services/session';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -8,14 +9,22 @@ import { buildErrorBody, mockApi } from '../support/mockApi';
 import { openStoredSession, readStorageText } from '../support/session';
 
 const TIMELINE_PATH = '/pupils/pupil-1/timeline';
-const NOTE_TEXT = buildNote().text;
+const NOTE_TEXT = 'Her aunt lives behind the market';
+const EVENTS = [
+  buildNote(),
+  buildNote({ text: NOTE_TEXT, cause: null, is_confidential: false }),
+].map((note) => ({ kind: 'note', note }));
 
 let session;
 
 beforeEach(async () => {
-  mockApi.onGet(TIMELINE_PATH).replyOnce(200, buildTimeline());
+  mockApi.onGet(TIMELINE_PATH).replyOnce(200, buildTimeline({ events: EVENTS }));
   session = await openStoredSession(buildSupervisorAccount());
   await downloadTimeline(session, 'pupil-1');
+});
+
+it('stores no confidential note', async () => {
+  expect(await readStorageText()).not.toContain(buildNote().text);
 });
 
 it('keeps the notes when the network fails', async () => {
@@ -58,5 +67,5 @@ it('stores no response that was requested under an admin role that has ended', a
 
   await downloadTimeline(session, 'pupil-1');
 
-  expect(await readStorageText()).not.toContain(note.text);
+  expect(JSON.stringify(offlineStore.getState().timelines)).not.toContain(note.text);
 });

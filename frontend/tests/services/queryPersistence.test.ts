@@ -4,6 +4,8 @@ import { ApiError } from '@/services/api/errors';
 import { queryClient } from '@/services/api/queryClient';
 import { closeQueryCache, openQueryCache } from '@/services/api/queryPersistence';
 
+import { buildNote } from '../support/cases';
+
 const LARGE_DATA = 'x'.repeat(400_000);
 
 async function fetchData(name, data) {
@@ -33,6 +35,23 @@ it('restores a query after 30 days', async () => {
   await restartAs('user-1');
 
   expect(queryClient.getQueryData(['pupils'])).toEqual(['Fatou']);
+});
+
+it('drops a query that is over 30 days older than the last fetch', async () => {
+  await fetchData('parents', ['Khady']);
+  jest.advanceTimersByTime(31 * 24 * 3600 * 1000);
+  await fetchData('pupils', ['Fatou']);
+
+  expect(await restartAs('user-1')).toEqual(['pupils']);
+});
+
+it('restores no confidential note', async () => {
+  const sharedNote = buildNote({ cause: 'fees', is_confidential: false });
+  await fetchData('alert', { notes: [buildNote(), sharedNote] });
+
+  await restartAs('user-1');
+
+  expect(queryClient.getQueryData(['alert'])).toEqual({ notes: [sharedNote] });
 });
 
 it('restores nothing of another user', async () => {

@@ -93,6 +93,7 @@ class AlertNoteResponse(ResponseModel):
     action: FollowUpAction | None
     cause: AbsenceCause | None
     next_follow_up_date: date | None
+    is_confidential: bool
 
 
 class NextFollowUpResponse(ResponseModel):

@@ -52,6 +52,7 @@ export const auth = {
     none: 'Not added yet',
     addIntroduction: 'Add a second way to sign in. We will send a code to check that it is yours.',
     replaceIntroduction: 'Once you confirm it with a code, it replaces\n{{address}}',
+    noSmsHelp: 'No SMS? Check the number. SMS can also be unavailable: try tomorrow.',
     noSmsTitle: 'No sign-in by SMS',
     confirm: 'Confirm',
     saved: 'You can now sign in with {{address}}.',
@@ -97,11 +98,11 @@ export const auth = {
     },
     messages: {
       title: 'Messages',
-      text: 'A notification or SMS gives the school, the child’s first name and the dates, never a reason. You can turn them off in Settings, or ask the school to stop SMS.',
+      text: 'An automatic alert gives the school, the child’s first name and the dates, never a reason. You can turn them off in Settings, or ask the school to stop SMS.',
     },
     device: {
       title: 'On this phone',
-      text: 'Nipo keeps a copy of what you see so that it works offline. Signing out erases it, except for rolls that are not sent yet. Crash reports hold no name or phone number.',
+      text: 'To work offline, Nipo keeps a copy of what you see, without confidential notes. Signing out erases it, except for unsent rolls and messages. Crash reports hold no name or phone number.',
     },
     deletion: {
       title: 'Deleting your data',

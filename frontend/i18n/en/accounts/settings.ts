@@ -65,7 +65,7 @@ export const settings = {
       },
       erasure: {
         title: 'Erased within 30 days',
-        description: 'Your name, phone, links to children and excuse notes.',
+        description: 'Your name, phone, links to children, messages and excuse notes.',
       },
       records: {
         title: 'Pupil records stay',

@@ -54,6 +54,7 @@ export const auth: typeof english.auth = {
     addIntroduction:
       'Ajoutez un second moyen de connexion. Vous recevrez un code pour le confirmer.',
     replaceIntroduction: 'Après confirmation par un code, il remplacera\n{{address}}',
+    noSmsHelp: 'Pas de SMS ? Vérifiez le numéro. Si les SMS sont indisponibles, réessayez demain.',
     noSmsTitle: 'Pas de connexion par SMS',
     confirm: 'Confirmer',
     saved: 'Vous pouvez désormais vous connecter avec {{address}}.',
@@ -100,11 +101,11 @@ export const auth: typeof english.auth = {
     },
     messages: {
       title: 'Messages',
-      text: 'Une notification ou un SMS indique l’école, le prénom de l’enfant et les dates, jamais un motif. Vous pouvez les désactiver dans les réglages, ou demander à l’école d’arrêter les SMS.',
+      text: 'Une alerte automatique indique l’école, le prénom de l’enfant et les dates, jamais un motif. Vous pouvez les désactiver dans les réglages, ou demander à l’école d’arrêter les SMS.',
     },
     device: {
       title: 'Sur ce téléphone',
-      text: 'Nipo garde une copie de ce que vous consultez pour fonctionner hors ligne. La déconnexion l’efface, sauf les appels pas encore envoyés. Les rapports d’erreur ne contiennent ni nom ni numéro.',
+      text: 'Pour fonctionner hors ligne, Nipo garde une copie de ce que vous consultez, sans les notes confidentielles. La déconnexion l’efface, sauf les appels et messages pas encore envoyés. Les rapports d’erreur ne contiennent ni nom ni numéro.',
     },
     deletion: {
       title: 'Supprimer vos données',

@@ -63,7 +63,8 @@ export const settings: typeof english.settings = {
       },
       erasure: {
         title: 'Effacement sous 30 jours',
-        description: 'Votre nom, votre numéro, vos liens avec des élèves et vos mots d’excuse.',
+        description:
+          'Votre nom, votre numéro, vos liens avec des élèves, vos messages et vos mots d’excuse.',
       },
       records: {
         title: 'Dossiers d’élèves conservés',

@@ -26,6 +26,7 @@ export function VerifyAddressScreen({
     <CodeForm
       address={address}
       submitLabel={t('auth.change.confirm')}
+      help={address.phone ? t('auth.change.noSmsHelp') : undefined}
       onSubmit={changeAddress}
       onResend={() => createAddressCode({ body: address })}
     />
