@@ -11,14 +11,15 @@ import { showToast } from '@/stores/toastStore';
 import { findRoll, getLessonKey, type Lesson, type PupilStatuses } from '@/utils/domain/rolls';
 import { formatStatusCounts } from '@/utils/formatting/rolls';
 
-/** Submits only the draft's marks: the member can no longer read the class's pupils. */
+/** Submits a draft whose class the member can no longer read. */
 export function ReassignedDraftState({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draft = useOfflineStore(({ drafts }) => drafts[getLessonKey(lesson)]);
   const statuses: PupilStatuses = { ...draft?.statuses };
   // A group's first roll defines the group, so it lists every picked pupil.
-  for (const pupilId of draft?.pickedPupilIds ?? []) statuses[pupilId] ??= 'present';
+  const presentPupilIds = draft?.pickedPupilIds ?? draft?.presentPupilIds ?? [];
+  for (const pupilId of presentPupilIds) statuses[pupilId] ??= 'present';
   const { mutate, isPending } = useApiMutation(['rolls'], {
     mutationFn() {
       const savedRoll = findRoll(getSavedRolls(lesson.slot.school_id).items, lesson);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +16,8 @@ import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { RosterPupil } from '@/services/api/generated';
 import type { EditableRoll } from '@/utils/domain/editableRoll';
+import { applyDraft } from '@/utils/domain/rollPupils';
+import { listPupilIds } from '@/utils/domain/rolls';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 
 import { LaterEnrollments } from './LaterEnrollments';
@@ -58,6 +60,13 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
   const hasPupils = roll.pupils.length > 0;
   const showsPresence = roll.isTaken || !isReadOnly;
   const keepsEmptyDraft = hasReassignedDraft || (exceedsMaxRollAge && !roll.unsavedSubmission);
+  const draftOptions = useMemo(
+    () => ({
+      keepsEmptyDraft,
+      presentPupilIds: listPupilIds(applyDraft(roll.pupils, {}), 'present'),
+    }),
+    [keepsEmptyDraft, roll.pupils],
+  );
 
   return (
     <>
@@ -75,7 +84,7 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
             lesson={lesson}
             pupil={item}
             isReadOnly={isReadOnly}
-            keepsEmptyDraft={keepsEmptyDraft}
+            draftOptions={draftOptions}
             showsPresence={showsPresence}
           />
         )}
@@ -96,11 +105,7 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
               <TextLink label={t('groups.picker.edit')} onPress={onEditGroup} />
             )}
             {!roll.isTaken && !isReadOnly && (
-              <SameAbsencesChip
-                lesson={lesson}
-                pupils={roll.pupils}
-                keepsEmptyDraft={keepsEmptyDraft}
-              />
+              <SameAbsencesChip lesson={lesson} pupils={roll.pupils} draftOptions={draftOptions} />
             )}
           </>
         }

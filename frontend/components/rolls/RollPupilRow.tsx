@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Text, Touchable } from '@/components/ui';
-import { cyclePupilStatus, getNextStatus, usePupilStatus } from '@/hooks/rolls/usePupilStatus';
+import {
+  cyclePupilStatus,
+  type DraftOptions,
+  getNextStatus,
+  usePupilStatus,
+} from '@/hooks/rolls/usePupilStatus';
 import type { AttendanceStatus } from '@/services/api/generated';
 import type { RollPupil } from '@/utils/domain/rollPupils';
 import type { Lesson } from '@/utils/domain/rolls';
@@ -36,7 +41,7 @@ interface RollPupilRowProps {
   lesson: Lesson;
   pupil: RollPupil;
   isReadOnly: boolean;
-  keepsEmptyDraft: boolean;
+  draftOptions: DraftOptions;
   /** False for a read-only lesson without a roll, in which nobody is known to be present. */
   showsPresence: boolean;
 }
@@ -45,7 +50,7 @@ export const RollPupilRow = memo(function RollPupilRow({
   lesson,
   pupil,
   isReadOnly,
-  keepsEmptyDraft,
+  draftOptions,
   showsPresence,
 }: RollPupilRowProps): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +70,7 @@ export const RollPupilRow = memo(function RollPupilRow({
       accessibilityValue={showsStatus ? { text: statusLabel } : undefined}
       accessibilityHint={isReadOnly ? undefined : t('rolls.tapHint', { status: nextStatusLabel })}
       disabled={isReadOnly}
-      onPress={() => cyclePupilStatus(lesson, pupil, keepsEmptyDraft)}
+      onPress={() => cyclePupilStatus(lesson, pupil, draftOptions)}
       className={clsx(
         'min-h-16 flex-row items-center gap-3 rounded-row border px-3 py-2',
         rowClass,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui';
-import { setPupilStatuses } from '@/hooks/rolls/usePupilStatus';
+import { type DraftOptions, setPupilStatuses } from '@/hooks/rolls/usePupilStatus';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { selectDraftStatuses } from '@/services/offline/selectors';
 import type { RollPupil } from '@/utils/domain/rollPupils';
@@ -13,14 +13,14 @@ import { formatDate } from '@/utils/formatting/dates';
 interface SameAbsencesChipProps {
   lesson: Lesson;
   pupils: RollPupil[];
-  keepsEmptyDraft: boolean;
+  draftOptions: DraftOptions;
 }
 
 /** Marks absent the pupils who missed their previous lesson. A second tap reverts them. */
 export function SameAbsencesChip({
   lesson,
   pupils,
-  keepsEmptyDraft,
+  draftOptions,
 }: SameAbsencesChipProps): ReactElement | null {
   const { t } = useTranslation();
   const absentees = pupils.filter(({ missedLesson }) => missedLesson);
@@ -41,7 +41,7 @@ export function SameAbsencesChip({
         isSelected={isApplied}
         trailingIcon={isApplied ? 'checkmark' : 'copy-outline'}
         onPress={() =>
-          setPupilStatuses(lesson, absentees, isApplied ? undefined : 'absent', keepsEmptyDraft)
+          setPupilStatuses(lesson, absentees, isApplied ? undefined : 'absent', draftOptions)
         }
       />
     </View>

@@ -25,15 +25,18 @@ export function usePupilStatus(lesson: Lesson, pupil: RollPupil): AttendanceStat
   );
 }
 
-/**
- * An undefined status restores each pupil's base status. keepsEmptyDraft is for a lesson that stays
- * editable only while it has a draft.
- */
+export interface DraftOptions {
+  /** For a lesson that stays editable only while it has a draft. */
+  keepsEmptyDraft: boolean;
+  presentPupilIds: string[];
+}
+
+/** An undefined status restores each pupil's base status. */
 export function setPupilStatuses(
   lesson: Lesson,
   pupils: RollPupil[],
   status: AttendanceStatus | undefined,
-  keepsEmptyDraft = false,
+  { keepsEmptyDraft, presentPupilIds }: DraftOptions,
 ): void {
   const draft = offlineStore.getState().drafts[getLessonKey(lesson)];
   const statuses = { ...draft?.statuses };
@@ -44,14 +47,15 @@ export function setPupilStatuses(
 
   const hasDraft =
     keepsEmptyDraft || draft?.pickedPupilIds !== undefined || Object.keys(statuses).length > 0;
-  (hasDraft ? saveDraft({ ...draft, ...lesson, statuses }) : deleteDraft(lesson)).catch(
-    showErrorToast,
-  );
+  (hasDraft
+    ? saveDraft({ ...draft, ...lesson, statuses, presentPupilIds })
+    : deleteDraft(lesson)
+  ).catch(showErrorToast);
 }
 
-export function cyclePupilStatus(lesson: Lesson, pupil: RollPupil, keepsEmptyDraft = false): void {
+export function cyclePupilStatus(lesson: Lesson, pupil: RollPupil, options: DraftOptions): void {
   const draftStatus = selectDraftStatuses(offlineStore.getState(), lesson)?.[pupil.pupil_id];
   const status = getNextStatus(draftStatus ?? pupil.baseStatus, pupil);
-  setPupilStatuses(lesson, [pupil], status, keepsEmptyDraft);
+  setPupilStatuses(lesson, [pupil], status, options);
   void playSelectionHaptic();
 }

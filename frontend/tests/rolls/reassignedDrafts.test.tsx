@@ -26,13 +26,13 @@ it('submits the whole roll while the class is readable', async () => {
   ]);
 });
 
-it('submits only the marks of a class that is no longer readable', async () => {
+it('submits the whole roll of a class that is no longer readable', async () => {
   const user = await openReassignedDraft({ isClassReadable: false });
 
   await pressButtons(user, 'Submit roll');
 
   expect(listUploads()).toMatchObject([
-    { records: [AWA_ABSENCE], pupil_digest: calculateDigest('Awa') },
+    { records: [AWA_ABSENCE], pupil_digest: calculateDigest('Awa,Binta,Coumba') },
   ]);
 });
 

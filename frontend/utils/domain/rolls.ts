@@ -20,6 +20,8 @@ export interface MarkedLesson extends Lesson {
 export interface RollDraft extends MarkedLesson {
   /** The pupils whom the teacher picked for the lesson's empty group. */
   pickedPupilIds?: string[];
+  /** Those who are present unless statuses has them. The roster can be deleted before Submit. */
+  presentPupilIds?: string[];
 }
 
 export function getLessonKey({ slot, date }: Lesson): string {
