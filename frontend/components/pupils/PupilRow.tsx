@@ -8,13 +8,15 @@ import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
+import { formatLeave } from '@/utils/formatting/leave';
 import { formatRegisterName } from '@/utils/formatting/names';
 import { formatRate } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
 
 function formatPupilDetails(pupil: Pupil, termStart: string, showsClass: boolean): string {
-  const { gender, age, withdrawal_date } = pupil;
+  const { gender, age, withdrawal_date, expected_return_date } = pupil;
   const className = showsClass && pupil.class_name;
+  if (expected_return_date) return joinDetails(className, formatLeave(expected_return_date));
   if (withdrawal_date) {
     const date = formatDate(withdrawal_date, 'full');
     return joinDetails(className, i18n.t(`pupils.leftOn.${gender}`, { date }));

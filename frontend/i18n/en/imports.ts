@@ -128,7 +128,7 @@ export const imports = {
     },
     noPhoneColumn: 'No phone column was found. You can add the parents’ numbers later.',
     alreadyIn: 'Already in {{className}}',
-    withdrawnFrom: 'Left {{className}}',
+    withdrawnFrom: 'Away from {{className}}: not re-enrolled',
     submit_one: 'Import {{count, number}} pupil',
     submit_other: 'Import {{count, number}} pupils',
     done_one: '{{count, number}} pupil imported',

@@ -131,7 +131,7 @@ export const imports: typeof english.imports = {
     noPhoneColumn:
       'Aucune colonne de téléphone trouvée. Vous pourrez ajouter les numéros des parents plus tard.',
     alreadyIn: 'Déjà en {{className}}',
-    withdrawnFrom: 'A quitté la classe {{className}}',
+    withdrawnFrom: 'Hors de la classe {{className}} : pas de réinscription',
     submit_one: 'Importer {{count, number}} élève',
     submit_other: 'Importer {{count, number}} élèves',
     done_one: '{{count, number}} élève importé',

@@ -12,6 +12,7 @@ import type {
   Withdrawal,
 } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
+import { formatLeave } from '@/utils/formatting/leave';
 import { formatNumber, formatPercentage, formatRate } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
 
@@ -26,7 +27,7 @@ export function canHaveOpenCase(withdrawal: Withdrawal | null): boolean {
 
 export function describeWithdrawal({ date, reason, expected_return_date }: Withdrawal): string {
   return expected_return_date
-    ? i18n.t('cases.leave.until', { date: formatDate(expected_return_date, 'full') })
+    ? formatLeave(expected_return_date)
     : joinDetails(i18n.t(`pupils.exitReasons.${reason}`), formatDate(date, 'full'));
 }
 

@@ -13,6 +13,7 @@ from nipo.access.permissions import Permission, Scope, find_scope
 from nipo.access.scopes import has_pupil_permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
+from nipo.database.scopes import teacher_class
 from nipo.database.session import db, has_row
 from nipo.errors import InaccessibleIdError
 from nipo.features.messages.announcements.queries import count_unread_announcements
@@ -52,6 +53,24 @@ _LAST_MESSAGE_ID = (
     .order_by(Message.created_at.desc())
     .limit(1)
     .scalar_subquery()
+)
+
+
+_IS_READ_BY_TEACHER = exists().where(
+    ReadMarker.conversation_id == Conversation.id,
+    ReadMarker.member_id == Conversation.teacher_member_id,
+    ReadMarker.read_until >= Message.created_at,
+)
+_TEACHES_PUPIL = exists().where(
+    Member.id == Conversation.teacher_member_id,
+    Pupil.id == Conversation.pupil_id,
+    teacher_class.c.user_id == Member.user_id,
+    teacher_class.c.class_id == Pupil.class_id,
+)
+# CASE fixes the order of evaluation: few messages are unread, and only those need the join.
+_IS_MISSED_BY_TEACHER = case(
+    (_IS_READ_BY_TEACHER.correlate(Conversation, Message), False),
+    else_=~_TEACHES_PUPIL.correlate(Conversation),
 )
 
 
@@ -132,12 +151,13 @@ def _build_conversation_filter(caller: Caller, query: ConversationQuery) -> Colu
 def _build_unread_condition(caller: Caller) -> ColumnElement[bool]:
     """Match a Conversation's unread messages that a person addressed to the caller.
 
-    An admin can read a teacher's conversations, but is not their addressee.
+    An admin is the addressee in a teacher's conversation only once that teacher has lost it.
     """
     is_parent = Conversation.parent_member_id.in_(caller.member_ids)
     is_staff_addressee = or_(
         Conversation.teacher_member_id.is_(None),
         Conversation.teacher_member_id.in_(caller.member_ids),
+        _IS_MISSED_BY_TEACHER,
     )
     is_read = exists().where(
         ReadMarker.conversation_id == Message.conversation_id,

@@ -81,3 +81,13 @@ def test_closed_case_names_its_last_assignee(admin_client, class_group, supervis
     response = patch_case(admin_client, case.id, state="closed")
 
     assert response.json["assignee_member_id"] == str(teacher.id)
+
+
+def test_unassigned_case_goes_to_the_supervisor_of_the_new_class(admin_client, school, pupil):
+    create_case(pupil)
+    new_class = create_class(school, "6e B")
+    new_supervisor = create_supervisor(school, new_class)
+
+    move_pupil(admin_client, pupil, new_class)
+
+    assert get_only_case(admin_client)["assignee_member_id"] == str(new_supervisor.id)

@@ -18,8 +18,9 @@ from tests.support.cases import (
 from tests.support.dates import LAST_WEEK, NOW, TODAY, TOMORROW, YESTERDAY
 from tests.support.excuses import post_excuse
 from tests.support.factories import create_case, create_class, create_pupil
+from tests.support.groups import create_group, patch_group_pupils, read_group_pupil_ids
 from tests.support.pupils import promote_class, reenroll_pupil, withdraw_pupil
-from tests.support.responses import VALIDATION_FAILED, get_error
+from tests.support.responses import VALIDATION_FAILED, get_error, list_items
 from tests.support.rolls import submit_roll
 
 
@@ -226,3 +227,24 @@ def test_cancelling_a_leave_that_became_a_dropout_leaves_no_open_case(
     reenroll_pupil(admin_client, pupil, class_group, YESTERDAY)
 
     assert get_only_case(admin_client, state="closed")["outcome"] == "corrected"
+
+
+def test_pupil_returns_to_a_group_that_was_edited_during_her_leave(
+    admin_client, class_group, pupil
+):
+    group = create_group(class_group, [pupil])
+    newcomer = create_pupil(class_group)
+    post_leave(admin_client, pupil)
+    patch_group_pupils(admin_client, group, [newcomer])
+
+    reenroll_pupil(admin_client, pupil, class_group, TODAY)
+
+    assert read_group_pupil_ids(admin_client, group) == {pupil.id, newcomer.id}
+
+
+def test_parent_reads_the_expected_return_date(admin_client, parent_client, pupil):
+    post_leave(admin_client, pupil)
+
+    [child] = list_items(parent_client, "/me/children")
+
+    assert child["expected_return_date"] == str(RETURN_DATE)

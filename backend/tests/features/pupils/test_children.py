@@ -35,6 +35,7 @@ def test_parent_reads_this_weeks_attendance_and_no_risk_level(
             "class_id": str(class_group.id),
             "class_name": "6e A",
             "withdrawn": False,
+            "expected_return_date": None,
             "consecutive_absent_day_count": 1,
             "absent_since_date": str(TODAY),
             "week_start_date": "2027-02-22",

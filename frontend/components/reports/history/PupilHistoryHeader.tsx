@@ -12,6 +12,7 @@ import type { PupilHistory } from '@/hooks/reports/history/usePupilHistory';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { Pupil } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
+import { formatLeave } from '@/utils/formatting/leave';
 import { formatFullName } from '@/utils/formatting/names';
 
 import { PupilCalendarCard } from './PupilCalendarCard';
@@ -25,8 +26,7 @@ function WithdrawalNotice({ pupil }: { pupil: Pupil }): ReactElement | null {
   const { t } = useTranslation();
   if (!pupil.withdrawal_date || !pupil.withdrawal_reason) return null;
   if (pupil.expected_return_date) {
-    const date = formatDate(pupil.expected_return_date, 'full');
-    return <Notice icon="pause" tone="warning" message={t('cases.leave.until', { date })} />;
+    return <Notice icon="pause" tone="warning" message={formatLeave(pupil.expected_return_date)} />;
   }
   const reason = t(`pupils.exitReasons.${pupil.withdrawal_reason}`).toLowerCase();
   return (

@@ -7,6 +7,7 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
 import type { Child } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
+import { formatLeave } from '@/utils/formatting/leave';
 import { formatExcuseDates } from '@/utils/formatting/excuses';
 import { formatFullName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
@@ -16,6 +17,7 @@ import { ChildWeekStrip } from './ChildWeekStrip';
 
 function describeAttendance(child: Child): string {
   const { withdrawn, gender, absent_since_date, week_days, week_absent_count } = child;
+  if (child.expected_return_date) return formatLeave(child.expected_return_date);
   if (withdrawn) return i18n.t('parents.week.withdrawn');
   if (absent_since_date) {
     const date = formatDate(absent_since_date, 'dayMonth');

@@ -68,7 +68,7 @@ export const printing = {
     lateArrivals: 'Late',
     rate: 'Rate',
     classRate: 'Attendance {{rate}}',
-    leftSchool: 'Left the school on {{date}}',
+    leftSchool: 'Off the roll from {{date}}',
     leftClass: 'Changed class on {{date}}',
     totalsNote:
       'Empty box: no roll for this pupil. Totals count lessons; absences include excused ones.',

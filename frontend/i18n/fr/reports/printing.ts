@@ -70,7 +70,7 @@ export const printing: typeof english.printing = {
     lateArrivals: 'Ret.',
     rate: 'Taux',
     classRate: 'Présence {{rate}}',
-    leftSchool: 'A quitté l’école le {{date}}',
+    leftSchool: 'Départ ou congé le {{date}}',
     leftClass: 'A changé de classe le {{date}}',
     totalsNote:
       'Case vide : pas d’appel pour cet élève. Les totaux comptent des cours, absences justifiées comprises.',

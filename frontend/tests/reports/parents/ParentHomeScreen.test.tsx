@@ -20,6 +20,7 @@ it.each([
   [{ week_days: [] }, 'No roll taken yet this week'],
   [{ absent_since_date: '2027-02-04' }, 'Absent since 4 Feb'],
   [{ withdrawn: true }, 'Has left the school'],
+  [{ withdrawn: true, expected_return_date: '2027-03-18' }, 'On leave until 18 March 2027'],
 ])('summarizes the week of a child with %j', async (overrides, expectedText) => {
   renderParentHome([buildChild(overrides)]);
 

@@ -110,7 +110,7 @@ it('marks a partly excused day differently from a whole one in the register', ()
 it('marks the name and the later days of a leaver in the register', () => {
   const cells = readRegisterRow({ exit_date: '2027-02-03', has_left_school: true });
 
-  expect(cells[1]).toMatch(/^BA Awa Left the school on 3\sFeb$/);
+  expect(cells[1]).toMatch(/^BA Awa Off the roll from 3\sFeb$/);
   expect(cells.slice(4, 6)).toEqual(['E', '×']);
 });
 

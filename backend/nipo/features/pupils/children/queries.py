@@ -10,9 +10,10 @@ from nipo.database.pagination import fetch_page
 from nipo.features.alerts.queries import fetch_unresolved_alert_kinds
 from nipo.features.excuses.queries import list_declined_excuses
 from nipo.features.pupils.children.schemas import ChildPage, ChildResponse
+from nipo.features.pupils.enrollments.queries import IS_LATEST_ENROLLMENT
 from nipo.features.pupils.history.queries import fetch_days_by_pupil_id
 from nipo.integrations.clock import get_today
-from nipo.models import AttendanceDay, ClassGroup, Excuse, ParentLink, Pupil
+from nipo.models import AttendanceDay, ClassGroup, Enrollment, Excuse, ParentLink, Pupil
 from nipo.rules.enums import ExcuseState
 from nipo.rules.periods import DateRange, get_week_range
 from nipo.schemas.base import ListQuery
@@ -48,12 +49,14 @@ _SELECT_CHILDREN = (
         Pupil.gender,
         Pupil.class_id,
         Pupil.withdrawn,
+        Enrollment.expected_return_date,
         Pupil.consecutive_absent_day_count,
         ClassGroup.name.label("class_name"),
         _PENDING_EXCUSE_COUNT,
         _ABSENT_SINCE_DATE,
     )
-    .join(ParentLink, ParentLink.pupil_id == Pupil.id)
+    .join_from(Pupil, ParentLink, ParentLink.pupil_id == Pupil.id)
+    .join(Enrollment, IS_LATEST_ENROLLMENT)
     .join(ClassGroup, ClassGroup.id == Pupil.class_id)
 )
 

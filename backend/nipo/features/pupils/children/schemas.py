@@ -20,6 +20,7 @@ class ChildResponse(ResponseModel):
     class_id: UUID
     class_name: str
     withdrawn: bool
+    expected_return_date: date | None = Field(description="Set during a leave.")
     week_start_date: date
     week_days: list[PupilDayResponse]
     week_absent_count: int

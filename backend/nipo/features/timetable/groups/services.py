@@ -87,8 +87,11 @@ def _replace_pupils(school: School, group: PupilGroup, pupil_ids: Collection[UUI
     members = db.session.scalars(
         select(PupilGroupMember).filter_by(group_id=group.id, end_date=None)
     ).all()
+    # A pupil on leave is not listed in the group, and returns to it.
+    withdrawn_ids = select(Pupil.id).filter_by(class_id=group.class_id, withdrawn=True)
+    retained_pupil_ids = {*pupil_ids, *db.session.scalars(withdrawn_ids)}
     for member in members:
-        if member.pupil_id in pupil_ids:
+        if member.pupil_id in retained_pupil_ids:
             continue
         if change_date in (None, member.start_date):
             db.session.delete(member)
