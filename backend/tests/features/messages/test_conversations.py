@@ -196,6 +196,23 @@ def test_parents_recipients_are_the_office_and_the_pupils_teachers(
     assert list_values(parent_client, path, "teacher_name") == [None, "Mariama Ndiaye"]
 
 
+@pytest.mark.usefixtures("parent")
+def test_supervisors_only_recipient_is_the_office_conversation(pupil, supervisor_client):
+    path = f"/pupils/{pupil.id}/message-recipients"
+
+    assert list_values(supervisor_client, path, "teacher_member_id") == [None]
+
+
+def test_supervisors_recipients_include_the_conversation_that_a_parent_started(
+    pupil, supervisor, parent_client, supervisor_client
+):
+    path = f"/pupils/{pupil.id}/message-recipients"
+
+    send_message(parent_client, pupil, teacher_member_id=supervisor.id)
+
+    assert list_values(supervisor_client, path, "teacher_member_id") == [None, str(supervisor.id)]
+
+
 def test_read_marker_leaves_later_messages_unread(pupil, parent_client, admin_client):
     first_message, _, _ = (send_message(parent_client, pupil) for _ in range(3))
 

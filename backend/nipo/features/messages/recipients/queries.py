@@ -100,12 +100,16 @@ def fetch_party_details(
 
 
 def list_message_recipients(caller: Caller, pupil_id: UUID) -> MessageRecipientPage:
+    """A caller who writes for the office gets their own conversation only once it has a message."""
     pupil = get_entity(Pupil, pupil_id)
     require_pupil_member(caller, Permission.EXCHANGE_MESSAGES, pupil)
+    writes_for_office = has_pupil_permission(caller, Permission.WRITE_FOR_OFFICE, pupil.id)
     items = []
     for parties in list_writable_parties(caller, pupil):
-        details = fetch_party_details(caller, pupil, parties.parent.id, parties.teacher_id)
         conversation_id = _find_readable_conversation_id(pupil, parties)
+        if writes_for_office and parties.teacher_id == parties.author.id and not conversation_id:
+            continue
+        details = fetch_party_details(caller, pupil, parties.parent.id, parties.teacher_id)
         items.append(_build_recipient(pupil, parties, details, conversation_id))
     return MessageRecipientPage(items=items, next_cursor=None)
 
