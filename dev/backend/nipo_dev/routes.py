@@ -6,6 +6,8 @@ from ipaddress import ip_address
 
 from flask import Flask, abort, request
 
+from nipo.features.notifications.tasks import queue_due_notifications
+from nipo.features.operations.tasks import refresh_stale_schools
 from nipo_dev.fake_notifier import FakeNotifier
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import CALLBACK_TOKEN
@@ -57,6 +59,14 @@ def create_dev_routes(
     @routes.put("/clock")
     def set_clock() -> tuple[str, int]:
         api.extensions["clock"] = FixedClock(datetime.fromisoformat(request.get_json()["now"]))
+        return "", 204
+
+    @routes.post("/periodic-tasks")
+    def run_periodic_tasks() -> tuple[str, int]:
+        """Run the tasks that depend on the clock, which the worker's schedule does not follow."""
+        for task in (refresh_stale_schools, queue_due_notifications):
+            with api.app_context():
+                task()
         return "", 204
 
     return routes
