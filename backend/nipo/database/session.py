@@ -10,8 +10,10 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     URL,
     ColumnElement,
+    Connection,
     Insert,
     Select,
+    Table,
     exists,
     make_url,
     select,
@@ -85,6 +87,16 @@ def insert_entity(entity: EntityT) -> EntityT:
     return entity
 
 
+def get_flushed_connection() -> Connection:
+    """For a constant UPDATE, which Session.execute would copy and traverse again."""
+    db.session.flush()
+    return db.session.connection()
+
+
+def get_table(model: type[Base]) -> Table:
+    return Base.metadata.tables[model.__tablename__]
+
+
 def build_upsert(
     model: type[Base], updated_names: Iterable[str], rows: Select[*tuple[object, ...]] | None = None
 ) -> Insert:
@@ -92,7 +104,7 @@ def build_upsert(
 
     The columns of rows are named after those of model. Without rows, values are parameters.
     """
-    table = Base.metadata.tables[model.__tablename__]
+    table = get_table(model)
     insert = sqlite.insert(table) if is_sqlite() else postgresql.insert(table)
     if rows is not None:
         insert = insert.from_select(rows.selected_columns.keys(), rows)

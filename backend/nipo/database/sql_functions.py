@@ -1,8 +1,23 @@
 """SQL functions whose syntax differs between SQLite and PostgreSQL."""
 
+from collections.abc import Collection
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy import Date, Integer
+from pydantic_core import to_json
+from sqlalchemy import (
+    ARRAY,
+    Date,
+    Dialect,
+    Integer,
+    Select,
+    String,
+    TypeDecorator,
+    Uuid,
+    bindparam,
+    column,
+    select,
+)
 from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.sql.compiler import SQLCompiler
 from sqlalchemy.sql.functions import FunctionElement
@@ -34,3 +49,49 @@ class Greatest(FunctionElement[int]):
 def _compile_greatest(element: Greatest, compiler: SQLCompiler, **options: object) -> str:
     name = "max" if compiler.dialect.name == "sqlite" else "greatest"
     return f"{name}({compiler.process(element.clauses, **options)})"
+
+
+class RandomUuid(FunctionElement[UUID]):
+    """A version 4 UUID for each row."""
+
+    type = Uuid()
+    inherit_cache = True
+
+
+@compiles(RandomUuid)
+def _compile_random_uuid(_element: RandomUuid, compiler: SQLCompiler, **_options: object) -> str:
+    if compiler.dialect.name == "sqlite":
+        digits = "hex(randomblob(8))"
+        return f"lower(printf('%.12s4%.3s8%.15s', {digits}, {digits}, {digits}))"
+    return "gen_random_uuid()"
+
+
+def bind_ids(parameter_name: str) -> Select[UUID]:
+    """Select the ids in a parameter, whose value is a collection.
+
+    Unlike an IN list, the SQL is the same for any number of ids, so the database plans it once.
+    """
+    ids = _UnnestIds(bindparam(parameter_name, type_=_IdArray()))
+    return select(column("value", Uuid())).select_from(ids).correlate(None)
+
+
+class _IdArray(TypeDecorator[Collection[UUID]]):
+    impl = String
+    cache_ok = True
+
+    def load_dialect_impl(self, dialect: Dialect) -> String | ARRAY[UUID]:
+        return String() if dialect.name == "sqlite" else ARRAY(Uuid())
+
+    def process_bind_param(self, value: Collection[UUID] | None, dialect: Dialect) -> object:
+        ids = list(value or ())
+        return to_json([item.hex for item in ids]).decode() if dialect.name == "sqlite" else ids
+
+
+class _UnnestIds(FunctionElement[UUID]):
+    inherit_cache = True
+
+
+@compiles(_UnnestIds)
+def _compile_unnest_ids(element: _UnnestIds, compiler: SQLCompiler, **_options: object) -> str:
+    ids = compiler.process(element.clauses)
+    return f"json_each({ids})" if compiler.dialect.name == "sqlite" else f"unnest({ids}) AS value"

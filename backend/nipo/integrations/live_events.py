@@ -2,17 +2,18 @@
 
 from collections.abc import Collection, Sequence
 from enum import StrEnum, auto
-from functools import partial
+from functools import cache, partial
 from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
-from sqlalchemy import Select, select, union_all
+from sqlalchemy import Select, Uuid, bindparam, false, or_, select, union_all
 
 from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.access import bypass_row_policies
 from nipo.database.scopes import supervised_class, teacher_class
 from nipo.database.session import db
+from nipo.database.sql_functions import bind_ids
 from nipo.integrations.background_queue import BackgroundQueue
 from nipo.models import Member, ParentLink, Pupil, UserSession
 from nipo.settings import Settings
@@ -22,6 +23,10 @@ PING_INTERVAL_SECONDS = 45
 PING_TIMEOUT_SECONDS = 20
 # A client sends only its token and heartbeats.
 MAX_CLIENT_MESSAGE_BYTES = 4096
+
+_SCHOOL_ID = bindparam("school_id", type_=Uuid())
+_CLASS_ID = bindparam("class_id", type_=Uuid())
+_PUPIL_IDS = bind_ids("pupil_ids")
 
 
 class Topic(StrEnum):
@@ -55,6 +60,7 @@ def init_live_events(app: Flask, settings: Settings) -> SocketIO:
     )
 
 
+@bypass_row_policies()
 def publish_change(
     school_id: UUID,
     topic: Topic,
@@ -72,7 +78,11 @@ def publish_change(
     Each socket is in the room named after its session id. Recipients are selected for each
     event, so a revoked member or a closed session receives nothing further.
     """
-    session_ids = _list_session_ids(school_id, permission, pupil_ids, class_id)
+    statement = _select_session_ids(
+        permission, has_pupils=bool(pupil_ids), has_class=bool(class_id)
+    )
+    parameters = {"school_id": school_id, "pupil_ids": pupil_ids, "class_id": class_id}
+    session_ids = db.session.scalars(statement, parameters).all()
     _publish_to_sessions(school_id, topic, session_ids, excluded_socket_id)
 
 
@@ -100,40 +110,27 @@ def _publish_to_sessions(
         )
 
 
-@bypass_row_policies()
-def _list_session_ids(
-    school_id: UUID, permission: Permission, pupil_ids: Collection[UUID], class_id: UUID | None
-) -> Sequence[UUID]:
+@cache
+def _select_session_ids(
+    permission: Permission, *, has_pupils: bool, has_class: bool
+) -> Select[UUID]:
+    """The parameters are school_id, pupil_ids and class_id."""
     members = select(Member.user_id).where(Member.active)
-    roles, class_roles = (
-        list_roles(permission, Scope.SCHOOL),
-        list_roles(permission, Scope.OWN_CLASSES),
-    )
-    user_ids = [
-        members.where(
-            Member.school_id == school_id,
-            Member.role.in_(roles if class_id else roles + class_roles),
-        )
-    ]
-    if class_id and class_roles:
-        user_ids.append(select(teacher_class.c.user_id).where(teacher_class.c.class_id == class_id))
+    class_roles = list_roles(permission, Scope.OWN_CLASSES)
+    roles = [*list_roles(permission, Scope.SCHOOL), *(() if has_class else class_roles)]
+    has_role = or_(false(), *(Member.role == role for role in roles))
+    user_ids = [members.where(Member.school_id == _SCHOOL_ID, has_role)]
+    if has_class and class_roles:
+        user_ids.append(select(teacher_class.c.user_id).filter_by(class_id=_CLASS_ID))
     if list_roles(permission, Scope.SUPERVISED_CLASSES):
-        user_ids.append(_select_supervisor_user_ids(school_id, pupil_ids, class_id))
-    if pupil_ids and list_roles(permission, Scope.OWN_CHILDREN):
-        parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(pupil_ids))
+        supervisors = select(supervised_class.c.user_id).filter_by(school_id=_SCHOOL_ID)
+        if has_class:
+            supervisors = supervisors.filter_by(class_id=_CLASS_ID)
+        elif has_pupils:
+            class_ids = select(Pupil.class_id).where(Pupil.id.in_(_PUPIL_IDS))
+            supervisors = supervisors.where(supervised_class.c.class_id.in_(class_ids))
+        user_ids.append(supervisors)
+    if has_pupils and list_roles(permission, Scope.OWN_CHILDREN):
+        parent_ids = select(ParentLink.parent_member_id).where(ParentLink.pupil_id.in_(_PUPIL_IDS))
         user_ids.append(members.where(Member.id.in_(parent_ids)))
-    return db.session.scalars(
-        select(UserSession.id).where(UserSession.user_id.in_(union_all(*user_ids)))
-    ).all()
-
-
-def _select_supervisor_user_ids(
-    school_id: UUID, pupil_ids: Collection[UUID], class_id: UUID | None
-) -> Select[UUID | None]:
-    statement = select(supervised_class.c.user_id).filter_by(school_id=school_id)
-    if class_id:
-        return statement.filter_by(class_id=class_id)
-    if pupil_ids:
-        class_ids = select(Pupil.class_id).where(Pupil.id.in_(pupil_ids))
-        return statement.where(supervised_class.c.class_id.in_(class_ids))
-    return statement
+    return select(UserSession.id).where(UserSession.user_id.in_(union_all(*user_ids)))

@@ -1,7 +1,4 @@
-"""Recounts the Roll, ClassDay and AttendanceDay counts from attendance records.
-
-Every roll runs the three recounts. Building their statements once saves it about 5 ms.
-"""
+"""Recounts the Roll, ClassDay and AttendanceDay counts from attendance records."""
 
 from collections.abc import Collection, Mapping
 from datetime import date
@@ -23,7 +20,8 @@ from sqlalchemy import (
 )
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import build_upsert, db
+from nipo.database.session import build_upsert, db, get_flushed_connection
+from nipo.database.sql_functions import bind_ids
 from nipo.features.aggregates.queries import (
     ABSENT_COUNT,
     IS_ABSENT,
@@ -87,14 +85,14 @@ _RECOUNT_ROLLS = (
     )
     .values({tuple_(*_ROLL_COUNTS): _SELECT_ROLL_COUNTS.scalar_subquery()})
     .returning(Roll.class_id, Roll.date)
-    .execution_options(synchronize_session=False)
 )
 
 
 @bypass_row_policies()
 def recount_rolls(school_id: UUID, slot_ids: Collection[UUID], roll_date: date) -> None:
     parameters = {"roll_school_id": school_id, "roll_date": roll_date, "slot_ids": list(slot_ids)}
-    recount_class_days(school_id, db.session.execute(_RECOUNT_ROLLS, parameters).all())
+    keys = get_flushed_connection().execute(_RECOUNT_ROLLS, parameters).all()
+    recount_class_days(school_id, keys)
 
 
 @bypass_row_policies()
@@ -125,7 +123,7 @@ def adjust_roll_counts(pupil: Pupil, increments: Mapping[Gender, int]) -> set[tu
 
 @bypass_row_policies()
 def recount_attendance_days(pupil_ids: Collection[UUID], dates: DateRange) -> None:
-    db.session.execute(_build_day_upsert(db.engine), {"pupil_ids": list(pupil_ids), **vars(dates)})
+    db.session.execute(_build_day_upsert(db.engine), {"pupil_ids": pupil_ids, **vars(dates)})
 
 
 @bypass_row_policies()
@@ -159,7 +157,7 @@ def rebuild_days(
 def _build_day_upsert(_engine: Engine) -> Insert:
     key = (AttendanceRecord.pupil_id, AttendanceRecord.date, AttendanceRecord.school_id)
     rows = select(*key, *_DAY_COUNTS.values()).where(
-        build_pupil_record_condition(bindparam("pupil_ids")),
+        build_pupil_record_condition(bind_ids("pupil_ids")),
         AttendanceRecord.date.between(bindparam("start_date"), bindparam("end_date")),
     )
     return build_upsert(AttendanceDay, _DAY_COUNTS, rows.group_by(*key))

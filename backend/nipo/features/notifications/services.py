@@ -1,13 +1,13 @@
 """Writes the outbox, inside the transaction that opens or resolves alerts."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import exists, insert, select, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import db, get_table
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import get_notifier
 from nipo.integrations.task_queue import publish_send_tasks_after_commit
@@ -34,13 +34,18 @@ def enqueue_notifications(
         publish_send_tasks_after_commit([notification.id for notification in notifications])
 
 
-def link_alerts(notification: Notification, alert_ids: Iterable[UUID]) -> None:
-    db.session.add_all(
-        AlertNotification(
-            school_id=notification.school_id, alert_id=alert_id, notification_id=notification.id
-        )
-        for alert_id in alert_ids
-    )
+def link_alerts(alert_ids: Mapping[Notification, Iterable[UUID]]) -> None:
+    links = [
+        {
+            "school_id": notification.school_id,
+            "notification_id": notification.id,
+            "alert_id": alert_id,
+        }
+        for notification in alert_ids
+        for alert_id in alert_ids[notification]
+    ]
+    if links:
+        db.session.execute(insert(get_table(AlertNotification)), links)
 
 
 @bypass_row_policies()

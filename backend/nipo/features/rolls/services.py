@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
@@ -38,7 +38,6 @@ from nipo.features.rolls.summaries.schemas import RollSummaryResponse
 from nipo.features.timetable.groups.services import fill_empty_group
 from nipo.features.timetable.lessons.queries import (
     can_take_roll,
-    find_cancellation,
     find_reassigned_slot,
     is_former_teacher,
     validate_lesson_date,
@@ -48,6 +47,14 @@ from nipo.integrations.clock import get_now, get_today
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import Member, RollSubmission, TimetableSlot
 from nipo.rules.enums import ApprovalReason, SubmissionOutcome
+
+_SELECT_SUBMISSIONS = select(RollSubmission).where(
+    and_(RollSubmission.slot_id == bindparam("slot_id"), RollSubmission.date == bindparam("date"))
+    | and_(
+        RollSubmission.school_id == bindparam("school_id"),
+        RollSubmission.client_id == bindparam("client_id"),
+    )
+)
 
 
 def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
@@ -69,12 +76,12 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
     ):
         slot, slot_reason = replacement_slot, ApprovalReason.UNSCHEDULED
         submissions = _list_submissions(slot, upload)
-    validate_lesson_date(slot, upload.date, today=get_today(member.school.timezone))
-    _require_held_lesson(slot, upload.date)
+    validate_lesson_date(member.school, slot, upload.date, today=get_today(member.school.timezone))
     # An upload with a digest omits its present pupils. It is sent again in full after a mismatch.
     if slot.group_id and upload.pupil_digest is None:
         fill_empty_group(slot.group_id, upload.date, upload.get_statuses())
     lesson = load_lesson(member.school, slot, upload.date)
+    _require_held_lesson(lesson)
     uploaded_statuses = _resolve_statuses(lesson, upload)
     statuses = filter_lesson_statuses(lesson, uploaded_statuses)
     proposal, merge_reason = _merge_statuses(member, lesson, statuses, upload.base_revision)
@@ -125,11 +132,13 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
 @bypass_row_policies()
 def _list_submissions(slot: TimetableSlot, upload: RollUpload) -> Sequence[RollSubmission]:
     """Return every author's submissions that have the lesson or the client_id of upload."""
-    has_lesson = and_(RollSubmission.slot_id == slot.id, RollSubmission.date == upload.date)
-    has_client_id = and_(
-        RollSubmission.school_id == slot.school_id, RollSubmission.client_id == upload.client_id
-    )
-    return db.session.scalars(select(RollSubmission).where(has_lesson | has_client_id)).all()
+    parameters = {
+        "school_id": slot.school_id,
+        "slot_id": slot.id,
+        "date": upload.date,
+        "client_id": upload.client_id,
+    }
+    return db.session.scalars(_SELECT_SUBMISSIONS, parameters).all()
 
 
 def _authorize_upload(
@@ -143,9 +152,9 @@ def _authorize_upload(
     return ApprovalReason.REASSIGNED
 
 
-def _require_held_lesson(slot: TimetableSlot, roll_date: date) -> None:
-    if find_cancellation(slot, roll_date):
-        message = f"slot_id={slot.id} is marked as not held on date={roll_date}"
+def _require_held_lesson(lesson: Lesson) -> None:
+    if lesson.is_cancelled:
+        message = f"slot_id={lesson.slot.id} is marked as not held on date={lesson.date}"
         raise InvalidInputError("lesson_not_held", message, field="date")
 
 

@@ -55,7 +55,7 @@ SELECT_SLOTS = (
 def build_slot_response(row: object) -> TimetableSlotResponse:
     """row is one of SELECT_SLOTS."""
     slot = TimetableSlotResponse.model_validate(row)
-    periods = list_suspensions(slot.school_id, slot.register_kind)
+    periods = list_suspensions(db.session.get_one(School, slot.school_id), slot.register_kind)
     slot.suspensions = [OpenDateRangeResponse.model_validate(period) for period in periods]
     return slot
 

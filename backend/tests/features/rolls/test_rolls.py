@@ -32,6 +32,12 @@ def test_teacher_submission_saves_one_record_per_pupil(teacher_client, slot, cla
     assert Counter(read_statuses(teacher_client, slot, pupils)) == {"present": 28, "absent": 2}
 
 
+def test_submission_gives_each_record_its_own_id(teacher_client, slot, class_group):
+    submit_roll(teacher_client, slot, create_pupils(class_group, 3))
+
+    assert len({record.id for record in list_rows(AttendanceRecord)}) == 3
+
+
 def test_submission_accepts_present_pupils_as_a_list_of_ids(teacher_client, slot, class_group):
     pupils = create_pupils(class_group, 2)
 

@@ -3,10 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, bindparam, exists, select, tuple_, update
+from sqlalchemy import Executable, exists, tuple_, update
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import db
+from nipo.database.session import get_flushed_connection
+from nipo.database.sql_functions import bind_ids
 from nipo.features.aggregates.pupil_counts.queries import (
     TERM_COUNTS,
     WINDOW_COUNTS,
@@ -28,7 +29,6 @@ from nipo.integrations.clock import get_today
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, School
 from nipo.rules.periods import find_current_term, get_window_range
 
-# Built once: every roll runs it.
 _RECOUNT_PUPILS = (
     update(Pupil)
     .values(
@@ -52,24 +52,26 @@ _RECOUNT_PUPILS = (
         *TERM_COUNTS,
         *WINDOW_COUNTS,
     )
-    .execution_options(synchronize_session=False)
 )
-_RECOUNT_PUPILS_BY_ID = _RECOUNT_PUPILS.where(Pupil.id.in_(bindparam("pupil_ids")))
+_RECOUNT_PUPILS_BY_ID = _RECOUNT_PUPILS.where(Pupil.id.in_(bind_ids("pupil_ids")))
+
+_REFRESH_ALERT_FLAGS = update(Pupil).values(
+    has_unresolved_alert=exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT)
+)
+_REFRESH_ALERT_FLAGS_BY_ID = _REFRESH_ALERT_FLAGS.where(Pupil.id.in_(bind_ids("pupil_ids")))
 
 
 def refresh_pupil_counts(
     school: School, pupil_ids: Collection[UUID]
 ) -> dict[UUID, PupilAttendance]:
     """Return each pupil's counts over the current term and today's alert window."""
-    return _recount_pupils(school, _RECOUNT_PUPILS_BY_ID, pupil_ids=list(pupil_ids))
+    return _recount_pupils(school, _RECOUNT_PUPILS_BY_ID, pupil_ids=pupil_ids)
 
 
 @bypass_row_policies()
-def refresh_alert_flags(pupil_ids: Collection[UUID] | Select[UUID]) -> None:
+def refresh_alert_flags(pupil_ids: Collection[UUID]) -> None:
     """Call after the pupils' alerts have opened or been resolved."""
-    has_alert = exists().where(Alert.pupil_id == Pupil.id, IS_UNRESOLVED_ALERT)
-    statement = update(Pupil).where(Pupil.id.in_(pupil_ids)).values(has_unresolved_alert=has_alert)
-    db.session.execute(statement.execution_options(synchronize_session=False))
+    get_flushed_connection().execute(_REFRESH_ALERT_FLAGS_BY_ID, {"pupil_ids": pupil_ids})
 
 
 @bypass_row_policies()
@@ -78,7 +80,7 @@ def refresh_school_counts(school: School) -> dict[UUID, PupilAttendance]:
     school.counts_as_of_date = get_today(school.timezone)
     term = find_current_term(list_term_ranges(school.id), school.counts_as_of_date)
     school.term_start, school.term_end = term.start_date, term.end_date
-    refresh_alert_flags(select(Pupil.id).filter_by(school_id=school.id).correlate(None))
+    get_flushed_connection().execute(_REFRESH_ALERT_FLAGS.where(Pupil.school_id == school.id))
     return _recount_pupils(school, _RECOUNT_PUPILS.where(Pupil.school_id == school.id))
 
 
@@ -93,7 +95,8 @@ def _recount_pupils(
     today = get_today(school.timezone)
     window = get_window_range(today, school.alert_window_days)
     parameters |= build_period_parameters(term=school.term_dates, window=window)
-    rows = db.session.execute(statement, parameters | build_today_parameters(today)).all()
+    parameters |= build_today_parameters(today)
+    rows = get_flushed_connection().execute(statement, parameters).all()
     return {
         pupil_id: PupilAttendance(withdrawn, has_alert, missed, attended, day, PupilCounts(*counts))
         for pupil_id, withdrawn, has_alert, missed, attended, day, *counts in rows

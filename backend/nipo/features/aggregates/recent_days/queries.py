@@ -7,6 +7,7 @@ build_today_parameters.
 from collections import defaultdict
 from collections.abc import Collection
 from datetime import date
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
@@ -14,6 +15,7 @@ from sqlalchemy import (
     Date,
     Float,
     ScalarSelect,
+    Select,
     bindparam,
     case,
     cast,
@@ -23,7 +25,7 @@ from sqlalchemy import (
 )
 
 from nipo.database.session import db
-from nipo.database.sql_functions import Greatest
+from nipo.database.sql_functions import Greatest, bind_ids
 from nipo.features.aggregates.recent_days.schemas import RecentDayResponse
 from nipo.features.timetable.lessons.queries import (
     IS_REGISTER,
@@ -31,6 +33,7 @@ from nipo.features.timetable.lessons.queries import (
     select_lesson_pupil_ids,
 )
 from nipo.models import AttendanceDay, LessonCancellation, Pupil, TimetableSlot
+from nipo.rules.grouping import group_by_key
 
 RECENT_DAY_COUNT = 10
 
@@ -107,25 +110,25 @@ def fetch_recent_days(
     pupil_ids: Collection[UUID], today: date, day_count: int = RECENT_DAY_COUNT
 ) -> defaultdict[UUID, list[RecentDayResponse]]:
     """Return each pupil's last day_count recorded days, oldest first, excused ones included."""
-    statement = (
-        select(AttendanceDay.pupil_id, AttendanceDay.date, LESSON_COUNT)
-        .add_columns(AttendanceDay.absent_count, AttendanceDay.unexcused_count)
+    parameters = build_today_parameters(today) | {"pupil_ids": pupil_ids}
+    rows = db.session.execute(_select_recent_days(day_count), parameters).all()
+    return group_by_key((row[0], RecentDayResponse.model_validate(row)) for row in rows)
+
+
+@cache
+def _select_recent_days(day_count: int) -> Select[UUID, date, int, int, int]:
+    return (
+        select(
+            AttendanceDay.pupil_id,
+            AttendanceDay.date,
+            LESSON_COUNT.label("lesson_count"),
+            AttendanceDay.absent_count,
+            AttendanceDay.unexcused_count,
+        )
         .join_from(Pupil, AttendanceDay, AttendanceDay.pupil_id == Pupil.id)
-        .where(Pupil.id.in_(pupil_ids), _build_recent_condition(day_count))
+        .where(Pupil.id.in_(bind_ids("pupil_ids")), _build_recent_condition(day_count))
         .order_by(AttendanceDay.date)
     )
-    days = defaultdict(list)
-    rows = db.session.execute(statement, build_today_parameters(today)).all()
-    for pupil_id, day, lesson_count, absent_count, unexcused_count in rows:
-        days[pupil_id].append(
-            RecentDayResponse(
-                date=day,
-                lesson_count=lesson_count,
-                absent_count=absent_count,
-                unexcused_count=unexcused_count,
-            )
-        )
-    return days
 
 
 def _build_recent_condition(

@@ -5,10 +5,11 @@ from datetime import date, datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Select, exists, func, select
 from sqlalchemy.orm import aliased
 
 from nipo.database.session import db
+from nipo.database.sql_functions import bind_ids
 from nipo.features.aggregates.recent_days.queries import (
     build_today_parameters,
     select_missed_day_count,
@@ -40,7 +41,7 @@ _SELECT_OPEN_CASES = select(
     exists().where(PupilNote.pupil_id == Case.pupil_id, PupilNote.is_step_pending),
     select(func.max(Notification.created_at)).where(*_REMINDER_CONDITIONS).scalar_subquery(),
     select(func.max(Notification.last_absence_date)).where(*_REMINDER_CONDITIONS).scalar_subquery(),
-).where(Case.pupil_id.in_(bindparam("pupil_ids")), IS_OPEN_CASE)
+).where(Case.pupil_id.in_(bind_ids("pupil_ids")), IS_OPEN_CASE)
 
 _closed_case = aliased(Case)
 # A corrected case was opened by mistake. Once the pupil is absent again, its days count again.
@@ -49,7 +50,7 @@ _LAST_CLOSED_DATE = (
     .where(
         _closed_case.pupil_id == Pupil.id,
         (_closed_case.outcome != CaseOutcome.CORRECTED)
-        | Pupil.id.not_in(bindparam("absent_pupil_ids")),
+        | Pupil.id.not_in(bind_ids("absent_pupil_ids")),
     )
     .correlate(Pupil)
     .scalar_subquery()
@@ -61,7 +62,7 @@ def _build_cause_condition(*day_conditions: ColumnElement[bool]) -> ColumnElemen
     return select_missed_day_count(_FOLLOWS_LAST_CLOSING, *day_conditions) >= CASE_MISSED_DAY_COUNT
 
 
-_SELECT_PUPIL_IDS = select(Pupil.id).where(Pupil.id.in_(bindparam("pupil_ids")))
+_SELECT_PUPIL_IDS = select(Pupil.id).where(Pupil.id.in_(bind_ids("pupil_ids")))
 _SELECT_PUPIL_IDS_WITH_CAUSE = _SELECT_PUPIL_IDS.where(_build_cause_condition())
 _SELECT_CORRECTED_PUPIL_IDS = _SELECT_PUPIL_IDS.join(Case, Case.pupil_id == Pupil.id).where(
     IS_OPEN_CASE,
@@ -73,8 +74,7 @@ _SELECT_CORRECTED_PUPIL_IDS = _SELECT_PUPIL_IDS.join(Case, Case.pupil_id == Pupi
 
 def list_open_cases(pupil_ids: Collection[UUID]) -> list[OpenCase]:
     return [
-        OpenCase(*row)
-        for row in db.session.execute(_SELECT_OPEN_CASES, {"pupil_ids": list(pupil_ids)})
+        OpenCase(*row) for row in db.session.execute(_SELECT_OPEN_CASES, {"pupil_ids": pupil_ids})
     ]
 
 
@@ -98,5 +98,5 @@ def _filter_pupil_ids(
 ) -> Sequence[UUID]:
     if not pupil_ids:
         return []
-    parameters = {"pupil_ids": list(pupil_ids), "absent_pupil_ids": list(absent_pupil_ids)}
+    parameters = {"pupil_ids": pupil_ids, "absent_pupil_ids": absent_pupil_ids}
     return db.session.scalars(statement, build_today_parameters(today) | parameters).all()

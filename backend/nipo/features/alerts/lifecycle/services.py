@@ -9,6 +9,7 @@ from sqlalchemy import func, select, update
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
+from nipo.database.sql_functions import bind_ids
 from nipo.features.aggregates.pupil_counts.queries import count_attendance
 from nipo.features.aggregates.pupil_counts.rules import PupilAttendance, PupilCounts
 from nipo.features.aggregates.pupil_counts.services import refresh_alert_flags
@@ -27,6 +28,12 @@ from nipo.rules.periods import DateRange, find_current_term, get_day_start, get_
 
 # A pupil id and a kind, which have at most one unresolved alert.
 _AlertKey = tuple[UUID, AlertKind]
+
+_SELECT_UNRESOLVED_COUNTS = (
+    select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
+    .where(Alert.pupil_id.in_(bind_ids("pupil_ids")))
+    .group_by(Alert.pupil_id, Alert.kind)
+)
 
 
 def evaluate_alerts(
@@ -155,11 +162,7 @@ def _fetch_alert_keys(pupil_ids: Collection[UUID]) -> tuple[set[_AlertKey], set[
     """Return the keys that have any alert, and those that have an unresolved one."""
     if not pupil_ids:
         return set(), set()
-    rows = db.session.execute(
-        select(Alert.pupil_id, Alert.kind, func.count().filter(IS_UNRESOLVED_ALERT))
-        .where(Alert.pupil_id.in_(pupil_ids))
-        .group_by(Alert.pupil_id, Alert.kind)
-    )
+    rows = db.session.execute(_SELECT_UNRESOLVED_COUNTS, {"pupil_ids": pupil_ids})
     unresolved_counts = {(pupil_id, kind): count for pupil_id, kind, count in rows}
     return set(unresolved_counts), {key for key, count in unresolved_counts.items() if count}
 

@@ -3,11 +3,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import exists, select, update
 
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, has_row
+from nipo.database.sql_functions import bind_ids
 from nipo.errors import ConflictError
 from nipo.features.cases.assignment.queries import ASSIGNEE_ID, FIRST_SUPERVISOR_ID
 from nipo.integrations.clock import get_now, get_today
@@ -18,15 +19,16 @@ from nipo.rules.enums import CaseOutcome, CaseState, CaseTrigger
 _LAST_ASSIGNEE_ID = (
     select(ASSIGNEE_ID).where(Pupil.id == Case.pupil_id).correlate(Case).scalar_subquery()
 )
+_SELECT_PUPILS_WITHOUT_CASE = select(Pupil.id, FIRST_SUPERVISOR_ID).where(
+    Pupil.id.in_(bind_ids("pupil_ids")), ~exists().where(Case.pupil_id == Pupil.id, IS_OPEN_CASE)
+)
 
 
 @bypass_row_policies()
 def open_cases(school: School, pupil_ids: Collection[UUID], trigger: CaseTrigger) -> list[Case]:
     """Open a case for each of pupil_ids that has no open one, and return the new cases."""
-    new_pupil_ids = set(pupil_ids) - _filter_open_case_pupil_ids(pupil_ids)
-    if not new_pupil_ids:
+    if not pupil_ids:
         return []
-    statement = select(Pupil.id, FIRST_SUPERVISOR_ID).where(Pupil.id.in_(new_pupil_ids))
     cases = [
         Case(
             school_id=school.id,
@@ -36,11 +38,14 @@ def open_cases(school: School, pupil_ids: Collection[UUID], trigger: CaseTrigger
             created_at=get_now(),
             opened_date=get_today(school.timezone),
         )
-        for pupil_id, supervisor_id in db.session.execute(statement)
+        for pupil_id, supervisor_id in db.session.execute(
+            _SELECT_PUPILS_WITHOUT_CASE, {"pupil_ids": pupil_ids}
+        )
     ]
-    db.session.add_all(cases)
-    db.session.flush()
-    publish_case_change(school.id, new_pupil_ids)
+    if cases:
+        db.session.add_all(cases)
+        db.session.flush()
+        publish_case_change(school.id, [case.pupil_id for case in cases])
     return cases
 
 

@@ -1,9 +1,15 @@
-"""The content of an automatic message to a parent. Callers bypass row policies."""
+"""The recipients and content of an automatic message to a parent. Callers bypass row policies."""
 
+from collections import defaultdict
+from collections.abc import Collection, Sequence
 from datetime import date
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
 
 from nipo.database.session import db, has_row
-from nipo.features.notifications.families.rules import FAMILY_KINDS
+from nipo.database.sql_functions import bind_ids
+from nipo.features.notifications.families.rules import FAMILY_KINDS, AbsenceReport
 from nipo.features.notifications.texts.queries import (
     get_member_language,
     list_reported_alerts,
@@ -15,8 +21,40 @@ from nipo.features.notifications.texts.rules import (
     build_family_content,
     choose_text_kind,
 )
-from nipo.models import IS_OPEN_CASE, Case, Notification, Pupil, School
-from nipo.rules.enums import NotificationKind, NotificationState
+from nipo.models import IS_OPEN_CASE, Case, Member, Notification, ParentLink, Pupil, School
+from nipo.rules.enums import NotificationKind, NotificationState, NotSentReason
+from nipo.rules.grouping import group_by_key
+
+_SELECT_PARENT_LINKS = (
+    select(ParentLink.pupil_id, Member.id)
+    .join(Member, Member.id == ParentLink.parent_member_id)
+    .where(ParentLink.pupil_id.in_(bind_ids("pupil_ids")), Member.active)
+)
+_HAS_REACHED_PHONE = (Notification.state == NotificationState.SENT) | (
+    Notification.not_sent_reason == NotSentReason.DUPLICATE
+)
+_SELECT_EARLIER_MESSAGES = select(Notification).where(
+    Notification.pupil_id.in_(bind_ids("pupil_ids")),
+    Notification.kind.in_(FAMILY_KINDS),
+    (Notification.state == NotificationState.PENDING)
+    | (_HAS_REACHED_PHONE & (Notification.last_absence_date >= bindparam("min_date"))),
+)
+
+
+def list_parent_links(pupil_ids: Collection[UUID]) -> Sequence[tuple[UUID, UUID]]:
+    return db.session.execute(_SELECT_PARENT_LINKS, {"pupil_ids": pupil_ids}).all()
+
+
+def fetch_earlier_messages(
+    reports: Collection[AbsenceReport],
+) -> defaultdict[tuple[UUID | None, UUID], list[Notification]]:
+    """Return, by pupil id and parent id, the unsent messages and those that can cover a report."""
+    parameters = {
+        "pupil_ids": [report.pupil_id for report in reports],
+        "min_date": min(report.last_absence_date for report in reports),
+    }
+    messages = db.session.scalars(_SELECT_EARLIER_MESSAGES, parameters)
+    return group_by_key(((item.pupil_id, item.recipient_member_id), item) for item in messages)
 
 
 def find_family_content(notification: Notification) -> NotificationContent | None:

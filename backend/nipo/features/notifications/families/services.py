@@ -1,6 +1,5 @@
 """Queues the automatic messages to parents: at most one unsent message per pupil and parent."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
@@ -9,11 +8,11 @@ from sqlalchemy import select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
-from nipo.features.notifications.families.rules import FAMILY_KINDS, AbsenceReport
+from nipo.features.notifications.families.queries import fetch_earlier_messages, list_parent_links
+from nipo.features.notifications.families.rules import AbsenceReport
 from nipo.features.notifications.services import enqueue_notifications, link_alerts
-from nipo.models import AlertNotification, Member, Notification, ParentLink
-from nipo.rules.enums import NotificationKind, NotificationState, NotSentReason
-from nipo.rules.grouping import group_by_key
+from nipo.models import AlertNotification, Notification
+from nipo.rules.enums import NotificationKind, NotificationState
 
 
 @bypass_row_policies()
@@ -21,10 +20,10 @@ def notify_families(
     school_id: UUID, reports: Collection[AbsenceReport], *, send_time: datetime | None = None
 ) -> None:
     reports_by_pupil_id = {report.pupil_id: report for report in reports}
-    links = _list_parent_links(reports_by_pupil_id) if reports else []
+    links = list_parent_links(reports_by_pupil_id) if reports else []
     if not links:
         return
-    earlier_messages = _fetch_earlier_messages(reports)
+    earlier_messages = fetch_earlier_messages(reports)
 
     alert_ids: dict[Notification, set[UUID]] = {}
     replaced_messages: dict[Notification, list[Notification]] = {}
@@ -40,33 +39,7 @@ def notify_families(
     for message, alert_id in _cancel_replaced_messages(replaced_messages):
         alert_ids[message].add(alert_id)
     enqueue_notifications(replaced_messages.keys(), send_time=send_time)
-    for message, message_alert_ids in alert_ids.items():
-        link_alerts(message, message_alert_ids)
-
-
-def _list_parent_links(pupil_ids: Collection[UUID]) -> Sequence[tuple[UUID, UUID]]:
-    return db.session.execute(
-        select(ParentLink.pupil_id, Member.id)
-        .join(Member, Member.id == ParentLink.parent_member_id)
-        .where(ParentLink.pupil_id.in_(pupil_ids), Member.active)
-    ).all()
-
-
-def _fetch_earlier_messages(
-    reports: Collection[AbsenceReport],
-) -> defaultdict[tuple[UUID | None, UUID], list[Notification]]:
-    """Return, by pupil id and parent id, the unsent messages and those that can cover a report."""
-    has_reached_phone = (Notification.state == NotificationState.SENT) | (
-        Notification.not_sent_reason == NotSentReason.DUPLICATE
-    )
-    is_recent = Notification.last_absence_date >= min(item.last_absence_date for item in reports)
-    statement = select(Notification).where(
-        Notification.pupil_id.in_([report.pupil_id for report in reports]),
-        Notification.kind.in_(FAMILY_KINDS),
-        (Notification.state == NotificationState.PENDING) | (has_reached_phone & is_recent),
-    )
-    messages = db.session.scalars(statement)
-    return group_by_key(((item.pupil_id, item.recipient_member_id), item) for item in messages)
+    link_alerts(alert_ids)
 
 
 def _find_covering_message(

@@ -4,11 +4,12 @@ from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, exists, func, select
+from sqlalchemy import Select, and_, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from nipo.access.permissions import Permission, Scope, list_roles
 from nipo.database.session import db, has_row
+from nipo.database.sql_functions import bind_ids
 from nipo.features.notifications.texts.queries import (
     get_member_language,
     list_reported_alerts,
@@ -56,23 +57,24 @@ _IS_RECIPIENT_FOR_PUPIL = and_(
     _RECEIVES_ALL_ALERTS | _SUPERVISES_PUPIL,
     ~_IS_PARENT_OF_PUPIL,
 )
+# Most of a school's members are parents, whom this list keeps out of the join.
+_STAFF_IDS = (
+    select(Member.id)
+    .where(Member.school_id == bindparam("school_id"), _RECEIVES_ALL_ALERTS)
+    .correlate(None)
+    .union_all(select(ClassSupervisor.member_id).filter_by(school_id=bindparam("school_id")))
+)
+_SELECT_RECIPIENTS = (
+    select(Member.id, Pupil.id)
+    .join_from(Pupil, Member, _IS_RECIPIENT_FOR_PUPIL)
+    .where(Pupil.id.in_(bind_ids("pupil_ids")), Member.id.in_(_STAFF_IDS))
+)
 
 
 def fetch_pupil_ids_by_recipient_id(
     school_id: UUID, pupil_ids: Collection[UUID]
 ) -> dict[UUID, list[UUID]]:
-    # Most of a school's members are parents, whom this condition keeps out of the join.
-    staff_ids = (
-        select(Member.id)
-        .where(Member.school_id == school_id, _RECEIVES_ALL_ALERTS)
-        .correlate(None)
-        .union_all(select(ClassSupervisor.member_id).filter_by(school_id=school_id))
-    )
-    rows = db.session.execute(
-        select(Member.id, Pupil.id)
-        .join_from(Pupil, Member, _IS_RECIPIENT_FOR_PUPIL)
-        .where(Pupil.id.in_(pupil_ids), Member.id.in_(staff_ids))
-    )
+    rows = db.session.execute(_SELECT_RECIPIENTS, {"school_id": school_id, "pupil_ids": pupil_ids})
     return group_by_key(rows)
 
 

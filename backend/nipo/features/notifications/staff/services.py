@@ -8,10 +8,19 @@ from sqlalchemy import select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
+from nipo.database.sql_functions import bind_ids
 from nipo.features.notifications.services import enqueue_notifications, link_alerts
 from nipo.features.notifications.staff.queries import fetch_pupil_ids_by_recipient_id
 from nipo.models import Alert, Case, Notification, PupilNote
 from nipo.rules.enums import NotificationKind, NotificationState
+
+# An attempted summary takes no more alerts: its text may be on its way.
+_SELECT_WAITING_SUMMARIES = select(Notification).where(
+    Notification.state == NotificationState.PENDING,
+    Notification.kind == NotificationKind.STAFF_SUMMARY,
+    Notification.recipient_member_id.in_(bind_ids("member_ids")),
+    Notification.attempt_count == 0,
+)
 
 
 @bypass_row_policies()
@@ -39,20 +48,14 @@ def notify_staff(
         for member_id in pupil_ids.keys() - summaries
     }
     enqueue_notifications(new_summaries.values(), send_time=send_time)
-    for member_id, summary in (summaries | new_summaries).items():
-        link_alerts(
-            summary, [alert.id for alert in alerts if alert.pupil_id in pupil_ids[member_id]]
-        )
+    link_alerts(
+        {
+            summary: [alert.id for alert in alerts if alert.pupil_id in pupil_ids[member_id]]
+            for member_id, summary in (summaries | new_summaries).items()
+        }
+    )
 
 
 def _fetch_waiting_summaries(member_ids: Collection[UUID]) -> dict[UUID, Notification]:
-    """An attempted summary takes no more alerts: its text may be on its way."""
-    summaries = db.session.scalars(
-        select(Notification).where(
-            Notification.state == NotificationState.PENDING,
-            Notification.kind == NotificationKind.STAFF_SUMMARY,
-            Notification.recipient_member_id.in_(member_ids),
-            Notification.attempt_count == 0,
-        )
-    )
+    summaries = db.session.scalars(_SELECT_WAITING_SUMMARIES, {"member_ids": member_ids})
     return {summary.recipient_member_id: summary for summary in summaries}

@@ -36,7 +36,7 @@ def cancel_lesson(caller: Caller, payload: LessonCancellationCreate) -> LessonCa
     authorize_lesson_change(member, slot, payload.date)
     if cancellation := find_created_entity(LessonCancellation, payload.id, slot_id=slot.id):
         return cancellation
-    validate_lesson_date(slot, payload.date)
+    validate_lesson_date(member.school, slot, payload.date)
     lesson = load_lesson(member.school, slot, payload.date)
     clear_lesson(member, lesson, payload.base_revision)
     _require_no_pending_submission(lesson)

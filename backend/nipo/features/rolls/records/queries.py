@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Date, Uuid, bindparam, exists, func, select
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
@@ -21,6 +21,7 @@ from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
 from nipo.models import (
     AttendanceRecord,
     Enrollment,
+    LessonCancellation,
     RecordedClass,
     Roll,
     RollChange,
@@ -32,6 +33,28 @@ from nipo.rules.enums import AttendanceStatus, SubmissionKind
 
 _HAS_RECORDED_CLASS = exists().where(
     RecordedClass.pupil_id == Enrollment.pupil_id, RecordedClass.class_id == Enrollment.class_id
+)
+_LESSON_DATE = bindparam("date", type_=Date())
+_SLOT_ID = bindparam("slot_id", type_=Uuid())
+_SCHOOL_LESSON_KEY = {
+    "school_id": bindparam("school_id"),
+    "date": _LESSON_DATE,
+    "slot_id": _SLOT_ID,
+}
+
+_SELECT_LESSON_STATE = select(
+    select(Roll.revision).filter_by(**_SCHOOL_LESSON_KEY).scalar_subquery(),
+    select(func.max(RollSubmission.revision))
+    .filter_by(slot_id=_SLOT_ID, date=_LESSON_DATE)
+    .scalar_subquery(),
+    select(LessonCancellation.id).filter_by(**_SCHOOL_LESSON_KEY).exists(),
+)
+_SELECT_LESSON_PUPILS = (
+    select_lesson_pupil_ids(TimetableSlot, _LESSON_DATE)
+    .add_columns(
+        build_excused_condition(Enrollment.pupil_id, _LESSON_DATE, _SLOT_ID), _HAS_RECORDED_CLASS
+    )
+    .where(TimetableSlot.id == _SLOT_ID)
 )
 
 
@@ -45,6 +68,7 @@ class Lesson:
     # 0 without a roll. latest_revision also counts the deletion of one.
     revision: int
     latest_revision: int
+    is_cancelled: bool
     saved_statuses: dict[UUID, AttendanceStatus]
     enrolled_pupil_ids: set[UUID]
     excused_pupil_ids: set[UUID]
@@ -69,22 +93,14 @@ class Lesson:
 @bypass_row_policies()
 def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesson:
     lesson_key = {"class_id": slot.class_id, "date": lesson_date, "slot_id": slot.id}
-    roll_revision = select(Roll.revision).filter_by(school_id=school.id, **lesson_key)
-    history_revision = select(func.max(RollSubmission.revision)).where(
-        RollSubmission.slot_id == slot.id, RollSubmission.date == lesson_date
-    )
-    revision, latest_revision = db.session.execute(
-        select(roll_revision.scalar_subquery(), history_revision.scalar_subquery())
+    revision, latest_revision, is_cancelled = db.session.execute(
+        _SELECT_LESSON_STATE, lesson_key | {"school_id": school.id}
     ).one()
     record_statement = select(
         AttendanceRecord.pupil_id, AttendanceRecord.status, AttendanceRecord.excused
     )
     records = db.session.execute(record_statement.filter_by(**lesson_key)).all() if revision else []
-    pupils = db.session.execute(
-        select_lesson_pupil_ids(slot, lesson_date).add_columns(
-            build_excused_condition(Enrollment.pupil_id, lesson_date, slot.id), _HAS_RECORDED_CLASS
-        )
-    ).all()
+    pupils = db.session.execute(_SELECT_LESSON_PUPILS, lesson_key).all()
 
     excused_flags = {pupil_id: excused for pupil_id, excused, _ in pupils}
     excused_flags |= {pupil_id: excused for pupil_id, _, excused in records}
@@ -94,6 +110,7 @@ def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesso
         date=lesson_date,
         revision=revision or 0,
         latest_revision=revision or latest_revision or 0,
+        is_cancelled=is_cancelled,
         saved_statuses={pupil_id: status for pupil_id, status, _ in records},
         enrolled_pupil_ids={pupil_id for pupil_id, _, _ in pupils},
         excused_pupil_ids={pupil_id for pupil_id, excused in excused_flags.items() if excused},

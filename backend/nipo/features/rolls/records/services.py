@@ -4,10 +4,11 @@ from collections.abc import Collection, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import bindparam, case, insert, select, true
 
 from nipo.database.access import bypass_row_policies
-from nipo.database.session import build_upsert, db
+from nipo.database.session import build_upsert, db, get_table
+from nipo.database.sql_functions import RandomUuid, bind_ids
 from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.features.rolls.records.queries import Lesson
@@ -24,6 +25,27 @@ from nipo.models import (
 )
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
+
+_RECORD_TABLE = get_table(AttendanceRecord)
+_ORIGIN_NAMES = ("client_id", "taken_by", "synced_at")
+_PUPIL_ID = bind_ids("pupil_ids").subquery().c.value
+_SELECT_RECORDS = select(
+    RandomUuid().label("id"),
+    _PUPIL_ID.label("pupil_id"),
+    case(
+        (_PUPIL_ID.in_(bind_ids("absent_ids")), AttendanceStatus.ABSENT.value),
+        (_PUPIL_ID.in_(bind_ids("late_ids")), AttendanceStatus.LATE.value),
+        else_=AttendanceStatus.PRESENT.value,
+    ).label("status"),
+    _PUPIL_ID.in_(bind_ids("excused_ids")).label("excused"),
+    *(
+        bindparam(name, type_=_RECORD_TABLE.c[name].type).label(name)
+        for name in ("school_id", "class_id", "date", "slot_id", *_ORIGIN_NAMES)
+    ),
+)
+_INSERT_RECORDS = insert(_RECORD_TABLE).from_select(
+    _SELECT_RECORDS.selected_columns.keys(), _SELECT_RECORDS
+)
 
 
 class LessonChanges(NamedTuple):
@@ -98,30 +120,36 @@ def insert_roll_changes(
             "class_id": lesson.slot.class_id,
             "submission_id": submission.id,
         }
-        db.session.execute(insert(RollChange), [key | change._asdict() for change in changes])
+        db.session.execute(
+            insert(get_table(RollChange)), [key | change._asdict() for change in changes]
+        )
 
 
 def _write_roll(lesson: Lesson) -> None:
     values = {"revision": lesson.latest_revision + 1, "changed_at": get_now()}
-    statement = build_upsert(Roll, values) if lesson.revision else insert(Roll)
+    statement = build_upsert(Roll, values) if lesson.revision else insert(get_table(Roll))
     db.session.execute(statement, lesson.roll_key | values)
 
 
 def _write_records(
     lesson: Lesson, changes: Sequence[StatusChange], *, client_id: UUID, taken_by: UUID
 ) -> None:
-    origin = {"client_id": client_id, "taken_by": taken_by, "synced_at": get_now()}
-    records = [
-        lesson.roll_key
-        | origin
-        | {"pupil_id": pupil_id, "status": status, "excused": pupil_id in lesson.excused_pupil_ids}
-        for pupil_id, _, status in changes
-    ]
-    if lesson.revision:
-        db.session.execute(build_upsert(AttendanceRecord, ["status", *origin]), records)
-    else:
-        # On PostgreSQL, an upsert would also evaluate the read and update policies for each row.
-        db.session.execute(insert(AttendanceRecord).execution_options(dml_strategy="raw"), records)
+    parameters = lesson.roll_key | {
+        "client_id": client_id,
+        "taken_by": taken_by,
+        "synced_at": get_now(),
+        "pupil_ids": [change.pupil_id for change in changes],
+        "absent_ids": [item.pupil_id for item in changes if item.status == AttendanceStatus.ABSENT],
+        "late_ids": [item.pupil_id for item in changes if item.status == AttendanceStatus.LATE],
+        "excused_ids": lesson.excused_pupil_ids,
+    }
+    # On PostgreSQL, an upsert also evaluates the read and update policies for each row.
+    statement = (
+        build_upsert(AttendanceRecord, ["status", *_ORIGIN_NAMES], _SELECT_RECORDS.where(true()))
+        if lesson.revision
+        else _INSERT_RECORDS
+    )
+    db.session.execute(statement, parameters)
 
 
 @bypass_row_policies()

@@ -9,6 +9,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    bindparam,
     exists,
     func,
     or_,
@@ -112,9 +113,9 @@ def build_register_day_condition(class_id: IdOperand, day: DateOperand) -> Colum
     )
 
 
-def list_suspensions(school_id: UUID, register_kind: RegisterKind | None) -> list[RollModePeriod]:
+def list_suspensions(school: School, register_kind: RegisterKind | None) -> list[RollModePeriod]:
     """Return the periods in which a slot takes no roll, because the school marks registers."""
-    periods = db.session.get_one(School, school_id).roll_mode_periods
+    periods = school.roll_mode_periods
     return [] if register_kind else [period for period in periods if period.has_registers]
 
 
@@ -148,11 +149,19 @@ def select_closure_names(
     )
 
 
+_SELECT_CLOSURE_NAMES = select_closure_names(
+    bindparam("school_id"), bindparam("date"), bindparam("class_id")
+)
+
+
 def find_closure_name(slot: TimetableSlot, lesson_date: date) -> str | None:
-    return db.session.scalar(select_closure_names(slot.school_id, lesson_date, slot.class_id))
+    parameters = {"school_id": slot.school_id, "date": lesson_date, "class_id": slot.class_id}
+    return db.session.scalar(_SELECT_CLOSURE_NAMES, parameters)
 
 
-def validate_lesson_date(slot: TimetableSlot, lesson_date: date, *, today: date = date.max) -> None:
+def validate_lesson_date(
+    school: School, slot: TimetableSlot, lesson_date: date, *, today: date = date.max
+) -> None:
     """Raise unless the slot has a lesson on lesson_date. Without today, it can be a future one."""
     validate_roll_date(
         lesson_date,
@@ -161,7 +170,7 @@ def validate_lesson_date(slot: TimetableSlot, lesson_date: date, *, today: date 
         slot_dates=slot.valid_dates,
         closure_name=find_closure_name(slot, lesson_date),
     )
-    suspensions = list_suspensions(slot.school_id, slot.register_kind)
+    suspensions = list_suspensions(school, slot.register_kind)
     if any(lesson_date in period.dates for period in suspensions):
         message = f"slot_id={slot.id} takes no roll on date={lesson_date}, which has registers"
         raise InvalidInputError("roll_mode_mismatch", message, field="date")

@@ -18,14 +18,16 @@ from nipo.models import Substitution, TimetableSlot
 
 def assign_substitute(caller: Caller, payload: SubstitutionCreate) -> Substitution:
     """Create the lesson's substitution, or change the teacher of its existing one."""
-    slot, _ = load_for_write(caller, TimetableSlot, payload.slot_id, Permission.MANAGE_TIMETABLE)
+    slot, admin = load_for_write(
+        caller, TimetableSlot, payload.slot_id, Permission.MANAGE_TIMETABLE
+    )
     if substitution := find_created_entity(Substitution, payload.id, school_id=slot.school_id):
         return substitution
     validate_teacher(payload.teacher_member_id, slot.school_id)
     if payload.teacher_member_id == slot.teacher_member_id:
         message = f"teacher_member_id={payload.teacher_member_id} already teaches slot_id={slot.id}"
         raise InvalidInputError("substitute_is_teacher", message, field="teacher_member_id")
-    validate_lesson_date(slot, payload.date)
+    validate_lesson_date(admin.school, slot, payload.date)
 
     publish_change(slot.school_id, Topic.TIMETABLE)
     lesson_key = {"school_id": slot.school_id, "slot_id": slot.id, "date": payload.date}
