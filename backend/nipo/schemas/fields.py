@@ -22,7 +22,7 @@ MAX_SHORT_TEXT_LENGTH = 120
 
 _DATE_PATTERN = r"^\d{4}-\d{2}-\d{2}$"
 _TIME_PATTERN = r"^([01]\d|2[0-3]):[0-5]\d$"
-_CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]")
 
 
 def _require_format(pattern: str, error_code: str) -> BeforeValidator:
@@ -45,7 +45,7 @@ def _normalize_name_input(value: object) -> object:
 
 
 def _reject_control_characters(text: str) -> str:
-    if match := _CONTROL_CHARACTER.search(text):
+    if match := CONTROL_CHARACTER.search(text):
         raise PydanticCustomError(
             "text_invalid",
             "value contains the control character {code_point}",

@@ -8,6 +8,7 @@ from nipo.models import Pupil
 from tests.support import factories
 from tests.support.application import application_under_test
 from tests.support.dates import NOW
+from tests.support.excuses import post_excuse
 from tests.support.pupils import patch_pupil, withdraw_pupil
 from tests.support.responses import list_values
 from tests.support.rolls import submit_roll
@@ -93,8 +94,7 @@ class RandomSchool:
 
     def excuse_absences(self):
         today = self.clock.now.date()
-        dates = {"start_date": str(today - timedelta(days=7)), "end_date": str(today)}
-        return self.client.post("/excuses", json={"pupil_id": self.choose_pupil().id} | dates)
+        return post_excuse(self.client, self.choose_pupil(), today - timedelta(days=7), today)
 
     def withdraw_pupil(self):
         return withdraw_pupil(self.client, self.choose_pupil(), self.clock.now.date())

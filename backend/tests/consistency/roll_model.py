@@ -30,8 +30,8 @@ class RollModel:
             key for key in self.pupil_ids if statuses[key] != view.statuses.get(key, "present")
         }
         if role == "teacher":
-            contested_ids = edited_ids & view.pupil_ids_changed_by_other
-            has_conflict = any(statuses[key] != self.statuses.get(key) for key in contested_ids)
+            conflicting_ids = edited_ids & view.pupil_ids_changed_by_other
+            has_conflict = any(statuses[key] != self.statuses.get(key) for key in conflicting_ids)
             if self.is_late or view.is_deleted_by_other or has_conflict:
                 self.pending_submission = statuses, edited_ids
                 return "pending_approval"

@@ -1,4 +1,4 @@
-"""Plays an admin's and a teacher's random actions through the API and through RollModel."""
+"""Runs an admin's and a teacher's random actions through the API and through RollModel."""
 
 from dataclasses import dataclass, field
 from random import Random
@@ -51,7 +51,7 @@ class RollScenario:
         self.phones = {(role, day): Phone({}) for role in ROLES for day in DATE_WEIGHTS}
         self.sent_uploads = []
 
-    def play_random_action(self):
+    def run_random_action(self):
         weights = {
             self.queue_submission: 9,
             self.send_submission: 13,
@@ -153,9 +153,9 @@ class RollScenario:
         }
 
     def _apply_lesson_change(self, role, day, response, update_model):
-        is_too_old = role == "teacher" and self.models[day].is_late
-        assert get_error(response) == ((403, "roll_too_old") if is_too_old else None)
-        if not is_too_old:
+        exceeds_max_roll_age = role == "teacher" and self.models[day].is_late
+        assert get_error(response) == ((403, "roll_too_old") if exceeds_max_roll_age else None)
+        if not exceeds_max_roll_age:
             update_model(role)
             self.phones[role, day].queue.clear()
             self.refresh_phone(role, day)

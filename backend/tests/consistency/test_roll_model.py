@@ -69,7 +69,7 @@ def test_random_actions_match_the_model(app, seed):
     lesson_dates = set(list_missing_dates(scenario.admin_client))
 
     for _ in range(ACTION_COUNT):
-        scenario.play_random_action()
+        scenario.run_random_action()
         scenario.assert_records_match()
         assert_counts_equal_a_recount(scenario.school)
 

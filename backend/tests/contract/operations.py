@@ -14,7 +14,7 @@ _BODY_OVERRIDES = {
     "PATCH /excuses/{excuse_id}": {"state": "accepted"},
 }
 # Fields that a request needs although its schema lets it omit them.
-_NEEDED_FIELDS = {
+_EXTRA_REQUIRED_FIELDS = {
     "/auth/code": {"email"},
     "/auth/session": {"email"},
     "/me/address-code": {"email"},
@@ -92,6 +92,6 @@ def _build_operation(route, definition, schemas):
         query_fields={parameter["name"] for parameter in parameters if parameter["in"] == "query"},
         body_fields=set(body.get("properties", [])),
         required_fields=required_parameters.union(
-            body.get("required", []), _NEEDED_FIELDS.get(route.split()[1], [])
+            body.get("required", []), _EXTRA_REQUIRED_FIELDS.get(route.split()[1], [])
         ),
     )

@@ -15,8 +15,8 @@ from tests.support.responses import list_items, read_json
 SMS_PHONE = "+221775550001"
 
 
-def create_sms_parent(school, pupil, phone=SMS_PHONE):
-    parent = create_member(school, "parent", None, user_id=None, phone=phone)
+def create_sms_parent(school, pupil, phone=SMS_PHONE, **overrides):
+    parent = create_member(school, "parent", None, user_id=None, phone=phone, **overrides)
     create_parent_link(parent, pupil)
     return parent
 

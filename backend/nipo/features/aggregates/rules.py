@@ -1,14 +1,12 @@
 """Attendance counts by gender, and the rates and the gap that they give."""
 
-from collections import defaultdict
 from collections.abc import Iterable
 from decimal import Decimal
 from enum import StrEnum, auto
-from typing import NamedTuple, TypeVar
+from typing import NamedTuple
 
+from nipo.rules.grouping import KeyT, group_by_key
 from nipo.rules.rates import calculate_attendance_rate
-
-KeyT = TypeVar("KeyT")
 
 
 class GenderCounts(NamedTuple):
@@ -53,10 +51,7 @@ def sum_gender_counts(counts: Iterable[GenderCounts]) -> GenderCounts:
 
 def group_gender_counts(items: Iterable[tuple[KeyT, GenderCounts]]) -> dict[KeyT, GenderCounts]:
     """Return the sum of the counts that share each key."""
-    groups: defaultdict[KeyT, list[GenderCounts]] = defaultdict(list)
-    for key, counts in items:
-        groups[key].append(counts)
-    return {key: sum_gender_counts(group) for key, group in groups.items()}
+    return {key: sum_gender_counts(group) for key, group in group_by_key(items).items()}
 
 
 def is_gap_flagged(gender_gap: Decimal | None, gap_flag_pts: int) -> bool:

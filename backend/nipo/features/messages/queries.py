@@ -5,7 +5,6 @@ from itertools import dropwhile, takewhile
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, RowMapping, and_, case, exists, func, or_, select, true
-from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -19,7 +18,11 @@ from nipo.errors import InaccessibleIdError
 from nipo.features.messages.announcements.queries import count_unread_announcements
 from nipo.features.messages.announcements.schemas import AnnouncementQuery
 from nipo.features.messages.history.queries import HAS_READABLE_MESSAGE, fetch_message_details
-from nipo.features.messages.recipients.queries import fetch_party_details, find_writable_parties
+from nipo.features.messages.recipients.queries import (
+    fetch_party_details,
+    find_writable_parties,
+    select_parties,
+)
 from nipo.features.messages.schemas import (
     ConversationDetailResponse,
     ConversationPage,
@@ -29,24 +32,13 @@ from nipo.features.messages.schemas import (
     ExcusableDatesResponse,
     UnreadCountsResponse,
 )
-from nipo.features.notifications.queries import SMS_REFUSAL_REASON
-from nipo.models import (
-    AttendanceDay,
-    ClassGroup,
-    Conversation,
-    Member,
-    Message,
-    Pupil,
-    ReadMarker,
-    School,
-)
+from nipo.models import AttendanceDay, Conversation, Member, Message, Pupil, ReadMarker, School
 from nipo.rules.enums import MessageSource
 from nipo.rules.periods import get_local_date
 
 # The recorded days in which a reply can explain an absence.
 EXCUSABLE_DAY_COUNT = 20
 
-_Teacher = aliased(Member)
 _LAST_MESSAGE_ID = (
     select(Message.id)
     .where(Message.conversation_id == Conversation.id)
@@ -208,22 +200,11 @@ def _fetch_conversations(
 def _fetch_parties(caller: Caller, conversation_ids: Collection[UUID]) -> dict[UUID, RowMapping]:
     """Return the fields of PartiesResponse by conversation id."""
     rows = db.session.execute(
-        select(
-            *Conversation.__table__.columns,
-            _build_side_expression(caller).label("side"),
-            Pupil.first_name.label("pupil_first_name"),
-            Pupil.last_name.label("pupil_last_name"),
-            ClassGroup.name.label("class_name"),
-            Member.display_name.label("parent_name"),
-            Member.user_id.is_not(None).label("parent_has_account"),
-            SMS_REFUSAL_REASON.label("sms_refusal_reason"),
-            _Teacher.display_name.label("teacher_name"),
+        select_parties(
+            Conversation.pupil_id, Conversation.parent_member_id, Conversation.teacher_member_id
         )
-        .select_from(Conversation)
-        .join(Pupil, Pupil.id == Conversation.pupil_id)
-        .join(ClassGroup, ClassGroup.id == Pupil.class_id)
-        .join(Member, Member.id == Conversation.parent_member_id)
-        .outerjoin(_Teacher, _Teacher.id == Conversation.teacher_member_id)
+        .add_columns(Conversation.id, Conversation.teacher_member_id)
+        .add_columns(_build_side_expression(caller).label("side"))
         .where(Conversation.id.in_(conversation_ids))
     )
     return {row["id"]: row for row in rows.mappings()}

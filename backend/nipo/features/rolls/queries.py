@@ -13,6 +13,7 @@ from nipo.database.session import db
 from nipo.features.rolls.schemas import RollPage, RollQuery, RollResponse
 from nipo.models import AttendanceRecord, Roll, TimetableSlot
 from nipo.rules.enums import AttendanceStatus
+from nipo.rules.grouping import group_by_key
 
 LessonKey = tuple[UUID, date]
 _Record = Row[UUID, date, UUID, AttendanceStatus, bool]
@@ -36,10 +37,7 @@ def fetch_records_by_lesson(
             *conditions,
         )
     )
-    records = defaultdict(list)
-    for record in rows:
-        records[record.slot_id, record.date].append(record)
-    return records
+    return group_by_key(((record.slot_id, record.date), record) for record in rows)
 
 
 def list_rolls(caller: Caller, query: RollQuery) -> RollPage:

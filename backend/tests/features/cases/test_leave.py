@@ -20,7 +20,7 @@ from tests.support.excuses import post_excuse
 from tests.support.factories import create_case, create_class, create_pupil
 from tests.support.groups import create_group, patch_group_pupils, read_group_pupil_ids
 from tests.support.pupils import promote_class, reenroll_pupil, withdraw_pupil
-from tests.support.responses import VALIDATION_FAILED, get_error, list_items
+from tests.support.responses import VALIDATION_FAILED, get_error, list_items, read_json
 from tests.support.rolls import submit_roll
 
 
@@ -113,11 +113,18 @@ def test_case_that_opens_during_a_leave_falls_due(admin_client, pupil):
     assert post_case(admin_client, pupil).json["next_step"]["date"] == "2027-03-11"
 
 
-@pytest.mark.usefixtures("supervisor")
-def test_leave_outlasts_the_school_year(admin_client, school, class_group, pupil):
+def test_leave_continues_after_a_promotion(admin_client, class_group, pupil):
     post_leave(admin_client, pupil)
-    promote_class(admin_client, class_group)
+
+    read_json(promote_class(admin_client, class_group))
+
     assert list_ranked_names(admin_client, group="away") == ["Fatou"]
+
+
+@pytest.mark.usefixtures("supervisor")
+def test_return_in_the_next_school_year_closes_the_case(admin_client, school, class_group, pupil):
+    post_leave(admin_client, pupil)
+    read_json(promote_class(admin_client, class_group))
 
     reenroll_pupil(admin_client, pupil, create_class(school, "5e A"), TODAY)
 

@@ -4,6 +4,7 @@ from tests.support.dates import TODAY
 from tests.support.factories import create_member, create_roll
 from tests.support.imports import build_workbook, list_row_values
 from tests.support.responses import list_items
+from tests.support.schools import patch_school
 
 HEADER = "Classe;Jour;Horaire;Matière;Professeur;Groupe"
 FET_HEADER = "Activity Id,Day,Hour,Students Sets,Subject,Teachers,Activity Tags,Room,Comments"
@@ -203,7 +204,7 @@ def test_mapping_gives_a_student_set_its_class_and_group(save_lines):
 
 
 def test_import_changes_no_register_slot(admin_client, school, class_group, save_lines):
-    response = admin_client.patch(f"/schools/{school.id}", json={"roll_mode": "daily"})
+    response = patch_school(admin_client, school, roll_mode="daily")
 
     body = save_lines(HISTORY)
 

@@ -6,8 +6,11 @@ from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.models import Invite, Member
 from tests.support import factories
 from tests.support.members import INVITE_INVALID, patch_member, redeem_invite
+from tests.support.messages import create_sms_parent
 from tests.support.notifications import send_notifications
+from tests.support.pupils import patch_pupil
 from tests.support.responses import get_error
+from tests.support.schools import patch_school
 from tests.support.sms_codes import OTHER_PHONE, PHONE
 
 SERVER_URL = "https://nipo.example.org"
@@ -21,12 +24,6 @@ def new_teacher(school):
 def post_batch(client, school, **fields):
     body = {"school_id": school.id, "server_url": SERVER_URL} | fields
     return client.post("/invites/batch", json=body)
-
-
-def create_sms_parent(school, pupil, **fields):
-    parent = factories.create_member(school, "parent", user_id=None, **fields)
-    factories.create_parent_link(parent, pupil)
-    return parent
 
 
 def test_sms_goes_only_to_teachers_who_have_not_joined(admin_client, school, new_teacher, notifier):
@@ -82,7 +79,7 @@ def test_sms_that_grows_before_its_send_is_counted_in_full(
 ):
     post_batch(admin_client, school, send_sms=True)
 
-    admin_client.patch(f"/schools/{school.id}", json={"name": "مدرسة النور " * 5})
+    patch_school(admin_client, school, name="مدرسة النور " * 5)
     send_notifications()
 
     [sms] = notifier.sms_messages
@@ -111,7 +108,7 @@ def test_correcting_a_pupils_number_cancels_the_code_sent_to_it(
         "items"
     ]
 
-    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": corrected_phone})
+    patch_pupil(admin_client, pupil, parent_phone=corrected_phone)
 
     assert get_error(redeem_invite(new_user_client, invite["code"])) == INVITE_INVALID
 

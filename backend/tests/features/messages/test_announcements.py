@@ -16,6 +16,7 @@ from tests.support.messages import (
 )
 from tests.support.notifications import run_task, send_notifications
 from tests.support.responses import FORBIDDEN, get_error, list_items, list_values, read_json
+from tests.support.schools import patch_school
 
 
 def count_recipients(client, school, **fields):
@@ -68,7 +69,7 @@ def test_segment_count_includes_the_schools_phone(admin_client, school, sms_pare
     body = "a" * (160 - len(f"{school.name}: "))
     assert count_recipients(admin_client, school, body=body) == (1, 1)
 
-    admin_client.patch(f"/schools/{school.id}", json={"phone": "+221338210000"})
+    patch_school(admin_client, school, phone="+221338210000")
 
     assert count_recipients(admin_client, school, body=body) == (1, 2)
 

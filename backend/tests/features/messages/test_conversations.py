@@ -27,6 +27,7 @@ from tests.support.responses import (
     list_items,
     list_values,
 )
+from tests.support.schools import patch_school
 from tests.support.supervisors import create_supervisor
 
 
@@ -69,7 +70,7 @@ def test_sms_names_the_school_and_the_pupil(admin_client, pupil, sms_parent, not
 
 
 def test_sms_ends_with_the_schools_phone(admin_client, school, pupil, sms_parent, notifier):
-    admin_client.patch(f"/schools/{school.id}", json={"phone": "+221338210000"})
+    patch_school(admin_client, school, phone="+221338210000")
     send_message(admin_client, pupil, "Venez lundi.")
 
     send_notifications()

@@ -12,6 +12,7 @@ from tests.support.messages import (
     send_message,
 )
 from tests.support.notifications import send_notifications
+from tests.support.pupils import patch_pupil
 from tests.support.responses import read_json
 from tests.support.table_search import read_all_rows
 
@@ -77,7 +78,7 @@ def test_clearing_a_parent_phone_keeps_the_conversation(
         create_parent_link(parent, create_pupil(class_group))
     message = send_message(admin_client, pupil)
 
-    read_json(admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": None}))
+    read_json(patch_pupil(admin_client, pupil, parent_phone=None))
 
     assert len(list_messages(admin_client, message)) == 1
 

@@ -18,7 +18,7 @@ from tests.support.factories import (
     create_taught_class,
     create_user,
 )
-from tests.support.pupils import move_pupil
+from tests.support.pupils import move_pupil, patch_pupil
 from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error
 from tests.support.schools import patch_school
 
@@ -73,7 +73,7 @@ def test_export_defaults_to_the_language_of_the_account(school, pupil, slot):
 
 
 def test_french_pupil_totals_have_a_decimal_comma(admin_client, pupil, slot):
-    admin_client.patch(f"/pupils/{pupil.id}", json={"registration_number": "K24A17"})
+    patch_pupil(admin_client, pupil, registration_number="K24A17")
     create_roll(slot, date(2027, 2, 11), late=[pupil])
     create_roll(slot, date(2027, 2, 18), absent=[pupil])
     create_roll(slot, TODAY, excused=[pupil])

@@ -12,7 +12,8 @@ from tests.support.factories import (
     create_pupils,
     create_roll,
 )
-from tests.support.pupils import promote_class, reenroll_pupil, withdraw_pupil
+from tests.support.pupils import patch_pupil, promote_class, reenroll_pupil, withdraw_pupil
+from tests.support.schools import patch_school
 
 JANUARY_DATE = TODAY - timedelta(weeks=4)
 
@@ -93,7 +94,7 @@ def test_later_return_does_not_change_the_month_of_a_dropout(
 def test_class_move_after_a_return_is_not_another_return(admin_client, school, class_group, pupil):
     withdraw_pupil(admin_client, pupil, date(2027, 1, 11), "dropout")
     reenroll_pupil(admin_client, pupil, class_group, date(2027, 1, 25))
-    admin_client.patch(f"/pupils/{pupil.id}", json={"class_id": create_class(school, "6e B").id})
+    patch_pupil(admin_client, pupil, class_id=create_class(school, "6e B").id)
 
     assert get_totals(admin_client, "returned") == (0, 0)
 
@@ -137,7 +138,7 @@ def test_cancelled_lesson_after_its_slots_deletion_is_not_counted(admin_client, 
 
 
 def test_csv_has_one_row_for_each_school(admin_client, official_client, school, pupil, slot):
-    admin_client.patch(f"/schools/{school.id}", json={"emis_code": "004217"})
+    patch_school(admin_client, school, emis_code="004217")
     create_roll(slot, JANUARY_DATE, absent=[pupil])
 
     response = official_client.get(f"/exports/schools?period=month&date={JANUARY_DATE}&language=fr")

@@ -1,5 +1,6 @@
 from tests.support import factories
 from tests.support.groups import create_group, patch_group_pupils, read_group_pupil_ids
+from tests.support.pupils import patch_pupil
 from tests.support.responses import get_error, list_items, list_values
 from tests.support.timetable import post_slot
 
@@ -61,7 +62,7 @@ def test_pupil_who_changes_class_leaves_the_group(admin_client, school, class_gr
     group = create_group(class_group, [pupil])
     other_class = factories.create_class(school, "5e A")
 
-    admin_client.patch(f"/pupils/{pupil.id}", json={"class_id": other_class.id})
+    patch_pupil(admin_client, pupil, class_id=other_class.id)
 
     assert read_group_pupil_ids(admin_client, group) == set()
 

@@ -27,7 +27,7 @@ from nipo.models import AttendanceDay, Pupil
 from nipo.rules.periods import DateRange
 
 # A day counts as absent when at least half of its lessons are unexcused absences.
-# The first condition spares most pupils the subquery in LESSON_COUNT.
+# For most days, the first condition skips the subquery in LESSON_COUNT.
 _IS_ABSENT_DAY = HAS_UNEXCUSED_ABSENCE & (AttendanceDay.unexcused_count * 2 >= LESSON_COUNT)
 
 

@@ -1,4 +1,4 @@
-"""One alert, with its pupil's figures, its deliveries and the family's contacts."""
+"""One alert, with its pupil's counts, its deliveries and the family's contacts."""
 
 from uuid import UUID
 
@@ -10,18 +10,10 @@ from nipo.access.permissions import Permission
 from nipo.access.scopes import has_pupil_permission
 from nipo.database.session import db
 from nipo.features.alerts.queries import get_alert
-from nipo.features.alerts.schemas import (
-    AlertDeliveryResponse,
-    AlertDetailResponse,
-)
+from nipo.features.alerts.schemas import AlertDeliveryResponse, AlertDetailResponse
 from nipo.features.members.parent_links.queries import list_parent_contacts
 from nipo.integrations.clock import get_today
-from nipo.models import (
-    AlertNotification,
-    Member,
-    Notification,
-    Pupil,
-)
+from nipo.models import AlertNotification, Member, Notification, Pupil
 from nipo.rules.ages import calculate_age
 
 

@@ -1,9 +1,8 @@
 """When a pupil was last followed up, and when the next follow-up is planned."""
 
 from collections.abc import Collection, Mapping
-from datetime import date, datetime, time
+from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, false, func, or_, select
 
@@ -13,6 +12,7 @@ from nipo.features.alerts.schemas import NextFollowUpResponse
 from nipo.features.cases.next_steps.schemas import NextStepResponse
 from nipo.integrations.clock import get_today
 from nipo.models import IS_UNRESOLVED_ALERT, Alert, Pupil, PupilNote, School
+from nipo.rules.periods import get_day_start
 
 _LAST_NOTE_AT = (
     select(func.max(PupilNote.created_at))
@@ -57,7 +57,8 @@ def fetch_follow_up_statuses(
     )
     statuses = {}
     for pupil_id, alert_id, last_note_at in rows:
-        term_start_time = _get_term_start_time(schools_by_pupil_id[pupil_id])
+        school = schools_by_pupil_id[pupil_id]
+        term_start_time = get_day_start(school.term_start, school.timezone)
         step = next_steps.get(pupil_id)
         statuses[pupil_id] = FollowUpStatusResponse(
             alert_id=alert_id,
@@ -98,10 +99,6 @@ def build_term_note_condition(school: School) -> ColumnElement[bool]:
     return (
         select(PupilNote.id)
         .where(PupilNote.pupil_id == Pupil.id, ~PupilNote.is_concern)
-        .where(PupilNote.created_at >= _get_term_start_time(school))
+        .where(PupilNote.created_at >= get_day_start(school.term_start, school.timezone))
         .exists()
     )
-
-
-def _get_term_start_time(school: School) -> datetime:
-    return datetime.combine(school.term_start, time.min, ZoneInfo(school.timezone))

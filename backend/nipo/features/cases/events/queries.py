@@ -124,7 +124,7 @@ def _generate_enrollment_events(pupil_id: UUID, timezone: str) -> Iterator[Timel
 
 @bypass_row_policies()
 def _list_notification_events(pupil_id: UUID) -> list[TimelineEvent]:
-    """A supervisor reads no outbox row, but needs to know whether the family was told."""
+    """A supervisor reads no outbox row, but needs the state of the family's notifications."""
     rows = db.session.execute(
         select(Notification, Member.display_name)
         .join(Member, Member.id == Notification.recipient_member_id)

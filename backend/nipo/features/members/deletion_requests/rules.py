@@ -1,10 +1,11 @@
 """The deadline of a deletion request."""
 
 from datetime import date, datetime, timedelta
-from zoneinfo import ZoneInfo
+
+from nipo.rules.periods import get_local_date
 
 DELETION_DEADLINE = timedelta(days=30)
 
 
 def calculate_due_date(created_at: datetime, timezone: str) -> date:
-    return created_at.astimezone(ZoneInfo(timezone)).date() + DELETION_DEADLINE
+    return get_local_date(created_at, timezone) + DELETION_DEADLINE

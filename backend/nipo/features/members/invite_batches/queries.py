@@ -34,7 +34,7 @@ MIN_SMS_INTERVAL = timedelta(hours=24)
 @dataclass(frozen=True)
 class InviteBatch:
     members: Sequence[Member]
-    # The pupils who have no parent. One with a revoked parent could carry a slip to that parent.
+    # The pupils who have no parent. A revoked parent's child is omitted: they could get the code.
     pupil_ids: Sequence[UUID]
     # The invites to give out again, by member or pupil id.
     invites: dict[UUID | None, Invite]

@@ -33,7 +33,7 @@ def assign_phone(member: Member, phone: str | None) -> None:
 @bypass_row_policies()
 def assign_new_phones(school_id: UUID, phones: Mapping[Member, str | None]) -> None:
     """The requested opt-out of an account, or of a parent who had no number, extends to phones."""
-    # The earlier number can be a stranger's, who must not keep a valid code.
+    # The earlier number can belong to another person, so the codes sent to it are deleted.
     db.session.execute(
         delete(Invite).where(
             Invite.member_id.in_(member.id for member in phones),

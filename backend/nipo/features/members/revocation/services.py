@@ -38,7 +38,7 @@ def deactivate_member(member: Member) -> None:
     if member.id in admin_ids:
         _cancel_unused_invites(member.school_id, preserve_admin_invites=len(admin_ids) == 1)
     db.session.execute(delete(Invite).where(Invite.member_id == member.id))
-    # A slip that a child took home can be in this parent's hands.
+    # This parent can know the code of a printed invite for one of their children.
     db.session.execute(
         delete(Invite)
         .filter_by(used_at=None)

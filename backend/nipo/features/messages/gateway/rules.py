@@ -5,9 +5,10 @@ from enum import Enum, auto
 
 from nipo.rules.names import build_sort_key
 from nipo.rules.phones import parse_phone
+from nipo.schemas.fields import CONTROL_CHARACTER
 
 # A database stores no NUL or lone surrogate, and the other control characters are not text.
-_UNPRINTABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udfff]")
+_UNPRINTABLE_CHARACTERS = re.compile(rf"{CONTROL_CHARACTER.pattern}|[\ud800-\udfff]")
 
 
 class Keyword(Enum):

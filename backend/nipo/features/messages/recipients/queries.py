@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, SQLColumnExpression, select
+from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -25,7 +26,10 @@ from nipo.features.notifications.conversations.queries import (
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.features.notifications.texts.queries import get_member_language
+from nipo.features.timetable.lessons.queries import IdOperand
 from nipo.models import ClassGroup, Conversation, Member, Pupil
+
+_Teacher = aliased(Member)
 
 
 @dataclass(frozen=True)
@@ -99,6 +103,32 @@ def fetch_party_details(
         )
 
 
+def select_parties(
+    pupil_id: IdOperand,
+    parent_member_id: IdOperand,
+    teacher_member_id: UUID | SQLColumnExpression[UUID | None] | None,
+) -> Select[*tuple[object, ...]]:
+    """Select the stored fields of PartiesResponse. A teacher's policies would hide the parent."""
+    return (
+        select(
+            Pupil.school_id,
+            Pupil.id.label("pupil_id"),
+            Pupil.first_name.label("pupil_first_name"),
+            Pupil.last_name.label("pupil_last_name"),
+            ClassGroup.name.label("class_name"),
+            Member.id.label("parent_member_id"),
+            Member.display_name.label("parent_name"),
+            Member.user_id.is_not(None).label("parent_has_account"),
+            SMS_REFUSAL_REASON.label("sms_refusal_reason"),
+            select(_Teacher.display_name)
+            .where(_Teacher.id == teacher_member_id)
+            .label("teacher_name"),
+        )
+        .where(Pupil.id == pupil_id, ClassGroup.id == Pupil.class_id)
+        .where(Member.id == parent_member_id, Member.school_id == Pupil.school_id)
+    )
+
+
 def list_message_recipients(caller: Caller, pupil_id: UUID) -> MessageRecipientPage:
     """A caller who writes for the office gets their own conversation only once it has a message."""
     pupil = get_entity(Pupil, pupil_id)
@@ -130,22 +160,11 @@ def _find_readable_conversation_id(pupil: Pupil, parties: Parties) -> UUID | Non
 def _build_recipient(
     pupil: Pupil, parties: Parties, details: PartyDetailsResponse, conversation_id: UUID | None
 ) -> MessageRecipientResponse:
-    parent, teacher = parties.parent, parties.teacher
-    return MessageRecipientResponse(
+    row = db.session.execute(select_parties(pupil.id, parties.parent.id, parties.teacher_id)).one()
+    return MessageRecipientResponse.from_entity(
+        row,
         **dict(details),
         conversation_id=conversation_id,
         side=parties.side,
-        school_id=pupil.school_id,
-        pupil_id=pupil.id,
-        pupil_first_name=pupil.first_name,
-        pupil_last_name=pupil.last_name,
-        class_name=db.session.get_one(ClassGroup, pupil.class_id).name,
-        parent_member_id=parent.id,
-        parent_name=parent.display_name,
-        parent_has_account=parent.user_id is not None,
-        sms_refusal_reason=db.session.scalar(
-            select(SMS_REFUSAL_REASON).where(Member.id == parent.id)
-        ),
         teacher_member_id=parties.teacher_id,
-        teacher_name=teacher.display_name if teacher else None,
     )

@@ -1,4 +1,4 @@
-"""When a family is told about absences."""
+"""When a family is notified of absences."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

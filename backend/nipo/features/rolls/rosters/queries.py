@@ -1,6 +1,5 @@
 """Class rosters, from which the app lists the pupils of any roll while offline."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
@@ -22,7 +21,6 @@ from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.features.rolls.rosters.schemas import (
     ClassRosterResponse,
-    RosterGroupMemberResponse,
     RosterGroupResponse,
     RosterVersionPage,
     RosterVersionResponse,
@@ -42,6 +40,7 @@ from nipo.models import (
     TimetableSlot,
 )
 from nipo.rules.enums import ExcuseState
+from nipo.rules.grouping import group_by_key
 from nipo.schemas.base import SchoolQuery
 
 # The ids are text because parsing those of a whole school would take longer than the query.
@@ -168,8 +167,7 @@ def _fetch_groups(
         return []
     group_ids = [group.id for group in groups]
     overlapping_group_ids = fetch_overlapping_group_ids(group_ids)
-    members = defaultdict(list)
-    for row in db.session.execute(
+    rows = db.session.execute(
         select(PupilGroupMember.group_id, PupilGroupMember.pupil_id)
         .add_columns(PupilGroupMember.start_date, PupilGroupMember.end_date)
         .where(
@@ -177,14 +175,13 @@ def _fetch_groups(
             exists().where(Enrollment.pupil_id == PupilGroupMember.pupil_id, is_listed),
         )
         .order_by(PupilGroupMember.id)
-    ):
-        members[row.group_id].append(RosterGroupMemberResponse.model_validate(row))
+    )
+    members = group_by_key((row.group_id, row) for row in rows)
     return [
         (
             group.class_id,
-            RosterGroupResponse(
-                id=group.id,
-                name=group.name,
+            RosterGroupResponse.from_entity(
+                group,
                 overlapping_group_ids=overlapping_group_ids[group.id],
                 members=members[group.id],
             ),

@@ -48,6 +48,7 @@ from nipo.models import (
     TimetableSlot,
 )
 from nipo.rules.enums import AttendanceStatus, SubmissionKind, SubmissionOutcome
+from nipo.rules.grouping import group_by_key
 
 # Roll.changed_at precedes its commit, so consecutive incremental responses must overlap.
 _SYNC_OVERLAP = timedelta(minutes=1)
@@ -223,10 +224,7 @@ def _fetch_unmarked_pupil_ids(
         .add_columns(Roll.slot_id, Roll.date)
         .where(is_selected, TimetableSlot.id == Roll.slot_id, ~has_record)
     )
-    pupil_ids = defaultdict(list)
-    for pupil_id, slot_id, roll_date in rows:
-        pupil_ids[slot_id, roll_date].append(pupil_id)
-    return pupil_ids
+    return group_by_key(((slot_id, roll_date), pupil_id) for pupil_id, slot_id, roll_date in rows)
 
 
 @bypass_row_policies()
@@ -245,7 +243,6 @@ def _fetch_former_pupils(
         .where(is_selected, ~enrollment.exists())
         .order_by(Pupil.sort_key)
     )
-    pupils = defaultdict(list)
-    for row in rows:
-        pupils[row.slot_id, row.date].append(RosterPupilResponse.model_validate(row))
-    return pupils
+    return group_by_key(
+        ((row.slot_id, row.date), RosterPupilResponse.model_validate(row)) for row in rows
+    )
