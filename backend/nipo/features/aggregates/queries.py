@@ -9,7 +9,7 @@ from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, 
 
 from nipo.database.session import db
 from nipo.features.aggregates.rules import GenderCounts, group_gender_counts
-from nipo.models import AttendanceRecord, ClassDay, ClassGroup, RecordedClass, Roll, Term
+from nipo.models import AttendanceRecord, ClassDay, RecordedClass, Roll, Term
 from nipo.rules.enums import AttendanceStatus
 from nipo.rules.periods import DateRange
 
@@ -28,7 +28,7 @@ UNEXCUSED_COUNT = func.count().filter(IS_ABSENT, ~AttendanceRecord.excused).labe
 LATE_COUNT = func.count().filter(_IS_LATE).label("late_count")
 
 
-_CLASS_DAY_SUMS = [func.sum(getattr(ClassDay, name)) for name in GenderCounts._fields]
+CLASS_DAY_SUMS = [func.sum(getattr(ClassDay, name)) for name in GenderCounts._fields]
 
 KeyT = TypeVar("KeyT")
 
@@ -45,32 +45,12 @@ def sum_class_days(
     key: SQLColumnExpression[KeyT], conditions: Iterable[ColumnElement[bool]]
 ) -> dict[KeyT, GenderCounts]:
     """Sum by key the ClassDay rows that match one of conditions, which are disjoint."""
-    statement = select(key, *_CLASS_DAY_SUMS).group_by(key)
+    statement = select(key, *CLASS_DAY_SUMS).group_by(key)
     return group_gender_counts(
         (row[0], GenderCounts(*row[1:]))
         for condition in conditions
         for row in db.session.execute(statement.where(condition))
     )
-
-
-def sum_school_days(conditions: Iterable[ColumnElement[bool]]) -> dict[UUID, GenderCounts]:
-    """Sum by class first, which is the table's order, so that only the classes are sorted."""
-    counts: dict[UUID, GenderCounts] = {}
-    for condition in conditions:
-        class_sum = (
-            select(ClassDay.class_id, *_CLASS_DAY_SUMS)
-            .where(condition)
-            .group_by(ClassDay.class_id)
-            .subquery()
-        )
-        class_id, *class_counts = class_sum.columns
-        rows = db.session.execute(
-            select(ClassGroup.school_id, *map(func.sum, class_counts))
-            .join_from(class_sum, ClassGroup, ClassGroup.id == class_id)
-            .group_by(ClassGroup.school_id)
-        )
-        counts |= {row[0]: GenderCounts(*map(int, row[1:])) for row in rows}
-    return counts
 
 
 def fetch_terms_by_school_id(school_ids: Sequence[UUID]) -> defaultdict[UUID, list[DateRange]]:

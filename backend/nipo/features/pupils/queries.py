@@ -17,11 +17,11 @@ from nipo.features.pupils.schemas import PupilFilter, PupilPage, PupilQuery, Pup
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Enrollment, Pupil, School
 from nipo.rules.ages import calculate_age
-from nipo.rules.enums import ExitReason, Gender, RiskLevel
+from nipo.rules.enums import ExitReason, Gender
 from nipo.rules.names import build_sort_key
 from nipo.rules.outcomes import CHRONIC_ABSENCE_MAX_RATE_PCT
 
-IS_AT_RISK = and_(~Pupil.withdrawn, Pupil.risk != RiskLevel.NONE)
+IS_AT_RISK = and_(~Pupil.withdrawn, Pupil.has_unresolved_alert)
 IS_CHRONICALLY_ABSENT = and_(
     ~Pupil.withdrawn, Pupil.attendance_rate <= CHRONIC_ABSENCE_MAX_RATE_PCT
 )

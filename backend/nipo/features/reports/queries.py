@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
-from typing import TypeVar
+from typing import NamedTuple, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, and_, func, select
@@ -13,13 +13,14 @@ from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.access.scopes import build_class_scope, has_class_permission
+from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import ColumnTypes
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
 from nipo.features.aggregates.queries import (
+    CLASS_DAY_SUMS,
     fetch_terms_by_school_id,
     sum_class_days,
-    sum_school_days,
 )
 from nipo.features.aggregates.rules import GenderCounts
 from nipo.features.reports.rules import (
@@ -29,7 +30,7 @@ from nipo.features.reports.rules import (
     merge_report_periods,
     resolve_report_period,
 )
-from nipo.features.timetable.roll_coverage.queries import RollCoverage, count_expected_rolls
+from nipo.features.timetable.roll_coverage.queries import count_expected_rolls
 from nipo.integrations.clock import get_today
 from nipo.models import AttendanceRecord, ClassDay, ClassGroup, School
 from nipo.rules.enums import Period
@@ -165,13 +166,35 @@ def sum_reported_days(
     return sum_class_days(key, [scope.build_class_day_condition() for scope in scopes])
 
 
-def sum_days_by_school(scopes: Iterable[ReportScope]) -> dict[UUID, GenderCounts]:
-    return sum_school_days(scope.build_class_day_condition() for scope in scopes)
+class RollTotals(NamedTuple):
+    roll_count: int = 0
+    gender_counts: GenderCounts = GenderCounts()
 
 
-def count_reported_rolls(caller: Caller, scopes: Iterable[ReportScope]) -> dict[UUID, RollCoverage]:
+# The scope holds only permitted classes, and a policy check for each row doubles the time.
+@bypass_row_policies()
+def sum_rolls_by_school(scopes: Iterable[ReportScope]) -> defaultdict[UUID, RollTotals]:
+    statement = (
+        select(ClassGroup.school_id, func.sum(ClassDay.roll_count), *CLASS_DAY_SUMS)
+        .join(ClassDay, ClassDay.class_id == ClassGroup.id)
+        .group_by(ClassGroup.school_id)
+    )
+    totals = {
+        school_id: RollTotals(roll_count, GenderCounts(*counts))
+        for scope in scopes
+        for school_id, roll_count, *counts in db.session.execute(
+            statement.where(scope.class_condition, scope.build_date_condition(ClassDay.date))
+        )
+    }
+    return defaultdict(RollTotals, totals)
+
+
+def count_expected_rolls_by_school(
+    caller: Caller, scopes: Iterable[ReportScope]
+) -> dict[UUID, int]:
+    """A roll that was taken early or on an unscheduled day counts as expected too."""
     school_scope_ids = set(caller.list_school_ids(Permission.READ_CLASS_REPORTS))
-    counts: dict[UUID, RollCoverage] = {}
+    counts: dict[UUID, int] = {}
     for scope in scopes:
         has_all_classes = school_scope_ids.issuperset(scope.school_ids)
         class_ids = None if has_all_classes else db.session.scalars(scope.select_class_ids()).all()

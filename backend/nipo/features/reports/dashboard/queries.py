@@ -25,10 +25,10 @@ from nipo.features.reports.dashboard.schemas import (
 from nipo.features.reports.queries import (
     ReportScope,
     build_report_scopes,
-    count_reported_rolls,
+    count_expected_rolls_by_school,
     get_min_gap_threshold,
-    sum_days_by_school,
     sum_reported_days,
+    sum_rolls_by_school,
 )
 from nipo.features.timetable.lessons.queries import IS_REGISTER
 from nipo.integrations.clock import get_today
@@ -61,9 +61,10 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     term_scopes = build_report_scopes(caller, {school: school.term_dates for school in schools})
     today = max(scope.dates.end_date for scope in day_scopes)
 
-    attendance_rate = sum_gender_counts(sum_days_by_school(day_scopes).values()).attendance_rate
-    gender_gap = sum_gender_counts(sum_days_by_school(term_scopes).values()).gender_gap
-    roll_coverages = count_reported_rolls(caller, day_scopes).values()
+    day_totals = sum_rolls_by_school(day_scopes).values()
+    term_totals = sum_rolls_by_school(term_scopes).values()
+    attendance_rate = sum_gender_counts(total.gender_counts for total in day_totals).attendance_rate
+    gender_gap = sum_gender_counts(total.gender_counts for total in term_totals).gender_gap
     open_alert_count, at_risk_count = _count_alerts_and_pupils_at_risk(caller, schools)
     managed_ids = {school.id for school in schools}.intersection(
         caller.list_school_ids(Permission.MANAGE_SCHOOL)
@@ -78,8 +79,8 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
         attendance_rate=attendance_rate,
         absent_pupil_count=_count_absent_pupils(day_scopes),
         last_roll_date=_find_last_roll_date(day_scopes) if attendance_rate is None else today,
-        taken_roll_count=sum(coverage.taken_count for coverage in roll_coverages),
-        expected_roll_count=sum(coverage.expected_count for coverage in roll_coverages),
+        taken_roll_count=sum(total.roll_count for total in day_totals),
+        expected_roll_count=sum(count_expected_rolls_by_school(caller, day_scopes).values()),
         open_alert_count=open_alert_count,
         at_risk_count=at_risk_count,
         gender_gap=gender_gap,
@@ -149,13 +150,17 @@ def _count_absent_pupils_by_class(scopes: Collection[ReportScope]) -> dict[UUID,
 def _count_alerts_and_pupils_at_risk(caller: Caller, schools: Collection[School]) -> Row[int, int]:
     """A pupil is at risk exactly while they have an unresolved alert."""
     school_ids = {school.id for school in schools}
-    statement = select(func.count(), func.count(distinct(Alert.pupil_id))).where(
-        Alert.school_id.in_(school_ids), IS_UNRESOLVED_ALERT
+    # The groups are in the order of an index, whereas count(DISTINCT) would sort the pupils.
+    statement = (
+        select(func.count().label("alert_count"))
+        .where(Alert.school_id.in_(school_ids), IS_UNRESOLVED_ALERT)
+        .group_by(Alert.school_id, Alert.pupil_id)
     )
     if not school_ids.issubset(caller.list_school_ids(Permission.READ_PUPIL_RISK)):
         pupil_ids = select(Pupil.id).where(build_pupil_scope(caller, Permission.READ_PUPIL_RISK))
         statement = statement.where(Alert.pupil_id.in_(pupil_ids))
-    return db.session.execute(statement).one()
+    alert_count = func.coalesce(func.sum(statement.subquery().c.alert_count), 0)
+    return db.session.execute(select(alert_count, func.count())).one()
 
 
 def _find_last_roll_date(scopes: Collection[ReportScope]) -> date | None:
@@ -199,7 +204,6 @@ def _find_setup_progress(
     if has_row(Roll.school_id == school_id):
         return None
     class_ids = select(ClassGroup.id).filter_by(school_id=school_id, archived=False)
-    coverage = count_reported_rolls(caller, term_scopes)[school_id]
     is_teacher = (Member.school_id == school_id) & (Member.role == Role.TEACHER)
     has_teacher_invite = has_row(Invite.school_id == school_id, Invite.role == Role.TEACHER)
     return SetupProgressResponse(
@@ -212,5 +216,5 @@ def _find_setup_progress(
         ),
         has_supervisors=has_row(supervised_class.c.school_id == school_id),
         has_parents=has_row(ParentLink.school_id == school_id),
-        missing_roll_count=coverage.missing_count,
+        missing_roll_count=count_expected_rolls_by_school(caller, term_scopes)[school_id],
     )

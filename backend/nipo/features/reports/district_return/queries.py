@@ -7,7 +7,6 @@ from sqlalchemy import func, select
 
 from nipo.access.caller import Caller
 from nipo.database.session import db
-from nipo.features.aggregates.rules import GenderCounts
 from nipo.features.reports.district_return.rules import (
     CSV_HEADERS,
     FILE_NAME_PREFIXES,
@@ -33,10 +32,10 @@ from nipo.features.reports.pupil_totals.queries import (
 from nipo.features.reports.queries import (
     ReportScope,
     build_report_scopes,
-    count_reported_rolls,
+    count_expected_rolls_by_school,
     get_report_periods,
     require_compared_schools,
-    sum_days_by_school,
+    sum_rolls_by_school,
 )
 from nipo.features.reports.schemas import PeriodReportQuery
 from nipo.models import LessonCancellation
@@ -60,8 +59,8 @@ def get_district_return(caller: Caller, query: PeriodReportQuery) -> DistrictRet
         "returned": count_pupils_by_school(map(build_return_condition, exit_scopes)),
     }
     case_totals = count_absence_cases(caller, scopes)
-    gender_counts = sum_days_by_school(scopes)
-    roll_coverages = count_reported_rolls(caller, scopes)
+    roll_totals = sum_rolls_by_school(scopes)
+    expected_counts = count_expected_rolls_by_school(caller, scopes)
     cancellation_counts = _count_cancelled_lessons(scopes)
 
     items = [
@@ -72,11 +71,11 @@ def get_district_return(caller: Caller, query: PeriodReportQuery) -> DistrictRet
             city=school.city,
             start_date=dates.start_date,
             end_date=dates.end_date,
-            girls_rate=gender_counts.get(school.id, GenderCounts()).girls_rate,
-            boys_rate=gender_counts.get(school.id, GenderCounts()).boys_rate,
+            girls_rate=roll_totals[school.id].gender_counts.girls_rate,
+            boys_rate=roll_totals[school.id].gender_counts.boys_rate,
             cases=case_totals[school.id],
-            taken_roll_count=roll_coverages[school.id].taken_count,
-            expected_roll_count=roll_coverages[school.id].expected_count,
+            taken_roll_count=roll_totals[school.id].roll_count,
+            expected_roll_count=expected_counts[school.id],
             cancelled_lesson_count=cancellation_counts.get(school.id, 0),
             **{field: totals[school.id] for field, totals in pupil_totals.items()},
         )

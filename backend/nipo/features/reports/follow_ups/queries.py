@@ -163,8 +163,7 @@ def count_absence_cases(
     caller: Caller, scopes: Collection[ReportScope]
 ) -> dict[UUID, DisclosedTotalsResponse]:
     """Count by school the pupils who had a case opened by absence on any of the scopes' dates."""
-    with bypass_row_policies():
-        totals = count_pupils_by_school(map(_build_absence_case_condition, scopes))
+    totals = count_pupils_by_school(map(_build_absence_case_condition, scopes))
     readable_ids = set(caller.list_school_ids(Permission.WORK_ON_CASES))
     return {
         school_id: DisclosedTotalsResponse.model_validate(

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.orm import aliased
 
+from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.pupils.queries import PUPIL_COUNTS_BY_GENDER
 from nipo.features.reports.queries import ReportScope
@@ -31,10 +32,12 @@ _RETURN_DATE = (
 )
 
 
+# An official cannot read cases, and a policy check for each pupil doubles the time.
+@bypass_row_policies()
 def count_pupils_by_school(
     conditions: Iterable[ColumnElement[bool]],
 ) -> defaultdict[UUID, GenderTotalsResponse]:
-    """Count the pupils who match one of conditions, each of which covers other schools."""
+    """Count the pupils who match one of conditions, each for other permitted schools."""
     statement = select(Pupil.school_id, *PUPIL_COUNTS_BY_GENDER).group_by(Pupil.school_id)
     totals = {
         school_id: GenderTotalsResponse(girls_count=girls_count, boys_count=boys_count)
