@@ -11,27 +11,59 @@ from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db
-from nipo.features.aggregates.services import adjust_roll_counts, recount_class_days
+from nipo.features.aggregates.pupil_counts.services import refresh_pupil_counts
+from nipo.features.aggregates.queries import build_pupil_record_condition
+from nipo.features.aggregates.roll_counts.services import adjust_roll_counts
+from nipo.features.aggregates.services import recount_class_days
 from nipo.features.members.phones.services import erase_unused_opt_outs
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import (
+    AttendanceDay,
+    AttendanceRecord,
     DeletionRequest,
     Excuse,
     Member,
     ParentLink,
     Pupil,
-    RecordedClass,
 )
+from nipo.rules.periods import DateRange
+
+# Each of a pupil's records is on another page, and rolls wait while those pages are written.
+DELETION_BATCH_DAY_COUNT = 100
 
 
-def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
+def delete_pupil_batch(caller: Caller, pupil_id: UUID) -> bool:
+    """Delete the pupil's oldest records, and the pupil with the last ones.
+
+    Return whether the pupil is deleted. Each call leaves every stored count correct.
+    """
     pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
-    class_day_keys = adjust_roll_counts(pupil, {pupil.gender: -1})
-    # On SQLite, the cascade to the records would otherwise check the row policy of each.
-    with bypass_row_policies():
-        db.session.execute(delete(RecordedClass).filter_by(pupil_id=pupil_id))
+    dates = db.session.scalars(
+        select(AttendanceDay.date)
+        .filter_by(pupil_id=pupil_id)
+        .order_by(AttendanceDay.date)
+        .limit(DELETION_BATCH_DAY_COUNT)
+    ).all()
+    if dates:
+        _delete_records(pupil, DateRange(dates[0], dates[-1]))
+    if len(dates) == DELETION_BATCH_DAY_COUNT:
+        refresh_pupil_counts(admin.school, [pupil_id])
+        return False
     erase_pupils(admin.school_id, [pupil_id])
-    recount_class_days(admin.school_id, class_day_keys)
+    return True
+
+
+@bypass_row_policies()
+def _delete_records(pupil: Pupil, dates: DateRange) -> None:
+    class_day_keys = adjust_roll_counts(pupil.school_id, [pupil.id], {pupil.gender: -1}, dates)
+    for model, is_of_pupil in (
+        (AttendanceRecord, build_pupil_record_condition([pupil.id])),
+        (AttendanceDay, AttendanceDay.pupil_id == pupil.id),
+    ):
+        is_in_dates = model.date.between(dates.start_date, dates.end_date)
+        statement = delete(model).where(is_of_pupil, is_in_dates)
+        db.session.execute(statement.execution_options(synchronize_session=False))
+    recount_class_days(pupil.school_id, class_day_keys)
 
 
 def erase_pupils(school_id: UUID, pupil_ids: Collection[UUID]) -> None:
