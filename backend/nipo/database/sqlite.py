@@ -29,6 +29,8 @@ _PRAGMAS = (
     "PRAGMA foreign_keys = ON",
     "PRAGMA secure_delete = ON",
     "PRAGMA temp_store = MEMORY",
+    # In pages. By default, an import writes each index page many times before its commit.
+    "PRAGMA cache_spill = 8000",
     # Connections then share the operating system's page cache instead of copying from it.
     "PRAGMA mmap_size = 1073741824",
 )

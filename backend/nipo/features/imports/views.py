@@ -31,9 +31,11 @@ def import_pupils(files_data: PupilImportCreate) -> PupilImportResponse:
     """Check a CSV or workbook pupil list and, unless dry_run is set, save its valid rows."""
     pupil_list = read_pupil_list(get_caller(), files_data)
     if files_data.dry_run:
-        return pupil_preview.preview_import(pupil_list)
+        state = pupil_preview.fetch_school_state(pupil_list)
+        return pupil_preview.preview_import(pupil_list, state)
+    plan = pupil_services.plan_import(pupil_list)
     with open_write_transaction():
-        return pupil_services.save_import(get_caller(), files_data, pupil_list)
+        return pupil_services.save_import(get_caller(), files_data, pupil_list, plan)
 
 
 @blueprint.post("/members/import")

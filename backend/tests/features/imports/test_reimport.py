@@ -1,9 +1,11 @@
 """Updates by registration number, retries and undo."""
 
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
+from nipo.features.imports.pupils import services as import_services
 from nipo.models import Pupil, Roll
 from tests.support.dates import TODAY
 from tests.support.factories import create_roll, list_rows
@@ -28,6 +30,20 @@ def save_lines(upload_to_school):
 
 def test_namesakes_with_different_numbers_are_both_saved(save_lines):
     assert save_lines(AWA, AWA.replace("017", "019"))["created_count"] == 2
+
+
+def test_import_skips_a_pupil_who_was_saved_while_it_waited_for_the_lock(monkeypatch, save_lines):
+    def plan_before_concurrent_save(pupil_list):
+        plan = plan_import(pupil_list)
+        monkeypatch.setattr(import_services, "plan_import", plan_import)
+        with ThreadPoolExecutor() as executor:
+            executor.submit(save_lines, AWA).result()
+        return plan
+
+    plan_import = import_services.plan_import
+    monkeypatch.setattr(import_services, "plan_import", plan_before_concurrent_save)
+
+    assert list_row_values(save_lines(AWA), "status") == ["duplicate"]
 
 
 def test_reimport_updates_the_changed_fields(admin_client, save_lines):

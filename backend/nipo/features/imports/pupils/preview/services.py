@@ -1,9 +1,11 @@
 """Describes what saving a pupil list would change."""
 
+from dataclasses import dataclass
+
 from nipo.access.entities import get_entity
 from nipo.features.imports.pupils.queries import list_existing_pupils
 from nipo.features.imports.pupils.reading.services import PupilList
-from nipo.features.imports.pupils.rules.matching import PupilMatcher, RowMatch
+from nipo.features.imports.pupils.rules.matching import ExistingPupil, PupilMatcher, RowMatch
 from nipo.features.imports.pupils.rules.rows import ParsedRow
 from nipo.features.imports.pupils.schemas import (
     ExistingPupilResponse,
@@ -17,16 +19,28 @@ from nipo.features.imports.rules.values import ImportErrorCode, ImportRowStatus
 from nipo.models import ClassGroup
 
 
-def preview_import(pupil_list: PupilList) -> PupilImportResponse:
-    matcher = PupilMatcher(list_existing_pupils(pupil_list.school_id))
+@dataclass(frozen=True)
+class SchoolState:
+    """Everything that a preview reads from the database."""
+
+    pupils: list[ExistingPupil]
+    class_names_by_key: dict[str, str]
+
+
+def fetch_school_state(pupil_list: PupilList) -> SchoolState:
+    class_names = {key: item.name for key, item in fetch_target_classes(pupil_list).items()}
+    return SchoolState(list_existing_pupils(pupil_list.school_id), class_names)
+
+
+def preview_import(pupil_list: PupilList, state: SchoolState) -> PupilImportResponse:
+    matcher = PupilMatcher(state.pupils)
     rows = [_build_row_response(row, matcher.match_row(row)) for row in pupil_list.rows]
 
-    classes = fetch_target_classes(pupil_list)
     new_class_names: dict[str, str] = {}
     for row in rows:
         class_key = build_class_key(row.class_name)
-        if class_key in classes:
-            row.class_name = classes[class_key].name
+        if class_key in state.class_names_by_key:
+            row.class_name = state.class_names_by_key[class_key]
         elif row.status is ImportRowStatus.VALID or ImportField.CLASS_NAME in row.previous_values:
             row.class_name = new_class_names.setdefault(class_key, row.class_name)
 
