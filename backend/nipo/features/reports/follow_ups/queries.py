@@ -4,18 +4,28 @@ from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable, Iterator, Sequence
 from datetime import datetime, time
 from itertools import product
-from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Row, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    distinct,
+    exists,
+    extract,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.pupils.queries import PUPIL_COUNTS_BY_GENDER
-from nipo.features.reports.follow_ups.rules import LEAVING_OUTCOMES, is_followed_up_in_time
+from nipo.features.reports.follow_ups.rules import LEAVING_OUTCOMES, MAX_FOLLOW_UP_DELAY
 from nipo.features.reports.pupil_totals.queries import count_pupils_by_school
 from nipo.features.reports.queries import ReportScope
 from nipo.features.reports.schemas import (
@@ -25,18 +35,18 @@ from nipo.features.reports.schemas import (
 )
 from nipo.models import Case, Pupil, PupilNote
 from nipo.rules.enums import AbsenceCause, CaseOutcome, CaseTrigger, Gender
-from nipo.rules.outcomes import suppress_small_count
+from nipo.rules.outcomes import MIN_DISCLOSED_PUPIL_COUNT, suppress_small_count
 
 # A case closed as corrected was opened by a wrong or later excused absence.
 _IS_COUNTED_CASE = Case.outcome.is_distinct_from(CaseOutcome.CORRECTED)
 
-
-class _CaseRow(NamedTuple):
-    pupil_id: UUID
-    gender: Gender
-    outcome: CaseOutcome | None
-    created_at: datetime
-    followed_up_at: datetime | None
+_IS_FOLLOWED_UP_IN_TIME = exists().where(
+    PupilNote.pupil_id == Case.pupil_id,
+    PupilNote.created_at >= Case.created_at,
+    extract("epoch", PupilNote.created_at) - extract("epoch", Case.created_at)
+    <= MAX_FOLLOW_UP_DELAY.total_seconds(),
+    ~PupilNote.is_concern,
+)
 
 
 def list_cause_totals(caller: Caller, scopes: Iterable[ReportScope]) -> list[CauseTotalsResponse]:
@@ -95,68 +105,51 @@ def _fetch_cause_counts(
 
 def get_case_outcomes(caller: Caller, scopes: Iterable[ReportScope]) -> CaseOutcomesResponse:
     readable_ids = set(caller.list_school_ids(Permission.WORK_ON_CASES))
-    counts = [
-        _count_cases(cases, can_read_cases=school_id in readable_ids)
-        for scope in scopes
-        for school_id, cases in _fetch_opened_cases(scope).items()
-    ]
+    fields = CaseOutcomesResponse.model_fields
+    disclosed_counts: defaultdict[tuple[str, Gender], list[int | None]] = defaultdict(list)
+    for scope in scopes:
+        counts = _count_opened_cases(scope)
+        for school_id, field, gender in product(scope.school_ids, fields, Gender):
+            case_count, pupil_count = counts.get((school_id, field, gender), (0, 0))
+            is_disclosed = school_id in readable_ids or pupil_count >= MIN_DISCLOSED_PUPIL_COUNT
+            disclosed_counts[field, gender].append(case_count if is_disclosed else None)
     totals = {
         field: DisclosedTotalsResponse(
-            girls_count=_sum_disclosed_counts([row[field, Gender.FEMALE] for row in counts]),
-            boys_count=_sum_disclosed_counts([row[field, Gender.MALE] for row in counts]),
+            girls_count=_sum_disclosed_counts(disclosed_counts[field, Gender.FEMALE]),
+            boys_count=_sum_disclosed_counts(disclosed_counts[field, Gender.MALE]),
         )
-        for field in CaseOutcomesResponse.model_fields
+        for field in fields
     }
     return CaseOutcomesResponse(**totals)
 
 
-def _count_cases(
-    cases: Sequence[_CaseRow], *, can_read_cases: bool
-) -> dict[tuple[str, Gender], int | None]:
-    """Return the counts by CaseOutcomesResponse field and gender."""
-    cases_by_field = {
-        "opened": cases,
-        "followed_up": [
-            case for case in cases if is_followed_up_in_time(case.created_at, case.followed_up_at)
-        ],
-        "returned": [case for case in cases if case.outcome == CaseOutcome.RETURNED],
-        "left": [case for case in cases if case.outcome in LEAVING_OUTCOMES],
-    }
-    counts = {}
-    for field, gender in product(cases_by_field, Gender):
-        pupil_ids = [case.pupil_id for case in cases_by_field[field] if case.gender == gender]
-        is_disclosed = can_read_cases or suppress_small_count(len(set(pupil_ids))) is not None
-        counts[field, gender] = len(pupil_ids) if is_disclosed else None
-    return counts
-
-
 @bypass_row_policies()
-def _fetch_opened_cases(scope: ReportScope) -> dict[UUID, list[_CaseRow]]:
-    followed_up_at = select(func.min(PupilNote.created_at)).where(
-        PupilNote.pupil_id == Case.pupil_id,
-        PupilNote.created_at >= Case.created_at,
-        ~PupilNote.is_concern,
+def _count_opened_cases(scope: ReportScope) -> dict[tuple[UUID, str, Gender], tuple[int, int]]:
+    """Count the cases and their pupils, by school, CaseOutcomesResponse field and gender."""
+    case = (
+        select(Case.school_id, Pupil.gender, Case.pupil_id, Case.outcome)
+        .add_columns(_IS_FOLLOWED_UP_IN_TIME.label("is_followed_up"))
+        .join_from(Case, Pupil, Pupil.id == Case.pupil_id)
+        .where(Case.school_id.in_(scope.school_ids), _IS_COUNTED_CASE)
+        .where(scope.build_date_condition(Case.opened_date))
+        .cte("opened_case")
+        .prefix_with("MATERIALIZED")
     )
-    statement = (
-        select(
-            Case.school_id,
-            Case.pupil_id,
-            Pupil.gender,
-            Case.outcome,
-            Case.created_at,
-            followed_up_at.label("followed_up_at"),
-        )
-        .join(Pupil, Pupil.id == Case.pupil_id)
-        .where(
-            Case.school_id.in_(scope.school_ids),
-            scope.build_date_condition(Case.opened_date),
-            _IS_COUNTED_CASE,
-        )
+    conditions = {
+        "opened": true(),
+        "followed_up": case.c.is_followed_up,
+        "returned": case.c.outcome == CaseOutcome.RETURNED,
+        "left": case.c.outcome.in_(LEAVING_OUTCOMES),
+    }
+    key = case.c["school_id", "gender"]
+    counts = select(*key, func.count(), func.count(distinct(case.c.pupil_id))).group_by(*key)
+    statement = union_all(
+        *(counts.add_columns(literal(field)).where(item) for field, item in conditions.items())
     )
-    cases: dict[UUID, list[_CaseRow]] = {school_id: [] for school_id in scope.school_ids}
-    for row in db.session.execute(statement).all():
-        cases[row.school_id].append(_CaseRow(*row[1:]))
-    return cases
+    return {
+        (school_id, field, gender): (case_count, pupil_count)
+        for school_id, gender, case_count, pupil_count, field in db.session.execute(statement)
+    }
 
 
 def count_absence_cases(
