@@ -7,8 +7,8 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { i18n } from '@/i18n';
 import type { Child } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
-import { formatLeave } from '@/utils/formatting/leave';
 import { formatExcuseDates } from '@/utils/formatting/excuses';
+import { formatLeave } from '@/utils/formatting/leave';
 import { formatFullName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
 
