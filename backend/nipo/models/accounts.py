@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import JSON, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nipo.models.base import Base, PrimaryId
@@ -37,6 +37,7 @@ class SmsCodeDay(Base):
 
     utc_date: Mapped[date] = mapped_column(primary_key=True)
     sent_count: Mapped[int] = mapped_column(default=0)
+    sent_counts_by_school: Mapped[dict[str, int]] = mapped_column(JSON, default=dict)
 
 
 class UserSession(Base):

@@ -169,6 +169,18 @@ def test_servers_limit_counts_only_sent_codes_and_restarts_each_day(
     assert (first_day_count, len(notifier.sms_messages)) == (1, 2)
 
 
+def test_one_school_leaves_codes_for_another(
+    app, anonymous_client, notifier, member, other_school, monkeypatch
+):
+    monkeypatch.setattr(app.extensions["settings"], "daily_sms_code_limit", 4)
+    factories.create_member(other_school, "teacher", user_id=None, phone=OTHER_PHONE)
+
+    for phone in [PHONE] * 4 + [OTHER_PHONE]:
+        request_sms_code(anonymous_client, phone)
+
+    assert [sms.phone for sms in notifier.sms_messages] == [PHONE, PHONE, OTHER_PHONE]
+
+
 def test_reaching_the_servers_limit_changes_no_later_response(
     app, anonymous_client, member, monkeypatch
 ):

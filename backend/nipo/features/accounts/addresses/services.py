@@ -24,7 +24,8 @@ def send_verification_code(caller: Caller, payload: AddressRequest) -> None:
     if is_email(address):
         send_mail(address, *build_code_mail(issue_code(subject, address), caller.language))
     elif caller.members:
-        send_sms_code(subject, address, caller.language)
+        school_ids = [member.school_id for member in caller.members]
+        send_sms_code(subject, address, caller.language, lambda: school_ids)
     else:
         # Anyone can create an account, and would send SMS at the operator's cost.
         raise ForbiddenError("only an account with an active membership can add a phone")

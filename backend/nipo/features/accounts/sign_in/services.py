@@ -6,7 +6,7 @@ from nipo.features.accounts.codes.rules import build_code_mail, is_email
 from nipo.features.accounts.codes.services import issue_code, redeem_code
 from nipo.features.accounts.services import find_or_create_user
 from nipo.features.accounts.sessions.services import create_session_token
-from nipo.features.accounts.sign_in.queries import can_receive_sign_in_code
+from nipo.features.accounts.sign_in.queries import list_code_school_ids
 from nipo.features.accounts.sign_in.schemas import SessionCreate, SignInCodeCreate
 from nipo.features.accounts.sms_codes.services import send_sms_code
 from nipo.integrations.mail import send_mail
@@ -18,8 +18,8 @@ def send_sign_in_code(payload: SignInCodeCreate) -> None:
     if is_email(address):
         send_mail(address, *build_code_mail(issue_code(address, address), language))
     else:
-        is_permitted = partial(can_receive_sign_in_code, address, payload.invite_code)
-        send_sms_code(address, address, language, is_permitted)
+        list_school_ids = partial(list_code_school_ids, address, payload.invite_code)
+        send_sms_code(address, address, language, list_school_ids)
 
 
 def redeem_sign_in_code(payload: SessionCreate) -> str | None:

@@ -6,11 +6,12 @@ send or reach the daily limit, so no later response may depend on either.
 """
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Collection
 from datetime import UTC
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from flask import current_app
+from sqlalchemy import func, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from nipo.database.session import build_upsert, db
@@ -21,9 +22,12 @@ from nipo.features.accounts.codes.services import issue_code, revoke_code
 from nipo.integrations.background_queue import BackgroundQueue
 from nipo.integrations.clock import get_now
 from nipo.integrations.notifier import Notifier, NotifierError, SmsMessage, get_notifier
-from nipo.models import SmsCodeDay
+from nipo.models import School, SmsCodeDay
 from nipo.rules.enums import Language, NotificationChannel
 from nipo.settings import get_settings
+
+# The schools that a code can count for. None stands for the accounts that have no school.
+SchoolIds = Collection[UUID | None]
 
 logger = logging.getLogger(__name__)
 sms_code_queue = BackgroundQueue("sms-codes", (SQLAlchemyError, OSError))
@@ -35,9 +39,9 @@ def require_sms_gateway() -> None:
 
 
 def send_sms_code(
-    subject: str, phone: str, language: Language, is_permitted: Callable[[], bool] = lambda: True
+    subject: str, phone: str, language: Language, list_school_ids: Callable[[], SchoolIds]
 ) -> None:
-    """Issue a code, and queue an SMS that is sent if is_permitted() returns True."""
+    """Issue a code, and queue an SMS that is sent unless list_school_ids() is empty."""
     notifier = _get_sms_notifier()
     code = issue_code(subject, phone)
     message = SmsMessage(uuid4(), phone, build_code_sms(code, language), is_gsm=True)
@@ -45,7 +49,7 @@ def send_sms_code(
 
     def send_if_permitted() -> None:
         with context:
-            if is_permitted() and _reserve_send():
+            if (school_ids := list_school_ids()) and _reserve_send(school_ids):
                 _send_message(notifier, message)
             else:
                 # A correct guess would otherwise create an account for phone.
@@ -63,17 +67,29 @@ def _get_sms_notifier() -> Notifier:
 
 
 @open_system_transaction()
-def _reserve_send() -> bool:
-    """Count one SMS, or return False at the daily limit."""
+def _reserve_send(school_ids: SchoolIds) -> bool:
+    """Count one SMS for the school that has sent the fewest, or return False at its limit.
+
+    Beside other schools, one stops once it has sent as many as the server has left.
+    """
     utc_date = get_now().astimezone(UTC).date()
     # The upsert also locks an existing row.
     db.session.execute(build_upsert(SmsCodeDay, ["utc_date"]).values(utc_date=utc_date))
     day = db.session.get_one(SmsCodeDay, utc_date)
-    if day.sent_count >= get_settings().daily_sms_code_limit:
-        logger.warning("a code was not sent: sent_count=%d is DAILY_SMS_CODE_LIMIT", day.sent_count)
+    sent_count, school_key = min(
+        (day.sent_counts_by_school.get(key, 0), key) for key in map(str, school_ids)
+    )
+    reserved_count = sent_count if _has_several_schools() else 0
+    if day.sent_count + reserved_count >= get_settings().daily_sms_code_limit:
+        logger.warning("school_id=%s has used its share of DAILY_SMS_CODE_LIMIT", school_key)
         return False
     day.sent_count += 1
+    day.sent_counts_by_school = day.sent_counts_by_school | {school_key: sent_count + 1}
     return True
+
+
+def _has_several_schools() -> bool:
+    return db.session.scalars(select(func.count(School.id))).one() > 1
 
 
 def _send_message(notifier: Notifier, message: SmsMessage) -> None:
