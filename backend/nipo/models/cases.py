@@ -57,6 +57,7 @@ class PupilNote(SchoolEntity):
         build_school_foreign_key("alert_id", "alert", cascade=True),
         build_school_foreign_key("author_member_id", "member"),
         Index(None, "school_id", "created_at"),
+        Index(None, "school_id", "is_step_pending"),
         Index(None, "school_id", "cause", "pupil_id", "created_at"),
         Index(None, "pupil_id", "school_id", "created_at"),
         Index(None, "alert_id", "school_id"),
