@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable, Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, select
 
 from nipo.database.session import db
 from nipo.features.aggregates.rules import GenderCounts, group_gender_counts
@@ -34,7 +34,7 @@ KeyT = TypeVar("KeyT")
 
 
 def build_pupil_record_condition(
-    pupil_ids: Collection[UUID] | BindParameter[UUID],
+    pupil_ids: Collection[UUID] | Select[UUID],
 ) -> ColumnElement[bool]:
     # The classes lead to the records' primary key.
     class_ids = select(RecordedClass.class_id).where(RecordedClass.pupil_id.in_(pupil_ids))

@@ -1,6 +1,6 @@
 """Recounts the Roll, ClassDay and AttendanceDay counts from attendance records."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from datetime import date
 from functools import cache
 from uuid import UUID
@@ -8,9 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     Engine,
     Insert,
-    Integer,
     bindparam,
-    cast,
     delete,
     distinct,
     func,
@@ -37,7 +35,6 @@ from nipo.models import (
     AttendanceRecord,
     ClassDay,
     Pupil,
-    RecordedClass,
     Roll,
 )
 from nipo.rules.enums import Gender
@@ -93,32 +90,6 @@ def recount_rolls(school_id: UUID, slot_ids: Collection[UUID], roll_date: date) 
     parameters = {"roll_school_id": school_id, "roll_date": roll_date, "slot_ids": list(slot_ids)}
     keys = get_flushed_connection().execute(_RECOUNT_ROLLS, parameters).all()
     recount_class_days(school_id, keys)
-
-
-@bypass_row_policies()
-def adjust_roll_counts(pupil: Pupil, increments: Mapping[Gender, int]) -> set[tuple[UUID, date]]:
-    """Add each of the pupil's records, times its gender's increment, to the counts of its roll.
-
-    A recount would read every classmate's records. Return the keys for recount_class_days.
-    """
-    girls_increment = increments.get(Gender.FEMALE, 0)
-    boys_increment = increments.get(Gender.MALE, 0)
-    absent_count = cast(IS_ABSENT, Integer)
-    class_ids = select(RecordedClass.class_id).filter_by(pupil_id=pupil.id)
-    statement = (
-        update(Roll)
-        .where(Roll.school_id == pupil.school_id, Roll.class_id.in_(class_ids))
-        .where(IS_RECORD_OF_ROLL, AttendanceRecord.pupil_id == pupil.id)
-        .values(
-            girls_record_count=Roll.girls_record_count + girls_increment,
-            girls_absent_count=Roll.girls_absent_count + girls_increment * absent_count,
-            boys_record_count=Roll.boys_record_count + boys_increment,
-            boys_absent_count=Roll.boys_absent_count + boys_increment * absent_count,
-        )
-        .returning(Roll.class_id, Roll.date)
-        .execution_options(synchronize_session=False)
-    )
-    return set(db.session.execute(statement).all())
 
 
 @bypass_row_policies()
