@@ -80,7 +80,7 @@ export const commonErrors = {
   network: 'The server cannot be reached. Check your connection.',
   timeout: 'The server is taking too long. Try again.',
   database_unavailable: 'The server is unavailable. Try again in a moment.',
-  clock_ahead: '$t(errors.clock_behind)',
+  clock_ahead: 'The server’s date may be wrong. Tell whoever runs it, or sign out and in again.',
   clock_behind: 'The server’s date is wrong. Try again later, or tell whoever runs it.',
   phone_storage_full: 'This phone is full. Free some space, then try again.',
   storage_unavailable: 'The server cannot save at the moment. Try again later.',

@@ -82,7 +82,8 @@ export const commonErrors: typeof english.commonErrors = {
   network: 'Le serveur est injoignable. Vérifiez votre connexion.',
   timeout: 'Le serveur met trop de temps à répondre. Réessayez.',
   database_unavailable: 'Le serveur est indisponible. Réessayez dans un instant.',
-  clock_ahead: '$t(errors.clock_behind)',
+  clock_ahead:
+    'La date du serveur semble fausse. Prévenez son responsable, ou déconnectez-vous puis reconnectez-vous.',
   clock_behind: 'La date du serveur est fausse. Réessayez plus tard ou prévenez son responsable.',
   phone_storage_full: 'Ce téléphone est plein. Libérez de l’espace, puis réessayez.',
   storage_unavailable: 'Le serveur ne peut rien enregistrer pour le moment. Réessayez plus tard.',

@@ -47,7 +47,6 @@ def validate_clock_for_write() -> None:
         )
         raise ServiceUnavailableError("clock_behind", message)
     if last_write_at is None or now - last_write_at >= WRITE_TIME_RESOLUTION:
-        validate_clock_advance()
         record_event(ServerEvent.USER_WRITE)
 
 
