@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import ColumnElement, exists, select, update
 
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
@@ -75,12 +75,12 @@ def reopen_case(case: Case) -> None:
     case.outcome = case.closed_at = case.closed_date = None
 
 
-def assign_class_cases(class_id: UUID) -> None:
-    """Give the class's open cases that have no assignee to its first supervisor."""
+def assign_open_cases(pupil_condition: ColumnElement[bool]) -> None:
+    """Give each matching pupil's open case that has no assignee to the first supervisor."""
     statement = (
         select(Case, FIRST_SUPERVISOR_ID)
         .join(Pupil, Pupil.id == Case.pupil_id)
-        .where(Pupil.class_id == class_id, IS_OPEN_CASE, Case.assignee_member_id.is_(None))
+        .where(pupil_condition, IS_OPEN_CASE, Case.assignee_member_id.is_(None))
     )
     for case, supervisor_id in db.session.execute(statement):
         case.assignee_member_id = supervisor_id

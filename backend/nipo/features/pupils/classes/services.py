@@ -9,7 +9,7 @@ from nipo.access.entities import find_created_entity
 from nipo.access.permissions import Permission
 from nipo.database.session import db, has_row, insert_entity
 from nipo.errors import ConflictError
-from nipo.features.cases.lifecycle.services import assign_class_cases
+from nipo.features.cases.lifecycle.services import assign_open_cases
 from nipo.features.members.supervisors.schemas import SupervisorsUpdate
 from nipo.features.pupils.classes.rules import build_class_sort_key
 from nipo.features.pupils.classes.schemas import ClassGroupCreate, ClassGroupUpdate
@@ -62,7 +62,7 @@ def replace_supervisors(caller: Caller, class_id: UUID, payload: SupervisorsUpda
     for position, member_id in enumerate(dict.fromkeys(payload.member_ids)):
         validate_teacher(member_id, class_group.school_id, field="member_ids")
         insert_entity(ClassSupervisor(**class_key, member_id=member_id, position=position))
-    assign_class_cases(class_id)
+    assign_open_cases(Pupil.class_id == class_id)
     publish_change(class_group.school_id, Topic.CLASSES, Permission.READ_SCHOOL)
 
 

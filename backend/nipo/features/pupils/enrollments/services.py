@@ -11,7 +11,7 @@ from uuid import UUID
 from nipo.database.session import db, has_row
 from nipo.errors import InvalidInputError
 from nipo.features.alerts.lifecycle.services import reopen_withdrawn_alerts
-from nipo.features.cases.lifecycle.services import assign_class_cases
+from nipo.features.cases.lifecycle.services import assign_open_cases
 from nipo.features.cases.withdrawals.services import restore_case
 from nipo.features.pupils.enrollments.queries import fetch_previous_enrollments
 from nipo.models import ClassGroup, Enrollment, Pupil, Roll, School
@@ -96,8 +96,7 @@ def move_pupils(moves: Sequence[ClassMove]) -> None:
         else:
             move.enrollment.end_date = move.start_date
             start_enrollment(move.pupil, move.class_id, move.start_date)
-    for class_id in {move.class_id for move in moves}:
-        assign_class_cases(class_id)
+    assign_open_cases(Pupil.id.in_([move.pupil.id for move in moves]))
 
 
 def _correct_class(move: ClassMove, previous: Enrollment | None) -> None:
