@@ -136,3 +136,8 @@ class Promotion(SchoolEntity):
     # The enrollments that it started, or ended with a withdrawal.
     enrollment_ids: Mapped[list[str]] = mapped_column(JSON)
     ended_slot_ids: Mapped[list[str]] = mapped_column(JSON)
+    # The rows of future lessons that it deleted.
+    substitutions: Mapped[list[dict[str, str]]] = mapped_column(JSON, default=list)
+    cancellations: Mapped[list[dict[str, str]]] = mapped_column(JSON, default=list)
+    # The response of its undo, which a repeated request returns.
+    undo_counts: Mapped[dict[str, int] | None] = mapped_column(JSON(none_as_null=True))

@@ -2,14 +2,16 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.dates import LAST_WEEK, TODAY
+from tests.support.dates import LAST_WEEK, NEXT_WEEK, TODAY
 from tests.support.factories import (
     create_alert,
+    create_cancellation,
     create_case,
     create_class,
     create_pupil,
     create_roll,
     create_slot,
+    create_substitution,
 )
 from tests.support.pupils import list_enrollments, promote_class, withdraw_pupil
 from tests.support.responses import get_error, list_items, list_values
@@ -80,7 +82,31 @@ def test_undo_returns_409_when_another_class_has_the_name(admin_client, promotio
     assert get_error(admin_client.delete(promotion_path)) == (409, "class_name_taken")
 
 
-def test_second_undo_returns_409(admin_client, promotion_path):
+def test_repeated_undo_returns_the_first_result(admin_client, promotion_path, pupil):
+    withdraw_pupil(admin_client, pupil)
+    expected = admin_client.delete(promotion_path).json
+
+    assert admin_client.delete(promotion_path).json == expected
+
+
+def test_undo_returns_409_for_a_class_archived_after_an_undo(
+    admin_client, promotion_path, class_group
+):
     admin_client.delete(promotion_path)
+    admin_client.patch(f"/classes/{class_group.id}", json={"archived": True})
 
     assert get_error(admin_client.delete(promotion_path)) == (409, "class_not_promoted")
+
+
+@pytest.mark.parametrize("path", ["/substitutions", "/lesson-cancellations"])
+def test_undo_restores_the_changes_to_future_lessons(
+    admin_client, class_group, next_class, pupil, slot, supervisor, path
+):
+    create_substitution(slot, supervisor, NEXT_WEEK)
+    create_cancellation(slot, NEXT_WEEK)
+    [expected] = list_items(admin_client, path)
+    promote_class(admin_client, class_group, [(pupil, next_class)])
+
+    admin_client.delete(f"/classes/{class_group.id}/promotion")
+
+    assert list_items(admin_client, path) == [expected]

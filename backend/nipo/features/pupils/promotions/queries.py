@@ -15,7 +15,7 @@ from nipo.models import ClassGroup, Enrollment, Promotion, Pupil, Roll
 def get_promotion_status(caller: Caller, class_id: UUID) -> PromotionStatusResponse:
     caller.require_member(get_entity(ClassGroup, class_id).school_id, Permission.MANAGE_PUPILS)
     promotion = find_promotion(class_id)
-    if promotion is None:
+    if promotion is None or promotion.undo_counts:
         return PromotionStatusResponse(date=None, can_undo=False)
     return PromotionStatusResponse(date=promotion.date, can_undo=not has_new_class_roll(promotion))
 

@@ -2,7 +2,6 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -26,6 +25,10 @@ from nipo.features.pupils.enrollments.services import (
     end_enrollment,
     move_pupils,
 )
+from nipo.features.pupils.promotion_lessons.services import (
+    restore_future_lessons,
+    save_future_lessons,
+)
 from nipo.features.pupils.promotions.queries import (
     find_promotion,
     has_new_class_roll,
@@ -47,6 +50,9 @@ def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> N
     earlier_promotion = find_promotion(class_id)
     if earlier_promotion and class_group.archived and _is_repeated(earlier_promotion, payload):
         return
+    today = get_today(school.timezone)
+    promotion = Promotion(school_id=school.id, class_id=class_id, date=today)
+    save_future_lessons(promotion)
     # Archiving first makes the class itself an invalid target.
     ended_slots = archive_class(school, class_group)
     for target_class_id in {move.class_id for move in payload.moves}:
@@ -58,7 +64,6 @@ def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> N
 
     target_class_ids = {move.pupil_id: move.class_id for move in payload.moves}
     exit_reasons = {withdrawal.pupil_id: withdrawal.reason for withdrawal in payload.withdrawals}
-    today = get_today(school.timezone)
     moves = []
     for pupil, enrollment in class_enrollments:
         change_date = max(today, enrollment.start_date or today)
@@ -69,7 +74,7 @@ def promote_class(caller: Caller, class_id: UUID, payload: PromotionCreate) -> N
     move_pupils(moves)
     resolve_pupil_alerts(school, list(exit_reasons))
     close_withdrawn_cases(school, exit_reasons)
-    _record_promotion(class_group, today, pupil_ids, ended_slots)
+    _record_promotion(promotion, pupil_ids, ended_slots)
     publish_change(school.id, Topic.CLASSES, Permission.READ_SCHOOL)
     publish_change(school.id, Topic.PUPILS, pupil_ids=pupil_ids)
 
@@ -79,7 +84,9 @@ def undo_promotion(caller: Caller, class_id: UUID) -> PromotionUndoResponse:
     class_group, admin = load_for_write(caller, ClassGroup, class_id, Permission.MANAGE_PUPILS)
     school = admin.school
     promotion = find_promotion(class_id)
-    if promotion is None:
+    if promotion and promotion.undo_counts and not class_group.archived:
+        return PromotionUndoResponse.model_validate(promotion.undo_counts)
+    if promotion is None or promotion.undo_counts:
         raise ConflictError("class_not_promoted", f"class_id={class_id} has no promotion to undo")
     if has_new_class_roll(promotion):
         message = f"a class that the pupils joined has a roll since date={promotion.date}"
@@ -98,13 +105,15 @@ def undo_promotion(caller: Caller, class_id: UUID) -> PromotionUndoResponse:
     move_pupils(moves)
     slot_ids = [*map(UUID, promotion.ended_slot_ids)]
     restored_slots = restore_slots(get_entities(TimetableSlot, slot_ids, school_id=school.id))
-    db.session.delete(promotion)
+    restore_future_lessons(promotion, {slot.id for slot in restored_slots})
     publish_change(school.id, Topic.CLASSES, Permission.READ_SCHOOL)
     publish_change(school.id, Topic.PUPILS, pupil_ids=[pupil.id for pupil, _ in enrollments])
-    return PromotionUndoResponse(
+    response = PromotionUndoResponse(
         skipped_pupil_count=len(promotion.enrollment_ids) - len(enrollments),
         skipped_slot_count=len(slot_ids) - len(restored_slots),
     )
+    promotion.undo_counts = response.model_dump()
+    return response
 
 
 def _is_repeated(promotion: Promotion, payload: PromotionCreate) -> bool:
@@ -113,29 +122,20 @@ def _is_repeated(promotion: Promotion, payload: PromotionCreate) -> bool:
         (move.pupil_id, move.class_id) for move in payload.moves
     }
     requested |= {(withdrawal.pupil_id, withdrawal.reason) for withdrawal in payload.withdrawals}
-    return requested == {
+    return not promotion.undo_counts and requested == {
         (pupil.id, enrollment.exit_reason or enrollment.class_id)
         for pupil, enrollment in list_unchanged_enrollments(promotion)
     }
 
 
 def _record_promotion(
-    class_group: ClassGroup,
-    today: date,
-    pupil_ids: list[UUID],
-    ended_slots: Sequence[TimetableSlot],
+    promotion: Promotion, pupil_ids: list[UUID], ended_slots: Sequence[TimetableSlot]
 ) -> None:
     enrollments = fetch_latest_enrollments(pupil_ids).values()
-    db.session.execute(delete(Promotion).filter_by(class_id=class_group.id))
-    db.session.add(
-        Promotion(
-            school_id=class_group.school_id,
-            class_id=class_group.id,
-            date=today,
-            enrollment_ids=[str(enrollment.id) for enrollment in enrollments],
-            ended_slot_ids=[str(slot.id) for slot in ended_slots],
-        )
-    )
+    promotion.enrollment_ids = [str(enrollment.id) for enrollment in enrollments]
+    promotion.ended_slot_ids = [str(slot.id) for slot in ended_slots]
+    db.session.execute(delete(Promotion).filter_by(class_id=promotion.class_id))
+    db.session.add(promotion)
 
 
 def _require_each_pupil_once(payload: PromotionCreate, pupil_ids: list[UUID]) -> None:
