@@ -15,11 +15,11 @@ import { expect, test } from './support/fixtures';
 import {
   createSchoolWithNewTeacher,
   generatePhone,
-  listSmsBodies,
   readSms,
   readSmsCode,
   requestSmsCode,
 } from './support/joining';
+import { listSmsBodies } from './support/messages';
 import { getPupilRow } from './support/rolls';
 import { NOW } from './support/server';
 

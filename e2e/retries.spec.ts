@@ -1,7 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { generateEmail } from './support/api';
-import { fillField, getVisibleText, navigateTo, pressButton } from './support/device';
+import {
+  dropNextResponse,
+  fillField,
+  getVisibleText,
+  navigateTo,
+  pressButton,
+} from './support/device';
 import { createClass, createPupil, createSchool } from './support/factories';
 import { createFamily, createSharedPhoneFamily } from './support/families';
 import { expect, test } from './support/fixtures';
@@ -9,11 +13,6 @@ import { LAST_WEEK, TODAY } from './support/server';
 import { completeSignIn } from './support/signIn';
 
 const NETWORK_ERROR = 'The server cannot be reached.';
-
-/** The server handles the next request to path, but its response does not arrive. */
-function dropNextResponse(page: Page, path: string) {
-  return page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-}
 
 for (const name of ['6e A', '6e B']) {
   test(`saving 6e A, then ${name} after a lost response, creates one class`, async ({

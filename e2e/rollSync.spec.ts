@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  dropNextResponse,
   getVisibleText,
   openTab,
   pressButton,
@@ -67,14 +68,7 @@ test('a present pupil who is deleted before the upload is reported', async ({
 test('a roll whose response is lost is saved once', async ({ server, openApp }) => {
   const { admin, teacher, slot } = await createStaffedSchool(server, 6);
   const page = await openApp({ user: teacher });
-  await page.route(
-    `${server.url}/rolls`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, '/rolls');
   const retryResponse = page.waitForResponse(`${server.url}/rolls`);
 
   await submitTwoAbsencesInFourTaps(page);

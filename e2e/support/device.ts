@@ -152,3 +152,8 @@ export async function countTaps(page: Page, action: () => Promise<void>) {
   await action();
   return page.evaluate(() => globalThis.tapCount);
 }
+
+/** The server handles the next request to path, but its response does not arrive. */
+export function dropNextResponse(page: Page, path: string) {
+  return page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}

@@ -2,9 +2,9 @@ import { randomInt } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { listMessages } from './api';
 import { fillField, openTab, pressButton } from './device';
 import { createClass, createPupils, createSchool, createSlot } from './factories';
+import { listSmsBodies } from './messages';
 import type { Server } from './server';
 
 export function generatePhone() {
@@ -25,11 +25,6 @@ export async function createSchoolWithNewTeacher(server: Server) {
   await createPupils(admin, classGroup, 3);
   await createSlot(admin, classGroup, teacher);
   return { admin, school, phone };
-}
-
-export async function listSmsBodies(server: Server, phone: string) {
-  const { sms } = await listMessages(server);
-  return sms.filter((message) => message.phone === phone).map(({ body }) => body);
 }
 
 /** Waits until the latest SMS to phone matches pattern, and returns its first group. */

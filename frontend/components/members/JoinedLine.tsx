@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { Member } from '@/services/api/generated';
 import { formatPhone } from '@/utils/domain/phones';
-import { joinDetails } from '@/utils/formatting/text';
+import { joinDetails, preventLineBreaks } from '@/utils/formatting/text';
 
 /** The addresses of the member's account, by which an admin sees who used an invite. */
 export function JoinedLine({ member }: { member: Member }): ReactElement | null {
@@ -13,7 +13,7 @@ export function JoinedLine({ member }: { member: Member }): ReactElement | null 
   const { account_email, account_phone } = member;
   const address = joinDetails(
     account_email,
-    account_phone && formatPhone(account_phone).replaceAll(' ', '\u00a0'),
+    account_phone && preventLineBreaks(formatPhone(account_phone)),
   );
   if (!address) return null;
   return (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmissionBadge } from '@/components/rolls/sync/SubmissionBadge';
 import { Badge, Button, Card, Text } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
@@ -13,6 +12,8 @@ import type { HomeLesson } from '@/utils/domain/teacherHome';
 import { formatTimeRange } from '@/utils/formatting/dates';
 import { formatLessonTitle, formatRoom } from '@/utils/formatting/rolls';
 import { joinDetails } from '@/utils/formatting/text';
+
+import { SubmissionBadge } from './sync/SubmissionStates';
 
 interface FeaturedLessonCardProps {
   lesson: HomeLesson;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmissionBadge } from '@/components/rolls/sync/SubmissionBadge';
 import { Badge, ListRow } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
 import type { HomeLesson } from '@/utils/domain/teacherHome';
@@ -10,6 +9,7 @@ import { formatRoom, formatStatusCounts, formatSubject } from '@/utils/formattin
 import { joinDetails } from '@/utils/formatting/text';
 
 import { LessonTimes } from './LessonTimes';
+import { SubmissionBadge } from './sync/SubmissionStates';
 
 interface LessonRowProps {
   lesson: HomeLesson;

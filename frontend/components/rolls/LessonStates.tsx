@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubmissionNotice } from '@/components/rolls/sync/SubmissionNotice';
 import { Button, EmptyState, ScreenScrollView } from '@/components/ui';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -15,6 +14,8 @@ import { deleteSubmission } from '@/services/offline/rollQueue';
 import type { EditableRoll } from '@/utils/domain/editableRoll';
 import type { Lesson } from '@/utils/domain/rolls';
 import type { LocalSubmission } from '@/utils/domain/submissions';
+
+import { SubmissionNotice } from './sync/SubmissionNotice';
 
 interface CancelledLessonStateProps {
   rollLesson: RollLesson;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui';
+import { setIncluded } from '@/utils/domain/lists';
 import { formatWeekday } from '@/utils/formatting/dates';
 
 interface WeekdayChipsProps {
@@ -13,20 +14,15 @@ interface WeekdayChipsProps {
 export function WeekdayChips({ weekdays, value, onChange }: WeekdayChipsProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      {weekdays.map((day) => {
-        const isSelected = value.includes(day);
-        return (
-          <Chip
-            key={day}
-            label={formatWeekday(day, 'short')}
-            accessibilityLabel={formatWeekday(day, 'long')}
-            isSelected={isSelected}
-            onPress={() =>
-              onChange(isSelected ? value.filter((other) => other !== day) : [...value, day])
-            }
-          />
-        );
-      })}
+      {weekdays.map((day) => (
+        <Chip
+          key={day}
+          label={formatWeekday(day, 'short')}
+          accessibilityLabel={formatWeekday(day, 'long')}
+          isSelected={value.includes(day)}
+          onPress={() => onChange(setIncluded(value, day, !value.includes(day)))}
+        />
+      ))}
     </View>
   );
 }

@@ -5,34 +5,26 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { FILL_CLASSES, TINT_CLASSES, type Tone } from './tones';
+import { TINT_CLASSES, type Tone } from './tones';
 
 interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  isSolid?: boolean;
   className?: string;
 }
 
-export function Badge({
-  label,
-  tone = 'muted',
-  icon,
-  isSolid,
-  className,
-}: BadgeProps): ReactElement {
-  const color = isSolid ? 'page' : tone;
+export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): ReactElement {
   return (
     <View
       className={clsx(
         'flex-row items-center gap-1.5 rounded-full px-2.5 py-1',
-        isSolid ? FILL_CLASSES[tone] : TINT_CLASSES[tone],
+        TINT_CLASSES[tone],
         className,
       )}
     >
-      {icon && <Icon name={icon} color={color} size={14} />}
-      <Text variant="caption" weight="semibold" color={color} className="shrink">
+      {icon && <Icon name={icon} color={tone} size={14} />}
+      <Text variant="caption" weight="semibold" color={tone} className="shrink">
         {label}
       </Text>
     </View>

@@ -19,7 +19,6 @@ interface CardProps {
   outline?: keyof typeof OUTLINE_CLASSES;
   /** A pressable card must not contain other controls. */
   onPress?: () => void;
-  accessibilityLabel?: string;
   className?: string;
 }
 
@@ -28,12 +27,11 @@ export function Card({
   shape = 'card',
   outline = 'default',
   onPress,
-  accessibilityLabel,
   className,
 }: CardProps): ReactElement {
   const classes = clsx('border bg-card', SHAPE_CLASSES[shape], OUTLINE_CLASSES[outline], className);
   return onPress ? (
-    <Touchable className={classes} aria-label={accessibilityLabel} onPress={onPress}>
+    <Touchable className={classes} onPress={onPress}>
       {children}
     </Touchable>
   ) : (

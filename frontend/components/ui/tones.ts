@@ -27,12 +27,3 @@ export const TINT_CLASSES: Record<Tone, string> = {
   warning: 'bg-warning-tint',
   info: 'bg-info-tint',
 };
-
-export const FILL_CLASSES: Record<Tone, string> = {
-  muted: 'bg-muted',
-  accent: 'bg-accent',
-  success: 'bg-success',
-  danger: 'bg-danger',
-  warning: 'bg-warning',
-  info: 'bg-info',
-};

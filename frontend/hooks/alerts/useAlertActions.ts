@@ -8,6 +8,7 @@ import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { groupAlerts } from '@/utils/domain/alerts';
+import { splitIntoChunks } from '@/utils/domain/lists';
 
 export interface AlertActions {
   acknowledgeAlerts: (alerts: Alert[]) => void;
@@ -21,23 +22,16 @@ export interface AlertActions {
   saveNote: (note: Omit<AlertUpdate, 'state'>) => Promise<void>;
 }
 
-async function updateAlertsInBatches(
-  schoolId: string,
-  alerts: Alert[],
-  update: AlertUpdate,
-): Promise<void> {
-  for (let index = 0; index < alerts.length; index += limits.max_batch_size) {
-    const alert_ids = alerts.slice(index, index + limits.max_batch_size).map(({ id }) => id);
-    await updateAlerts({ body: { ...update, school_id: schoolId, alert_ids } });
-  }
-}
-
 export function useAlertActions(schoolId: string, onSaved?: () => void): AlertActions {
   const { t } = useTranslation();
   const [noteAlerts, setNoteAlerts] = useState<Alert[]>([]);
   const { mutate, mutateAsync, isPending, variables } = useApiMutation(['alerts'], {
-    mutationFn: ({ alerts, ...update }: AlertUpdate & { alerts: Alert[] }) =>
-      updateAlertsInBatches(schoolId, alerts, update),
+    async mutationFn({ alerts, ...update }: AlertUpdate & { alerts: Alert[] }) {
+      const alertIds = alerts.map(({ id }) => id);
+      for (const alert_ids of splitIntoChunks(alertIds, limits.max_batch_size)) {
+        await updateAlerts({ body: { ...update, school_id: schoolId, alert_ids } });
+      }
+    },
     async onSuccess(_response, { alerts, state }) {
       await waitForRefetch();
       showToast(t(`alerts.actions.${state ?? 'noted'}`, { count: alerts.length }));

@@ -10,9 +10,11 @@ import {
 } from '@/services/api/generated';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
+import { setIncluded } from '@/utils/domain/lists';
 import { formatPhone } from '@/utils/domain/phones';
 import { formatMemberName } from '@/utils/formatting/members';
 import { formatFullName } from '@/utils/formatting/names';
+import { preventLineBreaks } from '@/utils/formatting/text';
 
 interface LinkChange {
   parent: Member;
@@ -26,8 +28,8 @@ type LinkAction = (parent: Member, pupil: LinkedPupil) => Promise<void>;
 async function saveLink({ parent, pupil, isLinked }: LinkChange): Promise<Member> {
   const path = { member_id: parent.id };
   const { pupils } = (await getMember({ path })).data;
-  const otherIds = (pupils ?? []).map(({ id }) => id).filter((id) => id !== pupil.id);
-  const body = { pupil_ids: isLinked ? [...otherIds, pupil.id] : otherIds };
+  const pupilIds = (pupils ?? []).map(({ id }) => id);
+  const body = { pupil_ids: setIncluded(pupilIds, pupil.id, isLinked) };
   return (await updateParentLinks({ path, body })).data;
 }
 
@@ -46,9 +48,8 @@ export function useParentLinks(): { linkPupil: LinkAction; unlinkPupil: LinkActi
   async function proposePhone(parent: Member, pupil: LinkedPupil): Promise<void> {
     const phone = pupil.parent_phone;
     if (parent.phone !== null || phone === null) return;
-    const nonBreakingPhone = formatPhone(phone).replaceAll(' ', '\u00a0');
     const isConfirmed = await requestConfirmation({
-      title: t('members.children.phoneTitle', { phone: nonBreakingPhone }),
+      title: t('members.children.phoneTitle', { phone: preventLineBreaks(formatPhone(phone)) }),
       message: t('members.children.phoneMessage', { pupil: formatFullName(pupil) }),
       confirmLabel: t('members.children.phoneConfirm'),
       cancelLabel: t('common.notNow'),

@@ -26,7 +26,7 @@ import { formatPhone, normalizePhone } from '@/utils/domain/phones';
 import { buildOptionalPhoneSchema, nameSchema, object, string } from '@/utils/domain/validation';
 import { formatLinkedPupils } from '@/utils/formatting/members';
 import { formatFullName } from '@/utils/formatting/names';
-import { joinDetails } from '@/utils/formatting/text';
+import { joinDetails, preventLineBreaks } from '@/utils/formatting/text';
 
 export interface PupilValues {
   first_name: string;
@@ -62,7 +62,7 @@ async function confirmSiblingIds(
   const includesSiblings = await requestChoice({
     title: i18n.t(`pupils.form.siblings.${action}Title`),
     message: i18n.t('pupils.form.siblings.message', {
-      phone: formatPhone(pupil.parent_phone).replaceAll(' ', '\u00a0'),
+      phone: preventLineBreaks(formatPhone(pupil.parent_phone)),
       names: formatLinkedPupils(siblings),
     }),
     confirmLabel: i18n.t(`pupils.form.siblings.${action}All`),

@@ -1,23 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSchoolNow } from '@/hooks/useSchoolClock';
 import type { CancellationReason } from '@/services/api/generated';
-import { showErrorToast } from '@/services/errorReporting';
 import { offlineStore } from '@/services/offline/offlineStore';
-import { enqueueRoll } from '@/services/offline/rollQueue';
 import { selectDraftStatuses } from '@/services/offline/selectors';
-import { requestSync } from '@/services/offline/syncScheduler';
-import { startTapGuard } from '@/stores/tapGuardStore';
-import { showToast } from '@/stores/toastStore';
 import type { EditableRoll } from '@/utils/domain/editableRoll';
 import { applyDraft, type RollPupil } from '@/utils/domain/rollPupils';
 import type { Lesson, PupilStatuses } from '@/utils/domain/rolls';
 import type { LessonReport } from '@/utils/domain/submissions';
 import { findNextCombinedLesson } from '@/utils/domain/teacherHome';
 
+import { useQueueRolls } from './useQueueRolls';
 import { useHomeSources } from './useTeacherHome';
 
 /** From this size, a class that is wholly absent more likely had no lesson. */
@@ -48,47 +43,26 @@ function isWholeClassAbsent(statuses: PupilStatuses): boolean {
   return values.length >= MIN_EMPTY_CLASS_SIZE && values.every((status) => status === 'absent');
 }
 
-/** Queues the roll and leaves the screen without waiting for the network. */
+/** Asks the questions that precede a submission, then queues it. */
 export function useRollSubmission(
   lesson: Lesson,
   { pupils, baseRevision }: EditableRoll,
 ): RollSubmitter {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [question, setQuestion] = useState<RollQuestion>();
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  // isSubmitting changes a render later, which would let a double tap submit twice.
-  const hasStarted = useRef(false);
   const { data: sources } = useHomeSources(useSchoolNow());
   const nextLesson = sources && findNextCombinedLesson(sources, lesson);
+  const { isSubmitting, queueRolls } = useQueueRolls(nextLesson);
 
-  async function queueReport(report: LessonReport): Promise<void> {
-    if (hasStarted.current) return;
-    hasStarted.current = true;
+  function queueReport(report: LessonReport): void {
     setQuestion(undefined);
-    setIsSubmitting(true);
-    try {
-      await enqueueRoll(report, baseRevision);
-    } catch (error) {
-      showErrorToast(error);
-      hasStarted.current = false;
-      setIsSubmitting(false);
-      return;
-    }
     const submittedKey = onlineManager.isOnline() ? 'rolls.submitted' : 'rolls.submittedOffline';
-    showToast(t(report.cancellationReason ? 'rolls.notHeld.saved' : submittedKey));
-    void requestSync();
-    if (!navigation.isFocused()) return;
-    if (nextLesson) {
-      startTapGuard();
-      navigation.navigate('TakeRoll', { slotId: nextLesson.slot.id, date: nextLesson.date });
-    } else {
-      navigation.goBack();
-    }
+    const toast = t(report.cancellationReason ? 'rolls.notHeld.saved' : submittedKey);
+    void queueRolls([{ ...report, baseRevision }], toast);
   }
 
   function queueStatuses(statuses: PupilStatuses): void {
-    void queueReport({ ...lesson, statuses });
+    queueReport({ ...lesson, statuses });
   }
 
   function submitStatuses(statuses: PupilStatuses): void {
@@ -114,6 +88,6 @@ export function useRollSubmission(
     submitStatuses,
     queueStatuses,
     cancelLesson: (cancellationReason) =>
-      void queueReport({ ...lesson, statuses: {}, cancellationReason }),
+      queueReport({ ...lesson, statuses: {}, cancellationReason }),
   };
 }

@@ -34,7 +34,7 @@ it.each([
   [{ code: 'low_window_rate', rate: 62, window_days: 14 }, '62.0% attendance over 14 days'],
   [{ code: 'rate_drop', points: 21.3 }, 'Down 21 points from earlier this term'],
   [{ code: 'over_age', year_count: 2 }, '2 years older than the class'],
-])('puts the reason %j in words', async (reason, expectedText) => {
+])('describes the reason %j', async (reason, expectedText) => {
   renderPriority({ reasons: [{ code: 'from_a_newer_server' }, reason] });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

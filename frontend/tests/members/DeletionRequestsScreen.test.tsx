@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DeletionRequestsScreen } from '@/app/screens/members/DeletionRequestsScreen';
 
+import { buildDeletionRequest } from '../support/members';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -9,14 +10,7 @@ it.each([
   ['2027-02-25', 'Due 25 February 2027'],
   ['2027-02-24', 'Overdue since 24 February 2027'],
 ])('labels a request that is due on %s "%s"', async (dueDate, expectedLabel) => {
-  const request = {
-    id: 'request-1',
-    display_name: 'Paul Mendy',
-    role: 'teacher',
-    pupils: [],
-    created_at: '2027-01-25T09:00:00Z',
-    due_date: dueDate,
-  };
+  const request = buildDeletionRequest({ due_date: dueDate });
   mockApi.onGet(/^\/deletion-requests/).reply(200, buildPage([request]));
 
   renderScreen(DeletionRequestsScreen);

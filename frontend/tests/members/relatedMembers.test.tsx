@@ -4,9 +4,8 @@ import { DeletionRequestsScreen } from '@/app/screens/members/DeletionRequestsSc
 import { MemberDetailScreen } from '@/app/screens/members/MemberDetailScreen';
 import { i18n } from '@/i18n';
 
-import { NOW, TODAY } from '../support/accounts';
 import { advanceTime, filterShownButtons, getButton, pressButtons } from '../support/interactions';
-import { buildMember } from '../support/members';
+import { buildDeletionRequest, buildMember } from '../support/members';
 import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -71,16 +70,7 @@ it('offers only a retry when the related records fail to load', async () => {
 });
 
 it('erases the parents with the same number and no other role', async () => {
-  const request = {
-    id: 'request-1',
-    member_id: 'member-1',
-    display_name: 'Paul Mendy',
-    role: 'parent',
-    pupils: [],
-    created_at: NOW,
-    due_date: TODAY,
-  };
-  mockApi.onGet(/^\/deletion-requests/).reply(200, buildPage([request]));
+  mockApi.onGet(/^\/deletion-requests/).reply(200, buildPage([buildDeletionRequest()]));
   mockApi.onGet('/members/member-1/related').reply(200, buildPage(RELATED_MEMBERS));
   const { user } = renderScreen(DeletionRequestsScreen);
   await advanceTime();

@@ -7,11 +7,11 @@ import { Platform } from 'react-native';
 import { runBackgroundSync, startBackgroundScheduling } from '@/services/backgroundSync';
 import { getDeviceServices, registerDeviceServices } from '@/services/device/deviceServices';
 import { defineBackgroundTask } from '@/services/device/nativeBackgroundTask';
-import { enqueueMessage } from '@/services/offline/messageQueue';
 import { getOpenSession } from '@/services/offline/offlineStore';
 import { startServices } from '@/services/startup';
 
 import { advanceTime } from '../support/interactions';
+import { queueMessage } from '../support/messages';
 import { mockApi } from '../support/mockApi';
 import { listQueueStates, queueRolls, runSync } from '../support/rollQueue';
 import { createUploadHandler, listUploads } from '../support/rolls';
@@ -96,13 +96,7 @@ it('repeats, under the same id, an upload during which the system killed the app
 });
 
 it('sends a queued message', async () => {
-  const address = {
-    school_id: 'school-1',
-    pupil_id: 'pupil-1',
-    parent_member_id: 'member-parent',
-    teacher_member_id: null,
-  };
-  await enqueueMessage({ address, body: 'Is Awa well?' });
+  await queueMessage('Is Awa well?');
 
   const { result, requests } = await runTaskInNewProcess();
 

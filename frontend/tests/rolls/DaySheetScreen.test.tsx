@@ -39,7 +39,7 @@ it('marks a pupil absent in each of her lessons that has started', async () => {
   });
 });
 
-it('marks a single lesson from the unfolded row', async () => {
+it('marks a single lesson from the expanded row', async () => {
   const { user } = await renderDaySheet();
 
   await pressButtons(
@@ -61,7 +61,7 @@ it.each([
     'that was not held',
     { cancellations: [{ id: 'id', slot_id: 'first', date: TODAY, reason: 'exam' }] },
   ],
-])('leaves out a lesson %s', async (_, data) => {
+])('omits a lesson %s', async (_, data) => {
   const { user } = await renderDaySheet(data);
 
   await pressButtons(user, 'Submit 1 roll');

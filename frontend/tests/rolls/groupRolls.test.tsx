@@ -51,7 +51,7 @@ it('queues the first roll of an empty group with the pupils that its teacher pic
   expect(listSubmissions()[0].statuses).toEqual({ Awa: 'absent', Binta: 'present' });
 });
 
-it('ticks at once the pupils who are in no simultaneous group', async () => {
+it('selects in one tap the pupils who are in no simultaneous group', async () => {
   const { user } = await renderEmptyGroup();
 
   await pressButtons(user, 'Tick all the others', 'Continue');

@@ -112,7 +112,7 @@ it('keeps a saved roll done on Home after an unsubmitted tap', async () => {
   expect(getButton(/^10:00/)).toHaveTextContent(/1 absent.*Changes not submitted.*Done/);
 });
 
-it('offers a refused roll on Home as one to take', async () => {
+it('offers Take roll on Home for a refused roll', async () => {
   const { user } = await renderRoll();
   mockApi.onPut('/rolls').reply(422, buildErrorBody('roll_slot_inactive'));
 

@@ -1,16 +1,8 @@
 import { TODAY } from './accounts';
+import { buildPupil } from './classes';
 import { buildPage, mockApi } from './mockApi';
 
-const PUPIL = {
-  id: 'pupil-1',
-  school_id: 'school-1',
-  class_id: 'class-1',
-  class_name: '6e A',
-  first_name: 'Fatou',
-  last_name: 'Diallo',
-  gender: 'F',
-  withdrawn: false,
-};
+const PUPIL = buildPupil();
 
 export function buildAbsence(overrides = {}) {
   return {

@@ -26,3 +26,16 @@ export function buildLinkedPupil(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildDeletionRequest(overrides = {}) {
+  return {
+    id: 'request-1',
+    member_id: 'member-1',
+    display_name: 'Paul Mendy',
+    role: 'parent',
+    pupils: [],
+    created_at: '2027-01-25T09:00:00Z',
+    due_date: '2027-02-25',
+    ...overrides,
+  };
+}

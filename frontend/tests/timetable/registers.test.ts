@@ -26,7 +26,7 @@ it.each([
   expect(getRecordUnit([buildSchool({ roll_mode_periods })], TODAY)).toBe(expectedUnit);
 });
 
-it('makes a mounted screen say days once the school marks a daily register', async () => {
+it('switches a mounted screen’s unit to days once the school marks a daily register', async () => {
   const { result } = renderHook(() => {
     useRegisterWording();
     return useTranslation().t('history.missedLessons', { count: 2, total: 30 });

@@ -78,7 +78,7 @@ it('sums a teacher’s weekly hours', async () => {
   expect(await screen.findByText('Mathematics · 1 h 30 min a week')).toBeOnTheScreen();
 });
 
-it('leaves an ended slot off the grid', async () => {
+it('omits an ended slot from the grid', async () => {
   renderTimetable(TimetableScreen, 'teacher', buildSlot({ valid_until: '2027-02-25' }));
 
   expect(await screen.findByText('No lessons yet')).toBeOnTheScreen();

@@ -5,6 +5,7 @@ import { toQR } from 'toqr';
 import { i18n } from '@/i18n';
 import type { Invite, School } from '@/services/api/generated';
 import { buildInviteLink } from '@/utils/domain/links';
+import { splitIntoChunks } from '@/utils/domain/lists';
 import { formatServerUrl } from '@/utils/domain/serverUrls';
 import { formatInstantDate } from '@/utils/formatting/dates';
 import { formatMemberName } from '@/utils/formatting/members';
@@ -96,10 +97,7 @@ export function buildInviteSlipsDocument(data: InviteSlipsData): HtmlDocument {
       collator.compare(formatRecipient(first, className), formatRecipient(second, className)),
     )
     .map((invite) => buildSlip(invite, data));
-  const rows = Array.from({ length: Math.ceil(slips.length / COLUMN_COUNT) }, (_, index) =>
-    slips.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT),
-  );
-  const blocks = rows.map((row) => ({
+  const blocks = splitIntoChunks(slips, COLUMN_COUNT).map((row) => ({
     height: Math.max(...row.map(({ height }) => height)),
     content: markup`<div class="slips">${row.map(({ content }) => content)}</div>`,
   }));

@@ -78,6 +78,11 @@ export function getLocalDateTime(instant: number | string, timeZone: string): Lo
     : applyUtcOffset(instant, offsetMinutes);
 }
 
+/** Both bounds are inclusive, and a null one is open. */
+export function isBetween(date: string, startDate: string | null, endDate: string | null): boolean {
+  return (startDate ?? date) <= date && date <= (endDate ?? date);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return dayjs(date).add(dayCount, 'day').format(ISO_DATE_FORMAT);
 }

@@ -3,7 +3,7 @@
 import type { ExcuseSummary } from '@/services/api/generated';
 
 import { type AbsenceDay, isUnexcusedAbsence } from './absenceDays';
-import { addDays, getWeekday } from './dates';
+import { addDays, getWeekday, isBetween } from './dates';
 import { type ExcuseDates, getExcuseDisplayState } from './excuses';
 
 const MONDAY = 1;
@@ -36,6 +36,6 @@ export function findUncoveredDate(excuses: ExcuseSummary[], date: string): strin
   if (getWeekday(date) === SUNDAY) return findUncoveredDate(excuses, addDays(date, 1));
   const excuse = excuses
     .filter(({ state, slot_id }) => state !== 'declined' && slot_id === null)
-    .find(({ start_date, end_date }) => start_date <= date && date <= end_date);
+    .find(({ start_date, end_date }) => isBetween(date, start_date, end_date));
   return excuse ? findUncoveredDate(excuses, addDays(excuse.end_date, 1)) : date;
 }

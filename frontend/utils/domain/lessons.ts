@@ -2,7 +2,7 @@
 
 import type { Closure, OpenDateRange, TimetableSlot } from '@/services/api/generated';
 
-import { addDays, getWeekday } from './dates';
+import { addDays, getWeekday, isBetween } from './dates';
 
 type SlotDates = Pick<
   TimetableSlot,
@@ -17,7 +17,7 @@ export function findCalendarPeriod(
 ): Closure | undefined {
   return periods.find(
     ({ start_date, end_date, class_ids }) =>
-      start_date <= date && date <= end_date && (class_ids?.includes(classId) ?? true),
+      isBetween(date, start_date, end_date) && (class_ids?.includes(classId) ?? true),
   );
 }
 
@@ -26,17 +26,14 @@ export function findSuspension(
   { suspensions }: SlotDates,
   date: string,
 ): OpenDateRange | undefined {
-  return suspensions?.find(
-    ({ start_date, end_date }) => (start_date ?? date) <= date && date <= (end_date ?? date),
-  );
+  return suspensions?.find(({ start_date, end_date }) => isBetween(date, start_date, end_date));
 }
 
 /** Whether the server accepts a roll for date once that date has come. */
 export function acceptsRollOn(slot: SlotDates, date: string, closures: Closure[]): boolean {
   return (
     getWeekday(date) === slot.weekday &&
-    (slot.valid_from ?? date) <= date &&
-    date <= (slot.valid_until ?? date) &&
+    isBetween(date, slot.valid_from, slot.valid_until) &&
     !findCalendarPeriod(closures, date, slot.class_id) &&
     !findSuspension(slot, date)
   );

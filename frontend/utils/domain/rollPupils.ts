@@ -9,6 +9,7 @@ import type {
 } from '@/services/api/generated';
 import { formatFullName } from '@/utils/formatting/names';
 
+import { isBetween } from './dates';
 import { isInGroup, listEnrollmentsOn } from './groups';
 import { getRollStatuses, type Lesson, listEarlierRolls, type PupilStatuses } from './rolls';
 
@@ -80,7 +81,7 @@ export function listRollPupils(
 ): RollPupil[] {
   const { slot, date } = lesson;
   const excusedPupilIds = roster.excuses
-    .filter(({ start_date, end_date }) => start_date <= date && date <= end_date)
+    .filter(({ start_date, end_date }) => isBetween(date, start_date, end_date))
     .filter(({ slot_id }) => slot_id === null || slot_id === slot.id)
     .map(({ pupil_id }) => pupil_id);
   const awayPupilIds = listAwayPupilIds(roster, date, rolls.knownRolls);

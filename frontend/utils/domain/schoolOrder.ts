@@ -1,5 +1,6 @@
 import type { SchoolReturn, SchoolSummary } from '@/services/api/generated';
-import { sortAscending } from '@/utils/formatting/sorting';
+
+import { sortAscending } from './lists';
 
 /** The pupil counts of the district return. */
 const RETURN_FIGURES = ['chronically_absent', 'cases', 'dropouts', 'returned', 'enrolled'] as const;

@@ -2,7 +2,7 @@
 
 import type { TimetableSlot } from '@/services/api/generated';
 
-import { addDays, getWeekday } from './dates';
+import { addDays, getWeekday, isBetween } from './dates';
 import { findLatestLessonDate, findSuspension, hasLessonOn, listLessonDates } from './lessons';
 import type { Lesson } from './rolls';
 import type { TeacherSchedule } from './teacherSchedule';
@@ -28,8 +28,8 @@ export function listSlotVersions(slots: TimetableSlot[], slotId: string): Timeta
 
 /** The version that was on the timetable on date: one of that weekday if there is one. */
 export function findVersionOn(versions: TimetableSlot[], date: string): TimetableSlot | undefined {
-  const validVersions = versions.filter(
-    ({ valid_from, valid_until }) => (valid_from ?? date) <= date && date <= (valid_until ?? date),
+  const validVersions = versions.filter((slot) =>
+    isBetween(date, slot.valid_from, slot.valid_until),
   );
   return validVersions.find(({ weekday }) => weekday === getWeekday(date)) ?? validVersions[0];
 }

@@ -89,9 +89,7 @@ export function listHomeLessons(sources: HomeSources, date: string): HomeLesson[
     const statuses = cancellationReason
       ? undefined
       : (report?.statuses ?? (savedRoll && getRollStatuses(savedRoll)));
-    const replacement = schedule.replacements.find(
-      (item) => item.slot_id === lesson.slot.id && item.date === date,
-    );
+    const replacement = schedule.replacements.find((item) => isOfLesson(item, lesson));
     const isExpected =
       !replacement && !cancellationReason && isRollExpected(lesson, schedule.terms, now);
     return {

@@ -16,7 +16,7 @@ import {
 import { formatPhone } from '@/utils/domain/phones';
 
 import { formatDate, formatTimeRange, formatWeekday } from './dates';
-import { joinDetails } from './text';
+import { joinDetails, preventLineBreaks } from './text';
 
 export function formatImportResult(kind: ImportKind, result: ImportPreview): string {
   const { created_count, updated_count } = result;
@@ -87,7 +87,7 @@ export function listPupilDetails(row: ImportRow): string[] {
     joinDetails(
       className,
       row.registration_number,
-      formatPhone(row.parent_phone ?? '').replaceAll(' ', '\u00a0'),
+      preventLineBreaks(formatPhone(row.parent_phone ?? '')),
     ),
   ];
 }

@@ -3,6 +3,7 @@ import type { LinkedPupil, Member } from '@/services/api/generated';
 import { formatPhone } from '@/utils/domain/phones';
 
 import { formatFullName } from './names';
+import { preventLineBreaks } from './text';
 
 type NamedMember = Pick<Member, 'display_name' | 'role' | 'pupils'> & { phone?: string | null };
 
@@ -16,7 +17,7 @@ export function formatMemberName({ display_name, role, pupils, phone }: NamedMem
 /** "Fatou Diallo (6e A), Omar Diallo (3e C)", with no line break inside a class name. */
 export function formatLinkedPupils(pupils: LinkedPupil[]): string {
   return pupils
-    .map((pupil) => `${formatFullName(pupil)} (${pupil.class_name.replaceAll(' ', '\u00a0')})`)
+    .map((pupil) => `${formatFullName(pupil)} (${preventLineBreaks(pupil.class_name)})`)
     .join(', ');
 }
 

@@ -18,3 +18,7 @@ export function formatShortList(names: string[]): string {
   const count = names.length - listedNames.length;
   return i18n.t('common.shortList', { names: listedNames.join(', '), count });
 }
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { Notice, Text } from '@/components/ui';
 import type { CauseTotals, DisclosedTotals, GenderOutcomes } from '@/services/api/generated';
+import { sortAscending } from '@/utils/domain/lists';
 import { CASE_OUTCOME_FIELDS, formatDisclosedCount, formatTerm } from '@/utils/domain/reports';
-import { sortAscending } from '@/utils/formatting/sorting';
 
 import { TableCell, TableHeader, TableRow } from './FigureTable';
 

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,10 +14,14 @@ import {
   SearchField,
   Text,
 } from '@/components/ui';
-import { useDaySheetSubmission } from '@/hooks/rolls/daySheet/useDaySheetSubmission';
+import { useQueueRolls } from '@/hooks/rolls/useQueueRolls';
 import { useSchoolNow } from '@/hooks/useSchoolClock';
+import { offlineStore } from '@/services/offline/offlineStore';
+import { selectDraftStatuses } from '@/services/offline/selectors';
 import { listDefaultSlotIds, listSheetRolls, listSheetRows } from '@/utils/domain/daySheet';
 import type { RollSources } from '@/utils/domain/editableRoll';
+import { setIncluded } from '@/utils/domain/lists';
+import { applyDraft } from '@/utils/domain/rollPupils';
 import type { Lesson } from '@/utils/domain/rolls';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 import { formatSubject } from '@/utils/formatting/rolls';
@@ -37,13 +42,16 @@ export function DaySheetEditor({ sources, lessons }: DaySheetEditorProps): React
   const [slotIds, setSlotIds] = useState(() => listDefaultSlotIds(rolls, now));
   const selectedRolls = rolls.filter(({ lesson }) => slotIds.includes(lesson.slot.id));
   const rows = listSheetRows(sources.roster, selectedRolls);
-  const { isSubmitting, submitRolls } = useDaySheetSubmission(selectedRolls);
+  const { isSubmitting, queueRolls } = useQueueRolls();
   const omittedCount = lessons.length - rolls.length;
 
-  function toggleSlot(slotId: string): void {
-    setSlotIds(
-      slotIds.includes(slotId) ? slotIds.filter((id) => id !== slotId) : [...slotIds, slotId],
-    );
+  function submitRolls(): void {
+    const reports = selectedRolls.map(({ lesson, roll: { pupils, baseRevision } }) => {
+      const statuses = applyDraft(pupils, selectDraftStatuses(offlineStore.getState(), lesson));
+      return { ...lesson, statuses, baseRevision };
+    });
+    const key = onlineManager.isOnline() ? 'submitted' : 'submittedOffline';
+    void queueRolls(reports, t(`daySheet.${key}`, { count: reports.length }));
   }
 
   return (
@@ -59,7 +67,7 @@ export function DaySheetEditor({ sources, lessons }: DaySheetEditorProps): React
                 roll.isTaken && t('rolls.home.done'),
               )}
               isSelected={slotIds.includes(slot.id)}
-              onPress={() => toggleSlot(slot.id)}
+              onPress={() => setSlotIds(setIncluded(slotIds, slot.id, !slotIds.includes(slot.id)))}
             />
           ))}
         </ChipRow>

@@ -7,7 +7,7 @@ import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { selectSubmissions } from '@/services/offline/selectors';
 import type { SubmissionState } from '@/utils/domain/submissions';
 
-import { SUBMISSION_STYLES } from './submissionStyles';
+import { SUBMISSION_STYLES } from './SubmissionStates';
 
 const STATES_BY_PRIORITY: SubmissionState[] = [
   'queued',

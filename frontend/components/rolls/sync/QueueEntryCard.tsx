@@ -6,8 +6,7 @@ import { Card, Icon, Text } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/rolls/sync/useQueueEntries';
 import { formatLessonTime, formatLessonTitle, formatStatusCounts } from '@/utils/formatting/rolls';
 
-import { explainSubmission } from './explainSubmission';
-import { SubmissionBadge } from './SubmissionBadge';
+import { explainSubmission, SubmissionBadge } from './SubmissionStates';
 
 interface QueueEntryCardProps {
   entry: QueueEntry;

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import type { LocalSubmission } from '@/utils/domain/submissions';
 
-import { explainSubmission } from './explainSubmission';
-import { SUBMISSION_STYLES } from './submissionStyles';
+import { explainSubmission, SUBMISSION_STYLES } from './SubmissionStates';
 
 interface SubmissionNoticeProps {
   submission: LocalSubmission;

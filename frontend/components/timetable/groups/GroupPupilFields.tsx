@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, CheckRow, ListRow, SectionHeader, TextLink } from '@/components/ui';
 import type { GroupCandidate } from '@/utils/domain/groups';
+import { setIncluded } from '@/utils/domain/lists';
 import { formatRegisterName } from '@/utils/formatting/names';
 
 interface GroupPupilsProps {
@@ -56,9 +57,7 @@ export function GroupPupilRow({
     <CheckRow
       {...rowProps}
       value={isSelected}
-      onChange={() =>
-        onChange(isSelected ? pupilIds.filter((id) => id !== pupil_id) : [...pupilIds, pupil_id])
-      }
+      onChange={(isIncluded) => onChange(setIncluded(pupilIds, pupil_id, isIncluded))}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { getClass, replaceSupervisors } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { showToast } from '@/stores/toastStore';
+import { setIncluded } from '@/utils/domain/lists';
 
 interface Assignment {
   memberId: string;
@@ -22,13 +23,9 @@ export function useSupervisorAssignment(
     async mutationFn({ memberId, isAssigned }) {
       // The request replaces the whole list, so a cached one could undo another admin's change.
       const { supervisors } = (await getClass({ path })).data;
-      const otherIds = supervisors
-        .map(({ member_id }) => member_id)
-        .filter((id) => id !== memberId);
-      await replaceSupervisors({
-        path,
-        body: { member_ids: isAssigned ? [...otherIds, memberId] : otherIds },
-      });
+      const memberIds = supervisors.map(({ member_id }) => member_id);
+      const body = { member_ids: setIncluded(memberIds, memberId, isAssigned) };
+      await replaceSupervisors({ path, body });
     },
     async onSuccess(_result, { isAssigned }) {
       showToast(t(isAssigned ? 'supervisors.added' : 'supervisors.removed'));

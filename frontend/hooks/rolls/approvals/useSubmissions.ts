@@ -15,6 +15,7 @@ import limits from '@/services/api/generated/limits.json';
 import { getFullListOptions } from '@/services/api/pagination';
 import { startTapGuard } from '@/stores/tapGuardStore';
 import { showToast } from '@/stores/toastStore';
+import { splitIntoChunks } from '@/utils/domain/lists';
 
 type SubmissionFilter = { outcome: 'pending_approval' } | { slot_id: string; date: string };
 
@@ -37,8 +38,7 @@ export function useSubmissionDecision(): UseMutationResult<number, Error, Decisi
   return useApiMutation(['rolls', 'alerts'], {
     async mutationFn({ submissionIds, outcome }) {
       let decidedCount = 0;
-      for (let offset = 0; offset < submissionIds.length; offset += limits.max_batch_size) {
-        const batch = submissionIds.slice(offset, offset + limits.max_batch_size);
+      for (const batch of splitIntoChunks(submissionIds, limits.max_batch_size)) {
         const { data: page } = await updateRollSubmissions({
           body: { school_id: school.id, submission_ids: batch, outcome },
         });

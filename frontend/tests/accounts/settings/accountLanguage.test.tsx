@@ -20,7 +20,7 @@ it('does not change a French account that is opened on an English phone', async 
   expect(listRequestBodies('patch')).toEqual([]);
 });
 
-it('says in Settings that messages use another language than the phone', async () => {
+it('shows in Settings that messages use another language than the phone', async () => {
   const { user } = await renderApp();
 
   await user.press(screen.getByLabelText('Settings'));

@@ -45,19 +45,19 @@ it('asks which of several numbers to dial', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith(`tel:${FATHER.phone}`);
 });
 
-it('says that a family has no number', async () => {
+it('disables Call for a family that has no number', async () => {
   renderAbsentPupil({ parent_contacts: [] });
 
   expect(await screen.findByRole('button', { name: 'No number' })).toBeDisabled();
 });
 
-it('leads to a parent’s pending note', async () => {
+it('offers to open a parent’s pending note', async () => {
   renderAbsentPupil({ explanation: 'note_pending' });
 
   expect(await screen.findByRole('button', { name: 'Read note about Awa Ba' })).toBeVisible();
 });
 
-it('dates a list that is not today’s', async () => {
+it('shows the date of a list that is not today’s', async () => {
   renderAbsentPupil({}, '2027-02-24');
 
   expect(await screen.findByText('Absent on 24 Feb')).toBeVisible();

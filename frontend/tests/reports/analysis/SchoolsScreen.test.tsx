@@ -51,7 +51,7 @@ it.each([
   expect(readSchoolNames()).toBe(expectedOrder);
 });
 
-it('gives each school’s term dates, or says that it has no such term', async () => {
+it('shows each school’s term dates, or a notice when it has no such term', async () => {
   renderSchools([
     buildSchoolSummary('A'),
     buildSchoolSummary('B', { ...NO_FIGURES, start_date: null, end_date: null }),

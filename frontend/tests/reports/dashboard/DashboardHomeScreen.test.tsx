@@ -55,7 +55,7 @@ it('formats the rate in French', async () => {
   expect(await screen.findByText('20,0 %')).toBeVisible();
 });
 
-it('dates figures that are not today’s', async () => {
+it('shows the date of figures that are not today’s', async () => {
   renderHome({ date: '2027-02-24' });
 
   expect(await screen.findByText('Attendance on 24 Feb')).toBeVisible();
@@ -107,14 +107,14 @@ it('lets an official switch to the figures of another school', async () => {
   expect(await screen.findByText('71.0%')).toBeVisible();
 });
 
-it('leads to the missing rolls before the first roll is counted', async () => {
+it('links to the missing rolls before the first roll is counted', async () => {
   renderHome({ setup: { ...NO_SETUP, missing_roll_count: 3 } });
 
   expect(await screen.findByRole('button', { name: /3 missing rolls/ })).toBeVisible();
   expect(screen.getByText('No roll has been counted yet')).toBeVisible();
 });
 
-it('gives no all-clear to a school without pupils', async () => {
+it('shows a notice instead of the follow-up list for a school without pupils', async () => {
   renderHome({ has_enrolled_pupils: false }, buildAccount('official'));
 
   expect(await screen.findByText('No pupil is enrolled in this school.')).toBeVisible();

@@ -106,7 +106,7 @@ it('ends the session when the export returns 401', async () => {
   await waitFor(() => expect(useSessionStore.getState().token).toBeNull());
 });
 
-it('leaves a pupil who has left the class out of the blank register', async () => {
+it('omits a pupil who has left the class from the blank register', async () => {
   const enrollments = [
     buildEnrollment('Awa'),
     buildEnrollment('Binta', { end_date: '2027-02-20' }),
