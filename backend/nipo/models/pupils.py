@@ -52,7 +52,7 @@ class Pupil(SchoolEntity):
         Index(None, "class_id", "sort_key"),
         Index(None, "class_id", "withdrawn", "birth_date", "school_id", "id"),
         Index(None, "school_id", "sort_key"),
-        Index(None, "school_id", "withdrawn"),
+        Index(None, "school_id", "withdrawn", "has_unresolved_alert", "gender"),
         Index(None, "registration_number", "school_id", unique=True),
     )
 

@@ -22,8 +22,8 @@ class TimetableSlot(SchoolEntity):
         # Expected rolls are counted from this index alone.
         Index(
             "ix_timetable_slot_recurrence",
-            *("school_id", "weekday", "class_id", "valid_until", "register_kind"),
-            *("valid_from", "created_date", "cancelled_date", "end"),
+            *("school_id", "weekday", "valid_until", "register_kind"),
+            *("valid_from", "created_date", "cancelled_date", "end", "class_id"),
         ),
         Index(None, "class_id", "register_kind"),
     )
