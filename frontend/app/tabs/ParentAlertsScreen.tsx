@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +19,6 @@ const STATES = ['unresolved', 'resolved'] as const;
 
 export function ParentAlertsScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const school = useSchool();
   const [state, setState] = useState<(typeof STATES)[number]>('unresolved');
   const { query, items } = useAlerts({
@@ -46,12 +44,7 @@ export function ParentAlertsScreen(): ReactElement {
         data={groupAlerts(items)}
         pagination={query}
         keyExtractor={([{ id }]) => id}
-        renderItem={({ item }) => (
-          <ParentAlertCard
-            alerts={item}
-            onOpenPupil={() => navigation.navigate('PupilDetail', { pupilId: item[0].pupil_id })}
-          />
-        )}
+        renderItem={({ item }) => <ParentAlertCard alerts={item} />}
         ListHeaderComponent={
           state === 'unresolved' && items.length > 0 ? (
             <Notice icon="heart" message={t('parents.alerts.support')} className="mb-3" />

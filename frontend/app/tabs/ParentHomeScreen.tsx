@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +15,6 @@ import { getGreetingName } from '@/utils/formatting/names';
 
 export function ParentHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { display_name, school } = useMembership();
   const query = useChildren();
   const isServerUnreachable = useIsServerUnreachable(query.error);
@@ -39,13 +37,7 @@ export function ParentHomeScreen(): ReactElement {
           <ScreenScrollView>
             <CalendarNotice schoolId={school.id} />
             {children.map((child) => (
-              <ChildCard
-                key={child.id}
-                child={child}
-                onOpen={() => navigation.navigate('PupilDetail', { pupilId: child.id })}
-                onOpenAlerts={() => navigation.navigate('Tabs', { screen: 'Alerts' })}
-                onExplain={() => navigation.navigate('ExcuseForm', { pupilId: child.id })}
-              />
+              <ChildCard key={child.id} child={child} />
             ))}
             <LatestAnnouncements />
             {children.length > 0 ? (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OwnFollowUpsSection } from '@/components/cases/OwnFollowUpsSection';
+import { FollowUpPreview } from '@/components/cases/FollowUpPreview';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
 import { SupervisedClassesSection } from '@/components/pupils/supervisors/SupervisedClassesSection';
 import { LessonDayPicker, LessonDayPickerSkeleton } from '@/components/rolls/LessonDayPicker';
@@ -46,7 +46,7 @@ function getTimeOfDay(time: string): 'morning' | 'afternoon' | 'evening' {
 export function TeacherHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { display_name, school } = useMembership();
+  const { id, display_name, school } = useMembership();
   const lastSyncLabel = useLastSyncLabel();
   const isSupervisor = usePermissions().can('superviseClass');
   const now = useSchoolNow();
@@ -95,7 +95,7 @@ export function TeacherHomeScreen(): ReactElement {
                 onPress={() => selectDate(today)}
               />
             )}
-            {isSupervisor && <OwnFollowUpsSection />}
+            {isSupervisor && <FollowUpPreview schoolId={school.id} assigneeId={id} />}
             {isSupervisor && <SupervisedClassesSection date={date} now={now} />}
             <NotificationOptInCard />
             <Touchable

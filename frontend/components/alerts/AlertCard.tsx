@@ -6,8 +6,9 @@ import { Card, Icon, Touchable } from '@/components/ui';
 import type { AlertActions } from '@/hooks/alerts/useAlertActions';
 import type { AlertSelection } from '@/hooks/alerts/useAlertSelection';
 import { useSchool } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { Alert } from '@/services/api/generated';
-import { type AlertGroup, canActOnAlert } from '@/utils/domain/alerts';
+import type { AlertGroup } from '@/utils/domain/alerts';
 import { formatInstant } from '@/utils/formatting/dates';
 
 import { AlertActionButtons } from './AlertActionButtons';
@@ -43,7 +44,8 @@ export function AlertCard({ alerts, actions, selection }: AlertCardProps): React
   const { timezone } = useSchool(alert.school_id);
   const { isSelecting } = selection;
   const isSelected = selection.isSelected(alerts);
-  const isSelectable = canActOnAlert(alert) && alert.state !== 'resolved';
+  const { can } = usePermissions(alert.school_id);
+  const isSelectable = can('manageAlerts') && alert.state !== 'resolved';
   const handledAlert = alerts.find(({ notes }) => notes?.length) ?? alerts.find(isHandled);
   const toggleAlerts = (): void => selection.toggleAlerts(alerts);
   const openAlert = (): void => navigation.navigate('AlertDetail', { alertId: alert.id });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter, ScreenScrollView, SectionHeader } from '@/components/ui';
 import { useAlertActions } from '@/hooks/alerts/useAlertActions';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { AlertDetail } from '@/services/api/generated';
-import { canActOnAlert } from '@/utils/domain/alerts';
 
 import { AlertActionButtons } from './AlertActionButtons';
 import { AlertNoteSheet } from './AlertNoteSheet';
@@ -15,7 +15,7 @@ import { NextFollowUpBadge } from './NextFollowUpBadge';
 export function AlertFollowUp({ alert }: { alert: AlertDetail }): ReactElement {
   const { t } = useTranslation();
   const actions = useAlertActions(alert.school_id);
-  const canAct = canActOnAlert(alert);
+  const canAct = usePermissions(alert.school_id).can('manageAlerts');
 
   return (
     <>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice, QueryBoundary, SectionHeader, SkeletonCards, TextLink } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { listFollowUpPriorityOptions } from '@/services/api/generated';
+import { describeEmptyGroup } from '@/utils/domain/cases';
 
 import { CaseCountsRow } from './CaseCountsRow';
 import { FollowUpCard } from './FollowUpCard';
@@ -13,19 +15,13 @@ import { FollowUpCard } from './FollowUpCard';
 const VISIBLE_PUPIL_COUNT = 3;
 
 interface FollowUpPreviewProps {
-  title: string;
-  emptyMessage: string;
   schoolId: string;
+  /** The member's own id, to list only their cases. */
   assigneeId?: string;
 }
 
 /** The first pupils of the follow-up list, for a Home screen. */
-export function FollowUpPreview({
-  title,
-  emptyMessage,
-  schoolId,
-  assigneeId,
-}: FollowUpPreviewProps): ReactElement {
+export function FollowUpPreview({ schoolId, assigneeId }: FollowUpPreviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useScreenQuery(
@@ -33,6 +29,10 @@ export function FollowUpPreview({
       query: { school_id: schoolId, assignee_member_id: assigneeId, limit: VISIBLE_PUPIL_COUNT },
     }),
   );
+  const school = useSchool(schoolId);
+  const emptyMessage = assigneeId
+    ? t('cases.list.noOwnCases')
+    : describeEmptyGroup('watch', school);
   const total = query.data?.total_count ?? 0;
   // Cases rank first, so a list that starts without one has only pupils to watch.
   const [firstItem] = query.data?.items ?? [];
@@ -41,7 +41,7 @@ export function FollowUpPreview({
   return (
     <View className="gap-2">
       <SectionHeader
-        title={title}
+        title={t(assigneeId ? 'cases.list.ownTitle' : 'cases.list.title')}
         trailing={
           total > 0 && (
             <TextLink

@@ -2,19 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Card, ListRow, Text } from '@/components/ui';
+import { Avatar, Badge, Card, ListRow, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Excuse } from '@/services/api/generated';
+import { getExcuseDisplayState } from '@/utils/domain/excuses';
 import { formatInstant } from '@/utils/formatting/dates';
 import { formatExcuseDates } from '@/utils/formatting/excuses';
-import { formatFullName } from '@/utils/formatting/names';
+import { formatPupilName } from '@/utils/formatting/messages';
 import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
 import { ExcuseDecisionButtons } from './ExcuseDecisionButtons';
 import { ExcuseNote } from './ExcuseNote';
-import { ExcuseStateBadge } from './ExcuseStateBadge';
+
+const TONES = { pending: 'warning', accepted: 'info', declined: 'muted', undone: 'muted' } as const;
 
 function formatExcuseScope(excuse: Excuse, today: string): string {
   const { slot_subject, slot_start } = excuse;
@@ -35,10 +37,8 @@ export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactEleme
   const { timezone } = useSchool(excuse.school_id);
   const today = useSchoolToday(excuse.school_id);
   const authorName = excuse.author_name ?? t('common.formerMember');
-  const pupilName = formatFullName({
-    first_name: excuse.pupil_first_name,
-    last_name: excuse.pupil_last_name,
-  });
+  const pupilName = formatPupilName(excuse);
+  const state = getExcuseDisplayState(excuse);
   return (
     <Card shape="row" className="gap-2.5">
       {onOpenPupil && (
@@ -55,7 +55,7 @@ export function ExcuseCard({ excuse, onOpenPupil }: ExcuseCardProps): ReactEleme
         <Text weight="semibold" className="flex-1">
           {formatExcuseScope(excuse, today)}
         </Text>
-        <ExcuseStateBadge excuse={excuse} />
+        <Badge label={t(`excuses.state.${state}`)} tone={TONES[state]} />
       </View>
       <ExcuseNote
         caption={joinDetails(authorName, formatInstant(excuse.created_at, timezone))}

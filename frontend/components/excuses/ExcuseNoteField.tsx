@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, TextField } from '@/components/ui';
+import { SuggestionChips, TextField } from '@/components/ui';
 import { useClassSummary } from '@/hooks/pupils/classes/useClasses';
 import type { FieldBinding } from '@/hooks/useForm';
+import { usePermissions } from '@/hooks/usePermissions';
 import limits from '@/services/api/generated/limits.json';
-import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 import { joinDetails } from '@/utils/formatting/text';
 
 const SUGGESTED_REASONS = [
@@ -19,12 +19,12 @@ const SUGGESTED_REASONS = [
 ] as const;
 
 export function ExcuseNoteField({
-  authorRole,
   classId,
   ...binding
-}: FieldBinding<string> & { authorRole: ExcuseAuthorRole; classId: string }): ReactElement {
+}: FieldBinding<string> & { classId: string }): ReactElement {
   const { t } = useTranslation();
-  const { value, onChange } = binding;
+  const canExcuse = usePermissions().can('excuseAbsence');
+  const { value } = binding;
   // Until the class is known, the hint names everyone who might read the note.
   const readers =
     useClassSummary(classId).data?.supervisors.length === 0 ? 'office' : 'supervisors';
@@ -35,9 +35,9 @@ export function ExcuseNoteField({
   return (
     <View className="gap-1">
       <TextField
-        label={t(`excuses.form.${authorRole}.noteLabel`)}
+        label={t(`excuses.form.${canExcuse ? 'admin' : 'parent'}.noteLabel`)}
         hint={joinDetails(lengthLabel, t(`excuses.form.readers.${readers}`))}
-        isOptional={authorRole === 'admin'}
+        isOptional={canExcuse}
         multiline
         autoCapitalize="sentences"
         maxLength={limits.max_excuse_note_length}
@@ -45,15 +45,7 @@ export function ExcuseNoteField({
       />
       {showsSuggestions && (
         <View className="flex-row flex-wrap gap-x-2">
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              role="button"
-              label={suggestion}
-              isSelected={suggestion === value}
-              onPress={() => onChange(suggestion)}
-            />
-          ))}
+          <SuggestionChips suggestions={suggestions} {...binding} />
         </View>
       )}
     </View>

@@ -48,8 +48,7 @@ export function BirthDateFields({ form, defaultBirthDate }: BirthDateFieldsProps
       )}
       <CheckRow
         title={t('pupils.form.isBirthYearOnly')}
-        value={form.values.is_birth_date_approximate}
-        onChange={(is_birth_date_approximate) => form.setValues({ is_birth_date_approximate })}
+        {...form.bindField('is_birth_date_approximate')}
       />
     </>
   );

@@ -4,16 +4,13 @@ import { View } from 'react-native';
 
 import { GroupField } from '@/components/timetable/groups/GroupField';
 import {
-  Chip,
   ChipRow,
   FormScreen,
   Notice,
-  QueryBoundary,
-  SkeletonFields,
+  SuggestionChips,
   SwitchRow,
   TextField,
 } from '@/components/ui';
-import { useMembers } from '@/hooks/members/useMembers';
 import { type SlotFormTarget, useSlotForm } from '@/hooks/timetable/useSlotForm';
 import { useSlots } from '@/hooks/timetable/useSlots';
 import { useSubjectSuggestions } from '@/hooks/timetable/useSubjectSuggestions';
@@ -31,7 +28,6 @@ export function SlotForm({ title, subtitle, ...target }: SlotFormProps): ReactEl
   const { t } = useTranslation();
   const school = useSchool();
   const form = useSlotForm(target);
-  const teachers = useMembers(school.id, 'teacher');
   const classSlots = useSlots(school.id, { class_id: target.classId });
   const subjects = useSubjectSuggestions(form.values.subject);
   const [isTeacherSelected, setIsTeacherSelected] = useState(target.slot !== undefined);
@@ -60,27 +56,18 @@ export function SlotForm({ title, subtitle, ...target }: SlotFormProps): ReactEl
           onChange={setSubject}
         />
         <ChipRow>
-          {subjects.map((subject) => (
-            <Chip
-              key={subject}
-              role="button"
-              label={subject}
-              isSelected={subject === form.values.subject}
-              onPress={() => setSubject(subject)}
-            />
-          ))}
+          <SuggestionChips
+            suggestions={subjects}
+            value={form.values.subject}
+            onChange={setSubject}
+          />
         </ChipRow>
       </View>
-      <QueryBoundary isInline query={teachers} skeleton={<SkeletonFields fieldCount={1} />}>
-        {(members) => (
-          <TeacherField
-            label={t('timetable.form.teacher')}
-            teachers={members}
-            {...form.bindField('teacher_member_id')}
-            onChange={setTeacher}
-          />
-        )}
-      </QueryBoundary>
+      <TeacherField
+        label={t('timetable.form.teacher')}
+        {...form.bindField('teacher_member_id')}
+        onChange={setTeacher}
+      />
       <SlotScheduleFields form={form} />
       {!target.slot && <RepeatWeekdaysField form={form} />}
       <TextField
@@ -97,8 +84,7 @@ export function SlotForm({ title, subtitle, ...target }: SlotFormProps): ReactEl
       <SwitchRow
         title={t('groups.combined')}
         subtitle={t('groups.combinedHint')}
-        value={form.values.is_combined}
-        onChange={(is_combined) => form.setValues({ is_combined })}
+        {...form.bindField('is_combined')}
       />
       {target.slot && (
         <Notice icon="information-circle" message={t('timetable.form.editExplanation')} />

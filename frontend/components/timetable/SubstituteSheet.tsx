@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, Notice, QueryBoundary, SelectField, SkeletonFields } from '@/components/ui';
-import { useMembers } from '@/hooks/members/useMembers';
+import { FormSheet, Notice, SelectField } from '@/components/ui';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
 import { useSlotVersions } from '@/hooks/timetable/useSlots';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -32,7 +31,6 @@ interface SubstituteSheetProps {
 export function SubstituteSheet({ slot, onClose }: SubstituteSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
-  const teachers = useMembers(slot.school_id, 'teacher');
   const closures = useCalendar(slot.school_id).data?.closures ?? [];
   const versions = useSlotVersions(slot);
   const dates = listVersionLessons(
@@ -79,15 +77,11 @@ export function SubstituteSheet({ slot, onClose }: SubstituteSheetProps): ReactE
         {...form.bindField('date')}
         value={selectedDate}
       />
-      <QueryBoundary isInline query={teachers} skeleton={<SkeletonFields fieldCount={1} />}>
-        {(members) => (
-          <TeacherField
-            label={t('timetable.substitute.label')}
-            teachers={members.filter(({ id }) => id !== selectedSlot.teacher_member_id)}
-            {...form.bindField('teacher_member_id')}
-          />
-        )}
-      </QueryBoundary>
+      <TeacherField
+        label={t('timetable.substitute.label')}
+        excludedIds={[selectedSlot.teacher_member_id]}
+        {...form.bindField('teacher_member_id')}
+      />
       <Notice icon="information-circle" message={t('timetable.substitute.explanation')} />
     </FormSheet>
   );

@@ -3,22 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NewTeacherSheet } from '@/components/members/NewTeacherSheet';
-import { SelectField, TextLink } from '@/components/ui';
+import { QueryBoundary, SelectField, SkeletonFields, TextLink } from '@/components/ui';
 import { useJoinAsTeacher } from '@/hooks/members/useJoinAsTeacher';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useAccount, useMembership } from '@/hooks/useMembership';
-import type { Member } from '@/services/api/generated';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { getMemberListOptions } from '@/services/queries/members';
 import { hasPermission } from '@/utils/domain/permissions';
 
 interface TeacherFieldProps extends FieldBinding<string> {
   label: string;
-  teachers: Member[];
+  excludedIds?: (string | null)[];
 }
 
 /** Selects a teacher or the admin, or creates a teacher who has no account yet. */
-export function TeacherField({ teachers, onChange, ...field }: TeacherFieldProps): ReactElement {
+export function TeacherField({ excludedIds, onChange, ...field }: TeacherFieldProps): ReactElement {
   const { t } = useTranslation();
   const admin = useMembership();
+  const query = useScreenQuery(
+    getMemberListOptions({ school_id: admin.school_id, role: 'teacher' }),
+  );
+  const teachers = (query.data ?? []).filter(({ id }) => !excludedIds?.includes(id));
   const hasTeacherRole = useAccount().memberships.some(
     (membership) =>
       hasPermission(membership, 'teachLessons') && membership.school_id === admin.school_id,
@@ -39,6 +44,9 @@ export function TeacherField({ teachers, onChange, ...field }: TeacherFieldProps
     else joinAsTeacher.mutate(undefined, { onSuccess: ({ id }) => onChange(id) });
   }
 
+  if (!query.data) {
+    return <QueryBoundary isInline query={query} skeleton={<SkeletonFields fieldCount={1} />} />;
+  }
   return (
     <View className="-mb-3">
       <SelectField options={options} {...field} onChange={selectMember} />

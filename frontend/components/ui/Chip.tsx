@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import type { FieldBinding } from '@/hooks/useForm';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -77,6 +79,22 @@ export function ChipTabs<Value extends string>({
       ))}
     </View>
   );
+}
+
+export function SuggestionChips({
+  suggestions,
+  value,
+  onChange,
+}: FieldBinding<string> & { suggestions: string[] }): ReactElement[] {
+  return suggestions.map((text) => (
+    <Chip
+      key={text}
+      role="button"
+      label={text}
+      isSelected={text === value}
+      onPress={() => onChange(text)}
+    />
+  ));
 }
 
 /** A row of chips that scrolls past the screen's gutters. */

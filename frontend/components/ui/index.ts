@@ -4,7 +4,7 @@ export { Badge, RiskBadge } from './Badge';
 export { BaseTextInput } from './BaseTextInput';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
-export { Chip, ChipRow, ChipTabs } from './Chip';
+export { Chip, ChipRow, ChipTabs, SuggestionChips } from './Chip';
 export { CodeBoxes, CodeField } from './CodeField';
 export { DateTimeField, DateTimePicker } from './DateTimeField';
 export { CompletedState, EmptyState, ForbiddenState, NoSearchResults } from './EmptyState';

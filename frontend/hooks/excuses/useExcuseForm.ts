@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { type Form, useForm } from '@/hooks/useForm';
+import { usePermissions } from '@/hooks/usePermissions';
 import limits from '@/services/api/generated/limits.json';
-import type { ExcuseAuthorRole, ExcuseDates } from '@/utils/domain/excuses';
+import type { ExcuseDates } from '@/utils/domain/excuses';
 import { object, string } from '@/utils/domain/validation';
 
 import { useCreateExcuse } from './useCreateExcuse';
@@ -21,18 +23,21 @@ interface ExcuseFormOptions {
   pupilId: string;
   dates: ExcuseDates;
   slotId?: string;
-  authorRole: ExcuseAuthorRole;
-  onSaved: () => void;
 }
 
 export function getDatesScope({ start_date, end_date }: ExcuseDates): 'day' | 'range' {
   return start_date === end_date ? 'day' : 'range';
 }
 
-export function useExcuseForm(options: ExcuseFormOptions): Form<ExcuseFormValues> {
+export function useExcuseForm({
+  pupilId,
+  dates,
+  slotId = '',
+}: ExcuseFormOptions): Form<ExcuseFormValues> {
   const { t } = useTranslation();
   const creation = useCreateExcuse();
-  const { pupilId, dates, slotId = '', authorRole, onSaved } = options;
+  const navigation = useNavigation();
+  const { can } = usePermissions();
   const noteSchema = string().trim().max(limits.max_excuse_note_length);
 
   return useForm<ExcuseFormValues>({
@@ -46,8 +51,7 @@ export function useExcuseForm(options: ExcuseFormOptions): Form<ExcuseFormValues
       slot_id: string().when('scope', ([scope], schema) =>
         scope === 'lesson' ? schema.required(t('excuses.form.lessonRequired')) : schema,
       ),
-      note:
-        authorRole === 'parent' ? noteSchema.required(t('excuses.form.noteRequired')) : noteSchema,
+      note: can('excuseAbsence') ? noteSchema : noteSchema.required(t('excuses.form.noteRequired')),
     }),
     async onSubmit({ scope, start_date, end_date, slot_id, note }) {
       await creation.mutateAsync({
@@ -57,7 +61,7 @@ export function useExcuseForm(options: ExcuseFormOptions): Form<ExcuseFormValues
         slot_id: scope === 'lesson' ? slot_id : null,
         note,
       });
-      onSaved();
+      navigation.goBack();
     },
   });
 }

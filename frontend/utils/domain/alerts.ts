@@ -4,11 +4,6 @@ import { i18n } from '@/i18n';
 import type { Alert, AlertCountUnit } from '@/services/api/generated';
 import { formatRate } from '@/utils/formatting/numbers';
 
-/** The server sends notes to the school's admins only, who alone may act on an alert. */
-export function canActOnAlert(alert: Alert): boolean {
-  return alert.notes !== null;
-}
-
 export function formatDayCount(count: number): string {
   return i18n.t('alerts.dayCount', { count });
 }

@@ -2,9 +2,6 @@ import dayjs from 'dayjs';
 
 import type { ExcuseState, ExcuseSummary } from '@/services/api/generated';
 
-/** Those who can create an excuse. A supervisor does so as an admin does. */
-export type ExcuseAuthorRole = 'admin' | 'parent';
-
 export type ExcuseDates = Pick<ExcuseSummary, 'start_date' | 'end_date'>;
 
 type ExcuseDisplayState = ExcuseState | 'undone';

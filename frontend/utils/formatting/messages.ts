@@ -7,11 +7,11 @@ import { formatDate, formatWeekday } from './dates';
 import { formatFullName } from './names';
 import { joinDetails } from './text';
 
-export function formatPupilName(parties: Parties): string {
-  return formatFullName({
-    first_name: parties.pupil_first_name,
-    last_name: parties.pupil_last_name,
-  });
+export function formatPupilName(row: {
+  pupil_first_name: string;
+  pupil_last_name: string;
+}): string {
+  return formatFullName({ first_name: row.pupil_first_name, last_name: row.pupil_last_name });
 }
 
 /** The name of the conversation's other side. */

@@ -9,26 +9,19 @@ import { usePupil } from '@/hooks/pupils/usePupil';
 import { usePermissions } from '@/hooks/usePermissions';
 import { combineQueries } from '@/services/api/combineQueries';
 
-export function ExcuseFormScreen({ navigation, route }: ScreenProps<'ExcuseForm'>): ReactElement {
+export function ExcuseFormScreen({ route }: ScreenProps<'ExcuseForm'>): ReactElement {
   const { t } = useTranslation();
   const { pupilId, date, slotId } = route.params;
-  const authorRole = usePermissions().can('excuseAbsence') ? 'admin' : 'parent';
+  const { can } = usePermissions();
+  const title = t(`excuses.form.${can('excuseAbsence') ? 'admin' : 'parent'}.title`);
   const query = usePupil(pupilId);
   const proposal = useExcuseProposal(pupilId, date);
 
   if (query.data && proposal) {
-    return (
-      <ExcuseForm
-        pupil={query.data}
-        proposal={proposal}
-        slotId={slotId}
-        authorRole={authorRole}
-        onSaved={() => navigation.goBack()}
-      />
-    );
+    return <ExcuseForm title={title} pupil={query.data} proposal={proposal} slotId={slotId} />;
   }
   return (
-    <StackScreen title={t(`excuses.form.${authorRole}.title`)}>
+    <StackScreen title={title}>
       <QueryBoundary
         query={combineQueries([query], undefined)}
         skeleton={<SkeletonFields fieldCount={3} />}

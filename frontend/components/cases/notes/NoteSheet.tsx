@@ -71,8 +71,7 @@ export function NoteSheet({ subtitle, onSave, onClose }: NoteSheetProps): ReactE
         <SwitchRow
           title={t('cases.note.confidential')}
           subtitle={t(`cases.note.readers.${is_confidential ? 'confidential' : 'shared'}`)}
-          value={is_confidential}
-          onChange={(value) => form.setValues({ is_confidential: value })}
+          {...form.bindField('is_confidential')}
         />
       )}
     </FormSheet>

@@ -84,8 +84,7 @@ export function PeriodSheet({
         <CheckRow
           title={t('imports.timetable.shiftLaterHours')}
           subtitle={t('imports.timetable.shiftLaterHoursHint')}
-          value={form.values.shiftsLaterHours}
-          onChange={(shiftsLaterHours) => form.setValues({ shiftsLaterHours })}
+          {...form.bindField('shiftsLaterHours')}
         />
       )}
     </FormSheet>

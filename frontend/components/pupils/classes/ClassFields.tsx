@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, TextField } from '@/components/ui';
+import { ChipRow, SuggestionChips, TextField } from '@/components/ui';
 import type { ClassFormState } from '@/hooks/pupils/classes/useClassForm';
 
 export function ClassFields({ form, knownLevels }: ClassFormState): ReactElement {
@@ -23,15 +23,7 @@ export function ClassFields({ form, knownLevels }: ClassFormState): ReactElement
           {...form.bindField('level')}
         />
         <ChipRow>
-          {knownLevels.map((level) => (
-            <Chip
-              key={level}
-              role="button"
-              label={level}
-              isSelected={level === form.values.level}
-              onPress={() => form.setValues({ level })}
-            />
-          ))}
+          <SuggestionChips suggestions={knownLevels} {...form.bindField('level')} />
         </ChipRow>
       </View>
     </>

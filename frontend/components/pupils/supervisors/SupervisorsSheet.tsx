@@ -3,16 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TeacherField } from '@/components/timetable/TeacherField';
-import {
-  Avatar,
-  IconButton,
-  ListRow,
-  Notice,
-  QueryBoundary,
-  Sheet,
-  SkeletonFields,
-} from '@/components/ui';
-import { useMembers } from '@/hooks/members/useMembers';
+import { Avatar, IconButton, ListRow, Notice, Sheet } from '@/components/ui';
 import { useSupervisorAssignment } from '@/hooks/pupils/supervisors/useSupervisorAssignment';
 import type { ClassSummary } from '@/services/api/generated';
 
@@ -24,7 +15,6 @@ interface SupervisorsSheetProps {
 export function SupervisorsSheet({ classGroup, onClose }: SupervisorsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { supervisors } = classGroup;
-  const teachers = useMembers(classGroup.school_id, 'teacher');
   const { mutate, isPending, variables } = useSupervisorAssignment(classGroup.id);
 
   return (
@@ -52,18 +42,12 @@ export function SupervisorsSheet({ classGroup, onClose }: SupervisorsSheetProps)
           );
         })}
       </View>
-      <QueryBoundary isInline query={teachers} skeleton={<SkeletonFields fieldCount={1} />}>
-        {(members) => (
-          <TeacherField
-            label={t('supervisors.add')}
-            teachers={members.filter(({ id }) =>
-              supervisors.every(({ member_id }) => member_id !== id),
-            )}
-            value={isPending ? variables.memberId : ''}
-            onChange={(memberId) => mutate({ memberId, isAssigned: true })}
-          />
-        )}
-      </QueryBoundary>
+      <TeacherField
+        label={t('supervisors.add')}
+        excludedIds={supervisors.map(({ member_id }) => member_id)}
+        value={isPending ? variables.memberId : ''}
+        onChange={(memberId) => mutate({ memberId, isAssigned: true })}
+      />
     </Sheet>
   );
 }

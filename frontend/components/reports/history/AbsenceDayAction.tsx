@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
+import type { ExcusePermissions } from '@/hooks/reports/history/usePupilHistory';
 import { type AbsenceDay, isUnexcusedAbsence } from '@/utils/domain/absenceDays';
-import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 
 import { ExcuseDayButton } from './ExcuseDayButton';
 
-export interface AbsenceDayActionProps {
+export interface AbsenceDayActionProps extends ExcusePermissions {
   pupilId: string;
   day: AbsenceDay;
-  /** Null for a reader who cannot create an excuse for the pupil. */
-  authorRole: ExcuseAuthorRole | null;
   onExplain: (date: string) => void;
 }
 
@@ -19,17 +17,18 @@ export interface AbsenceDayActionProps {
 export function AbsenceDayAction({
   pupilId,
   day,
-  authorRole,
+  canExcuse,
+  canExplain,
   onExplain,
 }: AbsenceDayActionProps): ReactElement | null {
   const { t } = useTranslation();
-  if (authorRole === null || day.unexcusedCount === 0) return null;
-  if (authorRole === 'admin') return <ExcuseDayButton pupilId={pupilId} day={day} />;
+  if (day.unexcusedCount === 0) return null;
+  if (canExcuse) return <ExcuseDayButton pupilId={pupilId} day={day} />;
 
   const isAwaitingReview = day.lessons
     .filter(isUnexcusedAbsence)
     .every(({ excuses }) => excuses.some(({ state }) => state === 'pending'));
-  return isAwaitingReview ? null : (
+  return !canExplain || isAwaitingReview ? null : (
     <Button
       isCompact
       variant="secondary"

@@ -78,7 +78,7 @@ export function AbsenceDayCard({
   ...actionProps
 }: AbsenceDayCardProps): ReactElement {
   const { t } = useTranslation();
-  const { day, authorRole } = actionProps;
+  const { day, canExcuse, canExplain } = actionProps;
   const badge = selectBadge(day);
   const isThisYear = dayjs(day.date).isSame(today, 'year');
   return (
@@ -104,10 +104,10 @@ export function AbsenceDayCard({
       {day.excuses
         .filter(({ note, state }) => note !== null || state === 'pending')
         .map((excuse) => (
-          <DayExcuseNote key={excuse.id} excuse={excuse} isOwnNote={authorRole === 'parent'} />
+          <DayExcuseNote key={excuse.id} excuse={excuse} isOwnNote={canExplain} />
         ))}
       <AbsenceDayAction {...actionProps} />
-      {authorRole === 'admin' && badge === 'excused' && <UndoButton day={day} onOpen={onOpen} />}
+      {canExcuse && badge === 'excused' && <UndoButton day={day} onOpen={onOpen} />}
     </Card>
   );
 }

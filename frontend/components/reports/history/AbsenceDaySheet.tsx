@@ -14,7 +14,6 @@ import {
 } from '@/components/ui';
 import { useCreateExcuse } from '@/hooks/excuses/useCreateExcuse';
 import { useAbsencesOnDate } from '@/hooks/reports/history/usePupilAbsences';
-import { usePermissions } from '@/hooks/usePermissions';
 import type { PupilAbsence } from '@/services/api/generated';
 import {
   type AbsenceDay,
@@ -66,8 +65,7 @@ function AbsenceRow({ pupilId, lesson, canExcuse }: AbsenceRowProps): ReactEleme
 }
 
 function DayDetails(props: AbsenceDayActionProps): ReactElement {
-  const { pupilId, day, authorRole } = props;
-  const canExcuse = usePermissions().can('excuseAbsence') && authorRole !== null;
+  const { pupilId, day, canExcuse, canExplain } = props;
   return (
     <>
       <View>
@@ -82,7 +80,7 @@ function DayDetails(props: AbsenceDayActionProps): ReactElement {
       </View>
       {day.excuses.map((excuse) => (
         <Fragment key={excuse.id}>
-          <DayExcuseNote excuse={excuse} isOwnNote={authorRole === 'parent'} />
+          <DayExcuseNote excuse={excuse} isOwnNote={canExplain} />
           {canExcuse && <ExcuseDecisionButtons excuse={excuse} />}
         </Fragment>
       ))}

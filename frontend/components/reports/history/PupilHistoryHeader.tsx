@@ -55,7 +55,7 @@ export function PupilHistoryHeader({
   onRequestScroll,
 }: PupilHistoryHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { summary, authorRole, tabs, tab, selectTab } = history;
+  const { summary, canExcuse, canExplain, tabs, tab, selectTab } = history;
   const { can } = usePermissions(pupil.school_id);
   const tabsOffset = useRef(0);
   const name = formatFullName(pupil);
@@ -69,14 +69,14 @@ export function PupilHistoryHeader({
       )}
       <WithdrawalNotice pupil={pupil} />
       <PupilOverview pupil={pupil} summary={summary} />
-      {authorRole === 'admin' && contacts.length > 0 ? (
+      {canExcuse && contacts.length > 0 ? (
         <ParentContactButtons schoolId={pupil.school_id} pupil={pupil} contacts={contacts} />
       ) : (
         can('exchangeMessages') && <WriteMessageRow pupilId={pupil.id} />
       )}
       <PupilFollowUpSection pupil={pupil} />
       <PupilCalendarCard pupil={pupil} onSelectDate={onSelectDate} />
-      {authorRole && <PupilQuickActions pupil={pupil} authorRole={authorRole} />}
+      {(canExcuse || canExplain) && <PupilQuickActions pupil={pupil} canExcuse={canExcuse} />}
       <View
         onLayout={({ nativeEvent }) => {
           tabsOffset.current = nativeEvent.layout.y;
@@ -94,7 +94,7 @@ export function PupilHistoryHeader({
       {tab === 'alerts' && <PupilAlertHistory pupil={pupil} />}
       {tab === 'family' && (
         <>
-          <PupilParentsSection pupil={pupil} />
+          {can('manageMembers') && <PupilParentsSection pupil={pupil} />}
           <SectionHeader title={t('excuses.sectionTitle')} />
         </>
       )}

@@ -49,7 +49,8 @@ export function PupilHistoryList({ pupil }: { pupil: Pupil }): ReactElement {
   const dayProps = {
     pupilId: pupil.id,
     today,
-    authorRole: history.authorRole,
+    canExcuse: history.canExcuse,
+    canExplain: history.canExplain,
     onExplain(date: string): void {
       selectDate(null);
       navigation.navigate('ExcuseForm', { pupilId: pupil.id, date });

@@ -6,14 +6,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui';
 import type { Pupil } from '@/services/api/generated';
 import { sharePupilLink } from '@/services/sharePupilLink';
-import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 
 interface PupilQuickActionsProps {
   pupil: Pupil;
-  authorRole: ExcuseAuthorRole;
+  /** False for a parent. */
+  canExcuse: boolean;
 }
 
-export function PupilQuickActions({ pupil, authorRole }: PupilQuickActionsProps): ReactElement {
+export function PupilQuickActions({ pupil, canExcuse }: PupilQuickActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buttonProps = { isCompact: true, variant: 'secondary', className: 'grow' } as const;
@@ -22,10 +22,10 @@ export function PupilQuickActions({ pupil, authorRole }: PupilQuickActionsProps)
       <Button
         {...buttonProps}
         icon="document-text"
-        label={t(`excuses.form.${authorRole}.open`)}
+        label={t(`excuses.form.${canExcuse ? 'admin' : 'parent'}.open`)}
         onPress={() => navigation.navigate('ExcuseForm', { pupilId: pupil.id })}
       />
-      {authorRole === 'admin' && (
+      {canExcuse && (
         <Button
           {...buttonProps}
           icon="share-social"
@@ -33,7 +33,7 @@ export function PupilQuickActions({ pupil, authorRole }: PupilQuickActionsProps)
           onPress={() => sharePupilLink(pupil.id)}
         />
       )}
-      {authorRole === 'parent' && !pupil.withdrawn && (
+      {!canExcuse && !pupil.withdrawn && (
         <Button
           {...buttonProps}
           icon="calendar"

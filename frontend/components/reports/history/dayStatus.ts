@@ -17,7 +17,8 @@ export const DAY_STATUS_ICONS: Record<DisplayedDayStatus, { name: IconName; tone
 
 export function findDayStatus(days: PupilDay[], date: string): DisplayedDayStatus | 'unrecorded' {
   const day = days.find((item) => item.date === date);
-  if (!day) return 'unrecorded';
+  // A newer server can add a status.
+  if (!day || !(day.status in DAY_STATUS_ICONS)) return 'unrecorded';
   return day.is_partly_excused ? 'partlyExcused' : day.status;
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,13 +17,9 @@ function selectMainAction(child: Child, canCall: boolean): 'call' | 'explain' | 
   return hasUnexcusedDay ? 'explain' : undefined;
 }
 
-interface ChildActionsProps {
-  child: Child;
-  onExplain: () => void;
-}
-
-export function ChildActions({ child, onExplain }: ChildActionsProps): ReactElement {
+export function ChildActions({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { phone } = useSchool(child.school_id);
   const writeMessage = useWriteMessage(child.id);
   const mainAction = selectMainAction(child, Boolean(phone));
@@ -54,7 +51,7 @@ export function ChildActions({ child, onExplain }: ChildActionsProps): ReactElem
             icon="document-text"
             label={t('parents.explain')}
             accessibilityLabel={t('excuses.form.parent.title')}
-            onPress={onExplain}
+            onPress={() => navigation.navigate('ExcuseForm', { pupilId: child.id })}
             className="grow"
           />
         )}

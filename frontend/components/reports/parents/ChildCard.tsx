@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,21 +37,11 @@ function describeAlerts({
   return open_alert_kinds.map((kind) => `${i18n.t(`alerts.kind.${kind}`)}.`).join(' ');
 }
 
-interface ChildCardProps {
-  child: Child;
-  onOpen: () => void;
-  onOpenAlerts: () => void;
-  onExplain: () => void;
-}
-
-export function ChildCard({
-  child,
-  onOpen,
-  onOpenAlerts,
-  onExplain,
-}: ChildCardProps): ReactElement {
+export function ChildCard({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useSchoolToday(child.school_id);
+  const openPupil = (): void => navigation.navigate('PupilDetail', { pupilId: child.id });
   return (
     <Card className="gap-3">
       <View className="-my-3">
@@ -58,14 +49,14 @@ export function ChildCard({
           title={child.first_name}
           subtitle={joinDetails(child.class_name, describeAttendance(child))}
           leading={<Avatar name={formatFullName(child)} size={52} />}
-          onPress={onOpen}
+          onPress={openPupil}
         />
       </View>
       {!child.withdrawn && (
         <ChildWeekStrip startDate={child.week_start_date} days={child.week_days} />
       )}
       {child.open_alert_kinds.length > 0 && (
-        <Touchable onPress={onOpenAlerts}>
+        <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Alerts' })}>
           <Notice
             icon="notifications"
             tone="danger"
@@ -82,7 +73,7 @@ export function ChildCard({
         />
       )}
       {child.declined_excuses.map((excuse) => (
-        <Touchable key={excuse.id} onPress={onOpen}>
+        <Touchable key={excuse.id} onPress={openPupil}>
           <Notice
             icon="close-circle"
             tone="warning"
@@ -92,7 +83,7 @@ export function ChildCard({
           />
         </Touchable>
       ))}
-      <ChildActions child={child} onExplain={onExplain} />
+      <ChildActions child={child} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -52,13 +53,9 @@ function listSentences(alerts: AlertGroup): string[] {
   return sentences;
 }
 
-interface ParentAlertCardProps {
-  alerts: AlertGroup;
-  onOpenPupil: () => void;
-}
-
-export function ParentAlertCard({ alerts, onOpenPupil }: ParentAlertCardProps): ReactElement {
+export function ParentAlertCard({ alerts }: { alerts: AlertGroup }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useSchoolToday();
   const [alert] = alerts;
   const name = formatFullName(alert.pupil);
@@ -89,7 +86,7 @@ export function ParentAlertCard({ alerts, onOpenPupil }: ParentAlertCardProps): 
           isCompact
           variant="secondary"
           label={t('parents.alerts.seeAbsences')}
-          onPress={onOpenPupil}
+          onPress={() => navigation.navigate('PupilDetail', { pupilId: alert.pupil_id })}
         />
       )}
     </Card>

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary, SkeletonRows } from '@/components/ui';
-import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { getDistrictReturnOptions } from '@/services/api/generated';
 import { shareMonthlyReturn } from '@/services/csvExports';
@@ -24,7 +23,7 @@ export function MonthlyReturnActions({
   onClose,
 }: MonthlyReturnActionsProps): ReactElement {
   const { t } = useTranslation();
-  const currentMonth = getMonthStart(useSchoolToday(useSchool().id));
+  const currentMonth = getMonthStart(useSchoolToday());
   const [month, setMonth] = useState(getMonthStart(initialDate ?? currentMonth));
   const query = useQuery(getDistrictReturnOptions({ query: { period: 'month', date: month } }));
 

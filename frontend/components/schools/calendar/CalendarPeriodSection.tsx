@@ -15,8 +15,8 @@ import type { CalendarPeriodKind } from '@/hooks/schools/calendar/useCalendar';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Closure } from '@/services/api/generated';
-import { formatCalendarPeriod } from '@/utils/domain/calendar';
-import { joinDetails } from '@/utils/formatting/text';
+import { formatPeriod } from '@/utils/domain/reports';
+import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
 const ICONS_BY_KIND = {
   terms: { name: 'school', tone: 'accent' },
@@ -64,7 +64,7 @@ export function CalendarPeriodSection({ kind, periods }: CalendarPeriodSectionPr
             isOutlined
             title={period.name}
             subtitle={joinDetails(
-              formatCalendarPeriod(period),
+              capitalizeText(formatPeriod('term', period)),
               period.class_ids && t('calendar.classCount', { count: period.class_ids.length }),
             )}
             leading={<IconCircle name={icon.name} tone={isPast ? 'muted' : icon.tone} />}

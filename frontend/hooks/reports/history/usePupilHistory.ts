@@ -11,18 +11,19 @@ import {
 } from '@/services/api/generated';
 import type { PagedQuery } from '@/services/api/pagination';
 import type { AbsenceDay } from '@/utils/domain/absenceDays';
-import type { ExcuseAuthorRole } from '@/utils/domain/excuses';
 
 import { useAbsenceDays } from './usePupilAbsences';
 
 type HistoryTab = 'absences' | 'alerts' | 'family' | 'notes';
 
-const EXCUSE_TABS = { admin: 'family', parent: 'notes' } as const;
+export interface ExcusePermissions {
+  canExcuse: boolean;
+  /** The reader can send a parent's note about the pupil. */
+  canExplain: boolean;
+}
 
-export interface PupilHistory {
+export interface PupilHistory extends ExcusePermissions {
   summary: PupilAttendanceSummary | undefined;
-  /** Null for a reader who cannot create an excuse for the pupil. */
-  authorRole: ExcuseAuthorRole | null;
   absenceDays: AbsenceDay[];
   tabs: HistoryTab[];
   tab: HistoryTab;
@@ -31,17 +32,13 @@ export interface PupilHistory {
   list?: { query: PagedQuery<unknown>; items: (AbsenceDay | Excuse)[] };
 }
 
-function useAuthorRole(pupil: Pupil, summary?: PupilAttendanceSummary): ExcuseAuthorRole | null {
-  const { can } = usePermissions(pupil.school_id);
-  if (can('excuseAbsence', pupil.class_id)) return 'admin';
-  return can('explainAbsence') && summary?.can_create_excuse ? 'parent' : null;
-}
-
 export function usePupilHistory(pupil: Pupil): PupilHistory {
   const [tab, selectTab] = useState<HistoryTab>('absences');
   const summary = useScreenQuery(getPupilSummaryOptions({ path: { pupil_id: pupil.id } })).data;
-  const authorRole = useAuthorRole(pupil, summary);
-  const excuseTab = authorRole && EXCUSE_TABS[authorRole];
+  const { can } = usePermissions(pupil.school_id);
+  const canExcuse = can('excuseAbsence', pupil.class_id);
+  const canExplain = can('explainAbsence') && Boolean(summary?.can_create_excuse);
+  const excuseTab = canExcuse ? 'family' : 'notes';
   const absences = useAbsenceDays(pupil.id);
   const excuses = useExcuses(
     { school_id: pupil.school_id, pupil_id: pupil.id },
@@ -50,9 +47,10 @@ export function usePupilHistory(pupil: Pupil): PupilHistory {
 
   return {
     summary,
-    authorRole,
+    canExcuse,
+    canExplain,
     absenceDays: absences.items,
-    tabs: excuseTab ? ['absences', 'alerts', excuseTab] : ['absences', 'alerts'],
+    tabs: canExcuse || canExplain ? ['absences', 'alerts', excuseTab] : ['absences', 'alerts'],
     tab,
     selectTab,
     list: { absences, alerts: undefined, family: excuses, notes: excuses }[tab],

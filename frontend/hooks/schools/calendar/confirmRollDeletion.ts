@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import { countCoveredRolls, type CoveredRollCount } from '@/services/api/generated';
-import { requestConfirmation } from '@/stores/confirmationStore';
+import { requestChoice } from '@/stores/confirmationStore';
 import { formatDateRange } from '@/utils/formatting/dates';
 import { joinDetails } from '@/utils/formatting/text';
 
@@ -14,11 +14,14 @@ function formatCoveredRolls(item: CoveredRollCount): string {
   );
 }
 
-/** Shows the rolls that a closure covers, if any, and resolves to whether to delete them. */
+/**
+ * Shows the rolls that a closure covers, if any. Resolves to whether to delete them, or to undefined
+ * when the dialog is dismissed.
+ */
 export async function confirmRollDeletion(
   query: { school_id: string; start_date: string; end_date: string },
   classIds: string[] | null,
-): Promise<boolean> {
+): Promise<boolean | undefined> {
   const { data: page } = await countCoveredRolls({ query });
   const items = page.items.filter(({ class_id }) => classIds?.includes(class_id) ?? true);
   if (items.length === 0) return false;
@@ -33,7 +36,7 @@ export async function confirmRollDeletion(
   const absentCount = items.reduce((sum, item) => sum + item.absent_count, 0);
   if (absentCount > 0)
     lines.push('', i18n.t('calendar.coveredRolls.effect', { count: absentCount }));
-  return requestConfirmation({
+  return requestChoice({
     title: i18n.t('calendar.coveredRolls.title', { count: rollCount }),
     message: lines.join('\n'),
     confirmLabel: i18n.t('common.delete'),

@@ -91,6 +91,7 @@ export function useCalendarPeriodForm(
       const closureDates = { school_id: school.id, start_date, end_date };
       const delete_rolls =
         kind === 'closures' ? await confirmRollDeletion(closureDates, class_ids) : undefined;
+      if (kind === 'closures' && delete_rolls === undefined) return;
       // A deletion sends every field, so that it covers exactly the rolls that were shown.
       await (period
         ? updateMutation.mutateAsync({

@@ -5,14 +5,20 @@ import { PupilDetailScreen } from '@/app/screens/reports/history/PupilDetailScre
 import { getDeviceServices } from '@/services/device/deviceServices';
 
 import { buildAccount, TODAY } from '../../support/accounts';
+import { buildSupervisorAccount } from '../../support/cases';
 import {
   buildAbsence,
   buildExcuse,
   listWriteRequests,
   mockPupilHistory,
 } from '../../support/history';
-import { filterShownButtons, getTranslation, pressButton } from '../../support/interactions';
-import { mockApi } from '../../support/mockApi';
+import {
+  advanceTime,
+  filterShownButtons,
+  getTranslation,
+  pressButton,
+} from '../../support/interactions';
+import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
 const HIGH_RISK_HISTORY = {
@@ -60,6 +66,26 @@ it('gives each calendar day a text alternative', async () => {
 
   expect(await screen.findByLabelText('Wednesday 3 February: Excused')).toBeOnTheScreen();
   expect(screen.getByLabelText('Thursday 4 February: No roll')).toBeOnTheScreen();
+});
+
+it('shows no roll on a day whose status only a newer server knows', async () => {
+  renderPupilDetail('official', { days: [{ date: '2027-02-03', status: 'suspended' }] });
+
+  expect(await screen.findByLabelText('Wednesday 3 February: No roll')).toBeOnTheScreen();
+});
+
+it.each([
+  ['an admin', buildAccount('admin'), ['members.parents.add']],
+  ['a supervisor', buildSupervisorAccount(), []],
+])('offers to add a parent only with the permission: %s', async (_name, account, expected) => {
+  mockPupilHistory();
+  mockApi.onGet(/^\/(members|excuses)/).reply(200, buildPage([]));
+  const { user } = renderScreen(PupilDetailScreen, { params: { pupilId: 'pupil-1' }, account });
+
+  await user.press(await screen.findByRole('tab', { name: 'Family' }));
+  await advanceTime();
+
+  expect(filterShownButtons('members.parents.add')).toEqual(expected);
 });
 
 it('stops the calendar at the month of the first record', async () => {

@@ -1,11 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CalendarPeriodFormScreen } from '@/app/screens/schools/calendar/CalendarPeriodFormScreen';
 import { CalendarScreen } from '@/app/screens/schools/calendar/CalendarScreen';
 import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
+import { cancelConfirmation } from '@/stores/confirmationStore';
 
 import { buildAccount } from '../../support/accounts';
-import { filterShownButtons, pickDateTime, pressButton } from '../../support/interactions';
+import {
+  advanceTime,
+  filterShownButtons,
+  pickDateTime,
+  pressButton,
+} from '../../support/interactions';
+import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { buildCalendarPeriod, mockCalendar } from '../../support/timetable';
 
@@ -71,4 +78,18 @@ it('offers no deletion of the only term', async () => {
 
   await screen.findByDisplayValue('Term 2');
   expect(filterShownButtons('calendar.terms.delete')).toEqual([]);
+});
+
+it('saves no closure when the proposal to delete its rolls is dismissed', async () => {
+  const coveredRolls = { ...STRIKE, class_name: '6e A', roll_count: 3, absent_count: 0 };
+  mockApi.onGet(/covered-rolls/).reply(200, buildPage([coveredRolls]));
+  mockCalendar({ closures: [STRIKE] });
+  const params = { kind: 'closures', periodId: STRIKE.id };
+  await pressButton(renderScreen(CalendarPeriodFormScreen, { params }).user, 'Save');
+  await screen.findByText(/^6e A.*3 rolls/);
+
+  act(cancelConfirmation);
+  await advanceTime();
+
+  expect(mockApi.history.patch).toEqual([]);
 });
