@@ -58,12 +58,13 @@ def test_pupil_on_leave_is_on_no_roll(admin_client, class_group, slot, pupil):
 
 
 @pytest.mark.parametrize(("day_count", "expected"), [(13, []), (14, ["Fatou"])])
-def test_leave_joins_the_cases_when_due(admin_client, clock, pupil, day_count, expected):
+def test_leave_is_listed_as_a_case_and_falls_due(admin_client, clock, pupil, day_count, expected):
     post_leave(admin_client, pupil)
 
     clock.now = NOW + timedelta(days=day_count)
 
-    assert list_ranked_names(admin_client, group="cases") == expected
+    assert list_ranked_names(admin_client, follow_up="due") == expected
+    assert list_ranked_names(admin_client, group="cases") == ["Fatou"]
     assert list_ranked_names(admin_client, group="away") == ["Fatou"]
 
 

@@ -108,7 +108,7 @@ def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> Col
     has_open_case = Pupil.id.in_(
         select(Case.pupil_id).where(Case.school_id == school.id, IS_OPEN_CASE)
     )
-    is_followed_up = or_(is_due, ~Pupil.withdrawn & or_(has_open_case, has_next_step))
+    is_followed_up = or_(has_open_case, is_due, ~Pupil.withdrawn & has_next_step)
     is_often_absent = ~Pupil.withdrawn & or_(
         Pupil.consecutive_absent_day_count >= MIN_CONSECUTIVE_ABSENT_DAY_COUNT,
         school.risk_rate_pct * 10 > _WINDOW_PERMILLE,
