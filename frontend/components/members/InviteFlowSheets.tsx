@@ -67,6 +67,7 @@ export function InviteFlowSheets({ flow }: { flow: InviteFlow }): ReactElement |
         <ParentFormSheet
           purpose="invite"
           pupil={step.pupil}
+          initialPhone={step.phone}
           onCreated={flow.inviteMember}
           onClose={closeSheet}
         />

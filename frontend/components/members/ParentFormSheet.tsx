@@ -12,8 +12,9 @@ import { formatLinkedPupils } from '@/utils/formatting/members';
 
 interface ParentFormSheetProps {
   pupil: LinkedPupil;
-  /** `invite` proposes the pupil's parent_phone; `sms` requires a number to be typed. */
+  /** `sms` requires a phone. */
   purpose: 'invite' | 'sms';
+  initialPhone?: string | null;
   onCreated: (parent: Member) => void;
   onClose: () => void;
 }
@@ -21,6 +22,7 @@ interface ParentFormSheetProps {
 export function ParentFormSheet({
   pupil,
   purpose,
+  initialPhone,
   onCreated,
   onClose,
 }: ParentFormSheetProps): ReactElement {
@@ -32,7 +34,7 @@ export function ParentFormSheet({
   const form = useForm({
     initialValues: {
       display_name: '',
-      phone: isInvite && pupil.parent_phone ? formatPhone(pupil.parent_phone) : '',
+      phone: initialPhone ? formatPhone(initialPhone) : '',
     },
     validationSchema: object({
       display_name: nameSchema.notRequired(),

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, TextLink } from '@/components/ui';
+import { useInviteFlow } from '@/hooks/members/useInviteFlow';
 import { useConfirmedMutation } from '@/hooks/useConfirmedMutation';
 import {
   createInviteBatch,
@@ -10,6 +12,7 @@ import {
 } from '@/services/api/generated';
 import { waitForRefetch } from '@/services/api/waitForRefetch';
 
+import { InviteFlowSheets } from './InviteFlowSheets';
 import { InviteMethodCard } from './InviteMethodCard';
 import { SmsSetupButton } from './SmsSetupButton';
 
@@ -20,6 +23,8 @@ interface SmsInvitesCardProps {
 
 export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const inviteFlow = useInviteFlow();
   const { school_id, class_id } = scope;
   const { sms_recipient_count: count, recent_sms_count } = preview;
   const unreachableCount = preview.recipient_count - count - recent_sms_count;
@@ -59,6 +64,21 @@ export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactEl
           message={t('members.batch.sms.unreachable', { count: unreachableCount })}
         />
       )}
+      {!class_id && unreachableCount > 0 && (
+        <>
+          <Button
+            isCompact
+            variant="secondary"
+            icon="cloud-upload-outline"
+            label={t('members.batch.sms.importPhones')}
+            onPress={() => navigation.navigate('ImportStaff')}
+          />
+          <TextLink
+            label={t('members.batch.sms.shareCodes')}
+            onPress={() => inviteFlow.selectRecipient('teacher')}
+          />
+        </>
+      )}
       {class_id ? (
         <SmsSetupButton
           scope={{ school_id, class_id }}
@@ -81,6 +101,7 @@ export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactEl
           onPress={sendMutation.confirmAndMutate}
         />
       )}
+      <InviteFlowSheets flow={inviteFlow} />
     </InviteMethodCard>
   );
 }

@@ -21,7 +21,7 @@ type InviteStep =
   | { name: 'role' }
   | { name: 'pupil' }
   | { name: 'recipient'; role: Role; pupil?: LinkedPupil; candidates: Member[] }
-  | { name: 'parentForm'; pupil: LinkedPupil }
+  | { name: 'parentForm'; pupil: LinkedPupil; phone?: string | null }
   | { name: 'teacherForm' }
   | { name: 'code'; role: Role; invite?: Invite };
 
@@ -53,18 +53,24 @@ export function useInviteFlow(): InviteFlow {
     return { name: 'code', role, invite: await createMutation.mutateAsync(body) };
   }
 
-  async function fetchNewMemberStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {
-    // The code is bound to a member, so that slots assigned before it is redeemed are the teacher's.
-    if (role === 'teacher') return { name: 'teacherForm' };
-    return pupil ? { name: 'parentForm', pupil } : createCodeStep(role);
-  }
-
-  async function fetchRecipientStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {
-    const members = await queryClient.fetchQuery({
+  function fetchMembers(role: Role, pupil?: LinkedPupil): Promise<Member[]> {
+    return queryClient.fetchQuery({
       ...getMemberListOptions({ school_id: schoolId, role, pupil_id: pupil?.id }),
       networkMode: 'always',
     });
-    const candidates = members.filter(isInvitable);
+  }
+
+  async function fetchNewMemberStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {
+    // The code is bound to a member, so that slots assigned before it is redeemed are the teacher's.
+    if (role === 'teacher') return { name: 'teacherForm' };
+    if (!pupil) return createCodeStep(role);
+    const parents = await fetchMembers(role, pupil);
+    const isPhoneLinked = parents.some(({ phone }) => phone === pupil.parent_phone);
+    return { name: 'parentForm', pupil, phone: isPhoneLinked ? null : pupil.parent_phone };
+  }
+
+  async function fetchRecipientStep(role: Role, pupil?: LinkedPupil): Promise<InviteStep> {
+    const candidates = (await fetchMembers(role, pupil)).filter(isInvitable);
     return candidates.length > 0
       ? { name: 'recipient', role, pupil, candidates }
       : fetchNewMemberStep(role, pupil);

@@ -68,6 +68,8 @@ export const members = {
       recent_other: '{{count, number}} invited in the last 24 hours.',
       unreachable_one: '{{count, number}} cannot be reached by SMS.',
       unreachable_other: '{{count, number}} cannot be reached by SMS.',
+      importPhones: 'Import their numbers',
+      shareCodes: 'Share codes one by one',
       setUp_one: 'Set up SMS for {{count, number}} pupil',
       setUp_other: 'Set up SMS for {{count, number}} pupils',
       overLimit:

@@ -71,6 +71,8 @@ export const members: typeof english.members = {
       recent_other: '{{count, number}} personnes invitées ces dernières 24 heures.',
       unreachable_one: '{{count, number}} personne injoignable par SMS.',
       unreachable_other: '{{count, number}} personnes injoignables par SMS.',
+      importPhones: 'Importer leurs numéros',
+      shareCodes: 'Partager les codes un par un',
       setUp_one: 'Activer les SMS pour {{count, number}} élève',
       setUp_other: 'Activer les SMS pour {{count, number}} élèves',
       overLimit:

@@ -98,7 +98,11 @@ export function LessonPickerSheet({ classId, onClose }: LessonPickerSheetProps):
   ));
 
   return (
-    <Sheet title={t('rolls.takeRoll')} subtitle={t('classes.lessons.subtitle')} onClose={onClose}>
+    <Sheet
+      title={t('rolls.takeRoll')}
+      subtitle={joinDetails(lessons[0]?.slot.class_name, t('classes.lessons.subtitle'))}
+      onClose={onClose}
+    >
       {canTakeAnyRoll && Boolean(query.data?.length) && (
         <Button
           isCompact

@@ -50,7 +50,7 @@ export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const school = useSchool();
-  const { openStep, sheets } = useSetupActions(progress.first_class_id);
+  const { openStep, sheets } = useSetupActions(progress);
   const steps = listSetupSteps(progress, school);
   const nextStep = steps.find(({ isDone }) => !isDone)?.step;
   const isRollOverdue = hasPendingRolls || progress.missing_roll_count > 0;

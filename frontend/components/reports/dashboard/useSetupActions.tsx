@@ -8,6 +8,7 @@ import { LessonPickerSheet } from '@/components/pupils/classes/LessonPickerSheet
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import { useInviteFlow } from '@/hooks/members/useInviteFlow';
 import { useSchool } from '@/hooks/useMembership';
+import type { SetupProgress } from '@/services/api/generated';
 import type { SetupStep } from '@/utils/domain/setupSteps';
 
 type SetupAction = SetupStep | 'roll';
@@ -19,14 +20,20 @@ interface SetupActions {
   sheets: ReactElement;
 }
 
-/** classId is that of the school's first class. */
-export function useSetupActions(classId: string | null): SetupActions {
+type SetupState = Pick<SetupProgress, 'first_class_id'> & Partial<SetupProgress>;
+
+export function useSetupActions({
+  first_class_id: classId,
+  has_teachers,
+  has_invited_teachers,
+}: SetupState): SetupActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const school = useSchool();
   const inviteFlow = useInviteFlow();
   const [sheetName, setSheetName] = useState<MenuStep | 'sms' | 'roll'>();
   const closeSheet = (): void => setSheetName(undefined);
+  const hasUninvitedTeachers = has_teachers && !has_invited_teachers;
 
   function openClassScreen(routeName: 'ClassDetail' | 'ClassTimetable'): void {
     if (classId) navigation.navigate(routeName, { classId });
@@ -38,6 +45,11 @@ export function useSetupActions(classId: string | null): SetupActions {
     return { icon: 'cloud-upload', label: t('imports.menu'), description, onPress };
   }
 
+  const inviteEveryoneAction: SheetAction = {
+    icon: 'people',
+    label: t('dashboard.setup.teachers.listed'),
+    onPress: () => navigation.navigate('InviteEveryone'),
+  };
   const menus: Record<MenuStep, SheetAction[]> = {
     pupils: [
       buildImportAction('pupils', () => navigation.navigate('ImportPupils', {})),
@@ -57,11 +69,7 @@ export function useSetupActions(classId: string | null): SetupActions {
     ],
     teachers: [
       buildImportAction('teachers', () => navigation.navigate('ImportStaff')),
-      {
-        icon: 'people',
-        label: t('dashboard.setup.teachers.listed'),
-        onPress: () => navigation.navigate('InviteEveryone'),
-      },
+      ...(has_teachers ? [inviteEveryoneAction] : []),
       {
         icon: 'person-add',
         label: t('dashboard.setup.teachers.manual'),
@@ -74,6 +82,7 @@ export function useSetupActions(classId: string | null): SetupActions {
     if (step === 'classes') navigation.navigate('ClassForm');
     else if (step === 'rollMode') navigation.navigate('RollMode', { isSetup: true });
     else if (step === 'supervisors') navigation.navigate('RegisterSupervisors');
+    else if (step === 'teachers' && hasUninvitedTeachers) navigation.navigate('InviteEveryone');
     else setSheetName(step);
   }
 
