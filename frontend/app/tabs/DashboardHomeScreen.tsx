@@ -13,6 +13,7 @@ import { FollowUpSummary } from '@/components/reports/dashboard/FollowUpSummary'
 import { PendingDecisionList } from '@/components/reports/dashboard/PendingDecisionList';
 import { SchoolSwitcher } from '@/components/reports/dashboard/SchoolSwitcher';
 import { SetupChecklist } from '@/components/reports/dashboard/SetupChecklist';
+import { SchoolYearPrompt, SmsPrompt } from '@/components/reports/dashboard/SetupPrompts';
 import { DashboardPrintButton } from '@/components/reports/printing/DashboardPrintButton';
 import { PendingSyncChip } from '@/components/rolls/sync/PendingSyncChip';
 import { CalendarNotice } from '@/components/schools/calendar/CalendarNotice';
@@ -54,11 +55,13 @@ function HomeContent({ school, dashboard }: HomeContentProps): ReactElement {
   }
   return (
     <>
+      {can('managePupils') && <SchoolYearPrompt lastRollDate={dashboard.last_roll_date} />}
       <DashboardFigures school={school} dashboard={dashboard} />
       {can('excuseAbsence') && dashboard.absent_pupil_count > 0 && (
         <AbsentTodayRow schoolId={school.id} />
       )}
       {pendingDecisions}
+      {can('manageMembers') && <SmsPrompt />}
       <FollowUpSummary schoolId={school.id} dashboard={dashboard} />
       <NotificationOptInCard />
     </>

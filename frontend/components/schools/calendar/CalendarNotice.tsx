@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, Text } from '@/components/ui';
+import { PromptCard } from '@/components/schools/PromptCard';
+import { Notice } from '@/components/ui';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
@@ -45,17 +46,12 @@ export function CalendarNotice({ schoolId }: { schoolId: string }): ReactElement
         />
       )}
       {!term && can('manageCalendar') && (
-        <Card shape="row" outline="warning" className="gap-1">
-          <Text variant="row">{t('calendar.termEndedTitle')}</Text>
-          <Text variant="secondary">{t('calendar.termEndedMessage')}</Text>
-          <Button
-            isCompact
-            icon="add"
-            label={t('calendar.addNextTerm')}
-            className="mt-2"
-            onPress={() => navigation.navigate('CalendarPeriodForm', { kind: 'terms' })}
-          />
-        </Card>
+        <PromptCard
+          title={t('calendar.termEndedTitle')}
+          message={t('calendar.termEndedMessage')}
+          actionLabel={t('calendar.addNextTerm')}
+          onPress={() => navigation.navigate('CalendarPeriodForm', { kind: 'terms' })}
+        />
       )}
     </>
   );

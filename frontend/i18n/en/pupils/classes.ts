@@ -58,6 +58,9 @@ export const classes = {
   },
   newYear: {
     title: 'New school year',
+    remaining_one: '{{count}} class has yet to move up or graduate.',
+    remaining_other: '{{count}} classes have yet to move up or graduate.',
+    open: 'Continue with {{name}}',
     classOutcome: 'What happens to the class',
     classOutcomes: { promotion: 'Moves up', graduation: 'Graduates' },
     nextClass: 'Next year’s class',

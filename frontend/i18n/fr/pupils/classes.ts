@@ -61,6 +61,9 @@ export const classes: typeof english.classes = {
   },
   newYear: {
     title: 'Nouvelle année',
+    remaining_one: 'Il reste {{count}} classe de l’an dernier à clore.',
+    remaining_other: 'Il reste {{count}} classes de l’an dernier à clore.',
+    open: 'Continuer avec {{name}}',
     classOutcome: 'Ce que devient la classe',
     classOutcomes: { promotion: 'Passage', graduation: 'Fin d’études' },
     nextClass: 'Classe de l’année suivante',
