@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from datetime import date
 from itertools import product
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
@@ -18,6 +19,7 @@ from nipo.features.timetable.registers.rules import (
 )
 from nipo.features.timetable.registers.schemas import RollModeUpdate
 from nipo.features.timetable.services import publish_timetable_change
+from nipo.features.timetable.slots.services import transfer_future_references
 from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import ClassGroup, Excuse, Roll, RollSubmission, School, TimetableSlot
 from nipo.rules.enums import AlertCountUnit
@@ -58,6 +60,7 @@ def sync_register_slots(school: School, classes: Collection[ClassGroup]) -> None
         (slot.class_id, slot.valid_from, slot.register_kind, slot.weekday): slot
         for slot in db.session.scalars(statement)
     }
+    previous_slots = [slot for slot in unmatched_slots.values() if slot.valid_until is None]
     for class_group, period in product(classes, school.roll_mode_periods):
         for register in list_registers(period):
             key = (class_group.id, period.start_date, register.kind, register.weekday)
@@ -70,7 +73,26 @@ def sync_register_slots(school: School, classes: Collection[ClassGroup]) -> None
                 )
             elif not class_group.archived and today <= period.dates.end_date:
                 db.session.add(_build_slot(school, class_group.id, period, register))
-    _delete_slots(school.id, [slot.id for slot in unmatched_slots.values()])
+    deleted_ids = [slot.id for slot in unmatched_slots.values()]
+    current_slots = db.session.scalars(
+        statement.filter_by(valid_until=None).where(TimetableSlot.id.not_in(deleted_ids))
+    )
+    _transfer_references(previous_slots, current_slots.all(), today)
+    _delete_slots(school.id, deleted_ids)
+
+
+def _transfer_references(
+    previous_slots: Collection[TimetableSlot], current_slots: Collection[TimetableSlot], today: date
+) -> None:
+    """Move excuses, substitutions and cancellations to the same register of the new period."""
+    get_key = attrgetter("class_id", "register_kind", "weekday")
+    successors = {get_key(slot): slot for slot in current_slots}
+    for slot in previous_slots:
+        successor = successors.get(get_key(slot), slot)
+        if successor is not slot:
+            transfer_future_references(
+                slot, successor, max(today, successor.valid_dates.start_date) - ONE_DAY
+            )
 
 
 def _build_slot(

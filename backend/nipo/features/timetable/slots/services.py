@@ -141,18 +141,20 @@ def _create_successor(slot: TimetableSlot, changes: SlotValues, today: date) -> 
     successor = insert_entity(TimetableSlot(**values))
     slot.valid_until = today
     slot.successor_id = successor.id
-    _transfer_future_references(slot, successor, today)
+    transfer_future_references(slot, successor, today)
     return successor
 
 
-def _transfer_future_references(slot: TimetableSlot, successor: TimetableSlot, today: date) -> None:
-    """Move the references to lessons after today, when successor has those same lessons."""
+def transfer_future_references(
+    slot: TimetableSlot, successor: TimetableSlot, last_date: date
+) -> None:
+    """Move the references to lessons after last_date, when successor has those same lessons."""
     if (successor.class_id, successor.weekday) != (slot.class_id, slot.weekday):
         return
     substitutions = db.session.scalars(
         select(Substitution)
         .filter_by(school_id=slot.school_id, slot_id=slot.id)
-        .where(Substitution.date > today)
+        .where(Substitution.date > last_date)
     ).all()
     for substitution in substitutions:
         record_reassignment(slot, substitution.teacher_member_id, substitution.date)
@@ -160,17 +162,19 @@ def _transfer_future_references(slot: TimetableSlot, successor: TimetableSlot, t
     db.session.execute(
         update(LessonCancellation)
         .filter_by(school_id=slot.school_id, slot_id=slot.id)
-        .where(LessonCancellation.date > today)
+        .where(LessonCancellation.date > last_date)
         .values(slot_id=successor.id)
         .execution_options(synchronize_session=False)
     )
     excuses = db.session.scalars(
         select(Excuse)
         .filter_by(school_id=slot.school_id, slot_id=slot.id)
-        .where(Excuse.end_date > today)
+        .where(Excuse.end_date > last_date)
     ).all()
     for excuse in excuses:
-        future_excuse = excuse if excuse.start_date > today else _split_excuse(excuse, today)
+        future_excuse = (
+            excuse if excuse.start_date > last_date else _split_excuse(excuse, last_date)
+        )
         future_excuse.slot_id = successor.id
 
 
@@ -211,12 +215,12 @@ def _has_lesson(slot: TimetableSlot, lesson_date: date) -> bool:
     return lesson_date.isoweekday() == slot.weekday and lesson_date in slot.valid_dates
 
 
-def _split_excuse(excuse: Excuse, today: date) -> Excuse:
-    """End excuse today, and return a copy that covers its remaining dates."""
+def _split_excuse(excuse: Excuse, last_date: date) -> Excuse:
+    """End excuse on last_date, and return a copy that covers its remaining dates."""
     future_excuse = Excuse(
         school_id=excuse.school_id,
         pupil_id=excuse.pupil_id,
-        start_date=today + ONE_DAY,
+        start_date=last_date + ONE_DAY,
         end_date=excuse.end_date,
         note=excuse.note,
         is_confidential=excuse.is_confidential,
@@ -224,6 +228,6 @@ def _split_excuse(excuse: Excuse, today: date) -> Excuse:
         state=excuse.state,
         created_at=excuse.created_at,
     )
-    excuse.end_date = today
+    excuse.end_date = last_date
     db.session.add(future_excuse)
     return future_excuse
