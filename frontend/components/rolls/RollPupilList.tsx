@@ -16,8 +16,7 @@ import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { RosterPupil } from '@/services/api/generated';
 import type { EditableRoll } from '@/utils/domain/editableRoll';
-import { applyDraft } from '@/utils/domain/rollPupils';
-import { listPupilIds } from '@/utils/domain/rolls';
+import { listPresentPupilIds } from '@/utils/domain/rollPupils';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 
 import { LaterEnrollments } from './LaterEnrollments';
@@ -61,10 +60,7 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
   const showsPresence = roll.isTaken || !isReadOnly;
   const keepsEmptyDraft = hasReassignedDraft || (exceedsMaxRollAge && !roll.unsavedSubmission);
   const draftOptions = useMemo(
-    () => ({
-      keepsEmptyDraft,
-      presentPupilIds: listPupilIds(applyDraft(roll.pupils, {}), 'present'),
-    }),
+    () => ({ keepsEmptyDraft, presentPupilIds: listPresentPupilIds(roll.pupils) }),
     [keepsEmptyDraft, roll.pupils],
   );
 

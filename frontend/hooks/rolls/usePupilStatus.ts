@@ -28,7 +28,7 @@ export function usePupilStatus(lesson: Lesson, pupil: RollPupil): AttendanceStat
 export interface DraftOptions {
   /** For a lesson that stays editable only while it has a draft. */
   keepsEmptyDraft?: boolean;
-  presentPupilIds?: string[];
+  presentPupilIds: string[];
 }
 
 /** An undefined status restores each pupil's base status. */
@@ -36,7 +36,7 @@ export function setPupilStatuses(
   lesson: Lesson,
   pupils: RollPupil[],
   status: AttendanceStatus | undefined,
-  { keepsEmptyDraft, presentPupilIds }: DraftOptions = {},
+  { keepsEmptyDraft, presentPupilIds }: DraftOptions,
 ): void {
   const draft = offlineStore.getState().drafts[getLessonKey(lesson)];
   const statuses = { ...draft?.statuses };
@@ -53,7 +53,7 @@ export function setPupilStatuses(
   ).catch(showErrorToast);
 }
 
-export function cyclePupilStatus(lesson: Lesson, pupil: RollPupil, options?: DraftOptions): void {
+export function cyclePupilStatus(lesson: Lesson, pupil: RollPupil, options: DraftOptions): void {
   const draftStatus = selectDraftStatuses(offlineStore.getState(), lesson)?.[pupil.pupil_id];
   const status = getNextStatus(draftStatus ?? pupil.baseStatus, pupil);
   setPupilStatuses(lesson, [pupil], status, options);

@@ -4,7 +4,7 @@ import type { ClassRoster } from '@/services/api/generated';
 
 import type { LocalDateTime } from './dates';
 import { buildEditableRoll, type EditableRoll, type RollSources } from './editableRoll';
-import type { RollPupil } from './rollPupils';
+import { listPresentPupilIds, type RollPupil } from './rollPupils';
 import type { Lesson } from './rolls';
 import { getLessonTiming } from './teacherSchedule';
 
@@ -16,6 +16,7 @@ export interface SheetRoll {
 export interface SheetCell {
   lesson: Lesson;
   pupil: RollPupil;
+  presentPupilIds: string[];
 }
 
 export interface SheetRow {
@@ -46,7 +47,10 @@ export function listSheetRows(roster: ClassRoster, rolls: SheetRoll[]): SheetRow
     roster.enrollments.map(({ pupil_id }) => [pupil_id, []]),
   );
   for (const { lesson, roll } of rolls) {
-    for (const pupil of roll.pupils) cellsByPupilId.get(pupil.pupil_id)?.push({ lesson, pupil });
+    const presentPupilIds = listPresentPupilIds(roll.pupils);
+    for (const pupil of roll.pupils) {
+      cellsByPupilId.get(pupil.pupil_id)?.push({ lesson, pupil, presentPupilIds });
+    }
   }
   return [...cellsByPupilId.values()].flatMap((cells) =>
     cells[0] ? [{ pupil: cells[0].pupil, cells }] : [],

@@ -133,3 +133,9 @@ export function applyDraft(pupils: RollPupil[], draft: PupilStatuses | undefined
   }
   return statuses;
 }
+
+export function listPresentPupilIds(pupils: RollPupil[]): string[] {
+  return pupils
+    .filter(({ baseStatus }) => baseStatus === 'present')
+    .map(({ pupil_id }) => pupil_id);
+}

@@ -17,7 +17,7 @@ import { joinDetails } from '@/utils/formatting/text';
 
 const STATUS_PRECEDENCE = ['absent', 'late', 'present'] as const;
 
-function LessonMark({ lesson, pupil }: SheetCell): ReactElement {
+function LessonMark({ lesson, pupil, presentPupilIds }: SheetCell): ReactElement {
   const { t } = useTranslation();
   const status = usePupilStatus(lesson, pupil) ?? 'unmarked';
   const { icon, tone } = STATUS_STYLES[status];
@@ -26,7 +26,7 @@ function LessonMark({ lesson, pupil }: SheetCell): ReactElement {
       aria-label={joinDetails(lesson.slot.start, formatSubject(lesson.slot), formatFullName(pupil))}
       accessibilityValue={{ text: t(`rolls.status.${pupil.gender}.${status}`) }}
       className="min-h-12 min-w-12 grow items-center justify-center"
-      onPress={() => cyclePupilStatus(lesson, pupil)}
+      onPress={() => cyclePupilStatus(lesson, pupil, { presentPupilIds })}
     >
       <Icon name={icon} color={tone} size={18} />
       <Text variant="caption">{lesson.slot.start}</Text>
@@ -58,7 +58,7 @@ export const DaySheetRow = memo(function DaySheetRow({ pupil, cells }: SheetRow)
 
   function toggleAbsence(): void {
     for (const cell of cells)
-      setPupilStatuses(cell.lesson, [cell.pupil], isAbsentAllDay ? 'present' : 'absent');
+      setPupilStatuses(cell.lesson, [cell.pupil], isAbsentAllDay ? 'present' : 'absent', cell);
     void playSelectionHaptic();
   }
 
