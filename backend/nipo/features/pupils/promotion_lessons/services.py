@@ -35,7 +35,7 @@ def restore_future_lessons(promotion: Promotion, slot_ids: Collection[UUID]) -> 
 def _fetch_future_rows(
     promotion: Promotion, model: type[Substitution | LessonCancellation], column_name: str
 ) -> list[dict[str, str]]:
-    statement = select(model.__table__.c["id", "slot_id", "date", column_name]).where(
+    statement = select(*model.__table__.c["id", "slot_id", "date", column_name]).where(
         model.school_id == promotion.school_id,
         model.date > promotion.date,
         model.slot_id.in_(select(TimetableSlot.id).filter_by(class_id=promotion.class_id)),
