@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CodeField, FormScreen, Text } from '@/components/ui';
@@ -41,6 +41,11 @@ export function CodeForm({
     }),
     onSubmit: ({ code }) => onSubmit(code),
   });
+  const isComplete = form.values.code.length === limits.sign_in_code_length;
+  const submitCode = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (isComplete) submitCode();
+  }, [isComplete]);
 
   return (
     <FormScreen

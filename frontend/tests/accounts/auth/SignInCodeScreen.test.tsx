@@ -8,20 +8,20 @@ import { pressButton } from '../../support/interactions';
 import { buildErrorBody, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
-async function submitCode(code) {
+async function enterCode(code) {
   const { user } = renderScreen(SignInCodeScreen, {
     params: { address: { email: 'awa@example.org' }, id: 'request-1' },
     account: null,
   });
   await user.paste(screen.getByLabelText('Sign-in code'), code);
-  await pressButton(user, 'Sign in');
+  return user;
 }
 
 it('stores the session token after a valid code', async () => {
   mockApi.onPost('/auth/session').reply(200, { token: 'new-token' });
   mockApi.onGet('/me').reply(200, buildAccount('teacher'));
 
-  await submitCode('123 456');
+  await enterCode('123 456');
 
   await waitFor(async () =>
     expect(await getDeviceServices().tokenStorage.readToken()).toBe('new-token'),
@@ -29,7 +29,7 @@ it('stores the session token after a valid code', async () => {
 });
 
 it('sends no request for an incomplete code', async () => {
-  await submitCode('123');
+  await pressButton(await enterCode('123'), 'Sign in');
 
   expect(await screen.findByText('Enter the 6 digits.')).toBeOnTheScreen();
   expect(mockApi.history.post).toEqual([]);
@@ -40,7 +40,7 @@ it('shows a rejected code beside the field and in a toast', async () => {
     .onPost('/auth/session')
     .reply(422, buildErrorBody('code_invalid', { fields: { code: 'code_invalid' } }));
 
-  await submitCode('123456');
+  await enterCode('123456');
 
   await waitFor(() =>
     expect(screen.getAllByText('This code is wrong, expired or already used.')).toHaveLength(2),
@@ -50,7 +50,7 @@ it('shows a rejected code beside the field and in a toast', async () => {
 it('keeps the typed code after a timeout', async () => {
   mockApi.onPost('/auth/session').timeout();
 
-  await submitCode('123456');
+  await enterCode('123456');
 
   await screen.findByText('The server is taking too long. Try again.');
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('123456');
@@ -59,7 +59,7 @@ it('keeps the typed code after a timeout', async () => {
 it('reports a server error once', async () => {
   mockApi.onPost('/auth/session').reply(500, buildErrorBody('server_error'));
 
-  await submitCode('123456');
+  await enterCode('123456');
   await screen.findByText('Something went wrong. Try again.');
 
   expect(getDeviceServices().crashReporter.recordError).toHaveBeenCalledTimes(1);
