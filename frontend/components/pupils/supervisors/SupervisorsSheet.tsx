@@ -17,6 +17,12 @@ export function SupervisorsSheet({ classGroup, onClose }: SupervisorsSheetProps)
   const { supervisors } = classGroup;
   const { mutate, isPending, variables } = useSupervisorAssignment(classGroup.id);
 
+  /** Most classes have one supervisor, so the first closes the sheet. */
+  function addSupervisor(memberId: string): void {
+    const onSuccess = supervisors.length === 0 ? onClose : undefined;
+    mutate({ memberId, isAssigned: true }, { onSuccess });
+  }
+
   return (
     <Sheet title={t('supervisors.title')} subtitle={classGroup.name} onClose={onClose}>
       <Notice icon="shield-checkmark" message={t('supervisors.explanation')} />
@@ -46,7 +52,7 @@ export function SupervisorsSheet({ classGroup, onClose }: SupervisorsSheetProps)
         label={t('supervisors.add')}
         excludedIds={supervisors.map(({ member_id }) => member_id)}
         value={isPending ? variables.memberId : ''}
-        onChange={(memberId) => mutate({ memberId, isAssigned: true })}
+        onChange={addSupervisor}
       />
     </Sheet>
   );
