@@ -7,13 +7,16 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { getDistrictReturnOptions } from '@/services/api/generated';
 import { shareMonthlyReturn } from '@/services/csvExports';
 import { buildMonthlyReturnDocument } from '@/utils/documents/monthlyReturnDocument';
-import { getMonthStart } from '@/utils/domain/dates';
+import { addDays, getMonthStart } from '@/utils/domain/dates';
 
 import { DocumentActions } from './DocumentActions';
 import { MonthStepper } from './MonthStepper';
 
+/** A month's return is usually made in the first days of the next. */
+const REPORTING_DELAY_DAYS = 14;
+
 interface MonthlyReturnActionsProps {
-  /** A date in the first month to offer. The default is today. */
+  /** A date in the first month to offer. The default is the month that is due. */
   initialDate?: string;
   onClose: () => void;
 }
@@ -23,8 +26,10 @@ export function MonthlyReturnActions({
   onClose,
 }: MonthlyReturnActionsProps): ReactElement {
   const { t } = useTranslation();
-  const currentMonth = getMonthStart(useSchoolToday());
-  const [month, setMonth] = useState(getMonthStart(initialDate ?? currentMonth));
+  const today = useSchoolToday();
+  const currentMonth = getMonthStart(today);
+  const dueDate = addDays(today, -REPORTING_DELAY_DAYS);
+  const [month, setMonth] = useState(getMonthStart(initialDate ?? dueDate));
   const query = useQuery(getDistrictReturnOptions({ query: { period: 'month', date: month } }));
 
   return (
