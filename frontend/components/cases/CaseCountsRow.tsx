@@ -8,7 +8,7 @@ import { describeCaseCounts } from '@/utils/domain/cases';
 export function CaseCountsRow({ schoolId }: { schoolId: string }): ReactElement | null {
   const navigation = useNavigation();
   const counts = useCaseCounts(schoolId);
-  if (!counts) return null;
+  if (!counts || counts.open_count + counts.due_count === 0) return null;
   return (
     <ListRow
       isOutlined

@@ -37,22 +37,22 @@ export function FollowUpPreview({ schoolId, assigneeId }: FollowUpPreviewProps):
   // Cases rank first, so a list that starts without one has only pupils to watch.
   const [firstItem] = query.data?.items ?? [];
   const group = firstItem?.case || firstItem?.next_step ? 'cases' : 'watch';
+  // A pupil to watch has no assignee.
+  const listParams = { schoolId, group, assigneeId: total > 0 ? assigneeId : undefined } as const;
 
   return (
     <View className="gap-2">
       <SectionHeader
         title={t(assigneeId ? 'cases.list.ownTitle' : 'cases.list.title')}
         trailing={
-          total > 0 && (
+          (total > 0 || assigneeId !== undefined) && (
             <TextLink
               label={
                 assigneeId && total > VISIBLE_PUPIL_COUNT
                   ? t('cases.list.seeAll', { total })
                   : t('common.seeAll')
               }
-              onPress={() =>
-                navigation.navigate('FollowUpPriority', { schoolId, assigneeId, group })
-              }
+              onPress={() => navigation.navigate('FollowUpPriority', listParams)}
             />
           )
         }
