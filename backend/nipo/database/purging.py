@@ -6,7 +6,7 @@ from contextlib import closing, contextmanager
 from datetime import UTC, datetime
 
 from psycopg.errors import LockNotAvailable
-from sqlalchemy import NullPool, create_engine, delete
+from sqlalchemy import NullPool, create_engine, delete, text
 from sqlalchemy.exc import OperationalError
 
 from nipo import models
@@ -37,6 +37,14 @@ PERSONAL_DATA_MODELS = (
     models.SmsOptOut,
     models.User,
 )
+# VACUUM FULL copies a deleted row while a transaction that precedes its deletion is open.
+_HAS_EARLIER_TRANSACTION = text("""
+    SELECT EXISTS (
+        SELECT FROM pg_stat_activity, server_timestamp
+        WHERE event = :event
+            AND age(server_timestamp.xmin) <= greatest(age(backend_xid), age(backend_xmin))
+    )
+""")
 
 
 @bypass_row_policies()
@@ -67,9 +75,11 @@ def rewrite_personal_tables() -> None:
 
 
 def _rewrite_postgresql_tables(table_names: list[str]) -> bool:
-    """Return False when a long transaction, such as a backup, held one of the tables."""
+    """Return False when a long transaction, such as a backup, prevented it."""
     engine = create_engine(db.engine.url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
     with engine.connect() as connection:
+        if connection.scalar(_HAS_EARLIER_TRANSACTION, {"event": ServerEvent.ERASURE.value}):
+            return False
         # Requests queue behind a VACUUM FULL that waits for its lock.
         connection.exec_driver_sql("SET lock_timeout = '1s'")
         try:

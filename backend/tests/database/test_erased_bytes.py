@@ -8,13 +8,14 @@ import pytest
 from sqlalchemy import insert, update
 
 from nipo.database.purging import purge_after_commit
-from nipo.models import Member
+from nipo.models import Member, ServerTimestamp
 from nipo_dev.postgresql import connect_postgresql
 from tests.support.application import open_system_session
-from tests.support.factories import create_excuse, create_member, create_pupil
+from tests.support.factories import create_excuse, create_member, create_pupil, list_rows
 from tests.support.members import erase_member
 from tests.support.notifications import run_task
 from tests.support.table_search import read_all_rows
+from tests.support.timeouts import wait_until
 
 sqlite_only = pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
 
@@ -54,6 +55,12 @@ def test_deleted_pupil_leaves_no_bytes(app, admin_client, class_group):
     assert find_stored_texts(app, "Ramatoulaye") == []
 
 
+def attempt_purge():
+    """Return whether it finished. Another test's open transaction postpones it on PostgreSQL."""
+    run_task("purge_erased_data")
+    return not list_rows(ServerTimestamp, ServerTimestamp.event == "erasure")
+
+
 @pytest.fixture
 def midnight(clock):
     clock.now = clock.now.replace(hour=0)
@@ -71,7 +78,7 @@ def test_worker_purges_residual_copies_from_index_pages(app, school):
         session.execute(update(Member).where(Member.phone.in_(phones[:1500])).values(phone=None))
         purge_after_commit()
 
-    run_task("purge_erased_data")
+    wait_until(attempt_purge)
 
     assert find_stored_texts(app, *phones[:1500]) == []
 
@@ -81,6 +88,24 @@ def test_purge_keeps_every_other_row(populated_school, midnight):
     with open_system_session():
         purge_after_commit()
 
-    run_task("purge_erased_data")
+    wait_until(attempt_purge)
 
     assert read_all_rows() == expected_rows
+
+
+@pytest.mark.skipif("TEST_DATABASE_URL" not in os.environ, reason="PostgreSQL only")
+@pytest.mark.parametrize(
+    "statement", ["LOCK pupil IN ACCESS SHARE MODE", "SELECT pg_current_xact_id()"]
+)
+def test_purge_waits_for_an_earlier_transaction(
+    app, admin_client, class_group, midnight, statement
+):
+    pupil = create_pupil(class_group, "Ramatoulaye")
+    with connect_postgresql(app.extensions["settings"].get_database_url()) as connection:
+        connection.exec_driver_sql(f"BEGIN; {statement}")
+        admin_client.delete(f"/pupils/{pupil.id}")
+        run_task("purge_erased_data")
+
+    wait_until(attempt_purge)
+
+    assert find_stored_texts(app, "Ramatoulaye") == []
