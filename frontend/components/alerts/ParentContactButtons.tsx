@@ -10,7 +10,7 @@ import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { useSchool } from '@/hooks/useMembership';
 import type { ParentContact, Pupil } from '@/services/api/generated';
 import { openDialer, openSmsComposer } from '@/services/phoneApps';
-import { formatPhone } from '@/utils/domain/phones';
+import { describeContact } from '@/utils/formatting/members';
 
 const METHOD_ICONS = { call: 'call', text: 'chatbubble' } as const;
 const BUTTON_PROPS = { isCompact: true, variant: 'secondary', className: 'grow' } as const;
@@ -89,8 +89,7 @@ export function ParentContactButtons({
           title={t(`alerts.contact.choose.${sheetMethod}`)}
           actions={contacts.map((contact) => ({
             icon: METHOD_ICONS[sheetMethod],
-            label: contact.name ?? t('common.role.parent'),
-            description: formatPhone(contact.phone),
+            ...describeContact(contact),
             onPress: () => contactParent(sheetMethod, contact),
           }))}
           onClose={() => setSheetMethod(null)}

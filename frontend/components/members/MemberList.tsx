@@ -13,7 +13,8 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import { listMembersInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { keepResultsWhileOnline, PAGE_SIZE } from '@/services/api/pagination';
+import { PAGE_SIZE } from '@/services/api/pagination';
+import { getSearchCacheTime, keepResultsWhileOnline } from '@/services/queries/search';
 
 import { MemberRow } from './MemberRow';
 
@@ -35,6 +36,7 @@ export function MemberList({ isStaff, header, onInviteParent }: MemberListProps)
   const query = useScreenInfiniteQuery({
     ...listMembersInfiniteOptions({ query: { ...filter, limit: PAGE_SIZE } }),
     placeholderData: keepResultsWhileOnline,
+    gcTime: getSearchCacheTime(filter.search),
   });
 
   return (

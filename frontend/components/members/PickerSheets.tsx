@@ -24,7 +24,8 @@ import {
   type Member,
   type Pupil,
 } from '@/services/api/generated';
-import { keepResultsWhileOnline, type Page } from '@/services/api/pagination';
+import type { Page } from '@/services/api/pagination';
+import { getSearchCacheTime, keepResultsWhileOnline } from '@/services/queries/search';
 import { formatRegisterName } from '@/utils/formatting/names';
 
 import { MemberRow } from './MemberRow';
@@ -103,6 +104,7 @@ export function PupilPickerSheet(props: PickerProps<Pupil> & { title?: string })
   const query = useQuery({
     ...listPupilsOptions({ query: search.parameters }),
     placeholderData: keepResultsWhileOnline,
+    gcTime: getSearchCacheTime(search.parameters.search),
   });
 
   return (
@@ -132,6 +134,7 @@ export function ParentPickerSheet(props: PickerProps<Member>): ReactElement {
   const query = useQuery({
     ...listMembersOptions({ query: { ...search.parameters, role: 'parent', active: true } }),
     placeholderData: keepResultsWhileOnline,
+    gcTime: getSearchCacheTime(search.parameters.search),
   });
 
   return (

@@ -14,6 +14,15 @@ export interface FieldProps {
   error?: string;
 }
 
+export function FieldError({ error }: { error?: string }): ReactElement | null {
+  if (!error) return null;
+  return (
+    <Text variant="secondary" color="danger" role="alert" accessibilityLiveRegion="polite">
+      {error}
+    </Text>
+  );
+}
+
 /** A form control's label above it, and its error or hint below. */
 export function FieldFrame({
   label,
@@ -38,11 +47,7 @@ export function FieldFrame({
         {isOptional ? t('common.optionalLabel', { label }) : label}
       </Text>
       {children}
-      {error ? (
-        <Text variant="secondary" color="danger" role="alert" accessibilityLiveRegion="polite">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
       {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </View>
   );

@@ -8,7 +8,7 @@ export { Chip, ChipRow, ChipTabs, SuggestionChips } from './Chip';
 export { CodeBoxes, CodeField } from './CodeField';
 export { DateTimeField, DateTimePicker } from './DateTimeField';
 export { CompletedState, EmptyState, ForbiddenState, NoSearchResults } from './EmptyState';
-export { FieldFrame } from './FieldFrame';
+export { FieldError, FieldFrame } from './FieldFrame';
 export { FilterChip } from './FilterChip';
 export { FormScreen, FormSheet } from './FormLayouts';
 export { Icon, IconCircle, type IconName } from './Icon';

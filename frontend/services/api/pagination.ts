@@ -1,9 +1,8 @@
-import {
-  type InfiniteData,
-  onlineManager,
-  type QueryKey,
-  type UseInfiniteQueryResult,
-  type UseQueryOptions,
+import type {
+  InfiniteData,
+  QueryKey,
+  UseInfiniteQueryResult,
+  UseQueryOptions,
 } from '@tanstack/react-query';
 
 import type { Options } from '@/services/api/generated';
@@ -60,9 +59,4 @@ export function getFullListOptions<Filters extends object, Item>(
     queryKey: [...getQueryKey({ query: filters }), 'all'],
     queryFn: ({ signal }) => fetchFullList(fetchPage, filters, { signal }),
   };
-}
-
-/** Offline, the previous results would stay and appear to match the new search. */
-export function keepResultsWhileOnline<Data>(previousData: Data | undefined): Data | undefined {
-  return onlineManager.isOnline() ? previousData : undefined;
 }

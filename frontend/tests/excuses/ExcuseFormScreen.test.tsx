@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/navigation/stack';
 import { ExcuseFormScreen } from '@/app/screens/excuses/ExcuseFormScreen';
 
 import { buildAccount, TODAY } from '../support/accounts';
@@ -12,10 +14,11 @@ async function renderParentForm(params = {}, absences = [buildAbsence()]) {
   mockPupilHistory({ absences });
   mockApi.onGet(/^\/slots/).reply(200, buildPage([]));
   mockApi.onPost('/excuses').reply(201, buildExcuse());
-  const { user } = renderScreen(ExcuseFormScreen, {
-    params: { pupilId: 'pupil-1', ...params },
+  const { user } = renderScreen((props) => props.route.params && <ExcuseFormScreen {...props} />, {
     account: buildAccount('parent'),
   });
+  const action = StackActions.push('ScreenUnderTest', { pupilId: 'pupil-1', ...params });
+  act(() => navigationRef.dispatch(action));
   await screen.findByLabelText('Your note');
   return user;
 }

@@ -2,7 +2,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { MembersScreen } from '@/app/screens/members/MembersScreen';
+import { queryClient } from '@/services/api/queryClient';
 
+import { advanceTime } from '../support/interactions';
 import { buildMember } from '../support/members';
 import { buildPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
@@ -31,4 +33,16 @@ it('does not show the previous rows as the result of an offline search', async (
   await user.paste(screen.getByLabelText('Find a staff member'), 'Thiam');
 
   expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+});
+
+it('evicts the results of an earlier search from the cache', async () => {
+  const user = await renderMembers();
+  await user.paste(screen.getByLabelText('Find a staff member'), 'Thiam');
+  await screen.findByText('No results');
+
+  await user.clear(screen.getByLabelText('Find a staff member'));
+  await screen.findByText('Paul Mendy');
+  await advanceTime(3 * 60_000);
+
+  expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('Thiam');
 });

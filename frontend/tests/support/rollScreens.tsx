@@ -2,8 +2,8 @@ import { act, render, userEvent } from '@testing-library/react-native';
 
 import { AppProviders } from '@/app/AppProviders';
 import { navigationRef, Stack } from '@/app/navigation/stack';
-import { DaySheetScreen } from '@/app/screens/rolls/DaySheetScreen';
-import { SyncQueueScreen } from '@/app/screens/rolls/SyncQueueScreen';
+import { DaySheetScreen } from '@/app/screens/rolls/daySheet/DaySheetScreen';
+import { SyncQueueScreen } from '@/app/screens/rolls/sync/SyncQueueScreen';
 import { TakeRollScreen } from '@/app/screens/rolls/TakeRollScreen';
 import { TeacherHomeScreen } from '@/app/tabs/TeacherHomeScreen';
 import { useOfflineSync } from '@/hooks/rolls/sync/useOfflineSync';

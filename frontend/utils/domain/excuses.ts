@@ -8,8 +8,10 @@ type ExcuseDisplayState = ExcuseState | 'undone';
 
 const MAX_SHORT_EXCUSE_DAY_COUNT = 14;
 
-export function isStaffExcuse({ author_role }: ExcuseSummary): boolean {
-  return author_role === 'admin' || author_role === 'teacher';
+type StaffExcuse = ExcuseSummary & { author_role: 'admin' | 'teacher' };
+
+export function isStaffExcuse(excuse: ExcuseSummary): excuse is StaffExcuse {
+  return excuse.author_role === 'admin' || excuse.author_role === 'teacher';
 }
 
 /** A staff member's excuse starts as accepted, so a declined one was undone. */

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import type { LinkedPupil, Member } from '@/services/api/generated';
+import type { LinkedPupil, Member, ParentContact } from '@/services/api/generated';
 import { formatPhone } from '@/utils/domain/phones';
 
 import { formatFullName } from './names';
@@ -26,6 +26,11 @@ export function formatParentDetails({ display_name, pupils, phone }: NamedMember
   // The name of an unnamed parent already includes their first child.
   const listedPupils = (pupils ?? []).slice(display_name ? 0 : 1);
   return [formatLinkedPupils(listedPupils), phone && formatPhone(phone)].filter(Boolean).join('\n');
+}
+
+export function describeContact(contact: ParentContact): { label: string; description: string } {
+  const label = contact.name ?? i18n.t('common.role.parent');
+  return { label, description: formatPhone(contact.phone) };
 }
 
 export function isInvitable(member: Member): boolean {

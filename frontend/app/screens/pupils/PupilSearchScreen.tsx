@@ -17,13 +17,17 @@ import {
   SkeletonRows,
   StackScreen,
 } from '@/components/ui';
-import { usePupilSearch } from '@/hooks/pupils/usePupilSearch';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSchool } from '@/hooks/useMembership';
+import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { Gender, PupilFilter } from '@/services/api/generated';
+import { listPupilsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { getSearchCacheTime } from '@/services/queries/search';
 import { GENDERS } from '@/utils/domain/pupilValues';
 
 type SearchFilter = Exclude<PupilFilter, 'enrolled'>;
 
+const PAGE_SIZE = 40;
 const FILTERS: SearchFilter[] = ['all', 'at_risk', 'chronically_absent', 'dropouts', 'withdrawn'];
 
 export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactElement {
@@ -34,7 +38,11 @@ export function PupilSearchScreen({ route }: ScreenProps<'PupilSearch'>): ReactE
   const [gender, setGender] = useState<Gender>();
   const [filter, setFilter] = useState<SearchFilter>(initialFilter);
   const [isPickingFilter, setIsPickingFilter] = useState(false);
-  const query = usePupilSearch(search, { school_id: schoolId, filter, gender });
+  const filters = { school_id: schoolId, filter, gender, search: useDebouncedValue(search.trim()) };
+  const query = useScreenInfiniteQuery({
+    ...listPupilsInfiniteOptions({ query: { ...filters, limit: PAGE_SIZE } }),
+    gcTime: getSearchCacheTime(filters.search),
+  });
 
   function clearFilters(): void {
     setFilter('all');

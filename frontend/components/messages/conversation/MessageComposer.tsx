@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { BaseTextInput, Icon, Text, Touchable } from '@/components/ui';
+import { BaseTextInput, FieldError, Icon, Touchable } from '@/components/ui';
 import type { MessageForm } from '@/hooks/messages/useMessageForm';
 import { usePalette } from '@/hooks/useTheme';
 import { FONT_FAMILIES, RADII } from '@/theme/tokens';
@@ -46,11 +46,7 @@ export function MessageComposer({ parties, form }: MessageComposerProps): ReactE
       {parties.side === 'staff' && value === '' && (
         <ReadyTextChips parties={parties} onSelect={form.appendText} />
       )}
-      {error ? (
-        <Text variant="secondary" color="danger" role="alert" accessibilityLiveRegion="polite">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
       <View className="flex-row items-end gap-2.5">
         {/* maxLength would silently cut a pasted text. */}
         <BaseTextInput

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, Badge, EmptyState, ScreenList, SectionHeader } from '@/components/ui';
 import type { AbsentPupil, AbsentPupilPage } from '@/services/api/generated';
 import { openDialer } from '@/services/phoneApps';
-import { formatPhone } from '@/utils/domain/phones';
+import { describeContact } from '@/utils/formatting/members';
 import { formatFullName } from '@/utils/formatting/names';
 import { formatNumber } from '@/utils/formatting/numbers';
 
@@ -58,11 +58,10 @@ export function AbsentPupilList({ page }: { page: AbsentPupilPage }): ReactEleme
       {selectedPupil && (
         <ActionSheet
           title={t('dashboard.absences.callLabel', { name: formatFullName(selectedPupil) })}
-          actions={selectedPupil.parent_contacts.map(({ name, phone }) => ({
+          actions={selectedPupil.parent_contacts.map((contact) => ({
             icon: 'call',
-            label: name ?? t('common.role.parent'),
-            description: formatPhone(phone),
-            onPress: () => openDialer(phone),
+            ...describeContact(contact),
+            onPress: () => openDialer(contact.phone),
           }))}
           onClose={() => setSelectedPupil(undefined)}
         />

@@ -18,7 +18,7 @@ export function DayExcuseNote({ excuse, isOwnNote }: DayExcuseNoteProps): ReactE
   const { t } = useTranslation();
   const today = useSchoolToday();
   const { author_role, start_date, end_date, slot_id, state } = excuse;
-  const otherAuthor = author_role === 'admin' || author_role === 'teacher' ? author_role : 'parent';
+  const otherAuthor = isStaffExcuse(excuse) ? excuse.author_role : 'parent';
   const caption = joinDetails(
     author_role
       ? t(`excuses.author.${isOwnNote ? 'self' : otherAuthor}`)

@@ -2,12 +2,12 @@ import { act } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/stack';
 
-import { TODAY } from '../support/accounts';
-import { advanceTime, pressButtons, setOnline } from '../support/interactions';
-import { listSubmissions } from '../support/rollQueue';
-import { buildRollSummary, buildRosterGroup, mockRollData } from '../support/rolls';
-import { renderRollScreens } from '../support/rollScreens';
-import { buildGroupSlot, buildSlot } from '../support/timetable';
+import { TODAY } from '../../support/accounts';
+import { advanceTime, pressButtons, setOnline } from '../../support/interactions';
+import { listSubmissions } from '../../support/rollQueue';
+import { buildRollSummary, buildRosterGroup, mockRollData } from '../../support/rolls';
+import { renderRollScreens } from '../../support/rollScreens';
+import { buildGroupSlot, buildSlot } from '../../support/timetable';
 
 const SLOTS = [
   buildSlot({ id: 'first', start: '08:00', end: '09:00' }),

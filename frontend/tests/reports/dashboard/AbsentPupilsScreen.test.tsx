@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { AbsentPupilsScreen } from '@/app/screens/reports/analysis/AbsentPupilsScreen';
+import { AbsentPupilsScreen } from '@/app/screens/reports/dashboard/AbsentPupilsScreen';
 
 import { TODAY } from '../../support/accounts';
 import { pressButton } from '../../support/interactions';

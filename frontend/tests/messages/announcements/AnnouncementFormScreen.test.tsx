@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { AnnouncementFormScreen } from '@/app/screens/messages/AnnouncementFormScreen';
+import { AnnouncementFormScreen } from '@/app/screens/messages/announcements/AnnouncementFormScreen';
 
-import { buildAccount } from '../support/accounts';
-import { filterShownButtons, pressButton } from '../support/interactions';
-import { mockApi } from '../support/mockApi';
-import { renderScreen } from '../support/renderScreen';
+import { buildAccount } from '../../support/accounts';
+import { filterShownButtons, pressButton } from '../../support/interactions';
+import { mockApi } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
 
 const PREVIEW = {
   id: null,
