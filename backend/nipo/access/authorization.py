@@ -5,9 +5,10 @@ from uuid import UUID
 from nipo.access.caller import Caller, reload_memberships
 from nipo.access.entities import SchoolEntityT, get_entity
 from nipo.access.permissions import Permission
+from nipo.database.locks import LockScope, lock_scope
 from nipo.database.session import db, is_sqlite
 from nipo.database.transactions import lock_school
-from nipo.models import Member
+from nipo.models import Member, TimetableSlot
 
 
 def lock_school_for_caller(caller: Caller, school_id: UUID) -> None:
@@ -30,8 +31,26 @@ def load_for_write(
     """Return the entity, read under the school's write lock, and the caller's member."""
     entity = get_entity(model, entity_id)
     member = authorize_write(caller, entity.school_id, permission)
+    return _reload_entity(entity), member
+
+
+def load_slot_for_roll(caller: Caller, slot_id: UUID) -> tuple[TimetableSlot, Member]:
+    """Like load_for_write, but the lock admits the concurrent rolls of other classes."""
+    slot = get_entity(TimetableSlot, slot_id)
+    caller.require_member(slot.school_id, Permission.TAKE_ROLL)
+    locked_class_id = None
+    # An admin can move the slot to another class while this waits for the lock.
+    while slot.class_id != locked_class_id:
+        locked_class_id = slot.class_id
+        lock_scope(slot.school_id, LockScope.CLASS_ROLLS, locked_class_id)
+        slot = _reload_entity(slot)
+    reload_memberships(caller)
+    return slot, caller.require_member(slot.school_id, Permission.TAKE_ROLL)
+
+
+def _reload_entity(entity: SchoolEntityT) -> SchoolEntityT:
     # On SQLite, the transaction has held the write lock since its start.
     if is_sqlite():
-        return entity, member
+        return entity
     db.session.expunge(entity)
-    return get_entity(model, entity_id), member
+    return get_entity(type(entity), entity.id)

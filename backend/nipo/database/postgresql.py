@@ -65,6 +65,8 @@ def configure_postgresql_engine(engine: Engine) -> None:
 
 def _configure_connection(connection: psycopg.Connection, _record: object) -> None:
     connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
+    # By default, each connection would plan its first five rolls anew.
+    connection.prepare_threshold = 1
 
 
 def _apply_identity(connection: Connection) -> None:

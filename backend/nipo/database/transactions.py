@@ -76,5 +76,8 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 def lock_school(school_id: UUID) -> None:
     """Serialize the school's write transactions, as SQLite does for the whole database."""
     if not is_sqlite():
-        lock_key = int.from_bytes(school_id.bytes[:8], signed=True)
-        db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+        db.session.execute(select(func.pg_advisory_xact_lock(build_lock_key(school_id))))
+
+
+def build_lock_key(entity_id: UUID, byte_count: int = 8) -> int:
+    return int.from_bytes(entity_id.bytes[:byte_count], signed=True)

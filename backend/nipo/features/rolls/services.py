@@ -5,7 +5,7 @@ from datetime import date
 
 from sqlalchemy import and_, bindparam, select
 
-from nipo.access.authorization import load_for_write
+from nipo.access.authorization import load_slot_for_roll
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission, find_scope
@@ -58,9 +58,7 @@ _SELECT_SUBMISSIONS = select(RollSubmission).where(
 
 
 def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
-    uploaded_slot, member = load_for_write(
-        caller, TimetableSlot, upload.slot_id, Permission.TAKE_ROLL
-    )
+    uploaded_slot, member = load_slot_for_roll(caller, upload.slot_id)
     slot = find_reassigned_slot(member.id, uploaded_slot, upload.date) or uploaded_slot
 
     submissions = _list_submissions(slot, upload)

@@ -9,8 +9,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from nipo.access.permissions import Permission
+from nipo.database.locks import LockScope, lock_scope
 from nipo.database.session import db, has_row
-from nipo.database.transactions import lock_school, open_system_transaction, open_write_transaction
+from nipo.database.transactions import open_system_transaction, open_write_transaction
 from nipo.features.notifications.conversations.queries import list_staff_ids
 from nipo.features.notifications.conversations.services import append_message
 from nipo.features.notifications.delivery.queries import build_due_condition, plan_delivery
@@ -105,12 +106,13 @@ def record_delivery_report(notification_id: UUID, status: ReportStatus) -> None:
 def _lock_notification(
     notification_id: UUID, *conditions: ColumnElement[bool]
 ) -> Notification | None:
-    """The school's lock also serializes the checks for a duplicate and for the SMS limit."""
+    """The scope serializes the duplicate and SMS limit checks, and the row lock excludes rolls."""
     school_id = db.session.scalar(select(Notification.school_id).filter_by(id=notification_id))
     if school_id is None:
         return None
-    lock_school(school_id)
-    return db.session.scalar(select(Notification).filter_by(id=notification_id).where(*conditions))
+    lock_scope(school_id, LockScope.DELIVERIES)
+    statement = select(Notification).filter_by(id=notification_id).where(*conditions)
+    return db.session.scalar(statement.with_for_update())
 
 
 @open_system_transaction()

@@ -33,11 +33,15 @@ _SELECT_PARENT_LINKS = (
 _HAS_REACHED_PHONE = (Notification.state == NotificationState.SENT) | (
     Notification.not_sent_reason == NotSentReason.DUPLICATE
 )
-_SELECT_EARLIER_MESSAGES = select(Notification).where(
-    Notification.pupil_id.in_(bind_ids("pupil_ids")),
-    Notification.kind.in_(FAMILY_KINDS),
-    (Notification.state == NotificationState.PENDING)
-    | (_HAS_REACHED_PHONE & (Notification.last_absence_date >= bindparam("min_date"))),
+_SELECT_EARLIER_MESSAGES = (
+    select(Notification)
+    .where(
+        Notification.pupil_id.in_(bind_ids("pupil_ids")),
+        Notification.kind.in_(FAMILY_KINDS),
+        (Notification.state == NotificationState.PENDING)
+        | (_HAS_REACHED_PHONE & (Notification.last_absence_date >= bindparam("min_date"))),
+    )
+    .with_for_update()
 )
 
 
@@ -48,7 +52,7 @@ def list_parent_links(pupil_ids: Collection[UUID]) -> Sequence[tuple[UUID, UUID]
 def fetch_earlier_messages(
     reports: Collection[AbsenceReport],
 ) -> defaultdict[tuple[UUID | None, UUID], list[Notification]]:
-    """Return, by pupil id and parent id, the unsent messages and those that can cover a report."""
+    """Lock and return, by pupil and parent, the unsent messages and those that cover a report."""
     parameters = {
         "pupil_ids": [report.pupil_id for report in reports],
         "min_date": min(report.last_absence_date for report in reports),

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from nipo.database.access import bypass_row_policies
+from nipo.database.locks import LockScope, lock_scope
 from nipo.database.session import db
 from nipo.database.sql_functions import bind_ids
 from nipo.features.notifications.services import enqueue_notifications, link_alerts
@@ -15,11 +16,15 @@ from nipo.models import Alert, Case, Notification, PupilNote
 from nipo.rules.enums import NotificationKind, NotificationState
 
 # An attempted summary takes no more alerts: its text may be on its way.
-_SELECT_WAITING_SUMMARIES = select(Notification).where(
-    Notification.state == NotificationState.PENDING,
-    Notification.kind == NotificationKind.STAFF_SUMMARY,
-    Notification.recipient_member_id.in_(bind_ids("member_ids")),
-    Notification.attempt_count == 0,
+_SELECT_WAITING_SUMMARIES = (
+    select(Notification)
+    .where(
+        Notification.state == NotificationState.PENDING,
+        Notification.kind == NotificationKind.STAFF_SUMMARY,
+        Notification.recipient_member_id.in_(bind_ids("member_ids")),
+        Notification.attempt_count == 0,
+    )
+    .with_for_update()
 )
 
 
@@ -37,6 +42,7 @@ def notify_staff(
     if not events:
         return
     pupil_ids = fetch_pupil_ids_by_recipient_id(school_id, {event.pupil_id for event in events})
+    lock_scope(school_id, LockScope.STAFF_SUMMARIES)
     summaries = _fetch_waiting_summaries(pupil_ids)
     new_summaries = {
         member_id: Notification(

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, case, insert, select, true
 
 from nipo.database.access import bypass_row_policies
+from nipo.database.locks import lock_pupils
 from nipo.database.session import build_upsert, db, get_table
 from nipo.database.sql_functions import RandomUuid, bind_ids
 from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
@@ -180,6 +181,7 @@ def recount_lessons(school: School, lesson_changes: Sequence[LessonChanges]) -> 
         day_changes = [item for item in lesson_changes if item.lesson.date == day]
         day_pupil_ids = {change.pupil_id for _, changes in day_changes for change in changes}
         recount_rolls(school.id, [lesson.slot.id for lesson, _ in day_changes], day)
+        lock_pupils(day_pupil_ids)
         recount_attendance_days(day_pupil_ids, DateRange(day, day))
         pupil_ids |= day_pupil_ids
     return pupil_ids
