@@ -70,6 +70,20 @@ class School(Base):
     def latest_roll_mode_period(self) -> RollModePeriod:
         return self.roll_mode_periods[-1] if self.roll_mode_periods else RollModePeriod()
 
+    @property
+    def current_roll_mode_period(self) -> RollModePeriod:
+        return self.get_roll_mode_period(self.counts_as_of_date)
+
+    def get_roll_mode_period(self, day: date) -> RollModePeriod:
+        periods = (period for period in self.roll_mode_periods if day in period.dates)
+        return next(periods, RollModePeriod())
+
+    def update_alert_count_unit(self, previous_period: RollModePeriod) -> None:
+        """Count days from the start of registers, and lessons again from their end."""
+        has_registers = self.current_roll_mode_period.has_registers
+        if has_registers != previous_period.has_registers:
+            self.alert_count_unit = AlertCountUnit.DAY if has_registers else AlertCountUnit.LESSON
+
 
 class CalendarPeriod(SchoolEntity):
     __abstract__ = True

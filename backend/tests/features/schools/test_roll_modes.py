@@ -35,6 +35,18 @@ def test_registers_make_alerts_count_days(admin_client, school):
     assert patch_roll_mode(admin_client, school, "twice_daily").json["alert_count_unit"] == "day"
 
 
+@pytest.mark.parametrize(("elapsed_day_count", "expected_unit"), [(6, "lesson"), (7, "day")])
+def test_alerts_count_days_only_once_registers_start(
+    admin_client, clock, school, elapsed_day_count, expected_unit
+):
+    patch_roll_mode(admin_client, school, "daily", NEXT_WEEK)
+
+    clock.now += timedelta(days=elapsed_day_count)
+
+    [membership] = admin_client.get("/me").json["memberships"]
+    assert membership["school"]["alert_count_unit"] == expected_unit
+
+
 def test_afternoon_registers_have_their_own_weekdays(admin_client, school, class_group):
     patch_roll_mode(
         admin_client, school, "twice_daily", morning_weekdays=[1, 6], afternoon_weekdays=[1]

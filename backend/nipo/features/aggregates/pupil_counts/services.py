@@ -76,8 +76,10 @@ def refresh_alert_flags(pupil_ids: Collection[UUID]) -> None:
 
 @bypass_row_policies()
 def refresh_school_counts(school: School) -> dict[UUID, PupilAttendance]:
-    """Select today's term and recount every pupil. school is attached to the session."""
+    """Select today's term and alert unit, and recount every pupil. school is in the session."""
+    previous_period = school.current_roll_mode_period
     school.counts_as_of_date = get_today(school.timezone)
+    school.update_alert_count_unit(previous_period)
     term = find_current_term(list_term_ranges(school.id), school.counts_as_of_date)
     school.term_start, school.term_end = term.start_date, term.end_date
     get_flushed_connection().execute(_REFRESH_ALERT_FLAGS.where(Pupil.school_id == school.id))

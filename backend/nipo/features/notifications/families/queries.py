@@ -79,7 +79,7 @@ def find_family_content(notification: Notification) -> NotificationContent | Non
     return build_family_content(
         text_kind,
         get_member_language(notification.recipient_member_id),
-        roll_mode=school.roll_mode,
+        roll_mode=school.current_roll_mode_period.roll_mode,
         school_name=school.name,
         school_phone=school.local_phone,
         first_name=pupil.first_name,

@@ -123,7 +123,8 @@ def find_summary_content(notification: Notification) -> NotificationContent | No
     alert_kinds = [alert.kind for alert in alerts if alert.pupil_id == pupil.id]
     text_kind = choose_text_kind(alert_kinds, has_case=bool(absent_pupil_ids))
     dates = list_unexcused_dates(school, pupil.id, notification, text_kind)
-    body = describe_absences(text_kind, language, pupil.first_name, dates, school.roll_mode)
+    roll_mode = school.current_roll_mode_period.roll_mode
+    body = describe_absences(text_kind, language, pupil.first_name, dates, roll_mode)
     return NotificationContent(
         school.name, body, sms_body=None, push_data={"pupil_id": str(pupil.id)}
     )

@@ -22,7 +22,6 @@ from nipo.features.timetable.services import publish_timetable_change
 from nipo.features.timetable.slots.services import transfer_future_references
 from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import ClassGroup, Excuse, Roll, RollSubmission, School, TimetableSlot
-from nipo.rules.enums import AlertCountUnit
 from nipo.rules.periods import ONE_DAY
 from nipo.rules.roll_modes import RegisterTimes, RollModePeriod, append_period
 
@@ -38,11 +37,9 @@ def change_roll_mode(school: School, payload: RollModeUpdate) -> None:
     )
     _validate_register_times(period)
     today = get_today(school.timezone)
+    current_period = school.current_roll_mode_period
     school.roll_mode_periods = append_period(school.roll_mode_periods, period, today)
-    if period.has_registers != previous.has_registers:
-        school.alert_count_unit = (
-            AlertCountUnit.DAY if period.has_registers else AlertCountUnit.LESSON
-        )
+    school.update_alert_count_unit(current_period)
     classes = db.session.scalars(select(ClassGroup).filter_by(school_id=school.id)).all()
     sync_register_slots(school, classes)
     publish_timetable_change(school.id, {class_group.id for class_group in classes})

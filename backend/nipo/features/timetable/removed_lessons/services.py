@@ -55,8 +55,7 @@ def _is_removed_lesson(member: Member, slot: TimetableSlot, lesson_date: date) -
 def _resolve_slot(school: School, slot: TimetableSlot, lesson_date: date) -> TimetableSlot | None:
     if not db.session.scalar(select_class_pupil_ids(slot.class_id, lesson_date).limit(1)):
         return None
-    periods = school.roll_mode_periods
-    if any(period.has_registers and lesson_date in period.dates for period in periods):
+    if school.get_roll_mode_period(lesson_date).has_registers:
         return _find_register(slot, lesson_date)
     # The app offers to copy a refused roll to this successor.
     if find_same_lesson_successor(slot, lesson_date):
