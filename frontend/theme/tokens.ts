@@ -65,3 +65,7 @@ export const FONT_FAMILIES = {
 
 export const RADII = { card: 32, row: 22, button: 16, input: 14 };
 export const GUTTER = 20;
+/** Up to this window width, labels in five or six columns need a smaller font. */
+export const SMALL_PHONE_WIDTH = 340;
+/** The largest font scale of text in a bar or a fixed column. */
+export const COMPACT_FONT_SCALE = 1.15;

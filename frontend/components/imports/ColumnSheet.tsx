@@ -41,6 +41,9 @@ export function ColumnSheet({ table, field, onSelect, onClose }: ColumnSheetProp
     <Sheet
       title={t(`imports.fields.${field}`)}
       subtitle={t(isMultiple ? 'imports.columns.chooseSeveral' : 'imports.columns.choose')}
+      footer={
+        isMultiple && <Button label={t('common.done')} onPress={() => submitHeaders(headers)} />
+      }
       onClose={onClose}
     >
       <View role={isMultiple ? 'group' : 'radiogroup'}>
@@ -63,7 +66,6 @@ export function ColumnSheet({ table, field, onSelect, onClose }: ColumnSheetProp
           />
         )}
       </View>
-      {isMultiple && <Button label={t('common.done')} onPress={() => submitHeaders(headers)} />}
     </Sheet>
   );
 }

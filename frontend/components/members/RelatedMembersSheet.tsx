@@ -103,24 +103,27 @@ export function RelatedMembersSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      footer={
+        isCurrent && (
+          <Button
+            variant="danger"
+            label={confirmLabel}
+            isBusy={isBusy}
+            onPress={() => onConfirm(includedIds)}
+          />
+        )
+      }
+      onClose={onClose}
+    >
       <Notice icon="warning" tone="danger" message={message} />
       <QueryBoundary
         isInline
         query={combineQueries([query], isCurrent ? includedIds : undefined)}
         skeleton={<SkeletonRows rowCount={1} />}
       >
-        {(memberIds) => (
-          <>
-            {RELATIONS.map(renderGroup)}
-            <Button
-              variant="danger"
-              label={confirmLabel}
-              isBusy={isBusy}
-              onPress={() => onConfirm(memberIds)}
-            />
-          </>
-        )}
+        {() => RELATIONS.map(renderGroup)}
       </QueryBoundary>
     </Sheet>
   );

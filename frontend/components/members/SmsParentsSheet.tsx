@@ -60,6 +60,18 @@ export function SmsParentsSheet({
     <Sheet
       title={t('members.smsParents.title')}
       isDismissible={confirmedPhones.length === 0}
+      footer={
+        preview.data && (
+          <Button
+            label={t('members.smsParents.confirm')}
+            isBusy={createParents.isPending || preview.isFetching}
+            isDisabled={preview.data.pupil_count === 0}
+            onPress={() =>
+              createParents.mutate({ body: { ...scope, confirmed_phones: confirmedPhones } })
+            }
+          />
+        )
+      }
       onClose={onClose}
     >
       <QueryBoundary isInline query={preview} skeleton={<SkeletonRows rowCount={2} />}>
@@ -89,14 +101,6 @@ export function SmsParentsSheet({
                 </RowGroup>
               </>
             )}
-            <Button
-              label={t('members.smsParents.confirm')}
-              isBusy={createParents.isPending || preview.isFetching}
-              isDisabled={count === 0}
-              onPress={() =>
-                createParents.mutate({ body: { ...scope, confirmed_phones: confirmedPhones } })
-              }
-            />
           </>
         )}
       </QueryBoundary>

@@ -52,7 +52,19 @@ function RollDatePicker({
     : getEarliestTeacherRollDate(today);
   const lessons = listVersionLessons(versions, startDate, today, closures).reverse();
   return (
-    <Sheet title={t('rolls.lessonDate')} onClose={onClose}>
+    <Sheet
+      title={t('rolls.lessonDate')}
+      footer={
+        canTakeAnyRoll && (
+          <Button
+            variant="secondary"
+            label={t('rolls.otherDate')}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        )
+      }
+      onClose={onClose}
+    >
       <View role="radiogroup">
         {lessons.map(({ slot, date }) => (
           <CheckRow
@@ -73,15 +85,7 @@ function RollDatePicker({
           />
         ))}
       </View>
-      {canTakeAnyRoll ? (
-        <Button
-          variant="secondary"
-          label={t('rolls.otherDate')}
-          onPress={() => setIsCalendarOpen(true)}
-        />
-      ) : (
-        <Text variant="secondary">{t('rolls.teacherDateLimit')}</Text>
-      )}
+      {!canTakeAnyRoll && <Text variant="secondary">{t('rolls.teacherDateLimit')}</Text>}
     </Sheet>
   );
 }

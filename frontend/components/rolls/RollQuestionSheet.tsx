@@ -28,7 +28,12 @@ function AwayPupilsSheet({ pupils, onSubmit, onClose }: AwayPupilsSheetProps): R
     Object.fromEntries(pupils.map(({ pupil_id }) => [pupil_id, 'absent'])),
   );
   return (
-    <Sheet title={t('rolls.away.title')} subtitle={t('rolls.away.message')} onClose={onClose}>
+    <Sheet
+      title={t('rolls.away.title')}
+      subtitle={t('rolls.away.message')}
+      footer={<Button label={t('rolls.away.submit')} onPress={() => onSubmit(statuses)} />}
+      onClose={onClose}
+    >
       <View>
         {pupils.map((pupil) => {
           const name = formatRegisterName(pupil);
@@ -47,7 +52,6 @@ function AwayPupilsSheet({ pupils, onSubmit, onClose }: AwayPupilsSheetProps): R
           );
         })}
       </View>
-      <Button label={t('rolls.away.submit')} onPress={() => onSubmit(statuses)} />
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useConfirmationStore } from '@/stores/confirmationStore';
-import { GUTTER } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE, GUTTER } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { Text } from './Text';
@@ -26,21 +26,29 @@ export function ConfirmationHost(): ReactElement | null {
         overlayAccessibilityLabel={t('common.closeSheet')}
         contentContainerStyle={{ margin: GUTTER, shadowColor: 'transparent' }}
       >
-        <ScrollView
+        <View
           role="alertdialog"
           aria-label={title}
-          className="grow-0 rounded-card border border-outline bg-card"
-          contentContainerClassName="gap-2 p-6"
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
+          className="gap-2 rounded-card border border-outline bg-card p-6"
           style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
         >
-          <Text variant="heading" role="heading" className="text-center">
-            {title}
-          </Text>
-          <Text color="muted" className="mb-3 text-center">
-            {message}
-          </Text>
+          <ScrollView
+            className="mb-3 grow-0"
+            contentContainerClassName="gap-2"
+            alwaysBounceVertical={false}
+          >
+            <Text
+              variant="heading"
+              role="heading"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="text-center"
+            >
+              {title}
+            </Text>
+            <Text color="muted" className="text-center">
+              {message}
+            </Text>
+          </ScrollView>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -51,7 +59,7 @@ export function ConfirmationHost(): ReactElement | null {
             variant="secondary"
             onPress={() => resolve(false)}
           />
-        </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );

@@ -70,9 +70,13 @@ export function FormSheet({
   }
 
   return (
-    <Sheet {...sheetProps} isDismissible={!form.isDirty} onClose={closeSheet}>
+    <Sheet
+      {...sheetProps}
+      isDismissible={!form.isDirty}
+      footer={<SubmitButton form={form} submitLabel={submitLabel} />}
+      onClose={closeSheet}
+    >
       {children}
-      <SubmitButton form={form} submitLabel={submitLabel} />
     </Sheet>
   );
 }

@@ -3,7 +3,6 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -22,14 +21,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { i18n } from '@/i18n';
 import { registerOpenSheet } from '@/stores/sheetStore';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 import { IsInSheetContext } from './BaseTextInput';
 import { IconButton } from './Button';
 import { Layer } from './Layer';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 250 };
 const TOP_MARGIN = 24;
+const HANDLE_HEIGHT = 14;
 
 function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -63,6 +65,8 @@ export interface SheetProps {
   onClose: () => void;
   /** False keeps the sheet open on a swipe or a tap outside it. */
   isDismissible?: boolean;
+  /** The main action. It stays in view when the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -71,6 +75,7 @@ function PresentedSheet({
   subtitle,
   onClose,
   isDismissible = true,
+  footer,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -78,6 +83,7 @@ function PresentedSheet({
   const isMounted = useRef(false);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const maxHeight = height - insets.top - TOP_MARGIN;
   const sheetId = useId();
   const renderContainer = useCallback(
     (props: PropsWithChildren) => <Layer sheetId={sheetId} {...props} />,
@@ -120,24 +126,29 @@ function PresentedSheet({
       handleComponent={SheetHandle}
       enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
-      maxDynamicContentSize={height - insets.top - TOP_MARGIN}
+      maxDynamicContentSize={maxHeight}
       stackBehavior="push"
       topInset={insets.top}
       // An unmounted sheet also reports its dismissal, possibly after its successor has opened.
       onDismiss={() => isMounted.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          className="gap-3 px-5"
-          style={{ paddingBottom: insets.bottom + 20 }}
-        >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        className="shrink grow"
+      >
+        <SheetScrollView maxHeight={maxHeight - HANDLE_HEIGHT} footer={footer}>
           <View className="-mr-2 flex-row items-start pl-10">
             <View className="flex-1 pt-3">
-              <Text variant="section" weight="bold" role="heading" className="text-center">
+              <Text
+                variant="section"
+                weight="bold"
+                role="heading"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                className="text-center"
+              >
                 {title}
               </Text>
               {subtitle ? (
@@ -149,8 +160,8 @@ function PresentedSheet({
             <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+        </SheetScrollView>
+      </View>
     </BottomSheetModal>
   );
 }

@@ -29,25 +29,30 @@ export function AnnouncementReviewSheet({
   const error = findSendError(preview);
   const { sms_segment_count, remaining_sms_segment_count: remainingCount } = preview;
   return (
-    <Sheet title={t('announcements.review.title')} onClose={onClose}>
+    <Sheet
+      title={t('announcements.review.title')}
+      footer={
+        error ? (
+          <Button variant="secondary" label={t('common.keepEditing')} onPress={onClose} />
+        ) : (
+          <Button
+            icon="send"
+            label={t('announcements.review.send')}
+            isBusy={isSending}
+            onPress={onSend}
+          />
+        )
+      }
+      onClose={onClose}
+    >
       <AnnouncementCounts counts={preview} />
       {sms_segment_count > 0 && remainingCount !== null && (
         <Text variant="secondary" className="text-center">
           {t('announcements.review.remaining', { count: remainingCount })}
         </Text>
       )}
-      {error ? (
-        <>
-          <Notice icon="close-circle" tone="danger" message={t(`announcements.review.${error}`)} />
-          <Button variant="secondary" label={t('common.keepEditing')} onPress={onClose} />
-        </>
-      ) : (
-        <Button
-          icon="send"
-          label={t('announcements.review.send')}
-          isBusy={isSending}
-          onPress={onSend}
-        />
+      {error && (
+        <Notice icon="close-circle" tone="danger" message={t(`announcements.review.${error}`)} />
       )}
     </Sheet>
   );

@@ -49,7 +49,11 @@ export function ClassesField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={label}
+          footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
+          onClose={() => setIsOpen(false)}
+        >
           <View>
             {!isLimitedToOwnClasses && (
               <CheckRow
@@ -70,7 +74,6 @@ export function ClassesField({
                 />
               ))}
           </View>
-          <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>
