@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertsScreen } from '@/app/tabs/AlertsScreen';
@@ -21,7 +22,7 @@ import { useMembership } from '@/hooks/useMembership';
 import { usePalette } from '@/hooks/useTheme';
 import type { Role } from '@/services/api/generated';
 import { playSelectionHaptic } from '@/services/haptics';
-import { FONT_FAMILIES } from '@/theme/tokens';
+import { FONT_FAMILIES, SMALL_PHONE_WIDTH } from '@/theme/tokens';
 import { formatMessagesLabel } from '@/utils/formatting/messages';
 
 import type { TabParamList } from './stack';
@@ -76,6 +77,7 @@ export function TabNavigator(): ReactElement {
   const { role } = useMembership();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const { totalCount: unreadCount } = useUnreadCounts();
   const messagesOptions = {
     tabBarAccessibilityLabel: formatMessagesLabel(unreadCount),
@@ -102,7 +104,7 @@ export function TabNavigator(): ReactElement {
         tabBarLabelStyle: {
           fontFamily: FONT_FAMILIES.medium,
           fontWeight: 'normal',
-          fontSize: 11,
+          fontSize: width <= SMALL_PHONE_WIDTH ? 10 : 11,
           lineHeight: 16,
           flexShrink: 0,
         },

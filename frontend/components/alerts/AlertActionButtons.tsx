@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui';
 import type { AlertActions } from '@/hooks/alerts/useAlertActions';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Alert } from '@/services/api/generated';
 
 /** On a narrower window, three full labels do not fit on one line of a card. */
@@ -24,9 +25,14 @@ export function AlertActionButtons({
 }: AlertActionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const pendingState = actions.getPendingState(alerts);
   const isEmpty = alerts.length === 0;
-  const sharedProps = { isCompact: !isInFooter, isDisabled: isEmpty, className: 'grow' };
+  const sharedProps = {
+    isCompact: !isInFooter || isNarrow,
+    isDisabled: isEmpty,
+    className: 'grow',
+  };
 
   return (
     <View className="flex-row flex-wrap gap-2">

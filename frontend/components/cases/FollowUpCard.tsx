@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Badge, Card, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useMembership, useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Case, FollowUpPriority } from '@/services/api/generated';
@@ -59,10 +60,12 @@ interface FollowUpCardProps {
 export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { pupil, can_work_on_case } = item;
   const name = formatFullName(pupil);
   const [mainReason, ...otherReasons] = describeReasons(item);
   const routeName = can_work_on_case ? 'PupilTimeline' : 'PupilDetail';
+  const dayStrip = <DayStrip days={item.recent_days} />;
 
   return (
     <Card
@@ -74,9 +77,14 @@ export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactEleme
         <Avatar name={name} />
         <View className="flex-1">
           <Text variant="row">{name}</Text>
-          <Text variant="secondary">{pupil.class_name}</Text>
+          <View className="flex-row items-center gap-3">
+            <Text variant="secondary" className="flex-1">
+              {pupil.class_name}
+            </Text>
+            {isNarrow && dayStrip}
+          </View>
         </View>
-        <DayStrip days={item.recent_days} />
+        {!isNarrow && dayStrip}
       </View>
       <View>
         <Text>{mainReason}</Text>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, Notice, RowGroup, ScreenScrollView, Text, Touchable } from '@/components/ui';
 import type { ImportState } from '@/hooks/imports/useImport';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { ImportField, ImportTable } from '@/services/api/generated';
 import type { FieldTexts, ImportPreview } from '@/utils/domain/imports';
 import { formatShortList, joinDetails } from '@/utils/formatting/text';
@@ -21,6 +22,7 @@ interface ColumnRowProps {
 
 function ColumnRow({ table, field, example, onPress }: ColumnRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const headers = table.columns[field] ?? [];
   const isMissing = table.missing_fields.includes(field);
   const label = t(`imports.fields.${field}`);
@@ -39,10 +41,13 @@ function ColumnRow({ table, field, example, onPress }: ColumnRowProps): ReactEle
       className="min-h-14 flex-row items-center gap-3 py-2.5"
       onPress={onPress}
     >
-      <Text variant="secondary" className="w-[30%]">
-        {label}
-      </Text>
+      {!isNarrow && (
+        <Text variant="secondary" className="w-[30%]">
+          {label}
+        </Text>
+      )}
       <View className="flex-1">
+        {isNarrow && <Text variant="caption">{label}</Text>}
         <Text weight="semibold" color={isMissing ? 'danger' : sourceColor}>
           {source ?? t('imports.columns.none')}
         </Text>

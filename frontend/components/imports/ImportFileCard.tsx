@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card, IconCircle, Notice, Text, TextLink } from '@/components/ui';
 import type { ImportState } from '@/hooks/imports/useImport';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { getErrorMessage } from '@/services/api/errors';
 import { formatPercentage } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
@@ -27,6 +28,7 @@ function UploadProgress({ progress }: { progress: number }): ReactElement {
 
 export function ImportFileCard({ state }: { state: ImportState }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { fileName, preview, previewError, progress, pickFile } = state;
   const sheetNames = preview?.table.sheet_names ?? [];
   const rowCount = preview?.rows.length ?? 0;
@@ -38,7 +40,7 @@ export function ImportFileCard({ state }: { state: ImportState }): ReactElement 
     <>
       <Card shape="row" className="gap-3">
         <View className="flex-row items-center gap-3">
-          <IconCircle name="document-text" size={44} />
+          {!isNarrow && <IconCircle name="document-text" size={44} />}
           <View className="flex-1">
             <Text variant="row" numberOfLines={2}>
               {fileName}

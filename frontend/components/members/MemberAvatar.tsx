@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Avatar, IconCircle, type IconName } from '@/components/ui';
+import { Avatar, type IconName } from '@/components/ui';
 import type { Member, Role } from '@/services/api/generated';
 
 export const ROLE_ICONS: Record<Role, IconName> = {
@@ -16,9 +16,5 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ member, size }: MemberAvatarProps): ReactElement {
-  return member.display_name ? (
-    <Avatar name={member.display_name} size={size} />
-  ) : (
-    <IconCircle name={ROLE_ICONS[member.role]} size={size} />
-  );
+  return <Avatar name={member.display_name} icon={ROLE_ICONS[member.role]} size={size} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Badge, ListRow, RiskBadge, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { Pupil } from '@/services/api/generated';
@@ -37,21 +38,28 @@ interface PupilRowProps {
 
 export function PupilRow({ pupil, showsClass = false }: PupilRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const school = useSchool(pupil.school_id);
   const name = formatRegisterName(pupil);
+  const riskBadge = <RiskBadge risk={pupil.risk} />;
   return (
     <ListRow
       title={name}
       subtitle={formatPupilDetails(pupil, school.term_start, showsClass)}
       leading={<Avatar name={name} />}
-      trailing={
+      badge={
         pupil.withdrawal_reason ? (
           <Badge label={t(`pupils.exitReasons.${pupil.withdrawal_reason}`)} />
         ) : (
+          isNarrow && riskBadge
+        )
+      }
+      trailing={
+        !pupil.withdrawal_reason && (
           <View className="items-end gap-0.5">
             <Text weight="semibold">{formatRate(pupil.attendance_rate)}</Text>
-            <RiskBadge risk={pupil.risk} />
+            {!isNarrow && riskBadge}
           </View>
         )
       }

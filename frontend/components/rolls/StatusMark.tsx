@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { AttendanceStatus } from '@/services/api/generated';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 export const STATUS_STYLES = {
   present: {
@@ -15,14 +17,14 @@ export const STATUS_STYLES = {
   },
   absent: {
     rowClass: 'border-danger bg-danger-tint',
-    markClass: 'bg-danger pl-2.5',
+    markClass: 'bg-danger',
     icon: 'close',
     tone: 'danger',
     color: 'page',
   },
   late: {
     rowClass: 'border-warning bg-warning-tint',
-    markClass: 'bg-warning pl-2.5',
+    markClass: 'bg-warning',
     icon: 'time',
     tone: 'warning',
     color: 'page',
@@ -43,10 +45,20 @@ interface StatusMarkProps {
 
 export function StatusMark({ status, label }: StatusMarkProps): ReactElement {
   const { markClass, icon, color } = STATUS_STYLES[status ?? 'unmarked'];
+  const isNarrow = useIsNarrowLayout();
+  const shapeClass = isNarrow
+    ? 'w-[76px] rounded-input py-1'
+    : 'flex-row gap-1 rounded-full px-2.5 py-1.5';
   return (
-    <View className={clsx('flex-row items-center gap-1 rounded-full py-1.5 pr-2.5', markClass)}>
+    <View className={clsx('items-center', shapeClass, markClass)}>
       <Icon name={icon} color={color} size={16} />
-      <Text variant="secondary" weight="semibold" color={color}>
+      <Text
+        variant={isNarrow ? 'caption' : 'secondary'}
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="text-center"
+      >
         {label}
       </Text>
     </View>

@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, TINT_CLASSES, type Tone, Touchable } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { TimetableSlot } from '@/services/api/generated';
+import { SMALL_PHONE_WIDTH } from '@/theme/tokens';
 import {
   getCellFrame,
   type GridBlock,
@@ -36,6 +37,29 @@ function fitLabels(labels: string[], height: number): string[] {
   return lines.length > lineCount
     ? [...lines.slice(0, lineCount - 1), `+${lines.length - lineCount + 1}`]
     : lines;
+}
+
+interface CellLabelProps {
+  text: string;
+  tone: Tone;
+  lineCount: number;
+}
+
+export function CellLabel({ text, tone, lineCount }: CellLabelProps): ReactElement {
+  const { width } = useWindowDimensions();
+  return (
+    <Text
+      variant="caption"
+      weight="semibold"
+      color={tone}
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+      className="text-center"
+      style={width <= SMALL_PHONE_WIDTH && { fontSize: 10 }}
+    >
+      {text}
+    </Text>
+  );
 }
 
 interface LessonCellProps {
@@ -78,17 +102,7 @@ export function LessonCell({
           />
         )}
         {lines.map((line, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            weight="semibold"
-            color={tone}
-            numberOfLines={lines.length > 1 ? 1 : 2}
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-            className="text-center"
-          >
-            {line}
-          </Text>
+          <CellLabel key={index} text={line} tone={tone} lineCount={lines.length > 1 ? 1 : 2} />
         ))}
         {slot.room && hasRoomLine ? (
           <Text

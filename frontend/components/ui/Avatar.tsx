@@ -1,11 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { getInitials } from '@/utils/formatting/names';
 
+import { IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactElement {
+interface AvatarProps {
+  name: string | null | undefined;
+  /** Shown when there is no name. */
+  icon?: IconName;
+  size?: number;
+}
+
+/** Decorative, so a narrow layout omits it and leaves its room to the name. */
+export function Avatar({ name, icon = 'person', size = 40 }: AvatarProps): ReactElement | null {
+  if (useIsNarrowLayout()) return null;
+  if (!name) return <IconCircle name={icon} size={size} />;
   return (
     <View
       aria-hidden

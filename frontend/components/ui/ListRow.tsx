@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { TextColor } from './tones';
@@ -12,7 +14,9 @@ interface ListRowProps {
   titleColor?: TextColor;
   subtitle?: string;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row is pressable; null shows nothing. */
+  /** At the end of the row, or under the subtitle in a narrow layout. */
+  badge?: ReactNode;
+  /** Defaults to a chevron when the row is pressable and has no badge; null shows nothing. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Draws the row as an outlined card. */
@@ -26,14 +30,18 @@ export function ListRow({
   titleColor,
   subtitle,
   leading,
+  badge,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" color="muted" size={18} />,
+  trailing = onPress && !badge && <Icon name="chevron-forward" color="muted" size={18} />,
   isOutlined,
   children,
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const className = clsx(
-    'min-h-14 flex-row items-center gap-3 py-3',
-    isOutlined && 'rounded-row border border-outline bg-card px-3.5',
+    'min-h-14 flex-row items-center py-3',
+    isNarrow ? 'gap-2' : 'gap-3',
+    isOutlined && 'rounded-row border border-outline bg-card',
+    isOutlined && (isNarrow ? 'px-2.5' : 'px-3.5'),
   );
   const content = (
     <>
@@ -43,8 +51,10 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {isNarrow && badge ? <View className="mt-1 items-start">{badge}</View> : null}
         {children}
       </View>
+      {!isNarrow && badge ? <View className="max-w-[48%]">{badge}</View> : null}
       {trailing}
     </>
   );

@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
+
 import { Text } from './Text';
 import type { TextColor } from './tones';
 import { Touchable } from './Touchable';
 
-// Above the mean advance width of the characters of a rate, in the metric variant.
-const CHARACTER_WIDTH = 14.5;
+// Above the mean advance width of the characters of a rate, and of a label at its largest.
+const VALUE_CHARACTER_WIDTH = 14.5;
+const LABEL_CHARACTER_WIDTH = 9.2;
 
 interface MetricProps {
   value: string;
@@ -16,19 +20,27 @@ interface MetricProps {
 }
 
 export function Metric({ value, label, color, onPress }: MetricProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const wordWidths = label.split(' ').map((word) => word.length * LABEL_CHARACTER_WIDTH);
   const content = (
     <>
-      <Text variant="metric" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="metric"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        allowFontScaling={!isNarrow}
+      >
         {value}
       </Text>
-      <Text variant="secondary" className="text-center">
+      <Text variant="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="text-center">
         {label}
       </Text>
     </>
   );
   const props = {
     className: 'flex-1 items-center',
-    style: { minWidth: value.length * CHARACTER_WIDTH },
+    style: { minWidth: Math.max(value.length * VALUE_CHARACTER_WIDTH, ...wordWidths) },
     'aria-label': `${label}: ${value}`,
   };
   return onPress ? (

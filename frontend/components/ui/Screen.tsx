@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
+
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { VersionNotice } from './VersionNotice';
@@ -11,9 +14,13 @@ import { VersionNotice } from './VersionNotice';
 const LONG_TITLE_LENGTH = 18;
 const THREE_LINE_TITLE_LENGTH = 36;
 
-function getTabTitleVariant(title: string): 'title' | 'heading' | 'section' {
-  if (title.length > THREE_LINE_TITLE_LENGTH) return 'section';
-  return title.length > LONG_TITLE_LENGTH ? 'heading' : 'title';
+function getTabTitleVariant(
+  title: string,
+  isNarrow: boolean,
+): 'title' | 'heading' | 'section' | 'row' {
+  if (title.length > THREE_LINE_TITLE_LENGTH) return isNarrow ? 'row' : 'section';
+  if (title.length > LONG_TITLE_LENGTH) return isNarrow ? 'section' : 'heading';
+  return isNarrow ? 'heading' : 'title';
 }
 
 export interface ScreenLayoutProps {
@@ -27,16 +34,23 @@ export interface ScreenLayoutProps {
 /** A tab's root screen: a large title with its subtitle above it. */
 export function TabScreen({ title, subtitle, action, children }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View className="flex-1 overflow-hidden bg-page" style={{ paddingTop: insets.top }}>
       <View className="min-h-20 flex-row items-center gap-3 px-5 py-3">
         <View className="flex-1">
           {subtitle ? (
-            <Text color="muted" numberOfLines={2}>
+            <Text color="muted" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {subtitle}
             </Text>
           ) : null}
-          <Text variant={getTabTitleVariant(title)} weight="bold" role="heading" numberOfLines={3}>
+          <Text
+            variant={getTabTitleVariant(title, isNarrow)}
+            weight="bold"
+            role="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         </View>
@@ -75,13 +89,19 @@ export function StackScreen({
               variant={title.length > THREE_LINE_TITLE_LENGTH ? 'row' : 'section'}
               role="heading"
               numberOfLines={3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               className="text-center"
             >
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="caption" numberOfLines={2} className="text-center">
+            <Text
+              variant="caption"
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="text-center"
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -2,6 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
+
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,6 +23,8 @@ export function SegmentedTabs<Value extends string>({
   onChange,
   role = 'tab',
 }: SegmentedTabsProps<Value>): ReactElement {
+  // Equal widths would split the longest label of a narrow layout.
+  const widthClass = useIsNarrowLayout() ? 'shrink grow' : 'flex-1';
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -33,7 +38,7 @@ export function SegmentedTabs<Value extends string>({
             role={role}
             {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: isSelected }}
             onPress={() => onChange(option.value)}
-            className="min-h-12 flex-1 p-1"
+            className={clsx('min-h-12 p-1', widthClass)}
           >
             <View
               className={clsx(
@@ -44,6 +49,7 @@ export function SegmentedTabs<Value extends string>({
               <Text
                 weight="semibold"
                 color={isSelected ? 'on-primary' : 'muted'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

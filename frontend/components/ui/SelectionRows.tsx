@@ -22,7 +22,7 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { accent } = usePalette();
+  const { accent, muted, outline, primary } = usePalette();
   return (
     <View className="flex-row items-center gap-3">
       {/* The label extends the touch target. A screen reader operates the switch itself. */}
@@ -33,7 +33,14 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       >
         <ListRow {...rowProps} />
       </Pressable>
-      <Switch aria-label={rowProps.title} color={accent} value={value} onValueChange={onChange} />
+      <Switch
+        aria-label={rowProps.title}
+        color={accent}
+        thumbColor={value ? accent : muted}
+        trackColor={{ false: outline, true: `${primary}80` }}
+        value={value}
+        onValueChange={onChange}
+      />
     </View>
   );
 }

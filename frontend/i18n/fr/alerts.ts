@@ -142,7 +142,7 @@ export const alerts: typeof english.alerts = {
     cause: 'Cause : {{cause}}',
     theParent: 'la famille',
     noParentTitle: 'Aucun message à la famille',
-    noParentReason: 'Aucun parent n’était associé à cet élève',
+    noParentReason: 'Aucun parent n’était rattaché à cet élève',
     delivery: {
       sms: 'SMS envoyé à {{name}}',
       push: 'Notification envoyée à {{name}}',
@@ -155,7 +155,7 @@ export const alerts: typeof english.alerts = {
       no_notifier: 'L’envoi de messages n’est pas configuré sur ce serveur',
       no_contact: 'Ni numéro de téléphone ni notifications',
       opted_out: 'Le parent a refusé les SMS',
-      unlinked: 'Le parent n’est plus associé à l’élève',
+      unlinked: 'Le parent n’est plus rattaché à l’élève',
       delivery_failed: 'Toutes les tentatives ont échoué',
       not_mobile: 'Ce numéro n’est pas celui d’un portable',
       sms_limit_reached: 'L’école a atteint sa limite de SMS du mois',

@@ -125,7 +125,7 @@ export const cases: typeof english.cases = {
   open: { action: 'Ouvrir un dossier', reopen: 'Rouvrir le dossier' },
   close: {
     action: 'Clore le dossier',
-    outcome: 'Issue',
+    outcome: 'Issue du suivi',
     hint: 'Les notes sont conservées et le suivi prévu est annulé.',
     staysWithdrawn:
       'Clore le dossier ne remet pas l’élève sur les listes d’appel. Enregistrer son retour fait les deux.',
@@ -141,7 +141,7 @@ export const cases: typeof english.cases = {
   },
   leave: {
     title: 'Enregistrer un congé',
-    description: 'Absence temporaire : maladie, grossesse ou frais',
+    description: 'Absence temporaire : maladie, grossesse ou frais de scolarité',
     startDate: 'Premier jour d’absence',
     hint: 'L’élève ne figure plus à l’appel et sa famille ne reçoit aucun message d’absence.',
     returnDate: 'Retour prévu',

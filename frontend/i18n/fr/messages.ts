@@ -32,8 +32,8 @@ export const messages: typeof english.messages = {
     action: 'Ouvrir la fiche de l’élève',
   },
   readers: {
-    office: 'À l’école, seule l’administration lit ceci',
-    named: 'L’administration et {{names}} peuvent lire ceci',
+    office: 'À l’école, seule l’administration lit ces messages',
+    named: 'L’administration et {{names}} peuvent lire ces messages',
   },
   readOnly: 'Vous pouvez lire cette conversation, mais pas y écrire.',
   unreachable: 'Aucun SMS ne peut partir.',

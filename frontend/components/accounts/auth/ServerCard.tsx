@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow, TextLink } from '@/components/ui';
 import { useServerUrl } from '@/hooks/accounts/auth/useServer';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSignInStore } from '@/stores/signInStore';
 import { formatServerUrl } from '@/utils/domain/serverUrls';
 
 export function ServerCard(): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const hasInvite = useSignInStore(({ inviteCode }) => inviteCode !== undefined);
   return (
@@ -16,7 +18,7 @@ export function ServerCard(): ReactElement {
       isOutlined
       title={t(hasInvite ? 'auth.server.invitation' : 'auth.server.title')}
       subtitle={formatServerUrl(useServerUrl())}
-      leading={<IconCircle name="school" />}
+      leading={!isNarrow && <IconCircle name="school" />}
       trailing={
         <TextLink
           label={t('auth.server.change')}

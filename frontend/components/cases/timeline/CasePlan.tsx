@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Avatar, Divider, IconCircle, ListRow, OptionSheet, Text } from '@/components/ui';
 import { useUpdateCase } from '@/hooks/cases/useCaseMutations';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Assignee, Case, PupilTimeline } from '@/services/api/generated';
 import { describeNextStep } from '@/utils/domain/cases';
@@ -40,7 +41,7 @@ function AssigneeRow({ pupilCase, assignees }: AssigneeRowProps): ReactElement {
       <ListRow
         title={name ?? t('cases.assignee.nobody')}
         subtitle={t('cases.assignee.title')}
-        leading={name ? <Avatar name={name} /> : <IconCircle name="person-add" tone="warning" />}
+        leading={<Avatar name={name} icon="person-add" />}
         trailing={
           <ActionLabel label={t(name ? 'cases.assignee.change' : 'cases.assignee.assign')} />
         }
@@ -63,6 +64,7 @@ function NextStepRow({ timeline }: { timeline: PupilTimeline }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { pupil, next_step: step } = timeline;
+  const isNarrow = useIsNarrowLayout();
   const today = useSchoolToday(pupil.school_id);
   const icon = step?.action ? ACTION_ICONS[step.action] : 'calendar';
 
@@ -70,7 +72,7 @@ function NextStepRow({ timeline }: { timeline: PupilTimeline }): ReactElement {
     <>
       <ListRow
         title={step ? describeNextStep(step, today) : t('cases.nextStep.none')}
-        leading={<IconCircle name={icon} tone={step?.is_due ? 'danger' : 'muted'} />}
+        leading={!isNarrow && <IconCircle name={icon} tone={step?.is_due ? 'danger' : 'muted'} />}
         trailing={<ActionLabel label={t(step ? 'cases.assignee.change' : 'cases.nextStep.plan')} />}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GRID_MAX_FONT_SCALE } from '@/components/timetable/GridCells';
+import { CellLabel, GRID_MAX_FONT_SCALE } from '@/components/timetable/GridCells';
 import { SelectField, Text, TINT_CLASSES } from '@/components/ui';
 import type { ImportedSlot } from '@/services/api/generated';
 import { SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
@@ -20,16 +20,7 @@ function SlotCell({ slot }: { slot: ImportedSlot }): ReactElement {
       aria-label={formatImportedLesson(slot)}
       className={clsx('grow justify-center rounded-[10px] py-2', TINT_CLASSES[tone])}
     >
-      <Text
-        variant="caption"
-        weight="semibold"
-        color={tone}
-        numberOfLines={2}
-        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-        className="text-center"
-      >
-        {abbreviateLabel(slot.subject)}
-      </Text>
+      <CellLabel text={abbreviateLabel(slot.subject)} tone={tone} lineCount={2} />
     </View>
   );
 }

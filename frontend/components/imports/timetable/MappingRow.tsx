@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 interface MappingRowProps {
   /** As the file has it. */
@@ -18,7 +19,7 @@ export function MappingRow({ text, value, prompt, onPress }: MappingRowProps): R
       className="min-h-12 flex-row items-center gap-3 py-2.5"
       onPress={onPress}
     >
-      <Text variant="secondary" className="w-2/5">
+      <Text variant="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="w-2/5">
         {text}
       </Text>
       <Text weight="semibold" color={value ? 'foreground' : 'danger'} className="flex-1">

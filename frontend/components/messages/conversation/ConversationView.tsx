@@ -16,6 +16,7 @@ import type { ConversationQueries } from '@/hooks/messages/useConversation';
 import { useMessageForm } from '@/hooks/messages/useMessageForm';
 import type { Message } from '@/services/api/generated';
 import { openDialer } from '@/services/phoneApps';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 import type { Parties } from '@/utils/domain/messages';
 import { formatConversationSubject, formatCorrespondent } from '@/utils/formatting/messages';
 import { joinDetails } from '@/utils/formatting/text';
@@ -28,7 +29,11 @@ function ReadersLine({ names }: { names: string[] }): ReactElement {
   return (
     <View className="flex-row items-center justify-center gap-1.5 px-5 pb-3">
       <Icon name="lock-closed" color="muted" size={12} />
-      <Text variant="caption" className="shrink text-center">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="shrink text-center"
+      >
         {names.length > 0
           ? t('messages.readers.named', { names: names.join(', ') })
           : t('messages.readers.office')}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,12 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { ConversationRow } from './ConversationRow';
 import { UnsentMessageList } from './UnsentMessageList';
 
-export function ConversationList({ onCompose }: { onCompose: () => void }): ReactElement {
+interface ConversationListProps {
+  header: ReactNode;
+  onCompose: () => void;
+}
+
+export function ConversationList({ header, onCompose }: ConversationListProps): ReactElement {
   const { t } = useTranslation();
   const { side } = useMessageScope();
   const { can } = usePermissions();
@@ -24,6 +29,7 @@ export function ConversationList({ onCompose }: { onCompose: () => void }): Reac
       ItemSeparatorComponent={null}
       ListHeaderComponent={
         <View className="gap-2">
+          {header}
           {/* The other members are asked on Home. */}
           {can('teachLessons') && <NotificationOptInCard />}
           <UnsentMessageList />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useMembership } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Conversation } from '@/services/api/generated';
@@ -20,6 +21,7 @@ import { UnreadBadge } from '../UnreadBadge';
 
 function MessagePreview({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { id: memberId } = useMembership();
   const { last_message: message, unread_count } = conversation;
   const status = getMessageStatus(message, conversation);
@@ -40,7 +42,11 @@ function MessagePreview({ conversation }: { conversation: Conversation }): React
 
   const color = unread_count > 0 ? 'foreground' : 'muted';
   return (
-    <Text variant="secondary" color={isFailureStatus(status) ? 'danger' : color} numberOfLines={1}>
+    <Text
+      variant="secondary"
+      color={isFailureStatus(status) ? 'danger' : color}
+      numberOfLines={isNarrow ? 2 : 1}
+    >
       {describeMessage()}
     </Text>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -20,6 +20,9 @@ import { MessagePupilSheet } from './MessagePupilSheet';
 import { SmsUsageCard } from './SmsUsageCard';
 import { AnnouncementList } from '../announcements/AnnouncementList';
 
+/** On a shorter window, a fixed SMS card would leave no room for the list. */
+const MIN_FIXED_CARD_HEIGHT = 700;
+
 interface MessageInboxProps {
   /** TabScreen or StackScreen. */
   Layout: ComponentType<ScreenLayoutProps>;
@@ -36,6 +39,9 @@ export function MessageInbox({ Layout }: MessageInboxProps): ReactElement {
     announcementCount > 0 && messageCount === 0 ? 'announcements' : 'conversations',
   );
   const [isPickingPupil, setIsPickingPupil] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const isCardFixed = height / fontScale >= MIN_FIXED_CARD_HEIGHT;
+  const smsCard = can('viewSmsUsage') && <SmsUsageCard />;
 
   function openNewMessage(pupilId: string): void {
     navigation.navigate('NewMessage', { pupilId });
@@ -60,7 +66,7 @@ export function MessageInbox({ Layout }: MessageInboxProps): ReactElement {
       }
     >
       <View className="gap-3 px-5 pb-3">
-        {can('viewSmsUsage') && <SmsUsageCard />}
+        {isCardFixed && smsCard}
         <SegmentedTabs
           options={[
             { value: 'conversations', label: t(`messages.tabs.${side}`), hasDot: messageCount > 0 },
@@ -76,7 +82,7 @@ export function MessageInbox({ Layout }: MessageInboxProps): ReactElement {
       </View>
       <View className="flex-1 overflow-hidden">
         {tab === 'conversations' ? (
-          <ConversationList onCompose={startMessage} />
+          <ConversationList header={!isCardFixed && smsCard} onCompose={startMessage} />
         ) : (
           <AnnouncementList />
         )}

@@ -11,6 +11,7 @@ import {
   Chip,
   Divider,
   EmptyState,
+  IconButton,
   Metric,
   NoSearchResults,
   Notice,
@@ -21,6 +22,7 @@ import {
 } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import type { ClassWithPupils } from '@/hooks/pupils/classes/useClassWithPupils';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
 import { getRateColor } from '@/utils/domain/reports';
@@ -80,6 +82,7 @@ export function ClassPupilList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canAddPupils, canManage } = useClassPermissions(classGroup);
+  const isNarrow = useIsNarrowLayout();
   const [search, setSearch] = useState('');
   const [isRiskFiltered, setIsRiskFiltered] = useState(false);
 
@@ -117,7 +120,8 @@ export function ClassPupilList({
             onChange={setSearch}
             className="flex-1"
           />
-          {canAddPupils && (
+          {canAddPupils && isNarrow && <IconButton {...addAction} />}
+          {canAddPupils && !isNarrow && (
             <Button
               {...addAction}
               isCompact

@@ -7,6 +7,7 @@ import { Icon, type IconName, Text, Touchable } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { ClassGroup } from '@/services/api/generated';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 import { LessonPickerSheet } from './LessonPickerSheet';
 
@@ -21,10 +22,16 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactElement {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="flex-1 items-center gap-1 rounded-row border border-outline bg-card px-1.5 py-3"
+      className="flex-1 items-center gap-1 rounded-row border border-outline bg-card px-1 py-3"
     >
       <Icon name={icon} color="accent" size={22} />
-      <Text variant="secondary" weight="semibold" color="foreground" className="text-center">
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color="foreground"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="text-center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -79,7 +79,17 @@ function TargetClassSheet({
   const { t } = useTranslation();
   const { name, level, year } = classGroup;
   return (
-    <Sheet title={t('classes.newYear.confirmTitle', { name })} onClose={onClose}>
+    <Sheet
+      title={t('classes.newYear.confirmTitle', { name })}
+      footer={
+        <Button
+          label={t('classes.newYear.confirm')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+      onClose={onClose}
+    >
       <OutcomeCounts counts={counts} />
       {counts.promotion > 0 && (
         <NextYearClassField
@@ -97,11 +107,6 @@ function TargetClassSheet({
       )}
       <MidTermNotice />
       <Text variant="secondary">{t('classes.newYear.confirmMessage')}</Text>
-      <Button
-        label={t('classes.newYear.confirm')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
     </Sheet>
   );
 }
@@ -145,7 +150,7 @@ export function PromotionEditor({ classGroup, enrolledPupils }: ClassWithPupils)
           <ListRow
             title={formatRegisterName(item.pupil)}
             leading={<Avatar name={formatRegisterName(item.pupil)} />}
-            trailing={
+            badge={
               <Badge
                 label={t(`classes.newYear.outcomes.${item.outcome}`)}
                 tone={OUTCOME_TONES[item.outcome]}

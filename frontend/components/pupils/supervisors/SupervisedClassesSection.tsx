@@ -58,13 +58,13 @@ export function SupervisedClassesSection({
           title={name}
           subtitle={describeRolls(lessons)}
           leading={<IconCircle name="checkmark-done" />}
-          trailing={
-            missingCount > 0 ? (
+          badge={
+            missingCount > 0 && (
               <Badge
                 tone="warning"
                 label={t('supervisors.home.missingCount', { count: missingCount })}
               />
-            ) : undefined
+            )
           }
           onPress={() => navigation.navigate('ClassRolls', { classId: id, date })}
         />

@@ -3,12 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-
-// Columns have a fixed width, which limits how far their text can grow.
-const CELL_FONT_SCALE = 1.2;
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 function getCellClasses(isNarrow = false): string {
-  return clsx('items-end', isNarrow ? 'w-[60px]' : 'w-[76px]');
+  return clsx('items-end', isNarrow ? 'w-[60px]' : 'w-20');
 }
 
 interface TableHeaderProps {
@@ -19,14 +18,16 @@ interface TableHeaderProps {
 }
 
 export function TableHeader({ title, columns, isNarrow }: TableHeaderProps): ReactElement {
+  // In a narrow layout, a row's title is above its cells.
+  const showsTitle = !useIsNarrowLayout();
   return (
     <View aria-hidden className="flex-row px-3 pb-1">
       <Text variant="caption" className="flex-1">
-        {title}
+        {showsTitle && title}
       </Text>
       {columns.map((column) => (
         <View key={column} className={getCellClasses(isNarrow)}>
-          <Text variant="caption" maxFontSizeMultiplier={CELL_FONT_SCALE}>
+          <Text variant="caption" maxFontSizeMultiplier={isNarrow ? 1 : COMPACT_FONT_SCALE}>
             {column}
           </Text>
         </View>
@@ -67,7 +68,7 @@ export function TableRow({
     <>
       <View className={isTitleWrapped ? 'flex-1' : 'max-w-full'}>
         <View className="flex-row items-center gap-0.5">
-          <Text weight="semibold" className="shrink">
+          <Text weight="semibold" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="shrink">
             {title}
           </Text>
           {onPress && <Icon name="chevron-forward" color="muted" size={13} />}
@@ -103,13 +104,13 @@ export function TableCell({ value, caption, isNarrow, isFlagged }: TableCellProp
         <Text
           color={isFlagged ? 'danger' : 'foreground'}
           weight={isFlagged ? 'semibold' : 'regular'}
-          maxFontSizeMultiplier={CELL_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {value}
         </Text>
       </View>
       {caption ? (
-        <Text variant="caption" maxFontSizeMultiplier={CELL_FONT_SCALE} className="text-right">
+        <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="text-right">
           {caption}
         </Text>
       ) : null}

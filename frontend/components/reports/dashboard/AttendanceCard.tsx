@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { RateGauge } from '@/components/charts/RateGauge';
 import { Badge, Button, Card, Legend, Text, Touchable } from '@/components/ui';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Dashboard, School } from '@/services/api/generated';
 import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
@@ -37,6 +39,7 @@ interface AttendanceCardProps {
 export function AttendanceCard({ school, dashboard }: AttendanceCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const title = formatAttendanceTitle(dashboard.date, useSchoolToday(school.id));
   const { attendance_rate, date, last_roll_date } = dashboard;
   const closure = findCalendarPeriod(useCalendar(school.id).data?.closures ?? [], date);
@@ -47,13 +50,13 @@ export function AttendanceCard({ school, dashboard }: AttendanceCardProps): Reac
 
   return (
     <Card outline="primary">
-      <View className="-mt-3 min-h-12 flex-row items-center justify-between gap-2">
+      <View className={clsx('items-center', !isNarrow && '-mt-3 flex-row justify-between gap-2')}>
         <Text variant="section" role="heading" className="shrink">
           {title}
         </Text>
         <Touchable
           accessibilityHint={t('dashboard.openMissingRolls')}
-          className="min-h-12 max-w-[55%] justify-center"
+          className={clsx('min-h-12 justify-center', !isNarrow && 'max-w-[55%]')}
           onPress={() => navigation.navigate('MissingRolls', { schoolId: school.id })}
         >
           <RollCountBadge

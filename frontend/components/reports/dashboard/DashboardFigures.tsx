@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,9 @@ import {
   type Tone,
   Touchable,
 } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Dashboard, School } from '@/services/api/generated';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 import { formatGap, formatNumber } from '@/utils/formatting/numbers';
 
 import { AttendanceCard } from './AttendanceCard';
@@ -26,17 +29,21 @@ interface FigureCardProps {
 }
 
 function FigureCard({ icon, tone, value, label, onPress }: FigureCardProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
-      className="flex-1 rounded-row border border-outline bg-card p-3"
+      className={clsx(
+        'flex-1 rounded-row border border-outline bg-card py-3',
+        isNarrow ? 'px-2' : 'px-3',
+      )}
       onPress={onPress}
     >
       <IconCircle name={icon} tone={tone} size={32} />
       <Text variant="metric" numberOfLines={1} adjustsFontSizeToFit className="mt-1.5">
         {value}
       </Text>
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -7,7 +7,9 @@ import {
   formatDayLabel,
 } from '@/components/reports/history/dayStatus';
 import { IconCircle, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { PupilDay } from '@/services/api/generated';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 import { getWeekday, listSchoolWeekDates } from '@/utils/domain/dates';
 import { formatWeekday } from '@/utils/formatting/dates';
 
@@ -17,6 +19,7 @@ interface ChildWeekStripProps {
 }
 
 export function ChildWeekStrip({ startDate, days }: ChildWeekStripProps): ReactElement {
+  const size = useIsNarrowLayout() ? 34 : 40;
   return (
     <View className="flex-row justify-between">
       {listSchoolWeekDates(startDate).map((date) => {
@@ -29,11 +32,16 @@ export function ChildWeekStrip({ startDate, days }: ChildWeekStripProps): ReactE
             aria-label={formatDayLabel(date, status)}
             className="items-center gap-1"
           >
-            <Text variant="caption">{formatWeekday(getWeekday(date), 'short')}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {formatWeekday(getWeekday(date), 'short')}
+            </Text>
             {status === 'unrecorded' ? (
-              <View className="size-10 rounded-full border border-dashed border-muted/40" />
+              <View
+                className="rounded-full border border-dashed border-muted/40"
+                style={{ width: size, height: size }}
+              />
             ) : (
-              <IconCircle {...DAY_STATUS_ICONS[status]} />
+              <IconCircle {...DAY_STATUS_ICONS[status]} size={size} />
             )}
           </View>
         );

@@ -130,7 +130,7 @@ export function MissingRollsByTeacher({
             isOutlined
             title={name}
             leading={<Avatar name={name} />}
-            trailing={<Badge tone="warning" label={countLabel} />}
+            badge={<Badge tone="warning" label={countLabel} />}
             onPress={() => onSelectTeacher(teacher)}
           />
         );

@@ -93,7 +93,7 @@ export const pupils: typeof english.pupils = {
     description: 'Abandon, transfert ou fin d’études',
     reason: 'Motif',
     date: 'Date du départ',
-    hint: 'Dès ce jour, l’élève ne figure plus dans les appels. Ses alertes sont résolues et son historique est conservé.',
+    hint: 'Dès ce jour, l’élève ne figure plus dans les appels. Ses alertes sont clôturées et son historique est conservé.',
     submit: 'Enregistrer le départ',
     done: 'Départ enregistré : {{name}}',
   },

@@ -34,10 +34,10 @@ export function RegisterSupervisorsScreen(): ReactElement {
             isOutlined
             title={name}
             subtitle={supervisors.map(({ display_name }) => display_name).join(', ') || undefined}
-            trailing={
-              supervisors.length === 0 ? (
+            badge={
+              supervisors.length === 0 && (
                 <Badge tone="warning" label={t('registers.noSupervisor')} />
-              ) : undefined
+              )
             }
             onPress={() => setSelectedId(id)}
           />
