@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,19 +16,11 @@ import type { Pupil } from '@/services/api/generated';
 import { DeletePupilSheet } from './DeletePupilSheet';
 import { PupilFields } from './PupilFields';
 
-interface EditCallbacks {
-  onSaved: () => void;
-  onDeleted: () => void;
-}
-
-function LoadedPupilForm({
-  pupil,
-  onSaved,
-  onDeleted,
-}: EditCallbacks & { pupil: Pupil }): ReactElement {
+function LoadedPupilForm({ pupil }: { pupil: Pupil }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = usePupilForm({ classId: pupil.class_id, pupil, onSaved });
+  const form = usePupilForm({ classId: pupil.class_id, pupil, onSaved: navigation.goBack });
   return (
     <FormScreen
       title={t('pupils.form.editTitle')}
@@ -47,20 +40,19 @@ function LoadedPupilForm({
         <DeletePupilSheet
           pupil={pupil}
           onClose={() => setIsDeleting(false)}
-          onDeleted={onDeleted}
+
+          // Also closes the deleted pupil's detail screen.
+          onDeleted={() => navigation.dispatch(StackActions.pop(2))}
         />
       )}
     </FormScreen>
   );
 }
 
-export function EditPupilForm({
-  pupilId,
-  ...callbacks
-}: EditCallbacks & { pupilId: string }): ReactElement {
+export function EditPupilForm({ pupilId }: { pupilId: string }): ReactElement {
   const { t } = useTranslation();
   const query = usePupil(pupilId);
-  if (query.data) return <LoadedPupilForm pupil={query.data} {...callbacks} />;
+  if (query.data) return <LoadedPupilForm pupil={query.data} />;
   return (
     <StackScreen title={t('pupils.form.editTitle')}>
       <QueryBoundary query={query} skeleton={<SkeletonFields fieldCount={6} />} />

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MonthStepper } from '@/components/reports/MonthStepper';
 import { QueryBoundary, SkeletonRows } from '@/components/ui';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { getDistrictReturnOptions } from '@/services/api/generated';
@@ -10,7 +11,6 @@ import { buildMonthlyReturnDocument } from '@/utils/documents/monthlyReturnDocum
 import { addDays, getMonthStart } from '@/utils/domain/dates';
 
 import { DocumentActions } from './DocumentActions';
-import { MonthStepper } from './MonthStepper';
 
 /** A month's return is usually made in the first days of the next. */
 const REPORTING_DELAY_DAYS = 14;
@@ -27,7 +27,6 @@ export function MonthlyReturnActions({
 }: MonthlyReturnActionsProps): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
-  const currentMonth = getMonthStart(today);
   const dueDate = addDays(today, -REPORTING_DELAY_DAYS);
   const [month, setMonth] = useState(getMonthStart(initialDate ?? dueDate));
   const query = useQuery(getDistrictReturnOptions({ query: { period: 'month', date: month } }));
@@ -36,8 +35,8 @@ export function MonthlyReturnActions({
     <>
       <MonthStepper
         month={month}
-        currentMonth={currentMonth}
-        report={query.data}
+        hasPreviousMonth={query.data?.previous_date !== null}
+        maximumDate={today}
         onChange={setMonth}
       />
       <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={3} />}>

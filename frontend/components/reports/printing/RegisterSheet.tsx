@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MonthStepper } from '@/components/reports/MonthStepper';
 import { QueryBoundary, SegmentedTabs, Sheet, SkeletonRows, Text } from '@/components/ui';
 import { useClassPermissions } from '@/hooks/pupils/classes/useClassPermissions';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -20,7 +21,6 @@ import { getMonthStart } from '@/utils/domain/dates';
 import { listEnrollmentsOn } from '@/utils/domain/groups';
 
 import { DocumentActions } from './DocumentActions';
-import { MonthStepper } from './MonthStepper';
 
 const REGISTER_KINDS = ['monthly', 'blank'] as const;
 
@@ -32,8 +32,8 @@ interface RegisterSheetProps {
 function MonthlyRegisterActions({ classGroup, onClose }: RegisterSheetProps): ReactElement {
   const { id: classId, school_id: schoolId, name } = classGroup;
   const school = useSchool(schoolId);
-  const currentMonth = getMonthStart(useSchoolToday(schoolId));
-  const [month, setMonth] = useState(currentMonth);
+  const today = useSchoolToday(schoolId);
+  const [month, setMonth] = useState(getMonthStart(today));
   const query = useQuery(
     getClassRegisterOptions({
       path: { class_id: classId },
@@ -46,8 +46,8 @@ function MonthlyRegisterActions({ classGroup, onClose }: RegisterSheetProps): Re
     <>
       <MonthStepper
         month={month}
-        currentMonth={currentMonth}
-        report={query.data}
+        hasPreviousMonth={query.data?.previous_date !== null}
+        maximumDate={today}
         onChange={setMonth}
       />
       <QueryBoundary isInline query={query} skeleton={<SkeletonRows rowCount={4} />}>

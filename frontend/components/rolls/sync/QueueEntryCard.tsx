@@ -4,18 +4,19 @@ import { View } from 'react-native';
 
 import { Card, Icon, Text } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/rolls/sync/useQueueEntries';
+import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { formatLessonTime, formatLessonTitle, formatStatusCounts } from '@/utils/formatting/rolls';
 
 import { explainSubmission, SubmissionBadge } from './SubmissionStates';
 
 interface QueueEntryCardProps {
   entry: QueueEntry;
-  today: string;
   onPress: () => void;
 }
 
-export function QueueEntryCard({ entry, today, onPress }: QueueEntryCardProps): ReactElement {
+export function QueueEntryCard({ entry, onPress }: QueueEntryCardProps): ReactElement {
   const { t } = useTranslation();
+  const today = useSchoolToday();
   const isDraft = entry.state === 'draft';
   return (
     <Card

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,19 +24,17 @@ import { formatLessonTime, formatLessonTitle } from '@/utils/formatting/rolls';
 
 interface QueueEntrySheetProps {
   entry: QueueEntry;
-  onOpenRoll: (lesson: Lesson) => void;
   onClose: () => void;
 }
 
-export function QueueEntrySheet({
-  entry,
-  onOpenRoll,
-  onClose,
-}: QueueEntrySheetProps): ReactElement {
+export function QueueEntrySheet({ entry, onClose }: QueueEntrySheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useSchoolToday();
   const { data: schedule } = useTeacherSchedule();
   const versions = useRollVersions(entry.slot);
+  const openRoll = ({ slot, date }: Lesson): void =>
+    navigation.navigate('TakeRoll', { slotId: slot.id, date });
   const actions: SheetAction[] = [];
 
   function addAction(action: Omit<SheetAction, 'onPress'>, run: () => Promise<void>): void {
@@ -50,7 +49,7 @@ export function QueueEntrySheet({
 
   const canOpenRoll = usePermissions(entry.slot.school_id).can('takeRoll');
   if (canOpenRoll) {
-    actions.push({ icon: 'list', label: t('sync.openRoll'), onPress: () => onOpenRoll(entry) });
+    actions.push({ icon: 'list', label: t('sync.openRoll'), onPress: () => openRoll(entry) });
   }
   if (entry.state === 'refused') {
     addAction({ icon: 'refresh', label: t('sync.resend') }, async () => {
@@ -68,7 +67,7 @@ export function QueueEntrySheet({
         const marks = Object.entries(entry.statuses).filter(([, status]) => status !== 'present');
         await saveDraft({ ...successor, statuses: Object.fromEntries(marks) });
         if (entry.state === 'draft') await deleteDraft(entry);
-        onOpenRoll(successor);
+        openRoll(successor);
       });
     }
     const label = t('common.delete');

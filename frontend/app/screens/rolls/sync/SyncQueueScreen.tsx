@@ -1,23 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ScreenProps } from '@/app/navigation/stack';
 import { QueueEntryCard } from '@/components/rolls/sync/QueueEntryCard';
 import { QueueEntrySheet } from '@/components/rolls/sync/QueueEntrySheet';
 import { QueueFooter } from '@/components/rolls/sync/QueueFooter';
 import { CompletedState, ScreenList, StackScreen } from '@/components/ui';
 import { useLastSyncLabel } from '@/hooks/rolls/sync/useLastSyncLabel';
 import { type QueueEntry, useQueueEntries } from '@/hooks/rolls/sync/useQueueEntries';
-import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { getLessonKey } from '@/utils/domain/rolls';
 
 function getEntryKey(entry: QueueEntry): string {
   return entry.state === 'draft' ? getLessonKey(entry) : entry.clientId;
 }
 
-export function SyncQueueScreen({ navigation }: ScreenProps<'SyncQueue'>): ReactElement {
+export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const today = useSchoolToday();
   const lastSyncLabel = useLastSyncLabel();
   const entries = useQueueEntries();
   const [selectedKey, setSelectedKey] = useState<string>();
@@ -29,11 +26,7 @@ export function SyncQueueScreen({ navigation }: ScreenProps<'SyncQueue'>): React
         data={entries}
         keyExtractor={getEntryKey}
         renderItem={({ item }) => (
-          <QueueEntryCard
-            entry={item}
-            today={today}
-            onPress={() => setSelectedKey(getEntryKey(item))}
-          />
+          <QueueEntryCard entry={item} onPress={() => setSelectedKey(getEntryKey(item))} />
         )}
         ListEmptyComponent={
           <CompletedState
@@ -45,13 +38,7 @@ export function SyncQueueScreen({ navigation }: ScreenProps<'SyncQueue'>): React
       />
       <QueueFooter />
       {selectedEntry && (
-        <QueueEntrySheet
-          entry={selectedEntry}
-          onOpenRoll={({ slot, date }) =>
-            navigation.navigate('TakeRoll', { slotId: slot.id, date })
-          }
-          onClose={() => setSelectedKey(undefined)}
-        />
+        <QueueEntrySheet entry={selectedEntry} onClose={() => setSelectedKey(undefined)} />
       )}
     </StackScreen>
   );

@@ -9,31 +9,28 @@ import { capitalizeText } from '@/utils/formatting/text';
 interface MonthStepperProps {
   /** Each month is given by its first date. */
   month: string;
-  currentMonth: string;
-  /** The month's report, once it has loaded. */
-  report: { previous_date: string | null } | undefined;
+  hasPreviousMonth: boolean;
+  /** A date in the last month to offer. */
+  maximumDate: string;
   onChange: (month: string) => void;
 }
 
 export function MonthStepper({
   month,
-  currentMonth,
-  report,
+  hasPreviousMonth,
+  maximumDate,
   onChange,
 }: MonthStepperProps): ReactElement {
   const { t } = useTranslation();
+  const previousMonth = hasPreviousMonth ? addMonths(month, -1) : null;
+  const nextMonth = month < getMonthStart(maximumDate) ? addMonths(month, 1) : null;
+
   return (
     <Stepper
       label={capitalizeText(formatDate(month, 'month'))}
-      previous={{
-        label: t('analysis.previous.month'),
-        value: report ? report.previous_date : addMonths(month, -1),
-      }}
-      next={{
-        label: t('analysis.next.month'),
-        value: month < currentMonth ? addMonths(month, 1) : null,
-      }}
-      onChange={(date) => onChange(getMonthStart(date))}
+      previous={{ label: t('analysis.previous.month'), value: previousMonth }}
+      next={{ label: t('analysis.next.month'), value: nextMonth }}
+      onChange={onChange}
     />
   );
 }
