@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MessagesButton } from '@/components/messages/MessagesButton';
 import { NotificationOptInCard } from '@/components/notifications/NotificationOptInCard';
-import { AbsentTodayRow } from '@/components/reports/absences/AbsentTodayRow';
+import { AbsentTodayRow } from '@/components/reports/dashboard/AbsentTodayRow';
 import {
   DashboardFigures,
   DashboardSkeleton,

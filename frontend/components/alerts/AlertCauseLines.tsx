@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { AlertGroup } from '@/utils/domain/alerts';
 import {
-  type AlertGroup,
   describeAlertCause,
   describeCurrentAttendance,
   formatDayCount,
-} from '@/utils/domain/alerts';
+} from '@/utils/formatting/alerts';
 
 import { ReasonLine } from './ReasonLine';
 

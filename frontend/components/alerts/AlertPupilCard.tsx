@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Metric, MetricRow } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { AlertDetail } from '@/services/api/generated';
-import { formatDayCount } from '@/utils/domain/alerts';
+import { formatDayCount } from '@/utils/formatting/alerts';
 import { formatNumber, formatRate } from '@/utils/formatting/numbers';
 
 import { ParentContactButtons } from './ParentContactButtons';

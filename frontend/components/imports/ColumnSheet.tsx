@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, CheckRow, Sheet } from '@/components/ui';
 import type { ImportField, ImportTable } from '@/services/api/generated';
+import { setIncluded } from '@/utils/domain/lists';
 
 /** Fields that a file can spread over columns: a middle name, a second phone, a start and an end. */
 const MULTI_COLUMN_FIELDS: ImportField[] = [
@@ -34,7 +35,7 @@ export function ColumnSheet({ table, field, onSelect, onClose }: ColumnSheetProp
 
   function toggleHeader(header: string, isChecked: boolean): void {
     if (!isMultiple) submitHeaders([header]);
-    else setHeaders(isChecked ? [...headers, header] : headers.filter((other) => other !== header));
+    else setHeaders(setIncluded(headers, header, isChecked));
   }
 
   return (

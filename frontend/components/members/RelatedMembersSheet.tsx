@@ -20,6 +20,7 @@ import {
   type MemberRelation,
   type RelatedMember,
 } from '@/services/api/generated';
+import { setIncluded } from '@/utils/domain/lists';
 import { hasPermission } from '@/utils/domain/permissions';
 import {
   formatLinkedPupils,
@@ -76,10 +77,6 @@ export function RelatedMembersSheet({
   const candidates = query.data?.items.filter(isCandidate) ?? [];
   const includedIds = candidates.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
 
-  function setIncluded(id: string, isIncluded: boolean): void {
-    setExcludedIds((ids) => (isIncluded ? ids.filter((otherId) => otherId !== id) : [...ids, id]));
-  }
-
   function renderGroup(relation: MemberRelation): ReactElement | null {
     const members = candidates.filter((member) => member.relation === relation);
     if (members.length === 0) return null;
@@ -95,7 +92,9 @@ export function RelatedMembersSheet({
             {...describeMember(member)}
             leading={<IconCircle name={ROLE_ICONS[member.role]} />}
             value={includedIds.includes(member.id)}
-            onChange={(isIncluded) => setIncluded(member.id, isIncluded)}
+            onChange={(isIncluded) =>
+              setExcludedIds((ids) => setIncluded(ids, member.id, !isIncluded))
+            }
           />
         ))}
       </View>

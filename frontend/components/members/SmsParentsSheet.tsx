@@ -17,6 +17,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { i18n } from '@/i18n';
 import { createSmsParentsMutation, type SharedPhone } from '@/services/api/generated';
 import { showToast } from '@/stores/toastStore';
+import { setIncluded } from '@/utils/domain/lists';
 import { formatPhone } from '@/utils/domain/phones';
 import { formatLinkedPupils } from '@/utils/formatting/members';
 import { joinDetails } from '@/utils/formatting/text';
@@ -49,12 +50,6 @@ export function SmsParentsSheet({
       onClose();
     },
   });
-
-  function setPhoneConfirmed(phone: string, isConfirmed: boolean): void {
-    setConfirmedPhones((phones) =>
-      isConfirmed ? [...phones, phone] : phones.filter((item) => item !== phone),
-    );
-  }
 
   return (
     <Sheet
@@ -95,7 +90,11 @@ export function SmsParentsSheet({
                       title={formatPhone(group.phone)}
                       subtitle={describeSharedPhone(group)}
                       value={confirmedPhones.includes(group.phone)}
-                      onChange={(isConfirmed) => setPhoneConfirmed(group.phone, isConfirmed)}
+                      onChange={(isConfirmed) =>
+                        setConfirmedPhones((phones) =>
+                          setIncluded(phones, group.phone, isConfirmed),
+                        )
+                      }
                     />
                   ))}
                 </RowGroup>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, CheckRow, DateTimePicker, IconButton, Sheet, Text } from '@/components/ui';
+import { Button, CheckRow, DateTimePicker, Sheet, SheetButton, Text } from '@/components/ui';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useRollVersions } from '@/hooks/timetable/useRollVersions';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -92,15 +92,12 @@ function RollDatePicker({
 
 export function RollDateButton(props: RollDateButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+
   return (
-    <>
-      <IconButton
-        icon="calendar-outline"
-        label={t('rolls.changeDate')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <RollDatePicker {...props} onClose={() => setIsOpen(false)} />}
-    </>
+    <SheetButton
+      icon="calendar-outline"
+      label={t('rolls.changeDate')}
+      renderSheet={(onClose) => <RollDatePicker {...props} onClose={onClose} />}
+    />
   );
 }

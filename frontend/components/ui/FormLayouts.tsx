@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,14 +31,12 @@ function SubmitButton({ form, submitLabel }: FormProps): ReactElement {
 interface FormScreenProps extends ScreenLayoutProps, FormProps {
   /** False lets the user leave without confirming that the input is discarded. */
   confirmsDiscard?: boolean;
-  secondaryAction?: ReactNode;
 }
 
 export function FormScreen({
   form,
   submitLabel,
   confirmsDiscard = true,
-  secondaryAction,
   children,
   ...screenProps
 }: FormScreenProps): ReactElement {
@@ -51,7 +49,6 @@ export function FormScreen({
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter>
           <SubmitButton form={form} submitLabel={submitLabel} />
-          {secondaryAction}
         </ScreenFooter>
       </KeyboardStickyView>
     </StackScreen>

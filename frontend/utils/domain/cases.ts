@@ -11,12 +11,11 @@ import type {
   School,
   Withdrawal,
 } from '@/services/api/generated';
+import { formatDayCount } from '@/utils/formatting/alerts';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatLeave } from '@/utils/formatting/leave';
 import { formatNumber, formatPercentage, formatRate } from '@/utils/formatting/numbers';
 import { joinDetails } from '@/utils/formatting/text';
-
-import { formatDayCount } from './alerts';
 
 type Reason = FollowUpPriority['reasons'][number];
 

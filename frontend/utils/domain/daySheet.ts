@@ -8,7 +8,7 @@ import { listPresentPupilIds, type RollPupil } from './rollPupils';
 import type { Lesson } from './rolls';
 import { getLessonTiming } from './teacherSchedule';
 
-export interface SheetRoll {
+interface SheetRoll {
   lesson: Lesson;
   roll: EditableRoll;
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, CheckRow, PickerField, Sheet } from '@/components/ui';
+import { useClasses } from '@/hooks/pupils/classes/useClasses';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useSchool } from '@/hooks/useMembership';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { getClassListOptions } from '@/services/queries/pupils';
+import { setIncluded } from '@/utils/domain/lists';
 
 interface ClassesFieldProps extends FieldBinding<string[] | null> {
   label: string;
@@ -24,16 +24,14 @@ export function ClassesField({
 }: ClassesFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { data: classes = [] } = useScreenQuery(getClassListOptions(useSchool().id));
+  const { data: classes = [] } = useClasses(useSchool().id);
   const selectedIds = value ?? [];
   const selectedNames = classes
     .filter(({ id }) => selectedIds.includes(id))
     .map(({ name }) => name);
 
   function setSelected(classId: string, isSelected: boolean): void {
-    const classIds = isSelected
-      ? [...selectedIds, classId]
-      : selectedIds.filter((id) => id !== classId);
+    const classIds = setIncluded(selectedIds, classId, isSelected);
     onChange(classIds.length > 0 ? classIds : null);
   }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AbsentTodayRow } from '@/components/reports/absences/AbsentTodayRow';
+import { AbsentTodayRow } from '@/components/reports/dashboard/AbsentTodayRow';
 import { Badge, IconCircle, ListRow, SectionHeader } from '@/components/ui';
 import { useExcuses } from '@/hooks/excuses/useExcuses';
 import { useSupervisedClasses } from '@/hooks/pupils/supervisors/useSupervisedClasses';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { AbsentPupilList } from '@/components/reports/absences/AbsentPupilList';
+import { AbsentPupilList } from '@/components/reports/dashboard/AbsentPupilList';
 import { QueryBoundary, SkeletonCards, StackScreen } from '@/components/ui';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
