@@ -1,18 +1,27 @@
-const UNTRANSPILED_PACKAGES = [
+/** Packages that need Babel: for Flow, Expo's inlined constants or the worklets that they declare. */
+const BABEL_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   'expo',
   '@expo',
-  '@react-navigation',
-  'standard-navigation',
-  '@shopify',
   '@gorhom',
   'nativewind',
   'victory-native',
-  'react-error-boundary',
-  'd3-',
-  'internmap',
 ];
+
+/** Code that needs only conversion to CommonJS, which Sucrase does many times faster. */
+const SUCRASE_PACKAGES = [
+  '@react-navigation',
+  '@shopify',
+  'd3-',
+  'expo/virtual/streams',
+  'internmap',
+  'react-error-boundary',
+  'react-native-(gesture-handler|paper|reanimated|screens|svg|worklets)',
+  'react-native/Libraries/Renderer/implementations',
+  'standard-navigation',
+];
+const SUCRASE_TRANSFORMER = '<rootDir>/tests/support/sucraseTransformer.js';
 
 /** Android runs every test. iOS repeats those of the code that differs by platform. */
 const TEST_PATTERNS = {
@@ -41,8 +50,14 @@ function buildProject(platform) {
       '\\.css$': '<rootDir>/tests/support/emptyModule.js',
       '^@/(.*)$': '<rootDir>/$1',
     },
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transform: {
+      [`node_modules/(${SUCRASE_PACKAGES.join('|')}).*\\.(js|tsx?)$`]: SUCRASE_TRANSFORMER,
+      'services/api/generated/.*\\.ts$': SUCRASE_TRANSFORMER,
+      '\\.mjs$': 'babel-jest',
+    },
+    transformIgnorePatterns: [
+      `node_modules/(?!${[...BABEL_PACKAGES, ...SUCRASE_PACKAGES].join('|')})`,
+    ],
   };
 }
 
@@ -50,5 +65,6 @@ function buildProject(platform) {
 module.exports = {
   projects: ['android', 'ios'].map(buildProject),
   globalSetup: '<rootDir>/tests/support/compileStyles.js',
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
