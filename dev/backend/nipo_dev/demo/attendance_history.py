@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, timedelta
 from random import Random
 from uuid import UUID
 
@@ -30,8 +30,26 @@ class AbsencePattern:
 
     initial_probability: float
     final_probability: float
-    # The pupil is also absent on every one of this many latest days.
-    final_absent_day_count: int = 0
+    # Replace the probabilities of the latest school days, oldest first.
+    latest_probabilities: tuple[float, ...] = ()
+
+
+def list_ended_lessons(generated: GeneratedSchool) -> dict[date, list[TimetableSlot]]:
+    """Return the slots that have ended on each school day of the term, oldest day first."""
+    now = get_now().astimezone(UTC)
+    term_start = generated.school.term_start
+    day_count = (now.date() - term_start).days + 1
+    days = (term_start + timedelta(days=index) for index in range(day_count))
+    slots_by_day = {
+        day: [
+            slot
+            for slot in generated.slots
+            if slot.weekday == day.isoweekday() and datetime.combine(day, slot.end, UTC) <= now
+        ]
+        for day in days
+        if not any(day in closure for closure in generated.closures)
+    }
+    return {day: slots for day, slots in slots_by_day.items() if slots}
 
 
 def simulate_attendance(
@@ -39,33 +57,31 @@ def simulate_attendance(
     patterns: Mapping[UUID, AbsencePattern],
     roll_probability: float,
     random: Random,
+    pending_lesson: tuple[date, TimetableSlot] | None = None,
 ) -> None:
-    now = get_now().astimezone(UTC)
-    school = generated.school
-    day_count = (now.date() - school.term_start).days + 1
-    for day_index in range(day_count):
-        day = school.term_start + timedelta(days=day_index)
+    """Each ended lesson gets a roll with roll_probability, except pending_lesson."""
+    slots_by_day = list_ended_lessons(generated)
+    for day_index, (day, ended_slots) in enumerate(slots_by_day.items()):
         slots = [
             slot
-            for slot in generated.slots
-            if slot.weekday == day.isoweekday()
-            and datetime.combine(day, slot.end, UTC) <= now
-            and random.random() < roll_probability
+            for slot in ended_slots
+            if random.random() < roll_probability and (day, slot) != pending_lesson
         ]
         absent_pupil_ids = {
             pupil_id
             for pupil_id, pattern in patterns.items()
-            if random.random() < _get_absence_probability(pattern, day_index, day_count)
+            if random.random() < _get_absence_probability(pattern, day_index, len(slots_by_day))
         }
         if slots:
-            with _freeze_clock(min(now, datetime.combine(day, time(12), UTC))):
+            first_end_time = min(slot.end for slot in slots)
+            with _freeze_clock(datetime.combine(day, first_end_time, UTC)):
                 _simulate_day(generated, slots, day, absent_pupil_ids, random)
                 _resolve_old_alerts(generated, patterns)
 
 
 def _get_absence_probability(pattern: AbsencePattern, day_index: int, day_count: int) -> float:
-    if day_count - day_index <= pattern.final_absent_day_count:
-        return 1
+    if day_count - day_index <= len(pattern.latest_probabilities):
+        return pattern.latest_probabilities[day_index - day_count]
     increase = pattern.final_probability - pattern.initial_probability
     return pattern.initial_probability + increase * (day_index / day_count) ** 2
 
@@ -119,7 +135,7 @@ def _resolve_old_alerts(
     declining_pupil_ids = [
         pupil_id
         for pupil_id, pattern in patterns.items()
-        if pattern.final_probability > pattern.initial_probability
+        if pattern.final_probability > pattern.initial_probability or pattern.latest_probabilities
     ]
     db.session.execute(
         update(Alert)

@@ -1,4 +1,4 @@
-"""The demo's conversations and its announcement. Call after mark_notifications_sent()."""
+"""The demo's conversations. Call after mark_notifications_sent()."""
 
 from datetime import timedelta
 
@@ -8,17 +8,8 @@ from nipo.database.session import db, insert_entity
 from nipo.features.notifications.conversations.services import append_message
 from nipo.features.notifications.kinds import KIND_DEFINITIONS
 from nipo.integrations.clock import get_now
-from nipo.models import (
-    Announcement,
-    AnnouncementRecipient,
-    Member,
-    Message,
-    Notification,
-    Pupil,
-    SmsUsage,
-)
+from nipo.models import Member, Message, Notification, Pupil, ReadMarker, SmsUsage
 from nipo.rules.enums import (
-    Audience,
     MessageSource,
     NotificationChannel,
     NotificationKind,
@@ -31,7 +22,7 @@ from nipo_dev.demo.school_generator import GeneratedSchool
 # The turns of each exchange that follows an alert, from the parent's first reply.
 _SMS_EXCHANGES = (
     [
-        "{first_name} est malade et revient lundi.",
+        "{first_name} a le paludisme et revient la semaine prochaine.",
         "Merci de nous avoir prévenus. Bon rétablissement !",
     ],
     [
@@ -69,7 +60,6 @@ def insert_conversations(generated: GeneratedSchool) -> None:
     for _, pupil, parent in latest_alerts.values():
         if parent.user_id:
             _insert_exchange(pupil, parent, generated.teachers[0], _TEACHER_EXCHANGE)
-            _insert_announcement(generated.admin, parent)
     _count_sms_usage(generated)
 
 
@@ -84,8 +74,6 @@ def _copy_alert(notification: Notification, pupil: Pupil, parent: Member) -> boo
         notification.created_at, get_now() - timedelta(hours=2)
     )
     notification.message_id = message.id
-    notification.phone = parent.phone
-    notification.report_status = ReportStatus.DELIVERED
     return True
 
 
@@ -103,6 +91,10 @@ def _insert_exchange(pupil: Pupil, parent: Member, staff_member: Member, texts: 
         message.created_at = conversation.last_message_at = get_now() - age
         if is_from_staff:
             _insert_delivered_sms(message, pupil, parent)
+            key = {"conversation_id": conversation.id, "member_id": staff_member.id}
+            insert_entity(
+                ReadMarker(**key, school_id=pupil.school_id, read_until=message.created_at)
+            )
 
 
 def _insert_delivered_sms(message: Message, pupil: Pupil, parent: Member) -> None:
@@ -118,29 +110,6 @@ def _insert_delivered_sms(message: Message, pupil: Pupil, parent: Member) -> Non
             phone=parent.phone,
             report_status=ReportStatus.DELIVERED,
             **dict.fromkeys(["created_at", "next_attempt_at", "sent_at"], message.created_at),
-        )
-    )
-
-
-def _insert_announcement(admin: Member, parent: Member) -> None:
-    announcement = insert_entity(
-        Announcement(
-            school_id=admin.school_id,
-            author_member_id=admin.id,
-            audience=Audience.PARENTS,
-            class_names=[],
-            body="Réunion des parents\nSamedi à 9 h, salle 4.",
-            is_app_only=True,
-            created_at=get_now() - timedelta(days=1),
-            recipient_count=1,
-            unreachable_count=0,
-            sms_recipient_count=0,
-            sms_segment_count=0,
-        )
-    )
-    insert_entity(
-        AnnouncementRecipient(
-            school_id=admin.school_id, announcement_id=announcement.id, member_id=parent.id
         )
     )
 

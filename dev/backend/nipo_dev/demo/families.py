@@ -1,7 +1,7 @@
 """The demo's parents, their messages and one pupil's follow-up."""
 
 from collections.abc import Iterable
-from datetime import timedelta
+from datetime import UTC, datetime, time, timedelta
 from random import Random
 
 from sqlalchemy import delete, select, update
@@ -18,8 +18,11 @@ from nipo.rules.enums import (
     NotificationChannel,
     NotificationKind,
     NotificationState,
+    ReportStatus,
     Role,
 )
+from nipo_dev.demo.attendance_history import list_ended_lessons
+from nipo_dev.demo.calendar import get_follow_up_date
 from nipo_dev.demo.names import FIRST_NAMES
 from nipo_dev.demo.school_generator import GeneratedSchool, insert_member
 
@@ -42,17 +45,20 @@ def insert_sms_parents(generated: GeneratedSchool, pupils: Iterable[Pupil], rand
 def mark_notifications_sent() -> None:
     """Record the simulated past's messages as delivered, so that the worker sends none."""
     db.session.execute(delete(Notification).filter_by(kind=NotificationKind.STAFF_SUMMARY))
+    recipient_phone = select(Member.phone).where(Member.id == Notification.recipient_member_id)
     db.session.execute(
         update(Notification).values(
             state=NotificationState.SENT,
             channel=NotificationChannel.SMS,
             attempt_count=1,
             sent_at=Notification.created_at,
+            phone=recipient_phone.scalar_subquery(),
+            report_status=ReportStatus.DELIVERED,
         )
     )
 
 
-def insert_follow_up(pupil: Pupil, admin: Member, parent: Member) -> None:
+def insert_follow_up(generated: GeneratedSchool, pupil: Pupil, parent: Member) -> None:
     """Add an admin's notes to the pupil's first open alert, and a parent's note to review."""
     alert = db.session.scalars(
         select(Alert)
@@ -61,13 +67,15 @@ def insert_follow_up(pupil: Pupil, admin: Member, parent: Member) -> None:
         .limit(1)
     ).one()
     now = get_now()
+    *_, first_excused_day, last_excused_day, _ = list_ended_lessons(generated)
     alert.state = AlertState.ACKNOWLEDGED
     alert.acknowledged_at = alert.created_at + timedelta(hours=2)
     note_key = {
         "school_id": pupil.school_id,
         "pupil_id": pupil.id,
         "alert_id": alert.id,
-        "author_member_id": admin.id,
+        "author_member_id": generated.admin.id,
+        "is_confidential": False,
     }
     call_note = PupilNote(
         **note_key,
@@ -78,16 +86,18 @@ def insert_follow_up(pupil: Pupil, admin: Member, parent: Member) -> None:
     )
     visit_note = PupilNote(
         **note_key,
-        created_at=now - timedelta(hours=20),
-        action=FollowUpAction.HOME_VISIT,
-        next_follow_up_date=now.date() + timedelta(days=1),
+        created_at=datetime.combine(last_excused_day, time(16, 30), UTC),
+        action=FollowUpAction.CALL,
+        text="Sa mère n’a pas pu venir au rendez-vous.",
+        next_action=FollowUpAction.HOME_VISIT,
+        next_follow_up_date=get_follow_up_date(1),
         is_step_pending=True,
     )
     excuse = Excuse(
         school_id=pupil.school_id,
         pupil_id=pupil.id,
-        start_date=now.date() - timedelta(days=2),
-        end_date=now.date() - timedelta(days=1),
+        start_date=first_excused_day,
+        end_date=last_excused_day,
         note=f"{pupil.first_name} a dû m’aider au marché.",
         author_member_id=parent.id,
         state=ExcuseState.PENDING,
@@ -113,6 +123,7 @@ def insert_call_notes(generated: GeneratedSchool, random: Random) -> None:
             created_at=alert.created_at + timedelta(hours=3),
             action=FollowUpAction.CALL,
             cause=random.choices(causes, weights=[5, 3, 2, 1])[0],
+            is_confidential=False,
         )
         for alert in alerts.all()
     )

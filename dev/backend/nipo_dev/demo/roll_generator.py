@@ -5,12 +5,12 @@ from collections.abc import Callable, Sequence
 from datetime import UTC, date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert
+from sqlalchemy import func, insert, literal, select
 
 from nipo.database.session import db
 from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
-from nipo.models import AttendanceRecord, Pupil, Roll, TimetableSlot
-from nipo.rules.enums import AttendanceStatus
+from nipo.models import AttendanceRecord, Pupil, Roll, RollChange, RollSubmission, TimetableSlot
+from nipo.rules.enums import AttendanceStatus, SubmissionOutcome
 from nipo.rules.periods import DateRange
 from nipo_dev.demo.school_generator import GeneratedSchool
 
@@ -26,9 +26,9 @@ def insert_rolls(
 ) -> set[UUID]:
     """Insert a roll on day for each slot, and return the pupils with an unexcused absence."""
     school_id = generated.school.id
-    pupils_by_class_id = defaultdict(list)
+    pupils_by_class_or_group_id = defaultdict(list, generated.pupils_by_group_id)
     for pupil in generated.pupils:
-        pupils_by_class_id[pupil.class_id].append(pupil)
+        pupils_by_class_or_group_id[pupil.class_id].append(pupil)
 
     rolls = []
     records = []
@@ -43,11 +43,11 @@ def insert_rolls(
         rolls.append({**lesson_key, "revision": 1})
         common_values = {
             **lesson_key,
-            "taken_by": slot.teacher_member_id,
+            "taken_by": generated.get_roll_author_id(slot),
             "client_id": uuid4(),
             "synced_at": datetime.combine(day, slot.end, UTC),
         }
-        for pupil in pupils_by_class_id[slot.class_id]:
+        for pupil in pupils_by_class_or_group_id[slot.group_id or slot.class_id]:
             status, excused = generate_status(pupil)
             records.append(
                 {**common_values, "pupil_id": pupil.id, "status": status, "excused": excused}
@@ -60,3 +60,31 @@ def insert_rolls(
     recount_rolls(school_id, [slot.id for slot in slots], day)
     recount_attendance_days([pupil.id for pupil in generated.pupils], DateRange(day, day))
     return absent_pupil_ids
+
+
+def insert_roll_history(school_id: UUID) -> None:
+    """Insert the submission and the changes that the server stores for each uploaded roll."""
+    record = AttendanceRecord
+    submission_values = {
+        "id": record.client_id.label("id"),
+        "school_id": record.school_id,
+        "client_id": record.client_id,
+        "slot_id": record.slot_id,
+        "date": record.date,
+        "author_member_id": record.taken_by,
+        "created_at": record.synced_at,
+        "record_count": func.count(),
+        "outcome": literal(SubmissionOutcome.APPLIED.value),
+        "revision": literal(1),
+    }
+    submissions = (
+        select(*submission_values.values())
+        .where(record.school_id == school_id)
+        .group_by(record.client_id)
+    )
+    changes = select(
+        record.school_id, record.client_id, record.class_id, record.pupil_id, record.status
+    ).where(record.school_id == school_id, record.status != AttendanceStatus.PRESENT)
+    change_columns = ["school_id", "submission_id", "class_id", "pupil_id", "status"]
+    db.session.execute(insert(RollSubmission).from_select(list(submission_values), submissions))
+    db.session.execute(insert(RollChange).from_select(change_columns, changes))

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import date, time, timedelta
 from itertools import product
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from nipo.database.session import db, insert_entity
 from nipo.features.pupils.classes.rules import build_class_sort_key
@@ -47,7 +47,14 @@ class GeneratedSchool:
     classes: list[ClassGroup] = field(default_factory=list)
     pupils: list[Pupil] = field(default_factory=list)
     teachers: list[Member] = field(default_factory=list)
+    # The slots that expect a roll.
     slots: list[TimetableSlot] = field(default_factory=list)
+    closures: list[DateRange] = field(default_factory=list)
+    pupils_by_group_id: dict[UUID, list[Pupil]] = field(default_factory=dict)
+    supervisor_ids_by_class_id: dict[UUID, UUID] = field(default_factory=dict)
+
+    def get_roll_author_id(self, slot: TimetableSlot) -> UUID:
+        return slot.teacher_member_id or self.supervisor_ids_by_class_id[slot.class_id]
 
 
 def generate_school(plan: SchoolPlan, term: DateRange, random: Random) -> GeneratedSchool:
@@ -94,7 +101,7 @@ def _insert_school(plan: SchoolPlan, term: DateRange) -> School:
     insert_entity(
         Term(
             school_id=school.id,
-            name="Trimestre 1",
+            name=f"Trimestre {_get_term_number(term)}",
             start_date=term.start_date,
             end_date=term.end_date,
         )
@@ -133,6 +140,13 @@ def _build_slots(
                 room=f"S{class_index + 1}",
                 created_date=generated.school.term_start,
             )
+
+
+def _get_term_number(term: DateRange) -> int:
+    middle_month = (term.start_date + (term.end_date - term.start_date) / 2).month
+    if middle_month >= 9:
+        return 1
+    return 2 if middle_month <= 3 else 3
 
 
 def _get_school_year(day: date) -> int:
