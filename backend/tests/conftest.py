@@ -33,6 +33,11 @@ def pytest_configure():
     gc.set_threshold(100_000)
 
 
+def pytest_collection_modifyitems(items):
+    """Start with the longest tests, so that no worker runs them alone at the end."""
+    items.sort(key=lambda item: item.path.parent.name != "production")
+
+
 def pytest_collection_finish():
     gc.freeze()
 

@@ -1,17 +1,11 @@
 """The production server and worker, as child processes on a database of their own."""
 
-import subprocess
 from contextlib import ExitStack, contextmanager
 
 import httpx
 
 from nipo.integrations.clock import read_system_clock
-from nipo_dev.processes import (
-    build_environment,
-    kill_process_group,
-    open_listener,
-    spawn_module,
-)
+from nipo_dev.processes import build_environment, open_listener
 from tests.support.forked_processes import fork_module, kill_forked_process
 from tests.support.snapshots import reset_app
 from tests.support.timeouts import TIMEOUT_SECONDS
@@ -40,22 +34,22 @@ class Deployment:
 
     def spawn_server(self, listener, **variables):
         """Start gunicorn on listener, and return its process without waiting."""
-        return self._fork_module(["gunicorn"], variables, listener)
+        return self._fork_module(["gunicorn"], variables, self.log_path, listener)
 
     def start_worker(self, *arguments, **variables):
-        return self._fork_module([*WORKER_COMMAND, *arguments], variables)
+        return self._fork_module([*WORKER_COMMAND, *arguments], variables, self.log_path)
 
     def run_command(self, *arguments, **variables):
-        """Run a module in a new interpreter, and return its exit status and output."""
-        environment = build_environment(self.settings) | variables
-        process = spawn_module(arguments, environment, subprocess.PIPE)
-        self._exit_stack.callback(kill_process_group, process)
-        output, _ = process.communicate(timeout=TIMEOUT_SECONDS)
-        return process.returncode, output
+        """Run a module, and return its exit status and output."""
+        output_path = self.settings.data_directory / "command.log"
+        output_path.write_text("")
+        process = self._fork_module(arguments, variables, output_path)
+        process.join(TIMEOUT_SECONDS)
+        return process.exitcode, output_path.read_text()
 
-    def _fork_module(self, arguments, variables, listener=None):
+    def _fork_module(self, arguments, variables, log_path, listener=None):
         environment = build_environment(self.settings) | variables
-        process = fork_module(arguments, environment, self.log_path, listener)
+        process = fork_module(arguments, environment, log_path, listener)
         self._exit_stack.callback(kill_forked_process, process)
         return process
 

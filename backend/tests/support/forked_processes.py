@@ -11,12 +11,15 @@ import signal
 import sys
 from contextlib import suppress
 
+from werkzeug.utils import find_modules
+
 from nipo_dev.processes import BACKEND_DIRECTORY
 
 _context = multiprocessing.get_context("forkserver")
 _context.set_forkserver_preload(
     [
         "nipo.app",
+        *find_modules("nipo.features", recursive=True),
         "nipo.gunicorn_config",
         "nipo.integrations.gateway.notifier",
         "celery.bin.celery",
@@ -52,7 +55,7 @@ def _run_module(arguments, environment, log_path, listener):
     with log_path.open("a") as log_file:
         for stream in (sys.stdout, sys.stderr):
             os.dup2(log_file.fileno(), stream.fileno())
-    sys.argv = list(arguments)
+    sys.argv = [str(argument) for argument in arguments]
     if listener:
         sys.argv += ["--bind", f"fd://{listener.detach()}"]
     runpy.run_module(arguments[0], run_name="__main__", alter_sys=True)
