@@ -9,7 +9,7 @@ from nipo.database.session import db, insert_entity
 from nipo.features.timetable.registers.services import sync_register_slots
 from nipo.models import Member, Pupil, PupilGroup, PupilGroupMember, TimetableSlot
 from nipo.rules.enums import AlertCountUnit, Role
-from nipo.rules.roll_modes import RegisterTimes, RollMode, RollModePeriod
+from nipo.rules.roll_modes import RegisterKind, RegisterTimes, RollMode, RollModePeriod
 from nipo_dev.demo.school_generator import GeneratedSchool, insert_member
 
 _TUTORING_PUPIL_COUNT = 12
@@ -84,8 +84,12 @@ def insert_daily_registers(generated: GeneratedSchool) -> None:
     school.roll_mode_periods = [RollModePeriod(RollMode.DAILY, register_times)]
     school.alert_count_unit = AlertCountUnit.DAY
     sync_register_slots(school, generated.classes)
-    generated.slots = []
-    for class_group in generated.classes:
-        for slot in db.session.scalars(select(TimetableSlot).filter_by(class_id=class_group.id)):
-            slot.created_date = school.term_start
-            generated.slots.append(slot)
+    statement = select(TimetableSlot).filter_by(
+        school_id=school.id, register_kind=RegisterKind.DAILY
+    )
+    generated.slots = list(db.session.scalars(statement))
+    # Ids are random, so only this order gives each class the same attendance at each seeding.
+    class_ids = [class_group.id for class_group in generated.classes]
+    generated.slots.sort(key=lambda slot: class_ids.index(slot.class_id))
+    for slot in generated.slots:
+        slot.created_date = school.term_start
