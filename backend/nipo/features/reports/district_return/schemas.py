@@ -26,7 +26,7 @@ class SchoolReturnResponse(ResponseModel):
     boys_rate: Rate | None
     chronically_absent: GenderTotalsResponse = Field(description="A subset of `enrolled`.")
     cases: DisclosedTotalsResponse = Field(
-        description="Pupils who had a case opened by absence on any day of the period."
+        description="Pupils with a case who, at an absence in the period, had missed 5 of 10 days."
     )
     dropouts: GenderTotalsResponse
     returned: GenderTotalsResponse = Field(description="Re-enrolled after a leave or a dropout.")

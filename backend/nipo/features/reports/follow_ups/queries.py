@@ -19,11 +19,17 @@ from sqlalchemy import (
     true,
     union_all,
 )
+from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
+from nipo.features.aggregates.recent_days.queries import (
+    build_today_parameters,
+    select_missed_day_count,
+)
+from nipo.features.alerts.absence_cases.rules import CASE_MISSED_DAY_COUNT
 from nipo.features.pupils.queries import PUPIL_COUNTS_BY_GENDER
 from nipo.features.reports.follow_ups.rules import LEAVING_OUTCOMES, MAX_FOLLOW_UP_DELAY
 from nipo.features.reports.pupil_totals.queries import count_pupils_by_school
@@ -33,8 +39,9 @@ from nipo.features.reports.schemas import (
     CauseTotalsResponse,
     DisclosedTotalsResponse,
 )
-from nipo.models import Case, Pupil, PupilNote
-from nipo.rules.enums import AbsenceCause, CaseOutcome, CaseTrigger, Gender
+from nipo.integrations.clock import get_today
+from nipo.models import AttendanceDay, Case, Pupil, PupilNote
+from nipo.rules.enums import AbsenceCause, CaseOutcome, Gender
 from nipo.rules.outcomes import MIN_DISCLOSED_PUPIL_COUNT, suppress_small_count
 
 # A case closed as corrected was opened by a wrong or later excused absence.
@@ -155,7 +162,7 @@ def _count_opened_cases(scope: ReportScope) -> dict[tuple[UUID, str, Gender], tu
 def count_absence_cases(
     caller: Caller, scopes: Collection[ReportScope]
 ) -> dict[UUID, DisclosedTotalsResponse]:
-    """Count by school the pupils who had a case opened by absence on any of the scopes' dates."""
+    """Count by school the pupils who have had a case, and its absences in the scopes' dates."""
     totals = count_pupils_by_school(map(_build_absence_case_condition, scopes))
     readable_ids = set(caller.list_school_ids(Permission.WORK_ON_CASES))
     return {
@@ -171,15 +178,17 @@ def count_absence_cases(
 
 
 def _build_absence_case_condition(scope: ReportScope) -> ColumnElement[bool]:
-    return Pupil.id.in_(
-        select(Case.pupil_id).where(
-            Case.school_id.in_(scope.school_ids),
-            Case.trigger == CaseTrigger.ABSENCE,
-            Case.opened_date <= scope.dates.end_date,
-            Case.closed_date.is_(None) | (Case.closed_date >= scope.dates.start_date),
-            _IS_COUNTED_CASE,
-        )
+    """The dates and the trigger of a case depend on what staff do, so the records decide."""
+    day = aliased(AttendanceDay)
+    missed_day_count = select_missed_day_count(AttendanceDay.date <= day.date)
+    absence_dates = (
+        select(day.date)
+        .where(day.pupil_id == Pupil.id, scope.build_date_condition(day.date))
+        .where(day.unexcused_count > 0, missed_day_count >= CASE_MISSED_DAY_COUNT)
+        .params(build_today_parameters(max(get_today(item.timezone) for item in scope.schools)))
     )
+    case_pupil_ids = select(Case.pupil_id).where(Case.school_id.in_(scope.school_ids))
+    return Pupil.id.in_(case_pupil_ids) & absence_dates.exists()
 
 
 def _sum_disclosed_counts(school_counts: Collection[int | None]) -> int | None:
