@@ -10,7 +10,11 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db, insert_entity
 from nipo.errors import ForbiddenError, InvalidInputError
-from nipo.features.aggregates.pupil_counts.services import has_stale_counts, refresh_school_counts
+from nipo.features.aggregates.pupil_counts.services import (
+    has_stale_counts,
+    refresh_period_counts,
+    refresh_school_counts,
+)
 from nipo.features.members.erasure.services import delete_user_without_members
 from nipo.features.schools.calendar.schemas import CalendarPeriodUpdate
 from nipo.features.schools.calendar.services import update_period
@@ -95,8 +99,10 @@ def update_school(caller: Caller, school_id: UUID, payload: SchoolUpdate) -> Sch
     )
     if "phone" in payload.model_fields_set:
         school.phone = validate_optional_phone(payload.phone, school.country, field="phone")
-    if has_stale_counts(school) or school.alert_window_days != previous_window_days:
+    if has_stale_counts(school):
         refresh_school_counts(school)
+    elif school.alert_window_days != previous_window_days:
+        refresh_period_counts(school)
     if payload.term_start or payload.term_end:
         _update_current_term(caller, school, payload)
     publish_change(school_id, Topic.SCHOOL, Permission.READ_SCHOOL)

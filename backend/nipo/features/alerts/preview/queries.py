@@ -1,15 +1,11 @@
 """How many pupils meet thresholds that the school has not saved."""
 
-from sqlalchemy import select
-
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
-from nipo.database.session import db
-from nipo.features.aggregates.pupil_counts.queries import count_attendance
+from nipo.features.aggregates.pupil_counts.queries import list_enrolled_pupil_counts
 from nipo.features.alerts.preview.schemas import AlertPreviewQuery, AlertPreviewResponse
 from nipo.features.alerts.rules import AlertThresholds, meets_alert_condition
 from nipo.integrations.clock import get_today
-from nipo.models import Pupil
 from nipo.rules.enums import AlertKind
 from nipo.rules.periods import get_window_range
 
@@ -17,12 +13,7 @@ from nipo.rules.periods import get_window_range
 def preview_alerts(caller: Caller, query: AlertPreviewQuery) -> AlertPreviewResponse:
     school = caller.require_member(query.school_id, Permission.MANAGE_SCHOOL).school
     today = get_today(school.timezone)
-    counts = count_attendance(
-        db.session.scalars(select(Pupil.id).filter_by(school_id=school.id, withdrawn=False)).all(),
-        term=school.term_dates,
-        window=get_window_range(today, query.alert_window_days or school.alert_window_days),
-        today=today,
-    )
+    window = get_window_range(today, query.alert_window_days or school.alert_window_days)
     thresholds = AlertThresholds(
         absence_count=query.alert_absences or school.alert_absences,
         rate_pct=query.risk_rate_pct or school.risk_rate_pct,
@@ -30,7 +21,7 @@ def preview_alerts(caller: Caller, query: AlertPreviewQuery) -> AlertPreviewResp
     )
     pupil_kinds = [
         {kind for kind in AlertKind if meets_alert_condition(kind, pupil_counts, thresholds)}
-        for pupil_counts in counts.values()
+        for pupil_counts in list_enrolled_pupil_counts(school.id, window)
     ]
     return AlertPreviewResponse(
         pupil_count=len(pupil_kinds),

@@ -10,7 +10,7 @@ from nipo.access.entities import find_created_entity, get_entities
 from nipo.access.permissions import Permission
 from nipo.database.session import db, insert_entity
 from nipo.errors import ConflictError, InvalidInputError
-from nipo.features.aggregates.pupil_counts.services import refresh_school_counts
+from nipo.features.aggregates.pupil_counts.services import refresh_period_counts
 from nipo.features.aggregates.queries import list_term_ranges
 from nipo.features.rolls.deletions.services import delete_rolls
 from nipo.features.rolls.submissions.services import close_pending_submissions
@@ -131,5 +131,5 @@ def _handle_calendar_change(school_id: UUID) -> None:
         find_current_term(list_term_ranges(school_id), school.counts_as_of_date)
         != school.term_dates
     ):
-        refresh_school_counts(school)
+        refresh_period_counts(school)
     publish_change(school_id, Topic.CALENDAR, Permission.READ_SCHOOL)
