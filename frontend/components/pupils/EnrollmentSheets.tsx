@@ -119,12 +119,16 @@ export function EnrollmentDateSheet({ pupil, onClose }: PupilSheetProps): ReactE
   );
 }
 
-export function WithdrawalSheet({ pupil, onClose }: PupilSheetProps): ReactElement {
+export function WithdrawalSheet({
+  pupil,
+  initialReason,
+  onClose,
+}: PupilSheetProps & { initialReason?: ExitReason }): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
   const withdrawPupil = useApiMutation(['pupils'], withdrawPupilMutation());
   const form = useForm<{ date: string; reason?: ExitReason }>({
-    initialValues: { date: pupil.withdrawal_date ?? today },
+    initialValues: { date: pupil.withdrawal_date ?? today, reason: initialReason },
     validationSchema: withdrawalSchema,
     async onSubmit(values) {
       const deletion = await confirmRecordDeletion(pupil, { date: values.date });

@@ -104,6 +104,7 @@ export const cases = {
     alertMessage: 'Automatic alert',
   },
   progress: {
+    returned: 'Back at school',
     returning: 'Coming back',
     absent: 'Not at school',
     recent: 'Recent days',
@@ -126,9 +127,9 @@ export const cases = {
     outcome: 'Outcome',
     hint: 'Notes are kept, and the planned next step is cancelled.',
     staysWithdrawn:
-      'Closing the case does not put the pupil back on the rolls. Recording the return does both.',
+      'Closing the case does not put the pupil back on the rolls. An administrator does both by recording the return.',
     staysEnrolled:
-      'Closing the case does not take the pupil off the rolls. A withdrawal does both.',
+      'Closing the case does not take the pupil off the rolls. An administrator does both by recording the departure.',
   },
   concern: {
     title: 'Report a concern',

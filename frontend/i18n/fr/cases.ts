@@ -106,6 +106,7 @@ export const cases: typeof english.cases = {
     alertMessage: 'Alerte automatique',
   },
   progress: {
+    returned: 'De retour à l’école',
     returning: 'De retour',
     absent: 'Absence en cours',
     recent: 'Derniers jours',
@@ -128,9 +129,9 @@ export const cases: typeof english.cases = {
     outcome: 'Issue du suivi',
     hint: 'Les notes sont conservées et le suivi prévu est annulé.',
     staysWithdrawn:
-      'Clore le dossier ne remet pas l’élève sur les listes d’appel. Enregistrer son retour fait les deux.',
+      'Clore le dossier ne remet pas l’élève sur les listes d’appel. Un administrateur fait les deux en enregistrant son retour.',
     staysEnrolled:
-      'Clore le dossier ne retire pas l’élève des listes d’appel. Enregistrer son départ fait les deux.',
+      'Clore le dossier ne retire pas l’élève des listes d’appel. Un administrateur fait les deux en enregistrant son départ.',
   },
   concern: {
     title: 'Signaler une inquiétude',

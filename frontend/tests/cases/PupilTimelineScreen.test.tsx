@@ -3,18 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { PupilTimelineScreen } from '@/app/screens/cases/PupilTimelineScreen';
 import { downloadTimeline } from '@/services/offline/timelines';
 
-import { buildAccount } from '../support/accounts';
+import { buildAccount, TODAY } from '../support/accounts';
 import { buildNote, buildTimeline } from '../support/cases';
-import { buildPupil } from '../support/classes';
+import { buildClass, buildPupil } from '../support/classes';
 import {
   advanceTime,
   filterShownButtons,
   pickDateTime,
   pressButton,
+  pressButtons,
   selectRadio,
   setOnline,
 } from '../support/interactions';
-import { listRequestBodies, mockApi } from '../support/mockApi';
+import { buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { openStoredSession } from '../support/session';
 
@@ -91,4 +92,47 @@ it.each([
 
   await screen.findByText(buildNote().text);
   expect(filterShownButtons('cases.open.action')).toEqual(expected);
+});
+
+it('withdraws the pupil when an admin closes the case as a dropout', async () => {
+  mockApi.onGet(/conflicting-records/).reply(200, buildPage([]));
+  mockApi.onPost('/pupils/pupil-1/withdrawal').reply(200, buildPupil());
+  const { user } = renderTimeline();
+
+  await pressButton(user, 'Close case');
+  await selectRadio(user, 'Dropped out');
+  await pressButtons(user, 'Continue', 'Withdraw');
+
+  expect(listRequestBodies('post')).toMatchObject([{ reason: 'dropout', date: TODAY }]);
+});
+
+it('re-enrolls a pupil on leave when an admin closes the case as a return', async () => {
+  const withdrawal = { date: '2027-02-01', reason: 'leave', expected_return_date: TODAY };
+  mockApi.onGet('/pupils/pupil-1/timeline').reply(200, buildTimeline({ withdrawal }));
+  mockApi.onGet(/^\/classes/).reply(200, buildPage([buildClass()]));
+  mockApi.onPost().reply(200, buildPupil());
+  const { user } = renderTimeline();
+
+  await pressButton(user, 'Close case');
+  await selectRadio(user, 'Back at school');
+  await pressButtons(user, 'Continue', /^Class/);
+  await selectRadio(user, /6e A/);
+  await pressButtons(user, 'Re-enrol');
+
+  expect(listRequestBodies('post')).toEqual([{ class_id: 'class-1', date: TODAY }]);
+});
+
+it.each([
+  [TODAY, 'Back at school'],
+  ['2027-02-24', 'Not at school'],
+])('after a return on %s, an absence on 2027-02-24 reads "%s"', async (returnDate, expected) => {
+  const timeline = buildTimeline({
+    pupil: { ...buildTimeline().pupil, consecutive_absent_day_count: 1 },
+    events: [{ kind: 'return', occurred_at: `${returnDate}T00:00:00Z` }],
+  });
+  mockApi.onGet('/pupils/pupil-1/timeline').reply(200, timeline);
+
+  renderTimeline();
+
+  expect(await screen.findByRole('heading', { name: expected })).toBeOnTheScreen();
 });

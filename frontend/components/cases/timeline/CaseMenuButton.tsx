@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWithdrawalMenu } from '@/components/pupils/useWithdrawalMenu';
-import { MenuButton, type SheetAction } from '@/components/ui';
+import { IconButton, MenuButton, type SheetAction } from '@/components/ui';
 import { useUpdateCase } from '@/hooks/cases/useCaseMutations';
-import { usePupil } from '@/hooks/pupils/usePupil';
-import { usePermissions } from '@/hooks/usePermissions';
+import { useManagedPupil } from '@/hooks/cases/useManagedPupil';
 import type { PupilTimeline } from '@/services/api/generated';
 import { canHaveOpenCase } from '@/utils/domain/cases';
 import { formatFullName } from '@/utils/formatting/names';
@@ -15,19 +14,15 @@ export function CaseMenuButton({ timeline }: { timeline: PupilTimeline }): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pupil, case: pupilCase } = timeline;
-  const canManagePupil = usePermissions(pupil.school_id).can('managePupils');
-  const pupilDetails = usePupil(pupil.id).data;
-  const withdrawalMenu = useWithdrawalMenu(canManagePupil ? pupilDetails : undefined);
+  const withdrawalMenu = useWithdrawalMenu(useManagedPupil(timeline));
   const updateCase = useUpdateCase(t('cases.timeline.caseOpened'));
 
-  const actions: SheetAction[] = [
-    {
-      icon: 'person',
-      label: t('alerts.detail.openPupil'),
-      onPress: () => navigation.navigate('PupilDetail', { pupilId: pupil.id }, { pop: true }),
-    },
-    ...withdrawalMenu.actions,
-  ];
+  const openPupilAction: SheetAction = {
+    icon: 'person',
+    label: t('alerts.detail.openPupil'),
+    onPress: () => navigation.navigate('PupilDetail', { pupilId: pupil.id }, { pop: true }),
+  };
+  const actions = [openPupilAction, ...withdrawalMenu.actions];
   if (pupilCase?.state === 'closed' && canHaveOpenCase(timeline.withdrawal)) {
     actions.push({
       icon: 'arrow-undo',
@@ -36,6 +31,7 @@ export function CaseMenuButton({ timeline }: { timeline: PupilTimeline }): React
     });
   }
 
+  if (actions.length === 1) return <IconButton {...openPupilAction} icon="person-outline" />;
   return (
     <>
       <MenuButton title={formatFullName(pupil)} actions={actions} />

@@ -4,16 +4,25 @@ import { View } from 'react-native';
 
 import { ParentContactButtons } from '@/components/alerts/ParentContactButtons';
 import { Badge, Card, Text } from '@/components/ui';
+import { useSchool } from '@/hooks/useMembership';
 import type { LastAction, PupilTimeline } from '@/services/api/generated';
 import { describeRecentDays, describeWithdrawal } from '@/utils/domain/cases';
+import { getLocalDateTime } from '@/utils/domain/dates';
 import { formatRate } from '@/utils/formatting/numbers';
 
+import { ReturnButton } from './ReturnButton';
 import { DayStrip } from '../DayStrip';
 
-type Progress = 'leave' | 'withdrawn' | 'absent' | 'returning' | 'recent';
+type Progress = 'leave' | 'withdrawn' | 'returned' | 'absent' | 'returning' | 'recent';
 
-function getProgress({ pupil, withdrawal }: PupilTimeline): Progress {
+function getProgress(
+  { pupil, withdrawal, days, events }: PupilTimeline,
+  timezone: string,
+): Progress {
   if (withdrawal) return withdrawal.reason === 'leave' ? 'leave' : 'withdrawn';
+  const returnTime = events.find(({ kind }) => kind === 'return')?.occurred_at;
+  const returnDate = returnTime && getLocalDateTime(returnTime, timezone).date;
+  if (returnDate && days.every(({ date }) => date < returnDate)) return 'returned';
   if (pupil.consecutive_absent_day_count > 0) return 'absent';
   const isReturning = pupil.consecutive_attended_day_count > 0 && pupil.missed_day_count >= 1;
   return isReturning ? 'returning' : 'recent';
@@ -46,7 +55,7 @@ function RateComparison({ lastAction }: { lastAction: LastAction }): ReactElemen
 export function ProgressCard({ timeline }: { timeline: PupilTimeline }): ReactElement {
   const { t } = useTranslation();
   const { pupil, days, withdrawal, last_action: lastAction } = timeline;
-  const progress = getProgress(timeline);
+  const progress = getProgress(timeline, useSchool(pupil.school_id).timezone);
 
   return (
     <Card className="gap-3">
@@ -70,6 +79,7 @@ export function ProgressCard({ timeline }: { timeline: PupilTimeline }): ReactEl
         )}
       </View>
       {withdrawal && <Text>{describeWithdrawal(withdrawal)}</Text>}
+      {progress === 'leave' && <ReturnButton timeline={timeline} />}
       <DayStrip isLarge days={days} markerDate={lastAction?.date} />
       {days.length === 0 && <Text variant="secondary">{t('cases.progress.noRolls')}</Text>}
       {days.length > 0 &&

@@ -38,7 +38,7 @@ export const parents = {
       manual: 'Closed by the school',
       corrected: 'Absences excused or corrected',
       recovered: 'Attending again',
-      withdrawn: 'Closed when your child left',
+      withdrawn: 'Closed by a leave or a departure',
     },
     seeAbsences: 'See the absences',
     empty: {

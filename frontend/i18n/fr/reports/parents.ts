@@ -41,7 +41,7 @@ export const parents: typeof english.parents = {
       manual: 'Clôturée par l’école',
       corrected: 'Absences justifiées ou corrigées',
       recovered: 'De retour en classe',
-      withdrawn: 'Clôturée au départ de l’enfant',
+      withdrawn: 'Clôturée après un congé ou un départ',
     },
     seeAbsences: 'Voir ses absences',
     empty: {
