@@ -88,7 +88,7 @@ export type StackParamList = {
   RollHistory: { slotId: string; date: string };
 
   Calendar: undefined;
-  CalendarPeriodForm: { kind: CalendarPeriodKind; periodId?: string };
+  CalendarPeriodForm: { kind: CalendarPeriodKind; periodId?: string; date?: string };
 
   ClassTimetable: { classId: string };
   SlotForm: { classId: string; slotId?: string; cell?: GridCell };

@@ -11,6 +11,7 @@ import {
   QueryList,
   SectionHeader,
   SkeletonRows,
+  TextLink,
 } from '@/components/ui';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
@@ -40,6 +41,25 @@ function NoMissingRolls(): ReactElement {
       icon="checkmark-done"
       title={t('approvals.missing.emptyTitle')}
       message={t('approvals.missing.emptyMessage')}
+    />
+  );
+}
+
+function DateHeading({ date, today }: { date: string; today: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { can } = usePermissions();
+  return (
+    <SectionHeader
+      title={formatRelativeDate(date, today)}
+      trailing={
+        can('manageCalendar') && (
+          <TextLink
+            label={t('approvals.missing.addClosure')}
+            onPress={() => navigation.navigate('CalendarPeriodForm', { kind: 'closures', date })}
+          />
+        )
+      }
     />
   );
 }
@@ -93,7 +113,7 @@ export function MissingRollsByDay({
       ListEmptyComponent={NoMissingRolls}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <SectionHeader title={formatRelativeDate(item, today)} />
+          <DateHeading date={item} today={today} />
         ) : (
           <MissingRollRow roll={item} />
         )

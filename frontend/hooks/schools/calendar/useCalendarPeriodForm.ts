@@ -48,6 +48,7 @@ const REQUESTS_BY_KIND = {
 export function useCalendarPeriodForm(
   kind: CalendarPeriodKind,
   period?: Closure,
+  initialDate = '',
 ): Form<CalendarPeriodValues> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -77,8 +78,8 @@ export function useCalendarPeriodForm(
   return useForm({
     initialValues: {
       name: period?.name ?? '',
-      start_date: period?.start_date ?? '',
-      end_date: period?.end_date ?? '',
+      start_date: period?.start_date ?? initialDate,
+      end_date: period?.end_date ?? initialDate,
       class_ids: period?.class_ids ?? null,
     },
     validationSchema: object({

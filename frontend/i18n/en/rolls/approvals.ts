@@ -4,6 +4,7 @@ export const approvals = {
     view: { day: 'By day', teacher: 'By teacher', notHeld: 'Not held' },
     period: { today: 'Today', week: 'Week', term: 'Term' },
     clearTeacher: 'Show all teachers, not only {{name}}',
+    addClosure: 'School was closed',
     count_one: '{{count, number}} missing',
     count_other: '{{count, number}} missing',
     emptyTitle: 'No roll is missing',

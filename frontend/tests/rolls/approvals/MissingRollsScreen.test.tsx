@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MissingRollsScreen } from '@/app/screens/rolls/approvals/MissingRollsScreen';
 
 import { buildAccount, TODAY } from '../../support/accounts';
-import { pressButton } from '../../support/interactions';
+import { filterShownButtons, pressButton } from '../../support/interactions';
 import { buildPage, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { buildSlot } from '../../support/timetable';
@@ -45,4 +45,14 @@ it('gives an official no way to take a roll', async () => {
 
   await screen.findByText('6e A · English');
   expect(screen.queryByRole('button', { name: /6e A/ })).toBeNull();
+});
+
+it.each([
+  ['admin', ['approvals.missing.addClosure']],
+  ['official', []],
+])('offers an %s %j beside a date', async (role, expected) => {
+  renderMissingRolls(role);
+
+  await screen.findByText('6e A · English');
+  expect(filterShownButtons('approvals.missing.addClosure')).toEqual(expected);
 });

@@ -46,6 +46,8 @@ interface CalendarPeriodFormProps {
   title: string;
   kind: CalendarPeriodKind;
   periodId?: string;
+  /** The initial first and last day of a new period. */
+  date?: string;
   periods: CalendarPeriod[];
 }
 
@@ -53,13 +55,14 @@ function CalendarPeriodForm({
   title,
   kind,
   periodId,
+  date,
   periods,
 }: CalendarPeriodFormProps): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
   // A refetch after another admin's deletion must not turn this edit into a creation.
   const [period] = useState(periods.find(({ id }) => id === periodId));
-  const form = useCalendarPeriodForm(kind, period);
+  const form = useCalendarPeriodForm(kind, period, date);
   const deletion = useCalendarPeriodDeletion(kind);
 
   const isTerm = kind === 'terms';
