@@ -22,6 +22,8 @@ MAX_PREPARED_STATEMENT_COUNT = 256
 
 # libpq parameters, which the query string of DATABASE_URL overrides.
 CONNECTION_DEFAULTS = {
+    # With the encoding of a LATIN1 or SQL_ASCII database, the driver fails or returns bytes.
+    "client_encoding": "utf8",
     "connect_timeout": "5",
     # Milliseconds until a statement sent to an unreachable host fails.
     "tcp_user_timeout": "5000",
