@@ -2,8 +2,8 @@ import { ACTION_ICONS } from '@/components/cases/actionIcons';
 import type { IconName, Tone } from '@/components/ui';
 import { i18n } from '@/i18n';
 import type { AlertDelivery, AlertDetail, AlertNote } from '@/services/api/generated';
-import { describeCause, describePlannedStep } from '@/utils/domain/cases';
 import { describeAlertCause } from '@/utils/formatting/alerts';
+import { describeCause, describePlannedStep } from '@/utils/formatting/cases';
 import { joinDetails } from '@/utils/formatting/text';
 
 const DELIVERY_STYLES = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { IconCircle, ListRow } from '@/components/ui';
 import { useCaseCounts } from '@/hooks/cases/useCaseCounts';
-import { describeCaseCounts } from '@/utils/domain/cases';
+import { describeCaseCounts } from '@/utils/formatting/cases';
 
 export function CaseCountsRow({ schoolId }: { schoolId: string }): ReactElement | null {
   const navigation = useNavigation();

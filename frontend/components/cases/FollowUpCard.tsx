@@ -8,7 +8,7 @@ import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useMembership, useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Case, FollowUpPriority } from '@/services/api/generated';
-import { describeNextStep, describeReasons } from '@/utils/domain/cases';
+import { describeNextStep, describeReasons } from '@/utils/formatting/cases';
 import { formatInstantDate } from '@/utils/formatting/dates';
 import { formatFullName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';

@@ -7,7 +7,7 @@ import { Notice, QueryBoundary, SectionHeader, SkeletonCards, TextLink } from '@
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { listFollowUpPriorityOptions } from '@/services/api/generated';
-import { describeEmptyGroup } from '@/utils/domain/cases';
+import { describeEmptyGroup } from '@/utils/formatting/cases';
 
 import { CaseCountsRow } from './CaseCountsRow';
 import { FollowUpCard } from './FollowUpCard';

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import type { FollowUpPriority, School } from '@/services/api/generated';
-import { describeReasons } from '@/utils/domain/cases';
 import { formatPhone } from '@/utils/domain/phones';
+import { describeReasons } from '@/utils/formatting/cases';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatFullName } from '@/utils/formatting/names';
 import { MISSING_VALUE } from '@/utils/formatting/numbers';

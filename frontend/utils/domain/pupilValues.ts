@@ -1,7 +1,12 @@
-import type { ExitReason, Gender } from '@/services/api/generated';
+import type { ExitReason, Gender, Withdrawal } from '@/services/api/generated';
 
 export const GENDERS: Gender[] = ['F', 'M'];
 
 /** A leave has its own form, because it needs a return date. */
 export type FinalExitReason = Exclude<ExitReason, 'leave'>;
 export const EXIT_REASONS: FinalExitReason[] = ['dropout', 'transfer', 'graduation', 'other'];
+
+/** A withdrawn pupil has a case only during a leave or after a dropout. */
+export function canHaveOpenCase(withdrawal: Withdrawal | null): boolean {
+  return !withdrawal || withdrawal.reason === 'leave' || withdrawal.reason === 'dropout';
+}

@@ -21,7 +21,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useScreenInfiniteQuery } from '@/hooks/useScreenQuery';
 import type { FollowUpGroup } from '@/services/api/generated';
 import { listFollowUpPriorityInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { describeCaseCounts, describeEmptyGroup } from '@/utils/domain/cases';
+import { describeCaseCounts, describeEmptyGroup } from '@/utils/formatting/cases';
 
 const PAGE_SIZE = 30;
 const GROUPS: FollowUpGroup[] = ['cases', 'watch', 'away'];

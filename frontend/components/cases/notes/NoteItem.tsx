@@ -7,7 +7,7 @@ import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import { deletePupilNote, type PupilNote } from '@/services/api/generated';
 import { buildDeletionConfirmation } from '@/stores/confirmationStore';
-import { describeCause, describePlannedStep } from '@/utils/domain/cases';
+import { describeCause, describePlannedStep } from '@/utils/formatting/cases';
 import { formatInstant } from '@/utils/formatting/dates';
 import { joinDetails } from '@/utils/formatting/text';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, ScreenFooter } from '@/components/ui';
 import { useCreateCase, useCreateNote } from '@/hooks/cases/useCaseMutations';
 import type { PupilTimeline } from '@/services/api/generated';
-import { canHaveOpenCase } from '@/utils/domain/cases';
+import { canHaveOpenCase } from '@/utils/domain/pupilValues';
 import { formatFullName } from '@/utils/formatting/names';
 
 import { CloseCaseSheet } from './CloseCaseSheet';

@@ -7,7 +7,7 @@ import { IconButton, MenuButton, type SheetAction } from '@/components/ui';
 import { useUpdateCase } from '@/hooks/cases/useCaseMutations';
 import { useManagedPupil } from '@/hooks/cases/useManagedPupil';
 import type { PupilTimeline } from '@/services/api/generated';
-import { canHaveOpenCase } from '@/utils/domain/cases';
+import { canHaveOpenCase } from '@/utils/domain/pupilValues';
 import { formatFullName } from '@/utils/formatting/names';
 
 export function CaseMenuButton({ timeline }: { timeline: PupilTimeline }): ReactElement {

@@ -7,7 +7,7 @@ import { useUpdateCase } from '@/hooks/cases/useCaseMutations';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Assignee, Case, PupilTimeline } from '@/services/api/generated';
-import { describeNextStep } from '@/utils/domain/cases';
+import { describeNextStep } from '@/utils/formatting/cases';
 
 import { ACTION_ICONS } from '../actionIcons';
 import { NextStepSheet } from '../notes/NextStepSheet';

@@ -6,8 +6,8 @@ import { ParentContactButtons } from '@/components/alerts/ParentContactButtons';
 import { Badge, Card, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { LastAction, PupilTimeline } from '@/services/api/generated';
-import { describeRecentDays, describeWithdrawal } from '@/utils/domain/cases';
 import { getLocalDateTime } from '@/utils/domain/dates';
+import { describeRecentDays, describeWithdrawal } from '@/utils/formatting/cases';
 import { formatRate } from '@/utils/formatting/numbers';
 
 import { ReturnButton } from './ReturnButton';

@@ -8,7 +8,7 @@ import { Icon, type IconName, Text, TimelineItem, type Tone, Touchable } from '@
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { PupilTimeline } from '@/services/api/generated';
-import { describeWithdrawal } from '@/utils/domain/cases';
+import { describeWithdrawal } from '@/utils/formatting/cases';
 import { formatInstant, formatInstantDate } from '@/utils/formatting/dates';
 import { joinDetails } from '@/utils/formatting/text';
 

@@ -19,11 +19,6 @@ import { joinDetails } from '@/utils/formatting/text';
 
 type Reason = FollowUpPriority['reasons'][number];
 
-/** A withdrawn pupil has a case only during a leave or after a dropout. */
-export function canHaveOpenCase(withdrawal: Withdrawal | null): boolean {
-  return !withdrawal || withdrawal.reason === 'leave' || withdrawal.reason === 'dropout';
-}
-
 export function describeWithdrawal({ date, reason, expected_return_date }: Withdrawal): string {
   return expected_return_date
     ? formatLeave(expected_return_date)
