@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MonthStepper } from '@/components/reports/MonthStepper';
@@ -20,7 +19,6 @@ interface PupilCalendarCardProps {
 
 /** The months from the pupil's first record to today, or to their last excused date. */
 export function PupilCalendarCard({ pupil, onSelectDate }: PupilCalendarCardProps): ReactElement {
-  const { t } = useTranslation();
   const today = useSchoolToday(pupil.school_id);
   const [monthStart, setMonthStart] = useState(getMonthStart(pupil.withdrawal_date ?? today));
   const query = useScreenQuery(
