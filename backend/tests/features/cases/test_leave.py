@@ -187,6 +187,24 @@ def test_promotion_closes_cases_and_takes_no_leave(admin_client, pupil, reason, 
     assert get_timeline(admin_client, pupil)["case"]["outcome"] == outcome
 
 
+@pytest.mark.parametrize("is_absent_again", [False, True])
+def test_returned_pupil_is_away_only_after_a_new_absence(
+    admin_client, parent_client, class_group, teacher, pupil, is_absent_again
+):
+    submitter = RollSubmitter(admin_client, class_group, teacher)
+    for age_days in range(5, 10):
+        submitter.submit_day([pupil], "A", TODAY - timedelta(days=age_days))
+    post_leave(admin_client, pupil)
+
+    reenroll_pupil(admin_client, pupil, class_group, TODAY)
+    if is_absent_again:
+        submitter.submit_day([pupil], "A", TODAY)
+
+    roster = admin_client.get(f"/classes/{class_group.id}/roster").json
+    [child] = list_items(parent_client, "/me/children")
+    assert bool(roster["away_pupils"]) == bool(child["absent_since_date"]) == is_absent_again
+
+
 def test_return_from_leave_closes_the_case(admin_client, class_group, pupil):
     post_leave(admin_client, pupil)
 

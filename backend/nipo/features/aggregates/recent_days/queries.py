@@ -32,7 +32,7 @@ from nipo.features.timetable.lessons.queries import (
     build_register_day_condition,
     select_lesson_pupil_ids,
 )
-from nipo.models import AttendanceDay, LessonCancellation, Pupil, TimetableSlot
+from nipo.models import AttendanceDay, Enrollment, LessonCancellation, Pupil, TimetableSlot
 from nipo.rules.grouping import group_by_key
 
 RECENT_DAY_COUNT = 10
@@ -84,6 +84,18 @@ def select_latest_date(*conditions: ColumnElement[bool], offset: int = 0) -> Sca
         .correlate_except(AttendanceDay)
         .scalar_subquery()
     )
+
+
+# For an enrolled pupil: their run of absences precedes a withdrawal, from which they have returned.
+HAS_RETURNED_SINCE_ABSENCE = (
+    exists()
+    .where(
+        Enrollment.pupil_id == Pupil.id,
+        Enrollment.exit_reason.is_not(None),
+        Enrollment.end_date >= select_latest_date(HAS_UNEXCUSED_ABSENCE),
+    )
+    .correlate_except(Enrollment)
+)
 
 
 def select_missed_day_count(*conditions: ColumnElement[bool]) -> ScalarSelect[float]:

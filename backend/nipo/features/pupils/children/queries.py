@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
 from nipo.database.pagination import fetch_page
+from nipo.features.aggregates.recent_days.queries import HAS_RETURNED_SINCE_ABSENCE
 from nipo.features.alerts.queries import fetch_unresolved_alert_kinds
 from nipo.features.excuses.queries import list_declined_excuses
 from nipo.features.pupils.children.schemas import ChildPage, ChildResponse
@@ -35,6 +36,7 @@ _ABSENT_SINCE_DATE = (
         AttendanceDay.pupil_id == Pupil.id,
         AttendanceDay.date > func.coalesce(Pupil.last_attended_date, date.min),
         Pupil.consecutive_absent_day_count > 0,
+        ~HAS_RETURNED_SINCE_ABSENCE,
     )
     .correlate(Pupil)
     .label("absent_since_date")

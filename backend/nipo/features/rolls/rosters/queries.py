@@ -19,6 +19,7 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.scopes import caller_substitution
 from nipo.database.session import db
 from nipo.errors import ForbiddenError
+from nipo.features.aggregates.recent_days.queries import HAS_RETURNED_SINCE_ABSENCE
 from nipo.features.rolls.rosters.schemas import (
     ClassRosterResponse,
     RosterGroupResponse,
@@ -69,6 +70,7 @@ _MIN_AWAY_DAY_COUNT = 5
 _SELECT_AWAY_PUPILS = (
     select(Pupil.class_id, Pupil.id.label("pupil_id"), Pupil.last_attended_date)
     .where(Pupil.consecutive_absent_day_count >= _MIN_AWAY_DAY_COUNT, ~Pupil.withdrawn)
+    .where(~HAS_RETURNED_SINCE_ABSENCE)
     .order_by(Pupil.id)
 )
 
