@@ -82,7 +82,7 @@ export const cases = {
     confidential: 'Confidential',
     readers: {
       confidential: 'Only you and the administrators can read it.',
-      shared: 'Administrators and the class’s supervisors can read it.',
+      shared: 'Administrators and any teacher in charge of the class can read it.',
     },
     alwaysConfidential: 'With this cause, only you and the administrators can read the note.',
     delete: 'Delete the note',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +6,9 @@ import { View } from 'react-native';
 import { Button, Card, IconCircle, ListRow, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { SetupProgress } from '@/services/api/generated';
-import { listSetupSteps, type SetupStep } from '@/utils/domain/setupSteps';
+import { listSetupSteps } from '@/utils/domain/setupSteps';
 
 import { useSetupActions } from './useSetupActions';
-
-// The admin can take a roll before these.
-const OPTIONAL_STEPS: SetupStep[] = ['teachers', 'supervisors', 'sms'];
 
 // Creating the school is step 1.
 const FIRST_STEP_NUMBER = 2;
@@ -48,9 +44,8 @@ interface SetupChecklistProps {
 
 export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const school = useSchool();
-  const { openStep, sheets } = useSetupActions(progress);
+  const { openStep, shortcuts, sheets } = useSetupActions(progress);
   const steps = listSetupSteps(progress, school);
   const nextStep = steps.find(({ isDone }) => !isDone)?.step;
   const isRollOverdue = hasPendingRolls || progress.missing_roll_count > 0;
@@ -73,23 +68,8 @@ export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProp
           className="mt-3 self-stretch"
           onPress={() => openStep(nextStep ?? 'roll')}
         />
-        {nextStep === 'classes' && (
-          <Button
-            variant="secondary"
-            icon="cloud-upload-outline"
-            label={t('dashboard.setup.importSchool')}
-            className="mt-1 self-stretch"
-            onPress={() => navigation.navigate('ImportPupils', {})}
-          />
-        )}
-        {nextStep && OPTIONAL_STEPS.includes(nextStep) && (
-          <Button
-            variant="secondary"
-            icon="checkmark-done"
-            label={t('dashboard.setup.takeFirstRoll')}
-            className="mt-1 self-stretch"
-            onPress={() => openStep('roll')}
-          />
+        {nextStep && (
+          <Button {...shortcuts[nextStep]} variant="secondary" className="mt-1 self-stretch" />
         )}
       </Card>
       <View className="px-1.5">

@@ -16,6 +16,8 @@ type MenuStep = 'pupils' | 'timetable' | 'teachers';
 
 interface SetupActions {
   openStep: (step: SetupAction) => void;
+  /** A second way to continue from each step, in one tap. */
+  shortcuts: Record<SetupStep, SheetAction>;
   /** The sheets that openStep opens. */
   sheets: ReactElement;
 }
@@ -50,22 +52,29 @@ export function useSetupActions({
     label: t('dashboard.setup.teachers.listed'),
     onPress: () => navigation.navigate('InviteEveryone'),
   };
+  const addPupilsAction: SheetAction = {
+    icon: 'person-add',
+    label: t('dashboard.setup.pupils.manual'),
+    onPress: () => openClassScreen('ClassDetail'),
+  };
+  const addLessonsAction: SheetAction = {
+    icon: 'calendar',
+    label: t('dashboard.setup.timetable.manual'),
+    onPress: () => openClassScreen('ClassTimetable'),
+  };
+  const takeRollAction: SheetAction = {
+    icon: 'checkmark-done',
+    label: t('dashboard.setup.takeFirstRoll'),
+    onPress: () => setSheetName('roll'),
+  };
   const menus: Record<MenuStep, SheetAction[]> = {
     pupils: [
       buildImportAction('pupils', () => navigation.navigate('ImportPupils', {})),
-      {
-        icon: 'person-add',
-        label: t('dashboard.setup.pupils.manual'),
-        onPress: () => openClassScreen('ClassDetail'),
-      },
+      addPupilsAction,
     ],
     timetable: [
       buildImportAction('timetable', () => navigation.navigate('ImportTimetable')),
-      {
-        icon: 'calendar',
-        label: t('dashboard.setup.timetable.manual'),
-        onPress: () => openClassScreen('ClassTimetable'),
-      },
+      addLessonsAction,
     ],
     teachers: [
       buildImportAction('teachers', () => navigation.navigate('ImportStaff')),
@@ -104,6 +113,20 @@ export function useSetupActions({
 
   return {
     openStep,
+    shortcuts: {
+      classes: {
+        icon: 'cloud-upload-outline',
+        label: t('dashboard.setup.importSchool'),
+        onPress: () => navigation.navigate('ImportPupils', {}),
+      },
+      pupils: addPupilsAction,
+      // A lesson keeps the default roll mode.
+      rollMode: addLessonsAction,
+      timetable: addLessonsAction,
+      teachers: takeRollAction,
+      supervisors: takeRollAction,
+      sms: takeRollAction,
+    },
     sheets: (
       <>
         <InviteFlowSheets flow={inviteFlow} />
