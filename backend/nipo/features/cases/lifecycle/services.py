@@ -80,10 +80,11 @@ def assign_open_cases(pupil_condition: ColumnElement[bool]) -> None:
     statement = (
         select(Case, FIRST_SUPERVISOR_ID)
         .join(Pupil, Pupil.id == Case.pupil_id)
-        .where(pupil_condition, IS_OPEN_CASE, Case.assignee_member_id.is_(None))
+        .where(pupil_condition, IS_OPEN_CASE)
     )
+    # With `assignee_member_id IS NULL` in the statement, SQLite scans every school's cases.
     for case, supervisor_id in db.session.execute(statement):
-        case.assignee_member_id = supervisor_id
+        case.assignee_member_id = case.assignee_member_id or supervisor_id
 
 
 def publish_case_change(school_id: UUID, pupil_ids: Collection[UUID]) -> None:

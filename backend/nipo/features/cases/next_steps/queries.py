@@ -35,6 +35,9 @@ def select_due_pupil_ids(school: School) -> Select[UUID]:
 
 def fetch_next_steps(pupil_ids: Collection[UUID]) -> dict[UUID, NextStepResponse]:
     """Return the earliest step of each of pupil_ids that has one."""
+    # For an empty list, SQLite would first read the notes of every school.
+    if not pupil_ids:
+        return {}
     rows = db.session.execute(
         select(_pending_step, School.timezone)
         .join(School, School.id == _pending_step.c.school_id)

@@ -191,14 +191,10 @@ def _summarize_rolls(member: Member, rolls: Sequence[_RollRow]) -> list[RollSumm
         return []
     class_days = [(roll.class_id, roll.date) for roll in rolls]
     records = fetch_records_by_lesson(class_days, IS_ABSENT_OR_LATE)
-    is_selected = and_(
-        Roll.school_id == member.school_id,
-        Roll.date.in_({roll.date for roll in rolls}),
-        Roll.slot_id.in_({roll.slot_id for roll in rolls}),
-    )
-    unmarked_pupil_ids = _fetch_unmarked_pupil_ids(is_selected)
+    unmarked_pupil_ids = _fetch_unmarked_pupil_ids(_build_roll_condition(member, rolls))
+    earliest_date = get_earliest_roster_date(member)
     former_pupils = _fetch_former_pupils(
-        is_selected & (Roll.date >= get_earliest_roster_date(member))
+        _build_roll_condition(member, [roll for roll in rolls if roll.date >= earliest_date])
     )
     summaries = []
     for roll in rolls:
@@ -212,6 +208,16 @@ def _summarize_rolls(member: Member, rolls: Sequence[_RollRow]) -> list[RollSumm
         )
         summaries.append(summary)
     return summaries
+
+
+def _build_roll_condition(member: Member, rolls: Sequence[_RollRow]) -> ColumnElement[bool]:
+    """With a date range or without the classes, SQLite scans years of rolls or records."""
+    return and_(
+        Roll.school_id == member.school_id,
+        Roll.class_id.in_({roll.class_id for roll in rolls}),
+        Roll.date.in_({roll.date for roll in rolls}),
+        Roll.slot_id.in_({roll.slot_id for roll in rolls}),
+    )
 
 
 @bypass_row_policies()

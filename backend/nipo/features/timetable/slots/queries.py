@@ -44,7 +44,9 @@ def has_past_lesson(slot: TimetableSlot, local_now: datetime) -> bool:
             Roll.slot_id == slot.id,
         )
         or has_row(
-            LessonCancellation.slot_id == slot.id, LessonCancellation.date <= local_now.date()
+            LessonCancellation.school_id == slot.school_id,
+            LessonCancellation.slot_id == slot.id,
+            LessonCancellation.date <= local_now.date(),
         )
     )
 

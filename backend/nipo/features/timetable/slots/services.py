@@ -94,7 +94,11 @@ def end_slots(school: School, slots: Collection[TimetableSlot]) -> None:
     now = get_local_now(school.timezone)
     today = now.date()
     slot_ids_with_roll = set(
-        db.session.scalars(select(Roll.slot_id).filter_by(school_id=school.id, date=today))
+        db.session.scalars(
+            select(Roll.slot_id)
+            .filter_by(school_id=school.id, date=today)
+            .where(Roll.class_id.in_({slot.class_id for slot in slots}))
+        )
     )
     for slot in slots:
         slot.valid_until = today
