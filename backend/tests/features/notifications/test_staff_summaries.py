@@ -9,7 +9,8 @@ from tests.support.alerts import RollSubmitter
 from tests.support.cases import post_case
 from tests.support.excuses import post_excuse
 from tests.support.factories import create_case, create_class, create_pupils
-from tests.support.notifications import send_notifications
+from tests.support.notifications import open_alerts, send_notifications
+from tests.support.responses import read_json
 
 
 @pytest.fixture
@@ -84,6 +85,18 @@ def test_supervisor_is_notified_about_their_own_classes_only(
     )
 
     assert send_and_list_bodies(notifier) == ["Fatou missed lessons on 25 February."]
+
+
+def test_supervisor_of_an_archived_class_is_not_notified(
+    admin_client, supervisor_client, class_group, pupil, notifier
+):
+    put_push_token(supervisor_client, "supervisor-phone")
+    read_json(admin_client.patch(f"/classes/{class_group.id}", json={"archived": True}))
+    open_alerts(pupil)
+
+    send_notifications()
+
+    assert "supervisor-phone" not in [push.token for push in notifier.push_messages]
 
 
 @pytest.mark.usefixtures("slot")

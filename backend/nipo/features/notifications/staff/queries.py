@@ -8,6 +8,7 @@ from sqlalchemy import Select, and_, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from nipo.access.permissions import Permission, Scope, list_roles
+from nipo.database.scopes import supervised_class
 from nipo.database.session import db, has_row
 from nipo.database.sql_functions import bind_ids
 from nipo.features.notifications.texts.queries import (
@@ -48,7 +49,7 @@ _IS_PARENT_OF_PUPIL = exists().where(
     _parent.active,
 )
 _SUPERVISES_PUPIL = exists().where(
-    ClassSupervisor.class_id == Pupil.class_id, ClassSupervisor.member_id == Member.id
+    supervised_class.c.class_id == Pupil.class_id, supervised_class.c.member_id == Member.id
 )
 # A member of staff who is the pupil's parent gets the parent's message instead.
 _IS_RECIPIENT_FOR_PUPIL = and_(
@@ -141,7 +142,7 @@ def _list_new_case_pupil_ids(notification: Notification, trigger: CaseTrigger) -
 
 
 def _list_new_concern_pupil_ids(notification: Notification) -> Sequence[UUID]:
-    """A concern is confidential, so a supervisor is told only of the case that it opens."""
+    """A concern is confidential, so a supervisor is notified only of the case that it opens."""
     if not has_row(Member.id == notification.recipient_member_id, _READS_ALL_NOTES):
         return []
     pupil_ids = select(PupilNote.pupil_id).where(

@@ -15,7 +15,7 @@ from nipo.features.notifications.staff.queries import fetch_pupil_ids_by_recipie
 from nipo.models import Alert, Case, Notification, PupilNote
 from nipo.rules.enums import NotificationKind, NotificationState
 
-# An attempted summary takes no more alerts: its text may be on its way.
+# An attempted summary takes no more alerts: its text may have been sent.
 _SELECT_WAITING_SUMMARIES = (
     select(Notification)
     .where(
