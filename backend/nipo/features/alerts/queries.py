@@ -19,6 +19,7 @@ from nipo.features.alerts.follow_ups.queries import (
     build_next_follow_up,
     fetch_next_follow_up_dates,
 )
+from nipo.features.alerts.priority.schemas import FollowUpPriorityQuery
 from nipo.features.alerts.rules import count_unexcused_absences
 from nipo.features.alerts.schemas import (
     AlertNoteResponse,
@@ -138,7 +139,7 @@ def _build_alert_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
     return conditions
 
 
-def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
+def build_pupil_filters(query: AlertQuery | FollowUpPriorityQuery) -> list[ColumnElement[bool]]:
     conditions = []
     if query.class_id:
         get_entity(ClassGroup, query.class_id, school_id=query.school_id)
@@ -148,6 +149,11 @@ def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnEle
     if query.level:
         class_ids = select(ClassGroup.id).where(ClassGroup.level == query.level)
         conditions.append(Pupil.class_id.in_(class_ids))
+    return conditions
+
+
+def _build_pupil_conditions(caller: Caller, query: AlertQuery) -> list[ColumnElement[bool]]:
+    conditions = build_pupil_filters(query)
     if query.risk:
         # The filter would otherwise reveal a child's risk level to their parent.
         conditions += [

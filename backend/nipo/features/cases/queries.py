@@ -70,13 +70,8 @@ def _build_responses(
     assignee_ids = fetch_assignee_ids([case.id for case in cases])
     assignee_names = fetch_member_names(set(assignee_ids.values()))
     return [
-        CaseResponse(
-            id=case.id,
-            school_id=case.school_id,
-            pupil_id=case.pupil_id,
-            state=case.state,
-            trigger=case.trigger,
-            outcome=case.outcome,
+        CaseResponse.from_entity(
+            case,
             missed_day_count=missed_day_counts[case.pupil_id],
             assignee_member_id=assignee_ids[case.id],
             assignee_name=assignee_names.get(assignee_ids[case.id]),
@@ -84,10 +79,6 @@ def _build_responses(
             has_new_concern=(
                 case.pupil_id in concern_times and concern_times[case.pupil_id] >= case.created_at
             ),
-            created_at=case.created_at,
-            opened_date=case.opened_date,
-            closed_at=case.closed_at,
-            closed_date=case.closed_date,
         )
         for case in cases
     ]

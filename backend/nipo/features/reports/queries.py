@@ -34,6 +34,7 @@ from nipo.features.timetable.roll_coverage.queries import count_expected_rolls
 from nipo.integrations.clock import get_today
 from nipo.models import AttendanceRecord, ClassDay, ClassGroup, School
 from nipo.rules.enums import Period
+from nipo.rules.grouping import group_by_key
 from nipo.rules.periods import DateRange
 
 KeyT = TypeVar("KeyT")
@@ -67,9 +68,7 @@ class ReportScope:
 def build_report_scopes(
     caller: Caller, dates_by_school: Mapping[School, DateRange]
 ) -> list[ReportScope]:
-    schools_by_dates = defaultdict(list)
-    for school, dates in dates_by_school.items():
-        schools_by_dates[dates].append(school)
+    schools_by_dates = group_by_key((dates, school) for school, dates in dates_by_school.items())
     is_permitted = build_class_scope(caller, Permission.READ_CLASS_REPORTS)
     return [
         ReportScope(

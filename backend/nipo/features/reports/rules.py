@@ -95,7 +95,7 @@ def _list_reference_terms(
     """Return terms with distinct start dates, such that each of terms is aligned with one."""
     references = []
     aligned_terms: set[DateRange | None] = set()
-    for term in sorted(terms, key=lambda term: (term.start_date, -_count_days(term)), reverse=True):
+    for term in sorted(terms, key=lambda term: (term.start_date, -term.day_count), reverse=True):
         if term not in aligned_terms:
             references.append(term)
             aligned_terms.update(_find_overlapping_term(calendar, term) for calendar in calendars)
@@ -104,17 +104,13 @@ def _list_reference_terms(
 
 def _find_overlapping_term(terms: Sequence[DateRange], reference: DateRange) -> DateRange | None:
     term = max(sorted(terms), key=lambda term: _count_shared_days(term, reference))
-    min_day_count = MIN_TERM_OVERLAP_RATIO * min(_count_days(term), _count_days(reference))
+    min_day_count = MIN_TERM_OVERLAP_RATIO * min(term.day_count, reference.day_count)
     return term if _count_shared_days(term, reference) >= min_day_count else None
-
-
-def _count_days(dates: DateRange) -> int:
-    return (dates.end_date - dates.start_date).days + 1
 
 
 def _count_shared_days(first: DateRange, second: DateRange) -> int:
     start_date = max(first.start_date, second.start_date)
-    return max(0, _count_days(DateRange(start_date, min(first.end_date, second.end_date))))
+    return max(0, DateRange(start_date, min(first.end_date, second.end_date)).day_count)
 
 
 def _get_span(ranges: Collection[DateRange]) -> DateRange:

@@ -20,11 +20,6 @@ RESTORED_PATHS = ("/pupils?filter=all", "/slots", "/alerts", "/cases", "/classes
 
 
 @pytest.fixture
-def next_class(school):
-    return create_class(school, "5e A", level="5e", year=2027)
-
-
-@pytest.fixture
 def promotion_path(admin_client, class_group, next_class, pupil, slot):
     promote_class(admin_client, class_group, [(pupil, next_class)])
     return f"/classes/{class_group.id}/promotion"
@@ -69,7 +64,7 @@ def test_undo_keeps_a_later_withdrawal(admin_client, promotion_path, pupil):
     assert admin_client.get(f"/pupils/{pupil.id}").json["withdrawn"] is True
 
 
-def test_undo_books_no_teacher_twice(admin_client, promotion_path, next_class, teacher):
+def test_undo_restores_no_overlapping_slot(admin_client, promotion_path, next_class, teacher):
     create_slot(next_class, teacher)
 
     assert admin_client.delete(promotion_path).json["skipped_slot_count"] == 1

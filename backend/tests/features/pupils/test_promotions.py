@@ -6,11 +6,6 @@ from tests.support.pupils import list_enrollments, promote_class, withdraw_pupil
 from tests.support.responses import FORBIDDEN, get_error, list_items
 
 
-@pytest.fixture
-def next_class(school):
-    return create_class(school, "5e A", level="5e", year=2027)
-
-
 def test_promotion_applies_each_pupils_outcome(admin_client, school, class_group, next_class):
     awa, binta, coumba = (create_pupil(class_group, name) for name in ("Awa", "Binta", "Coumba"))
     moves = [(awa, next_class), (binta, create_class(school, "6e B", year=2027))]

@@ -4,7 +4,6 @@ from collections.abc import Collection, Mapping
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from nipo.features.aggregates.pupil_counts.rules import PupilAttendance
 from nipo.features.alerts.absence_cases.queries import (
@@ -22,7 +21,7 @@ from nipo.features.cases.lifecycle.services import close_cases, open_cases
 from nipo.integrations.clock import get_today
 from nipo.models import Case, School
 from nipo.rules.enums import CaseOutcome, CaseTrigger
-from nipo.rules.periods import ONE_DAY
+from nipo.rules.periods import ONE_DAY, get_local_date
 
 
 class CaseEvaluation(NamedTuple):
@@ -91,8 +90,7 @@ def _needs_reminder(school: School, pupil: PupilAttendance, case: OpenCase, toda
     return is_reminder_due(
         pupil,
         today=today,
-        reminder_date=case.reminded_at
-        and case.reminded_at.astimezone(ZoneInfo(school.timezone)).date(),
+        reminder_date=case.reminded_at and get_local_date(case.reminded_at, school.timezone),
         first_unreported_date=max(
             case.opened_date, (case.reminded_absence_date or date.min) + ONE_DAY
         ),

@@ -62,7 +62,7 @@ def end_school_day(school_id: UUID) -> None:
             pupil_id for pupil_id, is_absent in flags.items() if is_absent and counts_days
         },
         corrected_pupil_ids=(),
-        # This runs just after midnight, which is no time for a push or an SMS.
+        # This runs just after midnight, during quiet hours.
         send_time=max(now, datetime.combine(now.date(), QUIET_HOURS_END, now.tzinfo)),
     )
 

@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Integer, Row, and_, case, cast, exists, func, or_, select
 
 from nipo.access.caller import Caller
-from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
 from nipo.access.scopes import build_pupil_scope
 from nipo.database.pagination import fetch_page
@@ -26,7 +25,7 @@ from nipo.features.alerts.priority.schemas import (
     FollowUpPriorityQuery,
     FollowUpPriorityResponse,
 )
-from nipo.features.alerts.queries import build_alert_pupil
+from nipo.features.alerts.queries import build_alert_pupil, build_pupil_filters
 from nipo.features.alerts.reasons.queries import fetch_median_birth_dates, list_reasons
 from nipo.features.alerts.reasons.rules import MIN_CONSECUTIVE_ABSENT_DAY_COUNT
 from nipo.features.cases.assignment.queries import list_assigned_case_ids
@@ -37,18 +36,17 @@ from nipo.features.cases.next_steps.queries import (
 )
 from nipo.features.cases.queries import fetch_open_cases
 from nipo.features.cases.withdrawals.queries import IS_CURRENT_WITHDRAWAL, fetch_withdrawals
+from nipo.features.cases.withdrawals.rules import AWAY_REASONS
 from nipo.features.members.parent_links.queries import fetch_parent_contacts
 from nipo.features.messages.history.queries import filter_pupils_with_recent_reply
 from nipo.integrations.clock import get_today
 from nipo.models import IS_OPEN_CASE, Case, ClassGroup, Enrollment, Pupil, School
 from nipo.models.expressions import build_attendance_permille
-from nipo.rules.enums import ExitReason
+from nipo.rules.grouping import group_by_key
 
 # The row policy hides cases from those who do not work on them, so they rank by absences alone.
 _HAS_OPEN_CASE = exists().where(Case.pupil_id == Pupil.id, IS_OPEN_CASE)
-_IS_AWAY = and_(
-    Enrollment.exit_reason.in_([ExitReason.LEAVE, ExitReason.DROPOUT]), IS_CURRENT_WITHDRAWAL
-)
+_IS_AWAY = and_(Enrollment.exit_reason.in_(AWAY_REASONS), IS_CURRENT_WITHDRAWAL)
 # A pupil with no records in the window counts as fully present.
 _WINDOW_PERMILLE = func.coalesce(
     build_attendance_permille(Pupil.window_record_count, Pupil.window_absent_count), 1000
@@ -132,14 +130,7 @@ def _build_school_condition(school: School, query: FollowUpPriorityQuery) -> Col
 def _build_filters(
     query: FollowUpPriorityQuery, school_ids: list[UUID]
 ) -> list[ColumnElement[bool]]:
-    conditions = []
-    if query.gender:
-        conditions.append(Pupil.gender == query.gender)
-    if query.class_id:
-        get_entity(ClassGroup, query.class_id, school_id=query.school_id)
-        conditions.append(Pupil.class_id == query.class_id)
-    if query.level:
-        conditions.append(Pupil.class_id.in_(select(ClassGroup.id).filter_by(level=query.level)))
+    conditions = build_pupil_filters(query)
     if query.assignee_member_id:
         case_ids = list_assigned_case_ids(query.assignee_member_id, school_ids)
         conditions.append(_HAS_OPEN_CASE.where(Case.id.in_(case_ids)))
@@ -193,9 +184,9 @@ def _build_items(
 def _fetch_recent_days(
     pupils: Sequence[Pupil], schools: Mapping[UUID, School]
 ) -> dict[UUID, list[RecentDayResponse]]:
-    pupil_ids_by_timezone = defaultdict(list)
-    for pupil in pupils:
-        pupil_ids_by_timezone[schools[pupil.school_id].timezone].append(pupil.id)
+    pupil_ids_by_timezone = group_by_key(
+        (schools[item.school_id].timezone, item.id) for item in pupils
+    )
     days: dict[UUID, list[RecentDayResponse]] = defaultdict(list)
     for timezone, pupil_ids in pupil_ids_by_timezone.items():
         days |= fetch_recent_days(pupil_ids, get_today(timezone))

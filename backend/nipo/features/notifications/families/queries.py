@@ -62,7 +62,7 @@ def fetch_earlier_messages(
 
 
 def find_family_content(notification: Notification) -> NotificationContent | None:
-    """Return None when no unexcused absence remains that the parent has not been told about."""
+    """Return None when every unexcused absence has been reported to the parent."""
     pupil = db.session.get_one(Pupil, notification.pupil_id)
     alerts = list_reported_alerts(notification)
     is_reminder = notification.kind == NotificationKind.REMINDER and has_row(

@@ -1,7 +1,5 @@
 """The absences and late arrivals recorded in one class, by day and by pupil."""
 
-from collections import defaultdict
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
@@ -22,6 +20,7 @@ from nipo.features.reports.queries import (
     get_reported_class,
 )
 from nipo.models import IS_ABSENT_OR_LATE, AttendanceRecord, Pupil
+from nipo.rules.grouping import group_by_key
 
 _SELECT_PUPIL_COUNTS = (
     select(
@@ -48,9 +47,10 @@ def get_class_absences(
     period = get_report_periods([school], query.period, query.date).span
     counts_by_date = fetch_counts_by_date(class_group, period.dates)
     total_counts = sum_gender_counts(counts_by_date.values())
-    pupils_by_date: defaultdict[date, list[PupilAbsenceCountsResponse]] = defaultdict(list)
-    for row in fetch_class_records(_SELECT_DAILY_PUPIL_COUNTS, class_group, period.dates):
-        pupils_by_date[row.date].append(PupilAbsenceCountsResponse.model_validate(row))
+    rows = fetch_class_records(_SELECT_DAILY_PUPIL_COUNTS, class_group, period.dates)
+    pupils_by_date = group_by_key(
+        (row.date, PupilAbsenceCountsResponse.model_validate(row)) for row in rows
+    )
 
     return ClassAbsencesResponse.from_period(
         period,

@@ -34,6 +34,7 @@ from nipo.features.timetable.lessons.queries import IS_REGISTER
 from nipo.integrations.clock import get_today
 from nipo.models import (
     IS_ABSENT_OR_LATE,
+    IS_PENDING_SUBMISSION,
     IS_UNRESOLVED_ALERT,
     Alert,
     AttendanceRecord,
@@ -51,7 +52,7 @@ from nipo.models import (
     SchoolEntity,
     TimetableSlot,
 )
-from nipo.rules.enums import DeletionRequestState, ExcuseState, Role, SubmissionOutcome
+from nipo.rules.enums import DeletionRequestState, ExcuseState, Role
 from nipo.rules.periods import get_window_range
 
 
@@ -187,7 +188,7 @@ def _count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsRe
         )
 
     statement = select(
-        select_count(RollSubmission, RollSubmission.outcome == SubmissionOutcome.PENDING_APPROVAL),
+        select_count(RollSubmission, IS_PENDING_SUBMISSION),
         select_count(Excuse, Excuse.state == ExcuseState.PENDING),
         select_count(DeletionRequest, DeletionRequest.state == DeletionRequestState.PENDING),
     )
@@ -204,7 +205,7 @@ def _find_setup_progress(
     if has_row(Roll.school_id == school_id):
         return None
     class_ids = select(ClassGroup.id).filter_by(school_id=school_id, archived=False)
-    is_teacher = (Member.school_id == school_id) & (Member.role == Role.TEACHER)
+    is_teacher = (Member.school_id == school_id) & Member.is_teacher
     has_teacher_invite = has_row(Invite.school_id == school_id, Invite.role == Role.TEACHER)
     return SetupProgressResponse(
         first_class_id=db.session.scalar(class_ids.order_by(ClassGroup.sort_key, ClassGroup.id)),

@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from nipo.access.caller import get_caller
-from nipo.features.reports.absent_pupils import queries as absent_pupils
+from nipo.features.reports.absent_pupils import queries as absent_pupil_queries
 from nipo.features.reports.absent_pupils.schemas import AbsentPupilPage
 from nipo.features.reports.dashboard import queries
 from nipo.features.reports.dashboard.schemas import (
@@ -32,4 +32,4 @@ def list_class_days(query_data: ClassDayQuery) -> ClassDayPage:
 @blueprint.input(ClassDayQuery, location="query")
 @blueprint.output(AbsentPupilPage)
 def list_absent_pupils(query_data: ClassDayQuery) -> AbsentPupilPage:
-    return absent_pupils.list_absent_pupils(get_caller(), query_data)
+    return absent_pupil_queries.list_absent_pupils(get_caller(), query_data)

@@ -64,11 +64,9 @@ def get_district_return(caller: Caller, query: PeriodReportQuery) -> DistrictRet
     cancellation_counts = _count_cancelled_lessons(scopes)
 
     items = [
-        SchoolReturnResponse(
+        SchoolReturnResponse.from_entity(
+            school,
             school_id=school.id,
-            emis_code=school.emis_code,
-            name=school.name,
-            city=school.city,
             start_date=dates.start_date,
             end_date=dates.end_date,
             girls_rate=roll_totals[school.id].gender_counts.girls_rate,

@@ -10,6 +10,7 @@ from sqlalchemy.orm import aliased
 
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
+from nipo.features.cases.withdrawals.rules import AWAY_REASONS
 from nipo.features.pupils.queries import PUPIL_COUNTS_BY_GENDER
 from nipo.features.reports.queries import ReportScope
 from nipo.features.reports.schemas import GenderTotalsResponse
@@ -99,7 +100,7 @@ def build_return_condition(scope: ReportScope) -> ColumnElement[bool]:
     return Pupil.id.in_(
         select(Enrollment.pupil_id).where(
             Enrollment.school_id.in_(scope.school_ids),
-            Enrollment.exit_reason.in_([ExitReason.DROPOUT, ExitReason.LEAVE]),
+            Enrollment.exit_reason.in_(AWAY_REASONS),
             scope.build_date_condition(_RETURN_DATE),
         )
     )

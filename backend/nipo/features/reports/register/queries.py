@@ -1,6 +1,5 @@
 """A class's monthly register: a row for each pupil and a column for each date."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
@@ -29,6 +28,7 @@ from nipo.features.reports.queries import (
 from nipo.features.timetable.lessons.queries import build_enrolled_condition
 from nipo.models import AttendanceRecord, Enrollment, Pupil
 from nipo.rules.enums import Period
+from nipo.rules.grouping import group_by_key
 from nipo.rules.periods import ONE_DAY, DateRange
 from nipo.rules.rates import calculate_attendance_rate
 
@@ -52,9 +52,8 @@ def get_class_register(
     counts_by_date = fetch_counts_by_date(class_group, month.dates)
     roll_dates = sorted(counts_by_date)
 
-    days_by_pupil_id: defaultdict[UUID, list[_DayCounts]] = defaultdict(list)
-    for day in fetch_class_records(_SELECT_DAY_COUNTS, class_group, month.dates):
-        days_by_pupil_id[day.pupil_id].append(day)
+    days = fetch_class_records(_SELECT_DAY_COUNTS, class_group, month.dates)
+    days_by_pupil_id = group_by_key((day.pupil_id, day) for day in days)
     enrollments = _fetch_last_enrollments(class_id, month.dates)
     ended_enrollments = {
         pupil_id: enrollment
@@ -106,11 +105,9 @@ def _build_pupil_row(
         for _, day, record_count, absent_count, excused_count, late_count in days
     }
     total_absent_count = sum(day.absent_count for day in days)
-    return RegisterPupilResponse(
+    return RegisterPupilResponse.from_entity(
+        pupil,
         pupil_id=pupil.id,
-        first_name=pupil.first_name,
-        last_name=pupil.last_name,
-        gender=pupil.gender,
         day_statuses=[statuses.get(day) for day in roll_dates],
         partly_excused_dates=sorted(
             day.date

@@ -7,10 +7,10 @@ from sqlalchemy import case, func, select
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
 from nipo.access.permissions import Permission
-from nipo.database.access import bypass_row_policies
 from nipo.database.pagination import fetch_page
 from nipo.database.scopes import caller_member, select_caller_school_ids
 from nipo.database.session import db
+from nipo.features.members.queries import fetch_member_names
 from nipo.features.rolls.submissions.schemas import (
     RollChangeResponse,
     RollSubmissionPage,
@@ -23,7 +23,6 @@ from nipo.models import (
     AttendanceRecord,
     ClassGroup,
     Enrollment,
-    Member,
     Pupil,
     RollChange,
     RollSubmission,
@@ -127,7 +126,7 @@ def fetch_submissions(submission_ids: Sequence[UUID]) -> list[RollSubmissionResp
         for change in db.session.execute(statement.where(is_requested)):
             changes[change.submission_id].append(RollChangeResponse.model_validate(change))
     rows = db.session.execute(_SELECT_SUBMISSIONS.where(is_requested)).all()
-    names = _fetch_member_names(
+    names = fetch_member_names(
         {member_id for row in rows for member_id in (row.author_member_id, row.decided_by)}
     )
     return [
@@ -139,10 +138,3 @@ def fetch_submissions(submission_ids: Sequence[UUID]) -> list[RollSubmissionResp
         )
         for row in rows
     ]
-
-
-# A teacher reads no admin's member row, but a roll's history names each author.
-@bypass_row_policies()
-def _fetch_member_names(member_ids: set[UUID | None]) -> dict[UUID, str | None]:
-    statement = select(Member.id, Member.display_name).where(Member.id.in_(member_ids - {None}))
-    return dict(db.session.execute(statement).all())

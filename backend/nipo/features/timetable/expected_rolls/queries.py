@@ -2,7 +2,6 @@
 
 from collections.abc import Collection, Sequence
 from datetime import date, time
-from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import (
@@ -14,7 +13,6 @@ from sqlalchemy import (
     FromClause,
     Integer,
     Subquery,
-    Time,
     and_,
     bindparam,
     case,
@@ -35,7 +33,7 @@ from nipo.features.timetable.lessons.queries import (
     select_class_pupil_ids,
     select_closure_names,
 )
-from nipo.integrations.clock import get_local_now
+from nipo.integrations.clock import get_local_now, get_today
 from nipo.models import (
     IS_PENDING_SUBMISSION,
     ClassDay,
@@ -125,26 +123,13 @@ def select_missing_lessons(schools: Sequence[School], dates: DateRange) -> Subqu
 
     Execute it without row policies, which hide from officials the submissions that await approval.
     """
-    lesson = _build_missing_lessons(_list_timezones(schools))
-    return select(lesson).params(_build_parameters(schools, dates)).subquery()
+    timezones = sorted({school.timezone for school in schools})
+    end_date = min(dates.end_date, max(map(get_today, timezones)))
+    parameters = build_range_parameters(schools, DateRange(dates.start_date, end_date))
+    return select(_build_missing_lessons(timezones)).params(parameters).subquery()
 
 
-def _list_timezones(schools: Sequence[School]) -> tuple[str, ...]:
-    return tuple(sorted({school.timezone for school in schools}))
-
-
-def _build_parameters(schools: Sequence[School], dates: DateRange) -> dict[str, object]:
-    local_times = [get_local_now(timezone) for timezone in _list_timezones(schools)]
-    end_date = min(dates.end_date, max(now.date() for now in local_times))
-    return {
-        **build_range_parameters(schools, DateRange(dates.start_date, end_date)),
-        **{f"today_{index}": now.date() for index, now in enumerate(local_times)},
-        **{f"local_time_{index}": now.time() for index, now in enumerate(local_times)},
-    }
-
-
-@lru_cache
-def _build_missing_lessons(timezones: tuple[str, ...]) -> CTE:
+def _build_missing_lessons(timezones: Collection[str]) -> CTE:
     day = _select_incomplete_class_days(_select_school_days(timezones))
     lesson = (
         select(TimetableSlot, day.c.date)
@@ -205,9 +190,7 @@ def _select_incomplete_class_days(school_day: CTE) -> CTE:
 
 def _select_school_days(timezones: Collection[str]) -> CTE:
     day = select_calendar_days()
-    cutoff_times = {
-        timezone: _build_cutoff_time(day, index) for index, timezone in enumerate(timezones)
-    }
+    cutoff_times = {timezone: _build_cutoff_time(day, timezone) for timezone in timezones}
     cutoff_time = case(cutoff_times, value=School.timezone).label("cutoff_time")
     return (
         select(School.id.label("school_id"), day, cutoff_time)
@@ -218,8 +201,7 @@ def _select_school_days(timezones: Collection[str]) -> CTE:
     )
 
 
-def _build_cutoff_time(day: CTE, timezone_index: int) -> ColumnElement[time]:
+def _build_cutoff_time(day: CTE, timezone: str) -> ColumnElement[time]:
     """Return the end of the day for a past date, the local time for today, and NULL afterwards."""
-    today = bindparam(f"today_{timezone_index}", type_=Date)
-    local_time = bindparam(f"local_time_{timezone_index}", type_=Time)
-    return case((day.c.date < today, time.max), (day.c.date == today, local_time))
+    now = get_local_now(timezone)
+    return case((day.c.date < now.date(), time.max), (day.c.date == now.date(), now.time()))

@@ -197,12 +197,12 @@ def can_take_roll(member: Member, slot: TimetableSlot, lesson_date: date) -> boo
     return has_school_scope or is_lesson_teacher(member.id, slot, lesson_date)
 
 
+@bypass_row_policies()
 def is_former_teacher(member_id: UUID, slot: TimetableSlot, lesson_date: date) -> bool:
     """The supervisor of an archived class is one too."""
-    with bypass_row_policies():
-        return has_row(
-            ClassSupervisor.class_id == slot.class_id, ClassSupervisor.member_id == member_id
-        ) or _has_reassignment(member_id, slot, lesson_date)
+    return _has_reassignment(member_id, slot, lesson_date) or has_row(
+        ClassSupervisor.class_id == slot.class_id, ClassSupervisor.member_id == member_id
+    )
 
 
 @bypass_row_policies()
