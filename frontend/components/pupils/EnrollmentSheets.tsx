@@ -173,7 +173,9 @@ export function ReenrollmentSheet({ pupil, onClose }: PupilSheetProps): ReactEle
   const today = useSchoolToday();
   const withdrawalDate = pupil.withdrawal_date ?? today;
   const options = useClassOptions(pupil.school_id);
-  const isFormerClassActive = options.some(({ value }) => value === pupil.class_id);
+  // options is empty until the classes have loaded.
+  const isFormerClassActive =
+    options.length === 0 || options.some(({ value }) => value === pupil.class_id);
   const reenrollPupil = useApiMutation(['pupils'], reenrollPupilMutation());
   const form = useForm({
     initialValues: { class_id: isFormerClassActive ? pupil.class_id : '', date: today },
