@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { formatLastSync } from '@/utils/formatting/dates';
 import { joinDetails } from '@/utils/formatting/text';
 
@@ -8,6 +10,8 @@ export function useSyncSubtitle(
   { dataUpdatedAt, error }: { dataUpdatedAt: number; error: unknown },
   prefix?: string,
 ): string {
+  // Renders the screen again when the language changes.
+  useTranslation();
   const showsTime = !useIsServerUnreachable(error) && dataUpdatedAt > 0;
   return joinDetails(prefix, showsTime && formatLastSync(dataUpdatedAt));
 }

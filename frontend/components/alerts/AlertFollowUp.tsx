@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter, ScreenScrollView, SectionHeader } from '@/components/ui';
 import { useAlertActions } from '@/hooks/alerts/useAlertActions';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { AlertDetail } from '@/services/api/generated';
 
@@ -14,8 +15,10 @@ import { NextFollowUpBadge } from './NextFollowUpBadge';
 
 export function AlertFollowUp({ alert }: { alert: AlertDetail }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const actions = useAlertActions(alert.school_id);
   const canAct = usePermissions(alert.school_id).can('manageAlerts');
+  const badge = alert.next_follow_up && <NextFollowUpBadge followUp={alert.next_follow_up} />;
 
   return (
     <>
@@ -23,8 +26,9 @@ export function AlertFollowUp({ alert }: { alert: AlertDetail }): ReactElement {
         <AlertPupilCard alert={alert} />
         <SectionHeader
           title={t(canAct ? 'alerts.detail.followUp' : 'alerts.detail.history')}
-          trailing={alert.next_follow_up && <NextFollowUpBadge followUp={alert.next_follow_up} />}
+          trailing={!isNarrow && badge}
         />
+        {isNarrow && badge}
         <AlertTimeline alert={alert} />
       </ScreenScrollView>
       {canAct && (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge, Legend, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { ClassGenderRates } from '@/services/api/generated';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 import { formatGenderRates } from '@/utils/domain/reports';
 import { formatGap, formatPercentage } from '@/utils/formatting/numbers';
 
@@ -19,7 +20,7 @@ const TICK_RATES = [0, 100];
 function ClassLabel({ rates }: { rates: ClassGenderRates }): ReactElement {
   return (
     <View className="flex-row items-end gap-2 pb-1">
-      <Text weight="semibold" className="flex-1">
+      <Text weight="semibold" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="flex-1">
         {rates.class_name}
       </Text>
       {rates.gender_gap !== null && (

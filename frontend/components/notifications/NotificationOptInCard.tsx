@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { Button, Card, IconCircle, Text } from '@/components/ui';
 import { usePushActions } from '@/hooks/notifications/usePushActions';
 import { usePushOptIn, usePushStatus } from '@/hooks/notifications/usePushStatus';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 
 /** Shown to a member who can get pushes, until they answer it. */
 export function NotificationOptInCard(): ReactElement | null {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { can } = usePermissions();
   const isOptedIn = usePushOptIn();
   const status = usePushStatus();
@@ -19,7 +21,7 @@ export function NotificationOptInCard(): ReactElement | null {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconCircle name="notifications" />
+        {!isNarrow && <IconCircle name="notifications" />}
         <View className="flex-1">
           <Text variant="row" role="heading">
             {t('notifications.optInTitle')}

@@ -22,28 +22,36 @@ export function DeletePupilSheet({
 
   if (isWithdrawing) return <WithdrawalSheet pupil={pupil} onClose={onClose} />;
   return (
-    <Sheet title={t('pupils.deletion.title')} subtitle={formatFullName(pupil)} onClose={onClose}>
-      <Notice icon="warning" tone="danger" message={t('pupils.deletion.message')} />
-      {!pupil.withdrawn && (
+    <Sheet
+      title={t('pupils.deletion.title')}
+      subtitle={formatFullName(pupil)}
+      footer={
         <>
-          <Text color="muted" className="text-center">
-            {t('pupils.deletion.withdrawalHint')}
-          </Text>
+          {!pupil.withdrawn && (
+            <Button
+              label={t('pupils.deletion.withdrawInstead')}
+              isDisabled={deletePupil.isPending}
+              onPress={() => setIsWithdrawing(true)}
+            />
+          )}
           <Button
-            label={t('pupils.deletion.withdrawInstead')}
-            isDisabled={deletePupil.isPending}
-            onPress={() => setIsWithdrawing(true)}
+            label={t('pupils.deletion.confirm')}
+            variant="danger"
+            isBusy={deletePupil.isPending}
+            onPress={() =>
+              deletePupil.mutate({ path: { pupil_id: pupil.id } }, { onSuccess: onDeleted })
+            }
           />
         </>
+      }
+      onClose={onClose}
+    >
+      <Notice icon="warning" tone="danger" message={t('pupils.deletion.message')} />
+      {!pupil.withdrawn && (
+        <Text color="muted" className="text-center">
+          {t('pupils.deletion.withdrawalHint')}
+        </Text>
       )}
-      <Button
-        label={t('pupils.deletion.confirm')}
-        variant="danger"
-        isBusy={deletePupil.isPending}
-        onPress={() =>
-          deletePupil.mutate({ path: { pupil_id: pupil.id } }, { onSuccess: onDeleted })
-        }
-      />
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge, ListRow } from '@/components/ui';
 import { useHasDraft } from '@/hooks/rolls/useHasDraft';
@@ -57,13 +56,7 @@ export function LessonRow({ lesson, showsTeacher, onPress }: LessonRowProps): Re
         statuses && hasDraft && t('rolls.home.unsentChanges'),
       )}
       leading={<LessonTimes start={slot.start} end={slot.end} />}
-      trailing={
-        onPress && (
-          <View className="max-w-[48%]">
-            <RollBadge lesson={lesson} />
-          </View>
-        )
-      }
+      badge={onPress && <RollBadge lesson={lesson} />}
       onPress={onPress}
     />
   );

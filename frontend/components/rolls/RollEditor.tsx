@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import {
   Button,
@@ -86,12 +86,14 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
     <>
       <View className="flex-1 overflow-hidden">
         {hasErrorCode(query.error, 'forbidden') ? (
-          <EmptyState
-            icon="lock-closed"
-            tone="muted"
-            title={t('errors.forbidden')}
-            message={t('rolls.hiddenPupilsMessage')}
-          />
+          <ScrollView>
+            <EmptyState
+              icon="lock-closed"
+              tone="muted"
+              title={t('errors.forbidden')}
+              message={t('rolls.hiddenPupilsMessage')}
+            />
+          </ScrollView>
         ) : (
           <QueryBoundary query={query} skeleton={<RollSkeleton />}>
             {renderRoll}

@@ -50,7 +50,7 @@ export function CellLabel({ text, tone, lineCount }: CellLabelProps): ReactEleme
   return (
     <Text
       variant="caption"
-      weight="semibold"
+      weight={tone === 'muted' ? 'regular' : 'semibold'}
       color={tone}
       numberOfLines={lineCount}
       maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
@@ -105,14 +105,7 @@ export function LessonCell({
           <CellLabel key={index} text={line} tone={tone} lineCount={lines.length > 1 ? 1 : 2} />
         ))}
         {slot.room && hasRoomLine ? (
-          <Text
-            variant="caption"
-            numberOfLines={1}
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-            className="text-center"
-          >
-            {abbreviateRoom(slot.room)}
-          </Text>
+          <CellLabel text={abbreviateRoom(slot.room)} tone="muted" lineCount={1} />
         ) : null}
       </View>
     </Touchable>

@@ -115,13 +115,13 @@ function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
   return (
     <LessonDetailsSheet slot={slot} onClose={onClose}>
       <SubstitutionList slot={slot} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           isCompact
           variant="secondary"
           icon="create-outline"
           label={t('common.edit')}
-          className="flex-1"
+          className="grow"
           onPress={openForm}
         />
         {hasRoll && (
@@ -130,7 +130,7 @@ function AdminLessonSheet({ slot, onClose }: LessonSheetProps): ReactElement {
             variant="secondary"
             icon="swap-horizontal"
             label={t('timetable.substitute.label')}
-            className="flex-1"
+            className="grow"
             onPress={() => setSheetName('substitute')}
           />
         )}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TINT_CLASSES, type Tone } from './tones';
@@ -18,13 +20,19 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
   return (
     <View
       className={clsx(
-        'flex-row items-center gap-1.5 rounded-full px-2.5 py-1',
+        'flex-row items-center gap-1.5 rounded-button px-2.5 py-1',
         TINT_CLASSES[tone],
         className,
       )}
     >
       {icon && <Icon name={icon} color={tone} size={14} />}
-      <Text variant="caption" weight="semibold" color={tone} className="shrink">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

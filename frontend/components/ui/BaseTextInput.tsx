@@ -34,9 +34,9 @@ export function BaseTextInput(props: TextInputProps): ReactElement {
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   return (
     <Input
-      {...props}
       keyboardAppearance={useColorScheme()}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
     />
   );
 }

@@ -4,9 +4,10 @@ import { ActivityIndicator, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { usePalette } from '@/hooks/useTheme';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -72,6 +73,7 @@ export function Button({
             variant={isCompact ? 'body' : 'row'}
             weight="semibold"
             color={color}
+            maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
             className="shrink text-center"
           >
             {label}

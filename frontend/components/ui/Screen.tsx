@@ -71,6 +71,7 @@ export function StackScreen({
 }: ScreenLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const maxTitleLength = useIsNarrowLayout() ? LONG_TITLE_LENGTH : THREE_LINE_TITLE_LENGTH;
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -86,7 +87,7 @@ export function StackScreen({
         <View className="min-h-12 flex-1 justify-center">
           {title ? (
             <Text
-              variant={title.length > THREE_LINE_TITLE_LENGTH ? 'row' : 'section'}
+              variant={title.length > maxTitleLength ? 'row' : 'section'}
               role="heading"
               numberOfLines={3}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}

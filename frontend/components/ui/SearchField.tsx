@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { usePalette } from '@/hooks/useTheme';
 import limits from '@/services/api/generated/limits.json';
-import { FONT_FAMILIES } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE, FONT_FAMILIES } from '@/theme/tokens';
 
 import { BaseTextInput } from './BaseTextInput';
 import { IconButton } from './Button';
@@ -32,6 +32,7 @@ export function SearchField({ label, value, onChange, className }: SearchFieldPr
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         enterKeyHint="search"
         maxLength={limits.max_short_text_length}
         style={{

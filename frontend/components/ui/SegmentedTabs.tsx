@@ -23,12 +23,11 @@ export function SegmentedTabs<Value extends string>({
   onChange,
   role = 'tab',
 }: SegmentedTabsProps<Value>): ReactElement {
-  // Equal widths would split the longest label of a narrow layout.
-  const widthClass = useIsNarrowLayout() ? 'shrink grow' : 'flex-1';
+  const isNarrow = useIsNarrowLayout();
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
-      className="flex-row rounded-button bg-control"
+      className="flex-row rounded-button bg-control px-0.5"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -38,15 +37,17 @@ export function SegmentedTabs<Value extends string>({
             role={role}
             {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: isSelected }}
             onPress={() => onChange(option.value)}
-            className={clsx('min-h-12 p-1', widthClass)}
+            // Equal widths would split the longest label of a narrow layout.
+            className={clsx('min-h-12 px-0.5 py-1', isNarrow ? 'shrink grow' : 'flex-1')}
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[12px] px-1',
+                'grow items-center justify-center rounded-[12px] px-0.5',
                 isSelected ? 'bg-primary' : 'bg-transparent',
               )}
             >
               <Text
+                variant={isNarrow ? 'secondary' : 'body'}
                 weight="semibold"
                 color={isSelected ? 'on-primary' : 'muted'}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -141,7 +141,7 @@ function PresentedSheet({
       >
         <SheetScrollView maxHeight={maxHeight - HANDLE_HEIGHT} footer={footer}>
           <View className="-mr-2 flex-row items-start pl-10">
-            <View className="flex-1 pt-3">
+            <View className="flex-1 py-3">
               <Text
                 variant="section"
                 weight="bold"
@@ -151,14 +151,14 @@ function PresentedSheet({
               >
                 {title}
               </Text>
-              {subtitle ? (
-                <Text variant="secondary" className="text-center">
-                  {subtitle}
-                </Text>
-              ) : null}
             </View>
             <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
           </View>
+          {subtitle ? (
+            <Text variant="secondary" className="-mt-6 text-center" pointerEvents="none">
+              {subtitle}
+            </Text>
+          ) : null}
           <IsInSheetContext value>{children}</IsInSheetContext>
         </SheetScrollView>
       </View>

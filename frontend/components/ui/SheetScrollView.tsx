@@ -26,7 +26,7 @@ export function SheetScrollView({
 
   const footerView = (
     <View
-      className="px-5 pt-3"
+      className="gap-3 px-5 pt-3"
       style={{ paddingBottom: insets.bottom + 16 }}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >

@@ -1,9 +1,17 @@
 import { StackActions } from '@react-navigation/native';
-import { act, isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/stack';
-import { SearchField, Sheet } from '@/components/ui';
+import { Button, SearchField, Sheet } from '@/components/ui';
 
 import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
@@ -55,4 +63,20 @@ it('shows typed text before its owner’s value arrives through the portal', asy
   await user.type(await screen.findByLabelText('Search'), 'Awa');
 
   expect(screen.getByLabelText('Search')).toHaveDisplayValue('Awa');
+});
+
+it.each([
+  ['after content that fits', 300, 1],
+  ['outside content that scrolls', 3000, 0],
+])('shows the footer %s', async (_, contentHeight, expectedScrollingCount) => {
+  renderScreen(() => (
+    <Sheet title="Columns" footer={<Button label="Done" onPress={() => {}} />} onClose={() => {}} />
+  ));
+
+  fireEvent(await screen.findByText('Columns'), 'contentSizeChange', 390, contentHeight);
+
+  expect(screen.getByText('Done')).toBeOnTheScreen();
+  expect(within(screen.UNSAFE_getByType(ScrollView)).queryAllByText('Done')).toHaveLength(
+    expectedScrollingCount,
+  );
 });

@@ -26,7 +26,7 @@ export function AnnouncementRow({ announcement }: { announcement: Announcement }
       {!isNarrow && <IconCircle name="megaphone" />}
       <View className="flex-1 items-start gap-0.5">
         {is_unread && <Badge tone="accent" label={t('announcements.unread')} />}
-        <Text weight={is_unread ? 'semibold' : 'medium'} numberOfLines={2}>
+        <Text weight={is_unread ? 'semibold' : 'medium'} numberOfLines={isNarrow ? 3 : 2}>
           {body}
         </Text>
         <Text variant="caption" numberOfLines={2}>

@@ -7,7 +7,7 @@ import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 function getCellClasses(isNarrow = false): string {
-  return clsx('items-end', isNarrow ? 'w-[60px]' : 'w-20');
+  return clsx('items-end', isNarrow ? 'w-14' : 'w-20');
 }
 
 interface TableHeaderProps {
@@ -110,7 +110,7 @@ export function TableCell({ value, caption, isNarrow, isFlagged }: TableCellProp
         </Text>
       </View>
       {caption ? (
-        <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="text-right">
+        <Text variant="caption" allowFontScaling={false} className="text-right">
           {caption}
         </Text>
       ) : null}

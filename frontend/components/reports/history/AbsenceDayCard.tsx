@@ -39,11 +39,11 @@ function LessonSummary({ lessons }: Pick<AbsenceDay, 'lessons'>): ReactElement {
       {lessons.map((lesson) => {
         const status = getLessonStatus(lesson);
         return (
-          <View key={lesson.slot_id} className="flex-row gap-2">
+          <View key={lesson.slot_id} className="flex-row flex-wrap gap-x-2">
             <Text variant="secondary" className="min-w-10">
               {lesson.start}
             </Text>
-            <Text variant="secondary" color="foreground" className="flex-1">
+            <Text variant="secondary" color="foreground" className="max-w-full grow">
               {lesson.subject}
             </Text>
             <Text variant="secondary" weight="medium" color={DAY_STATUS_ICONS[status].tone}>
@@ -87,16 +87,8 @@ export function AbsenceDayCard({
         <ListRow
           title={capitalizeText(formatDate(day.date, isThisYear ? 'short' : 'full'))}
           subtitle={describeAbsenceDay(day, today)}
-          trailing={
-            <View className="max-w-[55%] flex-row items-center gap-1">
-              <Badge
-                label={t(`history.dayBadge.${badge}`)}
-                tone={BADGE_TONES[badge]}
-                className="shrink"
-              />
-              <Icon name="chevron-forward" color="muted" size={16} />
-            </View>
-          }
+          badge={<Badge label={t(`history.dayBadge.${badge}`)} tone={BADGE_TONES[badge]} />}
+          trailing={<Icon name="chevron-forward" color="muted" size={16} />}
           onPress={onOpen}
         />
       </View>

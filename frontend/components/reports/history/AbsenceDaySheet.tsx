@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useCreateExcuse } from '@/hooks/excuses/useCreateExcuse';
 import { useAbsencesOnDate } from '@/hooks/reports/history/usePupilAbsences';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { PupilAbsence } from '@/services/api/generated';
 import {
   type AbsenceDay,
@@ -36,6 +37,7 @@ interface AbsenceRowProps {
 
 function AbsenceRow({ pupilId, lesson, canExcuse }: AbsenceRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const creation = useCreateExcuse();
   const { date, slot_id, subject, start } = lesson;
   const status = getLessonStatus(lesson);
@@ -43,7 +45,7 @@ function AbsenceRow({ pupilId, lesson, canExcuse }: AbsenceRowProps): ReactEleme
     <ListRow
       title={subject}
       subtitle={joinDetails(formatTimeRange(lesson), t(`history.dayStatus.${status}`))}
-      leading={<IconCircle {...DAY_STATUS_ICONS[status]} />}
+      leading={!isNarrow && <IconCircle {...DAY_STATUS_ICONS[status]} />}
       trailing={
         canExcuse &&
         status === 'absent' && (

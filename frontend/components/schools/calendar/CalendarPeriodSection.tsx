@@ -68,9 +68,7 @@ export function CalendarPeriodSection({ kind, periods }: CalendarPeriodSectionPr
               period.class_ids && t('calendar.classCount', { count: period.class_ids.length }),
             )}
             leading={<IconCircle name={icon.name} tone={isPast ? 'muted' : icon.tone} />}
-            trailing={
-              isCurrent ? <Badge tone="success" label={t('calendar.current')} /> : undefined
-            }
+            badge={isCurrent && <Badge tone="success" label={t('calendar.current')} />}
             onPress={canEdit ? () => openForm(period.id) : undefined}
           />
         );

@@ -48,7 +48,7 @@ export const pupils: typeof english.pupils = {
     },
     parentPhone: 'Téléphone du parent',
     phoneHint:
-      'Les alertes SMS envoyées à ce numéro le suivent. Les autres parents sont dans l’onglet Famille.',
+      'Si ce numéro change, ses alertes SMS iront au nouveau. Les autres parents sont dans l’onglet Famille.',
     siblings: {
       changeTitle: 'Le modifier aussi pour la fratrie ?',
       removeTitle: 'Le retirer aussi pour la fratrie ?',
