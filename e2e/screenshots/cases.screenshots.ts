@@ -1,6 +1,8 @@
 import { navigateTo, openTab, pressButton } from '../support/device';
+import { createStaffedSchool } from '../support/factories';
 import { printDocument } from '../support/printing';
 import { captureLoadStates, captureScreen, test } from '../support/screenshots';
+import { TODAY } from '../support/server';
 
 test('follow-up lists', async ({ openApp, demoUsers }) => {
   const page = await openApp({ user: demoUsers.admin });
@@ -11,6 +13,7 @@ test('follow-up lists', async ({ openApp, demoUsers }) => {
   await captureScreen(page, 'follow-up-cases');
 
   await pressButton(page, /^Print/);
+  await captureScreen(page, 'call-list');
   const documentPage = await printDocument(page);
   await documentPage.emulateMedia({ media: 'print', colorScheme: 'light' });
   await documentPage.screenshot({ path: 'screenshots/documents/call-list.png', fullPage: true });
@@ -32,7 +35,14 @@ test('a case', async ({ openApp, demoUsers }) => {
   await pressButton(page, 'Close case');
   await captureScreen(page, 'case-close-sheet');
   await pressButton(page, 'Close');
+  await pressButton(page, /In charge/);
+  await captureScreen(page, 'case-assignee');
+  await pressButton(page, 'Close');
+  await pressButton(page, / due /);
+  await captureScreen(page, 'case-next-step');
+  await pressButton(page, 'Close');
   await pressButton(page, 'More actions');
+  await captureScreen(page, 'case-menu');
   await pressButton(page, /^Record a leave/);
   await captureScreen(page, 'leave-sheet');
   await pressButton(page, 'Close');
@@ -51,4 +61,22 @@ test('a supervisor’s follow-ups and a concern', async ({ openApp, demoUsers })
   await navigateTo(page, 'PupilDetail', { pupilId });
   await pressButton(page, /^Report a concern/);
   await captureScreen(page, 'concern-sheet');
+});
+
+test('a leave and a closed case', async ({ openApp, server }) => {
+  const { admin, pupils } = await createStaffedSchool(server, 2);
+  const leave = { reason: 'leave', date: TODAY, expected_return_date: '2027-04-12' };
+  await admin.post(`/pupils/${pupils[0].id}/withdrawal`, leave);
+  const { id } = await admin.post('/cases', { pupil_id: pupils[1].id });
+  await admin.patch(`/cases/${id}`, { state: 'closed', outcome: 'returned' });
+  const page = await openApp({ user: admin });
+  await navigateTo(page, 'PupilTimeline', { pupilId: pupils[0].id });
+  await captureScreen(page, 'case.leave');
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Record the return/);
+  await captureScreen(page, 'case.return');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await navigateTo(page, 'PupilTimeline', { pupilId: pupils[1].id });
+  await captureScreen(page, 'case.closed');
 });

@@ -66,6 +66,9 @@ test('import-pupils', async ({ server, openApp }) => {
   await waitForToastToHide(page);
   await navigateTo(page, 'ImportPupils', {});
   await captureScreen(page, 'import-pupils');
+  await pressButton(page, 'Undo');
+  await captureScreen(page, 'import-pupils.undo');
+  await pressButton(page, /^Keep/);
   await pickCsvFile(page, 'Choose a file', [
     PUPIL_HEADER,
     '1;24-0417;6e B;BADJI Éloïse Marie;F;03/04/2014;78 111 22 33',
@@ -76,6 +79,7 @@ test('import-pupils', async ({ server, openApp }) => {
 
 test('import-staff', async ({ server, openApp }) => {
   const page = await openImport(server, openApp, 'ImportStaff');
+  await captureScreen(page, 'import-staff');
   await pickCsvFile(page, 'Choose a file', ['Nom;Tél', 'Ousmane Faye;781112233', 'Mme Gomis;78 1']);
   await getVisibleText(page, 'Ready to import').waitFor();
   await captureScreen(page, 'import-staff.preview');
@@ -87,6 +91,7 @@ test('import-staff', async ({ server, openApp }) => {
 
 test('import-timetable', async ({ server, openApp }) => {
   const page = await openImport(server, openApp, 'ImportTimetable');
+  await captureScreen(page, 'import-timetable');
   await pickCsvFile(
     page,
     'Choose a file',
@@ -108,6 +113,9 @@ test('import-timetable', async ({ server, openApp }) => {
   await pickDateTime(page, 'End', '08:10');
   await captureScreen(page, 'import-timetable.period');
   await pressButton(page, 'Apply');
+  await pressButton(page, /^8a Afr:/);
+  await captureScreen(page, 'import-timetable.student-set');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Review the timetable');
   await captureScreen(page, 'import-timetable.preview');
 });

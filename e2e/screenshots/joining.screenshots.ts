@@ -6,7 +6,7 @@ import {
   pressButton,
   pressDialogButton,
 } from '../support/device';
-import { createSchoolWithNewTeacher } from '../support/joining';
+import { createSchoolWithNewTeacher, generatePhone } from '../support/joining';
 import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 test('joining from an invite', async ({ isolatedServer, openApp, baseURL }) => {
@@ -42,6 +42,11 @@ test('inviting everyone', async ({ server, openApp }) => {
   const page = await openApp({ user: admin });
   await openSettingsRow(page, 'Sign-in phone');
   await captureScreen(page, 'change-address');
+  await fillField(page, 'Phone number', generatePhone());
+  await pressButton(page, 'Send code');
+  await getVisibleText(page, 'Check your SMS').waitFor();
+  await captureScreen(page, 'verify-address');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await openSettingsRow(page, 'Members');

@@ -7,6 +7,7 @@ import {
   pressButton,
   setAirplaneMode,
 } from '../support/device';
+import { createStaffedSchool } from '../support/factories';
 import { createSmsFamily, replyBySms, reportSms, sendMessage } from '../support/messages';
 import { printDocument } from '../support/printing';
 import { captureLoadStates, captureScreen, test, waitForToastToHide } from '../support/screenshots';
@@ -37,6 +38,9 @@ test('parent’s messages', async ({ demoUsers, openApp }) => {
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: /^Messages/ }).click();
   await captureScreen(page, 'messages.parent');
+  await pressButton(page, 'New message');
+  await captureScreen(page, 'message-child');
+  await pressButton(page, 'Close');
   await captureLoadStates(page, 'messages');
 });
 
@@ -77,7 +81,40 @@ test('conversation by SMS', async ({ server, openApp }) => {
   await pressButton(page, 'Letter');
   await pickDateTime(page, 'Date', '2027-03-02');
   await pressButton(page, 'Continue');
+  await captureScreen(page, 'letter');
   const letterPage = await printDocument(page);
   await letterPage.emulateMedia({ media: 'print', colorScheme: 'light' });
   await letterPage.screenshot({ path: 'screenshots/documents/invitation.png', fullPage: true });
+});
+
+test('a teacher’s empty inbox', async ({ server, openApp }) => {
+  const page = await openApp({ user: (await createStaffedSchool(server, 2)).teacher });
+  await openTab(page, 'Messages');
+  await captureScreen(page, 'messages.empty');
+  await pressButton(page, 'New message');
+  await captureScreen(page, 'message-pupil');
+  await pressButton(page, /^BA Fatou/);
+  await captureScreen(page, 'message-recipients.empty');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Announcements');
+  await captureScreen(page, 'announcements.empty');
+  await pressButton(page, 'New announcement');
+  await captureScreen(page, 'announcement-form.teacher');
+});
+
+test('a failed SMS near the monthly limit', async ({ server, openApp }) => {
+  const phone = '+221770001612';
+  const { admin, school, child } = await createSmsFamily(server, phone);
+  await admin.post('/messages', { pupil_id: child.id, body: 'Pouvez-vous nous appeler ?' });
+  await reportSms(server, phone, 'failed');
+  const usage = await admin.get(`/sms-usage?school_id=${school.id}`);
+  const page = await openApp({ user: admin });
+  await page.route('**/sms-usage?*', (route) =>
+    route.fulfill({ json: { ...usage, segment_count: 150, is_near_limit: true } }),
+  );
+  await pressButton(page, /^Messages/);
+  await captureScreen(page, 'messages.near-limit');
+  await pressButton(page, /^Khady Ba/);
+  await captureScreen(page, 'conversation.failed');
+  await captureLoadStates(page, 'conversation');
 });

@@ -68,6 +68,9 @@ test('closure over a saved roll', async ({ server, openApp }) => {
   await pressButton(page, 'Save');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'closure-form.covered-rolls');
+  await pressButton(page, /^Keep/);
+  await page.getByText('Tell the families?').waitFor();
+  await captureScreen(page, 'closure-form.announcement');
 });
 
 test('draft of a removed substitute', async ({ server, openApp }) => {

@@ -1,5 +1,5 @@
 import { navigateTo, pressButton } from '../support/device';
-import { captureScreen, test } from '../support/screenshots';
+import { captureLoadStates, captureScreen, test } from '../support/screenshots';
 import { TODAY } from '../support/server';
 import { createSupervisedClass } from '../support/supervisors';
 
@@ -10,6 +10,7 @@ test('a supervisor’s Home and rolls', async ({ server, openApp }) => {
   await captureScreen(page, 'teacher-home.supervisor');
   await pressButton(page, /^6e A/);
   await captureScreen(page, 'class-rolls');
+  await captureLoadStates(page, 'class-rolls');
 });
 
 test('a class’s supervisors', async ({ server, openApp }) => {

@@ -1,6 +1,6 @@
 import { navigateTo, openSettingsRow, pressButton } from '../support/device';
 import { buildRollPayload } from '../support/factories';
-import { captureScreen, test } from '../support/screenshots';
+import { captureLoadStates, captureScreen, test } from '../support/screenshots';
 import { createFullDay, createLanguageGroups, createRegisterSchool } from '../support/week';
 
 test('a class’s groups', async ({ server, openApp }) => {
@@ -59,4 +59,13 @@ test('a whole day’s sheet', async ({ server, openApp }) => {
   await pressButton(page, 'Show each roll of Fatou Ba');
   await pressButton(page, '14:00 · Mathematics · Fatou Ba');
   await captureScreen(page, 'day-sheet');
+  await captureLoadStates(page, 'day-sheet');
+});
+
+test('a class with no group', async ({ server, openApp }) => {
+  const { admin, classGroup } = await createFullDay(server);
+  const page = await openApp({ user: admin });
+  await navigateTo(page, 'PupilGroups', { classId: classGroup.id });
+  await captureScreen(page, 'groups.empty');
+  await captureLoadStates(page, 'groups');
 });

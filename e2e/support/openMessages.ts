@@ -14,18 +14,22 @@ function listTemplatePairs(source, target) {
 
 /** The template with the most literal text comes first, since it is the most specific. */
 function buildTranslations(source, target) {
-  return listTemplatePairs(source, target)
-    .map(([sourceTemplate, targetTemplate]) => {
-      const literals = sourceTemplate.split(/\{\{.*?\}\}/);
-      const escapedLiterals = literals.map((text) => text.replace(/[^\w\s]/g, '\\$&'));
-      return {
-        literalLength: literals.join('').length,
-        pattern: new RegExp(`^${escapedLiterals.join('(.+)')}$`),
-        names: [...sourceTemplate.matchAll(PLACEHOLDER)].map(([, name]) => name),
-        targetTemplate,
-      };
-    })
-    .sort((first, second) => second.literalLength - first.literalLength);
+  return (
+    listTemplatePairs(source, target)
+      // A template without a word of its own would match any text.
+      .filter(([sourceTemplate]) => /\w/.test(sourceTemplate.replace(PLACEHOLDER, '')))
+      .map(([sourceTemplate, targetTemplate]) => {
+        const literals = sourceTemplate.split(/\{\{.*?\}\}/);
+        const escapedLiterals = literals.map((text) => text.replace(/[^\w\s]/g, '\\$&'));
+        return {
+          literalLength: literals.join('').length,
+          pattern: new RegExp(`^${escapedLiterals.join('(.+)')}$`),
+          names: [...sourceTemplate.matchAll(PLACEHOLDER)].map(([, name]) => name),
+          targetTemplate,
+        };
+      })
+      .sort((first, second) => second.literalLength - first.literalLength)
+  );
 }
 
 const TRANSLATIONS = buildTranslations(english, french);
@@ -34,8 +38,8 @@ function translateToFrench(text: string) {
   const translation = TRANSLATIONS.find(({ pattern }) => pattern.test(text));
   if (!translation) {
     // A message can join several templates.
-    const sentences = text.split(/(?<=\.) /);
-    return sentences.length > 1 ? sentences.map(translateToFrench).join(' ') : text;
+    const parts = text.split(/((?<=\.) |\n| · )/).filter(Boolean);
+    return parts.length > 1 ? parts.map(translateToFrench).join('') : text;
   }
   const [, ...values] = translation.pattern.exec(text);
   return translation.targetTemplate.replace(

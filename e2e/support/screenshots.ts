@@ -1,4 +1,4 @@
-/** Captures a screen in each theme, language and size, and checks its accessibility. */
+/** Captures a screen in each of VARIANTS, and checks its accessibility and that its text fits. */
 
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, type Route } from '@playwright/test';
@@ -6,21 +6,19 @@ import { expect, type Page, type Route } from '@playwright/test';
 import { type ApiUser, signInUser } from './api';
 import { setAirplaneMode, waitForFetches } from './device';
 import { test as base } from './fixtures';
+import { setFontScale } from './fontScale';
 import { translateOpenMessages } from './openMessages';
 import { startServer } from './server';
+import { listTextOverflows } from './textOverflow';
 
-const LARGE_PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 360, height: 640 };
-const DEFAULT_VARIANT = { theme: 'dark', language: 'en', viewport: LARGE_PHONE };
-const SMALL_FRENCH_VARIANT = { theme: 'light', language: 'fr', viewport: SMALL_PHONE };
-const ALL_VARIANTS = ['dark', 'light'].flatMap((theme) =>
-  ['en', 'fr'].flatMap((language) =>
-    [LARGE_PHONE, SMALL_PHONE].map((viewport) => ({ theme, language, viewport })),
-  ),
-);
-const VARIANTS = process.env.QUICK_SCREENSHOTS
-  ? [DEFAULT_VARIANT, SMALL_FRENCH_VARIANT]
-  : ALL_VARIANTS;
+const LARGE_FONT_SCALE = 1.3;
+const VARIANTS = [
+  { theme: 'dark', language: 'en', width: 390, height: 844, fontScale: 1 },
+  { theme: 'light', language: 'en', width: 320, height: 568, fontScale: LARGE_FONT_SCALE },
+  { theme: 'light', language: 'fr', width: 360, height: 640, fontScale: 1 },
+  { theme: 'dark', language: 'fr', width: 320, height: 568, fontScale: LARGE_FONT_SCALE },
+];
+const [DEFAULT_VARIANT] = VARIANTS;
 
 /** Adds a server with the demo schools, and its test login for each role. */
 export const test = base.extend<object, { demoUsers: Record<string, ApiUser> }>({
@@ -58,10 +56,11 @@ async function takeStableScreenshot(page: Page, path?: string) {
     .toBe(true);
 }
 
-async function applyVariant(page: Page, { viewport, ...preferences }) {
-  await page.setViewportSize(viewport);
+async function applyVariant(page: Page, { width, height, fontScale, ...preferences }) {
+  await page.setViewportSize({ width, height });
   await page.evaluate((state) => globalThis.usePreferencesStore.setState(state), preferences);
   await translateOpenMessages(page, preferences.language);
+  await setFontScale(page, fontScale);
 }
 
 async function checkAccessibility(page: Page, name: string) {
@@ -81,12 +80,11 @@ async function captureVariants(page: Page, name: string) {
   await page.mouse.move(0, 0);
   const checkedThemes = new Set();
   for (const variant of VARIANTS) {
-    const { theme, language, viewport } = variant;
+    const { theme, language, width, fontScale } = variant;
+    const variantName = `${theme}-${language}-${width}${fontScale > 1 ? '-large' : ''}`;
     await applyVariant(page, variant);
-    await takeStableScreenshot(
-      page,
-      `screenshots/${theme}-${language}-${viewport.width}/${name}.png`,
-    );
+    await takeStableScreenshot(page, `screenshots/${variantName}/${name}.png`);
+    expect.soft(await listTextOverflows(page), `text in ${name} (${variantName})`).toEqual([]);
     if (!checkedThemes.has(theme)) await checkAccessibility(page, `${name} (${theme})`);
     checkedThemes.add(theme);
   }
