@@ -59,7 +59,11 @@ def test_ranking_reveals_no_case_to_other_staff(role_client, class_group):
 
 @pytest.mark.parametrize(
     ("group", "expected"),
-    [("cases", ["Case", "Leave", "Step"]), ("watch", ["Absent"]), ("away", ["Leave", "Dropout", "Earlier"])],
+    [
+        ("cases", ["Case", "Leave", "Step"]),
+        ("watch", ["Absent"]),
+        ("away", ["Leave", "Dropout", "Earlier"]),
+    ],
 )
 def test_group_selects_its_pupils_across_pages(admin_client, class_group, group, expected):
     create_absent_pupil(class_group, "Absent", 3)
