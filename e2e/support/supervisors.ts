@@ -2,8 +2,8 @@ import { createSlot, inviteMember } from './factories';
 import { createFamily } from './families';
 import { type Server, TODAY } from './server';
 
-/** A class with one taken and one missing roll today, and a teacher who has no lesson. */
-export async function createUnsupervisedClass(server: Server) {
+/** A class with one taken and one missing roll today, and a supervisor who has no lesson. */
+export async function createSupervisedClass(server: Server) {
   const family = await createFamily(server, [TODAY]);
   const { admin, school, classGroup, teacherMember } = family;
   await createSlot(admin, classGroup, teacherMember, {
@@ -12,12 +12,6 @@ export async function createUnsupervisedClass(server: Server) {
     end: '09:00',
   });
   const { user, member } = await inviteMember(admin, school, 'teacher', 'Ibrahima Fall');
-  return { ...family, supervisor: user, supervisorMember: member };
-}
-
-export async function createSupervisedClass(server: Server) {
-  const setup = await createUnsupervisedClass(server);
-  const { admin, classGroup, supervisorMember } = setup;
-  await admin.put(`/classes/${classGroup.id}/supervisors`, { member_ids: [supervisorMember.id] });
-  return setup;
+  await admin.put(`/classes/${classGroup.id}/supervisors`, { member_ids: [member.id] });
+  return { ...family, supervisor: user };
 }
