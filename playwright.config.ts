@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type LaunchOptions } from '@playwright/test';
 
 function findFreePort(): string {
   const script = `const server = net.createServer().listen(0, () => {
@@ -38,10 +38,25 @@ const DISABLED_CHROMIUM_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
+// A test's page closes before optimized code repays its compilation.
+const SHORT_RUN_FLAG = '--js-flags=--disable-optimizing-compilers --wasm-lazy-validation';
+
+function buildLaunchOptions(...flags: string[]): LaunchOptions {
+  return {
+    args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`, ...flags],
+    executablePath:
+      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+  };
+}
+
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'e2e',
+      testMatch: '*.spec.ts',
+      use: { launchOptions: buildLaunchOptions(SHORT_RUN_FLAG) },
+    },
     { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000 },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
@@ -54,12 +69,7 @@ export default defineConfig({
   use: {
     baseURL: appUrl ?? `http://127.0.0.1:${EXPORT_PORT}`,
     actionTimeout: 30_000,
-    launchOptions: {
-      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
-      executablePath:
-        process.env.CHROMIUM_PATH ??
-        execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    },
+    launchOptions: buildLaunchOptions(),
   },
   webServer: appUrl
     ? undefined
