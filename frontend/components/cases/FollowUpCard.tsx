@@ -65,12 +65,18 @@ export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactEleme
   const name = formatFullName(pupil);
   const [mainReason, ...otherReasons] = describeReasons(item);
   const routeName = can_work_on_case ? 'PupilTimeline' : 'PupilDetail';
+  const openAlertId = pupil.risk !== 'none' && item.follow_up?.alert_id;
+
+  function openFollowUp(): void {
+    if (openAlertId && !item.case) navigation.navigate('AlertDetail', { alertId: openAlertId });
+    else navigation.navigate(routeName, { pupilId: pupil.id });
+  }
   const dayStrip = <DayStrip days={item.recent_days} />;
 
   return (
     <Card
       shape="row"
-      onPress={() => navigation.navigate(routeName, { pupilId: pupil.id })}
+      onPress={openFollowUp}
       className="gap-2"
     >
       <View className="flex-row items-center gap-3">
