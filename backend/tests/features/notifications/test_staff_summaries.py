@@ -3,12 +3,14 @@ from unittest.mock import patch
 
 import pytest
 
+from nipo.features.notifications.staff.services import notify_staff
 from nipo.integrations.notifier import NotifierError
 from tests.support.accounts import put_push_token
 from tests.support.alerts import RollSubmitter
+from tests.support.application import open_system_session
 from tests.support.cases import post_case
 from tests.support.excuses import post_excuse
-from tests.support.factories import create_case, create_class, create_pupils
+from tests.support.factories import create_case, create_class, create_pupil, create_pupils
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.responses import read_json
 
@@ -123,3 +125,13 @@ def test_concern_that_joins_a_case_is_pushed_to_admins_only(
     post_case(teacher_client, pupil, note="Tired")
 
     assert send_and_list_bodies(notifier) == expected
+
+
+@pytest.mark.usefixtures("admin_token")
+def test_summary_counts_an_earlier_case_that_commits_last(school, class_group, notifier, clock):
+    for created_at in (clock.now, clock.now - timedelta(seconds=1)):
+        with open_system_session():
+            case = create_case(create_pupil(class_group), trigger="absence", created_at=created_at)
+            notify_staff(school.id, cases=[case])
+
+    assert send_and_list_bodies(notifier) == ["2 new cases to follow up."]

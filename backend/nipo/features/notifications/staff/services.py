@@ -44,12 +44,16 @@ def notify_staff(
     pupil_ids = fetch_pupil_ids_by_recipient_id(school_id, {event.pupil_id for event in events})
     lock_scope(school_id, LockScope.STAFF_SUMMARIES)
     summaries = _fetch_waiting_summaries(pupil_ids)
+    created_at = min(event.created_at for event in events)
+    # A concurrent roll of another class can have created the summary after these events.
+    for summary in summaries.values():
+        summary.created_at = min(summary.created_at, created_at)
     new_summaries = {
         member_id: Notification(
             school_id=school_id,
             kind=NotificationKind.STAFF_SUMMARY,
             recipient_member_id=member_id,
-            created_at=min(event.created_at for event in events),
+            created_at=created_at,
         )
         for member_id in pupil_ids.keys() - summaries
     }
