@@ -34,16 +34,16 @@ def load_for_write(
     return _reload_entity(entity), member
 
 
-def load_slot_for_roll(caller: Caller, slot_id: UUID) -> tuple[TimetableSlot, Member]:
+def load_slot_for_roll(
+    caller: Caller, slot_id: UUID, client_id: UUID
+) -> tuple[TimetableSlot, Member]:
     """Like load_for_write, but the lock admits the concurrent rolls of other classes."""
     slot = get_entity(TimetableSlot, slot_id)
     caller.require_member(slot.school_id, Permission.TAKE_ROLL)
-    locked_class_id = None
-    # An admin can move the slot to another class while this waits for the lock.
-    while slot.class_id != locked_class_id:
-        locked_class_id = slot.class_id
-        lock_scope(slot.school_id, LockScope.CLASS_ROLLS, locked_class_id)
-        slot = _reload_entity(slot)
+    lock_scope(slot.school_id, LockScope.SUBMISSION, client_id)
+    # Until the first lock, an admin can move the slot to another class.
+    slot = _reload_entity(slot)
+    lock_scope(slot.school_id, LockScope.CLASS_ROLLS, slot.class_id)
     reload_memberships(caller)
     return slot, caller.require_member(slot.school_id, Permission.TAKE_ROLL)
 

@@ -13,6 +13,12 @@ from nipo.models import Pupil
 
 
 class LockScope(IntEnum):
+    """Lock order: SUBMISSION, CLASS_ROLLS, pupils, their notifications, STAFF_SUMMARIES.
+
+    A delivery locks DELIVERIES, then one notification.
+    """
+
+    SUBMISSION = auto()
     CLASS_ROLLS = auto()
     STAFF_SUMMARIES = auto()
     DELIVERIES = auto()
@@ -32,13 +38,13 @@ _LOCK_PUPILS = (
 )
 
 
-def lock_scope(school_id: UUID, scope: LockScope, class_id: UUID | None = None) -> None:
-    """Exclude the holders of the same scope and class, and of lock_school, until the commit.
+def lock_scope(school_id: UUID, scope: LockScope, entity_id: UUID | None = None) -> None:
+    """Exclude the holders of the same scope and entity_id, and of lock_school, until the commit.
 
     A later lock_school in the transaction can deadlock.
     """
     if not is_sqlite():
-        key = build_lock_key(class_id or school_id, byte_count=4)
+        key = build_lock_key(entity_id or school_id, byte_count=4)
         parameters = {"school_key": build_lock_key(school_id), "scope": scope.value, "key": key}
         db.session.execute(_LOCK_SCOPE, parameters)
 

@@ -4,6 +4,7 @@ import os
 from concurrent.futures import ThreadPoolExecutor
 from datetime import time
 from functools import partial
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
@@ -11,7 +12,7 @@ from sqlalchemy import text
 from nipo.database.session import db
 from nipo.features.notifications.delivery.services import send_notification
 from nipo.features.rolls import services as roll_services
-from nipo.models import AlertNotification, ClassDay, Notification, Pupil
+from nipo.models import AlertNotification, ClassDay, Notification, Pupil, Roll
 from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import create_class, create_pupil, create_slot, list_rows
 from tests.support.pupils import move_pupil
@@ -74,6 +75,16 @@ def test_roll_does_not_wait_for_another_class(run_during_roll, save_roll, save_o
 
 def test_other_write_waits_for_a_roll(run_during_roll, save_roll, admin_client, other_class):
     assert run_during_roll(save_roll, partial(admin_client.delete, f"/classes/{other_class.id}"))
+
+
+def test_client_id_of_another_class_creates_no_roll(run_during_roll, save_roll, save_other_roll):
+    client_id = str(uuid4())
+
+    run_during_roll(
+        partial(save_roll, client_id=client_id), partial(save_other_roll, client_id=client_id)
+    )
+
+    assert len(list_rows(Roll)) == 1
 
 
 def test_class_day_counts_both_rolls(

@@ -12,7 +12,12 @@ from nipo.access.permissions import Permission, find_scope
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.errors import ForbiddenError, InvalidInputError
-from nipo.features.rolls.records.queries import Lesson, list_later_submissions, load_lesson
+from nipo.features.rolls.records.queries import (
+    Lesson,
+    filter_submissions_by_pupils,
+    list_later_submissions,
+    load_lesson,
+)
 from nipo.features.rolls.records.services import (
     filter_lesson_statuses,
     insert_recorded_classes,
@@ -58,7 +63,7 @@ _SELECT_SUBMISSIONS = select(RollSubmission).where(
 
 
 def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
-    uploaded_slot, member = load_slot_for_roll(caller, upload.slot_id)
+    uploaded_slot, member = load_slot_for_roll(caller, upload.slot_id, upload.client_id)
     slot = find_reassigned_slot(member.id, uploaded_slot, upload.date) or uploaded_slot
 
     submissions = _list_submissions(slot, upload)
@@ -98,6 +103,9 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         else SubmissionOutcome.APPLIED,
         approval_reason=approval_reason,
     )
+    if approval_reason is ApprovalReason.UNSCHEDULED:
+        # One register can receive the rolls of several groups.
+        submissions = filter_submissions_by_pupils(submissions, statuses)
     _supersede_submissions(member, submissions)
     insert_recorded_classes(lesson, statuses)
 

@@ -6,7 +6,8 @@ from types import SimpleNamespace
 import pytest
 
 from tests.support.dates import NEXT_WEEK, NOW, TODAY, TOMORROW, YESTERDAY
-from tests.support.factories import create_client, create_member, create_slot
+from tests.support.factories import create_client, create_member, create_pupil, create_slot
+from tests.support.groups import create_group
 from tests.support.registers import get_register_slot, list_register_slots, patch_roll_mode
 from tests.support.responses import FORBIDDEN, get_error, list_items, list_values, read_json
 from tests.support.rolls import decide_submission, list_submissions, read_statuses, submit_roll
@@ -139,3 +140,30 @@ def test_register_of_the_former_mode_awaits_approval(
     submit_next_week(register, supervisor_client)
 
     assert list_values(admin_client, "/roll-submissions", "approval_reason") == ["unscheduled"]
+
+
+def test_register_receives_the_rolls_of_both_groups(
+    admin_client, teacher_client, clock, school, class_group, teacher
+):
+    pupils_by_slot = {}
+    for hour in (6, 7):
+        pupils = [create_pupil(class_group)]
+        group = create_group(class_group, pupils, name=f"Group {hour}")
+        times = {"start": time(hour), "end": time(hour + 1)}
+        pupils_by_slot[create_slot(class_group, teacher, group_id=group.id, **times)] = pupils
+    patch_roll_mode(admin_client, school, "daily", TOMORROW)
+    clock.now += ONE_WEEK
+
+    for slot, pupils in pupils_by_slot.items():
+        submit_roll(teacher_client, slot, pupils, NEXT_WEEK, absent=pupils, base_revision=0)
+    for submission in list_submissions(admin_client, outcome="pending_approval"):
+        decide_submission(admin_client, submission, "applied")
+
+    assert list_saved_statuses(admin_client) == ["absent", "absent"]
+
+
+def test_correction_supersedes_the_pending_roll(admin_client, submission, slot, submit_next_week):
+    submit_next_week(slot, absent=[])
+
+    [superseded] = list_submissions(admin_client, outcome="superseded")
+    assert superseded["id"] == submission["id"]

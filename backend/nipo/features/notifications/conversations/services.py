@@ -1,4 +1,4 @@
-"""Stores automatic and written messages. Callers hold the school's lock."""
+"""Stores automatic and written messages. Callers lock the school or its deliveries."""
 
 from datetime import timedelta
 from uuid import UUID

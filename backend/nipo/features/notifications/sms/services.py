@@ -1,4 +1,4 @@
-"""A school's monthly SMS limit. Callers hold the school's lock and bypass row policies."""
+"""A school's monthly SMS limit. Callers lock the school or its deliveries, and bypass policies."""
 
 from nipo.database.session import db
 from nipo.errors import ConflictError

@@ -1,7 +1,7 @@
 """A lesson's roll, enrolled pupils and submissions, read to process an upload."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -152,6 +152,19 @@ def list_later_submissions(
 def list_lesson_submissions(slot: TimetableSlot, lesson_date: date) -> Sequence[RollSubmission]:
     statement = select(RollSubmission).filter_by(slot_id=slot.id, date=lesson_date)
     return db.session.scalars(statement).all()
+
+
+@bypass_row_policies()
+def filter_submissions_by_pupils(
+    submissions: Sequence[RollSubmission], pupil_ids: Collection[UUID]
+) -> list[RollSubmission]:
+    """Keep the submissions that have a RollChange for one of pupil_ids."""
+    statement = select(RollChange.submission_id).where(
+        RollChange.submission_id.in_([submission.id for submission in submissions]),
+        RollChange.pupil_id.in_(pupil_ids),
+    )
+    submission_ids = set(db.session.scalars(statement))
+    return [submission for submission in submissions if submission.id in submission_ids]
 
 
 @bypass_row_policies()
