@@ -29,6 +29,8 @@ class Member(SchoolEntity):
     sort_key: Mapped[SortKey] = mapped_column(default="")
     phone: Mapped[str | None]
     has_mobile_phone: Mapped[bool] = mapped_column(default=False)
+    # The member typed phone, so it can be that of another family.
+    is_phone_self_declared: Mapped[bool] = mapped_column(default=False)
     # Earlier numbers, and those of the account. A revocation or an erasure also covers them.
     previous_phones: Mapped[list[str]] = mapped_column(JSON, default=list)
     # False for each parent whose phone has an SmsOptOut.

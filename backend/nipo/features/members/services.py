@@ -76,7 +76,8 @@ def update_member(caller: Caller, member_id: UUID, payload: MemberUpdate) -> Mem
         member.display_name = payload.display_name or member.display_name
         if "phone" in payload.model_fields_set:
             country = caller_member.school.country
-            change_phone(member, validate_optional_phone(payload.phone, country, field="phone"))
+            phone = validate_optional_phone(payload.phone, country, field="phone")
+            change_phone(member, phone, is_self_declared=member.user_id == caller.user.id)
         if payload.sms_enabled is not None:
             set_sms_enabled(member, is_enabled=payload.sms_enabled)
 

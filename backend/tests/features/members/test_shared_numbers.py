@@ -54,6 +54,29 @@ def test_only_a_requested_opt_out_extends_to_a_new_number(
     assert member["sms_enabled"] is not is_own_opt_out
 
 
+@pytest.mark.parametrize("is_enabled", [True, False])
+def test_typed_number_of_another_family_keeps_its_sms_choice(
+    admin_client, parent_client, school, parent, is_enabled
+):
+    other_parent = create_member(school, "parent", None, user_id=None, phone=NEW_PHONE)
+    patch_member(admin_client, other_parent, sms_enabled=is_enabled)
+
+    read_json(patch_member(parent_client, parent, phone=NEW_PHONE, sms_enabled=not is_enabled))
+
+    assert read_json(patch_member(admin_client, other_parent))["sms_enabled"] is is_enabled
+
+
+def test_opt_out_covers_a_typed_number_that_is_on_the_childs_record(
+    admin_client, parent_client, school, parent, pupil
+):
+    other_parent = create_member(school, "parent", None, user_id=None, phone=NEW_PHONE)
+    admin_client.patch(f"/pupils/{pupil.id}", json={"parent_phone": NEW_PHONE})
+
+    patch_member(parent_client, parent, phone=NEW_PHONE, sms_enabled=False)
+
+    assert read_json(patch_member(admin_client, other_parent))["sms_enabled"] is False
+
+
 def test_pupil_deletion_erases_the_number_of_a_pending_request(admin_client, school, pupil):
     parent = create_member(school, "parent", None, user_id=None, phone=NEW_PHONE)
     create_parent_link(parent, pupil)

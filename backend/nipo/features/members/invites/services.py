@@ -83,7 +83,7 @@ def redeem_invite(caller: Caller, payload: InviteRedemption) -> Member:
         message = "display_name is required, since the invite names nobody"
         raise InvalidInputError("validation_failed", message, field="display_name")
     if phone := validate_optional_phone(payload.phone, country, field="phone"):
-        change_phone(member, phone)
+        change_phone(member, phone, is_self_declared=True)
     if caller.user.phone:
         record_account_phone(member, caller.user.phone)
     db.session.execute(delete(Invite).filter_by(member_id=member.id, used_at=None))

@@ -8,15 +8,15 @@ from sqlalchemy import ColumnElement, and_, delete, exists, select, update
 from nipo.database.access import bypass_row_policies
 from nipo.database.session import db, has_row
 from nipo.features.members.parent_links.queries import list_linked_pupil_ids
-from nipo.models import Invite, Member, Pupil, SmsOptOut
+from nipo.models import Invite, Member, Pupil, SmsOptOut, User
 from nipo.rules.enums import OptOutReason
 
 
-def change_phone(member: Member, phone: str | None) -> None:
+def change_phone(member: Member, phone: str | None, *, is_self_declared: bool = False) -> None:
     """Set the member's number, and keep the earlier one unless it was only a typing error."""
     if member.phone and member.phone != phone and _is_confirmed_phone(member):
         member.previous_phones = sorted(member.phones - {phone})
-    assign_phone(member, phone)
+    assign_phone(member, phone, is_self_declared=is_self_declared)
 
 
 def record_account_phone(member: Member, phone: str) -> None:
@@ -25,13 +25,15 @@ def record_account_phone(member: Member, phone: str) -> None:
         member.previous_phones = sorted([*member.previous_phones, phone])
 
 
-def assign_phone(member: Member, phone: str | None) -> None:
+def assign_phone(member: Member, phone: str | None, *, is_self_declared: bool = False) -> None:
     if phone != member.phone:
-        assign_new_phones(member.school_id, {member: phone})
+        assign_new_phones(member.school_id, {member: phone}, is_self_declared=is_self_declared)
 
 
 @bypass_row_policies()
-def assign_new_phones(school_id: UUID, phones: Mapping[Member, str | None]) -> None:
+def assign_new_phones(
+    school_id: UUID, phones: Mapping[Member, str | None], *, is_self_declared: bool = False
+) -> None:
     """The requested opt-out of an account, or of a parent who had no number, extends to phones."""
     # The earlier number can belong to another person, so the codes sent to it are deleted.
     db.session.execute(
@@ -45,6 +47,7 @@ def assign_new_phones(school_id: UUID, phones: Mapping[Member, str | None]) -> N
     opted_out_phones = list_opted_out_phones(school_id)
     for member, phone in phones.items():
         member.phone = phone
+        member.is_phone_self_declared = is_self_declared
         member.sms_enabled = phone not in opted_out_phones
     for member in opted_out_members:
         set_sms_enabled(member, is_enabled=False)
@@ -59,9 +62,18 @@ def set_sms_enabled(member: Member, *, is_enabled: bool) -> None:
     member.sms_enabled = is_enabled
     if member.phone is None or not member.is_parent:
         return
-    _delete_opt_outs(member.school_id, SmsOptOut.phone == member.phone)
-    if not is_enabled:
-        insert_opt_outs(member.school_id, {member.phone}, OptOutReason.REQUESTED)
+    if _is_another_familys_phone(member, member.phone):
+        member.sms_enabled &= member.phone not in list_opted_out_phones(member.school_id)
+    else:
+        set_phone_sms_enabled(member.school_id, member.phone, is_enabled=is_enabled)
+
+
+def set_phone_sms_enabled(school_id: UUID, phone: str, *, is_enabled: bool) -> None:
+    db.session.execute(delete(SmsOptOut).filter_by(school_id=school_id, phone=phone))
+    if is_enabled:
+        _update_parents(school_id, {phone}, sms_enabled=True)
+    else:
+        insert_opt_outs(school_id, {phone}, OptOutReason.REQUESTED)
 
 
 def insert_opt_outs(school_id: UUID, phones: Set[str], reason: OptOutReason) -> None:
@@ -97,20 +109,32 @@ def filter_active_parent_phones(school_id: UUID, phones: Set[str]) -> set[str]:
     return set(filter(None, db.session.scalars(statement)))
 
 
+def _is_another_familys_phone(parent: Member, phone: str) -> bool:
+    """Typing a number gives no control over the SMS of the other parents who have it."""
+    return (
+        parent.is_phone_self_declared
+        and has_row(_build_parent_condition(parent.school_id, {phone}), Member.id != parent.id)
+        and not has_row(User.id == parent.user_id, User.phone == parent.phone)
+        and not _is_parent_phone_of_child(parent)
+    )
+
+
 def _has_own_opt_out(member: Member) -> bool:
-    if member.phone is None or not member.is_parent:
+    if member.sms_enabled or member.phone is None or not member.is_parent:
         return not member.sms_enabled
-    return member.user_id is not None and has_row(
+    return member.user_id is not None and not has_row(
         SmsOptOut.school_id == member.school_id,
         SmsOptOut.phone == member.phone,
-        SmsOptOut.reason == OptOutReason.REQUESTED,
+        SmsOptOut.reason == OptOutReason.ACCESS_ENDED,
     )
 
 
 def _is_confirmed_phone(member: Member) -> bool:
-    return member.user_id is not None or has_row(
-        Pupil.id.in_(list_linked_pupil_ids(member)), Pupil.parent_phone == member.phone
-    )
+    return member.user_id is not None or _is_parent_phone_of_child(member)
+
+
+def _is_parent_phone_of_child(member: Member) -> bool:
+    return has_row(Pupil.id.in_(list_linked_pupil_ids(member)), Pupil.parent_phone == member.phone)
 
 
 def _delete_opt_outs(school_id: UUID, *conditions: ColumnElement[bool]) -> None:

@@ -1,11 +1,11 @@
 """Files an inbound SMS in a conversation, and applies STOP and START."""
 
-from uuid import uuid4, uuid5
+from uuid import UUID, uuid4, uuid5
 
 from nipo.access.permissions import Permission
 from nipo.database.session import db, has_row
 from nipo.database.transactions import lock_school, open_system_transaction
-from nipo.features.members.phones.services import set_sms_enabled
+from nipo.features.members.phones.services import set_phone_sms_enabled
 from nipo.features.messages.gateway.queries import (
     find_last_sms,
     find_reply_target,
@@ -14,7 +14,7 @@ from nipo.features.messages.gateway.queries import (
 from nipo.features.messages.gateway.rules import Keyword, find_keyword
 from nipo.features.messages.services import send_message
 from nipo.integrations.live_events import Topic, publish_change
-from nipo.models import Member, Message, SmsOptOut
+from nipo.models import Message, SmsOptOut
 from nipo.rules.enums import OptOutReason
 
 
@@ -38,14 +38,14 @@ def receive_sms(gateway_id: str, phone: str, body: str) -> None:
         if not parents or has_row(Message.id == message_id):
             continue
         if keyword:
-            _apply_keyword(parents[0], keyword)
+            _apply_keyword(school_id, phone, keyword)
         if target := find_reply_target(parents, last_sms):
             send_message(message_id, body, *target)
 
 
-def _apply_keyword(parent: Member, keyword: Keyword) -> None:
-    opt_out = db.session.get(SmsOptOut, (parent.school_id, parent.phone))
+def _apply_keyword(school_id: UUID, phone: str, keyword: Keyword) -> None:
+    opt_out = db.session.get(SmsOptOut, (school_id, phone))
     # Only the school lifts the opt-out that a revocation added.
     if opt_out is None or opt_out.reason == OptOutReason.REQUESTED:
-        set_sms_enabled(parent, is_enabled=keyword is Keyword.START)
-        publish_change(parent.school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
+        set_phone_sms_enabled(school_id, phone, is_enabled=keyword is Keyword.START)
+        publish_change(school_id, Topic.MEMBERS, Permission.MANAGE_MEMBERS)
