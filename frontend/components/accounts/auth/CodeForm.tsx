@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CodeField, FormScreen, Text } from '@/components/ui';
@@ -41,11 +41,15 @@ export function CodeForm({
     }),
     onSubmit: ({ code }) => onSubmit(code),
   });
-  const isComplete = form.values.code.length === limits.sign_in_code_length;
+  const { values, isSubmitting } = form;
+  const previousCode = useRef('');
   const submitCode = useEffectEvent(form.submit);
   useEffect(() => {
-    if (isComplete) submitCode();
-  }, [isComplete]);
+    // A code that is corrected during a request is submitted after its response.
+    if (isSubmitting || values.code === previousCode.current) return;
+    previousCode.current = values.code;
+    if (values.code.length === limits.sign_in_code_length) submitCode();
+  }, [values.code, isSubmitting]);
 
   return (
     <FormScreen

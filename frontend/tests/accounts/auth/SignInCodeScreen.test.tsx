@@ -4,8 +4,8 @@ import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
 import { getDeviceServices } from '@/services/device/deviceServices';
 
 import { buildAccount } from '../../support/accounts';
-import { pressButton } from '../../support/interactions';
-import { buildErrorBody, mockApi } from '../../support/mockApi';
+import { advanceTime, pressButton } from '../../support/interactions';
+import { buildErrorBody, delayHandler, listRequestBodies, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
 async function enterCode(code) {
@@ -45,6 +45,37 @@ it('shows a rejected code beside the field and in a toast', async () => {
   await waitFor(() =>
     expect(screen.getAllByText('This code is wrong, expired or already used.')).toHaveLength(2),
   );
+});
+
+it('submits a code that is pasted over a rejected one', async () => {
+  mockApi.onPost('/auth/session').reply(422, buildErrorBody('code_invalid'));
+  const user = await enterCode('123456');
+  await screen.findByText('This code is wrong, expired or already used.');
+
+  await user.paste(screen.getByLabelText('Sign-in code'), '654321');
+  await advanceTime();
+
+  expect(listRequestBodies('post').map(({ code }) => code)).toEqual(['123456', '654321']);
+});
+
+it('submits a code that is corrected during a slow request', async () => {
+  mockApi.onPost().reply(delayHandler(() => [422, buildErrorBody('code_invalid')], 5000));
+  const user = await enterCode('123456');
+
+  await user.type(screen.getByLabelText('Sign-in code'), '{Backspace}7');
+  await advanceTime(5000);
+  await advanceTime(5000);
+
+  expect(listRequestBodies('post').map(({ code }) => code)).toEqual(['123456', '123457']);
+});
+
+it('sends one request when Sign in is pressed after the sixth digit', async () => {
+  mockApi.onPost('/auth/session').reply(() => new Promise(() => {}));
+
+  await pressButton(await enterCode('123456'), 'Sign in');
+  await advanceTime();
+
+  expect(mockApi.history.post).toHaveLength(1);
 });
 
 it('keeps the typed code after a timeout', async () => {
