@@ -23,7 +23,9 @@ let stopPersisting: (() => unknown) | undefined;
 /** Keeps the most recently fetched queries that fit in MAX_CACHE_LENGTH. */
 function serializeCache({ clientState, ...client }: PersistedClient): string {
   let totalLength = 0;
-  const lastFetchedAt = Math.max(...clientState.queries.map(({ state }) => state.dataUpdatedAt));
+  const fetchTimes = clientState.queries.map(({ state }) => state.dataUpdatedAt);
+  // A fetch time is in the future after the correction of a clock that was ahead.
+  const lastFetchedAt = Math.min(Math.max(...fetchTimes), Date.now());
   const queries = clientState.queries
     .filter(({ state }) => lastFetchedAt - state.dataUpdatedAt <= MAX_QUERY_AGE_MS)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)

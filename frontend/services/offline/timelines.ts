@@ -61,8 +61,8 @@ export async function revalidateTimelines(session: ServerSession, schoolId: stri
   const { timelines, rosters } = offlineStore.getState();
   for (const { updatedAt, data } of Object.values(timelines)) {
     const roster = rosters[data.pupil.class_id];
-    const isOutdated =
-      !roster || roster.updatedAt > updatedAt || Date.now() - updatedAt > MAX_TIMELINE_AGE_MS;
+    const ageMs = Math.abs(Date.now() - updatedAt);
+    const isOutdated = !roster || roster.updatedAt > updatedAt || ageMs > MAX_TIMELINE_AGE_MS;
     if (!canWorkOnCase(data.pupil)) {
       await deleteRecord(session, 'timelines', data.pupil.id);
     } else if (data.pupil.school_id === schoolId && isOutdated) {

@@ -5,7 +5,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 import { addMembership, buildAccount } from '../support/accounts';
 import { buildNote, buildSupervisorAccount, buildTimeline } from '../support/cases';
-import { buildErrorBody, mockApi } from '../support/mockApi';
+import { buildErrorBody, listRequestedPaths, mockApi } from '../support/mockApi';
 import { openStoredSession, readStorageText } from '../support/session';
 
 const TIMELINE_PATH = '/pupils/pupil-1/timeline';
@@ -33,6 +33,20 @@ it('keeps the notes when the network fails', async () => {
   await expect(revalidateTimelines(session, 'school-1')).rejects.toMatchObject({ code: 'network' });
 
   expect(await readStorageText()).toContain(NOTE_TEXT);
+});
+
+it.each([
+  [7, 1],
+  [8, 2],
+  [-8, 2],
+])('at an age of %i days, has downloaded the timeline %i times', async (dayCount, expected) => {
+  mockApi.onGet(TIMELINE_PATH).reply(200, buildTimeline());
+  offlineStore.setState({ rosters: { 'class-1': { updatedAt: 0 } } });
+  jest.setSystemTime(Date.now() + dayCount * 24 * 3_600_000);
+
+  await revalidateTimelines(session, 'school-1');
+
+  expect(listRequestedPaths()).toHaveLength(expected);
 });
 
 it('deletes the notes at sign-out', async () => {

@@ -45,6 +45,19 @@ it('drops a query that is over 30 days older than the last fetch', async () => {
   expect(await restartAs('user-1')).toEqual(['pupils']);
 });
 
+it('keeps new queries after the correction of a clock that was a year ahead', async () => {
+  const correctTime = Date.now();
+  jest.setSystemTime(correctTime + 365 * 24 * 3600 * 1000);
+  await fetchData('parents', ['Khady']);
+  await restartAs('user-1');
+  jest.setSystemTime(correctTime);
+  await restartAs('user-1');
+
+  await fetchData('pupils', ['Fatou']);
+
+  expect(await restartAs('user-1')).toContain('pupils');
+});
+
 it('restores no confidential note', async () => {
   const sharedNote = buildNote({ cause: 'fees', is_confidential: false });
   await fetchData('alert', { notes: [buildNote(), sharedNote] });
