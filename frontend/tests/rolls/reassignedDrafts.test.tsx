@@ -1,15 +1,15 @@
 import { getButton, pressButtons, receiveEvent } from '../support/interactions';
 import { buildPage, mockApi } from '../support/mockApi';
-import { calculateDigest, listUploads, mockRollData } from '../support/rolls';
+import { buildRollSummary, calculateDigest, listUploads, mockRollData } from '../support/rolls';
 import { renderRoll } from '../support/rollScreens';
 import { buildSlot } from '../support/timetable';
 
 const AWA_ABSENCE = { pupil_id: 'Awa', status: 'absent' };
 
-async function openReassignedDraft({ isClassReadable = true } = {}) {
+async function openReassignedDraft({ isClassReadable = true, rolls = [] } = {}) {
   const { user } = await renderRoll();
   await pressButtons(user, /Awa/, 'Back');
-  mockRollData({ slots: [buildSlot({ teacher_member_id: 'member-other' })] });
+  mockRollData({ slots: [buildSlot({ teacher_member_id: 'member-other' })], rolls });
   if (!isClassReadable) mockApi.onGet(/^\/roster-versions/).reply(200, buildPage([]));
   await receiveEvent('timetable');
   await pressButtons(user, /roll not submitted/);
@@ -33,6 +33,17 @@ it('submits the whole roll of a class that is no longer readable', async () => {
 
   expect(listUploads()).toMatchObject([
     { records: [AWA_ABSENCE], pupil_digest: calculateDigest('Awa,Binta,Coumba') },
+  ]);
+});
+
+it('leaves out a pupil whom another member has marked since the draft’s last change', async () => {
+  const rolls = [buildRollSummary({ absent_pupil_ids: ['Binta'] })];
+  const user = await openReassignedDraft({ isClassReadable: false, rolls });
+
+  await pressButtons(user, 'Submit roll');
+
+  expect(listUploads()).toMatchObject([
+    { base_revision: 1, records: [AWA_ABSENCE], pupil_digest: calculateDigest('Awa,Coumba') },
   ]);
 });
 
