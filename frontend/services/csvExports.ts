@@ -74,9 +74,14 @@ export function shareAttendanceExport(
   return shareCsv({ url: '/exports/attendance', query }, fileName, options);
 }
 
-export function shareMonthlyReturn(month: PeriodDates, options: DownloadOptions): Promise<void> {
+export function shareMonthlyReturn(
+  schoolId: string | undefined,
+  month: PeriodDates,
+  options: DownloadOptions,
+): Promise<void> {
+  const query = { school_id: schoolId, period: 'month', date: month.start_date } as const;
   return shareCsv(
-    { url: '/exports/schools', query: { period: 'month', date: month.start_date } },
+    { url: '/exports/schools', query },
     buildFileName(i18n.t('printing.monthlyReturn.title'), formatPeriod('month', month)),
     options,
   );

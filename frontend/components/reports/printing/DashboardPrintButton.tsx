@@ -78,7 +78,7 @@ function DashboardSheet(props: DashboardSheetProps): ReactElement {
       {kind === 'dashboard' ? (
         <DashboardActions {...props} />
       ) : (
-        <MonthlyReturnActions onClose={onClose} />
+        <MonthlyReturnActions schoolId={school.id} onClose={onClose} />
       )}
     </Sheet>
   );

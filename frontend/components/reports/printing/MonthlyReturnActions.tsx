@@ -16,12 +16,15 @@ import { DocumentActions } from './DocumentActions';
 const REPORTING_DELAY_DAYS = 14;
 
 interface MonthlyReturnActionsProps {
+  /** The default is every school that the account can compare. */
+  schoolId?: string;
   /** A date in the first month to offer. The default is the month that is due. */
   initialDate?: string;
   onClose: () => void;
 }
 
 export function MonthlyReturnActions({
+  schoolId,
   initialDate,
   onClose,
 }: MonthlyReturnActionsProps): ReactElement {
@@ -29,7 +32,9 @@ export function MonthlyReturnActions({
   const today = useSchoolToday();
   const dueDate = addDays(today, -REPORTING_DELAY_DAYS);
   const [month, setMonth] = useState(getMonthStart(initialDate ?? dueDate));
-  const query = useQuery(getDistrictReturnOptions({ query: { period: 'month', date: month } }));
+  const query = useQuery(
+    getDistrictReturnOptions({ query: { school_id: schoolId, period: 'month', date: month } }),
+  );
 
   return (
     <>
@@ -47,7 +52,7 @@ export function MonthlyReturnActions({
               icon: 'grid',
               label: t('printing.monthlyReturn.csv'),
               hint: t('printing.monthlyReturn.csvHint'),
-              task: (options) => shareMonthlyReturn(report, options),
+              task: (options) => shareMonthlyReturn(schoolId, report, options),
             }}
             onClose={onClose}
           />
