@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PromptCard } from '@/components/schools/PromptCard';
 import { useSmsParentPreview } from '@/hooks/members/useSmsParents';
-import { useClassSummaries } from '@/hooks/pupils/classes/useClasses';
+import { useFetchedClassSummaries } from '@/hooks/pupils/classes/useClasses';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
 import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
@@ -37,7 +37,8 @@ function SchoolYearSteps({ year }: { year: number }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: schoolId, roll_mode = 'lesson' } = useSchool();
-  const classes = useClassSummaries(schoolId).data?.filter(({ archived }) => !archived) ?? [];
+  const classes =
+    useFetchedClassSummaries(schoolId).data?.filter(({ archived }) => !archived) ?? [];
   const slots = useScreenQuery(listSlotsOptions({ query: { school_id: schoolId, limit: 1 } })).data;
   const pastYearClasses = classes.filter((classGroup) => classGroup.year < year);
   const [pastYearClass] = pastYearClasses;

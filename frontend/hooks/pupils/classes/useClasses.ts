@@ -40,13 +40,15 @@ function buildOfflineSummary(
   };
 }
 
-/** Offline and never fetched, it falls back on the stored classes, which have no rates. */
-export function useClassSummaries(schoolId: string): QueryState<ClassSummary[]> {
+export function useFetchedClassSummaries(schoolId: string): UseQueryResult<ClassSummary[]> {
   const query = { school_id: schoolId };
+  return useScreenQuery(getFullListOptions(listClassSummaries, listClassSummariesQueryKey, query));
+}
+
+/** Offline and never fetched, it uses the stored classes, which have no rates or supervisors. */
+export function useClassSummaries(schoolId: string): QueryState<ClassSummary[]> {
   const today = useSchoolToday(schoolId);
-  const summaries = useScreenQuery(
-    getFullListOptions(listClassSummaries, listClassSummariesQueryKey, query),
-  );
+  const summaries = useFetchedClassSummaries(schoolId);
   const classes = useClasses(schoolId, { enabled: false });
   const rosters = useOfflineStore((store) => store.rosters);
   const isServerUnreachable = useIsServerUnreachable(summaries.error);

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { DashboardHomeScreen } from '@/app/tabs/DashboardHomeScreen';
+import { offlineStore } from '@/services/offline/offlineStore';
 
+import { buildAccount } from '../../support/accounts';
 import { buildClass } from '../../support/classes';
 import { advanceTime, filterShownButtons } from '../../support/interactions';
 import { buildPage, mockApi } from '../../support/mockApi';
@@ -11,11 +13,11 @@ import { buildSlot } from '../../support/timetable';
 
 const TERM = { id: 'term-1', name: 'Term 1', start_date: '2027-02-22', end_date: '2027-05-22' };
 
-async function renderHome(last_roll_date = '2026-06-30') {
+async function renderHome(last_roll_date = '2026-06-30', account = buildAccount('admin')) {
   mockApi.onGet(/^\/dashboard/).reply(200, buildDashboard({ last_roll_date }));
   mockApi.onGet(/^\/terms/).reply(200, buildPage([TERM]));
   mockApi.onGet().reply(200, buildPage([]));
-  renderScreen(DashboardHomeScreen);
+  renderScreen(DashboardHomeScreen, { account });
   await screen.findByText('93.3%');
   // A prompt's query starts after the one that it depends on.
   await advanceTime();
@@ -45,6 +47,22 @@ it.each([
   await renderHome();
 
   expect(filterShownButtons('dashboard.setup.timetable.action')).toEqual(expected);
+});
+
+it.each([
+  [200, ['dashboard.setup.supervisors.action']],
+  [502, []],
+])('with registers and status %i for the classes, offers %j', async (status, expected) => {
+  const account = buildAccount('admin');
+  account.memberships[0].school = { ...account.memberships[0].school, roll_mode: 'daily' };
+  // A stored class names no supervisors.
+  offlineStore.setState({ classLists: { 'school-1': { updatedAt: 1, data: [buildClass()] } } });
+  mockApi.onGet(/^\/classes/).reply(status, buildPage([buildClass()]));
+
+  await renderHome(undefined, account);
+  await advanceTime(10_000);
+
+  expect(filterShownButtons('dashboard.setup.supervisors.action')).toEqual(expected);
 });
 
 it.each([
