@@ -9,6 +9,14 @@ import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../suppor
 import { renderScreen } from '../support/renderScreen';
 
 const FATOU = buildLinkedPupil();
+const INVITE = {
+  id: 'invite-1',
+  code: 'K7M4XR',
+  role: 'parent',
+  display_name: null,
+  pupils: [FATOU],
+  expires_at: '2027-03-04T10:04:00Z',
+};
 
 function renderMember(overrides) {
   const member = buildMember({ role: 'parent', ...overrides });
@@ -49,14 +57,7 @@ it('keeps a link that another admin added when it unlinks a child', async () => 
 });
 
 it('shares the member’s unused code instead of creating another', async () => {
-  const invite = {
-    code: 'K7M4XR',
-    role: 'parent',
-    display_name: null,
-    pupils: [FATOU],
-    expires_at: '2027-03-04T10:04:00Z',
-  };
-  mockApi.onGet(/^\/invites/).reply(200, buildPage([invite]));
+  mockApi.onGet(/^\/invites/).reply(200, buildPage([INVITE]));
   const { user } = renderMember({ user_id: null });
 
   await pressButton(user, 'Invite to the app');
@@ -66,6 +67,41 @@ it('shares the member’s unused code instead of creating another', async () => 
     expect.stringMatching(/^Collège Baobab .*K7M4XR.*Thursday 4 March/),
   );
   expect(mockApi.history.post).toEqual([]);
+});
+
+it('revokes an invite after a confirmation', async () => {
+  mockApi.onGet(/^\/invites/).reply(200, buildPage([INVITE]));
+  mockApi.onDelete('/invites/invite-1').reply(204);
+  const { user } = renderMember({ user_id: null });
+  await pressButton(user, 'Invite to the app');
+
+  await pressButton(user, 'Revoke code');
+  await screen.findByText('Revoke code K7M4XR?');
+  await pressButton(user, 'Revoke code');
+
+  expect(await screen.findByText('Code revoked')).toBeOnTheScreen();
+});
+
+it('records a deletion request after a confirmation', async () => {
+  mockApi.onPost('/deletion-requests').reply(201, {});
+  const { user } = renderMember();
+
+  await pressButton(user, 'More actions');
+  await pressButton(user, 'Record a deletion request');
+  await pressButton(user, 'Record request');
+
+  await screen.findByText('Request recorded');
+  expect(listRequestBodies('post')).toEqual([{ member_id: 'member-1' }]);
+});
+
+it('restores a revoked member’s access', async () => {
+  mockApi.onPatch('/members/member-1').reply(200, {});
+  const { user } = renderMember({ active: false });
+
+  await pressButton(user, 'Restore access');
+
+  await screen.findByText('Access restored');
+  expect(listRequestBodies('patch')).toEqual([{ active: true }]);
 });
 
 it('closes the invite sheet when its request fails', async () => {

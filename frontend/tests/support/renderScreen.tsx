@@ -1,9 +1,10 @@
 import './nativeStyles';
 
-import { render, userEvent } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, render, userEvent } from '@testing-library/react-native';
 
 import { AppProviders } from '@/app/AppProviders';
-import { Stack } from '@/app/navigation/stack';
+import { navigationRef, Stack } from '@/app/navigation/stack';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildAccount } from './accounts';
@@ -19,4 +20,11 @@ export function renderScreen(Screen, { params = undefined, account = buildAccoun
     </AppProviders>,
   );
   return { user: userEvent.setup() };
+}
+
+/** Renders Screen above an empty one, for an action that closes it. */
+export function renderPushedScreen(Screen, params) {
+  const { user } = renderScreen((props) => props.route.params && <Screen {...props} />);
+  act(() => navigationRef.dispatch(StackActions.push('ScreenUnderTest', params)));
+  return { user };
 }

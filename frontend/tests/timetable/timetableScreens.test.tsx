@@ -63,6 +63,18 @@ it('deletes a lesson after the admin confirms', async () => {
   await waitFor(() => expect(mockApi.history.delete).toHaveLength(1));
 });
 
+it('removes a substitute after the admin confirms', async () => {
+  const substitution = { id: 'substitution-1', date: '2027-03-04', teacher_name: 'Paul Mendy' };
+  mockApi.onGet(/^\/substitutions\?/).reply(200, buildPage([substitution]));
+  mockApi.onDelete('/substitutions/substitution-1').reply(204);
+  const user = await openLessonSheet('admin');
+
+  await pressButton(user, /^Remove the substitute/);
+  await pressButton(user, 'Remove');
+
+  expect(await screen.findByText('Substitute removed')).toBeOnTheScreen();
+});
+
 it('shows an admin the next class in one tap', async () => {
   const { user } = renderTimetable(ClassTimetableScreen, 'admin');
   await screen.findByText('Math.');

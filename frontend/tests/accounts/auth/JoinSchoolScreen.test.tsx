@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { JoinSchoolScreen } from '@/app/onboarding/JoinSchoolScreen';
+import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildAccount } from '../../support/accounts';
 import { pressButton } from '../../support/interactions';
 import { buildMember } from '../../support/members';
 import { buildErrorBody, listRequestBodies, mockApi } from '../../support/mockApi';
+import { renderApp } from '../../support/renderApp';
 import { renderScreen } from '../../support/renderScreen';
 
 async function submitLinkedCode(code) {
@@ -76,4 +78,19 @@ it('offers Create school once the operator has allowed it', async () => {
   await user.press(screen.getByRole('button', { name: 'Check again' }));
 
   expect(await screen.findByRole('button', { name: /^Create school/ })).toBeOnTheScreen();
+});
+
+it('deletes the account after a confirmation, and returns to Sign-in', async () => {
+  const account = { ...buildAccount('teacher'), memberships: [] };
+  useSessionStore.setState({ account });
+  mockApi.onGet('/me').reply(200, account).onDelete('/me').reply(204);
+  const { user } = await renderApp();
+
+  await pressButton(user, 'Account');
+  await pressButton(user, 'Delete my account');
+  await screen.findByText('Delete your account?');
+  await pressButton(user, 'Delete my account');
+
+  await screen.findByText('Your account is being deleted.');
+  expect(screen.getByText('Continue with account')).toBeOnTheScreen();
 });

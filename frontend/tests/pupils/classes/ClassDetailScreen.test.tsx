@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/navigation/stack';
 import { ClassDetailScreen } from '@/app/screens/pupils/classes/ClassDetailScreen';
 import { syncOfflineData } from '@/services/offline/sync';
 
@@ -7,7 +8,7 @@ import { buildAccount } from '../../support/accounts';
 import { buildClass, buildPupil } from '../../support/classes';
 import { filterShownButtons, pressButton } from '../../support/interactions';
 import { buildPage, mockApi } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderPushedScreen, renderScreen } from '../../support/renderScreen';
 import { mockRollData } from '../../support/rolls';
 import { openStoredSession } from '../../support/session';
 import { buildSlot } from '../../support/timetable';
@@ -41,6 +42,21 @@ it('lists the pupils behind the at-risk count', async () => {
   await pressButton(user, 'At risk: 1');
 
   expect(screen.getByText(PUPIL_NAME)).toHaveTextContent('DIALLO Fatou');
+});
+
+it('deletes an empty class after a confirmation, and closes its screen', async () => {
+  mockApi.onGet('/classes/class-1').reply(200, buildClass());
+  mockApi.onGet(/^\/pupils\?/).reply(200, buildPage([]));
+  mockApi.onDelete('/classes/class-1').reply(204);
+  const { user } = renderPushedScreen(ClassDetailScreen, { classId: 'class-1' });
+
+  await pressButton(user, 'More actions');
+  await pressButton(user, 'Delete class');
+  await screen.findByText('Delete 6e A?');
+  await pressButton(user, 'Delete class');
+
+  await screen.findByText('6e A deleted');
+  expect(navigationRef.canGoBack()).toBe(false);
 });
 
 it('shows an official no control that writes', async () => {
