@@ -6,7 +6,7 @@ from contextlib import closing, contextmanager
 from datetime import UTC, datetime
 
 from psycopg.errors import LockNotAvailable
-from sqlalchemy import NullPool, create_engine, delete, text
+from sqlalchemy import Connection, NullPool, create_engine, delete, text
 from sqlalchemy.exc import OperationalError
 
 from nipo import models
@@ -40,11 +40,11 @@ PERSONAL_DATA_MODELS = (
 # VACUUM FULL copies a deleted row while a transaction that precedes its deletion is open.
 _HAS_EARLIER_TRANSACTION = text("""
     SELECT EXISTS (
-        SELECT FROM pg_stat_activity, server_timestamp
-        WHERE event = :event
-            AND age(server_timestamp.xmin) <= greatest(age(backend_xid), age(backend_xmin))
+        SELECT FROM pg_stat_activity
+        WHERE age(CAST(:xid AS xid)) <= greatest(age(backend_xid), age(backend_xmin))
     )
 """)
+_SELECT_ERASURE_XID = text("SELECT xmin FROM server_timestamp WHERE event = :event")
 
 
 @bypass_row_policies()
@@ -78,19 +78,37 @@ def _rewrite_postgresql_tables(table_names: list[str]) -> bool:
     """Return False when a long transaction, such as a backup, prevented it."""
     engine = create_engine(db.engine.url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
     with engine.connect() as connection:
-        if connection.scalar(_HAS_EARLIER_TRANSACTION, {"event": ServerEvent.ERASURE.value}):
-            return False
-        # Requests queue behind a VACUUM FULL that waits for its lock.
+        # Requests queue behind a statement that waits for its table lock.
         connection.exec_driver_sql("SET lock_timeout = '1s'")
+        erasure_xid = connection.scalar(_SELECT_ERASURE_XID, {"event": ServerEvent.ERASURE.value})
+        if connection.scalar(_HAS_EARLIER_TRANSACTION, {"xid": erasure_xid}):
+            return False
         try:
-            # pg_statistic holds sampled values of the other tables.
-            for table_name in (*table_names, "pg_statistic"):
-                connection.exec_driver_sql(f"VACUUM (FULL, ANALYZE) {table_name}")
+            for table_name in table_names:
+                _replace_statistics(connection, table_name)
+            statistics_xid = connection.scalar(text("SELECT xid(pg_current_xact_id())"))
+            connection.exec_driver_sql(f"VACUUM FULL {', '.join(table_names)}")
+            if connection.scalar(_HAS_EARLIER_TRANSACTION, {"xid": statistics_xid}):
+                return False
+            connection.exec_driver_sql("VACUUM FULL pg_statistic")
         except OperationalError as error:
             if not isinstance(error.orig, LockNotAvailable):
                 raise
             return False
     return True
+
+
+def _replace_statistics(connection: Connection, table_name: str) -> None:
+    """pg_statistic holds sampled values, which ANALYZE keeps if the table is now empty.
+
+    The owner can delete them only by setting the column's type again.
+    """
+    changes = ", ".join(
+        f"ALTER {column.name} TYPE {column.type.compile(connection.dialect)}"
+        for column in db.metadata.tables[table_name].columns
+        if column.type.python_type is str
+    )
+    connection.exec_driver_sql(f"ALTER TABLE {table_name} {changes}; ANALYZE {table_name}")
 
 
 def _rewrite_sqlite_tables(table_names: list[str]) -> bool:

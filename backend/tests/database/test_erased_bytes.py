@@ -5,19 +5,29 @@ import subprocess
 from random import Random
 
 import pytest
-from sqlalchemy import insert, update
+from sqlalchemy import insert, text, update
 
 from nipo.database.purging import purge_after_commit
 from nipo.models import Member, ServerTimestamp
 from nipo_dev.postgresql import connect_postgresql
 from tests.support.application import open_system_session
-from tests.support.factories import create_excuse, create_member, create_pupil, list_rows
+from tests.support.factories import (
+    create_excuse,
+    create_member,
+    create_pupil,
+    create_pupils,
+    execute_statement,
+    list_rows,
+)
 from tests.support.members import erase_member
 from tests.support.notifications import run_task
 from tests.support.table_search import read_all_rows
 from tests.support.timeouts import wait_until
 
 sqlite_only = pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
+postgresql_only = pytest.mark.skipif(
+    "TEST_DATABASE_URL" not in os.environ, reason="PostgreSQL only"
+)
 
 
 def read_database_files(settings):
@@ -34,7 +44,7 @@ def read_database_files(settings):
 
 def find_stored_texts(app, *texts):
     content = read_database_files(app.extensions["settings"]).lower()
-    return [text for text in texts if text.lower().encode() in content]
+    return [value for value in texts if value.lower().encode() in content]
 
 
 @sqlite_only
@@ -93,7 +103,7 @@ def test_purge_keeps_every_other_row(populated_school, midnight):
     assert read_all_rows() == expected_rows
 
 
-@pytest.mark.skipif("TEST_DATABASE_URL" not in os.environ, reason="PostgreSQL only")
+@postgresql_only
 @pytest.mark.parametrize(
     "statement", ["LOCK pupil IN ACCESS SHARE MODE", "SELECT pg_current_xact_id()"]
 )
@@ -109,3 +119,31 @@ def test_purge_waits_for_an_earlier_transaction(
     wait_until(attempt_purge)
 
     assert find_stored_texts(app, "Ramatoulaye") == []
+
+
+@pytest.fixture
+def erased_sampled_name(admin_client, class_group):
+    """The name of deleted pupils, which the planner's statistics have sampled."""
+    pupils = create_pupils(class_group, 2, first_name="Ramatoulaye")
+    execute_statement(text("ANALYZE pupil"))
+    for pupil in pupils:
+        admin_client.delete(f"/pupils/{pupil.id}")
+    return "Ramatoulaye"
+
+
+@postgresql_only
+def test_purge_removes_the_statistics_of_an_empty_table(app, midnight, erased_sampled_name):
+    wait_until(attempt_purge)
+
+    assert find_stored_texts(app, erased_sampled_name) == []
+
+
+@postgresql_only
+def test_purge_waits_for_a_reader_of_the_old_statistics(app, midnight, pupil, erased_sampled_name):
+    with connect_postgresql(app.extensions["settings"].get_database_url()) as connection:
+        connection.exec_driver_sql("BEGIN; SELECT pg_current_xact_id()")
+        run_task("purge_erased_data")
+
+    wait_until(attempt_purge)
+
+    assert find_stored_texts(app, erased_sampled_name) == []
