@@ -49,14 +49,15 @@ function buildLaunchOptions(...flags: string[]): LaunchOptions {
   };
 }
 
+const LONG_TEST_PATTERN = '{termBy*,schoolSetup}.spec.ts';
+const e2eProject = { name: 'e2e', use: { launchOptions: buildLaunchOptions(SHORT_RUN_FLAG) } };
+
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    {
-      name: 'e2e',
-      testMatch: '*.spec.ts',
-      use: { launchOptions: buildLaunchOptions(SHORT_RUN_FLAG) },
-    },
+    // The longest tests start first, so that no worker runs them alone at the end.
+    { ...e2eProject, testMatch: LONG_TEST_PATTERN },
+    { ...e2eProject, testMatch: '*.spec.ts', testIgnore: LONG_TEST_PATTERN },
     { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000 },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],

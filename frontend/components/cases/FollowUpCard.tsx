@@ -74,11 +74,7 @@ export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactEleme
   const dayStrip = <DayStrip days={item.recent_days} />;
 
   return (
-    <Card
-      shape="row"
-      onPress={openFollowUp}
-      className="gap-2"
-    >
+    <Card shape="row" onPress={openFollowUp} className="gap-2">
       <View className="flex-row items-center gap-3">
         <Avatar name={name} />
         <View className="flex-1">
