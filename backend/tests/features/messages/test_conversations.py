@@ -10,8 +10,10 @@ from tests.support.factories import (
     create_class,
     create_member,
     create_parent_link,
+    create_slot,
     execute_statement,
 )
+from tests.support.groups import create_group
 from tests.support.messages import (
     SMS_PHONE,
     list_messages,
@@ -187,6 +189,17 @@ def test_unlinked_parent_loses_the_conversation(pupil, parent_client):
     execute_statement(delete(ParentLink))
 
     assert get_error(get_detail(parent_client, message)) == FORBIDDEN
+
+
+def test_parents_recipients_omit_the_teacher_of_another_group(
+    school, class_group, pupil, teacher, parent_client
+):
+    german_teacher = create_member(school, "teacher", "Omar Kane")
+    create_slot(class_group, teacher, group_id=create_group(class_group, [pupil]).id)
+    create_slot(class_group, german_teacher, group_id=create_group(class_group, name="German").id)
+    path = f"/pupils/{pupil.id}/message-recipients"
+
+    assert list_values(parent_client, path, "teacher_name") == [None, "Mariama Ndiaye"]
 
 
 def test_parents_recipients_are_the_office_and_the_pupils_teachers(

@@ -26,8 +26,9 @@ from nipo.features.notifications.conversations.queries import (
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.features.notifications.texts.queries import get_member_language
-from nipo.features.timetable.lessons.queries import IdOperand
-from nipo.models import ClassGroup, Conversation, Member, Pupil
+from nipo.features.timetable.lessons.queries import IdOperand, select_lesson_pupil_ids
+from nipo.integrations.clock import get_today
+from nipo.models import ClassGroup, Conversation, Member, Pupil, School, TimetableSlot
 
 _Teacher = aliased(Member)
 
@@ -130,18 +131,40 @@ def select_parties(
 
 
 def list_message_recipients(caller: Caller, pupil_id: UUID) -> MessageRecipientPage:
-    """A caller who writes for the office gets their own conversation only once it has a message."""
+    """Omit two kinds of teacher conversation until they have a message.
+
+    They are the caller's own when they write for the office, and that of another group's teacher.
+    """
     pupil = get_entity(Pupil, pupil_id)
     require_pupil_member(caller, Permission.EXCHANGE_MESSAGES, pupil)
     writes_for_office = has_pupil_permission(caller, Permission.WRITE_FOR_OFFICE, pupil.id)
+    other_group_teacher_ids = _fetch_other_group_teacher_ids(pupil)
     items = []
     for parties in list_writable_parties(caller, pupil):
         conversation_id = _find_readable_conversation_id(pupil, parties)
-        if writes_for_office and parties.teacher_id == parties.author.id and not conversation_id:
+        is_omitted = (
+            writes_for_office
+            if parties.teacher_id == parties.author.id
+            else parties.teacher_id in other_group_teacher_ids
+        )
+        if is_omitted and not conversation_id:
             continue
         details = fetch_party_details(caller, pupil, parties.parent.id, parties.teacher_id)
         items.append(_build_recipient(pupil, parties, details, conversation_id))
     return MessageRecipientPage(items=items, next_cursor=None)
+
+
+@bypass_row_policies()
+def _fetch_other_group_teacher_ids(pupil: Pupil) -> set[UUID | None]:
+    """Return the teachers whose slots in the pupil's class are all for groups without the pupil."""
+    today = get_today(db.session.get_one(School, pupil.school_id).timezone)
+    teacher_ids = select(TimetableSlot.teacher_member_id).where(
+        TimetableSlot.class_id == pupil.class_id, TimetableSlot.valid_until.is_(None)
+    )
+    is_pupils_slot = TimetableSlot.group_id.is_(None) | (
+        select_lesson_pupil_ids(TimetableSlot, today).filter_by(pupil_id=pupil.id).exists()
+    )
+    return set(db.session.scalars(teacher_ids.except_(teacher_ids.where(is_pupils_slot))))
 
 
 def _find_readable_conversation_id(pupil: Pupil, parties: Parties) -> UUID | None:
