@@ -72,8 +72,7 @@ test('a leave and a closed case', async ({ openApp, server }) => {
   const page = await openApp({ user: admin });
   await navigateTo(page, 'PupilTimeline', { pupilId: pupils[0].id });
   await captureScreen(page, 'case.leave');
-  await pressButton(page, 'More actions');
-  await pressButton(page, /^Record the return/);
+  await pressButton(page, 'Record the return');
   await captureScreen(page, 'case.return');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
