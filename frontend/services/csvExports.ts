@@ -3,7 +3,8 @@ import { HttpStatusCode } from 'axios';
 import { i18n } from '@/i18n';
 import { useSessionStore } from '@/stores/sessionStore';
 import { buildFileName } from '@/utils/documents/document';
-import { formatPeriod, type PeriodDates } from '@/utils/domain/reports';
+import type { PeriodDates } from '@/utils/domain/reports';
+import { formatPeriod } from '@/utils/formatting/reports';
 
 import { ApiError } from './api/errors';
 import type {

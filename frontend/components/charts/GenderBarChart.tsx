@@ -7,8 +7,8 @@ import { Badge, Legend, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { ClassGenderRates } from '@/services/api/generated';
 import { COMPACT_FONT_SCALE } from '@/theme/tokens';
-import { formatGenderRates } from '@/utils/domain/reports';
 import { formatGap, formatPercentage } from '@/utils/formatting/numbers';
+import { formatGenderRates } from '@/utils/formatting/reports';
 
 const BAR_HEIGHT = 10;
 const BAR_SPACING = 3;

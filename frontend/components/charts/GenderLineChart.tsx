@@ -6,8 +6,8 @@ import { CartesianChart, Line, Scatter } from 'victory-native';
 import { Legend, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/useTheme';
 import type { GenderRates, GenderTotals } from '@/services/api/generated';
-import { formatGenderRates } from '@/utils/domain/reports';
 import { formatPercentage } from '@/utils/formatting/numbers';
+import { formatGenderRates } from '@/utils/formatting/reports';
 
 const CHART_HEIGHT = 156;
 const AXIS_STEP = 10;

@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n';
 import type { Period, SchoolSummary, SchoolSummaryPage } from '@/services/api/generated';
-import { formatGenderRates, formatPeriod, formatSchoolTerm } from '@/utils/domain/reports';
 import type { SchoolOrder } from '@/utils/domain/schoolOrder';
 import { formatNumber, formatRate } from '@/utils/formatting/numbers';
+import { formatGenderRates, formatPeriod, formatSchoolTerm } from '@/utils/formatting/reports';
 
 import { buildDocument, type HtmlDocument } from './document';
 import type { Section } from './pagination';

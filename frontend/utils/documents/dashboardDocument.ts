@@ -1,8 +1,9 @@
 import { i18n } from '@/i18n';
 import type { ClassDayPage, Dashboard, GenderOutcomes, School } from '@/services/api/generated';
-import { CASE_OUTCOME_FIELDS, formatDisclosedCount, formatTerm } from '@/utils/domain/reports';
+import { CASE_OUTCOME_FIELDS } from '@/utils/domain/reports';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatNumber, formatRate, MISSING_VALUE } from '@/utils/formatting/numbers';
+import { formatDisclosedCount, formatTerm } from '@/utils/formatting/reports';
 import { joinDetails } from '@/utils/formatting/text';
 
 import { buildDocument, type HtmlDocument } from './document';

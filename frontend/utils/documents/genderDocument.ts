@@ -1,7 +1,8 @@
 import { i18n } from '@/i18n';
 import type { ClassGenderRates, GenderAnalysis, Period, School } from '@/services/api/generated';
-import { formatGenderRates, formatPeriod, sumPupilCounts } from '@/utils/domain/reports';
+import { sumPupilCounts } from '@/utils/domain/reports';
 import { formatRate } from '@/utils/formatting/numbers';
+import { formatGenderRates, formatPeriod } from '@/utils/formatting/reports';
 import { joinDetails } from '@/utils/formatting/text';
 
 import { buildDocument, type HtmlDocument } from './document';

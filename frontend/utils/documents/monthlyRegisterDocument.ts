@@ -3,9 +3,9 @@ import { clsx } from 'clsx';
 import { i18n } from '@/i18n';
 import type { ClassRegister, RegisterPupil, School } from '@/services/api/generated';
 import { addDays, getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
-import { formatPeriod } from '@/utils/domain/reports';
 import { formatDate, formatWeekday } from '@/utils/formatting/dates';
 import { formatRate } from '@/utils/formatting/numbers';
+import { formatPeriod } from '@/utils/formatting/reports';
 import { joinDetails } from '@/utils/formatting/text';
 
 import { buildDocument, type HtmlDocument } from './document';

@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n';
 import type { DistrictReturnPage, SchoolReturn } from '@/services/api/generated';
-import { formatDisclosedCount, formatPeriod } from '@/utils/domain/reports';
 import type { ReturnFigure } from '@/utils/domain/schoolOrder';
 import { formatNumber, formatRate } from '@/utils/formatting/numbers';
+import { formatDisclosedCount, formatPeriod } from '@/utils/formatting/reports';
 
 import { buildDocument, type HtmlDocument } from './document';
 import { markup } from './markup';

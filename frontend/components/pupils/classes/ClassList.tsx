@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
-import { getRateColor } from '@/utils/domain/reports';
+import { getRateColor } from '@/utils/formatting/reports';
 import { formatSchoolYear } from '@/utils/formatting/schoolYears';
 import { joinDetails } from '@/utils/formatting/text';
 

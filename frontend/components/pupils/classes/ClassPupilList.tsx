@@ -25,9 +25,9 @@ import type { ClassWithPupils } from '@/hooks/pupils/classes/useClassWithPupils'
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSchool } from '@/hooks/useMembership';
 import type { ClassSummary } from '@/services/api/generated';
-import { getRateColor } from '@/utils/domain/reports';
 import { formatFullName, matchesSearch } from '@/utils/formatting/names';
 import { formatNumber } from '@/utils/formatting/numbers';
+import { getRateColor } from '@/utils/formatting/reports';
 
 import { ClassShortcuts } from './ClassShortcuts';
 import { UndoPromotionButton } from './UndoPromotionButton';

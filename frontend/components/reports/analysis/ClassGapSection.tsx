@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { NoClassesState } from '@/components/reports/dashboard/NoClassesState';
 import { QueryBoundary, SectionHeader, SkeletonRows, Text, TextLink } from '@/components/ui';
 import { useGenderAnalysis } from '@/hooks/reports/analysis/useGenderAnalysis';
-import { formatPeriod, type PeriodSelection } from '@/utils/domain/reports';
+import type { PeriodSelection } from '@/utils/domain/reports';
+import { formatPeriod } from '@/utils/formatting/reports';
 
 import { ClassGapTable } from './ClassGapTable';
 

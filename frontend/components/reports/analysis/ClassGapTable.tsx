@@ -5,8 +5,9 @@ import { View } from 'react-native';
 
 import { Divider, TextLink } from '@/components/ui';
 import type { ClassGenderRates } from '@/services/api/generated';
-import { formatGenderRates, type PeriodSelection } from '@/utils/domain/reports';
+import type { PeriodSelection } from '@/utils/domain/reports';
 import { formatGap } from '@/utils/formatting/numbers';
+import { formatGenderRates } from '@/utils/formatting/reports';
 
 import { TableCell, TableHeader, TableRow } from './FigureTable';
 

@@ -11,8 +11,9 @@ import {
   Text,
 } from '@/components/ui';
 import type { GenderAnalysis, School } from '@/services/api/generated';
-import { formatGenderRates, sumPupilCounts } from '@/utils/domain/reports';
+import { sumPupilCounts } from '@/utils/domain/reports';
 import { formatGap } from '@/utils/formatting/numbers';
+import { formatGenderRates } from '@/utils/formatting/reports';
 
 import { ClassGapChart } from './ClassGapChart';
 import { ClassGapTable } from './ClassGapTable';

@@ -7,7 +7,8 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { Notice, Text } from '@/components/ui';
 import type { CauseTotals, DisclosedTotals, GenderOutcomes } from '@/services/api/generated';
 import { sortAscending } from '@/utils/domain/lists';
-import { CASE_OUTCOME_FIELDS, formatDisclosedCount, formatTerm } from '@/utils/domain/reports';
+import { CASE_OUTCOME_FIELDS } from '@/utils/domain/reports';
+import { formatDisclosedCount, formatTerm } from '@/utils/formatting/reports';
 
 import { TableCell, TableHeader, TableRow } from './FigureTable';
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState, SegmentedTabs, Stepper } from '@/components/ui';
-import { formatPeriod, type PeriodDates, type PeriodSelection } from '@/utils/domain/reports';
+import type { PeriodDates, PeriodSelection } from '@/utils/domain/reports';
+import { formatPeriod } from '@/utils/formatting/reports';
 
 const PERIODS = ['week', 'month', 'term'] as const;
 

@@ -6,9 +6,9 @@ import { Badge, Card, RateRing, Text } from '@/components/ui';
 import { useSchool } from '@/hooks/useMembership';
 import { i18n } from '@/i18n';
 import type { Period, SchoolReturn, SchoolSummary } from '@/services/api/generated';
-import { formatDisclosedCount, formatSchoolTerm, getRateColor } from '@/utils/domain/reports';
 import { isReturnOrder, type ReturnOrder, type SchoolOrder } from '@/utils/domain/schoolOrder';
 import { formatGap, formatPercentage } from '@/utils/formatting/numbers';
+import { formatDisclosedCount, formatSchoolTerm, getRateColor } from '@/utils/formatting/reports';
 import { joinDetails } from '@/utils/formatting/text';
 
 interface SchoolCardProps {

@@ -5,9 +5,9 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { GenderLineChart } from '@/components/charts/GenderLineChart';
 import type { AttendanceTrend, GenderTotals } from '@/services/api/generated';
 import { sortAscending } from '@/utils/domain/lists';
-import { formatTerm } from '@/utils/domain/reports';
 import { formatDate, formatWeekday } from '@/utils/formatting/dates';
 import { formatRate } from '@/utils/formatting/numbers';
+import { formatTerm } from '@/utils/formatting/reports';
 
 const MAX_WEEK_LABEL_COUNT = 4;
 

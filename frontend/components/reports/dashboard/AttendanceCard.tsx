@@ -12,8 +12,8 @@ import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Dashboard, School } from '@/services/api/generated';
 import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
 import { findCalendarPeriod } from '@/utils/domain/lessons';
-import { formatAbsentPupils, formatAttendanceTitle } from '@/utils/domain/reports';
 import { formatPercentage, formatRate } from '@/utils/formatting/numbers';
+import { formatAbsentPupils, formatAttendanceTitle } from '@/utils/formatting/reports';
 
 interface RollCountBadgeProps {
   takenCount: number;

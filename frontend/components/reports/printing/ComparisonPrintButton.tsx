@@ -5,8 +5,9 @@ import { SegmentedTabs, Sheet, SheetButton } from '@/components/ui';
 import type { QueryState } from '@/services/api/combineQueries';
 import type { SchoolSummaryPage } from '@/services/api/generated';
 import { buildComparisonDocument } from '@/utils/documents/comparisonDocument';
-import { formatPeriod, type PeriodSelection } from '@/utils/domain/reports';
+import type { PeriodSelection } from '@/utils/domain/reports';
 import type { SchoolOrder } from '@/utils/domain/schoolOrder';
+import { formatPeriod } from '@/utils/formatting/reports';
 
 import { DocumentActions } from './DocumentActions';
 import { MonthlyReturnActions } from './MonthlyReturnActions';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SheetButton } from '@/components/ui';
 import type { GenderAnalysis, Period, School } from '@/services/api/generated';
 import { buildGenderDocument } from '@/utils/documents/genderDocument';
-import { formatPeriod } from '@/utils/domain/reports';
+import { formatPeriod } from '@/utils/formatting/reports';
 
 import { DocumentSheet } from './DocumentActions';
 

@@ -15,7 +15,7 @@ import type { CalendarPeriodKind } from '@/hooks/schools/calendar/useCalendar';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Closure } from '@/services/api/generated';
-import { formatPeriod } from '@/utils/domain/reports';
+import { formatPeriod } from '@/utils/formatting/reports';
 import { capitalizeText, joinDetails } from '@/utils/formatting/text';
 
 const ICONS_BY_KIND = {

@@ -3,7 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useSchool } from '@/hooks/useMembership';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { type GenderAnalysis, getGenderAnalysisOptions } from '@/services/api/generated';
-import { addClassYears, type PeriodSelection } from '@/utils/domain/reports';
+import type { PeriodSelection } from '@/utils/domain/reports';
+import { addClassYears } from '@/utils/formatting/reports';
 
 export function useGenderAnalysis(
   schoolId: string,

@@ -9,7 +9,11 @@ import { useSchool } from '@/hooks/useMembership';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { useSyncSubtitle } from '@/hooks/useSyncSubtitle';
 import type { ClassDay } from '@/services/api/generated';
-import { formatAbsentPupils, formatAttendanceTitle, getRateColor } from '@/utils/domain/reports';
+import {
+  formatAbsentPupils,
+  formatAttendanceTitle,
+  getRateColor,
+} from '@/utils/formatting/reports';
 
 export function DayAttendanceScreen({
   navigation,
