@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Avatar, Badge, Card, Text } from '@/components/ui';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useMembership, useSchool } from '@/hooks/useMembership';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import type { Case, FollowUpPriority } from '@/services/api/generated';
 import { describeNextStep, describeReasons } from '@/utils/formatting/cases';
@@ -62,16 +63,17 @@ export function FollowUpCard({ item, isCompact }: FollowUpCardProps): ReactEleme
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
   const { pupil, can_work_on_case } = item;
+  const { can } = usePermissions();
   const name = formatFullName(pupil);
   const [mainReason, ...otherReasons] = describeReasons(item);
   const routeName = can_work_on_case ? 'PupilTimeline' : 'PupilDetail';
-  const openAlertId = pupil.risk !== 'none' && item.follow_up?.alert_id;
+  const openAlertId = can('manageAlerts') && pupil.risk !== 'none' && item.follow_up?.alert_id;
+  const dayStrip = <DayStrip days={item.recent_days} />;
 
   function openFollowUp(): void {
     if (openAlertId && !item.case) navigation.navigate('AlertDetail', { alertId: openAlertId });
     else navigation.navigate(routeName, { pupilId: pupil.id });
   }
-  const dayStrip = <DayStrip days={item.recent_days} />;
 
   return (
     <Card shape="row" onPress={openFollowUp} className="gap-2">

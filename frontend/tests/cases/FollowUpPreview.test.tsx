@@ -1,9 +1,12 @@
+import { NavigationContext } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
+import { FollowUpCard } from '@/components/cases/FollowUpCard';
 import { FollowUpPreview } from '@/components/cases/FollowUpPreview';
 
-import { buildSupervisorAccount } from '../support/cases';
-import { advanceTime } from '../support/interactions';
+import { buildAccount } from '../support/accounts';
+import { buildPriorityItem, buildSupervisorAccount } from '../support/cases';
+import { advanceTime, pressButton } from '../support/interactions';
 import { buildCountedPage, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -17,4 +20,24 @@ it('offers a supervisor with no case only the link to the pupils to watch', asyn
   await advanceTime();
 
   expect(screen.getByRole('button')).toHaveTextContent('See all');
+});
+
+it.each([
+  ['an admin', 'AlertDetail', buildAccount('admin')],
+  ['a supervisor', 'PupilTimeline', buildSupervisorAccount()],
+])('leads %s from a pupil with an alert and no case to %s', async (_role, expected, account) => {
+  const navigate = jest.fn();
+  const item = buildPriorityItem({ case: null, follow_up: { alert_id: 'alert-1' } });
+  const { user } = renderScreen(
+    ({ navigation }) => (
+      <NavigationContext value={{ ...navigation, navigate }}>
+        <FollowUpCard item={item} />
+      </NavigationContext>
+    ),
+    { account },
+  );
+
+  await pressButton(user, /Fatou/);
+
+  expect(navigate).toHaveBeenCalledWith(expected, expect.anything());
 });
