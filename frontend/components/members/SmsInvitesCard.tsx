@@ -83,7 +83,7 @@ export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactEl
         <SmsSetupButton
           scope={{ school_id, class_id }}
           variant="secondary"
-          formatLabel={(pupilCount) => t('members.batch.sms.setUp', { count: pupilCount })}
+          formatLabel={(pupilCount) => t('members.unreachable.setUp', { count: pupilCount })}
         />
       ) : null}
       {isOverLimit && (

@@ -85,6 +85,7 @@ export const commonErrors = {
   phone_storage_full: 'This phone is full. Free some space, then try again.',
   storage_unavailable: 'The server cannot save at the moment. Try again later.',
   string_too_short: 'Enter at least one letter or digit.',
+  text_invalid: 'This text has a hidden character. Type it instead of pasting it.',
   rate_limited: 'Too many attempts. Try again later.',
   request_too_large: 'This is too large to send.',
   validation_failed: 'Check what you entered.',

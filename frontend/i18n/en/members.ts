@@ -70,8 +70,6 @@ export const members = {
       unreachable_other: '{{count, number}} cannot be reached by SMS.',
       importPhones: 'Import their numbers',
       shareCodes: 'Share codes one by one',
-      setUp_one: 'Set up SMS for {{count, number}} pupil',
-      setUp_other: 'Set up SMS for {{count, number}} pupils',
       overLimit:
         'This needs {{needed, number}} SMS, with {{remaining, number}} left this month. Print slips instead.',
     },

@@ -97,7 +97,8 @@ export const cases: typeof english.cases = {
     description: 'Dossier, notes et messages',
     openedOn: 'Dossier ouvert le {{date}}',
     closedOn: 'Dossier clos le {{date}}',
-    empty: 'Rien n’est encore noté. Ajoutez une note après un appel, un entretien ou une visite.',
+    empty:
+      'Rien n’est encore noté. Ajoutez une note après un appel à la famille, un entretien ou une visite.',
     caseOpened: 'Dossier ouvert',
     caseClosed: 'Dossier clos',
     concern: 'Inquiétude signalée',

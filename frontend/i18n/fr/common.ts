@@ -88,6 +88,7 @@ export const commonErrors: typeof english.commonErrors = {
   phone_storage_full: 'Ce téléphone est plein. Libérez de l’espace, puis réessayez.',
   storage_unavailable: 'Le serveur ne peut rien enregistrer pour le moment. Réessayez plus tard.',
   string_too_short: 'Saisissez au moins une lettre ou un chiffre.',
+  text_invalid: 'Ce texte contient un caractère invisible. Saisissez-le au lieu de le coller.',
   rate_limited: 'Trop de tentatives. Réessayez plus tard.',
   request_too_large: 'Cet envoi est trop volumineux.',
   validation_failed: 'Vérifiez votre saisie.',

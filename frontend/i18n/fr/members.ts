@@ -73,8 +73,6 @@ export const members: typeof english.members = {
       unreachable_other: '{{count, number}} personnes injoignables par SMS.',
       importPhones: 'Importer leurs numéros',
       shareCodes: 'Partager les codes un par un',
-      setUp_one: 'Activer les SMS pour {{count, number}} élève',
-      setUp_other: 'Activer les SMS pour {{count, number}} élèves',
       overLimit:
         'Il faut {{needed, number}} SMS et il en reste {{remaining, number}} ce mois-ci. Imprimez plutôt des coupons.',
     },

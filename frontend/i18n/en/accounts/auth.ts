@@ -98,7 +98,7 @@ export const auth = {
     },
     messages: {
       title: 'Messages',
-      text: 'An automatic alert gives the school, the child’s first name and the dates, never a reason. You can turn them off in Settings, or ask the school to stop SMS.',
+      text: 'An automatic alert gives the school, the child’s first name and the dates, never a reason. You can turn notifications off in Settings, or ask the school to stop SMS.',
     },
     device: {
       title: 'On this phone',

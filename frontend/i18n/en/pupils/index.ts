@@ -46,7 +46,7 @@ export const pupils = {
     },
     parentPhone: 'Parent’s phone',
     phoneHint:
-      'SMS alerts that go to this number follow it. Other parents are listed under Family.',
+      'If this number changes, its SMS alerts go to the new one. Other parents are listed under Family.',
     siblings: {
       changeTitle: 'Change it for siblings too?',
       removeTitle: 'Remove it for siblings too?',

@@ -26,7 +26,7 @@ export const timetable = {
     delete: 'Delete lesson',
     deleteTitle: 'Delete this lesson?',
     deleteMessage:
-      'It leaves the timetable today. Its past rolls stay under the class’s Take roll.',
+      'It leaves the timetable today. Its past rolls can still be opened from the class.',
     deleted: 'Lesson deleted',
   },
   form: {

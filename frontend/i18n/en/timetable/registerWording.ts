@@ -40,7 +40,7 @@ function buildNamespace(one: string, other: string): Replacements {
       excuse_lesson_not_in_range: 'This roll is not taken on that date.',
       lesson_not_held:
         'This roll is marked as “No class”. If there was class, open it to undo that.',
-      roll_slot_inactive: 'This roll was not taken on that date.',
+      roll_slot_inactive: 'This roll was not scheduled on that date.',
       roll_too_old: 'This roll is more than 7 days old. Ask an administrator.',
       roll_weekday_mismatch: 'This roll is not taken on that day of the week.',
     },
@@ -67,7 +67,9 @@ function buildNamespace(one: string, other: string): Replacements {
       lateLessons_other: 'Late {{count}} times',
     },
     notifications: {
-      explanation: { parent: 'Get a notification if your child misses several days of school.' },
+      explanation: {
+        parent: 'Get a notification when the school writes, or if your child misses several days.',
+      },
     },
     parents: {
       week: {

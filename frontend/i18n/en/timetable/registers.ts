@@ -12,7 +12,7 @@ export const registers = {
   startDateHint:
     'By default today, or tomorrow once today’s rolls have begun. Earlier rolls stay as they are.',
   explanation:
-    'A register is missing an hour after its time. Alerts count days, and the timetable is optional.',
+    'A register counts as missing an hour after its time. Alerts count days, and the timetable is optional.',
   saved: 'Saved',
   savedFrom: 'Saved. It applies from {{date}}.',
   absentYesterday_one: '{{count}} absent yesterday',

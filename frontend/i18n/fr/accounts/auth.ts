@@ -83,7 +83,7 @@ export const auth: typeof english.auth = {
     termStart: 'Premier jour du trimestre',
     termEnd: 'Dernier jour du trimestre',
     termEndInvalid: 'Le trimestre ne peut pas finir avant son début.',
-    termHint: 'Vous ajouterez ensuite les autres trimestres et les congés.',
+    termHint: 'Vous ajouterez ensuite les autres trimestres et les vacances.',
     submit: 'Créer l’école',
   },
   privacyNotice: {
@@ -101,7 +101,7 @@ export const auth: typeof english.auth = {
     },
     messages: {
       title: 'Messages',
-      text: 'Une alerte automatique indique l’école, le prénom de l’enfant et les dates, jamais un motif. Vous pouvez les désactiver dans les réglages, ou demander à l’école d’arrêter les SMS.',
+      text: 'Une alerte automatique indique l’école, le prénom de l’enfant et les dates, jamais un motif. Vous pouvez désactiver les notifications dans les réglages, ou demander à l’école d’arrêter les SMS.',
     },
     device: {
       title: 'Sur ce téléphone',

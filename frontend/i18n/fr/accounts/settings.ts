@@ -6,7 +6,7 @@ export const settings: typeof english.settings = {
   sections: { school: 'École', review: 'À traiter', preferences: 'Préférences', account: 'Compte' },
   links: {
     Members: { title: 'Membres', description: 'Personnel, parents, invitations' },
-    Calendar: { title: 'Calendrier', description: 'Trimestres et congés' },
+    Calendar: { title: 'Calendrier', description: 'Trimestres et vacances' },
     RollMode: { title: 'Mode d’appel', description: 'À chaque cours ou à la journée' },
     AlertThresholds: { title: 'Seuils d’alerte', description: 'Quand une alerte s’ouvre' },
     SchoolDetails: { title: 'Fiche de l’école', description: 'Nom, ville et langue' },
@@ -14,7 +14,7 @@ export const settings: typeof english.settings = {
     ExcuseReview: { title: 'Mots d’excuse', description: 'Envoyés par les parents' },
     DeletionRequests: { title: 'Données à supprimer', description: 'Sur demande, sous 30 jours' },
   },
-  syncQueue: 'Appels sur ce téléphone',
+  syncQueue: 'Envoi des appels',
   queuedRollCount_zero: 'Aucun envoi en attente',
   queuedRollCount_one: '{{count, number}} appel pas encore envoyé',
   queuedRollCount_other: '{{count, number}} appels pas encore envoyés',

@@ -54,7 +54,7 @@ export const calendar: typeof english.calendar = {
       'Ajoutez les vacances, les examens et les grèves pour qu’aucun appel ne soit compté manquant.',
     newTitle: 'Nouvelle fermeture',
     editTitle: 'Modifier la fermeture',
-    namePlaceholder: 'Par exemple, congés de Pâques',
+    namePlaceholder: 'Par exemple, vacances de Pâques',
     explanation:
       'Aucun appel n’est attendu ni possible ces jours-là. Si des appels sont déjà faits, Nipo propose de les supprimer.',
     saved: 'Fermeture enregistrée',

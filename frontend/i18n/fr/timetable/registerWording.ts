@@ -67,7 +67,8 @@ function buildNamespace(one: string, other: string): english.Replacements {
     },
     notifications: {
       explanation: {
-        parent: 'Recevez une notification si votre enfant manque plusieurs jours de classe.',
+        parent:
+          'Recevez une notification quand l’école écrit ou si votre enfant manque plusieurs jours.',
       },
     },
     parents: {
