@@ -7,6 +7,8 @@ const PRIMARY_COLOR = '#5D3EDA';
 const PAGE_COLORS = { light: '#F7F6FC', dark: '#181727' };
 
 const BUNDLE_ID = 'org.nipo.app';
+/** 2.1.3 gives 20103. Android orders releases by this number, not by version. */
+const VERSION_CODE = version.split('.').reduce((code, part) => code * 100 + Number(part), 0);
 
 const FONT_PATHS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((weight) =>
   require.resolve(`@expo-google-fonts/poppins/${weight}/Poppins_${weight}.ttf`),
@@ -33,6 +35,7 @@ const releaseConfig: Partial<ExpoConfig> = {
   primaryColor: PRIMARY_COLOR,
   android: {
     package: BUNDLE_ID,
+    versionCode: VERSION_CODE,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     // The phone caches pupil data.
     allowBackup: false,
