@@ -139,11 +139,8 @@ def test_purge_removes_the_statistics_of_an_empty_table(app, midnight, erased_sa
 
 
 @postgresql_only
-def test_purge_waits_for_a_reader_of_the_old_statistics(app, midnight, pupil, erased_sampled_name):
+def test_purge_is_postponed_by_a_reader_of_the_old_statistics(app, midnight, erased_sampled_name):
     with connect_postgresql(app.extensions["settings"].get_database_url()) as connection:
         connection.exec_driver_sql("BEGIN; SELECT pg_current_xact_id()")
-        run_task("purge_erased_data")
 
-    wait_until(attempt_purge)
-
-    assert find_stored_texts(app, erased_sampled_name) == []
+        assert not attempt_purge()

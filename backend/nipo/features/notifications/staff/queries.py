@@ -58,12 +58,13 @@ _IS_RECIPIENT_FOR_PUPIL = and_(
     _RECEIVES_ALL_ALERTS | _SUPERVISES_PUPIL,
     ~_IS_PARENT_OF_PUPIL,
 )
+_CLASS_IDS = select(Pupil.class_id).where(Pupil.id.in_(bind_ids("pupil_ids"))).correlate(None)
 # Most of a school's members are parents, whom this list keeps out of the join.
 _STAFF_IDS = (
     select(Member.id)
     .where(Member.school_id == bindparam("school_id"), _RECEIVES_ALL_ALERTS)
     .correlate(None)
-    .union_all(select(ClassSupervisor.member_id).filter_by(school_id=bindparam("school_id")))
+    .union_all(select(ClassSupervisor.member_id).where(ClassSupervisor.class_id.in_(_CLASS_IDS)))
 )
 _SELECT_RECIPIENTS = (
     select(Member.id, Pupil.id)
