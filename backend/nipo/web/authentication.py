@@ -2,7 +2,7 @@
 
 from flask import g, request
 
-from nipo.database.transactions import end_read_transaction
+from nipo.database.transactions import disable_generic_plans, end_read_transaction
 from nipo.errors import UnauthorizedError
 from nipo.features.accounts.sessions.services import authenticate_session
 from nipo.features.operations.services import validate_clock_for_write
@@ -25,6 +25,8 @@ PUBLIC_OPERATIONS = frozenset(
 
 # The app does not retry it, and it depends on no date.
 _SIGN_OUT_OPERATION = ("DELETE", "/auth/session")
+# A generic plan compares each row with every id of a list, where a custom plan hashes the list.
+_MAX_GENERIC_PLAN_MEMBER_COUNT = 8
 
 
 def authenticate_request() -> None:
@@ -42,3 +44,5 @@ def authenticate_request() -> None:
             validate_clock_for_write()
         # Releases the connection, since the request can wait for its body next.
         end_read_transaction()
+    elif len(g.caller.members) > _MAX_GENERIC_PLAN_MEMBER_COUNT:
+        disable_generic_plans()

@@ -147,8 +147,10 @@ def _count_unscheduled_rolls(class_group: CTE, slot_group: CTE, day: CTE) -> _Sc
         ),
         and_(
             slot_group.c.cancelled_date <= END_DATE,
+            # Joined on cancelled_date instead, SQLite would scan every roll up to END_DATE.
+            TimetableSlot.valid_until == slot_group.c.valid_until,
+            TimetableSlot.cancelled_date.is_not(None),
             is_roll_of_group & (Roll.date == TimetableSlot.cancelled_date),
-            TimetableSlot.cancelled_date == slot_group.c.cancelled_date,
         ),
         and_(
             (Roll.school_id == new_slot.c.school_id) & (Roll.class_id == new_slot.c.class_id),
