@@ -79,10 +79,16 @@ export function isTagAffected(
 }
 
 /** Resolves after the focused screen's refetch. Other screens refetch when they regain focus. */
-export function invalidateAffectedQueries(changes: ChangeEvent[]): Promise<void> {
-  return queryClient.invalidateQueries({
+export async function invalidateAffectedQueries(changes: ChangeEvent[]): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll({
     predicate: ({ queryKey: [key] }) =>
       isGeneratedKey(key) &&
       key.tags.some((tag) => isTagAffected(tag, key.query?.school_id, changes)),
   });
+  // An invalidation does not restart a first fetch, whose response can precede the changes.
+  const loadingQueries = queries.filter(
+    ({ state }) => state.fetchStatus === 'fetching' && state.data === undefined,
+  );
+  await queryClient.invalidateQueries({ predicate: (query) => queries.includes(query) });
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
 }

@@ -4,7 +4,7 @@ import { io, type Socket } from 'socket.io-client';
 
 import { getAccountQueryKey } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
-import type { ChangeEvent } from '@/services/api/topics';
+import { type ChangeEvent, invalidateAffectedQueries } from '@/services/api/topics';
 import { invalidateTopics } from '@/services/invalidation';
 import { expireDownloads } from '@/services/offline/sync';
 import { requestSync } from '@/services/offline/syncScheduler';
@@ -70,7 +70,11 @@ export function startLiveUpdates(session: ServerSession): () => void {
   }
   socket.on('disconnect', recordInterruption);
   socket.on('connect_error', recordInterruption);
-  socket.on('connect', () => hasMissedEvents && refreshAfterMissedEvents());
+  socket.on('connect', () => {
+    if (hasMissedEvents) refreshAfterMissedEvents();
+    // A roll can be saved between the first screen's fetch and the first connection.
+    else void invalidateAffectedQueries([{ topic: 'rolls' }]);
+  });
   socket.on('change', createEventBatcher());
 
   const unsubscribe = subscribeToActivity((isActive) => {

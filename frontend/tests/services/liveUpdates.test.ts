@@ -91,6 +91,24 @@ it('lets a slow refetch finish before the next one starts', async () => {
   expect(fetchDashboard).toHaveBeenCalledTimes(2);
 });
 
+it('refetches after an event that arrived during the first fetch', async () => {
+  const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 5000, {})));
+  new QueryObserver(queryClient, { queryKey: DASHBOARD_KEY, queryFn }).subscribe(() => {});
+
+  await receiveEvents(ROLL_EVENT);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+it('refetches a dashboard that was fetched before the first connection', () => {
+  const fetchDashboard = observeQuery(DASHBOARD_KEY);
+
+  socket.emit('connect');
+
+  expect(fetchDashboard).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   ['a roster', getClassRosterQueryKey({ path: { class_id: 'class-1' } })],
   ['another school', getDashboardQueryKey({ query: { school_id: 'school-2' } })],
