@@ -93,7 +93,7 @@ test('a teacher’s empty inbox', async ({ server, openApp }) => {
   await captureScreen(page, 'messages.empty');
   await pressButton(page, 'New message');
   await captureScreen(page, 'message-pupil');
-  await pressButton(page, /^BA Fatou/);
+  await pressButton(page, /^BA Aïssatou/);
   await captureScreen(page, 'message-recipients.empty');
   await pressButton(page, 'Back');
   await openTab(page, 'Announcements');

@@ -6,6 +6,7 @@ import { captureScreen, test } from '../support/screenshots';
 async function capturePrintSheet(page: Page, screenText: string | RegExp, name: string) {
   await expect(getVisibleText(page, screenText)).toBeVisible();
   await pressButton(page, 'Print or share');
+  await expect(page.getByRole('dialog')).toBeInViewport();
   await captureScreen(page, name);
 }
 

@@ -3,7 +3,7 @@
 import type { Page } from '@playwright/test';
 
 /** Runs in the page, so it can use nothing else of this module. */
-function applyFontScale(fontScale: number) {
+async function applyFontScale(fontScale: number) {
   /** Returns the props of the Text or TextInput that rendered element. */
   function getTextProps(element: HTMLElement) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
@@ -46,6 +46,11 @@ function applyFontScale(fontScale: number) {
     }
   }
 
+  // The dev entry point copies this value into Dimensions on each resize.
+  document.documentElement.dataset.fontScale = String(fontScale);
+  visualViewport.dispatchEvent(new Event('resize'));
+  await new Promise(requestAnimationFrame);
+
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(`[data-scaled] {
     font-size: var(--font-size) !important;
@@ -62,12 +67,9 @@ function applyFontScale(fontScale: number) {
     subtree: true,
     childList: true,
     characterData: true,
+    attributeFilter: ['class'],
   });
   scaleTexts();
-
-  // The dev entry point copies this value into Dimensions on each resize.
-  document.documentElement.dataset.fontScale = String(fontScale);
-  visualViewport.dispatchEvent(new Event('resize'));
 }
 
 export function setFontScale(page: Page, fontScale: number) {

@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 325;
 
-/** True when a line holds few characters: on a small phone, or with large text. */
-export function useIsNarrowLayout(): boolean {
+/** True when few characters fit beside reservedWidth: on a small phone, or with large text. */
+export function useIsNarrowLayout(reservedWidth = 0): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return (width - reservedWidth) / fontScale < MIN_REGULAR_WIDTH;
 }

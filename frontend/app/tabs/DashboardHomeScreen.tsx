@@ -84,6 +84,7 @@ export function DashboardHomeScreen(): ReactElement {
     <TabScreen
       title={school.name}
       subtitle={subtitle}
+      hasSecondAction={can('exchangeMessages')}
       action={
         <View className="flex-row items-center gap-2">
           <PendingSyncChip />

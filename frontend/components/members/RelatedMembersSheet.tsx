@@ -104,16 +104,7 @@ export function RelatedMembersSheet({
   return (
     <Sheet
       title={title}
-      footer={
-        isCurrent && (
-          <Button
-            variant="danger"
-            label={confirmLabel}
-            isBusy={isBusy}
-            onPress={() => onConfirm(includedIds)}
-          />
-        )
-      }
+
       onClose={onClose}
     >
       <Notice icon="warning" tone="danger" message={message} />
@@ -122,7 +113,18 @@ export function RelatedMembersSheet({
         query={combineQueries([query], isCurrent ? includedIds : undefined)}
         skeleton={<SkeletonRows rowCount={1} />}
       >
-        {() => RELATIONS.map(renderGroup)}
+        {() => (
+          <>
+            {RELATIONS.map(renderGroup)}
+            {/* Not a footer: the admin must pass every included record to reach it. */}
+            <Button
+              variant="danger"
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={() => onConfirm(includedIds)}
+            />
+          </>
+        )}
       </QueryBoundary>
     </Sheet>
   );

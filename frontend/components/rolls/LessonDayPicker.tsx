@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SkeletonBlock, Text, Touchable } from '@/components/ui';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 import { getWeekday, SCHOOL_WEEKDAYS } from '@/utils/domain/dates';
 import type { HomeDay } from '@/utils/domain/teacherHome';
 import { formatDate, formatWeekday } from '@/utils/formatting/dates';
@@ -48,10 +49,19 @@ export function LessonDayPicker({
               isExpired && 'opacity-40',
             )}
           >
-            <Text variant="caption" color={isSelected ? 'on-primary' : 'muted'} numberOfLines={1}>
+            <Text
+              variant="caption"
+              color={isSelected ? 'on-primary' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {formatWeekday(getWeekday(date), 'short')}
             </Text>
-            <Text variant="section" color={isSelected ? 'on-primary' : 'foreground'}>
+            <Text
+              variant="section"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              color={isSelected ? 'on-primary' : 'foreground'}
+            >
               {formatDate(date, 'day')}
             </Text>
             <View className="size-2">

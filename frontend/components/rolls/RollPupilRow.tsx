@@ -72,7 +72,7 @@ export const RollPupilRow = memo(function RollPupilRow({
       disabled={isReadOnly}
       onPress={() => cyclePupilStatus(lesson, pupil, draftOptions)}
       className={clsx(
-        'min-h-16 flex-row items-center gap-2.5 rounded-row border px-3 py-2',
+        'min-h-16 flex-row items-center gap-2 rounded-row border px-3 py-2',
         rowClass,
       )}
     >

@@ -46,9 +46,10 @@ interface StatusMarkProps {
 export function StatusMark({ status, label }: StatusMarkProps): ReactElement {
   const { markClass, icon, color } = STATUS_STYLES[status ?? 'unmarked'];
   const isNarrow = useIsNarrowLayout();
+  const isFilled = status === 'absent' || status === 'late';
   const shapeClass = isNarrow
     ? 'w-[76px] rounded-input py-1'
-    : 'flex-row gap-1 rounded-full px-2.5 py-1.5';
+    : ['flex-row gap-1 rounded-full py-1.5 pr-2.5', isFilled && 'pl-2.5'];
   return (
     <View className={clsx('items-center', shapeClass, markClass)}>
       <Icon name={icon} color={color} size={16} />

@@ -13,10 +13,11 @@ interface WeekdayChipsProps {
 
 export function WeekdayChips({ weekdays, value, onChange }: WeekdayChipsProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View className="flex-row gap-1">
       {weekdays.map((day) => (
         <Chip
           key={day}
+          isStretched
           label={formatWeekday(day, 'short')}
           accessibilityLabel={formatWeekday(day, 'long')}
           isSelected={value.includes(day)}

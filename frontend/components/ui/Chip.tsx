@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { FieldBinding } from '@/hooks/useForm';
+import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -17,6 +18,8 @@ interface ChipProps {
   leadingIcon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
+  /** Shares its row's width equally with the other chips. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -27,6 +30,7 @@ export function Chip({
   leadingIcon,
   trailingIcon,
   accessibilityLabel = label,
+  isStretched,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'on-primary' : 'foreground';
   return (
@@ -36,16 +40,23 @@ export function Chip({
       aria-checked={role === 'checkbox' || role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={onPress}
-      className="min-h-12 min-w-12 justify-center"
+      className={clsx('min-h-12 justify-center', isStretched ? 'flex-1' : 'min-w-12')}
     >
       <View
         className={clsx(
-          'flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-2',
+          'flex-row items-center justify-center gap-1.5 rounded-full border py-2',
+          !isStretched && 'px-3.5',
           isSelected ? 'border-primary bg-primary' : 'border-outline bg-transparent',
         )}
       >
         {leadingIcon && <Icon name={leadingIcon} color={isSelected ? color : 'accent'} size={16} />}
-        <Text variant="secondary" weight="medium" color={color} className="shrink">
+        <Text
+          variant="secondary"
+          weight="medium"
+          color={color}
+          maxFontSizeMultiplier={isStretched ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+          className="shrink"
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} color={color} size={14} />}
@@ -67,17 +78,19 @@ export function ChipTabs<Value extends string>({
   onChange,
 }: ChipTabsProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row flex-wrap gap-x-2">
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="tab"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
+    <ChipRow>
+      <View role="tablist" className="flex-row gap-2">
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="tab"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </ChipRow>
   );
 }
 

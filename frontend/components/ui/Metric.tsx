@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { COMPACT_FONT_SCALE } from '@/theme/tokens';
@@ -8,9 +8,9 @@ import { Text } from './Text';
 import type { TextColor } from './tones';
 import { Touchable } from './Touchable';
 
-// Above the mean advance width of the characters of a rate, and of a label at its largest.
+// Above the mean advance width of the characters of a rate, and of a label.
 const VALUE_CHARACTER_WIDTH = 14.5;
-const LABEL_CHARACTER_WIDTH = 9.2;
+const LABEL_CHARACTER_WIDTH = 8.8;
 
 interface MetricProps {
   value: string;
@@ -21,7 +21,10 @@ interface MetricProps {
 
 export function Metric({ value, label, color, onPress }: MetricProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const wordWidths = label.split(' ').map((word) => word.length * LABEL_CHARACTER_WIDTH);
+  const labelScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const wordWidths = label
+    .split(' ')
+    .map(({ length }) => length * LABEL_CHARACTER_WIDTH * labelScale);
   const content = (
     <>
       <Text

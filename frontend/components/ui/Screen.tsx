@@ -13,6 +13,7 @@ import { VersionNotice } from './VersionNotice';
 
 const LONG_TITLE_LENGTH = 18;
 const THREE_LINE_TITLE_LENGTH = 36;
+const ACTION_WIDTH = 56;
 
 function getTabTitleVariant(
   title: string,
@@ -32,9 +33,15 @@ export interface ScreenLayoutProps {
 }
 
 /** A tab's root screen: a large title with its subtitle above it. */
-export function TabScreen({ title, subtitle, action, children }: ScreenLayoutProps): ReactElement {
+export function TabScreen({
+  title,
+  subtitle,
+  action,
+  hasSecondAction,
+  children,
+}: ScreenLayoutProps & { hasSecondAction?: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(hasSecondAction ? ACTION_WIDTH : 0);
   return (
     <View className="flex-1 overflow-hidden bg-page" style={{ paddingTop: insets.top }}>
       <View className="min-h-20 flex-row items-center gap-3 px-5 py-3">

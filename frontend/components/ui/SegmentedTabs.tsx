@@ -56,7 +56,7 @@ export function SegmentedTabs<Value extends string>({
                 {option.label}
               </Text>
               {option.hasDot && !isSelected && (
-                <View className="absolute right-1.5 top-1.5 size-2 rounded-full bg-accent" />
+                <View className="absolute right-1 top-0.5 size-2 rounded-full bg-accent" />
               )}
             </View>
           </Touchable>

@@ -155,9 +155,11 @@ function PresentedSheet({
             <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {subtitle ? (
-            <Text variant="secondary" className="-mt-6 text-center" pointerEvents="none">
-              {subtitle}
-            </Text>
+            <View pointerEvents="none" className="-mt-6">
+              <Text variant="secondary" className="text-center">
+                {subtitle}
+              </Text>
+            </View>
           ) : null}
           <IsInSheetContext value>{children}</IsInSheetContext>
         </SheetScrollView>

@@ -16,7 +16,7 @@ export function MappingRow({ text, value, prompt, onPress }: MappingRowProps): R
   return (
     <Touchable
       aria-label={`${text}: ${value ?? prompt}`}
-      className="min-h-12 flex-row items-center gap-3 py-2.5"
+      className="min-h-12 flex-row items-center gap-2 py-2.5"
       onPress={onPress}
     >
       <Text variant="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="w-2/5">

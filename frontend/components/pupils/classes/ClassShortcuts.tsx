@@ -22,7 +22,7 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactElement {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="flex-1 items-center gap-1 rounded-row border border-outline bg-card px-1 py-3"
+      className="flex-1 items-center gap-1 rounded-row border border-outline bg-card px-0.5 py-3"
     >
       <Icon name={icon} color="accent" size={22} />
       <Text
@@ -47,7 +47,7 @@ export function ClassShortcuts({ classGroup }: { classGroup: ClassGroup }): Reac
   const classId = classGroup.id;
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row gap-2">
       {(canTakeRoll || canTakeAnyRoll) && (
         <Shortcut
           icon="checkmark-done"

@@ -7,7 +7,7 @@ import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { COMPACT_FONT_SCALE } from '@/theme/tokens';
 
 function getCellClasses(isNarrow = false): string {
-  return clsx('items-end', isNarrow ? 'w-14' : 'w-20');
+  return isNarrow ? 'w-14 items-center' : 'w-[76px] items-end';
 }
 
 interface TableHeaderProps {

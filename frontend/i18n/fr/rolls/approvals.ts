@@ -6,7 +6,7 @@ export const approvals: typeof english.approvals = {
     view: { day: 'Par jour', teacher: 'Par enseignant', notHeld: 'Non assurés' },
     period: { today: 'Ce jour', week: 'Semaine', term: 'Trimestre' },
     clearTeacher: 'Voir tous les enseignants, pas seulement {{name}}',
-    addClosure: 'L’école était fermée',
+    addClosure: 'École fermée ?',
     count_one: '{{count, number}} appel',
     count_other: '{{count, number}} appels',
     emptyTitle: 'Aucun appel manquant',
