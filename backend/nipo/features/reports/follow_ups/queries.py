@@ -94,11 +94,12 @@ def _fetch_cause_counts(
     start_time = datetime.combine(scope.dates.start_date, time.min, ZoneInfo(timezone))
     end_time = datetime.combine(scope.dates.end_date, time.max, ZoneInfo(timezone))
     # Pupils, not notes: five notes about one pupil must not pass the disclosure limit.
+    note_key = (PupilNote.school_id, PupilNote.cause, PupilNote.pupil_id)
     noted_pupil = (
-        select(PupilNote.school_id, PupilNote.cause, PupilNote.pupil_id)
+        select(*note_key)
         .where(PupilNote.school_id.in_(school_ids), PupilNote.cause.is_not(None))
         .where(PupilNote.created_at.between(start_time, end_time))
-        .distinct()
+        .group_by(*note_key)
         .subquery()
     )
     key = (noted_pupil.c.school_id, noted_pupil.c.cause)
