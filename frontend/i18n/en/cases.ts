@@ -93,6 +93,7 @@ export const cases = {
   timeline: {
     title: 'Follow-up',
     description: 'Case, notes and messages',
+    offline: 'Confidential notes are not kept on this phone. Connect to read them.',
     openedOn: 'Case opened {{date}}',
     closedOn: 'Case closed {{date}}',
     empty: 'Nothing has been recorded yet. Add a note after a call, a meeting or a visit.',

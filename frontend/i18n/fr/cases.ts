@@ -95,6 +95,8 @@ export const cases: typeof english.cases = {
   timeline: {
     title: 'Suivi',
     description: 'Dossier, notes et messages',
+    offline:
+      'Ce téléphone ne garde pas les notes confidentielles. Il faut le réseau pour les lire.',
     openedOn: 'Dossier ouvert le {{date}}',
     closedOn: 'Dossier clos le {{date}}',
     empty:

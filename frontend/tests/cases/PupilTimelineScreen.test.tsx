@@ -52,6 +52,15 @@ it('opens offline after a restart', async () => {
   expect(await screen.findByText(note.text)).toBeOnTheScreen();
 });
 
+it('shows a notice about confidential notes while offline', async () => {
+  await downloadTimeline(session, 'pupil-1');
+  await setOnline(false);
+
+  renderTimeline();
+
+  expect(await screen.findByText(/Confidential notes are not kept/)).toBeOnTheScreen();
+});
+
 it('saves a note with its next step', async () => {
   mockApi.onPost('/pupils/pupil-1/notes').reply(201, buildNote());
   const { user } = renderTimeline();

@@ -8,6 +8,7 @@ import { CasePlan } from '@/components/cases/timeline/CasePlan';
 import { ProgressCard } from '@/components/cases/timeline/ProgressCard';
 import { TimelineEvents } from '@/components/cases/timeline/TimelineEvents';
 import {
+  Notice,
   QueryBoundary,
   ScreenScrollView,
   SkeletonBlock,
@@ -15,6 +16,7 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { usePupilTimeline } from '@/hooks/cases/usePupilTimeline';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { i18n } from '@/i18n';
 import type { Case } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
@@ -37,6 +39,7 @@ export function PupilTimelineScreen({ route }: ScreenProps<'PupilTimeline'>): Re
   const { t } = useTranslation();
   const query = usePupilTimeline(route.params.pupilId);
   const { data } = query;
+  const isOnline = useIsOnline();
 
   return (
     <StackScreen
@@ -51,6 +54,7 @@ export function PupilTimelineScreen({ route }: ScreenProps<'PupilTimeline'>): Re
             <ScreenScrollView>
               <ProgressCard timeline={timeline} />
               <CasePlan timeline={timeline} />
+              {!isOnline && <Notice icon="lock-closed" message={t('cases.timeline.offline')} />}
               <TimelineEvents timeline={timeline} />
             </ScreenScrollView>
             <CaseFooter timeline={timeline} />
