@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
@@ -17,9 +20,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View className="items-center gap-2 px-5 py-10">
-      <IconCircle name={icon} tone={tone} size={72} />
+    <View className={clsx('items-center gap-2 px-5', isNarrow ? 'py-4' : 'py-10')}>
+      <IconCircle name={icon} tone={tone} size={isNarrow ? 56 : 72} />
       <Text variant="section" role="heading" className="mt-2 text-center">
         {title}
       </Text>

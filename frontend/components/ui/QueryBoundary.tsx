@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { useIsOnline, useIsServerUnreachable } from '@/hooks/useIsOnline';
 import type { QueryState } from '@/services/api/combineQueries';
@@ -65,7 +66,7 @@ export function QueryBoundary<Data>({
     );
   }
   if (error) {
-    return (
+    const errorState = (
       <EmptyState
         icon="alert-circle"
         tone="danger"
@@ -74,6 +75,8 @@ export function QueryBoundary<Data>({
         action={{ label: t('common.retry'), icon: 'refresh', onPress: query.refetch }}
       />
     );
+    // With large text, Retry can be below the screen's edge.
+    return isInline ? errorState : <ScrollView>{errorState}</ScrollView>;
   }
   return <Skeleton isInline={isInline}>{skeleton}</Skeleton>;
 }
