@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, ScalarSelect, distinct, func, or_, select
+from sqlalchemy import Row, bindparam, distinct, func, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
@@ -49,11 +49,27 @@ from nipo.models import (
     Roll,
     RollSubmission,
     School,
-    SchoolEntity,
     TimetableSlot,
 )
 from nipo.rules.enums import DeletionRequestState, ExcuseState, Role
 from nipo.rules.periods import get_window_range
+
+_SELECT_PENDING_COUNTS = select(
+    *(
+        select(func.count())
+        .where(model.school_id.in_(bindparam("school_ids")), is_pending)
+        .label(name)
+        for name, model, is_pending in (
+            ("roll_count", RollSubmission, IS_PENDING_SUBMISSION),
+            ("excuse_count", Excuse, Excuse.state == ExcuseState.PENDING),
+            (
+                "deletion_request_count",
+                DeletionRequest,
+                DeletionRequest.state == DeletionRequestState.PENDING,
+            ),
+        )
+    )
+)
 
 
 def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
@@ -180,22 +196,8 @@ def _find_last_roll_date(scopes: Collection[ReportScope]) -> date | None:
 
 
 def _count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsResponse:
-    def select_count(
-        model: type[SchoolEntity], condition: ColumnElement[bool]
-    ) -> ScalarSelect[int]:
-        return (
-            select(func.count()).where(model.school_id.in_(school_ids), condition).scalar_subquery()
-        )
-
-    statement = select(
-        select_count(RollSubmission, IS_PENDING_SUBMISSION),
-        select_count(Excuse, Excuse.state == ExcuseState.PENDING),
-        select_count(DeletionRequest, DeletionRequest.state == DeletionRequestState.PENDING),
-    )
-    roll_count, excuse_count, request_count = db.session.execute(statement).one()
-    return PendingDecisionsResponse(
-        roll_count=roll_count, excuse_count=excuse_count, deletion_request_count=request_count
-    )
+    row = db.session.execute(_SELECT_PENDING_COUNTS, {"school_ids": list(school_ids)}).one()
+    return PendingDecisionsResponse.model_validate(row)
 
 
 def _find_setup_progress(
