@@ -24,6 +24,13 @@ test('report sheets', async ({ openApp, demoUsers }) => {
   await capturePrintSheet(page, 'Attendance by class', 'print-analysis');
 });
 
+test('an admin’s monthly return', async ({ openApp, demoUsers }) => {
+  const page = await openApp({ user: demoUsers.admin });
+  await pressButton(page, 'Print or share');
+  await openTab(page, 'Monthly return');
+  await captureScreen(page, 'print-monthly-return.admin');
+});
+
 test('timetable sheet', async ({ openApp, demoUsers }) => {
   const page = await openApp({ user: demoUsers.admin });
   await openTab(page, 'Classes');
