@@ -72,8 +72,8 @@ export function startLiveUpdates(session: ServerSession): () => void {
   socket.on('connect_error', recordInterruption);
   socket.on('connect', () => {
     if (hasMissedEvents) refreshAfterMissedEvents();
-    // A roll can be saved between the first screen's fetch and the first connection.
-    else void invalidateAffectedQueries([{ topic: 'rolls' }]);
+    // Figures can change between Home's fetch and the first connection.
+    else void invalidateAffectedQueries([{ topic: 'alerts' }]);
   });
   socket.on('change', createEventBatcher());
 
