@@ -170,19 +170,23 @@ class RollTotals(NamedTuple):
     gender_counts: GenderCounts = GenderCounts()
 
 
+_SELECT_ROLL_TOTALS = (
+    select(ClassGroup.school_id, func.sum(ClassDay.roll_count), *CLASS_DAY_SUMS)
+    .join(ClassDay, ClassDay.class_id == ClassGroup.id)
+    .group_by(ClassGroup.school_id)
+)
+
+
 # The scope holds only permitted classes, and a policy check for each row doubles the time.
 @bypass_row_policies()
 def sum_rolls_by_school(scopes: Iterable[ReportScope]) -> defaultdict[UUID, RollTotals]:
-    statement = (
-        select(ClassGroup.school_id, func.sum(ClassDay.roll_count), *CLASS_DAY_SUMS)
-        .join(ClassDay, ClassDay.class_id == ClassGroup.id)
-        .group_by(ClassGroup.school_id)
-    )
     totals = {
         school_id: RollTotals(roll_count, GenderCounts(*counts))
         for scope in scopes
         for school_id, roll_count, *counts in db.session.execute(
-            statement.where(scope.class_condition, scope.build_date_condition(ClassDay.date))
+            _SELECT_ROLL_TOTALS.where(
+                scope.class_condition, scope.build_date_condition(ClassDay.date)
+            )
         )
     }
     return defaultdict(RollTotals, totals)

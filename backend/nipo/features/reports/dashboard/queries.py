@@ -54,6 +54,16 @@ from nipo.models import (
 from nipo.rules.enums import DeletionRequestState, ExcuseState, Role
 from nipo.rules.periods import get_window_range
 
+# IS_ABSENT_OR_LATE selects the partial index.
+_COUNT_ABSENT_PUPILS = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
+    IS_ABSENT_OR_LATE, IS_ABSENT
+)
+# The groups are in the order of an index, whereas count(DISTINCT) would sort the pupils.
+_COUNT_ALERTS_BY_PUPIL = (
+    select(func.count().label("alert_count"))
+    .where(IS_UNRESOLVED_ALERT)
+    .group_by(Alert.school_id, Alert.pupil_id)
+)
 _SELECT_PENDING_COUNTS = select(
     *(
         select(func.count())
@@ -150,11 +160,7 @@ def _count_absent_pupils(scopes: Collection[ReportScope]) -> int:
         & scope.build_date_condition(AttendanceRecord.date)
         for scope in scopes
     ]
-    # IS_ABSENT_OR_LATE selects the partial index.
-    statement = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
-        or_(*conditions), IS_ABSENT_OR_LATE, IS_ABSENT
-    )
-    return db.session.scalars(statement).one()
+    return db.session.scalars(_COUNT_ABSENT_PUPILS.where(or_(*conditions))).one()
 
 
 def _count_absent_pupils_by_class(scopes: Collection[ReportScope]) -> dict[UUID, int]:
@@ -167,12 +173,7 @@ def _count_absent_pupils_by_class(scopes: Collection[ReportScope]) -> dict[UUID,
 def _count_alerts_and_pupils_at_risk(caller: Caller, schools: Collection[School]) -> Row[int, int]:
     """A pupil is at risk exactly while they have an unresolved alert."""
     school_ids = {school.id for school in schools}
-    # The groups are in the order of an index, whereas count(DISTINCT) would sort the pupils.
-    statement = (
-        select(func.count().label("alert_count"))
-        .where(Alert.school_id.in_(school_ids), IS_UNRESOLVED_ALERT)
-        .group_by(Alert.school_id, Alert.pupil_id)
-    )
+    statement = _COUNT_ALERTS_BY_PUPIL.where(Alert.school_id.in_(school_ids))
     if not school_ids.issubset(caller.list_school_ids(Permission.READ_PUPIL_RISK)):
         pupil_ids = select(Pupil.id).where(build_pupil_scope(caller, Permission.READ_PUPIL_RISK))
         statement = statement.where(Alert.pupil_id.in_(pupil_ids))
