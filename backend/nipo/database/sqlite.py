@@ -14,6 +14,7 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from nipo.database.identity import DatabaseIdentity, get_database_identity
 from nipo.database.policies import compile_condition, list_table_policies
 from nipo.database.scopes import SCOPE_VIEWS
+from nipo.models import Base
 
 POLICY_VIOLATION_MESSAGE = "row policy violation"
 
@@ -37,6 +38,7 @@ _PRAGMAS = (
 _IDENTITY_KEY = "database_identity"
 _BYPASS_CONDITION = "(SELECT bypasses_policies())"
 _CHECKED_ROW_NAMES = {"INSERT": ["NEW"], "UPDATE": ["OLD", "NEW"], "DELETE": ["OLD"]}
+_READ_SOURCE = re.compile(rf"(FROM|JOIN) (?=(?:{'|'.join(Base.metadata.tables)})\b)")
 _WRITE_PREFIX = re.compile("(INSERT INTO|UPDATE|DELETE FROM) ")
 
 
@@ -58,7 +60,7 @@ def configure_sqlite_engine(engine: Engine) -> None:
         connection.executescript(setup_script)
 
     event.listen(engine, "begin", _begin_transaction)
-    event.listen(engine, "before_cursor_execute", _qualify_write_target, retval=True, named=True)
+    event.listen(engine, "before_cursor_execute", _qualify_tables, retval=True, named=True)
 
 
 def _format_user_id(identity: DatabaseIdentity) -> str | None:
@@ -72,9 +74,12 @@ def _begin_transaction(connection: Connection) -> None:
     connection.exec_driver_sql("BEGIN IMMEDIATE" if is_write else "BEGIN")
 
 
-def _qualify_write_target(statement: str, parameters: object, **_: object) -> tuple[str, object]:
+def _qualify_tables(statement: str, parameters: object, **_: object) -> tuple[str, object]:
     if prefix := _WRITE_PREFIX.match(statement):
         statement = f"{prefix[0]}main.{statement[prefix.end() :]}"
+    # The views would admit every row, but take several times the time and memory to compile.
+    if get_database_identity().bypasses_policies:
+        statement = _READ_SOURCE.sub(r"\1 main.", statement)
     return statement, parameters
 
 
