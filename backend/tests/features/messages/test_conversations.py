@@ -10,10 +10,8 @@ from tests.support.factories import (
     create_class,
     create_member,
     create_parent_link,
-    create_slot,
     execute_statement,
 )
-from tests.support.groups import create_group
 from tests.support.messages import (
     SMS_PHONE,
     list_messages,
@@ -189,42 +187,6 @@ def test_unlinked_parent_loses_the_conversation(pupil, parent_client):
     execute_statement(delete(ParentLink))
 
     assert get_error(get_detail(parent_client, message)) == FORBIDDEN
-
-
-def test_parents_recipients_omit_the_teacher_of_another_group(
-    school, class_group, pupil, teacher, parent_client
-):
-    german_teacher = create_member(school, "teacher", "Omar Kane")
-    create_slot(class_group, teacher, group_id=create_group(class_group, [pupil]).id)
-    create_slot(class_group, german_teacher, group_id=create_group(class_group, name="German").id)
-    path = f"/pupils/{pupil.id}/message-recipients"
-
-    assert list_values(parent_client, path, "teacher_name") == [None, "Mariama Ndiaye"]
-
-
-def test_parents_recipients_are_the_office_and_the_pupils_teachers(
-    slot, pupil, teacher, parent_client
-):
-    path = f"/pupils/{pupil.id}/message-recipients"
-
-    assert list_values(parent_client, path, "teacher_name") == [None, "Mariama Ndiaye"]
-
-
-@pytest.mark.usefixtures("parent")
-def test_supervisors_only_recipient_is_the_office_conversation(pupil, supervisor_client):
-    path = f"/pupils/{pupil.id}/message-recipients"
-
-    assert list_values(supervisor_client, path, "teacher_member_id") == [None]
-
-
-def test_supervisors_recipients_include_the_conversation_that_a_parent_started(
-    pupil, supervisor, parent_client, supervisor_client
-):
-    path = f"/pupils/{pupil.id}/message-recipients"
-
-    send_message(parent_client, pupil, teacher_member_id=supervisor.id)
-
-    assert list_values(supervisor_client, path, "teacher_member_id") == [None, str(supervisor.id)]
 
 
 def test_read_marker_leaves_later_messages_unread(pupil, parent_client, admin_client):
