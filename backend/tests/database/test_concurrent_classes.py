@@ -1,6 +1,5 @@
 """On PostgreSQL, the rolls of a school's classes and its deliveries run concurrently."""
 
-import os
 from concurrent.futures import ThreadPoolExecutor
 from datetime import time
 from functools import partial
@@ -13,15 +12,14 @@ from nipo.database.session import db
 from nipo.features.notifications.delivery.services import send_notification
 from nipo.features.rolls import services as roll_services
 from nipo.models import AlertNotification, ClassDay, Notification, Pupil, Roll
+from tests.support.databases import postgresql_only
 from tests.support.dates import LAST_WEEK, TODAY
 from tests.support.factories import create_class, create_pupil, create_slot, list_rows
 from tests.support.pupils import move_pupil
 from tests.support.rolls import submit_roll
 from tests.support.timeouts import wait_until
 
-pytestmark = pytest.mark.skipif(
-    not os.environ.get("TEST_DATABASE_URL"), reason="TEST_DATABASE_URL is not set"
-)
+pytestmark = postgresql_only
 
 SELECT_BLOCKED_PID = text(
     "SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"

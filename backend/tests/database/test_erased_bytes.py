@@ -1,6 +1,5 @@
 """Erased values leave the database's files, not only its tables."""
 
-import os
 import subprocess
 from random import Random
 
@@ -11,6 +10,7 @@ from nipo.database.purging import purge_after_commit
 from nipo.models import Member, ServerTimestamp
 from nipo_dev.postgresql import connect_postgresql
 from tests.support.application import open_system_session
+from tests.support.databases import POSTGRESQL_URL, postgresql_only, sqlite_only
 from tests.support.factories import (
     create_excuse,
     create_member,
@@ -24,14 +24,12 @@ from tests.support.notifications import run_task
 from tests.support.table_search import read_all_rows
 from tests.support.timeouts import wait_until
 
-sqlite_only = pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
-postgresql_only = pytest.mark.skipif(
-    "TEST_DATABASE_URL" not in os.environ, reason="PostgreSQL only"
-)
+# The tests of a process share its database files, so no other test or demo pupil has this name.
+PUPIL_NAME = "Tchelbiya"
 
 
 def read_database_files(settings):
-    if "TEST_DATABASE_URL" not in os.environ:
+    if not POSTGRESQL_URL:
         # Closing a database file in this process would release SQLite's locks on it.
         return subprocess.check_output(["cat", *settings.data_directory.glob("nipo.sqlite3*")])
     with connect_postgresql(settings.get_database_url()) as connection:
@@ -60,9 +58,12 @@ def test_finished_deletion_request_leaves_no_bytes(app, admin_client, school, pu
 
 @sqlite_only
 def test_deleted_pupil_leaves_no_bytes(app, admin_client, class_group):
-    admin_client.delete(f"/pupils/{create_pupil(class_group, 'Ramatoulaye').id}")
+    pupil = create_pupil(class_group, PUPIL_NAME)
+    assert find_stored_texts(app, PUPIL_NAME)
 
-    assert find_stored_texts(app, "Ramatoulaye") == []
+    admin_client.delete(f"/pupils/{pupil.id}")
+
+    assert find_stored_texts(app, PUPIL_NAME) == []
 
 
 def attempt_purge():
@@ -110,7 +111,7 @@ def test_purge_keeps_every_other_row(populated_school, midnight):
 def test_purge_waits_for_an_earlier_transaction(
     app, admin_client, class_group, midnight, statement
 ):
-    pupil = create_pupil(class_group, "Ramatoulaye")
+    pupil = create_pupil(class_group, PUPIL_NAME)
     with connect_postgresql(app.extensions["settings"].get_database_url()) as connection:
         connection.exec_driver_sql(f"BEGIN; {statement}")
         admin_client.delete(f"/pupils/{pupil.id}")
@@ -118,17 +119,17 @@ def test_purge_waits_for_an_earlier_transaction(
 
     wait_until(attempt_purge)
 
-    assert find_stored_texts(app, "Ramatoulaye") == []
+    assert find_stored_texts(app, PUPIL_NAME) == []
 
 
 @pytest.fixture
 def erased_sampled_name(admin_client, class_group):
     """The name of deleted pupils, which the planner's statistics have sampled."""
-    pupils = create_pupils(class_group, 2, first_name="Ramatoulaye")
+    pupils = create_pupils(class_group, 2, first_name=PUPIL_NAME)
     execute_statement(text("ANALYZE pupil"))
     for pupil in pupils:
         admin_client.delete(f"/pupils/{pupil.id}")
-    return "Ramatoulaye"
+    return PUPIL_NAME
 
 
 @postgresql_only

@@ -1,6 +1,5 @@
 """Revision 0007 on opt-outs, revoked parents and several sessions."""
 
-import os
 import sqlite3
 from contextlib import closing
 from uuid import uuid4
@@ -15,6 +14,7 @@ from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
 from tests.database.test_released_databases import RELEASES_DIRECTORY, restore_dump
 from tests.support.application import create_temporary_database
+from tests.support.databases import sqlite_only
 from tests.support.dates import NOW
 
 OPTED_OUT_PHONE = "+221775559001"
@@ -101,7 +101,7 @@ def test_push_token_moves_to_the_latest_session(engine):
     assert fetch_rows(engine, statement) == [("moved",), (None,)]
 
 
-@pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
+@sqlite_only
 def test_rebuilt_table_leaves_no_copy_in_free_pages(engine):
     with closing(sqlite3.connect(engine.url.database)) as connection:
         connection.execute("PRAGMA secure_delete = ON")

@@ -1,16 +1,12 @@
-import os
-
-import pytest
 from filelock import FileLock, Timeout
 from sqlalchemy import event
 
 from tests.support.application import open_system_session
+from tests.support.databases import sqlite_only
 from tests.support.responses import get_error
 from tests.support.rolls import submit_roll
 
-pytestmark = pytest.mark.skipif(
-    bool(os.environ.get("TEST_DATABASE_URL")), reason="only SQLite has the lock"
-)
+pytestmark = sqlite_only
 
 
 def is_locked(path):

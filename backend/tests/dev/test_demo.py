@@ -1,14 +1,13 @@
-import os
-
 import pytest
 
 from nipo.models import User
 from nipo_dev.demo.seed import TEST_LOGINS, seed_demo
+from tests.support.databases import sqlite_only
 from tests.support.factories import create_client, list_rows
 from tests.support.responses import list_values
 
 
-@pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="the demo runs on SQLite")
+@sqlite_only
 def test_official_sees_three_schools_with_realistic_rates(app):
     with app.app_context():
         seed_demo()

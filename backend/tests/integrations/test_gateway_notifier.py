@@ -15,6 +15,7 @@ from nipo.startup import load_gateway_config
 from nipo_dev.local_settings import build_local_settings
 from tests.support.commands import run_command
 from tests.support.network import reserve_faulty_port
+from tests.support.timeouts import TIMEOUT_SECONDS
 
 TEXT = 'Dit "oui" &to=1 %d ${phone} $text\\\né+/?#'
 SMS = SmsMessage(uuid4(), "+221771234567", TEXT, is_gsm=True)
@@ -23,7 +24,7 @@ PUSH = PushMessage(uuid4(), "device-token", PushPlatform.IOS, "Collège", TEXT, 
 
 @pytest.fixture
 def build_notifier(tmp_path):
-    def build_from_settings(toml="", timeout_seconds=10, **overrides):
+    def build_from_settings(toml="", timeout_seconds=TIMEOUT_SECONDS, **overrides):
         config_path = tmp_path / "gateway.toml"
         config_path.write_text(toml)
         settings = build_local_settings(tmp_path, notifier_config=config_path, **overrides)
@@ -170,10 +171,12 @@ def test_gateway_is_reachable_when_it_accepts_a_connection(build_notifier, fault
     ("status", "expected"), [(404, True), (501, True), (502, False), (503, False)]
 )
 def test_gateway_is_unreachable_when_it_reports_an_outage(
-    build_notifier, gateway, status, expected
+    build_notifier, gateway, monkeypatch, status, expected
 ):
+    # A response that exceeds the probe's read timeout would count as reachable.
+    monkeypatch.setattr("nipo.integrations.gateway.notifier.PROBE_TIMEOUT", TIMEOUT_SECONDS)
     gateway.status = status
     notifier = build_notifier(notifier_url=f"{gateway.url}/send?key=1")
 
     assert notifier.can_reach_sms_gateway() is expected
-    assert {(item.method, item.query_string) for item in gateway.requests.queue} == {("HEAD", b"")}
+    assert {(item.method, item.query_string) for item in gateway.list_requests()} == {("HEAD", b"")}

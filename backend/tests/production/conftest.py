@@ -9,7 +9,7 @@ from tests.support.application import create_temporary_app
 from tests.support.deployment import create_deployment
 from tests.support.load import create_school_in_term
 from tests.support.rolls import build_roll_payload
-from tests.support.timeouts import SHORT_TIMEOUT_SECONDS, TIMEOUT_SECONDS
+from tests.support.timeouts import TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="session")
@@ -64,7 +64,6 @@ def submit_absence(school, class_group, teacher, admin_token, http_client):
             f"{server_url}/rolls",
             json=build_roll_payload(slot, [pupil], monday, absent=[pupil], **overrides),
             headers=build_headers(admin_token),
-            timeout=SHORT_TIMEOUT_SECONDS,
         ).raise_for_status()
 
     return submit_roll

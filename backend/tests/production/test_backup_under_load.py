@@ -1,22 +1,19 @@
-import os
 from concurrent.futures import ThreadPoolExecutor
 from itertools import count
 from threading import Event
 
-import pytest
-
 from nipo_dev.local_settings import build_local_settings
 from tests.support.accounts import build_headers
 from tests.support.application import application_under_test, create_migrated_app
+from tests.support.databases import sqlite_only
 from tests.support.load import (
     assert_rolls_match_payloads,
     create_timetables,
     list_stored_client_ids,
 )
+from tests.support.timeouts import wait_until
 
-pytestmark = pytest.mark.skipif(
-    bool(os.environ.get("TEST_DATABASE_URL")), reason="the backup commands are for SQLite"
-)
+pytestmark = sqlite_only
 
 
 def test_backup_under_load_restores_the_same_rates(
@@ -39,6 +36,10 @@ def test_backup_under_load_restores_the_same_rates(
         while not backup_finished.is_set():
             submit_roll(lesson, next(indexes))
 
+    def run_backup_command(name, **variables):
+        status, output = deployment.run_command("flask", "backup", name, backup_path, **variables)
+        assert status == 0, output
+
     def fetch_analysis(url):
         response = http_client.get(f"{url}/analysis/gender", headers=build_headers(admin_token))
         return response.raise_for_status().json()
@@ -50,12 +51,12 @@ def test_backup_under_load_restores_the_same_rates(
     with ThreadPoolExecutor(len(lessons)) as executor:
         futures = [executor.submit(correct_roll_repeatedly, lesson) for lesson in lessons]
         try:
-            deployment.run_command("flask", "backup", "create", backup_path)
+            wait_until(lambda: len(payloads) > len(lessons))
+            run_backup_command("create")
         finally:
             backup_finished.set()
-    deployment.run_command(
-        "flask", "backup", "restore", backup_path, DATA_DIRECTORY=restored_directory
-    )
+    submit_roll(lessons[0], 0)
+    run_backup_command("restore", DATA_DIRECTORY=restored_directory)
 
     restored_url = deployment.start_server(DATA_DIRECTORY=restored_directory)
     application_under_test.set(create_migrated_app(build_local_settings(restored_directory)))

@@ -18,12 +18,11 @@ from tests.support.application import (
     open_system_session,
     open_user_session,
 )
+from tests.support.databases import postgresql_only
 from tests.support.responses import get_error
 from tests.support.rolls import submit_roll
 
-pytestmark = pytest.mark.skipif(
-    not os.environ.get("TEST_DATABASE_URL"), reason="TEST_DATABASE_URL is not set"
-)
+pytestmark = postgresql_only
 
 
 @pytest.fixture

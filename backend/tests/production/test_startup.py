@@ -3,12 +3,14 @@ import re
 import pytest
 from sqlalchemy import text
 
+from nipo.models import ServerTimestamp
 from nipo.startup import load_settings, require_migrated_database
 from nipo_dev.local_settings import build_local_settings
 from tests.support.application import application_under_test, create_temporary_app
 from tests.support.deployment import WORKER_COMMAND
-from tests.support.factories import execute_statement
+from tests.support.factories import execute_statement, list_rows
 from tests.support.network import reserve_faulty_port
+from tests.support.timeouts import wait_until
 
 SERVER_COMMAND = ("gunicorn", "--bind", "127.0.0.1:0")
 
@@ -64,6 +66,14 @@ def test_worker_names_a_corrupt_broker_and_the_remedy(deployment):
     _, output = deployment.run_command(*WORKER_COMMAND)
 
     assert re.search(r"broker\.sqlite3 cannot be read .* delete that file", output)
+
+
+def test_worker_creates_a_missing_broker(deployment):
+    deployment.settings.broker_path.unlink()
+
+    deployment.start_worker("--beat")
+
+    wait_until(lambda: list_rows(ServerTimestamp, ServerTimestamp.event == "worker_heartbeat"))
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,5 @@
 """The application under test: one per test process, on a migrated database of its own."""
 
-import os
 from contextlib import contextmanager, nullcontext
 from contextvars import ContextVar
 
@@ -15,6 +14,7 @@ from nipo.database.transactions import open_system_transaction, open_write_trans
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
 from nipo_dev.postgresql import create_postgresql_database
+from tests.support.databases import POSTGRESQL_URL
 from tests.support.dates import NOW
 
 # Lets factories reach the application without an open context, which requests would share.
@@ -23,8 +23,7 @@ application_under_test = ContextVar("application_under_test")
 
 def create_temporary_database():
     """Its context yields the URL of a new database on TEST_DATABASE_URL, or None for SQLite."""
-    server_url = os.environ.get("TEST_DATABASE_URL")
-    return create_postgresql_database(server_url) if server_url else nullcontext()
+    return create_postgresql_database(POSTGRESQL_URL) if POSTGRESQL_URL else nullcontext()
 
 
 @contextmanager

@@ -1,8 +1,10 @@
 """The production server and worker, as child processes on a database of their own."""
 
 from contextlib import ExitStack, contextmanager
+from uuid import uuid4
 
 import httpx
+from kombu import Connection
 
 from nipo.integrations.clock import read_system_clock
 from nipo_dev.processes import build_environment, open_listener
@@ -58,10 +60,22 @@ class Deployment:
 def create_deployment(app, **overrides):
     """Yield a Deployment with no process yet, on app's emptied database and in real time."""
     settings = app.extensions["settings"].model_copy(update=overrides)
-    settings.broker_path.unlink(missing_ok=True)
+    _replace_broker(settings.broker_path)
     reset_app(app, read_system_clock, notifier=None)
     with ExitStack() as exit_stack:
         deployment = Deployment(settings, exit_stack)
         yield deployment
         # pytest shows it when the test has failed.
         print(deployment.log_path.read_text())
+
+
+def _replace_broker(path):
+    """Create an empty queue in advance: Kombu fails when two processes create it at once."""
+    # A killed process can leave a rollback journal beside the file.
+    for stale_path in path.parent.glob(f"{path.name}*"):
+        stale_path.unlink()
+    # Kombu creates its tables only at a process's first connection to a URL.
+    unique_path = path.with_name(uuid4().hex)
+    with Connection(f"sqla+sqlite:///{unique_path}") as connection:
+        connection.default_channel.queue_declare("celery")
+    unique_path.rename(path)

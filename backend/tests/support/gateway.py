@@ -32,6 +32,11 @@ class Gateway:
     def receive_request(self):
         return self.requests.get(timeout=TIMEOUT_SECONDS)
 
+    def list_requests(self):
+        """Return the requests that receive_request has not returned."""
+        with self.requests.mutex:
+            return list(self.requests.queue)
+
 
 @contextmanager
 def serve_gateway():

@@ -2,6 +2,7 @@
 
 import json
 from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from openpyxl import Workbook
 
@@ -16,6 +17,19 @@ def build_csv(*lines):
     return "\n".join([HEADER, *lines]).encode()
 
 
+def read_archive(content):
+    with ZipFile(BytesIO(content)) as archive:
+        return {name: archive.read(name) for name in archive.namelist()}
+
+
+def build_archive(parts):
+    output = BytesIO()
+    with ZipFile(output, "w") as archive:
+        for name, part in parts.items():
+            archive.writestr(ZipInfo(name), part, ZIP_DEFLATED)
+    return output.getvalue()
+
+
 def build_workbook(rows_by_sheet_name, active_index=0):
     workbook = Workbook()
     workbook.remove(workbook.active)
@@ -26,7 +40,10 @@ def build_workbook(rows_by_sheet_name, active_index=0):
     workbook.active = active_index
     output = BytesIO()
     workbook.save(output)
-    return output.getvalue()
+    parts = read_archive(output.getvalue())
+    # It holds the current time, which would change a seeded test's input on each run.
+    del parts["docProps/core.xml"]
+    return build_archive(parts)
 
 
 def post_import(client, path, content, **fields):

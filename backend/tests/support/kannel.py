@@ -5,13 +5,14 @@ import subprocess
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from typing import NamedTuple
 from urllib.parse import quote, unquote_to_bytes
 
 import pytest
 
 from nipo_dev.local_settings import CALLBACK_TOKEN
 from tests.support.gateway_configs import read_shipped_file
-from tests.support.network import reserve_faulty_port
+from tests.support.network import reserve_server_port
 from tests.support.timeouts import wait_until
 
 FAKESMSC_PATH = Path("/usr/lib/kannel/test/fakesmsc")
@@ -27,6 +28,13 @@ our-host = 127.0.0.1
 connect-allow-ip = 127.0.0.1
 """
 _RECEIVED_SEGMENT = re.compile(r"Got message \d+: <\S+ \S+ (?:udh \S+ )?(\S+) (.*)>")
+
+
+class _Ports(NamedTuple):
+    admin: int
+    box: int
+    sendsms: int
+    smsc: int
 
 
 @dataclass
@@ -60,15 +68,27 @@ class Kannel:
 def serve_kannel(directory, server_url):
     if not FAKESMSC_PATH.exists():
         pytest.skip("kannel and kannel-extras are not installed")
-    with ExitStack() as ports:
-        admin_port, box_port, sendsms_port, smsc_port = (
-            ports.enter_context(reserve_faulty_port("refused")) for _ in range(4)
+    with ExitStack() as exit_stack:
+        ports = _Ports(*(exit_stack.enter_context(reserve_server_port()) for _ in _Ports._fields))
+        config_path = _write_config(directory, server_url, ports)
+
+        def start_process(command, ready_text):
+            return exit_stack.enter_context(_run_process(command, directory, ready_text))
+
+        start_process(["/usr/sbin/bearerbox", config_path], "Start-up done")
+        start_process(["/usr/sbin/smsbox", config_path], "Connected to bearerbox")
+        fakesmsc = start_process(
+            [FAKESMSC_PATH, "-H", "127.0.0.1", "-r", str(ports.smsc)], "fakesmsc starting"
         )
+        yield Kannel(f"http://127.0.0.1:{ports.sendsms}", fakesmsc, directory / "fakesmsc.log")
+
+
+def _write_config(directory, server_url, ports):
     (directory / "spool").mkdir()
     replacements = {
-        "= 13000": f"= {admin_port}",
-        "= 13001": f"= {box_port}",
-        "= 13013": f"= {sendsms_port}",
+        "= 13000": f"= {ports.admin}",
+        "= 13001": f"= {ports.box}",
+        "= 13013": f"= {ports.sendsms}",
         "http://127.0.0.1:8000": server_url,
         "/var/spool/kannel": str(directory / "spool"),
         "SENDER_NUMBER": SENDER_NUMBER,
@@ -77,15 +97,9 @@ def serve_kannel(directory, server_url):
     }
     config_path = directory / "kannel.conf"
     config_path.write_text(
-        read_shipped_file("kannel.conf", replacements) + _SMSC_GROUP.format(port=smsc_port)
+        read_shipped_file("kannel.conf", replacements) + _SMSC_GROUP.format(port=ports.smsc)
     )
-    fakesmsc_command = [FAKESMSC_PATH, "-H", "127.0.0.1", "-r", str(smsc_port)]
-    with (
-        _run_process(["/usr/sbin/bearerbox", config_path], directory, "Start-up done"),
-        _run_process(["/usr/sbin/smsbox", config_path], directory, "Connected to bearerbox"),
-        _run_process(fakesmsc_command, directory, "fakesmsc starting") as fakesmsc,
-    ):
-        yield Kannel(f"http://127.0.0.1:{sendsms_port}", fakesmsc, directory / "fakesmsc.log")
+    return config_path
 
 
 @contextmanager

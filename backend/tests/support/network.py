@@ -28,3 +28,16 @@ def reserve_faulty_port(fault):
         if fault == "unresponsive":
             listener.listen()
         yield listener.getsockname()[1]
+
+
+@contextmanager
+def reserve_server_port():
+    """Yield a port for a program that can neither inherit a socket nor select a port.
+
+    The kernel assigns it to no other socket, and a server that sets SO_REUSEADDR can bind it.
+    """
+    with socket.socket() as reservation:
+        reservation.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+        # macOS shares a port only between different addresses.
+        reservation.bind(("", 0))
+        yield reservation.getsockname()[1]

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 import pytest
 from redis import Redis
 
-from tests.support.network import reserve_faulty_port
+from tests.support.network import reserve_server_port
 from tests.support.timeouts import wait_until
 
 
@@ -29,13 +29,12 @@ def is_port_open(port):
 def serve_redis(data_directory):
     if shutil.which("redis-server") is None:
         pytest.skip("redis-server is not installed")
-    # Redis can neither inherit a socket nor select a port.
-    with reserve_faulty_port("refused") as port:
+    with reserve_server_port() as port:
         url = f"redis://127.0.0.1:{port}"
-    arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with subprocess.Popen(arguments, cwd=data_directory, stdout=subprocess.DEVNULL) as process:
-        try:
-            wait_until(lambda: is_port_open(port))
-            yield RedisServer(url, process, Redis.from_url(url))
-        finally:
-            process.kill()
+        arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+        with subprocess.Popen(arguments, cwd=data_directory, stdout=subprocess.DEVNULL) as process:
+            try:
+                wait_until(lambda: is_port_open(port))
+                yield RedisServer(url, process, Redis.from_url(url))
+            finally:
+                process.kill()

@@ -14,6 +14,7 @@ from tests.support import factories
 from tests.support.accounts import build_headers
 from tests.support.responses import get_error
 from tests.support.sms_codes import OTHER_PHONE, PHONE, read_sms_code, request_sms_code
+from tests.support.timeouts import TIMEOUT_SECONDS
 
 SMS_UNAVAILABLE = (503, "sms_unavailable")
 
@@ -93,7 +94,9 @@ def test_known_and_unknown_numbers_get_the_same_responses_from_the_same_statemen
 
 def test_response_does_not_wait_for_the_gateway(anonymous_client, notifier, member, monkeypatch):
     has_responded, wait_results = Event(), []
-    monkeypatch.setattr(notifier, "send_sms", lambda _: wait_results.append(has_responded.wait(10)))
+    monkeypatch.setattr(
+        notifier, "send_sms", lambda _: wait_results.append(has_responded.wait(TIMEOUT_SECONDS))
+    )
 
     anonymous_client.post("/auth/code", json={"phone": PHONE})
     has_responded.set()

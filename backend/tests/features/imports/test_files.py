@@ -1,16 +1,21 @@
 """The file formats, layouts and limits of a pupil import."""
 
 from datetime import date
-from io import BytesIO
 from pathlib import Path
-from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from nipo.integrations.spreadsheets import MAX_FILE_BYTES
-from tests.support.imports import HEADER, build_csv, build_workbook, upload_file
+from tests.support.imports import (
+    HEADER,
+    build_archive,
+    build_csv,
+    build_workbook,
+    read_archive,
+    upload_file,
+)
 from tests.support.responses import get_error
 
 FIELD_NAMES = HEADER.split(",")
@@ -55,23 +60,10 @@ EQUIVALENT_FILES = {
 }
 
 
-def build_archive(entry_content):
-    output = BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        archive.writestr("content.xml", entry_content)
-    return output.getvalue()
-
-
 def edit_workbook(part_name, anchor, insertion):
     """Return WORKBOOK with insertion before anchor in one part."""
-    output = BytesIO()
-    with ZipFile(BytesIO(WORKBOOK)) as source, ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        for name in source.namelist():
-            part = source.read(name)
-            archive.writestr(
-                name, part.replace(anchor, insertion + anchor) if name == part_name else part
-            )
-    return output.getvalue()
+    parts = read_archive(WORKBOOK)
+    return build_archive(parts | {part_name: parts[part_name].replace(anchor, insertion + anchor)})
 
 
 def test_import_refuses_a_workbook_with_millions_of_styles(admin_client, class_group):
@@ -138,7 +130,9 @@ def test_import_names_the_line_of_an_unclosed_quotation_mark(admin_client, class
     ("content", "expected_error"),
     [
         pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1\0\0", (422, "file_unreadable"), id="xls"),
-        pytest.param(build_archive("<a/>"), (422, "file_unreadable"), id="other-archive"),
+        pytest.param(
+            build_archive({"content.xml": "<a/>"}), (422, "file_unreadable"), id="other-archive"
+        ),
         pytest.param(WORKBOOK[:1000], (422, "file_unreadable"), id="truncated-workbook"),
         pytest.param(b"a" * (MAX_FILE_BYTES + 1), (413, "file_too_large"), id="large-file"),
         pytest.param(b"a" * (MAX_FILE_BYTES * 2), (413, "request_too_large"), id="large-request"),

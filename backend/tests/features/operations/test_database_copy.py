@@ -1,4 +1,3 @@
-import os
 from contextlib import contextmanager
 
 import pytest
@@ -18,14 +17,13 @@ from tests.support.application import (
     open_system_session,
 )
 from tests.support.commands import run_command
+from tests.support.databases import postgresql_only
 from tests.support.dates import NOW
 from tests.support.factories import create_school, create_user, list_rows
 from tests.support.populated_school import create_populated_school
 from tests.support.table_search import read_all_rows
 
-pytestmark = pytest.mark.skipif(
-    not os.environ.get("TEST_DATABASE_URL"), reason="TEST_DATABASE_URL is not set"
-)
+pytestmark = postgresql_only
 
 
 @contextmanager

@@ -1,4 +1,3 @@
-import os
 import resource
 from datetime import timedelta
 
@@ -6,6 +5,7 @@ import pytest
 
 from nipo.features.operations import services
 from tests.support.commands import run_command
+from tests.support.databases import sqlite_only
 from tests.support.dates import LAST_WEEK, NOW
 from tests.support.factories import create_client
 from tests.support.notifications import run_task
@@ -98,7 +98,7 @@ def test_health_returns_503_when_the_disk_is_full(anonymous_client, monkeypatch)
     assert get_error(anonymous_client.get("/health")) == (503, "storage_unavailable")
 
 
-@pytest.mark.skipif("TEST_DATABASE_URL" in os.environ, reason="SQLite only")
+@sqlite_only
 @pytest.mark.parametrize("route", ["GET /health", "PUT /rolls"])
 def test_request_returns_503_when_no_file_can_be_written(teacher_client, slot, pupil, route):
     method, path = route.split()
