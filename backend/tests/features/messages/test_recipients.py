@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factories import (
     create_member,
+    create_pupil,
     create_slot,
 )
 from tests.support.groups import create_group
@@ -15,12 +16,34 @@ from tests.support.responses import (
 )
 
 
+@pytest.fixture
+def other_group(class_group):
+    return create_group(class_group, [create_pupil(class_group)], "German")
+
+
 def test_parents_recipients_omit_the_teacher_of_another_group(
-    school, class_group, pupil, teacher, parent_client
+    school, class_group, other_group, pupil, teacher, parent_client
 ):
-    german_teacher = create_member(school, "teacher", "Omar Kane")
     create_slot(class_group, teacher, group_id=create_group(class_group, [pupil]).id)
-    create_slot(class_group, german_teacher, group_id=create_group(class_group, name="German").id)
+    create_slot(class_group, create_member(school, "teacher"), group_id=other_group.id)
+    path = f"/pupils/{pupil.id}/message-recipients"
+
+    assert list_values(parent_client, path, "teacher_name") == [None, "Mariama Ndiaye"]
+
+
+def test_parents_recipients_include_a_supervisor_who_teaches_another_group(
+    class_group, other_group, pupil, supervisor, parent_client
+):
+    create_slot(class_group, supervisor, group_id=other_group.id)
+    path = f"/pupils/{pupil.id}/message-recipients"
+
+    assert list_values(parent_client, path, "teacher_member_id") == [None, str(supervisor.id)]
+
+
+def test_parents_recipients_include_the_teacher_of_an_empty_group(
+    class_group, pupil, teacher, parent_client
+):
+    create_slot(class_group, teacher, group_id=create_group(class_group).id)
     path = f"/pupils/{pupil.id}/message-recipients"
 
     assert list_values(parent_client, path, "teacher_name") == [None, "Mariama Ndiaye"]

@@ -26,9 +26,9 @@ from nipo.features.notifications.conversations.queries import (
 )
 from nipo.features.notifications.queries import SMS_REFUSAL_REASON
 from nipo.features.notifications.texts.queries import get_member_language
-from nipo.features.timetable.lessons.queries import IdOperand, select_lesson_pupil_ids
-from nipo.integrations.clock import get_today
-from nipo.models import ClassGroup, Conversation, Member, Pupil, School, TimetableSlot
+from nipo.features.timetable.groups.queries import list_other_group_ids
+from nipo.features.timetable.lessons.queries import IdOperand
+from nipo.models import ClassGroup, Conversation, Member, Pupil, TimetableSlot
 
 _Teacher = aliased(Member)
 
@@ -155,16 +155,15 @@ def list_message_recipients(caller: Caller, pupil_id: UUID) -> MessageRecipientP
 
 
 @bypass_row_policies()
-def _fetch_other_group_teacher_ids(pupil: Pupil) -> set[UUID | None]:
-    """Return the teachers whose slots in the pupil's class are all for groups without the pupil."""
-    today = get_today(db.session.get_one(School, pupil.school_id).timezone)
+def _fetch_other_group_teacher_ids(pupil: Pupil) -> set[UUID]:
+    """Return the teachers, supervisors excepted, whose slots in the class are all other groups'."""
     teacher_ids = select(TimetableSlot.teacher_member_id).where(
         TimetableSlot.class_id == pupil.class_id, TimetableSlot.valid_until.is_(None)
     )
-    is_pupils_slot = TimetableSlot.group_id.is_(None) | (
-        select_lesson_pupil_ids(TimetableSlot, today).filter_by(pupil_id=pupil.id).exists()
-    )
-    return set(db.session.scalars(teacher_ids.except_(teacher_ids.where(is_pupils_slot))))
+    group_id = TimetableSlot.group_id
+    is_pupils_slot = group_id.is_(None) | group_id.not_in(list_other_group_ids(pupil))
+    other_ids = db.session.scalars(teacher_ids.except_(teacher_ids.where(is_pupils_slot)))
+    return set(filter(None, other_ids)) - {member.id for member in list_supervisors(pupil)}
 
 
 def _find_readable_conversation_id(pupil: Pupil, parties: Parties) -> UUID | None:
