@@ -9,6 +9,8 @@ import sqlite3
 from collections.abc import Iterator
 
 from sqlalchemy import Connection, Dialect, Engine, event
+from sqlalchemy.engine.cursor import FullyBufferedCursorFetchStrategy
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from nipo.database.identity import DatabaseIdentity, get_database_identity
@@ -61,6 +63,7 @@ def configure_sqlite_engine(engine: Engine) -> None:
 
     event.listen(engine, "begin", _begin_transaction)
     event.listen(engine, "before_cursor_execute", _qualify_tables, retval=True, named=True)
+    event.listen(engine, "after_cursor_execute", _buffer_rows, named=True)
 
 
 def _format_user_id(identity: DatabaseIdentity) -> str | None:
@@ -81,6 +84,12 @@ def _qualify_tables(statement: str, parameters: object, **_: object) -> tuple[st
     if get_database_identity().bypasses_policies:
         statement = _READ_SOURCE.sub(r"\1 main.", statement)
     return statement, parameters
+
+
+def _buffer_rows(context: DefaultExecutionContext, **_: object) -> None:
+    """SQLite evaluates a policy as rows are fetched, when the identity can have changed."""
+    if context.cursor.description and not context.is_crud:
+        context.cursor_fetch_strategy = FullyBufferedCursorFetchStrategy(context.cursor)
 
 
 def _compile_policies(dialect: Dialect) -> Iterator[str]:
