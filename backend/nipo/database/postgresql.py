@@ -20,6 +20,12 @@ REQUEST_ROLE = "nipo_request"
 # Per connection. The driver's default of 100 is fewer statements than the server has.
 MAX_PREPARED_STATEMENT_COUNT = 256
 
+ENGINE_OPTIONS = {
+    "pool_pre_ping": True,
+    # The statements of a read transaction then see one snapshot, as on SQLite.
+    "isolation_level": "REPEATABLE READ",
+}
+
 # libpq parameters, which the query string of DATABASE_URL overrides.
 CONNECTION_DEFAULTS = {
     # With the encoding of a LATIN1 or SQL_ASCII database, the driver fails or returns bytes.

@@ -21,7 +21,11 @@ from sqlalchemy import (
 from sqlalchemy.dialects import postgresql, sqlite
 
 from nipo.database.fair_semaphore import FairSemaphore
-from nipo.database.postgresql import CONNECTION_DEFAULTS, configure_postgresql_engine
+from nipo.database.postgresql import (
+    CONNECTION_DEFAULTS,
+    ENGINE_OPTIONS,
+    configure_postgresql_engine,
+)
 from nipo.database.sqlite import CONNECTION_ARGUMENTS, configure_sqlite_engine
 from nipo.models import Base
 from nipo.settings import Settings
@@ -48,7 +52,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_use_lifo": True,
-        "pool_pre_ping": url.get_backend_name() == "postgresql",
+        **(ENGINE_OPTIONS if url.get_backend_name() == "postgresql" else {}),
     }
     db.init_app(app)
     with app.app_context():

@@ -28,7 +28,12 @@ def open_write_transaction() -> Iterator[None]:
     db.session.info[_CALLBACKS_KEY] = callbacks
     try:
         with lock_sqlite_writes() if is_sqlite() else _get_write_semaphore(), db.session.begin():
-            db.session.connection(execution_options={"is_write": True})
+            # On PostgreSQL, a write must see what was committed while it waited for a lock.
+            db.session.connection(
+                execution_options={"is_write": True}
+                if is_sqlite()
+                else {"isolation_level": "READ COMMITTED"}
+            )
             yield
     finally:
         del db.session.info[_CALLBACKS_KEY]
