@@ -14,12 +14,14 @@ from nipo.features.operations.tasks import (
     record_heartbeat,
     refresh_stale_schools,
 )
+from nipo.features.pupils.tasks import finish_pupil_deletions
 from nipo.integrations.task_queue import SEND_NOTIFICATION_TASK
 
 PERIODIC_TASKS = {
     queue_due_notifications: timedelta(seconds=10),
     send_announcement_batch: timedelta(seconds=10),
     record_heartbeat: timedelta(seconds=30),
+    finish_pupil_deletions: timedelta(minutes=1),
     purge_erased_data: timedelta(minutes=1),
     refresh_stale_schools: timedelta(minutes=5),
     prune_broker: timedelta(minutes=10),

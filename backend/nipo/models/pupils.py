@@ -69,6 +69,8 @@ class Pupil(SchoolEntity):
     # The import that created the pupil, and its time.
     import_id: Mapped[UUID | None]
     imported_at: Mapped[datetime | None]
+    # A deletion takes several transactions. The worker finishes one that was interrupted.
+    is_deletion_pending: Mapped[bool] = mapped_column(default=False)
 
     # Derived from the latest enrollment.
     class_id: Mapped[UUID]

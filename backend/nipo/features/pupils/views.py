@@ -92,9 +92,7 @@ def reenroll_pupil(pupil_id: UUID, json_data: ReenrollmentCreate) -> PupilRespon
 
 @blueprint.delete("/pupils/<uuid:pupil_id>")
 @blueprint.output({}, status_code=204)
+@open_write_transaction()
 def delete_pupil(pupil_id: UUID) -> str:
-    is_deleted = False
-    while not is_deleted:
-        with open_write_transaction():
-            is_deleted = deletion_services.delete_pupil_batch(get_caller(), pupil_id)
+    deletion_services.delete_pupil(get_caller(), pupil_id)
     return ""

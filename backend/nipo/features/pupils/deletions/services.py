@@ -1,6 +1,8 @@
 """Deletes pupils, with everything about them."""
 
 from collections.abc import Collection
+from datetime import date
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select, update
@@ -8,9 +10,9 @@ from sqlalchemy import delete, exists, select, update
 from nipo.access.authorization import load_for_write
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
-from nipo.database.access import bypass_row_policies
 from nipo.database.purging import purge_after_commit
 from nipo.database.session import db
+from nipo.database.transactions import lock_school, open_system_transaction, run_after_commit
 from nipo.features.aggregates.pupil_counts.services import refresh_pupil_counts
 from nipo.features.aggregates.queries import build_pupil_record_condition
 from nipo.features.aggregates.roll_counts.services import adjust_roll_counts
@@ -25,6 +27,7 @@ from nipo.models import (
     Member,
     ParentLink,
     Pupil,
+    School,
 )
 from nipo.rules.periods import DateRange
 
@@ -32,29 +35,43 @@ from nipo.rules.periods import DateRange
 DELETION_BATCH_DAY_COUNT = 100
 
 
-def delete_pupil_batch(caller: Caller, pupil_id: UUID) -> bool:
-    """Delete the pupil's oldest records, and the pupil with the last ones.
+def delete_pupil(caller: Caller, pupil_id: UUID) -> None:
+    """Commit the decision before any record is deleted, so that no interruption can lose it."""
+    pupil, _ = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    pupil.is_deletion_pending = True
+    run_after_commit(partial(finish_pupil_deletion, pupil.school_id, pupil_id))
 
-    Return whether the pupil is deleted. Each call leaves every stored count correct.
+
+def finish_pupil_deletion(school_id: UUID, pupil_id: UUID) -> None:
+    """Several requests and the worker can run it concurrently for one pupil."""
+    is_deleted = False
+    while not is_deleted:
+        with open_system_transaction():
+            lock_school(school_id)
+            pupil = db.session.get(Pupil, pupil_id)
+            is_deleted = pupil is None or _delete_batch(pupil)
+
+
+def _delete_batch(pupil: Pupil) -> bool:
+    """Delete the oldest records, and return whether the pupil is deleted too.
+
+    The last batch is a full one, so that rates and alerts have their recent days until the end.
     """
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
     dates = db.session.scalars(
-        select(AttendanceDay.date)
-        .filter_by(pupil_id=pupil_id)
-        .order_by(AttendanceDay.date)
-        .limit(DELETION_BATCH_DAY_COUNT)
+        select(AttendanceDay.date).filter_by(pupil_id=pupil.id).order_by(AttendanceDay.date)
     ).all()
-    if dates:
-        _delete_records(pupil, DateRange(dates[0], dates[-1]))
-    if len(dates) == DELETION_BATCH_DAY_COUNT:
-        refresh_pupil_counts(admin.school, [pupil_id])
+    if earlier_dates := dates[:-DELETION_BATCH_DAY_COUNT]:
+        _delete_records(pupil, earlier_dates[:DELETION_BATCH_DAY_COUNT])
+        refresh_pupil_counts(db.session.get_one(School, pupil.school_id), [pupil.id])
         return False
-    erase_pupils(admin.school_id, [pupil_id])
+    if dates:
+        _delete_records(pupil, dates)
+    erase_pupils(pupil.school_id, [pupil.id])
     return True
 
 
-@bypass_row_policies()
-def _delete_records(pupil: Pupil, dates: DateRange) -> None:
+def _delete_records(pupil: Pupil, batch_dates: Collection[date]) -> None:
+    dates = DateRange(min(batch_dates), max(batch_dates))
     class_day_keys = adjust_roll_counts(pupil.school_id, [pupil.id], {pupil.gender: -1}, dates)
     for model, is_of_pupil in (
         (AttendanceRecord, build_pupil_record_condition([pupil.id])),
