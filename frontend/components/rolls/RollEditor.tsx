@@ -39,10 +39,11 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
   const query = useRoll(rollLesson);
   const roll = query.data;
   const isReadOnly = refusalMessage !== undefined;
-  const [isGroupConfirmed, setIsGroupConfirmed] = useState(false);
+  const [isEditingGroup, setIsEditingGroup] = useState<boolean>();
+  const showsPicker = isEditingGroup ?? roll?.unsavedSubmission?.state !== 'pending_approval';
   const hasPupilList = !roll?.cancellation && !roll?.isAwaitingApproval;
 
-  if (roll?.groupCandidates && hasPupilList && !isReadOnly && !isGroupConfirmed) {
+  if (roll?.groupCandidates && hasPupilList && !isReadOnly && showsPicker) {
     return (
       <GroupPicker
         lesson={lesson}
@@ -54,7 +55,7 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
           roll={roll}
           onContinue={() => {
             startTapGuard();
-            setIsGroupConfirmed(true);
+            setIsEditingGroup(false);
           }}
         />
       </GroupPicker>
@@ -77,7 +78,7 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
       <RollPupilList
         rollLesson={rollLesson}
         roll={data}
-        onEditGroup={() => setIsGroupConfirmed(false)}
+        onEditGroup={() => setIsEditingGroup(true)}
       />
     );
   }

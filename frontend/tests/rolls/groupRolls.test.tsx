@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getButton, pressButtons, pressCheckboxes, setOnline } from '../support/interactions';
+import { mockApi } from '../support/mockApi';
 import { listSubmissions } from '../support/rollQueue';
-import { buildRollSummary, buildRosterGroup } from '../support/rolls';
+import { buildRollSummary, buildRosterGroup, createUploadHandler } from '../support/rolls';
 import { openRoll, renderRoll } from '../support/rollScreens';
 import { buildGroupSlot } from '../support/timetable';
 
 const SPANISH_SLOT = buildGroupSlot('Spanish');
+const LATER_SLOT = buildGroupSlot('Spanish', { id: 'later', start: '11:00', end: '12:00' });
 
 function listShownPupils() {
   return ['Awa', 'Binta', 'Coumba'].filter((name) =>
@@ -68,8 +70,7 @@ it('keeps the picked pupils when a mark is cycled back to present', async () => 
 });
 
 it('gives a second offline roll the pupils of the first', async () => {
-  const laterSlot = buildGroupSlot('Spanish', { id: 'later', start: '11:00', end: '12:00' });
-  const { user } = await renderEmptyGroup([SPANISH_SLOT, laterSlot]);
+  const { user } = await renderEmptyGroup([SPANISH_SLOT, LATER_SLOT]);
   await setOnline(false);
   await pressCheckboxes(user, /Binta/);
   await pressButtons(user, 'Continue', 'Submit roll');
@@ -77,6 +78,42 @@ it('gives a second offline roll the pupils of the first', async () => {
   await openRoll({ slotId: 'later' });
 
   expect(listShownPupils()).toEqual(['Binta']);
+});
+
+describe('after a first roll that awaits approval', () => {
+  async function submitPendingRoll() {
+    const { user } = await renderEmptyGroup([SPANISH_SLOT, LATER_SLOT]);
+    mockApi.onPut('/rolls').reply(
+      createUploadHandler({
+        outcome: 'pending_approval',
+        submission_outcome: 'pending_approval',
+        approval_reason: 'late',
+        revision: 0,
+        roll: null,
+      }),
+    );
+    await pressCheckboxes(user, /Binta/);
+    await pressButtons(user, 'Continue', 'Submit roll');
+    await waitFor(() => expect(listSubmissions()[0].state).toBe('pending_approval'));
+    return { user };
+  }
+
+  it('reopens that roll without asking for its pupils again', async () => {
+    await submitPendingRoll();
+
+    await openRoll({ slotId: 'Spanish' });
+
+    expect(listShownPupils()).toEqual(['Binta']);
+  });
+
+  it('proposes the same pupils for the group’s next lesson', async () => {
+    const { user } = await submitPendingRoll();
+
+    await openRoll({ slotId: 'later' });
+    await pressButtons(user, 'Continue');
+
+    expect(listShownPupils()).toEqual(['Binta']);
+  });
 });
 
 it('opens a combined lesson’s second roll after its first', async () => {

@@ -58,7 +58,7 @@ export interface RollSources {
   submissions: LocalSubmission[];
 }
 
-/** An empty group has the pupils of its first unsent roll, else pickedPupilIds. */
+/** An empty group has the pupils of its first unsent roll, else pickedPupilIds, else its last picks. */
 function resolveEnrollments(
   { roster, submissions }: RollSources,
   lesson: Lesson,
@@ -69,14 +69,15 @@ function resolveEnrollments(
   if (!group_id || enrollments.length > 0) return { enrollments };
 
   const candidates = listGroupCandidates(roster, group_id, lesson.date);
-  const firstRoll = submissions.find(
-    ({ slot, state, cancellationReason }) =>
-      slot.group_id === group_id && state === 'queued' && !cancellationReason,
+  const groupRolls = submissions.filter(
+    ({ slot, cancellationReason }) => slot.group_id === group_id && !cancellationReason,
   );
-  const refusedRoll =
-    pickedPupilIds.length === 0 ? findUnsavedSubmission(submissions, lesson) : undefined;
-  const statuses = (firstRoll ?? refusedRoll)?.statuses;
-  const pupilIds = statuses ? Object.keys(statuses) : pickedPupilIds;
+  const firstRoll = groupRolls.find(({ state }) => state === 'queued');
+  const lastPickedRoll =
+    findUnsavedSubmission(groupRolls, lesson) ??
+    groupRolls.filter(({ state }) => state === 'pending_approval').at(-1);
+  const sourceRoll = firstRoll ?? (pickedPupilIds.length === 0 ? lastPickedRoll : undefined);
+  const pupilIds = sourceRoll ? Object.keys(sourceRoll.statuses) : pickedPupilIds;
   return {
     enrollments: candidates.filter(({ pupil_id }) => pupilIds.includes(pupil_id)),
     groupCandidates: firstRoll || candidates.length === 0 ? undefined : candidates,

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date
+from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
 
@@ -22,7 +23,6 @@ from nipo.features.rolls.records.services import (
     filter_lesson_statuses,
     insert_recorded_classes,
     update_derived_data,
-    write_submission,
 )
 from nipo.features.rolls.rules import (
     Proposal,
@@ -35,12 +35,12 @@ from nipo.features.rolls.rules import (
 )
 from nipo.features.rolls.schemas import RollUpload, RollUploadResultResponse, UploadOutcome
 from nipo.features.rolls.submissions.services import (
+    apply_submission,
     close_pending_submissions,
     store_pending_submission,
 )
 from nipo.features.rolls.summaries.queries import build_roll_summary, find_roll_summary
 from nipo.features.rolls.summaries.schemas import RollSummaryResponse
-from nipo.features.timetable.groups.services import fill_empty_group
 from nipo.features.timetable.lessons.queries import (
     can_take_roll,
     find_reassigned_slot,
@@ -80,10 +80,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         slot, slot_reason = replacement_slot, ApprovalReason.UNSCHEDULED
         submissions = _list_submissions(slot, upload)
     validate_lesson_date(member.school, slot, upload.date, today=get_today(member.school.timezone))
-    # An upload with a digest omits its present pupils. It is sent again in full after a mismatch.
-    if slot.group_id and upload.pupil_digest is None:
-        fill_empty_group(slot.group_id, upload.date, upload.get_statuses())
-    lesson = load_lesson(member.school, slot, upload.date)
+    lesson = load_lesson(member.school, slot, upload.date, _list_picked_pupil_ids(upload))
     _require_held_lesson(lesson)
     uploaded_statuses = _resolve_statuses(lesson, upload)
     statuses = filter_lesson_statuses(lesson, uploaded_statuses)
@@ -113,7 +110,7 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         store_pending_submission(lesson, submission, proposal)
         changed_pupil_ids = set()
     else:
-        changes = write_submission(lesson, submission, proposal, taken_by=member.id)
+        changes = apply_submission(lesson, submission, proposal, taken_by=member.id)
         changed_pupil_ids = update_derived_data(member.school, [changes])
     publish_change(
         slot.school_id,
@@ -164,6 +161,11 @@ def _require_held_lesson(lesson: Lesson) -> None:
         raise InvalidInputError("lesson_not_held", message, field="date")
 
 
+def _list_picked_pupil_ids(upload: RollUpload) -> list[UUID]:
+    """An upload with a digest omits its present pupils, and is resent in full after a mismatch."""
+    return list(upload.get_statuses()) if upload.pupil_digest is None else []
+
+
 def _resolve_statuses(lesson: Lesson, upload: RollUpload) -> PupilStatuses:
     statuses = upload.get_statuses()
     if upload.pupil_digest is None:
@@ -212,7 +214,7 @@ def _build_duplicate_result(
     member: Member, submission: RollSubmission, upload: RollUpload
 ) -> RollUploadResultResponse:
     slot = get_entity(TimetableSlot, submission.slot_id)
-    lesson = load_lesson(member.school, slot, submission.date)
+    lesson = load_lesson(member.school, slot, submission.date, _list_picked_pupil_ids(upload))
     uploaded_statuses = _resolve_statuses(lesson, upload)
     roll = find_roll_summary(member, lesson)
     return _build_result(submission, UploadOutcome.DUPLICATE, lesson, uploaded_statuses, roll)

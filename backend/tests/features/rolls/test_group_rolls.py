@@ -5,7 +5,15 @@ from tests.support import factories
 from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
 from tests.support.groups import create_group, patch_group_pupils, read_group_pupil_ids
 from tests.support.responses import get_error, list_values
-from tests.support.rolls import create_substitute_client, read_statuses, submit_roll
+from tests.support.rolls import (
+    build_roll_payload,
+    create_substitute_client,
+    decide_submission,
+    list_submissions,
+    list_transitions,
+    read_statuses,
+    submit_roll,
+)
 
 
 @pytest.fixture
@@ -73,6 +81,93 @@ def test_first_roll_skips_a_pupil_of_another_class(teacher_client, school, group
     response = submit_roll(teacher_client, slot, [pupil, other_pupil])
 
     assert response.json["skipped_pupil_ids"] == [str(other_pupil.id)]
+
+
+@pytest.fixture
+def pending_submission(teacher_client, slot, pupils):
+    """A late first roll of the first two pupils, of whom the first is absent."""
+    submit_roll(teacher_client, slot, pupils[:2], TWO_WEEKS_AGO, absent=pupils[:1])
+    [submission] = list_submissions(teacher_client, outcome="pending_approval")
+    return submission
+
+
+def test_pending_roll_leaves_the_group_empty(admin_client, group, pending_submission):
+    assert read_group_pupil_ids(admin_client, group) == set()
+
+
+def test_pending_roll_of_an_empty_group_lists_its_changes(pending_submission):
+    assert pending_submission["record_count"] == 2
+    assert list_transitions(pending_submission) == [(None, "absent")]
+
+
+def test_pending_roll_omits_a_pupil_whom_the_filled_group_lacks(
+    admin_client, group, pupils, pending_submission
+):
+    patch_group_pupils(admin_client, group, pupils[1:])
+
+    [submission] = list_submissions(admin_client)
+    assert list_transitions(submission) == []
+
+
+def test_retry_of_a_pending_roll_skips_no_picked_pupil(teacher_client, slot, pupils):
+    payload = build_roll_payload(slot, pupils, TWO_WEEKS_AGO)
+
+    responses = [teacher_client.put("/rolls", json=payload) for _ in range(2)]
+
+    assert [response.json["skipped_pupil_ids"] for response in responses] == [[], []]
+
+
+def test_approved_roll_fills_the_group(admin_client, group, slot, pupils, pending_submission):
+    decide_submission(admin_client, pending_submission, "applied")
+
+    assert read_group_pupil_ids(admin_client, group) == {pupils[0].id, pupils[1].id}
+    assert read_statuses(admin_client, slot, pupils, TWO_WEEKS_AGO) == ["absent", "present", None]
+
+
+def test_rejected_roll_leaves_the_group_empty(admin_client, group, pending_submission):
+    decide_submission(admin_client, pending_submission, "rejected")
+
+    assert read_group_pupil_ids(admin_client, group) == set()
+
+
+def test_rejected_roll_of_an_empty_group_keeps_its_history(admin_client, pending_submission):
+    response = decide_submission(admin_client, pending_submission, "rejected")
+
+    assert list_transitions(response.json) == [(None, "absent")]
+
+
+def test_later_submission_replaces_the_picks_of_a_pending_roll(
+    admin_client, teacher_client, group, slot, pupils, pending_submission
+):
+    submit_roll(teacher_client, slot, pupils[2:], TWO_WEEKS_AGO)
+    [submission] = list_submissions(admin_client, outcome="pending_approval")
+
+    decide_submission(admin_client, submission, "applied")
+
+    assert read_group_pupil_ids(admin_client, group) == {pupils[2].id}
+
+
+def test_approved_roll_keeps_a_group_that_was_filled_meanwhile(
+    admin_client, group, slot, pupils, pending_submission
+):
+    submit_roll(admin_client, slot, pupils[1:])
+
+    decide_submission(admin_client, pending_submission, "applied")
+
+    assert read_group_pupil_ids(admin_client, group) == {pupils[1].id, pupils[2].id}
+
+
+def test_pending_roll_reserves_no_pupil_from_a_simultaneous_group(
+    admin_client, class_group, teacher, group, pupils, pending_submission
+):
+    other_group = create_group(class_group, name="German")
+    other_slot = factories.create_slot(class_group, teacher, group_id=other_group.id)
+    submit_roll(admin_client, other_slot, pupils[:1])
+
+    decide_submission(admin_client, pending_submission, "applied")
+
+    assert read_group_pupil_ids(admin_client, other_group) == {pupils[0].id}
+    assert read_group_pupil_ids(admin_client, group) == {pupils[1].id}
 
 
 def test_group_change_leaves_a_saved_roll_unchanged(admin_client, group, slot, pupils):

@@ -17,7 +17,8 @@ from nipo.features.rolls.rules import (
     StatusChange,
     drop_deleted_rolls,
 )
-from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
+from nipo.features.timetable.groups.queries import fetch_group_candidate_ids
+from nipo.features.timetable.lessons.queries import select_class_pupil_ids, select_lesson_pupil_ids
 from nipo.models import (
     AttendanceRecord,
     Enrollment,
@@ -49,11 +50,13 @@ _SELECT_LESSON_STATE = select(
     .scalar_subquery(),
     select(LessonCancellation.id).filter_by(**_SCHOOL_LESSON_KEY).exists(),
 )
+_PUPIL_FLAGS = (
+    build_excused_condition(Enrollment.pupil_id, _LESSON_DATE, _SLOT_ID),
+    _HAS_RECORDED_CLASS,
+)
 _SELECT_LESSON_PUPILS = (
     select_lesson_pupil_ids(TimetableSlot, _LESSON_DATE)
-    .add_columns(
-        build_excused_condition(Enrollment.pupil_id, _LESSON_DATE, _SLOT_ID), _HAS_RECORDED_CLASS
-    )
+    .add_columns(*_PUPIL_FLAGS)
     .where(TimetableSlot.id == _SLOT_ID)
 )
 
@@ -74,6 +77,8 @@ class Lesson:
     excused_pupil_ids: set[UUID]
     # Those of the enrolled pupils who have no RecordedClass row for the class.
     unrecorded_pupil_ids: set[UUID]
+    # Those who join the slot's empty group when a submission applies.
+    new_group_pupil_ids: set[UUID]
 
     def has_pupil(self, pupil_id: UUID) -> bool:
         """A saved record stays correctable after the pupil's enrollment has changed."""
@@ -91,7 +96,10 @@ class Lesson:
 
 # A teacher reads no excuses, nor the enrollments of a class that they no longer teach.
 @bypass_row_policies()
-def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesson:
+def load_lesson(
+    school: School, slot: TimetableSlot, lesson_date: date, picked_pupil_ids: Collection[UUID] = ()
+) -> Lesson:
+    """While the slot's group is empty, the lesson has those of picked_pupil_ids who can join it."""
     lesson_key = {"class_id": slot.class_id, "date": lesson_date, "slot_id": slot.id}
     revision, latest_revision, is_cancelled = db.session.execute(
         _SELECT_LESSON_STATE, lesson_key | {"school_id": school.id}
@@ -101,6 +109,16 @@ def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesso
     )
     records = db.session.execute(record_statement.filter_by(**lesson_key)).all() if revision else []
     pupils = db.session.execute(_SELECT_LESSON_PUPILS, lesson_key).all()
+    new_group_pupil_ids: set[UUID] = set()
+    if slot.group_id and not pupils:
+        candidate_ids = fetch_group_candidate_ids(slot.group_id, lesson_date)
+        new_group_pupil_ids = candidate_ids.intersection(picked_pupil_ids)
+        pupils = db.session.execute(
+            select_class_pupil_ids(slot.class_id, lesson_date)
+            .add_columns(*_PUPIL_FLAGS)
+            .where(Enrollment.pupil_id.in_(new_group_pupil_ids)),
+            lesson_key,
+        ).all()
 
     excused_flags = {pupil_id: excused for pupil_id, excused, _ in pupils}
     excused_flags |= {pupil_id: excused for pupil_id, _, excused in records}
@@ -115,6 +133,7 @@ def load_lesson(school: School, slot: TimetableSlot, lesson_date: date) -> Lesso
         enrolled_pupil_ids={pupil_id for pupil_id, _, _ in pupils},
         excused_pupil_ids={pupil_id for pupil_id, excused in excused_flags.items() if excused},
         unrecorded_pupil_ids={pupil_id for pupil_id, _, is_recorded in pupils if not is_recorded},
+        new_group_pupil_ids=new_group_pupil_ids,
     )
 
 

@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import ColumnElement, Row, func, select
 
 from nipo.access.caller import Caller
 from nipo.access.entities import get_entity
@@ -17,6 +17,7 @@ from nipo.features.rolls.submissions.schemas import (
     RollSubmissionQuery,
     RollSubmissionResponse,
 )
+from nipo.features.timetable.groups.queries import fetch_group_candidate_ids
 from nipo.features.timetable.lessons.queries import select_lesson_pupil_ids
 from nipo.models import (
     IS_PENDING_SUBMISSION,
@@ -87,11 +88,14 @@ _SELECT_STORED_CHANGES = _SELECT_CHANGES.add_columns(RollChange.previous_status)
     | (RollChange.previous_status != AttendanceStatus.PRESENT),
 )
 _SELECT_PROPOSED_CHANGES = _SELECT_CHANGES.add_columns(
-    _SAVED_STATUS.label("previous_status")
+    _SAVED_STATUS.label("previous_status"),
+    (_SAVED_STATUS.is_not(None) | _IS_ENROLLED).label("is_in_lesson"),
+    TimetableSlot.group_id,
+    RollSubmission.date,
 ).where(
     IS_PENDING_SUBMISSION,
     RollChange.status != func.coalesce(_SAVED_STATUS, AttendanceStatus.PRESENT.value),
-    case((_SAVED_STATUS.is_(None), _IS_ENROLLED), else_=_IS_CHANGED),
+    _SAVED_STATUS.is_(None) | _IS_CHANGED,
 )
 
 
@@ -122,9 +126,9 @@ def fetch_submissions(submission_ids: Sequence[UUID]) -> list[RollSubmissionResp
         return []
     is_requested = RollSubmission.id.in_(submission_ids)
     changes = defaultdict(list)
-    for statement in (_SELECT_STORED_CHANGES, _SELECT_PROPOSED_CHANGES):
-        for change in db.session.execute(statement.where(is_requested)):
-            changes[change.submission_id].append(RollChangeResponse.model_validate(change))
+    stored_changes = db.session.execute(_SELECT_STORED_CHANGES.where(is_requested)).all()
+    for change in (*stored_changes, *_list_proposed_changes(is_requested)):
+        changes[change.submission_id].append(RollChangeResponse.model_validate(change))
     rows = db.session.execute(_SELECT_SUBMISSIONS.where(is_requested)).all()
     names = fetch_member_names(
         {member_id for row in rows for member_id in (row.author_member_id, row.decided_by)}
@@ -137,4 +141,16 @@ def fetch_submissions(submission_ids: Sequence[UUID]) -> list[RollSubmissionResp
             decided_by_name=names.get(row.decided_by),
         )
         for row in rows
+    ]
+
+
+def _list_proposed_changes(is_requested: ColumnElement[bool]) -> list[Row[*tuple[object, ...]]]:
+    """Keep the pupils who are in the lesson, or who would join its empty group at approval."""
+    changes = db.session.execute(_SELECT_PROPOSED_CHANGES.where(is_requested)).all()
+    keys = {(row.group_id, row.date) for row in changes if row.group_id and not row.is_in_lesson}
+    candidate_ids = {key: fetch_group_candidate_ids(*key) for key in keys}
+    return [
+        row
+        for row in changes
+        if row.is_in_lesson or row.pupil_id in candidate_ids.get((row.group_id, row.date), ())
     ]

@@ -1,4 +1,4 @@
-"""Stores the submissions that await approval, and decides or supersedes them."""
+"""Applies submissions, and stores, decides or supersedes those that await approval."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -24,10 +24,19 @@ from nipo.features.rolls.records.services import (
 from nipo.features.rolls.rules import Proposal, StatusChange
 from nipo.features.rolls.submissions.queries import ARRIVAL_ORDER
 from nipo.features.rolls.submissions.schemas import RollSubmissionBatchUpdate, RollSubmissionUpdate
+from nipo.features.timetable.groups.services import fill_empty_group
 from nipo.integrations.clock import get_now
 from nipo.integrations.live_events import Topic, publish_change
 from nipo.models import IS_PENDING_SUBMISSION, Member, RollChange, RollSubmission, TimetableSlot
 from nipo.rules.enums import SubmissionOutcome
+
+
+def apply_submission(
+    lesson: Lesson, submission: RollSubmission, proposal: Proposal, *, taken_by: UUID
+) -> LessonChanges:
+    if lesson.slot.group_id and lesson.new_group_pupil_ids:
+        fill_empty_group(lesson.slot.group_id, lesson.date, lesson.new_group_pupil_ids)
+    return write_submission(lesson, submission, proposal, taken_by=taken_by)
 
 
 # The write policy admits no former teacher of the lesson.
@@ -94,8 +103,9 @@ def _decide_pending_submissions(
 def _apply_decision(
     member: Member, submission: RollSubmission, slot: TimetableSlot, outcome: SubmissionOutcome
 ) -> LessonChanges:
-    lesson = load_lesson(member.school, slot, submission.date)
-    proposal = _pop_proposal(lesson, submission)
+    statuses, seen_statuses = _pop_proposal(submission)
+    lesson = load_lesson(member.school, slot, submission.date, picked_pupil_ids=statuses)
+    proposal = Proposal(filter_lesson_statuses(lesson, statuses), seen_statuses)
 
     submission.outcome = outcome
     submission.decided_by = member.id
@@ -105,10 +115,10 @@ def _apply_decision(
         return LessonChanges(lesson, [])
     # author_member_id is None after the author's data is erased.
     taken_by = submission.author_member_id or member.id
-    return write_submission(lesson, submission, proposal, taken_by=taken_by)
+    return apply_submission(lesson, submission, proposal, taken_by=taken_by)
 
 
-def _pop_proposal(lesson: Lesson, submission: RollSubmission) -> Proposal:
+def _pop_proposal(submission: RollSubmission) -> Proposal:
     rows = db.session.execute(
         delete(RollChange)
         .filter_by(submission_id=submission.id)
@@ -116,4 +126,4 @@ def _pop_proposal(lesson: Lesson, submission: RollSubmission) -> Proposal:
     ).all()
     statuses = {pupil_id: status for pupil_id, _, status in rows if status}
     seen_statuses = {pupil_id: seen_status for pupil_id, seen_status, _ in rows if seen_status}
-    return Proposal(filter_lesson_statuses(lesson, statuses), seen_statuses)
+    return Proposal(statuses, seen_statuses)

@@ -1,5 +1,6 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -16,7 +17,11 @@ from nipo.features.timetable.groups.schemas import (
     PupilGroupQuery,
     PupilGroupResponse,
 )
-from nipo.features.timetable.lessons.queries import build_overlap_condition
+from nipo.features.timetable.lessons.queries import (
+    build_group_condition,
+    build_overlap_condition,
+    select_class_pupil_ids,
+)
 from nipo.models import ClassGroup, Pupil, PupilGroup, PupilGroupMember, Roll, TimetableSlot
 from nipo.rules.grouping import group_by_key
 
@@ -95,6 +100,17 @@ def fetch_unavailable_pupils(group_id: UUID) -> dict[UUID, UUID]:
         for other_group_id, pupil_ids in pupil_ids_by_group.items()
         for pupil_id in pupil_ids
     }
+
+
+# A former teacher reads no enrollment of the class.
+@bypass_row_policies()
+def fetch_group_candidate_ids(group_id: UUID, roll_date: date) -> set[UUID]:
+    """Return the pupils who can join the group through its roll: none unless it is empty then."""
+    class_pupil_ids = select_class_pupil_ids(get_entity(PupilGroup, group_id).class_id, roll_date)
+    group_pupil_ids = class_pupil_ids.where(build_group_condition(group_id, roll_date))
+    if db.session.scalar(group_pupil_ids.limit(1)):
+        return set()
+    return set(db.session.scalars(class_pupil_ids)) - fetch_unavailable_pupils(group_id).keys()
 
 
 def select_intersecting_group_ids(group_id: UUID) -> Select[UUID]:

@@ -19,7 +19,6 @@ from nipo.features.timetable.groups.queries import (
     has_group_roll,
 )
 from nipo.features.timetable.groups.schemas import PupilGroupCreate, PupilGroupUpdate
-from nipo.features.timetable.lessons.queries import build_group_condition, select_class_pupil_ids
 from nipo.features.timetable.services import publish_timetable_change
 from nipo.integrations.clock import get_today
 from nipo.models import ClassGroup, Pupil, PupilGroup, PupilGroupMember, School, TimetableSlot
@@ -65,18 +64,12 @@ def delete_group(caller: Caller, group_id: UUID) -> None:
 
 # The author can be a teacher, who has no other write access to a group.
 @bypass_row_policies()
-def fill_empty_group(group_id: UUID, roll_date: date, pupil_ids: Collection[UUID]) -> None:
-    """Give an empty group the pupils of its roll, except those who have another lesson then."""
+def fill_empty_group(group_id: UUID, roll_date: date, pupil_ids: set[UUID]) -> None:
+    """Call it before the roll is saved. pupil_ids are among fetch_group_candidate_ids."""
     group = get_entity(PupilGroup, group_id)
-    class_pupil_ids = select_class_pupil_ids(group.class_id, roll_date)
-    has_pupils_on_date = class_pupil_ids.where(build_group_condition(group_id, roll_date)).exists()
-    if db.session.scalar(select(has_pupils_on_date)):
-        return
-    new_pupil_ids = set(pupil_ids) & set(db.session.scalars(class_pupil_ids))
-    new_pupil_ids -= fetch_unavailable_pupils(group_id).keys()
     # A group that has been filled since roll_date keeps its current pupils.
     end_date = roll_date + ONE_DAY if fetch_group_pupil_ids([group_id]) else None
-    _add_members(group, new_pupil_ids, roll_date if has_group_roll(group) else None, end_date)
+    _add_members(group, pupil_ids, roll_date if has_group_roll(group) else None, end_date)
     publish_timetable_change(group.school_id, {group.class_id})
 
 
