@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 
 from tests.support.imports import ANY_IMPORT_FILE
+from tests.support.responses import read_text_or_refusal
 
 # Fields whose valid value depends on the route.
 _BODY_OVERRIDES = {
@@ -64,7 +65,7 @@ class Operation:
 def read_every_route(operations, client, values):
     """Return the text of each read by its route, without any optional filter."""
     return {
-        route: operation.send_request(client, values).text
+        route: read_text_or_refusal(operation.send_request(client, values))
         for route, operation in operations.items()
         if operation.is_read
     }

@@ -33,7 +33,7 @@ def test_only_the_public_routes_respond_without_a_token(app, anonymous_client):
 def test_malformed_token_returns_401(anonymous_client):
     response = anonymous_client.get("/me", headers={"Authorization": "Bearer not.a.token"})
 
-    assert get_error(response) == (401, "unauthorized")
+    assert get_error(response) == UNAUTHORIZED
 
 
 @pytest.mark.parametrize("path", ["/pupils", "/exports/attendance", "/invites"])

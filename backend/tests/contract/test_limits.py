@@ -107,12 +107,12 @@ def sixth_code_response(anonymous_client, mail_messages):
 
 
 def test_rate_limited_response_has_a_retry_after_header(sixth_code_response):
-    assert get_error(sixth_code_response) == (429, "rate_limited")
+    assert get_error(sixth_code_response) == RATE_LIMITED
     assert int(sixth_code_response.headers["Retry-After"]) == pytest.approx(15 * 60, abs=60)
 
 
 def test_rate_limited_code_request_sends_no_mail(sixth_code_response, mail_messages):
-    assert len(mail_messages) == 5
+    assert (get_error(sixth_code_response), len(mail_messages)) == (RATE_LIMITED, 5)
 
 
 def test_sign_in_is_limited_to_600_attempts_per_address(anonymous_client):
@@ -138,7 +138,7 @@ def test_failed_redemptions_are_limited_to_300_per_address(app):
 
 
 def test_limited_account_does_not_exhaust_the_limit_of_its_address(admin_client, teacher_client):
-    for _ in range(301):
-        redeem_invite(admin_client, UNKNOWN_CODE)
+    errors = [get_error(redeem_invite(admin_client, UNKNOWN_CODE)) for _ in range(301)]
 
+    assert errors[-1] == RATE_LIMITED
     assert get_error(redeem_invite(teacher_client, UNKNOWN_CODE)) == INVITE_INVALID

@@ -11,6 +11,7 @@ from sqlalchemy import update
 from nipo.features.rolls.rules import calculate_pupil_digest, get_teacher_roll_range
 from nipo.models import Enrollment
 from tests.support.factories import create_closure, create_slot, execute_statement
+from tests.support.responses import get_error
 from tests.support.rolls import submit_roll
 
 CASES = json.loads(Path(__file__).with_name("offline_rules.json").read_bytes())
@@ -39,7 +40,7 @@ def test_roll_date_is_validated_as_in_the_app(
 
     response = submit_roll(admin_client, slot, [pupil], date.fromisoformat(case["date"]))
 
-    assert response.json.get("code") == case["expected_code"]
+    assert get_error(response) == (case["expected_code"] and (422, case["expected_code"]))
 
 
 @parametrize_cases("enrollments")

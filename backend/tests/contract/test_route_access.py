@@ -8,13 +8,13 @@ from tests.contract.operations import read_every_route
 from tests.contract.route_access import COLUMNS, EXPECTED_STATUSES, ROLES, list_permitted_roles
 from tests.contract.sample_school import create_sample_school
 from tests.support.factories import create_client, create_member, create_school
-from tests.support.responses import FORBIDDEN, get_error
+from tests.support.responses import CODE_INVALID, FORBIDDEN, get_error
 from tests.support.snapshots import delete_all_rows
 
 # The errors in route_access.txt whose code is not "forbidden".
 SPECIFIC_ERRORS = {
-    "POST /auth/session": (422, "code_invalid"),
-    "PUT /me/address": (422, "code_invalid"),
+    "POST /auth/session": CODE_INVALID,
+    "PUT /me/address": CODE_INVALID,
     "POST /schools": (403, "school_creation_disabled"),
     "POST /invites/redeem": (409, "already_member"),
     "DELETE /classes/{class_id}": (409, "class_has_records"),

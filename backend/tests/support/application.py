@@ -16,6 +16,7 @@ from nipo_dev.local_settings import build_local_settings
 from nipo_dev.postgresql import create_postgresql_database
 from tests.support.databases import POSTGRESQL_URL
 from tests.support.dates import NOW
+from tests.support.responses import ErrorRecordingClient
 
 # Lets factories reach the application without an open context, which requests would share.
 application_under_test = ContextVar("application_under_test")
@@ -36,6 +37,7 @@ def create_temporary_app(data_directory, **overrides):
 def create_migrated_app(settings):
     app = create_app(settings, AppDependencies(clock=FixedClock(NOW), notifier=None))
     app.config["PROPAGATE_EXCEPTIONS"] = True
+    app.test_client_class = ErrorRecordingClient
     with app.app_context():
         event.listen(db.engine, "connect", _disable_synchronous_commit)
         upgrade()

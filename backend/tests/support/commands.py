@@ -3,4 +3,4 @@ from tests.support.application import application_under_test
 
 def run_command(*arguments, **options):
     runner = application_under_test.get().test_cli_runner()
-    return runner.invoke(args=list(map(str, arguments)), **options)
+    return runner.invoke(args=list(map(str, arguments)), catch_exceptions=False, **options)

@@ -2,10 +2,24 @@
 
 import json
 
+from flask.testing import FlaskClient
+
 UNAUTHORIZED = (401, "unauthorized")
 FORBIDDEN = (403, "forbidden")
 VALIDATION_FAILED = (422, "validation_failed")
 RATE_LIMITED = (429, "rate_limited")
+CODE_INVALID = (422, "code_invalid")
+
+# The API errors that get_error has not read. conftest.py fails a test that leaves one.
+unchecked_errors = set()
+
+
+class ErrorRecordingClient(FlaskClient):
+    def open(self, *arguments, **options):
+        response = super().open(*arguments, **options)
+        if response.status_code >= 400 and response.is_json:
+            unchecked_errors.add(response)
+        return response
 
 
 def read_json(response):
@@ -17,7 +31,14 @@ def get_error(response):
     """Return the status and the code of an error, or None for a successful response."""
     if response.status_code < 300:
         return None
+    unchecked_errors.discard(response)
     return response.status_code, json.loads(response.text)["code"]
+
+
+def read_text_or_refusal(response):
+    """Return the body of a successful or a forbidden request."""
+    assert get_error(response) in (None, FORBIDDEN)
+    return response.text
 
 
 def list_invalid_fields(response):

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support import factories
 from tests.support.members import erase_member, post_invite, redeem_invite
-from tests.support.responses import FORBIDDEN, get_error
+from tests.support.responses import CODE_INVALID, FORBIDDEN, RATE_LIMITED, UNAUTHORIZED, get_error
 from tests.support.sms_codes import (
     OTHER_PHONE,
     PHONE,
@@ -13,8 +13,6 @@ from tests.support.sms_codes import (
     request_sms_code,
 )
 from tests.support.table_search import find_tables_containing
-
-CODE_INVALID = (422, "code_invalid")
 
 
 def request_verification(client, notifier):
@@ -83,12 +81,12 @@ def test_sign_in_and_verification_share_a_numbers_limit(anonymous_client, teache
 
     response = request_sms_code(teacher_client, path="/me/address-code")
 
-    assert get_error(response) == (429, "rate_limited")
+    assert get_error(response) == RATE_LIMITED
 
 
 @pytest.mark.parametrize(
     ("phones", "expected_error"),
-    [([PHONE, PHONE], None), ([PHONE, OTHER_PHONE], (401, "unauthorized"))],
+    [([PHONE, PHONE], None), ([PHONE, OTHER_PHONE], UNAUTHORIZED)],
 )
 def test_only_replacing_a_phone_ends_the_other_sessions(
     teacher, teacher_client, notifier, phones, expected_error

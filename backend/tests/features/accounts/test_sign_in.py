@@ -9,10 +9,9 @@ import pytest
 from nipo.models import SignInCode
 from tests.support.accounts import build_headers
 from tests.support.factories import list_rows
-from tests.support.responses import RATE_LIMITED, get_error, list_invalid_fields
+from tests.support.responses import CODE_INVALID, RATE_LIMITED, get_error, list_invalid_fields
 
 EMAIL = "awa@example.org"
-CODE_INVALID = (422, "code_invalid")
 
 
 @pytest.fixture
@@ -115,7 +114,7 @@ def test_code_expires_after_ten_minutes(
 def test_code_allows_five_attempts(request_code, post_session, failure_count, expected_error):
     code = request_code()
     for _ in range(failure_count):
-        post_session(build_incorrect_code(code))
+        assert get_error(post_session(build_incorrect_code(code))) == CODE_INVALID
 
     assert get_error(post_session(code)) == expected_error
 
@@ -123,7 +122,7 @@ def test_code_allows_five_attempts(request_code, post_session, failure_count, ex
 def test_new_code_resets_the_attempt_count(request_code, post_session):
     incorrect_code = build_incorrect_code(request_code())
     for _ in range(5):
-        post_session(incorrect_code)
+        assert get_error(post_session(incorrect_code)) == CODE_INVALID
 
     assert post_session(request_code()).status_code == 200
 

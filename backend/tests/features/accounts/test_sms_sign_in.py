@@ -12,7 +12,7 @@ from nipo.integrations.notifier import MessageRejectedError, NotifierError
 from nipo.rules.enums import NotificationChannel
 from tests.support import factories
 from tests.support.accounts import build_headers
-from tests.support.responses import get_error
+from tests.support.responses import CODE_INVALID, RATE_LIMITED, VALIDATION_FAILED, get_error
 from tests.support.sms_codes import OTHER_PHONE, PHONE, read_sms_code, request_sms_code
 from tests.support.timeouts import TIMEOUT_SECONDS
 
@@ -85,7 +85,12 @@ def test_known_and_unknown_numbers_get_the_same_responses_from_the_same_statemen
             request_sms_code(anonymous_client, phone),
             anonymous_client.post("/auth/session", json={"phone": phone, "code": "000000"}),
         ):
-            trace += [response.status_code, response.data, sorted(response.headers.keys())]
+            trace += [
+                response.status_code,
+                get_error(response),
+                response.data,
+                sorted(response.headers.keys()),
+            ]
         event.remove(engine, "before_cursor_execute", record_statement)
         return trace
 
@@ -119,7 +124,7 @@ def test_code_works_once(anonymous_client, notifier, member):
 
     response = post_session(anonymous_client, read_sms_code(notifier))
 
-    assert get_error(response) == (422, "code_invalid")
+    assert get_error(response) == CODE_INVALID
 
 
 @pytest.mark.parametrize(
@@ -136,7 +141,7 @@ def test_code_works_once(anonymous_client, notifier, member):
 def test_invalid_address_returns_422(anonymous_client, body, expected_fields):
     response = anonymous_client.post("/auth/code", json=body)
 
-    assert get_error(response) == (422, "validation_failed")
+    assert get_error(response) == VALIDATION_FAILED
     assert response.json["fields"] == expected_fields
 
 
@@ -146,7 +151,7 @@ def test_sixth_code_for_a_number_returns_429_in_any_spelling(anonymous_client):
 
     response = request_sms_code(anonymous_client, "+221 77 654 32 10")
 
-    assert get_error(response) == (429, "rate_limited")
+    assert get_error(response) == RATE_LIMITED
 
 
 def test_invite_sends_ten_codes_a_day(anonymous_client, notifier, school):
@@ -155,7 +160,7 @@ def test_invite_sends_ten_codes_a_day(anonymous_client, notifier, school):
     for index in range(11):
         response = request_sms_code(anonymous_client, f"+2217700000{index:02}", invite_code=code)
 
-    assert (get_error(response), len(notifier.sms_messages)) == ((429, "rate_limited"), 10)
+    assert (get_error(response), len(notifier.sms_messages)) == (RATE_LIMITED, 10)
 
 
 def test_servers_limit_counts_only_sent_codes_and_restarts_each_day(
@@ -198,7 +203,7 @@ def test_guessed_code_of_an_unknown_number_creates_no_account(anonymous_client, 
     monkeypatch.setattr("nipo.features.accounts.codes.services.generate_code", lambda: "123456")
     request_sms_code(anonymous_client)
 
-    assert get_error(post_session(anonymous_client, "123456")) == (422, "code_invalid")
+    assert get_error(post_session(anonymous_client, "123456")) == CODE_INVALID
 
 
 @pytest.mark.parametrize("phone", [PHONE, OTHER_PHONE])
@@ -212,7 +217,7 @@ def test_requests_during_an_outage_count_toward_no_code_limit(anonymous_client, 
     code = factories.create_invite(school).code
     notifier.is_sms_gateway_up = False
     for _ in range(10):
-        request_sms_code(anonymous_client, invite_code=code)
+        assert get_error(request_sms_code(anonymous_client, invite_code=code)) == SMS_UNAVAILABLE
     notifier.is_sms_gateway_up = True
 
     response = request_sms_code(anonymous_client, invite_code=code)

@@ -18,7 +18,7 @@ from tests.support.factories import (
     create_slot,
     execute_statement,
 )
-from tests.support.responses import FORBIDDEN, get_error, list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items, read_text_or_refusal
 
 PUPIL_PATHS = [
     "/pupils/{}/absences",
@@ -37,7 +37,7 @@ def classmate(class_group):
 
 def read_response_bodies(client, pupil):
     paths = [*(path.format(pupil.id) for path in PUPIL_PATHS), *LIST_PATHS]
-    return "".join(client.get(path).text for path in paths)
+    return "".join(read_text_or_refusal(client.get(path)) for path in paths)
 
 
 @pytest.mark.parametrize("path", PUPIL_PATHS)

@@ -113,17 +113,19 @@ def test_import_accepts_a_file_with_no_phone_column(admin_client, class_group):
     ],
 )
 def test_import_names_the_missing_columns(admin_client, class_group, content, expected_columns):
-    body = upload_file(admin_client, class_group, content).json
+    response = upload_file(admin_client, class_group, content)
 
-    assert (body["code"], body["details"]) == ("columns_missing", {"columns": expected_columns})
+    assert get_error(response) == (422, "columns_missing")
+    assert response.json["details"] == {"columns": expected_columns}
 
 
 def test_import_names_the_line_of_an_unclosed_quotation_mark(admin_client, class_group):
     content = build_csv(PLAIN_LINES[0], '"Ba,Awa,F,2013-06-05,', PLAIN_LINES[1])
 
-    body = upload_file(admin_client, class_group, content).json
+    response = upload_file(admin_client, class_group, content)
 
-    assert (body["code"], body["details"]) == ("csv_malformed", {"line_number": 3})
+    assert get_error(response) == (422, "csv_malformed")
+    assert response.json["details"] == {"line_number": 3}
 
 
 @pytest.mark.parametrize(
@@ -172,4 +174,6 @@ def test_import_returns_no_server_error_for_a_corrupt_file(
     offset = data.draw(st.integers(0, len(content)))
     corrupt_content = content[:offset] + patch + content[offset + len(patch) :]
 
-    assert upload_file(admin_client, class_group, corrupt_content).status_code in (200, 413, 422)
+    error = get_error(upload_file(admin_client, class_group, corrupt_content))
+
+    assert error is None or error[0] in (413, 422)

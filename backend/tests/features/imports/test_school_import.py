@@ -6,8 +6,8 @@ import pytest
 
 from nipo.features.imports.rules.class_names import build_class_key, extract_level
 from tests.support.factories import create_class
-from tests.support.imports import build_workbook, list_row_values, upload_file
-from tests.support.responses import list_items
+from tests.support.imports import build_workbook, list_row_values, post_import, upload_file
+from tests.support.responses import get_error, list_items
 
 HEADER = ["Nom", "Prénom", "Sexe", "Né le"]
 ROWS_BY_SHEET_NAME = {
@@ -48,10 +48,13 @@ def test_import_takes_classes_from_sheet_names(admin_client, upload_pupils):
 
 
 @pytest.mark.parametrize("sheet_name", ["Feuil1", "Liste 2026-2027", "Students Term 1"])
-def test_import_does_not_name_a_class_after_a_generic_sheet(upload_pupils, sheet_name):
-    body = upload_pupils(build_workbook({sheet_name: ROWS_BY_SHEET_NAME["6e A"]}))
+def test_import_does_not_name_a_class_after_a_generic_sheet(admin_client, school, sheet_name):
+    content = build_workbook({sheet_name: ROWS_BY_SHEET_NAME["6e A"]})
 
-    assert (body["code"], body["details"]) == ("columns_missing", {"columns": "class_name"})
+    response = post_import(admin_client, "/pupils/import", content, school_id=school.id)
+
+    assert get_error(response) == (422, "columns_missing")
+    assert response.json["details"] == {"columns": "class_name"}
 
 
 @pytest.mark.parametrize("title", ["", "Liste ", "Classe de ", "Liste des élèves - "])
@@ -135,12 +138,16 @@ def test_import_reads_the_selected_columns_of_a_file_with_no_header(upload_pupil
     assert list_row_values(body, "status") == ["valid", "valid"]
 
 
-def test_failed_import_saves_nothing(admin_client, upload_pupils):
+def test_failed_import_saves_nothing(admin_client, school):
     lines = [f"Class {number};Ba;Awa {number};F;2013" for number in range(201)]
+    content = "\n".join([CLASS_COLUMN_LINES[0], *lines]).encode()
 
-    body = upload_pupils([CLASS_COLUMN_LINES[0], *lines], dry_run="false")
+    response = post_import(
+        admin_client, "/pupils/import", content, school_id=school.id, dry_run="false"
+    )
 
-    assert (body["code"], list_items(admin_client, "/classes")) == ("too_many_classes", [])
+    assert get_error(response) == (422, "too_many_classes")
+    assert list_items(admin_client, "/classes") == []
 
 
 @pytest.mark.parametrize(

@@ -93,7 +93,8 @@ def test_invalid_successor_keeps_the_admin_active(admin_client, admin, school, o
         admin_client, admin, create_member(school, "teacher", **overrides)
     )
 
-    assert (response.json["code"], list_roles(admin_client)) == ("successor_invalid", ["admin"])
+    assert get_error(response) == (422, "successor_invalid")
+    assert list_roles(admin_client) == ["admin"]
 
 
 def test_successor_returns_403_for_a_parent(parent_client, parent, teacher):

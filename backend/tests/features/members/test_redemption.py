@@ -135,7 +135,7 @@ def test_redeem_invite_does_not_restore_a_revoked_parents_links(
 def test_failed_redemptions_are_limited_per_account(issue_invite, new_user_client):
     code = issue_invite().json["code"]
     for _ in range(10):
-        redeem_invite(new_user_client, "000000")
+        assert get_error(redeem_invite(new_user_client, "000000")) == INVITE_INVALID
 
     assert get_error(redeem_invite(new_user_client, code)) == RATE_LIMITED
     assert redeem_invite(create_client(create_user().id), code).status_code == 200

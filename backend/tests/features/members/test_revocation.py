@@ -46,8 +46,9 @@ def test_two_admins_revoking_each_other_leave_one(admin_client, admin, school):
     requests = [(admin_client, other_admin), (create_client(other_admin.user_id), admin)]
 
     with ThreadPoolExecutor(2) as executor:
-        list(executor.map(lambda request: patch_member(*request, active=False), requests))
+        responses = executor.map(lambda request: patch_member(*request, active=False), requests)
 
+    assert set(map(get_error, responses)) == {None, FORBIDDEN}
     assert len(list_rows(Member, Member.active)) == 1
 
 

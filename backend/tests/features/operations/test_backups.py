@@ -38,13 +38,9 @@ def backup_path(app, tmp_path):
     """A backup that holds the school "Earlier". The database also holds "Later"."""
     path = tmp_path / "école #1?.sqlite3"
     create_school(name="Earlier")
-    run_backup_command("create", path)
+    run_command("backup", "create", path)
     create_school(name="Later")
     return path
-
-
-def run_backup_command(name, path):
-    return run_command("backup", name, path, catch_exceptions=False)
 
 
 def list_school_names():
@@ -56,11 +52,11 @@ def test_backup_is_readable_only_by_its_owner(backup_path):
 
 
 def test_create_does_not_overwrite_a_file(app, backup_path):
-    assert "already exists" in run_backup_command("create", backup_path).output
+    assert "already exists" in run_command("backup", "create", backup_path).output
 
 
 def test_create_reports_a_missing_directory(app, tmp_path):
-    result = run_backup_command("create", tmp_path / "missing" / "backup.sqlite3")
+    result = run_command("backup", "create", tmp_path / "missing" / "backup.sqlite3")
 
     assert "No such file or directory" in result.output
 
@@ -68,7 +64,7 @@ def test_create_reports_a_missing_directory(app, tmp_path):
 def test_restore_replaces_the_database(app, backup_path):
     close_connections(app)
 
-    run_backup_command("restore", backup_path)
+    run_command("backup", "restore", backup_path)
 
     assert list_school_names() == ["Earlier"]
 
@@ -76,7 +72,7 @@ def test_restore_replaces_the_database(app, backup_path):
 def test_restore_archives_the_replaced_database(app, backup_path, data_directory):
     close_connections(app)
 
-    run_backup_command("restore", backup_path)
+    run_command("backup", "restore", backup_path)
 
     [archived_path] = data_directory.glob("replaced-*/nipo.sqlite3")
     with closing(sqlite3.connect(archived_path)) as archive:
@@ -87,7 +83,7 @@ def test_restore_replaces_a_corrupt_database(app, backup_path, data_directory):
     close_connections(app)
     (data_directory / "nipo.sqlite3").write_bytes(b"corrupt" * 1000)
 
-    run_backup_command("restore", backup_path)
+    run_command("backup", "restore", backup_path)
 
     assert list_school_names() == ["Earlier"]
 
@@ -99,13 +95,13 @@ def test_restore_ignores_the_wal_of_a_deleted_database(app, backup_path, data_di
     (data_directory / "nipo.sqlite3").unlink()
     wal_path.write_bytes(wal_content)
 
-    run_backup_command("restore", backup_path)
+    run_command("backup", "restore", backup_path)
 
     assert list_school_names() == ["Earlier"]
 
 
 def test_restore_refuses_a_database_in_use(app, backup_path):
-    result = run_backup_command("restore", backup_path)
+    result = run_command("backup", "restore", backup_path)
 
     assert "stop the server and the worker" in result.output
     assert list_school_names() == ["Earlier", "Later"]
@@ -116,7 +112,7 @@ def test_restore_refuses_a_truncated_backup(app, backup_path, byte_count):
     close_connections(app)
     backup_path.write_bytes(backup_path.read_bytes()[:byte_count])
 
-    assert run_backup_command("restore", backup_path).exit_code == 1
+    assert run_command("backup", "restore", backup_path).exit_code == 1
     assert list_school_names() == ["Earlier", "Later"]
 
 

@@ -9,7 +9,7 @@ from tests.support.databases import sqlite_only
 from tests.support.dates import LAST_WEEK, NOW
 from tests.support.factories import create_client
 from tests.support.notifications import run_task
-from tests.support.responses import get_error, read_json
+from tests.support.responses import UNAUTHORIZED, get_error, read_json
 from tests.support.rolls import build_roll_payload, submit_roll
 
 
@@ -32,7 +32,7 @@ def test_roll_returns_503_while_the_clock_is_behind(teacher_client, slot, pupil)
 @pytest.mark.usefixtures("clock_behind")
 def test_roll_is_applied_once_the_clock_is_corrected(teacher_client, slot, pupil, clock):
     payload = build_roll_payload(slot, [pupil])
-    teacher_client.put("/rolls", json=payload)
+    assert get_error(teacher_client.put("/rolls", json=payload)) == (503, "clock_behind")
     clock.now = NOW
 
     assert teacher_client.put("/rolls", json=payload).json["outcome"] == "applied"
@@ -67,7 +67,7 @@ def test_clock_that_is_ahead_returns_503_instead_of_ending_the_session(teacher_c
 def test_session_expires_once_a_new_sessions_write_accepts_the_clock(teacher_client, admin):
     create_client(admin.user_id).patch("/me", json={})
 
-    assert get_error(teacher_client.get("/me")) == (401, "unauthorized")
+    assert get_error(teacher_client.get("/me")) == UNAUTHORIZED
 
 
 @pytest.mark.usefixtures("clock_ahead")

@@ -75,7 +75,7 @@ def test_move_returns_403_for_another_schools_class(admin_client, other_school, 
 def test_move_returns_409_for_a_withdrawn_pupil(admin_client, other_class, pupil):
     withdraw_pupil(admin_client, pupil)
 
-    assert move_pupil(admin_client, pupil, other_class).json["code"] == "pupil_withdrawn"
+    assert get_error(move_pupil(admin_client, pupil, other_class)) == (409, "pupil_withdrawn")
 
 
 @pytest.mark.parametrize("start_date", [MONDAY, None])
@@ -104,7 +104,7 @@ def test_correction_returns_422_when_it_overlaps_an_earlier_enrollment(
 
     response = correct_start_date(admin_client, pupil, start_date)
 
-    assert response.json["code"] == "enrollment_date_too_early"
+    assert get_error(response) == (422, "enrollment_date_too_early")
 
 
 def test_correction_returns_422_after_the_withdrawal(admin_client, pupil):
@@ -112,7 +112,7 @@ def test_correction_returns_422_after_the_withdrawal(admin_client, pupil):
 
     response = correct_start_date(admin_client, pupil, TUESDAY)
 
-    assert response.json["code"] == "enrollment_date_after_withdrawal"
+    assert get_error(response) == (422, "enrollment_date_after_withdrawal")
 
 
 def test_withdrawal_records_its_date_and_reason(admin_client, pupil):

@@ -53,7 +53,7 @@ def test_promotion_changes_nothing_unless_each_pupil_is_listed_once(
 ):
     response = promote_class(admin_client, class_group, [(pupil, next_class)] * move_count)
 
-    assert response.json["code"] == "class_pupils_changed"
+    assert get_error(response) == (409, "class_pupils_changed")
     assert admin_client.get(f"/classes/{class_group.id}").json["archived"] is False
 
 

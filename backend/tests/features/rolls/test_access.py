@@ -80,9 +80,10 @@ def test_admin_submission_returns_422_for_a_date_without_the_lesson(
 def test_submission_in_a_closure_returns_its_name(admin_client, school, slot, pupil):
     create_closure(school, LAST_WEEK, TODAY, "Strike")
 
-    error = submit_roll(admin_client, slot, [pupil]).json
+    response = submit_roll(admin_client, slot, [pupil])
 
-    assert (error["code"], error["details"]) == ("roll_date_closed", {"closure_name": "Strike"})
+    assert get_error(response) == (422, "roll_date_closed")
+    assert response.json["details"] == {"closure_name": "Strike"}
 
 
 def test_teacher_submits_an_ended_slot_up_to_its_last_day(

@@ -18,7 +18,7 @@ from tests.support.factories import (
     list_rows,
 )
 from tests.support.pupils import get_roll_counts
-from tests.support.responses import FORBIDDEN, get_error, list_items
+from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error, list_items
 from tests.support.rolls import build_roll_payload, read_statuses, submit_roll
 from tests.support.statements import record_statements
 
@@ -176,7 +176,7 @@ def test_submission_of_skipped_pupils_only_creates_no_roll(teacher_client, slot)
 def test_submission_returns_422_for_invalid_records(teacher_client, slot, pupil, record_count):
     response = submit_roll(teacher_client, slot, [pupil] * record_count)
 
-    assert get_error(response) == (422, "validation_failed")
+    assert get_error(response) == VALIDATION_FAILED
 
 
 def test_statement_count_does_not_grow_with_the_class(teacher_client, school, teacher):

@@ -6,7 +6,7 @@ from nipo.models import Roll
 from tests.support.dates import LAST_WEEK, MONDAY, NEXT_WEEK, TODAY, TOMORROW, TWO_WEEKS_AGO
 from tests.support.excuses import list_absences, post_excuse
 from tests.support.factories import create_member, create_roll, create_slot, list_rows
-from tests.support.responses import list_items, list_values
+from tests.support.responses import get_error, list_items, list_values
 from tests.support.rolls import submit_roll
 from tests.support.timetable import list_missing_dates, patch_slot, post_slot
 
@@ -99,7 +99,7 @@ def test_overlapping_edit_does_not_end_the_slot(admin_client, class_group, teach
 
     response = patch_slot(admin_client, slot, weekday=1)
 
-    assert response.json["code"] == "slot_overlap"
+    assert get_error(response) == (422, "slot_overlap")
     assert admin_client.get(f"/slots/{slot.id}").json["valid_until"] is None
 
 
@@ -112,7 +112,7 @@ def test_update_slot_clears_the_room(admin_client, class_group, teacher):
 def test_update_slot_returns_409_for_an_ended_slot(admin_client, slot):
     admin_client.delete(f"/slots/{slot.id}")
 
-    assert patch_slot(admin_client, slot, room="R4").json["code"] == "slot_ended"
+    assert get_error(patch_slot(admin_client, slot, room="R4")) == (409, "slot_ended")
 
 
 def test_deleted_slot_is_not_listed(admin_client, slot):

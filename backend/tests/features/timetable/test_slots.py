@@ -47,10 +47,8 @@ def test_create_slot_describes_the_class_slot_that_it_overlaps(
 def test_create_slot_refuses_a_teacher_who_is_in_another_class(admin_client, school, slot, teacher):
     response = post_slot(admin_client, create_class(school, "5e B"), teacher, weekday=slot.weekday)
 
-    assert (response.json["code"], response.json["details"]["conflict"]) == (
-        "slot_overlap",
-        "teacher",
-    )
+    assert get_error(response) == (422, "slot_overlap")
+    assert response.json["details"]["conflict"] == "teacher"
 
 
 @pytest.mark.parametrize(
@@ -106,8 +104,9 @@ def test_create_slot_repeats_it_once_on_each_other_weekday(admin_client, class_g
 
 
 def test_create_slot_saves_no_weekday_when_one_overlaps(admin_client, class_group, teacher, slot):
-    post_slot(admin_client, class_group, teacher, repeat_weekdays=[2, slot.weekday])
+    response = post_slot(admin_client, class_group, teacher, repeat_weekdays=[2, slot.weekday])
 
+    assert get_error(response) == (422, "slot_overlap")
     assert list_values(admin_client, "/slots", "id") == [str(slot.id)]
 
 
@@ -132,7 +131,7 @@ def test_create_slot_returns_403_for_a_teacher_of_the_admins_other_school(
 def test_create_slot_refuses_an_archived_class(admin_client, school, teacher):
     response = post_slot(admin_client, create_class(school, archived=True), teacher)
 
-    assert response.json["code"] == "class_archived"
+    assert get_error(response) == (409, "class_archived")
 
 
 def test_teacher_cannot_change_the_timetable(teacher_client, class_group, teacher, slot):

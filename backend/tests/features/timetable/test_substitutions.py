@@ -42,7 +42,10 @@ def test_create_substitution_refuses_a_date_without_the_lesson(
 
 
 def test_create_substitution_refuses_the_slots_own_teacher(admin_client, slot, teacher):
-    assert post_substitution(admin_client, slot, teacher).json["code"] == "substitute_is_teacher"
+    assert get_error(post_substitution(admin_client, slot, teacher)) == (
+        422,
+        "substitute_is_teacher",
+    )
 
 
 def test_teacher_cannot_assign_a_substitute(teacher_client, slot, substitute):
