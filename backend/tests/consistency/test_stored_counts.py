@@ -26,13 +26,23 @@ def assert_stored_gender_counts(row, records):
 
 
 def test_roll_counts_equal_a_recount(school_records):
-    for roll in list_rows(Roll):
+    rolls = list_rows(Roll)
+
+    assert {(roll.slot_id, roll.date) for roll in rolls} == {
+        (record.slot_id, record.date) for record in school_records
+    }
+    for roll in rolls:
         records = filter_records(school_records, slot_id=roll.slot_id, date=roll.date)
         assert_stored_gender_counts(roll, records)
 
 
 def test_class_day_counts_equal_a_recount(school_records):
-    for day in list_rows(ClassDay):
+    days = list_rows(ClassDay)
+
+    assert {(day.class_id, day.date) for day in days} == {
+        (record.class_id, record.date) for record in school_records
+    }
+    for day in days:
         records = filter_records(school_records, class_id=day.class_id, date=day.date)
         assert_stored_gender_counts(day, records)
         assert day.roll_count == len({record.slot_id for record in records})

@@ -1,6 +1,5 @@
 """A client that sends only the required fields, starting from an empty database."""
 
-import re
 from collections import Counter
 from datetime import UTC, datetime
 from io import BytesIO
@@ -8,6 +7,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.accounts import read_mailed_code
 from tests.support.imports import build_csv
 from tests.support.notifications import send_notifications
 from tests.support.responses import read_json
@@ -28,7 +28,7 @@ def sign_in(app, clock, mail_messages):
     def create_signed_in_client(email):
         client = app.test_client()
         client.post("/auth/code", json={"email": email})
-        code = re.search(r"\d{6}", mail_messages[-1].body)[0]
+        code = read_mailed_code(mail_messages)
         token = post_resource(client, "/auth/session", email=email, code=code)["token"]
         client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
         return client

@@ -9,13 +9,14 @@ import json
 import pytest
 
 from nipo.integrations.gateway.notifier import GatewayNotifier
+from tests.support.accounts import put_push_token
 from tests.support.gateway_configs import read_shipped_config
 from tests.support.messages import list_messages, post_callback, send_message
 from tests.support.notifications import get_notification, send_notifications
 
 
 @pytest.fixture
-def use_config(app, gateway, monkeypatch):
+def install_config(app, gateway, monkeypatch):
     def install_notifier(name, shipped_url):
         config = read_shipped_config(name, {shipped_url: gateway.url})
         settings = app.extensions["settings"].model_copy(update={"notifier_token": "secret"})
@@ -26,8 +27,8 @@ def use_config(app, gateway, monkeypatch):
 
 
 @pytest.fixture
-def android_message(use_config, admin_client, pupil, parent):
-    use_config("android-sms-gateway.toml", "http://phone.example:8080")
+def android_message(install_config, admin_client, pupil, parent):
+    install_config("android-sms-gateway.toml", "http://phone.example:8080")
     return send_message(admin_client, pupil)
 
 
@@ -90,13 +91,11 @@ def test_android_reply_from_a_national_number_is_stored(android_message, admin_c
 
 
 @pytest.fixture
-def send_gorush_push(use_config, admin_client, parent_client, pupil):
-    use_config("gorush.toml", "http://127.0.0.1:8088")
+def send_gorush_push(install_config, admin_client, parent_client, pupil):
+    install_config("gorush.toml", "http://127.0.0.1:8088")
 
     def send_push(platform):
-        parent_client.put(
-            "/me/push-token", json={"push_token": "device-token", "platform": platform}
-        )
+        put_push_token(parent_client, platform=platform)
         message = send_message(admin_client, pupil)
         send_notifications()
         return message

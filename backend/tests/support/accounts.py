@@ -1,4 +1,6 @@
-"""Session tokens and push tokens."""
+"""Session tokens, push tokens and mailed codes."""
+
+import re
 
 from tests.support import factories
 
@@ -15,5 +17,9 @@ def build_headers(token):
     return {"Authorization": f"Bearer {token}"}
 
 
-def put_push_token(client, push_token="device-token"):
-    return client.put("/me/push-token", json={"push_token": push_token})
+def put_push_token(client, push_token="device-token", **fields):
+    return client.put("/me/push-token", json={"push_token": push_token} | fields)
+
+
+def read_mailed_code(mail_messages):
+    return re.search(r"\d{6}", mail_messages[-1].body)[0]

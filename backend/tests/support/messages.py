@@ -120,3 +120,12 @@ def post_report(message_id, status):
 
 def post_reply(body, phone=SMS_PHONE, **fields):
     return post_callback("/gateway/inbound", json={"phone": phone, "body": body} | fields)
+
+
+def get_conversation_detail(client, message):
+    return client.get(f"/conversations/{message['conversation_id']}")
+
+
+def put_read_marker(client, message):
+    path = f"/conversations/{message['conversation_id']}/read-marker"
+    return client.put(path, json={"message_id": message["id"]})

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from nipo.models import Enrollment, Roll
+from nipo.models import Enrollment, Pupil, Roll
 from tests.support.dates import TODAY
 from tests.support.factories import list_rows
 from tests.support.responses import list_values
@@ -64,3 +64,13 @@ def promote_class(client, class_group, moves=(), withdrawals=()):
         "withdrawals": [{"pupil_id": pupil.id, "reason": reason} for pupil, reason in withdrawals],
     }
     return client.post(f"/classes/{class_group.id}/promotion", json=payload)
+
+
+def reload_pupil(pupil):
+    [row] = list_rows(Pupil, Pupil.id == pupil.id)
+    return row
+
+
+def post_class(client, school, **overrides):
+    payload = {"school_id": school.id, "name": "6e B", "level": "6e", "year": 2026}
+    return client.post("/classes", json=payload | overrides)

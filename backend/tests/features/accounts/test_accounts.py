@@ -7,6 +7,7 @@ from nipo.models import User
 from tests.support.accounts import build_headers, create_token, put_push_token
 from tests.support.factories import create_client, create_member, create_user, list_rows
 from tests.support.responses import UNAUTHORIZED, VALIDATION_FAILED, get_error, list_items
+from tests.support.table_search import find_tables_containing
 
 
 def has_push_token(client):
@@ -62,12 +63,12 @@ def test_sign_out_ends_only_its_own_session(teacher_client, teacher):
     assert other_client.get("/me").status_code == 200
 
 
-def test_sign_out_clears_the_push_token(parent_client, parent):
+def test_sign_out_clears_the_push_token(parent_client):
     put_push_token(parent_client, "device-token")
 
     parent_client.delete("/auth/session")
 
-    assert not has_push_token(create_client(parent.user_id))
+    assert find_tables_containing("device-token") == set()
 
 
 @pytest.mark.parametrize(("idle_days", "expected_error"), [(179, None), (180, UNAUTHORIZED)])

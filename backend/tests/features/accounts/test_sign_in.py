@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 import pytest
 
 from nipo.models import SignInCode
-from tests.support.accounts import build_headers
+from tests.support.accounts import build_headers, read_mailed_code
 from tests.support.factories import list_rows
 from tests.support.responses import CODE_INVALID, RATE_LIMITED, get_error, list_invalid_fields
 
@@ -25,7 +25,7 @@ def post_code_request(app):
 def request_code(post_code_request, mail_messages):
     def fetch_mailed_code(email=EMAIL):
         post_code_request(email)
-        return re.search(r"\d{6}", mail_messages[-1].body)[0]
+        return read_mailed_code(mail_messages)
 
     return fetch_mailed_code
 

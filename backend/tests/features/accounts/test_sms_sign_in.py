@@ -163,21 +163,30 @@ def test_invite_sends_ten_codes_a_day(anonymous_client, notifier, school):
     assert (get_error(response), len(notifier.sms_messages)) == (RATE_LIMITED, 10)
 
 
-def test_servers_limit_counts_only_sent_codes_and_restarts_each_day(
-    app, anonymous_client, notifier, member, clock, monkeypatch
-):
+@pytest.fixture
+def daily_limit_of_one(app, monkeypatch):
     monkeypatch.setattr(app.extensions["settings"], "daily_sms_code_limit", 1)
 
+
+@pytest.mark.usefixtures("daily_limit_of_one", "member")
+def test_servers_limit_counts_only_sent_codes(anonymous_client, notifier):
     for phone in (OTHER_PHONE, PHONE, PHONE):
         request_sms_code(anonymous_client, phone)
-    first_day_count = len(notifier.sms_messages)
+
+    assert [sms.phone for sms in notifier.sms_messages] == [PHONE]
+
+
+@pytest.mark.usefixtures("daily_limit_of_one", "member")
+def test_servers_limit_restarts_each_day(anonymous_client, notifier, clock):
+    request_sms_code(anonymous_client)
     clock.now += timedelta(days=1)
+
     request_sms_code(anonymous_client)
 
-    assert (first_day_count, len(notifier.sms_messages)) == (1, 2)
+    assert len(notifier.sms_messages) == 2
 
 
-def test_one_school_leaves_codes_for_another(
+def test_one_school_cannot_exhaust_the_servers_limit(
     app, anonymous_client, notifier, member, other_school, monkeypatch
 ):
     monkeypatch.setattr(app.extensions["settings"], "daily_sms_code_limit", 4)
@@ -189,10 +198,8 @@ def test_one_school_leaves_codes_for_another(
     assert [sms.phone for sms in notifier.sms_messages] == [PHONE, PHONE, OTHER_PHONE]
 
 
-def test_reaching_the_servers_limit_changes_no_later_response(
-    app, anonymous_client, member, monkeypatch
-):
-    monkeypatch.setattr(app.extensions["settings"], "daily_sms_code_limit", 1)
+@pytest.mark.usefixtures("daily_limit_of_one", "member")
+def test_reaching_the_servers_limit_changes_no_later_response(anonymous_client):
 
     request_sms_code(anonymous_client)
 

@@ -1,13 +1,9 @@
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 
-from nipo.models import Pupil
 from tests.support.dates import LAST_WEEK, TODAY
-from tests.support.factories import create_roll, create_term, list_rows
-
-
-def reload_pupil(pupil):
-    return list_rows(Pupil, Pupil.id == pupil.id)[0]
+from tests.support.factories import create_roll, create_term
+from tests.support.pupils import reload_pupil
 
 
 def test_rate_counts_a_late_arrival_as_attended_and_an_excused_absence_as_missed(slot, pupil):

@@ -3,16 +3,15 @@ from datetime import timedelta
 import pytest
 
 from nipo.features.aggregates.recent_days.queries import fetch_recent_days
-from nipo.models import Pupil
 from tests.support.application import open_system_session
 from tests.support.dates import TODAY, YESTERDAY
 from tests.support.excuses import post_excuse
-from tests.support.factories import list_rows
+from tests.support.pupils import reload_pupil
 
 
 def read_day_counts(pupil):
     """Return the missed days, the absent days in a row and the attended days in a row."""
-    [row] = list_rows(Pupil, Pupil.id == pupil.id)
+    row = reload_pupil(pupil)
     return (
         row.missed_day_count,
         row.consecutive_absent_day_count,

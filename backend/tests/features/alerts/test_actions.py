@@ -100,7 +100,7 @@ def test_note_completes_a_follow_up_only_once_it_is_due(
     assert patch_alert(admin_client, alert.id, action="call").json["next_follow_up"] == expected
 
 
-def test_resolving_clears_the_planned_follow_up(admin_client, alert):
+def test_resolved_alert_has_no_next_follow_up(admin_client, alert):
     response = patch_alert(
         admin_client, alert.id, next_follow_up_date=str(TOMORROW), state="resolved"
     )

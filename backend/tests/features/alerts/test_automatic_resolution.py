@@ -5,7 +5,7 @@ from sqlalchemy import delete
 
 from nipo.models import Notification
 from tests.support.alerts import RollSubmitter, list_alerts, patch_alert
-from tests.support.dates import NOW, YESTERDAY, subtract_days
+from tests.support.dates import NOW, TWO_WEEKS_AGO, YESTERDAY, subtract_days
 from tests.support.excuses import post_excuse
 from tests.support.factories import (
     create_class,
@@ -89,6 +89,17 @@ def test_alert_recovers_after_five_attended_days_once_its_condition_has_ended(
     roll_submitter.submit_days([pupil], ["P"] * attended_day_count, clock.now.date())
 
     assert list_resolutions(admin_client) == [expected]
+
+
+def test_alert_from_old_paper_rolls_recovers_with_the_later_ones(
+    admin_client, roll_submitter, pupil
+):
+    roll_submitter.submit_days([pupil], ["AA"] + ["PP"] * 4, date(2027, 1, 15))
+
+    roll_submitter.submit_days([pupil], ["PP"] * 2, TWO_WEEKS_AGO)
+
+    assert list_resolutions(admin_client) == ["recovered"]
+    assert admin_client.get(f"/pupils/{pupil.id}").json["risk"] == "none"
 
 
 def test_holiday_resolves_no_alert(admin_client, roll_submitter, pupil, clock):

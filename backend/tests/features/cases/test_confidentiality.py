@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.alerts import RollSubmitter
+from tests.support.accounts import put_push_token
 from tests.support.cases import list_notes, plan_step, post_case, post_note
 from tests.support.dates import TOMORROW
 from tests.support.factories import create_client, create_member, create_parent_link
@@ -56,13 +56,13 @@ def test_teacher_reads_no_note_through_their_parent_link(teacher_client, teacher
 
 @pytest.mark.usefixtures("parent")
 def test_no_push_or_sms_quotes_a_note(
-    admin_client, supervisor_client, notifier, class_group, teacher, pupil
+    admin_client, supervisor_client, notifier, roll_submitter, pupil
 ):
     for index, client in enumerate((admin_client, supervisor_client)):
-        client.put("/me/push-token", json={"push_token": f"token-{index}"})
+        put_push_token(client, f"token-{index}")
     post_note(admin_client, pupil, text="Plans to marry", cause="pregnancy_or_marriage")
 
-    RollSubmitter(admin_client, class_group, teacher).submit_days([pupil], ["A"] * 5)
+    roll_submitter.submit_days([pupil], ["A"] * 5)
     send_notifications()
 
     for messages in (notifier.push_messages, notifier.sms_messages):

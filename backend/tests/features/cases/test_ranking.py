@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.alerts import RollSubmitter
 from tests.support.cases import (
     PRIORITY_PATH,
     list_ranked_names,
@@ -14,11 +13,6 @@ from tests.support.excuses import post_excuse
 from tests.support.factories import create_case, create_class, create_pupil
 from tests.support.pupils import withdraw_pupil
 from tests.support.responses import list_items
-
-
-@pytest.fixture
-def roll_submitter(admin_client, class_group, teacher):
-    return RollSubmitter(admin_client, class_group, teacher)
 
 
 def create_absent_pupil(class_group, name, day_count):
@@ -61,12 +55,13 @@ def test_ranking_reveals_no_case_to_other_staff(role_client, class_group):
     ("group", "expected"),
     [
         ("cases", ["Case", "Leave", "Step"]),
-        ("watch", ["Absent"]),
+        ("watch", ["Four days", "Three days"]),
         ("away", ["Leave", "Dropout", "Earlier"]),
     ],
 )
 def test_group_selects_its_pupils_across_pages(admin_client, class_group, group, expected):
-    create_absent_pupil(class_group, "Absent", 3)
+    create_absent_pupil(class_group, "Three days", 3)
+    create_absent_pupil(class_group, "Four days", 4)
     create_case(create_absent_pupil(class_group, "Case", 5))
     plan_step(admin_client, create_pupil(class_group, "Step"), TOMORROW)
     post_leave(admin_client, create_pupil(class_group, "Leave"))
@@ -74,11 +69,10 @@ def test_group_selects_its_pupils_across_pages(admin_client, class_group, group,
     withdraw_pupil(admin_client, create_pupil(class_group, "Dropout"))
     withdraw_pupil(admin_client, create_pupil(class_group, "Transfer"), reason="transfer")
 
-    first_page = admin_client.get(f"{PRIORITY_PATH}?group={group}&limit=1").json
+    cursor = admin_client.get(f"{PRIORITY_PATH}?group={group}&limit=1").json["next_cursor"]
 
     assert list_ranked_names(admin_client, group=group) == expected
-    if cursor := first_page["next_cursor"]:
-        assert list_ranked_names(admin_client, group=group, cursor=cursor) == expected[1:]
+    assert list_ranked_names(admin_client, group=group, cursor=cursor) == expected[1:]
 
 
 @pytest.mark.parametrize("filters", [{}, {"group": "cases"}])

@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 
 from nipo.models import Notification
-from tests.support.alerts import RollSubmitter
 from tests.support.cases import get_timeline, post_leave, post_note
 from tests.support.dates import MONDAY, NOW, TODAY, TOMORROW, TUESDAY, YESTERDAY
 from tests.support.factories import create_alert, insert_row
@@ -49,9 +48,8 @@ def test_note_on_both_alerts_appears_once(admin_client, school, pupil):
 
 
 def test_timeline_compares_attendance_around_the_last_action(
-    admin_client, clock, class_group, teacher, pupil
+    admin_client, clock, roll_submitter, pupil
 ):
-    roll_submitter = RollSubmitter(admin_client, class_group, teacher)
     clock.now = NOW - timedelta(days=2)
     post_note(admin_client, pupil, action="home_visit")
     clock.now = NOW

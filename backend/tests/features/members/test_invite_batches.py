@@ -6,7 +6,7 @@ from nipo.features.notifications.sms.rules import count_sms_segments
 from nipo.models import Invite, Member
 from tests.support import factories
 from tests.support.members import INVITE_INVALID, patch_member, redeem_invite
-from tests.support.messages import create_sms_parent
+from tests.support.messages import create_sms_parent, get_sms_usage
 from tests.support.notifications import send_notifications
 from tests.support.pupils import patch_pupil
 from tests.support.responses import get_error
@@ -83,7 +83,7 @@ def test_sms_that_grows_before_its_send_is_counted_in_full(
     send_notifications()
 
     [sms] = notifier.sms_messages
-    usage = admin_client.get("/sms-usage", query_string={"school_id": school.id}).json
+    usage = get_sms_usage(admin_client, school)
     assert usage["segment_count"] == count_sms_segments(sms.body) == 3
 
 

@@ -6,7 +6,6 @@ import pytest
 
 from nipo.models import Member, ParentLink
 from tests.support.accounts import put_push_token
-from tests.support.alerts import RollSubmitter
 from tests.support.factories import create_client, create_pupil, create_user, list_rows
 from tests.support.members import (
     erase_member,
@@ -51,11 +50,11 @@ def link_sms_parents(admin_client, school):
 
 
 @pytest.fixture
-def send_alert(admin_client, class_group, teacher, notifier):
+def send_alert(roll_submitter, notifier):
     """A function that opens an alert for a pupil, and returns the numbers that get an SMS."""
 
     def list_sms_phones(pupil):
-        RollSubmitter(admin_client, class_group, teacher).submit_day([pupil], "AAA")
+        roll_submitter.submit_day([pupil], "AAA")
         send_notifications()
         return [message.phone for message in notifier.sms_messages]
 

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.support.accounts import put_push_token
-from tests.support.alerts import RollSubmitter
 from tests.support.commands import run_command
 from tests.support.factories import create_class, create_member, create_parent_link, create_pupil
 from tests.support.members import patch_member
@@ -115,7 +114,7 @@ def test_opt_out_before_the_send_releases_the_segments(admin_client, school, sms
 
 
 @pytest.fixture
-def use_segments(admin_client, school):
+def consume_segments(admin_client, school):
     """A function that uses some of the school's 10 monthly segments."""
     run_command("schools", "set-sms-limit", school.id, 10)
 
@@ -127,26 +126,26 @@ def use_segments(admin_client, school):
     return announce_to_new_class
 
 
-def test_announcement_above_80_percent_is_refused_whole(use_segments, admin_client):
-    response = use_segments(9)
+def test_announcement_above_80_percent_is_refused_whole(consume_segments, admin_client):
+    response = consume_segments(9)
 
     assert get_error(response) == (409, "sms_limit_reached")
     assert response.json["details"] == {"segment_count": 9, "remaining_count": 8}
     assert list_items(admin_client, "/announcements") == []
 
 
-def test_message_above_80_percent_is_refused(use_segments, admin_client, pupil, sms_parent):
-    use_segments(8)
+def test_message_above_80_percent_is_refused(consume_segments, admin_client, pupil, sms_parent):
+    consume_segments(8)
 
     assert get_error(post_message(admin_client, pupil)) == (409, "sms_limit_reached")
     assert list_items(admin_client, "/conversations") == []
 
 
 def test_alert_is_sent_above_80_percent(
-    use_segments, admin_client, class_group, teacher, pupil, sms_parent, notifier
+    consume_segments, roll_submitter, pupil, sms_parent, notifier
 ):
-    use_segments(8)
-    RollSubmitter(admin_client, class_group, teacher).submit_day([pupil], "AAA")
+    consume_segments(8)
+    roll_submitter.submit_day([pupil], "AAA")
 
     send_notifications()
 
@@ -155,10 +154,10 @@ def test_alert_is_sent_above_80_percent(
 
 @pytest.mark.parametrize(("segment_count", "expected_kinds"), [(6, []), (7, ["sms_limit_warning"])])
 def test_admins_are_warned_at_70_percent(
-    use_segments, admin_client, school, notifier, segment_count, expected_kinds
+    consume_segments, admin_client, school, notifier, segment_count, expected_kinds
 ):
     put_push_token(admin_client)
-    use_segments(segment_count)
+    consume_segments(segment_count)
 
     send_notifications()
 

@@ -7,6 +7,7 @@ from tests.support.cases import get_timeline
 from tests.support.factories import create_client
 from tests.support.messages import (
     excuse_from_reply,
+    get_conversation_detail,
     list_messages,
     list_unread_counts,
     post_reply,
@@ -39,9 +40,9 @@ def test_new_supervisor_lists_no_earlier_message(new_supervisor_client, pupil):
 def test_conversation_without_a_readable_message_returns_403(
     new_supervisor_client, confidential_message
 ):
-    path = f"/conversations/{confidential_message['conversation_id']}"
+    response = get_conversation_detail(new_supervisor_client, confidential_message)
 
-    assert get_error(new_supervisor_client.get(path)) == FORBIDDEN
+    assert get_error(response) == FORBIDDEN
 
 
 def test_new_supervisor_continues_the_conversation_without_its_history(
@@ -63,7 +64,7 @@ def test_earlier_sms_exchange_is_hidden(admin_client, school, class_group, pupil
     assert [len(list_messages(reader, message)) for reader in (client, admin_client)] == [0, 2]
 
 
-def test_message_queued_before_the_assignment_is_not_previewed(
+def test_confidential_message_is_not_previewed_to_a_supervisor(
     supervisor_client, parent_client, pupil
 ):
     send_message(supervisor_client, pupil, "Bonjour")
@@ -91,6 +92,7 @@ def test_excuse_from_a_confidential_reply_is_hidden(
 ):
     read_json(excuse_from_reply(admin_client, pupil, confidential_message))
 
+    assert list_values(admin_client, "/excuses", "note") == [confidential_message["body"]]
     assert not any(list_values(new_supervisor_client, "/excuses", "note"))
 
 
@@ -101,6 +103,7 @@ def test_excuse_from_a_reply_to_a_teacher_is_hidden(
 
     read_json(excuse_from_reply(admin_client, pupil, reply))
 
+    assert list_values(admin_client, "/excuses", "note") == [reply["body"]]
     assert not any(list_values(supervisor_client, "/excuses", "note"))
 
 

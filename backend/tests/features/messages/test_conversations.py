@@ -5,7 +5,6 @@ from sqlalchemy import delete, update
 
 from nipo.models import ParentLink, Pupil
 from tests.support.accounts import put_push_token
-from tests.support.alerts import RollSubmitter
 from tests.support.factories import (
     create_class,
     create_member,
@@ -14,9 +13,11 @@ from tests.support.factories import (
 )
 from tests.support.messages import (
     SMS_PHONE,
+    get_conversation_detail,
     list_messages,
     list_unread_counts,
     post_message,
+    put_read_marker,
     send_message,
 )
 from tests.support.notifications import send_notifications
@@ -31,17 +32,8 @@ from tests.support.schools import patch_school
 from tests.support.supervisors import create_supervisor
 
 
-def get_detail(client, message):
-    return client.get(f"/conversations/{message['conversation_id']}")
-
-
-def count_unread(client):
+def count_unread_messages(client):
     return sum(list_unread_counts(client, "message_count"))
-
-
-def mark_read(client, message):
-    path = f"/conversations/{message['conversation_id']}/read-marker"
-    assert client.put(path, json={"message_id": message["id"]}).status_code == 204
 
 
 def test_teacher_and_parent_exchange_messages(slot, pupil, teacher, teacher_client, parent_client):
@@ -143,7 +135,7 @@ def test_parent_cannot_read_the_other_parents_conversation(
 ):
     message = send_message(admin_client, pupil, parent_member_id=sms_parent.id)
 
-    assert get_error(get_detail(parent_client, message)) == FORBIDDEN
+    assert get_error(get_conversation_detail(parent_client, message)) == FORBIDDEN
 
 
 def test_supervisor_reads_only_the_office_conversation(
@@ -164,7 +156,10 @@ def test_admin_reads_a_teachers_conversation_but_cannot_write(
 
     response = post_message(admin_client, pupil, conversation_id=message["conversation_id"])
 
-    assert (get_detail(admin_client, message).json["can_write"], get_error(response)) == (
+    assert (
+        get_conversation_detail(admin_client, message).json["can_write"],
+        get_error(response),
+    ) == (
         False,
         FORBIDDEN,
     )
@@ -174,7 +169,7 @@ def test_teacher_does_not_get_the_phone(slot, pupil, sms_parent, teacher_client,
     message = send_message(teacher_client, pupil)
 
     phones = [
-        get_detail(client, message).json["parent_phone"]
+        get_conversation_detail(client, message).json["parent_phone"]
         for client in (teacher_client, admin_client)
     ]
 
@@ -186,23 +181,23 @@ def test_unlinked_parent_loses_the_conversation(pupil, parent_client):
 
     execute_statement(delete(ParentLink))
 
-    assert get_error(get_detail(parent_client, message)) == FORBIDDEN
+    assert get_error(get_conversation_detail(parent_client, message)) == FORBIDDEN
 
 
 def test_read_marker_leaves_later_messages_unread(pupil, parent_client, admin_client):
     first_message, _, _ = (send_message(parent_client, pupil) for _ in range(3))
 
-    mark_read(admin_client, first_message)
+    put_read_marker(admin_client, first_message)
 
-    assert (count_unread(admin_client), count_unread(parent_client)) == (2, 0)
+    assert (count_unread_messages(admin_client), count_unread_messages(parent_client)) == (2, 0)
     assert list_values(admin_client, "/conversations", "unread_count", unread_only=True) == [2]
 
 
 def test_read_marker_does_not_move_back(pupil, parent_client, admin_client):
     first_message, second_message = (send_message(admin_client, pupil) for _ in range(2))
-    mark_read(parent_client, second_message)
+    put_read_marker(parent_client, second_message)
 
-    mark_read(parent_client, first_message)
+    put_read_marker(parent_client, first_message)
 
     assert [item["is_read_by_parent"] for item in list_messages(admin_client, first_message)] == [
         True,
@@ -215,13 +210,11 @@ def test_message_to_a_teacher_is_not_unread_for_admins(
 ):
     send_message(parent_client, pupil, teacher_member_id=teacher.id)
 
-    assert (count_unread(teacher_client), count_unread(admin_client)) == (1, 0)
+    assert (count_unread_messages(teacher_client), count_unread_messages(admin_client)) == (1, 0)
 
 
-def test_alert_appears_in_the_office_conversation(
-    admin_client, class_group, teacher, pupil, sms_parent
-):
-    RollSubmitter(admin_client, class_group, teacher).submit_day([pupil], "AAA")
+def test_alert_appears_in_the_office_conversation(admin_client, roll_submitter, pupil, sms_parent):
+    roll_submitter.submit_day([pupil], "AAA")
 
     send_notifications()
 
@@ -277,4 +270,4 @@ def test_staff_lose_the_conversation_when_the_pupil_changes_class(
 
     execute_statement(update(Pupil).values(class_id=create_class(school, "5e B").id))
 
-    assert get_error(get_detail(client, message)) == FORBIDDEN
+    assert get_error(get_conversation_detail(client, message)) == FORBIDDEN

@@ -4,9 +4,8 @@ import pytest
 
 from tests.support.factories import create_class
 from tests.support.members import patch_member
-from tests.support.messages import list_unread_counts, send_message
+from tests.support.messages import list_unread_counts, put_read_marker, send_message
 from tests.support.pupils import move_pupil
-from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -27,8 +26,7 @@ def test_message_is_unread_for_admins_after_a_revocation(admin_client, teacher, 
 
 
 def test_message_that_the_teacher_read_stays_read(admin_client, teacher_client, teacher, message):
-    path = f"/conversations/{message['conversation_id']}/read-marker"
-    assert get_error(teacher_client.put(path, json={"message_id": message["id"]})) is None
+    put_read_marker(teacher_client, message)
 
     patch_member(admin_client, teacher, active=False)
 

@@ -61,9 +61,9 @@ def test_reply_skips_an_sms_that_was_not_delivered(
 def test_reply_from_a_shared_number_is_about_the_pupil_of_the_last_sms(
     school, class_group, sms_parent, admin_client
 ):
-    neighbour = create_pupil(class_group, last_name="Zongo")
-    create_sms_parent(school, neighbour)
-    message = send_message(admin_client, neighbour)
+    other_pupil = create_pupil(class_group, last_name="Zongo")
+    create_sms_parent(school, other_pupil)
+    message = send_message(admin_client, other_pupil)
     send_notifications()
 
     post_reply("Elle est malade")

@@ -7,12 +7,12 @@ import pytest
 from tests.support.cases import PRIORITY_PATH, get_timeline, post_case
 from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
 from tests.support.factories import create_pupil, create_roll
-from tests.support.messages import excuse_from_reply, send_message
+from tests.support.messages import excuse_from_reply, get_conversation_detail, send_message
 from tests.support.responses import FORBIDDEN, get_error, list_values, read_json
 
 
 def get_excusable_dates(client, message):
-    return client.get(f"/conversations/{message['conversation_id']}").json["excusable_dates"]
+    return get_conversation_detail(client, message).json["excusable_dates"]
 
 
 def test_excusable_dates_are_the_latest_run_of_absences(admin_client, parent_client, slot, pupil):

@@ -55,7 +55,7 @@ def test_abandoned_push_is_replaced_by_an_sms(
     assert (notifier.send_push.call_count, len(notifier.sms_messages)) == (expected_count, 1)
 
 
-def test_gateway_without_push_sends_an_sms_at_once(alert, parent_client, notifier):
+def test_gateway_without_push_sends_an_sms_on_the_first_attempt(alert, parent_client, notifier):
     put_push_token(parent_client)
     notifier.channels = {"sms"}
 
@@ -71,7 +71,7 @@ def test_gateway_without_push_sends_an_sms_at_once(alert, parent_client, notifie
 def test_push_has_the_tokens_platform(
     alert, parent_client, notifier, push_token, platform, expected
 ):
-    parent_client.put("/me/push-token", json={"push_token": push_token, "platform": platform})
+    put_push_token(parent_client, push_token, platform=platform)
 
     send_notifications()
 

@@ -3,22 +3,20 @@ from datetime import timedelta
 import pytest
 
 from nipo.features.notifications.sms.rules import calculate_default_sms_limit
-from tests.support.alerts import RollSubmitter
 from tests.support.commands import run_command
 from tests.support.factories import create_member, create_parent_link, create_pupil
 from tests.support.notifications import get_notification, send_notifications
 
 
 @pytest.fixture
-def send_sms(admin_client, school, class_group, teacher):
+def send_sms(school, class_group, roll_submitter):
     """A function that alerts a new pupil's parent, and returns the notification."""
-    submitter = RollSubmitter(admin_client, class_group, teacher)
 
     def alert_new_pupil(first_name="Awa"):
         pupil = create_pupil(class_group, first_name)
         parent = create_member(school, "parent", user_id=None, phone="+221775550001")
         create_parent_link(parent, pupil)
-        submitter.submit_day([pupil], "AAA")
+        roll_submitter.submit_day([pupil], "AAA")
         send_notifications()
         return get_notification(parent)
 

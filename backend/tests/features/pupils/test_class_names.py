@@ -2,12 +2,8 @@ import pytest
 
 from nipo.features.pupils.classes.rules import build_class_sort_key
 from tests.support.factories import create_class
+from tests.support.pupils import post_class
 from tests.support.responses import get_error, list_values
-
-
-def post_class(client, school, **overrides):
-    body = {"school_id": school.id, "name": "6e B", "level": "6e", "year": 2026}
-    return client.post("/classes", json=body | overrides)
 
 
 @pytest.mark.parametrize(

@@ -11,12 +11,8 @@ from tests.support.factories import (
     create_roll,
     list_rows,
 )
-from tests.support.pupils import move_pupil
+from tests.support.pupils import move_pupil, post_class
 from tests.support.responses import FORBIDDEN, VALIDATION_FAILED, get_error, list_items
-
-
-def build_class_payload(school, **overrides):
-    return {"school_id": str(school.id), "name": "6e A", "level": "6e", "year": 2026} | overrides
 
 
 def list_names(response):
@@ -28,20 +24,20 @@ def get_statistics(summary):
 
 
 def test_create_class_trims_the_name(admin_client, school):
-    response = admin_client.post("/classes", json=build_class_payload(school, name="  6e A "))
+    response = post_class(admin_client, school, name="  6e A ")
 
     assert (response.status_code, response.json["name"]) == (201, "6e A")
 
 
 def test_create_class_returns_422_for_a_blank_name(admin_client, school):
-    response = admin_client.post("/classes", json=build_class_payload(school, name="  "))
+    response = post_class(admin_client, school, name="  ")
 
     assert get_error(response) == VALIDATION_FAILED
     assert response.json["fields"] == {"name": "string_too_short"}
 
 
 def test_create_class_returns_403_for_a_teacher(teacher_client, school):
-    response = teacher_client.post("/classes", json=build_class_payload(school))
+    response = post_class(teacher_client, school)
 
     assert get_error(response) == FORBIDDEN
 
@@ -71,7 +67,7 @@ def test_list_classes_continues_from_the_cursor(admin_client, school):
 
 def test_list_classes_orders_numbers_by_value(admin_client, school):
     for name in ("Form 10", "Form 2"):
-        admin_client.post("/classes", json=build_class_payload(school, name=name))
+        post_class(admin_client, school, name=name)
 
     assert list_names(admin_client.get("/classes")) == ["Form 2", "Form 10"]
 

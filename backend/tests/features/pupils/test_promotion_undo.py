@@ -29,12 +29,15 @@ def promotion_path(admin_client, class_group, next_class, pupil, slot):
 def test_undo_restores_the_pupils_slots_and_alerts(
     admin_client, clock, class_group, next_class, pupil, slot, day_count
 ):
-    leaver, newcomer = create_pupil(class_group), create_pupil(class_group, start_date=TODAY)
-    create_alert(leaver)
-    create_case(leaver)
+    withdrawn_pupil, new_pupil = (
+        create_pupil(class_group),
+        create_pupil(class_group, start_date=TODAY),
+    )
+    create_alert(withdrawn_pupil)
+    create_case(withdrawn_pupil)
     expected = [list_items(admin_client, path) for path in RESTORED_PATHS]
-    moves = [(pupil, next_class), (newcomer, next_class)]
-    promote_class(admin_client, class_group, moves, [(leaver, "graduation")])
+    moves = [(pupil, next_class), (new_pupil, next_class)]
+    promote_class(admin_client, class_group, moves, [(withdrawn_pupil, "graduation")])
     clock.now += timedelta(days=day_count)
 
     response = admin_client.delete(f"/classes/{class_group.id}/promotion")

@@ -79,4 +79,4 @@ def test_missing_count_equals_the_number_of_listed_rolls(admin_client, school, t
     [summary] = list_items(admin_client, "/analysis/schools")
 
     missing_rolls = list_items(admin_client, "/analysis/missing-rolls?limit=200")
-    assert summary["expected_roll_count"] - summary["taken_roll_count"] == len(missing_rolls)
+    assert summary["expected_roll_count"] - summary["taken_roll_count"] == len(missing_rolls) > 0

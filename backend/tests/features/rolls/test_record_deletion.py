@@ -3,15 +3,14 @@ from sqlalchemy.orm import joinedload
 
 from nipo.features.rolls.deletions.services import delete_records
 from nipo.models import Alert, AttendanceDay, AttendanceRecord, ClassDay, Member, Roll
-from tests.support.alerts import RollSubmitter
 from tests.support.application import open_system_session
 from tests.support.factories import create_pupils, list_rows
 
 
 @pytest.fixture
-def absent_pupils(admin_client, class_group, teacher):
+def absent_pupils(class_group, roll_submitter):
     pupils = create_pupils(class_group, 2)
-    RollSubmitter(admin_client, class_group, teacher).submit_day(pupils, "AAA")
+    roll_submitter.submit_day(pupils, "AAA")
     return pupils
 
 

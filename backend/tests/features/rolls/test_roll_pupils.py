@@ -4,7 +4,6 @@ import pytest
 from sqlalchemy import update
 
 from nipo.models import Enrollment
-from tests.support.alerts import RollSubmitter
 from tests.support.dates import TODAY, subtract_days
 from tests.support.factories import create_pupil, create_roll, execute_statement
 from tests.support.responses import list_items
@@ -43,11 +42,10 @@ def test_submission_corrects_the_record_of_a_former_pupil(admin_client, slot, fo
 
 @pytest.mark.parametrize(("day_count", "expected_count"), [(4, 0), (5, 1)])
 def test_roster_lists_a_pupil_as_away_after_five_days(
-    admin_client, class_group, teacher, pupil, day_count, expected_count
+    admin_client, class_group, roll_submitter, pupil, day_count, expected_count
 ):
-    submitter = RollSubmitter(admin_client, class_group, teacher)
     for age_days in range(5, 5 + day_count):
-        submitter.submit_day([pupil], "A", subtract_days(age_days))
+        roll_submitter.submit_day([pupil], "A", subtract_days(age_days))
 
     roster = admin_client.get(f"/classes/{class_group.id}/roster").json
 

@@ -19,8 +19,6 @@ from tests.support.rolls import (
 )
 from tests.support.schools import patch_school
 
-LATE_DATE = TWO_WEEKS_AGO
-
 
 def approve_submissions(client, school, submission_ids):
     payload = {"school_id": str(school.id), "submission_ids": submission_ids, "outcome": "applied"}
@@ -30,7 +28,7 @@ def approve_submissions(client, school, submission_ids):
 @pytest.fixture
 def late_submission(admin_client, teacher_client, slot, pupil):
     """A submission that awaits approval and marks pupil absent."""
-    submit_roll(teacher_client, slot, [pupil], LATE_DATE, absent=[pupil])
+    submit_roll(teacher_client, slot, [pupil], TWO_WEEKS_AGO, absent=[pupil])
     [submission] = list_submissions(admin_client, outcome="pending_approval")
     return submission
 
@@ -55,7 +53,7 @@ def test_pending_submission_creates_no_roll(late_submission):
 
 
 def test_retry_of_a_pending_submission_reports_that_it_is_pending(teacher_client, slot, pupil):
-    payload = build_roll_payload(slot, [pupil], LATE_DATE)
+    payload = build_roll_payload(slot, [pupil], TWO_WEEKS_AGO)
     teacher_client.put("/rolls", json=payload)
 
     result = teacher_client.put("/rolls", json=payload).json
@@ -108,7 +106,7 @@ def test_teacher_does_not_conflict_with_a_submission_that_changed_nothing(
 def test_admin_submission_never_awaits_approval(admin_client, teacher_client, slot, pupil):
     submit_roll(teacher_client, slot, [pupil], absent=[pupil])
 
-    result = submit_roll(admin_client, slot, [pupil], base_revision=0).json
+    result = submit_roll(admin_client, slot, [pupil], late=[pupil], base_revision=0).json
 
     assert result["outcome"] == "applied"
 
@@ -129,8 +127,8 @@ def test_pending_changes_are_relative_to_the_current_roll(
     admin_client, teacher_client, slot, class_group
 ):
     pupils = create_pupils(class_group, 3)
-    submit_roll(teacher_client, slot, pupils, LATE_DATE, absent=pupils[:1])
-    submit_roll(admin_client, slot, pupils, LATE_DATE, absent=pupils[:2])
+    submit_roll(teacher_client, slot, pupils, TWO_WEEKS_AGO, absent=pupils[:1])
+    submit_roll(admin_client, slot, pupils, TWO_WEEKS_AGO, absent=pupils[:2])
 
     [submission] = list_submissions(admin_client, outcome="pending_approval")
 
@@ -141,7 +139,7 @@ def test_admin_approval_applies_the_submission(admin_client, late_submission, sl
     response = decide_submission(admin_client, late_submission, "applied")
 
     assert (response.json["outcome"], response.json["decided_by_name"]) == ("applied", "Abdou Sarr")
-    assert read_statuses(admin_client, slot, [pupil], LATE_DATE) == ["absent"]
+    assert read_statuses(admin_client, slot, [pupil], TWO_WEEKS_AGO) == ["absent"]
 
 
 def test_admin_approves_a_submission_whose_author_is_erased(admin_client, late_submission):
@@ -200,13 +198,13 @@ def test_teacher_lists_no_submission_of_another_member(admin_client, teacher_cli
 def test_batch_approval_applies_only_the_authors_latest_submission(
     admin_client, teacher_client, school, slot, pupil, late_submission
 ):
-    submit_roll(teacher_client, slot, [pupil], LATE_DATE)
-    submit_roll(teacher_client, slot, [pupil], LATE_DATE, late=[pupil])
+    submit_roll(teacher_client, slot, [pupil], TWO_WEEKS_AGO)
+    submit_roll(teacher_client, slot, [pupil], TWO_WEEKS_AGO, late=[pupil])
     submission_ids = [submission["id"] for submission in list_submissions(admin_client)]
 
     approve_submissions(admin_client, school, submission_ids[::-1])
 
-    assert read_statuses(admin_client, slot, [pupil], LATE_DATE) == ["late"]
+    assert read_statuses(admin_client, slot, [pupil], TWO_WEEKS_AGO) == ["late"]
 
 
 def test_batch_approval_opens_an_alert_from_rolls_of_several_dates(

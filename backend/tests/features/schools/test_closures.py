@@ -3,7 +3,7 @@
 import pytest
 
 from nipo.models import Roll
-from tests.support.alerts import RollSubmitter, list_alerts
+from tests.support.alerts import list_alerts
 from tests.support.dates import TODAY, TWO_WEEKS_AGO
 from tests.support.factories import (
     create_class,
@@ -73,9 +73,9 @@ def test_update_changes_the_classes_only_when_it_names_them(
 
 
 def test_closure_that_deletes_rolls_leaves_no_roll_or_alert(
-    admin_client, school, class_group, teacher, pupil
+    admin_client, school, roll_submitter, pupil
 ):
-    RollSubmitter(admin_client, class_group, teacher).submit_day([pupil], "AAA")
+    roll_submitter.submit_day([pupil], "AAA")
 
     post_closure(admin_client, school, delete_rolls=True)
 

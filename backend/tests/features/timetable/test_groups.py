@@ -50,7 +50,7 @@ def test_group_with_a_slot_cannot_be_deleted(admin_client, class_group, teacher)
     assert get_error(admin_client.delete(f"/pupil-groups/{group.id}")) == (409, "group_has_slots")
 
 
-def test_deleted_group_frees_its_name(admin_client, class_group):
+def test_name_of_a_deleted_group_can_be_reused(admin_client, class_group):
     admin_client.delete(f"/pupil-groups/{create_group(class_group).id}")
 
     new_group = post_group(admin_client, class_group).json

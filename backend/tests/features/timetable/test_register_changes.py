@@ -1,4 +1,4 @@
-"""What was planned for a register outlasts a change of the register's time."""
+"""A register's excuses and cancellations move to its successor when its time changes."""
 
 import pytest
 

@@ -3,11 +3,10 @@ import re
 import pytest
 
 from nipo.features.notifications.texts.rules import TextKind, describe_absences
-from nipo.models import Pupil
 from nipo.rules.enums import Language
 from nipo.rules.roll_modes import RollMode
-from tests.support.application import open_system_session
 from tests.support.dates import MONDAY, TODAY, TUESDAY
+from tests.support.pupils import post_class, reload_pupil
 from tests.support.registers import get_register_slot, list_register_slots, patch_roll_mode
 from tests.support.responses import FORBIDDEN, get_error, list_values
 from tests.support.rolls import submit_roll
@@ -61,8 +60,7 @@ def test_register_of_a_class_without_supervisor_is_missing(admin_client, registe
 def test_missed_register_is_a_whole_day_whatever_the_timetable(admin_client, register, slot, pupil):
     submit_roll(admin_client, register, [pupil], absent=[pupil])
 
-    with open_system_session() as session:
-        assert session.get_one(Pupil, pupil.id).missed_day_count == 1
+    assert reload_pupil(pupil).missed_day_count == 1
 
 
 def test_three_missed_registers_open_an_alert(admin_client, register, pupil):
@@ -81,9 +79,7 @@ def test_register_slot_cannot_be_edited(admin_client, register, method):
 
 
 def test_new_class_gets_registers(admin_client, school, register):
-    payload = {"school_id": school.id, "name": "5e A", "level": "5e", "year": 2026}
-
-    class_id = admin_client.post("/classes", json=payload).json["id"]
+    class_id = post_class(admin_client, school).json["id"]
 
     assert len(list_register_slots(admin_client, class_id=class_id)) == 5
 
