@@ -6,15 +6,12 @@ token and responses at NOW. That release wrote all three files.
 
 import csv
 import json
-import sqlite3
 from collections import Counter
-from contextlib import ExitStack, closing, contextmanager
+from contextlib import ExitStack, contextmanager
 from functools import partial
 from operator import itemgetter
-from pathlib import Path
 from uuid import uuid4
 
-import psycopg
 import pytest
 from flask_migrate import downgrade, upgrade
 from sqlalchemy import select
@@ -25,13 +22,13 @@ from nipo.database.transactions import open_system_transaction
 from nipo.models import Excuse
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
+from tests.database.released_dumps import RELEASES_DIRECTORY, restore_dump
 from tests.support.accounts import build_headers
 from tests.support.application import close_connections, create_temporary_database
 from tests.support.dates import NOW
 from tests.support.responses import list_items
 from tests.support.rolls import decide_submission, list_submissions
 
-RELEASES_DIRECTORY = Path(__file__).with_name("released")
 # By the revision from which the upgrade starts. The dump is first downgraded to it.
 DUMP_DIRECTORIES = {"0001": RELEASES_DIRECTORY / "0006", "0006": RELEASES_DIRECTORY / "0006"}
 RECORDED_RESPONSES = [
@@ -40,16 +37,6 @@ RECORDED_RESPONSES = [
     for role, account in json.loads((directory / "accounts.json").read_bytes()).items()
     for path, body in account["responses"].items()
 ]
-
-
-def restore_dump(release_directory, settings):
-    if settings.database_url:
-        with psycopg.connect(settings.database_url) as connection:
-            connection.execute((release_directory / "postgresql.sql").read_bytes())
-    else:
-        with closing(sqlite3.connect(settings.data_directory / "nipo.sqlite3")) as connection:
-            connection.execute("PRAGMA synchronous = OFF")
-            connection.executescript((release_directory / "sqlite.sql").read_text("utf-8"))
 
 
 @contextmanager

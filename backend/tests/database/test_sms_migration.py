@@ -12,7 +12,7 @@ from nipo.app import AppDependencies, create_app
 from nipo.database.session import build_engine_url
 from nipo_dev.fixed_clock import FixedClock
 from nipo_dev.local_settings import build_local_settings
-from tests.database.test_released_databases import RELEASES_DIRECTORY, restore_dump
+from tests.database.released_dumps import RELEASES_DIRECTORY, restore_dump
 from tests.support.application import create_temporary_database
 from tests.support.databases import sqlite_only
 from tests.support.dates import NOW

@@ -1,6 +1,6 @@
 """Requests for members, invites and deletion requests."""
 
-from tests.support.responses import read_json
+from tests.support.responses import list_items, read_json
 
 INVITE_INVALID = (422, "invite_invalid")
 
@@ -35,3 +35,8 @@ def finish_deletion_request(client, request_response, **fields):
 def erase_member(admin_client, member, **fields):
     request_response = post_deletion_request(admin_client, member)
     return read_json(finish_deletion_request(admin_client, request_response, **fields))
+
+
+def map_unreachable_reasons(admin_client):
+    items = list_items(admin_client, "/unreachable-pupils")
+    return {item["first_name"]: item["reason"] for item in items}

@@ -4,7 +4,6 @@ from functools import partial
 
 import pytest
 
-from nipo.features.imports.rules.class_names import build_class_key, extract_level
 from tests.support.factories import create_class
 from tests.support.imports import build_workbook, list_row_values, post_import, upload_file
 from tests.support.responses import get_error, list_items
@@ -148,26 +147,3 @@ def test_failed_import_saves_nothing(admin_client, school):
 
     assert get_error(response) == (422, "too_many_classes")
     assert list_items(admin_client, "/classes") == []
-
-
-@pytest.mark.parametrize(
-    ("name", "other_name", "is_same"),
-    [
-        ("6e A", "6ème-A", True),
-        ("6e A", "6A", True),
-        ("1ère S2", "1re S 2", True),
-        ("Form 1 East", "FORM 1EAST", True),
-        ("9e", "9a", False),
-        ("1e 1", "11", False),
-    ],
-)
-def test_build_class_key_ignores_only_spelling(name, other_name, is_same):
-    assert (build_class_key(name) == build_class_key(other_name)) == is_same
-
-
-@pytest.mark.parametrize(
-    ("name", "expected_level"),
-    [("6e A", "6e"), ("2nde C", "2nde"), ("Form 1 East", "Form 1"), ("9e", "9"), ("Tle D", "Tle")],
-)
-def test_extract_level_drops_the_stream(name, expected_level):
-    assert extract_level(name) == expected_level

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from nipo.models import Alert, Pupil, PupilNote, RollSubmission
+from nipo.models import Alert, Invite, Pupil, PupilNote, RollSubmission
 from tests.support.accounts import put_push_token
 from tests.support.excuses import post_excuse
 from tests.support.factories import (
@@ -22,7 +22,7 @@ from tests.support.members import (
     post_invite,
     redeem_invite,
 )
-from tests.support.responses import FORBIDDEN, get_error, list_items
+from tests.support.responses import FORBIDDEN, get_error, list_items, read_json
 from tests.support.rolls import submit_roll
 from tests.support.schools import patch_school
 from tests.support.table_search import find_tables_containing
@@ -209,3 +209,24 @@ def test_revoked_parents_request_names_their_child_to_the_admin_only(
     [request] = list_items(admin_client, "/deletion-requests")
     assert response.json["pupils"] == []
     assert [pupil["first_name"] for pupil in request["pupils"]] == ["Fatou"]
+
+
+@pytest.mark.parametrize("is_own_request", [True, False])
+def test_admins_deletion_request_cancels_unused_codes(admin_client, school, is_own_request):
+    other_admin = create_member(school, "admin")
+    read_json(post_invite(admin_client, school, "admin"))
+
+    post_deletion_request(
+        create_client(other_admin.user_id) if is_own_request else admin_client, other_admin
+    )
+
+    assert list_items(admin_client, "/invites") == []
+
+
+def test_last_admins_deletion_request_keeps_only_admin_codes(admin_client, admin, school):
+    read_json(post_invite(admin_client, school, "admin"))
+    read_json(post_invite(admin_client, school, "parent"))
+
+    post_deletion_request(admin_client, admin)
+
+    assert [invite.role for invite in list_rows(Invite)] == ["admin"]

@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from nipo.models import Member
 from tests.support.factories import create_client, create_member, list_rows
 from tests.support.members import patch_member, post_invite
@@ -57,5 +59,14 @@ def test_revoking_a_member_cancels_their_invite(admin_client, school):
     read_json(post_invite(admin_client, school, "teacher", member_id=member.id))
 
     patch_member(admin_client, member, active=False)
+
+    assert list_items(admin_client, "/invites") == []
+
+
+@pytest.mark.parametrize("role", ["admin", "official", "teacher", "parent"])
+def test_revoking_an_admin_cancels_each_unused_code(admin_client, school, role):
+    read_json(post_invite(admin_client, school, role))
+
+    patch_member(admin_client, create_member(school, "admin"), active=False)
 
     assert list_items(admin_client, "/invites") == []

@@ -1,15 +1,11 @@
 import pytest
 
-from nipo.features.accounts.sessions.services import SESSION_IDLE_TIMEOUT
-from tests.support.accounts import put_push_token
 from tests.support.factories import (
     create_class,
-    create_client,
     create_member,
-    create_parent_link,
     create_pupil,
 )
-from tests.support.members import patch_member
+from tests.support.members import map_unreachable_reasons, patch_member
 from tests.support.responses import FORBIDDEN, get_error, list_items
 
 PHONE = "+221771234567"
@@ -35,11 +31,6 @@ def get_first_names(pupils):
 def list_parent_links(admin_client):
     parents = list_items(admin_client, "/members?role=parent")
     return [(parent["phone"], get_first_names(parent["pupils"])) for parent in parents]
-
-
-def map_unreachable_reasons(admin_client):
-    items = list_items(admin_client, "/unreachable-pupils")
-    return {item["first_name"]: item["reason"] for item in items}
 
 
 def test_create_sms_parents_covers_only_the_class(
@@ -126,50 +117,6 @@ def test_preview_lists_only_the_shared_phones(admin_client, school, class_group,
     assert preview["pupil_count"] == 3
     assert (group["parent_name"], group["parent_has_account"]) == ("Khady Sow", True)
     assert get_first_names(group["pupils"] + group["parent_pupils"]) == ["Awa", "Omar", "Fatou"]
-
-
-def test_unreachable_pupils_have_a_reason(admin_client, school, class_group, parent):
-    create_pupil(class_group, "Awa", parent_phone=PHONE)
-    create_pupil(class_group, "Bineta")
-    create_pupil(class_group, "Coumba", withdrawn=True)
-    revoked_parent = create_member(school, "parent", phone=OTHER_PHONE)
-    create_parent_link(revoked_parent, create_pupil(class_group, "Omar", parent_phone=OTHER_PHONE))
-    patch_member(admin_client, revoked_parent, active=False)
-    patch_member(admin_client, parent, sms_enabled=False)
-
-    assert map_unreachable_reasons(admin_client) == {
-        "Awa": "not_linked",
-        "Bineta": "no_phone",
-        "Fatou": "opted_out",
-        "Omar": "revoked",
-    }
-
-
-def test_parent_with_only_a_push_token_is_reachable(admin_client, parent_client, parent):
-    patch_member(parent_client, parent, phone=None)
-
-    put_push_token(parent_client, "device-token")
-
-    assert map_unreachable_reasons(admin_client) == {}
-
-
-def test_push_token_is_not_reachable_without_a_push_gateway(
-    admin_client, parent_client, parent, notifier
-):
-    patch_member(parent_client, parent, phone=None)
-    put_push_token(parent_client)
-    notifier.channels = {"sms"}
-
-    assert map_unreachable_reasons(admin_client) == {"Fatou": "no_phone"}
-
-
-def test_push_token_of_an_expired_session_is_not_reachable(admin, parent_client, parent, clock):
-    patch_member(parent_client, parent, phone=None)
-    put_push_token(parent_client)
-
-    clock.now += SESSION_IDLE_TIMEOUT
-
-    assert map_unreachable_reasons(create_client(admin.user_id)) == {"Fatou": "no_phone"}
 
 
 def test_unreachable_pupil_counts_cover_all_pages(admin_client, class_group, pupil, siblings):

@@ -1,3 +1,4 @@
+import re
 from datetime import date
 
 import pytest
@@ -5,8 +6,14 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from nipo.features.notifications.sms.rules import convert_to_gsm, is_gsm_text
-from nipo.features.notifications.texts.rules import TextKind, build_family_content
+from nipo.features.notifications.texts.rules import (
+    TextKind,
+    build_family_content,
+    describe_absences,
+)
 from nipo.rules.enums import Language
+from nipo.rules.roll_modes import RollMode
+from tests.support.dates import TODAY
 
 
 def build_message(iso_dates, language="en", text_kind=TextKind.REPEATED_ABSENCE, school_phone=None):
@@ -84,3 +91,11 @@ def test_sms_with_the_longest_dates_of_a_window_fits_one_segment(language, text_
 )
 def test_convert_to_gsm_replaces_latin_characters_only(text, expected):
     assert convert_to_gsm(text) == expected
+
+
+@pytest.mark.parametrize("language", Language)
+@pytest.mark.parametrize("text_kind", TextKind)
+def test_text_of_a_school_with_registers_names_no_lesson(text_kind, language):
+    text = describe_absences(text_kind, language, "Awa", [TODAY], RollMode.DAILY)
+
+    assert not re.search("lesson|cours", text)

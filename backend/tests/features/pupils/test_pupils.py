@@ -239,3 +239,17 @@ def test_list_pupils_filters_withdrawals(
     withdraw_pupil(admin_client, create_pupil(class_group, "Coumba", "Ba"), date(2026, 12, 1))
 
     assert list_first_names(admin_client, filter=pupil_filter) == expected_names
+
+
+def test_approximate_birth_date_is_stored_as_1_july(admin_client, class_group):
+    response = post_pupil(admin_client, class_group, is_birth_date_approximate=True)
+
+    assert response.json["birth_date"] == "2014-07-01"
+
+
+def test_new_birth_date_is_exact(admin_client, class_group):
+    pupil_id = post_pupil(admin_client, class_group, is_birth_date_approximate=True).json["id"]
+
+    body = admin_client.patch(f"/pupils/{pupil_id}", json={"birth_date": "2013-02-09"}).json
+
+    assert (body["birth_date"], body["is_birth_date_approximate"]) == ("2013-02-09", False)

@@ -1,5 +1,3 @@
-"""Registration numbers and approximate birth dates."""
-
 from tests.support.pupils import patch_pupil, post_pupil
 from tests.support.responses import get_error, list_items
 
@@ -34,17 +32,3 @@ def test_search_finds_a_pupil_by_number(admin_client, class_group, pupil):
     [item] = list_items(admin_client, "/pupils?search=k24-04")
 
     assert item["first_name"] == "Awa"
-
-
-def test_approximate_birth_date_is_stored_as_1_july(admin_client, class_group):
-    response = post_pupil(admin_client, class_group, is_birth_date_approximate=True)
-
-    assert response.json["birth_date"] == "2014-07-01"
-
-
-def test_new_birth_date_is_exact(admin_client, class_group):
-    pupil_id = post_pupil(admin_client, class_group, is_birth_date_approximate=True).json["id"]
-
-    body = admin_client.patch(f"/pupils/{pupil_id}", json={"birth_date": "2013-02-09"}).json
-
-    assert (body["birth_date"], body["is_birth_date_approximate"]) == ("2013-02-09", False)

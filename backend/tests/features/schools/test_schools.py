@@ -4,7 +4,10 @@ import pytest
 
 from nipo.models import Pupil, School, Term
 from tests.support.dates import LAST_WEEK, TODAY
-from tests.support.factories import create_roll, list_rows
+from tests.support.factories import (
+    create_roll,
+    list_rows,
+)
 from tests.support.responses import FORBIDDEN, get_error, list_invalid_fields
 from tests.support.schools import patch_school, post_school
 
@@ -158,3 +161,7 @@ def test_update_school_changes_the_current_terms_dates(admin_client, school, slo
     assert response.json["term_start"] == str(TODAY)
     assert [term.start_date for term in list_rows(Term)] == [TODAY]
     assert admin_client.get(f"/pupils/{pupil.id}").json["attendance_rate"] == 100
+
+
+def test_invalid_school_phone_is_refused(admin_client, school):
+    assert get_error(patch_school(admin_client, school, phone="12")) == (422, "phone_invalid")
