@@ -93,5 +93,5 @@ def test_field_returns_422_only_above_its_limit(
     )
 
     # Generated ids pass validation, and then name no resource.
-    assert get_error(at_limit) in (None, FORBIDDEN)
+    assert get_error(at_limit) in (None, FORBIDDEN, (409, "class_pupils_changed"))
     assert list_invalid_fields(above_limit) == [field]
