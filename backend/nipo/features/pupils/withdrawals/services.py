@@ -32,7 +32,7 @@ from nipo.rules.enums import ExitReason
 
 def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) -> None:
     """A pupil on leave keeps the leave's date, and gets the new reason or return date."""
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    pupil, admin = _load_retained_pupil(caller, pupil_id)
     enrollment = get_latest_enrollment(pupil.id)
     today = get_today(admin.school.timezone)
     if pupil.withdrawn and enrollment.exit_reason is not ExitReason.LEAVE:
@@ -60,7 +60,7 @@ def withdraw_pupil(caller: Caller, pupil_id: UUID, payload: WithdrawalCreate) ->
 
 def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) -> None:
     """Re-enrolling on the withdrawal date cancels the withdrawal."""
-    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    pupil, admin = _load_retained_pupil(caller, pupil_id)
     class_group = get_entity(ClassGroup, payload.class_id, school_id=pupil.school_id)
     class_group.require_active()
     enrollment = get_latest_enrollment(pupil.id)
@@ -82,6 +82,14 @@ def reenroll_pupil(caller: Caller, pupil_id: UUID, payload: ReenrollmentCreate) 
         if enrollment.exit_reason in AWAY_REASONS:
             record_return(admin.school, pupil.id)
     publish_change(pupil.school_id, Topic.PUPILS, pupil_ids=[pupil.id])
+
+
+def _load_retained_pupil(caller: Caller, pupil_id: UUID) -> tuple[Pupil, Member]:
+    """A withdrawal or a return keeps the pupil's history, which a pending deletion will erase."""
+    pupil, admin = load_for_write(caller, Pupil, pupil_id, Permission.MANAGE_PUPILS)
+    if pupil.is_deletion_pending:
+        raise ConflictError("pupil_deletion_pending", f"pupil_id={pupil_id} is being deleted")
+    return pupil, admin
 
 
 def _is_repeated_withdrawal(
