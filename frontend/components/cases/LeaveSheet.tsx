@@ -10,6 +10,7 @@ import { type AbsenceCause, withdrawPupilMutation } from '@/services/api/generat
 import { confirmRecordDeletion } from '@/services/conflictingRecords';
 import { showToast } from '@/stores/toastStore';
 import { addDays, addMonths } from '@/utils/domain/dates';
+import type { PupilEnrollment } from '@/utils/domain/pupilValues';
 import { object, string } from '@/utils/domain/validation';
 import { formatFullName } from '@/utils/formatting/names';
 
@@ -24,7 +25,7 @@ interface LeaveValues {
 const validationSchema = object({ expected_return_date: string().required() });
 
 /** For a pupil who is already on leave, it changes only the expected return date. */
-export function LeaveSheet({ pupil, onClose }: PupilSheetProps): ReactElement {
+export function LeaveSheet({ pupil, onClose }: PupilSheetProps<PupilEnrollment>): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
   const withdrawPupil = useApiMutation(['pupils'], withdrawPupilMutation());

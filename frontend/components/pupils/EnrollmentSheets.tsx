@@ -16,14 +16,14 @@ import {
 } from '@/services/api/generated';
 import { confirmRecordDeletion } from '@/services/conflictingRecords';
 import { showToast } from '@/stores/toastStore';
-import { EXIT_REASONS } from '@/utils/domain/pupilValues';
+import { EXIT_REASONS, type PupilEnrollment } from '@/utils/domain/pupilValues';
 import { object, string } from '@/utils/domain/validation';
 import { formatDate } from '@/utils/formatting/dates';
 import { formatFullName } from '@/utils/formatting/names';
 import { joinDetails } from '@/utils/formatting/text';
 
-export interface PupilSheetProps {
-  pupil: Pupil;
+export interface PupilSheetProps<PupilFields = Pupil> {
+  pupil: PupilFields;
   onClose: () => void;
 }
 
@@ -40,7 +40,9 @@ function showClassToast(pupil: Pupil): void {
 export function MovePupilSheet({ pupil, onClose }: PupilSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
-  const options = useClassOptions(pupil.school_id).filter(({ value }) => value !== pupil.class_id);
+  const classOptions = useClassOptions(pupil.school_id);
+  const options = classOptions.filter(({ value }) => value !== pupil.class_id);
+  const isOnlyClass = classOptions.length > 0 && options.length === 0;
   const updatePupil = useApiMutation(['pupils'], updatePupilMutation());
   const form = useForm({
     initialValues: { class_id: '', enrollment_start_date: today },
@@ -65,7 +67,7 @@ export function MovePupilSheet({ pupil, onClose }: PupilSheetProps): ReactElemen
     >
       <SelectField
         label={t('pupils.move.newClass')}
-        hint={options.length === 0 ? t('pupils.move.noOtherClass') : undefined}
+        hint={isOnlyClass ? t('pupils.move.noOtherClass') : undefined}
         options={options}
         {...form.bindField('class_id')}
       />
@@ -123,7 +125,7 @@ export function WithdrawalSheet({
   pupil,
   initialReason,
   onClose,
-}: PupilSheetProps & { initialReason?: ExitReason }): ReactElement {
+}: PupilSheetProps<PupilEnrollment> & { initialReason?: ExitReason }): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
   const withdrawPupil = useApiMutation(['pupils'], withdrawPupilMutation());
@@ -168,7 +170,10 @@ export function WithdrawalSheet({
   );
 }
 
-export function ReenrollmentSheet({ pupil, onClose }: PupilSheetProps): ReactElement {
+export function ReenrollmentSheet({
+  pupil,
+  onClose,
+}: PupilSheetProps<PupilEnrollment>): ReactElement {
   const { t } = useTranslation();
   const today = useSchoolToday();
   const withdrawalDate = pupil.withdrawal_date ?? today;

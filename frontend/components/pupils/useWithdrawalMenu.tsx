@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LeaveSheet } from '@/components/cases/LeaveSheet';
 import type { SheetAction } from '@/components/ui';
-import type { Pupil } from '@/services/api/generated';
+import type { PupilEnrollment } from '@/utils/domain/pupilValues';
 
 import { ReenrollmentSheet, WithdrawalSheet } from './EnrollmentSheets';
 
@@ -16,7 +16,7 @@ interface WithdrawalMenu {
 }
 
 /** The menu entries for leave, withdrawal and return that apply to the pupil. */
-export function useWithdrawalMenu(pupil: Pupil | undefined): WithdrawalMenu {
+export function useWithdrawalMenu(pupil: PupilEnrollment | undefined): WithdrawalMenu {
   const { t } = useTranslation();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   if (!pupil) return { actions: [], sheet: null };

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { SlotFormScreen } from '@/app/screens/timetable/SlotFormScreen';
 import { i18n } from '@/i18n';
 
-import { pickDateTime, pressButton } from '../support/interactions';
+import { filterShownButtons, pickDateTime, pressButton } from '../support/interactions';
 import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { buildSlot } from '../support/timetable';
@@ -43,6 +43,15 @@ it('proposes the teacher who already teaches the subject to the class', async ()
   await pressButton(user, 'Mathematics');
 
   expect(await screen.findByRole('button', { name: 'Teacher: Mariama Ndiaye' })).toBeOnTheScreen();
+});
+
+it('offers Retry instead of a first group when the group list fails', async () => {
+  mockApi.onGet(/^\/pupil-groups/).networkError();
+  renderSlotForm();
+
+  await screen.findByRole('button', { name: 'Teacher: Choose' });
+
+  expect(filterShownButtons('common.retry', 'groups.addFirst')).toEqual(['common.retry']);
 });
 
 it('keeps the duration when the start moves', async () => {

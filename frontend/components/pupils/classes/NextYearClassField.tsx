@@ -1,7 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, PickerField, SelectField } from '@/components/ui';
+import {
+  FormSheet,
+  PickerField,
+  QueryBoundary,
+  SelectField,
+  SkeletonFields,
+} from '@/components/ui';
+import { useClasses } from '@/hooks/pupils/classes/useClasses';
 import { type ClassValues, useClassForm } from '@/hooks/pupils/classes/useClassForm';
 import { useClassOptions } from '@/hooks/pupils/classes/useClassOptions';
 import type { FieldBinding } from '@/hooks/useForm';
@@ -58,9 +65,14 @@ export function NextYearClassField({
 }: NextYearClassFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
-  const options = useClassOptions(useSchool().id, newClassValues.year);
+  const schoolId = useSchool().id;
+  const classes = useClasses(schoolId);
+  const options = useClassOptions(schoolId, newClassValues.year);
   const createOption = { value: CREATE_OPTION_VALUE, label: t('classes.newYear.createClass') };
 
+  if (!classes.data) {
+    return <QueryBoundary isInline query={classes} skeleton={<SkeletonFields fieldCount={1} />} />;
+  }
   return (
     <>
       {options.length === 0 ? (

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormSheet, SelectField, TextField, TextLink } from '@/components/ui';
+import { FormSheet, QueryBoundary, SelectField, TextField, TextLink } from '@/components/ui';
 import { useGroupForm } from '@/hooks/timetable/groups/useGroupForm';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
@@ -45,8 +45,10 @@ function NewGroupSheet({
 export function GroupField(props: GroupFieldProps): ReactElement {
   const { t } = useTranslation();
   const { classId, value, error, onChange } = props;
-  const { data: groups = [] } = useScreenQuery(getGroupListOptions(classId));
+  const query = useScreenQuery(getGroupListOptions(classId));
   const [isCreating, setIsCreating] = useState(false);
+  const groups = query.data;
+  if (!groups) return <QueryBoundary isInline query={query} skeleton={null} />;
   const hasGroups = groups.length > 0;
 
   return (

@@ -7,10 +7,10 @@ import { pressButton, selectRadio } from '../../support/interactions';
 import { buildPage, listRequestBodies, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
-function renderNewYear() {
+function renderNewYear(classListStatus = 200) {
   const pupils = [buildPupil(), buildPupil({ id: 'pupil-2', first_name: 'Awa', last_name: 'Sy' })];
   mockApi.onGet('/classes/class-1').reply(200, buildClass());
-  mockApi.onGet(/^\/classes\?/).reply(200, buildPage([buildClass()]));
+  mockApi.onGet(/^\/classes\?/).reply(classListStatus, buildPage([buildClass()]));
   mockApi.onGet(/^\/pupils/).reply(200, buildPage(pupils));
   mockApi.onPost('/classes/class-1/promotion').networkError();
   return renderScreen(NewYearScreen, { params: { classId: 'class-1' } });
@@ -27,6 +27,14 @@ it('requires next year’s class while a pupil moves up', async () => {
   await submitNewYear(user);
 
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
+});
+
+it('offers Retry instead of a new class when the class list fails', async () => {
+  const { user } = renderNewYear(502);
+
+  await pressButton(user, 'Continue');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('withdraws a graduating class with each pupil’s reason', async () => {
