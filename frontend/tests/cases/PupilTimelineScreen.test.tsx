@@ -23,7 +23,6 @@ let session;
 
 beforeEach(async () => {
   mockApi.onGet('/pupils/pupil-1/timeline').reply(200, buildTimeline());
-  mockApi.onGet('/pupils/pupil-1').reply(200, buildPupil());
   session = await openStoredSession(buildAccount('admin'));
 });
 
@@ -55,6 +54,15 @@ it('opens offline after a restart', async () => {
 it('shows a notice about confidential notes while offline', async () => {
   await downloadTimeline(session, 'pupil-1');
   await setOnline(false);
+
+  renderTimeline();
+
+  expect(await screen.findByText(/Confidential notes are not kept/)).toBeOnTheScreen();
+});
+
+it('shows the notice about confidential notes on a network that carries no data', async () => {
+  await downloadTimeline(session, 'pupil-1');
+  mockApi.onGet('/pupils/pupil-1/timeline').networkError();
 
   renderTimeline();
 
@@ -113,6 +121,18 @@ it('withdraws the pupil when an admin closes the case as a dropout', async () =>
   await pressButtons(user, 'Continue', 'Withdraw');
 
   expect(listRequestBodies('post')).toMatchObject([{ reason: 'dropout', date: TODAY }]);
+});
+
+it('offers an admin the withdrawal from a stored timeline', async () => {
+  await downloadTimeline(session, 'pupil-1');
+  await setOnline(false);
+  const { user } = renderTimeline();
+
+  await pressButton(user, 'Close case');
+  await selectRadio(user, 'Dropped out');
+  await pressButtons(user, 'Continue');
+
+  expect(screen.getByRole('button', { name: 'Withdraw' })).toBeOnTheScreen();
 });
 
 it('re-enrolls a pupil on leave when an admin closes the case as a return', async () => {

@@ -16,7 +16,7 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { usePupilTimeline } from '@/hooks/cases/usePupilTimeline';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsServerUnreachable } from '@/hooks/useIsOnline';
 import { i18n } from '@/i18n';
 import type { Case } from '@/services/api/generated';
 import { formatDate } from '@/utils/formatting/dates';
@@ -39,7 +39,7 @@ export function PupilTimelineScreen({ route }: ScreenProps<'PupilTimeline'>): Re
   const { t } = useTranslation();
   const query = usePupilTimeline(route.params.pupilId);
   const { data } = query;
-  const isOnline = useIsOnline();
+  const isServerUnreachable = useIsServerUnreachable(query.error);
 
   return (
     <StackScreen
@@ -54,7 +54,9 @@ export function PupilTimelineScreen({ route }: ScreenProps<'PupilTimeline'>): Re
             <ScreenScrollView>
               <ProgressCard timeline={timeline} />
               <CasePlan timeline={timeline} />
-              {!isOnline && <Notice icon="lock-closed" message={t('cases.timeline.offline')} />}
+              {isServerUnreachable && (
+                <Notice icon="lock-closed" message={t('cases.timeline.offline')} />
+              )}
               <TimelineEvents timeline={timeline} />
             </ScreenScrollView>
             <CaseFooter timeline={timeline} />
