@@ -22,8 +22,7 @@ test('a school of 1,700 pupils is ready for its first roll in under 100 taps', a
     await importPupils(page, PUPIL_LINES);
     await pressButton(page, 'Set up the roll');
     await pressButton(page, 'Save');
-    await pressButton(page, 'Add the timetable');
-    await pressButton(page, /^Import from a file/);
+    await pressButton(page, 'Import a timetable');
     await importTimetable(page, TIMETABLE_LINES);
     await pressButton(page, 'Invite your teachers');
     await pressButton(page, 'Import their numbers');

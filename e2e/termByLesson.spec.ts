@@ -54,8 +54,7 @@ test('a school that takes the roll in each lesson runs a term', async ({
   await test.step('the admin imports a timetable with a group', async () => {
     await pressButton(adminPage, 'Set up the roll');
     await pressButton(adminPage, 'Save');
-    await pressButton(adminPage, 'Add the timetable');
-    await pressButton(adminPage, /^Import from a file/);
+    await pressButton(adminPage, 'Import a timetable');
     await importTimetable(adminPage, buildTimetableLines('4e A'));
   });
 
@@ -200,8 +199,7 @@ test('a school that takes the roll in each lesson runs a term', async ({
   await test.step('Home leads the admin through the new year to its timetable', async () => {
     await advanceClocks(server, '2027-08-02T09:00', [adminPage]);
     await startNewYear(adminPage);
-    await pressButton(adminPage, 'Add the timetable');
-    await pressButton(adminPage, /^Import from a file/);
+    await pressButton(adminPage, 'Import a timetable');
     await importTimetable(adminPage, buildTimetableLines('3e A'));
     await advanceClocks(server, '2027-10-04T10:05', [teacherPage]);
     await expect(getVisibleText(teacherPage, '3e A · Espagnol')).toBeVisible();

@@ -58,8 +58,7 @@ test('a school that marks a daily register runs a term', async ({
     await pressButton(adminPage, 'Set up the roll');
     await adminPage.getByRole('radio', { name: 'Once a day' }).click();
     await pressButton(adminPage, 'Save');
-    await pressButton(adminPage, 'Invite your teachers');
-    await pressButton(adminPage, /^Import from a file/);
+    await pressButton(adminPage, 'Import teachers');
     await importStaff(adminPage, ['Nom;Téléphone', `Paul Mendy;${SUPERVISOR_PHONE}`]);
     await waitForFetches(adminPage);
     await pressButton(adminPage, 'Invite your teachers');

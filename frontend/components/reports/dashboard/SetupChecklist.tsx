@@ -68,9 +68,15 @@ export function SetupChecklist({ progress, hasPendingRolls }: SetupChecklistProp
           className="mt-3 self-stretch"
           onPress={() => openStep(nextStep ?? 'roll')}
         />
-        {nextStep && (
-          <Button {...shortcuts[nextStep]} variant="secondary" className="mt-1 self-stretch" />
-        )}
+        {nextStep &&
+          shortcuts[nextStep].map((shortcut) => (
+            <Button
+              key={shortcut.label}
+              {...shortcut}
+              variant="secondary"
+              className="mt-1 self-stretch"
+            />
+          ))}
       </Card>
       <View className="px-1.5">
         <ListRow title={t('dashboard.setup.createSchool')} leading={<DoneMarker />} />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PromptCard } from '@/components/schools/PromptCard';
+import { Button } from '@/components/ui';
 import { useSmsParentPreview } from '@/hooks/members/useSmsParents';
 import { useFetchedClassSummaries } from '@/hooks/pupils/classes/useClasses';
 import { useCalendar } from '@/hooks/schools/calendar/useCalendar';
@@ -19,7 +20,7 @@ import { useSetupActions } from './useSetupActions';
 
 function StepPrompt({ step, classId }: { step: SetupStep; classId?: string }): ReactElement {
   const { t } = useTranslation();
-  const { openStep, sheets } = useSetupActions({ first_class_id: classId ?? null });
+  const { openStep, shortcuts, sheets } = useSetupActions({ first_class_id: classId ?? null });
   return (
     <>
       <PromptCard
@@ -27,7 +28,18 @@ function StepPrompt({ step, classId }: { step: SetupStep; classId?: string }): R
         message={t(`dashboard.setup.${step}.hint`)}
         actionLabel={t(`dashboard.setup.${step}.action`)}
         onPress={() => openStep(step)}
-      />
+      >
+        {step === 'timetable' &&
+          shortcuts.timetable.map((shortcut) => (
+            <Button
+              key={shortcut.label}
+              {...shortcut}
+              isCompact
+              variant="secondary"
+              className="mt-1"
+            />
+          ))}
+      </PromptCard>
       {sheets}
     </>
   );

@@ -38,7 +38,7 @@ it.each([
 });
 
 it.each([
-  [0, ['dashboard.setup.timetable.action']],
+  [0, ['dashboard.setup.timetable.action', 'dashboard.setup.timetable.import']],
   [1, []],
 ])('with %i slots in the new year, offers %j', async (slotCount, expected) => {
   mockApi.onGet(/^\/classes/).reply(200, buildPage([buildClass()]));
@@ -46,7 +46,9 @@ it.each([
 
   await renderHome();
 
-  expect(filterShownButtons('dashboard.setup.timetable.action')).toEqual(expected);
+  expect(
+    filterShownButtons('dashboard.setup.timetable.action', 'dashboard.setup.timetable.import'),
+  ).toEqual(expected);
 });
 
 it.each([
