@@ -32,10 +32,10 @@ test('an invite code admits its first user and refuses the second', async ({ ope
   const code = await readInviteCode(adminPage);
 
   const firstPage = await openApp({ user: await signInUser(server) });
-  await submitInviteCode(firstPage, code.toLowerCase(), 'Mariama Ndiaye');
+  await submitInviteCode(firstPage, code.toLowerCase());
   await expect(firstPage.getByRole('tab', { name: 'Timetable' })).toBeVisible();
   const secondPage = await openApp({ user: await signInUser(server) });
-  await submitInviteCode(secondPage, code, 'Paul Mendy');
+  await submitInviteCode(secondPage, code);
 
   await expect(getVisibleText(secondPage, 'Code invalid or used')).toBeVisible();
 });
@@ -49,7 +49,7 @@ test('a parent adds a child with a second code', async ({ openApp, server }) => 
   const page = await openApp({ user });
 
   await openSettingsRow(page, 'Join or create a school');
-  await submitInviteCode(page, code, 'Awa Sy');
+  await submitInviteCode(page, code);
 
   await expect(getVisibleText(page, 'Moussa')).toBeVisible();
 });
@@ -64,7 +64,9 @@ test('an admin joins another school and switches back', async ({ openApp, server
   const page = await openApp({ user: admin });
 
   await openSettingsRow(page, 'Join or create a school');
-  await submitInviteCode(page, code, 'Abdou Sarr');
+  await submitInviteCode(page, code);
+  await fillField(page, 'Your name', 'Abdou Sarr');
+  await pressButton(page, 'Join');
   await expect(page.getByRole('tab', { name: 'Timetable' })).toBeVisible();
   await openSettingsRow(page, 'Switch school or role');
   await page.getByRole('radio', { name: 'Collège Baobab' }).click();

@@ -1,7 +1,8 @@
 import { signInUser } from '../support/api';
 import { getVisibleText, navigateTo, pressButton } from '../support/device';
+import { createSchool } from '../support/factories';
 import { submitInviteCode } from '../support/members';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, test, waitForToastToHide } from '../support/screenshots';
 
 test('join school', async ({ openApp, server }) => {
   const page = await openApp({ user: await signInUser(server) });
@@ -13,9 +14,16 @@ test('join school', async ({ openApp, server }) => {
   await captureScreen(page, 'join-school.delete-account');
   await pressButton(page, 'Cancel');
 
-  await submitInviteCode(page, 'K7M4XR', 'Paul Mendy');
+  await submitInviteCode(page, 'K7M4XR');
   await getVisibleText(page, 'Code invalid or used').waitFor();
   await captureScreen(page, 'join-school.invalid');
+
+  const { admin, school } = await createSchool(server);
+  const { code } = await admin.post('/invites', { school_id: school.id, role: 'official' });
+  await submitInviteCode(page, code);
+  await getVisibleText(page, 'Your name').waitFor();
+  await waitForToastToHide(page);
+  await captureScreen(page, 'join-school.name');
 });
 
 test('join school when creation is disabled', async ({ openApp, server }) => {

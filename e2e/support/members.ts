@@ -25,9 +25,8 @@ export async function readInviteCode(page: Page) {
   return page.getByRole('img', { name: /^Invite code/ }).textContent();
 }
 
-export async function submitInviteCode(page: Page, code: string, displayName: string) {
+export async function submitInviteCode(page: Page, code: string) {
   await fillField(page, 'Invite code', code);
-  await fillField(page, 'Your name', displayName);
   await pressButton(page, 'Join');
 }
 

@@ -28,7 +28,7 @@ export type StackParamList = {
   ServerAddress: undefined;
   SignInAddress: undefined;
   SignInCode: CodeRequest;
-  JoinSchool: { code?: string } | undefined;
+  JoinSchool: { code?: string; needsName?: boolean } | undefined;
   CreateSchool: undefined;
   Privacy: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -26,14 +26,16 @@ function openRoute({ name, params }: StackRoute): void {
   navigationRef.dispatch(StackActions[isOpen ? 'replace' : 'push'](name, params));
 }
 
+async function openJoinSchool(params: StackParamList['JoinSchool']): Promise<void> {
+  await waitForRoute('JoinSchool');
+  openRoute({ name: 'JoinSchool', params });
+}
+
 /** Selects the invite's server. Without a session there, the invite is stored for the sign-in. */
 async function openInvite(code: string, serverUrl: string | undefined): Promise<void> {
   const previousUrl = useSessionStore.getState().serverUrl;
   if (serverUrl && !(await confirmServer(serverUrl))) return;
-  if (useSessionStore.getState().account) {
-    await waitForRoute('JoinSchool');
-    return openRoute({ name: 'JoinSchool', params: { code } });
-  }
+  if (useSessionStore.getState().account) return openJoinSchool({ code });
   updateSignIn({ inviteCode: code });
   await waitForRoute('SignIn');
   // An open code screen belongs to the previous server.
@@ -83,6 +85,8 @@ export function useStoredInvite(): void {
   useEffect(() => {
     const { inviteCode, codeRequest } = useSignInStore.getState();
     if (inviteCode || codeRequest) discardSignIn();
-    if (inviteCode) openInvite(inviteCode, undefined).catch(reportError);
+    // For a first school, the sign-in has tried the code without a name.
+    const needsName = useSessionStore.getState().account?.memberships.length === 0;
+    if (inviteCode) openJoinSchool({ code: inviteCode, needsName }).catch(reportError);
   }, []);
 }

@@ -14,9 +14,7 @@ import limits from '@/services/api/generated/limits.json';
 export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'>): ReactElement {
   const { t } = useTranslation();
   const { memberships, can_create_school } = useAccount();
-  const form = useJoinSchoolForm(route.params?.code ?? '', () =>
-    navigation.popTo('Tabs', { screen: 'Home' }),
-  );
+  const form = useJoinSchoolForm(route.params, () => navigation.popTo('Tabs', { screen: 'Home' }));
 
   return (
     <FormScreen
@@ -32,12 +30,16 @@ export function JoinSchoolScreen({ navigation, route }: ScreenProps<'JoinSchool'
         hint={t('auth.join.codeHint')}
         {...form.bindField('code')}
       />
-      <TextField
-        label={t('auth.yourName')}
-        autoCapitalize="words"
-        autoComplete="name"
-        {...form.bindField('display_name')}
-      />
+      {form.needsName && (
+        <TextField
+          label={t('auth.yourName')}
+          hint={t('auth.join.nameHint')}
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="name"
+          {...form.bindField('display_name')}
+        />
+      )}
       <TextField
         label={t('members.phone')}
         hint={t('auth.join.phoneHint')}

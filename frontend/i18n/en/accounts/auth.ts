@@ -63,6 +63,7 @@ export const auth = {
     codeLabel: 'Invite code',
     codeHint: 'Your school’s administrator gives you this code.',
     codeIncomplete: 'Enter the 6 characters.',
+    nameHint: 'The school needs it before you join.',
     phoneHint: 'For parents: alerts can reach you by SMS.',
     submit: 'Join',
     alternative: 'or',

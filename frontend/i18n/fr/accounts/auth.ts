@@ -65,6 +65,7 @@ export const auth: typeof english.auth = {
     codeLabel: 'Code d’invitation',
     codeHint: 'L’administration de l’école vous remet ce code.',
     codeIncomplete: 'Saisissez les 6 caractères.',
+    nameHint: 'Indiquez-le pour rejoindre l’école.',
     phoneHint: 'Parents : pour recevoir les alertes par SMS.',
     submit: 'Rejoindre',
     alternative: 'ou',

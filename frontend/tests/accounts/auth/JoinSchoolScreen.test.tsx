@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { JoinSchoolScreen } from '@/app/onboarding/JoinSchoolScreen';
 import { useSessionStore } from '@/stores/sessionStore';
+import { updateSignIn } from '@/stores/signInStore';
 
 import { buildAccount } from '../../support/accounts';
 import { pressButton } from '../../support/interactions';
@@ -13,7 +14,6 @@ import { renderScreen } from '../../support/renderScreen';
 async function submitLinkedCode(code) {
   const account = { ...buildAccount('teacher'), memberships: [] };
   const { user } = renderScreen(JoinSchoolScreen, { account, params: { code } });
-  await user.paste(screen.getByLabelText('Your name'), 'Paul Mendy');
   await pressButton(user, 'Join');
   return user;
 }
@@ -23,6 +23,41 @@ it('sends no request for an incomplete code', async () => {
 
   expect(await screen.findByText('Enter the 6 characters.')).toBeOnTheScreen();
   expect(mockApi.history.post).toEqual([]);
+});
+
+it('joins without a name when the invite names its member', async () => {
+  mockApi.onPost('/invites/redeem').reply(200, buildMember());
+  mockApi.onGet('/me').reply(200, buildAccount('teacher'));
+
+  await submitLinkedCode('K7M4XR');
+
+  await screen.findByText('Welcome to Collège Baobab.');
+  expect(listRequestBodies('post')).toEqual([{ code: 'K7M4XR', phone: '' }]);
+});
+
+it('asks for a name when the invite names nobody', async () => {
+  const fields = { display_name: 'validation_failed' };
+  mockApi.onPost('/invites/redeem').replyOnce(422, buildErrorBody('validation_failed', { fields }));
+  mockApi.onPost('/invites/redeem').reply(200, buildMember());
+  mockApi.onGet('/me').reply(200, buildAccount('teacher'));
+  const user = await submitLinkedCode('K7M4XR');
+
+  await user.paste(await screen.findByLabelText('Your name'), 'Paul Mendy');
+  await pressButton(user, 'Join');
+
+  await screen.findByText('Welcome to Collège Baobab.');
+  expect(listRequestBodies('post').at(-1)).toMatchObject({ display_name: 'Paul Mendy' });
+});
+
+it('asks at once for the name that an invite lacked at sign-in', async () => {
+  const account = { ...buildAccount('teacher'), memberships: [] };
+  useSessionStore.setState({ account });
+  updateSignIn({ inviteCode: 'K7M4XR' });
+  mockApi.onGet('/me').reply(200, account);
+
+  await renderApp();
+
+  expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
 });
 
 it('keeps the input after a rejected code', async () => {
