@@ -21,6 +21,7 @@ const MEMBER_TAGS = [
 ];
 const ROLL_TAGS = ['Rolls', 'Roll_Submissions', 'Missing_Rolls', 'Lesson_Cancellations'];
 
+/** An operation id selects one route of its tag. */
 export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   school: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],
   calendar: ['Accounts', ...CALENDAR_TAGS, ...FIGURE_TAGS],
@@ -49,7 +50,17 @@ export const TAGS_BY_TOPIC: Record<Topic, string[]> = {
   alerts: FIGURE_TAGS,
   cases: ['Cases', 'Notes', 'Alerts', 'Analysis'],
   messages: ['Accounts', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
-  deliveries: ['Invites', 'Invite_Batches', 'Sms_Parents', ...MESSAGE_TAGS, 'Alerts', 'Cases'],
+  deliveries: [
+    'Invites',
+    'Invite_Batches',
+    'Sms_Parents',
+    'listConversations',
+    'listMessages',
+    'Announcements',
+    'Sms_Usage',
+    'Alerts',
+    'Cases',
+  ],
 };
 
 export interface ChangeEvent {
@@ -59,6 +70,7 @@ export interface ChangeEvent {
 }
 
 interface GeneratedKey {
+  _id: string;
   tags: string[];
   query?: { school_id?: string };
 }
@@ -83,7 +95,7 @@ export async function invalidateAffectedQueries(changes: ChangeEvent[]): Promise
   const queries = queryClient.getQueryCache().findAll({
     predicate: ({ queryKey: [key] }) =>
       isGeneratedKey(key) &&
-      key.tags.some((tag) => isTagAffected(tag, key.query?.school_id, changes)),
+      [key._id, ...key.tags].some((tag) => isTagAffected(tag, key.query?.school_id, changes)),
   });
   // An invalidation does not restart a first fetch, whose response can precede the changes.
   const loadingQueries = queries.filter(

@@ -53,7 +53,11 @@ async function sendMessage(session: ServerSession, message: UnsentMessage): Prom
 async function removeSentMessages(session: ServerSession, sent: UnsentMessage[]): Promise<void> {
   // An open conversation shows the queued copy until it has fetched the server's.
   await invalidateAffectedQueries(
-    sent.map(({ address }) => ({ topic: 'messages', school_id: address.school_id })),
+    sent.map(({ address, conversationId }) => ({
+      // Only a first message changes more than the lists: it creates the conversation.
+      topic: conversationId ? 'deliveries' : 'messages',
+      school_id: address.school_id,
+    })),
   );
   if (!isSessionOpen(session)) return;
   for (const { id } of sent) await deleteRecord(session, 'unsentMessages', id).catch(reportError);

@@ -1,11 +1,25 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ConversationScreen } from '@/app/screens/messages/ConversationScreen';
+import { uploadMessages } from '@/services/offline/messageQueue';
+import { getOpenSession } from '@/services/offline/offlineStore';
 
 import { buildAccount } from '../support/accounts';
-import { advanceTime, filterShownButtons, pressButtons, setOnline } from '../support/interactions';
+import {
+  advanceTime,
+  filterShownButtons,
+  pressButtons,
+  receiveEvent,
+  setOnline,
+} from '../support/interactions';
 import { buildConversation, buildMessage, echoMessage } from '../support/messages';
-import { buildErrorBody, buildPage, listRequestBodies, mockApi } from '../support/mockApi';
+import {
+  buildErrorBody,
+  buildPage,
+  listRequestBodies,
+  listRequestedPaths,
+  mockApi,
+} from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { runSync } from '../support/rollQueue';
 import { openStoredSession } from '../support/session';
@@ -71,6 +85,25 @@ it.each([
   await act(runSync);
 
   expect(listRequestBodies('post')).toMatchObject([{ is_confidential }]);
+});
+
+it('refetches only the messages after sending one', async () => {
+  mockApi.onPost('/messages').reply(echoMessage);
+  await sendText(await renderConversation(), 'Bonjour');
+  mockApi.resetHistory();
+
+  await act(() => uploadMessages(getOpenSession()));
+
+  expect(listRequestedPaths()).toEqual(['/conversations/conversation-1/messages']);
+});
+
+it('refetches only the messages after a delivery report', async () => {
+  await renderConversation();
+  mockApi.resetHistory();
+
+  await receiveEvent('deliveries');
+
+  expect(listRequestedPaths()).toEqual(['/conversations/conversation-1/messages']);
 });
 
 it('writes a ready text in the parent’s language', async () => {
