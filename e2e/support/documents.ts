@@ -1,6 +1,7 @@
 /** The largest data that each printed document must lay out. */
 
 import { buildSchool, NOW } from '../../frontend/tests/support/accounts';
+import { buildPriorityItem } from '../../frontend/tests/support/cases';
 import {
   buildClassRates,
   buildDashboard,
@@ -11,6 +12,7 @@ import {
   FEBRUARY,
 } from '../../frontend/tests/support/reports';
 import { buildBlankRegisterDocument } from '../../frontend/utils/documents/blankRegisterDocument';
+import { buildCallListDocument } from '../../frontend/utils/documents/callListDocument';
 import { buildComparisonDocument } from '../../frontend/utils/documents/comparisonDocument';
 import { buildDashboardDocument } from '../../frontend/utils/documents/dashboardDocument';
 import { buildGenderDocument } from '../../frontend/utils/documents/genderDocument';
@@ -29,6 +31,13 @@ const LESSON_TIMES = [
   ['10:15', '11:15'],
   ['11:15', '12:15'],
   ['15:00', '17:00'],
+];
+const REASONS = [
+  { code: 'missed_days', day_count: 7.3 },
+  { code: 'low_window_rate', rate: 37.8, window_days: 14 },
+  { code: 'rate_drop', points: 48 },
+  { code: 'partial_days', day_count: 3 },
+  { code: 'over_age', year_count: 2 },
 ];
 
 function buildList(length: number, buildItem: (index: number) => unknown) {
@@ -124,6 +133,17 @@ export function buildLargeDocuments(name: string, nameInterval: number) {
       register: { ...MARCH, attendance_rate: 92.7, roll_dates: rollDates, pupils },
     }),
     blankRegister: buildBlankRegisterDocument({ ...shared, pupils }),
+    callList: buildCallListDocument({
+      ...shared,
+      today: MARCH.start_date,
+      items: pupils.map((pupil, index) =>
+        buildPriorityItem({
+          pupil: { ...pupil, class_name: shared.className },
+          reasons: REASONS.slice(0, 1 + (index % REASONS.length)),
+          parent_contacts: [{ name: selectName(index + 1, 'Khady Sow'), phone: '+221771234567' }],
+        }),
+      ),
+    }),
     inviteSlips: buildInviteSlipsDocument({
       ...shared,
       serverUrl: 'https://nipo.example.org',

@@ -95,7 +95,7 @@ export function buildDocument(content: DocumentContent): HtmlDocument {
   const { width, height } = PAGE_SIZES[orientation];
   const headerHeight =
     TITLE_HEIGHT +
-    estimateCellHeight(width - 2 * PAGE_MARGIN - LOGO_SIZE, joinDetails(subject, details));
+    estimateCellHeight(width - 2 * PAGE_MARGIN - LOGO_SIZE, [joinDetails(subject, details)]);
   const footerHeight = FOOTER_HEIGHT + (note ? NOTE_HEIGHT : 0);
   const pages = paginateSections(
     content.sections,

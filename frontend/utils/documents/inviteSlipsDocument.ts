@@ -68,10 +68,8 @@ function buildSlip(invite: Invite, { school, serverUrl, className }: InviteSlips
   const validity = i18n.t('members.invite.validity', { date });
   const textHeight = estimateCellHeight(
     TEXT_WIDTH,
-    recipient,
-    instructions,
-    formatServerUrl(link),
-    validity,
+    [recipient, instructions, formatServerUrl(link)],
+    [validity],
   );
   return {
     height: Math.max(QR_CODE_SIZE, textHeight + CODE_HEIGHT) + 2 * SLIP_PADDING + 1,

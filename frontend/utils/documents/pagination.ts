@@ -11,6 +11,8 @@ const BORDER_WIDTH = 0.3;
 // Above the mean advance widths of bold 9-point Roboto, Helvetica and Arial.
 const LOWERCASE_WIDTH = 1.9;
 const UPPERCASE_WIDTH = 2.4;
+/** The width of regular 8-point text, relative to those. */
+const SMALL_TEXT_SCALE = 0.85;
 
 export interface Block {
   /** An upper estimate. */
@@ -46,11 +48,19 @@ function estimateLineCount(text: string, lineWidth: number): number {
   return lineCount;
 }
 
-/** The height of a table cell in which each of paragraphs starts a line. */
-export function estimateCellHeight(columnWidth: number, ...paragraphs: string[]): number {
+/** The height of a table cell in which each paragraph starts a line. */
+export function estimateCellHeight(
+  columnWidth: number,
+  paragraphs: string[],
+  smallParagraphs: string[] = [],
+): number {
   const lineWidth = columnWidth - 2 * CELL_PADDING.horizontal;
-  return paragraphs.reduce(
-    (height, text) => height + estimateLineCount(text, lineWidth) * LINE_HEIGHT,
+  const lineCounts = [
+    ...paragraphs.map((text) => estimateLineCount(text, lineWidth)),
+    ...smallParagraphs.map((text) => estimateLineCount(text, lineWidth / SMALL_TEXT_SCALE)),
+  ];
+  return lineCounts.reduce(
+    (height, lineCount) => height + lineCount * LINE_HEIGHT,
     2 * CELL_PADDING.vertical + BORDER_WIDTH,
   );
 }

@@ -20,7 +20,7 @@ interface ColumnHeader {
 
 export interface Column<Row> extends ColumnHeader {
   renderCell: (row: Row, rowIndex: number) => MarkupValue;
-  /** The cell's paragraphs, if they can take more than one line. */
+  /** The cell's paragraphs, if they can take more than one line. All but the first are small. */
   getWrappedTexts?: (row: Row) => string[];
 }
 
@@ -125,9 +125,10 @@ export function buildTableSection<Row>(
 ): Section {
   const blocks = rows.map((row, rowIndex) => ({
     height: Math.max(
-      ...columns.map(({ width, getWrappedTexts }) =>
-        getWrappedTexts ? estimateCellHeight(width, ...getWrappedTexts(row)) : 0,
-      ),
+      ...columns.map(({ width, getWrappedTexts }) => {
+        const texts = getWrappedTexts?.(row) ?? [];
+        return estimateCellHeight(width, texts.slice(0, 1), texts.slice(1));
+      }),
     ),
     content: markup`${columns.map(
       ({ className, renderCell }) =>

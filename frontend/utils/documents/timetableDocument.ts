@@ -66,7 +66,7 @@ function buildLesson(
     slot.room && formatRoom(slot.room),
   );
   return {
-    height: estimateCellHeight(DAY_COLUMN_WIDTH, title, subtitle, details),
+    height: estimateCellHeight(DAY_COLUMN_WIDTH, [title, subtitle], [details]),
     content: markup`<div><b>${title}</b><p>${subtitle}</p><small>${details}</small></div>`,
   };
 }
@@ -95,7 +95,7 @@ function buildCell(
 
 function buildRow(data: TimetableDocumentData, range: TimeRange): Block {
   const timeCell = {
-    height: estimateCellHeight(TIME_COLUMN_WIDTH, range.start, range.end),
+    height: estimateCellHeight(TIME_COLUMN_WIDTH, [range.start], [range.end]),
     content: markup`<td class="centered"><b>${range.start}</b><small>${range.end}</small></td>`,
   };
   const cells = [timeCell, ...SCHOOL_WEEKDAYS.map((weekday) => buildCell(data, weekday, range))];

@@ -1,3 +1,4 @@
+import { buildCallListDocument } from '@/utils/documents/callListDocument';
 import { buildComparisonDocument } from '@/utils/documents/comparisonDocument';
 import { buildGenderDocument } from '@/utils/documents/genderDocument';
 import { markup } from '@/utils/documents/markup';
@@ -6,6 +7,7 @@ import { paginateSections } from '@/utils/documents/pagination';
 import { buildTimetableDocument } from '@/utils/documents/timetableDocument';
 
 import { buildSchool, NOW } from '../../support/accounts';
+import { buildPriorityItem } from '../../support/cases';
 import {
   buildClassRates,
   buildGenderRates,
@@ -126,4 +128,17 @@ it('continues a long lesson over the rows of shorter ones', () => {
     ['08:00 09:00', '6e A Mathematics 08:00–10:00', ''],
     ['09:00 10:00', 'continued', '6e A Mathematics Room 4'],
   ]);
+});
+
+it('fits a call list of 16 pupils with three reasons each on one page', () => {
+  const reasons = [
+    { code: 'missed_days', day_count: 5.4 },
+    { code: 'low_window_rate', rate: 42.5, window_days: 14 },
+    { code: 'rate_drop', points: 39 },
+  ];
+  const items = Array(16).fill(buildPriorityItem({ reasons }));
+
+  const { html } = buildCallListDocument({ ...SHARED_DATA, items, today: '2027-02-25' });
+
+  expect(html).toContain('Page 1 of 1');
 });
