@@ -44,6 +44,8 @@ test('roll of a demo class', async ({ demoUsers, openApp }) => {
   await rows.nth(2).dblclick();
   await rows.nth(3).click();
   await captureScreen(page, 'take-roll.demo');
+  await rows.nth(3).evaluate((row) => row.scrollIntoView());
+  await captureScreen(page, 'take-roll.scrolled');
 });
 
 test('teacher home without lessons', async ({ server, openApp }) => {

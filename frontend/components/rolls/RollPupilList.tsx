@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import {
   TextLink,
 } from '@/components/ui';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import type { RosterPupil } from '@/services/api/generated';
 import type { EditableRoll } from '@/utils/domain/editableRoll';
@@ -63,15 +65,18 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
     () => ({ keepsEmptyDraft, presentPupilIds: listPresentPupilIds(roll.pupils) }),
     [keepsEmptyDraft, roll.pupils],
   );
+  // In a narrow layout, a fixed toolbar would leave room for two rows.
+  const isToolbarFixed = !useIsNarrowLayout();
+  const toolbar = hasPupils && (
+    <View className={clsx('gap-3 pb-3', isToolbarFixed && 'px-5')}>
+      {showsPresence && <RollCounts lesson={lesson} pupils={roll.pupils} />}
+      <SearchField label={t('pupils.find')} value={search} onChange={setSearch} />
+    </View>
+  );
 
   return (
     <>
-      {hasPupils && (
-        <View className="gap-3 px-5 pb-3">
-          {showsPresence && <RollCounts lesson={lesson} pupils={roll.pupils} />}
-          <SearchField label={t('pupils.find')} value={search} onChange={setSearch} />
-        </View>
-      )}
+      {isToolbarFixed && toolbar}
       <ScreenList
         data={roll.pupils.filter(isMatch)}
         keyExtractor={({ pupil_id }) => pupil_id}
@@ -86,6 +91,7 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
         )}
         ListHeaderComponent={
           <>
+            {!isToolbarFixed && toolbar}
             {roll.unsavedSubmission && (
               <SubmissionNotice submission={roll.unsavedSubmission} className="mb-3" />
             )}

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, screen, within } from '@testing-library/react-native';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 
@@ -39,6 +40,26 @@ it.each([
   await pressButtons(user, ...Array(tapCount).fill(/Awa/));
 
   expect(getButton(/Awa/)).toHaveAccessibilityValue({ text: expectedStatus });
+});
+
+describe('on a 360-point phone', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  it.each([
+    [1, 0],
+    [1.3, 1],
+  ])(
+    'at fontScale=%d, scrolls %i search field with the pupils',
+    async (fontScale, expectedCount) => {
+      Dimensions.set({ window: { ...initialWindow, width: 360, fontScale } });
+
+      await renderRoll();
+
+      const list = screen.UNSAFE_getByType(FlashList);
+      expect(within(list).queryAllByRole('searchbox')).toHaveLength(expectedCount);
+    },
+  );
 });
 
 it('plays a haptic on each tap', async () => {
