@@ -102,11 +102,7 @@ export function RelatedMembersSheet({
   }
 
   return (
-    <Sheet
-      title={title}
-
-      onClose={onClose}
-    >
+    <Sheet title={title} onClose={onClose}>
       <Notice icon="warning" tone="danger" message={message} />
       <QueryBoundary
         isInline

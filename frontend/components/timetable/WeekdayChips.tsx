@@ -13,7 +13,7 @@ interface WeekdayChipsProps {
 
 export function WeekdayChips({ weekdays, value, onChange }: WeekdayChipsProps): ReactElement {
   return (
-    <View className="flex-row gap-1">
+    <View className="-mx-0.5 flex-row">
       {weekdays.map((day) => (
         <Chip
           key={day}

@@ -40,7 +40,7 @@ export function Chip({
       aria-checked={role === 'checkbox' || role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={onPress}
-      className={clsx('min-h-12 justify-center', isStretched ? 'flex-1' : 'min-w-12')}
+      className={clsx('min-h-12 justify-center', isStretched ? 'flex-1 px-0.5' : 'min-w-12')}
     >
       <View
         className={clsx(
