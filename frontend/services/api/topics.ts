@@ -1,5 +1,7 @@
 /** What a change makes stale. Live events and mutations name their changes by the same topics. */
 
+import type { QueryFilters } from '@tanstack/react-query';
+
 import type { Topic } from '@/services/api/generated';
 
 import { queryClient } from './queryClient';
@@ -91,16 +93,20 @@ export function isTagAffected(
 }
 
 /** Resolves after the focused screen's refetch. Other screens refetch when they regain focus. */
-export async function invalidateAffectedQueries(changes: ChangeEvent[]): Promise<void> {
-  const queries = queryClient.getQueryCache().findAll({
-    predicate: ({ queryKey: [key] }) =>
-      isGeneratedKey(key) &&
-      [key._id, ...key.tags].some((tag) => isTagAffected(tag, key.query?.school_id, changes)),
-  });
-  // An invalidation does not restart a first fetch, whose response can precede the changes.
+export async function refreshQueries(filters?: QueryFilters): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll(filters);
+  // An invalidation does not restart a first fetch, whose response can precede a change.
   const loadingQueries = queries.filter(
     ({ state }) => state.fetchStatus === 'fetching' && state.data === undefined,
   );
   await queryClient.invalidateQueries({ predicate: (query) => queries.includes(query) });
   await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
+export function invalidateAffectedQueries(changes: ChangeEvent[]): Promise<void> {
+  return refreshQueries({
+    predicate: ({ queryKey: [key] }) =>
+      isGeneratedKey(key) &&
+      [key._id, ...key.tags].some((tag) => isTagAffected(tag, key.query?.school_id, changes)),
+  });
 }

@@ -4,7 +4,7 @@ import { io, type Socket } from 'socket.io-client';
 
 import { getAccountQueryKey } from '@/services/api/generated';
 import { queryClient } from '@/services/api/queryClient';
-import { type ChangeEvent, invalidateAffectedQueries } from '@/services/api/topics';
+import { type ChangeEvent, invalidateAffectedQueries, refreshQueries } from '@/services/api/topics';
 import { invalidateTopics } from '@/services/invalidation';
 import { expireDownloads } from '@/services/offline/sync';
 import { requestSync } from '@/services/offline/syncScheduler';
@@ -50,7 +50,7 @@ function createEventBatcher(): (event: ChangeEvent) => void {
 }
 
 function refreshAfterMissedEvents(): void {
-  void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  void refreshQueries();
   void requestSync();
 }
 

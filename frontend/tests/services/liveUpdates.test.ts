@@ -135,6 +135,21 @@ it('refetches after a reconnection, since events can have been missed', () => {
   expect(fetchDashboard).toHaveBeenCalledTimes(1);
 });
 
+it.each([
+  ['a first fetch', undefined],
+  ['a refetch', {}],
+])('repeats %s that started before a reconnection', async (_, initialData) => {
+  const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 5000, {})));
+  socket.disconnect();
+  const options = { queryKey: DASHBOARD_KEY, queryFn, initialData, staleTime: 0 };
+  new QueryObserver(queryClient, options).subscribe(() => {});
+
+  socket.connect();
+  await jest.advanceTimersByTimeAsync(6000);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
 it('makes the schedule due after a disconnection, whichever screen is open', async () => {
   mockRollData();
   await openStoredSession();
