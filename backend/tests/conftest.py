@@ -15,6 +15,7 @@ from tests.support.application import (
 from tests.support.dates import NOW
 from tests.support.gateway import serve_gateway
 from tests.support.network import serve_wsgi_app
+from tests.support.responses import unchecked_errors
 from tests.support.snapshots import reset_app
 from tests.support.supervisors import create_supervisor
 
@@ -40,6 +41,15 @@ def pytest_collection_modifyitems(items):
 
 def pytest_collection_finish():
     gc.freeze()
+
+
+@pytest.fixture(autouse=True)
+def require_checked_errors():
+    """Fail a test whose request returned an error that it did not assert, as in its set-up."""
+    yield
+    errors = [(item.request.method, item.request.path, item.json) for item in unchecked_errors]
+    unchecked_errors.clear()
+    assert not errors, f"get_error did not read these responses: {errors}"
 
 
 @pytest.fixture(scope="session")

@@ -79,7 +79,7 @@ def test_full_list_applies_under_the_client_id_of_a_mismatch(
 ):
     new_pupil = create_pupil(class_group)
     payload = build_roll_payload(slot, pupils)
-    submit_with_digest(teacher_client, payload)
+    assert get_error(submit_with_digest(teacher_client, payload)) == MISMATCH
 
     teacher_client.put("/rolls", json=payload)
 
