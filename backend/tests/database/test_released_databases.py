@@ -9,7 +9,6 @@ import json
 from collections import Counter
 from contextlib import ExitStack, contextmanager
 from functools import partial
-from operator import itemgetter
 from uuid import uuid4
 
 import pytest
@@ -90,10 +89,6 @@ def test_upgraded_database_returns_the_recorded_response(
     body = response.json
     if not response.is_json:
         body, expected_body = parse_csv(response.text), parse_csv(expected_body)
-    if path == "/rolls":
-        # The API defines no order for a roll's records.
-        for roll in body["items"]:
-            roll["records"].sort(key=itemgetter("pupil_id"))
     assert remove_added_fields(body, expected_body) == expected_body
 
 

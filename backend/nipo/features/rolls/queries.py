@@ -31,11 +31,13 @@ def fetch_records_by_lesson(
             AttendanceRecord.pupil_id,
             AttendanceRecord.status,
             AttendanceRecord.excused,
-        ).where(
+        )
+        .where(
             AttendanceRecord.class_id.in_({class_id for class_id, _ in class_days}),
             AttendanceRecord.date.in_({lesson_date for _, lesson_date in class_days}),
             *conditions,
         )
+        .order_by(*AttendanceRecord.__table__.primary_key)
     )
     return group_by_key(((record.slot_id, record.date), record) for record in rows)
 

@@ -62,3 +62,15 @@ def test_timeline_compares_attendance_around_the_last_action(
         "rate_before": 25.0,
         "rate_since": 75.0,
     }
+
+
+@pytest.mark.parametrize(
+    "kinds", [("low_rate", "repeated_absence"), ("repeated_absence", "low_rate")]
+)
+def test_simultaneous_alerts_are_ordered_by_kind(admin_client, pupil, kinds):
+    for kind in kinds:
+        create_alert(pupil, kind=kind)
+
+    events = get_timeline(admin_client, pupil)["events"]
+
+    assert [event["alert_kind"] for event in events] == ["low_rate", "repeated_absence"]

@@ -5,6 +5,7 @@ import pytest
 from tests.support.dates import LAST_WEEK, TODAY, TWO_WEEKS_AGO
 from tests.support.excuses import list_absences, post_excuse
 from tests.support.factories import create_alert, create_class, create_roll, create_slot
+from tests.support.messages import create_sms_parent
 from tests.support.pupils import move_pupil, patch_pupil
 
 
@@ -152,3 +153,13 @@ def test_summary_gives_an_admin_the_phone_of_a_pupil_without_an_alert(admin_clie
     summary = admin_client.get(f"/pupils/{pupil.id}/summary").json
 
     assert summary["parent_contacts"] == [{"name": None, "phone": "+221781112233"}]
+
+
+def test_summary_orders_parents_without_a_name_by_phone(admin_client, school, pupil):
+    phones = ["+221775550001", "+221775550002", "+221775550003"]
+    for phone in reversed(phones):
+        create_sms_parent(school, pupil, phone)
+
+    contacts = admin_client.get(f"/pupils/{pupil.id}/summary").json["parent_contacts"]
+
+    assert [contact["phone"] for contact in contacts] == phones

@@ -75,7 +75,8 @@ def _generate_message_events(pupil_id: UUID) -> Iterator[TimelineEvent]:
 
 
 def _generate_alert_events(pupil_id: UUID) -> Iterator[TimelineEvent]:
-    for alert in db.session.scalars(select(Alert).filter_by(pupil_id=pupil_id)):
+    statement = select(Alert).filter_by(pupil_id=pupil_id)
+    for alert in db.session.scalars(statement.order_by(Alert.created_at, Alert.kind.desc())):
         for occurred_at, reason in (
             (alert.created_at, None),
             (alert.resolved_at, alert.resolution_reason),

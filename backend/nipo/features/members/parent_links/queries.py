@@ -31,7 +31,7 @@ def fetch_linked_pupils(
         SELECT_LINKED_PUPILS.add_columns(ParentLink.parent_member_id)
         .join(ParentLink, ParentLink.pupil_id == Pupil.id)
         .where(ParentLink.parent_member_id.in_(member_ids))
-        .order_by(Pupil.sort_key)
+        .order_by(Pupil.sort_key, Pupil.id)
     )
     return group_by_key(
         (row.parent_member_id, LinkedPupilResponse.model_validate(row)) for row in rows
@@ -73,7 +73,7 @@ def fetch_parent_contacts(pupils: Collection[Pupil]) -> dict[UUID, list[ParentCo
         select(ParentLink.pupil_id, Member.phone, Member.display_name)
         .join(Member, Member.id == ParentLink.parent_member_id)
         .where(ParentLink.pupil_id.in_(names_by_pupil_id), Member.active)
-        .order_by(Member.sort_key)
+        .order_by(Member.sort_key, Member.phone)
     )
     for pupil_id, phone, name in rows:
         if phone:

@@ -49,7 +49,7 @@ def list_phone_groups(scope: SmsParentScope) -> list[PhoneGroup]:
         condition &= Pupil.id == get_entity(Pupil, scope.pupil_id, school_id=scope.school_id).id
 
     groups: dict[str | None, PhoneGroup] = {}
-    statement = SELECT_LINKED_PUPILS.where(condition).order_by(Pupil.sort_key)
+    statement = SELECT_LINKED_PUPILS.where(condition).order_by(Pupil.sort_key, Pupil.id)
     with bypass_row_policies():
         for row in db.session.execute(statement):
             group = groups.setdefault(row.parent_phone, PhoneGroup(row.parent_phone))

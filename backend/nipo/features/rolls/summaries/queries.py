@@ -68,7 +68,7 @@ _SELECT_ROLLS = (
         TimetableSlot.group_id,
     )
     .join(TimetableSlot, TimetableSlot.id == Roll.slot_id)
-    .order_by(Roll.date, TimetableSlot.start)
+    .order_by(Roll.date, TimetableSlot.start, Roll.slot_id)
 )
 _RollRow = Row[UUID, date, UUID, int, time, UUID | None]
 
@@ -247,7 +247,7 @@ def _fetch_former_pupils(
         .join(TimetableSlot, TimetableSlot.id == Roll.slot_id)
         .join(Pupil, Pupil.id == AttendanceRecord.pupil_id)
         .where(is_selected, ~enrollment.exists())
-        .order_by(Pupil.sort_key)
+        .order_by(Pupil.sort_key, Pupil.id)
     )
     return group_by_key(
         ((row.slot_id, row.date), RosterPupilResponse.model_validate(row)) for row in rows

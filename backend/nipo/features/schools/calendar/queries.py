@@ -69,7 +69,7 @@ def count_covered_rolls(caller: Caller, query: CoveredRollQuery) -> CoveredRollC
         )
         .join(day, day.c.class_id == ClassGroup.id)
         .group_by(ClassGroup.id)
-        .order_by(ClassGroup.sort_key)
+        .order_by(ClassGroup.sort_key, ClassGroup.id)
     )
     items = [CoveredRollCountResponse.model_validate(row) for row in rows]
     return CoveredRollCountPage(items=items, next_cursor=None)
