@@ -123,7 +123,7 @@ def get_earliest_roster_date(member: Member) -> date:
 
 
 def list_roll_class_ids(member: Member) -> Sequence[UUID]:
-    statement = select(ClassGroup.id).filter_by(school_id=member.school_id)
+    statement = select(ClassGroup.id).filter_by(school_id=member.school_id).order_by(ClassGroup.id)
     if _has_school_roll_scope(member):
         return db.session.scalars(statement.where(~ClassGroup.archived)).all()
     # A substitute can be offline on the day, so their phone stores the roster beforehand.
