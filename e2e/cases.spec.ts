@@ -4,6 +4,7 @@ import {
   navigateTo,
   pickDateTime,
   pressButton,
+  readStorage,
   restartApp,
   setAirplaneMode,
 } from './support/device';
@@ -33,7 +34,8 @@ test('a supervisor follows up a teacher’s concern, offline too, and closes the
   await page.getByRole('checkbox', { name: 'Home visit' }).last().click();
   await pressButton(page, 'Save');
   await expect(getVisibleText(page, 'Home visit Fri 26 Feb')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('wedding');
+  await expect.poll(() => readStorage(page)).toContain('Her mother agrees to a visit.');
+  expect(await readStorage(page)).not.toContain('wedding');
 
   await setAirplaneMode(page, true);
   await restartApp(page);

@@ -1,4 +1,4 @@
-import { getVisibleText, openTab, pressButton } from './support/device';
+import { getVisibleText, openTab, pressButton, readStorage } from './support/device';
 import { buildRollPayload, createSlot } from './support/factories';
 import { createFamily } from './support/families';
 import { expect, test } from './support/fixtures';
@@ -44,9 +44,7 @@ test('removing a link removes the child from the parent’s phone', async ({ ser
   await admin.put(`/members/${parentMember.id}/pupils`, { pupil_ids: [] });
 
   await expect(getVisibleText(page, 'No child is linked to you yet')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain(child.id);
+  await expect.poll(() => readStorage(page)).not.toContain(child.id);
 });
 
 test('Pupil detail scrolls to the selected tab on a small phone', async ({ openApp, server }) => {

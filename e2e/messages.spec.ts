@@ -81,8 +81,9 @@ test('a double tap on Send sends once and shows no error', async ({ server, open
 
   await page.getByRole('button', { name: 'Send', exact: true }).dblclick({ delay: 50 });
 
-  await expect(getVisibleText(page, 'Hello')).toHaveCount(1);
-  await expect(page.getByText('Write your message first.')).toHaveCount(0);
+  await getVisibleText(page, /· Sent$/).waitFor();
+  await expect(page.getByText('Hello', { exact: true })).toHaveCount(1);
+  expect(await page.getByText('Write your message first.').count()).toBe(0);
 });
 
 test('a message written offline survives a restart and is sent once', async ({

@@ -60,7 +60,7 @@ test('an import flags a row with gender X and saves the others', async ({ server
   await expect(getVisibleText(page, 'Gender is “X”. Use F or M.')).toBeVisible();
   await pressButton(page, 'Import 2 pupils');
 
-  await expect(page.getByRole('button', { name: /SY Omar/ })).toBeVisible();
+  await expect(getVisibleText(page, '2 pupils imported')).toBeVisible();
   const { items } = await admin.get('/pupils');
   expect(items.map((pupil) => pupil.first_name)).toEqual(['Awa', 'Omar']);
 });

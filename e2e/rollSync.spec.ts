@@ -5,6 +5,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  readStorage,
   restartApp,
   setAirplaneMode,
   setBackground,
@@ -113,9 +114,7 @@ test('a revocation while the app is closed deletes the stored class', async ({
   );
 
   await expect(getVisibleText(page, 'Join school')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain(classGroup.id);
+  await expect.poll(() => readStorage(page)).not.toContain(classGroup.id);
 });
 
 for (const isSocketBlocked of [false, true]) {

@@ -94,7 +94,9 @@ test('after five weeks offline, a new roll applies and the first awaits approval
   await setAirplaneMode(page, false);
   await pressButton(page, '1 to be approved');
 
-  expect(await countSavedStatuses(admin, slot, '2027-04-01')).toEqual({ present: 4, absent: 2 });
+  await expect
+    .poll(() => countSavedStatuses(admin, slot, '2027-04-01'))
+    .toEqual({ present: 4, absent: 2 });
   const { items } = await admin.get('/roll-submissions?outcome=pending_approval');
   await admin.patch(`/roll-submissions/${items[0].id}`, { outcome: 'applied' });
   await expect(getVisibleText(page, 'An administrator approved it.')).toBeVisible();

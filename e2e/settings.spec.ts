@@ -4,6 +4,7 @@ import {
   pressButton,
   pressDialogButton,
   pressSheetButton,
+  readStorage,
   selectOption,
   setAirplaneMode,
 } from './support/device';
@@ -51,13 +52,12 @@ test('signing out offline removes the school’s data from the phone', async ({
 }) => {
   const { teacher } = await createStaffedSchool(server, 1);
   const page = await openApp({ user: teacher });
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain('Aïssatou');
+  await expect.poll(() => readStorage(page)).toContain('Aïssatou');
   await setAirplaneMode(page, true);
 
   await openSettingsRow(page, 'Sign out');
   await pressDialogButton(page, 'Sign out');
 
   await expect(getVisibleText(page, 'Continue with account')).toBeVisible();
-  await expect.poll(readStorage).not.toMatch(/Aïssatou|Baobab/);
+  await expect.poll(() => readStorage(page)).not.toMatch(/Aïssatou|Baobab/);
 });

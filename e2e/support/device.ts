@@ -114,6 +114,10 @@ export function waitForFetches(page: Page) {
   });
 }
 
+export function readStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
 /** The query cache is written at most once a second. */
 export function waitForPersistedQueries(page: Page) {
   return page.waitForFunction(() => {
