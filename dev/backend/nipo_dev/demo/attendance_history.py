@@ -13,7 +13,7 @@ from sqlalchemy import update
 from nipo.database.session import db
 from nipo.features.alerts.evaluation.services import evaluate_attendance_change
 from nipo.integrations.clock import get_now
-from nipo.models import Alert, Excuse, Pupil, TimetableSlot
+from nipo.models import Alert, Excuse, TimetableSlot
 from nipo.rules.enums import AlertState, AttendanceStatus, ExcuseState, ResolutionReason
 from nipo_dev.demo.roll_generator import insert_rolls
 from nipo_dev.demo.school_generator import GeneratedSchool
@@ -111,15 +111,15 @@ def _simulate_day(
         for pupil_id in ill_pupil_ids
     )
 
-    def generate_status(pupil: Pupil) -> tuple[AttendanceStatus, bool]:
-        if pupil.id in ill_pupil_ids:
-            return AttendanceStatus.ABSENT, True
-        if pupil.id in absent_pupil_ids or random.random() < SKIPPED_LESSON_PROBABILITY:
-            return AttendanceStatus.ABSENT, False
-        is_late = random.random() < LATE_PROBABILITY
-        return (AttendanceStatus.LATE if is_late else AttendanceStatus.PRESENT), False
+    whole_day_absent_ids = ill_pupil_ids | absent_pupil_ids
 
-    newly_absent_pupil_ids = insert_rolls(generated, slots, day, generate_status)
+    def generate_status(pupil_id: UUID) -> AttendanceStatus:
+        if pupil_id in whole_day_absent_ids or random.random() < SKIPPED_LESSON_PROBABILITY:
+            return AttendanceStatus.ABSENT
+        is_late = random.random() < LATE_PROBABILITY
+        return AttendanceStatus.LATE if is_late else AttendanceStatus.PRESENT
+
+    newly_absent_pupil_ids = insert_rolls(generated, slots, day, generate_status, ill_pupil_ids)
     evaluate_attendance_change(
         generated.school,
         pupil_ids,

@@ -24,7 +24,7 @@ from nipo.rules.enums import (
 from nipo_dev.demo.attendance_history import list_ended_lessons
 from nipo_dev.demo.calendar import get_follow_up_date
 from nipo_dev.demo.names import FIRST_NAMES
-from nipo_dev.demo.school_generator import GeneratedSchool, insert_member
+from nipo_dev.demo.school_generator import GeneratedSchool
 
 
 def link_parent(parent: Member, pupils: Iterable[Pupil]) -> None:
@@ -35,11 +35,20 @@ def link_parent(parent: Member, pupils: Iterable[Pupil]) -> None:
 
 
 def insert_sms_parents(generated: GeneratedSchool, pupils: Iterable[Pupil], random: Random) -> None:
-    for pupil in pupils:
-        if pupil.parent_phone:
-            name = f"{random.choice(FIRST_NAMES[Gender.FEMALE])} {pupil.last_name}"
-            parent = insert_member(generated.school, Role.PARENT, name, pupil.parent_phone)
-            link_parent(parent, [pupil])
+    parents_by_pupil = {
+        pupil: Member(
+            school_id=generated.school.id,
+            role=Role.PARENT,
+            display_name=f"{random.choice(FIRST_NAMES[Gender.FEMALE])} {pupil.last_name}",
+            phone=pupil.parent_phone,
+        )
+        for pupil in pupils
+        if pupil.parent_phone
+    }
+    db.session.add_all(parents_by_pupil.values())
+    db.session.flush()
+    for pupil, parent in parents_by_pupil.items():
+        link_parent(parent, [pupil])
 
 
 def mark_notifications_sent() -> None:

@@ -9,20 +9,20 @@ from sqlalchemy import func, insert, literal, select
 
 from nipo.database.session import db
 from nipo.features.aggregates.services import recount_attendance_days, recount_rolls
-from nipo.models import AttendanceRecord, Pupil, Roll, RollChange, RollSubmission, TimetableSlot
+from nipo.features.rolls.records.services import INSERT_RECORDS
+from nipo.models import AttendanceRecord, Roll, RollChange, RollSubmission, TimetableSlot
 from nipo.rules.enums import AttendanceStatus, SubmissionOutcome
+from nipo.rules.grouping import group_by_key
 from nipo.rules.periods import DateRange
 from nipo_dev.demo.school_generator import GeneratedSchool
-
-# Returns a pupil's status in one lesson, and whether an excuse covers it.
-StatusGenerator = Callable[[Pupil], tuple[AttendanceStatus, bool]]
 
 
 def insert_rolls(
     generated: GeneratedSchool,
     slots: Sequence[TimetableSlot],
     day: date,
-    generate_status: StatusGenerator,
+    generate_status: Callable[[UUID], AttendanceStatus],
+    excused_pupil_ids: set[UUID],
 ) -> set[UUID]:
     """Insert a roll on day for each slot, and return the pupils with an unexcused absence."""
     school_id = generated.school.id
@@ -31,7 +31,7 @@ def insert_rolls(
         pupils_by_class_or_group_id[pupil.class_id].append(pupil)
 
     rolls = []
-    records = []
+    record_parameters = []
     absent_pupil_ids = set()
     for slot in slots:
         lesson_key = {
@@ -40,26 +40,29 @@ def insert_rolls(
             "slot_id": slot.id,
             "date": day,
         }
+        pupils = pupils_by_class_or_group_id[slot.group_id or slot.class_id]
+        pupil_ids = [pupil.id for pupil in pupils]
+        ids_by_status = group_by_key((generate_status(item), item) for item in pupil_ids)
         rolls.append({**lesson_key, "revision": 1})
-        common_values = {
-            **lesson_key,
-            "taken_by": generated.get_roll_author_id(slot),
-            "client_id": uuid4(),
-            "synced_at": datetime.combine(day, slot.end, UTC),
-        }
-        for pupil in pupils_by_class_or_group_id[slot.group_id or slot.class_id]:
-            status, excused = generate_status(pupil)
-            records.append(
-                {**common_values, "pupil_id": pupil.id, "status": status, "excused": excused}
-            )
-            if status is AttendanceStatus.ABSENT and not excused:
-                absent_pupil_ids.add(pupil.id)
+        record_parameters.append(
+            {
+                **lesson_key,
+                "taken_by": generated.get_roll_author_id(slot),
+                "client_id": uuid4(),
+                "synced_at": datetime.combine(day, slot.end, UTC),
+                "pupil_ids": pupil_ids,
+                "absent_ids": ids_by_status[AttendanceStatus.ABSENT],
+                "late_ids": ids_by_status[AttendanceStatus.LATE],
+                "excused_ids": excused_pupil_ids,
+            }
+        )
+        absent_pupil_ids.update(ids_by_status[AttendanceStatus.ABSENT])
 
     db.session.execute(insert(Roll), rolls)
-    db.session.connection().execute(insert(AttendanceRecord), records)
+    db.session.execute(INSERT_RECORDS, record_parameters)
     recount_rolls(school_id, [slot.id for slot in slots], day)
     recount_attendance_days([pupil.id for pupil in generated.pupils], DateRange(day, day))
-    return absent_pupil_ids
+    return absent_pupil_ids - excused_pupil_ids
 
 
 def insert_roll_history(school_id: UUID) -> None:

@@ -44,7 +44,7 @@ _SELECT_RECORDS = select(
         for name in ("school_id", "class_id", "date", "slot_id", *_ORIGIN_NAMES)
     ),
 )
-_INSERT_RECORDS = insert(_RECORD_TABLE).from_select(
+INSERT_RECORDS = insert(_RECORD_TABLE).from_select(
     _SELECT_RECORDS.selected_columns.keys(), _SELECT_RECORDS
 )
 
@@ -148,7 +148,7 @@ def _write_records(
     statement = (
         build_upsert(AttendanceRecord, ["status", *_ORIGIN_NAMES], _SELECT_RECORDS.where(true()))
         if lesson.revision
-        else _INSERT_RECORDS
+        else INSERT_RECORDS
     )
     db.session.execute(statement, parameters)
 
