@@ -3,6 +3,12 @@ from datetime import timedelta
 
 import pytest
 
+from nipo_dev.sockets import (
+    open_authenticated_socket,
+    open_socket,
+    receive_event,
+    request_socket_id,
+)
 from tests.support.accounts import get_client_token
 from tests.support.cases import post_note
 from tests.support.dates import TODAY
@@ -18,12 +24,6 @@ from tests.support.members import patch_member
 from tests.support.messages import send_message
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.rolls import create_substitute_client, submit_roll
-from tests.support.sockets import (
-    open_authenticated_socket,
-    open_socket,
-    receive_event,
-    request_socket_id,
-)
 
 
 @pytest.fixture

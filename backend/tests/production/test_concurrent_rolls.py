@@ -8,6 +8,7 @@ from types import SimpleNamespace
 import pytest
 
 from nipo.models import Alert, Notification
+from nipo_dev.sockets import open_authenticated_socket, receive_event
 from tests.support import factories
 from tests.support.deployment import create_deployment
 from tests.support.load import (
@@ -17,7 +18,6 @@ from tests.support.load import (
     list_stored_client_ids,
     run_simultaneously,
 )
-from tests.support.sockets import open_authenticated_socket, receive_event
 
 SOCKETS_PER_TEACHER = 6
 

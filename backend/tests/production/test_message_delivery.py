@@ -3,9 +3,9 @@
 import sqlite3
 from contextlib import closing
 
+from nipo_dev.sockets import authenticate_socket, open_socket, receive_event
 from tests.support.accounts import get_client_token
 from tests.support.notifications import count_sent_messages
-from tests.support.sockets import authenticate_socket, open_socket, receive_event
 from tests.support.timeouts import wait_until
 
 

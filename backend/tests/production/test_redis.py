@@ -8,6 +8,7 @@ from celery import Celery
 
 from nipo.integrations.task_queue import publish_send_tasks
 from nipo.models import Notification
+from nipo_dev.sockets import authenticate_socket, open_socket, receive_event, request_socket_id
 from tests.support.accounts import build_headers
 from tests.support.factories import list_rows
 from tests.support.load import run_simultaneously
@@ -16,7 +17,6 @@ from tests.support.network import reserve_faulty_port
 from tests.support.notifications import count_sent_messages
 from tests.support.redis_server import serve_redis
 from tests.support.responses import RATE_LIMITED, get_error
-from tests.support.sockets import authenticate_socket, open_socket, receive_event, request_socket_id
 from tests.support.timeouts import SHORT_TIMEOUT_SECONDS, wait_until
 
 TASK_COPY_COUNT = 20

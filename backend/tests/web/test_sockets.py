@@ -4,10 +4,10 @@ from websocket import WebSocketBadStatusException
 
 from nipo.web import socket_limiter
 from nipo_dev.local_settings import build_local_settings
+from nipo_dev.sockets import authenticate_socket, open_socket, receive_event
 from tests.support.accounts import get_client_token
 from tests.support.application import create_migrated_app
 from tests.support.network import serve_wsgi_app
-from tests.support.sockets import authenticate_socket, open_socket, receive_event
 from tests.support.timeouts import wait_until
 
 
