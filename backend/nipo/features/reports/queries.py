@@ -30,7 +30,13 @@ from nipo.features.reports.rules import (
     merge_report_periods,
     resolve_report_period,
 )
+from nipo.features.timetable.expected_rolls.queries import (
+    END_DATE,
+    START_DATE,
+    build_range_parameters,
+)
 from nipo.features.timetable.roll_coverage.queries import count_expected_rolls
+from nipo.features.timetable.slot_counts.queries import IS_COUNTED_CLASS, build_class_parameters
 from nipo.integrations.clock import get_today
 from nipo.models import AttendanceRecord, ClassDay, ClassGroup, School
 from nipo.rules.enums import Period
@@ -46,12 +52,25 @@ class ReportScope:
 
     schools: list[School]
     dates: DateRange
-    # Row policies alone would add a teacher's own children and former lessons to their counts.
-    class_condition: ColumnElement[bool]
+    # None for all the schools' classes. Row policies alone would add a teacher's own children and
+    # former lessons to their counts.
+    class_ids: Sequence[UUID] | None
 
     @property
     def school_ids(self) -> list[UUID]:
         return [school.id for school in self.schools]
+
+    @property
+    def class_condition(self) -> ColumnElement[bool]:
+        if self.class_ids is None:
+            return ClassGroup.school_id.in_(self.school_ids)
+        return ClassGroup.id.in_(self.class_ids)
+
+    @property
+    def parameters(self) -> dict[str, object]:
+        """For a constant statement with IS_COUNTED_CLASS, START_DATE and END_DATE."""
+        range_parameters = build_range_parameters(self.schools, self.dates)
+        return range_parameters | build_class_parameters(self.class_ids)
 
     def select_class_ids(self) -> Select[UUID]:
         return select(ClassGroup.id).where(self.class_condition)
@@ -69,15 +88,20 @@ def build_report_scopes(
     caller: Caller, dates_by_school: Mapping[School, DateRange]
 ) -> list[ReportScope]:
     schools_by_dates = group_by_key((dates, school) for school, dates in dates_by_school.items())
-    is_permitted = build_class_scope(caller, Permission.READ_CLASS_REPORTS)
     return [
-        ReportScope(
-            schools,
-            dates,
-            is_permitted & ClassGroup.school_id.in_([school.id for school in schools]),
-        )
+        ReportScope(schools, dates, _find_permitted_class_ids(caller, schools))
         for dates, schools in schools_by_dates.items()
     ]
+
+
+def _find_permitted_class_ids(caller: Caller, schools: Iterable[School]) -> Sequence[UUID] | None:
+    """Return None when the caller may read the reports of all the schools' classes."""
+    school_ids = {school.id for school in schools}
+    if school_ids.issubset(caller.list_school_ids(Permission.READ_CLASS_REPORTS)):
+        return None
+    is_permitted = build_class_scope(caller, Permission.READ_CLASS_REPORTS)
+    statement = select(ClassGroup.id).where(is_permitted, ClassGroup.school_id.in_(school_ids))
+    return db.session.scalars(statement).all()
 
 
 def require_compared_schools(caller: Caller, school_id: UUID | None) -> list[School]:
@@ -173,6 +197,7 @@ class RollTotals(NamedTuple):
 _SELECT_ROLL_TOTALS = (
     select(ClassGroup.school_id, func.sum(ClassDay.roll_count), *CLASS_DAY_SUMS)
     .join(ClassDay, ClassDay.class_id == ClassGroup.id)
+    .where(IS_COUNTED_CLASS, ClassDay.date.between(START_DATE, END_DATE))
     .group_by(ClassGroup.school_id)
 )
 
@@ -184,24 +209,17 @@ def sum_rolls_by_school(scopes: Iterable[ReportScope]) -> defaultdict[UUID, Roll
         school_id: RollTotals(roll_count, GenderCounts(*counts))
         for scope in scopes
         for school_id, roll_count, *counts in db.session.execute(
-            _SELECT_ROLL_TOTALS.where(
-                scope.class_condition, scope.build_date_condition(ClassDay.date)
-            )
+            _SELECT_ROLL_TOTALS, scope.parameters
         )
     }
     return defaultdict(RollTotals, totals)
 
 
-def count_expected_rolls_by_school(
-    caller: Caller, scopes: Iterable[ReportScope]
-) -> dict[UUID, int]:
+def count_expected_rolls_by_school(scopes: Iterable[ReportScope]) -> dict[UUID, int]:
     """A roll that was taken early or on an unscheduled day counts as expected too."""
-    school_scope_ids = set(caller.list_school_ids(Permission.READ_CLASS_REPORTS))
     counts: dict[UUID, int] = {}
     for scope in scopes:
-        has_all_classes = school_scope_ids.issuperset(scope.school_ids)
-        class_ids = None if has_all_classes else db.session.scalars(scope.select_class_ids()).all()
-        counts |= count_expected_rolls(scope.schools, scope.dates, class_ids)
+        counts |= count_expected_rolls(scope.schools, scope.dates, scope.class_ids)
     return counts
 
 

@@ -34,7 +34,7 @@ def compare_schools(caller: Caller, query: PeriodReportQuery) -> SchoolSummaryPa
     periods = get_report_periods(schools, query.period, query.date)
     scopes = build_report_scopes(caller, periods.dates_by_school)
     roll_totals = sum_rolls_by_school(scopes)
-    expected_counts = count_expected_rolls_by_school(caller, scopes)
+    expected_counts = count_expected_rolls_by_school(scopes)
     school_ids = [school.id for school in schools]
     pupil_totals = count_pupils_by_school([Pupil.school_id.in_(school_ids) & ~Pupil.withdrawn])
     risk_counts = _count_pupils_at_risk(school_ids)

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, distinct, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, distinct, exists, func, or_, select
 
 from nipo.access.caller import Caller
 from nipo.access.permissions import Permission
@@ -30,7 +30,9 @@ from nipo.features.reports.queries import (
     sum_reported_days,
     sum_rolls_by_school,
 )
+from nipo.features.timetable.expected_rolls.queries import END_DATE, SCHOOL_IDS, START_DATE
 from nipo.features.timetable.lessons.queries import IS_REGISTER
+from nipo.features.timetable.slot_counts.queries import IS_COUNTED_CLASS
 from nipo.integrations.clock import get_today
 from nipo.models import (
     IS_ABSENT_OR_LATE,
@@ -54,21 +56,30 @@ from nipo.models import (
 from nipo.rules.enums import DeletionRequestState, ExcuseState, Role
 from nipo.rules.periods import get_window_range
 
-# IS_ABSENT_OR_LATE selects the partial index.
+
+def _select_alert_counts(*conditions: ColumnElement[bool]) -> Select[int, int]:
+    # The groups are in the order of an index, whereas count(DISTINCT) would sort the pupils.
+    pupil = (
+        select(func.count().label("alert_count"))
+        .where(IS_UNRESOLVED_ALERT, Alert.school_id.in_(SCHOOL_IDS), *conditions)
+        .group_by(Alert.school_id, Alert.pupil_id)
+        .subquery()
+    )
+    return select(func.coalesce(func.sum(pupil.c.alert_count), 0), func.count())
+
+
+_SELECT_ALERT_COUNTS = _select_alert_counts()
 _COUNT_ABSENT_PUPILS = select(func.count(distinct(AttendanceRecord.pupil_id))).where(
-    IS_ABSENT_OR_LATE, IS_ABSENT
+    AttendanceRecord.class_id.in_(select(ClassGroup.id).where(IS_COUNTED_CLASS)),
+    AttendanceRecord.date.between(START_DATE, END_DATE),
+    # The wider condition selects the partial index.
+    IS_ABSENT_OR_LATE,
+    IS_ABSENT,
 )
-# The groups are in the order of an index, whereas count(DISTINCT) would sort the pupils.
-_COUNT_ALERTS_BY_PUPIL = (
-    select(func.count().label("alert_count"))
-    .where(IS_UNRESOLVED_ALERT)
-    .group_by(Alert.school_id, Alert.pupil_id)
-)
+_HAS_ENROLLED_PUPILS = select(exists().where(Pupil.school_id.in_(SCHOOL_IDS), ~Pupil.withdrawn))
 _SELECT_PENDING_COUNTS = select(
     *(
-        select(func.count())
-        .where(model.school_id.in_(bindparam("school_ids")), is_pending)
-        .label(name)
+        select(func.count()).where(model.school_id.in_(SCHOOL_IDS), is_pending).label(name)
         for name, model, is_pending in (
             ("roll_count", RollSubmission, IS_PENDING_SUBMISSION),
             ("excuse_count", Excuse, Excuse.state == ExcuseState.PENDING),
@@ -84,6 +95,7 @@ _SELECT_PENDING_COUNTS = select(
 
 def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     schools = caller.require_schools(query.school_id, Permission.READ_CLASS_REPORTS)
+    school_ids = [school.id for school in schools]
     day_scopes = _build_day_scopes(caller, schools)
     term_scopes = build_report_scopes(caller, {school: school.term_dates for school in schools})
     today = max(scope.dates.end_date for scope in day_scopes)
@@ -92,28 +104,26 @@ def get_dashboard(caller: Caller, query: DashboardQuery) -> DashboardResponse:
     term_totals = sum_rolls_by_school(term_scopes).values()
     attendance_rate = sum_gender_counts(total.gender_counts for total in day_totals).attendance_rate
     gender_gap = sum_gender_counts(total.gender_counts for total in term_totals).gender_gap
-    open_alert_count, at_risk_count = _count_alerts_and_pupils_at_risk(caller, schools)
-    managed_ids = {school.id for school in schools}.intersection(
-        caller.list_school_ids(Permission.MANAGE_SCHOOL)
-    )
+    open_alert_count, at_risk_count = _count_alerts_and_pupils_at_risk(caller, school_ids)
+    managed_ids = set(school_ids).intersection(caller.list_school_ids(Permission.MANAGE_SCHOOL))
     has_setup = len(schools) == len(managed_ids) == 1 and attendance_rate is None
 
     return DashboardResponse(
         date=today,
-        has_enrolled_pupils=has_row(
-            Pupil.school_id.in_([school.id for school in schools]), ~Pupil.withdrawn
-        ),
+        has_enrolled_pupils=db.session.scalars(
+            _HAS_ENROLLED_PUPILS, {"school_ids": school_ids}
+        ).one(),
         attendance_rate=attendance_rate,
         absent_pupil_count=_count_absent_pupils(day_scopes),
         last_roll_date=_find_last_roll_date(day_scopes) if attendance_rate is None else today,
         taken_roll_count=sum(total.roll_count for total in day_totals),
-        expected_roll_count=sum(count_expected_rolls_by_school(caller, day_scopes).values()),
+        expected_roll_count=sum(count_expected_rolls_by_school(day_scopes).values()),
         open_alert_count=open_alert_count,
         at_risk_count=at_risk_count,
         gender_gap=gender_gap,
         is_gap_flagged=is_gap_flagged(gender_gap, get_min_gap_threshold(schools)),
         pending_decisions=_count_pending_decisions(managed_ids) if managed_ids else None,
-        setup=_find_setup_progress(caller, schools[0].id, term_scopes) if has_setup else None,
+        setup=_find_setup_progress(schools[0].id, term_scopes) if has_setup else None,
     )
 
 
@@ -155,12 +165,7 @@ def _build_day_scopes(
 
 def _count_absent_pupils(scopes: Collection[ReportScope]) -> int:
     """Unlike a sum over classes, this counts a pupil who changed class during the day once."""
-    conditions = [
-        AttendanceRecord.class_id.in_(scope.select_class_ids())
-        & scope.build_date_condition(AttendanceRecord.date)
-        for scope in scopes
-    ]
-    return db.session.scalars(_COUNT_ABSENT_PUPILS.where(or_(*conditions))).one()
+    return sum(db.session.scalars(_COUNT_ABSENT_PUPILS, scope.parameters).one() for scope in scopes)
 
 
 def _count_absent_pupils_by_class(scopes: Collection[ReportScope]) -> dict[UUID, int]:
@@ -170,15 +175,13 @@ def _count_absent_pupils_by_class(scopes: Collection[ReportScope]) -> dict[UUID,
     return dict(db.session.execute(statement).all())
 
 
-def _count_alerts_and_pupils_at_risk(caller: Caller, schools: Collection[School]) -> Row[int, int]:
+def _count_alerts_and_pupils_at_risk(caller: Caller, school_ids: list[UUID]) -> Row[int, int]:
     """A pupil is at risk exactly while they have an unresolved alert."""
-    school_ids = {school.id for school in schools}
-    statement = _COUNT_ALERTS_BY_PUPIL.where(Alert.school_id.in_(school_ids))
-    if not school_ids.issubset(caller.list_school_ids(Permission.READ_PUPIL_RISK)):
+    statement = _SELECT_ALERT_COUNTS
+    if not set(school_ids).issubset(caller.list_school_ids(Permission.READ_PUPIL_RISK)):
         pupil_ids = select(Pupil.id).where(build_pupil_scope(caller, Permission.READ_PUPIL_RISK))
-        statement = statement.where(Alert.pupil_id.in_(pupil_ids))
-    alert_count = func.coalesce(func.sum(statement.subquery().c.alert_count), 0)
-    return db.session.execute(select(alert_count, func.count())).one()
+        statement = _select_alert_counts(Alert.pupil_id.in_(pupil_ids))
+    return db.session.execute(statement, {"school_ids": school_ids}).one()
 
 
 def _find_last_roll_date(scopes: Collection[ReportScope]) -> date | None:
@@ -202,7 +205,7 @@ def _count_pending_decisions(school_ids: Collection[UUID]) -> PendingDecisionsRe
 
 
 def _find_setup_progress(
-    caller: Caller, school_id: UUID, term_scopes: Collection[ReportScope]
+    school_id: UUID, term_scopes: Collection[ReportScope]
 ) -> SetupProgressResponse | None:
     """Return None once the school has a roll."""
     if has_row(Roll.school_id == school_id):
@@ -220,5 +223,5 @@ def _find_setup_progress(
         ),
         has_supervisors=has_row(supervised_class.c.school_id == school_id),
         has_parents=has_row(ParentLink.school_id == school_id),
-        missing_roll_count=count_expected_rolls_by_school(caller, term_scopes)[school_id],
+        missing_roll_count=count_expected_rolls_by_school(term_scopes)[school_id],
     )

@@ -60,7 +60,7 @@ def get_district_return(caller: Caller, query: PeriodReportQuery) -> DistrictRet
     }
     case_totals = count_absence_cases(caller, scopes)
     roll_totals = sum_rolls_by_school(scopes)
-    expected_counts = count_expected_rolls_by_school(caller, scopes)
+    expected_counts = count_expected_rolls_by_school(scopes)
     cancellation_counts = _count_cancelled_lessons(scopes)
 
     items = [

@@ -44,6 +44,7 @@ from nipo.features.timetable.lessons.queries import (
 )
 from nipo.features.timetable.slot_counts.queries import (
     END_TIME,
+    build_class_parameters,
     select_classes,
     select_days,
     select_slot_groups,
@@ -76,10 +77,9 @@ def count_expected_rolls(
             DateRange(dates.start_date, end_date),
         )
         parameters.update(
+            build_class_parameters(class_ids),
             end_time=now.time() if now.date() in dates else time.max,
             end_weekday=end_date.isoweekday(),
-            has_all_classes=class_ids is None,
-            class_ids=class_ids or [],
         )
         rows = db.session.execute(_build_count_statement(), parameters)
         counts |= {school_id: int(count) for school_id, count in rows}

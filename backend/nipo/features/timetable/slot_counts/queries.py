@@ -1,5 +1,8 @@
 """The days, classes and slot counts from which roll_coverage computes the expected rolls."""
 
+from collections.abc import Sequence
+from uuid import UUID
+
 from sqlalchemy import (
     CTE,
     Boolean,
@@ -38,6 +41,14 @@ from nipo.models import (
 # On END_DATE, a lesson that ends after this time expects no roll yet.
 END_TIME = bindparam("end_time", type_=Time())
 _HAS_ALL_CLASSES = bindparam("has_all_classes", type_=Boolean())
+IS_COUNTED_CLASS = ClassGroup.school_id.in_(SCHOOL_IDS) & (
+    _HAS_ALL_CLASSES | ClassGroup.id.in_(bindparam("class_ids"))
+)
+
+
+def build_class_parameters(class_ids: Sequence[UUID] | None) -> dict[str, object]:
+    """Return the parameters with which IS_COUNTED_CLASS matches class_ids, or all for None."""
+    return {"has_all_classes": class_ids is None, "class_ids": class_ids or []}
 
 
 def select_days() -> CTE:
@@ -79,10 +90,7 @@ def select_classes() -> CTE:
             and_(_HAS_ALL_CLASSES, has_pupil, ~has_closure, ~has_mode_change).label("is_regular"),
             build_register_day_condition(ClassGroup.id, START_DATE).label("has_registers"),
         )
-        .where(
-            ClassGroup.school_id.in_(SCHOOL_IDS),
-            _HAS_ALL_CLASSES | ClassGroup.id.in_(bindparam("class_ids")),
-        )
+        .where(IS_COUNTED_CLASS)
         .cte("counted_class")
         .prefix_with("MATERIALIZED")
     )
