@@ -4,9 +4,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     Date,
     Dialect,
     Integer,
@@ -76,15 +74,14 @@ def bind_ids(parameter_name: str) -> Select[UUID]:
 
 
 class _IdArray(TypeDecorator[Collection[UUID]]):
+    """A JSON array, or PostgreSQL's array literal, which psycopg is slow to build from a list."""
+
     impl = String
     cache_ok = True
 
-    def load_dialect_impl(self, dialect: Dialect) -> String | ARRAY[UUID]:
-        return String() if dialect.name == "sqlite" else ARRAY(Uuid())
-
-    def process_bind_param(self, value: Collection[UUID] | None, dialect: Dialect) -> object:
-        ids = list(value or ())
-        return to_json([item.hex for item in ids]).decode() if dialect.name == "sqlite" else ids
+    def process_bind_param(self, value: Collection[UUID] | None, dialect: Dialect) -> str:
+        items = ",".join([f'"{item.hex}"' for item in value or ()])
+        return f"[{items}]" if dialect.name == "sqlite" else f"{{{items}}}"
 
 
 class _UnnestIds(FunctionElement[UUID]):
@@ -94,4 +91,6 @@ class _UnnestIds(FunctionElement[UUID]):
 @compiles(_UnnestIds)
 def _compile_unnest_ids(element: _UnnestIds, compiler: SQLCompiler, **_options: object) -> str:
     ids = compiler.process(element.clauses)
-    return f"json_each({ids})" if compiler.dialect.name == "sqlite" else f"unnest({ids}) AS value"
+    if compiler.dialect.name == "sqlite":
+        return f"json_each({ids})"
+    return f"unnest(CAST({ids} AS uuid[])) AS value"

@@ -46,6 +46,8 @@ _IS_PARENT_OF_PUPIL = exists().where(
     ParentLink.pupil_id == Pupil.id,
     ParentLink.parent_member_id == _parent.id,
     _parent.user_id == Member.user_id,
+    # Implied, but PostgreSQL would otherwise join every parent, of whom few have an account.
+    _parent.user_id.is_not(None),
     _parent.active,
 )
 _SUPERVISES_PUPIL = exists().where(

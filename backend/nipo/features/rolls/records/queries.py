@@ -33,7 +33,7 @@ from nipo.models import (
 from nipo.rules.enums import AttendanceStatus, SubmissionKind
 
 _HAS_RECORDED_CLASS = exists().where(
-    RecordedClass.pupil_id == Enrollment.pupil_id, RecordedClass.class_id == Enrollment.class_id
+    RecordedClass.pupil_id == Enrollment.pupil_id, RecordedClass.class_id == bindparam("class_id")
 )
 _LESSON_DATE = bindparam("date", type_=Date())
 _SLOT_ID = bindparam("slot_id", type_=Uuid())
