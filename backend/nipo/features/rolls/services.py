@@ -20,6 +20,7 @@ from nipo.features.rolls.records.queries import (
     load_lesson,
 )
 from nipo.features.rolls.records.services import (
+    LessonChanges,
     filter_lesson_statuses,
     insert_recorded_classes,
     update_derived_data,
@@ -108,10 +109,10 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
 
     if approval_reason:
         store_pending_submission(lesson, submission, proposal)
-        changed_pupil_ids = set()
+        applied = LessonChanges(lesson, [])
     else:
-        changes = apply_submission(lesson, submission, proposal, taken_by=member.id)
-        changed_pupil_ids = update_derived_data(member.school, [changes])
+        applied = apply_submission(lesson, submission, proposal, taken_by=member.id)
+    changed_pupil_ids = [change.pupil_id for change in applied.changes]
     publish_change(
         slot.school_id,
         Topic.ROLLS,
@@ -119,6 +120,9 @@ def submit_roll(caller: Caller, upload: RollUpload) -> RollUploadResultResponse:
         class_id=slot.class_id,
         excluded_socket_id=upload.socket_id,
     )
+    # This follows publish_change: an alert locks the school's staff summaries until the commit.
+    if not approval_reason:
+        update_derived_data(member.school, [applied])
 
     written_statuses = {pupil_id: statuses[pupil_id] for pupil_id in changed_pupil_ids}
     roll_statuses = lesson.saved_statuses | written_statuses
