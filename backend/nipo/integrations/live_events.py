@@ -25,8 +25,10 @@ PING_TIMEOUT_SECONDS = 20
 MAX_CLIENT_MESSAGE_BYTES = 4096
 
 _SCHOOL_ID = bindparam("school_id", type_=Uuid())
-_CLASS_ID = bindparam("class_id", type_=Uuid())
+# For a subquery instead of this list, PostgreSQL would read every row of teacher_class.
+_CLASS_IDS = bindparam("class_ids", type_=Uuid(), expanding=True)
 _PUPIL_IDS = bind_ids("pupil_ids")
+_SELECT_PUPIL_CLASS_IDS = select(Pupil.class_id).where(Pupil.id.in_(_PUPIL_IDS))
 
 
 class Topic(StrEnum):
@@ -73,15 +75,18 @@ def publish_change(
     """After the commit, send a `change` event to the members who hold permission.
 
     pupil_ids selects the parents whose scope is their children, and class_id the teachers. Either
-    one narrows the supervisors.
+    one narrows the supervisors. An alert concerns only the teachers of its pupil's current class.
 
     Each socket is in the room named after its session id. Recipients are selected for each
     event, so a revoked member or a closed session receives nothing further.
     """
+    class_ids = [class_id] if class_id else []
+    if topic is Topic.ALERTS and pupil_ids:
+        class_ids += db.session.scalars(_SELECT_PUPIL_CLASS_IDS, {"pupil_ids": pupil_ids}).unique()
     statement = _select_session_ids(
-        permission, has_pupils=bool(pupil_ids), has_class=bool(class_id)
+        permission, has_pupils=bool(pupil_ids), has_classes=bool(class_ids)
     )
-    parameters = {"school_id": school_id, "pupil_ids": pupil_ids, "class_id": class_id}
+    parameters = {"school_id": school_id, "pupil_ids": pupil_ids, "class_ids": class_ids}
     session_ids = db.session.scalars(statement, parameters).all()
     _publish_to_sessions(school_id, topic, session_ids, excluded_socket_id)
 
@@ -112,22 +117,21 @@ def _publish_to_sessions(
 
 @cache
 def _select_session_ids(
-    permission: Permission, *, has_pupils: bool, has_class: bool
+    permission: Permission, *, has_pupils: bool, has_classes: bool
 ) -> Select[UUID]:
-    """The parameters are school_id, pupil_ids and class_id."""
+    """The parameters are school_id, pupil_ids and class_ids."""
     members = select(Member.user_id).where(Member.active)
     class_roles = list_roles(permission, Scope.OWN_CLASSES)
-    roles = [*list_roles(permission, Scope.SCHOOL), *(() if has_class else class_roles)]
+    roles = [*list_roles(permission, Scope.SCHOOL), *(() if has_classes else class_roles)]
     has_role = or_(false(), *(Member.role == role for role in roles))
     user_ids = [members.where(Member.school_id == _SCHOOL_ID, has_role)]
-    if has_class and class_roles:
-        user_ids.append(select(teacher_class.c.user_id).filter_by(class_id=_CLASS_ID))
+    if has_classes and class_roles:
+        teachers = select(teacher_class.c.user_id)
+        user_ids.append(teachers.where(teacher_class.c.class_id.in_(_CLASS_IDS)))
     if list_roles(permission, Scope.SUPERVISED_CLASSES):
         supervisors = select(supervised_class.c.user_id).filter_by(school_id=_SCHOOL_ID)
-        if has_class:
-            supervisors = supervisors.filter_by(class_id=_CLASS_ID)
-        elif has_pupils:
-            class_ids = select(Pupil.class_id).where(Pupil.id.in_(_PUPIL_IDS))
+        if has_classes or has_pupils:
+            class_ids = _CLASS_IDS if has_classes else _SELECT_PUPIL_CLASS_IDS
             supervisors = supervisors.where(supervised_class.c.class_id.in_(class_ids))
         user_ids.append(supervisors)
     if has_pupils and list_roles(permission, Scope.OWN_CHILDREN):

@@ -10,9 +10,11 @@ from nipo_dev.sockets import (
     request_socket_id,
 )
 from tests.support.accounts import get_client_token
+from tests.support.alerts import patch_alert
 from tests.support.cases import post_note
 from tests.support.dates import TODAY
 from tests.support.factories import (
+    create_alert,
     create_class,
     create_client,
     create_member,
@@ -114,6 +116,28 @@ def test_roll_reaches_a_recent_substitute(
     assert len(list_events(connection)) == expected_count
 
 
+@pytest.mark.parametrize("role", ["admin", "supervisor", "teacher", "official", "parent"])
+def test_alert_change_reaches_each_reader_of_the_pupil(
+    role_client, connect_client, list_events, admin_client, school, slot, pupil
+):
+    connection = connect_client(role_client)
+
+    patch_alert(admin_client, create_alert(pupil).id, state="acknowledged")
+
+    assert list_events(connection) == [build_event(school, "alerts")]
+
+
+def test_alert_change_in_another_class_sends_the_teacher_nothing(
+    connect_client, list_events, admin_client, teacher_client, school, slot
+):
+    alert = create_alert(create_pupil(create_class(school, "5e B")))
+    connection = connect_client(teacher_client)
+
+    response = patch_alert(admin_client, alert.id, state="acknowledged")
+
+    assert (response.status_code, list_events(connection)) == (200, [])
+
+
 def test_roll_sends_nothing_to_another_school(
     connect_client, list_events, teacher_client, other_school, slot, pupil
 ):
@@ -157,6 +181,19 @@ def test_delivery_is_announced_to_admins(
     send_notifications()
 
     assert list_events(connection) == [build_event(school, "deliveries")]
+
+
+def test_automatic_message_sends_the_supervisor_one_event(
+    connect_client, list_events, supervisor_client, school, slot, pupil, parent
+):
+    create_roll(slot, TODAY, absent=[pupil])
+    open_alerts(pupil)
+    connection = connect_client(supervisor_client)
+    list_events(connection)
+
+    send_notifications()
+
+    assert list_events(connection) == [build_event(school, "messages")]
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import delete, event, update
 
 from nipo.database.session import db
 from nipo.features.accounts.sessions.services import SESSION_IDLE_TIMEOUT
@@ -18,6 +18,7 @@ from nipo.integrations.notifier import NotifierError, PushTokenRejectedError
 from nipo.models import Member, Notification, ParentLink
 from tests.support.accounts import put_push_token
 from tests.support.alerts import patch_alert
+from tests.support.databases import sqlite_only
 from tests.support.dates import NOW, TODAY
 from tests.support.factories import create_client, create_roll, execute_statement
 from tests.support.notifications import get_notification, open_alerts, run_task, send_notifications
@@ -66,6 +67,25 @@ def test_sent_row_records_its_channel_and_time(alert, parent):
 
     notification = get_notification(parent)
     assert (notification.state, notification.channel, notification.sent_at) == ("sent", "sms", NOW)
+
+
+@sqlite_only
+def test_delivery_does_not_scan_notifications_by_state(app, alert, parent):
+    notification_id = get_notification(parent).id
+    plan_rows = []
+
+    def explain_statement(cursor, statement, parameters, **_):
+        plan_rows.extend(cursor.connection.execute(f"EXPLAIN QUERY PLAN {statement}", parameters))
+
+    with app.app_context():
+        event.listen(db.engine, "after_cursor_execute", explain_statement, named=True)
+        try:
+            run_task("send_notification", notification_id)
+        finally:
+            event.remove(db.engine, "after_cursor_execute", explain_statement)
+
+    assert plan_rows
+    assert "ix_notification_state" not in str(plan_rows)
 
 
 def test_parent_without_an_account_gets_the_schools_language(alert, parent, notifier):

@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, select
 
 from nipo.access.permissions import Permission
 from nipo.database.locks import LockScope, lock_scope
-from nipo.database.session import db, has_row
+from nipo.database.session import db
 from nipo.database.transactions import open_system_transaction, open_write_transaction
 from nipo.features.notifications.conversations.queries import list_staff_ids
 from nipo.features.notifications.conversations.services import append_message
@@ -120,6 +120,7 @@ def _claim_notification(notification_id: UUID) -> _Attempt | None:
     notification = _lock_notification(notification_id, build_due_condition(get_now()))
     if notification is None:
         return None
+    school = db.session.get_one(School, notification.school_id)
     definition = KIND_DEFINITIONS[notification.kind]
     send_time = definition.find_earliest_send_time(notification)
     if send_time and send_time > get_now():
@@ -138,15 +139,14 @@ def _claim_notification(notification_id: UUID) -> _Attempt | None:
     elif not isinstance(delivery, SmsMessage):
         number = _start_attempt(notification, NotificationChannel.PUSH)
         return _Attempt(notification.id, number, notifier, content, delivery)
-    elif _admit_sms(notification, delivery):
+    elif _admit_sms(school, notification, delivery):
         number = _start_attempt(notification, NotificationChannel.SMS)
         return _Attempt(notification.id, number, notifier, content, [delivery])
     return None
 
 
-def _admit_sms(notification: Notification, sms: SmsMessage) -> bool:
+def _admit_sms(school: School, notification: Notification, sms: SmsMessage) -> bool:
     """Return False after postponing the row for quiet hours, or finishing it for the limit."""
-    school = db.session.get_one(School, notification.school_id)
     is_automatic = KIND_DEFINITIONS[notification.kind].is_automatic
     if delay := calculate_quiet_hours_delay(
         notification.created_at, get_local_now(school.timezone), is_automatic=is_automatic
@@ -201,10 +201,14 @@ def _record_result(attempt: _Attempt, result: _SendResult) -> None:
     notification = _lock_notification(attempt.notification_id)
     if notification is None:
         return
+    if notification.report_status is None:
+        _update_state(notification, attempt, result)
+    # This comes last, so that one event reports the new message and its delivery.
     if result in (_SendResult.ACCEPTED, _SendResult.TIMED_OUT):
         _copy_to_conversation(notification, attempt.content)
-    if notification.report_status is not None:
-        return
+
+
+def _update_state(notification: Notification, attempt: _Attempt, result: _SendResult) -> None:
     if result is _SendResult.ACCEPTED:
         # Also overrides a cancellation that came during the send.
         notification.sent_at = get_now()
@@ -235,12 +239,17 @@ def _record_failure(notification: Notification, result: _SendResult) -> None:
 
 def _copy_to_conversation(notification: Notification, content: NotificationContent) -> None:
     """Add an automatic text about a pupil to the parent's conversation with the office."""
+    if notification.message_id:
+        return
     parent_id = notification.recipient_member_id
-    if notification.message_id is None and has_row(
-        ParentLink.parent_member_id == parent_id, ParentLink.pupil_id == notification.pupil_id
-    ):
+    pupil = db.session.scalar(
+        select(Pupil)
+        .join(ParentLink, ParentLink.pupil_id == Pupil.id)
+        .where(Pupil.id == notification.pupil_id, ParentLink.parent_member_id == parent_id)
+    )
+    if pupil:
         message = Message(source=MessageSource.AUTOMATIC, body=content.push_body)
-        append_message(message, db.session.get_one(Pupil, notification.pupil_id), parent_id)
+        append_message(message, pupil, parent_id)
         notification.message_id = message.id
 
 
@@ -258,6 +267,8 @@ def _finish_notification(
     if notification.announcement_id:
         return
     publish_change(notification.school_id, Topic.DELIVERIES, Permission.READ_DELIVERIES)
+    if notification.message_id is None:
+        return
     # A conversation shows only the deliveries to its parent.
     conversation = db.session.scalar(
         select(Conversation)

@@ -92,6 +92,8 @@ def _has_reported_date(notification: Notification, day: date, text_kind: TextKin
     kinds = [NotificationKind.REMINDER] if text_kind == TextKind.CASE else FAMILY_KINDS
     return has_row(
         Notification.id != notification.id,
+        # Without school_id, SQLite prefers the index on state, and scans every sent row.
+        Notification.school_id == notification.school_id,
         Notification.pupil_id == notification.pupil_id,
         Notification.recipient_member_id == notification.recipient_member_id,
         Notification.kind.in_(kinds),
