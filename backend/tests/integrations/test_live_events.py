@@ -29,11 +29,15 @@ from tests.support.rolls import create_substitute_client, submit_roll
 
 
 @pytest.fixture
-def connect_client(server_url):
+def connect_client(app, server_url):
+    def open_client_socket(client):
+        # An event of an earlier request would otherwise arrive during the handshake or after it.
+        app.extensions["event_publisher"].join()
+        token = get_client_token(client)
+        return exit_stack.enter_context(open_authenticated_socket(server_url, token))
+
     with ExitStack() as exit_stack:
-        yield lambda client: exit_stack.enter_context(
-            open_authenticated_socket(server_url, get_client_token(client))
-        )
+        yield open_client_socket
 
 
 @pytest.fixture
@@ -189,7 +193,6 @@ def test_automatic_message_sends_the_supervisor_one_event(
     create_roll(slot, TODAY, absent=[pupil])
     open_alerts(pupil)
     connection = connect_client(supervisor_client)
-    list_events(connection)
 
     send_notifications()
 
@@ -219,7 +222,6 @@ def test_delivery_of_an_admins_message_reaches_the_supervisor(
 ):
     send_message(admin_client, pupil)
     connection = connect_client(supervisor_client)
-    list_events(connection)
 
     send_notifications()
 
@@ -231,7 +233,6 @@ def test_pushes_to_staff_send_no_event_to_the_parent(
 ):
     send_message(parent_client, pupil)
     connection = connect_client(parent_client)
-    list_events(connection)
 
     send_notifications()
 
