@@ -33,14 +33,16 @@ def run_during_roll(monkeypatch):
     def run_calls(save_roll, action):
         futures, blocked_flags = [], []
 
-        def start_action(*_, **__):
+        def submit_roll_and_start_action(*arguments):
             patch.undo()
+            result = roll_services.submit_roll(*arguments)
             futures.append(executor.submit(action))
             wait_until(lambda: futures[0].done() or db.session.scalar(SELECT_BLOCKED_PID))
             blocked_flags.append(not futures[0].done())
+            return result
 
         with ThreadPoolExecutor() as executor, monkeypatch.context() as patch:
-            patch.setattr(roll_services, "publish_change", start_action)
+            patch.setattr(roll_services, "submit_roll", submit_roll_and_start_action)
             save_roll()
         futures[0].result()
         return blocked_flags[0]
