@@ -17,6 +17,7 @@ from tests.support.factories import (
 )
 from tests.support.load import run_simultaneously
 from tests.support.notifications import run_task
+from tests.support.pupils import withdraw_pupil
 from tests.support.responses import get_error
 from tests.support.rolls import submit_roll
 from tests.support.table_search import find_tables_containing
@@ -94,6 +95,12 @@ def test_repeated_request_finishes_an_interrupted_deletion(
     admin_client.delete(f"/pupils/{pupil.id}")
 
     assert find_tables_containing(str(pupil.id)) == set()
+
+
+def test_withdrawal_is_refused_after_an_interrupted_deletion(
+    admin_client, pupil, interrupted_deletion
+):
+    assert get_error(withdraw_pupil(admin_client, pupil)) == (409, "pupil_deletion_pending")
 
 
 def test_deletion_covers_a_roll_that_arrives_between_batches(

@@ -118,5 +118,6 @@ export const pupilsErrors = {
   enrollment_date_too_early: 'This is before the pupil’s previous arrival or departure.',
   enrollment_date_after_withdrawal: 'This is after the pupil left the school.',
   pupil_withdrawn: 'This pupil has already left the school.',
+  pupil_deletion_pending: 'This pupil is already being deleted. That cannot be undone.',
   pupil_not_withdrawn: 'This pupil is already enrolled.',
 };

@@ -122,5 +122,6 @@ export const pupilsErrors: typeof english.pupilsErrors = {
     'Cette date précède la dernière arrivée ou le dernier départ de l’élève.',
   enrollment_date_after_withdrawal: 'À cette date, l’élève avait déjà quitté l’école.',
   pupil_withdrawn: 'L’élève a déjà quitté l’école.',
+  pupil_deletion_pending: 'La suppression de l’élève est déjà en cours. Elle est définitive.',
   pupil_not_withdrawn: 'L’élève fait déjà partie d’une classe.',
 };
