@@ -80,3 +80,15 @@ def test_missing_count_equals_the_number_of_listed_rolls(admin_client, school, t
 
     missing_rolls = list_items(admin_client, "/analysis/missing-rolls?limit=200")
     assert summary["expected_roll_count"] - summary["taken_roll_count"] == len(missing_rolls) > 0
+
+
+def test_roll_on_a_cancelled_date_counts_as_expected(admin_client, class_group, teacher, pupil):
+    """Release 1.0.0 kept cancelled_date when it saved such a roll."""
+    slot = create_slot(
+        class_group, teacher, valid_from=TODAY, valid_until=TODAY, cancelled_date=TODAY
+    )
+    create_roll(slot, TODAY)
+
+    [summary] = list_items(admin_client, "/analysis/schools")
+
+    assert (summary["expected_roll_count"], summary["taken_roll_count"]) == (1, 1)

@@ -1,28 +1,24 @@
-"""Counts taken and missing rolls together, without listing a district's millions of lessons.
+"""Counts the expected rolls, taken or missing, without listing a district's millions of lessons.
 
     expected = scheduled lessons + unscheduled rolls - waived lessons that have no roll
 
-Building the statement takes longer than the dashboard's queries together, so it is built once.
+Each term is a statement that selects a school_id and a count. The first multiplies slot counts by
+days, and only the other two, which are small, read single lessons.
 """
 
 from collections.abc import Sequence
-from datetime import time
-from functools import cache
+from datetime import date, time
 from uuid import UUID
 
 from sqlalchemy import (
-    CTE,
     ColumnElement,
+    FromClause,
     Select,
     Subquery,
     and_,
-    bindparam,
     case,
-    exists,
     func,
-    or_,
     select,
-    union,
     union_all,
 )
 
@@ -30,7 +26,6 @@ from nipo.database.access import bypass_row_policies
 from nipo.database.session import db
 from nipo.features.timetable.expected_rolls.queries import (
     END_DATE,
-    START_DATE,
     build_class_day_condition,
     build_range_parameters,
     build_roll_condition,
@@ -38,26 +33,80 @@ from nipo.features.timetable.expected_rolls.queries import (
     build_slot_date_condition,
     select_waived_lessons,
 )
-from nipo.features.timetable.lessons.queries import (
-    IS_REGISTER,
-    build_register_day_condition,
-)
+from nipo.features.timetable.lessons.queries import DateOperand, build_register_day_condition
 from nipo.features.timetable.slot_counts.queries import (
     END_TIME,
     build_class_parameters,
-    select_classes,
-    select_days,
-    select_slot_groups,
+    counted_class,
+    counted_day,
+    recurrence,
 )
+from nipo.features.timetable.unscheduled_rolls.queries import candidate_roll
 from nipo.integrations.clock import get_local_now
-from nipo.models import (
-    Roll,
-    School,
-    TimetableSlot,
-)
+from nipo.models import School, TimetableSlot
 from nipo.rules.periods import DateRange
 
-_SchoolCounts = Select[UUID, int]
+
+def _build_class_condition(slot: FromClause, day: DateOperand) -> ColumnElement[bool]:
+    """Hold when the slot's class has pupils, is open, and takes the slot's kind of roll on day."""
+    return and_(
+        build_class_day_condition(slot.c.school_id, slot.c.class_id, day),
+        build_register_day_condition(slot.c.class_id, day) == slot.c.register_kind.is_not(None),
+    )
+
+
+def _build_scheduled_condition(day: ColumnElement[date]) -> ColumnElement[bool]:
+    """Match each TimetableSlot whose lesson on day is among _COUNT_SCHEDULED_LESSONS."""
+    slot = TimetableSlot.__table__
+    return and_(
+        (day < END_DATE) | (slot.c.end <= END_TIME),
+        build_slot_date_condition(slot, day),
+        build_school_day_condition(slot.c.school_id, day),
+        _build_class_condition(slot, day),
+    )
+
+
+def _select_lesson_counts(lesson: Subquery, *, sign: int) -> Select[UUID, int]:
+    """Count the rows of lesson that are in a counted class, by school, joined to their slot."""
+    return (
+        select(TimetableSlot.school_id, sign * func.count())
+        .join_from(lesson, TimetableSlot, TimetableSlot.id == lesson.c.slot_id)
+        .where(TimetableSlot.class_id.in_(select(counted_class.c.id)))
+        .group_by(TimetableSlot.school_id)
+    )
+
+
+_DAY_LESSON_COUNT = case(
+    (counted_day.c.date == END_DATE, recurrence.c.slot_count_at_end_time),
+    else_=recurrence.c.slot_count,
+)
+_COUNT_SCHEDULED_LESSONS = (
+    select(counted_day.c.school_id, func.sum(_DAY_LESSON_COUNT).label("roll_count"))
+    .where(
+        counted_day.c.school_id == recurrence.c.school_id,
+        counted_day.c.weekday == recurrence.c.weekday,
+        counted_day.c.is_school_day,
+        build_slot_date_condition(recurrence, counted_day.c.date),
+        recurrence.c.class_id.is_(None) | _build_class_condition(recurrence, counted_day.c.date),
+    )
+    .group_by(counted_day.c.school_id)
+)
+
+_COUNT_UNSCHEDULED_ROLLS = _select_lesson_counts(candidate_roll, sign=1).where(
+    ~_build_scheduled_condition(candidate_roll.c.date)
+)
+
+_waived_lesson = select_waived_lessons().subquery()
+_SUBTRACT_WAIVED_LESSONS = _select_lesson_counts(_waived_lesson, sign=-1).where(
+    _build_scheduled_condition(_waived_lesson.c.date), ~build_roll_condition(_waived_lesson.c.date)
+)
+
+_partial_count = union_all(
+    _COUNT_SCHEDULED_LESSONS, _COUNT_UNSCHEDULED_ROLLS, _SUBTRACT_WAIVED_LESSONS
+).subquery()
+_COUNT_EXPECTED_ROLLS = select(
+    _partial_count.c.school_id, func.sum(_partial_count.c.roll_count)
+).group_by(_partial_count.c.school_id)
 
 
 # An official cannot read the submissions that await approval.
@@ -81,136 +130,6 @@ def count_expected_rolls(
             end_time=now.time() if now.date() in dates else time.max,
             end_weekday=end_date.isoweekday(),
         )
-        rows = db.session.execute(_build_count_statement(), parameters)
+        rows = db.session.execute(_COUNT_EXPECTED_ROLLS, parameters)
         counts |= {school_id: int(count) for school_id, count in rows}
     return counts
-
-
-@cache
-def _build_count_statement() -> _SchoolCounts:
-    """Each term selects a school_id, and its contribution to the count."""
-    day = select_days()
-    class_group = select_classes()
-    slot_group = select_slot_groups(class_group, day)
-    school_id, count = (
-        union_all(
-            _count_scheduled_lessons(slot_group, day),
-            _count_unscheduled_rolls(class_group, slot_group, day),
-            _count_waived_lessons(class_group),
-        )
-        .subquery()
-        .columns
-    )
-    return select(school_id, func.sum(count)).group_by(school_id)
-
-
-def _count_scheduled_lessons(group: CTE, day: CTE) -> _SchoolCounts:
-    class_id = group.c.class_id
-    is_class_scheduled = and_(
-        build_class_day_condition(day.c.school_id, class_id, day.c.date),
-        build_register_day_condition(class_id, day.c.date) == group.c.register_kind.is_not(None),
-    )
-    lesson_count = case((day.c.date == END_DATE, group.c.ended_count), else_=group.c.slot_count)
-    return (
-        select(day.c.school_id, func.sum(lesson_count))
-        .where(day.c.school_id == group.c.school_id, day.c.weekday == group.c.weekday)
-        .where(day.c.is_school_day, build_slot_date_condition(group, day.c.date))
-        .where(or_(class_id.is_(None), is_class_scheduled))
-        .group_by(day.c.school_id)
-    )
-
-
-def _count_unscheduled_rolls(class_group: CTE, slot_group: CTE, day: CTE) -> _SchoolCounts:
-    """Each roll has passed validate_lesson_date, so only these few can be unscheduled."""
-    is_in_dates = Roll.date.between(START_DATE, END_DATE)
-    is_roll_of_group = and_(
-        _build_group_condition(slot_group),
-        Roll.school_id == TimetableSlot.school_id,
-        Roll.class_id == TimetableSlot.class_id,
-        Roll.slot_id == TimetableSlot.id,
-    )
-    new_slot = _select_newest_slots(slot_group)
-    conditions = (
-        and_(
-            ~day.c.is_school_day & (Roll.school_id == day.c.school_id),
-            # For an equality, SQLite prefers the primary key and scans all the school's rolls.
-            Roll.date.between(day.c.date, day.c.date),
-        ),
-        and_(
-            ~class_group.c.is_regular & is_in_dates,
-            (Roll.school_id == class_group.c.school_id) & (Roll.class_id == class_group.c.id),
-        ),
-        and_(
-            slot_group.c.ended_count < slot_group.c.slot_count,
-            slot_group.c.weekday == bindparam("end_weekday"),
-            is_roll_of_group & (Roll.date == END_DATE) & (TimetableSlot.end > END_TIME),
-        ),
-        and_(
-            slot_group.c.cancelled_date <= END_DATE,
-            # Joined on cancelled_date instead, SQLite would scan every roll up to END_DATE.
-            TimetableSlot.valid_until == slot_group.c.valid_until,
-            TimetableSlot.cancelled_date.is_not(None),
-            is_roll_of_group & (Roll.date == TimetableSlot.cancelled_date),
-        ),
-        and_(
-            (Roll.school_id == new_slot.c.school_id) & (Roll.class_id == new_slot.c.class_id),
-            (Roll.date < new_slot.c.created_date) & is_in_dates,
-            exists().where(
-                TimetableSlot.id == Roll.slot_id, TimetableSlot.created_date > Roll.date
-            ),
-        ),
-    )
-    roll = union(*(select(Roll.slot_id, Roll.date).where(item) for item in conditions)).subquery()
-    return _count_lessons(roll, class_group, 1).where(~_build_scheduled_condition(roll))
-
-
-def _build_group_condition(slot_group: CTE) -> ColumnElement[bool]:
-    return and_(
-        TimetableSlot.school_id == slot_group.c.school_id,
-        TimetableSlot.weekday == slot_group.c.weekday,
-        TimetableSlot.created_date == slot_group.c.created_date,
-    )
-
-
-def _select_newest_slots(slot_group: CTE) -> Subquery:
-    """Select each class's last created_date, of the slots that can have an earlier roll."""
-    has_earlier_roll = exists().where(
-        Roll.school_id == slot_group.c.school_id,
-        Roll.date >= START_DATE,
-        Roll.date < slot_group.c.created_date,
-    )
-    key = (TimetableSlot.school_id, TimetableSlot.class_id)
-    return (
-        select(*key, func.max(TimetableSlot.created_date).label("created_date"))
-        .where(func.coalesce(slot_group.c.valid_from, START_DATE) < slot_group.c.created_date)
-        .where(has_earlier_roll, _build_group_condition(slot_group))
-        .group_by(*key)
-        .subquery()
-    )
-
-
-def _count_waived_lessons(class_group: CTE) -> _SchoolCounts:
-    lesson = select_waived_lessons().subquery()
-    return _count_lessons(lesson, class_group, -1).where(
-        _build_scheduled_condition(lesson), ~build_roll_condition(lesson.c.date)
-    )
-
-
-def _count_lessons(lesson: Subquery, class_group: CTE, sign: int) -> _SchoolCounts:
-    return (
-        select(TimetableSlot.school_id, sign * func.count())
-        .join_from(lesson, TimetableSlot, TimetableSlot.id == lesson.c.slot_id)
-        .where(TimetableSlot.class_id.in_(select(class_group.c.id)))
-        .group_by(TimetableSlot.school_id)
-    )
-
-
-def _build_scheduled_condition(lesson: Subquery) -> ColumnElement[bool]:
-    slot, day = TimetableSlot, lesson.c.date
-    return and_(
-        or_(day < END_DATE, slot.end <= END_TIME),
-        build_slot_date_condition(slot.__table__, day),
-        build_school_day_condition(slot.school_id, day),
-        build_class_day_condition(slot.school_id, slot.class_id, day),
-        build_register_day_condition(slot.class_id, day) == IS_REGISTER,
-    )
