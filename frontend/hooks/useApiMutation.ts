@@ -7,6 +7,7 @@ import { HttpStatusCode } from 'axios';
 
 import { ApiError, hasErrorCode } from '@/services/api/errors';
 import type { Topic } from '@/services/api/generated';
+import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { invalidateTopics } from '@/services/invalidation';
 import { showToast } from '@/stores/toastStore';
 
@@ -17,6 +18,11 @@ export interface ApiMutationOptions<Data, MutationError, Variables> extends UseM
 > {
   /** Shown as a toast before onSuccess runs. */
   successMessage?: string;
+  /**
+   * For an action whose screen stays open. It is pending until the screen shows its result, since
+   * an idle button would invite a duplicate request, and each reload starts the tap guard.
+   */
+  isInPlace?: boolean;
 }
 
 /**
@@ -25,19 +31,22 @@ export interface ApiMutationOptions<Data, MutationError, Variables> extends UseM
  */
 export function useApiMutation<Data, MutationError = Error, Variables = void>(
   topics: Topic[],
-  { successMessage, ...options }: ApiMutationOptions<Data, MutationError, Variables>,
+  { successMessage, isInPlace, ...options }: ApiMutationOptions<Data, MutationError, Variables>,
 ): UseMutationResult<Data, MutationError, Variables> {
   const refreshTopics = (): void => void invalidateTopics(topics.map((topic) => ({ topic })));
   return useMutation({
     ...options,
-    onSuccess(...parameters) {
+    meta: { isInPlace },
+    async onSuccess(...parameters) {
       refreshTopics();
+      if (isInPlace) await waitForRefetch();
       if (successMessage) showToast(successMessage);
       return options.onSuccess?.(...parameters);
     },
-    onError(error, ...parameters) {
+    async onError(error, ...parameters) {
       const isConflict = error instanceof ApiError && error.status === HttpStatusCode.Conflict;
       if (isConflict || hasErrorCode(error, 'forbidden')) refreshTopics();
+      if (isInPlace) await waitForRefetch();
       return options.onError?.(error, ...parameters);
     },
   });

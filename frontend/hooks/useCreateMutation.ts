@@ -1,13 +1,13 @@
-import { hashKey, type UseMutationOptions, type UseMutationResult } from '@tanstack/react-query';
+import { hashKey, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import { isInputError } from '@/services/api/errors';
 import type { Topic } from '@/services/api/generated';
 
-import { useApiMutation } from './useApiMutation';
+import { type ApiMutationOptions, useApiMutation } from './useApiMutation';
 
-interface CreateOptions<Resource, Body> {
+interface CreateOptions<Resource, Body> extends ApiMutationOptions<Resource, Error, Body> {
   /** The route's generated function, such as createPupil. */
   create: (request: { body: Body }) => Promise<{ data: Resource }>;
   /**
@@ -15,17 +15,17 @@ interface CreateOptions<Resource, Body> {
    * may have created. Without it, edited input creates another resource.
    */
   update?: (resource: Resource, body: Body) => Promise<{ data: Resource }>;
-  onSuccess?: UseMutationOptions<Resource, Error, Body>['onSuccess'];
 }
 
 /** A POST that adds a client `id` to its body, and repeats that id until a response arrives. */
 export function useCreateMutation<Resource, Body extends { id?: string }>(
   topics: Topic[],
-  { create, update, onSuccess }: CreateOptions<Resource, Body>,
+  { create, update, ...options }: CreateOptions<Resource, Body>,
 ): UseMutationResult<Resource, Error, Body> {
   const unconfirmedIdsByBody = useRef(new Map<string, string>());
 
   return useApiMutation(topics, {
+    ...options,
     async mutationFn(body) {
       const ids = unconfirmedIdsByBody.current;
       const bodyHash = hashKey([body]);
@@ -41,6 +41,5 @@ export function useCreateMutation<Resource, Body extends { id?: string }>(
       ids.clear();
       return data;
     },
-    onSuccess,
   });
 }

@@ -10,7 +10,6 @@ import {
   type InviteBatchCreate,
   type InviteBatchPreview,
 } from '@/services/api/generated';
-import { waitForRefetch } from '@/services/api/waitForRefetch';
 
 import { InviteFlowSheets } from './InviteFlowSheets';
 import { InviteMethodCard } from './InviteMethodCard';
@@ -41,7 +40,7 @@ export function SmsInvitesCard({ scope, preview }: SmsInvitesCardProps): ReactEl
     }),
     mutationFn: () => createInviteBatch({ body: { ...scope, send_sms: true } }),
     successMessage: t('members.batch.sms.queued'),
-    onSuccess: waitForRefetch,
+    isInPlace: true,
   });
 
   return (

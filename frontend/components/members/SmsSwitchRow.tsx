@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle, ListRow, SwitchRow } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Member, updateMemberMutation } from '@/services/api/generated';
-import { waitForRefetch } from '@/services/api/waitForRefetch';
 
 import { ProfileSheet } from './ProfileSheet';
 
@@ -17,7 +16,7 @@ export function SmsSwitchRow({
   const { t } = useTranslation();
   const updateMember = useApiMutation(['members'], {
     ...updateMemberMutation(),
-    onSuccess: waitForRefetch,
+    isInPlace: true,
   });
   const isEnabled = Boolean(
     (updateMember.isPending ? updateMember.variables.body : member)?.sms_enabled,

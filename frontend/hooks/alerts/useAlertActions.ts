@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { type Alert, type AlertUpdate, updateAlerts } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
-import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { groupAlerts } from '@/utils/domain/alerts';
@@ -32,8 +31,8 @@ export function useAlertActions(schoolId: string, onSaved?: () => void): AlertAc
         await updateAlerts({ body: { ...update, school_id: schoolId, alert_ids } });
       }
     },
-    async onSuccess(_response, { alerts, state }) {
-      await waitForRefetch();
+    isInPlace: true,
+    onSuccess(_response, { alerts, state }) {
       showToast(t(`alerts.actions.${state ?? 'noted'}`, { count: alerts.length }));
       onSaved?.();
     },

@@ -12,18 +12,12 @@ import {
   type PupilNoteCreate,
   updateCase,
 } from '@/services/api/generated';
-import { waitForRefetch } from '@/services/api/waitForRefetch';
-import { showToast } from '@/stores/toastStore';
-
-async function confirmAfterRefetch(message: string): Promise<void> {
-  await waitForRefetch();
-  showToast(message);
-}
 
 export function useCreateCase(successMessage: string): UseMutationResult<Case, Error, CaseCreate> {
   return useCreateMutation<Case, CaseCreate>(['cases'], {
     create: createCase,
-    onSuccess: () => confirmAfterRefetch(successMessage),
+    isInPlace: true,
+    successMessage,
   });
 }
 
@@ -32,7 +26,8 @@ export function useUpdateCase(
 ): UseMutationResult<unknown, Error, CaseUpdate & { id: string }> {
   return useApiMutation(['cases'], {
     mutationFn: ({ id, ...body }) => updateCase({ path: { case_id: id }, body }),
-    onSuccess: () => confirmAfterRefetch(successMessage),
+    isInPlace: true,
+    successMessage,
   });
 }
 
@@ -42,6 +37,7 @@ export function useCreateNote(
 ): UseMutationResult<PupilNote, Error, PupilNoteCreate> {
   return useCreateMutation<PupilNote, PupilNoteCreate>(['cases'], {
     create: ({ body }) => createPupilNote({ path: { pupil_id: pupilId }, body }),
-    onSuccess: () => confirmAfterRefetch(successMessage),
+    isInPlace: true,
+    successMessage,
   });
 }

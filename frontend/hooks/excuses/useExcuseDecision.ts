@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useSchoolToday } from '@/hooks/useSchoolClock';
 import { type ExcuseSummary, type ExcuseUpdate, updateExcuse } from '@/services/api/generated';
-import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showToast } from '@/stores/toastStore';
 import { isLongExcuse } from '@/utils/domain/excuses';
@@ -27,10 +26,10 @@ export function useExcuseDecision(): ExcuseDecision {
         path: { excuse_id: excuse.id },
         body: { state, expected_state: excuse.state },
       }),
+    isInPlace: true,
     onSuccess(_response, { excuse, state }) {
       showToast(t(`excuses.toast.${excuse.state === 'accepted' ? 'undone' : state}`));
     },
-    onSettled: waitForRefetch,
   });
 
   async function confirmDecision(excuse: ExcuseSummary, state: Decision): Promise<boolean> {

@@ -1,10 +1,18 @@
 import { MutationCache, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { reportError, showErrorToast } from '@/services/errorReporting';
+import { startTapGuard } from '@/stores/tapGuardStore';
 
 import { hasErrorCode } from './errors';
 
 const STALE_TIME_MS = 60_000;
+
+/** A response can move a button under the finger, even before the mutation's own arrives. */
+function handleQuerySuccess(): void {
+  if (queryClient.isMutating({ predicate: ({ meta }) => meta?.isInPlace === true }) > 0) {
+    startTapGuard();
+  }
+}
 
 function handleQueryError(error: Error, query: Query<unknown, unknown>): void {
   if (hasErrorCode(error, 'forbidden')) {
@@ -18,7 +26,7 @@ function handleQueryError(error: Error, query: Query<unknown, unknown>): void {
 }
 
 export const queryClient: QueryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: handleQueryError }),
+  queryCache: new QueryCache({ onSuccess: handleQuerySuccess, onError: handleQueryError }),
   mutationCache: new MutationCache({ onError: showErrorToast }),
   defaultOptions: {
     queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: false },

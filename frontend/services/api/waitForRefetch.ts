@@ -1,13 +1,13 @@
-import { startTapGuard } from '@/stores/tapGuardStore';
-
 import { queryClient } from './queryClient';
 
-/**
- * Resolves when the refetch that follows a mutation ends. Until then the screen shows the old
- * state, and an idle button would invite a duplicate request. Each response can move another row's
- * button under the finger, so each starts the tap guard.
- */
+/** Resolves once no query is fetching. A query's own promise would reject when it is restarted. */
 export async function waitForRefetch(): Promise<void> {
-  const queries = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
-  await Promise.allSettled(queries.map(({ promise }) => promise?.then(startTapGuard)));
+  if (queryClient.isFetching() === 0) return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = queryClient.getQueryCache().subscribe(() => {
+      if (queryClient.isFetching() > 0) return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }

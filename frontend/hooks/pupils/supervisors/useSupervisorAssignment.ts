@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { getClass, replaceSupervisors } from '@/services/api/generated';
-import { waitForRefetch } from '@/services/api/waitForRefetch';
 import { showToast } from '@/stores/toastStore';
 import { setIncluded } from '@/utils/domain/lists';
 
@@ -27,9 +26,9 @@ export function useSupervisorAssignment(
       const body = { member_ids: setIncluded(memberIds, memberId, isAssigned) };
       await replaceSupervisors({ path, body });
     },
-    async onSuccess(_result, { isAssigned }) {
+    isInPlace: true,
+    onSuccess(_result, { isAssigned }) {
       showToast(t(isAssigned ? 'supervisors.added' : 'supervisors.removed'));
-      await waitForRefetch();
     },
   });
 }

@@ -1,4 +1,4 @@
-import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -13,7 +13,6 @@ import {
 } from '@/services/api/generated';
 import limits from '@/services/api/generated/limits.json';
 import { getFullListOptions } from '@/services/api/pagination';
-import { startTapGuard } from '@/stores/tapGuardStore';
 import { showToast } from '@/stores/toastStore';
 import { splitIntoChunks } from '@/utils/domain/lists';
 
@@ -34,7 +33,6 @@ export function useSubmissions(filter: SubmissionFilter): UseQueryResult<RollSub
 export function useSubmissionDecision(): UseMutationResult<number, Error, Decision> {
   const { t } = useTranslation();
   const school = useSchool();
-  const queryClient = useQueryClient();
   return useApiMutation(['rolls', 'alerts'], {
     async mutationFn({ submissionIds, outcome }) {
       let decidedCount = 0;
@@ -46,16 +44,12 @@ export function useSubmissionDecision(): UseMutationResult<number, Error, Decisi
       }
       return decidedCount;
     },
+    isInPlace: true,
     // The server leaves unchanged a submission that was decided or superseded in the meantime.
     onSuccess(decidedCount, { submissionIds, outcome }) {
       const skippedCount = submissionIds.length - decidedCount;
       if (skippedCount === 0) showToast(t(`approvals.${outcome}`, { count: decidedCount }));
       else showToast(t('approvals.alreadyDecided', { count: skippedCount }), 'error');
     },
-    // The buttons stay disabled until the list shows what the remaining submissions would change.
-    onSettled: () =>
-      queryClient
-        .invalidateQueries({ queryKey: listRollSubmissionsQueryKey() }, { cancelRefetch: false })
-        .then(startTapGuard),
   });
 }

@@ -125,7 +125,7 @@ it('ignores a second tap until the excused day has reloaded', async () => {
   const button = await screen.findByText('Mark day as excused');
   mockApi.onGet(/^\/pupils\/pupil-1\/absences/).reply(() => new Promise(() => {}));
   await user.press(button);
-  await screen.findByText('Absence excused.');
+  await advanceTime();
 
   await user.press(button);
 
