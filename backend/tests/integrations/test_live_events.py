@@ -23,7 +23,7 @@ from tests.support.factories import (
     create_slot,
 )
 from tests.support.members import patch_member
-from tests.support.messages import send_message
+from tests.support.messages import put_read_marker, send_message
 from tests.support.notifications import open_alerts, send_notifications
 from tests.support.rolls import create_substitute_client, submit_roll
 
@@ -225,7 +225,29 @@ def test_delivery_of_an_admins_message_reaches_the_supervisor(
 
     send_notifications()
 
-    assert list_events(connection) == [build_event(school, "messages")]
+    assert list_events(connection) == [build_event(school, "deliveries")]
+
+
+@pytest.mark.parametrize(("role", "topic"), [("admin", "deliveries"), ("parent", "messages")])
+def test_message_is_announced_to_its_author_as_a_delivery(
+    request, connect_client, list_events, admin_client, school, pupil, parent, role, topic
+):
+    connection = connect_client(request.getfixturevalue(f"{role}_client"))
+
+    send_message(admin_client, pupil)
+
+    assert list_events(connection) == [build_event(school, topic)]
+
+
+def test_parents_read_marker_is_announced_to_staff_as_a_delivery(
+    connect_client, list_events, admin_client, parent_client, school, pupil
+):
+    message = send_message(admin_client, pupil)
+    connection = connect_client(admin_client)
+
+    put_read_marker(parent_client, message)
+
+    assert list_events(connection) == [build_event(school, "deliveries")]
 
 
 def test_pushes_to_staff_send_no_event_to_the_parent(

@@ -147,6 +147,7 @@ def _advance_read_marker(conversation: Conversation, member_id: UUID, message: M
             read_until=message.created_at,
         )
     )
-    is_parent = member_id == conversation.parent_member_id
-    staff_ids = list_staff_ids(conversation) if is_parent else []
-    publish_change_to_members(conversation.school_id, Topic.MESSAGES, [member_id, *staff_ids])
+    publish_change_to_members(conversation.school_id, Topic.MESSAGES, [member_id])
+    if member_id == conversation.parent_member_id:
+        staff_ids = list_staff_ids(conversation)
+        publish_change_to_members(conversation.school_id, Topic.DELIVERIES, staff_ids)

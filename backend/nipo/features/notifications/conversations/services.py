@@ -37,5 +37,9 @@ def append_message(
     insert_entity(message)
 
     reader_ids = {parent_member_id, *list_admin_ids(pupil.school_id), *list_staff_ids(conversation)}
+    if author_id := message.author_member_id:
+        # The author's unread counts do not change.
+        reader_ids.discard(author_id)
+        publish_change_to_members(pupil.school_id, Topic.DELIVERIES, [author_id])
     publish_change_to_members(pupil.school_id, Topic.MESSAGES, reader_ids)
     return conversation

@@ -278,4 +278,4 @@ def _finish_notification(
     )
     if conversation:
         staff_ids = list_staff_ids(conversation)
-        publish_change_to_members(notification.school_id, Topic.MESSAGES, staff_ids)
+        publish_change_to_members(notification.school_id, Topic.DELIVERIES, staff_ids)
