@@ -35,6 +35,7 @@ test('prompt for the timetable', async ({ isolatedServer: server, openApp }) => 
   await admin.put('/rolls', buildRollPayload(slot, '2026-06-04', pupils));
   await admin.delete(`/slots/${slot.id}`);
   const page = await openApp({ user: admin });
+  await getVisibleText(page, 'Collège Baobab').waitFor();
   await advanceClocks(server, '2027-02-26T09:00', [page]);
 
   await getVisibleText(page, 'Import a timetable').waitFor();
