@@ -34,16 +34,16 @@ export function buildCallListDocument(data: CallListData): HtmlDocument {
   const { t } = i18n;
   const { school, items, today, updatedAt } = data;
   const columns: Column<FollowUpPriority>[] = [
-    buildTextColumn(t('cases.callList.pupil'), 32, ({ pupil }) => [
+    buildTextColumn(t('cases.callList.pupil'), 30, ({ pupil }) => [
       formatFullName(pupil),
       pupil.class_name,
     ]),
-    buildTextColumn(t('cases.callList.reason'), 62, describeReasons),
-    buildTextColumn(t('cases.callList.phone'), 34, ({ parent_contacts }) =>
+    buildTextColumn(t('cases.callList.reason'), 68, describeReasons),
+    buildTextColumn(t('cases.callList.phone'), 33, ({ parent_contacts }) =>
       (parent_contacts ?? []).flatMap(({ phone, name }) => [formatPhone(phone), name]),
     ),
-    buildTextColumn(t('cases.assignee.title'), 26, (item) => [item.case?.assignee_name]),
-    { label: t('cases.callList.result'), width: 32, renderCell: () => null },
+    buildTextColumn(t('cases.assignee.title'), 24, (item) => [item.case?.assignee_name]),
+    { label: t('cases.callList.result'), width: 31, renderCell: () => null },
   ];
   return buildDocument({
     title: t('cases.callList.title'),
