@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { ApiError, isRefusal, isServerError } from '@/services/api/errors';
 import { createMessage } from '@/services/api/generated';
+import { queryClient } from '@/services/api/queryClient';
 import { invalidateAffectedQueries } from '@/services/api/topics';
 import { reportError } from '@/services/errorReporting';
 import { getRequestOptions, type ServerSession } from '@/stores/sessionStore';
@@ -50,8 +51,15 @@ async function sendMessage(session: ServerSession, message: UnsentMessage): Prom
   if (data.id !== id) throw new ApiError('network');
 }
 
-async function removeSentMessages(session: ServerSession, sent: UnsentMessage[]): Promise<void> {
-  // An open conversation shows the queued copy until it has fetched the server's.
+function isOpenConversationStale(): boolean {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [{ _id: 'listMessages' }], type: 'active' });
+  return queries.some(({ state }) => state.isInvalidated);
+}
+
+/** Resolves to false, and removes nothing, until an open conversation has the server's copies. */
+async function removeSentMessages(session: ServerSession, sent: UnsentMessage[]): Promise<boolean> {
   await invalidateAffectedQueries(
     sent.map(({ address, conversationId }) => ({
       // Only a first message changes more than the lists: it creates the conversation.
@@ -59,8 +67,9 @@ async function removeSentMessages(session: ServerSession, sent: UnsentMessage[])
       school_id: address.school_id,
     })),
   );
-  if (!isSessionOpen(session)) return;
+  if (!isSessionOpen(session) || isOpenConversationStale()) return false;
   for (const { id } of sent) await deleteRecord(session, 'unsentMessages', id).catch(reportError);
+  return true;
 }
 
 /** Uploads in order. Resolves to whether it left nothing to retry. */
@@ -85,6 +94,6 @@ export async function uploadMessages(session: ServerSession): Promise<boolean> {
       if (!isServerError(error)) break;
     }
   }
-  if (sentMessages.length > 0) await removeSentMessages(session, sentMessages);
+  if (sentMessages.length > 0 && !(await removeSentMessages(session, sentMessages))) return false;
   return failedAddresses.length === 0;
 }

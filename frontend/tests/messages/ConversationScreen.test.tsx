@@ -97,6 +97,16 @@ it('refetches only the messages after sending one', async () => {
   expect(listRequestedPaths()).toEqual(['/conversations/conversation-1/messages']);
 });
 
+it('keeps showing a sent message when the conversation fails to reload', async () => {
+  mockApi.onPost('/messages').reply(echoMessage);
+  await sendText(await renderConversation(), 'Bonjour');
+  mockApi.onGet(/\/messages/).networkError();
+
+  await act(runSync);
+
+  expect(screen.getByText('Bonjour')).toBeOnTheScreen();
+});
+
 it('refetches only the messages after a delivery report', async () => {
   await renderConversation();
   mockApi.resetHistory();
