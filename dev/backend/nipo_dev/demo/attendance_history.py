@@ -44,7 +44,7 @@ def list_ended_lessons(generated: GeneratedSchool) -> dict[date, list[TimetableS
         day: [
             slot
             for slot in generated.slots
-            if slot.weekday == day.isoweekday() and datetime.combine(day, slot.end, UTC) <= now
+            if _is_scheduled(slot, day) and datetime.combine(day, slot.end, UTC) <= now
         ]
         for day in days
         if not any(day in closure for closure in generated.closures)
@@ -74,9 +74,18 @@ def simulate_attendance(
         }
         if slots:
             first_end_time = min(slot.end for slot in slots)
-            with _freeze_clock(datetime.combine(day, first_end_time, UTC)):
+            with freeze_clock(datetime.combine(day, first_end_time, UTC)):
                 _simulate_day(generated, slots, day, absent_pupil_ids, random)
                 _resolve_old_alerts(generated, patterns)
+
+
+def _is_scheduled(slot: TimetableSlot, day: date) -> bool:
+    return (
+        slot.weekday == day.isoweekday()
+        and slot.created_date <= day
+        and day in slot.valid_dates
+        and day != slot.cancelled_date
+    )
 
 
 def _get_absence_probability(pattern: AbsencePattern, day_index: int, day_count: int) -> float:
@@ -155,7 +164,7 @@ def _resolve_old_alerts(
 
 
 @contextmanager
-def _freeze_clock(now: datetime) -> Iterator[None]:
+def freeze_clock(now: datetime) -> Iterator[None]:
     original_clock = current_app.extensions["clock"]
     current_app.extensions["clock"] = FixedClock(now)
     try:
