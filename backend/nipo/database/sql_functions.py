@@ -36,6 +36,23 @@ def _compile_subtract_days(element: SubtractDays, compiler: SQLCompiler, **optio
     return f"({day} - {day_count})"
 
 
+class SubtractDates(FunctionElement[int]):
+    """SubtractDates(date, other_date), in days."""
+
+    type = Integer()
+    inherit_cache = True
+
+
+@compiles(SubtractDates)
+def _compile_subtract_dates(
+    element: SubtractDates, compiler: SQLCompiler, **options: object
+) -> str:
+    day, other_day = (compiler.process(argument, **options) for argument in element.clauses)
+    if compiler.dialect.name == "sqlite":
+        return f"CAST(julianday({day}) - julianday({other_day}) AS INTEGER)"
+    return f"({day} - {other_day})"
+
+
 class Greatest(FunctionElement[int]):
     """Greatest(count, other_count), of which neither is NULL."""
 

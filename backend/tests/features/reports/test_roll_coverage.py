@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import update
 
 from nipo.models import ClosureClass, SchoolClosure
-from tests.support.dates import TERM_START, TODAY
+from tests.support.dates import LAST_WEEK, TERM_START, TODAY
 from tests.support.factories import (
     create_cancellation,
     create_class,
@@ -68,18 +68,46 @@ def create_random_class(school, teacher, random, name):
         )
 
 
-@pytest.mark.parametrize("seed", range(6))
-def test_missing_count_equals_the_number_of_listed_rolls(admin_client, school, teacher, seed):
-    random = Random(seed)
+def create_random_timetable(school, teacher, random):
     closed_date = random.choice(DATES)
     create_closure(school, closed_date, closed_date + timedelta(days=6))
     for name in ("6e A", "6e B", "6e C", "6e D"):
         create_random_class(school, teacher, random, name)
 
+
+@pytest.mark.parametrize("seed", range(6))
+def test_missing_count_equals_the_number_of_listed_rolls(admin_client, school, teacher, seed):
+    create_random_timetable(school, teacher, Random(seed))
+
     [summary] = list_items(admin_client, "/analysis/schools")
 
     missing_rolls = list_items(admin_client, "/analysis/missing-rolls?limit=200")
     assert summary["expected_roll_count"] - summary["taken_roll_count"] == len(missing_rolls) > 0
+
+
+@pytest.mark.parametrize("seed", range(3))
+def test_missing_count_of_a_past_month_equals_the_number_of_listed_rolls(
+    admin_client, school, teacher, seed
+):
+    """Unlike the term, January starts on a Friday, and some slots start or end after it."""
+    create_random_timetable(school, teacher, Random(seed))
+
+    [summary] = list_items(admin_client, "/analysis/schools?period=month&date=2027-01-15")
+
+    missing_rolls = list_items(
+        admin_client, "/analysis/missing-rolls?limit=200&start_date=2027-01-01&end_date=2027-01-31"
+    )
+    assert summary["expected_roll_count"] - summary["taken_roll_count"] == len(missing_rolls) > 0
+
+
+def test_first_roll_before_its_slots_creation_counts_as_expected(
+    admin_client, class_group, teacher, pupil
+):
+    create_roll(create_slot(class_group, teacher, created_date=TODAY), LAST_WEEK)
+
+    [summary] = list_items(admin_client, "/analysis/schools")
+
+    assert (summary["expected_roll_count"], summary["taken_roll_count"]) == (2, 1)
 
 
 def test_roll_on_a_cancelled_date_counts_as_expected(admin_client, class_group, teacher, pupil):

@@ -12,8 +12,8 @@ from sqlalchemy import (
     Date,
     FromClause,
     Integer,
+    SQLColumnExpression,
     Subquery,
-    and_,
     bindparam,
     case,
     cast,
@@ -49,6 +49,7 @@ from nipo.rules.periods import DateRange
 SCHOOL_IDS: BindParameter[UUID] = bindparam("school_ids", expanding=True)
 START_DATE = bindparam("start_date", type_=Date())
 END_DATE = bindparam("end_date", type_=Date())
+START_WEEKDAY = cast(bindparam("start_weekday"), Integer)
 
 
 def build_range_parameters(schools: Sequence[School], dates: DateRange) -> dict[str, object]:
@@ -61,8 +62,7 @@ def build_range_parameters(schools: Sequence[School], dates: DateRange) -> dict[
 
 
 def select_calendar_days() -> CTE:
-    start_weekday = cast(bindparam("start_weekday"), Integer)
-    first_day = select(START_DATE.label("date"), start_weekday.label("weekday"))
+    first_day = select(START_DATE.label("date"), START_WEEKDAY.label("weekday"))
     day = first_day.cte("calendar_day", recursive=True)
     next_day = select(SubtractDays(day.c.date, -1), day.c.weekday % 7 + 1)
     return day.union_all(next_day.where(day.c.date < END_DATE))
@@ -84,14 +84,26 @@ def build_class_day_condition(
     return has_pupils & ~select_closure_names(school_id, day, class_id).exists()
 
 
-def build_slot_date_condition(slot: FromClause, day: DateOperand) -> ColumnElement[bool]:
-    """slot has the date columns of TimetableSlot."""
-    return and_(
-        slot.c.created_date <= day,
-        func.coalesce(slot.c.valid_from, day) <= day,
-        func.coalesce(slot.c.valid_until, day) >= day,
-        slot.c.cancelled_date.is_distinct_from(day),
+def build_slot_date_bounds(slot: FromClause) -> tuple[ColumnElement[date], ColumnElement[date]]:
+    """Return the first and last dates, up to END_DATE, on which slot can expect a roll.
+
+    slot has the date columns of TimetableSlot.
+    """
+    first_date = case(
+        (slot.c.valid_from > slot.c.created_date, slot.c.valid_from), else_=slot.c.created_date
     )
+    last_date = case(
+        (slot.c.cancelled_date <= END_DATE, SubtractDays(slot.c.cancelled_date, 1)),
+        (slot.c.valid_until <= END_DATE, slot.c.valid_until),
+        else_=END_DATE,
+    )
+    return first_date, last_date
+
+
+def build_slot_date_condition(
+    slot: FromClause, day: SQLColumnExpression[date]
+) -> ColumnElement[bool]:
+    return day.between(*build_slot_date_bounds(slot))
 
 
 def select_waived_lessons() -> CompoundSelect[UUID, date]:

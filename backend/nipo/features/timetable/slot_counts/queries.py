@@ -1,9 +1,21 @@
-"""The three CTEs from which roll_coverage counts lessons: days, classes and slot counts."""
+"""The CTEs from which lessons are counted: days, classes and slot counts."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Boolean, Time, and_, bindparam, exists, func, null, select, true, union_all
+from sqlalchemy import (
+    Boolean,
+    Integer,
+    Time,
+    and_,
+    bindparam,
+    exists,
+    func,
+    null,
+    select,
+    true,
+    union_all,
+)
 
 from nipo.features.timetable.expected_rolls.queries import (
     END_DATE,
@@ -21,22 +33,24 @@ from nipo.models import ClassGroup, ClosureClass, Enrollment, School, SchoolClos
 
 # On END_DATE, a lesson that ends after this time expects no roll yet.
 END_TIME = bindparam("end_time", type_=Time())
+END_WEEKDAY = bindparam("end_weekday", type_=Integer())
 _HAS_ALL_CLASSES = bindparam("has_all_classes", type_=Boolean())
 IS_COUNTED_CLASS = ClassGroup.school_id.in_(SCHOOL_IDS) & (
     _HAS_ALL_CLASSES | ClassGroup.id.in_(bindparam("class_ids"))
 )
 
-_calendar_day = select_calendar_days()
+calendar_day = select_calendar_days()
+HAS_COUNTED_WEEKDAY = TimetableSlot.weekday.in_(select(calendar_day.c.weekday))
 
 # A row for each school and each date from START_DATE to END_DATE.
 counted_day = (
     select(
         School.id.label("school_id"),
-        _calendar_day.c.date,
-        _calendar_day.c.weekday,
-        build_school_day_condition(School.id, _calendar_day.c.date).label("is_school_day"),
+        calendar_day.c.date,
+        calendar_day.c.weekday,
+        build_school_day_condition(School.id, calendar_day.c.date).label("is_school_day"),
     )
-    .join_from(School, _calendar_day, true())
+    .join_from(School, calendar_day, true())
     .where(School.id.in_(SCHOOL_IDS))
     .cte("counted_day")
     .prefix_with("MATERIALIZED")
@@ -94,9 +108,9 @@ _COUNT_SLOTS = (
     select(
         *_RECURRENCE_COLUMNS,
         func.count().label("slot_count"),
-        func.count().filter(TimetableSlot.end <= END_TIME).label("slot_count_at_end_time"),
+        func.count().filter(TimetableSlot.end > END_TIME).label("unfinished_count"),
     )
-    .where(TimetableSlot.weekday.in_(select(counted_day.c.weekday)))
+    .where(HAS_COUNTED_WEEKDAY)
     .group_by(*_RECURRENCE_COLUMNS)
     .having(func.coalesce(TimetableSlot.valid_until, START_DATE) >= START_DATE)
 )

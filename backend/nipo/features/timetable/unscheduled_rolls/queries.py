@@ -1,31 +1,30 @@
-"""Finds the rolls that can lack a scheduled lesson, without reading all the others.
+"""Finds the rolls that have no scheduled lesson, without reading all the others.
 
 Every roll has passed validate_lesson_date, which leaves five causes. Each has an indexed statement.
 """
 
-from sqlalchemy import and_, bindparam, exists, func, select, union
+from sqlalchemy import func, select, union
 
-from nipo.features.timetable.expected_rolls.queries import END_DATE, START_DATE
+from nipo.features.timetable.expected_rolls.queries import (
+    END_DATE,
+    SCHOOL_IDS,
+    START_DATE,
+    build_roll_condition,
+)
+from nipo.features.timetable.scheduled_lessons.queries import build_scheduled_condition
 from nipo.features.timetable.slot_counts.queries import (
     END_TIME,
+    END_WEEKDAY,
+    HAS_COUNTED_WEEKDAY,
+    calendar_day,
     counted_class,
     counted_day,
-    recurrence,
 )
-from nipo.models import Roll, TimetableSlot
+from nipo.models import Roll, School, TimetableSlot
 
-# recurrence has few rows, so a filter on it avoids reading most slots.
-_IS_SLOT_OF_RECURRENCE = and_(
-    TimetableSlot.school_id == recurrence.c.school_id,
-    TimetableSlot.weekday == recurrence.c.weekday,
-    TimetableSlot.created_date == recurrence.c.created_date,
-)
-_SELECT_ROLLS = select(Roll.slot_id, Roll.date)
-_SELECT_ROLLS_OF_RECURRENCE = _SELECT_ROLLS.where(
-    _IS_SLOT_OF_RECURRENCE,
-    Roll.school_id == TimetableSlot.school_id,
-    Roll.class_id == TimetableSlot.class_id,
-    Roll.slot_id == TimetableSlot.id,
+_SELECT_ROLLS = select(Roll.school_id, Roll.class_id, Roll.slot_id, Roll.date)
+_SELECT_ROLLS_OF_SLOTS = _SELECT_ROLLS.join_from(TimetableSlot, Roll).where(
+    TimetableSlot.school_id.in_(SCHOOL_IDS), Roll.class_id == TimetableSlot.class_id
 )
 
 _ROLLS_OUTSIDE_SCHOOL_DAYS = _SELECT_ROLLS.where(
@@ -35,57 +34,56 @@ _ROLLS_OUTSIDE_SCHOOL_DAYS = _SELECT_ROLLS.where(
     Roll.date.between(counted_day.c.date, counted_day.c.date),
 )
 
-_ROLLS_OF_IRREGULAR_CLASSES = _SELECT_ROLLS.where(
+_ROLLS_OF_IRREGULAR_CLASSES = _SELECT_ROLLS.join(
+    TimetableSlot, TimetableSlot.id == Roll.slot_id
+).where(
     ~counted_class.c.is_regular,
     Roll.school_id == counted_class.c.school_id,
     Roll.class_id == counted_class.c.id,
     Roll.date.between(START_DATE, END_DATE),
+    ~build_scheduled_condition(Roll.date),
 )
 
-_ROLLS_OF_UNFINISHED_LESSONS = _SELECT_ROLLS_OF_RECURRENCE.where(
-    recurrence.c.slot_count_at_end_time < recurrence.c.slot_count,
-    recurrence.c.weekday == bindparam("end_weekday"),
-    Roll.date == END_DATE,
-    TimetableSlot.end > END_TIME,
+_ROLLS_OF_UNFINISHED_LESSONS = _SELECT_ROLLS_OF_SLOTS.where(
+    TimetableSlot.weekday == END_WEEKDAY, TimetableSlot.end > END_TIME, Roll.date == END_DATE
 )
 
-_ROLLS_ON_CANCELLED_DATES = _SELECT_ROLLS_OF_RECURRENCE.where(
-    recurrence.c.cancelled_date <= END_DATE,
-    # Joined on cancelled_date instead, SQLite would scan every roll up to END_DATE.
-    TimetableSlot.valid_until == recurrence.c.valid_until,
+_ROLLS_ON_CANCELLED_DATES = _SELECT_ROLLS_OF_SLOTS.where(
+    # These two conditions give a range of ix_timetable_slot_recurrence.
+    HAS_COUNTED_WEEKDAY,
+    TimetableSlot.valid_until.between(START_DATE, END_DATE),
     TimetableSlot.cancelled_date.is_not(None),
     Roll.date == TimetableSlot.cancelled_date,
 )
 
-_CAN_HAVE_EARLIER_ROLL = and_(
-    func.coalesce(recurrence.c.valid_from, START_DATE) < recurrence.c.created_date,
-    exists().where(
-        Roll.school_id == recurrence.c.school_id,
-        Roll.date >= START_DATE,
-        Roll.date < recurrence.c.created_date,
-    ),
+_FIRST_ROLL_DATE = select(func.min(Roll.date)).where(
+    Roll.school_id == School.id, Roll.date >= START_DATE
 )
-# One date for each class, whose earlier rolls are then one range of the primary key.
-_newest_slot = (
-    select(
-        TimetableSlot.school_id,
-        TimetableSlot.class_id,
-        func.max(TimetableSlot.created_date).label("created_date"),
+_first_roll = (
+    select(School.id.label("school_id"), _FIRST_ROLL_DATE.label("date"))
+    .where(School.id.in_(SCHOOL_IDS))
+    .cte("first_roll")
+    .prefix_with("MATERIALIZED")
+)
+# One lookup for each lesson between the school's first roll and the slot's created_date. A
+# successor needs none, since its valid_from refuses those dates.
+_ROLLS_BEFORE_SLOT_CREATION = (
+    select(TimetableSlot.school_id, TimetableSlot.class_id, TimetableSlot.id, calendar_day.c.date)
+    .select_from(_first_roll)
+    .join(TimetableSlot, TimetableSlot.school_id == _first_roll.c.school_id)
+    .join(calendar_day, calendar_day.c.weekday == TimetableSlot.weekday)
+    .where(
+        HAS_COUNTED_WEEKDAY,
+        TimetableSlot.created_date > _first_roll.c.date,
+        TimetableSlot.created_date > func.coalesce(TimetableSlot.valid_from, START_DATE),
+        TimetableSlot.created_date > calendar_day.c.date,
+        calendar_day.c.date >= _first_roll.c.date,
+        build_roll_condition(calendar_day.c.date),
     )
-    .where(_CAN_HAVE_EARLIER_ROLL, _IS_SLOT_OF_RECURRENCE)
-    .group_by(TimetableSlot.school_id, TimetableSlot.class_id)
-    .subquery()
-)
-_ROLLS_BEFORE_SLOT_CREATION = _SELECT_ROLLS.where(
-    Roll.school_id == _newest_slot.c.school_id,
-    Roll.class_id == _newest_slot.c.class_id,
-    Roll.date < _newest_slot.c.created_date,
-    Roll.date.between(START_DATE, END_DATE),
-    exists().where(TimetableSlot.id == Roll.slot_id, TimetableSlot.created_date > Roll.date),
 )
 
-# slot_id and date. It holds every unscheduled roll, and some scheduled ones.
-candidate_roll = union(
+# UNION keeps one row for a roll that has several causes.
+unscheduled_roll = union(
     _ROLLS_OUTSIDE_SCHOOL_DAYS,
     _ROLLS_OF_IRREGULAR_CLASSES,
     _ROLLS_OF_UNFINISHED_LESSONS,
