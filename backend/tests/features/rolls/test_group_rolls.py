@@ -170,6 +170,36 @@ def test_pending_roll_reserves_no_pupil_from_a_simultaneous_group(
     assert read_group_pupil_ids(admin_client, group) == {pupils[1].id}
 
 
+@pytest.fixture
+def simultaneous_slot(admin_client, class_group, teacher, pupils, pending_submission):
+    """Another group's slot, whose roll has the first pupil on the date of pending_submission."""
+    other_group = create_group(class_group, name="German")
+    other_slot = factories.create_slot(class_group, teacher, group_id=other_group.id)
+    submit_roll(admin_client, other_slot, pupils[:1], TWO_WEEKS_AGO)
+    return other_slot
+
+
+def test_approved_roll_skips_a_recorded_pupil_who_has_changed_class(
+    admin_client, school, slot, pupils, pending_submission, simultaneous_slot
+):
+    new_class = factories.create_class(school, "5e A")
+    admin_client.patch(f"/pupils/{pupils[0].id}", json={"class_id": new_class.id})
+
+    decide_submission(admin_client, pending_submission, "applied")
+
+    assert read_statuses(admin_client, slot, pupils, TWO_WEEKS_AGO) == [None, "present", None]
+
+
+def test_approved_roll_skips_a_recorded_pupil_of_a_deleted_slot(
+    admin_client, slot, pupils, pending_submission, simultaneous_slot
+):
+    admin_client.delete(f"/slots/{simultaneous_slot.id}")
+
+    decide_submission(admin_client, pending_submission, "applied")
+
+    assert read_statuses(admin_client, slot, pupils, TWO_WEEKS_AGO) == [None, "present", None]
+
+
 def test_group_change_leaves_a_saved_roll_unchanged(admin_client, group, slot, pupils):
     submit_roll(admin_client, slot, pupils[:2], LAST_WEEK, absent=pupils[:1])
     url = f"/classes/{slot.class_id}/rolls?date={LAST_WEEK}"

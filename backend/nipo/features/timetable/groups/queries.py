@@ -3,7 +3,7 @@ from collections.abc import Collection, Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import aliased
 
 from nipo.access.caller import Caller
@@ -22,7 +22,15 @@ from nipo.features.timetable.lessons.queries import (
     build_overlap_condition,
     select_class_pupil_ids,
 )
-from nipo.models import ClassGroup, Pupil, PupilGroup, PupilGroupMember, Roll, TimetableSlot
+from nipo.models import (
+    AttendanceRecord,
+    ClassGroup,
+    Pupil,
+    PupilGroup,
+    PupilGroupMember,
+    Roll,
+    TimetableSlot,
+)
 from nipo.rules.grouping import group_by_key
 
 # group_id and pupil_id, for each pupil who is in a group and in its class.
@@ -106,11 +114,33 @@ def fetch_unavailable_pupils(group_id: UUID) -> dict[UUID, UUID]:
 @bypass_row_policies()
 def fetch_group_candidate_ids(group_id: UUID, roll_date: date) -> set[UUID]:
     """Return the pupils who can join the group through its roll: none unless it is empty then."""
-    class_pupil_ids = select_class_pupil_ids(get_entity(PupilGroup, group_id).class_id, roll_date)
+    group = get_entity(PupilGroup, group_id)
+    class_pupil_ids = select_class_pupil_ids(group.class_id, roll_date)
     group_pupil_ids = class_pupil_ids.where(build_group_condition(group_id, roll_date))
     if db.session.scalar(group_pupil_ids.limit(1)):
         return set()
-    return set(db.session.scalars(class_pupil_ids)) - fetch_unavailable_pupils(group_id).keys()
+    statement = class_pupil_ids.except_(_select_simultaneous_pupil_ids(group, roll_date))
+    return set(db.session.scalars(statement)) - fetch_unavailable_pupils(group_id).keys()
+
+
+def _select_simultaneous_pupil_ids(group: PupilGroup, roll_date: date) -> Select[UUID]:
+    """Select the pupils whom another group's roll records during a lesson of group on roll_date.
+
+    Their class, their group or that group's slot can have changed since.
+    """
+    other_slot = aliased(TimetableSlot)
+    return (
+        select(AttendanceRecord.pupil_id)
+        .filter_by(class_id=group.class_id, date=roll_date)
+        .join(other_slot, other_slot.id == AttendanceRecord.slot_id)
+        .join(TimetableSlot, build_overlap_condition(other_slot))
+        .where(
+            TimetableSlot.group_id == group.id,
+            other_slot.group_id != group.id,
+            func.coalesce(TimetableSlot.valid_from, roll_date) <= roll_date,
+            func.coalesce(TimetableSlot.valid_until, roll_date) >= roll_date,
+        )
+    )
 
 
 def select_intersecting_group_ids(group_id: UUID) -> Select[UUID]:
