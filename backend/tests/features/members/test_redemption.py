@@ -141,6 +141,20 @@ def test_failed_redemptions_are_limited_per_account(issue_invite, new_user_clien
     assert redeem_invite(create_client(create_user().id), code).status_code == 200
 
 
+@pytest.mark.parametrize(
+    ("overrides", "expected_code"),
+    [({"display_name": None}, "validation_failed"), ({"phone": "12"}, "phone_invalid")],
+)
+def test_valid_code_with_another_invalid_field_is_not_rate_limited(
+    issue_invite, new_user_client, overrides, expected_code
+):
+    code = issue_invite().json["code"]
+    for _ in range(10):
+        assert get_error(redeem_invite(new_user_client, code, **overrides)) == (422, expected_code)
+
+    assert redeem_invite(new_user_client, code).status_code == 200
+
+
 def test_same_user_receives_the_membership_again(issue_invite, new_user_client):
     code = issue_invite().json["code"]
     first_response = redeem_invite(new_user_client, code)

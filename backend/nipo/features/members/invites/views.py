@@ -26,7 +26,10 @@ FAILED_REDEMPTION_LIMIT_PER_ADDRESS = "300 per 15 minutes"
 
 def _is_failure(response: Response) -> bool:
     """Omit 429: a limited account would otherwise use up the limit of its whole address."""
-    return response.status_code in (HTTPStatus.CONFLICT, HTTPStatus.UNPROCESSABLE_ENTITY)
+    if response.status_code == HTTPStatus.UNPROCESSABLE_ENTITY:
+        # The app sends display_name only after a 422 for that field.
+        return "code" in response.get_json()["fields"]
+    return response.status_code == HTTPStatus.CONFLICT
 
 
 @blueprint.get("/invites")
