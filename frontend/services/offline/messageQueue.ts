@@ -51,11 +51,18 @@ async function sendMessage(session: ServerSession, message: UnsentMessage): Prom
   if (data.id !== id) throw new ApiError('network');
 }
 
-function isOpenConversationStale(): boolean {
+function isActiveQueryInvalidated(operationId: string): boolean {
   const queries = queryClient
     .getQueryCache()
-    .findAll({ queryKey: [{ _id: 'listMessages' }], type: 'active' });
+    .findAll({ queryKey: [{ _id: operationId }], type: 'active' });
   return queries.some(({ state }) => state.isInvalidated);
+}
+
+function isOpenConversationStale(sent: UnsentMessage[]): boolean {
+  // The id of a conversation that a first message created comes from the recipient list.
+  const hasFirstMessage = sent.some(({ conversationId }) => !conversationId);
+  if (hasFirstMessage && isActiveQueryInvalidated('listMessageRecipients')) return true;
+  return isActiveQueryInvalidated('listMessages');
 }
 
 /** Resolves to false, and removes nothing, until an open conversation has the server's copies. */
@@ -67,7 +74,7 @@ async function removeSentMessages(session: ServerSession, sent: UnsentMessage[])
       school_id: address.school_id,
     })),
   );
-  if (!isSessionOpen(session) || isOpenConversationStale()) return false;
+  if (!isSessionOpen(session) || isOpenConversationStale(sent)) return false;
   for (const { id } of sent) await deleteRecord(session, 'unsentMessages', id).catch(reportError);
   return true;
 }
