@@ -93,14 +93,21 @@ export function isTagAffected(
 }
 
 /** Resolves after the focused screen's refetch. Other screens refetch when they regain focus. */
-export async function refreshQueries(filters?: QueryFilters): Promise<void> {
+export async function refreshQueries(
+  filters: QueryFilters,
+  { cancelRefetch = true } = {},
+): Promise<void> {
   const queries = queryClient.getQueryCache().findAll(filters);
-  // An invalidation does not restart a first fetch, whose response can precede a change.
-  const loadingQueries = queries.filter(
-    ({ state }) => state.fetchStatus === 'fetching' && state.data === undefined,
+  // A fetch that continues, as a first fetch always does, can return data that precedes a change.
+  const continuingQueries = queries.filter(
+    ({ state }) => state.fetchStatus === 'fetching' && (!cancelRefetch || state.data === undefined),
   );
-  await queryClient.invalidateQueries({ predicate: (query) => queries.includes(query) });
-  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+  for (const staleQueries of [queries, continuingQueries]) {
+    await queryClient.invalidateQueries(
+      { predicate: (query) => staleQueries.includes(query) },
+      { cancelRefetch },
+    );
+  }
 }
 
 export function invalidateAffectedQueries(changes: ChangeEvent[]): Promise<void> {

@@ -50,7 +50,8 @@ function createEventBatcher(): (event: ChangeEvent) => void {
 }
 
 function refreshAfterMissedEvents(): void {
-  void refreshQueries();
+  // A socket that keeps reconnecting would otherwise cancel every slow refetch.
+  void refreshQueries({}, { cancelRefetch: false });
   void requestSync();
 }
 

@@ -150,6 +150,19 @@ it.each([
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
 
+it('completes a slow refetch although the socket reconnects during it', async () => {
+  const queryFn = () => new Promise((resolve) => setTimeout(resolve, 5000, 'new'));
+  const options = { queryKey: DASHBOARD_KEY, queryFn, initialData: 'old', staleTime: 0 };
+  new QueryObserver(queryClient, options).subscribe(() => {});
+  await jest.advanceTimersByTimeAsync(3000);
+
+  socket.disconnect();
+  socket.connect();
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(queryClient.getQueryData(DASHBOARD_KEY)).toBe('new');
+});
+
 it('makes the schedule due after a disconnection, whichever screen is open', async () => {
   mockRollData();
   await openStoredSession();
