@@ -1,37 +1,50 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GroupPupilRow, GroupPupilsHeader } from '@/components/timetable/groups/GroupPupilFields';
 import { Notice, ScreenFooter, ScreenList } from '@/components/ui';
+import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { useOfflineStore } from '@/hooks/useOfflineStore';
 import { showErrorToast } from '@/services/errorReporting';
 import { deleteDraft, saveDraft } from '@/services/offline/rollQueue';
 import { selectDraftStatuses } from '@/services/offline/selectors';
+import { startTapGuard } from '@/stores/tapGuardStore';
+import type { EditableRoll } from '@/utils/domain/editableRoll';
 import type { GroupCandidate } from '@/utils/domain/groups';
-import type { Lesson } from '@/utils/domain/rolls';
+
+import { RollButtons } from './RollButtons';
 
 interface GroupPickerProps {
-  lesson: Lesson;
+  rollLesson: RollLesson;
+  roll: EditableRoll;
   candidates: GroupCandidate[];
-  pupilIds: string[];
-  /** The footer's buttons. */
-  children: ReactNode;
+  onContinue: () => void;
 }
 
 /** The first step of an empty group's roll. The selection is stored in the lesson's draft. */
 export function GroupPicker({
-  lesson,
+  rollLesson,
+  roll,
   candidates,
-  pupilIds,
-  children,
+  onContinue,
 }: GroupPickerProps): ReactElement {
   const { t } = useTranslation();
+  const { lesson } = rollLesson;
+  const pupilIds = roll.pupils.map(({ pupil_id }) => pupil_id);
   const statuses = useOfflineStore((store) => selectDraftStatuses(store, lesson)) ?? {};
 
   function savePupilIds(pickedPupilIds: string[]): void {
     const draft = { ...lesson, statuses, pickedPupilIds };
-    (pickedPupilIds.length > 0 ? saveDraft(draft) : deleteDraft(lesson)).catch(showErrorToast);
+    const needsDraft = pickedPupilIds.length > 0 || roll.hasProposedPupils;
+    (needsDraft ? saveDraft(draft) : deleteDraft(lesson)).catch(showErrorToast);
+  }
+
+  function confirmPupils(): void {
+    // Another lesson's roll stops proposing its pupils when an admin decides it.
+    if (!roll.isTaken) savePupilIds(pupilIds);
+    startTapGuard();
+    onContinue();
   }
 
   const selection = { pupilIds, onChange: savePupilIds };
@@ -55,7 +68,9 @@ export function GroupPicker({
           }
         />
       </View>
-      <ScreenFooter>{children}</ScreenFooter>
+      <ScreenFooter>
+        <RollButtons rollLesson={rollLesson} roll={roll} onContinue={confirmPupils} />
+      </ScreenFooter>
     </>
   );
 }

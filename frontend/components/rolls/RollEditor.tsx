@@ -15,7 +15,6 @@ import {
 import { useRoll } from '@/hooks/rolls/useRoll';
 import type { RollLesson } from '@/hooks/rolls/useRollLesson';
 import { hasErrorCode } from '@/services/api/errors';
-import { startTapGuard } from '@/stores/tapGuardStore';
 import type { EditableRoll } from '@/utils/domain/editableRoll';
 
 import { GroupPicker } from './GroupPicker';
@@ -46,19 +45,11 @@ export function RollEditor({ rollLesson }: { rollLesson: RollLesson }): ReactEle
   if (roll?.groupCandidates && hasPupilList && !isReadOnly && showsPicker) {
     return (
       <GroupPicker
-        lesson={lesson}
+        rollLesson={rollLesson}
+        roll={roll}
         candidates={roll.groupCandidates}
-        pupilIds={roll.pupils.map(({ pupil_id }) => pupil_id)}
-      >
-        <RollButtons
-          rollLesson={rollLesson}
-          roll={roll}
-          onContinue={() => {
-            startTapGuard();
-            setIsEditingGroup(false);
-          }}
-        />
-      </GroupPicker>
+        onContinue={() => setIsEditingGroup(false)}
+      />
     );
   }
 

@@ -33,14 +33,19 @@ interface RollPupilListProps {
   onEditGroup: () => void;
 }
 
-function NoPupilsState({ classId }: { classId: string }): ReactElement {
+interface NoPupilsStateProps {
+  classId: string;
+  isEmptyGroup: boolean;
+}
+
+function NoPupilsState({ classId, isEmptyGroup }: NoPupilsStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="people"
-      title={t('rolls.noPupilsTitle')}
-      message={t('rolls.noPupilsMessage')}
+      title={t(isEmptyGroup ? 'groups.noPupils' : 'rolls.noPupilsTitle')}
+      message={t(isEmptyGroup ? 'groups.emptyHint' : 'rolls.noPupilsMessage')}
       action={{
         label: t('rolls.openClass'),
         onPress: () => navigation.navigate('ClassDetail', { classId }),
@@ -113,7 +118,12 @@ export function RollPupilList({ rollLesson, roll, onEditGroup }: RollPupilListPr
         }
         ListEmptyComponent={
           <>
-            {!hasPupils && <NoPupilsState classId={lesson.slot.class_id} />}
+            {!hasPupils && (
+              <NoPupilsState
+                classId={lesson.slot.class_id}
+                isEmptyGroup={roll.groupCandidates !== undefined}
+              />
+            )}
             {hasPupils && laterEnrollments.length === 0 && <NoSearchResults />}
           </>
         }

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getButton, pressButtons, pressCheckboxes, setOnline } from '../support/interactions';
-import { mockApi } from '../support/mockApi';
+import {
+  getButton,
+  pressButtons,
+  pressCheckboxes,
+  receiveEvent,
+  setOnline,
+} from '../support/interactions';
+import { buildPage, mockApi } from '../support/mockApi';
 import { listSubmissions } from '../support/rollQueue';
 import { buildRollSummary, buildRosterGroup, createUploadHandler } from '../support/rolls';
 import { openRoll, renderRoll } from '../support/rollScreens';
@@ -16,12 +22,12 @@ function listShownPupils() {
   );
 }
 
-function renderEmptyGroup(slots = [SPANISH_SLOT]) {
+function renderEmptyGroup(slots = [SPANISH_SLOT], params = {}) {
   const groups = [
     buildRosterGroup('Spanish', [], { overlapping_group_ids: ['German'] }),
     buildRosterGroup('German', ['Coumba']),
   ];
-  return renderRoll({ slots, groups, params: { slotId: 'Spanish' } });
+  return renderRoll({ slots, groups, params: { slotId: 'Spanish', ...params } });
 }
 
 it('lists only the group’s pupils', async () => {
@@ -69,6 +75,12 @@ it('keeps the picked pupils when a mark is cycled back to present', async () => 
   expect(listShownPupils()).toEqual(['Awa', 'Binta']);
 });
 
+it('says that the group is empty in a lesson that is too old to take', async () => {
+  await renderEmptyGroup([SPANISH_SLOT], { date: '2027-02-11' });
+
+  expect(screen.getByText('No pupils picked yet')).toBeVisible();
+});
+
 it('gives a second offline roll the pupils of the first', async () => {
   const { user } = await renderEmptyGroup([SPANISH_SLOT, LATER_SLOT]);
   await setOnline(false);
@@ -113,6 +125,27 @@ describe('after a first roll that awaits approval', () => {
     await pressButtons(user, 'Continue');
 
     expect(listShownPupils()).toEqual(['Binta']);
+  });
+
+  it('unticks the last proposed pupil', async () => {
+    const { user } = await submitPendingRoll();
+    await openRoll({ slotId: 'later' });
+
+    await pressCheckboxes(user, /Binta/);
+
+    expect(screen.getByRole('checkbox', { name: /Binta/ })).not.toBeChecked();
+  });
+
+  it('keeps the next lesson’s marks when the first roll is rejected meanwhile', async () => {
+    const { user } = await submitPendingRoll();
+    await openRoll({ slotId: 'later' });
+    await pressButtons(user, 'Continue', /Binta/);
+    mockApi.onGet(/^\/roll-submissions/).reply(200, buildPage([{ outcome: 'rejected' }]));
+
+    await receiveEvent('rolls');
+
+    expect(listSubmissions()[0].state).toBe('rejected');
+    expect(getButton(/Binta/)).toHaveAccessibilityValue({ text: 'Absent' });
   });
 });
 

@@ -28,6 +28,8 @@ export interface EditableRoll {
   pupils: RollPupil[];
   /** The class's pupils, set while the lesson's group is empty. Its first roll fills it. */
   groupCandidates?: GroupCandidate[];
+  /** An unsaved roll supplies the empty group's pupils unless a draft has its own. */
+  hasProposedPupils?: boolean;
   /** The class's pupils who are on no roll at the time of a group's lesson. */
   ungroupedPupils: RosterEnrollment[];
   laterEnrollments: LaterEnrollment[];
@@ -58,12 +60,16 @@ export interface RollSources {
   submissions: LocalSubmission[];
 }
 
+interface LessonEnrollments extends Pick<EditableRoll, 'groupCandidates' | 'hasProposedPupils'> {
+  enrollments: RosterEnrollment[];
+}
+
 /** An empty group has the pupils of its first unsent roll, else pickedPupilIds, else its last picks. */
 function resolveEnrollments(
   { roster, submissions }: RollSources,
   lesson: Lesson,
-  pickedPupilIds: string[],
-): { enrollments: RosterEnrollment[]; groupCandidates?: GroupCandidate[] } {
+  pickedPupilIds?: string[],
+): LessonEnrollments {
   const { group_id } = lesson.slot;
   const enrollments = listLessonEnrollments(roster, lesson);
   if (!group_id || enrollments.length > 0) return { enrollments };
@@ -76,18 +82,19 @@ function resolveEnrollments(
   const lastPickedRoll =
     findUnsavedSubmission(groupRolls, lesson) ??
     groupRolls.filter(({ state }) => state === 'pending_approval').at(-1);
-  const sourceRoll = firstRoll ?? (pickedPupilIds.length === 0 ? lastPickedRoll : undefined);
+  const sourceRoll = firstRoll ?? (pickedPupilIds ? undefined : lastPickedRoll);
   const pupilIds = sourceRoll ? Object.keys(sourceRoll.statuses) : pickedPupilIds;
   return {
-    enrollments: candidates.filter(({ pupil_id }) => pupilIds.includes(pupil_id)),
+    enrollments: candidates.filter(({ pupil_id }) => pupilIds?.includes(pupil_id)),
     groupCandidates: firstRoll || candidates.length === 0 ? undefined : candidates,
+    hasProposedPupils: lastPickedRoll !== undefined,
   };
 }
 
 export function buildEditableRoll(
   sources: RollSources,
   lesson: Lesson,
-  pickedPupilIds: string[] = [],
+  pickedPupilIds?: string[],
 ): EditableRoll {
   const { roster, storedRolls, page, isListedAfterPage, cancellations, submissions } = sources;
   const pageRolls = (page?.items ?? []).filter(
@@ -105,14 +112,14 @@ export function buildEditableRoll(
     ...unsavedRolls.map((item) => summarizeRoll(item, item.baseRevision)),
   ];
   const isTaken = (unsavedRoll ?? savedRoll) !== undefined;
-  const { enrollments, groupCandidates } = resolveEnrollments(sources, lesson, pickedPupilIds);
+  const { enrollments, ...groupFields } = resolveEnrollments(sources, lesson, pickedPupilIds);
   return {
     pupils: listRollPupils(roster, lesson, enrollments, {
       savedRoll,
       unsavedStatuses: unsavedRoll?.statuses,
       knownRolls,
     }),
-    groupCandidates,
+    ...groupFields,
     ungroupedPupils: listUngroupedPupils(roster, lesson),
     laterEnrollments: lesson.slot.group_id ? [] : listLaterEnrollments(roster, lesson.date),
     baseRevision: unsavedRoll?.baseRevision ?? savedRoll?.revision ?? 0,
