@@ -79,7 +79,10 @@ test('a double tap on Send sends once and shows no error', async ({ server, open
   await pressButton(page, 'Write to the family');
   await fillField(page, 'Write a message', 'Hello');
 
+  // The clock is paused, so that a slow machine cannot lengthen the interval between the taps.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await page.getByRole('button', { name: 'Send', exact: true }).dblclick({ delay: 50 });
+  await page.clock.resume();
 
   await getVisibleText(page, /· Sent$/).waitFor();
   await expect(page.getByText('Hello', { exact: true })).toHaveCount(1);

@@ -105,7 +105,9 @@ test('a second tap on Accept does not accept the note that takes its position', 
     const { x, y, width, height } = element.getBoundingClientRect();
     element.click();
     while (document.querySelectorAll('[aria-label="Accept"]').length > 1) {
-      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) =>
+        new MutationObserver(resolve).observe(document.body, { childList: true, subtree: true }),
+      );
     }
     document
       .elementFromPoint(x + width / 2, y + height / 2)
