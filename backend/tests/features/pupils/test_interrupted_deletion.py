@@ -37,10 +37,10 @@ def two_batch_history(monkeypatch, classmate, pupil, slot):
 
 @pytest.fixture
 def interrupted_deletion(monkeypatch, admin_client, pupil):
-    """The last batch has failed."""
+    """The second batch has failed."""
     error = ServiceUnavailableError("database_unavailable", "")
     with monkeypatch.context() as patch:
-        patch.setattr(deletion_services, "erase_pupils", Mock(side_effect=error))
+        patch.setattr(deletion_services, "lock_school", Mock(side_effect=[None, error]))
         assert get_error(admin_client.delete(f"/pupils/{pupil.id}")) == (503, error.code)
 
 
@@ -52,6 +52,7 @@ def run_between_batches(monkeypatch):
         refresh_counts = deletion_services.refresh_pupil_counts
 
         def refresh_and_schedule(*arguments):
+            monkeypatch.setattr(deletion_services, "refresh_pupil_counts", refresh_counts)
             refresh_counts(*arguments)
             deletion_services.run_after_commit(lambda: run_simultaneously([send_request]))
 

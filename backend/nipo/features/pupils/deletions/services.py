@@ -53,21 +53,20 @@ def finish_pupil_deletion(school_id: UUID, pupil_id: UUID) -> None:
 
 
 def _delete_batch(pupil: Pupil) -> bool:
-    """Delete the oldest records, and return whether the pupil is deleted too.
+    """Delete the oldest records, or the pupil once none is left, and return True in that case.
 
     The last batch is a full one, so that rates and alerts have their recent days until the end.
     """
     dates = db.session.scalars(
         select(AttendanceDay.date).filter_by(pupil_id=pupil.id).order_by(AttendanceDay.date)
     ).all()
-    if earlier_dates := dates[:-DELETION_BATCH_DAY_COUNT]:
-        _delete_records(pupil, earlier_dates[:DELETION_BATCH_DAY_COUNT])
-        refresh_pupil_counts(db.session.get_one(School, pupil.school_id), [pupil.id])
-        return False
-    if dates:
-        _delete_records(pupil, dates)
-    erase_pupils(pupil.school_id, [pupil.id])
-    return True
+    if not dates:
+        erase_pupils(pupil.school_id, [pupil.id])
+        return True
+    earlier_dates = dates[:-DELETION_BATCH_DAY_COUNT]
+    _delete_records(pupil, earlier_dates[:DELETION_BATCH_DAY_COUNT] or dates)
+    refresh_pupil_counts(db.session.get_one(School, pupil.school_id), [pupil.id])
+    return False
 
 
 def _delete_records(pupil: Pupil, batch_dates: Collection[date]) -> None:
